@@ -1,0 +1,25 @@
+import { accountsMigration } from './0001-accounts.js';
+import { catalogMigration } from './0002-catalog.js';
+import { trackingMigration } from './0003-tracking.js';
+import { catalogSyncMigration } from './0004-catalog-sync.js';
+import { alertsMigration } from './0005-alerts.js';
+import { friendsMigration } from './0006-friends.js';
+import { householdsMigration } from './0007-households.js';
+import { billingMigration } from './0008-billing.js';
+import { digestsMigration } from './0009-digests.js';
+import { countdownsMigration } from './0010-countdowns.js';
+import type { Migration } from './migration.js';
+
+/** In order of application. A released migration is never edited; a change is a new entry. */
+export const migrations: Migration[] = [
+  accountsMigration,
+  catalogMigration,
+  trackingMigration,
+  catalogSyncMigration,
+  alertsMigration,
+  friendsMigration,
+  householdsMigration,
+  billingMigration,
+  digestsMigration,
+  countdownsMigration,
+];

@@ -1,0 +1,94 @@
+import { Mutex } from 'async-mutex';
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { QueryTypes, Sequelize, Transaction } from 'sequelize';
+
+import { migrations } from '../../migrations/index.js';
+import { applyMigrations } from './migrate.js';
+import { defineModels, type Models } from './models/index.js';
+
+/** Values for the `$name` placeholders of a statement. An array is bound as JSON for `json_each`. */
+export type SqlParameters = Record<string, string | number | boolean | null | readonly unknown[]>;
+
+export interface Database {
+  models: Models;
+  /** Runs `callback` in the only open write transaction. A nested call joins the outer one. */
+  runWriteTransaction<Result>(callback: () => Promise<Result>): Promise<Result>;
+  /** Returns raw rows: booleans are 0 or 1 and JSON columns are strings. */
+  selectRows<Row extends object>(sql: string, parameters?: SqlParameters): Promise<Row[]>;
+  /** Parses the `json` column of a one-row result, which is faster than `selectRows` for long lists. */
+  selectJson<Value>(sql: string, parameters?: SqlParameters): Promise<Value>;
+  /** Runs a raw write statement; call it inside `runWriteTransaction`. */
+  executeStatement(sql: string, parameters?: SqlParameters): Promise<void>;
+  close(): Promise<void>;
+}
+
+// Queries inside a transaction callback inherit the transaction without a `transaction` option.
+const transactionStorage = new AsyncLocalStorage<Map<string, unknown>>();
+Sequelize.useCLS({
+  run: (callback: (context: unknown) => void) => {
+    const context = new Map<string, unknown>();
+    transactionStorage.run(context, callback, context);
+  },
+  bind: (callback: (...args: unknown[]) => unknown) => AsyncLocalStorage.bind(callback),
+  get: (key: string) => transactionStorage.getStore()?.get(key),
+  set: (key: string, value: unknown) => transactionStorage.getStore()?.set(key, value),
+});
+
+/** Keeps the parameters that `sql` names, because SQLite rejects any other. */
+function createBindings(sql: string, parameters: SqlParameters = {}): Record<string, unknown> {
+  const placeholders = new Set(sql.match(/\$\w+/g));
+  return Object.fromEntries(
+    Object.entries(parameters)
+      .filter(([name]) => placeholders.has(`$${name}`))
+      .map(([name, value]) => [name, Array.isArray(value) ? JSON.stringify(value) : value]),
+  );
+}
+
+/** Opens the SQLite file at `storagePath`, creating it if necessary, and applies pending migrations. */
+export async function openDatabase(storagePath: string): Promise<Database> {
+  const sequelize = new Sequelize({
+    dialect: 'sqlite',
+    storage: storagePath,
+    logging: false,
+    transactionType: Transaction.TYPES.IMMEDIATE,
+    define: { underscored: true, timestamps: false, freezeTableName: true },
+  });
+  // After a failed COMMIT, destroyConnection leaves the SQLite connection open with its write lock.
+  const { connectionManager } = sequelize;
+  connectionManager.destroyConnection = (connection) => {
+    connectionManager.releaseConnection(connection);
+    return Promise.resolve();
+  };
+
+  await sequelize.query('PRAGMA journal_mode = WAL');
+  await applyMigrations(sequelize, migrations);
+  await sequelize.query('PRAGMA cache_size = -32000');
+  // The shared connection only reads, so a write outside runWriteTransaction fails at once.
+  await sequelize.query('PRAGMA query_only = ON');
+
+  const writeMutex = new Mutex();
+
+  function selectRows<Row extends object>(sql: string, parameters?: SqlParameters): Promise<Row[]> {
+    return sequelize.query<Row>(sql, {
+      type: QueryTypes.SELECT,
+      bind: createBindings(sql, parameters),
+    });
+  }
+
+  return {
+    models: defineModels(sequelize),
+    runWriteTransaction: (callback) =>
+      transactionStorage.getStore()?.get('transaction')
+        ? callback()
+        : writeMutex.runExclusive(() => sequelize.transaction(callback)),
+    selectRows,
+    selectJson: async <Value>(sql: string, parameters?: SqlParameters) => {
+      const [row] = await selectRows<{ json: string }>(sql, parameters);
+      return JSON.parse(row?.json ?? 'null') as Value;
+    },
+    executeStatement: async (sql, parameters) => {
+      await sequelize.query(sql, { bind: createBindings(sql, parameters) });
+    },
+    close: () => writeMutex.runExclusive(() => sequelize.close()),
+  };
+}

@@ -1,0 +1,31 @@
+// Letters that Unicode decomposition does not reduce to a base letter.
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  æ: 'ae',
+  ð: 'd',
+  đ: 'd',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+  þ: 'th',
+  '&': ' and ',
+};
+
+/** Reduces `text` to lowercase words without accents or punctuation, separated by single spaces. */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]|['’‘`]/g, '')
+    .replace(/[æðđıłøœßþ&]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
+    .normalize('NFC')
+    .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')
+    .trim();
+}
+
+/** Orders by code unit, which suits ISO dates and normalized text and is faster than `localeCompare`. */
+export function compareText(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}

@@ -1,0 +1,18 @@
+export const PLANS = ['free', 'paid'] as const;
+export type Plan = (typeof PLANS)[number];
+
+export const THEMES = ['dark', 'light'] as const;
+export type Theme = (typeof THEMES)[number];
+
+export const FREE_ALERT_KINDS = ['release', 'did_you_watch'] as const;
+export const PAID_ALERT_KINDS = ['delay', 'tickets', 'trailer'] as const;
+
+/** The alert kinds that have a switch and, on the paid plan, their own hour. */
+export const SWITCHABLE_ALERT_KINDS = [...FREE_ALERT_KINDS, ...PAID_ALERT_KINDS] as const;
+export type SwitchableAlertKind = (typeof SWITCHABLE_ALERT_KINDS)[number];
+
+export const DIGEST_FREQUENCIES = ['off', 'weekly', 'monthly'] as const;
+export type DigestFrequency = (typeof DIGEST_FREQUENCIES)[number];
+
+export const FAMILY_CHANNELS = ['push', 'email', 'both', 'none'] as const;
+export type FamilyChannel = (typeof FAMILY_CHANNELS)[number];

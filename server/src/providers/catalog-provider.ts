@@ -1,0 +1,173 @@
+import type {
+  Category,
+  CreatorKind,
+  ItemLifecycle,
+  LinkKind,
+  ReleaseType,
+} from '../lib/catalog-enums.js';
+import type { PartialDate } from '../lib/partial-date.js';
+
+/** For example `{ source: 'imdb', type: 'title', id: 'tt5875444' }`. Entries that share one are the same. */
+export interface ExternalId {
+  source: string;
+  type: string;
+  id: string;
+}
+
+export interface ProviderRelease {
+  type: Exclude<ReleaseType, 'episode'>;
+  /** Null when the release is announced without a date. */
+  date: PartialDate | null;
+  /** ISO 3166-1 alpha-2 code; absent for a worldwide release. */
+  region?: string;
+  platform?: string;
+  season?: number;
+}
+
+export interface ProviderEpisode {
+  providerId: string;
+  season: number;
+  /** Null for a special. */
+  number: number | null;
+  title: string;
+  airDate: string | null;
+  /** Epoch milliseconds; null unless the provider knows the real air time. */
+  airsAt: number | null;
+}
+
+export interface ProviderLink {
+  kind: LinkKind;
+  name: string;
+  url: string;
+  /** ISO 3166-1 alpha-2 code; absent when the link applies everywhere. */
+  region?: string;
+  logoUrl?: string;
+}
+
+export interface ProviderTrailer {
+  name: string;
+  url: string;
+}
+
+export interface EventDetails {
+  venueName: string | null;
+  city: string | null;
+  latitude: number | null;
+  longitude: number | null;
+  /** `HH:mm` at the venue. */
+  localTime: string | null;
+  /** Epoch milliseconds. */
+  startsAt: number | null;
+  /** Epoch milliseconds. */
+  onSaleAt: number | null;
+}
+
+/**
+ * An item as one provider describes it. An absent field is unknown to this response and leaves the
+ * stored value unchanged; a search result therefore omits `releases` unless they are complete.
+ */
+export interface ProviderItem {
+  targetType: 'item';
+  category: Category;
+  externalIds: ExternalId[];
+  title: string;
+  /** Tells namesakes apart: authors, artist, network, platforms or "venue, city". */
+  subtitle?: string;
+  coverUrl?: string;
+  /** The item's page at the provider, for attribution. */
+  sourceUrl?: string;
+  year?: number;
+  genre?: string;
+  runtimeMinutes?: number;
+  /** Plain text. */
+  synopsis?: string;
+  /** ISO 639-1 code of a book that is known in one language only. */
+  language?: string;
+  lifecycle?: ItemLifecycle;
+  event?: EventDetails;
+  creators?: ProviderCreator[];
+  releases?: ProviderRelease[];
+  episodes?: ProviderEpisode[];
+  links?: ProviderLink[];
+  /** Newest first. */
+  trailers?: ProviderTrailer[];
+}
+
+export interface ProviderCreator {
+  targetType: 'creator';
+  kind: CreatorKind;
+  externalIds: ExternalId[];
+  name: string;
+  /** Tells namesakes apart, for example "Indie rock, Ireland". */
+  subtitle?: string;
+  imageUrl?: string;
+  sourceUrl?: string;
+  links?: ProviderLink[];
+}
+
+export type ProviderEntry = ProviderItem | ProviderCreator;
+
+export interface ProviderCreatorDetails {
+  creator: ProviderCreator;
+  /** Every original work or listed event, each with its `releases`; editions are already merged. */
+  items: ProviderItem[];
+}
+
+/** What a provider adds to an item whose details come from another provider. */
+export type ProviderItemExtras = Pick<ProviderItem, 'externalIds' | 'links' | 'trailers'>;
+
+export type ItemReference = Pick<ProviderItem, 'category' | 'externalIds' | 'title'>;
+export type CreatorReference = Pick<ProviderCreator, 'kind' | 'externalIds' | 'name'>;
+
+export interface ProviderRequestOptions {
+  /** `interactive` requests go ahead of queued `background` requests. */
+  priority: 'interactive' | 'background';
+  signal?: AbortSignal;
+}
+
+export interface ProviderSearchOptions extends ProviderRequestOptions {
+  region: string;
+  language: string;
+}
+
+/** `aliases` holds other ids of the same title, to be resolved by the other providers. */
+export type ExternalIdResolution =
+  | { kind: 'entry'; entry: ProviderEntry }
+  | { kind: 'aliases'; externalIds: ExternalId[]; title?: string };
+
+export interface ProviderCredit {
+  name: string;
+  url: string;
+  notice: string;
+}
+
+/** Thrown by `fetchItem` and `fetchCreator` when the provider answers 404 for one of its own ids. */
+export class ProviderNotFoundError extends Error {}
+
+/**
+ * One outside catalog. A method rejects when the provider fails and never reports a failure as an
+ * empty result. It resolves to null when the reference or id is not one that this provider knows.
+ */
+export interface CatalogProvider {
+  readonly name: string;
+  /** The categories that `search` covers. */
+  readonly categories: readonly Category[];
+  readonly credits: readonly ProviderCredit[];
+  /** Returns matches in the provider's order of relevance. */
+  search(query: string, options: ProviderSearchOptions): Promise<ProviderEntry[]>;
+  resolveExternalId(
+    externalId: ExternalId,
+    options: ProviderSearchOptions,
+  ): Promise<ExternalIdResolution | null>;
+  fetchItem(item: ItemReference, options: ProviderRequestOptions): Promise<ProviderItem | null>;
+  fetchItemExtras?(
+    item: ItemReference,
+    options: ProviderRequestOptions,
+  ): Promise<ProviderItemExtras | null>;
+  fetchCreator?(
+    creator: CreatorReference,
+    options: ProviderRequestOptions,
+  ): Promise<ProviderCreatorDetails | null>;
+  /** Returns upcoming items, most popular first. */
+  listPopularItems?(today: string, options: ProviderRequestOptions): Promise<ProviderItem[]>;
+}
