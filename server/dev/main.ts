@@ -1,0 +1,45 @@
+import cors from 'cors';
+import express from 'express';
+
+import { createApp } from '../src/app.js';
+import { readConfig } from '../src/config.js';
+import type { AppContext } from '../src/context.js';
+import { openDatabase } from '../src/database/database.js';
+import { API_BASE_PATH } from '../src/http/api-router.js';
+import { jobs } from '../src/jobs/index.js';
+import { createJobRunner } from '../src/jobs/job-runner.js';
+import { createLogger } from '../src/logger.js';
+import { createSmtpTransport } from '../src/mail/transport.js';
+import { startServer } from '../src/serve.js';
+import { AdjustableClock } from './adjustable-clock.js';
+import { createClockRoutes } from './clock-routes.js';
+import { startMailInbox } from './mail-inbox.js';
+import { createMailRoutes } from './mail-routes.js';
+import { getDevEnvironment } from './settings.js';
+
+const port = Number(process.env.PORT ?? 3000);
+const inbox = await startMailInbox();
+const environment = getDevEnvironment(port, inbox.smtpUrl);
+const config = readConfig(environment);
+const clock = new AdjustableClock();
+const context: AppContext = {
+  config,
+  clock,
+  logger: createLogger(config.logLevel),
+  mailTransport: createSmtpTransport(config),
+  catalogProviders: [],
+  database: await openDatabase(config.databasePath),
+};
+const jobRunner = createJobRunner(context, jobs);
+
+// The browser preview has its own origin, which only the dev entry allows.
+const app = express().use(cors());
+app.use('/dev', express.json());
+app.use('/dev', createClockRoutes(clock, jobRunner));
+app.use('/dev', createMailRoutes(inbox));
+app.use(createApp(context));
+
+await startServer(app, jobRunner, context);
+console.log(`Morrow API:        ${config.publicUrl}${API_BASE_PATH}`);
+console.log(`Morrow website:    ${config.publicUrl}`);
+console.log(`Morrow mail inbox: ${config.publicUrl}/dev/mail`);

@@ -1,0 +1,35 @@
+import compression from 'compression';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+
+import type { AppContext } from './context.js';
+import { API_BASE_PATH, createApiRouter } from './http/api-router.js';
+import { createErrorHandler } from './http/error-handler.js';
+import { createIpRateLimit } from './http/rate-limit.js';
+import { createRequestLog } from './http/request-log.js';
+import { HOUR_MS, MINUTE_MS } from './lib/time.js';
+import { routes } from './routes.js';
+
+export function createApp(context: AppContext): Express {
+  const { config, logger } = context;
+  const app = express();
+  app.set('trust proxy', config.trustedProxyCount);
+  app.set('etag', false);
+
+  app.get('/health', (_request, response) => response.json({ status: 'ok' }));
+  app.use(createRequestLog(logger), helmet(), compression());
+  app.use(createIpRateLimit(config.requestsPerMinute, MINUTE_MS));
+  app.post(
+    `${API_BASE_PATH}/auth/sign-in-links`,
+    createIpRateLimit(config.signInLinksPerHour, HOUR_MS),
+  );
+
+  app.use(
+    API_BASE_PATH,
+    createApiRouter(context, routes),
+    createErrorHandler(logger, ({ status, code, message }, response) =>
+      response.status(status).json({ code, message }),
+    ),
+  );
+  return app;
+}

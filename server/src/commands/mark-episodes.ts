@@ -1,0 +1,22 @@
+import type { AppContext } from '../context.js';
+import type { Viewer } from '../lib/viewer.js';
+import type { EpisodeMarksMutation } from '../modules/progress/schemas.js';
+import { selectMarkableEpisodeIds, writeEpisodeMarks } from '../modules/progress/service.js';
+import { resetNextAlertAt } from '../modules/users/service.js';
+import { applyMutation } from './apply-mutation.js';
+
+export function markEpisodes(
+  context: AppContext,
+  viewer: Viewer,
+  itemId: string,
+  mutation: EpisodeMarksMutation,
+): Promise<void> {
+  const { database } = context;
+  const { userId } = viewer;
+  return applyMutation(context, userId, mutation, async (updatedAt) => {
+    const write = { userId, itemId, isDone: mutation.isDone, updatedAt };
+    const episodeIds = await selectMarkableEpisodeIds(database, viewer, write, mutation.episodeIds);
+    await writeEpisodeMarks(database, write, episodeIds);
+    await resetNextAlertAt(database, [userId]);
+  });
+}

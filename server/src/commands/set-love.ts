@@ -1,0 +1,18 @@
+import type { AppContext } from '../context.js';
+import { getItem } from '../modules/items/queries.js';
+import type { LoveMutation } from '../modules/progress/schemas.js';
+import { writeLove } from '../modules/progress/service.js';
+import { applyMutation } from './apply-mutation.js';
+
+export function setLove(
+  context: AppContext,
+  userId: string,
+  itemId: string,
+  mutation: LoveMutation,
+): Promise<void> {
+  const { database } = context;
+  return applyMutation(context, userId, mutation, async (updatedAt) => {
+    const item = await getItem(database, itemId);
+    await writeLove(database, { userId, itemId: item.id, isLoved: mutation.isLoved, updatedAt });
+  });
+}

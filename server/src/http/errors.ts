@@ -1,0 +1,35 @@
+export const ERROR_STATUSES = {
+  invalid_request: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  not_found: 404,
+  payload_too_large: 413,
+  rate_limited: 429,
+  internal_error: 500,
+
+  sign_in_link_invalid: 401,
+  mail_unavailable: 503,
+
+  follow_limit_reached: 403,
+  paid_plan_required: 403,
+  episode_not_aired: 409,
+
+  link_unsupported: 422,
+  search_unavailable: 503,
+  event_location_limit_reached: 403,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+/** A refusal with a stable `code`. `message` is for developers; clients map `code` to their own text. */
+export class HttpError extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+  ) {
+    super(message);
+    this.status = ERROR_STATUSES[code];
+  }
+}

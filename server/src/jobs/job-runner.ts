@@ -1,0 +1,54 @@
+import { Mutex } from 'async-mutex';
+
+import type { AppContext } from '../context.js';
+
+/** Recurring work. `run` finds what is due from the database and the clock, so it can always repeat. */
+export interface Job {
+  name: string;
+  intervalMs: number;
+  /** `signal` aborts at shutdown; a long job checks it between batches. */
+  run(context: AppContext, signal: AbortSignal): Promise<void>;
+}
+
+export interface JobRunner {
+  /** Runs each job now and then at its interval, independently of the other jobs. */
+  start(): void;
+  /** Runs every job once, in order, each after any run of it that is in progress. */
+  runAllJobs(): Promise<void>;
+  /** Resolves when no job is running. */
+  stop(): Promise<void>;
+}
+
+export function createJobRunner(context: AppContext, jobs: Job[]): JobRunner {
+  const shutdown = new AbortController();
+  const entries = jobs.map((job) => ({ job, mutex: new Mutex() }));
+  const timers: NodeJS.Timeout[] = [];
+
+  async function runJob(job: Job, mutex: Mutex): Promise<void> {
+    try {
+      await mutex.runExclusive(() => job.run(context, shutdown.signal));
+    } catch (error) {
+      context.logger.error({ err: error, job: job.name }, 'Job failed');
+    }
+  }
+
+  return {
+    start() {
+      for (const { job, mutex } of entries) {
+        const runUnlessBusy = (): void => {
+          if (!mutex.isLocked()) void runJob(job, mutex);
+        };
+        runUnlessBusy();
+        timers.push(setInterval(runUnlessBusy, job.intervalMs));
+      }
+    },
+    async runAllJobs() {
+      for (const { job, mutex } of entries) await runJob(job, mutex);
+    },
+    async stop() {
+      timers.forEach(clearInterval);
+      shutdown.abort();
+      await Promise.all(entries.map(({ mutex }) => mutex.waitForUnlock()));
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import { createApp } from './app.js';
+import { readConfig } from './config.js';
+import type { AppContext } from './context.js';
+import { openDatabase } from './database/database.js';
+import { jobs } from './jobs/index.js';
+import { createJobRunner } from './jobs/job-runner.js';
+import { systemClock } from './lib/clock.js';
+import { createLogger } from './logger.js';
+import { createSmtpTransport } from './mail/transport.js';
+import { startServer } from './serve.js';
+
+const config = readConfig(process.env);
+const context: AppContext = {
+  config,
+  clock: systemClock,
+  logger: createLogger(config.logLevel),
+  mailTransport: createSmtpTransport(config),
+  catalogProviders: [],
+  database: await openDatabase(config.databasePath),
+};
+
+await startServer(createApp(context), createJobRunner(context, jobs), context);
+context.logger.info({ port: config.port }, 'Server listening');

@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+
+import {
+  buildMutation,
+  createFollowedItem,
+  createItem,
+  createUser,
+  followTarget,
+} from '../../../test/factories.js';
+import { startTestServer } from '../../../test/test-server.js';
+
+async function getItemDetails(user, item) {
+  return (await user.api.get(`/items/${item.id}`)).body;
+}
+
+function createItems(server, itemCount) {
+  return Promise.all(Array.from({ length: itemCount }, () => createItem(server)));
+}
+
+describe('follow limit', () => {
+  it('ends 30 concurrent follows on the free plan at 25', async () => {
+    const server = await startTestServer();
+    const user = await createUser(server);
+    const items = await createItems(server, 30);
+
+    const responses = await Promise.all(items.map((item) => followTarget(user, item)));
+
+    expect(responses.filter(({ body }) => body.code === 'follow_limit_reached')).toHaveLength(5);
+    expect((await user.api.get('/me')).body.followCount).toBe(25);
+  });
+
+  it('does not limit the paid plan', async () => {
+    const server = await startTestServer();
+    const user = await createUser(server, { plan: 'paid' });
+
+    for (const item of await createItems(server, 26)) await followTarget(user, item);
+
+    expect((await user.api.get('/me')).body.followCount).toBe(26);
+  });
+});
+
+describe('last write wins', () => {
+  it('keeps an unfollow over an earlier follow that arrives later', async () => {
+    const server = await startTestServer();
+    const user = await createUser(server);
+    const item = await createItem(server);
+
+    await followTarget(user, item, { isFollowed: false, updatedAt: '2027-02-01T11:00:00Z' });
+    await followTarget(user, item, { updatedAt: '2027-02-01T10:00:00Z' });
+
+    expect((await getItemDetails(user, item)).isFollowed).toBe(false);
+  });
+
+  it('clamps a future updatedAt to the server time', async () => {
+    const server = await startTestServer();
+    const user = await createUser(server);
+    const item = await createItem(server);
+
+    await followTarget(user, item, { updatedAt: '2030-01-01T00:00:00Z' });
+    await followTarget(user, item, { isFollowed: false });
+
+    expect((await getItemDetails(user, item)).isFollowed).toBe(false);
+  });
+
+  it('ignores a replayed mutationId', async () => {
+    const server = await startTestServer();
+    const user = await createUser(server);
+    const item = await createItem(server);
+    await followTarget(user, item, { mutationId: 'first' });
+    await followTarget(user, item, { isFollowed: false });
+
+    await followTarget(user, item, { mutationId: 'first' });
+
+    expect((await getItemDetails(user, item)).isFollowed).toBe(false);
+  });
+});
+
+describe('follow options', () => {
+  it('changes one option without resetting the other', async () => {
+    const user = await createUser(await startTestServer());
+    const item = await createFollowedItem(user);
+
+    await user.api.patch(`/follows/item/${item.id}`).send(buildMutation(user, { isMuted: true }));
+    await user.api.patch(`/follows/item/${item.id}`).send(buildMutation(user, { isPrivate: true }));
+
+    expect(await getItemDetails(user, item)).toMatchObject({ isMuted: true, isPrivate: true });
+  });
+
+  it('keeps a title private after an unfollow', async () => {
+    const user = await createUser(await startTestServer());
+    const item = await createFollowedItem(user);
+    await user.api.patch(`/follows/item/${item.id}`).send(buildMutation(user, { isPrivate: true }));
+
+    await followTarget(user, item, { isFollowed: false });
+
+    expect((await getItemDetails(user, item)).isPrivate).toBe(true);
+  });
+});
+
+it('refuses to follow an unknown id', async () => {
+  const user = await createUser(await startTestServer());
+
+  const response = await followTarget(user, { targetType: 'creator', id: randomUUID() });
+
+  expect(response.body.code).toBe('not_found');
+});

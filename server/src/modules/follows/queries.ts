@@ -1,0 +1,20 @@
+import type { Database } from '../../database/database.js';
+import type { FollowOptions, FollowTarget } from './schemas.js';
+
+export function countFollows(database: Database, userId: string): Promise<number> {
+  return database.selectJson(
+    'SELECT count(*) AS json FROM follows WHERE user_id = $userId AND is_followed',
+    { userId },
+  );
+}
+
+export async function getFollowOptions(
+  database: Database,
+  userId: string,
+  target: FollowTarget,
+): Promise<FollowOptions> {
+  const follow = await database.models.Follow.findOne({
+    where: { userId, targetType: target.targetType, targetId: target.id },
+  });
+  return { isMuted: follow?.isMuted ?? false, isPrivate: follow?.isPrivate ?? false };
+}

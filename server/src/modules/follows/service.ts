@@ -1,0 +1,60 @@
+import type { AppContext } from '../../context.js';
+import type { Database } from '../../database/database.js';
+import { HttpError } from '../../http/errors.js';
+import { getFollowLimit } from '../users/policy.js';
+import { getUser } from '../users/queries.js';
+import { countFollows } from './queries.js';
+import type { FollowTarget } from './schemas.js';
+
+export interface FollowWrite {
+  userId: string;
+  target: FollowTarget;
+  isFollowed: boolean;
+  updatedAt: number;
+}
+
+async function assertTargetExists(
+  { models }: Database,
+  { targetType, id }: FollowTarget,
+): Promise<void> {
+  const where = { id };
+  const rowCount = await (targetType === 'item'
+    ? models.Item.count({ where })
+    : models.Creator.count({ where }));
+  if (rowCount === 0) throw new HttpError('not_found', `No ${targetType} has id ${id}`);
+}
+
+export async function isFollowLimitReached(database: Database, userId: string): Promise<boolean> {
+  const followLimit = getFollowLimit(await getUser(database, userId));
+  return followLimit !== null && (await countFollows(database, userId)) >= followLimit;
+}
+
+/** Stores `write` unless a later one is stored. Returns whether `isFollowed` changed. */
+export async function writeFollow(
+  { database, clock }: AppContext,
+  write: FollowWrite,
+): Promise<boolean> {
+  const { userId, target, isFollowed, updatedAt } = write;
+  const key = { userId, targetType: target.targetType, targetId: target.id };
+  const storedFollow = await database.models.Follow.findOne({ where: key });
+  if (!storedFollow) await assertTargetExists(database, target);
+  if (storedFollow && storedFollow.updatedAt > updatedAt) return false;
+
+  if (storedFollow?.isFollowed === isFollowed) {
+    await storedFollow.update({ updatedAt });
+    return false;
+  }
+  if (isFollowed && (await isFollowLimitReached(database, userId))) {
+    throw new HttpError('follow_limit_reached', 'followCount has reached the limit of plan "free"');
+  }
+  // isPrivate outlives an unfollow, so that the title's marks and love stay hidden from friends.
+  await database.models.Follow.upsert({
+    ...key,
+    isFollowed,
+    isMuted: false,
+    isPrivate: storedFollow?.isPrivate ?? false,
+    followedAt: clock.getNow(),
+    updatedAt,
+  });
+  return isFollowed || storedFollow !== null;
+}

@@ -1,0 +1,54 @@
+import { createJsonBooleanSql } from '../../database/sql.js';
+import type { TargetType } from '../../lib/catalog-enums.js';
+import { FREE_EVENT_RADIUS_KM } from '../../lib/plan-limits.js';
+
+const EARTH_DIAMETER_KM = 12_742;
+
+/** The haversine distance between the outer `items` row and the outer `event_locations` row. */
+export const EVENT_DISTANCE_KM_SQL = `(${EARTH_DIAMETER_KM} * asin(sqrt(
+  pow(sin(radians(items.latitude - event_locations.latitude) / 2), 2) +
+  cos(radians(items.latitude)) * cos(radians(event_locations.latitude)) *
+  pow(sin(radians(items.longitude - event_locations.longitude) / 2), 2))))`;
+
+/** The radius that the plan of the outer `users` row gives an `event_locations` row; NULL if inactive. */
+export const ACTIVE_RADIUS_KM_SQL = `(CASE
+  WHEN users.plan = 'paid' THEN event_locations.radius_km
+  WHEN event_locations.position =
+    (SELECT min(position) FROM event_locations AS other WHERE other.user_id = users.id)
+  THEN ${FREE_EVENT_RADIUS_KM} END)`;
+
+/** `FROM` and `WHERE` for the active locations of the outer `users` row that contain the outer `items` row. */
+export const FROM_NEARBY_LOCATIONS_SQL = `FROM event_locations
+  WHERE event_locations.user_id = users.id AND ${EVENT_DISTANCE_KM_SQL} <= ${ACTIVE_RADIUS_KM_SQL}`;
+
+/** Whether a creator's work (`items`) concerns a user (`users`): a nearby event, or in their language. */
+export const IS_RELEVANT_WORK_SQL = `(CASE items.category
+  WHEN 'event' THEN EXISTS (SELECT 1 ${FROM_NEARBY_LOCATIONS_SQL})
+  ELSE items.language IS NULL OR items.language = users.language END)`;
+
+/**
+ * Selects `user_id`, `item_id`, `is_direct`, `is_muted` and `followed_at`: one row for each follow
+ * that leads to an item, directly or through a creator. `conditionSql` filters on `follows`.
+ */
+export function createTrackedItemsSql(conditionSql = 'follows.user_id = $userId'): string {
+  return `
+    SELECT follows.user_id, follows.target_id AS item_id, 1 AS is_direct, follows.is_muted,
+      follows.followed_at
+    FROM follows
+    WHERE ${conditionSql} AND follows.target_type = 'item' AND follows.is_followed
+    UNION ALL
+    SELECT follows.user_id, items.id, 0, follows.is_muted, follows.followed_at
+    FROM follows
+    JOIN users ON users.id = follows.user_id
+    JOIN creator_items ON creator_items.creator_id = follows.target_id
+    JOIN items ON items.id = creator_items.item_id
+    WHERE ${conditionSql} AND follows.target_type = 'creator' AND follows.is_followed
+      AND ${IS_RELEVANT_WORK_SQL}`;
+}
+
+/** JSON true or false: whether `$userId` follows the target with the id `targetIdSql`. */
+export function createIsFollowedJsonSql(targetType: TargetType, targetIdSql: string): string {
+  return createJsonBooleanSql(`EXISTS (
+    SELECT 1 FROM follows WHERE user_id = $userId AND target_type = '${targetType}'
+      AND target_id = ${targetIdSql} AND is_followed)`);
+}

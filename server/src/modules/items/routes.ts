@@ -1,0 +1,16 @@
+import { defineRoute, type Route } from '../../http/route.js';
+import { idParamsSchema } from '../../http/schemas.js';
+import { getItemDetails } from './details-queries.js';
+import { itemDetailsSchema } from './schemas.js';
+
+export const itemRoutes: Route[] = [
+  defineRoute({
+    operationId: 'getItem',
+    summary: 'Get an item with its dates, links, episodes and the user’s progress',
+    method: 'get',
+    path: '/items/{id}',
+    params: idParamsSchema,
+    response: itemDetailsSchema,
+    handle: ({ context, viewer, params }) => getItemDetails(context.database, viewer, params.id),
+  }),
+];

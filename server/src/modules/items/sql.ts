@@ -1,0 +1,16 @@
+import { createIsFollowedJsonSql } from '../follows/sql.js';
+import { SCHEDULE_SOURCE_FIELDS_SQL } from '../releases/sql.js';
+
+/** The outer `items` row as an `ItemLabel`. */
+export const ITEM_LABEL_JSON_SQL = `json_object('id', items.id, 'category', items.category,
+  'title', items.title, 'subtitle', items.subtitle, 'coverUrl', items.cover_url)`;
+
+/** The outer `items` row as an `ItemSummarySource`; bind `getViewerParameters`. */
+export const ITEM_SUMMARY_SOURCE_JSON_SQL = `json_object(${SCHEDULE_SOURCE_FIELDS_SQL},
+  'title', items.title, 'subtitle', items.subtitle, 'coverUrl', items.cover_url, 'year', items.year,
+  'isFollowed', ${createIsFollowedJsonSql('item', 'items.id')})`;
+
+/** The outer `creators` row as a `CreatorSummary` for `$userId`. */
+export const CREATOR_SUMMARY_JSON_SQL = `json_object('id', creators.id, 'kind', creators.kind,
+  'name', creators.name, 'subtitle', creators.subtitle, 'imageUrl', creators.image_url,
+  'isFollowed', ${createIsFollowedJsonSql('creator', 'creators.id')})`;

@@ -1,0 +1,80 @@
+import type { Database } from '../../database/database.js';
+import { createJsonBooleanSql } from '../../database/sql.js';
+import type { TargetType } from '../../lib/catalog-enums.js';
+import type { Viewer } from '../../lib/viewer.js';
+import { IS_RELEVANT_WORK_SQL } from '../follows/sql.js';
+import { createItemSummary, type ItemSummarySource } from '../items/queries.js';
+import type { ItemSummary } from '../items/schemas.js';
+import { CREATOR_SUMMARY_JSON_SQL, ITEM_SUMMARY_SOURCE_JSON_SQL } from '../items/sql.js';
+import { PROGRESS_JSON_SQL } from '../progress/sql.js';
+import { compareByDate } from '../releases/release.js';
+import { getViewerParameters } from '../releases/sql.js';
+import type { ListRow } from './order.js';
+import type { MyListCreatorEntry, MyListItemEntry } from './schemas.js';
+import { FROM_FOLLOW_TARGETS_SQL } from './sql.js';
+
+type ItemEntryRow = Omit<MyListItemEntry, 'group' | 'item'> & { item: ItemSummarySource };
+type CreatorEntryRow = Omit<MyListCreatorEntry, 'group' | 'nextItem'> & {
+  works: ItemSummarySource[];
+};
+
+const FOLLOW_FIELDS_SQL = `'targetType', follows.target_type,
+  'isMuted', ${createJsonBooleanSql('follows.is_muted')},
+  'isPrivate', ${createJsonBooleanSql('follows.is_private')}`;
+
+const TARGET_FIELDS_SQL: Record<TargetType, string> = {
+  item: `'item', ${ITEM_SUMMARY_SOURCE_JSON_SQL}, 'progress', ${PROGRESS_JSON_SQL}`,
+  creator: `'creator', ${CREATOR_SUMMARY_JSON_SQL},
+    'works', (
+      SELECT json_group_array(${ITEM_SUMMARY_SOURCE_JSON_SQL})
+      FROM creator_items JOIN items ON items.id = creator_items.item_id JOIN users ON users.id = $userId
+      WHERE creator_items.creator_id = creators.id AND ${IS_RELEVANT_WORK_SQL}
+        AND EXISTS (SELECT 1 FROM releases WHERE releases.item_id = items.id AND date >= $today))`,
+};
+
+async function selectEntryRows(
+  database: Database,
+  viewer: Viewer,
+  rows: ListRow[],
+  targetType: TargetType,
+): Promise<Record<string, ItemEntryRow | CreatorEntryRow>> {
+  const targetIds = rows.filter((row) => row.targetType === targetType).map((row) => row.id);
+  if (targetIds.length === 0) return {};
+  return database.selectJson(
+    `SELECT json_group_object(follows.target_id,
+       json_object(${FOLLOW_FIELDS_SQL}, ${TARGET_FIELDS_SQL[targetType]})) AS json
+     ${FROM_FOLLOW_TARGETS_SQL}
+     WHERE follows.user_id = $userId AND follows.target_type = $targetType
+       AND follows.target_id IN (SELECT value FROM json_each($targetIds))`,
+    { ...getViewerParameters(viewer), targetType, targetIds },
+  );
+}
+
+function findNextItem(works: ItemSummarySource[], viewer: Viewer): ItemSummary | null {
+  const [soonest] = works
+    .map((work) => createItemSummary(work, viewer))
+    .map((item) => ({ item, date: item.nextRelease?.date ?? null }))
+    .sort(compareByDate);
+  return soonest?.date ? soonest.item : null;
+}
+
+/** Loads the display data and the viewer's progress for one page of `rows`. */
+export async function listEntries(
+  database: Database,
+  viewer: Viewer,
+  rows: ListRow[],
+): Promise<(MyListItemEntry | MyListCreatorEntry)[]> {
+  const entryRowsById = {
+    ...(await selectEntryRows(database, viewer, rows, 'item')),
+    ...(await selectEntryRows(database, viewer, rows, 'creator')),
+  };
+  return rows.flatMap(({ id, group }) => {
+    const entryRow = entryRowsById[id];
+    if (!entryRow) return [];
+    if (entryRow.targetType === 'item') {
+      return { ...entryRow, group, item: createItemSummary(entryRow.item, viewer) };
+    }
+    const { works, ...entry } = entryRow;
+    return { ...entry, group, nextItem: findNextItem(works, viewer) };
+  });
+}

@@ -1,0 +1,99 @@
+import type { Database } from '../../database/database.js';
+import type { Item } from '../../database/models/catalog.js';
+import { groupBy } from '../../lib/collections.js';
+import { addDays } from '../../lib/time.js';
+import type { Viewer } from '../../lib/viewer.js';
+import { getRegionalReleases, type ReleaseSource } from './regional-releases.js';
+import { compareByDate, createEpisodeRelease, isWithdrawn, localizeAirTime } from './release.js';
+import type { Release } from './schemas.js';
+import {
+  FROM_REGULAR_EPISODES_SQL,
+  MAX_AIR_DATE_SHIFT_DAYS,
+  RELEASE_SOURCE_FIELDS_SQL,
+} from './sql.js';
+
+/** Both ends are included. */
+export interface DateRange {
+  startDate: string;
+  endDate: string;
+}
+
+export interface CalendarEpisode {
+  id: string;
+  season: number;
+  number: number;
+  title: string;
+  airDate: string;
+  airsAt: number | null;
+}
+
+/** A release on an exact local day. A show has one per day, however many episodes air. */
+export interface CalendarEntry {
+  item: Pick<Item, 'id' | 'category' | 'title' | 'subtitle' | 'coverUrl'>;
+  release: Release;
+  /** The local day. */
+  date: string;
+  /** The provider's date, which unlike `date` is the same in every time zone. */
+  providerDate: string;
+  /** In viewing order; empty unless `release.type` is `episode`. */
+  episodes: CalendarEpisode[];
+}
+
+type CalendarLocale = Pick<Viewer, 'region' | 'timeZone'>;
+type CalendarSource = ReleaseSource &
+  CalendarEntry['item'] &
+  Pick<Item, 'lifecycle'> &
+  Pick<CalendarEntry, 'episodes'>;
+
+function createCalendarEntries(
+  source: CalendarSource,
+  { region, timeZone }: CalendarLocale,
+): CalendarEntry[] {
+  const { id, category, title, subtitle, coverUrl } = source;
+  const item = { id, category, title, subtitle, coverUrl };
+  const entries: CalendarEntry[] = [];
+
+  const episodesByDate = groupBy(
+    source.episodes,
+    (episode) => localizeAirTime(episode, timeZone).date ?? episode.airDate,
+  );
+  for (const [date, episodes] of episodesByDate) {
+    const release = createEpisodeRelease({ ...episodes[0], count: episodes.length }, timeZone);
+    entries.push({ item, release, date, providerDate: episodes[0].airDate, episodes });
+  }
+  for (const release of getRegionalReleases(source, region)) {
+    if (release.date === null || release.datePrecision !== 'day') continue;
+    entries.push({ item, release, date: release.date, providerDate: release.date, episodes: [] });
+  }
+  return entries;
+}
+
+/** Returns every exactly dated release of `itemIds` within `range`, in date order. */
+export async function listCalendarEntries(
+  database: Database,
+  itemIds: string[],
+  locale: CalendarLocale,
+  { startDate, endDate }: DateRange,
+): Promise<CalendarEntry[]> {
+  const sources = await database.selectJson<CalendarSource[]>(
+    `SELECT json_group_array(json_object(${RELEASE_SOURCE_FIELDS_SQL},
+       'title', items.title, 'subtitle', items.subtitle, 'coverUrl', items.cover_url,
+       'episodes', (
+         SELECT json_group_array(json_object('id', episodes.id, 'season', season, 'number', number,
+           'title', episodes.title, 'airDate', air_date, 'airsAt', airs_at) ORDER BY season, number)
+         ${FROM_REGULAR_EPISODES_SQL} AND air_date BETWEEN $minAirDate AND $maxAirDate)
+     )) AS json
+     FROM items WHERE items.id IN (SELECT value FROM json_each($itemIds))`,
+    {
+      itemIds,
+      region: locale.region,
+      minAirDate: addDays(startDate, -MAX_AIR_DATE_SHIFT_DAYS),
+      maxAirDate: addDays(endDate, MAX_AIR_DATE_SHIFT_DAYS),
+    },
+  );
+  return sources
+    .filter((source) => !isWithdrawn(source))
+    .flatMap((source) => createCalendarEntries(source, locale))
+    .filter(({ date }) => date >= startDate && date <= endDate)
+    .sort(compareByDate);
+}

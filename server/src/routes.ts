@@ -1,0 +1,18 @@
+import type { Route } from './http/route.js';
+import { authRoutes } from './modules/auth/routes.js';
+import { briefRoutes } from './modules/brief/routes.js';
+import { followRoutes } from './modules/follows/routes.js';
+import { itemRoutes } from './modules/items/routes.js';
+import { myListRoutes } from './modules/my-list/routes.js';
+import { progressRoutes } from './modules/progress/routes.js';
+import { userRoutes } from './modules/users/routes.js';
+
+export const routes: Route[] = [
+  ...authRoutes,
+  ...briefRoutes,
+  ...followRoutes,
+  ...itemRoutes,
+  ...myListRoutes,
+  ...progressRoutes,
+  ...userRoutes,
+];

@@ -1,0 +1,82 @@
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import supertest from 'supertest';
+import { onTestFinished } from 'vitest';
+
+import { createApp } from '../src/app.js';
+import { readConfig } from '../src/config.js';
+import type { AppContext } from '../src/context.js';
+import { openDatabase } from '../src/database/database.js';
+import { API_BASE_PATH } from '../src/http/api-router.js';
+import { jobs } from '../src/jobs/index.js';
+import { createJobRunner } from '../src/jobs/job-runner.js';
+import { createLogger } from '../src/logger.js';
+import type { MailMessage } from '../src/mail/transport.js';
+
+/** A Monday. */
+const DEFAULT_NOW = '2027-02-01T12:00:00Z';
+
+interface TestServerOptions extends Partial<AppContext> {
+  now?: string;
+  settings?: Record<string, string>;
+}
+
+/** Serves the app on a migrated temporary database, with a stopped clock, until the test ends. */
+export async function startTestServer({
+  now = DEFAULT_NOW,
+  settings,
+  ...dependencies
+}: TestServerOptions = {}) {
+  const directory = mkdtempSync(path.join(tmpdir(), 'morrow-test-'));
+  const config = readConfig({
+    DATABASE_PATH: path.join(directory, 'test.sqlite'),
+    PUBLIC_URL: 'https://morrow.example',
+    SMTP_URL: 'smtp://127.0.0.1',
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
+    ...settings,
+  });
+  const sentMail: MailMessage[] = [];
+  let currentInstant = Date.parse(now);
+  const context: AppContext = {
+    config,
+    clock: { getNow: () => currentInstant },
+    logger: createLogger(config.logLevel),
+    mailTransport: { sendMail: async (message) => sentMail.push(message) },
+    catalogProviders: [],
+    database: await openDatabase(config.databasePath),
+    ...dependencies,
+  };
+
+  const httpServer = createApp(context).listen(0, '127.0.0.1');
+  await once(httpServer, 'listening');
+  const origin = `http://127.0.0.1:${httpServer.address().port}`;
+  onTestFinished(async () => {
+    httpServer.close().closeAllConnections();
+    await context.database.close();
+    rmSync(directory, { recursive: true });
+  });
+
+  return {
+    context,
+    origin,
+    /** Oldest first. */
+    sentMail,
+    /** Paths are relative to `/api/v1`. */
+    createApiClient: (sessionToken?: string) => {
+      const client = supertest.agent(`${origin}${API_BASE_PATH}`);
+      return sessionToken ? client.auth(sessionToken, { type: 'bearer' }) : client;
+    },
+    setNow: (instant: string) => {
+      currentInstant = Date.parse(instant);
+    },
+    /** Sets the clock and runs every job once, as a restarted server would. */
+    runJobsAt: async (instant: string) => {
+      currentInstant = Date.parse(instant);
+      await createJobRunner(context, jobs).runAllJobs();
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
