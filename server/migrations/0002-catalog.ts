@@ -28,6 +28,7 @@ export const catalogMigration: Migration = {
       source_url TEXT,
       synopsis TEXT
     )`,
+    'CREATE INDEX items_on_sale_at ON items (on_sale_at) WHERE on_sale_at IS NOT NULL',
     `CREATE TABLE creators (
       id TEXT PRIMARY KEY,
       kind TEXT NOT NULL CHECK (kind IN ('author', 'artist', 'performer')),
@@ -43,6 +44,7 @@ export const catalogMigration: Migration = {
     `CREATE TABLE creator_items (
       creator_id TEXT NOT NULL REFERENCES creators (id) ON DELETE CASCADE,
       item_id TEXT NOT NULL REFERENCES items (id) ON DELETE CASCADE,
+      is_listed INTEGER NOT NULL DEFAULT 0,
       PRIMARY KEY (creator_id, item_id)
     ) WITHOUT ROWID`,
     'CREATE INDEX creator_items_item_id ON creator_items (item_id)',

@@ -15,6 +15,7 @@ import {
   createUuidKey,
   type ModelOf,
 } from '../define-model.js';
+import { defineCatalogSyncModels, type CatalogSyncModels } from './catalog-sync.js';
 
 export interface Item {
   id: string;
@@ -59,6 +60,8 @@ export interface Creator {
 interface CreatorItem {
   creatorId: string;
   itemId: string;
+  /** Whether the creator's own listing has named the item, rather than only a search result. */
+  isListed: boolean;
 }
 
 export interface StoredRelease {
@@ -109,10 +112,10 @@ interface Trailer {
   url: string;
 }
 
-export interface CatalogModels {
+export interface CatalogModels extends CatalogSyncModels {
   Item: ModelOf<Item, 'id' | 'lifecycle'>;
   Creator: ModelOf<Creator, 'id'>;
-  CreatorItem: ModelOf<CreatorItem>;
+  CreatorItem: ModelOf<CreatorItem, 'isListed'>;
   Release: ModelOf<StoredRelease, 'id'>;
   Episode: ModelOf<Episode, 'id'>;
   CatalogLink: ModelOf<CatalogLink, 'id'>;
@@ -121,6 +124,7 @@ export interface CatalogModels {
 
 export function defineCatalogModels(sequelize: Sequelize): CatalogModels {
   return {
+    ...defineCatalogSyncModels(sequelize),
     Item: sequelize.define('items', {
       id: createUuidKey(),
       category: DataTypes.TEXT,
@@ -161,6 +165,7 @@ export function defineCatalogModels(sequelize: Sequelize): CatalogModels {
     CreatorItem: sequelize.define('creator_items', {
       creatorId: createTextKey(),
       itemId: createTextKey(),
+      isListed: createDefaultedColumn(DataTypes.BOOLEAN, false),
     }),
     Release: sequelize.define('releases', {
       id: createSerialKey(),
