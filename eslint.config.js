@@ -1,0 +1,80 @@
+const expoConfig = require('eslint-config-expo/flat');
+const prettierConfig = require('eslint-config-prettier/flat');
+const { defineConfig } = require('eslint/config');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+
+// Imports point one way: screens; components; hooks; lib; service interfaces.
+const layerZones = [
+  { target: ['./index.ts', './src'], from: ['./dev', './test', './e2e', './server'] },
+  {
+    target: ['./src/components', './src/hooks', './src/lib', './src/services'],
+    from: './src/screens',
+  },
+  { target: ['./src/lib', './src/services'], from: ['./src/components', './src/hooks'] },
+  {
+    target: ['./src/screens', './src/components', './src/hooks', './src/lib', './src/navigation'],
+    from: './src/services/device',
+    message: 'Device implementations reach the app through AppServices.',
+  },
+];
+
+const phosphorBarrel = {
+  name: 'phosphor-react-native',
+  message: 'The barrel adds 6 MB to the bundle. Import phosphor-react-native/src/icons/<Name>.',
+};
+const phosphorModules = {
+  group: ['phosphor-react-native', 'phosphor-react-native/**'],
+  message: 'Import icons from @/components/icons.',
+};
+
+// Node and Chromium implement these, so no test fails on them.
+const hermesMessage = 'Hermes does not implement it.';
+const missingHermesApis = [
+  ...[
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property, message: hermesMessage })),
+  ...['formatRange', 'toSorted'].map((property) => ({ property, message: hermesMessage })),
+];
+
+module.exports = defineConfig(
+  { ignores: ['server/', 'dist/', 'ios/', 'android/', '**/.expo/', 'src/lib/api/generated/'] },
+  expoConfig,
+  prettierConfig,
+  {
+    settings: { 'import/ignore': ['node_modules'] },
+    // These rules parse every imported module to repeat checks that TypeScript makes.
+    rules: {
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones: layerZones }],
+      'no-restricted-globals': [
+        'error',
+        { name: '__DEV__', message: 'The dev entry hands in what differs.' },
+      ],
+      'no-restricted-imports': ['error', { patterns: [phosphorModules] }],
+      'no-restricted-properties': ['error', ...missingHermesApis],
+    },
+  },
+  {
+    files: ['src/components/icons/**'],
+    rules: { 'no-restricted-imports': ['error', { paths: [phosphorBarrel] }] },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+);

@@ -1,0 +1,60 @@
+import { addDays, lightFormat, startOfDay } from 'date-fns';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+
+import type { Clock } from '@/services/clock';
+
+import { useServices } from './use-runtime';
+
+const MINUTE_MS = 60_000;
+
+/** Calls `listener` at each instant that `getNextTick` returns and whenever `clock` jumps. */
+function subscribeToTicks(
+  clock: Clock,
+  getNextTick: (now: number) => number,
+  listener: () => void,
+): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+
+  function scheduleTick(): void {
+    const now = clock.getNow();
+    timer = setTimeout(handleTick, getNextTick(now) - now);
+  }
+
+  function handleTick(): void {
+    clearTimeout(timer);
+    scheduleTick();
+    listener();
+  }
+
+  scheduleTick();
+  const unsubscribe = clock.subscribe(handleTick);
+  return () => {
+    clearTimeout(timer);
+    unsubscribe();
+  };
+}
+
+function getNextMidnight(now: number): number {
+  return startOfDay(addDays(now, 1)).getTime();
+}
+
+/** Returns the device's calendar date as `YYYY-MM-DD`. It advances at midnight and on foreground. */
+export function useToday(): string {
+  const { clock } = useServices();
+  const subscribe = useCallback(
+    (listener: () => void) => subscribeToTicks(clock, getNextMidnight, listener),
+    [clock],
+  );
+  return useSyncExternalStore(subscribe, () => lightFormat(clock.getNow(), 'yyyy-MM-dd'));
+}
+
+/** Returns epoch milliseconds, refreshed every `intervalMs` and on foreground. */
+export function useNow(intervalMs = MINUTE_MS): number {
+  const { clock } = useServices();
+  const [now, setNow] = useState(() => clock.getNow());
+  useEffect(() => {
+    const getNextTick = (instant: number): number => instant - (instant % intervalMs) + intervalMs;
+    return subscribeToTicks(clock, getNextTick, () => setNow(clock.getNow()));
+  }, [clock, intervalMs]);
+  return now;
+}

@@ -1,0 +1,30 @@
+import { ApiError, type ApiErrorCode } from './api-error';
+
+const GENERAL_MESSAGE = 'Something went wrong. Try again in a moment.';
+
+const ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
+  network_error: 'Can’t reach Morrow. Check your connection.',
+  timeout: 'Morrow took too long to answer. Check your connection.',
+  unauthenticated: 'You were signed out. Sign in again to continue.',
+  invalid_request: 'That could not be saved. Check what you entered.',
+  forbidden: 'You don’t have access to this.',
+  not_found: 'This is no longer available.',
+  payload_too_large: 'That is too long. Shorten it and try again.',
+  rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+
+  sign_in_link_invalid: 'Link no longer valid',
+  mail_unavailable: 'The email could not be sent. Check the address, or wait a moment.',
+
+  follow_limit_reached: 'You have used all your free follows.',
+  paid_plan_required: 'This needs Morrow Plus.',
+  episode_not_aired: 'This episode has not aired yet.',
+
+  link_unsupported: 'Morrow can’t read this link. Type the title instead.',
+  search_unavailable: 'Search unavailable',
+  event_location_limit_reached: 'You have used all your places. Remove one to add another.',
+};
+
+/** Returns the sentence that a user sees for `error`. */
+export function getErrorMessage(error: unknown): string {
+  return (error instanceof ApiError && ERROR_MESSAGES[error.code]) || GENERAL_MESSAGE;
+}

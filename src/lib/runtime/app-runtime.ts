@@ -1,0 +1,42 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+import { type ApiClient, createApiClient } from '@/lib/api/api-client';
+import { createSessionManager, type SessionManager } from '@/lib/session/session-manager';
+import type { AppServices } from '@/services/app-services';
+
+import { createLinkInbox, type LinkInbox } from './link-inbox';
+
+/** The app without its screens. An entry point creates one, for `<App>` and headless handlers. */
+export interface AppRuntime {
+  services: AppServices;
+  /** For the requests that need no session. */
+  publicClient: ApiClient;
+  sessionManager: SessionManager;
+  linkInbox: LinkInbox;
+  dispose(): void;
+}
+
+export function createAppRuntime(services: AppServices): AppRuntime {
+  onlineManager.setEventListener((setOnline) => services.connectivity.subscribe(setOnline));
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  });
+
+  const publicClient = createApiClient(services);
+  const sessionManager = createSessionManager(services, publicClient);
+  const linkInbox = createLinkInbox(services);
+  return {
+    services,
+    publicClient,
+    sessionManager,
+    linkInbox,
+    dispose() {
+      sessionManager.dispose();
+      linkInbox.dispose();
+    },
+  };
+}

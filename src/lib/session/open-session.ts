@@ -1,0 +1,53 @@
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+
+import { createApiClient } from '@/lib/api/api-client';
+import type { CurrentUser } from '@/lib/api/generated';
+import type { AppServices } from '@/services/app-services';
+import type { Credentials } from '@/services/token-store';
+
+import { createAccountStorage } from './account-storage';
+import { createQueryClient } from './query-client';
+import { createPersistOptions } from './query-persistence';
+import type { Session } from './session';
+import type { SessionContext } from './session-context';
+import { sessionPlugins } from './session-plugins';
+import { loadUserStore } from './user-store';
+
+interface OpenSessionOptions extends Credentials {
+  /** The user that a sign-in returned; absent when a stored session is restored. */
+  signedInUser?: CurrentUser;
+  onUnauthenticated: () => void;
+}
+
+export interface SessionHandle {
+  session: Session;
+  sessionToken: string;
+  /** Stops the session's background work and leaves its storage as it is. */
+  close(): void;
+}
+
+/**
+ * Loads an account's stored data and starts its plugins, without waiting for the network.
+ * Returns null if the account has no stored user: the iOS keychain outlives an uninstall.
+ */
+export async function openSession(
+  services: AppServices,
+  { userId, sessionToken, signedInUser, onUnauthenticated }: OpenSessionOptions,
+): Promise<SessionHandle | null> {
+  const context: SessionContext = {
+    services,
+    userId,
+    client: createApiClient(services, { sessionToken, onUnauthenticated }),
+    queryClient: createQueryClient(services.errorReporter),
+    storage: createAccountStorage(services.storage, userId),
+  };
+  const userStore = await loadUserStore(context, signedInUser);
+  if (!userStore) return null;
+
+  const [stopPersisting, cacheRestoration] = persistQueryClient(createPersistOptions(context));
+  await cacheRestoration.catch(services.errorReporter.reportError);
+
+  const session: Session = { ...context, userStore };
+  const stopFunctions = [stopPersisting, ...sessionPlugins.map((plugin) => plugin.start(session))];
+  return { session, sessionToken, close: () => stopFunctions.forEach((stop) => stop()) };
+}

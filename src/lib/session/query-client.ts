@@ -1,0 +1,27 @@
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+
+import { ApiError, hasErrorCode } from '@/lib/api/api-error';
+import type { ErrorReporter } from '@/services/error-reporter';
+
+const STALE_TIME_MS = 30_000;
+
+export function createQueryClient(errorReporter: ErrorReporter): QueryClient {
+  function reportUnexpectedError(error: Error): void {
+    if (!(error instanceof ApiError)) errorReporter.reportError(error);
+  }
+
+  return new QueryClient({
+    queryCache: new QueryCache({ onError: reportUnexpectedError }),
+    mutationCache: new MutationCache({ onError: reportUnexpectedError }),
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        // A garbage-collected query would also leave the persisted cache.
+        gcTime: Infinity,
+        retry: (failureCount, error) => failureCount === 0 && hasErrorCode(error, 'network_error'),
+      },
+      // A write outside the mutation queue fails at once when offline, so its screen can say so.
+      mutations: { networkMode: 'always' },
+    },
+  });
+}

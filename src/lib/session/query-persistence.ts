@@ -1,0 +1,28 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import { milliseconds } from 'date-fns/milliseconds';
+
+import type { SessionContext } from './session-context';
+
+const MAX_CACHE_AGE_MS = milliseconds({ days: 90 });
+
+/** A query opts out of persistence with `meta: { isPersisted: false }`. */
+export function createPersistOptions({
+  services,
+  queryClient,
+  storage,
+}: SessionContext): PersistQueryClientOptions {
+  return {
+    queryClient,
+    persister: createAsyncStoragePersister({ storage, key: 'queries' }),
+    maxAge: MAX_CACHE_AGE_MS,
+    // Another version of the app may expect other response shapes.
+    buster: services.appVersion,
+    dehydrateOptions: {
+      // The default drops a query whose last refetch failed, although it still has data.
+      shouldDehydrateQuery: ({ state, meta }) =>
+        state.data !== undefined && meta?.isPersisted !== false,
+      shouldDehydrateMutation: () => false,
+    },
+  };
+}

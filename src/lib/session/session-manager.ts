@@ -1,0 +1,120 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { ApiClient } from '@/lib/api/api-client';
+import { isTransientError } from '@/lib/api/api-error';
+import { createSession, type CurrentUser, deleteSession } from '@/lib/api/generated';
+import type { AppServices } from '@/services/app-services';
+import type { Credentials } from '@/services/token-store';
+
+import { openSession, type SessionHandle } from './open-session';
+import type { Session } from './session';
+import { sessionPlugins } from './session-plugins';
+
+interface SessionState {
+  isRestoring: boolean;
+  session: Session | null;
+  /** The address of the account whose session the server ended, until the next sign-in. */
+  expiredEmail: string | null;
+}
+
+export interface SessionManager {
+  store: StoreApi<SessionState>;
+  /** Waits until the stored session is restored. For code that runs outside React. */
+  getSession(): Promise<Session | null>;
+  /** Exchanges a sign-in link's `token`. A current session ends only if the exchange succeeds. */
+  signIn(token: string): Promise<void>;
+  /** Ends the session and removes the account's data from the device, also when offline. */
+  signOut(): Promise<void>;
+  /** Stops the session's background work without signing out. */
+  dispose(): void;
+}
+
+export function createSessionManager(
+  services: AppServices,
+  publicClient: ApiClient,
+): SessionManager {
+  const { deviceLocale, errorReporter, tokenStore } = services;
+  const store = createStore<SessionState>(() => ({
+    isRestoring: true,
+    session: null,
+    expiredEmail: null,
+  }));
+  let handle: SessionHandle | null = null;
+
+  async function startSession(credentials: Credentials, signedInUser?: CurrentUser): Promise<void> {
+    const onUnauthenticated = (): void => expireSession(credentials.sessionToken);
+    handle = await openSession(services, { ...credentials, signedInUser, onUnauthenticated });
+    errorReporter.setUserId(handle?.session.userId ?? null);
+    store.setState({ session: handle?.session ?? null, expiredEmail: null });
+  }
+
+  function closeSession(expiredEmail: string | null = null): void {
+    handle?.close();
+    handle = null;
+    errorReporter.setUserId(null);
+    store.setState({ session: null, expiredEmail });
+  }
+
+  /** Keeps the account's cache and queue, so that signing in again loses nothing. */
+  function expireSession(sessionToken: string): void {
+    // A late answer to an earlier session must not end the current one.
+    if (handle?.sessionToken !== sessionToken) return;
+    closeSession(handle.session.userStore.getState().serverUser.email);
+    tokenStore.deleteCredentials().catch(errorReporter.reportError);
+  }
+
+  function revokeSession({ client }: Session): void {
+    deleteSession({ client, throwOnError: true }).catch((error: unknown) => {
+      if (!isTransientError(error)) errorReporter.reportError(error);
+    });
+  }
+
+  async function clearAccountData(session: Session): Promise<void> {
+    await Promise.all(
+      sessionPlugins.map((plugin) =>
+        plugin.clearDeviceData?.(session).catch(errorReporter.reportError),
+      ),
+    );
+    await session.storage.destroy();
+  }
+
+  async function restoreSession(): Promise<void> {
+    const credentials = await tokenStore.readCredentials();
+    if (credentials) await startSession(credentials);
+  }
+
+  const restoration = restoreSession()
+    .catch(errorReporter.reportError)
+    .finally(() => store.setState({ isRestoring: false }));
+
+  async function getSession(): Promise<Session | null> {
+    await restoration;
+    return store.getState().session;
+  }
+
+  async function signIn(token: string): Promise<void> {
+    const body = { token, ...deviceLocale.getLocale() };
+    const { data } = await createSession({ client: publicClient, body, throwOnError: true });
+    const credentials = { userId: data.user.id, sessionToken: data.sessionToken };
+
+    const previousSession = await getSession();
+    if (previousSession) {
+      closeSession();
+      revokeSession(previousSession);
+      if (previousSession.userId !== credentials.userId) await clearAccountData(previousSession);
+    }
+    await tokenStore.writeCredentials(credentials);
+    await startSession(credentials, data.user);
+  }
+
+  async function signOut(): Promise<void> {
+    const session = await getSession();
+    if (!session) return;
+    await tokenStore.deleteCredentials();
+    closeSession();
+    revokeSession(session);
+    await clearAccountData(session);
+  }
+
+  return { store, getSession, signIn, signOut, dispose: () => handle?.close() };
+}

@@ -1,0 +1,5 @@
+import { localePlugin } from './locale-plugin';
+import type { SessionPlugin } from './session';
+import { userRefreshPlugin, userUpdatePlugin } from './user-sync';
+
+export const sessionPlugins: SessionPlugin[] = [userRefreshPlugin, userUpdatePlugin, localePlugin];

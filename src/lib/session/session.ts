@@ -1,0 +1,15 @@
+import type { SessionContext } from './session-context';
+import type { UserStore } from './user-store';
+
+/** One signed-in account. Screens, notification actions and background tasks share it. */
+export interface Session extends SessionContext {
+  userStore: UserStore;
+}
+
+/** Work that a feature does for the signed-in account, with or without a screen. */
+export interface SessionPlugin {
+  /** Runs when the session opens. The returned function runs when it ends, for any reason. */
+  start(session: Session): () => void;
+  /** Removes what the feature put outside `session.storage`. Runs at sign-out, also offline. */
+  clearDeviceData?(session: Session): Promise<void>;
+}

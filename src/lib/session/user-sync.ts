@@ -1,0 +1,77 @@
+import { matchQuery, onlineManager, QueryObserver } from '@tanstack/react-query';
+
+import { isTransientError } from '@/lib/api/api-error';
+import { type CurrentUser, getCurrentUser, updateCurrentUser } from '@/lib/api/generated';
+
+import type { Session, SessionPlugin } from './session';
+import { CURRENT_USER_QUERY_KEY } from './user-store';
+
+const RETRY_DELAY_MS = 15_000;
+const currentUserFilter = { queryKey: CURRENT_USER_QUERY_KEY };
+
+/** Stores the `user` that a write returned, and discards any older read that is in flight. */
+export async function setServerUser({ queryClient }: Session, user: CurrentUser): Promise<void> {
+  await queryClient.cancelQueries(currentUserFilter);
+  queryClient.setQueryData(CURRENT_USER_QUERY_KEY, user);
+}
+
+function observeServerUser({ client, queryClient, userStore }: Session): () => void {
+  const observer = new QueryObserver(queryClient, {
+    queryKey: CURRENT_USER_QUERY_KEY,
+    queryFn: async ({ signal }) =>
+      (await getCurrentUser({ client, signal, throwOnError: true })).data,
+    meta: { isPersisted: false },
+  });
+  return observer.subscribe(({ data }) => {
+    if (data && data !== userStore.getState().serverUser) userStore.setState({ serverUser: data });
+  });
+}
+
+function sendPendingUpdates(session: Session): () => void {
+  const { client, queryClient, services, userStore } = session;
+  let isSending = false;
+  let isStopped = false;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  async function sendPendingUpdate(): Promise<void> {
+    const update = userStore.getState().pendingUpdate;
+    if (!update || isSending || isStopped || !onlineManager.isOnline()) return;
+    clearTimeout(retryTimer);
+    isSending = true;
+    try {
+      const { data } = await updateCurrentUser({ client, body: update, throwOnError: true });
+      await setServerUser(session, data);
+      // Dates, statuses and alerts depend on the user's region, zone and preferences.
+      void queryClient.invalidateQueries({
+        predicate: (query) => !matchQuery(currentUserFilter, query),
+      });
+    } catch (error) {
+      if (isTransientError(error)) {
+        retryTimer = setTimeout(sendPendingUpdate, RETRY_DELAY_MS);
+        return;
+      }
+      services.errorReporter.reportError(error);
+    } finally {
+      isSending = false;
+    }
+
+    if (userStore.getState().pendingUpdate === update) userStore.setState({ pendingUpdate: null });
+    else await sendPendingUpdate();
+  }
+
+  const unsubscribeFromStore = userStore.subscribe(sendPendingUpdate);
+  const unsubscribeFromNetwork = onlineManager.subscribe(sendPendingUpdate);
+  void sendPendingUpdate();
+  return () => {
+    isStopped = true;
+    clearTimeout(retryTimer);
+    unsubscribeFromStore();
+    unsubscribeFromNetwork();
+  };
+}
+
+/** Copies the server's user into the user store. */
+export const userRefreshPlugin: SessionPlugin = { start: observeServerUser };
+
+/** Sends the user store's pending update, one request at a time. */
+export const userUpdatePlugin: SessionPlugin = { start: sendPendingUpdates };

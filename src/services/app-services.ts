@@ -1,0 +1,26 @@
+import type { AxiosAdapter } from 'axios';
+
+import type { Browser } from './browser';
+import type { Clock } from './clock';
+import type { Connectivity } from './connectivity';
+import type { DeviceLocale } from './device-locale';
+import type { ErrorReporter } from './error-reporter';
+import type { IncomingLinks } from './incoming-links';
+import type { KeyValueStorage } from './key-value-storage';
+import type { TokenStore } from './token-store';
+
+/** Everything that the app needs from outside itself. Each entry point hands in its own. */
+export interface AppServices {
+  /** The origin of the API and the website, without a trailing slash. */
+  serverUrl: string;
+  appVersion: string;
+  browser: Browser;
+  clock: Clock;
+  connectivity: Connectivity;
+  deviceLocale: DeviceLocale;
+  errorReporter: ErrorReporter;
+  httpAdapter: AxiosAdapter;
+  incomingLinks: IncomingLinks;
+  storage: KeyValueStorage;
+  tokenStore: TokenStore;
+}

@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getAdapter } from 'axios';
+import Constants from 'expo-constants';
+
+import type { AppServices } from '../app-services';
+import { inAppBrowser } from './in-app-browser';
+import { networkConnectivity } from './network-connectivity';
+import { secureTokenStore } from './secure-token-store';
+import { createSentryErrorReporter } from './sentry-error-reporter';
+import type { Settings } from './settings';
+import { systemClock } from './system-clock';
+import { systemLinks } from './system-links';
+import { systemLocale } from './system-locale';
+
+export function createDeviceServices({ serverUrl, sentryDsn }: Settings): AppServices {
+  return {
+    serverUrl,
+    appVersion: Constants.expoConfig?.version ?? 'unknown',
+    browser: inAppBrowser,
+    clock: systemClock,
+    connectivity: networkConnectivity,
+    deviceLocale: systemLocale,
+    errorReporter: createSentryErrorReporter(sentryDsn),
+    httpAdapter: getAdapter('xhr'),
+    incomingLinks: systemLinks,
+    storage: AsyncStorage,
+    tokenStore: secureTokenStore,
+  };
+}

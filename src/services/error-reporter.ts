@@ -1,0 +1,4 @@
+export interface ErrorReporter {
+  reportError(error: unknown): void;
+  setUserId(userId: string | null): void;
+}
