@@ -1,0 +1,38 @@
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { selectTargetMutations } from '@/lib/offline/item-overlay';
+import type { Mutation } from '@/lib/offline/mutations';
+import { countUnsyncedEntries, getMutations, type QueueState } from '@/lib/offline/queue-store';
+
+import { useServices } from './use-runtime';
+import { useSession } from './use-session';
+
+/** Re-renders only when the result of `selector` changes, compared shallowly. */
+export function useQueueState<Selection>(selector: (state: QueueState) => Selection): Selection {
+  return useStore(useSession().mutationQueue.store, useShallow(selector));
+}
+
+export function useUnsyncedCount(): number {
+  return useQueueState(countUnsyncedEntries);
+}
+
+export function useTargetMutations(targetId: string): Mutation[] {
+  return useQueueState((state) => selectTargetMutations(getMutations(state), targetId));
+}
+
+export function useFollowMutations(): Mutation[] {
+  return useQueueState((state) => getMutations(state).filter(({ kind }) => kind === 'follow'));
+}
+
+export function useEnqueue(): (mutation: Mutation) => void {
+  const { mutationQueue } = useSession();
+  const { errorReporter } = useServices();
+  return useCallback(
+    (mutation) => {
+      mutationQueue.enqueue(mutation).catch(errorReporter.reportError);
+    },
+    [mutationQueue, errorReporter],
+  );
+}

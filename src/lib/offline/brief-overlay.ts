@@ -1,0 +1,74 @@
+import { differenceInCalendarDays, parseISO } from 'date-fns';
+
+import type { Brief, BriefEntry, ItemSummary, Release } from '@/lib/api/generated';
+
+import { getLatestFollows, isItem, type Mutation } from './mutations';
+
+const RECENT_DAY_COUNT = 7;
+const UPCOMING_DAY_COUNT = 90;
+const SECTIONS = ['recentReleases', 'upcomingReleases', 'laterReleases'] as const;
+
+type Section = (typeof SECTIONS)[number];
+
+function getSectionRelease(item: ItemSummary, section: Section, today: string): Release | null {
+  const release = section === 'recentReleases' ? item.latestRelease : item.nextRelease;
+  const dayDistance =
+    release?.date && release.datePrecision === 'day'
+      ? Math.abs(differenceInCalendarDays(parseISO(release.date), parseISO(today)))
+      : Infinity;
+  const isInSection = {
+    recentReleases: dayDistance < RECENT_DAY_COUNT,
+    upcomingReleases: dayDistance <= UPCOMING_DAY_COUNT,
+    laterReleases: dayDistance > UPCOMING_DAY_COUNT,
+  };
+  return isInSection[section] ? release : null;
+}
+
+function insertByDate(entries: BriefEntry[], entry: BriefEntry, section: Section): BriefEntry[] {
+  const { date } = entry;
+  const index = entries.findIndex((other) => {
+    if (date === null || other.date === null) return other.date === null;
+    return section === 'recentReleases' ? other.date < date : other.date > date;
+  });
+  return index === -1
+    ? [...entries, entry]
+    : [...entries.slice(0, index), entry, ...entries.slice(index)];
+}
+
+function addItem(brief: Brief, item: ItemSummary): Brief {
+  const { id: itemId, category, title, subtitle, coverUrl } = item;
+  const result = { ...brief };
+  for (const section of SECTIONS) {
+    const release = getSectionRelease(item, section, brief.today);
+    if (!release) continue;
+    const entry = { ...release, itemId, category, title, subtitle, coverUrl };
+    result[section] = insertByDate(brief[section], entry, section);
+  }
+  return result;
+}
+
+/**
+ * Returns the brief's `pages` without the unfollowed items and with the newly followed ones.
+ * `followCount` becomes at least 1 after a follow; only the server knows the exact counts.
+ */
+export function applyToBrief(pages: Brief[], mutations: Mutation[]): Brief[] {
+  const follows = getLatestFollows(mutations);
+  if (follows.size === 0) return pages;
+
+  const listedEntries = pages.flatMap((page) => SECTIONS.flatMap((section) => page[section]));
+  const listedIds = new Set(listedEntries.map((entry) => entry.itemId));
+  const followedTargets = [...follows.values()]
+    .filter((follow) => follow.isFollowed)
+    .map((follow) => follow.summary);
+  const addedItems = followedTargets.filter(isItem).filter((item) => !listedIds.has(item.id));
+
+  return pages.map((page, pageIndex) => {
+    const result = { ...page, followCount: Math.max(page.followCount, followedTargets.length) };
+    for (const section of SECTIONS) {
+      result[section] = page[section].filter(
+        ({ itemId }) => follows.get(itemId)?.isFollowed ?? true,
+      );
+    }
+    return pageIndex === 0 ? addedItems.reduce(addItem, result) : result;
+  });
+}

@@ -1,0 +1,125 @@
+import type { DehydratedState } from '@tanstack/react-query';
+import type { PersistedClient, Persister } from '@tanstack/react-query-persist-client';
+
+import type { ErrorReporter } from '@/services/error-reporter';
+import type { KeyValueStorage } from '@/services/key-value-storage';
+
+import { ITEM_QUERY_ROOT } from './queries';
+
+// Android's AsyncStorage cannot read a row over 2 MB and holds 6 MB in all.
+const MAX_ROW_BYTES = 1_500_000;
+const MAX_CACHE_BYTES = 4_000_000;
+const HEADER_KEY = 'query-cache';
+const ROW_KEY_PREFIX = 'query-cache/';
+
+type DehydratedQuery = DehydratedState['queries'][number];
+
+interface CacheRow {
+  query: DehydratedQuery;
+  byteCount: number;
+}
+
+function createRow(query: DehydratedQuery, previousRow: CacheRow | undefined): CacheRow {
+  const previousState = previousRow?.query.state;
+  const { data, dataUpdatedAt } = query.state;
+  if (
+    previousRow &&
+    previousState?.data === data &&
+    previousState?.dataUpdatedAt === dataUpdatedAt
+  ) {
+    return previousRow;
+  }
+  return { query, byteCount: new TextEncoder().encode(JSON.stringify(query)).length };
+}
+
+/** Item details are the only unbounded resource, so they go last, the least recently fetched at the end. */
+function compareByPriority({ query: left }: CacheRow, { query: right }: CacheRow): number {
+  return (
+    Number(left.queryKey[0] === ITEM_QUERY_ROOT) - Number(right.queryKey[0] === ITEM_QUERY_ROOT) ||
+    right.state.dataUpdatedAt - left.state.dataUpdatedAt
+  );
+}
+
+function selectRowsWithinBudget(rows: CacheRow[]): CacheRow[] {
+  const selectedRows: CacheRow[] = [];
+  let freeByteCount = MAX_CACHE_BYTES;
+  for (const row of [...rows].sort(compareByPriority)) {
+    if (row.byteCount > Math.min(MAX_ROW_BYTES, freeByteCount)) continue;
+    selectedRows.push(row);
+    freeByteCount -= row.byteCount;
+  }
+  return selectedRows;
+}
+
+function getRowKey(row: CacheRow): string {
+  return ROW_KEY_PREFIX + row.query.queryHash;
+}
+
+/** Stores the query cache as one row per query, and writes only the rows that changed. */
+export function createCachePersister(
+  storage: KeyValueStorage,
+  errorReporter: ErrorReporter,
+): Persister {
+  let rowsByHash = new Map<string, CacheRow>();
+  let storedRows = new Set<CacheRow>();
+  let unsavedClient: PersistedClient | null = null;
+  let lastWrite = Promise.resolve();
+
+  async function listRowKeys(): Promise<string[]> {
+    return (await storage.getAllKeys()).filter((key) => key.startsWith(ROW_KEY_PREFIX));
+  }
+
+  async function removeRowsExcept(rows: CacheRow[]): Promise<void> {
+    const keptKeys = new Set(rows.map(getRowKey));
+    const obsoleteKeys = (await listRowKeys()).filter((key) => !keptKeys.has(key));
+    await Promise.all(obsoleteKeys.map((key) => storage.removeItem(key)));
+  }
+
+  async function saveClient(): Promise<void> {
+    if (!unsavedClient) return;
+    const { clientState, ...header } = unsavedClient;
+    unsavedClient = null;
+
+    const allRows = clientState.queries.map((query) =>
+      createRow(query, rowsByHash.get(query.queryHash)),
+    );
+    rowsByHash = new Map(allRows.map((row) => [row.query.queryHash, row]));
+    const rows = selectRowsWithinBudget(allRows);
+    const changedRows = rows.filter((row) => !storedRows.has(row));
+    if (changedRows.length === 0 && rows.length === storedRows.size) return;
+
+    await removeRowsExcept(rows);
+    await Promise.all(
+      changedRows.map((row) => storage.setItem(getRowKey(row), JSON.stringify(row.query))),
+    );
+    await storage.setItem(HEADER_KEY, JSON.stringify(header));
+    storedRows = new Set(rows);
+  }
+
+  function enqueueWrite(write: () => Promise<void>): Promise<void> {
+    lastWrite = lastWrite.then(write).catch(errorReporter.reportError);
+    return lastWrite;
+  }
+
+  return {
+    persistClient(client) {
+      unsavedClient = client;
+      return enqueueWrite(saveClient);
+    },
+
+    async restoreClient() {
+      const header = await storage.getItem(HEADER_KEY);
+      if (header === null) return undefined;
+
+      const rows = await Promise.all((await listRowKeys()).map((key) => storage.getItem(key)));
+      const queries = rows.flatMap((json) => (json === null ? [] : JSON.parse(json)));
+      return { ...JSON.parse(header), clientState: { queries, mutations: [] } };
+    },
+
+    removeClient: () =>
+      enqueueWrite(() => {
+        storedRows = new Set();
+        return removeRowsExcept([]);
+      }),
+  };
+}

@@ -1,0 +1,132 @@
+import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
+import { formatISO } from 'date-fns';
+
+import type { Brief, Category, CategoryCounts, ItemDetails, MyListPage } from '@/lib/api/generated';
+import type { LocalTime } from '@/lib/progress/episodes';
+import { createPersistOptions } from '@/lib/session/query-persistence';
+import type { SessionContext } from '@/lib/session/session-context';
+
+import { applyToBrief } from './brief-overlay';
+import { applyToItem, selectTargetMutations } from './item-overlay';
+import { applyFollowsToList, applyToListEntry, getEntryTarget } from './list-overlay';
+import { getLatestFollows, type FollowMutation, type Mutation } from './mutations';
+import {
+  BRIEF_QUERY_KEY,
+  getCachedItem,
+  getCachedListPages,
+  getMyListQueryKey,
+  ITEM_QUERY_ROOT,
+  MY_LIST_QUERY_ROOT,
+  SEARCH_QUERY_ROOT,
+} from './queries';
+
+const CATEGORIES: Category[] = ['tv', 'movie', 'book', 'music', 'game', 'event'];
+
+/** Adds to `counts` the rows that `mutations` add to, or remove from, each cached list. */
+export function applyToCategoryCounts(
+  queryClient: QueryClient,
+  counts: CategoryCounts,
+  mutations: Mutation[],
+): CategoryCounts {
+  const result = { ...counts };
+  for (const category of CATEGORIES) {
+    const pages = getCachedListPages(queryClient, category);
+    for (const page of pages) result[category] -= page.entries.length;
+    for (const page of applyFollowsToList(pages, category, mutations))
+      result[category] += page.entries.length;
+  }
+  return result;
+}
+
+/** Sets `isFollowed` on every item and creator summary inside `value`, whichever resource it is. */
+function applyFollowFlags(value: unknown, follows: Map<unknown, FollowMutation>): unknown {
+  if (Array.isArray(value)) return value.map((element) => applyFollowFlags(element, follows));
+  if (!value || Object.getPrototypeOf(value) !== Object.prototype) return value;
+
+  const result = Object.fromEntries(
+    Object.entries(value).map(([key, field]) => [key, applyFollowFlags(field, follows)]),
+  );
+  const follow = follows.get(result.id);
+  return follow && 'isFollowed' in result ? { ...result, isFollowed: follow.isFollowed } : result;
+}
+
+/** Unlike `setQueriesData`, keeps each query as stale as it was. */
+function updateQueries<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  update: (data: Data) => Data,
+): void {
+  for (const [key, data] of queryClient.getQueriesData<Data>({ queryKey })) {
+    const updatedAt = queryClient.getQueryState(key)?.dataUpdatedAt;
+    if (data !== undefined) queryClient.setQueryData(key, update(data), { updatedAt });
+  }
+}
+
+function updatePages<Page>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  update: (pages: Page[]) => Page[],
+): void {
+  updateQueries<InfiniteData<Page>>(queryClient, queryKey, (data) => ({
+    ...data,
+    pages: update(data.pages),
+  }));
+}
+
+function updateLists(queryClient: QueryClient, mutations: Mutation[], time: LocalTime): void {
+  // The counts come first, because they are derived from the rows that are about to change.
+  updatePages<MyListPage>(queryClient, [MY_LIST_QUERY_ROOT], (pages) =>
+    pages.map((page) => ({
+      ...page,
+      categoryCounts: applyToCategoryCounts(queryClient, page.categoryCounts, mutations),
+    })),
+  );
+  for (const category of CATEGORIES) {
+    updatePages<MyListPage>(queryClient, getMyListQueryKey(category), (pages) =>
+      applyFollowsToList(pages, category, mutations),
+    );
+  }
+  updatePages<MyListPage>(queryClient, [MY_LIST_QUERY_ROOT], (pages) =>
+    pages.map((page) => ({
+      ...page,
+      entries: page.entries.map((entry) => {
+        const { id } = getEntryTarget(entry);
+        const targetMutations = selectTargetMutations(mutations, id);
+        if (targetMutations.length === 0) return entry;
+        return applyToListEntry(entry, getCachedItem(queryClient, id), targetMutations, time);
+      }),
+    })),
+  );
+}
+
+function updateCache(queryClient: QueryClient, mutations: Mutation[], time: LocalTime): void {
+  updateLists(queryClient, mutations, time);
+  for (const itemId of new Set(mutations.map((mutation) => mutation.targetId))) {
+    updateQueries<ItemDetails>(queryClient, [ITEM_QUERY_ROOT, itemId], (item) =>
+      applyToItem(item, mutations, time),
+    );
+  }
+  const follows = getLatestFollows(mutations);
+  if (follows.size === 0) return;
+  updatePages<Brief>(queryClient, BRIEF_QUERY_KEY, (pages) => applyToBrief(pages, mutations));
+  updateQueries(queryClient, [], (data) => applyFollowFlags(data, follows));
+}
+
+/**
+ * Writes acknowledged `mutations` into the query cache, stores it and starts a refetch. Once this
+ * resolves, no screen can fall back to older data, even after a restart without a network.
+ */
+export async function commitToCache(context: SessionContext, mutations: Mutation[]): Promise<void> {
+  const { queryClient, services } = context;
+  // A read in flight may have been answered before the writes, and would overwrite them.
+  const reads = queryClient.getQueryCache().findAll({ fetchStatus: 'fetching' });
+  await Promise.allSettled(reads.map((query) => query.promise));
+
+  const now = services.clock.getNow();
+  updateCache(queryClient, mutations, { now, today: formatISO(now, { representation: 'date' }) });
+  void queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => queryKey[0] !== SEARCH_QUERY_ROOT,
+  });
+  await persistQueryClientSave(createPersistOptions(context));
+}

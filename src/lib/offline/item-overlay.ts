@@ -1,0 +1,63 @@
+import type { Episode, ItemDetails, Progress } from '@/lib/api/generated';
+import { getShowProgress, type LocalTime } from '@/lib/progress/episodes';
+
+import { getLatestFollows, type FollowOptions, type Mutation } from './mutations';
+
+// Every overlay is idempotent: after a lost response, the data already contains the mutation.
+
+export function selectTargetMutations(mutations: Mutation[], targetId: string): Mutation[] {
+  return mutations.filter((mutation) => mutation.targetId === targetId);
+}
+
+/** Returns the final `isDone` of each episode that `targetMutations` mark, by episode id. */
+export function getEpisodeMarks(targetMutations: Mutation[]): Map<string, boolean> {
+  const marks = targetMutations.filter((mutation) => mutation.kind === 'episode_marks');
+  return new Map(marks.flatMap(({ episodeIds, isDone }) => episodeIds.map((id) => [id, isDone])));
+}
+
+export function applyFollowOptions(
+  { isMuted, isPrivate }: FollowOptions,
+  targetMutations: Mutation[],
+): FollowOptions {
+  const options = { isMuted, isPrivate };
+  for (const mutation of targetMutations) {
+    if (mutation.kind === 'follow_options') Object.assign(options, mutation.options);
+    if (mutation.kind === 'follow' && !mutation.isFollowed) options.isMuted = false;
+  }
+  return options;
+}
+
+/** Applies the mutations that set a field of `progress` directly: loves and item marks. */
+export function applyItemFlags(progress: Progress, targetMutations: Mutation[]): Progress {
+  const result = { ...progress };
+  for (const mutation of targetMutations) {
+    if (mutation.kind === 'love') result.isLoved = mutation.isLoved;
+    if (mutation.kind === 'item_mark') result.isFinished = mutation.isDone;
+  }
+  return result;
+}
+
+function applyEpisodeMarks(episodes: Episode[], targetMutations: Mutation[]): Episode[] {
+  const marks = getEpisodeMarks(targetMutations);
+  return episodes.map((episode) => {
+    const isDone = marks.get(episode.id) ?? episode.isDone;
+    return isDone === episode.isDone ? episode : { ...episode, isDone };
+  });
+}
+
+/** Returns `item` as it will be once the server has `mutations`. */
+export function applyToItem(
+  item: ItemDetails,
+  mutations: Mutation[],
+  time: LocalTime,
+): ItemDetails {
+  const targetMutations = selectTargetMutations(mutations, item.id);
+  const result = {
+    ...item,
+    ...applyFollowOptions(item, targetMutations),
+    isFollowed: getLatestFollows(targetMutations).get(item.id)?.isFollowed ?? item.isFollowed,
+    episodes: applyEpisodeMarks(item.episodes, targetMutations),
+    progress: applyItemFlags(item.progress, targetMutations),
+  };
+  return item.category === 'tv' ? { ...result, progress: getShowProgress(result, time) } : result;
+}

@@ -1,0 +1,70 @@
+import type { CreatorSummary, ItemSummary, TargetType } from '@/lib/api/generated';
+
+export type FollowTarget = ItemSummary | CreatorSummary;
+
+export interface FollowOptions {
+  isMuted: boolean;
+  isPrivate: boolean;
+}
+
+interface MutationTarget {
+  targetId: string;
+  /** Names the target in a message about the mutation. */
+  title: string;
+}
+
+type MutationFields =
+  /** `summary` lets a list show the target before the server has the follow. */
+  | { kind: 'follow'; summary: FollowTarget; isFollowed: boolean }
+  | { kind: 'follow_options'; targetType: TargetType; options: Partial<FollowOptions> }
+  | { kind: 'episode_marks'; episodeIds: string[]; isDone: boolean }
+  | { kind: 'item_mark'; isDone: boolean }
+  | { kind: 'love'; isLoved: boolean };
+
+/** A queued write. It is stored as JSON, so an incompatible change needs a new queue version. */
+export type Mutation = MutationTarget & MutationFields;
+
+export type FollowMutation = Extract<Mutation, { kind: 'follow' }>;
+
+export function isItem(target: FollowTarget): target is ItemSummary {
+  return 'lifecycle' in target;
+}
+
+export function getTargetType(target: FollowTarget): TargetType {
+  return isItem(target) ? 'item' : 'creator';
+}
+
+export function getMutationTarget(target: FollowTarget): MutationTarget {
+  return { targetId: target.id, title: 'name' in target ? target.name : target.title };
+}
+
+/** Copies only the summary fields, because `target` may be a whole details response. */
+function createSummary(target: FollowTarget, isFollowed: boolean): FollowTarget {
+  const common = { id: target.id, subtitle: target.subtitle, isFollowed };
+  if (!isItem(target)) {
+    return { ...common, kind: target.kind, name: target.name, imageUrl: target.imageUrl };
+  }
+  const { category, title, coverUrl, year, lifecycle, status, latestRelease, nextRelease } = target;
+  return {
+    ...common,
+    category,
+    title,
+    coverUrl,
+    year,
+    lifecycle,
+    status,
+    latestRelease,
+    nextRelease,
+  };
+}
+
+export function createFollowMutation(target: FollowTarget, isFollowed: boolean): FollowMutation {
+  const summary = createSummary(target, isFollowed);
+  return { kind: 'follow', ...getMutationTarget(target), summary, isFollowed };
+}
+
+/** Returns the last follow or unfollow of each target in `mutations`, by target id. */
+export function getLatestFollows(mutations: Mutation[]): Map<string, FollowMutation> {
+  const follows = mutations.filter((mutation) => mutation.kind === 'follow');
+  return new Map(follows.map((follow) => [follow.targetId, follow]));
+}

@@ -1,0 +1,65 @@
+import {
+  infiniteQueryOptions,
+  type InfiniteData,
+  type QueryClient,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+
+import {
+  getItem,
+  getMyList,
+  type Category,
+  type ItemDetails,
+  type MyListPage,
+} from '@/lib/api/generated';
+import type { Client } from '@/lib/api/generated/client';
+
+const MY_LIST_PAGE_SIZE = 100;
+
+/** Its data is `InfiniteData<Brief>`. */
+export const BRIEF_QUERY_KEY = ['brief'];
+export const ITEM_QUERY_ROOT = 'item';
+export const MY_LIST_QUERY_ROOT = 'my-list';
+/** A query under this root calls the catalog providers, so a synced mutation does not refetch it. */
+export const SEARCH_QUERY_ROOT = 'search';
+
+export type MyListData = InfiniteData<MyListPage>;
+
+export function getItemQuery(client: Client, itemId: string): UseQueryOptions<ItemDetails> {
+  return {
+    queryKey: [ITEM_QUERY_ROOT, itemId],
+    queryFn: async ({ signal }) =>
+      (await getItem({ client, signal, path: { id: itemId }, throwOnError: true })).data,
+  };
+}
+
+export function getCachedItem(queryClient: QueryClient, itemId: string): ItemDetails | undefined {
+  return queryClient.getQueryData([ITEM_QUERY_ROOT, itemId]);
+}
+
+export function getMyListQueryKey(category: Category, filter = ''): QueryKey {
+  return [MY_LIST_QUERY_ROOT, category, filter];
+}
+
+export function getMyListQuery(
+  client: Client,
+  category: Category,
+  filter = '',
+): UseInfiniteQueryOptions<MyListPage, Error, MyListData, QueryKey, number> {
+  return infiniteQueryOptions({
+    queryKey: getMyListQueryKey(category, filter),
+    queryFn: async ({ signal, pageParam }) => {
+      const query = { category, filter, offset: pageParam, limit: MY_LIST_PAGE_SIZE };
+      return (await getMyList({ client, signal, query, throwOnError: true })).data;
+    },
+    initialPageParam: 0,
+    getNextPageParam: (page) => page.nextOffset,
+    meta: { isPersisted: filter === '' },
+  });
+}
+
+export function getCachedListPages(queryClient: QueryClient, category: Category): MyListPage[] {
+  return queryClient.getQueryData<MyListData>(getMyListQueryKey(category))?.pages ?? [];
+}

@@ -1,0 +1,45 @@
+import { ApiError, isTransientError } from '@/lib/api/api-error';
+import type { Client } from '@/lib/api/generated/client';
+
+import type { QueueEntry, QueueStore } from './queue-store';
+import { sendEntry } from './send-entry';
+
+const MAX_SERVER_ERROR_COUNT = 5;
+
+async function updateEntry(
+  store: QueueStore,
+  entry: QueueEntry,
+  changes: Partial<QueueEntry>,
+): Promise<void> {
+  await store.setState(({ entries }) => ({
+    entries: entries.map((other) => (other === entry ? { ...entry, ...changes } : other)),
+  }));
+}
+
+/** Sends `entry` and records the outcome in `store`. Returns false when it must be sent again. */
+export async function replayEntry(
+  client: Client,
+  store: QueueStore,
+  entry: QueueEntry,
+): Promise<boolean> {
+  try {
+    await sendEntry(client, entry);
+    await updateEntry(store, entry, { status: 'acknowledged' });
+    return true;
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    if (!isTransientError(error)) {
+      await store.setState(({ entries, refusals }) => ({
+        entries: entries.filter((other) => other !== entry),
+        refusals: [...refusals, { code: error.code, entry }],
+      }));
+      return true;
+    }
+    if (error.status !== 500) return false;
+
+    const serverErrorCount = entry.serverErrorCount + 1;
+    const hasFailed = serverErrorCount >= MAX_SERVER_ERROR_COUNT;
+    await updateEntry(store, entry, { serverErrorCount, status: hasFailed ? 'failed' : 'pending' });
+    return hasFailed;
+  }
+}

@@ -1,0 +1,36 @@
+import { markEpisodes, markItem, setFollow, setFollowOptions, setLove } from '@/lib/api/generated';
+import type { Client } from '@/lib/api/generated/client';
+
+import { getTargetType } from './mutations';
+import type { QueueEntry } from './queue-store';
+
+/** Sends `entry` to its API operation. Rejects unless the server acknowledges it. */
+export function sendEntry(client: Client, entry: QueueEntry): Promise<unknown> {
+  const { mutation } = entry;
+  const replayFields = { mutationId: entry.mutationId, updatedAt: entry.updatedAt };
+  const request = { client, path: { id: mutation.targetId }, throwOnError: true };
+
+  switch (mutation.kind) {
+    case 'follow':
+      return setFollow({
+        ...request,
+        path: { ...request.path, targetType: getTargetType(mutation.summary) },
+        body: { ...replayFields, isFollowed: mutation.isFollowed },
+      });
+    case 'follow_options':
+      return setFollowOptions({
+        ...request,
+        path: { ...request.path, targetType: mutation.targetType },
+        body: { ...replayFields, ...mutation.options },
+      });
+    case 'episode_marks':
+      return markEpisodes({
+        ...request,
+        body: { ...replayFields, episodeIds: mutation.episodeIds, isDone: mutation.isDone },
+      });
+    case 'item_mark':
+      return markItem({ ...request, body: { ...replayFields, isDone: mutation.isDone } });
+    case 'love':
+      return setLove({ ...request, body: { ...replayFields, isLoved: mutation.isLoved } });
+  }
+}
