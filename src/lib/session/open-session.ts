@@ -2,6 +2,8 @@ import { persistQueryClient } from '@tanstack/react-query-persist-client';
 
 import { createApiClient } from '@/lib/api/api-client';
 import type { CurrentUser } from '@/lib/api/generated';
+import { createCachePersister } from '@/lib/offline/cache-persister';
+import { createMutationQueue } from '@/lib/offline/mutation-queue';
 import type { AppServices } from '@/services/app-services';
 import type { Credentials } from '@/services/token-store';
 
@@ -34,12 +36,14 @@ export async function openSession(
   services: AppServices,
   { userId, sessionToken, signedInUser, onUnauthenticated }: OpenSessionOptions,
 ): Promise<SessionHandle | null> {
+  const storage = createAccountStorage(services.storage, userId);
   const context: SessionContext = {
     services,
     userId,
     client: createApiClient(services, { sessionToken, onUnauthenticated }),
     queryClient: createQueryClient(services.errorReporter),
-    storage: createAccountStorage(services.storage, userId),
+    cachePersister: createCachePersister(storage, services.errorReporter),
+    storage,
   };
   const userStore = await loadUserStore(context, signedInUser);
   if (!userStore) return null;
@@ -47,7 +51,12 @@ export async function openSession(
   const [stopPersisting, cacheRestoration] = persistQueryClient(createPersistOptions(context));
   await cacheRestoration.catch(services.errorReporter.reportError);
 
-  const session: Session = { ...context, userStore };
-  const stopFunctions = [stopPersisting, ...sessionPlugins.map((plugin) => plugin.start(session))];
+  const mutationQueue = await createMutationQueue(context);
+  const session: Session = { ...context, userStore, mutationQueue };
+  const stopFunctions = [
+    stopPersisting,
+    mutationQueue.start(),
+    ...sessionPlugins.map((plugin) => plugin.start(session)),
+  ];
   return { session, sessionToken, close: () => stopFunctions.forEach((stop) => stop()) };
 }

@@ -1,4 +1,3 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { milliseconds } from 'date-fns/milliseconds';
 
@@ -10,11 +9,11 @@ const MAX_CACHE_AGE_MS = milliseconds({ days: 90 });
 export function createPersistOptions({
   services,
   queryClient,
-  storage,
+  cachePersister,
 }: SessionContext): PersistQueryClientOptions {
   return {
     queryClient,
-    persister: createAsyncStoragePersister({ storage, key: 'queries' }),
+    persister: cachePersister,
     maxAge: MAX_CACHE_AGE_MS,
     // Another version of the app may expect other response shapes.
     buster: services.appVersion,

@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import type { Persister } from '@tanstack/react-query-persist-client';
 
 import type { ApiClient } from '@/lib/api/api-client';
 import type { AppServices } from '@/services/app-services';
@@ -11,6 +12,7 @@ export interface SessionContext {
   userId: string;
   client: ApiClient;
   queryClient: QueryClient;
+  cachePersister: Persister;
   /** Kept when the session expires and destroyed at sign-out. */
   storage: AccountStorage;
 }

@@ -1,9 +1,12 @@
+import type { MutationQueue } from '@/lib/offline/mutation-queue';
+
 import type { SessionContext } from './session-context';
 import type { UserStore } from './user-store';
 
 /** One signed-in account. Screens, notification actions and background tasks share it. */
 export interface Session extends SessionContext {
   userStore: UserStore;
+  mutationQueue: MutationQueue;
 }
 
 /** Work that a feature does for the signed-in account, with or without a screen. */
