@@ -1,0 +1,27 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { TamaguiProvider, Theme } from 'tamagui';
+
+import type { ThemeName } from '@/lib/api/generated';
+import { THEME_COLORS } from '@/lib/theme/colors';
+import { tamaguiConfig } from '@/lib/theme/tamagui-config';
+
+interface ThemeProviderProps {
+  themeName: ThemeName;
+  children: ReactNode;
+}
+
+export function ThemeProvider({ themeName, children }: ThemeProviderProps): ReactElement {
+  // The root view shows behind the app during rotation and screen transitions.
+  useEffect(() => {
+    void setBackgroundColorAsync(THEME_COLORS[themeName].background);
+  }, [themeName]);
+
+  return (
+    <TamaguiProvider config={tamaguiConfig} defaultTheme={themeName}>
+      <StatusBar style={themeName === 'dark' ? 'light' : 'dark'} />
+      <Theme name={themeName}>{children}</Theme>
+    </TamaguiProvider>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { View, XStack } from 'tamagui';
+
+import { Icon, type IconName } from '@/components/icons/icon';
+
+import { Button, type Action } from './button';
+import { Text } from './text';
+
+interface BannerProps {
+  icon: IconName;
+  title: string;
+  /** Follows the title on the same line when it fits, otherwise on the next. */
+  message?: string;
+  tone?: 'neutral' | 'danger';
+  action?: Action;
+}
+
+export function Banner({
+  icon,
+  title,
+  message,
+  tone = 'neutral',
+  action,
+}: BannerProps): ReactElement {
+  return (
+    <XStack
+      alignItems="center"
+      gap={10}
+      paddingHorizontal={14}
+      borderRadius="lg"
+      backgroundColor="surfaceRaised"
+    >
+      <Icon name={icon} size={18} color={tone === 'danger' ? 'danger' : 'textMuted'} />
+      <XStack
+        aria-live="polite"
+        flex={1}
+        flexWrap="wrap"
+        alignItems="center"
+        columnGap="sm"
+        rowGap={2}
+        paddingVertical={11}
+      >
+        <Text variant="label" flexShrink={1}>
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="meta" flexShrink={1}>
+            {message}
+          </Text>
+        ) : null}
+      </XStack>
+      {action && (
+        <View maxWidth="40%">
+          <Button variant="plain" size="small" {...action} />
+        </View>
+      )}
+    </XStack>
+  );
+}

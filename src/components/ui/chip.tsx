@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { XStack } from 'tamagui';
+
+import { Icon, type IconName } from '@/components/icons/icon';
+import type { ColorName } from '@/lib/theme/colors';
+
+import { Text } from './text';
+
+/** `amber` is reserved for today and tomorrow. */
+type ChipTone = 'neutral' | 'accent' | 'amber' | 'danger';
+
+const CHIP_COLORS: Record<ChipTone, { fill: ColorName; content: ColorName }> = {
+  neutral: { fill: 'surfaceRaised', content: 'text' },
+  accent: { fill: 'accent', content: 'onAccent' },
+  amber: { fill: 'amber', content: 'onAmber' },
+  danger: { fill: 'surfaceRaised', content: 'danger' },
+};
+
+interface ChipProps {
+  label: string;
+  tone?: ChipTone;
+  icon?: IconName;
+}
+
+export function Chip({ label, tone = 'neutral', icon }: ChipProps): ReactElement {
+  const { fill, content } = CHIP_COLORS[tone];
+
+  return (
+    <XStack
+      maxWidth="100%"
+      alignItems="center"
+      gap="xs"
+      paddingHorizontal={7}
+      paddingVertical={2.5}
+      borderRadius="sm"
+      backgroundColor={fill}
+    >
+      {icon && <Icon name={icon} size={12} color={content} />}
+      <Text variant="chip" color={content} flexShrink={1}>
+        {label}
+      </Text>
+    </XStack>
+  );
+}
+
+/** Marks a feature of the paid plan. The enclosing row opens the Paywall. */
+export function PlusChip(): ReactElement {
+  return <Chip icon="lock" label="Plus" />;
+}

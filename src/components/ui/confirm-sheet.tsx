@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import { Button } from './button';
+import { Sheet, type SheetProps } from './sheet';
+import { Text } from './text';
+
+interface ConfirmSheetProps extends Omit<SheetProps, 'children'> {
+  /** States the consequence of confirming. */
+  description: string;
+  confirmLabel: string;
+  /** The sheet stays open, so that it can show `isPending` and `error`. */
+  onConfirm: () => void;
+  isDestructive?: boolean;
+  isPending?: boolean;
+  error?: string;
+}
+
+export function ConfirmSheet({
+  confirmLabel,
+  onConfirm,
+  isDestructive = false,
+  isPending = false,
+  error,
+  ...sheetProps
+}: ConfirmSheetProps): ReactElement {
+  return (
+    <Sheet {...sheetProps}>
+      {error ? (
+        <Text color="danger" role="alert" aria-live="polite">
+          {error}
+        </Text>
+      ) : null}
+      <YStack gap="sm">
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          isLoading={isPending}
+          onPress={onConfirm}
+        />
+        <Button label="Cancel" variant="secondary" onPress={sheetProps.onClose} />
+      </YStack>
+    </Sheet>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { YStack } from 'tamagui';
+
+import type { IconName } from '@/components/icons/icon';
+
+import { Button, type Action } from './button';
+import { IconCircle } from './icon-circle';
+import { Text } from './text';
+
+interface EmptyStateProps {
+  title: string;
+  message: string;
+  icon?: IconName;
+  /** Used instead of `icon`. */
+  artwork?: ReactNode;
+  action?: Action;
+  secondaryAction?: Action;
+}
+
+export function EmptyState({
+  title,
+  message,
+  icon,
+  artwork,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactElement {
+  return (
+    <YStack alignItems="center" gap="lg" paddingHorizontal="lg" paddingTop={48}>
+      {artwork ?? <IconCircle icon={icon} size={72} color="accent" />}
+      <YStack maxWidth={320} gap={6}>
+        <Text variant="section" role="heading" textAlign="center">
+          {title}
+        </Text>
+        <Text color="textMuted" textAlign="center">
+          {message}
+        </Text>
+      </YStack>
+      {action && (
+        <YStack minWidth={180} gap="xs" paddingTop="xs">
+          <Button {...action} />
+          {secondaryAction && <Button variant="plain" {...secondaryAction} />}
+        </YStack>
+      )}
+    </YStack>
+  );
+}

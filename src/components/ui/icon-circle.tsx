@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'tamagui';
+
+import { Icon, type IconName } from '@/components/icons/icon';
+import type { ColorName } from '@/lib/theme/colors';
+import { SIZE } from '@/lib/theme/metrics';
+
+interface IconCircleProps {
+  /** Omit for an empty circle. */
+  icon?: IconName;
+  size?: number;
+  color?: ColorName;
+  fill?: ColorName | 'transparent';
+}
+
+export function IconCircle({
+  icon,
+  size = SIZE.sm,
+  color = 'text',
+  fill = 'surfaceRaised',
+}: IconCircleProps): ReactElement {
+  return (
+    <View
+      width={size}
+      height={size}
+      alignItems="center"
+      justifyContent="center"
+      borderRadius="full"
+      backgroundColor={fill}
+    >
+      {icon && <Icon name={icon} size={size / 2} color={color} />}
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { XStack } from 'tamagui';
+
+import { Icon, type IconName } from '@/components/icons/icon';
+import { useHasLargeText } from '@/hooks/use-layout';
+
+import { Text } from './text';
+
+interface MetaLineProps {
+  text?: string | null;
+  icon?: IconName;
+  /** Rendered before the icon. */
+  chip?: ReactNode;
+  isAccented?: boolean;
+}
+
+/** One line of a row's metadata: an optional chip, an optional icon and text. */
+export function MetaLine({ text, icon, chip, isAccented = false }: MetaLineProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const color = isAccented ? 'accent' : 'textMuted';
+
+  return (
+    <XStack alignItems="center" flexWrap={hasLargeText && chip ? 'wrap' : 'nowrap'} gap={5}>
+      {chip}
+      {icon && <Icon name={icon} size={14} color={color} />}
+      {text ? (
+        <Text
+          variant="meta"
+          color={color}
+          font={isAccented ? 'semibold' : 'regular'}
+          numberOfLines={hasLargeText ? 3 : 1}
+          flexShrink={1}
+        >
+          {text}
+        </Text>
+      ) : null}
+    </XStack>
+  );
+}

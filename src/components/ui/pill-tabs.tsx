@@ -1,0 +1,120 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, type LayoutChangeEvent } from 'react-native';
+import { View, XStack } from 'tamagui';
+
+import { SPACE } from '@/lib/theme/metrics';
+
+import { Pressable } from './pressable';
+import { Text } from './text';
+
+// Leaves the previous tab visible beside the selected one.
+const SELECTED_TAB_OFFSET = 140;
+
+export interface PillOption<Value> {
+  value: Value;
+  label: string;
+}
+
+interface PillProps {
+  role: 'tab' | 'radio';
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  onLayout?: (event: LayoutChangeEvent) => void;
+}
+
+function Pill({ role, label, isSelected, onPress, onLayout }: PillProps): ReactElement {
+  const stateProps =
+    role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected };
+
+  return (
+    <Pressable hasText role={role} onPress={onPress} onLayout={onLayout} {...stateProps}>
+      <View
+        alignItems="center"
+        paddingHorizontal={14}
+        paddingVertical="sm"
+        borderRadius="full"
+        backgroundColor={isSelected ? 'accent' : 'surfaceRaised'}
+      >
+        <Text
+          variant="label"
+          font={isSelected ? 'semibold' : 'medium'}
+          color={isSelected ? 'onAccent' : 'text'}
+        >
+          {label}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+interface PillSelectionProps<Value> {
+  options: readonly PillOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  accessibilityLabel: string;
+}
+
+/** Scrolling tabs. They extend over the parent's gutter, so the parent needs 16 points of padding. */
+export function PillTabs<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  accessibilityLabel,
+}: PillSelectionProps<Value>): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [offsetsByValue, setOffsetsByValue] = useState<Partial<Record<Value, number>>>({});
+  const selectedOffset = offsetsByValue[value] ?? 0;
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_TAB_OFFSET) });
+  }, [selectedOffset]);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      role="tablist"
+      aria-label={accessibilityLabel}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={{ flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.lg }}
+      contentContainerStyle={{ gap: SPACE.sm, paddingHorizontal: SPACE.lg }}
+    >
+      {options.map((option) => (
+        <Pill
+          key={option.value}
+          role="tab"
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setOffsetsByValue((offsets) => ({ ...offsets, [option.value]: layout.x }))
+          }
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+/** A short single-choice group that wraps instead of scrolling. */
+export function PillRadioGroup<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  accessibilityLabel,
+}: PillSelectionProps<Value>): ReactElement {
+  return (
+    <XStack role="radiogroup" aria-label={accessibilityLabel} flexWrap="wrap" columnGap="sm">
+      {options.map((option) => (
+        <Pill
+          key={option.value}
+          role="radio"
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </XStack>
+  );
+}

@@ -1,0 +1,91 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { useColors } from '@/hooks/use-colors';
+import { useHasLargeText } from '@/hooks/use-layout';
+import { usePressFeedback } from '@/hooks/use-press-feedback';
+import { RADIUS, SPACE } from '@/lib/theme/metrics';
+
+import { Text } from './text';
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexDirection: 'row', borderRadius: RADIUS.lg },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    padding: 10,
+    paddingRight: SPACE.md,
+  },
+  text: { flex: 1, gap: 3 },
+  stackedAccessory: { alignSelf: 'flex-start', marginTop: SPACE.xs },
+  control: { justifyContent: 'center', paddingRight: SPACE.md },
+});
+
+export interface RowCardProps {
+  title: string;
+  /** A cover, avatar or icon before the text. */
+  leading?: ReactNode;
+  /** A line above the title. */
+  overline?: ReactNode;
+  /** The lines below the title. */
+  children?: ReactNode;
+  /** Non-interactive content after the text, such as a day count or a chevron. */
+  accessory?: ReactNode;
+  /** A button after the text. It is outside the card's touch target so that screen readers reach it. */
+  control?: ReactNode;
+  onPress?: () => void;
+}
+
+export function RowCard({
+  title,
+  leading,
+  overline,
+  children,
+  accessory,
+  control,
+  onPress,
+}: RowCardProps): ReactElement {
+  const colors = useColors();
+  const hasLargeText = useHasLargeText();
+  const { animatedStyle, pressHandlers } = usePressFeedback('scale');
+
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        {overline}
+        <Text variant="rowTitle" numberOfLines={hasLargeText ? 4 : 2}>
+          {title}
+        </Text>
+        {children}
+        {hasLargeText && accessory ? (
+          <View style={styles.stackedAccessory}>{accessory}</View>
+        ) : null}
+      </View>
+      {!hasLargeText && accessory}
+    </>
+  );
+
+  return (
+    <Animated.View style={[styles.card, { backgroundColor: colors.surface }, animatedStyle]}>
+      {onPress ? (
+        <Pressable
+          role="button"
+          onPress={() => onPress()}
+          style={styles.content}
+          {...pressHandlers}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View accessible style={styles.content}>
+          {content}
+        </View>
+      )}
+      {control ? <View style={styles.control}>{control}</View> : null}
+    </Animated.View>
+  );
+}

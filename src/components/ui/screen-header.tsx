@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/metrics';
+
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+export function BackButton(): ReactElement {
+  const navigation = useNavigation();
+  return <IconButton icon="back" accessibilityLabel="Back" onPress={() => navigation.goBack()} />;
+}
+
+interface ScreenHeaderProps {
+  title: string;
+  /** A line above the title. */
+  overline?: string;
+  /** False on the tab screens. */
+  hasBackButton?: boolean;
+  /** Buttons after the title. */
+  children?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  overline,
+  hasBackButton = true,
+  children,
+}: ScreenHeaderProps): ReactElement {
+  return (
+    <XStack
+      minHeight={60}
+      alignItems="center"
+      gap="md"
+      paddingHorizontal="lg"
+      paddingTop="sm"
+      paddingBottom="md"
+    >
+      {hasBackButton && <BackButton />}
+      <YStack flex={1}>
+        {overline ? (
+          <Text variant="meta" numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+            {overline}
+          </Text>
+        ) : null}
+        <Text
+          variant="title"
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
+          {title}
+        </Text>
+      </YStack>
+      {children ? (
+        <XStack alignItems="center" gap="sm">
+          {children}
+        </XStack>
+      ) : null}
+    </XStack>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'tamagui';
+
+import { useBottomPadding } from '@/hooks/use-bottom-padding';
+import { useRefreshControl } from '@/hooks/use-refresh-control';
+import { READABLE_MAX_WIDTH, SPACE, TWO_COLUMN_MAX_WIDTH } from '@/lib/theme/metrics';
+
+const MAX_WIDTHS = { readable: READABLE_MAX_WIDTH, wide: TWO_COLUMN_MAX_WIDTH };
+
+interface ScreenProps {
+  /** Stays fixed above `children`. */
+  header?: ReactNode;
+  /** `wide` is for screens that use two columns. */
+  width?: keyof typeof MAX_WIDTHS;
+  children: ReactNode;
+}
+
+/** Applies the top and side insets. `children` supply the gutter and the bottom inset. */
+export function Screen({ header, width = 'readable', children }: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View
+      flex={1}
+      alignItems="center"
+      paddingTop={Math.max(insets.top, SPACE.sm)}
+      paddingLeft={insets.left}
+      paddingRight={insets.right}
+      backgroundColor="background"
+    >
+      <View flex={1} width="100%" maxWidth={MAX_WIDTHS[width]}>
+        {header}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+interface ScrollScreenProps extends ScreenProps {
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** A screen whose `children` scroll inside the gutter and stay above the keyboard. */
+export function ScrollScreen({
+  onRefresh,
+  children,
+  ...screenProps
+}: ScrollScreenProps): ReactElement {
+  const paddingBottom = useBottomPadding();
+  const refreshControl = useRefreshControl(onRefresh);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <Screen {...screenProps}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom }}
+        >
+          {children}
+        </ScrollView>
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}

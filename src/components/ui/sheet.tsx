@@ -1,0 +1,110 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { YStack } from 'tamagui';
+
+import { useBackHandler } from '@/hooks/use-back-handler';
+import { useColors } from '@/hooks/use-colors';
+import { RADIUS, READABLE_MAX_WIDTH, SPACE } from '@/lib/theme/metrics';
+
+import { Text } from './text';
+
+const SHEET_GUTTER = 20;
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      accessibilityLabel="Close"
+      accessibilityHint="Closes this sheet"
+    />
+  );
+}
+
+export interface SheetProps {
+  isOpen: boolean;
+  /** Called when the user dismisses the sheet. It must set `isOpen` to false. */
+  onClose: () => void;
+  title: string;
+  description?: string;
+  /** Rendered at `BottomSheetModalProvider`, so it reads only the contexts above that provider. */
+  children: ReactNode;
+}
+
+export function Sheet({ isOpen, onClose, title, description, children }: SheetProps): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  // Distinguishes a dismissal by the user from one that `isOpen` requested.
+  const isPresentedRef = useRef(false);
+
+  useBackHandler(isOpen, onClose);
+
+  useEffect(() => {
+    if (isOpen === isPresentedRef.current) return;
+    isPresentedRef.current = isOpen;
+    Keyboard.dismiss();
+    if (isOpen) modalRef.current?.present();
+    else modalRef.current?.dismiss();
+  }, [isOpen]);
+
+  const handleDismiss = (): void => {
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  };
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      stackBehavior="push"
+      topInset={insets.top + SPACE.lg}
+      keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      backdropComponent={Backdrop}
+      onDismiss={handleDismiss}
+      style={{ marginHorizontal: Math.max(0, (width - READABLE_MAX_WIDTH) / 2) }}
+      backgroundStyle={{
+        backgroundColor: colors.surface,
+        borderRadius: 0,
+        borderTopLeftRadius: RADIUS.xl,
+        borderTopRightRadius: RADIUS.xl,
+      }}
+      handleIndicatorStyle={{ width: 36, backgroundColor: colors.control }}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={{
+            gap: SPACE.lg,
+            paddingTop: SPACE.xs,
+            paddingHorizontal: SHEET_GUTTER,
+            paddingBottom: insets.bottom + SHEET_GUTTER,
+          }}
+        >
+          <YStack gap="xs">
+            <Text variant="section" role="heading">
+              {title}
+            </Text>
+            {description ? <Text color="textMuted">{description}</Text> : null}
+          </YStack>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { useColors } from '@/hooks/use-colors';
+import type { ColorName } from '@/lib/theme/colors';
+
+interface SpinnerProps {
+  accessibilityLabel?: string;
+  color?: ColorName;
+  size?: 'small' | 'large';
+}
+
+export function Spinner({
+  accessibilityLabel = 'Loading',
+  color = 'accent',
+  size = 'small',
+}: SpinnerProps): ReactElement {
+  const colors = useColors();
+  return (
+    <ActivityIndicator
+      accessible
+      role="progressbar"
+      aria-label={accessibilityLabel}
+      color={colors[color]}
+      size={size}
+    />
+  );
+}

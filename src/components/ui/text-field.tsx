@@ -1,0 +1,119 @@
+import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useThemeName, XStack, YStack } from 'tamagui';
+
+import { Icon, type IconName } from '@/components/icons/icon';
+import { useColors } from '@/hooks/use-colors';
+import type { ColorName } from '@/lib/theme/colors';
+import { FONT_FAMILIES } from '@/lib/theme/fonts';
+import { SIZE, SPACE } from '@/lib/theme/metrics';
+
+import { Text } from './text';
+
+// BottomSheetTextInput calls TextInput.State.currentlyFocusedInput, which react-native-web lacks.
+const SheetTextInput = Platform.OS === 'web' ? TextInput : BottomSheetTextInput;
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZE.lg,
+    paddingVertical: SPACE.md,
+    paddingLeft: 0,
+    paddingRight: SPACE.md,
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  code: { fontFamily: FONT_FAMILIES.mono, letterSpacing: 2 },
+});
+
+export type TextFieldHandle = Pick<TextInput, 'focus' | 'blur'>;
+
+interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** Exposes `label` to screen readers only. */
+  isLabelHidden?: boolean;
+  icon?: IconName;
+  iconColor?: ColorName;
+  /** Replaces `hint` while it is set. */
+  error?: string;
+  hint?: string;
+  /** Uses the monospaced font. */
+  isCode?: boolean;
+  trailing?: ReactNode;
+  ref?: Ref<TextFieldHandle>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  icon,
+  iconColor = 'textMuted',
+  error,
+  hint,
+  isCode = false,
+  trailing,
+  ref,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const colors = useColors();
+  const themeName = useThemeName();
+  const isInSheet = useBottomSheetInternal(true) !== null;
+  const Input = isInSheet ? SheetTextInput : TextInput;
+  const inputRef = useRef<TextFieldHandle | null | undefined>(null);
+
+  useImperativeHandle(
+    ref,
+    () => ({ focus: () => inputRef.current?.focus(), blur: () => inputRef.current?.blur() }),
+    [],
+  );
+
+  return (
+    <YStack gap={6}>
+      {!isLabelHidden && (
+        <Text variant="label" color="textMuted">
+          {label}
+        </Text>
+      )}
+      <XStack
+        alignItems="center"
+        gap={10}
+        paddingLeft={14}
+        paddingRight={2}
+        borderRadius="lg"
+        backgroundColor={isInSheet ? 'surfaceRaised' : 'surface'}
+      >
+        {icon && <Icon name={icon} size={18} color={error ? 'danger' : iconColor} />}
+        <Input
+          ref={(input: TextFieldHandle | null | undefined) => {
+            inputRef.current = input;
+          }}
+          aria-label={label}
+          keyboardAppearance={themeName === 'light' ? 'light' : 'dark'}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.accent}
+          selectionColor={Platform.select({ ios: colors.accent, default: colors.control })}
+          selectionHandleColor={colors.accent}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            isCode && styles.code,
+            { color: colors.text },
+          ]}
+          {...inputProps}
+        />
+        {trailing}
+      </XStack>
+      {error ? (
+        <Text variant="meta" color="danger" role="alert" aria-live="polite">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? <Text variant="meta">{hint}</Text> : null}
+    </YStack>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Toaster as SonnerToaster } from 'sonner-native';
+
+import { Icon } from '@/components/icons/icon';
+import { useColors } from '@/hooks/use-colors';
+import { RADIUS, READABLE_MAX_WIDTH, SIZE, SPACE } from '@/lib/theme/metrics';
+
+import { TEXT_STYLES } from './text';
+
+const TAB_BAR_CLEARANCE = 64;
+
+/** Renders the toasts of `lib/toast`. Mount it once, after the navigator. */
+export function Toaster(): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+
+  return (
+    <SonnerToaster
+      position="bottom-center"
+      offset={insets.bottom + TAB_BAR_CLEARANCE}
+      visibleToasts={1}
+      swipeToDismissDirection="left"
+      icons={{
+        success: <Icon name="checkCircle" color="accent" />,
+        error: <Icon name="warning" color="danger" />,
+      }}
+      toastOptions={{
+        style: {
+          marginHorizontal: Math.max(SPACE.lg, (width - READABLE_MAX_WIDTH) / 2),
+          paddingHorizontal: 14,
+          paddingVertical: SPACE.xs,
+          borderRadius: RADIUS.lg,
+          backgroundColor: colors.control,
+        },
+        toastContentStyle: { alignItems: 'center', gap: 10 },
+        textContainerStyle: {
+          minHeight: SIZE.md,
+          flexDirection: 'row',
+          alignItems: 'center',
+          gap: SPACE.sm,
+        },
+        titleStyle: {
+          ...TEXT_STYLES.body,
+          flex: 1,
+          paddingVertical: SPACE.sm,
+          fontWeight: 'normal',
+          color: colors.text,
+        },
+        buttonsStyle: { marginTop: 0 },
+        actionButtonStyle: {
+          minHeight: SIZE.md,
+          justifyContent: 'center',
+          paddingHorizontal: SPACE.xs,
+          borderWidth: 0,
+          backgroundColor: 'transparent',
+        },
+        actionButtonTextStyle: {
+          ...TEXT_STYLES.rowTitle,
+          fontWeight: 'normal',
+          color: colors.text,
+        },
+      }}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import type { Category, CreatorKind } from '@/lib/api/generated';
+
+import { formatList } from './text';
+
+/** In display order. */
+export const CATEGORIES: readonly Category[] = ['tv', 'movie', 'book', 'music', 'game', 'event'];
+
+/** Names one item of a category. */
+export const CATEGORY_LABELS: Record<Category, string> = {
+  tv: 'TV',
+  movie: 'Movie',
+  book: 'Book',
+  music: 'Album',
+  game: 'Game',
+  event: 'Event',
+};
+
+/** Names a whole category. */
+export const CATEGORY_PLURAL_LABELS: Record<Category, string> = {
+  tv: 'TV',
+  movie: 'Movies',
+  book: 'Books',
+  music: 'Music',
+  game: 'Games',
+  event: 'Events',
+};
+
+export const CREATOR_KIND_LABELS: Record<CreatorKind, string> = {
+  author: 'Author',
+  artist: 'Artist',
+  performer: 'Performer',
+};
+
+/** Returns "TV, Movies and Books", in display order. */
+export function formatCategoryList(categories: readonly Category[]): string {
+  const orderedCategories = CATEGORIES.filter((category) => categories.includes(category));
+  return formatList(orderedCategories.map((category) => CATEGORY_PLURAL_LABELS[category]));
+}

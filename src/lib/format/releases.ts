@@ -1,0 +1,153 @@
+import { format, parseISO } from 'date-fns';
+
+import type { ItemSummary, Release, ReleaseType } from '@/lib/api/generated';
+
+import {
+  formatDate,
+  formatImminentDay,
+  formatTime,
+  type DateContext,
+  type DateStyle,
+} from './dates';
+import { formatCount, joinDetails } from './text';
+
+export const UNDATED_LABEL = 'Date TBA';
+
+const PERIOD_PATTERNS = { month: 'MMMM yyyy', quarter: 'QQQ yyyy', year: 'yyyy' };
+
+export const RELEASE_TYPE_LABELS: Record<ReleaseType, string> = {
+  episode: 'New episode',
+  season: 'New season',
+  theatrical: 'In cinemas',
+  streaming: 'Streaming',
+  publication: 'Book',
+  album: 'Album',
+  early_access: 'Early access',
+  game: 'Game',
+  event: 'Live',
+};
+
+export type ReleaseDate = Pick<Release, 'date' | 'datePrecision'> &
+  Partial<Pick<Release, 'foreignRegion' | 'time'>>;
+
+/** Returns the date of `release` if it is known to the day, otherwise null. */
+export function getExactDate(release: ReleaseDate | null): string | null {
+  return release?.datePrecision === 'day' ? release.date : null;
+}
+
+/** Returns "12 Feb", "12 Feb (US)", "April 2027", "Q3 2027", "2028" or "Date TBA". */
+export function formatReleaseDate(
+  { date, datePrecision, foreignRegion }: ReleaseDate,
+  context: DateContext,
+  style: DateStyle = 'short',
+): string {
+  if (date === null || datePrecision === null) return UNDATED_LABEL;
+  const label =
+    datePrecision === 'day'
+      ? formatDate(date, context, style)
+      : format(parseISO(date), PERIOD_PATTERNS[datePrecision]);
+  return foreignRegion ? `${label} (${foreignRegion})` : label;
+}
+
+/** Returns "Sat 9 Jan, 21:00", or only the date when `release` has no time. */
+export function formatReleaseDateTime(
+  release: ReleaseDate,
+  context: DateContext,
+  style: DateStyle = 'weekdayShort',
+): string {
+  const label = formatReleaseDate(release, context, style);
+  return release.time && getExactDate(release)
+    ? `${label}, ${formatTime(release.time, context)}`
+    : label;
+}
+
+/** Returns "S2 E6", or "Special" for an episode without a number. */
+export function formatEpisodeCode(season: number, episodeNumber: number | null): string {
+  return episodeNumber === null ? 'Special' : `S${season} E${episodeNumber}`;
+}
+
+/** Names what is released: "S2 E6", "Season 3 premiere", "Season 2 · 8 episodes", "In cinemas". */
+export function formatReleaseName({ type, season, episodeNumber, episodeCount }: Release): string {
+  if (season === null) return RELEASE_TYPE_LABELS[type];
+  if (type === 'season') return `Season ${season}`;
+  if (episodeCount > 1)
+    return joinDetails(`Season ${season}`, formatCount(episodeCount, 'episode'));
+  if (episodeNumber === 1) return season === 1 ? 'Series premiere' : `Season ${season} premiere`;
+  return formatEpisodeCode(season, episodeNumber);
+}
+
+/** The form of `formatReleaseName` that fits under a poster: "S3 E1", "8 episodes", "Cinemas". */
+export function formatShortReleaseName(release: Release): string {
+  const { type, season, episodeNumber, episodeCount } = release;
+  if (type === 'theatrical') return 'Cinemas';
+  if (episodeCount > 1) return formatCount(episodeCount, 'episode');
+  if (type === 'episode' && season !== null) return formatEpisodeCode(season, episodeNumber);
+  return formatReleaseName(release);
+}
+
+/** Returns a row's second line: the episode, movie format, platforms or the item's `subtitle`. */
+export function formatReleaseDetail(release: Release, subtitle: string | null): string {
+  const name = formatReleaseName(release);
+  const platforms = release.platforms.join(', ');
+
+  switch (release.type) {
+    case 'publication':
+    case 'album':
+    case 'event':
+    case 'game':
+      return platforms || subtitle || name;
+    case 'streaming':
+    case 'early_access':
+      return joinDetails(name, platforms);
+    default:
+      return name;
+  }
+}
+
+type ItemSchedule = Pick<ItemSummary, 'category' | 'lifecycle' | 'latestRelease' | 'nextRelease'>;
+
+/** Returns "Cancelled" or "No longer listed", or null for an item that is neither. */
+export function formatWithdrawal({ lifecycle }: Pick<ItemSummary, 'lifecycle'>): string | null {
+  if (lifecycle === 'unlisted') return 'No longer listed';
+  return lifecycle === 'canceled' ? 'Cancelled' : null;
+}
+
+function formatInlineDate(release: Release, context: DateContext, style: DateStyle): string {
+  const date = release.foreignRegion ? null : getExactDate(release);
+  const imminentDay = date && formatImminentDay(date, context.today);
+  return imminentDay ? imminentDay.toLowerCase() : formatReleaseDate(release, context, style);
+}
+
+function formatShowStatus(
+  { lifecycle, latestRelease, nextRelease }: ItemSchedule,
+  context: DateContext,
+): string {
+  if (nextRelease?.date) {
+    const date = formatInlineDate(nextRelease, context, 'short');
+    if (!latestRelease) return `Premieres ${date}`;
+    const isSeasonStart = nextRelease.type === 'season' || nextRelease.episodeNumber === 1;
+    if (!isSeasonStart) return `Next episode ${date}`;
+    return nextRelease.season ? `Season ${nextRelease.season} starts ${date}` : `Returns ${date}`;
+  }
+  if (!latestRelease?.date) return lifecycle === 'ended' ? 'Ended' : UNDATED_LABEL;
+  if (lifecycle === 'ended') return `Ended ${latestRelease.date.slice(0, 4)}`;
+  if (nextRelease?.season) return `Season ${nextRelease.season}: ${UNDATED_LABEL}`;
+  return `Last aired ${formatInlineDate(latestRelease, context, 'short')}`;
+}
+
+/** Summarizes an item's schedule: "Next episode today", "Out 9 February", "Ended 2026". */
+export function formatItemStatus(item: ItemSchedule, context: DateContext): string {
+  const withdrawal = formatWithdrawal(item);
+  if (withdrawal) return withdrawal;
+  if (item.category === 'tv') return formatShowStatus(item, context);
+
+  const { latestRelease, nextRelease } = item;
+  const release = nextRelease?.date ? nextRelease : latestRelease;
+  if (!release) return UNDATED_LABEL;
+  if (release.type === 'event') return formatReleaseDateTime(release, context);
+
+  const date = formatInlineDate(release, context, 'long');
+  if (release === latestRelease) return `Released ${date}`;
+  if (release.type === 'streaming') return `Streaming ${date}`;
+  return getExactDate(release) ? `Out ${date}` : date;
+}

@@ -1,0 +1,4 @@
+declare module '*.jpg' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,27 @@
+import { createFont, createTamagui, createTokens } from 'tamagui';
+
+import { THEME_COLORS } from './colors';
+import { FONT_FAMILIES } from './fonts';
+import { RADIUS, SIZE, SPACE, WIDE_MIN_WIDTH } from './metrics';
+
+export const tamaguiConfig = createTamagui({
+  fonts: {
+    body: createFont({ family: FONT_FAMILIES.regular, size: { md: 15 }, lineHeight: { md: 22 } }),
+  },
+  tokens: createTokens({ space: SPACE, size: SIZE, radius: RADIUS, zIndex: {} }),
+  themes: THEME_COLORS,
+  media: { wide: { minWidth: WIDE_MIN_WIDTH } },
+  settings: {
+    allowedStyleValues: 'somewhat-strict',
+    defaultFont: 'body',
+    styleCompat: 'react-native',
+    defaultPosition: 'relative',
+  },
+});
+
+type AppConfig = typeof tamaguiConfig;
+
+declare module 'tamagui' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Tamagui reads its types from this interface.
+  interface TamaguiCustomConfig extends AppConfig {}
+}
