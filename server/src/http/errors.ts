@@ -17,6 +17,20 @@ export const ERROR_STATUSES = {
   link_unsupported: 422,
   search_unavailable: 503,
   event_location_limit_reached: 403,
+
+  invite_invalid: 410,
+  self_invite: 409,
+  already_friends: 409,
+  friend_limit_reached: 409,
+  share_link_exists: 409,
+
+  join_code_invalid: 404,
+  already_in_household: 409,
+  household_full: 409,
+  together_consent_required: 403,
+  viewing_group_conflict: 409,
+  viewing_group_full: 409,
+  follow_private: 409,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

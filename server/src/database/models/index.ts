@@ -2,15 +2,17 @@ import type { Sequelize } from 'sequelize';
 
 import { defineAccountModels, type AccountModels } from './accounts.js';
 import { defineCatalogModels, type CatalogModels } from './catalog.js';
+import { defineFriendModels, type FriendModels } from './friends.js';
 import { defineTrackingModels, type TrackingModels } from './tracking.js';
 
-export type Models = AccountModels & CatalogModels & TrackingModels;
+export type Models = AccountModels & CatalogModels & FriendModels & TrackingModels;
 
 /** Models map columns only; the migrations own constraints. Instants are epoch milliseconds. */
 export function defineModels(sequelize: Sequelize): Models {
   return {
     ...defineAccountModels(sequelize),
     ...defineCatalogModels(sequelize),
+    ...defineFriendModels(sequelize),
     ...defineTrackingModels(sequelize),
   };
 }

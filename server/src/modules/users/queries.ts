@@ -4,7 +4,7 @@ import { createJsonBooleanSql } from '../../database/sql.js';
 import { HttpError } from '../../http/errors.js';
 import { countFollows } from '../follows/queries.js';
 import { getAlertHoursByKind, getEnabledAlertKinds, getFollowLimit } from './policy.js';
-import type { CurrentUser } from './schemas.js';
+import type { CurrentUser, Person } from './schemas.js';
 
 /** A `users` row as the JSON of a `User`, for hot reads that skip model instances. */
 export const USER_JSON_SQL = `json_object(
@@ -27,6 +27,12 @@ export async function getUser(database: Database, userId: string): Promise<User>
   );
   if (!user) throw new HttpError('not_found', `User ${userId} does not exist`);
   return user;
+}
+
+export function getPerson(database: Database, userId: string): Promise<Person> {
+  return database.selectJson(`SELECT ${PERSON_JSON_SQL} AS json FROM users WHERE id = $userId`, {
+    userId,
+  });
 }
 
 export async function getCurrentUser(database: Database, user: User): Promise<CurrentUser> {
