@@ -33,6 +33,8 @@ export interface User {
   digest: DigestFrequency;
   familyChannel: FamilyChannel;
   isFeedEnabled: boolean;
+  /** Whether release alerts that no device has scheduled are emailed. */
+  isReleaseEmailEnabled: boolean;
   /** When the alert scheduler next plans this user; 0 means at its next run. */
   nextAlertAt: number;
   createdAt: number;
@@ -76,6 +78,7 @@ export function defineAccountModels(sequelize: Sequelize): AccountModels {
       digest: createDefaultedColumn(DataTypes.TEXT, 'off'),
       familyChannel: createDefaultedColumn(DataTypes.TEXT, 'push'),
       isFeedEnabled: createDefaultedColumn(DataTypes.BOOLEAN, true),
+      isReleaseEmailEnabled: createDefaultedColumn(DataTypes.BOOLEAN, true),
       nextAlertAt: createDefaultedColumn(DataTypes.INTEGER, 0),
       createdAt: DataTypes.INTEGER,
     }),

@@ -14,6 +14,7 @@ export const USER_JSON_SQL = `json_object(
   'alertKinds', json(users.alert_kinds), 'alertHoursByKind', json(users.alert_hours_by_kind),
   'digest', users.digest, 'familyChannel', users.family_channel,
   'isFeedEnabled', ${createJsonBooleanSql('users.is_feed_enabled')},
+  'isReleaseEmailEnabled', ${createJsonBooleanSql('users.is_release_email_enabled')},
   'nextAlertAt', users.next_alert_at, 'createdAt', users.created_at)`;
 
 /** A `users` row as the JSON of a `Person`. An email address never stands in for a missing name. */
@@ -51,6 +52,7 @@ export async function getCurrentUser(database: Database, user: User): Promise<Cu
     digest: user.digest,
     familyChannel: user.familyChannel,
     isFeedEnabled: user.isFeedEnabled,
+    isReleaseEmailEnabled: user.isReleaseEmailEnabled,
     followCount: await countFollows(database, user.id),
     followLimit: getFollowLimit(user),
   };

@@ -53,6 +53,7 @@ const preferencesSchema = z.object({
   digest: z.enum(DIGEST_FREQUENCIES).meta({ id: 'DigestFrequency' }),
   familyChannel: z.enum(FAMILY_CHANNELS).meta({ id: 'FamilyChannel' }),
   isFeedEnabled: z.boolean(),
+  isReleaseEmailEnabled: z.boolean(),
 });
 
 export const userUpdateSchema = z

@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+
+import type { AppContext } from '../context.js';
+import type { User } from '../database/models/accounts.js';
+import { createViewer } from '../lib/viewer.js';
+import type { WatchPromptAnswer } from '../modules/alerts/schemas.js';
+import { closeWatchPrompt } from '../modules/alerts/watch-prompt-service.js';
+import { episodeMarksMutationSchema } from '../modules/progress/schemas.js';
+import { applyMutation } from './apply-mutation.js';
+import { markEpisodes } from './mark-episodes.js';
+
+export function answerWatchPrompt(
+  context: AppContext,
+  user: User,
+  itemId: string,
+  answer: WatchPromptAnswer,
+): Promise<void> {
+  return applyMutation(context, user.id, answer, async (answeredAt) => {
+    await closeWatchPrompt(context, user, itemId, answer, answeredAt);
+    if (!answer.isWatched) return;
+
+    const mark = episodeMarksMutationSchema.parse({
+      mutationId: randomUUID(),
+      updatedAt: answer.updatedAt,
+      episodeIds: [answer.episodeId],
+      isDone: true,
+    });
+    await markEpisodes(context, createViewer(user, context.clock.getNow()), itemId, mark);
+  });
+}

@@ -1,0 +1,125 @@
+import type { Database } from '../../database/database.js';
+import type { User } from '../../database/models/accounts.js';
+import type { Alert } from '../../lib/alert.js';
+import { groupBy } from '../../lib/collections.js';
+import { DAY_MS, formatInstant } from '../../lib/time.js';
+import { listItemLabels } from '../items/queries.js';
+import { listAlertJobs } from './job-queries.js';
+import { listPlannedAlerts } from './plan-queries.js';
+import { compareBySendAt } from './plan.js';
+import type { TimeWindow } from './rule.js';
+import { getRepeatKey } from './rules/watch-prompt.js';
+import type { DeviceAlert, WatchPrompt } from './schemas.js';
+import { selectValidJobs } from './validation.js';
+
+const UPCOMING_PERIOD_MS = 30 * DAY_MS;
+/** iOS keeps 64 pending notifications and drops any others without an error. */
+const MAX_ALERT_COUNT = 60;
+const OPEN_PROMPT_PERIOD_MS = 7 * DAY_MS;
+
+/** Returns the unanswered alerts in `window`, soonest first. A job replaces its planned alert. */
+async function listUserAlerts(
+  database: Database,
+  user: User,
+  window: TimeWindow,
+  now: number,
+): Promise<Alert[]> {
+  const plannedAlerts = await listPlannedAlerts(database, [user], window);
+  const plannedKeys = new Set(plannedAlerts.map((alert) => alert.dedupeKey));
+  const jobs = await listAlertJobs(
+    database,
+    '$userId',
+    `(origin = 'event' OR dedupe_key IN (SELECT value FROM json_each($plannedKeys)))`,
+    { userId: user.id, plannedKeys: [...plannedKeys] },
+  );
+  const answeredKeys = new Set(
+    await database.selectJson<string[]>(
+      'SELECT json_group_array(dedupe_key) AS json FROM watch_prompt_answers WHERE user_id = $userId',
+      { userId: user.id },
+    ),
+  );
+
+  const jobKeys = new Set(jobs.map((job) => job.dedupeKey));
+  const unexpiredJobs = jobs.filter((job) => job.expiresAt > window.startsAt);
+  return [
+    ...(await selectValidJobs(database, unexpiredJobs, now)),
+    ...plannedAlerts.filter((alert) => !jobKeys.has(alert.dedupeKey)),
+  ]
+    .filter((alert) => !answeredKeys.has(alert.dedupeKey))
+    .sort(compareBySendAt);
+}
+
+/** Keeps the latest due and the soonest future of the sorted `alerts`. */
+function limitAlerts(alerts: Alert[], now: number): Alert[] {
+  return [
+    ...alerts.filter((alert) => alert.sendAt <= now).slice(-MAX_ALERT_COUNT),
+    ...alerts.filter((alert) => alert.sendAt > now).slice(0, MAX_ALERT_COUNT),
+  ];
+}
+
+function getItemIds(alerts: Pick<Alert, 'itemId'>[]): string[] {
+  return [...new Set(alerts.flatMap((alert) => alert.itemId ?? []))];
+}
+
+async function createDeviceAlerts(
+  database: Database,
+  userId: string,
+  alerts: Alert[],
+): Promise<DeviceAlert[]> {
+  const follows = await database.selectRows<{ itemId: string; targetId: string }>(
+    `SELECT item_id AS itemId, target_id AS targetId
+     FROM (
+       SELECT value AS item_id, 'item' AS target_type, value AS target_id FROM json_each($itemIds)
+       UNION ALL
+       SELECT item_id, 'creator', creator_id FROM creator_items
+       WHERE item_id IN (SELECT value FROM json_each($itemIds)))
+     CROSS JOIN follows USING (target_type, target_id)
+     WHERE user_id = $userId AND is_followed AND NOT is_muted`,
+    { userId, itemIds: getItemIds(alerts) },
+  );
+  const followsByItemId = groupBy(follows, (follow): string | null => follow.itemId);
+  return alerts.map(({ details: { prompt = null }, ...alert }) => ({
+    dedupeKey: alert.dedupeKey,
+    userId,
+    kind: alert.kind,
+    itemId: alert.itemId,
+    title: alert.title,
+    body: alert.body,
+    sendAt: formatInstant(alert.sendAt),
+    expiresAt: formatInstant(alert.expiresAt),
+    localDate: alert.localDate,
+    localHour: alert.localHour,
+    followedTargetIds: followsByItemId.get(alert.itemId)?.map((follow) => follow.targetId) ?? [],
+    prompt,
+    repeatKey: prompt && !prompt.isRepeat ? getRepeatKey(alert.dedupeKey) : null,
+  }));
+}
+
+export async function listDeviceAlerts(
+  database: Database,
+  user: User,
+  now: number,
+): Promise<DeviceAlert[]> {
+  const window = { startsAt: now, endsAt: now + UPCOMING_PERIOD_MS };
+  const alerts = await listUserAlerts(database, user, window, now);
+  return createDeviceAlerts(database, user.id, limitAlerts(alerts, now));
+}
+
+/** Includes the next 7 days, so that a device without a connection can open them on time. */
+export async function listWatchPrompts(
+  database: Database,
+  user: User,
+  now: number,
+): Promise<WatchPrompt[]> {
+  const window = { startsAt: now - OPEN_PROMPT_PERIOD_MS, endsAt: now + OPEN_PROMPT_PERIOD_MS };
+  const prompts = (await listUserAlerts(database, user, window, now)).filter(
+    ({ kind, sendAt }) => kind === 'did_you_watch' && sendAt > window.startsAt,
+  );
+  const alerts = await createDeviceAlerts(database, user.id, limitAlerts(prompts, now));
+  const items = await listItemLabels(database, getItemIds(alerts));
+  return alerts.flatMap((alert) => {
+    const item = items.find(({ id }) => id === alert.itemId);
+    const closesAt = formatInstant(Date.parse(alert.sendAt) + OPEN_PROMPT_PERIOD_MS);
+    return item ? { alert, item, closesAt } : [];
+  });
+}

@@ -1,0 +1,35 @@
+import type { User } from '../../database/models/accounts.js';
+import type { AlertKind, AlertTiming } from '../../lib/alert.js';
+import { addDays, getLocalDateTime, getZonedInstant, HOUR_MS } from '../../lib/time.js';
+import { getAlertHoursByKind } from '../users/policy.js';
+
+const CUTOFF_HOUR = 21;
+const MAX_CACHE_SIZE = 10_000;
+
+// Users share a few zones, dates and hours, and a Temporal conversion costs more than a whole plan.
+const timingCache = new Map<string, AlertTiming>();
+
+function computeTiming(localDate: string, localHour: number, timeZone: string): AlertTiming {
+  const sendAt = getZonedInstant(localDate, localHour, timeZone);
+  const cutoffAt = getZonedInstant(localDate, CUTOFF_HOUR, timeZone);
+  return { localDate, localHour, sendAt, expiresAt: Math.max(cutoffAt, sendAt + HOUR_MS) };
+}
+
+/** Returns the period from the user's hour for `kind` on `localDate` until 21:00, at least 1 hour. */
+export function getAlertTiming(user: User, kind: AlertKind, localDate: string): AlertTiming {
+  const hoursByKind: Partial<Record<AlertKind, number>> = getAlertHoursByKind(user);
+  const localHour = hoursByKind[kind] ?? user.alertHour;
+  const key = `${user.timeZone} ${localDate} ${localHour}`;
+  const timing = timingCache.get(key) ?? computeTiming(localDate, localHour, user.timeZone);
+  if (timingCache.size >= MAX_CACHE_SIZE) timingCache.clear();
+  timingCache.set(key, timing);
+  return timing;
+}
+
+/** Returns the timing of the first occurrence of the user's hour for `kind` from `instant` on. */
+export function getNextAlertTiming(user: User, kind: AlertKind, instant: number): AlertTiming {
+  const { date } = getLocalDateTime(instant, user.timeZone);
+  const timing = getAlertTiming(user, kind, date);
+  // An event during the chosen hour is sent at once instead of a day later.
+  return instant < timing.sendAt + HOUR_MS ? timing : getAlertTiming(user, kind, addDays(date, 1));
+}
