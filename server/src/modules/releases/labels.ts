@@ -52,12 +52,21 @@ type DateStyle = keyof typeof FORMAT_OPTIONS;
 // Constructing a formatter costs about 50 times as much as one `format` call.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
+/** A region without its own English locale would get the US order, which few of them use. */
+function getEnglishLocale(region: string): string {
+  const { locale } = new Intl.DateTimeFormat(`en-${region}`).resolvedOptions();
+  return locale === 'en' ? 'en-GB' : locale;
+}
+
 /** Formats an ISO `date` in English, in the field order of `region`. */
 export function formatDate(date: string, style: DateStyle, region: string): string {
   const key = `${region}:${style}`;
   const formatter =
     formatters.get(key) ??
-    new Intl.DateTimeFormat(`en-${region}`, { ...FORMAT_OPTIONS[style], timeZone: 'UTC' });
+    new Intl.DateTimeFormat(getEnglishLocale(region), {
+      ...FORMAT_OPTIONS[style],
+      timeZone: 'UTC',
+    });
   formatters.set(key, formatter);
   return formatter.format(Date.parse(date));
 }

@@ -1,0 +1,68 @@
+import type { Request } from 'express';
+
+import type { ErrorCode, HttpError } from '../http/errors.js';
+import type { PageView } from './page.js';
+import { getOriginatingPath } from './paths.js';
+import { createMessageView, type Message } from './views/message.js';
+
+function describeError(code: ErrorCode, originatingPath: string): Message {
+  const retryLink = { label: 'Try again', href: originatingPath };
+  const homeLink = { label: 'Go to Morrow', href: '/' };
+
+  switch (code) {
+    case 'not_found':
+      return {
+        icon: 'compass-fill',
+        heading: 'Page not found',
+        text: 'The address may be mistyped, or the page is no longer here.',
+        link: homeLink,
+      };
+    case 'invalid_request':
+    case 'payload_too_large':
+      return {
+        icon: 'link-break-bold',
+        heading: 'That did not work',
+        text: 'The address or the form was not one that Morrow can read. Nothing was changed.',
+        link: homeLink,
+      };
+    case 'forbidden':
+      return {
+        icon: 'clock-countdown-fill',
+        heading: 'This page has expired',
+        text: 'Nothing was changed. Open the page again and repeat your last step.',
+        link: retryLink,
+      };
+    case 'rate_limited':
+      return {
+        icon: 'hourglass-medium-fill',
+        heading: 'Too many attempts',
+        text: 'Wait a few minutes, then try again.',
+        link: retryLink,
+      };
+    case 'sign_in_link_invalid':
+      return {
+        icon: 'link-break-bold',
+        heading: 'Link no longer valid',
+        text: 'This sign-in link has expired or was already used.',
+        link: { label: 'Get a new link', href: '/sign-in' },
+      };
+    case 'episode_not_aired':
+      return {
+        icon: 'calendar-dots-fill',
+        heading: 'Not aired yet',
+        text: 'You can mark this episode from the day it airs.',
+        link: { label: 'Go back', href: originatingPath },
+      };
+    default:
+      return {
+        icon: 'warning-fill',
+        heading: 'Something went wrong',
+        text: 'Morrow could not finish that. Try again in a moment.',
+        link: retryLink,
+      };
+  }
+}
+
+export function createErrorView(error: HttpError, request: Request): PageView {
+  return createMessageView(describeError(error.code, getOriginatingPath(request)), error.status);
+}

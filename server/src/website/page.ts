@@ -1,0 +1,56 @@
+import type { Request, Response } from 'express';
+
+import type { AppContext } from '../context.js';
+import { createViewer, type Viewer } from '../lib/viewer.js';
+import type { AuthenticatedSession } from '../modules/auth/session-service.js';
+import { createSignInPath, createWelcomePath, getOriginatingPath } from './paths.js';
+
+export interface PageView {
+  /** A file in `templates/`, without its extension. */
+  template: string;
+  title: string;
+  status?: number;
+  data?: object;
+}
+
+export type PageResult = PageView | { redirectTo: string } | { json: unknown };
+
+export interface PublicPageInput {
+  context: AppContext;
+  request: Request;
+  response: Response;
+  session: AuthenticatedSession | null;
+}
+
+export interface PageInput extends PublicPageInput, AuthenticatedSession {
+  viewer: Viewer;
+}
+
+type PageHandler<Input> = (input: Input) => PageResult | Promise<PageResult>;
+
+export interface Page {
+  method: 'get' | 'post';
+  path: string;
+  /** Only for a POST that is authorized by a token in its URL and ignores the session. */
+  isCsrfExempt?: boolean;
+  handle: PageHandler<PublicPageInput>;
+}
+
+/** Sends a signed-out visitor through sign-in and back to the page that they came from. */
+export function requireSession(handle: PageHandler<PageInput>): Page['handle'] {
+  return (input) => {
+    const { context, request, session } = input;
+    if (!session) return { redirectTo: createSignInPath(getOriginatingPath(request)) };
+    const viewer = createViewer(session.user, context.clock.getNow());
+    return handle({ ...input, ...session, viewer });
+  };
+}
+
+/** Like `requireSession`, and also sends a user without a display name to the welcome step. */
+export function requireProfile(handle: PageHandler<PageInput>): Page['handle'] {
+  return requireSession((input) =>
+    input.user.displayName === null
+      ? { redirectTo: createWelcomePath(getOriginatingPath(input.request)) }
+      : handle(input),
+  );
+}

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import { getNextOffset } from '../../http/schemas.js';
+import { getBrief } from '../../modules/brief/queries.js';
+import { formatDate } from '../../modules/releases/labels.js';
+import { requireProfile, type Page, type PageInput, type PageView } from '../page.js';
+import { createPath } from '../paths.js';
+import { createPaging, offsetQuerySchema, PAGE_SIZE } from '../views/paging.js';
+import { createReleaseRow } from '../views/rows.js';
+
+const OVERVIEW_SECTION_SIZE = 24;
+const SECTION_NAMES = ['recentReleases', 'upcomingReleases', 'laterReleases'] as const;
+const SECTION_HEADINGS = {
+  recentReleases: 'Out Now',
+  upcomingReleases: 'Coming Up',
+  laterReleases: 'Later',
+};
+
+const briefQuerySchema = offsetQuerySchema.extend({ section: z.enum(SECTION_NAMES).optional() });
+
+/** Shows the start of every section or, with `section` in the query, one page of that section. */
+async function showBrief({ context, request, viewer }: PageInput): Promise<PageView> {
+  const query = briefQuerySchema.parse(request.query);
+  const { section, offset } = query;
+  const page = section ? { offset, limit: PAGE_SIZE } : { offset: 0, limit: OVERVIEW_SECTION_SIZE };
+  const brief = await getBrief(context.database, viewer, page);
+
+  const sections = (section ? [section] : SECTION_NAMES).map((name) => {
+    const totalCount = brief.totalCounts[name];
+    const isTruncated = !section && totalCount > page.limit;
+    return {
+      heading: SECTION_HEADINGS[name],
+      isShelf: !section && name === 'recentReleases',
+      link: isTruncated && {
+        label: `See all ${totalCount}`,
+        href: createPath('/', { section: name }),
+      },
+      rows: brief[name].map((entry) =>
+        createReleaseRow({ ...entry, id: entry.itemId }, entry, viewer),
+      ),
+    };
+  });
+  return {
+    template: 'brief',
+    title: 'My Brief',
+    data: {
+      date: formatDate(brief.today, 'long', viewer.region),
+      hasFollows: brief.followCount > 0,
+      sections: sections.filter(({ rows }) => rows.length > 0),
+      paging: section && createPaging('/', query, getNextOffset(page, brief.totalCounts[section])),
+    },
+  };
+}
+
+export const briefPages: Page[] = [{ method: 'get', path: '/', handle: requireProfile(showBrief) }];

@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+
+import { markEpisodes } from '../../commands/mark-episodes.js';
+import { markItem } from '../../commands/mark-item.js';
+import { setFollow } from '../../commands/set-follow.js';
+import { setLove } from '../../commands/set-love.js';
+import { HttpError } from '../../http/errors.js';
+import type { Mutation } from '../../http/schemas.js';
+import { formatInstant } from '../../lib/time.js';
+import { followTargetSchema } from '../../modules/follows/schemas.js';
+import {
+  episodeMarksMutationSchema,
+  itemMarkMutationSchema,
+} from '../../modules/progress/schemas.js';
+import { requireProfile, type Page, type PageInput } from '../page.js';
+import { createPath, readPathId, readReturnPath } from '../paths.js';
+
+const followFormSchema = z.object({ isFollowed: z.stringbool() });
+const loveFormSchema = z.object({ isLoved: z.stringbool() });
+const markFormSchema = z.object({ isDone: z.stringbool() });
+const episodeMarksFormSchema = markFormSchema.extend({
+  episodeIds: z.string().transform((ids) => ids.split(',')),
+});
+
+/** Declares a form post that runs `write` as a mutation made now, then returns to the form's page. */
+function defineMutationPage(
+  path: string,
+  write: (input: PageInput, mutation: Mutation) => Promise<void>,
+): Page {
+  const handle = requireProfile(async (input) => {
+    const returnTo = readReturnPath(input.request.body);
+    const updatedAt = formatInstant(input.context.clock.getNow());
+    try {
+      await write(input, { mutationId: randomUUID(), updatedAt });
+    } catch (error) {
+      if (!(error instanceof HttpError && error.code === 'follow_limit_reached')) throw error;
+      return { redirectTo: createPath('/plus', { returnTo }) };
+    }
+    return { redirectTo: returnTo };
+  });
+  return { method: 'post', path, handle };
+}
+
+export const mutationPages: Page[] = [
+  defineMutationPage('/follows/:targetType/:id', ({ context, request, user }, mutation) => {
+    const fields = { ...mutation, ...followFormSchema.parse(request.body) };
+    return setFollow(context, user.id, followTargetSchema.parse(request.params), fields);
+  }),
+  defineMutationPage('/titles/:id/love', ({ context, request, user }, mutation) => {
+    const fields = { ...mutation, ...loveFormSchema.parse(request.body) };
+    return setLove(context, user.id, readPathId(request), fields);
+  }),
+  defineMutationPage('/titles/:id/mark', ({ context, request, user }, mutation) => {
+    const fields = { ...mutation, ...markFormSchema.parse(request.body) };
+    return markItem(context, user.id, readPathId(request), itemMarkMutationSchema.parse(fields));
+  }),
+  defineMutationPage('/titles/:id/episode-marks', ({ context, request, viewer }, mutation) => {
+    const fields = { ...mutation, ...episodeMarksFormSchema.parse(request.body) };
+    return markEpisodes(
+      context,
+      viewer,
+      readPathId(request),
+      episodeMarksMutationSchema.parse(fields),
+    );
+  }),
+];

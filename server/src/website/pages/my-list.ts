@@ -1,0 +1,99 @@
+import { z } from 'zod';
+
+import { idSchema } from '../../http/schemas.js';
+import { CATEGORIES } from '../../lib/catalog-enums.js';
+import type { Viewer } from '../../lib/viewer.js';
+import type { FollowOptions } from '../../modules/follows/schemas.js';
+import { getMyListPage } from '../../modules/my-list/queries.js';
+import { myListQuerySchema, type MyListItemEntry } from '../../modules/my-list/schemas.js';
+import { formatEpisodeCode } from '../../modules/releases/labels.js';
+import { requireProfile, type Page, type PageInput, type PageResult } from '../page.js';
+import { createPath, type QueryValues } from '../paths.js';
+import { createEpisodeMarkForm, createMarkedToast } from '../views/actions.js';
+import type { Chip } from '../views/artwork.js';
+import {
+  createCategoryTabs,
+  createFollowedCreatorRow,
+  createListSections,
+  findFirstFilledCategory,
+} from '../views/lists.js';
+import { createPaging, PAGE_SIZE } from '../views/paging.js';
+import { createItemRow, createProgressChip, type Row } from '../views/rows.js';
+
+const PATHNAME = '/my-list';
+
+const listQuerySchema = myListQuerySchema.omit({ limit: true }).partial({ category: true });
+const markedQuerySchema = z.object({ markedItemId: idSchema, markedEpisodeId: idSchema });
+
+function createRowPath(query: QueryValues, itemId: string): string {
+  return `${createPath(PATHNAME, query)}#${itemId}`;
+}
+
+function createOptionChips({ isMuted, isPrivate }: FollowOptions): Chip[] {
+  return [
+    ...(isMuted ? [{ label: 'Muted', icon: 'bell-slash-fill' }] : []),
+    ...(isPrivate ? [{ label: 'Private', icon: 'eye-slash-fill' }] : []),
+  ];
+}
+
+function createFollowedItemRow(entry: MyListItemEntry, query: QueryValues, viewer: Viewer): Row {
+  const { item, progress } = entry;
+  const chips = [createProgressChip(item.category, progress), ...createOptionChips(entry)];
+  const row = { ...createItemRow(item, viewer), chips: chips.filter((chip) => chip !== null) };
+  if (!progress.nextEpisode) return row;
+
+  const { id, season, number } = progress.nextEpisode;
+  const code = formatEpisodeCode(season, number);
+  const returnTo = createRowPath({ ...query, markedItemId: item.id, markedEpisodeId: id }, item.id);
+  return {
+    ...row,
+    detail: `Up next: ${code}`,
+    action: {
+      ...createEpisodeMarkForm(item.id, [id], true, returnTo),
+      label: `Mark ${item.title} ${code} as watched`,
+      icon: 'check-bold',
+    },
+  };
+}
+
+async function showMyList({ context, request, viewer }: PageInput): Promise<PageResult> {
+  const query = listQuerySchema.parse(request.query);
+  const category = query.category ?? 'tv';
+  const page = await getMyListPage(context.database, viewer, {
+    ...query,
+    category,
+    limit: PAGE_SIZE,
+  });
+  const defaultCategory = findFirstFilledCategory(page.categoryCounts) ?? category;
+  if (!query.category && defaultCategory !== category) {
+    return { redirectTo: createPath(PATHNAME, { category: defaultCategory }) };
+  }
+
+  const { data: marked } = markedQuerySchema.safeParse(request.query);
+  return {
+    template: 'my-list',
+    title: 'My List',
+    data: {
+      category,
+      filter: query.filter,
+      tabs: createCategoryTabs(PATHNAME, CATEGORIES, page.categoryCounts, category),
+      sections: createListSections(page.entries, (entry) =>
+        entry.targetType === 'item'
+          ? createFollowedItemRow(entry, query, viewer)
+          : { ...createFollowedCreatorRow(entry, viewer), chips: createOptionChips(entry) },
+      ),
+      paging: createPaging(PATHNAME, query, page.nextOffset),
+      toast:
+        marked &&
+        createMarkedToast(
+          marked.markedItemId,
+          [marked.markedEpisodeId],
+          createRowPath(query, marked.markedItemId),
+        ),
+    },
+  };
+}
+
+export const myListPages: Page[] = [
+  { method: 'get', path: PATHNAME, handle: requireProfile(showMyList) },
+];

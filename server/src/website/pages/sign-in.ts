@@ -1,0 +1,101 @@
+import { z } from 'zod';
+
+import { HttpError, type ErrorCode } from '../../http/errors.js';
+import { emailSchema } from '../../modules/auth/schemas.js';
+import { deleteSession } from '../../modules/auth/session-service.js';
+import {
+  findSignInEmail,
+  redeemSignInToken,
+  sendSignInLink,
+} from '../../modules/auth/sign-in-service.js';
+import { clearCookie, readCookie, setCookie } from '../cookies.js';
+import { getDefaultLocale } from '../locale.js';
+import type { Page, PageResult, PageView, PublicPageInput } from '../page.js';
+import {
+  createAppUrl,
+  createPath,
+  createWelcomePath,
+  localPathSchema,
+  readReturnPath,
+  readToken,
+} from '../paths.js';
+
+const emailFieldSchema = z.object({ email: z.string() });
+
+const SEND_ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
+  rate_limited: 'We have sent several links to this address. Use one of them, or try again later.',
+  mail_unavailable: 'We could not send the email. Try again.',
+};
+
+interface SignInForm {
+  returnTo: string;
+  email?: string;
+  error?: string;
+}
+
+function createFormView(form: SignInForm, status = 200): PageView {
+  return { template: 'sign-in', title: 'Sign in', status, data: form };
+}
+
+/** Only reads the token, because mail scanners request the link before the user does. */
+async function showLinkLanding({ context, request }: PublicPageInput): Promise<PageView> {
+  const token = readToken(request.query);
+  const email = await findSignInEmail(context, token);
+  if (!email) throw new HttpError('sign_in_link_invalid', 'token is unknown, used or expired');
+
+  const appUrl = createAppUrl(createPath('/sign-in', { token }));
+  return { template: 'sign-in-link', title: 'Sign in', data: { email, token, appUrl } };
+}
+
+function showSignIn(input: PublicPageInput): PageResult | Promise<PageResult> {
+  const { context, request, session } = input;
+  if ('token' in request.query) return showLinkLanding(input);
+  if (session) return { redirectTo: readReturnPath(request.query) };
+
+  // The cookie keeps the destination for someone whose first link expired.
+  const returnTo = request.query.returnTo ?? readCookie(context.config, request, 'return-path');
+  return createFormView({ returnTo: localPathSchema.parse(returnTo) });
+}
+
+async function requestSignInLink(input: PublicPageInput): Promise<PageView> {
+  const { context, request } = input;
+  const form = { ...emailFieldSchema.parse(request.body), returnTo: readReturnPath(request.body) };
+  const { data: email } = emailSchema.safeParse(form.email);
+  if (!email) {
+    return createFormView({ ...form, error: 'Enter an email address like name@example.com.' }, 400);
+  }
+
+  try {
+    await sendSignInLink(context, email);
+  } catch (error) {
+    if (!(error instanceof HttpError && error.code in SEND_ERROR_TEXTS)) throw error;
+    return createFormView({ ...form, error: SEND_ERROR_TEXTS[error.code] }, error.status);
+  }
+  setCookie(input, 'return-path', form.returnTo);
+  return { template: 'sign-in-sent', title: 'Check your email', data: { ...form, email } };
+}
+
+async function signIn(input: PublicPageInput): Promise<PageResult> {
+  const { context, request, session } = input;
+  const token = readToken(request.body);
+  const { sessionToken, user } = await redeemSignInToken(context, token, getDefaultLocale(request));
+  if (session) await deleteSession(context, session.sessionTokenHash);
+
+  const returnTo = localPathSchema.parse(readCookie(context.config, request, 'return-path'));
+  setCookie(input, 'session', sessionToken);
+  clearCookie(input, 'return-path');
+  return { redirectTo: user.displayName === null ? createWelcomePath(returnTo) : returnTo };
+}
+
+async function signOut(input: PublicPageInput): Promise<PageResult> {
+  if (input.session) await deleteSession(input.context, input.session.sessionTokenHash);
+  clearCookie(input, 'session');
+  return { redirectTo: '/sign-in' };
+}
+
+export const signInPages: Page[] = [
+  { method: 'get', path: '/sign-in', handle: showSignIn },
+  { method: 'post', path: '/sign-in', handle: requestSignInLink },
+  { method: 'post', path: '/session', handle: signIn },
+  { method: 'post', path: '/sign-out', handle: signOut },
+];

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import { getItemDetails } from '../../modules/items/details-queries.js';
+import { getItem } from '../../modules/items/queries.js';
+import {
+  requireProfile,
+  type Page,
+  type PageInput,
+  type PageView,
+  type PublicPageInput,
+} from '../page.js';
+import { createAppUrl, createSignInPath, readPathId } from '../paths.js';
+import { createCategoryChip, createItemArtwork } from '../views/artwork.js';
+import { joinFacts } from '../views/dates.js';
+import { createEpisodeList } from '../views/episodes.js';
+import { createCreatorRow, createProgressChip } from '../views/rows.js';
+import { createDateRows, createTitleHero, LINK_HEADINGS } from '../views/title.js';
+
+const episodeQuerySchema = z.object({
+  season: z.string().optional(),
+  marked: z
+    .string()
+    .transform((indexes) => indexes.split('-').map(Number))
+    .default([]),
+});
+
+async function showTitle({ context, request, viewer }: PageInput): Promise<PageView> {
+  const item = await getItemDetails(context.database, viewer, readPathId(request));
+  const episodeList = createEpisodeList(item, episodeQuerySchema.parse(request.query), viewer);
+  return {
+    template: 'title',
+    title: item.title,
+    data: {
+      item,
+      episodeList,
+      hero: createTitleHero(item, viewer),
+      progressLabel: createProgressChip(item.category, item.progress)?.label,
+      dateRows: createDateRows(item, viewer),
+      creatorRows: item.creators.map(createCreatorRow),
+      linkHeading: LINK_HEADINGS[item.category],
+      toast: episodeList?.toast,
+    },
+  };
+}
+
+async function showTitlePreview({ context, request }: PublicPageInput): Promise<PageView> {
+  const item = await getItem(context.database, readPathId(request));
+  const path = `/titles/${item.id}`;
+  return {
+    template: 'title-preview',
+    title: item.title,
+    data: {
+      artwork: createItemArtwork(item),
+      badge: createCategoryChip(item.category),
+      facts: joinFacts([item.subtitle, item.year, item.genre]),
+      appUrl: createAppUrl(path),
+      signInPath: createSignInPath(path),
+    },
+  };
+}
+
+export const titlePages: Page[] = [
+  {
+    method: 'get',
+    path: '/titles/:id',
+    handle: (input) => (input.session ? requireProfile(showTitle)(input) : showTitlePreview(input)),
+  },
+];

@@ -1,0 +1,40 @@
+import { updateUser } from '../../commands/update-user.js';
+import {
+  requireSession,
+  type Page,
+  type PageInput,
+  type PageResult,
+  type PageView,
+} from '../page.js';
+import { readReturnPath } from '../paths.js';
+import {
+  createProfileForm,
+  profileDraftSchema,
+  profileSchema,
+  type ProfileForm,
+} from '../views/profile-form.js';
+
+function createWelcomeView(profile: ProfileForm, returnTo: string, status = 200): PageView {
+  return { template: 'welcome', title: 'Welcome', status, data: { profile, returnTo } };
+}
+
+function showWelcome({ request, user }: PageInput): PageResult {
+  const returnTo = readReturnPath(request.query);
+  if (user.displayName !== null) return { redirectTo: returnTo };
+  return createWelcomeView(createProfileForm(user), returnTo);
+}
+
+async function completeProfile({ context, request, user }: PageInput): Promise<PageResult> {
+  const returnTo = readReturnPath(request.body);
+  const draft = profileDraftSchema.parse(request.body);
+  const { data: profile, error } = profileSchema.safeParse(draft);
+  if (error) return createWelcomeView(createProfileForm(draft, error), returnTo, 400);
+
+  await updateUser(context, user.id, profile);
+  return { redirectTo: returnTo };
+}
+
+export const welcomePages: Page[] = [
+  { method: 'get', path: '/welcome', handle: requireSession(showWelcome) },
+  { method: 'post', path: '/welcome', handle: requireSession(completeProfile) },
+];

@@ -1,0 +1,36 @@
+// Optional conveniences. Every page works without this script.
+const { document, location, sessionStorage } = globalThis;
+const SCROLL_POSITION_KEY = 'scrollPosition';
+
+function saveScrollPosition({ target: form }) {
+  if (form.method !== 'post') return;
+  const position = { pathname: location.pathname, top: globalThis.scrollY };
+  sessionStorage.setItem(SCROLL_POSITION_KEY, JSON.stringify(position));
+}
+
+/** A post redirects to the fragment of its form; this restores the exact offset instead. */
+function restoreScrollPosition() {
+  const position = JSON.parse(sessionStorage.getItem(SCROLL_POSITION_KEY));
+  sessionStorage.removeItem(SCROLL_POSITION_KEY);
+  if (position?.pathname === location.pathname) globalThis.scrollTo({ top: position.top });
+}
+
+function selectBrowserTimeZone() {
+  const select = document.querySelector('[data-detect-time-zone] [name="timeZone"]');
+  if (!select) return;
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  const option = [...select.options].find(({ value }) => value === timeZone);
+  if (option) option.selected = true;
+}
+
+function centerCurrentTab() {
+  const tab = document.querySelector('.tabs [aria-current]');
+  if (!tab) return;
+  const tabs = tab.parentElement;
+  tabs.scrollLeft = tab.offsetLeft - (tabs.clientWidth - tab.clientWidth) / 2;
+}
+
+selectBrowserTimeZone();
+centerCurrentTab();
+restoreScrollPosition();
+document.addEventListener('submit', saveScrollPosition);

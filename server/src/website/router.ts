@@ -1,0 +1,70 @@
+import cookieParser from 'cookie-parser';
+import express, {
+  Router,
+  type ErrorRequestHandler,
+  type Request,
+  type RequestHandler,
+} from 'express';
+
+import type { AppContext } from '../context.js';
+import { createErrorHandler } from '../http/error-handler.js';
+import { HttpError } from '../http/errors.js';
+import { authenticateSession, type AuthenticatedSession } from '../modules/auth/session-service.js';
+import { createAssetRouter } from './assets.js';
+import { readCookie } from './cookies.js';
+import { createErrorView } from './error-view.js';
+import { pages } from './pages/index.js';
+import { sendPageResult } from './render.js';
+import { createContentSecurityPolicy, createCsrfProtection } from './security.js';
+
+const MAX_FORM_SIZE = '1mb';
+
+async function findSession(
+  context: AppContext,
+  request: Request,
+): Promise<AuthenticatedSession | null> {
+  try {
+    return await authenticateSession(context, readCookie(context.config, request, 'session'));
+  } catch (error) {
+    if (error instanceof HttpError && error.code === 'unauthenticated') return null;
+    throw error;
+  }
+}
+
+function createPageRouter(context: AppContext): Router {
+  const csrf = createCsrfProtection(context.config);
+  const router = Router().use(cookieParser(), express.urlencoded({ limit: MAX_FORM_SIZE }));
+
+  for (const page of pages) {
+    router[page.method](page.path, async (request, response) => {
+      const session = await findSession(context, request);
+      response.locals.user = session?.user;
+      if (page.method === 'post' && !page.isCsrfExempt && !csrf.validateRequest(request)) {
+        throw new HttpError(
+          'forbidden',
+          'csrfToken does not match the CSRF cookie and the session',
+        );
+      }
+      if (!page.isCsrfExempt) response.locals.csrfToken = csrf.generateCsrfToken(request, response);
+
+      sendPageResult(context, response, await page.handle({ context, request, response, session }));
+    });
+  }
+
+  return router.use(async (request, response) => {
+    response.locals.user = (await findSession(context, request))?.user;
+    throw new HttpError('not_found', `No page matches this ${request.method} request`);
+  });
+}
+
+/** Answers every request that reaches it, so it is mounted last. */
+export function createWebsite(context: AppContext): (RequestHandler | ErrorRequestHandler)[] {
+  return [
+    createContentSecurityPolicy(context.config),
+    createAssetRouter(),
+    createPageRouter(context),
+    createErrorHandler(context.logger, (error, response, request) => {
+      sendPageResult(context, response, createErrorView(error, request));
+    }),
+  ];
+}

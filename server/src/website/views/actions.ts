@@ -1,0 +1,59 @@
+import type { FollowTarget } from '../../modules/follows/schemas.js';
+
+/** A form with one button. `fields.returnTo` is the page and fragment that the post redirects to. */
+export interface Action {
+  path: string;
+  fields: Record<string, string | boolean>;
+  label: string;
+  /** The accessible name where the button shows only its icon. */
+  description?: string;
+  icon?: string;
+  tone?: 'primary' | 'selected' | 'unchecked';
+}
+
+export interface Toast {
+  text: string;
+  closePath: string;
+  undoAction?: Action;
+}
+
+export function createFollowAction(
+  target: FollowTarget & { name: string; isFollowed: boolean },
+  returnTo: string,
+): Action {
+  const { targetType, id, name, isFollowed } = target;
+  const form = {
+    path: `/follows/${targetType}/${id}`,
+    fields: { isFollowed: !isFollowed, returnTo },
+  };
+  return isFollowed
+    ? { ...form, label: 'Following', description: `Unfollow ${name}`, icon: 'check-bold' }
+    : {
+        ...form,
+        label: 'Follow',
+        description: `Follow ${name}`,
+        icon: 'plus-bold',
+        tone: 'primary',
+      };
+}
+
+export function createEpisodeMarkForm(
+  itemId: string,
+  episodeIds: string[],
+  isDone: boolean,
+  returnTo: string,
+): Pick<Action, 'path' | 'fields'> {
+  return {
+    path: `/titles/${itemId}/episode-marks`,
+    fields: { episodeIds: episodeIds.join(','), isDone, returnTo },
+  };
+}
+
+export function createMarkedToast(itemId: string, episodeIds: string[], returnTo: string): Toast {
+  const subject = episodeIds.length === 1 ? 'Episode' : `${episodeIds.length} episodes`;
+  return {
+    text: `${subject} marked as watched`,
+    closePath: returnTo,
+    undoAction: { ...createEpisodeMarkForm(itemId, episodeIds, false, returnTo), label: 'Undo' },
+  };
+}

@@ -1,0 +1,123 @@
+import { groupBy } from '../../lib/collections.js';
+import type { EpisodeDetails, ItemDetails } from '../../modules/items/schemas.js';
+import {
+  formatDay,
+  formatEpisodeCode,
+  formatTime,
+  type LabelViewer,
+} from '../../modules/releases/labels.js';
+import { createPath } from '../paths.js';
+import { createEpisodeMarkForm, createMarkedToast, type Action, type Toast } from './actions.js';
+import { getDaysUntil } from './dates.js';
+import type { Tab } from './lists.js';
+
+const SPECIALS_KEY = 'specials';
+
+export interface EpisodeQuery {
+  /** A season number or `specials`. */
+  season?: string;
+  /** The indexes, within that season, of the episodes that Undo unmarks. */
+  marked: number[];
+}
+
+interface EpisodeRow extends Pick<EpisodeDetails, 'id' | 'number' | 'title'> {
+  day: string;
+  time: string | null;
+  daysUntil: number | null;
+  action: Action | null;
+}
+
+export interface EpisodeList {
+  tabs: Tab[];
+  rows: EpisodeRow[];
+  seasonActions: Action[];
+  toast: Toast | null;
+}
+
+function getSeasonKey({ season, number }: Pick<EpisodeDetails, 'season' | 'number'>): string {
+  return number === null ? SPECIALS_KEY : String(season);
+}
+
+function createSeasonPath(itemId: string, season: string, anchor: string, marked?: string): string {
+  return `${createPath(`/titles/${itemId}`, { season, marked })}#${anchor}`;
+}
+
+function createEpisodeAction(itemId: string, episode: EpisodeDetails): Action {
+  const { id, season, number, title, isDone } = episode;
+  const returnTo = createSeasonPath(itemId, getSeasonKey(episode), id);
+  const name = number === null ? title : formatEpisodeCode(season, number);
+  return {
+    ...createEpisodeMarkForm(itemId, [id], !isDone, returnTo),
+    label: `Mark ${name} as ${isDone ? 'not watched' : 'watched'}`,
+    icon: 'check-bold',
+    tone: isDone ? 'primary' : 'unchecked',
+  };
+}
+
+function createEpisodeRow(
+  itemId: string,
+  episode: EpisodeDetails,
+  viewer: LabelViewer,
+): EpisodeRow {
+  const { id, number, title, date, time, isDone } = episode;
+  const daysUntil = getDaysUntil({ date, datePrecision: 'day' }, viewer.today);
+  const isUpcoming = daysUntil !== null && daysUntil > 0;
+  return {
+    id,
+    number,
+    title,
+    daysUntil,
+    day: date === null ? 'Date TBA' : formatDay(date, viewer),
+    time: time !== null && daysUntil !== null ? formatTime(time, viewer.region) : null,
+    action: isUpcoming && !isDone ? null : createEpisodeAction(itemId, episode),
+  };
+}
+
+function createSeasonActions(
+  item: ItemDetails,
+  season: string,
+  episodes: EpisodeDetails[],
+  today: string,
+): Action[] {
+  const unmarked = episodes.filter(({ date, isDone }) => !isDone && date !== null && date <= today);
+  if (unmarked.length === 0) return [];
+
+  const indexes = unmarked.map((episode) => episodes.indexOf(episode)).join('-');
+  const returnTo = createSeasonPath(item.id, season, 'episodes', indexes);
+  const form = createEpisodeMarkForm(
+    item.id,
+    unmarked.map(({ id }) => id),
+    true,
+    returnTo,
+  );
+  return [{ ...form, label: 'Mark season' }];
+}
+
+/** Lists the requested season, or else the one with the next unwatched or the latest episode. */
+export function createEpisodeList(
+  item: ItemDetails,
+  query: EpisodeQuery,
+  viewer: LabelViewer,
+): EpisodeList | null {
+  const seasons = groupBy(item.episodes, getSeasonKey);
+  const currentSeason = item.progress.nextEpisode?.season ?? item.latestRelease?.season;
+  const [firstSeason] = seasons.values();
+  const episodes = seasons.get(query.season ?? String(currentSeason)) ?? firstSeason;
+  if (!episodes) return null;
+
+  const season = getSeasonKey(episodes[0]);
+  const markedIds = episodes
+    .filter((episode, index) => episode.isDone && query.marked.includes(index))
+    .map((episode) => episode.id);
+  const seasonPath = createSeasonPath(item.id, season, 'episodes');
+  return {
+    tabs: [...seasons.keys()].map((key) => ({
+      label: key === SPECIALS_KEY ? 'Specials' : `Season ${key}`,
+      href: createSeasonPath(item.id, key, 'episodes'),
+      isCurrent: key === season,
+    })),
+    rows: episodes.map((episode) => createEpisodeRow(item.id, episode, viewer)),
+    seasonActions: createSeasonActions(item, season, episodes, viewer.today),
+    toast: markedIds.length > 0 ? createMarkedToast(item.id, markedIds, seasonPath) : null,
+  };
+}

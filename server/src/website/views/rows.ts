@@ -1,0 +1,96 @@
+import type { CreatorSummary, ItemLabel, ItemSummary } from '../../modules/items/schemas.js';
+import type { Progress } from '../../modules/progress/schemas.js';
+import { formatReleaseName, type LabelViewer } from '../../modules/releases/labels.js';
+import type { Release } from '../../modules/releases/schemas.js';
+import type { Category } from '../../lib/catalog-enums.js';
+import type { Action } from './actions.js';
+import {
+  CATEGORY_ICONS,
+  createCreatorArtwork,
+  createItemArtwork,
+  CREATOR_CHIPS,
+  type Artwork,
+  type Chip,
+} from './artwork.js';
+import {
+  describeSchedule,
+  formatReleaseDateTime,
+  getCurrentRelease,
+  getDaysUntil,
+  hasNamedReleases,
+} from './dates.js';
+
+/** A card in a list, as `templates/partials/rows.eta` renders it. */
+export interface Row {
+  /** The element id that a form post returns to. */
+  anchor?: string;
+  href: string | null;
+  title: string;
+  artwork: Artwork;
+  badge?: Chip;
+  detailIcon?: string;
+  detail: string | null;
+  note?: string;
+  chips?: Chip[];
+  /** Shown as a countdown unless the row has an `action`. */
+  daysUntil?: number | null;
+  action?: Action;
+}
+
+export interface RowSection {
+  heading: string;
+  rows: Row[];
+}
+
+export const FINISHED_LABELS: Record<Category, string> = {
+  tv: 'Watched',
+  movie: 'Watched',
+  book: 'Read',
+  music: 'Listened',
+  game: 'Played',
+  event: 'Attended',
+};
+
+export function createProgressChip(category: Category, progress: Progress): Chip | null {
+  const { isFinished, airedCount, watchedCount } = progress;
+  if (isFinished) return { label: FINISHED_LABELS[category], tone: 'accent' };
+  if (airedCount === 0) return null;
+  if (watchedCount === airedCount) return { label: 'Caught up', tone: 'accent' };
+  return { label: `Seen ${watchedCount} of ${airedCount}` };
+}
+
+function createItemLink(item: ItemLabel): Pick<Row, 'href' | 'title' | 'artwork'> {
+  return { href: `/titles/${item.id}`, title: item.title, artwork: createItemArtwork(item) };
+}
+
+export function createReleaseRow(item: ItemLabel, release: Release, viewer: LabelViewer): Row {
+  const subtitle = release.platforms.length > 0 ? release.platforms.join(', ') : item.subtitle;
+  return {
+    ...createItemLink(item),
+    detailIcon: CATEGORY_ICONS[item.category],
+    detail: hasNamedReleases(item) || !subtitle ? formatReleaseName(release) : subtitle,
+    note: formatReleaseDateTime(release, viewer),
+    daysUntil: getDaysUntil(release, viewer.today),
+  };
+}
+
+export function createItemRow(item: ItemSummary, viewer: LabelViewer): Row {
+  return {
+    ...createItemLink(item),
+    anchor: item.id,
+    detail: item.subtitle,
+    note: describeSchedule(item, viewer),
+    daysUntil: getDaysUntil(getCurrentRelease(item, viewer.today), viewer.today),
+  };
+}
+
+export function createCreatorRow(creator: CreatorSummary): Row {
+  return {
+    anchor: creator.id,
+    href: `/creators/${creator.id}`,
+    title: creator.name,
+    artwork: createCreatorArtwork(creator),
+    badge: CREATOR_CHIPS[creator.kind],
+    detail: creator.subtitle,
+  };
+}
