@@ -15,6 +15,8 @@ import { AdjustableClock } from './adjustable-clock.js';
 import { createClockRoutes } from './clock-routes.js';
 import { startMailInbox } from './mail-inbox.js';
 import { createMailRoutes } from './mail-routes.js';
+import { createPushRoutes } from './push-routes.js';
+import { RecordingPushGateway } from './recording-push-gateway.js';
 import { getDevEnvironment } from './settings.js';
 
 const port = Number(process.env.PORT ?? 3000);
@@ -22,9 +24,11 @@ const inbox = await startMailInbox();
 const environment = getDevEnvironment(port, inbox.smtpUrl);
 const config = readConfig(environment);
 const clock = new AdjustableClock();
+const pushGateway = new RecordingPushGateway();
 const context: AppContext = {
   config,
   clock,
+  pushGateway,
   logger: createLogger(config.logLevel),
   mailTransport: createSmtpTransport(config),
   catalogProviders: [],
@@ -37,6 +41,7 @@ const app = express().use(cors());
 app.use('/dev', express.json());
 app.use('/dev', createClockRoutes(clock, jobRunner));
 app.use('/dev', createMailRoutes(inbox));
+app.use('/dev', createPushRoutes(pushGateway));
 app.use(createApp(context));
 
 await startServer(app, jobRunner, context);

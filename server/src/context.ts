@@ -5,6 +5,7 @@ import type { Database } from './database/database.js';
 import type { Clock } from './lib/clock.js';
 import type { MailTransport } from './mail/transport.js';
 import type { CatalogProvider } from './providers/catalog-provider.js';
+import type { PushGateway } from './push/push-gateway.js';
 
 /** The dependencies that an entry point builds and hands to routes, commands and jobs. */
 export interface AppContext {
@@ -13,5 +14,6 @@ export interface AppContext {
   clock: Clock;
   logger: Logger;
   mailTransport: MailTransport;
+  pushGateway: PushGateway;
   catalogProviders: CatalogProvider[];
 }

@@ -7,6 +7,7 @@ import { createJobRunner } from './jobs/job-runner.js';
 import { systemClock } from './lib/clock.js';
 import { createLogger } from './logger.js';
 import { createSmtpTransport } from './mail/transport.js';
+import { PollingPushGateway } from './push/polling-push-gateway.js';
 import { startServer } from './serve.js';
 
 const config = readConfig(process.env);
@@ -15,6 +16,7 @@ const context: AppContext = {
   clock: systemClock,
   logger: createLogger(config.logLevel),
   mailTransport: createSmtpTransport(config),
+  pushGateway: new PollingPushGateway(),
   catalogProviders: [],
   database: await openDatabase(config.databasePath),
 };

@@ -14,6 +14,7 @@ import { jobs } from '../src/jobs/index.js';
 import { createJobRunner } from '../src/jobs/job-runner.js';
 import { createLogger } from '../src/logger.js';
 import type { MailMessage } from '../src/mail/transport.js';
+import { PollingPushGateway } from '../src/push/polling-push-gateway.js';
 
 /** A Monday. */
 const DEFAULT_NOW = '2027-02-01T12:00:00Z';
@@ -44,6 +45,7 @@ export async function startTestServer({
     clock: { getNow: () => currentInstant },
     logger: createLogger(config.logLevel),
     mailTransport: { sendMail: async (message) => sentMail.push(message) },
+    pushGateway: new PollingPushGateway(),
     catalogProviders: [],
     database: await openDatabase(config.databasePath),
     ...dependencies,

@@ -1,5 +1,7 @@
+import { alertJobs } from './alert-jobs.js';
 import type { Job } from './job-runner.js';
 import { pruneExpiredRowsJob } from './prune-expired-rows.js';
+import { sendOutboxMailJob } from './send-outbox-mail.js';
 
 /** In dependency order, so that one pass of `runAllJobs` carries a change through to its alert. */
-export const jobs: Job[] = [pruneExpiredRowsJob];
+export const jobs: Job[] = [...alertJobs, sendOutboxMailJob, pruneExpiredRowsJob];
