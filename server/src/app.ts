@@ -9,6 +9,7 @@ import { createIpRateLimit } from './http/rate-limit.js';
 import { createRequestLog } from './http/request-log.js';
 import { HOUR_MS, MINUTE_MS } from './lib/time.js';
 import { routes } from './routes.js';
+import { createWebsite } from './website/router.js';
 
 export function createApp(context: AppContext): Express {
   const { config, logger } = context;
@@ -20,7 +21,7 @@ export function createApp(context: AppContext): Express {
   app.use(createRequestLog(logger), helmet(), compression());
   app.use(createIpRateLimit(config.requestsPerMinute, MINUTE_MS));
   app.post(
-    `${API_BASE_PATH}/auth/sign-in-links`,
+    [`${API_BASE_PATH}/auth/sign-in-links`, '/sign-in'],
     createIpRateLimit(config.signInLinksPerHour, HOUR_MS),
   );
 
@@ -31,5 +32,6 @@ export function createApp(context: AppContext): Express {
       response.status(status).json({ code, message }),
     ),
   );
+  app.use(createWebsite(context));
   return app;
 }
