@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBottomPadding } from '@/hooks/use-bottom-padding';
@@ -60,6 +60,8 @@ interface SectionListProps<Item> {
   paging?: Paging;
   /** Keeps one column on a wide screen. */
   isSingleColumn?: boolean;
+  /** The list scrolls to the top when this changes, such as for a new tab or filter. */
+  scrollResetKey?: string;
 }
 
 /** A virtualized list with one column, or two on a wide screen. It includes the page gutter. */
@@ -73,6 +75,7 @@ export function SectionList<Item>({
   onRefresh,
   paging,
   isSingleColumn = false,
+  scrollResetKey,
 }: SectionListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Cell<Item>>>(null);
   const columnCount = useIsWide() && !isSingleColumn ? 2 : 1;
@@ -82,6 +85,10 @@ export function SectionList<Item>({
   const requestNextPage = useNextPageRequest(paging);
   const { onLayout, onScroll } = useScrollAnchor(listRef, columnCount);
   useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
 
   const renderCell = (cell: Cell<Item>): ReactElement => {
     if (cell.type === 'item') return <View style={styles.item}>{renderItem(cell.item)}</View>;

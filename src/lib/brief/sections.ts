@@ -1,0 +1,64 @@
+import type { Brief, BriefEntry } from '@/lib/api/generated';
+import { countDaysUntil } from '@/lib/format/dates';
+import type { ReleaseDate } from '@/lib/format/releases';
+
+const RECENT_DAY_COUNT = 7;
+const UPCOMING_DAY_COUNT = 90;
+
+export const BRIEF_SECTION_NAMES = ['recentReleases', 'upcomingReleases', 'laterReleases'] as const;
+
+export type BriefSectionName = (typeof BRIEF_SECTION_NAMES)[number];
+export type BriefSections = Record<BriefSectionName, BriefEntry[]>;
+
+/** Returns the section that lists a release on `today`, or null once it is too old for any. */
+export function getSectionName(
+  { date, datePrecision }: ReleaseDate,
+  today: string,
+): BriefSectionName | null {
+  if (date === null) return 'laterReleases';
+  if (datePrecision !== 'day') return date >= today ? 'laterReleases' : null;
+
+  const dayCount = countDaysUntil(date, today);
+  if (dayCount > UPCOMING_DAY_COUNT) return 'laterReleases';
+  if (dayCount > 0) return 'upcomingReleases';
+  return dayCount > -RECENT_DAY_COUNT ? 'recentReleases' : null;
+}
+
+function keepFirstPerItem(entries: BriefEntry[]): BriefEntry[] {
+  const entriesByItemId = new Map<string, BriefEntry>();
+  for (const entry of entries) {
+    if (!entriesByItemId.has(entry.itemId)) entriesByItemId.set(entry.itemId, entry);
+  }
+  return [...entriesByItemId.values()];
+}
+
+function compareNewestFirst(left: BriefEntry, right: BriefEntry): number {
+  if (left.date === right.date) return 0;
+  return (left.date ?? '') < (right.date ?? '') ? 1 : -1;
+}
+
+/** Joins `pages`. The entries of a page that was fetched before `today` move to today's sections. */
+export function createBriefSections(pages: readonly Brief[], today: string): BriefSections {
+  const sections: BriefSections = { recentReleases: [], upcomingReleases: [], laterReleases: [] };
+
+  for (const fetchedName of BRIEF_SECTION_NAMES) {
+    for (const page of pages) {
+      for (const entry of page[fetchedName]) {
+        const currentName = page.today < today ? getSectionName(entry, today) : fetchedName;
+        if (currentName) sections[currentName].push(entry);
+      }
+    }
+  }
+  return {
+    recentReleases: keepFirstPerItem(sections.recentReleases.sort(compareNewestFirst)),
+    upcomingReleases: keepFirstPerItem(sections.upcomingReleases),
+    laterReleases: keepFirstPerItem(sections.laterReleases),
+  };
+}
+
+/** Returns true if the page after `pages` has entries for `sectionName`. */
+export function hasMoreEntries(pages: readonly Brief[], sectionName: BriefSectionName): boolean {
+  const lastPage = pages.at(-1);
+  if (!lastPage || lastPage.nextOffset === null) return false;
+  return lastPage.nextOffset < lastPage.totalCounts[sectionName];
+}
