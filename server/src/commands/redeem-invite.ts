@@ -1,0 +1,17 @@
+import type { AppContext } from '../context.js';
+import { getFriend } from '../modules/friends/queries.js';
+import type { Friend } from '../modules/friends/schemas.js';
+import { createFriendship } from '../modules/friends/service.js';
+import { getRedeemableInvite } from '../modules/invites/queries.js';
+import { closeInvite } from '../modules/invites/service.js';
+
+/** Consumes `token` and returns its sender as the new friend of `userId`. */
+export function redeemInvite(context: AppContext, userId: string, token: string): Promise<Friend> {
+  const { database } = context;
+  return database.runWriteTransaction(async () => {
+    const invite = await getRedeemableInvite(context, userId, token);
+    await closeInvite(context, invite);
+    await createFriendship(context, invite, userId);
+    return getFriend(database, userId, invite.inviterId);
+  });
+}

@@ -1,0 +1,43 @@
+import { FOLLOW_CATEGORY_SQL } from '../my-list/sql.js';
+import { createIsFinishedSql } from '../progress/sql.js';
+
+/** SQL expressions for what an owner shares with a friend, a household or a share link. */
+interface VisibilityGrant {
+  ownerIdSql: string;
+  /** A JSON array of categories. */
+  categoriesSql: string;
+  isFinishedIncludedSql: string;
+}
+
+/**
+ * The visibility policy: whether a grant covers the outer `items` or `creators` row. The outer
+ * `follows` row is the owner's follow of that target, or NULL if they never followed it.
+ */
+export function createIsVisibleSql(grant: VisibilityGrant): string {
+  return `(instr(${grant.categoriesSql}, '"' || ${FOLLOW_CATEGORY_SQL} || '"')
+    AND follows.is_private IS NOT TRUE
+    AND (${grant.isFinishedIncludedSql} OR items.id IS NULL
+      OR NOT ${createIsFinishedSql(grant.ownerIdSql)}))`;
+}
+
+/** Applies the policy to one target, for a query that has no outer rows of that target. */
+export function createIsTargetVisibleSql(
+  grant: VisibilityGrant,
+  targetIdSql: string,
+  targetTypeSql = "'item'",
+): string {
+  return `(
+    SELECT 1 FROM (SELECT 1)
+    LEFT JOIN items ON items.id = ${targetIdSql}
+    LEFT JOIN creators ON items.id IS NULL AND creators.id = ${targetIdSql}
+    LEFT JOIN follows ON follows.user_id = ${grant.ownerIdSql}
+      AND follows.target_type = ${targetTypeSql} AND follows.target_id = ${targetIdSql}
+    WHERE ${createIsVisibleSql(grant)})`;
+}
+
+/** The grant in the outer `friendships` row. */
+export const FRIENDSHIP_GRANT: VisibilityGrant = {
+  ownerIdSql: 'friendships.owner_id',
+  categoriesSql: 'friendships.categories',
+  isFinishedIncludedSql: 'friendships.is_finished_included',
+};

@@ -1,0 +1,179 @@
+import { describe, expect, it } from 'vitest';
+
+import { createUser } from '../../../test/factories.js';
+import {
+  blockUser,
+  createFriendship,
+  createInvite,
+  getBody,
+  getNames,
+  postInvite,
+  redeemInvite,
+  startWithUsers,
+} from '../../../test/social.js';
+import { startTestServer } from '../../../test/test-server.js';
+
+describe('creating an invite', () => {
+  it('lists it as pending for 14 days', async () => {
+    const [maya] = await startWithUsers('Maya');
+
+    const { id, url, token } = await createInvite(maya, { categories: ['book'] });
+
+    expect(url).toBe(`https://morrow.example/invite?token=${token}`);
+    expect((await getBody(maya, '/invites')).invites).toEqual([
+      { id, email: null, categories: ['book'], expiresAt: '2027-02-15T12:00:00.000Z' },
+    ]);
+  });
+
+  it('does not store the token', async () => {
+    const [maya] = await startWithUsers('Maya');
+
+    const { token } = await createInvite(maya);
+
+    const rows = await maya.server.context.database.selectRows('SELECT * FROM invites');
+    expect(rows).toHaveLength(1);
+    expect(JSON.stringify(rows)).not.toContain(token);
+  });
+
+  it('rejects a token shorter than 32 bytes', async () => {
+    const [maya] = await startWithUsers('Maya');
+
+    const response = await postInvite(maya, { token: 'ab'.repeat(31) });
+
+    expect(response.body.code).toBe('invalid_request');
+  });
+});
+
+describe('an email invite', () => {
+  it('sends the link to the normalized address', async () => {
+    const [maya] = await startWithUsers('Maya');
+
+    const { url } = await createInvite(maya, { email: ' Jonas@Example.COM ' });
+
+    expect(maya.server.sentMail).toMatchObject([
+      {
+        to: 'jonas@example.com',
+        subject: 'Maya invited you to Morrow',
+        text: expect.stringContaining(url),
+      },
+    ]);
+  });
+
+  it('rejects the inviter’s own address', async () => {
+    const [maya] = await startWithUsers('Maya');
+
+    expect((await postInvite(maya, { email: maya.email })).body.code).toBe('self_invite');
+  });
+
+  it('allows 10 a day, canceled ones included', async () => {
+    const [maya] = await startWithUsers('Maya');
+    for (let index = 0; index < 10; index += 1) {
+      const { id } = await createInvite(maya, { email: `friend${index}@example.com` });
+      await maya.api.delete(`/invites/${id}`).expect(204);
+    }
+
+    await postInvite(maya, { email: 'jonas@example.com' }).expect(429);
+    maya.server.setNow('2027-02-02T12:00:00Z');
+    await postInvite(maya, { email: 'jonas@example.com' }).expect(201);
+  });
+
+  it('allows 2 a day to one address', async () => {
+    const [maya] = await startWithUsers('Maya');
+    const email = 'jonas@example.com';
+    await createInvite(maya, { email });
+    await createInvite(maya, { email });
+
+    expect((await postInvite(maya, { email })).body.code).toBe('rate_limited');
+  });
+
+  it('is accepted but not sent to someone who blocked the inviter', async () => {
+    const [maya, jonas] = await startWithUsers('Maya', 'Jonas');
+    await blockUser(jonas, maya);
+
+    await createInvite(maya, { email: jonas.email });
+
+    expect(maya.server.sentMail).toEqual([]);
+  });
+
+  it('is discarded when SMTP fails', async () => {
+    const mailTransport = { sendMail: () => Promise.reject(new Error('Connection refused')) };
+    const maya = await createUser(await startTestServer({ mailTransport }));
+
+    await postInvite(maya, { email: 'jonas@example.com' }).expect(503);
+
+    expect((await getBody(maya, '/invites')).invites).toEqual([]);
+  });
+});
+
+describe('redeeming an invite', () => {
+  it('makes both users friends, with nothing shared by the invitee', async () => {
+    const [maya, jonas] = await startWithUsers('Maya', 'Jonas');
+
+    const response = await redeemInvite(jonas, await createInvite(maya, { categories: ['book'] }));
+
+    expect(response.body).toMatchObject({
+      displayName: 'Maya',
+      incomingSettings: { categories: ['book'], isFinishedIncluded: false },
+      outgoingSettings: { categories: [], isFinishedIncluded: false },
+    });
+    expect(getNames((await getBody(maya, '/friends')).friends)).toEqual(['Jonas']);
+    expect((await getBody(maya, '/invites')).invites).toEqual([]);
+  });
+
+  it('succeeds after a preview', async () => {
+    const [maya, jonas] = await startWithUsers('Maya', 'Jonas');
+    const invite = await createInvite(maya);
+
+    const preview = await getBody(jonas, `/invite-preview?token=${invite.token}`);
+
+    expect(preview.inviter).toEqual({ id: maya.id, displayName: 'Maya' });
+    await redeemInvite(jonas, invite).expect(201);
+  });
+
+  it('makes one friendship when two users redeem concurrently', async () => {
+    const [maya, ...invitees] = await startWithUsers('Maya', 'Jonas', 'Priya');
+    const invite = await createInvite(maya);
+
+    const responses = await Promise.all(invitees.map((user) => redeemInvite(user, invite)));
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([201, 410]);
+    expect((await getBody(maya, '/friends')).friends).toHaveLength(1);
+  });
+
+  it.each([
+    ['it is used', ({ jonas, invite }) => redeemInvite(jonas, invite)],
+    ['it is canceled', ({ maya, invite }) => maya.api.delete(`/invites/${invite.id}`)],
+    ['it has expired', ({ maya }) => maya.server.setNow('2027-02-15T12:00:00Z')],
+    ['the inviter blocked the user', ({ maya, jonas }) => blockUser(maya, jonas)],
+    ['the user blocked the inviter', ({ maya, jonas }) => blockUser(jonas, maya)],
+  ])('answers as for an unknown token when %s', async (_name, invalidateInvite) => {
+    const [maya, jonas] = await startWithUsers('Maya', 'Jonas');
+    const invite = await createInvite(maya);
+    const expected = (await redeemInvite(jonas, { token: 'unknown' })).body;
+
+    await invalidateInvite({ maya, jonas, invite });
+
+    expect(expected.code).toBe('invite_invalid');
+    expect((await redeemInvite(jonas, invite)).body).toEqual(expected);
+    expect((await jonas.api.get(`/invite-preview?token=${invite.token}`)).body).toEqual(expected);
+  });
+
+  it('rejects the inviter and an existing friend without consuming the invite', async () => {
+    const [maya, jonas, priya] = await startWithUsers('Maya', 'Jonas', 'Priya');
+    await createFriendship(maya, jonas);
+    const invite = await createInvite(maya);
+
+    expect((await redeemInvite(maya, invite)).body.code).toBe('self_invite');
+    expect((await redeemInvite(jonas, invite)).body.code).toBe('already_friends');
+    await redeemInvite(priya, invite).expect(201);
+  });
+
+  it('ignores a cancellation by another user', async () => {
+    const [maya, jonas] = await startWithUsers('Maya', 'Jonas');
+    const invite = await createInvite(maya);
+
+    await jonas.api.delete(`/invites/${invite.id}`);
+
+    await redeemInvite(jonas, invite).expect(201);
+  });
+});

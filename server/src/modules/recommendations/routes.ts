@@ -1,0 +1,25 @@
+import { defineRoute, type Route } from '../../http/route.js';
+import { idParamsSchema } from '../../http/schemas.js';
+import { recommendationRequestSchema, recommendationUpdateSchema } from './schemas.js';
+import { sendRecommendation, updateRecommendation } from './service.js';
+
+export const recommendationRoutes: Route[] = [
+  defineRoute({
+    operationId: 'sendRecommendation',
+    summary: 'Recommend an item to one or more friends',
+    method: 'post',
+    path: '/recommendations',
+    body: recommendationRequestSchema,
+    handle: ({ context, user, body }) => sendRecommendation(context, user.id, body),
+  }),
+  defineRoute({
+    operationId: 'updateRecommendation',
+    summary: 'Mark a received recommendation as seen, dismiss it or restore it',
+    method: 'patch',
+    path: '/recommendations/{id}',
+    params: idParamsSchema,
+    body: recommendationUpdateSchema,
+    handle: ({ context, user, params, body }) =>
+      updateRecommendation(context, user.id, params.id, body),
+  }),
+];

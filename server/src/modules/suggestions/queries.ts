@@ -1,0 +1,109 @@
+import type { Database, SqlParameters } from '../../database/database.js';
+import { addDays } from '../../lib/time.js';
+import type { Viewer } from '../../lib/viewer.js';
+import { IS_RELEVANT_WORK_SQL } from '../follows/sql.js';
+import { createIsTargetVisibleSql, FRIENDSHIP_GRANT } from '../friends/policy.js';
+import { createLovedByJsonSql, IS_SHARING_FRIENDSHIP_SQL } from '../friends/sql.js';
+import { createItemSummary, type ItemSummarySource } from '../items/queries.js';
+import type { ItemSummary } from '../items/schemas.js';
+import { ITEM_LABEL_JSON_SQL, ITEM_SUMMARY_SOURCE_JSON_SQL } from '../items/sql.js';
+import { listPopularItems } from '../popular-items/queries.js';
+import { createIsFinishedSql } from '../progress/sql.js';
+import { listRecommendations } from '../recommendations/queries.js';
+import { getViewerParameters } from '../releases/sql.js';
+import type { CreatorWorkSuggestion, FriendLoveSuggestion, Suggestions } from './schemas.js';
+
+const MAX_RECOMMENDATION_COUNT = 50;
+const MAX_SECTION_SIZE = 20;
+const MAX_POPULAR_ITEM_COUNT = 80;
+/** How many of the friends' newest loves `friendLoves` is ranked from. */
+const RECENT_LOVE_COUNT = 100;
+/** A work is new until this many days after its first release. */
+const NEW_WORK_DAY_COUNT = 180;
+
+function createIsUnfollowedSql(itemIdSql: string): string {
+  return `NOT EXISTS (SELECT 1 FROM follows
+    WHERE user_id = $userId AND target_type = 'item' AND target_id = ${itemIdSql} AND is_followed)`;
+}
+
+/** Whether the outer `items` row is new to `$userId` and absent from `$listedItemIds`. */
+const IS_SUGGESTIBLE_SQL = `(${createIsUnfollowedSql('items.id')}
+  AND items.id NOT IN (SELECT value FROM json_each($listedItemIds))
+  AND NOT ${createIsFinishedSql('$userId')}
+  AND NOT EXISTS (SELECT 1 FROM item_loves WHERE user_id = $userId AND item_id = items.id AND is_loved))`;
+
+const FRIEND_LOVES_SQL = `
+  SELECT json_group_array(json_object('item', ${ITEM_SUMMARY_SOURCE_JSON_SQL},
+    'lovedBy', ${createLovedByJsonSql('ranked.item_id')})) AS json
+  FROM (
+    SELECT item_id FROM (
+      SELECT item_loves.item_id, item_loves.updated_at
+      FROM friendships CROSS JOIN item_loves ON item_loves.user_id = friendships.owner_id
+      WHERE ${IS_SHARING_FRIENDSHIP_SQL} AND item_loves.is_loved
+        AND ${createIsTargetVisibleSql(FRIENDSHIP_GRANT, 'item_loves.item_id')}
+        AND (SELECT ${IS_SUGGESTIBLE_SQL} FROM items WHERE items.id = item_loves.item_id)
+      ORDER BY item_loves.updated_at DESC LIMIT ${RECENT_LOVE_COUNT})
+    GROUP BY item_id ORDER BY count(*) DESC, max(updated_at) DESC LIMIT ${MAX_SECTION_SIZE}) AS ranked
+  CROSS JOIN items ON items.id = ranked.item_id`;
+
+// With max() in the result, SQLite takes loved_item_id from the row that holds the maximum.
+const CREATOR_WORKS_SQL = `
+  SELECT json_group_array(json_object('item', ${ITEM_SUMMARY_SOURCE_JSON_SQL},
+    'lovedItem', (SELECT ${ITEM_LABEL_JSON_SQL} FROM items WHERE id = ranked.loved_item_id))) AS json
+  FROM (
+    SELECT items.id AS item_id, loves.item_id AS loved_item_id, max(loves.updated_at) AS loved_at
+    FROM item_loves AS loves
+    CROSS JOIN users ON users.id = loves.user_id
+    CROSS JOIN creator_items AS loved_works ON loved_works.item_id = loves.item_id
+    CROSS JOIN creator_items ON creator_items.creator_id = loved_works.creator_id
+    CROSS JOIN items ON items.id = creator_items.item_id
+    WHERE loves.user_id = $userId AND loves.is_loved
+      AND (SELECT min(coalesce(date, $today)) FROM releases WHERE item_id = creator_items.item_id)
+        >= $minReleaseDate
+      AND items.lifecycle = 'active' AND items.category <> 'event'
+      AND ${IS_RELEVANT_WORK_SQL} AND ${IS_SUGGESTIBLE_SQL}
+    GROUP BY items.id ORDER BY loved_at DESC LIMIT ${MAX_SECTION_SIZE}) AS ranked
+  CROSS JOIN items ON items.id = ranked.item_id`;
+
+async function listSection<Suggestion>(
+  database: Database,
+  viewer: Viewer,
+  sql: string,
+  parameters: SqlParameters,
+): Promise<(Omit<Suggestion, 'item'> & { item: ItemSummary })[]> {
+  const rows = await database.selectJson<
+    (Omit<Suggestion, 'item'> & { item: ItemSummarySource })[]
+  >(sql, { ...getViewerParameters(viewer), ...parameters });
+  return rows.map((row) => ({ ...row, item: createItemSummary(row.item, viewer) }));
+}
+
+function getItemIds(...sections: { item: ItemSummary }[][]): string[] {
+  return sections.flat().map(({ item }) => item.id);
+}
+
+export async function getSuggestions(database: Database, viewer: Viewer): Promise<Suggestions> {
+  const recommendations = await listRecommendations(database, viewer, {
+    conditionSql: createIsUnfollowedSql('recommendations.item_id'),
+    limit: MAX_RECOMMENDATION_COUNT,
+  });
+  const friendLoves = await listSection<FriendLoveSuggestion>(database, viewer, FRIEND_LOVES_SQL, {
+    listedItemIds: getItemIds(recommendations),
+  });
+  const creatorWorks = await listSection<CreatorWorkSuggestion>(
+    database,
+    viewer,
+    CREATOR_WORKS_SQL,
+    {
+      listedItemIds: getItemIds(recommendations, friendLoves),
+      minReleaseDate: addDays(viewer.today, -NEW_WORK_DAY_COUNT),
+    },
+  );
+  const listedItemIds = new Set(getItemIds(recommendations, friendLoves, creatorWorks));
+  const popularItems = await listPopularItems(database, viewer, MAX_POPULAR_ITEM_COUNT);
+  return {
+    recommendations,
+    friendLoves,
+    creatorWorks,
+    popularItems: popularItems.filter((item) => !listedItemIds.has(item.id)),
+  };
+}
