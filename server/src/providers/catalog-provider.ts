@@ -12,6 +12,8 @@ export interface ExternalId {
   source: string;
   type: string;
   id: string;
+  /** The country code in a pasted Apple Music link. A lookup hint, not part of the identity. */
+  storefront?: string;
 }
 
 export interface ProviderRelease {
@@ -128,6 +130,8 @@ export interface ProviderRequestOptions {
 export interface ProviderSearchOptions extends ProviderRequestOptions {
   region: string;
   language: string;
+  /** The query is the slug of a pasted link, so other words can follow the name. */
+  isFromLink?: boolean;
 }
 
 /** `aliases` holds other ids of the same title, to be resolved by the other providers. */

@@ -1,0 +1,131 @@
+import ky, { HTTPError } from 'ky';
+import { z } from 'zod';
+
+import type { Clock } from '../../lib/clock.js';
+import { ProviderNotFoundError, type ProviderRequestOptions } from '../catalog-provider.js';
+import { createRequestLimiter, QuotaExceededError, type RequestLimits } from './request-limiter.js';
+
+const RETRY_LIMIT = 2;
+const MAX_RETRY_AFTER_MS = 30_000;
+
+/** What every adapter needs to reach its provider. */
+export interface ProviderConnection {
+  name: string;
+  baseUrl: string;
+  userAgent: string;
+  clock: Clock;
+}
+
+interface HttpClientOptions {
+  limits: RequestLimits;
+  headers?: Record<string, string>;
+  /** Sent with every request. */
+  query?: Record<string, string>;
+  /** Applies to each attempt and excludes the time spent in the queue. */
+  timeoutMs?: number;
+  /** Multiplied by the number of the retry, unless the response has `Retry-After`. */
+  retryDelayMs?: number;
+}
+
+export interface JsonRequest<Body> {
+  /** Relative to `baseUrl`. It appears in error messages, so it must not contain a credential. */
+  path: string;
+  schema: z.ZodType<Body>;
+  /** An array repeats its parameter. */
+  query?: Record<string, string | number | string[]>;
+  headers?: Record<string, string>;
+  /** Makes the request a POST. */
+  body?: string | URLSearchParams;
+}
+
+export interface HttpClient {
+  /** Rejects with `ProviderRequestError` on any failure. */
+  fetchJson<Body>(request: JsonRequest<Body>, options: ProviderRequestOptions): Promise<Body>;
+  /** Like `fetchJson`, but resolves to null on status 404. */
+  findJson<Body>(request: JsonRequest<Body>, options: ProviderRequestOptions): Promise<Body | null>;
+}
+
+/** Has no `cause`, URL or response body, each of which can contain a credential. */
+export class ProviderRequestError extends Error {
+  constructor(
+    message: string,
+    readonly status?: number,
+  ) {
+    super(message);
+  }
+}
+
+/** Returns `record`, or throws `ProviderNotFoundError` when the lookup of `id` found none. */
+export function requireRecord<Value>(record: Value | null | undefined, id: string): Value {
+  if (!record) throw new ProviderNotFoundError(`The provider has no record with id ${id}`);
+  return record;
+}
+
+function describeFailure(error: unknown): string {
+  if (error instanceof HTTPError) return `status ${error.response.status}`;
+  if (error instanceof QuotaExceededError) return error.message;
+  if (error instanceof z.ZodError) return `invalid body: ${z.prettifyError(error)}`;
+  if (error instanceof SyntaxError) return 'body is not JSON';
+  if (error instanceof TypeError) return 'network error';
+  return error instanceof Error ? error.name : 'aborted';
+}
+
+/** ky's timeout ends when `fetch` resolves, so reading the body here puts it under the timeout. */
+const fetchWithBody: typeof fetch = async (input, init) => {
+  const response = await fetch(input, init);
+  await response.clone().arrayBuffer();
+  return response;
+};
+
+/** Creates the rate-limited JSON client of one provider. Every retry counts against `limits`. */
+export function createHttpClient(
+  { name, baseUrl, userAgent, clock }: ProviderConnection,
+  { limits, timeoutMs = 10_000, retryDelayMs = 1000, ...defaults }: HttpClientOptions,
+): HttpClient {
+  const acquirePermit = createRequestLimiter(limits, clock);
+  const sendRequest = ky.create({
+    prefixUrl: baseUrl,
+    headers: { 'user-agent': userAgent, ...defaults.headers },
+    timeout: timeoutMs,
+    fetch: fetchWithBody,
+    retry: {
+      limit: RETRY_LIMIT,
+      methods: ['get', 'post'],
+      maxRetryAfter: MAX_RETRY_AFTER_MS,
+      delay: (retryCount) => retryCount * retryDelayMs,
+      shouldRetry: ({ error }) => (error instanceof QuotaExceededError ? false : undefined),
+    },
+  });
+
+  const fetchJson: HttpClient['fetchJson'] = async (request, options) => {
+    const { path, schema, query, headers, body } = request;
+    const searchParams = Object.entries({ ...defaults.query, ...query }).flatMap(([key, values]) =>
+      [values].flat().map((value) => [key, value]),
+    );
+    try {
+      const response = sendRequest(path, {
+        method: body === undefined ? 'get' : 'post',
+        searchParams,
+        headers,
+        body,
+        signal: options.signal,
+        hooks: { beforeRequest: [() => acquirePermit(options)] },
+      });
+      return schema.parse(await response.json());
+    } catch (error) {
+      throw new ProviderRequestError(
+        `${name} request for ${path} failed: ${describeFailure(error)}`,
+        error instanceof HTTPError ? error.response.status : undefined,
+      );
+    }
+  };
+
+  return {
+    fetchJson,
+    findJson: (request, options) =>
+      fetchJson(request, options).catch((error: unknown) => {
+        if (error instanceof ProviderRequestError && error.status === 404) return null;
+        throw error;
+      }),
+  };
+}

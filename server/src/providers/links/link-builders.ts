@@ -1,0 +1,90 @@
+import isbn from 'isbn3';
+import querystring from 'node:querystring';
+
+import type { Category } from '../../lib/catalog-enums.js';
+import type { CatalogLink, IdLink, LinkQuery } from './catalog-link.js';
+
+/** The named groups of a link pattern. */
+export type LinkParts = Partial<Record<string, string>>;
+export type LinkBuilder = (parts: LinkParts) => CatalogLink | null;
+
+// A later year, as in `blade-runner-2049`, is part of the title. A counter can follow the year.
+const RELEASE_YEAR_SUFFIX = /[-_](?:19\d\d|20[0-3]\d)(?:-\d)?$/;
+
+const WIKIPEDIA_QUALIFIERS: [RegExp, Category][] = [
+  [/game/i, 'game'],
+  [/film/i, 'movie'],
+  [/novel|book|author|writer|memoir/i, 'book'],
+  [/TV|series|season/i, 'tv'],
+  [/album|band|singer|musician|rapper/i, 'music'],
+];
+
+function convertSlugToQuery(slug: string): string {
+  return querystring
+    .unescape(slug)
+    .toLowerCase()
+    .replace(/[-_\s]+/g, ' ')
+    .trim();
+}
+
+function createFallback(slug: string | undefined, category: Category): LinkQuery | undefined {
+  const query = convertSlugToQuery(slug ?? '');
+  return query ? { query, category } : undefined;
+}
+
+export function createSearchLink(slug: string, category: Category | null): CatalogLink | null {
+  const query = convertSlugToQuery(slug);
+  return query ? { kind: 'search', query, category } : null;
+}
+
+export function createIsbnLink(text: string): IdLink | null {
+  const id = isbn.asIsbn13(text.toUpperCase());
+  return id ? { kind: 'id', source: 'isbn', type: 'edition', id } : null;
+}
+
+/** Builds an id link from the groups `id` and, unless `defaultType` is given, `type`. */
+export function buildId(source: string, defaultType = ''): (parts: LinkParts) => IdLink {
+  return ({ id = '', type = defaultType }) => ({ kind: 'id', source, type, id });
+}
+
+export function buildSearch(category: Category): LinkBuilder {
+  return ({ slug = '' }) => createSearchLink(slug, category);
+}
+
+/** For sites that append the release year to the slugs of namesakes. */
+export function buildSearchWithoutYear(category: Category): LinkBuilder {
+  return ({ slug = '' }) => createSearchLink(slug.replace(RELEASE_YEAR_SUFFIX, ''), category);
+}
+
+export function buildAmazonLink({ id = '', slug = '' }: LinkParts): CatalogLink | null {
+  const title = slug.replace(/-(?:ebook|audiobook)$/i, '');
+  return createIsbnLink(id) ?? createSearchLink(title, title === slug ? null : 'book');
+}
+
+export function buildAppleMusicLink(parts: LinkParts): IdLink {
+  return {
+    ...buildId('applemusic')(parts),
+    storefront: parts.storefront,
+    fallback: createFallback(parts.slug, 'music'),
+  };
+}
+
+export function buildBandcampLink({ name = '', slug }: LinkParts): IdLink {
+  return {
+    kind: 'id',
+    source: 'bandcamp',
+    type: slug ? 'album' : 'artist',
+    id: slug ? `${name}/${slug}` : name,
+    fallback: createFallback(slug ?? name, 'music'),
+  };
+}
+
+export function buildSteamLink(parts: LinkParts): IdLink {
+  return { ...buildId('steam', 'app')(parts), fallback: createFallback(parts.slug, 'game') };
+}
+
+export function buildWikipediaLink({ slug = '' }: LinkParts): CatalogLink | null {
+  const [title = '', qualifier = ''] = querystring.unescape(slug).split(/_\((?=[^()]*\)$)/);
+  const category = WIKIPEDIA_QUALIFIERS.find(([pattern]) => pattern.test(qualifier))?.[1];
+  return createSearchLink(title, category ?? null);
+}

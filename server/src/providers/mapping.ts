@@ -1,0 +1,61 @@
+import { groupBy } from '../lib/collections.js';
+import type { PartialDate } from '../lib/partial-date.js';
+import { compareText } from '../lib/text.js';
+import { DATE_PRECISIONS } from '../lib/catalog-enums.js';
+import type { ExternalId, ExternalIdResolution, ProviderEntry } from './catalog-provider.js';
+
+export type IdNamespace = Pick<ExternalId, 'source' | 'type'>;
+
+export function getIds(entry: { externalIds: ExternalId[] }, namespace: IdNamespace): string[] {
+  return entry.externalIds
+    .filter(({ source, type }) => source === namespace.source && type === namespace.type)
+    .map(({ id }) => id);
+}
+
+/** Skips absent values of `ids`. */
+export function createExternalIds(
+  namespace: IdNamespace,
+  ...ids: (string | number | undefined)[]
+): ExternalId[] {
+  return [...new Set(ids)].flatMap((id) => (id ? [{ ...namespace, id: String(id) }] : []));
+}
+
+export const IMDB_TITLE: IdNamespace = { source: 'imdb', type: 'title' };
+export const TVDB_SERIES: IdNamespace = { source: 'tvdb', type: 'series' };
+export const MUSICBRAINZ_ARTIST: IdNamespace = { source: 'musicbrainz', type: 'artist' };
+
+export function createResolution(
+  entry: ProviderEntry | null | undefined,
+): ExternalIdResolution | null {
+  return entry ? { kind: 'entry', entry } : null;
+}
+
+/** Keeps the first value of each key. */
+export function removeDuplicates<Value>(
+  values: Value[],
+  getKey: (value: Value) => string,
+): Value[] {
+  return [...groupBy(values, getKey).values()].map(([first]) => first);
+}
+
+/** Joins the present values of `parts` with commas; undefined when there are none. */
+export function joinLabels(parts: (string | undefined)[]): string | undefined {
+  return parts.filter(Boolean).join(', ') || undefined;
+}
+
+export function getYear(date: PartialDate | null): number | undefined {
+  return date ? Number(date.date.slice(0, 4)) : undefined;
+}
+
+/** Orders by period end, then the more precise date first, with null last. */
+export function comparePartialDates(left: PartialDate | null, right: PartialDate | null): number {
+  if (!left || !right) return Number(!left) - Number(!right);
+  return (
+    compareText(left.date, right.date) ||
+    DATE_PRECISIONS.indexOf(left.precision) - DATE_PRECISIONS.indexOf(right.precision)
+  );
+}
+
+export function getYouTubeUrl(videoId: string): string {
+  return `https://www.youtube.com/watch?v=${encodeURIComponent(videoId)}`;
+}

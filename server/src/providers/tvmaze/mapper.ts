@@ -1,0 +1,86 @@
+import type {
+  ProviderEpisode,
+  ProviderItem,
+  ProviderLink,
+  ProviderRelease,
+} from '../catalog-provider.js';
+import {
+  createExternalIds,
+  getYear,
+  IMDB_TITLE,
+  TVDB_SERIES,
+  type IdNamespace,
+} from '../mapping.js';
+import type { Episode, Show, ShowWithSeasons } from './schemas.js';
+
+export const TVMAZE_SHOW: IdNamespace = { source: 'tvmaze', type: 'show' };
+
+export function mapShowSummary(show: Show): ProviderItem {
+  return {
+    targetType: 'item',
+    category: 'tv',
+    externalIds: [
+      ...createExternalIds(TVMAZE_SHOW, show.id),
+      ...createExternalIds(IMDB_TITLE, show.externals?.imdb),
+      ...createExternalIds(TVDB_SERIES, show.externals?.thetvdb),
+    ],
+    title: show.name,
+    subtitle: (show.webChannel ?? show.network)?.name,
+    coverUrl: show.image?.medium ?? show.image?.original,
+    sourceUrl: show.url,
+    year: getYear(show.premiered),
+    genre: show.genres?.[0],
+    runtimeMinutes: show.runtime ?? show.averageRuntime,
+    synopsis: show.summary,
+    lifecycle: show.status === 'Ended' ? 'ended' : 'active',
+  };
+}
+
+function mapEpisode({
+  id,
+  season,
+  number,
+  name,
+  airdate,
+  airtime,
+  airstamp,
+}: Episode): ProviderEpisode {
+  return {
+    providerId: String(id),
+    season,
+    number,
+    title: name ?? 'TBA',
+    airDate: airdate,
+    // Without `airtime`, `airstamp` is a placeholder.
+    airsAt: airdate && airtime ? (airstamp ?? null) : null,
+  };
+}
+
+/** Returns the seasons after the last one that has a dated regular episode. */
+function mapAnnouncedSeasons(show: ShowWithSeasons, episodes: Episode[]): ProviderRelease[] {
+  const lastDatedSeason = episodes
+    .filter((episode) => episode.number !== null && episode.airdate !== null)
+    .reduce((last, episode) => Math.max(last, episode.season), 0);
+  const { seasons } = show._embedded;
+
+  return (seasons.length > 0 ? seasons : [{ number: 1, premiereDate: show.premiered }])
+    .filter((season) => season.number > lastDatedSeason)
+    .map((season) => ({ type: 'season', season: season.number, date: season.premiereDate }));
+}
+
+function mapLinks({ webChannel, network, officialSite }: Show): ProviderLink[] {
+  const url = officialSite ?? (webChannel ?? network)?.officialSite;
+  if (!url) return [];
+  return webChannel
+    ? [{ kind: 'stream', name: webChannel.name, url, region: webChannel.country?.code }]
+    : [{ kind: 'website', name: network?.name ?? 'Official site', url }];
+}
+
+export function mapShowDetails(show: ShowWithSeasons, episodes: Episode[]): ProviderItem {
+  return {
+    ...mapShowSummary(show),
+    episodes: episodes.map(mapEpisode),
+    releases: mapAnnouncedSeasons(show, episodes),
+    links: mapLinks(show),
+  };
+}

@@ -1,0 +1,56 @@
+import type { CatalogProvider, ExternalId, ProviderRequestOptions } from '../catalog-provider.js';
+import { requireRecord, type ProviderConnection } from '../http/http-client.js';
+import { createResolution, getIds } from '../mapping.js';
+import { TvmazeClient } from './client.js';
+import { mapShowDetails, mapShowSummary, TVMAZE_SHOW } from './mapper.js';
+import type { Show } from './schemas.js';
+
+export function createTvmazeProvider(connection: ProviderConnection): CatalogProvider {
+  const client = new TvmazeClient(connection);
+
+  async function findShow(
+    { source, type, id }: ExternalId,
+    options: ProviderRequestOptions,
+  ): Promise<Show | null> {
+    switch (`${source}:${type}`) {
+      case 'tvmaze:show':
+        return client.findShow(id, options);
+      case 'tvmaze:episode':
+        return client.findShowOfEpisode(id, options);
+      case 'imdb:title':
+        return client.lookUpShow('imdb', id, options);
+      case 'tvdb:series':
+        return client.lookUpShow('thetvdb', id, options);
+      default:
+        return null;
+    }
+  }
+
+  return {
+    name: connection.name,
+    categories: ['tv'],
+    credits: [
+      {
+        name: 'TVmaze',
+        url: 'https://www.tvmaze.com',
+        notice: 'Show and episode data from TVmaze, licensed under CC BY-SA.',
+      },
+    ],
+
+    async search(query, options) {
+      return (await client.searchShows(query, options)).map(mapShowSummary);
+    },
+
+    async resolveExternalId(externalId, options) {
+      const show = await findShow(externalId, options);
+      return createResolution(show && mapShowSummary(show));
+    },
+
+    async fetchItem(item, options) {
+      const [id] = getIds(item, TVMAZE_SHOW);
+      if (!id) return null;
+      const show = requireRecord(await client.findShow(id, options), id);
+      return mapShowDetails(show, await client.listEpisodes(id, options));
+    },
+  };
+}

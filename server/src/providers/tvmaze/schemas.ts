@@ -1,0 +1,64 @@
+import { z } from 'zod';
+
+import {
+  calendarDate,
+  createRowsSchema,
+  makeLenient,
+  optionalHtmlText,
+  optionalInstant,
+  optionalPositiveInteger,
+  optionalText,
+  optionalUrl,
+  partialDate,
+  requiredText,
+} from '../response-fields.js';
+
+const channelSchema = z.object({
+  name: requiredText,
+  officialSite: optionalUrl,
+  country: makeLenient(z.object({ code: requiredText })),
+});
+
+export const showSchema = z.object({
+  id: z.int(),
+  name: requiredText,
+  url: optionalUrl,
+  status: optionalText,
+  premiered: partialDate,
+  genres: makeLenient(z.array(requiredText)),
+  runtime: optionalPositiveInteger,
+  averageRuntime: optionalPositiveInteger,
+  officialSite: optionalUrl,
+  summary: optionalHtmlText,
+  image: makeLenient(z.object({ medium: optionalUrl, original: optionalUrl })),
+  network: makeLenient(channelSchema),
+  webChannel: makeLenient(channelSchema),
+  externals: makeLenient(z.object({ imdb: optionalText, thetvdb: optionalPositiveInteger })),
+});
+
+const seasonSchema = z.object({ number: z.int(), premiereDate: partialDate });
+
+const episodeSchema = z.object({
+  id: z.int(),
+  season: z.int(),
+  number: z.int().nullable(),
+  name: optionalText,
+  airdate: calendarDate,
+  airtime: optionalText,
+  airstamp: optionalInstant,
+});
+
+export const searchResultsSchema = createRowsSchema(z.object({ show: showSchema }));
+export const episodesSchema = createRowsSchema(episodeSchema);
+
+export const showWithSeasonsSchema = showSchema.extend({
+  _embedded: z.object({ seasons: createRowsSchema(seasonSchema) }),
+});
+
+export const episodeLinksSchema = z.object({
+  _links: z.object({ show: z.object({ href: z.string().regex(/\/\d+$/) }) }),
+});
+
+export type Show = z.output<typeof showSchema>;
+export type ShowWithSeasons = z.output<typeof showWithSeasonsSchema>;
+export type Episode = z.output<typeof episodeSchema>;
