@@ -2,19 +2,33 @@ import type { Route } from './http/route.js';
 import { alertRoutes } from './modules/alerts/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { briefRoutes } from './modules/brief/routes.js';
+import { feedRoutes } from './modules/feed/routes.js';
 import { followRoutes } from './modules/follows/routes.js';
+import { friendRoutes } from './modules/friends/routes.js';
+import { inviteRoutes } from './modules/invites/routes.js';
 import { itemRoutes } from './modules/items/routes.js';
+import { moderationRoutes } from './modules/moderation/routes.js';
 import { myListRoutes } from './modules/my-list/routes.js';
 import { progressRoutes } from './modules/progress/routes.js';
+import { recommendationRoutes } from './modules/recommendations/routes.js';
+import { shareLinkRoutes } from './modules/share-links/routes.js';
+import { suggestionRoutes } from './modules/suggestions/routes.js';
 import { userRoutes } from './modules/users/routes.js';
 
 export const routes: Route[] = [
   ...alertRoutes,
   ...authRoutes,
   ...briefRoutes,
+  ...feedRoutes,
   ...followRoutes,
+  ...friendRoutes,
+  ...inviteRoutes,
   ...itemRoutes,
+  ...moderationRoutes,
   ...myListRoutes,
   ...progressRoutes,
+  ...recommendationRoutes,
+  ...shareLinkRoutes,
+  ...suggestionRoutes,
   ...userRoutes,
 ];

@@ -1,5 +1,6 @@
 import type { AppContext } from '../context.js';
 import type { Viewer } from '../lib/viewer.js';
+import { recordFeedEvents } from '../modules/feed/service.js';
 import type { EpisodeMarksMutation } from '../modules/progress/schemas.js';
 import { selectMarkableEpisodeIds, writeEpisodeMarks } from '../modules/progress/service.js';
 import { resetNextAlertAt } from '../modules/users/service.js';
@@ -17,6 +18,7 @@ export function markEpisodes(
     const write = { userId, itemId, isDone: mutation.isDone, updatedAt };
     const episodeIds = await selectMarkableEpisodeIds(database, viewer, write, mutation.episodeIds);
     await writeEpisodeMarks(database, write, episodeIds);
+    await recordFeedEvents(context, [userId], 'finished', { targetType: 'item', id: itemId });
     await resetNextAlertAt(database, [userId]);
   });
 }

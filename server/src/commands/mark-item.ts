@@ -1,5 +1,6 @@
 import type { AppContext } from '../context.js';
 import { HttpError } from '../http/errors.js';
+import { recordFeedEvents } from '../modules/feed/service.js';
 import { getItem } from '../modules/items/queries.js';
 import type { ItemMarkMutation } from '../modules/progress/schemas.js';
 import { writeItemMark } from '../modules/progress/service.js';
@@ -21,5 +22,6 @@ export function markItem(
       );
     }
     await writeItemMark(database, { userId, itemId, isDone: mutation.isDone, updatedAt });
+    await recordFeedEvents(context, [userId], 'finished', { targetType: 'item', id: itemId });
   });
 }

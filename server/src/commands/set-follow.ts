@@ -1,4 +1,5 @@
 import type { AppContext } from '../context.js';
+import { recordFeedEvents } from '../modules/feed/service.js';
 import type { FollowMutation, FollowTarget } from '../modules/follows/schemas.js';
 import { writeFollow } from '../modules/follows/service.js';
 import { resetNextAlertAt } from '../modules/users/service.js';
@@ -15,6 +16,7 @@ export async function setFollow(
     const hasChanged = await writeFollow(context, { userId, target, isFollowed, updatedAt });
     if (!hasChanged) return;
 
+    await recordFeedEvents(context, [userId], 'added', target);
     await resetNextAlertAt(context.database, [userId]);
   });
 }

@@ -1,4 +1,5 @@
 import type { AppContext } from '../context.js';
+import { recordFeedEvents } from '../modules/feed/service.js';
 import { getItem } from '../modules/items/queries.js';
 import type { LoveMutation } from '../modules/progress/schemas.js';
 import { writeLove } from '../modules/progress/service.js';
@@ -14,5 +15,6 @@ export function setLove(
   return applyMutation(context, userId, mutation, async (updatedAt) => {
     const item = await getItem(database, itemId);
     await writeLove(database, { userId, itemId: item.id, isLoved: mutation.isLoved, updatedAt });
+    await recordFeedEvents(context, [userId], 'loved', { targetType: 'item', id: itemId });
   });
 }
