@@ -8,6 +8,7 @@ import { systemClock } from './lib/clock.js';
 import { createLogger } from './logger.js';
 import { createSmtpTransport } from './mail/transport.js';
 import { PollingPushGateway } from './push/polling-push-gateway.js';
+import { createCatalogProviders } from './providers/create-catalog-providers.js';
 import { startServer } from './serve.js';
 
 const config = readConfig(process.env);
@@ -17,7 +18,7 @@ const context: AppContext = {
   logger: createLogger(config.logLevel),
   mailTransport: createSmtpTransport(config),
   pushGateway: new PollingPushGateway(),
-  catalogProviders: [],
+  catalogProviders: createCatalogProviders(process.env, { config, clock: systemClock }),
   database: await openDatabase(config.databasePath),
 };
 
