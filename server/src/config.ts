@@ -21,6 +21,18 @@ export function parseSettings<Schema extends z.ZodType>(
 
 const limitSchema = z.coerce.number().int().positive();
 
+const fingerprintListSchema = z
+  .string()
+  .transform((list) => list.toUpperCase().split(','))
+  .pipe(
+    z.array(
+      z
+        .string()
+        .trim()
+        .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, 'must be SHA-256 fingerprints'),
+    ),
+  );
+
 const configSchema = z
   .object({
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
@@ -31,6 +43,12 @@ const configSchema = z
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
     REQUESTS_PER_MINUTE: limitSchema.default(3000),
     SIGN_IN_LINKS_PER_HOUR: limitSchema.default(120),
+    APP_ID: z.string().default('app.morrow.tracker'),
+    APPLE_TEAM_ID: z
+      .string()
+      .regex(/^[0-9A-Z]{10}$/, 'must be 10 digits or capitals')
+      .optional(),
+    ANDROID_CERT_FINGERPRINTS: fingerprintListSchema.optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .transform((settings) => ({
@@ -43,6 +61,10 @@ const configSchema = z
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     requestsPerMinute: settings.REQUESTS_PER_MINUTE,
     signInLinksPerHour: settings.SIGN_IN_LINKS_PER_HOUR,
+    /** The iOS bundle identifier and Android package name. */
+    appId: settings.APP_ID,
+    appleTeamId: settings.APPLE_TEAM_ID,
+    androidFingerprints: settings.ANDROID_CERT_FINGERPRINTS,
     logLevel: settings.LOG_LEVEL,
   }));
 
