@@ -83,7 +83,7 @@ export interface ProviderItem {
   runtimeMinutes?: number;
   /** Plain text. */
   synopsis?: string;
-  /** ISO 639-1 code of a book that is known in one language only. */
+  /** ISO 639-1 code of a translation, which concerns only the readers of that language. */
   language?: string;
   lifecycle?: ItemLifecycle;
   event?: EventDetails;

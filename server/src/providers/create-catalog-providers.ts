@@ -3,11 +3,26 @@ import { z } from 'zod';
 import { parseSettings, type Config, type Environment } from '../config.js';
 import type { Clock } from '../lib/clock.js';
 import type { CatalogProvider } from './catalog-provider.js';
+import { createGoogleBooksProvider } from './googlebooks/provider.js';
 import type { ProviderConnection } from './http/http-client.js';
+import { createIgdbProvider } from './igdb/provider.js';
+import { createMusicBrainzProvider } from './musicbrainz/provider.js';
+import { createOpenLibraryProvider } from './openlibrary/provider.js';
 import { httpUrl } from './response-fields.js';
+import { createTicketmasterProvider } from './ticketmaster/provider.js';
+import { createTmdbProvider } from './tmdb/provider.js';
 import { createTvmazeProvider } from './tvmaze/provider.js';
 
-const PROVIDER_NAMES = ['tvmaze'] as const;
+// A provider comes after those whose ids it needs: Google Books after Open Library, for example.
+const PROVIDER_NAMES = [
+  'tvmaze',
+  'tmdb',
+  'openlibrary',
+  'googlebooks',
+  'musicbrainz',
+  'igdb',
+  'ticketmaster',
+] as const;
 
 interface ProviderDefinition {
   defaultBaseUrl: string;
@@ -16,6 +31,24 @@ interface ProviderDefinition {
 
 const PROVIDER_DEFINITIONS: Record<(typeof PROVIDER_NAMES)[number], ProviderDefinition> = {
   tvmaze: { defaultBaseUrl: 'https://api.tvmaze.com', createProvider: createTvmazeProvider },
+  tmdb: { defaultBaseUrl: 'https://api.themoviedb.org/3', createProvider: createTmdbProvider },
+  openlibrary: {
+    defaultBaseUrl: 'https://openlibrary.org',
+    createProvider: createOpenLibraryProvider,
+  },
+  googlebooks: {
+    defaultBaseUrl: 'https://www.googleapis.com/books/v1',
+    createProvider: createGoogleBooksProvider,
+  },
+  musicbrainz: {
+    defaultBaseUrl: 'https://musicbrainz.org/ws/2',
+    createProvider: createMusicBrainzProvider,
+  },
+  igdb: { defaultBaseUrl: 'https://api.igdb.com/v4', createProvider: createIgdbProvider },
+  ticketmaster: {
+    defaultBaseUrl: 'https://app.ticketmaster.com/discovery/v2',
+    createProvider: createTicketmasterProvider,
+  },
 };
 
 const providerListSchema = z.object({

@@ -59,3 +59,8 @@ export function comparePartialDates(left: PartialDate | null, right: PartialDate
 export function getYouTubeUrl(videoId: string): string {
   return `https://www.youtube.com/watch?v=${encodeURIComponent(videoId)}`;
 }
+
+/** Quotes `text` for a provider's query language, without the characters that could end the quote. */
+export function quotePhrase(text: string): string {
+  return `"${text.replace(/["\\\s]+/g, ' ').trim()}"`;
+}

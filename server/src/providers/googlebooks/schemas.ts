@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import {
+  createRowsSchema,
+  makeLenient,
+  optionalHtmlText,
+  optionalText,
+  optionalUrl,
+  partialDate,
+  requiredText,
+} from '../response-fields.js';
+
+export const volumeSchema = z
+  .object({
+    id: requiredText,
+    volumeInfo: z.object({
+      title: requiredText,
+      subtitle: optionalText,
+      authors: createRowsSchema(requiredText).catch([]),
+      publishedDate: partialDate,
+      description: optionalHtmlText,
+      language: optionalText,
+      categories: makeLenient(z.array(requiredText)),
+      industryIdentifiers: createRowsSchema(z.object({ identifier: requiredText })).catch([]),
+      imageLinks: makeLenient(z.object({ thumbnail: optionalUrl })),
+    }),
+    saleInfo: makeLenient(z.object({ buyLink: optionalUrl })),
+  })
+  .transform(({ id, volumeInfo, saleInfo }) => ({ id, ...volumeInfo, buyLink: saleInfo?.buyLink }));
+
+// An empty result has no `items`; `totalItems` is what distinguishes it from an error body.
+// A malformed row stays in place as undefined, because paging advances by the rows received.
+export const volumePageSchema = z.object({
+  totalItems: z.int(),
+  items: z.array(makeLenient(volumeSchema)).default([]),
+});
+
+export type Volume = z.output<typeof volumeSchema>;

@@ -1,0 +1,69 @@
+import { parsePartialDate } from '../../lib/partial-date.js';
+import type { ProviderItem, ProviderLink, ProviderTrailer } from '../catalog-provider.js';
+import {
+  createExternalIds,
+  getYear,
+  getYouTubeUrl,
+  joinLabels,
+  type IdNamespace,
+} from '../mapping.js';
+import { getPlatformName, isCanceled, mapGameReleases } from './release-mapper.js';
+import type { Game } from './schemas.js';
+
+export const IGDB_GAME: IdNamespace = { source: 'igdb', type: 'game' };
+export const STEAM_SOURCE = 1;
+
+interface Site extends Pick<ProviderLink, 'kind' | 'name'> {
+  websiteType: number;
+  externalSource?: number;
+}
+
+const SITES: Site[] = [
+  { kind: 'buy', name: 'Steam', websiteType: 13, externalSource: STEAM_SOURCE },
+  { kind: 'buy', name: 'PlayStation Store', websiteType: 23, externalSource: 36 },
+  { kind: 'buy', name: 'Xbox', websiteType: 22, externalSource: 11 },
+  { kind: 'buy', name: 'Nintendo', websiteType: 24 },
+  { kind: 'buy', name: 'Epic Games', websiteType: 16, externalSource: 26 },
+  { kind: 'buy', name: 'GOG', websiteType: 17, externalSource: 5 },
+  { kind: 'buy', name: 'itch.io', websiteType: 15 },
+  { kind: 'website', name: 'Official site', websiteType: 1 },
+];
+
+function mapLinks(game: Game): ProviderLink[] {
+  const listings = game.external_games.filter((row) => row.url && row.external_game_source);
+  return SITES.flatMap(({ kind, name, websiteType, externalSource }) => {
+    const url =
+      game.websites.find((website) => website.type === websiteType)?.url ??
+      listings.find((listing) => listing.external_game_source === externalSource)?.url;
+    return url ? [{ kind, name, url }] : [];
+  });
+}
+
+/** Videos have no publication date; a higher id was added later. */
+function mapTrailers(game: Game): ProviderTrailer[] {
+  return game.videos
+    .toSorted((left, right) => right.id - left.id)
+    .map((video) => ({ name: video.name ?? 'Trailer', url: getYouTubeUrl(video.video_id) }))
+    .filter(({ name }) => /trailer|teaser/i.test(name));
+}
+
+export function mapGame(game: Game): ProviderItem {
+  return {
+    targetType: 'item',
+    category: 'game',
+    externalIds: createExternalIds(IGDB_GAME, game.id),
+    title: game.name,
+    subtitle: joinLabels(game.platforms.map(getPlatformName).sort()),
+    coverUrl:
+      game.cover &&
+      `https://images.igdb.com/igdb/image/upload/t_cover_big_2x/${game.cover.image_id}.jpg`,
+    sourceUrl: game.url,
+    year: getYear(parsePartialDate(game.first_release_date)),
+    genre: game.genres?.[0]?.name,
+    synopsis: game.summary,
+    lifecycle: isCanceled(game) ? 'canceled' : 'active',
+    releases: mapGameReleases(game),
+    links: mapLinks(game),
+    trailers: mapTrailers(game),
+  };
+}

@@ -1,0 +1,76 @@
+import { parseSettings, type Environment } from '../../config.js';
+import type { CatalogProvider, ExternalId, ProviderRequestOptions } from '../catalog-provider.js';
+import { requireRecord, type ProviderConnection } from '../http/http-client.js';
+import { createResolution, getIds, quotePhrase } from '../mapping.js';
+import { IgdbClient, settingsSchema } from './client.js';
+import { IGDB_GAME, mapGame, STEAM_SOURCE } from './mapper.js';
+import type { Game } from './schemas.js';
+
+// Main games, expansions, remakes, remasters, expanded games and ports, without their editions.
+const GAME_FILTER = 'game_type = (0,2,4,8,9,10,11) & version_parent = null';
+
+export function createIgdbProvider(
+  connection: ProviderConnection,
+  environment: Environment,
+): CatalogProvider {
+  const client = new IgdbClient(connection, parseSettings(settingsSchema, environment));
+
+  async function findSteamGame(
+    appId: string,
+    options: ProviderRequestOptions,
+  ): Promise<Game | undefined> {
+    const games = await client.queryGames(
+      `where external_games.uid = ${quotePhrase(appId)} & external_games.external_game_source = ${STEAM_SOURCE};`,
+      options,
+    );
+    // The two conditions can match different listings of one game.
+    return games.find((game) =>
+      game.external_games.some(
+        (listing) => listing.uid === appId && listing.external_game_source === STEAM_SOURCE,
+      ),
+    );
+  }
+
+  async function findGame(
+    { source, type, id }: ExternalId,
+    options: ProviderRequestOptions,
+  ): Promise<Game | undefined> {
+    switch (`${source}:${type}`) {
+      case 'igdb:game':
+        return (await client.queryGames(`where id = ${Number(id)};`, options))[0];
+      case 'igdb:slug':
+        return (await client.queryGames(`where slug = ${quotePhrase(id)};`, options))[0];
+      case 'steam:app':
+        return findSteamGame(id, options);
+      default:
+        return undefined;
+    }
+  }
+
+  return {
+    name: connection.name,
+    categories: ['game'],
+    credits: [{ name: 'IGDB', url: 'https://www.igdb.com', notice: 'Game data from IGDB.com.' }],
+
+    async search(query, options) {
+      const clauses = `search ${quotePhrase(query)}; where ${GAME_FILTER}; limit 10;`;
+      return (await client.queryGames(clauses, options)).map(mapGame);
+    },
+
+    async resolveExternalId(externalId, options) {
+      const game = await findGame(externalId, options);
+      return createResolution(game && mapGame(game));
+    },
+
+    async fetchItem(item, options) {
+      const [id] = getIds(item, IGDB_GAME);
+      return id ? mapGame(requireRecord(await findGame({ ...IGDB_GAME, id }, options), id)) : null;
+    },
+
+    async listPopularItems(today, options) {
+      const filter = `${GAME_FILTER} & hypes > 0 & first_release_date >= ${Date.parse(today) / 1000}`;
+      const clauses = `where ${filter}; sort hypes desc; limit 20;`;
+      return (await client.queryGames(clauses, options)).map(mapGame);
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import { z } from 'zod';
+
+import { formatInstant } from '../../lib/time.js';
+import {
+  createRowsSchema,
+  makeLenient,
+  optionalNamedObject,
+  optionalText,
+  optionalUrl,
+  requiredText,
+} from '../response-fields.js';
+
+const MAX_UNIX_SECONDS = Date.parse('9999-12-31') / 1000;
+
+const optionalCode = makeLenient(z.int());
+
+/** Unix seconds at 00:00 UTC, converted to `YYYY-MM-DD`. */
+const unixDate = z
+  .int()
+  .min(-MAX_UNIX_SECONDS)
+  .max(MAX_UNIX_SECONDS)
+  .transform((seconds) => formatInstant(seconds * 1000).slice(0, 10));
+
+/** A reference is a number unless IGDB expands it. */
+const platformSchema = z.preprocess(
+  (value) => (typeof value === 'number' ? { id: value } : value),
+  z.object({ id: z.int(), name: optionalText }),
+);
+
+const releaseDateSchema = z.object({
+  date: unixDate.optional(),
+  date_format: optionalCode,
+  release_region: optionalCode,
+  status: optionalCode,
+  platform: makeLenient(platformSchema),
+});
+
+const externalGameSchema = z.object({
+  uid: optionalText,
+  url: optionalUrl,
+  external_game_source: optionalCode,
+});
+const websiteSchema = z.object({ url: optionalUrl, type: optionalCode });
+const videoSchema = z.object({ id: z.int(), name: optionalText, video_id: requiredText });
+
+const gameSchema = z.object({
+  id: z.int(),
+  name: requiredText,
+  url: optionalUrl,
+  summary: optionalText,
+  game_status: optionalCode,
+  first_release_date: makeLenient(unixDate),
+  cover: makeLenient(z.object({ image_id: requiredText })),
+  genres: makeLenient(z.array(optionalNamedObject)),
+  platforms: createRowsSchema(platformSchema).catch([]),
+  release_dates: createRowsSchema(releaseDateSchema).default([]),
+  external_games: createRowsSchema(externalGameSchema).catch([]),
+  websites: createRowsSchema(websiteSchema).catch([]),
+  videos: createRowsSchema(videoSchema).catch([]),
+});
+
+export const gamesSchema = createRowsSchema(gameSchema);
+export const tokenSchema = z.object({ access_token: requiredText });
+
+export type Game = z.output<typeof gameSchema>;
+export type Platform = z.output<typeof platformSchema>;
+export type ReleaseDate = z.output<typeof releaseDateSchema>;

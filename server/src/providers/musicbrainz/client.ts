@@ -1,0 +1,124 @@
+import type { ProviderRequestOptions } from '../catalog-provider.js';
+import { fetchAllPages } from '../http/fetch-all-pages.js';
+import { createHttpClient, type HttpClient, type ProviderConnection } from '../http/http-client.js';
+import {
+  artistSchema,
+  artistSearchSchema,
+  releaseGroupPageSchema,
+  releaseGroupSchema,
+  releaseGroupSearchSchema,
+  releasePageSchema,
+  releaseSchema,
+  urlLookupSchema,
+  type Artist,
+  type ReleaseGroup,
+  type UrlRelation,
+  type UrlTarget,
+} from './schemas.js';
+
+const PAGE_SIZE = 100;
+
+/** Lowercasing disables the operators AND, OR and NOT. */
+function escapeLuceneText(text: string): string {
+  return text.toLowerCase().replace(/[+\-&|!(){}[\]^"~*?:\\/]/g, String.raw`\$&`);
+}
+
+export class MusicBrainzClient {
+  private readonly http: HttpClient;
+
+  constructor(connection: ProviderConnection) {
+    this.http = createHttpClient(connection, {
+      limits: { requestsPerInterval: 1, intervalMs: 1100 },
+      query: { fmt: 'json' },
+    });
+  }
+
+  async searchArtists(text: string, options: ProviderRequestOptions): Promise<Artist[]> {
+    const query = { query: escapeLuceneText(text), limit: 5 };
+    const result = await this.http.fetchJson(
+      { path: 'artist', query, schema: artistSearchSchema },
+      options,
+    );
+    return result.artists;
+  }
+
+  /** `text` can name the album, its artist or both. */
+  async searchReleaseGroups(
+    text: string,
+    options: ProviderRequestOptions,
+  ): Promise<ReleaseGroup[]> {
+    const terms = escapeLuceneText(text);
+    const query = {
+      query: `+(releasegroup:(${terms}) artist:(${terms})) +primarytype:(album ep)`,
+      limit: 10,
+    };
+    const result = await this.http.fetchJson(
+      { path: 'release-group', query, schema: releaseGroupSearchSchema },
+      options,
+    );
+    return result['release-groups'];
+  }
+
+  findArtist(id: string, options: ProviderRequestOptions): Promise<Artist | null> {
+    return this.http.findJson(
+      { path: `artist/${id}`, query: { inc: 'url-rels' }, schema: artistSchema },
+      options,
+    );
+  }
+
+  findReleaseGroup(id: string, options: ProviderRequestOptions): Promise<ReleaseGroup | null> {
+    return this.http.findJson(
+      { path: `release-group/${id}`, query: { inc: 'artist-credits' }, schema: releaseGroupSchema },
+      options,
+    );
+  }
+
+  async findGroupOfRelease(
+    releaseId: string,
+    options: ProviderRequestOptions,
+  ): Promise<ReleaseGroup | null> {
+    const query = { inc: 'release-groups artist-credits' };
+    const release = await this.http.findJson(
+      { path: `release/${releaseId}`, query, schema: releaseSchema },
+      options,
+    );
+    return release?.['release-group'] ?? null;
+  }
+
+  /** Reads every page, because a new album can be on any of them. */
+  listReleaseGroups(artistId: string, options: ProviderRequestOptions): Promise<ReleaseGroup[]> {
+    const query = {
+      artist: artistId,
+      type: 'album|ep',
+      'release-group-status': 'website-default',
+      inc: 'artist-credits',
+    };
+    return fetchAllPages(PAGE_SIZE, async (paging) => {
+      const page = await this.http.fetchJson(
+        { path: 'release-group', query: { ...query, ...paging }, schema: releaseGroupPageSchema },
+        options,
+      );
+      return { rows: page['release-groups'], totalCount: page['release-group-count'] };
+    });
+  }
+
+  /** Listening links belong to a group's releases. One page of releases is enough to find them. */
+  async listReleaseUrls(groupId: string, options: ProviderRequestOptions): Promise<UrlRelation[]> {
+    const query = { 'release-group': groupId, inc: 'url-rels', limit: PAGE_SIZE };
+    const page = await this.http.findJson(
+      { path: 'release', query, schema: releasePageSchema },
+      options,
+    );
+    return page?.releases.flatMap((release) => release.relations) ?? [];
+  }
+
+  async lookUpUrls(urls: string[], options: ProviderRequestOptions): Promise<UrlTarget[]> {
+    if (urls.length === 0) return [];
+    const query = { resource: urls, inc: 'artist-rels release-rels' };
+    const matches = await this.http.findJson(
+      { path: 'url', query, schema: urlLookupSchema },
+      options,
+    );
+    return matches?.flatMap((match) => match.relations) ?? [];
+  }
+}

@@ -1,0 +1,108 @@
+import type {
+  CatalogProvider,
+  ExternalId,
+  ProviderCredit,
+  ProviderEntry,
+  ProviderRequestOptions,
+} from '../catalog-provider.js';
+import { requireRecord, type ProviderConnection } from '../http/http-client.js';
+import { createResolution, getIds, MUSICBRAINZ_ARTIST } from '../mapping.js';
+import { MusicBrainzClient } from './client.js';
+import { compareEditions, groupEditions } from './editions.js';
+import { mapAlbum, mapArtist, mapDiscography, MUSICBRAINZ_RELEASE_GROUP } from './mapper.js';
+import { getStoredUrls, mapListeningLinks } from './service-urls.js';
+
+const CREDITS: ProviderCredit[] = [
+  {
+    name: 'MusicBrainz',
+    url: 'https://musicbrainz.org',
+    notice: 'Artist and album data from MusicBrainz.',
+  },
+  {
+    name: 'Cover Art Archive',
+    url: 'https://coverartarchive.org',
+    notice: 'Album covers from the Cover Art Archive. They belong to their copyright holders.',
+  },
+];
+
+export function createMusicBrainzProvider(connection: ProviderConnection): CatalogProvider {
+  const client = new MusicBrainzClient(connection);
+
+  async function findAlbumOfRelease(
+    releaseId: string,
+    options: ProviderRequestOptions,
+  ): Promise<ProviderEntry | null> {
+    const group = await client.findGroupOfRelease(releaseId, options);
+    return group && mapAlbum([group]);
+  }
+
+  async function findByServiceId(
+    externalId: ExternalId,
+    options: ProviderRequestOptions,
+  ): Promise<ProviderEntry | null> {
+    for (const { artist, release } of await client.lookUpUrls(getStoredUrls(externalId), options)) {
+      if (externalId.type === 'artist' && artist) return mapArtist(artist);
+      if (externalId.type === 'album' && release) return findAlbumOfRelease(release.id, options);
+    }
+    return null;
+  }
+
+  async function findEntry(
+    externalId: ExternalId,
+    options: ProviderRequestOptions,
+  ): Promise<ProviderEntry | null> {
+    switch (`${externalId.source}:${externalId.type}`) {
+      case 'musicbrainz:artist': {
+        const artist = await client.findArtist(externalId.id, options);
+        return artist && mapArtist(artist);
+      }
+      case 'musicbrainz:release-group': {
+        const group = await client.findReleaseGroup(externalId.id, options);
+        return group && mapAlbum([group]);
+      }
+      case 'musicbrainz:release':
+        return findAlbumOfRelease(externalId.id, options);
+      default:
+        return findByServiceId(externalId, options);
+    }
+  }
+
+  return {
+    name: connection.name,
+    categories: ['music'],
+    credits: CREDITS,
+
+    async search(query, options) {
+      const [artists, groups] = await Promise.all([
+        client.searchArtists(query, options),
+        client.searchReleaseGroups(query, options),
+      ]);
+      return [...artists.map(mapArtist), ...groupEditions(groups).map(mapAlbum)];
+    },
+
+    async resolveExternalId(externalId, options) {
+      return createResolution(await findEntry(externalId, options));
+    },
+
+    async fetchItem(item, options) {
+      const ids = getIds(item, MUSICBRAINZ_RELEASE_GROUP);
+      if (ids.length === 0) return null;
+
+      const groups = await Promise.all(ids.map((id) => client.findReleaseGroup(id, options)));
+      const [first, ...editions] = groups.filter((group) => group !== null).sort(compareEditions);
+      const original = requireRecord(first, ids.join(', '));
+      const links = mapListeningLinks(await client.listReleaseUrls(original.id, options));
+      return { ...mapAlbum([original, ...editions]), links };
+    },
+
+    async fetchCreator(creator, options) {
+      const [id] = getIds(creator, MUSICBRAINZ_ARTIST);
+      if (!id) return null;
+
+      // A merged id redirects, so `artist.id` can differ from `id`.
+      const artist = requireRecord(await client.findArtist(id, options), id);
+      const groups = await client.listReleaseGroups(artist.id, options);
+      return { creator: mapArtist(artist), items: mapDiscography(groups) };
+    },
+  };
+}

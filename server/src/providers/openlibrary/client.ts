@@ -1,0 +1,131 @@
+import { z } from 'zod';
+
+import type { ProviderRequestOptions } from '../catalog-provider.js';
+import { fetchAllPages } from '../http/fetch-all-pages.js';
+import {
+  createHttpClient,
+  ProviderRequestError,
+  type HttpClient,
+  type ProviderConnection,
+} from '../http/http-client.js';
+import {
+  authorSchema,
+  authorSearchSchema,
+  editionPageSchema,
+  editionSchema,
+  redirectSchema,
+  workSchema,
+  workSearchSchema,
+  type Author,
+  type AuthorResult,
+  type Edition,
+  type Work,
+  type WorkResult,
+} from './schemas.js';
+
+const PAGE_SIZE = 500;
+const MAX_REDIRECT_COUNT = 5;
+const SUMMARY_FIELDS = 'key,title,author_name,first_publish_year,cover_i';
+
+/** Open Library answers any other query with status 422. */
+function isSearchable(text: string): boolean {
+  return text.length >= 3 && text.toLowerCase() !== 'the';
+}
+
+export class OpenLibraryClient {
+  private readonly http: HttpClient;
+
+  constructor(connection: ProviderConnection) {
+    this.http = createHttpClient(connection, {
+      limits: { requestsPerInterval: 3, intervalMs: 1100 },
+      timeoutMs: 20_000,
+    });
+  }
+
+  async searchWorks(text: string, options: ProviderRequestOptions): Promise<WorkResult[]> {
+    if (!isSearchable(text)) return [];
+    const query = { q: text, fields: SUMMARY_FIELDS, limit: 10 };
+    const result = await this.http.fetchJson(
+      { path: 'search.json', query, schema: workSearchSchema },
+      options,
+    );
+    return result.docs;
+  }
+
+  async searchAuthors(text: string, options: ProviderRequestOptions): Promise<AuthorResult[]> {
+    if (!isSearchable(text)) return [];
+    const query = { q: text, limit: 20 };
+    const result = await this.http.fetchJson(
+      { path: 'search/authors.json', query, schema: authorSearchSchema },
+      options,
+    );
+    return result.docs.filter((author) => author.work_count > 0);
+  }
+
+  findWork(id: string, options: ProviderRequestOptions): Promise<Work | null> {
+    return this.findRecord('works', id, workSchema, options);
+  }
+
+  findAuthor(id: string, options: ProviderRequestOptions): Promise<Author | null> {
+    return this.findRecord('authors', id, authorSchema, options);
+  }
+
+  findEdition(id: string, options: ProviderRequestOptions): Promise<Edition | null> {
+    return this.findRecord('books', id, editionSchema, options);
+  }
+
+  findEditionByIsbn(isbn: string, options: ProviderRequestOptions): Promise<Edition | null> {
+    return this.http.findJson({ path: `isbn/${isbn}.json`, schema: editionSchema }, options);
+  }
+
+  /** Returns the free-text dates of `work` and of all its editions. */
+  async listPublishDates(work: Work, options: ProviderRequestOptions): Promise<string[]> {
+    const editions = await fetchAllPages(PAGE_SIZE, async (query) => {
+      const page = await this.http.fetchJson(
+        { path: `works/${work.key}/editions.json`, query, schema: editionPageSchema },
+        options,
+      );
+      return { rows: page.entries, totalCount: page.size };
+    });
+    const dates = [work.first_publish_date, ...editions.map((edition) => edition.publish_date)];
+    return dates.filter((date) => date !== undefined);
+  }
+
+  /** Uses the search index, because an author's own list of works has no dates. */
+  listAuthorWorks(authorId: string, options: ProviderRequestOptions): Promise<WorkResult[]> {
+    const query = {
+      q: `author_key:${authorId}`,
+      sort: 'new',
+      fields: `${SUMMARY_FIELDS},publish_date,language`,
+    };
+    return fetchAllPages(PAGE_SIZE, async (paging) => {
+      const page = await this.http.fetchJson(
+        { path: 'search.json', query: { ...query, ...paging }, schema: workSearchSchema },
+        options,
+      );
+      return { rows: page.docs, totalCount: page.numFound };
+    });
+  }
+
+  /** A merged record has status 200 and names its replacement, which can be merged in turn. */
+  private async findRecord<Entity extends object>(
+    collection: string,
+    id: string,
+    entitySchema: z.ZodType<Entity>,
+    options: ProviderRequestOptions,
+  ): Promise<Entity | null> {
+    const schema = z.union([redirectSchema.transform(({ location }) => location), entitySchema]);
+    let currentId = id;
+    for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount += 1) {
+      const record = await this.http.findJson(
+        { path: `${collection}/${currentId}.json`, schema },
+        options,
+      );
+      if (typeof record !== 'string') return record;
+      currentId = record;
+    }
+    throw new ProviderRequestError(
+      `openlibrary record ${id} exceeds ${MAX_REDIRECT_COUNT} redirects`,
+    );
+  }
+}

@@ -1,0 +1,96 @@
+import { z } from 'zod';
+
+import {
+  calendarDate,
+  createRowsSchema,
+  httpUrl,
+  makeLenient,
+  optionalInstant,
+  optionalNamedObject,
+  optionalText,
+  optionalUrl,
+  requiredText,
+} from '../response-fields.js';
+
+const flag = z.boolean().catch(false);
+const coordinate = z.union([z.number(), requiredText.transform(Number)]).pipe(z.number());
+
+const imagesSchema = createRowsSchema(
+  z.object({ url: httpUrl, width: z.number(), fallback: flag }),
+).catch([]);
+
+const classificationsSchema = createRowsSchema(
+  z.object({
+    segment: optionalNamedObject,
+    genre: optionalNamedObject,
+    type: optionalNamedObject,
+    subType: optionalNamedObject,
+  }),
+).catch([]);
+
+export const attractionSchema = z.object({
+  id: requiredText,
+  name: requiredText,
+  url: optionalUrl,
+  images: imagesSchema,
+  classifications: classificationsSchema,
+  externalLinks: makeLenient(
+    z.object({ musicbrainz: createRowsSchema(z.object({ id: z.guid() })) }),
+  ),
+});
+
+const venueSchema = z.object({
+  name: optionalText,
+  city: optionalNamedObject,
+  location: makeLenient(z.object({ latitude: coordinate, longitude: coordinate })),
+});
+
+export const eventSchema = z.object({
+  id: requiredText,
+  name: requiredText,
+  url: optionalUrl,
+  info: optionalText,
+  images: imagesSchema,
+  classifications: classificationsSchema,
+  dates: z.object({
+    start: z.object({
+      localDate: calendarDate,
+      localTime: makeLenient(z.iso.time()),
+      dateTime: optionalInstant,
+      dateTBA: flag,
+      dateTBD: flag,
+      timeTBA: flag,
+      noSpecificTime: flag,
+    }),
+    initialStartDate: makeLenient(z.object({ localDate: calendarDate })),
+    status: makeLenient(z.object({ code: requiredText })),
+  }),
+  sales: makeLenient(
+    z.object({
+      public: z.object({ startDateTime: optionalInstant, startTBA: flag, startTBD: flag }),
+    }),
+  ),
+  _embedded: z
+    .object({
+      venues: createRowsSchema(venueSchema).catch([]),
+      attractions: createRowsSchema(attractionSchema).catch([]),
+    })
+    .default({ venues: [], attractions: [] }),
+});
+
+// An empty result has no `_embedded`; `page` is what distinguishes it from an error body.
+const pageSchema = z.object({ totalPages: z.int() });
+
+export const attractionPageSchema = z.object({
+  page: pageSchema,
+  _embedded: z.object({ attractions: createRowsSchema(attractionSchema) }).optional(),
+});
+
+export const eventPageSchema = z.object({
+  page: pageSchema,
+  _embedded: z.object({ events: createRowsSchema(eventSchema) }).optional(),
+});
+
+export type Attraction = z.output<typeof attractionSchema>;
+/** One Ticketmaster event. A concert can have several. */
+export type Listing = z.output<typeof eventSchema>;

@@ -1,0 +1,94 @@
+import { addDays } from '../../lib/time.js';
+import type { ExternalId, ProviderRequestOptions } from '../catalog-provider.js';
+import { createHttpClient, type HttpClient, type ProviderConnection } from '../http/http-client.js';
+import { optionalNamedObject } from '../response-fields.js';
+import {
+  extrasSchema,
+  findResultSchema,
+  moviePageSchema,
+  movieSchema,
+  showIdsSchema,
+  type Extras,
+  type FindResult,
+  type Movie,
+  type MovieSummary,
+  type ShowIds,
+} from './schemas.js';
+
+const UPCOMING_WINDOW_DAYS = 180;
+
+export class TmdbClient {
+  private readonly http: HttpClient;
+
+  constructor(connection: ProviderConnection, accessToken: string) {
+    this.http = createHttpClient(connection, {
+      limits: { requestsPerInterval: 30, intervalMs: 1000 },
+      headers: { authorization: `Bearer ${accessToken}` },
+      // All users share one stored title, so it must not depend on who searched first.
+      query: { language: 'en-US' },
+    });
+  }
+
+  async searchMovies(text: string, options: ProviderRequestOptions): Promise<MovieSummary[]> {
+    const query = { query: text, include_adult: 'false' };
+    const page = await this.http.fetchJson(
+      { path: 'search/movie', query, schema: moviePageSchema },
+      options,
+    );
+    return page.results;
+  }
+
+  async listPopularUpcomingMovies(
+    today: string,
+    options: ProviderRequestOptions,
+  ): Promise<MovieSummary[]> {
+    const query = {
+      region: 'US',
+      with_release_type: '2|3',
+      'release_date.gte': today,
+      'release_date.lte': addDays(today, UPCOMING_WINDOW_DAYS),
+      // Excludes re-releases of old movies.
+      'primary_release_date.gte': addDays(today, -UPCOMING_WINDOW_DAYS),
+      sort_by: 'popularity.desc',
+    };
+    const page = await this.http.fetchJson(
+      { path: 'discover/movie', query, schema: moviePageSchema },
+      options,
+    );
+    return page.results;
+  }
+
+  findMovie(id: string | number, options: ProviderRequestOptions): Promise<Movie | null> {
+    const query = { append_to_response: 'release_dates,watch/providers,videos' };
+    return this.http.findJson({ path: `movie/${id}`, query, schema: movieSchema }, options);
+  }
+
+  /** `source` is `imdb` or `tvdb`. */
+  lookUpExternalId(
+    { source, id }: ExternalId,
+    options: ProviderRequestOptions,
+  ): Promise<FindResult> {
+    const query = { external_source: `${source}_id` };
+    return this.http.fetchJson({ path: `find/${id}`, query, schema: findResultSchema }, options);
+  }
+
+  findShowIds(id: string | number, options: ProviderRequestOptions): Promise<ShowIds | null> {
+    return this.http.findJson({ path: `tv/${id}/external_ids`, schema: showIdsSchema }, options);
+  }
+
+  async findShowName(
+    id: string | number,
+    options: ProviderRequestOptions,
+  ): Promise<string | undefined> {
+    const show = await this.http.findJson(
+      { path: `tv/${id}`, schema: optionalNamedObject },
+      options,
+    );
+    return show?.name;
+  }
+
+  findShowExtras(id: string | number, options: ProviderRequestOptions): Promise<Extras | null> {
+    const query = { append_to_response: 'watch/providers,videos' };
+    return this.http.findJson({ path: `tv/${id}`, query, schema: extrasSchema }, options);
+  }
+}

@@ -1,0 +1,83 @@
+import type { LinkKind } from '../../lib/catalog-enums.js';
+import { compareText } from '../../lib/text.js';
+import type { ProviderItem, ProviderLink, ProviderTrailer } from '../catalog-provider.js';
+import {
+  createExternalIds,
+  getYear,
+  getYouTubeUrl,
+  IMDB_TITLE,
+  removeDuplicates,
+  type IdNamespace,
+} from '../mapping.js';
+import { mapMovieReleases } from './release-mapper.js';
+import type { Extras, Movie, MovieSummary } from './schemas.js';
+
+export const TMDB_MOVIE: IdNamespace = { source: 'tmdb', type: 'movie' };
+export const TMDB_SHOW: IdNamespace = { source: 'tmdb', type: 'tv' };
+
+function getImageUrl(path: string | undefined, size: string): string | undefined {
+  return path && `https://image.tmdb.org/t/p/${size}${path}`;
+}
+
+export function mapWatchLinks({
+  'watch/providers': availability,
+}: Extras): ProviderLink[] | undefined {
+  if (!availability) return undefined;
+  return Object.entries(availability.results).flatMap(([region, country]) => {
+    if (!country?.link) return [];
+    const { link: url, flatrate, free, ads, rent, buy } = country;
+    const mapOffers = (kind: LinkKind, offers: typeof rent): ProviderLink[] =>
+      removeDuplicates(offers, (offer) => offer.provider_name).map((offer) => ({
+        kind,
+        name: offer.provider_name,
+        url,
+        region,
+        logoUrl: getImageUrl(offer.logo_path, 'w92'),
+      }));
+    return [
+      ...mapOffers('stream', [...flatrate, ...free, ...ads]),
+      ...mapOffers('rent', rent),
+      ...mapOffers('buy', buy),
+    ];
+  });
+}
+
+/** Returns the official trailers and teasers, or the unofficial ones when there are no others. */
+export function mapTrailers({ videos }: Extras): ProviderTrailer[] | undefined {
+  if (!videos) return undefined;
+  const trailers = videos.results.filter(
+    ({ site, type }) => site === 'YouTube' && ['Trailer', 'Teaser'].includes(type),
+  );
+  const officialTrailers = trailers.filter((video) => video.official);
+  return (officialTrailers.length > 0 ? officialTrailers : trailers)
+    .sort((left, right) => compareText(right.published_at, left.published_at))
+    .map((video) => ({ name: video.name, url: getYouTubeUrl(video.key) }));
+}
+
+export function mapMovieSummary(movie: MovieSummary, imdbId?: string): ProviderItem {
+  return {
+    targetType: 'item',
+    category: 'movie',
+    externalIds: [
+      ...createExternalIds(TMDB_MOVIE, movie.id),
+      ...createExternalIds(IMDB_TITLE, imdbId),
+    ],
+    title: movie.title,
+    coverUrl: getImageUrl(movie.poster_path, 'w500'),
+    sourceUrl: `https://www.themoviedb.org/movie/${movie.id}`,
+    year: getYear(movie.release_date),
+    synopsis: movie.overview,
+  };
+}
+
+export function mapMovieDetails(movie: Movie): ProviderItem {
+  return {
+    ...mapMovieSummary(movie, movie.imdb_id),
+    genre: movie.genres?.[0]?.name,
+    runtimeMinutes: movie.runtime,
+    lifecycle: movie.status === 'Canceled' ? 'canceled' : 'active',
+    releases: mapMovieReleases(movie),
+    links: mapWatchLinks(movie),
+    trailers: mapTrailers(movie),
+  };
+}

@@ -1,0 +1,146 @@
+import { z } from 'zod';
+
+import { parseSettings, type Environment } from '../../config.js';
+import type {
+  CatalogProvider,
+  ExternalId,
+  ExternalIdResolution,
+  ItemReference,
+  ProviderCredit,
+  ProviderRequestOptions,
+} from '../catalog-provider.js';
+import { requireRecord, type ProviderConnection } from '../http/http-client.js';
+import {
+  createExternalIds,
+  createResolution,
+  getIds,
+  IMDB_TITLE,
+  TVDB_SERIES,
+} from '../mapping.js';
+import { requiredText } from '../response-fields.js';
+import { TmdbClient } from './client.js';
+import {
+  mapMovieDetails,
+  mapMovieSummary,
+  mapTrailers,
+  mapWatchLinks,
+  TMDB_MOVIE,
+  TMDB_SHOW,
+} from './mapper.js';
+
+const settingsSchema = z.object({ TMDB_ACCESS_TOKEN: requiredText });
+
+const CREDITS: ProviderCredit[] = [
+  {
+    name: 'TMDB',
+    url: 'https://www.themoviedb.org',
+    notice:
+      'This product uses TMDB and the TMDB APIs but is not endorsed, certified, or otherwise approved by TMDB.',
+  },
+  {
+    name: 'JustWatch',
+    url: 'https://www.justwatch.com',
+    notice: 'Where to watch is provided by JustWatch.',
+  },
+];
+
+export function createTmdbProvider(
+  connection: ProviderConnection,
+  environment: Environment,
+): CatalogProvider {
+  const settings = parseSettings(settingsSchema, environment);
+  const client = new TmdbClient(connection, settings.TMDB_ACCESS_TOKEN);
+
+  /** TMDB is not the source of shows, so a show resolves to the ids that other providers know. */
+  async function resolveShow(
+    show: { id: string | number; name?: string },
+    options: ProviderRequestOptions,
+  ): Promise<ExternalIdResolution | null> {
+    const ids = await client.findShowIds(show.id, options);
+    const title = show.name ?? (await client.findShowName(show.id, options));
+    const externalIds = [
+      ...createExternalIds(IMDB_TITLE, ids?.imdb_id),
+      ...createExternalIds(TVDB_SERIES, ids?.tvdb_id),
+    ];
+    return externalIds.length > 0 || title ? { kind: 'aliases', externalIds, title } : null;
+  }
+
+  async function resolveImdbTitle(
+    imdbId: ExternalId,
+    options: ProviderRequestOptions,
+  ): Promise<ExternalIdResolution | null> {
+    const result = await client.lookUpExternalId(imdbId, options);
+    const [movie] = result.movie_results;
+    if (movie) return createResolution(mapMovieSummary(movie, imdbId.id));
+
+    const [show] = [
+      ...result.tv_results,
+      ...result.tv_episode_results.map((episode) => ({ id: episode.show_id })),
+    ];
+    return show ? resolveShow(show, options) : null;
+  }
+
+  async function findShowId(
+    item: ItemReference,
+    options: ProviderRequestOptions,
+  ): Promise<string | null> {
+    const [knownId] = getIds(item, TMDB_SHOW);
+    if (knownId) return knownId;
+
+    for (const externalId of item.externalIds) {
+      if (![IMDB_TITLE.source, TVDB_SERIES.source].includes(externalId.source)) continue;
+      const [show] = (await client.lookUpExternalId(externalId, options)).tv_results;
+      if (show) return String(show.id);
+    }
+    return null;
+  }
+
+  return {
+    name: connection.name,
+    categories: ['movie'],
+    credits: CREDITS,
+
+    async search(query, options) {
+      return (await client.searchMovies(query, options)).map((movie) => mapMovieSummary(movie));
+    },
+
+    async resolveExternalId(externalId, options) {
+      switch (`${externalId.source}:${externalId.type}`) {
+        case 'tmdb:movie': {
+          const movie = await client.findMovie(externalId.id, options);
+          return createResolution(movie && mapMovieDetails(movie));
+        }
+        case 'tmdb:tv':
+          return resolveShow({ id: externalId.id }, options);
+        case 'imdb:title':
+          return resolveImdbTitle(externalId, options);
+        default:
+          return null;
+      }
+    },
+
+    async fetchItem(item, options) {
+      const [id] = getIds(item, TMDB_MOVIE);
+      return id ? mapMovieDetails(requireRecord(await client.findMovie(id, options), id)) : null;
+    },
+
+    async fetchItemExtras(item, options) {
+      if (item.category !== 'tv') return null;
+      const showId = await findShowId(item, options);
+      const extras = showId && (await client.findShowExtras(showId, options));
+      if (!extras) return null;
+      return {
+        externalIds: createExternalIds(TMDB_SHOW, showId),
+        links: mapWatchLinks(extras),
+        trailers: mapTrailers(extras),
+      };
+    },
+
+    async listPopularItems(today, options) {
+      // A list row has one region's date, so each movie's own record is needed.
+      const summaries = await client.listPopularUpcomingMovies(today, options);
+      const movies = await Promise.all(summaries.map(({ id }) => client.findMovie(id, options)));
+      return movies.filter((movie) => movie !== null).map(mapMovieDetails);
+    },
+  };
+}
