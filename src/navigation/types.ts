@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParamList = {
-  Brief: undefined;
+  Brief: { query?: string } | undefined;
 };
 
 export type RootStackParamList = {
@@ -11,6 +11,7 @@ export type RootStackParamList = {
   Creator: { creatorId: string };
   Item: { itemId: string };
   MyList: undefined;
+  Region: undefined;
   Settings: undefined;
 };
 

@@ -28,7 +28,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
 
   const publicClient = createApiClient(services);
   const sessionManager = createSessionManager(services, publicClient);
-  const linkInbox = createLinkInbox(services);
+  const linkInbox = createLinkInbox(services, sessionManager);
   return {
     services,
     publicClient,

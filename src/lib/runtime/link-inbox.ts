@@ -1,56 +1,90 @@
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import type { SessionManager } from '@/lib/session/session-manager';
 import type { AppServices } from '@/services/app-services';
 
-export const APP_URL_PREFIX = 'morrow://';
+import { parseAppLink } from './app-link';
 
-const SIGN_IN_PATH_PATTERN = /^sign-in\/?(?:\?([^#]*))?(?:#.*)?$/;
+export interface SignInLink {
+  token: string;
+  /** `unconfirmed` means that it would end a current session, so the user decides. */
+  status: 'unconfirmed' | 'redeeming' | 'failed';
+  error?: unknown;
+}
 
 interface LinkState {
-  /** The token of a sign-in link that has been opened and not yet exchanged or dismissed. */
-  signInToken: string | null;
-  /** The last token exchanged. Android redelivers its link when it restores the app's task. */
-  usedSignInToken: string | null;
-  /** The path of a link that waits for a signed-in navigator, such as `titles/<id>`. */
+  signInLink: SignInLink | null;
+  /** The last token redeemed. Android redelivers its link when it restores the app's task. */
+  redeemedToken: string | null;
+  /** A link that waits for the signed-in navigator, such as `titles/<id>`. */
   pendingPath: string | null;
 }
 
 export interface LinkInbox {
   store: StoreApi<LinkState>;
+  /** Opens the screen that `path` names, as soon as a user is signed in. */
+  openPath(path: string): Promise<void>;
+  redeemSignInLink(token: string): Promise<void>;
+  dismissSignInLink(): void;
   dispose(): void;
 }
 
-/** Returns what follows the app's scheme or `serverUrl` in `url`; null for any other URL. */
-function getLinkPath(url: string, serverUrl: string): string | null {
-  const prefix = [APP_URL_PREFIX, `${serverUrl}/`].find((candidate) => url.startsWith(candidate));
-  return prefix ? url.slice(prefix.length).replace(/^\/+/, '') : null;
-}
-
 /**
- * Holds incoming links until a screen takes them. `pendingPath` is persisted, because the system
- * may end the process while the user fetches the sign-in email.
+ * Holds incoming links until a screen can take them. `pendingPath` is persisted, because the
+ * system may end the process while the user fetches the sign-in email.
  */
-export function createLinkInbox({ incomingLinks, serverUrl, storage }: AppServices): LinkInbox {
+export function createLinkInbox(
+  { incomingLinks, serverUrl, storage }: AppServices,
+  sessionManager: SessionManager,
+): LinkInbox {
   const store = createStore<LinkState>()(
-    persist((): LinkState => ({ signInToken: null, usedSignInToken: null, pendingPath: null }), {
+    persist((): LinkState => ({ signInLink: null, redeemedToken: null, pendingPath: null }), {
       name: 'links',
       storage: createJSONStorage(() => storage),
-      partialize: ({ usedSignInToken, pendingPath }) => ({ usedSignInToken, pendingPath }),
+      partialize: ({ redeemedToken, pendingPath }) => ({ redeemedToken, pendingPath }),
       skipHydration: true,
     }),
   );
   const hydration = store.persist.rehydrate();
 
-  async function receiveUrl(url: string): Promise<void> {
-    const path = getLinkPath(url, serverUrl);
-    if (!path) return;
+  async function openPath(path: string): Promise<void> {
     await hydration;
-    const signInMatch = SIGN_IN_PATH_PATTERN.exec(path);
-    if (signInMatch)
-      store.setState({ signInToken: new URLSearchParams(signInMatch[1]).get('token') });
-    else store.setState({ pendingPath: path });
+    store.setState({ pendingPath: path });
   }
 
-  return { store, dispose: incomingLinks.subscribe(receiveUrl) };
+  async function redeemSignInLink(token: string): Promise<void> {
+    store.setState({ signInLink: { token, status: 'redeeming' } });
+    try {
+      await sessionManager.signIn(token);
+      store.setState({ signInLink: null, redeemedToken: token });
+    } catch (error) {
+      store.setState({ signInLink: { token, status: 'failed', error } });
+    }
+  }
+
+  async function receiveSignInToken(token: string): Promise<void> {
+    await hydration;
+    const session = await sessionManager.getSession();
+    const { signInLink, redeemedToken } = store.getState();
+    if (signInLink?.status === 'redeeming') return;
+
+    if (!session) await redeemSignInLink(token);
+    else if (token !== redeemedToken)
+      store.setState({ signInLink: { token, status: 'unconfirmed' } });
+  }
+
+  function receiveUrl(url: string): void {
+    const link = parseAppLink(url, serverUrl);
+    if (link?.kind === 'signIn') void receiveSignInToken(link.token);
+    if (link?.kind === 'screen') void openPath(link.path);
+  }
+
+  return {
+    store,
+    openPath,
+    redeemSignInLink,
+    dismissSignInLink: () => store.setState({ signInLink: null }),
+    dispose: incomingLinks.subscribe(receiveUrl),
+  };
 }

@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getAdapter } from 'axios';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import type { AppServices } from '@/services/app-services';
+import { inAppBrowser } from '@/services/device/in-app-browser';
+import { secureTokenStore } from '@/services/device/secure-token-store';
+import { systemLocale } from '@/services/device/system-locale';
+
+import type { FakeServices } from './fakes/fake-services';
+
+const isBrowser = Platform.OS === 'web';
+
+/** The server runs on the machine that serves the bundle, which a phone reaches over the LAN. */
+function getServerUrl(): string {
+  const { hostname } = isBrowser
+    ? window.location
+    : new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
+  return `http://${hostname}:${process.env.EXPO_PUBLIC_SERVER_PORT ?? 3000}`;
+}
+
+/** Returns `fakes`, with the device's own service in place of each one that can run here. */
+export function createDevServices(fakes: FakeServices): AppServices {
+  return {
+    ...fakes,
+    serverUrl: getServerUrl(),
+    appVersion: `${Constants.expoConfig?.version}-dev`,
+    browser: inAppBrowser,
+    deviceLocale: systemLocale,
+    errorReporter: { reportError: console.error, setUserId: () => undefined },
+    httpAdapter: fakes.connectivity.wrapAdapter(getAdapter('xhr')),
+    storage: AsyncStorage,
+    tokenStore: isBrowser ? fakes.tokenStore : secureTokenStore,
+  };
+}

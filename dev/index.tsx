@@ -1,0 +1,38 @@
+import { registerRootComponent } from 'expo';
+import { createURL } from 'expo-linking';
+
+import { App } from '@/app';
+import { APP_URL_PREFIX } from '@/lib/runtime/app-link';
+import { createAppRuntime } from '@/lib/runtime/app-runtime';
+import { systemLinks } from '@/services/device/system-links';
+
+import { DevControls } from './dev-controls';
+import { createDevServices } from './dev-services';
+import { FakeServices } from './fakes/fake-services';
+import { DevMenu } from './menu/dev-menu';
+
+const CLOCK_POLL_INTERVAL_MS = 5000;
+
+const fakes = new FakeServices();
+const runtime = createAppRuntime(createDevServices(fakes));
+const devControls = new DevControls(runtime, fakes);
+
+// Expo Go and the browser put their own address where an installed app has its scheme.
+systemLinks.subscribe((url) =>
+  fakes.incomingLinks.openUrl(url.replace(createURL('/'), APP_URL_PREFIX)),
+);
+
+function pollServerClock(): void {
+  devControls.synchronizeClock().catch((error) => console.info(`GET /dev/clock failed: ${error}`));
+}
+pollServerClock();
+setInterval(pollServerClock, CLOCK_POLL_INTERVAL_MS);
+
+// For the browser tests and the debugger's console.
+Object.assign(globalThis, { devControls });
+
+registerRootComponent(() => (
+  <DevMenu controls={devControls}>
+    <App runtime={runtime} />
+  </DevMenu>
+));

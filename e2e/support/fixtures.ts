@@ -1,0 +1,74 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+
+import type { UserUpdate } from '@/lib/api/generated';
+
+import { createAccount, signInAccount } from '../../test/support/accounts';
+import { PHONE_INSETS, PHONE_VIEWPORT, SCREENSHOT_WIDTHS, SERVER_URL } from './settings';
+
+// Sheets and covers animate in JavaScript, where Playwright cannot finish them early.
+const ANIMATION_MS = 500;
+
+/** Drives the dev entry in a browser page, through the controls in dev/dev-controls.ts. */
+class AppDriver {
+  constructor(private readonly page: Page) {}
+
+  createAccount(update?: UserUpdate) {
+    return createAccount(SERVER_URL, update);
+  }
+
+  getAccount(email: string) {
+    return signInAccount(SERVER_URL, email);
+  }
+
+  /** Loads the app, signed out. Nothing else in this class loads a page. */
+  async launch() {
+    const devTools = await this.page.context().newCDPSession(this.page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONE_INSETS });
+    await this.page.goto('/');
+    await this.page.evaluate(() => devControls.hideMenuButton());
+  }
+
+  /** Loads the app as `email`, or as a new account, and returns that account. */
+  async launchSignedIn(email?: string) {
+    const account = await (email ? this.getAccount(email) : this.createAccount());
+    await this.launch();
+    await this.page.evaluate((address) => devControls.signIn(address), account.email);
+    return account;
+  }
+
+  async openLink(url: string) {
+    await this.page.evaluate((link) => devControls.fakes.incomingLinks.openUrl(link), url);
+  }
+
+  async setOnline(isOnline: boolean) {
+    await this.page.evaluate((value) => devControls.fakes.connectivity.setOnline(value), isOnline);
+  }
+
+  /** Saves `screenshots/<name>-<theme>-<width>.png`. Signed out, the app has only its dark theme. */
+  async saveScreenshots(name: string) {
+    const { page } = this;
+    const isSignedIn = await page.evaluate(async () =>
+      Boolean(await devControls.runtime.sessionManager.getSession()),
+    );
+    for (const width of SCREENSHOT_WIDTHS) {
+      await page.setViewportSize({ ...PHONE_VIEWPORT, width });
+      for (const theme of isSignedIn ? ['light', 'dark'] : ['dark']) {
+        await page.evaluate((themeName) => devControls.setTheme(themeName), theme);
+        await page.waitForTimeout(ANIMATION_MS);
+        await page.screenshot({ path: `screenshots/${name}-${theme}-${width}.png` });
+      }
+    }
+    await page.setViewportSize(PHONE_VIEWPORT);
+  }
+}
+
+export const test = baseTest.extend<{ app: AppDriver }>({
+  app: async ({ page }, runTest) => {
+    const pageErrors = [];
+    page.on('pageerror', (error) => pageErrors.push(error.message));
+    await runTest(new AppDriver(page));
+    expect(pageErrors).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,10 @@
+export const SERVER_PORT = process.env.PORT ?? '3000';
+export const APP_PORT = process.env.APP_PORT ?? '8081';
+
+export const SERVER_URL = `http://localhost:${SERVER_PORT}`;
+export const APP_URL = `http://localhost:${APP_PORT}`;
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const PHONE_INSETS = { top: 47, bottom: 34 };
+
+export const SCREENSHOT_WIDTHS = (process.env.WIDTHS ?? '390').split(',').map(Number);

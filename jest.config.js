@@ -1,0 +1,41 @@
+// The simulated phone's zone. Workers inherit it.
+process.env.TZ = 'Europe/London';
+
+const ALIAS_MAPPER = { '^@/(.*)$': '<rootDir>/src/$1' };
+const ROOTS = ['<rootDir>/src', '<rootDir>/test'];
+
+/** Tests that need no React Native run once, without the start-up cost of a preset. */
+const logicProject = {
+  displayName: 'logic',
+  roots: ROOTS,
+  testMatch: ['**/*.test.ts', '!**/services/device/**'],
+  moduleNameMapper: ALIAS_MAPPER,
+};
+
+const platformProjects = ['ios', 'android'].map((platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ROOTS,
+  testMatch: ['**/*.test.tsx', '**/services/device/**/*.test.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  // Tamagui's native build imports .mjs modules, which the preset's transform does not match.
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@sentry/react-native|tamagui|@tamagui|@shopify/flash-list|phosphor-react-native|sonner-native))',
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  moduleNameMapper: {
+    ...ALIAS_MAPPER,
+    // The react-native export condition selects the browser build, which has no HTTP adapter.
+    '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+  },
+}));
+
+module.exports = {
+  projects: [logicProject, ...platformProjects],
+  testTimeout: 60_000,
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: Math.min(require('node:os').availableParallelism(), 4),
+  workerIdleMemoryLimit: '1GB',
+};

@@ -1,0 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { RowGroup } from '@/components/ui/panel';
+import { SettingsRow } from '@/components/ui/settings-row';
+
+export function AccountLinks(): ReactElement {
+  const { navigate } = useNavigation();
+  return (
+    <RowGroup>
+      <SettingsRow icon="settings" label="Settings" onPress={() => navigate('Settings')} />
+    </RowGroup>
+  );
+}

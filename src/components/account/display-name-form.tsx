@@ -1,0 +1,54 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { YStack } from 'tamagui';
+import { z } from 'zod';
+
+import { Button } from '@/components/ui/button';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { useCurrentUser, useSaveDisplayName } from '@/hooks/use-current-user';
+import { displayNameSchema } from '@/lib/forms/account-schemas';
+
+const formSchema = z.object({ displayName: displayNameSchema });
+
+interface DisplayNameFormProps {
+  submitLabel: string;
+  onSaved?: () => void;
+}
+
+export function DisplayNameForm({ submitLabel, onSaved }: DisplayNameFormProps): ReactElement {
+  const user = useCurrentUser();
+  const saveName = useSaveDisplayName();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { displayName: user.displayName ?? '' },
+  });
+  const submitForm = handleSubmit(({ displayName }) =>
+    saveName.mutate(displayName, { onSuccess: onSaved }),
+  );
+
+  return (
+    <YStack gap="md">
+      <FormTextField
+        control={control}
+        name="displayName"
+        label="Your name"
+        isLabelHidden
+        placeholder="Your name"
+        icon="user"
+        autoFocus
+        autoCapitalize="words"
+        autoComplete="given-name"
+        autoCorrect={false}
+        returnKeyType="done"
+        submitError={saveName.error}
+        onSubmitEditing={() => submitForm()}
+      />
+      <Button
+        label={saveName.isError ? 'Try again' : submitLabel}
+        isLoading={saveName.isPending}
+        onPress={submitForm}
+      />
+    </YStack>
+  );
+}

@@ -1,0 +1,38 @@
+import { type ReactElement, useState } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { Avatar } from '@/components/ui/avatar';
+import { IconButton } from '@/components/ui/icon-button';
+import { Panel } from '@/components/ui/panel';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useCurrentUser } from '@/hooks/use-current-user';
+
+import { DisplayNameForm } from './display-name-form';
+
+export function ProfilePanel(): ReactElement {
+  const { displayName, email } = useCurrentUser();
+  const [isEditing, setIsEditing] = useState(false);
+  const closeSheet = (): void => setIsEditing(false);
+
+  return (
+    <Panel>
+      <XStack alignItems="center" gap="md">
+        <Avatar name={displayName ?? email} size={56} />
+        <YStack flex={1}>
+          <Text variant="section">{displayName}</Text>
+          <Text variant="meta">{email}</Text>
+        </YStack>
+        <IconButton icon="edit" accessibilityLabel="Edit name" onPress={() => setIsEditing(true)} />
+      </XStack>
+      <Sheet
+        isOpen={isEditing}
+        title="Edit name"
+        description="Friends and your household see this name."
+        onClose={closeSheet}
+      >
+        <DisplayNameForm submitLabel="Save" onSaved={closeSheet} />
+      </Sheet>
+    </Panel>
+  );
+}

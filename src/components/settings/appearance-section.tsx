@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { XStack } from 'tamagui';
+
+import { RowGroup } from '@/components/ui/panel';
+import { type PillOption, PillRadioGroup } from '@/components/ui/pill-tabs';
+import { Text } from '@/components/ui/text';
+import { useCurrentUser, useUpdatePreferences } from '@/hooks/use-current-user';
+import type { ThemeName } from '@/lib/api/generated';
+
+const THEME_OPTIONS: PillOption<ThemeName>[] = [
+  { value: 'dark', label: 'Dark' },
+  { value: 'light', label: 'Light' },
+];
+
+export function AppearanceSection(): ReactElement {
+  const user = useCurrentUser();
+  const updatePreferences = useUpdatePreferences();
+  return (
+    <RowGroup>
+      <XStack
+        flexWrap="wrap"
+        alignItems="center"
+        justifyContent="space-between"
+        paddingVertical="xs"
+      >
+        <Text variant="rowLabel">Appearance</Text>
+        <PillRadioGroup
+          accessibilityLabel="Appearance"
+          options={THEME_OPTIONS}
+          value={user.theme}
+          onChange={(theme) => updatePreferences({ theme })}
+        />
+      </XStack>
+    </RowGroup>
+  );
+}

@@ -1,0 +1,60 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import { useColors } from '@/hooks/use-colors';
+import { COVER_ARTWORK } from '@/lib/theme/cover-artwork';
+import { RADIUS } from '@/lib/theme/metrics';
+
+const COVERS = Object.values(COVER_ARTWORK);
+const COVER_WIDTH = 102;
+const COVER_HEIGHT = 153;
+const GAP = 10;
+const MAX_HEIGHT_RATIO = 0.65;
+
+const styles = StyleSheet.create({
+  wall: { ...StyleSheet.absoluteFill, alignItems: 'center', overflow: 'hidden' },
+  grid: { gap: GAP, transformOrigin: 'top', transform: [{ rotate: '-8deg' }] },
+  row: { flexDirection: 'row', gap: GAP },
+  cover: { width: COVER_WIDTH, height: COVER_HEIGHT, borderRadius: RADIUS.lg },
+});
+
+/** Fills its parent with tilted rows of covers that fade into the page. */
+export function CoverWall(): ReactElement {
+  const { background } = useColors();
+  const { width, height } = useWindowDimensions();
+  // The extra rows and columns fill the corners that the rotation uncovers.
+  const columnCount = Math.ceil(width / COVER_WIDTH) + 2;
+  const rowCount = Math.ceil((height * MAX_HEIGHT_RATIO) / COVER_HEIGHT) + 1;
+
+  return (
+    <View aria-hidden style={styles.wall}>
+      <View style={[styles.grid, { marginTop: -width / 8 }]}>
+        {Array.from({ length: rowCount }, (_row, rowIndex) => (
+          <View key={rowIndex} style={[styles.row, { right: ((rowIndex % 2) * COVER_WIDTH) / 3 }]}>
+            {Array.from({ length: columnCount }, (_column, columnIndex) => (
+              <Image
+                key={columnIndex}
+                source={COVERS[(rowIndex * columnCount + columnIndex) % COVERS.length]}
+                accessibilityLabel=""
+                style={styles.cover}
+              />
+            ))}
+          </View>
+        ))}
+      </View>
+      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        <Defs>
+          <LinearGradient id="coverWallFade" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset={0} stopColor={background} stopOpacity={0.7} />
+            <Stop offset={0.2} stopColor={background} stopOpacity={0} />
+            <Stop offset={0.55} stopColor={background} stopOpacity={0} />
+            <Stop offset={0.98} stopColor={background} stopOpacity={1} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#coverWallFade)" />
+      </Svg>
+    </View>
+  );
+}

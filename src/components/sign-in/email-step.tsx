@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import { EmailForm } from './email-form';
+import { LegalLinks } from './legal-links';
+import { SignInHeading } from './sign-in-heading';
+
+const HEADINGS = {
+  welcome: {
+    title: 'Know the day\nit comes out.',
+    message: 'Books, TV, movies, music, games and live events in one list.',
+  },
+  invalidLink: {
+    title: 'Link no longer valid',
+    message: 'It has expired or was already used. Enter your email to get a new one.',
+  },
+  expiredSession: {
+    title: 'Sign in again',
+    message: 'You were signed out. Changes you made on this phone will sync once you are back in.',
+  },
+};
+
+interface EmailStepProps {
+  reason: keyof typeof HEADINGS;
+  defaultEmail: string;
+  onSent: (email: string) => void;
+}
+
+export function EmailStep({ reason, ...formProps }: EmailStepProps): ReactElement {
+  const { title, message } = HEADINGS[reason];
+  return (
+    <>
+      <SignInHeading title={title}>{message}</SignInHeading>
+      <YStack>
+        <EmailForm {...formProps} />
+        <LegalLinks />
+      </YStack>
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { XStack } from 'tamagui';
+
+import { Pressable } from '@/components/ui/pressable';
+import { Text } from '@/components/ui/text';
+import { useServices } from '@/hooks/use-runtime';
+
+interface PageLinkProps {
+  label: string;
+  path: string;
+}
+
+function PageLink({ label, path }: PageLinkProps): ReactElement {
+  const { browser, serverUrl } = useServices();
+  return (
+    <Pressable
+      hasText
+      role="link"
+      feedback="opacity"
+      onPress={() => browser.openUrl(serverUrl + path)}
+    >
+      <Text variant="meta">{label}</Text>
+    </Pressable>
+  );
+}
+
+export function LegalLinks(): ReactElement {
+  return (
+    <XStack alignItems="center" justifyContent="center" gap={6}>
+      <PageLink label="Privacy" path="/privacy" />
+      <Text variant="meta" aria-hidden>
+        ·
+      </Text>
+      <PageLink label="Terms" path="/terms" />
+    </XStack>
+  );
+}

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+const MAX_EMAIL_LENGTH = 254;
+const MAX_DISPLAY_NAME_LENGTH = 50;
+const INVALID_EMAIL_MESSAGE = 'Enter an email address, like name@example.com.';
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(MAX_EMAIL_LENGTH, INVALID_EMAIL_MESSAGE)
+  .regex(z.regexes.html5Email, INVALID_EMAIL_MESSAGE)
+  .regex(/@.+\./, INVALID_EMAIL_MESSAGE);
+
+export const displayNameSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter your name.')
+  .max(MAX_DISPLAY_NAME_LENGTH, `Use ${MAX_DISPLAY_NAME_LENGTH} characters or fewer.`);

@@ -1,0 +1,38 @@
+import { getCountryDataList } from 'countries-list';
+
+export interface Region {
+  /** An ISO 3166-1 alpha-2 code. */
+  code: string;
+  name: string;
+  /** The English name, the native name, aliases and codes, as `normalizeText` returns them. */
+  searchTerms: string[];
+}
+
+function normalizeText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f\s.'’-]/g, '')
+    .toLowerCase();
+}
+
+const REGIONS: Region[] = getCountryDataList().map(({ iso2, iso3, name, native, alias = [] }) => ({
+  code: iso2,
+  name,
+  searchTerms: [name, native, iso2, iso3, ...alias].map(normalizeText),
+}));
+
+export function getRegionName(code: string): string {
+  return REGIONS.find((region) => region.code === code)?.name ?? code;
+}
+
+/** Returns the matching regions by name, after exact matches and then `selectedCode`. */
+export function searchRegions(query: string, selectedCode: string): Region[] {
+  const text = normalizeText(query);
+  const { compare } = new Intl.Collator('en');
+  return REGIONS.filter(({ searchTerms }) => searchTerms.some((term) => term.includes(text))).sort(
+    (left, right) =>
+      Number(right.searchTerms.includes(text)) - Number(left.searchTerms.includes(text)) ||
+      Number(right.code === selectedCode) - Number(left.code === selectedCode) ||
+      compare(left.name, right.name),
+  );
+}

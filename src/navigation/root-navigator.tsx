@@ -1,0 +1,22 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { AccountScreen } from '@/screens/account/account-screen';
+import { RegionScreen } from '@/screens/settings/region-screen';
+import { SettingsScreen } from '@/screens/settings/settings-screen';
+
+import { TabNavigator } from './tab-navigator';
+import type { RootStackParamList } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="Region" component={RegionScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,33 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import { SwitchAccountSheet } from '@/components/sign-in/switch-account-sheet';
+import { useCurrentUser } from '@/hooks/use-current-user';
+import { DisplayNameScreen } from '@/screens/sign-in/display-name-screen';
+
+import { usePendingLink } from './linking';
+import { NAVIGATION_THEMES } from './navigation-themes';
+import { RootNavigator } from './root-navigator';
+
+export function SignedInApp(): ReactElement {
+  const { displayName, theme } = useCurrentUser();
+  const navigationRef = useNavigationContainerRef();
+  const [isNavigatorReady, setIsNavigatorReady] = useState(false);
+
+  usePendingLink(isNavigatorReady ? navigationRef : null);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={NAVIGATION_THEMES[theme]}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsNavigatorReady(true)}
+    >
+      <BottomSheetModalProvider>
+        {displayName === null ? <DisplayNameScreen /> : <RootNavigator />}
+        <SwitchAccountSheet />
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,59 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, type IconName } from '@/components/icons/icon';
+import { TabHeader } from '@/components/navigation/tab-header';
+import { Screen } from '@/components/ui/screen';
+import { TEXT_STYLES } from '@/components/ui/text';
+import { useColors } from '@/hooks/use-colors';
+
+import type { TabParamList } from './types';
+
+const TAB_BAR_HEIGHT = 56;
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function BriefScreen(): ReactElement {
+  return (
+    <Screen>
+      <TabHeader title="My Brief" />
+    </Screen>
+  );
+}
+
+function createTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused }) => (
+      <Icon name={icon} size={24} color={focused ? 'accent' : 'textMuted'} />
+    ),
+  };
+}
+
+export function TabNavigator(): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarAllowFontScaling: false,
+        tabBarInactiveTintColor: colors.textMuted,
+        tabBarLabelPosition: 'below-icon',
+        // The font file carries the weight.
+        tabBarLabelStyle: { ...TEXT_STYLES.caption, fontWeight: 'normal' },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, borderTopWidth: 0, elevation: 0 },
+      }}
+    >
+      <Tab.Screen
+        name="Brief"
+        component={BriefScreen}
+        options={createTabOptions('My Brief', 'brief')}
+      />
+    </Tab.Navigator>
+  );
+}

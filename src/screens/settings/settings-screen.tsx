@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { AlertsSection } from '@/components/settings/alerts-section';
+import { AppearanceSection } from '@/components/settings/appearance-section';
+import { OfflineSettingsBanner } from '@/components/settings/offline-settings-banner';
+import { RegionSection } from '@/components/settings/region-section';
+import { ScrollScreen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <ScrollScreen header={<ScreenHeader title="Settings" />}>
+      <OfflineSettingsBanner />
+      <AppearanceSection />
+      <AlertsSection />
+      <RegionSection />
+    </ScrollScreen>
+  );
+}

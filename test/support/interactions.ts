@@ -1,0 +1,14 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+/** Waits for an enabled control, then presses it. */
+export async function pressControl(role: string, name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export async function enterText(label: string | RegExp, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}

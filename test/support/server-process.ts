@@ -1,0 +1,50 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
+
+async function findFreePort() {
+  const probe = createServer().listen(0);
+  await once(probe, 'listening');
+  const { port } = probe.address();
+  await once(probe.close(), 'close');
+  return port;
+}
+
+/** Starts the server's dev entry on a free port, with a database that `stop` deletes. */
+export async function startServerProcess(environment: Record<string, string>) {
+  const port = await findFreePort();
+  const url = `http://127.0.0.1:${port}`;
+  const dataDirectory = mkdtempSync(path.join(tmpdir(), 'morrow-test-'));
+  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
+    cwd: SERVER_DIRECTORY,
+    stdio: ['ignore', 'pipe', 'inherit'],
+    env: {
+      PATH: process.env.PATH,
+      PORT: String(port),
+      PUBLIC_URL: url,
+      DATABASE_PATH: path.join(dataDirectory, 'test.sqlite'),
+      ...environment,
+    },
+  });
+  const exit = once(child, 'exit');
+
+  await new Promise((resolve, reject) => {
+    // The dev entry prints its URL once it is listening.
+    child.stdout.on('data', (output) => String(output).includes(url) && resolve());
+    exit.then(([exitCode]) => reject(new Error(`server exited with code ${exitCode}`)), reject);
+  });
+
+  return {
+    url,
+    async stop() {
+      child.kill('SIGKILL');
+      await exit;
+      rmSync(dataDirectory, { recursive: true });
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { configure } from '@testing-library/react-native';
+
+import { PHONE_WINDOW, setWindow } from './device';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  // Rows this short let a list mount about 40 of them without scrolling.
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 25 }),
+}));
+jest.mock('expo-crypto', () => {
+  const { randomBytes, randomUUID } = jest.requireActual('node:crypto');
+  return { randomUUID, getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)) };
+});
+
+configure({ asyncUtilTimeout: 10_000 });
+
+setWindow(PHONE_WINDOW);
+beforeEach(() => setWindow(PHONE_WINDOW));
+
+// Toasts and the query cache keep timers that outlive the component tree.
+const timers = new Set();
+const startTimer = globalThis.setTimeout;
+globalThis.setTimeout = (...args) => {
+  const timer = startTimer(...args);
+  timers.add(timer);
+  return timer;
+};
+afterAll(() => timers.forEach(clearTimeout));
