@@ -55,10 +55,10 @@ export const catalogSyncMigration: Migration = {
       BEGIN ${SCHEDULE_REFRESH_SQL} END`,
     `CREATE TRIGGER follows_update AFTER UPDATE OF is_followed ON follows WHEN new.is_followed
       BEGIN ${SCHEDULE_REFRESH_SQL} END`,
-    `CREATE TABLE creator_listings (
-      creator_id TEXT NOT NULL REFERENCES creators (id) ON DELETE CASCADE,
+    `CREATE TABLE provider_fetches (
+      target_id TEXT NOT NULL,
       provider TEXT NOT NULL,
-      PRIMARY KEY (creator_id, provider)
+      PRIMARY KEY (target_id, provider)
     ) WITHOUT ROWID`,
 
     `CREATE TABLE catalog_changes (

@@ -53,9 +53,9 @@ interface RefreshState {
   failureCount: number;
 }
 
-/** Records that `provider` has listed the creator's works at least once. */
-interface CreatorListing {
-  creatorId: string;
+/** Records that `provider` has described the target in full, so its next answer can be compared. */
+interface ProviderFetch {
+  targetId: string;
   provider: string;
 }
 
@@ -74,7 +74,7 @@ interface PopularRefreshState {
 export interface CatalogSyncModels {
   CatalogChange: ModelOf<StoredCatalogChange, 'id' | 'isDelay' | 'platforms'>;
   RefreshState: ModelOf<RefreshState>;
-  CreatorListing: ModelOf<CreatorListing>;
+  ProviderFetch: ModelOf<ProviderFetch>;
   PopularItem: ModelOf<PopularItem>;
   PopularRefreshState: ModelOf<PopularRefreshState>;
 }
@@ -107,8 +107,8 @@ export function defineCatalogSyncModels(sequelize: Sequelize): CatalogSyncModels
       refreshAt: DataTypes.INTEGER,
       failureCount: DataTypes.INTEGER,
     }),
-    CreatorListing: sequelize.define('creator_listings', {
-      creatorId: createTextKey(),
+    ProviderFetch: sequelize.define('provider_fetches', {
+      targetId: createTextKey(),
       provider: createTextKey(),
     }),
     PopularItem: sequelize.define('popular_items', {

@@ -14,8 +14,15 @@ import {
 
 export type ItemSummarySource = ScheduleSource & Omit<ItemSummary, keyof Schedule>;
 
+/** Names no release, so that a title whose dates are not fetched never reads "Date TBA". */
+function guessSchedule(year: number | null, { today }: Viewer): Schedule {
+  const isOut = year !== null && year < Number(today.slice(0, 4));
+  return { status: isOut ? 'out_now' : 'coming_soon', latestRelease: null, nextRelease: null };
+}
+
 export function createItemSummary(source: ItemSummarySource, viewer: Viewer): ItemSummary {
-  const { id, category, title, subtitle, coverUrl, year, lifecycle, isFollowed } = source;
+  const { id, category, title, subtitle, coverUrl, year, lifecycle, isFollowed, hasSchedule } =
+    source;
   return {
     id,
     category,
@@ -25,7 +32,8 @@ export function createItemSummary(source: ItemSummarySource, viewer: Viewer): It
     year,
     lifecycle,
     isFollowed,
-    ...getSchedule(source, viewer),
+    hasSchedule,
+    ...(hasSchedule ? getSchedule(source, viewer) : guessSchedule(year, viewer)),
   };
 }
 

@@ -26,6 +26,11 @@ export const itemSummarySchema = z
     year: z.int().nullable(),
     lifecycle: z.enum(ITEM_LIFECYCLES).meta({ id: 'ItemLifecycle' }),
     ...scheduleSchema.shape,
+    hasSchedule: z
+      .boolean()
+      .meta({
+        description: 'False until the dates are fetched; `status` is then a guess from `year`.',
+      }),
     isFollowed: z.boolean(),
   })
   .meta({ id: 'ItemSummary' });

@@ -1,3 +1,4 @@
+import { createJsonBooleanSql } from '../../database/sql.js';
 import { createIsFollowedJsonSql } from '../follows/sql.js';
 import { SCHEDULE_SOURCE_FIELDS_SQL } from '../releases/sql.js';
 
@@ -5,9 +6,13 @@ import { SCHEDULE_SOURCE_FIELDS_SQL } from '../releases/sql.js';
 export const ITEM_LABEL_JSON_SQL = `json_object('id', items.id, 'category', items.category,
   'title', items.title, 'subtitle', items.subtitle, 'coverUrl', items.cover_url)`;
 
+const HAS_SCHEDULE_SQL = `items.details_fetched_at IS NOT NULL
+  OR EXISTS (SELECT 1 FROM releases WHERE item_id = items.id AND date IS NOT NULL)`;
+
 /** The outer `items` row as an `ItemSummarySource`; bind `getViewerParameters`. */
 export const ITEM_SUMMARY_SOURCE_JSON_SQL = `json_object(${SCHEDULE_SOURCE_FIELDS_SQL},
   'title', items.title, 'subtitle', items.subtitle, 'coverUrl', items.cover_url, 'year', items.year,
+  'hasSchedule', ${createJsonBooleanSql(HAS_SCHEDULE_SQL)},
   'isFollowed', ${createIsFollowedJsonSql('item', 'items.id')})`;
 
 /** The outer `creators` row as a `CreatorSummary` for `$userId`. */

@@ -1,0 +1,187 @@
+import { addDays, getZonedInstant } from '../../src/lib/time.js';
+import type {
+  ProviderCreator,
+  ProviderEntry,
+  ProviderEpisode,
+  ProviderItem,
+  ProviderRelease,
+} from '../../src/providers/catalog-provider.js';
+import {
+  createLinks,
+  createSampleId,
+  createSampleItem,
+  createSlug,
+  resolveSampleDate,
+  SAMPLE_TIME_ZONE,
+  type SampleOptions,
+} from './sample-builder.js';
+import { SAMPLE_CREATORS, type SampleCreator, type SampleTour } from './sample-creators.js';
+import { SAMPLE_GAMES, type SampleGame } from './sample-games.js';
+import { SAMPLE_MOVIES, type SampleMovie } from './sample-movies.js';
+import { SAMPLE_SHOWS, type SampleShow } from './sample-shows.js';
+import { SAMPLE_VENUES } from './sample-venues.js';
+
+// Ids for pasted links count up from these, in the order of each sample list.
+const FIRST_SHOW_ID = 900_001;
+const FIRST_MOVIE_ID = 910_001;
+const FIRST_GAME_ID = 920_001;
+
+const EVENT_HOUR = 20;
+const ON_SALE_HOUR = 10;
+
+function createEpisodes(show: SampleShow, today: string): ProviderEpisode[] {
+  const createEpisode = (
+    season: number,
+    number: number | null,
+    title: string,
+    day: number,
+  ): ProviderEpisode => {
+    const airDate = addDays(today, day);
+    const airsAt = show.airHour ? getZonedInstant(airDate, show.airHour, SAMPLE_TIME_ZONE) : null;
+    return {
+      providerId: `${season}-${number ?? 'special'}`,
+      season,
+      number,
+      title,
+      airDate,
+      airsAt,
+    };
+  };
+  const intervalDays = show.isFullSeasonDrop ? 0 : 7;
+  const episodes = show.seasons.flatMap(([day, titles], seasonIndex) =>
+    titles
+      .split('|')
+      .map((title, index) =>
+        createEpisode(seasonIndex + 1, index + 1, title, day + index * intervalDays),
+      ),
+  );
+  if (show.special) episodes.push(createEpisode(1, null, show.special.title, show.special.day));
+  return episodes;
+}
+
+function createShow(options: SampleOptions, show: SampleShow, linkId: number): ProviderItem {
+  const { announcedSeasonDate, seasons } = show;
+  const seasonDates = announcedSeasonDate === undefined ? [] : [announcedSeasonDate];
+  return createSampleItem(options, show, {
+    category: 'tv',
+    externalIds: [
+      { source: 'tvmaze', type: 'show', id: String(linkId) },
+      { source: 'tmdb', type: 'tv', id: String(linkId) },
+      { source: 'imdb', type: 'title', id: `tt99${linkId}` },
+    ],
+    subtitle: show.network,
+    lifecycle: show.lifecycle,
+    episodes: createEpisodes(show, options.today),
+    releases: seasonDates.map((date) => ({
+      type: 'season',
+      season: seasons.length + 1,
+      date: resolveSampleDate(date, options.today),
+    })),
+  });
+}
+
+function createMovie(options: SampleOptions, movie: SampleMovie, linkId: number): ProviderItem {
+  const { theatricalDate, streamingDate } = movie;
+  const releases: ProviderRelease[] = [
+    { type: 'theatrical', date: resolveSampleDate(theatricalDate, options.today) },
+  ];
+  if (streamingDate !== undefined) {
+    releases.push({ type: 'streaming', date: resolveSampleDate(streamingDate, options.today) });
+  }
+  const isStreaming = typeof streamingDate === 'number' && streamingDate <= 0;
+  return createSampleItem(options, movie, {
+    category: 'movie',
+    externalIds: [
+      { source: 'tmdb', type: 'movie', id: String(linkId) },
+      { source: 'imdb', type: 'title', id: `tt99${linkId}` },
+    ],
+    runtimeMinutes: movie.runtimeMinutes,
+    releases,
+    links:
+      theatricalDate === null
+        ? []
+        : createLinks(isStreaming ? 'movie' : 'event', createSlug(movie.title)),
+  });
+}
+
+function createGame(options: SampleOptions, game: SampleGame, linkId: number): ProviderItem {
+  const date = resolveSampleDate(game.date, options.today);
+  return createSampleItem(options, game, {
+    category: 'game',
+    externalIds: [{ source: 'steam', type: 'app', id: String(linkId) }],
+    subtitle: game.platforms.join(', '),
+    releases: game.platforms.map((platform) => ({ type: 'game', platform, date })),
+  });
+}
+
+function createEvents(
+  options: SampleOptions,
+  tour: SampleTour,
+  creator: ProviderCreator,
+): ProviderItem[] {
+  const { today } = options;
+  return tour.dates.map(({ venue, day, onSaleDay }) => {
+    const [venueName, city, latitude, longitude, timeZone] = SAMPLE_VENUES[venue];
+    // A sale on the day of seeding opens at midnight, so that it is open whenever the server starts.
+    const onSaleHour = onSaleDay === 0 ? 0 : ON_SALE_HOUR;
+    return createSampleItem(
+      options,
+      tour,
+      {
+        category: 'event',
+        subtitle: `${venueName}, ${city}`,
+        creators: [creator],
+        releases: [{ type: 'event', date: resolveSampleDate(day, today) }],
+        event: {
+          venueName,
+          city,
+          latitude,
+          longitude,
+          localTime: `${EVENT_HOUR}:00`,
+          startsAt: getZonedInstant(addDays(today, day), EVENT_HOUR, timeZone),
+          onSaleAt: getZonedInstant(addDays(today, onSaleDay), onSaleHour, timeZone),
+        },
+      },
+      createSlug(`${tour.title} ${city}`),
+    );
+  });
+}
+
+function createCreatorEntries(options: SampleOptions, sample: SampleCreator): ProviderEntry[] {
+  const { name, kind, subtitle, works, tour } = sample;
+  const isAuthor = kind === 'author';
+  const category = isAuthor ? 'book' : 'music';
+  const slug = createSlug(name);
+  const creator: ProviderCreator = {
+    targetType: 'creator',
+    kind,
+    name,
+    subtitle,
+    externalIds: [createSampleId('creator', slug)],
+    links: createLinks(kind === 'performer' ? 'event' : category, slug),
+  };
+  const workItems = works.map((work) =>
+    createSampleItem(options, work, {
+      category,
+      subtitle: name,
+      creators: [creator],
+      releases: [
+        {
+          type: isAuthor ? 'publication' : 'album',
+          date: resolveSampleDate(work.date, options.today),
+        },
+      ],
+    }),
+  );
+  return [creator, ...workItems, ...(tour ? createEvents(options, tour, creator) : [])];
+}
+
+/** Returns every sample item and creator, all of them invented. */
+export function createSampleCatalog(options: SampleOptions): ProviderEntry[] {
+  return [
+    ...SAMPLE_SHOWS.map((show, index) => createShow(options, show, FIRST_SHOW_ID + index)),
+    ...SAMPLE_MOVIES.map((movie, index) => createMovie(options, movie, FIRST_MOVIE_ID + index)),
+    ...SAMPLE_GAMES.map((game, index) => createGame(options, game, FIRST_GAME_ID + index)),
+    ...SAMPLE_CREATORS.flatMap((creator) => createCreatorEntries(options, creator)),
+  ];
+}

@@ -1,0 +1,77 @@
+import { refreshPopularItems } from '../../src/commands/refresh-popular-items.js';
+import { storeProviderItems } from '../../src/commands/store-catalog-entries.js';
+import type { AppContext } from '../../src/context.js';
+import { DAY_MS, getLocalDateTime } from '../../src/lib/time.js';
+import { storeCreators } from '../../src/modules/catalog/creator-service.js';
+import type { EntrySource } from '../../src/modules/catalog/entry-source.js';
+import type { FakeCatalogProvider } from '../catalog/fake-catalog-provider.js';
+import { SAMPLE_PROVIDER_NAME, SAMPLE_TIME_ZONE } from '../catalog/sample-builder.js';
+import { sampleSeeders } from './index.js';
+import { getSampleEmail, SAMPLE_ACCOUNT_NAMES, SAMPLE_ACCOUNTS } from './sample-accounts.js';
+import type { SampleSeed } from './sample-seeder.js';
+
+const ACCOUNT_AGE_MS = 90 * DAY_MS;
+
+async function createAccounts({ database, clock }: AppContext): Promise<SampleSeed['users']> {
+  const users = await database.models.User.bulkCreate(
+    SAMPLE_ACCOUNT_NAMES.map((name) => ({
+      email: getSampleEmail(name),
+      displayName: SAMPLE_ACCOUNTS[name].displayName,
+      plan: SAMPLE_ACCOUNTS[name].plan ?? 'free',
+      timeZone: SAMPLE_TIME_ZONE,
+      region: 'GB',
+      language: 'en',
+      createdAt: clock.getNow() - ACCOUNT_AGE_MS,
+    })),
+  );
+  const entries = SAMPLE_ACCOUNT_NAMES.map((name, index) => [name, users[index]?.get()]);
+  return Object.fromEntries(entries) as SampleSeed['users'];
+}
+
+async function storeSampleCatalog(
+  context: AppContext,
+  provider: FakeCatalogProvider,
+): Promise<void> {
+  const source: EntrySource = { provider: provider.name, depth: 'details' };
+  await storeCreators(context, source, provider.creators);
+  await storeProviderItems(context, source, provider.items);
+  await refreshPopularItems(context, provider, { priority: 'background' });
+}
+
+async function runSeeders(context: AppContext, users: SampleSeed['users']): Promise<void> {
+  const { database, clock } = context;
+  const idsBySlug = await database.selectJson<Record<string, string>>(
+    'SELECT json_group_object(external_id, target_id) AS json FROM external_ids WHERE source = $source',
+    { source: SAMPLE_PROVIDER_NAME },
+  );
+  const getTargetId = (slug: string): string => {
+    const id = idsBySlug[slug];
+    if (!id) throw new Error(`The sample catalog has no entry with slug "${slug}"`);
+    return id;
+  };
+  const today = getLocalDateTime(clock.getNow(), SAMPLE_TIME_ZONE).date;
+  for (const runSeeder of sampleSeeders) {
+    await runSeeder({ context, users, today, getItemId: getTargetId, getCreatorId: getTargetId });
+  }
+  // The dev routes store their own edits, so refreshing the samples would only slow each clock change.
+  await database.models.RefreshState.update({ refreshAt: Number.MAX_SAFE_INTEGER }, { where: {} });
+}
+
+/**
+ * Creates the sample accounts once and, given `provider`, their lists. The catalog is stored at
+ * every start, because its cover URLs contain the server's address.
+ */
+export function seedDatabase(
+  context: AppContext,
+  provider: FakeCatalogProvider | null,
+): Promise<void> {
+  const { database } = context;
+  return database.runWriteTransaction(async () => {
+    if (provider) await storeSampleCatalog(context, provider);
+    const where = { email: SAMPLE_ACCOUNT_NAMES.map(getSampleEmail) };
+    if ((await database.models.User.count({ where })) > 0) return;
+
+    const users = await createAccounts(context);
+    if (provider) await runSeeders(context, users);
+  });
+}

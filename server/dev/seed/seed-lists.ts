@@ -1,0 +1,59 @@
+import type { TargetType } from '../../src/lib/catalog-enums.js';
+import { DAY_MS, HOUR_MS } from '../../src/lib/time.js';
+import { SAMPLE_ACCOUNT_NAMES } from './sample-accounts.js';
+import { SAMPLE_LISTS, type SampleList } from './sample-lists.js';
+import type { SampleSeed } from './sample-seeder.js';
+
+const FOLLOW_AGE_MS = 30 * DAY_MS;
+
+async function seedFollows(seed: SampleSeed, userId: string, list: SampleList): Promise<void> {
+  const { database, clock } = seed.context;
+  const { items = [], creators = [] } = list;
+  const targets = [
+    ...items.map((slug): [TargetType, string] => ['item', seed.getItemId(slug)]),
+    ...creators.map((slug): [TargetType, string] => ['creator', seed.getCreatorId(slug)]),
+  ];
+  await database.models.Follow.bulkCreate(
+    targets.map(([targetType, targetId], index) => {
+      const followedAt = clock.getNow() - FOLLOW_AGE_MS - index * HOUR_MS;
+      return { userId, targetType, targetId, isFollowed: true, followedAt, updatedAt: followedAt };
+    }),
+  );
+}
+
+async function seedProgress(
+  { context, getItemId }: SampleSeed,
+  userId: string,
+  list: SampleList,
+): Promise<void> {
+  const { database, clock } = context;
+  const { watchedCounts = {}, finishedItems = [], lovedItems = [] } = list;
+  const updatedAt = clock.getNow() - DAY_MS;
+  const mark = { userId, isDone: true, markedByUserId: userId, updatedAt };
+  const watchedEpisodes = await database.selectRows<{ itemId: string; episodeId: string }>(
+    `SELECT item_id AS itemId, episode_id AS episodeId
+     FROM (SELECT item_id, id AS episode_id,
+         row_number() OVER (PARTITION BY item_id ORDER BY season, number) AS position
+       FROM episodes WHERE number IS NOT NULL)
+     JOIN json_each($counts) ON value ->> 0 = item_id AND position <= value ->> 1`,
+    { counts: Object.entries(watchedCounts).map(([slug, count]) => [getItemId(slug), count]) },
+  );
+  const { EpisodeMark, ItemMark, ItemLove } = database.models;
+  await EpisodeMark.bulkCreate(watchedEpisodes.map((episode) => ({ ...mark, ...episode })));
+  await ItemMark.bulkCreate(finishedItems.map((slug) => ({ ...mark, itemId: getItemId(slug) })));
+  await ItemLove.bulkCreate(
+    lovedItems.map((slug) => ({ userId, itemId: getItemId(slug), isLoved: true, updatedAt })),
+  );
+}
+
+export async function seedLists(seed: SampleSeed): Promise<void> {
+  for (const name of SAMPLE_ACCOUNT_NAMES) {
+    const userId = seed.users[name].id;
+    const list = SAMPLE_LISTS[name];
+    await seedFollows(seed, userId, list);
+    await seedProgress(seed, userId, list);
+    await seed.context.database.models.EventLocation.bulkCreate(
+      (list.locations ?? []).map((location, position) => ({ ...location, userId, position })),
+    );
+  }
+}

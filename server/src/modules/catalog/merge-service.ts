@@ -1,0 +1,85 @@
+import type { Database } from '../../database/database.js';
+
+type MergeIds = Record<'duplicateId' | 'survivorId', string>;
+
+/** When a user has a row for both targets, the row with this flag set is kept. */
+const FLAG_COLUMNS_BY_TABLE: Partial<Record<string, string>> = {
+  follows: 'is_followed',
+  episode_marks: 'is_done',
+  item_marks: 'is_done',
+  item_loves: 'is_loved',
+};
+
+/** Reads the tables from the schema, so that no feature's rows are left behind. */
+async function moveReferences(
+  database: Database,
+  columnNames: string[],
+  ids: MergeIds,
+): Promise<void> {
+  const references = await database.selectRows<{ tableName: string; columnName: string }>(
+    `SELECT tables.name AS tableName, columns.name AS columnName
+     FROM sqlite_schema AS tables, pragma_table_info(tables.name) AS columns
+     WHERE tables.type = 'table' AND columns.name IN (SELECT value FROM json_each($columnNames))`,
+    { columnNames },
+  );
+  for (const { tableName, columnName } of references) {
+    const flagColumn = FLAG_COLUMNS_BY_TABLE[tableName];
+    if (flagColumn) {
+      await database.executeStatement(
+        `DELETE FROM ${tableName} WHERE ${columnName} = $survivorId AND NOT ${flagColumn}
+         AND user_id IN (SELECT user_id FROM ${tableName} WHERE ${columnName} = $duplicateId)`,
+        ids,
+      );
+    }
+    await database.executeStatement(
+      `UPDATE OR IGNORE ${tableName} SET ${columnName} = $survivorId WHERE ${columnName} = $duplicateId`,
+      ids,
+    );
+    await database.executeStatement(
+      `DELETE FROM ${tableName} WHERE ${columnName} = $duplicateId`,
+      ids,
+    );
+  }
+}
+
+async function mergeEpisodes(database: Database, itemIds: MergeIds): Promise<void> {
+  const episodePairs = await database.selectRows<MergeIds>(
+    `SELECT duplicate.id AS duplicateId, survivor.id AS survivorId
+     FROM episodes AS duplicate JOIN episodes AS survivor USING (season, number)
+     WHERE duplicate.item_id = $duplicateId AND survivor.item_id = $survivorId
+       AND survivor.deleted_at IS NULL`,
+    itemIds,
+  );
+  for (const episodeIds of episodePairs) {
+    await moveReferences(database, ['episode_id'], episodeIds);
+    await database.models.Episode.destroy({ where: { id: episodeIds.duplicateId } });
+  }
+}
+
+/** Moves everything that refers to the item or creator `duplicateId` to `survivorId` and deletes it. */
+export async function mergeTargets(
+  database: Database,
+  duplicateId: string,
+  survivorId: string,
+): Promise<void> {
+  const ids = { duplicateId, survivorId };
+  const isEitherTargetSql = 'target_id IN ($duplicateId, $survivorId)';
+  await database.executeStatement(
+    `UPDATE follows SET is_private = 1 WHERE ${isEitherTargetSql}
+     AND user_id IN (SELECT user_id FROM follows WHERE ${isEitherTargetSql} AND is_private)`,
+    ids,
+  );
+  await database.executeStatement(
+    `UPDATE users SET next_alert_at = 0
+     WHERE id IN (SELECT user_id FROM follows WHERE ${isEitherTargetSql})`,
+    ids,
+  );
+  await mergeEpisodes(database, ids);
+  await moveReferences(database, ['item_id', 'creator_id', 'target_id'], ids);
+  await database.models.Item.destroy({ where: { id: duplicateId } });
+  await database.models.Creator.destroy({ where: { id: duplicateId } });
+  await database.executeStatement(
+    'INSERT INTO merged_targets VALUES ($duplicateId, $survivorId)',
+    ids,
+  );
+}

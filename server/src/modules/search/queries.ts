@@ -1,0 +1,69 @@
+import type { Database } from '../../database/database.js';
+import type { Category, TargetType } from '../../lib/catalog-enums.js';
+import { normalizeText } from '../../lib/text.js';
+import type { Viewer } from '../../lib/viewer.js';
+import type { FollowTarget } from '../follows/schemas.js';
+import { listCreatorSummaries, listItemSummaries } from '../items/queries.js';
+import { getSearchKinds } from './ranking.js';
+import type { SearchResult } from './schemas.js';
+
+const MAX_QUERY_WORD_COUNT = 16;
+const MAX_MATCHES_PER_KIND = 20;
+
+/** Every word must start a term; or all words joined, so that "walk up" also finds "Walkup". */
+function createMatchExpression(normalizedQuery: string): string {
+  const words = normalizedQuery.split(' ').slice(0, MAX_QUERY_WORD_COUNT);
+  return `(${words.map((word) => `"${word}"*`).join(' ')}) OR "${words.join('')}"*`;
+}
+
+/** Returns the stored matches, shortest title first. The limit is per kind, so a tour crowds nothing out. */
+export async function searchLocalIndex(
+  database: Database,
+  { today }: Viewer,
+  query: string,
+  category: Category | undefined,
+): Promise<FollowTarget[]> {
+  const normalizedQuery = normalizeText(query);
+  if (normalizedQuery === '') return [];
+  return database.selectRows(
+    `WITH matches AS MATERIALIZED (
+       SELECT target_type, target_id, kind, instr(title, $normalizedQuery) <> 1 AS is_inner_match,
+         length(title) AS title_length
+       FROM search_index CROSS JOIN search_documents ON search_documents.id = search_index.rowid
+       WHERE search_index MATCH $expression AND (kind <> 'event'
+         OR NOT EXISTS (SELECT 1 FROM releases WHERE item_id = target_id AND date < $today)))
+     SELECT target_type AS targetType, target_id AS id FROM (
+       SELECT *, row_number() OVER (PARTITION BY kind ORDER BY is_inner_match, title_length) AS position
+       FROM matches WHERE kind IN (SELECT value FROM json_each($kinds)))
+     WHERE position <= ${MAX_MATCHES_PER_KIND} ORDER BY is_inner_match, title_length`,
+    {
+      normalizedQuery,
+      today,
+      expression: createMatchExpression(normalizedQuery),
+      kinds: getSearchKinds(category),
+    },
+  );
+}
+
+/** Returns one result for each distinct target, items before creators. */
+export async function listSearchResults(
+  database: Database,
+  viewer: Viewer,
+  targets: FollowTarget[],
+): Promise<SearchResult[]> {
+  const listIds = (targetType: TargetType): string[] => [
+    ...new Set(targets.flatMap((target) => (target.targetType === targetType ? target.id : []))),
+  ];
+  const [items, creators] = await Promise.all([
+    listItemSummaries(database, viewer, listIds('item')),
+    listCreatorSummaries(database, viewer, listIds('creator')),
+  ]);
+  return [
+    ...items.map((item): SearchResult => ({ targetType: 'item', ...item })),
+    ...creators.map((creator): SearchResult => ({
+      targetType: 'creator',
+      title: creator.name,
+      ...creator,
+    })),
+  ];
+}
