@@ -1,30 +1,13 @@
-import { differenceInCalendarDays, parseISO } from 'date-fns';
-
-import type { Brief, BriefEntry, ItemSummary, Release } from '@/lib/api/generated';
+import type { Brief, BriefEntry, ItemSummary } from '@/lib/api/generated';
+import { BRIEF_SECTION_NAMES, getSectionName, type BriefSectionName } from '@/lib/brief/sections';
 
 import { getLatestFollows, isItem, type Mutation } from './mutations';
 
-const RECENT_DAY_COUNT = 7;
-const UPCOMING_DAY_COUNT = 90;
-const SECTIONS = ['recentReleases', 'upcomingReleases', 'laterReleases'] as const;
-
-type Section = (typeof SECTIONS)[number];
-
-function getSectionRelease(item: ItemSummary, section: Section, today: string): Release | null {
-  const release = section === 'recentReleases' ? item.latestRelease : item.nextRelease;
-  const dayDistance =
-    release?.date && release.datePrecision === 'day'
-      ? Math.abs(differenceInCalendarDays(parseISO(release.date), parseISO(today)))
-      : Infinity;
-  const isInSection = {
-    recentReleases: dayDistance < RECENT_DAY_COUNT,
-    upcomingReleases: dayDistance <= UPCOMING_DAY_COUNT,
-    laterReleases: dayDistance > UPCOMING_DAY_COUNT,
-  };
-  return isInSection[section] ? release : null;
-}
-
-function insertByDate(entries: BriefEntry[], entry: BriefEntry, section: Section): BriefEntry[] {
+function insertByDate(
+  entries: BriefEntry[],
+  entry: BriefEntry,
+  section: BriefSectionName,
+): BriefEntry[] {
   const { date } = entry;
   const index = entries.findIndex((other) => {
     if (date === null || other.date === null) return other.date === null;
@@ -38,9 +21,9 @@ function insertByDate(entries: BriefEntry[], entry: BriefEntry, section: Section
 function addItem(brief: Brief, item: ItemSummary): Brief {
   const { id: itemId, category, title, subtitle, coverUrl } = item;
   const result = { ...brief };
-  for (const section of SECTIONS) {
-    const release = getSectionRelease(item, section, brief.today);
-    if (!release) continue;
+  for (const release of [item.latestRelease, item.nextRelease]) {
+    const section = release && getSectionName(release, brief.today);
+    if (!release || !section) continue;
     const entry = { ...release, itemId, category, title, subtitle, coverUrl };
     result[section] = insertByDate(brief[section], entry, section);
   }
@@ -55,7 +38,9 @@ export function applyToBrief(pages: Brief[], mutations: Mutation[]): Brief[] {
   const follows = getLatestFollows(mutations);
   if (follows.size === 0) return pages;
 
-  const listedEntries = pages.flatMap((page) => SECTIONS.flatMap((section) => page[section]));
+  const listedEntries = pages.flatMap((page) =>
+    BRIEF_SECTION_NAMES.flatMap((section) => page[section]),
+  );
   const listedIds = new Set(listedEntries.map((entry) => entry.itemId));
   const followedTargets = [...follows.values()]
     .filter((follow) => follow.isFollowed)
@@ -64,7 +49,7 @@ export function applyToBrief(pages: Brief[], mutations: Mutation[]): Brief[] {
 
   return pages.map((page, pageIndex) => {
     const result = { ...page, followCount: Math.max(page.followCount, followedTargets.length) };
-    for (const section of SECTIONS) {
+    for (const section of BRIEF_SECTION_NAMES) {
       result[section] = page[section].filter(
         ({ itemId }) => follows.get(itemId)?.isFollowed ?? true,
       );

@@ -1,5 +1,6 @@
 import type { DehydratedState } from '@tanstack/react-query';
 import type { PersistedClient, Persister } from '@tanstack/react-query-persist-client';
+import { z } from 'zod';
 
 import type { ErrorReporter } from '@/services/error-reporter';
 import type { KeyValueStorage } from '@/services/key-value-storage';
@@ -9,14 +10,28 @@ import { ITEM_QUERY_ROOT } from './queries';
 // Android's AsyncStorage cannot read a row over 2 MB and holds 6 MB in all.
 const MAX_ROW_BYTES = 1_500_000;
 const MAX_CACHE_BYTES = 4_000_000;
+const MAX_STORED_PAGE_COUNT = 5;
 const HEADER_KEY = 'query-cache';
 const ROW_KEY_PREFIX = 'query-cache/';
+
+const pagedDataSchema = z.object({ pages: z.array(z.unknown()), pageParams: z.array(z.unknown()) });
 
 type DehydratedQuery = DehydratedState['queries'][number];
 
 interface CacheRow {
   query: DehydratedQuery;
   byteCount: number;
+}
+
+/** Keeps the first pages of a paged list, so that scrolling far does not push it over the row limit. */
+function serializeQuery(query: DehydratedQuery): string {
+  const pagedData = pagedDataSchema.safeParse(query.state.data).data;
+  if (!pagedData) return JSON.stringify(query);
+  const data = {
+    pages: pagedData.pages.slice(0, MAX_STORED_PAGE_COUNT),
+    pageParams: pagedData.pageParams.slice(0, MAX_STORED_PAGE_COUNT),
+  };
+  return JSON.stringify({ ...query, state: { ...query.state, data } });
 }
 
 function createRow(query: DehydratedQuery, previousRow: CacheRow | undefined): CacheRow {
@@ -29,7 +44,7 @@ function createRow(query: DehydratedQuery, previousRow: CacheRow | undefined): C
   ) {
     return previousRow;
   }
-  return { query, byteCount: new TextEncoder().encode(JSON.stringify(query)).length };
+  return { query, byteCount: new TextEncoder().encode(serializeQuery(query)).length };
 }
 
 /** Item details are the only unbounded resource, so they go last, the least recently fetched at the end. */
@@ -90,7 +105,7 @@ export function createCachePersister(
 
     await removeRowsExcept(rows);
     await Promise.all(
-      changedRows.map((row) => storage.setItem(getRowKey(row), JSON.stringify(row.query))),
+      changedRows.map((row) => storage.setItem(getRowKey(row), serializeQuery(row.query))),
     );
     await storage.setItem(HEADER_KEY, JSON.stringify(header));
     storedRows = new Set(rows);

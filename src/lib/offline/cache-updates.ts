@@ -1,9 +1,9 @@
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
-import { formatISO } from 'date-fns';
 
-import type { Brief, Category, CategoryCounts, ItemDetails, MyListPage } from '@/lib/api/generated';
-import type { LocalTime } from '@/lib/progress/episodes';
+import type { Brief, CategoryCounts, ItemDetails, MyListPage } from '@/lib/api/generated';
+import { CATEGORIES } from '@/lib/format/categories';
+import { getLocalTime, type LocalTime } from '@/lib/progress/episodes';
 import { createPersistOptions } from '@/lib/session/query-persistence';
 import type { SessionContext } from '@/lib/session/session-context';
 
@@ -20,8 +20,6 @@ import {
   MY_LIST_QUERY_ROOT,
   SEARCH_QUERY_ROOT,
 } from './queries';
-
-const CATEGORIES: Category[] = ['tv', 'movie', 'book', 'music', 'game', 'event'];
 
 /** Adds to `counts` the rows that `mutations` add to, or remove from, each cached list. */
 export function applyToCategoryCounts(
@@ -123,8 +121,7 @@ export async function commitToCache(context: SessionContext, mutations: Mutation
   const reads = queryClient.getQueryCache().findAll({ fetchStatus: 'fetching' });
   await Promise.allSettled(reads.map((query) => query.promise));
 
-  const now = services.clock.getNow();
-  updateCache(queryClient, mutations, { now, today: formatISO(now, { representation: 'date' }) });
+  updateCache(queryClient, mutations, getLocalTime(services.clock.getNow()));
   void queryClient.invalidateQueries({
     predicate: ({ queryKey }) => queryKey[0] !== SEARCH_QUERY_ROOT,
   });

@@ -59,5 +59,5 @@ export function applyToItem(
     episodes: applyEpisodeMarks(item.episodes, targetMutations),
     progress: applyItemFlags(item.progress, targetMutations),
   };
-  return item.category === 'tv' ? { ...result, progress: getShowProgress(result, time) } : result;
+  return item.episodes.length > 0 ? { ...result, progress: getShowProgress(result, time) } : result;
 }

@@ -63,7 +63,9 @@ export async function createMutationQueue(context: SessionContext): Promise<Muta
       retryCount = 0;
       entry = findNextEntry(store.getState());
     }
-    if (entry && isStarted) {
+    const isRetrying = entry !== undefined && isStarted;
+    if (isRetrying !== store.getState().isRetrying) await store.setState({ isRetrying });
+    if (isRetrying) {
       const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** retryCount++, MAX_RETRY_DELAY_MS);
       retryTimer = setTimeout(requestDrain, delayMs);
     }

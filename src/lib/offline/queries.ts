@@ -11,10 +11,12 @@ import {
   getItem,
   getMyList,
   type Category,
+  type CategoryCounts,
   type ItemDetails,
   type MyListPage,
 } from '@/lib/api/generated';
 import type { Client } from '@/lib/api/generated/client';
+import { CATEGORIES } from '@/lib/format/categories';
 
 const MY_LIST_PAGE_SIZE = 100;
 
@@ -57,9 +59,18 @@ export function getMyListQuery(
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,
     meta: { isPersisted: filter === '' },
+    gcTime: filter === '' ? Infinity : 0,
   });
 }
 
 export function getCachedListPages(queryClient: QueryClient, category: Category): MyListPage[] {
   return queryClient.getQueryData<MyListData>(getMyListQueryKey(category))?.pages ?? [];
+}
+
+/** Every page carries the counts of all categories; this returns the most recently fetched ones. */
+export function getCachedCategoryCounts(queryClient: QueryClient): CategoryCounts | undefined {
+  const [latestState] = CATEGORIES.flatMap(
+    (category) => queryClient.getQueryState<MyListData>(getMyListQueryKey(category)) ?? [],
+  ).sort((left, right) => right.dataUpdatedAt - left.dataUpdatedAt);
+  return latestState?.data?.pages[0]?.categoryCounts;
 }

@@ -28,6 +28,8 @@ export interface QueueState {
   entries: QueueEntry[];
   /** Stored until the user has been told, because a refusal can arrive in the background. */
   refusals: Refusal[];
+  /** True while the next entry waits for another attempt. It is not stored. */
+  isRetrying: boolean;
 }
 
 export type QueueStore = Mutate<StoreApi<QueueState>, [['zustand/persist', unknown]]>;
@@ -35,10 +37,11 @@ export type QueueStore = Mutate<StoreApi<QueueState>, [['zustand/persist', unkno
 /** The store is empty until `persist.rehydrate()`. Its `setState` resolves once the state is stored. */
 export function createQueueStore(storage: StateStorage): QueueStore {
   return createStore(
-    persist((): QueueState => ({ entries: [], refusals: [] }), {
+    persist((): QueueState => ({ entries: [], refusals: [], isRetrying: false }), {
       name: 'mutation-queue',
       version: QUEUE_VERSION,
       storage: createJSONStorage(() => storage),
+      partialize: ({ entries, refusals }): unknown => ({ entries, refusals }),
       skipHydration: true,
     }),
   );

@@ -4,7 +4,7 @@ import type { Client } from '@/lib/api/generated/client';
 import type { QueueEntry, QueueStore } from './queue-store';
 import { sendEntry } from './send-entry';
 
-const MAX_SERVER_ERROR_COUNT = 5;
+export const MAX_SERVER_ERROR_COUNT = 5;
 
 async function updateEntry(
   store: QueueStore,

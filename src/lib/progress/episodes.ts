@@ -1,3 +1,5 @@
+import { lightFormat } from 'date-fns';
+
 import type { Episode, ItemDetails, Progress } from '@/lib/api/generated';
 
 export interface LocalTime {
@@ -7,23 +9,39 @@ export interface LocalTime {
   now: number;
 }
 
+export function getLocalTime(now: number): LocalTime {
+  return { now, today: lightFormat(now, 'yyyy-MM-dd') };
+}
+
 type RegularEpisode = Episode & { number: number };
 
 export function isRegularEpisode(episode: Episode): episode is RegularEpisode {
   return episode.number !== null;
 }
 
-function isAirDayReached(episode: Episode, today: string): boolean {
-  return episode.date !== null && episode.date <= today;
+/** A special without a date can be marked, because providers often omit the dates of old ones. */
+export function isMarkable(episode: Episode, today: string): boolean {
+  return episode.date === null ? !isRegularEpisode(episode) : episode.date <= today;
 }
 
-function hasAired(episode: Episode, { today, now }: LocalTime): boolean {
-  return episode.startsAt ? Date.parse(episode.startsAt) <= now : isAirDayReached(episode, today);
+export function hasAired(episode: Episode, { today, now }: LocalTime): boolean {
+  return episode.startsAt ? Date.parse(episode.startsAt) <= now : isMarkable(episode, today);
 }
 
-/** Returns the unmarked ones of `episodes` whose air day has come. */
+/** Returns the unmarked ones of `episodes` that can be marked. */
 export function getUnwatchedEpisodes<T extends Episode>(episodes: T[], today: string): T[] {
-  return episodes.filter((episode) => !episode.isDone && isAirDayReached(episode, today));
+  return episodes.filter((episode) => !episode.isDone && isMarkable(episode, today));
+}
+
+/** Returns the unwatched regular `episodes` up to and including `lastEpisode`; none for a special. */
+export function getUnwatchedEpisodesUpTo(
+  episodes: Episode[],
+  lastEpisode: Episode,
+  today: string,
+): Episode[] {
+  const regularEpisodes = episodes.filter(isRegularEpisode);
+  const lastIndex = regularEpisodes.findIndex(({ id }) => id === lastEpisode.id);
+  return getUnwatchedEpisodes(regularEpisodes.slice(0, lastIndex + 1), today);
 }
 
 /** Derives a show's progress from its episodes, by the rules that the server applies. */

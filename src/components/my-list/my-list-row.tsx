@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+
+import { CreatorRow } from '@/components/items/creator-row';
+import { DayCount } from '@/components/items/day-count';
+import { ItemRow } from '@/components/items/item-row';
+import { MetaLine } from '@/components/ui/meta-line';
+import { useDateContext } from '@/hooks/use-date-context';
+import { useListEntry } from '@/hooks/use-my-list';
+import type { MyListCreatorEntry, MyListEntry, MyListItemEntry } from '@/lib/api/generated';
+import { formatEpisodeCode, formatItemStatus, formatReleaseDate } from '@/lib/format/releases';
+import { joinDetails } from '@/lib/format/text';
+import { getCurrentRelease } from '@/lib/format/title';
+
+import { EntryChips } from './entry-chips';
+import { MarkNextButton } from './mark-next-button';
+
+interface EntryRowProps<Entry> {
+  entry: Entry;
+}
+
+function ItemEntryRow({ entry }: EntryRowProps<MyListItemEntry>): ReactElement {
+  const navigation = useNavigation();
+  const dateContext = useDateContext();
+  const { item, progress } = entry;
+  const { nextEpisode } = progress;
+  const hasUnwatchedEpisodes = nextEpisode !== null || progress.watchedCount < progress.airedCount;
+
+  return (
+    <ItemRow
+      item={item}
+      accessory={
+        !hasUnwatchedEpisodes && <DayCount release={getCurrentRelease(item, dateContext.today)} />
+      }
+      control={hasUnwatchedEpisodes && <MarkNextButton entry={entry} />}
+      onPress={() => navigation.navigate('Item', { itemId: item.id })}
+    >
+      {item.category !== 'tv' && item.subtitle ? <MetaLine text={item.subtitle} /> : null}
+      {nextEpisode && (
+        <MetaLine text={`Up next: ${formatEpisodeCode(nextEpisode.season, nextEpisode.number)}`} />
+      )}
+      <MetaLine text={formatItemStatus(item, dateContext)} />
+      <EntryChips entry={entry} />
+    </ItemRow>
+  );
+}
+
+function CreatorEntryRow({ entry }: EntryRowProps<MyListCreatorEntry>): ReactElement {
+  const navigation = useNavigation();
+  const dateContext = useDateContext();
+  const { creator, nextItem } = entry;
+  const announcement = nextItem?.nextRelease
+    ? joinDetails(formatReleaseDate(nextItem.nextRelease, dateContext), nextItem.title)
+    : 'Nothing announced';
+
+  return (
+    <CreatorRow
+      creator={creator}
+      onPress={() => navigation.navigate('Creator', { creatorId: creator.id })}
+    >
+      <MetaLine text={announcement} />
+      <EntryChips entry={entry} />
+    </CreatorRow>
+  );
+}
+
+export const MyListRow = memo(function MyListRow(props: EntryRowProps<MyListEntry>): ReactElement {
+  const entry = useListEntry(props.entry);
+  return entry.targetType === 'item' ? (
+    <ItemEntryRow entry={entry} />
+  ) : (
+    <CreatorEntryRow entry={entry} />
+  );
+});

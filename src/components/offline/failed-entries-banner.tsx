@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { useSession } from '@/hooks/use-session';
+import { formatCount, formatList } from '@/lib/format/text';
+import type { QueueEntry } from '@/lib/offline/queue-store';
+import { MAX_SERVER_ERROR_COUNT } from '@/lib/offline/replay';
+
+const MAX_TITLE_COUNT = 2;
+
+interface FailedEntriesBannerProps {
+  entries: QueueEntry[];
+}
+
+export function FailedEntriesBanner({ entries }: FailedEntriesBannerProps): ReactElement {
+  const { mutationQueue } = useSession();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const changes = formatCount(entries.length, 'change');
+  const titles = formatList(
+    entries.map(({ mutation }) => mutation.title),
+    MAX_TITLE_COUNT,
+  );
+  const hasRetryFailed = entries.some((entry) => entry.serverErrorCount > MAX_SERVER_ERROR_COUNT);
+
+  return (
+    <>
+      <Banner
+        icon="warning"
+        tone="danger"
+        title={`${changes} didn’t sync`}
+        message={titles}
+        action={{ label: 'Retry', onPress: mutationQueue.retryFailedEntries }}
+      />
+      {hasRetryFailed && (
+        <Button
+          variant="plain"
+          size="small"
+          label={`Discard ${changes}`}
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title={`Discard ${changes}?`}
+        description={`What you changed in ${titles} will be undone.`}
+        confirmLabel="Discard"
+        isDestructive
+        onConfirm={mutationQueue.discardFailedEntries}
+      />
+    </>
+  );
+}

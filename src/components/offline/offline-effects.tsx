@@ -1,0 +1,9 @@
+import { useOfflinePrefetch } from '@/hooks/use-offline-prefetch';
+import { useRefusalNotices } from '@/hooks/use-refusal-notices';
+
+/** Mounted once per session. It is a component so that queue changes do not re-render its parent. */
+export function OfflineEffects(): null {
+  useOfflinePrefetch();
+  useRefusalNotices();
+  return null;
+}

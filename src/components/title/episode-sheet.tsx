@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { View } from 'tamagui';
+
+import { SettingsRow } from '@/components/ui/settings-row';
+import { Sheet } from '@/components/ui/sheet';
+import { useDateContext } from '@/hooks/use-date-context';
+import { useMarkEpisodes, type MarkEpisodes } from '@/hooks/use-mark-episodes';
+import type { Episode, ItemDetails } from '@/lib/api/generated';
+import { formatDate } from '@/lib/format/dates';
+import { formatEpisodeCode } from '@/lib/format/releases';
+import { formatCount, joinDetails } from '@/lib/format/text';
+import { getUnwatchedEpisodesUpTo } from '@/lib/progress/episodes';
+
+interface EpisodeSheetProps {
+  show: ItemDetails;
+  episode: Episode;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function EpisodeSheet({ show, episode, isOpen, onClose }: EpisodeSheetProps): ReactElement {
+  const dateContext = useDateContext();
+  const markEpisodes = useMarkEpisodes(show);
+  const unwatchedEpisodes = getUnwatchedEpisodesUpTo(show.episodes, episode, dateContext.today);
+  const description = joinDetails(
+    formatEpisodeCode(episode.season, episode.number),
+    episode.date && formatDate(episode.date, dateContext, 'weekdayLong'),
+  );
+
+  const closeAndMark: MarkEpisodes = (episodes, isDone) => {
+    onClose();
+    markEpisodes(episodes, isDone);
+  };
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={episode.title} description={description}>
+      <View>
+        <SettingsRow
+          icon={episode.isDone ? 'close' : 'check'}
+          label={episode.isDone ? 'Mark as unwatched' : 'Mark as watched'}
+          trailing={null}
+          onPress={() => closeAndMark([episode], !episode.isDone)}
+        />
+        {unwatchedEpisodes.some(({ id }) => id !== episode.id) && (
+          <SettingsRow
+            icon="checkAll"
+            label="Mark up to here"
+            description={formatCount(unwatchedEpisodes.length, 'unwatched episode')}
+            trailing={null}
+            onPress={() => closeAndMark(unwatchedEpisodes, true)}
+          />
+        )}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { ErrorState } from '@/components/ui/error-state';
+import { SectionHeaderSkeleton, Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
+import type { ItemQuery } from '@/hooks/use-item';
+import { hasErrorCode } from '@/lib/api/api-error';
+import { getErrorMessage } from '@/lib/api/error-messages';
+
+interface MissingDetailsProps {
+  query: ItemQuery;
+}
+
+/** Stands in for the details of an item: loading, offline, not found or failed. */
+export function MissingDetails({ query }: MissingDetailsProps): ReactElement {
+  const navigation = useNavigation();
+
+  if (query.isFetching) {
+    return (
+      <SkeletonGroup>
+        <Skeleton height={14} marginTop="xl" />
+        <Skeleton height={14} marginTop="sm" width="70%" />
+        <SectionHeaderSkeleton />
+        <Skeleton height={160} borderRadius="xl" backgroundColor="surface" />
+      </SkeletonGroup>
+    );
+  }
+  if (query.isPaused) {
+    return (
+      <EmptyState
+        icon="offline"
+        title="Not saved on this phone"
+        message="The details will load when you are back online."
+      />
+    );
+  }
+  if (hasErrorCode(query.error, 'not_found') || hasErrorCode(query.error, 'invalid_request')) {
+    return (
+      <EmptyState
+        icon="search"
+        title="Title not found"
+        message="It may have been removed, or the link is incomplete."
+        action={{ label: 'Go back', onPress: navigation.goBack }}
+      />
+    );
+  }
+  const message = query.error
+    ? getErrorMessage(query.error)
+    : 'The catalogue is not answering. Try again in a moment.';
+  return <ErrorState title="Couldn’t load the details" message={message} onRetry={query.refetch} />;
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { ActionTile, ActionTileRow } from '@/components/ui/action-tile';
+import { useEnqueue } from '@/hooks/use-mutation-queue';
+import type { ItemDetails } from '@/lib/api/generated';
+import { playConfirmationHaptic } from '@/lib/haptics';
+import { getMutationTarget } from '@/lib/offline/mutations';
+
+interface TitleActionTilesProps {
+  item: ItemDetails;
+}
+
+export function TitleActionTiles({ item }: TitleActionTilesProps): ReactElement {
+  const enqueue = useEnqueue();
+  const { isLoved } = item.progress;
+
+  const toggleLove = (): void => {
+    enqueue({ kind: 'love', ...getMutationTarget(item), isLoved: !isLoved });
+    playConfirmationHaptic();
+  };
+
+  return (
+    <ActionTileRow>
+      <ActionTile
+        icon="heart"
+        label={isLoved ? 'Loved' : 'Love'}
+        isSelected={isLoved}
+        onPress={toggleLove}
+      />
+    </ActionTileRow>
+  );
+}

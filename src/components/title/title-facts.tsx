@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+
+import { Chip } from '@/components/ui/chip';
+import { MetaLine } from '@/components/ui/meta-line';
+import { Text } from '@/components/ui/text';
+import { useDateContext } from '@/hooks/use-date-context';
+import type { ItemDetails } from '@/lib/api/generated';
+import { formatImminentDay, formatTime } from '@/lib/format/dates';
+import {
+  formatItemStatus,
+  formatShortReleaseName,
+  formatWithdrawal,
+  getExactDate,
+} from '@/lib/format/releases';
+import { formatItemFacts, getCurrentRelease } from '@/lib/format/title';
+
+interface TitleFactsProps {
+  item: ItemDetails;
+}
+
+function StatusLine({ item }: TitleFactsProps): ReactElement | null {
+  const dateContext = useDateContext();
+  const withdrawal = formatWithdrawal(item);
+  if (withdrawal) return <MetaLine chip={<Chip tone="danger" label={withdrawal} />} />;
+
+  const release = getCurrentRelease(item, dateContext.today);
+  const date = getExactDate(release);
+  const imminentDay = date && formatImminentDay(date, dateContext.today);
+  if (release && imminentDay) {
+    const name = formatShortReleaseName(release);
+    const text = release.time ? `${name} at ${formatTime(release.time, dateContext)}` : name;
+    return <MetaLine chip={<Chip tone="amber" label={imminentDay} />} text={text} />;
+  }
+  // The other categories have a Dates section.
+  return item.category === 'tv' ? (
+    <Text variant="meta">{formatItemStatus(item, dateContext)}</Text>
+  ) : null;
+}
+
+export function TitleFacts({ item }: TitleFactsProps): ReactElement {
+  const facts = formatItemFacts(item);
+  return (
+    <>
+      {item.subtitle ? (
+        <Text variant="label" font="medium" numberOfLines={3}>
+          {item.subtitle}
+        </Text>
+      ) : null}
+      {facts ? <Text variant="meta">{facts}</Text> : null}
+      <StatusLine item={item} />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { View, YStack } from 'tamagui';
+
+import { SyncBanner } from '@/components/offline/sync-banner';
+import type { ItemDetails } from '@/lib/api/generated';
+
+import { CaughtUpPrompt } from './caught-up-prompt';
+import { FinishedToggle } from './finished-toggle';
+import { Synopsis } from './synopsis';
+import { TitleActionTiles } from './title-action-tiles';
+import { TitleButtons } from './title-buttons';
+import { TitleFacts } from './title-facts';
+import { TitleHero } from './title-hero';
+
+interface TitleOverviewProps {
+  item: ItemDetails;
+  error: Error | null;
+}
+
+/** The top of the Title page, and its left column on a wide screen. */
+export function TitleOverview({ item, error }: TitleOverviewProps): ReactElement {
+  return (
+    <YStack gap="md">
+      <View paddingBottom="xs">
+        <TitleHero item={item}>
+          <TitleFacts item={item} />
+        </TitleHero>
+      </View>
+      <SyncBanner error={error} />
+      <TitleButtons item={item} />
+      <CaughtUpPrompt item={item} />
+      <TitleActionTiles item={item} />
+      <FinishedToggle item={item} />
+      {item.synopsis ? <Synopsis text={item.synopsis} /> : null}
+    </YStack>
+  );
+}

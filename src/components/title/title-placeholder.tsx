@@ -1,0 +1,63 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useMemo, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { XStack, YStack } from 'tamagui';
+
+import { getPosterHeight } from '@/components/ui/cover';
+import { Skeleton } from '@/components/ui/skeleton';
+import { useBottomPadding } from '@/hooks/use-bottom-padding';
+import type { ItemQuery } from '@/hooks/use-item';
+import { findCachedPreview } from '@/lib/offline/item-preview';
+import { SPACE, TWO_COLUMN_MAX_WIDTH } from '@/lib/theme/metrics';
+
+import { ArtworkBackdrop } from './artwork-backdrop';
+import { useFloatingHeaderHeight } from './floating-header';
+import { MissingDetails } from './missing-details';
+import { HERO_COVER_WIDTH, TitleHero } from './title-hero';
+
+function HeroSkeleton(): ReactElement {
+  return (
+    <XStack alignItems="flex-end" gap="lg">
+      <Skeleton
+        width={HERO_COVER_WIDTH}
+        height={getPosterHeight(HERO_COVER_WIDTH)}
+        borderRadius="lg"
+      />
+      <YStack flex={1} gap="md">
+        <Skeleton width="80%" height={28} />
+        <Skeleton width="55%" height={14} />
+      </YStack>
+    </XStack>
+  );
+}
+
+interface TitlePlaceholderProps {
+  itemId: string;
+  query: ItemQuery;
+}
+
+/** The Title page before it has an item. It shows the cover and title of the row that opened it. */
+export function TitlePlaceholder({ itemId, query }: TitlePlaceholderProps): ReactElement {
+  const queryClient = useQueryClient();
+  const insets = useSafeAreaInsets();
+  const paddingTop = useFloatingHeaderHeight();
+  const paddingBottom = useBottomPadding();
+  const preview = useMemo(() => findCachedPreview(queryClient, itemId), [queryClient, itemId]);
+
+  return (
+    <ScrollView contentContainerStyle={{ paddingTop, paddingBottom }}>
+      {preview && <ArtworkBackdrop url={preview.coverUrl} />}
+      <YStack
+        width="100%"
+        maxWidth={TWO_COLUMN_MAX_WIDTH}
+        alignSelf="center"
+        paddingLeft={insets.left + SPACE.lg}
+        paddingRight={insets.right + SPACE.lg}
+      >
+        {preview ? <TitleHero item={preview} /> : query.isFetching && <HeroSkeleton />}
+        <MissingDetails query={query} />
+      </YStack>
+    </ScrollView>
+  );
+}

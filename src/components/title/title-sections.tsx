@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { View } from 'tamagui';
+
+import { RowGroup } from '@/components/ui/panel';
+import { SectionHeader } from '@/components/ui/section-header';
+import type { ItemQuery } from '@/hooks/use-item';
+import type { ItemDetails } from '@/lib/api/generated';
+
+import { CreatorsSection } from './creators-section';
+import { DatesSection } from './dates-section';
+import { LINK_HEADINGS, LinkRows } from './link-rows';
+import { MissingDetails } from './missing-details';
+import { SourceCredit } from './source-credit';
+
+interface TitleSectionsProps {
+  item: ItemDetails;
+  query: ItemQuery;
+}
+
+/** The sections of the Title page other than the overview and the episodes. */
+export function TitleSections({ item, query }: TitleSectionsProps): ReactElement {
+  return (
+    <View>
+      <DatesSection item={item} />
+      {item.links.length > 0 && (
+        <>
+          <SectionHeader title={LINK_HEADINGS[item.category].label} />
+          <RowGroup>
+            <LinkRows links={item.links} />
+          </RowGroup>
+        </>
+      )}
+      <CreatorsSection creators={item.creators} />
+      {!item.hasDetails && <MissingDetails query={query} />}
+      {item.sourceUrl ? <SourceCredit provider={item.provider} sourceUrl={item.sourceUrl} /> : null}
+    </View>
+  );
+}

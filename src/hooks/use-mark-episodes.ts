@@ -1,0 +1,65 @@
+import { useCallback } from 'react';
+
+import type { Episode, ItemDetails, ItemSummary } from '@/lib/api/generated';
+import { formatEpisodeCode } from '@/lib/format/releases';
+import { formatCount } from '@/lib/format/text';
+import { playConfirmationHaptic } from '@/lib/haptics';
+import type { Mutation } from '@/lib/offline/mutations';
+import { getLocalTime, hasAired, isRegularEpisode } from '@/lib/progress/episodes';
+import { requestReviewIfFinished } from '@/lib/progress/store-review';
+import { showUndoToast } from '@/lib/toast';
+
+import { useEnqueue } from './use-mutation-queue';
+import { useSession } from './use-session';
+
+// The system's rating prompt would cover the Undo toast.
+const REVIEW_DELAY_MS = 6500;
+
+type MarkedEpisode = Pick<Episode, 'id' | 'season' | 'number'>;
+
+/** `episodes` must be only those that change, so that Undo restores the earlier marks. */
+export type MarkEpisodes = (episodes: MarkedEpisode[], isDone: boolean) => void;
+
+export function useMarkEpisodes({ id, title }: Pick<ItemSummary, 'id' | 'title'>): MarkEpisodes {
+  const session = useSession();
+  const enqueue = useEnqueue();
+
+  return useCallback(
+    (episodes, isDone) => {
+      const [firstEpisode] = episodes;
+      if (!firstEpisode) return;
+      const episodeIds = episodes.map((episode) => episode.id);
+      const mutation: Mutation = { kind: 'episode_marks', targetId: id, title, episodeIds, isDone };
+      enqueue(mutation);
+      playConfirmationHaptic();
+
+      const subject =
+        episodes.length === 1
+          ? formatEpisodeCode(firstEpisode.season, firstEpisode.number)
+          : formatCount(episodes.length, 'episode');
+      showUndoToast(`${subject} marked as ${isDone ? 'watched' : 'unwatched'}`, () =>
+        enqueue({ ...mutation, isDone: !isDone }),
+      );
+
+      if (!isDone) return;
+      setTimeout(() => {
+        requestReviewIfFinished(session, id).catch(session.services.errorReporter.reportError);
+      }, REVIEW_DELAY_MS);
+    },
+    [id, title, enqueue, session],
+  );
+}
+
+/** Returns a function that marks every regular episode of `show` that has aired. */
+export function useMarkAiredEpisodes(show: ItemDetails): () => void {
+  const { clock } = useSession().services;
+  const markEpisodes = useMarkEpisodes(show);
+  return () => {
+    const time = getLocalTime(clock.getNow());
+    const regularEpisodes = show.episodes.filter(isRegularEpisode);
+    markEpisodes(
+      regularEpisodes.filter((episode) => !episode.isDone && hasAired(episode, time)),
+      true,
+    );
+  };
+}

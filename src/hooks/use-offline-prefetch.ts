@@ -1,0 +1,33 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { prefetchOfflineData } from '@/lib/offline/prefetch';
+
+import { useIsOnline } from './use-is-online';
+import { useFollowMutations } from './use-mutation-queue';
+import { useSession } from './use-session';
+
+/** Refreshes the offline data at launch, on foreground, on reconnect and once follows have synced. */
+export function useOfflinePrefetch(): void {
+  const session = useSession();
+  const isOnline = useIsOnline();
+  const hasQueuedFollows = useFollowMutations().length > 0;
+
+  useEffect(() => {
+    if (!isOnline || hasQueuedFollows) return undefined;
+    const controller = new AbortController();
+
+    function startPrefetch(): void {
+      // The query client reports unexpected errors, and the next trigger tries again.
+      if (focusManager.isFocused())
+        prefetchOfflineData(session, controller.signal).catch(() => undefined);
+    }
+
+    startPrefetch();
+    const unsubscribe = focusManager.subscribe(startPrefetch);
+    return () => {
+      controller.abort();
+      unsubscribe();
+    };
+  }, [session, isOnline, hasQueuedFollows]);
+}

@@ -1,0 +1,81 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { z } from 'zod';
+
+import type { ItemDetails, MyListItemEntry } from '@/lib/api/generated';
+import { CATEGORIES } from '@/lib/format/categories';
+
+import { applyFollowsToList } from './list-overlay';
+import type { Mutation } from './mutations';
+import { getCachedListPages, ITEM_QUERY_ROOT } from './queries';
+
+const itemPreviewSchema = z.object({
+  category: z.enum(CATEGORIES),
+  title: z.string(),
+  coverUrl: z.string().nullable(),
+});
+
+export type ItemPreview = z.output<typeof itemPreviewSchema>;
+
+function findPreview(value: unknown, itemId: string): ItemPreview | undefined {
+  if (typeof value !== 'object' || value === null) return undefined;
+  const isMatch =
+    ('id' in value && value.id === itemId) || ('itemId' in value && value.itemId === itemId);
+  let preview = isMatch ? itemPreviewSchema.safeParse(value).data : undefined;
+  for (const field of Object.values(value)) preview ??= findPreview(field, itemId);
+  return preview;
+}
+
+/** Finds the title and cover of `itemId` in whichever cached list has a row for it. */
+export function findCachedPreview(
+  queryClient: QueryClient,
+  itemId: string,
+): ItemPreview | undefined {
+  const lists = queryClient.getQueriesData({
+    predicate: ({ queryKey }) => queryKey[0] !== ITEM_QUERY_ROOT,
+  });
+  return findPreview(lists, itemId);
+}
+
+function createPartialDetails({
+  item,
+  progress,
+  isMuted,
+  isPrivate,
+}: MyListItemEntry): ItemDetails {
+  return {
+    ...item,
+    progress,
+    isMuted,
+    isPrivate,
+    releases: [item.latestRelease, item.nextRelease].filter((release) => release !== null),
+    hasDetails: false,
+    genre: null,
+    runtimeMinutes: null,
+    synopsis: null,
+    provider: '',
+    sourceUrl: null,
+    trailerUrl: null,
+    onSaleAt: null,
+    creators: [],
+    links: [],
+    episodes: [],
+  };
+}
+
+/** Builds details from the item's My List row, which is enough to act on it without a network. */
+export function findPartialDetails(
+  queryClient: QueryClient,
+  itemId: string,
+  targetMutations: Mutation[],
+): ItemDetails | undefined {
+  const follows = targetMutations.filter(
+    (mutation) => mutation.kind === 'follow' && mutation.isFollowed,
+  );
+  const entry = CATEGORIES.flatMap((category) =>
+    applyFollowsToList(getCachedListPages(queryClient, category), category, follows),
+  )
+    .flatMap((page) => page.entries)
+    .filter((other) => other.targetType === 'item')
+    .find(({ item }) => item.id === itemId);
+  return entry && createPartialDetails(entry);
+}
