@@ -10,13 +10,18 @@ import { jobs } from '../src/jobs/index.js';
 import { createJobRunner } from '../src/jobs/job-runner.js';
 import { createLogger } from '../src/logger.js';
 import { createSmtpTransport } from '../src/mail/transport.js';
+import { createCatalogProviders } from '../src/providers/create-catalog-providers.js';
 import { startServer } from '../src/serve.js';
+import { createAccountRoutes } from './account-routes.js';
 import { AdjustableClock } from './adjustable-clock.js';
+import { createCatalogRoutes } from './catalog/catalog-routes.js';
+import { createFakeCatalogProvider } from './catalog/fake-catalog-provider.js';
 import { createClockRoutes } from './clock-routes.js';
 import { startMailInbox } from './mail-inbox.js';
 import { createMailRoutes } from './mail-routes.js';
 import { createPushRoutes } from './push-routes.js';
 import { RecordingPushGateway } from './recording-push-gateway.js';
+import { seedDatabase } from './seed/seed-database.js';
 import { getDevEnvironment } from './settings.js';
 
 const port = Number(process.env.PORT ?? 3000);
@@ -25,20 +30,29 @@ const environment = getDevEnvironment(port, inbox.smtpUrl);
 const config = readConfig(environment);
 const clock = new AdjustableClock();
 const pushGateway = new RecordingPushGateway();
+const database = await openDatabase(config.databasePath);
+const fakeProvider = environment.CATALOG_PROVIDERS
+  ? null
+  : await createFakeCatalogProvider({ config, database, clock });
 const context: AppContext = {
   config,
   clock,
   pushGateway,
   logger: createLogger(config.logLevel),
   mailTransport: createSmtpTransport(config),
-  catalogProviders: [],
-  database: await openDatabase(config.databasePath),
+  catalogProviders: fakeProvider
+    ? [fakeProvider]
+    : createCatalogProviders(environment, { config, clock }),
+  database,
 };
+await seedDatabase(context, fakeProvider);
 const jobRunner = createJobRunner(context, jobs);
 
 // The browser preview has its own origin, which only the dev entry allows.
 const app = express().use(cors());
 app.use('/dev', express.json());
+app.use('/dev', createAccountRoutes(context));
+if (fakeProvider) app.use('/dev', createCatalogRoutes(context, fakeProvider, jobRunner));
 app.use('/dev', createClockRoutes(clock, jobRunner));
 app.use('/dev', createMailRoutes(inbox));
 app.use('/dev', createPushRoutes(pushGateway));

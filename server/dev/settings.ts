@@ -15,7 +15,8 @@ function getLanAddress(): string {
 /** Returns `process.env` over defaults that need no key, network or `.env` file. */
 export function getDevEnvironment(port: number, smtpUrl: string): Environment {
   // Sample dates are relative to the day of seeding, so each day has its own database.
-  const fileName = `dev-${formatInstant(Date.now()).slice(0, 10)}.sqlite`;
+  const catalogName = process.env.CATALOG_PROVIDERS ? 'providers' : 'samples';
+  const fileName = `dev-${catalogName}-${formatInstant(Date.now()).slice(0, 10)}.sqlite`;
   return {
     DATABASE_PATH: path.join(import.meta.dirname, '..', 'data', fileName),
     PUBLIC_URL: `http://${getLanAddress()}:${port}`,

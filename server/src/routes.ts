@@ -9,10 +9,12 @@ import { inviteRoutes } from './modules/invites/routes.js';
 import { itemRoutes } from './modules/items/routes.js';
 import { moderationRoutes } from './modules/moderation/routes.js';
 import { myListRoutes } from './modules/my-list/routes.js';
+import { popularItemRoutes } from './modules/popular-items/routes.js';
 import { progressRoutes } from './modules/progress/routes.js';
 import { recommendationRoutes } from './modules/recommendations/routes.js';
 import { shareLinkRoutes } from './modules/share-links/routes.js';
 import { suggestionRoutes } from './modules/suggestions/routes.js';
+import { searchRoutes } from './modules/search/routes.js';
 import { userRoutes } from './modules/users/routes.js';
 
 export const routes: Route[] = [
@@ -26,9 +28,11 @@ export const routes: Route[] = [
   ...itemRoutes,
   ...moderationRoutes,
   ...myListRoutes,
+  ...popularItemRoutes,
   ...progressRoutes,
   ...recommendationRoutes,
   ...shareLinkRoutes,
   ...suggestionRoutes,
+  ...searchRoutes,
   ...userRoutes,
 ];

@@ -4,14 +4,16 @@ import type { FollowMutation, FollowTarget } from '../modules/follows/schemas.js
 import { writeFollow } from '../modules/follows/service.js';
 import { resetNextAlertAt } from '../modules/users/service.js';
 import { applyMutation } from './apply-mutation.js';
+import { ensureDetails } from './refresh-target.js';
 
 export async function setFollow(
   context: AppContext,
   userId: string,
-  target: FollowTarget,
+  requestedTarget: FollowTarget,
   mutation: FollowMutation,
 ): Promise<void> {
   const { isFollowed } = mutation;
+  const target = isFollowed ? await ensureDetails(context, requestedTarget) : requestedTarget;
   await applyMutation(context, userId, mutation, async (updatedAt) => {
     const hasChanged = await writeFollow(context, { userId, target, isFollowed, updatedAt });
     if (!hasChanged) return;

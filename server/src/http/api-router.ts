@@ -1,6 +1,7 @@
 import express, { Router } from 'express';
 
 import type { AppContext } from '../context.js';
+import { resolveMergedId } from '../modules/catalog/queries.js';
 import { HttpError } from './errors.js';
 import type { Route } from './route.js';
 
@@ -10,6 +11,11 @@ const MAX_BODY_SIZE = '1mb';
 export function createApiRouter(context: AppContext, routes: Route[]): Router {
   const router = Router();
   router.use(express.json({ limit: MAX_BODY_SIZE }));
+  // A device can still hold the id of an item or creator that has since been merged into another.
+  router.param('id', async (request, _response, next, id: string) => {
+    request.params.id = await resolveMergedId(context.database, id);
+    next();
+  });
   for (const route of routes) {
     const expressPath = route.path.replaceAll(/\{(\w+)\}/g, ':$1');
     router[route.method](expressPath, (request, response) =>

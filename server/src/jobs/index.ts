@@ -1,7 +1,13 @@
 import { alertJobs } from './alert-jobs.js';
 import type { Job } from './job-runner.js';
 import { pruneExpiredRowsJob } from './prune-expired-rows.js';
+import { refreshCatalogJob } from './refresh-catalog.js';
 import { sendOutboxMailJob } from './send-outbox-mail.js';
 
 /** In dependency order, so that one pass of `runAllJobs` carries a change through to its alert. */
-export const jobs: Job[] = [...alertJobs, sendOutboxMailJob, pruneExpiredRowsJob];
+export const jobs: Job[] = [
+  refreshCatalogJob,
+  ...alertJobs,
+  sendOutboxMailJob,
+  pruneExpiredRowsJob,
+];

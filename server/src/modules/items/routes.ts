@@ -1,3 +1,4 @@
+import { ensureDetails } from '../../commands/refresh-target.js';
 import { defineRoute, type Route } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { getItemDetails } from './details-queries.js';
@@ -11,6 +12,9 @@ export const itemRoutes: Route[] = [
     path: '/items/{id}',
     params: idParamsSchema,
     response: itemDetailsSchema,
-    handle: ({ context, viewer, params }) => getItemDetails(context.database, viewer, params.id),
+    handle: async ({ context, viewer, params }) => {
+      const { id } = await ensureDetails(context, { targetType: 'item', id: params.id });
+      return getItemDetails(context.database, viewer, id);
+    },
   }),
 ];
