@@ -2,8 +2,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { AccountScreen } from '@/screens/account/account-screen';
+import { MyListScreen } from '@/screens/my-list/my-list-screen';
 import { RegionScreen } from '@/screens/settings/region-screen';
 import { SettingsScreen } from '@/screens/settings/settings-screen';
+import { TitleScreen } from '@/screens/title/title-screen';
 
 import { TabNavigator } from './tab-navigator';
 import type { RootStackParamList } from './types';
@@ -15,6 +17,8 @@ export function RootNavigator(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="Item" component={TitleScreen} />
+      <Stack.Screen name="MyList" component={MyListScreen} />
       <Stack.Screen name="Region" component={RegionScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
     </Stack.Navigator>

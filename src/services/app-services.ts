@@ -7,6 +7,7 @@ import type { DeviceLocale } from './device-locale';
 import type { ErrorReporter } from './error-reporter';
 import type { IncomingLinks } from './incoming-links';
 import type { KeyValueStorage } from './key-value-storage';
+import type { StoreReview } from './store-review';
 import type { TokenStore } from './token-store';
 
 /** Everything that the app needs from outside itself. Each entry point hands in its own. */
@@ -22,5 +23,6 @@ export interface AppServices {
   httpAdapter: AxiosAdapter;
   incomingLinks: IncomingLinks;
   storage: KeyValueStorage;
+  storeReview: StoreReview;
   tokenStore: TokenStore;
 }

@@ -11,6 +11,7 @@ import type { Settings } from './settings';
 import { systemClock } from './system-clock';
 import { systemLinks } from './system-links';
 import { systemLocale } from './system-locale';
+import { systemStoreReview } from './system-store-review';
 
 export function createDeviceServices({ serverUrl, sentryDsn }: Settings): AppServices {
   return {
@@ -24,6 +25,7 @@ export function createDeviceServices({ serverUrl, sentryDsn }: Settings): AppSer
     httpAdapter: getAdapter('xhr'),
     incomingLinks: systemLinks,
     storage: AsyncStorage,
+    storeReview: systemStoreReview,
     tokenStore: secureTokenStore,
   };
 }
