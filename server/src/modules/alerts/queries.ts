@@ -10,6 +10,7 @@ import { compareBySendAt } from './plan.js';
 import type { TimeWindow } from './rule.js';
 import { getRepeatKey } from './rules/watch-prompt.js';
 import type { DeviceAlert, WatchPrompt } from './schemas.js';
+import { getJobTiming } from './timing.js';
 import { selectValidJobs } from './validation.js';
 
 const UPCOMING_PERIOD_MS = 30 * DAY_MS;
@@ -40,7 +41,9 @@ async function listUserAlerts(
   );
 
   const jobKeys = new Set(jobs.map((job) => job.dedupeKey));
-  const unexpiredJobs = jobs.filter((job) => job.expiresAt > window.startsAt);
+  const unexpiredJobs = jobs
+    .map((job) => ({ ...job, ...getJobTiming(job) }))
+    .filter((job) => job.expiresAt > window.startsAt);
   return [
     ...(await selectValidJobs(database, unexpiredJobs, now)),
     ...plannedAlerts.filter((alert) => !jobKeys.has(alert.dedupeKey)),

@@ -1,5 +1,6 @@
 import type { AppContext } from '../../context.js';
 import { groupBy } from '../../lib/collections.js';
+import { compareText } from '../../lib/text.js';
 import { MAILING_LISTS } from '../../mail/mailing-lists.js';
 import type { OutboxMail } from '../../mail/outbox.js';
 import type { MailRow } from '../../mail/render-mail.js';
@@ -29,9 +30,9 @@ export async function createReleaseMails(
   { database, config }: AppContext,
   jobs: AlertJob[],
 ): Promise<OutboxMail[]> {
-  const releaseJobs = jobs.filter(
-    (job) => job.kind === 'release' && MAILING_LISTS.release.isSubscribed(job.user),
-  );
+  const releaseJobs = jobs
+    .filter((job) => job.kind === 'release' && MAILING_LISTS.release.isSubscribed(job.user))
+    .sort((left, right) => compareText(left.title, right.title));
   const itemIds = new Set(releaseJobs.flatMap((job) => job.itemId ?? []));
   const labels = await listItemLabels(database, [...itemIds]);
   const labelsById = new Map(labels.map((label) => [label.id, label]));

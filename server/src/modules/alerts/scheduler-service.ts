@@ -9,7 +9,7 @@ import { listAlertJobs } from './job-queries.js';
 import { deleteAlertJobs, enqueueAlerts } from './job-service.js';
 import { listPlannedAlerts } from './plan-queries.js';
 import type { AlertJob } from './rule.js';
-import { getAlertTiming } from './timing.js';
+import { getJobTiming } from './timing.js';
 
 const USER_BATCH_SIZE = 200;
 /** `nextAlertAt` is never further ahead, so a later value means that the clock moved backwards. */
@@ -30,16 +30,13 @@ function listDueUsers(database: Database, now: number): Promise<User[]> {
   );
 }
 
-/** Moves event-caused jobs to their user's current time zone and hour. */
 async function updateJobTimings(database: Database, jobs: AlertJob[]): Promise<void> {
-  const timings = jobs.flatMap(({ id, origin, state, user, kind, localDate }) =>
-    origin === 'event' && state === 'queued' && localDate !== null
-      ? { id, ...getAlertTiming(user, kind, localDate) }
-      : [],
-  );
+  const timings = jobs
+    .filter((job) => job.origin === 'event' && job.state === 'queued')
+    .map((job) => ({ id: job.id, ...getJobTiming(job) }));
   await database.executeStatement(
     `UPDATE alert_jobs SET send_at = value ->> 'sendAt', next_attempt_at = value ->> 'sendAt',
-       expires_at = max(expires_at, value ->> 'expiresAt'), local_hour = value ->> 'localHour'
+       expires_at = value ->> 'expiresAt', local_hour = value ->> 'localHour'
      FROM json_each($timings) WHERE alert_jobs.id = value ->> 'id'`,
     { timings },
   );

@@ -2,6 +2,7 @@ import type { User } from '../../database/models/accounts.js';
 import type { AlertKind, AlertTiming } from '../../lib/alert.js';
 import { addDays, getLocalDateTime, getZonedInstant, HOUR_MS } from '../../lib/time.js';
 import { getAlertHoursByKind } from '../users/policy.js';
+import type { AlertJob } from './rule.js';
 
 const CUTOFF_HOUR = 21;
 const MAX_CACHE_SIZE = 10_000;
@@ -32,4 +33,14 @@ export function getNextAlertTiming(user: User, kind: AlertKind, instant: number)
   const timing = getAlertTiming(user, kind, date);
   // An event during the chosen hour is sent at once instead of a day later.
   return instant < timing.sendAt + HOUR_MS ? timing : getAlertTiming(user, kind, addDays(date, 1));
+}
+
+/** Returns the timing of `job`, moved to its user's current time zone and hour while it is queued. */
+export function getJobTiming(job: AlertJob): AlertTiming {
+  const { sendAt, expiresAt, localDate, localHour } = job;
+  if (job.state !== 'queued' || localDate === null)
+    return { sendAt, expiresAt, localDate, localHour };
+
+  const timing = getAlertTiming(job.user, job.kind, localDate);
+  return { ...timing, expiresAt: Math.max(expiresAt, timing.expiresAt) };
 }

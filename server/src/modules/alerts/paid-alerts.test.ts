@@ -1,0 +1,124 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  addDeviceUser,
+  collectPushesAt,
+  countPushesAround,
+  createDeviceUser,
+  getPushes,
+} from '../../../test/alerts.js';
+import { createFollowedItem, followTarget, insertRows } from '../../../test/factories.js';
+
+const CHANGE_INSTANT = '2027-02-11T12:00:00Z';
+const NEXT_MORNING = '2027-02-12T08:00:00Z';
+const DELAY = {
+  kind: 'date_moved',
+  isDelay: true,
+  releaseType: 'game',
+  previousDate: '2027-02-12',
+  date: '2027-03-19',
+  datePrecision: 'day',
+};
+
+async function createGameFollower(attributes = {}) {
+  const user = await createDeviceUser({ plan: 'paid', ...attributes });
+  return { ...user, game: await createFollowedItem(user, { category: 'game' }) };
+}
+
+async function recordChange(user, fields) {
+  const change = { itemId: user.game.id, createdAt: Date.parse(CHANGE_INSTANT), ...fields };
+  await insertRows(user.server, 'CatalogChange', [change]);
+  await user.server.runJobsAt(CHANGE_INSTANT);
+}
+
+describe('delays', () => {
+  it('alerts a paid follower and not a free one', async () => {
+    const user = await createGameFollower();
+    const freeUser = await addDeviceUser(user.server);
+    await followTarget(freeUser, user.game);
+    await recordChange(user, DELAY);
+
+    await user.server.runJobsAt(NEXT_MORNING);
+
+    expect(getPushes(user)).toMatchObject([{ kind: 'delay', body: 'Delayed to 19 Mar 2027' }]);
+    expect(getPushes(freeUser)).toEqual([]);
+  });
+
+  it('alerts at the hour of its kind', async () => {
+    const user = await createGameFollower({ alertHoursByKind: { delay: 18 } });
+    await recordChange(user, DELAY);
+
+    expect(await countPushesAround(user, '2027-02-11T18:00:00Z')).toEqual([0, 1, 0]);
+  });
+
+  it.each([
+    ['added precision', { ...DELAY, kind: 'date_set', isDelay: false }],
+    ['a delay in another region', { ...DELAY, regions: ['US'] }],
+  ])('does not alert for %s', async (_name, change) => {
+    const user = await createGameFollower();
+    await recordChange(user, change);
+
+    expect(await collectPushesAt(user, NEXT_MORNING)).toEqual([]);
+  });
+
+  it('does not alert when the date moves back before the alert hour', async () => {
+    const user = await createGameFollower();
+    await recordChange(user, DELAY);
+    await recordChange(user, { ...DELAY, isDelay: false, date: DELAY.previousDate });
+
+    expect(await collectPushesAt(user, NEXT_MORNING)).toEqual([]);
+  });
+
+  it('alerts once with the latest state after two delays', async () => {
+    const user = await createGameFollower();
+    await recordChange(user, DELAY);
+    await recordChange(user, { ...DELAY, date: null, datePrecision: null });
+
+    expect(await collectPushesAt(user, NEXT_MORNING)).toMatchObject([
+      { body: 'Delayed, with no new date yet' },
+    ]);
+  });
+
+  it('does not alert when the kind is switched off before the alert hour', async () => {
+    const user = await createGameFollower();
+    await recordChange(user, DELAY);
+    await user.api.patch('/me').send({ alertKinds: ['release'] });
+
+    expect(await collectPushesAt(user, NEXT_MORNING)).toEqual([]);
+  });
+});
+
+it('alerts once for two trailers found together', async () => {
+  const user = await createGameFollower();
+  await recordChange(user, { kind: 'trailer' });
+  await recordChange(user, { kind: 'trailer' });
+
+  expect(await collectPushesAt(user, NEXT_MORNING)).toMatchObject([{ kind: 'trailer' }]);
+});
+
+describe('tickets', () => {
+  async function createEventFollower(attributes) {
+    const user = await createDeviceUser({ plan: 'paid', ...attributes });
+    await createFollowedItem(user, {
+      category: 'event',
+      releases: [{ type: 'event', date: '2027-06-01' }],
+      onSaleAt: Date.parse('2027-02-12T10:00:00Z'),
+    });
+    return user;
+  }
+
+  it.each([
+    [7, '2027-02-12T07:00:00Z'],
+    [18, '2027-02-12T09:00:00Z'],
+  ])('with hour %i alerts at %s for a sale at 10:00', async (tickets, expectedInstant) => {
+    const user = await createEventFollower({ alertHoursByKind: { tickets } });
+
+    expect(await countPushesAround(user, expectedInstant)).toEqual([0, 1, 0]);
+  });
+
+  it('does not alert a free user', async () => {
+    const user = await createEventFollower({ plan: 'free' });
+
+    expect(await collectPushesAt(user, NEXT_MORNING)).toEqual([]);
+  });
+});
