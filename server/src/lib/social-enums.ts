@@ -9,3 +9,7 @@ export const REPORT_REASONS = [
   'other',
 ] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
+
+/** A `watch` group shares marks on a show or movie. A `read` group has a book and shares none. */
+export const VIEWING_GROUP_KINDS = ['watch', 'read'] as const;
+export type ViewingGroupKind = (typeof VIEWING_GROUP_KINDS)[number];
