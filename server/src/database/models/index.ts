@@ -3,9 +3,14 @@ import type { Sequelize } from 'sequelize';
 import { defineAccountModels, type AccountModels } from './accounts.js';
 import { defineCatalogModels, type CatalogModels } from './catalog.js';
 import { defineFriendModels, type FriendModels } from './friends.js';
+import { defineHouseholdModels, type HouseholdModels } from './households.js';
 import { defineTrackingModels, type TrackingModels } from './tracking.js';
 
-export type Models = AccountModels & CatalogModels & FriendModels & TrackingModels;
+export type Models = AccountModels &
+  CatalogModels &
+  FriendModels &
+  HouseholdModels &
+  TrackingModels;
 
 /** Models map columns only; the migrations own constraints. Instants are epoch milliseconds. */
 export function defineModels(sequelize: Sequelize): Models {
@@ -13,6 +18,7 @@ export function defineModels(sequelize: Sequelize): Models {
     ...defineAccountModels(sequelize),
     ...defineCatalogModels(sequelize),
     ...defineFriendModels(sequelize),
+    ...defineHouseholdModels(sequelize),
     ...defineTrackingModels(sequelize),
   };
 }
