@@ -5,7 +5,7 @@ import type { PageView } from './page.js';
 import { getOriginatingPath } from './paths.js';
 import { createMessageView, type Message } from './views/message.js';
 
-function describeError(code: ErrorCode, originatingPath: string): Message {
+export function describeError(code: ErrorCode, originatingPath: string): Message {
   const retryLink = { label: 'Try again', href: originatingPath };
   const homeLink = { label: 'Go to Morrow', href: '/' };
 
@@ -45,6 +45,54 @@ function describeError(code: ErrorCode, originatingPath: string): Message {
         heading: 'Link no longer valid',
         text: 'This sign-in link has expired or was already used.',
         link: { label: 'Get a new link', href: '/sign-in' },
+      };
+    case 'invite_invalid':
+      return {
+        icon: 'link-break-bold',
+        heading: 'Invite no longer valid',
+        text: 'Ask your friend to send you a new one.',
+        link: homeLink,
+      };
+    case 'self_invite':
+      return {
+        icon: 'users-fill',
+        heading: 'This is your own invite',
+        text: 'Send the link to a friend so that they can accept it.',
+        link: homeLink,
+      };
+    case 'already_friends':
+      return {
+        icon: 'users-fill',
+        heading: 'You are already friends',
+        text: 'Find their list under Friends in the app.',
+        link: homeLink,
+      };
+    case 'friend_limit_reached':
+      return {
+        icon: 'users-fill',
+        heading: 'No room for another friend',
+        text: 'One of you has reached the limit. Remove a friend in the app, then try again.',
+        link: retryLink,
+      };
+    case 'search_unavailable':
+      return {
+        icon: 'cloud-slash-fill',
+        heading: 'Search unavailable',
+        text: 'The catalogues did not answer. Try again in a moment.',
+        link: retryLink,
+      };
+    case 'link_unsupported':
+      return {
+        icon: 'link-break-bold',
+        heading: 'Morrow cannot read that link',
+        text: 'Search for the title or the name instead.',
+      };
+    case 'paid_plan_required':
+      return {
+        icon: 'lock-simple-fill',
+        heading: 'This needs Morrow Plus',
+        text: 'Your account is on the free plan, so nothing was changed.',
+        link: { label: 'About Morrow Plus', href: '/plus' },
       };
     case 'episode_not_aired':
       return {

@@ -10,6 +10,7 @@ import type { AppContext } from '../context.js';
 import { createErrorHandler } from '../http/error-handler.js';
 import { HttpError } from '../http/errors.js';
 import { authenticateSession, type AuthenticatedSession } from '../modules/auth/session-service.js';
+import { createAppLinkRouter } from './app-links.js';
 import { createAssetRouter } from './assets.js';
 import { readCookie } from './cookies.js';
 import { createErrorView } from './error-view.js';
@@ -62,6 +63,7 @@ export function createWebsite(context: AppContext): (RequestHandler | ErrorReque
   return [
     createContentSecurityPolicy(context.config),
     createAssetRouter(),
+    createAppLinkRouter(context.config),
     createPageRouter(context),
     createErrorHandler(context.logger, (error, response, request) => {
       sendPageResult(context, response, createErrorView(error, request));

@@ -7,6 +7,7 @@ import { requireProfile, type Page, type PageInput, type PageView } from '../pag
 import { createPath } from '../paths.js';
 import { createPaging, offsetQuerySchema, PAGE_SIZE } from '../views/paging.js';
 import { createReleaseRow } from '../views/rows.js';
+import { listPopularSections } from './search.js';
 
 const OVERVIEW_SECTION_SIZE = 24;
 const SECTION_NAMES = ['recentReleases', 'upcomingReleases', 'laterReleases'] as const;
@@ -19,11 +20,13 @@ const SECTION_HEADINGS = {
 const briefQuerySchema = offsetQuerySchema.extend({ section: z.enum(SECTION_NAMES).optional() });
 
 /** Shows the start of every section or, with `section` in the query, one page of that section. */
-async function showBrief({ context, request, viewer }: PageInput): Promise<PageView> {
+async function showBrief(input: PageInput): Promise<PageView> {
+  const { context, request, viewer } = input;
   const query = briefQuerySchema.parse(request.query);
   const { section, offset } = query;
   const page = section ? { offset, limit: PAGE_SIZE } : { offset: 0, limit: OVERVIEW_SECTION_SIZE };
   const brief = await getBrief(context.database, viewer, page);
+  const hasFollows = brief.followCount > 0;
 
   const sections = (section ? [section] : SECTION_NAMES).map((name) => {
     const totalCount = brief.totalCounts[name];
@@ -45,8 +48,10 @@ async function showBrief({ context, request, viewer }: PageInput): Promise<PageV
     title: 'My Brief',
     data: {
       date: formatDate(brief.today, 'long', viewer.region),
-      hasFollows: brief.followCount > 0,
-      sections: sections.filter(({ rows }) => rows.length > 0),
+      hasFollows,
+      sections: hasFollows
+        ? sections.filter(({ rows }) => rows.length > 0)
+        : await listPopularSections(input, '/'),
       paging: section && createPaging('/', query, getNextOffset(page, brief.totalCounts[section])),
     },
   };

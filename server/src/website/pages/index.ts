@@ -1,20 +1,28 @@
 import type { Page } from '../page.js';
 import { briefPages } from './brief.js';
 import { informationPages } from './information.js';
+import { invitePages } from './invite.js';
 import { mutationPages } from './mutations.js';
 import { myListPages } from './my-list.js';
+import { searchPages } from './search.js';
 import { settingsPages } from './settings.js';
+import { sharedListPages } from './shared-list.js';
 import { signInPages } from './sign-in.js';
 import { titlePages } from './title.js';
+import { unsubscribePages } from './unsubscribe.js';
 import { welcomePages } from './welcome.js';
 
 export const pages: Page[] = [
   ...briefPages,
   ...informationPages,
+  ...invitePages,
   ...mutationPages,
   ...myListPages,
+  ...searchPages,
   ...settingsPages,
+  ...sharedListPages,
   ...signInPages,
   ...titlePages,
+  ...unsubscribePages,
   ...welcomePages,
 ];

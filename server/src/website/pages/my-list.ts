@@ -77,7 +77,7 @@ async function showMyList({ context, request, viewer }: PageInput): Promise<Page
       category,
       filter: query.filter,
       tabs: createCategoryTabs(PATHNAME, CATEGORIES, page.categoryCounts, category),
-      sections: createListSections(page.entries, (entry) =>
+      sections: createListSections(category, page.entries, (entry) =>
         entry.targetType === 'item'
           ? createFollowedItemRow(entry, query, viewer)
           : { ...createFollowedCreatorRow(entry, viewer), chips: createOptionChips(entry) },

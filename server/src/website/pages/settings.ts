@@ -17,7 +17,9 @@ import { createAlertKindRows, createHourOptions } from '../views/alert-settings.
 import { createProfileForm, profileDraftSchema, profileSchema } from '../views/profile-form.js';
 
 const savedQuerySchema = z.object({ saved: z.enum(['alert-times', 'profile']) });
-const choiceFormSchema = userUpdateSchema.pick({ theme: true, digest: true, familyChannel: true });
+const choiceFormSchema = userUpdateSchema
+  .pick({ theme: true, digest: true, familyChannel: true })
+  .extend({ isReleaseEmailEnabled: z.stringbool().optional() });
 const alertKindFormSchema = z.object({
   kind: z.enum(SWITCHABLE_ALERT_KINDS),
   isEnabled: z.stringbool(),

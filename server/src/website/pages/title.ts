@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { ensureDetails } from '../../commands/refresh-target.js';
+import { resolveMergedId } from '../../modules/catalog/queries.js';
+import { getItemFriends } from '../../modules/friends/queries.js';
 import { getItemDetails } from '../../modules/items/details-queries.js';
 import { getItem } from '../../modules/items/queries.js';
 import {
@@ -13,6 +16,7 @@ import { createAppUrl, createSignInPath, readPathId } from '../paths.js';
 import { createCategoryChip, createItemArtwork } from '../views/artwork.js';
 import { joinFacts } from '../views/dates.js';
 import { createEpisodeList } from '../views/episodes.js';
+import { describeFriendActivity } from '../views/people.js';
 import { createCreatorRow, createProgressChip } from '../views/rows.js';
 import { createDateRows, createTitleHero, LINK_HEADINGS } from '../views/title.js';
 
@@ -25,7 +29,11 @@ const episodeQuerySchema = z.object({
 });
 
 async function showTitle({ context, request, viewer }: PageInput): Promise<PageView> {
-  const item = await getItemDetails(context.database, viewer, readPathId(request));
+  const { id } = await ensureDetails(context, { targetType: 'item', id: readPathId(request) });
+  const [item, friends] = await Promise.all([
+    getItemDetails(context.database, viewer, id),
+    getItemFriends(context.database, viewer.userId, id),
+  ]);
   const episodeList = createEpisodeList(item, episodeQuerySchema.parse(request.query), viewer);
   return {
     template: 'title',
@@ -35,6 +43,7 @@ async function showTitle({ context, request, viewer }: PageInput): Promise<PageV
       episodeList,
       hero: createTitleHero(item, viewer),
       progressLabel: createProgressChip(item.category, item.progress)?.label,
+      friendActivity: describeFriendActivity(friends),
       dateRows: createDateRows(item, viewer),
       creatorRows: item.creators.map(createCreatorRow),
       linkHeading: LINK_HEADINGS[item.category],
@@ -44,7 +53,8 @@ async function showTitle({ context, request, viewer }: PageInput): Promise<PageV
 }
 
 async function showTitlePreview({ context, request }: PublicPageInput): Promise<PageView> {
-  const item = await getItem(context.database, readPathId(request));
+  const { database } = context;
+  const item = await getItem(database, await resolveMergedId(database, readPathId(request)));
   const path = `/titles/${item.id}`;
   return {
     template: 'title-preview',

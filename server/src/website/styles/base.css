@@ -1,4 +1,5 @@
 :root {
+  color-scheme: dark;
   --background: #06151e;
   --surface: #0d222e;
   --surface-raised: #15303f;
@@ -16,6 +17,7 @@
 }
 
 :root[data-theme='light'] {
+  color-scheme: light;
   --background: #f2f6f8;
   --surface: #ffffff;
   --surface-raised: #e1ecf1;
@@ -139,6 +141,10 @@ summary {
 }
 .footnote {
   margin-top: 12px;
+}
+.footnote.centered {
+  margin-top: 20px;
+  text-align: center;
 }
 .truncated {
   overflow: hidden;

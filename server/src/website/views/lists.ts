@@ -23,16 +23,25 @@ const GROUP_HEADINGS: Record<ListGroup, string> = {
   out_now: 'Out Now',
   upcoming: 'Upcoming',
   undated: 'Date TBA',
-  creators: 'Nothing Announced',
+  creators: 'Artists',
   released: 'Released',
 };
 
+const CREATOR_HEADINGS: Partial<Record<Category, string>> = {
+  book: 'Authors',
+  event: 'Performers',
+};
+
+const listFormat = new Intl.ListFormat('en-GB');
+
 export function createListSections<Entry extends { group: ListGroup }>(
+  category: Category | null,
   entries: Entry[],
   createRow: (entry: Entry) => Row,
 ): RowSection[] {
+  const creatorHeading = category && CREATOR_HEADINGS[category];
   return [...groupBy(entries, (entry) => entry.group)].map(([group, groupEntries]) => ({
-    heading: GROUP_HEADINGS[group],
+    heading: group === 'creators' && creatorHeading ? creatorHeading : GROUP_HEADINGS[group],
     rows: groupEntries.map(createRow),
   }));
 }
@@ -62,4 +71,9 @@ export function createFollowedCreatorRow(
   if (!nextItem) return { ...createCreatorRow(creator), note: 'Nothing announced' };
   const { note, daysUntil } = createItemRow(nextItem, viewer);
   return { ...createCreatorRow(creator), note: joinFacts([nextItem.title, note]), daysUntil };
+}
+
+/** "Books, TV and Movies" */
+export function formatCategories(categories: Category[]): string {
+  return listFormat.format(categories.map((category) => CATEGORY_PLURAL_LABELS[category]));
 }

@@ -1,0 +1,79 @@
+import { z } from 'zod';
+
+import { redeemInvite } from '../../commands/redeem-invite.js';
+import { updateFriendSettings } from '../../commands/update-friend-settings.js';
+import { HttpError } from '../../http/errors.js';
+import { getFriend } from '../../modules/friends/queries.js';
+import { categorySetSchema } from '../../modules/friends/schemas.js';
+import { findInvitePreview, getInvitePreview } from '../../modules/invites/queries.js';
+import { CATEGORY_PLURAL_LABELS } from '../../modules/releases/labels.js';
+import {
+  requireProfile,
+  type Page,
+  type PageInput,
+  type PageResult,
+  type PageView,
+  type PublicPageInput,
+} from '../page.js';
+import { createAppUrl, createPath, createSignInPath, readPathId, readToken } from '../paths.js';
+import { CATEGORY_ICONS } from '../views/artwork.js';
+import { formatCategories } from '../views/lists.js';
+
+const sharingFormSchema = z.object({
+  // A form posts one checked box as a string and several as an array.
+  categories: z.preprocess((value) => [value].flat(), categorySetSchema).default([]),
+  isFinishedIncluded: z.stringbool().default(false),
+});
+
+async function showInvite({ context, request, session }: PublicPageInput): Promise<PageView> {
+  const token = readToken(request.query);
+  const invite = session
+    ? await getInvitePreview(context, session.user.id, token)
+    : await findInvitePreview(context, token);
+  if (!invite) throw new HttpError('invite_invalid', 'token is not that of a pending invite');
+
+  const invitePath = createPath('/invite', { token });
+  return {
+    template: 'invite',
+    title: 'Invite',
+    data: {
+      token,
+      invitePath,
+      inviterName: invite.inviter.displayName,
+      sharedCategories: formatCategories(invite.categories),
+      appUrl: createAppUrl(invitePath),
+      signInPath: createSignInPath(invitePath),
+    },
+  };
+}
+
+async function acceptInvite({ context, request, user }: PageInput): Promise<PageResult> {
+  const friend = await redeemInvite(context, user.id, readToken(request.body));
+  return { redirectTo: `/friends/${friend.id}/sharing` };
+}
+
+async function showSharing({ context, request, user }: PageInput): Promise<PageView> {
+  const friend = await getFriend(context.database, user.id, readPathId(request));
+  return {
+    template: 'sharing',
+    title: 'Choose what to share',
+    data: { friend, categoryLabels: CATEGORY_PLURAL_LABELS, categoryIcons: CATEGORY_ICONS },
+  };
+}
+
+async function saveSharing({ context, request, user }: PageInput): Promise<PageResult> {
+  await updateFriendSettings(
+    context,
+    user.id,
+    readPathId(request),
+    sharingFormSchema.parse(request.body),
+  );
+  return { redirectTo: '/' };
+}
+
+export const invitePages: Page[] = [
+  { method: 'get', path: '/invite', handle: showInvite },
+  { method: 'post', path: '/invite', handle: requireProfile(acceptInvite) },
+  { method: 'get', path: '/friends/:id/sharing', handle: requireProfile(showSharing) },
+  { method: 'post', path: '/friends/:id/sharing', handle: requireProfile(saveSharing) },
+];

@@ -1,0 +1,97 @@
+import { searchCatalog } from '../../commands/search-catalog.js';
+import { HttpError } from '../../http/errors.js';
+import { CATEGORIES } from '../../lib/catalog-enums.js';
+import { listPopularItems } from '../../modules/popular-items/queries.js';
+import { CATEGORY_PLURAL_LABELS } from '../../modules/releases/labels.js';
+import { searchQuerySchema, type SearchQuery } from '../../modules/search/schemas.js';
+import { getCurrentUser } from '../../modules/users/queries.js';
+import { describeError } from '../error-view.js';
+import { requireProfile, type Page, type PageInput, type PageView } from '../page.js';
+import { createPath } from '../paths.js';
+import { formatCategories, type Tab } from '../views/lists.js';
+import type { Message } from '../views/message.js';
+import type { RowSection } from '../views/rows.js';
+import { createSearchResultRow } from '../views/search.js';
+
+const PATHNAME = '/search';
+const POPULAR_ITEM_COUNT = 12;
+
+interface SearchContent {
+  sections: RowSection[];
+  message?: Message;
+  unavailableCategories?: string;
+}
+
+function createSearchPath({ query, category }: SearchQuery): string {
+  return createPath(PATHNAME, { query, category });
+}
+
+function createTabs(search: SearchQuery): Tab[] {
+  return [undefined, ...CATEGORIES].map((category) => ({
+    label: category ? CATEGORY_PLURAL_LABELS[category] : 'All',
+    href: createSearchPath({ ...search, category }),
+    isCurrent: category === search.category,
+  }));
+}
+
+export async function listPopularSections(
+  { context, viewer }: PageInput,
+  pagePath: string,
+): Promise<RowSection[]> {
+  const items = await listPopularItems(context.database, viewer, POPULAR_ITEM_COUNT);
+  const rows = items.map((item) =>
+    createSearchResultRow({ ...item, targetType: 'item' }, pagePath, viewer),
+  );
+  return rows.length > 0 ? [{ heading: 'Coming soon', rows }] : [];
+}
+
+async function getResultContent(
+  { context, user, viewer }: PageInput,
+  search: SearchQuery,
+): Promise<SearchContent> {
+  const { results, unavailableCategories } = await searchCatalog(context, user, search);
+  const rows = results.map((result) =>
+    createSearchResultRow(result, createSearchPath(search), viewer),
+  );
+  const content = { unavailableCategories: formatCategories(unavailableCategories) };
+  if (rows.length > 0) return { ...content, sections: [{ heading: 'Results', rows }] };
+
+  const text = 'Check the spelling, or paste a link to the title.';
+  return {
+    ...content,
+    sections: [],
+    message: { icon: 'magnifying-glass-bold', heading: 'No results', text },
+  };
+}
+
+/** A failed search is described below the search field, which keeps the typed query. */
+async function getContent(input: PageInput, search: SearchQuery): Promise<SearchContent> {
+  if (search.query === '') return { sections: await listPopularSections(input, PATHNAME) };
+  try {
+    return await getResultContent(input, search);
+  } catch (error) {
+    if (!(error instanceof HttpError)) throw error;
+    return { sections: [], message: describeError(error.code, createSearchPath(search)) };
+  }
+}
+
+async function showSearch(input: PageInput): Promise<PageView> {
+  const search = searchQuerySchema.parse({ query: '', ...input.request.query });
+  const { followCount, followLimit } = await getCurrentUser(input.context.database, input.user);
+  return {
+    template: 'search',
+    title: 'Search',
+    data: {
+      ...(await getContent(input, search)),
+      query: search.query,
+      searchPath: createSearchPath(search),
+      tabs: createTabs(search),
+      followCount,
+      followLimit,
+    },
+  };
+}
+
+export const searchPages: Page[] = [
+  { method: 'get', path: PATHNAME, handle: requireProfile(showSearch) },
+];

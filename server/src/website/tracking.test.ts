@@ -1,0 +1,179 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  buildWeeklyEpisodes,
+  createFollowedItem,
+  createItem,
+  markEpisodes,
+} from '../../test/factories.js';
+import { createWebUser, pressButton, startWebsite } from '../../test/web-client.js';
+
+/** Three of the show's five episodes have aired. */
+async function createShowFollower() {
+  const user = await createWebUser(await startWebsite());
+  const episodes = buildWeeklyEpisodes('2027-01-15', 5);
+  const show = await createFollowedItem(user, { category: 'tv', title: 'Night Desk', episodes });
+  const getProgress = async () => (await user.api.get(`/items/${show.id}`)).body.progress;
+  return { user, web: user.web, show, getProgress };
+}
+
+function followBooks(user, bookCount) {
+  return Promise.all(
+    Array.from({ length: bookCount }, (_, index) =>
+      createFollowedItem(user, { title: `Book ${100 + index}`, date: '2027-02-12' }),
+    ),
+  );
+}
+
+describe('My Brief', () => {
+  it('invites a new user to follow something', async () => {
+    const { web } = await createWebUser(await startWebsite());
+
+    expect((await web.get('/')).text).toContain('Follow your first release');
+  });
+
+  it('lists releases under their sections', async () => {
+    const user = await createWebUser(await startWebsite());
+    await createFollowedItem(user, { title: 'Glass City', date: '2027-Q3' });
+    await createFollowedItem(user, { title: 'Whiteout', date: '2027-02-12' });
+    await createFollowedItem(user, { title: 'Room 614', date: '2027-02-01' });
+
+    const page = await user.web.get('/');
+
+    expect(page.text).toMatch(
+      /Out Now.*Room 614.*Today.*Coming Up.*Whiteout.*Fri 12 Feb.*Later.*Glass City.*Q3 2027/s,
+    );
+  });
+
+  it('pages a long section', async () => {
+    const user = await createWebUser(await startWebsite(), { plan: 'paid' });
+    await followBooks(user, 49);
+
+    expect((await user.web.get('/')).text).toContain('See all 49');
+    const firstPage = await user.web.get('/?section=upcomingReleases');
+    const nextPath = firstPage.text.match(/rel="next" href="([^"]+)"/)[1].replace('&amp;', '&');
+    expect((await user.web.get(nextPath)).text.match(/Book \d+/g)).toEqual(['Book 148']);
+  });
+});
+
+describe('My List', () => {
+  it('opens on the first category with a follow', async () => {
+    const user = await createWebUser(await startWebsite());
+    await createFollowedItem(user);
+
+    await user.web.get('/my-list').expect('Location', '/my-list?category=book');
+  });
+
+  it('marks the next episode and returns to its row', async () => {
+    const { web, show, getProgress } = await createShowFollower();
+
+    const response = await pressButton(web, await web.get('/my-list'), 'S1 E1 as watched');
+
+    expect(response.get('Location')).toMatch(new RegExp(`^/my-list.*#${show.id}$`));
+    expect(await getProgress()).toMatchObject({ watchedCount: 1 });
+  });
+});
+
+describe('Title page', () => {
+  it('offers a mark for aired episodes only', async () => {
+    const { web, show } = await createShowFollower();
+
+    const page = await web.get(`/titles/${show.id}`);
+
+    expect(page.text.match(/(?<=Mark )S1 E\d/g)).toEqual(['S1 E1', 'S1 E2', 'S1 E3']);
+  });
+
+  it('undoes Mark season without removing earlier marks', async () => {
+    const { user, web, show, getProgress } = await createShowFollower();
+    await markEpisodes(user, [show.episodes[1]]);
+
+    const page = await pressButton(
+      web,
+      await web.get(`/titles/${show.id}`),
+      'Mark season',
+    ).redirects(1);
+    expect(page.text).toContain('Caught up');
+    await pressButton(web, page, 'Undo');
+
+    expect(await getProgress()).toMatchObject({ watchedCount: 1, nextEpisode: { number: 1 } });
+  });
+
+  it('keeps a web mark over an older change that a phone replays', async () => {
+    const { user, web, show, getProgress } = await createShowFollower();
+    await pressButton(web, await web.get(`/titles/${show.id}`), 'Mark S1 E1');
+
+    await markEpisodes(user, [show.episodes[0]], {
+      isDone: false,
+      updatedAt: '2027-02-01T11:00:00Z',
+    });
+
+    expect(await getProgress()).toMatchObject({ watchedCount: 1 });
+  });
+
+  it('loves a title', async () => {
+    const { web, show, getProgress } = await createShowFollower();
+
+    await pressButton(web, await web.get(`/titles/${show.id}`), 'Love');
+
+    expect(await getProgress()).toMatchObject({ isLoved: true });
+  });
+
+  it('marks a book as read', async () => {
+    const user = await createWebUser(await startWebsite());
+    const book = await createFollowedItem(user, { date: '2026-05-01' });
+
+    await pressButton(user.web, await user.web.get(`/titles/${book.id}`), 'Mark read');
+
+    expect((await user.api.get(`/items/${book.id}`)).body.progress.isFinished).toBe(true);
+  });
+
+  it('explains the follow limit and keeps the count at 25', async () => {
+    const user = await createWebUser(await startWebsite());
+    await followBooks(user, 25);
+    const item = await createItem(user.server);
+
+    const page = await pressButton(
+      user.web,
+      await user.web.get(`/titles/${item.id}`),
+      'Follow',
+    ).redirects(1);
+
+    expect(page.text).toContain('You have used all 25 free follows');
+    expect((await user.api.get('/me')).body.followCount).toBe(25);
+  });
+
+  it.each(['/titles/not-an-id', '/titles/8c3f0f0e-5d0b-4b8e-9d59-0d6a3f1f4b11', '/unknown'])(
+    'shows the not-found page for %s',
+    async (path) => {
+      const { web } = await createWebUser(await startWebsite());
+
+      await web.get(path).expect(404, /Page not found/);
+    },
+  );
+});
+
+describe('search', () => {
+  it('keeps the query and offers a retry when every provider fails', async () => {
+    const provider = {
+      name: 'test',
+      categories: ['tv'],
+      credits: [],
+      search: () => Promise.reject(new Error('503')),
+    };
+    const { web } = await createWebUser(await startWebsite({ catalogProviders: [provider] }));
+
+    const page = await web.get('/search?query=salt');
+
+    expect(page.text).toMatch(
+      /value="salt".*Search unavailable.*href="\/search\?query=salt">Try again/s,
+    );
+  });
+
+  it('says when a link names no title', async () => {
+    const { web } = await createWebUser(await startWebsite());
+
+    const page = await web.get('/search').query({ query: 'https://other.example/' });
+
+    expect(page.text).toContain('Morrow cannot read that link');
+  });
+});

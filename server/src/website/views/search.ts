@@ -1,0 +1,22 @@
+import type { LabelViewer } from '../../modules/releases/labels.js';
+import type { SearchResult } from '../../modules/search/schemas.js';
+import { createFollowAction } from './actions.js';
+import { createCategoryChip } from './artwork.js';
+import { joinFacts } from './dates.js';
+import { createCreatorRow, createItemRow, type Row } from './rows.js';
+
+/** Returns a row whose Follow button returns to that row on the page at `pagePath`. */
+export function createSearchResultRow(
+  result: SearchResult,
+  pagePath: string,
+  viewer: LabelViewer,
+): Row {
+  const action = createFollowAction({ ...result, name: result.title }, `${pagePath}#${result.id}`);
+  if (result.targetType === 'creator') return { ...createCreatorRow(result), action };
+  return {
+    ...createItemRow(result, viewer),
+    badge: createCategoryChip(result.category),
+    detail: joinFacts([result.subtitle, result.year]),
+    action,
+  };
+}
