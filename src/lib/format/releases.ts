@@ -138,10 +138,15 @@ function formatShowStatus(
 /** Summarizes an item's schedule: "Next episode today", "Out 9 February", "Ended 2026". */
 export function formatItemStatus(item: ItemSchedule, context: DateContext): string {
   const withdrawal = formatWithdrawal(item);
+  const { category, lifecycle, latestRelease, nextRelease } = item;
+  const isCanceledAfterAiring = category === 'tv' && lifecycle === 'canceled' && latestRelease;
+  if (isCanceledAfterAiring) return formatShowStatus({ ...item, lifecycle: 'ended' }, context);
   if (withdrawal) return withdrawal;
-  if (item.category === 'tv') return formatShowStatus(item, context);
 
-  const { latestRelease, nextRelease } = item;
+  const isOutToday = getExactDate(latestRelease) === context.today && !latestRelease?.foreignRegion;
+  if (category === 'tv') return isOutToday ? 'New episode today' : formatShowStatus(item, context);
+  if (isOutToday && category !== 'event') return 'Out today';
+
   const release = nextRelease?.date ? nextRelease : latestRelease;
   if (!release) return UNDATED_LABEL;
   if (release.type === 'event') return formatReleaseDateTime(release, context);

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { TabHeader } from '@/components/navigation/tab-header';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { useDateContext } from '@/hooks/use-date-context';
+import { formatDate } from '@/lib/format/dates';
+
+// The window width, at font scale 1, below which a labeled button would truncate the date.
+const LABELED_BUTTON_MIN_WIDTH = 360;
+
+export function BriefHeader(): ReactElement {
+  const navigation = useNavigation();
+  const dateContext = useDateContext();
+  const { width, fontScale } = useWindowDimensions();
+  const openMyList = (): void => navigation.navigate('MyList');
+
+  return (
+    <TabHeader
+      title="My Brief"
+      overline={formatDate(dateContext.today, dateContext, 'weekdayLong')}
+    >
+      {width / fontScale >= LABELED_BUTTON_MIN_WIDTH ? (
+        <Button label="My List" icon="list" variant="secondary" size="small" onPress={openMyList} />
+      ) : (
+        <IconButton accessibilityLabel="My List" icon="list" onPress={openMyList} />
+      )}
+    </TabHeader>
+  );
+}

@@ -1,0 +1,93 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, XStack } from 'tamagui';
+
+import { PosterRail } from '@/components/items/poster-rail';
+import { SectionList, type ListSection } from '@/components/ui/section-list';
+import type { BriefContent } from '@/hooks/use-brief';
+import { useIsWide } from '@/hooks/use-layout';
+import { useNextPageRequest } from '@/hooks/use-next-page-request';
+import type { BriefEntry } from '@/lib/api/generated';
+
+import { BriefRow, BriefTile } from './brief-entry';
+
+function getEntryKey(entry: BriefEntry): string {
+  return entry.itemId;
+}
+
+function renderRow(entry: BriefEntry): ReactElement {
+  return <BriefRow entry={entry} />;
+}
+
+function renderTile(entry: BriefEntry): ReactElement {
+  return <BriefTile entry={entry} />;
+}
+
+interface BriefListProps {
+  content: BriefContent;
+  /** Scrolls with the list, above the first section. */
+  header?: ReactNode;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function BriefList({ content, header, onRefresh }: BriefListProps): ReactElement {
+  const { recentReleases, upcomingReleases, laterReleases } = content.sections;
+  const isWide = useIsWide();
+  const requestRecentPage = useNextPageRequest(content.getPaging('recentReleases'));
+  const upcomingPaging = content.getPaging('upcomingReleases');
+  const laterPaging = content.getPaging('laterReleases');
+
+  // With an empty pane, the single list's own two columns use the width better.
+  const hasTwoPanes =
+    isWide && upcomingReleases.length > 0 && recentReleases.length + laterReleases.length > 0;
+
+  const rail = (
+    <View overflow={hasTwoPanes ? 'hidden' : 'visible'}>
+      <PosterRail
+        items={recentReleases}
+        getKey={getEntryKey}
+        renderItem={renderTile}
+        onEndReached={requestRecentPage}
+      />
+    </View>
+  );
+  const recentSection: ListSection<BriefEntry> = {
+    key: 'recent',
+    title: 'Out Now',
+    content: recentReleases.length > 0 ? rail : undefined,
+    items: [],
+  };
+  const upcomingSection = { key: 'upcoming', title: 'Coming Up', items: upcomingReleases };
+  const laterSection = { key: 'later', title: 'Later', items: laterReleases };
+  const listProps = { getKey: getEntryKey, renderItem: renderRow, onRefresh };
+
+  if (hasTwoPanes) {
+    return (
+      <XStack flex={1}>
+        <SectionList
+          {...listProps}
+          isSingleColumn
+          header={header}
+          sections={[recentSection, laterSection]}
+          paging={laterPaging}
+        />
+        <SectionList
+          {...listProps}
+          isSingleColumn
+          sections={[upcomingSection]}
+          paging={upcomingPaging}
+        />
+      </XStack>
+    );
+  }
+
+  // Later is appended once Coming Up is complete, so that a page never inserts rows mid-list.
+  const isUpcomingComplete = !upcomingPaging.hasNextPage;
+  return (
+    <SectionList
+      {...listProps}
+      header={header}
+      sections={[recentSection, upcomingSection, ...(isUpcomingComplete ? [laterSection] : [])]}
+      paging={isUpcomingComplete ? laterPaging : upcomingPaging}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement, Ref } from 'react';
+import { View, XStack } from 'tamagui';
+
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { TextField, type TextFieldHandle } from '@/components/ui/text-field';
+
+interface SearchFieldProps {
+  text: string;
+  isOpen: boolean;
+  onChangeText: (text: string) => void;
+  onFocus: () => void;
+  onClose: () => void;
+  ref: Ref<TextFieldHandle>;
+}
+
+export function SearchField({
+  text,
+  isOpen,
+  onChangeText,
+  onFocus,
+  onClose,
+  ref,
+}: SearchFieldProps): ReactElement {
+  return (
+    <XStack alignItems="center" gap="md" paddingHorizontal="lg" paddingBottom={6}>
+      <View flex={1}>
+        <TextField
+          ref={ref}
+          label="Quick Add"
+          isLabelHidden
+          placeholder="Add a title, name or link"
+          icon={isOpen ? 'search' : 'plus'}
+          iconColor={isOpen ? 'textMuted' : 'accent'}
+          value={text}
+          onChangeText={onChangeText}
+          onFocus={onFocus}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="search"
+          trailing={
+            text !== '' && (
+              <IconButton
+                icon="clear"
+                variant="plain"
+                color="textMuted"
+                accessibilityLabel="Clear text"
+                onPress={() => onChangeText('')}
+              />
+            )
+          }
+        />
+      </View>
+      {isOpen && <Button label="Done" variant="plain" onPress={onClose} />}
+    </XStack>
+  );
+}

@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'tamagui';
+
+import { PillTabs, type PillOption } from '@/components/ui/pill-tabs';
+import { SectionList } from '@/components/ui/section-list';
+import { Spinner } from '@/components/ui/spinner';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useSearch } from '@/hooks/use-search';
+import type { Category } from '@/lib/api/generated';
+import { CATEGORIES, CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
+
+import { SearchResultRow } from './search-result-row';
+import { NoSearchResults, SearchFailureBanner, SearchFooter } from './search-status';
+
+type CategoryFilter = Category | 'all';
+
+const FILTER_OPTIONS: PillOption<CategoryFilter>[] = [
+  { value: 'all', label: 'All' },
+  ...CATEGORIES.map((value) => ({ value, label: CATEGORY_PLURAL_LABELS[value] })),
+];
+
+interface SearchResultsProps {
+  text: string;
+}
+
+export function SearchResults({ text }: SearchResultsProps): ReactElement {
+  const [filter, setFilter] = useState<CategoryFilter>('all');
+  const search = useSearch(text, filter === 'all' ? undefined : filter);
+  const isOnline = useIsOnline();
+  const hasResults = search.results.length > 0;
+  const isAwaitingResults =
+    !hasResults && search.isSearching && isOnline && !search.isLinkUnsupported;
+
+  return (
+    <View flex={1} backgroundColor={isAwaitingResults ? 'transparent' : 'background'}>
+      <View paddingHorizontal="lg" paddingBottom={7} backgroundColor="background">
+        <PillTabs
+          accessibilityLabel="Category"
+          options={FILTER_OPTIONS}
+          value={filter}
+          onChange={setFilter}
+        />
+      </View>
+      {isAwaitingResults ? (
+        <View paddingTop={96}>
+          <Spinner size="large" accessibilityLabel="Searching" />
+        </View>
+      ) : (
+        <SectionList
+          scrollResetKey={`${filter}:${text}`}
+          sections={[{ key: 'results', items: search.results }]}
+          getKey={(result) => result.id}
+          renderItem={(result) => <SearchResultRow result={result} />}
+          header={hasResults && <SearchFailureBanner search={search} />}
+          footer={hasResults && <SearchFooter search={search} />}
+          empty={
+            <NoSearchResults
+              search={search}
+              onClearCategory={filter === 'all' ? undefined : () => setFilter('all')}
+            />
+          }
+        />
+      )}
+    </View>
+  );
+}

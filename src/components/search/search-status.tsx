@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { View, YStack } from 'tamagui';
+
+import { Banner } from '@/components/ui/banner';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ErrorState } from '@/components/ui/error-state';
+import { Spinner } from '@/components/ui/spinner';
+import { Text } from '@/components/ui/text';
+import { useCurrentUser } from '@/hooks/use-current-user';
+import { useIsOnline } from '@/hooks/use-is-online';
+import type { Search } from '@/hooks/use-search';
+import { hasErrorCode } from '@/lib/api/api-error';
+import { getErrorMessage } from '@/lib/api/error-messages';
+import { formatCategoryList } from '@/lib/format/categories';
+
+const UNAVAILABLE_TITLE = 'Search unavailable';
+
+/** Returns why the answer is incomplete, or null if every provider answered. */
+function getFailureMessage({ error, unavailableCategories }: Search): string | null {
+  if (hasErrorCode(error, 'search_unavailable')) return 'The catalogue is not answering right now.';
+  if (error) return getErrorMessage(error);
+  if (unavailableCategories.length === 0) return null;
+  return `${formatCategoryList(unavailableCategories)} could not be searched.`;
+}
+
+interface SearchStatusProps {
+  search: Search;
+}
+
+/** Shown above results that may be incomplete. */
+export function SearchFailureBanner({ search }: SearchStatusProps): ReactElement | null {
+  const message = getFailureMessage(search);
+  if (message === null || search.isSearching) return null;
+
+  return (
+    <View paddingBottom="sm">
+      <Banner
+        icon="warning"
+        tone="danger"
+        title={search.error ? UNAVAILABLE_TITLE : 'Some results are missing'}
+        message={message}
+        action={{ label: 'Try again', onPress: search.retry }}
+      />
+    </View>
+  );
+}
+
+export function SearchFooter({ search }: SearchStatusProps): ReactElement {
+  const { followCount, followLimit } = useCurrentUser();
+  const isOnline = useIsOnline();
+
+  return (
+    <YStack gap="md" paddingTop="xs">
+      {search.isSearching && isOnline && <Spinner accessibilityLabel="Searching" />}
+      {followLimit !== null && (
+        <Text
+          variant="meta"
+          textAlign="center"
+        >{`${followCount} of ${followLimit} free follows used`}</Text>
+      )}
+    </YStack>
+  );
+}
+
+interface NoSearchResultsProps extends SearchStatusProps {
+  /** Set while a category filter is active. */
+  onClearCategory?: () => void;
+}
+
+export function NoSearchResults({ search, onClearCategory }: NoSearchResultsProps): ReactElement {
+  const isOnline = useIsOnline();
+  const failureMessage = getFailureMessage(search);
+
+  if (search.isLinkUnsupported) {
+    return (
+      <EmptyState
+        icon="unlink"
+        title="Morrow can’t read this link"
+        message="Type the title instead, or paste a link to its own page on a site such as IMDb, TVmaze or Goodreads."
+      />
+    );
+  }
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon="offline"
+        title="Search needs a connection"
+        message="Your search will run as soon as you are back online."
+      />
+    );
+  }
+  if (failureMessage) {
+    return <ErrorState title={UNAVAILABLE_TITLE} message={failureMessage} onRetry={search.retry} />;
+  }
+  return (
+    <EmptyState
+      icon="search"
+      title="No matches"
+      message="Check the spelling, try fewer words or paste a link to the title."
+      action={onClearCategory && { label: 'Search all categories', onPress: onClearCategory }}
+    />
+  );
+}

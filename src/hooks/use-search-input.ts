@@ -1,0 +1,37 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useBackHandler } from './use-back-handler';
+
+// The limit of GET /search. Shared and pasted text bypasses a text field's maxLength.
+const MAX_QUERY_LENGTH = 2000;
+
+interface SearchInput {
+  text: string;
+  isOpen: boolean;
+  /** Also opens the search. */
+  setText: (text: string) => void;
+  close: () => void;
+}
+
+/** Holds Quick Add's text. Each new `routeParams` object with a `query` opens the search with it. */
+export function useSearchInput(routeParams: { query?: string } | undefined): SearchInput {
+  const [text, setText] = useState<string | null>(null);
+  const [appliedParams, setAppliedParams] = useState<typeof routeParams>();
+  const isFocused = useIsFocused();
+  const isOpen = text !== null;
+
+  if (routeParams !== appliedParams) {
+    setAppliedParams(routeParams);
+    if (routeParams?.query) setText(routeParams.query);
+  }
+
+  const close = (): void => {
+    Keyboard.dismiss();
+    setText(null);
+  };
+  useBackHandler(isOpen && isFocused, close);
+
+  return { text: text?.slice(0, MAX_QUERY_LENGTH) ?? '', isOpen, setText, close };
+}

@@ -1,0 +1,59 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { View } from 'tamagui';
+
+import { BriefBody } from '@/components/brief/brief-body';
+import { BriefHeader } from '@/components/brief/brief-header';
+import { SyncBanner } from '@/components/offline/sync-banner';
+import { SearchField } from '@/components/search/search-field';
+import { SearchOverlay } from '@/components/search/search-overlay';
+import { Screen } from '@/components/ui/screen';
+import type { TextFieldHandle } from '@/components/ui/text-field';
+import { useBrief } from '@/hooks/use-brief';
+import { useSearchInput } from '@/hooks/use-search-input';
+import type { TabParamList } from '@/navigation/types';
+
+export function BriefScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabParamList, 'Brief'>): ReactElement {
+  const brief = useBrief();
+  const search = useSearchInput(route.params);
+  const fieldRef = useRef<TextFieldHandle>(null);
+  const hasNoFollows = brief.content?.hasFollows === false;
+
+  useEffect(() => {
+    if (hasNoFollows && navigation.isFocused()) fieldRef.current?.focus();
+  }, [hasNoFollows, navigation]);
+
+  const handleFieldFocus = (): void => {
+    // The empty state focuses the field itself and stays visible until the user types.
+    if (!hasNoFollows) search.setText(search.text);
+  };
+
+  return (
+    <Screen width="wide" header={search.isOpen ? <View height={8} /> : <BriefHeader />}>
+      {brief.content && (
+        <View paddingHorizontal="lg">
+          <SyncBanner error={brief.query.error} marginBottom="md" />
+        </View>
+      )}
+      <SearchField
+        ref={fieldRef}
+        text={search.text}
+        isOpen={search.isOpen}
+        onChangeText={search.setText}
+        onFocus={handleFieldFocus}
+        onClose={search.close}
+      />
+      <View flex={1}>
+        <View flex={1} aria-hidden={search.isOpen}>
+          <BriefBody brief={brief} />
+        </View>
+        {search.isOpen && (
+          <SearchOverlay text={search.text} onChangeText={search.setText} onClose={search.close} />
+        )}
+      </View>
+    </Screen>
+  );
+}
