@@ -6,24 +6,15 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/icons/icon';
-import { TabHeader } from '@/components/navigation/tab-header';
-import { Screen } from '@/components/ui/screen';
 import { TEXT_STYLES } from '@/components/ui/text';
 import { useColors } from '@/hooks/use-colors';
+import { BriefScreen } from '@/screens/brief/brief-screen';
 
 import type { TabParamList } from './types';
 
 const TAB_BAR_HEIGHT = 56;
 
 const Tab = createBottomTabNavigator<TabParamList>();
-
-function BriefScreen(): ReactElement {
-  return (
-    <Screen>
-      <TabHeader title="My Brief" />
-    </Screen>
-  );
-}
 
 function createTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
   return {
