@@ -14,7 +14,7 @@ export const VOLUME_LABEL_PATTERN = /^(?:vol(?:ume|\.)?|part|book) \w+$/i;
 
 const BRACKETED_TEXT_PATTERN = /\s+[([]([^()[\]]*)[)\]]/g;
 const MARKETING_SUBTITLE_PATTERN =
-  /(?::|\s\p{Pd})\s[^:]*\b(?:novel|thriller|memoir|edition|bestsell\w+|book club|tie-in|book \w+ of)\b[^:]*$/iu;
+  /(?:[:,]|\s\p{Pd})\s[^:,–—]*\b(?:novel|thriller|memoir|edition|bestsell\w+|book club|tie-in|book \w+ of)\b[^:]*$/iu;
 const EDITION_SUFFIX_PATTERN =
   /(?:,? (?:annotated|illustrated|unabridged|paperback|hardcover|large print|(?:annotated|illustrated|deluxe|special|collector['’]s|\d+\w\w anniversary) edition))+$/i;
 

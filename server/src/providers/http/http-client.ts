@@ -98,7 +98,7 @@ export function createHttpClient(
   });
 
   const fetchJson: HttpClient['fetchJson'] = async (request, options) => {
-    const { path, schema, query, headers, body } = request;
+    const { path, schema, query, headers = {}, body } = request;
     const searchParams = Object.entries({ ...defaults.query, ...query }).flatMap(([key, values]) =>
       [values].flat().map((value) => [key, value]),
     );

@@ -4,6 +4,7 @@ import type { Listing } from './schemas.js';
 
 const UPSELL_NAME_PATTERN =
   /\b(?:premium|vip|packages?|upgrades?|hospitality|parking|suites?|platinum|resale|meet (?:&|and) greet)\b/i;
+const RESALE_ID_PREFIX = 'Z7r9';
 // An unknown on-sale time is a placeholder in the year 1900.
 const MIN_ON_SALE_INSTANT = Date.parse('2000-01-01');
 
@@ -23,11 +24,17 @@ function isUpsell({ name, classifications }: Listing): boolean {
   );
 }
 
-/** Puts a concert's standard listing first. A resale listing often has no real on-sale time. */
+/** No field marks a resale listing. It has its own id prefix and often a placeholder on-sale time. */
+function isResale({ id, sales }: Listing): boolean {
+  const onSaleAt = sales?.public.startDateTime ?? Infinity;
+  return id.startsWith(RESALE_ID_PREFIX) || onSaleAt < MIN_ON_SALE_INSTANT;
+}
+
+/** Puts a concert's standard listing first. */
 export function compareListings(left: Listing, right: Listing): number {
   return (
     Number(isUpsell(left)) - Number(isUpsell(right)) ||
-    Number(!getOnSaleInstant(left)) - Number(!getOnSaleInstant(right)) ||
+    Number(isResale(left)) - Number(isResale(right)) ||
     Number(isCanceled(left)) - Number(isCanceled(right)) ||
     left.name.length - right.name.length ||
     compareText(left.id, right.id)
@@ -46,7 +53,7 @@ export function groupListings(listings: Listing[]): [Listing, ...Listing[]][] {
       listing,
       listing.dates.start.localDate ?? listing.dates.initialStartDate?.localDate,
     );
-  // An upsell can keep the original date of a concert that has moved.
+  // An upsell or resale listing can keep the original date of a concert that has moved.
   const currentKeysByInitialKey = new Map(
     listings.map((listing) => [
       getConcertKey(listing, listing.dates.initialStartDate?.localDate),
@@ -56,7 +63,7 @@ export function groupListings(listings: Listing[]): [Listing, ...Listing[]][] {
 
   const groups = groupBy(listings.toSorted(compareListings), (listing) => {
     const key = getCurrentKey(listing);
-    return isUpsell(listing) ? (currentKeysByInitialKey.get(key) ?? key) : key;
+    return isUpsell(listing) || isResale(listing) ? (currentKeysByInitialKey.get(key) ?? key) : key;
   });
   return [...groups.values()];
 }

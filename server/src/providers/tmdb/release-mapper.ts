@@ -38,7 +38,7 @@ function selectOriginalDates(dates: ReleaseDate[]): ReleaseDate[] {
     .filter(isPublicRelease)
     .sort((left, right) => comparePartialDates(left.date, right.date));
   const firstGeneralRelease = publicDates.find(({ type }) => type !== LIMITED_THEATRICAL);
-  const isWithinRollout = (row: ReleaseDate, first: ReleaseDate = row): boolean =>
+  const isWithinRollout = (row: ReleaseDate, first = row): boolean =>
     row.date.date <= addDays(first.date.date, MAX_ROLLOUT_DAYS);
 
   return publicDates.filter((row) => {

@@ -1,0 +1,64 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  fetchItem,
+  REQUEST_OPTIONS,
+  resolveId,
+  startProvider,
+} from '../../test/provider-server.js';
+import { systemClock } from '../lib/clock.js';
+import { createCatalogProviders } from './create-catalog-providers.js';
+
+function getProviderNames(environment) {
+  const dependencies = { config: { mailFrom: 'morrow@example.com' }, clock: systemClock };
+  return createCatalogProviders(environment, dependencies).map(({ name }) => name);
+}
+
+describe('createCatalogProviders', () => {
+  it('creates no provider unless it is listed', () => {
+    expect(getProviderNames({ TMDB_ACCESS_TOKEN: 'token' })).toEqual([]);
+  });
+
+  it('ignores case, spaces, order and repetition in the list', () => {
+    expect(getProviderNames({ CATALOG_PROVIDERS: ' MusicBrainz, tvmaze,tvmaze,' })).toEqual([
+      'tvmaze',
+      'musicbrainz',
+    ]);
+  });
+
+  it.each([
+    ['CATALOG_PROVIDERS', { CATALOG_PROVIDERS: 'tvmase' }],
+    ['TVMAZE_BASE_URL', { CATALOG_PROVIDERS: 'tvmaze', TVMAZE_BASE_URL: 'api.tvmaze.com' }],
+    ['TMDB_ACCESS_TOKEN', { CATALOG_PROVIDERS: 'tmdb' }],
+    ['GOOGLEBOOKS_API_KEY', { CATALOG_PROVIDERS: 'googlebooks' }],
+    ['IGDB_CLIENT_SECRET', { CATALOG_PROVIDERS: 'igdb', IGDB_CLIENT_ID: 'id' }],
+    ['TICKETMASTER_API_KEY', { CATALOG_PROVIDERS: 'ticketmaster', TICKETMASTER_API_KEY: ' ' }],
+  ])('names the missing or invalid setting %s', (settingName, environment) => {
+    expect(() => getProviderNames(environment)).toThrow(settingName);
+  });
+});
+
+describe.each([
+  'tvmaze',
+  'tmdb',
+  'openlibrary',
+  'googlebooks',
+  'musicbrainz',
+  'igdb',
+  'ticketmaster',
+])('%s adapter contract', (name) => {
+  it('sends no request for an id of another provider', async () => {
+    const { provider, requests } = await startProvider(name, {});
+
+    expect(await resolveId(provider, 'other:artist:1')).toBeNull();
+    expect(await fetchItem(provider, ['other:artist:1'])).toBeNull();
+    expect(requests).toEqual([]);
+  });
+
+  it('rejects an error body that arrives with status 200', async () => {
+    const everyPath = new Proxy({}, { get: () => ({ error: 'unavailable' }) });
+    const { provider } = await startProvider(name, everyPath);
+
+    await expect(provider.search('harbor', REQUEST_OPTIONS)).rejects.toThrow('invalid body');
+  });
+});

@@ -1,0 +1,75 @@
+import express from 'express';
+import { once } from 'node:events';
+import { onTestFinished } from 'vitest';
+
+import { systemClock } from '../src/lib/clock.js';
+import { createCatalogProviders } from '../src/providers/create-catalog-providers.js';
+
+export const REQUEST_OPTIONS = { priority: 'interactive', region: 'US', language: 'en' };
+
+/**
+ * Serves `routes` on loopback until the test ends. Each maps a path to a JSON body, a status code,
+ * or a function of the Express request and response that returns either. Other paths get 404.
+ */
+export async function startProviderServer(routes) {
+  const requests = [];
+  const app = express().use(express.text({ type: '*/*' }), async (request, response) => {
+    requests.push(request);
+    const route = routes[request.path] ?? 404;
+    const result = typeof route === 'function' ? await route(request, response) : route;
+    if (response.headersSent) return;
+    if (typeof result === 'number') response.set('retry-after', '0').sendStatus(result);
+    else response.json(result);
+  });
+
+  const server = app.listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  onTestFinished(() => server.close().closeAllConnections());
+  return { baseUrl: `http://127.0.0.1:${server.address().port}`, requests };
+}
+
+/** Returns the real adapter called `name`, connected to a loopback server that serves `routes`. */
+export async function startProvider(name, routes) {
+  const { baseUrl, requests } = await startProviderServer(routes);
+  const environment = {
+    CATALOG_PROVIDERS: name,
+    [`${name.toUpperCase()}_BASE_URL`]: baseUrl,
+    TMDB_ACCESS_TOKEN: 'tmdb-token',
+    GOOGLEBOOKS_API_KEY: 'google-key',
+    IGDB_CLIENT_ID: 'igdb-id',
+    IGDB_CLIENT_SECRET: 'igdb-secret',
+    IGDB_TOKEN_URL: `${baseUrl}/token`,
+    TICKETMASTER_API_KEY: 'ticketmaster-key',
+  };
+  const config = { mailFrom: 'morrow@example.com' };
+  const [provider] = createCatalogProviders(environment, { config, clock: systemClock });
+  return { provider, requests };
+}
+
+/** Parses `source:type:id`. */
+export function parseExternalId(text) {
+  const [source, type, id] = text.split(':');
+  return { source, type, id };
+}
+
+export function formatExternalIds({ externalIds }) {
+  return externalIds.map(({ source, type, id }) => `${source}:${type}:${id}`);
+}
+
+export function resolveId(provider, externalId) {
+  return provider.resolveExternalId(parseExternalId(externalId), REQUEST_OPTIONS);
+}
+
+export function fetchItem(provider, externalIds, title = '') {
+  return provider.fetchItem(
+    { title, externalIds: externalIds.map(parseExternalId) },
+    REQUEST_OPTIONS,
+  );
+}
+
+export function fetchCreator(provider, externalId, name = '') {
+  return provider.fetchCreator(
+    { name, externalIds: [parseExternalId(externalId)] },
+    REQUEST_OPTIONS,
+  );
+}
