@@ -23,6 +23,11 @@ jest.mock('expo-crypto', () => {
   const { randomBytes, randomUUID } = jest.requireActual('node:crypto');
   return { randomUUID, getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)) };
 });
+jest.mock('expo-localization', () => {
+  const getLocales = jest.fn(() => [{ regionCode: 'GB', languageCode: 'en' }]);
+  const getCalendars = jest.fn(() => [{ timeZone: 'Europe/London', uses24hourClock: true }]);
+  return { getLocales, getCalendars, useLocales: getLocales, useCalendars: getCalendars };
+});
 
 configure({ asyncUtilTimeout: 10_000 });
 

@@ -20,6 +20,7 @@ function observeServerUser({ client, queryClient, userStore }: Session): () => v
     queryKey: CURRENT_USER_QUERY_KEY,
     queryFn: async ({ signal }) =>
       (await getCurrentUser({ client, signal, throwOnError: true })).data,
+    staleTime: 0,
     meta: { isPersisted: false },
   });
   return observer.subscribe(({ data }) => {
