@@ -3,6 +3,7 @@ import { createJsonBooleanSql } from '../../database/sql.js';
 import { HttpError } from '../../http/errors.js';
 import { formatInstant } from '../../lib/time.js';
 import type { Viewer } from '../../lib/viewer.js';
+import { addPreviousDates } from '../catalog-changes/queries.js';
 import { getFollowOptions } from '../follows/queries.js';
 import type { FollowOptions } from '../follows/schemas.js';
 import { createIsEpisodeDoneSql, PROGRESS_JSON_SQL } from '../progress/sql.js';
@@ -60,13 +61,14 @@ export async function getItemDetails(
   if (!row) throw new HttpError('not_found', `No item has id ${itemId}`);
 
   const { source, onSaleAt, episodes, ...details } = row;
+  const releases = getRegionalReleases(source, viewer.region);
   return {
     ...createItemSummary(source, viewer),
     ...followOptions,
     ...details,
     links,
     onSaleAt: onSaleAt === null ? null : formatInstant(onSaleAt),
-    releases: getRegionalReleases(source, viewer.region),
+    releases: await addPreviousDates(database, viewer, itemId, releases),
     episodes: episodes.map(({ airDate, airsAt, ...episode }) => ({
       ...episode,
       ...localizeAirTime({ airDate, airsAt }, viewer.timeZone),

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { categorySchema, idSchema, instantSchema } from '../../http/schemas.js';
+import { categorySchema, dateSchema, idSchema, instantSchema } from '../../http/schemas.js';
 import { CREATOR_KINDS, ITEM_LIFECYCLES, LINK_KINDS } from '../../lib/catalog-enums.js';
 import { followOptionsSchema } from '../follows/schemas.js';
 import { progressSchema } from '../progress/schemas.js';
-import { releaseSchema, scheduleSchema } from '../releases/schemas.js';
+import { datePrecisionSchema, releaseSchema, scheduleSchema } from '../releases/schemas.js';
 
 export const itemLabelSchema = z
   .object({
@@ -26,11 +26,9 @@ export const itemSummarySchema = z
     year: z.int().nullable(),
     lifecycle: z.enum(ITEM_LIFECYCLES).meta({ id: 'ItemLifecycle' }),
     ...scheduleSchema.shape,
-    hasSchedule: z
-      .boolean()
-      .meta({
-        description: 'False until the dates are fetched; `status` is then a guess from `year`.',
-      }),
+    hasSchedule: z.boolean().meta({
+      description: 'False until the dates are fetched; `status` is then a guess from `year`.',
+    }),
     isFollowed: z.boolean(),
   })
   .meta({ id: 'ItemSummary' });
@@ -71,6 +69,16 @@ const episodeSchema = z
   .meta({ id: 'Episode' });
 export type EpisodeDetails = z.output<typeof episodeSchema>;
 
+const itemReleaseSchema = z
+  .object({
+    ...releaseSchema.shape,
+    previousDate: dateSchema
+      .nullable()
+      .meta({ description: 'Set while a moved release is awaited.' }),
+    previousDatePrecision: datePrecisionSchema.nullable(),
+  })
+  .meta({ id: 'ItemRelease' });
+
 export const itemDetailsSchema = z
   .object({
     ...itemSummarySchema.shape,
@@ -84,7 +92,9 @@ export const itemDetailsSchema = z
     trailerUrl: z.string().nullable(),
     onSaleAt: instantSchema.nullable(),
     creators: z.array(creatorSummarySchema),
-    releases: z.array(releaseSchema).meta({ description: 'For the user’s region, in date order.' }),
+    releases: z
+      .array(itemReleaseSchema)
+      .meta({ description: 'For the user’s region, in date order.' }),
     links: z.array(linkSchema),
     episodes: z.array(episodeSchema).meta({ description: 'In viewing order, specials last.' }),
     progress: progressSchema,

@@ -1,0 +1,149 @@
+import type { Database } from '../../database/database.js';
+import {
+  CATALOG_CHANGE_KINDS,
+  type CatalogChangeKind,
+  type StoredCatalogChange,
+} from '../../database/models/catalog-sync.js';
+import { getNextOffset } from '../../http/schemas.js';
+import { DAY_MS, formatInstant } from '../../lib/time.js';
+import type { Viewer } from '../../lib/viewer.js';
+import { createTrackedItemsSql } from '../follows/sql.js';
+import { listItemSummaries } from '../items/queries.js';
+import type { ItemDetails, ItemSummary } from '../items/schemas.js';
+import { createUndatedRelease, isReleased, localizeAirTime } from '../releases/release.js';
+import type { Release } from '../releases/schemas.js';
+import type { DateValue } from './date-change.js';
+import type {
+  CatalogChange,
+  CatalogChangeFilter,
+  CatalogChangePage,
+  CatalogChangeQuery,
+} from './schemas.js';
+import { createIsChangeInRegionSql } from './sql.js';
+
+const MAX_CHANGE_AGE_MS = 180 * DAY_MS;
+
+const KINDS_BY_FILTER: Record<CatalogChangeFilter, CatalogChangeKind[]> = {
+  dates: ['date_set', 'date_moved', 'canceled', 'unlisted'],
+  announced: ['new_season', 'new_work', 'new_event'],
+  trailers: ['trailer'],
+  tickets: ['tickets'],
+};
+
+const CHANGE_IDS_SQL = `
+  SELECT DISTINCT catalog_changes.id, catalog_changes.created_at
+  FROM (${createTrackedItemsSql()}) AS tracked
+  CROSS JOIN catalog_changes ON catalog_changes.item_id = tracked.item_id
+    AND catalog_changes.created_at >= max(tracked.followed_at, $minCreatedAt)
+  WHERE kind IN (SELECT value FROM json_each($kinds)) AND ${createIsChangeInRegionSql('$region')}
+  ORDER BY catalog_changes.created_at DESC, catalog_changes.id DESC
+  LIMIT $limit + 1 OFFSET $offset`;
+
+function createRelease(
+  change: StoredCatalogChange,
+  { date, datePrecision, airsAt }: Required<DateValue>,
+  timeZone: string,
+): Release | null {
+  const { releaseType, platforms, season, episodeNumber } = change;
+  if (releaseType === null) return null;
+  return {
+    ...createUndatedRelease(releaseType),
+    ...localizeAirTime({ airDate: date, airsAt }, timeZone),
+    datePrecision,
+    platforms,
+    season,
+    episodeNumber,
+    episodeCount: episodeNumber === null ? 0 : 1,
+  };
+}
+
+function createCatalogChange(
+  change: StoredCatalogChange,
+  item: ItemSummary,
+  { timeZone }: Viewer,
+): CatalogChange {
+  const { id, kind, isDelay, trailerUrl } = change;
+  const previous = {
+    date: change.previousDate,
+    datePrecision: change.previousDatePrecision,
+    airsAt: change.previousAirsAt,
+  };
+  return {
+    id,
+    kind,
+    isDelay,
+    trailerUrl,
+    item,
+    createdAt: formatInstant(change.createdAt),
+    release: createRelease(change, change, timeZone),
+    previousRelease: previous.date === null ? null : createRelease(change, previous, timeZone),
+  };
+}
+
+/** Returns the changes to the viewer's follows since each was followed, newest first. */
+export async function listCatalogChanges(
+  database: Database,
+  viewer: Viewer,
+  { filter, ...page }: CatalogChangeQuery,
+): Promise<CatalogChangePage> {
+  const idRows = await database.selectRows<{ id: number }>(CHANGE_IDS_SQL, {
+    ...viewer,
+    ...page,
+    kinds: filter ? KINDS_BY_FILTER[filter] : CATALOG_CHANGE_KINDS,
+    minCreatedAt: viewer.now - MAX_CHANGE_AGE_MS,
+  });
+  const changes = await database.models.CatalogChange.findAll({
+    where: { id: idRows.slice(0, page.limit).map(({ id }) => id) },
+    order: [
+      ['createdAt', 'DESC'],
+      ['id', 'DESC'],
+    ],
+  });
+  const items = await listItemSummaries(
+    database,
+    viewer,
+    changes.map(({ itemId }) => itemId),
+  );
+  const itemsById = new Map(items.map((item) => [item.id, item]));
+  return {
+    changes: changes.flatMap((change) => {
+      const item = itemsById.get(change.itemId);
+      return item ? createCatalogChange(change, item, viewer) : [];
+    }),
+    nextOffset: getNextOffset(page, page.offset + idRows.length),
+  };
+}
+
+type DateMove = Pick<
+  StoredCatalogChange,
+  'releaseType' | 'date' | 'previousDate' | 'previousDatePrecision'
+>;
+
+/** Adds to each awaited release of `itemId` the date from which it last moved, if it did. */
+export async function addPreviousDates(
+  database: Database,
+  viewer: Viewer,
+  itemId: string,
+  releases: Release[],
+): Promise<ItemDetails['releases']> {
+  const moves = await database.selectRows<DateMove>(
+    `SELECT release_type AS releaseType, date, previous_date AS previousDate,
+       previous_date_precision AS previousDatePrecision
+     FROM catalog_changes
+     WHERE item_id = $itemId AND kind = 'date_moved' AND ${createIsChangeInRegionSql('$region')}
+     ORDER BY id DESC`,
+    { itemId, region: viewer.region },
+  );
+  return releases.map((release) => {
+    const move = isReleased(release, viewer.today)
+      ? undefined
+      : moves.find(
+          ({ releaseType, date }) => releaseType === release.type && date === release.date,
+        );
+    return {
+      ...release,
+      previousDate: move?.previousDate ?? null,
+      previousDatePrecision: move?.previousDatePrecision ?? null,
+    };
+  });
+}
