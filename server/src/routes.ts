@@ -2,6 +2,11 @@ import type { Route } from './http/route.js';
 import { alertRoutes } from './modules/alerts/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { briefRoutes } from './modules/brief/routes.js';
+import { catalogChangeRoutes } from './modules/catalog-changes/routes.js';
+import { cityRoutes } from './modules/cities/routes.js';
+import { creatorRoutes } from './modules/creators/routes.js';
+import { creditRoutes } from './modules/credits/routes.js';
+import { eventLocationRoutes } from './modules/event-locations/routes.js';
 import { feedRoutes } from './modules/feed/routes.js';
 import { followRoutes } from './modules/follows/routes.js';
 import { friendRoutes } from './modules/friends/routes.js';
@@ -12,15 +17,20 @@ import { myListRoutes } from './modules/my-list/routes.js';
 import { popularItemRoutes } from './modules/popular-items/routes.js';
 import { progressRoutes } from './modules/progress/routes.js';
 import { recommendationRoutes } from './modules/recommendations/routes.js';
+import { searchRoutes } from './modules/search/routes.js';
 import { shareLinkRoutes } from './modules/share-links/routes.js';
 import { suggestionRoutes } from './modules/suggestions/routes.js';
-import { searchRoutes } from './modules/search/routes.js';
 import { userRoutes } from './modules/users/routes.js';
 
 export const routes: Route[] = [
   ...alertRoutes,
   ...authRoutes,
   ...briefRoutes,
+  ...catalogChangeRoutes,
+  ...cityRoutes,
+  ...creatorRoutes,
+  ...creditRoutes,
+  ...eventLocationRoutes,
   ...feedRoutes,
   ...followRoutes,
   ...friendRoutes,
@@ -31,8 +41,8 @@ export const routes: Route[] = [
   ...popularItemRoutes,
   ...progressRoutes,
   ...recommendationRoutes,
+  ...searchRoutes,
   ...shareLinkRoutes,
   ...suggestionRoutes,
-  ...searchRoutes,
   ...userRoutes,
 ];
