@@ -1,7 +1,7 @@
 import type { AppContext } from '../context.js';
+import { processBatches } from '../lib/batches.js';
 import type { Job } from './job-runner.js';
 
-/** Returns a job that repeats `processBatch` until it reports a count of 0 processed rows. */
 export function createBatchJob(
   name: string,
   intervalMs: number,
@@ -10,10 +10,6 @@ export function createBatchJob(
   return {
     name,
     intervalMs,
-    async run(context, signal) {
-      while (!signal.aborted) {
-        if ((await processBatch(context)) === 0) return;
-      }
-    },
+    run: (context, signal) => processBatches(signal, () => processBatch(context)),
   };
 }

@@ -10,7 +10,7 @@ import {
 } from '../../../test/alerts.js';
 import { createFollowedItem, createUser, followTarget } from '../../../test/factories.js';
 import { addDays } from '../../lib/time.js';
-import { scheduleAlertBatch } from './scheduler-service.js';
+import { scheduleAlerts } from './scheduler-service.js';
 
 const ALERT_INSTANT = '2027-02-12T08:00:00Z';
 const RETRY_INSTANT = '2027-02-12T08:01:00Z';
@@ -90,7 +90,7 @@ describe('a restart between scheduling and dispatching', () => {
   async function createQueuedJob() {
     const user = await createBookFollower();
     user.server.setNow(ALERT_INSTANT);
-    await scheduleAlertBatch(user.server.context);
+    await scheduleAlerts(user.server.context, new AbortController().signal);
     return user;
   }
 

@@ -9,7 +9,7 @@ import { createReleaseMails } from './release-mail.js';
 import type { AlertJob } from './rule.js';
 import { selectValidJobs } from './validation.js';
 
-const JOB_BATCH_SIZE = 500;
+const JOB_BATCH_SIZE = 400;
 const RETRY_DELAY_MS = MINUTE_MS / 2;
 
 const IS_DUE_SQL = 'next_attempt_at <= $now AND expires_at > $now';
@@ -64,7 +64,10 @@ export async function dispatchAlertBatch(context: AppContext): Promise<number> {
   const dueJobs = await listAlertJobs(database, DUE_USER_IDS_SQL, IS_DUE_SQL, { now });
   if (dueJobs.length === 0) return 0;
 
-  const jobs = await selectValidJobs(database, dueJobs, now);
+  // The scheduler keeps planned jobs current, so only those caused by an event need a check.
+  const plannedJobs = dueJobs.filter((job) => job.origin === 'plan');
+  const eventJobs = dueJobs.filter((job) => job.origin === 'event');
+  const jobs = [...plannedJobs, ...(await selectValidJobs(database, eventJobs, now))];
   const targetsByUserId = await listPushTargets(
     database,
     jobs.map((job) => job.userId),
@@ -83,7 +86,7 @@ export async function dispatchAlertBatch(context: AppContext): Promise<number> {
     await database.executeStatement(
       `UPDATE alert_jobs SET state = value ->> 'state', receipts = value -> 'receipts',
          next_attempt_at = value ->> 'nextAttemptAt'
-       FROM json_each($attempts) WHERE alert_jobs.id = value ->> 'id'`,
+       FROM jsonb_each($attempts) WHERE alert_jobs.id = value ->> 'id'`,
       { attempts },
     );
     await enqueueMail(context, mails);

@@ -8,7 +8,10 @@ import type { AlertJob } from './rule.js';
 const RETENTION_MS = 14 * DAY_MS;
 const PRUNE_BATCH_SIZE = 2000;
 
-/** Inserts a job for each of `alerts` whose key is new and unanswered. Call it in a transaction. */
+/**
+ * Inserts a job for each of `alerts` whose key is new and unanswered, and updates the content of one
+ * that is still queued. Call it in a transaction.
+ */
 export async function enqueueAlerts(
   database: Database,
   alerts: Alert[],
@@ -21,11 +24,12 @@ export async function enqueueAlerts(
        value ->> 'sendAt', value ->> 'sendAt', value ->> 'expiresAt', value ->> 'localDate',
        value ->> 'localHour', value ->> 'itemId', value ->> 'title', value ->> 'body',
        value -> 'details', '{}'
-     FROM json_each($alerts)
+     FROM jsonb_each($alerts)
      WHERE NOT EXISTS (
        SELECT 1 FROM watch_prompt_answers
        WHERE user_id = value ->> 'userId' AND dedupe_key = value ->> 'dedupeKey')
-     ON CONFLICT DO NOTHING`,
+     ON CONFLICT DO UPDATE SET title = excluded.title, body = excluded.body, details = excluded.details
+       WHERE state = 'queued'`,
     { alerts, origin },
   );
 }

@@ -2,63 +2,98 @@ import type { Database } from '../../database/database.js';
 import type { User } from '../../database/models/accounts.js';
 import type { Alert } from '../../lib/alert.js';
 import { groupBy } from '../../lib/collections.js';
-import { addDays, DAY_MS, getLocalDateTime } from '../../lib/time.js';
+import { addDays, getLocalDateTime } from '../../lib/time.js';
 import { listCalendarEntries, type DateRange } from '../releases/calendar-queries.js';
-import { MAX_AIR_DATE_SHIFT_DAYS } from '../releases/sql.js';
-import { createIsEpisodeDoneSql } from '../progress/sql.js';
 import { planAlerts } from './plan.js';
 import type { AlertedItem, TicketSale, TimeWindow } from './rule.js';
 import { createAlertedItemsSql } from './sql.js';
 
-interface AlertedItemRow extends Pick<AlertedItem, 'followedAt' | 'watchedEpisodeIds'> {
+const MAX_CACHED_ITEM_COUNT = 50_000;
+
+interface AlertedFollow {
   userId: string;
   itemId: string;
+  followedAt: number;
 }
 
-function createEpisodesInRangeSql(itemIdSql: string): string {
-  return `FROM episodes WHERE episodes.item_id = ${itemIdSql} AND episodes.deleted_at IS NULL
-    AND episodes.air_date BETWEEN $minDate AND $maxDate`;
-}
+/** The dates of items by id, for one time zone, region and date range. Null means none in range. */
+type Calendar = Map<string, Pick<AlertedItem, 'calendarEntries' | 'ticketSale'> | null>;
 
-/** A cheap superset of the items with a date in the range, which spares loading the others. */
-const HAS_DATE_IN_RANGE_SQL = `(
-  EXISTS (SELECT 1 ${createEpisodesInRangeSql('tracked.item_id')})
-  OR EXISTS (
-    SELECT 1 FROM releases WHERE releases.item_id = tracked.item_id
-      AND (releases.date BETWEEN $minDate AND $maxDate OR releases.type = 'event')))`;
+/** Lets the batches of one scheduler run share their calendars. */
+export type CalendarCache = Map<string, Calendar>;
 
-function listAlertedItemRows(
-  database: Database,
-  users: User[],
-  { startDate, endDate }: DateRange,
-): Promise<AlertedItemRow[]> {
-  const followsSql = 'follows.user_id IN (SELECT value FROM json_each($userIds))';
+function listAlertedFollows(database: Database, users: User[]): Promise<AlertedFollow[]> {
   return database.selectJson(
-    `SELECT json_group_array(json_object('userId', user_id, 'itemId', item_id,
-       'followedAt', followed_at,
-       'watchedEpisodeIds', (
-         SELECT json_group_array(episodes.id) ${createEpisodesInRangeSql('alerted.item_id')}
-           AND ${createIsEpisodeDoneSql('alerted.user_id')})
-     )) AS json
-     FROM (${createAlertedItemsSql(followsSql, HAS_DATE_IN_RANGE_SQL)}) AS alerted`,
-    {
-      userIds: users.map((user) => user.id),
-      minDate: addDays(startDate, -MAX_AIR_DATE_SHIFT_DAYS),
-      maxDate: addDays(endDate, MAX_AIR_DATE_SHIFT_DAYS),
-    },
+    `SELECT json_group_array(
+       json_object('userId', user_id, 'itemId', item_id, 'followedAt', followed_at)) AS json
+     FROM (${createAlertedItemsSql('follows.user_id IN (SELECT value FROM json_each($userIds))')})`,
+    { userIds: users.map((user) => user.id) },
   );
 }
 
-function listTicketSales(
+async function addCalendarItems(
   database: Database,
+  calendar: Calendar,
   itemIds: string[],
+  user: User,
+  range: DateRange,
+): Promise<void> {
+  const entries = await listCalendarEntries(database, itemIds, user, range);
+  const sales = await database.selectRows<TicketSale>(
+    `SELECT id AS itemId, title, subtitle, on_sale_at AS onSaleAt FROM items
+     WHERE id IN (SELECT value FROM json_each($itemIds))
+       AND lifecycle = 'active' AND on_sale_at >= $minOnSaleAt`,
+    { itemIds, minOnSaleAt: Date.parse(range.startDate) },
+  );
+  const entriesByItemId = groupBy(entries, (entry) => entry.item.id);
+  const salesByItemId = new Map(sales.map((sale) => [sale.itemId, sale]));
+  for (const itemId of itemIds) {
+    const calendarEntries = entriesByItemId.get(itemId) ?? [];
+    const ticketSale = salesByItemId.get(itemId);
+    const hasDates = calendarEntries.length > 0 || ticketSale !== undefined;
+    calendar.set(itemId, hasDates ? { calendarEntries, ticketSale } : null);
+  }
+}
+
+/** Returns the calendar of the zone and region of `user`, after loading the `itemIds` that it lacks. */
+async function loadCalendar(
+  database: Database,
+  cache: CalendarCache,
+  user: User,
   window: TimeWindow,
-): Promise<TicketSale[]> {
-  return database.selectRows(
-    `SELECT id AS itemId, title, subtitle, on_sale_at AS onSaleAt
-     FROM items WHERE id IN (SELECT value FROM json_each($itemIds)) AND lifecycle = 'active'
-       AND on_sale_at BETWEEN $startsAt AND $endsAt + ${DAY_MS}`,
-    { itemIds, ...window },
+  itemIds: string[],
+): Promise<Calendar> {
+  // A release alerts up to one day later, and the next day's episodes can supersede a season's date.
+  const startDate = addDays(getLocalDateTime(window.startsAt, user.timeZone).date, -1);
+  const endDate = addDays(getLocalDateTime(window.endsAt, user.timeZone).date, 1);
+  const cacheKey = [user.timeZone, user.region, startDate, endDate].join();
+  const calendar = cache.get(cacheKey) ?? new Map<string, null>();
+  cache.set(cacheKey, calendar);
+  const missingIds = [...new Set(itemIds.filter((itemId) => !calendar.has(itemId)))];
+  if (missingIds.length > 0) {
+    await addCalendarItems(database, calendar, missingIds, user, { startDate, endDate });
+  }
+  return calendar;
+}
+
+/** Returns the ids of the marked episodes among those in `calendar`, by user id. */
+function listWatchedEpisodeIds(
+  database: Database,
+  follows: AlertedFollow[],
+  calendar: Calendar,
+): Promise<Record<string, string[]>> {
+  const markKeys = follows.flatMap(({ userId, itemId }) =>
+    (calendar.get(itemId)?.calendarEntries ?? []).flatMap(({ episodes }) =>
+      episodes.map((episode) => [userId, itemId, episode.id]),
+    ),
+  );
+  return database.selectJson(
+    `SELECT json_group_object(user_id, json(episode_ids)) AS json FROM (
+       SELECT user_id, json_group_array(episode_id) AS episode_ids
+       FROM jsonb_each($markKeys) CROSS JOIN episode_marks
+         ON user_id = value ->> 0 AND item_id = value ->> 1 AND episode_id = value ->> 2
+       WHERE is_done GROUP BY user_id)`,
+    { markKeys },
   );
 }
 
@@ -67,28 +102,21 @@ async function listLocaleAlerts(
   database: Database,
   users: [User, ...User[]],
   window: TimeWindow,
+  cache: CalendarCache,
 ): Promise<Alert[]> {
-  const [locale] = users;
-  // A release alerts up to one day later, and the next day's episodes can supersede a season's date.
-  const range = {
-    startDate: addDays(getLocalDateTime(window.startsAt, locale.timeZone).date, -1),
-    endDate: addDays(getLocalDateTime(window.endsAt, locale.timeZone).date, 1),
-  };
-  const rows = await listAlertedItemRows(database, users, range);
-  const itemIds = [...new Set(rows.map((row) => row.itemId))];
-  const entries = await listCalendarEntries(database, itemIds, locale, range);
-  const sales = await listTicketSales(database, itemIds, window);
+  const follows = await listAlertedFollows(database, users);
+  const itemIds = follows.map((follow) => follow.itemId);
+  const calendar = await loadCalendar(database, cache, users[0], window, itemIds);
+  const datedFollows = follows.filter((follow) => calendar.get(follow.itemId));
+  const watchedIdsByUserId = await listWatchedEpisodeIds(database, datedFollows, calendar);
 
-  const rowsByUserId = groupBy(rows, (row) => row.userId);
-  const entriesByItemId = groupBy(entries, (entry) => entry.item.id);
-  const salesByItemId = new Map(sales.map((sale) => [sale.itemId, sale]));
+  const followsByUserId = groupBy(datedFollows, (follow) => follow.userId);
   return users.flatMap((user) => {
-    const items = (rowsByUserId.get(user.id) ?? []).map((row) => ({
-      followedAt: row.followedAt,
-      watchedEpisodeIds: row.watchedEpisodeIds,
-      calendarEntries: entriesByItemId.get(row.itemId) ?? [],
-      ticketSale: salesByItemId.get(row.itemId),
-    }));
+    const watchedEpisodeIds = new Set(watchedIdsByUserId[user.id]);
+    const items = (followsByUserId.get(user.id) ?? []).flatMap(({ itemId, followedAt }) => {
+      const dates = calendar.get(itemId);
+      return dates ? { followedAt, watchedEpisodeIds, ...dates } : [];
+    });
     return planAlerts(user, items, window);
   });
 }
@@ -98,12 +126,14 @@ export async function listPlannedAlerts(
   database: Database,
   users: User[],
   window: TimeWindow,
+  cache: CalendarCache = new Map(),
 ): Promise<Alert[]> {
+  const cachedItemCount = [...cache.values()].reduce((sum, calendar) => sum + calendar.size, 0);
+  if (cachedItemCount > MAX_CACHED_ITEM_COUNT) cache.clear();
+
   const usersByLocale = groupBy(users, (user) => `${user.timeZone} ${user.region}`);
   const alertLists = await Promise.all(
-    [...usersByLocale.values()].map((localeUsers) =>
-      listLocaleAlerts(database, localeUsers, window),
-    ),
+    [...usersByLocale.values()].map((group) => listLocaleAlerts(database, group, window, cache)),
   );
   return alertLists.flat();
 }

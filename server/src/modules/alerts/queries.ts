@@ -66,7 +66,7 @@ function getItemIds(alerts: Pick<Alert, 'itemId'>[]): string[] {
 
 async function createDeviceAlerts(
   database: Database,
-  userId: string,
+  { id: userId, timeZone }: User,
   alerts: Alert[],
 ): Promise<DeviceAlert[]> {
   const follows = await database.selectRows<{ itemId: string; targetId: string }>(
@@ -92,6 +92,7 @@ async function createDeviceAlerts(
     expiresAt: formatInstant(alert.expiresAt),
     localDate: alert.localDate,
     localHour: alert.localHour,
+    timeZone,
     followedTargetIds: followsByItemId.get(alert.itemId)?.map((follow) => follow.targetId) ?? [],
     prompt,
     repeatKey: prompt && !prompt.isRepeat ? getRepeatKey(alert.dedupeKey) : null,
@@ -105,7 +106,7 @@ export async function listDeviceAlerts(
 ): Promise<DeviceAlert[]> {
   const window = { startsAt: now, endsAt: now + UPCOMING_PERIOD_MS };
   const alerts = await listUserAlerts(database, user, window, now);
-  return createDeviceAlerts(database, user.id, limitAlerts(alerts, now));
+  return createDeviceAlerts(database, user, limitAlerts(alerts, now));
 }
 
 /** Includes the next 7 days, so that a device without a connection can open them on time. */
@@ -118,7 +119,7 @@ export async function listWatchPrompts(
   const prompts = (await listUserAlerts(database, user, window, now)).filter(
     ({ kind, sendAt }) => kind === 'did_you_watch' && sendAt > window.startsAt,
   );
-  const alerts = await createDeviceAlerts(database, user.id, limitAlerts(prompts, now));
+  const alerts = await createDeviceAlerts(database, user, limitAlerts(prompts, now));
   const items = await listItemLabels(database, getItemIds(alerts));
   return alerts.flatMap((alert) => {
     const item = items.find(({ id }) => id === alert.itemId);

@@ -22,7 +22,7 @@ export interface AlertedItem {
   /** The earliest of those follows. */
   followedAt: number;
   calendarEntries: CalendarEntry[];
-  watchedEpisodeIds: string[];
+  watchedEpisodeIds: Set<string>;
   ticketSale: TicketSale | undefined;
 }
 

@@ -2,12 +2,13 @@ import type { AppContext } from '../../context.js';
 import type { Database } from '../../database/database.js';
 import type { User } from '../../database/models/accounts.js';
 import type { Alert } from '../../lib/alert.js';
+import { processBatches } from '../../lib/batches.js';
 import { groupBy } from '../../lib/collections.js';
 import { DAY_MS } from '../../lib/time.js';
 import { USER_JSON_SQL } from '../users/queries.js';
 import { listAlertJobs } from './job-queries.js';
 import { deleteAlertJobs, enqueueAlerts } from './job-service.js';
-import { listPlannedAlerts } from './plan-queries.js';
+import { listPlannedAlerts, type CalendarCache } from './plan-queries.js';
 import type { AlertJob } from './rule.js';
 import { getJobTiming } from './timing.js';
 
@@ -17,7 +18,7 @@ const PLAN_HORIZON_MS = DAY_MS;
 
 /** A pending job that expired during downtime makes its user due, to be planned in its late form. */
 const DUE_USER_IDS_SQL = `
-  SELECT id FROM users WHERE next_alert_at <= $now
+  SELECT id FROM users WHERE next_alert_at BETWEEN 1 AND $now
   UNION ALL SELECT id FROM users WHERE next_alert_at > $now + ${PLAN_HORIZON_MS}
   UNION ALL SELECT user_id FROM alert_jobs INDEXED BY alert_jobs_next_attempt_at
     WHERE next_attempt_at <= $now AND expires_at <= $now
@@ -25,7 +26,8 @@ const DUE_USER_IDS_SQL = `
 
 function listDueUsers(database: Database, now: number): Promise<User[]> {
   return database.selectJson(
-    `SELECT json_group_array(${USER_JSON_SQL}) AS json FROM users WHERE id IN (${DUE_USER_IDS_SQL})`,
+    `SELECT json_group_array(${USER_JSON_SQL}) AS json
+     FROM users WHERE id IN (${DUE_USER_IDS_SQL}) AND next_alert_at <> 0`,
     { now },
   );
 }
@@ -82,22 +84,32 @@ async function updateNextAlertAt(
   );
 }
 
-/**
- * Creates the due jobs of one batch of users and returns the user count. Planning happens inside
- * the transaction, so a concurrent reset of `nextAlertAt` is never overwritten.
- */
-export function scheduleAlertBatch({ database, clock }: AppContext): Promise<number> {
+/** Plans inside the transaction, so that a concurrent reset of `nextAlertAt` is never overwritten. */
+function scheduleUserBatch({ database, clock }: AppContext, cache: CalendarCache): Promise<number> {
   return database.runWriteTransaction(async () => {
     const now = clock.getNow();
     const users = await listDueUsers(database, now);
     if (users.length === 0) return 0;
 
     const window = { startsAt: now, endsAt: now + PLAN_HORIZON_MS };
-    const alerts = await listPlannedAlerts(database, users, window);
+    const alerts = await listPlannedAlerts(database, users, window, cache);
     const dueAlerts = alerts.filter((alert) => alert.sendAt <= now);
     const futureAlerts = alerts.filter((alert) => alert.sendAt > now);
     await reconcileJobs(database, users, dueAlerts, now);
     await updateNextAlertAt(database, users, futureAlerts, window.endsAt);
     return users.length;
   });
+}
+
+/**
+ * Creates the due jobs of every due user. A user whose `nextAlertAt` is reset to 0 during the run
+ * waits for the next one, because this run's calendars may predate the change behind the reset.
+ */
+export async function scheduleAlerts(context: AppContext, signal: AbortSignal): Promise<void> {
+  const { database } = context;
+  await database.runWriteTransaction(() =>
+    database.executeStatement('UPDATE users SET next_alert_at = 1 WHERE next_alert_at = 0'),
+  );
+  const cache: CalendarCache = new Map();
+  await processBatches(signal, () => scheduleUserBatch(context, cache));
 }

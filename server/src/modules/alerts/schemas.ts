@@ -44,6 +44,7 @@ const deviceAlertSchema = z
       description: 'With localHour, the wall-clock time to keep in any zone. Null to keep sendAt.',
     }),
     localHour: z.int().nullable(),
+    timeZone: z.string().meta({ description: 'The zone in which sendAt was computed.' }),
     followedTargetIds: z
       .array(idSchema)
       .meta({ description: 'The unmuted follows, of the item or its creators, that lead to it.' }),

@@ -5,7 +5,7 @@ import { createTrackedItemsSql } from '../follows/sql.js';
  * Muting an item overrides the follows of its creators. `followsSql` filters on `follows`, and
  * `trackedSql` on `tracked`.
  */
-export function createAlertedItemsSql(followsSql: string, trackedSql: string): string {
+export function createAlertedItemsSql(followsSql: string, trackedSql = 'true'): string {
   return `
     SELECT user_id, item_id, min(followed_at) FILTER (WHERE NOT is_muted) AS followed_at
     FROM (${createTrackedItemsSql(followsSql)}) AS tracked

@@ -41,7 +41,7 @@ export function planWatchPrompts(user: User, items: AlertedItem[]): Alert[] {
 
   return items.flatMap(({ calendarEntries, watchedEpisodeIds, followedAt }) =>
     calendarEntries.flatMap(({ item, episodes, date, providerDate }) => {
-      const episode = episodes.find(({ id }) => !watchedEpisodeIds.includes(id));
+      const episode = episodes.find(({ id }) => !watchedEpisodeIds.has(id));
       if (!episode) return [];
 
       const source = { item, episode, providerDate, isRepeat: false };
