@@ -37,7 +37,7 @@ export const householdsMigration: Migration = {
       created_at INTEGER NOT NULL,
       UNIQUE (inviter_id, item_id, invitee_id),
       FOREIGN KEY (inviter_id, item_id) REFERENCES viewing_group_members (user_id, item_id)
-        ON DELETE CASCADE
+        ON UPDATE CASCADE ON DELETE CASCADE
     )`,
     'CREATE INDEX reading_invitations_invitee_id ON reading_invitations (invitee_id)',
     `CREATE TABLE family_additions (

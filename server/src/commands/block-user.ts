@@ -1,10 +1,13 @@
 import type { AppContext } from '../context.js';
+import { deleteFriendship } from '../modules/friends/service.js';
 import { insertBlock } from '../modules/moderation/service.js';
-import { removeFriend } from './remove-friend.js';
+import { endInvalidPairings } from '../modules/viewing-groups/service.js';
 
 export function blockUser(context: AppContext, userId: string, blockedId: string): Promise<void> {
-  return context.database.runWriteTransaction(async () => {
+  const { database } = context;
+  return database.runWriteTransaction(async () => {
     await insertBlock(context, userId, blockedId);
-    await removeFriend(context, userId, blockedId);
+    await deleteFriendship(database, userId, blockedId);
+    await endInvalidPairings(database, userId, [blockedId]);
   });
 }

@@ -1,5 +1,6 @@
 import type { AppContext } from '../context.js';
 import { deleteFriendship } from '../modules/friends/service.js';
+import { endInvalidPairings } from '../modules/viewing-groups/service.js';
 
 export function removeFriend(
   { database }: AppContext,
@@ -7,6 +8,7 @@ export function removeFriend(
   friendId: string,
 ): Promise<void> {
   return database.runWriteTransaction(async () => {
-    await deleteFriendship(database, userId, friendId);
+    const hasDeleted = await deleteFriendship(database, userId, friendId);
+    if (hasDeleted) await endInvalidPairings(database, userId, [friendId]);
   });
 }

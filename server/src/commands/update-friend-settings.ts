@@ -1,6 +1,7 @@
 import type { AppContext } from '../context.js';
 import { getFriend } from '../modules/friends/queries.js';
 import type { Friend, FriendSettingsUpdate } from '../modules/friends/schemas.js';
+import { endInvalidPairings } from '../modules/viewing-groups/service.js';
 
 export function updateFriendSettings(
   { database }: AppContext,
@@ -12,6 +13,8 @@ export function updateFriendSettings(
     await database.models.Friendship.update(update, {
       where: { ownerId: userId, viewerId: friendId },
     });
-    return getFriend(database, userId, friendId);
+    const friend = await getFriend(database, userId, friendId);
+    await endInvalidPairings(database, userId, [friendId]);
+    return friend;
   });
 }

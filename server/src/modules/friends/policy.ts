@@ -41,3 +41,8 @@ export const FRIENDSHIP_GRANT: VisibilityGrant = {
   categoriesSql: 'friendships.categories',
   isFinishedIncludedSql: 'friendships.is_finished_included',
 };
+
+/** What the user `ownerIdSql` shares with their household. */
+export function createHouseholdGrant(ownerIdSql: string): VisibilityGrant {
+  return { ownerIdSql, categoriesSql: `'["tv","movie"]'`, isFinishedIncludedSql: 'false' };
+}

@@ -1,12 +1,19 @@
 import { z } from 'zod';
 
-import { categorySchema, nextOffsetSchema, pageQuerySchema } from '../../http/schemas.js';
+import { categorySchema, idSchema, nextOffsetSchema, pageQuerySchema } from '../../http/schemas.js';
 import { CATEGORIES } from '../../lib/catalog-enums.js';
 import { creatorSummarySchema, itemLabelSchema, itemSummarySchema } from '../items/schemas.js';
 import { categoryCountsSchema, listGroupSchema } from '../my-list/schemas.js';
 import { personSchema } from '../users/schemas.js';
 
 export const MAX_FRIEND_COUNT = 500;
+
+/** Parses to distinct ids. */
+export const userIdsSchema = z
+  .array(idSchema)
+  .min(1)
+  .max(MAX_FRIEND_COUNT)
+  .overwrite((ids) => [...new Set(ids)]);
 
 export const clientTokenSchema = z
   .string()

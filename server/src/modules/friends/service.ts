@@ -27,12 +27,13 @@ export async function createFriendship(
   ]);
 }
 
-/** Deletes both directions and, by cascade, the recommendations between the two users. */
+/** Also deletes their recommendations, by cascade. Returns whether the two were friends. */
 export async function deleteFriendship(
   database: Database,
   userId: string,
   friendId: string,
-): Promise<void> {
+): Promise<boolean> {
   const userIds = [userId, friendId];
-  await database.models.Friendship.destroy({ where: { viewerId: userIds, ownerId: userIds } });
+  const where = { viewerId: userIds, ownerId: userIds };
+  return (await database.models.Friendship.destroy({ where })) > 0;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createTextSchema, idSchema, instantSchema } from '../../http/schemas.js';
-import { MAX_FRIEND_COUNT } from '../friends/schemas.js';
+import { userIdsSchema } from '../friends/schemas.js';
 import { itemSummarySchema } from '../items/schemas.js';
 import { personSchema } from '../users/schemas.js';
 
@@ -23,7 +23,7 @@ const noteSchema = createTextSchema(MAX_NOTE_LENGTH).pipe(
 
 export const recommendationRequestSchema = z.object({
   itemId: idSchema,
-  friendIds: z.array(idSchema).min(1).max(MAX_FRIEND_COUNT),
+  friendIds: userIdsSchema,
   note: noteSchema
     .optional()
     .meta({ description: `At most ${MAX_NOTE_GRAPHEME_COUNT} graphemes.` }),

@@ -10,13 +10,12 @@ export function sendRecommendation(
   { itemId, friendIds, note = '' }: RecommendationRequest,
 ): Promise<void> {
   const { Friendship, Recommendation } = database.models;
-  const recipientIds = [...new Set(friendIds)];
   return database.runWriteTransaction(async () => {
     await getItem(database, itemId);
     const friendCount = await Friendship.count({
-      where: { viewerId: senderId, ownerId: recipientIds },
+      where: { viewerId: senderId, ownerId: friendIds },
     });
-    if (friendCount < recipientIds.length) {
+    if (friendCount < friendIds.length) {
       throw new HttpError('not_found', 'friendIds has an id that is not a friend');
     }
     const attributes = {
@@ -25,9 +24,9 @@ export function sendRecommendation(
       note: note === '' ? null : note,
       createdAt: clock.getNow(),
     };
-    await Recommendation.destroy({ where: { recipientId: recipientIds, senderId, itemId } });
+    await Recommendation.destroy({ where: { recipientId: friendIds, senderId, itemId } });
     await Recommendation.bulkCreate(
-      recipientIds.map((recipientId) => ({ ...attributes, recipientId })),
+      friendIds.map((recipientId) => ({ ...attributes, recipientId })),
     );
   });
 }

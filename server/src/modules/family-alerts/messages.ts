@@ -1,0 +1,86 @@
+import { createAlertIdentity, type Alert } from '../../lib/alert.js';
+import { groupBy } from '../../lib/collections.js';
+import { DAY_MS } from '../../lib/time.js';
+import type { OutboxMail } from '../../mail/outbox.js';
+import type { ItemLabel } from '../items/schemas.js';
+import type { FamilyBatch } from './queries.js';
+
+const FAMILY_ALERT_LIFETIME_MS = 2 * DAY_MS;
+const MAX_NAMED_TITLE_COUNT = 3;
+
+const listFormat = new Intl.ListFormat('en-GB');
+
+function formatActors(additions: FamilyBatch['additions']): string {
+  return listFormat.format(
+    new Map(additions.map(({ actor }) => [actor.id, actor.displayName])).values(),
+  );
+}
+
+function getItems({ additions }: FamilyBatch): ItemLabel[] {
+  return [...new Map(additions.map(({ item }) => [item.id, item])).values()];
+}
+
+/** "Sam added a show" or "Sam and Noor added 5 titles". */
+function formatHeading(batch: FamilyBatch): string {
+  const items = getItems(batch);
+  const singleItemText = items[0]?.category === 'tv' ? 'a show' : 'a movie';
+  const itemsText = items.length === 1 ? singleItemText : `${items.length} titles`;
+  return `${formatActors(batch.additions)} added ${itemsText}`;
+}
+
+/** "A", "A and B" or "A, B, C and 2 more". */
+function formatTitles(batch: FamilyBatch): string {
+  const items = getItems(batch);
+  const titles = items.slice(0, MAX_NAMED_TITLE_COUNT).map((item) => item.title);
+  const otherCount = items.length - titles.length;
+  return listFormat.format(otherCount > 0 ? [...titles, `${otherCount} more`] : titles);
+}
+
+export function isPushEnabled({ familyChannel }: FamilyBatch): boolean {
+  return familyChannel === 'push' || familyChannel === 'both';
+}
+
+/** `itemId` is null for several items, and the app then opens the household. */
+export function getAlertContent(batch: FamilyBatch): Pick<Alert, 'itemId' | 'title' | 'body'> {
+  const [firstItem, ...otherItems] = getItems(batch);
+  return {
+    itemId: firstItem && otherItems.length === 0 ? firstItem.id : null,
+    title: formatHeading(batch),
+    body: formatTitles(batch),
+  };
+}
+
+export function createFamilyAlert(batch: FamilyBatch, now: number): Alert {
+  return {
+    ...createAlertIdentity(batch.recipientId, 'family', null, String(batch.id)),
+    ...getAlertContent(batch),
+    sendAt: now,
+    expiresAt: now + FAMILY_ALERT_LIFETIME_MS,
+    localDate: null,
+    localHour: null,
+    details: { eventId: batch.id },
+  };
+}
+
+export function createFamilyMail(batch: FamilyBatch, publicUrl: string): OutboxMail {
+  const rows = [...groupBy(batch.additions, ({ item }) => item.id).values()].map((additions) => {
+    const { id, title, coverUrl } = additions[0].item;
+    return {
+      title,
+      coverUrl,
+      detail: `Added by ${formatActors(additions)}`,
+      url: `${publicUrl}/titles/${id}`,
+    };
+  });
+  return {
+    userId: batch.recipientId,
+    list: 'family',
+    content: {
+      subject: `${formatActors(batch.additions)} added ${formatTitles(batch)}`,
+      heading: formatHeading(batch),
+      paragraphs: ['Open Household in the Morrow app to choose who watches.'],
+      sections: [{ rows }],
+      footnote: 'You chose to get an email when someone in your household adds a show or movie.',
+    },
+  };
+}

@@ -1,0 +1,72 @@
+import type { Database } from '../../database/database.js';
+import { createJsonBooleanSql } from '../../database/sql.js';
+import type { ViewingGroupKind } from '../../lib/social-enums.js';
+import { PERSON_ORDER_SQL } from '../friends/sql.js';
+import { createIsSameHouseholdSql, VISIBLE_MEMBER_IDS_SQL } from '../households/sql.js';
+import { getItem } from '../items/queries.js';
+import { PERSON_JSON_SQL } from '../users/queries.js';
+import type { Person } from '../users/schemas.js';
+import { createCanPairSql, getGroupKind } from './policy.js';
+import type { ViewingGroup } from './schemas.js';
+import { CO_VIEWERS_JSON_SQL, GROUP_MEMBERS_JSON_SQL } from './sql.js';
+
+function createCandidatesJsonSql(kind: ViewingGroupKind): string {
+  const isHouseholdMemberSql = createIsSameHouseholdSql('$userId', 'users.id');
+  return `(
+    SELECT json_group_array(json_patch(json_object(
+        'isHouseholdMember', ${createJsonBooleanSql(isHouseholdMemberSql)},
+        'isEligible', ${createJsonBooleanSql(createCanPairSql(kind, '$userId', 'users.id'))},
+        'hasOutgoingConsent', ${createJsonBooleanSql('outgoing.is_together_enabled')},
+        'hasIncomingConsent', ${createJsonBooleanSql('incoming.is_together_enabled')},
+        'invitationId', invitations.id), ${PERSON_JSON_SQL})
+      ORDER BY ${isHouseholdMemberSql} DESC, ${PERSON_ORDER_SQL})
+    FROM users
+    LEFT JOIN friendships AS outgoing ON outgoing.viewer_id = users.id AND outgoing.owner_id = $userId
+    LEFT JOIN friendships AS incoming ON incoming.viewer_id = $userId AND incoming.owner_id = users.id
+    LEFT JOIN reading_invitations AS invitations ON invitations.inviter_id = $userId
+      AND invitations.item_id = $itemId AND invitations.invitee_id = users.id
+    WHERE users.id <> $userId AND users.id IN (
+      ${VISIBLE_MEMBER_IDS_SQL} UNION SELECT owner_id FROM friendships WHERE viewer_id = $userId))`;
+}
+
+export async function getViewingGroup(
+  database: Database,
+  userId: string,
+  itemId: string,
+): Promise<ViewingGroup> {
+  const kind = getGroupKind(await getItem(database, itemId));
+  return database.selectJson(
+    `SELECT json_object('kind', $kind, 'members', ${GROUP_MEMBERS_JSON_SQL},
+       'candidates', ${createCandidatesJsonSql(kind)}) AS json
+     FROM items WHERE items.id = $itemId`,
+    { userId, itemId, kind },
+  );
+}
+
+export function getCoViewersByItemId(
+  database: Database,
+  userId: string,
+  itemIds: string[],
+): Promise<Record<string, Person[]>> {
+  return database.selectJson(
+    `SELECT json_group_object(items.id, ${CO_VIEWERS_JSON_SQL}) AS json
+     FROM items WHERE items.id IN (SELECT value FROM json_each($itemIds))`,
+    { userId, itemIds },
+  );
+}
+
+/** Whether each of `leftIds` may pair up with every other user in `rightIds`. */
+export function canPairAll(
+  database: Database,
+  kind: ViewingGroupKind,
+  leftIds: string[],
+  rightIds: string[],
+): Promise<boolean> {
+  return database.selectJson(
+    `SELECT ${createJsonBooleanSql('count(*) = 0')} AS json
+     FROM json_each($leftIds) AS left_ids, json_each($rightIds) AS right_ids
+     WHERE left_ids.value <> right_ids.value
+       AND NOT ${createCanPairSql(kind, 'left_ids.value', 'right_ids.value')}`,
+    { leftIds, rightIds },
+  );
+}

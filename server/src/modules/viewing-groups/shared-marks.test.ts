@@ -1,0 +1,200 @@
+import { describe, expect, it } from 'vitest';
+
+import { listAlerts } from '../../../test/alerts.js';
+import {
+  buildMutation,
+  createFollowedItem,
+  createItem,
+  createShow,
+  followTarget,
+  markEpisodes,
+} from '../../../test/factories.js';
+import {
+  createConsentingFriendship,
+  getCoViewerNames,
+  getProgress,
+  getWatchedCounts,
+  setTogetherConsent,
+  setWatchGroup,
+  startWithHousehold,
+} from '../../../test/households.js';
+import {
+  blockUser,
+  getBody,
+  markItem,
+  removeFriend,
+  setFollowPrivate,
+} from '../../../test/social.js';
+import { FREE_FOLLOW_LIMIT } from '../../lib/plan-limits.js';
+
+/** Maya and Sam have watched the show together since 12:00, and it is 18:00. */
+async function startWithGroup() {
+  const fixture = await startWithHousehold();
+  const { server, maya, sam, show } = fixture;
+  await setWatchGroup(maya, show, [maya, sam]).expect(204);
+  server.setNow('2027-02-01T18:00:00Z');
+  return fixture;
+}
+
+describe('a shared mark', () => {
+  it('reaches the group and nobody else', async () => {
+    const { maya, sam, noor, jonas, show } = await startWithGroup();
+    await createConsentingFriendship(maya, jonas);
+    await followTarget(jonas, show);
+    await setWatchGroup(noor, show, [noor]).expect(204);
+
+    await markEpisodes(maya, show.episodes).expect(204);
+
+    expect(await getWatchedCounts(show, [maya, sam, noor, jonas])).toEqual([3, 3, 0, 0]);
+  });
+
+  it('reaches nobody with isPersonal', async () => {
+    const { maya, sam, show } = await startWithGroup();
+
+    await markEpisodes(maya, show.episodes, { isPersonal: true }).expect(204);
+
+    expect(await getWatchedCounts(show, [maya, sam])).toEqual([3, 0]);
+  });
+
+  it('marks and unmarks a movie', async () => {
+    const { server, maya, sam } = await startWithHousehold();
+    const movie = await createItem(server, { category: 'movie' });
+    await setWatchGroup(maya, movie, [maya, sam]).expect(204);
+
+    await markItem(maya, movie);
+    expect((await getProgress(sam, movie)).isFinished).toBe(true);
+    await markItem(maya, movie, { isDone: false });
+    expect((await getProgress(sam, movie)).isFinished).toBe(false);
+  });
+
+  it('reaches only those who shared the group when it was made offline', async () => {
+    const { maya, sam, noor, show } = await startWithGroup();
+    await setWatchGroup(sam, show, [maya, sam, noor]).expect(204);
+    const updatedAt = '2027-02-01T15:00:00Z';
+
+    await markEpisodes(maya, show.episodes.slice(0, 2), { updatedAt }).expect(204);
+    await markEpisodes(noor, show.episodes.slice(2), { updatedAt }).expect(204);
+
+    expect(await getWatchedCounts(show, [maya, sam, noor])).toEqual([2, 2, 1]);
+  });
+
+  it('is reverted by an unmark, which keeps a member’s own mark', async () => {
+    const { maya, sam, show } = await startWithGroup();
+    await markEpisodes(sam, [show.episodes[0]], { isPersonal: true }).expect(204);
+    await markEpisodes(maya, show.episodes).expect(204);
+
+    await markEpisodes(maya, show.episodes, { isDone: false }).expect(204);
+
+    expect(await getWatchedCounts(show, [maya, sam])).toEqual([0, 1]);
+  });
+
+  it('does not take over a member’s earlier mark that arrives later', async () => {
+    const { maya, sam, show } = await startWithGroup();
+    await markEpisodes(maya, show.episodes).expect(204);
+    await markEpisodes(sam, [show.episodes[0]], { updatedAt: '2027-02-01T15:00:00Z' }).expect(204);
+
+    await markEpisodes(maya, show.episodes, { isDone: false }).expect(204);
+
+    expect(await getWatchedCounts(show, [maya, sam])).toEqual([0, 1]);
+  });
+
+  it('stays with its author when a co-viewer unmarks', async () => {
+    const { maya, sam, show } = await startWithGroup();
+    await markEpisodes(maya, show.episodes).expect(204);
+
+    await markEpisodes(sam, show.episodes, { isDone: false }).expect(204);
+
+    expect(await getWatchedCounts(show, [maya, sam])).toEqual([3, 0]);
+  });
+
+  it('does not override a member’s later unmark', async () => {
+    const { maya, sam, show } = await startWithGroup();
+    await markEpisodes(sam, [show.episodes[0]], { isDone: false }).expect(204);
+
+    await markEpisodes(maya, show.episodes, { updatedAt: '2027-02-01T15:00:00Z' }).expect(204);
+
+    expect(await getWatchedCounts(show, [maya, sam])).toEqual([3, 2]);
+  });
+
+  it('reaches a member at the follow limit, who does not follow the item', async () => {
+    const { maya, sam, show } = await startWithHousehold();
+    for (let index = 0; index < FREE_FOLLOW_LIMIT; index += 1) await createFollowedItem(sam);
+    await setWatchGroup(maya, show, [maya, sam]).expect(204);
+
+    await markEpisodes(maya, show.episodes).expect(204);
+
+    expect(await getBody(sam, `/items/${show.id}`)).toMatchObject({
+      isFollowed: false,
+      progress: { watchedCount: 3 },
+    });
+  });
+
+  it('counts for a co-viewer in another time zone from their air day', async () => {
+    const { server, maya, sam } = await startWithHousehold();
+    await maya.api.patch('/me').send({ timeZone: 'Pacific/Auckland' }).expect(200);
+    const show = await createShow(server, [{ airDate: '2027-02-02' }]);
+    await setWatchGroup(maya, show, [maya, sam]).expect(204);
+
+    await markEpisodes(maya, show.episodes).expect(204);
+
+    expect(await getProgress(sam, show)).toMatchObject({ watchedCount: 0, airedCount: 0 });
+    server.setNow('2027-02-02T00:00:00Z');
+    expect(await getProgress(sam, show)).toMatchObject({ watchedCount: 1, airedCount: 1 });
+  });
+
+  it('withdraws the co-viewers’ prompts when one member answers Yes', async () => {
+    const { server, maya, sam } = await startWithHousehold();
+    const show = await createShow(server, [{ airDate: '2027-02-02' }]);
+    await setWatchGroup(maya, show, [maya, sam]).expect(204);
+    await server.runJobsAt('2027-02-03T08:00:00Z');
+    const [{ alert, coViewers }] = (await getBody(sam, '/watch-prompts')).watchPrompts;
+
+    await maya.api
+      .put(`/items/${show.id}/watch-prompt-answer`)
+      .send(buildMutation(maya, { ...alert.prompt, isWatched: true }))
+      .expect(204);
+
+    expect(coViewers).toEqual([{ id: maya.id, displayName: 'Maya' }]);
+    expect(await getWatchedCounts(show, [maya, sam])).toEqual([1, 1]);
+    expect((await getBody(sam, '/watch-prompts')).watchPrompts).toEqual([]);
+    expect(await listAlerts(sam)).toEqual([]);
+  });
+});
+
+describe('the end of a pairing', () => {
+  it.each([
+    ['blocking a friend', 'jonas', ({ maya, jonas }) => blockUser(maya, jonas)],
+    ['blocking a household member', 'sam', ({ maya, sam }) => blockUser(sam, maya)],
+    ['removing a friend', 'jonas', ({ maya, jonas }) => removeFriend(jonas, maya)],
+    ['withdrawing consent', 'jonas', ({ maya, jonas }) => setTogetherConsent(jonas, maya, false)],
+    ['leaving the household', 'sam', ({ sam }) => sam.api.delete('/household/membership')],
+    [
+      'removing a member',
+      'sam',
+      ({ maya, sam }) => maya.api.delete(`/household/members/${sam.id}`),
+    ],
+    [
+      'leaving the group',
+      'sam',
+      ({ sam, show }) => sam.api.delete(`/items/${show.id}/viewing-group/membership`),
+    ],
+    ['unfollowing', 'sam', ({ sam, show }) => followTarget(sam, show, { isFollowed: false })],
+    ['making the follow private', 'sam', ({ sam, show }) => setFollowPrivate(sam, show)],
+  ])(
+    'stops shared marks after %s and keeps the earlier ones',
+    async (_name, coViewerName, endPairing) => {
+      const fixture = await startWithHousehold();
+      const { maya, jonas, show, [coViewerName]: coViewer } = fixture;
+      await createConsentingFriendship(maya, jonas);
+      await setWatchGroup(maya, show, [maya, coViewer]).expect(204);
+      await markEpisodes(maya, [show.episodes[0]]).expect(204);
+
+      await endPairing(fixture);
+      await markEpisodes(maya, [show.episodes[1]]).expect(204);
+      await markEpisodes(coViewer, [show.episodes[2]]).expect(204);
+
+      expect(await getWatchedCounts(show, [maya, coViewer])).toEqual([2, 2]);
+      expect(await getCoViewerNames(maya, show)).toEqual([]);
+    },
+  );
+});
