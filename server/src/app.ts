@@ -11,6 +11,8 @@ import { HOUR_MS, MINUTE_MS } from './lib/time.js';
 import { routes } from './routes.js';
 import { createWebsite } from './website/router.js';
 
+const JOIN_ATTEMPTS_PER_HOUR = 60;
+
 export function createApp(context: AppContext): Express {
   const { config, logger } = context;
   const app = express();
@@ -23,6 +25,10 @@ export function createApp(context: AppContext): Express {
   app.post(
     [`${API_BASE_PATH}/auth/sign-in-links`, '/sign-in'],
     createIpRateLimit(config.signInLinksPerHour, HOUR_MS),
+  );
+  app.post(
+    `${API_BASE_PATH}/household/membership`,
+    createIpRateLimit(JOIN_ATTEMPTS_PER_HOUR, HOUR_MS),
   );
 
   app.use(

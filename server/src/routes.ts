@@ -10,6 +10,7 @@ import { eventLocationRoutes } from './modules/event-locations/routes.js';
 import { feedRoutes } from './modules/feed/routes.js';
 import { followRoutes } from './modules/follows/routes.js';
 import { friendRoutes } from './modules/friends/routes.js';
+import { householdRoutes } from './modules/households/routes.js';
 import { inviteRoutes } from './modules/invites/routes.js';
 import { itemRoutes } from './modules/items/routes.js';
 import { moderationRoutes } from './modules/moderation/routes.js';
@@ -21,6 +22,8 @@ import { searchRoutes } from './modules/search/routes.js';
 import { shareLinkRoutes } from './modules/share-links/routes.js';
 import { suggestionRoutes } from './modules/suggestions/routes.js';
 import { userRoutes } from './modules/users/routes.js';
+import { readingGroupRoutes } from './modules/viewing-groups/reading-routes.js';
+import { viewingGroupRoutes } from './modules/viewing-groups/routes.js';
 
 export const routes: Route[] = [
   ...alertRoutes,
@@ -34,15 +37,18 @@ export const routes: Route[] = [
   ...feedRoutes,
   ...followRoutes,
   ...friendRoutes,
+  ...householdRoutes,
   ...inviteRoutes,
   ...itemRoutes,
   ...moderationRoutes,
   ...myListRoutes,
   ...popularItemRoutes,
   ...progressRoutes,
+  ...readingGroupRoutes,
   ...recommendationRoutes,
   ...searchRoutes,
   ...shareLinkRoutes,
   ...suggestionRoutes,
   ...userRoutes,
+  ...viewingGroupRoutes,
 ];

@@ -4,6 +4,7 @@ import { recordFeedEvents } from '../modules/feed/service.js';
 import type { EpisodeMarksMutation } from '../modules/progress/schemas.js';
 import { selectMarkableEpisodeIds, writeEpisodeMarks } from '../modules/progress/service.js';
 import { resetNextAlertAt } from '../modules/users/service.js';
+import { shareMark } from '../modules/viewing-groups/mark-service.js';
 import { applyMutation } from './apply-mutation.js';
 
 export function markEpisodes(
@@ -18,7 +19,9 @@ export function markEpisodes(
     const write = { userId, itemId, isDone: mutation.isDone, updatedAt };
     const episodeIds = await selectMarkableEpisodeIds(database, viewer, write, mutation.episodeIds);
     await writeEpisodeMarks(database, write, episodeIds);
-    await recordFeedEvents(context, [userId], 'finished', { targetType: 'item', id: itemId });
-    await resetNextAlertAt(database, [userId]);
+    const coViewerIds = mutation.isPersonal ? [] : await shareMark(database, write, episodeIds);
+    const userIds = [userId, ...coViewerIds];
+    await recordFeedEvents(context, userIds, 'finished', { targetType: 'item', id: itemId });
+    await resetNextAlertAt(database, userIds);
   });
 }

@@ -4,6 +4,7 @@ import { recordFeedEvents } from '../modules/feed/service.js';
 import { getItem } from '../modules/items/queries.js';
 import type { ItemMarkMutation } from '../modules/progress/schemas.js';
 import { writeItemMark } from '../modules/progress/service.js';
+import { shareMark } from '../modules/viewing-groups/mark-service.js';
 import { applyMutation } from './apply-mutation.js';
 
 export function markItem(
@@ -21,7 +22,10 @@ export function markItem(
         `Item ${itemId} is a show, which is marked by episode`,
       );
     }
-    await writeItemMark(database, { userId, itemId, isDone: mutation.isDone, updatedAt });
-    await recordFeedEvents(context, [userId], 'finished', { targetType: 'item', id: itemId });
+    const write = { userId, itemId, isDone: mutation.isDone, updatedAt };
+    await writeItemMark(database, write);
+    const coViewerIds = mutation.isPersonal ? [] : await shareMark(database, write);
+    const userIds = [userId, ...coViewerIds];
+    await recordFeedEvents(context, userIds, 'finished', { targetType: 'item', id: itemId });
   });
 }

@@ -1,4 +1,5 @@
 import { alertJobs } from './alert-jobs.js';
+import { familyAlertsJob } from './family-alerts.js';
 import type { Job } from './job-runner.js';
 import { pruneExpiredRowsJob } from './prune-expired-rows.js';
 import { refreshCatalogJob } from './refresh-catalog.js';
@@ -7,6 +8,7 @@ import { sendOutboxMailJob } from './send-outbox-mail.js';
 /** In dependency order, so that one pass of `runAllJobs` carries a change through to its alert. */
 export const jobs: Job[] = [
   refreshCatalogJob,
+  familyAlertsJob,
   ...alertJobs,
   sendOutboxMailJob,
   pruneExpiredRowsJob,

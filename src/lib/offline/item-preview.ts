@@ -39,12 +39,14 @@ export function findCachedPreview(
 function createPartialDetails({
   item,
   progress,
+  coViewers,
   isMuted,
   isPrivate,
 }: MyListItemEntry): ItemDetails {
   return {
     ...item,
     progress,
+    coViewers,
     isMuted,
     isPrivate,
     releases: [item.latestRelease, item.nextRelease].filter((release) => release !== null),

@@ -55,7 +55,14 @@ function createEntry(target: FollowTarget): MyListEntry {
     };
   }
   const group = getListGroup(target);
-  return { ...options, targetType: 'item', group, item: target, progress: EMPTY_PROGRESS };
+  return {
+    ...options,
+    targetType: 'item',
+    group,
+    item: target,
+    progress: EMPTY_PROGRESS,
+    coViewers: [],
+  };
 }
 
 /** Removes unfollowed targets from the `pages` of `category` and puts new follows on the first page. */

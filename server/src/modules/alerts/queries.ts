@@ -4,6 +4,7 @@ import type { Alert } from '../../lib/alert.js';
 import { groupBy } from '../../lib/collections.js';
 import { DAY_MS, formatInstant } from '../../lib/time.js';
 import { listItemLabels } from '../items/queries.js';
+import { getCoViewersByItemId } from '../viewing-groups/queries.js';
 import { listAlertJobs } from './job-queries.js';
 import { listPlannedAlerts } from './plan-queries.js';
 import { compareBySendAt } from './plan.js';
@@ -121,9 +122,10 @@ export async function listWatchPrompts(
   );
   const alerts = await createDeviceAlerts(database, user, limitAlerts(prompts, now));
   const items = await listItemLabels(database, getItemIds(alerts));
+  const coViewersByItemId = await getCoViewersByItemId(database, user.id, getItemIds(alerts));
   return alerts.flatMap((alert) => {
     const item = items.find(({ id }) => id === alert.itemId);
     const closesAt = formatInstant(Date.parse(alert.sendAt) + OPEN_PROMPT_PERIOD_MS);
-    return item ? { alert, item, closesAt } : [];
+    return item ? { alert, item, coViewers: coViewersByItemId[item.id] ?? [], closesAt } : [];
   });
 }

@@ -9,6 +9,7 @@ import {
 } from '../../http/schemas.js';
 import { ALERT_KINDS } from '../../lib/alert.js';
 import { itemLabelSchema } from '../items/schemas.js';
+import { personSchema } from '../users/schemas.js';
 
 const MAX_KEY_LENGTH = 200;
 const MAX_SCHEDULED_KEY_COUNT = 1000;
@@ -60,7 +61,12 @@ export type DeviceAlert = z.output<typeof deviceAlertSchema>;
 export const alertListSchema = z.object({ alerts: z.array(deviceAlertSchema) });
 
 const watchPromptSchema = z
-  .object({ alert: deviceAlertSchema, item: itemLabelSchema, closesAt: instantSchema })
+  .object({
+    alert: deviceAlertSchema,
+    item: itemLabelSchema,
+    coViewers: z.array(personSchema),
+    closesAt: instantSchema,
+  })
   .meta({ id: 'WatchPrompt' });
 export type WatchPrompt = z.output<typeof watchPromptSchema>;
 

@@ -10,6 +10,7 @@ import { createIsEpisodeDoneSql, PROGRESS_JSON_SQL } from '../progress/sql.js';
 import { getRegionalReleases } from '../releases/regional-releases.js';
 import { localizeAirTime, type AirTime } from '../releases/release.js';
 import { getViewerParameters } from '../releases/sql.js';
+import { CO_VIEWERS_JSON_SQL } from '../viewing-groups/sql.js';
 import { createItemSummary, listLinks, type ItemSummarySource } from './queries.js';
 import type { EpisodeDetails, ItemDetails, ItemSummary } from './schemas.js';
 import { CREATOR_SUMMARY_JSON_SQL, ITEM_SUMMARY_SOURCE_JSON_SQL } from './sql.js';
@@ -31,6 +32,7 @@ const ITEM_DETAILS_SQL = `
     'provider', items.provider, 'sourceUrl', items.source_url, 'onSaleAt', items.on_sale_at,
     'trailerUrl', (SELECT url FROM trailers WHERE item_id = items.id ORDER BY id DESC LIMIT 1),
     'progress', ${PROGRESS_JSON_SQL},
+    'coViewers', ${CO_VIEWERS_JSON_SQL},
     'creators', (
       SELECT json_group_array(${CREATOR_SUMMARY_JSON_SQL} ORDER BY creators.normalized_name)
       FROM creator_items JOIN creators ON creators.id = creator_items.creator_id

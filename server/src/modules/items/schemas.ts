@@ -5,6 +5,7 @@ import { CREATOR_KINDS, ITEM_LIFECYCLES, LINK_KINDS } from '../../lib/catalog-en
 import { followOptionsSchema } from '../follows/schemas.js';
 import { progressSchema } from '../progress/schemas.js';
 import { datePrecisionSchema, releaseSchema, scheduleSchema } from '../releases/schemas.js';
+import { personSchema } from '../users/schemas.js';
 
 export const itemLabelSchema = z
   .object({
@@ -98,6 +99,7 @@ export const itemDetailsSchema = z
     links: z.array(linkSchema),
     episodes: z.array(episodeSchema).meta({ description: 'In viewing order, specials last.' }),
     progress: progressSchema,
+    coViewers: z.array(personSchema),
   })
   .meta({ id: 'ItemDetails' });
 export type ItemDetails = z.output<typeof itemDetailsSchema>;

@@ -9,6 +9,7 @@ import { CREATOR_SUMMARY_JSON_SQL, ITEM_SUMMARY_SOURCE_JSON_SQL } from '../items
 import { PROGRESS_JSON_SQL } from '../progress/sql.js';
 import { compareByDate } from '../releases/release.js';
 import { getViewerParameters } from '../releases/sql.js';
+import { CO_VIEWERS_JSON_SQL } from '../viewing-groups/sql.js';
 import type { ListRow } from './order.js';
 import type { MyListCreatorEntry, MyListItemEntry } from './schemas.js';
 import { FROM_FOLLOW_TARGETS_SQL } from './sql.js';
@@ -23,7 +24,8 @@ const FOLLOW_FIELDS_SQL = `'targetType', follows.target_type,
   'isPrivate', ${createJsonBooleanSql('follows.is_private')}`;
 
 const TARGET_FIELDS_SQL: Record<TargetType, string> = {
-  item: `'item', ${ITEM_SUMMARY_SOURCE_JSON_SQL}, 'progress', ${PROGRESS_JSON_SQL}`,
+  item: `'item', ${ITEM_SUMMARY_SOURCE_JSON_SQL}, 'progress', ${PROGRESS_JSON_SQL},
+    'coViewers', ${CO_VIEWERS_JSON_SQL}`,
   creator: `'creator', ${CREATOR_SUMMARY_JSON_SQL},
     'works', (
       SELECT json_group_array(${ITEM_SUMMARY_SOURCE_JSON_SQL})

@@ -9,6 +9,7 @@ import {
 import { followOptionsSchema } from '../follows/schemas.js';
 import { creatorSummarySchema, itemSummarySchema } from '../items/schemas.js';
 import { progressSchema } from '../progress/schemas.js';
+import { personSchema } from '../users/schemas.js';
 
 /** In display order. Shows use the first three, movies `coming_soon` and `out_now`, others the rest. */
 export const LIST_GROUPS = [
@@ -36,6 +37,7 @@ const itemEntrySchema = z
     group: listGroupSchema,
     item: itemSummarySchema,
     progress: progressSchema,
+    coViewers: z.array(personSchema),
     ...followOptionsSchema.shape,
   })
   .meta({ id: 'MyListItemEntry' });

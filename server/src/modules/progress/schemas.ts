@@ -18,7 +18,13 @@ export const progressSchema = z
   .meta({ id: 'Progress' });
 export type Progress = z.output<typeof progressSchema>;
 
-export const itemMarkMutationSchema = mutationSchema.extend({ isDone: z.boolean() });
+export const itemMarkMutationSchema = mutationSchema.extend({
+  isDone: z.boolean(),
+  isPersonal: z
+    .boolean()
+    .optional()
+    .meta({ description: 'True to leave co-viewers’ marks as they are.' }),
+});
 export type ItemMarkMutation = z.output<typeof itemMarkMutationSchema>;
 
 export const episodeMarksMutationSchema = itemMarkMutationSchema.extend({

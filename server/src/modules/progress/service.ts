@@ -10,11 +10,14 @@ export interface MarkWrite {
   updatedAt: number;
 }
 
-/** Last write wins on `updated_at`; on a tie, the later arrival. */
+/**
+ * Last write wins on `updated_at`; on a tie, the later arrival. A user's own mark also replaces a
+ * co-viewer's later write, which would not have changed it had it arrived in time.
+ */
 const UPDATE_OLDER_MARK_SQL = `ON CONFLICT DO UPDATE
   SET is_done = excluded.is_done, marked_by_user_id = excluded.marked_by_user_id,
-    updated_at = excluded.updated_at
-  WHERE excluded.updated_at >= updated_at`;
+    updated_at = max(updated_at, excluded.updated_at)
+  WHERE excluded.updated_at >= updated_at OR (excluded.is_done AND marked_by_user_id <> user_id)`;
 
 /**
  * Returns those of `episodeIds` that `isDone` can be set on. An episode dated after today cannot be

@@ -1,4 +1,5 @@
 import type { AlertKind } from '../../../lib/alert.js';
+import { selectValidFamilyAlerts } from '../../family-alerts/validation.js';
 import type { AlertPlanner, AlertValidator } from '../rule.js';
 import { selectValidDelayAlerts, selectValidTrailerAlerts } from './catalog-change.js';
 import { planReleaseAlerts } from './release.js';
@@ -17,4 +18,5 @@ export const ALERT_VALIDATORS: Partial<Record<AlertKind, AlertValidator>> = {
   did_you_watch: selectValidWatchPrompts,
   delay: selectValidDelayAlerts,
   trailer: selectValidTrailerAlerts,
+  family: selectValidFamilyAlerts,
 };
