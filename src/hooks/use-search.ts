@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { hasErrorCode } from '@/lib/api/api-error';
 import {
@@ -16,6 +16,17 @@ const CACHE_TIME_MS = 5 * 60_000;
 // The `all` scope calls rate-limited providers, so it waits for a longer pause in typing.
 const DEBOUNCE_MS_BY_SCOPE = { local: 100, all: 400 };
 
+interface SearchTerms {
+  query: string;
+  category: Category | undefined;
+}
+
+/** Returns true if `current` only appends characters to, or removes them from, `previous`. */
+function isRefinement(previous: SearchTerms, current: SearchTerms): boolean {
+  if (previous.category !== current.category) return false;
+  return current.query.startsWith(previous.query) || previous.query.startsWith(current.query);
+}
+
 function useScopedSearch(
   scope: keyof typeof DEBOUNCE_MS_BY_SCOPE,
   text: string,
@@ -26,11 +37,13 @@ function useScopedSearch(
   const parameters = { query: debouncedText, scope, category };
 
   const query = useQuery({
-    queryKey: [SEARCH_QUERY_ROOT, parameters],
+    queryKey: [SEARCH_QUERY_ROOT, parameters] as const,
     queryFn: async ({ signal }) =>
       (await searchCatalog({ client, signal, query: parameters, throwOnError: true })).data,
-    enabled: debouncedText !== '',
-    placeholderData: keepPreviousData,
+    placeholderData: (previousData, previousQuery) =>
+      previousQuery && isRefinement(previousQuery.queryKey[1], parameters)
+        ? previousData
+        : undefined,
     retry: false,
     gcTime: CACHE_TIME_MS,
     meta: { isPersisted: false },
@@ -48,15 +61,16 @@ export interface Search {
   retry: () => void;
 }
 
-/** Searches for a title, a name or a link. An empty `text` sends no request. */
+/** Searches for a title, a name or a link. */
 export function useSearch(text: string, category?: Category): Search {
   const local = useScopedSearch('local', text, category);
   const full = useScopedSearch('all', text, category);
   const fullResponse = full.isCurrent ? full.query.data : undefined;
+  const localResponse = local.query.isPaused && !local.isCurrent ? undefined : local.query.data;
   const isSearching = !full.isCurrent || full.query.fetchStatus !== 'idle';
 
   return {
-    results: (fullResponse ?? local.query.data)?.results ?? [],
+    results: (fullResponse ?? localResponse)?.results ?? [],
     unavailableCategories: fullResponse?.unavailableCategories ?? [],
     isSearching,
     isLinkUnsupported: hasErrorCode(local.query.error, 'link_unsupported'),

@@ -60,7 +60,7 @@ import { ScanIcon } from 'phosphor-react-native/src/icons/Scan';
 import { ShoppingBagIcon } from 'phosphor-react-native/src/icons/ShoppingBag';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import { SunHorizonIcon } from 'phosphor-react-native/src/icons/SunHorizon';
-import { TelevisionIcon } from 'phosphor-react-native/src/icons/Television';
+import { TelevisionSimpleIcon } from 'phosphor-react-native/src/icons/TelevisionSimple';
 import { TicketIcon } from 'phosphor-react-native/src/icons/Ticket';
 import { TimerIcon } from 'phosphor-react-native/src/icons/Timer';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
@@ -148,7 +148,7 @@ export const GLYPHS = {
   shop: ShoppingBagIcon,
   timer: TimerIcon,
   trash: TrashIcon,
-  tv: TelevisionIcon,
+  tv: TelevisionSimpleIcon,
   user: UserIcon,
   userMinus: UserMinusIcon,
   userPlus: UserPlusIcon,

@@ -9,7 +9,7 @@ import { showErrorToast } from '@/lib/toast';
 
 import { SearchResults } from './search-results';
 
-const BACKDROP_OPACITY = 0.82;
+const BACKDROP_OPACITY = 0.75;
 
 interface SearchOverlayProps {
   text: string;

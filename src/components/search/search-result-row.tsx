@@ -48,7 +48,7 @@ export const SearchResultRow = memo(function SearchResultRow({
         chip={<CategoryBadge category={result.category} />}
         text={formatDisambiguation(result)}
       />
-      <MetaLine text={formatItemStatus(result, dateContext)} />
+      {result.hasSchedule && <MetaLine text={formatItemStatus(result, dateContext)} />}
     </ItemRow>
   );
 });

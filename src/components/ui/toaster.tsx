@@ -5,6 +5,7 @@ import { Toaster as SonnerToaster } from 'sonner-native';
 
 import { Icon } from '@/components/icons/icon';
 import { useColors } from '@/hooks/use-colors';
+import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
 import { RADIUS, READABLE_MAX_WIDTH, SIZE, SPACE } from '@/lib/theme/metrics';
 
 import { TEXT_STYLES } from './text';
@@ -15,12 +16,13 @@ const TAB_BAR_CLEARANCE = 64;
 export function Toaster(): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const { width } = useWindowDimensions();
 
   return (
     <SonnerToaster
       position="bottom-center"
-      offset={insets.bottom + TAB_BAR_CLEARANCE}
+      offset={insets.bottom + Math.max(TAB_BAR_CLEARANCE, keyboardHeight)}
       visibleToasts={1}
       swipeToDismissDirection="left"
       icons={{

@@ -70,7 +70,7 @@ describe('relative days', () => {
 
   it.each([
     ['2027-01-07', 'Yesterday'],
-    ['2027-01-02', 'Saturday'],
+    ['2027-01-02', 'Sat'],
     ['2027-01-01', '1 Jan'],
   ])('formatRecentDay(%s) returns %s', (date, expected) => {
     expect(formatRecentDay(date, britishContext)).toBe(expected);

@@ -75,13 +75,13 @@ export function formatDayDistance(date: string, today: string): string {
   return ADJACENT_DAY_LABELS[dayCount] ?? (dayCount > 0 ? `In ${distance}` : `${distance} ago`);
 }
 
-/** Returns "Yesterday", "Today" or "Tomorrow", a weekday within the past week, or the date. */
+/** Returns "Yesterday", "Today" or "Tomorrow", "Sat" within the past week, or the date. */
 export function formatRecentDay(date: string, context: DateContext): string {
   const dayCount = countDaysUntil(date, context.today);
   const adjacentDayLabel = ADJACENT_DAY_LABELS[dayCount];
   if (adjacentDayLabel) return adjacentDayLabel;
   const isInPastWeek = dayCount < 0 && dayCount > -DAYS_PER_WEEK;
-  return isInPastWeek ? format(parseISO(date), 'EEEE') : formatDate(date, context);
+  return isInPastWeek ? format(parseISO(date), 'EEE') : formatDate(date, context);
 }
 
 /** Returns "45 min", "2 h" or "2 h 18 min". */

@@ -1,0 +1,57 @@
+import { expect, test } from '../support/fixtures';
+
+test('brief', async ({ app, page }) => {
+  await app.launchSignedIn('maya@example.com');
+  await expect(page.getByText('Coming Up')).toBeVisible();
+  await app.saveScreenshots('brief');
+
+  await app.setOnline(false);
+  await app.saveScreenshots('brief-offline');
+});
+
+test('brief-empty', async ({ app, page }) => {
+  await app.launchSignedIn();
+  await expect(page.getByText('Coming soon')).toBeVisible();
+  await expect(page.getByLabel('Quick Add')).toBeFocused();
+  await app.saveScreenshots('brief-empty');
+});
+
+test('brief-unavailable', async ({ app, page }) => {
+  const heldRoutes = [];
+  await page.route('**/api/v1/brief?*', (route) => heldRoutes.push(route));
+  await app.launchSignedIn();
+  await expect(page.getByLabel('Quick Add')).toBeVisible();
+  await app.saveScreenshots('brief-loading');
+
+  await Promise.all(heldRoutes.map((route) => route.fulfill({ status: 500 })));
+  await expect(page.getByText('Couldn’t load your brief')).toBeVisible();
+  await app.saveScreenshots('brief-error');
+});
+
+test('quick-add', async ({ app, page }) => {
+  await app.launchSignedIn('maya@example.com');
+  await expect(page.getByText('Coming Up')).toBeVisible();
+  const field = page.getByLabel('Quick Add');
+  await field.click();
+  await app.saveScreenshots('quick-add-open');
+
+  await field.fill('the s');
+  await expect(page.getByText('free follows used')).toBeVisible();
+  await app.saveScreenshots('quick-add');
+
+  await field.fill('juniper');
+  await page.getByRole('button', { name: 'Unfollow Juniper Vale' }).click();
+  await page.getByText('Undo').click();
+  await app.saveScreenshots('quick-add-creator');
+
+  await field.fill('https://example.com/');
+  await expect(page.getByText('can’t read this link')).toBeVisible();
+  await app.saveScreenshots('quick-add-unsupported-link');
+
+  await page.route('**/api/v1/search?*', () => undefined);
+  await field.fill('halcyon');
+  await app.saveScreenshots('quick-add-slow');
+
+  await expect(page.getByText('Search unavailable')).toBeVisible();
+  await app.saveScreenshots('quick-add-unavailable');
+});
