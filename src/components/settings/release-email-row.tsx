@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { ToggleRow } from '@/components/ui/settings-row';
+import { useCurrentUser, useUpdatePreferences } from '@/hooks/use-current-user';
+
+export function ReleaseEmailRow(): ReactElement {
+  const { alertKinds, isReleaseEmailEnabled } = useCurrentUser();
+  const updatePreferences = useUpdatePreferences();
+  const hasReleaseAlerts = alertKinds.includes('release');
+
+  return (
+    <ToggleRow
+      label="Release emails"
+      description="Only when your phone can’t alert you"
+      isChecked={hasReleaseAlerts && isReleaseEmailEnabled}
+      isDisabled={!hasReleaseAlerts}
+      onChange={(isEnabled) => updatePreferences({ isReleaseEmailEnabled: isEnabled })}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import type { SessionPlugin } from '@/lib/session/session';
+
+import { getWatchPromptsQuery } from './watch-prompts';
+
+export const alertPlugin: SessionPlugin = {
+  start: ({ alertSync }) => alertSync.start(),
+
+  async runInBackground({ alertSync, client, queryClient }) {
+    await alertSync.synchronize();
+    // By default a query pauses while offline, and its retry while the app is in the background.
+    await queryClient.prefetchQuery({
+      ...getWatchPromptsQuery(client),
+      networkMode: 'always',
+      retry: false,
+    });
+  },
+
+  async clearDeviceData({ alertSync, services }) {
+    // The sync has stopped, so this only waits for a send that is in progress.
+    await alertSync.updateNotifications();
+    await services.pushGateway.cancelAll();
+  },
+};

@@ -1,0 +1,44 @@
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { createStore, type Mutate, type StoreApi } from 'zustand/vanilla';
+
+import type { Alert } from '@/lib/api/generated';
+import type { KeyValueStorage } from '@/services/key-value-storage';
+
+const STORE_VERSION = 1;
+
+/** An alert given to the push gateway. It counts as shown once `sendAt` has passed. */
+export type SentAlert = Pick<Alert, 'dedupeKey' | 'kind' | 'sendAt' | 'expiresAt'>;
+
+interface AlertState {
+  /** The server's latest list, with the mutations that it has acknowledged since. */
+  alerts: Alert[];
+  sentAlerts: SentAlert[];
+  /** The prompts answered on this device, oldest first. */
+  answeredKeys: string[];
+  /** `undetermined` until this account has been asked on this device. */
+  permission: 'undetermined' | 'granted' | 'denied';
+}
+
+export type AlertStore = Mutate<StoreApi<AlertState>, [['zustand/persist', unknown]]>;
+
+/** The store's `setState` resolves once the state is stored. */
+export async function loadAlertStore(storage: KeyValueStorage): Promise<AlertStore> {
+  const store = createStore(
+    persist(
+      (): AlertState => ({
+        alerts: [],
+        sentAlerts: [],
+        answeredKeys: [],
+        permission: 'undetermined',
+      }),
+      {
+        name: 'alerts',
+        version: STORE_VERSION,
+        storage: createJSONStorage<unknown>(() => storage),
+        skipHydration: true,
+      },
+    ),
+  );
+  await store.persist.rehydrate();
+  return store;
+}

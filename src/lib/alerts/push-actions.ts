@@ -1,0 +1,26 @@
+import type { LinkInbox } from '@/lib/runtime/link-inbox';
+import type { SessionManager } from '@/lib/session/session-manager';
+import type { PushActionListener } from '@/services/push-gateway';
+
+import { answerPrompt } from './watch-prompts';
+
+/** Handles taps and buttons without React, because the app may have been started with no screen. */
+export function createPushActionListener(
+  sessionManager: SessionManager,
+  linkInbox: LinkInbox,
+): PushActionListener {
+  return async (actionId, alert, actedAt) => {
+    if (actionId === 'open') {
+      await linkInbox.openPath(alert.itemId ? `titles/${alert.itemId}` : 'brief');
+      return;
+    }
+
+    const session = await sessionManager.getSession();
+    if (session?.userId !== alert.userId) return;
+
+    await answerPrompt(session, alert, actionId === 'yes', actedAt);
+    // The system may end the process as soon as this listener resolves.
+    await session.alertSync.updateNotifications();
+    await session.mutationQueue.drain();
+  };
+}

@@ -1,0 +1,75 @@
+import type { UseQueryOptions } from '@tanstack/react-query';
+
+import type { ApiClient } from '@/lib/api/api-client';
+import { listWatchPrompts, type Alert, type WatchPrompt } from '@/lib/api/generated';
+import { getCachedItem } from '@/lib/offline/queries';
+import type { Session } from '@/lib/session/session';
+
+import { selectCurrentAlerts, type LocalAlertState } from './alert-overlay';
+import { addLocalDays, isDue, rescheduleAlert } from './alert-time';
+
+const REPEAT_DELAY_DAYS = 2;
+const MAX_ANSWERED_KEY_COUNT = 200;
+
+export function getWatchPromptsQuery(client: ApiClient): UseQueryOptions<WatchPrompt[]> {
+  return {
+    queryKey: ['watch-prompts'],
+    queryFn: async ({ signal }) =>
+      (await listWatchPrompts({ client, signal, throwOnError: true })).data.watchPrompts,
+  };
+}
+
+/** Returns the oldest of the server's `prompts`, or of their local repeats, that is open at `now`. */
+export function findOpenPrompt(
+  prompts: WatchPrompt[],
+  state: LocalAlertState,
+  now: number,
+): WatchPrompt | undefined {
+  const unclosedPrompts = prompts.filter((prompt) => Date.parse(prompt.closesAt) > now);
+  const alerts = unclosedPrompts.map((prompt) => prompt.alert);
+  return selectCurrentAlerts(alerts, state)
+    .filter((alert) => isDue(alert, now))
+    .flatMap((alert) => {
+      const prompt = unclosedPrompts.find(({ item }) => item.id === alert.itemId);
+      return prompt ? { ...prompt, alert } : [];
+    })[0];
+}
+
+function createRepeat(alert: Alert, answeredAt: number, timeZone: string): Alert | null {
+  if (!alert.prompt || !alert.repeatKey) return null;
+  const localDate = addLocalDays(answeredAt, REPEAT_DELAY_DAYS, timeZone);
+  return {
+    ...rescheduleAlert(alert, { localDate, timeZone }),
+    dedupeKey: alert.repeatKey,
+    repeatKey: null,
+    prompt: { ...alert.prompt, isRepeat: true },
+  };
+}
+
+/** Stores the answer in the mutation queue. A second answer to the same prompt is ignored. */
+export async function answerPrompt(
+  { alertSync, mutationQueue, queryClient, services }: Session,
+  alert: Alert,
+  isWatched: boolean,
+  answeredAt: number,
+): Promise<void> {
+  const { dedupeKey, itemId, prompt } = alert;
+  const { answeredKeys } = alertSync.store.getState();
+  if (!prompt || !itemId || answeredKeys.includes(dedupeKey)) return;
+
+  await Promise.all([
+    mutationQueue.enqueue({
+      kind: 'watch_prompt_answer',
+      targetId: itemId,
+      title: getCachedItem(queryClient, itemId)?.title ?? alert.body,
+      answer: { ...prompt, isWatched, updatedAt: new Date(answeredAt).toISOString() },
+      repeat: isWatched
+        ? null
+        : createRepeat(alert, answeredAt, services.deviceLocale.getLocale().timeZone),
+    }),
+    alertSync.store.setState({
+      answeredKeys: [...answeredKeys, dedupeKey].slice(-MAX_ANSWERED_KEY_COUNT),
+    }),
+  ]);
+  await services.pushGateway.cancel(dedupeKey);
+}

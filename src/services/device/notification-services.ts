@@ -1,0 +1,15 @@
+import type { AppServices } from '../app-services';
+import type { ErrorReporter } from '../error-reporter';
+import type { KeyValueStorage } from '../key-value-storage';
+import { LocalPushGateway } from './local-push-gateway';
+import { createSystemBackgroundTask } from './system-background-task';
+
+export function createNotificationServices(
+  storage: KeyValueStorage,
+  errorReporter: ErrorReporter,
+): Pick<AppServices, 'backgroundTask' | 'pushGateway'> {
+  return {
+    backgroundTask: createSystemBackgroundTask(errorReporter),
+    pushGateway: new LocalPushGateway(storage, errorReporter),
+  };
+}
