@@ -20,6 +20,10 @@ export class DevControls {
     this.runtime = runtime;
     this.fakes = fakes;
     this.devServer = new DevServerClient(runtime.services.serverUrl);
+    fakes.pushGateway.store.subscribe((state, previousState) => {
+      if (state.isPermissionDenied !== previousState.isPermissionDenied)
+        void fakes.backgroundTask.runTask();
+    });
   }
 
   async signIn(email: string): Promise<void> {
@@ -30,10 +34,12 @@ export class DevControls {
 
   /** Sets the app's clock to the server's, and refetches what depends on it. */
   async synchronizeClock(): Promise<void> {
+    this.fakes.pushGateway.deliverDuePushes();
     const now = await this.devServer.getNow();
     if (Math.abs(now - this.fakes.clock.getNow()) < MAX_CLOCK_DRIFT_MS) return;
     this.fakes.clock.setNow(now);
     const session = await this.runtime.sessionManager.getSession();
+    await session?.alertSync.synchronize();
     await session?.queryClient.invalidateQueries();
   }
 

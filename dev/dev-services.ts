@@ -8,6 +8,7 @@ import { inAppBrowser } from '@/services/device/in-app-browser';
 import { secureTokenStore } from '@/services/device/secure-token-store';
 import { systemLocale } from '@/services/device/system-locale';
 
+import { loadDeviceNotifications } from './device-notifications';
 import type { FakeServices } from './fakes/fake-services';
 
 const isBrowser = Platform.OS === 'web';
@@ -22,13 +23,15 @@ function getServerUrl(): string {
 
 /** Returns `fakes`, with the device's own service in place of each one that can run here. */
 export function createDevServices(fakes: FakeServices): AppServices {
+  const errorReporter = { reportError: console.error, setUserId: () => undefined };
   return {
     ...fakes,
+    ...loadDeviceNotifications(errorReporter),
     serverUrl: getServerUrl(),
     appVersion: `${Constants.expoConfig?.version}-dev`,
     browser: inAppBrowser,
     deviceLocale: systemLocale,
-    errorReporter: { reportError: console.error, setUserId: () => undefined },
+    errorReporter,
     httpAdapter: fakes.connectivity.wrapAdapter(getAdapter('xhr')),
     storage: AsyncStorage,
     tokenStore: isBrowser ? fakes.tokenStore : secureTokenStore,

@@ -1,16 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { AdjustableClock } from './adjustable-clock';
+import { FakeBackgroundTask } from './fake-background-task';
 import { FakeIncomingLinks } from './fake-incoming-links';
 import { FakeNetwork } from './fake-network';
+import { FakePushGateway } from './fake-push-gateway';
 import { FakeStoreReview } from './fake-store-review';
 import { createFakeTokenStore } from './fake-token-store';
 
 /** The stand-ins that the dev entry and the tests share, under their names in AppServices. */
 export class FakeServices {
+  readonly backgroundTask = new FakeBackgroundTask();
   readonly clock = new AdjustableClock();
   readonly connectivity = new FakeNetwork();
   readonly incomingLinks = new FakeIncomingLinks();
+  readonly pushGateway = new FakePushGateway(this.clock, AsyncStorage);
   readonly storeReview = new FakeStoreReview();
   readonly tokenStore = createFakeTokenStore(AsyncStorage);
 }

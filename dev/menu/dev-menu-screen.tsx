@@ -15,6 +15,7 @@ import { ClockSection } from './clock-section';
 import type { DevSectionProps } from './dev-section';
 import { MailSection } from './mail-section';
 import { NetworkSection } from './network-section';
+import { PushSection } from './push-section';
 
 // The menu reaches the server even while the app is offline.
 const queryClient = new QueryClient({
@@ -47,6 +48,7 @@ export function DevMenuScreen({ controls }: DevSectionProps): ReactElement {
               <MailSection controls={controls} />
               <ClockSection controls={controls} />
               <NetworkSection controls={controls} />
+              <PushSection controls={controls} />
             </ScrollScreen>
           </ThemeProvider>
         </SafeAreaProvider>

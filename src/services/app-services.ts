@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 
+import type { BackgroundTask } from './background-task';
 import type { Browser } from './browser';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
@@ -7,6 +8,7 @@ import type { DeviceLocale } from './device-locale';
 import type { ErrorReporter } from './error-reporter';
 import type { IncomingLinks } from './incoming-links';
 import type { KeyValueStorage } from './key-value-storage';
+import type { PushGateway } from './push-gateway';
 import type { StoreReview } from './store-review';
 import type { TokenStore } from './token-store';
 
@@ -15,6 +17,7 @@ export interface AppServices {
   /** The origin of the API and the website, without a trailing slash. */
   serverUrl: string;
   appVersion: string;
+  backgroundTask: BackgroundTask;
   browser: Browser;
   clock: Clock;
   connectivity: Connectivity;
@@ -22,6 +25,7 @@ export interface AppServices {
   errorReporter: ErrorReporter;
   httpAdapter: AxiosAdapter;
   incomingLinks: IncomingLinks;
+  pushGateway: PushGateway;
   storage: KeyValueStorage;
   storeReview: StoreReview;
   tokenStore: TokenStore;

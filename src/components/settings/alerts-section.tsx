@@ -1,18 +1,22 @@
 import type { ReactElement } from 'react';
 
+import { NotificationsBanner } from '@/components/alerts/notifications-banner';
 import { RowGroup } from '@/components/ui/panel';
 import { SectionHeader } from '@/components/ui/section-header';
 
 import { AlertKindRow } from './alert-kind-row';
 import { AlertTimeRow } from './alert-time-row';
+import { ReleaseEmailRow } from './release-email-row';
 
 export function AlertsSection(): ReactElement {
   return (
     <>
       <SectionHeader title="Alerts" />
+      <NotificationsBanner marginBottom="sm" />
       <RowGroup>
         <AlertTimeRow />
         <AlertKindRow kind="release" label="Release day" />
+        <ReleaseEmailRow />
         <AlertKindRow
           kind="did_you_watch"
           label="Did You Watch?"

@@ -11,8 +11,15 @@ export function selectTargetMutations(mutations: Mutation[], targetId: string): 
 
 /** Returns the final `isDone` of each episode that `targetMutations` mark, by episode id. */
 export function getEpisodeMarks(targetMutations: Mutation[]): Map<string, boolean> {
-  const marks = targetMutations.filter((mutation) => mutation.kind === 'episode_marks');
-  return new Map(marks.flatMap(({ episodeIds, isDone }) => episodeIds.map((id) => [id, isDone])));
+  const marks = new Map<string, boolean>();
+  for (const mutation of targetMutations) {
+    if (mutation.kind === 'episode_marks') {
+      for (const episodeId of mutation.episodeIds) marks.set(episodeId, mutation.isDone);
+    } else if (mutation.kind === 'watch_prompt_answer' && mutation.answer.isWatched) {
+      marks.set(mutation.answer.episodeId, true);
+    }
+  }
+  return marks;
 }
 
 export function applyFollowOptions(

@@ -1,4 +1,10 @@
-import type { CreatorSummary, ItemSummary, TargetType } from '@/lib/api/generated';
+import type {
+  Alert,
+  AnswerWatchPromptData,
+  CreatorSummary,
+  ItemSummary,
+  TargetType,
+} from '@/lib/api/generated';
 
 export type FollowTarget = ItemSummary | CreatorSummary;
 
@@ -13,11 +19,15 @@ interface MutationTarget {
   title: string;
 }
 
+type WatchPromptAnswer = Omit<AnswerWatchPromptData['body'], 'mutationId'>;
+
 type MutationFields =
   /** `summary` lets a list show the target before the server has the follow. */
   | { kind: 'follow'; summary: FollowTarget; isFollowed: boolean }
   | { kind: 'follow_options'; targetType: TargetType; options: Partial<FollowOptions> }
   | { kind: 'episode_marks'; episodeIds: string[]; isDone: boolean }
+  /** `repeat` is the second prompt after Not Yet, which the device schedules without the server. */
+  | { kind: 'watch_prompt_answer'; answer: WatchPromptAnswer; repeat: Alert | null }
   | { kind: 'item_mark'; isDone: boolean }
   | { kind: 'love'; isLoved: boolean };
 

@@ -1,4 +1,11 @@
-import { markEpisodes, markItem, setFollow, setFollowOptions, setLove } from '@/lib/api/generated';
+import {
+  answerWatchPrompt,
+  markEpisodes,
+  markItem,
+  setFollow,
+  setFollowOptions,
+  setLove,
+} from '@/lib/api/generated';
 import type { Client } from '@/lib/api/generated/client';
 
 import { getTargetType } from './mutations';
@@ -28,6 +35,8 @@ export function sendEntry(client: Client, entry: QueueEntry): Promise<unknown> {
         ...request,
         body: { ...replayFields, episodeIds: mutation.episodeIds, isDone: mutation.isDone },
       });
+    case 'watch_prompt_answer':
+      return answerWatchPrompt({ ...request, body: { ...replayFields, ...mutation.answer } });
     case 'item_mark':
       return markItem({ ...request, body: { ...replayFields, isDone: mutation.isDone } });
     case 'love':

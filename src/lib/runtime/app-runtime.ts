@@ -1,10 +1,12 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+import { createPushActionListener } from '@/lib/alerts/push-actions';
 import { type ApiClient, createApiClient } from '@/lib/api/api-client';
 import { createSessionManager, type SessionManager } from '@/lib/session/session-manager';
 import type { AppServices } from '@/services/app-services';
 
+import { runBackgroundSync } from './background-sync';
 import { createLinkInbox, type LinkInbox } from './link-inbox';
 
 /** The app without its screens. An entry point creates one, for `<App>` and headless handlers. */
@@ -29,6 +31,12 @@ export function createAppRuntime(services: AppServices): AppRuntime {
   const publicClient = createApiClient(services);
   const sessionManager = createSessionManager(services, publicClient);
   const linkInbox = createLinkInbox(services, sessionManager);
+  const unsubscribeFromActions = services.pushGateway.onAction(
+    createPushActionListener(sessionManager, linkInbox),
+  );
+  const unsubscribeFromTask = services.backgroundTask.subscribe(() =>
+    runBackgroundSync(sessionManager),
+  );
   return {
     services,
     publicClient,
@@ -37,6 +45,8 @@ export function createAppRuntime(services: AppServices): AppRuntime {
     dispose() {
       sessionManager.dispose();
       linkInbox.dispose();
+      unsubscribeFromActions();
+      unsubscribeFromTask();
     },
   };
 }

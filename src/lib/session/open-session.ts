@@ -1,5 +1,6 @@
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 
+import { createAlertSync } from '@/lib/alerts/alert-sync';
 import { createApiClient } from '@/lib/api/api-client';
 import type { CurrentUser } from '@/lib/api/generated';
 import { createCachePersister } from '@/lib/offline/cache-persister';
@@ -52,7 +53,8 @@ export async function openSession(
   await cacheRestoration.catch(services.errorReporter.reportError);
 
   const mutationQueue = await createMutationQueue(context);
-  const session: Session = { ...context, userStore, mutationQueue };
+  const alertSync = await createAlertSync({ ...context, userStore, mutationQueue });
+  const session: Session = { ...context, userStore, mutationQueue, alertSync };
   const stopFunctions = [
     stopPersisting,
     mutationQueue.start(),

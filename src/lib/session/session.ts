@@ -1,3 +1,4 @@
+import type { AlertSync } from '@/lib/alerts/alert-sync';
 import type { MutationQueue } from '@/lib/offline/mutation-queue';
 
 import type { SessionContext } from './session-context';
@@ -7,12 +8,15 @@ import type { UserStore } from './user-store';
 export interface Session extends SessionContext {
   userStore: UserStore;
   mutationQueue: MutationQueue;
+  alertSync: AlertSync;
 }
 
 /** Work that a feature does for the signed-in account, with or without a screen. */
 export interface SessionPlugin {
   /** Runs when the session opens. The returned function runs when it ends, for any reason. */
   start(session: Session): () => void;
+  /** Runs in the system's background task, after the mutation queue has been sent. */
+  runInBackground?(session: Session): Promise<void>;
   /** Removes what the feature put outside `session.storage`. Runs at sign-out, also offline. */
   clearDeviceData?(session: Session): Promise<void>;
 }

@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'tamagui';
 
+import { NotificationsBanner } from '@/components/alerts/notifications-banner';
+import { WatchPromptCard } from '@/components/alerts/watch-prompt-card';
 import { BriefBody } from '@/components/brief/brief-body';
 import { BriefHeader } from '@/components/brief/brief-header';
 import { SyncBanner } from '@/components/offline/sync-banner';
@@ -48,7 +50,10 @@ export function BriefScreen({
       />
       <View flex={1}>
         <View flex={1} aria-hidden={search.isOpen}>
-          <BriefBody brief={brief} />
+          <BriefBody brief={brief}>
+            <NotificationsBanner marginTop="md" />
+            <WatchPromptCard />
+          </BriefBody>
         </View>
         {search.isOpen && (
           <SearchOverlay text={search.text} onChangeText={search.setText} onClose={search.close} />
