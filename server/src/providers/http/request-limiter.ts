@@ -51,9 +51,11 @@ export function createRequestLimiter(
   return ({ priority, signal }) =>
     queue.add(
       async () => {
+        // p-queue's `signal` option would leave one listener on `signal` for every request.
+        signal?.throwIfAborted();
         consumeQuota(priority);
         await waitForInterval();
       },
-      { priority: QUEUE_PRIORITIES[priority], signal },
+      { priority: QUEUE_PRIORITIES[priority] },
     );
 }
