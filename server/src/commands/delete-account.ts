@@ -1,0 +1,14 @@
+import type { AppContext } from '../context.js';
+import type { User } from '../database/models/accounts.js';
+import { removeUserReferences } from '../modules/account/service.js';
+import { leaveHousehold } from './leave-household.js';
+
+/** Deletes `user` and, through cascading foreign keys, every row that belongs to them. */
+export function deleteAccount(context: AppContext, user: User): Promise<void> {
+  const { database } = context;
+  return database.runWriteTransaction(async () => {
+    await removeUserReferences(database, user);
+    await leaveHousehold(context, user.id);
+    await database.models.User.destroy({ where: { id: user.id } });
+  });
+}

@@ -1,0 +1,175 @@
+import { describe, expect, it } from 'vitest';
+
+import { createFollowedItem, followTarget, markEpisodes } from '../../../test/factories.js';
+import {
+  createHousehold,
+  getHousehold,
+  getProgress,
+  setWatchGroup,
+  startWithHousehold,
+} from '../../../test/households.js';
+import {
+  blockUser,
+  createFriendship,
+  createInvite,
+  getBody,
+  getNames,
+  loveItem,
+  markItem,
+  recommendItem,
+  startWithUsers,
+} from '../../../test/social.js';
+import { enqueueFamilyAlerts } from '../../commands/enqueue-family-alerts.js';
+import { createToken } from '../../lib/tokens.js';
+import { EXPORT_SECTIONS } from './sql.js';
+
+/** Gives Maya rows in every feature, and puts her id, name or address into other users' rows. */
+async function startWithActiveAccount() {
+  const household = await startWithHousehold();
+  const { server, maya, sam, noor, jonas, show } = household;
+  await sam.api.patch('/me').send({ familyChannel: 'both' }).expect(200);
+  await createInvite(jonas, { email: maya.email });
+  await createInvite(maya, { email: 'theo@example.com' });
+  await createFriendship(maya, jonas);
+
+  await followTarget(maya, show).expect(204);
+  await createFollowedItem(maya, { category: 'movie', title: 'Perihelion' });
+  const movie = await createFollowedItem(noor, { category: 'movie', title: 'Glass City' });
+  server.setNow('2027-02-01T13:00:00Z');
+  await enqueueFamilyAlerts(server.context);
+
+  await setWatchGroup(maya, show, [maya, sam]);
+  await setWatchGroup(maya, movie, [maya, sam]);
+  await markEpisodes(maya, show.episodes).expect(204);
+  await markItem(maya, movie);
+  await loveItem(maya, show);
+  await recommendItem(maya, [jonas], show, 'Start here');
+  await blockUser(maya, noor);
+  await maya.api
+    .post('/share-link')
+    .send({ token: createToken(), categories: ['tv'] })
+    .expect(201);
+  await maya.api
+    .put('/devices/phone')
+    .send({ hasNotificationPermission: true, scheduledAlertKeys: [] })
+    .expect(204);
+  await maya.api.post('/auth/sign-in-links').send({ email: maya.email }).expect(202);
+  return { ...household, movie };
+}
+
+async function findTablesMentioning({ server, id, email, displayName }) {
+  const { database } = server.context;
+  const tableNames = [];
+  for (const { name } of await database.selectRows(
+    `SELECT name FROM pragma_table_list WHERE type = 'table'`,
+  )) {
+    const text = JSON.stringify(await database.selectRows(`SELECT * FROM "${name}"`));
+    if ([id, email, displayName].some((value) => text.includes(value))) tableNames.push(name);
+  }
+  return tableNames;
+}
+
+describe('DELETE /me', () => {
+  it('leaves the user’s id, address and name in no table', async () => {
+    const { maya } = await startWithActiveAccount();
+    expect(await findTablesMentioning(maya)).toEqual(
+      expect.arrayContaining(['alert_jobs', 'mail_outbox', 'sign_in_tokens', 'recommendations']),
+    );
+
+    await maya.api.delete('/me').expect(204);
+
+    expect(await findTablesMentioning(maya)).toEqual([]);
+  });
+
+  it('ends the session', async () => {
+    const [maya] = await startWithUsers('Maya');
+
+    await maya.api.delete('/me').expect(204);
+
+    await maya.api.get('/me').expect(401);
+  });
+
+  it('keeps the marks that the user set for a co-viewer', async () => {
+    const { maya, sam, show, movie } = await startWithActiveAccount();
+
+    await maya.api.delete('/me').expect(204);
+
+    expect(await getProgress(sam, show)).toMatchObject({ watchedCount: 3 });
+    expect(await getProgress(sam, movie)).toMatchObject({ isFinished: true });
+  });
+
+  it('keeps the rest of a family alert', async () => {
+    const { maya, sam } = await startWithActiveAccount();
+
+    await maya.api.delete('/me').expect(204);
+
+    expect((await getBody(sam, '/alerts')).alerts).toMatchObject([{ title: 'Noor added a movie' }]);
+  });
+
+  it('passes the household to the earliest other member', async () => {
+    const { maya, sam } = await startWithHousehold();
+
+    await maya.api.delete('/me').expect(204);
+
+    await sam.api.patch('/household').send({ name: 'Oak Road' }).expect(200);
+    const { members } = await getHousehold(sam);
+    expect(getNames(members).sort()).toEqual(['Noor', 'Sam']);
+  });
+
+  it('deletes a household with its only member', async () => {
+    const [maya] = await startWithUsers('Maya');
+    await createHousehold(maya);
+
+    await maya.api.delete('/me').expect(204);
+
+    expect(await maya.server.context.database.models.Household.count()).toBe(0);
+  });
+});
+
+describe('GET /me/export', () => {
+  it('returns the user’s records with titles and names', async () => {
+    const { maya } = await startWithActiveAccount();
+
+    const { account, records } = await getBody(maya, '/me/export');
+
+    expect(account).toMatchObject({ email: maya.email, displayName: 'Maya', alertHour: 8 });
+    expect(records).toMatchObject({
+      loves: [{ title: 'Show', isLoved: true, updatedAt: '2027-02-01T13:00:00.000Z' }],
+      friends: [{ name: 'Jonas' }],
+      recommendations: [{ recipient: 'Jonas', note: 'Start here' }],
+      households: [{ name: 'Elm Street' }],
+      blocks: [{ name: 'Noor' }],
+    });
+    expect(records.episodeMarks.map(({ episode }) => episode.number).sort()).toEqual([1, 2, 3]);
+  });
+
+  it('holds no other address and no token', async () => {
+    const { maya } = await startWithActiveAccount();
+
+    const { text } = await maya.api.get('/me/export');
+
+    expect(text.match(/[\w-]+@[\w.]+/g)).toEqual([maya.email]);
+    expect(text).not.toMatch(/[0-9a-f]{64}/);
+  });
+
+  it('does not tell the user who blocked them', async () => {
+    const { noor } = await startWithActiveAccount();
+
+    const { text } = await noor.api.get('/me/export').expect(200);
+
+    expect(text).not.toContain('Maya');
+  });
+
+  it('has a section for every table that references users', async () => {
+    const [{ server }] = await startWithUsers('Maya');
+    const exportedTableNames = Object.values(EXPORT_SECTIONS).map(({ tableName }) => tableName);
+
+    const tableNames = await server.context.database.selectJson(
+      `SELECT json_group_array(DISTINCT tables.name) AS json
+       FROM pragma_table_list AS tables, pragma_foreign_key_list(tables.name) AS keys
+       WHERE keys."table" = 'users'`,
+    );
+
+    expect(exportedTableNames).toEqual(expect.arrayContaining(tableNames));
+  });
+});
