@@ -8,6 +8,7 @@ import { householdsMigration } from './0007-households.js';
 import { billingMigration } from './0008-billing.js';
 import { digestsMigration } from './0009-digests.js';
 import { countdownsMigration } from './0010-countdowns.js';
+import { accountDeletionMigration } from './0011-account-deletion.js';
 import type { Migration } from './migration.js';
 
 /** In order of application. A released migration is never edited; a change is a new entry. */
@@ -22,4 +23,5 @@ export const migrations: Migration[] = [
   billingMigration,
   digestsMigration,
   countdownsMigration,
+  accountDeletionMigration,
 ];

@@ -1,4 +1,5 @@
 import type { Route } from './http/route.js';
+import { accountRoutes } from './modules/account/routes.js';
 import { alertRoutes } from './modules/alerts/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { briefRoutes } from './modules/brief/routes.js';
@@ -26,6 +27,7 @@ import { readingGroupRoutes } from './modules/viewing-groups/reading-routes.js';
 import { viewingGroupRoutes } from './modules/viewing-groups/routes.js';
 
 export const routes: Route[] = [
+  ...accountRoutes,
   ...alertRoutes,
   ...authRoutes,
   ...briefRoutes,
