@@ -77,4 +77,24 @@ describe('Settings', () => {
 
     expect(page.text).toContain('value="Asia/Kolkata" selected');
   });
+
+  it('downloads the export as a file', async () => {
+    const { web, email } = await openSettings();
+
+    const response = await web.get('/settings/export');
+
+    expect(response.get('Content-Disposition')).toContain('morrow-export.json');
+    expect(response.body.account.email).toBe(email);
+  });
+
+  it('deletes the account after confirmation and signs the app out', async () => {
+    const { web, api } = await openSettings();
+    const confirmation = await web.get('/settings/delete-account');
+    await api.get('/me').expect(200);
+
+    const page = await pressButton(web, confirmation, 'Delete my account').redirects(1);
+
+    expect(page.text).toContain('Your account is deleted');
+    await api.get('/me').expect(401);
+  });
 });

@@ -2,10 +2,13 @@ import { describe, expect, it } from 'vitest';
 
 import {
   buildWeeklyEpisodes,
+  createCreator,
   createFollowedItem,
   createItem,
+  createUser,
   markEpisodes,
 } from '../../test/factories.js';
+import { createHousehold, getWatchedCounts, setWatchGroup } from '../../test/households.js';
 import { createWebUser, pressButton, startWebsite } from '../../test/web-client.js';
 
 /** Three of the show's five episodes have aired. */
@@ -43,6 +46,17 @@ describe('My Brief', () => {
     expect(page.text).toMatch(
       /Out Now.*Room 614.*Today.*Coming Up.*Whiteout.*Fri 12 Feb.*Later.*Glass City.*Q3 2027/s,
     );
+  });
+
+  it('marks the episode when Did You Watch? is answered Yes', async () => {
+    const { user, web, getProgress } = await createShowFollower();
+    user.server.setNow('2027-02-06T09:00:00Z');
+    const page = await web.get('/').expect(200, /Did you watch Night Desk\?/);
+
+    const nextPage = await pressButton(web, page, 'Yes').redirects(1);
+
+    expect(nextPage.text).not.toContain('Did you watch');
+    expect(await getProgress()).toMatchObject({ watchedCount: 1 });
   });
 
   it('pages a long section', async () => {
@@ -110,6 +124,21 @@ describe('Title page', () => {
     expect(await getProgress()).toMatchObject({ watchedCount: 1 });
   });
 
+  it.each([
+    ['Mark S1 E1', [1, 1]],
+    ['Everyone', [3, 3]],
+    ['Just me', [3, 0]],
+  ])('gives "%s" the watched counts %j in a viewing group', async (buttonText, expectedCounts) => {
+    const { user, web, show } = await createShowFollower();
+    const members = [user, await createUser(user.server)];
+    await createHousehold(...members);
+    await setWatchGroup(user, show, members);
+
+    await pressButton(web, await web.get(`/titles/${show.id}`), buttonText);
+
+    expect(await getWatchedCounts(show, members)).toEqual(expectedCounts);
+  });
+
   it('loves a title', async () => {
     const { web, show, getProgress } = await createShowFollower();
 
@@ -150,6 +179,20 @@ describe('Title page', () => {
       await web.get(path).expect(404, /Page not found/);
     },
   );
+});
+
+describe('Creator page', () => {
+  it('lists the works and follows the creator', async () => {
+    const { server, web, api } = await createWebUser(await startWebsite());
+    const creator = await createCreator(server);
+    await createItem(server, { title: 'Frost and Oath', date: '2027-03-03', creators: [creator] });
+    const page = await web.get(`/creators/${creator.id}`);
+
+    await pressButton(web, page, 'Follow');
+
+    expect(page.text).toMatch(/Upcoming.*Frost and Oath.*Wed 3 Mar/s);
+    expect((await api.get(`/creators/${creator.id}`)).body.isFollowed).toBe(true);
+  });
 });
 
 describe('search', () => {

@@ -1,15 +1,18 @@
 import { z } from 'zod';
 
 import { getNextOffset } from '../../http/schemas.js';
+import { listWatchPrompts } from '../../modules/alerts/queries.js';
 import { getBrief } from '../../modules/brief/queries.js';
 import { formatDate } from '../../modules/releases/labels.js';
 import { requireProfile, type Page, type PageInput, type PageView } from '../page.js';
 import { createPath } from '../paths.js';
 import { createPaging, offsetQuerySchema, PAGE_SIZE } from '../views/paging.js';
 import { createReleaseRow } from '../views/rows.js';
+import { createWatchPromptCard } from '../views/watch-prompt.js';
 import { listPopularSections } from './search.js';
 
 const OVERVIEW_SECTION_SIZE = 24;
+const SUGGESTION_FOLLOW_THRESHOLD = 5;
 const SECTION_NAMES = ['recentReleases', 'upcomingReleases', 'laterReleases'] as const;
 const SECTION_HEADINGS = {
   recentReleases: 'Out Now',
@@ -21,12 +24,16 @@ const briefQuerySchema = offsetQuerySchema.extend({ section: z.enum(SECTION_NAME
 
 /** Shows the start of every section or, with `section` in the query, one page of that section. */
 async function showBrief(input: PageInput): Promise<PageView> {
-  const { context, request, viewer } = input;
+  const { context, request, user, viewer } = input;
   const query = briefQuerySchema.parse(request.query);
   const { section, offset } = query;
   const page = section ? { offset, limit: PAGE_SIZE } : { offset: 0, limit: OVERVIEW_SECTION_SIZE };
-  const brief = await getBrief(context.database, viewer, page);
-  const hasFollows = brief.followCount > 0;
+  const [brief, watchPrompts] = await Promise.all([
+    getBrief(context.database, viewer, page),
+    section ? [] : listWatchPrompts(context.database, user, viewer.now),
+  ]);
+  const hasFewFollows = !section && brief.followCount < SUGGESTION_FOLLOW_THRESHOLD;
+  const popularSections = hasFewFollows ? await listPopularSections(input, '/') : [];
 
   const sections = (section ? [section] : SECTION_NAMES).map((name) => {
     const totalCount = brief.totalCounts[name];
@@ -43,15 +50,16 @@ async function showBrief(input: PageInput): Promise<PageView> {
       ),
     };
   });
+  const releaseSections = sections.filter(({ rows }) => rows.length > 0);
   return {
     template: 'brief',
     title: 'My Brief',
     data: {
       date: formatDate(brief.today, 'long', viewer.region),
-      hasFollows,
-      sections: hasFollows
-        ? sections.filter(({ rows }) => rows.length > 0)
-        : await listPopularSections(input, '/'),
+      hasFollows: brief.followCount > 0,
+      watchPrompt: createWatchPromptCard(watchPrompts, viewer.now),
+      hasReleases: releaseSections.length > 0,
+      sections: [...releaseSections, ...popularSections],
       paging: section && createPaging('/', query, getNextOffset(page, brief.totalCounts[section])),
     },
   };

@@ -1,5 +1,7 @@
 import type { Page } from '../page.js';
+import { accountPages } from './account.js';
 import { briefPages } from './brief.js';
+import { creatorPages } from './creator.js';
 import { informationPages } from './information.js';
 import { invitePages } from './invite.js';
 import { mutationPages } from './mutations.js';
@@ -13,7 +15,9 @@ import { unsubscribePages } from './unsubscribe.js';
 import { welcomePages } from './welcome.js';
 
 export const pages: Page[] = [
+  ...accountPages,
   ...briefPages,
+  ...creatorPages,
   ...informationPages,
   ...invitePages,
   ...mutationPages,

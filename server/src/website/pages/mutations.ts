@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 
+import { answerWatchPrompt } from '../../commands/answer-watch-prompt.js';
 import { markEpisodes } from '../../commands/mark-episodes.js';
 import { markItem } from '../../commands/mark-item.js';
 import { setFollow } from '../../commands/set-follow.js';
@@ -8,6 +9,7 @@ import { setLove } from '../../commands/set-love.js';
 import { HttpError } from '../../http/errors.js';
 import type { Mutation } from '../../http/schemas.js';
 import { formatInstant } from '../../lib/time.js';
+import { watchPromptAnswerSchema } from '../../modules/alerts/schemas.js';
 import { followTargetSchema } from '../../modules/follows/schemas.js';
 import {
   episodeMarksMutationSchema,
@@ -21,7 +23,9 @@ const loveFormSchema = z.object({ isLoved: z.stringbool() });
 const markFormSchema = z.object({ isDone: z.stringbool() });
 const episodeMarksFormSchema = markFormSchema.extend({
   episodeIds: z.string().transform((ids) => ids.split(',')),
+  isPersonal: z.stringbool().optional(),
 });
+const answerFormSchema = z.looseObject({ isWatched: z.stringbool(), isRepeat: z.stringbool() });
 
 /** Declares a form post that runs `write` as a mutation made now, then returns to the form's page. */
 function defineMutationPage(
@@ -62,6 +66,15 @@ export const mutationPages: Page[] = [
       viewer,
       readPathId(request),
       episodeMarksMutationSchema.parse(fields),
+    );
+  }),
+  defineMutationPage('/titles/:id/watch-prompt-answer', ({ context, request, user }, mutation) => {
+    const fields = { ...answerFormSchema.parse(request.body), ...mutation };
+    return answerWatchPrompt(
+      context,
+      user,
+      readPathId(request),
+      watchPromptAnswerSchema.parse(fields),
     );
   }),
 ];

@@ -9,7 +9,7 @@ import { myListQuerySchema, type MyListItemEntry } from '../../modules/my-list/s
 import { formatEpisodeCode } from '../../modules/releases/labels.js';
 import { requireProfile, type Page, type PageInput, type PageResult } from '../page.js';
 import { createPath, type QueryValues } from '../paths.js';
-import { createEpisodeMarkForm, createMarkedToast } from '../views/actions.js';
+import { createEpisodeMarkForm, createMarkedToast, type Toast } from '../views/actions.js';
 import type { Chip } from '../views/artwork.js';
 import {
   createCategoryTabs,
@@ -18,6 +18,7 @@ import {
   findFirstFilledCategory,
 } from '../views/lists.js';
 import { createPaging, PAGE_SIZE } from '../views/paging.js';
+import { formatNames } from '../views/people.js';
 import { createItemRow, createProgressChip, type Row } from '../views/rows.js';
 
 const PATHNAME = '/my-list';
@@ -37,9 +38,17 @@ function createOptionChips({ isMuted, isPrivate }: FollowOptions): Chip[] {
 }
 
 function createFollowedItemRow(entry: MyListItemEntry, query: QueryValues, viewer: Viewer): Row {
-  const { item, progress } = entry;
-  const chips = [createProgressChip(item.category, progress), ...createOptionChips(entry)];
-  const row = { ...createItemRow(item, viewer), chips: chips.filter((chip) => chip !== null) };
+  const { item, progress, coViewers } = entry;
+  const chips = [
+    createProgressChip(item.category, progress),
+    coViewers.length > 0 ? { label: formatNames(coViewers), icon: 'users-fill' } : null,
+    ...createOptionChips(entry),
+  ];
+  const row = {
+    ...createItemRow(item, viewer),
+    detail: item.category === 'tv' ? null : item.subtitle,
+    chips: chips.filter((chip) => chip !== null),
+  };
   if (!progress.nextEpisode) return row;
 
   const { id, season, number } = progress.nextEpisode;
@@ -47,13 +56,20 @@ function createFollowedItemRow(entry: MyListItemEntry, query: QueryValues, viewe
   const returnTo = createRowPath({ ...query, markedItemId: item.id, markedEpisodeId: id }, item.id);
   return {
     ...row,
-    detail: `Up next: ${code}`,
+    note: `Up next: ${code}`,
     action: {
-      ...createEpisodeMarkForm(item.id, [id], true, returnTo),
+      ...createEpisodeMarkForm({ itemId: item.id, episodeIds: [id] }, true, returnTo),
       label: `Mark ${item.title} ${code} as watched`,
       icon: 'check-bold',
     },
   };
+}
+
+function createUndoToast(requestQuery: unknown, listQuery: QueryValues): Toast | null {
+  const { data: marked } = markedQuerySchema.safeParse(requestQuery);
+  if (!marked) return null;
+  const selection = { itemId: marked.markedItemId, episodeIds: [marked.markedEpisodeId] };
+  return createMarkedToast(selection, createRowPath(listQuery, selection.itemId));
 }
 
 async function showMyList({ context, request, viewer }: PageInput): Promise<PageResult> {
@@ -69,7 +85,6 @@ async function showMyList({ context, request, viewer }: PageInput): Promise<Page
     return { redirectTo: createPath(PATHNAME, { category: defaultCategory }) };
   }
 
-  const { data: marked } = markedQuerySchema.safeParse(request.query);
   return {
     template: 'my-list',
     title: 'My List',
@@ -83,13 +98,7 @@ async function showMyList({ context, request, viewer }: PageInput): Promise<Page
           : { ...createFollowedCreatorRow(entry, viewer), chips: createOptionChips(entry) },
       ),
       paging: createPaging(PATHNAME, query, page.nextOffset),
-      toast:
-        marked &&
-        createMarkedToast(
-          marked.markedItemId,
-          [marked.markedEpisodeId],
-          createRowPath(query, marked.markedItemId),
-        ),
+      toast: createUndoToast(request.query, query),
     },
   };
 }

@@ -42,7 +42,7 @@ export async function listPopularSections(
   const rows = items.map((item) =>
     createSearchResultRow({ ...item, targetType: 'item' }, pagePath, viewer),
   );
-  return rows.length > 0 ? [{ heading: 'Coming soon', rows }] : [];
+  return rows.length > 0 ? [{ heading: 'Popular and coming soon', rows }] : [];
 }
 
 async function getResultContent(

@@ -26,6 +26,7 @@ const episodeQuerySchema = z.object({
     .string()
     .transform((indexes) => indexes.split('-').map(Number))
     .default([]),
+  isPersonal: z.stringbool().default(false),
 });
 
 async function showTitle({ context, request, viewer }: PageInput): Promise<PageView> {
@@ -43,7 +44,7 @@ async function showTitle({ context, request, viewer }: PageInput): Promise<PageV
       episodeList,
       hero: createTitleHero(item, viewer),
       progressLabel: createProgressChip(item.category, item.progress)?.label,
-      friendActivity: describeFriendActivity(friends),
+      friendActivity: describeFriendActivity(item, friends),
       dateRows: createDateRows(item, viewer),
       creatorRows: item.creators.map(createCreatorRow),
       linkHeading: LINK_HEADINGS[item.category],

@@ -41,7 +41,7 @@
   gap: 8px;
 }
 .hero-actions > * {
-  flex: 1 1 8.5rem;
+  flex: auto;
 }
 .hero-actions .button {
   padding-inline: 12px;
@@ -49,6 +49,10 @@
 }
 .hero-actions form .button {
   width: 100%;
+}
+
+.creator-links {
+  max-width: 35rem;
 }
 
 .synopsis {

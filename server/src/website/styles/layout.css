@@ -23,7 +23,7 @@ a.skip-link {
   z-index: 10;
 }
 .skip-link:not(:focus) {
-  translate: 0 -200%;
+  clip-path: inset(50%);
 }
 
 .brand {

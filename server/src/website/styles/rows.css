@@ -159,6 +159,22 @@
   color: var(--danger);
 }
 
+.watch-prompt {
+  flex-wrap: wrap;
+}
+.watch-prompt .row-text {
+  flex: 100 1 10rem;
+}
+.watch-prompt-actions {
+  display: grid;
+  flex: 1 1 16rem;
+  grid-template-columns: 1fr 1fr;
+  gap: 8px;
+}
+.watch-prompt .button {
+  width: 100%;
+}
+
 @media (max-width: 18em) {
   .row,
   .panel-row {

@@ -37,23 +37,29 @@ export function createFollowAction(
       };
 }
 
+interface EpisodeSelection {
+  itemId: string;
+  episodeIds: string[];
+  /** Leaves co-viewers' marks as they are. */
+  isPersonal?: boolean;
+}
+
 export function createEpisodeMarkForm(
-  itemId: string,
-  episodeIds: string[],
+  { itemId, episodeIds, isPersonal = false }: EpisodeSelection,
   isDone: boolean,
   returnTo: string,
 ): Pick<Action, 'path' | 'fields'> {
   return {
     path: `/titles/${itemId}/episode-marks`,
-    fields: { episodeIds: episodeIds.join(','), isDone, returnTo },
+    fields: { episodeIds: episodeIds.join(','), isPersonal, isDone, returnTo },
   };
 }
 
-export function createMarkedToast(itemId: string, episodeIds: string[], returnTo: string): Toast {
-  const subject = episodeIds.length === 1 ? 'Episode' : `${episodeIds.length} episodes`;
+export function createMarkedToast(selection: EpisodeSelection, returnTo: string): Toast {
+  const episodeCount = selection.episodeIds.length;
   return {
-    text: `${subject} marked as watched`,
+    text: `${episodeCount === 1 ? 'Episode' : `${episodeCount} episodes`} marked as watched`,
     closePath: returnTo,
-    undoAction: { ...createEpisodeMarkForm(itemId, episodeIds, false, returnTo), label: 'Undo' },
+    undoAction: { ...createEpisodeMarkForm(selection, false, returnTo), label: 'Undo' },
   };
 }

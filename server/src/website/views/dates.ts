@@ -2,7 +2,6 @@ import { DAY_MS } from '../../lib/time.js';
 import type { ItemSummary } from '../../modules/items/schemas.js';
 import {
   formatDate,
-  formatDay,
   formatReleaseDate,
   formatReleaseName,
   formatTime,
@@ -45,24 +44,29 @@ export function getCurrentRelease(item: ItemSummary, today: string): Release | n
   return item.latestRelease?.date === today ? item.latestRelease : item.nextRelease;
 }
 
-/** One line on where `item` stands: "S2 E7 · Fri 15 Jan", "Ended 2026" or "Out Tue 5 Jan". */
+function describeLatestRelease(item: ItemSummary, viewer: LabelViewer): string {
+  const { category, status, latestRelease } = item;
+  if (!latestRelease?.date) return 'Ended';
+  if (category === 'tv' && status !== 'awaiting_season')
+    return `Ended ${latestRelease.date.slice(0, 4)}`;
+
+  const date = formatReleaseDate(latestRelease, viewer).replace('Yesterday', 'yesterday');
+  if (category === 'tv') return `Last aired ${date}`;
+  return category === 'event' ? `Took place ${date}` : `Released ${date}`;
+}
+
+/** One line on where `item` stands: "S2 E7 · Fri 15 Jan", "Season 3: Date TBA" or "Ended 2026". */
 export function describeSchedule(item: ItemSummary, viewer: LabelViewer): string {
+  if (!item.hasSchedule) return '';
   if (isWithdrawn(item)) return item.lifecycle === 'unlisted' ? 'No longer listed' : 'Cancelled';
 
   const release = getCurrentRelease(item, viewer.today);
-  const latestDate = item.latestRelease?.date;
-  if (latestDate && item.status === 'awaiting_season' && release?.season === null) {
-    return joinFacts(['Last aired', formatDay(latestDate, viewer)]);
-  }
-  if (release) {
-    return joinFacts([
-      hasNamedReleases(item) && formatReleaseName(release),
-      formatReleaseDateTime(release, viewer),
-    ]);
-  }
-  if (item.category === 'tv') return latestDate ? `Ended ${latestDate.slice(0, 4)}` : 'Ended';
-  return joinFacts([
-    item.category === 'event' ? 'Took place' : 'Released',
-    item.latestRelease && formatReleaseDate(item.latestRelease, viewer),
-  ]);
+  const isNextSeasonUnknown = item.status === 'awaiting_season' && release?.season === null;
+  if (!release || isNextSeasonUnknown) return describeLatestRelease(item, viewer);
+
+  const name = hasNamedReleases(item) && formatReleaseName(release);
+  if (release.date)
+    return joinFacts([name, formatReleaseDateTime({ ...release, time: null }, viewer)]);
+
+  return release.season === null ? 'Date TBA' : `Season ${release.season}: Date TBA`;
 }

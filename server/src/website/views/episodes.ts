@@ -6,7 +6,7 @@ import {
   formatTime,
   type LabelViewer,
 } from '../../modules/releases/labels.js';
-import { createPath } from '../paths.js';
+import { createPath, type QueryValues } from '../paths.js';
 import { createEpisodeMarkForm, createMarkedToast, type Action, type Toast } from './actions.js';
 import { getDaysUntil } from './dates.js';
 import type { Tab } from './lists.js';
@@ -18,6 +18,7 @@ export interface EpisodeQuery {
   season?: string;
   /** The indexes, within that season, of the episodes that Undo unmarks. */
   marked: number[];
+  isPersonal: boolean;
 }
 
 interface EpisodeRow extends Pick<EpisodeDetails, 'id' | 'number' | 'title'> {
@@ -38,16 +39,16 @@ function getSeasonKey({ season, number }: Pick<EpisodeDetails, 'season' | 'numbe
   return number === null ? SPECIALS_KEY : String(season);
 }
 
-function createSeasonPath(itemId: string, season: string, anchor: string, marked?: string): string {
-  return `${createPath(`/titles/${itemId}`, { season, marked })}#${anchor}`;
+function createTitlePath(itemId: string, query: QueryValues, anchor = 'episodes'): string {
+  return `${createPath(`/titles/${itemId}`, query)}#${anchor}`;
 }
 
 function createEpisodeAction(itemId: string, episode: EpisodeDetails): Action {
   const { id, season, number, title, isDone } = episode;
-  const returnTo = createSeasonPath(itemId, getSeasonKey(episode), id);
+  const returnTo = createTitlePath(itemId, { season: getSeasonKey(episode) }, id);
   const name = number === null ? title : formatEpisodeCode(season, number);
   return {
-    ...createEpisodeMarkForm(itemId, [id], !isDone, returnTo),
+    ...createEpisodeMarkForm({ itemId, episodeIds: [id] }, !isDone, returnTo),
     label: `Mark ${name} as ${isDone ? 'not watched' : 'watched'}`,
     icon: 'check-bold',
     tone: isDone ? 'primary' : 'unchecked',
@@ -82,15 +83,16 @@ function createSeasonActions(
   const unmarked = episodes.filter(({ date, isDone }) => !isDone && date !== null && date <= today);
   if (unmarked.length === 0) return [];
 
-  const indexes = unmarked.map((episode) => episodes.indexOf(episode)).join('-');
-  const returnTo = createSeasonPath(item.id, season, 'episodes', indexes);
-  const form = createEpisodeMarkForm(
-    item.id,
-    unmarked.map(({ id }) => id),
-    true,
-    returnTo,
-  );
-  return [{ ...form, label: 'Mark season' }];
+  const episodeIds = unmarked.map(({ id }) => id);
+  const marked = unmarked.map((episode) => episodes.indexOf(episode)).join('-');
+  const createAction = (label: string, isPersonal: boolean): Action => {
+    const returnTo = createTitlePath(item.id, { season, marked, isPersonal: String(isPersonal) });
+    const selection = { itemId: item.id, episodeIds, isPersonal };
+    return { ...createEpisodeMarkForm(selection, true, returnTo), label };
+  };
+  return item.coViewers.length > 0
+    ? [createAction('Just me', true), createAction('Everyone', false)]
+    : [createAction('Mark season', false)];
 }
 
 /** Lists the requested season, or else the one with the next unwatched or the latest episode. */
@@ -109,15 +111,16 @@ export function createEpisodeList(
   const markedIds = episodes
     .filter((episode, index) => episode.isDone && query.marked.includes(index))
     .map((episode) => episode.id);
-  const seasonPath = createSeasonPath(item.id, season, 'episodes');
+  const selection = { itemId: item.id, episodeIds: markedIds, isPersonal: query.isPersonal };
+  const seasonPath = createTitlePath(item.id, { season });
   return {
     tabs: [...seasons.keys()].map((key) => ({
       label: key === SPECIALS_KEY ? 'Specials' : `Season ${key}`,
-      href: createSeasonPath(item.id, key, 'episodes'),
+      href: createTitlePath(item.id, { season: key }),
       isCurrent: key === season,
     })),
     rows: episodes.map((episode) => createEpisodeRow(item.id, episode, viewer)),
     seasonActions: createSeasonActions(item, season, episodes, viewer.today),
-    toast: markedIds.length > 0 ? createMarkedToast(item.id, markedIds, seasonPath) : null,
+    toast: markedIds.length > 0 ? createMarkedToast(selection, seasonPath) : null,
   };
 }

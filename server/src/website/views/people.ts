@@ -1,4 +1,5 @@
 import type { ItemFriends } from '../../modules/friends/schemas.js';
+import type { ItemDetails } from '../../modules/items/schemas.js';
 import type { Person } from '../../modules/users/schemas.js';
 
 const MAX_NAME_COUNT = 3;
@@ -13,12 +14,19 @@ export function formatNames(people: Person[]): string {
   return listFormat.format([...firstNames, `${names.length - firstNames.length} others`]);
 }
 
-/** "Jonas loved it. Priya follows it." */
-export function describeFriendActivity({ lovedBy, followedBy }: ItemFriends): string {
-  const followVerb = followedBy.length === 1 ? 'follows' : 'follow';
+/** "Watching with Sam. Jonas loved it. Priya follows it." */
+export function describeFriendActivity(
+  { category, coViewers }: ItemDetails,
+  { lovedBy, followedBy }: ItemFriends,
+): string {
+  const namedIds = new Set([...coViewers, ...lovedBy].map((person) => person.id));
+  const followers = followedBy.filter((person) => !namedIds.has(person.id));
+  const followVerb = followers.length === 1 ? 'follows' : 'follow';
+  const groupVerb = category === 'book' ? 'Reading' : 'Watching';
   const sentences = [
+    coViewers.length > 0 && `${groupVerb} with ${formatNames(coViewers)}.`,
     lovedBy.length > 0 && `${formatNames(lovedBy)} loved it.`,
-    followedBy.length > 0 && `${formatNames(followedBy)} ${followVerb} it.`,
+    followers.length > 0 && `${formatNames(followers)} ${followVerb} it.`,
   ];
   return sentences.filter(Boolean).join(' ');
 }

@@ -39,6 +39,8 @@ export interface Row {
 
 export interface RowSection {
   heading: string;
+  /** Shows large covers instead of cards. */
+  isShelf?: boolean;
   rows: Row[];
 }
 

@@ -1,6 +1,10 @@
 import type { Category } from '../../lib/catalog-enums.js';
 import type { ItemDetails } from '../../modules/items/schemas.js';
-import { formatReleaseName, type LabelViewer } from '../../modules/releases/labels.js';
+import {
+  formatReleaseDate,
+  formatReleaseName,
+  type LabelViewer,
+} from '../../modules/releases/labels.js';
 import { isWithdrawn } from '../../modules/releases/release.js';
 import { createFollowAction, type Action } from './actions.js';
 import { createCategoryChip, createItemArtwork, type Artwork, type Chip } from './artwork.js';
@@ -86,11 +90,19 @@ export function createTitleHero(item: ItemDetails, viewer: LabelViewer): Hero {
   };
 }
 
+function describeMove(
+  release: ItemDetails['releases'][number],
+  viewer: LabelViewer,
+): string | null {
+  const previous = { date: release.previousDate, datePrecision: release.previousDatePrecision };
+  return previous.date && `moved from ${formatReleaseDate(previous, viewer)}`;
+}
+
 export function createDateRows(item: ItemDetails, viewer: LabelViewer): DateRow[] {
   if (item.category === 'tv' || isWithdrawn(item)) return [];
   return item.releases.map((release) => ({
     name: joinFacts([formatReleaseName(release), release.platforms.join(', ')]),
-    date: formatReleaseDateTime(release, viewer),
+    date: joinFacts([formatReleaseDateTime(release, viewer), describeMove(release, viewer)]),
     daysUntil: getDaysUntil(release, viewer.today),
   }));
 }

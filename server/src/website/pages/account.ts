@@ -1,0 +1,43 @@
+import { deleteAccount } from '../../commands/delete-account.js';
+import { getAccountExport } from '../../modules/account/queries.js';
+import { clearCookie } from '../cookies.js';
+import {
+  requireSession,
+  type Page,
+  type PageInput,
+  type PageResult,
+  type PublicPageInput,
+} from '../page.js';
+import { createMessageView } from '../views/message.js';
+
+async function downloadExport({ context, response, user }: PageInput): Promise<PageResult> {
+  const json = await getAccountExport(context, user);
+  response.attachment('morrow-export.json');
+  return { json };
+}
+
+function showDeletionForm(): PageResult {
+  return { template: 'delete-account', title: 'Delete your account' };
+}
+
+async function submitDeletionForm(input: PageInput): Promise<PageResult> {
+  await deleteAccount(input.context, input.user);
+  clearCookie(input, 'session');
+  return { redirectTo: '/account-deleted' };
+}
+
+function showDeletionResult({ session }: PublicPageInput): PageResult {
+  if (session) return { redirectTo: '/' };
+  return createMessageView({
+    icon: 'check-bold',
+    heading: 'Your account is deleted',
+    text: 'Your data has been removed, and you are signed out everywhere.',
+  });
+}
+
+export const accountPages: Page[] = [
+  { method: 'get', path: '/settings/export', handle: requireSession(downloadExport) },
+  { method: 'get', path: '/settings/delete-account', handle: requireSession(showDeletionForm) },
+  { method: 'post', path: '/settings/delete-account', handle: requireSession(submitDeletionForm) },
+  { method: 'get', path: '/account-deleted', handle: showDeletionResult },
+];

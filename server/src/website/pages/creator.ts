@@ -1,0 +1,34 @@
+import { ensureDetails } from '../../commands/refresh-target.js';
+import { getCreatorDetails } from '../../modules/creators/queries.js';
+import { requireProfile, type Page, type PageInput, type PageView } from '../page.js';
+import { readPathId } from '../paths.js';
+import {
+  createCreatorHero,
+  createCreatorSections,
+  describeMissingDates,
+} from '../views/creator.js';
+import { createPaging, offsetQuerySchema, PAGE_SIZE } from '../views/paging.js';
+
+async function showCreator({ context, request, viewer }: PageInput): Promise<PageView> {
+  const query = offsetQuerySchema.parse(request.query);
+  const { id } = await ensureDetails(context, { targetType: 'creator', id: readPathId(request) });
+  const creator = await getCreatorDetails(context.database, viewer, id, {
+    ...query,
+    limit: PAGE_SIZE,
+  });
+  return {
+    template: 'creator',
+    title: creator.name,
+    data: {
+      creator,
+      hero: createCreatorHero(creator),
+      missingDatesText: describeMissingDates(creator),
+      sections: createCreatorSections(creator, viewer),
+      paging: createPaging(`/creators/${id}`, query, creator.nextOffset),
+    },
+  };
+}
+
+export const creatorPages: Page[] = [
+  { method: 'get', path: '/creators/:id', handle: requireProfile(showCreator) },
+];

@@ -1,0 +1,65 @@
+import type { CreatorDetails, NearbyEvent } from '../../modules/creators/schemas.js';
+import type { ItemSummary } from '../../modules/items/schemas.js';
+import { CATEGORY_LABELS, type LabelViewer } from '../../modules/releases/labels.js';
+import { createFollowAction } from './actions.js';
+import { CATEGORY_ICONS, createCreatorArtwork, CREATOR_CHIPS } from './artwork.js';
+import { joinFacts } from './dates.js';
+import { createItemRow, type Row, type RowSection } from './rows.js';
+import type { Hero } from './title.js';
+
+export function createCreatorHero(creator: CreatorDetails): Hero {
+  const items = [...creator.upcomingWorks, ...creator.nearbyEvents, ...creator.releasedWorks];
+  return {
+    artwork: createCreatorArtwork(creator),
+    backdropUrl: items.find((item) => item.coverUrl)?.coverUrl ?? creator.imageUrl,
+    badge: CREATOR_CHIPS[creator.kind],
+    facts: creator.subtitle,
+    actions: [createFollowAction({ ...creator, targetType: 'creator' }, `/creators/${creator.id}`)],
+  };
+}
+
+function createUpcomingWorkRow(item: ItemSummary, viewer: LabelViewer): Row {
+  const { category } = item;
+  return {
+    ...createItemRow(item, viewer),
+    detailIcon: CATEGORY_ICONS[category],
+    detail: CATEGORY_LABELS[category],
+  };
+}
+
+function createEventRow(event: NearbyEvent, viewer: LabelViewer): Row {
+  return {
+    ...createItemRow(event, viewer),
+    title: event.venueName ?? event.title,
+    detailIcon: 'map-pin-fill',
+    detail: joinFacts([event.city, `${event.distanceKm} km`]),
+  };
+}
+
+function createReleasedWorkRow(item: ItemSummary, viewer: LabelViewer): Row {
+  return { ...createItemRow(item, viewer), detail: null, note: String(item.year ?? '') };
+}
+
+export function createCreatorSections(creator: CreatorDetails, viewer: LabelViewer): RowSection[] {
+  const { upcomingWorks, nearbyEvents, releasedWorks } = creator;
+  const sections = [
+    { heading: 'Upcoming', rows: upcomingWorks.map((item) => createUpcomingWorkRow(item, viewer)) },
+    { heading: 'Near you', rows: nearbyEvents.map((event) => createEventRow(event, viewer)) },
+    {
+      heading: 'Released',
+      isShelf: true,
+      rows: releasedWorks.map((item) => createReleasedWorkRow(item, viewer)),
+    },
+  ];
+  return sections.filter(({ rows }) => rows.length > 0);
+}
+
+/** Explains the absence of upcoming works or nearby events; null when nothing needs explaining. */
+export function describeMissingDates(creator: CreatorDetails): string | null {
+  if (!creator.hasDetails || creator.nearbyEvents.length > 0) return null;
+  if (creator.otherEventCount === 0)
+    return creator.upcomingWorks.length === 0 ? 'Nothing announced yet.' : null;
+  return creator.locationNames.length === 0
+    ? 'Live dates are announced. Add a place in the app to see those near you.'
+    : 'None of the announced live dates is near your places.';
+}

@@ -1,0 +1,34 @@
+import type { WatchPrompt } from '../../modules/alerts/schemas.js';
+import type { Action } from './actions.js';
+import { createItemArtwork, type Artwork } from './artwork.js';
+import { joinFacts } from './dates.js';
+import { formatNames } from './people.js';
+
+export interface WatchPromptCard {
+  artwork: Artwork;
+  heading: string;
+  detail: string;
+  actions: Action[];
+}
+
+/** Returns the card of the first prompt that is due at `now`, or null if there is none. */
+export function createWatchPromptCard(prompts: WatchPrompt[], now: number): WatchPromptCard | null {
+  const duePrompt = prompts.find(({ alert }) => Date.parse(alert.sendAt) <= now);
+  if (!duePrompt) return null;
+
+  const { alert, item, coViewers } = duePrompt;
+  const path = `/titles/${item.id}/watch-prompt-answer`;
+  const fields = { ...alert.prompt, returnTo: '/' };
+  return {
+    artwork: createItemArtwork(item),
+    heading: alert.title,
+    detail: joinFacts([
+      alert.body,
+      coViewers.length > 0 && `also marks it for ${formatNames(coViewers)}`,
+    ]),
+    actions: [
+      { path, fields: { ...fields, isWatched: true }, label: 'Yes', tone: 'primary' },
+      { path, fields: { ...fields, isWatched: false }, label: 'Not Yet' },
+    ],
+  };
+}
