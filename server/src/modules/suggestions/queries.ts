@@ -17,7 +17,7 @@ const MAX_RECOMMENDATION_COUNT = 50;
 const MAX_SECTION_SIZE = 20;
 const MAX_POPULAR_ITEM_COUNT = 80;
 /** How many of the friends' newest loves `friendLoves` is ranked from. */
-const RECENT_LOVE_COUNT = 100;
+const RECENT_LOVE_COUNT = 60;
 /** A work is new until this many days after its first release. */
 const NEW_WORK_DAY_COUNT = 180;
 
