@@ -1,3 +1,5 @@
+import { setMaxListeners } from 'node:events';
+
 import type { AppContext } from '../context.js';
 import type { User } from '../database/models/accounts.js';
 import { HttpError } from '../http/errors.js';
@@ -105,13 +107,16 @@ export async function searchCatalog(
 ): Promise<SearchResults> {
   if (request.query === '') return { results: [], unavailableCategories: [] };
   const link = parseCatalogLink(request.query);
+  const signal = AbortSignal.timeout(PROVIDER_TIMEOUT_MS);
+  // Every request to every provider listens to this one signal.
+  setMaxListeners(Infinity, signal);
   const search: Search = {
     context,
     viewer: createViewer(user, context.clock.getNow()),
     providers: request.scope === 'local' ? [] : context.catalogProviders,
     options: {
       priority: 'interactive',
-      signal: AbortSignal.timeout(PROVIDER_TIMEOUT_MS),
+      signal,
       region: user.region,
       language: user.language,
       isFromLink: link !== null,

@@ -43,7 +43,7 @@ async function writeUpdates(
   await updateSearchIndex(database, changedItems);
 
   const redatedIds = updates.flatMap((update) => (update.changedReleases ? update.entry.id : []));
-  await Release.destroy({ where: { provider, itemId: redatedIds } });
+  if (redatedIds.length > 0) await Release.destroy({ where: { provider, itemId: redatedIds } });
   await Release.bulkCreate(updates.flatMap((update) => update.changedReleases ?? []));
   await upsertRows(
     Episode,

@@ -15,12 +15,14 @@ async function moveReferences(
   database: Database,
   columnNames: string[],
   ids: MergeIds,
+  skippedTable: string | null = null,
 ): Promise<void> {
   const references = await database.selectRows<{ tableName: string; columnName: string }>(
     `SELECT tables.name AS tableName, columns.name AS columnName
      FROM sqlite_schema AS tables, pragma_table_info(tables.name) AS columns
-     WHERE tables.type = 'table' AND columns.name IN (SELECT value FROM json_each($columnNames))`,
-    { columnNames },
+     WHERE tables.type = 'table' AND tables.name IS NOT $skippedTable
+       AND columns.name IN (SELECT value FROM json_each($columnNames))`,
+    { columnNames, skippedTable },
   );
   for (const { tableName, columnName } of references) {
     const flagColumn = FLAG_COLUMNS_BY_TABLE[tableName];
@@ -74,8 +76,13 @@ export async function mergeTargets(
      WHERE id IN (SELECT user_id FROM follows WHERE ${isEitherTargetSql})`,
     ids,
   );
+  // Composite foreign keys hold again only once both of their tables have moved.
+  await database.executeStatement('PRAGMA defer_foreign_keys = ON');
+  // Scanning episode_marks, the largest table, is needless for a target without episodes.
+  const hasEpisodes = (await database.models.Episode.count({ where: { itemId: duplicateId } })) > 0;
+  const skippedTable = hasEpisodes ? null : 'episode_marks';
   await mergeEpisodes(database, ids);
-  await moveReferences(database, ['item_id', 'creator_id', 'target_id'], ids);
+  await moveReferences(database, ['item_id', 'creator_id', 'target_id'], ids, skippedTable);
   await database.models.Item.destroy({ where: { id: duplicateId } });
   await database.models.Creator.destroy({ where: { id: duplicateId } });
   await database.executeStatement(

@@ -22,6 +22,7 @@ export async function updateSearchIndex(
   database: Database,
   rows: (Item | Creator)[],
 ): Promise<void> {
+  if (rows.length === 0) return;
   await database.executeStatement(
     `INSERT INTO search_documents (target_type, target_id, kind, title, terms)
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4

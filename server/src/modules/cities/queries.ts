@@ -11,7 +11,7 @@ const MAX_NEAREST_DISTANCE_KM = 200;
 const LANDMARK_POPULATION = 100_000;
 
 /** How many times its population a city counts for when ranked. */
-const RANK_WEIGHTS = { exactName: 20, userRegion: 5 };
+const RANK_WEIGHTS = { exactName: 10, userRegion: 5 };
 
 type CityRow = Omit<City, 'area'> & AreaCodes;
 
