@@ -1,0 +1,78 @@
+import type { Page } from '@playwright/test';
+import { lightFormat } from 'date-fns';
+
+import { createBriefEntry, createBriefPage } from '../test/support/brief-factories';
+import { expect, test } from './support/fixtures';
+import { PHONE_VIEWPORT } from './support/settings';
+
+const ENTRY_COUNT = 500;
+const WIDE_VIEWPORT = { width: 800, height: 844 };
+const LANDSCAPE_VIEWPORT = { width: 844, height: 390 };
+// FlashList finishes a scrollToIndex call 200 ms after it scrolls.
+const LAYOUT_DELAY_MS = 600;
+
+// Albums have square covers, so the rows differ in height.
+const entries = Array.from({ length: ENTRY_COUNT }, (_, index) =>
+  createBriefEntry(`Title ${index + 1}`, null, { category: index % 3 === 0 ? 'music' : 'book' }),
+);
+
+function getRow(page: Page, rowNumber: number) {
+  return page
+    .getByRole('button')
+    .filter({ has: page.getByText(`Title ${rowNumber}`, { exact: true }) });
+}
+
+async function getRowTop(page: Page, rowNumber: number) {
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  return (await getRow(page, rowNumber).boundingBox()).y;
+}
+
+async function scrollRowToTop(page: Page, rowNumber: number) {
+  const row = getRow(page, rowNumber);
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    await expect(row).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await row.evaluate((element) => element.scrollIntoView());
+}
+
+test.beforeEach(async ({ app, page }) => {
+  await page.route('**/api/v1/brief?*', (route) => {
+    const parameters = new URL(route.request().url()).searchParams;
+    const startIndex = Number(parameters.get('offset'));
+    const endIndex = startIndex + Number(parameters.get('limit'));
+    const json = createBriefPage(lightFormat(Date.now(), 'yyyy-MM-dd'), {
+      laterReleases: entries.slice(startIndex, endIndex),
+      totalCounts: { recentReleases: 0, upcomingReleases: 0, laterReleases: ENTRY_COUNT },
+      nextOffset: endIndex < ENTRY_COUNT ? endIndex : null,
+    });
+    return route.fulfill({ json });
+  });
+  await app.launchSignedIn();
+  await expect(getRow(page, 1)).toBeVisible();
+});
+
+test('uses two columns from a width of 600', async ({ page }) => {
+  await page.setViewportSize({ width: 599, height: 844 });
+  expect(await getRowTop(page, 2)).toBeGreaterThan(await getRowTop(page, 1));
+
+  await page.setViewportSize({ width: 600, height: 844 });
+  expect(await getRowTop(page, 2)).toBe(await getRowTop(page, 1));
+});
+
+test('keeps the 40th row at the top through an unfold, a rotation and a fold', async ({ page }) => {
+  await scrollRowToTop(page, 40);
+  const expectedTop = await getRowTop(page, 40);
+
+  for (const viewport of [WIDE_VIEWPORT, PHONE_VIEWPORT, LANDSCAPE_VIEWPORT, PHONE_VIEWPORT]) {
+    await page.setViewportSize(viewport);
+    await expect.poll(() => getRowTop(page, 40)).toBeCloseTo(expectedTop, -1);
+  }
+});
+
+test('loads further pages and mounts only the rows near the viewport', async ({ page }) => {
+  await scrollRowToTop(page, 110);
+
+  expect(await page.getByText(/^Title \d+$/).count()).toBeLessThan(40);
+});

@@ -1,0 +1,109 @@
+import { createRelease } from '../../../test/support/brief-factories';
+import { createDateContext } from './dates';
+import {
+  formatItemStatus,
+  formatReleaseDate,
+  formatReleaseDateTime,
+  formatReleaseDetail,
+  formatReleaseName,
+  formatShortReleaseName,
+} from './releases';
+
+const context = createDateContext('2027-01-08', 'GB', true);
+
+function createEpisode(date, season, episodeNumber, episodeCount = 1) {
+  return createRelease(date, { type: 'episode', season, episodeNumber, episodeCount });
+}
+
+it.each([
+  ['12 Feb', createRelease('2027-02-12')],
+  ['12 Feb (US)', createRelease('2027-02-12', { foreignRegion: 'US' })],
+  ['April 2027', createRelease('2027-04-30', { datePrecision: 'month' })],
+  ['Q3 2027', createRelease('2027-09-30', { datePrecision: 'quarter' })],
+  ['2028', createRelease('2028-12-31', { datePrecision: 'year' })],
+  ['Date TBA', createRelease(null)],
+])('formatReleaseDate returns %s', (expected, release) => {
+  expect(formatReleaseDate(release, context)).toBe(expected);
+});
+
+it('appends the time of a release', () => {
+  const release = createRelease('2027-01-09', { time: '21:00' });
+  expect(formatReleaseDateTime(release, context)).toBe('Sat 9 Jan, 21:00');
+});
+
+it.each([
+  ['S2 E6', 'S2 E6', createEpisode(null, 2, 6)],
+  ['Series premiere', 'S1 E1', createEpisode(null, 1, 1)],
+  ['Season 3 premiere', 'S3 E1', createEpisode(null, 3, 1)],
+  ['Season 2 · 8 episodes', '8 episodes', createEpisode(null, 2, 1, 8)],
+  ['Season 4', 'Season 4', createRelease(null, { type: 'season', season: 4 })],
+  ['In cinemas', 'Cinemas', createRelease(null, { type: 'theatrical' })],
+])('names a release %s, or %s under a poster', (expectedName, expectedShortName, release) => {
+  expect(formatReleaseName(release)).toBe(expectedName);
+  expect(formatShortReleaseName(release)).toBe(expectedShortName);
+});
+
+it.each([
+  ['Juniper Vale', { type: 'album' }, 'Juniper Vale'],
+  ['Album', { type: 'album' }, null],
+  ['Switch', { type: 'game', platforms: ['Switch'] }, 'PC, Switch'],
+  ['Early access · PC', { type: 'early_access', platforms: ['PC'] }, 'PC, Switch'],
+])('formatReleaseDetail returns %s', (expected, fields, subtitle) => {
+  expect(formatReleaseDetail(createRelease(null, fields), subtitle)).toBe(expected);
+});
+
+describe('formatItemStatus', () => {
+  const airedEpisode = createEpisode('2026-05-02', 2, 8);
+
+  it.each([
+    ['Premieres 31 Jan', { latestRelease: null, nextRelease: createEpisode('2027-01-31', 1, 1) }],
+    ['Date TBA', { latestRelease: null }],
+    ['Next episode tomorrow', { nextRelease: createEpisode('2027-01-09', 2, 9) }],
+    [
+      'New episode today',
+      {
+        latestRelease: createEpisode('2027-01-08', 2, 6),
+        nextRelease: createEpisode('2027-01-15', 2, 7),
+      },
+    ],
+    ['Season 3 starts 4 Mar', { nextRelease: createEpisode('2027-03-04', 3, 1) }],
+    ['Season 3: Date TBA', { nextRelease: createRelease(null, { type: 'season', season: 3 }) }],
+    ['Last aired 2 May 2026', {}],
+    ['Ended 2026', { lifecycle: 'ended' }],
+    ['Ended 2026', { lifecycle: 'canceled' }],
+    ['Cancelled', { lifecycle: 'canceled', latestRelease: null }],
+  ])('describes a show as %s', (expected, fields) => {
+    const show = {
+      category: 'tv',
+      lifecycle: 'active',
+      latestRelease: airedEpisode,
+      nextRelease: null,
+    };
+    expect(formatItemStatus({ ...show, ...fields }, context)).toBe(expected);
+  });
+
+  it.each([
+    ['Out 9 February', { nextRelease: createRelease('2027-02-09') }],
+    ['Out today', { latestRelease: createRelease('2027-01-08') }],
+    ['March 2027', { nextRelease: createRelease('2027-03-31', { datePrecision: 'month' }) }],
+    [
+      'Streaming 16 July',
+      {
+        latestRelease: createRelease('2027-01-01'),
+        nextRelease: createRelease('2027-07-16', { type: 'streaming' }),
+      },
+    ],
+    ['Released 3 March 2019', { latestRelease: createRelease('2019-03-03') }],
+    ['Date TBA', { nextRelease: createRelease(null) }],
+    ['Cancelled', { lifecycle: 'canceled' }],
+    ['No longer listed', { lifecycle: 'unlisted' }],
+  ])('describes a movie as %s', (expected, fields) => {
+    const movie = {
+      category: 'movie',
+      lifecycle: 'active',
+      latestRelease: null,
+      nextRelease: null,
+    };
+    expect(formatItemStatus({ ...movie, ...fields }, context)).toBe(expected);
+  });
+});

@@ -1,0 +1,105 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { addDays } from 'date-fns';
+import { TextInput } from 'react-native';
+
+import { setUpApp } from './support/app-harness';
+import { setWindow } from './support/device';
+import { enterText, pressButton } from './support/interactions';
+
+const SAMPLE_EMAIL = 'maya@example.com';
+
+const app = setUpApp();
+
+function findEntry(text: RegExp) {
+  return screen.findByRole('button', { name: text });
+}
+
+function getHeadings() {
+  return screen.getAllByRole('heading').map((heading) => heading.props.children);
+}
+
+it('acceptance check 1: shows a new user the empty state with Quick Add focused', async () => {
+  const focusSpy = jest.spyOn(TextInput.prototype, 'focus').mockClear();
+
+  await app.launchSignedIn();
+
+  expect(await screen.findByText('Follow your first release')).toBeOnTheScreen();
+  await waitFor(() => expect(focusSpy).toHaveBeenCalledTimes(1));
+  expect(focusSpy.mock.contexts[0].props['aria-label']).toBe('Quick Add');
+});
+
+it('shows a popular title in Coming Up as soon as it is followed offline', async () => {
+  await app.launchSignedIn();
+  await screen.findByText('Perihelion');
+  app.setOnline(false);
+
+  await pressButton('Follow Perihelion');
+
+  expect(await screen.findByText('Coming Up')).toBeOnTheScreen();
+  expect(await screen.findByText('Perihelion')).toBeOnTheScreen();
+});
+
+it('hides a title as soon as it is unfollowed offline', async () => {
+  await app.launchSignedIn(SAMPLE_EMAIL);
+  await screen.findByText('Halcyon Station');
+  await enterText('Quick Add', 'halcyon');
+  await screen.findByLabelText('Unfollow Halcyon Station');
+  app.setOnline(false);
+
+  await pressButton('Unfollow Halcyon Station');
+  await pressButton('Done');
+
+  await screen.findByText('Coming Up');
+  expect(screen.queryByText('Halcyon Station')).not.toBeOnTheScreen();
+});
+
+it.each([
+  [390, ['My Brief', 'Out Now', 'Coming Up', 'Later']],
+  [800, ['My Brief', 'Out Now', 'Later', 'Coming Up']],
+])('orders the sections at a width of %i', async (width, expected) => {
+  setWindow({ width });
+
+  await app.launchSignedIn(SAMPLE_EMAIL);
+
+  await waitFor(() => expect(getHeadings()).toEqual(expected));
+});
+
+it('shows a skeleton until the brief has loaded', async () => {
+  const resumeRequests = app.requests.delay('GET /brief');
+  await app.launchSignedIn(SAMPLE_EMAIL);
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+
+  resumeRequests();
+
+  expect(await screen.findByText('Out Now')).toBeOnTheScreen();
+});
+
+it('reports a failed load and retries it', async () => {
+  const restoreRequests = app.requests.fail('GET /brief', { status: 500 });
+  await app.launchSignedIn(SAMPLE_EMAIL);
+  await screen.findByText('Couldn’t load your brief');
+
+  restoreRequests();
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Out Now')).toBeOnTheScreen();
+});
+
+it('relabels tomorrow’s cached release as Today when a day passes offline', async () => {
+  await app.launchSignedIn(SAMPLE_EMAIL);
+  expect(await findEntry(/Halcyon Station/)).toHaveTextContent(/Tomorrow/);
+  app.setOnline(false);
+
+  await app.setClock(addDays(Date.now(), 1));
+
+  expect(await findEntry(/Halcyon Station/)).toHaveTextContent(/TodayS3 E1/);
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
+});
+
+it('opens the Title page from a row', async () => {
+  await app.launchSignedIn(SAMPLE_EMAIL);
+
+  await pressButton(/Halcyon Station/);
+
+  expect(await screen.findByText('Episodes')).toBeOnTheScreen();
+});

@@ -1,0 +1,128 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+
+import { setUpApp } from './support/app-harness';
+import { enterText, pressButton, pressControl } from './support/interactions';
+
+const UNAVAILABLE_FAILURE = { status: 503, code: 'search_unavailable' };
+
+const app = setUpApp();
+
+async function launchAndSearch(text: string) {
+  await app.launchSignedIn();
+  await enterText('Quick Add', text);
+}
+
+it.each([
+  ['a title', 'cafe manana', 'Café Mañana'],
+  ['a creator', '  JUNIPER ', 'Juniper Vale'],
+  ['a link', 'https://www.tvmaze.com/shows/900001', 'The Salt Line'],
+])('follows %s in one tap', async (_kind, text, name) => {
+  await launchAndSearch(text);
+
+  await pressButton(`Follow ${name}`);
+
+  expect(await screen.findByText('1 of 25 free follows used')).toBeOnTheScreen();
+  expect(screen.getByLabelText(`Unfollow ${name}`)).toBeOnTheScreen();
+});
+
+it('filters the results by category', async () => {
+  await launchAndSearch('the s');
+  await screen.findByText('The Salt Line');
+
+  await pressControl('tab', 'Books');
+
+  expect(await screen.findByText('The Second Witness')).toBeOnTheScreen();
+  expect(screen.queryByText('The Salt Line')).not.toBeOnTheScreen();
+});
+
+it('shows local matches while the providers have not answered', async () => {
+  app.requests.delay('GET /search?query=halcyon&scope=all');
+
+  await launchAndSearch('halcyon');
+
+  expect(await screen.findByText('Halcyon Station')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Searching')).toBeOnTheScreen();
+});
+
+it('replaces the results of unrelated text with a spinner', async () => {
+  await launchAndSearch('halcyon');
+  await screen.findByText('Halcyon Station');
+  app.requests.delay('GET /search');
+
+  await enterText('Quick Add', 'juniper');
+
+  await waitFor(() => expect(screen.queryAllByText('Halcyon Station').length).toBe(0));
+  expect(screen.getByLabelText('Searching')).toBeOnTheScreen();
+});
+
+it.each([
+  ['refusal', UNAVAILABLE_FAILURE],
+  ['timeout', { code: 'timeout' }],
+])('keeps the text after a %s and retries it', async (_kind, failure) => {
+  const restoreRequests = app.requests.fail('GET /search', failure);
+  await launchAndSearch('halcyon');
+  await screen.findByText('Search unavailable');
+
+  restoreRequests();
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Halcyon Station')).toBeOnTheScreen();
+});
+
+it('keeps local matches when the provider search fails', async () => {
+  app.requests.fail('GET /search?query=halcyon&scope=all', UNAVAILABLE_FAILURE);
+
+  await launchAndSearch('halcyon');
+
+  expect(await screen.findByText('Halcyon Station')).toBeOnTheScreen();
+  expect(await screen.findByText('Search unavailable')).toBeOnTheScreen();
+});
+
+it('names the categories whose provider failed', async () => {
+  const { httpAdapter } = app.services;
+  app.services.httpAdapter = async (config) => {
+    const response = await httpAdapter(config);
+    if (!config.url.includes('scope=all')) return response;
+    return {
+      ...response,
+      data: { ...JSON.parse(response.data), unavailableCategories: ['game', 'book'] },
+    };
+  };
+
+  await launchAndSearch('halcyon');
+
+  expect(await screen.findByText('Books and Games could not be searched.')).toBeOnTheScreen();
+});
+
+it.each([
+  ['zzzzqqq', 'No matches'],
+  ['https://example.com/', 'Morrow can’t read this link'],
+])('answers %s with "%s"', async (text, expected) => {
+  await launchAndSearch(text);
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it('runs a search typed offline after reconnecting', async () => {
+  await app.launchSignedIn();
+  app.setOnline(false);
+  await enterText('Quick Add', 'halcyon');
+  await screen.findByText('Search needs a connection');
+
+  app.setOnline(true);
+
+  expect(await screen.findByText('Halcyon Station')).toBeOnTheScreen();
+});
+
+if (Platform.OS === 'android') {
+  it('closes on the back button', async () => {
+    await launchAndSearch('halcyon');
+    await screen.findByText('Halcyon Station');
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(await screen.findByText('Follow your first release')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Quick Add')).toHaveDisplayValue('');
+  });
+}

@@ -1,0 +1,31 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { render } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { ThemeProvider } from '@/components/providers/theme-provider';
+
+const Stack = createNativeStackNavigator();
+
+function Providers({ children }) {
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider themeName="dark">
+        <NavigationContainer>
+          <BottomSheetModalProvider>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="Test">{() => children}</Stack.Screen>
+            </Stack.Navigator>
+          </BottomSheetModalProvider>
+        </NavigationContainer>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+/** Renders a component that needs the theme and a navigator, but no session or server. */
+export function renderComponent(element: ReactElement) {
+  return render(element, { wrapper: Providers });
+}
