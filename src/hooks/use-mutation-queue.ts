@@ -4,7 +4,13 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { selectTargetMutations } from '@/lib/offline/item-overlay';
 import type { Mutation } from '@/lib/offline/mutations';
-import { countUnsyncedEntries, getMutations, type QueueState } from '@/lib/offline/queue-store';
+import {
+  countUnsyncedEntries,
+  getMutations,
+  QueueFullError,
+  type QueueState,
+} from '@/lib/offline/queue-store';
+import { showErrorToast } from '@/lib/toast';
 
 import { useServices } from './use-runtime';
 import { useSession } from './use-session';
@@ -31,7 +37,16 @@ export function useEnqueue(): (mutation: Mutation) => void {
   const { errorReporter } = useServices();
   return useCallback(
     (mutation) => {
-      mutationQueue.enqueue(mutation).catch(errorReporter.reportError);
+      mutationQueue.enqueue(mutation).catch((error: unknown) => {
+        if (error instanceof QueueFullError) {
+          showErrorToast(
+            `Couldn’t update ${mutation.title}. Too many changes are waiting. Go online to sync them.`,
+          );
+          return;
+        }
+        errorReporter.reportError(error);
+        showErrorToast('This phone couldn’t store your change. Keep Morrow open until it syncs.');
+      });
     },
     [mutationQueue, errorReporter],
   );

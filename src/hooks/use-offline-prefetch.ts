@@ -18,9 +18,10 @@ export function useOfflinePrefetch(): void {
     const controller = new AbortController();
 
     function startPrefetch(): void {
-      // The query client reports unexpected errors, and the next trigger tries again.
-      if (focusManager.isFocused())
-        prefetchOfflineData(session, controller.signal).catch(() => undefined);
+      if (!focusManager.isFocused()) return;
+      prefetchOfflineData(session, controller.signal).catch(
+        session.services.errorReporter.reportError,
+      );
     }
 
     startPrefetch();

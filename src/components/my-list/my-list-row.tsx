@@ -25,6 +25,8 @@ function ItemEntryRow({ entry }: EntryRowProps<MyListItemEntry>): ReactElement {
   const { item, progress } = entry;
   const { nextEpisode } = progress;
   const hasUnwatchedEpisodes = nextEpisode !== null || progress.watchedCount < progress.airedCount;
+  // In mid-season, the status would name a second next episode beside the one to watch.
+  const hasStatusLine = item.hasSchedule && !(nextEpisode && item.status === 'out_now');
 
   return (
     <ItemRow
@@ -39,7 +41,7 @@ function ItemEntryRow({ entry }: EntryRowProps<MyListItemEntry>): ReactElement {
       {nextEpisode && (
         <MetaLine text={`Up next: ${formatEpisodeCode(nextEpisode.season, nextEpisode.number)}`} />
       )}
-      <MetaLine text={formatItemStatus(item, dateContext)} />
+      {hasStatusLine && <MetaLine text={formatItemStatus(item, dateContext)} />}
       <EntryChips entry={entry} />
     </ItemRow>
   );

@@ -52,8 +52,8 @@ export function ArtworkBackdrop({ url }: ArtworkBackdropProps): ReactElement | n
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={background} stopOpacity={0.3} />
-            <Stop offset="0.55" stopColor={background} stopOpacity={0.72} />
-            <Stop offset="0.95" stopColor={background} stopOpacity={1} />
+            <Stop offset="0.55" stopColor={background} stopOpacity={0.76} />
+            <Stop offset="0.9" stopColor={background} stopOpacity={1} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />

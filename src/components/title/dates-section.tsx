@@ -7,8 +7,14 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/hooks/use-clock';
 import { useDateContext } from '@/hooks/use-date-context';
-import type { ItemDetails, Release, ReleaseType } from '@/lib/api/generated';
-import { formatReleaseDateTime, formatReleaseName, formatWithdrawal } from '@/lib/format/releases';
+import type { ItemDetails, ItemRelease, Release, ReleaseType } from '@/lib/api/generated';
+import type { DateContext } from '@/lib/format/dates';
+import {
+  formatReleaseDate,
+  formatReleaseDateTime,
+  formatReleaseName,
+  formatWithdrawal,
+} from '@/lib/format/releases';
 import { joinDetails } from '@/lib/format/text';
 import { formatInstant } from '@/lib/format/title';
 
@@ -26,6 +32,15 @@ function listReleases({ category, releases, nextRelease }: ItemDetails): Release
   if (category === 'tv')
     return awaitedReleases.filter(({ type, season }) => type === 'season' && season !== null);
   return releases.length > 0 ? releases : awaitedReleases;
+}
+
+function formatDateMove(release: Release | ItemRelease, context: DateContext): string | null {
+  if (!('previousDate' in release) || release.previousDate === null) return null;
+  const previousRelease = {
+    date: release.previousDate,
+    datePrecision: release.previousDatePrecision,
+  };
+  return `moved from ${formatReleaseDate(previousRelease, context)}`;
 }
 
 interface DateRowProps {
@@ -55,7 +70,7 @@ export function DatesSection({ item }: DatesSectionProps): ReactElement | null {
   const now = useNow();
   const releases = listReleases(item);
   const withdrawal = formatWithdrawal(item);
-  if (releases.length === 0) return null;
+  if (!item.hasSchedule || releases.length === 0) return null;
 
   return (
     <>
@@ -70,7 +85,7 @@ export function DatesSection({ item }: DatesSectionProps): ReactElement | null {
             )}
             detail={joinDetails(
               formatReleaseDateTime(release, dateContext, 'weekdayLong'),
-              withdrawal,
+              withdrawal ?? formatDateMove(release, dateContext),
             )}
           >
             {!withdrawal && <DayCount release={release} />}

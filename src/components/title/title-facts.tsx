@@ -46,8 +46,12 @@ export function TitleFacts({ item }: TitleFactsProps): ReactElement {
           {item.subtitle}
         </Text>
       ) : null}
-      {facts ? <Text variant="meta">{facts}</Text> : null}
-      <StatusLine item={item} />
+      {facts ? (
+        <Text variant="meta" color="text">
+          {facts}
+        </Text>
+      ) : null}
+      {item.hasSchedule && <StatusLine item={item} />}
     </>
   );
 }

@@ -49,7 +49,9 @@ function createPartialDetails({
     coViewers,
     isMuted,
     isPrivate,
-    releases: [item.latestRelease, item.nextRelease].filter((release) => release !== null),
+    releases: [item.latestRelease, item.nextRelease]
+      .filter((release) => release !== null)
+      .map((release) => ({ ...release, previousDate: null, previousDatePrecision: null })),
     hasDetails: false,
     genre: null,
     runtimeMinutes: null,

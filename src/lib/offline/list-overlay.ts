@@ -9,7 +9,7 @@ import type {
   MyListPage,
   Progress,
 } from '@/lib/api/generated';
-import { hasSameEpisodeProgress, type LocalTime } from '@/lib/progress/episodes';
+import { matchesListEntry, type LocalTime } from '@/lib/progress/episodes';
 
 import { applyFollowOptions, applyItemFlags, applyToItem, getEpisodeMarks } from './item-overlay';
 import { getLatestFollows, isItem, type FollowTarget, type Mutation } from './mutations';
@@ -95,16 +95,17 @@ export function applyFollowsToList(
  * usable one, only a mark on the entry's next episode can be counted.
  */
 function getEpisodeProgress(
-  { progress }: MyListItemEntry,
+  entry: MyListItemEntry,
   show: ItemDetails | undefined,
   targetMutations: Mutation[],
   time: LocalTime,
 ): Progress {
+  const { progress } = entry;
   const marks = getEpisodeMarks(targetMutations);
   const isShowUsable =
     show !== undefined &&
-    (progress === EMPTY_PROGRESS ||
-      hasSameEpisodeProgress(show.progress, progress) ||
+    (matchesListEntry(show, entry) ||
+      show.progress.airedCount > progress.airedCount ||
       show.episodes.some((episode) => marks.has(episode.id)));
   if (isShowUsable) {
     return { ...applyToItem(show, targetMutations, time).progress, isLoved: progress.isLoved };

@@ -6,6 +6,7 @@ import type { SessionContext } from '@/lib/session/session-context';
 import { commitToCache } from './cache-updates';
 import type { Mutation } from './mutations';
 import {
+  appendEntry,
   createQueueStore,
   findNextEntry,
   getMutations,
@@ -102,7 +103,7 @@ export async function createMutationQueue(context: SessionContext): Promise<Muta
   return {
     store,
     drain,
-    enqueue: (mutation) => updateEntries((entries) => [...entries, createEntry(mutation)]),
+    enqueue: (mutation) => updateEntries((entries) => appendEntry(entries, createEntry(mutation))),
     retryFailedEntries: () =>
       updateEntries((entries) =>
         entries.map((entry) =>

@@ -65,6 +65,7 @@ function createSummary(target: FollowTarget, isFollowed: boolean): FollowTarget 
     status,
     latestRelease,
     nextRelease,
+    hasSchedule: target.hasSchedule,
   };
 }
 

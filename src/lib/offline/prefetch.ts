@@ -1,8 +1,10 @@
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import { milliseconds } from 'date-fns';
 
-import type { Category, MyListItemEntry, MyListPage } from '@/lib/api/generated';
+import { ApiError } from '@/lib/api/api-error';
+import type { MyListItemEntry, MyListPage } from '@/lib/api/generated';
 import { CATEGORIES } from '@/lib/format/categories';
-import { hasSameEpisodeProgress } from '@/lib/progress/episodes';
+import { matchesListEntry } from '@/lib/progress/episodes';
 import type { SessionContext } from '@/lib/session/session-context';
 
 import { getCachedItem, getCachedListPages, getItemQuery, getMyListQuery } from './queries';
@@ -34,45 +36,43 @@ export function selectOfflineShows(pages: MyListPage[]): MyListItemEntry[] {
   return selectedShows.slice(0, MAX_SHOW_COUNT);
 }
 
-async function fetchList(
-  { client, queryClient }: SessionContext,
-  category: Category,
-): Promise<void> {
-  const query = getMyListQuery(client, category);
-  // A list on screen refreshes itself, and `pages` would drop the later pages that it has loaded.
-  if (queryClient.getQueryCache().find({ queryKey: query.queryKey, type: 'active' })) return;
-  await queryClient.fetchInfiniteQuery({
-    ...query,
-    pages: LIST_PAGE_COUNT,
-    staleTime: LIST_STALE_TIME_MS,
-  });
+// Every synced mutation invalidates all queries, so `staleTime` would refetch every show.
+function isShowCurrent(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  entry: MyListItemEntry,
+): boolean {
+  const show = getCachedItem(queryClient, entry.item.id);
+  const ageMs = Date.now() - (queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0);
+  return show !== undefined && matchesListEntry(show, entry) && ageMs < SHOW_STALE_TIME_MS;
 }
 
-async function fetchShow(
-  { client, queryClient }: SessionContext,
-  { item, progress }: MyListItemEntry,
-): Promise<void> {
-  const cachedShow = getCachedItem(queryClient, item.id);
-  const isCurrent =
-    cachedShow?.hasDetails &&
-    hasSameEpisodeProgress(cachedShow.progress, progress) &&
-    cachedShow.nextRelease?.date === item.nextRelease?.date;
-  const query = getItemQuery(client, item.id);
-  // Every synced mutation invalidates all queries, so `staleTime` alone would refetch every show.
-  const ageMs = Date.now() - (queryClient.getQueryState(query.queryKey)?.dataUpdatedAt ?? 0);
-  if (!isCurrent || ageMs > SHOW_STALE_TIME_MS)
-    await queryClient.fetchQuery({ ...query, staleTime: 0 });
+function isServerUnreachable(queryClient: QueryClient, queryKey: QueryKey): boolean {
+  const error = queryClient.getQueryState(queryKey)?.error;
+  return error instanceof ApiError && error.status === null;
 }
 
-/** Caches My List and its shows' episodes, one request at a time. Rejects at the first failure. */
+/** Caches My List and its shows' episodes, one request at a time, until a request gets no response. */
 export async function prefetchOfflineData(
-  context: SessionContext,
+  { client, queryClient }: SessionContext,
   signal: AbortSignal,
 ): Promise<void> {
   for (const category of CATEGORIES) {
-    if (!signal.aborted) await fetchList(context, category);
+    const query = getMyListQuery(client, category);
+    // A list on screen refreshes itself, and `pages` would drop the later pages that it has loaded.
+    if (queryClient.getQueryCache().find({ queryKey: query.queryKey, type: 'active' })) continue;
+    await queryClient.prefetchInfiniteQuery({
+      ...query,
+      pages: LIST_PAGE_COUNT,
+      staleTime: LIST_STALE_TIME_MS,
+    });
+    if (signal.aborted || isServerUnreachable(queryClient, query.queryKey)) return;
   }
-  for (const show of selectOfflineShows(getCachedListPages(context.queryClient, 'tv'))) {
-    if (!signal.aborted) await fetchShow(context, show);
+
+  for (const entry of selectOfflineShows(getCachedListPages(queryClient, 'tv'))) {
+    const query = getItemQuery(client, entry.item.id);
+    if (isShowCurrent(queryClient, query.queryKey, entry)) continue;
+    await queryClient.prefetchQuery({ ...query, staleTime: 0 });
+    if (signal.aborted || isServerUnreachable(queryClient, query.queryKey)) return;
   }
 }

@@ -6,6 +6,8 @@ import type { ApiErrorCode } from '@/lib/api/api-error';
 import type { Mutation } from './mutations';
 
 const QUEUE_VERSION = 1;
+// The queue is one AsyncStorage row, which Android cannot read back once it exceeds 2 MB.
+const MAX_JSON_LENGTH = 1_000_000;
 
 export interface QueueEntry {
   mutationId: string;
@@ -45,6 +47,17 @@ export function createQueueStore(storage: StateStorage): QueueStore {
       skipHydration: true,
     }),
   );
+}
+
+export class QueueFullError extends Error {}
+
+export function appendEntry(entries: QueueEntry[], entry: QueueEntry): QueueEntry[] {
+  const result = [...entries, entry];
+  const jsonLength = JSON.stringify(result).length;
+  if (jsonLength > MAX_JSON_LENGTH) {
+    throw new QueueFullError(`jsonLength ${jsonLength} exceeds limit ${MAX_JSON_LENGTH}`);
+  }
+  return result;
 }
 
 export function countUnsyncedEntries({ entries }: QueueState): number {

@@ -1,6 +1,6 @@
 import { lightFormat } from 'date-fns';
 
-import type { Episode, ItemDetails, Progress } from '@/lib/api/generated';
+import type { Episode, ItemDetails, MyListItemEntry, Progress } from '@/lib/api/generated';
 
 export interface LocalTime {
   /** The user's calendar date, as `YYYY-MM-DD`. */
@@ -61,10 +61,13 @@ export function getShowProgress(show: ItemDetails, time: LocalTime): Progress {
   };
 }
 
-export function hasSameEpisodeProgress(left: Progress, right: Progress): boolean {
+/** Returns whether the cached `show` agrees with its My List row, which is refetched more often. */
+export function matchesListEntry(show: ItemDetails, { item, progress }: MyListItemEntry): boolean {
   return (
-    left.airedCount === right.airedCount &&
-    left.watchedCount === right.watchedCount &&
-    left.nextEpisode?.id === right.nextEpisode?.id
+    show.lifecycle === item.lifecycle &&
+    show.nextRelease?.date === item.nextRelease?.date &&
+    show.progress.airedCount === progress.airedCount &&
+    show.progress.watchedCount === progress.watchedCount &&
+    show.progress.nextEpisode?.id === progress.nextEpisode?.id
   );
 }

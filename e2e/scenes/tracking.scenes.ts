@@ -1,0 +1,66 @@
+import { fetchItem } from '../../test/support/tracking';
+import { expect, test } from '../support/fixtures';
+
+const TITLES_BY_SCENE = {
+  'title-movie': 'The Last Cartographer',
+  'title-book': 'Ember and Oath',
+  'title-album': 'Slow Weather',
+  'title-game': 'Drift Protocol',
+  'title-event': 'Sorry I’m Early',
+  'title-show': 'The Salt Line',
+};
+
+test('title', async ({ app, page }) => {
+  const { client } = await app.launchSignedIn('maya@example.com');
+  for (const [sceneName, title] of Object.entries(TITLES_BY_SCENE)) {
+    const item = await fetchItem(client, title);
+    await app.openLink(`morrow://titles/${item.id}`);
+    await expect(page.getByText(item.synopsis)).toBeVisible();
+    await app.saveScreenshots(sceneName);
+  }
+
+  await page.getByRole('button', { name: 'More options' }).click();
+  await app.saveScreenshots('title-menu');
+});
+
+test('title-episodes', async ({ app, page }) => {
+  const { client } = await app.launchSignedIn();
+  await app.openLink(`morrow://titles/${(await fetchItem(client, 'Black Pine County')).id}`);
+  await page.getByRole('button', { name: 'Follow', exact: true }).click();
+  await app.saveScreenshots('title-followed');
+
+  await page.getByRole('checkbox', { name: 'S1 E4' }).click();
+  await app.saveScreenshots('title-episodes');
+});
+
+test('my-list', async ({ app, page }) => {
+  await app.launchSignedIn('maya@example.com');
+  await page.getByRole('button', { name: 'My List' }).click();
+  await expect(page.getByRole('heading', { name: 'Coming Soon' })).toBeVisible();
+  await app.saveScreenshots('my-list');
+
+  await page.getByRole('tab', { name: 'Music' }).click();
+  await app.saveScreenshots('my-list-creators');
+
+  await app.setOnline(false);
+  await page.getByRole('tab', { name: 'Movies' }).click();
+  await app.saveScreenshots('my-list-offline');
+
+  await page.getByRole('button', { name: /^Heist at Noon/ }).click();
+  await page.getByRole('checkbox', { name: 'Mark as watched' }).click();
+  await app.saveScreenshots('title-offline');
+});
+
+test('my-list-filter', async ({ app, page }) => {
+  await app.launchSignedIn('plus@example.com');
+  await page.getByRole('button', { name: 'My List' }).click();
+  await page.getByLabel('Filter this list').fill('co');
+  await app.saveScreenshots('my-list-filter');
+});
+
+test('my-list-empty', async ({ app, page }) => {
+  await app.launchSignedIn();
+  await page.getByRole('button', { name: 'My List' }).click();
+  await expect(page.getByText('No shows yet')).toBeVisible();
+  await app.saveScreenshots('my-list-empty');
+});

@@ -1,0 +1,207 @@
+import { onlineManager } from '@tanstack/react-query';
+import { AxiosError } from 'axios';
+
+import { SimulatedDevice } from '../../../test/support/simulated-device';
+
+const MOVIE = { id: 'movie', category: 'movie', episodes: [], progress: { isLoved: false } };
+
+const httpAdapter = jest.fn();
+const getNow = jest.fn();
+let device: SimulatedDevice;
+
+function createLove(targetId = MOVIE.id, isLoved = true) {
+  return { kind: 'love', targetId, title: targetId, isLoved };
+}
+
+function createResponse(data = '') {
+  return { status: 200, data, headers: {} };
+}
+
+function createFailure(status?: number, code = 'internal_error') {
+  const response = status && { status, data: { code }, headers: {} };
+  return new AxiosError('injected failure', undefined, undefined, undefined, response);
+}
+
+function listRequestBodies() {
+  return httpAdapter.mock.calls.map(([config]) => JSON.parse(config.data));
+}
+
+async function enqueueOffline(...mutations) {
+  onlineManager.setOnline(false);
+  for (const mutation of mutations) await device.queue.enqueue(mutation);
+}
+
+async function reconnect(elapsedMs = 0) {
+  onlineManager.setOnline(true);
+  await jest.advanceTimersByTimeAsync(elapsedMs);
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  onlineManager.setOnline(true);
+  httpAdapter.mockReset().mockImplementation(async () => createResponse());
+  getNow.mockReturnValue(Date.parse('2027-01-08T12:00:00Z'));
+  device = new SimulatedDevice({ serverUrl: '', sessionToken: 'token', httpAdapter }, getNow);
+  await device.launch();
+});
+
+afterEach(() => device.terminate());
+
+it('replays the stored entries in order after a restart', async () => {
+  await enqueueOffline(createLove('movie', true), createLove('movie', false));
+  await device.restart();
+
+  await reconnect();
+
+  expect(listRequestBodies().map((body) => body.isLoved)).toEqual([true, false]);
+  expect(device.getEntries()).toEqual([]);
+});
+
+it('stores an entry, with the format version, before its request', async () => {
+  let storedQueue;
+  httpAdapter.mockImplementation(async () => {
+    storedQueue = JSON.parse(device.storage.rows.get('mutation-queue'));
+    return createResponse();
+  });
+
+  await device.queue.enqueue(createLove());
+  await device.waitUntilQueueIsEmpty();
+
+  expect(storedQueue).toMatchObject({
+    version: 1,
+    state: { entries: [{ mutation: createLove() }] },
+  });
+});
+
+it.each([undefined, 401, 408, 429, 502, 503])(
+  'keeps an entry and its id after status %s',
+  async (status) => {
+    httpAdapter.mockRejectedValue(createFailure(status));
+    await enqueueOffline(createLove('first'), createLove('second'));
+
+    await reconnect(600_000);
+
+    expect(device.getEntries().map((entry) => entry.status)).toEqual(['pending', 'pending']);
+    expect(new Set(listRequestBodies().map((body) => body.mutationId)).size).toBe(1);
+  },
+);
+
+it('doubles the delay between attempts', async () => {
+  httpAdapter.mockRejectedValue(createFailure());
+  await enqueueOffline(createLove());
+
+  await reconnect(1000 + 2000 + 4000);
+
+  expect(httpAdapter).toHaveBeenCalledTimes(4);
+});
+
+it('publishes a refusal once and continues with the next entry', async () => {
+  httpAdapter.mockRejectedValueOnce(createFailure(404, 'not_found'));
+  await enqueueOffline(createLove('first'), createLove('second'));
+
+  await reconnect();
+
+  expect(device.queue.takeRefusals()).toMatchObject([
+    { code: 'not_found', entry: { mutation: { targetId: 'first' } } },
+  ]);
+  expect(device.queue.takeRefusals()).toEqual([]);
+  expect(device.getEntries()).toEqual([]);
+});
+
+describe('an entry that keeps getting status 500', () => {
+  beforeEach(async () => {
+    httpAdapter.mockImplementation(async ({ url }) => {
+      if (url.includes('failing')) throw createFailure(500);
+      return createResponse();
+    });
+    await enqueueOffline(createLove('failing'), createLove('failing', false), createLove('other'));
+    await reconnect(600_000);
+    httpAdapter.mockReset().mockImplementation(async () => createResponse());
+  });
+
+  it('blocks only the later entries of its own target', () => {
+    expect(device.getEntries()).toMatchObject([
+      { status: 'failed', mutation: { targetId: 'failing' } },
+      { status: 'pending', mutation: { targetId: 'failing' } },
+    ]);
+  });
+
+  it('is sent in its original order on retry', async () => {
+    await device.queue.retryFailedEntries();
+    await device.waitUntilQueueIsEmpty();
+
+    expect(listRequestBodies().map((body) => body.isLoved)).toEqual([true, false]);
+  });
+
+  it('unblocks its target when discarded', async () => {
+    await device.queue.discardFailedEntries();
+    await device.waitUntilQueueIsEmpty();
+
+    expect(listRequestBodies().map((body) => body.isLoved)).toEqual([false]);
+  });
+});
+
+it('does not decrease updatedAt when the clock is set back', async () => {
+  await enqueueOffline(createLove());
+  getNow.mockReturnValue(Date.parse('2027-01-08T11:00:00Z'));
+
+  await enqueueOffline(createLove(MOVIE.id, false));
+
+  expect(device.getEntries()[1].updatedAt).toBe('2027-01-08T12:00:00.000Z');
+});
+
+it('refuses an entry past the size limit and keeps the others', async () => {
+  await enqueueOffline(createLove());
+
+  const result = device.queue.enqueue({ ...createLove(), title: 'x'.repeat(1_000_000) });
+
+  await expect(result).rejects.toThrow('exceeds limit');
+  expect(device.getEntries()).toHaveLength(1);
+});
+
+describe('an acknowledged mutation', () => {
+  beforeEach(async () => {
+    httpAdapter.mockResolvedValueOnce(createResponse(MOVIE));
+    await device.fetchItem(MOVIE.id);
+  });
+
+  it('is still shown after a restart that precedes the refetch', async () => {
+    await device.queue.enqueue(createLove());
+    await device.waitUntilQueueIsEmpty();
+
+    await device.restart();
+
+    expect(device.getDisplayedItem(MOVIE.id).progress.isLoved).toBe(true);
+  });
+
+  it('is not overwritten by an older read that was in flight', async () => {
+    httpAdapter.mockImplementationOnce(
+      () => new Promise((resolve) => setTimeout(resolve, 5000, createResponse(MOVIE))),
+    );
+    const read = device.fetchItem(MOVIE.id);
+    await jest.advanceTimersByTimeAsync(0);
+    await device.queue.enqueue(createLove());
+
+    await jest.advanceTimersByTimeAsync(5000);
+    await read;
+
+    expect(device.getEntries()).toEqual([]);
+    expect(device.getDisplayedItem(MOVIE.id).progress.isLoved).toBe(true);
+  });
+
+  it('updates isFollowed in every cached resource', async () => {
+    const { queryClient } = device.context;
+    const creator = { id: 'creator', kind: 'artist', isFollowed: false };
+    queryClient.setQueryData(['search', 'vale'], { results: [creator] });
+
+    await device.queue.enqueue({
+      kind: 'follow',
+      targetId: creator.id,
+      summary: creator,
+      isFollowed: true,
+    });
+    await device.waitUntilQueueIsEmpty();
+
+    expect(queryClient.getQueryData(['search', 'vale']).results[0].isFollowed).toBe(true);
+  });
+});

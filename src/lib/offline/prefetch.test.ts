@@ -1,0 +1,23 @@
+import { selectOfflineShows } from './prefetch';
+
+function createShows(showCount, progress) {
+  return Array.from({ length: showCount }, () => ({
+    targetType: 'item',
+    progress: { watchedCount: 0, nextEpisode: {}, ...progress },
+  }));
+}
+
+it('selects at most 100 shows, those in progress first', () => {
+  const [startedShow] = createShows(1, { airedCount: 10, watchedCount: 3 });
+
+  const shows = selectOfflineShows([
+    { entries: [...createShows(199, { airedCount: 10 }), startedShow] },
+  ]);
+
+  expect(shows).toHaveLength(100);
+  expect(shows[0]).toBe(startedShow);
+});
+
+it('selects at most 8,000 episodes', () => {
+  expect(selectOfflineShows([{ entries: createShows(20, { airedCount: 1000 }) }])).toHaveLength(8);
+});

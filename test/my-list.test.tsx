@@ -1,0 +1,140 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import * as itemRowModule from '@/components/items/item-row';
+
+import { setUpApp } from './support/app-harness';
+import { enterText, pressButton, pressControl } from './support/interactions';
+import { fetchItem } from './support/tracking';
+import {
+  findCheckbox,
+  launchFollowing,
+  openMyList,
+  transformResponses,
+} from './support/tracking-screens';
+
+const app = setUpApp();
+
+function listHeadings() {
+  return screen.getAllByRole('heading').map((heading) => heading.props.children);
+}
+
+it('adds a pasted show link to My List under its group in one tap', async () => {
+  const { client } = await app.launchSignedIn();
+
+  await enterText('Quick Add', 'https://www.tvmaze.com/shows/900003/black-pine-county');
+  await pressButton('Follow Black Pine County');
+  await pressButton('Done');
+  await openMyList();
+
+  await screen.findByRole('button', { name: /Season 3: Date TBA/ });
+  await screen.findByRole('tab', { name: 'TV 1', selected: true });
+  expect(listHeadings()).toEqual(['My List', 'Awaiting Next Season']);
+  await waitFor(async () =>
+    expect((await fetchItem(client, 'Black Pine County')).isFollowed).toBe(true),
+  );
+});
+
+it('groups shows by status and counts each category', async () => {
+  await launchFollowing(app, ['Dry Country', 'Night Desk', 'Crown of Ash', 'Perihelion']);
+
+  await openMyList();
+
+  await screen.findByText(/^Ended \d{4}$/);
+  expect(listHeadings()).toEqual(['My List', 'Coming Soon', 'Awaiting Next Season', 'Aired']);
+  expect(screen.getByRole('tab', { name: 'TV 3' })).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'Movies 1' })).toBeOnTheScreen();
+});
+
+it('shows a mark in the checkbox, the chip and the list before any response', async () => {
+  const { client } = await launchFollowing(app, ['Night Desk']);
+  await openMyList();
+  await pressButton(/^Night Desk/);
+  app.requests.delay('');
+
+  await pressControl('checkbox', /^S1 E1,/);
+
+  await findCheckbox(/^S1 E1,/, true);
+  await screen.findByText('Seen 1 of 8');
+  await pressButton('Back');
+  await screen.findByText('Up next: S1 E2');
+  expect(screen.getByText('Seen 1 of 8')).toBeOnTheScreen();
+  expect((await fetchItem(client, 'Night Desk')).progress.watchedCount).toBe(0);
+});
+
+it('re-renders only the marked row', async () => {
+  const renderRow = jest.spyOn(itemRowModule, 'ItemRow');
+  await launchFollowing(app, ['Night Desk', 'Dry Country']);
+  await openMyList();
+  await screen.findByText('Seen 0 of 6');
+  renderRow.mockClear();
+
+  await pressButton('Mark S1 E1 of Night Desk as watched');
+  const { mutationQueue, queryClient } = await app.runtime.sessionManager.getSession();
+  await waitFor(() =>
+    expect(mutationQueue.store.getState().entries.length + queryClient.isFetching()).toBe(0),
+  );
+
+  expect(new Set(renderRow.mock.calls.map(([props]) => props.item.title))).toEqual(
+    new Set(['Night Desk']),
+  );
+  renderRow.mockRestore();
+});
+
+it('filters a long list without a network', async () => {
+  await app.launchSignedIn('plus@example.com');
+  await openMyList();
+  await screen.findByText('The Salt Line');
+  app.setOnline(false);
+
+  await enterText('Filter this list', 'cafe manana');
+
+  await waitFor(() => expect(screen.queryByText('The Salt Line')).toBeNull());
+  expect(screen.getByText('Café Mañana')).toBeOnTheScreen();
+});
+
+it('asks the server to filter a list that has further pages', async () => {
+  transformResponses(app, '/my-list', (page, { url }) =>
+    url.includes('filter=dry')
+      ? page
+      : { ...page, entries: page.entries.slice(0, 1), nextOffset: 100 },
+  );
+  app.requests.delay('GET /my-list?category=tv&filter=&offset=100');
+  await app.launchSignedIn('plus@example.com');
+  await (
+    await app.runtime.sessionManager.getSession()
+  ).queryClient.cancelQueries({ queryKey: ['my-list'] });
+  await openMyList();
+
+  await enterText('Filter this list', 'dry');
+
+  expect(await screen.findByText('Dry Country')).toBeOnTheScreen();
+});
+
+it('mounts under 60 rows of a list with 5,000', async () => {
+  transformResponses(app, '/my-list', (page) => ({
+    ...page,
+    entries: page.entries.flatMap((entry) =>
+      Array.from({ length: 5000 }, (_, index) => ({
+        ...entry,
+        item: { ...entry.item, id: `movie-${index}`, title: `Movie ${index}` },
+      })),
+    ),
+  }));
+  await launchFollowing(app, ['Perihelion']);
+
+  await openMyList();
+
+  expect((await screen.findAllByText(/^Movie \d+$/)).length).toBeLessThan(60);
+});
+
+it('shows an error, not an empty list, when the list cannot be loaded', async () => {
+  const stopFailing = app.requests.fail('GET /my-list', { status: 500 });
+  await app.launchSignedIn();
+  await openMyList();
+  await screen.findByText('Couldn’t load your list');
+
+  stopFailing();
+  await pressButton('Try again');
+
+  expect(await screen.findByText('No shows yet')).toBeOnTheScreen();
+});

@@ -1,0 +1,43 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { pressButton } from './interactions';
+import { followItem } from './tracking';
+
+/** Starts the app as a new account that follows `titles`, and waits until its shows are stored. */
+export async function launchFollowing(app, titles: string[]) {
+  const { client, email } = await app.createAccount();
+  const items = [];
+  for (const title of titles) items.push(await followItem(client, title));
+  await app.launchSignedIn(email);
+
+  const showIds = items.filter((item) => item.category === 'tv').map((item) => item.id);
+  await waitFor(async () => {
+    const storedKeys = (await app.services.storage.getAllKeys()).join();
+    for (const key of ['"my-list","event"', ...showIds]) expect(storedKeys).toContain(key);
+  });
+  return { client, email, items };
+}
+
+export async function openTitle(app, item) {
+  app.openLink(`morrow://titles/${item.id}`);
+  await screen.findByRole('button', { name: 'More options' });
+}
+
+export async function openMyList() {
+  await pressButton('My List');
+  await screen.findByRole('heading', { name: 'My List' });
+}
+
+export function findCheckbox(name: string | RegExp, isChecked: boolean) {
+  return screen.findByRole('checkbox', { name, checked: isChecked });
+}
+
+/** Passes the body of each matching response through `transform`. Call it before `launch`. */
+export function transformResponses(app, path: string, transform) {
+  const { httpAdapter } = app.services;
+  app.services.httpAdapter = async (config) => {
+    const response = await httpAdapter(config);
+    if (config.method !== 'get' || !config.url.includes(path)) return response;
+    return { ...response, data: transform(JSON.parse(response.data), config) };
+  };
+}
