@@ -28,7 +28,8 @@ function navigateToPath(navigation: Navigation, path: string): void {
 
   const currentRoute = navigation.getCurrentRoute();
   if (route.name === 'Tabs') {
-    navigation.dispatch(StackActions.popTo('Tabs', { screen: route.state?.routes[0]?.name }));
+    const tab = route.state?.routes[0];
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: tab?.name, params: tab?.params }));
   } else if (route.name !== currentRoute?.name || !shallow(route.params, currentRoute.params)) {
     navigation.dispatch(StackActions.push(route.name, route.params));
   }
