@@ -8,6 +8,9 @@ import { Panel } from '@/components/ui/panel';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useAnswerWatchPrompt, useOpenWatchPrompt } from '@/hooks/use-watch-prompt';
+import { formatList, joinDetails } from '@/lib/format/text';
+
+const MAX_NAME_COUNT = 3;
 
 export function WatchPromptCard(): ReactElement | null {
   const navigation = useNavigation();
@@ -15,7 +18,10 @@ export function WatchPromptCard(): ReactElement | null {
   const answerPrompt = useAnswerWatchPrompt();
   if (!prompt) return null;
 
-  const { alert, item } = prompt;
+  const { alert, item, coViewers } = prompt;
+  const names = coViewers.map((person) => person.displayName);
+  const detail =
+    names.length > 0 ? `also marks it for ${formatList(names, MAX_NAME_COUNT)}` : item.subtitle;
   return (
     <Panel padding="md" marginTop="md">
       <Pressable
@@ -27,7 +33,7 @@ export function WatchPromptCard(): ReactElement | null {
           <Cover url={item.coverUrl} category={item.category} width={44} />
           <YStack flex={1} gap={3}>
             <Text variant="rowTitle">{alert.title}</Text>
-            <Text variant="meta">{[alert.body, item.subtitle].filter(Boolean).join(' · ')}</Text>
+            <Text variant="meta">{joinDetails(alert.body, detail)}</Text>
           </YStack>
         </XStack>
       </Pressable>

@@ -18,6 +18,8 @@ const UPCOMING_PERIOD_MS = 30 * DAY_MS;
 /** iOS keeps 64 pending notifications and drops any others without an error. */
 const MAX_ALERT_COUNT = 60;
 const OPEN_PROMPT_PERIOD_MS = 7 * DAY_MS;
+/** Thousands of follows reach the limit within this period, which spares planning the full one. */
+const SHORT_PERIOD_MS = 2 * DAY_MS;
 
 /** Returns the unanswered alerts in `window`, soonest first. A job replaces its planned alert. */
 async function listUserAlerts(
@@ -44,7 +46,7 @@ async function listUserAlerts(
   const jobKeys = new Set(jobs.map((job) => job.dedupeKey));
   const unexpiredJobs = jobs
     .map((job) => ({ ...job, ...getJobTiming(job) }))
-    .filter((job) => job.expiresAt > window.startsAt);
+    .filter((job) => job.expiresAt > window.startsAt && job.sendAt <= window.endsAt);
   return [
     ...(await selectValidJobs(database, unexpiredJobs, now)),
     ...plannedAlerts.filter((alert) => !jobKeys.has(alert.dedupeKey)),
@@ -105,8 +107,12 @@ export async function listDeviceAlerts(
   user: User,
   now: number,
 ): Promise<DeviceAlert[]> {
-  const window = { startsAt: now, endsAt: now + UPCOMING_PERIOD_MS };
-  const alerts = await listUserAlerts(database, user, window, now);
+  const listAlertsWithin = (periodMs: number): Promise<Alert[]> =>
+    listUserAlerts(database, user, { startsAt: now, endsAt: now + periodMs }, now);
+
+  const nearAlerts = await listAlertsWithin(SHORT_PERIOD_MS);
+  const isLimitReached = nearAlerts.filter(({ sendAt }) => sendAt > now).length >= MAX_ALERT_COUNT;
+  const alerts = isLimitReached ? nearAlerts : await listAlertsWithin(UPCOMING_PERIOD_MS);
   return createDeviceAlerts(database, user, limitAlerts(alerts, now));
 }
 
@@ -117,7 +123,8 @@ export async function listWatchPrompts(
   now: number,
 ): Promise<WatchPrompt[]> {
   const window = { startsAt: now - OPEN_PROMPT_PERIOD_MS, endsAt: now + OPEN_PROMPT_PERIOD_MS };
-  const prompts = (await listUserAlerts(database, user, window, now)).filter(
+  const alertKinds = user.alertKinds.filter((kind) => kind === 'did_you_watch');
+  const prompts = (await listUserAlerts(database, { ...user, alertKinds }, window, now)).filter(
     ({ kind, sendAt }) => kind === 'did_you_watch' && sendAt > window.startsAt,
   );
   const alerts = await createDeviceAlerts(database, user, limitAlerts(prompts, now));

@@ -1,0 +1,35 @@
+import { addDays, setHours } from 'date-fns';
+
+import { expect, test } from '../support/fixtures';
+
+function setClock(page, date) {
+  return page.evaluate((now) => devControls.setNow(now), date.getTime());
+}
+
+test.afterEach(async ({ app, page }) => {
+  await app.setOnline(true);
+  await setClock(page, new Date());
+});
+
+test('watch-prompt', async ({ app, page }) => {
+  await app.launchSignedIn('maya@example.com');
+  await setClock(page, setHours(addDays(new Date(), 1), 12));
+  await app.setOnline(false);
+  await expect(page.getByRole('button', { name: 'Not Yet' })).toBeVisible();
+  await app.saveScreenshots('brief-watch-prompt');
+
+  await page.evaluate(() => devControls.setMenuOpen(true));
+  await page.getByText('Delivered', { exact: true }).scrollIntoViewIfNeeded();
+  await app.saveScreenshots('dev-menu-pushes');
+});
+
+test('notifications-denied', async ({ app, page }) => {
+  await app.launchSignedIn('maya@example.com');
+  await page.evaluate(() => devControls.fakes.pushGateway.setPermissionDenied(true));
+  await expect(page.getByText('Notifications are off')).toBeVisible();
+  await app.saveScreenshots('brief-notifications-denied');
+
+  await app.openLink('morrow://settings');
+  await expect(page.getByText('Release emails')).toBeVisible();
+  await app.saveScreenshots('settings-notifications-denied');
+});

@@ -1,0 +1,185 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { getCurrentUser } from '@/lib/api/generated';
+import { createFollowMutation, getMutationTarget } from '@/lib/offline/mutations';
+
+import { TEST_LOCALE } from './support/accounts';
+import {
+  getLocalInstant,
+  getSession,
+  launchShowFollower,
+  listDeliveredAlerts,
+  listPendingAlerts,
+  RELEASE_INSTANT,
+  SHOW_TITLE,
+} from './support/alerts';
+import { setUpApp } from './support/app-harness';
+import { returnToForeground } from './support/device';
+import { pressButton, pressControl } from './support/interactions';
+import { fetchItem, followItem } from './support/tracking';
+
+const app = setUpApp();
+
+async function listReleaseEmails({ email }) {
+  const { data: messages } = await app.devServer.http.get('/mail.json');
+  return messages.filter(({ to, subject }) => to === email && subject.startsWith('Out today'));
+}
+
+function getNextSendAt() {
+  return Math.min(...listPendingAlerts(app).map((alert) => Date.parse(alert.sendAt)));
+}
+
+describe('release day', () => {
+  it('sends one alert at 08:00 for a follow that releases tomorrow (acceptance check 4)', async () => {
+    const account = await launchShowFollower(app);
+    await app.setClock(RELEASE_INSTANT - 60_000);
+    expect(listDeliveredAlerts(app)).toEqual([]);
+
+    await app.setClock(RELEASE_INSTANT);
+    await getSession(app).alertSync.synchronize();
+
+    const pushToken = await app.services.pushGateway.register();
+    const { data: serverPushes } = await app.devServer.http.get('/pushes.json');
+    expect(listDeliveredAlerts(app)).toMatchObject([
+      { kind: 'release', title: SHOW_TITLE, body: 'Out today: Season 3 premiere at 21:00' },
+    ]);
+    expect(serverPushes.filter((push) => push.pushToken === pushToken)).toHaveLength(1);
+    expect(await listReleaseEmails(account)).toEqual([]);
+  });
+
+  it('does not repeat an alert that was shown while the app was closed', async () => {
+    await launchShowFollower(app);
+    app.terminate();
+    await app.setClock(RELEASE_INSTANT);
+
+    await app.launch();
+    await getSession(app).alertSync.synchronize();
+
+    expect(listDeliveredAlerts(app)).toHaveLength(1);
+  });
+
+  it('opens the title from a cold start when the alert is tapped', async () => {
+    await launchShowFollower(app);
+    app.terminate();
+    await app.setClock(RELEASE_INSTANT);
+
+    await app.services.pushGateway.fireAction('open', listDeliveredAlerts(app)[0]);
+    await app.launch();
+
+    expect(await screen.findByRole('heading', { name: SHOW_TITLE })).toBeOnTheScreen();
+  });
+
+  it('schedules a follow made elsewhere in the background task', async () => {
+    const { client } = await launchShowFollower(app);
+    const item = await followItem(client, 'Crown of Ash');
+
+    await app.services.backgroundTask.runTask();
+
+    expect(listPendingAlerts(app).map((alert) => alert.itemId)).toContain(item.id);
+  });
+
+  it('removes every notification at sign-out', async () => {
+    await launchShowFollower(app);
+
+    await app.runtime.sessionManager.signOut();
+
+    expect(listPendingAlerts(app)).toEqual([]);
+  });
+});
+
+describe('offline changes', () => {
+  const options = { isMuted: true };
+
+  it.each([
+    ['an unfollow', (show) => createFollowMutation(show, false)],
+    [
+      'a mute',
+      (show) => ({
+        kind: 'follow_options',
+        ...getMutationTarget(show),
+        targetType: 'item',
+        options,
+      }),
+    ],
+  ])('cancels a title’s notifications after %s', async (_name, createMutation) => {
+    const { show } = await launchShowFollower(app);
+    app.setOnline(false);
+
+    await getSession(app).mutationQueue.enqueue(createMutation(show));
+
+    await waitFor(() => expect(listPendingAlerts(app)).toEqual([]));
+  });
+
+  it('reschedules for 08:00 in a new time zone', async () => {
+    await launchShowFollower(app);
+    const [{ localDate }] = listPendingAlerts(app);
+    app.setOnline(false);
+
+    app.services.deviceLocale.getLocale.mockReturnValue({
+      ...TEST_LOCALE,
+      timeZone: 'America/Lima',
+    });
+    returnToForeground();
+
+    await waitFor(() => expect(getNextSendAt()).toBe(Date.parse(`${localDate}T08:00:00-05:00`)));
+  });
+
+  it('reschedules for a new alert time', async () => {
+    await launchShowFollower(app);
+    app.setOnline(false);
+
+    app.openLink('morrow://settings');
+    await pressButton(/Alert time/);
+    await pressControl('radio', '09:00');
+
+    await waitFor(() => expect(getNextSendAt()).toBe(getLocalInstant(1, 9)));
+  });
+});
+
+describe('permission', () => {
+  it('is requested after the first follow, whose alerts are then scheduled', async () => {
+    const requestPermission = jest.spyOn(app.services.pushGateway, 'requestPermission');
+    const { client } = await app.launchSignedIn();
+    await getSession(app).alertSync.synchronize();
+    expect(requestPermission).not.toHaveBeenCalled();
+
+    app.openLink(`morrow://titles/${(await fetchItem(client, SHOW_TITLE)).id}`);
+    await pressButton('Follow');
+
+    await waitFor(() => expect(getNextSendAt()).toBe(RELEASE_INSTANT));
+    expect(requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('when denied, the release is emailed as the banner says', async () => {
+    app.services.pushGateway.setPermissionDenied(true);
+    const account = await launchShowFollower(app);
+    await screen.findByText('Release alerts still come by email.');
+
+    await app.setClock(RELEASE_INSTANT);
+
+    expect(await listReleaseEmails(account)).toHaveLength(1);
+    expect(listDeliveredAlerts(app)).toEqual([]);
+  });
+
+  it('when granted in system settings, the banner goes and alerts are scheduled', async () => {
+    app.services.pushGateway.setPermissionDenied(true);
+    await launchShowFollower(app);
+
+    await pressButton('Turn on');
+    returnToForeground();
+
+    await waitFor(() => expect(getNextSendAt()).toBe(RELEASE_INSTANT));
+    expect(screen.queryByText('Notifications are off')).toBeNull();
+  });
+});
+
+it('switches release emails off in Settings', async () => {
+  const { client } = await app.launchSignedIn();
+  app.openLink('morrow://settings');
+
+  await pressControl('switch', 'Release emails');
+
+  await waitFor(async () =>
+    expect((await getCurrentUser({ client })).data.isReleaseEmailEnabled).toBe(false),
+  );
+});

@@ -1,0 +1,123 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  getLocalInstant,
+  getSession,
+  launchShowFollower,
+  listDeliveredAlerts,
+  listPendingAlerts,
+  listWatchedTitles,
+  PROMPT_INSTANT,
+  SHOW_TITLE,
+} from './support/alerts';
+import { setUpApp } from './support/app-harness';
+import { pressButton } from './support/interactions';
+
+const QUESTION = `Did you watch ${SHOW_TITLE}?`;
+const REPEAT_INSTANT = getLocalInstant(4, 8);
+
+const app = setUpApp();
+
+function selectPrompts(alerts) {
+  return alerts.filter(({ kind, body }) => kind === 'did_you_watch' && body === 'S3 E1');
+}
+
+function pressNotificationButton(actionId) {
+  const prompt = selectPrompts(listDeliveredAlerts(app)).at(-1);
+  return app.services.pushGateway.fireAction(actionId, prompt);
+}
+
+async function receivePrompt({ isOnline }) {
+  const account = await launchShowFollower(app);
+  app.setOnline(isOnline);
+  await app.setClock(PROMPT_INSTANT);
+  return account;
+}
+
+describe('the notification', () => {
+  it('marks the episode on Yes without opening the app', async () => {
+    const account = await receivePrompt({ isOnline: true });
+    app.terminate();
+    await app.launchHeadless();
+
+    await pressNotificationButton('yes');
+
+    expect(await listWatchedTitles(account)).toEqual(['Homecoming']);
+  });
+
+  it('stores one answer when an offline Yes is delivered twice, and syncs it later', async () => {
+    const account = await receivePrompt({ isOnline: false });
+    await Promise.all([pressNotificationButton('yes'), pressNotificationButton('yes')]);
+
+    await app.restart();
+    await pressNotificationButton('yes');
+    expect(getSession(app).mutationQueue.store.getState().entries).toHaveLength(1);
+
+    app.setOnline(true);
+    await waitFor(async () => expect(await listWatchedTitles(account)).toEqual(['Homecoming']));
+  });
+
+  it('ignores an answer to another account’s prompt', async () => {
+    await receivePrompt({ isOnline: false });
+    const [prompt] = selectPrompts(listDeliveredAlerts(app));
+
+    await app.services.pushGateway.fireAction('yes', { ...prompt, userId: 'another-user' });
+
+    expect(getSession(app).mutationQueue.store.getState().entries).toEqual([]);
+  });
+
+  it.each([true, false])('repeats once, 2 days after Not Yet (isOnline: %s)', async (isOnline) => {
+    await receivePrompt({ isOnline });
+
+    await pressNotificationButton('not_yet');
+    await getSession(app).alertSync.synchronize();
+    await app.setClock(REPEAT_INSTANT);
+    await pressNotificationButton('not_yet');
+    await getSession(app).alertSync.synchronize();
+    await app.setClock(getLocalInstant(6, 8));
+
+    const prompts = selectPrompts(listDeliveredAlerts(app));
+    expect(prompts.map(({ sendAt }) => Date.parse(sendAt))).toEqual([
+      PROMPT_INSTANT,
+      REPEAT_INSTANT,
+    ]);
+  });
+
+  it('is canceled by an offline mark of its episode', async () => {
+    const { show } = await launchShowFollower(app);
+    const [{ prompt }] = selectPrompts(listPendingAlerts(app));
+    app.setOnline(false);
+
+    await getSession(app).mutationQueue.enqueue({
+      kind: 'episode_marks',
+      targetId: show.id,
+      title: show.title,
+      episodeIds: [prompt.episodeId],
+      isDone: true,
+    });
+
+    await waitFor(() => expect(selectPrompts(listPendingAlerts(app))).toEqual([]));
+  });
+});
+
+describe('the card on My Brief', () => {
+  it('marks the episode on Yes', async () => {
+    const account = await receivePrompt({ isOnline: true });
+    await screen.findByText(QUESTION);
+
+    await pressButton('Yes');
+
+    await waitFor(async () => expect(await listWatchedTitles(account)).toEqual(['Homecoming']));
+    expect(screen.queryByText(QUESTION)).toBeNull();
+  });
+
+  it('closes on an offline Not Yet and returns 2 days later', async () => {
+    await receivePrompt({ isOnline: false });
+
+    await pressButton('Not Yet');
+    expect(screen.queryByText(QUESTION)).toBeNull();
+
+    await app.setClock(REPEAT_INSTANT);
+    expect(await screen.findByText(QUESTION)).toBeOnTheScreen();
+  });
+});
