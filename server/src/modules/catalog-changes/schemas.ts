@@ -15,7 +15,7 @@ export const catalogChangeQuerySchema = pageQuerySchema.extend({
 });
 export type CatalogChangeQuery = z.output<typeof catalogChangeQuerySchema>;
 
-export const catalogChangeSchema = z
+const catalogChangeSchema = z
   .object({
     id: z.int(),
     kind: z.enum(CATALOG_CHANGE_KINDS).meta({ id: 'CatalogChangeKind' }),
