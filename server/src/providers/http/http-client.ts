@@ -27,7 +27,7 @@ interface HttpClientOptions {
   retryDelayMs?: number;
 }
 
-export interface JsonRequest<Body> {
+interface JsonRequest<Body> {
   /** Relative to `baseUrl`. It appears in error messages, so it must not contain a credential. */
   path: string;
   schema: z.ZodType<Body>;

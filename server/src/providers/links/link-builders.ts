@@ -5,7 +5,7 @@ import type { Category } from '../../lib/catalog-enums.js';
 import type { CatalogLink, IdLink, LinkQuery } from './catalog-link.js';
 
 /** The named groups of a link pattern. */
-export type LinkParts = Partial<Record<string, string>>;
+type LinkParts = Partial<Record<string, string>>;
 export type LinkBuilder = (parts: LinkParts) => CatalogLink | null;
 
 // A later year, as in `blade-runner-2049`, is part of the title. A counter can follow the year.
