@@ -4,7 +4,7 @@ const SIGN_IN_TOKEN_PATTERN = /\/sign-in\?token=([\w-]+)/;
 
 export interface SampleAccount {
   email: string;
-  displayName: string | null;
+  displayName: string;
   description: string;
 }
 
@@ -23,8 +23,7 @@ export class DevServerClient {
 
   /** Returns the token of a new sign-in link, without sending an email. */
   async createSignInToken(email: string): Promise<string> {
-    await this.http.post('/../api/v1/auth/sign-in-links', { email });
-    return (await this.findEmailedSignInToken()) ?? '';
+    return (await this.http.post<{ token: string }>('/sign-in-links', { email })).data.token;
   }
 
   /** Returns the token of the latest sign-in link in the mail inbox. */

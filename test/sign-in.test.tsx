@@ -15,6 +15,10 @@ async function createSignInUrl(account) {
   return `morrow://sign-in?token=${await app.devServer.createSignInToken(account.email)}`;
 }
 
+async function openEmailedLink() {
+  app.openLink(`morrow://sign-in?token=${await app.devServer.findEmailedSignInToken()}`);
+}
+
 async function countEmails(email) {
   const { data: messages } = await app.devServer.http.get('/mail.json');
   return messages.filter(({ to }) => to === email).length;
@@ -30,7 +34,7 @@ describe('requesting a link', () => {
     await requestLink(createEmail());
     await screen.findByText('Check your email');
 
-    app.openLink(`morrow://sign-in?token=${await app.devServer.findEmailedSignInToken()}`);
+    await openEmailedLink();
     await enterText('Your name', 'Robin');
     await pressButton('Continue');
 
@@ -115,14 +119,14 @@ describe('opening a link while signed out', () => {
   });
 
   it('offers a new link when the opened one has expired', async () => {
-    const account = await app.createAccount();
-    const url = await createSignInUrl(account);
-    await app.setClock(Date.now() + 16 * 60_000);
     await app.launch();
+    await requestLink(createEmail());
+    await screen.findByText('Check your email');
+    await app.setClock(Date.now() + 16 * 60_000);
 
-    app.openLink(url);
+    await openEmailedLink();
     await screen.findByText('Link no longer valid');
-    await requestLink(account.email);
+    await pressButton('Email me a sign-in link');
 
     expect(await screen.findByText('Check your email')).toBeOnTheScreen();
   });
@@ -147,7 +151,7 @@ describe('opening a link while signed out', () => {
     await screen.findByText('Check your email');
     await app.restart();
 
-    app.openLink(`morrow://sign-in?token=${await app.devServer.findEmailedSignInToken()}`);
+    await openEmailedLink();
     await enterText('Your name', 'Robin');
     await pressButton('Continue');
 

@@ -1,12 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createTokenStore } from '@/services/token-store';
+
 import { AdjustableClock } from './adjustable-clock';
 import { FakeBackgroundTask } from './fake-background-task';
 import { FakeIncomingLinks } from './fake-incoming-links';
 import { FakeNetwork } from './fake-network';
 import { FakePushGateway } from './fake-push-gateway';
 import { FakeStoreReview } from './fake-store-review';
-import { createFakeTokenStore } from './fake-token-store';
 
 /** The stand-ins that the dev entry and the tests share, under their names in AppServices. */
 export class FakeServices {
@@ -16,5 +17,6 @@ export class FakeServices {
   readonly incomingLinks = new FakeIncomingLinks();
   readonly pushGateway = new FakePushGateway(this.clock, AsyncStorage);
   readonly storeReview = new FakeStoreReview();
-  readonly tokenStore = createFakeTokenStore(AsyncStorage);
+  /** Unencrypted, for where there is no keychain. */
+  readonly tokenStore = createTokenStore(AsyncStorage);
 }

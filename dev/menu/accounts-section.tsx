@@ -21,8 +21,8 @@ export function AccountsSection({ controls }: DevSectionProps): ReactElement {
       {accounts.data?.map(({ email, displayName, description }) => (
         <SettingsRow
           key={email}
-          leading={<Avatar name={displayName ?? email} />}
-          label={displayName ?? email}
+          leading={<Avatar name={displayName} />}
+          label={displayName}
           description={description}
           isDisabled={signIn.isPending}
           onPress={() => signIn.mutate(email)}

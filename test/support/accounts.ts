@@ -11,7 +11,7 @@ export const TEST_LOCALE = { timeZone: 'Europe/London', region: 'GB', language: 
 export type TestAccount = Awaited<ReturnType<typeof signInAccount>>;
 
 export function createEmail() {
-  return `${randomUUID()}@example.com`;
+  return `alex.${randomUUID().slice(0, 8)}@example.com`;
 }
 
 /** Opens a session over HTTP. Pass the returned `client` to any generated operation. */
@@ -22,10 +22,7 @@ export async function signInAccount(serverUrl: string, email: string) {
     client: createApiClient(connection),
     body: { token, ...TEST_LOCALE },
   });
-  const client = createApiClient(connection, {
-    sessionToken: data.sessionToken,
-    onUnauthenticated() {},
-  });
+  const client = createApiClient(connection, { sessionToken: data.sessionToken });
   return { id: data.user.id, email, client };
 }
 

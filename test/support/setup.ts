@@ -19,6 +19,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   // Rows this short let a list mount about 40 of them without scrolling.
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 25 }),
 }));
+// The real sheet waits for layout events, so under Jest it never closes.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottom-sheet-mock'));
 jest.mock('expo-crypto', () => {
   const { randomBytes, randomUUID } = jest.requireActual('node:crypto');
   return { randomUUID, getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)) };

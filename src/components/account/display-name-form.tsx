@@ -36,7 +36,7 @@ export function DisplayNameForm({ submitLabel, onSaved }: DisplayNameFormProps):
         isLabelHidden
         placeholder="Your name"
         icon="user"
-        autoFocus
+        autoFocus={user.displayName === null}
         autoCapitalize="words"
         autoComplete="given-name"
         autoCorrect={false}

@@ -47,9 +47,9 @@ export function CoverWall(): ReactElement {
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id="coverWallFade" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset={0} stopColor={background} stopOpacity={0.7} />
+            <Stop offset={0} stopColor={background} stopOpacity={0.6} />
             <Stop offset={0.2} stopColor={background} stopOpacity={0} />
-            <Stop offset={0.55} stopColor={background} stopOpacity={0} />
+            <Stop offset={0.68} stopColor={background} stopOpacity={0} />
             <Stop offset={0.98} stopColor={background} stopOpacity={1} />
           </LinearGradient>
         </Defs>

@@ -12,7 +12,7 @@ export type ApiClient = Client;
 interface Authentication {
   sessionToken: string;
   /** Called when the server answers that `sessionToken` is no longer valid. */
-  onUnauthenticated: () => void;
+  onUnauthenticated?: () => void;
 }
 
 /** A captive portal answers 200 with its own page, which must not count as a saved write. */
@@ -37,7 +37,7 @@ export function createApiClient(
   axios.interceptors.response.use(rejectHtmlResponse, (error: unknown) => {
     if (isCancel(error) || !isAxiosError(error)) throw error;
     const apiError = createApiError(error);
-    if (apiError.code === 'unauthenticated') authentication?.onUnauthenticated();
+    if (apiError.code === 'unauthenticated') authentication?.onUnauthenticated?.();
     throw apiError;
   });
   return createClient({ axios, auth: authentication?.sessionToken, throwOnError: true });

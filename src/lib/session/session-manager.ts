@@ -1,14 +1,14 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { ApiClient } from '@/lib/api/api-client';
-import { isTransientError } from '@/lib/api/api-error';
-import { createSession, type CurrentUser, deleteSession } from '@/lib/api/generated';
+import { createSession, type CurrentUser } from '@/lib/api/generated';
 import type { AppServices } from '@/services/app-services';
 import type { Credentials } from '@/services/token-store';
 
 import { openSession, type SessionHandle } from './open-session';
 import type { Session } from './session';
 import { sessionPlugins } from './session-plugins';
+import { createTokenRevoker } from './token-revoker';
 
 interface SessionState {
   isRestoring: boolean;
@@ -39,6 +39,7 @@ export function createSessionManager(
     session: null,
     expiredEmail: null,
   }));
+  const tokenRevoker = createTokenRevoker(services);
   let handle: SessionHandle | null = null;
 
   async function startSession(credentials: Credentials, signedInUser?: CurrentUser): Promise<void> {
@@ -63,10 +64,15 @@ export function createSessionManager(
     tokenStore.deleteCredentials().catch(errorReporter.reportError);
   }
 
-  function revokeSession({ client }: Session): void {
-    deleteSession({ client, throwOnError: true }).catch((error: unknown) => {
-      if (!isTransientError(error)) errorReporter.reportError(error);
-    });
+  /** Returns the session that it ended, if there was one. */
+  async function endSession(): Promise<Session | null> {
+    await restoration;
+    if (!handle) return null;
+    const { session, sessionToken } = handle;
+    await tokenStore.deleteCredentials();
+    closeSession();
+    await tokenRevoker.revokeToken(sessionToken).catch(errorReporter.reportError);
+    return session;
   }
 
   async function clearAccountData(session: Session): Promise<void> {
@@ -97,24 +103,23 @@ export function createSessionManager(
     const { data } = await createSession({ client: publicClient, body, throwOnError: true });
     const credentials = { userId: data.user.id, sessionToken: data.sessionToken };
 
-    const previousSession = await getSession();
-    if (previousSession) {
-      closeSession();
-      revokeSession(previousSession);
-      if (previousSession.userId !== credentials.userId) await clearAccountData(previousSession);
+    const previousSession = await endSession();
+    if (previousSession && previousSession.userId !== credentials.userId) {
+      await clearAccountData(previousSession);
     }
     await tokenStore.writeCredentials(credentials);
     await startSession(credentials, data.user);
   }
 
   async function signOut(): Promise<void> {
-    const session = await getSession();
-    if (!session) return;
-    await tokenStore.deleteCredentials();
-    closeSession();
-    revokeSession(session);
-    await clearAccountData(session);
+    const session = await endSession();
+    if (session) await clearAccountData(session);
   }
 
-  return { store, getSession, signIn, signOut, dispose: () => handle?.close() };
+  function dispose(): void {
+    handle?.close();
+    tokenRevoker.dispose();
+  }
+
+  return { store, getSession, signIn, signOut, dispose };
 }

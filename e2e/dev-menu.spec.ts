@@ -1,0 +1,18 @@
+import { createEmail } from '../test/support/accounts';
+import { expect, test } from './support/fixtures';
+
+test('signs in through the emailed link and stays signed in after a reload', async ({ page }) => {
+  await page.goto('/');
+  await page.getByLabel('Email address').fill(createEmail());
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Check your email')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Dev menu' }).click();
+  await page.getByRole('button', { name: 'Open the latest sign-in link' }).click();
+  await page.getByLabel('Your name').fill('Robin');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('heading', { name: 'My Brief' })).toBeVisible();
+
+  await page.goto('/settings');
+  await expect(page.getByText('Alert time')).toBeVisible();
+});

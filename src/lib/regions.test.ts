@@ -1,0 +1,17 @@
+import { searchRegions } from './regions';
+
+it.each([
+  [' germany ', 'DE'],
+  ['osterreich', 'AT'],
+  ['U.K.', 'GB'],
+  ['us', 'US'],
+  ['newzealand', 'NZ'],
+])('ranks the match of "%s" first', (query, expectedCode) => {
+  expect(searchRegions(query, 'AU')[0].code).toBe(expectedCode);
+});
+
+it('lists the selected region first and the others by name', () => {
+  const names = searchRegions('', 'GB').map(({ name }) => name);
+
+  expect(names.slice(0, 2)).toEqual(['United Kingdom', 'Afghanistan']);
+});

@@ -1,0 +1,169 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { deleteSession, getCurrentUser } from '@/lib/api/generated';
+import { sessionPlugins } from '@/lib/session/session-plugins';
+import { updatePreferences } from '@/lib/session/user-store';
+
+import { setUpApp } from './support/app-harness';
+import { pressButton } from './support/interactions';
+
+const app = setUpApp();
+
+function getSession() {
+  return app.runtime.sessionManager.getSession();
+}
+
+async function listAccountKeys(account) {
+  return (await app.services.storage.getAllKeys()).filter((key) => key.includes(account.id));
+}
+
+async function waitForRevocation(client) {
+  await waitFor(() =>
+    expect(getCurrentUser({ client })).rejects.toMatchObject({ code: 'unauthenticated' }),
+  );
+}
+
+async function pressSignOut() {
+  await pressButton('Account');
+  await pressButton('Sign out');
+}
+
+describe('a stored session', () => {
+  it('opens offline with its cached queries, also those whose last refetch failed', async () => {
+    await app.launchSignedIn();
+    const { client, queryClient, storage } = await getSession();
+    queryClient.setQueryData(['example'], 'cached');
+    app.requests.fail('GET', { status: 503 });
+    await queryClient.prefetchQuery({
+      queryKey: ['example'],
+      queryFn: () => getCurrentUser({ client }),
+      staleTime: 0,
+    });
+    await waitFor(async () => expect(String(await storage.getAllKeys())).toContain('example'));
+    app.setOnline(false);
+
+    await app.restart();
+
+    await screen.findAllByText('My Brief');
+    expect((await getSession()).queryClient.getQueryData(['example'])).toBe('cached');
+  });
+
+  it.each([
+    ['no response', {}],
+    ['a server error', { status: 500 }],
+    ['a 401 from a proxy', { status: 401, code: 'unexpected_response' }],
+  ])('survives %s', async (_description, failure) => {
+    await app.launchSignedIn();
+    const session = await getSession();
+    app.requests.fail('GET /me', failure);
+
+    await expect(getCurrentUser({ client: session.client })).rejects.toThrow();
+
+    expect(await getSession()).toBe(session);
+  });
+
+  it('is available without a screen', async () => {
+    const account = await app.launchSignedIn();
+    app.terminate();
+
+    await app.launchHeadless();
+
+    const { data } = await getCurrentUser({ client: (await getSession()).client });
+    expect(data.id).toBe(account.id);
+  });
+
+  it('is not restored from a keychain that outlived an uninstall', async () => {
+    await app.launchSignedIn();
+    app.terminate();
+    const credentials = await app.services.tokenStore.readCredentials();
+    await app.services.storage.clear();
+    await app.services.tokenStore.writeCredentials(credentials);
+
+    await app.launch();
+
+    expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
+  });
+});
+
+describe('a session that the server ended', () => {
+  it('asks to sign in again and then sends the changes made offline', async () => {
+    const account = await app.launchSignedIn();
+    const { client, userStore } = await getSession();
+    const releaseUpdate = app.requests.delay('PATCH /me');
+    updatePreferences(userStore, { alertHour: 6 });
+    await deleteSession({ client });
+
+    releaseUpdate();
+    await screen.findByText('Sign in again');
+    expect(screen.getByDisplayValue(account.email)).toBeOnTheScreen();
+
+    app.openLink(`morrow://sign-in?token=${await app.devServer.createSignInToken(account.email)}`);
+    await waitFor(async () => {
+      const { data } = await getCurrentUser({ client: account.client });
+      expect(data.alertHour).toBe(6);
+    });
+  });
+});
+
+describe('signing out', () => {
+  it('revokes the token and removes the account’s data', async () => {
+    const account = await app.launchSignedIn();
+    const { client } = await getSession();
+
+    await pressSignOut();
+
+    await screen.findByText(/Know the day/);
+    await waitForRevocation(client);
+    expect(await listAccountKeys(account)).toEqual([]);
+    expect(await app.services.tokenStore.readCredentials()).toBeNull();
+    expect(app.services.errorReporter.setUserId.mock.calls).toEqual([[account.id], [null]]);
+  });
+
+  it('asks first when changes are unsynced, and works offline', async () => {
+    await app.launchSignedIn();
+    app.setOnline(false);
+    const session = await getSession();
+    await session.mutationQueue.enqueue({
+      kind: 'love',
+      targetId: 'item-id',
+      title: 'Title',
+      isLoved: true,
+    });
+
+    await pressSignOut();
+    await screen.findByText('1 change has not synced yet and would be lost.');
+    expect(await getSession()).toBe(session);
+
+    await pressButton('Sign out anyway');
+    expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
+  });
+
+  it('revokes the token after a restart when the sign-out was offline', async () => {
+    await app.launchSignedIn();
+    const { client } = await getSession();
+    app.setOnline(false);
+    await pressSignOut();
+    await screen.findByLabelText('Email address');
+
+    await app.restart();
+    app.setOnline(true);
+
+    await waitForRevocation(client);
+  });
+
+  describe('with a session plugin', () => {
+    const stopPlugin = jest.fn();
+    const clearDeviceData = jest.fn().mockResolvedValue(undefined);
+    beforeAll(() => void sessionPlugins.push({ start: () => stopPlugin, clearDeviceData }));
+    afterAll(() => void sessionPlugins.pop());
+
+    it('stops the plugin and lets it clear its data', async () => {
+      await app.launchSignedIn();
+
+      await pressSignOut();
+
+      await waitFor(() => expect(clearDeviceData).toHaveBeenCalledTimes(1));
+      expect(stopPlugin).toHaveBeenCalledTimes(1);
+    });
+  });
+});

@@ -1,0 +1,46 @@
+import { createContext, use, useImperativeHandle, useState } from 'react';
+import { Pressable } from 'react-native';
+
+export {
+  ScrollView as BottomSheetScrollView,
+  TextInput as BottomSheetTextInput,
+} from 'react-native';
+
+// The library's own portal, so that sheet content sees the same contexts as on a phone.
+const { Portal, PortalProvider } = jest.requireActual('@gorhom/portal');
+
+const SheetContext = createContext(null);
+
+export const BottomSheetModalProvider = PortalProvider;
+
+export function useBottomSheetInternal() {
+  return use(SheetContext);
+}
+
+export function BottomSheetBackdrop({ accessibilityLabel }) {
+  return (
+    <Pressable role="button" aria-label={accessibilityLabel} onPress={use(SheetContext).dismiss} />
+  );
+}
+
+export function BottomSheetModal({ ref, backdropComponent: Backdrop, onDismiss, children }) {
+  const [isPresented, setIsPresented] = useState(false);
+  const sheet = {
+    present: () => setIsPresented(true),
+    dismiss() {
+      setIsPresented(false);
+      onDismiss();
+    },
+  };
+  useImperativeHandle(ref, () => sheet);
+
+  if (!isPresented) return null;
+  return (
+    <Portal>
+      <SheetContext value={sheet}>
+        <Backdrop />
+        {children}
+      </SheetContext>
+    </Portal>
+  );
+}
