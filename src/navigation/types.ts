@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { FollowMutation } from '@/lib/offline/mutations';
+
 export type TabParamList = {
   Brief: { query?: string } | undefined;
 };
@@ -11,6 +13,8 @@ export type RootStackParamList = {
   Creator: { creatorId: string };
   Item: { itemId: string };
   MyList: undefined;
+  /** `refusedFollows` are follows that the free limit refused; a purchase completes them. */
+  Paywall: { refusedFollows: FollowMutation[] } | undefined;
   Region: undefined;
   Settings: undefined;
 };
