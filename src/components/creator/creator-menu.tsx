@@ -1,0 +1,27 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'tamagui';
+
+import { FollowMenuRows } from '@/components/details/follow-controls';
+import { IconButton } from '@/components/ui/icon-button';
+import { Sheet } from '@/components/ui/sheet';
+import type { CreatorDetails } from '@/lib/api/generated';
+
+interface CreatorMenuProps {
+  creator: CreatorDetails;
+}
+
+export function CreatorMenu({ creator }: CreatorMenuProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = (): void => setIsOpen(false);
+
+  return (
+    <>
+      <IconButton icon="more" accessibilityLabel="More options" onPress={() => setIsOpen(true)} />
+      <Sheet isOpen={isOpen} onClose={closeSheet} title={creator.name}>
+        <View>
+          <FollowMenuRows target={creator} onClose={closeSheet} />
+        </View>
+      </Sheet>
+    </>
+  );
+}

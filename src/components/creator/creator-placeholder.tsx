@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { View } from 'tamagui';
+
+import { useFloatingHeaderHeight } from '@/components/title/floating-header';
+import { MissingDetails } from '@/components/title/missing-details';
+import { useBottomPadding } from '@/hooks/use-bottom-padding';
+import type { CreatorQuery } from '@/hooks/use-creator';
+import { READABLE_MAX_WIDTH } from '@/lib/theme/metrics';
+
+import { CreatorHeroSkeleton } from './creator-hero';
+
+interface CreatorPlaceholderProps {
+  query: CreatorQuery;
+}
+
+export function CreatorPlaceholder({ query }: CreatorPlaceholderProps): ReactElement {
+  const paddingTop = useFloatingHeaderHeight();
+  const paddingBottom = useBottomPadding();
+
+  return (
+    <ScrollView contentContainerStyle={{ alignItems: 'center', paddingTop, paddingBottom }}>
+      <View width="100%" maxWidth={READABLE_MAX_WIDTH} paddingHorizontal="lg">
+        {query.isFetching && <CreatorHeroSkeleton />}
+        <MissingDetails query={query} notFoundTitle="Page not found" />
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import { DayCount } from '@/components/items/day-count';
+import { ItemRow } from '@/components/items/item-row';
+import { ReleaseLines } from '@/components/items/release-lines';
+import { SectionHeader } from '@/components/ui/section-header';
+import type { CreatorDetails } from '@/lib/api/generated';
+
+import { SectionNotice } from './section-notice';
+
+interface UpcomingWorksSectionProps {
+  creator: CreatorDetails;
+}
+
+export function UpcomingWorksSection({ creator }: UpcomingWorksSectionProps): ReactElement | null {
+  const navigation = useNavigation();
+  const { upcomingWorks, isFollowed, kind, name } = creator;
+  const isEmpty = upcomingWorks.length === 0;
+  if (isEmpty && kind === 'performer') return null;
+
+  return (
+    <>
+      <SectionHeader title="Upcoming" />
+      {isEmpty && (
+        <SectionNotice
+          icon="calendar"
+          title="Nothing announced"
+          message={
+            isFollowed
+              ? 'The next release will show in your brief.'
+              : 'Follow to hear about the next release.'
+          }
+        />
+      )}
+      <YStack gap="sm">
+        {upcomingWorks.map((work) => (
+          <ItemRow
+            key={work.id}
+            item={work}
+            accessory={<DayCount release={work.nextRelease} />}
+            onPress={() => navigation.navigate('Item', { itemId: work.id })}
+          >
+            {work.nextRelease && (
+              <ReleaseLines
+                item={{ ...work, subtitle: work.subtitle === name ? null : work.subtitle }}
+                release={work.nextRelease}
+              />
+            )}
+          </ItemRow>
+        ))}
+      </YStack>
+    </>
+  );
+}

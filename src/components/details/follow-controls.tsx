@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { SettingsRow, ToggleRow } from '@/components/ui/settings-row';
+import { useFollowActions } from '@/hooks/use-follow-actions';
+import { getMutationTarget, type FollowOptions, type FollowTarget } from '@/lib/offline/mutations';
+
+interface FollowControlProps {
+  target: FollowTarget & FollowOptions;
+}
+
+export function DetailsFollowButton({ target }: FollowControlProps): ReactElement {
+  const { follow, unfollow } = useFollowActions(target);
+  if (!target.isFollowed) return <Button label="Follow" icon="plus" onPress={follow} />;
+
+  return (
+    <Button
+      label="Following"
+      icon="check"
+      variant="secondary"
+      accessibilityLabel={`Following. Unfollow ${getMutationTarget(target).title}`}
+      onPress={unfollow}
+    />
+  );
+}
+
+interface FollowMenuRowsProps extends FollowControlProps {
+  onClose: () => void;
+}
+
+/** The follow options in the overflow sheet of a details page. */
+export function FollowMenuRows({ target, onClose }: FollowMenuRowsProps): ReactElement {
+  const { follow, unfollow, setOptions } = useFollowActions(target);
+
+  if (!target.isFollowed) {
+    return (
+      <SettingsRow
+        icon="plus"
+        label="Follow"
+        description="Then you can mute it or keep it private."
+        trailing={null}
+        onPress={follow}
+      />
+    );
+  }
+  return (
+    <>
+      <ToggleRow
+        icon="bellOff"
+        label="Mute alerts"
+        description="It stays in your brief and list."
+        isChecked={target.isMuted}
+        onChange={(isMuted) => setOptions({ isMuted })}
+      />
+      <ToggleRow
+        icon="eyeOff"
+        label="Keep private"
+        description="Hidden from friends, household and shared links."
+        isChecked={target.isPrivate}
+        onChange={(isPrivate) => setOptions({ isPrivate })}
+      />
+      <SettingsRow
+        icon="minus"
+        label="Unfollow"
+        isDestructive
+        trailing={null}
+        onPress={() => {
+          onClose();
+          unfollow();
+        }}
+      />
+    </>
+  );
+}

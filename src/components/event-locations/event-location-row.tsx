@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'tamagui';
+
+import { PlusChip } from '@/components/ui/chip';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { SettingsRow } from '@/components/ui/settings-row';
+import { Sheet } from '@/components/ui/sheet';
+import { useCurrentUser } from '@/hooks/use-current-user';
+import { useDeleteEventLocation } from '@/hooks/use-event-locations';
+import { getErrorMessage } from '@/lib/api/error-messages';
+import type { EventLocation } from '@/lib/api/generated';
+
+import { RadiusPicker } from './radius-picker';
+
+interface EventLocationRowProps {
+  location: EventLocation;
+}
+
+export function EventLocationRow({ location }: EventLocationRowProps): ReactElement {
+  const navigation = useNavigation();
+  const isPaid = useCurrentUser().plan === 'paid';
+  const deletion = useDeleteEventLocation(location.id);
+  const [openSheet, setOpenSheet] = useState<'options' | 'delete' | null>(null);
+  const { id, name, radiusKm, isActive } = location;
+  const description = isActive ? `Within ${radiusKm} km` : 'Paused without Morrow Plus';
+
+  const closeSheet = (): void => {
+    setOpenSheet(null);
+    deletion.reset();
+  };
+  const openPaywall = (): void => {
+    closeSheet();
+    navigation.navigate('Paywall');
+  };
+  const openPicker = (): void => {
+    closeSheet();
+    navigation.navigate('CityPicker', { locationId: id });
+  };
+
+  return (
+    <>
+      <SettingsRow label={name} description={description} onPress={() => setOpenSheet('options')} />
+      <Sheet
+        isOpen={openSheet === 'options'}
+        onClose={closeSheet}
+        title={name}
+        description={isPaid ? 'How far would you travel?' : description}
+      >
+        {isPaid && <RadiusPicker location={location} />}
+        <View>
+          {isActive && <SettingsRow icon="mapPin" label="Change city" onPress={openPicker} />}
+          {!isPaid && (
+            <SettingsRow
+              icon="compass"
+              label={isActive ? 'Change distance' : 'Use this place'}
+              trailing={<PlusChip />}
+              onPress={openPaywall}
+            />
+          )}
+          <SettingsRow
+            icon="trash"
+            label="Remove"
+            isDestructive
+            trailing={null}
+            onPress={() => setOpenSheet('delete')}
+          />
+        </View>
+      </Sheet>
+      <ConfirmSheet
+        isOpen={openSheet === 'delete'}
+        onClose={closeSheet}
+        title={`Remove ${name}?`}
+        description="You will not hear about live dates near it. Events that you follow stay in your list."
+        confirmLabel="Remove place"
+        isDestructive
+        isPending={deletion.isPending}
+        error={deletion.error ? getErrorMessage(deletion.error) : undefined}
+        onConfirm={deletion.mutate}
+      />
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View, XStack, YStack } from 'tamagui';
+
+import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
+import { Cover, THUMBNAIL_WIDTH } from '@/components/ui/cover';
+import { Panel } from '@/components/ui/panel';
+import { Pressable } from '@/components/ui/pressable';
+import { Text } from '@/components/ui/text';
+import { useDateContext } from '@/hooks/use-date-context';
+import { useFollow } from '@/hooks/use-follow';
+import { useHasLargeText } from '@/hooks/use-layout';
+import { useDismissRecommendation } from '@/hooks/use-suggestions';
+import type { Recommendation } from '@/lib/api/generated';
+import { CATEGORY_LABELS } from '@/lib/format/categories';
+import { formatItemStatus } from '@/lib/format/releases';
+import { joinDetails } from '@/lib/format/text';
+import { playConfirmationHaptic } from '@/lib/haptics';
+
+const COVER_WIDTH = 92;
+
+interface RecommendationCardProps {
+  recommendation: Recommendation;
+}
+
+function RecommendationButtons({ recommendation }: RecommendationCardProps): ReactElement {
+  const { id, item } = recommendation;
+  const { isFollowed, setFollowed } = useFollow(item);
+  const dismissal = useDismissRecommendation();
+
+  if (isFollowed) {
+    return (
+      <Button
+        label="In My List"
+        icon="check"
+        variant="secondary"
+        accessibilityLabel={`In My List. Unfollow ${item.title}`}
+        onPress={() => setFollowed(false)}
+      />
+    );
+  }
+  return (
+    <XStack flexWrap="wrap" gap="sm">
+      <View flexGrow={10}>
+        <Button
+          label="Add to My List"
+          icon="plus"
+          accessibilityLabel={`Add to My List: ${item.title}`}
+          onPress={() => {
+            setFollowed(true);
+            playConfirmationHaptic();
+          }}
+        />
+      </View>
+      <View flexGrow={1}>
+        <Button
+          label="Dismiss"
+          variant="secondary"
+          accessibilityLabel={`Dismiss ${item.title}`}
+          isLoading={dismissal.isPending && dismissal.variables.id === id}
+          onPress={() => dismissal.mutate(recommendation)}
+        />
+      </View>
+    </XStack>
+  );
+}
+
+export function RecommendationCard({ recommendation }: RecommendationCardProps): ReactElement {
+  const navigation = useNavigation();
+  const dateContext = useDateContext();
+  const coverWidth = useHasLargeText() ? THUMBNAIL_WIDTH : COVER_WIDTH;
+  const { item, sender, note } = recommendation;
+  const status = item.hasSchedule && formatItemStatus(item, dateContext);
+
+  return (
+    <Panel flexGrow={1} justifyContent="space-between" gap={14}>
+      <Pressable
+        hasText
+        feedback="opacity"
+        onPress={() => navigation.navigate('Item', { itemId: item.id })}
+      >
+        <XStack alignItems="flex-start" gap={14}>
+          <Cover url={item.coverUrl} category={item.category} width={coverWidth} />
+          <YStack flex={1} gap="xs" paddingTop={2}>
+            <XStack alignItems="center" gap={6}>
+              <Avatar name={sender.displayName} size={24} />
+              <Text variant="meta" flex={1}>
+                <Text variant="meta" font="semibold" color="text">
+                  {sender.displayName}
+                </Text>
+                {' recommends'}
+              </Text>
+            </XStack>
+            <Text variant="section" numberOfLines={3}>
+              {item.title}
+            </Text>
+            <Text variant="meta">{joinDetails(CATEGORY_LABELS[item.category], status)}</Text>
+            {note ? <Text color="textMuted">{`“${note}”`}</Text> : null}
+          </YStack>
+        </XStack>
+      </Pressable>
+      <RecommendationButtons recommendation={recommendation} />
+    </Panel>
+  );
+}

@@ -1,0 +1,10 @@
+/** A row repeats when a paged list shifts between the requests for two pages. */
+export function removeDuplicateIds<Row extends { id: string | number }>(rows: Row[]): Row[] {
+  return [...new Map(rows.map((row) => [row.id, row])).values()];
+}
+
+export function splitIntoChunks<Value>(values: readonly Value[], chunkSize: number): Value[][] {
+  return Array.from({ length: Math.ceil(values.length / chunkSize) }, (_, index) =>
+    values.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}

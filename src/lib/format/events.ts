@@ -1,0 +1,48 @@
+import { format, lightFormat } from 'date-fns';
+
+import type { NearbyEvent } from '@/lib/api/generated';
+
+import {
+  countDaysUntil,
+  formatDate,
+  formatImminentDay,
+  formatTime,
+  type DateContext,
+} from './dates';
+import { formatReleaseDate, formatWithdrawal, getExactDate } from './releases';
+import { joinDetails } from './text';
+
+const MAX_WEEKDAY_DAY_COUNT = 6;
+
+export function isBeforeSale(onSaleAt: string | null, now: number): boolean {
+  return onSaleAt !== null && Date.parse(onSaleAt) > now;
+}
+
+/** Returns "on sale today 10:00", "on sale Fri 10:00" or "on sale 5 Feb, 10:00", in device time. */
+function formatSaleStart(onSaleAt: string, context: DateContext): string {
+  const instant = Date.parse(onSaleAt);
+  const date = lightFormat(instant, 'yyyy-MM-dd');
+  const time = formatTime(lightFormat(instant, 'HH:mm'), context);
+  if (countDaysUntil(date, context.today) > MAX_WEEKDAY_DAY_COUNT) {
+    return `on sale ${formatDate(date, context)}, ${time}`;
+  }
+  const day = formatImminentDay(date, context.today)?.toLowerCase() ?? format(instant, 'EEE');
+  return `on sale ${day} ${time}`;
+}
+
+/** Returns "Manchester · 2 km", led by the date unless that is an exact day of the current year. */
+export function formatEventDetails(event: NearbyEvent, now: number, context: DateContext): string {
+  const { city, distanceKm, onSaleAt } = event;
+  const release = event.nextRelease ?? event.latestRelease;
+  const isInCurrentYear = getExactDate(release)?.slice(0, 4) === context.today.slice(0, 4);
+  const status =
+    onSaleAt && isBeforeSale(onSaleAt, now)
+      ? formatSaleStart(onSaleAt, context)
+      : `${Math.max(1, distanceKm)} km`;
+
+  return joinDetails(
+    release && !isInCurrentYear && formatReleaseDate(release, context),
+    city,
+    formatWithdrawal(event) ?? status,
+  );
+}

@@ -1,0 +1,73 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import { CityResults } from '@/components/event-locations/city-results';
+import { DevicePositionRow } from '@/components/event-locations/device-position-row';
+import { Banner } from '@/components/ui/banner';
+import { ScrollScreen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { Spinner } from '@/components/ui/spinner';
+import { TextField, type TextFieldHandle } from '@/components/ui/text-field';
+import { useSaveEventLocation, type NamedPosition } from '@/hooks/use-event-locations';
+import { getErrorMessage } from '@/lib/api/error-messages';
+import type { RootScreenProps } from '@/navigation/types';
+
+const MAX_QUERY_LENGTH = 120;
+
+export function CityPickerScreen({
+  navigation,
+  route,
+}: RootScreenProps<'CityPicker'>): ReactElement {
+  const locationId = route.params?.locationId;
+  const { mutate, isPending, error } = useSaveEventLocation(locationId);
+  const fieldRef = useRef<TextFieldHandle>(null);
+  const [text, setText] = useState('');
+  const query = text.trim();
+
+  const savePosition = (position: NamedPosition): void =>
+    mutate(position, { onSuccess: () => navigation.goBack() });
+
+  const header = (
+    <ScreenHeader title={locationId ? 'Change place' : 'Add a place'}>
+      {isPending && <Spinner accessibilityLabel="Saving" />}
+    </ScreenHeader>
+  );
+  return (
+    <ScrollScreen header={header}>
+      <YStack gap="md">
+        <TextField
+          ref={fieldRef}
+          label="City"
+          isLabelHidden
+          placeholder="Search for a city or town"
+          icon="search"
+          autoCapitalize="words"
+          autoCorrect={false}
+          clearButtonMode="while-editing"
+          maxLength={MAX_QUERY_LENGTH}
+          returnKeyType="search"
+          textContentType="addressCity"
+          value={text}
+          onChangeText={setText}
+        />
+        {error && (
+          <Banner
+            icon="warning"
+            tone="danger"
+            title="Couldn’t save this place"
+            message={getErrorMessage(error)}
+          />
+        )}
+        {query === '' ? (
+          <DevicePositionRow
+            isDisabled={isPending}
+            onSelect={savePosition}
+            onFailure={() => fieldRef.current?.focus()}
+          />
+        ) : (
+          <CityResults query={query} isDisabled={isPending} onSelect={savePosition} />
+        )}
+      </YStack>
+    </ScrollScreen>
+  );
+}

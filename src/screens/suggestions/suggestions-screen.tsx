@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+
+import { TabHeader } from '@/components/navigation/tab-header';
+import { SyncBanner } from '@/components/offline/sync-banner';
+import { FriendLovesRail } from '@/components/suggestions/friend-loves-rail';
+import { RecommendationCard } from '@/components/suggestions/recommendation-card';
+import { SuggestionRow, type ItemSuggestion } from '@/components/suggestions/suggestion-row';
+import { Banner } from '@/components/ui/banner';
+import { EmptyState } from '@/components/ui/empty-state';
+import { FannedCovers } from '@/components/ui/fanned-covers';
+import { QueryPlaceholder } from '@/components/ui/query-placeholder';
+import { Screen } from '@/components/ui/screen';
+import { SectionList, type ListSection } from '@/components/ui/section-list';
+import { useSuggestions } from '@/hooks/use-suggestions';
+import type { Recommendation, Suggestions } from '@/lib/api/generated';
+import { CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
+
+const PERSONALIZATION_HINT = 'Love a book or an album, or add a friend, to get your own picks.';
+
+type Entry = Recommendation | ItemSuggestion;
+
+function createSections(suggestions: Suggestions): ListSection<Entry>[] {
+  const { recommendations, friendLoves, creatorWorks, popularItems } = suggestions;
+  return [
+    { key: 'recommendations', items: recommendations },
+    {
+      key: 'friendLoves',
+      title: 'Loved by friends',
+      content: friendLoves.length > 0 ? <FriendLovesRail suggestions={friendLoves} /> : undefined,
+      items: [],
+    },
+    {
+      key: 'creatorWorks',
+      title: 'From creators you loved',
+      items: creatorWorks.map(({ item, lovedItem }) => ({
+        item,
+        reason: `You loved ${lovedItem.title}`,
+      })),
+    },
+    {
+      key: 'popularItems',
+      title: 'Popular and coming soon',
+      items: popularItems.map((item) => ({
+        item,
+        reason: `Popular in ${CATEGORY_PLURAL_LABELS[item.category]}`,
+      })),
+    },
+  ];
+}
+
+function hasOnlyPopularItems({ popularItems, ...otherSections }: Suggestions): boolean {
+  return popularItems.length > 0 && Object.values(otherSections).flat().length === 0;
+}
+
+function renderEntry(entry: Entry): ReactElement {
+  return 'sender' in entry ? (
+    <RecommendationCard recommendation={entry} />
+  ) : (
+    <SuggestionRow {...entry} />
+  );
+}
+
+export function SuggestionsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const query = useSuggestions();
+  const suggestions = query.data;
+  const sections = useMemo(() => (suggestions ? createSections(suggestions) : []), [suggestions]);
+
+  return (
+    <Screen width="wide" header={<TabHeader title="For You" />}>
+      <SectionList
+        sections={sections}
+        getKey={(entry) => ('sender' in entry ? entry.id : entry.item.id)}
+        renderItem={renderEntry}
+        header={
+          suggestions && (
+            <>
+              <SyncBanner error={query.error} marginBottom="md" />
+              {hasOnlyPopularItems(suggestions) && (
+                <Banner icon="heart" title="Make it yours" message={PERSONALIZATION_HINT} />
+              )}
+            </>
+          )
+        }
+        empty={
+          suggestions ? (
+            <EmptyState
+              artwork={<FannedCovers />}
+              title="Nothing to suggest yet"
+              message={PERSONALIZATION_HINT}
+              action={{ label: 'Open My List', onPress: () => navigation.navigate('MyList') }}
+            />
+          ) : (
+            <QueryPlaceholder query={query} errorTitle="Couldn’t load your suggestions" />
+          )
+        }
+        onRefresh={query.refetch}
+      />
+    </Screen>
+  );
+}
