@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import type { AppServices } from '@/services/app-services';
 import { inAppBrowser } from '@/services/device/in-app-browser';
 import { secureTokenStore } from '@/services/device/secure-token-store';
+import { systemGeolocation } from '@/services/device/system-geolocation';
 import { systemLocale } from '@/services/device/system-locale';
 
 import { loadDeviceNotifications } from './device-notifications';
@@ -32,6 +33,7 @@ export function createDevServices(fakes: FakeServices): AppServices {
     browser: inAppBrowser,
     deviceLocale: systemLocale,
     errorReporter,
+    geolocation: isBrowser ? fakes.geolocation : systemGeolocation,
     httpAdapter: fakes.connectivity.wrapAdapter(getAdapter('xhr')),
     storage: AsyncStorage,
     tokenStore: isBrowser ? fakes.tokenStore : secureTokenStore,

@@ -4,6 +4,7 @@ import { createTokenStore } from '@/services/token-store';
 
 import { AdjustableClock } from './adjustable-clock';
 import { FakeBackgroundTask } from './fake-background-task';
+import { FakeGeolocation } from './fake-geolocation';
 import { FakeIncomingLinks } from './fake-incoming-links';
 import { FakeNetwork } from './fake-network';
 import { FakePushGateway } from './fake-push-gateway';
@@ -14,6 +15,7 @@ export class FakeServices {
   readonly backgroundTask = new FakeBackgroundTask();
   readonly clock = new AdjustableClock();
   readonly connectivity = new FakeNetwork();
+  readonly geolocation = new FakeGeolocation();
   readonly incomingLinks = new FakeIncomingLinks();
   readonly pushGateway = new FakePushGateway(this.clock, AsyncStorage);
   readonly storeReview = new FakeStoreReview();

@@ -13,6 +13,7 @@ import { useSessionTheme } from '@/hooks/use-session-theme';
 import { AccountsSection } from './accounts-section';
 import { ClockSection } from './clock-section';
 import type { DevSectionProps } from './dev-section';
+import { LocationSection } from './location-section';
 import { MailSection } from './mail-section';
 import { NetworkSection } from './network-section';
 import { PushSection } from './push-section';
@@ -48,6 +49,7 @@ export function DevMenuScreen({ controls }: DevSectionProps): ReactElement {
               <MailSection controls={controls} />
               <ClockSection controls={controls} />
               <NetworkSection controls={controls} />
+              <LocationSection controls={controls} />
               <PushSection controls={controls} />
             </ScrollScreen>
           </ThemeProvider>

@@ -14,7 +14,8 @@ import type { RootStackParamList } from './types';
 
 /** The path of each screen that a link can open, under `morrow://` or the server's URL. */
 const SCREEN_PATHS: PathConfigMap<RootStackParamList> = {
-  Tabs: { screens: { Brief: 'brief' } },
+  Tabs: { screens: { Brief: 'brief', Suggestions: 'for-you', CatalogChanges: 'news' } },
+  Creator: 'creators/:creatorId',
   Item: 'titles/:itemId',
   Settings: 'settings',
 };

@@ -1,7 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { AboutScreen } from '@/screens/account/about-screen';
 import { AccountScreen } from '@/screens/account/account-screen';
+import { CreatorScreen } from '@/screens/creator/creator-screen';
+import { CityPickerScreen } from '@/screens/event-locations/city-picker-screen';
+import { EventLocationsScreen } from '@/screens/event-locations/event-locations-screen';
 import { MyListScreen } from '@/screens/my-list/my-list-screen';
 import { RegionScreen } from '@/screens/settings/region-screen';
 import { SettingsScreen } from '@/screens/settings/settings-screen';
@@ -16,7 +20,11 @@ export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="CityPicker" component={CityPickerScreen} />
+      <Stack.Screen name="Creator" component={CreatorScreen} />
+      <Stack.Screen name="EventLocations" component={EventLocationsScreen} />
       <Stack.Screen name="Item" component={TitleScreen} />
       <Stack.Screen name="MyList" component={MyListScreen} />
       <Stack.Screen name="Region" component={RegionScreen} />

@@ -9,6 +9,8 @@ import { Icon, type IconName } from '@/components/icons/icon';
 import { TEXT_STYLES } from '@/components/ui/text';
 import { useColors } from '@/hooks/use-colors';
 import { BriefScreen } from '@/screens/brief/brief-screen';
+import { CatalogChangesScreen } from '@/screens/catalog-changes/catalog-changes-screen';
+import { SuggestionsScreen } from '@/screens/suggestions/suggestions-screen';
 
 import type { TabParamList } from './types';
 
@@ -44,6 +46,16 @@ export function TabNavigator(): ReactElement {
         name="Brief"
         component={BriefScreen}
         options={createTabOptions('My Brief', 'brief')}
+      />
+      <Tab.Screen
+        name="Suggestions"
+        component={SuggestionsScreen}
+        options={createTabOptions('For You', 'compass')}
+      />
+      <Tab.Screen
+        name="CatalogChanges"
+        component={CatalogChangesScreen}
+        options={createTabOptions('News', 'news')}
       />
     </Tab.Navigator>
   );

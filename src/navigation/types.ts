@@ -5,12 +5,18 @@ import type { FollowMutation } from '@/lib/offline/mutations';
 
 export type TabParamList = {
   Brief: { query?: string } | undefined;
+  Suggestions: undefined;
+  CatalogChanges: undefined;
 };
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  About: undefined;
   Account: undefined;
+  /** Moves the event location `locationId`, or adds one. */
+  CityPicker: { locationId: string } | undefined;
   Creator: { creatorId: string };
+  EventLocations: undefined;
   Item: { itemId: string };
   MyList: undefined;
   /** `refusedFollows` are follows that the free limit refused; a purchase completes them. */

@@ -6,6 +6,7 @@ import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { DeviceLocale } from './device-locale';
 import type { ErrorReporter } from './error-reporter';
+import type { Geolocation } from './geolocation';
 import type { IncomingLinks } from './incoming-links';
 import type { KeyValueStorage } from './key-value-storage';
 import type { PushGateway } from './push-gateway';
@@ -23,6 +24,7 @@ export interface AppServices {
   connectivity: Connectivity;
   deviceLocale: DeviceLocale;
   errorReporter: ErrorReporter;
+  geolocation: Geolocation;
   httpAdapter: AxiosAdapter;
   incomingLinks: IncomingLinks;
   pushGateway: PushGateway;

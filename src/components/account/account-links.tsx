@@ -9,6 +9,7 @@ export function AccountLinks(): ReactElement {
   return (
     <RowGroup>
       <SettingsRow icon="settings" label="Settings" onPress={() => navigate('Settings')} />
+      <SettingsRow icon="info" label="About" onPress={() => navigate('About')} />
     </RowGroup>
   );
 }

@@ -4,6 +4,8 @@ import { View } from 'tamagui';
 
 import { Icon, type IconName } from '@/components/icons/icon';
 import { IconCircle } from '@/components/ui/icon-circle';
+import { RowGroup } from '@/components/ui/panel';
+import { SectionHeader } from '@/components/ui/section-header';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { Text } from '@/components/ui/text';
 import { useOpenUrl } from '@/hooks/use-open-url';
@@ -66,5 +68,21 @@ export function LinkRows({ links }: LinkRowsProps): ReactElement {
         </View>
       )}
     </View>
+  );
+}
+
+interface LinksSectionProps extends LinkRowsProps {
+  category: Category;
+}
+
+export function LinksSection({ category, links }: LinksSectionProps): ReactElement | null {
+  if (links.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={LINK_HEADINGS[category].label} />
+      <RowGroup>
+        <LinkRows links={links} />
+      </RowGroup>
+    </>
   );
 }

@@ -3,17 +3,21 @@ import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
+import type { QueryStatus } from '@/components/ui/query-placeholder';
 import { SectionHeaderSkeleton, Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
-import type { ItemQuery } from '@/hooks/use-item';
 import { hasErrorCode } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/api/error-messages';
 
 interface MissingDetailsProps {
-  query: ItemQuery;
+  query: QueryStatus;
+  notFoundTitle?: string;
 }
 
-/** Stands in for the details of an item: loading, offline, not found or failed. */
-export function MissingDetails({ query }: MissingDetailsProps): ReactElement {
+/** Stands in for the details of an item or creator: loading, offline, not found or failed. */
+export function MissingDetails({
+  query,
+  notFoundTitle = 'Title not found',
+}: MissingDetailsProps): ReactElement {
   const navigation = useNavigation();
 
   if (query.isFetching) {
@@ -39,7 +43,7 @@ export function MissingDetails({ query }: MissingDetailsProps): ReactElement {
     return (
       <EmptyState
         icon="search"
-        title="Title not found"
+        title={notFoundTitle}
         message="It may have been removed, or the link is incomplete."
         action={{ label: 'Go back', onPress: navigation.goBack }}
       />

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { View, XStack } from 'tamagui';
 
+import { DetailsFollowButton } from '@/components/details/follow-controls';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
-import { useFollowActions } from '@/hooks/use-follow-actions';
 import { useOpenUrl } from '@/hooks/use-open-url';
 import type { ItemDetails } from '@/lib/api/generated';
 
@@ -41,7 +41,6 @@ function LinksButton({ item }: TitleButtonsProps): ReactElement {
 
 /** Follow, beside the links of a released item or the trailer of one that is still to come. */
 export function TitleButtons({ item }: TitleButtonsProps): ReactElement {
-  const { follow, unfollow } = useFollowActions(item);
   const openUrl = useOpenUrl();
   const flexBasis = BUTTON_MIN_WIDTH * useWindowDimensions().fontScale;
   const hasLinks = item.links.length > 0;
@@ -50,17 +49,7 @@ export function TitleButtons({ item }: TitleButtonsProps): ReactElement {
   return (
     <XStack flexWrap="wrap" gap="sm">
       <View flexGrow={1} flexShrink={1} flexBasis={flexBasis}>
-        {item.isFollowed ? (
-          <Button
-            label="Following"
-            icon="check"
-            variant="secondary"
-            accessibilityLabel={`Following. Unfollow ${item.title}`}
-            onPress={unfollow}
-          />
-        ) : (
-          <Button label="Follow" icon="plus" onPress={follow} />
-        )}
+        <DetailsFollowButton target={item} />
       </View>
       {(hasLinks || trailerUrl !== null) && (
         <View flexGrow={1} flexShrink={1} flexBasis={flexBasis}>

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'tamagui';
 
+import { FollowMenuRows } from '@/components/details/follow-controls';
 import { IconButton } from '@/components/ui/icon-button';
-import { SettingsRow, ToggleRow } from '@/components/ui/settings-row';
+import { SettingsRow } from '@/components/ui/settings-row';
 import { Sheet } from '@/components/ui/sheet';
-import { useFollowActions } from '@/hooks/use-follow-actions';
 import { useMarkAiredEpisodes } from '@/hooks/use-mark-episodes';
 import { useOpenUrl } from '@/hooks/use-open-url';
 import type { ItemDetails } from '@/lib/api/generated';
@@ -15,7 +15,6 @@ interface TitleMenuProps {
 
 export function TitleMenu({ item }: TitleMenuProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const { follow, unfollow, setOptions } = useFollowActions(item);
   const markAiredEpisodes = useMarkAiredEpisodes(item);
   const openUrl = useOpenUrl();
   const { progress, trailerUrl } = item;
@@ -49,39 +48,7 @@ export function TitleMenu({ item }: TitleMenuProps): ReactElement {
               onPress={() => closeAndRun(() => openUrl(trailerUrl))}
             />
           ) : null}
-          {item.isFollowed ? (
-            <>
-              <ToggleRow
-                icon="bellOff"
-                label="Mute alerts"
-                description="It stays in your brief and list."
-                isChecked={item.isMuted}
-                onChange={(isMuted) => setOptions({ isMuted })}
-              />
-              <ToggleRow
-                icon="eyeOff"
-                label="Keep private"
-                description="Hidden from friends, household and shared links."
-                isChecked={item.isPrivate}
-                onChange={(isPrivate) => setOptions({ isPrivate })}
-              />
-              <SettingsRow
-                icon="minus"
-                label="Unfollow"
-                isDestructive
-                trailing={null}
-                onPress={() => closeAndRun(unfollow)}
-              />
-            </>
-          ) : (
-            <SettingsRow
-              icon="plus"
-              label="Follow"
-              description="Then you can mute it or keep it private."
-              trailing={null}
-              onPress={follow}
-            />
-          )}
+          <FollowMenuRows target={item} onClose={() => setIsOpen(false)} />
         </View>
       </Sheet>
     </>

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'tamagui';
 
-import { RowGroup } from '@/components/ui/panel';
-import { SectionHeader } from '@/components/ui/section-header';
 import type { ItemQuery } from '@/hooks/use-item';
 import type { ItemDetails } from '@/lib/api/generated';
 
 import { CreatorsSection } from './creators-section';
 import { DatesSection } from './dates-section';
-import { LINK_HEADINGS, LinkRows } from './link-rows';
+import { LinksSection } from './link-rows';
 import { MissingDetails } from './missing-details';
 import { SourceCredit } from './source-credit';
 
@@ -22,14 +20,7 @@ export function TitleSections({ item, query }: TitleSectionsProps): ReactElement
   return (
     <View>
       <DatesSection item={item} />
-      {item.links.length > 0 && (
-        <>
-          <SectionHeader title={LINK_HEADINGS[item.category].label} />
-          <RowGroup>
-            <LinkRows links={item.links} />
-          </RowGroup>
-        </>
-      )}
+      <LinksSection category={item.category} links={item.links} />
       <CreatorsSection creators={item.creators} />
       {!item.hasDetails && <MissingDetails query={query} />}
       {item.sourceUrl ? <SourceCredit provider={item.provider} sourceUrl={item.sourceUrl} /> : null}

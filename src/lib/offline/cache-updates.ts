@@ -1,24 +1,33 @@
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
-import type { Brief, CategoryCounts, ItemDetails, MyListPage } from '@/lib/api/generated';
+import type {
+  Brief,
+  CategoryCounts,
+  CreatorDetails,
+  ItemDetails,
+  MyListPage,
+} from '@/lib/api/generated';
 import { CATEGORIES } from '@/lib/format/categories';
 import { getLocalTime, type LocalTime } from '@/lib/progress/episodes';
 import { createPersistOptions } from '@/lib/session/query-persistence';
 import type { SessionContext } from '@/lib/session/session-context';
 
 import { applyToBrief } from './brief-overlay';
+import { applyToCreator } from './creator-overlay';
 import { applyToItem, selectTargetMutations } from './item-overlay';
 import { applyFollowsToList, applyToListEntry, getEntryTarget } from './list-overlay';
 import { getLatestFollows, type FollowMutation, type Mutation } from './mutations';
 import {
   BRIEF_QUERY_KEY,
+  CREATOR_QUERY_ROOT,
   getCachedItem,
   getCachedListPages,
   getMyListQueryKey,
+  invalidateServerData,
   ITEM_QUERY_ROOT,
   MY_LIST_QUERY_ROOT,
-  SEARCH_QUERY_ROOT,
+  SUGGESTIONS_QUERY_ROOT,
 } from './queries';
 
 /** Adds to `counts` the rows that `mutations` add to, or remove from, each cached list. */
@@ -100,9 +109,12 @@ function updateLists(queryClient: QueryClient, mutations: Mutation[], time: Loca
 
 function updateCache(queryClient: QueryClient, mutations: Mutation[], time: LocalTime): void {
   updateLists(queryClient, mutations, time);
-  for (const itemId of new Set(mutations.map((mutation) => mutation.targetId))) {
-    updateQueries<ItemDetails>(queryClient, [ITEM_QUERY_ROOT, itemId], (item) =>
+  for (const targetId of new Set(mutations.map((mutation) => mutation.targetId))) {
+    updateQueries<ItemDetails>(queryClient, [ITEM_QUERY_ROOT, targetId], (item) =>
       applyToItem(item, mutations, time),
+    );
+    updatePages<CreatorDetails>(queryClient, [CREATOR_QUERY_ROOT, targetId], (pages) =>
+      pages.map((page) => applyToCreator(page, mutations)),
     );
   }
   const follows = getLatestFollows(mutations);
@@ -122,8 +134,7 @@ export async function commitToCache(context: SessionContext, mutations: Mutation
   await Promise.allSettled(reads.map((query) => query.promise));
 
   updateCache(queryClient, mutations, getLocalTime(services.clock.getNow()));
-  void queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => queryKey[0] !== SEARCH_QUERY_ROOT,
-  });
+  void invalidateServerData(queryClient, [SUGGESTIONS_QUERY_ROOT]);
+  void queryClient.invalidateQueries({ queryKey: [SUGGESTIONS_QUERY_ROOT], refetchType: 'none' });
   await persistQueryClientSave(createPersistOptions(context));
 }

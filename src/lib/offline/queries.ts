@@ -22,12 +22,26 @@ const MY_LIST_PAGE_SIZE = 100;
 
 /** Its data is `InfiniteData<Brief>`. */
 export const BRIEF_QUERY_KEY = ['brief'];
+/** Its data is `InfiniteData<CreatorDetails>`. */
+export const CREATOR_QUERY_ROOT = 'creator';
 export const ITEM_QUERY_ROOT = 'item';
 export const MY_LIST_QUERY_ROOT = 'my-list';
 /** A query under this root calls the catalog providers, so a synced mutation does not refetch it. */
 export const SEARCH_QUERY_ROOT = 'search';
+/** A synced mutation only marks it stale, so that a row stays in view after it is followed. */
+export const SUGGESTIONS_QUERY_ROOT = 'suggestions';
 
 export type MyListData = InfiniteData<MyListPage>;
+
+/** Invalidates every query except searches and those under `excludedRoots`. */
+export function invalidateServerData(
+  queryClient: QueryClient,
+  excludedRoots: unknown[] = [],
+): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => ![SEARCH_QUERY_ROOT, ...excludedRoots].includes(queryKey[0]),
+  });
+}
 
 export function getItemQuery(client: Client, itemId: string): UseQueryOptions<ItemDetails> {
   return {

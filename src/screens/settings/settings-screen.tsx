@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AlertsSection } from '@/components/settings/alerts-section';
 import { AppearanceSection } from '@/components/settings/appearance-section';
+import { EventsSection } from '@/components/settings/events-section';
 import { OfflineSettingsBanner } from '@/components/settings/offline-settings-banner';
 import { RegionSection } from '@/components/settings/region-section';
 import { ScrollScreen } from '@/components/ui/screen';
@@ -13,6 +14,7 @@ export function SettingsScreen(): ReactElement {
       <OfflineSettingsBanner />
       <AppearanceSection />
       <AlertsSection />
+      <EventsSection />
       <RegionSection />
     </ScrollScreen>
   );

@@ -10,6 +10,7 @@ import { secureTokenStore } from './secure-token-store';
 import { createSentryErrorReporter } from './sentry-error-reporter';
 import type { Settings } from './settings';
 import { systemClock } from './system-clock';
+import { systemGeolocation } from './system-geolocation';
 import { systemLinks } from './system-links';
 import { systemLocale } from './system-locale';
 import { systemStoreReview } from './system-store-review';
@@ -25,6 +26,7 @@ export function createDeviceServices({ serverUrl, sentryDsn }: Settings): AppSer
     connectivity: networkConnectivity,
     deviceLocale: systemLocale,
     errorReporter,
+    geolocation: systemGeolocation,
     httpAdapter: getAdapter('xhr'),
     incomingLinks: systemLinks,
     storage: AsyncStorage,
