@@ -115,6 +115,15 @@ it('runs a search typed offline after reconnecting', async () => {
   expect(await screen.findByText('Halcyon Station')).toBeOnTheScreen();
 });
 
+it('opens with the query parameter of the Brief route', async () => {
+  await app.launchSignedIn();
+
+  app.openLink('morrow://brief?query=juniper');
+
+  expect(await screen.findByLabelText('Follow Juniper Vale')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Quick Add')).toHaveDisplayValue('juniper');
+});
+
 if (Platform.OS === 'android') {
   it('closes on the back button', async () => {
     await launchAndSearch('halcyon');

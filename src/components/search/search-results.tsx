@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'tamagui';
 
+import { Panel } from '@/components/ui/panel';
 import { PillTabs, type PillOption } from '@/components/ui/pill-tabs';
 import { SectionList } from '@/components/ui/section-list';
 import { Spinner } from '@/components/ui/spinner';
@@ -42,9 +43,9 @@ export function SearchResults({ text }: SearchResultsProps): ReactElement {
         />
       </View>
       {isAwaitingResults ? (
-        <View paddingTop={96}>
+        <Panel alignSelf="center" marginTop={72} padding="xl">
           <Spinner size="large" accessibilityLabel="Searching" />
-        </View>
+        </Panel>
       ) : (
         <SectionList
           scrollResetKey={`${filter}:${text}`}

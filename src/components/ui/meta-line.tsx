@@ -18,6 +18,8 @@ interface MetaLineProps {
 export function MetaLine({ text, icon, chip, isAccented = false }: MetaLineProps): ReactElement {
   const hasLargeText = useHasLargeText();
   const color = isAccented ? 'accent' : 'textMuted';
+  // Text on its own usually ends in a date, so it wraps instead of being truncated.
+  const lineCount = chip || icon ? 1 : 2;
 
   return (
     <XStack alignItems="center" flexWrap={hasLargeText && chip ? 'wrap' : 'nowrap'} gap={5}>
@@ -28,7 +30,7 @@ export function MetaLine({ text, icon, chip, isAccented = false }: MetaLineProps
           variant="meta"
           color={color}
           font={isAccented ? 'semibold' : 'regular'}
-          numberOfLines={hasLargeText ? 3 : 1}
+          numberOfLines={hasLargeText ? 3 : lineCount}
           flexShrink={1}
         >
           {text}

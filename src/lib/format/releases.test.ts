@@ -93,7 +93,7 @@ describe('formatItemStatus', () => {
         nextRelease: createRelease('2027-07-16', { type: 'streaming' }),
       },
     ],
-    ['Released 3 March 2019', { latestRelease: createRelease('2019-03-03') }],
+    ['Released 3 Mar 2019', { latestRelease: createRelease('2019-03-03') }],
     ['Date TBA', { nextRelease: createRelease(null) }],
     ['Cancelled', { lifecycle: 'canceled' }],
     ['No longer listed', { lifecycle: 'unlisted' }],

@@ -137,10 +137,11 @@ function formatShowStatus(
 
 /** Summarizes an item's schedule: "Next episode today", "Out 9 February", "Ended 2026". */
 export function formatItemStatus(item: ItemSchedule, context: DateContext): string {
-  const withdrawal = formatWithdrawal(item);
   const { category, lifecycle, latestRelease, nextRelease } = item;
   const isCanceledAfterAiring = category === 'tv' && lifecycle === 'canceled' && latestRelease;
   if (isCanceledAfterAiring) return formatShowStatus({ ...item, lifecycle: 'ended' }, context);
+
+  const withdrawal = formatWithdrawal(item);
   if (withdrawal) return withdrawal;
 
   const isOutToday = getExactDate(latestRelease) === context.today && !latestRelease?.foreignRegion;
@@ -151,8 +152,9 @@ export function formatItemStatus(item: ItemSchedule, context: DateContext): stri
   if (!release) return UNDATED_LABEL;
   if (release.type === 'event') return formatReleaseDateTime(release, context);
 
+  if (release === latestRelease) return `Released ${formatInlineDate(release, context, 'short')}`;
+
   const date = formatInlineDate(release, context, 'long');
-  if (release === latestRelease) return `Released ${date}`;
   if (release.type === 'streaming') return `Streaming ${date}`;
   return getExactDate(release) ? `Out ${date}` : date;
 }
