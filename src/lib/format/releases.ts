@@ -15,7 +15,7 @@ export const UNDATED_LABEL = 'Date TBA';
 
 const PERIOD_PATTERNS = { month: 'MMMM yyyy', quarter: 'QQQ yyyy', year: 'yyyy' };
 
-export const RELEASE_TYPE_LABELS: Record<ReleaseType, string> = {
+const RELEASE_TYPE_LABELS: Record<ReleaseType, string> = {
   episode: 'New episode',
   season: 'New season',
   theatrical: 'In cinemas',
