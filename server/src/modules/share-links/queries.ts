@@ -8,7 +8,7 @@ import type { VisibleListQuery } from '../friends/schemas.js';
 import { getPerson, getUser } from '../users/queries.js';
 import type { ActiveShareLink } from './schemas.js';
 
-export interface SharedListPage extends VisibleListPage {
+interface SharedListPage extends VisibleListPage {
   ownerName: string;
   categories: Category[];
   /** The owner's local day, from which the dates in `entries` are computed. */

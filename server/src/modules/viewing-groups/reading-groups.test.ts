@@ -9,6 +9,7 @@ import {
   markItem,
   removeFriend,
 } from '../../../test/social.js';
+import { mergeTargets } from '../catalog/merge-service.js';
 
 function inviteReaders(user, item, invitees) {
   return user.api
@@ -105,6 +106,17 @@ describe('a reading group', () => {
       { displayName: 'Maya', hasFinishedReading: false },
       { displayName: 'Sam', hasFinishedReading: true },
     ]);
+  });
+
+  it('moves with its invitations when the book is merged into another', async () => {
+    const { server, maya, jonas, book } = await createFixture();
+    const { database } = server.context;
+    const survivor = await createItem(server);
+
+    await database.runWriteTransaction(() => mergeTargets(database, book.id, survivor.id));
+
+    expect(await getCoViewerNames(maya, survivor)).toEqual(['Sam']);
+    expect(await listInvitations(jonas)).toMatchObject([{ item: { id: survivor.id } }]);
   });
 
   it('separates two members after a block', async () => {
