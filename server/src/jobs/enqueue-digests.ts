@@ -1,0 +1,9 @@
+import { MINUTE_MS } from '../lib/time.js';
+import { enqueueDigests } from '../modules/digests/service.js';
+import type { Job } from './job-runner.js';
+
+export const enqueueDigestsJob: Job = {
+  name: 'enqueue-digests',
+  intervalMs: MINUTE_MS,
+  run: enqueueDigests,
+};

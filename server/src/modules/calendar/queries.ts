@@ -1,0 +1,88 @@
+import type { AppContext } from '../../context.js';
+import type { Database } from '../../database/database.js';
+import { groupBy } from '../../lib/collections.js';
+import { compareText } from '../../lib/text.js';
+import { addDays } from '../../lib/time.js';
+import type { Viewer } from '../../lib/viewer.js';
+import { createTrackedItemsSql } from '../follows/sql.js';
+import { describeRelease, selectDailyEntries } from '../releases/calendar-entries.js';
+import {
+  listCalendarEntries,
+  type CalendarEntry,
+  type DateRange,
+} from '../releases/calendar-queries.js';
+import { formatReleaseName } from '../releases/labels.js';
+import { compareByDate } from '../releases/release.js';
+import type { CalendarEvent } from './schemas.js';
+
+const PAST_DAY_COUNT = 30;
+const FUTURE_DAY_COUNT = 730;
+
+function compareEntries(left: CalendarEntry, right: CalendarEntry): number {
+  return compareByDate(left, right) || compareText(left.item.title, right.item.title);
+}
+
+/** Returns the releases in `range` that each user's follows lead to, by user id, in date order. */
+export async function listEntriesByUser(
+  database: Database,
+  userIds: string[],
+  locale: Pick<Viewer, 'region' | 'timeZone'>,
+  range: DateRange,
+): Promise<Map<string, CalendarEntry[]>> {
+  const itemIdsByUserId = await database.selectJson<Record<string, string[]>>(
+    `SELECT json_group_object(user_id, json(item_ids)) AS json FROM (
+       SELECT user_id, json_group_array(DISTINCT item_id) AS item_ids
+       FROM (${createTrackedItemsSql('follows.user_id IN (SELECT value FROM json_each($userIds))')})
+       GROUP BY user_id)`,
+    { userIds },
+  );
+  const allItemIds = [...new Set(Object.values(itemIdsByUserId).flat())];
+  const entries = await listCalendarEntries(database, allItemIds, locale, range);
+  const entriesByItemId = groupBy(entries, (entry) => entry.item.id);
+  return new Map(
+    Object.entries(itemIdsByUserId).map(([userId, itemIds]) => [
+      userId,
+      itemIds
+        .flatMap((itemId) => selectDailyEntries(entriesByItemId.get(itemId) ?? []))
+        .sort(compareEntries),
+    ]),
+  );
+}
+
+export async function listViewerEntries(
+  database: Database,
+  viewer: Viewer,
+  range: DateRange,
+): Promise<CalendarEntry[]> {
+  const entriesByUserId = await listEntriesByUser(database, [viewer.userId], viewer, range);
+  return entriesByUserId.get(viewer.userId) ?? [];
+}
+
+/** Identifies the release without its date. */
+function createUid({ item, release, episodes }: CalendarEntry): string {
+  const [platform] = release.platforms.toSorted();
+  const parts = [item.id, release.type, episodes[0]?.id ?? release.season, platform];
+  return encodeURIComponent(parts.filter(Boolean).join('.'));
+}
+
+function formatEventTitle({ item, release }: CalendarEntry): string {
+  const hasSeveralReleaseTypes = ['tv', 'movie', 'game'].includes(item.category);
+  return hasSeveralReleaseTypes ? `${item.title} (${formatReleaseName(release)})` : item.title;
+}
+
+export async function listCalendarEvents(
+  { database, config }: AppContext,
+  viewer: Viewer,
+): Promise<CalendarEvent[]> {
+  const entries = await listViewerEntries(database, viewer, {
+    startDate: addDays(viewer.today, -PAST_DAY_COUNT),
+    endDate: addDays(viewer.today, FUTURE_DAY_COUNT),
+  });
+  return entries.map((entry) => ({
+    uid: createUid(entry),
+    date: entry.date,
+    title: formatEventTitle(entry),
+    description: describeRelease(entry, viewer.region),
+    url: `${config.publicUrl}/titles/${entry.item.id}`,
+  }));
+}

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { dateSchema } from '../../http/schemas.js';
+import { briefEntrySchema } from '../brief/schemas.js';
+import { catalogChangePageSchema } from '../catalog-changes/schemas.js';
+import { itemLabelSchema } from '../items/schemas.js';
+import { progressSchema } from '../progress/schemas.js';
+import { suggestionsSchema } from '../suggestions/schemas.js';
+
+const weeklyBriefDaySchema = z
+  .object({
+    date: dateSchema,
+    releaseCount: z.int().meta({ description: 'Can exceed the length of `releases`.' }),
+    releases: z.array(briefEntrySchema),
+  })
+  .meta({ id: 'WeeklyBriefDay' });
+
+const unwatchedShowSchema = z
+  .object({ item: itemLabelSchema, progress: progressSchema })
+  .meta({ id: 'UnwatchedShow' });
+
+export const weeklyBriefSchema = z
+  .object({
+    startDate: dateSchema.meta({ description: 'The Monday of the user’s current week.' }),
+    endDate: dateSchema,
+    days: z.array(weeklyBriefDaySchema),
+    dateChanges: catalogChangePageSchema.shape.changes,
+    unwatchedShows: z.array(unwatchedShowSchema),
+    friendLoves: suggestionsSchema.shape.friendLoves,
+  })
+  .meta({
+    id: 'WeeklyBrief',
+    description: 'dateChanges and friendLoves start on the Monday before startDate.',
+  });
+export type WeeklyBrief = z.output<typeof weeklyBriefSchema>;
