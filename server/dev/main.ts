@@ -17,6 +17,7 @@ import { AdjustableClock } from './adjustable-clock.js';
 import { createCatalogRoutes } from './catalog/catalog-routes.js';
 import { createFakeCatalogProvider } from './catalog/fake-catalog-provider.js';
 import { createClockRoutes } from './clock-routes.js';
+import { FakePurchaseVerifier } from './fake-purchase-verifier.js';
 import { startMailInbox } from './mail-inbox.js';
 import { createMailRoutes } from './mail-routes.js';
 import { createPushRoutes } from './push-routes.js';
@@ -38,6 +39,7 @@ const context: AppContext = {
   config,
   clock,
   pushGateway,
+  purchaseVerifier: new FakePurchaseVerifier(clock),
   logger: createLogger(config.logLevel),
   mailTransport: createSmtpTransport(config),
   catalogProviders: fakeProvider

@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 
+import type { PurchaseVerifier } from './billing/purchase-verifier.js';
 import type { Config } from './config.js';
 import type { Database } from './database/database.js';
 import type { Clock } from './lib/clock.js';
@@ -15,5 +16,6 @@ export interface AppContext {
   logger: Logger;
   mailTransport: MailTransport;
   pushGateway: PushGateway;
+  purchaseVerifier: PurchaseVerifier;
   catalogProviders: CatalogProvider[];
 }

@@ -1,4 +1,5 @@
 import { createApp } from './app.js';
+import { refusingPurchaseVerifier } from './billing/purchase-verifier.js';
 import { readConfig } from './config.js';
 import type { AppContext } from './context.js';
 import { openDatabase } from './database/database.js';
@@ -18,6 +19,7 @@ const context: AppContext = {
   logger: createLogger(config.logLevel),
   mailTransport: createSmtpTransport(config),
   pushGateway: new PollingPushGateway(),
+  purchaseVerifier: refusingPurchaseVerifier,
   catalogProviders: createCatalogProviders(process.env, { config, clock: systemClock }),
   database: await openDatabase(config.databasePath),
 };

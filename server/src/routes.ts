@@ -2,7 +2,9 @@ import type { Route } from './http/route.js';
 import { accountRoutes } from './modules/account/routes.js';
 import { alertRoutes } from './modules/alerts/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
+import { billingRoutes } from './modules/billing/routes.js';
 import { briefRoutes } from './modules/brief/routes.js';
+import { calendarRoutes } from './modules/calendar/routes.js';
 import { catalogChangeRoutes } from './modules/catalog-changes/routes.js';
 import { cityRoutes } from './modules/cities/routes.js';
 import { creatorRoutes } from './modules/creators/routes.js';
@@ -25,12 +27,15 @@ import { suggestionRoutes } from './modules/suggestions/routes.js';
 import { userRoutes } from './modules/users/routes.js';
 import { readingGroupRoutes } from './modules/viewing-groups/reading-routes.js';
 import { viewingGroupRoutes } from './modules/viewing-groups/routes.js';
+import { weeklyBriefRoutes } from './modules/weekly-brief/routes.js';
 
 export const routes: Route[] = [
   ...accountRoutes,
   ...alertRoutes,
   ...authRoutes,
+  ...billingRoutes,
   ...briefRoutes,
+  ...calendarRoutes,
   ...catalogChangeRoutes,
   ...cityRoutes,
   ...creatorRoutes,
@@ -53,4 +58,5 @@ export const routes: Route[] = [
   ...suggestionRoutes,
   ...userRoutes,
   ...viewingGroupRoutes,
+  ...weeklyBriefRoutes,
 ];

@@ -6,6 +6,7 @@ import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
 
 import { createApp } from '../src/app.js';
+import { refusingPurchaseVerifier } from '../src/billing/purchase-verifier.js';
 import { readConfig } from '../src/config.js';
 import type { AppContext } from '../src/context.js';
 import { openDatabase } from '../src/database/database.js';
@@ -46,6 +47,7 @@ export async function startTestServer({
     logger: createLogger(config.logLevel),
     mailTransport: { sendMail: async (message) => sentMail.push(message) },
     pushGateway: new PollingPushGateway(),
+    purchaseVerifier: refusingPurchaseVerifier,
     catalogProviders: [],
     database: await openDatabase(config.databasePath),
     ...dependencies,

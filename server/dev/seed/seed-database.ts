@@ -1,5 +1,6 @@
 import { refreshPopularItems } from '../../src/commands/refresh-popular-items.js';
 import { storeProviderItems } from '../../src/commands/store-catalog-entries.js';
+import { setPlanGrant } from '../../src/commands/update-plan.js';
 import type { AppContext } from '../../src/context.js';
 import { DAY_MS, getLocalDateTime } from '../../src/lib/time.js';
 import { storeCreators } from '../../src/modules/catalog/creator-service.js';
@@ -24,6 +25,9 @@ async function createAccounts({ database, clock }: AppContext): Promise<SampleSe
       createdAt: clock.getNow() - ACCOUNT_AGE_MS,
     })),
   );
+  for (const user of users.filter(({ plan }) => plan === 'paid')) {
+    await setPlanGrant({ database, clock }, user.id, true);
+  }
   const entries = SAMPLE_ACCOUNT_NAMES.map((name, index) => [name, users[index]?.get()]);
   return Object.fromEntries(entries) as SampleSeed['users'];
 }

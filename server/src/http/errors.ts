@@ -31,6 +31,10 @@ export const ERROR_STATUSES = {
   viewing_group_conflict: 409,
   viewing_group_full: 409,
   follow_private: 409,
+
+  receipt_invalid: 422,
+  purchase_already_redeemed: 409,
+  billing_unavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

@@ -1,15 +1,19 @@
 import { alertJobs } from './alert-jobs.js';
+import { enqueueDigestsJob } from './enqueue-digests.js';
 import { familyAlertsJob } from './family-alerts.js';
 import type { Job } from './job-runner.js';
 import { pruneExpiredRowsJob } from './prune-expired-rows.js';
 import { refreshCatalogJob } from './refresh-catalog.js';
 import { sendOutboxMailJob } from './send-outbox-mail.js';
+import { verifyPurchasesJob } from './verify-purchases.js';
 
 /** In dependency order, so that one pass of `runAllJobs` carries a change through to its alert. */
 export const jobs: Job[] = [
+  verifyPurchasesJob,
   refreshCatalogJob,
   familyAlertsJob,
   ...alertJobs,
+  enqueueDigestsJob,
   sendOutboxMailJob,
   pruneExpiredRowsJob,
 ];

@@ -1,6 +1,6 @@
 import { SWITCHABLE_ALERT_KINDS } from './user-enums.js';
 
-export const ALERT_KINDS = [...SWITCHABLE_ALERT_KINDS, 'family', 'weekly_brief'] as const;
+export const ALERT_KINDS = [...SWITCHABLE_ALERT_KINDS, 'family'] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
 export interface AlertTiming {

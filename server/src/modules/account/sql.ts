@@ -172,6 +172,25 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
     tableName: 'watch_prompt_answers',
     fields: { alertKey: 'dedupe_key', answeredAt: createInstantSql('answered_at') },
   },
+  purchases: {
+    tableName: 'purchases',
+    fields: {
+      period: 'period',
+      isActive: createJsonBooleanSql('is_active'),
+      isRenewing: createJsonBooleanSql('is_renewing'),
+      expiresAt,
+    },
+  },
+  planGrants: { tableName: 'plan_grants', fields: { createdAt } },
+  digests: {
+    tableName: 'users',
+    conditionSql: `id = $userId AND last_digest_date <> ''`,
+    fields: { lastDate: 'last_digest_date' },
+  },
+  exportedCalendarEvents: {
+    tableName: 'calendar_revisions',
+    fields: { content: 'content', sequence: 'sequence' },
+  },
   sessions: { tableName: 'sessions', fields: { expiresAt } },
   devices: {
     tableName: 'devices',

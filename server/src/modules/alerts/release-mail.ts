@@ -4,10 +4,9 @@ import { compareText } from '../../lib/text.js';
 import { MAILING_LISTS } from '../../mail/mailing-lists.js';
 import type { OutboxMail } from '../../mail/outbox.js';
 import type { MailRow } from '../../mail/render-mail.js';
+import { summarizeTitles } from '../../mail/summarize-titles.js';
 import { listItemLabels } from '../items/queries.js';
 import type { AlertJob } from './rule.js';
-
-const MAX_SUBJECT_TITLE_COUNT = 2;
 
 function isOutToday(job: AlertJob): boolean {
   return job.details.release?.date === job.localDate;
@@ -16,13 +15,6 @@ function isOutToday(job: AlertJob): boolean {
 function getHeading(jobs: AlertJob[]): string {
   if (jobs.every(isOutToday)) return 'Out today';
   return jobs.some(isOutToday) ? 'Out now' : 'Out yesterday';
-}
-
-/** "A", "A and B" or "A, B and 3 more". */
-function summarizeTitles(jobs: AlertJob[]): string {
-  const titles = jobs.slice(0, MAX_SUBJECT_TITLE_COUNT).map((job) => job.title);
-  const otherCount = jobs.length - titles.length;
-  return otherCount === 0 ? titles.join(' and ') : `${titles.join(', ')} and ${otherCount} more`;
 }
 
 /** Returns one email per subscribed user for the release alerts in `jobs`. */
@@ -53,7 +45,7 @@ export async function createReleaseMails(
     userId,
     list: 'release',
     content: {
-      subject: `${getHeading(userJobs)}: ${summarizeTitles(userJobs)}`,
+      subject: `${getHeading(userJobs)}: ${summarizeTitles(userJobs.map((job) => job.title))}`,
       heading: getHeading(userJobs),
       paragraphs: [],
       sections: [{ rows: userJobs.flatMap(createRows) }],

@@ -1,7 +1,7 @@
 import { createJsonBooleanSql } from '../../database/sql.js';
 import { FROM_REGULAR_EPISODES_SQL, IS_AIR_DAY_REACHED_SQL } from '../releases/sql.js';
 
-const HAS_AIRED_SQL = 'coalesce(episodes.airs_at <= $now, episodes.air_date <= $today)';
+export const HAS_AIRED_SQL = 'coalesce(episodes.airs_at <= $now, episodes.air_date <= $today)';
 
 /** Whether the user `userIdSql` has marked the outer `episodes` row. */
 export function createIsEpisodeDoneSql(userIdSql: string): string {

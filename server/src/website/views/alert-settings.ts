@@ -20,6 +20,7 @@ const ALERT_KIND_TEXTS: Record<SwitchableAlertKind, Pick<AlertKindRow, 'label' |
   delay: { label: 'Delays', hint: 'When a date moves later' },
   tickets: { label: 'Tickets on sale', hint: 'Before the sale opens' },
   trailer: { label: 'Trailers', hint: 'When a new one is out' },
+  weekly_brief: { label: 'Weekly Brief', hint: 'On Mondays' },
 };
 
 export function createAlertKindRows(user: CurrentUser): AlertKindRow[] {

@@ -5,12 +5,14 @@ import { selectValidDelayAlerts, selectValidTrailerAlerts } from './catalog-chan
 import { planReleaseAlerts } from './release.js';
 import { planTicketsAlerts } from './tickets.js';
 import { planWatchPrompts, selectValidWatchPrompts } from './watch-prompt.js';
+import { planWeeklyBriefAlerts } from './weekly-brief.js';
 
 /** The kinds that follow from dates. */
 export const ALERT_PLANNERS: AlertPlanner[] = [
   planReleaseAlerts,
   planWatchPrompts,
   planTicketsAlerts,
+  planWeeklyBriefAlerts,
 ];
 
 /** The kinds that an event causes through `enqueueAlerts`. */

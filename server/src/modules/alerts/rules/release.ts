@@ -1,33 +1,10 @@
 import type { User } from '../../../database/models/accounts.js';
 import { createAlertIdentity, type Alert } from '../../../lib/alert.js';
-import { groupBy } from '../../../lib/collections.js';
 import { addDays, getLocalDateTime } from '../../../lib/time.js';
+import { describeRelease, selectDailyEntries } from '../../releases/calendar-entries.js';
 import type { CalendarEntry } from '../../releases/calendar-queries.js';
-import { formatReleaseName, formatTime } from '../../releases/labels.js';
 import { isAlertKindEnabled, type AlertedItem } from '../rule.js';
 import { getAlertTiming } from '../timing.js';
-
-/** "S2 E6 at 21:00", "In cinemas", "Streaming on Lumen" or "New book by Ada Vale". */
-function describeRelease({ item, release }: CalendarEntry, region: string): string {
-  const parts = [formatReleaseName(release)];
-  const hasCreatorSubtitle = item.category === 'book' || item.category === 'music';
-  if (release.time) parts.push(`at ${formatTime(release.time, region)}`);
-  if (release.platforms.length > 0) parts.push(`on ${release.platforms.join(', ')}`);
-  if (item.subtitle && hasCreatorSubtitle) parts.push(`by ${item.subtitle}`);
-  if (item.subtitle && item.category === 'event') parts.push(`· ${item.subtitle}`);
-  if (release.foreignRegion) parts.push(`(${release.foreignRegion})`);
-  return parts.join(' ');
-}
-
-/** Returns one entry a day. A season's announced date is redundant once its episodes are dated. */
-function selectDailyEntries(entries: CalendarEntry[]): CalendarEntry[] {
-  const hasEpisodes = (season: number | null): boolean =>
-    entries.some(({ release }) => release.type === 'episode' && release.season === season);
-  const distinctEntries = entries.filter(
-    ({ release }) => release.type !== 'season' || !hasEpisodes(release.season),
-  );
-  return [...groupBy(distinctEntries, (entry) => entry.date).values()].map(([entry]) => entry);
-}
 
 function isFollowedInAdvance(user: User, followedAt: number, entry: CalendarEntry): boolean {
   if (getLocalDateTime(followedAt, user.timeZone).date < entry.date) return true;
