@@ -1,0 +1,98 @@
+import ICAL from 'ical.js';
+import { expect, it } from 'vitest';
+
+import { setReleaseDate } from '../../../test/alerts.js';
+import {
+  buildWeeklyEpisodes,
+  createCreator,
+  createFollowedItem,
+  createUser,
+  followTarget,
+} from '../../../test/factories.js';
+import { getBody } from '../../../test/social.js';
+import { startTestServer } from '../../../test/test-server.js';
+
+async function createPaidUser(attributes = {}) {
+  return createUser(await startTestServer(), { plan: 'paid', ...attributes });
+}
+
+async function exportEvents(user) {
+  const { body } = await user.api.post('/calendar/exports').expect(200);
+  const components = new ICAL.Component(ICAL.parse(body.content)).getAllSubcomponents('vevent');
+  return components.map((component) => new ICAL.Event(component));
+}
+
+async function listEvents(user) {
+  return (await getBody(user, '/calendar/events')).events;
+}
+
+it.each(['America/Los_Angeles', 'Pacific/Auckland'])(
+  'exports an all-day event with DTSTAMP and an exclusive DTEND in %s',
+  async (timeZone) => {
+    const user = await createPaidUser({ timeZone });
+    await createFollowedItem(user, { title: 'Salt, Smoke; Stone', date: '2027-02-12' });
+
+    const [event] = await exportEvents(user);
+
+    expect(event.summary).toBe('Salt, Smoke; Stone');
+    expect([event.startDate, event.endDate].map(String)).toEqual(['2027-02-12', '2027-02-13']);
+    expect(String(event.component.getFirstPropertyValue('dtstamp'))).toBe('2027-02-01T12:00:00Z');
+  },
+);
+
+it('keeps the UID and raises SEQUENCE when a date moves', async () => {
+  const user = await createPaidUser();
+  const item = await createFollowedItem(user, { title: 'Salt, Smoke; Stone', date: '2027-02-12' });
+  const [originalEvent] = await exportEvents(user);
+
+  await setReleaseDate(user.server, item, '2027-03-19');
+
+  const [movedEvent] = await exportEvents(user);
+  expect(String(movedEvent.startDate)).toBe('2027-03-19');
+  expect(movedEvent.uid).toBe(originalEvent.uid);
+  expect(movedEvent.sequence).toBe(originalEvent.sequence + 1);
+});
+
+it('keeps SEQUENCE for an unchanged event', async () => {
+  const user = await createPaidUser();
+  await createFollowedItem(user, { date: '2027-02-12' });
+  await exportEvents(user);
+
+  expect((await exportEvents(user))[0].sequence).toBe(0);
+});
+
+it('omits imprecise, undated and canceled releases', async () => {
+  const user = await createPaidUser();
+  await createFollowedItem(user, { date: '2028' });
+  await createFollowedItem(user);
+  await createFollowedItem(user, { date: '2027-02-12', lifecycle: 'canceled' });
+
+  expect(await listEvents(user)).toEqual([]);
+});
+
+it('lists a release once when two follows lead to it', async () => {
+  const user = await createPaidUser();
+  const author = await createCreator(user.server);
+  await followTarget(user, author);
+  await createFollowedItem(user, { date: '2027-02-12', creators: [author] });
+
+  expect(await listEvents(user)).toHaveLength(1);
+});
+
+it('lists each air day of a show without repeating the season date', async () => {
+  const user = await createPaidUser();
+  await createFollowedItem(user, {
+    title: 'Night Desk',
+    category: 'tv',
+    episodes: buildWeeklyEpisodes('2027-02-03', 2),
+    releases: [{ type: 'season', season: 1, date: '2027-02-03' }],
+  });
+
+  const events = await listEvents(user);
+
+  expect(events.map(({ title }) => title)).toEqual([
+    'Night Desk (Season 1 premiere)',
+    'Night Desk (S1 E2)',
+  ]);
+  expect(events[0].uid).not.toBe(events[1].uid);
+});
