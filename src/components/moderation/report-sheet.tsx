@@ -1,0 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { YStack } from 'tamagui';
+import { z } from 'zod';
+
+import { Button } from '@/components/ui/button';
+import { ErrorText } from '@/components/ui/error-text';
+import { FormTextField } from '@/components/ui/form-text-field';
+import type { SheetOption } from '@/components/ui/option-sheet';
+import { ToggleRow } from '@/components/ui/settings-row';
+import { Sheet } from '@/components/ui/sheet';
+import { useReportUser } from '@/hooks/use-moderation';
+import { hasErrorCode } from '@/lib/api/api-error';
+import { getErrorMessage } from '@/lib/api/error-messages';
+import type { Person, ReportReason } from '@/lib/api/generated';
+import { showToast } from '@/lib/toast';
+
+const MAX_DETAILS_LENGTH = 2000;
+
+const REASON_OPTIONS: SheetOption<ReportReason>[] = [
+  { value: 'spam', label: 'Spam' },
+  { value: 'harassment', label: 'Harassment or bullying' },
+  { value: 'inappropriate_content', label: 'Offensive name or notes' },
+  { value: 'impersonation', label: 'Pretending to be someone else' },
+  { value: 'other', label: 'Something else' },
+];
+
+const formSchema = z.object({
+  details: z
+    .string()
+    .trim()
+    .max(MAX_DETAILS_LENGTH, `Use ${MAX_DETAILS_LENGTH} characters or fewer.`),
+});
+
+function getReportErrorMessage(error: Error): string {
+  return hasErrorCode(error, 'rate_limited')
+    ? 'You have reached today’s limit for reports. Try again tomorrow.'
+    : getErrorMessage(error);
+}
+
+interface ReportSheetProps {
+  person: Person;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function ReportSheet({ person, isOpen, onClose }: ReportSheetProps): ReactElement {
+  const { mutate, isPending, error } = useReportUser(person.id);
+  const [reason, setReason] = useState<ReportReason | null>(null);
+  const { control, handleSubmit, reset } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { details: '' },
+  });
+
+  function handleSent(): void {
+    onClose();
+    reset();
+    setReason(null);
+    showToast('Report sent. Thank you.');
+  }
+
+  const submitForm = handleSubmit(({ details }) => {
+    if (reason) mutate({ reason, details }, { onSuccess: handleSent });
+  });
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={`Report ${person.displayName}`}
+      description="Choose a reason. They won’t know who reported them."
+    >
+      <YStack role="radiogroup" aria-label="Reason">
+        {REASON_OPTIONS.map(({ value, label }) => (
+          <ToggleRow
+            key={value}
+            role="radio"
+            label={label}
+            isChecked={value === reason}
+            onChange={() => setReason(value)}
+          />
+        ))}
+      </YStack>
+      <FormTextField control={control} name="details" label="What happened? (optional)" multiline />
+      <ErrorText message={error && getReportErrorMessage(error)} />
+      <Button label="Send report" isDisabled={!reason} isLoading={isPending} onPress={submitForm} />
+    </Sheet>
+  );
+}

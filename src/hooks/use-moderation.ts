@@ -1,0 +1,73 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import {
+  listBlockedUsers,
+  reportUser,
+  unblockUser,
+  type Person,
+  type ReportReason,
+} from '@/lib/api/generated';
+import { purgePerson } from '@/lib/friends/purge-person';
+import { invalidateServerData } from '@/lib/offline/queries';
+
+import { useApiClient, useSession } from './use-session';
+
+const BLOCKED_USERS_QUERY_KEY = ['blocked-users'];
+
+interface Report {
+  reason: ReportReason;
+  details: string;
+}
+
+/**
+ * Runs `sendRequest`, which removes or blocks `personId`. `onSuccess` runs before the cache is
+ * purged, because the purge can unmount the caller.
+ */
+export function useEndRelationship(
+  personId: string,
+  sendRequest: () => Promise<unknown>,
+  onSuccess: () => void,
+): UseMutationResult<unknown, Error, void> {
+  const session = useSession();
+  return useMutation({
+    mutationFn: () => sendRequest(),
+    onSuccess: () => {
+      onSuccess();
+      purgePerson(session, personId);
+    },
+  });
+}
+
+export function useReportUser(userId: string): UseMutationResult<unknown, Error, Report> {
+  const client = useApiClient();
+  return useMutation({
+    mutationFn: (report) => reportUser({ client, body: { userId, ...report }, throwOnError: true }),
+  });
+}
+
+export function useBlockedUsers(): UseQueryResult<Person[]> {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: BLOCKED_USERS_QUERY_KEY,
+    queryFn: async ({ signal }) =>
+      (await listBlockedUsers({ client, signal, throwOnError: true })).data.blockedUsers,
+  });
+}
+
+export function useUnblockUser(): UseMutationResult<unknown, Error, string> {
+  const { client, queryClient } = useSession();
+  return useMutation({
+    mutationFn: (id) => unblockUser({ client, path: { id }, throwOnError: true }),
+    onSuccess: (_response, userId) => {
+      queryClient.setQueryData<Person[]>(BLOCKED_USERS_QUERY_KEY, (people) =>
+        people?.filter(({ id }) => id !== userId),
+      );
+      void invalidateServerData(queryClient);
+    },
+  });
+}
