@@ -64,3 +64,22 @@ test('my-list-empty', async ({ app, page }) => {
   await expect(page.getByText('No shows yet')).toBeVisible();
   await app.saveScreenshots('my-list-empty');
 });
+
+test('title-states', async ({ app, page }) => {
+  const { client } = await app.launchSignedIn();
+  const item = await fetchItem(client, 'Perihelion');
+  const title =
+    'The Remarkably Long and Entirely True Account of the Last Voyage Around the Sun, Part Two';
+  await page.route(`**/api/v1/items/${item.id}`, (route) =>
+    route.fulfill({
+      json: { ...item, title, hasDetails: false, hasSchedule: false, synopsis: null, links: [] },
+    }),
+  );
+  await app.openLink(`morrow://titles/${item.id}`);
+  await expect(page.getByText('Couldn’t load the details')).toBeVisible();
+  await app.saveScreenshots('title-without-details');
+
+  await app.openLink('morrow://titles/unknown');
+  await expect(page.getByText('Title not found')).toBeVisible();
+  await app.saveScreenshots('title-not-found');
+});

@@ -4,7 +4,9 @@ import { memo, type ReactElement } from 'react';
 import { CreatorRow } from '@/components/items/creator-row';
 import { DayCount } from '@/components/items/day-count';
 import { ItemRow } from '@/components/items/item-row';
+import { Chip } from '@/components/ui/chip';
 import { MetaLine } from '@/components/ui/meta-line';
+import { useToday } from '@/hooks/use-clock';
 import { useDateContext } from '@/hooks/use-date-context';
 import { useListEntry } from '@/hooks/use-my-list';
 import type { MyListCreatorEntry, MyListEntry, MyListItemEntry } from '@/lib/api/generated';
@@ -17,6 +19,22 @@ import { MarkNextButton } from './mark-next-button';
 
 interface EntryRowProps<Entry> {
   entry: Entry;
+}
+
+function NextEpisodeLine({ entry }: EntryRowProps<MyListItemEntry>): ReactElement | null {
+  const today = useToday();
+  if (!entry.progress.nextEpisode) return null;
+
+  const { season, number } = entry.progress.nextEpisode;
+  const release = getCurrentRelease(entry.item, today);
+  const isToday =
+    release?.date === today && release.season === season && release.episodeNumber === number;
+  return (
+    <MetaLine
+      chip={isToday && <Chip tone="amber" label="Today" />}
+      text={`Up next: ${formatEpisodeCode(season, number)}`}
+    />
+  );
 }
 
 function ItemEntryRow({ entry }: EntryRowProps<MyListItemEntry>): ReactElement {
@@ -38,9 +56,7 @@ function ItemEntryRow({ entry }: EntryRowProps<MyListItemEntry>): ReactElement {
       onPress={() => navigation.navigate('Item', { itemId: item.id })}
     >
       {item.category !== 'tv' && item.subtitle ? <MetaLine text={item.subtitle} /> : null}
-      {nextEpisode && (
-        <MetaLine text={`Up next: ${formatEpisodeCode(nextEpisode.season, nextEpisode.number)}`} />
-      )}
+      <NextEpisodeLine entry={entry} />
       {hasStatusLine && <MetaLine text={formatItemStatus(item, dateContext)} />}
       <EntryChips entry={entry} />
     </ItemRow>

@@ -28,6 +28,8 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADIUS.xl,
     borderBottomRightRadius: RADIUS.xl,
   },
+  // FlashList positions cells to within a point, which would show the page between two rows.
+  gapFill: { position: 'absolute', left: 0, right: 0, bottom: -2, height: 3 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   content: {
     flex: 1,
@@ -91,6 +93,7 @@ export const EpisodeRow = memo(function EpisodeRow({
         { backgroundColor: colors.surface },
       ]}
     >
+      {!isLast && <View style={[styles.gapFill, { backgroundColor: colors.surface }]} />}
       <View style={styles.row}>
         <Pressable
           hasText

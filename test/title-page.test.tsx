@@ -1,0 +1,174 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+
+import { requestReviewIfFinished } from '@/lib/progress/store-review';
+
+import { setUpApp } from './support/app-harness';
+import { setWindow } from './support/device';
+import { pressButton, pressControl } from './support/interactions';
+import { fetchItem } from './support/tracking';
+import {
+  findCheckbox,
+  launchFollowing,
+  openTitle,
+  transformResponses,
+} from './support/tracking-screens';
+
+const app = setUpApp();
+
+async function openFollowedTitle(title: string) {
+  const { client, items } = await launchFollowing(app, [title]);
+  await openTitle(app, items[0]);
+  return {
+    item: items[0],
+    waitForServerItem: (expected) =>
+      waitFor(async () => expect(await fetchItem(client, title)).toMatchObject(expected)),
+  };
+}
+
+it('offers "I’m caught up" after following a show that has aired', async () => {
+  const { client } = await app.launchSignedIn();
+  await openTitle(app, await fetchItem(client, 'Night Desk'));
+
+  await pressButton('Follow');
+  await pressButton('I’m caught up');
+
+  await screen.findByText('Caught up');
+  await waitFor(async () =>
+    expect(await fetchItem(client, 'Night Desk')).toMatchObject({
+      isFollowed: true,
+      progress: { watchedCount: 8 },
+    }),
+  );
+});
+
+it('opens at the first unwatched season and keeps the selected one across a resize', async () => {
+  const { client } = await app.launchSignedIn('maya@example.com');
+  await openTitle(app, await fetchItem(client, 'The Salt Line'));
+  await screen.findByRole('tab', { name: 'Season 2', selected: true });
+
+  await pressControl('tab', 'Specials');
+  setWindow({ width: 800 });
+
+  expect(await findCheckbox(/Making The Salt Line/, false)).toBeOnTheScreen();
+});
+
+it('keeps the earlier marks when marking a season is undone', async () => {
+  const { waitForServerItem } = await openFollowedTitle('Night Desk');
+  await pressControl('checkbox', /^S1 E1,/);
+  await screen.findByText('Seen 1 of 8');
+  await pressButton('Mark season');
+  await screen.findByText('7 episodes marked as watched');
+
+  fireEvent.press(await screen.findByText('Undo'));
+
+  await screen.findByText('Seen 1 of 8');
+  await waitForServerItem({ progress: { watchedCount: 1, nextEpisode: { number: 2 } } });
+});
+
+it('offers to mark up to an episode that was marked out of order', async () => {
+  await openFollowedTitle('Night Desk');
+
+  await pressControl('checkbox', /^S1 E4,/);
+  await pressButton('Mark up to here');
+
+  expect(await screen.findByText('Seen 4 of 8')).toBeOnTheScreen();
+});
+
+it('marks across seasons from the sheet of an episode', async () => {
+  const { waitForServerItem } = await openFollowedTitle('Black Pine County');
+  await pressControl('tab', 'Season 2');
+
+  await pressButton(/The Lookout/);
+  await pressButton(/Mark up to here/);
+
+  await waitForServerItem({ progress: { watchedCount: 8, nextEpisode: { season: 2, number: 3 } } });
+});
+
+it('finishes and loves a book', async () => {
+  const { waitForServerItem } = await openFollowedTitle('Ember and Oath');
+
+  await pressControl('checkbox', 'Mark as read');
+  await pressButton('Love');
+
+  await findCheckbox('Read', true);
+  await waitForServerItem({ progress: { isFinished: true, isLoved: true } });
+});
+
+it('restores a muted, private follow when unfollowing is undone', async () => {
+  const { waitForServerItem } = await openFollowedTitle('Night Desk');
+  app.setOnline(false);
+  await pressButton('More options');
+  await pressControl('switch', 'Mute alerts');
+  await pressControl('switch', 'Keep private');
+  await screen.findByRole('switch', { name: 'Keep private', checked: true });
+
+  await pressButton('Unfollow');
+  fireEvent.press(await screen.findByText('Undo'));
+  app.setOnline(true);
+  await (await app.runtime.sessionManager.getSession()).mutationQueue.drain();
+
+  await waitForServerItem({ isFollowed: true, isMuted: true, isPrivate: true });
+});
+
+it('opens a link in the in-app browser', async () => {
+  const { item } = await openFollowedTitle('Night Desk');
+
+  await pressButton(new RegExp(`^${item.links[0].name}`));
+
+  expect(app.services.browser.openUrl).toHaveBeenCalledWith(item.links[0].url);
+});
+
+it('asks for a store rating after a finished show, once per app version', async () => {
+  const { item } = await openFollowedTitle('Dry Country');
+  const session = await app.runtime.sessionManager.getSession();
+  const { storeReview } = app.services;
+  await requestReviewIfFinished(session, item.id);
+  expect(storeReview.requestCount).toBe(0);
+
+  await pressButton('Mark season');
+  await waitFor(() => expect(storeReview.requestCount).toBe(1), { timeout: 20_000 });
+  await requestReviewIfFinished(session, item.id);
+  expect(storeReview.requestCount).toBe(1);
+
+  app.services.appVersion = '1.1.0';
+  await requestReviewIfFinished(session, item.id);
+  expect(storeReview.requestCount).toBe(2);
+});
+
+it('mounts under 60 rows of a season with 1,000 episodes', async () => {
+  transformResponses(app, '/items/', (item) => ({
+    ...item,
+    episodes: Array.from({ length: 1000 }, (_, index) => ({
+      ...item.episodes?.[0],
+      id: `episode-${index}`,
+      number: index + 1,
+    })),
+  }));
+
+  await openFollowedTitle('Night Desk');
+
+  await screen.findByText('Seen 0 of 1000');
+  expect((await screen.findAllByRole('checkbox')).length).toBeLessThan(60);
+});
+
+it('loads the details on "Try again" after a failure', async () => {
+  const { client } = await app.launchSignedIn();
+  const item = await fetchItem(client, 'Night Desk');
+  const stopFailing = app.requests.fail('GET /items', { status: 500 });
+  app.openLink(`morrow://titles/${item.id}`);
+  await screen.findByText('Couldn’t load the details');
+
+  stopFailing();
+  await pressButton('Try again');
+
+  expect(await screen.findByText(item.synopsis)).toBeOnTheScreen();
+});
+
+it('says that an unknown title was not found', async () => {
+  await app.launchSignedIn();
+
+  app.openLink(`morrow://titles/${randomUUID()}`);
+
+  expect(await screen.findByText('Title not found')).toBeOnTheScreen();
+});
