@@ -12,7 +12,12 @@ function saveScrollPosition({ target: form }) {
 function restoreScrollPosition() {
   const position = JSON.parse(sessionStorage.getItem(SCROLL_POSITION_KEY));
   sessionStorage.removeItem(SCROLL_POSITION_KEY);
-  if (position?.pathname === location.pathname) globalThis.scrollTo({ top: position.top });
+  if (position?.pathname !== location.pathname) return;
+
+  globalThis.scrollTo({ top: position.top });
+  // The browser scrolls to the fragment after this script; the margin makes that a no-op.
+  const target = document.getElementById(location.hash.slice(1));
+  target?.style.setProperty('scroll-margin-top', `${target.getBoundingClientRect().top}px`);
 }
 
 function selectBrowserTimeZone() {

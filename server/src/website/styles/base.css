@@ -39,7 +39,7 @@
 
 html {
   background: var(--background);
-  scroll-padding-block: 16px calc(var(--tab-bar-height) + 88px);
+  scroll-padding-bottom: calc(var(--tab-bar-height) + 88px);
   -webkit-text-size-adjust: 100%;
 }
 

@@ -10,7 +10,7 @@
   width: 100%;
   height: 100%;
   object-fit: cover;
-  opacity: 0.42;
+  opacity: 0.36;
   filter: blur(56px) saturate(1.5);
   scale: 1.3;
 }
@@ -33,6 +33,9 @@
   align-items: start;
   gap: 6px;
   font-size: 0.8125rem;
+}
+.hero h1.long {
+  font-size: clamp(1.125rem, 4.6vw, 2.25rem);
 }
 .hero-actions {
   display: flex;

@@ -24,11 +24,14 @@
   height: auto;
   color: var(--text-muted);
 }
+/* With a width and height, an image that fails to load would draw the browser's own placeholder. */
 .artwork img {
   position: absolute;
   inset: 0;
-  width: 100%;
-  height: 100%;
+  min-width: 100%;
+  max-width: 100%;
+  min-height: 100%;
+  max-height: 100%;
   object-fit: cover;
 }
 
@@ -53,6 +56,12 @@
 }
 .row:has(.card-link:hover) {
   background: color-mix(in srgb, var(--surface), var(--surface-raised) 45%);
+}
+.row h3 {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 3;
 }
 .row form {
   position: relative;

@@ -1,0 +1,114 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import { getCurrentUser, getItem, getMyList, markEpisodes } from '@/lib/api/generated';
+
+import { createAccount, createEmail } from '../test/support/accounts';
+import { APP_URL, SERVER_URL } from './support/settings';
+import { findMailedLink, requestSignInLink, signInOnWebsite } from './support/website';
+import { createMutation, followSearchResult } from './support/website-scenarios';
+
+test.use({ baseURL: SERVER_URL });
+
+async function signInNewAccount(page: Page) {
+  const account = await createAccount(SERVER_URL);
+  await signInOnWebsite(page, account.email);
+  return account;
+}
+
+test.describe('without JavaScript', () => {
+  test.use({ javaScriptEnabled: false });
+
+  test('a follow and a mark made on the web reach the API', async ({ page }) => {
+    const { client } = await signInNewAccount(page);
+
+    await page.getByRole('searchbox').fill('salt line');
+    await page.keyboard.press('Enter');
+    await page.getByRole('button', { name: 'Follow The Salt Line' }).click();
+    await page.getByRole('link', { name: 'The Salt Line' }).click();
+    await page.getByRole('button', { name: 'Mark S1 E1 as watched' }).click();
+    await expect(page.getByText('Seen 1 of')).toBeAttached();
+
+    const { data } = await getMyList({ client, query: { category: 'tv' } });
+    expect(data.entries).toMatchObject([
+      { item: { title: 'The Salt Line' }, progress: { watchedCount: 1 } },
+    ]);
+  });
+
+  test('a follow and a mark made through the API reach the web', async ({ page }) => {
+    const account = await signInNewAccount(page);
+    const request = {
+      client: account.client,
+      path: { id: await followSearchResult(account, 'Night Desk') },
+    };
+    const { data: show } = await getItem(request);
+    await markEpisodes({
+      ...request,
+      body: { ...createMutation(), episodeIds: [show.episodes[0].id], isDone: true },
+    });
+
+    await page.getByRole('navigation').getByRole('link', { name: 'My List' }).click();
+
+    await expect(page.getByRole('listitem').filter({ hasText: 'Night Desk' })).toContainText(
+      'Seen 1 of 8',
+    );
+  });
+
+  test('the keyboard continues from the episode that it marked', async ({ page }) => {
+    const account = await signInNewAccount(page);
+    await page.goto(`/titles/${await followSearchResult(account, 'Night Desk')}`);
+
+    await page.getByRole('button', { name: 'Mark S1 E7 as watched' }).press('Enter');
+    const markedButton = page.getByRole('button', { name: 'Mark S1 E7 as not watched' });
+    await expect(markedButton).toBeInViewport();
+    await page.keyboard.press('Tab');
+
+    await expect(markedButton).toBeFocused();
+  });
+});
+
+test('a form post keeps the scroll position', async ({ page }) => {
+  await signInNewAccount(page);
+  await page.goto('/settings');
+  const button = page.getByRole('button', { name: 'Weekly' });
+  await button.evaluate((element) => element.scrollIntoView({ block: 'end' }));
+  const { y: expectedTop } = await button.boundingBox();
+
+  await button.click();
+  await expect(button).toHaveAttribute('aria-pressed', 'true');
+  await page.waitForLoadState();
+
+  expect((await button.boundingBox()).y).toBeCloseTo(expectedTop, -1);
+});
+
+test('a form post from another origin changes nothing', async ({ page }) => {
+  const { client } = await signInNewAccount(page);
+  // Another port of the same host is same-site, so the browser does send the session cookie.
+  const otherOrigin = `${APP_URL}/`;
+  const body = `<form method="post" action="${SERVER_URL}/settings/choices">
+    <button name="theme" value="light">Submit</button></form>`;
+  await page.route(`${otherOrigin}**`, (route) =>
+    route.fulfill({ contentType: 'text/html', body }),
+  );
+  await page.goto(otherOrigin);
+
+  await page.getByRole('button').click();
+
+  await expect(page.getByRole('heading', { name: 'This page has expired' })).toBeVisible();
+  expect((await getCurrentUser({ client })).data.theme).toBe('dark');
+});
+
+test.describe('in Los Angeles', () => {
+  test.use({ locale: 'en-US', timezoneId: 'America/Los_Angeles' });
+
+  test('the welcome step suggests the browser’s time zone and region', async ({ page }) => {
+    const email = createEmail();
+    await page.goto('/sign-in');
+    await requestSignInLink(page, email);
+    await page.goto(await findMailedLink(page, email, '/sign-in'));
+
+    await page.getByRole('button', { name: 'Continue on the web' }).click();
+
+    await expect(page.getByLabel('Time zone')).toHaveValue('America/Los_Angeles');
+    await expect(page.getByLabel('Region')).toHaveValue('US');
+  });
+});
