@@ -1,0 +1,53 @@
+import { createStore } from 'zustand';
+
+import type { DeviceCalendar, DeviceEvent, EventDetails } from '@/services/device-calendar';
+
+export class FakeCalendar implements DeviceCalendar {
+  readonly store = createStore(() => ({ isPermissionDenied: false }));
+  private readonly titlesByCalendarId = new Map<string, string>();
+  private events: (DeviceEvent & { calendarId: string })[] = [];
+  private nextId = 1;
+
+  async hasPermission(): Promise<boolean> {
+    return !this.store.getState().isPermissionDenied;
+  }
+
+  async requestPermission(): Promise<void> {}
+
+  async openSystemSettings(): Promise<void> {
+    this.store.setState({ isPermissionDenied: false });
+  }
+
+  async listCalendars(): Promise<{ id: string; title: string }[]> {
+    return [...this.titlesByCalendarId].map(([id, title]) => ({ id, title }));
+  }
+
+  async createCalendar(title: string): Promise<string> {
+    const calendarId = String(this.nextId++);
+    this.titlesByCalendarId.set(calendarId, title);
+    return calendarId;
+  }
+
+  async deleteCalendar(calendarId: string): Promise<void> {
+    this.titlesByCalendarId.delete(calendarId);
+    this.events = this.events.filter((event) => event.calendarId !== calendarId);
+  }
+
+  async listEvents(calendarId: string): Promise<DeviceEvent[]> {
+    return this.events.filter((event) => event.calendarId === calendarId);
+  }
+
+  async createEvent(calendarId: string, details: EventDetails): Promise<void> {
+    this.events.push({ ...details, id: String(this.nextId++), calendarId });
+  }
+
+  async updateEvent(eventId: string, details: EventDetails): Promise<void> {
+    this.events = this.events.map((event) =>
+      event.id === eventId ? { ...event, ...details } : event,
+    );
+  }
+
+  async deleteEvent(eventId: string): Promise<void> {
+    this.events = this.events.filter((event) => event.id !== eventId);
+  }
+}

@@ -1,0 +1,55 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { SettingsRow, ToggleRow } from '@/components/ui/settings-row';
+import { synchronizeEntitlement } from '@/lib/billing/billing-plugin';
+
+import type { BillingMode } from '../fakes/fake-billing-gateway';
+import { DevSection, type DevSectionProps } from './dev-section';
+
+const MODE_OPTIONS: { value: BillingMode; label: string }[] = [
+  { value: 'succeed', label: 'Purchases succeed' },
+  { value: 'cancel', label: 'Purchases are cancelled' },
+  { value: 'fail', label: 'Purchases fail' },
+  { value: 'unavailable', label: 'Nothing is on sale' },
+];
+
+export function PlusSection({ controls }: DevSectionProps): ReactElement {
+  const { billingGateway, deviceCalendar } = controls.fakes;
+  const { mode } = useStore(billingGateway.store);
+  const { isPermissionDenied } = useStore(deviceCalendar.store);
+  const { mutate: setSubscriptionState, error } = useMutation({
+    mutationFn: async (state: 'canceled' | 'expired') => {
+      await billingGateway.setSubscriptionState(state);
+      const session = await controls.runtime.sessionManager.getSession();
+      if (session) await synchronizeEntitlement(session);
+    },
+    onSuccess: () => controls.setMenuOpen(false),
+  });
+
+  return (
+    <DevSection title="Morrow Plus" error={error}>
+      {MODE_OPTIONS.map(({ value, label }) => (
+        <ToggleRow
+          key={value}
+          role="radio"
+          label={label}
+          isChecked={value === mode}
+          onChange={() => billingGateway.store.setState({ mode: value })}
+        />
+      ))}
+      <SettingsRow label="Cancel the renewal" onPress={() => setSubscriptionState('canceled')} />
+      <SettingsRow
+        label="End the subscription now"
+        onPress={() => setSubscriptionState('expired')}
+      />
+      <ToggleRow
+        label="Deny calendar access"
+        description="In the browser and Expo Go"
+        isChecked={isPermissionDenied}
+        onChange={(isDenied) => deviceCalendar.store.setState({ isPermissionDenied: isDenied })}
+      />
+    </DevSection>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { Icon, type IconName } from '@/components/icons/icon';
+import { Text } from '@/components/ui/text';
+
+export interface Feature {
+  icon: IconName;
+  label: string;
+}
+
+interface FeatureListProps {
+  title: string;
+  message?: string;
+  features: Feature[];
+}
+
+export function FeatureList({ title, message, features }: FeatureListProps): ReactElement {
+  return (
+    <YStack gap={14} paddingTop="sm" paddingBottom="xl">
+      <YStack gap={6} aria-live="polite">
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+        {message ? <Text color="textMuted">{message}</Text> : null}
+      </YStack>
+      <YStack gap={9}>
+        {features.map(({ icon, label }) => (
+          <XStack key={label} alignItems="center" gap="md">
+            <Icon name={icon} color="accent" />
+            <Text flex={1}>{label}</Text>
+          </XStack>
+        ))}
+      </YStack>
+    </YStack>
+  );
+}

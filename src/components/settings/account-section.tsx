@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { RowGroup } from '@/components/ui/panel';
+import { SectionHeader } from '@/components/ui/section-header';
+import { SettingsRow } from '@/components/ui/settings-row';
+import { useDeleteAccount } from '@/hooks/use-account-data';
+import { useSubscription } from '@/hooks/use-billing';
+import { useCurrentUser } from '@/hooks/use-current-user';
+import { useDateContext } from '@/hooks/use-date-context';
+import { getErrorMessage } from '@/lib/api/error-messages';
+import { formatSubscription, PLAN_LABELS } from '@/lib/format/subscription';
+
+import { ExportRow } from './export-row';
+
+const DELETION_WARNING =
+  'Your follows, progress, friendships and shared links are deleted for good, and you leave your household. Other people keep their own lists. This can’t be undone.';
+const SUBSCRIPTION_WARNING =
+  'Deleting doesn’t cancel Morrow Plus. Cancel it in your phone’s store account to stop the payments.';
+
+export function AccountSection(): ReactElement {
+  const { navigate } = useNavigation();
+  const { plan } = useCurrentUser();
+  const dateContext = useDateContext();
+  const { data: subscription } = useSubscription();
+  const deletion = useDeleteAccount();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isRenewing = subscription ? subscription.purchase?.isRenewing : plan === 'paid';
+
+  function openConfirmation(): void {
+    deletion.reset();
+    setIsConfirming(true);
+  }
+
+  return (
+    <>
+      <SectionHeader title="Your account" />
+      <RowGroup>
+        <SettingsRow
+          label="Subscription"
+          description={subscription && formatSubscription(subscription, dateContext)}
+          value={PLAN_LABELS[plan]}
+          onPress={() => navigate('Paywall')}
+        />
+        <ExportRow
+          kind="account"
+          label="Export my data"
+          description="Everything Morrow stores about you"
+        />
+        <SettingsRow
+          label="Delete my account"
+          isDestructive
+          trailing={null}
+          onPress={openConfirmation}
+        />
+      </RowGroup>
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title="Delete your account?"
+        description={
+          isRenewing ? `${DELETION_WARNING}\n\n${SUBSCRIPTION_WARNING}` : DELETION_WARNING
+        }
+        confirmLabel="Delete for good"
+        isDestructive
+        isPending={deletion.isPending}
+        error={deletion.error ? getErrorMessage(deletion.error) : undefined}
+        onConfirm={deletion.mutate}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

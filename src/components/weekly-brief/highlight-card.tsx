@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { XStack, YStack } from 'tamagui';
+
+import { ReleaseLines } from '@/components/items/release-lines';
+import { Chip } from '@/components/ui/chip';
+import { Cover } from '@/components/ui/cover';
+import { Pressable } from '@/components/ui/pressable';
+import { Text } from '@/components/ui/text';
+import { useToday } from '@/hooks/use-clock';
+import type { BriefEntry } from '@/lib/api/generated';
+import { formatDayDistance, formatImminentDay } from '@/lib/format/dates';
+import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/metrics';
+
+const COVER_WIDTH = 104;
+const BLUR_RADIUS = 40;
+
+const styles = StyleSheet.create({
+  // The opacity keeps muted text legible over any artwork, in both themes.
+  tint: { position: 'absolute', inset: -2 * BLUR_RADIUS, opacity: 0.14 },
+});
+
+interface HighlightCardProps {
+  entry: BriefEntry;
+}
+
+export function HighlightCard({ entry }: HighlightCardProps): ReactElement {
+  const { navigate } = useNavigation();
+  const today = useToday();
+
+  return (
+    <Pressable hasText onPress={() => navigate('Item', { itemId: entry.itemId })}>
+      <XStack position="relative" overflow="hidden" borderRadius="xl" backgroundColor="surface">
+        <Image
+          source={entry.coverUrl}
+          blurRadius={BLUR_RADIUS}
+          accessibilityLabel=""
+          style={styles.tint}
+        />
+        <XStack position="relative" flex={1} alignItems="center" gap="lg" padding="lg">
+          <Cover url={entry.coverUrl} category={entry.category} width={COVER_WIDTH} />
+          <YStack flex={1} gap="xs">
+            <Text variant="label" color="accent">
+              Don’t miss
+            </Text>
+            <Text
+              variant="section"
+              font="extrabold"
+              numberOfLines={3}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
+              {entry.title}
+            </Text>
+            <ReleaseLines item={entry} release={entry} />
+            {entry.date ? (
+              <XStack paddingTop="xs">
+                <Chip
+                  tone={formatImminentDay(entry.date, today) ? 'amber' : 'neutral'}
+                  label={formatDayDistance(entry.date, today)}
+                />
+              </XStack>
+            ) : null}
+          </YStack>
+        </XStack>
+      </XStack>
+    </Pressable>
+  );
+}

@@ -1,0 +1,44 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+
+import { ApiError } from '@/lib/api/api-error';
+import { redeemReceipt } from '@/lib/api/generated';
+import type { Session, SessionPlugin } from '@/lib/session/session';
+import { CURRENT_USER_QUERY_KEY } from '@/lib/session/user-store';
+
+export const SUBSCRIPTION_QUERY_KEY = ['subscription'];
+
+/** Sends the device's receipt, which completes a purchase that never reached the server. */
+export async function synchronizeEntitlement({
+  client,
+  queryClient,
+  services,
+}: Session): Promise<void> {
+  const receipt = await services.billingGateway.entitlement();
+  if (receipt === null) return;
+  await redeemReceipt({ client, body: { receipt }, throwOnError: true });
+  await queryClient.invalidateQueries({ queryKey: CURRENT_USER_QUERY_KEY });
+  await queryClient.invalidateQueries({ queryKey: SUBSCRIPTION_QUERY_KEY });
+}
+
+export const billingPlugin: SessionPlugin = {
+  start(session) {
+    function requestSync(isActive: boolean): void {
+      if (!isActive) return;
+      synchronizeEntitlement(session).catch((error: unknown) => {
+        if (!(error instanceof ApiError)) session.services.errorReporter.reportError(error);
+      });
+    }
+
+    requestSync(onlineManager.isOnline());
+    const stopFunctions = [
+      focusManager.subscribe(requestSync),
+      onlineManager.subscribe(requestSync),
+      session.userStore.subscribe(({ serverUser }, previousState) => {
+        if (serverUser.plan !== previousState.serverUser.plan) {
+          void session.queryClient.invalidateQueries();
+        }
+      }),
+    ];
+    return () => stopFunctions.forEach((stop) => stop());
+  },
+};

@@ -1,0 +1,18 @@
+import { QueryObserver } from '@tanstack/react-query';
+
+import type { SessionPlugin } from '@/lib/session/session';
+
+export const calendarPlugin: SessionPlugin = {
+  // As an observed query, the sync runs at launch, on foreground, on reconnect and after each write.
+  start({ calendarSync, queryClient }) {
+    const observer = new QueryObserver(queryClient, {
+      queryKey: ['calendar-sync'],
+      queryFn: () => calendarSync.synchronize().then(() => null),
+      staleTime: 0,
+      meta: { isPersisted: false },
+    });
+    return observer.subscribe(() => undefined);
+  },
+  runInBackground: ({ calendarSync }) => calendarSync.synchronize(),
+  clearDeviceData: ({ calendarSync }) => calendarSync.setEnabled(false),
+};

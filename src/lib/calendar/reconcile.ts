@@ -1,0 +1,83 @@
+import type { CalendarEvent } from '@/lib/api/generated';
+import { THEME_COLORS } from '@/lib/theme/colors';
+import type { DeviceCalendar, DeviceEvent, EventDetails } from '@/services/device-calendar';
+
+const CALENDAR_TITLE = 'Morrow';
+// The uid is in the notes, the only free field on both platforms, so no stored id can go stale.
+const UID_PREFIX = '#morrow-';
+
+function getUid({ notes }: DeviceEvent): string | undefined {
+  return notes.split(UID_PREFIX)[1]?.split(/\s/)[0];
+}
+
+function isSyncedEvent(event: DeviceEvent): boolean {
+  return getUid(event) !== undefined;
+}
+
+function createEventDetails({ uid, title, date, description, url }: CalendarEvent): EventDetails {
+  return { title, date, notes: `${description}\n${url}${UID_PREFIX}${uid}` };
+}
+
+function hasSameDetails(left: EventDetails, right: EventDetails): boolean {
+  return left.title === right.title && left.date === right.date && left.notes === right.notes;
+}
+
+/**
+ * Returns `storedId` if that calendar exists, else the one that an earlier install or another device
+ * filled, else a new one. A user's own calendar with the same title is never selected.
+ */
+export async function findOrCreateCalendar(
+  deviceCalendar: DeviceCalendar,
+  storedId: string | null,
+): Promise<string> {
+  const calendars = await deviceCalendar.listCalendars();
+  // Ids are not unique across phones, and a restored backup brings `storedId` from another one.
+  const candidates = calendars.filter(
+    ({ id, title }) => id === storedId || title === CALENDAR_TITLE,
+  );
+  for (const { id, title } of candidates) {
+    if (id === storedId && title === CALENDAR_TITLE) return id;
+    if ((await deviceCalendar.listEvents(id)).some(isSyncedEvent)) return id;
+  }
+  return deviceCalendar.createCalendar(CALENDAR_TITLE, THEME_COLORS.dark.accent);
+}
+
+/** Makes the synced events of `calendarId` equal to `events`. Events that the user added stay. */
+export async function reconcileEvents(
+  deviceCalendar: DeviceCalendar,
+  calendarId: string,
+  events: CalendarEvent[],
+): Promise<void> {
+  const unmatchedDetails = new Map(events.map((event) => [event.uid, createEventDetails(event)]));
+  for (const deviceEvent of await deviceCalendar.listEvents(calendarId)) {
+    const uid = getUid(deviceEvent);
+    if (uid === undefined) continue;
+
+    const details = unmatchedDetails.get(uid);
+    unmatchedDetails.delete(uid);
+    if (!details) {
+      await deviceCalendar.deleteEvent(deviceEvent.id);
+    } else if (!hasSameDetails(deviceEvent, details)) {
+      await deviceCalendar.updateEvent(deviceEvent.id, details);
+    }
+  }
+  for (const details of unmatchedDetails.values()) {
+    await deviceCalendar.createEvent(calendarId, details);
+  }
+}
+
+/** Deletes `calendarId`, or only its synced events if the user has renamed it or added their own. */
+export async function removeCalendar(
+  deviceCalendar: DeviceCalendar,
+  calendarId: string,
+): Promise<void> {
+  const calendar = (await deviceCalendar.listCalendars()).find(({ id }) => id === calendarId);
+  if (!calendar) return;
+
+  const events = await deviceCalendar.listEvents(calendarId);
+  if (calendar.title === CALENDAR_TITLE && events.every(isSyncedEvent)) {
+    await deviceCalendar.deleteCalendar(calendarId);
+  } else {
+    await reconcileEvents(deviceCalendar, calendarId, []);
+  }
+}

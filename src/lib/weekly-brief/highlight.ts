@@ -1,0 +1,11 @@
+import type { BriefEntry, WeeklyBriefDay } from '@/lib/api/generated';
+
+function isPremiere({ type, episodeNumber }: BriefEntry): boolean {
+  return type !== 'episode' || episodeNumber === 1;
+}
+
+/** Returns the next premiere from `today` on, else the next episode, else undefined. */
+export function findHighlight(days: WeeklyBriefDay[], today: string): BriefEntry | undefined {
+  const releases = days.filter((day) => day.date >= today).flatMap((day) => day.releases);
+  return releases.find(isPremiere) ?? releases.at(0);
+}

@@ -1,0 +1,25 @@
+/** An all-day event on the `YYYY-MM-DD` `date`. */
+export interface EventDetails {
+  title: string;
+  date: string;
+  notes: string;
+}
+
+export interface DeviceEvent extends EventDetails {
+  id: string;
+}
+
+export interface DeviceCalendar {
+  hasPermission(): Promise<boolean>;
+  requestPermission(): Promise<void>;
+  openSystemSettings(): Promise<void>;
+  listCalendars(): Promise<{ id: string; title: string }[]>;
+  /** Returns the id of the new calendar. */
+  createCalendar(title: string, color: string): Promise<string>;
+  deleteCalendar(calendarId: string): Promise<void>;
+  /** Returns the events from one year ago to three years ahead. */
+  listEvents(calendarId: string): Promise<DeviceEvent[]>;
+  createEvent(calendarId: string, details: EventDetails): Promise<void>;
+  updateEvent(eventId: string, details: EventDetails): Promise<void>;
+  deleteEvent(eventId: string): Promise<void>;
+}

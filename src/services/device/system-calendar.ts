@@ -1,0 +1,107 @@
+import { addHours, addYears, lightFormat, parseISO } from 'date-fns';
+import {
+  CalendarAccessLevel,
+  createCalendar,
+  EntityTypes,
+  ExpoCalendar,
+  ExpoCalendarEvent,
+  getCalendarPermissions,
+  getCalendars,
+  getSourcesSync,
+  type ModifiableEventProperties,
+  requestCalendarPermissions,
+  SourceType,
+} from 'expo-calendar';
+import { Linking, Platform } from 'react-native';
+
+import type { DeviceCalendar, EventDetails } from '../device-calendar';
+
+const HOURS_PER_DAY = 24;
+
+function getAccountDetails(title: string): Parameters<typeof createCalendar>[0] {
+  if (Platform.OS === 'android') {
+    return {
+      name: title,
+      ownerAccount: title,
+      accessLevel: CalendarAccessLevel.OWNER,
+      source: { name: title, type: SourceType.LOCAL, isLocalAccount: true },
+    };
+  }
+  // The default source can be a Google account, which refuses new calendars. iCloud hides local ones.
+  const sources = getSourcesSync();
+  const source =
+    sources.find(({ type, name }) => type === SourceType.CALDAV && name === 'iCloud') ??
+    sources.find(({ type }) => type === SourceType.LOCAL);
+  return { entityType: EntityTypes.EVENT, sourceId: source?.id };
+}
+
+/** Android stores an all-day event between two UTC midnights, and iOS on its local day. */
+function createEventProperties({
+  title,
+  date,
+  notes,
+}: EventDetails): Partial<ModifiableEventProperties> {
+  const period =
+    Platform.OS === 'android'
+      ? {
+          startDate: new Date(date),
+          endDate: addHours(new Date(date), HOURS_PER_DAY),
+          timeZone: 'UTC',
+        }
+      : { startDate: parseISO(date), endDate: parseISO(date) };
+  return { title, notes, allDay: true, ...period };
+}
+
+function getEventDate({ startDate }: ExpoCalendarEvent): string {
+  const instant = new Date(startDate);
+  return Platform.OS === 'android'
+    ? instant.toISOString().slice(0, 10)
+    : lightFormat(instant, 'yyyy-MM-dd');
+}
+
+export const systemCalendar: DeviceCalendar = {
+  hasPermission: async () => (await getCalendarPermissions()).granted,
+  openSystemSettings: () => Linking.openSettings(),
+  listCalendars: () => getCalendars(EntityTypes.EVENT),
+
+  async requestPermission() {
+    await requestCalendarPermissions();
+  },
+
+  async createCalendar(title, color) {
+    return (await createCalendar({ title, color, ...getAccountDetails(title) })).id;
+  },
+
+  async deleteCalendar(calendarId) {
+    const calendar = await ExpoCalendar.get(calendarId);
+    await calendar.delete();
+  },
+
+  async listEvents(calendarId) {
+    const calendar = await ExpoCalendar.get(calendarId);
+    // EventKit searches a range of at most four years.
+    const now = Date.now();
+    const events = await calendar.listEvents(addYears(now, -1), addYears(now, 3));
+    return events.map((event) => ({
+      id: event.id,
+      title: event.title,
+      date: getEventDate(event),
+      notes: event.notes ?? '',
+    }));
+  },
+
+  async createEvent(calendarId, details) {
+    const calendar = await ExpoCalendar.get(calendarId);
+    await calendar.createEvent(createEventProperties(details));
+  },
+
+  async updateEvent(eventId, details) {
+    const event = await ExpoCalendarEvent.get(eventId);
+    await event.update(createEventProperties(details));
+  },
+
+  async deleteEvent(eventId) {
+    const event = await ExpoCalendarEvent.get(eventId);
+    await event.delete();
+  },
+};
