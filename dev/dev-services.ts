@@ -1,14 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getAdapter } from 'axios';
+import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import type { AppServices } from '@/services/app-services';
 import { inAppBrowser } from '@/services/device/in-app-browser';
 import { secureTokenStore } from '@/services/device/secure-token-store';
+import { systemCalendar } from '@/services/device/system-calendar';
+import { systemFileSharing } from '@/services/device/system-file-sharing';
 import { systemGeolocation } from '@/services/device/system-geolocation';
 import { systemLocale } from '@/services/device/system-locale';
 
+import { browserFileSharing } from './browser-file-sharing';
 import { loadDeviceNotifications } from './device-notifications';
 import type { FakeServices } from './fakes/fake-services';
 
@@ -31,8 +35,10 @@ export function createDevServices(fakes: FakeServices): AppServices {
     serverUrl: getServerUrl(),
     appVersion: `${Constants.expoConfig?.version}-dev`,
     browser: inAppBrowser,
+    deviceCalendar: isBrowser || isRunningInExpoGo() ? fakes.deviceCalendar : systemCalendar,
     deviceLocale: systemLocale,
     errorReporter,
+    fileSharing: isBrowser ? browserFileSharing : systemFileSharing,
     geolocation: isBrowser ? fakes.geolocation : systemGeolocation,
     httpAdapter: fakes.connectivity.wrapAdapter(getAdapter('xhr')),
     storage: AsyncStorage,

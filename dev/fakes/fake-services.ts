@@ -4,6 +4,9 @@ import { createTokenStore } from '@/services/token-store';
 
 import { AdjustableClock } from './adjustable-clock';
 import { FakeBackgroundTask } from './fake-background-task';
+import { FakeBillingGateway } from './fake-billing-gateway';
+import { FakeCalendar } from './fake-calendar';
+import { FakeFileSharing } from './fake-file-sharing';
 import { FakeGeolocation } from './fake-geolocation';
 import { FakeIncomingLinks } from './fake-incoming-links';
 import { FakeNetwork } from './fake-network';
@@ -14,7 +17,10 @@ import { FakeStoreReview } from './fake-store-review';
 export class FakeServices {
   readonly backgroundTask = new FakeBackgroundTask();
   readonly clock = new AdjustableClock();
+  readonly billingGateway = new FakeBillingGateway(this.clock, AsyncStorage);
   readonly connectivity = new FakeNetwork();
+  readonly deviceCalendar = new FakeCalendar();
+  readonly fileSharing = new FakeFileSharing();
   readonly geolocation = new FakeGeolocation();
   readonly incomingLinks = new FakeIncomingLinks();
   readonly pushGateway = new FakePushGateway(this.clock, AsyncStorage);

@@ -16,6 +16,7 @@ import type { DevSectionProps } from './dev-section';
 import { LocationSection } from './location-section';
 import { MailSection } from './mail-section';
 import { NetworkSection } from './network-section';
+import { PlusSection } from './plus-section';
 import { PushSection } from './push-section';
 
 // The menu reaches the server even while the app is offline.
@@ -51,6 +52,7 @@ export function DevMenuScreen({ controls }: DevSectionProps): ReactElement {
               <NetworkSection controls={controls} />
               <LocationSection controls={controls} />
               <PushSection controls={controls} />
+              <PlusSection controls={controls} />
             </ScrollScreen>
           </ThemeProvider>
         </SafeAreaProvider>

@@ -18,6 +18,7 @@ const SCREEN_PATHS: PathConfigMap<RootStackParamList> = {
   Creator: 'creators/:creatorId',
   Item: 'titles/:itemId',
   Settings: 'settings',
+  WeeklyBrief: 'weekly-brief',
 };
 
 type Navigation = NavigationContainerRef<ReactNavigation.RootParamList>;

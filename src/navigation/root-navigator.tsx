@@ -7,9 +7,11 @@ import { CreatorScreen } from '@/screens/creator/creator-screen';
 import { CityPickerScreen } from '@/screens/event-locations/city-picker-screen';
 import { EventLocationsScreen } from '@/screens/event-locations/event-locations-screen';
 import { MyListScreen } from '@/screens/my-list/my-list-screen';
+import { PaywallScreen } from '@/screens/paywall/paywall-screen';
 import { RegionScreen } from '@/screens/settings/region-screen';
 import { SettingsScreen } from '@/screens/settings/settings-screen';
 import { TitleScreen } from '@/screens/title/title-screen';
+import { WeeklyBriefScreen } from '@/screens/weekly-brief/weekly-brief-screen';
 
 import { TabNavigator } from './tab-navigator';
 import type { RootStackParamList } from './types';
@@ -27,8 +29,14 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="EventLocations" component={EventLocationsScreen} />
       <Stack.Screen name="Item" component={TitleScreen} />
       <Stack.Screen name="MyList" component={MyListScreen} />
+      <Stack.Screen
+        name="Paywall"
+        component={PaywallScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
       <Stack.Screen name="Region" component={RegionScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="WeeklyBrief" component={WeeklyBriefScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { FollowMutation } from '@/lib/offline/mutations';
+import type { Mutation } from '@/lib/offline/mutations';
 
 export type TabParamList = {
   Brief: { query?: string } | undefined;
@@ -19,10 +19,11 @@ export type RootStackParamList = {
   EventLocations: undefined;
   Item: { itemId: string };
   MyList: undefined;
-  /** `refusedFollows` are follows that the free limit refused; a purchase completes them. */
-  Paywall: { refusedFollows: FollowMutation[] } | undefined;
+  /** `refusedMutations` were refused at the follow limit; a purchase sends them again. */
+  Paywall: { refusedMutations: Mutation[] } | undefined;
   Region: undefined;
   Settings: undefined;
+  WeeklyBrief: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -1,11 +1,14 @@
 import type { AxiosAdapter } from 'axios';
 
 import type { BackgroundTask } from './background-task';
+import type { BillingGateway } from './billing-gateway';
 import type { Browser } from './browser';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
+import type { DeviceCalendar } from './device-calendar';
 import type { DeviceLocale } from './device-locale';
 import type { ErrorReporter } from './error-reporter';
+import type { FileSharing } from './file-sharing';
 import type { Geolocation } from './geolocation';
 import type { IncomingLinks } from './incoming-links';
 import type { KeyValueStorage } from './key-value-storage';
@@ -19,11 +22,14 @@ export interface AppServices {
   serverUrl: string;
   appVersion: string;
   backgroundTask: BackgroundTask;
+  billingGateway: BillingGateway;
   browser: Browser;
   clock: Clock;
   connectivity: Connectivity;
+  deviceCalendar: DeviceCalendar;
   deviceLocale: DeviceLocale;
   errorReporter: ErrorReporter;
+  fileSharing: FileSharing;
   geolocation: Geolocation;
   httpAdapter: AxiosAdapter;
   incomingLinks: IncomingLinks;

@@ -4,10 +4,13 @@ import type { ReactElement } from 'react';
 import { RowGroup } from '@/components/ui/panel';
 import { SettingsRow } from '@/components/ui/settings-row';
 
+import { WeeklyBriefRow } from './weekly-brief-row';
+
 export function AccountLinks(): ReactElement {
   const { navigate } = useNavigation();
   return (
     <RowGroup>
+      <WeeklyBriefRow />
       <SettingsRow icon="settings" label="Settings" onPress={() => navigate('Settings')} />
       <SettingsRow icon="info" label="About" onPress={() => navigate('About')} />
     </RowGroup>

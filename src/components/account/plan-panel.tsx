@@ -1,16 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { XStack } from 'tamagui';
 
+import { Button } from '@/components/ui/button';
 import { Panel } from '@/components/ui/panel';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useCurrentUser } from '@/hooks/use-current-user';
-import type { Plan } from '@/lib/api/generated';
+import { PLAN_LABELS } from '@/lib/format/subscription';
 import { formatCount } from '@/lib/format/text';
 
-const PLAN_LABELS: Record<Plan, string> = { free: 'Free plan', paid: 'Morrow Plus' };
-
 export function PlanPanel(): ReactElement {
+  const { navigate } = useNavigation();
   const { plan, followCount, followLimit } = useCurrentUser();
   const usage =
     followLimit === null
@@ -25,6 +26,14 @@ export function PlanPanel(): ReactElement {
       </XStack>
       {followLimit !== null && (
         <ProgressBar value={followCount} max={followLimit} accessibilityLabel="Follows used" />
+      )}
+      {plan === 'free' && (
+        <Button
+          variant="secondary"
+          size="small"
+          label="See Morrow Plus"
+          onPress={() => navigate('Paywall')}
+        />
       )}
     </Panel>
   );

@@ -22,6 +22,15 @@ export function AlertsSection(): ReactElement {
           label="Did You Watch?"
           description="The morning after an episode"
         />
+        <AlertKindRow isPaid kind="delay" label="Delays" description="When a date moves later" />
+        <AlertKindRow
+          isPaid
+          kind="tickets"
+          label="Tickets on sale"
+          description="Before the sale opens"
+        />
+        <AlertKindRow isPaid kind="trailer" label="Trailers" description="When a new one is out" />
+        <AlertKindRow isPaid kind="weekly_brief" label="Weekly Brief" description="On Mondays" />
       </RowGroup>
     </>
   );

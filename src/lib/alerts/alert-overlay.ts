@@ -55,9 +55,7 @@ export interface LocalAlertState {
 export function selectCurrentAlerts(alerts: Alert[], state: LocalAlertState): Alert[] {
   return applyToAlerts(alerts, state.mutations)
     .filter(({ dedupeKey }) => !state.answeredKeys.includes(dedupeKey))
-    .filter(
-      ({ kind }) => kind === 'family' || kind === 'weekly_brief' || state.alertKinds.includes(kind),
-    )
+    .filter(({ kind }) => kind === 'family' || state.alertKinds.includes(kind))
     .map((alert) => rescheduleAlert(alert, { timeZone: state.timeZone }))
     .sort((left, right) => Date.parse(left.sendAt) - Date.parse(right.sendAt));
 }

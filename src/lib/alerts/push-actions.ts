@@ -1,8 +1,14 @@
+import type { Alert } from '@/lib/api/generated';
 import type { LinkInbox } from '@/lib/runtime/link-inbox';
 import type { SessionManager } from '@/lib/session/session-manager';
 import type { PushActionListener } from '@/services/push-gateway';
 
 import { answerPrompt } from './watch-prompts';
+
+function getAlertPath({ kind, itemId }: Alert): string {
+  if (kind === 'weekly_brief') return 'weekly-brief';
+  return itemId ? `titles/${itemId}` : 'brief';
+}
 
 /** Handles taps and buttons without React, because the app may have been started with no screen. */
 export function createPushActionListener(
@@ -11,7 +17,7 @@ export function createPushActionListener(
 ): PushActionListener {
   return async (actionId, alert, actedAt) => {
     if (actionId === 'open') {
-      await linkInbox.openPath(alert.itemId ? `titles/${alert.itemId}` : 'brief');
+      await linkInbox.openPath(getAlertPath(alert));
       return;
     }
 

@@ -17,6 +17,9 @@ const ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
 
   follow_limit_reached: 'You have used all your free follows.',
   paid_plan_required: 'This needs Morrow Plus.',
+  receipt_invalid: 'The store did not confirm this purchase.',
+  purchase_already_redeemed:
+    'This subscription belongs to another Morrow account. Sign in to that one to use it.',
   episode_not_aired: 'This episode has not aired yet.',
 
   link_unsupported: 'Morrow can’t read this link. Type the title instead.',

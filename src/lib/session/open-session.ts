@@ -3,6 +3,7 @@ import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { createAlertSync } from '@/lib/alerts/alert-sync';
 import { createApiClient } from '@/lib/api/api-client';
 import type { CurrentUser } from '@/lib/api/generated';
+import { createCalendarSync } from '@/lib/calendar/calendar-sync';
 import { createCachePersister } from '@/lib/offline/cache-persister';
 import { createMutationQueue } from '@/lib/offline/mutation-queue';
 import type { AppServices } from '@/services/app-services';
@@ -54,7 +55,8 @@ export async function openSession(
 
   const mutationQueue = await createMutationQueue(context);
   const alertSync = await createAlertSync({ ...context, userStore, mutationQueue });
-  const session: Session = { ...context, userStore, mutationQueue, alertSync };
+  const calendarSync = await createCalendarSync(context, userStore);
+  const session: Session = { ...context, userStore, mutationQueue, alertSync, calendarSync };
   const stopFunctions = [
     stopPersisting,
     mutationQueue.start(),

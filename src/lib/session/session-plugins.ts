@@ -1,7 +1,10 @@
 import { alertPlugin } from '@/lib/alerts/alert-plugin';
+import { billingPlugin } from '@/lib/billing/billing-plugin';
+import { calendarPlugin } from '@/lib/calendar/calendar-plugin';
 
 import { localePlugin } from './locale-plugin';
 import type { SessionPlugin } from './session';
+import { sharedFilesPlugin } from './shared-files-plugin';
 import { userRefreshPlugin, userUpdatePlugin } from './user-sync';
 
 export const sessionPlugins: SessionPlugin[] = [
@@ -9,4 +12,7 @@ export const sessionPlugins: SessionPlugin[] = [
   userUpdatePlugin,
   localePlugin,
   alertPlugin,
+  billingPlugin,
+  calendarPlugin,
+  sharedFilesPlugin,
 ];

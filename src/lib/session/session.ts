@@ -1,4 +1,5 @@
 import type { AlertSync } from '@/lib/alerts/alert-sync';
+import type { CalendarSync } from '@/lib/calendar/calendar-sync';
 import type { MutationQueue } from '@/lib/offline/mutation-queue';
 
 import type { SessionContext } from './session-context';
@@ -9,6 +10,7 @@ export interface Session extends SessionContext {
   userStore: UserStore;
   mutationQueue: MutationQueue;
   alertSync: AlertSync;
+  calendarSync: CalendarSync;
 }
 
 /** Work that a feature does for the signed-in account, with or without a screen. */

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { AccountSection } from '@/components/settings/account-section';
 import { AlertsSection } from '@/components/settings/alerts-section';
 import { AppearanceSection } from '@/components/settings/appearance-section';
+import { CalendarSection } from '@/components/settings/calendar-section';
+import { EmailSection } from '@/components/settings/email-section';
 import { EventsSection } from '@/components/settings/events-section';
 import { OfflineSettingsBanner } from '@/components/settings/offline-settings-banner';
 import { RegionSection } from '@/components/settings/region-section';
@@ -14,8 +17,11 @@ export function SettingsScreen(): ReactElement {
       <OfflineSettingsBanner />
       <AppearanceSection />
       <AlertsSection />
+      <EmailSection />
       <EventsSection />
+      <CalendarSection />
       <RegionSection />
+      <AccountSection />
     </ScrollScreen>
   );
 }

@@ -9,11 +9,14 @@ import { createNotificationServices } from './notification-services';
 import { secureTokenStore } from './secure-token-store';
 import { createSentryErrorReporter } from './sentry-error-reporter';
 import type { Settings } from './settings';
+import { systemCalendar } from './system-calendar';
 import { systemClock } from './system-clock';
+import { systemFileSharing } from './system-file-sharing';
 import { systemGeolocation } from './system-geolocation';
 import { systemLinks } from './system-links';
 import { systemLocale } from './system-locale';
 import { systemStoreReview } from './system-store-review';
+import { UnavailableBillingGateway } from './unavailable-billing-gateway';
 
 export function createDeviceServices({ serverUrl, sentryDsn }: Settings): AppServices {
   const errorReporter = createSentryErrorReporter(sentryDsn);
@@ -21,11 +24,14 @@ export function createDeviceServices({ serverUrl, sentryDsn }: Settings): AppSer
     ...createNotificationServices(AsyncStorage, errorReporter),
     serverUrl,
     appVersion: Constants.expoConfig?.version ?? 'unknown',
+    billingGateway: new UnavailableBillingGateway(),
     browser: inAppBrowser,
     clock: systemClock,
     connectivity: networkConnectivity,
+    deviceCalendar: systemCalendar,
     deviceLocale: systemLocale,
     errorReporter,
+    fileSharing: systemFileSharing,
     geolocation: systemGeolocation,
     httpAdapter: getAdapter('xhr'),
     incomingLinks: systemLinks,
