@@ -52,14 +52,16 @@ export function useFriends(): UseQueryResult<Friend[]> {
 interface FriendState {
   friend: Friend | undefined;
   isFriendshipEnded: boolean;
+  /** Also refetches the friend's lists. */
   refetch: () => Promise<unknown>;
 }
 
 /** Starts from the cached list of friends. */
 export function useFriend(friendId: string): FriendState {
   const { client, queryClient } = useSession();
-  const { data, error, refetch } = useQuery({
-    queryKey: [FRIEND_QUERY_ROOT, friendId],
+  const queryKey = [FRIEND_QUERY_ROOT, friendId];
+  const { data, error } = useQuery({
+    queryKey,
     queryFn: async ({ signal }) =>
       (await getFriend({ client, signal, path: { id: friendId }, throwOnError: true })).data,
     staleTime: 0,
@@ -73,7 +75,7 @@ export function useFriend(friendId: string): FriendState {
 
   const cachedFriends = queryClient.getQueryData<Friend[]>([FRIENDS_QUERY_ROOT]);
   const friend = data ?? cachedFriends?.find(({ id }) => id === friendId);
-  return { friend, isFriendshipEnded, refetch };
+  return { friend, isFriendshipEnded, refetch: () => queryClient.invalidateQueries({ queryKey }) };
 }
 
 interface FriendSettingsControl {
@@ -111,7 +113,7 @@ export function useFriendList(
 ): UseInfiniteQueryResult<InfiniteData<FriendListPage>> {
   const client = useApiClient();
   return useInfiniteQuery({
-    queryKey: ['friend-list', friendId, { category }],
+    queryKey: [FRIEND_QUERY_ROOT, friendId, 'list', { category }],
     queryFn: async ({ signal, pageParam }) => {
       const path = { id: friendId };
       const query = { category, offset: pageParam, limit: FRIEND_LIST_PAGE_SIZE };

@@ -5,6 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { getErrorMessage } from '@/lib/api/error-messages';
 import {
   listBlockedUsers,
   reportUser,
@@ -14,6 +15,7 @@ import {
 } from '@/lib/api/generated';
 import { purgePerson } from '@/lib/friends/purge-person';
 import { invalidateServerData } from '@/lib/offline/queries';
+import { showErrorToast, showToast } from '@/lib/toast';
 
 import { useApiClient, useSession } from './use-session';
 
@@ -59,15 +61,17 @@ export function useBlockedUsers(): UseQueryResult<Person[]> {
   });
 }
 
-export function useUnblockUser(): UseMutationResult<unknown, Error, string> {
+export function useUnblockUser(): UseMutationResult<unknown, Error, Person> {
   const { client, queryClient } = useSession();
   return useMutation({
-    mutationFn: (id) => unblockUser({ client, path: { id }, throwOnError: true }),
-    onSuccess: (_response, userId) => {
+    mutationFn: ({ id }) => unblockUser({ client, path: { id }, throwOnError: true }),
+    onSuccess: (_response, person) => {
+      showToast(`Unblocked ${person.displayName}`);
       queryClient.setQueryData<Person[]>(BLOCKED_USERS_QUERY_KEY, (people) =>
-        people?.filter(({ id }) => id !== userId),
+        people?.filter(({ id }) => id !== person.id),
       );
       void invalidateServerData(queryClient);
     },
+    onError: (error) => showErrorToast(getErrorMessage(error)),
   });
 }

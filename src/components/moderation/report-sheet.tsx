@@ -11,7 +11,6 @@ import type { SheetOption } from '@/components/ui/option-sheet';
 import { ToggleRow } from '@/components/ui/settings-row';
 import { Sheet } from '@/components/ui/sheet';
 import { useReportUser } from '@/hooks/use-moderation';
-import { hasErrorCode } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { Person, ReportReason } from '@/lib/api/generated';
 import { showToast } from '@/lib/toast';
@@ -33,11 +32,9 @@ const formSchema = z.object({
     .max(MAX_DETAILS_LENGTH, `Use ${MAX_DETAILS_LENGTH} characters or fewer.`),
 });
 
-function getReportErrorMessage(error: Error): string {
-  return hasErrorCode(error, 'rate_limited')
-    ? 'You have reached today’s limit for reports. Try again tomorrow.'
-    : getErrorMessage(error);
-}
+const ERROR_MESSAGES = {
+  rate_limited: 'You have reached today’s limit for reports. Try again tomorrow.',
+};
 
 interface ReportSheetProps {
   person: Person;
@@ -83,7 +80,7 @@ export function ReportSheet({ person, isOpen, onClose }: ReportSheetProps): Reac
         ))}
       </YStack>
       <FormTextField control={control} name="details" label="What happened? (optional)" multiline />
-      <ErrorText message={error && getReportErrorMessage(error)} />
+      <ErrorText message={error && getErrorMessage(error, ERROR_MESSAGES)} />
       <Button label="Send report" isDisabled={!reason} isLoading={isPending} onPress={submitForm} />
     </Sheet>
   );

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { XStack } from 'tamagui';
+
+import { Icon } from '@/components/icons/icon';
+import { Avatar } from '@/components/ui/avatar';
+import { Cover } from '@/components/ui/cover';
+import { MetaLine } from '@/components/ui/meta-line';
+import { RowCard } from '@/components/ui/row-card';
+import type { Friend } from '@/lib/api/generated';
+import { formatSharedCategories } from '@/lib/format/friends';
+
+const AVATAR_SIZE = 45;
+const PREVIEW_COVER_WIDTH = 30;
+// In a narrower window, three covers would leave the name too little room.
+const THREE_COVER_MIN_WIDTH = 360;
+
+interface FriendRowProps {
+  friend: Friend;
+}
+
+export const FriendRow = memo(function FriendRow({ friend }: FriendRowProps): ReactElement {
+  const navigation = useNavigation();
+  const coverCount = useWindowDimensions().width >= THREE_COVER_MIN_WIDTH ? 3 : 2;
+
+  return (
+    <RowCard
+      title={friend.displayName}
+      leading={<Avatar name={friend.displayName} size={AVATAR_SIZE} />}
+      accessory={
+        <XStack alignItems="center" gap={10}>
+          <XStack alignItems="center" gap="xs">
+            {friend.previewItems.slice(0, coverCount).map(({ id, coverUrl, category }) => (
+              <Cover key={id} url={coverUrl} category={category} width={PREVIEW_COVER_WIDTH} />
+            ))}
+          </XStack>
+          <Icon name="chevronRight" size={14} color="textMuted" />
+        </XStack>
+      }
+      onPress={() => navigation.navigate('FriendList', { friendId: friend.id })}
+    >
+      <MetaLine text={`Shares ${formatSharedCategories(friend.incomingSettings.categories)}`} />
+    </RowCard>
+  );
+});

@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { VisibilityFields } from '@/components/friends/visibility-fields';
+import { Button } from '@/components/ui/button';
+import { ErrorText } from '@/components/ui/error-text';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { Sheet, type SheetProps } from '@/components/ui/sheet';
+import { useInviteDraft } from '@/hooks/use-invite-draft';
+import { emailSchema } from '@/lib/forms/account-schemas';
+import { showToast } from '@/lib/toast';
+
+const formSchema = z.object({ email: emailSchema });
+
+export function EmailInviteSheet({
+  isOpen,
+  onClose,
+}: Pick<SheetProps, 'isOpen' | 'onClose'>): ReactElement {
+  const draft = useInviteDraft();
+  const { control, handleSubmit, reset } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { email: '' },
+  });
+
+  const submitForm = handleSubmit(({ email }) =>
+    draft.createInvite(() => {
+      onClose();
+      reset();
+      showToast(`Invite sent to ${email}`);
+    }, email),
+  );
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title="Invite by email"
+      description="Choose what your friend will see. You can change it later."
+    >
+      <VisibilityFields value={draft.visibility} onChange={draft.updateVisibility} />
+      <FormTextField
+        control={control}
+        name="email"
+        label="Your friend’s email"
+        placeholder="name@example.com"
+        icon="email"
+        inputMode="email"
+        autoComplete="off"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="send"
+        onSubmitEditing={() => submitForm()}
+      />
+      <ErrorText message={draft.errorMessage} />
+      <Button label="Send invite" isLoading={draft.isPending} onPress={submitForm} />
+    </Sheet>
+  );
+}

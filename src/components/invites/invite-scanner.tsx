@@ -1,0 +1,61 @@
+import { useRef, type ReactElement } from 'react';
+import { View, YStack } from 'tamagui';
+
+import { Icon } from '@/components/icons/icon';
+import { Text } from '@/components/ui/text';
+import { useServices } from '@/hooks/use-runtime';
+import { parseAppLink } from '@/lib/runtime/app-link';
+import { showErrorToast } from '@/lib/toast';
+
+interface InviteScannerProps {
+  /** The camera runs only while this is true. */
+  isActive: boolean;
+  /** Called at most once. */
+  onInvite: (token: string) => void;
+  onError: () => void;
+}
+
+export function InviteScanner({ isActive, onInvite, onError }: InviteScannerProps): ReactElement {
+  const { camera, serverUrl } = useServices();
+  const hasInviteRef = useRef(false);
+  const rejectedTextsRef = useRef(new Set<string>());
+
+  function handleScan(text: string): void {
+    if (hasInviteRef.current || rejectedTextsRef.current.has(text)) return;
+
+    const link = parseAppLink(text, serverUrl);
+    if (link?.kind === 'invite') {
+      hasInviteRef.current = true;
+      onInvite(link.token);
+    } else {
+      rejectedTextsRef.current.add(text);
+      showErrorToast('That code isn’t a Morrow invite.');
+    }
+  }
+
+  return (
+    <YStack gap="xl" paddingBottom="xl">
+      <View
+        position="relative"
+        width="100%"
+        aspectRatio={1}
+        alignItems="center"
+        justifyContent="center"
+        overflow="hidden"
+        borderRadius="xl"
+        backgroundColor="surface"
+      >
+        <Icon name="scan" size={72} color="control" />
+        {isActive && <camera.QrScanner onScan={handleScan} onError={onError} />}
+      </View>
+      <YStack gap={6}>
+        <Text variant="section" textAlign="center">
+          {isActive ? 'Point at your friend’s code' : 'Starting the camera'}
+        </Text>
+        <Text color="textMuted" textAlign="center">
+          They’ll find it in Friends, under Show QR.
+        </Text>
+      </YStack>
+    </YStack>
+  );
+}

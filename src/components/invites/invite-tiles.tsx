@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { ActionTile, ActionTileRow } from '@/components/ui/action-tile';
+
+import { EmailInviteSheet } from './email-invite-sheet';
+import { LinkInviteSheet } from './link-invite-sheet';
+import { QrInviteSheet } from './qr-invite-sheet';
+
+export function InviteTiles(): ReactElement {
+  const navigation = useNavigation();
+  const [openSheet, setOpenSheet] = useState<'email' | 'link' | 'qr' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  return (
+    <>
+      <ActionTileRow>
+        <ActionTile
+          icon="email"
+          iconColor="accent"
+          label="Email"
+          onPress={() => setOpenSheet('email')}
+        />
+        <ActionTile
+          icon="link"
+          iconColor="accent"
+          label="Copy link"
+          onPress={() => setOpenSheet('link')}
+        />
+        <ActionTile
+          icon="qrCode"
+          iconColor="accent"
+          label="Show QR"
+          onPress={() => setOpenSheet('qr')}
+        />
+        <ActionTile
+          icon="scan"
+          iconColor="accent"
+          label="Scan QR"
+          onPress={() => navigation.navigate('ScanInvite')}
+        />
+      </ActionTileRow>
+      <EmailInviteSheet isOpen={openSheet === 'email'} onClose={closeSheet} />
+      <LinkInviteSheet isOpen={openSheet === 'link'} onClose={closeSheet} />
+      <QrInviteSheet isOpen={openSheet === 'qr'} onClose={closeSheet} />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import { VisibilityFields } from '@/components/friends/visibility-fields';
+import { Button } from '@/components/ui/button';
+import { ErrorText } from '@/components/ui/error-text';
+import { Sheet, type SheetProps } from '@/components/ui/sheet';
+import { useInviteDraft } from '@/hooks/use-invite-draft';
+import { useLinkSharing } from '@/hooks/use-link-sharing';
+
+type Destination = 'clipboard' | 'shareSheet';
+
+export function LinkInviteSheet({
+  isOpen,
+  onClose,
+}: Pick<SheetProps, 'isOpen' | 'onClose'>): ReactElement {
+  const draft = useInviteDraft();
+  const { copyLink, shareLink } = useLinkSharing();
+  const [lastDestination, setLastDestination] = useState<Destination>();
+
+  function createLink(destination: Destination): void {
+    setLastDestination(destination);
+    draft.createInvite(({ url }) => {
+      onClose();
+      if (destination === 'clipboard') copyLink(url);
+      else shareLink(url, 'Be my friend on Morrow:');
+    });
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title="Invite by link"
+      description="Choose what your friend will see. Each link works for one person."
+    >
+      <VisibilityFields value={draft.visibility} onChange={draft.updateVisibility} />
+      <ErrorText message={draft.errorMessage} />
+      <YStack gap="sm">
+        <Button
+          label="Copy invite link"
+          icon="copy"
+          isLoading={draft.isPending && lastDestination === 'clipboard'}
+          onPress={() => createLink('clipboard')}
+        />
+        <Button
+          label="Share invite link"
+          icon="share"
+          variant="secondary"
+          isLoading={draft.isPending && lastDestination === 'shareSheet'}
+          onPress={() => createLink('shareSheet')}
+        />
+      </YStack>
+    </Sheet>
+  );
+}

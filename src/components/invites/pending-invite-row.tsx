@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { IconCircle } from '@/components/ui/icon-circle';
+import { MetaLine } from '@/components/ui/meta-line';
+import { RowCard } from '@/components/ui/row-card';
+import { useToday } from '@/hooks/use-clock';
+import type { PendingInvite } from '@/lib/api/generated';
+import { formatInviteExpiry } from '@/lib/format/friends';
+
+interface PendingInviteRowProps {
+  invite: PendingInvite;
+  onCancel: () => void;
+}
+
+export function PendingInviteRow({ invite, onCancel }: PendingInviteRowProps): ReactElement {
+  const today = useToday();
+  const { email, expiresAt } = invite;
+
+  return (
+    <RowCard
+      title={email ?? 'Invite link'}
+      leading={<IconCircle icon={email ? 'email' : 'link'} size={45} />}
+      control={
+        <Button
+          label="Cancel"
+          variant="secondary"
+          size="small"
+          accessibilityLabel={email ? `Cancel invite to ${email}` : 'Cancel invite link'}
+          onPress={onCancel}
+        />
+      }
+    >
+      <MetaLine text={formatInviteExpiry(expiresAt, today)} />
+    </RowCard>
+  );
+}

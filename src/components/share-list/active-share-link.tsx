@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { Button } from '@/components/ui/button';
+import { IconCircle } from '@/components/ui/icon-circle';
+import { Panel } from '@/components/ui/panel';
+import { Text } from '@/components/ui/text';
+import { useLinkSharing } from '@/hooks/use-link-sharing';
+import { useOpenUrl } from '@/hooks/use-open-url';
+import { useUpdateShareLink } from '@/hooks/use-share-link';
+import type { Category, ShareLink } from '@/lib/api/generated';
+import { showErrorToast } from '@/lib/toast';
+
+import { SharedCategoriesPanel } from './shared-categories-panel';
+
+interface ActiveShareLinkProps {
+  shareLink: ShareLink;
+  onRevoke: () => void;
+}
+
+export function ActiveShareLink({ shareLink, onRevoke }: ActiveShareLinkProps): ReactElement {
+  const { copyLink, shareLink: sendLink } = useLinkSharing();
+  const openUrl = useOpenUrl();
+  const update = useUpdateShareLink();
+  const { url } = shareLink;
+
+  function setCategories(categories: Category[]): void {
+    if (categories.length > 0) update.mutate(categories);
+    else showErrorToast('Keep one category, or stop sharing.');
+  }
+
+  return (
+    <>
+      <Panel gap="lg">
+        <XStack alignItems="center" gap="md">
+          <IconCircle icon="link" color="accent" size={44} />
+          <YStack flex={1} gap={2}>
+            <Text variant="rowTitle">Your list is shared</Text>
+            <Text variant="meta">Anyone with the link can read it.</Text>
+          </YStack>
+        </XStack>
+        <YStack gap="sm">
+          <Button
+            label="Send link"
+            icon="share"
+            onPress={() => sendLink(url, 'Here’s what I’m waiting for:')}
+          />
+          <XStack gap="sm">
+            <Button
+              label="Copy"
+              icon="copy"
+              variant="secondary"
+              flex={1}
+              accessibilityLabel="Copy link"
+              onPress={() => copyLink(url)}
+            />
+            <Button
+              label="View"
+              icon="eye"
+              variant="secondary"
+              flex={1}
+              accessibilityLabel="View shared list"
+              onPress={() => openUrl(url)}
+            />
+          </XStack>
+        </YStack>
+      </Panel>
+      <SharedCategoriesPanel
+        value={update.isPending ? update.variables : shareLink.categories}
+        onChange={setCategories}
+        error={update.error}
+      />
+      <Button label="Stop sharing" icon="unlink" variant="danger" onPress={onRevoke} />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { useState, type ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import { Button } from '@/components/ui/button';
+import { FannedCovers } from '@/components/ui/fanned-covers';
+import { Text } from '@/components/ui/text';
+import { useCreateShareLink } from '@/hooks/use-share-link';
+import type { Category } from '@/lib/api/generated';
+
+import { SharedCategoriesPanel } from './shared-categories-panel';
+
+export function NewShareLink(): ReactElement {
+  const [categories, setCategories] = useState<Category[]>([]);
+  const { mutate, isPending, error } = useCreateShareLink();
+
+  return (
+    <>
+      <YStack gap="lg" paddingHorizontal="lg" paddingTop="lg">
+        <FannedCovers />
+        <Text color="textMuted" textAlign="center">
+          Send a private link to what you are waiting for. It opens in any browser, and nobody can
+          change your list.
+        </Text>
+      </YStack>
+      <SharedCategoriesPanel value={categories} onChange={setCategories} error={error} />
+      <Button
+        label="Create link"
+        icon="link"
+        isDisabled={categories.length === 0}
+        isLoading={isPending}
+        onPress={() => mutate(categories)}
+      />
+    </>
+  );
+}
