@@ -9,8 +9,10 @@ import { inAppBrowser } from '@/services/device/in-app-browser';
 import { secureTokenStore } from '@/services/device/secure-token-store';
 import { systemCalendar } from '@/services/device/system-calendar';
 import { systemFileSharing } from '@/services/device/system-file-sharing';
+import { systemCamera } from '@/services/device/system-camera';
 import { systemGeolocation } from '@/services/device/system-geolocation';
 import { systemLocale } from '@/services/device/system-locale';
+import { systemTextSharing } from '@/services/device/system-text-sharing';
 
 import { browserFileSharing } from './browser-file-sharing';
 import { loadDeviceNotifications } from './device-notifications';
@@ -36,12 +38,14 @@ export function createDevServices(fakes: FakeServices): AppServices {
     appVersion: `${Constants.expoConfig?.version}-dev`,
     browser: inAppBrowser,
     deviceCalendar: isBrowser || isRunningInExpoGo() ? fakes.deviceCalendar : systemCalendar,
+    camera: isBrowser ? fakes.camera : systemCamera,
     deviceLocale: systemLocale,
     errorReporter,
     fileSharing: isBrowser ? browserFileSharing : systemFileSharing,
     geolocation: isBrowser ? fakes.geolocation : systemGeolocation,
     httpAdapter: fakes.connectivity.wrapAdapter(getAdapter('xhr')),
     storage: AsyncStorage,
+    textSharing: systemTextSharing,
     tokenStore: isBrowser ? fakes.tokenStore : secureTokenStore,
   };
 }

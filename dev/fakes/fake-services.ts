@@ -7,15 +7,18 @@ import { FakeBackgroundTask } from './fake-background-task';
 import { FakeBillingGateway } from './fake-billing-gateway';
 import { FakeCalendar } from './fake-calendar';
 import { FakeFileSharing } from './fake-file-sharing';
+import { FakeCamera } from './fake-camera';
 import { FakeGeolocation } from './fake-geolocation';
 import { FakeIncomingLinks } from './fake-incoming-links';
 import { FakeNetwork } from './fake-network';
 import { FakePushGateway } from './fake-push-gateway';
 import { FakeStoreReview } from './fake-store-review';
+import { FakeTextSharing } from './fake-text-sharing';
 
 /** The stand-ins that the dev entry and the tests share, under their names in AppServices. */
 export class FakeServices {
   readonly backgroundTask = new FakeBackgroundTask();
+  readonly camera = new FakeCamera();
   readonly clock = new AdjustableClock();
   readonly billingGateway = new FakeBillingGateway(this.clock, AsyncStorage);
   readonly connectivity = new FakeNetwork();
@@ -25,6 +28,7 @@ export class FakeServices {
   readonly incomingLinks = new FakeIncomingLinks();
   readonly pushGateway = new FakePushGateway(this.clock, AsyncStorage);
   readonly storeReview = new FakeStoreReview();
+  readonly textSharing = new FakeTextSharing();
   /** Unencrypted, for where there is no keychain. */
   readonly tokenStore = createTokenStore(AsyncStorage);
 }

@@ -11,6 +11,7 @@ import { RuntimeContext } from '@/hooks/use-runtime';
 import { useSessionTheme } from '@/hooks/use-session-theme';
 
 import { AccountsSection } from './accounts-section';
+import { CameraSection } from './camera-section';
 import { ClockSection } from './clock-section';
 import type { DevSectionProps } from './dev-section';
 import { LocationSection } from './location-section';
@@ -51,6 +52,7 @@ export function DevMenuScreen({ controls }: DevSectionProps): ReactElement {
               <ClockSection controls={controls} />
               <NetworkSection controls={controls} />
               <LocationSection controls={controls} />
+              <CameraSection controls={controls} />
               <PushSection controls={controls} />
               <PlusSection controls={controls} />
             </ScrollScreen>

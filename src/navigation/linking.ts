@@ -16,6 +16,8 @@ import type { RootStackParamList } from './types';
 const SCREEN_PATHS: PathConfigMap<RootStackParamList> = {
   Tabs: { screens: { Brief: 'brief', Suggestions: 'for-you', CatalogChanges: 'news' } },
   Creator: 'creators/:creatorId',
+  Feed: 'feed',
+  Friends: 'friends',
   Item: 'titles/:itemId',
   Settings: 'settings',
   WeeklyBrief: 'weekly-brief',

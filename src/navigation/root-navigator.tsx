@@ -6,10 +6,16 @@ import { AccountScreen } from '@/screens/account/account-screen';
 import { CreatorScreen } from '@/screens/creator/creator-screen';
 import { CityPickerScreen } from '@/screens/event-locations/city-picker-screen';
 import { EventLocationsScreen } from '@/screens/event-locations/event-locations-screen';
+import { FeedScreen } from '@/screens/feed/feed-screen';
+import { BlockedUsersScreen } from '@/screens/friends/blocked-users-screen';
+import { FriendListScreen } from '@/screens/friends/friend-list-screen';
+import { FriendsScreen } from '@/screens/friends/friends-screen';
+import { ScanInviteScreen } from '@/screens/friends/scan-invite-screen';
 import { MyListScreen } from '@/screens/my-list/my-list-screen';
 import { PaywallScreen } from '@/screens/paywall/paywall-screen';
 import { RegionScreen } from '@/screens/settings/region-screen';
 import { SettingsScreen } from '@/screens/settings/settings-screen';
+import { ShareListScreen } from '@/screens/share-list/share-list-screen';
 import { TitleScreen } from '@/screens/title/title-screen';
 import { WeeklyBriefScreen } from '@/screens/weekly-brief/weekly-brief-screen';
 
@@ -24,9 +30,13 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
       <Stack.Screen name="CityPicker" component={CityPickerScreen} />
       <Stack.Screen name="Creator" component={CreatorScreen} />
       <Stack.Screen name="EventLocations" component={EventLocationsScreen} />
+      <Stack.Screen name="Feed" component={FeedScreen} />
+      <Stack.Screen name="FriendList" component={FriendListScreen} />
+      <Stack.Screen name="Friends" component={FriendsScreen} />
       <Stack.Screen name="Item" component={TitleScreen} />
       <Stack.Screen name="MyList" component={MyListScreen} />
       <Stack.Screen
@@ -35,8 +45,10 @@ export function RootNavigator(): ReactElement {
         options={{ animation: 'slide_from_bottom' }}
       />
       <Stack.Screen name="Region" component={RegionScreen} />
+      <Stack.Screen name="ScanInvite" component={ScanInviteScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="WeeklyBrief" component={WeeklyBriefScreen} />
+      <Stack.Screen name="ShareList" component={ShareListScreen} />
     </Stack.Navigator>
   );
 }

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { IncomingInviteSheet } from '@/components/invites/incoming-invite-sheet';
 import { OfflineEffects } from '@/components/offline/offline-effects';
 import { SwitchAccountSheet } from '@/components/sign-in/switch-account-sheet';
 import { useCurrentUser } from '@/hooks/use-current-user';
@@ -27,6 +28,7 @@ export function SignedInApp(): ReactElement {
     >
       <BottomSheetModalProvider>
         {displayName === null ? <DisplayNameScreen /> : <RootNavigator />}
+        {displayName !== null && <IncomingInviteSheet />}
         <SwitchAccountSheet />
         <OfflineEffects />
       </BottomSheetModalProvider>

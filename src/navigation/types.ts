@@ -13,17 +13,23 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   About: undefined;
   Account: undefined;
+  BlockedUsers: undefined;
   /** Moves the event location `locationId`, or adds one. */
   CityPicker: { locationId: string } | undefined;
   Creator: { creatorId: string };
   EventLocations: undefined;
+  Feed: undefined;
+  FriendList: { friendId: string };
+  Friends: undefined;
   Item: { itemId: string };
   MyList: undefined;
   /** `refusedMutations` were refused at the follow limit; a purchase sends them again. */
   Paywall: { refusedMutations: Mutation[] } | undefined;
   Region: undefined;
+  ScanInvite: undefined;
   Settings: undefined;
   WeeklyBrief: undefined;
+  ShareList: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -3,6 +3,7 @@ import type { AxiosAdapter } from 'axios';
 import type { BackgroundTask } from './background-task';
 import type { BillingGateway } from './billing-gateway';
 import type { Browser } from './browser';
+import type { Camera } from './camera';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { DeviceCalendar } from './device-calendar';
@@ -14,6 +15,7 @@ import type { IncomingLinks } from './incoming-links';
 import type { KeyValueStorage } from './key-value-storage';
 import type { PushGateway } from './push-gateway';
 import type { StoreReview } from './store-review';
+import type { TextSharing } from './text-sharing';
 import type { TokenStore } from './token-store';
 
 /** Everything that the app needs from outside itself. Each entry point hands in its own. */
@@ -24,6 +26,7 @@ export interface AppServices {
   backgroundTask: BackgroundTask;
   billingGateway: BillingGateway;
   browser: Browser;
+  camera: Camera;
   clock: Clock;
   connectivity: Connectivity;
   deviceCalendar: DeviceCalendar;
@@ -36,5 +39,6 @@ export interface AppServices {
   pushGateway: PushGateway;
   storage: KeyValueStorage;
   storeReview: StoreReview;
+  textSharing: TextSharing;
   tokenStore: TokenStore;
 }

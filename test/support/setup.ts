@@ -23,7 +23,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottom-sheet-mock'));
 jest.mock('expo-crypto', () => {
   const { randomBytes, randomUUID } = jest.requireActual('node:crypto');
-  return { randomUUID, getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)) };
+  return {
+    randomUUID,
+    getRandomBytesAsync: async (byteCount) => new Uint8Array(randomBytes(byteCount)),
+  };
 });
 jest.mock('expo-localization', () => {
   const getLocales = jest.fn(() => [{ regionCode: 'GB', languageCode: 'en' }]);

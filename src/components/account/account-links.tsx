@@ -11,6 +11,9 @@ export function AccountLinks(): ReactElement {
   return (
     <RowGroup>
       <WeeklyBriefRow />
+      <SettingsRow icon="users" label="Friends" onPress={() => navigate('Friends')} />
+      <SettingsRow icon="feed" label="Feed" onPress={() => navigate('Feed')} />
+      <SettingsRow icon="share" label="Share My List" onPress={() => navigate('ShareList')} />
       <SettingsRow icon="settings" label="Settings" onPress={() => navigate('Settings')} />
       <SettingsRow icon="info" label="About" onPress={() => navigate('About')} />
     </RowGroup>

@@ -9,7 +9,7 @@ import { useDateContext } from '@/hooks/use-date-context';
 import { formatDate } from '@/lib/format/dates';
 
 // The window width, at font scale 1, below which a labeled button would truncate the date.
-const LABELED_BUTTON_MIN_WIDTH = 360;
+const LABELED_BUTTON_MIN_WIDTH = 384;
 
 export function BriefHeader(): ReactElement {
   const navigation = useNavigation();

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
+import { FriendsButton } from '@/components/friends/friends-button';
 import { AvatarButton } from '@/components/ui/avatar';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useCurrentUser } from '@/hooks/use-current-user';
@@ -19,6 +20,7 @@ export function TabHeader({ title, overline, children }: TabHeaderProps): ReactE
   return (
     <ScreenHeader title={title} overline={overline} hasBackButton={false}>
       {children}
+      <FriendsButton />
       <AvatarButton
         name={displayName ?? email}
         accessibilityLabel="Account"

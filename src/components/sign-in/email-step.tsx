@@ -10,6 +10,10 @@ const HEADINGS = {
     title: 'Know the day\nit comes out.',
     message: 'Books, TV, movies, music, games and live events in one list.',
   },
+  invite: {
+    title: 'You’re invited',
+    message: 'Sign in to accept your friend’s invite. They see only what you choose to share.',
+  },
   invalidLink: {
     title: 'Link no longer valid',
     message: 'It has expired or was already used. Enter your email to get a new one.',

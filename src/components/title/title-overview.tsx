@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, YStack } from 'tamagui';
 
+import { ItemFriendsSummary } from '@/components/friends/item-friends-summary';
 import { SyncBanner } from '@/components/offline/sync-banner';
 import type { ItemDetails } from '@/lib/api/generated';
 
@@ -30,6 +31,7 @@ export function TitleOverview({ item, error }: TitleOverviewProps): ReactElement
       <TitleButtons item={item} />
       <CaughtUpPrompt item={item} />
       <TitleActionTiles item={item} />
+      <ItemFriendsSummary itemId={item.id} />
       <FinishedToggle item={item} />
       {item.synopsis ? <Synopsis text={item.synopsis} /> : null}
     </YStack>

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
 import { Button } from './button';
+import { ErrorText } from './error-text';
 import { Sheet, type SheetProps } from './sheet';
-import { Text } from './text';
 
 interface ConfirmSheetProps extends Omit<SheetProps, 'children'> {
   /** States the consequence of confirming. */
@@ -26,11 +26,7 @@ export function ConfirmSheet({
 }: ConfirmSheetProps): ReactElement {
   return (
     <Sheet {...sheetProps}>
-      {error ? (
-        <Text color="danger" role="alert" aria-live="polite">
-          {error}
-        </Text>
-      ) : null}
+      <ErrorText message={error} />
       <YStack gap="sm">
         <Button
           label={confirmLabel}

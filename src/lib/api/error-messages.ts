@@ -2,7 +2,9 @@ import { ApiError, type ApiErrorCode } from './api-error';
 
 const GENERAL_MESSAGE = 'Something went wrong. Try again in a moment.';
 
-const ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
+type ErrorMessages = Partial<Record<ApiErrorCode, string>>;
+
+const ERROR_MESSAGES: ErrorMessages = {
   network_error: 'Can’t reach Morrow. Check your connection.',
   timeout: 'Morrow took too long to answer. Check your connection.',
   unauthenticated: 'You were signed out. Sign in again to continue.',
@@ -25,9 +27,16 @@ const ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   link_unsupported: 'Morrow can’t read this link. Type the title instead.',
   search_unavailable: 'Search unavailable',
   event_location_limit_reached: 'You have used all your places. Remove one to add another.',
+
+  invite_invalid: 'Invite no longer valid',
+  self_invite: 'You can’t invite yourself.',
+  already_friends: 'You are already friends.',
+  friend_limit_reached: 'One of you has reached the limit of 500 friends.',
+  share_link_exists: 'Your list already has a link.',
 };
 
-/** Returns the sentence that a user sees for `error`. */
-export function getErrorMessage(error: unknown): string {
-  return (error instanceof ApiError && ERROR_MESSAGES[error.code]) || GENERAL_MESSAGE;
+/** Returns the sentence that a user sees for `error`. `overrides` are specific to the caller. */
+export function getErrorMessage(error: unknown, overrides: ErrorMessages = {}): string {
+  if (!(error instanceof ApiError)) return GENERAL_MESSAGE;
+  return overrides[error.code] ?? ERROR_MESSAGES[error.code] ?? GENERAL_MESSAGE;
 }

@@ -5,6 +5,7 @@ const SERVER_URL = 'https://morrow.example.com';
 it.each([
   ['morrow://sign-in?token=a-b_c', { kind: 'signIn', token: 'a-b_c' }],
   [`${SERVER_URL}/sign-in/?utm_source=mail&token=abc#top`, { kind: 'signIn', token: 'abc' }],
+  [`${SERVER_URL}/invite?token=abc`, { kind: 'invite', token: 'abc' }],
   ['morrow://titles/1', { kind: 'screen', path: 'titles/1' }],
   ['morrow:///titles/1', { kind: 'screen', path: 'titles/1' }],
   [`${SERVER_URL}/titles/1`, { kind: 'screen', path: 'titles/1' }],

@@ -1,8 +1,9 @@
 export const APP_URL_PREFIX = 'morrow://';
 
-const SIGN_IN_PATH_PATTERN = /^sign-in\/?(?:\?(.*))?$/;
+const TOKEN_PATH_PATTERN = /^(sign-in|invite)\/?(?:\?(.*))?$/;
 
-export type AppLink = { kind: 'signIn'; token: string } | { kind: 'screen'; path: string };
+export type AppLink =
+  { kind: 'signIn' | 'invite'; token: string } | { kind: 'screen'; path: string };
 
 /** Returns null unless `url` has a path under the app's scheme or under `serverUrl`. */
 export function parseAppLink(url: string, serverUrl: string): AppLink | null {
@@ -10,8 +11,9 @@ export function parseAppLink(url: string, serverUrl: string): AppLink | null {
   const path = prefix && url.slice(prefix.length).replace(/^\/+|#.*$/g, '');
   if (!path) return null;
 
-  const signInMatch = SIGN_IN_PATH_PATTERN.exec(path);
-  if (!signInMatch) return { kind: 'screen', path };
-  const token = new URLSearchParams(signInMatch[1]).get('token');
-  return token ? { kind: 'signIn', token } : null;
+  const tokenMatch = TOKEN_PATH_PATTERN.exec(path);
+  if (!tokenMatch) return { kind: 'screen', path };
+  const [, pathname, query] = tokenMatch;
+  const token = new URLSearchParams(query).get('token');
+  return token ? { kind: pathname === 'invite' ? 'invite' : 'signIn', token } : null;
 }

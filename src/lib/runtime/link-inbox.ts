@@ -13,12 +13,22 @@ export interface SignInLink {
   error?: unknown;
 }
 
+export interface InviteLink {
+  token: string;
+  /** True if it was opened while signed out, where signing in is the confirmation. */
+  isConfirmed: boolean;
+  /** Epoch milliseconds. Distinguishes two openings of one link. */
+  receivedAt: number;
+}
+
 interface LinkState {
   signInLink: SignInLink | null;
   /** The last token redeemed. Android redelivers its link when it restores the app's task. */
   redeemedToken: string | null;
   /** A link that waits for the signed-in navigator, such as `titles/<id>`. */
   pendingPath: string | null;
+  /** Kept until it is redeemed or dismissed. */
+  inviteLink: InviteLink | null;
 }
 
 export interface LinkInbox {
@@ -27,30 +37,46 @@ export interface LinkInbox {
   openPath(path: string): Promise<void>;
   redeemSignInLink(token: string): Promise<void>;
   dismissSignInLink(): void;
+  openInvite(token: string): Promise<void>;
+  dismissInvite(): void;
   dispose(): void;
 }
 
 /**
- * Holds incoming links until a screen can take them. `pendingPath` is persisted, because the
- * system may end the process while the user fetches the sign-in email.
+ * Holds incoming links until a screen can take them. `pendingPath` and `inviteLink` are persisted,
+ * because the system may end the process while the user fetches the sign-in email.
  */
 export function createLinkInbox(
-  { incomingLinks, serverUrl, storage }: AppServices,
+  { clock, incomingLinks, serverUrl, storage }: AppServices,
   sessionManager: SessionManager,
 ): LinkInbox {
   const store = createStore<LinkState>()(
-    persist((): LinkState => ({ signInLink: null, redeemedToken: null, pendingPath: null }), {
-      name: 'links',
-      storage: createJSONStorage(() => storage),
-      partialize: ({ redeemedToken, pendingPath }) => ({ redeemedToken, pendingPath }),
-      skipHydration: true,
-    }),
+    persist(
+      (): LinkState => ({
+        signInLink: null,
+        redeemedToken: null,
+        pendingPath: null,
+        inviteLink: null,
+      }),
+      {
+        name: 'links',
+        storage: createJSONStorage(() => storage),
+        partialize: ({ signInLink: _signInLink, ...persistedState }) => persistedState,
+        skipHydration: true,
+      },
+    ),
   );
   const hydration = store.persist.rehydrate();
 
   async function openPath(path: string): Promise<void> {
     await hydration;
     store.setState({ pendingPath: path });
+  }
+
+  async function openInvite(token: string): Promise<void> {
+    await hydration;
+    const isConfirmed = (await sessionManager.getSession()) === null;
+    store.setState({ inviteLink: { token, isConfirmed, receivedAt: clock.getNow() } });
   }
 
   async function redeemSignInLink(token: string): Promise<void> {
@@ -77,6 +103,7 @@ export function createLinkInbox(
   function receiveUrl(url: string): void {
     const link = parseAppLink(url, serverUrl);
     if (link?.kind === 'signIn') void receiveSignInToken(link.token);
+    if (link?.kind === 'invite') void openInvite(link.token);
     if (link?.kind === 'screen') void openPath(link.path);
   }
 
@@ -85,6 +112,8 @@ export function createLinkInbox(
     openPath,
     redeemSignInLink,
     dismissSignInLink: () => store.setState({ signInLink: null }),
+    openInvite,
+    dismissInvite: () => store.setState({ inviteLink: null }),
     dispose: incomingLinks.subscribe(receiveUrl),
   };
 }

@@ -8,12 +8,12 @@ import { SyncBanner } from '@/components/offline/sync-banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PillTabs, type PillOption } from '@/components/ui/pill-tabs';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
+import { groupByRecency } from '@/components/ui/recency-sections';
 import { Screen } from '@/components/ui/screen';
-import { SectionList, type ListSection } from '@/components/ui/section-list';
+import { SectionList } from '@/components/ui/section-list';
 import { useCatalogChanges } from '@/hooks/use-catalog-changes';
 import { useToday } from '@/hooks/use-clock';
-import type { CatalogChange, CatalogChangeFilter } from '@/lib/api/generated';
-import { formatRecency } from '@/lib/format/catalog-changes';
+import type { CatalogChangeFilter } from '@/lib/api/generated';
 
 type Filter = CatalogChangeFilter | 'all';
 
@@ -38,15 +38,6 @@ const EMPTY_TEXTS: Record<Filter, { title: string; message: string }> = {
   trailers: { title: 'No new trailers', message: 'Trailers for what you follow show here.' },
   tickets: { title: 'No ticket news', message: 'Live dates show here when their sale opens.' },
 };
-
-function groupByRecency(changes: CatalogChange[], today: string): ListSection<CatalogChange>[] {
-  const changesByTitle = new Map<string, CatalogChange[]>();
-  for (const change of changes) {
-    const title = formatRecency(change.createdAt, today);
-    changesByTitle.set(title, [...(changesByTitle.get(title) ?? []), change]);
-  }
-  return Array.from(changesByTitle, ([title, items]) => ({ key: title, title, items }));
-}
 
 export function CatalogChangesScreen(): ReactElement {
   const navigation = useNavigation();

@@ -1,24 +1,26 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
+import { CategoryTabs } from '@/components/items/category-tabs';
 import { FilterField } from '@/components/my-list/filter-field';
 import { createListSections } from '@/components/my-list/list-groups';
 import { MyListPlaceholder } from '@/components/my-list/my-list-placeholder';
 import { MyListRow } from '@/components/my-list/my-list-row';
 import { PendingFilterNotice } from '@/components/my-list/pending-filter-notice';
 import { SyncBanner } from '@/components/offline/sync-banner';
-import { PillTabs } from '@/components/ui/pill-tabs';
+import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionList } from '@/components/ui/section-list';
 import { useCategoryCounts, useMyList } from '@/hooks/use-my-list';
 import type { Category } from '@/lib/api/generated';
-import { CATEGORIES, CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
+import { CATEGORIES } from '@/lib/format/categories';
 import { getEntryTarget } from '@/lib/offline/list-overlay';
+import type { RootScreenProps } from '@/navigation/types';
 
 const FILTER_MIN_ROW_COUNT = 12;
 
-export function MyListScreen(): ReactElement {
+export function MyListScreen({ navigation }: RootScreenProps<'MyList'>): ReactElement {
   const counts = useCategoryCounts();
   const [category, setCategory] = useState<Category>(
     () => CATEGORIES.find((value) => counts?.[value]) ?? 'tv',
@@ -30,22 +32,20 @@ export function MyListScreen(): ReactElement {
   const sections = useMemo(() => createListSections(entries ?? [], category), [entries, category]);
 
   const hasFilterField = filterText !== '' || (counts?.[category] ?? 0) >= FILTER_MIN_ROW_COUNT;
-  const tabs = CATEGORIES.map((value) => ({
-    value,
-    label: counts?.[value]
-      ? `${CATEGORY_PLURAL_LABELS[value]} ${counts[value]}`
-      : CATEGORY_PLURAL_LABELS[value],
-  }));
+  const header = (
+    <ScreenHeader title="My List">
+      <IconButton
+        icon="share"
+        accessibilityLabel="Share My List"
+        onPress={() => navigation.navigate('ShareList')}
+      />
+    </ScreenHeader>
+  );
 
   return (
-    <Screen width="wide" header={<ScreenHeader title="My List" />}>
+    <Screen width="wide" header={header}>
       <YStack gap="sm" paddingHorizontal="lg" paddingBottom="xs">
-        <PillTabs
-          accessibilityLabel="Categories"
-          options={tabs}
-          value={category}
-          onChange={setCategory}
-        />
+        <CategoryTabs counts={counts} value={category} onChange={setCategory} />
         {hasFilterField && <FilterField value={filterText} onChange={setFilterText} />}
       </YStack>
       <SectionList

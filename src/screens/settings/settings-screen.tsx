@@ -6,6 +6,7 @@ import { AppearanceSection } from '@/components/settings/appearance-section';
 import { CalendarSection } from '@/components/settings/calendar-section';
 import { EmailSection } from '@/components/settings/email-section';
 import { EventsSection } from '@/components/settings/events-section';
+import { FriendsSection } from '@/components/settings/friends-section';
 import { OfflineSettingsBanner } from '@/components/settings/offline-settings-banner';
 import { RegionSection } from '@/components/settings/region-section';
 import { ScrollScreen } from '@/components/ui/screen';
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactElement {
       <EmailSection />
       <EventsSection />
       <CalendarSection />
+      <FriendsSection />
       <RegionSection />
       <AccountSection />
     </ScrollScreen>

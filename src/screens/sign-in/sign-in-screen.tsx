@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { EmailStep } from '@/components/sign-in/email-step';
 import { LinkSentStep } from '@/components/sign-in/link-sent-step';
@@ -13,6 +14,8 @@ export function SignInScreen(): ReactElement {
   const { linkInbox } = useRuntime();
   const link = useOpenedSignInLink();
   const expiredEmail = useExpiredEmail();
+  const hasInvite = useStore(linkInbox.store, (state) => state.inviteLink !== null);
+  const defaultReason = hasInvite ? 'invite' : 'welcome';
   const [email, setEmail] = useState(expiredEmail ?? '');
   const [isLinkSent, setIsLinkSent] = useState(false);
   const editEmail = (): void => setIsLinkSent(false);
@@ -33,7 +36,7 @@ export function SignInScreen(): ReactElement {
     if (isLinkSent) return <LinkSentStep email={email} onChangeEmail={editEmail} />;
     return (
       <EmailStep
-        reason={expiredEmail ? 'expiredSession' : 'welcome'}
+        reason={expiredEmail ? 'expiredSession' : defaultReason}
         defaultEmail={email}
         onSent={handleSent}
       />

@@ -10,6 +10,7 @@ import { secureTokenStore } from './secure-token-store';
 import { createSentryErrorReporter } from './sentry-error-reporter';
 import type { Settings } from './settings';
 import { systemCalendar } from './system-calendar';
+import { systemCamera } from './system-camera';
 import { systemClock } from './system-clock';
 import { systemFileSharing } from './system-file-sharing';
 import { systemGeolocation } from './system-geolocation';
@@ -17,6 +18,7 @@ import { systemLinks } from './system-links';
 import { systemLocale } from './system-locale';
 import { systemStoreReview } from './system-store-review';
 import { UnavailableBillingGateway } from './unavailable-billing-gateway';
+import { systemTextSharing } from './system-text-sharing';
 
 export function createDeviceServices({ serverUrl, sentryDsn }: Settings): AppServices {
   const errorReporter = createSentryErrorReporter(sentryDsn);
@@ -26,6 +28,7 @@ export function createDeviceServices({ serverUrl, sentryDsn }: Settings): AppSer
     appVersion: Constants.expoConfig?.version ?? 'unknown',
     billingGateway: new UnavailableBillingGateway(),
     browser: inAppBrowser,
+    camera: systemCamera,
     clock: systemClock,
     connectivity: networkConnectivity,
     deviceCalendar: systemCalendar,
@@ -37,6 +40,7 @@ export function createDeviceServices({ serverUrl, sentryDsn }: Settings): AppSer
     incomingLinks: systemLinks,
     storage: AsyncStorage,
     storeReview: systemStoreReview,
+    textSharing: systemTextSharing,
     tokenStore: secureTokenStore,
   };
 }
