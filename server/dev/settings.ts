@@ -4,6 +4,8 @@ import path from 'node:path';
 import type { Environment } from '../src/config.js';
 import { formatInstant } from '../src/lib/time.js';
 
+export const DATA_DIRECTORY = path.join(import.meta.dirname, '..', 'data');
+
 function getLanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flat();
   return (
@@ -18,7 +20,7 @@ export function getDevEnvironment(port: number, smtpUrl: string): Environment {
   const catalogName = process.env.CATALOG_PROVIDERS ? 'providers' : 'samples';
   const fileName = `dev-${catalogName}-${formatInstant(Date.now()).slice(0, 10)}.sqlite`;
   return {
-    DATABASE_PATH: path.join(import.meta.dirname, '..', 'data', fileName),
+    DATABASE_PATH: path.join(DATA_DIRECTORY, fileName),
     PUBLIC_URL: `http://${getLanAddress()}:${port}`,
     SMTP_URL: smtpUrl,
     MAIL_FROM: 'morrow@example.com',

@@ -1,0 +1,103 @@
+import type { Database } from '../../database/database.js';
+
+const BATCH_SIZE = 200;
+
+/** Their rows describe a target by `target_id` and are deleted with it. */
+const TARGET_TABLES = [
+  'catalog_links',
+  'external_ids',
+  'merged_targets',
+  'provider_fetches',
+  'refresh_states',
+  'search_documents',
+];
+/** Their rows are deleted by `ON DELETE CASCADE`. */
+const CASCADING_TABLES = ['catalog_changes', 'creator_items', 'releases', 'trailers'];
+/** Large and not indexed by target. Each of their rows implies an episode, follow, mark or love. */
+const IMPLIED_TABLES = ['alert_jobs', 'episode_marks', 'feed_events'];
+
+interface Reference {
+  tableName: string;
+  columnName: string;
+}
+
+/** Reads the tables from the schema, so that a row of any other feature keeps its target. */
+function listReferences(database: Database): Promise<Reference[]> {
+  return database.selectRows(
+    `SELECT tables.name AS tableName, columns.name AS columnName
+     FROM sqlite_schema AS tables, pragma_table_info(tables.name) AS columns
+     WHERE tables.type = 'table' AND columns.name IN ('item_id', 'creator_id', 'target_id')
+       AND tables.name NOT IN (SELECT value FROM json_each($ignoredTables))`,
+    { ignoredTables: [...TARGET_TABLES, ...CASCADING_TABLES, ...IMPLIED_TABLES] },
+  );
+}
+
+/** Selects the unused items and creators among `$targetIds`. */
+function createUnusedIdsSql(references: Reference[]): string {
+  const createIsUsedSql = (alias: string): string =>
+    [
+      `max(${alias}.created_at, coalesce(${alias}.details_fetched_at, 0)) > $cutoff`,
+      `EXISTS (SELECT 1 FROM search_documents WHERE target_id = ${alias}.id AND searched_at > $cutoff)`,
+      ...references.map(
+        ({ tableName, columnName }) =>
+          `EXISTS (SELECT 1 FROM ${tableName} WHERE ${columnName} = ${alias}.id)`,
+      ),
+    ].join(' OR ');
+  const fromCreditedSql = `FROM creator_items AS credits
+    CROSS JOIN creators AS credited ON credited.id = credits.creator_id
+    WHERE credits.item_id = items.id`;
+  const isItemUsedSql = `(${createIsUsedSql('items')}
+    OR EXISTS (SELECT 1 ${fromCreditedSql} AND (${createIsUsedSql('credited')})))`;
+
+  // A work outlives a creator whose works were fetched, or the next refresh would announce it as new.
+  return `
+    SELECT items.id FROM json_each($targetIds) CROSS JOIN items ON items.id = value
+    WHERE NOT ${isItemUsedSql}
+      AND NOT EXISTS (SELECT 1 ${fromCreditedSql} AND credited.details_fetched_at IS NOT NULL)
+    UNION ALL
+    SELECT creators.id FROM json_each($targetIds) CROSS JOIN creators ON creators.id = value
+    WHERE NOT (${createIsUsedSql('creators')}) AND NOT EXISTS (
+      SELECT 1 FROM creator_items AS works CROSS JOIN items ON items.id = works.item_id
+      WHERE works.creator_id = creators.id AND ${isItemUsedSql})`;
+}
+
+async function deleteTargets(database: Database, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  for (const tableName of TARGET_TABLES) {
+    await database.executeStatement(
+      `DELETE FROM ${tableName} WHERE target_id IN (SELECT value FROM json_each($ids))`,
+      { ids },
+    );
+  }
+  await database.models.Item.destroy({ where: { id: ids } });
+  await database.models.Creator.destroy({ where: { id: ids } });
+}
+
+/** Deletes the unreferenced items and creators that were last found or fetched by `cutoff`. */
+export async function pruneUnusedTargets(
+  database: Database,
+  cutoff: number,
+  signal: AbortSignal,
+): Promise<void> {
+  const unusedIdsSql = createUnusedIdsSql(await listReferences(database));
+  let lastTargetId: string | undefined = '';
+
+  while (!signal.aborted) {
+    const targetIds: string[] = await database.selectJson(
+      `SELECT json_group_array(target_id) AS json FROM (
+         SELECT target_id FROM search_documents WHERE target_id > $lastTargetId
+         ORDER BY target_id LIMIT ${BATCH_SIZE})`,
+      { lastTargetId },
+    );
+    lastTargetId = targetIds.at(-1);
+    if (lastTargetId === undefined) return;
+
+    await database.runWriteTransaction(async () => {
+      const rows = await database.selectRows<{ id: string }>(unusedIdsSql, { targetIds, cutoff });
+      await deleteTargets(
+        database,
+        rows.map(({ id }) => id),
+      );
+    });
+  }
+}
