@@ -10,6 +10,7 @@ import { jobs } from '../src/jobs/index.js';
 import { createJobRunner } from '../src/jobs/job-runner.js';
 import { createLogger } from '../src/logger.js';
 import { createSmtpTransport } from '../src/mail/transport.js';
+import { attachGazetteer } from '../src/modules/cities/gazetteer-service.js';
 import { createCatalogProviders } from '../src/providers/create-catalog-providers.js';
 import { startServer } from '../src/serve.js';
 import { createAccountRoutes } from './account-routes.js';
@@ -23,7 +24,7 @@ import { createMailRoutes } from './mail-routes.js';
 import { createPushRoutes } from './push-routes.js';
 import { RecordingPushGateway } from './recording-push-gateway.js';
 import { seedDatabase } from './seed/seed-database.js';
-import { getDevEnvironment } from './settings.js';
+import { DATA_DIRECTORY, getDevEnvironment } from './settings.js';
 
 const port = Number(process.env.PORT ?? 3000);
 const inbox = await startMailInbox();
@@ -32,6 +33,8 @@ const config = readConfig(environment);
 const clock = new AdjustableClock();
 const pushGateway = new RecordingPushGateway();
 const database = await openDatabase(config.databasePath);
+// Every dev and test database shares one gazetteer file, so only the first start builds it.
+await attachGazetteer(database, DATA_DIRECTORY);
 const fakeProvider = environment.CATALOG_PROVIDERS
   ? null
   : await createFakeCatalogProvider({ config, database, clock });

@@ -9,6 +9,7 @@ import { billingMigration } from './0008-billing.js';
 import { digestsMigration } from './0009-digests.js';
 import { countdownsMigration } from './0010-countdowns.js';
 import { accountDeletionMigration } from './0011-account-deletion.js';
+import { catalogPruningMigration } from './0012-catalog-pruning.js';
 import type { Migration } from './migration.js';
 
 /** In order of application. A released migration is never edited; a change is a new entry. */
@@ -24,4 +25,5 @@ export const migrations: Migration[] = [
   digestsMigration,
   countdownsMigration,
   accountDeletionMigration,
+  catalogPruningMigration,
 ];

@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { createApp } from './app.js';
 import { refusingPurchaseVerifier } from './billing/purchase-verifier.js';
 import { readConfig } from './config.js';
@@ -8,6 +10,7 @@ import { createJobRunner } from './jobs/job-runner.js';
 import { systemClock } from './lib/clock.js';
 import { createLogger } from './logger.js';
 import { createSmtpTransport } from './mail/transport.js';
+import { attachGazetteer } from './modules/cities/gazetteer-service.js';
 import { PollingPushGateway } from './push/polling-push-gateway.js';
 import { createCatalogProviders } from './providers/create-catalog-providers.js';
 import { startServer } from './serve.js';
@@ -24,5 +27,6 @@ const context: AppContext = {
   database: await openDatabase(config.databasePath),
 };
 
+await attachGazetteer(context.database, path.dirname(config.databasePath));
 await startServer(createApp(context), createJobRunner(context, jobs), context);
 context.logger.info({ port: config.port }, 'Server listening');

@@ -2,6 +2,7 @@ import { alertJobs } from './alert-jobs.js';
 import { enqueueDigestsJob } from './enqueue-digests.js';
 import { familyAlertsJob } from './family-alerts.js';
 import type { Job } from './job-runner.js';
+import { pruneCatalogJob } from './prune-catalog.js';
 import { pruneExpiredRowsJob } from './prune-expired-rows.js';
 import { refreshCatalogJob } from './refresh-catalog.js';
 import { sendOutboxMailJob } from './send-outbox-mail.js';
@@ -16,4 +17,5 @@ export const jobs: Job[] = [
   enqueueDigestsJob,
   sendOutboxMailJob,
   pruneExpiredRowsJob,
+  pruneCatalogJob,
 ];
