@@ -93,18 +93,5 @@ export const catalogSyncMigration: Migration = {
       provider TEXT PRIMARY KEY,
       refresh_at INTEGER NOT NULL
     ) WITHOUT ROWID`,
-
-    `CREATE TABLE cities (
-      id INTEGER PRIMARY KEY,
-      name TEXT NOT NULL,
-      search_key TEXT NOT NULL,
-      country_code TEXT NOT NULL,
-      admin_code TEXT NOT NULL,
-      population INTEGER NOT NULL,
-      latitude REAL NOT NULL,
-      longitude REAL NOT NULL
-    )`,
-    'CREATE INDEX cities_search_key ON cities (search_key)',
-    'CREATE INDEX cities_latitude ON cities (latitude)',
   ],
 };

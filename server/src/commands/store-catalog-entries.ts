@@ -7,6 +7,7 @@ import type { EntrySource } from '../modules/catalog/entry-source.js';
 import { storeItems } from '../modules/catalog/item-service.js';
 import { isAffectingAlerts } from '../modules/catalog/item-update.js';
 import { listFollowerIds } from '../modules/catalog/queries.js';
+import { setSearchedAt } from '../modules/catalog/search-index-service.js';
 import type { FollowTarget } from '../modules/follows/schemas.js';
 import { resetNextAlertAt } from '../modules/users/service.js';
 import type { ProviderEntry, ProviderItem } from '../providers/catalog-provider.js';
@@ -57,10 +58,13 @@ export async function storeSummaries(
   const source: EntrySource = { provider, depth: 'summary' };
   const items = entries.filter((entry) => entry.targetType === 'item');
   const creators = entries.filter((entry) => entry.targetType === 'creator');
-  const idsByType = await context.database.runWriteTransaction(async () => ({
-    creator: await storeCreators(context, source, creators),
-    item: await storeProviderItems(context, source, items),
-  }));
+  const { database, clock } = context;
+  const idsByType = await database.runWriteTransaction(async () => {
+    const creatorIds = await storeCreators(context, source, creators);
+    const itemIds = await storeProviderItems(context, source, items);
+    await setSearchedAt(database, [...creatorIds, ...itemIds], clock.getNow());
+    return { creator: creatorIds, item: itemIds };
+  });
   return entries.flatMap(({ targetType }) => {
     const id = idsByType[targetType].shift();
     return id ? { targetType, id } : [];

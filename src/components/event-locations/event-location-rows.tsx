@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { PlusChip } from '@/components/ui/chip';
+import { LockedRow } from '@/components/plus/locked-row';
 import { RowGroup } from '@/components/ui/panel';
 import { RowGroupPlaceholder } from '@/components/ui/row-group-placeholder';
 import { SettingsRow } from '@/components/ui/settings-row';
@@ -27,14 +27,7 @@ function AddLocationRow({ locations, locationLimit }: EventLocations): ReactElem
   }
   const label = 'Add another place';
   if (locations.length < locationLimit) return <SettingsRow label={label} onPress={openPicker} />;
-  if (plan === 'free')
-    return (
-      <SettingsRow
-        label={label}
-        trailing={<PlusChip />}
-        onPress={() => navigation.navigate('Paywall')}
-      />
-    );
+  if (plan === 'free') return <LockedRow label={label} />;
   return (
     <SettingsRow
       label={`All ${locationLimit} places used`}

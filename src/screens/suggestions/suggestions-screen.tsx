@@ -20,13 +20,14 @@ const PERSONALIZATION_HINT = 'Love a book or an album, or add a friend, to get y
 
 type Entry = Recommendation | ItemSuggestion;
 
-function createSections(suggestions: Suggestions): ListSection<Entry>[] {
+function createSections(suggestions: Suggestions, openFeed: () => void): ListSection<Entry>[] {
   const { recommendations, friendLoves, creatorWorks, popularItems } = suggestions;
   return [
     { key: 'recommendations', items: recommendations },
     {
       key: 'friendLoves',
       title: 'Loved by friends',
+      action: { label: 'Feed', onPress: openFeed },
       content: friendLoves.length > 0 ? <FriendLovesRail suggestions={friendLoves} /> : undefined,
       items: [],
     },
@@ -65,7 +66,10 @@ export function SuggestionsScreen(): ReactElement {
   const navigation = useNavigation();
   const query = useSuggestions();
   const suggestions = query.data;
-  const sections = useMemo(() => (suggestions ? createSections(suggestions) : []), [suggestions]);
+  const sections = useMemo(
+    () => (suggestions ? createSections(suggestions, () => navigation.navigate('Feed')) : []),
+    [suggestions, navigation],
+  );
 
   return (
     <Screen width="wide" header={<TabHeader title="For You" />}>
@@ -89,7 +93,7 @@ export function SuggestionsScreen(): ReactElement {
               artwork={<FannedCovers />}
               title="Nothing to suggest yet"
               message={PERSONALIZATION_HINT}
-              action={{ label: 'Open My List', onPress: () => navigation.navigate('MyList') }}
+              action={{ label: 'Invite a friend', onPress: () => navigation.navigate('Friends') }}
             />
           ) : (
             <QueryPlaceholder query={query} errorTitle="Couldn’t load your suggestions" />

@@ -9,6 +9,13 @@ import {
   followTarget,
   insertRows,
 } from '../../../test/factories.js';
+import {
+  buildItem,
+  buildRelease,
+  followFirstResult,
+  listBriefTitles,
+  startStubCatalog,
+} from '../../../test/stub-catalog.js';
 import { startTestServer } from '../../../test/test-server.js';
 
 async function createViewerAt(now, attributes = {}) {
@@ -197,4 +204,18 @@ describe('followed creators', () => {
 
     expect(getTitles((await getBrief(user)).upcomingReleases)).toEqual(['Bolton']);
   });
+});
+
+it('omits an item whose first fetch failed until a retry stores its date', async () => {
+  const releases = [buildRelease('game', '2027-02-12')];
+  const { user, server, provider } = await startStubCatalog([
+    buildItem('game', 'Lanternfall', { releases }),
+  ]);
+  provider.fetchItem.mockRejectedValueOnce(new Error('status 503'));
+
+  await followFirstResult(user, 'Lanternfall');
+  expect(await listBriefTitles(user)).toEqual([]);
+
+  await server.runJobsAt('2027-02-01T12:02:00Z');
+  expect((await getBrief(user)).upcomingReleases).toMatchObject([{ date: '2027-02-12' }]);
 });

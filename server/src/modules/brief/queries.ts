@@ -5,16 +5,19 @@ import { countFollows } from '../follows/queries.js';
 import { createTrackedItemsSql } from '../follows/sql.js';
 import { listItemLabels } from '../items/queries.js';
 import type { ItemLabel } from '../items/schemas.js';
+import { HAS_SCHEDULE_SQL } from '../items/sql.js';
 import { listItemSchedules } from '../releases/queries.js';
 import type { Release } from '../releases/schemas.js';
 import type { Brief, BriefEntry } from './schemas.js';
 import { createBriefSections, getRecentStartDate, type SectionRow } from './sections.js';
 
 // Providers leave much of a back catalog undated, so a creator's work needs a current date to appear.
+// An item whose dates are not fetched is left out, because no section is known to be right for it.
 const BRIEF_ITEM_IDS_SQL = `
   SELECT item_id FROM (${createTrackedItemsSql()}) AS tracked
-  WHERE is_direct OR EXISTS (
-    SELECT 1 FROM releases WHERE releases.item_id = tracked.item_id AND date >= $recentStartDate)`;
+  WHERE EXISTS (
+      SELECT 1 FROM releases WHERE releases.item_id = tracked.item_id AND date >= $recentStartDate)
+    OR (is_direct AND (SELECT ${HAS_SCHEDULE_SQL} FROM items WHERE items.id = tracked.item_id))`;
 
 export function createBriefEntry(item: ItemLabel, release: Release): BriefEntry {
   const { id, category, title, subtitle, coverUrl } = item;

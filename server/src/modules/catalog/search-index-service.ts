@@ -31,3 +31,16 @@ export async function updateSearchIndex(
     { documents: rows.map(createDocument) },
   );
 }
+
+/** Postpones the pruning of `targetIds`, which a provider's search has returned. */
+export async function setSearchedAt(
+  database: Database,
+  targetIds: string[],
+  searchedAt: number,
+): Promise<void> {
+  await database.executeStatement(
+    `UPDATE search_documents SET searched_at = $searchedAt
+     WHERE target_id IN (SELECT value FROM json_each($targetIds))`,
+    { targetIds, searchedAt },
+  );
+}

@@ -1,7 +1,11 @@
-import { expect, it } from 'vitest';
+import { mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { afterAll, expect, it } from 'vitest';
 
 import { createUser } from '../../../test/factories.js';
 import { startTestServer } from '../../../test/test-server.js';
+import { attachGazetteer } from './gazetteer-service.js';
 
 const CITIES_BY_QUERY = {
   manch: 'Manchester, England, United Kingdom',
@@ -20,16 +24,52 @@ const NAMES_BY_POSITION = [
   [{ latitude: 0, longitude: -140 }, undefined],
 ];
 
-// One test, because each database imports the gazetteer anew.
-it('finds cities by typed name and by position', async () => {
-  const { api } = await createUser(await startTestServer());
+const cacheDirectory = mkdtempSync(path.join(tmpdir(), 'morrow-gazetteer-'));
+afterAll(() => rmSync(cacheDirectory, { recursive: true }));
 
-  for (const [query, expected] of Object.entries(CITIES_BY_QUERY)) {
-    const [city] = (await api.get('/cities').query({ query }).expect(200)).body.cities;
-    expect.soft(city && `${city.name}, ${city.area}`, query).toBe(expected);
-  }
-  for (const [position, expected] of NAMES_BY_POSITION) {
-    const { city } = (await api.get('/cities/nearest').query(position).expect(200)).body;
-    expect.soft(city?.name).toBe(expected);
-  }
+async function startWithGazetteer() {
+  const server = await startTestServer();
+  await attachGazetteer(server.context.database, cacheDirectory);
+  return createUser(server);
+}
+
+function listModificationTimes() {
+  return readdirSync(cacheDirectory).map(
+    (name) => statSync(path.join(cacheDirectory, name)).mtimeMs,
+  );
+}
+
+it.each(Object.entries(CITIES_BY_QUERY))('finds the city typed as %s', async (query, expected) => {
+  const { api } = await startWithGazetteer();
+
+  const [city] = (await api.get('/cities').query({ query }).expect(200)).body.cities;
+
+  expect(city && `${city.name}, ${city.area}`).toBe(expected);
+});
+
+it.each(NAMES_BY_POSITION)('names the position %j', async (position, expected) => {
+  const { api } = await startWithGazetteer();
+
+  const { city } = (await api.get('/cities/nearest').query(position).expect(200)).body;
+
+  expect(city?.name).toBe(expected);
+});
+
+it('answers the first city request while a write transaction is open', async () => {
+  const { api, server } = await startWithGazetteer();
+
+  const { body } = await server.context.database.runWriteTransaction(async () =>
+    api.get('/cities').query({ query: 'leeds' }).expect(200),
+  );
+
+  expect(body.cities[0].name).toBe('Leeds');
+});
+
+it('reuses the gazetteer file at a later start', async () => {
+  await startWithGazetteer();
+  const [modifiedAt] = listModificationTimes();
+
+  await startWithGazetteer();
+
+  expect(listModificationTimes()).toEqual([modifiedAt]);
 });

@@ -36,7 +36,7 @@ export async function findNearestCity(
   minPopulation = 0,
 ): Promise<City | null> {
   const [row] = await database.selectRows<CityRow>(
-    `SELECT ${CITY_COLUMNS_SQL} FROM cities
+    `SELECT ${CITY_COLUMNS_SQL} FROM gazetteer.cities
      WHERE latitude BETWEEN $latitude - $maxDegrees AND $latitude + $maxDegrees
        AND population >= $minPopulation AND ${DISTANCE_KM_SQL} <= ${MAX_NEAREST_DISTANCE_KM}
      ORDER BY ${DISTANCE_KM_SQL} - ${CITY_RADIUS_KM_SQL}, id LIMIT 1`,
@@ -71,7 +71,7 @@ export async function searchCities(
   // Before an area the name must be complete, except for a final "City", as in "New York, NY".
   const rows = await database.selectRows<CityRow & { areaKey: string }>(
     `SELECT ${CITY_COLUMNS_SQL}, min(value ->> 1) AS areaKey
-     FROM json_each($splits) CROSS JOIN cities
+     FROM json_each($splits) CROSS JOIN gazetteer.cities
        ON search_key BETWEEN value ->> 0 AND (value ->> 0) || char(0x10FFFF)
      WHERE value ->> 1 = '' OR search_key IN (value ->> 0, (value ->> 0) || 'city')
      GROUP BY cities.id

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { defineRoute, type Route } from '../../http/route.js';
 import { findNearestCity, searchCities } from './queries.js';
 import { cityQuerySchema, citySchema, coordinatesQuerySchema } from './schemas.js';
-import { ensureCitiesImported } from './service.js';
 
 export const cityRoutes: Route[] = [
   defineRoute({
@@ -13,10 +12,9 @@ export const cityRoutes: Route[] = [
     path: '/cities',
     query: cityQuerySchema,
     response: z.object({ cities: z.array(citySchema) }),
-    handle: async ({ context: { database }, user, query }) => {
-      await ensureCitiesImported(database);
-      return { cities: await searchCities(database, query.query, user.region) };
-    },
+    handle: async ({ context: { database }, user, query }) => ({
+      cities: await searchCities(database, query.query, user.region),
+    }),
   }),
   defineRoute({
     operationId: 'getNearestCity',
@@ -25,9 +23,8 @@ export const cityRoutes: Route[] = [
     path: '/cities/nearest',
     query: coordinatesQuerySchema,
     response: z.object({ city: citySchema.nullable() }),
-    handle: async ({ context: { database }, query }) => {
-      await ensureCitiesImported(database);
-      return { city: await findNearestCity(database, query) };
-    },
+    handle: async ({ context: { database }, query }) => ({
+      city: await findNearestCity(database, query),
+    }),
   }),
 ];

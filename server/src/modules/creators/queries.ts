@@ -7,6 +7,7 @@ import { listEventLocations } from '../event-locations/queries.js';
 import { getFollowOptions } from '../follows/queries.js';
 import { IS_RELEVANT_WORK_SQL } from '../follows/sql.js';
 import { listCreatorSummaries, listItemSummaries, listLinks } from '../items/queries.js';
+import { addSearchLinks } from '../items/search-links.js';
 import { listItemSchedules, type ItemSchedule } from '../releases/queries.js';
 import { getCreatorEvents } from './event-queries.js';
 import type { CreatorDetails } from './schemas.js';
@@ -74,7 +75,7 @@ export async function getCreatorDetails(
     ...followOptions,
     ...works,
     ...events,
-    links,
+    links: addSearchLinks(links, creator.kind, [creator.name], viewer.region),
     hasDetails: creator.detailsFetchedAt !== null,
     provider: creator.provider,
     sourceUrl: creator.sourceUrl,

@@ -13,6 +13,7 @@ import { getViewerParameters } from '../releases/sql.js';
 import { CO_VIEWERS_JSON_SQL } from '../viewing-groups/sql.js';
 import { createItemSummary, listLinks, type ItemSummarySource } from './queries.js';
 import type { EpisodeDetails, ItemDetails, ItemSummary } from './schemas.js';
+import { addSearchLinks } from './search-links.js';
 import { CREATOR_SUMMARY_JSON_SQL, ITEM_SUMMARY_SOURCE_JSON_SQL } from './sql.js';
 
 interface ItemDetailsRow extends Omit<
@@ -68,7 +69,7 @@ export async function getItemDetails(
     ...createItemSummary(source, viewer),
     ...followOptions,
     ...details,
-    links,
+    links: addSearchLinks(links, source.category, [source.title, source.subtitle], viewer.region),
     onSaleAt: onSaleAt === null ? null : formatInstant(onSaleAt),
     releases: await addPreviousDates(database, viewer, itemId, releases),
     episodes: episodes.map(({ airDate, airsAt, ...episode }) => ({

@@ -6,7 +6,8 @@ import { SCHEDULE_SOURCE_FIELDS_SQL } from '../releases/sql.js';
 export const ITEM_LABEL_JSON_SQL = `json_object('id', items.id, 'category', items.category,
   'title', items.title, 'subtitle', items.subtitle, 'coverUrl', items.cover_url)`;
 
-const HAS_SCHEDULE_SQL = `items.details_fetched_at IS NOT NULL
+/** Whether the dates of the outer `items` row have been fetched. */
+export const HAS_SCHEDULE_SQL = `items.details_fetched_at IS NOT NULL
   OR EXISTS (SELECT 1 FROM releases WHERE item_id = items.id AND date IS NOT NULL)`;
 
 /** The outer `items` row as an `ItemSummarySource`; bind `getViewerParameters`. */

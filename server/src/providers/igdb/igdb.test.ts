@@ -81,6 +81,18 @@ describe('IGDB', () => {
     expect((await resolveId(provider, 'steam:app:42')).entry.title).toBe('Source 1');
   });
 
+  it('lists the most awaited games from today on, with their dates', async () => {
+    const routes = createIgdbRoutes({ release_dates: [createGameRelease('2027-02-12')] });
+    const { provider, requests } = await startProvider('igdb', routes);
+
+    const games = await provider.listPopularItems('2027-02-01', REQUEST_OPTIONS);
+
+    expect(requests.at(-1).body).toContain('first_release_date >= 1801440000; sort hypes desc;');
+    expect(games).toMatchObject([
+      { title: 'Lanternfall', releases: [{ date: { date: '2027-02-12', precision: 'day' } }] },
+    ]);
+  });
+
   it('reports a deleted game as not found', async () => {
     const { provider } = await startProvider('igdb', { ...createIgdbRoutes(), '/games': [] });
 

@@ -7,6 +7,7 @@ import {
 } from '../../../test/provider-fixtures.js';
 import {
   fetchCreator,
+  fetchItem,
   REQUEST_OPTIONS,
   resolveId,
   startProvider,
@@ -115,6 +116,28 @@ describe('MusicBrainz', () => {
 
     expect(entry.links).toEqual([
       { kind: 'listen', name: 'Deezer', url: 'https://www.deezer.com/artist/1' },
+    ]);
+  });
+
+  it('collects an album’s listening links from all of its releases', async () => {
+    const group = createReleaseGroup('Tides', '2009');
+    const urls = [
+      'https://harborlights.bandcamp.com/album/tides',
+      'https://www.discogs.com/release/1',
+      'https://open.spotify.com/album/1',
+    ];
+    const releases = urls.map((resource) => ({ relations: [{ ended: false, url: { resource } }] }));
+    const { provider, requests } = await startProvider('musicbrainz', {
+      [`/release-group/${group.id}`]: group,
+      '/release': { releases },
+    });
+
+    const album = await fetchItem(provider, [`musicbrainz:release-group:${group.id}`]);
+
+    expect(requests.at(-1).query).toMatchObject({ 'release-group': group.id, inc: 'url-rels' });
+    expect(album.links).toEqual([
+      { kind: 'listen', name: 'Spotify', url: urls[2] },
+      { kind: 'listen', name: 'Bandcamp', url: urls[0] },
     ]);
   });
 
