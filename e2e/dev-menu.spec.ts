@@ -16,3 +16,16 @@ test('signs in through the emailed link and stays signed in after a reload', asy
   await page.goto('/settings');
   await expect(page.getByText('Alert time')).toBeVisible();
 });
+
+test('signs in as a sample account and goes offline', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Dev menu' }).click();
+  await page.getByRole('button', { name: /^Maya/ }).click();
+  await expect(page.getByRole('heading', { name: 'Out Now' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Dev menu' }).click();
+  await page.getByRole('switch', { name: 'Go offline' }).click();
+  await page.getByRole('button', { name: 'Close dev menu' }).click();
+
+  await expect(page.getByText('Offline', { exact: true })).toBeVisible();
+});

@@ -19,7 +19,11 @@ const UNCOPIED_NAMES = ['.git', 'android', 'ios', 'node_modules', 'screenshots',
 /** Text that a config plugin must have written, by generated file. */
 const EXPECTED_NATIVE_TEXT = {
   'ios/Morrow/Info.plist': ['<string>morrow</string>', 'UIApplicationSceneManifest'],
-  'android/app/src/main/AndroidManifest.xml': ['android:scheme="morrow"'],
+  'ios/Morrow/Morrow.entitlements': ['applinks:morrow.example.com'],
+  'android/app/src/main/AndroidManifest.xml': [
+    'android:scheme="morrow"',
+    'android:host="morrow.example.com"',
+  ],
   'android/app/src/main/res/values/styles.xml': ['Theme.App.SplashScreen'],
 };
 

@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createEmail } from './support/accounts';
 import { setUpApp } from './support/app-harness';
 import { enterText, pressButton, pressControl } from './support/interactions';
+import { fetchItem } from './support/tracking';
 
 const app = setUpApp();
 
@@ -144,9 +145,10 @@ describe('opening a link while signed out', () => {
     await waitFor(() => expect(getSignedInUserId()).toBe(account.id));
   });
 
-  it('opens a linked screen after sign-in, even if the app restarted in between', async () => {
+  it('opens a linked title after sign-in, even if the app restarted in between', async () => {
+    const item = await fetchItem((await app.createAccount()).client, 'Perihelion');
     await app.launch();
-    app.openLink('morrow://settings');
+    app.openLink(`${app.serverUrl}/titles/${item.id}`);
     await requestLink(createEmail());
     await screen.findByText('Check your email');
     await app.restart();
@@ -155,11 +157,34 @@ describe('opening a link while signed out', () => {
     await enterText('Your name', 'Robin');
     await pressButton('Continue');
 
-    expect(await screen.findByText('Alert time')).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'Perihelion' })).toBeOnTheScreen();
   });
 });
 
 describe('opening a link while signed in', () => {
+  it('opens a linked title above My Brief', async () => {
+    const { client } = await app.launchSignedIn();
+    const item = await fetchItem(client, 'Perihelion');
+
+    app.openLink(`morrow://titles/${item.id}`);
+    await screen.findByRole('heading', { name: 'Perihelion' });
+    await pressButton('Back');
+
+    expect(await screen.findByRole('heading', { name: 'My Brief' })).toBeOnTheScreen();
+  });
+
+  it.each(['morrow://unknown/1', 'morrow://titles/%E0%A4%A', 'morrow://brief'])(
+    'stays usable after %s',
+    async (url) => {
+      await app.launchSignedIn();
+
+      await act(async () => app.openLink(url));
+      app.openLink('morrow://settings');
+
+      expect(await screen.findByText('Alert time')).toBeOnTheScreen();
+    },
+  );
+
   it('switches account only after confirmation', async () => {
     const firstAccount = await app.launchSignedIn();
     const secondAccount = await app.createAccount();

@@ -29,7 +29,7 @@ test('display-name', async ({ app, page }) => {
 });
 
 test('account', async ({ app, page }) => {
-  await app.launchSignedIn();
+  await app.launchSignedIn('maya@example.com');
   await page.getByRole('button', { name: 'Account' }).click();
   await app.saveScreenshots('account');
 

@@ -1,9 +1,8 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { useColors } from '@/hooks/use-colors';
+import { PageFade } from '@/components/ui/page-fade';
 import { COVER_ARTWORK } from '@/lib/theme/cover-artwork';
 import { RADIUS } from '@/lib/theme/metrics';
 
@@ -12,6 +11,13 @@ const COVER_WIDTH = 102;
 const COVER_HEIGHT = 153;
 const GAP = 10;
 const MAX_HEIGHT_RATIO = 0.65;
+// The first stop keeps the status bar readable.
+const FADE_STOPS = [
+  { offset: 0, opacity: 0.6 },
+  { offset: 0.2, opacity: 0 },
+  { offset: 0.68, opacity: 0 },
+  { offset: 0.98, opacity: 1 },
+];
 
 const styles = StyleSheet.create({
   wall: { ...StyleSheet.absoluteFill, alignItems: 'center', overflow: 'hidden' },
@@ -22,7 +28,6 @@ const styles = StyleSheet.create({
 
 /** Fills its parent with tilted rows of covers that fade into the page. */
 export function CoverWall(): ReactElement {
-  const { background } = useColors();
   const { width, height } = useWindowDimensions();
   // The extra rows and columns fill the corners that the rotation uncovers.
   const columnCount = Math.ceil(width / COVER_WIDTH) + 2;
@@ -44,17 +49,7 @@ export function CoverWall(): ReactElement {
           </View>
         ))}
       </View>
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Defs>
-          <LinearGradient id="coverWallFade" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset={0} stopColor={background} stopOpacity={0.6} />
-            <Stop offset={0.2} stopColor={background} stopOpacity={0} />
-            <Stop offset={0.68} stopColor={background} stopOpacity={0} />
-            <Stop offset={0.98} stopColor={background} stopOpacity={1} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill="url(#coverWallFade)" />
-      </Svg>
+      <PageFade stops={FADE_STOPS} />
     </View>
   );
 }

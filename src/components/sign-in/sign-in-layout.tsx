@@ -10,7 +10,7 @@ import { COMPACT_MAX_FONT_SCALE, SPACE } from '@/lib/theme/metrics';
 
 import { CoverWall } from './cover-wall';
 
-const FORM_MAX_WIDTH = 460;
+const FORM_MAX_WIDTH = 420;
 const FORM_GUTTER = 24;
 
 interface SignInLayoutProps {

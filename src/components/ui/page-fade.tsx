@@ -1,0 +1,28 @@
+import { type ReactElement, useId } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import { useColors } from '@/hooks/use-colors';
+
+interface PageFadeProps {
+  /** The opacity of the page color at each `offset`, from 0 at the top to 1 at the bottom. */
+  stops: readonly { offset: number; opacity: number }[];
+}
+
+/** Covers its parent and fades the artwork below it into the page. */
+export function PageFade({ stops }: PageFadeProps): ReactElement {
+  const { background } = useColors();
+  const gradientId = useId();
+  return (
+    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <Defs>
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+          {stops.map(({ offset, opacity }) => (
+            <Stop key={offset} offset={offset} stopColor={background} stopOpacity={opacity} />
+          ))}
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+    </Svg>
+  );
+}
