@@ -41,10 +41,16 @@ beforeEach(() => setWindow(PHONE_WINDOW));
 
 // Toasts and the query cache keep timers that outlive the component tree.
 const timers = new Set();
+let hasFinished = false;
 const startTimer = globalThis.setTimeout;
 globalThis.setTimeout = (...args) => {
   const timer = startTimer(...args);
-  timers.add(timer);
+  // A request that is cut off when the server stops schedules its retry after the last test.
+  if (hasFinished) clearTimeout(timer);
+  else timers.add(timer);
   return timer;
 };
-afterAll(() => timers.forEach(clearTimeout));
+afterAll(() => {
+  hasFinished = true;
+  timers.forEach(clearTimeout);
+});

@@ -1,13 +1,17 @@
 import { Image } from 'expo-image';
-import { useId, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { useColors } from '@/hooks/use-colors';
+import { PageFade } from '@/components/ui/page-fade';
 
 const BACKDROP_HEIGHT = 280;
 const BLUR_RADIUS = 40;
+const FADE_STOPS = [
+  { offset: 0, opacity: 0.3 },
+  { offset: 0.55, opacity: 0.76 },
+  { offset: 0.9, opacity: 1 },
+];
 
 const styles = StyleSheet.create({
   backdrop: {
@@ -34,9 +38,7 @@ interface ArtworkBackdropProps {
 
 /** Blurred artwork at the top of its parent that fades into the page. */
 export function ArtworkBackdrop({ url }: ArtworkBackdropProps): ReactElement | null {
-  const { background } = useColors();
   const insets = useSafeAreaInsets();
-  const gradientId = useId();
   if (!url) return null;
 
   return (
@@ -48,16 +50,7 @@ export function ArtworkBackdrop({ url }: ArtworkBackdropProps): ReactElement | n
         accessibilityLabel=""
         style={styles.image}
       />
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={background} stopOpacity={0.3} />
-            <Stop offset="0.55" stopColor={background} stopOpacity={0.76} />
-            <Stop offset="0.9" stopColor={background} stopOpacity={1} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
+      <PageFade stops={FADE_STOPS} />
     </View>
   );
 }

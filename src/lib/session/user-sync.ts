@@ -48,7 +48,7 @@ function sendPendingUpdates(session: Session): () => void {
       });
     } catch (error) {
       if (isTransientError(error)) {
-        retryTimer = setTimeout(sendPendingUpdate, RETRY_DELAY_MS);
+        if (!isStopped) retryTimer = setTimeout(sendPendingUpdate, RETRY_DELAY_MS);
         return;
       }
       services.errorReporter.reportError(error);
