@@ -33,6 +33,8 @@ export const alertsMigration: Migration = {
     )`,
     `CREATE INDEX alert_jobs_next_attempt_at ON alert_jobs (next_attempt_at)
       WHERE next_attempt_at IS NOT NULL`,
+    `CREATE INDEX alert_jobs_pending_user_id ON alert_jobs (user_id, next_attempt_at)
+      WHERE next_attempt_at IS NOT NULL`,
     'CREATE INDEX alert_jobs_expires_at ON alert_jobs (expires_at)',
     `CREATE TABLE watch_prompt_answers (
       user_id TEXT NOT NULL REFERENCES users (id) ON DELETE CASCADE,

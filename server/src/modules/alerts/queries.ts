@@ -116,18 +116,33 @@ export async function listDeviceAlerts(
   return createDeviceAlerts(database, user, limitAlerts(alerts, now));
 }
 
+async function listPromptsAround(
+  database: Database,
+  user: User,
+  now: number,
+  periodMs: number,
+): Promise<Alert[]> {
+  const window = { startsAt: now - periodMs, endsAt: now + periodMs };
+  const alertKinds = user.alertKinds.filter((kind) => kind === 'did_you_watch');
+  const alerts = await listUserAlerts(database, { ...user, alertKinds }, window, now);
+  return limitAlerts(
+    alerts.filter(({ kind, sendAt }) => kind === 'did_you_watch' && sendAt > window.startsAt),
+    now,
+  );
+}
+
 /** Includes the next 7 days, so that a device without a connection can open them on time. */
 export async function listWatchPrompts(
   database: Database,
   user: User,
   now: number,
 ): Promise<WatchPrompt[]> {
-  const window = { startsAt: now - OPEN_PROMPT_PERIOD_MS, endsAt: now + OPEN_PROMPT_PERIOD_MS };
-  const alertKinds = user.alertKinds.filter((kind) => kind === 'did_you_watch');
-  const prompts = (await listUserAlerts(database, { ...user, alertKinds }, window, now)).filter(
-    ({ kind, sendAt }) => kind === 'did_you_watch' && sendAt > window.startsAt,
-  );
-  const alerts = await createDeviceAlerts(database, user, limitAlerts(prompts, now));
+  const nearPrompts = await listPromptsAround(database, user, now, SHORT_PERIOD_MS);
+  const isLimitReached = nearPrompts.length === 2 * MAX_ALERT_COUNT;
+  const prompts = isLimitReached
+    ? nearPrompts
+    : await listPromptsAround(database, user, now, OPEN_PROMPT_PERIOD_MS);
+  const alerts = await createDeviceAlerts(database, user, prompts);
   const items = await listItemLabels(database, getItemIds(alerts));
   const coViewersByItemId = await getCoViewersByItemId(database, user.id, getItemIds(alerts));
   return alerts.flatMap((alert) => {

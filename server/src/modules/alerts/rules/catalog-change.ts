@@ -3,7 +3,7 @@ import type { User } from '../../../database/models/accounts.js';
 import type { StoredCatalogChange } from '../../../database/models/catalog-sync.js';
 import { createAlertIdentity, type Alert } from '../../../lib/alert.js';
 import { groupBy } from '../../../lib/collections.js';
-import { DAY_MS, getLocalDateTime } from '../../../lib/time.js';
+import { DAY_MS } from '../../../lib/time.js';
 import { createIsChangeInRegionSql } from '../../catalog-changes/sql.js';
 import { formatDate, formatReleaseDate, formatReleaseName } from '../../releases/labels.js';
 import { localizeAirTime } from '../../releases/release.js';
