@@ -1,0 +1,77 @@
+import { createAccountAtLimit, setSubscriptionState } from '../../test/support/billing';
+import { expect, test } from '../support/fixtures';
+
+function setBillingMode(page, mode) {
+  return page.evaluate(
+    (value) => devControls.fakes.billingGateway.store.setState({ mode: value }),
+    mode,
+  );
+}
+
+async function scrollDown(page, distance) {
+  await page.mouse.move(8, 500);
+  await page.mouse.wheel(0, distance);
+}
+
+test('paywall', async ({ app, page }) => {
+  await app.launchSignedIn((await createAccountAtLimit(app)).email);
+  await page.getByLabel('Quick Add').fill('second witness');
+  await page.getByRole('button', { name: 'Follow The Second Witness' }).click();
+  const continueButton = page.getByRole('button', { name: 'Continue with Annual' });
+  await expect(continueButton).toBeVisible();
+  await app.saveScreenshots('paywall');
+
+  await setBillingMode(page, 'fail');
+  await continueButton.click();
+  await app.saveScreenshots('paywall-failed');
+
+  await setBillingMode(page, 'succeed');
+  await continueButton.click();
+  await expect(page.getByText('Welcome to Morrow Plus')).toBeVisible();
+  await app.saveScreenshots('paywall-success');
+});
+
+test('plus-locked', async ({ app, page }) => {
+  await app.launchSignedIn();
+  await app.openLink('morrow://settings');
+  await app.saveScreenshots('settings-locked');
+
+  await app.openLink('morrow://weekly-brief');
+  await app.saveScreenshots('weekly-brief-locked');
+
+  await setBillingMode(page, 'unavailable');
+  await page.getByRole('button', { name: 'Unlock with Morrow Plus' }).click();
+  await app.saveScreenshots('paywall-unavailable');
+});
+
+test('plus-settings', async ({ app, page }) => {
+  await app.launchSignedIn('plus@example.com');
+  await app.openLink('morrow://settings');
+  await app.saveScreenshots('settings-plus');
+
+  await page.evaluate(() =>
+    devControls.fakes.deviceCalendar.store.setState({ isPermissionDenied: true }),
+  );
+  await page.getByRole('switch', { name: 'Calendar sync' }).click();
+  await scrollDown(page, 2000);
+  await app.saveScreenshots('settings-calendar-denied');
+
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await app.saveScreenshots('settings-delete-account');
+});
+
+test('weekly-brief', async ({ app, page }) => {
+  const account = await app.getAccount('maya@example.com');
+  await setSubscriptionState(account, 'renewing');
+  await app.launchSignedIn(account.email);
+  await app.openLink('morrow://weekly-brief');
+  await expect(page.getByText(/releases? this week/)).toBeVisible();
+  await app.saveScreenshots('weekly-brief');
+
+  await scrollDown(page, 750);
+  await app.saveScreenshots('weekly-brief-middle');
+
+  await scrollDown(page, 3000);
+  await app.saveScreenshots('weekly-brief-end');
+  await setSubscriptionState(account, 'expired');
+});

@@ -1,0 +1,148 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { redeemReceipt } from '@/lib/api/generated';
+import { UnavailableBillingGateway } from '@/services/device/unavailable-billing-gateway';
+
+import { setUpApp } from './support/app-harness';
+import { createAccountAtLimit, fetchUser, setSubscriptionState } from './support/billing';
+import { returnToForeground } from './support/device';
+import { enterText, pressButton, pressControl } from './support/interactions';
+
+const PAYWALL_TITLE = 'Follow everything with Morrow Plus';
+const SUCCESS_TITLE = 'Welcome to Morrow Plus';
+
+const app = setUpApp();
+
+async function searchAtLimit() {
+  const account = await createAccountAtLimit(app);
+  await app.launchSignedIn(account.email);
+  await enterText('Quick Add', 'second witness');
+  await screen.findByLabelText('Follow The Second Witness');
+  return account;
+}
+
+async function openPaywall(email?: string) {
+  const account = await app.launchSignedIn(email);
+  app.openLink('morrow://settings');
+  await pressButton(/^Subscription/);
+  return account;
+}
+
+describe('the free limit', () => {
+  it('opens the Paywall for the 26th follow and keeps the count at 25 (acceptance check 2)', async () => {
+    const account = await searchAtLimit();
+
+    await pressButton('Follow The Second Witness');
+
+    expect(await screen.findByText(PAYWALL_TITLE)).toBeOnTheScreen();
+    expect((await fetchUser(account)).followCount).toBe(25);
+  });
+
+  it('completes an offline follow that was refused at replay, after a purchase', async () => {
+    const account = await searchAtLimit();
+    app.setOnline(false);
+    await pressButton('Follow The Second Witness');
+    app.terminate();
+    app.setOnline(true);
+    await app.launchHeadless();
+    await app.services.backgroundTask.runTask();
+    await app.launch();
+
+    await pressButton('Continue with Annual');
+
+    expect(await screen.findByText('You now follow The Second Witness.')).toBeOnTheScreen();
+    await waitFor(async () => expect((await fetchUser(account)).followCount).toBe(26));
+  });
+});
+
+describe('the Paywall', () => {
+  it('shows a skeleton while the plans load', async () => {
+    jest.spyOn(app.services.billingGateway, 'getPlans').mockReturnValue(new Promise(() => {}));
+
+    await openPaywall();
+
+    expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+  });
+
+  it('buys the selected plan', async () => {
+    await openPaywall();
+
+    await pressControl('radio', /^Monthly/);
+    await pressButton('Continue with Monthly');
+
+    expect(await screen.findByText(SUCCESS_TITLE)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Monthly, renews/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['cancel', 'Purchase cancelled'],
+    ['fail', 'Purchase failed'],
+  ])('keeps the free plan in mode %s', async (mode, expectedNotice) => {
+    app.services.billingGateway.store.setState({ mode });
+    app.services.errorReporter.reportError = jest.fn();
+    const account = await openPaywall();
+
+    await pressButton('Continue with Annual');
+
+    expect(await screen.findByText(expectedNotice)).toBeOnTheScreen();
+    expect((await fetchUser(account)).plan).toBe('free');
+  });
+
+  it('sends an unconfirmed receipt again on foreground', async () => {
+    await openPaywall();
+    const endFailure = app.requests.fail('POST /purchases', { status: 503 });
+    await pressButton('Continue with Annual');
+    await screen.findByText('Purchase not confirmed yet');
+
+    endFailure();
+    returnToForeground();
+
+    expect(await screen.findByText(SUCCESS_TITLE)).toBeOnTheScreen();
+  });
+
+  it('restores a purchase', async () => {
+    await openPaywall();
+    await app.services.billingGateway.purchase('annual');
+
+    await pressButton('Restore purchases');
+
+    expect(await screen.findByText(SUCCESS_TITLE)).toBeOnTheScreen();
+  });
+
+  it('says when there is nothing to restore', async () => {
+    await openPaywall();
+
+    await pressButton('Restore purchases');
+
+    expect(await screen.findByText('Nothing to restore')).toBeOnTheScreen();
+  });
+
+  it('says when the purchase belongs to another account', async () => {
+    const { client } = await app.createAccount();
+    const receipt = await app.services.billingGateway.purchase('annual');
+    await redeemReceipt({ client, body: { receipt } });
+    await openPaywall();
+
+    await pressButton('Restore purchases');
+
+    expect(await screen.findByText(/belongs to another Morrow account/)).toBeOnTheScreen();
+  });
+
+  it('sells nothing with the production gateway', async () => {
+    app.services.billingGateway = new UnavailableBillingGateway();
+
+    await openPaywall();
+
+    expect(await screen.findByText('Plus can’t be bought in this build')).toBeOnTheScreen();
+  });
+
+  it('shows a subscriber their renewal date', async () => {
+    const account = await app.createAccount();
+    await setSubscriptionState(account, 'renewing');
+
+    await openPaywall(account.email);
+
+    expect(await screen.findByText('You have Morrow Plus')).toBeOnTheScreen();
+    expect(await screen.findByText(/^Annual, renews/)).toBeOnTheScreen();
+  });
+});
