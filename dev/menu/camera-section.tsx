@@ -12,7 +12,9 @@ export function CameraSection({ controls }: DevSectionProps): ReactElement | nul
   const { isPermissionDenied } = useStore(camera.store);
   const scanClipboard = useMutation({
     async mutationFn() {
-      camera.emitScan(await getStringAsync());
+      // The server's links name its LAN address, while the browser preview reaches it as localhost.
+      const text = await getStringAsync();
+      camera.emitScan(text.replace(/^http:\/\/[^/]+/, controls.runtime.services.serverUrl));
       controls.setMenuOpen(false);
     },
   });

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { YStack } from 'tamagui';
+
+import { FormTextField } from '@/components/ui/form-text-field';
+import { Text } from '@/components/ui/text';
+import {
+  getNoteLength,
+  MAX_NOTE_LENGTH,
+  type RecommendationValues,
+} from '@/lib/forms/recommendation-schema';
+
+interface NoteFieldProps {
+  control: Control<RecommendationValues>;
+}
+
+export function NoteField({ control }: NoteFieldProps): ReactElement {
+  const noteLength = getNoteLength(useWatch({ control, name: 'note' }));
+
+  return (
+    <YStack gap="xs">
+      <FormTextField
+        control={control}
+        name="note"
+        label="Note (optional)"
+        placeholder="Why will they like it?"
+        multiline
+      />
+      <Text
+        variant="meta"
+        color={noteLength > MAX_NOTE_LENGTH ? 'danger' : 'textMuted'}
+        textAlign="right"
+        accessibilityLabel={`${noteLength} of ${MAX_NOTE_LENGTH} characters`}
+      >
+        {`${noteLength}/${MAX_NOTE_LENGTH}`}
+      </Text>
+    </YStack>
+  );
+}

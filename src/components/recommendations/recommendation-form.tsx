@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useController, type UseFormReturn } from 'react-hook-form';
+
+import { PeoplePicker } from '@/components/people/people-picker';
+import { Button } from '@/components/ui/button';
+import { ErrorText } from '@/components/ui/error-text';
+import { RowGroupPlaceholder } from '@/components/ui/row-group-placeholder';
+import { Text } from '@/components/ui/text';
+import { useFriends } from '@/hooks/use-friends';
+import { useSendRecommendation } from '@/hooks/use-send-recommendation';
+import { getErrorMessage } from '@/lib/api/error-messages';
+import { formatList } from '@/lib/format/text';
+import type { RecommendationValues } from '@/lib/forms/recommendation-schema';
+import { showToast } from '@/lib/toast';
+
+import { NoteField } from './note-field';
+
+const MAX_NAME_COUNT = 2;
+const ERROR_MESSAGES = {
+  not_found: 'Someone you chose is no longer your friend, so nothing was sent. Try again.',
+};
+
+interface RecommendationFormProps {
+  itemId: string;
+  form: UseFormReturn<RecommendationValues>;
+  onClose: () => void;
+}
+
+export function RecommendationForm({
+  itemId,
+  form,
+  onClose,
+}: RecommendationFormProps): ReactElement {
+  const navigation = useNavigation();
+  const friendsQuery = useFriends();
+  const { mutate, isPending, error } = useSendRecommendation(itemId);
+  const { value: selectedIds, onChange: setSelectedIds } = useController({
+    control: form.control,
+    name: 'friendIds',
+  }).field;
+  const friends = friendsQuery.data;
+
+  if (!friends)
+    return <RowGroupPlaceholder query={friendsQuery} errorTitle="Couldn’t load your friends" />;
+
+  if (friends.length === 0) {
+    const openFriends = (): void => {
+      onClose();
+      navigation.navigate('Friends');
+    };
+    return (
+      <>
+        <Text color="textMuted">Recommendations go to your friends on Morrow.</Text>
+        <Button label="Invite a friend" icon="userPlus" onPress={openFriends} />
+      </>
+    );
+  }
+
+  const recipients = friends.filter(({ id }) => selectedIds.includes(id));
+  const recipientNames = formatList(
+    recipients.map(({ displayName }) => displayName),
+    MAX_NAME_COUNT,
+  );
+
+  function handleSent(): void {
+    onClose();
+    form.reset();
+    showToast(`Recommended to ${recipientNames}`);
+  }
+
+  const submitForm = form.handleSubmit(({ note }) =>
+    mutate({ friendIds: recipients.map(({ id }) => id), note }, { onSuccess: handleSent }),
+  );
+
+  return (
+    <>
+      <PeoplePicker people={friends} selectedIds={selectedIds} onChange={setSelectedIds} />
+      <NoteField control={form.control} />
+      <ErrorText message={error && getErrorMessage(error, ERROR_MESSAGES)} />
+      <Button
+        label={recipients.length > 0 ? `Send to ${recipientNames}` : 'Choose a friend'}
+        icon="send"
+        isDisabled={recipients.length === 0}
+        isLoading={isPending}
+        onPress={submitForm}
+      />
+    </>
+  );
+}
