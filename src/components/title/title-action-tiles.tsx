@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { RecommendTile } from '@/components/recommendations/recommend-tile';
 import { ActionTile, ActionTileRow } from '@/components/ui/action-tile';
 import { useEnqueue } from '@/hooks/use-mutation-queue';
 import type { ItemDetails } from '@/lib/api/generated';
@@ -27,6 +28,7 @@ export function TitleActionTiles({ item }: TitleActionTilesProps): ReactElement 
         isSelected={isLoved}
         onPress={toggleLove}
       />
+      <RecommendTile item={item} />
     </ActionTileRow>
   );
 }
