@@ -1,41 +1,18 @@
-import type { Page } from '@playwright/test';
 import { lightFormat } from 'date-fns';
 
 import { createBriefEntry, createBriefPage } from '../test/support/brief-factories';
 import { expect, test } from './support/fixtures';
+import { getRow, getRowTop, scrollRowToTop } from './support/list-rows';
 import { PHONE_VIEWPORT } from './support/settings';
 
 const ENTRY_COUNT = 500;
 const WIDE_VIEWPORT = { width: 800, height: 844 };
 const LANDSCAPE_VIEWPORT = { width: 844, height: 390 };
-// FlashList finishes a scrollToIndex call 200 ms after it scrolls.
-const LAYOUT_DELAY_MS = 600;
 
 // Albums have square covers, so the rows differ in height.
 const entries = Array.from({ length: ENTRY_COUNT }, (_, index) =>
   createBriefEntry(`Title ${index + 1}`, null, { category: index % 3 === 0 ? 'music' : 'book' }),
 );
-
-function getRow(page: Page, rowNumber: number) {
-  return page
-    .getByRole('button')
-    .filter({ has: page.getByText(`Title ${rowNumber}`, { exact: true }) });
-}
-
-async function getRowTop(page: Page, rowNumber: number) {
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
-  return (await getRow(page, rowNumber).boundingBox()).y;
-}
-
-async function scrollRowToTop(page: Page, rowNumber: number) {
-  const row = getRow(page, rowNumber);
-  await page.mouse.move(200, 500);
-  await expect(async () => {
-    await page.mouse.wheel(0, 500);
-    await expect(row).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [0] });
-  await row.evaluate((element) => element.scrollIntoView());
-}
 
 test.beforeEach(async ({ app, page }) => {
   await page.route('**/api/v1/brief?*', (route) => {

@@ -1,0 +1,74 @@
+import { fetchCreator } from '../../test/support/creators';
+import { expect, test } from '../support/fixtures';
+
+const NAMES_BY_SCENE = {
+  'creator-author': 'Imogen Achterberg',
+  'creator-performer': 'Wendell Achebe',
+  'creator-artist': 'Juniper Vale',
+};
+
+async function openCreator({ app, page }, client, name: string) {
+  await app.openLink(`morrow://creators/${(await fetchCreator(client, name)).id}`);
+  await expect(page.getByRole('heading', { name })).toBeVisible();
+}
+
+test('creator', async ({ app, page }) => {
+  const { client } = await app.launchSignedIn('maya@example.com');
+  for (const [sceneName, name] of Object.entries(NAMES_BY_SCENE)) {
+    await openCreator({ app, page }, client, name);
+    await app.saveScreenshots(sceneName);
+  }
+
+  await page.getByRole('button', { name: /^Greenhouse Tapes/ }).scrollIntoViewIfNeeded();
+  await app.saveScreenshots('creator-released');
+});
+
+test('city-picker', async ({ app, page }) => {
+  const { client } = await app.launchSignedIn();
+  await openCreator({ app, page }, client, 'Juniper Vale');
+  await app.saveScreenshots('creator-no-location');
+
+  await page.evaluate(() => devControls.fakes.geolocation.setPermissionDenied(true));
+  await page.getByRole('button', { name: 'Choose a place' }).click();
+  await page.getByRole('button', { name: 'Use my location' }).click();
+  await app.saveScreenshots('city-picker-denied');
+
+  await page.getByRole('textbox', { name: 'City' }).fill('manch');
+  await expect(page.getByText('New Hampshire, United States').first()).toBeVisible();
+  await app.saveScreenshots('city-picker-results');
+});
+
+test('event-locations', async ({ app, page }) => {
+  const { client } = await app.launchSignedIn('plus@example.com');
+  await openCreator({ app, page }, client, 'Juniper Vale');
+  await page.getByRole('button', { name: 'Change' }).click();
+  await page.getByRole('button', { name: 'Within' }).first().click();
+  await app.saveScreenshots('event-locations');
+});
+
+test('for-you', async ({ app, page }) => {
+  await app.launchSignedIn('maya@example.com');
+  await app.openLink('morrow://for-you');
+  await expect(page.getByText('Loved by friends')).toBeVisible();
+  await app.saveScreenshots('for-you');
+
+  await app.openLink('morrow://news');
+  await expect(page.getByText('Tickets on sale')).toBeVisible();
+  await app.saveScreenshots('news');
+});
+
+test('for-you-new-account', async ({ app, page }) => {
+  await app.launchSignedIn();
+  await app.openLink('morrow://for-you');
+  await expect(page.getByText('Popular and coming soon')).toBeVisible();
+  await app.saveScreenshots('for-you-popular');
+
+  await app.openLink('morrow://news');
+  await expect(page.getByText('No news yet')).toBeVisible();
+  await app.saveScreenshots('news-empty');
+
+  await page.getByRole('button', { name: 'Account' }).click();
+  await page.getByRole('button', { name: 'About' }).click();
+  await expect(page.getByText('GeoNames', { exact: true })).toBeVisible();
+  await app.saveScreenshots('about');
+});

@@ -1,0 +1,26 @@
+import { expect, type Page } from '@playwright/test';
+
+// FlashList finishes a scrollToIndex call 200 ms after it scrolls.
+const LAYOUT_DELAY_MS = 600;
+
+/** Finds the row whose title is `Title <rowNumber>`. */
+export function getRow(page: Page, rowNumber: number) {
+  return page
+    .getByRole('button')
+    .filter({ has: page.getByText(`Title ${rowNumber}`, { exact: true }) });
+}
+
+export async function getRowTop(page: Page, rowNumber: number) {
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  return (await getRow(page, rowNumber).boundingBox()).y;
+}
+
+export async function scrollRowToTop(page: Page, rowNumber: number) {
+  const row = getRow(page, rowNumber);
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    await expect(row).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await row.evaluate((element) => element.scrollIntoView());
+}
