@@ -61,6 +61,16 @@ describe('refresh schedule', () => {
     expect(await countFetchesAt(catalog, ['2027-02-02T12:01Z'])).toEqual([1]);
   });
 
+  it('refreshes an unfollowed item that has a countdown', async () => {
+    const catalog = await startFollowing([buildGame('Tessellate', '2027-06-01')]);
+    await followTarget(catalog.user, catalog.target, { isFollowed: false });
+    await countFetchesAt(catalog, ['2027-02-02T12:00Z']);
+
+    await catalog.user.api.put('/countdown').send({ itemId: catalog.target.id }).expect(200);
+
+    expect(await countFetchesAt(catalog, ['2027-02-04T12:00Z'])).toEqual([1]);
+  });
+
   it('refreshes the items of other providers while one hangs', async () => {
     const titles = ['Alpha', 'Beta', 'Gamma', 'Delta'];
     const { user, server, provider } = await startStubCatalog(

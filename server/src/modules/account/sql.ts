@@ -70,6 +70,7 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
     tableName: 'item_loves',
     fields: { ...ITEM_FIELDS, isLoved: createJsonBooleanSql('is_loved'), updatedAt },
   },
+  countdowns: { tableName: 'countdowns', fields: { ...ITEM_FIELDS, release: 'release_key' } },
   eventLocations: {
     tableName: 'event_locations',
     fields: { name: 'name', latitude: 'latitude', longitude: 'longitude', radiusKm: 'radius_km' },

@@ -45,12 +45,13 @@ export function scheduleRefresh(
   });
 }
 
-/** Takes the due targets that nobody follows off the schedule; a follow puts them back. */
+/** Takes the due targets that nobody follows or pins off the schedule; either puts them back. */
 export function unscheduleUnfollowedTargets({ database, clock }: AppContext): Promise<void> {
   return database.runWriteTransaction(() =>
     database.executeStatement(
       `DELETE FROM refresh_states WHERE refresh_at <= $now AND NOT EXISTS (
-         SELECT 1 FROM follows WHERE follows.target_id = refresh_states.target_id AND is_followed)`,
+         SELECT 1 FROM follows WHERE follows.target_id = refresh_states.target_id AND is_followed)
+       AND NOT EXISTS (SELECT 1 FROM countdowns WHERE item_id = refresh_states.target_id)`,
       { now: clock.getNow() },
     ),
   );
