@@ -7,6 +7,7 @@ import { briefRoutes } from './modules/brief/routes.js';
 import { calendarRoutes } from './modules/calendar/routes.js';
 import { catalogChangeRoutes } from './modules/catalog-changes/routes.js';
 import { cityRoutes } from './modules/cities/routes.js';
+import { countdownRoutes } from './modules/countdowns/routes.js';
 import { creatorRoutes } from './modules/creators/routes.js';
 import { creditRoutes } from './modules/credits/routes.js';
 import { eventLocationRoutes } from './modules/event-locations/routes.js';
@@ -28,6 +29,7 @@ import { userRoutes } from './modules/users/routes.js';
 import { readingGroupRoutes } from './modules/viewing-groups/reading-routes.js';
 import { viewingGroupRoutes } from './modules/viewing-groups/routes.js';
 import { weeklyBriefRoutes } from './modules/weekly-brief/routes.js';
+import { widgetRoutes } from './modules/widgets/routes.js';
 
 export const routes: Route[] = [
   ...accountRoutes,
@@ -38,6 +40,7 @@ export const routes: Route[] = [
   ...calendarRoutes,
   ...catalogChangeRoutes,
   ...cityRoutes,
+  ...countdownRoutes,
   ...creatorRoutes,
   ...creditRoutes,
   ...eventLocationRoutes,
@@ -59,4 +62,5 @@ export const routes: Route[] = [
   ...userRoutes,
   ...viewingGroupRoutes,
   ...weeklyBriefRoutes,
+  ...widgetRoutes,
 ];

@@ -13,6 +13,7 @@ export const ERROR_STATUSES = {
   follow_limit_reached: 403,
   paid_plan_required: 403,
   episode_not_aired: 409,
+  countdown_unavailable: 409,
 
   link_unsupported: 422,
   search_unavailable: 503,
