@@ -6,7 +6,7 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import {
   getFeed,
@@ -59,11 +59,23 @@ export function useFeedUnseenCount(): number {
   return data;
 }
 
-/** Marks the entries of `feed` as seen while its screen is focused. Each refetch retries a failure. */
-export function useMarkFeedSeen(feed: UseInfiniteQueryResult<FeedEntry[]>): void {
+/**
+ * Marks the entries of `feed` as seen while its screen is focused, and returns the ids of those
+ * that were new during this visit. Each refetch retries a failed request.
+ */
+export function useMarkFeedSeen(feed: UseInfiniteQueryResult<FeedEntry[]>): ReadonlySet<string> {
   const { client, queryClient } = useSession();
   const isFocused = useIsFocused();
-  const newestUnseenAt = feed.data?.find((entry) => !entry.isSeen)?.createdAt;
+  const [newIds, setNewIds] = useState<ReadonlySet<string>>(new Set());
+  // Cached entries still have the `isSeen` values from before the previous visit.
+  const isFresh = feed.isFetchedAfterMount && feed.isSuccess;
+  const unseenEntries = isFresh ? feed.data.filter((entry) => !entry.isSeen) : [];
+  const newestUnseenAt = unseenEntries.at(0)?.createdAt;
+
+  if (unseenEntries.some(({ id }) => !newIds.has(id))) {
+    setNewIds(new Set([...newIds, ...unseenEntries.map(({ id }) => id)]));
+  }
+
   const { mutate } = useMutation({
     mutationFn: (seenUntil: string) =>
       markFeedSeen({ client, body: { seenUntil }, throwOnError: true }),
@@ -73,4 +85,6 @@ export function useMarkFeedSeen(feed: UseInfiniteQueryResult<FeedEntry[]>): void
   useEffect(() => {
     if (isFocused && newestUnseenAt) mutate(newestUnseenAt);
   }, [feed.dataUpdatedAt, isFocused, mutate, newestUnseenAt]);
+
+  return newIds;
 }

@@ -17,10 +17,11 @@ const KIND_PRESENTATIONS: Record<FeedEntryKind, { icon: IconName; verb: string }
 
 interface FeedRowProps {
   entry: FeedEntry;
+  isNew: boolean;
 }
 
-export const FeedRow = memo(function FeedRow({ entry }: FeedRowProps): ReactElement {
-  const { actor, kind, target, note, isSeen } = entry;
+export const FeedRow = memo(function FeedRow({ entry, isNew }: FeedRowProps): ReactElement {
+  const { actor, kind, target, note } = entry;
   const { icon, verb } = KIND_PRESENTATIONS[kind];
 
   return (
@@ -35,7 +36,7 @@ export const FeedRow = memo(function FeedRow({ entry }: FeedRowProps): ReactElem
             </Text>
             {` ${verb}`}
           </Text>
-          {!isSeen && <Chip label="New" tone="accent" />}
+          {isNew && <Chip label="New" tone="accent" />}
         </XStack>
       }
     >

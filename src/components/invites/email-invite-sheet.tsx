@@ -37,7 +37,7 @@ export function EmailInviteSheet({
       isOpen={isOpen}
       onClose={onClose}
       title="Invite by email"
-      description="Choose what your friend will see. You can change it later."
+      description="Choose what your friend will see."
     >
       <VisibilityFields value={draft.visibility} onChange={draft.updateVisibility} />
       <FormTextField

@@ -37,7 +37,11 @@ function getFailureText(error: Error): SheetText {
   return refusalText ?? { title: 'Couldn’t open the invite', description: getErrorMessage(error) };
 }
 
-function NewFriendSettings({ friendId }: { friendId: string }): ReactElement | null {
+interface NewFriendSettingsProps {
+  friendId: string;
+}
+
+function NewFriendSettings({ friendId }: NewFriendSettingsProps): ReactElement | null {
   const { friend } = useFriend(friendId);
   return friend ? <FriendSettingsForm friend={friend} /> : null;
 }
@@ -68,7 +72,7 @@ function InviteSteps({ link }: InviteStepsProps): ReactElement {
       <Sheet
         {...sheetProps}
         title={`You and ${friend.displayName} are friends`}
-        description={`Choose what ${friend.displayName} sees. Nothing is shared until you do.`}
+        description={`Choose what ${friend.displayName} sees. Your list stays private until you do.`}
       >
         <NewFriendSettings friendId={friend.id} />
         <Button label="Done" onPress={openFriendList} />
@@ -97,7 +101,7 @@ function InviteSteps({ link }: InviteStepsProps): ReactElement {
       <Sheet
         {...sheetProps}
         title={`${inviter.displayName} wants to be friends`}
-        description={`${inviter.displayName} shares ${formatSharedCategories(categories)}. You choose what they see next.`}
+        description={`${inviter.displayName} shares ${formatSharedCategories(categories)}. They see nothing of your list until you choose.`}
       >
         <YStack gap="sm">
           <Button

@@ -66,7 +66,7 @@ export function ReportSheet({ person, isOpen, onClose }: ReportSheetProps): Reac
       isOpen={isOpen}
       onClose={onClose}
       title={`Report ${person.displayName}`}
-      description="Choose a reason. They won’t know who reported them."
+      description="Choose a reason. They won’t be told."
     >
       <YStack role="radiogroup" aria-label="Reason">
         {REASON_OPTIONS.map(({ value, label }) => (

@@ -18,8 +18,7 @@ export function NewShareLink(): ReactElement {
       <YStack gap="lg" paddingHorizontal="lg" paddingTop="lg">
         <FannedCovers />
         <Text color="textMuted" textAlign="center">
-          Send a private link to what you are waiting for. It opens in any browser, and nobody can
-          change your list.
+          Send a private, read-only link to what you are waiting for. It opens in any browser.
         </Text>
       </YStack>
       <SharedCategoriesPanel value={categories} onChange={setCategories} error={error} />

@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'tamagui';
 
 import { NotificationsBanner } from '@/components/alerts/notifications-banner';
@@ -12,6 +12,7 @@ import { SearchOverlay } from '@/components/search/search-overlay';
 import { Screen } from '@/components/ui/screen';
 import type { TextFieldHandle } from '@/components/ui/text-field';
 import { useBrief } from '@/hooks/use-brief';
+import { useRuntime } from '@/hooks/use-runtime';
 import { useSearchInput } from '@/hooks/use-search-input';
 import type { TabParamList } from '@/navigation/types';
 
@@ -23,10 +24,13 @@ export function BriefScreen({
   const search = useSearchInput(route.params);
   const fieldRef = useRef<TextFieldHandle>(null);
   const hasNoFollows = brief.content?.hasFollows === false;
+  const { linkInbox } = useRuntime();
+  // The keyboard would cover the sheet of the invite that brought a new user here.
+  const [hasInvite] = useState(() => linkInbox.store.getState().inviteLink !== null);
 
   useEffect(() => {
-    if (hasNoFollows && navigation.isFocused()) fieldRef.current?.focus();
-  }, [hasNoFollows, navigation]);
+    if (hasNoFollows && !hasInvite && navigation.isFocused()) fieldRef.current?.focus();
+  }, [hasInvite, hasNoFollows, navigation]);
 
   const handleFieldFocus = (): void => {
     // The empty state focuses the field itself and stays visible until the user types.

@@ -22,7 +22,7 @@ export function FeedScreen({ navigation }: RootScreenProps<'Feed'>): ReactElemen
   const query = useFeed();
   const entries = query.data;
   const sections = useMemo(() => groupByRecency(entries ?? [], today), [entries, today]);
-  useMarkFeedSeen(query);
+  const newIds = useMarkFeedSeen(query);
 
   const disabledNotice = {
     title: 'Your feed is off',
@@ -48,7 +48,7 @@ export function FeedScreen({ navigation }: RootScreenProps<'Feed'>): ReactElemen
       <SectionList
         sections={sections}
         getKey={(entry) => entry.id}
-        renderItem={(entry) => <FeedRow entry={entry} />}
+        renderItem={(entry) => <FeedRow entry={entry} isNew={newIds.has(entry.id)} />}
         header={
           <YStack gap="sm">
             {entries && <SyncBanner error={query.error} />}

@@ -1,0 +1,108 @@
+import { createFriendship, createInviteLink } from '../../test/support/friends';
+import { fetchItem } from '../../test/support/tracking';
+import { expect, test } from '../support/fixtures';
+
+const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen de la Fuente';
+
+function clickButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+test('friends', async ({ app, page }) => {
+  await app.launchSignedIn('maya@example.com');
+  await expect(page.getByRole('button', { name: /^Friends/ })).toBeVisible();
+  await app.saveScreenshots('friends-badge');
+  await clickButton(page, /^Friends/);
+  await expect(page.getByText('Pending invites')).toBeVisible();
+  await app.saveScreenshots('friends');
+
+  await clickButton(page, /^Feed/);
+  await expect(page.getByText('Jonas recommends')).toBeVisible();
+  await app.saveScreenshots('friends-feed');
+  await clickButton(page, 'Back');
+
+  await clickButton(page, /^Priya/);
+  await expect(page.getByRole('tab', { name: /^Books/ })).toBeVisible();
+  await app.saveScreenshots('friends-list');
+  await clickButton(page, 'Friend settings');
+  await app.saveScreenshots('friends-settings');
+  await clickButton(page, 'Report');
+  await app.saveScreenshots('friends-report');
+});
+
+test('friends-invite', async ({ app, page }) => {
+  await app.launchSignedIn();
+  await clickButton(page, 'Friends');
+  await expect(page.getByText('Invite your first friend')).toBeVisible();
+  await app.saveScreenshots('friends-empty');
+
+  await clickButton(page, 'Scan QR');
+  await app.saveScreenshots('friends-scan');
+  await clickButton(page, 'Back');
+
+  await page.evaluate(() => devControls.fakes.camera.setPermissionDenied(true));
+  await clickButton(page, 'Scan QR');
+  await app.saveScreenshots('friends-scan-denied');
+  await clickButton(page, 'Back');
+
+  await clickButton(page, 'Show QR');
+  await page.getByRole('checkbox', { name: 'Books' }).click();
+  await clickButton(page, 'Show my code');
+  await expect(page.getByRole('img', { name: 'Invite QR code' })).toBeVisible();
+  await app.saveScreenshots('friends-invite-qr');
+  await clickButton(page, 'Done');
+
+  await clickButton(page, 'Email');
+  await app.saveScreenshots('friends-invite-email');
+});
+
+test('friends-accept', async ({ app, page }) => {
+  const inviter = await app.createAccount({ displayName: 'Robin' });
+  const { token } = await createInviteLink(inviter, ['tv', 'book']);
+  await app.launchSignedIn();
+  await app.openLink(`morrow://invite?token=${token}`);
+  await expect(page.getByText('Robin wants to be friends')).toBeVisible();
+  await app.saveScreenshots('friends-accept');
+  await clickButton(page, 'Accept invite');
+  await expect(page.getByText('You and Robin are friends')).toBeVisible();
+  await app.saveScreenshots('friends-accepted');
+});
+
+test('friends-block', async ({ app, page }) => {
+  await createFriendship(
+    await app.createAccount({ displayName: LONG_NAME }),
+    await app.launchSignedIn(),
+  );
+  await clickButton(page, 'Friends');
+  await clickButton(page, new RegExp(`^${LONG_NAME}`));
+  await clickButton(page, 'Friend settings');
+  await clickButton(page, 'Block');
+  await app.saveScreenshots('friends-block');
+  await clickButton(page, `Block ${LONG_NAME}`);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await app.openLink('morrow://settings');
+  await clickButton(page, 'Blocked people');
+  await app.saveScreenshots('friends-blocked');
+});
+
+test('friends-recommend', async ({ app, page }) => {
+  const { client } = await app.launchSignedIn('maya@example.com');
+  await app.openLink(`morrow://titles/${(await fetchItem(client, 'The Salt Line')).id}`);
+  await expect(page.getByText(/loved it/)).toBeVisible();
+  await app.saveScreenshots('friends-title');
+  await clickButton(page, 'Recommend');
+  await page.getByRole('checkbox', { name: 'Theo' }).click();
+  await page.getByLabel('Note (optional)').fill('Give it two episodes. Trust me.');
+  await app.saveScreenshots('friends-recommend');
+});
+
+test('friends-share-list', async ({ app, page }) => {
+  await app.launchSignedIn();
+  await clickButton(page, 'Account');
+  await clickButton(page, 'Share My List');
+  await page.getByRole('checkbox', { name: 'Books' }).click();
+  await app.saveScreenshots('friends-share-new');
+  await clickButton(page, 'Create link');
+  await expect(page.getByText('Your list is shared')).toBeVisible();
+  await app.saveScreenshots('friends-share-active');
+});

@@ -1,0 +1,278 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { createEmail } from './support/accounts';
+import { setUpApp } from './support/app-harness';
+import { returnToForeground } from './support/device';
+import {
+  createFriendship,
+  createInviteLink,
+  fetchFriends,
+  redeemInviteUrl,
+} from './support/friends';
+import { enterText, pressButton, pressControl } from './support/interactions';
+
+const app = setUpApp();
+
+async function createInviter() {
+  const inviter = await app.createAccount({ displayName: 'Priya' });
+  return { inviter, invite: await createInviteLink(inviter, ['book']) };
+}
+
+async function launchOnFriends() {
+  const account = await app.launchSignedIn();
+  await pressButton('Friends');
+  return account;
+}
+
+async function copyInviteLink() {
+  await pressButton('Copy invite link');
+  await waitFor(() => expect(app.services.textSharing.copiedTexts).toHaveLength(1));
+  return app.services.textSharing.copiedTexts[0];
+}
+
+async function sendEmailInvite(email) {
+  await pressButton('Email');
+  await enterText('Your friend’s email', email);
+  await pressButton('Send invite');
+}
+
+describe('sending an invite', () => {
+  it('copies a link that shares only the chosen categories', async () => {
+    await launchOnFriends();
+    await pressButton('Copy link');
+    await pressControl('checkbox', 'Books');
+
+    const url = await copyInviteLink();
+
+    const { data: friend } = await redeemInviteUrl(await app.createAccount(), url);
+    expect(url).toMatch(/\/invite\?token=[0-9a-f]{64}$/);
+    expect(friend.incomingSettings).toMatchObject({
+      categories: ['book'],
+      isFinishedIncluded: false,
+    });
+  });
+
+  it('hands a link to the share sheet', async () => {
+    await launchOnFriends();
+    await pressButton('Invite a friend');
+
+    await pressButton('Share invite link');
+
+    await screen.findByText('Expires in 14 days');
+    expect(app.services.textSharing.sharedTexts).toEqual([
+      expect.stringContaining('/invite?token='),
+    ]);
+  });
+
+  it('lists an emailed invite under its normalized address', async () => {
+    await launchOnFriends();
+
+    await sendEmailInvite(' Robin@Example.COM ');
+
+    expect(await screen.findByText('robin@example.com')).toBeOnTheScreen();
+  });
+
+  it('refuses the address of the user and keeps it in the field', async () => {
+    const { email } = await launchOnFriends();
+
+    await sendEmailInvite(email);
+
+    expect(await screen.findByText('You can’t invite yourself.')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue(email)).toBeOnTheScreen();
+  });
+
+  it('lists the new friend once the displayed QR code is used', async () => {
+    await launchOnFriends();
+    await pressButton('Show QR');
+    await pressButton('Show my code');
+    const image = await screen.findByRole('img', { name: 'Invite QR code' });
+
+    await redeemInviteUrl(
+      await app.createAccount({ displayName: 'Priya' }),
+      image.find((node) => node.props.value).props.value,
+    );
+
+    expect(await screen.findByRole('button', { name: /Priya/ })).toBeOnTheScreen();
+  });
+
+  it('invalidates a canceled invite', async () => {
+    const invite = await createInviteLink(await app.launchSignedIn());
+    await pressButton('Friends');
+
+    await pressButton('Cancel invite link');
+    await pressButton('Withdraw invite');
+
+    await screen.findByText('Invite your first friend');
+    await expect(redeemInviteUrl(await app.createAccount(), invite.url)).rejects.toMatchObject({
+      code: 'invite_invalid',
+    });
+  });
+});
+
+describe('opening an invite while signed out', () => {
+  it('makes friends after a restart, sign-in and the name step', async () => {
+    const { inviter, invite } = await createInviter();
+    app.openLink(`morrow://invite?token=${invite.token}`);
+    await app.launch();
+    await screen.findByText('You’re invited');
+    await enterText('Email address', createEmail());
+    await pressButton('Email me a sign-in link');
+    await screen.findByText('Check your email');
+
+    await app.restart();
+    app.openLink(`morrow://sign-in?token=${await app.devServer.findEmailedSignInToken()}`);
+    await enterText('Your name', 'Robin');
+    await pressButton('Continue');
+    await screen.findByText('You and Priya are friends');
+    await pressButton('Close');
+    await pressButton('Friends');
+
+    expect(await screen.findByRole('button', { name: /Priya/ })).toHaveTextContent(/Shares Books/);
+    expect(await fetchFriends(inviter)).toMatchObject([{ displayName: 'Robin' }]);
+  });
+
+  it('keeps the invite when its redemption fails, and redeems it at the next start', async () => {
+    const { invite } = await createInviter();
+    app.openLink(invite.url);
+    const restoreRequests = app.requests.fail('POST /friends');
+    await app.launchSignedIn();
+    await screen.findByText('Couldn’t open the invite');
+
+    restoreRequests();
+    await app.restart();
+
+    expect(await screen.findByText('You and Priya are friends')).toBeOnTheScreen();
+  });
+});
+
+describe('opening an invite while signed in', () => {
+  it('waits for confirmation at a cold start', async () => {
+    const { inviter, invite } = await createInviter();
+    await app.launchSignedIn();
+    app.terminate();
+
+    app.openLink(invite.url);
+    await app.launch();
+
+    expect(await screen.findByText('Priya wants to be friends')).toBeOnTheScreen();
+    expect(await fetchFriends(inviter)).toEqual([]);
+  });
+
+  it('offers the sharing choice with nothing preselected, and saves it', async () => {
+    const { inviter, invite } = await createInviter();
+    await app.launchSignedIn();
+    app.openLink(invite.url);
+    await pressButton('Accept invite');
+    expect(await screen.findAllByRole('checkbox', { checked: false })).toHaveLength(6);
+
+    await pressControl('checkbox', 'Games');
+
+    await waitFor(async () =>
+      expect(await fetchFriends(inviter)).toMatchObject([
+        { incomingSettings: { categories: ['game'] } },
+      ]),
+    );
+  });
+
+  it('can be retried after it was opened offline', async () => {
+    const { invite } = await createInviter();
+    await app.launchSignedIn();
+    app.setOnline(false);
+    app.openLink(invite.url);
+    await screen.findByText('Couldn’t open the invite');
+
+    app.setOnline(true);
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Priya wants to be friends')).toBeOnTheScreen();
+  });
+
+  it('rejects a used invite', async () => {
+    const { invite } = await createInviter();
+    await redeemInviteUrl(await app.createAccount(), invite.url);
+    await app.launchSignedIn();
+
+    app.openLink(invite.url);
+
+    expect(await screen.findByText('Invite no longer valid')).toBeOnTheScreen();
+  });
+
+  it('rejects a self-invite', async () => {
+    const invite = await createInviteLink(await app.launchSignedIn());
+
+    app.openLink(invite.url);
+
+    expect(await screen.findByText('This is your own invite')).toBeOnTheScreen();
+  });
+
+  it('reports an existing friendship', async () => {
+    const { inviter, invite } = await createInviter();
+    await createFriendship(inviter, await app.launchSignedIn());
+
+    app.openLink(invite.url);
+
+    expect(await screen.findByText('You are already friends')).toBeOnTheScreen();
+  });
+});
+
+describe('scanning', () => {
+  async function openScanner() {
+    await launchOnFriends();
+    await pressButton('Scan QR');
+    await screen.findByText('Point at your friend’s code');
+  }
+
+  function emitRepeatedScans(text) {
+    act(() => [text, text, text].forEach((frameText) => app.services.camera.emitScan(frameText)));
+  }
+
+  it('opens an invite once for repeated frames', async () => {
+    const { invite } = await createInviter();
+    await openScanner();
+    const openInvite = jest.spyOn(app.runtime.linkInbox, 'openInvite');
+
+    emitRepeatedScans(invite.url);
+
+    expect(await screen.findByText('Priya wants to be friends')).toBeOnTheScreen();
+    expect(openInvite).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports a foreign code once and keeps scanning', async () => {
+    await openScanner();
+
+    emitRepeatedScans('https://example.org/invite?token=abc');
+
+    expect(await screen.findAllByText('That code isn’t a Morrow invite.')).toHaveLength(1);
+    expect(screen.getByText('Point at your friend’s code')).toBeOnTheScreen();
+  });
+
+  it('reports a camera that cannot start', async () => {
+    await openScanner();
+
+    act(() => app.services.camera.emitError());
+
+    expect(await screen.findByText('Couldn’t start the camera')).toBeOnTheScreen();
+  });
+
+  describe('without the camera permission', () => {
+    beforeEach(async () => {
+      app.services.camera.setPermissionDenied(true);
+      await launchOnFriends();
+      await pressButton('Scan QR');
+      await screen.findByText('Camera access is off');
+    });
+
+    it('invites by link instead', async () => {
+      await pressButton('Invite by link instead');
+
+      expect(await copyInviteLink()).toContain('/invite?token=');
+    });
+
+    it('starts after access is granted in system settings', async () => {
+      await pressButton('Open Settings');
+      returnToForeground();
+
+      expect(await screen.findByText('Point at your friend’s code')).toBeOnTheScreen();
+    });
+  });
+});
