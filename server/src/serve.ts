@@ -1,24 +1,46 @@
 import type { Express } from 'express';
 import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { setTimeout } from 'node:timers/promises';
 
 import type { AppContext } from './context.js';
+import { attributeToSetting } from './entry-point.js';
 import type { JobRunner } from './jobs/job-runner.js';
 
-/** Serves `app` and runs the jobs. SIGINT and SIGTERM let work in progress finish, then exit. */
+/** Above a proxy's usual idle timeout, so that it never reuses a connection as the server closes it. */
+const KEEP_ALIVE_TIMEOUT_MS = 125_000;
+const SHUTDOWN_TIMEOUT_MS = 20_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
+
+/**
+ * Serves `app`, runs the jobs and returns the bound port. SIGINT and SIGTERM give work in progress
+ * `SHUTDOWN_TIMEOUT_MS` to finish, then exit.
+ */
 export async function startServer(
   app: Express,
   jobRunner: JobRunner,
-  context: AppContext,
-): Promise<void> {
-  const server = app.listen(context.config.port);
-  await once(server, 'listening');
+  { config, database, logger }: AppContext,
+): Promise<number> {
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  server.listen(config.port, config.host);
+  await attributeToSetting('HOST and PORT', once(server, 'listening'));
   jobRunner.start();
 
   async function stopServer(): Promise<void> {
     if (!server.listening) return;
-    await Promise.all([once(server.close(), 'close'), jobRunner.stop()]);
-    await context.database.close();
+    const completion = Promise.all([once(server.close(), 'close'), jobRunner.stop()]);
+    logger.info('Server stopping');
+    // `close` ends only the keep-alive connections that are idle when it is called.
+    setInterval(() => {
+      server.closeIdleConnections();
+    }, IDLE_CHECK_INTERVAL_MS);
+
+    const outcome = await Promise.race([completion, setTimeout(SHUTDOWN_TIMEOUT_MS, 'timeout')]);
+    if (outcome === 'timeout') logger.warn('Shutdown timed out with work in progress');
+    await database.close();
     process.exit(0);
   }
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void stopServer());
+  return (server.address() as AddressInfo).port;
 }

@@ -3,7 +3,7 @@ import { AsyncLocalStorage } from 'node:async_hooks';
 import { QueryTypes, Sequelize, Transaction } from 'sequelize';
 
 import { migrations } from '../../migrations/index.js';
-import { applyMigrations } from './migrate.js';
+import { applyMigrations, assertMigrationsApplied } from './migrate.js';
 import { defineModels, type Models } from './models/index.js';
 
 /** Values for the `$name` placeholders of a statement. An array is bound as JSON for `json_each`. */
@@ -21,6 +21,9 @@ export interface Database {
   executeStatement(sql: string, parameters?: SqlParameters): Promise<void>;
   close(): Promise<void>;
 }
+
+/** A busy server releases the write lock only briefly between its transactions. */
+const SECOND_PROCESS_LOCK_ATTEMPT_COUNT = 120;
 
 // Queries inside a transaction callback inherit the transaction without a `transaction` option.
 const transactionStorage = new AsyncLocalStorage<Map<string, unknown>>();
@@ -44,13 +47,14 @@ function createBindings(sql: string, parameters: SqlParameters = {}): Record<str
   );
 }
 
-/** Opens the SQLite file at `storagePath`, creating it if necessary, and applies pending migrations. */
-export async function openDatabase(storagePath: string): Promise<Database> {
+/** Each of `lockAttemptCount` attempts waits one second for another process's write lock. */
+export function createSequelize(storagePath: string, lockAttemptCount = 10): Sequelize {
   const sequelize = new Sequelize({
     dialect: 'sqlite',
     storage: storagePath,
     logging: false,
     transactionType: Transaction.TYPES.IMMEDIATE,
+    retry: { max: lockAttemptCount, match: [/SQLITE_BUSY/], backoffExponent: 1 },
     define: { underscored: true, timestamps: false, freezeTableName: true },
   });
   // After a failed COMMIT, destroyConnection leaves the SQLite connection open with its write lock.
@@ -59,9 +63,10 @@ export async function openDatabase(storagePath: string): Promise<Database> {
     connectionManager.releaseConnection(connection);
     return Promise.resolve();
   };
+  return sequelize;
+}
 
-  await sequelize.query('PRAGMA journal_mode = WAL');
-  await applyMigrations(sequelize, migrations);
+async function createDatabase(sequelize: Sequelize): Promise<Database> {
   await sequelize.query('PRAGMA cache_size = -32000');
   // The shared connection only reads, so a write outside runWriteTransaction fails at once.
   await sequelize.query('PRAGMA query_only = ON');
@@ -91,4 +96,19 @@ export async function openDatabase(storagePath: string): Promise<Database> {
     },
     close: () => writeMutex.runExclusive(() => sequelize.close()),
   };
+}
+
+/** Opens the SQLite file at `storagePath`, creating it if necessary, and applies pending migrations. */
+export async function openDatabase(storagePath: string): Promise<Database> {
+  const sequelize = createSequelize(storagePath);
+  await sequelize.query('PRAGMA journal_mode = WAL');
+  await applyMigrations(sequelize, migrations);
+  return createDatabase(sequelize);
+}
+
+/** Opens a database that a server process may be using, and so leaves its schema unchanged. */
+export async function openLiveDatabase(storagePath: string): Promise<Database> {
+  const sequelize = createSequelize(storagePath, SECOND_PROCESS_LOCK_ATTEMPT_COUNT);
+  await assertMigrationsApplied(sequelize, migrations);
+  return createDatabase(sequelize);
 }

@@ -12,13 +12,13 @@ export const instantSchema = z.iso.datetime({ offset: true });
 export const categorySchema = z.enum(CATEGORIES).meta({ id: 'Category' });
 export const targetTypeSchema = z.enum(TARGET_TYPES).meta({ id: 'TargetType' });
 
-/** Typed text, trimmed. NUL is refused because SQLite ends a statement at it. */
+/** Typed text, trimmed. SQLite ends a statement at NUL, and UTF-8 cannot encode a lone surrogate. */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
     .max(maxLength)
-    .refine((text) => !text.includes('\0'), 'must not contain NUL');
+    .refine((text) => !/[\0\p{Surrogate}]/u.test(text), 'must not contain NUL or a lone surrogate');
 }
 
 export const pageQuerySchema = z.object({

@@ -16,7 +16,7 @@ export interface AuthenticatedSession {
 
 /** Returns the new session's token, of which only the hash is stored. */
 export async function createSession(
-  { database, clock }: AppContext,
+  { database, clock }: Pick<AppContext, 'database' | 'clock'>,
   userId: string,
 ): Promise<string> {
   const sessionToken = createToken();
