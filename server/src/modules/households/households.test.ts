@@ -83,6 +83,27 @@ describe('managing a household', () => {
     await joinHousehold(jonas, response.body.joinCode).expect(201);
   });
 
+  it('removes a member who blocked the owner when the code is replaced, without disclosing it', async () => {
+    const { maya, sam, noor } = await startWithHousehold();
+    await blockUser(sam, maya);
+    const expected = { ...(await getHousehold(maya)), joinCode: expect.any(String) };
+
+    const response = await maya.api.post('/household/join-code');
+
+    expect(response.body).toEqual(expected);
+    expect(getNames((await getHousehold(noor)).members)).toEqual(['Maya', 'Noor']);
+    await joinHousehold(sam, response.body.joinCode).expect(404);
+  });
+
+  it('keeps members who blocked each other when the code is replaced', async () => {
+    const { maya, sam, noor } = await startWithHousehold();
+    await blockUser(sam, noor);
+
+    await maya.api.post('/household/join-code').expect(200);
+
+    expect(getNames((await getHousehold(maya)).members)).toEqual(['Maya', 'Sam', 'Noor']);
+  });
+
   it('removes a member, who cannot join again with the old code', async () => {
     const { maya, sam, joinCode } = await startWithHousehold();
 

@@ -1,5 +1,6 @@
 import { leaveHousehold } from '../../commands/leave-household.js';
 import { removeHouseholdMember } from '../../commands/remove-household-member.js';
+import { resetHouseholdAccess } from '../../commands/reset-household-access.js';
 import { defineRoute, type Route } from '../../http/route.js';
 import { idParamsSchema, pageQuerySchema } from '../../http/schemas.js';
 import { getMemberSetItemPage, getUnassignedItemPage } from './item-queries.js';
@@ -12,7 +13,7 @@ import {
   joinRequestSchema,
   memberSetQuerySchema,
 } from './schemas.js';
-import { createHousehold, joinHousehold, renameHousehold, replaceJoinCode } from './service.js';
+import { createHousehold, joinHousehold, renameHousehold } from './service.js';
 
 export const householdRoutes: Route[] = [
   defineRoute({
@@ -46,11 +47,11 @@ export const householdRoutes: Route[] = [
   }),
   defineRoute({
     operationId: 'replaceJoinCode',
-    summary: 'Replace the join code, as the owner',
+    summary: 'Replace the join code and remove the members whom a block hides, as the owner',
     method: 'post',
     path: '/household/join-code',
     response: householdSchema,
-    handle: ({ context, user }) => replaceJoinCode(context, user.id),
+    handle: ({ context, user }) => resetHouseholdAccess(context, user.id),
   }),
   defineRoute({
     operationId: 'joinHousehold',

@@ -8,7 +8,7 @@ import { PERSON_JSON_SQL } from '../users/queries.js';
 import type { Person } from '../users/schemas.js';
 import { createCanPairSql, getGroupKind } from './policy.js';
 import type { ViewingGroup } from './schemas.js';
-import { CO_VIEWERS_JSON_SQL, GROUP_MEMBERS_JSON_SQL } from './sql.js';
+import { CO_VIEWERS_JSON_SQL, FROM_GROUP_MEMBERS_SQL, GROUP_MEMBERS_JSON_SQL } from './sql.js';
 
 function createCandidatesJsonSql(kind: ViewingGroupKind): string {
   const isHouseholdMemberSql = createIsSameHouseholdSql('$userId', 'users.id');
@@ -68,5 +68,21 @@ export function canPairAll(
      WHERE left_ids.value <> right_ids.value
        AND NOT ${createCanPairSql(kind, 'left_ids.value', 'right_ids.value')}`,
     { leftIds, rightIds },
+  );
+}
+
+/** Lists the members of the group of `userId` who joined after `minJoinedAt` and so followed `itemId`. */
+export function listImplicitFollowerIds(
+  database: Database,
+  userId: string,
+  itemId: string,
+  minJoinedAt: number,
+): Promise<string[]> {
+  return database.selectJson(
+    `SELECT json_group_array(members.user_id) AS json ${FROM_GROUP_MEMBERS_SQL}
+       AND own.item_id = $itemId AND members.joined_at > $minJoinedAt AND EXISTS (
+         SELECT 1 FROM follows WHERE follows.user_id = members.user_id AND target_type = 'item'
+           AND target_id = $itemId AND is_followed AND followed_at >= members.joined_at)`,
+    { userId, itemId, minJoinedAt },
   );
 }

@@ -1,8 +1,9 @@
 import { setWatchGroup } from '../../commands/join-viewing-group.js';
+import { restoreWatchGroup } from '../../commands/restore-watch-group.js';
 import { defineRoute, type Route } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { getViewingGroup } from './queries.js';
-import { viewingGroupSchema, watchGroupRequestSchema } from './schemas.js';
+import { restoreRequestSchema, viewingGroupSchema, watchGroupRequestSchema } from './schemas.js';
 import { deleteGroupMembers, deleteWatchGroup } from './service.js';
 
 export const viewingGroupRoutes: Route[] = [
@@ -24,6 +25,16 @@ export const viewingGroupRoutes: Route[] = [
     body: watchGroupRequestSchema,
     handle: ({ context, user, params, body }) =>
       setWatchGroup(context, user.id, params.id, body.memberIds),
+  }),
+  defineRoute({
+    operationId: 'restoreWatchGroup',
+    summary: 'Undo an assignment, with the follows that it created in the last minute',
+    method: 'post',
+    path: '/items/{id}/viewing-group/restoration',
+    params: idParamsSchema,
+    body: restoreRequestSchema,
+    handle: ({ context, user, params, body }) =>
+      restoreWatchGroup(context, user.id, params.id, body.memberIds),
   }),
   defineRoute({
     operationId: 'deleteWatchGroup',

@@ -11,6 +11,12 @@ export const watchGroupRequestSchema = z.object({
   }),
 });
 
+export const restoreRequestSchema = z.object({
+  memberIds: userIdsSchema
+    .or(z.array(idSchema).length(0))
+    .meta({ description: 'The members before the assignment; empty if the item was unassigned.' }),
+});
+
 export const groupMemberSchema = personSchema
   .extend({ hasFinishedReading: z.boolean() })
   .meta({ id: 'GroupMember' });

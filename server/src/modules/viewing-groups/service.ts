@@ -6,12 +6,16 @@ import type { ViewingGroupMember } from '../../database/models/households.js';
 import { HttpError } from '../../http/errors.js';
 import { groupBy } from '../../lib/collections.js';
 import { getFollowOptions } from '../follows/queries.js';
-import { findHousehold } from '../households/queries.js';
 import { createIsSameHouseholdSql } from '../households/sql.js';
 import { getItem } from '../items/queries.js';
+import {
+  deleteInvalidInactiveMembers,
+  listHiddenConflictIds,
+  replaceInactiveMembers,
+} from './inactive-member-service.js';
 import { assertGroupKind, assertGroupSize, createCanPairSql } from './policy.js';
-import { canPairAll } from './queries.js';
 import { FROM_GROUP_MEMBERS_SQL } from './sql.js';
+import { assertNoGroupSplit, assertWatchConsent } from './validation.js';
 
 type GroupKey = Pick<ViewingGroupMember, 'itemId' | 'groupId' | 'kind'>;
 
@@ -62,29 +66,39 @@ export async function insertGroupMembers(
   );
 }
 
-async function assertWatchConsent(
-  database: Database,
-  actorId: string,
-  memberIds: string[],
-): Promise<void> {
-  if (!memberIds.includes(actorId)) {
-    const household = await findHousehold(database, actorId);
-    if (!memberIds.every((id) => household?.members.some((member) => member.id === id))) {
-      throw new HttpError(
-        'forbidden',
-        'memberIds omits the user and is not within their household',
-      );
-    }
-  }
-  if (!(await canPairAll(database, 'watch', memberIds, memberIds))) {
-    throw new HttpError('together_consent_required', 'A pair in memberIds has not consented');
-  }
-}
-
 /**
  * Replaces the group of `actorId` for `itemId` with `memberIds`, and returns the ids that joined. A
  * group that `actorId` is not in can be extended but never split.
  */
+async function writeActiveMembers(
+  context: AppContext,
+  actorId: string,
+  itemId: string,
+  memberIds: string[],
+): Promise<string[]> {
+  const { database } = context;
+  const members = await listGroupMembers(database, itemId, [actorId, ...memberIds]);
+  const actorGroupId = members.find(({ userId }) => userId === actorId)?.groupId;
+  const currentIds = members
+    .filter(({ groupId }) => groupId === actorGroupId)
+    .map(({ userId }) => userId);
+  const otherMembers = members.filter(({ groupId }) => groupId !== actorGroupId);
+  await assertNoGroupSplit(database, actorId, otherMembers, memberIds);
+
+  const removedIds = currentIds.filter((id) => !memberIds.includes(id));
+  await deleteGroupMembers(database, itemId, removedIds);
+
+  // The largest group continues, so that its members' queued marks still reach each other.
+  const keptMembers = members.filter(({ userId }) => memberIds.includes(userId));
+  const keptGroups = [...groupBy(keptMembers, ({ groupId }) => groupId).values()];
+  const [largestGroup] = keptGroups.sort((left, right) => right.length - left.length);
+  const groupId = largestGroup?.[0].groupId ?? randomUUID();
+  const joinedIds = memberIds.filter((id) => !largestGroup?.some(({ userId }) => userId === id));
+  await insertGroupMembers(context, actorId, { itemId, groupId, kind: 'watch' }, joinedIds);
+  return joinedIds;
+}
+
+/** Returns the ids that joined, which exclude each `InactiveGroupMember`. */
 export async function writeWatchGroup(
   context: AppContext,
   actorId: string,
@@ -96,28 +110,10 @@ export async function writeWatchGroup(
   assertGroupSize(memberIds.length);
   await assertWatchConsent(database, actorId, memberIds);
 
-  const members = await listGroupMembers(database, itemId, [actorId, ...memberIds]);
-  const actorGroupId = members.find(({ userId }) => userId === actorId)?.groupId;
-  const removedMembers = members.filter(({ userId }) => !memberIds.includes(userId));
-  if (removedMembers.some(({ groupId }) => groupId !== actorGroupId)) {
-    throw new HttpError(
-      'viewing_group_conflict',
-      'memberIds splits a group that the user is not in',
-    );
-  }
-  await deleteGroupMembers(
-    database,
-    itemId,
-    removedMembers.map(({ userId }) => userId),
-  );
-
-  // The largest group continues, so that its members' queued marks still reach each other.
-  const keptMembers = members.filter(({ userId }) => memberIds.includes(userId));
-  const keptGroups = [...groupBy(keptMembers, ({ groupId }) => groupId).values()];
-  const [largestGroup] = keptGroups.sort((left, right) => right.length - left.length);
-  const groupId = largestGroup?.[0].groupId ?? randomUUID();
-  const joinedIds = memberIds.filter((id) => !largestGroup?.some(({ userId }) => userId === id));
-  await insertGroupMembers(context, actorId, { itemId, groupId, kind: 'watch' }, joinedIds);
+  const inactiveIds = await listHiddenConflictIds(database, actorId, itemId, memberIds);
+  const activeIds = memberIds.filter((id) => !inactiveIds.includes(id));
+  const joinedIds = await writeActiveMembers(context, actorId, itemId, activeIds);
+  await replaceInactiveMembers(database, actorId, itemId, { activeIds, inactiveIds });
   return joinedIds;
 }
 
@@ -169,4 +165,5 @@ export async function endInvalidPairings(
            ${createCanPairSql('read', '$userId', 'users.id')}))`,
     { userId, otherIds },
   );
+  await deleteInvalidInactiveMembers(database, [userId, ...otherIds]);
 }

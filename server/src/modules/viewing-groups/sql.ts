@@ -9,10 +9,23 @@ export const FROM_GROUP_MEMBERS_SQL = `FROM viewing_group_members AS own
   CROSS JOIN users ON users.id = members.user_id
   WHERE own.user_id = $userId`;
 
+/** Selects the ids of the members of a group, and of each `InactiveGroupMember` that they added. */
+export function createListedMemberIdsSql(groupIdSql: string): string {
+  return `SELECT active.user_id FROM viewing_group_members AS active WHERE active.group_id = ${groupIdSql}
+    UNION ALL
+    SELECT inactive.user_id FROM viewing_group_members AS adders
+    CROSS JOIN inactive_group_members AS inactive
+      ON inactive.adder_id = adders.user_id AND inactive.item_id = adders.item_id
+    WHERE adders.group_id = ${groupIdSql}`;
+}
+
+const FROM_LISTED_MEMBERS_SQL = `FROM viewing_group_members AS own
+  CROSS JOIN users ON users.id IN (${createListedMemberIdsSql('own.group_id')})
+  WHERE own.user_id = $userId AND own.item_id = items.id`;
+
 /** The other members of the group of `$userId` for the outer `items` row, as JSON. */
 export const CO_VIEWERS_JSON_SQL = `(
-  SELECT ${PEOPLE_JSON_SQL} ${FROM_GROUP_MEMBERS_SQL}
-    AND own.item_id = items.id AND members.user_id <> $userId)`;
+  SELECT ${PEOPLE_JSON_SQL} ${FROM_LISTED_MEMBERS_SQL} AND users.id <> $userId)`;
 
 /** Each `GroupMember` of the group of `$userId` for the outer `items` row, as JSON. */
 export const GROUP_MEMBERS_JSON_SQL = `(
@@ -20,4 +33,4 @@ export const GROUP_MEMBERS_JSON_SQL = `(
     json_patch(${PERSON_JSON_SQL}, json_object('hasFinishedReading',
       ${createJsonBooleanSql(`own.kind = 'read' AND ${createIsFinishedSql('users.id')}`)}))
     ORDER BY ${PERSON_ORDER_SQL})
-  ${FROM_GROUP_MEMBERS_SQL} AND own.item_id = items.id)`;
+  ${FROM_LISTED_MEMBERS_SQL})`;

@@ -4,6 +4,8 @@ import { createItem, followTarget } from '../../../test/factories.js';
 import {
   createConsentingFriendship,
   getCoViewerNames,
+  getHousehold,
+  getProgress,
   setTogetherConsent,
   setWatchGroup,
   startWithHousehold,
@@ -154,5 +156,131 @@ describe('setting a watch group', () => {
     const { server, maya, sam } = await startWithHousehold();
 
     await setWatchGroup(maya, await createItem(server, { category }), [maya, sam]).expect(400);
+  });
+});
+
+describe('adding someone who is in another group', () => {
+  async function startWithFriendGroup(categories: string[]) {
+    const fixture = await startWithHousehold();
+    const { maya, sam, jonas, show } = fixture;
+    await createConsentingFriendship(maya, jonas);
+    await createConsentingFriendship(sam, jonas);
+    await jonas.api.patch(`/friends/${maya.id}`).send({ categories }).expect(200);
+    await setWatchGroup(jonas, show, [jonas, sam]).expect(204);
+    return fixture;
+  }
+
+  it.each(['jonas', 'sam'])(
+    'is the same for the hidden group of %s as for missing consent',
+    async (name) => {
+      const fixture = await startWithFriendGroup(['tv']);
+      const { maya, noor, jonas, show } = fixture;
+      const expected = await setWatchGroup(maya, show, [maya, noor, jonas]).expect(403);
+
+      await setWatchGroup(maya, show, [maya, fixture[name]]).expect(403, expected.body);
+
+      expect(await getCoViewerNames(jonas, show)).toEqual(['Sam']);
+    },
+  );
+
+  describe('and hides the item', () => {
+    async function startWithInactiveMember() {
+      const fixture = await startWithFriendGroup([]);
+      const { maya, jonas, show } = fixture;
+      await setWatchGroup(maya, show, [maya, jonas]).expect(204);
+      return fixture;
+    }
+
+    it('gives the same result as for an item that the friend does not watch', async () => {
+      const { server, maya, jonas, show } = await startWithInactiveMember();
+      const otherShow = await createItem(server, { category: 'tv' });
+      await setWatchGroup(maya, otherShow, [maya, jonas]).expect(204);
+
+      const expected = await getBody(maya, `/items/${otherShow.id}/viewing-group`);
+      expect(await getBody(maya, `/items/${show.id}/viewing-group`)).toEqual(expected);
+      expect(await getCoViewerNames(maya, show)).toEqual(['Jonas']);
+      expect((await getHousehold(maya)).memberSets).toMatchObject([
+        { itemCount: 0 },
+        { itemCount: 0 },
+      ]);
+    });
+
+    it('leaves the friend’s own group and marks as they are', async () => {
+      const { server, maya, sam, jonas } = await startWithFriendGroup([]);
+      const movie = await createItem(server, { category: 'movie' });
+      await setWatchGroup(jonas, movie, [jonas, sam]).expect(204);
+
+      await setWatchGroup(maya, movie, [maya, jonas]).expect(204);
+      await markItem(maya, movie);
+
+      expect(await getCoViewerNames(jonas, movie)).toEqual(['Sam']);
+      expect((await getProgress(jonas, movie)).isFinished).toBe(false);
+    });
+
+    it.each([
+      ['removal', ({ maya, show }) => setWatchGroup(maya, show, [maya]).expect(204)],
+      ['a block', ({ maya, jonas }) => blockUser(jonas, maya)],
+      ['withdrawn consent', ({ maya, jonas }) => setTogetherConsent(maya, jonas, false)],
+    ])('no longer lists the friend after %s', async (_name, endPairing) => {
+      const fixture = await startWithInactiveMember();
+
+      await endPairing(fixture);
+
+      expect(await getCoViewerNames(fixture.maya, fixture.show)).toEqual([]);
+    });
+  });
+});
+
+describe('undoing an assignment', () => {
+  async function startWithAssignment() {
+    const fixture = await startWithHousehold();
+    const { server, maya, sam, noor, show } = fixture;
+    await followTarget(sam, show);
+    server.setNow('2027-02-01T13:00:00Z');
+    await setWatchGroup(maya, show, [maya, sam, noor]).expect(204);
+    return fixture;
+  }
+
+  function restoreWatchGroup(user, item, members) {
+    const memberIds = members.map(({ id }) => id);
+    return user.api.post(`/items/${item.id}/viewing-group/restoration`).send({ memberIds });
+  }
+
+  function getFollowStates(item, users) {
+    return Promise.all(
+      users.map(async (user) => (await getBody(user, `/items/${item.id}`)).isFollowed),
+    );
+  }
+
+  it('ends the group and removes only the follows that it created', async () => {
+    const { maya, sam, noor, show } = await startWithAssignment();
+
+    await restoreWatchGroup(maya, show, []).expect(204);
+
+    expect(await getFollowStates(show, [maya, sam, noor])).toEqual([false, true, false]);
+    expect(await getCoViewerNames(sam, show)).toEqual([]);
+  });
+
+  it('keeps the follows of the restored members', async () => {
+    const { maya, sam, noor, show } = await startWithAssignment();
+
+    await restoreWatchGroup(maya, show, [maya, sam]).expect(204);
+
+    expect(await getFollowStates(show, [maya, sam, noor])).toEqual([true, true, false]);
+  });
+
+  it('removes no follow after a minute', async () => {
+    const { server, maya, sam, noor, show } = await startWithAssignment();
+    server.setNow('2027-02-01T13:01:00Z');
+
+    await restoreWatchGroup(maya, show, []).expect(204);
+
+    expect(await getFollowStates(show, [maya, sam, noor])).toEqual([true, true, true]);
+  });
+
+  it('is refused outside the group', async () => {
+    const { jonas, show } = await startWithAssignment();
+
+    await restoreWatchGroup(jonas, show, []).expect(409);
   });
 });
