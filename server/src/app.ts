@@ -5,6 +5,7 @@ import helmet from 'helmet';
 import type { AppContext } from './context.js';
 import { API_BASE_PATH, createApiRouter } from './http/api-router.js';
 import { createErrorHandler } from './http/error-handler.js';
+import { createHealthCheck } from './http/health-check.js';
 import { createIpRateLimit } from './http/rate-limit.js';
 import { createRequestLog } from './http/request-log.js';
 import { HOUR_MS, MINUTE_MS } from './lib/time.js';
@@ -19,7 +20,7 @@ export function createApp(context: AppContext): Express {
   app.set('trust proxy', config.trustedProxyCount);
   app.set('etag', false);
 
-  app.get('/health', (_request, response) => response.json({ status: 'ok' }));
+  app.get('/health', createHealthCheck(context));
   app.use(createRequestLog(logger), helmet(), compression());
   app.use(createIpRateLimit(config.requestsPerMinute, MINUTE_MS));
   app.post(

@@ -35,12 +35,13 @@ const fingerprintListSchema = z
 
 const configSchema = z
   .object({
+    HOST: z.union([z.ipv4(), z.ipv6()], 'must be an IP address').optional(),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     DATABASE_PATH: z.string(),
     PUBLIC_URL: z.url({ protocol: /^https?$/ }),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: z.email().optional(),
-    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).optional(),
     REQUESTS_PER_MINUTE: limitSchema.default(3000),
     SIGN_IN_LINKS_PER_HOUR: limitSchema.default(120),
     APP_ID: z.string().default('app.morrow.tracker'),
@@ -52,13 +53,16 @@ const configSchema = z
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .transform((settings) => ({
+    host: settings.HOST,
     port: settings.PORT,
     databasePath: settings.DATABASE_PATH,
     /** The origin in emailed and shared links, without a trailing slash. */
     publicUrl: new URL(settings.PUBLIC_URL).origin,
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM ?? `morrow@${new URL(settings.PUBLIC_URL).hostname}`,
-    trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
+    // The server does not terminate TLS, so an https origin implies a proxy.
+    trustedProxyCount:
+      settings.TRUSTED_PROXY_COUNT ?? (new URL(settings.PUBLIC_URL).protocol === 'https:' ? 1 : 0),
     requestsPerMinute: settings.REQUESTS_PER_MINUTE,
     signInLinksPerHour: settings.SIGN_IN_LINKS_PER_HOUR,
     /** The iOS bundle identifier and Android package name. */
