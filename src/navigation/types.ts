@@ -14,6 +14,7 @@ export type RootStackParamList = {
   About: undefined;
   Account: undefined;
   BlockedUsers: undefined;
+  BookPicker: undefined;
   /** Moves the event location `locationId`, or adds one. */
   CityPicker: { locationId: string } | undefined;
   Creator: { creatorId: string };
@@ -21,10 +22,14 @@ export type RootStackParamList = {
   Feed: undefined;
   FriendList: { friendId: string };
   Friends: undefined;
+  Household: undefined;
+  HouseholdSettings: undefined;
   Item: { itemId: string };
+  MemberSet: { memberIds: string[] };
   MyList: undefined;
   /** `refusedMutations` were refused at the follow limit; a purchase sends them again. */
   Paywall: { refusedMutations: Mutation[] } | undefined;
+  ReadingGroups: undefined;
   Region: undefined;
   ScanInvite: undefined;
   Settings: undefined;
