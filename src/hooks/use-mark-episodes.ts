@@ -9,6 +9,7 @@ import { getLocalTime, hasAired, isRegularEpisode } from '@/lib/progress/episode
 import { requestReviewIfFinished } from '@/lib/progress/store-review';
 import { showUndoToast } from '@/lib/toast';
 
+import { useRequestMarkScope } from './use-mark-scope';
 import { useEnqueue } from './use-mutation-queue';
 import { useSession } from './use-session';
 
@@ -23,13 +24,21 @@ export type MarkEpisodes = (episodes: MarkedEpisode[], isDone: boolean) => void;
 export function useMarkEpisodes({ id, title }: Pick<ItemSummary, 'id' | 'title'>): MarkEpisodes {
   const session = useSession();
   const enqueue = useEnqueue();
+  const requestScope = useRequestMarkScope();
 
-  return useCallback(
-    (episodes, isDone) => {
+  const enqueueMarks = useCallback(
+    (episodes: MarkedEpisode[], isDone: boolean, isPersonal?: boolean) => {
       const [firstEpisode] = episodes;
       if (!firstEpisode) return;
       const episodeIds = episodes.map((episode) => episode.id);
-      const mutation: Mutation = { kind: 'episode_marks', targetId: id, title, episodeIds, isDone };
+      const mutation: Mutation = {
+        kind: 'episode_marks',
+        targetId: id,
+        title,
+        episodeIds,
+        isDone,
+        isPersonal,
+      };
       enqueue(mutation);
       playConfirmationHaptic();
 
@@ -47,6 +56,18 @@ export function useMarkEpisodes({ id, title }: Pick<ItemSummary, 'id' | 'title'>
       }, REVIEW_DELAY_MS);
     },
     [id, title, enqueue, session],
+  );
+
+  return useCallback(
+    (episodes, isDone) => {
+      if (requestScope && episodes.length > 1) {
+        const onSelect = (isPersonal: boolean): void => enqueueMarks(episodes, isDone, isPersonal);
+        requestScope({ episodeCount: episodes.length, isDone, onSelect });
+      } else {
+        enqueueMarks(episodes, isDone);
+      }
+    },
+    [requestScope, enqueueMarks],
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useGroupExitConfirmation } from '@/components/viewing-groups/use-group-exit-confirmation';
 import { useFollow } from '@/hooks/use-follow';
 import { playConfirmationHaptic } from '@/lib/haptics';
 import { isItem, type FollowTarget } from '@/lib/offline/mutations';
@@ -14,6 +15,7 @@ interface FollowToggleProps {
 /** A `FollowButton` that follows or unfollows `target` through the mutation queue. */
 export function FollowToggle({ target }: FollowToggleProps): ReactElement {
   const { isFollowed, setFollowed } = useFollow(target);
+  const { runAfterConfirmation, confirmationSheet } = useGroupExitConfirmation(target.id);
   const name = isItem(target) ? target.title : target.name;
 
   const toggleFollow = (): void => {
@@ -22,5 +24,14 @@ export function FollowToggle({ target }: FollowToggleProps): ReactElement {
     else playConfirmationHaptic();
   };
 
-  return <FollowButton name={name} isFollowed={isFollowed} onPress={toggleFollow} />;
+  return (
+    <>
+      <FollowButton
+        name={name}
+        isFollowed={isFollowed}
+        onPress={isFollowed ? () => runAfterConfirmation('Unfollow', toggleFollow) : toggleFollow}
+      />
+      {confirmationSheet}
+    </>
+  );
 }

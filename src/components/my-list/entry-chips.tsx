@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { XStack } from 'tamagui';
+import { View, XStack } from 'tamagui';
 
 import { Chip } from '@/components/ui/chip';
+import { MetaLine } from '@/components/ui/meta-line';
 import type { MyListEntry, MyListItemEntry } from '@/lib/api/generated';
 import { formatProgress } from '@/lib/format/progress';
 
@@ -17,13 +18,22 @@ interface EntryChipsProps {
 
 export function EntryChips({ entry }: EntryChipsProps): ReactElement | null {
   const progressChip = entry.targetType === 'item' ? renderProgressChip(entry) : null;
-  if (!progressChip && !entry.isMuted && !entry.isPrivate) return null;
+  const coViewers = entry.targetType === 'item' ? entry.coViewers : [];
+  if (!progressChip && coViewers.length === 0 && !entry.isMuted && !entry.isPrivate) return null;
 
   return (
     <XStack flexWrap="wrap" alignItems="center" gap={5}>
       {progressChip}
       {entry.isMuted && <Chip icon="bellOff" label="Muted" />}
       {entry.isPrivate && <Chip icon="eyeOff" label="Private" />}
+      {coViewers.length > 0 && (
+        <View maxWidth="100%">
+          <MetaLine
+            icon="users"
+            text={coViewers.map(({ displayName }) => displayName).join(', ')}
+          />
+        </View>
+      )}
     </XStack>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, YStack } from 'tamagui';
+import { View, XStack, YStack } from 'tamagui';
 
 import { Button, type Action } from '@/components/ui/button';
 import { PillTabs } from '@/components/ui/pill-tabs';
@@ -11,6 +11,7 @@ import { useMarkEpisodes } from '@/hooks/use-mark-episodes';
 import type { SeasonSelection } from '@/hooks/use-season-selection';
 import type { ItemDetails } from '@/lib/api/generated';
 import { formatProgress } from '@/lib/format/progress';
+import { formatNames } from '@/lib/format/viewing-groups';
 import { getUnwatchedEpisodes } from '@/lib/progress/episodes';
 import { listSeasonKeys } from '@/lib/progress/seasons';
 
@@ -54,9 +55,14 @@ export function EpisodesHeader({
       <SectionHeader title="Episodes" action={getSeasonAction()} />
       {airedCount > 0 && (
         <YStack gap={6} paddingBottom="sm">
-          <Text variant="meta" font="semibold" color="text">
-            {formatProgress(show.category, show.progress)}
-          </Text>
+          <XStack flexWrap="wrap" columnGap={6}>
+            <Text variant="meta" font="semibold" color="text">
+              {formatProgress(show.category, show.progress)}
+            </Text>
+            {show.coViewers.length > 0 && (
+              <Text variant="meta">with {formatNames(show.coViewers)}</Text>
+            )}
+          </XStack>
           <ProgressBar
             value={watchedCount}
             max={airedCount}

@@ -33,7 +33,12 @@ export function sendEntry(client: Client, entry: QueueEntry): Promise<unknown> {
     case 'episode_marks':
       return markEpisodes({
         ...request,
-        body: { ...replayFields, episodeIds: mutation.episodeIds, isDone: mutation.isDone },
+        body: {
+          ...replayFields,
+          episodeIds: mutation.episodeIds,
+          isDone: mutation.isDone,
+          isPersonal: mutation.isPersonal,
+        },
       });
     case 'watch_prompt_answer':
       return answerWatchPrompt({ ...request, body: { ...replayFields, ...mutation.answer } });

@@ -13,3 +13,6 @@ export const TWO_COLUMN_MAX_WIDTH = 1120;
 
 /** Limits font scaling of text inside a fixed-size shape and of headings that are already large. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;
+
+/** The shadow of a cover that is being dragged, in both themes. */
+export const LIFTED_SHADOW = '0 12px 24px rgba(0, 0, 0, 0.35)';

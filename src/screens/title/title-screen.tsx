@@ -6,6 +6,7 @@ import { FloatingHeader } from '@/components/title/floating-header';
 import { TitleContent } from '@/components/title/title-content';
 import { TitleMenu } from '@/components/title/title-menu';
 import { TitlePlaceholder } from '@/components/title/title-placeholder';
+import { MarkScopeProvider } from '@/components/viewing-groups/mark-scope-provider';
 import { useItem } from '@/hooks/use-item';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -21,15 +22,17 @@ export function TitleScreen({ navigation, route }: RootScreenProps<'Item'>): Rea
   }, [navigation, currentItemId, itemId]);
 
   return (
-    <View key={itemId} flex={1} backgroundColor="background">
-      <FloatingHeader title={item?.title} scrollOffset={scrollOffset}>
-        {item && <TitleMenu item={item} />}
-      </FloatingHeader>
-      {item ? (
-        <TitleContent item={item} query={query} scrollOffset={scrollOffset} />
-      ) : (
-        <TitlePlaceholder itemId={itemId} query={query} />
-      )}
-    </View>
+    <MarkScopeProvider key={itemId} coViewers={item?.coViewers ?? []}>
+      <View flex={1} backgroundColor="background">
+        <FloatingHeader title={item?.title} scrollOffset={scrollOffset}>
+          {item && <TitleMenu item={item} />}
+        </FloatingHeader>
+        {item ? (
+          <TitleContent item={item} query={query} scrollOffset={scrollOffset} />
+        ) : (
+          <TitlePlaceholder itemId={itemId} query={query} />
+        )}
+      </View>
+    </MarkScopeProvider>
   );
 }

@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import { PeoplePicker } from '@/components/people/people-picker';
+import { Button } from '@/components/ui/button';
+import { Cover } from '@/components/ui/cover';
+import { ErrorText } from '@/components/ui/error-text';
+import { SettingsRow } from '@/components/ui/settings-row';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useSession } from '@/hooks/use-session';
+import type { Household } from '@/lib/api/generated';
+import type { Assignment } from '@/lib/household/assignment';
+import { getMemberSetKey } from '@/lib/household/queries';
+
+function describeSelection(memberIds: string[], userId: string): string {
+  if (memberIds.length === 0) return 'Pick one person or more.';
+  if (!memberIds.includes(userId))
+    return 'You are not in this group, so only its members can take the title out again.';
+  if (memberIds.length === 1) return 'What you mark as watched stays yours.';
+  return 'It goes on each list. When one of you marks it as watched, it is marked for all.';
+}
+
+interface AssignmentFormProps {
+  household: Household;
+  /** Its `memberIds` are the initial selection. */
+  draft: Assignment;
+  onAssign: (assignment: Assignment) => void;
+  onClose: () => void;
+}
+
+function AssignmentForm({
+  household,
+  draft,
+  onAssign,
+  onClose,
+}: AssignmentFormProps): ReactElement {
+  const navigation = useNavigation();
+  const { userId } = useSession();
+  const isOnline = useIsOnline();
+  const [selectedIds, setSelectedIds] = useState(draft.memberIds);
+  const { item, previousMemberIds } = draft;
+  const isMember = previousMemberIds.includes(userId);
+  const hasChanged = getMemberSetKey(selectedIds) !== getMemberSetKey(previousMemberIds);
+  const people = household.members.map((member) => ({
+    ...member,
+    description: member.id === userId ? 'You' : undefined,
+    isDisabled: !isMember && previousMemberIds.includes(member.id),
+  }));
+
+  const closeAndAssign = (memberIds: string[]): void => {
+    onClose();
+    onAssign({ ...draft, memberIds });
+  };
+
+  return (
+    <>
+      <SettingsRow
+        leading={<Cover url={item.coverUrl} category={item.category} />}
+        label={item.title}
+        description={item.subtitle ?? undefined}
+        onPress={() => {
+          onClose();
+          navigation.navigate('Item', { itemId: item.id });
+        }}
+      />
+      <PeoplePicker people={people} selectedIds={selectedIds} onChange={setSelectedIds} />
+      {isOnline ? (
+        <Text variant="meta" aria-live="polite" style={{ minHeight: 36 }}>
+          {describeSelection(selectedIds, userId)}
+        </Text>
+      ) : (
+        <ErrorText message="You are offline. Connect to change who watches." />
+      )}
+      <YStack gap="sm">
+        <Button
+          label="Save"
+          isDisabled={!isOnline || !hasChanged || selectedIds.length === 0}
+          onPress={() => closeAndAssign(selectedIds)}
+        />
+        {isMember && (
+          <Button
+            label="Return to Still to Decide"
+            variant="secondary"
+            isDisabled={!isOnline}
+            onPress={() => closeAndAssign([])}
+          />
+        )}
+      </YStack>
+    </>
+  );
+}
+
+export function AssignmentSheet({
+  isOpen,
+  ...formProps
+}: AssignmentFormProps & { isOpen: boolean }): ReactElement {
+  return (
+    <Sheet isOpen={isOpen} onClose={formProps.onClose} title="Who watches this?">
+      <AssignmentForm key={formProps.draft.item.id} {...formProps} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import { DragScrollView } from '@/components/drag/drag-scroll-view';
+import { SyncBanner } from '@/components/offline/sync-banner';
+import { Banner } from '@/components/ui/banner';
+import { SectionHeader } from '@/components/ui/section-header';
+import { useAssignItem } from '@/hooks/use-assign-item';
+import { refreshGroups } from '@/hooks/use-group-mutation';
+import { useJoinCodeSharing } from '@/hooks/use-join-code-sharing';
+import { useSession } from '@/hooks/use-session';
+import { useSheetValue } from '@/hooks/use-sheet-value';
+import type { Household, ItemLabel } from '@/lib/api/generated';
+import type { Assignment } from '@/lib/household/assignment';
+
+import { AssignmentSheet } from './assignment-sheet';
+import { HouseholdSummary } from './household-summary';
+import { MemberSetGrid } from './member-set-grid';
+import { UnassignedItems } from './unassigned-items';
+
+interface HouseholdContentProps {
+  household: Household;
+  error: Error | null;
+}
+
+export function HouseholdContent({ household, error }: HouseholdContentProps): ReactElement {
+  const session = useSession();
+  const assignItem = useAssignItem(household);
+  const { shareJoinCode } = useJoinCodeSharing(household);
+  const sheet = useSheetValue<Assignment>();
+
+  const handleDrop = (item: ItemLabel, memberSetKey: string): void => {
+    const memberSet = household.memberSets.find(({ key }) => key === memberSetKey);
+    const memberIds = memberSet?.members.map(({ id }) => id) ?? [];
+    const assignment = { item, previousMemberIds: [], memberIds };
+    // The user cannot undo an assignment to a group without them, so the sheet confirms it first.
+    if (memberIds.includes(session.userId)) assignItem(assignment);
+    else sheet.open(assignment);
+  };
+
+  return (
+    <>
+      <DragScrollView onDrop={handleDrop} onRefresh={() => refreshGroups(session)}>
+        <YStack gap="sm">
+          <SyncBanner error={error} />
+          <HouseholdSummary household={household} />
+          {household.members.length === 1 && (
+            <Banner
+              icon="userPlus"
+              title="Only you so far"
+              message="Invite the people you live with."
+              action={{ label: 'Send code', onPress: shareJoinCode }}
+            />
+          )}
+        </YStack>
+        <UnassignedItems
+          onSelect={(item) =>
+            sheet.open({ item, previousMemberIds: [], memberIds: [session.userId] })
+          }
+        />
+        <SectionHeader title="Who Watches?" />
+        <MemberSetGrid household={household} />
+      </DragScrollView>
+      {sheet.value && (
+        <AssignmentSheet
+          household={household}
+          draft={sheet.value}
+          isOpen={sheet.isOpen}
+          onAssign={assignItem}
+          onClose={sheet.close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { QueryPlaceholder } from '@/components/ui/query-placeholder';
+import { ScrollScreen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import {
+  RailSkeleton,
+  RowsSkeleton,
+  SectionHeaderSkeleton,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components/ui/skeleton';
+import type { Household } from '@/lib/api/generated';
+
+import { HouseholdSetup } from './household-setup';
+
+function HouseholdSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={64} borderRadius="lg" />
+      <SectionHeaderSkeleton />
+      <RailSkeleton />
+      <SectionHeaderSkeleton />
+      <RowsSkeleton rowCount={3} />
+    </SkeletonGroup>
+  );
+}
+
+interface HouseholdPlaceholderProps {
+  query: UseQueryResult<Household | null>;
+}
+
+/** The whole screen while `query` has no household: loading, offline, failed, or not a member. */
+export function HouseholdPlaceholder({ query }: HouseholdPlaceholderProps): ReactElement {
+  return (
+    <ScrollScreen
+      header={<ScreenHeader title="Household" />}
+      width="wide"
+      onRefresh={query.refetch}
+    >
+      {query.data === null ? (
+        <HouseholdSetup />
+      ) : (
+        <QueryPlaceholder
+          query={query}
+          errorTitle="Couldn’t load your household"
+          skeleton={<HouseholdSkeleton />}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { XStack } from 'tamagui';
+
+import { Avatar } from '@/components/ui/avatar';
+import type { Person } from '@/lib/api/generated';
+
+const GAP_RATIO = 0.2;
+
+interface MemberAvatarsProps {
+  people: Person[];
+  size: number;
+}
+
+export function MemberAvatars({ people, size }: MemberAvatarsProps): ReactElement {
+  return (
+    <XStack flexShrink={1} flexWrap="wrap" gap={size * GAP_RATIO}>
+      {people.map(({ id, displayName }) => (
+        <Avatar key={id} name={displayName} size={size} />
+      ))}
+    </XStack>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { View } from 'tamagui';
+
+import { DraggableCover } from '@/components/drag/draggable-cover';
+import { PosterRail } from '@/components/items/poster-rail';
+import { Banner } from '@/components/ui/banner';
+import { PagingFooter } from '@/components/ui/paging-footer';
+import { RowGroupPlaceholder } from '@/components/ui/row-group-placeholder';
+import { SectionHeader } from '@/components/ui/section-header';
+import { RailSkeleton, SkeletonGroup } from '@/components/ui/skeleton';
+import { useHouseholdItems } from '@/hooks/use-household';
+import { useNextPageRequest } from '@/hooks/use-next-page-request';
+import type { ItemLabel } from '@/lib/api/generated';
+
+interface UnassignedItemsProps {
+  onSelect: (item: ItemLabel) => void;
+}
+
+export function UnassignedItems({ onSelect }: UnassignedItemsProps): ReactElement {
+  const query = useHouseholdItems([]);
+  const requestNextPage = useNextPageRequest(query);
+  const items = query.data;
+  const isEmpty = items?.length === 0;
+
+  const renderContent = (): ReactElement => {
+    if (query.isLoading) {
+      return (
+        <SkeletonGroup>
+          <RailSkeleton />
+        </SkeletonGroup>
+      );
+    }
+    if (!items)
+      return <RowGroupPlaceholder query={query} errorTitle="Couldn’t load these titles" />;
+    if (isEmpty) {
+      return (
+        <Banner
+          icon="checkCircle"
+          title="Nothing to decide"
+          message="Shows and movies appear here when any of you follows one."
+        />
+      );
+    }
+    return (
+      <PosterRail
+        items={items}
+        getKey={(item) => item.id}
+        renderItem={(item) => (
+          <DraggableCover
+            item={item}
+            accessibilityHint="Choose who watches it"
+            onPress={() => onSelect(item)}
+          />
+        )}
+        onEndReached={requestNextPage}
+      />
+    );
+  };
+
+  return (
+    <View>
+      <SectionHeader
+        title="Still to Decide"
+        description={isEmpty ? undefined : 'Hold and drag a title to a group, or tap it.'}
+      />
+      {renderContent()}
+      {query.isFetchNextPageError && <PagingFooter paging={query} />}
+    </View>
+  );
+}

@@ -1,0 +1,89 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { Icon } from '@/components/icons/icon';
+import { ItemRow } from '@/components/items/item-row';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ErrorState } from '@/components/ui/error-state';
+import { MetaLine } from '@/components/ui/meta-line';
+import { QueryPlaceholder } from '@/components/ui/query-placeholder';
+import { SectionList } from '@/components/ui/section-list';
+import { ListSkeleton } from '@/components/ui/skeleton';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useMyList } from '@/hooks/use-my-list';
+import { useSearch } from '@/hooks/use-search';
+import type { ItemLabel } from '@/lib/api/generated';
+
+interface BookSelectionProps {
+  onSelect: (book: ItemLabel) => void;
+}
+
+interface BookListProps
+  extends BookSelectionProps, Pick<ComponentProps<typeof SectionList>, 'empty' | 'paging'> {
+  title: string;
+  books: ItemLabel[];
+}
+
+function BookList({ title, books, onSelect, ...listProps }: BookListProps): ReactElement {
+  return (
+    <SectionList
+      {...listProps}
+      sections={[{ key: 'books', title, items: books }]}
+      getKey={(book) => book.id}
+      renderItem={(book) => (
+        <ItemRow
+          item={book}
+          accessory={<Icon name="chevronRight" size={14} color="textMuted" />}
+          onPress={() => onSelect(book)}
+        >
+          <MetaLine text={book.subtitle} />
+        </ItemRow>
+      )}
+    />
+  );
+}
+
+export function FollowedBookList({ onSelect }: BookSelectionProps): ReactElement {
+  const { entries, query } = useMyList('book', '');
+  const books = entries?.flatMap((entry) => (entry.targetType === 'item' ? [entry.item] : []));
+  const empty = books ? (
+    <EmptyState
+      icon="book"
+      title="No books on your list"
+      message="Search for the one you want to read."
+    />
+  ) : (
+    <QueryPlaceholder query={query} errorTitle="Couldn’t load your books" />
+  );
+  return (
+    <BookList
+      title="On your list"
+      books={books ?? []}
+      empty={empty}
+      paging={query}
+      onSelect={onSelect}
+    />
+  );
+}
+
+export function BookSearchList({
+  text,
+  onSelect,
+}: BookSelectionProps & { text: string }): ReactElement {
+  const isOnline = useIsOnline();
+  const { results, unavailableCategories, isSearching, error, retry } = useSearch(text, 'book');
+  const books = results.filter((result) => result.targetType === 'item');
+
+  const renderEmpty = (): ReactElement => {
+    if (!isOnline || error || unavailableCategories.length > 0)
+      return <ErrorState title="Search unavailable" onRetry={retry} />;
+    if (isSearching) return <ListSkeleton />;
+    return (
+      <EmptyState
+        icon="search"
+        title="No books found"
+        message="Check the spelling, or try the author’s name."
+      />
+    );
+  };
+  return <BookList title="Books" books={books} empty={renderEmpty()} onSelect={onSelect} />;
+}

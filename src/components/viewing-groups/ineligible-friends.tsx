@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
+import { SettingsRow } from '@/components/ui/settings-row';
+import { Text } from '@/components/ui/text';
+import { useGrantWatchConsent } from '@/hooks/use-viewing-groups';
+import { getErrorMessage } from '@/lib/api/error-messages';
+import type { GroupCandidate } from '@/lib/api/generated';
+
+const INITIAL_ROW_COUNT = 3;
+
+function describeConsent({
+  displayName,
+  hasOutgoingConsent,
+  hasIncomingConsent,
+}: GroupCandidate): string {
+  if (hasOutgoingConsent) return `${displayName} has yet to turn it on`;
+  return hasIncomingConsent ? 'You have yet to turn it on' : 'You both have yet to turn it on';
+}
+
+interface IneligibleFriendRowProps {
+  friend: GroupCandidate;
+}
+
+function IneligibleFriendRow({ friend }: IneligibleFriendRowProps): ReactElement {
+  const { mutate, isPending, error } = useGrantWatchConsent(friend.id);
+
+  return (
+    <SettingsRow
+      leading={<Avatar name={friend.displayName} size={36} />}
+      label={friend.displayName}
+      description={error ? getErrorMessage(error) : describeConsent(friend)}
+      trailing={
+        !friend.hasOutgoingConsent && (
+          <Button
+            label="Turn on"
+            accessibilityLabel={`Turn on Watch Together with ${friend.displayName}`}
+            variant="secondary"
+            size="small"
+            isLoading={isPending}
+            onPress={mutate}
+          />
+        )
+      }
+    />
+  );
+}
+
+interface IneligibleFriendsProps {
+  friends: GroupCandidate[];
+}
+
+/** The friends who cannot be added to a watch group yet, each with the reason. */
+export function IneligibleFriends({ friends }: IneligibleFriendsProps): ReactElement | null {
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (friends.length === 0) return null;
+
+  const visibleFriends = isExpanded ? friends : friends.slice(0, INITIAL_ROW_COUNT);
+  return (
+    <YStack>
+      <Text variant="rowTitle" role="heading">
+        Other friends
+      </Text>
+      <Text variant="meta">Watch Together works once you have both turned it on.</Text>
+      <YStack paddingTop="xs">
+        {visibleFriends.map((friend) => (
+          <IneligibleFriendRow key={friend.id} friend={friend} />
+        ))}
+      </YStack>
+      {visibleFriends.length < friends.length && (
+        <Button
+          label={`Show all ${friends.length}`}
+          variant="plain"
+          size="small"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </YStack>
+  );
+}

@@ -1,0 +1,32 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { useLeaveViewingGroup } from '@/hooks/use-viewing-groups';
+import type { ItemLabel } from '@/lib/api/generated';
+
+import { ConfirmMutationSheet } from './confirm-mutation-sheet';
+
+interface LeaveGroupButtonProps {
+  item: ItemLabel;
+  onLeft: () => void;
+}
+
+export function LeaveGroupButton({ item, onLeft }: LeaveGroupButtonProps): ReactElement {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const leaveGroup = useLeaveViewingGroup(item.id, onLeft);
+
+  return (
+    <>
+      <Button label="Leave group" variant="danger" onPress={() => setIsConfirming(true)} />
+      <ConfirmMutationSheet
+        isOpen={isConfirming}
+        title="Leave this group?"
+        description={`${item.title} stays on your list with your progress. The others carry on without you.`}
+        confirmLabel="Leave"
+        isDestructive
+        mutation={leaveGroup}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

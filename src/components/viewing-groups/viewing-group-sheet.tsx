@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import { Button } from '@/components/ui/button';
+import { RowGroupPlaceholder } from '@/components/ui/row-group-placeholder';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useViewingGroup } from '@/hooks/use-viewing-groups';
+import type { ItemLabel } from '@/lib/api/generated';
+
+import { ReadingGroupForm } from './reading-group-form';
+import { WatchGroupForm } from './watch-group-form';
+
+interface NoCandidatesProps {
+  onClose: () => void;
+}
+
+function NoCandidates({ onClose }: NoCandidatesProps): ReactElement {
+  const navigation = useNavigation();
+  const closeAndNavigate = (screen: 'Friends' | 'Household'): void => {
+    onClose();
+    navigation.navigate(screen);
+  };
+
+  return (
+    <>
+      <Text>Add a friend or the people you live with first.</Text>
+      <YStack gap="sm">
+        <Button
+          label="Invite a friend"
+          icon="userPlus"
+          onPress={() => closeAndNavigate('Friends')}
+        />
+        <Button
+          label="Set up a household"
+          icon="house"
+          variant="secondary"
+          onPress={() => closeAndNavigate('Household')}
+        />
+      </YStack>
+    </>
+  );
+}
+
+interface GroupContentProps {
+  item: ItemLabel;
+  onClose: () => void;
+  /** Called after `onClose` when the user has changed the group. */
+  onChanged?: () => void;
+}
+
+function GroupContent({ item, onClose, onChanged }: GroupContentProps): ReactElement {
+  const query = useViewingGroup(item.id);
+  const group = query.data;
+  if (!group) return <RowGroupPlaceholder query={query} errorTitle="Couldn’t load this group" />;
+
+  const GroupForm = group.kind === 'read' ? ReadingGroupForm : WatchGroupForm;
+  const handleDone = (): void => {
+    onClose();
+    onChanged?.();
+  };
+  return (
+    <>
+      {group.candidates.length === 0 && <NoCandidates onClose={onClose} />}
+      <GroupForm item={item} group={group} onDone={handleDone} />
+    </>
+  );
+}
+
+/** Read Together for a book, and Watch Together for a show or movie. */
+export function ViewingGroupSheet({
+  isOpen,
+  ...contentProps
+}: GroupContentProps & { isOpen: boolean }): ReactElement {
+  const { item, onClose } = contentProps;
+  const heading =
+    item.category === 'book'
+      ? { title: 'Read Together', description: item.title }
+      : {
+          title: 'Watch Together',
+          description: `When one of you marks ${item.title} as watched, it is marked for all.`,
+        };
+
+  return (
+    <Sheet {...heading} isOpen={isOpen} onClose={onClose}>
+      <GroupContent key={item.id} {...contentProps} />
+    </Sheet>
+  );
+}

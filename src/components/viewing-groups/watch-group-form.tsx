@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import { PeoplePicker } from '@/components/people/people-picker';
+import { Button } from '@/components/ui/button';
+import { ErrorText } from '@/components/ui/error-text';
+import { Text } from '@/components/ui/text';
+import { useSession } from '@/hooks/use-session';
+import { useSetWatchGroup } from '@/hooks/use-viewing-groups';
+import { getErrorMessage } from '@/lib/api/error-messages';
+import type { ItemLabel, ViewingGroup } from '@/lib/api/generated';
+import { formatNames } from '@/lib/format/viewing-groups';
+import { playConfirmationHaptic } from '@/lib/haptics';
+import { getMemberSetKey } from '@/lib/household/queries';
+import { showToast } from '@/lib/toast';
+
+import { IneligibleFriends } from './ineligible-friends';
+import { LeaveGroupButton } from './leave-group-button';
+
+interface WatchGroupFormProps {
+  item: ItemLabel;
+  group: ViewingGroup;
+  onDone: () => void;
+}
+
+export function WatchGroupForm({ item, group, onDone }: WatchGroupFormProps): ReactElement {
+  const { userId } = useSession();
+  const coViewerIds = group.members.map(({ id }) => id).filter((id) => id !== userId);
+  const [selectedIds, setSelectedIds] = useState(coViewerIds);
+  const { mutate, isPending, error } = useSetWatchGroup(item.id);
+  const people = group.candidates.filter(
+    ({ id, isEligible }) => isEligible || coViewerIds.includes(id),
+  );
+  const selectedPeople = people.filter(({ id }) => selectedIds.includes(id));
+
+  const saveGroup = (): void =>
+    mutate([userId, ...selectedPeople.map(({ id }) => id)], {
+      onSuccess: () => {
+        playConfirmationHaptic();
+        showToast(
+          selectedPeople.length > 0
+            ? `Watching with ${formatNames(selectedPeople)}`
+            : 'Watching on your own',
+        );
+        onDone();
+      },
+    });
+
+  return (
+    <>
+      {people.length > 0 && (
+        <>
+          <PeoplePicker
+            people={people.map((person) => ({
+              ...person,
+              description: person.isHouseholdMember ? 'Household' : 'Friend',
+            }))}
+            selectedIds={selectedIds}
+            onChange={setSelectedIds}
+          />
+          {selectedPeople.some((person) => !person.isHouseholdMember) && (
+            <Text variant="meta">
+              A friend who already watches it with others keeps separate marks.
+            </Text>
+          )}
+          <ErrorText message={error && getErrorMessage(error)} />
+          <YStack gap="sm">
+            <Button
+              label="Save"
+              isDisabled={getMemberSetKey(selectedIds) === getMemberSetKey(coViewerIds)}
+              isLoading={isPending}
+              onPress={saveGroup}
+            />
+            {coViewerIds.length > 0 && <LeaveGroupButton item={item} onLeft={onDone} />}
+          </YStack>
+        </>
+      )}
+      <IneligibleFriends
+        friends={group.candidates.filter((candidate) => !people.includes(candidate))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { getErrorMessage } from '@/lib/api/error-messages';
+import type { Household } from '@/lib/api/generated';
+import { formatMemberSetName } from '@/lib/format/viewing-groups';
+import { playConfirmationHaptic } from '@/lib/haptics';
+import {
+  applyAssignmentToCache,
+  invertAssignment,
+  sendAssignment,
+  type Assignment,
+} from '@/lib/household/assignment';
+import { GROUPS_QUERY_ROOT } from '@/lib/household/queries';
+import { showErrorToast, showToast, showUndoToast } from '@/lib/toast';
+
+import { refreshGroups } from './use-group-mutation';
+import { useSession } from './use-session';
+
+const MUTATION_NAME = 'assignment';
+
+/** Returns a function that shows an assignment at once and reverts it if the request fails. */
+export function useAssignItem(household: Household): (assignment: Assignment) => void {
+  const session = useSession();
+  const { client, queryClient, userId } = session;
+
+  const { mutate } = useMutation<unknown, Error, Assignment>({
+    mutationKey: [MUTATION_NAME],
+    // Mutations with one scope are sent in order.
+    scope: { id: MUTATION_NAME },
+    mutationFn: (assignment) => sendAssignment(client, assignment),
+    onMutate: async (assignment) => {
+      playConfirmationHaptic();
+      await queryClient.cancelQueries({ queryKey: [GROUPS_QUERY_ROOT] });
+      applyAssignmentToCache(queryClient, assignment);
+    },
+    onSuccess: (_data, assignment) => {
+      if (!assignment.isUndo) showConfirmation(assignment);
+    },
+    onError: (error, assignment) => {
+      applyAssignmentToCache(queryClient, invertAssignment(assignment));
+      showErrorToast(`${assignment.item.title} was not moved. ${getErrorMessage(error)}`);
+    },
+    onSettled: () => {
+      // An earlier refetch would overwrite the assignments that are still pending.
+      if (queryClient.isMutating({ mutationKey: [MUTATION_NAME] }) === 1)
+        void refreshGroups(session);
+    },
+  });
+
+  function showConfirmation(assignment: Assignment): void {
+    const { item, memberIds } = assignment;
+    const isUnassigned = memberIds.length === 0;
+    const destination = isUnassigned
+      ? 'Still to Decide'
+      : formatMemberSetName(household, memberIds, userId);
+    const message = `${item.title} moved to ${destination}`;
+    // Only its members can change a group.
+    if (isUnassigned || memberIds.includes(userId)) {
+      showUndoToast(message, () => mutate(invertAssignment(assignment)));
+    } else {
+      showToast(message);
+    }
+  }
+
+  return mutate;
+}

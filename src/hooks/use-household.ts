@@ -1,0 +1,69 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import {
+  createHousehold,
+  getHousehold,
+  joinHousehold,
+  leaveHousehold,
+  renameHousehold,
+  replaceJoinCode,
+  type Household,
+  type ItemLabel,
+} from '@/lib/api/generated';
+import { removeDuplicateIds } from '@/lib/collections';
+import {
+  getHouseholdItemsQuery,
+  HOUSEHOLD_QUERY_KEY,
+  type HouseholdItemData,
+} from '@/lib/household/queries';
+
+import { useGroupMutation, type GroupMutation } from './use-group-mutation';
+import { useApiClient } from './use-session';
+
+/** The data is null for a user without a household. */
+export function useHousehold(): UseQueryResult<Household | null> {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: HOUSEHOLD_QUERY_KEY,
+    queryFn: async ({ signal }) =>
+      (await getHousehold({ client, signal, throwOnError: true })).data.household,
+    refetchOnMount: 'always',
+  });
+}
+
+function selectItems({ pages }: HouseholdItemData): ItemLabel[] {
+  return removeDuplicateIds(pages.flatMap((page) => page.items));
+}
+
+/** The items that `memberIds` watch, or the unassigned items if `memberIds` is empty. */
+export function useHouseholdItems(memberIds: string[]): UseInfiniteQueryResult<ItemLabel[]> {
+  return useInfiniteQuery({
+    ...getHouseholdItemsQuery(useApiClient(), memberIds),
+    select: selectItems,
+  });
+}
+
+/** Creates a household if `isNew`, and otherwise renames the user's. */
+export function useSaveHouseholdName(isNew: boolean): GroupMutation<string> {
+  return useGroupMutation((options, name) => {
+    const request = { ...options, body: { name } };
+    return isNew ? createHousehold(request) : renameHousehold(request);
+  });
+}
+
+export function useJoinHousehold(): GroupMutation<string> {
+  return useGroupMutation((options, joinCode) => joinHousehold({ ...options, body: { joinCode } }));
+}
+
+export function useReplaceJoinCode(): GroupMutation {
+  return useGroupMutation(replaceJoinCode);
+}
+
+export function useLeaveHousehold(): GroupMutation {
+  return useGroupMutation(leaveHousehold);
+}

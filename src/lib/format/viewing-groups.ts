@@ -1,0 +1,33 @@
+import type { GroupMember, Household, Person } from '@/lib/api/generated';
+
+import { formatList } from './text';
+
+const MAX_NAME_COUNT = 3;
+
+/** Returns "Sam and Noor", or "Sam, Noor, Jonas and 2 others". */
+export function formatNames(people: Person[]): string {
+  return formatList(
+    people.map((person) => person.displayName),
+    MAX_NAME_COUNT,
+  );
+}
+
+/** Returns "Everyone", "Maya and Sam", "Just Sam" or "Just me". */
+export function formatMemberSetName(
+  { members }: Pick<Household, 'members'>,
+  memberIds: string[],
+  userId: string,
+): string {
+  const names = members
+    .filter(({ id }) => memberIds.includes(id))
+    .map(({ displayName }) => displayName);
+  if (names.length === 1) return memberIds.includes(userId) ? 'Just me' : `Just ${names[0]}`;
+  return names.length === members.length ? 'Everyone' : formatList(names);
+}
+
+export function formatReadingProgress(members: GroupMember[]): string {
+  const finishedCount = members.filter((member) => member.hasFinishedReading).length;
+  if (finishedCount === 0) return 'Nobody has finished yet';
+  if (finishedCount === members.length) return 'Everyone has finished';
+  return `${finishedCount} of ${members.length} finished`;
+}

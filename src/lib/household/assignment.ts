@@ -1,0 +1,81 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import {
+  deleteWatchGroup,
+  restoreWatchGroup,
+  setWatchGroup,
+  type Household,
+  type ItemLabel,
+} from '@/lib/api/generated';
+import type { Client } from '@/lib/api/generated/client';
+
+import {
+  getHouseholdItemsQueryKey,
+  getMemberSetKey,
+  HOUSEHOLD_QUERY_KEY,
+  type HouseholdItemData,
+} from './queries';
+
+/** A change of who watches `item`. An empty list of ids means unassigned. */
+export interface Assignment {
+  item: ItemLabel;
+  previousMemberIds: string[];
+  memberIds: string[];
+  isUndo?: boolean;
+}
+
+export function invertAssignment({ item, previousMemberIds, memberIds }: Assignment): Assignment {
+  return { item, previousMemberIds: memberIds, memberIds: previousMemberIds, isUndo: true };
+}
+
+export function sendAssignment(
+  client: Client,
+  { item, memberIds, isUndo }: Assignment,
+): Promise<unknown> {
+  const request = { client, path: { id: item.id }, throwOnError: true };
+  if (isUndo) return restoreWatchGroup({ ...request, body: { memberIds } });
+  if (memberIds.length === 0) return deleteWatchGroup(request);
+  return setWatchGroup({ ...request, body: { memberIds } });
+}
+
+/** Prepends `item` to (`countChange` 1), or removes it from (-1), the cached items of `memberIds`. */
+function updateCachedItems(
+  queryClient: QueryClient,
+  memberIds: string[],
+  item: ItemLabel,
+  countChange: 1 | -1,
+): void {
+  const updateItems = (items: ItemLabel[], isFirstPage = true): ItemLabel[] => [
+    ...(countChange === 1 && isFirstPage ? [item] : []),
+    ...items.filter(({ id }) => id !== item.id),
+  ];
+
+  queryClient.setQueryData<HouseholdItemData>(getHouseholdItemsQueryKey(memberIds), (data) => {
+    if (!data) return data;
+    const pages = data.pages.map((page, index) => ({
+      ...page,
+      items: updateItems(page.items, index === 0),
+      totalCount: page.totalCount + countChange,
+    }));
+    return { ...data, pages };
+  });
+
+  queryClient.setQueryData<Household | null>(HOUSEHOLD_QUERY_KEY, (household) => {
+    if (!household) return household;
+    const memberSets = household.memberSets.map((memberSet) =>
+      memberSet.key === getMemberSetKey(memberIds)
+        ? {
+            ...memberSet,
+            previewItems: updateItems(memberSet.previewItems),
+            itemCount: memberSet.itemCount + countChange,
+          }
+        : memberSet,
+    );
+    return { ...household, memberSets };
+  });
+}
+
+export function applyAssignmentToCache(queryClient: QueryClient, assignment: Assignment): void {
+  updateCachedItems(queryClient, assignment.previousMemberIds, assignment.item, -1);
+  updateCachedItems(queryClient, assignment.memberIds, assignment.item, 1);
+}

@@ -1,0 +1,50 @@
+import {
+  infiniteQueryOptions,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
+} from '@tanstack/react-query';
+
+import {
+  listMemberSetItems,
+  listUnassignedItems,
+  type HouseholdItemPage,
+} from '@/lib/api/generated';
+import type { Client } from '@/lib/api/generated/client';
+
+/** The root of every query about the household and about viewing groups. */
+export const GROUPS_QUERY_ROOT = 'groups';
+/** Its data is `Household | null`. */
+export const HOUSEHOLD_QUERY_KEY = [GROUPS_QUERY_ROOT, 'household'];
+
+export type HouseholdItemData = InfiniteData<HouseholdItemPage>;
+
+/** Equals `MemberSet.key` for the same members. */
+export function getMemberSetKey(memberIds: string[]): string {
+  return [...memberIds].sort().join();
+}
+
+export function getHouseholdItemsQueryKey(memberIds: string[]): QueryKey {
+  return [GROUPS_QUERY_ROOT, 'items', getMemberSetKey(memberIds)];
+}
+
+/** Lists the items that `memberIds` watch, or the unassigned items if `memberIds` is empty. */
+export function getHouseholdItemsQuery(
+  client: Client,
+  memberIds: string[],
+): UseInfiniteQueryOptions<HouseholdItemPage, Error, HouseholdItemData, QueryKey, number> {
+  const memberSetKey = getMemberSetKey(memberIds);
+  return infiniteQueryOptions({
+    queryKey: getHouseholdItemsQueryKey(memberIds),
+    queryFn: async ({ signal, pageParam: offset }) => {
+      const request = { client, signal, throwOnError: true } as const;
+      const response = await (memberIds.length === 0
+        ? listUnassignedItems({ ...request, query: { offset } })
+        : listMemberSetItems({ ...request, query: { offset, memberSetKey } }));
+      return response.data;
+    },
+    initialPageParam: 0,
+    getNextPageParam: (page) => page.nextOffset,
+    refetchOnMount: 'always',
+  });
+}

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { AssignmentSheet } from '@/components/household/assignment-sheet';
+import { HouseholdPlaceholder } from '@/components/household/household-placeholder';
+import { ItemRow } from '@/components/items/item-row';
+import { CategoryBadge } from '@/components/items/category-badge';
+import { SyncBanner } from '@/components/offline/sync-banner';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { MetaLine } from '@/components/ui/meta-line';
+import { QueryPlaceholder } from '@/components/ui/query-placeholder';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { SectionList } from '@/components/ui/section-list';
+import { useAssignItem } from '@/hooks/use-assign-item';
+import { useHousehold, useHouseholdItems } from '@/hooks/use-household';
+import { useSession } from '@/hooks/use-session';
+import { useSheetValue } from '@/hooks/use-sheet-value';
+import type { Household, ItemLabel } from '@/lib/api/generated';
+import { formatMemberSetName } from '@/lib/format/viewing-groups';
+import type { RootScreenProps } from '@/navigation/types';
+
+interface MemberSetItemsProps {
+  household: Household;
+  memberIds: string[];
+}
+
+function MemberSetItems({ household, memberIds }: MemberSetItemsProps): ReactElement {
+  const navigation = useNavigation();
+  const { userId } = useSession();
+  const query = useHouseholdItems(memberIds);
+  const assignItem = useAssignItem(household);
+  const sheet = useSheetValue<ItemLabel>();
+
+  const renderItem = (item: ItemLabel): ReactElement => (
+    <ItemRow
+      item={item}
+      control={
+        <Button
+          label="Move"
+          accessibilityLabel={`Move ${item.title}`}
+          variant="secondary"
+          size="small"
+          onPress={() => sheet.open(item)}
+        />
+      }
+      onPress={() => navigation.navigate('Item', { itemId: item.id })}
+    >
+      <MetaLine chip={<CategoryBadge category={item.category} />} text={item.subtitle} />
+    </ItemRow>
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          overline="Who Watches?"
+          title={formatMemberSetName(household, memberIds, userId)}
+        />
+      }
+      width="wide"
+    >
+      <SectionList
+        sections={[{ key: 'items', items: query.data ?? [] }]}
+        getKey={(item) => item.id}
+        renderItem={renderItem}
+        header={query.data && <SyncBanner error={query.error} marginBottom="sm" />}
+        empty={
+          query.data ? (
+            <EmptyState
+              icon="tv"
+              title="No titles yet"
+              message="Drag a title from Still to Decide onto this group, or tap it and pick people."
+              action={{ label: 'Go to Still to Decide', onPress: navigation.goBack }}
+            />
+          ) : (
+            <QueryPlaceholder query={query} errorTitle="Couldn’t load these titles" />
+          )
+        }
+        onRefresh={query.refetch}
+        paging={query}
+      />
+      {sheet.value && (
+        <AssignmentSheet
+          household={household}
+          draft={{ item: sheet.value, previousMemberIds: memberIds, memberIds }}
+          isOpen={sheet.isOpen}
+          onAssign={assignItem}
+          onClose={sheet.close}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function MemberSetScreen({ route }: RootScreenProps<'MemberSet'>): ReactElement {
+  const query = useHousehold();
+  if (!query.data) return <HouseholdPlaceholder query={query} />;
+  return <MemberSetItems household={query.data} memberIds={route.params.memberIds} />;
+}
