@@ -18,6 +18,7 @@ const SCREEN_PATHS: PathConfigMap<RootStackParamList> = {
   Creator: 'creators/:creatorId',
   Feed: 'feed',
   Friends: 'friends',
+  Household: 'household',
   Item: 'titles/:itemId',
   Settings: 'settings',
   WeeklyBrief: 'weekly-brief',

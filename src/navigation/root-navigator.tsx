@@ -11,8 +11,13 @@ import { BlockedUsersScreen } from '@/screens/friends/blocked-users-screen';
 import { FriendListScreen } from '@/screens/friends/friend-list-screen';
 import { FriendsScreen } from '@/screens/friends/friends-screen';
 import { ScanInviteScreen } from '@/screens/friends/scan-invite-screen';
+import { HouseholdScreen } from '@/screens/household/household-screen';
+import { HouseholdSettingsScreen } from '@/screens/household/household-settings-screen';
+import { MemberSetScreen } from '@/screens/household/member-set-screen';
 import { MyListScreen } from '@/screens/my-list/my-list-screen';
 import { PaywallScreen } from '@/screens/paywall/paywall-screen';
+import { BookPickerScreen } from '@/screens/reading-groups/book-picker-screen';
+import { ReadingGroupsScreen } from '@/screens/reading-groups/reading-groups-screen';
 import { RegionScreen } from '@/screens/settings/region-screen';
 import { SettingsScreen } from '@/screens/settings/settings-screen';
 import { ShareListScreen } from '@/screens/share-list/share-list-screen';
@@ -31,19 +36,24 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+      <Stack.Screen name="BookPicker" component={BookPickerScreen} />
       <Stack.Screen name="CityPicker" component={CityPickerScreen} />
       <Stack.Screen name="Creator" component={CreatorScreen} />
       <Stack.Screen name="EventLocations" component={EventLocationsScreen} />
       <Stack.Screen name="Feed" component={FeedScreen} />
       <Stack.Screen name="FriendList" component={FriendListScreen} />
       <Stack.Screen name="Friends" component={FriendsScreen} />
+      <Stack.Screen name="Household" component={HouseholdScreen} />
+      <Stack.Screen name="HouseholdSettings" component={HouseholdSettingsScreen} />
       <Stack.Screen name="Item" component={TitleScreen} />
+      <Stack.Screen name="MemberSet" component={MemberSetScreen} />
       <Stack.Screen name="MyList" component={MyListScreen} />
       <Stack.Screen
         name="Paywall"
         component={PaywallScreen}
         options={{ animation: 'slide_from_bottom' }}
       />
+      <Stack.Screen name="ReadingGroups" component={ReadingGroupsScreen} />
       <Stack.Screen name="Region" component={RegionScreen} />
       <Stack.Screen name="ScanInvite" component={ScanInviteScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { SettingsRow, ToggleRow } from '@/components/ui/settings-row';
+import { useGroupExitConfirmation } from '@/components/viewing-groups/use-group-exit-confirmation';
 import { useFollowActions } from '@/hooks/use-follow-actions';
 import { getMutationTarget, type FollowOptions, type FollowTarget } from '@/lib/offline/mutations';
 
@@ -11,16 +12,20 @@ interface FollowControlProps {
 
 export function DetailsFollowButton({ target }: FollowControlProps): ReactElement {
   const { follow, unfollow } = useFollowActions(target);
+  const { runAfterConfirmation, confirmationSheet } = useGroupExitConfirmation(target.id);
   if (!target.isFollowed) return <Button label="Follow" icon="plus" onPress={follow} />;
 
   return (
-    <Button
-      label="Following"
-      icon="check"
-      variant="secondary"
-      accessibilityLabel={`Following. Unfollow ${getMutationTarget(target).title}`}
-      onPress={unfollow}
-    />
+    <>
+      <Button
+        label="Following"
+        icon="check"
+        variant="secondary"
+        accessibilityLabel={`Following. Unfollow ${getMutationTarget(target).title}`}
+        onPress={() => runAfterConfirmation('Unfollow', unfollow)}
+      />
+      {confirmationSheet}
+    </>
   );
 }
 
@@ -31,6 +36,7 @@ interface FollowMenuRowsProps extends FollowControlProps {
 /** The follow options in the overflow sheet of a details page. */
 export function FollowMenuRows({ target, onClose }: FollowMenuRowsProps): ReactElement {
   const { follow, unfollow, setOptions } = useFollowActions(target);
+  const { runAfterConfirmation, confirmationSheet } = useGroupExitConfirmation(target.id);
 
   if (!target.isFollowed) {
     return (
@@ -57,18 +63,25 @@ export function FollowMenuRows({ target, onClose }: FollowMenuRowsProps): ReactE
         label="Keep private"
         description="Hidden from friends, household and shared links."
         isChecked={target.isPrivate}
-        onChange={(isPrivate) => setOptions({ isPrivate })}
+        onChange={(isPrivate) =>
+          isPrivate
+            ? runAfterConfirmation('Keep private', () => setOptions({ isPrivate }))
+            : setOptions({ isPrivate })
+        }
       />
       <SettingsRow
         icon="minus"
         label="Unfollow"
         isDestructive
         trailing={null}
-        onPress={() => {
-          onClose();
-          unfollow();
-        }}
+        onPress={() =>
+          runAfterConfirmation('Unfollow', () => {
+            onClose();
+            unfollow();
+          })
+        }
       />
+      {confirmationSheet}
     </>
   );
 }

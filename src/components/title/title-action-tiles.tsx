@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { RecommendTile } from '@/components/recommendations/recommend-tile';
 import { ActionTile, ActionTileRow } from '@/components/ui/action-tile';
+import { ViewingGroupTile } from '@/components/viewing-groups/viewing-group-tile';
 import { useEnqueue } from '@/hooks/use-mutation-queue';
 import type { ItemDetails } from '@/lib/api/generated';
 import { playConfirmationHaptic } from '@/lib/haptics';
@@ -29,6 +30,7 @@ export function TitleActionTiles({ item }: TitleActionTilesProps): ReactElement 
         onPress={toggleLove}
       />
       <RecommendTile item={item} />
+      <ViewingGroupTile item={item} />
     </ActionTileRow>
   );
 }

@@ -3,6 +3,7 @@ import { View, YStack } from 'tamagui';
 
 import { ItemFriendsSummary } from '@/components/friends/item-friends-summary';
 import { SyncBanner } from '@/components/offline/sync-banner';
+import { CoViewersLine } from '@/components/viewing-groups/co-viewers-line';
 import type { ItemDetails } from '@/lib/api/generated';
 
 import { CaughtUpPrompt } from './caught-up-prompt';
@@ -31,6 +32,7 @@ export function TitleOverview({ item, error }: TitleOverviewProps): ReactElement
       <TitleButtons item={item} />
       <CaughtUpPrompt item={item} />
       <TitleActionTiles item={item} />
+      <CoViewersLine item={item} />
       <ItemFriendsSummary itemId={item.id} />
       <FinishedToggle item={item} />
       {item.synopsis ? <Synopsis text={item.synopsis} /> : null}

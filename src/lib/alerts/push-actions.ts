@@ -7,7 +7,8 @@ import { answerPrompt } from './watch-prompts';
 
 function getAlertPath({ kind, itemId }: Alert): string {
   if (kind === 'weekly_brief') return 'weekly-brief';
-  return itemId ? `titles/${itemId}` : 'brief';
+  if (itemId) return `titles/${itemId}`;
+  return kind === 'family' ? 'household' : 'brief';
 }
 
 /** Handles taps and buttons without React, because the app may have been started with no screen. */

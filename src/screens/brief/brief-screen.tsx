@@ -11,6 +11,7 @@ import { SearchField } from '@/components/search/search-field';
 import { SearchOverlay } from '@/components/search/search-overlay';
 import { Screen } from '@/components/ui/screen';
 import type { TextFieldHandle } from '@/components/ui/text-field';
+import { ReadingInvitationsBanner } from '@/components/viewing-groups/reading-invitations-banner';
 import { useBrief } from '@/hooks/use-brief';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useSearchInput } from '@/hooks/use-search-input';
@@ -57,6 +58,7 @@ export function BriefScreen({
           <BriefBody brief={brief}>
             <NotificationsBanner marginTop="md" />
             <WatchPromptCard />
+            <ReadingInvitationsBanner />
           </BriefBody>
         </View>
         {search.isOpen && (
