@@ -36,6 +36,18 @@ test('city-picker', async ({ app, page }) => {
   await page.getByRole('textbox', { name: 'City' }).fill('manch');
   await expect(page.getByText('New Hampshire, United States').first()).toBeVisible();
   await app.saveScreenshots('city-picker-results');
+
+  await page.getByRole('button', { name: 'New Hampshire' }).click();
+  await expect(page.getByText('Nothing nearby')).toBeVisible();
+  await app.openLink('morrow://settings');
+  await page.getByRole('button', { name: 'Add another place' }).scrollIntoViewIfNeeded();
+  await app.saveScreenshots('settings-events');
+
+  await page.getByRole('button', { name: 'Within 50 km' }).click();
+  await page.getByRole('button', { name: 'Remove' }).click();
+  await app.saveScreenshots('event-location-remove');
+  await page.getByRole('button', { name: 'Remove place' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test('event-locations', async ({ app, page }) => {

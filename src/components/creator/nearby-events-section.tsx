@@ -40,7 +40,7 @@ export function NearbyEventsSection({ creator }: NearbyEventsSectionProps): Reac
               ? `${formatCount(otherEventCount, 'date')} announced`
               : 'No dates yet'
           }
-          message="Choose a place to hear about the ones near you."
+          message="Choose a place to see dates near you."
           action={{ label: 'Choose a place', onPress: () => navigation.navigate('CityPicker') }}
         />
       </>

@@ -47,7 +47,7 @@ export function DevicePositionRow({
       </RowGroup>
       {data?.status === 'denied' && (
         <Banner
-          icon="lock"
+          icon="mapPin"
           title="Location access is off"
           message="Morrow uses it only to find live dates near you. Type a city instead, or allow it in Settings."
           action={{ label: 'Open Settings', onPress: openSystemSettings }}

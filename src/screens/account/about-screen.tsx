@@ -30,7 +30,7 @@ export function AboutScreen(): ReactElement {
       </YStack>
       <RowGroup>
         <SettingsRow
-          icon="lock"
+          icon="eyeOff"
           label="Privacy"
           trailing={EXTERNAL_LINK_ICON}
           onPress={() => openUrl(`${serverUrl}/privacy`)}
