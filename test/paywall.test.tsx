@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { redeemReceipt } from '@/lib/api/generated';
 import { UnavailableBillingGateway } from '@/services/device/unavailable-billing-gateway';
 
+import { getSession } from './support/alerts';
 import { setUpApp } from './support/app-harness';
 import { createAccountAtLimit, fetchUser, setSubscriptionState } from './support/billing';
 import { returnToForeground } from './support/device';
@@ -19,6 +20,13 @@ async function searchAtLimit() {
   await enterText('Quick Add', 'second witness');
   await screen.findByLabelText('Follow The Second Witness');
   return account;
+}
+
+async function replayInBackground() {
+  app.terminate();
+  app.setOnline(true);
+  await app.launchHeadless();
+  await app.services.backgroundTask.runTask();
 }
 
 async function openPaywall(email?: string) {
@@ -42,16 +50,24 @@ describe('the free limit', () => {
     const account = await searchAtLimit();
     app.setOnline(false);
     await pressButton('Follow The Second Witness');
-    app.terminate();
-    app.setOnline(true);
-    await app.launchHeadless();
-    await app.services.backgroundTask.runTask();
+    await replayInBackground();
     await app.launch();
 
     await pressButton('Continue with Annual');
 
     expect(await screen.findByText('You now follow The Second Witness.')).toBeOnTheScreen();
     await waitFor(async () => expect((await fetchUser(account)).followCount).toBe(26));
+  });
+
+  it('forgets a refused follow that was undone offline', async () => {
+    await searchAtLimit();
+    app.setOnline(false);
+    await pressButton('Follow The Second Witness');
+    await pressButton('Unfollow The Second Witness');
+
+    await replayInBackground();
+
+    expect(getSession(app).mutationQueue.takeRefusals()).toEqual([]);
   });
 });
 

@@ -66,6 +66,17 @@ describe('preferences', () => {
     await expectSavedUser(account, { alertKinds: expect.not.arrayContaining(['delay']) });
   });
 
+  it('keeps an offline change when Plus has ended in the meantime', async () => {
+    const account = await openSettings('paid');
+    app.setOnline(false);
+    await pressControl('switch', 'Release day');
+    await setSubscriptionState(account, 'expired');
+
+    app.setOnline(true);
+
+    await expectSavedUser(account, { alertKinds: ['did_you_watch'] });
+  });
+
   it('saves the digest frequency', async () => {
     const account = await openSettings('free');
 

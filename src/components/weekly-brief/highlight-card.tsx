@@ -19,7 +19,7 @@ const BLUR_RADIUS = 40;
 
 const styles = StyleSheet.create({
   // The opacity keeps muted text legible over any artwork, in both themes.
-  tint: { position: 'absolute', inset: -2 * BLUR_RADIUS, opacity: 0.14 },
+  tint: { position: 'absolute', inset: -2 * BLUR_RADIUS, opacity: 0.1 },
 });
 
 interface HighlightCardProps {

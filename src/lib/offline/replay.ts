@@ -16,6 +16,15 @@ async function updateEntry(
   }));
 }
 
+/** An unfollow supersedes a refused follow, which a purchase would otherwise send again. */
+async function dropSupersededRefusals(store: QueueStore, { mutation }: QueueEntry): Promise<void> {
+  const { refusals } = store.getState();
+  if (mutation.kind !== 'follow' || mutation.isFollowed || refusals.length === 0) return;
+  await store.setState({
+    refusals: refusals.filter(({ entry }) => entry.mutation.targetId !== mutation.targetId),
+  });
+}
+
 /** Sends `entry` and records the outcome in `store`. Returns false when it must be sent again. */
 export async function replayEntry(
   client: Client,
@@ -25,6 +34,7 @@ export async function replayEntry(
   try {
     await sendEntry(client, entry);
     await updateEntry(store, entry, { status: 'acknowledged' });
+    await dropSupersededRefusals(store, entry);
     return true;
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;

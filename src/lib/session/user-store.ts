@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { CurrentUser, UserUpdate } from '@/lib/api/generated';
+import type { CurrentUser, SwitchableAlertKind, UserUpdate } from '@/lib/api/generated';
 
 import type { SessionContext } from './session-context';
 
@@ -8,6 +8,7 @@ import type { SessionContext } from './session-context';
 export const CURRENT_USER_QUERY_KEY = ['currentUser'];
 
 const STORAGE_KEY = 'user';
+const FREE_ALERT_KINDS: SwitchableAlertKind[] = ['release', 'did_you_watch'];
 
 interface UserState {
   /** The user as the server last sent it. */
@@ -25,6 +26,14 @@ export function selectCurrentUser({ serverUser, pendingUpdate }: UserState): Cur
 /** Applies `update` at once. It reaches the server when there is a connection. */
 export function updatePreferences(userStore: UserStore, update: UserUpdate): void {
   userStore.setState(({ pendingUpdate }) => ({ pendingUpdate: { ...pendingUpdate, ...update } }));
+}
+
+/** Reduces the pending update to what the free plan accepts. */
+export function dropPaidPreferences(userStore: UserStore): void {
+  const { alertHoursByKind: _alertHoursByKind, ...update } =
+    userStore.getState().pendingUpdate ?? {};
+  update.alertKinds &&= update.alertKinds.filter((kind) => FREE_ALERT_KINDS.includes(kind));
+  userStore.setState({ pendingUpdate: update });
 }
 
 /**

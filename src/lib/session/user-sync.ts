@@ -1,10 +1,10 @@
 import { matchQuery, onlineManager, QueryObserver } from '@tanstack/react-query';
 
-import { isTransientError } from '@/lib/api/api-error';
+import { hasErrorCode, isTransientError } from '@/lib/api/api-error';
 import { type CurrentUser, getCurrentUser, updateCurrentUser } from '@/lib/api/generated';
 
 import type { Session, SessionPlugin } from './session';
-import { CURRENT_USER_QUERY_KEY } from './user-store';
+import { CURRENT_USER_QUERY_KEY, dropPaidPreferences } from './user-store';
 
 const RETRY_DELAY_MS = 15_000;
 const currentUserFilter = { queryKey: CURRENT_USER_QUERY_KEY };
@@ -51,7 +51,8 @@ function sendPendingUpdates(session: Session): () => void {
         if (!isStopped) retryTimer = setTimeout(sendPendingUpdate, RETRY_DELAY_MS);
         return;
       }
-      services.errorReporter.reportError(error);
+      if (hasErrorCode(error, 'paid_plan_required')) dropPaidPreferences(userStore);
+      else services.errorReporter.reportError(error);
     } finally {
       isSending = false;
     }

@@ -24,7 +24,11 @@ export async function createReleaseMails(
 ): Promise<OutboxMail[]> {
   const releaseJobs = jobs
     .filter((job) => job.kind === 'release' && MAILING_LISTS.release.isSubscribed(job.user))
-    .sort((left, right) => compareText(left.title, right.title));
+    .sort(
+      (left, right) =>
+        Number(isOutToday(right)) - Number(isOutToday(left)) ||
+        compareText(left.title, right.title),
+    );
   const itemIds = new Set(releaseJobs.flatMap((job) => job.itemId ?? []));
   const labels = await listItemLabels(database, [...itemIds]);
   const labelsById = new Map(labels.map((label) => [label.id, label]));

@@ -1,4 +1,5 @@
-import { ICalCalendar, ICalEventTransparency } from 'ical-generator';
+import { foldLines, ICalCalendar, ICalEventTransparency } from 'ical-generator';
+import { setImmediate } from 'node:timers/promises';
 
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../database/database.js';
@@ -6,6 +7,8 @@ import { addDays } from '../../lib/time.js';
 import type { Viewer } from '../../lib/viewer.js';
 import { listCalendarEvents } from './queries.js';
 import type { CalendarEvent } from './schemas.js';
+
+const CALENDAR_FOOTER = 'END:VCALENDAR';
 
 /** Increments the sequence of each event that changed since its last export. Returns all by uid. */
 function updateSequences(
@@ -37,10 +40,13 @@ export async function exportCalendar(context: AppContext, viewer: Viewer): Promi
   const events = await listCalendarEvents(context, viewer);
   const sequencesByUid = await updateSequences(context.database, viewer.userId, events);
   const { hostname } = new URL(context.config.publicUrl);
-  return new ICalCalendar({
+  const calendar = new ICalCalendar({
     name: 'Morrow',
     prodId: { company: 'Morrow', product: 'Morrow' },
-    events: events.map(({ uid, date, title, description, url }) => ({
+  });
+  const parts = [calendar.toString().replace(CALENDAR_FOOTER, '')];
+  for (const { uid, date, title, description, url } of events) {
+    const event = calendar.createEvent({
       id: `${uid}@${hostname}`,
       sequence: sequencesByUid[uid],
       stamp: new Date(viewer.now),
@@ -51,6 +57,10 @@ export async function exportCalendar(context: AppContext, viewer: Viewer): Promi
       summary: title,
       description,
       url,
-    })),
-  }).toString();
+    });
+    parts.push(foldLines(event.toString()));
+    // Folding thousands of events in one call would block other requests for seconds.
+    await setImmediate();
+  }
+  return `${parts.join('')}${CALENDAR_FOOTER}\r\n`;
 }
