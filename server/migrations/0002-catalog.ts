@@ -44,7 +44,7 @@ export const catalogMigration: Migration = {
     `CREATE TABLE creator_items (
       creator_id TEXT NOT NULL REFERENCES creators (id) ON DELETE CASCADE,
       item_id TEXT NOT NULL REFERENCES items (id) ON DELETE CASCADE,
-      is_listed INTEGER NOT NULL DEFAULT 0,
+      is_listed INTEGER NOT NULL,
       PRIMARY KEY (creator_id, item_id)
     ) WITHOUT ROWID`,
     'CREATE INDEX creator_items_item_id ON creator_items (item_id)',

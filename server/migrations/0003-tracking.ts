@@ -10,6 +10,8 @@ export const trackingMigration: Migration = {
       is_followed INTEGER NOT NULL,
       is_muted INTEGER NOT NULL,
       is_private INTEGER NOT NULL,
+      mute_updated_at INTEGER NOT NULL DEFAULT 0,
+      privacy_updated_at INTEGER NOT NULL DEFAULT 0,
       followed_at INTEGER NOT NULL,
       updated_at INTEGER NOT NULL,
       PRIMARY KEY (user_id, target_type, target_id)

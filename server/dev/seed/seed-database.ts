@@ -1,3 +1,4 @@
+import { refreshCreator } from '../../src/commands/refresh-creator.js';
 import { refreshPopularItems } from '../../src/commands/refresh-popular-items.js';
 import { storeProviderItems } from '../../src/commands/store-catalog-entries.js';
 import { setPlanGrant } from '../../src/commands/update-plan.js';
@@ -37,8 +38,13 @@ async function storeSampleCatalog(
   provider: FakeCatalogProvider,
 ): Promise<void> {
   const source: EntrySource = { provider: provider.name, depth: 'details' };
-  await storeCreators(context, source, provider.creators);
+  const creatorIds = await storeCreators(context, source, provider.creators);
   await storeProviderItems(context, source, provider.items);
+  for (const creatorId of creatorIds) {
+    await refreshCreator({ ...context, catalogProviders: [provider] }, creatorId, {
+      priority: 'background',
+    });
+  }
   await refreshPopularItems(context, provider, { priority: 'background' });
 }
 

@@ -1,8 +1,8 @@
 import express, { Router } from 'express';
 
 import type { AppContext } from '../context.js';
-import { resolveMergedId } from '../modules/catalog/queries.js';
 import { HttpError } from './errors.js';
+import { createMergedIdResolver } from './merged-id-param.js';
 import type { Route } from './route.js';
 
 export const API_BASE_PATH = '/api/v1';
@@ -11,11 +11,7 @@ const MAX_BODY_SIZE = '1mb';
 export function createApiRouter(context: AppContext, routes: Route[]): Router {
   const router = Router();
   router.use(express.json({ limit: MAX_BODY_SIZE }));
-  // A device can still hold the id of an item or creator that has since been merged into another.
-  router.param('id', async (request, _response, next, id: string) => {
-    request.params.id = await resolveMergedId(context.database, id);
-    next();
-  });
+  router.param('id', createMergedIdResolver(context.database));
   for (const route of routes) {
     const expressPath = route.path.replaceAll(/\{(\w+)\}/g, ':$1');
     router[route.method](expressPath, (request, response) =>

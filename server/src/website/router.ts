@@ -9,6 +9,7 @@ import express, {
 import type { AppContext } from '../context.js';
 import { createErrorHandler } from '../http/error-handler.js';
 import { HttpError } from '../http/errors.js';
+import { createMergedIdResolver } from '../http/merged-id-param.js';
 import { authenticateSession, type AuthenticatedSession } from '../modules/auth/session-service.js';
 import { createAppLinkRouter } from './app-links.js';
 import { createAssetRouter } from './assets.js';
@@ -35,6 +36,7 @@ async function findSession(
 function createPageRouter(context: AppContext): Router {
   const csrf = createCsrfProtection(context.config);
   const router = Router().use(cookieParser(), express.urlencoded({ limit: MAX_FORM_SIZE }));
+  router.param('id', createMergedIdResolver(context.database));
 
   for (const page of pages) {
     router[page.method](page.path, async (request, response) => {

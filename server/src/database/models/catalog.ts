@@ -115,7 +115,7 @@ interface Trailer {
 export interface CatalogModels extends CatalogSyncModels {
   Item: ModelOf<Item, 'id' | 'lifecycle'>;
   Creator: ModelOf<Creator, 'id'>;
-  CreatorItem: ModelOf<CreatorItem, 'isListed'>;
+  CreatorItem: ModelOf<CreatorItem>;
   Release: ModelOf<StoredRelease, 'id'>;
   Episode: ModelOf<Episode, 'id'>;
   CatalogLink: ModelOf<CatalogLink, 'id'>;
@@ -165,7 +165,7 @@ export function defineCatalogModels(sequelize: Sequelize): CatalogModels {
     CreatorItem: sequelize.define('creator_items', {
       creatorId: createTextKey(),
       itemId: createTextKey(),
-      isListed: createDefaultedColumn(DataTypes.BOOLEAN, false),
+      isListed: DataTypes.BOOLEAN,
     }),
     Release: sequelize.define('releases', {
       id: createSerialKey(),

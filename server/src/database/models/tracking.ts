@@ -16,7 +16,10 @@ export interface Follow {
   isFollowed: boolean;
   isMuted: boolean;
   isPrivate: boolean;
+  muteUpdatedAt: number;
+  privacyUpdatedAt: number;
   followedAt: number;
+  /** The time of the last write of `isFollowed`. */
   updatedAt: number;
 }
 
@@ -58,7 +61,7 @@ export interface EventLocation {
 }
 
 export interface TrackingModels {
-  Follow: ModelOf<Follow, 'isMuted' | 'isPrivate'>;
+  Follow: ModelOf<Follow, 'isMuted' | 'isPrivate' | 'muteUpdatedAt' | 'privacyUpdatedAt'>;
   EpisodeMark: ModelOf<EpisodeMark>;
   ItemMark: ModelOf<ItemMark>;
   ItemLove: ModelOf<ItemLove>;
@@ -75,6 +78,8 @@ export function defineTrackingModels(sequelize: Sequelize): TrackingModels {
       isFollowed: DataTypes.BOOLEAN,
       isMuted: createDefaultedColumn(DataTypes.BOOLEAN, false),
       isPrivate: createDefaultedColumn(DataTypes.BOOLEAN, false),
+      muteUpdatedAt: createDefaultedColumn(DataTypes.INTEGER, 0),
+      privacyUpdatedAt: createDefaultedColumn(DataTypes.INTEGER, 0),
       followedAt: DataTypes.INTEGER,
       updatedAt: DataTypes.INTEGER,
     }),

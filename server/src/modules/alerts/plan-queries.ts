@@ -5,6 +5,7 @@ import { groupBy } from '../../lib/collections.js';
 import { addDays, getLocalDateTime } from '../../lib/time.js';
 import { listCalendarEntries, type DateRange } from '../releases/calendar-queries.js';
 import { planAlerts } from './plan.js';
+import { removeRepeatedReleaseAlerts } from './repeat-queries.js';
 import type { AlertedItem, TicketSale, TimeWindow } from './rule.js';
 import { createAlertedItemsSql } from './sql.js';
 
@@ -135,5 +136,5 @@ export async function listPlannedAlerts(
   const alertLists = await Promise.all(
     [...usersByLocale.values()].map((group) => listLocaleAlerts(database, group, window, cache)),
   );
-  return alertLists.flat();
+  return removeRepeatedReleaseAlerts(database, alertLists.flat());
 }

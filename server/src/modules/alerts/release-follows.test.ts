@@ -100,3 +100,26 @@ it('does not alert for an unlisted event', async () => {
 
   expect(await collectPushesAt(user, ALERT_INSTANT)).toEqual([]);
 });
+
+it('does not alert again when the date is corrected to the day before', async () => {
+  const user = await createDeviceUser();
+  const item = await createFollowedItem(user, { date: RELEASE_DATE });
+  await user.server.runJobsAt(ALERT_INSTANT);
+
+  await setReleaseDate(user.server, item, '2027-02-11');
+  await user.server.runJobsAt('2027-02-12T14:00:00Z');
+
+  expect(getPushes(user)).toHaveLength(1);
+});
+
+it('sends only today’s alert for a daily show after a day of downtime', async () => {
+  const user = await createDeviceUser();
+  const episodes = [{ airDate: '2027-02-11' }, { airDate: RELEASE_DATE }];
+  await createFollowedItem(user, { category: 'tv', episodes });
+
+  const pushes = await collectPushesAt(user, ALERT_INSTANT);
+
+  expect(pushes.filter(({ kind }) => kind === 'release')).toMatchObject([
+    { body: 'Out today: S1 E2' },
+  ]);
+});

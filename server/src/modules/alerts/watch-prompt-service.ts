@@ -3,6 +3,7 @@ import type { Database } from '../../database/database.js';
 import type { User } from '../../database/models/accounts.js';
 import { HttpError } from '../../http/errors.js';
 import { addDays, getLocalDateTime } from '../../lib/time.js';
+import { resolveMergedId } from '../catalog/queries.js';
 import { getItem } from '../items/queries.js';
 import { enqueueAlerts } from './job-service.js';
 import { createWatchPrompt, type WatchPromptSource } from './rules/watch-prompt.js';
@@ -18,7 +19,7 @@ async function getPromptSource(
   const [episode] = await database.selectRows<WatchPromptSource['episode']>(
     `SELECT id, season, number FROM episodes
      WHERE id = $episodeId AND item_id = $itemId AND number IS NOT NULL`,
-    { episodeId, itemId },
+    { episodeId: await resolveMergedId(database, episodeId), itemId },
   );
   if (!episode) {
     throw new HttpError('not_found', `Item ${itemId} has no regular episode with id ${episodeId}`);

@@ -1,7 +1,8 @@
 import { setTimeout } from 'node:timers/promises';
 import { describe, expect, it } from 'vitest';
 
-import { createUser, followTarget } from '../../../test/factories.js';
+import { buildMutation, createUser, followTarget, markEpisodes } from '../../../test/factories.js';
+import { createFriendship } from '../../../test/social.js';
 import {
   buildCreator,
   buildEpisodes,
@@ -103,10 +104,11 @@ describe('identity', () => {
     const duplicate = await followFirstResult(user, 'nachtredaktion');
     await followTarget(user, survivor, { isFollowed: false }).expect(204);
     await markFirstEpisodes(user, duplicate, 2);
+    const unmarkedEpisode = (await getDetails(user, duplicate)).episodes[2];
 
     duplicateShow.externalIds.push(imdbId);
     await server.runJobsAt('2027-02-02T14:00:00Z');
-    return { user, survivor, duplicate };
+    return { user, survivor, duplicate, unmarkedEpisode };
   }
 
   it('keeps follows and marks when two stored items turn out to be one', async () => {
@@ -125,5 +127,37 @@ describe('identity', () => {
     await followTarget(user, duplicate, { isFollowed: false }).expect(204);
 
     expect(await listBriefTitles(user)).toEqual([]);
+  });
+
+  it('applies a queued mark that names the id of a merged episode', async () => {
+    const { user, survivor, duplicate, unmarkedEpisode } = await mergeFollowedDuplicate();
+
+    await markEpisodes(user, [{ id: unmarkedEpisode.id, itemId: duplicate.id }]).expect(204);
+
+    expect((await getDetails(user, survivor)).progress.watchedCount).toBe(3);
+  });
+
+  it('applies a queued Yes that names the id of a merged episode', async () => {
+    const { user, survivor, duplicate, unmarkedEpisode } = await mergeFollowedDuplicate();
+    const prompt = { episodeId: unmarkedEpisode.id, providerDate: '2027-01-15', isRepeat: false };
+
+    await user.api
+      .put(`/items/${duplicate.id}/watch-prompt-answer`)
+      .send(buildMutation(user, { ...prompt, isWatched: true }))
+      .expect(204);
+
+    expect((await getDetails(user, survivor)).progress.watchedCount).toBe(3);
+  });
+
+  it('accepts a recommendation that names the id of a merged item', async () => {
+    const { user, duplicate } = await mergeFollowedDuplicate();
+    const friend = await createUser(user.server);
+    await createFriendship(user, friend);
+
+    const response = await user.api
+      .post('/recommendations')
+      .send({ itemId: duplicate.id, friendIds: [friend.id] });
+
+    expect(response.status).toBe(204);
   });
 });

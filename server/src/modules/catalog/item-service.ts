@@ -63,7 +63,7 @@ async function linkCreators(
   const creatorIds = await storeCreators(context, { provider, depth: 'summary' }, creators);
   const rows = credits.flatMap(({ itemId }, index) => {
     const creatorId = creatorIds[index];
-    return creatorId ? { itemId, creatorId } : [];
+    return creatorId ? { itemId, creatorId, isListed: false } : [];
   });
   await context.database.models.CreatorItem.bulkCreate(rows, { ignoreDuplicates: true });
 }

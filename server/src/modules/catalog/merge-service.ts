@@ -44,6 +44,16 @@ async function moveReferences(
   }
 }
 
+/** Makes `duplicateId`, and every id that was merged into it, resolve to `survivorId`. */
+function recordMerge(database: Database, ids: MergeIds): Promise<void> {
+  return database.executeStatement(
+    `INSERT OR REPLACE INTO merged_targets (merged_id, target_id)
+     SELECT $duplicateId, $survivorId
+     UNION ALL SELECT merged_id, $survivorId FROM merged_targets WHERE target_id = $duplicateId`,
+    ids,
+  );
+}
+
 async function mergeEpisodes(database: Database, itemIds: MergeIds): Promise<void> {
   const episodePairs = await database.selectRows<MergeIds>(
     `SELECT duplicate.id AS duplicateId, survivor.id AS survivorId
@@ -55,6 +65,7 @@ async function mergeEpisodes(database: Database, itemIds: MergeIds): Promise<voi
   for (const episodeIds of episodePairs) {
     await moveReferences(database, ['episode_id'], episodeIds);
     await database.models.Episode.destroy({ where: { id: episodeIds.duplicateId } });
+    await recordMerge(database, episodeIds);
   }
 }
 
@@ -85,8 +96,5 @@ export async function mergeTargets(
   await moveReferences(database, ['item_id', 'creator_id', 'target_id'], ids, skippedTable);
   await database.models.Item.destroy({ where: { id: duplicateId } });
   await database.models.Creator.destroy({ where: { id: duplicateId } });
-  await database.executeStatement(
-    'INSERT INTO merged_targets VALUES ($duplicateId, $survivorId)',
-    ids,
-  );
+  await recordMerge(database, ids);
 }

@@ -39,13 +39,18 @@ export function listExternalIds(database: Database, targetId: string): Promise<E
   );
 }
 
-/** Returns the item or creator that `id` was merged into, or else `id`. */
-export async function resolveMergedId(database: Database, id: string): Promise<string> {
-  const [row] = await database.selectRows<{ targetId: string }>(
-    'SELECT target_id AS targetId FROM merged_targets WHERE merged_id = $id',
-    { id },
+/** Replaces each id of a merged item, creator or episode with that of the row it was merged into. */
+export function resolveMergedIds(database: Database, ids: string[]): Promise<string[]> {
+  return database.selectJson(
+    `SELECT json_group_array(coalesce(target_id, value)) AS json
+     FROM json_each($ids) LEFT JOIN merged_targets ON merged_id = value`,
+    { ids },
   );
-  return row?.targetId ?? id;
+}
+
+export async function resolveMergedId(database: Database, id: string): Promise<string> {
+  const [resolvedId = id] = await resolveMergedIds(database, [id]);
+  return resolvedId;
 }
 
 /** Returns the users who follow one of `itemIds` or one of their creators. */

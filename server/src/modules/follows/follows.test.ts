@@ -77,20 +77,52 @@ describe('last write wins', () => {
 });
 
 describe('follow options', () => {
+  function setOptions(user, item, fields) {
+    return user.api.patch(`/follows/item/${item.id}`).send(buildMutation(user, fields)).expect(204);
+  }
+
   it('changes one option without resetting the other', async () => {
     const user = await createUser(await startTestServer());
     const item = await createFollowedItem(user);
 
-    await user.api.patch(`/follows/item/${item.id}`).send(buildMutation(user, { isMuted: true }));
-    await user.api.patch(`/follows/item/${item.id}`).send(buildMutation(user, { isPrivate: true }));
+    await setOptions(user, item, { isMuted: true });
+    await setOptions(user, item, { isPrivate: true });
 
     expect(await getItemDetails(user, item)).toMatchObject({ isMuted: true, isPrivate: true });
+  });
+
+  it.each(['isMuted', 'isPrivate'])(
+    'keeps %s over an earlier write that arrives later',
+    async (option) => {
+      const user = await createUser(await startTestServer());
+      const item = await createFollowedItem(user);
+      await setOptions(user, item, { [option]: true });
+
+      await setOptions(user, item, { [option]: false, updatedAt: '2027-02-01T11:00:00Z' });
+
+      expect((await getItemDetails(user, item))[option]).toBe(true);
+    },
+  );
+
+  it.each([
+    ['2027-02-01T09:30:00Z', false],
+    ['2027-02-01T11:30:00Z', true],
+  ])('gives a mute of %s isMuted %s after a new follow at 11:00', async (updatedAt, expected) => {
+    const user = await createUser(await startTestServer());
+    const item = await createItem(user.server);
+    await followTarget(user, item, { updatedAt: '2027-02-01T09:00:00Z' });
+    await setOptions(user, item, { isMuted: true, updatedAt });
+
+    await followTarget(user, item, { isFollowed: false, updatedAt: '2027-02-01T10:00:00Z' });
+    await followTarget(user, item, { updatedAt: '2027-02-01T11:00:00Z' });
+
+    expect((await getItemDetails(user, item)).isMuted).toBe(expected);
   });
 
   it('keeps a title private after an unfollow', async () => {
     const user = await createUser(await startTestServer());
     const item = await createFollowedItem(user);
-    await user.api.patch(`/follows/item/${item.id}`).send(buildMutation(user, { isPrivate: true }));
+    await setOptions(user, item, { isPrivate: true });
 
     await followTarget(user, item, { isFollowed: false });
 

@@ -47,14 +47,16 @@ export async function writeFollow(
   if (isFollowed && (await isFollowLimitReached(database, userId))) {
     throw new HttpError('follow_limit_reached', 'followCount has reached the limit of plan "free"');
   }
-  // isPrivate outlives an unfollow, so that the title's marks and love stay hidden from friends.
-  await database.models.Follow.upsert({
-    ...key,
-    isFollowed,
-    isMuted: false,
-    isPrivate: storedFollow?.isPrivate ?? false,
-    followedAt: clock.getNow(),
-    updatedAt,
-  });
-  return isFollowed || storedFollow !== null;
+
+  const fields = { isFollowed, followedAt: clock.getNow(), updatedAt };
+  if (!storedFollow) {
+    await database.models.Follow.create({ ...key, ...fields });
+    return isFollowed;
+  }
+  // A mute ends with its follow. isPrivate stays, so the title's marks and love remain hidden.
+  if (storedFollow.muteUpdatedAt <= updatedAt) {
+    storedFollow.set({ isMuted: false, muteUpdatedAt: updatedAt });
+  }
+  await storedFollow.set(fields).save();
+  return true;
 }

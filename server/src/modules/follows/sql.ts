@@ -27,6 +27,12 @@ export const IS_RELEVANT_WORK_SQL = `(CASE items.category
   ELSE items.language IS NULL OR items.language = users.language END)`;
 
 /**
+ * Whether a follow of the creator of the outer `creator_items` row leads to its item. Only the
+ * creator's listing omits reissues and compilations; a search result credits the creator too.
+ */
+export const IS_TRACKED_WORK_SQL = `(creator_items.is_listed AND ${IS_RELEVANT_WORK_SQL})`;
+
+/**
  * Selects `user_id`, `item_id`, `is_direct`, `is_muted` and `followed_at`: one row for each follow
  * that leads to an item, directly or through a creator. `conditionSql` filters on `follows`.
  */
@@ -43,7 +49,7 @@ export function createTrackedItemsSql(conditionSql = 'follows.user_id = $userId'
     JOIN creator_items ON creator_items.creator_id = follows.target_id
     JOIN items ON items.id = creator_items.item_id
     WHERE ${conditionSql} AND follows.target_type = 'creator' AND follows.is_followed
-      AND ${IS_RELEVANT_WORK_SQL}`;
+      AND ${IS_TRACKED_WORK_SQL}`;
 }
 
 /** JSON true or false: whether `$userId` follows the target with the id `targetIdSql`. */

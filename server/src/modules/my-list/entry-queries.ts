@@ -2,7 +2,7 @@ import type { Database } from '../../database/database.js';
 import { createJsonBooleanSql } from '../../database/sql.js';
 import type { TargetType } from '../../lib/catalog-enums.js';
 import type { Viewer } from '../../lib/viewer.js';
-import { IS_RELEVANT_WORK_SQL } from '../follows/sql.js';
+import { IS_TRACKED_WORK_SQL } from '../follows/sql.js';
 import { createItemSummary, type ItemSummarySource } from '../items/queries.js';
 import type { ItemSummary } from '../items/schemas.js';
 import { CREATOR_SUMMARY_JSON_SQL, ITEM_SUMMARY_SOURCE_JSON_SQL } from '../items/sql.js';
@@ -30,7 +30,7 @@ const TARGET_FIELDS_SQL: Record<TargetType, string> = {
     'works', (
       SELECT json_group_array(${ITEM_SUMMARY_SOURCE_JSON_SQL})
       FROM creator_items JOIN items ON items.id = creator_items.item_id JOIN users ON users.id = $userId
-      WHERE creator_items.creator_id = creators.id AND ${IS_RELEVANT_WORK_SQL}
+      WHERE creator_items.creator_id = creators.id AND ${IS_TRACKED_WORK_SQL}
         AND EXISTS (SELECT 1 FROM releases WHERE releases.item_id = items.id AND date >= $today))`,
 };
 

@@ -1,5 +1,6 @@
 import { defineRoute, type Route } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
+import { resolveMergedId } from '../catalog/queries.js';
 import { recommendationRequestSchema, recommendationUpdateSchema } from './schemas.js';
 import { sendRecommendation, updateRecommendation } from './service.js';
 
@@ -10,7 +11,10 @@ export const recommendationRoutes: Route[] = [
     method: 'post',
     path: '/recommendations',
     body: recommendationRequestSchema,
-    handle: ({ context, user, body }) => sendRecommendation(context, user.id, body),
+    handle: async ({ context, user, body }) => {
+      const itemId = await resolveMergedId(context.database, body.itemId);
+      await sendRecommendation(context, user.id, { ...body, itemId });
+    },
   }),
   defineRoute({
     operationId: 'updateRecommendation',

@@ -4,6 +4,7 @@ import {
 } from '../../commands/join-viewing-group.js';
 import { defineRoute, type Route } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
+import { resolveMergedId } from '../catalog/queries.js';
 import { getReadingOverview } from './reading-queries.js';
 import { readingInvitationRequestSchema, readingOverviewSchema } from './reading-schemas.js';
 import { deleteReadingInvitation } from './reading-service.js';
@@ -23,7 +24,10 @@ export const readingGroupRoutes: Route[] = [
     method: 'post',
     path: '/reading-invitations',
     body: readingInvitationRequestSchema,
-    handle: ({ context, user, body }) => sendReadingInvitations(context, user.id, body),
+    handle: async ({ context, user, body }) => {
+      const itemId = await resolveMergedId(context.database, body.itemId);
+      await sendReadingInvitations(context, user.id, { ...body, itemId });
+    },
   }),
   defineRoute({
     operationId: 'acceptReadingInvitation',

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { ensureDetails } from '../../commands/refresh-target.js';
-import { resolveMergedId } from '../../modules/catalog/queries.js';
 import { getItemFriends } from '../../modules/friends/queries.js';
 import { getItemDetails } from '../../modules/items/details-queries.js';
 import { getItem } from '../../modules/items/queries.js';
@@ -55,7 +54,7 @@ async function showTitle({ context, request, viewer }: PageInput): Promise<PageV
 
 async function showTitlePreview({ context, request }: PublicPageInput): Promise<PageView> {
   const { database } = context;
-  const item = await getItem(database, await resolveMergedId(database, readPathId(request)));
+  const item = await getItem(database, readPathId(request));
   const path = `/titles/${item.id}`;
   return {
     template: 'title-preview',

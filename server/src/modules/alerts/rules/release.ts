@@ -14,8 +14,12 @@ function isFollowedInAdvance(user: User, followedAt: number, entry: CalendarEntr
   return startsAt !== null && followedAt < Math.min(Date.parse(startsAt), sendAt);
 }
 
-/** Returns the alert for the release day, then its fallback for the next day. */
-function createReleaseAlerts(user: User, entry: CalendarEntry): Alert[] {
+/** Returns the alert for the release day, then a fallback unless the next day has its own alert. */
+function createReleaseAlerts(
+  user: User,
+  entry: CalendarEntry,
+  itemEntries: CalendarEntry[],
+): Alert[] {
   const { item, date, providerDate } = entry;
   const description = describeRelease(entry, user.region);
   const createAlert = (localDate: string, prefix: string): Alert => ({
@@ -28,7 +32,11 @@ function createReleaseAlerts(user: User, entry: CalendarEntry): Alert[] {
 
   // An event is over by the next day, so it has no fallback.
   if (item.category === 'event') return [createAlert(date, 'Today')];
-  return [createAlert(date, 'Out today'), createAlert(addDays(date, 1), 'Out yesterday')];
+
+  const nextDate = addDays(date, 1);
+  const hasNextDayRelease = itemEntries.some((other) => other.date === nextDate);
+  const alert = createAlert(date, 'Out today');
+  return hasNextDayRelease ? [alert] : [alert, createAlert(nextDate, 'Out yesterday')];
 }
 
 export function planReleaseAlerts(user: User, items: AlertedItem[]): Alert[] {
@@ -37,6 +45,6 @@ export function planReleaseAlerts(user: User, items: AlertedItem[]): Alert[] {
   return items.flatMap(({ calendarEntries, followedAt }) =>
     selectDailyEntries(calendarEntries)
       .filter((entry) => isFollowedInAdvance(user, followedAt, entry))
-      .flatMap((entry) => createReleaseAlerts(user, entry)),
+      .flatMap((entry) => createReleaseAlerts(user, entry, calendarEntries)),
   );
 }
