@@ -60,7 +60,7 @@ export async function createItem(server: TestServer, options = {}) {
     await insertRows(
       server,
       'CreatorItem',
-      creators.map((creator) => ({ creatorId: creator.id, itemId })),
+      creators.map((creator) => ({ creatorId: creator.id, itemId, isListed: true })),
     );
     const episodeRows = episodes.map(({ airsAt, ...episode }, index) => ({
       itemId,

@@ -1,5 +1,6 @@
 import type { AppContext } from '../context.js';
 import type { Viewer } from '../lib/viewer.js';
+import { resolveMergedIds } from '../modules/catalog/queries.js';
 import { recordFeedEvents } from '../modules/feed/service.js';
 import type { EpisodeMarksMutation } from '../modules/progress/schemas.js';
 import { selectMarkableEpisodeIds, writeEpisodeMarks } from '../modules/progress/service.js';
@@ -17,7 +18,8 @@ export function markEpisodes(
   const { userId } = viewer;
   return applyMutation(context, userId, mutation, async (updatedAt) => {
     const write = { userId, itemId, isDone: mutation.isDone, updatedAt };
-    const episodeIds = await selectMarkableEpisodeIds(database, viewer, write, mutation.episodeIds);
+    const requestedIds = await resolveMergedIds(database, mutation.episodeIds);
+    const episodeIds = await selectMarkableEpisodeIds(database, viewer, write, requestedIds);
     await writeEpisodeMarks(database, write, episodeIds);
     const coViewerIds = mutation.isPersonal ? [] : await shareMark(database, write, episodeIds);
     const userIds = [userId, ...coViewerIds];

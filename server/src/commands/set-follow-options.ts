@@ -12,15 +12,21 @@ export function setFollowOptions(
   mutation: FollowOptionsMutation,
 ): Promise<void> {
   const { database } = context;
-  return applyMutation(context, userId, mutation, async () => {
+  return applyMutation(context, userId, mutation, async (updatedAt) => {
     const follow = await database.models.Follow.findOne({
       where: { userId, targetType, targetId: id },
     });
     if (!follow)
       throw new HttpError('not_found', `The user has never followed ${targetType} ${id}`);
 
-    await follow.update({ isMuted: mutation.isMuted, isPrivate: mutation.isPrivate });
-    if (mutation.isPrivate) await deleteGroupMembers(database, id, [userId]);
+    const { isMuted, isPrivate } = mutation;
+    if (isMuted !== undefined && follow.muteUpdatedAt <= updatedAt) {
+      await follow.update({ isMuted, muteUpdatedAt: updatedAt });
+    }
+    if (isPrivate !== undefined && follow.privacyUpdatedAt <= updatedAt) {
+      await follow.update({ isPrivate, privacyUpdatedAt: updatedAt });
+      if (isPrivate) await deleteGroupMembers(database, id, [userId]);
+    }
     await resetNextAlertAt(database, [userId]);
   });
 }

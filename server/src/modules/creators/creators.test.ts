@@ -94,6 +94,16 @@ describe('works', () => {
     ]);
   });
 
+  it('ignores a reissue that only a search has returned', async () => {
+    const { user, provider } = await startFollowing([artist]);
+    provider.search.mockResolvedValue([buildAlbum(artist, 'Tides (Remastered)', '2027-02-02')]);
+
+    await searchCatalog(user, 'tides');
+
+    expect(await listBriefTitles(user)).toEqual([]);
+    expect(await collectPushesAt(user, NEXT_DAY)).toEqual([]);
+  });
+
   it('alerts in the afternoon about an album that is found on its release day', async () => {
     const { user, provider } = await startFollowing([artist]);
     await collectPushesAt(user, '2027-02-02T08:00:00Z');

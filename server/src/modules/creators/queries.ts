@@ -5,7 +5,7 @@ import { compareText } from '../../lib/text.js';
 import type { Viewer } from '../../lib/viewer.js';
 import { listEventLocations } from '../event-locations/queries.js';
 import { getFollowOptions } from '../follows/queries.js';
-import { IS_RELEVANT_WORK_SQL } from '../follows/sql.js';
+import { IS_TRACKED_WORK_SQL } from '../follows/sql.js';
 import { listCreatorSummaries, listItemSummaries, listLinks } from '../items/queries.js';
 import { addSearchLinks } from '../items/search-links.js';
 import { listItemSchedules, type ItemSchedule } from '../releases/queries.js';
@@ -16,7 +16,7 @@ import { FROM_CREATOR_ITEMS_SQL } from './sql.js';
 const MAX_UPCOMING_WORK_COUNT = 50;
 
 const WORK_IDS_SQL = `SELECT items.id ${FROM_CREATOR_ITEMS_SQL}
-  AND items.category <> 'event' AND items.lifecycle = 'active' AND ${IS_RELEVANT_WORK_SQL}`;
+  AND items.category <> 'event' AND items.lifecycle = 'active' AND ${IS_TRACKED_WORK_SQL}`;
 
 /** Providers leave much of a back catalog undated, so an undated work counts as released. */
 function isUpcoming({ latestRelease, nextRelease }: ItemSchedule): boolean {
