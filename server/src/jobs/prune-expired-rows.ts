@@ -1,23 +1,64 @@
-import { Op } from 'sequelize';
-
+import type { AppContext } from '../context.js';
+import { processBatches } from '../lib/batches.js';
 import { DAY_MS, HOUR_MS } from '../lib/time.js';
+import { MAX_CHANGE_AGE_MS } from '../modules/catalog-changes/queries.js';
 import type { Job } from './job-runner.js';
 
-const APPLIED_MUTATION_RETENTION_MS = 90 * DAY_MS;
+const BATCH_SIZE = 2000;
+
+/** A row expires `retentionMs` after the instant in its `column`. */
+interface ExpiringTable {
+  table: string;
+  primaryKey: string;
+  column: string;
+  retentionMs: number;
+}
+
+const EXPIRING_TABLES: ExpiringTable[] = [
+  { table: 'sign_in_tokens', primaryKey: 'token_hash', column: 'expires_at', retentionMs: 0 },
+  { table: 'sessions', primaryKey: 'token_hash', column: 'expires_at', retentionMs: 0 },
+  { table: 'invites', primaryKey: 'id', column: 'expires_at', retentionMs: 0 },
+  {
+    table: 'household_join_attempts',
+    primaryKey: 'id',
+    column: 'attempted_at',
+    retentionMs: HOUR_MS,
+  },
+  {
+    table: 'applied_mutations',
+    primaryKey: 'user_id, mutation_id',
+    column: 'applied_at',
+    retentionMs: 90 * DAY_MS,
+  },
+  {
+    table: 'catalog_changes',
+    primaryKey: 'id',
+    column: 'created_at',
+    retentionMs: MAX_CHANGE_AGE_MS,
+  },
+];
+
+/** Returns the number of deleted rows. */
+async function pruneBatch(
+  { database, clock }: AppContext,
+  { table, primaryKey, column, retentionMs }: ExpiringTable,
+): Promise<number> {
+  const expiredKeysSql = `SELECT ${primaryKey} FROM ${table} WHERE ${column} <= $cutoffAt LIMIT ${BATCH_SIZE}`;
+  return database.runWriteTransaction(async () => {
+    await database.executeStatement(
+      `DELETE FROM ${table} WHERE (${primaryKey}) IN (${expiredKeysSql})`,
+      { cutoffAt: clock.getNow() - retentionMs },
+    );
+    return database.selectJson<number>('SELECT changes() AS json');
+  });
+}
 
 export const pruneExpiredRowsJob: Job = {
   name: 'prune-expired-rows',
   intervalMs: HOUR_MS,
-  async run({ database, clock }) {
-    const { SignInToken, Session, Invite, AppliedMutation } = database.models;
-    const now = clock.getNow();
-    await database.runWriteTransaction(async () => {
-      await SignInToken.destroy({ where: { expiresAt: { [Op.lte]: now } } });
-      await Session.destroy({ where: { expiresAt: { [Op.lte]: now } } });
-      await Invite.destroy({ where: { expiresAt: { [Op.lte]: now } } });
-      await AppliedMutation.destroy({
-        where: { appliedAt: { [Op.lte]: now - APPLIED_MUTATION_RETENTION_MS } },
-      });
-    });
+  async run(context, signal) {
+    for (const table of EXPIRING_TABLES) {
+      await processBatches(signal, () => pruneBatch(context, table));
+    }
   },
 };

@@ -21,7 +21,7 @@ import type {
 } from './schemas.js';
 import { createIsChangeInRegionSql } from './sql.js';
 
-const MAX_CHANGE_AGE_MS = 180 * DAY_MS;
+export const MAX_CHANGE_AGE_MS = 180 * DAY_MS;
 
 const KINDS_BY_FILTER: Record<CatalogChangeFilter, CatalogChangeKind[]> = {
   dates: ['date_set', 'date_moved', 'canceled', 'unlisted'],

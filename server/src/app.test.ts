@@ -1,0 +1,73 @@
+import supertest from 'supertest';
+import { describe, expect, it, vi } from 'vitest';
+
+import { createUser } from '../test/factories.js';
+import { startTestServer } from '../test/test-server.js';
+import { createToken } from './lib/tokens.js';
+import { createLogger } from './logger.js';
+
+describe('/health', () => {
+  it('is exempt from the rate limit', async () => {
+    const { origin } = await startTestServer({ settings: { REQUESTS_PER_MINUTE: '1' } });
+    await supertest(origin).get('/terms');
+
+    await supertest(origin).get('/health').expect(200, { status: 'ok' });
+  });
+
+  it('returns 503 when the database cannot be read', async () => {
+    const { origin, context } = await startTestServer();
+    vi.spyOn(context.database, 'selectRows').mockRejectedValue(new Error('SQLITE_IOERR'));
+
+    await supertest(origin).get('/health').expect(503);
+  });
+});
+
+describe('the rate limit', () => {
+  async function listStatuses(settings, forwardedForHeaders) {
+    const server = await startTestServer({ settings: { REQUESTS_PER_MINUTE: '1', ...settings } });
+    const statuses = [];
+    for (const header of forwardedForHeaders) {
+      const response = await server
+        .createApiClient()
+        .get('/credits')
+        .set('X-Forwarded-For', header);
+      statuses.push(response.status);
+    }
+    return statuses;
+  }
+
+  it('counts each client of the proxy separately', async () => {
+    expect(await listStatuses({}, ['192.0.2.1', '192.0.2.2', '192.0.2.1'])).toEqual([
+      200, 200, 429,
+    ]);
+  });
+
+  it('ignores an address that the client prepends', async () => {
+    expect(await listStatuses({}, ['192.0.2.1', '192.0.2.2, 192.0.2.1'])).toEqual([200, 429]);
+  });
+
+  it('ignores X-Forwarded-For when PUBLIC_URL is http', async () => {
+    const settings = { PUBLIC_URL: 'http://morrow.example' };
+
+    expect(await listStatuses(settings, ['192.0.2.1', '192.0.2.2'])).toEqual([200, 429]);
+  });
+});
+
+it('logs requests and errors without tokens or email addresses', async () => {
+  let log = '';
+  const server = await startTestServer({
+    logger: createLogger('debug', { write: (line) => (log += line) }),
+    mailTransport: {
+      sendMail: ({ to, text }) =>
+        Promise.reject(new Error(`Rejected <${to}> ${createToken()} ${text}`)),
+    },
+  });
+  const user = await createUser(server);
+
+  await supertest(server.origin).get(`/shared/${createToken()}`);
+  await user.api.get('/invite-preview').query({ token: createToken() });
+  await user.api.post('/auth/sign-in-links').send({ email: user.email });
+
+  expect(log).toMatch(/\/shared\/:token.*\/invite-preview.*SMTP delivery failed/s);
+  expect(log).not.toMatch(/[0-9a-f]{64}|@example\.com/);
+});

@@ -1,0 +1,67 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  createProcessSettings,
+  spawnEntryPoint,
+  startServerProcess,
+} from '../test/server-process.js';
+import { startSmtpServer } from '../test/smtp-server.js';
+import { startWithUsers } from '../test/social.js';
+import { startTestServer } from '../test/test-server.js';
+import { createProductionContext } from './production-context.js';
+
+describe('start-up', () => {
+  it('exits with one line that names PORT when the port is in use', async () => {
+    const server = await startTestServer();
+    const settings = await createProcessSettings(server, { PORT: new URL(server.origin).port });
+
+    const { code, stderr } = await spawnEntryPoint('src/main.ts', settings).exit;
+
+    expect(code).toBe(1);
+    expect(stderr).toMatch(/^Cannot use HOST and PORT\. .*EADDRINUSE.*\n$/);
+  });
+
+  it.each([
+    ['TMDB_ACCESS_TOKEN', { CATALOG_PROVIDERS: 'tmdb' }],
+    ['DATABASE_PATH', { DATABASE_PATH: import.meta.dirname }],
+  ])('names %s when it is unusable', async (name, overrides) => {
+    const settings = await createProcessSettings(await startTestServer(), overrides);
+
+    await expect(createProductionContext(settings)).rejects.toThrow(name);
+  });
+
+  it('refuses a database from a newer release', async () => {
+    const server = await startTestServer();
+    const { database } = server.context;
+    await database.runWriteTransaction(() =>
+      database.executeStatement(`INSERT INTO migrations VALUES ('9999-future')`),
+    );
+
+    const context = createProductionContext(await createProcessSettings(server));
+
+    await expect(context).rejects.toThrow('newer release: migration 9999-future is unknown');
+  });
+});
+
+it('finishes a request in progress on SIGTERM, then exits with code 0', async () => {
+  const [user] = await startWithUsers('Maya');
+  const smtp = await startSmtpServer();
+  const serverProcess = await startServerProcess(
+    await createProcessSettings(user.server, { SMTP_URL: smtp.url }),
+  );
+  smtp.beforeAccept = () => {
+    serverProcess.sendSignal('SIGTERM');
+    return serverProcess.waitForLog('Server stopping');
+  };
+
+  await serverProcess
+    .connectUser(user)
+    .api.post('/auth/sign-in-links')
+    .send({ email: user.email })
+    .expect(202);
+
+  expect(await serverProcess.exit).toMatchObject({
+    code: 0,
+    stdout: expect.not.stringContaining('timed out'),
+  });
+});

@@ -1,0 +1,83 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, readdirSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import supertest from 'supertest';
+import { onTestFinished, vi } from 'vitest';
+
+import { DATA_DIRECTORY } from '../dev/settings.js';
+import { backUpDatabase } from '../src/database/backup.js';
+import { API_BASE_PATH } from '../src/http/api-router.js';
+import { attachGazetteer } from '../src/modules/cities/gazetteer-service.js';
+import { startSmtpServer } from './smtp-server.js';
+
+export function waitUntil(getResult) {
+  return vi.waitUntil(getResult, { timeout: 55_000, interval: 20 });
+}
+
+export function createTemporaryPath(fileName: string) {
+  const directory = mkdtempSync(path.join(tmpdir(), 'morrow-test-'));
+  onTestFinished(() => rmSync(directory, { recursive: true }));
+  return path.join(directory, fileName);
+}
+
+/** Returns the settings of a server process that has its own copy of the database of `server`. */
+export async function createProcessSettings({ context: { config, database } }, settings = {}) {
+  const databasePath = createTemporaryPath('morrow.sqlite');
+  await backUpDatabase(config.databasePath, databasePath);
+  // Building the gazetteer takes seconds, so every process uses the dev server's file.
+  await attachGazetteer(database, DATA_DIRECTORY);
+  for (const name of readdirSync(DATA_DIRECTORY).filter((name) => name.startsWith('gazetteer'))) {
+    symlinkSync(path.join(DATA_DIRECTORY, name), path.join(path.dirname(databasePath), name));
+  }
+  return {
+    DATABASE_PATH: databasePath,
+    HOST: '127.0.0.1',
+    PORT: '0',
+    PUBLIC_URL: config.publicUrl,
+    SMTP_URL: (await startSmtpServer()).url,
+    ...settings,
+  };
+}
+
+/** Runs `entryPath`, relative to the server's directory, in a process that ends with the test. */
+export function spawnEntryPoint(entryPath: string, settings, ...commandArguments: string[]) {
+  const child = spawn(process.execPath, ['--import', 'tsx', entryPath, ...commandArguments], {
+    cwd: path.join(import.meta.dirname, '..'),
+    env: settings,
+  });
+  const output = { stdout: '', stderr: '' };
+  child.stdout.on('data', (chunk) => (output.stdout += chunk));
+  child.stderr.on('data', (chunk) => (output.stderr += chunk));
+  const exit = once(child, 'close').then(([code, signal]) => ({ code, signal, ...output }));
+  const sendSignal = (signal) => {
+    child.kill(signal);
+    return exit;
+  };
+  onTestFinished(() => sendSignal('SIGKILL'));
+
+  const waitForLog = async (message: string) => {
+    const line = await waitUntil(() => {
+      if (child.exitCode) throw new Error(`${entryPath} failed: ${output.stderr}`);
+      return output.stdout.split('\n').find((text) => text.endsWith(`"${message}"}`));
+    });
+    return JSON.parse(line);
+  };
+  return { exit, sendSignal, waitForLog };
+}
+
+/** Starts the production entry point, which uses the system clock. */
+export async function startServerProcess(settings) {
+  const serverProcess = spawnEntryPoint('src/main.ts', settings);
+  const { port } = await serverProcess.waitForLog('Server listening');
+  const apiUrl = `http://127.0.0.1:${port}${API_BASE_PATH}`;
+  return {
+    ...serverProcess,
+    /** Returns `user` with an `api` client for this process. */
+    connectUser: (user) => ({
+      ...user,
+      api: supertest.agent(apiUrl).auth(user.sessionToken, { type: 'bearer' }),
+    }),
+  };
+}
