@@ -47,6 +47,7 @@ export const trackingMigration: Migration = {
       applied_at INTEGER NOT NULL,
       PRIMARY KEY (user_id, mutation_id)
     ) WITHOUT ROWID`,
+    'CREATE INDEX applied_mutations_applied_at ON applied_mutations (applied_at)',
     `CREATE TABLE event_locations (
       id TEXT PRIMARY KEY,
       user_id TEXT NOT NULL REFERENCES users (id) ON DELETE CASCADE,
