@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { CountdownTile } from '@/components/countdown/countdown-tile';
 import { RecommendTile } from '@/components/recommendations/recommend-tile';
 import { ActionTile, ActionTileRow } from '@/components/ui/action-tile';
 import { ViewingGroupTile } from '@/components/viewing-groups/viewing-group-tile';
@@ -31,6 +32,7 @@ export function TitleActionTiles({ item }: TitleActionTilesProps): ReactElement 
       />
       <RecommendTile item={item} />
       <ViewingGroupTile item={item} />
+      <CountdownTile item={item} />
     </ActionTileRow>
   );
 }

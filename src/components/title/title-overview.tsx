@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, YStack } from 'tamagui';
 
+import { TitleCountdown } from '@/components/countdown/title-countdown';
 import { ItemFriendsSummary } from '@/components/friends/item-friends-summary';
 import { SyncBanner } from '@/components/offline/sync-banner';
 import { CoViewersLine } from '@/components/viewing-groups/co-viewers-line';
@@ -33,6 +34,7 @@ export function TitleOverview({ item, error }: TitleOverviewProps): ReactElement
       <CaughtUpPrompt item={item} />
       <TitleActionTiles item={item} />
       <CoViewersLine item={item} />
+      <TitleCountdown itemId={item.id} />
       <ItemFriendsSummary itemId={item.id} />
       <FinishedToggle item={item} />
       {item.synopsis ? <Synopsis text={item.synopsis} /> : null}

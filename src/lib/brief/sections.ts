@@ -24,8 +24,8 @@ export function getSectionName(
   return dayCount > -RECENT_DAY_COUNT ? 'recentReleases' : null;
 }
 
-function keepFirstPerItem(entries: BriefEntry[]): BriefEntry[] {
-  const entriesByItemId = new Map<string, BriefEntry>();
+export function keepFirstPerItem<Entry extends BriefEntry>(entries: Entry[]): Entry[] {
+  const entriesByItemId = new Map<string, Entry>();
   for (const entry of entries) {
     if (!entriesByItemId.has(entry.itemId)) entriesByItemId.set(entry.itemId, entry);
   }

@@ -2,3 +2,8 @@ declare module '*.jpg' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}

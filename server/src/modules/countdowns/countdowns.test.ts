@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import {
@@ -57,7 +58,7 @@ describe('PUT /countdown', () => {
   });
 
   it('rejects an unknown item', async () => {
-    expect((await pinItem(await createViewer(), { id: 'unknown' })).body.code).toBe('not_found');
+    expect((await pinItem(await createViewer(), { id: randomUUID() })).body.code).toBe('not_found');
   });
 });
 

@@ -1,6 +1,7 @@
 import type { Database } from '../../database/database.js';
 import { HttpError } from '../../http/errors.js';
 import type { Viewer } from '../../lib/viewer.js';
+import { getItem } from '../items/queries.js';
 import { listPendingEntries } from './queries.js';
 import { getReleaseKeys } from './release-keys.js';
 
@@ -10,7 +11,10 @@ export async function setCountdown(
   viewer: Viewer,
   itemId: string,
 ): Promise<void> {
-  const [releaseKey] = (await listPendingEntries(database, viewer, itemId)).flatMap(getReleaseKeys);
+  const item = await getItem(database, itemId);
+  const [releaseKey] = (await listPendingEntries(database, viewer, item.id)).flatMap(
+    getReleaseKeys,
+  );
   if (!releaseKey) {
     throw new HttpError('countdown_unavailable', `Item ${itemId} has no exact future release date`);
   }

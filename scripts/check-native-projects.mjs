@@ -1,0 +1,135 @@
+import plist from '@expo/plist';
+import configPlugins from 'expo/config-plugins.js';
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+const MANIFEST_PATH = 'src/main/AndroidManifest.xml';
+const APP_GROUP = 'group.app.morrow.tracker';
+
+/** Text that a config plugin must have written, by generated file. */
+const EXPECTED_NATIVE_TEXT = {
+  'ios/Morrow.xcodeproj/project.pbxproj': [
+    'ExpoWidgetsTarget.appex',
+    'expo-sharing-extension.appex',
+  ],
+  'ios/Morrow/Info.plist': [
+    '<string>morrow</string>',
+    'UIApplicationSceneManifest',
+    'NSSupportsLiveActivities',
+  ],
+  'ios/Morrow/Morrow.entitlements': ['applinks:morrow.example.com', APP_GROUP],
+  'ios/ExpoWidgetsTarget/ExpoWidgetsTarget.entitlements': [APP_GROUP],
+  'ios/ExpoWidgetsTarget/index.swift': [
+    'CountdownWidget()',
+    'UpcomingWidget()',
+    'LockScreenWidget()',
+    'WidgetLiveActivity()',
+  ],
+  'ios/expo-sharing-extension/expo-sharing-extension.entitlements': [APP_GROUP],
+  'ios/expo-sharing-extension/Info.plist': [
+    'NSExtensionActivationSupportsText',
+    'NSExtensionActivationSupportsWebURLWithMaxCount',
+  ],
+  [`android/app/${MANIFEST_PATH}`]: [
+    'android:scheme="morrow"',
+    'android:host="morrow.example.com"',
+    '"android.intent.action.SEND"',
+    '.widget.CountdownWidget"',
+    '.widget.UpcomingWidget"',
+  ],
+  'android/app/src/main/res/values/styles.xml': ['Theme.App.SplashScreen'],
+};
+
+const EXPECTED_IOS_USAGE_KEYS = [
+  'NSCalendarsFullAccessUsageDescription',
+  'NSCalendarsUsageDescription',
+  'NSCameraUsageDescription',
+  // expo-dev-client adds this key, and a build phase that removes it from a release build.
+  'NSLocalNetworkUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
+];
+
+const EXPECTED_ANDROID_PERMISSIONS = [
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_NETWORK_STATE',
+  'CAMERA',
+  'INTERNET',
+  'POST_NOTIFICATIONS',
+  'READ_CALENDAR',
+  'RECEIVE_BOOT_COMPLETED',
+  'SCHEDULE_EXACT_ALARM',
+  'VIBRATE',
+  'WRITE_CALENDAR',
+].map((name) => `android.permission.${name}`);
+
+function runAutolinking(projectDirectory, command, platform) {
+  const args = ['node_modules/expo/bin/autolinking', command, '--platform', platform, '--json'];
+  return JSON.parse(execFileSync(process.execPath, args, { cwd: projectDirectory }));
+}
+
+function checkGeneratedText(projectDirectory) {
+  for (const [fileName, expectedTexts] of Object.entries(EXPECTED_NATIVE_TEXT)) {
+    const content = readFileSync(path.join(projectDirectory, fileName), 'utf8');
+    for (const text of expectedTexts) assert(content.includes(text), `${fileName} lacks ${text}`);
+  }
+}
+
+function checkLocalModule(projectDirectory) {
+  const { modules } = runAutolinking(projectDirectory, 'resolve', 'apple');
+  assert(
+    modules.some((module) =>
+      module.appDelegateSubscribers.includes('NotificationResponsesSubscriber'),
+    ),
+    'autolinking does not resolve modules/notification-responses',
+  );
+}
+
+function checkIosPermissions(projectDirectory) {
+  const info = plist.default.parse(
+    readFileSync(path.join(projectDirectory, 'ios/Morrow/Info.plist'), 'utf8'),
+  );
+  const usageKeys = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
+
+  assert.deepEqual(usageKeys.sort(), EXPECTED_IOS_USAGE_KEYS);
+  for (const key of usageKeys.filter((name) => name !== 'NSLocalNetworkUsageDescription')) {
+    assert.match(info[key], /^Morrow /, `${key} has its plugin's default text`);
+  }
+}
+
+/** Gradle merges the app's manifest with those of the linked packages, so this reads them all. */
+async function checkAndroidPermissions(projectDirectory) {
+  const { modules } = runAutolinking(projectDirectory, 'resolve', 'android');
+  const { dependencies } = runAutolinking(projectDirectory, 'react-native-config', 'android');
+  const manifestPaths = [
+    path.join(projectDirectory, 'android/app'),
+    ...modules.flatMap((module) => module.projects ?? []).map((project) => project.sourceDir),
+    ...Object.values(dependencies).flatMap(({ platforms }) => platforms.android?.sourceDir ?? []),
+  ]
+    .map((sourceDirectory) => path.join(sourceDirectory, MANIFEST_PATH))
+    .filter(existsSync);
+  const manifests = await Promise.all(
+    manifestPaths.map((manifestPath) =>
+      configPlugins.AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath),
+    ),
+  );
+
+  const declarations = manifests.flatMap(({ manifest }) => manifest['uses-permission'] ?? []);
+  const permissions = new Set(declarations.map(({ $: attributes }) => attributes['android:name']));
+  for (const { $: attributes } of declarations) {
+    if (attributes['tools:node'] === 'remove') permissions.delete(attributes['android:name']);
+  }
+  assert.deepEqual([...permissions].sort(), EXPECTED_ANDROID_PERMISSIONS);
+}
+
+/** Checks the iOS and Android projects that `expo prebuild` wrote to `projectDirectory`. */
+export async function checkNativeProjects(projectDirectory) {
+  checkGeneratedText(projectDirectory);
+  checkLocalModule(projectDirectory);
+  checkIosPermissions(projectDirectory);
+  await checkAndroidPermissions(projectDirectory);
+  console.log(
+    'prebuild: found the widgets, share extension, local module and expected permissions',
+  );
+}
