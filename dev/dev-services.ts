@@ -16,9 +16,11 @@ import { systemTextSharing } from '@/services/device/system-text-sharing';
 
 import { browserFileSharing } from './browser-file-sharing';
 import { loadDeviceNotifications } from './device-notifications';
+import { loadDeviceWidgets } from './device-widgets';
 import type { FakeServices } from './fakes/fake-services';
 
 const isBrowser = Platform.OS === 'web';
+export const isDevelopmentBuild = !isBrowser && !isRunningInExpoGo();
 
 /** The server runs on the machine that serves the bundle, which a phone reaches over the LAN. */
 function getServerUrl(): string {
@@ -47,5 +49,6 @@ export function createDevServices(fakes: FakeServices): AppServices {
     storage: AsyncStorage,
     textSharing: systemTextSharing,
     tokenStore: isBrowser ? fakes.tokenStore : secureTokenStore,
+    widgets: isDevelopmentBuild ? loadDeviceWidgets(fakes.widgets) : fakes.widgets,
   };
 }

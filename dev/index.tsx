@@ -4,10 +4,11 @@ import { createURL } from 'expo-linking';
 import { App } from '@/app';
 import { APP_URL_PREFIX } from '@/lib/runtime/app-link';
 import { createAppRuntime } from '@/lib/runtime/app-runtime';
+import { nativeLinks } from '@/services/device/native-links';
 import { systemLinks } from '@/services/device/system-links';
 
 import { DevControls } from './dev-controls';
-import { createDevServices } from './dev-services';
+import { createDevServices, isDevelopmentBuild } from './dev-services';
 import { FakeServices } from './fakes/fake-services';
 import { DevMenu } from './menu/dev-menu';
 
@@ -17,8 +18,9 @@ const fakes = new FakeServices();
 const runtime = createAppRuntime(createDevServices(fakes));
 const devControls = new DevControls(runtime, fakes);
 
+const deviceLinks = isDevelopmentBuild ? nativeLinks : systemLinks;
 // Expo Go and the browser put their own address where an installed app has its scheme.
-systemLinks.subscribe((url) =>
+deviceLinks.subscribe((url) =>
   fakes.incomingLinks.openUrl(url.replace(createURL('/'), APP_URL_PREFIX)),
 );
 

@@ -12,20 +12,11 @@ import {
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { checkNativeProjects } from './check-native-projects.mjs';
+
 const PLATFORMS = ['ios', 'android'];
 const MAX_BUNDLE_BYTES = 10_000_000;
 const UNCOPIED_NAMES = ['.git', 'android', 'ios', 'node_modules', 'screenshots', 'server'];
-
-/** Text that a config plugin must have written, by generated file. */
-const EXPECTED_NATIVE_TEXT = {
-  'ios/Morrow/Info.plist': ['<string>morrow</string>', 'UIApplicationSceneManifest'],
-  'ios/Morrow/Morrow.entitlements': ['applinks:morrow.example.com'],
-  'android/app/src/main/AndroidManifest.xml': [
-    'android:scheme="morrow"',
-    'android:host="morrow.example.com"',
-  ],
-  'android/app/src/main/res/values/styles.xml': ['Theme.App.SplashScreen'],
-};
 
 const rootDirectory = path.resolve(import.meta.dirname, '..');
 
@@ -75,7 +66,7 @@ function checkBundles(outputDirectory) {
 }
 
 /** Prebuild edits package.json and writes ios/ and android/, so it runs on a copy. */
-function checkConfigPlugins(projectDirectory) {
+function prebuildCopy(projectDirectory) {
   for (const name of readdirSync(rootDirectory)) {
     if (UNCOPIED_NAMES.includes(name)) continue;
     cpSync(path.join(rootDirectory, name), path.join(projectDirectory, name), { recursive: true });
@@ -86,18 +77,14 @@ function checkConfigPlugins(projectDirectory) {
     'junction',
   );
   runExpo(projectDirectory, ['prebuild', '--no-install']);
-
-  for (const [fileName, expectedTexts] of Object.entries(EXPECTED_NATIVE_TEXT)) {
-    const content = readFileSync(path.join(projectDirectory, fileName), 'utf8');
-    for (const text of expectedTexts) assert(content.includes(text), `${fileName} lacks ${text}`);
-  }
-  console.log('prebuild: the config plugins applied');
 }
 
 const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'morrow-native-'));
 try {
+  const projectDirectory = path.join(temporaryDirectory, 'project');
+  prebuildCopy(projectDirectory);
+  await checkNativeProjects(projectDirectory);
   checkBundles(path.join(temporaryDirectory, 'export'));
-  checkConfigPlugins(path.join(temporaryDirectory, 'project'));
 } finally {
   rmSync(temporaryDirectory, { recursive: true });
 }

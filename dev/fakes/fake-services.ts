@@ -14,6 +14,7 @@ import { FakeNetwork } from './fake-network';
 import { FakePushGateway } from './fake-push-gateway';
 import { FakeStoreReview } from './fake-store-review';
 import { FakeTextSharing } from './fake-text-sharing';
+import { FakeWidgets } from './fake-widgets';
 
 /** The stand-ins that the dev entry and the tests share, under their names in AppServices. */
 export class FakeServices {
@@ -31,4 +32,5 @@ export class FakeServices {
   readonly textSharing = new FakeTextSharing();
   /** Unencrypted, for where there is no keychain. */
   readonly tokenStore = createTokenStore(AsyncStorage);
+  readonly widgets = new FakeWidgets();
 }

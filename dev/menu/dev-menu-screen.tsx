@@ -19,6 +19,7 @@ import { MailSection } from './mail-section';
 import { NetworkSection } from './network-section';
 import { PlusSection } from './plus-section';
 import { PushSection } from './push-section';
+import { WidgetsSection } from './widgets-section';
 
 // The menu reaches the server even while the app is offline.
 const queryClient = new QueryClient({
@@ -55,6 +56,7 @@ export function DevMenuScreen({ controls }: DevSectionProps): ReactElement {
               <CameraSection controls={controls} />
               <PushSection controls={controls} />
               <PlusSection controls={controls} />
+              <WidgetsSection controls={controls} />
             </ScrollScreen>
           </ThemeProvider>
         </SafeAreaProvider>

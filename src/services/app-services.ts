@@ -17,6 +17,7 @@ import type { PushGateway } from './push-gateway';
 import type { StoreReview } from './store-review';
 import type { TextSharing } from './text-sharing';
 import type { TokenStore } from './token-store';
+import type { Widgets } from './widgets';
 
 /** Everything that the app needs from outside itself. Each entry point hands in its own. */
 export interface AppServices {
@@ -41,4 +42,5 @@ export interface AppServices {
   storeReview: StoreReview;
   textSharing: TextSharing;
   tokenStore: TokenStore;
+  widgets: Widgets;
 }

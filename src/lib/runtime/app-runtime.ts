@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { createPushActionListener } from '@/lib/alerts/push-actions';
 import { type ApiClient, createApiClient } from '@/lib/api/api-client';
 import { createSessionManager, type SessionManager } from '@/lib/session/session-manager';
+import { clearWidgetsWhenSignedOut } from '@/lib/widgets/signed-out-widgets';
 import type { AppServices } from '@/services/app-services';
 
 import { runBackgroundSync } from './background-sync';
@@ -37,6 +38,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
   const unsubscribeFromTask = services.backgroundTask.subscribe(() =>
     runBackgroundSync(sessionManager),
   );
+  const stopClearingWidgets = clearWidgetsWhenSignedOut(services, sessionManager);
   return {
     services,
     publicClient,
@@ -47,6 +49,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
       linkInbox.dispose();
       unsubscribeFromActions();
       unsubscribeFromTask();
+      stopClearingWidgets();
     },
   };
 }

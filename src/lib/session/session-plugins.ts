@@ -1,6 +1,7 @@
 import { alertPlugin } from '@/lib/alerts/alert-plugin';
 import { billingPlugin } from '@/lib/billing/billing-plugin';
 import { calendarPlugin } from '@/lib/calendar/calendar-plugin';
+import { widgetPlugin } from '@/lib/widgets/widget-plugin';
 
 import { localePlugin } from './locale-plugin';
 import type { SessionPlugin } from './session';
@@ -15,4 +16,5 @@ export const sessionPlugins: SessionPlugin[] = [
   billingPlugin,
   calendarPlugin,
   sharedFilesPlugin,
+  widgetPlugin,
 ];

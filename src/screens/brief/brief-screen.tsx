@@ -6,6 +6,7 @@ import { NotificationsBanner } from '@/components/alerts/notifications-banner';
 import { WatchPromptCard } from '@/components/alerts/watch-prompt-card';
 import { BriefBody } from '@/components/brief/brief-body';
 import { BriefHeader } from '@/components/brief/brief-header';
+import { BriefCountdown } from '@/components/countdown/brief-countdown';
 import { SyncBanner } from '@/components/offline/sync-banner';
 import { SearchField } from '@/components/search/search-field';
 import { SearchOverlay } from '@/components/search/search-overlay';
@@ -57,6 +58,7 @@ export function BriefScreen({
         <View flex={1} aria-hidden={search.isOpen}>
           <BriefBody brief={brief}>
             <NotificationsBanner marginTop="md" />
+            <BriefCountdown />
             <WatchPromptCard />
             <ReadingInvitationsBanner />
           </BriefBody>

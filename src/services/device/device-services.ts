@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 
 import type { AppServices } from '../app-services';
 import { inAppBrowser } from './in-app-browser';
+import { nativeLinks } from './native-links';
 import { networkConnectivity } from './network-connectivity';
 import { createNotificationServices } from './notification-services';
 import { secureTokenStore } from './secure-token-store';
@@ -14,11 +15,11 @@ import { systemCamera } from './system-camera';
 import { systemClock } from './system-clock';
 import { systemFileSharing } from './system-file-sharing';
 import { systemGeolocation } from './system-geolocation';
-import { systemLinks } from './system-links';
 import { systemLocale } from './system-locale';
 import { systemStoreReview } from './system-store-review';
 import { UnavailableBillingGateway } from './unavailable-billing-gateway';
 import { systemTextSharing } from './system-text-sharing';
+import { createSystemWidgets } from './widgets/system-widgets';
 
 export function createDeviceServices({ serverUrl, sentryDsn }: Settings): AppServices {
   const errorReporter = createSentryErrorReporter(sentryDsn);
@@ -37,10 +38,11 @@ export function createDeviceServices({ serverUrl, sentryDsn }: Settings): AppSer
     fileSharing: systemFileSharing,
     geolocation: systemGeolocation,
     httpAdapter: getAdapter('xhr'),
-    incomingLinks: systemLinks,
+    incomingLinks: nativeLinks,
     storage: AsyncStorage,
     storeReview: systemStoreReview,
     textSharing: systemTextSharing,
     tokenStore: secureTokenStore,
+    widgets: createSystemWidgets(AsyncStorage),
   };
 }
