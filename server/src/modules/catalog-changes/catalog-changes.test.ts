@@ -104,6 +104,18 @@ describe('date changes', () => {
     expect(await listChanges(user)).toEqual([]);
   });
 
+  it('keeps the regional dates of a movie when a response has only its general date', async () => {
+    const movie = buildItem('movie', 'Perihelion', {
+      releases: [buildRelease('theatrical', '2027-02-12', { region: 'GB' })],
+    });
+    const { server, user, target } = await startFollowing([movie]);
+
+    movie.releases = [buildRelease('theatrical', '2027-02-09')];
+    await server.runJobsAt(NEXT_DAY);
+
+    expect((await getDetails(user, target)).nextRelease.date).toBe('2027-02-12');
+  });
+
   it('reports a cancellation and removes the title from the brief', async () => {
     const { user } = await refreshGame('2027-02-12', { lifecycle: 'canceled' });
 

@@ -29,6 +29,16 @@ function isReissue(
   return Date.parse(stored.date) + DAY_MS < now && compareByDate(received, stored) > 0;
 }
 
+/** A movie that is still dated but has lost every regional date comes from a partial response. */
+function hasLostRegionalDates(storedRows: ReleaseRow[], receivedRows: ReleaseRow[]): boolean {
+  return (
+    storedRows.some(({ region }) => region !== null) &&
+    receivedRows.every(
+      ({ type, region, date }) => type === 'theatrical' && region === null && date !== null,
+    )
+  );
+}
+
 function getChangedReleases(
   { id, releases, episodes = [] }: IdentifiedItem,
   storedReleases: ItemSnapshot['releases'],
@@ -39,9 +49,8 @@ function getChangedReleases(
   if (!releases || releases.length + episodes.length === 0) return null;
   const rows = createReleaseRows(releases).map((row) => ({ ...row, itemId: id, provider }));
   const storedRows = storedReleases.filter((row) => row.provider === provider);
-  return isDeepStrictEqual(rows, storedRows) || isReissue(storedRows[0], rows[0], now)
-    ? null
-    : rows;
+  if (isReissue(storedRows[0], rows[0], now) || hasLostRegionalDates(storedRows, rows)) return null;
+  return isDeepStrictEqual(rows, storedRows) ? null : rows;
 }
 
 export function createItemUpdate(
