@@ -1,5 +1,6 @@
 import { groupBy } from '../../lib/collections.js';
 import { compareText, normalizeText } from '../../lib/text.js';
+import { HOUR_MS } from '../../lib/time.js';
 import type { Listing } from './schemas.js';
 
 const UPSELL_NAME_PATTERN =
@@ -7,6 +8,11 @@ const UPSELL_NAME_PATTERN =
 const RESALE_ID_PREFIX = 'Z7r9';
 // An unknown on-sale time is a placeholder in the year 1900.
 const MIN_ON_SALE_INSTANT = Date.parse('2000-01-01');
+// Listings of one performance can differ by the time between doors and stage.
+const MAX_START_DIFFERENCE_MS = 2 * HOUR_MS;
+
+/** The listings of one performance, the standard listing first. */
+export type ConcertListings = [Listing, ...Listing[]];
 
 export function getOnSaleInstant({ sales }: Listing): number | null {
   if (!sales) return null;
@@ -46,8 +52,30 @@ function getConcertKey(listing: Listing, date: string | null | undefined): strin
   return date ? `${date}|${normalizeText(venue?.city?.name ?? venue?.name ?? '')}` : listing.id;
 }
 
-/** Groups one performer's listings by date and city, each group with its standard listing first. */
-export function groupListings(listings: Listing[]): [Listing, ...Listing[]][] {
+function isStandard(listing: Listing): boolean {
+  return !isUpsell(listing) && !isResale(listing);
+}
+
+/** A listing without a start time fits any performance of its day. */
+function isSameStart(left: Listing, right: Listing): boolean {
+  const leftStart = left.dates.start.dateTime;
+  const rightStart = right.dates.start.dateTime;
+  return !leftStart || !rightStart || Math.abs(leftStart - rightStart) <= MAX_START_DIFFERENCE_MS;
+}
+
+/** Separates a matinee from the evening. Only a standard listing proves a further performance. */
+function splitByPerformance([first, ...otherListings]: ConcertListings): ConcertListings[] {
+  const concerts: [ConcertListings, ...ConcertListings[]] = [[first]];
+  for (const listing of otherListings) {
+    const concert = concerts.find(([standard]) => isSameStart(standard, listing));
+    if (!concert && isStandard(listing)) concerts.push([listing]);
+    else (concert ?? concerts[0]).push(listing);
+  }
+  return concerts;
+}
+
+/** Groups one performer's listings by date, city and start time. */
+export function groupListings(listings: Listing[]): ConcertListings[] {
   const getCurrentKey = (listing: Listing): string =>
     getConcertKey(
       listing,
@@ -63,7 +91,7 @@ export function groupListings(listings: Listing[]): [Listing, ...Listing[]][] {
 
   const groups = groupBy(listings.toSorted(compareListings), (listing) => {
     const key = getCurrentKey(listing);
-    return isUpsell(listing) || isResale(listing) ? (currentKeysByInitialKey.get(key) ?? key) : key;
+    return isStandard(listing) ? key : (currentKeysByInitialKey.get(key) ?? key);
   });
-  return [...groups.values()];
+  return [...groups.values()].flatMap(splitByPerformance);
 }

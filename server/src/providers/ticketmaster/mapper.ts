@@ -7,7 +7,7 @@ import {
   MUSICBRAINZ_ARTIST,
   type IdNamespace,
 } from '../mapping.js';
-import { getOnSaleInstant, isCanceled } from './listings.js';
+import { getOnSaleInstant, isCanceled, type ConcertListings } from './listings.js';
 import type { Attraction, Listing } from './schemas.js';
 
 export const TICKETMASTER_ATTRACTION: IdNamespace = { source: 'ticketmaster', type: 'attraction' };
@@ -83,7 +83,7 @@ function getSellerName(url: string): string {
 }
 
 /** Maps the listings of one concert to one item that has all their ids. */
-export function mapConcert([listing, ...otherListings]: [Listing, ...Listing[]]): ProviderItem {
+export function mapConcert([listing, ...otherListings]: ConcertListings): ProviderItem {
   const date = getConfirmedDate(listing);
   const [venue] = listing._embedded.venues;
   return {

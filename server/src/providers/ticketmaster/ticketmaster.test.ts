@@ -100,6 +100,18 @@ describe('Ticketmaster events', () => {
     ).toHaveLength(2);
   });
 
+  it.each([
+    ['Harbor Lights', '19:00', 2],
+    ['Harbor Lights', '22:00', 1],
+    ['Harbor Lights VIP Soundcheck', '19:00', 1],
+  ])('counts "%s" at %s and a concert at 23:00 as %i', async (name, time, expected) => {
+    const dates = { start: { localDate: '2027-02-12', dateTime: `2027-02-12T${time}:00Z` } };
+
+    const concerts = await fetchConcerts([createListing('a'), createListing('b', { name, dates })]);
+
+    expect(concerts).toHaveLength(expected);
+  });
+
   it('takes the new date when only the standard listing has moved', async () => {
     const dates = {
       start: { localDate: '2027-03-19' },
