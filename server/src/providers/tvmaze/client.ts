@@ -1,9 +1,10 @@
 import type { ProviderRequestOptions } from '../catalog-provider.js';
 import { createHttpClient, type HttpClient, type ProviderConnection } from '../http/http-client.js';
 import {
+  embeddedShowRowsSchema,
   episodeLinksSchema,
   episodesSchema,
-  searchResultsSchema,
+  showRowsSchema,
   showSchema,
   showWithSeasonsSchema,
   type Episode,
@@ -24,12 +25,23 @@ export class TvmazeClient {
     });
   }
 
-  async searchShows(text: string, options: ProviderRequestOptions): Promise<Show[]> {
-    const results = await this.http.fetchJson(
-      { path: 'search/shows', query: { q: text }, schema: searchResultsSchema },
+  searchShows(text: string, options: ProviderRequestOptions): Promise<Show[]> {
+    return this.http.fetchJson(
+      { path: 'search/shows', query: { q: text }, schema: showRowsSchema },
       options,
     );
-    return results.map((result) => result.show);
+  }
+
+  /** Returns the show of each episode on US television or a streaming service on `date`. */
+  async listScheduledShows(date: string, options: ProviderRequestOptions): Promise<Show[]> {
+    const schedules = await Promise.all([
+      this.http.findJson({ path: 'schedule', query: { date }, schema: showRowsSchema }, options),
+      this.http.findJson(
+        { path: 'schedule/web', query: { date }, schema: embeddedShowRowsSchema },
+        options,
+      ),
+    ]);
+    return schedules.flatMap((shows) => shows ?? []);
   }
 
   findShow(id: string, options: ProviderRequestOptions): Promise<ShowWithSeasons | null> {

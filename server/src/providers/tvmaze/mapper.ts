@@ -7,6 +7,7 @@ import type {
 import {
   createExternalIds,
   getYear,
+  removeDuplicates,
   IMDB_TITLE,
   TVDB_SERIES,
   type IdNamespace,
@@ -14,6 +15,9 @@ import {
 import type { Episode, Show, ShowWithSeasons } from './schemas.js';
 
 export const TVMAZE_SHOW: IdNamespace = { source: 'tvmaze', type: 'show' };
+
+// News, talk and sports shows air on most days and would fill the popular list.
+const POPULAR_SHOW_TYPES = ['Scripted', 'Animation'];
 
 export function mapShowSummary(show: Show): ProviderItem {
   return {
@@ -83,4 +87,11 @@ export function mapShowDetails(show: ShowWithSeasons, episodes: Episode[]): Prov
     releases: mapAnnouncedSeasons(show, episodes),
     links: mapLinks(show),
   };
+}
+
+export function mapPopularShows(shows: Show[]): ProviderItem[] {
+  return removeDuplicates(shows, (show) => String(show.id))
+    .filter(({ type = '' }) => POPULAR_SHOW_TYPES.includes(type))
+    .sort((left, right) => right.weight - left.weight)
+    .map(mapShowSummary);
 }

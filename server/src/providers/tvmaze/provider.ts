@@ -1,9 +1,14 @@
+import { addDays } from '../../lib/time.js';
 import type { CatalogProvider, ExternalId, ProviderRequestOptions } from '../catalog-provider.js';
 import { requireRecord, type ProviderConnection } from '../http/http-client.js';
 import { createResolution, getIds } from '../mapping.js';
 import { TvmazeClient } from './client.js';
-import { mapShowDetails, mapShowSummary, TVMAZE_SHOW } from './mapper.js';
+import { mapPopularShows, mapShowDetails, mapShowSummary, TVMAZE_SHOW } from './mapper.js';
 import type { Show } from './schemas.js';
+
+// The popular list lasts a day, and its episodes must stay ahead in every time zone.
+const POPULAR_SCHEDULE_OFFSET_DAYS = 3;
+const POPULAR_SHOW_COUNT = 10;
 
 export function createTvmazeProvider(connection: ProviderConnection): CatalogProvider {
   const client = new TvmazeClient(connection);
@@ -51,6 +56,12 @@ export function createTvmazeProvider(connection: ProviderConnection): CatalogPro
       if (!id) return null;
       const show = requireRecord(await client.findShow(id, options), id);
       return mapShowDetails(show, await client.listEpisodes(id, options));
+    },
+
+    async listPopularItems(today, options) {
+      const date = addDays(today, POPULAR_SCHEDULE_OFFSET_DAYS);
+      const shows = await client.listScheduledShows(date, options);
+      return mapPopularShows(shows).slice(0, POPULAR_SHOW_COUNT);
     },
   };
 }

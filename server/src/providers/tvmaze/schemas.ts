@@ -23,7 +23,10 @@ export const showSchema = z.object({
   id: z.int(),
   name: requiredText,
   url: optionalUrl,
+  type: optionalText,
   status: optionalText,
+  /** Popularity, from 0 to 100. */
+  weight: z.number().catch(0),
   premiered: partialDate,
   genres: makeLenient(z.array(requiredText)),
   runtime: optionalPositiveInteger,
@@ -48,7 +51,12 @@ const episodeSchema = z.object({
   airstamp: optionalInstant,
 });
 
-export const searchResultsSchema = createRowsSchema(z.object({ show: showSchema }));
+const showRowSchema = z.object({ show: showSchema }).transform(({ show }) => show);
+
+export const showRowsSchema = createRowsSchema(showRowSchema);
+export const embeddedShowRowsSchema = createRowsSchema(
+  z.object({ _embedded: showRowSchema }).transform(({ _embedded }) => _embedded),
+);
 export const episodesSchema = createRowsSchema(episodeSchema);
 
 export const showWithSeasonsSchema = showSchema.extend({

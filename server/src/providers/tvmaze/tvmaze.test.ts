@@ -85,4 +85,20 @@ describe('TVmaze', () => {
       expect(formatExternalIds(entry)).toEqual(['tvmaze:show:7', 'imdb:title:tt0000007']);
     },
   );
+
+  it('lists the scheduled series once each, most popular first', async () => {
+    const series = { id: 1, name: 'Night Desk', type: 'Scripted', weight: 80 };
+    const { provider } = await startProvider('tvmaze', {
+      '/schedule': [
+        { show: series },
+        { show: series },
+        { show: { id: 2, name: 'Evening News', type: 'News', weight: 99 } },
+      ],
+      '/schedule/web': [{ _embedded: { show: { ...TVMAZE_SHOW, type: 'Scripted', weight: 95 } } }],
+    });
+
+    const shows = await provider.listPopularItems('2027-02-09', REQUEST_OPTIONS);
+
+    expect(shows.map(({ title }) => title)).toEqual(['Low Orbit', 'Night Desk']);
+  });
 });
