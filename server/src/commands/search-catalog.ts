@@ -99,24 +99,36 @@ async function searchByLink(
   return response;
 }
 
+/** Aborts at the timeout or with `clientSignal`, which frees the queues of rate-limited providers. */
+function createProviderSignal(clientSignal: AbortSignal | undefined): AbortSignal {
+  const controller = new AbortController();
+  // With AbortSignal.any, Node 20 can garbage-collect the timeout signal before it fires.
+  for (const signal of [AbortSignal.timeout(PROVIDER_TIMEOUT_MS), clientSignal]) {
+    signal?.addEventListener('abort', () => {
+      controller.abort(signal.reason);
+    });
+  }
+  // Every request to every provider listens to this one signal.
+  setMaxListeners(Infinity, controller.signal);
+  return controller.signal;
+}
+
 /** Answers Quick Add. A pasted link is only parsed, never fetched. */
 export async function searchCatalog(
   context: AppContext,
   user: User,
   request: SearchQuery,
+  clientSignal?: AbortSignal,
 ): Promise<SearchResults> {
   if (request.query === '') return { results: [], unavailableCategories: [] };
   const link = parseCatalogLink(request.query);
-  const signal = AbortSignal.timeout(PROVIDER_TIMEOUT_MS);
-  // Every request to every provider listens to this one signal.
-  setMaxListeners(Infinity, signal);
   const search: Search = {
     context,
     viewer: createViewer(user, context.clock.getNow()),
     providers: request.scope === 'local' ? [] : context.catalogProviders,
     options: {
       priority: 'interactive',
-      signal,
+      signal: createProviderSignal(clientSignal),
       region: user.region,
       language: user.language,
       isFromLink: link !== null,

@@ -32,6 +32,8 @@ interface PublicInput<Path, Query, Body> {
   params: z.output<Path>;
   query: z.output<Query>;
   body: z.output<Body>;
+  /** Aborts when the client disconnects before the response is sent. */
+  signal: AbortSignal;
 }
 
 interface SessionInput {
@@ -64,6 +66,14 @@ function parseInput<Schema extends z.ZodType>(
   return schema?.parse(value) as z.output<Schema>;
 }
 
+function createDisconnectSignal(response: Response): AbortSignal {
+  const controller = new AbortController();
+  response.once('close', () => {
+    if (!response.writableEnded) controller.abort();
+  });
+  return controller.signal;
+}
+
 type RouteFactory<Extra> = <
   Path extends z.ZodObject,
   Query extends z.ZodObject,
@@ -85,6 +95,7 @@ function createRouteFactory<Extra extends object>(
       isPublic,
       respond: async (context, request, response) => {
         const result = await handle({
+          signal: createDisconnectSignal(response),
           ...(await readExtraInput(context, request)),
           context,
           params: parseInput(declaration.params, request.params),

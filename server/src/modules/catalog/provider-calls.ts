@@ -23,6 +23,13 @@ export function rejectOnAbort<Value>(promise: Promise<Value>, signal: AbortSigna
   });
 }
 
+/** Whether `rejectOnAbort` rejected because the caller canceled, as opposed to a timeout. */
+function isCancellation(error: unknown): boolean {
+  return (
+    error instanceof Error && error.cause instanceof Error && error.cause.name === 'AbortError'
+  );
+}
+
 /** Runs `call` for all `providers` at once. A failure is logged and leaves the other answers intact. */
 export async function callProviders<Value>(
   { logger }: AppContext,
@@ -34,7 +41,7 @@ export async function callProviders<Value>(
     call(provider).catch((error: unknown) => {
       if (error instanceof ProviderNotFoundError) {
         outcomes.isNotFound = true;
-      } else {
+      } else if (!isCancellation(error)) {
         outcomes.failedProviders.push(provider);
         logger.warn({ err: error, provider: provider.name }, 'Catalog provider call failed');
       }

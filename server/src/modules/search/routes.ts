@@ -10,6 +10,6 @@ export const searchRoutes: Route[] = [
     path: '/search',
     query: searchQuerySchema,
     response: searchResultsSchema,
-    handle: ({ context, user, query }) => searchCatalog(context, user, query),
+    handle: ({ context, user, query, signal }) => searchCatalog(context, user, query, signal),
   }),
 ];

@@ -82,6 +82,19 @@ describe('text search', () => {
     ]);
   });
 
+  it('aborts the provider requests when the client disconnects', async () => {
+    const { user, provider } = await startStubCatalog([]);
+    provider.search.mockImplementation(() => new Promise(() => undefined));
+    const request = user.api.get('/search?query=whiteout');
+    request.end(() => undefined);
+    await vi.waitUntil(() => provider.search.mock.lastCall);
+    const [, { signal }] = provider.search.mock.lastCall;
+
+    request.abort();
+
+    await expect.poll(() => signal.aborted).toBe(true);
+  });
+
   it('strips NUL from provider text', async () => {
     const { user } = await startStubCatalog([buildItem('book', 'Night\0 $desk')]);
 

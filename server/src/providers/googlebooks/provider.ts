@@ -19,6 +19,7 @@ import type {
 import type { ProviderConnection } from '../http/http-client.js';
 import { createResolution, getIds, quotePhrase } from '../mapping.js';
 import { requiredText } from '../response-fields.js';
+import { cacheSearch } from '../search-cache.js';
 import { GoogleBooksClient } from './client.js';
 import {
   getBookTitle,
@@ -94,14 +95,14 @@ export function createGoogleBooksProvider(
       },
     ],
 
-    async search(query, options) {
+    search: cacheSearch(async (query, options) => {
       const volumes = await client.searchVolumes(query, options);
       const books = groupEditions(volumes).slice(0, MAX_SEARCH_RESULTS).map(mapBookSummary);
       const authorName = volumes
         .flatMap((volume) => volume.authors)
         .find((name) => getAuthorKey(name) === getAuthorKey(query));
       return authorName ? [mapAuthor(authorName), ...books] : books;
-    },
+    }),
 
     async resolveExternalId(externalId, options) {
       const volume = await findVolume(externalId, options);

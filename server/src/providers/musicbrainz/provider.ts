@@ -7,6 +7,7 @@ import type {
 } from '../catalog-provider.js';
 import { requireRecord, type ProviderConnection } from '../http/http-client.js';
 import { createResolution, getIds, MUSICBRAINZ_ARTIST } from '../mapping.js';
+import { cacheSearch } from '../search-cache.js';
 import { MusicBrainzClient } from './client.js';
 import { compareEditions, groupEditions } from './editions.js';
 import { mapAlbum, mapArtist, mapDiscography, MUSICBRAINZ_RELEASE_GROUP } from './mapper.js';
@@ -72,13 +73,13 @@ export function createMusicBrainzProvider(connection: ProviderConnection): Catal
     categories: ['music'],
     credits: CREDITS,
 
-    async search(query, options) {
+    search: cacheSearch(async (query, options) => {
       const [artists, groups] = await Promise.all([
         client.searchArtists(query, options),
         client.searchReleaseGroups(query, options),
       ]);
       return [...artists.map(mapArtist), ...groupEditions(groups).map(mapAlbum)];
-    },
+    }),
 
     async resolveExternalId(externalId, options) {
       return createResolution(await findEntry(externalId, options));
