@@ -155,7 +155,7 @@ export const SAMPLE_SHOWS: SampleShow[] = [
       'Every driver who stops at one desert diner is running from something. The night waitress keeps notes.',
     airHour: 21,
     seasons: [
-      [-22, 'Coffee, Black|The Salesman|No Vacancy|Out-of-State Plates|Closing Time|The Last Exit'],
+      [-23, 'Coffee, Black|The Salesman|No Vacancy|Out-of-State Plates|Closing Time|The Last Exit'],
     ],
   },
   {

@@ -1,15 +1,19 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
+import { createSession } from '../../src/modules/auth/session-service.js';
 import { countFollows } from '../../src/modules/follows/queries.js';
 import { startTestServer } from '../../test/test-server.js';
 import { createFakeCatalogProvider } from '../catalog/fake-catalog-provider.js';
 import { seedDatabase } from './seed-database.js';
 
-async function countSampleFollows({ database }, name) {
-  const user = await database.models.User.findOne({ where: { email: `${name}@example.com` } });
-  return countFollows(database, user.id);
+function findSampleUser({ database }, name) {
+  return database.models.User.findOne({ where: { email: `${name}@example.com` } });
+}
+
+async function countSampleFollows(context, name) {
+  return countFollows(context.database, (await findSampleUser(context, name)).id);
 }
 
 it('gives each account its follows once, however often it runs', async () => {
@@ -21,6 +25,34 @@ it('gives each account its follows once, however often it runs', async () => {
   const counts = ['new', 'maya', 'limit', 'plus'].map((name) => countSampleFollows(context, name));
   expect(await Promise.all(counts)).toEqual([0, 18, 25, 45]);
 });
+
+describe.each(['2027-02-01T00:30:00Z', '2027-02-01T23:30:00Z'])(
+  'Maya’s account seeded at %s',
+  (now) => {
+    async function getAsMaya(apiPath) {
+      const { context, createApiClient } = await startTestServer({ now });
+      await seedDatabase(context, await createFakeCatalogProvider(context));
+      const maya = await findSampleUser(context, 'maya');
+      return (await createApiClient(await createSession(context, maya.id)).get(apiPath)).body;
+    }
+
+    it('has one open watch prompt', async () => {
+      const { watchPrompts } = await getAsMaya('/watch-prompts');
+
+      expect(watchPrompts.filter(({ alert }) => alert.sendAt < now)).toMatchObject([
+        { item: { title: 'Mile Marker 9' } },
+      ]);
+    });
+
+    it('has partly watched shows', async () => {
+      const { entries } = await getAsMaya('/my-list?category=tv');
+
+      expect(
+        entries.map(({ progress }) => `${progress.watchedCount} of ${progress.airedCount}`),
+      ).toEqual(expect.arrayContaining(['3 of 4', '3 of 8']));
+    });
+  },
+);
 
 it('creates the accounts without titles for real providers', async () => {
   const { context } = await startTestServer();
