@@ -7,7 +7,6 @@ import {
   resolveId,
   startProvider,
 } from '../../../test/provider-server.js';
-import { ProviderNotFoundError } from '../catalog-provider.js';
 
 async function fetchGame(fields) {
   const { provider } = await startProvider('igdb', createIgdbRoutes(fields));
@@ -93,10 +92,10 @@ describe('IGDB', () => {
     ]);
   });
 
-  it('reports a deleted game as not found', async () => {
+  it('does not treat an empty answer as a deleted game', async () => {
     const { provider } = await startProvider('igdb', { ...createIgdbRoutes(), '/games': [] });
 
-    await expect(fetchItem(provider, ['igdb:game:9'])).rejects.toThrow(ProviderNotFoundError);
+    expect(await fetchItem(provider, ['igdb:game:9'])).toBeNull();
   });
 
   it('keeps search text inside its quotes', async () => {
