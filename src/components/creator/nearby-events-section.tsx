@@ -4,12 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Panel } from '@/components/ui/panel';
 import { SectionHeader } from '@/components/ui/section-header';
+import { SectionNotice } from '@/components/ui/section-notice';
 import { useEventLocations } from '@/hooks/use-event-locations';
 import type { CreatorDetails } from '@/lib/api/generated';
 import { formatCount } from '@/lib/format/text';
 
 import { NearbyEventRow } from './nearby-event-row';
-import { SectionNotice } from './section-notice';
 
 const COLLAPSED_EVENT_COUNT = 5;
 

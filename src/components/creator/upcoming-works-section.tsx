@@ -6,9 +6,8 @@ import { DayCount } from '@/components/items/day-count';
 import { ItemRow } from '@/components/items/item-row';
 import { ReleaseLines } from '@/components/items/release-lines';
 import { SectionHeader } from '@/components/ui/section-header';
+import { SectionNotice } from '@/components/ui/section-notice';
 import type { CreatorDetails } from '@/lib/api/generated';
-
-import { SectionNotice } from './section-notice';
 
 interface UpcomingWorksSectionProps {
   creator: CreatorDetails;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/banner';
 import { RowGroup } from '@/components/ui/panel';
+import { SectionNotice } from '@/components/ui/section-notice';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { Spinner } from '@/components/ui/spinner';
 import { useDevicePosition } from '@/hooks/use-cities';
@@ -46,7 +47,7 @@ export function DevicePositionRow({
         />
       </RowGroup>
       {data?.status === 'denied' && (
-        <Banner
+        <SectionNotice
           icon="mapPin"
           title="Location access is off"
           message="Morrow uses it only to find live dates near you. Type a city instead, or allow it in Settings."

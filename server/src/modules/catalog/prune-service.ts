@@ -1,4 +1,5 @@
 import type { Database } from '../../database/database.js';
+import { listReferences, TARGET_COLUMN_NAMES, type Reference } from './reference-queries.js';
 
 const BATCH_SIZE = 200;
 
@@ -15,22 +16,6 @@ const TARGET_TABLES = [
 const CASCADING_TABLES = ['catalog_changes', 'creator_items', 'releases', 'trailers'];
 /** Large and not indexed by target. Each of their rows implies an episode, follow, mark or love. */
 const IMPLIED_TABLES = ['alert_jobs', 'episode_marks', 'feed_events'];
-
-interface Reference {
-  tableName: string;
-  columnName: string;
-}
-
-/** Reads the tables from the schema, so that a row of any other feature keeps its target. */
-function listReferences(database: Database): Promise<Reference[]> {
-  return database.selectRows(
-    `SELECT tables.name AS tableName, columns.name AS columnName
-     FROM sqlite_schema AS tables, pragma_table_info(tables.name) AS columns
-     WHERE tables.type = 'table' AND columns.name IN ('item_id', 'creator_id', 'target_id')
-       AND tables.name NOT IN (SELECT value FROM json_each($ignoredTables))`,
-    { ignoredTables: [...TARGET_TABLES, ...CASCADING_TABLES, ...IMPLIED_TABLES] },
-  );
-}
 
 /** Selects the unused items and creators among `$targetIds`. */
 function createUnusedIdsSql(references: Reference[]): string {
@@ -79,7 +64,9 @@ export async function pruneUnusedTargets(
   cutoff: number,
   signal: AbortSignal,
 ): Promise<void> {
-  const unusedIdsSql = createUnusedIdsSql(await listReferences(database));
+  const skippedTables = [...TARGET_TABLES, ...CASCADING_TABLES, ...IMPLIED_TABLES];
+  const references = await listReferences(database, TARGET_COLUMN_NAMES, skippedTables);
+  const unusedIdsSql = createUnusedIdsSql(references);
   let lastTargetId: string | undefined = '';
 
   while (!signal.aborted) {

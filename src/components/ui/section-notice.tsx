@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import type { IconName } from '@/components/icons/icon';
-import { Button, type Action } from '@/components/ui/button';
-import { IconCircle } from '@/components/ui/icon-circle';
-import { Panel } from '@/components/ui/panel';
-import { Text } from '@/components/ui/text';
+
+import { Button, type Action } from './button';
+import { IconCircle } from './icon-circle';
+import { Panel } from './panel';
+import { Text } from './text';
 
 interface SectionNoticeProps {
   icon: IconName;
@@ -14,7 +15,7 @@ interface SectionNoticeProps {
   action?: Action;
 }
 
-/** The empty state of one section of the Creator page. */
+/** The empty or denied state of one section of a screen. */
 export function SectionNotice({ icon, title, message, action }: SectionNoticeProps): ReactElement {
   return (
     <Panel>
