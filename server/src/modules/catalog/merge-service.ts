@@ -1,4 +1,5 @@
 import type { Database } from '../../database/database.js';
+import { listReferences, TARGET_COLUMN_NAMES } from './reference-queries.js';
 
 type MergeIds = Record<'duplicateId' | 'survivorId', string>;
 
@@ -10,20 +11,13 @@ const FLAG_COLUMNS_BY_TABLE: Partial<Record<string, string>> = {
   item_loves: 'is_loved',
 };
 
-/** Reads the tables from the schema, so that no feature's rows are left behind. */
 async function moveReferences(
   database: Database,
   columnNames: string[],
   ids: MergeIds,
-  skippedTable: string | null = null,
+  skippedTables: string[] = [],
 ): Promise<void> {
-  const references = await database.selectRows<{ tableName: string; columnName: string }>(
-    `SELECT tables.name AS tableName, columns.name AS columnName
-     FROM sqlite_schema AS tables, pragma_table_info(tables.name) AS columns
-     WHERE tables.type = 'table' AND tables.name IS NOT $skippedTable
-       AND columns.name IN (SELECT value FROM json_each($columnNames))`,
-    { columnNames, skippedTable },
-  );
+  const references = await listReferences(database, columnNames, skippedTables);
   for (const { tableName, columnName } of references) {
     const flagColumn = FLAG_COLUMNS_BY_TABLE[tableName];
     if (flagColumn) {
@@ -91,9 +85,9 @@ export async function mergeTargets(
   await database.executeStatement('PRAGMA defer_foreign_keys = ON');
   // Scanning episode_marks, the largest table, is needless for a target without episodes.
   const hasEpisodes = (await database.models.Episode.count({ where: { itemId: duplicateId } })) > 0;
-  const skippedTable = hasEpisodes ? null : 'episode_marks';
+  const skippedTables = hasEpisodes ? [] : ['episode_marks'];
   await mergeEpisodes(database, ids);
-  await moveReferences(database, ['item_id', 'creator_id', 'target_id'], ids, skippedTable);
+  await moveReferences(database, TARGET_COLUMN_NAMES, ids, skippedTables);
   await database.models.Item.destroy({ where: { id: duplicateId } });
   await database.models.Creator.destroy({ where: { id: duplicateId } });
   await recordMerge(database, ids);
