@@ -1,0 +1,90 @@
+import { fetchItem } from '../../test/support/tracking';
+import { movePointerTo, startDrag } from '../support/drag';
+import { expect, test } from '../support/fixtures';
+
+function clickButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function saveScreenshotsWithText({ app, page }, text, name) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await app.saveScreenshots(name);
+}
+
+async function closeSheet(page) {
+  await page.mouse.click(195, 20);
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+test('household', async ({ app, page }) => {
+  const fixtures = { app, page };
+  await app.launchSignedIn('maya@example.com');
+  await app.openLink('morrow://household');
+  await saveScreenshotsWithText(fixtures, 'Good Neighbours', 'household');
+
+  await startDrag(page, 'Good Neighbours');
+  await movePointerTo(page, page.getByRole('button', { name: /^Maya and Sam/ }));
+  await saveScreenshotsWithText(fixtures, 'Let go to add', 'household-drag');
+  await movePointerTo(page, page.getByRole('heading', { name: 'Who Watches?' }));
+  await page.mouse.up();
+  await expect(page.getByTestId('drag-preview')).toBeHidden();
+
+  await clickButton(page, 'Signal Lost');
+  await saveScreenshotsWithText(fixtures, 'Who watches this?', 'household-assignment');
+  await closeSheet(page);
+
+  await clickButton(page, /^Everyone/);
+  await saveScreenshotsWithText(fixtures, /^Move$/, 'household-member-set');
+  await clickButton(page, 'Back');
+
+  await clickButton(page, 'Manage household');
+  await saveScreenshotsWithText(fixtures, 'Leave household', 'household-settings');
+});
+
+test('household-setup', async ({ app, page }) => {
+  const fixtures = { app, page };
+  await app.launchSignedIn();
+  await app.openLink('morrow://household');
+  await saveScreenshotsWithText(fixtures, 'Who watches what?', 'household-setup');
+
+  await clickButton(page, 'Join with a code');
+  await page.getByLabel('Join code').fill('K7M2Q');
+  await clickButton(page, 'Join');
+  await saveScreenshotsWithText(fixtures, 'letters and digits', 'household-join');
+  await closeSheet(page);
+
+  await clickButton(page, 'Create a household');
+  await page.getByLabel('Household name').fill('Oak Lane');
+  await clickButton(page, 'Create');
+  await saveScreenshotsWithText(fixtures, 'Nothing to decide', 'household-empty');
+});
+
+test('watch-together', async ({ app, page }) => {
+  const fixtures = { app, page };
+  const { client } = await app.launchSignedIn('maya@example.com');
+  await app.openLink(`morrow://titles/${(await fetchItem(client, 'Night Desk')).id}`);
+  await saveScreenshotsWithText(fixtures, 'with Jonas', 'watch-together-title');
+
+  await clickButton(page, 'Watch Together');
+  await saveScreenshotsWithText(fixtures, 'Leave group', 'watch-together');
+  await closeSheet(page);
+
+  await clickButton(page, 'Mark season');
+  await saveScreenshotsWithText(fixtures, 'Just me', 'watch-together-bulk-mark');
+});
+
+test('read-together', async ({ app, page }) => {
+  const fixtures = { app, page };
+  await app.launchSignedIn('maya@example.com');
+  await saveScreenshotsWithText(fixtures, 'invited you', 'read-together-banner');
+
+  await clickButton(page, 'View');
+  await saveScreenshotsWithText(fixtures, 'Your groups', 'read-together');
+
+  await clickButton(page, /^Readers of/);
+  await saveScreenshotsWithText(fixtures, 'Invite people', 'read-together-group');
+  await closeSheet(page);
+
+  await clickButton(page, 'Start a reading group');
+  await saveScreenshotsWithText(fixtures, 'On your list', 'read-together-picker');
+});

@@ -1,0 +1,188 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { getHousehold } from '@/lib/api/generated';
+
+import { setUpApp } from './support/app-harness';
+import {
+  assignItem,
+  createTestHousehold,
+  fetchCoViewerNames,
+  fetchDetails,
+} from './support/households';
+import { enterText, pressButton, pressControl } from './support/interactions';
+
+const TITLE = 'Night Desk';
+
+const app = setUpApp();
+
+async function openHousehold(account?) {
+  await app.launchSignedIn(account?.email);
+  app.openLink('morrow://household');
+}
+
+async function fetchHousehold({ client }) {
+  return (await getHousehold({ client })).data.household;
+}
+
+function findButton(name) {
+  return screen.findByRole('button', { name });
+}
+
+describe('without a household', () => {
+  it('creates one from Account', async () => {
+    await app.launchSignedIn();
+    await pressButton('Account');
+    await pressButton('Household');
+
+    await pressButton('Create a household');
+    await enterText('Household name', ' Mill Road ');
+    await pressButton('Create');
+
+    expect(await screen.findByRole('heading', { name: 'Mill Road' })).toBeOnTheScreen();
+  });
+
+  it('says what members see, and joins with a lowercase code after a wrong one', async () => {
+    const { joinCode } = await createTestHousehold(app, TITLE);
+    await openHousehold();
+    await pressButton('Join with a code');
+    await screen.findByText(/Members see each other’s shows and movies/);
+
+    await enterText('Join code', 'OOOOOO');
+    await pressButton('Join');
+    await screen.findByText(/No household has this code/);
+    await enterText('Join code', ` ${joinCode.toLowerCase().replace(/.{3}/, '$&-')} `);
+    await pressButton('Join');
+
+    expect(await screen.findByRole('heading', { name: 'Oak Lane' })).toBeOnTheScreen();
+  });
+});
+
+describe('Who Watches?', () => {
+  async function assignByTap() {
+    await pressButton(TITLE);
+    await pressControl('checkbox', 'Robin');
+    await pressButton('Save');
+  }
+
+  it('assigns an item by tap', async () => {
+    const { alex, robin, item } = await createTestHousehold(app, TITLE);
+    await openHousehold(alex);
+
+    await assignByTap();
+
+    await screen.findByText(`${TITLE} moved to Everyone`);
+    expect(await findButton('Everyone, 1 title')).toBeOnTheScreen();
+    expect(await fetchCoViewerNames(robin, item)).toEqual(['Alex']);
+  });
+
+  it('reverts the group and the added follow on Undo', async () => {
+    const { alex, item } = await createTestHousehold(app, TITLE);
+    await openHousehold(alex);
+    await assignByTap();
+
+    fireEvent.press(await screen.findByText('Undo'));
+
+    await waitFor(async () =>
+      expect(await fetchDetails(alex, item)).toMatchObject({ isFollowed: false, coViewers: [] }),
+    );
+    expect(await findButton(TITLE)).toBeOnTheScreen();
+  });
+
+  it('returns the item to Still to Decide when the request fails', async () => {
+    const { alex } = await createTestHousehold(app, TITLE);
+    await openHousehold(alex);
+    app.requests.fail('PUT /items', { status: 500 });
+
+    await assignByTap();
+
+    await screen.findByText(/was not moved/);
+    expect(await findButton(TITLE)).toBeOnTheScreen();
+    expect(await findButton('Everyone, No titles yet')).toBeOnTheScreen();
+  });
+
+  it('unassigns an item from its group’s screen', async () => {
+    const { alex, robin, item } = await createTestHousehold(app, TITLE);
+    await assignItem(item, [alex, robin]);
+    await openHousehold(alex);
+
+    await pressButton('Everyone, 1 title');
+    await pressButton(`Move ${TITLE}`);
+    await pressButton('Return to Still to Decide');
+
+    await screen.findByText(`${TITLE} moved to Still to Decide`);
+    expect(await fetchCoViewerNames(robin, item)).toEqual([]);
+  });
+
+  it('does not let a non-member take anyone out of a group', async () => {
+    const { alex, robin, item } = await createTestHousehold(app, TITLE);
+    await assignItem(item, [robin]);
+    await openHousehold(alex);
+
+    await pressButton('Just Robin, 1 title');
+    await pressButton(`Move ${TITLE}`);
+
+    expect(await screen.findByRole('checkbox', { name: 'Robin' })).toBeDisabled();
+    expect(screen.queryByText('Return to Still to Decide')).toBeNull();
+  });
+});
+
+describe('managing a household', () => {
+  async function openSettings(accountName = 'alex') {
+    const household = await createTestHousehold(app, TITLE);
+    await openHousehold(household[accountName]);
+    await pressButton('Manage household');
+    return household;
+  }
+
+  it('renames it', async () => {
+    const { robin } = await openSettings();
+
+    await pressButton(/^Name/);
+    await enterText('Household name', 'Mill Road');
+    await pressButton('Save');
+
+    await waitFor(async () => expect((await fetchHousehold(robin)).name).toBe('Mill Road'));
+  });
+
+  it('replaces the join code', async () => {
+    const { alex, joinCode } = await openSettings();
+
+    await pressButton('Replace the code');
+    await pressButton('Replace');
+
+    await waitFor(() => expect(screen.queryAllByText(joinCode).length).toBe(0));
+    expect(screen.getByText((await fetchHousehold(alex)).joinCode)).toBeOnTheScreen();
+  });
+
+  it.each(['Remove', 'Block'])('no longer lists a member after %s', async (action) => {
+    const { alex } = await openSettings();
+
+    await pressButton('Robin');
+    await pressButton(action);
+    await pressButton(`${action} Robin`);
+
+    await waitFor(() => expect(screen.queryAllByText('Robin').length).toBe(0));
+    expect((await fetchHousehold(alex)).members).toHaveLength(1);
+  });
+
+  it('lets a member leave, and offers them no owner actions', async () => {
+    await openSettings('robin');
+
+    await pressButton('Leave household');
+    expect(screen.queryByText('Replace the code')).toBeNull();
+    await pressButton('Leave');
+
+    expect(await findButton('Create a household')).toBeOnTheScreen();
+  });
+});
+
+it('opens Household from a family alert about several items', async () => {
+  const { alex } = await createTestHousehold(app, TITLE);
+  await app.launchSignedIn(alex.email);
+
+  await act(() =>
+    app.services.pushGateway.fireAction('open', { kind: 'family', itemId: null, userId: alex.id }),
+  );
+
+  expect(await screen.findByRole('heading', { name: 'Oak Lane' })).toBeOnTheScreen();
+});

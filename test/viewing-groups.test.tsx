@@ -1,0 +1,245 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomBytes, randomUUID } from 'node:crypto';
+
+import {
+  createInvite,
+  getReadingOverview,
+  listWatchPrompts,
+  markEpisodes,
+  redeemInvite,
+  sendReadingInvitations,
+} from '@/lib/api/generated';
+
+import {
+  getLocalInstant,
+  getSession,
+  listDeliveredAlerts,
+  listPendingAlerts,
+  PROMPT_INSTANT,
+  SHOW_TITLE,
+} from './support/alerts';
+import { setUpApp } from './support/app-harness';
+import {
+  assignItem,
+  createTestHousehold,
+  fetchCoViewerNames,
+  fetchDetails,
+} from './support/households';
+import { enterText, pressButton, pressControl } from './support/interactions';
+import { fetchItem } from './support/tracking';
+import { openMyList, openTitle } from './support/tracking-screens';
+
+const BOOK_TITLE = 'The Orchard at Low Tide';
+
+const app = setUpApp();
+
+async function createWatchGroup() {
+  const household = await createTestHousehold(app, SHOW_TITLE);
+  await assignItem(household.item, [household.alex, household.robin]);
+  return household;
+}
+
+async function markAiredEpisodes({ client }, item, now: number) {
+  const episodeIds = item.episodes
+    .filter(({ date }) => date && Date.parse(date) <= now)
+    .map(({ id }) => id);
+  const body = {
+    episodeIds,
+    isDone: true,
+    mutationId: randomUUID(),
+    updatedAt: new Date(now).toISOString(),
+  };
+  await markEpisodes({ client, path: { id: item.id }, body });
+}
+
+async function fetchWatchedCount(account, item) {
+  return (await fetchDetails(account, item)).progress.watchedCount;
+}
+
+async function fetchOpenPrompts({ client }) {
+  const { watchPrompts } = (await listWatchPrompts({ client })).data;
+  return watchPrompts.filter(({ alert }) => Date.parse(alert.sendAt) <= PROMPT_INSTANT);
+}
+
+async function createFriends() {
+  const user = await app.createAccount();
+  const friend = await app.createAccount({ displayName: 'Robin' });
+  const token = randomBytes(32).toString('hex');
+  await createInvite({ client: user.client, body: { token, categories: ['tv'] } });
+  await redeemInvite({ client: friend.client, body: { token } });
+  return { user, friend };
+}
+
+function waitUntilSynced() {
+  return waitFor(() => expect(getSession(app).mutationQueue.store.getState().entries).toEqual([]));
+}
+
+async function launchOnTitle(account, item) {
+  await app.launchSignedIn(account.email);
+  await openTitle(app, item);
+}
+
+describe('Watch Together', () => {
+  it('adds a household member and names them on the Title page', async () => {
+    const { alex, item } = await createTestHousehold(app, SHOW_TITLE);
+    await launchOnTitle(alex, item);
+
+    await pressButton('Watch Together');
+    await pressControl('checkbox', 'Robin');
+    await pressButton('Save');
+
+    expect(await screen.findByText('with Robin')).toBeOnTheScreen();
+  });
+
+  it('says who has yet to consent, and consents for the user', async () => {
+    const { user, friend } = await createFriends();
+    await launchOnTitle(user, await fetchItem(friend.client, SHOW_TITLE));
+    await pressButton('Watch Together');
+    await screen.findByText('You both have yet to turn it on');
+
+    await pressButton('Turn on Watch Together with Robin');
+
+    expect(await screen.findByText('Robin has yet to turn it on')).toBeOnTheScreen();
+  });
+
+  it('leaves a group', async () => {
+    const { alex, robin, item } = await createWatchGroup();
+    await launchOnTitle(alex, item);
+
+    await pressButton('Watch Together');
+    await pressButton('Leave group');
+    await pressButton('Leave');
+
+    await waitFor(async () => expect(await fetchCoViewerNames(robin, item)).toEqual([]));
+  });
+
+  it('asks before an unfollow leaves the group', async () => {
+    const { alex, robin, item } = await createWatchGroup();
+    await launchOnTitle(alex, item);
+
+    await pressButton(/Unfollow/);
+    expect(await fetchCoViewerNames(robin, item)).toEqual(['Alex']);
+    await pressButton('Unfollow and leave');
+
+    await waitFor(async () => expect(await fetchCoViewerNames(robin, item)).toEqual([]));
+  });
+});
+
+describe('a bulk mark', () => {
+  it.each([
+    ['Just me', false],
+    ['Everyone', true],
+  ])('syncs an offline choice of %s', async (label, isShared) => {
+    const { alex, robin, item } = await createWatchGroup();
+    await launchOnTitle(alex, item);
+    await pressButton('I’m caught up');
+    app.setOnline(false);
+
+    await pressButton(new RegExp(`^${label}`));
+    app.setOnline(true);
+
+    const { airedCount } = item.progress;
+    await waitFor(async () => expect(await fetchWatchedCount(alex, item)).toBe(airedCount));
+    expect(await fetchWatchedCount(robin, item)).toBe(isShared ? airedCount : 0);
+  });
+
+  it('is undone for everyone whom it reached', async () => {
+    const { alex, robin, item } = await createWatchGroup();
+    await launchOnTitle(alex, item);
+    await pressButton('I’m caught up');
+    await pressButton(/^Everyone/);
+
+    fireEvent.press(await screen.findByText('Undo'));
+
+    await waitUntilSynced();
+    expect(await fetchWatchedCount(robin, item)).toBe(0);
+  });
+});
+
+describe('Read Together', () => {
+  it('invites a household member to a book found by search', async () => {
+    const { alex, robin } = await createTestHousehold(app, BOOK_TITLE);
+    await app.launchSignedIn(alex.email);
+    await pressButton('Account');
+    await pressButton('Read Together');
+
+    await pressButton('Pick a book');
+    await enterText('Search for a book', 'orchard at low');
+    await pressButton(new RegExp(BOOK_TITLE));
+    await pressControl('checkbox', 'Robin');
+    await pressButton('Invite');
+
+    expect(await screen.findByText('Only you so far')).toBeOnTheScreen();
+    const { data } = await getReadingOverview({ client: robin.client });
+    expect(data.invitations).toMatchObject([{ item: { title: BOOK_TITLE } }]);
+  });
+
+  it.each([
+    ['Join', 'With Robin'],
+    ['Decline', 'Read a book together'],
+  ])('answers an invitation from My Brief with %s', async (answer, expectedText) => {
+    const { alex, robin, item } = await createTestHousehold(app, BOOK_TITLE);
+    await sendReadingInvitations({
+      client: robin.client,
+      body: { itemId: item.id, inviteeIds: [alex.id] },
+    });
+    await app.launchSignedIn(alex.email);
+    await screen.findByText('Robin invited you to read together');
+
+    await pressButton('View');
+    await pressButton(`${answer} ${BOOK_TITLE}`);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('Did You Watch? in a group', () => {
+  function findPrompt(alerts, account) {
+    return alerts.find(
+      ({ kind, body, userId }) =>
+        kind === 'did_you_watch' && body.includes('S3 E1') && userId === account.id,
+    );
+  }
+
+  async function launchCaughtUpGroup() {
+    await app.setClock(getLocalInstant(0, 11));
+    const group = await createWatchGroup();
+    await markAiredEpisodes(group.alex, group.item, getLocalInstant(0, 12));
+    await app.launchSignedIn(group.alex.email);
+    await getSession(app).alertSync.synchronize();
+    return group;
+  }
+
+  it('shows both members as caught up after one presses Yes on the notification', async () => {
+    const { alex, robin } = await launchCaughtUpGroup();
+    await app.setClock(PROMPT_INSTANT);
+    expect(await fetchOpenPrompts(robin)).toHaveLength(1);
+
+    await act(() =>
+      app.services.pushGateway.fireAction('yes', findPrompt(listDeliveredAlerts(app), alex)),
+    );
+
+    expect(await fetchOpenPrompts(robin)).toEqual([]);
+    for (const [account, coViewerName] of [
+      [alex, 'Robin'],
+      [robin, 'Alex'],
+    ]) {
+      app.terminate();
+      await app.launchSignedIn(account.email);
+      await openMyList();
+      expect(await screen.findByText('Caught up')).toBeOnTheScreen();
+      expect(screen.getByText(coViewerName)).toBeOnTheScreen();
+    }
+  });
+
+  it('withdraws a scheduled prompt at the next sync after a co-viewer’s mark', async () => {
+    const { alex, robin, item } = await launchCaughtUpGroup();
+    await app.setClock(getLocalInstant(1, 23));
+    expect(findPrompt(listPendingAlerts(app), alex)).toBeDefined();
+
+    await markAiredEpisodes(robin, item, getLocalInstant(1, 23));
+    await act(() => getSession(app).alertSync.synchronize());
+
+    expect(findPrompt(listPendingAlerts(app), alex)).toBeUndefined();
+  });
+});
