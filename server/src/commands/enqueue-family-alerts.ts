@@ -15,7 +15,7 @@ const MAX_RECIPIENTS_PER_TRANSACTION = 200;
 
 /** Alerts members whose first pending addition is `BATCH_WINDOW_MS` old, and returns their count. */
 export async function enqueueFamilyAlerts(context: AppContext): Promise<number> {
-  const { database, clock, config } = context;
+  const { database, clock } = context;
   const now = clock.getNow();
   const recipientIds = await listDueRecipientIds(
     database,
@@ -29,8 +29,7 @@ export async function enqueueFamilyAlerts(context: AppContext): Promise<number> 
     const alerts = batches.filter(isPushEnabled).map((batch) => createFamilyAlert(batch, now));
     await enqueueAlerts(database, alerts, 'event');
     // The outbox discards the mail of a recipient whose familyChannel excludes email.
-    const mails = batches.map((batch) => createFamilyMail(batch, config.publicUrl));
-    await enqueueMail(context, mails);
+    await enqueueMail(context, batches.map(createFamilyMail));
   });
   return recipientIds.length;
 }

@@ -5,8 +5,10 @@ import type { User } from '../database/models/accounts.js';
 import { HOUR_MS, MINUTE_MS } from '../lib/time.js';
 import { MAILING_LISTS } from '../mail/mailing-lists.js';
 import type { OutboxMail } from '../mail/outbox.js';
-import { renderMail } from '../mail/render-mail.js';
+import { renderMail, type MailContent } from '../mail/render-mail.js';
 import { createUnsubscribeToken, getUnsubscribeSecret } from '../mail/unsubscribe.js';
+import { createFamilyMailContent } from '../modules/family-alerts/messages.js';
+import { listFamilyBatches } from '../modules/family-alerts/queries.js';
 import { USER_JSON_SQL } from '../modules/users/queries.js';
 import { createBatchJob } from './batch-job.js';
 
@@ -34,12 +36,26 @@ function listDueMail({ database, clock }: AppContext): Promise<StoredMail[]> {
   );
 }
 
+/** Returns null for a family batch in which no addition is visible to the recipient any more. */
+async function resolveContent(
+  { config, database }: AppContext,
+  { content }: StoredMail,
+): Promise<MailContent | null> {
+  if (!('familyBatchId' in content)) return content;
+  const [batch] = await listFamilyBatches(database, [content.familyBatchId]);
+  return batch ? createFamilyMailContent(batch, config.publicUrl) : null;
+}
+
 async function sendStoredMail(
-  { config, mailTransport }: AppContext,
-  { messageId, user, list, content }: StoredMail,
+  context: AppContext,
+  mail: StoredMail,
   secret: string,
 ): Promise<void> {
+  const { config, mailTransport } = context;
+  const { messageId, user, list } = mail;
   if (!MAILING_LISTS[list].isSubscribed(user)) return;
+  const content = await resolveContent(context, mail);
+  if (!content) return;
 
   const token = createUnsubscribeToken(secret, user.id, list);
   const unsubscribeUrl = `${config.publicUrl}/unsubscribe?token=${token}`;

@@ -29,3 +29,10 @@ export function compareText(left: string, right: string): number {
   if (left === right) return 0;
   return left < right ? -1 : 1;
 }
+
+const listFormat = new Intl.ListFormat('en-GB');
+
+/** "A", "A and B" or "A, B and C". */
+export function formatList(values: Iterable<string>): string {
+  return listFormat.format(values);
+}

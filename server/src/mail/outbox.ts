@@ -8,7 +8,8 @@ export interface OutboxMail {
   userId: string;
   /** Checked before sending, and named by the unsubscribe link that the outbox adds. */
   list: MailingListName;
-  content: Omit<MailContent, 'unsubscribeUrl'>;
+  /** A family email describes other users, so it is composed from its batch at each attempt. */
+  content: Omit<MailContent, 'unsubscribeUrl'> | { familyBatchId: number };
 }
 
 /** Stores `mails` for `sendOutboxMailJob`. It joins the caller's write transaction, if any. */

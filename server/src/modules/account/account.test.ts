@@ -70,10 +70,18 @@ async function findTablesMentioning({ server, id, email, displayName }) {
 }
 
 describe('DELETE /me', () => {
-  it('leaves the user’s id, address and name in no table', async () => {
+  it.each([
+    ['as a household member', () => Promise.resolve()],
+    ['after leaving the household', ({ api }) => api.delete('/household/membership').expect(204)],
+    [
+      'after a change of name',
+      ({ api }) => api.patch('/me').send({ displayName: 'Mia' }).expect(200),
+    ],
+  ])('leaves the user’s id, address and name in no table %s', async (_name, updateAccount) => {
     const { maya } = await startWithActiveAccount();
+    await updateAccount(maya);
     expect(await findTablesMentioning(maya)).toEqual(
-      expect.arrayContaining(['alert_jobs', 'mail_outbox', 'sign_in_tokens', 'recommendations']),
+      expect.arrayContaining(['episode_marks', 'invites', 'sign_in_tokens', 'recommendations']),
     );
 
     await maya.api.delete('/me').expect(204);
@@ -104,6 +112,17 @@ describe('DELETE /me', () => {
     await maya.api.delete('/me').expect(204);
 
     expect((await getBody(sam, '/alerts')).alerts).toMatchObject([{ title: 'Noor added a movie' }]);
+  });
+
+  it('keeps the rest of a queued family email', async () => {
+    const { server, maya, sam } = await startWithActiveAccount();
+
+    await maya.api.delete('/me').expect(204);
+
+    await server.runJobsAt('2027-02-01T13:01:00Z');
+    expect(server.sentMail.filter(({ to }) => to === sam.email)).toMatchObject([
+      { subject: 'Noor added Glass City' },
+    ]);
   });
 
   it('passes the household to the earliest other member', async () => {

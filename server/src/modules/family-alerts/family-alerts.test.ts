@@ -10,8 +10,16 @@ import {
 import { createFollowedItem, createItem, followTarget } from '../../../test/factories.js';
 import { createHousehold, setWatchGroup } from '../../../test/households.js';
 import { blockUser, setFollowPrivate } from '../../../test/social.js';
+import { enqueueFamilyAlerts } from '../../commands/enqueue-family-alerts.js';
 
 const BATCH_DUE_AT = '2027-02-01T12:15:00Z';
+
+const HIDING_ACTIONS = [
+  ['an unfollow', ({ sam, movie }) => followTarget(sam, movie, { isFollowed: false })],
+  ['a change to private', ({ sam, movie }) => setFollowPrivate(sam, movie)],
+  ['a block', ({ sam, maya }) => blockUser(sam, maya)],
+  ['leaving the household', ({ sam }) => sam.api.delete('/household/membership')],
+];
 
 /** Sam has followed a movie at 12:00, and Maya has `familyChannel`. */
 async function createFixture(familyChannel = 'both') {
@@ -65,18 +73,28 @@ describe('family alerts', () => {
     ]);
   });
 
-  it.each([
-    ['an unfollow', ({ sam, movie }) => followTarget(sam, movie, { isFollowed: false })],
-    ['a change to private', ({ sam, movie }) => setFollowPrivate(sam, movie)],
-    ['a block', ({ sam, maya }) => blockUser(sam, maya)],
-    ['leaving the household', ({ sam }) => sam.api.delete('/household/membership')],
-  ])('sends nothing after %s within the batch window', async (_name, hideAddition) => {
-    const fixture = await createFixture();
+  it.each(HIDING_ACTIONS)(
+    'sends nothing after %s within the batch window',
+    async (_name, hideAddition) => {
+      const fixture = await createFixture();
+
+      await hideAddition(fixture);
+
+      expect(await collectPushesAt(fixture.maya, BATCH_DUE_AT)).toEqual([]);
+      expect(fixture.server.sentMail).toEqual([]);
+    },
+  );
+
+  it.each(HIDING_ACTIONS)('discards a queued email after %s', async (_name, hideAddition) => {
+    const fixture = await createFixture('email');
+    const { server } = fixture;
+    server.setNow(BATCH_DUE_AT);
+    expect(await enqueueFamilyAlerts(server.context)).toBe(1);
 
     await hideAddition(fixture);
 
-    expect(await collectPushesAt(fixture.maya, BATCH_DUE_AT)).toEqual([]);
-    expect(fixture.server.sentMail).toEqual([]);
+    await server.runJobsAt(BATCH_DUE_AT);
+    expect(server.sentMail).toEqual([]);
   });
 
   it.each([

@@ -1,19 +1,18 @@
 import { createAlertIdentity, type Alert } from '../../lib/alert.js';
 import { groupBy } from '../../lib/collections.js';
+import { formatList } from '../../lib/text.js';
 import { DAY_MS } from '../../lib/time.js';
 import type { OutboxMail } from '../../mail/outbox.js';
+import type { MailContent } from '../../mail/render-mail.js';
+import { summarizeTitles } from '../../mail/summarize-titles.js';
 import type { ItemLabel } from '../items/schemas.js';
 import type { FamilyBatch } from './queries.js';
 
 const FAMILY_ALERT_LIFETIME_MS = 2 * DAY_MS;
 const MAX_NAMED_TITLE_COUNT = 3;
 
-const listFormat = new Intl.ListFormat('en-GB');
-
 function formatActors(additions: FamilyBatch['additions']): string {
-  return listFormat.format(
-    new Map(additions.map(({ actor }) => [actor.id, actor.displayName])).values(),
-  );
+  return formatList(new Map(additions.map(({ actor }) => [actor.id, actor.displayName])).values());
 }
 
 function getItems({ additions }: FamilyBatch): ItemLabel[] {
@@ -28,12 +27,9 @@ function formatHeading(batch: FamilyBatch): string {
   return `${formatActors(batch.additions)} added ${itemsText}`;
 }
 
-/** "A", "A and B" or "A, B, C and 2 more". */
 function formatTitles(batch: FamilyBatch): string {
-  const items = getItems(batch);
-  const titles = items.slice(0, MAX_NAMED_TITLE_COUNT).map((item) => item.title);
-  const otherCount = items.length - titles.length;
-  return listFormat.format(otherCount > 0 ? [...titles, `${otherCount} more`] : titles);
+  const titles = getItems(batch).map((item) => item.title);
+  return summarizeTitles(titles, MAX_NAMED_TITLE_COUNT);
 }
 
 export function isPushEnabled({ familyChannel }: FamilyBatch): boolean {
@@ -50,10 +46,12 @@ export function getAlertContent(batch: FamilyBatch): Pick<Alert, 'itemId' | 'tit
   };
 }
 
+/** Stores no name or title. `selectValidFamilyAlerts` adds the text whenever the alert is read. */
 export function createFamilyAlert(batch: FamilyBatch, now: number): Alert {
   return {
     ...createAlertIdentity(batch.recipientId, 'family', null, String(batch.id)),
-    ...getAlertContent(batch),
+    title: '',
+    body: '',
     sendAt: now,
     expiresAt: now + FAMILY_ALERT_LIFETIME_MS,
     localDate: null,
@@ -62,7 +60,11 @@ export function createFamilyAlert(batch: FamilyBatch, now: number): Alert {
   };
 }
 
-export function createFamilyMail(batch: FamilyBatch, publicUrl: string): OutboxMail {
+export function createFamilyMail({ id, recipientId }: FamilyBatch): OutboxMail {
+  return { userId: recipientId, list: 'family', content: { familyBatchId: id } };
+}
+
+export function createFamilyMailContent(batch: FamilyBatch, publicUrl: string): MailContent {
   const rows = [...groupBy(batch.additions, ({ item }) => item.id).values()].map((additions) => {
     const { id, title, coverUrl } = additions[0].item;
     return {
@@ -73,14 +75,10 @@ export function createFamilyMail(batch: FamilyBatch, publicUrl: string): OutboxM
     };
   });
   return {
-    userId: batch.recipientId,
-    list: 'family',
-    content: {
-      subject: `${formatActors(batch.additions)} added ${formatTitles(batch)}`,
-      heading: formatHeading(batch),
-      paragraphs: ['Open Household in the Morrow app to choose who watches.'],
-      sections: [{ rows }],
-      footnote: 'You chose to get an email when someone in your household adds a show or movie.',
-    },
+    subject: `${formatActors(batch.additions)} added ${formatTitles(batch)}`,
+    heading: formatHeading(batch),
+    paragraphs: ['Open Household in the Morrow app to choose who watches.'],
+    sections: [{ rows }],
+    footnote: 'You chose to get an email when someone in your household adds a show or movie.',
   };
 }

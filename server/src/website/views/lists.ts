@@ -1,5 +1,6 @@
 import { CATEGORIES, type Category } from '../../lib/catalog-enums.js';
 import { groupBy } from '../../lib/collections.js';
+import { formatList } from '../../lib/text.js';
 import type {
   CategoryCounts,
   ListGroup,
@@ -31,8 +32,6 @@ const CREATOR_HEADINGS: Partial<Record<Category, string>> = {
   book: 'Authors',
   event: 'Performers',
 };
-
-const listFormat = new Intl.ListFormat('en-GB');
 
 export function createListSections<Entry extends { group: ListGroup }>(
   category: Category | null,
@@ -75,5 +74,5 @@ export function createFollowedCreatorRow(
 
 /** "Books, TV and Movies" */
 export function formatCategories(categories: Category[]): string {
-  return listFormat.format(categories.map((category) => CATEGORY_PLURAL_LABELS[category]));
+  return formatList(categories.map((category) => CATEGORY_PLURAL_LABELS[category]));
 }

@@ -1,17 +1,16 @@
+import { formatList } from '../../lib/text.js';
 import type { ItemFriends } from '../../modules/friends/schemas.js';
 import type { ItemDetails } from '../../modules/items/schemas.js';
 import type { Person } from '../../modules/users/schemas.js';
 
 const MAX_NAME_COUNT = 3;
 
-const listFormat = new Intl.ListFormat('en-GB');
-
 /** "Sam and Noor" or, for a long list, "Sam, Noor and 4 others". */
 export function formatNames(people: Person[]): string {
   const names = people.map((person) => person.displayName);
-  if (names.length <= MAX_NAME_COUNT) return listFormat.format(names);
+  if (names.length <= MAX_NAME_COUNT) return formatList(names);
   const firstNames = names.slice(0, MAX_NAME_COUNT - 1);
-  return listFormat.format([...firstNames, `${names.length - firstNames.length} others`]);
+  return formatList([...firstNames, `${names.length - firstNames.length} others`]);
 }
 
 /** "Watching with Sam. Jonas loved it. Priya follows it." */
