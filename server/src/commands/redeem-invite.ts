@@ -3,15 +3,17 @@ import { getFriend } from '../modules/friends/queries.js';
 import type { Friend } from '../modules/friends/schemas.js';
 import { createFriendship } from '../modules/friends/service.js';
 import { getRedeemableInvite } from '../modules/invites/queries.js';
-import { closeInvite } from '../modules/invites/service.js';
+import { closeInvites } from '../modules/invites/service.js';
 
 /** Consumes `token` and returns its sender as the new friend of `userId`. */
 export function redeemInvite(context: AppContext, userId: string, token: string): Promise<Friend> {
   const { database } = context;
   return database.runWriteTransaction(async () => {
     const invite = await getRedeemableInvite(context, userId, token);
-    await closeInvite(context, invite);
+    const { id, inviterId, email } = invite;
+    // A second email to the same address would otherwise let a removed friend add themselves again.
+    await closeInvites(context, inviterId, email === null ? { id } : { email });
     await createFriendship(context, invite, userId);
-    return getFriend(database, userId, invite.inviterId);
+    return getFriend(database, userId, inviterId);
   });
 }

@@ -20,11 +20,13 @@ import {
   setFollowPrivate,
   startWithUsers,
 } from '../../../test/social.js';
+import { setPlanGrant } from '../../commands/update-plan.js';
 import { CATEGORIES } from '../../lib/catalog-enums.js';
 
 /** Returns an owner who follows and loves every one of `items`, and an unrelated viewer. */
 async function createFixture() {
   const [owner, viewer] = await startWithUsers('Jonas', 'Maya');
+  await setPlanGrant(viewer.server.context, viewer.id, true);
   const book = await createFollowedItem(owner, { title: 'Book' });
   const movie = await createFollowedItem(owner, { title: 'Movie', category: 'movie' });
   const finishedBook = await createFollowedItem(owner, { title: 'Finished book' });
@@ -66,6 +68,7 @@ async function readRevealedData({ owner, viewer, items }) {
       getFriendList: await findTitles(...CATEGORIES.map((name) => `${listPath}?category=${name}`)),
       getFeed: await findTitles('/feed'),
       getSuggestions: await findTitles('/suggestions'),
+      getWeeklyBrief: await findTitles('/weekly-brief'),
       followedBy: findTitlesWithFriends('followedBy'),
       lovedBy: findTitlesWithFriends('lovedBy'),
     },

@@ -120,6 +120,17 @@ describe('redeeming an invite', () => {
     expect((await getBody(maya, '/invites')).invites).toEqual([]);
   });
 
+  it('also closes the inviter’s other invites to the same address', async () => {
+    const [maya, jonas] = await startWithUsers('Maya', 'Jonas');
+    const linkInvite = await createInvite(maya);
+    const firstInvite = await createInvite(maya, { email: jonas.email });
+    await createInvite(maya, { email: jonas.email });
+
+    await redeemInvite(jonas, firstInvite).expect(201);
+
+    expect((await getBody(maya, '/invites')).invites).toMatchObject([{ id: linkInvite.id }]);
+  });
+
   it('succeeds after a preview', async () => {
     const [maya, jonas] = await startWithUsers('Maya', 'Jonas');
     const invite = await createInvite(maya);

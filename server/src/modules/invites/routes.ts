@@ -10,7 +10,7 @@ import {
   inviteTokenSchema,
   pendingInvitesSchema,
 } from './schemas.js';
-import { closeInvite, createInvite } from './service.js';
+import { closeInvites, createInvite } from './service.js';
 
 export const inviteRoutes: Route[] = [
   defineRoute({
@@ -37,8 +37,7 @@ export const inviteRoutes: Route[] = [
     method: 'delete',
     path: '/invites/{id}',
     params: idParamsSchema,
-    handle: ({ context, user, params }) =>
-      closeInvite(context, { id: params.id, inviterId: user.id }),
+    handle: ({ context, user, params }) => closeInvites(context, user.id, { id: params.id }),
   }),
   defineRoute({
     operationId: 'previewInvite',

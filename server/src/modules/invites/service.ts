@@ -113,14 +113,15 @@ export async function createInvite(
   return { ...presentInvite(invite), url };
 }
 
-export async function closeInvite(
+export async function closeInvites(
   { database, clock }: AppContext,
-  { id, inviterId }: Pick<Invite, 'id' | 'inviterId'>,
+  inviterId: string,
+  filter: { id: string } | { email: string },
 ): Promise<void> {
   await database.runWriteTransaction(() =>
     database.models.Invite.update(
       { closedAt: clock.getNow() },
-      { where: { id, inviterId, closedAt: null } },
+      { where: { ...filter, inviterId, closedAt: null } },
     ),
   );
 }
