@@ -21,11 +21,10 @@ export function createWebClient(server: TestServer) {
       .join()
       .match(/morrow-csrf=([^;]+)/)[1];
   };
-  const submitForm = async (path: string, fields = {}, headers = {}) => {
+  const submitForm = async (path: string, fields = {}) => {
     const csrfToken = await getCsrfToken();
     return agent
       .post(path)
-      .set(headers)
       .type('form')
       .send({ csrfToken, ...fields });
   };
@@ -36,10 +35,14 @@ export function getMailedToken(server: TestServer) {
   return server.sentMail.at(-1).text.match(/token=(\w+)/)[1];
 }
 
+export function getMailedPath(server: TestServer) {
+  return server.sentMail.at(-1).text.match(/\/sign-in\?\S+/)[0];
+}
+
 /** Signs `web` in through the emailed link and returns the final response. */
 export async function signInOnWeb(server: TestServer, web, fields, headers = {}) {
   await web.submitForm('/sign-in', fields);
-  return web.submitForm('/session', { token: getMailedToken(server) }, headers);
+  return pressButton(web, await web.get(getMailedPath(server)), 'Continue on the web').set(headers);
 }
 
 /** Returns a user (see `createUser`) who is also signed in on the website, through `web`. */

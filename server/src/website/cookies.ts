@@ -1,17 +1,10 @@
 import type { CookieOptions, Request } from 'express';
 
 import type { Config } from '../config.js';
-import { HOUR_MS } from '../lib/time.js';
 import { SESSION_LIFETIME_MS } from '../modules/auth/session-service.js';
 import type { PublicPageInput } from './page.js';
 
-const COOKIE_LIFETIMES_MS = {
-  session: SESSION_LIFETIME_MS,
-  csrf: SESSION_LIFETIME_MS,
-  'return-path': HOUR_MS,
-};
-
-type CookieKind = keyof typeof COOKIE_LIFETIMES_MS;
+type CookieKind = 'session' | 'csrf';
 type CookieTarget = Pick<PublicPageInput, 'context' | 'response'>;
 
 function isHttps(config: Config): boolean {
@@ -24,12 +17,12 @@ export function getCookieName(config: Config, kind: CookieKind): string {
 }
 
 /** `SameSite=Lax` keeps the user signed in when they arrive from a link in an email. */
-export function getCookieOptions(config: Config, kind: CookieKind): CookieOptions {
+export function getCookieOptions(config: Config): CookieOptions {
   return {
     httpOnly: true,
     sameSite: 'lax',
     secure: isHttps(config),
-    maxAge: COOKIE_LIFETIMES_MS[kind],
+    maxAge: SESSION_LIFETIME_MS,
   };
 }
 
@@ -38,17 +31,13 @@ export function readCookie(config: Config, request: Request, kind: CookieKind): 
   return typeof value === 'string' ? value : undefined;
 }
 
-export function setCookie(
+export function setSessionCookie(
   { context: { config }, response }: CookieTarget,
-  kind: CookieKind,
-  value: string,
+  sessionToken: string,
 ): void {
-  response.cookie(getCookieName(config, kind), value, getCookieOptions(config, kind));
+  response.cookie(getCookieName(config, 'session'), sessionToken, getCookieOptions(config));
 }
 
-export function clearCookie(
-  { context: { config }, response }: CookieTarget,
-  kind: CookieKind,
-): void {
-  response.clearCookie(getCookieName(config, kind), getCookieOptions(config, kind));
+export function clearSessionCookie({ context: { config }, response }: CookieTarget): void {
+  response.clearCookie(getCookieName(config, 'session'), getCookieOptions(config));
 }

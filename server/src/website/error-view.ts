@@ -2,7 +2,7 @@ import type { Request } from 'express';
 
 import type { ErrorCode, HttpError } from '../http/errors.js';
 import type { PageView } from './page.js';
-import { getOriginatingPath } from './paths.js';
+import { createSignInPath, getOriginatingPath } from './paths.js';
 import { createMessageView, type Message } from './views/message.js';
 
 export function describeError(code: ErrorCode, originatingPath: string): Message {
@@ -44,7 +44,7 @@ export function describeError(code: ErrorCode, originatingPath: string): Message
         icon: 'link-break-bold',
         heading: 'Link no longer valid',
         text: 'This sign-in link has expired or was already used.',
-        link: { label: 'Get a new link', href: '/sign-in' },
+        link: { label: 'Get a new link', href: createSignInPath(originatingPath) },
       };
     case 'invite_invalid':
       return {

@@ -6,9 +6,10 @@ import { idSchema } from '../http/schemas.js';
 
 // A browser reads a leading `//` or `/\` as another host, and drops tabs and line breaks first.
 const LOCAL_PATH_PATTERN = /^\/(?![/\\])[\x21-\x7e]*$/;
+const MAX_PATH_LENGTH = 8000;
 
 /** A path on this site. Any other value becomes `/`, so no redirect can leave the site. */
-export const localPathSchema = z.string().regex(LOCAL_PATH_PATTERN).catch('/');
+const localPathSchema = z.string().max(MAX_PATH_LENGTH).regex(LOCAL_PATH_PATTERN).catch('/');
 
 const returnFieldSchema = z.object({ returnTo: localPathSchema }).catch({ returnTo: '/' });
 
@@ -17,11 +18,11 @@ export function readReturnPath(fields: unknown): string {
   return returnFieldSchema.parse(fields).returnTo;
 }
 
-/** Returns the requested page or, for a form post, the page that holds the form. */
+/** Returns the requested page or, for a form post or a sign-in link, the page that it returns to. */
 export function getOriginatingPath(request: Request): string {
-  return request.method === 'POST'
-    ? readReturnPath(request.body)
-    : localPathSchema.parse(request.originalUrl);
+  if (request.method === 'POST') return readReturnPath(request.body);
+  if (request.path === '/sign-in') return readReturnPath(request.query);
+  return localPathSchema.parse(request.originalUrl);
 }
 
 export type QueryValues = Record<string, string | number | undefined>;

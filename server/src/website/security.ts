@@ -37,7 +37,7 @@ export function createCsrfProtection(config: Config): DoubleCsrfUtilities {
     getSecret: getSessionKey,
     getSessionIdentifier: getSessionKey,
     cookieName: getCookieName(config, 'csrf'),
-    cookieOptions: getCookieOptions(config, 'csrf'),
+    cookieOptions: getCookieOptions(config),
     getCsrfTokenFromRequest: (request) => csrfFieldSchema.safeParse(request.body).data?.csrfToken,
   });
 }

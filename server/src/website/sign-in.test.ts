@@ -6,6 +6,7 @@ import { startTestServer } from '../../test/test-server.js';
 import {
   createWebClient,
   createWebUser,
+  getMailedPath,
   getMailedToken,
   pressButton,
   signInOnWeb,
@@ -50,6 +51,28 @@ describe('sign-in link', () => {
     await pressButton(web, await web.get(path), 'Continue on the web');
 
     expect((await web.get('/settings')).text).toContain(email);
+  });
+
+  it('opens returnTo in a browser that did not request the link', async () => {
+    const { server, web } = await startVisit();
+    await createUser(server, { email });
+    await web.submitForm('/sign-in', { email, returnTo: '/invite?token=abc' });
+    const otherWeb = createWebClient(server);
+    const page = await otherWeb.get(getMailedPath(server));
+
+    const response = await pressButton(otherWeb, page, 'Continue on the web');
+
+    expect(response.get('Location')).toBe('/invite?token=abc');
+  });
+
+  it('passes returnTo on to a new link once it has expired', async () => {
+    const { server, web } = await startVisit();
+    await web.submitForm('/sign-in', { email, returnTo: '/my-list' });
+    server.setNow('2027-02-01T12:15:00Z');
+
+    const page = await web.get(getMailedPath(server));
+
+    expect(page.text).toContain('href="/sign-in?returnTo=%2Fmy-list"');
   });
 
   it('is no longer valid after one use', async () => {

@@ -40,16 +40,27 @@ async function createSignInToken({ database, clock }: AppContext, email: string)
   return token;
 }
 
-/** Never reads `users`, so neither the answer nor its timing reveals whether `email` has an account. */
-export async function sendSignInLink(context: AppContext, email: string): Promise<void> {
+/**
+ * Never reads `users`, so neither the answer nor its timing reveals whether `email` has an account.
+ * The website path `returnTo` can hold an invite token, so it is put in the link and never stored.
+ */
+export async function sendSignInLink(
+  context: AppContext,
+  email: string,
+  returnTo = '/',
+): Promise<void> {
   const { config, database } = context;
   const token = await createSignInToken(context, email);
+  const query = new URLSearchParams(returnTo === '/' ? { token } : { token, returnTo });
   try {
     await sendMailNow(context, email, {
       subject: 'Sign in to Morrow',
       heading: 'Your sign-in link',
       paragraphs: [`This link works once and expires in ${LINK_LIFETIME_MINUTES} minutes.`],
-      action: { label: 'Sign in to Morrow', url: `${config.publicUrl}/sign-in?token=${token}` },
+      action: {
+        label: 'Sign in to Morrow',
+        url: `${config.publicUrl}/sign-in?${query.toString()}`,
+      },
       footnote: 'If you did not ask for this link, you can ignore this email.',
     });
   } catch (error) {

@@ -1,6 +1,6 @@
 import { deleteAccount } from '../../commands/delete-account.js';
 import { getAccountExport } from '../../modules/account/queries.js';
-import { clearCookie } from '../cookies.js';
+import { clearSessionCookie } from '../cookies.js';
 import {
   requireSession,
   type Page,
@@ -22,7 +22,7 @@ function showDeletionForm(): PageResult {
 
 async function submitDeletionForm(input: PageInput): Promise<PageResult> {
   await deleteAccount(input.context, input.user);
-  clearCookie(input, 'session');
+  clearSessionCookie(input);
   return { redirectTo: '/account-deleted' };
 }
 

@@ -8,14 +8,14 @@ import {
   redeemSignInToken,
   sendSignInLink,
 } from '../../modules/auth/sign-in-service.js';
-import { clearCookie, readCookie, setCookie } from '../cookies.js';
+import { clearSessionCookie, setSessionCookie } from '../cookies.js';
 import { getDefaultLocale } from '../locale.js';
 import type { Page, PageResult, PageView, PublicPageInput } from '../page.js';
 import {
   createAppUrl,
   createPath,
+  createSignInPath,
   createWelcomePath,
-  localPathSchema,
   readReturnPath,
   readToken,
 } from '../paths.js';
@@ -44,21 +44,18 @@ async function showLinkLanding({ context, request }: PublicPageInput): Promise<P
   if (!email) throw new HttpError('sign_in_link_invalid', 'token is unknown, used or expired');
 
   const appUrl = createAppUrl(createPath('/sign-in', { token }));
-  return { template: 'sign-in-link', title: 'Sign in', data: { email, token, appUrl } };
+  const returnTo = readReturnPath(request.query);
+  return { template: 'sign-in-link', title: 'Sign in', data: { email, token, appUrl, returnTo } };
 }
 
 function showSignIn(input: PublicPageInput): PageResult | Promise<PageResult> {
-  const { context, request, session } = input;
+  const { request, session } = input;
   if ('token' in request.query) return showLinkLanding(input);
-  if (session) return { redirectTo: readReturnPath(request.query) };
-
-  // The cookie keeps the destination for someone whose first link expired.
-  const returnTo = request.query.returnTo ?? readCookie(context.config, request, 'return-path');
-  return createFormView({ returnTo: localPathSchema.parse(returnTo) });
+  const returnTo = readReturnPath(request.query);
+  return session ? { redirectTo: returnTo } : createFormView({ returnTo });
 }
 
-async function requestSignInLink(input: PublicPageInput): Promise<PageView> {
-  const { context, request } = input;
+async function requestSignInLink({ context, request }: PublicPageInput): Promise<PageView> {
   const form = { ...emailFieldSchema.parse(request.body), returnTo: readReturnPath(request.body) };
   const { data: email } = emailSchema.safeParse(form.email);
   if (!email) {
@@ -66,13 +63,13 @@ async function requestSignInLink(input: PublicPageInput): Promise<PageView> {
   }
 
   try {
-    await sendSignInLink(context, email);
+    await sendSignInLink(context, email, form.returnTo);
   } catch (error) {
     if (!(error instanceof HttpError && error.code in SEND_ERROR_TEXTS)) throw error;
     return createFormView({ ...form, error: SEND_ERROR_TEXTS[error.code] }, error.status);
   }
-  setCookie(input, 'return-path', form.returnTo);
-  return { template: 'sign-in-sent', title: 'Check your email', data: { ...form, email } };
+  const data = { ...form, email, signInPath: createSignInPath(form.returnTo) };
+  return { template: 'sign-in-sent', title: 'Check your email', data };
 }
 
 async function signIn(input: PublicPageInput): Promise<PageResult> {
@@ -81,15 +78,14 @@ async function signIn(input: PublicPageInput): Promise<PageResult> {
   const { sessionToken, user } = await redeemSignInToken(context, token, getDefaultLocale(request));
   if (session) await deleteSession(context, session.sessionTokenHash);
 
-  const returnTo = localPathSchema.parse(readCookie(context.config, request, 'return-path'));
-  setCookie(input, 'session', sessionToken);
-  clearCookie(input, 'return-path');
+  const returnTo = readReturnPath(request.body);
+  setSessionCookie(input, sessionToken);
   return { redirectTo: user.displayName === null ? createWelcomePath(returnTo) : returnTo };
 }
 
 async function signOut(input: PublicPageInput): Promise<PageResult> {
   if (input.session) await deleteSession(input.context, input.session.sessionTokenHash);
-  clearCookie(input, 'session');
+  clearSessionCookie(input);
   return { redirectTo: '/sign-in' };
 }
 
