@@ -78,6 +78,18 @@ describe('My List', () => {
     await user.web.get('/my-list').expect('Location', '/my-list?category=book');
   });
 
+  it('shows the date of an episode that airs later today while the user is caught up', async () => {
+    const user = await createWebUser(await startWebsite());
+    const episodes = [
+      { airDate: '2027-01-25' },
+      { airDate: '2027-02-01', airsAt: '2027-02-01T21:00:00Z' },
+    ];
+    const show = await createFollowedItem(user, { category: 'tv', episodes });
+    await markEpisodes(user, [show.episodes[0]]).expect(204);
+
+    expect((await user.web.get('/my-list')).text).toMatch(/S1 E2 · Mon 1 Feb.*Caught up/s);
+  });
+
   it('marks the next episode and returns to its row', async () => {
     const { web, show, getProgress } = await createShowFollower();
 

@@ -56,7 +56,8 @@ function createFollowedItemRow(entry: MyListItemEntry, query: QueryValues, viewe
   const returnTo = createRowPath({ ...query, markedItemId: item.id, markedEpisodeId: id }, item.id);
   return {
     ...row,
-    note: `Up next: ${code}`,
+    // An episode that airs later today can be marked while the user is still caught up.
+    note: progress.watchedCount < progress.airedCount ? `Up next: ${code}` : row.note,
     action: {
       ...createEpisodeMarkForm({ itemId: item.id, episodeIds: [id] }, true, returnTo),
       label: `Mark ${item.title} ${code} as watched`,
