@@ -1,6 +1,6 @@
 import type { Database } from '../../database/database.js';
 import type { ItemMark } from '../../database/models/tracking.js';
-import { FROM_GROUP_MEMBERS_SQL } from './sql.js';
+import { FROM_GROUP_MEMBERS_SQL, IS_SHARING_MARKS_SQL } from './sql.js';
 
 type Mark = Omit<ItemMark, 'markedByUserId'>;
 
@@ -43,7 +43,7 @@ export async function shareMark(
 ): Promise<string[]> {
   const coViewerIds = await database.selectJson<string[]>(
     `SELECT json_group_array(members.user_id) AS json ${FROM_GROUP_MEMBERS_SQL}
-       AND own.item_id = $itemId AND own.kind = 'watch' AND members.user_id <> $userId
+       AND own.item_id = $itemId AND ${IS_SHARING_MARKS_SQL} AND members.user_id <> $userId
        AND max(own.joined_at, members.joined_at) <= $updatedAt`,
     mark,
   );

@@ -161,6 +161,32 @@ describe('a shared mark', () => {
   });
 });
 
+describe('a member who was added to a group while their follow is private', () => {
+  async function startWithPrivateMember() {
+    const { server, maya, sam } = await startWithHousehold();
+    const show = await createShow(server, [{ airDate: '2027-02-02' }]);
+    await followTarget(sam, show).expect(204);
+    await setFollowPrivate(sam, show);
+    await setWatchGroup(maya, show, [maya, sam]).expect(204);
+    await server.runJobsAt('2027-02-03T08:00:00Z');
+    return { maya, sam, show };
+  }
+
+  it('shares no mark', async () => {
+    const { maya, sam, show } = await startWithPrivateMember();
+
+    await markEpisodes(sam, show.episodes).expect(204);
+
+    expect(await getWatchedCounts(show, [maya, sam])).toEqual([0, 1]);
+  });
+
+  it('gets a prompt that names no co-viewer', async () => {
+    const { sam } = await startWithPrivateMember();
+
+    expect((await getBody(sam, '/watch-prompts')).watchPrompts).toMatchObject([{ coViewers: [] }]);
+  });
+});
+
 describe('the end of a pairing', () => {
   it.each([
     ['blocking a friend', 'jonas', ({ maya, jonas }) => blockUser(maya, jonas)],

@@ -23,6 +23,14 @@ const FROM_LISTED_MEMBERS_SQL = `FROM viewing_group_members AS own
   CROSS JOIN users ON users.id IN (${createListedMemberIdsSql('own.group_id')})
   WHERE own.user_id = $userId AND own.item_id = items.id`;
 
+/**
+ * Whether the marks of the outer membership `own` reach its group. Another member can add a user
+ * whose follow is private, and that user's marks would then reveal it.
+ */
+export const IS_SHARING_MARKS_SQL = `(own.kind = 'watch' AND NOT EXISTS (
+  SELECT 1 FROM follows WHERE follows.user_id = own.user_id AND follows.target_type = 'item'
+    AND follows.target_id = own.item_id AND follows.is_private))`;
+
 /** The other members of the group of `$userId` for the outer `items` row, as JSON. */
 export const CO_VIEWERS_JSON_SQL = `(
   SELECT ${PEOPLE_JSON_SQL} ${FROM_LISTED_MEMBERS_SQL} AND users.id <> $userId)`;
