@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { XStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
@@ -12,6 +13,8 @@ import type { ColorName } from '@/lib/theme/colors';
 import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/metrics';
 
 const TICK_INTERVAL_MS = 1000;
+// Each unit fits beside its digits in this window width at font scale 1.
+const INLINE_UNITS_MIN_WIDTH = 300;
 
 interface CountdownDigitsProps {
   endsAt: number;
@@ -22,7 +25,8 @@ interface CountdownDigitsProps {
 export function CountdownDigits({ endsAt, color }: CountdownDigitsProps): ReactElement {
   const isFocused = useIsFocused();
   const { clock } = useServices();
-  const hasLargeText = useHasLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = useHasLargeText() || width / fontScale < INLINE_UNITS_MIN_WIDTH;
   // The hook's own value would be up to a minute old when the screen regains focus.
   useNow(isFocused ? TICK_INTERVAL_MS : undefined);
   const { day, hour, minute, second } = getRemainingTime(endsAt, clock.getNow());
@@ -44,8 +48,8 @@ export function CountdownDigits({ endsAt, color }: CountdownDigitsProps): ReactE
         <XStack
           key={label}
           flexGrow={1}
-          flexDirection={hasLargeText ? 'column' : 'row'}
-          alignItems={hasLargeText ? 'center' : 'baseline'}
+          flexDirection={isStacked ? 'column' : 'row'}
+          alignItems={isStacked ? 'center' : 'baseline'}
           justifyContent="center"
           columnGap={3}
           paddingVertical="sm"

@@ -24,7 +24,7 @@ export function CountdownTile({ item }: CountdownTileProps): ReactElement {
 
   const pinItem = (): void => {
     const message = pinnedRelease
-      ? `Replaced your countdown to ${pinnedRelease.title}`
+      ? `This replaces ${pinnedRelease.title} as your countdown`
       : 'Countdown added to My Brief and your widgets';
     playConfirmationHaptic();
     setCountdown(item.id, { onSuccess: () => showToast(message) });
