@@ -8,7 +8,9 @@ const DEFAULT_PAGE_SIZE = 50;
 export const idSchema = z.uuid();
 export const idParamsSchema = z.object({ id: idSchema });
 export const dateSchema = z.iso.date();
-export const instantSchema = z.iso.datetime({ offset: true });
+export const instantSchema = z.iso
+  .datetime({ offset: true })
+  .refine((instant) => Date.parse(instant) >= 0, 'must not be before 1970');
 export const categorySchema = z.enum(CATEGORIES).meta({ id: 'Category' });
 export const targetTypeSchema = z.enum(TARGET_TYPES).meta({ id: 'TargetType' });
 
