@@ -99,16 +99,28 @@ async function sendMailBatch(context: AppContext): Promise<number> {
 
   const secret = await getUnsubscribeSecret(context.database);
   const sentIds: number[] = [];
+  // Sent emails are recorded while the rest are being sent, so that a crash does not repeat them.
+  const recordQueue = new PQueue({ concurrency: 1 });
+  const recordSentMail = (): void => {
+    if (recordQueue.size > 0) return;
+    recordQueue
+      .add(() => recordAttempts(context, [...sentIds], sentIds))
+      .catch((error: unknown) => {
+        context.logger.error({ err: error }, 'Recording sent emails failed');
+      });
+  };
   await new PQueue({ concurrency: SMTP_CONCURRENCY }).addAll(
     mails.map((mail) => async () => {
       try {
         await sendStoredMail(context, mail, secret);
         sentIds.push(mail.id);
+        recordSentMail();
       } catch (error) {
         context.logger.error({ err: error, messageId: mail.messageId }, 'SMTP delivery failed');
       }
     }),
   );
+  recordQueue.clear();
   const attemptedIds = mails.map((mail) => mail.id);
   await recordAttempts(context, attemptedIds, sentIds);
   return sentIds.length;
