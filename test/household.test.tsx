@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { toast } from 'sonner-native';
 
 import { getHousehold } from '@/lib/api/generated';
 
@@ -14,6 +15,9 @@ import { enterText, pressButton, pressControl } from './support/interactions';
 const TITLE = 'Night Desk';
 
 const app = setUpApp();
+
+// Toasts are module state, so one test's Undo would still be shown in the next.
+afterEach(() => act(() => void toast.dismiss()));
 
 async function openHousehold(account?) {
   await app.launchSignedIn(account?.email);
