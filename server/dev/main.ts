@@ -47,7 +47,7 @@ const context: AppContext = {
   mailTransport: createSmtpTransport(config),
   catalogProviders: fakeProvider
     ? [fakeProvider]
-    : createCatalogProviders(environment, { config, clock }),
+    : createCatalogProviders(environment, { config, database, clock }),
   database,
 };
 await seedDatabase(context, fakeProvider);

@@ -60,6 +60,11 @@ export const catalogSyncMigration: Migration = {
       provider TEXT NOT NULL,
       PRIMARY KEY (target_id, provider)
     ) WITHOUT ROWID`,
+    `CREATE TABLE provider_requests (
+      provider TEXT NOT NULL,
+      priority TEXT NOT NULL,
+      sent_at INTEGER NOT NULL
+    )`,
 
     `CREATE TABLE catalog_changes (
       id INTEGER PRIMARY KEY AUTOINCREMENT,

@@ -12,11 +12,15 @@ import { attachGazetteer } from './modules/cities/gazetteer-service.js';
 import { createCatalogProviders } from './providers/create-catalog-providers.js';
 import { PollingPushGateway } from './push/polling-push-gateway.js';
 
-/** Validates every setting in `environment` before it opens and migrates the database. */
+/** Validates the settings in `environment`, and opens and migrates the database. */
 export async function createProductionContext(environment: Environment): Promise<AppContext> {
   const config = readConfig(environment);
-  const catalogProviders = createCatalogProviders(environment, { config, clock: systemClock });
   const database = await attributeToSetting('DATABASE_PATH', openDatabase(config.databasePath));
+  const catalogProviders = createCatalogProviders(environment, {
+    config,
+    database,
+    clock: systemClock,
+  });
   await attachGazetteer(database, path.dirname(config.databasePath));
   return {
     config,

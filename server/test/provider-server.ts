@@ -2,8 +2,8 @@ import express from 'express';
 import { once } from 'node:events';
 import { onTestFinished } from 'vitest';
 
-import { systemClock } from '../src/lib/clock.js';
 import { createCatalogProviders } from '../src/providers/create-catalog-providers.js';
+import { startTestServer } from './test-server.js';
 
 export const REQUEST_OPTIONS = { priority: 'interactive', region: 'US', language: 'en' };
 
@@ -41,8 +41,8 @@ export async function startProvider(name, routes) {
     IGDB_TOKEN_URL: `${baseUrl}/token`,
     TICKETMASTER_API_KEY: 'ticketmaster-key',
   };
-  const config = { mailFrom: 'morrow@example.com' };
-  const [provider] = createCatalogProviders(environment, { config, clock: systemClock });
+  const { context } = await startTestServer({ settings: { MAIL_FROM: 'morrow@example.com' } });
+  const [provider] = createCatalogProviders(environment, context);
   return { provider, requests };
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { parseSettings, type Config, type Environment } from '../config.js';
-import type { Clock } from '../lib/clock.js';
+import { parseSettings, type Environment } from '../config.js';
+import type { AppContext } from '../context.js';
 import type { CatalogProvider } from './catalog-provider.js';
 import { createGoogleBooksProvider } from './googlebooks/provider.js';
 import type { ProviderConnection } from './http/http-client.js';
@@ -75,7 +75,7 @@ function readBaseUrl(providerName: string, environment: Environment): string | u
  */
 export function createCatalogProviders(
   environment: Environment,
-  { config, clock }: { config: Pick<Config, 'mailFrom'>; clock: Clock },
+  { config, database, clock }: Pick<AppContext, 'config' | 'database' | 'clock'>,
 ): CatalogProvider[] {
   const enabledNames = parseSettings(providerListSchema, environment).CATALOG_PROVIDERS;
   // MusicBrainz and Open Library require a contact address.
@@ -84,6 +84,6 @@ export function createCatalogProviders(
   return PROVIDER_NAMES.filter((name) => enabledNames.includes(name)).map((name) => {
     const { defaultBaseUrl, createProvider } = PROVIDER_DEFINITIONS[name];
     const baseUrl = readBaseUrl(name, environment) ?? defaultBaseUrl;
-    return createProvider({ name, baseUrl, userAgent, clock }, environment);
+    return createProvider({ name, baseUrl, userAgent, database, clock }, environment);
   });
 }

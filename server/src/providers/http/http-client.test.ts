@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
 
 import { REQUEST_OPTIONS, startProviderServer } from '../../../test/provider-server.js';
-import { systemClock } from '../../lib/clock.js';
+import { startTestServer } from '../../../test/test-server.js';
 import { createHttpClient } from './http-client.js';
 
 const REQUEST = { path: 'record', schema: z.object({ id: z.int() }) };
@@ -11,8 +11,9 @@ const LIMITS = { requestsPerInterval: 100, intervalMs: 1 };
 
 async function startClient(route, options = {}) {
   const { baseUrl, requests } = await startProviderServer({ '/record': route });
+  const { database, clock } = (await startTestServer()).context;
   const client = createHttpClient(
-    { name: 'example', baseUrl, userAgent: 'Morrow/1.0', clock: systemClock },
+    { name: 'example', baseUrl, userAgent: 'Morrow/1.0', database, clock },
     { limits: LIMITS, query: { key: 'secret-key' }, retryDelayMs: 1, ...options },
   );
   return { client, requests };

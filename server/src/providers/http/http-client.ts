@@ -1,19 +1,17 @@
 import ky, { HTTPError } from 'ky';
 import { z } from 'zod';
 
-import type { Clock } from '../../lib/clock.js';
 import { ProviderNotFoundError, type ProviderRequestOptions } from '../catalog-provider.js';
-import { createRequestLimiter, QuotaExceededError, type RequestLimits } from './request-limiter.js';
+import { QuotaExceededError, type QuotaContext } from './daily-quota.js';
+import { createRequestLimiter, type RequestLimits } from './request-limiter.js';
 
 const RETRY_LIMIT = 2;
 const MAX_RETRY_AFTER_MS = 30_000;
 
 /** What every adapter needs to reach its provider. */
-export interface ProviderConnection {
-  name: string;
+export interface ProviderConnection extends QuotaContext {
   baseUrl: string;
   userAgent: string;
-  clock: Clock;
 }
 
 interface HttpClientOptions {
@@ -79,10 +77,11 @@ const fetchWithBody: typeof fetch = async (input, init) => {
 
 /** Creates the rate-limited JSON client of one provider. Every retry counts against `limits`. */
 export function createHttpClient(
-  { name, baseUrl, userAgent, clock }: ProviderConnection,
+  connection: ProviderConnection,
   { limits, timeoutMs = 10_000, retryDelayMs = 1000, ...defaults }: HttpClientOptions,
 ): HttpClient {
-  const acquirePermit = createRequestLimiter(limits, clock);
+  const { name, baseUrl, userAgent } = connection;
+  const acquirePermit = createRequestLimiter(limits, connection);
   const sendRequest = ky.create({
     prefixUrl: baseUrl,
     headers: { 'user-agent': userAgent, ...defaults.headers },

@@ -1,14 +1,9 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { systemClock } from '../../lib/clock.js';
-import { DAY_MS } from '../../lib/time.js';
 import { createRequestLimiter } from './request-limiter.js';
 
-function createLimiter(requestsPerDay) {
-  return createRequestLimiter(
-    { requestsPerInterval: 1, intervalMs: 1000, requestsPerDay },
-    systemClock,
-  );
+function createLimiter() {
+  return createRequestLimiter({ requestsPerInterval: 1, intervalMs: 1000 });
 }
 
 /** Returns how many milliseconds each request waited, or null when it was rejected. */
@@ -22,11 +17,6 @@ async function measureDelays(acquirePermit, requests) {
   );
   await vi.runAllTimersAsync();
   return Promise.all(delays);
-}
-
-async function countPermits(acquirePermit, priority) {
-  const delays = await measureDelays(acquirePermit, Array(20).fill({ priority }));
-  return delays.filter((delay) => delay !== null).length;
 }
 
 describe('request limiter', () => {
@@ -44,24 +34,5 @@ describe('request limiter', () => {
     const requests = [request, { ...request, signal: AbortSignal.abort() }, request];
 
     expect(await measureDelays(createLimiter(), requests)).toEqual([0, null, 1000]);
-  });
-
-  it.each([
-    ['background', 'interactive'],
-    ['interactive', 'background'],
-  ])('stops %s requests while quota remains for %s ones', async (priority, otherPriority) => {
-    const acquirePermit = createLimiter(10);
-
-    expect(await countPermits(acquirePermit, priority)).toBe(7);
-    expect(await countPermits(acquirePermit, otherPriority)).toBe(3);
-  });
-
-  it('restores the quota after 24 hours', async () => {
-    const acquirePermit = createLimiter(10);
-    await countPermits(acquirePermit, 'background');
-
-    vi.advanceTimersByTime(DAY_MS);
-
-    expect(await countPermits(acquirePermit, 'background')).toBe(7);
   });
 });
