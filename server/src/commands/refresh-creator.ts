@@ -12,7 +12,7 @@ import type {
   ProviderCreatorDetails,
   ProviderRequestOptions,
 } from '../providers/catalog-provider.js';
-import { refreshItem } from './refresh-item.js';
+import { refreshItem, unlistItem } from './refresh-item.js';
 import { replanFollowerAlerts, storeProviderItems } from './store-catalog-entries.js';
 
 async function announceItems(context: AppContext, itemIds: string[], today: string): Promise<void> {
@@ -83,7 +83,9 @@ export async function refreshCreator(
     if (failedProviders.length > 0) hasFailed = true;
     // A listing can be partial, so only an item's own address can confirm that it is gone.
     for (const missingItemId of values.flat()) {
-      if (await refreshItem(context, missingItemId, options)) hasFailed = true;
+      const outcome = await refreshItem(context, missingItemId, options);
+      if (outcome === 'missing') await unlistItem(context, missingItemId);
+      if (outcome === 'failed') hasFailed = true;
     }
   }
   return hasFailed;

@@ -13,18 +13,25 @@ import type {
 } from '../providers/catalog-provider.js';
 import { replanFollowerAlerts, storeProviderItems } from './store-catalog-entries.js';
 
-/** Providers drop past events and merge old records, so only an item that is still awaited is unlisted. */
-function unlistItem(context: AppContext, itemId: string): Promise<void> {
-  const { database, clock } = context;
+/** `missing`: the item is awaited and its own address gave 404. */
+type ItemRefreshOutcome = 'done' | 'failed' | 'missing';
+
+/** Providers drop past events and merge old records, so a 404 matters only for an awaited item. */
+async function isItemAwaited({ database, clock }: AppContext, itemId: string): Promise<boolean> {
+  const snapshot = (await getItemSnapshots(database, [itemId])).get(itemId);
+  if (snapshot?.item.lifecycle !== 'active') return false;
+  const { item, releases } = snapshot;
+  if (item.startsAt !== null && item.startsAt <= clock.getNow()) return false;
+
+  const today = getEarliestToday(clock.getNow());
+  return releases.length === 0 || releases.some((row) => row.date === null || isAhead(row, today));
+}
+
+export function unlistItem(context: AppContext, itemId: string): Promise<void> {
+  const { database } = context;
   return database.runWriteTransaction(async () => {
-    const snapshot = (await getItemSnapshots(database, [itemId])).get(itemId);
-    if (snapshot?.item.lifecycle !== 'active') return;
-    const { item, releases } = snapshot;
-    const today = getEarliestToday(clock.getNow());
-    const hasStarted = item.startsAt !== null && item.startsAt <= clock.getNow();
-    const isAwaited =
-      releases.length === 0 || releases.some((row) => row.date === null || isAhead(row, today));
-    if (hasStarted || !isAwaited) return;
+    // A concurrent refresh of the item's creator can have unlisted it already.
+    if (!(await isItemAwaited(context, itemId))) return;
 
     await database.models.Item.update({ lifecycle: 'unlisted' }, { where: { id: itemId } });
     await recordChanges(context, [{ itemId, changes: [{ kind: 'unlisted' }] }]);
@@ -55,22 +62,22 @@ async function fetchAndStore(
   });
 }
 
-/** Fetches and stores an item's details. Returns whether a provider failed. */
+/** Fetches and stores an item's details. */
 export async function refreshItem(
   context: AppContext,
   itemId: string,
   options: ProviderRequestOptions,
-): Promise<boolean> {
+): Promise<ItemRefreshOutcome> {
   const details = await fetchAndStore(context, itemId, (provider, reference) =>
     provider.fetchItem(reference, options),
   );
   const hasFailed = details.failedProviders.length > 0;
   if (details.values.length === 0) {
-    if (details.isNotFound && !hasFailed) await unlistItem(context, itemId);
-    return hasFailed;
+    if (hasFailed) return 'failed';
+    return details.isNotFound && (await isItemAwaited(context, itemId)) ? 'missing' : 'done';
   }
   const extras = await fetchAndStore(context, itemId, (provider, reference) =>
     provider.fetchItemExtras?.(reference, options),
   );
-  return hasFailed || extras.failedProviders.length > 0;
+  return hasFailed || extras.failedProviders.length > 0 ? 'failed' : 'done';
 }

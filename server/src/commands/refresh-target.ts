@@ -3,12 +3,12 @@ import { setTimeout } from 'node:timers/promises';
 import type { AppContext } from '../context.js';
 import type { Database } from '../database/database.js';
 import { DAY_MS } from '../lib/time.js';
-import { resolveMergedId } from '../modules/catalog/queries.js';
+import { findEventPerformerId, resolveMergedId } from '../modules/catalog/queries.js';
 import { scheduleRefresh } from '../modules/catalog/refresh-service.js';
 import type { FollowTarget } from '../modules/follows/schemas.js';
 import type { ProviderRequestOptions } from '../providers/catalog-provider.js';
 import { refreshCreator } from './refresh-creator.js';
-import { refreshItem } from './refresh-item.js';
+import { refreshItem, unlistItem } from './refresh-item.js';
 
 const FIRST_FETCH_TIMEOUT_MS = 6000;
 const STALE_FETCH_TIMEOUT_MS = 1500;
@@ -27,13 +27,28 @@ function findTarget(
     : models.Creator.findByPk(id, options);
 }
 
+/** Returns whether a provider failed. An event stays while its performer's listing names it. */
+async function refreshOrUnlistItem(
+  context: AppContext,
+  itemId: string,
+  options: ProviderRequestOptions,
+): Promise<boolean> {
+  const outcome = await refreshItem(context, itemId, options);
+  if (outcome !== 'missing') return outcome === 'failed';
+
+  const performerId = await findEventPerformerId(context.database, itemId);
+  if (performerId) return refreshCreator(context, performerId, options);
+  await unlistItem(context, itemId);
+  return false;
+}
+
 async function runRefresh(
   context: AppContext,
   target: FollowTarget,
   options: ProviderRequestOptions,
 ): Promise<void> {
   if (!(await findTarget(context.database, target))) return;
-  const refresh = target.targetType === 'item' ? refreshItem : refreshCreator;
+  const refresh = target.targetType === 'item' ? refreshOrUnlistItem : refreshCreator;
   const hasFailed = await refresh(context, target.id, options);
   const id = await resolveMergedId(context.database, target.id);
   await scheduleRefresh(context, { ...target, id }, hasFailed);

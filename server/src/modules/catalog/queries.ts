@@ -53,6 +53,19 @@ export async function resolveMergedId(database: Database, id: string): Promise<s
   return resolvedId;
 }
 
+/** Returns a creator whose listing has named `itemId`, if that item is an event. */
+export async function findEventPerformerId(
+  database: Database,
+  itemId: string,
+): Promise<string | undefined> {
+  const [row] = await database.selectRows<{ creatorId: string }>(
+    `SELECT creator_id AS creatorId FROM creator_items JOIN items ON items.id = item_id
+     WHERE item_id = $itemId AND is_listed AND category = 'event' LIMIT 1`,
+    { itemId },
+  );
+  return row?.creatorId;
+}
+
 /** Returns the users who follow one of `itemIds` or one of their creators. */
 export function listFollowerIds(database: Database, itemIds: string[]): Promise<string[]> {
   return database.selectJson(
