@@ -143,6 +143,8 @@ export interface ProviderCredit {
   name: string;
   url: string;
   notice: string;
+  /** The provider's own copy of a logo that its terms require. */
+  logoUrl?: string;
 }
 
 /** Thrown by `fetchItem` and `fetchCreator` when the provider answers 404 for one of its own ids. */

@@ -189,3 +189,17 @@ describe('app link files', () => {
     expect(body[0].target.sha256_cert_fingerprints).toEqual(fingerprints);
   });
 });
+
+describe('footer', () => {
+  it('shows the logo of an enabled provider', async () => {
+    const logoUrl = 'https://provider.example/logo.svg';
+    const credits = [{ name: 'Provider', url: 'https://provider.example', notice: '', logoUrl }];
+    const server = await startWebsite({
+      catalogProviders: [{ name: 'test', categories: [], credits }],
+    });
+
+    const page = await createWebClient(server).get('/privacy');
+
+    expect(page.text).toContain(`<img src="${logoUrl}"`);
+  });
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
+import { CreditRow } from '@/components/account/credit-row';
 import { Icon } from '@/components/icons/icon';
 import { Logo } from '@/components/ui/logo';
 import { RowGroup } from '@/components/ui/panel';
@@ -45,14 +46,8 @@ export function AboutScreen(): ReactElement {
       <SectionHeader title="Credits" />
       {credits.data ? (
         <RowGroup>
-          {credits.data.map(({ name, notice, url }) => (
-            <SettingsRow
-              key={name}
-              label={name}
-              description={notice}
-              trailing={EXTERNAL_LINK_ICON}
-              onPress={() => openUrl(url)}
-            />
+          {credits.data.map((credit) => (
+            <CreditRow key={credit.name} {...credit} />
           ))}
         </RowGroup>
       ) : (

@@ -10,7 +10,7 @@ const GEONAMES_CREDIT: ProviderCredit = {
 };
 
 const creditSchema = z
-  .object({ name: z.string(), url: z.string(), notice: z.string() })
+  .object({ name: z.string(), url: z.string(), notice: z.string(), logoUrl: z.string().optional() })
   .meta({ id: 'Credit' });
 
 export const creditRoutes: Route[] = [

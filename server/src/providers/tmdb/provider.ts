@@ -36,6 +36,8 @@ const CREDITS: ProviderCredit[] = [
     url: 'https://www.themoviedb.org',
     notice:
       'This product uses TMDB and the TMDB APIs but is not endorsed, certified, or otherwise approved by TMDB.',
+    logoUrl:
+      'https://www.themoviedb.org/assets/v4/logos/v2/blue_square_1-5bdc75aaebeb75dc7ae79426ddd9be3b2be1e342510f8202baf6bffa71d7f5c4.svg',
   },
   {
     name: 'JustWatch',

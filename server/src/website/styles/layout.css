@@ -127,6 +127,17 @@ section {
   display: inline;
   margin-right: 8px;
 }
+.credits img {
+  display: inline;
+  box-sizing: content-box;
+  margin: 4px 6px 4px 0;
+  padding: 4px 6px;
+  border-radius: 5px;
+  /* The logos are drawn for a light background. */
+  background: #fff;
+  vertical-align: middle;
+  object-fit: contain;
+}
 
 .prose {
   max-width: 42rem;
