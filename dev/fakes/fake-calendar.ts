@@ -2,10 +2,14 @@ import { createStore } from 'zustand';
 
 import type { DeviceCalendar, DeviceEvent, EventDetails } from '@/services/device-calendar';
 
+interface StoredEvent extends DeviceEvent {
+  calendarId: string;
+}
+
 export class FakeCalendar implements DeviceCalendar {
   readonly store = createStore(() => ({ isPermissionDenied: false }));
   private readonly titlesByCalendarId = new Map<string, string>();
-  private events: (DeviceEvent & { calendarId: string })[] = [];
+  private events: StoredEvent[] = [];
   private nextId = 1;
 
   async hasPermission(): Promise<boolean> {
@@ -38,16 +42,16 @@ export class FakeCalendar implements DeviceCalendar {
   }
 
   async createEvent(calendarId: string, details: EventDetails): Promise<void> {
-    this.events.push({ ...details, id: String(this.nextId++), calendarId });
-  }
-
-  async updateEvent(eventId: string, details: EventDetails): Promise<void> {
-    this.events = this.events.map((event) =>
-      event.id === eventId ? { ...event, ...details } : event,
-    );
-  }
-
-  async deleteEvent(eventId: string): Promise<void> {
-    this.events = this.events.filter((event) => event.id !== eventId);
+    const event: StoredEvent = {
+      ...details,
+      calendarId,
+      update: async (newDetails) => {
+        Object.assign(event, newDetails);
+      },
+      delete: async () => {
+        this.events = this.events.filter((other) => other !== event);
+      },
+    };
+    this.events.push(event);
   }
 }

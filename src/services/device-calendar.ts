@@ -6,7 +6,8 @@ export interface EventDetails {
 }
 
 export interface DeviceEvent extends EventDetails {
-  id: string;
+  update(details: EventDetails): Promise<void>;
+  delete(): Promise<void>;
 }
 
 export interface DeviceCalendar {
@@ -20,6 +21,4 @@ export interface DeviceCalendar {
   /** Returns the events from one year ago to three years ahead. */
   listEvents(calendarId: string): Promise<DeviceEvent[]>;
   createEvent(calendarId: string, details: EventDetails): Promise<void>;
-  updateEvent(eventId: string, details: EventDetails): Promise<void>;
-  deleteEvent(eventId: string): Promise<void>;
 }

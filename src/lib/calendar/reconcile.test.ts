@@ -21,7 +21,7 @@ async function createSyncedCalendar() {
 describe('reconcileEvents', () => {
   it('leaves an unchanged event as it is', async () => {
     const { device, calendarId, syncedEvent } = await createSyncedCalendar();
-    const updateEvent = jest.spyOn(device, 'updateEvent');
+    const updateEvent = jest.spyOn(syncedEvent, 'update');
 
     await reconcileEvents(device, calendarId, [EVENT]);
 
@@ -29,7 +29,7 @@ describe('reconcileEvents', () => {
     expect(updateEvent).not.toHaveBeenCalled();
   });
 
-  it('moves an event and keeps its id', async () => {
+  it('moves an event instead of replacing it', async () => {
     const { device, calendarId, syncedEvent } = await createSyncedCalendar();
 
     await reconcileEvents(device, calendarId, [{ ...EVENT, date: '2027-03-19' }]);

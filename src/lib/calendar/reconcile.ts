@@ -56,9 +56,9 @@ export async function reconcileEvents(
     const details = unmatchedDetails.get(uid);
     unmatchedDetails.delete(uid);
     if (!details) {
-      await deviceCalendar.deleteEvent(deviceEvent.id);
+      await deviceEvent.delete();
     } else if (!hasSameDetails(deviceEvent, details)) {
-      await deviceCalendar.updateEvent(deviceEvent.id, details);
+      await deviceEvent.update(details);
     }
   }
   for (const details of unmatchedDetails.values()) {

@@ -33,7 +33,7 @@ function mockCalendarEvents() {
   const events = [];
   Calendar.ExpoCalendar.get.mockResolvedValue({
     createEvent: async (event) =>
-      events.push({ id: 'event-id', ...JSON.parse(JSON.stringify(event)) }),
+      events.push({ ...JSON.parse(JSON.stringify(event)), update: jest.fn(), delete: jest.fn() }),
     listEvents: async () => events,
   });
   return events;
@@ -68,10 +68,21 @@ describe('systemCalendar', () => {
 
     await systemCalendar.createEvent('calendar-id', DETAILS);
 
-    expect(await systemCalendar.listEvents('calendar-id')).toEqual([
-      { id: 'event-id', ...DETAILS },
-    ]);
+    expect(await systemCalendar.listEvents('calendar-id')).toMatchObject([DETAILS]);
   });
+
+  it.each(['update', 'delete'])(
+    'calls %s on the listed event, without a lookup',
+    async (method) => {
+      const events = mockCalendarEvents();
+      await systemCalendar.createEvent('calendar-id', DETAILS);
+      const [listedEvent] = await systemCalendar.listEvents('calendar-id');
+
+      await listedEvent[method](DETAILS);
+
+      expect(events[0][method]).toHaveBeenCalledTimes(1);
+    },
+  );
 });
 
 describe('systemFileSharing', () => {

@@ -4,7 +4,7 @@ import {
   createCalendar,
   EntityTypes,
   ExpoCalendar,
-  ExpoCalendarEvent,
+  type ExpoCalendarEvent,
   getCalendarPermissions,
   getCalendars,
   getSourcesSync,
@@ -83,25 +83,17 @@ export const systemCalendar: DeviceCalendar = {
     const now = Date.now();
     const events = await calendar.listEvents(addYears(now, -1), addYears(now, 3));
     return events.map((event) => ({
-      id: event.id,
       title: event.title,
       date: getEventDate(event),
       notes: event.notes ?? '',
+      // On iOS, `event.id` is not the identifier that `ExpoCalendarEvent.get` looks up.
+      update: (details) => event.update(createEventProperties(details)),
+      delete: () => event.delete(),
     }));
   },
 
   async createEvent(calendarId, details) {
     const calendar = await ExpoCalendar.get(calendarId);
     await calendar.createEvent(createEventProperties(details));
-  },
-
-  async updateEvent(eventId, details) {
-    const event = await ExpoCalendarEvent.get(eventId);
-    await event.update(createEventProperties(details));
-  },
-
-  async deleteEvent(eventId) {
-    const event = await ExpoCalendarEvent.get(eventId);
-    await event.delete();
   },
 };
