@@ -29,15 +29,6 @@ export const householdsMigration: Migration = {
       PRIMARY KEY (user_id, item_id)
     ) WITHOUT ROWID`,
     'CREATE INDEX viewing_group_members_group_id ON viewing_group_members (group_id)',
-    `CREATE TABLE inactive_group_members (
-      adder_id TEXT NOT NULL,
-      item_id TEXT NOT NULL,
-      user_id TEXT NOT NULL REFERENCES users (id) ON DELETE CASCADE,
-      PRIMARY KEY (adder_id, item_id, user_id),
-      FOREIGN KEY (adder_id, item_id) REFERENCES viewing_group_members (user_id, item_id)
-        ON UPDATE CASCADE ON DELETE CASCADE
-    ) WITHOUT ROWID`,
-    'CREATE INDEX inactive_group_members_user_id ON inactive_group_members (user_id)',
     `CREATE TABLE reading_invitations (
       id TEXT PRIMARY KEY,
       inviter_id TEXT NOT NULL,

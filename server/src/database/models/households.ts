@@ -31,16 +31,6 @@ export interface ViewingGroupMember {
   joinedAt: number;
 }
 
-/**
- * A friend who is listed in the watch group of `adderId` but stays in their own, and exchanges no
- * marks with it. Refusing to add them would reveal an item that they hide from `adderId`.
- */
-interface InactiveGroupMember {
-  adderId: string;
-  itemId: string;
-  userId: string;
-}
-
 /** An invitation to the inviter's group for `itemId`. It is deleted when the inviter leaves. */
 interface ReadingInvitation {
   id: string;
@@ -55,7 +45,6 @@ export interface HouseholdModels {
   HouseholdMember: ModelOf<HouseholdMember, 'id'>;
   HouseholdJoinAttempt: ModelOf<HouseholdJoinAttempt, 'id'>;
   ViewingGroupMember: ModelOf<ViewingGroupMember>;
-  InactiveGroupMember: ModelOf<InactiveGroupMember>;
   ReadingInvitation: ModelOf<ReadingInvitation, 'id'>;
 }
 
@@ -82,11 +71,6 @@ export function defineHouseholdModels(sequelize: Sequelize): HouseholdModels {
       groupId: DataTypes.TEXT,
       kind: DataTypes.TEXT,
       joinedAt: DataTypes.INTEGER,
-    }),
-    InactiveGroupMember: sequelize.define('inactive_group_members', {
-      adderId: createTextKey(),
-      itemId: createTextKey(),
-      userId: createTextKey(),
     }),
     ReadingInvitation: sequelize.define('reading_invitations', {
       id: createUuidKey(),

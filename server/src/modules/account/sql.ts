@@ -142,10 +142,6 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
     tableName: 'viewing_group_members',
     fields: { ...ITEM_FIELDS, kind: 'kind', joinedAt: createInstantSql('joined_at') },
   },
-  inactiveViewingGroups: {
-    tableName: 'inactive_group_members',
-    fields: { ...ITEM_FIELDS, addedBy: createNameSql('adder_id') },
-  },
   readingInvitations: {
     tableName: 'reading_invitations',
     conditionSql: 'inviter_id = $userId OR invitee_id = $userId',

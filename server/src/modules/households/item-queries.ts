@@ -3,7 +3,6 @@ import { getNextOffset, type PageQuery } from '../../http/schemas.js';
 import { createHouseholdGrant, createIsVisibleSql } from '../friends/policy.js';
 import { listItemLabels } from '../items/queries.js';
 import { FROM_FOLLOW_TARGETS_SQL } from '../my-list/sql.js';
-import { createListedMemberIdsSql } from '../viewing-groups/sql.js';
 import type { HouseholdItemPage, MemberSetQuery } from './schemas.js';
 import { createIsSameHouseholdSql, VISIBLE_MEMBER_IDS_SQL } from './sql.js';
 
@@ -26,8 +25,8 @@ const ITEM_IDS_BY_MEMBER_SET_SQL = `
         group_concat(user_id ORDER BY user_id) AS member_set_key
       ${FROM_WATCH_MEMBERSHIPS_SQL} GROUP BY group_id) AS watch_groups
     WHERE NOT EXISTS (
-      SELECT 1 FROM users WHERE users.id IN (${createListedMemberIdsSql('watch_groups.group_id')})
-        AND NOT ${createIsSameHouseholdSql('$userId', 'users.id')})
+      SELECT 1 FROM viewing_group_members AS others WHERE others.group_id = watch_groups.group_id
+        AND NOT ${createIsSameHouseholdSql('$userId', 'others.user_id')})
     GROUP BY member_set_key)`;
 
 export function getMemberSetKey(memberIds: string[]): string {

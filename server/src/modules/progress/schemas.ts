@@ -29,6 +29,9 @@ export type ItemMarkMutation = z.output<typeof itemMarkMutationSchema>;
 
 export const episodeMarksMutationSchema = itemMarkMutationSchema.extend({
   episodeIds: z.array(idSchema).min(1).max(MAX_EPISODES_PER_MARK),
+  isUndo: z.boolean().optional().meta({
+    description: 'True to change only the co-viewers’ marks that the previous write changed.',
+  }),
 });
 export type EpisodeMarksMutation = z.output<typeof episodeMarksMutationSchema>;
 

@@ -8,12 +8,7 @@ import { PERSON_JSON_SQL } from '../users/queries.js';
 import type { Person } from '../users/schemas.js';
 import { createCanPairSql, getGroupKind } from './policy.js';
 import type { ViewingGroup } from './schemas.js';
-import {
-  CO_VIEWERS_JSON_SQL,
-  FROM_GROUP_MEMBERS_SQL,
-  GROUP_MEMBERS_JSON_SQL,
-  IS_SHARING_MARKS_SQL,
-} from './sql.js';
+import { CO_VIEWERS_JSON_SQL, FROM_GROUP_MEMBERS_SQL, GROUP_MEMBERS_JSON_SQL } from './sql.js';
 
 function createCandidatesJsonSql(kind: ViewingGroupKind): string {
   const isHouseholdMemberSql = createIsSameHouseholdSql('$userId', 'users.id');
@@ -48,7 +43,7 @@ export async function getViewingGroup(
   );
 }
 
-/** Returns the people whom a mark by `userId` would reach, for each of `itemIds` that has a group. */
+/** Returns the co-viewers of `userId` for each of `itemIds` that has a group. */
 export function getCoViewersByItemId(
   database: Database,
   userId: string,
@@ -57,8 +52,7 @@ export function getCoViewersByItemId(
   return database.selectJson(
     `SELECT json_group_object(items.id, ${CO_VIEWERS_JSON_SQL}) AS json
      FROM viewing_group_members AS own CROSS JOIN items ON items.id = own.item_id
-     WHERE own.user_id = $userId AND own.item_id IN (SELECT value FROM json_each($itemIds))
-       AND ${IS_SHARING_MARKS_SQL}`,
+     WHERE own.user_id = $userId AND own.item_id IN (SELECT value FROM json_each($itemIds))`,
     { userId, itemIds },
   );
 }

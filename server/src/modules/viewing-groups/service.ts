@@ -8,11 +8,6 @@ import { groupBy } from '../../lib/collections.js';
 import { getFollowOptions } from '../follows/queries.js';
 import { createIsSameHouseholdSql } from '../households/sql.js';
 import { getItem } from '../items/queries.js';
-import {
-  deleteInvalidInactiveMembers,
-  listHiddenConflictIds,
-  replaceInactiveMembers,
-} from './inactive-member-service.js';
 import { assertGroupKind, assertGroupSize, createCanPairSql } from './policy.js';
 import { FROM_GROUP_MEMBERS_SQL } from './sql.js';
 import { assertNoGroupSplit, assertWatchConsent } from './validation.js';
@@ -70,13 +65,17 @@ export async function insertGroupMembers(
  * Replaces the group of `actorId` for `itemId` with `memberIds`, and returns the ids that joined. A
  * group that `actorId` is not in can be extended but never split.
  */
-async function writeActiveMembers(
+export async function writeWatchGroup(
   context: AppContext,
   actorId: string,
   itemId: string,
   memberIds: string[],
 ): Promise<string[]> {
   const { database } = context;
+  assertGroupKind(await getItem(database, itemId), 'watch');
+  assertGroupSize(memberIds.length);
+  await assertWatchConsent(database, actorId, memberIds);
+
   const members = await listGroupMembers(database, itemId, [actorId, ...memberIds]);
   const actorGroupId = members.find(({ userId }) => userId === actorId)?.groupId;
   const currentIds = members
@@ -95,25 +94,6 @@ async function writeActiveMembers(
   const groupId = largestGroup?.[0].groupId ?? randomUUID();
   const joinedIds = memberIds.filter((id) => !largestGroup?.some(({ userId }) => userId === id));
   await insertGroupMembers(context, actorId, { itemId, groupId, kind: 'watch' }, joinedIds);
-  return joinedIds;
-}
-
-/** Returns the ids that joined, which exclude each `InactiveGroupMember`. */
-export async function writeWatchGroup(
-  context: AppContext,
-  actorId: string,
-  itemId: string,
-  memberIds: string[],
-): Promise<string[]> {
-  const { database } = context;
-  assertGroupKind(await getItem(database, itemId), 'watch');
-  assertGroupSize(memberIds.length);
-  await assertWatchConsent(database, actorId, memberIds);
-
-  const inactiveIds = await listHiddenConflictIds(database, actorId, itemId, memberIds);
-  const activeIds = memberIds.filter((id) => !inactiveIds.includes(id));
-  const joinedIds = await writeActiveMembers(context, actorId, itemId, activeIds);
-  await replaceInactiveMembers(database, actorId, itemId, { activeIds, inactiveIds });
   return joinedIds;
 }
 
@@ -165,5 +145,4 @@ export async function endInvalidPairings(
            ${createCanPairSql('read', '$userId', 'users.id')}))`,
     { userId, otherIds },
   );
-  await deleteInvalidInactiveMembers(database, [userId, ...otherIds]);
 }

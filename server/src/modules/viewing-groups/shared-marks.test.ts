@@ -161,6 +161,40 @@ describe('a shared mark', () => {
   });
 });
 
+describe('an undo', () => {
+  const SHARED_MARK = { isDone: true };
+  const SHARED_UNMARK = { isDone: false };
+  const PERSONAL_MARK = { isDone: true, isPersonal: true };
+  const PERSONAL_UNMARK = { isDone: false, isPersonal: true };
+
+  it.each([
+    ['reverts a shared mark', [SHARED_MARK], [0, 0]],
+    ['restores the marks that an unmark reverted', [SHARED_MARK, SHARED_UNMARK], [3, 3]],
+    ['does not share a personal mark', [PERSONAL_MARK, SHARED_UNMARK], [3, 0]],
+    [
+      'does not restore the marks that an earlier unmark reverted',
+      [SHARED_MARK, SHARED_UNMARK, PERSONAL_MARK, SHARED_UNMARK],
+      [3, 0],
+    ],
+    [
+      'keeps the marks that an earlier mark set',
+      [SHARED_MARK, PERSONAL_UNMARK, SHARED_MARK],
+      [0, 3],
+    ],
+  ])('%s', async (_name, writes, expectedCounts) => {
+    const { maya, sam, show } = await startWithGroup();
+    for (const [index, write] of writes.entries()) {
+      const updatedAt = `2027-02-01T17:0${index}:00Z`;
+      await markEpisodes(maya, show.episodes, { ...write, updatedAt }).expect(204);
+    }
+
+    const undo = { isDone: !writes.at(-1).isDone, isUndo: true };
+    await markEpisodes(maya, show.episodes, undo).expect(204);
+
+    expect(await getWatchedCounts(show, [maya, sam])).toEqual(expectedCounts);
+  });
+});
+
 describe('a member who was added to a group while their follow is private', () => {
   async function startWithPrivateMember() {
     const { server, maya, sam } = await startWithHousehold();
@@ -178,6 +212,12 @@ describe('a member who was added to a group while their follow is private', () =
     await markEpisodes(sam, show.episodes).expect(204);
 
     expect(await getWatchedCounts(show, [maya, sam])).toEqual([0, 1]);
+  });
+
+  it('sees no co-viewer on the item', async () => {
+    const { sam, show } = await startWithPrivateMember();
+
+    expect(await getCoViewerNames(sam, show)).toEqual([]);
   });
 
   it('gets a prompt that names no co-viewer', async () => {
