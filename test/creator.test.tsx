@@ -156,7 +156,7 @@ describe('event locations', () => {
     await pressButton('Change');
     await pressButton(/^Use my location/);
     await pressButton('Open Settings');
-    await enterText('City', ' sao paulo ');
+    await enterText('Search for a city', ' sao paulo ');
     fireEvent.press((await screen.findAllByText('São Paulo'))[0]);
 
     await screen.findByText('6 dates announced elsewhere.');
@@ -179,11 +179,11 @@ describe('event locations', () => {
     await launchOnSettings(await app.createAccount());
 
     await pressButton(/^Add a place/);
-    await enterText('City', 'Manchester, NH');
+    await enterText('Search for a city', 'Manchester, NH');
     await pressButton(/New Hampshire/);
 
     await screen.findByText('Couldn’t save this place');
-    expect(screen.getByLabelText('City')).toHaveDisplayValue('Manchester, NH');
+    expect(screen.getByLabelText('Search for a city')).toHaveDisplayValue('Manchester, NH');
   });
 
   it('sets a radius on the paid plan', async () => {

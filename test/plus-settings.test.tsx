@@ -123,7 +123,7 @@ describe('calendar sync', () => {
     await pressControl('switch', 'Calendar sync');
     await screen.findByText('Calendar access is off');
 
-    await pressButton('Open settings');
+    await pressButton('Open Settings');
     returnToForeground();
 
     expect(await screen.findByText(/in your Morrow calendar/)).toBeOnTheScreen();

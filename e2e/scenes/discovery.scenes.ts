@@ -33,7 +33,7 @@ test('city-picker', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Use my location' }).click();
   await app.saveScreenshots('city-picker-denied');
 
-  await page.getByRole('textbox', { name: 'City' }).fill('manch');
+  await page.getByRole('textbox', { name: 'Search for a city' }).fill('manch');
   await expect(page.getByText('New Hampshire, United States').first()).toBeVisible();
   await app.saveScreenshots('city-picker-results');
 

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { Household } from '@/lib/api/generated';
-import { formatMemberSetName } from '@/lib/format/viewing-groups';
+import { formatMemberSetName, formatRefusedMembers } from '@/lib/format/viewing-groups';
 import { playConfirmationHaptic } from '@/lib/haptics';
 import {
   applyAssignmentToCache,
@@ -38,7 +38,7 @@ export function useAssignItem(household: Household): (assignment: Assignment) =>
     },
     onError: (error, assignment) => {
       applyAssignmentToCache(queryClient, invertAssignment(assignment));
-      showErrorToast(`${assignment.item.title} was not moved. ${getErrorMessage(error)}`);
+      showFailure(error, assignment);
     },
     onSettled: () => {
       // An earlier refetch would overwrite the assignments that are still pending.
@@ -46,6 +46,14 @@ export function useAssignItem(household: Household): (assignment: Assignment) =>
         void refreshGroups(session);
     },
   });
+
+  function showFailure(error: Error, { item, memberIds, previousMemberIds }: Assignment): void {
+    const addedMembers = household.members.filter(
+      ({ id }) => id !== userId && memberIds.includes(id) && !previousMemberIds.includes(id),
+    );
+    const overrides = { together_consent_required: formatRefusedMembers(addedMembers) };
+    showErrorToast(`${item.title} was not moved. ${getErrorMessage(error, overrides)}`);
+  }
 
   function showConfirmation(assignment: Assignment): void {
     const { item, memberIds } = assignment;

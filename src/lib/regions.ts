@@ -1,18 +1,13 @@
 import { getCountryDataList } from 'countries-list';
 
+import { normalizeText } from './text-filter';
+
 export interface Region {
   /** An ISO 3166-1 alpha-2 code. */
   code: string;
   name: string;
   /** The English name, the native name, aliases and codes, as `normalizeText` returns them. */
   searchTerms: string[];
-}
-
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\s.'’-]/g, '')
-    .toLowerCase();
 }
 
 const REGIONS: Region[] = getCountryDataList().map(({ iso2, iso3, name, native, alias = [] }) => ({

@@ -23,8 +23,13 @@ function splitWords(text: string): string[] {
   ).split(/[^\p{L}\p{M}\p{N}]+/u);
 }
 
+/** Returns `text` without case, accents, punctuation or spaces. */
+export function normalizeText(text: string): string {
+  return splitWords(text).join('');
+}
+
 /** Returns whether `text` contains every word of `filter`, ignoring case, accents and punctuation. */
 export function matchesFilter(text: string, filter: string): boolean {
-  const compactText = splitWords(text).join('');
-  return splitWords(filter).every((word) => compactText.includes(word));
+  const normalizedText = normalizeText(text);
+  return splitWords(filter).every((word) => normalizedText.includes(word));
 }

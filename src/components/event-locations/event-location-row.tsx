@@ -3,12 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'tamagui';
 
 import { PlusChip } from '@/components/ui/chip';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { ConfirmMutationSheet } from '@/components/ui/confirm-mutation-sheet';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { Sheet } from '@/components/ui/sheet';
 import { useCurrentUser } from '@/hooks/use-current-user';
 import { useDeleteEventLocation } from '@/hooks/use-event-locations';
-import { getErrorMessage } from '@/lib/api/error-messages';
 import type { EventLocation } from '@/lib/api/generated';
 
 import { RadiusPicker } from './radius-picker';
@@ -25,10 +24,7 @@ export function EventLocationRow({ location }: EventLocationRowProps): ReactElem
   const { id, name, radiusKm, isActive } = location;
   const description = isActive ? `Within ${radiusKm} km` : 'Paused without Morrow Plus';
 
-  const closeSheet = (): void => {
-    setOpenSheet(null);
-    deletion.reset();
-  };
+  const closeSheet = (): void => setOpenSheet(null);
   const openPaywall = (): void => {
     closeSheet();
     navigation.navigate('Paywall');
@@ -67,16 +63,14 @@ export function EventLocationRow({ location }: EventLocationRowProps): ReactElem
           />
         </View>
       </Sheet>
-      <ConfirmSheet
+      <ConfirmMutationSheet
         isOpen={openSheet === 'delete'}
         onClose={closeSheet}
         title={`Remove ${name}?`}
         description="You will not hear about live dates near it. Events that you follow stay in your list."
         confirmLabel="Remove place"
         isDestructive
-        isPending={deletion.isPending}
-        error={deletion.error ? getErrorMessage(deletion.error) : undefined}
-        onConfirm={deletion.mutate}
+        mutation={deletion}
       />
     </>
   );

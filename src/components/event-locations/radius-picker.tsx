@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
+import { ErrorText } from '@/components/ui/error-text';
 import { PillRadioGroup } from '@/components/ui/pill-tabs';
-import { Text } from '@/components/ui/text';
 import { useSetEventRadius } from '@/hooks/use-event-locations';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { EventLocation } from '@/lib/api/generated';
@@ -24,11 +24,7 @@ export function RadiusPicker({ location }: RadiusPickerProps): ReactElement {
         value={mutation.isPending ? mutation.variables : location.radiusKm}
         onChange={mutation.mutate}
       />
-      {mutation.error && (
-        <Text variant="meta" color="danger" role="alert" aria-live="polite">
-          {getErrorMessage(mutation.error)}
-        </Text>
-      )}
+      <ErrorText message={mutation.error && getErrorMessage(mutation.error)} />
     </YStack>
   );
 }

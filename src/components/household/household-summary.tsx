@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
+import { PeopleAvatars } from '@/components/people/people-avatars';
 import { IconButton } from '@/components/ui/icon-button';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
@@ -9,8 +10,6 @@ import { useJoinCodeSharing } from '@/hooks/use-join-code-sharing';
 import type { Household } from '@/lib/api/generated';
 import { formatNames } from '@/lib/format/viewing-groups';
 import { COMPACT_MAX_FONT_SCALE, SIZE } from '@/lib/theme/metrics';
-
-import { MemberAvatars } from './member-avatars';
 
 const LARGE_AVATAR_MAX_COUNT = 3;
 const SMALL_AVATAR_SIZE = 30;
@@ -40,7 +39,7 @@ export function HouseholdSummary({ household }: HouseholdSummaryProps): ReactEle
         onPress={() => navigation.navigate('HouseholdSettings')}
         style={{ flex: 1 }}
       >
-        <MemberAvatars
+        <PeopleAvatars
           people={members}
           size={members.length > LARGE_AVATAR_MAX_COUNT ? SMALL_AVATAR_SIZE : SIZE.sm}
         />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ConfirmActionRow } from '@/components/ui/confirm-action-row';
 import { RowGroup } from '@/components/ui/panel';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SettingsRow } from '@/components/ui/settings-row';
@@ -8,8 +9,6 @@ import { useReplaceJoinCode } from '@/hooks/use-household';
 import { useJoinCodeSharing } from '@/hooks/use-join-code-sharing';
 import type { Household } from '@/lib/api/generated';
 import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/metrics';
-
-import { ConfirmActionRow } from './confirm-action-row';
 
 interface JoinCodeSectionProps {
   household: Household;
@@ -42,7 +41,8 @@ export function JoinCodeSection({ household, isOwner }: JoinCodeSectionProps): R
           <ConfirmActionRow
             icon="refresh"
             label="Replace the code"
-            description="The old code stops working, and only the members listed here keep access."
+            title="Replace the code?"
+            description="The old code stops working. The members listed here stay, and anyone else in the household, such as someone hidden by a block, is removed."
             confirmLabel="Replace"
             mutation={replaceJoinCode}
           />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { ConfirmActionRow } from '@/components/ui/confirm-action-row';
 import { RowGroup } from '@/components/ui/panel';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SettingsRow } from '@/components/ui/settings-row';
@@ -9,7 +9,6 @@ import { useDeleteAccount } from '@/hooks/use-account-data';
 import { useSubscription } from '@/hooks/use-billing';
 import { useCurrentUser } from '@/hooks/use-current-user';
 import { useDateContext } from '@/hooks/use-date-context';
-import { getErrorMessage } from '@/lib/api/error-messages';
 import { formatSubscription, PLAN_LABELS } from '@/lib/format/subscription';
 
 import { ExportRow } from './export-row';
@@ -25,13 +24,7 @@ export function AccountSection(): ReactElement {
   const dateContext = useDateContext();
   const { data: subscription } = useSubscription();
   const deletion = useDeleteAccount();
-  const [isConfirming, setIsConfirming] = useState(false);
   const isRenewing = subscription ? subscription.purchase?.isRenewing : plan === 'paid';
-
-  function openConfirmation(): void {
-    deletion.reset();
-    setIsConfirming(true);
-  }
 
   return (
     <>
@@ -48,26 +41,17 @@ export function AccountSection(): ReactElement {
           label="Export my data"
           description="Everything Morrow stores about you"
         />
-        <SettingsRow
+        <ConfirmActionRow
           label="Delete my account"
+          title="Delete your account?"
+          description={
+            isRenewing ? `${DELETION_WARNING}\n\n${SUBSCRIPTION_WARNING}` : DELETION_WARNING
+          }
+          confirmLabel="Delete for good"
           isDestructive
-          trailing={null}
-          onPress={openConfirmation}
+          mutation={deletion}
         />
       </RowGroup>
-      <ConfirmSheet
-        isOpen={isConfirming}
-        title="Delete your account?"
-        description={
-          isRenewing ? `${DELETION_WARNING}\n\n${SUBSCRIPTION_WARNING}` : DELETION_WARNING
-        }
-        confirmLabel="Delete for good"
-        isDestructive
-        isPending={deletion.isPending}
-        error={deletion.error ? getErrorMessage(deletion.error) : undefined}
-        onConfirm={deletion.mutate}
-        onClose={() => setIsConfirming(false)}
-      />
     </>
   );
 }

@@ -48,7 +48,7 @@ function CalendarControls(): ReactElement {
           title="Calendar access is off"
           message="Allow full access to sync, or export a file instead."
           action={{
-            label: 'Open settings',
+            label: 'Open Settings',
             onPress: () => services.deviceCalendar.openSystemSettings(),
           }}
         />

@@ -26,6 +26,7 @@ interface RecommendationCardProps {
 
 function RecommendationButtons({ recommendation }: RecommendationCardProps): ReactElement {
   const { id, item } = recommendation;
+  const navigation = useNavigation();
   const { isFollowed, setFollowed } = useFollow(item);
   const dismissal = useDismissRecommendation();
 
@@ -35,8 +36,8 @@ function RecommendationButtons({ recommendation }: RecommendationCardProps): Rea
         label="In My List"
         icon="check"
         variant="secondary"
-        accessibilityLabel={`In My List. Unfollow ${item.title}`}
-        onPress={() => setFollowed(false)}
+        accessibilityLabel={`In My List. Open ${item.title}`}
+        onPress={() => navigation.navigate('Item', { itemId: item.id })}
       />
     );
   }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { XStack } from 'tamagui';
 
-import { MemberAvatars } from '@/components/household/member-avatars';
+import { PeopleAvatars } from '@/components/people/people-avatars';
 import { Text } from '@/components/ui/text';
 import type { ItemDetails } from '@/lib/api/generated';
 import { formatNames } from '@/lib/format/viewing-groups';
@@ -20,7 +20,7 @@ export function CoViewersLine({
 
   return (
     <XStack alignItems="center" gap="sm">
-      <MemberAvatars people={coViewers.slice(0, MAX_AVATAR_COUNT)} size={28} />
+      <PeopleAvatars people={coViewers.slice(0, MAX_AVATAR_COUNT)} size={28} />
       <Text variant="meta" flex={1}>
         {category === 'book' ? 'Reading' : 'Watching'} with{' '}
         <Text variant="meta" font="semibold" color="text">

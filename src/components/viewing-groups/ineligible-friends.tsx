@@ -8,17 +8,10 @@ import { Text } from '@/components/ui/text';
 import { useGrantWatchConsent } from '@/hooks/use-viewing-groups';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { GroupCandidate } from '@/lib/api/generated';
+import { formatTogetherStatus } from '@/lib/format/friends';
+import { formatTogetherConsent } from '@/lib/format/viewing-groups';
 
 const INITIAL_ROW_COUNT = 3;
-
-function describeConsent({
-  displayName,
-  hasOutgoingConsent,
-  hasIncomingConsent,
-}: GroupCandidate): string {
-  if (hasOutgoingConsent) return `${displayName} has yet to turn it on`;
-  return hasIncomingConsent ? 'You have yet to turn it on' : 'You both have yet to turn it on';
-}
 
 interface IneligibleFriendRowProps {
   friend: GroupCandidate;
@@ -26,12 +19,17 @@ interface IneligibleFriendRowProps {
 
 function IneligibleFriendRow({ friend }: IneligibleFriendRowProps): ReactElement {
   const { mutate, isPending, error } = useGrantWatchConsent(friend.id);
+  const status = formatTogetherStatus(
+    friend.displayName,
+    friend.hasOutgoingConsent,
+    friend.hasIncomingConsent,
+  );
 
   return (
     <SettingsRow
       leading={<Avatar name={friend.displayName} size={36} />}
       label={friend.displayName}
-      description={error ? getErrorMessage(error) : describeConsent(friend)}
+      description={error ? getErrorMessage(error) : status}
       trailing={
         !friend.hasOutgoingConsent && (
           <Button
@@ -63,7 +61,7 @@ export function IneligibleFriends({ friends }: IneligibleFriendsProps): ReactEle
       <Text variant="rowTitle" role="heading">
         Other friends
       </Text>
-      <Text variant="meta">Watch Together works once you have both turned it on.</Text>
+      <Text variant="meta">{formatTogetherConsent('a friend')}</Text>
       <YStack paddingTop="xs">
         {visibleFriends.map((friend) => (
           <IneligibleFriendRow key={friend.id} friend={friend} />

@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
+import { ConfirmMutationSheet } from '@/components/ui/confirm-mutation-sheet';
 import { useLeaveViewingGroup } from '@/hooks/use-viewing-groups';
 import type { ItemLabel } from '@/lib/api/generated';
-
-import { ConfirmMutationSheet } from './confirm-mutation-sheet';
 
 interface LeaveGroupButtonProps {
   item: ItemLabel;

@@ -4,7 +4,7 @@ import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { RowGroupPlaceholder } from '@/components/ui/row-group-placeholder';
-import { Sheet } from '@/components/ui/sheet';
+import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useViewingGroup } from '@/hooks/use-viewing-groups';
 import type { ItemLabel } from '@/lib/api/generated';
@@ -33,7 +33,7 @@ function NoCandidates({ onClose }: NoCandidatesProps): ReactElement {
           onPress={() => closeAndNavigate('Friends')}
         />
         <Button
-          label="Set up a household"
+          label="Invite your household"
           icon="house"
           variant="secondary"
           onPress={() => closeAndNavigate('Household')}
@@ -68,22 +68,35 @@ function GroupContent({ item, onClose, onChanged }: GroupContentProps): ReactEle
   );
 }
 
+interface ViewingGroupSheetProps extends GroupContentProps {
+  isOpen: boolean;
+  /** Whether the user's follow of `item` is private. */
+  isPrivate?: boolean;
+}
+
+function getHeading(
+  { category, title }: ItemLabel,
+  isPrivate: boolean,
+): Pick<SheetProps, 'title' | 'description'> {
+  if (category === 'book') return { title: 'Read Together', description: title };
+  return {
+    title: 'Watch Together',
+    description: isPrivate
+      ? `You keep ${title} private, so your marks stay yours. Turn off Keep private to share them.`
+      : `When one of you marks ${title} as watched, it is marked for all.`,
+  };
+}
+
 /** Read Together for a book, and Watch Together for a show or movie. */
 export function ViewingGroupSheet({
   isOpen,
+  isPrivate = false,
   ...contentProps
-}: GroupContentProps & { isOpen: boolean }): ReactElement {
+}: ViewingGroupSheetProps): ReactElement {
   const { item, onClose } = contentProps;
-  const heading =
-    item.category === 'book'
-      ? { title: 'Read Together', description: item.title }
-      : {
-          title: 'Watch Together',
-          description: `When one of you marks ${item.title} as watched, it is marked for all.`,
-        };
 
   return (
-    <Sheet {...heading} isOpen={isOpen} onClose={onClose}>
+    <Sheet {...getHeading(item, isPrivate)} isOpen={isOpen} onClose={onClose}>
       <GroupContent key={item.id} {...contentProps} />
     </Sheet>
   );

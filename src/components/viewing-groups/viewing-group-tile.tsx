@@ -29,7 +29,12 @@ export function ViewingGroupTile({ item }: ViewingGroupTileProps): ReactElement 
         accessibilityLabel={accessibilityLabel}
         onPress={() => setIsOpen(true)}
       />
-      <ViewingGroupSheet item={item} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+      <ViewingGroupSheet
+        item={item}
+        isPrivate={item.isPrivate}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

@@ -9,7 +9,7 @@ import { useSession } from '@/hooks/use-session';
 import { useSetWatchGroup } from '@/hooks/use-viewing-groups';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { ItemLabel, ViewingGroup } from '@/lib/api/generated';
-import { formatNames } from '@/lib/format/viewing-groups';
+import { formatNames, formatRefusedMembers } from '@/lib/format/viewing-groups';
 import { playConfirmationHaptic } from '@/lib/haptics';
 import { getMemberSetKey } from '@/lib/household/queries';
 import { showToast } from '@/lib/toast';
@@ -27,11 +27,20 @@ export function WatchGroupForm({ item, group, onDone }: WatchGroupFormProps): Re
   const { userId } = useSession();
   const coViewerIds = group.members.map(({ id }) => id).filter((id) => id !== userId);
   const [selectedIds, setSelectedIds] = useState(coViewerIds);
-  const { mutate, isPending, error } = useSetWatchGroup(item.id);
+  const { mutate, reset, isPending, error } = useSetWatchGroup(item.id);
   const people = group.candidates.filter(
     ({ id, isEligible }) => isEligible || coViewerIds.includes(id),
   );
   const selectedPeople = people.filter(({ id }) => selectedIds.includes(id));
+
+  const refusalMessage = formatRefusedMembers(
+    selectedPeople.filter(({ id }) => !coViewerIds.includes(id)),
+  );
+
+  const changeSelection = (ids: string[]): void => {
+    if (error) reset();
+    setSelectedIds(ids);
+  };
 
   const saveGroup = (): void =>
     mutate([userId, ...selectedPeople.map(({ id }) => id)], {
@@ -54,16 +63,18 @@ export function WatchGroupForm({ item, group, onDone }: WatchGroupFormProps): Re
             people={people.map((person) => ({
               ...person,
               description: person.isHouseholdMember ? 'Household' : 'Friend',
+              isDisabled: isPending,
             }))}
             selectedIds={selectedIds}
-            onChange={setSelectedIds}
+            onChange={changeSelection}
           />
-          {selectedPeople.some((person) => !person.isHouseholdMember) && (
-            <Text variant="meta">
-              A friend who already watches it with others keeps separate marks.
-            </Text>
-          )}
-          <ErrorText message={error && getErrorMessage(error)} />
+          {selectedPeople.length > 1 &&
+            selectedPeople.some((person) => !person.isHouseholdMember) && (
+              <Text variant="meta">Friends need Watch Together on with everyone in the group.</Text>
+            )}
+          <ErrorText
+            message={error && getErrorMessage(error, { together_consent_required: refusalMessage })}
+          />
           <YStack gap="sm">
             <Button
               label="Save"

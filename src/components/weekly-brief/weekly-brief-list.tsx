@@ -65,7 +65,7 @@ function createSections(brief: WeeklyBrief, today: string): ListSection<Row>[] {
     { key: 'unwatchedShows', title: 'Still to watch', items: unwatchedShows },
     {
       key: 'friendLoves',
-      title: 'Friends loved',
+      title: 'Loved by friends',
       content: friendLoves.length > 0 ? <FriendLovesRail suggestions={friendLoves} /> : undefined,
       items: [],
     },

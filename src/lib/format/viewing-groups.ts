@@ -5,11 +5,18 @@ import { formatList } from './text';
 const MAX_NAME_COUNT = 3;
 
 /** Returns "Sam and Noor", or "Sam, Noor, Jonas and 2 others". */
-export function formatNames(people: Person[]): string {
+export function formatNames(people: Person[], maxCount = MAX_NAME_COUNT): string {
   return formatList(
     people.map((person) => person.displayName),
-    MAX_NAME_COUNT,
+    maxCount,
   );
+}
+
+/** Explains `together_consent_required`, which does not say which of `addedPeople` caused it. */
+export function formatRefusedMembers(addedPeople: Person[]): string {
+  return addedPeople.length === 1
+    ? `${formatNames(addedPeople)} can’t be added to this title.`
+    : 'One of these people can’t be added to this title.';
 }
 
 /** Returns "Everyone", "Maya and Sam", "Just Sam" or "Just me". */
@@ -30,4 +37,9 @@ export function formatReadingProgress(members: GroupMember[]): string {
   if (finishedCount === 0) return 'Nobody has finished yet';
   if (finishedCount === members.length) return 'Everyone has finished';
   return `${finishedCount} of ${members.length} finished`;
+}
+
+/** States what the user agrees to by turning on Watch Together. */
+export function formatTogetherConsent(friendName: string): string {
+  return `With Watch Together on, ${friendName} can add you to a title and can tell when you already watch it with others.`;
 }

@@ -4,10 +4,11 @@ import { YStack } from 'tamagui';
 import { CityResults } from '@/components/event-locations/city-results';
 import { DevicePositionRow } from '@/components/event-locations/device-position-row';
 import { Banner } from '@/components/ui/banner';
+import { FilterField } from '@/components/ui/filter-field';
 import { ScrollScreen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Spinner } from '@/components/ui/spinner';
-import { TextField, type TextFieldHandle } from '@/components/ui/text-field';
+import type { TextFieldHandle } from '@/components/ui/text-field';
 import { useSaveEventLocation, type NamedPosition } from '@/hooks/use-event-locations';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { RootScreenProps } from '@/navigation/types';
@@ -35,20 +36,12 @@ export function CityPickerScreen({
   return (
     <ScrollScreen header={header}>
       <YStack gap="md">
-        <TextField
+        <FilterField
           ref={fieldRef}
-          label="City"
-          isLabelHidden
-          placeholder="Search for a city or town"
-          icon="search"
-          autoCapitalize="words"
-          autoCorrect={false}
-          clearButtonMode="while-editing"
+          label="Search for a city"
           maxLength={MAX_QUERY_LENGTH}
-          returnKeyType="search"
-          textContentType="addressCity"
           value={text}
-          onChangeText={setText}
+          onChange={setText}
         />
         {error && (
           <Banner

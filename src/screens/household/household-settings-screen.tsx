@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
 
-import { ConfirmActionRow } from '@/components/household/confirm-action-row';
 import { JoinCodeSection } from '@/components/household/join-code-section';
 import { MemberRow } from '@/components/household/member-row';
 import { RenameRow } from '@/components/household/rename-row';
 import { SyncBanner } from '@/components/offline/sync-banner';
+import { ConfirmActionRow } from '@/components/ui/confirm-action-row';
 import { RowGroup } from '@/components/ui/panel';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { RowGroupSkeleton } from '@/components/ui/row-group-placeholder';
@@ -50,6 +50,7 @@ function HouseholdSettings({ household }: HouseholdSettingsProps): ReactElement 
         <ConfirmActionRow
           icon="signOut"
           label="Leave household"
+          title="Leave this household?"
           description={describeLeaving(household, isOwner)}
           confirmLabel="Leave"
           isDestructive

@@ -1,16 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'tamagui';
 
+import { FilterField } from '@/components/ui/filter-field';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { TextField } from '@/components/ui/text-field';
 import { BookSearchList, FollowedBookList } from '@/components/viewing-groups/book-lists';
 import { ViewingGroupSheet } from '@/components/viewing-groups/viewing-group-sheet';
 import { useSheetValue } from '@/hooks/use-sheet-value';
 import type { ItemLabel } from '@/lib/api/generated';
 import type { RootScreenProps } from '@/navigation/types';
-
-const MAX_QUERY_LENGTH = 200;
 
 export function BookPickerScreen({ navigation }: RootScreenProps<'BookPicker'>): ReactElement {
   const [text, setText] = useState('');
@@ -20,18 +18,7 @@ export function BookPickerScreen({ navigation }: RootScreenProps<'BookPicker'>):
   return (
     <Screen header={<ScreenHeader title="Pick a book" />} width="wide">
       <View paddingHorizontal="lg" paddingBottom="xs">
-        <TextField
-          label="Search for a book"
-          isLabelHidden
-          placeholder="Search by title or author"
-          icon="search"
-          autoCorrect={false}
-          clearButtonMode="while-editing"
-          maxLength={MAX_QUERY_LENGTH}
-          returnKeyType="search"
-          value={text}
-          onChangeText={setText}
-        />
+        <FilterField label="Search for a book" value={text} onChange={setText} />
       </View>
       {query === '' ? (
         <FollowedBookList onSelect={sheet.open} />

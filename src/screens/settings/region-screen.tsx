@@ -1,13 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
-import { View } from 'tamagui';
+import { YStack } from 'tamagui';
 
 import { EmptyState } from '@/components/ui/empty-state';
+import { FilterField } from '@/components/ui/filter-field';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ToggleRow } from '@/components/ui/settings-row';
-import { TextField } from '@/components/ui/text-field';
+import { Text } from '@/components/ui/text';
 import { useBottomPadding } from '@/hooks/use-bottom-padding';
 import { useCurrentUser, useUpdatePreferences } from '@/hooks/use-current-user';
 import { searchRegions } from '@/lib/regions';
@@ -28,46 +28,35 @@ export function RegionScreen({ navigation }: RootScreenProps<'Region'>): ReactEl
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <Screen header={<ScreenHeader title="Region" />}>
-        <View paddingHorizontal="lg" paddingBottom="sm">
-          <TextField
-            label="Search countries"
-            isLabelHidden
-            placeholder="Search countries"
-            hint="Morrow shows the release dates of this country."
-            icon="search"
-            autoCorrect={false}
-            clearButtonMode="while-editing"
-            returnKeyType="search"
-            value={query}
-            onChangeText={setQuery}
+    <Screen header={<ScreenHeader title="Region" />}>
+      <YStack gap={6} paddingHorizontal="lg" paddingBottom="sm">
+        <FilterField label="Search countries" value={query} onChange={setQuery} />
+        <Text variant="meta">Morrow shows the release dates of this country.</Text>
+      </YStack>
+      <FlashList
+        // A new list starts at its first row.
+        key={query}
+        data={searchRegions(query, initialRegion)}
+        keyExtractor={({ code }) => code}
+        renderItem={({ item: { code, name } }) => (
+          <ToggleRow
+            role="radio"
+            label={name}
+            isChecked={code === user.region}
+            onChange={() => selectRegion(code)}
           />
-        </View>
-        <FlashList
-          // A new list starts at its first row.
-          key={query}
-          data={searchRegions(query, initialRegion)}
-          keyExtractor={({ code }) => code}
-          renderItem={({ item: { code, name } }) => (
-            <ToggleRow
-              role="radio"
-              label={name}
-              isChecked={code === user.region}
-              onChange={() => selectRegion(code)}
-            />
-          )}
-          ListEmptyComponent={
-            <EmptyState
-              icon="globe"
-              title="No country found"
-              message="Check the spelling, or try its English name."
-            />
-          }
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom }}
-        />
-      </Screen>
-    </KeyboardAvoidingView>
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="globe"
+            title="No country found"
+            message="Check the spelling, or try its English name."
+          />
+        }
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom }}
+      />
+    </Screen>
   );
 }

@@ -6,12 +6,12 @@ import type { Person } from '@/lib/api/generated';
 
 const GAP_RATIO = 0.2;
 
-interface MemberAvatarsProps {
+interface PeopleAvatarsProps {
   people: Person[];
   size: number;
 }
 
-export function MemberAvatars({ people, size }: MemberAvatarsProps): ReactElement {
+export function PeopleAvatars({ people, size }: PeopleAvatarsProps): ReactElement {
   return (
     <XStack flexShrink={1} flexWrap="wrap" gap={size * GAP_RATIO}>
       {people.map(({ id, displayName }) => (

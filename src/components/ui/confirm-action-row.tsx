@@ -1,18 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
 import type { IconName } from '@/components/icons/icon';
-import { SettingsRow } from '@/components/ui/settings-row';
-import { ConfirmMutationSheet } from '@/components/viewing-groups/confirm-mutation-sheet';
-import type { GroupMutation } from '@/hooks/use-group-mutation';
 
-interface ConfirmActionRowProps {
-  icon: IconName;
+import { ConfirmMutationSheet, type ConfirmMutationSheetProps } from './confirm-mutation-sheet';
+import { SettingsRow } from './settings-row';
+
+interface ConfirmActionRowProps extends Omit<ConfirmMutationSheetProps, 'isOpen' | 'onClose'> {
   label: string;
-  /** States the consequence of confirming. */
-  description: string;
-  confirmLabel: string;
-  isDestructive?: boolean;
-  mutation: GroupMutation;
+  icon?: IconName;
 }
 
 /** A row that runs `mutation` after a confirmation. */
@@ -34,7 +29,7 @@ export function ConfirmActionRow({
       />
       <ConfirmMutationSheet
         {...sheetProps}
-        title={`${label}?`}
+
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
       />

@@ -1,14 +1,15 @@
+import type { UseMutationResult } from '@tanstack/react-query';
 import type { ComponentProps, ReactElement } from 'react';
 
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import type { GroupMutation } from '@/hooks/use-group-mutation';
 import { getErrorMessage } from '@/lib/api/error-messages';
 
-interface ConfirmMutationSheetProps extends Omit<
+import { ConfirmSheet } from './confirm-sheet';
+
+export interface ConfirmMutationSheetProps extends Omit<
   ComponentProps<typeof ConfirmSheet>,
   'onConfirm' | 'isPending' | 'error'
 > {
-  mutation: GroupMutation;
+  mutation: UseMutationResult<unknown, Error, void>;
 }
 
 /** Runs `mutation` on confirmation, and closes once it has succeeded. */
