@@ -47,7 +47,7 @@ export function useMarkEpisodes({ id, title }: Pick<ItemSummary, 'id' | 'title'>
           ? formatEpisodeCode(firstEpisode.season, firstEpisode.number)
           : formatCount(episodes.length, 'episode');
       showUndoToast(`${subject} marked as ${isDone ? 'watched' : 'unwatched'}`, () =>
-        enqueue({ ...mutation, isDone: !isDone }),
+        enqueue({ ...mutation, isDone: !isDone, isUndo: true }),
       );
 
       if (!isDone) return;

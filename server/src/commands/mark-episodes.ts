@@ -5,7 +5,7 @@ import { recordFeedEvents } from '../modules/feed/service.js';
 import type { EpisodeMarksMutation } from '../modules/progress/schemas.js';
 import { selectMarkableEpisodeIds, writeEpisodeMarks } from '../modules/progress/service.js';
 import { resetNextAlertAt } from '../modules/users/service.js';
-import { shareMark } from '../modules/viewing-groups/mark-service.js';
+import { shareMark, undoSharedMark } from '../modules/viewing-groups/mark-service.js';
 import { applyMutation } from './apply-mutation.js';
 
 export function markEpisodes(
@@ -20,8 +20,11 @@ export function markEpisodes(
     const write = { userId, itemId, isDone: mutation.isDone, updatedAt };
     const requestedIds = await resolveMergedIds(database, mutation.episodeIds);
     const episodeIds = await selectMarkableEpisodeIds(database, viewer, write, requestedIds);
+    const updateCoViewers = mutation.isUndo ? undoSharedMark : shareMark;
+    const coViewerIds = mutation.isPersonal
+      ? []
+      : await updateCoViewers(database, write, episodeIds);
     await writeEpisodeMarks(database, write, episodeIds);
-    const coViewerIds = mutation.isPersonal ? [] : await shareMark(database, write, episodeIds);
     const userIds = [userId, ...coViewerIds];
     await recordFeedEvents(context, userIds, 'finished', { targetType: 'item', id: itemId });
     await resetNextAlertAt(database, userIds);

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
-import { FilterField } from '@/components/my-list/filter-field';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
+import { FilterField } from '@/components/ui/filter-field';
 import { ToggleRow } from '@/components/ui/settings-row';
 import { Text } from '@/components/ui/text';
 import type { Person } from '@/lib/api/generated';

@@ -28,8 +28,6 @@ const ERROR_MESSAGES: ErrorMessages = {
   join_code_invalid: 'No household has this code. Check it, or ask for the current one.',
   already_in_household: 'You are already in a household. Leave it first.',
   household_full: 'This household is full. It can have 10 members.',
-  together_consent_required:
-    'These people can’t all share this title. Each has one group per title, and friends need Watch Together on with everyone in it.',
   viewing_group_conflict: 'Another group in your household has it. Only its members can change it.',
   viewing_group_full: 'This group is full. It can have 20 people.',
   follow_private: 'You keep this title private. Turn off Keep private on its page first.',

@@ -1,4 +1,4 @@
-import type { Episode, ItemDetails, Progress } from '@/lib/api/generated';
+import type { Episode, ItemDetails, Person, Progress } from '@/lib/api/generated';
 import { getShowProgress, type LocalTime } from '@/lib/progress/episodes';
 
 import { getLatestFollows, type FollowOptions, type Mutation } from './mutations';
@@ -44,6 +44,16 @@ export function applyItemFlags(progress: Progress, targetMutations: Mutation[]):
   return result;
 }
 
+/** Unfollowing an item, or making its follow private, leaves its viewing group. */
+export function applyGroupExit(coViewers: Person[], targetMutations: Mutation[]): Person[] {
+  const hasLeftGroup = targetMutations.some(
+    (mutation) =>
+      (mutation.kind === 'follow' && !mutation.isFollowed) ||
+      (mutation.kind === 'follow_options' && mutation.options.isPrivate),
+  );
+  return hasLeftGroup ? [] : coViewers;
+}
+
 function applyEpisodeMarks(episodes: Episode[], targetMutations: Mutation[]): Episode[] {
   const marks = getEpisodeMarks(targetMutations);
   return episodes.map((episode) => {
@@ -63,6 +73,7 @@ export function applyToItem(
     ...item,
     ...applyFollowOptions(item, targetMutations),
     isFollowed: getLatestFollows(targetMutations).get(item.id)?.isFollowed ?? item.isFollowed,
+    coViewers: applyGroupExit(item.coViewers, targetMutations),
     episodes: applyEpisodeMarks(item.episodes, targetMutations),
     progress: applyItemFlags(item.progress, targetMutations),
   };

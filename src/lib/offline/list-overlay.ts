@@ -11,7 +11,13 @@ import type {
 } from '@/lib/api/generated';
 import { matchesListEntry, type LocalTime } from '@/lib/progress/episodes';
 
-import { applyFollowOptions, applyItemFlags, applyToItem, getEpisodeMarks } from './item-overlay';
+import {
+  applyFollowOptions,
+  applyGroupExit,
+  applyItemFlags,
+  applyToItem,
+  getEpisodeMarks,
+} from './item-overlay';
 import { getLatestFollows, isItem, type FollowTarget, type Mutation } from './mutations';
 
 const CREATOR_CATEGORIES: Record<CreatorKind, Category> = {
@@ -130,5 +136,10 @@ export function applyToListEntry(
     entry.item.category === 'tv'
       ? getEpisodeProgress(entry, details, targetMutations, time)
       : entry.progress;
-  return { ...entry, ...options, progress: applyItemFlags(progress, targetMutations) };
+  return {
+    ...entry,
+    ...options,
+    progress: applyItemFlags(progress, targetMutations),
+    coViewers: applyGroupExit(entry.coViewers, targetMutations),
+  };
 }

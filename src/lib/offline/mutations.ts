@@ -25,8 +25,14 @@ type MutationFields =
   /** `summary` lets a list show the target before the server has the follow. */
   | { kind: 'follow'; summary: FollowTarget; isFollowed: boolean }
   | { kind: 'follow_options'; targetType: TargetType; options: Partial<FollowOptions> }
-  /** With `isPersonal`, the marks do not reach co-viewers. */
-  | { kind: 'episode_marks'; episodeIds: string[]; isDone: boolean; isPersonal?: boolean }
+  /** `isPersonal` skips co-viewers. `isUndo` reverts only those of their marks that the last write changed. */
+  | {
+      kind: 'episode_marks';
+      episodeIds: string[];
+      isDone: boolean;
+      isPersonal?: boolean;
+      isUndo?: boolean;
+    }
   /** `repeat` is the second prompt after Not Yet, which the device schedules without the server. */
   | { kind: 'watch_prompt_answer'; answer: WatchPromptAnswer; repeat: Alert | null }
   | { kind: 'item_mark'; isDone: boolean }

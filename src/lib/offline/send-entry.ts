@@ -38,6 +38,7 @@ export function sendEntry(client: Client, entry: QueueEntry): Promise<unknown> {
           episodeIds: mutation.episodeIds,
           isDone: mutation.isDone,
           isPersonal: mutation.isPersonal,
+          isUndo: mutation.isUndo,
         },
       });
     case 'watch_prompt_answer':

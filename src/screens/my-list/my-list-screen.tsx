@@ -2,12 +2,12 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
 import { CategoryTabs } from '@/components/items/category-tabs';
-import { FilterField } from '@/components/my-list/filter-field';
 import { createListSections } from '@/components/my-list/list-groups';
 import { MyListPlaceholder } from '@/components/my-list/my-list-placeholder';
 import { MyListRow } from '@/components/my-list/my-list-row';
 import { PendingFilterNotice } from '@/components/my-list/pending-filter-notice';
 import { SyncBanner } from '@/components/offline/sync-banner';
+import { FilterField } from '@/components/ui/filter-field';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';

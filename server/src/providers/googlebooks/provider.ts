@@ -92,6 +92,7 @@ export function createGoogleBooksProvider(
         name: 'Google Books',
         url: 'https://books.google.com',
         notice: 'Book data powered by Google.',
+        logoUrl: 'https://books.google.com/googlebooks/images/poweredby.png',
       },
     ],
 
