@@ -67,6 +67,15 @@ describe('For You', () => {
     await waitFor(async () => expect((await fetchItem(client, 'Room 614')).isFollowed).toBe(true));
   });
 
+  it('opens the Title page of a recommendation that is in My List', async () => {
+    await launchWithRecommendation('Room 614');
+    await pressButton('Add to My List: Room 614');
+
+    await pressButton('In My List. Open Room 614');
+
+    expect(await screen.findByText('Following')).toBeOnTheScreen();
+  });
+
   it('dismisses a recommendation and restores it with Undo', async () => {
     await launchWithRecommendation('Room 614');
 

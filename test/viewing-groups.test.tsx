@@ -1,14 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { toast } from 'sonner-native';
 
 import {
-  createInvite,
   getReadingOverview,
   listWatchPrompts,
   markEpisodes,
-  redeemInvite,
   sendReadingInvitations,
+  updateFriendSettings,
 } from '@/lib/api/generated';
 
 import {
@@ -20,6 +19,7 @@ import {
   SHOW_TITLE,
 } from './support/alerts';
 import { setUpApp } from './support/app-harness';
+import { createFriendship } from './support/friends';
 import {
   assignItem,
   createTestHousehold,
@@ -68,10 +68,12 @@ async function fetchOpenPrompts({ client }) {
 async function createFriends() {
   const user = await app.createAccount();
   const friend = await app.createAccount({ displayName: 'Robin' });
-  const token = randomBytes(32).toString('hex');
-  await createInvite({ client: user.client, body: { token, categories: ['tv'] } });
-  await redeemInvite({ client: friend.client, body: { token } });
+  await createFriendship(user, friend);
   return { user, friend };
+}
+
+function grantConsent({ client }, { id }) {
+  return updateFriendSettings({ client, path: { id }, body: { isTogetherEnabled: true } });
 }
 
 function waitUntilSynced() {
@@ -99,11 +101,41 @@ describe('Watch Together', () => {
     const { user, friend } = await createFriends();
     await launchOnTitle(user, await fetchItem(friend.client, SHOW_TITLE));
     await pressButton('Watch Together');
-    await screen.findByText('You both have yet to turn it on');
+    await screen.findByText('Works when you both turn it on');
 
     await pressButton('Turn on Watch Together with Robin');
 
-    expect(await screen.findByText('Robin has yet to turn it on')).toBeOnTheScreen();
+    expect(await screen.findByText('Waiting for Robin to turn it on')).toBeOnTheScreen();
+  });
+
+  it('names a friend who already watches the title with others', async () => {
+    const { robin, item } = await createWatchGroup();
+    const user = await app.createAccount();
+    await createFriendship(user, robin);
+    await grantConsent(user, robin);
+    await grantConsent(robin, user);
+    await launchOnTitle(user, item);
+
+    await pressButton('Watch Together');
+    await pressControl('checkbox', 'Robin');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Robin can’t be added to this title.')).toBeOnTheScreen();
+  });
+
+  it('names no co-viewer once the follow is made private offline', async () => {
+    const { alex, item } = await createWatchGroup();
+    await launchOnTitle(alex, item);
+    await screen.findByText('with Robin');
+    app.setOnline(false);
+
+    await pressButton('More options');
+    await pressControl('switch', 'Keep private');
+    await pressButton('Keep private and leave');
+
+    await waitFor(() =>
+      expect(screen.queryByText('with Robin', { includeHiddenElements: true })).toBeNull(),
+    );
   });
 
   it('leaves a group', async () => {
@@ -156,6 +188,22 @@ describe('a bulk mark', () => {
     fireEvent.press(await screen.findByText('Undo'));
 
     await waitUntilSynced();
+    expect(await fetchWatchedCount(robin, item)).toBe(0);
+  });
+
+  it('stays personal when its unmark for everyone is undone', async () => {
+    const { alex, robin, item } = await createWatchGroup();
+    await launchOnTitle(alex, item);
+    await pressButton('Mark season');
+    await pressButton(/^Just me/);
+    await pressButton('Unmark season');
+    await pressButton(/^Everyone/);
+    await screen.findByText(/marked as unwatched/);
+
+    fireEvent.press(screen.getAllByText('Undo').at(-1));
+
+    await waitUntilSynced();
+    expect(await fetchWatchedCount(alex, item)).toBeGreaterThan(0);
     expect(await fetchWatchedCount(robin, item)).toBe(0);
   });
 });

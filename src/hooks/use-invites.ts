@@ -75,10 +75,10 @@ export function useCreateInvite(): UseMutationResult<CreatedInvite, Error, Invit
   });
 }
 
-export function useCancelInvite(): UseMutationResult<unknown, Error, string> {
+export function useCancelInvite(id: string): UseMutationResult<unknown, Error, void> {
   const { client, queryClient } = useSession();
   return useMutation({
-    mutationFn: (id) => cancelInvite({ client, path: { id }, throwOnError: true }),
+    mutationFn: () => cancelInvite({ client, path: { id }, throwOnError: true }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: INVITES_QUERY_KEY }),
   });
 }

@@ -1,7 +1,6 @@
 import type { Household } from '@/lib/api/generated';
-import { showErrorToast, showToast } from '@/lib/toast';
 
-import { useServices } from './use-runtime';
+import { useTextSharing } from './use-text-sharing';
 
 interface JoinCodeSharing {
   copyJoinCode: () => void;
@@ -9,19 +8,7 @@ interface JoinCodeSharing {
 }
 
 export function useJoinCodeSharing({ name, joinCode }: Household): JoinCodeSharing {
-  const { textSharing } = useServices();
+  const { copyText, shareText } = useTextSharing('Join code');
   const message = `Join ${name} on Morrow. Open Account, then Household, and enter the code ${joinCode}.`;
-  return {
-    copyJoinCode() {
-      textSharing.copyText(joinCode).then(
-        () => showToast('Join code copied'),
-        () => showErrorToast('Couldn’t copy the code.'),
-      );
-    },
-    shareJoinCode() {
-      textSharing
-        .shareText(message)
-        .catch(() => showErrorToast('Couldn’t open sharing. Copy the code instead.'));
-    },
-  };
+  return { copyJoinCode: () => copyText(joinCode), shareJoinCode: () => shareText(message) };
 }

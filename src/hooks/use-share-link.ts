@@ -15,6 +15,7 @@ import {
   type ShareLink,
 } from '@/lib/api/generated';
 import { createLinkToken } from '@/lib/friends/link-token';
+import { showToast } from '@/lib/toast';
 
 import { useApiClient } from './use-session';
 
@@ -69,6 +70,7 @@ export function useRevokeShareLink(): ShareLinkMutation<void> {
   const client = useApiClient();
   return useShareLinkMutation(async () => {
     await revokeShareLink({ client, throwOnError: true });
+    showToast('Sharing stopped');
     return null;
   });
 }

@@ -5,7 +5,7 @@ import { ToggleRow } from '@/components/ui/settings-row';
 import { useFriendSettings } from '@/hooks/use-friends';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { Friend } from '@/lib/api/generated';
-import { formatTogetherStatus } from '@/lib/format/friends';
+import { formatTogetherConsent, formatTogetherStatus } from '@/lib/format/friends';
 
 import { VisibilityFields } from './visibility-fields';
 
@@ -18,6 +18,12 @@ interface FriendSettingsFormProps {
 export function FriendSettingsForm({ friend }: FriendSettingsFormProps): ReactElement {
   const isOnline = useIsOnline();
   const { settings, updateSettings } = useFriendSettings(friend);
+  const { displayName, incomingSettings } = friend;
+  const togetherStatus = formatTogetherStatus(
+    displayName,
+    settings.isTogetherEnabled,
+    incomingSettings.isTogetherEnabled,
+  );
 
   return (
     <>
@@ -25,11 +31,7 @@ export function FriendSettingsForm({ friend }: FriendSettingsFormProps): ReactEl
       <VisibilityFields value={settings} onChange={updateSettings}>
         <ToggleRow
           label="Watch Together"
-          description={formatTogetherStatus(
-            friend.displayName,
-            settings.isTogetherEnabled,
-            friend.incomingSettings.isTogetherEnabled,
-          )}
+          description={`${formatTogetherConsent(displayName)}\n${togetherStatus}.`}
           isChecked={settings.isTogetherEnabled}
           onChange={(isTogetherEnabled) => updateSettings({ isTogetherEnabled })}
         />

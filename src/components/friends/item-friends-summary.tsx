@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
+import { PeopleAvatars } from '@/components/people/people-avatars';
 import { Avatar } from '@/components/ui/avatar';
 import { Pressable } from '@/components/ui/pressable';
 import { SettingsRow } from '@/components/ui/settings-row';
@@ -9,7 +10,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useItemFriends } from '@/hooks/use-friends';
 import type { Person } from '@/lib/api/generated';
-import { formatList } from '@/lib/format/text';
+import { formatNames } from '@/lib/format/viewing-groups';
 
 const MAX_AVATAR_COUNT = 3;
 const MAX_NAME_COUNT = 2;
@@ -21,11 +22,10 @@ interface PeopleSentenceProps {
 
 function PeopleSentence({ people, predicate }: PeopleSentenceProps): ReactElement | null {
   if (people.length === 0) return null;
-  const names = people.map((person) => person.displayName);
   return (
     <>
       <Text variant="meta" font="semibold" color="text">
-        {formatList(names, MAX_NAME_COUNT)}
+        {formatNames(people, MAX_NAME_COUNT)}
       </Text>
       {` ${predicate}. `}
     </>
@@ -59,9 +59,7 @@ export function ItemFriendsSummary({ itemId }: ItemFriendsSummaryProps): ReactEl
         style={{ marginVertical: -6 }}
       >
         <XStack alignItems="center" gap="sm">
-          {people.slice(0, MAX_AVATAR_COUNT).map(({ id, displayName }) => (
-            <Avatar key={id} name={displayName} size={28} />
-          ))}
+          <PeopleAvatars people={people.slice(0, MAX_AVATAR_COUNT)} size={28} />
           <Text variant="meta" flex={1}>
             <PeopleSentence people={lovedBy} predicate="loved it" />
             <PeopleSentence

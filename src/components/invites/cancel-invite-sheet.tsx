@@ -1,34 +1,26 @@
 import type { ReactElement } from 'react';
 
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { ConfirmMutationSheet } from '@/components/ui/confirm-mutation-sheet';
+import type { SheetProps } from '@/components/ui/sheet';
 import { useCancelInvite } from '@/hooks/use-invites';
-import { getErrorMessage } from '@/lib/api/error-messages';
 
-interface CancelInviteSheetProps {
-  /** Null closes the sheet. */
-  inviteId: string | null;
-  onClose: () => void;
+interface CancelInviteSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
+  inviteId: string;
 }
 
-export function CancelInviteSheet({ inviteId, onClose }: CancelInviteSheetProps): ReactElement {
-  const { mutate, reset, isPending, error } = useCancelInvite();
-
-  function closeSheet(): void {
-    reset();
-    onClose();
-  }
-
+export function CancelInviteSheet({
+  inviteId,
+  ...sheetProps
+}: CancelInviteSheetProps): ReactElement {
+  const cancellation = useCancelInvite(inviteId);
   return (
-    <ConfirmSheet
-      isOpen={inviteId !== null}
-      onClose={closeSheet}
+    <ConfirmMutationSheet
+      {...sheetProps}
       title="Withdraw this invite?"
       description="Its link and QR code will stop working."
       confirmLabel="Withdraw invite"
       isDestructive
-      isPending={isPending}
-      error={error ? getErrorMessage(error) : undefined}
-      onConfirm={() => inviteId && mutate(inviteId, { onSuccess: closeSheet })}
+      mutation={cancellation}
     />
   );
 }

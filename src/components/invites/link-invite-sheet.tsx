@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { useInviteDraft } from '@/hooks/use-invite-draft';
-import { useLinkSharing } from '@/hooks/use-link-sharing';
+import { useTextSharing } from '@/hooks/use-text-sharing';
 
 type Destination = 'clipboard' | 'shareSheet';
 
@@ -15,15 +15,15 @@ export function LinkInviteSheet({
   onClose,
 }: Pick<SheetProps, 'isOpen' | 'onClose'>): ReactElement {
   const draft = useInviteDraft();
-  const { copyLink, shareLink } = useLinkSharing();
+  const { copyText, shareText } = useTextSharing('Link');
   const [lastDestination, setLastDestination] = useState<Destination>();
 
   function createLink(destination: Destination): void {
     setLastDestination(destination);
     draft.createInvite(({ url }) => {
       onClose();
-      if (destination === 'clipboard') copyLink(url);
-      else shareLink(url, 'Be my friend on Morrow:');
+      if (destination === 'clipboard') copyText(url);
+      else shareText(`Be my friend on Morrow: ${url}`);
     });
   }
 

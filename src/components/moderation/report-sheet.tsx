@@ -1,14 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { YStack } from 'tamagui';
 import { z } from 'zod';
 
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
 import { FormTextField } from '@/components/ui/form-text-field';
-import type { SheetOption } from '@/components/ui/option-sheet';
-import { ToggleRow } from '@/components/ui/settings-row';
+import { PillRadioGroup, type PillOption } from '@/components/ui/pill-tabs';
 import { Sheet } from '@/components/ui/sheet';
 import { useReportUser } from '@/hooks/use-moderation';
 import { getErrorMessage } from '@/lib/api/error-messages';
@@ -17,7 +15,7 @@ import { showToast } from '@/lib/toast';
 
 const MAX_DETAILS_LENGTH = 2000;
 
-const REASON_OPTIONS: SheetOption<ReportReason>[] = [
+const REASON_OPTIONS: PillOption<ReportReason>[] = [
   { value: 'spam', label: 'Spam' },
   { value: 'harassment', label: 'Harassment or bullying' },
   { value: 'inappropriate_content', label: 'Offensive name or notes' },
@@ -44,7 +42,7 @@ interface ReportSheetProps {
 
 export function ReportSheet({ person, isOpen, onClose }: ReportSheetProps): ReactElement {
   const { mutate, isPending, error } = useReportUser(person.id);
-  const [reason, setReason] = useState<ReportReason | null>(null);
+  const [reason, setReason] = useState<ReportReason | ''>('');
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { details: '' },
@@ -53,7 +51,7 @@ export function ReportSheet({ person, isOpen, onClose }: ReportSheetProps): Reac
   function handleSent(): void {
     onClose();
     reset();
-    setReason(null);
+    setReason('');
     showToast('Report sent. Thank you.');
   }
 
@@ -68,17 +66,12 @@ export function ReportSheet({ person, isOpen, onClose }: ReportSheetProps): Reac
       title={`Report ${person.displayName}`}
       description="Choose a reason. They won’t be told."
     >
-      <YStack role="radiogroup" aria-label="Reason">
-        {REASON_OPTIONS.map(({ value, label }) => (
-          <ToggleRow
-            key={value}
-            role="radio"
-            label={label}
-            isChecked={value === reason}
-            onChange={() => setReason(value)}
-          />
-        ))}
-      </YStack>
+      <PillRadioGroup
+        accessibilityLabel="Reason"
+        options={REASON_OPTIONS}
+        value={reason}
+        onChange={setReason}
+      />
       <FormTextField control={control} name="details" label="What happened? (optional)" multiline />
       <ErrorText message={error && getErrorMessage(error, ERROR_MESSAGES)} />
       <Button label="Send report" isDisabled={!reason} isLoading={isPending} onPress={submitForm} />

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { useFriends } from '@/hooks/use-friends';
 import { useSendRecommendation } from '@/hooks/use-send-recommendation';
 import { getErrorMessage } from '@/lib/api/error-messages';
-import { formatList } from '@/lib/format/text';
+import { formatNames } from '@/lib/format/viewing-groups';
 import type { RecommendationValues } from '@/lib/forms/recommendation-schema';
 import { showToast } from '@/lib/toast';
 
@@ -58,10 +58,7 @@ export function RecommendationForm({
   }
 
   const recipients = friends.filter(({ id }) => selectedIds.includes(id));
-  const recipientNames = formatList(
-    recipients.map(({ displayName }) => displayName),
-    MAX_NAME_COUNT,
-  );
+  const recipientNames = formatNames(recipients, MAX_NAME_COUNT);
 
   function handleSent(): void {
     onClose();
@@ -75,8 +72,9 @@ export function RecommendationForm({
 
   return (
     <>
-      <PeoplePicker people={friends} selectedIds={selectedIds} onChange={setSelectedIds} />
+      {/* Below a long list of friends, the keyboard would cover the note. */}
       <NoteField control={form.control} />
+      <PeoplePicker people={friends} selectedIds={selectedIds} onChange={setSelectedIds} />
       <ErrorText message={error && getErrorMessage(error, ERROR_MESSAGES)} />
       <Button
         label={recipients.length > 0 ? `Send to ${recipientNames}` : 'Choose a friend'}

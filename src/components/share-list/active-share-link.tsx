@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/button';
 import { IconCircle } from '@/components/ui/icon-circle';
 import { Panel } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
-import { useLinkSharing } from '@/hooks/use-link-sharing';
 import { useOpenUrl } from '@/hooks/use-open-url';
 import { useUpdateShareLink } from '@/hooks/use-share-link';
+import { useTextSharing } from '@/hooks/use-text-sharing';
 import type { Category, ShareLink } from '@/lib/api/generated';
 import { showErrorToast } from '@/lib/toast';
 
@@ -19,7 +19,7 @@ interface ActiveShareLinkProps {
 }
 
 export function ActiveShareLink({ shareLink, onRevoke }: ActiveShareLinkProps): ReactElement {
-  const { copyLink, shareLink: sendLink } = useLinkSharing();
+  const { copyText, shareText } = useTextSharing('Link');
   const openUrl = useOpenUrl();
   const update = useUpdateShareLink();
   const { url } = shareLink;
@@ -43,7 +43,7 @@ export function ActiveShareLink({ shareLink, onRevoke }: ActiveShareLinkProps): 
           <Button
             label="Send link"
             icon="share"
-            onPress={() => sendLink(url, 'Here’s what I’m waiting for:')}
+            onPress={() => shareText(`Here’s what I’m waiting for: ${url}`)}
           />
           <XStack gap="sm">
             <Button
@@ -52,7 +52,7 @@ export function ActiveShareLink({ shareLink, onRevoke }: ActiveShareLinkProps): 
               variant="secondary"
               flex={1}
               accessibilityLabel="Copy link"
-              onPress={() => copyLink(url)}
+              onPress={() => copyText(url)}
             />
             <Button
               label="View"

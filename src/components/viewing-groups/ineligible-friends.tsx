@@ -8,8 +8,7 @@ import { Text } from '@/components/ui/text';
 import { useGrantWatchConsent } from '@/hooks/use-viewing-groups';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { GroupCandidate } from '@/lib/api/generated';
-import { formatTogetherStatus } from '@/lib/format/friends';
-import { formatTogetherConsent } from '@/lib/format/viewing-groups';
+import { formatTogetherConsent, formatTogetherStatus } from '@/lib/format/friends';
 
 const INITIAL_ROW_COUNT = 3;
 
@@ -59,7 +58,7 @@ export function IneligibleFriends({ friends }: IneligibleFriendsProps): ReactEle
   return (
     <YStack>
       <Text variant="rowTitle" role="heading">
-        Other friends
+        Turn it on with friends
       </Text>
       <Text variant="meta">{formatTogetherConsent('a friend')}</Text>
       <YStack paddingTop="xs">

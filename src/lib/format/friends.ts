@@ -28,3 +28,8 @@ export function formatTogetherStatus(
   }
   return hasFriendConsent ? `${friendName} has turned it on` : 'Works when you both turn it on';
 }
+
+/** States what the user agrees to by turning on Watch Together. */
+export function formatTogetherConsent(friendName: string): string {
+  return `With this on, ${friendName} can add you to a title and can tell when you already watch it with others.`;
+}

@@ -38,8 +38,3 @@ export function formatReadingProgress(members: GroupMember[]): string {
   if (finishedCount === members.length) return 'Everyone has finished';
   return `${finishedCount} of ${members.length} finished`;
 }
-
-/** States what the user agrees to by turning on Watch Together. */
-export function formatTogetherConsent(friendName: string): string {
-  return `With Watch Together on, ${friendName} can add you to a title and can tell when you already watch it with others.`;
-}

@@ -16,6 +16,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionList, type ListSection } from '@/components/ui/section-list';
 import { useFriends } from '@/hooks/use-friends';
 import { usePendingInvites } from '@/hooks/use-invites';
+import { useSheetValue } from '@/hooks/use-sheet-value';
 import type { Friend, PendingInvite } from '@/lib/api/generated';
 
 function createSections(
@@ -32,7 +33,7 @@ export function FriendsScreen(): ReactElement {
   const friendsQuery = useFriends();
   const invitesQuery = usePendingInvites();
   const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
-  const [inviteIdToCancel, setInviteIdToCancel] = useState<string | null>(null);
+  const cancelSheet = useSheetValue<string>();
   const friends = friendsQuery.data;
   const invites = invitesQuery.data;
   const sections = useMemo(
@@ -42,6 +43,7 @@ export function FriendsScreen(): ReactElement {
 
   return (
     <Screen
+      width="wide"
       header={
         <ScreenHeader title="Friends">
           <FeedButton />
@@ -49,14 +51,13 @@ export function FriendsScreen(): ReactElement {
       }
     >
       <SectionList
-        isSingleColumn
         sections={sections}
         getKey={(row) => row.id}
         renderItem={(row) =>
           'displayName' in row ? (
             <FriendRow friend={row} />
           ) : (
-            <PendingInviteRow invite={row} onCancel={() => setInviteIdToCancel(row.id)} />
+            <PendingInviteRow invite={row} onCancel={() => cancelSheet.open(row.id)} />
           )
         }
         header={
@@ -86,7 +87,13 @@ export function FriendsScreen(): ReactElement {
         onRefresh={() => Promise.all([friendsQuery.refetch(), invitesQuery.refetch()])}
       />
       <LinkInviteSheet isOpen={isLinkSheetOpen} onClose={() => setIsLinkSheetOpen(false)} />
-      <CancelInviteSheet inviteId={inviteIdToCancel} onClose={() => setInviteIdToCancel(null)} />
+      {cancelSheet.value !== null && (
+        <CancelInviteSheet
+          inviteId={cancelSheet.value}
+          isOpen={cancelSheet.isOpen}
+          onClose={cancelSheet.close}
+        />
+      )}
     </Screen>
   );
 }
