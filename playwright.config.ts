@@ -2,7 +2,14 @@ import { defineConfig } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { APP_PORT, APP_URL, PHONE_VIEWPORT, SERVER_PORT, SERVER_URL } from './e2e/support/settings';
+import {
+  APP_PORT,
+  APP_URL,
+  PHONE_VIEWPORT,
+  SERVER_PORT,
+  SERVER_URL,
+  START_TIME,
+} from './e2e/support/settings';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -41,6 +48,7 @@ export default defineConfig({
       env: {
         PORT: SERVER_PORT,
         PUBLIC_URL: SERVER_URL,
+        START_TIME,
         // Playwright empties test-results/ before each run.
         DATABASE_PATH: path.resolve('test-results/e2e.sqlite'),
       },

@@ -3,7 +3,7 @@ import { lightFormat } from 'date-fns';
 import { createBriefEntry, createBriefPage } from '../test/support/brief-factories';
 import { expect, test } from './support/fixtures';
 import { getRow, getRowTop, scrollRowToTop } from './support/list-rows';
-import { PHONE_VIEWPORT } from './support/settings';
+import { PHONE_VIEWPORT, START_TIME } from './support/settings';
 
 const ENTRY_COUNT = 500;
 const WIDE_VIEWPORT = { width: 800, height: 844 };
@@ -19,7 +19,7 @@ test.beforeEach(async ({ app, page }) => {
     const parameters = new URL(route.request().url()).searchParams;
     const startIndex = Number(parameters.get('offset'));
     const endIndex = startIndex + Number(parameters.get('limit'));
-    const json = createBriefPage(lightFormat(Date.now(), 'yyyy-MM-dd'), {
+    const json = createBriefPage(lightFormat(START_TIME, 'yyyy-MM-dd'), {
       laterReleases: entries.slice(startIndex, endIndex),
       totalCounts: { recentReleases: 0, upcomingReleases: 0, laterReleases: ENTRY_COUNT },
       nextOffset: endIndex < ENTRY_COUNT ? endIndex : null,

@@ -90,7 +90,7 @@ it('relabels tomorrow’s cached release as Today when a day passes offline', as
   expect(await findEntry(/Halcyon Station/)).toHaveTextContent(/Tomorrow/);
   app.setOnline(false);
 
-  await app.setClock(addDays(Date.now(), 1));
+  await app.setClock(addDays(app.services.clock.getNow(), 1));
 
   expect(await findEntry(/Halcyon Station/)).toHaveTextContent(/TodayS3 E1/);
   expect(screen.getByText('Offline')).toBeOnTheScreen();

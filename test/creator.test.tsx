@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { addEventLocation, listEventLocations, redeemReceipt } from '@/lib/api/generated';
+import { addEventLocation, listEventLocations } from '@/lib/api/generated';
 
 import { setUpApp } from './support/app-harness';
 import { fetchCreator } from './support/creators';
@@ -8,16 +8,12 @@ import { setWindow } from './support/device';
 import { enterText, pressButton, pressControl } from './support/interactions';
 import { fetchItem } from './support/tracking';
 import { openMyList, openTitle } from './support/tracking-screens';
+import { setSubscriptionState } from './support/billing';
 
 const MANCHESTER = { name: 'Manchester', latitude: 53.48, longitude: -2.24 };
 const LONDON = { name: 'London', latitude: 51.51, longitude: -0.13 };
 
 const app = setUpApp();
-
-function setSubscriptionState({ id, client }, state: string) {
-  const receipt = `id=${id}&period=annual&purchasedAt=${Date.now()}&state=${state}`;
-  return redeemReceipt({ client, body: { receipt } });
-}
 
 async function createAccountWithLocations(locations, plan = 'free') {
   const account = await app.createAccount();

@@ -123,7 +123,7 @@ describe('opening a link while signed out', () => {
     await app.launch();
     await requestLink(createEmail());
     await screen.findByText('Check your email');
-    await app.setClock(Date.now() + 16 * 60_000);
+    await app.setClock(app.services.clock.getNow() + 16 * 60_000);
 
     await openEmailedLink();
     await screen.findByText('Link no longer valid');

@@ -20,6 +20,7 @@ import { createAccount } from './support/accounts';
 import { startServerProcess } from './support/server-process';
 import { SimulatedDevice } from './support/simulated-device';
 import { fetchItem } from './support/tracking';
+import { START_INSTANT } from './support/start-time';
 
 const SHOW_TITLE = 'Dry Country';
 const MOVIE_TITLE = 'Heist at Noon';
@@ -96,7 +97,7 @@ function getFields(items) {
 /** Two devices of one account, and the last write to each field, which is the expected winner. */
 class Simulation {
   // In the past, so that the server clamps no updatedAt.
-  now = Date.now() - 3_600_000;
+  now = START_INSTANT - 3_600_000;
   networks = [{ mode: 'online' }, { mode: 'online' }];
   lastWrites = new Map();
 

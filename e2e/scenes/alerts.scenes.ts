@@ -1,19 +1,27 @@
 import { addDays, setHours } from 'date-fns';
 
+import { DevServerClient } from '../../dev/dev-server-client';
 import { expect, test } from '../support/fixtures';
+import { SERVER_URL } from '../support/settings';
 
 function setClock(page, date) {
   return page.evaluate((now) => devControls.setNow(now), date.getTime());
 }
 
+let initialTime;
+
+test.beforeEach(async () => {
+  initialTime = new Date(await new DevServerClient(SERVER_URL).getNow());
+});
+
 test.afterEach(async ({ app, page }) => {
   await app.setOnline(true);
-  await setClock(page, new Date());
+  await setClock(page, initialTime);
 });
 
 test('watch-prompt', async ({ app, page }) => {
   await app.launchSignedIn('maya@example.com');
-  await setClock(page, setHours(addDays(new Date(), 1), 12));
+  await setClock(page, setHours(addDays(initialTime, 1), 12));
   await app.setOnline(false);
   await expect(page.getByRole('button', { name: 'Not Yet' })).toBeVisible();
   await app.saveScreenshots('brief-watch-prompt');

@@ -8,3 +8,6 @@ export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const PHONE_INSETS = { top: 47, bottom: 34 };
 
 export const SCREENSHOT_WIDTHS = (process.env.WIDTHS ?? '390').split(',').map(Number);
+
+/** Where the clock of a server that Playwright starts begins. */
+export const START_TIME = '2027-01-08T12:00:00Z';

@@ -6,6 +6,7 @@ import { readConfig } from '../src/config.js';
 import type { AppContext } from '../src/context.js';
 import { openDatabase } from '../src/database/database.js';
 import { API_BASE_PATH } from '../src/http/api-router.js';
+import { instantSchema } from '../src/http/schemas.js';
 import { jobs } from '../src/jobs/index.js';
 import { createJobRunner } from '../src/jobs/job-runner.js';
 import { createLogger } from '../src/logger.js';
@@ -31,6 +32,7 @@ const inbox = await startMailInbox();
 const environment = getDevEnvironment(port, inbox.smtpUrl);
 const config = readConfig(environment);
 const clock = new AdjustableClock();
+if (environment.START_TIME) clock.setNow(Date.parse(instantSchema.parse(environment.START_TIME)));
 const pushGateway = new RecordingPushGateway();
 const database = await openDatabase(config.databasePath);
 // Every dev and test database shares one gazetteer file, so only the first start builds it.

@@ -11,6 +11,7 @@ import { FakeServices } from '../../dev/fakes/fake-services';
 import { createAccount, signInAccount, TEST_LOCALE } from './accounts';
 import { RequestInterceptor } from './request-interceptor';
 import { startServerProcess } from './server-process';
+import { START_INSTANT } from './start-time';
 
 /** One phone that runs the whole `<App>` against a real server. Each test gets a fresh install. */
 class AppHarness {
@@ -22,6 +23,7 @@ class AppHarness {
   runtime: AppRuntime | null = null;
   private unmount: (() => void) | null = null;
   private isClockChanged = false;
+  private readonly createdAt = Date.now();
 
   createAccount(update?: UserUpdate) {
     return createAccount(this.serverUrl, update);
@@ -88,11 +90,14 @@ class AppHarness {
 
   async install() {
     await AsyncStorage.clear();
-    if (this.isClockChanged) await this.devServer.setNow(Date.now());
+    // Time keeps running across tests, because an earlier write would lose to a stored one.
+    const now = START_INSTANT + (Date.now() - this.createdAt);
+    if (this.isClockChanged) await this.devServer.setNow(now);
     this.isClockChanged = false;
     this.requests.reset();
 
     const fakes = new FakeServices();
+    fakes.clock.setNow(now);
     this.services = {
       ...fakes,
       serverUrl: this.serverUrl,

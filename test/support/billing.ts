@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { getCurrentUser, getMyList, redeemReceipt, setFollow } from '@/lib/api/generated';
 
+import { START_INSTANT } from './start-time';
+
 export function setSubscriptionState(account, state: 'renewing' | 'expired') {
-  const receipt = `id=${account.id}&period=annual&purchasedAt=${Date.now()}&state=${state}`;
+  const receipt = `id=${account.id}&period=annual&purchasedAt=${START_INSTANT}&state=${state}`;
   return redeemReceipt({ client: account.client, body: { receipt } });
 }
 

@@ -5,6 +5,8 @@ import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { START_TIME } from './start-time';
+
 const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 
 async function findFreePort() {
@@ -27,6 +29,7 @@ export async function startServerProcess(environment: Record<string, string>) {
       PATH: process.env.PATH,
       PORT: String(port),
       PUBLIC_URL: url,
+      START_TIME,
       DATABASE_PATH: path.join(dataDirectory, 'test.sqlite'),
       ...environment,
     },

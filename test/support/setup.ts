@@ -34,6 +34,9 @@ jest.mock('expo-localization', () => {
   return { getLocales, getCalendars, useLocales: getLocales, useCalendars: getCalendars };
 });
 
+// React captures a stack for each element in development, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 10_000 });
 
 setWindow(PHONE_WINDOW);

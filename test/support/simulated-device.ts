@@ -11,6 +11,7 @@ import { getLocalTime } from '@/lib/progress/episodes';
 import { createQueryClient } from '@/lib/session/query-client';
 import { createPersistOptions } from '@/lib/session/query-persistence';
 import type { SessionContext } from '@/lib/session/session-context';
+import { START_INSTANT } from './start-time';
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
@@ -76,7 +77,11 @@ export class SimulatedDevice {
   /** Returns the item as a screen would show it. */
   getDisplayedItem(itemId: string) {
     const item = getCachedItem(this.context.queryClient, itemId);
-    return applyToItem(item, getMutations(this.queue.store.getState()), getLocalTime(Date.now()));
+    return applyToItem(
+      item,
+      getMutations(this.queue.store.getState()),
+      getLocalTime(START_INSTANT),
+    );
   }
 
   getEntries() {
