@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { XStack } from 'tamagui';
+import { YStack } from 'tamagui';
 
 import { FollowTargetRow } from '@/components/friends/follow-target-row';
 import { Icon, type IconName } from '@/components/icons/icon';
+import { ActivityLine } from '@/components/people/activity-line';
 import { Chip } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
 import type { FeedEntry, FeedEntryKind } from '@/lib/api/generated';
@@ -25,22 +26,19 @@ export const FeedRow = memo(function FeedRow({ entry, isNew }: FeedRowProps): Re
   const { icon, verb } = KIND_PRESENTATIONS[kind];
 
   return (
-    <FollowTargetRow
-      target={target.targetType === 'item' ? target.item : target.creator}
-      overline={
-        <XStack alignItems="center" gap={5}>
-          <Icon name={icon} size={14} color="accent" />
-          <Text variant="meta" flexShrink={1}>
-            <Text variant="meta" font="semibold" color="text">
-              {actor.displayName}
-            </Text>
-            {` ${verb}`}
-          </Text>
-          {isNew && <Chip label="New" tone="accent" />}
-        </XStack>
-      }
-    >
-      {note ? <Text style={{ paddingTop: SPACE.xs }}>{`“${note}”`}</Text> : null}
-    </FollowTargetRow>
+    <YStack flexGrow={1} borderRadius="lg" backgroundColor="surface">
+      <FollowTargetRow
+        target={target.targetType === 'item' ? target.item : target.creator}
+        overline={
+          <ActivityLine
+            leading={<Icon name={icon} size={14} color="accent" />}
+            person={actor}
+            verb={verb}
+            trailing={isNew && <Chip label="New" tone="accent" />}
+          />
+        }
+      />
+      {note ? <Text style={{ padding: SPACE.md, paddingTop: 0 }}>{`“${note}”`}</Text> : null}
+    </YStack>
   );
 });

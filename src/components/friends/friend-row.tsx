@@ -8,6 +8,7 @@ import { Avatar } from '@/components/ui/avatar';
 import { Cover } from '@/components/ui/cover';
 import { MetaLine } from '@/components/ui/meta-line';
 import { RowCard } from '@/components/ui/row-card';
+import { useHasLargeText } from '@/hooks/use-layout';
 import type { Friend } from '@/lib/api/generated';
 import { formatSharedCategories } from '@/lib/format/friends';
 
@@ -22,6 +23,7 @@ interface FriendRowProps {
 
 export const FriendRow = memo(function FriendRow({ friend }: FriendRowProps): ReactElement {
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const coverCount = useWindowDimensions().width >= THREE_COVER_MIN_WIDTH ? 3 : 2;
 
   return (
@@ -35,7 +37,7 @@ export const FriendRow = memo(function FriendRow({ friend }: FriendRowProps): Re
               <Cover key={id} url={coverUrl} category={category} width={PREVIEW_COVER_WIDTH} />
             ))}
           </XStack>
-          <Icon name="chevronRight" size={14} color="textMuted" />
+          {!hasLargeText && <Icon name="chevronRight" size={14} color="textMuted" />}
         </XStack>
       }
       onPress={() => navigation.navigate('FriendList', { friendId: friend.id })}

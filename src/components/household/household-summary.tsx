@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { PeopleAvatars } from '@/components/people/people-avatars';
@@ -12,6 +13,7 @@ import { formatNames } from '@/lib/format/viewing-groups';
 import { COMPACT_MAX_FONT_SCALE, SIZE } from '@/lib/theme/metrics';
 
 const LARGE_AVATAR_MAX_COUNT = 3;
+const LARGE_AVATAR_MIN_WIDTH = 360;
 const SMALL_AVATAR_SIZE = 30;
 
 interface HouseholdSummaryProps {
@@ -22,7 +24,10 @@ interface HouseholdSummaryProps {
 export function HouseholdSummary({ household }: HouseholdSummaryProps): ReactElement {
   const navigation = useNavigation();
   const { copyJoinCode } = useJoinCodeSharing(household);
+  const { width, fontScale } = useWindowDimensions();
   const { members, joinCode } = household;
+  const hasLargeAvatars =
+    members.length <= LARGE_AVATAR_MAX_COUNT && width / fontScale >= LARGE_AVATAR_MIN_WIDTH;
 
   return (
     <XStack
@@ -39,10 +44,7 @@ export function HouseholdSummary({ household }: HouseholdSummaryProps): ReactEle
         onPress={() => navigation.navigate('HouseholdSettings')}
         style={{ flex: 1 }}
       >
-        <PeopleAvatars
-          people={members}
-          size={members.length > LARGE_AVATAR_MAX_COUNT ? SMALL_AVATAR_SIZE : SIZE.sm}
-        />
+        <PeopleAvatars people={members} size={hasLargeAvatars ? SIZE.sm : SMALL_AVATAR_SIZE} />
       </Pressable>
       <YStack alignItems="flex-end">
         <Text variant="meta" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>

@@ -17,9 +17,9 @@ const MAX_DETAILS_LENGTH = 2000;
 
 const REASON_OPTIONS: PillOption<ReportReason>[] = [
   { value: 'spam', label: 'Spam' },
-  { value: 'harassment', label: 'Harassment or bullying' },
-  { value: 'inappropriate_content', label: 'Offensive name or notes' },
-  { value: 'impersonation', label: 'Pretending to be someone else' },
+  { value: 'harassment', label: 'Harassment' },
+  { value: 'inappropriate_content', label: 'Offensive content' },
+  { value: 'impersonation', label: 'Impersonation' },
   { value: 'other', label: 'Something else' },
 ];
 

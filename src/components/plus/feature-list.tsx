@@ -3,6 +3,7 @@ import { XStack, YStack } from 'tamagui';
 
 import { Icon, type IconName } from '@/components/icons/icon';
 import { Text } from '@/components/ui/text';
+import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/metrics';
 
 export interface Feature {
   icon: IconName;
@@ -19,7 +20,7 @@ export function FeatureList({ title, message, features }: FeatureListProps): Rea
   return (
     <YStack gap={14} paddingTop="sm" paddingBottom="xl">
       <YStack gap={6} aria-live="polite">
-        <Text variant="title" role="heading">
+        <Text variant="title" role="heading" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {title}
         </Text>
         {message ? <Text color="textMuted">{message}</Text> : null}

@@ -6,6 +6,7 @@ import { LockedRow } from '@/components/plus/locked-row';
 import { Banner } from '@/components/ui/banner';
 import { RowGroup } from '@/components/ui/panel';
 import { SectionHeader } from '@/components/ui/section-header';
+import { SectionNotice } from '@/components/ui/section-notice';
 import { ToggleRow } from '@/components/ui/settings-row';
 import { useCurrentUser } from '@/hooks/use-current-user';
 import { useSession } from '@/hooks/use-session';
@@ -43,13 +44,16 @@ function CalendarControls(): ReactElement {
         />
       </RowGroup>
       {state.isEnabled && state.status === 'denied' && (
-        <Banner
+        <SectionNotice
           icon="calendarCancel"
           title="Calendar access is off"
           message="Allow full access to sync, or export a file instead."
           action={{
             label: 'Open Settings',
-            onPress: () => services.deviceCalendar.openSystemSettings(),
+            onPress: () =>
+              services.deviceCalendar
+                .openSystemSettings()
+                .catch(services.errorReporter.reportError),
           }}
         />
       )}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View, XStack, YStack } from 'tamagui';
 
+import { ActivityLine } from '@/components/people/activity-line';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { Cover, THUMBNAIL_WIDTH } from '@/components/ui/cover';
@@ -19,6 +20,8 @@ import { joinDetails } from '@/lib/format/text';
 import { playConfirmationHaptic } from '@/lib/haptics';
 
 const COVER_WIDTH = 92;
+// A longer note goes below the cover, at the card's full width.
+const INLINE_NOTE_MAX_LENGTH = 60;
 
 interface RecommendationCardProps {
   recommendation: Recommendation;
@@ -70,9 +73,12 @@ function RecommendationButtons({ recommendation }: RecommendationCardProps): Rea
 export function RecommendationCard({ recommendation }: RecommendationCardProps): ReactElement {
   const navigation = useNavigation();
   const dateContext = useDateContext();
-  const coverWidth = useHasLargeText() ? THUMBNAIL_WIDTH : COVER_WIDTH;
+  const hasLargeText = useHasLargeText();
+  const coverWidth = hasLargeText ? THUMBNAIL_WIDTH : COVER_WIDTH;
   const { item, sender, note } = recommendation;
   const status = item.hasSchedule && formatItemStatus(item, dateContext);
+  const noteText = note ? <Text color="textMuted">{`“${note}”`}</Text> : null;
+  const isNoteInline = !hasLargeText && (note ?? '').length <= INLINE_NOTE_MAX_LENGTH;
 
   return (
     <Panel flexGrow={1} justifyContent="space-between" gap={14}>
@@ -84,23 +90,20 @@ export function RecommendationCard({ recommendation }: RecommendationCardProps):
         <XStack alignItems="flex-start" gap={14}>
           <Cover url={item.coverUrl} category={item.category} width={coverWidth} />
           <YStack flex={1} gap="xs" paddingTop={2}>
-            <XStack alignItems="center" gap={6}>
-              <Avatar name={sender.displayName} size={24} />
-              <Text variant="meta" flex={1}>
-                <Text variant="meta" font="semibold" color="text">
-                  {sender.displayName}
-                </Text>
-                {' recommends'}
-              </Text>
-            </XStack>
+            <ActivityLine
+              leading={<Avatar name={sender.displayName} size={24} />}
+              person={sender}
+              verb="recommends"
+            />
             <Text variant="section" numberOfLines={3}>
               {item.title}
             </Text>
             <Text variant="meta">{joinDetails(CATEGORY_LABELS[item.category], status)}</Text>
-            {note ? <Text color="textMuted">{`“${note}”`}</Text> : null}
+            {isNoteInline && noteText}
           </YStack>
         </XStack>
       </Pressable>
+      {!isNoteInline && noteText}
       <RecommendationButtons recommendation={recommendation} />
     </Panel>
   );

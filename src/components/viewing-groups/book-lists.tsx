@@ -1,6 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { Icon } from '@/components/icons/icon';
 import { ItemRow } from '@/components/items/item-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
@@ -30,11 +29,7 @@ function BookList({ title, books, onSelect, ...listProps }: BookListProps): Reac
       sections={[{ key: 'books', title, items: books }]}
       getKey={(book) => book.id}
       renderItem={(book) => (
-        <ItemRow
-          item={book}
-          accessory={<Icon name="chevronRight" size={14} color="textMuted" />}
-          onPress={() => onSelect(book)}
-        >
+        <ItemRow item={book} onPress={() => onSelect(book)}>
           <MetaLine text={book.subtitle} />
         </ItemRow>
       )}
