@@ -78,7 +78,18 @@ test('for-you-new-account', async ({ app, page }) => {
   await app.openLink('morrow://news');
   await expect(page.getByText('No news yet')).toBeVisible();
   await app.saveScreenshots('news-empty');
+});
 
+test('about', async ({ app, page }) => {
+  const logo =
+    '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 62 30"><text x="9" y="21" font-family="sans-serif">LOGO</text></svg>';
+  await page.route('**/api/v1/credits', async (route) => {
+    const response = await route.fetch();
+    const json = await response.json();
+    json.credits[0].logoUrl = `data:image/svg+xml,${encodeURIComponent(logo)}`;
+    await route.fulfill({ response, json });
+  });
+  await app.launchSignedIn();
   await page.getByRole('button', { name: 'Account' }).click();
   await page.getByRole('button', { name: 'About' }).click();
   await expect(page.getByText('GeoNames', { exact: true })).toBeVisible();

@@ -1,12 +1,9 @@
 import { createFriendship, createInviteLink } from '../../test/support/friends';
 import { fetchItem } from '../../test/support/tracking';
 import { expect, test } from '../support/fixtures';
+import { clickButton } from '../support/interactions';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen de la Fuente';
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('friends', async ({ app, page }) => {
   await app.launchSignedIn('maya@example.com');

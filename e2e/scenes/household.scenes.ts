@@ -1,20 +1,7 @@
 import { fetchItem } from '../../test/support/tracking';
 import { movePointerTo, startDrag } from '../support/drag';
 import { expect, test } from '../support/fixtures';
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-async function saveScreenshotsWithText({ app, page }, text, name) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await app.saveScreenshots(name);
-}
-
-async function closeSheet(page) {
-  await page.mouse.click(195, 20);
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
+import { clickButton, closeSheet, saveScreenshotsWithText } from '../support/interactions';
 
 test('household', async ({ app, page }) => {
   const fixtures = { app, page };
@@ -39,6 +26,13 @@ test('household', async ({ app, page }) => {
 
   await clickButton(page, 'Manage household');
   await saveScreenshotsWithText(fixtures, 'Leave household', 'household-settings');
+
+  await clickButton(page, 'Replace the code');
+  await saveScreenshotsWithText(fixtures, 'old code', 'household-replace-code');
+  await closeSheet(page);
+
+  await clickButton(page, 'Sam');
+  await saveScreenshotsWithText(fixtures, 'Block', 'household-member');
 });
 
 test('household-setup', async ({ app, page }) => {

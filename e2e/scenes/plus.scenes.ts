@@ -21,6 +21,17 @@ test('paywall', async ({ app, page }) => {
   await expect(continueButton).toBeVisible();
   await app.saveScreenshots('paywall');
 
+  await app.setOnline(false);
+  await app.saveScreenshots('paywall-offline');
+  await app.setOnline(true);
+
+  await page.getByRole('button', { name: 'Restore purchases' }).click();
+  await app.saveScreenshots('paywall-nothing-to-restore');
+
+  await setBillingMode(page, 'cancel');
+  await continueButton.click();
+  await app.saveScreenshots('paywall-canceled');
+
   await setBillingMode(page, 'fail');
   await continueButton.click();
   await app.saveScreenshots('paywall-failed');
@@ -35,6 +46,10 @@ test('plus-locked', async ({ app, page }) => {
   await app.launchSignedIn();
   await app.openLink('morrow://settings');
   await app.saveScreenshots('settings-locked');
+
+  await page.getByRole('button', { name: 'Digest' }).click();
+  await app.saveScreenshots('settings-digest');
+  await page.getByRole('radio', { name: 'Weekly' }).click();
 
   await app.openLink('morrow://weekly-brief');
   await app.saveScreenshots('weekly-brief-locked');

@@ -1,0 +1,15 @@
+import { expect, type Page } from '@playwright/test';
+
+export function clickButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export async function closeSheet(page: Page) {
+  await page.mouse.click(195, 20);
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+export async function saveScreenshotsWithText({ app, page }, text: string | RegExp, name: string) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await app.saveScreenshots(name);
+}
