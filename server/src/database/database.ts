@@ -5,6 +5,7 @@ import { QueryTypes, Sequelize, Transaction } from 'sequelize';
 import { migrations } from '../../migrations/index.js';
 import { applyMigrations, assertMigrationsApplied } from './migrate.js';
 import { defineModels, type Models } from './models/index.js';
+import { createReaderPool } from './reader-pool.js';
 
 /** Values for the `$name` placeholders of a statement. An array is bound as JSON for `json_each`. */
 export type SqlParameters = Record<string, string | number | boolean | null | readonly unknown[]>;
@@ -19,11 +20,16 @@ export interface Database {
   selectJson<Value>(sql: string, parameters?: SqlParameters): Promise<Value>;
   /** Runs a raw write statement; call it inside `runWriteTransaction`. */
   executeStatement(sql: string, parameters?: SqlParameters): Promise<void>;
+  /** Makes the SQLite file at `filePath` readable as `schemaName` outside transactions. */
+  attachFile(filePath: string, schemaName: string): Promise<void>;
   close(): Promise<void>;
 }
 
 /** A busy server releases the write lock only briefly between its transactions. */
 const SECOND_PROCESS_LOCK_ATTEMPT_COUNT = 120;
+/** Leaves one of libuv's four threads for the writer and for compression. */
+const READER_COUNT = 3;
+const PAGE_CACHE_SIZE_KIB = 12_000;
 
 // Queries inside a transaction callback inherit the transaction without a `transaction` option.
 const transactionStorage = new AsyncLocalStorage<Map<string, unknown>>();
@@ -36,6 +42,10 @@ Sequelize.useCLS({
   get: (key: string) => transactionStorage.getStore()?.get(key),
   set: (key: string, value: unknown) => transactionStorage.getStore()?.set(key, value),
 });
+
+function isInTransaction(): boolean {
+  return Boolean(transactionStorage.getStore()?.get('transaction'));
+}
 
 /** Keeps the parameters that `sql` names, because SQLite rejects any other. */
 function createBindings(sql: string, parameters: SqlParameters = {}): Record<string, unknown> {
@@ -66,24 +76,29 @@ export function createSequelize(storagePath: string, lockAttemptCount = 10): Seq
   return sequelize;
 }
 
-async function createDatabase(sequelize: Sequelize): Promise<Database> {
-  await sequelize.query('PRAGMA cache_size = -32000');
-  // The shared connection only reads, so a write outside runWriteTransaction fails at once.
-  await sequelize.query('PRAGMA query_only = ON');
+/** `sequelize` serves the models and transactions. Raw reads outside a transaction use a pool. */
+async function createDatabase(sequelize: Sequelize, storagePath: string): Promise<Database> {
+  const readers = Array.from({ length: READER_COUNT }, () => createSequelize(storagePath));
+  const instances = [...readers, sequelize];
+  for (const instance of instances) {
+    await instance.query(`PRAGMA cache_size = -${PAGE_CACHE_SIZE_KIB}`);
+    // Shared connections only read, so a write outside runWriteTransaction fails at once.
+    await instance.query('PRAGMA query_only = ON');
+  }
 
+  const runOnReader = createReaderPool(readers);
   const writeMutex = new Mutex();
 
   function selectRows<Row extends object>(sql: string, parameters?: SqlParameters): Promise<Row[]> {
-    return sequelize.query<Row>(sql, {
-      type: QueryTypes.SELECT,
-      bind: createBindings(sql, parameters),
-    });
+    const runQuery = (instance: Sequelize): Promise<Row[]> =>
+      instance.query<Row>(sql, { type: QueryTypes.SELECT, bind: createBindings(sql, parameters) });
+    return isInTransaction() ? runQuery(sequelize) : runOnReader(runQuery);
   }
 
   return {
     models: defineModels(sequelize),
     runWriteTransaction: (callback) =>
-      transactionStorage.getStore()?.get('transaction')
+      isInTransaction()
         ? callback()
         : writeMutex.runExclusive(() => sequelize.transaction(callback)),
     selectRows,
@@ -94,7 +109,15 @@ async function createDatabase(sequelize: Sequelize): Promise<Database> {
     executeStatement: async (sql, parameters) => {
       await sequelize.query(sql, { bind: createBindings(sql, parameters) });
     },
-    close: () => writeMutex.runExclusive(() => sequelize.close()),
+    attachFile: async (filePath, schemaName) => {
+      for (const instance of instances) {
+        await instance.query('ATTACH $filePath AS $schemaName', { bind: { filePath, schemaName } });
+      }
+    },
+    close: () =>
+      writeMutex.runExclusive(async () => {
+        for (const instance of instances) await instance.close();
+      }),
   };
 }
 
@@ -103,12 +126,12 @@ export async function openDatabase(storagePath: string): Promise<Database> {
   const sequelize = createSequelize(storagePath);
   await sequelize.query('PRAGMA journal_mode = WAL');
   await applyMigrations(sequelize, migrations);
-  return createDatabase(sequelize);
+  return createDatabase(sequelize, storagePath);
 }
 
 /** Opens a database that a server process may be using, and so leaves its schema unchanged. */
 export async function openLiveDatabase(storagePath: string): Promise<Database> {
   const sequelize = createSequelize(storagePath, SECOND_PROCESS_LOCK_ATTEMPT_COUNT);
   await assertMigrationsApplied(sequelize, migrations);
-  return createDatabase(sequelize);
+  return createDatabase(sequelize, storagePath);
 }

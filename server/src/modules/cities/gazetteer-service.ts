@@ -83,5 +83,5 @@ export async function attachGazetteer(database: Database, cacheDirectory: string
     .digest('hex');
   const filePath = path.join(cacheDirectory, `gazetteer-${digest.slice(0, 8)}.sqlite`);
   if (!existsSync(filePath)) await buildGazetteerFile(filePath);
-  await database.executeStatement('ATTACH $filePath AS gazetteer', { filePath });
+  await database.attachFile(filePath, 'gazetteer');
 }
