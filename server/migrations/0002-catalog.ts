@@ -29,6 +29,7 @@ export const catalogMigration: Migration = {
       synopsis TEXT
     )`,
     'CREATE INDEX items_on_sale_at ON items (on_sale_at) WHERE on_sale_at IS NOT NULL',
+    'CREATE INDEX items_id_on_sale_at ON items (id, on_sale_at) WHERE on_sale_at IS NOT NULL',
     `CREATE TABLE creators (
       id TEXT PRIMARY KEY,
       kind TEXT NOT NULL CHECK (kind IN ('author', 'artist', 'performer')),

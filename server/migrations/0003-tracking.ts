@@ -26,6 +26,8 @@ export const trackingMigration: Migration = {
       updated_at INTEGER NOT NULL,
       PRIMARY KEY (user_id, item_id, episode_id)
     ) WITHOUT ROWID`,
+    // Without it, the foreign key check of each merged episode scans the whole table.
+    'CREATE INDEX episode_marks_episode_id ON episode_marks (episode_id)',
     `CREATE TABLE item_marks (
       user_id TEXT NOT NULL REFERENCES users (id) ON DELETE CASCADE,
       item_id TEXT NOT NULL REFERENCES items (id),

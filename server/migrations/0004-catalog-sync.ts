@@ -33,6 +33,7 @@ export const catalogSyncMigration: Migration = {
       title TEXT NOT NULL,
       terms TEXT NOT NULL
     )`,
+    'CREATE INDEX search_documents_title ON search_documents (title, kind)',
     `CREATE VIRTUAL TABLE search_index USING fts5 (
       terms, content = search_documents, content_rowid = id, tokenize = ascii, prefix = '1 2'
     )`,

@@ -36,6 +36,7 @@ export const alertsMigration: Migration = {
     `CREATE INDEX alert_jobs_pending_user_id ON alert_jobs (user_id, next_attempt_at)
       WHERE next_attempt_at IS NOT NULL`,
     'CREATE INDEX alert_jobs_expires_at ON alert_jobs (expires_at)',
+    'CREATE INDEX alert_jobs_item_id ON alert_jobs (item_id)',
     `CREATE TABLE watch_prompt_answers (
       user_id TEXT NOT NULL REFERENCES users (id) ON DELETE CASCADE,
       dedupe_key TEXT NOT NULL,
@@ -55,6 +56,7 @@ export const alertsMigration: Migration = {
       content JSON NOT NULL
     )`,
     'CREATE INDEX mail_outbox_next_attempt_at ON mail_outbox (next_attempt_at)',
+    'CREATE INDEX mail_outbox_user_id ON mail_outbox (user_id)',
     'CREATE TABLE signing_keys (name TEXT PRIMARY KEY, secret TEXT NOT NULL) WITHOUT ROWID',
     `INSERT INTO signing_keys VALUES ('unsubscribe', hex(randomblob(32)))`,
   ],

@@ -22,7 +22,7 @@ interface ChangeCursor {
 const ITEM_FOLLOWERS_SQL = createAlertedItemsSql(
   `follows.user_id > $afterUserId AND follows.target_id IN (
     SELECT $itemId UNION ALL SELECT creator_id FROM creator_items WHERE item_id = $itemId)`,
-  'tracked.item_id = $itemId',
+  (itemIdSql) => `${itemIdSql} = $itemId`,
 );
 
 function listPaidFollowers(

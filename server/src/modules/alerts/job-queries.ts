@@ -35,7 +35,7 @@ export async function selectJobsOfAlertedItems(
 ): Promise<AlertJob[]> {
   const alertedItemSql = createAlertedItemsSql(
     'follows.user_id = alert_jobs.user_id',
-    'tracked.item_id = alert_jobs.item_id',
+    (itemIdSql) => `${itemIdSql} = alert_jobs.item_id`,
   );
   const validIds = new Set(
     await database.selectJson<number[]>(

@@ -3,7 +3,12 @@ import type { User } from '../../database/models/accounts.js';
 import type { Alert } from '../../lib/alert.js';
 import { groupBy } from '../../lib/collections.js';
 import { addDays, getLocalDateTime } from '../../lib/time.js';
-import { listCalendarEntries, type DateRange } from '../releases/calendar-queries.js';
+import {
+  createHasDateInRangeSql,
+  getRangeParameters,
+  listCalendarEntries,
+  type DateRange,
+} from '../releases/calendar-queries.js';
 import { planAlerts } from './plan.js';
 import { removeRepeatedReleaseAlerts } from './repeat-queries.js';
 import type { AlertedItem, TicketSale, TimeWindow } from './rule.js';
@@ -23,13 +28,37 @@ type Calendar = Map<string, Pick<AlertedItem, 'calendarEntries' | 'ticketSale'> 
 /** Lets the batches of one scheduler run share their calendars. */
 export type CalendarCache = Map<string, Calendar>;
 
-function listAlertedFollows(database: Database, users: User[]): Promise<AlertedFollow[]> {
+const DATED_ITEMS_SQL = createAlertedItemsSql(
+  'follows.user_id IN (SELECT value FROM json_each($userIds))',
+  (itemIdSql) => `(${createHasDateInRangeSql(itemIdSql)} OR EXISTS (
+    SELECT 1 FROM items AS events INDEXED BY items_id_on_sale_at
+    WHERE events.id = ${itemIdSql} AND events.on_sale_at >= $minOnSaleAt))`,
+);
+
+/** Omits the follows of items that have neither a date in `range` nor a current ticket sale. */
+function listAlertedFollows(
+  database: Database,
+  users: User[],
+  range: DateRange,
+): Promise<AlertedFollow[]> {
   return database.selectJson(
     `SELECT json_group_array(
        json_object('userId', user_id, 'itemId', item_id, 'followedAt', followed_at)) AS json
-     FROM (${createAlertedItemsSql('follows.user_id IN (SELECT value FROM json_each($userIds))')})`,
-    { userIds: users.map((user) => user.id) },
+     FROM (${DATED_ITEMS_SQL})`,
+    {
+      userIds: users.map((user) => user.id),
+      minOnSaleAt: Date.parse(range.startDate),
+      ...getRangeParameters(range),
+    },
   );
+}
+
+/** A release alerts up to one day later, and the next day's episodes can supersede a season's date. */
+function getCalendarRange({ startsAt, endsAt }: TimeWindow, timeZone: string): DateRange {
+  return {
+    startDate: addDays(getLocalDateTime(startsAt, timeZone).date, -1),
+    endDate: addDays(getLocalDateTime(endsAt, timeZone).date, 1),
+  };
 }
 
 async function addCalendarItems(
@@ -61,18 +90,15 @@ async function loadCalendar(
   database: Database,
   cache: CalendarCache,
   user: User,
-  window: TimeWindow,
+  range: DateRange,
   itemIds: string[],
 ): Promise<Calendar> {
-  // A release alerts up to one day later, and the next day's episodes can supersede a season's date.
-  const startDate = addDays(getLocalDateTime(window.startsAt, user.timeZone).date, -1);
-  const endDate = addDays(getLocalDateTime(window.endsAt, user.timeZone).date, 1);
-  const cacheKey = [user.timeZone, user.region, startDate, endDate].join();
+  const cacheKey = [user.timeZone, user.region, range.startDate, range.endDate].join();
   const calendar = cache.get(cacheKey) ?? new Map<string, null>();
   cache.set(cacheKey, calendar);
   const missingIds = [...new Set(itemIds.filter((itemId) => !calendar.has(itemId)))];
   if (missingIds.length > 0) {
-    await addCalendarItems(database, calendar, missingIds, user, { startDate, endDate });
+    await addCalendarItems(database, calendar, missingIds, user, range);
   }
   return calendar;
 }
@@ -105,9 +131,10 @@ async function listLocaleAlerts(
   window: TimeWindow,
   cache: CalendarCache,
 ): Promise<Alert[]> {
-  const follows = await listAlertedFollows(database, users);
+  const range = getCalendarRange(window, users[0].timeZone);
+  const follows = await listAlertedFollows(database, users, range);
   const itemIds = follows.map((follow) => follow.itemId);
-  const calendar = await loadCalendar(database, cache, users[0], window, itemIds);
+  const calendar = await loadCalendar(database, cache, users[0], range, itemIds);
   const datedFollows = follows.filter((follow) => calendar.get(follow.itemId));
   const watchedIdsByUserId = await listWatchedEpisodeIds(database, datedFollows, calendar);
 

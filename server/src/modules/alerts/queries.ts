@@ -18,8 +18,8 @@ const UPCOMING_PERIOD_MS = 30 * DAY_MS;
 /** iOS keeps 64 pending notifications and drops any others without an error. */
 const MAX_ALERT_COUNT = 60;
 const OPEN_PROMPT_PERIOD_MS = 7 * DAY_MS;
-/** Thousands of follows reach the limit within this period, which spares planning the full one. */
-const SHORT_PERIOD_MS = 2 * DAY_MS;
+/** Hundreds of follows reach the limit within this period, which spares planning the full one. */
+const SHORT_PERIOD_MS = 7 * DAY_MS;
 
 /** Returns the unanswered alerts in `window`, soonest first. A job replaces its planned alert. */
 async function listUserAlerts(
@@ -116,13 +116,13 @@ export async function listDeviceAlerts(
   return createDeviceAlerts(database, user, limitAlerts(alerts, now));
 }
 
-async function listPromptsAround(
+async function listPromptAlerts(
   database: Database,
   user: User,
   now: number,
-  periodMs: number,
+  endsAt: number,
 ): Promise<Alert[]> {
-  const window = { startsAt: now - periodMs, endsAt: now + periodMs };
+  const window = { startsAt: now - OPEN_PROMPT_PERIOD_MS, endsAt };
   const alertKinds = user.alertKinds.filter((kind) => kind === 'did_you_watch');
   const alerts = await listUserAlerts(database, { ...user, alertKinds }, window, now);
   return limitAlerts(
@@ -131,20 +131,19 @@ async function listPromptsAround(
   );
 }
 
-/** Includes the next 7 days, so that a device without a connection can open them on time. */
+/** Returns the prompts due by `endsAt`: by default in 7 days, so an offline device opens them on time. */
 export async function listWatchPrompts(
   database: Database,
   user: User,
   now: number,
+  endsAt = now + OPEN_PROMPT_PERIOD_MS,
 ): Promise<WatchPrompt[]> {
-  const nearPrompts = await listPromptsAround(database, user, now, SHORT_PERIOD_MS);
-  const isLimitReached = nearPrompts.length === 2 * MAX_ALERT_COUNT;
-  const prompts = isLimitReached
-    ? nearPrompts
-    : await listPromptsAround(database, user, now, OPEN_PROMPT_PERIOD_MS);
-  const alerts = await createDeviceAlerts(database, user, prompts);
-  const items = await listItemLabels(database, getItemIds(alerts));
-  const coViewersByItemId = await getCoViewersByItemId(database, user.id, getItemIds(alerts));
+  const prompts = await listPromptAlerts(database, user, now, endsAt);
+  const [alerts, items, coViewersByItemId] = await Promise.all([
+    createDeviceAlerts(database, user, prompts),
+    listItemLabels(database, getItemIds(prompts)),
+    getCoViewersByItemId(database, user.id, getItemIds(prompts)),
+  ]);
   return alerts.flatMap((alert) => {
     const item = items.find(({ id }) => id === alert.itemId);
     const closesAt = formatInstant(Date.parse(alert.sendAt) + OPEN_PROMPT_PERIOD_MS);

@@ -1,15 +1,17 @@
-import { createTrackedItemsSql } from '../follows/sql.js';
+import { createTrackedItemsSql, type ItemConditionBuilder } from '../follows/sql.js';
 
 /**
  * Selects `user_id`, `item_id` and the earliest `followed_at` of each tracked item that may alert.
- * Muting an item overrides the follows of its creators. `followsSql` filters on `follows`, and
- * `trackedSql` on `tracked`.
+ * Muting an item overrides the follows of its creators. The parameters are those of
+ * `createTrackedItemsSql`.
  */
-export function createAlertedItemsSql(followsSql: string, trackedSql = 'true'): string {
+export function createAlertedItemsSql(
+  conditionSql: string,
+  createItemConditionSql: ItemConditionBuilder,
+): string {
   return `
     SELECT user_id, item_id, min(followed_at) FILTER (WHERE NOT is_muted) AS followed_at
-    FROM (${createTrackedItemsSql(followsSql)}) AS tracked
-    WHERE ${trackedSql}
+    FROM (${createTrackedItemsSql(conditionSql, createItemConditionSql)})
     GROUP BY user_id, item_id
     HAVING NOT min(is_muted) AND NOT max(is_direct AND is_muted)`;
 }

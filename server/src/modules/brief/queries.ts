@@ -11,13 +11,19 @@ import type { Release } from '../releases/schemas.js';
 import type { Brief, BriefEntry } from './schemas.js';
 import { createBriefSections, getRecentStartDate, type SectionRow } from './sections.js';
 
+/** Without a current release date, only a show or an item with a date to be announced can appear. */
+const IS_SHOW_OR_UNDATED_SQL = `(items.category = 'tv'
+  OR (SELECT coalesce(max(date IS NULL), true) FROM releases WHERE item_id = items.id))`;
+
 // Providers leave much of a back catalog undated, so a creator's work needs a current date to appear.
 // An item whose dates are not fetched is left out, because no section is known to be right for it.
 const BRIEF_ITEM_IDS_SQL = `
   SELECT item_id FROM (${createTrackedItemsSql()}) AS tracked
   WHERE EXISTS (
       SELECT 1 FROM releases WHERE releases.item_id = tracked.item_id AND date >= $recentStartDate)
-    OR (is_direct AND (SELECT ${HAS_SCHEDULE_SQL} FROM items WHERE items.id = tracked.item_id))`;
+    OR (is_direct AND (
+      SELECT (${HAS_SCHEDULE_SQL}) AND ${IS_SHOW_OR_UNDATED_SQL}
+      FROM items WHERE items.id = tracked.item_id))`;
 
 export function createBriefEntry(item: ItemLabel, release: Release): BriefEntry {
   const { id, category, title, subtitle, coverUrl } = item;

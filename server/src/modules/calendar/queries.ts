@@ -7,6 +7,8 @@ import type { Viewer } from '../../lib/viewer.js';
 import { createTrackedItemsSql } from '../follows/sql.js';
 import { describeRelease, selectDailyEntries } from '../releases/calendar-entries.js';
 import {
+  createHasDateInRangeSql,
+  getRangeParameters,
   listCalendarEntries,
   type CalendarEntry,
   type DateRange,
@@ -17,6 +19,11 @@ import type { CalendarEvent } from './schemas.js';
 
 const PAST_DAY_COUNT = 30;
 const FUTURE_DAY_COUNT = 730;
+
+const DATED_ITEMS_SQL = createTrackedItemsSql(
+  'follows.user_id IN (SELECT value FROM json_each($userIds))',
+  createHasDateInRangeSql,
+);
 
 function compareEntries(left: CalendarEntry, right: CalendarEntry): number {
   return compareByDate(left, right) || compareText(left.item.title, right.item.title);
@@ -32,9 +39,8 @@ export async function listEntriesByUser(
   const itemIdsByUserId = await database.selectJson<Record<string, string[]>>(
     `SELECT json_group_object(user_id, json(item_ids)) AS json FROM (
        SELECT user_id, json_group_array(DISTINCT item_id) AS item_ids
-       FROM (${createTrackedItemsSql('follows.user_id IN (SELECT value FROM json_each($userIds))')})
-       GROUP BY user_id)`,
-    { userIds },
+       FROM (${DATED_ITEMS_SQL}) GROUP BY user_id)`,
+    { userIds, ...getRangeParameters(range) },
   );
   const allItemIds = [...new Set(Object.values(itemIdsByUserId).flat())];
   const entries = await listCalendarEntries(database, allItemIds, locale, range);

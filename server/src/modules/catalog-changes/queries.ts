@@ -5,6 +5,7 @@ import {
   type StoredCatalogChange,
 } from '../../database/models/catalog-sync.js';
 import { getNextOffset } from '../../http/schemas.js';
+import { groupBy } from '../../lib/collections.js';
 import { DAY_MS, formatInstant } from '../../lib/time.js';
 import type { Viewer } from '../../lib/viewer.js';
 import { createTrackedItemsSql } from '../follows/sql.js';
@@ -30,14 +31,17 @@ const KINDS_BY_FILTER: Record<CatalogChangeFilter, CatalogChangeKind[]> = {
   tickets: ['tickets'],
 };
 
-const CHANGE_IDS_SQL = `
-  SELECT DISTINCT catalog_changes.id, catalog_changes.created_at
-  FROM (${createTrackedItemsSql()}) AS tracked
+/** `FROM` and `WHERE` for the changes of `$kinds` to the viewer's follows since each was followed. */
+const FROM_TRACKED_CHANGES_SQL = `FROM (${createTrackedItemsSql()}) AS tracked
   CROSS JOIN catalog_changes ON catalog_changes.item_id = tracked.item_id
     AND catalog_changes.created_at >= max(tracked.followed_at, $minCreatedAt)
-  WHERE kind IN (SELECT value FROM json_each($kinds)) AND ${createIsChangeInRegionSql('$region')}
-  ORDER BY catalog_changes.created_at DESC, catalog_changes.id DESC
-  LIMIT $limit + 1 OFFSET $offset`;
+  WHERE kind IN (SELECT value FROM json_each($kinds)) AND ${createIsChangeInRegionSql('$region')}`;
+
+const NEWEST_FIRST_SQL = 'catalog_changes.created_at DESC, catalog_changes.id DESC';
+
+const CHANGE_IDS_SQL = `
+  SELECT DISTINCT catalog_changes.id, catalog_changes.created_at ${FROM_TRACKED_CHANGES_SQL}
+  ORDER BY ${NEWEST_FIRST_SQL} LIMIT $limit + 1 OFFSET $offset`;
 
 function createRelease(
   change: StoredCatalogChange,
@@ -80,6 +84,31 @@ function createCatalogChange(
   };
 }
 
+/** Returns the changes of `idRows`, newest first. */
+async function loadCatalogChanges(
+  database: Database,
+  viewer: Viewer,
+  idRows: { id: number }[],
+): Promise<CatalogChange[]> {
+  const changes = await database.models.CatalogChange.findAll({
+    where: { id: idRows.map(({ id }) => id) },
+    order: [
+      ['createdAt', 'DESC'],
+      ['id', 'DESC'],
+    ],
+  });
+  const items = await listItemSummaries(
+    database,
+    viewer,
+    changes.map(({ itemId }) => itemId),
+  );
+  const itemsById = new Map(items.map((item) => [item.id, item]));
+  return changes.flatMap((change) => {
+    const item = itemsById.get(change.itemId);
+    return item ? createCatalogChange(change, item, viewer) : [];
+  });
+}
+
 /** Returns the changes to the viewer's follows since each was followed, newest first. */
 export async function listCatalogChanges(
   database: Database,
@@ -92,26 +121,26 @@ export async function listCatalogChanges(
     kinds: filter ? KINDS_BY_FILTER[filter] : CATALOG_CHANGE_KINDS,
     minCreatedAt: viewer.now - MAX_CHANGE_AGE_MS,
   });
-  const changes = await database.models.CatalogChange.findAll({
-    where: { id: idRows.slice(0, page.limit).map(({ id }) => id) },
-    order: [
-      ['createdAt', 'DESC'],
-      ['id', 'DESC'],
-    ],
-  });
-  const items = await listItemSummaries(
-    database,
-    viewer,
-    changes.map(({ itemId }) => itemId),
-  );
-  const itemsById = new Map(items.map((item) => [item.id, item]));
   return {
-    changes: changes.flatMap((change) => {
-      const item = itemsById.get(change.itemId);
-      return item ? createCatalogChange(change, item, viewer) : [];
-    }),
+    changes: await loadCatalogChanges(database, viewer, idRows.slice(0, page.limit)),
     nextOffset: getNextOffset(page, page.offset + idRows.length),
   };
+}
+
+/** Returns the latest move since `minCreatedAt` of at most `limit` tracked items, newest first. */
+export async function listLatestDateMoves(
+  database: Database,
+  viewer: Viewer,
+  minCreatedAt: number,
+  limit: number,
+): Promise<CatalogChange[]> {
+  const idRows = await database.selectRows<{ id: number; itemId: string }>(
+    `SELECT catalog_changes.id, catalog_changes.item_id AS itemId ${FROM_TRACKED_CHANGES_SQL}
+     ORDER BY ${NEWEST_FIRST_SQL}`,
+    { ...viewer, kinds: ['date_moved'], minCreatedAt },
+  );
+  const latestIdRows = [...groupBy(idRows, (row) => row.itemId).values()].map(([row]) => row);
+  return loadCatalogChanges(database, viewer, latestIdRows.slice(0, limit));
 }
 
 type DateMove = Pick<

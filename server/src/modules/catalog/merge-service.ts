@@ -11,30 +11,35 @@ const FLAG_COLUMNS_BY_TABLE: Partial<Record<string, string>> = {
   item_loves: 'is_loved',
 };
 
+/** `episode_marks`, the largest table, is indexed by episode and not by item. */
+const ITEM_SCOPES_BY_TABLE = {
+  episode_marks: `episode_id IN (
+    SELECT id FROM episodes WHERE episodes.item_id IN ($duplicateId, $survivorId))`,
+};
+
+/** `scopesByTable` has an indexed condition that covers the affected rows, which avoids a table scan. */
 async function moveReferences(
   database: Database,
   columnNames: string[],
   ids: MergeIds,
-  skippedTables: string[] = [],
+  scopesByTable: Partial<Record<string, string>> = {},
 ): Promise<void> {
-  const references = await listReferences(database, columnNames, skippedTables);
-  for (const { tableName, columnName } of references) {
+  for (const { tableName, columnName } of await listReferences(database, columnNames, [])) {
+    const scopeSql = scopesByTable[tableName] ?? 'true';
+    const isDuplicateSql = `${columnName} = $duplicateId AND ${scopeSql}`;
     const flagColumn = FLAG_COLUMNS_BY_TABLE[tableName];
     if (flagColumn) {
       await database.executeStatement(
-        `DELETE FROM ${tableName} WHERE ${columnName} = $survivorId AND NOT ${flagColumn}
-         AND user_id IN (SELECT user_id FROM ${tableName} WHERE ${columnName} = $duplicateId)`,
+        `DELETE FROM ${tableName} WHERE ${columnName} = $survivorId AND ${scopeSql}
+         AND NOT ${flagColumn} AND user_id IN (SELECT user_id FROM ${tableName} WHERE ${isDuplicateSql})`,
         ids,
       );
     }
     await database.executeStatement(
-      `UPDATE OR IGNORE ${tableName} SET ${columnName} = $survivorId WHERE ${columnName} = $duplicateId`,
+      `UPDATE OR IGNORE ${tableName} SET ${columnName} = $survivorId WHERE ${isDuplicateSql}`,
       ids,
     );
-    await database.executeStatement(
-      `DELETE FROM ${tableName} WHERE ${columnName} = $duplicateId`,
-      ids,
-    );
+    await database.executeStatement(`DELETE FROM ${tableName} WHERE ${isDuplicateSql}`, ids);
   }
 }
 
@@ -83,11 +88,8 @@ export async function mergeTargets(
   );
   // Composite foreign keys hold again only once both of their tables have moved.
   await database.executeStatement('PRAGMA defer_foreign_keys = ON');
-  // Scanning episode_marks, the largest table, is needless for a target without episodes.
-  const hasEpisodes = (await database.models.Episode.count({ where: { itemId: duplicateId } })) > 0;
-  const skippedTables = hasEpisodes ? [] : ['episode_marks'];
   await mergeEpisodes(database, ids);
-  await moveReferences(database, TARGET_COLUMN_NAMES, ids, skippedTables);
+  await moveReferences(database, TARGET_COLUMN_NAMES, ids, ITEM_SCOPES_BY_TABLE);
   await database.models.Item.destroy({ where: { id: duplicateId } });
   await database.models.Creator.destroy({ where: { id: duplicateId } });
   await recordMerge(database, ids);

@@ -10,6 +10,12 @@ export const PEOPLE_JSON_SQL = `json_group_array(${PERSON_JSON_SQL} ORDER BY ${P
 export const IS_SHARING_FRIENDSHIP_SQL = `(friendships.viewer_id = $userId
   AND friendships.categories <> '[]')`;
 
+/** `FROM` and `WHERE` for the friends' loves that `$userId` can see. The index orders them by time. */
+export const FROM_VISIBLE_LOVES_SQL = `FROM friendships
+  CROSS JOIN item_loves INDEXED BY item_loves_updated_at ON item_loves.user_id = friendships.owner_id
+  WHERE ${IS_SHARING_FRIENDSHIP_SQL} AND item_loves.is_loved
+    AND ${createIsTargetVisibleSql(FRIENDSHIP_GRANT, 'item_loves.item_id')}`;
+
 function createItemFriendsJsonSql(itemIdSql: string, joinSql: string): string {
   return `(
     SELECT ${PEOPLE_JSON_SQL}

@@ -72,8 +72,12 @@ export async function getItemDetails(
     links: addSearchLinks(links, source.category, [source.title, source.subtitle], viewer.region),
     onSaleAt: onSaleAt === null ? null : formatInstant(onSaleAt),
     releases: await addPreviousDates(database, viewer, itemId, releases),
-    episodes: episodes.map(({ airDate, airsAt, ...episode }) => ({
-      ...episode,
+    episodes: episodes.map(({ id, season, number, title, isDone, airDate, airsAt }) => ({
+      id,
+      season,
+      number,
+      title,
+      isDone,
       ...localizeAirTime({ airDate, airsAt }, viewer.timeZone),
     })),
   };

@@ -8,7 +8,7 @@ import type { ItemSummary } from '../items/schemas.js';
 const TRACKED_POPULAR_ITEMS_SQL = createTrackedItemsSql(`follows.user_id = $userId
   AND follows.target_id IN (
     SELECT item_id FROM popular_items
-    UNION ALL SELECT creator_id FROM popular_items JOIN creator_items USING (item_id))`);
+    UNION ALL SELECT creator_id FROM popular_items CROSS JOIN creator_items USING (item_id))`);
 
 /** Returns the providers' popular items that have a date ahead and are not in the viewer's brief. */
 export async function listPopularItems(

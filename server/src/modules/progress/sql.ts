@@ -23,18 +23,22 @@ export function createIsFinishedSql(userIdSql: string): string {
       AND NOT EXISTS (${datedEpisodesSql} AND NOT ${createIsEpisodeDoneSql(userIdSql)}) END)`;
 }
 
-/** The `Progress` of `$userId` on the outer `items` row, as JSON. */
+/**
+ * The `Progress` of `$userId` on the outer `items` row, as JSON. `LIMIT -1` prevents SQLite from
+ * flattening the subquery, which would look up each mark twice. The bare columns of `nextEpisode`
+ * come from the row that holds the minimum.
+ */
 export const PROGRESS_JSON_SQL = `(
   SELECT json_object(
-    'airedCount', count(*),
-    'watchedCount', count(*) FILTER (WHERE ${createIsEpisodeDoneSql('$userId')}),
-    'nextEpisode', json((
-      SELECT json_object('id', episodes.id, 'season', season, 'number', number)
-      ${FROM_REGULAR_EPISODES_SQL} AND ${IS_AIR_DAY_REACHED_SQL}
-        AND NOT ${createIsEpisodeDoneSql('$userId')}
-      ORDER BY season, number LIMIT 1)),
+    'airedCount', count(*) FILTER (WHERE has_aired),
+    'watchedCount', count(*) FILTER (WHERE has_aired AND is_done),
+    'nextEpisode', iif(min((season << 32) + number) FILTER (WHERE NOT is_done) IS NOT NULL,
+      json_object('id', id, 'season', season, 'number', number), NULL),
     'isFinished', ${createJsonBooleanSql(createIsFinishedSql('$userId'))},
     'isLoved', ${createJsonBooleanSql(
       'EXISTS (SELECT 1 FROM item_loves WHERE user_id = $userId AND item_id = items.id AND is_loved)',
     )})
-  ${FROM_REGULAR_EPISODES_SQL} AND ${HAS_AIRED_SQL})`;
+  FROM (
+    SELECT episodes.id, season, number, ${HAS_AIRED_SQL} AS has_aired,
+      ${createIsEpisodeDoneSql('$userId')} AS is_done
+    ${FROM_REGULAR_EPISODES_SQL} AND ${IS_AIR_DAY_REACHED_SQL} LIMIT -1))`;

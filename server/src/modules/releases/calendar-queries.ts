@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database.js';
+import type { Database, SqlParameters } from '../../database/database.js';
 import type { Item } from '../../database/models/catalog.js';
 import { groupBy } from '../../lib/collections.js';
 import { addDays } from '../../lib/time.js';
@@ -68,12 +68,31 @@ function createCalendarEntries(
   return entries;
 }
 
+/** Binds the placeholders of `createHasDateInRangeSql`. */
+export function getRangeParameters({ startDate, endDate }: DateRange): SqlParameters {
+  return {
+    startDate,
+    endDate,
+    minAirDate: addDays(startDate, -MAX_AIR_DATE_SHIFT_DAYS),
+    maxAirDate: addDays(endDate, MAX_AIR_DATE_SHIFT_DAYS),
+  };
+}
+
+/** Holds for every item that has a calendar entry in the range, and reads only indexes. */
+export function createHasDateInRangeSql(itemIdSql: string): string {
+  return `(
+    EXISTS (SELECT 1 FROM releases
+      WHERE releases.item_id = ${itemIdSql} AND date BETWEEN $startDate AND $endDate)
+    OR EXISTS (SELECT 1 FROM episodes WHERE episodes.item_id = ${itemIdSql}
+      AND deleted_at IS NULL AND air_date BETWEEN $minAirDate AND $maxAirDate))`;
+}
+
 /** Returns every exactly dated release of `itemIds` within `range`, in date order. */
 export async function listCalendarEntries(
   database: Database,
   itemIds: string[],
   locale: CalendarLocale,
-  { startDate, endDate }: DateRange,
+  range: DateRange,
 ): Promise<CalendarEntry[]> {
   const sources = await database.selectJson<CalendarSource[]>(
     `SELECT json_group_array(json_object(${RELEASE_SOURCE_FIELDS_SQL},
@@ -84,16 +103,11 @@ export async function listCalendarEntries(
          ${FROM_REGULAR_EPISODES_SQL} AND air_date BETWEEN $minAirDate AND $maxAirDate)
      )) AS json
      FROM items WHERE items.id IN (SELECT value FROM json_each($itemIds))`,
-    {
-      itemIds,
-      region: locale.region,
-      minAirDate: addDays(startDate, -MAX_AIR_DATE_SHIFT_DAYS),
-      maxAirDate: addDays(endDate, MAX_AIR_DATE_SHIFT_DAYS),
-    },
+    { itemIds, region: locale.region, ...getRangeParameters(range) },
   );
   return sources
     .filter((source) => !isWithdrawn(source))
     .flatMap((source) => createCalendarEntries(source, locale))
-    .filter(({ date }) => date >= startDate && date <= endDate)
+    .filter(({ date }) => date >= range.startDate && date <= range.endDate)
     .sort(compareByDate);
 }

@@ -9,6 +9,25 @@ import type { SearchResult } from './schemas.js';
 
 const MAX_QUERY_WORD_COUNT = 16;
 const MAX_MATCHES_PER_KIND = 20;
+/** Bounds the cost of a query such as "t", which matches much of the catalog. */
+export const MAX_CANDIDATE_COUNT = 1500;
+
+const IS_SEARCHABLE_SQL = `kind IN (SELECT value FROM json_each($kinds))
+  AND (kind <> 'event'
+    OR NOT EXISTS (SELECT 1 FROM releases WHERE item_id = target_id AND date < $today))`;
+
+// Titles that start with the query have their own limit, so an exact title is always a candidate.
+const CANDIDATES_SQL = `
+  SELECT * FROM (
+    SELECT id, target_type, target_id, kind, title FROM search_documents
+    WHERE title BETWEEN $normalizedQuery AND $normalizedQuery || char(0x10FFFF)
+      AND ${IS_SEARCHABLE_SQL}
+    ORDER BY title LIMIT ${MAX_CANDIDATE_COUNT})
+  UNION
+  SELECT * FROM (
+    SELECT id, target_type, target_id, kind, title
+    FROM search_index CROSS JOIN search_documents ON search_documents.id = search_index.rowid
+    WHERE search_index MATCH $expression AND ${IS_SEARCHABLE_SQL} LIMIT ${MAX_CANDIDATE_COUNT})`;
 
 /** Every word must start a term; or all words joined, so that "walk up" also finds "Walkup". */
 function createMatchExpression(normalizedQuery: string): string {
@@ -29,12 +48,10 @@ export async function searchLocalIndex(
     `WITH matches AS MATERIALIZED (
        SELECT target_type, target_id, kind, instr(title, $normalizedQuery) <> 1 AS is_inner_match,
          length(title) AS title_length
-       FROM search_index CROSS JOIN search_documents ON search_documents.id = search_index.rowid
-       WHERE search_index MATCH $expression AND (kind <> 'event'
-         OR NOT EXISTS (SELECT 1 FROM releases WHERE item_id = target_id AND date < $today)))
+       FROM (${CANDIDATES_SQL}))
      SELECT target_type AS targetType, target_id AS id FROM (
        SELECT *, row_number() OVER (PARTITION BY kind ORDER BY is_inner_match, title_length) AS position
-       FROM matches WHERE kind IN (SELECT value FROM json_each($kinds)))
+       FROM matches)
      WHERE position <= ${MAX_MATCHES_PER_KIND} ORDER BY is_inner_match, title_length`,
     {
       normalizedQuery,

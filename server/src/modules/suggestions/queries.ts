@@ -2,8 +2,7 @@ import type { Database, SqlParameters } from '../../database/database.js';
 import { addDays } from '../../lib/time.js';
 import type { Viewer } from '../../lib/viewer.js';
 import { IS_RELEVANT_WORK_SQL } from '../follows/sql.js';
-import { createIsTargetVisibleSql, FRIENDSHIP_GRANT } from '../friends/policy.js';
-import { createLovedByJsonSql, IS_SHARING_FRIENDSHIP_SQL } from '../friends/sql.js';
+import { createLovedByJsonSql, FROM_VISIBLE_LOVES_SQL } from '../friends/sql.js';
 import { createItemSummary, type ItemSummarySource } from '../items/queries.js';
 import type { ItemSummary } from '../items/schemas.js';
 import { ITEM_LABEL_JSON_SQL, ITEM_SUMMARY_SOURCE_JSON_SQL } from '../items/sql.js';
@@ -37,10 +36,7 @@ const FRIEND_LOVES_SQL = `
     'lovedBy', ${createLovedByJsonSql('ranked.item_id')})) AS json
   FROM (
     SELECT item_id FROM (
-      SELECT item_loves.item_id, item_loves.updated_at
-      FROM friendships CROSS JOIN item_loves ON item_loves.user_id = friendships.owner_id
-      WHERE ${IS_SHARING_FRIENDSHIP_SQL} AND item_loves.is_loved
-        AND ${createIsTargetVisibleSql(FRIENDSHIP_GRANT, 'item_loves.item_id')}
+      SELECT item_loves.item_id, item_loves.updated_at ${FROM_VISIBLE_LOVES_SQL}
         AND (SELECT ${IS_SUGGESTIBLE_SQL} FROM items WHERE items.id = item_loves.item_id)
       ORDER BY item_loves.updated_at DESC LIMIT ${RECENT_LOVE_COUNT})
     GROUP BY item_id ORDER BY count(*) DESC, max(updated_at) DESC LIMIT ${MAX_SECTION_SIZE}) AS ranked
@@ -81,7 +77,11 @@ function getItemIds(...sections: { item: ItemSummary }[][]): string[] {
   return sections.flat().map(({ item }) => item.id);
 }
 
-export async function getSuggestions(database: Database, viewer: Viewer): Promise<Suggestions> {
+/** Each section omits the items of the sections before it. */
+async function listPersonalSections(
+  database: Database,
+  viewer: Viewer,
+): Promise<Omit<Suggestions, 'popularItems'>> {
   const recommendations = await listRecommendations(database, viewer, {
     conditionSql: createIsUnfollowedSql('recommendations.item_id'),
     limit: MAX_RECOMMENDATION_COUNT,
@@ -98,12 +98,14 @@ export async function getSuggestions(database: Database, viewer: Viewer): Promis
       minReleaseDate: addDays(viewer.today, -NEW_WORK_DAY_COUNT),
     },
   );
-  const listedItemIds = new Set(getItemIds(recommendations, friendLoves, creatorWorks));
-  const popularItems = await listPopularItems(database, viewer, MAX_POPULAR_ITEM_COUNT);
-  return {
-    recommendations,
-    friendLoves,
-    creatorWorks,
-    popularItems: popularItems.filter((item) => !listedItemIds.has(item.id)),
-  };
+  return { recommendations, friendLoves, creatorWorks };
+}
+
+export async function getSuggestions(database: Database, viewer: Viewer): Promise<Suggestions> {
+  const [sections, popularItems] = await Promise.all([
+    listPersonalSections(database, viewer),
+    listPopularItems(database, viewer, MAX_POPULAR_ITEM_COUNT),
+  ]);
+  const listedItemIds = new Set(getItemIds(...Object.values(sections)));
+  return { ...sections, popularItems: popularItems.filter((item) => !listedItemIds.has(item.id)) };
 }

@@ -5,9 +5,8 @@ import type { Viewer } from '../../lib/viewer.js';
 import { createBriefEntry } from '../brief/queries.js';
 import { listViewerEntries } from '../calendar/queries.js';
 import { DAYS_PER_WEEK, getWeekRange } from '../calendar/ranges.js';
-import { listCatalogChanges } from '../catalog-changes/queries.js';
-import { createIsTargetVisibleSql, FRIENDSHIP_GRANT } from '../friends/policy.js';
-import { createLovedByJsonSql, IS_SHARING_FRIENDSHIP_SQL } from '../friends/sql.js';
+import { listLatestDateMoves } from '../catalog-changes/queries.js';
+import { createLovedByJsonSql, FROM_VISIBLE_LOVES_SQL } from '../friends/sql.js';
 import { createItemSummary, type ItemSummarySource } from '../items/queries.js';
 import { ITEM_LABEL_JSON_SQL, ITEM_SUMMARY_SOURCE_JSON_SQL } from '../items/sql.js';
 import { createIsEpisodeDoneSql, HAS_AIRED_SQL, PROGRESS_JSON_SQL } from '../progress/sql.js';
@@ -18,8 +17,6 @@ import type { WeeklyBrief } from './schemas.js';
 
 const MAX_DAY_SIZE = 30;
 const MAX_SECTION_SIZE = 10;
-/** How many of the newest date changes the moves are selected from. */
-const RECENT_CHANGE_COUNT = 200;
 
 const UNWATCHED_SHOWS_SQL = `
   SELECT json_group_array(
@@ -40,10 +37,7 @@ const FRIEND_LOVES_SQL = `
   SELECT json_group_array(json_object('item', ${ITEM_SUMMARY_SOURCE_JSON_SQL},
     'lovedBy', ${createLovedByJsonSql('ranked.item_id')})) AS json
   FROM (
-    SELECT item_loves.item_id
-    FROM friendships CROSS JOIN item_loves ON item_loves.user_id = friendships.owner_id
-    WHERE ${IS_SHARING_FRIENDSHIP_SQL} AND item_loves.is_loved AND item_loves.updated_at >= $since
-      AND ${createIsTargetVisibleSql(FRIENDSHIP_GRANT, 'item_loves.item_id')}
+    SELECT item_loves.item_id ${FROM_VISIBLE_LOVES_SQL} AND item_loves.updated_at >= $since
     GROUP BY item_loves.item_id
     ORDER BY count(*) DESC, max(item_loves.updated_at) DESC LIMIT ${MAX_SECTION_SIZE}) AS ranked
   CROSS JOIN items ON items.id = ranked.item_id`;
@@ -67,25 +61,6 @@ async function listDays(
   });
 }
 
-/** Returns the latest move of each item since the instant `since`, newest first. */
-async function listDateChanges(
-  database: Database,
-  viewer: Viewer,
-  since: number,
-): Promise<WeeklyBrief['dateChanges']> {
-  const { changes } = await listCatalogChanges(database, viewer, {
-    filter: 'dates',
-    offset: 0,
-    limit: RECENT_CHANGE_COUNT,
-  });
-  const moves = changes.filter(
-    ({ kind, createdAt }) => kind === 'date_moved' && Date.parse(createdAt) >= since,
-  );
-  return [...groupBy(moves, (move) => move.item.id).values()]
-    .map(([latestMove]) => latestMove)
-    .slice(0, MAX_SECTION_SIZE);
-}
-
 async function listFriendLoves(
   database: Database,
   viewer: Viewer,
@@ -101,11 +76,14 @@ async function listFriendLoves(
 export async function getWeeklyBrief(database: Database, viewer: Viewer): Promise<WeeklyBrief> {
   const week = getWeekRange(viewer.today);
   const since = getZonedInstant(addDays(week.startDate, -DAYS_PER_WEEK), 0, viewer.timeZone);
-  return {
-    ...week,
-    days: await listDays(database, viewer, week),
-    dateChanges: await listDateChanges(database, viewer, since),
-    unwatchedShows: await database.selectJson(UNWATCHED_SHOWS_SQL, getViewerParameters(viewer)),
-    friendLoves: await listFriendLoves(database, viewer, since),
-  };
+  const [days, dateChanges, unwatchedShows, friendLoves] = await Promise.all([
+    listDays(database, viewer, week),
+    listLatestDateMoves(database, viewer, since, MAX_SECTION_SIZE),
+    database.selectJson<WeeklyBrief['unwatchedShows']>(
+      UNWATCHED_SHOWS_SQL,
+      getViewerParameters(viewer),
+    ),
+    listFriendLoves(database, viewer, since),
+  ]);
+  return { ...week, days, dateChanges, unwatchedShows, friendLoves };
 }

@@ -28,9 +28,10 @@ async function showBrief(input: PageInput): Promise<PageView> {
   const query = briefQuerySchema.parse(request.query);
   const { section, offset } = query;
   const page = section ? { offset, limit: PAGE_SIZE } : { offset: 0, limit: OVERVIEW_SECTION_SIZE };
+  const promptsDueBy = viewer.now;
   const [brief, watchPrompts] = await Promise.all([
     getBrief(context.database, viewer, page),
-    section ? [] : listWatchPrompts(context.database, user, viewer.now),
+    section ? [] : listWatchPrompts(context.database, user, viewer.now, promptsDueBy),
   ]);
   const hasFewFollows = !section && brief.followCount < SUGGESTION_FOLLOW_THRESHOLD;
   const popularSections = hasFewFollows ? await listPopularSections(input, '/') : [];
