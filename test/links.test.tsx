@@ -131,3 +131,26 @@ it('puts shared text in Quick Add unchanged, and only once', async () => {
 
   expect(screen.getByLabelText('Quick Add')).toHaveDisplayValue('');
 });
+
+describe('a sign-in link that was requested on the website’s invite page', () => {
+  async function createReturningUrl() {
+    const invite = await createInviteLink(await app.createAccount({ displayName: 'Priya' }));
+    const returnTo = encodeURIComponent(invite.url.replace(app.serverUrl, ''));
+    return `${await createSignInUrl(await app.createAccount())}&returnTo=${returnTo}`;
+  }
+
+  it('offers the invite after sign-in', async () => {
+    await STARTS.cold({ url: await createReturningUrl() });
+
+    expect(await screen.findByText('Priya wants to be friends')).toBeOnTheScreen();
+  });
+
+  it('offers the invite after an account switch', async () => {
+    await storeSession(await app.createAccount());
+    await STARTS.cold({ url: await createReturningUrl() });
+
+    await pressButton('Sign in');
+
+    expect(await screen.findByText('Priya wants to be friends')).toBeOnTheScreen();
+  });
+});

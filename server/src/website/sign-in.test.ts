@@ -65,6 +65,15 @@ describe('sign-in link', () => {
     expect(response.get('Location')).toBe('/invite?token=abc');
   });
 
+  it('passes returnTo on to the app', async () => {
+    const { server, web } = await startVisit();
+    await web.submitForm('/sign-in', { email, returnTo: '/invite?token=abc' });
+
+    const page = await web.get(getMailedPath(server));
+
+    expect(page.text).toMatch(/href="morrow:[^"]+&amp;returnTo=%2Finvite%3Ftoken%3Dabc"/);
+  });
+
   it('passes returnTo on to a new link once it has expired', async () => {
     const { server, web } = await startVisit();
     await web.submitForm('/sign-in', { email, returnTo: '/my-list' });

@@ -73,10 +73,13 @@ export function createLinkInbox(
     store.setState({ pendingPath: path });
   }
 
+  function storeInvite(token: string, isConfirmed: boolean): void {
+    store.setState({ inviteLink: { token, isConfirmed, receivedAt: clock.getNow() } });
+  }
+
   async function openInvite(token: string): Promise<void> {
     await hydration;
-    const isConfirmed = (await sessionManager.getSession()) === null;
-    store.setState({ inviteLink: { token, isConfirmed, receivedAt: clock.getNow() } });
+    storeInvite(token, (await sessionManager.getSession()) === null);
   }
 
   async function redeemSignInLink(token: string): Promise<void> {
@@ -89,20 +92,27 @@ export function createLinkInbox(
     }
   }
 
-  async function receiveSignInToken(token: string): Promise<void> {
+  /** Anyone can request a sign-in link for an address, so an invite in it is never confirmed. */
+  function storeReturnLink(returnTo: string): void {
+    const link = parseAppLink(serverUrl + returnTo, serverUrl);
+    if (link?.kind === 'invite') storeInvite(link.token, false);
+    if (link?.kind === 'screen') store.setState({ pendingPath: link.path });
+  }
+
+  async function receiveSignInLink(token: string, returnTo?: string): Promise<void> {
     await hydration;
     const session = await sessionManager.getSession();
     const { signInLink, redeemedToken } = store.getState();
-    if (signInLink?.status === 'redeeming') return;
+    if (signInLink?.status === 'redeeming' || (session && token === redeemedToken)) return;
 
-    if (!session) await redeemSignInLink(token);
-    else if (token !== redeemedToken)
-      store.setState({ signInLink: { token, status: 'unconfirmed' } });
+    if (returnTo) storeReturnLink(returnTo);
+    if (session) store.setState({ signInLink: { token, status: 'unconfirmed' } });
+    else await redeemSignInLink(token);
   }
 
   function receiveUrl(url: string): void {
     const link = parseAppLink(url, serverUrl);
-    if (link?.kind === 'signIn') void receiveSignInToken(link.token);
+    if (link?.kind === 'signIn') void receiveSignInLink(link.token, link.returnTo);
     if (link?.kind === 'invite') void openInvite(link.token);
     if (link?.kind === 'screen') void openPath(link.path);
   }

@@ -43,8 +43,9 @@ async function showLinkLanding({ context, request }: PublicPageInput): Promise<P
   const email = await findSignInEmail(context, token);
   if (!email) throw new HttpError('sign_in_link_invalid', 'token is unknown, used or expired');
 
-  const appUrl = createAppUrl(createPath('/sign-in', { token }));
   const returnTo = readReturnPath(request.query);
+  const appQuery = returnTo === '/' ? { token } : { token, returnTo };
+  const appUrl = createAppUrl(createPath('/sign-in', appQuery));
   return { template: 'sign-in-link', title: 'Sign in', data: { email, token, appUrl, returnTo } };
 }
 
