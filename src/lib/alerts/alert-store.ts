@@ -7,7 +7,10 @@ import type { KeyValueStorage } from '@/services/key-value-storage';
 const STORE_VERSION = 1;
 
 /** An alert given to the push gateway. It counts as shown once `sendAt` has passed. */
-export type SentAlert = Pick<Alert, 'dedupeKey' | 'kind' | 'sendAt' | 'expiresAt'>;
+export type SentAlert = Pick<
+  Alert,
+  'dedupeKey' | 'kind' | 'itemId' | 'localDate' | 'sendAt' | 'expiresAt'
+>;
 
 interface AlertState {
   /** The server's latest list, with the mutations that it has acknowledged since. */

@@ -44,3 +44,39 @@ it('removes a shown prompt that is no longer listed', () => {
 
   expect(plan.keysToCancel).toEqual(['key']);
 });
+
+describe('the prompts of one show', () => {
+  function createPrompt(dedupeKey, day, { isRepeat = false, itemId = 'show' } = {}) {
+    const alert = createAlert(dedupeKey, day, 'did_you_watch');
+    return { ...alert, itemId, localDate: `2027-02-${day}`, prompt: { isRepeat } };
+  }
+
+  it('sends only the repeat on a day that also has a new prompt', () => {
+    const repeat = createPrompt('repeat', 13, { isRepeat: true });
+
+    const plan = planNotifications([createPrompt('new', 13), repeat], [], ['new'], NOW);
+
+    expect(plan).toMatchObject({ alertsToSend: [repeat], keysToCancel: ['new'] });
+  });
+
+  it('sends no second prompt after the day’s first has been answered', () => {
+    const plan = planNotifications(
+      [createPrompt('new', 12)],
+      [createPrompt('repeat', 12)],
+      [],
+      NOW,
+    );
+
+    expect(plan.alertsToSend).toEqual([]);
+  });
+
+  it('sends the prompts of other days and other shows', () => {
+    const prompts = [
+      createPrompt('first', 13),
+      createPrompt('other', 13, { itemId: 'other-show' }),
+      createPrompt('next', 14),
+    ];
+
+    expect(planNotifications(prompts, [], [], NOW).alertsToSend).toEqual(prompts);
+  });
+});

@@ -16,6 +16,33 @@ interface NotificationPlan {
   sentAlerts: SentAlert[];
 }
 
+function createSentAlert({
+  dedupeKey,
+  kind,
+  itemId,
+  localDate,
+  sendAt,
+  expiresAt,
+}: SentAlert): SentAlert {
+  return { dedupeKey, kind, itemId, localDate, sendAt, expiresAt };
+}
+
+function isPrompt({ kind }: SentAlert): boolean {
+  return kind === 'did_you_watch';
+}
+
+/**
+ * A show asks once a day, and a Not Yet repeat precedes the prompt of a newer episode. My Brief
+ * still lists a prompt that is removed here.
+ */
+function removeSameDayPrompts(alerts: Alert[], shownAlerts: SentAlert[]): Alert[] {
+  const repeats = alerts.filter((alert) => alert.prompt?.isRepeat);
+  const promptsByPriority = [...shownAlerts, ...repeats, ...alerts].filter(isPrompt);
+  const findFirstPrompt = ({ itemId, localDate }: Alert): SentAlert | undefined =>
+    promptsByPriority.find((other) => other.itemId === itemId && other.localDate === localDate);
+  return alerts.filter((alert) => !isPrompt(alert) || findFirstPrompt(alert) === alert);
+}
+
 /**
  * Returns the steps that make the device's future notifications equal to the sorted `alerts`. A
  * notification whose time has passed is neither sent again nor canceled: Android may still deliver
@@ -31,18 +58,17 @@ export function planNotifications(
     (alert) => isDue(alert, now) && !isExpired(alert, now - SHOWN_RETENTION_MS),
   );
   const shownKeys = new Set(shownAlerts.map((alert) => alert.dedupeKey));
-  const unshownAlerts = alerts.filter(
-    (alert) => !shownKeys.has(alert.dedupeKey) && !isExpired(alert, now),
+  const unshownAlerts = removeSameDayPrompts(
+    alerts.filter((alert) => !shownKeys.has(alert.dedupeKey) && !isExpired(alert, now)),
+    shownAlerts,
   );
   const dueCount = unshownAlerts.filter((alert) => isDue(alert, now)).length;
   const alertsToSend = unshownAlerts.slice(0, dueCount + MAX_PENDING_COUNT);
-  const sentAlerts = [...shownAlerts, ...alertsToSend].map(
-    ({ dedupeKey, kind, sendAt, expiresAt }) => ({ dedupeKey, kind, sendAt, expiresAt }),
-  );
+  const sentAlerts = [...shownAlerts, ...alertsToSend].map(createSentAlert);
 
   const sentKeys = new Set(sentAlerts.map((alert) => alert.dedupeKey));
   const closedPromptKeys = shownAlerts
-    .filter((alert) => alert.kind === 'did_you_watch' && !isExpired(alert, now))
+    .filter((alert) => isPrompt(alert) && !isExpired(alert, now))
     .map((prompt) => prompt.dedupeKey)
     .filter((key) => !alerts.some((alert) => alert.dedupeKey === key));
   const keysToCancel = [...pendingKeys.filter((key) => !sentKeys.has(key)), ...closedPromptKeys];
