@@ -5,6 +5,7 @@ import { TextInput } from 'react-native';
 import { setUpApp } from './support/app-harness';
 import { setWindow } from './support/device';
 import { enterText, pressButton } from './support/interactions';
+import { launchFollowing } from './support/tracking-screens';
 
 const SAMPLE_EMAIL = 'maya@example.com';
 
@@ -41,16 +42,16 @@ it('shows a popular title in Coming Up as soon as it is followed offline', async
 
 it('hides a title as soon as it is unfollowed offline', async () => {
   await app.launchSignedIn(SAMPLE_EMAIL);
-  await screen.findByText('Halcyon Station');
-  await enterText('Quick Add', 'halcyon');
-  await screen.findByLabelText('Unfollow Halcyon Station');
+  await screen.findByText('Perihelion');
+  await enterText('Quick Add', 'perihelion');
+  await screen.findByLabelText('Unfollow Perihelion');
   app.setOnline(false);
 
-  await pressButton('Unfollow Halcyon Station');
+  await pressButton('Unfollow Perihelion');
   await pressButton('Done');
 
   await screen.findByText('Coming Up');
-  expect(screen.queryByText('Halcyon Station')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Perihelion')).not.toBeOnTheScreen();
 });
 
 it.each([
@@ -83,6 +84,15 @@ it('reports a failed load and retries it', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByText('Out Now')).toBeOnTheScreen();
+});
+
+it('renders the cached brief before any response', async () => {
+  await launchFollowing(app, ['Perihelion']);
+  app.requests.delay('');
+
+  await app.restart();
+
+  expect(await findEntry(/Perihelion/)).toBeOnTheScreen();
 });
 
 it('relabels tomorrow’s cached release as Today when a day passes offline', async () => {

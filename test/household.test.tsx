@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { toast } from 'sonner-native';
 
 import { getHousehold } from '@/lib/api/generated';
 
@@ -16,8 +15,12 @@ const TITLE = 'Night Desk';
 
 const app = setUpApp();
 
-// Toasts are module state, so one test's Undo would still be shown in the next.
-afterEach(() => act(() => void toast.dismiss()));
+/** Includes the screen below an open sheet, which is hidden from queries. */
+function waitForTextRemoval(text) {
+  return waitFor(() =>
+    expect(screen.queryAllByText(text, { includeHiddenElements: true }).length).toBe(0),
+  );
+}
 
 async function openHousehold(account?) {
   await app.launchSignedIn(account?.email);
@@ -154,7 +157,7 @@ describe('managing a household', () => {
     await pressButton('Replace the code');
     await pressButton('Replace');
 
-    await waitFor(() => expect(screen.queryAllByText(joinCode).length).toBe(0));
+    await waitForTextRemoval(joinCode);
     expect(screen.getByText((await fetchHousehold(alex)).joinCode)).toBeOnTheScreen();
   });
 
@@ -165,7 +168,7 @@ describe('managing a household', () => {
     await pressButton(action);
     await pressButton(`${action} Robin`);
 
-    await waitFor(() => expect(screen.queryAllByText('Robin').length).toBe(0));
+    await waitForTextRemoval('Robin');
     expect((await fetchHousehold(alex)).members).toHaveLength(1);
   });
 

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import * as itemRowModule from '@/components/items/item-row';
+import * as entryChipsModule from '@/components/my-list/entry-chips';
 
 import { setUpApp } from './support/app-harness';
 import { enterText, pressButton, pressControl } from './support/interactions';
@@ -16,6 +17,13 @@ const app = setUpApp();
 
 function listHeadings() {
   return screen.getAllByRole('heading').map((heading) => heading.props.children);
+}
+
+async function waitForSync() {
+  const { mutationQueue, queryClient } = await app.runtime.sessionManager.getSession();
+  await waitFor(() =>
+    expect(mutationQueue.store.getState().entries.length + queryClient.isFetching()).toBe(0),
+  );
 }
 
 it('adds a pasted show link to My List under its group in one tap', async () => {
@@ -69,15 +77,26 @@ it('re-renders only the marked row', async () => {
   renderRow.mockClear();
 
   await pressButton('Mark S1 E1 of Night Desk as watched');
-  const { mutationQueue, queryClient } = await app.runtime.sessionManager.getSession();
-  await waitFor(() =>
-    expect(mutationQueue.store.getState().entries.length + queryClient.isFetching()).toBe(0),
-  );
+  await waitForSync();
 
   expect(new Set(renderRow.mock.calls.map(([props]) => props.item.title))).toEqual(
     new Set(['Night Desk']),
   );
   renderRow.mockRestore();
+});
+
+it('never shows the earlier progress while a mark is acknowledged', async () => {
+  const renderChips = jest.spyOn(entryChipsModule, 'EntryChips');
+  await launchFollowing(app, ['Night Desk']);
+  await openMyList();
+  await pressButton('Mark S1 E1 of Night Desk as watched');
+  renderChips.mockClear();
+
+  await waitForSync();
+
+  const watchedCounts = renderChips.mock.calls.map(([{ entry }]) => entry.progress.watchedCount);
+  expect(new Set(watchedCounts)).toEqual(new Set([1]));
+  renderChips.mockRestore();
 });
 
 it('filters a long list without a network', async () => {
@@ -137,4 +156,27 @@ it('shows an error, not an empty list, when the list cannot be loaded', async ()
   await pressButton('Try again');
 
   expect(await screen.findByText('No shows yet')).toBeOnTheScreen();
+});
+
+it('opens Quick Add from an empty category', async () => {
+  await launchFollowing(app, ['Perihelion']);
+  await openMyList();
+  await pressControl('tab', 'Books');
+
+  await pressButton('Find something to follow');
+
+  expect(await screen.findByText('Copied a link?')).toBeOnTheScreen();
+});
+
+it('gives a caught-up show the time of tonight’s episode instead of "Up next"', async () => {
+  await launchFollowing(app, ['The Salt Line']);
+  await openMyList();
+  await pressButton(/^The Salt Line/);
+  await pressButton('I’m caught up');
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: /Caught up/ })).toHaveTextContent(
+    'The Salt LineTodayS2 E6 at 21:00Caught up',
+  );
 });

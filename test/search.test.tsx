@@ -3,14 +3,16 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { setUpApp } from './support/app-harness';
 import { enterText, pressButton, pressControl } from './support/interactions';
+import { fetchItem } from './support/tracking';
 
 const UNAVAILABLE_FAILURE = { status: 503, code: 'search_unavailable' };
 
 const app = setUpApp();
 
 async function launchAndSearch(text: string) {
-  await app.launchSignedIn();
+  const account = await app.launchSignedIn();
   await enterText('Quick Add', text);
+  return account;
 }
 
 it.each([
@@ -24,6 +26,26 @@ it.each([
 
   expect(await screen.findByText('1 of 25 free follows used')).toBeOnTheScreen();
   expect(screen.getByLabelText(`Unfollow ${name}`)).toBeOnTheScreen();
+});
+
+it('offers "I’m caught up" after following a show that has aired', async () => {
+  const { client } = await launchAndSearch('night desk');
+  await pressButton('Follow Night Desk');
+
+  await pressButton('I’m caught up');
+
+  await waitFor(async () =>
+    expect((await fetchItem(client, 'Night Desk')).progress.watchedCount).toBe(8),
+  );
+});
+
+it('hides the tab bar while it is open', async () => {
+  await launchAndSearch('halcyon');
+  await waitFor(() => expect(screen.queryByText('For You')).not.toBeOnTheScreen());
+
+  await pressButton('Done');
+
+  expect(await screen.findByText('For You')).toBeOnTheScreen();
 });
 
 it('filters the results by category', async () => {

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
+import * as checkCircleModule from '@/components/ui/check-circle';
 import { requestReviewIfFinished } from '@/lib/progress/store-review';
 
 import { setUpApp } from './support/app-harness';
@@ -51,6 +52,29 @@ it('opens at the first unwatched season and keeps the selected one across a resi
   setWindow({ width: 800 });
 
   expect(await findCheckbox(/Making The Salt Line/, false)).toBeOnTheScreen();
+});
+
+it('re-renders only the marked episode', async () => {
+  const renderCheckbox = jest.spyOn(checkCircleModule, 'CheckCircle');
+  const { waitForServerItem } = await openFollowedTitle('Night Desk');
+  await findCheckbox(/^S1 E8,/, false);
+  renderCheckbox.mockClear();
+
+  await pressControl('checkbox', /^S1 E1,/);
+  await waitForServerItem({ progress: { watchedCount: 1 } });
+
+  expect(renderCheckbox.mock.calls.map(([props]) => props.isChecked)).toEqual([true]);
+  renderCheckbox.mockRestore();
+});
+
+it('closes its menu when a link opens another screen', async () => {
+  await openFollowedTitle('Night Desk');
+  await pressButton('More options');
+  await screen.findByText('Mute alerts');
+
+  app.openLink('morrow://settings');
+
+  await waitFor(() => expect(screen.queryByText('Mute alerts')).not.toBeOnTheScreen());
 });
 
 it('keeps the earlier marks when marking a season is undone', async () => {

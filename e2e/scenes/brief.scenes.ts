@@ -17,13 +17,12 @@ test('brief-empty', async ({ app, page }) => {
 });
 
 test('brief-unavailable', async ({ app, page }) => {
-  const heldRoutes = [];
-  await page.route('**/api/v1/brief?*', (route) => heldRoutes.push(route));
+  const failRequests = await app.holdRequests('/brief?*');
   await app.launchSignedIn();
   await expect(page.getByLabel('Quick Add')).toBeVisible();
   await app.saveScreenshots('brief-loading');
 
-  await Promise.all(heldRoutes.map((route) => route.fulfill({ status: 500 })));
+  failRequests();
   await expect(page.getByText('Couldn’t load your brief')).toBeVisible();
   await app.saveScreenshots('brief-error');
 });
@@ -41,7 +40,7 @@ test('quick-add', async ({ app, page }) => {
 
   await field.fill('juniper');
   await page.getByRole('button', { name: 'Unfollow Juniper Vale' }).click();
-  await page.getByText('Undo').click();
+  await page.getByRole('button', { name: 'Undo' }).click();
   await app.saveScreenshots('quick-add-creator');
 
   await field.fill('https://example.com/');
@@ -54,4 +53,22 @@ test('quick-add', async ({ app, page }) => {
 
   await expect(page.getByText('Search unavailable')).toBeVisible();
   await app.saveScreenshots('quick-add-unavailable');
+});
+
+test('quick-add-states', async ({ app, page }) => {
+  await app.launchSignedIn();
+  const field = page.getByLabel('Quick Add');
+  await field.fill('black pine');
+  await page.getByRole('button', { name: 'Follow Black Pine County' }).click();
+  await expect(page.getByRole('button', { name: 'I’m caught up' })).toBeVisible();
+  await app.saveScreenshots('quick-add-caught-up');
+
+  await field.fill('zzyzx');
+  await expect(page.getByText('No matches')).toBeVisible();
+  await app.saveScreenshots('quick-add-no-matches');
+
+  await app.setOnline(false);
+  await field.fill('halcyon');
+  await expect(page.getByText('Search needs a connection')).toBeVisible();
+  await app.saveScreenshots('quick-add-offline');
 });

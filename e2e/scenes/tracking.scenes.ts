@@ -31,6 +31,9 @@ test('title-episodes', async ({ app, page }) => {
 
   await page.getByRole('checkbox', { name: 'S1 E4' }).click();
   await app.saveScreenshots('title-episodes');
+
+  await page.getByRole('button', { name: 'Widowmaker' }).click();
+  await app.saveScreenshots('title-episode-sheet');
 });
 
 test('my-list', async ({ app, page }) => {
@@ -65,6 +68,17 @@ test('my-list-empty', async ({ app, page }) => {
   await app.saveScreenshots('my-list-empty');
 });
 
+test('my-list-unavailable', async ({ app, page }) => {
+  const failRequests = await app.holdRequests('/my-list?*');
+  await app.launchSignedIn();
+  await page.getByRole('button', { name: 'My List' }).click();
+  await app.saveScreenshots('my-list-loading');
+
+  failRequests();
+  await expect(page.getByText('Couldn’t load your list')).toBeVisible();
+  await app.saveScreenshots('my-list-error');
+});
+
 test('title-states', async ({ app, page }) => {
   const { client } = await app.launchSignedIn();
   const item = await fetchItem(client, 'Perihelion');
@@ -78,6 +92,15 @@ test('title-states', async ({ app, page }) => {
   await app.openLink(`morrow://titles/${item.id}`);
   await expect(page.getByText('Couldn’t load the details')).toBeVisible();
   await app.saveScreenshots('title-without-details');
+
+  const { id } = await fetchItem(client, 'Crown of Ash');
+  await page.route(`**/api/v1/items/${id}`, () => undefined);
+  await app.openLink(`morrow://titles/${id}`);
+  await app.saveScreenshots('title-loading');
+
+  await app.openLink(`morrow://titles/${(await fetchItem(client, 'Slow Weather')).id}`);
+  await page.getByRole('button', { name: 'Where to listen' }).click();
+  await app.saveScreenshots('title-links');
 
   await app.openLink('morrow://titles/unknown');
   await expect(page.getByText('Title not found')).toBeVisible();

@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { test as baseTest, expect, type ConsoleMessage, type Page } from '@playwright/test';
 
 import type { UserUpdate } from '@/lib/api/generated';
 
@@ -44,6 +44,17 @@ class AppDriver {
     await this.page.evaluate((value) => devControls.fakes.connectivity.setOnline(value), isOnline);
   }
 
+  /** Holds the API requests that match `pathPattern`. The returned function fails them all. */
+  async holdRequests(pathPattern: string) {
+    let failRequests;
+    const failure = new Promise((resolve) => (failRequests = resolve));
+    await this.page.route(`**/api/v1${pathPattern}`, async (route) => {
+      await failure;
+      await route.fulfill({ status: 500 });
+    });
+    return failRequests;
+  }
+
   /** Saves `screenshots/<name>-<theme>-<width>.png`. Signed out, the app has only its dark theme. */
   async saveScreenshots(name: string) {
     const { page } = this;
@@ -62,10 +73,23 @@ class AppDriver {
   }
 }
 
+/**
+ * The browser logs a failed request itself, without arguments, and Reanimated warns about the toast
+ * library's animations, which run only on a phone.
+ */
+function isAppWarning(message: ConsoleMessage) {
+  return (
+    ['error', 'warning'].includes(message.type()) &&
+    message.args().length > 0 &&
+    !message.text().startsWith('[Reanimated]')
+  );
+}
+
 export const test = baseTest.extend<{ app: AppDriver }>({
   app: async ({ page }, runTest) => {
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error.message));
+    page.on('console', (message) => isAppWarning(message) && pageErrors.push(message.text()));
     await runTest(new AppDriver(page));
     expect(pageErrors).toEqual([]);
   },

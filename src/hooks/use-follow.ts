@@ -1,6 +1,7 @@
 import { createFollowMutation, getLatestFollows, type FollowTarget } from '@/lib/offline/mutations';
 import { getMutations } from '@/lib/offline/queue-store';
 
+import { useCaughtUpOffer } from './use-caught-up-offer';
 import { useEnqueue, useQueueState } from './use-mutation-queue';
 
 interface FollowControl {
@@ -11,9 +12,17 @@ interface FollowControl {
 /** `target` must come from the query cache, which is where an acknowledged follow is written. */
 export function useFollow(target: FollowTarget): FollowControl {
   const enqueue = useEnqueue();
+  const offerCaughtUp = useCaughtUpOffer(target);
   const isFollowed = useQueueState(
     (state) =>
       getLatestFollows(getMutations(state)).get(target.id)?.isFollowed ?? target.isFollowed,
   );
-  return { isFollowed, setFollowed: (value) => enqueue(createFollowMutation(target, value)) };
+
+  function setFollowed(value: boolean): void {
+    enqueue(createFollowMutation(target, value));
+    // Undo calls the function of the render before the unfollow, in which `isFollowed` is true.
+    if (value && !isFollowed) offerCaughtUp();
+  }
+
+  return { isFollowed, setFollowed };
 }

@@ -5,7 +5,7 @@ import { formatEpisodeCode } from '@/lib/format/releases';
 import { formatCount } from '@/lib/format/text';
 import { playConfirmationHaptic } from '@/lib/haptics';
 import type { Mutation } from '@/lib/offline/mutations';
-import { getLocalTime, hasAired, isRegularEpisode } from '@/lib/progress/episodes';
+import { getLocalTime, getUnwatchedAiredEpisodes } from '@/lib/progress/episodes';
 import { requestReviewIfFinished } from '@/lib/progress/store-review';
 import { showUndoToast } from '@/lib/toast';
 
@@ -75,12 +75,6 @@ export function useMarkEpisodes({ id, title }: Pick<ItemSummary, 'id' | 'title'>
 export function useMarkAiredEpisodes(show: ItemDetails): () => void {
   const { clock } = useSession().services;
   const markEpisodes = useMarkEpisodes(show);
-  return () => {
-    const time = getLocalTime(clock.getNow());
-    const regularEpisodes = show.episodes.filter(isRegularEpisode);
-    markEpisodes(
-      regularEpisodes.filter((episode) => !episode.isDone && hasAired(episode, time)),
-      true,
-    );
-  };
+  return () =>
+    markEpisodes(getUnwatchedAiredEpisodes(show.episodes, getLocalTime(clock.getNow())), true);
 }

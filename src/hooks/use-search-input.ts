@@ -1,8 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useBackHandler } from './use-back-handler';
+import { useTabBarStyle } from './use-tab-bar-style';
 
 // The limit of GET /search. Shared and pasted text bypasses a text field's maxLength.
 const MAX_QUERY_LENGTH = 2000;
@@ -24,7 +25,7 @@ export function useSearchInput(routeParams: { query?: string } | undefined): Sea
 
   if (routeParams !== appliedParams) {
     setAppliedParams(routeParams);
-    if (routeParams?.query) setText(routeParams.query);
+    if (routeParams?.query !== undefined) setText(routeParams.query);
   }
 
   const close = (): void => {
@@ -32,6 +33,10 @@ export function useSearchInput(routeParams: { query?: string } | undefined): Sea
     setText(null);
   };
   useBackHandler(isOpen && isFocused, close);
+
+  const navigation = useNavigation();
+  const tabBarStyle = useTabBarStyle(isOpen);
+  useLayoutEffect(() => navigation.setOptions({ tabBarStyle }), [navigation, tabBarStyle]);
 
   return { text: text?.slice(0, MAX_QUERY_LENGTH) ?? '', isOpen, setText, close };
 }

@@ -1,11 +1,12 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { IncomingInviteSheet } from '@/components/invites/incoming-invite-sheet';
 import { OfflineEffects } from '@/components/offline/offline-effects';
 import { SwitchAccountSheet } from '@/components/sign-in/switch-account-sheet';
+import { SheetProvider } from '@/components/ui/sheet-provider';
 import { useCurrentUser } from '@/hooks/use-current-user';
+import { useOpenedSignInLink } from '@/hooks/use-sign-in';
 import { DisplayNameScreen } from '@/screens/sign-in/display-name-screen';
 
 import { usePendingLink } from './linking';
@@ -14,6 +15,7 @@ import { RootNavigator } from './root-navigator';
 
 export function SignedInApp(): ReactElement {
   const { displayName, theme } = useCurrentUser();
+  const hasSignInLink = useOpenedSignInLink() !== null;
   const navigationRef = useNavigationContainerRef();
   const [isNavigatorReady, setIsNavigatorReady] = useState(false);
 
@@ -26,12 +28,12 @@ export function SignedInApp(): ReactElement {
       documentTitle={{ enabled: false }}
       onReady={() => setIsNavigatorReady(true)}
     >
-      <BottomSheetModalProvider>
+      <SheetProvider>
         {displayName === null ? <DisplayNameScreen /> : <RootNavigator />}
-        {displayName !== null && <IncomingInviteSheet />}
+        {displayName !== null && !hasSignInLink && <IncomingInviteSheet />}
         <SwitchAccountSheet />
         <OfflineEffects />
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

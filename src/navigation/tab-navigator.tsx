@@ -3,18 +3,16 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/icons/icon';
 import { TEXT_STYLES } from '@/components/ui/text';
 import { useColors } from '@/hooks/use-colors';
+import { useTabBarStyle } from '@/hooks/use-tab-bar-style';
 import { BriefScreen } from '@/screens/brief/brief-screen';
 import { CatalogChangesScreen } from '@/screens/catalog-changes/catalog-changes-screen';
 import { SuggestionsScreen } from '@/screens/suggestions/suggestions-screen';
 
 import type { TabParamList } from './types';
-
-const TAB_BAR_HEIGHT = 56;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -29,7 +27,7 @@ function createTabOptions(title: string, icon: IconName): BottomTabNavigationOpt
 
 export function TabNavigator(): ReactElement {
   const colors = useColors();
-  const insets = useSafeAreaInsets();
+  const tabBarStyle = useTabBarStyle();
   return (
     <Tab.Navigator
       screenOptions={{
@@ -39,7 +37,7 @@ export function TabNavigator(): ReactElement {
         tabBarLabelPosition: 'below-icon',
         // The font file carries the weight.
         tabBarLabelStyle: { ...TEXT_STYLES.caption, fontWeight: 'normal' },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, borderTopWidth: 0, elevation: 0 },
+        tabBarStyle,
       }}
     >
       <Tab.Screen

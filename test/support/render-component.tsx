@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render } from '@testing-library/react-native';
@@ -6,6 +5,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ThemeProvider } from '@/components/providers/theme-provider';
+import { SheetProvider } from '@/components/ui/sheet-provider';
 
 const Stack = createNativeStackNavigator();
 
@@ -14,11 +14,11 @@ function Providers({ children }) {
     <GestureHandlerRootView>
       <ThemeProvider themeName="dark">
         <NavigationContainer>
-          <BottomSheetModalProvider>
+          <SheetProvider>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
               <Stack.Screen name="Test">{() => children}</Stack.Screen>
             </Stack.Navigator>
-          </BottomSheetModalProvider>
+          </SheetProvider>
         </NavigationContainer>
       </ThemeProvider>
     </GestureHandlerRootView>

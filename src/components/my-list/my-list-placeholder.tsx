@@ -77,7 +77,8 @@ export function MyListPlaceholder({
       {...EMPTY_TEXTS[category]}
       action={{
         label: 'Find something to follow',
-        onPress: () => navigation.navigate('Tabs', { screen: 'Brief' }, { pop: true }),
+        onPress: () =>
+          navigation.navigate('Tabs', { screen: 'Brief', params: { query: '' } }, { pop: true }),
       }}
     />
   );

@@ -6,11 +6,15 @@ import { DayCount } from '@/components/items/day-count';
 import { ItemRow } from '@/components/items/item-row';
 import { Chip } from '@/components/ui/chip';
 import { MetaLine } from '@/components/ui/meta-line';
-import { useToday } from '@/hooks/use-clock';
 import { useDateContext } from '@/hooks/use-date-context';
 import { useListEntry } from '@/hooks/use-my-list';
 import type { MyListCreatorEntry, MyListEntry, MyListItemEntry } from '@/lib/api/generated';
-import { formatEpisodeCode, formatItemStatus, formatReleaseDate } from '@/lib/format/releases';
+import {
+  formatEpisodeCode,
+  formatItemStatus,
+  formatReleaseDate,
+  formatReleaseNameAndTime,
+} from '@/lib/format/releases';
 import { joinDetails } from '@/lib/format/text';
 import { getCurrentRelease } from '@/lib/format/title';
 
@@ -22,19 +26,21 @@ interface EntryRowProps<Entry> {
 }
 
 function NextEpisodeLine({ entry }: EntryRowProps<MyListItemEntry>): ReactElement | null {
-  const today = useToday();
-  if (!entry.progress.nextEpisode) return null;
+  const dateContext = useDateContext();
+  const { airedCount, watchedCount, nextEpisode } = entry.progress;
+  if (!nextEpisode) return null;
 
-  const { season, number } = entry.progress.nextEpisode;
+  const { today } = dateContext;
+  const { season, number } = nextEpisode;
   const release = getCurrentRelease(entry.item, today);
   const isToday =
     release?.date === today && release.season === season && release.episodeNumber === number;
-  return (
-    <MetaLine
-      chip={isToday && <Chip tone="amber" label="Today" />}
-      text={`Up next: ${formatEpisodeCode(season, number)}`}
-    />
-  );
+  // An episode can be marked before it airs, when the show still counts as caught up.
+  const text =
+    isToday && watchedCount === airedCount
+      ? formatReleaseNameAndTime(release, dateContext)
+      : `Up next: ${formatEpisodeCode(season, number)}`;
+  return <MetaLine chip={isToday && <Chip tone="amber" label="Today" />} text={text} />;
 }
 
 function ItemEntryRow({ entry }: EntryRowProps<MyListItemEntry>): ReactElement {

@@ -1,3 +1,4 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { getStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
@@ -9,7 +10,7 @@ import { showErrorToast } from '@/lib/toast';
 
 import { SearchResults } from './search-results';
 
-const BACKDROP_OPACITY = 0.75;
+const BACKDROP_OPACITY = 0.85;
 
 interface SearchOverlayProps {
   text: string;
@@ -40,7 +41,7 @@ export function SearchOverlay({ text, onChangeText, onClose }: SearchOverlayProp
         ]}
       />
       {trimmedText === '' ? (
-        <View paddingHorizontal="lg" paddingTop={6}>
+        <View paddingHorizontal="lg" paddingTop={6} paddingBottom="md" backgroundColor="background">
           <Banner
             icon="link"
             title="Copied a link?"
@@ -48,7 +49,10 @@ export function SearchOverlay({ text, onChangeText, onClose }: SearchOverlayProp
           />
         </View>
       ) : (
-        <SearchResults text={trimmedText} />
+        // The tab bar is hidden, so the list must clear the bottom inset itself.
+        <BottomTabBarHeightContext value={undefined}>
+          <SearchResults text={trimmedText} />
+        </BottomTabBarHeightContext>
       )}
     </View>
   );

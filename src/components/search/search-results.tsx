@@ -43,7 +43,7 @@ export function SearchResults({ text }: SearchResultsProps): ReactElement {
         />
       </View>
       {isAwaitingResults ? (
-        <Panel alignSelf="center" marginTop={72} padding="xl">
+        <Panel alignSelf="center" marginTop={72} padding="xl" backgroundColor="surfaceRaised">
           <Spinner size="large" accessibilityLabel="Searching" />
         </Panel>
       ) : (

@@ -3,6 +3,7 @@ import { XStack } from 'tamagui';
 
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { useOpenUrl } from '@/hooks/use-open-url';
 import { useServices } from '@/hooks/use-runtime';
 
 interface PageLinkProps {
@@ -11,14 +12,10 @@ interface PageLinkProps {
 }
 
 function PageLink({ label, path }: PageLinkProps): ReactElement {
-  const { browser, serverUrl } = useServices();
+  const { serverUrl } = useServices();
+  const openUrl = useOpenUrl();
   return (
-    <Pressable
-      hasText
-      role="link"
-      feedback="opacity"
-      onPress={() => browser.openUrl(serverUrl + path)}
-    >
+    <Pressable hasText role="link" feedback="opacity" onPress={() => openUrl(serverUrl + path)}>
       <Text variant="meta">{label}</Text>
     </Pressable>
   );

@@ -5,10 +5,10 @@ import { MetaLine } from '@/components/ui/meta-line';
 import { Text } from '@/components/ui/text';
 import { useDateContext } from '@/hooks/use-date-context';
 import type { ItemDetails } from '@/lib/api/generated';
-import { formatImminentDay, formatTime } from '@/lib/format/dates';
+import { formatImminentDay } from '@/lib/format/dates';
 import {
   formatItemStatus,
-  formatShortReleaseName,
+  formatReleaseNameAndTime,
   formatWithdrawal,
   getExactDate,
 } from '@/lib/format/releases';
@@ -27,8 +27,7 @@ function StatusLine({ item }: TitleFactsProps): ReactElement | null {
   const date = getExactDate(release);
   const imminentDay = date && formatImminentDay(date, dateContext.today);
   if (release && imminentDay) {
-    const name = formatShortReleaseName(release);
-    const text = release.time ? `${name} at ${formatTime(release.time, dateContext)}` : name;
+    const text = formatReleaseNameAndTime(release, dateContext);
     return <MetaLine chip={<Chip tone="amber" label={imminentDay} />} text={text} />;
   }
   // The other categories have a Dates section.

@@ -37,7 +37,7 @@ export function EmptyState({
         </Text>
       </YStack>
       {action && (
-        <YStack minWidth={180} gap="xs" paddingTop="xs">
+        <YStack minWidth={224} gap="xs" paddingTop="xs">
           <Button {...action} />
           {secondaryAction && <Button variant="plain" {...secondaryAction} />}
         </YStack>

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View } from 'tamagui';
 
 import { useBottomPadding } from '@/hooks/use-bottom-padding';
+import { useColors } from '@/hooks/use-colors';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { READABLE_MAX_WIDTH, SPACE, TWO_COLUMN_MAX_WIDTH } from '@/lib/theme/metrics';
 
@@ -17,24 +18,28 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** Applies the top and side insets. `children` supply the gutter and the bottom inset. */
+/** Avoids the keyboard and the top and side insets. `children` supply the gutter and bottom inset. */
 export function Screen({ header, width = 'readable', children }: ScreenProps): ReactElement {
+  const colors = useColors();
   const insets = useSafeAreaInsets();
 
   return (
-    <View
-      flex={1}
-      alignItems="center"
-      paddingTop={Math.max(insets.top, SPACE.sm)}
-      paddingLeft={insets.left}
-      paddingRight={insets.right}
-      backgroundColor="background"
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={{
+        flex: 1,
+        alignItems: 'center',
+        paddingTop: Math.max(insets.top, SPACE.sm),
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+        backgroundColor: colors.background,
+      }}
     >
       <View flex={1} width="100%" maxWidth={MAX_WIDTHS[width]}>
         {header}
         {children}
       </View>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
@@ -42,7 +47,7 @@ interface ScrollScreenProps extends ScreenProps {
   onRefresh?: () => Promise<unknown>;
 }
 
-/** A screen whose `children` scroll inside the gutter and stay above the keyboard. */
+/** A screen whose `children` scroll inside the gutter. */
 export function ScrollScreen({
   onRefresh,
   children,
@@ -52,16 +57,14 @@ export function ScrollScreen({
   const refreshControl = useRefreshControl(onRefresh);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <Screen {...screenProps}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
-          contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom }}
-        >
-          {children}
-        </ScrollView>
-      </Screen>
-    </KeyboardAvoidingView>
+    <Screen {...screenProps}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom }}
+      >
+        {children}
+      </ScrollView>
+    </Screen>
   );
 }

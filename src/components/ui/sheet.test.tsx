@@ -17,7 +17,7 @@ function DigestPicker() {
 
   return (
     <>
-      {!isOpen && <Button label="Open" onPress={() => setIsOpen(true)} />}
+      <Button label="Open" onPress={() => setIsOpen(true)} />
       <OptionSheet
         title="Digest"
         isOpen={isOpen}
@@ -37,6 +37,14 @@ it('closes on a selection and reopens with that option checked', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Open' }));
 
   await waitFor(() => expect(screen.getByRole('radio', { name: 'Weekly' })).toBeChecked());
+});
+
+it('hides the screen below it from screen readers', async () => {
+  renderComponent(<DigestPicker />);
+
+  await screen.findByText('Digest');
+
+  expect(screen.queryByRole('button', { name: 'Open' })).not.toBeOnTheScreen();
 });
 
 if (Platform.OS === 'android') {

@@ -4,7 +4,8 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { YStack } from 'tamagui';
@@ -13,6 +14,7 @@ import { useBackHandler } from '@/hooks/use-back-handler';
 import { useColors } from '@/hooks/use-colors';
 import { RADIUS, READABLE_MAX_WIDTH, SPACE } from '@/lib/theme/metrics';
 
+import { useModalAccessibility } from './sheet-provider';
 import { Text } from './text';
 
 const SHEET_GUTTER = 20;
@@ -36,7 +38,7 @@ export interface SheetProps {
   onClose: () => void;
   title: string;
   description?: string;
-  /** Rendered at `BottomSheetModalProvider`, so it reads only the contexts above that provider. */
+  /** Rendered at `SheetProvider`, so it reads only the contexts above that provider. */
   children: ReactNode;
 }
 
@@ -49,6 +51,14 @@ export function Sheet({ isOpen, onClose, title, description, children }: SheetPr
   const isPresentedRef = useRef(false);
 
   useBackHandler(isOpen, onClose);
+  useModalAccessibility(isOpen);
+
+  // A link or a notification can open another screen, which the sheet would cover.
+  const navigation = use(NavigationContext);
+  useEffect(
+    () => (isOpen ? navigation?.addListener('blur', onClose) : undefined),
+    [isOpen, navigation, onClose],
+  );
 
   useEffect(() => {
     if (isOpen === isPresentedRef.current) return;

@@ -9,6 +9,7 @@ import type { ColorName } from '@/lib/theme/colors';
 import { FONT_FAMILIES } from '@/lib/theme/fonts';
 import { SIZE, SPACE } from '@/lib/theme/metrics';
 
+import { ErrorText } from './error-text';
 import { Text } from './text';
 
 // BottomSheetTextInput calls TextInput.State.currentlyFocusedInput, which react-native-web lacks.
@@ -108,11 +109,7 @@ export function TextField({
         />
         {trailing}
       </XStack>
-      {error ? (
-        <Text variant="meta" color="danger" role="alert" aria-live="polite">
-          {error}
-        </Text>
-      ) : null}
+      <ErrorText message={error} variant="meta" />
       {hint && !error ? <Text variant="meta">{hint}</Text> : null}
     </YStack>
   );

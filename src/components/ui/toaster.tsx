@@ -11,13 +11,15 @@ import { RADIUS, READABLE_MAX_WIDTH, SIZE, SPACE } from '@/lib/theme/metrics';
 import { TEXT_STYLES } from './text';
 
 const TAB_BAR_CLEARANCE = 64;
+// The action moves below a message that would otherwise be narrower than this at font scale 1.
+const MESSAGE_MIN_WIDTH = 140;
 
 /** Renders the toasts of `lib/toast`. Mount it once, after the navigator. */
 export function Toaster(): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
 
   return (
     <SonnerToaster
@@ -41,29 +43,20 @@ export function Toaster(): ReactElement {
         textContainerStyle: {
           minHeight: SIZE.md,
           flexDirection: 'row',
+          flexWrap: 'wrap',
           alignItems: 'center',
-          gap: SPACE.sm,
+          columnGap: SPACE.sm,
         },
         titleStyle: {
           ...TEXT_STYLES.body,
-          flex: 1,
+          flexGrow: 1,
+          flexShrink: 1,
+          flexBasis: MESSAGE_MIN_WIDTH * fontScale,
           paddingVertical: SPACE.sm,
           fontWeight: 'normal',
           color: colors.text,
         },
         buttonsStyle: { marginTop: 0 },
-        actionButtonStyle: {
-          minHeight: SIZE.md,
-          justifyContent: 'center',
-          paddingHorizontal: SPACE.xs,
-          borderWidth: 0,
-          backgroundColor: 'transparent',
-        },
-        actionButtonTextStyle: {
-          ...TEXT_STYLES.rowTitle,
-          fontWeight: 'normal',
-          color: colors.text,
-        },
       }}
     />
   );

@@ -85,6 +85,12 @@ export function formatShortReleaseName(release: Release): string {
   return formatReleaseName(release);
 }
 
+/** Returns "S2 E6 at 21:00", or only the short name when `release` has no time. */
+export function formatReleaseNameAndTime(release: Release, context: DateContext): string {
+  const name = formatShortReleaseName(release);
+  return release.time ? `${name} at ${formatTime(release.time, context)}` : name;
+}
+
 /** Returns a row's second line: the episode, movie format, platforms or the item's `subtitle`. */
 export function formatReleaseDetail(release: Release, subtitle: string | null): string {
   const name = formatReleaseName(release);

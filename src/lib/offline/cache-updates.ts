@@ -1,4 +1,9 @@
-import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+import {
+  notifyManager,
+  type InfiniteData,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
 import type {
@@ -137,4 +142,6 @@ export async function commitToCache(context: SessionContext, mutations: Mutation
   void invalidateServerData(queryClient, [SUGGESTIONS_QUERY_ROOT]);
   void queryClient.invalidateQueries({ queryKey: [SUGGESTIONS_QUERY_ROOT], refetchType: 'none' });
   await persistQueryClientSave(createPersistOptions(context));
+  // Components are notified in a later task, and until then they hold the data without `mutations`.
+  await new Promise<void>((resolve) => notifyManager.schedule(resolve));
 }

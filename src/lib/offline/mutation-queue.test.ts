@@ -1,4 +1,4 @@
-import { onlineManager } from '@tanstack/react-query';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { AxiosError } from 'axios';
 
 import { SimulatedDevice } from '../../../test/support/simulated-device';
@@ -35,6 +35,9 @@ async function reconnect(elapsedMs = 0) {
   onlineManager.setOnline(true);
   await jest.advanceTimersByTimeAsync(elapsedMs);
 }
+
+// The default scheduler is a timer, which a fake clock would hold back.
+notifyManager.setScheduler(queueMicrotask);
 
 beforeEach(async () => {
   jest.useFakeTimers();

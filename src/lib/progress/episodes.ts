@@ -71,3 +71,10 @@ export function matchesListEntry(show: ItemDetails, { item, progress }: MyListIt
     show.progress.nextEpisode?.id === progress.nextEpisode?.id
   );
 }
+
+/** Returns the regular `episodes` that "I’m caught up" marks. */
+export function getUnwatchedAiredEpisodes(episodes: Episode[], time: LocalTime): Episode[] {
+  return episodes
+    .filter(isRegularEpisode)
+    .filter((episode) => !episode.isDone && hasAired(episode, time));
+}

@@ -6,6 +6,7 @@ import { widgetPlugin } from '@/lib/widgets/widget-plugin';
 import { localePlugin } from './locale-plugin';
 import type { SessionPlugin } from './session';
 import { sharedFilesPlugin } from './shared-files-plugin';
+import { toastPlugin } from './toast-plugin';
 import { userRefreshPlugin, userUpdatePlugin } from './user-sync';
 
 export const sessionPlugins: SessionPlugin[] = [
@@ -16,5 +17,6 @@ export const sessionPlugins: SessionPlugin[] = [
   billingPlugin,
   calendarPlugin,
   sharedFilesPlugin,
+  toastPlugin,
   widgetPlugin,
 ];

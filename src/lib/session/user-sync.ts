@@ -1,17 +1,17 @@
-import { matchQuery, onlineManager, QueryObserver } from '@tanstack/react-query';
+import { onlineManager, QueryObserver } from '@tanstack/react-query';
 
 import { hasErrorCode, isTransientError } from '@/lib/api/api-error';
 import { type CurrentUser, getCurrentUser, updateCurrentUser } from '@/lib/api/generated';
+import { invalidateServerData } from '@/lib/offline/queries';
 
 import type { Session, SessionPlugin } from './session';
 import { CURRENT_USER_QUERY_KEY, dropPaidPreferences } from './user-store';
 
 const RETRY_DELAY_MS = 15_000;
-const currentUserFilter = { queryKey: CURRENT_USER_QUERY_KEY };
 
 /** Stores the `user` that a write returned, and discards any older read that is in flight. */
 export async function setServerUser({ queryClient }: Session, user: CurrentUser): Promise<void> {
-  await queryClient.cancelQueries(currentUserFilter);
+  await queryClient.cancelQueries({ queryKey: CURRENT_USER_QUERY_KEY });
   queryClient.setQueryData(CURRENT_USER_QUERY_KEY, user);
 }
 
@@ -43,9 +43,7 @@ function sendPendingUpdates(session: Session): () => void {
       const { data } = await updateCurrentUser({ client, body: update, throwOnError: true });
       await setServerUser(session, data);
       // Dates, statuses and alerts depend on the user's region, zone and preferences.
-      void queryClient.invalidateQueries({
-        predicate: (query) => !matchQuery(currentUserFilter, query),
-      });
+      void invalidateServerData(queryClient, CURRENT_USER_QUERY_KEY);
     } catch (error) {
       if (isTransientError(error)) {
         if (!isStopped) retryTimer = setTimeout(sendPendingUpdate, RETRY_DELAY_MS);

@@ -1,0 +1,23 @@
+import { expect, test } from '../support/fixtures';
+
+test('sign-in-links', async ({ app, page }) => {
+  await app.launch();
+  await app.openLink('morrow://invite?token=unknown');
+  await expect(page.getByText('You’re invited')).toBeVisible();
+  await app.saveScreenshots('sign-in-invited');
+
+  const failRequests = await app.holdRequests('/**');
+  await app.openLink('morrow://sign-in?token=unknown');
+  await app.saveScreenshots('sign-in-redeeming');
+
+  failRequests();
+  await expect(page.getByText('Not signed in yet')).toBeVisible();
+  await app.saveScreenshots('sign-in-failed');
+});
+
+test('switch-account', async ({ app, page }) => {
+  await app.launchSignedIn('maya@example.com');
+  await app.openLink('morrow://sign-in?token=unknown');
+  await expect(page.getByText('Sign in with this link?')).toBeVisible();
+  await app.saveScreenshots('switch-account');
+});

@@ -1,0 +1,6 @@
+import { toast } from 'sonner-native';
+
+import type { SessionPlugin } from './session';
+
+/** Removes a session's toasts when it ends, because their actions belong to its account. */
+export const toastPlugin: SessionPlugin = { start: () => () => toast.dismiss() };

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, Text } from 'react-native';
+import { toast } from 'sonner-native';
+import { useTheme } from 'tamagui';
+
+import { announceMessage } from './accessibility';
+import { FONT_FAMILIES } from './theme/fonts';
+import { SIZE, SPACE } from './theme/metrics';
+
+const ACTION_DURATION_MS = 6000;
+
+const styles = StyleSheet.create({
+  action: { minHeight: SIZE.md, justifyContent: 'center', paddingHorizontal: SPACE.xs },
+  pressedAction: { opacity: 0.6 },
+  actionLabel: { fontFamily: FONT_FAMILIES.semibold, fontSize: 16, lineHeight: 21 },
+});
+
+interface ToastButtonProps {
+  label: string;
+  onPress: () => void;
+}
+
+/** Replaces the library's own button, which has no accessibility role. */
+function ToastButton({ label, onPress }: ToastButtonProps): ReactElement {
+  const color = useTheme().text.val;
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [styles.action, pressed && styles.pressedAction]}
+    >
+      <Text style={[styles.actionLabel, { color }]}>{label}</Text>
+    </Pressable>
+  );
+}
+
+export function showToast(message: string): void {
+  announceMessage(message);
+  toast.success(message);
+}
+
+export function showErrorToast(message: string): void {
+  announceMessage(message);
+  toast.error(message);
+}
+
+export function showActionToast(message: string, label: string, onAction: () => void): void {
+  function handlePress(): void {
+    toast.dismiss(toastId);
+    onAction();
+  }
+
+  announceMessage(message);
+  const toastId = toast.success(message, {
+    duration: ACTION_DURATION_MS,
+    action: <ToastButton label={label} onPress={handlePress} />,
+  });
+}
+
+export function showUndoToast(message: string, onUndo: () => void): void {
+  showActionToast(message, 'Undo', onUndo);
+}
