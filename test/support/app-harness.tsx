@@ -54,7 +54,7 @@ class AppHarness {
     const { sessionManager } = await this.launchHeadless();
     await sessionManager.signIn(token);
     await this.launch();
-    await screen.findAllByText('My Brief');
+    await screen.findAllByText('My Brief', { includeHiddenElements: true });
     return account;
   }
 
