@@ -105,7 +105,7 @@ export function WeeklyBriefList({ brief, error, onRefresh }: WeeklyBriefListProp
           icon="brief"
           title="A quiet week"
           message="Nothing you follow comes out this week."
-          action={{ label: 'Find something new', onPress: openSuggestions }}
+          action={{ label: 'Find something to follow', onPress: openSuggestions }}
         />
       }
     />

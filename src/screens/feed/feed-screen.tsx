@@ -38,7 +38,7 @@ export function FeedScreen({ navigation }: RootScreenProps<'Feed'>): ReactElemen
         icon="feed"
         title="Nothing here yet"
         message="What your friends add, finish, love and recommend will show here."
-        action={{ label: 'Invite friends', onPress: () => navigation.popTo('Friends') }}
+        action={{ label: 'Invite a friend', onPress: () => navigation.popTo('Friends') }}
       />
     );
   }
