@@ -26,6 +26,10 @@ beforeAll(() => {
   jest.spyOn(Date, 'now').mockImplementation(() => getRealNow() + offsetMs);
 });
 
+// Sentry starts an interval at import.
+const startInterval = jest.spyOn(globalThis, 'setInterval');
+afterAll(() => startInterval.mock.results.forEach(({ value }) => clearInterval(value)));
+
 /** Evaluates index.ts and returns the component that it registers. */
 function loadProductionEntry() {
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
