@@ -305,9 +305,10 @@ describe('the Title page', () => {
     for (const recipient of [friend, otherFriend]) {
       await switchAccount(recipient);
       app.openLink('morrow://feed');
-      expect(await screen.findByRole('button', { name: `“${note}”` })).toHaveTextContent(
-        new RegExp(`Alex recommends.*${MOVIE_TITLE}`),
+      expect(await screen.findByRole('button', { name: 'Alex recommends' })).toHaveTextContent(
+        new RegExp(MOVIE_TITLE),
       );
+      expect(screen.getByText(`“${note}”`)).toBeOnTheScreen();
     }
   });
 

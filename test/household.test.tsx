@@ -176,7 +176,7 @@ describe('managing a household', () => {
     await openSettings('robin');
 
     await pressButton('Leave household');
-    expect(screen.queryByText('Replace the code')).toBeNull();
+    expect(screen.queryByText('Replace the code', { includeHiddenElements: true })).toBeNull();
     await pressButton('Leave');
 
     expect(await findButton('Create a household')).toBeOnTheScreen();

@@ -1,6 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { toast } from 'sonner-native';
 
 import {
   getReadingOverview,
@@ -33,9 +32,6 @@ import { openMyList, openTitle } from './support/tracking-screens';
 const BOOK_TITLE = 'The Orchard at Low Tide';
 
 const app = setUpApp();
-
-// Toasts are module state, so one test's Undo would still be shown in the next.
-afterEach(() => act(() => void toast.dismiss()));
 
 async function createWatchGroup() {
   const household = await createTestHousehold(app, SHOW_TITLE);

@@ -22,12 +22,7 @@ for (const { name, apiPath, link, rowLabel } of SCREENS) {
     const account = await app.createAccount();
     await setSubscriptionState(account, 'renewing');
     await app.launchSignedIn(account.email);
-    let failRequests;
-    const failure = new Promise((resolve) => (failRequests = resolve));
-    await page.route(
-      ({ pathname }) => pathname === `/api/v1/${apiPath}`,
-      (route) => failure.then(() => route.fulfill({ status: 500 })),
-    );
+    const failRequests = await app.holdRequests(`/${apiPath}*`);
     await page.evaluate(async () => {
       const { queryClient } = await devControls.runtime.sessionManager.getSession();
       void queryClient.resetQueries();

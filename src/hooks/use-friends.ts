@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import type { ApiClient } from '@/lib/api/api-client';
 import { hasErrorCode } from '@/lib/api/api-error';
 import {
   getFriend,
@@ -56,18 +57,31 @@ interface FriendState {
   refetch: () => Promise<unknown>;
 }
 
+/** Resolves to null if the two are no longer friends. */
+async function fetchFriend(
+  client: ApiClient,
+  id: string,
+  signal: AbortSignal,
+): Promise<Friend | null> {
+  try {
+    return (await getFriend({ client, signal, path: { id }, throwOnError: true })).data;
+  } catch (error) {
+    if (hasErrorCode(error, 'not_found')) return null;
+    throw error;
+  }
+}
+
 /** Starts from the cached list of friends. */
 export function useFriend(friendId: string): FriendState {
   const { client, queryClient } = useSession();
   const queryKey = [FRIEND_QUERY_ROOT, friendId];
-  const { data, error } = useQuery({
+  const { data } = useQuery({
     queryKey,
-    queryFn: async ({ signal }) =>
-      (await getFriend({ client, signal, path: { id: friendId }, throwOnError: true })).data,
+    queryFn: ({ signal }) => fetchFriend(client, friendId, signal),
     staleTime: 0,
     meta: { isPersisted: false },
   });
-  const isFriendshipEnded = hasErrorCode(error, 'not_found');
+  const isFriendshipEnded = data === null;
 
   useEffect(() => {
     if (isFriendshipEnded) removePersonFromCache(queryClient, friendId);
