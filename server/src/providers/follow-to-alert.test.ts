@@ -4,6 +4,7 @@ import { countPushesAround, createDeviceUser, getPushes } from '../../test/alert
 import { followTarget, insertRows } from '../../test/factories.js';
 import * as fixtures from '../../test/provider-fixtures.js';
 import { startProvider } from '../../test/provider-server.js';
+import { searchCatalog } from '../../test/stub-catalog.js';
 
 const BOOK_ROUTES = {
   openlibrary: fixtures.createOpenLibraryRoutes([
@@ -90,10 +91,6 @@ async function createBostonUser(routesByProvider) {
     },
   ]);
   return user;
-}
-
-async function searchCatalog(user, query) {
-  return (await user.api.get('/search').query({ query }).expect(200)).body.results;
 }
 
 describe('following through the real adapters', () => {

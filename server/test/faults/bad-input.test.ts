@@ -165,9 +165,9 @@ describe('every API operation', { timeout: 180_000 }, () => {
 
     for (const [index, field] of apiFields.entries()) {
       const schema = field.endpoint.route[field.location].shape[field.name];
-      const passesValidation = (value) => schema.safeParse(value).success;
+      const isValid = (value) => schema.safeParse(value).success;
       const values = [
-        ...[...UNUSUAL_VALUES, id, [id, id]].filter(passesValidation),
+        ...[...UNUSUAL_VALUES, id, [id, id]].filter(isValid),
         ...generateValues(index),
       ];
       await sendFieldValues(fixture, field, values, assertSuccessOrRefusal);

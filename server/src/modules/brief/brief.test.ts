@@ -16,6 +16,7 @@ import {
   listBriefTitles,
   startStubCatalog,
 } from '../../../test/stub-catalog.js';
+import { getTitles } from '../../../test/stub-catalog.js';
 import { startTestServer } from '../../../test/test-server.js';
 
 async function createViewerAt(now, attributes = {}) {
@@ -24,10 +25,6 @@ async function createViewerAt(now, attributes = {}) {
 
 async function getBrief(user, query = {}) {
   return (await user.api.get('/brief').query(query).expect(200)).body;
-}
-
-function getTitles(entries) {
-  return entries.map((entry) => entry.title);
 }
 
 async function followDates(user, dates) {

@@ -27,7 +27,7 @@ async function listEvents(user) {
 }
 
 it.each(['America/Los_Angeles', 'Pacific/Auckland'])(
-  'exports an all-day event with DTSTAMP and an exclusive DTEND in %s',
+  'exports DTSTAMP, a date as DTSTART and the next date as DTEND in %s',
   async (timeZone) => {
     const user = await createPaidUser({ timeZone });
     await createFollowedItem(user, { title: 'Salt, Smoke; Stone', date: '2027-02-12' });

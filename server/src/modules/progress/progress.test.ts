@@ -9,6 +9,8 @@ import {
   followTarget,
   markEpisodes,
 } from '../../../test/factories.js';
+import { getProgress } from '../../../test/households.js';
+import { loveItem } from '../../../test/social.js';
 import { startTestServer } from '../../../test/test-server.js';
 
 async function followShow(episodes, attributes = {}) {
@@ -17,10 +19,6 @@ async function followShow(episodes, attributes = {}) {
     user,
     show: await createFollowedItem(user, { category: 'tv', episodes, ...attributes }),
   };
-}
-
-async function getProgress(user, item) {
-  return (await user.api.get(`/items/${item.id}`)).body.progress;
 }
 
 describe('episode marks', () => {
@@ -113,4 +111,14 @@ it('resolves done and loved independently', async () => {
     .send(buildMutation(user, { isLoved: true, updatedAt: '2027-01-01T00:00:00Z' }));
 
   expect(await getProgress(user, book)).toMatchObject({ isFinished: true, isLoved: true });
+});
+
+it('keeps a love over an earlier removal that arrives later', async () => {
+  const user = await createUser(await startTestServer());
+  const book = await createFollowedItem(user, { date: '2026' });
+
+  await loveItem(user, book, { updatedAt: '2027-02-01T11:00:00Z' });
+  await loveItem(user, book, { isLoved: false, updatedAt: '2027-02-01T10:00:00Z' });
+
+  expect((await getProgress(user, book)).isLoved).toBe(true);
 });

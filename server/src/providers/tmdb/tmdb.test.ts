@@ -64,12 +64,12 @@ describe('TMDB release dates', () => {
       ['US streaming 2027-07-16'],
     ],
     [
-      'ignores a labelled re-release in a region without an original date',
+      'ignores a labeled re-release in a region without an original date',
       { US: [[3, '2026-05-01']], NZ: [[3, '2027-02-12', 'IMAX Re-release']] },
       ['US theatrical 2026-05-01'],
     ],
     [
-      'ignores an unlabelled re-release in a region without an original date',
+      'ignores an unlabeled re-release in a region without an original date',
       { US: [[3, '1999-03-31']], NZ: [[3, '2027-02-12']] },
       ['US theatrical 1999-03-31'],
     ],
