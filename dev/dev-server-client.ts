@@ -2,7 +2,7 @@ import { create } from 'axios';
 
 const SIGN_IN_TOKEN_PATTERN = /\/sign-in\?token=([\w-]+)/;
 
-export interface SampleAccount {
+interface SampleAccount {
   email: string;
   displayName: string;
   description: string;

@@ -14,7 +14,7 @@ import { useApiClient, useSession } from './use-session';
 
 const SEARCH_DEBOUNCE_MS = 200;
 
-export type PositionResult =
+type PositionResult =
   { status: 'found'; position: NamedPosition } | { status: 'denied' | 'unavailable' };
 
 export function useCitySearch(text: string): UseQueryResult<City[]> {

@@ -11,9 +11,9 @@ import { showUndoToast } from '@/lib/toast';
 import { useEnqueue } from './use-mutation-queue';
 
 interface FollowActions {
-  follow: () => void;
+  followTarget: () => void;
   /** Offers Undo in a toast. */
-  unfollow: () => void;
+  unfollowTarget: () => void;
   setOptions: (options: Partial<FollowOptions>) => void;
 }
 
@@ -31,19 +31,19 @@ export function useFollowActions(target: FollowTarget & FollowOptions): FollowAc
     });
   }
 
-  function follow(): void {
+  function followTarget(): void {
     enqueue(createFollowMutation(target, true));
     playConfirmationHaptic();
   }
 
-  function unfollow(): void {
+  function unfollowTarget(): void {
     enqueue(createFollowMutation(target, false));
     showUndoToast(`Unfollowed ${mutationTarget.title}`, () => {
-      follow();
+      followTarget();
       // The server unmutes a follow when it ends.
       if (target.isMuted) setOptions({ isMuted: true });
     });
   }
 
-  return { follow, unfollow, setOptions };
+  return { followTarget, unfollowTarget, setOptions };
 }

@@ -18,7 +18,7 @@ export const TODAY_EPISODE = createEpisodeEntry('The Salt Line', '2027-01-08T21:
   itemId: 'salt-line',
   coverUrl: 'https://covers.example.com/the-salt-line.jpg',
 });
-export const TOMORROW_ALBUM = createBriefEntry('Slow Weather', '2027-01-09', {
+const TOMORROW_ALBUM = createBriefEntry('Slow Weather', '2027-01-09', {
   itemId: 'slow-weather',
   category: 'music',
   type: 'album',

@@ -4,7 +4,7 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-export interface LocalDateTime {
+interface LocalDateTime {
   /** `YYYY-MM-DD` */
   date: string;
   /** `HH:mm` */

@@ -12,7 +12,7 @@ const convertHtmlToText = compile({
 });
 
 /** Makes a field optional, and reads null or any other invalid value as absent. */
-export function makeLenient<Schema extends z.ZodType>(
+export function createLenientSchema<Schema extends z.ZodType>(
   schema: Schema,
 ): z.ZodCatch<z.ZodOptional<Schema>> {
   return schema.optional().catch(undefined);
@@ -24,7 +24,7 @@ export function makeLenient<Schema extends z.ZodType>(
  */
 export function createRowsSchema<Row>(rowSchema: z.ZodType<Row>): z.ZodType<Row[]> {
   return z
-    .array(makeLenient(rowSchema))
+    .array(createLenientSchema(rowSchema))
     .refine(
       (rows) => rows.length === 0 || rows.some((row) => row !== undefined),
       'Every row is malformed',
@@ -33,13 +33,13 @@ export function createRowsSchema<Row>(rowSchema: z.ZodType<Row>): z.ZodType<Row[
 }
 
 export const requiredText = z.string().trim().min(1);
-export const optionalText = makeLenient(requiredText);
+export const optionalText = createLenientSchema(requiredText);
 export const httpUrl = z.url({ protocol: /^https?$/ });
-export const optionalUrl = makeLenient(httpUrl);
-export const optionalPositiveInteger = makeLenient(z.int().positive());
+export const optionalUrl = createLenientSchema(httpUrl);
+export const optionalPositiveInteger = createLenientSchema(z.int().positive());
 
 /** HTML, converted to plain text. */
-export const optionalHtmlText = makeLenient(
+export const optionalHtmlText = createLenientSchema(
   z
     .string()
     .transform((html) => convertHtmlToText(html))
@@ -55,8 +55,8 @@ export const calendarDate = partialDate.transform((value) =>
 );
 
 /** An ISO 8601 instant, converted to epoch milliseconds. */
-export const optionalInstant = makeLenient(
+export const optionalInstant = createLenientSchema(
   z.iso.datetime({ offset: true }).transform((text) => Date.parse(text)),
 );
 
-export const optionalNamedObject = makeLenient(z.object({ name: requiredText }));
+export const optionalNamedObject = createLenientSchema(z.object({ name: requiredText }));

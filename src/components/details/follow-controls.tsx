@@ -11,9 +11,9 @@ interface FollowControlProps {
 }
 
 export function DetailsFollowButton({ target }: FollowControlProps): ReactElement {
-  const { follow, unfollow } = useFollowActions(target);
+  const { followTarget, unfollowTarget } = useFollowActions(target);
   const { runAfterConfirmation, confirmationSheet } = useGroupExitConfirmation(target.id);
-  if (!target.isFollowed) return <Button label="Follow" icon="plus" onPress={follow} />;
+  if (!target.isFollowed) return <Button label="Follow" icon="plus" onPress={followTarget} />;
 
   return (
     <>
@@ -22,7 +22,7 @@ export function DetailsFollowButton({ target }: FollowControlProps): ReactElemen
         icon="check"
         variant="secondary"
         accessibilityLabel={`Following. Unfollow ${getMutationTarget(target).title}`}
-        onPress={() => runAfterConfirmation('Unfollow', unfollow)}
+        onPress={() => runAfterConfirmation('Unfollow', unfollowTarget)}
       />
       {confirmationSheet}
     </>
@@ -35,7 +35,7 @@ interface FollowMenuRowsProps extends FollowControlProps {
 
 /** The follow options in the overflow sheet of a details page. */
 export function FollowMenuRows({ target, onClose }: FollowMenuRowsProps): ReactElement {
-  const { follow, unfollow, setOptions } = useFollowActions(target);
+  const { followTarget, unfollowTarget, setOptions } = useFollowActions(target);
   const { runAfterConfirmation, confirmationSheet } = useGroupExitConfirmation(target.id);
 
   if (!target.isFollowed) {
@@ -45,7 +45,7 @@ export function FollowMenuRows({ target, onClose }: FollowMenuRowsProps): ReactE
         label="Follow"
         description="Then you can mute it or keep it private."
         trailing={null}
-        onPress={follow}
+        onPress={followTarget}
       />
     );
   }
@@ -77,7 +77,7 @@ export function FollowMenuRows({ target, onClose }: FollowMenuRowsProps): ReactE
         onPress={() =>
           runAfterConfirmation('Unfollow', () => {
             onClose();
-            unfollow();
+            unfollowTarget();
           })
         }
       />

@@ -14,21 +14,18 @@ import { ChatsCircleIcon } from 'phosphor-react-native/src/icons/ChatsCircle';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { ChecksIcon } from 'phosphor-react-native/src/icons/Checks';
-import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { ClockCountdownIcon } from 'phosphor-react-native/src/icons/ClockCountdown';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
 import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
-import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import { EnvelopeIcon } from 'phosphor-react-native/src/icons/Envelope';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
 import { FilmSlateIcon } from 'phosphor-react-native/src/icons/FilmSlate';
-import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import { GameControllerIcon } from 'phosphor-react-native/src/icons/GameController';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { GlobeHemisphereWestIcon } from 'phosphor-react-native/src/icons/GlobeHemisphereWest';
@@ -70,7 +67,6 @@ import { UserPlusIcon } from 'phosphor-react-native/src/icons/UserPlus';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { VinylRecordIcon } from 'phosphor-react-native/src/icons/VinylRecord';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
-import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
 
@@ -83,7 +79,6 @@ export const LINE_GLYPHS = {
   chevronDown: CaretDownIcon,
   chevronRight: CaretRightIcon,
   close: XIcon,
-  download: DownloadSimpleIcon,
   externalLink: ArrowUpRightIcon,
   infinity: InfinityIcon,
   link: LinkIcon,
@@ -122,7 +117,6 @@ export const GLYPHS = {
   eye: EyeIcon,
   eyeOff: EyeSlashIcon,
   feed: ChatsCircleIcon,
-  flag: FlagIcon,
   game: GameControllerIcon,
   globe: GlobeHemisphereWestIcon,
   headphones: HeadphonesIcon,
@@ -138,7 +132,6 @@ export const GLYPHS = {
   music: VinylRecordIcon,
   news: NewspaperIcon,
   offline: CloudSlashIcon,
-  paste: ClipboardTextIcon,
   play: PlayIcon,
   playCircle: PlayCircleIcon,
   qrCode: QrCodeIcon,
@@ -154,5 +147,4 @@ export const GLYPHS = {
   userPlus: UserPlusIcon,
   users: UsersIcon,
   warning: WarningCircleIcon,
-  wrench: WrenchIcon,
 };

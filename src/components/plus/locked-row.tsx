@@ -1,18 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import type { IconName } from '@/components/icons/icon';
 import { PlusChip } from '@/components/ui/chip';
 import { SettingsRow } from '@/components/ui/settings-row';
 
 interface LockedRowProps {
   label: string;
-  description?: string;
-  icon?: IconName;
 }
 
 /** A row for a feature of the paid plan, as a free user sees it. It opens the Paywall. */
-export function LockedRow(props: LockedRowProps): ReactElement {
+export function LockedRow({ label }: LockedRowProps): ReactElement {
   const { navigate } = useNavigation();
-  return <SettingsRow {...props} trailing={<PlusChip />} onPress={() => navigate('Paywall')} />;
+  return <SettingsRow label={label} trailing={<PlusChip />} onPress={() => navigate('Paywall')} />;
 }

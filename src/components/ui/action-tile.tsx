@@ -5,7 +5,7 @@ import { XStack, YStack } from 'tamagui';
 import { Icon, type IconName } from '@/components/icons/icon';
 import type { ColorName } from '@/lib/theme/colors';
 
-import { DISABLED_OPACITY, Pressable } from './pressable';
+import { Pressable } from './pressable';
 import { Text } from './text';
 
 // Four labels of up to nine characters fit in this window width at font scale 1.
@@ -18,7 +18,6 @@ interface ActionTileProps {
   iconColor?: ColorName;
   /** Makes the tile a toggle: an accent icon when true, an outlined one when false. */
   isSelected?: boolean;
-  isDisabled?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -28,7 +27,6 @@ export function ActionTile({
   onPress,
   isSelected,
   iconColor = isSelected ? 'accent' : 'textMuted',
-  isDisabled = false,
   accessibilityLabel = label,
 }: ActionTileProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
@@ -38,7 +36,6 @@ export function ActionTile({
     <Pressable
       accessibilityLabel={accessibilityLabel}
       accessibilityState={{ selected: isSelected }}
-      disabled={isDisabled}
       onPress={() => onPress()}
       style={{ flexGrow: 1, flexBasis: isSingleRow ? 0 : '40%' }}
     >
@@ -51,7 +48,6 @@ export function ActionTile({
         paddingVertical="sm"
         borderRadius="lg"
         backgroundColor="surface"
-        opacity={isDisabled ? DISABLED_OPACITY : 1}
       >
         <Icon name={icon} size={22} color={iconColor} isOutlined={isSelected === false} />
         <Text variant="caption" textAlign="center">

@@ -5,7 +5,7 @@ import type { ItemSummary, Release } from '@/lib/api/generated';
 import type { DateContext } from '@/lib/format/dates';
 import { formatReleaseDate, formatWithdrawal, getExactDate } from '@/lib/format/releases';
 
-export type RemainingTime = Record<'day' | 'hour' | 'minute' | 'second', number>;
+type RemainingTime = Record<'day' | 'hour' | 'minute' | 'second', number>;
 
 /**
  * Returns the instant of `release`, which is local midnight if it has no time. Returns null unless

@@ -1,4 +1,5 @@
 import { format, lightFormat } from 'date-fns';
+import { daysInWeek } from 'date-fns/constants';
 
 import type { CatalogChange, ItemSummary, Release } from '@/lib/api/generated';
 
@@ -7,8 +8,6 @@ import { countDaysUntil, type DateContext } from './dates';
 import { formatEpisodeCode, formatItemStatus, formatReleaseDate, getExactDate } from './releases';
 import { joinDetails } from './text';
 
-const DAYS_PER_WEEK = 7;
-
 /** Returns "Today", "Yesterday", "This week", "Earlier this month" or "December 2026". */
 export function formatRecency(createdAt: string, today: string): string {
   const instant = Date.parse(createdAt);
@@ -16,7 +15,7 @@ export function formatRecency(createdAt: string, today: string): string {
   const ageDays = -countDaysUntil(date, today);
   if (ageDays <= 0) return 'Today';
   if (ageDays === 1) return 'Yesterday';
-  if (ageDays < DAYS_PER_WEEK) return 'This week';
+  if (ageDays < daysInWeek) return 'This week';
   return date.slice(0, 7) === today.slice(0, 7)
     ? 'Earlier this month'
     : format(instant, 'MMMM yyyy');

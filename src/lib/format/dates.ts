@@ -1,10 +1,9 @@
 import { differenceInCalendarDays, format, parseISO } from 'date-fns';
+import { daysInWeek, minutesInHour } from 'date-fns/constants';
 
 import { formatCount } from './text';
 
 const MONTH_FIRST_REGIONS = ['US', 'CA', 'PH', 'PR', 'CN', 'TW', 'JP', 'KR', 'HU', 'LT', 'MN'];
-const DAYS_PER_WEEK = 7;
-const MINUTES_PER_HOUR = 60;
 
 const DATE_PATTERNS = {
   short: { dayFirst: 'd MMM', monthFirst: 'MMM d' },
@@ -80,14 +79,14 @@ export function formatRecentDay(date: string, context: DateContext): string {
   const dayCount = countDaysUntil(date, context.today);
   const adjacentDayLabel = ADJACENT_DAY_LABELS[dayCount];
   if (adjacentDayLabel) return adjacentDayLabel;
-  const isInPastWeek = dayCount < 0 && dayCount > -DAYS_PER_WEEK;
+  const isInPastWeek = dayCount < 0 && dayCount > -daysInWeek;
   return isInPastWeek ? format(parseISO(date), 'EEE') : formatDate(date, context);
 }
 
 /** Returns "45 min", "2 h" or "2 h 18 min". */
 export function formatRuntime(runtimeMinutes: number): string {
-  const hours = Math.floor(runtimeMinutes / MINUTES_PER_HOUR);
-  const minutes = runtimeMinutes % MINUTES_PER_HOUR;
+  const hours = Math.floor(runtimeMinutes / minutesInHour);
+  const minutes = runtimeMinutes % minutesInHour;
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }

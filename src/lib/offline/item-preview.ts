@@ -14,7 +14,7 @@ const itemPreviewSchema = z.object({
   coverUrl: z.string().nullable(),
 });
 
-export type ItemPreview = z.output<typeof itemPreviewSchema>;
+type ItemPreview = z.output<typeof itemPreviewSchema>;
 
 function findPreview(value: unknown, itemId: string): ItemPreview | undefined {
   if (typeof value !== 'object' || value === null) return undefined;

@@ -28,7 +28,7 @@ const NOTICES = {
   signedOut: { title: 'Sign in to Morrow', body: 'See what’s coming up next.' },
 };
 
-export interface TimelineSource {
+interface TimelineSource {
   schedule: WidgetSchedule;
   pinnedRelease: BriefEntry | null;
   regionCode: string | null;

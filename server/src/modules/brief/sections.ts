@@ -13,7 +13,7 @@ export interface SectionRow {
   release: Release;
 }
 
-export type BriefSections = Record<keyof Brief['totalCounts'], SectionRow[]>;
+type BriefSections = Record<keyof Brief['totalCounts'], SectionRow[]>;
 
 export function getRecentStartDate(today: string): string {
   return addDays(today, 1 - RECENT_DAY_COUNT);

@@ -18,10 +18,10 @@ function createCreatorRow(
 ): Creator {
   // A band that is both is listed as an artist, under the music provider's name for it.
   const isBecomingArtist = stored?.kind === 'performer' && entry.kind === 'artist';
-  const canOverwrite =
+  const isOverwriteAllowed =
     !stored || isBecomingArtist || (stored.provider === provider && depth === 'details');
-  const selectField = createFieldSelector(canOverwrite);
-  const name = canOverwrite ? entry.name : stored.name;
+  const selectField = createFieldSelector(isOverwriteAllowed);
+  const name = isOverwriteAllowed ? entry.name : stored.name;
   return {
     id: entry.id,
     kind: !stored || isBecomingArtist ? entry.kind : stored.kind,
@@ -29,7 +29,7 @@ function createCreatorRow(
     normalizedName: normalizeText(name),
     subtitle: selectField(stored?.subtitle, entry.subtitle),
     imageUrl: selectField(stored?.imageUrl, entry.imageUrl),
-    provider: canOverwrite ? provider : stored.provider,
+    provider: isOverwriteAllowed ? provider : stored.provider,
     sourceUrl: selectField(stored?.sourceUrl, entry.sourceUrl),
     detailsFetchedAt: depth === 'details' ? now : (stored?.detailsFetchedAt ?? null),
     createdAt: stored?.createdAt ?? now,

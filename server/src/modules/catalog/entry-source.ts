@@ -16,9 +16,10 @@ export function stripNul<Value extends object>(value: Value): Value {
 
 /** Returns a function that picks a column's value. An absent value never clears a stored one. */
 export function createFieldSelector(
-  canOverwrite: boolean,
+  isOverwriteAllowed: boolean,
 ): <Value>(stored: Value | null | undefined, received: Value | undefined) => Value | null {
-  return (stored, received) => (canOverwrite ? (received ?? stored) : (stored ?? received)) ?? null;
+  return (stored, received) =>
+    (isOverwriteAllowed ? (received ?? stored) : (stored ?? received)) ?? null;
 }
 
 export function isSameExternalId(left: ExternalId, right: ExternalId): boolean {

@@ -35,23 +35,23 @@ export function createItemRow(
   now: number,
 ): Item {
   const isOwnProvider = !stored || stored.provider === provider;
-  const canOverwrite = !stored || (isOwnProvider && depth !== 'summary');
-  const selectField = createFieldSelector(canOverwrite);
-  const title = canOverwrite ? entry.title : stored.title;
+  const isOverwriteAllowed = !stored || (isOwnProvider && depth !== 'summary');
+  const selectField = createFieldSelector(isOverwriteAllowed);
+  const title = isOverwriteAllowed ? entry.title : stored.title;
   // Only a listing has seen all editions, so only it can tell that a book has a single language.
   const isLanguageKnown = !stored || (isOwnProvider && depth === 'listing');
   const isComplete = depth === 'details' || (depth === 'listing' && entry.category === 'event');
   return {
     id: entry.id,
     category: entry.category,
-    lifecycle: canOverwrite ? getLifecycle(entry, stored) : stored.lifecycle,
+    lifecycle: isOverwriteAllowed ? getLifecycle(entry, stored) : stored.lifecycle,
     title,
     normalizedTitle: normalizeText(title),
     subtitle: selectField(stored?.subtitle, entry.subtitle),
     coverUrl: selectField(stored?.coverUrl, entry.coverUrl),
     year: selectField(stored?.year, entry.year),
     language: isLanguageKnown ? (entry.language ?? null) : stored.language,
-    ...getEventColumns(canOverwrite ? (entry.event ?? stored) : stored),
+    ...getEventColumns(isOverwriteAllowed ? (entry.event ?? stored) : stored),
     provider: stored?.provider ?? provider,
     detailsFetchedAt: isComplete ? now : (stored?.detailsFetchedAt ?? null),
     createdAt: stored?.createdAt ?? now,

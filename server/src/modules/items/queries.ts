@@ -15,7 +15,7 @@ import {
 export type ItemSummarySource = ScheduleSource & Omit<ItemSummary, keyof Schedule>;
 
 /** Names no release, so that a title whose dates are not fetched never reads "Date TBA". */
-function guessSchedule(year: number | null, { today }: Viewer): Schedule {
+function createPlaceholderSchedule(year: number | null, { today }: Viewer): Schedule {
   const isOut = year !== null && year < Number(today.slice(0, 4));
   return { status: isOut ? 'out_now' : 'coming_soon', latestRelease: null, nextRelease: null };
 }
@@ -33,7 +33,7 @@ export function createItemSummary(source: ItemSummarySource, viewer: Viewer): It
     lifecycle,
     isFollowed,
     hasSchedule,
-    ...(hasSchedule ? getSchedule(source, viewer) : guessSchedule(year, viewer)),
+    ...(hasSchedule ? getSchedule(source, viewer) : createPlaceholderSchedule(year, viewer)),
   };
 }
 

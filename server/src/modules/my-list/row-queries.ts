@@ -7,7 +7,7 @@ import type { CategoryCounts } from './schemas.js';
 import { FOLLOW_CATEGORY_SQL, FROM_FOLLOW_TARGETS_SQL } from './sql.js';
 
 /** The follows that make up a list, as a condition on `FROM_FOLLOW_TARGETS_SQL`. */
-export interface FollowSelection {
+interface FollowSelection {
   conditionSql: string;
   parameters: SqlParameters;
 }

@@ -28,7 +28,7 @@ const FIRST_RELEASE_TYPES: Record<Category, ReleaseType> = {
   event: 'event',
 };
 
-function getTitleSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
+function getNonEpisodicSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
   const releases = getRegionalReleases(source, viewer.region);
   const isWithdrawnEvent = isWithdrawn(source) && source.category === 'event';
   const latestRelease = isWithdrawnEvent
@@ -107,5 +107,5 @@ function getShowSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
 export function getSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
   return source.category === 'tv'
     ? getShowSchedule(source, viewer)
-    : getTitleSchedule(source, viewer);
+    : getNonEpisodicSchedule(source, viewer);
 }

@@ -4,7 +4,7 @@ import { dateSchema, instantSchema } from '../../http/schemas.js';
 import { DATE_PRECISIONS, RELEASE_TYPES } from '../../lib/catalog-enums.js';
 
 export const datePrecisionSchema = z.enum(DATE_PRECISIONS).meta({ id: 'DatePrecision' });
-export const releaseTypeSchema = z.enum(RELEASE_TYPES).meta({ id: 'ReleaseType' });
+const releaseTypeSchema = z.enum(RELEASE_TYPES).meta({ id: 'ReleaseType' });
 
 export const releaseSchema = z
   .object({

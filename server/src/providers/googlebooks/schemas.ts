@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import {
   createRowsSchema,
-  makeLenient,
+  createLenientSchema,
   optionalHtmlText,
   optionalText,
   optionalUrl,
@@ -20,11 +20,11 @@ export const volumeSchema = z
       publishedDate: partialDate,
       description: optionalHtmlText,
       language: optionalText,
-      categories: makeLenient(z.array(requiredText)),
+      categories: createLenientSchema(z.array(requiredText)),
       industryIdentifiers: createRowsSchema(z.object({ identifier: requiredText })).catch([]),
-      imageLinks: makeLenient(z.object({ thumbnail: optionalUrl })),
+      imageLinks: createLenientSchema(z.object({ thumbnail: optionalUrl })),
     }),
-    saleInfo: makeLenient(z.object({ buyLink: optionalUrl })),
+    saleInfo: createLenientSchema(z.object({ buyLink: optionalUrl })),
   })
   .transform(({ id, volumeInfo, saleInfo }) => ({ id, ...volumeInfo, buyLink: saleInfo?.buyLink }));
 
@@ -32,7 +32,7 @@ export const volumeSchema = z
 // A malformed row stays in place as undefined, because paging advances by the rows received.
 export const volumePageSchema = z.object({
   totalItems: z.int(),
-  items: z.array(makeLenient(volumeSchema)).default([]),
+  items: z.array(createLenientSchema(volumeSchema)).default([]),
 });
 
 export type Volume = z.output<typeof volumeSchema>;

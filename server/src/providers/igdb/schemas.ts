@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { formatInstant } from '../../lib/time.js';
 import {
   createRowsSchema,
-  makeLenient,
+  createLenientSchema,
   optionalNamedObject,
   optionalText,
   optionalUrl,
@@ -12,7 +12,7 @@ import {
 
 const MAX_UNIX_SECONDS = Date.parse('9999-12-31') / 1000;
 
-const optionalCode = makeLenient(z.int());
+const optionalCode = createLenientSchema(z.int());
 
 /** Unix seconds at 00:00 UTC, converted to `YYYY-MM-DD`. */
 const unixDate = z
@@ -32,7 +32,7 @@ const releaseDateSchema = z.object({
   date_format: optionalCode,
   release_region: optionalCode,
   status: optionalCode,
-  platform: makeLenient(platformSchema),
+  platform: createLenientSchema(platformSchema),
 });
 
 const externalGameSchema = z.object({
@@ -49,9 +49,9 @@ const gameSchema = z.object({
   url: optionalUrl,
   summary: optionalText,
   game_status: optionalCode,
-  first_release_date: makeLenient(unixDate),
-  cover: makeLenient(z.object({ image_id: requiredText })),
-  genres: makeLenient(z.array(optionalNamedObject)),
+  first_release_date: createLenientSchema(unixDate),
+  cover: createLenientSchema(z.object({ image_id: requiredText })),
+  genres: createLenientSchema(z.array(optionalNamedObject)),
   platforms: createRowsSchema(platformSchema).catch([]),
   release_dates: createRowsSchema(releaseDateSchema).default([]),
   external_games: createRowsSchema(externalGameSchema).catch([]),

@@ -49,7 +49,7 @@ export function compareEditions(left: ReleaseGroup, right: ReleaseGroup): number
   );
 }
 
-/** Unlabelled namesakes from different years, such as self-titled albums, are different albums. */
+/** Unlabeled namesakes from different years, such as self-titled albums, are different albums. */
 function isEditionOf(group: ReleaseGroup, original: ReleaseGroup): boolean {
   const year = getYear(group['first-release-date']);
   const originalYear = getYear(original['first-release-date']);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import {
   createRowsSchema,
-  makeLenient,
+  createLenientSchema,
   optionalNamedObject,
   optionalText,
   optionalUrl,
@@ -21,7 +21,7 @@ export const artistSchema = z.object({
   disambiguation: optionalText,
   country: optionalText,
   area: optionalNamedObject,
-  relations: makeLenient(urlRelationsSchema),
+  relations: createLenientSchema(urlRelationsSchema),
 });
 
 export const releaseGroupSchema = z.object({
@@ -31,7 +31,7 @@ export const releaseGroupSchema = z.object({
   'primary-type': optionalText,
   'secondary-types': z.array(z.string()).catch([]),
   'first-release-date': partialDate,
-  'artist-credit': makeLenient(createRowsSchema(z.object({ artist: artistSchema }))),
+  'artist-credit': createLenientSchema(createRowsSchema(z.object({ artist: artistSchema }))),
 });
 
 export const artistSearchSchema = z.object({ artists: createRowsSchema(artistSchema) });
@@ -51,8 +51,8 @@ export const releasePageSchema = z.object({
 });
 
 const urlTargetSchema = z.object({
-  artist: makeLenient(artistSchema),
-  release: makeLenient(z.object({ id: requiredText })),
+  artist: createLenientSchema(artistSchema),
+  release: createLenientSchema(z.object({ id: requiredText })),
 });
 
 const urlSchema = z.object({ relations: createRowsSchema(urlTargetSchema) });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import {
   createRowsSchema,
-  makeLenient,
+  createLenientSchema,
   optionalPositiveInteger,
   optionalText,
   requiredText,
@@ -27,7 +27,7 @@ export const redirectSchema = z.object({
 export const workSchema = z.object({
   key: recordId,
   title: requiredText,
-  description: makeLenient(
+  description: createLenientSchema(
     z.union([requiredText, z.object({ value: requiredText }).transform(({ value }) => value)]),
   ),
   first_publish_date: optionalText,

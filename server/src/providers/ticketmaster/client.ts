@@ -43,7 +43,7 @@ export class TicketmasterClient {
     return this.http.findJson({ path: `events/${id}.json`, schema: eventSchema }, options);
   }
 
-  /** Lists events everywhere, so that quota use does not grow with the number of users. */
+  /** Has no location filter, so one request serves every follower of the performer. */
   async fetchListings(attractionId: string, options: ProviderRequestOptions): Promise<Listing[]> {
     const query = {
       attractionId,

@@ -4,7 +4,7 @@ import {
   calendarDate,
   createRowsSchema,
   httpUrl,
-  makeLenient,
+  createLenientSchema,
   optionalInstant,
   optionalNamedObject,
   optionalText,
@@ -34,7 +34,7 @@ export const attractionSchema = z.object({
   url: optionalUrl,
   images: imagesSchema,
   classifications: classificationsSchema,
-  externalLinks: makeLenient(
+  externalLinks: createLenientSchema(
     z.object({ musicbrainz: createRowsSchema(z.object({ id: z.guid() })) }),
   ),
 });
@@ -42,7 +42,7 @@ export const attractionSchema = z.object({
 const venueSchema = z.object({
   name: optionalText,
   city: optionalNamedObject,
-  location: makeLenient(z.object({ latitude: coordinate, longitude: coordinate })),
+  location: createLenientSchema(z.object({ latitude: coordinate, longitude: coordinate })),
 });
 
 export const eventSchema = z.object({
@@ -55,17 +55,17 @@ export const eventSchema = z.object({
   dates: z.object({
     start: z.object({
       localDate: calendarDate,
-      localTime: makeLenient(z.iso.time()),
+      localTime: createLenientSchema(z.iso.time()),
       dateTime: optionalInstant,
       dateTBA: flag,
       dateTBD: flag,
       timeTBA: flag,
       noSpecificTime: flag,
     }),
-    initialStartDate: makeLenient(z.object({ localDate: calendarDate })),
-    status: makeLenient(z.object({ code: requiredText })),
+    initialStartDate: createLenientSchema(z.object({ localDate: calendarDate })),
+    status: createLenientSchema(z.object({ code: requiredText })),
   }),
-  sales: makeLenient(
+  sales: createLenientSchema(
     z.object({
       public: z.object({ startDateTime: optionalInstant, startTBA: flag, startTBD: flag }),
     }),

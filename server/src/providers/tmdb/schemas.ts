@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { parsePartialDate } from '../../lib/partial-date.js';
 import {
   createRowsSchema,
-  makeLenient,
+  createLenientSchema,
   optionalNamedObject,
   optionalPositiveInteger,
   optionalText,
@@ -55,10 +55,10 @@ const videoSchema = z.object({
 });
 
 export const extrasSchema = z.object({
-  'watch/providers': makeLenient(
-    z.object({ results: z.record(z.string(), makeLenient(countryOffersSchema)) }),
+  'watch/providers': createLenientSchema(
+    z.object({ results: z.record(z.string(), createLenientSchema(countryOffersSchema)) }),
   ),
-  videos: makeLenient(z.object({ results: createRowsSchema(videoSchema) })),
+  videos: createLenientSchema(z.object({ results: createRowsSchema(videoSchema) })),
 });
 
 export const movieSchema = z.object({
@@ -67,7 +67,7 @@ export const movieSchema = z.object({
   imdb_id: optionalText,
   runtime: optionalPositiveInteger,
   status: optionalText,
-  genres: makeLenient(z.array(optionalNamedObject)),
+  genres: createLenientSchema(z.array(optionalNamedObject)),
   release_dates: z.object({ results: createRowsSchema(countryReleasesSchema) }),
 });
 

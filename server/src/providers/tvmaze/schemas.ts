@@ -3,7 +3,7 @@ import { z } from 'zod';
 import {
   calendarDate,
   createRowsSchema,
-  makeLenient,
+  createLenientSchema,
   optionalHtmlText,
   optionalInstant,
   optionalPositiveInteger,
@@ -16,7 +16,7 @@ import {
 const channelSchema = z.object({
   name: requiredText,
   officialSite: optionalUrl,
-  country: makeLenient(z.object({ code: requiredText })),
+  country: createLenientSchema(z.object({ code: requiredText })),
 });
 
 export const showSchema = z.object({
@@ -28,15 +28,17 @@ export const showSchema = z.object({
   /** Popularity, from 0 to 100. */
   weight: z.number().catch(0),
   premiered: partialDate,
-  genres: makeLenient(z.array(requiredText)),
+  genres: createLenientSchema(z.array(requiredText)),
   runtime: optionalPositiveInteger,
   averageRuntime: optionalPositiveInteger,
   officialSite: optionalUrl,
   summary: optionalHtmlText,
-  image: makeLenient(z.object({ medium: optionalUrl, original: optionalUrl })),
-  network: makeLenient(channelSchema),
-  webChannel: makeLenient(channelSchema),
-  externals: makeLenient(z.object({ imdb: optionalText, thetvdb: optionalPositiveInteger })),
+  image: createLenientSchema(z.object({ medium: optionalUrl, original: optionalUrl })),
+  network: createLenientSchema(channelSchema),
+  webChannel: createLenientSchema(channelSchema),
+  externals: createLenientSchema(
+    z.object({ imdb: optionalText, thetvdb: optionalPositiveInteger }),
+  ),
 });
 
 const seasonSchema = z.object({ number: z.int(), premiereDate: partialDate });

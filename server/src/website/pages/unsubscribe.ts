@@ -41,7 +41,7 @@ async function showConfirmation({ context, request }: PublicPageInput): Promise<
 }
 
 /** Also answers a mail client's RFC 8058 post, which has no cookie and must not be redirected. */
-async function unsubscribe({ context, request }: PublicPageInput): Promise<PageView> {
+async function submitUnsubscribeForm({ context, request }: PublicPageInput): Promise<PageView> {
   const subscription = await endMailSubscription(context.database, readToken(request.query));
   return subscription
     ? createUnsubscribedView(subscription)
@@ -50,5 +50,5 @@ async function unsubscribe({ context, request }: PublicPageInput): Promise<PageV
 
 export const unsubscribePages: Page[] = [
   { method: 'get', path: '/unsubscribe', handle: showConfirmation },
-  { method: 'post', path: '/unsubscribe', isCsrfExempt: true, handle: unsubscribe },
+  { method: 'post', path: '/unsubscribe', isCsrfExempt: true, handle: submitUnsubscribeForm },
 ];

@@ -13,7 +13,7 @@ import type { Tab } from './lists.js';
 
 const SPECIALS_KEY = 'specials';
 
-export interface EpisodeQuery {
+interface EpisodeQuery {
   /** A season number or `specials`. */
   season?: string;
   /** The indexes, within that season, of the episodes that Undo unmarks. */
@@ -28,7 +28,7 @@ interface EpisodeRow extends Pick<EpisodeDetails, 'id' | 'number' | 'title'> {
   action: Action | null;
 }
 
-export interface EpisodeList {
+interface EpisodeList {
   tabs: Tab[];
   rows: EpisodeRow[];
   seasonActions: Action[];

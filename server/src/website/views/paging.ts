@@ -6,7 +6,7 @@ export const PAGE_SIZE = 48;
 
 export const offsetQuerySchema = pageQuerySchema.pick({ offset: true });
 
-export interface Paging {
+interface Paging {
   previousPath: string | null;
   nextPath: string | null;
 }

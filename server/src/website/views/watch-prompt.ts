@@ -4,7 +4,7 @@ import { createItemArtwork, type Artwork } from './artwork.js';
 import { joinFacts } from './dates.js';
 import { formatNames } from './people.js';
 
-export interface WatchPromptCard {
+interface WatchPromptCard {
   artwork: Artwork;
   heading: string;
   detail: string;
