@@ -1,11 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 
 import { ActionTile } from '@/components/ui/action-tile';
 import { Sheet } from '@/components/ui/sheet';
 import type { ItemLabel } from '@/lib/api/generated';
-import { recommendationSchema, type RecommendationValues } from '@/lib/forms/recommendation-schema';
+import type { RecommendationValues } from '@/lib/forms/recommendation-schema';
 
 import { RecommendationForm } from './recommendation-form';
 
@@ -15,11 +14,7 @@ interface RecommendTileProps {
 
 export function RecommendTile({ item }: RecommendTileProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  // The form lives outside the sheet, so that a draft survives closing it.
-  const form = useForm<RecommendationValues>({
-    resolver: zodResolver(recommendationSchema),
-    defaultValues: { friendIds: [], note: '' },
-  });
+  const form = useFormContext<RecommendationValues>();
   const closeSheet = (): void => setIsOpen(false);
 
   return (

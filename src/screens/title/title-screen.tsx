@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { View } from 'tamagui';
 
+import { RecommendationDraftProvider } from '@/components/recommendations/recommendation-draft-provider';
 import { FloatingHeader } from '@/components/title/floating-header';
 import { TitleContent } from '@/components/title/title-content';
 import { TitleMenu } from '@/components/title/title-menu';
@@ -28,7 +29,9 @@ export function TitleScreen({ navigation, route }: RootScreenProps<'Item'>): Rea
           {item && <TitleMenu item={item} />}
         </FloatingHeader>
         {item ? (
-          <TitleContent item={item} query={query} scrollOffset={scrollOffset} />
+          <RecommendationDraftProvider>
+            <TitleContent item={item} query={query} scrollOffset={scrollOffset} />
+          </RecommendationDraftProvider>
         ) : (
           <TitlePlaceholder itemId={itemId} query={query} />
         )}
