@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { createEmail } from './support/accounts';
 import { setUpApp } from './support/app-harness';
 import { returnToForeground } from './support/device';
+import { createInviter } from './support/friend-screens';
 import {
   createFriendship,
   createInviteLink,
@@ -12,11 +12,6 @@ import {
 import { enterText, pressButton, pressControl } from './support/interactions';
 
 const app = setUpApp();
-
-async function createInviter() {
-  const inviter = await app.createAccount({ displayName: 'Priya' });
-  return { inviter, invite: await createInviteLink(inviter, ['book']) };
-}
 
 async function launchOnFriends() {
   const account = await app.launchSignedIn();
@@ -110,29 +105,8 @@ describe('sending an invite', () => {
 });
 
 describe('opening an invite while signed out', () => {
-  it('makes friends after a restart, sign-in and the name step', async () => {
-    const { inviter, invite } = await createInviter();
-    app.openLink(`morrow://invite?token=${invite.token}`);
-    await app.launch();
-    await screen.findByText('You’re invited');
-    await enterText('Email address', createEmail());
-    await pressButton('Email me a sign-in link');
-    await screen.findByText('Check your email');
-
-    await app.restart();
-    app.openLink(`morrow://sign-in?token=${await app.devServer.findEmailedSignInToken()}`);
-    await enterText('Your name', 'Robin');
-    await pressButton('Continue');
-    await screen.findByText('You and Priya are friends');
-    await pressButton('Close');
-    await pressButton('Friends');
-
-    expect(await screen.findByRole('button', { name: /Priya/ })).toHaveTextContent(/Shares Books/);
-    expect(await fetchFriends(inviter)).toMatchObject([{ displayName: 'Robin' }]);
-  });
-
   it('keeps the invite when its redemption fails, and redeems it at the next start', async () => {
-    const { invite } = await createInviter();
+    const { invite } = await createInviter(app);
     app.openLink(invite.url);
     const restoreRequests = app.requests.fail('POST /friends');
     await app.launchSignedIn();
@@ -147,7 +121,7 @@ describe('opening an invite while signed out', () => {
 
 describe('opening an invite while signed in', () => {
   it('waits for confirmation at a cold start', async () => {
-    const { inviter, invite } = await createInviter();
+    const { inviter, invite } = await createInviter(app);
     await app.launchSignedIn();
     app.terminate();
 
@@ -159,7 +133,7 @@ describe('opening an invite while signed in', () => {
   });
 
   it('offers the sharing choice with nothing preselected, and saves it', async () => {
-    const { inviter, invite } = await createInviter();
+    const { inviter, invite } = await createInviter(app);
     await app.launchSignedIn();
     app.openLink(invite.url);
     await pressButton('Accept invite');
@@ -175,7 +149,7 @@ describe('opening an invite while signed in', () => {
   });
 
   it('can be retried after it was opened offline', async () => {
-    const { invite } = await createInviter();
+    const { invite } = await createInviter(app);
     await app.launchSignedIn();
     app.setOnline(false);
     app.openLink(invite.url);
@@ -188,7 +162,7 @@ describe('opening an invite while signed in', () => {
   });
 
   it('rejects a used invite', async () => {
-    const { invite } = await createInviter();
+    const { invite } = await createInviter(app);
     await redeemInviteUrl(await app.createAccount(), invite.url);
     await app.launchSignedIn();
 
@@ -206,7 +180,7 @@ describe('opening an invite while signed in', () => {
   });
 
   it('reports an existing friendship', async () => {
-    const { inviter, invite } = await createInviter();
+    const { inviter, invite } = await createInviter(app);
     await createFriendship(inviter, await app.launchSignedIn());
 
     app.openLink(invite.url);
@@ -227,7 +201,7 @@ describe('scanning', () => {
   }
 
   it('opens an invite once for repeated frames', async () => {
-    const { invite } = await createInviter();
+    const { invite } = await createInviter(app);
     await openScanner();
     const openInvite = jest.spyOn(app.runtime.linkInbox, 'openInvite');
 

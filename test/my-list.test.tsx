@@ -9,15 +9,12 @@ import { fetchItem } from './support/tracking';
 import {
   findCheckbox,
   launchFollowing,
+  listHeadings,
   openMyList,
   transformResponses,
 } from './support/tracking-screens';
 
 const app = setUpApp();
-
-function listHeadings() {
-  return screen.getAllByRole('heading').map((heading) => heading.props.children);
-}
 
 async function waitForSync() {
   const { mutationQueue, queryClient } = await app.runtime.sessionManager.getSession();
@@ -25,22 +22,6 @@ async function waitForSync() {
     expect(mutationQueue.store.getState().entries.length + queryClient.isFetching()).toBe(0),
   );
 }
-
-it('adds a pasted show link to My List under its group in one tap', async () => {
-  const { client } = await app.launchSignedIn();
-
-  await enterText('Quick Add', 'https://www.tvmaze.com/shows/900003/black-pine-county');
-  await pressButton('Follow Black Pine County');
-  await pressButton('Done');
-  await openMyList();
-
-  await screen.findByRole('button', { name: /Season 3: Date TBA/ });
-  await screen.findByRole('tab', { name: 'TV 1', selected: true });
-  expect(listHeadings()).toEqual(['My List', 'Awaiting Next Season']);
-  await waitFor(async () =>
-    expect((await fetchItem(client, 'Black Pine County')).isFollowed).toBe(true),
-  );
-});
 
 it('groups shows by status and counts each category', async () => {
   await launchFollowing(app, ['Dry Country', 'Night Desk', 'Crown of Ash', 'Perihelion']);

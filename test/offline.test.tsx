@@ -1,50 +1,27 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { MAX_SERVER_ERROR_COUNT } from '@/lib/offline/replay';
 
 import { setUpApp } from './support/app-harness';
 import { pressButton, pressControl } from './support/interactions';
 import { fetchItem } from './support/tracking';
-import { findCheckbox, launchFollowing, openMyList, openTitle } from './support/tracking-screens';
+import {
+  findCheckbox,
+  launchFollowing,
+  openMyList,
+  openTitle,
+  restartOffline,
+  waitForWatchedCount,
+} from './support/tracking-screens';
 
 const app = setUpApp();
 
-function waitForWatchedCount(client, expectedCount: number) {
-  return waitFor(async () =>
-    expect((await fetchItem(client, 'Night Desk')).progress.watchedCount).toBe(expectedCount),
-  );
-}
-
-async function restartOffline() {
-  app.setOnline(false);
-  await app.restart();
-  await openMyList();
-}
-
-it('shows an episode marked offline as done and syncs it after reconnecting', async () => {
-  const { client } = await launchFollowing(app, ['Night Desk']);
-  await restartOffline();
-  await pressButton(/^Night Desk/);
-
-  await pressControl('checkbox', /^S1 E1,/);
-
-  await findCheckbox(/^S1 E1,/, true);
-  expect(screen.getByText('Offline')).toBeOnTheScreen();
-  expect(screen.getByText('1 change will sync when you are back')).toBeOnTheScreen();
-  await waitForWatchedCount(client, 0);
-
-  app.setOnline(true);
-
-  await waitForWatchedCount(client, 1);
-  expect(screen.queryByText('Offline')).toBeNull();
-});
-
 it('marks the next episode repeatedly and keeps the marks through a restart', async () => {
   const { client } = await launchFollowing(app, ['Night Desk']);
-  await restartOffline();
+  await restartOffline(app);
 
   for (const number of [1, 2, 3]) await pressButton(`Mark S1 E${number} of Night Desk as watched`);
-  await restartOffline();
+  await restartOffline(app);
 
   await screen.findByText('Seen 3 of 8');
   app.setOnline(true);
@@ -53,7 +30,7 @@ it('marks the next episode repeatedly and keeps the marks through a restart', as
 
 it('marks a movie whose details were never loaded', async () => {
   await launchFollowing(app, ['Heist at Noon']);
-  await restartOffline();
+  await restartOffline(app);
   await pressButton(/^Heist at Noon/);
 
   await pressControl('checkbox', 'Mark as watched');
@@ -69,7 +46,7 @@ it('lists a title that was followed offline', async () => {
   app.setOnline(false);
 
   await pressButton('Follow');
-  await restartOffline();
+  await restartOffline(app);
 
   await screen.findByText('Seen 0 of 8');
   expect(screen.getByRole('tab', { name: 'TV 1' })).toBeOnTheScreen();

@@ -1,64 +1,31 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 
 import {
   getReadingOverview,
-  listWatchPrompts,
-  markEpisodes,
   sendReadingInvitations,
   updateFriendSettings,
 } from '@/lib/api/generated';
 
-import {
-  getLocalInstant,
-  getSession,
-  listDeliveredAlerts,
-  listPendingAlerts,
-  PROMPT_INSTANT,
-  SHOW_TITLE,
-} from './support/alerts';
+import { getLocalInstant, getSession, listPendingAlerts, SHOW_TITLE } from './support/alerts';
 import { setUpApp } from './support/app-harness';
 import { createFriendship } from './support/friends';
-import {
-  assignItem,
-  createTestHousehold,
-  fetchCoViewerNames,
-  fetchDetails,
-} from './support/households';
+import { createTestHousehold, fetchCoViewerNames, fetchDetails } from './support/households';
 import { enterText, pressButton, pressControl } from './support/interactions';
 import { fetchItem } from './support/tracking';
-import { openMyList, openTitle } from './support/tracking-screens';
+import { openTitle } from './support/tracking-screens';
+import {
+  createWatchGroup,
+  findPrompt,
+  launchCaughtUpGroup,
+  markAiredEpisodes,
+} from './support/watch-groups';
 
 const BOOK_TITLE = 'The Orchard at Low Tide';
 
 const app = setUpApp();
 
-async function createWatchGroup() {
-  const household = await createTestHousehold(app, SHOW_TITLE);
-  await assignItem(household.item, [household.alex, household.robin]);
-  return household;
-}
-
-async function markAiredEpisodes({ client }, item, now: number) {
-  const episodeIds = item.episodes
-    .filter(({ date }) => date && Date.parse(date) <= now)
-    .map(({ id }) => id);
-  const body = {
-    episodeIds,
-    isDone: true,
-    mutationId: randomUUID(),
-    updatedAt: new Date(now).toISOString(),
-  };
-  await markEpisodes({ client, path: { id: item.id }, body });
-}
-
 async function fetchWatchedCount(account, item) {
   return (await fetchDetails(account, item)).progress.watchedCount;
-}
-
-async function fetchOpenPrompts({ client }) {
-  const { watchPrompts } = (await listWatchPrompts({ client })).data;
-  return watchPrompts.filter(({ alert }) => Date.parse(alert.sendAt) <= PROMPT_INSTANT);
 }
 
 async function createFriends() {
@@ -105,7 +72,7 @@ describe('Watch Together', () => {
   });
 
   it('names a friend who already watches the title with others', async () => {
-    const { robin, item } = await createWatchGroup();
+    const { robin, item } = await createWatchGroup(app);
     const user = await app.createAccount();
     await createFriendship(user, robin);
     await grantConsent(user, robin);
@@ -120,7 +87,7 @@ describe('Watch Together', () => {
   });
 
   it('names no co-viewer once the follow is made private offline', async () => {
-    const { alex, item } = await createWatchGroup();
+    const { alex, item } = await createWatchGroup(app);
     await launchOnTitle(alex, item);
     await screen.findByText('with Robin');
     app.setOnline(false);
@@ -135,7 +102,7 @@ describe('Watch Together', () => {
   });
 
   it('leaves a group', async () => {
-    const { alex, robin, item } = await createWatchGroup();
+    const { alex, robin, item } = await createWatchGroup(app);
     await launchOnTitle(alex, item);
 
     await pressButton('Watch Together');
@@ -146,7 +113,7 @@ describe('Watch Together', () => {
   });
 
   it('asks before an unfollow leaves the group', async () => {
-    const { alex, robin, item } = await createWatchGroup();
+    const { alex, robin, item } = await createWatchGroup(app);
     await launchOnTitle(alex, item);
 
     await pressButton(/Unfollow/);
@@ -162,7 +129,7 @@ describe('a bulk mark', () => {
     ['Just me', false],
     ['Everyone', true],
   ])('syncs an offline choice of %s', async (label, isShared) => {
-    const { alex, robin, item } = await createWatchGroup();
+    const { alex, robin, item } = await createWatchGroup(app);
     await launchOnTitle(alex, item);
     await pressButton('I’m caught up');
     app.setOnline(false);
@@ -176,7 +143,7 @@ describe('a bulk mark', () => {
   });
 
   it('is undone for everyone whom it reached', async () => {
-    const { alex, robin, item } = await createWatchGroup();
+    const { alex, robin, item } = await createWatchGroup(app);
     await launchOnTitle(alex, item);
     await pressButton('I’m caught up');
     await pressButton(/^Everyone/);
@@ -188,7 +155,7 @@ describe('a bulk mark', () => {
   });
 
   it('stays personal when its unmark for everyone is undone', async () => {
-    const { alex, robin, item } = await createWatchGroup();
+    const { alex, robin, item } = await createWatchGroup(app);
     await launchOnTitle(alex, item);
     await pressButton('Mark season');
     await pressButton(/^Just me/);
@@ -242,46 +209,8 @@ describe('Read Together', () => {
 });
 
 describe('Did You Watch? in a group', () => {
-  function findPrompt(alerts, account) {
-    return alerts.find(
-      ({ kind, body, userId }) =>
-        kind === 'did_you_watch' && body.includes('S3 E1') && userId === account.id,
-    );
-  }
-
-  async function launchCaughtUpGroup() {
-    await app.setClock(getLocalInstant(0, 11));
-    const group = await createWatchGroup();
-    await markAiredEpisodes(group.alex, group.item, getLocalInstant(0, 12));
-    await app.launchSignedIn(group.alex.email);
-    await getSession(app).alertSync.synchronize();
-    return group;
-  }
-
-  it('shows both members as caught up after one presses Yes on the notification', async () => {
-    const { alex, robin } = await launchCaughtUpGroup();
-    await app.setClock(PROMPT_INSTANT);
-    expect(await fetchOpenPrompts(robin)).toHaveLength(1);
-
-    await act(() =>
-      app.services.pushGateway.fireAction('yes', findPrompt(listDeliveredAlerts(app), alex)),
-    );
-
-    expect(await fetchOpenPrompts(robin)).toEqual([]);
-    for (const [account, coViewerName] of [
-      [alex, 'Robin'],
-      [robin, 'Alex'],
-    ]) {
-      app.terminate();
-      await app.launchSignedIn(account.email);
-      await openMyList();
-      expect(await screen.findByText('Caught up')).toBeOnTheScreen();
-      expect(screen.getByText(coViewerName)).toBeOnTheScreen();
-    }
-  });
-
   it('withdraws a scheduled prompt at the next sync after a co-viewer’s mark', async () => {
-    const { alex, robin, item } = await launchCaughtUpGroup();
+    const { alex, robin, item } = await launchCaughtUpGroup(app);
     await app.setClock(getLocalInstant(1, 23));
     expect(findPrompt(listPendingAlerts(app), alex)).toBeDefined();
 

@@ -43,3 +43,8 @@ export async function listWatchedTitles({ client }) {
   const { episodes } = await fetchItem(client, SHOW_TITLE);
   return episodes.filter((episode) => episode.isDone).map((episode) => episode.title);
 }
+
+export async function listReleaseEmails(app, { email }) {
+  const { data: messages } = await app.devServer.http.get('/mail.json');
+  return messages.filter(({ to, subject }) => to === email && subject.startsWith('Out today'));
+}

@@ -12,3 +12,10 @@ export function pressButton(name: string | RegExp) {
 export async function enterText(label: string | RegExp, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
+
+export async function openSettings(app) {
+  const account = await app.launchSignedIn();
+  await pressButton('Account');
+  await pressButton('Settings');
+  return account;
+}

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from './interactions';
-import { followItem } from './tracking';
+import { fetchItem, followItem } from './tracking';
 
 /** Starts the app as a new account that follows `titles`, and waits until its shows are stored. */
 export async function launchFollowing(app, titles: string[]) {
@@ -40,4 +40,20 @@ export function transformResponses(app, path: string, transform) {
     if (config.method !== 'get' || !config.url.includes(path)) return response;
     return { ...response, data: transform(JSON.parse(response.data), config) };
   };
+}
+
+export function listHeadings() {
+  return screen.getAllByRole('heading').map((heading) => heading.props.children);
+}
+
+export function waitForWatchedCount(client, expectedCount: number) {
+  return waitFor(async () =>
+    expect((await fetchItem(client, 'Night Desk')).progress.watchedCount).toBe(expectedCount),
+  );
+}
+
+export async function restartOffline(app) {
+  app.setOnline(false);
+  await app.restart();
+  await openMyList();
 }
