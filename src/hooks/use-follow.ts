@@ -18,10 +18,10 @@ export function useFollow(target: FollowTarget): FollowControl {
       getLatestFollows(getMutations(state)).get(target.id)?.isFollowed ?? target.isFollowed,
   );
 
-  function setFollowed(value: boolean): void {
-    enqueue(createFollowMutation(target, value));
+  function setFollowed(isNowFollowed: boolean): void {
+    enqueue(createFollowMutation(target, isNowFollowed));
     // Undo calls the function of the render before the unfollow, in which `isFollowed` is true.
-    if (value && !isFollowed) offerCaughtUp();
+    if (isNowFollowed && !isFollowed) offerCaughtUp();
   }
 
   return { isFollowed, setFollowed };

@@ -13,7 +13,7 @@ interface SearchInput {
   isOpen: boolean;
   /** Also opens the search. */
   setText: (text: string) => void;
-  close: () => void;
+  closeSearch: () => void;
 }
 
 /** Holds Quick Add's text. Each new `routeParams` object with a `query` opens the search with it. */
@@ -28,15 +28,15 @@ export function useSearchInput(routeParams: { query?: string } | undefined): Sea
     if (routeParams?.query !== undefined) setText(routeParams.query);
   }
 
-  const close = (): void => {
+  const closeSearch = (): void => {
     Keyboard.dismiss();
     setText(null);
   };
-  useBackHandler(isOpen && isFocused, close);
+  useBackHandler(isOpen && isFocused, closeSearch);
 
   const navigation = useNavigation();
   const tabBarStyle = useTabBarStyle(isOpen);
   useLayoutEffect(() => navigation.setOptions({ tabBarStyle }), [navigation, tabBarStyle]);
 
-  return { text: text?.slice(0, MAX_QUERY_LENGTH) ?? '', isOpen, setText, close };
+  return { text: text?.slice(0, MAX_QUERY_LENGTH) ?? '', isOpen, setText, closeSearch };
 }

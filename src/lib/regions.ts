@@ -2,7 +2,7 @@ import { getCountryDataList } from 'countries-list';
 
 import { normalizeText } from './text-filter';
 
-export interface Region {
+interface Region {
   /** An ISO 3166-1 alpha-2 code. */
   code: string;
   name: string;

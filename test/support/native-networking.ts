@@ -12,15 +12,15 @@ afterAll(() => {
 });
 
 function sendRequest(requestId, { method, url, headers, data }) {
-  const emit = (eventName, ...values) =>
+  const emitEvent = (eventName, ...values) =>
     hasFinished || DeviceEventEmitter.emit(eventName, [requestId, ...values]);
   request(url, { method, headers, agent: false })
     .on('response', async (response) => {
-      emit('didReceiveNetworkResponse', response.statusCode, response.headers, url);
-      emit('didReceiveNetworkData', await text(response));
-      emit('didCompleteNetworkResponse', '', false);
+      emitEvent('didReceiveNetworkResponse', response.statusCode, response.headers, url);
+      emitEvent('didReceiveNetworkData', await text(response));
+      emitEvent('didCompleteNetworkResponse', '', false);
     })
-    .on('error', (error) => emit('didCompleteNetworkResponse', error.message, false))
+    .on('error', (error) => emitEvent('didCompleteNetworkResponse', error.message, false))
     .end(data?.string);
 }
 

@@ -12,7 +12,7 @@ export type SqlParameters = Record<string, string | number | boolean | null | re
 
 export interface Database {
   models: Models;
-  /** Runs `callback` in the only open write transaction. A nested call joins the outer one. */
+  /** Serializes write transactions. Called inside one, it runs `callback` as part of it. */
   runWriteTransaction<Result>(callback: () => Promise<Result>): Promise<Result>;
   /** Returns raw rows: booleans are 0 or 1 and JSON columns are strings. */
   selectRows<Row extends object>(sql: string, parameters?: SqlParameters): Promise<Row[]>;
@@ -31,7 +31,7 @@ const SECOND_PROCESS_LOCK_ATTEMPT_COUNT = 120;
 const READER_COUNT = 3;
 const PAGE_CACHE_SIZE_KIB = 12_000;
 
-// Queries inside a transaction callback inherit the transaction without a `transaction` option.
+// Sequelize reads the current transaction from this store, so callers never pass it.
 const transactionStorage = new AsyncLocalStorage<Map<string, unknown>>();
 Sequelize.useCLS({
   run: (callback: (context: unknown) => void) => {

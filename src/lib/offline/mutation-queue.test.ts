@@ -31,7 +31,7 @@ async function enqueueOffline(...mutations) {
   for (const mutation of mutations) await device.queue.enqueue(mutation);
 }
 
-async function reconnect(elapsedMs = 0) {
+async function restoreConnection(elapsedMs = 0) {
   onlineManager.setOnline(true);
   await jest.advanceTimersByTimeAsync(elapsedMs);
 }
@@ -54,7 +54,7 @@ it('replays the stored entries in order after a restart', async () => {
   await enqueueOffline(createLove('movie', true), createLove('movie', false));
   await device.restart();
 
-  await reconnect();
+  await restoreConnection();
 
   expect(listRequestBodies().map((body) => body.isLoved)).toEqual([true, false]);
   expect(device.getEntries()).toEqual([]);
@@ -82,7 +82,7 @@ it.each([undefined, 401, 408, 429, 502, 503])(
     httpAdapter.mockRejectedValue(createFailure(status));
     await enqueueOffline(createLove('first'), createLove('second'));
 
-    await reconnect(600_000);
+    await restoreConnection(600_000);
 
     expect(device.getEntries().map((entry) => entry.status)).toEqual(['pending', 'pending']);
     expect(new Set(listRequestBodies().map((body) => body.mutationId)).size).toBe(1);
@@ -93,7 +93,7 @@ it('doubles the delay between attempts', async () => {
   httpAdapter.mockRejectedValue(createFailure());
   await enqueueOffline(createLove());
 
-  await reconnect(1000 + 2000 + 4000);
+  await restoreConnection(1000 + 2000 + 4000);
 
   expect(httpAdapter).toHaveBeenCalledTimes(4);
 });
@@ -102,7 +102,7 @@ it('publishes a refusal once and continues with the next entry', async () => {
   httpAdapter.mockRejectedValueOnce(createFailure(404, 'not_found'));
   await enqueueOffline(createLove('first'), createLove('second'));
 
-  await reconnect();
+  await restoreConnection();
 
   expect(device.queue.takeRefusals()).toMatchObject([
     { code: 'not_found', entry: { mutation: { targetId: 'first' } } },
@@ -118,7 +118,7 @@ describe('an entry that keeps getting status 500', () => {
       return createResponse();
     });
     await enqueueOffline(createLove('failing'), createLove('failing', false), createLove('other'));
-    await reconnect(600_000);
+    await restoreConnection(600_000);
     httpAdapter.mockReset().mockImplementation(async () => createResponse());
   });
 

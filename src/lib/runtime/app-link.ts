@@ -2,7 +2,7 @@ export const APP_URL_PREFIX = 'morrow://';
 
 const TOKEN_PATH_PATTERN = /^(sign-in|invite)\/?(?:\?(.*))?$/;
 
-export type AppLink =
+type AppLink =
   /** `returnTo` is the path of the website page on which the link was requested. */
   | { kind: 'signIn'; token: string; returnTo?: string }
   | { kind: 'invite'; token: string }

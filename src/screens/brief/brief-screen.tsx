@@ -52,7 +52,7 @@ export function BriefScreen({
         isOpen={search.isOpen}
         onChangeText={search.setText}
         onFocus={handleFieldFocus}
-        onClose={search.close}
+        onClose={search.closeSearch}
       />
       <View flex={1}>
         <View flex={1} aria-hidden={search.isOpen}>
@@ -64,7 +64,11 @@ export function BriefScreen({
           </BriefBody>
         </View>
         {search.isOpen && (
-          <SearchOverlay text={search.text} onChangeText={search.setText} onClose={search.close} />
+          <SearchOverlay
+            text={search.text}
+            onChangeText={search.setText}
+            onClose={search.closeSearch}
+          />
         )}
       </View>
     </Screen>

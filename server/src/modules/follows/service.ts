@@ -6,7 +6,7 @@ import { getUser } from '../users/queries.js';
 import { countFollows } from './queries.js';
 import type { FollowTarget } from './schemas.js';
 
-export interface FollowWrite {
+interface FollowWrite {
   userId: string;
   target: FollowTarget;
   isFollowed: boolean;

@@ -3,7 +3,7 @@ import { HttpError } from '../../http/errors.js';
 import type { Viewer } from '../../lib/viewer.js';
 import { getViewerParameters, IS_AIR_DAY_REACHED_SQL } from '../releases/sql.js';
 
-export interface MarkWrite {
+interface MarkWrite {
   userId: string;
   itemId: string;
   isDone: boolean;
