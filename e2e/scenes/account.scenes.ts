@@ -1,10 +1,11 @@
 import { createEmail } from '../../test/support/accounts';
 import { expect, test } from '../support/fixtures';
+import { ALL_WIDTHS } from '../support/settings';
 
 test('sign-in', async ({ app, page }) => {
   await app.launch();
   await expect(page.getByLabel('Email address')).toBeVisible();
-  await app.saveScreenshots('sign-in');
+  await app.saveScreenshots('sign-in', ALL_WIDTHS);
 
   await page.getByLabel('Email address').fill(createEmail());
   await app.setOnline(false);
@@ -25,13 +26,13 @@ test('sign-in', async ({ app, page }) => {
 test('display-name', async ({ app, page }) => {
   await app.launchSignedIn(createEmail());
   await expect(page.getByLabel('Your name')).toBeVisible();
-  await app.saveScreenshots('display-name');
+  await app.saveScreenshots('display-name', ALL_WIDTHS);
 });
 
 test('account', async ({ app, page }) => {
-  await app.launchSignedIn('maya@example.com');
+  await app.launchReadOnly('maya@example.com');
   await page.getByRole('button', { name: 'Account' }).click();
-  await app.saveScreenshots('account');
+  await app.saveScreenshots('account', ALL_WIDTHS);
 
   await page.getByRole('button', { name: 'Edit name' }).click();
   await app.saveScreenshots('account-edit-name');
@@ -41,12 +42,12 @@ test('settings', async ({ app, page }) => {
   await app.launchSignedIn();
   await app.openLink('morrow://settings');
   await expect(page.getByText('Alert time')).toBeVisible();
-  await app.saveScreenshots('settings');
+  await app.saveScreenshots('settings', ALL_WIDTHS);
 
   await page.getByRole('button', { name: 'Alert time' }).click();
   await app.saveScreenshots('settings-alert-time');
 
   await page.getByRole('radio', { name: '09:00' }).click();
   await page.getByRole('button', { name: 'Region' }).click();
-  await app.saveScreenshots('settings-region');
+  await app.saveScreenshots('settings-region', ALL_WIDTHS);
 });

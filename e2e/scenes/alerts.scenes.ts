@@ -20,7 +20,7 @@ test.afterEach(async ({ app, page }) => {
 });
 
 test('watch-prompt', async ({ app, page }) => {
-  await app.launchSignedIn('maya@example.com');
+  await app.launchReadOnly('maya@example.com');
   await setClock(page, setHours(addDays(initialTime, 1), 12));
   await app.setOnline(false);
   await expect(page.getByRole('button', { name: 'Not Yet' })).toBeVisible();
@@ -32,7 +32,7 @@ test('watch-prompt', async ({ app, page }) => {
 });
 
 test('notifications-denied', async ({ app, page }) => {
-  await app.launchSignedIn('maya@example.com');
+  await app.launchReadOnly('maya@example.com');
   await page.evaluate(() => devControls.fakes.pushGateway.setPermissionDenied(true));
   await expect(page.getByText('Notifications are off')).toBeVisible();
   await app.saveScreenshots('brief-notifications-denied');

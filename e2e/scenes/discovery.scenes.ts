@@ -1,5 +1,6 @@
 import { fetchCreator } from '../../test/support/creators';
 import { expect, test } from '../support/fixtures';
+import { ALL_WIDTHS } from '../support/settings';
 
 const NAMES_BY_SCENE = {
   'creator-author': 'Imogen Achterberg',
@@ -13,14 +14,17 @@ async function openCreator({ app, page }, client, name: string) {
 }
 
 test('creator', async ({ app, page }) => {
-  const { client } = await app.launchSignedIn('maya@example.com');
+  const { client } = await app.launchReadOnly('maya@example.com');
   for (const [sceneName, name] of Object.entries(NAMES_BY_SCENE)) {
     await openCreator({ app, page }, client, name);
-    await app.saveScreenshots(sceneName);
+    await app.saveScreenshots(sceneName, ALL_WIDTHS);
   }
 
   await page.getByRole('button', { name: /^Greenhouse Tapes/ }).scrollIntoViewIfNeeded();
   await app.saveScreenshots('creator-released');
+
+  await page.getByRole('button', { name: 'More options' }).click();
+  await app.saveScreenshots('creator-menu');
 });
 
 test('city-picker', async ({ app, page }) => {
@@ -35,7 +39,7 @@ test('city-picker', async ({ app, page }) => {
 
   await page.getByRole('textbox', { name: 'Search for a city' }).fill('manch');
   await expect(page.getByText('New Hampshire, United States').first()).toBeVisible();
-  await app.saveScreenshots('city-picker-results');
+  await app.saveScreenshots('city-picker-results', ALL_WIDTHS);
 
   await page.getByRole('button', { name: 'New Hampshire' }).click();
   await expect(page.getByText('Nothing nearby')).toBeVisible();
@@ -51,22 +55,24 @@ test('city-picker', async ({ app, page }) => {
 });
 
 test('event-locations', async ({ app, page }) => {
-  const { client } = await app.launchSignedIn('plus@example.com');
+  const { client } = await app.launchReadOnly('plus@example.com');
   await openCreator({ app, page }, client, 'Juniper Vale');
   await page.getByRole('button', { name: 'Change' }).click();
+  await app.saveScreenshots('event-locations', ALL_WIDTHS);
+
   await page.getByRole('button', { name: 'Within' }).first().click();
-  await app.saveScreenshots('event-locations');
+  await app.saveScreenshots('event-location-radius');
 });
 
 test('for-you', async ({ app, page }) => {
-  await app.launchSignedIn('maya@example.com');
+  await app.launchReadOnly('maya@example.com');
   await app.openLink('morrow://for-you');
   await expect(page.getByText('Loved by friends')).toBeVisible();
-  await app.saveScreenshots('for-you');
+  await app.saveScreenshots('for-you', ALL_WIDTHS);
 
   await app.openLink('morrow://news');
   await expect(page.getByText('Tickets on sale')).toBeVisible();
-  await app.saveScreenshots('news');
+  await app.saveScreenshots('news', ALL_WIDTHS);
 });
 
 test('for-you-new-account', async ({ app, page }) => {
@@ -93,5 +99,5 @@ test('about', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Account' }).click();
   await page.getByRole('button', { name: 'About' }).click();
   await expect(page.getByText('GeoNames', { exact: true })).toBeVisible();
-  await app.saveScreenshots('about');
+  await app.saveScreenshots('about', ALL_WIDTHS);
 });

@@ -1,26 +1,31 @@
 import { createFriendship, createInviteLink } from '../../test/support/friends';
 import { fetchItem } from '../../test/support/tracking';
 import { expect, test } from '../support/fixtures';
-import { clickButton } from '../support/interactions';
+import { clickButton, closeSheet } from '../support/interactions';
+import { ALL_WIDTHS } from '../support/settings';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen de la Fuente';
 
 test('friends', async ({ app, page }) => {
-  await app.launchSignedIn('maya@example.com');
+  await app.launchReadOnly('maya@example.com');
   await expect(page.getByRole('button', { name: /^Friends/ })).toBeVisible();
   await app.saveScreenshots('friends-badge');
   await clickButton(page, /^Friends/);
   await expect(page.getByText('Pending invites')).toBeVisible();
-  await app.saveScreenshots('friends');
+  await app.saveScreenshots('friends', ALL_WIDTHS);
+
+  await clickButton(page, 'Cancel invite link');
+  await app.saveScreenshots('friends-invite-withdraw');
+  await closeSheet(page);
 
   await clickButton(page, /^Feed/);
   await expect(page.getByText('Jonas recommends')).toBeVisible();
-  await app.saveScreenshots('friends-feed');
+  await app.saveScreenshots('friends-feed', ALL_WIDTHS);
   await clickButton(page, 'Back');
 
   await clickButton(page, /^Priya/);
   await expect(page.getByRole('tab', { name: /^Books/ })).toBeVisible();
-  await app.saveScreenshots('friends-list');
+  await app.saveScreenshots('friends-list', ALL_WIDTHS);
   await clickButton(page, 'Friend settings');
   await app.saveScreenshots('friends-settings');
   await clickButton(page, 'Report');
@@ -34,7 +39,7 @@ test('friends-invite', async ({ app, page }) => {
   await app.saveScreenshots('friends-empty');
 
   await clickButton(page, 'Scan QR');
-  await app.saveScreenshots('friends-scan');
+  await app.saveScreenshots('friends-scan', ALL_WIDTHS);
   await clickButton(page, 'Back');
 
   await page.evaluate(() => devControls.fakes.camera.setPermissionDenied(true));
@@ -48,6 +53,10 @@ test('friends-invite', async ({ app, page }) => {
   await expect(page.getByRole('img', { name: 'Invite QR code' })).toBeVisible();
   await app.saveScreenshots('friends-invite-qr');
   await clickButton(page, 'Done');
+
+  await clickButton(page, 'Copy link');
+  await app.saveScreenshots('friends-invite-link');
+  await closeSheet(page);
 
   await clickButton(page, 'Email');
   await app.saveScreenshots('friends-invite-email');
@@ -63,6 +72,14 @@ test('friends-accept', async ({ app, page }) => {
   await clickButton(page, 'Accept invite');
   await expect(page.getByText('You and Robin are friends')).toBeVisible();
   await app.saveScreenshots('friends-accepted');
+
+  await clickButton(page, 'Done');
+  await expect(page.getByText(/^Nothing in/)).toBeVisible();
+  await app.saveScreenshots('friends-list-empty');
+
+  await app.openLink('morrow://invite?token=unknown');
+  await expect(page.getByText('Invite no longer valid')).toBeVisible();
+  await app.saveScreenshots('friends-invite-invalid');
 });
 
 test('friends-block', async ({ app, page }) => {
@@ -79,14 +96,18 @@ test('friends-block', async ({ app, page }) => {
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await app.openLink('morrow://settings');
   await clickButton(page, 'Blocked people');
-  await app.saveScreenshots('friends-blocked');
+  await app.saveScreenshots('friends-blocked', ALL_WIDTHS);
 });
 
 test('friends-recommend', async ({ app, page }) => {
-  const { client } = await app.launchSignedIn('maya@example.com');
+  const { client } = await app.launchReadOnly('maya@example.com');
   await app.openLink(`morrow://titles/${(await fetchItem(client, 'The Salt Line')).id}`);
   await expect(page.getByText(/loved it/)).toBeVisible();
   await app.saveScreenshots('friends-title');
+  await clickButton(page, /loved it/);
+  await app.saveScreenshots('friends-title-people');
+  await closeSheet(page);
+
   await clickButton(page, 'Recommend');
   await page.getByRole('checkbox', { name: 'Theo' }).click();
   await page.getByLabel('Note (optional)').fill('Give it two episodes. Trust me.');
@@ -101,5 +122,7 @@ test('friends-share-list', async ({ app, page }) => {
   await app.saveScreenshots('friends-share-new');
   await clickButton(page, 'Create link');
   await expect(page.getByText('Your list is shared')).toBeVisible();
-  await app.saveScreenshots('friends-share-active');
+  await app.saveScreenshots('friends-share-active', ALL_WIDTHS);
+  await clickButton(page, 'Stop sharing');
+  await app.saveScreenshots('friends-share-stop');
 });

@@ -2,12 +2,13 @@ import { fetchItem } from '../../test/support/tracking';
 import { movePointerTo, startDrag } from '../support/drag';
 import { expect, test } from '../support/fixtures';
 import { clickButton, closeSheet, saveScreenshotsWithText } from '../support/interactions';
+import { ALL_WIDTHS } from '../support/settings';
 
 test('household', async ({ app, page }) => {
   const fixtures = { app, page };
-  await app.launchSignedIn('maya@example.com');
+  await app.launchReadOnly('maya@example.com');
   await app.openLink('morrow://household');
-  await saveScreenshotsWithText(fixtures, 'Good Neighbours', 'household');
+  await saveScreenshotsWithText(fixtures, 'Good Neighbours', 'household', ALL_WIDTHS);
 
   await startDrag(page, 'Good Neighbours');
   await movePointerTo(page, page.getByRole('button', { name: /^Maya and Sam/ }));
@@ -21,14 +22,22 @@ test('household', async ({ app, page }) => {
   await closeSheet(page);
 
   await clickButton(page, /^Everyone/);
-  await saveScreenshotsWithText(fixtures, /^Move$/, 'household-member-set');
+  await saveScreenshotsWithText(fixtures, /^Move$/, 'household-member-set', ALL_WIDTHS);
   await clickButton(page, 'Back');
 
   await clickButton(page, 'Manage household');
-  await saveScreenshotsWithText(fixtures, 'Leave household', 'household-settings');
+  await saveScreenshotsWithText(fixtures, 'Leave household', 'household-settings', ALL_WIDTHS);
 
   await clickButton(page, 'Replace the code');
   await saveScreenshotsWithText(fixtures, 'old code', 'household-replace-code');
+  await closeSheet(page);
+
+  await clickButton(page, /^Name/);
+  await saveScreenshotsWithText(fixtures, 'Rename household', 'household-rename');
+  await closeSheet(page);
+
+  await clickButton(page, 'Leave household');
+  await saveScreenshotsWithText(fixtures, 'Leave this household?', 'household-leave');
   await closeSheet(page);
 
   await clickButton(page, 'Sam');
@@ -55,7 +64,7 @@ test('household-setup', async ({ app, page }) => {
 
 test('watch-together', async ({ app, page }) => {
   const fixtures = { app, page };
-  const { client } = await app.launchSignedIn('maya@example.com');
+  const { client } = await app.launchReadOnly('maya@example.com');
   await app.openLink(`morrow://titles/${(await fetchItem(client, 'Night Desk')).id}`);
   await saveScreenshotsWithText(fixtures, 'with Jonas', 'watch-together-title');
 
@@ -69,16 +78,16 @@ test('watch-together', async ({ app, page }) => {
 
 test('read-together', async ({ app, page }) => {
   const fixtures = { app, page };
-  await app.launchSignedIn('maya@example.com');
+  await app.launchReadOnly('maya@example.com');
   await saveScreenshotsWithText(fixtures, 'invited you', 'read-together-banner');
 
   await clickButton(page, 'View');
-  await saveScreenshotsWithText(fixtures, 'Your groups', 'read-together');
+  await saveScreenshotsWithText(fixtures, 'Your groups', 'read-together', ALL_WIDTHS);
 
   await clickButton(page, /^Readers of/);
   await saveScreenshotsWithText(fixtures, 'Invite people', 'read-together-group');
   await closeSheet(page);
 
   await clickButton(page, 'Start a reading group');
-  await saveScreenshotsWithText(fixtures, 'On your list', 'read-together-picker');
+  await saveScreenshotsWithText(fixtures, 'On your list', 'read-together-picker', ALL_WIDTHS);
 });

@@ -1,11 +1,20 @@
-import { createAccountAtLimit, setSubscriptionState } from '../../test/support/billing';
+import { createAccountAtLimit } from '../../test/support/billing';
 import { expect, test } from '../support/fixtures';
+import { clickButton, closeSheet } from '../support/interactions';
+import { ALL_WIDTHS } from '../support/settings';
 
 function setBillingMode(page, mode) {
   return page.evaluate(
     (value) => devControls.fakes.billingGateway.store.setState({ mode: value }),
     mode,
   );
+}
+
+/** The dev entry logs each reported error, which would fail a scene that causes one on purpose. */
+function muteErrorReporter(page) {
+  return page.evaluate(() => {
+    devControls.runtime.services.errorReporter.reportError = () => undefined;
+  });
 }
 
 async function scrollDown(page, distance) {
@@ -19,7 +28,7 @@ test('paywall', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Follow The Second Witness' }).click();
   const continueButton = page.getByRole('button', { name: 'Continue with Annual' });
   await expect(continueButton).toBeVisible();
-  await app.saveScreenshots('paywall');
+  await app.saveScreenshots('paywall', ALL_WIDTHS);
 
   await app.setOnline(false);
   await app.saveScreenshots('paywall-offline');
@@ -32,6 +41,7 @@ test('paywall', async ({ app, page }) => {
   await continueButton.click();
   await app.saveScreenshots('paywall-canceled');
 
+  await muteErrorReporter(page);
   await setBillingMode(page, 'fail');
   await continueButton.click();
   await app.saveScreenshots('paywall-failed');
@@ -60,9 +70,13 @@ test('plus-locked', async ({ app, page }) => {
 });
 
 test('plus-settings', async ({ app, page }) => {
-  await app.launchSignedIn('plus@example.com');
+  await app.launchReadOnly('plus@example.com');
   await app.openLink('morrow://settings');
   await app.saveScreenshots('settings-plus');
+
+  await clickButton(page, /^Trailers/);
+  await app.saveScreenshots('settings-alert-kind-time');
+  await closeSheet(page);
 
   await page.evaluate(() =>
     devControls.fakes.deviceCalendar.store.setState({ isPermissionDenied: true }),
@@ -76,17 +90,14 @@ test('plus-settings', async ({ app, page }) => {
 });
 
 test('weekly-brief', async ({ app, page }) => {
-  const account = await app.getAccount('maya@example.com');
-  await setSubscriptionState(account, 'renewing');
-  await app.launchSignedIn(account.email);
+  await app.launchReadOnly('plus@example.com');
   await app.openLink('morrow://weekly-brief');
   await expect(page.getByText(/releases? this week/)).toBeVisible();
-  await app.saveScreenshots('weekly-brief');
+  await app.saveScreenshots('weekly-brief', ALL_WIDTHS);
 
   await scrollDown(page, 750);
   await app.saveScreenshots('weekly-brief-middle');
 
   await scrollDown(page, 3000);
   await app.saveScreenshots('weekly-brief-end');
-  await setSubscriptionState(account, 'expired');
 });

@@ -23,10 +23,7 @@ for (const { name, apiPath, link, rowLabel } of SCREENS) {
     await setSubscriptionState(account, 'renewing');
     await app.launchSignedIn(account.email);
     const failRequests = await app.holdRequests(`/${apiPath}*`);
-    await page.evaluate(async () => {
-      const { queryClient } = await devControls.runtime.sessionManager.getSession();
-      void queryClient.resetQueries();
-    });
+    await app.resetQueries();
 
     if (link) {
       await app.openLink(`morrow://${link}`);

@@ -16,7 +16,7 @@ test('sign-in-links', async ({ app, page }) => {
 });
 
 test('switch-account', async ({ app, page }) => {
-  await app.launchSignedIn('maya@example.com');
+  await app.launchReadOnly('maya@example.com');
   await app.openLink('morrow://sign-in?token=unknown');
   await expect(page.getByText('Sign in with this link?')).toBeVisible();
   await app.saveScreenshots('switch-account');

@@ -1,5 +1,6 @@
 import { fetchItem } from '../../test/support/tracking';
 import { expect, test } from '../support/fixtures';
+import { ALL_WIDTHS } from '../support/settings';
 
 const TITLES_BY_SCENE = {
   'title-movie': 'The Last Cartographer',
@@ -11,12 +12,12 @@ const TITLES_BY_SCENE = {
 };
 
 test('title', async ({ app, page }) => {
-  const { client } = await app.launchSignedIn('maya@example.com');
+  const { client } = await app.launchReadOnly('maya@example.com');
   for (const [sceneName, title] of Object.entries(TITLES_BY_SCENE)) {
     const item = await fetchItem(client, title);
     await app.openLink(`morrow://titles/${item.id}`);
     await expect(page.getByText(item.synopsis)).toBeVisible();
-    await app.saveScreenshots(sceneName);
+    await app.saveScreenshots(sceneName, ALL_WIDTHS);
   }
 
   await page.getByRole('button', { name: 'More options' }).click();
@@ -37,10 +38,10 @@ test('title-episodes', async ({ app, page }) => {
 });
 
 test('my-list', async ({ app, page }) => {
-  await app.launchSignedIn('maya@example.com');
+  await app.launchReadOnly('maya@example.com');
   await page.getByRole('button', { name: 'My List' }).click();
   await expect(page.getByRole('heading', { name: 'Coming Soon' })).toBeVisible();
-  await app.saveScreenshots('my-list');
+  await app.saveScreenshots('my-list', ALL_WIDTHS);
 
   await page.getByRole('tab', { name: 'Music' }).click();
   await app.saveScreenshots('my-list-creators');
@@ -55,7 +56,7 @@ test('my-list', async ({ app, page }) => {
 });
 
 test('my-list-filter', async ({ app, page }) => {
-  await app.launchSignedIn('plus@example.com');
+  await app.launchReadOnly('plus@example.com');
   await page.getByRole('button', { name: 'My List' }).click();
   await page.getByLabel('Filter this list').fill('co');
   await app.saveScreenshots('my-list-filter');
@@ -82,11 +83,9 @@ test('my-list-unavailable', async ({ app, page }) => {
 test('title-states', async ({ app, page }) => {
   const { client } = await app.launchSignedIn();
   const item = await fetchItem(client, 'Perihelion');
-  const title =
-    'The Remarkably Long and Entirely True Account of the Last Voyage Around the Sun, Part Two';
   await page.route(`**/api/v1/items/${item.id}`, (route) =>
     route.fulfill({
-      json: { ...item, title, hasDetails: false, hasSchedule: false, synopsis: null, links: [] },
+      json: { ...item, hasDetails: false, hasSchedule: false, synopsis: null, links: [] },
     }),
   );
   await app.openLink(`morrow://titles/${item.id}`);

@@ -3,10 +3,13 @@ import { test as baseTest, expect, type ConsoleMessage, type Page } from '@playw
 import type { UserUpdate } from '@/lib/api/generated';
 
 import { createAccount, signInAccount } from '../../test/support/accounts';
-import { PHONE_INSETS, PHONE_VIEWPORT, SCREENSHOT_WIDTHS, SERVER_URL } from './settings';
+import { DEFAULT_WIDTHS, PHONE_INSETS, PHONE_VIEWPORT, SERVER_URL } from './settings';
 
 // Sheets and covers animate in JavaScript, where Playwright cannot finish them early.
 const ANIMATION_MS = 500;
+
+// Reads, and the writes that signing in and switching the theme need.
+const ALLOWED_REQUEST_PATTERN = /^(GET |POST \/auth\/|PUT \/devices\/|PATCH \/me$)/;
 
 /** Drives the dev entry in a browser page, through the controls in dev/dev-controls.ts. */
 class AppDriver {
@@ -36,12 +39,31 @@ class AppDriver {
     return account;
   }
 
+  /** Loads the app as a sample account. Scenes share those, so a write to it fails the test. */
+  async launchReadOnly(email: string) {
+    await this.page.route('**/api/v1/**', (route, request) => {
+      const endpoint = `${request.method()} ${request.url().split('/api/v1')[1]}`;
+      if (endpoint === 'PUT /feed/read-marker') return route.fulfill({ status: 204 });
+      expect(endpoint, `Write to the sample account ${email}`).toMatch(ALLOWED_REQUEST_PATTERN);
+      return route.fallback();
+    });
+    return this.launchSignedIn(email);
+  }
+
   async openLink(url: string) {
     await this.page.evaluate((link) => devControls.fakes.incomingLinks.openUrl(link), url);
   }
 
   async setOnline(isOnline: boolean) {
     await this.page.evaluate((value) => devControls.fakes.connectivity.setOnline(value), isOnline);
+  }
+
+  /** Empties the query cache, so that screens show their loading state. */
+  async resetQueries() {
+    await this.page.evaluate(async () => {
+      const { queryClient } = await devControls.runtime.sessionManager.getSession();
+      void queryClient.resetQueries();
+    });
   }
 
   /** Holds the API requests that match `pathPattern`. The returned function fails them all. */
@@ -56,12 +78,12 @@ class AppDriver {
   }
 
   /** Saves `screenshots/<name>-<theme>-<width>.png`. Signed out, the app has only its dark theme. */
-  async saveScreenshots(name: string) {
+  async saveScreenshots(name: string, widths = DEFAULT_WIDTHS) {
     const { page } = this;
     const isSignedIn = await page.evaluate(async () =>
       Boolean(await devControls.runtime.sessionManager.getSession()),
     );
-    for (const width of SCREENSHOT_WIDTHS) {
+    for (const width of widths) {
       await page.setViewportSize({ ...PHONE_VIEWPORT, width });
       for (const theme of isSignedIn ? ['light', 'dark'] : ['dark']) {
         await page.evaluate((themeName) => devControls.setTheme(themeName), theme);

@@ -9,7 +9,12 @@ export async function closeSheet(page: Page) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-export async function saveScreenshotsWithText({ app, page }, text: string | RegExp, name: string) {
+export async function saveScreenshotsWithText(
+  { app, page },
+  text: string | RegExp,
+  name: string,
+  widths?: number[],
+) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await app.saveScreenshots(name);
+  await app.saveScreenshots(name, widths);
 }

@@ -7,7 +7,9 @@ export const APP_URL = `http://localhost:${APP_PORT}`;
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const PHONE_INSETS = { top: 47, bottom: 34 };
 
-export const SCREENSHOT_WIDTHS = (process.env.WIDTHS ?? '390').split(',').map(Number);
+export const DEFAULT_WIDTHS = (process.env.WIDTHS ?? '390').split(',').map(Number);
+/** For the main content state of each screen. */
+export const ALL_WIDTHS = [390, 320, 800];
 
 /** Where the clock of a server that Playwright starts begins. */
 export const START_TIME = '2027-01-08T12:00:00Z';
