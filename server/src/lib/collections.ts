@@ -12,3 +12,9 @@ export function groupBy<Value, Key>(
   }
   return groups;
 }
+
+export function splitIntoChunks<Value>(values: Value[], chunkSize: number): Value[][] {
+  return Array.from({ length: Math.ceil(values.length / chunkSize) }, (_, index) =>
+    values.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}

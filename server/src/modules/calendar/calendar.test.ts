@@ -11,6 +11,7 @@ import {
 } from '../../../test/factories.js';
 import { getBody } from '../../../test/social.js';
 import { startTestServer } from '../../../test/test-server.js';
+import { addDays } from '../../lib/time.js';
 
 async function createPaidUser(attributes = {}) {
   return createUser(await startTestServer(), { plan: 'paid', ...attributes });
@@ -95,4 +96,12 @@ it('lists each air day of a show without repeating the season date', async () =>
     'Night Desk (S1 E2)',
   ]);
   expect(events[0].uid).not.toBe(events[1].uid);
+});
+
+it('orders the events of more items than one chunk holds by date', async () => {
+  const user = await createPaidUser();
+  const dates = Array.from({ length: 70 }, (_, index) => addDays('2027-02-02', index));
+  for (const date of dates) await createFollowedItem(user, { date });
+
+  expect((await listEvents(user)).map(({ date }) => date)).toEqual(dates);
 });

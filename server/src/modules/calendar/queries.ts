@@ -1,6 +1,8 @@
+import { Semaphore } from 'async-mutex';
+
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../database/database.js';
-import { groupBy } from '../../lib/collections.js';
+import { groupBy, splitIntoChunks } from '../../lib/collections.js';
 import { compareText } from '../../lib/text.js';
 import { addDays } from '../../lib/time.js';
 import type { Viewer } from '../../lib/viewer.js';
@@ -14,19 +16,40 @@ import {
   type DateRange,
 } from '../releases/calendar-queries.js';
 import { formatReleaseName } from '../releases/labels.js';
-import { compareByDate } from '../releases/release.js';
 import type { CalendarEvent } from './schemas.js';
 
 const PAST_DAY_COUNT = 30;
 const FUTURE_DAY_COUNT = 730;
+const ITEMS_PER_CHUNK = 60;
+const CHUNK_CONCURRENCY = 2;
 
 const DATED_ITEMS_SQL = createTrackedItemsSql(
   'follows.user_id IN (SELECT value FROM json_each($userIds))',
   createHasDateInRangeSql,
 );
 
-function compareEntries(left: CalendarEntry, right: CalendarEntry): number {
-  return compareByDate(left, right) || compareText(left.item.title, right.item.title);
+type SortKey = Pick<CalendarEntry, 'date' | 'item'>;
+
+interface EventRow extends SortKey {
+  event: CalendarEvent;
+}
+
+function compareEntries(left: SortKey, right: SortKey): number {
+  return compareText(left.date, right.date) || compareText(left.item.title, right.item.title);
+}
+
+/** Returns the tracked items that can have a release in `range`, by user id. */
+function listDatedItemIds(
+  database: Database,
+  userIds: string[],
+  range: DateRange,
+): Promise<Record<string, string[]>> {
+  return database.selectJson(
+    `SELECT json_group_object(user_id, json(item_ids)) AS json FROM (
+       SELECT user_id, json_group_array(DISTINCT item_id) AS item_ids
+       FROM (${DATED_ITEMS_SQL}) GROUP BY user_id)`,
+    { userIds, ...getRangeParameters(range) },
+  );
 }
 
 /** Returns the releases in `range` that each user's follows lead to, by user id, in date order. */
@@ -36,12 +59,7 @@ export async function listEntriesByUser(
   locale: Pick<Viewer, 'region' | 'timeZone'>,
   range: DateRange,
 ): Promise<Map<string, CalendarEntry[]>> {
-  const itemIdsByUserId = await database.selectJson<Record<string, string[]>>(
-    `SELECT json_group_object(user_id, json(item_ids)) AS json FROM (
-       SELECT user_id, json_group_array(DISTINCT item_id) AS item_ids
-       FROM (${DATED_ITEMS_SQL}) GROUP BY user_id)`,
-    { userIds, ...getRangeParameters(range) },
-  );
+  const itemIdsByUserId = await listDatedItemIds(database, userIds, range);
   const allItemIds = [...new Set(Object.values(itemIdsByUserId).flat())];
   const entries = await listCalendarEntries(database, allItemIds, locale, range);
   const entriesByItemId = groupBy(entries, (entry) => entry.item.id);
@@ -76,19 +94,50 @@ function formatEventTitle({ item, release }: CalendarEntry): string {
   return hasSeveralReleaseTypes ? `${item.title} (${formatReleaseName(release)})` : item.title;
 }
 
+function createEventRows(
+  itemEntries: [CalendarEntry, ...CalendarEntry[]],
+  region: string,
+  publicUrl: string,
+): EventRow[] {
+  const [{ item }] = itemEntries;
+  const url = `${publicUrl}/titles/${item.id}`;
+  return selectDailyEntries(itemEntries).map((entry) => ({
+    date: entry.date,
+    item,
+    event: {
+      uid: createUid(entry),
+      date: entry.date,
+      title: formatEventTitle(entry),
+      description: describeRelease(entry, region),
+      url,
+    },
+  }));
+}
+
+/** Reads the items in chunks, because an entry takes several times the memory of its event. */
 export async function listCalendarEvents(
   { database, config }: AppContext,
   viewer: Viewer,
 ): Promise<CalendarEvent[]> {
-  const entries = await listViewerEntries(database, viewer, {
+  const range = {
     startDate: addDays(viewer.today, -PAST_DAY_COUNT),
     endDate: addDays(viewer.today, FUTURE_DAY_COUNT),
-  });
-  return entries.map((entry) => ({
-    uid: createUid(entry),
-    date: entry.date,
-    title: formatEventTitle(entry),
-    description: describeRelease(entry, viewer.region),
-    url: `${config.publicUrl}/titles/${entry.item.id}`,
-  }));
+  };
+  const itemIdsByUserId = await listDatedItemIds(database, [viewer.userId], range);
+  const itemIdChunks = splitIntoChunks(itemIdsByUserId[viewer.userId] ?? [], ITEMS_PER_CHUNK);
+  const semaphore = new Semaphore(CHUNK_CONCURRENCY);
+  const rowChunks = await Promise.all(
+    itemIdChunks.map(async (itemIds) => {
+      const entries = await semaphore.runExclusive(() =>
+        listCalendarEntries(database, itemIds, viewer, range),
+      );
+      return [...groupBy(entries, (entry) => entry.item.id).values()].flatMap((itemEntries) =>
+        createEventRows(itemEntries, viewer.region, config.publicUrl),
+      );
+    }),
+  );
+  return rowChunks
+    .flat()
+    .sort(compareEntries)
+    .map((row) => row.event);
 }

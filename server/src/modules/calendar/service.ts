@@ -1,16 +1,18 @@
-import { foldLines, ICalCalendar, ICalEventTransparency } from 'ical-generator';
-import { setImmediate } from 'node:timers/promises';
+import { ICalCalendar, ICalEvent, ICalEventTransparency } from 'ical-generator';
 
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../database/database.js';
+import { splitIntoChunks } from '../../lib/collections.js';
 import { addDays } from '../../lib/time.js';
 import type { Viewer } from '../../lib/viewer.js';
+import { foldLines } from './line-folding.js';
 import { listCalendarEvents } from './queries.js';
 import type { CalendarEvent } from './schemas.js';
 
 const CALENDAR_FOOTER = 'END:VCALENDAR';
+const EVENTS_PER_CHUNK = 1000;
 
-/** Increments the sequence of each event that changed since its last export. Returns all by uid. */
+/** Increments the sequence of each event that changed since its last export. Returns them by uid. */
 function updateSequences(
   database: Database,
   userId: string,
@@ -29,38 +31,44 @@ function updateSequences(
       { userId, rows },
     );
     return database.selectJson(
-      'SELECT json_group_object(uid, sequence) AS json FROM calendar_revisions WHERE user_id = $userId',
-      { userId },
+      `SELECT json_group_object(uid, sequence) AS json FROM calendar_revisions
+       WHERE user_id = $userId AND uid IN (SELECT value ->> 0 FROM json_each($rows))`,
+      { userId, rows },
     );
   });
 }
 
 /** Returns an iCalendar document that updates the events of an earlier export when imported. */
 export async function exportCalendar(context: AppContext, viewer: Viewer): Promise<string> {
-  const events = await listCalendarEvents(context, viewer);
-  const sequencesByUid = await updateSequences(context.database, viewer.userId, events);
   const { hostname } = new URL(context.config.publicUrl);
   const calendar = new ICalCalendar({
     name: 'Morrow',
     prodId: { company: 'Morrow', product: 'Morrow' },
   });
-  const parts = [calendar.toString().replace(CALENDAR_FOOTER, '')];
-  for (const { uid, date, title, description, url } of events) {
-    const event = calendar.createEvent({
-      id: `${uid}@${hostname}`,
-      sequence: sequencesByUid[uid],
+  const formatEvent = (event: CalendarEvent, sequence?: number): string => {
+    const data = {
+      id: `${event.uid}@${hostname}`,
+      sequence,
       stamp: new Date(viewer.now),
       allDay: true,
-      start: new Date(date),
-      end: new Date(addDays(date, 1)),
+      start: new Date(event.date),
+      end: new Date(addDays(event.date, 1)),
       transparency: ICalEventTransparency.TRANSPARENT,
-      summary: title,
-      description,
-      url,
-    });
-    parts.push(foldLines(event.toString()));
-    // Folding thousands of events in one call would block other requests for seconds.
-    await setImmediate();
+      summary: event.title,
+      description: event.description,
+      url: event.url,
+    };
+    return foldLines(new ICalEvent(data, calendar).toString());
+  };
+
+  const parts = [calendar.toString().replace(CALENDAR_FOOTER, '')];
+  // Thousands of events in one step would block the event loop and the write lock.
+  for (const events of splitIntoChunks(
+    await listCalendarEvents(context, viewer),
+    EVENTS_PER_CHUNK,
+  )) {
+    const sequencesByUid = await updateSequences(context.database, viewer.userId, events);
+    parts.push(events.map((event) => formatEvent(event, sequencesByUid[event.uid])).join(''));
   }
   return `${parts.join('')}${CALENDAR_FOOTER}\r\n`;
 }

@@ -1,10 +1,9 @@
 import type { Database, SqlParameters } from '../../database/database.js';
 import type { Item } from '../../database/models/catalog.js';
-import { groupBy } from '../../lib/collections.js';
 import { addDays } from '../../lib/time.js';
 import type { Viewer } from '../../lib/viewer.js';
 import { getRegionalReleases, type ReleaseSource } from './regional-releases.js';
-import { compareByDate, createEpisodeRelease, isWithdrawn, localizeAirTime } from './release.js';
+import { compareByDate, createEpisodeRelease, isWithdrawn } from './release.js';
 import type { Release } from './schemas.js';
 import {
   FROM_REGULAR_EPISODES_SQL,
@@ -51,16 +50,25 @@ function createCalendarEntries(
 ): CalendarEntry[] {
   const { id, category, title, subtitle, coverUrl } = source;
   const item = { id, category, title, subtitle, coverUrl };
-  const entries: CalendarEntry[] = [];
 
-  const episodesByDate = groupBy(
-    source.episodes,
-    (episode) => localizeAirTime(episode, timeZone).date ?? episode.airDate,
-  );
-  for (const [date, episodes] of episodesByDate) {
-    const release = createEpisodeRelease({ ...episodes[0], count: episodes.length }, timeZone);
-    entries.push({ item, release, date, providerDate: episodes[0].airDate, episodes });
+  const episodeEntriesByDate = new Map<string, CalendarEntry>();
+  for (const episode of source.episodes) {
+    const { season, number, airDate, airsAt } = episode;
+    const release = createEpisodeRelease({ season, number, airDate, airsAt, count: 0 }, timeZone);
+    const date = release.date ?? airDate;
+    const entry = episodeEntriesByDate.get(date) ?? {
+      item,
+      release,
+      date,
+      providerDate: airDate,
+      episodes: [],
+    };
+    entry.episodes.push(episode);
+    entry.release.episodeCount += 1;
+    episodeEntriesByDate.set(date, entry);
   }
+
+  const entries = [...episodeEntriesByDate.values()];
   for (const release of getRegionalReleases(source, region)) {
     if (release.date === null || release.datePrecision !== 'day') continue;
     entries.push({ item, release, date: release.date, providerDate: release.date, episodes: [] });

@@ -31,3 +31,16 @@ it('omits past and imprecise dates', async () => {
 
   expect(releases).toEqual([]);
 });
+
+it('omits a season date that episodes months later supersede', async () => {
+  const dates = ['2027-02-08', '2027-02-09', '2027-02-10'];
+  const show = {
+    category: 'tv',
+    releases: [{ type: 'season', season: 1, date: '2027-02-07' }],
+    episodes: buildWeeklyEpisodes('2027-06-01', 1),
+  };
+
+  const { releases } = await getSchedule([show, ...dates.map((date) => ({ date }))]);
+
+  expect(releases.map((release) => release.date)).toEqual(dates);
+});
