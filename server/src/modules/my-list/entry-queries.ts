@@ -3,7 +3,7 @@ import { createJsonBooleanSql } from '../../database/sql.js';
 import type { TargetType } from '../../lib/catalog-enums.js';
 import type { Viewer } from '../../lib/viewer.js';
 import { IS_TRACKED_WORK_SQL } from '../follows/sql.js';
-import { createItemSummary, type ItemSummarySource } from '../items/queries.js';
+import { createItemSummary, listItemSummaries, type ItemSummarySource } from '../items/queries.js';
 import type { ItemSummary } from '../items/schemas.js';
 import { CREATOR_SUMMARY_JSON_SQL, ITEM_SUMMARY_SOURCE_JSON_SQL } from '../items/sql.js';
 import { PROGRESS_JSON_SQL } from '../progress/sql.js';
@@ -14,7 +14,7 @@ import type { ListRow } from './order.js';
 import type { MyListCreatorEntry, MyListItemEntry } from './schemas.js';
 import { FROM_FOLLOW_TARGETS_SQL } from './sql.js';
 
-type ItemEntryRow = Omit<MyListItemEntry, 'group' | 'item'> & { item: ItemSummarySource };
+type ItemEntryRow = Omit<MyListItemEntry, 'group' | 'item'>;
 type CreatorEntryRow = Omit<MyListCreatorEntry, 'group' | 'nextItem'> & {
   works: ItemSummarySource[];
 };
@@ -24,8 +24,7 @@ const FOLLOW_FIELDS_SQL = `'targetType', follows.target_type,
   'isPrivate', ${createJsonBooleanSql('follows.is_private')}`;
 
 const TARGET_FIELDS_SQL: Record<TargetType, string> = {
-  item: `'item', ${ITEM_SUMMARY_SOURCE_JSON_SQL}, 'progress', ${PROGRESS_JSON_SQL},
-    'coViewers', ${CO_VIEWERS_JSON_SQL}`,
+  item: `'progress', ${PROGRESS_JSON_SQL}, 'coViewers', ${CO_VIEWERS_JSON_SQL}`,
   creator: `'creator', ${CREATOR_SUMMARY_JSON_SQL},
     'works', (
       SELECT json_group_array(${ITEM_SUMMARY_SOURCE_JSON_SQL})
@@ -34,13 +33,17 @@ const TARGET_FIELDS_SQL: Record<TargetType, string> = {
         AND EXISTS (SELECT 1 FROM releases WHERE releases.item_id = items.id AND date >= $today))`,
 };
 
+function getTargetIds(rows: ListRow[], targetType: TargetType): string[] {
+  return rows.filter((row) => row.targetType === targetType).map((row) => row.id);
+}
+
 async function selectEntryRows(
   database: Database,
   viewer: Viewer,
   rows: ListRow[],
   targetType: TargetType,
 ): Promise<Record<string, ItemEntryRow | CreatorEntryRow>> {
-  const targetIds = rows.filter((row) => row.targetType === targetType).map((row) => row.id);
+  const targetIds = getTargetIds(rows, targetType);
   if (targetIds.length === 0) return {};
   return database.selectJson(
     `SELECT json_group_object(follows.target_id,
@@ -66,15 +69,18 @@ export async function listEntries(
   viewer: Viewer,
   rows: ListRow[],
 ): Promise<(MyListItemEntry | MyListCreatorEntry)[]> {
-  const entryRowsById = {
-    ...(await selectEntryRows(database, viewer, rows, 'item')),
-    ...(await selectEntryRows(database, viewer, rows, 'creator')),
-  };
+  const [itemRowsById, creatorRowsById, items] = await Promise.all([
+    selectEntryRows(database, viewer, rows, 'item'),
+    selectEntryRows(database, viewer, rows, 'creator'),
+    listItemSummaries(database, viewer, getTargetIds(rows, 'item')),
+  ]);
+  const itemsById = new Map(items.map((item) => [item.id, item]));
   return rows.flatMap(({ id, group }) => {
-    const entryRow = entryRowsById[id];
+    const entryRow = itemRowsById[id] ?? creatorRowsById[id];
     if (!entryRow) return [];
     if (entryRow.targetType === 'item') {
-      return { ...entryRow, group, item: createItemSummary(entryRow.item, viewer) };
+      const item = itemsById.get(id);
+      return item ? { ...entryRow, group, item } : [];
     }
     const { works, ...entry } = entryRow;
     return { ...entry, group, nextItem: findNextItem(works, viewer) };

@@ -14,6 +14,8 @@ import type { CreatorWorkSuggestion, FriendLoveSuggestion, Suggestions } from '.
 
 const MAX_RECOMMENDATION_COUNT = 50;
 const MAX_SECTION_SIZE = 20;
+/** Fills a section even if every item of `friendLoves` is among them. */
+const CREATOR_WORK_CANDIDATE_COUNT = 2 * MAX_SECTION_SIZE;
 const MAX_POPULAR_ITEM_COUNT = 80;
 /** How many of the friends' newest loves `friendLoves` is ranked from. */
 const RECENT_LOVE_COUNT = 60;
@@ -58,7 +60,7 @@ const CREATOR_WORKS_SQL = `
         >= $minReleaseDate
       AND items.lifecycle = 'active' AND items.category <> 'event'
       AND ${IS_RELEVANT_WORK_SQL} AND ${IS_SUGGESTIBLE_SQL}
-    GROUP BY items.id ORDER BY loved_at DESC LIMIT ${MAX_SECTION_SIZE}) AS ranked
+    GROUP BY items.id ORDER BY loved_at DESC LIMIT ${CREATOR_WORK_CANDIDATE_COUNT}) AS ranked
   CROSS JOIN items ON items.id = ranked.item_id`;
 
 async function listSection<Suggestion>(
@@ -86,18 +88,18 @@ async function listPersonalSections(
     conditionSql: createIsUnfollowedSql('recommendations.item_id'),
     limit: MAX_RECOMMENDATION_COUNT,
   });
-  const friendLoves = await listSection<FriendLoveSuggestion>(database, viewer, FRIEND_LOVES_SQL, {
-    listedItemIds: getItemIds(recommendations),
-  });
-  const creatorWorks = await listSection<CreatorWorkSuggestion>(
-    database,
-    viewer,
-    CREATOR_WORKS_SQL,
-    {
-      listedItemIds: getItemIds(recommendations, friendLoves),
+  const listedItemIds = getItemIds(recommendations);
+  const [friendLoves, candidateWorks] = await Promise.all([
+    listSection<FriendLoveSuggestion>(database, viewer, FRIEND_LOVES_SQL, { listedItemIds }),
+    listSection<CreatorWorkSuggestion>(database, viewer, CREATOR_WORKS_SQL, {
+      listedItemIds,
       minReleaseDate: addDays(viewer.today, -NEW_WORK_DAY_COUNT),
-    },
-  );
+    }),
+  ]);
+  const lovedItemIds = getItemIds(friendLoves);
+  const creatorWorks = candidateWorks
+    .filter(({ item }) => !lovedItemIds.includes(item.id))
+    .slice(0, MAX_SECTION_SIZE);
   return { recommendations, friendLoves, creatorWorks };
 }
 
