@@ -5,6 +5,7 @@ import type { AppContext } from '../context.js';
 import type { User } from '../database/models/accounts.js';
 import { authenticateSession } from '../modules/auth/session-service.js';
 import { createViewer, type Viewer } from '../lib/viewer.js';
+import { sendJson, type JsonStream } from './json-response.js';
 
 interface RouteDeclaration<
   Path = z.ZodObject,
@@ -50,7 +51,7 @@ interface RouteDefinition<Path, Query, Body, Result, Extra> extends RouteDeclara
 > {
   handle: (
     input: PublicInput<Path, Query, Body> & Extra,
-  ) => Promise<z.output<Result>> | z.output<Result>;
+  ) => Promise<z.output<Result>> | z.output<Result> | JsonStream;
 }
 
 export interface Route extends Omit<RouteDeclaration, 'status'> {
@@ -102,7 +103,7 @@ function createRouteFactory<Extra extends object>(
           query: parseInput(declaration.query, request.query),
           body: parseInput(declaration.body, request.body),
         });
-        if (declaration.response) response.status(status).json(result);
+        if (declaration.response) await sendJson(response.status(status), result);
         else response.status(status).end();
       },
     };

@@ -3,6 +3,7 @@ import type { Response } from 'express';
 import path from 'node:path';
 
 import type { AppContext } from '../context.js';
+import { sendJson } from '../http/json-response.js';
 import { renderIcon, STYLESHEET_PATH } from './assets.js';
 import type { PageResult } from './page.js';
 import { getInitials } from './views/artwork.js';
@@ -10,14 +11,18 @@ import { getInitials } from './views/artwork.js';
 const templates = new Eta({ views: path.join(import.meta.dirname, 'templates'), cache: true });
 
 /** Templates also receive `response.locals`, which holds `user` and `csrfToken` once they are known. */
-export function sendPageResult(context: AppContext, response: Response, result: PageResult): void {
+export async function sendPageResult(
+  context: AppContext,
+  response: Response,
+  result: PageResult,
+): Promise<void> {
   // Every page is personal or has a token in its URL.
   response.set({ 'Cache-Control': 'no-store', 'X-Robots-Tag': 'noindex' });
 
   if ('redirectTo' in result) {
     response.redirect(303, result.redirectTo);
   } else if ('json' in result) {
-    response.json(result.json);
+    await sendJson(response, result.json);
   } else {
     const html = templates.render(result.template, {
       ...response.locals,

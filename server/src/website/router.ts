@@ -50,7 +50,8 @@ function createPageRouter(context: AppContext): Router {
       }
       if (!page.isCsrfExempt) response.locals.csrfToken = csrf.generateCsrfToken(request, response);
 
-      sendPageResult(context, response, await page.handle({ context, request, response, session }));
+      const result = await page.handle({ context, request, response, session });
+      await sendPageResult(context, response, result);
     });
   }
 
@@ -67,8 +68,8 @@ export function createWebsite(context: AppContext): (RequestHandler | ErrorReque
     createAssetRouter(),
     createAppLinkRouter(context.config),
     createPageRouter(context),
-    createErrorHandler(context.logger, (error, response, request) => {
-      sendPageResult(context, response, createErrorView(error, request));
-    }),
+    createErrorHandler(context.logger, (error, response, request) =>
+      sendPageResult(context, response, createErrorView(error, request)),
+    ),
   ];
 }

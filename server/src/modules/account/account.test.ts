@@ -1,6 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
-import { createFollowedItem, followTarget, markEpisodes } from '../../../test/factories.js';
+import {
+  buildWeeklyEpisodes,
+  createFollowedItem,
+  createShow,
+  followTarget,
+  markEpisodes,
+} from '../../../test/factories.js';
 import {
   createHousehold,
   getHousehold,
@@ -21,6 +27,7 @@ import {
 } from '../../../test/social.js';
 import { enqueueFamilyAlerts } from '../../commands/enqueue-family-alerts.js';
 import { createToken } from '../../lib/tokens.js';
+import { accountExportSchema } from './schemas.js';
 import { EXPORT_SECTIONS } from './sql.js';
 
 /** Gives Maya rows in every feature, and puts her id, name or address into other users' rows. */
@@ -160,6 +167,28 @@ describe('GET /me/export', () => {
       blocks: [{ name: 'Noor' }],
     });
     expect(records.episodeMarks.map(({ episode }) => episode.number).sort()).toEqual([1, 2, 3]);
+  });
+
+  it('holds each mark once when they span more shows than one chunk', async () => {
+    const [maya] = await startWithUsers('Maya');
+    const showIds = [];
+    for (let index = 0; index < 12; index++) {
+      const show = await createShow(maya.server, buildWeeklyEpisodes('2027-01-01', 1));
+      await markEpisodes(maya, show.episodes).expect(204);
+      showIds.push(show.id);
+    }
+
+    const { records } = await getBody(maya, '/me/export');
+
+    expect(records.episodeMarks.map(({ itemId }) => itemId)).toEqual(showIds.sort());
+  });
+
+  it('matches accountExportSchema', async () => {
+    const { maya } = await startWithActiveAccount();
+
+    const body = await getBody(maya, '/me/export');
+
+    expect(accountExportSchema.parse(body)).toEqual(body);
   });
 
   it('holds no other address and no token', async () => {

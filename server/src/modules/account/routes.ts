@@ -1,6 +1,6 @@
 import { deleteAccount } from '../../commands/delete-account.js';
 import { defineRoute, type Route } from '../../http/route.js';
-import { getAccountExport } from './queries.js';
+import { streamAccountExport } from './queries.js';
 import { accountExportSchema } from './schemas.js';
 
 export const accountRoutes: Route[] = [
@@ -10,7 +10,7 @@ export const accountRoutes: Route[] = [
     method: 'get',
     path: '/me/export',
     response: accountExportSchema,
-    handle: ({ context, user }) => getAccountExport(context, user),
+    handle: ({ context, user }) => streamAccountExport(context, user),
   }),
   defineRoute({
     operationId: 'deleteAccount',

@@ -13,4 +13,3 @@ export const accountExportSchema = z
       .meta({ description: 'By kind of record.' }),
   })
   .meta({ id: 'AccountExport' });
-export type AccountExport = z.output<typeof accountExportSchema>;

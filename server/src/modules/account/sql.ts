@@ -1,9 +1,11 @@
 import { createJsonBooleanSql } from '../../database/sql.js';
 
-interface ExportSection {
+export interface ExportSection {
   tableName: string;
   /** Selects the rows of `$userId`. Defaults to a match on `user_id`. */
   conditionSql?: string;
+  /** For a table with many rows per item, which is read a few items at a time. */
+  isChunkedByItem?: boolean;
   /** The SQL of each exported field. The table's alias is `source`. */
   fields: Record<string, string>;
 }
@@ -59,6 +61,7 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
   },
   episodeMarks: {
     tableName: 'episode_marks',
+    isChunkedByItem: true,
     fields: {
       ...MARK_FIELDS,
       episode: `(SELECT json_object('season', season, 'number', number, 'title', title)
@@ -207,8 +210,19 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
   },
 };
 
-export function createSectionSql({ tableName, conditionSql, fields }: ExportSection): string {
-  const fieldsSql = Object.entries(fields).map(([name, sql]) => `'${name}', ${sql}`);
-  return `SELECT json_group_array(json_object(${fieldsSql.join(', ')})) AS json
-    FROM ${tableName} AS source WHERE ${conditionSql ?? 'user_id = $userId'}`;
+function createFromSql({ tableName, conditionSql = 'user_id = $userId' }: ExportSection): string {
+  return `FROM ${tableName} AS source WHERE (${conditionSql})`;
+}
+
+export function createSectionItemIdsSql(section: ExportSection): string {
+  return `SELECT json_group_array(item_id) AS json
+    FROM (SELECT DISTINCT item_id ${createFromSql(section)})`;
+}
+
+/** Selects `records`: comma-separated JSON objects, or NULL. A chunked section binds `$itemIds`. */
+export function createSectionRecordsSql(section: ExportSection): string {
+  const fieldsSql = Object.entries(section.fields).map(([name, sql]) => `'${name}', ${sql}`);
+  return `SELECT group_concat(json_object(${fieldsSql.join(', ')})) AS records
+    ${createFromSql(section)}
+    ${section.isChunkedByItem ? 'AND item_id IN (SELECT value FROM json_each($itemIds))' : ''}`;
 }

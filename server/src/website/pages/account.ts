@@ -1,5 +1,5 @@
 import { deleteAccount } from '../../commands/delete-account.js';
-import { getAccountExport } from '../../modules/account/queries.js';
+import { streamAccountExport } from '../../modules/account/queries.js';
 import { clearSessionCookie } from '../cookies.js';
 import {
   requireSession,
@@ -10,10 +10,9 @@ import {
 } from '../page.js';
 import { createMessageView } from '../views/message.js';
 
-async function downloadExport({ context, response, user }: PageInput): Promise<PageResult> {
-  const json = await getAccountExport(context, user);
+function downloadExport({ context, response, user }: PageInput): PageResult {
   response.attachment('morrow-export.json');
-  return { json };
+  return { json: streamAccountExport(context, user) };
 }
 
 function showDeletionForm(): PageResult {
