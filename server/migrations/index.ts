@@ -10,6 +10,7 @@ import { digestsMigration } from './0009-digests.js';
 import { countdownsMigration } from './0010-countdowns.js';
 import { accountDeletionMigration } from './0011-account-deletion.js';
 import { catalogPruningMigration } from './0012-catalog-pruning.js';
+import { itemCategoriesMigration } from './0013-item-categories.js';
 import type { Migration } from './migration.js';
 
 /** In order of application. A released migration is never edited; a change is a new entry. */
@@ -26,4 +27,5 @@ export const migrations: Migration[] = [
   countdownsMigration,
   accountDeletionMigration,
   catalogPruningMigration,
+  itemCategoriesMigration,
 ];

@@ -1,5 +1,5 @@
 import { createIsTargetVisibleSql, FRIENDSHIP_GRANT } from '../friends/policy.js';
-import { IS_SHARING_FRIENDSHIP_SQL } from '../friends/sql.js';
+import { createCategoryPrefilterSql, IS_SHARING_FRIENDSHIP_SQL } from '../friends/sql.js';
 import { createIsFinishedSql } from '../progress/sql.js';
 
 /** Whether the action in the outer `feed_events` row is in effect, and not undone. */
@@ -20,7 +20,7 @@ export const IS_EVENT_CURRENT_SQL = `(CASE feed_events.kind
  */
 export const FROM_VISIBLE_EVENTS_SQL = `FROM friendships
   CROSS JOIN feed_events ON feed_events.actor_id = friendships.owner_id
-  WHERE ${IS_SHARING_FRIENDSHIP_SQL}
+  WHERE ${IS_SHARING_FRIENDSHIP_SQL} AND ${createCategoryPrefilterSql('feed_events')}
     AND ${createIsTargetVisibleSql(FRIENDSHIP_GRANT, 'feed_events.target_id', 'feed_events.target_type')}
     AND ${IS_EVENT_CURRENT_SQL}`;
 

@@ -28,7 +28,7 @@ export function createIsTargetVisibleSql(
 ): string {
   return `(
     SELECT 1 FROM (SELECT 1)
-    LEFT JOIN items ON items.id = ${targetIdSql}
+    LEFT JOIN items INDEXED BY items_id_category ON items.id = ${targetIdSql}
     LEFT JOIN creators ON items.id IS NULL AND creators.id = ${targetIdSql}
     LEFT JOIN follows ON follows.user_id = ${grant.ownerIdSql}
       AND follows.target_type = ${targetTypeSql} AND follows.target_id = ${targetIdSql}

@@ -7,6 +7,7 @@ import { PERSON_JSON_SQL } from '../users/queries.js';
 import { createIsVisibleSql, FRIENDSHIP_GRANT } from './policy.js';
 import type { Friend, ItemFriends } from './schemas.js';
 import {
+  createCategoryPrefilterSql,
   createLovedByJsonSql,
   FOLLOWED_BY_JSON_SQL,
   IS_SHARING_FRIENDSHIP_SQL,
@@ -28,6 +29,7 @@ const FRIEND_JSON_SQL = `json_patch(${PERSON_JSON_SQL}, json_object(
     SELECT json_group_array(json(label)) FROM (
       SELECT ${ITEM_LABEL_JSON_SQL} AS label ${FROM_FOLLOW_TARGETS_SQL}
       WHERE ${IS_SHARING_FRIENDSHIP_SQL} AND follows.user_id = friendships.owner_id
+        AND ${createCategoryPrefilterSql('follows')}
         AND follows.is_followed AND creators.id IS NULL AND ${createIsVisibleSql(FRIENDSHIP_GRANT)}
       ORDER BY follows.followed_at DESC LIMIT ${PREVIEW_ITEM_COUNT}))))`;
 

@@ -10,6 +10,14 @@ export const PEOPLE_JSON_SQL = `json_group_array(${PERSON_JSON_SQL} ORDER BY ${P
 export const IS_SHARING_FRIENDSHIP_SQL = `(friendships.viewer_id = $userId
   AND friendships.categories <> '[]')`;
 
+/**
+ * Discards an outer `tableName` row whose item is in a category that the outer `friendships` row does
+ * not share. It only spares the lookups of the visibility policy, which must still follow it.
+ */
+export function createCategoryPrefilterSql(tableName: 'follows' | 'feed_events'): string {
+  return `instr(friendships.categories, ${tableName}.item_category) IS NOT 0`;
+}
+
 /** `FROM` and `WHERE` for the friends' loves that `$userId` can see. The index orders them by time. */
 export const FROM_VISIBLE_LOVES_SQL = `FROM friendships
   CROSS JOIN item_loves INDEXED BY item_loves_updated_at ON item_loves.user_id = friendships.owner_id
