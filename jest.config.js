@@ -31,7 +31,7 @@ const platformProjects = Object.entries(TEST_PATTERNS_BY_PLATFORM).map(([platfor
   roots: ROOTS,
   testMatch,
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
-  // Tamagui's native build imports .mjs modules, which the preset's transform does not match.
+  // The preset has no transform for the .mjs files in Tamagui.
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@sentry/react-native|tamagui|@tamagui|@gorhom/bottom-sheet|@shopify/flash-list|phosphor-react-native|sonner-native))',

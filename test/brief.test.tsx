@@ -4,7 +4,7 @@ import { addDays } from 'date-fns';
 import { setUpApp } from './support/app-harness';
 import { setWindow } from './support/device';
 import { enterText, pressButton } from './support/interactions';
-import { launchFollowing } from './support/tracking-screens';
+import { listHeadings, launchFollowing } from './support/tracking-screens';
 
 const SAMPLE_EMAIL = 'maya@example.com';
 
@@ -12,10 +12,6 @@ const app = setUpApp();
 
 function findEntry(text: RegExp) {
   return screen.findByRole('button', { name: text });
-}
-
-function getHeadings() {
-  return screen.getAllByRole('heading').map((heading) => heading.props.children);
 }
 
 it('shows a popular title in Coming Up as soon as it is followed offline', async () => {
@@ -51,7 +47,7 @@ it.each([
 
   await app.launchSignedIn(SAMPLE_EMAIL);
 
-  await waitFor(() => expect(getHeadings()).toEqual(expected));
+  await waitFor(() => expect(listHeadings()).toEqual(expected));
 });
 
 it('shows a skeleton until the brief has loaded', async () => {
