@@ -23,6 +23,9 @@ const FUTURE_DAY_COUNT = 730;
 const ITEMS_PER_CHUNK = 60;
 const CHUNK_CONCURRENCY = 2;
 
+/** Shared by all requests, so that simultaneous calendars occupy memory one after another. */
+const chunkSemaphore = new Semaphore(CHUNK_CONCURRENCY);
+
 const DATED_ITEMS_SQL = createTrackedItemsSql(
   'follows.user_id IN (SELECT value FROM json_each($userIds))',
   createHasDateInRangeSql,
@@ -125,10 +128,9 @@ export async function listCalendarEvents(
   };
   const itemIdsByUserId = await listDatedItemIds(database, [viewer.userId], range);
   const itemIdChunks = splitIntoChunks(itemIdsByUserId[viewer.userId] ?? [], ITEMS_PER_CHUNK);
-  const semaphore = new Semaphore(CHUNK_CONCURRENCY);
   const rowChunks = await Promise.all(
     itemIdChunks.map(async (itemIds) => {
-      const entries = await semaphore.runExclusive(() =>
+      const entries = await chunkSemaphore.runExclusive(() =>
         listCalendarEntries(database, itemIds, viewer, range),
       );
       return [...groupBy(entries, (entry) => entry.item.id).values()].flatMap((itemEntries) =>
