@@ -94,7 +94,7 @@ describe('sending an invite', () => {
     const invite = await createInviteLink(await app.launchSignedIn());
     await pressButton('Friends');
 
-    await pressButton('Cancel invite link');
+    await pressButton('Withdraw invite link');
     await pressButton('Withdraw invite');
 
     await screen.findByText('Invite your first friend');

@@ -132,7 +132,7 @@ describe('the Paywall', () => {
 
     await openPaywall();
 
-    expect(await screen.findByText('Plus can’t be bought in this build')).toBeOnTheScreen();
+    expect(await screen.findByText('Plus isn’t on sale in this version')).toBeOnTheScreen();
   });
 
   it('shows a subscriber their renewal date', async () => {

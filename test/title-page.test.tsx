@@ -77,6 +77,17 @@ it('closes its menu when a link opens another screen', async () => {
   await waitFor(() => expect(screen.queryByText('Mute alerts')).not.toBeOnTheScreen());
 });
 
+it('dismisses a toast when a sheet opens', async () => {
+  await openFollowedTitle('Night Desk');
+  await pressControl('checkbox', /^S1 E1,/);
+  await screen.findByText('Undo');
+
+  await pressButton('More options');
+
+  await screen.findByText('Mute alerts');
+  expect(screen.queryByText('Undo', { includeHiddenElements: true })).not.toBeOnTheScreen();
+});
+
 it('keeps the earlier marks when marking a season is undone', async () => {
   const { waitForServerItem } = await openFollowedTitle('Night Desk');
   await pressControl('checkbox', /^S1 E1,/);

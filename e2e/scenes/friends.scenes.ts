@@ -14,7 +14,7 @@ test('friends', async ({ app, page }) => {
   await expect(page.getByText('Pending invites')).toBeVisible();
   await app.saveScreenshots('friends', ALL_WIDTHS);
 
-  await clickButton(page, 'Cancel invite link');
+  await clickButton(page, 'Withdraw invite link');
   await app.saveScreenshots('friends-invite-withdraw');
   await closeSheet(page);
 

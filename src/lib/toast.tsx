@@ -39,6 +39,10 @@ export function showToast(message: string): void {
   toast.success(message);
 }
 
+export function dismissToasts(): void {
+  toast.dismiss();
+}
+
 export function showErrorToast(message: string): void {
   announceMessage(message);
   toast.error(message);

@@ -40,7 +40,7 @@ export function DevicePositionRow({
         <SettingsRow
           icon="locate"
           label="Use my location"
-          description="Read once, and saved to the nearest kilometre"
+          description="Saves your area, never your exact position"
           trailing={isPending ? <Spinner accessibilityLabel="Finding your location" /> : null}
           isDisabled={isDisabled || isPending}
           onPress={requestPosition}

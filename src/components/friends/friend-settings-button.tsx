@@ -30,7 +30,7 @@ export function FriendSettingsButton({ friend }: FriendSettingsButtonProps): Rea
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={`What ${displayName} sees`}
-        description={`${displayName} chooses what you see.`}
+        description="Choose which parts of your list to share."
       >
         <FriendSettingsForm friend={friend} />
         <ModerationButtons

@@ -16,10 +16,10 @@ import type { Assignment } from '@/lib/household/assignment';
 import { getMemberSetKey } from '@/lib/household/queries';
 
 function describeSelection(memberIds: string[], userId: string): string {
-  if (memberIds.length === 0) return 'Pick one person or more.';
+  if (memberIds.length === 0) return 'Pick at least one person.';
   if (!memberIds.includes(userId))
     return 'You are not in this group, so only its members can take the title out again.';
-  if (memberIds.length === 1) return 'What you mark as watched stays yours.';
+  if (memberIds.length === 1) return 'Marking it as watched changes only your progress.';
   return 'It goes on each list. When one of you marks it as watched, it is marked for all.';
 }
 

@@ -23,10 +23,10 @@ export function PendingInviteRow({ invite, onCancel }: PendingInviteRowProps): R
       leading={<IconCircle icon={email ? 'email' : 'link'} size={45} />}
       control={
         <Button
-          label="Cancel"
+          label="Withdraw"
           variant="secondary"
           size="small"
-          accessibilityLabel={email ? `Cancel invite to ${email}` : 'Cancel invite link'}
+          accessibilityLabel={email ? `Withdraw invite to ${email}` : 'Withdraw invite link'}
           onPress={onCancel}
         />
       }

@@ -52,7 +52,7 @@ export function CheckoutForm(): ReactElement {
     return (
       <Banner
         icon="info"
-        title="Plus can’t be bought in this build"
+        title="Plus isn’t on sale in this version"
         message="Everything on the free plan keeps working."
       />
     );

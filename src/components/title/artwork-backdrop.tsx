@@ -8,7 +8,8 @@ import { PageFade } from '@/components/ui/page-fade';
 const BACKDROP_HEIGHT = 280;
 const BLUR_RADIUS = 40;
 const FADE_STOPS = [
-  { offset: 0, opacity: 0.3 },
+  // This opacity keeps the status bar legible over the lightest and darkest artwork.
+  { offset: 0, opacity: 0.55 },
   { offset: 0.55, opacity: 0.76 },
   { offset: 0.9, opacity: 1 },
 ];

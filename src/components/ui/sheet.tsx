@@ -13,6 +13,7 @@ import { YStack } from 'tamagui';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useColors } from '@/hooks/use-colors';
 import { RADIUS, READABLE_MAX_WIDTH, SPACE } from '@/lib/theme/metrics';
+import { dismissToasts } from '@/lib/toast';
 
 import { useModalAccessibility } from './sheet-provider';
 import { Text } from './text';
@@ -64,8 +65,13 @@ export function Sheet({ isOpen, onClose, title, description, children }: SheetPr
     if (isOpen === isPresentedRef.current) return;
     isPresentedRef.current = isOpen;
     Keyboard.dismiss();
-    if (isOpen) modalRef.current?.present();
-    else modalRef.current?.dismiss();
+    if (isOpen) {
+      // An earlier toast would cover the sheet's controls.
+      dismissToasts();
+      modalRef.current?.present();
+    } else {
+      modalRef.current?.dismiss();
+    }
   }, [isOpen]);
 
   const handleDismiss = (): void => {
