@@ -15,7 +15,8 @@ import {
   SHOW_TITLE,
 } from './support/alerts';
 import { setUpApp } from './support/app-harness';
-import { fetchUser, searchAtLimit } from './support/billing';
+import { fetchUser } from './support/billing';
+import { searchAtLimit } from './support/billing-screens';
 import {
   BOOK_TITLE,
   composeRecommendation,

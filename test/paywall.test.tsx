@@ -5,7 +5,8 @@ import { UnavailableBillingGateway } from '@/services/device/unavailable-billing
 
 import { getSession } from './support/alerts';
 import { setUpApp } from './support/app-harness';
-import { fetchUser, searchAtLimit, setSubscriptionState } from './support/billing';
+import { fetchUser, setSubscriptionState } from './support/billing';
+import { searchAtLimit } from './support/billing-screens';
 import { returnToForeground } from './support/device';
 import { pressButton, pressControl } from './support/interactions';
 

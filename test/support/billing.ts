@@ -1,9 +1,7 @@
-import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { getCurrentUser, getMyList, redeemReceipt, setFollow } from '@/lib/api/generated';
 
-import { enterText } from './interactions';
 import { START_INSTANT } from './start-time';
 
 export function setSubscriptionState(account, state: 'renewing' | 'expired') {
@@ -29,13 +27,5 @@ export async function createAccountAtLimit(app) {
       });
     }
   }
-  return account;
-}
-
-export async function searchAtLimit(app) {
-  const account = await createAccountAtLimit(app);
-  await app.launchSignedIn(account.email);
-  await enterText('Quick Add', 'second witness');
-  await screen.findByLabelText('Follow The Second Witness');
   return account;
 }

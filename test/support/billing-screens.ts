@@ -1,0 +1,12 @@
+import { screen } from '@testing-library/react-native';
+
+import { createAccountAtLimit } from './billing';
+import { enterText } from './interactions';
+
+export async function searchAtLimit(app) {
+  const account = await createAccountAtLimit(app);
+  await app.launchSignedIn(account.email);
+  await enterText('Quick Add', 'second witness');
+  await screen.findByLabelText('Follow The Second Witness');
+  return account;
+}
