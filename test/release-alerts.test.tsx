@@ -17,7 +17,7 @@ import {
 import { setUpApp } from './support/app-harness';
 import { returnToForeground } from './support/device';
 import { pressButton, pressControl } from './support/interactions';
-import { followItem } from './support/tracking';
+import { fetchItem, followItem } from './support/tracking';
 
 const app = setUpApp();
 

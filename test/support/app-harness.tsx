@@ -122,8 +122,6 @@ export function setUpApp(serverEnvironment: Record<string, string> = {}) {
     app.devServer = new DevServerClient(server.url);
   });
   beforeEach(async () => {
-    // Responses arrive at any time, as on a phone, so React schedules its own updates.
-    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     await app.install();
   });
   afterEach(() => app.terminate());

@@ -40,7 +40,11 @@ Error.stackTraceLimit = 10;
 configure({ asyncUtilTimeout: 10_000 });
 
 setWindow(PHONE_WINDOW);
-beforeEach(() => setWindow(PHONE_WINDOW));
+beforeEach(() => {
+  setWindow(PHONE_WINDOW);
+  // Responses and layout callbacks arrive at any time, as on a phone, so React schedules its own updates.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 // Toasts and the query cache keep timers that outlive the component tree.
 const timers = new Set();
