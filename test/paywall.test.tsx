@@ -10,7 +10,6 @@ import { searchAtLimit } from './support/billing-screens';
 import { returnToForeground } from './support/device';
 import { pressButton, pressControl } from './support/interactions';
 
-const PAYWALL_TITLE = 'Follow everything with Morrow Plus';
 const SUCCESS_TITLE = 'Welcome to Morrow Plus';
 
 const app = setUpApp();
