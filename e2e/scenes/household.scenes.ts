@@ -58,6 +58,7 @@ test('household-setup', async ({ app, page }) => {
 
   await clickButton(page, 'Create a household');
   await page.getByLabel('Household name').fill('Oak Lane');
+  await app.saveScreenshots('household-create');
   await clickButton(page, 'Create');
   await saveScreenshotsWithText(fixtures, 'Nothing to decide', 'household-empty');
 });

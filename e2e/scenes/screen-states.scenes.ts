@@ -15,6 +15,7 @@ const SCREENS = [
   { name: 'feed', apiPath: 'feed', link: 'feed' },
   { name: 'read-together', apiPath: 'reading-groups', rowLabel: 'Read Together' },
   { name: 'share-list', apiPath: 'share-link', rowLabel: 'Share My List' },
+  { name: 'about', apiPath: 'credits', rowLabel: 'About' },
 ];
 
 for (const { name, apiPath, link, rowLabel } of SCREENS) {
