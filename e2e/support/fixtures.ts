@@ -92,6 +92,8 @@ class AppDriver {
       }
     }
     await page.setViewportSize(PHONE_VIEWPORT);
+    // A two-column page remounts its content when it returns to one column.
+    if (widths.at(-1) !== PHONE_VIEWPORT.width) await page.waitForTimeout(ANIMATION_MS);
   }
 }
 
