@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createURL } from 'expo-linking';
+import { Platform } from 'react-native';
 
 import { App } from '@/app';
 import { APP_URL_PREFIX } from '@/lib/runtime/app-link';
@@ -7,12 +8,16 @@ import { createAppRuntime } from '@/lib/runtime/app-runtime';
 import { nativeLinks } from '@/services/device/native-links';
 import { systemLinks } from '@/services/device/system-links';
 
+import { simulateFontScale } from './browser-font-scale';
 import { DevControls } from './dev-controls';
 import { createDevServices, isDevelopmentBuild } from './dev-services';
 import { FakeServices } from './fakes/fake-services';
 import { DevMenu } from './menu/dev-menu';
 
 const CLOCK_POLL_INTERVAL_MS = 5000;
+
+const storedFontScale = Platform.OS === 'web' ? localStorage.getItem('fontScale') : null;
+if (storedFontScale) simulateFontScale(Number(storedFontScale));
 
 const fakes = new FakeServices();
 const runtime = createAppRuntime(createDevServices(fakes));

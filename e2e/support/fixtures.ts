@@ -3,10 +3,12 @@ import { test as baseTest, expect, type ConsoleMessage, type Page } from '@playw
 import type { UserUpdate } from '@/lib/api/generated';
 
 import { createAccount, signInAccount } from '../../test/support/accounts';
-import { DEFAULT_WIDTHS, PHONE_INSETS, PHONE_VIEWPORT, SERVER_URL } from './settings';
+import { DEFAULT_WIDTHS, FONT_SCALE, PHONE_INSETS, PHONE_VIEWPORT, SERVER_URL } from './settings';
 
 // Sheets and covers animate in JavaScript, where Playwright cannot finish them early.
 const ANIMATION_MS = 500;
+
+const FILE_NAME_SUFFIX = FONT_SCALE ? `-font${FONT_SCALE}` : '';
 
 // Reads, and the writes that signing in and switching the theme need.
 const ALLOWED_REQUEST_PATTERN = /^(GET |POST \/auth\/|PUT \/devices\/|PATCH \/me$)/;
@@ -27,6 +29,12 @@ class AppDriver {
   async launch() {
     const devTools = await this.page.context().newCDPSession(this.page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONE_INSETS });
+    if (FONT_SCALE) {
+      await this.page.addInitScript(
+        (value) => localStorage.setItem('fontScale', value),
+        FONT_SCALE,
+      );
+    }
     await this.page.goto('/');
     await this.page.evaluate(() => devControls.hideMenuButton());
   }
@@ -88,7 +96,9 @@ class AppDriver {
       for (const theme of isSignedIn ? ['light', 'dark'] : ['dark']) {
         await page.evaluate((themeName) => devControls.setTheme(themeName), theme);
         await page.waitForTimeout(ANIMATION_MS);
-        await page.screenshot({ path: `screenshots/${name}-${theme}-${width}.png` });
+        await page.screenshot({
+          path: `screenshots/${name}-${theme}-${width}${FILE_NAME_SUFFIX}.png`,
+        });
       }
     }
     await page.setViewportSize(PHONE_VIEWPORT);
