@@ -8,7 +8,11 @@ import { createViewer, type Viewer } from '../lib/viewer.js';
 import { callProviders, rejectOnAbort } from '../modules/catalog/provider-calls.js';
 import type { FollowTarget } from '../modules/follows/schemas.js';
 import { parseOwnLink } from '../modules/search/own-link.js';
-import { listSearchResults, searchLocalIndex } from '../modules/search/queries.js';
+import {
+  listSearchCredits,
+  listSearchResults,
+  searchLocalIndex,
+} from '../modules/search/queries.js';
 import { rankResults } from '../modules/search/ranking.js';
 import type { SearchQuery, SearchResults } from '../modules/search/schemas.js';
 import type { CatalogProvider } from '../providers/catalog-provider.js';
@@ -22,6 +26,8 @@ import { storeSummaries } from './store-catalog-entries.js';
 const PROVIDER_TIMEOUT_MS = 7000;
 const MAX_PROVIDER_QUERY_LENGTH = 200;
 
+type Matches = Omit<SearchResults, 'credits'>;
+
 interface Search extends ProviderSearch {
   context: AppContext;
   viewer: Viewer;
@@ -32,7 +38,7 @@ function createUnavailableError(failedProviders: CatalogProvider[]): HttpError {
   return new HttpError('search_unavailable', `No stored match, and no answer from ${names}`);
 }
 
-async function searchByText(search: Search, request: SearchQuery): Promise<SearchResults> {
+async function searchByText(search: Search, request: SearchQuery): Promise<Matches> {
   const { context, viewer, options } = search;
   const isSearched = (category: Category): boolean => category === (request.category ?? category);
   const providers = search.providers.filter(({ categories }) => categories.some(isSearched));
@@ -61,7 +67,7 @@ async function searchByText(search: Search, request: SearchQuery): Promise<Searc
   };
 }
 
-async function getLinkResults(search: Search, linkTarget: FollowTarget): Promise<SearchResults> {
+async function getLinkResults(search: Search, linkTarget: FollowTarget): Promise<Matches> {
   const { context, viewer, providers, options } = search;
   const target =
     providers.length === 0
@@ -78,8 +84,8 @@ async function searchByLink(
   search: Search,
   request: SearchQuery,
   link: CatalogLink,
-): Promise<SearchResults> {
-  const searchByName = (query: string, category?: Category | null): Promise<SearchResults> =>
+): Promise<Matches> {
+  const searchByName = (query: string, category?: Category | null): Promise<Matches> =>
     searchByText(search, { ...request, query, category: category ?? undefined });
   if (link.kind === 'unsupported') {
     throw new HttpError('link_unsupported', 'query is a link that names no catalog id or title');
@@ -113,13 +119,12 @@ function createProviderSignal(clientSignal: AbortSignal | undefined): AbortSigna
   return controller.signal;
 }
 
-/** Answers Quick Add. A pasted link is only parsed, never fetched. */
-export async function searchCatalog(
+async function findMatches(
   context: AppContext,
   user: User,
   request: SearchQuery,
-  clientSignal?: AbortSignal,
-): Promise<SearchResults> {
+  clientSignal: AbortSignal | undefined,
+): Promise<Matches> {
   if (request.query === '') return { results: [], unavailableCategories: [] };
   const link = parseCatalogLink(request.query);
   const search: Search = {
@@ -137,4 +142,17 @@ export async function searchCatalog(
   const ownTarget = parseOwnLink(request.query);
   if (ownTarget) return getLinkResults(search, ownTarget);
   return link ? searchByLink(search, request, link) : searchByText(search, request);
+}
+
+/** Answers Quick Add. A pasted link is only parsed, never fetched. */
+export async function searchCatalog(
+  context: AppContext,
+  user: User,
+  request: SearchQuery,
+  clientSignal?: AbortSignal,
+): Promise<SearchResults> {
+  const { database, catalogProviders } = context;
+  const matches = await findMatches(context, user, request, clientSignal);
+  const credits = await listSearchCredits(database, catalogProviders, matches.results);
+  return { ...matches, credits };
 }

@@ -159,6 +159,8 @@ export interface CatalogProvider {
   /** The categories that `search` covers. */
   readonly categories: readonly Category[];
   readonly credits: readonly ProviderCredit[];
+  /** Whether the provider's terms also require `credits` beside the search results that it supplied. */
+  readonly isSearchCreditRequired?: boolean;
   /** Returns matches in the provider's order of relevance. */
   search(query: string, options: ProviderSearchOptions): Promise<ProviderEntry[]>;
   resolveExternalId(

@@ -2,16 +2,13 @@ import { z } from 'zod';
 
 import { definePublicRoute, type Route } from '../../http/route.js';
 import type { ProviderCredit } from '../../providers/catalog-provider.js';
+import { creditSchema } from './schemas.js';
 
 const GEONAMES_CREDIT: ProviderCredit = {
   name: 'GeoNames',
   url: 'https://www.geonames.org',
   notice: 'City names and positions come from GeoNames, licensed under CC BY 4.0.',
 };
-
-const creditSchema = z
-  .object({ name: z.string(), url: z.string(), notice: z.string(), logoUrl: z.string().optional() })
-  .meta({ id: 'Credit' });
 
 export const creditRoutes: Route[] = [
   definePublicRoute({

@@ -2,6 +2,7 @@ import type { Database } from '../../database/database.js';
 import type { Category, TargetType } from '../../lib/catalog-enums.js';
 import { normalizeText } from '../../lib/text.js';
 import type { Viewer } from '../../lib/viewer.js';
+import type { CatalogProvider, ProviderCredit } from '../../providers/catalog-provider.js';
 import type { FollowTarget } from '../follows/schemas.js';
 import { listCreatorSummaries, listItemSummaries } from '../items/queries.js';
 import { getSearchKinds } from './ranking.js';
@@ -83,4 +84,25 @@ export async function listSearchResults(
       ...creator,
     })),
   ];
+}
+
+/** Returns the required credits of the `providers` that supplied any of `results`, now or earlier. */
+export async function listSearchCredits(
+  database: Database,
+  providers: CatalogProvider[],
+  results: SearchResult[],
+): Promise<ProviderCredit[]> {
+  const creditedProviders = providers.filter((provider) => provider.isSearchCreditRequired);
+  if (creditedProviders.length === 0) return [];
+
+  const sourceNames = await database.selectJson<string[]>(
+    `WITH ids AS (SELECT value FROM json_each($targetIds))
+     SELECT json_group_array(source) AS json FROM (
+       SELECT source FROM external_ids WHERE target_id IN ids
+       UNION SELECT provider FROM creators WHERE id IN ids)`,
+    { targetIds: results.map(({ id }) => id) },
+  );
+  return creditedProviders
+    .filter(({ name }) => sourceNames.includes(name))
+    .flatMap(({ credits }) => credits);
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { categorySchema, createTextSchema } from '../../http/schemas.js';
+import { creditSchema } from '../credits/schemas.js';
 import { creatorSummarySchema, itemSummarySchema } from '../items/schemas.js';
 
 const MAX_QUERY_LENGTH = 2000;
@@ -39,6 +40,9 @@ export const searchResultsSchema = z
     unavailableCategories: z
       .array(categorySchema)
       .meta({ description: 'Categories with a provider that failed or was too slow.' }),
+    credits: z
+      .array(creditSchema)
+      .meta({ description: 'The attributions that providers require beside these results.' }),
   })
   .meta({ id: 'SearchResults' });
 export type SearchResults = z.output<typeof searchResultsSchema>;

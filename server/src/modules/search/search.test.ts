@@ -1,5 +1,7 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
+import { createGoogleBooksRoutes, createVolume } from '../../../test/provider-fixtures.js';
+import { startProvider } from '../../../test/provider-server.js';
 import {
   buildCreator,
   buildEvent,
@@ -116,6 +118,35 @@ describe('text search', () => {
     const { user } = await startStubCatalog([buildItem('book', 'Night\0 $desk')]);
 
     expect(getTitles(await searchCatalog(user, 'night'))).toEqual(['Night $desk']);
+  });
+});
+
+describe('credits', () => {
+  async function startWithGoogleBooks() {
+    const { user, server } = await startStubCatalog([buildItem('tv', 'Whiteout')]);
+    const routes = createGoogleBooksRoutes([createVolume('a', 'Dry Country', '2027')]);
+    server.context.catalogProviders.push((await startProvider('googlebooks', routes)).provider);
+    return user;
+  }
+
+  it.each(['all', 'local'])(
+    'credits Google Books beside its results in scope %s',
+    async (scope) => {
+      const user = await startWithGoogleBooks();
+      await searchCatalog(user, 'dry country');
+
+      const { body } = await user.api.get('/search').query({ query: 'dry country', scope });
+
+      expect(body.credits).toMatchObject([{ name: 'Google Books' }]);
+    },
+  );
+
+  it('has no credit beside results of other providers', async () => {
+    const user = await startWithGoogleBooks();
+
+    const { body } = await user.api.get('/search').query({ query: 'whiteout', category: 'tv' });
+
+    expect(body).toMatchObject({ results: [{ title: 'Whiteout' }], credits: [] });
   });
 });
 

@@ -95,6 +95,7 @@ export function createGoogleBooksProvider(
         logoUrl: 'https://books.google.com/googlebooks/images/poweredby.png',
       },
     ],
+    isSearchCreditRequired: true,
 
     search: cacheSearch(async (query, options) => {
       const volumes = await client.searchVolumes(query, options);
