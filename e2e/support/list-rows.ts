@@ -3,6 +3,10 @@ import { expect, type Page } from '@playwright/test';
 // FlashList finishes a scrollToIndex call 200 ms after it scrolls.
 const LAYOUT_DELAY_MS = 600;
 
+export function waitForListLayout(page: Page) {
+  return page.waitForTimeout(LAYOUT_DELAY_MS);
+}
+
 /** Finds the row whose title is `Title <rowNumber>`. */
 export function getRow(page: Page, rowNumber: number) {
   return page
@@ -11,7 +15,7 @@ export function getRow(page: Page, rowNumber: number) {
 }
 
 export async function getRowTop(page: Page, rowNumber: number) {
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await waitForListLayout(page);
   return (await getRow(page, rowNumber).boundingBox()).y;
 }
 
