@@ -1,7 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, readdirSync, rmSync, symlinkSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readdirSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 import supertest from 'supertest';
 import { onTestFinished, vi } from 'vitest';
@@ -11,15 +10,10 @@ import { backUpDatabase } from '../src/database/backup.js';
 import { API_BASE_PATH } from '../src/http/api-router.js';
 import { attachGazetteer } from '../src/modules/cities/gazetteer-service.js';
 import { startSmtpServer } from './smtp-server.js';
+import { createTemporaryPath } from './temporary-path.js';
 
 export function waitUntil(getResult) {
   return vi.waitUntil(getResult, { timeout: 55_000, interval: 20 });
-}
-
-export function createTemporaryPath(fileName: string) {
-  const directory = mkdtempSync(path.join(tmpdir(), 'morrow-test-'));
-  onTestFinished(() => rmSync(directory, { recursive: true }));
-  return path.join(directory, fileName);
 }
 
 /** Returns the settings of a server process that has its own copy of the database of `server`. */

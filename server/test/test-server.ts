@@ -1,7 +1,5 @@
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { writeFileSync } from 'node:fs';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
 
@@ -16,6 +14,8 @@ import { createJobRunner } from '../src/jobs/job-runner.js';
 import { createLogger } from '../src/logger.js';
 import type { MailMessage } from '../src/mail/transport.js';
 import { PollingPushGateway } from '../src/push/polling-push-gateway.js';
+import { MIGRATED_DATABASE } from './migrated-database.js';
+import { createTemporaryPath } from './temporary-path.js';
 
 /** A Monday. */
 const DEFAULT_NOW = '2027-02-01T12:00:00Z';
@@ -31,9 +31,10 @@ export async function startTestServer({
   settings,
   ...dependencies
 }: TestServerOptions = {}) {
-  const directory = mkdtempSync(path.join(tmpdir(), 'morrow-test-'));
+  const databasePath = createTemporaryPath('test.sqlite');
+  writeFileSync(databasePath, MIGRATED_DATABASE);
   const config = readConfig({
-    DATABASE_PATH: path.join(directory, 'test.sqlite'),
+    DATABASE_PATH: databasePath,
     PUBLIC_URL: 'https://morrow.example',
     SMTP_URL: 'smtp://127.0.0.1',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
@@ -59,7 +60,6 @@ export async function startTestServer({
   onTestFinished(async () => {
     httpServer.close().closeAllConnections();
     await context.database.close();
-    rmSync(directory, { recursive: true });
   });
 
   return {

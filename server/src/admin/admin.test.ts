@@ -2,9 +2,10 @@ import { existsSync, statSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 
 import { createFollowedItem, createItem, followTarget } from '../../test/factories.js';
-import { createTemporaryPath, spawnEntryPoint } from '../../test/server-process.js';
+import { spawnEntryPoint } from '../../test/server-process.js';
 import { createFriendship, getBody, loveItem, startWithUsers } from '../../test/social.js';
 import { listBriefTitles } from '../../test/stub-catalog.js';
+import { createTemporaryPath } from '../../test/temporary-path.js';
 import { startTestServer } from '../../test/test-server.js';
 import { runAdminCommand } from './commands.js';
 
