@@ -11,6 +11,7 @@ import { countdownsMigration } from './0010-countdowns.js';
 import { accountDeletionMigration } from './0011-account-deletion.js';
 import { catalogPruningMigration } from './0012-catalog-pruning.js';
 import { itemCategoriesMigration } from './0013-item-categories.js';
+import { workDatesMigration } from './0014-work-dates.js';
 import type { Migration } from './migration.js';
 
 /** In order of application. A released migration is never edited; a change is a new entry. */
@@ -28,4 +29,5 @@ export const migrations: Migration[] = [
   accountDeletionMigration,
   catalogPruningMigration,
   itemCategoriesMigration,
+  workDatesMigration,
 ];

@@ -1,5 +1,7 @@
 import { Temporal } from 'temporal-polyfill';
 
+import { getOrInsertComputed } from './collections.js';
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
@@ -20,10 +22,12 @@ function getOffsetMs(instant: number, timeZone: string): number {
 }
 
 function getDayStartOffsetMs(epochDay: number, timeZone: string): number {
-  const offsets = dayStartOffsetsByZone.get(timeZone) ?? new Map<number, number>();
-  const offsetMs = offsets.get(epochDay) ?? getOffsetMs(epochDay * DAY_MS, timeZone);
-  dayStartOffsetsByZone.set(timeZone, offsets.set(epochDay, offsetMs));
-  return offsetMs;
+  const offsets = getOrInsertComputed(
+    dayStartOffsetsByZone,
+    timeZone,
+    () => new Map<number, number>(),
+  );
+  return getOrInsertComputed(offsets, epochDay, () => getOffsetMs(epochDay * DAY_MS, timeZone));
 }
 
 export function formatInstant(instant: number): string {

@@ -1,0 +1,78 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { QueryTypes } from 'sequelize';
+import { describe, expect, it, onTestFinished } from 'vitest';
+
+import { createSequelize } from '../src/database/database.js';
+import { applyMigrations } from '../src/database/migrate.js';
+import { migrations } from './index.js';
+
+/** Returns a database with the migrations before `migrationName` and the rows of `statements`. */
+async function createDatabaseBefore(migrationName, statements = []) {
+  const directory = mkdtempSync(path.join(tmpdir(), 'morrow-migration-'));
+  const sequelize = createSequelize(path.join(directory, 'test.sqlite'));
+  onTestFinished(async () => {
+    await sequelize.close();
+    rmSync(directory, { recursive: true });
+  });
+  await applyMigrations(
+    sequelize,
+    migrations.filter(({ name }) => name < migrationName),
+  );
+  for (const statement of statements) await sequelize.query(statement);
+  return sequelize;
+}
+
+function selectRows(sequelize, sql) {
+  return sequelize.query(sql, { type: QueryTypes.SELECT });
+}
+
+it('leaves the schema unchanged when the last of several migrations fails', async () => {
+  const sequelize = await createDatabaseBefore('0013');
+  const schemaRows = await selectRows(sequelize, 'SELECT sql FROM sqlite_schema');
+  const failingMigration = { name: '9999-failing', statements: ['DROP TABLE missing_table'] };
+
+  await expect(applyMigrations(sequelize, [...migrations, failingMigration])).rejects.toThrow(
+    'missing_table',
+  );
+
+  expect(await selectRows(sequelize, 'SELECT sql FROM sqlite_schema')).toEqual(schemaRows);
+});
+
+describe('0014-work-dates', () => {
+  const statements = [
+    `INSERT INTO creators (id, kind, name, normalized_name, provider, created_at)
+     VALUES ('author', 'author', 'Ada Vale', 'ada vale', 'test', 0)`,
+    `INSERT INTO items (id, category, lifecycle, title, normalized_title, provider, created_at)
+     VALUES ('book', 'book', 'active', 'Salt', 'salt', 'test', 0),
+       ('duplicate', 'book', 'active', 'Salt', 'salt', 'test', 0)`,
+    `INSERT INTO creator_items VALUES ('author', 'book', 1)`,
+    `INSERT INTO releases (item_id, provider, type, date, date_precision, is_earliest)
+     VALUES ('book', 'test', 'publication', '2027-02-12', 'day', 1),
+       ('book', 'test', 'publication', '2027-03-19', 'day', 0),
+       ('duplicate', 'test', 'publication', '2027-06-04', 'day', 1)`,
+    `INSERT INTO catalog_changes (item_id, kind, created_at) VALUES ('book', 'new_work', 1000)`,
+  ];
+
+  it('fills the new columns of a stored work', async () => {
+    const sequelize = await createDatabaseBefore('0014', statements);
+
+    await applyMigrations(sequelize, migrations);
+
+    expect(await selectRows(sequelize, 'SELECT * FROM creator_items')).toMatchObject([
+      { item_id: 'book', is_listed: 1, max_release_date: '2027-03-19', max_changed_at: 1000 },
+    ]);
+  });
+
+  it('raises max_release_date when a merge moves a release to the work', async () => {
+    const sequelize = await createDatabaseBefore('0014', statements);
+    await applyMigrations(sequelize, migrations);
+
+    await sequelize.query(`UPDATE releases SET item_id = 'book' WHERE item_id = 'duplicate'`);
+
+    expect(await selectRows(sequelize, 'SELECT max_release_date FROM creator_items')).toEqual([
+      { max_release_date: '2027-06-04' },
+    ]);
+  });
+});
