@@ -13,6 +13,20 @@ export function groupBy<Value, Key>(
   return groups;
 }
 
+/** `Map.prototype.getOrInsertComputed`, which Node 20 lacks. */
+export function getOrInsertComputed<Key, Value>(
+  map: Map<Key, Value>,
+  key: Key,
+  computeValue: () => Value,
+): Value {
+  let value = map.get(key);
+  if (value === undefined) {
+    value = computeValue();
+    map.set(key, value);
+  }
+  return value;
+}
+
 export function splitIntoChunks<Value>(values: Value[], chunkSize: number): Value[][] {
   return Array.from({ length: Math.ceil(values.length / chunkSize) }, (_, index) =>
     values.slice(index * chunkSize, (index + 1) * chunkSize),

@@ -29,8 +29,8 @@ const TARGET_FIELDS_SQL: Record<TargetType, string> = {
     'works', (
       SELECT json_group_array(${ITEM_SUMMARY_SOURCE_JSON_SQL})
       FROM creator_items JOIN items ON items.id = creator_items.item_id JOIN users ON users.id = $userId
-      WHERE creator_items.creator_id = creators.id AND ${IS_TRACKED_WORK_SQL}
-        AND EXISTS (SELECT 1 FROM releases WHERE releases.item_id = items.id AND date >= $today))`,
+      WHERE creator_items.creator_id = creators.id AND max_release_date >= $today
+        AND ${IS_TRACKED_WORK_SQL})`,
 };
 
 function getTargetIds(rows: ListRow[], targetType: TargetType): string[] {

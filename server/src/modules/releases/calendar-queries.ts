@@ -3,7 +3,7 @@ import type { Item } from '../../database/models/catalog.js';
 import { addDays } from '../../lib/time.js';
 import type { Viewer } from '../../lib/viewer.js';
 import { getRegionalReleases, type ReleaseSource } from './regional-releases.js';
-import { compareByDate, createEpisodeRelease, isWithdrawn } from './release.js';
+import { compareByDate, compareEpisodes, createEpisodeRelease, isWithdrawn } from './release.js';
 import type { Release } from './schemas.js';
 import {
   FROM_REGULAR_EPISODES_SQL,
@@ -52,7 +52,7 @@ function createCalendarEntries(
   const item = { id, category, title, subtitle, coverUrl };
 
   const episodeEntriesByDate = new Map<string, CalendarEntry>();
-  for (const episode of source.episodes) {
+  for (const episode of source.episodes.sort(compareEpisodes)) {
     const { season, number, airDate, airsAt } = episode;
     const release = createEpisodeRelease({ season, number, airDate, airsAt, count: 0 }, timeZone);
     const date = release.date ?? airDate;
@@ -107,7 +107,7 @@ export async function listCalendarEntries(
        'title', items.title, 'subtitle', items.subtitle, 'coverUrl', items.cover_url,
        'episodes', (
          SELECT json_group_array(json_object('id', episodes.id, 'season', season, 'number', number,
-           'title', episodes.title, 'airDate', air_date, 'airsAt', airs_at) ORDER BY season, number)
+           'title', episodes.title, 'airDate', air_date, 'airsAt', airs_at))
          ${FROM_REGULAR_EPISODES_SQL} AND air_date BETWEEN $minAirDate AND $maxAirDate)
      )) AS json
      FROM items WHERE items.id IN (SELECT value FROM json_each($itemIds))`,

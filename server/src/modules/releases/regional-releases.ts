@@ -16,7 +16,7 @@ export interface ReleaseSource extends Pick<Item, 'localTime' | 'startsAt'> {
 
 /** Rows with the same key are one release, dated by different regions or providers. */
 function getReleaseKey({ type, platform, season }: ReleaseRow): string {
-  return [type, platform, season].join('|');
+  return `${type}|${platform ?? ''}|${season ?? ''}`;
 }
 
 /** Keeps each region's earliest date of each release, so that a re-release never replaces it. */

@@ -10,10 +10,13 @@ export interface AirTime {
   airsAt: number | null;
 }
 
-/** The `count` episodes that air on one day, starting with `number`. */
-export interface EpisodeBatch extends AirTime {
+interface EpisodePosition {
   season: number;
   number: number;
+}
+
+/** The `count` episodes that air on one day, starting with `number`. */
+export interface EpisodeBatch extends AirTime, EpisodePosition {
   count: number;
 }
 
@@ -68,6 +71,10 @@ export function isReleased(
 /** Orders by date or period end, with undated values last. */
 export function compareByDate(left: Pick<Release, 'date'>, right: Pick<Release, 'date'>): number {
   return compareText(left.date ?? UNDATED_SORT_KEY, right.date ?? UNDATED_SORT_KEY);
+}
+
+export function compareEpisodes(left: EpisodePosition, right: EpisodePosition): number {
+  return left.season - right.season || left.number - right.number;
 }
 
 /** Whether the item's dates no longer hold. A canceled show still airs its dated episodes. */

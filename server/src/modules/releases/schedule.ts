@@ -3,6 +3,7 @@ import type { Category, ReleaseType } from '../../lib/catalog-enums.js';
 import type { Viewer } from '../../lib/viewer.js';
 import { getRegionalReleases, type ReleaseSource } from './regional-releases.js';
 import {
+  compareEpisodes,
   createEpisodeRelease,
   createUndatedRelease,
   isReleased,
@@ -52,11 +53,8 @@ function getNextEpisodeRelease(
   viewer: Viewer,
 ): Release | null {
   if (!nextEpisodes) return null;
-  if (latestEpisodes && nextEpisodes.airDate === null) {
-    const order =
-      nextEpisodes.season - latestEpisodes.season || nextEpisodes.number - latestEpisodes.number;
-    if (order < 0) return null;
-  }
+  const isBeforeLatest = latestEpisodes && compareEpisodes(nextEpisodes, latestEpisodes) < 0;
+  if (isBeforeLatest && nextEpisodes.airDate === null) return null;
   return createEpisodeRelease(nextEpisodes, viewer.timeZone);
 }
 
