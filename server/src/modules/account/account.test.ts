@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import {
   buildWeeklyEpisodes,
@@ -181,6 +181,15 @@ describe('GET /me/export', () => {
     const { records } = await getBody(maya, '/me/export');
 
     expect(records.episodeMarks.map(({ itemId }) => itemId)).toEqual(showIds.sort());
+  });
+
+  it('aborts the response when a read fails after its first part', async () => {
+    const [maya] = await startWithUsers('Maya');
+    vi.spyOn(maya.server.context.database, 'selectRows')
+      .mockResolvedValueOnce([{ records: '{}' }])
+      .mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+
+    await expect(maya.api.get('/me/export')).rejects.toMatchObject({ code: 'ECONNRESET' });
   });
 
   it('matches accountExportSchema', async () => {
