@@ -1,6 +1,6 @@
 import { parseSettings, type Environment } from '../../config.js';
 import type { CatalogProvider, ExternalId, ProviderRequestOptions } from '../catalog-provider.js';
-import type { ProviderConnection } from '../http/http-client.js';
+import { requireRecord, type ProviderConnection } from '../http/http-client.js';
 import { createResolution, getIds, quotePhrase } from '../mapping.js';
 import { IgdbClient, settingsSchema } from './client.js';
 import { IGDB_GAME, mapGame, STEAM_SOURCE } from './mapper.js';
@@ -62,11 +62,11 @@ export function createIgdbProvider(
       return createResolution(game && mapGame(game));
     },
 
-    /** IGDB has no 404, and an empty answer does not prove that the game was deleted. */
+    /** IGDB has no 404: a successful lookup omits the id of a deleted game. */
     async fetchItem(item, options) {
       const [id] = getIds(item, IGDB_GAME);
-      const game = id && (await findGame({ ...IGDB_GAME, id }, options));
-      return game ? mapGame(game) : null;
+      if (!id) return null;
+      return mapGame(requireRecord(await findGame({ ...IGDB_GAME, id }, options), id));
     },
 
     async listPopularItems(today, options) {
