@@ -136,7 +136,7 @@ async function findMatches(
       signal: createProviderSignal(clientSignal),
       region: user.region,
       language: user.language,
-      isFromLink: link !== null,
+      isEventSlug: link?.kind === 'search' && link.category === 'event',
     },
   };
   const ownTarget = parseOwnLink(request.query);

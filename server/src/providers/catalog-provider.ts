@@ -130,8 +130,8 @@ export interface ProviderRequestOptions {
 export interface ProviderSearchOptions extends ProviderRequestOptions {
   region: string;
   language: string;
-  /** The query is the slug of a pasted link, so other words can follow the name. */
-  isFromLink?: boolean;
+  /** The query is the slug of an event's link, so a city can follow the performer's name. */
+  isEventSlug?: boolean;
 }
 
 /** `aliases` holds other ids of the same title, to be resolved by the other providers. */

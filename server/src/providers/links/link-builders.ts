@@ -11,13 +11,15 @@ export type LinkBuilder = (parts: LinkParts) => CatalogLink | null;
 // A later year, as in `blade-runner-2049`, is part of the title. A counter can follow the year.
 const RELEASE_YEAR_SUFFIX = /[-_](?:19\d\d|20[0-3]\d)(?:-\d)?$/;
 
+// Only the end of a qualifier names the medium, as in "(The Game album)" or "(British game show)".
 const WIKIPEDIA_QUALIFIERS: [RegExp, Category][] = [
-  [/game/i, 'game'],
-  [/film/i, 'movie'],
-  [/novel|book|author|writer|memoir/i, 'book'],
-  [/TV|series|season/i, 'tv'],
-  [/album|band|singer|musician|rapper/i, 'music'],
+  [/\bgame(?: series)?$/, 'game'],
+  [/\bfilm(?: series)?$/, 'movie'],
+  [/\b(?:novel|novella|book|author|writer|memoir)(?: series)?$/, 'book'],
+  [/(?:series|show|program|programme|season \d+)$/, 'tv'],
+  [/\b(?:album|ep|band|singer|musician|rapper)$/, 'music'],
 ];
+const WIKIPEDIA_SEASON_SUFFIX = /_(?:season|series)_\d+$/;
 
 function convertSlugToQuery(slug: string): string {
   return querystring
@@ -58,7 +60,9 @@ export function buildSearchWithoutYear(category: Category): LinkBuilder {
 
 export function buildAmazonLink({ id = '', slug = '' }: LinkParts): CatalogLink | null {
   const title = slug.replace(/-(?:ebook|audiobook)$/i, '');
-  return createIsbnLink(id) ?? createSearchLink(title, title === slug ? null : 'book');
+  const isbnLink = createIsbnLink(id);
+  if (isbnLink) return { ...isbnLink, fallback: createFallback(title, 'book') };
+  return createSearchLink(title, title === slug ? null : 'book');
 }
 
 export function buildAppleMusicLink(parts: LinkParts): IdLink {
@@ -84,7 +88,11 @@ export function buildSteamLink(parts: LinkParts): IdLink {
 }
 
 export function buildWikipediaLink({ slug = '' }: LinkParts): CatalogLink | null {
-  const [title = '', qualifier = ''] = querystring.unescape(slug).split(/_\((?=[^()]*\)$)/);
+  const pageName = querystring.unescape(slug).replace(WIKIPEDIA_SEASON_SUFFIX, '');
+  const [title = '', qualifierSlug = ''] = pageName.split(/_\(([^()]*)\)$/);
+  if (WIKIPEDIA_SEASON_SUFFIX.test(slug)) return createSearchLink(title, 'tv');
+
+  const qualifier = convertSlugToQuery(qualifierSlug);
   const category = WIKIPEDIA_QUALIFIERS.find(([pattern]) => pattern.test(qualifier))?.[1];
   return createSearchLink(title, category ?? null);
 }

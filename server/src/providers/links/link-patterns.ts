@@ -1,3 +1,4 @@
+import type { CatalogLink } from './catalog-link.js';
 import {
   buildAmazonLink,
   buildAppleMusicLink,
@@ -24,7 +25,7 @@ function matchDomain(domain: string): RegExp {
   return new RegExp(String.raw`(?:^|\.)${source}$`);
 }
 
-export const SITE_PATTERNS: SitePatterns[] = [
+const SITE_PATTERNS: SitePatterns[] = [
   {
     host: matchDomain('imdb.com'),
     paths: [[/^(?:\/[a-z-]+)?\/title\/(?<id>tt\d+)/, buildId('imdb', 'title')]],
@@ -60,14 +61,17 @@ export const SITE_PATTERNS: SitePatterns[] = [
   {
     host: matchDomain('justwatch.com'),
     paths: [
-      [/^\/\w+\/(?:tv-show|tv-series|serie)\/(?<slug>[^/?]+)/i, buildSearchWithoutYear('tv')],
+      [
+        /^\/\w+\/(?:tv-show|tv-series|serie|serie-tv)\/(?<slug>[^/?]+)/i,
+        buildSearchWithoutYear('tv'),
+      ],
       [/^\/\w+\/(?:movie|filme?|pelicula)\/(?<slug>[^/?]+)/i, buildSearchWithoutYear('movie')],
     ],
   },
   {
     host: matchDomain('rottentomatoes.com'),
     paths: [
-      [/^\/m\/(?<slug>[^/?]+)/, buildSearchWithoutYear('movie')],
+      [/^\/m\/(?:\d{7,}[-_])?(?<slug>[^/?]+)/, buildSearchWithoutYear('movie')],
       [/^\/tv\/(?<slug>[^/?]+)/, buildSearchWithoutYear('tv')],
     ],
   },
@@ -100,13 +104,15 @@ export const SITE_PATTERNS: SitePatterns[] = [
   },
   {
     host: matchDomain('spotify.com'),
-    paths: [[/^(?:\/intl-[\w-]+)?\/(?<type>artist|album)\/(?<id>\w{22})/, buildId('spotify')]],
+    paths: [
+      [/^(?:\/intl-[\w-]+|\/embed)?\/(?<type>artist|album)\/(?<id>\w{22})/, buildId('spotify')],
+    ],
   },
   {
     host: /(?:^|\.)(?:music|itunes)\.apple\.com$/,
     paths: [
       [
-        /^(?:\/(?<storefront>[a-z]{2}))?\/(?<type>artist|album)(?:\/(?<slug>[^/?]+))?\/(?:id)?(?<id>\d+)/,
+        /^(?:\/(?<storefront>[a-z]{2}))?\/(?<type>artist|album)(?:\/(?<slug>[^/?]+))?\/(?:id)?(?<id>\d+)(?![\w-])/,
         buildAppleMusicLink,
       ],
     ],
@@ -157,3 +163,19 @@ export const SITE_PATTERNS: SitePatterns[] = [
     paths: [[/^\/wiki\/(?<slug>[^?]+)/, buildWikipediaLink]],
   },
 ];
+
+export function isKnownSite({ hostname }: URL): boolean {
+  return SITE_PATTERNS.some(({ host }) => host.test(hostname));
+}
+
+export function matchSitePatterns(url: URL): CatalogLink | null {
+  for (const { host, paths } of SITE_PATTERNS) {
+    const hostMatch = host.exec(url.hostname);
+    if (!hostMatch) continue;
+    for (const [pattern, buildLink] of paths) {
+      const pathMatch = pattern.exec(url.pathname + url.search);
+      if (pathMatch) return buildLink({ ...hostMatch.groups, ...pathMatch.groups });
+    }
+  }
+  return null;
+}

@@ -98,7 +98,7 @@ export function createTicketmasterProvider(
     ],
 
     async search(query, options) {
-      const attractions = options.isFromLink
+      const attractions = options.isEventSlug
         ? await searchBySlug(query, options)
         : await client.searchAttractions(query, options);
       return rankAttractions(attractions, query).slice(0, MAX_SEARCH_RESULTS).map(mapAttraction);

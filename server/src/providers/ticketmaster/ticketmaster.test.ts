@@ -64,12 +64,12 @@ describe('Ticketmaster performers', () => {
   it.each([
     [true, ['harbor lights boston', 'harbor lights', 'harbor']],
     [false, ['harbor lights boston']],
-  ])('with isFromLink %s searches for %j', async (isFromLink, expected) => {
+  ])('with isEventSlug %s searches for %j', async (isEventSlug, expected) => {
     const { provider, requests } = await startProvider('ticketmaster', {
       '/attractions.json': { page: { totalPages: 0 } },
     });
 
-    await provider.search('harbor lights boston', { ...REQUEST_OPTIONS, isFromLink });
+    await provider.search('harbor lights boston', { ...REQUEST_OPTIONS, isEventSlug });
 
     expect(requests.map(({ query }) => query.keyword)).toEqual(expected);
   });
