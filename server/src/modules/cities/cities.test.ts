@@ -15,6 +15,15 @@ const CITIES_BY_QUERY = {
   'sao paulo': 'São Paulo, Brazil',
   'Saint Louis': 'St. Louis, Missouri, United States',
   cologne: 'Cologne, Germany',
+  'Ft. Worth': 'Fort Worth, Texas, United States',
+  Duesseldorf: 'Düsseldorf, Germany',
+  bronx: 'The Bronx, New York, United States',
+  'Frankfurt, Germany': 'Frankfurt am Main, Germany',
+  'Newcastle, UK': 'Newcastle upon Tyne, England, United Kingdom',
+  'San Marcos, TX 78666': 'San Marcos, Texas, United States',
+  '75001 Paris': 'Paris, France',
+  'Reading, Berkshire': 'Reading, England, United Kingdom',
+  'Madrid, España': 'Madrid, Spain',
   '%': undefined,
 };
 

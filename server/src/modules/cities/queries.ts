@@ -1,6 +1,6 @@
 import type { Database } from '../../database/database.js';
 import { normalizeText } from '../../lib/text.js';
-import { createSearchKey, formatArea, isAreaMatch, type AreaCodes } from './names.js';
+import { formatArea, isAreaMatch, listSearchWords, type AreaCodes } from './names.js';
 import type { City, Coordinates } from './schemas.js';
 
 const MAX_CITY_COUNT = 10;
@@ -11,9 +11,17 @@ const MAX_NEAREST_DISTANCE_KM = 200;
 const LANDMARK_POPULATION = 100_000;
 
 /** How many times its population a city counts for when ranked. */
-const RANK_WEIGHTS = { exactName: 10, userRegion: 5 };
+const RANK_WEIGHTS = { wholeWords: 10, userRegion: 5 };
 
 type CityRow = Omit<City, 'area'> & AreaCodes;
+type Candidate = CityRow & { areaKey: string; score: number };
+
+/** A key is search words without spaces. */
+interface QuerySplit {
+  nameWords: string;
+  nameKey: string;
+  areaKey: string;
+}
 
 const CITY_COLUMNS_SQL = `cities.id, name, latitude, longitude, country_code AS countryCode,
   admin_code AS adminCode`;
@@ -24,6 +32,28 @@ const DISTANCE_KM_SQL = `${KM_PER_DEGREE} * sqrt(pow(latitude - $latitude, 2) + 
 
 /** A city of a million people extends about 7 km from its center. */
 const CITY_RADIUS_KM_SQL = 'sqrt(population) / 150';
+
+/**
+ * Whether a split names the outer city by whole words, as "Frankfurt" does "Frankfurt am Main".
+ * One letter after the first words, as in "Santa C", continues the name and is not an area.
+ */
+const IS_WHOLE_WORD_MATCH_SQL = `(search_key = name_key
+  OR (length(area_key) <> 1 AND instr(search_words, name_words || ' ') = 1))`;
+
+// Only a name without an area can be incomplete. With max() in the result, SQLite takes the other
+// columns from the split with the longest name.
+const CANDIDATES_SQL = `
+  WITH splits AS MATERIALIZED (
+    SELECT key AS split_index, value ->> 'nameWords' AS name_words, value ->> 'nameKey' AS name_key,
+      value ->> 'areaKey' AS area_key
+    FROM json_each($splits))
+  SELECT ${CITY_COLUMNS_SQL}, max(split_index) AS splitIndex, area_key AS areaKey,
+    (population + 1) * iif(${IS_WHOLE_WORD_MATCH_SQL}, ${RANK_WEIGHTS.wholeWords}, 1)
+      * iif(country_code = $region, ${RANK_WEIGHTS.userRegion}, 1) AS score
+  FROM splits CROSS JOIN gazetteer.cities
+    ON search_key BETWEEN name_key AND name_key || char(0x10FFFF)
+  WHERE area_key = '' OR ${IS_WHOLE_WORD_MATCH_SQL}
+  GROUP BY cities.id ORDER BY splitIndex DESC, score DESC LIMIT ${MAX_CANDIDATE_COUNT}`;
 
 function createCity({ id, name, latitude, longitude, ...areaCodes }: CityRow): City {
   return { id, name, latitude, longitude, area: formatArea(areaCodes) };
@@ -45,13 +75,22 @@ export async function findNearestCity(
   return row ? createCity(row) : null;
 }
 
-/** Returns each way to read `query` as a name followed by an area, as pairs of search keys. */
-function splitQuery(query: string): [nameKey: string, areaKey: string][] {
-  const words = normalizeText(query).split(' ').filter(Boolean).map(createSearchKey);
-  return words.map((_word, index) => [
-    words.slice(0, index + 1).join(''),
-    words.slice(index + 1).join(''),
-  ]);
+/** Returns each way to read `query` as a name followed by an area, shortest name first. */
+function splitQuery(query: string): QuerySplit[] {
+  // A word with a digit is part of a postal code.
+  const words = listSearchWords(query).filter((word) => !/\d/.test(word));
+  return words.map((_word, index) => ({
+    nameWords: words.slice(0, index + 1).join(' '),
+    nameKey: words.slice(0, index + 1).join(''),
+    areaKey: words.slice(index + 1).join(''),
+  }));
+}
+
+/** Most counties and provinces have no stored name, so an area that matches nothing is ignored. */
+function filterByArea(candidates: Candidate[]): Candidate[] {
+  const matches = candidates.filter((candidate) => isAreaMatch(candidate, candidate.areaKey));
+  if (matches.length > 0) return matches;
+  return candidates.filter(({ areaKey }) => areaKey === candidates[0]?.areaKey);
 }
 
 async function distinguishNamesake(database: Database, city: City, cities: City[]): Promise<City> {
@@ -68,20 +107,12 @@ export async function searchCities(
   query: string,
   region: string,
 ): Promise<City[]> {
-  // Before an area the name must be complete, except for a final "City", as in "New York, NY".
-  const rows = await database.selectRows<CityRow & { areaKey: string }>(
-    `SELECT ${CITY_COLUMNS_SQL}, min(value ->> 1) AS areaKey
-     FROM json_each($splits) CROSS JOIN gazetteer.cities
-       ON search_key BETWEEN value ->> 0 AND (value ->> 0) || char(0x10FFFF)
-     WHERE value ->> 1 = '' OR search_key IN (value ->> 0, (value ->> 0) || 'city')
-     GROUP BY cities.id
-     ORDER BY (population + 1) * iif(search_key = $queryKey, ${RANK_WEIGHTS.exactName}, 1)
-       * iif(country_code = $region, ${RANK_WEIGHTS.userRegion}, 1) DESC
-     LIMIT ${MAX_CANDIDATE_COUNT}`,
-    { splits: splitQuery(query), queryKey: createSearchKey(query), region },
-  );
-  const cities = rows
-    .filter((row) => isAreaMatch(row, row.areaKey))
+  const candidates = await database.selectRows<Candidate>(CANDIDATES_SQL, {
+    splits: splitQuery(query),
+    region,
+  });
+  const cities = filterByArea(candidates)
+    .sort((left, right) => right.score - left.score)
     .slice(0, MAX_CITY_COUNT)
     .map(createCity);
   return Promise.all(cities.map((city) => distinguishNamesake(database, city, cities)));
