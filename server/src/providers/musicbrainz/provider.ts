@@ -8,10 +8,14 @@ import type {
 import { requireRecord, type ProviderConnection } from '../http/http-client.js';
 import { createResolution, getIds, MUSICBRAINZ_ARTIST } from '../mapping.js';
 import { cacheSearch } from '../search-cache.js';
+import { limitConcurrentSearches } from '../search-limit.js';
 import { MusicBrainzClient } from './client.js';
 import { compareEditions, groupEditions } from './editions.js';
 import { mapAlbum, mapArtist, mapDiscography, MUSICBRAINZ_RELEASE_GROUP } from './mapper.js';
 import { getStoredUrls, mapListeningLinks } from './service-urls.js';
+
+/** Their two requests each, 1.1 s apart, fit the 7 s that a search waits for a provider. */
+const MAX_RUNNING_SEARCH_COUNT = 3;
 
 const CREDITS: ProviderCredit[] = [
   {
@@ -28,6 +32,17 @@ const CREDITS: ProviderCredit[] = [
 
 export function createMusicBrainzProvider(connection: ProviderConnection): CatalogProvider {
   const client = new MusicBrainzClient(connection);
+
+  async function searchEntries(
+    query: string,
+    options: ProviderRequestOptions,
+  ): Promise<ProviderEntry[]> {
+    const [artists, groups] = await Promise.all([
+      client.searchArtists(query, options),
+      client.searchReleaseGroups(query, options),
+    ]);
+    return [...artists.map(mapArtist), ...groupEditions(groups).map(mapAlbum)];
+  }
 
   async function findAlbumOfRelease(
     releaseId: string,
@@ -73,13 +88,7 @@ export function createMusicBrainzProvider(connection: ProviderConnection): Catal
     categories: ['music'],
     credits: CREDITS,
 
-    search: cacheSearch(async (query, options) => {
-      const [artists, groups] = await Promise.all([
-        client.searchArtists(query, options),
-        client.searchReleaseGroups(query, options),
-      ]);
-      return [...artists.map(mapArtist), ...groupEditions(groups).map(mapAlbum)];
-    }),
+    search: cacheSearch(limitConcurrentSearches(searchEntries, MAX_RUNNING_SEARCH_COUNT)),
 
     async resolveExternalId(externalId, options) {
       return createResolution(await findEntry(externalId, options));

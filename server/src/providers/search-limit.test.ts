@@ -1,0 +1,29 @@
+import { expect, it, vi } from 'vitest';
+
+import { limitConcurrentSearches } from './search-limit.js';
+
+it('rejects a search over the limit without sending it', async () => {
+  const searchProvider = vi.fn().mockResolvedValue([]);
+  const search = limitConcurrentSearches(searchProvider, 2);
+
+  const results = await Promise.allSettled(['a', 'b', 'c'].map((query) => search(query, {})));
+
+  expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled', 'rejected']);
+  expect(searchProvider).toHaveBeenCalledTimes(2);
+});
+
+it('accepts a search after a failed one', async () => {
+  const searchProvider = vi.fn().mockRejectedValueOnce(new Error('503')).mockResolvedValue([]);
+  const search = limitConcurrentSearches(searchProvider, 1);
+  await expect(search('a', {})).rejects.toThrow('503');
+
+  expect(await search('b', {})).toEqual([]);
+});
+
+it('does not count an aborted search that is still queued', async () => {
+  const search = limitConcurrentSearches(vi.fn().mockResolvedValue([]), 1);
+
+  const results = Promise.all([search('a', { signal: AbortSignal.abort() }), search('ab', {})]);
+
+  expect(await results).toEqual([[], []]);
+});
