@@ -1,7 +1,7 @@
 import type { Database, SqlParameters } from '../../database/database.js';
 import { addDays } from '../../lib/time.js';
 import type { Viewer } from '../../lib/viewer.js';
-import { IS_RELEVANT_WORK_SQL } from '../follows/sql.js';
+import { IS_TRACKED_WORK_SQL } from '../follows/sql.js';
 import { createLovedByJsonSql, FROM_VISIBLE_LOVES_SQL } from '../friends/sql.js';
 import { createItemSummary, type ItemSummarySource } from '../items/queries.js';
 import type { ItemSummary } from '../items/schemas.js';
@@ -59,7 +59,7 @@ const CREATOR_WORKS_SQL = `
       AND (SELECT min(coalesce(date, $today)) FROM releases WHERE item_id = creator_items.item_id)
         >= $minReleaseDate
       AND items.lifecycle = 'active' AND items.category <> 'event'
-      AND ${IS_RELEVANT_WORK_SQL} AND ${IS_SUGGESTIBLE_SQL}
+      AND ${IS_TRACKED_WORK_SQL} AND ${IS_SUGGESTIBLE_SQL}
     GROUP BY items.id ORDER BY loved_at DESC LIMIT ${CREATOR_WORK_CANDIDATE_COUNT}) AS ranked
   CROSS JOIN items ON items.id = ranked.item_id`;
 
