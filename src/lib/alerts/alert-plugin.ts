@@ -1,5 +1,6 @@
 import type { SessionPlugin } from '@/lib/session/session';
 
+import { cancelNotifications } from './cancel-notifications';
 import { getWatchPromptsQuery } from './watch-prompts';
 
 export const alertPlugin: SessionPlugin = {
@@ -15,9 +16,5 @@ export const alertPlugin: SessionPlugin = {
     });
   },
 
-  async clearDeviceData({ alertSync, services }) {
-    // The sync has stopped, so this only waits for a send that is in progress.
-    await alertSync.updateNotifications();
-    await services.pushGateway.cancelAll();
-  },
+  clearDeviceData: cancelNotifications,
 };
