@@ -1,8 +1,8 @@
 import { matchQuery, QueryObserver, type UseQueryOptions } from '@tanstack/react-query';
 import { getCalendars, getLocales } from 'expo-localization';
 
+import type { ApiClient } from '@/lib/api/api-client';
 import { getWidgetSchedule, type Countdown, type WidgetSchedule } from '@/lib/api/generated';
-import type { Client } from '@/lib/api/generated/client';
 import { COUNTDOWN_QUERY_KEY, getCountdownQuery } from '@/lib/countdown/queries';
 import { BRIEF_QUERY_KEY } from '@/lib/offline/queries';
 import type { Session, SessionPlugin } from '@/lib/session/session';
@@ -13,7 +13,7 @@ import { buildTimeline, createNoticeEntry } from './timeline';
 const SCHEDULE_QUERY_KEY = ['widget-schedule'];
 const BACKGROUND_FETCH_OPTIONS = { networkMode: 'always', retry: false, staleTime: 0 } as const;
 
-function getScheduleQuery(client: Client): UseQueryOptions<WidgetSchedule> {
+function getScheduleQuery(client: ApiClient): UseQueryOptions<WidgetSchedule> {
   return {
     queryKey: SCHEDULE_QUERY_KEY,
     queryFn: async ({ signal }) =>

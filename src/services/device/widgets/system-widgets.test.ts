@@ -81,7 +81,13 @@ describe('thumbnails', () => {
     await widgets.setTimeline(createTimeline());
     await widgets.setTimeline(createTimeline());
 
-    expect(Image.loadAsync.mock.calls).toEqual([[TODAY_EPISODE.coverUrl]]);
+    expect(Image.loadAsync.mock.calls.map(([url]) => url)).toEqual([TODAY_EPISODE.coverUrl]);
+  });
+
+  it('limits the decoded size of a cover', async () => {
+    await widgets.setTimeline(createTimeline());
+
+    expect(Image.loadAsync.mock.lastCall[1]).toEqual({ maxWidth: 512, maxHeight: 512 });
   });
 
   it('crops a landscape cover to its center', async () => {

@@ -8,6 +8,8 @@ import type { WidgetEntry } from '../../widgets';
 
 /** The largest cover at 3x. The iOS widget extension has about 30 MB of memory. */
 const THUMBNAIL_WIDTH_PX = 168;
+/** Covers load in parallel, and a provider's original can decode to more than 10 MB. */
+const MAX_SOURCE_SIZE_PX = { maxWidth: 512, maxHeight: 512 };
 
 export interface Thumbnail {
   coverUrl: string;
@@ -41,7 +43,7 @@ export async function listThumbnails(entries: WidgetEntry[]): Promise<Thumbnail[
 
 /** Returns false if `coverUrl` does not load, which is usual offline and for a missing cover. */
 async function saveThumbnail({ coverUrl, aspectRatio, file }: Thumbnail): Promise<boolean> {
-  const source = await Image.loadAsync(coverUrl).catch(() => null);
+  const source = await Image.loadAsync(coverUrl, MAX_SOURCE_SIZE_PX).catch(() => null);
   if (!source) return false;
 
   // Unlike `source`, the rendered image reports its size in pixels on both platforms.
