@@ -1,6 +1,6 @@
 import { alertJobs } from './alert-jobs.js';
 import { enqueueDigestsJob } from './enqueue-digests.js';
-import { familyAlertsJob } from './family-alerts.js';
+import { enqueueFamilyAlertsJob } from './enqueue-family-alerts.js';
 import type { Job } from './job-runner.js';
 import { pruneCatalogJob } from './prune-catalog.js';
 import { pruneExpiredRowsJob } from './prune-expired-rows.js';
@@ -12,7 +12,7 @@ import { verifyPurchasesJob } from './verify-purchases.js';
 export const jobs: Job[] = [
   verifyPurchasesJob,
   refreshCatalogJob,
-  familyAlertsJob,
+  enqueueFamilyAlertsJob,
   ...alertJobs,
   enqueueDigestsJob,
   sendOutboxMailJob,
