@@ -8,10 +8,11 @@ import { createTrackedItemsSql, type ItemConditionBuilder } from '../follows/sql
 export function createAlertedItemsSql(
   conditionSql: string,
   createItemConditionSql: ItemConditionBuilder,
+  workConditionSql?: string,
 ): string {
   return `
     SELECT user_id, item_id, min(followed_at) FILTER (WHERE NOT is_muted) AS followed_at
-    FROM (${createTrackedItemsSql(conditionSql, createItemConditionSql)})
+    FROM (${createTrackedItemsSql(conditionSql, createItemConditionSql, workConditionSql)})
     GROUP BY user_id, item_id
     HAVING NOT min(is_muted) AND NOT max(is_direct AND is_muted)`;
 }

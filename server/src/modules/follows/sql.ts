@@ -38,11 +38,13 @@ export type ItemConditionBuilder = (itemIdSql: string) => string;
 /**
  * Selects `user_id`, `item_id`, `is_direct`, `is_muted` and `followed_at`: one row for each follow
  * that leads to an item, directly or through a creator. `conditionSql` filters on `follows`.
- * `createItemConditionSql` filters on the item before its row is read.
+ * `createItemConditionSql` filters on the item before its row is read, and `workConditionSql` on a
+ * creator's `creator_items` row before that.
  */
 export function createTrackedItemsSql(
   conditionSql = 'follows.user_id = $userId',
   createItemConditionSql: ItemConditionBuilder = () => 'true',
+  workConditionSql = 'true',
 ): string {
   return `
     SELECT follows.user_id, follows.target_id AS item_id, 1 AS is_direct, follows.is_muted,
@@ -57,7 +59,8 @@ export function createTrackedItemsSql(
     CROSS JOIN creator_items ON creator_items.creator_id = follows.target_id
     CROSS JOIN items ON items.id = creator_items.item_id
     WHERE ${conditionSql} AND follows.target_type = 'creator' AND follows.is_followed
-      AND ${createItemConditionSql('creator_items.item_id')} AND ${IS_TRACKED_WORK_SQL}`;
+      AND ${workConditionSql} AND ${createItemConditionSql('creator_items.item_id')}
+      AND ${IS_TRACKED_WORK_SQL}`;
 }
 
 /** JSON true or false: whether `$userId` follows the target with the id `targetIdSql`. */
