@@ -4,6 +4,7 @@ import { enqueueFamilyAlertsJob } from './enqueue-family-alerts.js';
 import type { Job } from './job-runner.js';
 import { pruneCatalogJob } from './prune-catalog.js';
 import { pruneExpiredRowsJob } from './prune-expired-rows.js';
+import { refreshCatalogSuggestionsJob } from './refresh-catalog-suggestions.js';
 import { refreshCatalogJob } from './refresh-catalog.js';
 import { sendOutboxMailJob } from './send-outbox-mail.js';
 import { verifyPurchasesJob } from './verify-purchases.js';
@@ -12,6 +13,7 @@ import { verifyPurchasesJob } from './verify-purchases.js';
 export const jobs: Job[] = [
   verifyPurchasesJob,
   refreshCatalogJob,
+  refreshCatalogSuggestionsJob,
   enqueueFamilyAlertsJob,
   ...alertJobs,
   enqueueDigestsJob,
