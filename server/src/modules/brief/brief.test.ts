@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { setReleaseDate } from '../../../test/alerts.js';
 import {
   buildWeeklyEpisodes,
   createCreator,
@@ -13,10 +14,10 @@ import {
   buildItem,
   buildRelease,
   followFirstResult,
+  getTitles,
   listBriefTitles,
   startStubCatalog,
 } from '../../../test/stub-catalog.js';
-import { getTitles } from '../../../test/stub-catalog.js';
 import { startTestServer } from '../../../test/test-server.js';
 
 async function createViewerAt(now, attributes = {}) {
@@ -119,6 +120,24 @@ describe('shows', () => {
     ]);
   });
 
+  it('lists the finale of an ended show until its seventh local day', async () => {
+    const user = await createViewerAt('2027-02-14T01:00:00Z', { timeZone: 'Australia/Sydney' });
+    const episodes = [{ airDate: '2027-02-07', airsAt: '2027-02-07T21:00:00-05:00' }];
+    await createFollowedItem(user, { category: 'tv', lifecycle: 'ended', episodes });
+
+    expect((await getBrief(user)).recentReleases).toMatchObject([{ date: '2027-02-08' }]);
+  });
+
+  it('awaits the next season only of a show that continues', async () => {
+    const user = await createViewerAt('2027-02-01T12:00:00Z');
+    const episodes = buildWeeklyEpisodes('2026-05-01', 3);
+    for (const lifecycle of ['active', 'ended', 'canceled']) {
+      await createFollowedItem(user, { category: 'tv', title: lifecycle, lifecycle, episodes });
+    }
+
+    expect(getTitles((await getBrief(user)).laterReleases)).toEqual(['active']);
+  });
+
   it('puts an air instant on the local day of the user', async () => {
     const user = await createViewerAt('2027-02-07T01:00:00Z', { timeZone: 'Australia/Sydney' });
     const episodes = [{ airDate: '2027-02-07', airsAt: '2027-02-07T21:00:00-05:00' }];
@@ -160,6 +179,15 @@ describe('followed creators', () => {
       upcomingReleases: 1,
       laterReleases: 0,
     });
+  });
+
+  it('lists a work whose date moves from the past into the future', async () => {
+    const { user, creators } = await followCreators(1);
+    const item = await createItem(user.server, { date: '2026-11-05', creators });
+
+    await setReleaseDate(user.server, item, '2027-03-05');
+
+    expect((await getBrief(user)).upcomingReleases).toMatchObject([{ date: '2027-03-05' }]);
   });
 
   it('lists a book once when it and both authors are followed', async () => {

@@ -29,6 +29,7 @@ const chunkSemaphore = new Semaphore(CHUNK_CONCURRENCY);
 const DATED_ITEMS_SQL = createTrackedItemsSql(
   'follows.user_id IN (SELECT value FROM json_each($userIds))',
   createHasDateInRangeSql,
+  'max_release_date >= $startDate',
 );
 
 type SortKey = Pick<CalendarEntry, 'date' | 'item'>;
@@ -87,9 +88,10 @@ export async function listViewerEntries(
 
 /** Identifies the release without its date. */
 function createUid({ item, release, episodes }: CalendarEntry): string {
-  const [platform] = release.platforms.toSorted();
-  const parts = [item.id, release.type, episodes[0]?.id ?? release.season, platform];
-  return encodeURIComponent(parts.filter(Boolean).join('.'));
+  const [platform = ''] = release.platforms.toSorted();
+  return [item.id, release.type, episodes[0]?.id ?? release.season, encodeURIComponent(platform)]
+    .filter(Boolean)
+    .join('.');
 }
 
 function formatEventTitle({ item, release }: CalendarEntry): string {
