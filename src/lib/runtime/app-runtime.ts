@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+import { cancelNotificationsOnExpiry } from '@/lib/alerts/cancel-notifications';
 import { createPushActionListener } from '@/lib/alerts/push-actions';
 import { type ApiClient, createApiClient } from '@/lib/api/api-client';
 import { createSessionManager, type SessionManager } from '@/lib/session/session-manager';
@@ -39,6 +40,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
     runBackgroundSync(sessionManager),
   );
   const stopClearingWidgets = clearWidgetsWhenSignedOut(services, sessionManager);
+  const stopCancelingNotifications = cancelNotificationsOnExpiry(sessionManager);
   return {
     services,
     publicClient,
@@ -50,6 +52,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
       unsubscribeFromActions();
       unsubscribeFromTask();
       stopClearingWidgets();
+      stopCancelingNotifications();
     },
   };
 }
