@@ -18,7 +18,7 @@ export interface DeviceCalendar {
   /** Returns the id of the new calendar. */
   createCalendar(title: string, color: string): Promise<string>;
   deleteCalendar(calendarId: string): Promise<void>;
-  /** Returns the events from one year ago to three years ahead. */
-  listEvents(calendarId: string): Promise<DeviceEvent[]>;
+  /** Returns the events from one year ago to three years ahead, shifted by `offsetYears`. */
+  listEvents(calendarId: string, offsetYears?: number): Promise<DeviceEvent[]>;
   createEvent(calendarId: string, details: EventDetails): Promise<void>;
 }
