@@ -22,6 +22,9 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: 3 },
   stackedAccessory: { alignSelf: 'flex-start', marginTop: SPACE.xs },
   control: { justifyContent: 'center', paddingRight: SPACE.md },
+  stackedCard: { flexWrap: 'wrap' },
+  stackedControl: { width: '100%', paddingHorizontal: 10, paddingBottom: 10 },
+  stackedContent: { minWidth: '100%' },
 });
 
 export interface RowCardProps {
@@ -36,6 +39,8 @@ export interface RowCardProps {
   accessory?: ReactNode;
   /** A button after the text. It is outside the card's touch target so that screen readers reach it. */
   control?: ReactNode;
+  /** Set it for a `control` with a text label, which moves below the row at large font sizes. */
+  hasWideControl?: boolean;
   onPress?: () => void;
 }
 
@@ -46,11 +51,14 @@ export function RowCard({
   children,
   accessory,
   control,
+  hasWideControl = false,
   onPress,
 }: RowCardProps): ReactElement {
   const colors = useColors();
   const hasLargeText = useHasLargeText();
   const { animatedStyle, pressHandlers } = usePressFeedback('scale');
+  const isStacked = hasWideControl && hasLargeText;
+  const contentStyle = [styles.content, isStacked && styles.stackedContent];
 
   const content = (
     <>
@@ -70,22 +78,26 @@ export function RowCard({
   );
 
   return (
-    <Animated.View style={[styles.card, { backgroundColor: colors.surface }, animatedStyle]}>
+    <Animated.View
+      style={[
+        styles.card,
+        isStacked && styles.stackedCard,
+        { backgroundColor: colors.surface },
+        animatedStyle,
+      ]}
+    >
       {onPress ? (
-        <Pressable
-          role="button"
-          onPress={() => onPress()}
-          style={styles.content}
-          {...pressHandlers}
-        >
+        <Pressable role="button" onPress={() => onPress()} style={contentStyle} {...pressHandlers}>
           {content}
         </Pressable>
       ) : (
-        <View accessible style={styles.content}>
+        <View accessible style={contentStyle}>
           {content}
         </View>
       )}
-      {control ? <View style={styles.control}>{control}</View> : null}
+      {control ? (
+        <View style={isStacked ? styles.stackedControl : styles.control}>{control}</View>
+      ) : null}
     </Animated.View>
   );
 }
