@@ -5,7 +5,7 @@ import { onTestFinished } from 'vitest';
 import { createCatalogProviders } from '../src/providers/create-catalog-providers.js';
 import { startTestServer } from './test-server.js';
 
-export const REQUEST_OPTIONS = { priority: 'interactive', region: 'US', language: 'en' };
+export const REQUEST_OPTIONS = { priority: 'interactive' };
 
 /**
  * Serves `routes` on loopback until the test ends. Each maps a path to a JSON body, a status code,

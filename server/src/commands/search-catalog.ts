@@ -134,8 +134,6 @@ async function findMatches(
     options: {
       priority: 'interactive',
       signal: createProviderSignal(clientSignal),
-      region: user.region,
-      language: user.language,
       isEventSlug: link?.kind === 'search' && link.category === 'event',
     },
   };

@@ -128,8 +128,6 @@ export interface ProviderRequestOptions {
 }
 
 export interface ProviderSearchOptions extends ProviderRequestOptions {
-  region: string;
-  language: string;
   /** The query is the slug of an event's link, so a city can follow the performer's name. */
   isEventSlug?: boolean;
 }
@@ -165,7 +163,7 @@ export interface CatalogProvider {
   search(query: string, options: ProviderSearchOptions): Promise<ProviderEntry[]>;
   resolveExternalId(
     externalId: ExternalId,
-    options: ProviderSearchOptions,
+    options: ProviderRequestOptions,
   ): Promise<ExternalIdResolution | null>;
   fetchItem(item: ItemReference, options: ProviderRequestOptions): Promise<ProviderItem | null>;
   fetchItemExtras?(
