@@ -9,6 +9,7 @@ import {
   markEpisodes,
 } from '../../test/factories.js';
 import { createHousehold, getWatchedCounts, setWatchGroup } from '../../test/households.js';
+import { buildItem, createStubProvider } from '../../test/stub-catalog.js';
 import { createWebUser, pressButton, startWebsite } from '../../test/web-client.js';
 
 /** Three of the show's five episodes have aired. */
@@ -87,7 +88,18 @@ describe('My List', () => {
     const show = await createFollowedItem(user, { category: 'tv', episodes });
     await markEpisodes(user, [show.episodes[0]]).expect(204);
 
-    expect((await user.web.get('/my-list')).text).toMatch(/S1 E2 · Mon 1 Feb.*Caught up/s);
+    expect((await user.web.get('/my-list')).text).toMatch(/Today.*S1 E2 · Mon 1 Feb.*Caught up/s);
+  });
+
+  it.each([
+    [1, 'Premieres Thu 4 Mar'],
+    [3, 'Season 3 starts Thu 4 Mar'],
+  ])('describes the start of season %i', async (season, expectedText) => {
+    const user = await createWebUser(await startWebsite());
+    const episodes = buildWeeklyEpisodes('2027-03-04', 2, season);
+    await createFollowedItem(user, { category: 'tv', episodes });
+
+    expect((await user.web.get('/my-list')).text).toContain(expectedText);
   });
 
   it('marks the next episode and returns to its row', async () => {
@@ -168,6 +180,18 @@ describe('Title page', () => {
     expect((await user.api.get(`/items/${book.id}`)).body.progress.isFinished).toBe(true);
   });
 
+  it('shows when an event’s tickets go on sale, in the user’s time zone', async () => {
+    const user = await createWebUser(await startWebsite(), { timeZone: 'Asia/Tokyo' });
+    const onSaleAt = Date.parse('2027-02-04T23:00:00Z');
+    const event = await createItem(user.server, {
+      category: 'event',
+      date: '2027-03-12',
+      onSaleAt,
+    });
+
+    await user.web.get(`/titles/${event.id}`).expect(200, /Tickets on sale.*Fri 5 Feb, 08:00/s);
+  });
+
   it('explains the follow limit and keeps the count at 25', async () => {
     const user = await createWebUser(await startWebsite());
     await followBooks(user, 25);
@@ -222,6 +246,17 @@ describe('search', () => {
     expect(page.text).toMatch(
       /value="salt".*Search unavailable.*href="\/search\?query=salt">Try again/s,
     );
+  });
+
+  it('shows a provider’s required credit above its results', async () => {
+    const provider = createStubProvider([buildItem('book', 'Dry Country')], {
+      isSearchCreditRequired: true,
+    });
+    const { web } = await createWebUser(await startWebsite({ catalogProviders: [provider] }));
+
+    const page = await web.get('/search?query=dry');
+
+    expect(page.text).toMatch(new RegExp(`${provider.credits[0].notice}.*Dry Country`, 's'));
   });
 
   it('says when a link names no title', async () => {

@@ -5,6 +5,7 @@ import { readPathId } from '../paths.js';
 import {
   createCreatorHero,
   createCreatorSections,
+  CREATOR_LINK_HEADINGS,
   describeMissingDates,
 } from '../views/creator.js';
 import { createPaging, offsetQuerySchema, PAGE_SIZE } from '../views/paging.js';
@@ -24,6 +25,7 @@ async function showCreator({ context, request, viewer }: PageInput): Promise<Pag
       hero: createCreatorHero(creator),
       missingDatesText: describeMissingDates(creator),
       sections: createCreatorSections(creator, viewer),
+      linkHeading: CREATOR_LINK_HEADINGS[creator.kind],
       paging: createPaging(`/creators/${id}`, query, creator.nextOffset),
     },
   };

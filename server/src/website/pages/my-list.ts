@@ -54,10 +54,11 @@ function createFollowedItemRow(entry: MyListItemEntry, query: QueryValues, viewe
   const { id, season, number } = progress.nextEpisode;
   const code = formatEpisodeCode(season, number);
   const returnTo = createRowPath({ ...query, markedItemId: item.id, markedEpisodeId: id }, item.id);
+  // An episode that airs later today can be marked while the user is still caught up.
+  const isCaughtUp = progress.watchedCount >= progress.airedCount;
   return {
     ...row,
-    // An episode that airs later today can be marked while the user is still caught up.
-    note: progress.watchedCount < progress.airedCount ? `Up next: ${code}` : row.note,
+    ...(!isCaughtUp && { note: `Up next: ${code}`, daysUntil: null }),
     action: {
       ...createEpisodeMarkForm({ itemId: item.id, episodeIds: [id] }, true, returnTo),
       label: `Mark ${item.title} ${code} as watched`,

@@ -49,12 +49,12 @@ async function getResultContent(
   { context, user, viewer }: PageInput,
   search: SearchQuery,
 ): Promise<SearchContent> {
-  const { results, unavailableCategories } = await searchCatalog(context, user, search);
+  const { results, unavailableCategories, credits } = await searchCatalog(context, user, search);
   const rows = results.map((result) =>
     createSearchResultRow(result, createSearchPath(search), viewer),
   );
   const content = { unavailableCategories: formatCategories(unavailableCategories) };
-  if (rows.length > 0) return { ...content, sections: [{ heading: 'Results', rows }] };
+  if (rows.length > 0) return { ...content, sections: [{ heading: 'Results', credits, rows }] };
 
   const text = 'Check the spelling, or paste a link to the title.';
   return {

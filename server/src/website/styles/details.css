@@ -84,6 +84,9 @@
   font-weight: 600;
   font-variant-numeric: tabular-nums;
 }
+.progress + .panel {
+  margin-top: 14px;
+}
 progress {
   display: block;
   width: 100%;

@@ -123,6 +123,9 @@ section {
   font-size: 0.75rem;
   line-height: 1.7;
 }
+.section-heading + .credits {
+  margin-bottom: 8px;
+}
 .credits li {
   display: inline;
   margin-right: 8px;

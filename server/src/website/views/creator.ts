@@ -1,11 +1,19 @@
+import type { CreatorKind } from '../../lib/catalog-enums.js';
+import type { Viewer } from '../../lib/viewer.js';
 import type { CreatorDetails, NearbyEvent } from '../../modules/creators/schemas.js';
 import type { ItemSummary } from '../../modules/items/schemas.js';
 import { CATEGORY_LABELS, type LabelViewer } from '../../modules/releases/labels.js';
 import { createFollowAction } from './actions.js';
 import { CATEGORY_ICONS, createCreatorArtwork, CREATOR_CHIPS } from './artwork.js';
-import { joinFacts } from './dates.js';
+import { formatReleaseDateTime, getUpcomingSale, joinFacts } from './dates.js';
 import { createItemRow, type Row, type RowSection } from './rows.js';
-import type { Hero } from './title.js';
+import { LINK_HEADINGS, type Hero } from './title.js';
+
+export const CREATOR_LINK_HEADINGS: Record<CreatorKind, string> = {
+  author: LINK_HEADINGS.book,
+  artist: LINK_HEADINGS.music,
+  performer: LINK_HEADINGS.event,
+};
 
 export function createCreatorHero(creator: CreatorDetails): Hero {
   const items = [...creator.upcomingWorks, ...creator.nearbyEvents, ...creator.releasedWorks];
@@ -23,16 +31,20 @@ function createUpcomingWorkRow(item: ItemSummary, viewer: LabelViewer): Row {
   return {
     ...createItemRow(item, viewer),
     detailIcon: CATEGORY_ICONS[category],
-    detail: CATEGORY_LABELS[category],
+    detail: category === 'music' ? 'Album' : CATEGORY_LABELS[category],
   };
 }
 
-function createEventRow(event: NearbyEvent, viewer: LabelViewer): Row {
+function createEventRow(event: NearbyEvent, viewer: Viewer): Row {
+  const sale = getUpcomingSale(event.onSaleAt, viewer);
   return {
     ...createItemRow(event, viewer),
     title: event.venueName ?? event.title,
     detailIcon: 'map-pin-fill',
     detail: joinFacts([event.city, `${event.distanceKm} km`]),
+    chips: sale
+      ? [{ label: `On sale ${formatReleaseDateTime(sale, viewer)}`, icon: 'ticket-fill' }]
+      : [],
   };
 }
 
@@ -40,11 +52,12 @@ function createReleasedWorkRow(item: ItemSummary, viewer: LabelViewer): Row {
   return { ...createItemRow(item, viewer), detail: null, note: String(item.year ?? '') };
 }
 
-export function createCreatorSections(creator: CreatorDetails, viewer: LabelViewer): RowSection[] {
-  const { upcomingWorks, nearbyEvents, releasedWorks } = creator;
+export function createCreatorSections(creator: CreatorDetails, viewer: Viewer): RowSection[] {
+  const { upcomingWorks, nearbyEvents, releasedWorks, locationNames } = creator;
+  const eventHeading = locationNames.length === 1 ? `Near ${locationNames.join()}` : 'Near you';
   const sections = [
     { heading: 'Upcoming', rows: upcomingWorks.map((item) => createUpcomingWorkRow(item, viewer)) },
-    { heading: 'Near you', rows: nearbyEvents.map((event) => createEventRow(event, viewer)) },
+    { heading: eventHeading, rows: nearbyEvents.map((event) => createEventRow(event, viewer)) },
     {
       heading: 'Released',
       isShelf: true,

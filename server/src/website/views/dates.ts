@@ -1,4 +1,5 @@
-import { DAY_MS } from '../../lib/time.js';
+import { DAY_MS, getLocalDateTime } from '../../lib/time.js';
+import type { Viewer } from '../../lib/viewer.js';
 import type { ItemSummary } from '../../modules/items/schemas.js';
 import {
   formatDate,
@@ -7,7 +8,7 @@ import {
   formatTime,
   type LabelViewer,
 } from '../../modules/releases/labels.js';
-import { isWithdrawn } from '../../modules/releases/release.js';
+import { createUndatedRelease, isWithdrawn } from '../../modules/releases/release.js';
 import type { Release } from '../../modules/releases/schemas.js';
 
 export function joinFacts(facts: (string | number | null | undefined | false)[]): string {
@@ -34,6 +35,13 @@ export function formatReleaseDateTime(release: Release, viewer: LabelViewer): st
   return time && date ? `${day}, ${formatTime(time, viewer.region)}` : day;
 }
 
+/** Returns the start of a ticket sale in the viewer's time zone; null if it is unknown or has passed. */
+export function getUpcomingSale(onSaleAt: string | null, viewer: Viewer): Release | null {
+  if (onSaleAt === null || Date.parse(onSaleAt) <= viewer.now) return null;
+  const { date, time } = getLocalDateTime(Date.parse(onSaleAt), viewer.timeZone);
+  return { ...createUndatedRelease('event'), date, time, datePrecision: 'day' };
+}
+
 /** Shows and movies have several kinds of release, so their rows name the release. */
 export function hasNamedReleases({ category }: Pick<ItemSummary, 'category'>): boolean {
   return category === 'tv' || category === 'movie';
@@ -55,6 +63,14 @@ function describeLatestRelease(item: ItemSummary, viewer: LabelViewer): string {
   return category === 'event' ? `Took place ${date}` : `Released ${date}`;
 }
 
+function describeDatedRelease(item: ItemSummary, release: Release, viewer: LabelViewer): string {
+  const { season, episodeNumber } = release;
+  const date = formatReleaseDateTime({ ...release, time: null }, viewer);
+  const isSeasonStart = season !== null && (episodeNumber ?? 1) === 1;
+  if (isSeasonStart) return season === 1 ? `Premieres ${date}` : `Season ${season} starts ${date}`;
+  return joinFacts([hasNamedReleases(item) && formatReleaseName(release), date]);
+}
+
 /** One line on where `item` stands: "S2 E7 · Fri 15 Jan", "Season 3: Date TBA" or "Ended 2026". */
 export function describeSchedule(item: ItemSummary, viewer: LabelViewer): string {
   if (!item.hasSchedule) return '';
@@ -64,9 +80,6 @@ export function describeSchedule(item: ItemSummary, viewer: LabelViewer): string
   const isNextSeasonUnknown = item.status === 'awaiting_season' && release?.season === null;
   if (!release || isNextSeasonUnknown) return describeLatestRelease(item, viewer);
 
-  const name = hasNamedReleases(item) && formatReleaseName(release);
-  if (release.date)
-    return joinFacts([name, formatReleaseDateTime({ ...release, time: null }, viewer)]);
-
+  if (release.date) return describeDatedRelease(item, release, viewer);
   return release.season === null ? 'Date TBA' : `Season ${release.season}: Date TBA`;
 }

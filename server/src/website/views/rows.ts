@@ -1,8 +1,9 @@
+import type { Category } from '../../lib/catalog-enums.js';
 import type { CreatorSummary, ItemLabel, ItemSummary } from '../../modules/items/schemas.js';
 import type { Progress } from '../../modules/progress/schemas.js';
 import { formatReleaseName, type LabelViewer } from '../../modules/releases/labels.js';
 import type { Release } from '../../modules/releases/schemas.js';
-import type { Category } from '../../lib/catalog-enums.js';
+import type { ProviderCredit } from '../../providers/catalog-provider.js';
 import type { Action } from './actions.js';
 import {
   CATEGORY_ICONS,
@@ -32,7 +33,7 @@ export interface Row {
   detail: string | null;
   note?: string;
   chips?: Chip[];
-  /** Shown as a countdown unless the row has an `action`. */
+  /** Shown as a countdown. A row with an `action` has room for Today and Tomorrow only. */
   daysUntil?: number | null;
   action?: Action;
 }
@@ -41,6 +42,7 @@ export interface RowSection {
   heading: string;
   /** Shows large covers instead of cards. */
   isShelf?: boolean;
+  credits?: ProviderCredit[];
   rows: Row[];
 }
 

@@ -1,4 +1,5 @@
-import type { Category } from '../../lib/catalog-enums.js';
+import type { Category, ReleaseType } from '../../lib/catalog-enums.js';
+import type { Viewer } from '../../lib/viewer.js';
 import type { ItemDetails } from '../../modules/items/schemas.js';
 import {
   formatReleaseDate,
@@ -6,6 +7,7 @@ import {
   type LabelViewer,
 } from '../../modules/releases/labels.js';
 import { isWithdrawn } from '../../modules/releases/release.js';
+import type { Release } from '../../modules/releases/schemas.js';
 import { createFollowAction, type Action } from './actions.js';
 import { createCategoryChip, createItemArtwork, type Artwork, type Chip } from './artwork.js';
 import {
@@ -13,6 +15,7 @@ import {
   formatReleaseDateTime,
   getCurrentRelease,
   getDaysUntil,
+  getUpcomingSale,
   joinFacts,
 } from './dates.js';
 import { FINISHED_LABELS } from './rows.js';
@@ -42,6 +45,12 @@ export const LINK_HEADINGS: Record<Category, string> = {
   music: 'Where to listen',
   game: 'Where to buy',
   event: 'Tickets',
+};
+
+/** Lists say "New book" and "New album", which would be wrong on the page of an old one. */
+const DATE_ROW_NAMES: Partial<Record<ReleaseType, string>> = {
+  publication: 'Publication',
+  album: 'Album release',
 };
 
 function formatRuntime(runtimeMinutes: number): string {
@@ -98,11 +107,18 @@ function describeMove(
   return previous.date && `moved from ${formatReleaseDate(previous, viewer)}`;
 }
 
-export function createDateRows(item: ItemDetails, viewer: LabelViewer): DateRow[] {
+function createDateRow(name: string, release: Release, viewer: LabelViewer): DateRow {
+  const date = formatReleaseDateTime(release, viewer);
+  return { name, date, daysUntil: getDaysUntil(release, viewer.today) };
+}
+
+export function createDateRows(item: ItemDetails, viewer: Viewer): DateRow[] {
   if (item.category === 'tv' || isWithdrawn(item)) return [];
-  return item.releases.map((release) => ({
-    name: joinFacts([formatReleaseName(release), release.platforms.join(', ')]),
-    date: joinFacts([formatReleaseDateTime(release, viewer), describeMove(release, viewer)]),
-    daysUntil: getDaysUntil(release, viewer.today),
-  }));
+  const releaseRows = item.releases.map((release) => {
+    const name = DATE_ROW_NAMES[release.type] ?? formatReleaseName(release);
+    const row = createDateRow(joinFacts([name, release.platforms.join(', ')]), release, viewer);
+    return { ...row, date: joinFacts([row.date, describeMove(release, viewer)]) };
+  });
+  const sale = getUpcomingSale(item.onSaleAt, viewer);
+  return sale ? [createDateRow('Tickets on sale', sale, viewer), ...releaseRows] : releaseRows;
 }
