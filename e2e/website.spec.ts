@@ -1,25 +1,20 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { getCurrentUser, getItem, getMyList, markEpisodes } from '@/lib/api/generated';
 
 import { createAccount, createEmail } from '../test/support/accounts';
 import { APP_URL, SERVER_URL } from './support/settings';
-import { findMailedLink, requestSignInLink, signInOnWebsite } from './support/website';
+import { openSignedIn, signInByEmail } from './support/website';
 import { createMutation, followSearchResult } from './support/website-scenarios';
 
 test.use({ baseURL: SERVER_URL });
-
-async function signInNewAccount(page: Page) {
-  const account = await createAccount(SERVER_URL);
-  await signInOnWebsite(page, account.email);
-  return account;
-}
 
 test.describe('without JavaScript', () => {
   test.use({ javaScriptEnabled: false });
 
   test('a follow and a mark made on the web reach the API', async ({ page }) => {
-    const { client } = await signInNewAccount(page);
+    const { client, email } = await createAccount(SERVER_URL);
+    await signInByEmail(page, email);
 
     await page.getByRole('searchbox').fill('salt line');
     await page.keyboard.press('Enter');
@@ -35,7 +30,7 @@ test.describe('without JavaScript', () => {
   });
 
   test('a follow and a mark made through the API reach the web', async ({ page }) => {
-    const account = await signInNewAccount(page);
+    const account = await createAccount(SERVER_URL);
     const request = {
       client: account.client,
       path: { id: await followSearchResult(account, 'Night Desk') },
@@ -46,7 +41,7 @@ test.describe('without JavaScript', () => {
       body: { ...createMutation(), episodeIds: [show.episodes[0].id], isDone: true },
     });
 
-    await page.getByRole('navigation').getByRole('link', { name: 'My List' }).click();
+    await openSignedIn(page, account.email, '/my-list');
 
     await expect(page.getByRole('listitem').filter({ hasText: 'Night Desk' })).toContainText(
       'Seen 1 of 8',
@@ -54,8 +49,9 @@ test.describe('without JavaScript', () => {
   });
 
   test('the keyboard continues from the episode that it marked', async ({ page }) => {
-    const account = await signInNewAccount(page);
-    await page.goto(`/titles/${await followSearchResult(account, 'Night Desk')}`);
+    const account = await createAccount(SERVER_URL);
+    const showId = await followSearchResult(account, 'Night Desk');
+    await openSignedIn(page, account.email, `/titles/${showId}`);
 
     await page.getByRole('button', { name: 'Mark S1 E7 as watched' }).press('Enter');
     const markedButton = page.getByRole('button', { name: 'Mark S1 E7 as not watched' });
@@ -67,8 +63,8 @@ test.describe('without JavaScript', () => {
 });
 
 test('a form post keeps the scroll position', async ({ page }) => {
-  await signInNewAccount(page);
-  await page.goto('/settings');
+  const { email } = await createAccount(SERVER_URL);
+  await openSignedIn(page, email, '/settings');
   const button = page.getByRole('button', { name: 'Weekly' });
   await button.evaluate((element) => element.scrollIntoView({ block: 'end' }));
   const { y: expectedTop } = await button.boundingBox();
@@ -81,7 +77,9 @@ test('a form post keeps the scroll position', async ({ page }) => {
 });
 
 test('a form post from another origin changes nothing', async ({ page }) => {
-  const { client } = await signInNewAccount(page);
+  const { client, email } = await createAccount(SERVER_URL);
+  await openSignedIn(page, email, '/my-list');
+  await expect(page.getByRole('heading', { name: 'My List' })).toBeVisible();
   // Another port of the same host is same-site, so the browser does send the session cookie.
   const otherOrigin = `${APP_URL}/`;
   const body = `<form method="post" action="${SERVER_URL}/settings/choices">
@@ -101,12 +99,7 @@ test.describe('in Los Angeles', () => {
   test.use({ locale: 'en-US', timezoneId: 'America/Los_Angeles' });
 
   test('the welcome step suggests the browser’s time zone and region', async ({ page }) => {
-    const email = createEmail();
-    await page.goto('/sign-in');
-    await requestSignInLink(page, email);
-    await page.goto(await findMailedLink(page, email, '/sign-in'));
-
-    await page.getByRole('button', { name: 'Continue on the web' }).click();
+    await signInByEmail(page, createEmail());
 
     await expect(page.getByLabel('Time zone')).toHaveValue('America/Los_Angeles');
     await expect(page.getByLabel('Region')).toHaveValue('US');

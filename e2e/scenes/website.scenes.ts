@@ -1,10 +1,11 @@
 import { test, type Page } from '@playwright/test';
 
-import { PHONE_VIEWPORT, SERVER_URL } from '../support/settings';
-import { applyTheme, WEBSITE_THEMES } from '../support/website';
+import { DEFAULT_WIDTHS, PHONE_VIEWPORT, SERVER_URL } from '../support/settings';
+import { applyTheme } from '../support/website';
 import { WEBSITE_SCENARIOS } from '../support/website-scenarios';
 
-const VIEWPORTS = [PHONE_VIEWPORT, { width: 1280, height: 800 }];
+const THEMES = ['dark', 'light'];
+const WIDTHS = [...DEFAULT_WIDTHS, 1280];
 
 test.use({
   baseURL: SERVER_URL,
@@ -14,13 +15,15 @@ test.use({
 
 async function saveScreenshots(page: Page, name: string) {
   await page.waitForLoadState();
-  for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport);
-    for (const theme of WEBSITE_THEMES) {
+  for (const width of WIDTHS) {
+    await page.setViewportSize({ ...PHONE_VIEWPORT, width });
+    // The `fullPage` option would draw the fixed tab bar across the middle of the page.
+    const height = await page.evaluate(() => document.documentElement.scrollHeight);
+    await page.setViewportSize({ width, height });
+    for (const theme of THEMES) {
       await applyTheme(page, theme);
       await page.screenshot({
-        path: `screenshots/website-${name}-${theme}-${viewport.width}.png`,
-        fullPage: true,
+        path: `screenshots/website-${name}-${theme}-${width}.png`,
       });
     }
   }

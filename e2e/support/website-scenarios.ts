@@ -15,7 +15,7 @@ import {
 import { DevServerClient } from '../../dev/dev-server-client';
 import { createAccount, createEmail, type TestAccount } from '../../test/support/accounts';
 import { SERVER_URL } from './settings';
-import { findMailedLink, requestSignInLink, signInOnWebsite } from './website';
+import { findMailedLink, openSignedIn, requestSignInLink } from './website';
 
 type PageVisitor = (pageName: string) => Promise<void>;
 
@@ -64,6 +64,9 @@ async function visitOnboardingPages(page: Page, visit: PageVisitor) {
   await visit('invite');
   await openLink(page, 'Accept on the web', 'Know the day it comes out.');
   await visit('sign-in');
+  await page.getByLabel('Email address').fill('alex@example');
+  await pressButton(page, 'Email me a sign-in link', 'Enter an email address like');
+  await visit('sign-in-error');
   await requestSignInLink(page, email);
   await visit('sign-in-sent');
   await page.goto(await findMailedLink(page, email, '/sign-in'));
@@ -91,7 +94,7 @@ async function visitOnboardingPages(page: Page, visit: PageVisitor) {
 }
 
 async function visitListPages(page: Page, visit: PageVisitor) {
-  await signInOnWebsite(page, 'maya@example.com');
+  await openSignedIn(page, 'maya@example.com', '/');
   await visit('brief');
   await openLink(page, 'My List');
   await visit('my-list');
@@ -103,6 +106,8 @@ async function visitListPages(page: Page, visit: PageVisitor) {
   await visit('title-show');
   await openSearchResult(page, 'Juniper Vale');
   await visit('creator');
+  await openLink(page, 'The Old Customs House', 'Slow Weather Tour');
+  await visit('title-event');
   await openSearchResult(page, 'The Orchard at Low Tide');
   await visit('title-book');
   await openSearchResult(page, 'The Last Cartographer');
@@ -113,15 +118,13 @@ async function visitListPages(page: Page, visit: PageVisitor) {
 }
 
 async function visitAccountPages(page: Page, visit: PageVisitor) {
-  await signInOnWebsite(page, 'limit@example.com');
-  await page.goto('/search?query=Juniper+Vale');
+  await openSignedIn(page, 'limit@example.com', '/search?query=Juniper+Vale');
   await pressButton(page, 'Follow Juniper Vale', 'You have used all 25 free follows');
   await visit('follow-limit');
   await openLink(page, 'Settings');
   await visit('settings');
 
-  await signInOnWebsite(page, 'plus@example.com');
-  await openLink(page, 'Settings');
+  await openSignedIn(page, 'plus@example.com', '/settings');
   await visit('settings-plus');
 }
 
@@ -174,7 +177,7 @@ async function visitWatchPromptPage(page: Page, visit: PageVisitor) {
   const devServer = new DevServerClient(SERVER_URL);
   const now = await devServer.getNow();
   await devServer.setNow(addDays(now, 2).getTime());
-  await signInOnWebsite(page, account.email);
+  await openSignedIn(page, account.email, '/');
   await devServer.setNow(now);
 
   await expect(page.getByText('also marks it for Sam')).toBeVisible();
