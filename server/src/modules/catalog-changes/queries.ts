@@ -31,8 +31,14 @@ const KINDS_BY_FILTER: Record<CatalogChangeFilter, CatalogChangeKind[]> = {
   tickets: ['tickets'],
 };
 
+const TRACKED_ITEMS_SQL = createTrackedItemsSql(
+  'follows.user_id = $userId',
+  () => 'true',
+  'max_changed_at >= follows.followed_at',
+);
+
 /** `FROM` and `WHERE` for the changes of `$kinds` to the viewer's follows since each was followed. */
-const FROM_TRACKED_CHANGES_SQL = `FROM (${createTrackedItemsSql()}) AS tracked
+const FROM_TRACKED_CHANGES_SQL = `FROM (${TRACKED_ITEMS_SQL}) AS tracked
   CROSS JOIN catalog_changes ON catalog_changes.item_id = tracked.item_id
     AND catalog_changes.created_at >= max(tracked.followed_at, $minCreatedAt)
   WHERE kind IN (SELECT value FROM json_each($kinds)) AND ${createIsChangeInRegionSql('$region')}`;
