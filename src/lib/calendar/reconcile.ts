@@ -5,6 +5,8 @@ import type { DeviceCalendar, DeviceEvent, EventDetails } from '@/services/devic
 const CALENDAR_TITLE = 'Morrow';
 // The uid is in the notes, the only free field on both platforms, so no stored id can go stale.
 const UID_PREFIX = '#morrow-';
+/** One listing covers four years, so these reach from 13 years ago to 15 years ahead. */
+const SEARCH_OFFSETS_YEARS = [0, -4, 4, -8, 8, -12, 12];
 
 function getUid({ notes }: DeviceEvent): string | undefined {
   return notes.split(UID_PREFIX)[1]?.split(/\s/)[0];
@@ -66,6 +68,14 @@ export async function reconcileEvents(
   }
 }
 
+async function hasUserEvents(deviceCalendar: DeviceCalendar, calendarId: string): Promise<boolean> {
+  for (const offsetYears of SEARCH_OFFSETS_YEARS) {
+    const events = await deviceCalendar.listEvents(calendarId, offsetYears);
+    if (!events.every(isSyncedEvent)) return true;
+  }
+  return false;
+}
+
 /** Deletes `calendarId`, or only its synced events if the user has renamed it or added their own. */
 export async function removeCalendar(
   deviceCalendar: DeviceCalendar,
@@ -74,8 +84,7 @@ export async function removeCalendar(
   const calendar = (await deviceCalendar.listCalendars()).find(({ id }) => id === calendarId);
   if (!calendar) return;
 
-  const events = await deviceCalendar.listEvents(calendarId);
-  if (calendar.title === CALENDAR_TITLE && events.every(isSyncedEvent)) {
+  if (calendar.title === CALENDAR_TITLE && !(await hasUserEvents(deviceCalendar, calendarId))) {
     await deviceCalendar.deleteCalendar(calendarId);
   } else {
     await reconcileEvents(deviceCalendar, calendarId, []);

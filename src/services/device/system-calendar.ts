@@ -12,11 +12,14 @@ import {
   requestCalendarPermissions,
   SourceType,
 } from 'expo-calendar';
+import { updateCalendarAsync } from 'expo-calendar/legacy';
 import { Linking, Platform } from 'react-native';
 
 import type { DeviceCalendar, EventDetails } from '../device-calendar';
 
 const HOURS_PER_DAY = 24;
+/** The longest range that EventKit searches. */
+const MAX_RANGE_YEARS = 4;
 
 function getAccountDetails(title: string): Parameters<typeof createCalendar>[0] {
   if (Platform.OS === 'android') {
@@ -59,6 +62,25 @@ function getEventDate({ startDate }: ExpoCalendarEvent): string {
     : lightFormat(instant, 'yyyy-MM-dd');
 }
 
+/**
+ * On Android, expo-calendar lists no events for a calendar that the user has hidden, so such a
+ * calendar is made visible for the read. Only the legacy API sets `isVisible`.
+ */
+async function readEvents(
+  calendar: ExpoCalendar,
+  startDate: Date,
+  endDate: Date,
+): Promise<ExpoCalendarEvent[]> {
+  if (calendar.isVisible !== false) return calendar.listEvents(startDate, endDate);
+
+  await updateCalendarAsync(calendar.id, { isVisible: true });
+  try {
+    return await calendar.listEvents(startDate, endDate);
+  } finally {
+    await updateCalendarAsync(calendar.id, { isVisible: false });
+  }
+}
+
 export const systemCalendar: DeviceCalendar = {
   hasPermission: async () => (await getCalendarPermissions()).granted,
   openSystemSettings: () => Linking.openSettings(),
@@ -77,11 +99,10 @@ export const systemCalendar: DeviceCalendar = {
     await calendar.delete();
   },
 
-  async listEvents(calendarId) {
+  async listEvents(calendarId, offsetYears = 0) {
     const calendar = await ExpoCalendar.get(calendarId);
-    // EventKit searches a range of at most four years.
-    const now = Date.now();
-    const events = await calendar.listEvents(addYears(now, -1), addYears(now, 3));
+    const startDate = addYears(Date.now(), offsetYears - 1);
+    const events = await readEvents(calendar, startDate, addYears(startDate, MAX_RANGE_YEARS));
     return events.map((event) => ({
       title: event.title,
       date: getEventDate(event),
