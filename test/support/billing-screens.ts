@@ -1,7 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { createAccountAtLimit } from './billing';
+import { createAccountAtLimit, fetchUser } from './billing';
 import { enterText } from './interactions';
+
+export async function waitForServerUser(account, expectedFields) {
+  await waitFor(async () => expect(await fetchUser(account)).toMatchObject(expectedFields));
+}
 
 export async function searchAtLimit(app) {
   const account = await createAccountAtLimit(app);

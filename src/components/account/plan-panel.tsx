@@ -7,22 +7,17 @@ import { Panel } from '@/components/ui/panel';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useCurrentUser } from '@/hooks/use-current-user';
-import { PLAN_LABELS } from '@/lib/format/subscription';
-import { formatCount } from '@/lib/format/text';
+import { formatFollowUsage, PLAN_LABELS } from '@/lib/format/subscription';
 
 export function PlanPanel(): ReactElement {
   const { navigate } = useNavigation();
   const { plan, followCount, followLimit } = useCurrentUser();
-  const usage =
-    followLimit === null
-      ? `${formatCount(followCount, 'follow')}, no limit`
-      : `${followCount} of ${followLimit} follows used`;
 
   return (
     <Panel>
       <XStack flexWrap="wrap" alignItems="center" justifyContent="space-between" columnGap="md">
         <Text variant="rowTitle">{PLAN_LABELS[plan]}</Text>
-        <Text variant="meta">{usage}</Text>
+        <Text variant="meta">{formatFollowUsage({ followCount, followLimit })}</Text>
       </XStack>
       {followLimit !== null && (
         <ProgressBar value={followCount} max={followLimit} accessibilityLabel="Follows used" />

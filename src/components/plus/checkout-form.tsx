@@ -13,6 +13,7 @@ import type { BillingPeriod } from '@/lib/api/generated';
 import { PERIOD_LABELS } from '@/lib/format/subscription';
 import { SIZE } from '@/lib/theme/metrics';
 
+import { BillingUnavailableNotice } from './billing-unavailable-notice';
 import { CheckoutNotice } from './checkout-notice';
 import { PLAN_OPTION_HEIGHT, PlanOption } from './plan-option';
 
@@ -48,15 +49,7 @@ export function CheckoutForm(): ReactElement {
     );
   }
   const selectedPlan = plans.find((plan) => plan.id === selectedPlanId) ?? plans.at(0);
-  if (!selectedPlan) {
-    return (
-      <Banner
-        icon="info"
-        title="Plus isn’t on sale in this version"
-        message="Everything on the free plan keeps working."
-      />
-    );
-  }
+  if (!selectedPlan) return <BillingUnavailableNotice />;
 
   // Only the server's errors are transient, so the store has already issued a receipt.
   const hasUnconfirmedReceipt = isTransientError(checkout.error);

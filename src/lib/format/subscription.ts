@@ -1,8 +1,11 @@
 import { lightFormat, parseISO } from 'date-fns';
 
-import type { BillingPeriod, Plan, Subscription } from '@/lib/api/generated';
+import type { BillingPeriod, CurrentUser, Plan, Subscription } from '@/lib/api/generated';
 
 import { type DateContext, formatDate } from './dates';
+import { formatCount } from './text';
+
+type FollowUsage = Pick<CurrentUser, 'followCount' | 'followLimit'>;
 
 export const PLAN_LABELS: Record<Plan, string> = { free: 'Free plan', paid: 'Morrow Plus' };
 export const PERIOD_LABELS: Record<BillingPeriod, string> = {
@@ -20,4 +23,30 @@ export function formatSubscription(
 
   const date = formatDate(lightFormat(parseISO(purchase.expiresAt), 'yyyy-MM-dd'), context);
   return `${PERIOD_LABELS[purchase.period]}, ${purchase.isRenewing ? 'renews' : 'ends'} ${date}`;
+}
+
+/** Returns "18 of 25 follows used". A downgrade can leave `followCount` above `followLimit`. */
+export function formatFollowUsage({ followCount, followLimit }: FollowUsage): string {
+  if (followLimit === null) return `${formatCount(followCount, 'follow')}, no limit`;
+  return followCount > followLimit
+    ? `${followCount} follows, ${followCount - followLimit} over the limit`
+    : `${followCount} of ${followLimit} follows used`;
+}
+
+/** `refusedTitles` names the follows that the limit refused, and is empty if there are none. */
+export function formatPaywallReason(
+  { followCount, followLimit }: FollowUsage,
+  refusedTitles: string,
+): string | undefined {
+  if (followLimit === null) return undefined;
+  if (followCount > followLimit) {
+    const unfollowCount = followCount - followLimit + 1;
+    return `You keep all ${followCount} follows. To add another on the free plan, unfollow ${unfollowCount}.`;
+  }
+  // `followCount` lags behind queued follows, so a refusal means that the limit is reached.
+  if (refusedTitles) {
+    return `You have used all ${followLimit} free follows, so there is no room for ${refusedTitles}.`;
+  }
+  const usedCount = followCount < followLimit ? `${followCount} of` : 'all';
+  return `You have used ${usedCount} ${followLimit} free follows.`;
 }

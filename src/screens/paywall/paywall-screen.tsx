@@ -1,22 +1,22 @@
 import { type ReactElement, useState } from 'react';
-import { View, YStack } from 'tamagui';
+import { YStack } from 'tamagui';
 
 import { CheckoutForm } from '@/components/plus/checkout-form';
 import { type Feature, FeatureList } from '@/components/plus/feature-list';
+import { PaywallLayout } from '@/components/plus/paywall-layout';
 import { SubscriptionPanel } from '@/components/plus/subscription-panel';
 import { Button } from '@/components/ui/button';
-import { FannedCovers } from '@/components/ui/fanned-covers';
-import { IconButton } from '@/components/ui/icon-button';
-import { ScrollScreen } from '@/components/ui/screen';
 import { useUpgradeListener } from '@/hooks/use-billing';
 import { useCurrentUser } from '@/hooks/use-current-user';
 import { useEnqueue } from '@/hooks/use-mutation-queue';
-import type { CurrentUser } from '@/lib/api/generated';
+import { announceMessage } from '@/lib/accessibility';
+import { formatPaywallReason } from '@/lib/format/subscription';
 import { formatList } from '@/lib/format/text';
 import { playConfirmationHaptic } from '@/lib/haptics';
 import type { RootScreenProps } from '@/navigation/types';
 
 const MAX_TITLE_COUNT = 2;
+const UPGRADE_TITLE = 'Welcome to Morrow Plus';
 
 const FEATURES: Feature[] = [
   { icon: 'infinity', label: 'Unlimited follows' },
@@ -25,15 +25,6 @@ const FEATURES: Feature[] = [
   { icon: 'brief', label: 'The Weekly Brief' },
   { icon: 'calendar', label: 'Calendar sync and export' },
 ];
-
-function formatUsage(
-  { followCount, followLimit }: CurrentUser,
-  refusedTitles: string,
-): string | undefined {
-  if (followLimit === null) return undefined;
-  const usage = `You have used ${followCount < followLimit ? `${followCount} of` : 'all'} ${followLimit} free follows`;
-  return refusedTitles ? `${usage}, so there is no room for ${refusedTitles}.` : `${usage}.`;
-}
 
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactElement {
   const user = useCurrentUser();
@@ -48,25 +39,17 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   useUpgradeListener(() => {
     setHasUpgraded(true);
     playConfirmationHaptic();
+    announceMessage(UPGRADE_TITLE);
     refusedMutations.forEach(enqueue);
   });
 
-  const closeButton = (
-    <View position="absolute" top={8} right={16} zIndex={1}>
-      <IconButton icon="close" accessibilityLabel="Close" onPress={navigation.goBack} />
-    </View>
-  );
-
   return (
-    <ScrollScreen header={closeButton}>
-      <View paddingTop="xl">
-        <FannedCovers covers={['nightDesk', 'perihelion', 'sandsOfIshkar']} />
-      </View>
+    <PaywallLayout onClose={navigation.goBack}>
       {user.plan === 'free' ? (
         <>
           <FeatureList
             title="Follow everything with Morrow Plus"
-            message={formatUsage(user, refusedTitles)}
+            message={formatPaywallReason(user, refusedTitles)}
             features={FEATURES}
           />
           <CheckoutForm />
@@ -74,7 +57,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
       ) : (
         <>
           <FeatureList
-            title={hasUpgraded ? 'Welcome to Morrow Plus' : 'You have Morrow Plus'}
+            title={hasUpgraded ? UPGRADE_TITLE : 'You have Morrow Plus'}
             message={
               hasUpgraded && refusedTitles
                 ? `You now follow ${refusedTitles}.`
@@ -88,6 +71,6 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
           </YStack>
         </>
       )}
-    </ScrollScreen>
+    </PaywallLayout>
   );
 }
