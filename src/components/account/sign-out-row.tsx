@@ -5,6 +5,9 @@ import { SettingsRow } from '@/components/ui/settings-row';
 import { useSignOut } from '@/hooks/use-sign-in';
 import { useUnsyncedWarning } from '@/hooks/use-unsynced-warning';
 
+const CONSEQUENCE =
+  'Alerts and widgets stop on this phone. Your list stays in your account, and an emailed link signs you back in.';
+
 export function SignOutRow(): ReactElement {
   const signOut = useSignOut();
   const unsyncedWarning = useUnsyncedWarning();
@@ -17,13 +20,13 @@ export function SignOutRow(): ReactElement {
         label="Sign out"
         isDestructive
         trailing={null}
-        onPress={unsyncedWarning ? () => setIsConfirming(true) : signOut}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
         isOpen={isConfirming}
         title="Sign out?"
-        description={unsyncedWarning ?? 'Everything has now synced.'}
-        confirmLabel={unsyncedWarning ? 'Sign out anyway' : 'Sign out'}
+        description={unsyncedWarning ?? CONSEQUENCE}
+        confirmLabel={unsyncedWarning ? 'Sign out anyway' : 'Sign out of Morrow'}
         isDestructive
         onConfirm={signOut}
         onClose={() => setIsConfirming(false)}
