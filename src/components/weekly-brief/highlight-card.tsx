@@ -6,13 +6,13 @@ import { XStack, YStack } from 'tamagui';
 
 import { ReleaseLines } from '@/components/items/release-lines';
 import { Chip } from '@/components/ui/chip';
-import { Cover } from '@/components/ui/cover';
+import { Cover, THUMBNAIL_WIDTH } from '@/components/ui/cover';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useToday } from '@/hooks/use-clock';
+import { useHasLargeText } from '@/hooks/use-layout';
 import type { BriefEntry } from '@/lib/api/generated';
 import { formatDayDistance, formatImminentDay } from '@/lib/format/dates';
-import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/metrics';
 
 const COVER_WIDTH = 104;
 const BLUR_RADIUS = 40;
@@ -29,6 +29,8 @@ interface HighlightCardProps {
 export function HighlightCard({ entry }: HighlightCardProps): ReactElement {
   const { navigate } = useNavigation();
   const today = useToday();
+  const hasLargeText = useHasLargeText();
+  const coverWidth = hasLargeText ? THUMBNAIL_WIDTH : COVER_WIDTH;
 
   return (
     <Pressable hasText onPress={() => navigate('Item', { itemId: entry.itemId })}>
@@ -40,16 +42,15 @@ export function HighlightCard({ entry }: HighlightCardProps): ReactElement {
           style={styles.tint}
         />
         <XStack position="relative" flex={1} alignItems="center" gap="lg" padding="lg">
-          <Cover url={entry.coverUrl} category={entry.category} width={COVER_WIDTH} />
+          <Cover url={entry.coverUrl} category={entry.category} width={coverWidth} />
           <YStack flex={1} gap="xs">
             <Text variant="label" color="accent">
               Don’t miss
             </Text>
             <Text
-              variant="section"
+              variant={hasLargeText ? 'rowTitle' : 'section'}
               font="extrabold"
               numberOfLines={3}
-              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             >
               {entry.title}
             </Text>

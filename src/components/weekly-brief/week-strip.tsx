@@ -1,6 +1,6 @@
 import { format, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View as NativeView } from 'react-native';
+import { View as NativeView } from 'react-native';
 import { View, XStack } from 'tamagui';
 
 import { Cover, getPosterHeight, THUMBNAIL_WIDTH } from '@/components/ui/cover';
@@ -16,11 +16,14 @@ const COVER_WIDTH_RATIO = 0.1;
 
 interface DayColumnProps {
   day: WeeklyBriefDay;
+  coverWidth: number;
 }
 
-function DayColumn({ day: { date, releases, releaseCount } }: DayColumnProps): ReactElement {
+function DayColumn({
+  day: { date, releases, releaseCount },
+  coverWidth,
+}: DayColumnProps): ReactElement {
   const dateContext = useDateContext();
-  const coverWidth = Math.min(THUMBNAIL_WIDTH, useWindowDimensions().width * COVER_WIDTH_RATIO);
   const release = releases.at(0);
 
   return (
@@ -66,18 +69,21 @@ function DayColumn({ day: { date, releases, releaseCount } }: DayColumnProps): R
 
 interface WeekStripProps {
   days: WeeklyBriefDay[];
+  /** The width of the screen column that holds the strip, with its gutters. */
+  columnWidth: number;
 }
 
-export function WeekStrip({ days }: WeekStripProps): ReactElement {
+export function WeekStrip({ days, columnWidth }: WeekStripProps): ReactElement {
+  const coverWidth = Math.min(THUMBNAIL_WIDTH, columnWidth * COVER_WIDTH_RATIO);
   const releaseCount = days.reduce((sum, day) => sum + day.releaseCount, 0);
   return (
-    <Panel>
+    <Panel flexGrow={1} justifyContent="center">
       <Text variant="rowTitle">
         {releaseCount === 0 ? 'No releases' : formatCount(releaseCount, 'release')} this week
       </Text>
       <XStack marginHorizontal={-4}>
         {days.map((day) => (
-          <DayColumn key={day.date} day={day} />
+          <DayColumn key={day.date} day={day} coverWidth={coverWidth} />
         ))}
       </XStack>
     </Panel>

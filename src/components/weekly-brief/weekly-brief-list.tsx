@@ -18,11 +18,9 @@ import type {
   WeeklyBrief,
   WeeklyBriefDay,
 } from '@/lib/api/generated';
-import { findHighlight } from '@/lib/weekly-brief/highlight';
 
-import { HighlightCard } from './highlight-card';
 import { UnwatchedShowRow } from './unwatched-show-row';
-import { WeekStrip } from './week-strip';
+import { WeekSummary } from './week-summary';
 
 type Row = BriefEntry | CatalogChange | UnwatchedShow;
 
@@ -83,7 +81,6 @@ export function WeeklyBriefList({ brief, error, onRefresh }: WeeklyBriefListProp
   const navigation = useNavigation();
   const today = useToday();
   const sections = useMemo(() => createSections(brief, today), [brief, today]);
-  const highlight = findHighlight(brief.days, today);
   const openSuggestions = (): void =>
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Suggestions' }));
 
@@ -96,8 +93,7 @@ export function WeeklyBriefList({ brief, error, onRefresh }: WeeklyBriefListProp
       header={
         <YStack gap="sm">
           <SyncBanner error={error} />
-          {highlight && <HighlightCard entry={highlight} />}
-          <WeekStrip days={brief.days} />
+          <WeekSummary days={brief.days} />
         </YStack>
       }
       empty={

@@ -9,6 +9,7 @@ import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { Screen, ScrollScreen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { WeeklyBriefList } from '@/components/weekly-brief/weekly-brief-list';
+import { WeeklyBriefSkeleton } from '@/components/weekly-brief/weekly-brief-skeleton';
 import { useCurrentUser } from '@/hooks/use-current-user';
 import { useDateContext } from '@/hooks/use-date-context';
 import { useWeeklyBrief } from '@/hooks/use-weekly-brief';
@@ -32,7 +33,11 @@ function UnlockedWeeklyBrief(): ReactElement {
   if (!brief) {
     return (
       <ScrollScreen width="wide" header={<ScreenHeader title={TITLE} overline="This week" />}>
-        <QueryPlaceholder query={query} errorTitle="Couldn’t load your Weekly Brief" />
+        <QueryPlaceholder
+          query={query}
+          errorTitle="Couldn’t load your Weekly Brief"
+          skeleton={<WeeklyBriefSkeleton />}
+        />
       </ScrollScreen>
     );
   }
