@@ -7,24 +7,30 @@ import { Panel } from '@/components/ui/panel';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useCurrentUser } from '@/hooks/use-current-user';
+import { useHasLargeText } from '@/hooks/use-layout';
 
 import { DisplayNameForm } from './display-name-form';
 
 export function ProfilePanel(): ReactElement {
   const { displayName, email } = useCurrentUser();
+  const hasLargeText = useHasLargeText();
   const [isEditing, setIsEditing] = useState(false);
   const closeSheet = (): void => setIsEditing(false);
 
+  const labels = (
+    <YStack>
+      <Text variant={hasLargeText ? 'rowTitle' : 'section'}>{displayName}</Text>
+      <Text variant="meta">{email}</Text>
+    </YStack>
+  );
   return (
     <Panel>
       <XStack alignItems="center" gap="md">
         <Avatar name={displayName ?? email} size={56} />
-        <YStack flex={1}>
-          <Text variant="section">{displayName}</Text>
-          <Text variant="meta">{email}</Text>
-        </YStack>
+        <YStack flex={1}>{!hasLargeText && labels}</YStack>
         <IconButton icon="edit" accessibilityLabel="Edit name" onPress={() => setIsEditing(true)} />
       </XStack>
+      {hasLargeText && labels}
       <Sheet
         isOpen={isEditing}
         title="Edit name"

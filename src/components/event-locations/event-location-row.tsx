@@ -36,7 +36,12 @@ export function EventLocationRow({ location }: EventLocationRowProps): ReactElem
 
   return (
     <>
-      <SettingsRow label={name} description={description} onPress={() => setOpenSheet('options')} />
+      <SettingsRow
+        icon="mapPin"
+        label={name}
+        description={description}
+        onPress={() => setOpenSheet('options')}
+      />
       <Sheet
         isOpen={openSheet === 'options'}
         onClose={closeSheet}

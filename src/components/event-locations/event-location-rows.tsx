@@ -19,6 +19,7 @@ function AddLocationRow({ locations, locationLimit }: EventLocations): ReactElem
   if (locations.length === 0) {
     return (
       <SettingsRow
+        icon="plus"
         label="Add a place"
         description="Hear when someone you follow plays near you"
         onPress={openPicker}
@@ -26,10 +27,13 @@ function AddLocationRow({ locations, locationLimit }: EventLocations): ReactElem
     );
   }
   const label = 'Add another place';
-  if (locations.length < locationLimit) return <SettingsRow label={label} onPress={openPicker} />;
-  if (plan === 'free') return <LockedRow label={label} />;
+  if (locations.length < locationLimit) {
+    return <SettingsRow icon="plus" label={label} onPress={openPicker} />;
+  }
+  if (plan === 'free') return <LockedRow icon="plus" label={label} />;
   return (
     <SettingsRow
+      icon="info"
       label={`All ${locationLimit} places used`}
       description="Remove one to add another"
     />

@@ -21,6 +21,7 @@ export function AppearanceSection(): ReactElement {
         flexWrap="wrap"
         alignItems="center"
         justifyContent="space-between"
+        rowGap="xs"
         paddingVertical="xs"
       >
         <Text variant="rowLabel">Appearance</Text>

@@ -20,7 +20,8 @@ const FADE_STOPS = [
 ];
 
 const styles = StyleSheet.create({
-  wall: { ...StyleSheet.absoluteFill, alignItems: 'center', overflow: 'hidden' },
+  // Ends above the fade's edge, where a fractional height would leave a line of artwork.
+  wall: { ...StyleSheet.absoluteFill, bottom: 1, alignItems: 'center', overflow: 'hidden' },
   grid: { gap: GAP, transformOrigin: 'top', transform: [{ rotate: '-8deg' }] },
   row: { flexDirection: 'row', gap: GAP },
   cover: { width: COVER_WIDTH, height: COVER_HEIGHT, borderRadius: RADIUS.lg },
@@ -34,20 +35,25 @@ export function CoverWall(): ReactElement {
   const rowCount = Math.ceil((height * MAX_HEIGHT_RATIO) / COVER_HEIGHT) + 1;
 
   return (
-    <View aria-hidden style={styles.wall}>
-      <View style={[styles.grid, { marginTop: -width / 8 }]}>
-        {Array.from({ length: rowCount }, (_row, rowIndex) => (
-          <View key={rowIndex} style={[styles.row, { right: ((rowIndex % 2) * COVER_WIDTH) / 3 }]}>
-            {Array.from({ length: columnCount }, (_column, columnIndex) => (
-              <Image
-                key={columnIndex}
-                source={COVERS[(rowIndex * columnCount + columnIndex) % COVERS.length]}
-                accessibilityLabel=""
-                style={styles.cover}
-              />
-            ))}
-          </View>
-        ))}
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <View style={styles.wall}>
+        <View style={[styles.grid, { marginTop: -width / 8 }]}>
+          {Array.from({ length: rowCount }, (_row, rowIndex) => (
+            <View
+              key={rowIndex}
+              style={[styles.row, { right: ((rowIndex % 2) * COVER_WIDTH) / 3 }]}
+            >
+              {Array.from({ length: columnCount }, (_column, columnIndex) => (
+                <Image
+                  key={columnIndex}
+                  source={COVERS[(rowIndex * columnCount + columnIndex) % COVERS.length]}
+                  accessibilityLabel=""
+                  style={styles.cover}
+                />
+              ))}
+            </View>
+          ))}
+        </View>
       </View>
       <PageFade stops={FADE_STOPS} />
     </View>

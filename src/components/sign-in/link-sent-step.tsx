@@ -1,16 +1,13 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useSendSignInLink } from '@/hooks/use-sign-in';
-import { announceMessage } from '@/lib/accessibility';
 import { getErrorMessage } from '@/lib/api/error-messages';
 
 import { SignInHeading } from './sign-in-heading';
-
-const TITLE = 'Check your email';
 
 interface LinkSentStepProps {
   email: string;
@@ -20,10 +17,9 @@ interface LinkSentStepProps {
 export function LinkSentStep({ email, onChangeEmail }: LinkSentStepProps): ReactElement {
   const resendLink = useSendSignInLink();
 
-  useEffect(() => announceMessage(TITLE), []);
   return (
     <>
-      <SignInHeading title={TITLE}>
+      <SignInHeading title="Check your email">
         We sent a link to <Text variant="rowTitle">{email}</Text>. Open it on this phone within 15
         minutes.
       </SignInHeading>

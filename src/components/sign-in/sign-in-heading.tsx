@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { YStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
+import { announceMessage } from '@/lib/accessibility';
 import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/metrics';
 
 interface SignInHeadingProps {
@@ -11,6 +12,8 @@ interface SignInHeadingProps {
 }
 
 export function SignInHeading({ title, children }: SignInHeadingProps): ReactElement {
+  useEffect(() => announceMessage(title), [title]);
+
   return (
     <YStack aria-live="polite" gap="md" paddingBottom="md">
       <Text

@@ -95,7 +95,7 @@ export function RecommendationCard({ recommendation }: RecommendationCardProps):
               person={sender}
               verb="recommends"
             />
-            <Text variant="section" numberOfLines={3}>
+            <Text variant={hasLargeText ? 'rowTitle' : 'section'} numberOfLines={3}>
               {item.title}
             </Text>
             <Text variant="meta">{joinDetails(CATEGORY_LABELS[item.category], status)}</Text>

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { YStack } from 'tamagui';
+import { View } from 'tamagui';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { FilterField } from '@/components/ui/filter-field';
@@ -29,10 +29,9 @@ export function RegionScreen({ navigation }: RootScreenProps<'Region'>): ReactEl
 
   return (
     <Screen header={<ScreenHeader title="Region" />}>
-      <YStack gap={6} paddingHorizontal="lg" paddingBottom="sm">
+      <View paddingHorizontal="lg" paddingBottom="sm">
         <FilterField label="Search countries" value={query} onChange={setQuery} />
-        <Text variant="meta">Morrow shows the release dates of this country.</Text>
-      </YStack>
+      </View>
       <FlashList
         // A new list starts at its first row.
         key={query}
@@ -46,6 +45,13 @@ export function RegionScreen({ navigation }: RootScreenProps<'Region'>): ReactEl
             onChange={() => selectRegion(code)}
           />
         )}
+        ListHeaderComponent={
+          query ? null : (
+            <Text variant="meta" paddingBottom="sm">
+              Morrow shows the release dates of this country.
+            </Text>
+          )
+        }
         ListEmptyComponent={
           <EmptyState
             icon="globe"
