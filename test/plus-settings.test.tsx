@@ -5,6 +5,7 @@ import { updateCurrentUser } from '@/lib/api/generated';
 import { getSession, listPendingAlerts } from './support/alerts';
 import { setUpApp } from './support/app-harness';
 import { fetchUser, setSubscriptionState } from './support/billing';
+import { waitForServerUser } from './support/billing-screens';
 import { returnToForeground } from './support/device';
 import { enterText, pressButton, pressControl } from './support/interactions';
 import { followItem } from './support/tracking';
@@ -33,10 +34,6 @@ async function getEventTitles() {
   return (await deviceCalendar.listEvents(calendar.id)).map(({ title }) => title).join();
 }
 
-async function expectSavedUser(account, expectedFields) {
-  await waitFor(async () => expect(await fetchUser(account)).toMatchObject(expectedFields));
-}
-
 describe('preferences', () => {
   it.each([/^Delays/, /^Calendar sync/])(
     'opens the Paywall from the locked row %s',
@@ -55,7 +52,7 @@ describe('preferences', () => {
     await pressButton(/^Trailers/);
     await pressControl('radio', '19:00');
 
-    await expectSavedUser(account, { alertHour: 8, alertHoursByKind: { trailer: 19 } });
+    await waitForServerUser(account, { alertHour: 8, alertHoursByKind: { trailer: 19 } });
   });
 
   it('switches off a paid alert kind', async () => {
@@ -63,7 +60,7 @@ describe('preferences', () => {
 
     await pressControl('switch', 'Delays');
 
-    await expectSavedUser(account, { alertKinds: expect.not.arrayContaining(['delay']) });
+    await waitForServerUser(account, { alertKinds: expect.not.arrayContaining(['delay']) });
   });
 
   it('keeps an offline change when Plus has ended in the meantime', async () => {
@@ -74,7 +71,7 @@ describe('preferences', () => {
 
     app.setOnline(true);
 
-    await expectSavedUser(account, { alertKinds: ['did_you_watch'] });
+    await waitForServerUser(account, { alertKinds: ['did_you_watch'] });
   });
 
   it('saves the digest frequency', async () => {
@@ -83,7 +80,7 @@ describe('preferences', () => {
     await pressButton(/^Digest/);
     await pressControl('radio', 'Monthly');
 
-    await expectSavedUser(account, { digest: 'monthly' });
+    await waitForServerUser(account, { digest: 'monthly' });
   });
 
   it('shows another device’s change on foreground', async () => {

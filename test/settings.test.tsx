@@ -1,19 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { getCurrentUser, updateCurrentUser } from '@/lib/api/generated';
+import { updateCurrentUser } from '@/lib/api/generated';
 import { THEME_COLORS } from '@/lib/theme/colors';
 
 import { setUpApp } from './support/app-harness';
+import { waitForServerUser } from './support/billing-screens';
 import { returnToForeground } from './support/device';
 import { enterText, openSettings, pressButton, pressControl } from './support/interactions';
 
 const app = setUpApp();
-
-async function waitForServerUser({ client }, expectedFields) {
-  await waitFor(async () =>
-    expect((await getCurrentUser({ client })).data).toMatchObject(expectedFields),
-  );
-}
 
 describe('Appearance', () => {
   it('keeps an offline change through a restart and syncs it on reconnection', async () => {
@@ -65,6 +60,14 @@ describe('Alerts', () => {
 
     await waitForServerUser(account, { alertKinds: [] });
     expect(screen.getByRole('switch', { name: 'Did You Watch?' })).not.toBeChecked();
+  });
+
+  it('switches release emails off', async () => {
+    const account = await openSettings(app);
+
+    await pressControl('switch', 'Release emails');
+
+    await waitForServerUser(account, { isReleaseEmailEnabled: false });
   });
 });
 

@@ -1,6 +1,17 @@
+import { addEventLocation, deleteAccount, updateCurrentUser } from '@/lib/api/generated';
+
 import { createEmail } from '../../test/support/accounts';
+import { createAccountAtLimit, setSubscriptionState } from '../../test/support/billing';
+import { followItem } from '../../test/support/tracking';
 import { expect, test } from '../support/fixtures';
+import { clickButton, closeSheet, saveScreenshotsWithText } from '../support/interactions';
 import { ALL_WIDTHS } from '../support/settings';
+
+const LONG_DISPLAY_NAME = 'Maximiliana Wolfeschlegelsteinhausen de la Fuentes';
+const EVENT_LOCATIONS = [
+  { name: 'Manchester', latitude: 53.48, longitude: -2.24 },
+  { name: 'Newcastle upon Tyne', latitude: 54.97, longitude: -1.61 },
+];
 
 test('sign-in', async ({ app, page }) => {
   await app.launch();
@@ -17,6 +28,9 @@ test('sign-in', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByText('Check your email')).toBeVisible();
   await app.saveScreenshots('sign-in-sent');
+
+  await clickButton(page, 'Resend link');
+  await saveScreenshotsWithText({ app, page }, 'New link sent', 'sign-in-resent');
 
   await app.openLink('morrow://sign-in?token=unknown');
   await expect(page.getByText('Link no longer valid')).toBeVisible();
@@ -36,6 +50,34 @@ test('account', async ({ app, page }) => {
 
   await page.getByRole('button', { name: 'Edit name' }).click();
   await app.saveScreenshots('account-edit-name');
+  await closeSheet(page);
+
+  await clickButton(page, 'Sign out');
+  await app.saveScreenshots('account-sign-out');
+});
+
+test('account-downgraded', async ({ app, page }) => {
+  const account = await createAccountAtLimit(app);
+  const { client } = account;
+  await updateCurrentUser({ client, body: { displayName: LONG_DISPLAY_NAME } });
+  await setSubscriptionState(account, 'renewing');
+  await followItem(client, 'The Second Witness');
+  for (const body of EVENT_LOCATIONS) await addEventLocation({ client, body });
+  await setSubscriptionState(account, 'expired');
+  await app.launchSignedIn(account.email);
+  await clickButton(page, 'Account');
+  await saveScreenshotsWithText({ app, page }, 'over the limit', 'account-downgraded');
+
+  await clickButton(page, 'Settings');
+  await clickButton(page, /Paused without/);
+  await app.saveScreenshots('event-location-paused');
+});
+
+test('session-expired', async ({ app, page }) => {
+  const { client } = await app.launchSignedIn();
+  await deleteAccount({ client });
+  await app.openLink('morrow://news');
+  await saveScreenshotsWithText({ app, page }, 'Sign in again', 'sign-in-expired');
 });
 
 test('settings', async ({ app, page }) => {
@@ -50,4 +92,16 @@ test('settings', async ({ app, page }) => {
   await page.getByRole('radio', { name: '09:00' }).click();
   await page.getByRole('button', { name: 'Region' }).click();
   await app.saveScreenshots('settings-region', ALL_WIDTHS);
+
+  await page.getByRole('textbox', { name: 'Search countries' }).fill('qqqq');
+  await app.saveScreenshots('settings-region-no-matches');
+
+  await clickButton(page, 'Back');
+  await app.setOnline(false);
+  await clickButton(page, /^Family alerts/);
+  await app.saveScreenshots('settings-family-alerts');
+  await closeSheet(page);
+
+  await page.getByText('Changes sync when you reconnect.').scrollIntoViewIfNeeded();
+  await app.saveScreenshots('settings-offline');
 });

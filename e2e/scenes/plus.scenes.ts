@@ -1,6 +1,6 @@
 import { createAccountAtLimit } from '../../test/support/billing';
 import { expect, test } from '../support/fixtures';
-import { clickButton, closeSheet } from '../support/interactions';
+import { clickButton, closeSheet, saveScreenshotsWithText } from '../support/interactions';
 import { ALL_WIDTHS } from '../support/settings';
 
 function setBillingMode(page, mode) {
@@ -52,17 +52,41 @@ test('paywall', async ({ app, page }) => {
   await app.saveScreenshots('paywall-success');
 });
 
+test('paywall-unavailable-at-limit', async ({ app, page }) => {
+  await app.launchReadOnly('limit@example.com');
+  await setBillingMode(page, 'unavailable');
+  await clickButton(page, 'Account');
+  await clickButton(page, 'See Morrow Plus');
+  await page.getByRole('button', { name: 'Open My List' }).scrollIntoViewIfNeeded();
+  await app.saveScreenshots('paywall-unavailable-at-limit');
+});
+
+test('paywall-states', async ({ app, page }) => {
+  await app.launchSignedIn();
+  await muteErrorReporter(page);
+  const plansRequest = await page.evaluateHandle(() => {
+    const request = Promise.withResolvers();
+    devControls.fakes.billingGateway.getPlans = () => request.promise;
+    return request;
+  });
+  await clickButton(page, 'Account');
+  await clickButton(page, 'See Morrow Plus');
+  await app.saveScreenshots('paywall-loading');
+
+  await plansRequest.evaluate((request) => request.reject(new Error('Simulated failure')));
+  await page.getByText('Couldn’t load the prices').scrollIntoViewIfNeeded();
+  await app.saveScreenshots('paywall-error');
+});
+
 test('plus-locked', async ({ app, page }) => {
   await app.launchSignedIn();
   await app.openLink('morrow://settings');
-  await app.saveScreenshots('settings-locked');
-
   await page.getByRole('button', { name: 'Digest' }).click();
   await app.saveScreenshots('settings-digest');
   await page.getByRole('radio', { name: 'Weekly' }).click();
 
   await app.openLink('morrow://weekly-brief');
-  await app.saveScreenshots('weekly-brief-locked');
+  await app.saveScreenshots('weekly-brief-locked', ALL_WIDTHS);
 
   await setBillingMode(page, 'unavailable');
   await page.getByRole('button', { name: 'Unlock with Morrow Plus' }).click();
@@ -72,17 +96,22 @@ test('plus-locked', async ({ app, page }) => {
 test('plus-settings', async ({ app, page }) => {
   await app.launchReadOnly('plus@example.com');
   await app.openLink('morrow://settings');
-  await app.saveScreenshots('settings-plus');
+  await app.saveScreenshots('settings-plus', ALL_WIDTHS);
 
   await clickButton(page, /^Trailers/);
   await app.saveScreenshots('settings-alert-kind-time');
   await closeSheet(page);
 
+  const syncSwitch = page.getByRole('switch', { name: 'Calendar sync' });
+  await syncSwitch.click();
+  await saveScreenshotsWithText({ app, page }, 'in your Morrow calendar', 'settings-calendar');
+  await syncSwitch.click();
+
   await page.evaluate(() =>
     devControls.fakes.deviceCalendar.store.setState({ isPermissionDenied: true }),
   );
-  await page.getByRole('switch', { name: 'Calendar sync' }).click();
-  await scrollDown(page, 2000);
+  await syncSwitch.click();
+  await page.getByRole('button', { name: 'Open Settings' }).scrollIntoViewIfNeeded();
   await app.saveScreenshots('settings-calendar-denied');
 
   await page.getByRole('button', { name: 'Delete my account' }).click();
