@@ -26,6 +26,7 @@ async function waitForRevocation(client) {
 async function pressSignOut() {
   await pressButton('Account');
   await pressButton('Sign out');
+  await pressButton('Sign out of Morrow');
 }
 
 describe('a stored session', () => {
@@ -130,7 +131,8 @@ describe('signing out', () => {
       isLoved: true,
     });
 
-    await pressSignOut();
+    await pressButton('Account');
+    await pressButton('Sign out');
     await screen.findByText('1 change has not synced yet and would be lost.');
     expect(await getSession()).toBe(session);
 
