@@ -37,6 +37,10 @@ it.each([
   ['  søren  ødegaard trio', 2, 'SØ'],
   ['𠮷田', 1, '𠮷'],
   ['Theo', 1, 'T'],
+  ['Ash & Ivy', 2, 'AI'],
+  ['“Big Sam” Okafor', 2, 'BS'],
+  ['E\u0301lodie', 1, 'E\u0301'],
+  ['🇳🇴', 1, '🇳🇴'],
   ['', 1, ''],
 ])('getInitials(%j, %i) returns %j', (name, maxCount, expected) => {
   expect(getInitials(name, maxCount)).toBe(expected);

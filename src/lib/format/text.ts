@@ -1,3 +1,8 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
+// From the first letter or digit of a word, so that "&" and an opening quote are skipped.
+const WORD_PATTERN = /[\p{L}\p{N}]\S*/gu;
+
 /** Returns "1 episode" or "8 episodes". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
@@ -19,13 +24,11 @@ export function joinDetails(...parts: (string | number | false | null | undefine
 
 /** Returns the first characters of up to `maxCount` words of `name`, ignoring a leading "The". */
 export function getInitials(name: string, maxCount: number): string {
-  const words = name
-    .trim()
-    .replace(/^the\s+/i, '')
-    .split(/\s+/);
+  const text = name.trim().replace(/^the\s+/i, '');
+  const words = text.match(WORD_PATTERN) ?? [text];
   return words
     .slice(0, maxCount)
-    .map((word) => Array.from(word)[0])
+    .map((word) => Array.from(splitGraphemes(word))[0])
     .join('')
     .toUpperCase();
 }
