@@ -40,11 +40,7 @@ for (const { name, apiPath, link, rowLabel } of SCREENS) {
     await page.unrouteAll();
     await app.setOnline(false);
     await clickButton(page, 'Try again');
-    await saveScreenshotsWithText(
-      { app, page },
-      /back online|when you are back/,
-      `${name}-offline`,
-    );
+    await saveScreenshotsWithText({ app, page }, 'back online', `${name}-offline`);
 
     await app.setOnline(true);
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);

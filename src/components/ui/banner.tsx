@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { View, XStack } from 'tamagui';
 
 import { Icon, type IconName } from '@/components/icons/icon';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useHasLargeText } from '@/hooks/use-layout';
 
 import { Button, type Action } from './button';
 import { Text } from './text';
@@ -22,6 +24,10 @@ export function Banner({
   tone = 'neutral',
   action,
 }: BannerProps): ReactElement {
+  useAnnouncement(tone === 'danger' ? `${title}. ${message ?? ''}` : null);
+  const hasLargeText = useHasLargeText();
+  const button = action && <Button variant="plain" size="small" {...action} />;
+
   return (
     <XStack
       alignItems="center"
@@ -48,12 +54,13 @@ export function Banner({
             {message}
           </Text>
         ) : null}
+        {button && hasLargeText && (
+          <View width="100%" alignItems="flex-start">
+            {button}
+          </View>
+        )}
       </XStack>
-      {action && (
-        <View maxWidth="40%">
-          <Button variant="plain" size="small" {...action} />
-        </View>
-      )}
+      {button && !hasLargeText && <View maxWidth="40%">{button}</View>}
     </XStack>
   );
 }

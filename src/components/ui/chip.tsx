@@ -7,18 +7,16 @@ import type { ColorName } from '@/lib/theme/colors';
 import { Text } from './text';
 
 /** `amber` is reserved for today and tomorrow. */
-type ChipTone = 'neutral' | 'accent' | 'amber' | 'danger';
-
-const CHIP_COLORS: Record<ChipTone, { fill: ColorName; content: ColorName }> = {
+const CHIP_COLORS = {
   neutral: { fill: 'surfaceRaised', content: 'text' },
   accent: { fill: 'accent', content: 'onAccent' },
   amber: { fill: 'amber', content: 'onAmber' },
   danger: { fill: 'surfaceRaised', content: 'danger' },
-};
+} satisfies Record<string, { fill: ColorName; content: ColorName }>;
 
 interface ChipProps {
   label: string;
-  tone?: ChipTone;
+  tone?: keyof typeof CHIP_COLORS;
   icon?: IconName;
 }
 

@@ -27,12 +27,7 @@ export function ConfirmActionRow({
         trailing={null}
         onPress={() => setIsOpen(true)}
       />
-      <ConfirmMutationSheet
-        {...sheetProps}
-
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-      />
+      <ConfirmMutationSheet {...sheetProps} isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>
   );
 }

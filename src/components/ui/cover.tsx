@@ -31,7 +31,6 @@ export function Cover({ url, category, width = THUMBNAIL_WIDTH }: CoverProps): R
   return (
     <View
       aria-hidden
-
       width={width}
       height={category === 'music' ? width : getPosterHeight(width)}
       alignItems="center"

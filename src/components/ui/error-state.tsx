@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
+
 import { EmptyState } from './empty-state';
 
 interface ErrorStateProps {
@@ -15,6 +17,8 @@ export function ErrorState({
   message = 'Check your connection and try again.',
   onRetry,
 }: ErrorStateProps): ReactElement {
+  useAnnouncement(`${title}. ${message}`);
+
   return (
     <View aria-live="polite">
       <EmptyState

@@ -1,6 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { announceMessage } from '@/lib/accessibility';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { Text } from './text';
 
@@ -11,9 +11,7 @@ interface ErrorTextProps {
 
 /** A form's failure, announced to screen readers. Renders nothing without a `message`. */
 export function ErrorText({ message, variant }: ErrorTextProps): ReactElement | null {
-  useEffect(() => {
-    if (message) announceMessage(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   return (

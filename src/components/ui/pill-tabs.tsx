@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, type LayoutChangeEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { View, XStack } from 'tamagui';
 
 import { SPACE } from '@/lib/theme/metrics';
@@ -31,6 +32,7 @@ function Pill({ role, label, isSelected, onPress, onLayout }: PillProps): ReactE
     <Pressable hasText role={role} onPress={onPress} onLayout={onLayout} {...stateProps}>
       <View
         alignItems="center"
+        marginVertical="xs"
         paddingHorizontal={14}
         paddingVertical="sm"
         borderRadius="full"
@@ -65,10 +67,14 @@ export function PillTabs<Value extends string | number>({
   const scrollViewRef = useRef<ScrollView>(null);
   const [offsetsByValue, setOffsetsByValue] = useState<Partial<Record<Value, number>>>({});
   const selectedOffset = offsetsByValue[value] ?? 0;
+  const isAnimated = !useReducedMotion();
 
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_TAB_OFFSET) });
-  }, [selectedOffset]);
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, selectedOffset - SELECTED_TAB_OFFSET),
+      animated: isAnimated,
+    });
+  }, [selectedOffset, isAnimated]);
 
   return (
     <ScrollView

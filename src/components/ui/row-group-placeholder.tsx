@@ -34,7 +34,9 @@ interface RowGroupPlaceholderProps {
 /** The compact form of `QueryPlaceholder`, for one `RowGroup` among other sections. */
 export function RowGroupPlaceholder({ query, errorTitle }: RowGroupPlaceholderProps): ReactElement {
   if (query.isPaused) {
-    return <Banner icon="offline" title="Offline" message="This will load when you are back" />;
+    return (
+      <Banner icon="offline" title="Offline" message="This will load when you are back online." />
+    );
   }
   if (!query.error || query.isFetching) return <RowGroupSkeleton rowCount={1} />;
   const action = { label: 'Try again', onPress: query.refetch };

@@ -44,12 +44,7 @@ export function ScreenHeader({
             {overline}
           </Text>
         ) : null}
-        <Text
-          variant="title"
-          role="heading"
-          numberOfLines={2}
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        >
+        <Text variant="title" role="heading" numberOfLines={2}>
           {title}
         </Text>
       </YStack>

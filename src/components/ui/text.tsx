@@ -9,6 +9,7 @@ import {
 import { useColors } from '@/hooks/use-colors';
 import type { ColorName } from '@/lib/theme/colors';
 import { FONT_FAMILIES, type FontName } from '@/lib/theme/fonts';
+import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/metrics';
 
 const { regular, medium, semibold, bold, extrabold, mono } = FONT_FAMILIES;
 
@@ -27,6 +28,12 @@ export const TEXT_STYLES = StyleSheet.create({
 });
 
 type TextVariant = keyof typeof TEXT_STYLES;
+
+// Headings grow less than body text, so that a title stays larger than a section heading.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  title: COMPACT_MAX_FONT_SCALE,
+  section: 1.65,
+};
 
 type TextLayoutProps = Pick<TextStyle, 'textAlign' | 'flex' | 'flexShrink'>;
 
@@ -52,6 +59,7 @@ export function Text({
 
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
         TEXT_STYLES[variant],
         { color: colors[color], textAlign, flex, flexShrink },

@@ -12,7 +12,7 @@ const ERROR_MESSAGES: ErrorMessages = {
   forbidden: 'You don’t have access to this.',
   not_found: 'This is no longer available.',
   payload_too_large: 'That is too long. Shorten it and try again.',
-  rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+  rate_limited: 'Too many attempts. Try again later.',
 
   sign_in_link_invalid: 'Link no longer valid',
   mail_unavailable: 'The email could not be sent. Check the address, or wait a moment.',
