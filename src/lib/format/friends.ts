@@ -1,14 +1,26 @@
 import { lightFormat } from 'date-fns';
 
-import type { Category } from '@/lib/api/generated';
+import type { Category, Person } from '@/lib/api/generated';
 
 import { CATEGORIES, formatCategoryList } from './categories';
 import { formatDayDistance } from './dates';
 
-/** Returns "everything", "TV and Books" or "nothing yet". */
+const MAX_INLINE_NAME_LENGTH = 30;
+// The first word, and the whole words after it that end within 20 characters of the start.
+const LEADING_WORDS_PATTERN = /^(.{1,20}(?=\s)|\S+)/;
+
+/** Returns the name to use inside a sentence: all of it, or the leading words of a very long one. */
+export function formatShortName({ displayName }: Pick<Person, 'displayName'>): string {
+  if (displayName.length <= MAX_INLINE_NAME_LENGTH) return displayName;
+  return LEADING_WORDS_PATTERN.exec(displayName)?.[0] ?? displayName;
+}
+
+/** Returns "everything", "all but Events", "TV and Books" or "nothing yet". */
 export function formatSharedCategories(categories: readonly Category[]): string {
-  if (categories.length === 0) return 'nothing yet';
-  return categories.length === CATEGORIES.length ? 'everything' : formatCategoryList(categories);
+  const hiddenCategories = CATEGORIES.filter((category) => !categories.includes(category));
+  if (hiddenCategories.length === 0) return 'everything';
+  if (hiddenCategories.length === 1) return `all but ${formatCategoryList(hiddenCategories)}`;
+  return categories.length === 0 ? 'nothing yet' : formatCategoryList(categories);
 }
 
 /** Returns "Expires in 12 days", "Expires tomorrow" or "Expires today". */

@@ -1,15 +1,13 @@
 import type { GroupMember, Household, Person } from '@/lib/api/generated';
 
+import { formatShortName } from './friends';
 import { formatList } from './text';
 
 const MAX_NAME_COUNT = 3;
 
 /** Returns "Sam and Noor", or "Sam, Noor, Jonas and 2 others". */
 export function formatNames(people: Person[], maxCount = MAX_NAME_COUNT): string {
-  return formatList(
-    people.map((person) => person.displayName),
-    maxCount,
-  );
+  return formatList(people.map(formatShortName), maxCount);
 }
 
 /** Explains `together_consent_required`, which does not say which of `addedPeople` caused it. */
@@ -19,17 +17,22 @@ export function formatRefusedMembers(addedPeople: Person[]): string {
     : 'One of these people can’t be added to this title.';
 }
 
-/** Returns "Everyone", "Maya and Sam", "Just Sam" or "Just me". */
+/** Returns "Everyone", "Everyone but Noor", "Maya and Sam", "Just Sam" or "Just me". */
 export function formatMemberSetName(
   { members }: Pick<Household, 'members'>,
   memberIds: string[],
   userId: string,
 ): string {
-  const names = members
-    .filter(({ id }) => memberIds.includes(id))
-    .map(({ displayName }) => displayName);
-  if (names.length === 1) return memberIds.includes(userId) ? 'Just me' : `Just ${names[0]}`;
-  return names.length === members.length ? 'Everyone' : formatList(names);
+  const includedMembers = members.filter(({ id }) => memberIds.includes(id));
+  const excludedMembers = members.filter(({ id }) => !memberIds.includes(id));
+  if (includedMembers.length === 1) {
+    return memberIds.includes(userId) ? 'Just me' : `Just ${formatNames(includedMembers)}`;
+  }
+  if (excludedMembers.length === 0) return 'Everyone';
+  // Every name is listed, because "and 2 others" could describe several sets.
+  return includedMembers.length > Math.max(MAX_NAME_COUNT, excludedMembers.length)
+    ? `Everyone but ${formatNames(excludedMembers, Infinity)}`
+    : formatNames(includedMembers, Infinity);
 }
 
 export function formatReadingProgress(members: GroupMember[]): string {
