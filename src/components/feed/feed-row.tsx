@@ -4,7 +4,6 @@ import { YStack } from 'tamagui';
 import { FollowTargetRow } from '@/components/friends/follow-target-row';
 import { Icon, type IconName } from '@/components/icons/icon';
 import { ActivityLine } from '@/components/people/activity-line';
-import { Chip } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
 import type { FeedEntry, FeedEntryKind } from '@/lib/api/generated';
 import { SPACE } from '@/lib/theme/metrics';
@@ -18,10 +17,9 @@ const KIND_PRESENTATIONS: Record<FeedEntryKind, { icon: IconName; verb: string }
 
 interface FeedRowProps {
   entry: FeedEntry;
-  isNew: boolean;
 }
 
-export const FeedRow = memo(function FeedRow({ entry, isNew }: FeedRowProps): ReactElement {
+export const FeedRow = memo(function FeedRow({ entry }: FeedRowProps): ReactElement {
   const { actor, kind, target, note } = entry;
   const { icon, verb } = KIND_PRESENTATIONS[kind];
 
@@ -29,12 +27,12 @@ export const FeedRow = memo(function FeedRow({ entry, isNew }: FeedRowProps): Re
     <YStack flexGrow={1} borderRadius="lg" backgroundColor="surface">
       <FollowTargetRow
         target={target.targetType === 'item' ? target.item : target.creator}
+        hasCategoryIcon
         overline={
           <ActivityLine
             leading={<Icon name={icon} size={14} color="accent" />}
             person={actor}
             verb={verb}
-            trailing={isNew && <Chip label="New" tone="accent" />}
           />
         }
       />

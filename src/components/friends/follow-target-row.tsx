@@ -13,11 +13,16 @@ import { isItem, type FollowTarget } from '@/lib/offline/mutations';
 
 interface FollowTargetRowProps extends Pick<RowCardProps, 'overline' | 'children'> {
   target: FollowTarget;
+  /** Shown above an item's status. */
+  subtitle?: string | null;
+  hasCategoryIcon?: boolean;
 }
 
 /** A friend's item or creator, with the button that adds it to the user's own list. */
 export function FollowTargetRow({
   target,
+  subtitle,
+  hasCategoryIcon = false,
   overline,
   children,
 }: FollowTargetRowProps): ReactElement {
@@ -42,8 +47,9 @@ export function FollowTargetRow({
       item={target}
       onPress={() => navigation.navigate('Item', { itemId: id })}
     >
+      {subtitle ? <MetaLine text={subtitle} /> : null}
       <MetaLine
-        icon={category}
+        icon={hasCategoryIcon ? category : undefined}
         text={hasSchedule ? formatItemStatus(target, dateContext) : CATEGORY_LABELS[category]}
       />
       {children}

@@ -2,7 +2,6 @@ import { memo, type ReactElement } from 'react';
 import { XStack } from 'tamagui';
 
 import { Chip } from '@/components/ui/chip';
-import { MetaLine } from '@/components/ui/meta-line';
 import type { FriendListEntry } from '@/lib/api/generated';
 
 import { FollowTargetRow } from './follow-target-row';
@@ -18,8 +17,7 @@ export const FriendListRow = memo(function FriendListRow({
 
   const { item, isFinished, isLoved } = entry;
   return (
-    <FollowTargetRow target={item}>
-      {item.subtitle ? <MetaLine text={item.subtitle} /> : null}
+    <FollowTargetRow target={item} subtitle={item.category === 'tv' ? null : item.subtitle}>
       {(isFinished || isLoved) && (
         <XStack flexWrap="wrap" gap={5} paddingTop={2}>
           {isLoved && <Chip icon="heart" label="Loved" />}

@@ -1,18 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { YStack } from 'tamagui';
 
-import { PeopleAvatars } from '@/components/people/people-avatars';
-import { Avatar } from '@/components/ui/avatar';
+import { PeopleLine } from '@/components/people/people-line';
+import { PeopleNames } from '@/components/people/people-names';
+import { PersonRow } from '@/components/people/person-row';
 import { Pressable } from '@/components/ui/pressable';
-import { SettingsRow } from '@/components/ui/settings-row';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
 import { useItemFriends } from '@/hooks/use-friends';
 import type { Person } from '@/lib/api/generated';
-import { formatNames } from '@/lib/format/viewing-groups';
 
-const MAX_AVATAR_COUNT = 3;
 const MAX_NAME_COUNT = 2;
 
 interface PeopleSentenceProps {
@@ -24,9 +21,7 @@ function PeopleSentence({ people, predicate }: PeopleSentenceProps): ReactElemen
   if (people.length === 0) return null;
   return (
     <>
-      <Text variant="meta" font="semibold" color="text">
-        {formatNames(people, MAX_NAME_COUNT)}
-      </Text>
+      <PeopleNames people={people} maxCount={MAX_NAME_COUNT} />
       {` ${predicate}. `}
     </>
   );
@@ -58,24 +53,20 @@ export function ItemFriendsSummary({ itemId }: ItemFriendsSummaryProps): ReactEl
         onPress={() => setIsOpen(true)}
         style={{ marginVertical: -6 }}
       >
-        <XStack alignItems="center" gap="sm">
-          <PeopleAvatars people={people.slice(0, MAX_AVATAR_COUNT)} size={28} />
-          <Text variant="meta" flex={1}>
-            <PeopleSentence people={lovedBy} predicate="loved it" />
-            <PeopleSentence
-              people={otherFollowers}
-              predicate={otherFollowers.length === 1 ? 'follows it' : 'follow it'}
-            />
-          </Text>
-        </XStack>
+        <PeopleLine people={people}>
+          <PeopleSentence people={lovedBy} predicate="loved it" />
+          <PeopleSentence
+            people={otherFollowers}
+            predicate={otherFollowers.length === 1 ? 'follows it' : 'follow it'}
+          />
+        </PeopleLine>
       </Pressable>
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Friends">
         <YStack>
           {people.map((person) => (
-            <SettingsRow
+            <PersonRow
               key={person.id}
-              leading={<Avatar name={person.displayName} size={36} />}
-              label={person.displayName}
+              person={person}
               value={lovedBy.includes(person) ? 'Loved it' : 'Follows it'}
               onPress={() => openFriendList(person.id)}
             />

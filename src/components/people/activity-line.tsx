@@ -4,27 +4,23 @@ import { XStack } from 'tamagui';
 import { Text } from '@/components/ui/text';
 import type { Person } from '@/lib/api/generated';
 
+import { PeopleNames } from './people-names';
+
 interface ActivityLineProps {
   leading: ReactNode;
   person: Person;
   verb: string;
-  trailing?: ReactNode;
 }
 
-/** Reads "Jonas recommends". After a long name, `trailing` wraps to its own line. */
-export function ActivityLine({ leading, person, verb, trailing }: ActivityLineProps): ReactElement {
+/** Reads "Jonas recommends". */
+export function ActivityLine({ leading, person, verb }: ActivityLineProps): ReactElement {
   return (
-    <XStack flexWrap="wrap" alignItems="center" columnGap={6}>
-      <XStack maxWidth="100%" alignItems="center" gap={6}>
-        {leading}
-        <Text variant="meta" flexShrink={1} style={{ minWidth: 0 }}>
-          <Text variant="meta" font="semibold" color="text">
-            {person.displayName}
-          </Text>
-          {` ${verb}`}
-        </Text>
-      </XStack>
-      {trailing}
+    <XStack alignItems="center" gap={6}>
+      {leading}
+      <Text variant="meta" flex={1}>
+        <PeopleNames people={[person]} />
+        {` ${verb}`}
+      </Text>
     </XStack>
   );
 }

@@ -1,12 +1,8 @@
 import type { ReactElement } from 'react';
-import { XStack } from 'tamagui';
 
-import { PeopleAvatars } from '@/components/people/people-avatars';
-import { Text } from '@/components/ui/text';
+import { PeopleLine } from '@/components/people/people-line';
+import { PeopleNames } from '@/components/people/people-names';
 import type { ItemDetails } from '@/lib/api/generated';
-import { formatNames } from '@/lib/format/viewing-groups';
-
-const MAX_AVATAR_COUNT = 3;
 
 interface CoViewersLineProps {
   item: ItemDetails;
@@ -19,14 +15,8 @@ export function CoViewersLine({
   if (coViewers.length === 0 || (category === 'tv' && progress.airedCount > 0)) return null;
 
   return (
-    <XStack alignItems="center" gap="sm">
-      <PeopleAvatars people={coViewers.slice(0, MAX_AVATAR_COUNT)} size={28} />
-      <Text variant="meta" flex={1}>
-        {category === 'book' ? 'Reading' : 'Watching'} with{' '}
-        <Text variant="meta" font="semibold" color="text">
-          {formatNames(coViewers)}
-        </Text>
-      </Text>
-    </XStack>
+    <PeopleLine people={coViewers}>
+      {category === 'book' ? 'Reading' : 'Watching'} with <PeopleNames people={coViewers} />
+    </PeopleLine>
   );
 }

@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
-import { Avatar } from '@/components/ui/avatar';
+import { PersonRow } from '@/components/people/person-row';
 import { Button } from '@/components/ui/button';
-import { SettingsRow } from '@/components/ui/settings-row';
 import { Text } from '@/components/ui/text';
 import { useGrantWatchConsent } from '@/hooks/use-viewing-groups';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { GroupCandidate } from '@/lib/api/generated';
-import { formatTogetherConsent, formatTogetherStatus } from '@/lib/format/friends';
+import { formatShortName, formatTogetherConsent, formatTogetherStatus } from '@/lib/format/friends';
 
 const INITIAL_ROW_COUNT = 3;
 
@@ -19,17 +18,16 @@ interface IneligibleFriendRowProps {
 function IneligibleFriendRow({ friend }: IneligibleFriendRowProps): ReactElement {
   const { mutate, isPending, error } = useGrantWatchConsent(friend.id);
   const status = formatTogetherStatus(
-    friend.displayName,
+    formatShortName(friend),
     friend.hasOutgoingConsent,
     friend.hasIncomingConsent,
   );
 
   return (
-    <SettingsRow
-      leading={<Avatar name={friend.displayName} size={36} />}
-      label={friend.displayName}
+    <PersonRow
+      person={friend}
       description={error ? getErrorMessage(error) : status}
-      trailing={
+      control={
         !friend.hasOutgoingConsent && (
           <Button
             label="Turn on"

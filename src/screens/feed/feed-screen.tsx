@@ -9,11 +9,22 @@ import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { groupByRecency } from '@/components/ui/recency-sections';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { SectionList } from '@/components/ui/section-list';
+import { SectionList, type ListSection } from '@/components/ui/section-list';
 import { useToday } from '@/hooks/use-clock';
 import { useCurrentUser, useUpdatePreferences } from '@/hooks/use-current-user';
 import { useFeed, useMarkFeedSeen } from '@/hooks/use-feed';
+import type { FeedEntry } from '@/lib/api/generated';
 import type { RootScreenProps } from '@/navigation/types';
+
+function createSections(
+  entries: FeedEntry[],
+  newIds: ReadonlySet<string>,
+  today: string,
+): ListSection<FeedEntry>[] {
+  const newEntries = entries.filter(({ id }) => newIds.has(id));
+  const seenEntries = entries.filter(({ id }) => !newIds.has(id));
+  return [{ key: 'new', title: 'New', items: newEntries }, ...groupByRecency(seenEntries, today)];
+}
 
 export function FeedScreen({ navigation }: RootScreenProps<'Feed'>): ReactElement {
   const today = useToday();
@@ -21,8 +32,11 @@ export function FeedScreen({ navigation }: RootScreenProps<'Feed'>): ReactElemen
   const updatePreferences = useUpdatePreferences();
   const query = useFeed();
   const entries = query.data;
-  const sections = useMemo(() => groupByRecency(entries ?? [], today), [entries, today]);
   const newIds = useMarkFeedSeen(query);
+  const sections = useMemo(
+    () => createSections(entries ?? [], newIds, today),
+    [entries, newIds, today],
+  );
 
   const disabledNotice = {
     title: 'Your feed is off',
@@ -48,7 +62,7 @@ export function FeedScreen({ navigation }: RootScreenProps<'Feed'>): ReactElemen
       <SectionList
         sections={sections}
         getKey={(entry) => entry.id}
-        renderItem={(entry) => <FeedRow entry={entry} isNew={newIds.has(entry.id)} />}
+        renderItem={(entry) => <FeedRow entry={entry} />}
         header={
           <YStack gap="sm">
             {entries && <SyncBanner error={query.error} />}
