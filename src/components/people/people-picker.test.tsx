@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { useState } from 'react';
 
-import { enterText, pressButton } from '../../../test/support/interactions';
+import { enterText, pressButton, pressControl } from '../../../test/support/interactions';
 import { renderComponent } from '../../../test/support/render-component';
 import { PeoplePicker } from './people-picker';
 
@@ -9,11 +10,20 @@ const PEOPLE = [
   { id: '99', displayName: 'Zoë' },
 ];
 
-beforeEach(() => {
-  renderComponent(<PeoplePicker people={PEOPLE} selectedIds={['0']} onChange={jest.fn()} />);
+function ControlledPicker({ people = PEOPLE, initialIds = ['0'] }) {
+  const [selectedIds, setSelectedIds] = useState(initialIds);
+  return <PeoplePicker people={people} selectedIds={selectedIds} onChange={setSelectedIds} />;
+}
+
+it('renders a short list whole and without a filter', () => {
+  renderComponent(<ControlledPicker people={PEOPLE.slice(0, 7)} />);
+
+  expect(screen.getAllByRole('checkbox')).toHaveLength(7);
+  expect(screen.queryByLabelText('Filter this list')).toBeNull();
 });
 
 it('renders a long list in steps', async () => {
+  renderComponent(<ControlledPicker />);
   expect(screen.getAllByRole('checkbox')).toHaveLength(5);
 
   await pressButton('Show more');
@@ -22,8 +32,18 @@ it('renders a long list in steps', async () => {
 });
 
 it('keeps the selection in view beside the matches of a filter', async () => {
+  renderComponent(<ControlledPicker />);
+
   await enterText('Filter this list', ' zoe');
 
   expect(screen.getAllByRole('checkbox')).toHaveLength(2);
+  expect(screen.getByRole('checkbox', { name: 'Zoë' })).not.toBeChecked();
+});
+
+it('keeps a row from the end of a long list after it is unchecked', async () => {
+  renderComponent(<ControlledPicker initialIds={['99']} />);
+
+  await pressControl('checkbox', 'Zoë');
+
   expect(screen.getByRole('checkbox', { name: 'Zoë' })).not.toBeChecked();
 });

@@ -9,8 +9,12 @@ import { Text } from '@/components/ui/text';
 import type { Person } from '@/lib/api/generated';
 import { matchesFilter } from '@/lib/text-filter';
 
+import { ROW_AVATAR_SIZE } from './person-row';
+
 // Keeps the buttons below the picker within reach in a sheet.
 const INITIAL_ROW_COUNT = 5;
+// The filter and "Show more" take the space of two rows.
+const MAX_UNFILTERED_COUNT = INITIAL_ROW_COUNT + 2;
 const ROW_COUNT_INCREMENT = 20;
 
 interface PersonOption extends Person {
@@ -28,12 +32,23 @@ interface PeoplePickerProps {
 export function PeoplePicker({ people, selectedIds, onChange }: PeoplePickerProps): ReactElement {
   const [filter, setFilter] = useState('');
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  // A row stays after it is unchecked, so that the user can check it again.
+  const [uncheckedIds, setUncheckedIds] = useState<string[]>([]);
+  const hasFilter = people.length > MAX_UNFILTERED_COUNT || filter !== '';
   const matches = people.filter(({ displayName }) => matchesFilter(displayName, filter));
-  const visibleIds = new Set([...matches.slice(0, rowCount).map(({ id }) => id), ...selectedIds]);
+  const listedIds = matches
+    .map(({ id }) => id)
+    .filter((id, index) => !hasFilter || index < rowCount || uncheckedIds.includes(id));
+  const visibleIds = new Set([...listedIds, ...selectedIds]);
+
+  function setChecked(id: string, isChecked: boolean): void {
+    if (!isChecked) setUncheckedIds([...uncheckedIds, id]);
+    onChange(isChecked ? [...selectedIds, id] : selectedIds.filter((other) => other !== id));
+  }
 
   return (
     <YStack gap="xs">
-      {people.length > INITIAL_ROW_COUNT && <FilterField value={filter} onChange={setFilter} />}
+      {hasFilter && <FilterField value={filter} onChange={setFilter} />}
       <YStack>
         {people
           .filter(({ id }) => visibleIds.has(id))
@@ -41,16 +56,12 @@ export function PeoplePicker({ people, selectedIds, onChange }: PeoplePickerProp
             <ToggleRow
               key={id}
               role="checkbox"
-              leading={<Avatar name={displayName} size={36} />}
+              leading={<Avatar name={displayName} size={ROW_AVATAR_SIZE} />}
               label={displayName}
               description={description}
               isDisabled={isDisabled}
               isChecked={selectedIds.includes(id)}
-              onChange={(isChecked) =>
-                onChange(
-                  isChecked ? [...selectedIds, id] : selectedIds.filter((other) => other !== id),
-                )
-              }
+              onChange={(isChecked) => setChecked(id, isChecked)}
             />
           ))}
       </YStack>

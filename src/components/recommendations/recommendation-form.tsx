@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
+import { YStack } from 'tamagui';
 
 import { PeoplePicker } from '@/components/people/people-picker';
 import { Button } from '@/components/ui/button';
@@ -58,12 +59,13 @@ export function RecommendationForm({
   }
 
   const recipients = friends.filter(({ id }) => selectedIds.includes(id));
-  const recipientNames = formatNames(recipients, MAX_NAME_COUNT);
+  const recipientLabel =
+    recipients.length > MAX_NAME_COUNT ? `${recipients.length} friends` : formatNames(recipients);
 
   function handleSent(): void {
     onClose();
     form.reset();
-    showToast(`Recommended to ${recipientNames}`);
+    showToast(`Recommended to ${recipientLabel}`);
   }
 
   const submitForm = form.handleSubmit(({ note }) =>
@@ -74,10 +76,15 @@ export function RecommendationForm({
     <>
       {/* Below a long list of friends, the keyboard would cover the note. */}
       <NoteField control={form.control} />
-      <PeoplePicker people={friends} selectedIds={selectedIds} onChange={setSelectedIds} />
+      <YStack gap={6}>
+        <Text variant="label" color="textMuted">
+          Send to
+        </Text>
+        <PeoplePicker people={friends} selectedIds={selectedIds} onChange={setSelectedIds} />
+      </YStack>
       <ErrorText message={error && getErrorMessage(error, ERROR_MESSAGES)} />
       <Button
-        label={recipients.length > 0 ? `Send to ${recipientNames}` : 'Choose a friend'}
+        label={recipients.length > 0 ? `Send to ${recipientLabel}` : 'Choose a friend'}
         icon="send"
         isDisabled={recipients.length === 0}
         isLoading={isPending}
