@@ -5,6 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import type { ApiClient } from '@/lib/api/api-client';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import {
   listBlockedUsers,
@@ -26,18 +27,23 @@ interface Report {
   details: string;
 }
 
-/**
- * Runs `sendRequest`, which removes or blocks `personId`. `onSuccess` runs before the cache is
- * purged, because the purge can unmount the caller.
- */
+/** A generated operation that removes or blocks the person whose id is in its path. */
+export type RelationshipOperation = (options: {
+  client: ApiClient;
+  path: { id: string };
+  throwOnError: true;
+}) => Promise<unknown>;
+
+/** `onSuccess` runs before `personId` is purged from the cache, which can unmount the caller. */
 export function useEndRelationship(
   personId: string,
-  sendRequest: () => Promise<unknown>,
+  sendRequest: RelationshipOperation,
   onSuccess: () => void,
 ): UseMutationResult<unknown, Error, void> {
   const session = useSession();
   return useMutation({
-    mutationFn: () => sendRequest(),
+    mutationFn: () =>
+      sendRequest({ client: session.client, path: { id: personId }, throwOnError: true }),
     onSuccess: () => {
       onSuccess();
       purgePerson(session, personId);

@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { ModerationButtons } from '@/components/moderation/moderation-buttons';
 import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
-import { useApiClient } from '@/hooks/use-session';
 import { removeFriend, type Friend } from '@/lib/api/generated';
+import { formatShortName } from '@/lib/format/friends';
 
 import { FriendSettingsForm } from './friend-settings-form';
 
@@ -15,9 +15,7 @@ interface FriendSettingsButtonProps {
 
 export function FriendSettingsButton({ friend }: FriendSettingsButtonProps): ReactElement {
   const navigation = useNavigation();
-  const client = useApiClient();
   const [isOpen, setIsOpen] = useState(false);
-  const { id, displayName } = friend;
 
   return (
     <>
@@ -29,17 +27,17 @@ export function FriendSettingsButton({ friend }: FriendSettingsButtonProps): Rea
       <Sheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        title={`What ${displayName} sees`}
+        title={`What ${formatShortName(friend)} sees`}
         description="Choose which parts of your list to share."
       >
         <FriendSettingsForm friend={friend} />
         <ModerationButtons
           person={friend}
           removal={{
-            title: `Remove ${displayName} as a friend?`,
+            title: `Remove ${friend.displayName} as a friend?`,
             description:
-              'You will stop seeing each other’s lists, and your recommendations are deleted. It takes a new invite to be friends again.',
-            onRemove: () => removeFriend({ client, path: { id }, throwOnError: true }),
+              'You stop seeing each other’s lists and your recommendations are deleted. What you watch or read together ends, unless you share a household. It takes a new invite to be friends again.',
+            sendRequest: removeFriend,
           }}
           onDone={() => {
             setIsOpen(false);

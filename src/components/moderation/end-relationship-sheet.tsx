@@ -4,11 +4,11 @@ import {
   ConfirmMutationSheet,
   type ConfirmMutationSheetProps,
 } from '@/components/ui/confirm-mutation-sheet';
-import { useEndRelationship } from '@/hooks/use-moderation';
+import { useEndRelationship, type RelationshipOperation } from '@/hooks/use-moderation';
 
 interface EndRelationshipSheetProps extends Omit<ConfirmMutationSheetProps, 'mutation'> {
   personId: string;
-  sendRequest: () => Promise<unknown>;
+  sendRequest: RelationshipOperation;
   onSuccess: () => void;
 }
 

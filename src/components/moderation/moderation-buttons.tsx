@@ -3,8 +3,9 @@ import { View } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { useHasLargeText } from '@/hooks/use-layout';
-import { useApiClient } from '@/hooks/use-session';
+import type { RelationshipOperation } from '@/hooks/use-moderation';
 import { blockUser, type Person } from '@/lib/api/generated';
+import { formatShortName } from '@/lib/format/friends';
 import { showToast } from '@/lib/toast';
 
 import { EndRelationshipSheet } from './end-relationship-sheet';
@@ -14,10 +15,10 @@ interface Removal {
   title: string;
   /** States the consequence of the removal. */
   description: string;
-  onRemove: () => Promise<unknown>;
+  sendRequest: RelationshipOperation;
 }
 
-interface ModerationButtonsProps {
+export interface ModerationButtonsProps {
   person: Person;
   /** Omit it to hide Remove. */
   removal?: Removal;
@@ -31,10 +32,10 @@ export function ModerationButtons({
   removal,
   onDone,
 }: ModerationButtonsProps): ReactElement {
-  const client = useApiClient();
   const hasLargeText = useHasLargeText();
   const [openSheet, setOpenSheet] = useState<'remove' | 'block' | 'report' | null>(null);
   const { id, displayName } = person;
+  const shortName = formatShortName(person);
   const flex = hasLargeText ? undefined : 1;
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -68,21 +69,21 @@ export function ModerationButtons({
           personId={id}
           title={removal.title}
           description={removal.description}
-          confirmLabel={`Remove ${displayName}`}
+          confirmLabel={`Remove ${shortName}`}
           isOpen={openSheet === 'remove'}
-          sendRequest={removal.onRemove}
-          onSuccess={() => handleSuccess(`Removed ${displayName}`)}
+          sendRequest={removal.sendRequest}
+          onSuccess={() => handleSuccess(`Removed ${shortName}`)}
           onClose={closeSheet}
         />
       )}
       <EndRelationshipSheet
         personId={id}
         title={`Block ${displayName}?`}
-        description="You will disappear from each other’s Morrow. Your recommendations are deleted and anything you watch or read together ends. They won’t be told."
-        confirmLabel={`Block ${displayName}`}
+        description="You will no longer see each other on Morrow. Your recommendations are deleted and anything you watch or read together ends. They won’t be told."
+        confirmLabel={`Block ${shortName}`}
         isOpen={openSheet === 'block'}
-        sendRequest={() => blockUser({ client, path: { id }, throwOnError: true })}
-        onSuccess={() => handleSuccess(`Blocked ${displayName}`)}
+        sendRequest={blockUser}
+        onSuccess={() => handleSuccess(`Blocked ${shortName}`)}
         onClose={closeSheet}
       />
       <ReportSheet person={person} isOpen={openSheet === 'report'} onClose={closeSheet} />

@@ -41,12 +41,17 @@ interface ReportSheetProps {
 }
 
 export function ReportSheet({ person, isOpen, onClose }: ReportSheetProps): ReactElement {
-  const { mutate, isPending, error } = useReportUser(person.id);
+  const { mutate, isPending, error, reset: clearError } = useReportUser(person.id);
   const [reason, setReason] = useState<ReportReason | ''>('');
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { details: '' },
   });
+
+  function closeSheet(): void {
+    if (error) clearError();
+    onClose();
+  }
 
   function handleSent(): void {
     onClose();
@@ -62,7 +67,7 @@ export function ReportSheet({ person, isOpen, onClose }: ReportSheetProps): Reac
   return (
     <Sheet
       isOpen={isOpen}
-      onClose={onClose}
+      onClose={closeSheet}
       title={`Report ${person.displayName}`}
       description="Choose a reason. They won’t be told."
     >

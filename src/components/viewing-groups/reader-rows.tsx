@@ -1,34 +1,66 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
-import { Avatar } from '@/components/ui/avatar';
+import { Icon } from '@/components/icons/icon';
+import { ModerationSheet } from '@/components/moderation/moderation-sheet';
+import { PersonRow } from '@/components/people/person-row';
 import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
-import { SettingsRow } from '@/components/ui/settings-row';
 import { useSession } from '@/hooks/use-session';
 import { useDeleteReadingInvitation } from '@/hooks/use-viewing-groups';
 import { getErrorMessage } from '@/lib/api/error-messages';
-import type { ViewingGroup } from '@/lib/api/generated';
+import type { GroupMember, Person, ViewingGroup } from '@/lib/api/generated';
 
-const AVATAR_SIZE = 36;
+interface ReaderRowProps {
+  member: GroupMember;
+}
+
+/** Another member's invitee need not be the user's friend, so this row offers Block and Report. */
+function ReaderRow({ member }: ReaderRowProps): ReactElement {
+  const isCurrentUser = useSession().userId === member.id;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { hasFinishedReading } = member;
+  const rowProps = { person: member, description: hasFinishedReading ? 'Finished' : 'Reading' };
+  const finishedIcon = hasFinishedReading && <Icon name="checkCircle" size={24} color="accent" />;
+  if (isCurrentUser) return <PersonRow {...rowProps} label="You" trailing={finishedIcon} />;
+
+  return (
+    <>
+      <PersonRow
+        {...rowProps}
+        trailing={
+          <>
+            {finishedIcon}
+            <Icon name="more" size={24} color="textMuted" />
+          </>
+        }
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <ModerationSheet
+        person={member}
+        description="Sees your name in this group, and when you have finished."
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+}
 
 interface InviteeRowProps {
-  displayName: string;
+  invitee: Person;
   invitationId: string;
 }
 
-function InviteeRow({ displayName, invitationId }: InviteeRowProps): ReactElement {
+function InviteeRow({ invitee, invitationId }: InviteeRowProps): ReactElement {
   const { mutate, isPending, error } = useDeleteReadingInvitation(invitationId);
 
   return (
-    <SettingsRow
-      leading={<Avatar name={displayName} size={AVATAR_SIZE} />}
-      label={displayName}
+    <PersonRow
+      person={invitee}
       description={error ? getErrorMessage(error) : 'Invited'}
-      trailing={
+      control={
         <Button
           label="Cancel"
-          accessibilityLabel={`Cancel the invitation to ${displayName}`}
+          accessibilityLabel={`Cancel the invitation to ${invitee.displayName}`}
           variant="plain"
           size="small"
           isLoading={isPending}
@@ -45,28 +77,15 @@ interface ReaderRowsProps {
 
 /** The members of a reading group, then the people whom the user has invited to it. */
 export function ReaderRows({ group }: ReaderRowsProps): ReactElement {
-  const { userId } = useSession();
-
   return (
     <YStack>
-      {group.members.map(({ id, displayName, hasFinishedReading }) => (
-        <SettingsRow
-          key={id}
-          leading={<Avatar name={displayName} size={AVATAR_SIZE} />}
-          label={id === userId ? 'You' : displayName}
-          trailing={
-            hasFinishedReading ? (
-              <Chip icon="check" label="Finished" tone="accent" />
-            ) : (
-              <Chip label="Reading" />
-            )
-          }
-        />
+      {group.members.map((member) => (
+        <ReaderRow key={member.id} member={member} />
       ))}
       {group.candidates.map(
-        ({ id, displayName, invitationId }) =>
+        ({ invitationId, ...invitee }) =>
           invitationId !== null && (
-            <InviteeRow key={id} displayName={displayName} invitationId={invitationId} />
+            <InviteeRow key={invitee.id} invitee={invitee} invitationId={invitationId} />
           ),
       )}
     </YStack>

@@ -1,48 +1,23 @@
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
+import { BlockedUserRow } from '@/components/moderation/blocked-user-row';
+import { ReportSheet } from '@/components/moderation/report-sheet';
 import { SyncBanner } from '@/components/offline/sync-banner';
-import { Avatar } from '@/components/ui/avatar';
-import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
-import { RowCard } from '@/components/ui/row-card';
 import { RowGroupSkeleton } from '@/components/ui/row-group-placeholder';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionList } from '@/components/ui/section-list';
 import { Text } from '@/components/ui/text';
-import { useBlockedUsers, useUnblockUser } from '@/hooks/use-moderation';
+import { useBlockedUsers } from '@/hooks/use-moderation';
+import { useSheetValue } from '@/hooks/use-sheet-value';
 import type { Person } from '@/lib/api/generated';
-
-interface BlockedUserRowProps {
-  person: Person;
-}
-
-function BlockedUserRow({ person }: BlockedUserRowProps): ReactElement {
-  const { mutate, isPending, variables } = useUnblockUser();
-  const { id, displayName } = person;
-
-  return (
-    <RowCard
-      title={displayName}
-      leading={<Avatar name={displayName} />}
-      control={
-        <Button
-          label="Unblock"
-          variant="secondary"
-          size="small"
-          accessibilityLabel={`Unblock ${displayName}`}
-          isLoading={isPending && variables.id === id}
-          onPress={() => mutate(person)}
-        />
-      }
-    />
-  );
-}
 
 export function BlockedUsersScreen(): ReactElement {
   const query = useBlockedUsers();
+  const reportSheet = useSheetValue<Person>();
   const people = query.data;
 
   return (
@@ -51,7 +26,9 @@ export function BlockedUsersScreen(): ReactElement {
         isSingleColumn
         sections={[{ key: 'people', items: people ?? [] }]}
         getKey={(person) => person.id}
-        renderItem={(person) => <BlockedUserRow person={person} />}
+        renderItem={(person) => (
+          <BlockedUserRow person={person} onReport={() => reportSheet.open(person)} />
+        )}
         header={
           people &&
           people.length > 0 && (
@@ -78,6 +55,14 @@ export function BlockedUsersScreen(): ReactElement {
         }
         onRefresh={query.refetch}
       />
+      {reportSheet.value && (
+        <ReportSheet
+          key={reportSheet.value.id}
+          person={reportSheet.value}
+          isOpen={reportSheet.isOpen}
+          onClose={reportSheet.close}
+        />
+      )}
     </Screen>
   );
 }

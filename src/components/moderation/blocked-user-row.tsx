@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
+import { MetaLine } from '@/components/ui/meta-line';
+import { RowCard } from '@/components/ui/row-card';
+import { useUnblockUser } from '@/hooks/use-moderation';
+import type { Person } from '@/lib/api/generated';
+
+interface BlockedUserRowProps {
+  person: Person;
+  onReport: () => void;
+}
+
+export function BlockedUserRow({ person, onReport }: BlockedUserRowProps): ReactElement {
+  const { mutate, isPending, variables } = useUnblockUser();
+  const { id, displayName } = person;
+
+  return (
+    <RowCard
+      title={displayName}
+      leading={<Avatar name={displayName} />}
+      hasWideControl
+      control={
+        <Button
+          label="Unblock"
+          variant="secondary"
+          size="small"
+          accessibilityLabel={`Unblock ${displayName}`}
+          isLoading={isPending && variables.id === id}
+          onPress={() => mutate(person)}
+        />
+      }
+      onPress={onReport}
+    >
+      <MetaLine text="Report" isAccented />
+    </RowCard>
+  );
+}
