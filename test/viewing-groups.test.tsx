@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
+  acceptReadingInvitation,
   getReadingOverview,
   sendReadingInvitations,
-  updateFriendSettings,
 } from '@/lib/api/generated';
 
 import { getLocalInstant, getSession, listPendingAlerts, SHOW_TITLE } from './support/alerts';
@@ -16,6 +16,7 @@ import { openTitle } from './support/tracking-screens';
 import {
   createWatchGroup,
   findPrompt,
+  grantConsent,
   launchCaughtUpGroup,
   markAiredEpisodes,
 } from './support/watch-groups';
@@ -35,8 +36,17 @@ async function createFriends() {
   return { user, friend };
 }
 
-function grantConsent({ client }, { id }) {
-  return updateFriendSettings({ client, path: { id }, body: { isTogetherEnabled: true } });
+async function inviteToRead(inviter, invitee, item) {
+  await sendReadingInvitations({
+    client: inviter.client,
+    body: { itemId: item.id, inviteeIds: [invitee.id] },
+  });
+  return (await getReadingOverview({ client: invitee.client })).data.invitations[0];
+}
+
+async function addReader(inviter, invitee, item) {
+  const { id } = await inviteToRead(inviter, invitee, item);
+  await acceptReadingInvitation({ client: invitee.client, path: { id } });
 }
 
 function waitUntilSynced() {
@@ -60,7 +70,7 @@ describe('Watch Together', () => {
     expect(await screen.findByText('with Robin')).toBeOnTheScreen();
   });
 
-  it('says who has yet to consent, and consents for the user', async () => {
+  it('waits for the friend after the user consents', async () => {
     const { user, friend } = await createFriends();
     await launchOnTitle(user, await fetchItem(friend.client, SHOW_TITLE));
     await pressButton('Watch Together');
@@ -194,10 +204,7 @@ describe('Read Together', () => {
     ['Decline', 'Read a book together'],
   ])('answers an invitation from My Brief with %s', async (answer, expectedText) => {
     const { alex, robin, item } = await createTestHousehold(app, BOOK_TITLE);
-    await sendReadingInvitations({
-      client: robin.client,
-      body: { itemId: item.id, inviteeIds: [alex.id] },
-    });
+    await inviteToRead(robin, alex, item);
     await app.launchSignedIn(alex.email);
     await screen.findByText('Robin invited you to read together');
 
@@ -205,6 +212,48 @@ describe('Read Together', () => {
     await pressButton(`${answer} ${BOOK_TITLE}`);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('warns that joining leaves the current group for the same book', async () => {
+    const { alex, robin, item } = await createTestHousehold(app, BOOK_TITLE);
+    const friend = await app.createAccount({ displayName: 'Sam' });
+    await createFriendship(friend, alex);
+    await addReader(robin, alex, item);
+    await inviteToRead(friend, alex, item);
+    await app.launchSignedIn(alex.email);
+
+    await pressButton('View');
+
+    expect(await screen.findByText(/you leave your current group/)).toBeOnTheScreen();
+  });
+
+  it('cancels an invitation', async () => {
+    const { alex, robin, item } = await createTestHousehold(app, BOOK_TITLE);
+    await inviteToRead(alex, robin, item);
+    await launchOnTitle(alex, item);
+    await pressButton('Read Together');
+
+    await pressButton('Cancel the invitation to Robin');
+
+    expect(await screen.findByRole('checkbox', { name: 'Robin' })).toBeOnTheScreen();
+    expect((await getReadingOverview({ client: robin.client })).data.invitations).toEqual([]);
+  });
+
+  it('blocks a member who is not a friend', async () => {
+    const { alex, robin, item } = await createTestHousehold(app, BOOK_TITLE);
+    const stranger = await app.createAccount({ displayName: 'Sam' });
+    await createFriendship(robin, stranger);
+    await addReader(robin, alex, item);
+    await addReader(robin, stranger, item);
+    await launchOnTitle(alex, item);
+    await pressButton('Read Together');
+
+    await pressButton(/^Sam/);
+    await pressButton('Block');
+    await pressButton('Block Sam');
+
+    await screen.findByText('Blocked Sam');
+    expect(await fetchCoViewerNames(alex, item)).toEqual(['Robin']);
   });
 });
 

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { XStack } from 'tamagui';
+import { XStack, YStack } from 'tamagui';
 
+import { Icon } from '@/components/icons/icon';
+import { ItemRow } from '@/components/items/item-row';
+import { ActivityLine } from '@/components/people/activity-line';
 import { Button } from '@/components/ui/button';
-import { Cover } from '@/components/ui/cover';
 import { ErrorText } from '@/components/ui/error-text';
-import { Panel } from '@/components/ui/panel';
-import { SettingsRow } from '@/components/ui/settings-row';
+import { MetaLine } from '@/components/ui/meta-line';
+import { Text } from '@/components/ui/text';
 import { useAcceptReadingInvitation, useDeleteReadingInvitation } from '@/hooks/use-viewing-groups';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { ReadingInvitation } from '@/lib/api/generated';
@@ -14,10 +16,13 @@ import { joinDetails } from '@/lib/format/text';
 
 interface ReadingInvitationCardProps {
   invitation: ReadingInvitation;
+  /** Whether the user already reads this book with other people. */
+  hasOtherGroup: boolean;
 }
 
 export function ReadingInvitationCard({
   invitation: { id, inviter, item, memberCount },
+  hasOtherGroup,
 }: ReadingInvitationCardProps): ReactElement {
   const navigation = useNavigation();
   const acceptance = useAcceptReadingInvitation(id);
@@ -25,37 +30,45 @@ export function ReadingInvitationCard({
   const error = acceptance.error ?? refusal.error;
 
   return (
-    <Panel flexGrow={1} gap="xs" padding="md" paddingTop="xs">
-      <SettingsRow
-        leading={<Cover url={item.coverUrl} category={item.category} />}
-        label={item.title}
-        description={joinDetails(
-          `${inviter.displayName} invited you to read it together`,
-          memberCount > 1 && `${memberCount} reading`,
-        )}
-        trailing={null}
+    <YStack flexGrow={1} borderRadius="lg" backgroundColor="surface">
+      <ItemRow
+        item={item}
+        overline={
+          <ActivityLine
+            leading={<Icon name="userPlus" size={14} color="accent" />}
+            person={inviter}
+            verb="invited you"
+          />
+        }
         onPress={() => navigation.navigate('Item', { itemId: item.id })}
-      />
-      <ErrorText message={error && getErrorMessage(error)} />
-      <XStack gap="sm">
-        <Button
-          label="Join"
-          accessibilityLabel={`Join ${item.title}`}
-          flex={1}
-          isLoading={acceptance.isPending}
-          isDisabled={refusal.isPending}
-          onPress={acceptance.mutate}
-        />
-        <Button
-          label="Decline"
-          accessibilityLabel={`Decline ${item.title}`}
-          variant="secondary"
-          flex={1}
-          isLoading={refusal.isPending}
-          isDisabled={acceptance.isPending}
-          onPress={refusal.mutate}
-        />
-      </XStack>
-    </Panel>
+      >
+        <MetaLine text={joinDetails(item.subtitle, memberCount > 1 && `${memberCount} reading`)} />
+      </ItemRow>
+      <YStack gap="sm" paddingHorizontal={10} paddingBottom={10}>
+        {hasOtherGroup && (
+          <Text variant="meta">If you join, you leave your current group for this book.</Text>
+        )}
+        <ErrorText message={error && getErrorMessage(error)} />
+        <XStack gap="sm">
+          <Button
+            label="Join"
+            accessibilityLabel={`Join ${item.title}`}
+            flex={1}
+            isLoading={acceptance.isPending}
+            isDisabled={refusal.isPending}
+            onPress={acceptance.mutate}
+          />
+          <Button
+            label="Decline"
+            accessibilityLabel={`Decline ${item.title}`}
+            variant="secondary"
+            flex={1}
+            isLoading={refusal.isPending}
+            isDisabled={acceptance.isPending}
+            onPress={refusal.mutate}
+          />
+        </XStack>
+      </YStack>
+    </YStack>
   );
 }

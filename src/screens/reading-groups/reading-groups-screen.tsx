@@ -1,53 +1,39 @@
 import type { ReactElement } from 'react';
 
-import { ItemRow } from '@/components/items/item-row';
 import { SyncBanner } from '@/components/offline/sync-banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FannedCovers } from '@/components/ui/fanned-covers';
 import { IconButton } from '@/components/ui/icon-button';
-import { MetaLine } from '@/components/ui/meta-line';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionList } from '@/components/ui/section-list';
+import { ReadingGroupRow } from '@/components/viewing-groups/reading-group-row';
 import { ReadingInvitationCard } from '@/components/viewing-groups/reading-invitation-card';
 import { ViewingGroupSheet } from '@/components/viewing-groups/viewing-group-sheet';
-import { useSession } from '@/hooks/use-session';
 import { useSheetValue } from '@/hooks/use-sheet-value';
 import { useReadingOverview } from '@/hooks/use-viewing-groups';
 import type { ItemLabel, ReadingGroup, ReadingInvitation } from '@/lib/api/generated';
-import { formatNames, formatReadingProgress } from '@/lib/format/viewing-groups';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function ReadingGroupsScreen({
   navigation,
 }: RootScreenProps<'ReadingGroups'>): ReactElement {
-  const { userId } = useSession();
   const query = useReadingOverview();
+  const { invitations = [], groups = [] } = query.data ?? {};
   const sheet = useSheetValue<ItemLabel>();
   const openBookPicker = (): void => navigation.navigate('BookPicker');
 
-  const renderGroup = ({ item, members }: ReadingGroup): ReactElement => {
-    const otherMembers = members.filter(({ id }) => id !== userId);
-    return (
-      <ItemRow
-        item={item}
-        control={
-          <IconButton
-            icon="users"
-            accessibilityLabel={`Readers of ${item.title}`}
-            onPress={() => sheet.open(item)}
-          />
-        }
-        onPress={() => navigation.navigate('Item', { itemId: item.id })}
-      >
-        <MetaLine
-          text={otherMembers.length > 0 ? `With ${formatNames(otherMembers)}` : 'Only you so far'}
-        />
-        {otherMembers.length > 0 && <MetaLine text={formatReadingProgress(members)} />}
-      </ItemRow>
+  function renderRow(row: ReadingInvitation | ReadingGroup): ReactElement {
+    if ('members' in row) {
+      return <ReadingGroupRow group={row} onShowMembers={() => sheet.open(row.item)} />;
+    }
+    const hasOtherGroup = groups.some(
+      ({ item, members }) => item.id === row.item.id && members.length > 1,
     );
-  };
+    // The key discards the card's request state when its cell is reused.
+    return <ReadingInvitationCard key={row.id} invitation={row} hasOtherGroup={hasOtherGroup} />;
+  }
 
   const header = (
     <ScreenHeader title="Read Together">
@@ -67,18 +53,12 @@ export function ReadingGroupsScreen({
             key: 'invitations',
             title: 'Invitations',
             description: 'If you join, the group sees when you have finished.',
-            items: query.data?.invitations ?? [],
+            items: invitations,
           },
-          { key: 'groups', title: 'Your groups', items: query.data?.groups ?? [] },
+          { key: 'groups', title: 'Your groups', items: groups },
         ]}
         getKey={(row) => ('inviter' in row ? row.id : row.item.id)}
-        renderItem={(row) =>
-          'inviter' in row ? (
-            <ReadingInvitationCard key={row.id} invitation={row} />
-          ) : (
-            renderGroup(row)
-          )
-        }
+        renderItem={renderRow}
         header={query.data && <SyncBanner error={query.error} />}
         empty={
           query.data ? (
