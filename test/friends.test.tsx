@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { removeFriend, sendRecommendation } from '@/lib/api/generated';
+import { blockUser, removeFriend, sendRecommendation } from '@/lib/api/generated';
 
 import { setUpApp } from './support/app-harness';
 import { setWindow } from './support/device';
@@ -16,10 +16,11 @@ import {
   shareBooks,
   waitForSharedCategories,
 } from './support/friend-screens';
-import { fetchFriends } from './support/friends';
-import { pressButton, pressControl } from './support/interactions';
+import { createFriendship, fetchFriends } from './support/friends';
+import { enterText, pressButton, pressControl } from './support/interactions';
 import { fetchItem } from './support/tracking';
 import { findCheckbox, openTitle } from './support/tracking-screens';
+import { grantConsent } from './support/watch-groups';
 
 const app = setUpApp();
 
@@ -28,6 +29,20 @@ async function readStorage() {
   const keys = await storage.getAllKeys();
   return (await Promise.all(keys.map((key) => storage.getItem(key)))).join();
 }
+
+it('filters a long list of friends by name', async () => {
+  const user = await app.createAccount();
+  for (const displayName of [...Array(10).fill('Robin'), 'Zoë']) {
+    await createFriendship(user, await app.createAccount({ displayName }));
+  }
+  await app.launchSignedIn(user.email);
+  await pressButton('Friends');
+
+  await enterText('Find a friend', 'zoe');
+
+  expect(await screen.findByText('Zoë')).toBeOnTheScreen();
+  expect(screen.queryByText('Robin')).toBeNull();
+});
 
 describe('a friend’s list', () => {
   it('adds an item from any tab in one tap', async () => {
@@ -58,6 +73,23 @@ describe('a friend’s list', () => {
 
     expect(await screen.findByText('This list isn’t available')).toBeOnTheScreen();
     await waitFor(async () => expect(await readStorage()).not.toContain('Priya'));
+  });
+
+  it('shows no notice from an earlier friendship with the same person', async () => {
+    const { user, friend } = await launchWithFriend(app);
+    await pressButton(/^Friends/);
+    await screen.findByText('Priya');
+    await removeFriend({ client: friend.client, path: { id: user.id } });
+    await pressButton(/Priya/);
+    await pressButton('Go back');
+    await pressButton('Back');
+    await createFriendship(friend, user, ['book']);
+    const resumeRequests = app.requests.delay(`GET /friends/${friend.id}`);
+
+    await openFriendList();
+
+    expect(await screen.findByRole('heading', { name: 'Priya' })).toBeOnTheScreen();
+    resumeRequests();
   });
 
   it('can be retried after a failure', async () => {
@@ -107,6 +139,24 @@ describe('friend settings', () => {
     expect(await screen.findByText(/Waiting for Priya to turn it on/)).toBeOnTheScreen();
   });
 
+  it('asks before ending mutual consent to Watch Together', async () => {
+    const { user, friend } = await launchWithFriend(app);
+    await grantConsent(user, friend);
+    await grantConsent(friend, user);
+    await openFriendSettings();
+
+    await pressControl('switch', 'Watch Together');
+    await screen.findByText('Stop watching with Priya?');
+    expect(app.requests.lines).not.toContainEqual(expect.stringContaining('PATCH /friends'));
+    await pressButton('Turn off Watch Together');
+
+    await waitFor(async () =>
+      expect(await fetchFriends(friend)).toMatchObject([
+        { incomingSettings: { isTogetherEnabled: false } },
+      ]),
+    );
+  });
+
   it('says what Watch Together reveals before it is turned on', async () => {
     await launchWithFriend(app);
 
@@ -147,6 +197,19 @@ describe('moderation', () => {
 
     expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
     expect(await fetchFriends(user)).toEqual([]);
+  });
+
+  it('reports a person who is already blocked', async () => {
+    const { user, friend } = await launchWithFriend(app);
+    await blockUser({ client: user.client, path: { id: friend.id } });
+    app.openLink('morrow://settings');
+    await pressButton('Blocked people');
+
+    await pressButton(/Report/);
+    await pressControl('radio', 'Harassment');
+    await pressButton('Send report');
+
+    expect(await screen.findByText('Report sent. Thank you.')).toBeOnTheScreen();
   });
 
   it('sends a report once it has a reason', async () => {

@@ -75,13 +75,14 @@ async function fetchFriend(
 export function useFriend(friendId: string): FriendState {
   const { client, queryClient } = useSession();
   const queryKey = [FRIEND_QUERY_ROOT, friendId];
-  const { data } = useQuery({
+  const { data, isFetchedAfterMount, isSuccess } = useQuery({
     queryKey,
     queryFn: ({ signal }) => fetchFriend(client, friendId, signal),
     staleTime: 0,
     meta: { isPersisted: false },
   });
-  const isFriendshipEnded = data === null;
+  // A cached null can be older than a new friendship with the same person.
+  const isFriendshipEnded = data === null && isFetchedAfterMount && isSuccess;
 
   useEffect(() => {
     if (isFriendshipEnded) removePersonFromCache(queryClient, friendId);

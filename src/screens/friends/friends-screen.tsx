@@ -9,6 +9,7 @@ import { LinkInviteSheet } from '@/components/invites/link-invite-sheet';
 import { PendingInviteRow } from '@/components/invites/pending-invite-row';
 import { SyncBanner } from '@/components/offline/sync-banner';
 import { EmptyState } from '@/components/ui/empty-state';
+import { FilterField } from '@/components/ui/filter-field';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { RowGroupPlaceholder } from '@/components/ui/row-group-placeholder';
 import { Screen } from '@/components/ui/screen';
@@ -18,14 +19,26 @@ import { useFriends } from '@/hooks/use-friends';
 import { usePendingInvites } from '@/hooks/use-invites';
 import { useSheetValue } from '@/hooks/use-sheet-value';
 import type { Friend, PendingInvite } from '@/lib/api/generated';
+import { matchesFilter } from '@/lib/text-filter';
+
+const MAX_UNFILTERED_COUNT = 10;
 
 function createSections(
   friends: Friend[],
-  invites: PendingInvite[] = [],
+  invites: PendingInvite[],
+  filter: string,
 ): ListSection<Friend | PendingInvite>[] {
   return [
-    { key: 'friends', title: 'Your friends', items: friends },
-    { key: 'invites', title: 'Pending invites', items: invites },
+    {
+      key: 'friends',
+      title: 'Your friends',
+      items: friends.filter(({ displayName }) => matchesFilter(displayName, filter)),
+    },
+    {
+      key: 'invites',
+      title: 'Pending invites',
+      items: invites.filter(({ email }) => matchesFilter(email ?? '', filter)),
+    },
   ];
 }
 
@@ -33,13 +46,37 @@ export function FriendsScreen(): ReactElement {
   const friendsQuery = useFriends();
   const invitesQuery = usePendingInvites();
   const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
+  const [filter, setFilter] = useState('');
   const cancelSheet = useSheetValue<string>();
   const friends = friendsQuery.data;
   const invites = invitesQuery.data;
   const sections = useMemo(
-    () => (friends ? createSections(friends, invites) : []),
-    [friends, invites],
+    () => (friends ? createSections(friends, invites ?? [], filter) : []),
+    [friends, invites, filter],
   );
+  const hasFilter = (friends?.length ?? 0) > MAX_UNFILTERED_COUNT || filter !== '';
+
+  function renderPlaceholder(): ReactElement {
+    if (!friends) {
+      return <QueryPlaceholder query={friendsQuery} errorTitle="Couldn’t load your friends" />;
+    }
+    const action = { label: 'Invite a friend', onPress: () => setIsLinkSheetOpen(true) };
+    return filter === '' ? (
+      <EmptyState
+        icon="users"
+        title="Invite your first friend"
+        message="Swap lists and recommendations. Friends see only what you choose to share."
+        action={action}
+      />
+    ) : (
+      <EmptyState
+        icon="search"
+        title="Nobody has that name"
+        message="Check the spelling, or send them an invite."
+        action={action}
+      />
+    );
+  }
 
   return (
     <Screen
@@ -64,20 +101,10 @@ export function FriendsScreen(): ReactElement {
           <YStack gap="sm">
             {friends && <SyncBanner error={friendsQuery.error} />}
             <InviteTiles />
+            {hasFilter && <FilterField label="Find a friend" value={filter} onChange={setFilter} />}
           </YStack>
         }
-        empty={
-          friends ? (
-            <EmptyState
-              icon="users"
-              title="Invite your first friend"
-              message="Swap lists and recommendations. Friends see only what you choose to share."
-              action={{ label: 'Invite a friend', onPress: () => setIsLinkSheetOpen(true) }}
-            />
-          ) : (
-            <QueryPlaceholder query={friendsQuery} errorTitle="Couldn’t load your friends" />
-          )
-        }
+        empty={renderPlaceholder()}
         footer={
           friends &&
           invitesQuery.isLoadingError && (
