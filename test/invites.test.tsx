@@ -1,8 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { listBlockedUsers } from '@/lib/api/generated';
+
 import { setUpApp } from './support/app-harness';
 import { returnToForeground } from './support/device';
-import { createInviter } from './support/friend-screens';
+import { confirmAction, createInviter } from './support/friend-screens';
 import {
   createFriendship,
   createInviteLink,
@@ -47,7 +49,18 @@ describe('sending an invite', () => {
     });
   });
 
-  it('hands a link to the share sheet', async () => {
+  it('starts the next invite with no category selected', async () => {
+    await launchOnFriends();
+    await pressButton('Copy link');
+    await pressControl('checkbox', 'Books');
+    await copyInviteLink();
+
+    await pressButton('Copy link');
+
+    expect(await screen.findByText(/^Nothing picked/)).toBeOnTheScreen();
+  });
+
+  it('passes a link to the share sheet', async () => {
     await launchOnFriends();
     await pressButton('Invite a friend');
 
@@ -161,6 +174,20 @@ describe('opening an invite while signed in', () => {
     expect(await screen.findByText('Priya wants to be friends')).toBeOnTheScreen();
   });
 
+  it('blocks its sender', async () => {
+    const { inviter, invite } = await createInviter(app);
+    const { client } = await app.launchSignedIn();
+    app.openLink(invite.url);
+
+    await pressButton('Block or report');
+    await confirmAction('Block');
+
+    await screen.findByText('Blocked Priya');
+    expect((await listBlockedUsers({ client })).data.blockedUsers).toMatchObject([
+      { id: inviter.id },
+    ]);
+  });
+
   it('rejects a used invite', async () => {
     const { invite } = await createInviter(app);
     await redeemInviteUrl(await app.createAccount(), invite.url);
@@ -220,12 +247,14 @@ describe('scanning', () => {
     expect(screen.getByText('Point at your friend’s code')).toBeOnTheScreen();
   });
 
-  it('reports a camera that cannot start', async () => {
+  it('can be retried after the camera fails to start', async () => {
     await openScanner();
-
     act(() => app.services.camera.emitError());
+    await screen.findByText('Couldn’t start the camera');
 
-    expect(await screen.findByText('Couldn’t start the camera')).toBeOnTheScreen();
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Point at your friend’s code')).toBeOnTheScreen();
   });
 
   describe('without the camera permission', () => {

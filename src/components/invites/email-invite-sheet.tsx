@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { VisibilityFields } from '@/components/friends/visibility-fields';
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
 import { FormTextField } from '@/components/ui/form-text-field';
@@ -11,6 +10,8 @@ import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { useInviteDraft } from '@/hooks/use-invite-draft';
 import { emailSchema } from '@/lib/forms/account-schemas';
 import { showToast } from '@/lib/toast';
+
+import { InviteVisibilityFields } from './invite-visibility-fields';
 
 const formSchema = z.object({ email: emailSchema });
 
@@ -35,11 +36,14 @@ export function EmailInviteSheet({
   return (
     <Sheet
       isOpen={isOpen}
-      onClose={onClose}
+      onClose={() => {
+        draft.clearError();
+        onClose();
+      }}
       title="Invite by email"
-      description="Choose what your friend will see."
+      description="Enter their address and choose what they will see."
     >
-      <VisibilityFields value={draft.visibility} onChange={draft.updateVisibility} />
+      {/* Below the categories, the keyboard would cover the field on a small phone. */}
       <FormTextField
         control={control}
         name="email"
@@ -50,9 +54,9 @@ export function EmailInviteSheet({
         autoComplete="off"
         autoCapitalize="none"
         autoCorrect={false}
-        returnKeyType="send"
-        onSubmitEditing={() => submitForm()}
+        returnKeyType="done"
       />
+      <InviteVisibilityFields draft={draft} />
       <ErrorText message={draft.errorMessage} />
       <Button label="Send invite" isLoading={draft.isPending} onPress={submitForm} />
     </Sheet>

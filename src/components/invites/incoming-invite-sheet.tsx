@@ -4,6 +4,7 @@ import { YStack } from 'tamagui';
 import { useStore } from 'zustand';
 
 import { FriendSettingsForm } from '@/components/friends/friend-settings-form';
+import { ModerationSheet } from '@/components/moderation/moderation-sheet';
 import { Button } from '@/components/ui/button';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { Spinner } from '@/components/ui/spinner';
@@ -12,7 +13,8 @@ import { useIncomingInvite } from '@/hooks/use-incoming-invite';
 import { useRuntime } from '@/hooks/use-runtime';
 import { ApiError, isTransientError, type ApiErrorCode } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/api/error-messages';
-import { formatSharedCategories } from '@/lib/format/friends';
+import type { Person } from '@/lib/api/generated';
+import { formatSharedCategories, formatShortName } from '@/lib/format/friends';
 import type { InviteLink } from '@/lib/runtime/link-inbox';
 
 type SheetText = Pick<SheetProps, 'title' | 'description'>;
@@ -46,6 +48,35 @@ function NewFriendSettings({ friendId }: NewFriendSettingsProps): ReactElement |
   return friend ? <FriendSettingsForm friend={friend} /> : null;
 }
 
+interface InviterModerationButtonProps {
+  inviter: Person;
+  onBlocked: () => void;
+}
+
+function InviterModerationButton({
+  inviter,
+  onBlocked,
+}: InviterModerationButtonProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        label="Block or report"
+        variant="plain"
+        size="small"
+        onPress={() => setIsOpen(true)}
+      />
+      <ModerationSheet
+        person={inviter}
+        description="Someone you block can’t invite you again."
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        onDone={onBlocked}
+      />
+    </>
+  );
+}
+
 interface InviteStepsProps {
   link: InviteLink;
 }
@@ -71,8 +102,8 @@ function InviteSteps({ link }: InviteStepsProps): ReactElement {
     return (
       <Sheet
         {...sheetProps}
-        title={`You and ${friend.displayName} are friends`}
-        description={`Choose what ${friend.displayName} sees. Your list stays private until you do.`}
+        title={`You and ${formatShortName(friend)} are friends`}
+        description={`Choose what ${formatShortName(friend)} sees. Your list stays private until you do.`}
       >
         <NewFriendSettings friendId={friend.id} />
         <Button label="Done" onPress={openFriendList} />
@@ -101,7 +132,7 @@ function InviteSteps({ link }: InviteStepsProps): ReactElement {
       <Sheet
         {...sheetProps}
         title={`${inviter.displayName} wants to be friends`}
-        description={`${inviter.displayName} shares ${formatSharedCategories(categories)}. They see nothing of your list until you choose.`}
+        description={`${formatShortName(inviter)} shares ${formatSharedCategories(categories)}. They see nothing of your list until you choose.`}
       >
         <YStack gap="sm">
           <Button
@@ -111,6 +142,7 @@ function InviteSteps({ link }: InviteStepsProps): ReactElement {
             onPress={acceptInvite}
           />
           <Button label="Not now" variant="secondary" onPress={closeSheet} />
+          <InviterModerationButton inviter={inviter} onBlocked={closeSheet} />
         </YStack>
       </Sheet>
     );

@@ -1,4 +1,5 @@
 import { useRef, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { View, YStack } from 'tamagui';
 
 import { Icon } from '@/components/icons/icon';
@@ -6,6 +7,9 @@ import { Text } from '@/components/ui/text';
 import { useServices } from '@/hooks/use-runtime';
 import { parseAppLink } from '@/lib/runtime/app-link';
 import { showErrorToast } from '@/lib/toast';
+
+// Keeps the whole preview on screen in landscape.
+const MAX_HEIGHT_RATIO = 0.6;
 
 interface InviteScannerProps {
   /** The camera runs only while this is true. */
@@ -17,6 +21,7 @@ interface InviteScannerProps {
 
 export function InviteScanner({ isActive, onInvite, onError }: InviteScannerProps): ReactElement {
   const { camera, serverUrl } = useServices();
+  const maxSize = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const hasInviteRef = useRef(false);
   const rejectedTextsRef = useRef(new Set<string>());
 
@@ -35,18 +40,19 @@ export function InviteScanner({ isActive, onInvite, onError }: InviteScannerProp
 
   return (
     <YStack gap="xl" paddingBottom="xl">
-      <View
-        position="relative"
-        width="100%"
-        aspectRatio={1}
-        alignItems="center"
-        justifyContent="center"
-        overflow="hidden"
-        borderRadius="xl"
-        backgroundColor="surface"
-      >
-        <Icon name="scan" size={72} color="control" />
-        {isActive && <camera.QrScanner onScan={handleScan} onError={onError} />}
+      <View width="100%" maxWidth={maxSize} alignSelf="center">
+        <View
+          position="relative"
+          aspectRatio={1}
+          alignItems="center"
+          justifyContent="center"
+          overflow="hidden"
+          borderRadius="xl"
+          backgroundColor="surface"
+        >
+          <Icon name="scan" size={72} color="control" />
+          {isActive && <camera.QrScanner onScan={handleScan} onError={onError} />}
+        </View>
       </View>
       <YStack gap={6}>
         <Text variant="section" textAlign="center">

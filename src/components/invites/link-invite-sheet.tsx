@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
-import { VisibilityFields } from '@/components/friends/visibility-fields';
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { useInviteDraft } from '@/hooks/use-invite-draft';
 import { useTextSharing } from '@/hooks/use-text-sharing';
+
+import { InviteVisibilityFields } from './invite-visibility-fields';
 
 type Destination = 'clipboard' | 'shareSheet';
 
@@ -30,11 +31,14 @@ export function LinkInviteSheet({
   return (
     <Sheet
       isOpen={isOpen}
-      onClose={onClose}
+      onClose={() => {
+        draft.clearError();
+        onClose();
+      }}
       title="Invite by link"
       description="Choose what your friend will see. Each link works for one person."
     >
-      <VisibilityFields value={draft.visibility} onChange={draft.updateVisibility} />
+      <InviteVisibilityFields draft={draft} />
       <ErrorText message={draft.errorMessage} />
       <YStack gap="sm">
         <Button

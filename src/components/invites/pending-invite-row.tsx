@@ -6,7 +6,7 @@ import { MetaLine } from '@/components/ui/meta-line';
 import { RowCard } from '@/components/ui/row-card';
 import { useToday } from '@/hooks/use-clock';
 import type { PendingInvite } from '@/lib/api/generated';
-import { formatInviteExpiry } from '@/lib/format/friends';
+import { formatInviteExpiry, formatSharedCategories } from '@/lib/format/friends';
 
 interface PendingInviteRowProps {
   invite: PendingInvite;
@@ -15,12 +15,13 @@ interface PendingInviteRowProps {
 
 export function PendingInviteRow({ invite, onCancel }: PendingInviteRowProps): ReactElement {
   const today = useToday();
-  const { email, expiresAt } = invite;
+  const { email, categories, expiresAt } = invite;
 
   return (
     <RowCard
       title={email ?? 'Invite link'}
       leading={<IconCircle icon={email ? 'email' : 'link'} size={45} />}
+      hasWideControl
       control={
         <Button
           label="Withdraw"
@@ -31,6 +32,7 @@ export function PendingInviteRow({ invite, onCancel }: PendingInviteRowProps): R
         />
       }
     >
+      <MetaLine text={`Will see ${formatSharedCategories(categories)}`} />
       <MetaLine text={formatInviteExpiry(expiresAt, today)} />
     </RowCard>
   );

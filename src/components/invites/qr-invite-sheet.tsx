@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import QRCode from 'react-native-qrcode-svg';
 import { View } from 'tamagui';
 
-import { VisibilityFields } from '@/components/friends/visibility-fields';
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
@@ -13,6 +12,8 @@ import type { CreatedInvite } from '@/lib/api/generated';
 import { formatSharedCategories } from '@/lib/format/friends';
 import { THEME_COLORS } from '@/lib/theme/colors';
 import { showToast } from '@/lib/toast';
+
+import { InviteVisibilityFields } from './invite-visibility-fields';
 
 const CODE_SIZE = 216;
 // Scanners need dark modules on a light ground, with a margin of four modules.
@@ -68,7 +69,7 @@ function QrInviteSteps({ onClose }: Pick<SheetProps, 'onClose'>): ReactElement {
   if (invite) return <InviteQrCode invite={invite} onClose={onClose} />;
   return (
     <>
-      <VisibilityFields value={draft.visibility} onChange={draft.updateVisibility} />
+      <InviteVisibilityFields draft={draft} />
       <ErrorText message={draft.errorMessage} />
       <Button
         label="Show my code"

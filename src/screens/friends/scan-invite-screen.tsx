@@ -14,7 +14,7 @@ import type { RootScreenProps } from '@/navigation/types';
 
 export function ScanInviteScreen({ navigation }: RootScreenProps<'ScanInvite'>): ReactElement {
   const { linkInbox, services } = useRuntime();
-  const { status, markUnavailable } = useCameraStatus();
+  const { status, markUnavailable, restartCamera } = useCameraStatus();
   const isFocused = useIsFocused();
   const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
   const linkAction = { label: 'Invite by link instead', onPress: () => setIsLinkSheetOpen(true) };
@@ -47,7 +47,8 @@ export function ScanInviteScreen({ navigation }: RootScreenProps<'ScanInvite'>):
           icon="warning"
           title="Couldn’t start the camera"
           message="Another app may be using it. A link works just as well."
-          action={linkAction}
+          action={{ label: 'Try again', onPress: restartCamera }}
+          secondaryAction={linkAction}
         />
       );
     }

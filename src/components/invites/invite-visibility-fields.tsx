@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { VisibilityFields } from '@/components/friends/visibility-fields';
+import { Text } from '@/components/ui/text';
+import type { InviteDraft } from '@/hooks/use-invite-draft';
+
+interface InviteVisibilityFieldsProps {
+  draft: InviteDraft;
+}
+
+export function InviteVisibilityFields({
+  draft: { visibility, updateVisibility },
+}: InviteVisibilityFieldsProps): ReactElement {
+  return (
+    <VisibilityFields value={visibility} onChange={updateVisibility}>
+      <Text variant="meta" aria-live="polite">
+        {visibility.categories.length === 0
+          ? 'Nothing picked, so they won’t see your list.'
+          : 'You can change this at any time.'}
+      </Text>
+    </VisibilityFields>
+  );
+}
