@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getHousehold } from '@/lib/api/generated';
+import { getHousehold, joinHousehold, leaveHousehold } from '@/lib/api/generated';
 
+import { getSession } from './support/alerts';
 import { setUpApp } from './support/app-harness';
 import {
   assignItem,
@@ -48,15 +49,22 @@ describe('without a household', () => {
     expect(await screen.findByRole('heading', { name: 'Mill Road' })).toBeOnTheScreen();
   });
 
-  it('says what members see, and joins with a lowercase code after a wrong one', async () => {
+  it('states what members see before joining', async () => {
+    await openHousehold();
+
+    await pressButton('Join with a code');
+
+    expect(await screen.findByText(/Members see each other’s shows and movies/)).toBeOnTheScreen();
+  });
+
+  it('joins with a lowercase code after a wrong one', async () => {
     const { joinCode } = await createTestHousehold(app, TITLE);
     await openHousehold();
     await pressButton('Join with a code');
-    await screen.findByText(/Members see each other’s shows and movies/);
-
     await enterText('Join code', 'OOOOOO');
     await pressButton('Join');
     await screen.findByText(/No household has this code/);
+
     await enterText('Join code', ` ${joinCode.toLowerCase().replace(/.{3}/, '$&-')} `);
     await pressButton('Join');
 
@@ -80,6 +88,34 @@ describe('Who Watches?', () => {
     await screen.findByText(`${TITLE} moved to Everyone`);
     expect(await findButton('Everyone, 1 title')).toBeOnTheScreen();
     expect(await fetchCoViewerNames(robin, item)).toEqual(['Alex']);
+  });
+
+  it('selects all members with Everyone', async () => {
+    const { alex, item, joinCode } = await createTestHousehold(app, TITLE);
+    const { client } = await app.createAccount({ displayName: 'Sam' });
+    await joinHousehold({ client, body: { joinCode } });
+    await openHousehold(alex);
+
+    await pressButton(TITLE);
+    await pressControl('checkbox', 'Everyone');
+    await pressButton('Save');
+
+    await waitFor(async () =>
+      expect(await fetchCoViewerNames(alex, item)).toEqual(['Robin', 'Sam']),
+    );
+  });
+
+  it('closes a group’s screen when one of its members leaves the household', async () => {
+    const { alex, robin, item } = await createTestHousehold(app, TITLE);
+    await assignItem(item, [robin]);
+    await openHousehold(alex);
+    await pressButton('Just Robin, 1 title');
+    await findButton(`Move ${TITLE}`);
+
+    await leaveHousehold({ client: robin.client });
+    await act(() => getSession(app).queryClient.invalidateQueries());
+
+    expect(await screen.findByRole('heading', { name: 'Oak Lane' })).toBeOnTheScreen();
   });
 
   it('reverts the group and the added follow on Undo', async () => {
@@ -172,11 +208,18 @@ describe('managing a household', () => {
     expect((await fetchHousehold(alex)).members).toHaveLength(1);
   });
 
-  it('lets a member leave, and offers them no owner actions', async () => {
+  it('offers a member no owner actions', async () => {
+    await openSettings('robin');
+
+    await findButton('Leave household');
+
+    expect(screen.queryByRole('button', { name: /^(Name|Replace the code)/ })).toBeNull();
+  });
+
+  it('lets a member leave', async () => {
     await openSettings('robin');
 
     await pressButton('Leave household');
-    expect(screen.queryByText('Replace the code', { includeHiddenElements: true })).toBeNull();
     await pressButton('Leave');
 
     expect(await findButton('Create a household')).toBeOnTheScreen();

@@ -36,12 +36,19 @@ export function useHousehold(): UseQueryResult<Household | null> {
   });
 }
 
-function selectItems({ pages }: HouseholdItemData): ItemLabel[] {
-  return removeDuplicateIds(pages.flatMap((page) => page.items));
+interface HouseholdItems {
+  items: ItemLabel[];
+  /** Includes the pages that are not loaded. */
+  totalCount: number;
+}
+
+function selectItems({ pages }: HouseholdItemData): HouseholdItems {
+  const items = removeDuplicateIds(pages.flatMap((page) => page.items));
+  return { items, totalCount: pages.at(0)?.totalCount ?? 0 };
 }
 
 /** The items that `memberIds` watch, or the unassigned items if `memberIds` is empty. */
-export function useHouseholdItems(memberIds: string[]): UseInfiniteQueryResult<ItemLabel[]> {
+export function useHouseholdItems(memberIds: string[]): UseInfiniteQueryResult<HouseholdItems> {
   return useInfiniteQuery({
     ...getHouseholdItemsQuery(useApiClient(), memberIds),
     select: selectItems,

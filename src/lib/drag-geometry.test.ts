@@ -19,10 +19,10 @@ describe('findTargetKey', () => {
 
 describe('getAutoScrollOffset', () => {
   it.each([
-    ['stays in the middle', 400, 200, 200],
-    ['rises at the bottom edge', 700, 200, 270],
-    ['rises at half speed halfway into the edge', 652, 200, 235],
-    ['falls at the top edge', 100, 200, 130],
+    ['is unchanged away from the edges', 400, 200, 200],
+    ['increases at the bottom edge', 700, 200, 270],
+    ['increases at half speed halfway into the edge', 652, 200, 235],
+    ['decreases at the top edge', 100, 200, 130],
     ['stops at the end', 700, 390, 400],
     ['stops at the start', 100, 10, 0],
   ])('%s', (_name, y, scrollOffset, expected) => {

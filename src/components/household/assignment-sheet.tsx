@@ -3,10 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
 import { PeoplePicker } from '@/components/people/people-picker';
+import { ROW_AVATAR_SIZE } from '@/components/people/person-row';
 import { Button } from '@/components/ui/button';
 import { Cover } from '@/components/ui/cover';
 import { ErrorText } from '@/components/ui/error-text';
-import { SettingsRow } from '@/components/ui/settings-row';
+import { IconCircle } from '@/components/ui/icon-circle';
+import { SettingsRow, ToggleRow } from '@/components/ui/settings-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -50,6 +52,9 @@ function AssignmentForm({
     isDisabled: !isMember && previousMemberIds.includes(member.id),
   }));
 
+  const setAllSelected = (isSelected: boolean): void =>
+    setSelectedIds(people.filter(({ isDisabled }) => isSelected || isDisabled).map(({ id }) => id));
+
   const closeAndAssign = (memberIds: string[]): void => {
     onClose();
     onAssign({ ...draft, memberIds });
@@ -66,7 +71,18 @@ function AssignmentForm({
           navigation.navigate('Item', { itemId: item.id });
         }}
       />
-      <PeoplePicker people={people} selectedIds={selectedIds} onChange={setSelectedIds} />
+      <YStack>
+        {people.length > 2 && (
+          <ToggleRow
+            role="checkbox"
+            leading={<IconCircle icon="users" color="accent" size={ROW_AVATAR_SIZE} />}
+            label="Everyone"
+            isChecked={people.every(({ id }) => selectedIds.includes(id))}
+            onChange={setAllSelected}
+          />
+        )}
+        <PeoplePicker people={people} selectedIds={selectedIds} onChange={setSelectedIds} />
+      </YStack>
       {isOnline ? (
         <Text variant="meta" aria-live="polite" style={{ minHeight: 36 }}>
           {describeSelection(selectedIds, userId)}

@@ -12,9 +12,15 @@ import type { Household } from '@/lib/api/generated';
 import { formatNames } from '@/lib/format/viewing-groups';
 import { COMPACT_MAX_FONT_SCALE, SIZE } from '@/lib/theme/metrics';
 
+import { JoinCodeText } from './join-code-text';
+
 const LARGE_AVATAR_MAX_COUNT = 3;
 const LARGE_AVATAR_MIN_WIDTH = 360;
 const SMALL_AVATAR_SIZE = 30;
+const SMALL_AVATAR_SLOT_WIDTH = 36;
+// The gutters, the card's padding, the copy button and the gaps around it.
+const FIXED_WIDTH = 112;
+const JOIN_CODE_WIDTH = 84;
 
 interface HouseholdSummaryProps {
   household: Household;
@@ -28,6 +34,9 @@ export function HouseholdSummary({ household }: HouseholdSummaryProps): ReactEle
   const { members, joinCode } = household;
   const hasLargeAvatars =
     members.length <= LARGE_AVATAR_MAX_COUNT && width / fontScale >= LARGE_AVATAR_MIN_WIDTH;
+  const joinCodeWidth = JOIN_CODE_WIDTH * Math.min(fontScale, COMPACT_MAX_FONT_SCALE);
+  const slotCount = Math.floor((width - FIXED_WIDTH - joinCodeWidth) / SMALL_AVATAR_SLOT_WIDTH);
+  const avatarCount = members.length > slotCount ? slotCount - 1 : members.length;
 
   return (
     <XStack
@@ -44,19 +53,23 @@ export function HouseholdSummary({ household }: HouseholdSummaryProps): ReactEle
         onPress={() => navigation.navigate('HouseholdSettings')}
         style={{ flex: 1 }}
       >
-        <PeopleAvatars people={members} size={hasLargeAvatars ? SIZE.sm : SMALL_AVATAR_SIZE} />
+        <XStack alignItems="center" gap="sm">
+          <PeopleAvatars
+            people={members.slice(0, avatarCount)}
+            size={hasLargeAvatars ? SIZE.sm : SMALL_AVATAR_SIZE}
+          />
+          {avatarCount < members.length && (
+            <Text variant="label" color="textMuted" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+              {`+${members.length - avatarCount}`}
+            </Text>
+          )}
+        </XStack>
       </Pressable>
       <YStack alignItems="flex-end">
         <Text variant="meta" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           Join code
         </Text>
-        <Text
-          variant="code"
-          aria-label={Array.from(joinCode).join(' ')}
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        >
-          {joinCode}
-        </Text>
+        <JoinCodeText joinCode={joinCode} />
       </YStack>
       <IconButton icon="copy" accessibilityLabel="Copy join code" onPress={copyJoinCode} />
     </XStack>

@@ -4,11 +4,11 @@ import { ConfirmActionRow } from '@/components/ui/confirm-action-row';
 import { RowGroup } from '@/components/ui/panel';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SettingsRow } from '@/components/ui/settings-row';
-import { Text } from '@/components/ui/text';
 import { useReplaceJoinCode } from '@/hooks/use-household';
 import { useJoinCodeSharing } from '@/hooks/use-join-code-sharing';
 import type { Household } from '@/lib/api/generated';
-import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/metrics';
+
+import { JoinCodeText } from './join-code-text';
 
 interface JoinCodeSectionProps {
   household: Household;
@@ -29,11 +29,7 @@ export function JoinCodeSection({ household, isOwner }: JoinCodeSectionProps): R
         <SettingsRow
           icon="copy"
           label="Copy"
-          trailing={
-            <Text variant="code" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-              {household.joinCode}
-            </Text>
-          }
+          trailing={<JoinCodeText joinCode={household.joinCode} />}
           onPress={copyJoinCode}
         />
         <SettingsRow icon="share" label="Send to someone" trailing={null} onPress={shareJoinCode} />
@@ -42,7 +38,7 @@ export function JoinCodeSection({ household, isOwner }: JoinCodeSectionProps): R
             icon="refresh"
             label="Replace the code"
             title="Replace the code?"
-            description="The old code stops working. The members listed here stay, and anyone else in the household, such as someone hidden by a block, is removed."
+            description="The old code stops working. Everyone listed under Members stays. Anyone hidden from you by a block is removed."
             confirmLabel="Replace"
             mutation={replaceJoinCode}
           />

@@ -7,8 +7,12 @@ import { useIsWide } from '@/hooks/use-layout';
 import { useSession } from '@/hooks/use-session';
 import type { Household } from '@/lib/api/generated';
 import { formatMemberSetName } from '@/lib/format/viewing-groups';
+import { SPACE } from '@/lib/theme/metrics';
 
 import { MemberSetCard } from './member-set-card';
+
+// The space between two cards is part of their drop targets, so a drop there is not lost.
+const CELL_PADDING = SPACE.sm / 2;
 
 interface MemberSetGridProps {
   household: Household;
@@ -17,14 +21,18 @@ interface MemberSetGridProps {
 export function MemberSetGrid({ household }: MemberSetGridProps): ReactElement {
   const navigation = useNavigation();
   const { userId } = useSession();
-  const width = useIsWide() ? '45%' : '100%';
+  const width = useIsWide() ? '50%' : '100%';
 
   return (
-    <XStack flexWrap="wrap" gap="sm">
+    <XStack flexWrap="wrap" margin={-CELL_PADDING}>
       {household.memberSets.map((memberSet) => {
         const memberIds = memberSet.members.map(({ id }) => id);
         return (
-          <DropTarget key={memberSet.key} targetKey={memberSet.key} style={{ flexGrow: 1, width }}>
+          <DropTarget
+            key={memberSet.key}
+            targetKey={memberSet.key}
+            style={{ width, padding: CELL_PADDING }}
+          >
             {(dropState) => (
               <MemberSetCard
                 name={formatMemberSetName(household, memberIds, userId)}

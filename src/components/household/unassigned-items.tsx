@@ -3,14 +3,22 @@ import { View } from 'tamagui';
 
 import { DraggableCover } from '@/components/drag/draggable-cover';
 import { PosterRail } from '@/components/items/poster-rail';
-import { Banner } from '@/components/ui/banner';
 import { PagingFooter } from '@/components/ui/paging-footer';
 import { RowGroupPlaceholder } from '@/components/ui/row-group-placeholder';
 import { SectionHeader } from '@/components/ui/section-header';
+import { SectionNotice } from '@/components/ui/section-notice';
 import { RailSkeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { useHouseholdItems } from '@/hooks/use-household';
 import { useNextPageRequest } from '@/hooks/use-next-page-request';
 import type { ItemLabel } from '@/lib/api/generated';
+
+/** `itemCount` is undefined until the items have loaded. */
+function formatHint(itemCount: number | undefined): string | undefined {
+  if (itemCount === 0) return undefined;
+  return itemCount === undefined || itemCount === 1
+    ? 'Hold and drag a title to a group, or tap it.'
+    : `${itemCount} titles. Hold and drag one to a group, or tap it.`;
+}
 
 interface UnassignedItemsProps {
   onSelect: (item: ItemLabel) => void;
@@ -19,8 +27,7 @@ interface UnassignedItemsProps {
 export function UnassignedItems({ onSelect }: UnassignedItemsProps): ReactElement {
   const query = useHouseholdItems([]);
   const requestNextPage = useNextPageRequest(query);
-  const items = query.data;
-  const isEmpty = items?.length === 0;
+  const { items, totalCount } = query.data ?? {};
 
   const renderContent = (): ReactElement => {
     if (query.isLoading) {
@@ -32,9 +39,9 @@ export function UnassignedItems({ onSelect }: UnassignedItemsProps): ReactElemen
     }
     if (!items)
       return <RowGroupPlaceholder query={query} errorTitle="Couldn’t load these titles" />;
-    if (isEmpty) {
+    if (items.length === 0) {
       return (
-        <Banner
+        <SectionNotice
           icon="checkCircle"
           title="Nothing to decide"
           message="Shows and movies appear here when any of you follows one."
@@ -59,10 +66,7 @@ export function UnassignedItems({ onSelect }: UnassignedItemsProps): ReactElemen
 
   return (
     <View>
-      <SectionHeader
-        title="Still to Decide"
-        description={isEmpty ? undefined : 'Hold and drag a title to a group, or tap it.'}
-      />
+      <SectionHeader title="Still to Decide" description={formatHint(totalCount)} />
       {renderContent()}
       {query.isFetchNextPageError && <PagingFooter paging={query} />}
     </View>

@@ -13,7 +13,7 @@ interface PeopleAvatarsProps {
 
 export function PeopleAvatars({ people, size }: PeopleAvatarsProps): ReactElement {
   return (
-    <XStack flexShrink={1} flexWrap="wrap" gap={size * GAP_RATIO}>
+    <XStack gap={size * GAP_RATIO}>
       {people.map(({ id, displayName }) => (
         <Avatar key={id} name={displayName} size={size} />
       ))}

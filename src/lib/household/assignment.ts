@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import type { ApiClient } from '@/lib/api/api-client';
 import {
   deleteWatchGroup,
   restoreWatchGroup,
@@ -7,7 +8,6 @@ import {
   type Household,
   type ItemLabel,
 } from '@/lib/api/generated';
-import type { Client } from '@/lib/api/generated/client';
 
 import {
   getHouseholdItemsQueryKey,
@@ -29,7 +29,7 @@ export function invertAssignment({ item, previousMemberIds, memberIds }: Assignm
 }
 
 export function sendAssignment(
-  client: Client,
+  client: ApiClient,
   { item, memberIds, isUndo }: Assignment,
 ): Promise<unknown> {
   const request = { client, path: { id: item.id }, throwOnError: true };

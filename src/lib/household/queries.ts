@@ -5,12 +5,12 @@ import {
   type UseInfiniteQueryOptions,
 } from '@tanstack/react-query';
 
+import type { ApiClient } from '@/lib/api/api-client';
 import {
   listMemberSetItems,
   listUnassignedItems,
   type HouseholdItemPage,
 } from '@/lib/api/generated';
-import type { Client } from '@/lib/api/generated/client';
 
 /** The root of every query about the household and about viewing groups. */
 export const GROUPS_QUERY_ROOT = 'groups';
@@ -30,7 +30,7 @@ export function getHouseholdItemsQueryKey(memberIds: string[]): QueryKey {
 
 /** Lists the items that `memberIds` watch, or the unassigned items if `memberIds` is empty. */
 export function getHouseholdItemsQuery(
-  client: Client,
+  client: ApiClient,
   memberIds: string[],
 ): UseInfiniteQueryOptions<HouseholdItemPage, Error, HouseholdItemData, QueryKey, number> {
   const memberSetKey = getMemberSetKey(memberIds);

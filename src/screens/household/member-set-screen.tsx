@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 
 import { AssignmentSheet } from '@/components/household/assignment-sheet';
 import { HouseholdPlaceholder } from '@/components/household/household-placeholder';
-import { ItemRow } from '@/components/items/item-row';
 import { CategoryBadge } from '@/components/items/category-badge';
+import { ItemRow } from '@/components/items/item-row';
 import { SyncBanner } from '@/components/offline/sync-banner';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -36,6 +36,7 @@ function MemberSetItems({ household, memberIds }: MemberSetItemsProps): ReactEle
   const renderItem = (item: ItemLabel): ReactElement => (
     <ItemRow
       item={item}
+      hasWideControl
       control={
         <Button
           label="Move"
@@ -62,7 +63,7 @@ function MemberSetItems({ household, memberIds }: MemberSetItemsProps): ReactEle
       width="wide"
     >
       <SectionList
-        sections={[{ key: 'items', items: query.data ?? [] }]}
+        sections={[{ key: 'items', items: query.data?.items ?? [] }]}
         getKey={(item) => item.id}
         renderItem={renderItem}
         header={query.data && <SyncBanner error={query.error} marginBottom="sm" />}
@@ -94,8 +95,18 @@ function MemberSetItems({ household, memberIds }: MemberSetItemsProps): ReactEle
   );
 }
 
-export function MemberSetScreen({ route }: RootScreenProps<'MemberSet'>): ReactElement {
+export function MemberSetScreen({ navigation, route }: RootScreenProps<'MemberSet'>): ReactElement {
+  const { memberIds } = route.params;
+  const isFocused = useIsFocused();
   const query = useHousehold();
-  if (!query.data) return <HouseholdPlaceholder query={query} />;
-  return <MemberSetItems household={query.data} memberIds={route.params.memberIds} />;
+  const household = query.data;
+  const hasFormerMember =
+    household && memberIds.some((id) => !household.members.some((member) => member.id === id));
+
+  useEffect(() => {
+    if (isFocused && hasFormerMember) navigation.goBack();
+  }, [hasFormerMember, isFocused, navigation]);
+
+  if (!household) return <HouseholdPlaceholder query={query} />;
+  return <MemberSetItems household={household} memberIds={memberIds} />;
 }
