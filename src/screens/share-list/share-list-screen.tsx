@@ -17,20 +17,27 @@ export function ShareListScreen(): ReactElement {
   const shareLink = query.data;
 
   return (
-    <ScrollScreen header={<ScreenHeader title="Share My List" />} onRefresh={query.refetch}>
-      {shareLink === undefined ? (
-        <QueryPlaceholder
-          query={query}
-          errorTitle="Couldn’t load your link"
-          skeleton={<RowGroupSkeleton rowCount={3} />}
-        />
-      ) : (
-        <SyncBanner error={query.error} marginBottom="sm" />
-      )}
-      {shareLink === null && <NewShareLink />}
-      {shareLink && (
-        <ActiveShareLink shareLink={shareLink} onRevoke={() => setIsConfirming(true)} />
-      )}
+    <>
+      {/* The key scrolls to the top when the link is created or revoked. */}
+      <ScrollScreen
+        key={shareLink?.url}
+        header={<ScreenHeader title="Share My List" />}
+        onRefresh={query.refetch}
+      >
+        {shareLink === undefined ? (
+          <QueryPlaceholder
+            query={query}
+            errorTitle="Couldn’t load your link"
+            skeleton={<RowGroupSkeleton rowCount={3} />}
+          />
+        ) : (
+          <SyncBanner error={query.error} marginBottom="sm" />
+        )}
+        {shareLink === null && <NewShareLink />}
+        {shareLink && (
+          <ActiveShareLink shareLink={shareLink} onRevoke={() => setIsConfirming(true)} />
+        )}
+      </ScrollScreen>
       <ConfirmMutationSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
@@ -40,6 +47,6 @@ export function ShareListScreen(): ReactElement {
         isDestructive
         mutation={revocation}
       />
-    </ScrollScreen>
+    </>
   );
 }
