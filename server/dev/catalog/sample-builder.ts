@@ -12,13 +12,13 @@ export const SAMPLE_PROVIDER_NAME = 'sample';
 export const SAMPLE_TIME_ZONE = 'Europe/London';
 
 export interface SampleOptions {
-  /** The day of seeding, from which every `day` offset is counted. */
+  /** The day of seeding, from which every day offset is counted. */
   today: string;
   coversUrl: string;
 }
 
 /** A day offset, the period that contains one, or null for a date to be announced. */
-export type SampleDate = number | { day: number; precision: DatePrecision } | null;
+export type SampleDate = number | { dayOffset: number; precision: DatePrecision } | null;
 
 export interface SampleTitle {
   title: string;
@@ -68,7 +68,7 @@ export function createLinks(category: Category, slug: string): ProviderLink[] {
 export function resolveSampleDate(sampleDate: SampleDate, today: string): PartialDate | null {
   if (sampleDate === null) return null;
   if (typeof sampleDate === 'number') return { date: addDays(today, sampleDate), precision: 'day' };
-  const day = addDays(today, sampleDate.day);
+  const day = addDays(today, sampleDate.dayOffset);
   const year = day.slice(0, 4);
   const quarter = `${year}-Q${Math.ceil(Number(day.slice(5, 7)) / 3)}`;
   return parsePartialDate({ day, month: day.slice(0, 7), quarter, year }[sampleDate.precision]);

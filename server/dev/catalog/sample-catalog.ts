@@ -34,9 +34,9 @@ function createEpisodes(show: SampleShow, today: string): ProviderEpisode[] {
     season: number,
     number: number | null,
     title: string,
-    day: number,
+    dayOffset: number,
   ): ProviderEpisode => {
-    const airDate = addDays(today, day);
+    const airDate = addDays(today, dayOffset);
     const airsAt = show.airHour ? getZonedInstant(airDate, show.airHour, SAMPLE_TIME_ZONE) : null;
     return {
       providerId: `${season}-${number ?? 'special'}`,
@@ -48,14 +48,15 @@ function createEpisodes(show: SampleShow, today: string): ProviderEpisode[] {
     };
   };
   const intervalDays = show.isFullSeasonDrop ? 0 : 7;
-  const episodes = show.seasons.flatMap(([day, titles], seasonIndex) =>
+  const episodes = show.seasons.flatMap(([dayOffset, titles], seasonIndex) =>
     titles
       .split('|')
       .map((title, index) =>
-        createEpisode(seasonIndex + 1, index + 1, title, day + index * intervalDays),
+        createEpisode(seasonIndex + 1, index + 1, title, dayOffset + index * intervalDays),
       ),
   );
-  if (show.special) episodes.push(createEpisode(1, null, show.special.title, show.special.day));
+  if (show.special)
+    episodes.push(createEpisode(1, null, show.special.title, show.special.dayOffset));
   return episodes;
 }
 
@@ -120,10 +121,10 @@ function createEvents(
   creator: ProviderCreator,
 ): ProviderItem[] {
   const { today } = options;
-  return tour.dates.map(({ venue, day, onSaleDay }) => {
+  return tour.dates.map(({ venue, dayOffset, onSaleDayOffset }) => {
     const [venueName, city, latitude, longitude, timeZone] = SAMPLE_VENUES[venue];
     // A sale on the day of seeding opens at midnight, so that it is open whenever the server starts.
-    const onSaleHour = onSaleDay === 0 ? 0 : ON_SALE_HOUR;
+    const onSaleHour = onSaleDayOffset === 0 ? 0 : ON_SALE_HOUR;
     return createSampleItem(
       options,
       tour,
@@ -131,15 +132,15 @@ function createEvents(
         category: 'event',
         subtitle: `${venueName}, ${city}`,
         creators: [creator],
-        releases: [{ type: 'event', date: resolveSampleDate(day, today) }],
+        releases: [{ type: 'event', date: resolveSampleDate(dayOffset, today) }],
         event: {
           venueName,
           city,
           latitude,
           longitude,
           localTime: `${EVENT_HOUR}:00`,
-          startsAt: getZonedInstant(addDays(today, day), EVENT_HOUR, timeZone),
-          onSaleAt: getZonedInstant(addDays(today, onSaleDay), onSaleHour, timeZone),
+          startsAt: getZonedInstant(addDays(today, dayOffset), EVENT_HOUR, timeZone),
+          onSaleAt: getZonedInstant(addDays(today, onSaleDayOffset), onSaleHour, timeZone),
         },
       },
       createSlug(`${tour.title} ${city}`),

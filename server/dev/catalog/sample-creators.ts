@@ -3,7 +3,7 @@ import type { SampleDate, SampleTitle } from './sample-builder.js';
 import type { SAMPLE_VENUES } from './sample-venues.js';
 
 export interface SampleTour extends SampleTitle {
-  dates: { venue: keyof typeof SAMPLE_VENUES; day: number; onSaleDay: number }[];
+  dates: { venue: keyof typeof SAMPLE_VENUES; dayOffset: number; onSaleDayOffset: number }[];
 }
 
 export interface SampleCreator {
@@ -46,7 +46,7 @@ export const SAMPLE_CREATORS: SampleCreator[] = [
         genre: 'Historical fiction',
         synopsis:
           'In 1890s Lisbon a clockmaker builds a machine to find a comet, and it finds something else.',
-        date: { day: 160, precision: 'month' },
+        date: { dayOffset: 160, precision: 'month' },
       },
       {
         title: 'A Theory of Small Hours',
@@ -142,12 +142,12 @@ export const SAMPLE_CREATORS: SampleCreator[] = [
       genre: 'Folk pop',
       synopsis: 'Juniper Vale plays the new album in full, with a string quartet.',
       dates: [
-        { venue: 'manchester', day: 63, onSaleDay: 0 },
-        { venue: 'liverpool', day: 65, onSaleDay: 7 },
-        { venue: 'london', day: 68, onSaleDay: 7 },
-        { venue: 'berlin', day: 74, onSaleDay: 7 },
-        { venue: 'toronto', day: 95, onSaleDay: 14 },
-        { venue: 'newYork', day: 98, onSaleDay: 14 },
+        { venue: 'manchester', dayOffset: 63, onSaleDayOffset: 0 },
+        { venue: 'liverpool', dayOffset: 65, onSaleDayOffset: 7 },
+        { venue: 'london', dayOffset: 68, onSaleDayOffset: 7 },
+        { venue: 'berlin', dayOffset: 74, onSaleDayOffset: 7 },
+        { venue: 'toronto', dayOffset: 95, onSaleDayOffset: 14 },
+        { venue: 'newYork', dayOffset: 98, onSaleDayOffset: 14 },
       ],
     },
   },
@@ -175,10 +175,10 @@ export const SAMPLE_CREATORS: SampleCreator[] = [
       genre: 'Indie rock',
       synopsis: 'The band’s biggest tour so far, with a light show by the album’s cover artist.',
       dates: [
-        { venue: 'salford', day: 80, onSaleDay: 3 },
-        { venue: 'dublin', day: 84, onSaleDay: -10 },
-        { venue: 'losAngeles', day: 120, onSaleDay: -10 },
-        { venue: 'sydney', day: 150, onSaleDay: 21 },
+        { venue: 'salford', dayOffset: 80, onSaleDayOffset: 3 },
+        { venue: 'dublin', dayOffset: 84, onSaleDayOffset: -10 },
+        { venue: 'losAngeles', dayOffset: 120, onSaleDayOffset: -10 },
+        { venue: 'sydney', dayOffset: 150, onSaleDayOffset: 21 },
       ],
     },
   },
@@ -191,7 +191,7 @@ export const SAMPLE_CREATORS: SampleCreator[] = [
         title: 'Golden Hour Motel',
         genre: 'Soul',
         synopsis: 'Twelve rooms, twelve guests and one song for each of them.',
-        date: { day: 400, precision: 'year' },
+        date: { dayOffset: 400, precision: 'year' },
       },
       {
         title: 'Night Drive Home',
@@ -210,7 +210,7 @@ export const SAMPLE_CREATORS: SampleCreator[] = [
         title: 'Blue Interval',
         genre: 'Jazz',
         synopsis: 'Piano, bass and brushes, recorded in one take in an Aarhus church.',
-        date: { day: 125, precision: 'month' },
+        date: { dayOffset: 125, precision: 'month' },
       },
       {
         title: 'Modular',
@@ -230,9 +230,9 @@ export const SAMPLE_CREATORS: SampleCreator[] = [
       genre: 'Comedy',
       synopsis: 'A new hour about punctuality, fatherhood and other ways to lose friends.',
       dates: [
-        { venue: 'stockport', day: 18, onSaleDay: -40 },
-        { venue: 'london', day: 26, onSaleDay: -40 },
-        { venue: 'edinburgh', day: 29, onSaleDay: -40 },
+        { venue: 'stockport', dayOffset: 18, onSaleDayOffset: -40 },
+        { venue: 'london', dayOffset: 26, onSaleDayOffset: -40 },
+        { venue: 'edinburgh', dayOffset: 29, onSaleDayOffset: -40 },
       ],
     },
   },

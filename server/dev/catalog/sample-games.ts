@@ -40,14 +40,14 @@ export const SAMPLE_GAMES: SampleGame[] = [
     platforms: ['PC', 'PS5', 'Xbox Series'],
     synopsis:
       'Lead a caravan through a desert that uncovers a different ruined empire after every storm.',
-    date: { day: 230, precision: 'quarter' },
+    date: { dayOffset: 230, precision: 'quarter' },
   },
   {
     title: 'Tessellate',
     genre: 'Puzzle',
     platforms: ['PC', 'Switch'],
     synopsis: 'Fold, turn and tile two hundred mosaics until each one comes to life.',
-    date: { day: 420, precision: 'year' },
+    date: { dayOffset: 420, precision: 'year' },
   },
   {
     title: 'Keeper of the Sound',

@@ -14,7 +14,7 @@ export const SAMPLE_MOVIES: SampleMovie[] = [
     synopsis:
       'A disgraced mapmaker crosses the one desert that no satellite can see, following a chart her father swore he never drew.',
     theatricalDate: 21,
-    streamingDate: { day: 95, precision: 'month' },
+    streamingDate: { dayOffset: 95, precision: 'month' },
   },
   {
     title: 'Perihelion',
@@ -58,7 +58,7 @@ export const SAMPLE_MOVIES: SampleMovie[] = [
     synopsis:
       'A biologist follows the last wolf pack of the Carpathians across a border that has just closed behind her.',
     theatricalDate: -12,
-    streamingDate: { day: 70, precision: 'month' },
+    streamingDate: { dayOffset: 70, precision: 'month' },
   },
   {
     title: 'Glass City',
@@ -90,7 +90,7 @@ export const SAMPLE_MOVIES: SampleMovie[] = [
     runtimeMinutes: 101,
     synopsis:
       'A Sherpa guide who has led hundreds to the top sets out for the one peak that she has kept for herself.',
-    theatricalDate: { day: 65, precision: 'month' },
+    theatricalDate: { dayOffset: 65, precision: 'month' },
   },
   {
     title: 'Good Neighbours',

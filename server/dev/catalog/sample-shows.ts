@@ -4,11 +4,11 @@ import type { SampleDate, SampleTitle } from './sample-builder.js';
 export interface SampleShow extends SampleTitle {
   network: string;
   /** Each season's first air day and its episode titles, separated by `|`. */
-  seasons: [day: number, titles: string][];
+  seasons: [dayOffset: number, titles: string][];
   /** London time. A streaming show has none. */
   airHour?: number;
   isFullSeasonDrop?: boolean;
-  special?: { day: number; title: string };
+  special?: { dayOffset: number; title: string };
   announcedSeasonDate?: SampleDate;
   lifecycle?: ItemLifecycle;
 }
@@ -21,7 +21,7 @@ export const SAMPLE_SHOWS: SampleShow[] = [
     synopsis:
       'A detective returns to the tidal village she fled as a girl when the lighthouse keeper vanishes, leaving the lamp lit and the door bolted from inside.',
     airHour: 21,
-    special: { day: -120, title: 'Making The Salt Line' },
+    special: { dayOffset: -120, title: 'Making The Salt Line' },
     seasons: [
       [
         -420,
@@ -142,7 +142,7 @@ export const SAMPLE_SHOWS: SampleShow[] = [
     network: 'Channel Nine',
     synopsis: 'Twelve home bakers take over a village bakery, and the village decides who stays.',
     airHour: 20,
-    special: { day: -45, title: 'Meet the Bakers' },
+    special: { dayOffset: -45, title: 'Meet the Bakers' },
     seasons: [
       [-24, 'Bread|Biscuits|Pastry|Market Day|Chocolate|The Wedding Order|Semi-Final|The Final'],
     ],
@@ -172,7 +172,7 @@ export const SAMPLE_SHOWS: SampleShow[] = [
     genre: 'Thriller',
     network: 'Northlight',
     synopsis: 'Nine researchers winter at an Antarctic base. The morning roll call counts ten.',
-    announcedSeasonDate: { day: 280, precision: 'quarter' },
+    announcedSeasonDate: { dayOffset: 280, precision: 'quarter' },
     seasons: [],
   },
 ];

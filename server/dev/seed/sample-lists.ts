@@ -21,8 +21,8 @@ export interface SampleList {
 const MANCHESTER = { name: 'Manchester', latitude: 53.48095, longitude: -2.23743, radiusKm: 50 };
 const LONDON = { name: 'London', latitude: 51.50853, longitude: -0.12574, radiusKm: 25 };
 
-const SCREEN_TITLES = [...SAMPLE_SHOWS, ...SAMPLE_MOVIES, ...SAMPLE_GAMES].map(({ title }) =>
-  createSlug(title),
+const SHOW_MOVIE_GAME_SLUGS = [...SAMPLE_SHOWS, ...SAMPLE_MOVIES, ...SAMPLE_GAMES].map(
+  ({ title }) => createSlug(title),
 );
 
 export const SAMPLE_LISTS: Record<SampleAccountName, SampleList> = {
@@ -61,9 +61,9 @@ export const SAMPLE_LISTS: Record<SampleAccountName, SampleList> = {
     locations: [MANCHESTER],
   },
   new: {},
-  limit: { items: SCREEN_TITLES.slice(0, FREE_FOLLOW_LIMIT) },
+  limit: { items: SHOW_MOVIE_GAME_SLUGS.slice(0, FREE_FOLLOW_LIMIT) },
   plus: {
-    items: [...SCREEN_TITLES, 'the-second-witness', 'sorry-im-early-london'],
+    items: [...SHOW_MOVIE_GAME_SLUGS, 'the-second-witness', 'sorry-im-early-london'],
     creators: SAMPLE_CREATORS.map(({ name }) => createSlug(name)),
     watchedCounts: {
       'the-salt-line': 11,

@@ -4,16 +4,16 @@ import { SAMPLE_TIME_ZONE } from '../catalog/sample-builder.js';
 import type { SampleSeed } from './sample-seeder.js';
 
 export async function seedCatalogChanges({ context, today, getItemId }: SampleSeed): Promise<void> {
-  const createDateSet = (day: number): DetectedChange => ({
+  const createDateSet = (dayOffset: number): DetectedChange => ({
     kind: 'date_set',
-    date: addDays(today, day),
+    date: addDays(today, dayOffset),
     datePrecision: 'day',
   });
-  const createDelay = (previousDay: number, day: number): DetectedChange => ({
-    ...createDateSet(day),
+  const createDelay = (previousDayOffset: number, dayOffset: number): DetectedChange => ({
+    ...createDateSet(dayOffset),
     kind: 'date_moved',
     isDelay: true,
-    previousDate: addDays(today, previousDay),
+    previousDate: addDays(today, previousDayOffset),
     previousDatePrecision: 'day',
   });
   const changes: [ageDays: number, slug: string, change: DetectedChange][] = [
