@@ -26,6 +26,7 @@ import { createPushRoutes } from './push-routes.js';
 import { RecordingPushGateway } from './recording-push-gateway.js';
 import { seedDatabase } from './seed/seed-database.js';
 import { DATA_DIRECTORY, getDevEnvironment } from './settings.js';
+import { handleValidationError } from './validation-errors.js';
 
 const port = Number(process.env.PORT ?? 3000);
 const inbox = await startMailInbox();
@@ -63,6 +64,7 @@ if (fakeProvider) app.use('/dev', createCatalogRoutes(context, fakeProvider, job
 app.use('/dev', createClockRoutes(clock, jobRunner));
 app.use('/dev', createMailRoutes(inbox));
 app.use('/dev', createPushRoutes(pushGateway));
+app.use('/dev', handleValidationError);
 app.use(createApp(context));
 
 await startServer(app, jobRunner, context);
