@@ -14,23 +14,27 @@ const entries = Array.from({ length: ENTRY_COUNT }, (_, index) =>
   createBriefEntry(`Title ${index + 1}`, null, { category: index % 3 === 0 ? 'music' : 'book' }),
 );
 
-test.beforeEach(async ({ app, page }) => {
+/** Opens a brief whose section `sectionName` pages through `entries`. */
+async function launchWithEntries({ app, page }, sectionName, otherSections = {}) {
   await page.route('**/api/v1/brief?*', (route) => {
     const parameters = new URL(route.request().url()).searchParams;
     const startIndex = Number(parameters.get('offset'));
     const endIndex = startIndex + Number(parameters.get('limit'));
     const json = createBriefPage(lightFormat(START_TIME, 'yyyy-MM-dd'), {
-      laterReleases: entries.slice(startIndex, endIndex),
-      totalCounts: { recentReleases: 0, upcomingReleases: 0, laterReleases: ENTRY_COUNT },
+      ...otherSections,
+      [sectionName]: entries.slice(startIndex, endIndex),
       nextOffset: endIndex < ENTRY_COUNT ? endIndex : null,
     });
+    json.totalCounts[sectionName] = ENTRY_COUNT;
     return route.fulfill({ json });
   });
   await app.launchSignedIn();
   await expect(getRow(page, 1)).toBeVisible();
-});
+}
 
-test('uses two columns from a width of 600', async ({ page }) => {
+test('uses two columns from a width of 600', async ({ app, page }) => {
+  await launchWithEntries({ app, page }, 'laterReleases');
+
   await page.setViewportSize({ width: 599, height: 844 });
   expect(await getRowTop(page, 2)).toBeGreaterThan(await getRowTop(page, 1));
 
@@ -38,17 +42,31 @@ test('uses two columns from a width of 600', async ({ page }) => {
   expect(await getRowTop(page, 2)).toBe(await getRowTop(page, 1));
 });
 
-test('keeps the 40th row at the top through an unfold, a rotation and a fold', async ({ page }) => {
-  await scrollRowToTop(page, 40);
-  const expectedTop = await getRowTop(page, 40);
+// With a second section, a wide brief moves Coming Up to a list of its own.
+const OTHER_SECTIONS_BY_WIDE_LAYOUT = {
+  'one list': {},
+  'two lists': { laterReleases: [createBriefEntry('Undated', null)] },
+};
 
-  for (const viewport of [WIDE_VIEWPORT, PHONE_VIEWPORT, LANDSCAPE_VIEWPORT, PHONE_VIEWPORT]) {
-    await page.setViewportSize(viewport);
-    await expect.poll(() => getRowTop(page, 40)).toBeCloseTo(expectedTop, -1);
-  }
-});
+for (const [layout, otherSections] of Object.entries(OTHER_SECTIONS_BY_WIDE_LAYOUT)) {
+  test(`keeps the 40th row at the top through an unfold and a rotation into ${layout}`, async ({
+    app,
+    page,
+  }) => {
+    await launchWithEntries({ app, page }, 'upcomingReleases', otherSections);
+    await scrollRowToTop(page, 40);
+    const expectedTop = await getRowTop(page, 40);
 
-test('loads further pages and mounts only the rows near the viewport', async ({ page }) => {
+    for (const viewport of [WIDE_VIEWPORT, PHONE_VIEWPORT, LANDSCAPE_VIEWPORT, PHONE_VIEWPORT]) {
+      await page.setViewportSize(viewport);
+      await expect.poll(() => getRowTop(page, 40)).toBeCloseTo(expectedTop, -1);
+    }
+  });
+}
+
+test('loads further pages and mounts only the rows near the viewport', async ({ app, page }) => {
+  await launchWithEntries({ app, page }, 'laterReleases');
+
   await scrollRowToTop(page, 110);
 
   expect(await page.getByText(/^Title \d+$/).count()).toBeLessThan(40);

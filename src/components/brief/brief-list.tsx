@@ -1,11 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View, XStack } from 'tamagui';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { XStack } from 'tamagui';
 
 import { PosterRail } from '@/components/items/poster-rail';
 import { SectionList, type ListSection } from '@/components/ui/section-list';
 import type { BriefContent } from '@/hooks/use-brief';
 import { useIsWide } from '@/hooks/use-layout';
 import { useNextPageRequest } from '@/hooks/use-next-page-request';
+import type { ScrollAnchor } from '@/hooks/use-scroll-anchor';
 import type { BriefEntry } from '@/lib/api/generated';
 
 import { BriefRow, BriefTile } from './brief-entry';
@@ -32,6 +33,7 @@ interface BriefListProps {
 export function BriefList({ content, header, onRefresh }: BriefListProps): ReactElement {
   const { recentReleases, upcomingReleases, laterReleases } = content.sections;
   const isWide = useIsWide();
+  const sharedAnchorRef = useRef<ScrollAnchor>(null);
   const requestRecentPage = useNextPageRequest(content.getPaging('recentReleases'));
   const upcomingPaging = content.getPaging('upcomingReleases');
   const laterPaging = content.getPaging('laterReleases');
@@ -41,14 +43,12 @@ export function BriefList({ content, header, onRefresh }: BriefListProps): React
     isWide && upcomingReleases.length > 0 && recentReleases.length + laterReleases.length > 0;
 
   const rail = (
-    <View overflow={hasTwoPanes ? 'hidden' : 'visible'}>
-      <PosterRail
-        items={recentReleases}
-        getKey={getEntryKey}
-        renderItem={renderTile}
-        onEndReached={requestRecentPage}
-      />
-    </View>
+    <PosterRail
+      items={recentReleases}
+      getKey={getEntryKey}
+      renderItem={renderTile}
+      onEndReached={requestRecentPage}
+    />
   );
   const recentSection: ListSection<BriefEntry> = {
     key: 'recent',
@@ -58,36 +58,27 @@ export function BriefList({ content, header, onRefresh }: BriefListProps): React
   };
   const upcomingSection = { key: 'upcoming', title: 'Coming Up', items: upcomingReleases };
   const laterSection = { key: 'later', title: 'Later', items: laterReleases };
-  const listProps = { getKey: getEntryKey, renderItem: renderRow, onRefresh };
-
-  if (hasTwoPanes) {
-    return (
-      <XStack flex={1}>
-        <SectionList
-          {...listProps}
-          isSingleColumn
-          header={header}
-          sections={[recentSection, laterSection]}
-          paging={laterPaging}
-        />
-        <SectionList
-          {...listProps}
-          isSingleColumn
-          sections={[upcomingSection]}
-          paging={upcomingPaging}
-        />
-      </XStack>
-    );
-  }
+  const listProps = {
+    getKey: getEntryKey,
+    renderItem: renderRow,
+    isSingleColumn: hasTwoPanes,
+    sharedAnchorRef,
+    onRefresh,
+  };
 
   // Later is appended once Coming Up is complete, so that a page never inserts rows mid-list.
-  const isUpcomingComplete = !upcomingPaging.hasNextPage;
+  const singlePane = upcomingPaging.hasNextPage
+    ? { sections: [recentSection, upcomingSection], paging: upcomingPaging }
+    : { sections: [recentSection, upcomingSection, laterSection], paging: laterPaging };
+  const leftPane = { sections: [recentSection, laterSection], paging: laterPaging };
+
+  // The first list stays mounted through a resize, so `header` and the rail keep their state.
   return (
-    <SectionList
-      {...listProps}
-      header={header}
-      sections={[recentSection, upcomingSection, ...(isUpcomingComplete ? [laterSection] : [])]}
-      paging={isUpcomingComplete ? laterPaging : upcomingPaging}
-    />
+    <XStack flex={1}>
+      <SectionList {...listProps} {...(hasTwoPanes ? leftPane : singlePane)} header={header} />
+      {hasTwoPanes && (
+        <SectionList {...listProps} sections={[upcomingSection]} paging={upcomingPaging} />
+      )}
+    </XStack>
   );
 }

@@ -1,21 +1,24 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import { YStack } from 'tamagui';
 
 import { DetailsLayout } from '@/components/details/details-layout';
 import { DetailsFollowButton } from '@/components/details/follow-controls';
+import { LinksSection } from '@/components/details/link-rows';
+import { MissingDetails } from '@/components/details/missing-details';
+import { SourceCredit } from '@/components/details/source-credit';
 import { SyncBanner } from '@/components/offline/sync-banner';
-import { LinksSection } from '@/components/title/link-rows';
-import { MissingDetails } from '@/components/title/missing-details';
-import { SourceCredit } from '@/components/title/source-credit';
+import { PagingFooter } from '@/components/ui/paging-footer';
+import { SectionHeader } from '@/components/ui/section-header';
 import type { CreatorQuery } from '@/hooks/use-creator';
 import { useIsWide } from '@/hooks/use-layout';
+import { useNextPageRequest } from '@/hooks/use-next-page-request';
 import type { Category, CreatorDetails, CreatorKind } from '@/lib/api/generated';
 
 import { CreatorHero } from './creator-hero';
 import { NearbyEventsSection } from './nearby-events-section';
-import { ReleasedWorksList } from './released-works-list';
 import { UpcomingWorksSection } from './upcoming-works-section';
+import { useWorkGrid, WorkTile } from './work-tile';
 
 const CATEGORIES_BY_KIND: Record<CreatorKind, Category> = {
   author: 'book',
@@ -40,35 +43,49 @@ export function CreatorContent({
   scrollOffset,
 }: CreatorContentProps): ReactElement {
   const isWide = useIsWide();
-  const { kind, hasDetails, provider, sourceUrl } = creator;
-
-  const works = hasDetails ? (
-    <UpcomingWorksSection creator={creator} />
-  ) : (
-    <MissingDetails query={query} />
-  );
-  const events = hasDetails && kind !== 'author' && <NearbyEventsSection creator={creator} />;
-  const links = <LinksSection category={CATEGORIES_BY_KIND[kind]} links={creator.links} />;
+  const { columnCount, tileWidth } = useWorkGrid();
+  const requestNextPage = useNextPageRequest(query);
+  const [isEventListExpanded, setIsEventListExpanded] = useState(false);
+  const { kind, hasDetails, provider, releasedWorks, sourceUrl } = creator;
   // A performer has no works, so the events fill the right column instead.
   const hasEventsInLeftColumn = isWide && kind !== 'performer';
+
+  const events = hasDetails && kind !== 'author' && (
+    <NearbyEventsSection
+      creator={creator}
+      isExpanded={isEventListExpanded}
+      onExpand={() => setIsEventListExpanded(true)}
+    />
+  );
+  const links = <LinksSection category={CATEGORIES_BY_KIND[kind]} links={creator.links} />;
+  const header = (
+    <>
+      {hasDetails ? <UpcomingWorksSection creator={creator} /> : <MissingDetails query={query} />}
+      {!hasEventsInLeftColumn && events}
+      {!isWide && links}
+      {releasedWorks.length > 0 && <SectionHeader title="Released" />}
+    </>
+  );
+  const footer = (
+    <>
+      <PagingFooter paging={query} />
+      {sourceUrl ? <SourceCredit provider={provider} sourceUrl={sourceUrl} /> : null}
+    </>
+  );
 
   return (
     <DetailsLayout
       artworkUrl={getArtworkUrl(creator)}
       scrollOffset={scrollOffset}
       onRefresh={query.refetch}
-      renderList={(listProps) => (
-        <ReleasedWorksList
-          works={creator.releasedWorks}
-          paging={query}
-          footer={sourceUrl ? <SourceCredit provider={provider} sourceUrl={sourceUrl} /> : null}
-          {...listProps}
-        >
-          {works}
-          {!hasEventsInLeftColumn && events}
-          {!isWide && links}
-        </ReleasedWorksList>
-      )}
+      list={{
+        items: releasedWorks,
+        renderItem: (work) => <WorkTile work={work} width={tileWidth} />,
+        gridColumnCount: columnCount,
+        onEndReached: requestNextPage,
+        header,
+        footer,
+      }}
     >
       <YStack gap="md">
         <CreatorHero creator={creator} />

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { View } from 'tamagui';
 
-import { useFloatingHeaderHeight } from '@/components/title/floating-header';
-import { MissingDetails } from '@/components/title/missing-details';
+import { useFloatingHeaderHeight } from '@/components/details/floating-header';
+import { MissingDetails } from '@/components/details/missing-details';
 import { useBottomPadding } from '@/hooks/use-bottom-padding';
 import type { CreatorQuery } from '@/hooks/use-creator';
 import { READABLE_MAX_WIDTH } from '@/lib/theme/metrics';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Panel } from '@/components/ui/panel';
@@ -21,12 +21,17 @@ function formatOtherEvents(eventCount: number): string {
 
 interface NearbyEventsSectionProps {
   creator: CreatorDetails;
+  isExpanded: boolean;
+  onExpand: () => void;
 }
 
-export function NearbyEventsSection({ creator }: NearbyEventsSectionProps): ReactElement {
+export function NearbyEventsSection({
+  creator,
+  isExpanded,
+  onExpand,
+}: NearbyEventsSectionProps): ReactElement {
   const navigation = useNavigation();
   const { data } = useEventLocations();
-  const [isExpanded, setIsExpanded] = useState(false);
   const { locationNames, nearbyEvents, otherEventCount } = creator;
 
   if (locationNames.length === 0) {
@@ -75,7 +80,7 @@ export function NearbyEventsSection({ creator }: NearbyEventsSectionProps): Reac
             <Button
               variant="secondary"
               label={`Show all ${nearbyEvents.length} dates`}
-              onPress={() => setIsExpanded(true)}
+              onPress={onExpand}
             />
           )}
         </Panel>

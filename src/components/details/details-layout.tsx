@@ -1,82 +1,63 @@
-import { cloneElement, useEffect, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, type ScrollViewProps } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View, XStack } from 'tamagui';
 
-import { ArtworkBackdrop } from '@/components/title/artwork-backdrop';
-import { useFloatingHeaderHeight } from '@/components/title/floating-header';
-import { useBottomPadding } from '@/hooks/use-bottom-padding';
 import { useIsWide } from '@/hooks/use-layout';
-import { useRefreshControl } from '@/hooks/use-refresh-control';
-import { SPACE, TWO_COLUMN_MAX_WIDTH } from '@/lib/theme/metrics';
+import type { ScrollAnchor } from '@/hooks/use-scroll-anchor';
+import { TWO_COLUMN_MAX_WIDTH } from '@/lib/theme/metrics';
 
-export interface DetailsListProps extends Pick<ScrollViewProps, 'onScroll' | 'refreshControl'> {
-  /** Rendered without the gutter, so that artwork can reach the edges. */
-  header?: ReactNode;
-}
+import { ArtworkBackdrop } from './artwork-backdrop';
+import { DetailsColumn, type DetailsList } from './details-column';
+import { useFloatingHeaderHeight } from './floating-header';
 
-interface DetailsLayoutProps {
+interface DetailsLayoutProps<Item> {
   artworkUrl: string | null;
   scrollOffset: SharedValue<number>;
   onRefresh: () => Promise<unknown>;
-  renderList: (listProps: DetailsListProps) => ReactElement;
-  /** The list's header, or the left column on a wide screen. */
+  /** Its elements remount when they change column, so they must not hold state. */
+  list: DetailsList<Item>;
+  /** The top of the first column. It stays mounted through a resize, and so do its sheets. */
   children: ReactNode;
 }
 
-/** Lays a details page out as one list, or on a wide screen as two columns that scroll separately. */
-export function DetailsLayout({
+/** Puts `list` below `children`, or on a wide screen in a second column that scrolls separately. */
+export function DetailsLayout<Item extends { id: string }>({
   artworkUrl,
   scrollOffset,
   onRefresh,
-  renderList,
+  list,
   children,
-}: DetailsLayoutProps): ReactElement {
+}: DetailsLayoutProps<Item>): ReactElement {
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   const headerHeight = useFloatingHeaderHeight();
-  const paddingBottom = useBottomPadding();
-  const refreshControl = useRefreshControl(onRefresh);
-  useEffect(() => scrollOffset.set(0), [isWide, scrollOffset]);
-
+  const sharedAnchorRef = useRef<ScrollAnchor>(null);
   const backdrop = <ArtworkBackdrop url={artworkUrl} />;
-  if (!isWide) {
-    return renderList({
-      header: (
-        <View paddingTop={headerHeight} paddingHorizontal="lg">
-          {backdrop}
-          {children}
-        </View>
-      ),
-      refreshControl:
-        refreshControl && cloneElement(refreshControl, { progressViewOffset: headerHeight }),
-      onScroll: ({ nativeEvent }) => scrollOffset.set(nativeEvent.contentOffset.y),
-    });
-  }
 
   return (
-    <>
-      {backdrop}
+    <View flex={1} alignItems="center" paddingLeft={insets.left} paddingRight={insets.right}>
+      {isWide && backdrop}
       <XStack
         flex={1}
         width="100%"
         maxWidth={TWO_COLUMN_MAX_WIDTH}
-        alignSelf="center"
-        paddingTop={headerHeight}
-        paddingLeft={insets.left}
-        paddingRight={insets.right}
+        paddingTop={isWide ? headerHeight : 0}
       >
-        <View flex={1}>
-          <ScrollView
-            refreshControl={refreshControl}
-            contentContainerStyle={{ paddingLeft: SPACE.lg, paddingRight: SPACE.md, paddingBottom }}
-          >
-            {children}
-          </ScrollView>
-        </View>
-        <View flex={1}>{renderList({})}</View>
+        <DetailsColumn
+          {...(isWide ? undefined : list)}
+          sharedAnchorRef={sharedAnchorRef}
+          topInset={isWide ? 0 : headerHeight}
+          onRefresh={onRefresh}
+          onScrollOffsetChange={(offset) => scrollOffset.set(offset)}
+        >
+          {!isWide && backdrop}
+          {children}
+        </DetailsColumn>
+        {isWide && (
+          <DetailsColumn {...list} sharedAnchorRef={sharedAnchorRef} onRefresh={onRefresh} />
+        )}
       </XStack>
-    </>
+    </View>
   );
 }

@@ -3,15 +3,17 @@ import { useWindowDimensions } from 'react-native';
 import { View, XStack } from 'tamagui';
 
 import { DetailsFollowButton } from '@/components/details/follow-controls';
+import { LINK_HEADINGS, LinkRows } from '@/components/details/link-rows';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
+import { useColumnWidth } from '@/hooks/use-layout';
 import { useOpenUrl } from '@/hooks/use-open-url';
 import type { ItemDetails } from '@/lib/api/generated';
+import { SPACE } from '@/lib/theme/metrics';
 
-import { LINK_HEADINGS, LinkRows } from './link-rows';
-
-// Two buttons share a row equally where both labels fit, and otherwise take a row each.
-const BUTTON_MIN_WIDTH = 160;
+// The widths that fit the longest labels at font scale 1. The buttons wrap where both do not fit.
+const FOLLOW_BUTTON_MIN_WIDTH = 124;
+const LINKS_BUTTON_MIN_WIDTH = 166;
 
 interface TitleButtonsProps {
   item: ItemDetails;
@@ -42,17 +44,19 @@ function LinksButton({ item }: TitleButtonsProps): ReactElement {
 /** Follow, beside the links of a released item or the trailer of one that is still to come. */
 export function TitleButtons({ item }: TitleButtonsProps): ReactElement {
   const openUrl = useOpenUrl();
-  const flexBasis = BUTTON_MIN_WIDTH * useWindowDimensions().fontScale;
+  const { fontScale } = useWindowDimensions();
+  const rowWidth = useColumnWidth() - 2 * SPACE.lg;
+  const scaleWidth = (width: number): number => Math.min(width * fontScale, rowWidth);
   const hasLinks = item.links.length > 0;
   const trailerUrl = item.status === 'coming_soon' || !hasLinks ? item.trailerUrl : null;
 
   return (
     <XStack flexWrap="wrap" gap="sm">
-      <View flexGrow={1} flexShrink={1} flexBasis={flexBasis}>
+      <View flexGrow={1} flexBasis={0} minWidth={scaleWidth(FOLLOW_BUTTON_MIN_WIDTH)}>
         <DetailsFollowButton target={item} />
       </View>
       {(hasLinks || trailerUrl !== null) && (
-        <View flexGrow={1} flexShrink={1} flexBasis={flexBasis}>
+        <View flexGrow={1} flexBasis={0} minWidth={scaleWidth(LINKS_BUTTON_MIN_WIDTH)}>
           {trailerUrl ? (
             <Button
               label="Trailer"

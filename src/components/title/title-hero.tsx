@@ -6,7 +6,7 @@ import { CategoryBadge } from '@/components/items/category-badge';
 import type { ItemArtwork } from '@/components/items/item-row';
 import { Cover } from '@/components/ui/cover';
 import { Text } from '@/components/ui/text';
-import { useIsWide } from '@/hooks/use-layout';
+import { useColumnWidth } from '@/hooks/use-layout';
 import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/metrics';
 
 export const HERO_COVER_WIDTH = 124;
@@ -16,14 +16,15 @@ const LARGE_TITLE_MAX_LENGTH = 36;
 
 interface TitleHeroProps {
   item: ItemArtwork;
+  /** Rendered after the category badge. */
+  chips?: ReactNode;
   /** The lines below the title. */
   children?: ReactNode;
 }
 
-export function TitleHero({ item, children }: TitleHeroProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const columnWidth = useIsWide() ? width / 2 : width;
-  const isCompact = columnWidth / fontScale < REGULAR_MIN_COLUMN_WIDTH;
+export function TitleHero({ item, chips, children }: TitleHeroProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const isCompact = useColumnWidth() / fontScale < REGULAR_MIN_COLUMN_WIDTH;
   const hasLargeTitle = !isCompact && item.title.length <= LARGE_TITLE_MAX_LENGTH;
 
   return (
@@ -34,8 +35,9 @@ export function TitleHero({ item, children }: TitleHeroProps): ReactElement {
         width={isCompact ? COMPACT_COVER_WIDTH : HERO_COVER_WIDTH}
       />
       <YStack flex={1} gap={6}>
-        <XStack>
+        <XStack flexWrap="wrap" gap={5}>
           <CategoryBadge category={item.category} />
+          {chips}
         </XStack>
         <Text
           variant={hasLargeTitle ? 'title' : 'section'}

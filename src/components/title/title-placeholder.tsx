@@ -4,16 +4,16 @@ import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { XStack, YStack } from 'tamagui';
 
+import { ArtworkBackdrop } from '@/components/details/artwork-backdrop';
+import { useFloatingHeaderHeight } from '@/components/details/floating-header';
+import { MissingDetails } from '@/components/details/missing-details';
 import { getPosterHeight } from '@/components/ui/cover';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useBottomPadding } from '@/hooks/use-bottom-padding';
 import type { ItemQuery } from '@/hooks/use-item';
 import { findCachedPreview } from '@/lib/offline/item-preview';
-import { SPACE, TWO_COLUMN_MAX_WIDTH } from '@/lib/theme/metrics';
+import { SIZE, SPACE, TWO_COLUMN_MAX_WIDTH } from '@/lib/theme/metrics';
 
-import { ArtworkBackdrop } from './artwork-backdrop';
-import { useFloatingHeaderHeight } from './floating-header';
-import { MissingDetails } from './missing-details';
 import { HERO_COVER_WIDTH, TitleHero } from './title-hero';
 
 function HeroSkeleton(): ReactElement {
@@ -29,6 +29,15 @@ function HeroSkeleton(): ReactElement {
         <Skeleton width="55%" height={14} />
       </YStack>
     </XStack>
+  );
+}
+
+function ActionsSkeleton(): ReactElement {
+  return (
+    <YStack gap="md" paddingTop="lg">
+      <Skeleton height={SIZE.lg} borderRadius="lg" />
+      <Skeleton height={62} borderRadius="lg" backgroundColor="surface" />
+    </YStack>
   );
 }
 
@@ -56,6 +65,7 @@ export function TitlePlaceholder({ itemId, query }: TitlePlaceholderProps): Reac
         paddingRight={insets.right + SPACE.lg}
       >
         {preview ? <TitleHero item={preview} /> : query.isFetching && <HeroSkeleton />}
+        {query.isFetching && <ActionsSkeleton />}
         <MissingDetails query={query} />
       </YStack>
     </ScrollView>

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'tamagui';
 
+import { LinksSection } from '@/components/details/link-rows';
+import { MissingDetails } from '@/components/details/missing-details';
+import { SourceCredit } from '@/components/details/source-credit';
 import type { ItemQuery } from '@/hooks/use-item';
 import type { ItemDetails } from '@/lib/api/generated';
 
 import { CreatorsSection } from './creators-section';
 import { DatesSection } from './dates-section';
-import { LinksSection } from './link-rows';
-import { MissingDetails } from './missing-details';
-import { SourceCredit } from './source-credit';
 
 interface TitleSectionsProps {
   item: ItemDetails;

@@ -7,7 +7,7 @@ import { useBottomPadding } from '@/hooks/use-bottom-padding';
 import { useIsWide } from '@/hooks/use-layout';
 import { useNextPageRequest, type Paging } from '@/hooks/use-next-page-request';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
-import { useScrollAnchor } from '@/hooks/use-scroll-anchor';
+import { useScrollAnchor, type SharedAnchorRef } from '@/hooks/use-scroll-anchor';
 import { SPACE } from '@/lib/theme/metrics';
 
 import { PagingFooter } from './paging-footer';
@@ -62,6 +62,7 @@ interface SectionListProps<Item> {
   isSingleColumn?: boolean;
   /** The list scrolls to the top when this changes, such as for a new tab or filter. */
   scrollResetKey?: string;
+  sharedAnchorRef?: SharedAnchorRef;
 }
 
 /** A virtualized list with one column, or two on a wide screen. It includes the page gutter. */
@@ -76,6 +77,7 @@ export function SectionList<Item>({
   paging,
   isSingleColumn = false,
   scrollResetKey,
+  sharedAnchorRef,
 }: SectionListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Cell<Item>>>(null);
   const columnCount = useIsWide() && !isSingleColumn ? 2 : 1;
@@ -83,7 +85,7 @@ export function SectionList<Item>({
   const paddingBottom = useBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
   const requestNextPage = useNextPageRequest(paging);
-  const { onLayout, onScroll } = useScrollAnchor(listRef, columnCount);
+  const { onLayout, onScroll } = useScrollAnchor(listRef, sharedAnchorRef);
   useScrollToTop(listRef);
 
   useEffect(() => {

@@ -5,7 +5,7 @@ import { View } from 'tamagui';
 import { CreatorContent } from '@/components/creator/creator-content';
 import { CreatorMenu } from '@/components/creator/creator-menu';
 import { CreatorPlaceholder } from '@/components/creator/creator-placeholder';
-import { FloatingHeader } from '@/components/title/floating-header';
+import { FloatingHeader } from '@/components/details/floating-header';
 import { useCreator } from '@/hooks/use-creator';
 import type { RootScreenProps } from '@/navigation/types';
 

@@ -2,8 +2,8 @@ import { useEffect, type ReactElement } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { View } from 'tamagui';
 
+import { FloatingHeader } from '@/components/details/floating-header';
 import { RecommendationDraftProvider } from '@/components/recommendations/recommendation-draft-provider';
-import { FloatingHeader } from '@/components/title/floating-header';
 import { TitleContent } from '@/components/title/title-content';
 import { TitleMenu } from '@/components/title/title-menu';
 import { TitlePlaceholder } from '@/components/title/title-placeholder';

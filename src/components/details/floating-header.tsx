@@ -7,6 +7,7 @@ import { XStack } from 'tamagui';
 import { BackButton } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { useColors } from '@/hooks/use-colors';
+import { useIsWide } from '@/hooks/use-layout';
 import { COMPACT_MAX_FONT_SCALE, SPACE } from '@/lib/theme/metrics';
 
 const BAR_HEIGHT = 58;
@@ -34,6 +35,8 @@ export function FloatingHeader({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const height = useFloatingHeaderHeight();
+  // The columns of a wide page start below the header, and its artwork does not scroll.
+  const hasFill = !useIsWide();
   const fillStyle = useAnimatedStyle(() => ({
     opacity: interpolate(scrollOffset.get(), FILL_SCROLL_RANGE, [0, 1], 'clamp'),
   }));
@@ -55,9 +58,11 @@ export function FloatingHeader({
       paddingLeft={insets.left + SPACE.lg}
       paddingRight={insets.right + SPACE.lg}
     >
-      <Animated.View
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }, fillStyle]}
-      />
+      {hasFill && (
+        <Animated.View
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }, fillStyle]}
+        />
+      )}
       <BackButton />
       <Animated.View aria-hidden style={[{ flex: 1 }, titleStyle]}>
         <Text variant="section" numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import { GRID_GAP } from '@/components/details/details-column';
+import { Cover } from '@/components/ui/cover';
+import { Pressable } from '@/components/ui/pressable';
+import { Text } from '@/components/ui/text';
+import { useColumnWidth, useHasLargeText } from '@/hooks/use-layout';
+import type { ItemSummary } from '@/lib/api/generated';
+import { SPACE } from '@/lib/theme/metrics';
+
+const MIN_TILE_WIDTH = 100;
+const LARGE_TEXT_MIN_TILE_WIDTH = 136;
+
+interface WorkGrid {
+  columnCount: number;
+  tileWidth: number;
+}
+
+/** Fills one page column with as many tiles in a row as fit. */
+export function useWorkGrid(): WorkGrid {
+  const minTileWidth = useHasLargeText() ? LARGE_TEXT_MIN_TILE_WIDTH : MIN_TILE_WIDTH;
+  const gridWidth = useColumnWidth() - 2 * SPACE.lg + GRID_GAP;
+  const columnCount = Math.max(1, Math.floor(gridWidth / (minTileWidth + GRID_GAP)));
+  return { columnCount, tileWidth: gridWidth / columnCount - GRID_GAP };
+}
+
+interface WorkTileProps {
+  work: ItemSummary;
+  width: number;
+}
+
+export function WorkTile({ work, width }: WorkTileProps): ReactElement {
+  const navigation = useNavigation();
+
+  return (
+    <Pressable
+      hasText
+      onPress={() => navigation.navigate('Item', { itemId: work.id })}
+      style={{ width, marginBottom: SPACE.lg }}
+    >
+      <Cover url={work.coverUrl} category={work.category} width={width} />
+      <YStack gap={2} paddingTop={6}>
+        <Text variant="label" numberOfLines={2}>
+          {work.title}
+        </Text>
+        <Text variant="meta">{work.latestRelease?.date?.slice(0, 4) ?? work.year}</Text>
+      </YStack>
+    </Pressable>
+  );
+}

@@ -1,0 +1,89 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { cloneElement, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useBottomPadding } from '@/hooks/use-bottom-padding';
+import { useRefreshControl } from '@/hooks/use-refresh-control';
+import { useScrollAnchor, type SharedAnchorRef } from '@/hooks/use-scroll-anchor';
+import { SPACE } from '@/lib/theme/metrics';
+
+export const GRID_GAP = 10;
+const LIST_PADDING = SPACE.lg - GRID_GAP / 2;
+
+const styles = StyleSheet.create({
+  overview: { marginHorizontal: -LIST_PADDING, paddingHorizontal: SPACE.lg },
+  cell: { paddingHorizontal: GRID_GAP / 2 },
+});
+
+/** The virtualized part of a details page. */
+export interface DetailsList<Item> {
+  items: readonly Item[];
+  renderItem: (item: Item, index: number) => ReactElement;
+  header: ReactNode;
+  footer: ReactNode;
+  /** Lays `items` out as a grid whose columns are `GRID_GAP` apart. */
+  gridColumnCount?: number;
+  onEndReached?: () => void;
+  listRef?: RefObject<FlashListRef<Item> | null>;
+}
+
+interface DetailsColumnProps<Item> extends Partial<DetailsList<Item>> {
+  sharedAnchorRef: SharedAnchorRef;
+  onRefresh: () => Promise<unknown>;
+  onScrollOffsetChange?: (offset: number) => void;
+  /** The height of a header that covers the top of the column. */
+  topInset?: number;
+  /** Rendered above the list. An absolutely positioned child reaches the column's edges. */
+  children?: ReactNode;
+}
+
+export function DetailsColumn<Item extends { id: string }>({
+  items = [],
+  renderItem,
+  header,
+  footer,
+  gridColumnCount,
+  onEndReached,
+  listRef: providedListRef,
+  sharedAnchorRef,
+  onRefresh,
+  onScrollOffsetChange,
+  topInset = 0,
+  children,
+}: DetailsColumnProps<Item>): ReactElement {
+  const defaultListRef = useRef<FlashListRef<Item>>(null);
+  const listRef = providedListRef ?? defaultListRef;
+  const paddingBottom = useBottomPadding();
+  const refreshControl = useRefreshControl(onRefresh);
+  const { onLayout, onScroll } = useScrollAnchor(listRef, sharedAnchorRef);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => <View style={styles.cell}>{renderItem?.(item, index)}</View>}
+      numColumns={gridColumnCount}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <>
+          <View style={[styles.overview, { paddingTop: topInset }]}>{children}</View>
+          <View style={styles.cell}>{header}</View>
+        </>
+      }
+      ListFooterComponent={<View style={styles.cell}>{footer}</View>}
+      contentContainerStyle={{ paddingHorizontal: LIST_PADDING, paddingBottom }}
+      refreshControl={
+        refreshControl && cloneElement(refreshControl, { progressViewOffset: topInset })
+      }
+      scrollEventThrottle={16}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1.5}
+      onLayout={onLayout}
+      onScroll={(event) => {
+        onScroll(event);
+        onScrollOffsetChange?.(event.nativeEvent.contentOffset.y);
+      }}
+    />
+  );
+}
