@@ -18,7 +18,8 @@ function getLanAddress(): string {
 export function getDevEnvironment(port: number, smtpUrl: string): Environment {
   // Sample dates are relative to the day of seeding, so each day has its own database.
   const catalogName = process.env.CATALOG_PROVIDERS ? 'providers' : 'samples';
-  const fileName = `dev-${catalogName}-${formatInstant(Date.now()).slice(0, 10)}.sqlite`;
+  const startDate = (process.env.START_TIME ?? formatInstant(Date.now())).slice(0, 10);
+  const fileName = `dev-${catalogName}-${startDate}.sqlite`;
   return {
     DATABASE_PATH: path.join(DATA_DIRECTORY, fileName),
     PUBLIC_URL: `http://${getLanAddress()}:${port}`,
