@@ -19,8 +19,9 @@ export function useCaughtUpOffer(target: FollowTarget): () => void {
     // The server may refuse the follow.
     await mutationQueue.drain();
     const show = getCurrentItem(session, target.id);
-    if (!show?.isFollowed || show.progress.airedCount === 0 || show.progress.watchedCount > 0)
-      return;
+    // With co-viewers a bulk mark must ask whom it is for, which only the Title page does.
+    if (!show?.isFollowed || show.coViewers.length > 0) return;
+    if (show.progress.airedCount === 0 || show.progress.watchedCount > 0) return;
 
     const episodes = getUnwatchedAiredEpisodes(
       show.episodes,

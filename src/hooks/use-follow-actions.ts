@@ -6,9 +6,11 @@ import {
   type FollowOptions,
   type FollowTarget,
 } from '@/lib/offline/mutations';
+import { getCurrentFollowOptions } from '@/lib/progress/follow-options';
 import { showUndoToast } from '@/lib/toast';
 
 import { useEnqueue } from './use-mutation-queue';
+import { useSession } from './use-session';
 
 interface FollowActions {
   followTarget: () => void;
@@ -17,8 +19,9 @@ interface FollowActions {
   setOptions: (options: Partial<FollowOptions>) => void;
 }
 
-/** The follow actions of a details page. `target` has the queued mutations applied. */
-export function useFollowActions(target: FollowTarget & FollowOptions): FollowActions {
+/** The options of `target` are read from the cache if it has none, as in a search result. */
+export function useFollowActions(target: FollowTarget & Partial<FollowOptions>): FollowActions {
+  const session = useSession();
   const enqueue = useEnqueue();
   const mutationTarget = getMutationTarget(target);
 
@@ -37,11 +40,12 @@ export function useFollowActions(target: FollowTarget & FollowOptions): FollowAc
   }
 
   function unfollowTarget(): void {
+    const isMuted = target.isMuted ?? getCurrentFollowOptions(session, target.id).isMuted;
     enqueue(createFollowMutation(target, false));
     showUndoToast(`Unfollowed ${mutationTarget.title}`, () => {
       followTarget();
       // The server unmutes a follow when it ends.
-      if (target.isMuted) setOptions({ isMuted: true });
+      if (isMuted) setOptions({ isMuted });
     });
   }
 

@@ -1,35 +1,38 @@
 import type { ReactElement } from 'react';
 
+import { IconButton } from '@/components/ui/icon-button';
 import { useGroupExitConfirmation } from '@/components/viewing-groups/use-group-exit-confirmation';
 import { useFollow } from '@/hooks/use-follow';
-import { playConfirmationHaptic } from '@/lib/haptics';
 import { isItem, type FollowTarget } from '@/lib/offline/mutations';
-import { showUndoToast } from '@/lib/toast';
 
-import { FollowButton } from './follow-button';
+/** The dates of one tour share a title, so an event is named with its venue. */
+function formatTargetName(target: FollowTarget): string {
+  if (!isItem(target)) return target.name;
+  const { category, title, subtitle } = target;
+  return category === 'event' && subtitle ? `${title}, ${subtitle}` : title;
+}
 
 interface FollowToggleProps {
   target: FollowTarget;
 }
 
-/** A `FollowButton` that follows or unfollows `target` through the mutation queue. */
+/** The round button of a row that follows or unfollows `target`. */
 export function FollowToggle({ target }: FollowToggleProps): ReactElement {
   const { isFollowed, setFollowed } = useFollow(target);
   const { runAfterConfirmation, confirmationSheet } = useGroupExitConfirmation(target.id);
-  const name = isItem(target) ? target.title : target.name;
 
   const toggleFollow = (): void => {
-    setFollowed(!isFollowed);
-    if (isFollowed) showUndoToast(`Unfollowed ${name}`, () => setFollowed(true));
-    else playConfirmationHaptic();
+    if (isFollowed) runAfterConfirmation('Unfollow', () => setFollowed(false));
+    else setFollowed(true);
   };
 
   return (
     <>
-      <FollowButton
-        name={name}
-        isFollowed={isFollowed}
-        onPress={isFollowed ? () => runAfterConfirmation('Unfollow', toggleFollow) : toggleFollow}
+      <IconButton
+        icon={isFollowed ? 'check' : 'plus'}
+        variant={isFollowed ? 'secondary' : 'primary'}
+        accessibilityLabel={`${isFollowed ? 'Unfollow' : 'Follow'} ${formatTargetName(target)}`}
+        onPress={toggleFollow}
       />
       {confirmationSheet}
     </>
