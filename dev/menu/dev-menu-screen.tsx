@@ -11,6 +11,7 @@ import { RuntimeContext } from '@/hooks/use-runtime';
 import { useSessionTheme } from '@/hooks/use-session-theme';
 
 import { AccountsSection } from './accounts-section';
+import { CalendarSection } from './calendar-section';
 import { CameraSection } from './camera-section';
 import { ClockSection } from './clock-section';
 import type { DevSectionProps } from './dev-section';
@@ -52,10 +53,11 @@ export function DevMenuScreen({ controls }: DevSectionProps): ReactElement {
               <MailSection controls={controls} />
               <ClockSection controls={controls} />
               <NetworkSection controls={controls} />
+              <PushSection controls={controls} />
               <LocationSection controls={controls} />
               <CameraSection controls={controls} />
-              <PushSection controls={controls} />
               <PlusSection controls={controls} />
+              <CalendarSection controls={controls} />
               <WidgetsSection controls={controls} />
             </ScrollScreen>
           </ThemeProvider>

@@ -16,11 +16,12 @@ const MODE_OPTIONS: { value: BillingMode; label: string }[] = [
 ];
 
 export function PlusSection({ controls }: DevSectionProps): ReactElement {
-  const { billingGateway, deviceCalendar } = controls.fakes;
+  const { billingGateway } = controls.fakes;
   const { mode } = useStore(billingGateway.store);
-  const { isPermissionDenied } = useStore(deviceCalendar.store);
   const { mutate: setSubscriptionState, error } = useMutation({
     mutationFn: async (state: 'canceled' | 'expired') => {
+      const receipt = await billingGateway.entitlement();
+      if (!receipt) throw new Error('Buy Plus on this device first.');
       await billingGateway.setSubscriptionState(state);
       const session = await controls.runtime.sessionManager.getSession();
       if (session) await synchronizeEntitlement(session);
@@ -39,16 +40,15 @@ export function PlusSection({ controls }: DevSectionProps): ReactElement {
           onChange={() => billingGateway.store.setState({ mode: value })}
         />
       ))}
-      <SettingsRow label="Cancel the renewal" onPress={() => setSubscriptionState('canceled')} />
+      <SettingsRow
+        label="Cancel the renewal"
+        trailing={null}
+        onPress={() => setSubscriptionState('canceled')}
+      />
       <SettingsRow
         label="End the subscription now"
+        trailing={null}
         onPress={() => setSubscriptionState('expired')}
-      />
-      <ToggleRow
-        label="Deny calendar access"
-        description="In the browser and Expo Go"
-        isChecked={isPermissionDenied}
-        onChange={(isDenied) => deviceCalendar.store.setState({ isPermissionDenied: isDenied })}
       />
     </DevSection>
   );

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { format } from 'date-fns';
 import type { ReactElement } from 'react';
 import { XStack } from 'tamagui';
@@ -51,6 +52,7 @@ function PushRow({ push: { payload, actions }, onAction }: PushRowProps): ReactE
 export function PushSection({ controls }: DevSectionProps): ReactElement {
   const { backgroundTask, pushGateway } = controls.fakes;
   const { deliveredPushes, pendingPushes, isPermissionDenied } = useStore(pushGateway.store);
+  const runTask = useMutation({ mutationFn: () => backgroundTask.runTask() });
 
   function fireAction(id: PushActionId, push: RecordedPush): void {
     controls.setMenuOpen(false);
@@ -59,7 +61,7 @@ export function PushSection({ controls }: DevSectionProps): ReactElement {
 
   return (
     <>
-      <DevSection title="Notifications">
+      <DevSection title="Notifications" error={runTask.error}>
         {isDeviceNotificationsSupported && (
           <ToggleRow
             icon="bell"
@@ -79,8 +81,10 @@ export function PushSection({ controls }: DevSectionProps): ReactElement {
         <SettingsRow
           icon="clock"
           label="Run the background task"
-          isDisabled={isDeviceNotificationsSelected}
-          onPress={() => void backgroundTask.runTask()}
+          value={runTask.isSuccess ? 'Done' : undefined}
+          trailing={null}
+          isDisabled={isDeviceNotificationsSelected || runTask.isPending}
+          onPress={runTask.mutate}
         />
       </DevSection>
       {deliveredPushes.length > 0 && (
