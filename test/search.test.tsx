@@ -1,9 +1,13 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 import { DeviceEventEmitter, Platform } from 'react-native';
+
+import { setFollowOptions } from '@/lib/api/generated';
 
 import { setUpApp } from './support/app-harness';
 import { enterText, pressButton, pressControl } from './support/interactions';
-import { fetchItem } from './support/tracking';
+import { fetchItem, followItem } from './support/tracking';
+import { transformResponses, waitForOfflineData } from './support/tracking-screens';
 
 const UNAVAILABLE_FAILURE = { status: 503, code: 'search_unavailable' };
 
@@ -37,6 +41,47 @@ it('offers "I’m caught up" after following a show that has aired', async () =>
   await waitFor(async () =>
     expect((await fetchItem(client, 'Night Desk')).progress.watchedCount).toBe(8),
   );
+});
+
+it('asks for an event location after following a performer', async () => {
+  await launchAndSearch('wendell');
+  await pressButton('Follow Wendell Achebe');
+
+  await pressButton('Choose a place');
+
+  expect(await screen.findByLabelText('Search for a city')).toBeOnTheScreen();
+});
+
+it('restores a muted, private follow when unfollowing is undone', async () => {
+  const options = { isMuted: true, isPrivate: true };
+  const { client, email } = await app.createAccount();
+  const { id } = await followItem(client, 'Perihelion');
+  await setFollowOptions({
+    client,
+    path: { targetType: 'item', id },
+    body: { ...options, mutationId: randomUUID(), updatedAt: new Date(0).toISOString() },
+  });
+  await app.launchSignedIn(email);
+  await waitForOfflineData(app);
+  await enterText('Quick Add', 'perihelion');
+  await pressButton('Unfollow Perihelion');
+  await screen.findByText('0 of 25 free follows used');
+
+  fireEvent.press(await screen.findByText('Undo'));
+  await (await app.runtime.sessionManager.getSession()).mutationQueue.drain();
+
+  await waitFor(async () =>
+    expect(await fetchItem(client, 'Perihelion')).toMatchObject({ isFollowed: true, ...options }),
+  );
+});
+
+it('shows the credit that a provider requires beside its results', async () => {
+  const credit = { name: 'Google Books', url: 'https://example.com/', notice: 'Powered by Google' };
+  transformResponses(app, '/search', (body) => ({ ...body, credits: [credit] }));
+
+  await launchAndSearch('ember');
+
+  expect(await screen.findByText(credit.notice)).toBeOnTheScreen();
 });
 
 it('hides the tab bar while it is open', async () => {
@@ -102,15 +147,10 @@ it('keeps local matches when the provider search fails', async () => {
 });
 
 it('names the categories whose provider failed', async () => {
-  const { httpAdapter } = app.services;
-  app.services.httpAdapter = async (config) => {
-    const response = await httpAdapter(config);
-    if (!config.url.includes('scope=all')) return response;
-    return {
-      ...response,
-      data: { ...JSON.parse(response.data), unavailableCategories: ['game', 'book'] },
-    };
-  };
+  transformResponses(app, 'scope=all', (body) => ({
+    ...body,
+    unavailableCategories: ['game', 'book'],
+  }));
 
   await launchAndSearch('halcyon');
 

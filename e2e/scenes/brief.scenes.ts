@@ -1,6 +1,12 @@
 import { expect, test } from '../support/fixtures';
 import { ALL_WIDTHS } from '../support/settings';
 
+const BOOK_CREDIT = {
+  name: 'Google Books',
+  url: 'https://books.google.com/',
+  notice: 'Book data powered by Google.',
+};
+
 test('brief', async ({ app, page }) => {
   await app.launchReadOnly('maya@example.com');
   await expect(page.getByText('Coming Up')).toBeVisible();
@@ -8,6 +14,11 @@ test('brief', async ({ app, page }) => {
 
   await app.setOnline(false);
   await app.saveScreenshots('brief-offline');
+
+  await app.setOnline(true);
+  await page.mouse.move(200, 600);
+  await page.mouse.wheel(0, 1800);
+  await app.saveScreenshots('brief-scrolled');
 });
 
 test('brief-empty', async ({ app, page }) => {
@@ -33,6 +44,7 @@ test('quick-add', async ({ app, page }) => {
   await expect(page.getByText('Coming Up')).toBeVisible();
   const field = page.getByLabel('Quick Add');
   await field.click();
+  await expect(page.getByText('Coming soon')).toBeVisible();
   await app.saveScreenshots('quick-add-open');
 
   await field.fill('the s');
@@ -49,6 +61,7 @@ test('quick-add', async ({ app, page }) => {
 
   await page.route('**/api/v1/search?*', () => undefined);
   await field.fill('halcyon');
+  await expect(page.getByText('Still searching')).toBeVisible();
   await app.saveScreenshots('quick-add-slow');
 
   await expect(page.getByText('Search unavailable')).toBeVisible();
@@ -62,6 +75,19 @@ test('quick-add-states', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Follow Black Pine County' }).click();
   await expect(page.getByRole('button', { name: 'I’m caught up' })).toBeVisible();
   await app.saveScreenshots('quick-add-caught-up');
+
+  await field.fill('wendell');
+  await page.getByRole('button', { name: 'Follow Wendell Achebe' }).click();
+  await expect(page.getByRole('button', { name: 'Choose a place' })).toBeVisible();
+  await app.saveScreenshots('quick-add-location-offer');
+
+  await page.route('**/api/v1/search?query=ember*', async (route) => {
+    const body = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...body, credits: [BOOK_CREDIT] } });
+  });
+  await field.fill('ember');
+  await expect(page.getByText(BOOK_CREDIT.notice)).toBeVisible();
+  await app.saveScreenshots('quick-add-credit');
 
   await field.fill('zzyzx');
   await expect(page.getByText('No matches')).toBeVisible();

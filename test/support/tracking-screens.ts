@@ -3,6 +3,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from './interactions';
 import { fetchItem, followItem } from './tracking';
 
+/** Waits until every category of My List and the shows with `showIds` are stored on the device. */
+export function waitForOfflineData(app, showIds: string[] = []) {
+  return waitFor(async () => {
+    const storedKeys = (await app.services.storage.getAllKeys()).join();
+    for (const key of ['"my-list","event"', ...showIds]) expect(storedKeys).toContain(key);
+  });
+}
+
 /** Starts the app as a new account that follows `titles`, and waits until its shows are stored. */
 export async function launchFollowing(app, titles: string[]) {
   const { client, email } = await app.createAccount();
@@ -11,10 +19,7 @@ export async function launchFollowing(app, titles: string[]) {
   await app.launchSignedIn(email);
 
   const showIds = items.filter((item) => item.category === 'tv').map((item) => item.id);
-  await waitFor(async () => {
-    const storedKeys = (await app.services.storage.getAllKeys()).join();
-    for (const key of ['"my-list","event"', ...showIds]) expect(storedKeys).toContain(key);
-  });
+  await waitForOfflineData(app, showIds);
   return { client, email, items };
 }
 

@@ -1,26 +1,21 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { getStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
 import { View } from 'tamagui';
 
+import { PopularItemList } from '@/components/items/popular-item-list';
 import { Banner } from '@/components/ui/banner';
-import { useColors } from '@/hooks/use-colors';
 import { showErrorToast } from '@/lib/toast';
 
 import { SearchResults } from './search-results';
 
-const BACKDROP_OPACITY = 0.85;
-
 interface SearchOverlayProps {
   text: string;
   onChangeText: (text: string) => void;
-  onClose: () => void;
 }
 
-/** Covers its parent, whose content stays dimly visible until there is an answer. */
-export function SearchOverlay({ text, onChangeText, onClose }: SearchOverlayProps): ReactElement {
-  const colors = useColors();
+/** Covers its parent with the results for `text`, or with popular items while `text` is blank. */
+export function SearchOverlay({ text, onChangeText }: SearchOverlayProps): ReactElement {
   const trimmedText = text.trim();
 
   const pasteText = async (): Promise<void> => {
@@ -28,32 +23,24 @@ export function SearchOverlay({ text, onChangeText, onClose }: SearchOverlayProp
     if (clipboardText.trim() === '') showErrorToast('Nothing to paste. Copy a link first.');
     else onChangeText(clipboardText);
   };
+  const pasteBanner = (
+    <View paddingTop={6}>
+      <Banner icon="link" title="Copied a link?" action={{ label: 'Paste', onPress: pasteText }} />
+    </View>
+  );
 
   return (
     <View position="absolute" inset={0}>
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={onClose}
-        style={[
-          StyleSheet.absoluteFill,
-          { backgroundColor: colors.background, opacity: BACKDROP_OPACITY },
-        ]}
-      />
-      {trimmedText === '' ? (
-        <View paddingHorizontal="lg" paddingTop={6} paddingBottom="md" backgroundColor="background">
-          <Banner
-            icon="link"
-            title="Copied a link?"
-            action={{ label: 'Paste', onPress: pasteText }}
-          />
-        </View>
-      ) : (
-        // The tab bar is hidden, so the list must clear the bottom inset itself.
-        <BottomTabBarHeightContext value={undefined}>
+      {/* The tab bar is hidden, so the lists must clear the bottom inset themselves. */}
+      <BottomTabBarHeightContext value={undefined}>
+        {trimmedText === '' ? (
+          <View flex={1} backgroundColor="background">
+            <PopularItemList header={pasteBanner} />
+          </View>
+        ) : (
           <SearchResults text={trimmedText} />
-        </BottomTabBarHeightContext>
-      )}
+        )}
+      </BottomTabBarHeightContext>
     </View>
   );
 }

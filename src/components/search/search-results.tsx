@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'tamagui';
 
-import { Panel } from '@/components/ui/panel';
 import { PillTabs, type PillOption } from '@/components/ui/pill-tabs';
 import { SectionList } from '@/components/ui/section-list';
-import { Spinner } from '@/components/ui/spinner';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useSearch } from '@/hooks/use-search';
 import type { Category } from '@/lib/api/generated';
 import { CATEGORIES, CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
 
+import { PendingSearch } from './pending-search';
+import { SearchCredits } from './search-credits';
 import { SearchResultRow } from './search-result-row';
 import { NoSearchResults, SearchFailureBanner, SearchFooter } from './search-status';
 
@@ -43,16 +43,21 @@ export function SearchResults({ text }: SearchResultsProps): ReactElement {
         />
       </View>
       {isAwaitingResults ? (
-        <Panel alignSelf="center" marginTop={72} padding="xl" backgroundColor="surfaceRaised">
-          <Spinner size="large" accessibilityLabel="Searching" />
-        </Panel>
+        <PendingSearch />
       ) : (
         <SectionList
           scrollResetKey={`${filter}:${text}`}
           sections={[{ key: 'results', items: search.results }]}
           getKey={(result) => result.id}
           renderItem={(result) => <SearchResultRow result={result} />}
-          header={hasResults && <SearchFailureBanner search={search} />}
+          header={
+            hasResults && (
+              <>
+                <SearchFailureBanner search={search} />
+                <SearchCredits credits={search.credits} />
+              </>
+            )
+          }
           footer={hasResults && <SearchFooter search={search} />}
           empty={
             <NoSearchResults

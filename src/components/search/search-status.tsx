@@ -53,10 +53,11 @@ export function SearchFooter({ search }: SearchStatusProps): ReactElement {
     <YStack gap="md" paddingTop="xs">
       {search.isSearching && isOnline && <Spinner accessibilityLabel="Searching" />}
       {followLimit !== null && (
-        <Text
-          variant="meta"
-          textAlign="center"
-        >{`${followCount} of ${followLimit} free follows used`}</Text>
+        <Text variant="meta" textAlign="center">
+          {followCount > followLimit
+            ? `You have ${followCount} follows. The free plan allows ${followLimit}.`
+            : `${followCount} of ${followLimit} free follows used`}
+        </Text>
       )}
     </YStack>
   );

@@ -63,13 +63,7 @@ export function BriefScreen({
             <ReadingInvitationsBanner />
           </BriefBody>
         </View>
-        {search.isOpen && (
-          <SearchOverlay
-            text={search.text}
-            onChangeText={search.setText}
-            onClose={search.closeSearch}
-          />
-        )}
+        {search.isOpen && <SearchOverlay text={search.text} onChangeText={search.setText} />}
       </View>
     </Screen>
   );

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'tamagui';
+
+import { Banner } from '@/components/ui/banner';
+import { SectionList } from '@/components/ui/section-list';
+import { ListSkeleton } from '@/components/ui/skeleton';
+import { usePopularItems } from '@/hooks/use-popular-items';
+
+import { FollowToggle } from './follow-toggle';
+import { ItemRow } from './item-row';
+import { ReleaseLines } from './release-lines';
+
+interface PopularItemListProps {
+  header: ReactNode;
+  /** Runs beside the list's own refresh. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** The providers' popular upcoming items, each with a follow button. */
+export function PopularItemList({ header, onRefresh }: PopularItemListProps): ReactElement {
+  const navigation = useNavigation();
+  const { data: items = [], isLoading, isLoadingError, refetch } = usePopularItems();
+
+  return (
+    <SectionList
+      header={header}
+      sections={[{ key: 'popular', title: 'Coming soon', items }]}
+      getKey={(item) => item.id}
+      renderItem={(item) => (
+        <ItemRow
+          item={item}
+          control={<FollowToggle target={item} />}
+          onPress={() => navigation.navigate('Item', { itemId: item.id })}
+        >
+          {item.nextRelease && <ReleaseLines item={item} release={item.nextRelease} />}
+        </ItemRow>
+      )}
+      empty={
+        <>
+          {isLoading && <ListSkeleton rowCount={2} />}
+          {isLoadingError && (
+            <View paddingTop="xl">
+              <Banner
+                icon="warning"
+                tone="danger"
+                title="Couldn’t load popular titles"
+                action={{ label: 'Try again', onPress: refetch }}
+              />
+            </View>
+          )}
+        </>
+      }
+      onRefresh={() => Promise.all([onRefresh?.(), refetch()])}
+    />
+  );
+}
