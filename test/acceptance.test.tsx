@@ -121,7 +121,7 @@ it('5. shows both members as caught up after one presses Yes on the notification
   }
 });
 
-it('6. makes friends after a restart, sign-in and the name step', async () => {
+it('6. creates a friendship when the invitee signs in through the invite link', async () => {
   const { inviter, invite } = await createInviter(app);
   app.openLink(`morrow://invite?token=${invite.token}`);
   await app.launch();
@@ -142,7 +142,7 @@ it('6. makes friends after a restart, sign-in and the name step', async () => {
   expect(await fetchFriends(inviter)).toMatchObject([{ displayName: 'Robin' }]);
 });
 
-it('7. shows only the shared category', async () => {
+it('7. lists only books when a friend shares only that category', async () => {
   await launchWithFriend(app, ['book']);
 
   await openFriendList();
@@ -172,7 +172,7 @@ it('8. hides two people from each other’s Friends and Feed after a block', asy
   }
 });
 
-it('9. replaces the page after sharing is stopped', async () => {
+it('9. shows the no-longer-shared message for a revoked share link', async () => {
   const url = await shareBooks(app);
   expect(await fetchPage(url)).toContain(BOOK_TITLE);
 
