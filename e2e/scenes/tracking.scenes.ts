@@ -1,5 +1,7 @@
+import { followCreator } from '../../test/support/creators';
 import { fetchItem } from '../../test/support/tracking';
 import { expect, test } from '../support/fixtures';
+import { closeSheet } from '../support/interactions';
 import { ALL_WIDTHS } from '../support/settings';
 
 const TITLES_BY_SCENE = {
@@ -29,6 +31,12 @@ test('title-episodes', async ({ app, page }) => {
   await app.openLink(`morrow://titles/${(await fetchItem(client, 'Black Pine County')).id}`);
   await page.getByRole('button', { name: 'Follow', exact: true }).click();
   await app.saveScreenshots('title-followed');
+
+  await page.getByRole('button', { name: 'More options' }).click();
+  await page.getByRole('switch', { name: 'Mute alerts' }).click();
+  await page.getByRole('switch', { name: 'Keep private' }).click();
+  await closeSheet(page);
+  await app.saveScreenshots('title-muted-private');
 
   await page.getByRole('checkbox', { name: 'S1 E4' }).click();
   await app.saveScreenshots('title-episodes');
@@ -67,6 +75,18 @@ test('my-list-empty', async ({ app, page }) => {
   await page.getByRole('button', { name: 'My List' }).click();
   await expect(page.getByText('No shows yet')).toBeVisible();
   await app.saveScreenshots('my-list-empty');
+});
+
+test('my-list-without-location', async ({ app, page }) => {
+  const { client, email } = await app.createAccount();
+  await followCreator(client, 'Wendell Achebe');
+  await app.launchSignedIn(email);
+  await expect(page.getByText('Nothing coming up')).toBeVisible();
+  await app.saveScreenshots('brief-no-releases');
+
+  await page.getByRole('button', { name: 'My List' }).click();
+  await page.getByRole('tab', { name: 'Events' }).click();
+  await app.saveScreenshots('my-list-without-location');
 });
 
 test('my-list-unavailable', async ({ app, page }) => {

@@ -32,7 +32,7 @@ export function useAnswerWatchPrompt(): (prompt: WatchPrompt, isWatched: boolean
       const mark = { targetId: item.id, title: item.title, episodeIds: [alert.prompt.episodeId] };
       playConfirmationHaptic();
       showUndoToast(`${alert.body} marked as watched`, () =>
-        enqueue({ kind: 'episode_marks', ...mark, isDone: false }),
+        enqueue({ kind: 'episode_marks', ...mark, isDone: false, isUndo: true }),
       );
     } else if (alert.repeatKey) {
       showToast('We’ll ask again in 2 days');

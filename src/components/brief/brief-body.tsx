@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { View } from 'tamagui';
 
-import { ErrorState } from '@/components/ui/error-state';
+import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import {
   RailSkeleton,
   RowsSkeleton,
@@ -11,14 +11,13 @@ import {
   SkeletonGroup,
 } from '@/components/ui/skeleton';
 import type { BriefResult } from '@/hooks/use-brief';
-import { getErrorMessage } from '@/lib/api/error-messages';
 
 import { BriefList } from './brief-list';
 import { EmptyBrief } from './empty-brief';
 
 function BriefSkeleton(): ReactElement {
   return (
-    <View flex={1} overflow="hidden" paddingHorizontal="lg">
+    <View paddingHorizontal="lg">
       <SkeletonGroup>
         <SectionHeaderSkeleton />
         <RailSkeleton />
@@ -36,14 +35,13 @@ interface BriefBodyProps {
 }
 
 export function BriefBody({ brief: { query, content }, children }: BriefBodyProps): ReactElement {
-  if (!content && !query.isError && !query.isPaused) return <BriefSkeleton />;
   if (!content) {
     return (
       <ScrollView keyboardShouldPersistTaps="handled">
-        <ErrorState
-          title="Couldn’t load your brief"
-          message={query.error ? getErrorMessage(query.error) : undefined}
-          onRetry={query.refetch}
+        <QueryPlaceholder
+          query={query}
+          errorTitle="Couldn’t load your brief"
+          skeleton={<BriefSkeleton />}
         />
       </ScrollView>
     );

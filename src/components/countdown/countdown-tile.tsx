@@ -25,7 +25,7 @@ export function CountdownTile({ item }: CountdownTileProps): ReactElement {
   const pinItem = (): void => {
     const message = pinnedRelease
       ? `This replaces ${pinnedRelease.title} as your countdown`
-      : 'Countdown added to My Brief and your widgets';
+      : 'Added to My Brief and your widgets';
     playConfirmationHaptic();
     setCountdown(item.id, { onSuccess: () => showToast(message) });
   };

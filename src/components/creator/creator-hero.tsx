@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
 import { CreatorBadge } from '@/components/items/category-badge';
+import { FollowOptionChips } from '@/components/items/follow-option-chips';
 import { Avatar } from '@/components/ui/avatar';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useHasLargeText } from '@/hooks/use-layout';
-import type { CreatorSummary } from '@/lib/api/generated';
+import type { CreatorDetails } from '@/lib/api/generated';
 import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/metrics';
 
 const AVATAR_SIZE = 88;
@@ -25,7 +26,7 @@ export function CreatorHeroSkeleton(): ReactElement {
 }
 
 interface CreatorHeroProps {
-  creator: CreatorSummary;
+  creator: CreatorDetails;
 }
 
 export function CreatorHero({ creator }: CreatorHeroProps): ReactElement {
@@ -36,8 +37,9 @@ export function CreatorHero({ creator }: CreatorHeroProps): ReactElement {
     <XStack alignItems="center" gap="lg">
       <Avatar name={name} imageUrl={imageUrl} size={AVATAR_SIZE} initialCount={2} />
       <YStack flex={1} gap="xs">
-        <XStack>
+        <XStack flexWrap="wrap" gap={5}>
           <CreatorBadge kind={kind} />
+          {creator.isFollowed && <FollowOptionChips options={creator} />}
         </XStack>
         <Text
           variant={hasLargeName ? 'title' : 'section'}

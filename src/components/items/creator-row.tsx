@@ -10,9 +10,16 @@ import { CreatorBadge } from './category-badge';
 
 interface CreatorRowProps extends Omit<RowCardProps, 'title' | 'leading'> {
   creator: Pick<CreatorSummary, 'kind' | 'name' | 'subtitle' | 'imageUrl'>;
+  /** False under a heading that already names the creator's kind. */
+  hasBadge?: boolean;
 }
 
-export function CreatorRow({ creator, children, ...cardProps }: CreatorRowProps): ReactElement {
+export function CreatorRow({
+  creator,
+  hasBadge = true,
+  children,
+  ...cardProps
+}: CreatorRowProps): ReactElement {
   return (
     <RowCard
       title={creator.name}
@@ -26,7 +33,9 @@ export function CreatorRow({ creator, children, ...cardProps }: CreatorRowProps)
       }
       {...cardProps}
     >
-      <MetaLine chip={<CreatorBadge kind={creator.kind} />} text={creator.subtitle} />
+      {(hasBadge || creator.subtitle !== null) && (
+        <MetaLine chip={hasBadge && <CreatorBadge kind={creator.kind} />} text={creator.subtitle} />
+      )}
       {children}
     </RowCard>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, XStack } from 'tamagui';
 
+import { FollowOptionChips } from '@/components/items/follow-option-chips';
 import { Chip } from '@/components/ui/chip';
 import { MetaLine } from '@/components/ui/meta-line';
 import type { MyListEntry, MyListItemEntry } from '@/lib/api/generated';
@@ -24,8 +25,7 @@ export function EntryChips({ entry }: EntryChipsProps): ReactElement | null {
   return (
     <XStack flexWrap="wrap" alignItems="center" gap={5}>
       {progressChip}
-      {entry.isMuted && <Chip icon="bellOff" label="Muted" />}
-      {entry.isPrivate && <Chip icon="eyeOff" label="Private" />}
+      <FollowOptionChips options={entry} />
       {coViewers.length > 0 && (
         <View maxWidth="100%">
           <MetaLine

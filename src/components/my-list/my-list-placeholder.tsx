@@ -2,10 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/empty-state';
-import { ErrorState } from '@/components/ui/error-state';
-import { ListSkeleton } from '@/components/ui/skeleton';
+import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import type { MyList } from '@/hooks/use-my-list';
-import { getErrorMessage } from '@/lib/api/error-messages';
 import type { Category } from '@/lib/api/generated';
 
 const EMPTY_TEXTS: Record<Category, { title: string; message: string }> = {
@@ -44,24 +42,7 @@ export function MyListPlaceholder({
   const navigation = useNavigation();
   const { entries, query, pendingFilterQuery } = list;
 
-  if (!entries) {
-    if (query.isPaused)
-      return (
-        <EmptyState
-          icon="offline"
-          title="Not saved on this phone"
-          message="This list will load when you are back online."
-        />
-      );
-    if (!query.isError || query.isFetching) return <ListSkeleton />;
-    return (
-      <ErrorState
-        title="Couldn’t load your list"
-        message={getErrorMessage(query.error)}
-        onRetry={query.refetch}
-      />
-    );
-  }
+  if (!entries) return <QueryPlaceholder query={query} errorTitle="Couldn’t load your list" />;
   if (pendingFilterQuery) return null;
   if (filter !== '')
     return (

@@ -6,6 +6,7 @@ import { DayCount } from '@/components/items/day-count';
 import { ItemRow } from '@/components/items/item-row';
 import { Chip } from '@/components/ui/chip';
 import { MetaLine } from '@/components/ui/meta-line';
+import { Text } from '@/components/ui/text';
 import { useDateContext } from '@/hooks/use-date-context';
 import { useListEntry } from '@/hooks/use-my-list';
 import type { MyListCreatorEntry, MyListEntry, MyListItemEntry } from '@/lib/api/generated';
@@ -25,32 +26,43 @@ interface EntryRowProps<Entry> {
   entry: Entry;
 }
 
-function NextEpisodeLine({ entry }: EntryRowProps<MyListItemEntry>): ReactElement | null {
+function ScheduleLines({
+  entry: { item, progress },
+}: EntryRowProps<MyListItemEntry>): ReactElement {
   const dateContext = useDateContext();
-  const { airedCount, watchedCount, nextEpisode } = entry.progress;
-  if (!nextEpisode) return null;
+  const { airedCount, watchedCount, nextEpisode } = progress;
+  const upNextText =
+    nextEpisode && `Up next: ${formatEpisodeCode(nextEpisode.season, nextEpisode.number)}`;
+  const release = getCurrentRelease(item, dateContext.today);
+  const isNextEpisodeToday =
+    release?.date === dateContext.today &&
+    release.season === nextEpisode?.season &&
+    release.episodeNumber === nextEpisode.number;
 
-  const { today } = dateContext;
-  const { season, number } = nextEpisode;
-  const release = getCurrentRelease(entry.item, today);
-  const isToday =
-    release?.date === today && release.season === season && release.episodeNumber === number;
-  // An episode can be marked before it airs, when the show still counts as caught up.
-  const text =
-    isToday && watchedCount === airedCount
-      ? formatReleaseNameAndTime(release, dateContext)
-      : `Up next: ${formatEpisodeCode(season, number)}`;
-  return <MetaLine chip={isToday && <Chip tone="amber" label="Today" />} text={text} />;
+  if (isNextEpisodeToday) {
+    // An episode can be marked before it airs, when the show still counts as caught up.
+    const isCaughtUp = watchedCount === airedCount;
+    const text = isCaughtUp ? formatReleaseNameAndTime(release, dateContext) : upNextText;
+    return <MetaLine chip={<Chip tone="amber" label="Today" />} text={text} />;
+  }
+  return (
+    <>
+      {item.hasSchedule && <MetaLine text={formatItemStatus(item, dateContext)} />}
+      {upNextText ? (
+        <Text variant="meta" font="semibold" color="text">
+          {upNextText}
+        </Text>
+      ) : null}
+    </>
+  );
 }
 
 function ItemEntryRow({ entry }: EntryRowProps<MyListItemEntry>): ReactElement {
   const navigation = useNavigation();
   const dateContext = useDateContext();
   const { item, progress } = entry;
-  const { nextEpisode } = progress;
-  const hasUnwatchedEpisodes = nextEpisode !== null || progress.watchedCount < progress.airedCount;
-  // In mid-season, the status would name a second next episode beside the one to watch.
-  const hasStatusLine = item.hasSchedule && !(nextEpisode && item.status === 'out_now');
+  const hasUnwatchedEpisodes =
+    progress.nextEpisode !== null || progress.watchedCount < progress.airedCount;
 
   return (
     <ItemRow
@@ -62,8 +74,7 @@ function ItemEntryRow({ entry }: EntryRowProps<MyListItemEntry>): ReactElement {
       onPress={() => navigation.navigate('Item', { itemId: item.id })}
     >
       {item.category !== 'tv' && item.subtitle ? <MetaLine text={item.subtitle} /> : null}
-      <NextEpisodeLine entry={entry} />
-      {hasStatusLine && <MetaLine text={formatItemStatus(item, dateContext)} />}
+      <ScheduleLines entry={entry} />
       <EntryChips entry={entry} />
     </ItemRow>
   );
@@ -73,13 +84,17 @@ function CreatorEntryRow({ entry }: EntryRowProps<MyListCreatorEntry>): ReactEle
   const navigation = useNavigation();
   const dateContext = useDateContext();
   const { creator, nextItem } = entry;
+  // `nextItem` of a performer is a nearby event, and there may be others elsewhere.
+  const emptyText = creator.kind === 'performer' ? 'No dates near you' : 'Nothing announced';
   const announcement = nextItem?.nextRelease
-    ? joinDetails(formatReleaseDate(nextItem.nextRelease, dateContext), nextItem.title)
-    : 'Nothing announced';
+    ? joinDetails(nextItem.title, formatReleaseDate(nextItem.nextRelease, dateContext))
+    : emptyText;
 
   return (
     <CreatorRow
       creator={creator}
+      hasBadge={false}
+      accessory={nextItem && <DayCount release={nextItem.nextRelease} />}
       onPress={() => navigation.navigate('Creator', { creatorId: creator.id })}
     >
       <MetaLine text={announcement} />

@@ -26,6 +26,7 @@ export function CreatorsSection({ creators }: CreatorsSectionProps): ReactElemen
           <CreatorRow
             key={creator.id}
             creator={creator}
+            hasBadge={false}
             accessory={<Icon name="chevronRight" size={14} color="textMuted" />}
             onPress={() => navigation.navigate('Creator', { creatorId: creator.id })}
           />

@@ -9,6 +9,7 @@ import { useNow } from '@/hooks/use-clock';
 import { useDateContext } from '@/hooks/use-date-context';
 import type { ItemDetails, ItemRelease, Release, ReleaseType } from '@/lib/api/generated';
 import type { DateContext } from '@/lib/format/dates';
+import { formatSaleDateTime, isBeforeSale } from '@/lib/format/events';
 import {
   formatReleaseDate,
   formatReleaseDateTime,
@@ -16,7 +17,6 @@ import {
   formatWithdrawal,
 } from '@/lib/format/releases';
 import { joinDetails } from '@/lib/format/text';
-import { formatInstant } from '@/lib/format/title';
 
 /** Replaces the release names that would only repeat the item's category. */
 const DATE_LABELS: Partial<Record<ReleaseType, string>> = {
@@ -96,8 +96,8 @@ export function DatesSection({ item }: DatesSectionProps): ReactElement | null {
         ) : null}
         {item.onSaleAt && !withdrawal ? (
           <DateRow
-            label={Date.parse(item.onSaleAt) > now ? 'Tickets go on sale' : 'On sale since'}
-            detail={formatInstant(item.onSaleAt, dateContext)}
+            label={isBeforeSale(item.onSaleAt, now) ? 'Tickets go on sale' : 'On sale since'}
+            detail={formatSaleDateTime(item.onSaleAt, dateContext)}
           />
         ) : null}
       </Panel>

@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: 3 },
   checkbox: { alignSelf: 'stretch', alignItems: 'center' },
   dayDistance: { maxWidth: '35%', paddingRight: 5 },
+  action: { paddingRight: 5, paddingBottom: SPACE.xs },
 });
 
 interface EpisodeDateProps {
@@ -133,13 +134,15 @@ export const EpisodeRow = memo(function EpisodeRow({
         )}
       </View>
       {onMarkUpTo && (
-        <Button
-          variant="secondary"
-          size="small"
-          icon="checkAll"
-          label="Mark up to here"
-          onPress={onMarkUpTo}
-        />
+        <View style={styles.action}>
+          <Button
+            variant="secondary"
+            size="small"
+            icon="checkAll"
+            label="Mark up to here"
+            onPress={onMarkUpTo}
+          />
+        </View>
       )}
     </View>
   );

@@ -30,10 +30,10 @@ function StatusLine({ item }: TitleFactsProps): ReactElement | null {
     const text = formatReleaseNameAndTime(release, dateContext);
     return <MetaLine chip={<Chip tone="amber" label={imminentDay} />} text={text} />;
   }
-  // The other categories have a Dates section.
-  return item.category === 'tv' ? (
-    <Text variant="meta">{formatItemStatus(item, dateContext)}</Text>
-  ) : null;
+  const isDateAhead = Boolean(item.nextRelease?.date);
+  // The Dates section has the past releases of the other categories.
+  if (!isDateAhead && item.category !== 'tv') return null;
+  return <MetaLine text={formatItemStatus(item, dateContext)} isAccented={isDateAhead} />;
 }
 
 export function TitleFacts({ item }: TitleFactsProps): ReactElement {

@@ -1,4 +1,4 @@
-import { format, lightFormat } from 'date-fns';
+import { format, lightFormat, parseISO } from 'date-fns';
 
 import type { NearbyEvent } from '@/lib/api/generated';
 
@@ -18,15 +18,31 @@ export function isBeforeSale(onSaleAt: string | null, now: number): boolean {
   return onSaleAt !== null && Date.parse(onSaleAt) > now;
 }
 
+function getLocalDateAndTime(
+  instant: string,
+  context: DateContext,
+): { date: string; time: string } {
+  const instantMs = Date.parse(instant);
+  return {
+    date: lightFormat(instantMs, 'yyyy-MM-dd'),
+    time: formatTime(lightFormat(instantMs, 'HH:mm'), context),
+  };
+}
+
+/** Returns "Friday 15 January, 10:00", in device time. */
+export function formatSaleDateTime(onSaleAt: string, context: DateContext): string {
+  const { date, time } = getLocalDateAndTime(onSaleAt, context);
+  return `${formatDate(date, context, 'weekdayLong')}, ${time}`;
+}
+
 /** Returns "on sale today 10:00", "on sale Fri 10:00" or "on sale 5 Feb, 10:00", in device time. */
 function formatSaleStart(onSaleAt: string, context: DateContext): string {
-  const instant = Date.parse(onSaleAt);
-  const date = lightFormat(instant, 'yyyy-MM-dd');
-  const time = formatTime(lightFormat(instant, 'HH:mm'), context);
+  const { date, time } = getLocalDateAndTime(onSaleAt, context);
   if (countDaysUntil(date, context.today) > MAX_WEEKDAY_DAY_COUNT) {
     return `on sale ${formatDate(date, context)}, ${time}`;
   }
-  const day = formatImminentDay(date, context.today)?.toLowerCase() ?? format(instant, 'EEE');
+  const day =
+    formatImminentDay(date, context.today)?.toLowerCase() ?? format(parseISO(date), 'EEE');
   return `on sale ${day} ${time}`;
 }
 

@@ -45,6 +45,7 @@ it.each([
 
 it.each([
   ['Juniper Vale', { type: 'album' }, 'Juniper Vale'],
+  ['Awaiting next season', { type: 'season' }, null],
   ['Album', { type: 'album' }, null],
   ['Switch', { type: 'game', platforms: ['Switch'] }, 'PC, Switch'],
   ['Early access · PC', { type: 'early_access', platforms: ['PC'] }, 'PC, Switch'],
@@ -58,7 +59,7 @@ describe('formatItemStatus', () => {
   it.each([
     ['Premieres 31 Jan', { latestRelease: null, nextRelease: createEpisode('2027-01-31', 1, 1) }],
     ['Date TBA', { latestRelease: null }],
-    ['Next episode tomorrow', { nextRelease: createEpisode('2027-01-09', 2, 9) }],
+    ['New episode tomorrow', { nextRelease: createEpisode('2027-01-09', 2, 9) }],
     [
       'New episode today',
       {
@@ -83,17 +84,21 @@ describe('formatItemStatus', () => {
   });
 
   it.each([
-    ['Out 9 February', { nextRelease: createRelease('2027-02-09') }],
+    ['Out 9 Feb', { nextRelease: createRelease('2027-02-09') }],
     ['Out today', { latestRelease: createRelease('2027-01-08') }],
     ['March 2027', { nextRelease: createRelease('2027-03-31', { datePrecision: 'month' }) }],
     [
-      'Streaming 16 July',
+      'Streaming 16 Jul',
       {
         latestRelease: createRelease('2027-01-01'),
         nextRelease: createRelease('2027-07-16', { type: 'streaming' }),
       },
     ],
     ['Released 3 Mar 2019', { latestRelease: createRelease('2019-03-03') }],
+    [
+      'Streaming since 9 Nov 2026',
+      { latestRelease: createRelease('2026-11-09', { type: 'streaming' }) },
+    ],
     ['Date TBA', { nextRelease: createRelease(null) }],
     ['Cancelled', { lifecycle: 'canceled' }],
     ['No longer listed', { lifecycle: 'unlisted' }],

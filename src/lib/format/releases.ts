@@ -105,6 +105,9 @@ export function formatReleaseDetail(release: Release, subtitle: string | null): 
     case 'streaming':
     case 'early_access':
       return joinDetails(name, platforms);
+    case 'season':
+      // Without a number or a date, the season has not been announced.
+      return release.season === null && release.date === null ? 'Awaiting next season' : name;
     default:
       return name;
   }
@@ -118,10 +121,10 @@ export function formatWithdrawal({ lifecycle }: Pick<ItemSummary, 'lifecycle'>):
   return lifecycle === 'canceled' ? 'Cancelled' : null;
 }
 
-function formatInlineDate(release: Release, context: DateContext, style: DateStyle): string {
+function formatInlineDate(release: Release, context: DateContext): string {
   const date = release.foreignRegion ? null : getExactDate(release);
   const imminentDay = date && formatImminentDay(date, context.today);
-  return imminentDay ? imminentDay.toLowerCase() : formatReleaseDate(release, context, style);
+  return imminentDay ? imminentDay.toLowerCase() : formatReleaseDate(release, context);
 }
 
 function formatShowStatus(
@@ -129,19 +132,19 @@ function formatShowStatus(
   context: DateContext,
 ): string {
   if (nextRelease?.date) {
-    const date = formatInlineDate(nextRelease, context, 'short');
+    const date = formatInlineDate(nextRelease, context);
     if (!latestRelease) return `Premieres ${date}`;
     const isSeasonStart = nextRelease.type === 'season' || nextRelease.episodeNumber === 1;
-    if (!isSeasonStart) return `Next episode ${date}`;
+    if (!isSeasonStart) return `New episode ${date}`;
     return nextRelease.season ? `Season ${nextRelease.season} starts ${date}` : `Returns ${date}`;
   }
   if (!latestRelease?.date) return lifecycle === 'ended' ? 'Ended' : UNDATED_LABEL;
   if (lifecycle === 'ended') return `Ended ${latestRelease.date.slice(0, 4)}`;
   if (nextRelease?.season) return `Season ${nextRelease.season}: ${UNDATED_LABEL}`;
-  return `Last aired ${formatInlineDate(latestRelease, context, 'short')}`;
+  return `Last aired ${formatInlineDate(latestRelease, context)}`;
 }
 
-/** Summarizes an item's schedule: "Next episode today", "Out 9 February", "Ended 2026". */
+/** Summarizes an item's schedule: "New episode today", "Out 9 Feb", "Ended 2026". */
 export function formatItemStatus(item: ItemSchedule, context: DateContext): string {
   const { category, lifecycle, latestRelease, nextRelease } = item;
   const isCanceledAfterAiring = category === 'tv' && lifecycle === 'canceled' && latestRelease;
@@ -158,9 +161,9 @@ export function formatItemStatus(item: ItemSchedule, context: DateContext): stri
   if (!release) return UNDATED_LABEL;
   if (release.type === 'event') return formatReleaseDateTime(release, context);
 
-  if (release === latestRelease) return `Released ${formatInlineDate(release, context, 'short')}`;
-
-  const date = formatInlineDate(release, context, 'long');
-  if (release.type === 'streaming') return `Streaming ${date}`;
+  const date = formatInlineDate(release, context);
+  const isPast = release === latestRelease;
+  if (release.type === 'streaming') return `Streaming ${isPast ? `since ${date}` : date}`;
+  if (isPast) return `Released ${date}`;
   return getExactDate(release) ? `Out ${date}` : date;
 }

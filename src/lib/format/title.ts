@@ -1,9 +1,7 @@
-import { lightFormat } from 'date-fns';
-
 import type { ItemDetails, ItemSummary, Release } from '@/lib/api/generated';
 import { listSeasonKeys } from '@/lib/progress/seasons';
 
-import { formatDate, formatRuntime, formatTime, type DateContext } from './dates';
+import { formatRuntime } from './dates';
 import { getExactDate } from './releases';
 import { formatCount, joinDetails } from './text';
 
@@ -29,11 +27,4 @@ export function formatItemFacts({
       ? seasonCount && formatCount(seasonCount, 'season')
       : runtimeMinutes && formatRuntime(runtimeMinutes);
   return joinDetails(year, genre, length);
-}
-
-/** Formats an ISO `instant` in the device's time zone, as "Friday 15 January, 10:00". */
-export function formatInstant(instant: string, context: DateContext): string {
-  const time = Date.parse(instant);
-  const date = formatDate(lightFormat(time, 'yyyy-MM-dd'), context, 'weekdayLong');
-  return `${date}, ${formatTime(lightFormat(time, 'HH:mm'), context)}`;
 }

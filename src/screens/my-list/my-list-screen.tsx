@@ -3,6 +3,7 @@ import { YStack } from 'tamagui';
 
 import { CategoryTabs } from '@/components/items/category-tabs';
 import { createListSections } from '@/components/my-list/list-groups';
+import { MissingLocationBanner } from '@/components/my-list/missing-location-banner';
 import { MyListPlaceholder } from '@/components/my-list/my-list-placeholder';
 import { MyListRow } from '@/components/my-list/my-list-row';
 import { PendingFilterNotice } from '@/components/my-list/pending-filter-notice';
@@ -32,6 +33,8 @@ export function MyListScreen({ navigation }: RootScreenProps<'MyList'>): ReactEl
   const sections = useMemo(() => createListSections(entries ?? [], category), [entries, category]);
 
   const hasFilterField = filterText !== '' || (counts?.[category] ?? 0) >= FILTER_MIN_ROW_COUNT;
+  const hasPerformers =
+    category === 'event' && entries?.some((entry) => entry.targetType === 'creator');
   const header = (
     <ScreenHeader title="My List">
       <IconButton
@@ -53,7 +56,12 @@ export function MyListScreen({ navigation }: RootScreenProps<'MyList'>): ReactEl
         sections={sections}
         getKey={(entry) => getEntryTarget(entry).id}
         renderItem={(entry) => <MyListRow entry={entry} />}
-        header={<SyncBanner error={entries ? query.error : null} marginTop="sm" />}
+        header={
+          <>
+            <SyncBanner error={entries ? query.error : null} marginTop="sm" />
+            {hasPerformers && <MissingLocationBanner />}
+          </>
+        }
         empty={<MyListPlaceholder list={list} category={category} filter={filter} />}
         footer={pendingFilterQuery && <PendingFilterNotice query={pendingFilterQuery} />}
         paging={pendingFilterQuery ? undefined : query}
