@@ -1,9 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 
+import { markEpisodes } from '@/lib/api/generated';
+import { getCachedItem, MY_LIST_QUERY_ROOT } from '@/lib/offline/queries';
 import { MAX_SERVER_ERROR_COUNT } from '@/lib/offline/replay';
 
 import { setUpApp } from './support/app-harness';
 import { pressButton, pressControl } from './support/interactions';
+import { START_TIME } from './support/start-time';
 import { fetchItem } from './support/tracking';
 import {
   findCheckbox,
@@ -26,6 +30,27 @@ it('marks the next episode repeatedly and keeps the marks through a restart', as
   await screen.findByText('Seen 3 of 8');
   app.setOnline(true);
   await waitForWatchedCount(client, 3);
+});
+
+it('caches a mark from another device once My List shows it', async () => {
+  const { client, items } = await launchFollowing(app, ['Night Desk']);
+  const { queryClient } = await app.runtime.sessionManager.getSession();
+  const [{ id, episodes }] = items;
+  await markEpisodes({
+    client,
+    path: { id },
+    body: {
+      episodeIds: [episodes[0].id],
+      isDone: true,
+      mutationId: randomUUID(),
+      updatedAt: START_TIME,
+    },
+  });
+  await queryClient.invalidateQueries({ queryKey: [MY_LIST_QUERY_ROOT] });
+
+  await openMyList();
+
+  await waitFor(() => expect(getCachedItem(queryClient, id).episodes[0].isDone).toBe(true));
 });
 
 it('marks a movie whose details were never loaded', async () => {

@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { prefetchOfflineData } from '@/lib/offline/prefetch';
+import { prefetchOfflineData, prefetchShowsOnListChange } from '@/lib/offline/prefetch';
 
 import { useIsOnline } from './use-is-online';
 import { useFollowMutations } from './use-mutation-queue';
@@ -25,10 +25,12 @@ export function useOfflinePrefetch(): void {
     }
 
     startPrefetch();
-    const unsubscribe = focusManager.subscribe(startPrefetch);
+    const unsubscribeFromFocus = focusManager.subscribe(startPrefetch);
+    const unsubscribeFromList = prefetchShowsOnListChange(session, controller.signal);
     return () => {
       controller.abort();
-      unsubscribe();
+      unsubscribeFromFocus();
+      unsubscribeFromList();
     };
   }, [session, isOnline, hasQueuedFollows]);
 }

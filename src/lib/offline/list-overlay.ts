@@ -9,7 +9,7 @@ import type {
   MyListPage,
   Progress,
 } from '@/lib/api/generated';
-import { matchesListEntry, type LocalTime } from '@/lib/progress/episodes';
+import { isRegularEpisode, matchesListEntry, type LocalTime } from '@/lib/progress/episodes';
 
 import {
   applyFollowOptions,
@@ -96,6 +96,23 @@ export function applyFollowsToList(
   });
 }
 
+/** Adds the marks that a list row implies and an older `show` lacks, such as those of a co-viewer. */
+function addImpliedMarks(show: ItemDetails, { watchedCount, nextEpisode }: Progress): ItemDetails {
+  if (watchedCount <= show.progress.watchedCount) return show;
+
+  const datedEpisodes = show.episodes.filter(
+    (episode) => isRegularEpisode(episode) && episode.date,
+  );
+  const nextIndex = datedEpisodes.findIndex(({ id }) => id === nextEpisode?.id);
+  const watchedEpisodes = new Set(
+    datedEpisodes.slice(0, nextIndex === -1 ? watchedCount : nextIndex),
+  );
+  const episodes = show.episodes.map((episode) =>
+    watchedEpisodes.has(episode) ? { ...episode, isDone: true } : episode,
+  );
+  return { ...show, episodes };
+}
+
 /**
  * A list entry has counts but no episodes, so marks are applied to the cached `show`. Without a
  * usable one, only a mark on the entry's next episode can be counted.
@@ -114,7 +131,8 @@ function getEpisodeProgress(
       show.progress.airedCount > progress.airedCount ||
       show.episodes.some((episode) => marks.has(episode.id)));
   if (isShowUsable) {
-    return { ...applyToItem(show, targetMutations, time).progress, isLoved: progress.isLoved };
+    const updatedShow = applyToItem(addImpliedMarks(show, progress), targetMutations, time);
+    return { ...updatedShow.progress, isLoved: progress.isLoved };
   }
   if (!progress.nextEpisode || !marks.get(progress.nextEpisode.id)) return progress;
 

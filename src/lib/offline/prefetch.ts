@@ -1,4 +1,4 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { milliseconds } from 'date-fns';
 
 import { ApiError } from '@/lib/api/api-error';
@@ -7,7 +7,13 @@ import { CATEGORIES } from '@/lib/format/categories';
 import { matchesListEntry } from '@/lib/progress/episodes';
 import type { SessionContext } from '@/lib/session/session-context';
 
-import { getCachedItem, getCachedListPages, getItemQuery, getMyListQuery } from './queries';
+import {
+  getCachedItem,
+  getCachedListPages,
+  getItemQuery,
+  getMyListQuery,
+  getMyListQueryKey,
+} from './queries';
 
 const LIST_PAGE_COUNT = 2;
 const LIST_STALE_TIME_MS = milliseconds({ minutes: 15 });
@@ -52,11 +58,24 @@ function isServerUnreachable(queryClient: QueryClient, queryKey: QueryKey): bool
   return error instanceof ApiError && error.status === null;
 }
 
-/** Caches My List and its shows' episodes, one request at a time, until a request gets no response. */
-export async function prefetchOfflineData(
+async function prefetchShows(
   { client, queryClient }: SessionContext,
   signal: AbortSignal,
 ): Promise<void> {
+  for (const entry of selectOfflineShows(getCachedListPages(queryClient, 'tv'))) {
+    const query = getItemQuery(client, entry.item.id);
+    if (isShowCurrent(queryClient, query.queryKey, entry)) continue;
+    await queryClient.prefetchQuery({ ...query, staleTime: 0 });
+    if (signal.aborted || isServerUnreachable(queryClient, query.queryKey)) return;
+  }
+}
+
+/** Caches My List and its shows' episodes, one request at a time, until a request gets no response. */
+export async function prefetchOfflineData(
+  context: SessionContext,
+  signal: AbortSignal,
+): Promise<void> {
+  const { client, queryClient } = context;
   for (const category of CATEGORIES) {
     const query = getMyListQuery(client, category);
     // A list on screen refreshes itself, and `pages` would drop the later pages that it has loaded.
@@ -68,11 +87,20 @@ export async function prefetchOfflineData(
     });
     if (signal.aborted || isServerUnreachable(queryClient, query.queryKey)) return;
   }
+  await prefetchShows(context, signal);
+}
 
-  for (const entry of selectOfflineShows(getCachedListPages(queryClient, 'tv'))) {
-    const query = getItemQuery(client, entry.item.id);
-    if (isShowCurrent(queryClient, query.queryKey, entry)) continue;
-    await queryClient.prefetchQuery({ ...query, staleTime: 0 });
-    if (signal.aborted || isServerUnreachable(queryClient, query.queryKey)) return;
-  }
+/** Refetches the shows whose rows changed, each time the TV list loads. Returns `unsubscribe`. */
+export function prefetchShowsOnListChange(
+  context: SessionContext,
+  signal: AbortSignal,
+): () => void {
+  const listHash = hashKey(getMyListQueryKey('tv'));
+  return context.queryClient.getQueryCache().subscribe((event) => {
+    const isFetched =
+      event.type === 'updated' && event.action.type === 'success' && !event.action.manual;
+    if (isFetched && event.query.queryHash === listHash) {
+      prefetchShows(context, signal).catch(context.services.errorReporter.reportError);
+    }
+  });
 }

@@ -7,6 +7,7 @@ import {
   type UseQueryOptions,
 } from '@tanstack/react-query';
 
+import type { ApiClient } from '@/lib/api/api-client';
 import {
   getItem,
   getMyList,
@@ -15,7 +16,6 @@ import {
   type ItemDetails,
   type MyListPage,
 } from '@/lib/api/generated';
-import type { Client } from '@/lib/api/generated/client';
 import { CATEGORIES } from '@/lib/format/categories';
 
 const MY_LIST_PAGE_SIZE = 100;
@@ -43,7 +43,7 @@ export function invalidateServerData(
   });
 }
 
-export function getItemQuery(client: Client, itemId: string): UseQueryOptions<ItemDetails> {
+export function getItemQuery(client: ApiClient, itemId: string): UseQueryOptions<ItemDetails> {
   return {
     queryKey: [ITEM_QUERY_ROOT, itemId],
     queryFn: async ({ signal }) =>
@@ -60,7 +60,7 @@ export function getMyListQueryKey(category: Category, filter = ''): QueryKey {
 }
 
 export function getMyListQuery(
-  client: Client,
+  client: ApiClient,
   category: Category,
   filter = '',
 ): UseInfiniteQueryOptions<MyListPage, Error, MyListData, QueryKey, number> {

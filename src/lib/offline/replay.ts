@@ -1,5 +1,5 @@
+import type { ApiClient } from '@/lib/api/api-client';
 import { ApiError, isTransientError } from '@/lib/api/api-error';
-import type { Client } from '@/lib/api/generated/client';
 
 import type { QueueEntry, QueueStore } from './queue-store';
 import { sendEntry } from './send-entry';
@@ -27,7 +27,7 @@ async function dropSupersededRefusals(store: QueueStore, { mutation }: QueueEntr
 
 /** Sends `entry` and records the outcome in `store`. Returns false when it must be sent again. */
 export async function replayEntry(
-  client: Client,
+  client: ApiClient,
   store: QueueStore,
   entry: QueueEntry,
 ): Promise<boolean> {

@@ -1,3 +1,4 @@
+import type { ApiClient } from '@/lib/api/api-client';
 import {
   answerWatchPrompt,
   markEpisodes,
@@ -6,13 +7,12 @@ import {
   setFollowOptions,
   setLove,
 } from '@/lib/api/generated';
-import type { Client } from '@/lib/api/generated/client';
 
 import { getTargetType } from './mutations';
 import type { QueueEntry } from './queue-store';
 
 /** Sends `entry` to its API operation. Rejects unless the server acknowledges it. */
-export function sendEntry(client: Client, entry: QueueEntry): Promise<unknown> {
+export function sendEntry(client: ApiClient, entry: QueueEntry): Promise<unknown> {
   const { mutation } = entry;
   const replayFields = { mutationId: entry.mutationId, updatedAt: entry.updatedAt };
   const request = { client, path: { id: mutation.targetId }, throwOnError: true };
