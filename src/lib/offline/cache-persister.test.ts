@@ -1,23 +1,37 @@
+import { QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
+
 import { createMemoryStorage } from '../../../test/support/simulated-device';
 import { createCachePersister } from './cache-persister';
 
 function createQuery(queryKey, data, dataUpdatedAt = 1) {
-  return { queryKey, queryHash: JSON.stringify(queryKey), state: { data, dataUpdatedAt } };
+  return {
+    queryKey,
+    queryHash: JSON.stringify(queryKey),
+    state: { status: 'success', data, dataUpdatedAt },
+  };
 }
 
 function createClient(queries) {
   return { timestamp: 1, buster: '1.0.0', clientState: { queries, mutations: [] } };
 }
 
+function createPersister(storage) {
+  return createCachePersister(storage, { reportError: console.error });
+}
+
 async function storeAndRestore(queries) {
-  const persister = createCachePersister(createMemoryStorage(), { reportError: console.error });
+  const persister = createPersister(createMemoryStorage());
   await persister.persistClient(createClient(queries));
   return (await persister.restoreClient()).clientState.queries;
 }
 
 it('writes only the queries that changed', async () => {
   const storage = createMemoryStorage();
-  const persister = createCachePersister(storage, { reportError: console.error });
+  const persister = createPersister(storage);
   const brief = createQuery(['brief'], 'unchanged');
   await persister.persistClient(createClient([brief, createQuery(['item', 'a'], 'old')]));
   const setItem = jest.spyOn(storage, 'setItem');
@@ -28,6 +42,23 @@ it('writes only the queries that changed', async () => {
     'query-cache/["item","a"]',
     'query-cache',
   ]);
+});
+
+it('does not write a restored query again', async () => {
+  const storage = createMemoryStorage();
+  await createPersister(storage).persistClient(createClient([createQuery(['brief'], { id: 1 })]));
+  const options = {
+    queryClient: new QueryClient(),
+    persister: createPersister(storage),
+    buster: '1.0.0',
+  };
+  await persistQueryClientRestore({ ...options, maxAge: Infinity });
+  const setItem = jest.spyOn(storage, 'setItem');
+
+  await persistQueryClientSave(options);
+
+  expect(options.queryClient.getQueryData(['brief'])).toEqual({ id: 1 });
+  expect(setItem).not.toHaveBeenCalled();
 });
 
 it('skips a query whose UTF-8 size exceeds the row limit', async () => {

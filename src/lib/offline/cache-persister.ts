@@ -34,6 +34,10 @@ function serializeQuery(query: DehydratedQuery): string {
   return JSON.stringify({ ...query, state: { ...query.state, data } });
 }
 
+function countBytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
 function createRow(query: DehydratedQuery, previousRow: CacheRow | undefined): CacheRow {
   const previousState = previousRow?.query.state;
   const { data, dataUpdatedAt } = query.state;
@@ -44,7 +48,15 @@ function createRow(query: DehydratedQuery, previousRow: CacheRow | undefined): C
   ) {
     return previousRow;
   }
-  return { query, byteCount: new TextEncoder().encode(serializeQuery(query)).length };
+  return { query, byteCount: countBytes(serializeQuery(query)) };
+}
+
+function parseRow(json: string): CacheRow {
+  return { query: JSON.parse(json), byteCount: countBytes(json) };
+}
+
+function indexRowsByHash(rows: CacheRow[]): Map<string, CacheRow> {
+  return new Map(rows.map((row) => [row.query.queryHash, row]));
 }
 
 /** Item details are the only unbounded resource, so they go last, the least recently fetched at the end. */
@@ -98,7 +110,7 @@ export function createCachePersister(
     const allRows = clientState.queries.map((query) =>
       createRow(query, rowsByHash.get(query.queryHash)),
     );
-    rowsByHash = new Map(allRows.map((row) => [row.query.queryHash, row]));
+    rowsByHash = indexRowsByHash(allRows);
     const rows = selectRowsWithinBudget(allRows);
     const changedRows = rows.filter((row) => !storedRows.has(row));
     if (changedRows.length === 0 && rows.length === storedRows.size) return;
@@ -126,8 +138,11 @@ export function createCachePersister(
       const header = await storage.getItem(HEADER_KEY);
       if (header === null) return undefined;
 
-      const rows = await Promise.all((await listRowKeys()).map((key) => storage.getItem(key)));
-      const queries = rows.flatMap((json) => (json === null ? [] : JSON.parse(json)));
+      const values = await Promise.all((await listRowKeys()).map((key) => storage.getItem(key)));
+      const rows = values.filter((json) => json !== null).map(parseRow);
+      rowsByHash = indexRowsByHash(rows);
+      storedRows = new Set(rows);
+      const queries = rows.map((row) => row.query);
       return { ...JSON.parse(header), clientState: { queries, mutations: [] } };
     },
 
