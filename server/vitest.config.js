@@ -5,6 +5,8 @@ export default defineConfig({
     include: ['{src,dev,migrations,test}/**/*.test.ts'],
     // Every test builds its own database and dependencies, so files can share loaded modules.
     isolate: false,
+    // The default reserves a core for the main process, which is mostly idle.
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
