@@ -102,7 +102,7 @@ class AppDriver {
       }
     }
     await page.setViewportSize(PHONE_VIEWPORT);
-    // A two-column page remounts its content when it returns to one column.
+    // A two-column page moves its rows and restores their position when it returns to one column.
     if (widths.at(-1) !== PHONE_VIEWPORT.width) await page.waitForTimeout(ANIMATION_MS);
   }
 }

@@ -2,9 +2,3 @@
 export function removeDuplicateIds<Row extends { id: string | number }>(rows: Row[]): Row[] {
   return [...new Map(rows.map((row) => [row.id, row])).values()];
 }
-
-export function splitIntoChunks<Value>(values: readonly Value[], chunkSize: number): Value[][] {
-  return Array.from({ length: Math.ceil(values.length / chunkSize) }, (_, index) =>
-    values.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
-}

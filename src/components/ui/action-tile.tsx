@@ -3,12 +3,13 @@ import { useWindowDimensions } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { Icon, type IconName } from '@/components/icons/icon';
+import { useColumnWidth } from '@/hooks/use-layout';
 import type { ColorName } from '@/lib/theme/colors';
 
 import { Pressable } from './pressable';
 import { Text } from './text';
 
-// Four labels of up to nine characters fit in this window width at font scale 1.
+// Four labels of up to nine characters fit in this column width at font scale 1.
 const SINGLE_ROW_MIN_WIDTH = 340;
 
 interface ActionTileProps {
@@ -29,8 +30,8 @@ export function ActionTile({
   iconColor = isSelected ? 'accent' : 'textMuted',
   accessibilityLabel = label,
 }: ActionTileProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isSingleRow = width / fontScale >= SINGLE_ROW_MIN_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const isSingleRow = useColumnWidth() / fontScale >= SINGLE_ROW_MIN_WIDTH;
 
   return (
     <Pressable

@@ -1,5 +1,5 @@
 import { differenceInCalendarDays, format, parseISO } from 'date-fns';
-import { daysInWeek, minutesInHour } from 'date-fns/constants';
+import { minutesInHour } from 'date-fns/constants';
 
 import { formatCount } from './text';
 
@@ -72,15 +72,6 @@ export function formatDayDistance(date: string, today: string): string {
   const dayCount = countDaysUntil(date, today);
   const distance = formatCount(Math.abs(dayCount), 'day');
   return ADJACENT_DAY_LABELS[dayCount] ?? (dayCount > 0 ? `In ${distance}` : `${distance} ago`);
-}
-
-/** Returns "Yesterday", "Today" or "Tomorrow", "Sat" within the past week, or the date. */
-export function formatRecentDay(date: string, context: DateContext): string {
-  const dayCount = countDaysUntil(date, context.today);
-  const adjacentDayLabel = ADJACENT_DAY_LABELS[dayCount];
-  if (adjacentDayLabel) return adjacentDayLabel;
-  const isInPastWeek = dayCount < 0 && dayCount > -daysInWeek;
-  return isInPastWeek ? format(parseISO(date), 'EEE') : formatDate(date, context);
 }
 
 /** Returns "45 min", "2 h" or "2 h 18 min". */

@@ -20,7 +20,7 @@ import {
 } from './item-overlay';
 import { getLatestFollows, isItem, type FollowTarget, type Mutation } from './mutations';
 
-const CREATOR_CATEGORIES: Record<CreatorKind, Category> = {
+export const CREATOR_CATEGORIES: Record<CreatorKind, Category> = {
   author: 'book',
   artist: 'music',
   performer: 'event',
