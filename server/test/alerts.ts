@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { RecordingPushGateway } from '../dev/recording-push-gateway.js';
 import { formatInstant, HOUR_MS } from '../src/lib/time.js';
-import { createUser } from './factories.js';
+import { buildMutation, createUser } from './factories.js';
 import { startTestServer } from './test-server.js';
 
 export function registerDevice(user, fields = {}) {
@@ -48,6 +48,14 @@ export async function countPushesAround(user, instant) {
 
 export async function listAlerts(user) {
   return (await user.api.get('/alerts').expect(200)).body.alerts;
+}
+
+/** Answers the first prompt about `episode`, unless `fields` sets `isRepeat`. */
+export function answerWatchPrompt(user, episode, fields) {
+  const prompt = { episodeId: episode.id, providerDate: episode.airDate, isRepeat: false };
+  return user.api
+    .put(`/items/${episode.itemId}/watch-prompt-answer`)
+    .send(buildMutation(user, { ...prompt, ...fields }));
 }
 
 /** Changes the stored date of `item` and resets `nextAlertAt`, as a catalog refresh does. */

@@ -14,21 +14,26 @@ export async function insertRows({ context: { database } }: TestServer, modelNam
   return instances.map((instance) => instance.get());
 }
 
-/** Returns a signed-in London user with `api`, a client that carries their session token. */
-export async function createUser(server: TestServer, attributes = {}) {
-  const [user] = await insertRows(server, 'User', [
-    {
-      email: `${randomUUID()}@example.com`,
-      displayName: 'Maya',
-      timeZone: 'Europe/London',
-      region: 'GB',
-      language: 'en',
-      createdAt: server.context.clock.getNow(),
-      ...attributes,
-    },
-  ]);
-  const sessionToken = await createSession(server.context, user.id);
-  return { ...user, server, sessionToken, api: server.createApiClient(sessionToken) };
+/** Returns the row of a London user. */
+export function buildUser(server: TestServer, attributes = {}) {
+  return {
+    email: `${randomUUID()}@example.com`,
+    displayName: 'Maya',
+    timeZone: 'Europe/London',
+    region: 'GB',
+    language: 'en',
+    createdAt: server.context.clock.getNow(),
+    ...attributes,
+  };
+}
+
+/** Returns a signed-in user (see `buildUser`) with `api`, a client that carries their session token. */
+export function createUser(server: TestServer, attributes = {}) {
+  return server.context.database.runWriteTransaction(async () => {
+    const [user] = await insertRows(server, 'User', [buildUser(server, attributes)]);
+    const sessionToken = await createSession(server.context, user.id);
+    return { ...user, server, sessionToken, api: server.createApiClient(sessionToken) };
+  });
 }
 
 /** Creates a book unless `category` is given. Dates are written as `parsePartialDate` reads them. */

@@ -3,6 +3,9 @@ import { once } from 'node:events';
 import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
+import { createSmtpTransport } from '../src/mail/transport.js';
+import { startTestServer } from './test-server.js';
+
 /**
  * Serves SMTP on loopback until the test ends. A test sets `isDown` to refuse connections, or
  * `beforeAccept` to act after a message has arrived and before the sender learns that it has.
@@ -28,4 +31,11 @@ export async function startSmtpServer() {
   onTestFinished(() => new Promise((resolve) => smtpServer.close(resolve)));
   smtp.url = `smtp://127.0.0.1:${server.address().port}`;
   return smtp;
+}
+
+/** Starts a test server that sends its mail to a loopback SMTP server. */
+export async function startWithSmtp() {
+  const smtp = await startSmtpServer();
+  const mailTransport = createSmtpTransport({ smtpUrl: smtp.url, mailFrom: 'morrow@example.com' });
+  return { smtp, server: await startTestServer({ mailTransport }) };
 }

@@ -18,7 +18,7 @@ export interface MailTransport {
   sendMail(message: MailMessage): Promise<unknown>;
 }
 
-export function createSmtpTransport(config: Config): MailTransport {
+export function createSmtpTransport(config: Pick<Config, 'smtpUrl' | 'mailFrom'>): MailTransport {
   return createTransport(
     {
       url: config.smtpUrl,

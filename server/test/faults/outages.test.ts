@@ -1,23 +1,19 @@
 import { describe, expect, it } from 'vitest';
 
-import { createSmtpTransport } from '../../src/mail/transport.js';
 import { collectPushesAt, createDeviceUser } from '../alerts.js';
 import { createFollowedItem, createItem, createUser, followTarget } from '../factories.js';
 import { createTvmazeEpisode, createTvmazeRoutes } from '../provider-fixtures.js';
 import { startProvider } from '../provider-server.js';
-import { startSmtpServer } from '../smtp-server.js';
+import { startWithSmtp } from '../smtp-server.js';
 import { getBody, startWithUsers } from '../social.js';
 import { followFirstResult, getDetails, getTitles, searchCatalog } from '../stub-catalog.js';
 import { startTestServer } from '../test-server.js';
 
 describe('while SMTP is down', () => {
   async function startWithSmtpDown() {
-    const smtp = Object.assign(await startSmtpServer(), { isDown: true });
-    const mailTransport = createSmtpTransport({
-      smtpUrl: smtp.url,
-      mailFrom: 'morrow@example.com',
-    });
-    return { smtp, user: await createUser(await startTestServer({ mailTransport })) };
+    const { smtp, server } = await startWithSmtp();
+    smtp.isDown = true;
+    return { smtp, user: await createUser(server) };
   }
 
   it('refuses a sign-in link with mail_unavailable until it recovers', async () => {

@@ -1,18 +1,14 @@
 import { describe, expect, it } from 'vitest';
 
 import {
+  answerWatchPrompt,
   collectPushesAt,
   countPushesAround,
   createDeviceUser,
   getPushes,
   listAlerts,
 } from '../../../test/alerts.js';
-import {
-  buildMutation,
-  createFollowedItem,
-  followTarget,
-  markEpisodes,
-} from '../../../test/factories.js';
+import { createFollowedItem, followTarget, markEpisodes } from '../../../test/factories.js';
 
 const PROMPT_INSTANT = '2027-02-13T08:00:00Z';
 const REPEAT_INSTANT = '2027-02-15T08:00:00Z';
@@ -32,14 +28,7 @@ async function createPromptedUser() {
 }
 
 function answerPrompt(user, fields) {
-  const prompt = {
-    episodeId: user.show.episodes[0].id,
-    providerDate: '2027-02-12',
-    isRepeat: false,
-  };
-  return user.api
-    .put(`/items/${user.show.id}/watch-prompt-answer`)
-    .send(buildMutation(user, { ...prompt, ...fields }));
+  return answerWatchPrompt(user, user.show.episodes[0], fields);
 }
 
 async function listPrompts(user) {
