@@ -15,8 +15,9 @@ function convertToHttpError(error: unknown): HttpError {
 
   // Express and its body parsers signal a malformed request with a 4xx `status`.
   const status = error instanceof Error && 'status' in error ? Number(error.status) : 500;
-  if (status === 413)
+  if (status === 413) {
     return new HttpError('payload_too_large', 'Request body exceeds the size limit');
+  }
   if (status < 500) return new HttpError('invalid_request', 'Request URL or body is malformed');
   return new HttpError('internal_error', 'Unexpected server error');
 }
@@ -27,12 +28,13 @@ export function createErrorHandler(
   sendError: (error: HttpError, response: Response, request: Request) => unknown,
 ): ErrorRequestHandler {
   return (error: unknown, request, response, next) => {
-    if (response.headersSent) {
-      next(error);
-      return;
-    }
     const httpError = convertToHttpError(error);
     if (httpError.code === 'internal_error') logger.error({ err: error }, 'Request failed');
+    if (response.headersSent) {
+      // Express closes the connection and prints this error unredacted, so `error` is withheld.
+      next(httpError);
+      return;
+    }
     return sendError(httpError, response, request);
   };
 }
