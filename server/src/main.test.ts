@@ -1,3 +1,4 @@
+import { rmSync, statSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 
 import {
@@ -11,6 +12,15 @@ import { startTestServer } from '../test/test-server.js';
 import { createProductionContext } from './production-context.js';
 
 describe('start-up', () => {
+  it('creates a missing database that only its owner can read', async () => {
+    const settings = await createProcessSettings(await startTestServer());
+    rmSync(settings.DATABASE_PATH);
+
+    await startServerProcess(settings);
+
+    expect(statSync(settings.DATABASE_PATH).mode & 0o777).toBe(0o600);
+  });
+
   it('exits with one line that names PORT when the port is in use', async () => {
     const server = await startTestServer();
     const settings = await createProcessSettings(server, { PORT: new URL(server.origin).port });

@@ -5,6 +5,9 @@ import { createJobRunner } from './jobs/job-runner.js';
 import { createProductionContext } from './production-context.js';
 import { startServer } from './serve.js';
 
+// A new database and its journal files are readable only by the server's account.
+process.umask(0o077);
+
 await runEntryPoint(async () => {
   const context = await createProductionContext(process.env);
   // Node's own report prints every property of the error, including SQL parameters.
