@@ -1,12 +1,12 @@
 import type { Express } from 'express';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
 
 import type { AppContext } from './context.js';
 import { attributeToSetting } from './entry-point.js';
 import type { JobRunner } from './jobs/job-runner.js';
+import { getListeningPort } from './lib/listening-port.js';
 
 /** Above a proxy's usual idle timeout, so that it never reuses a connection as the server closes it. */
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;
@@ -42,5 +42,5 @@ export async function startServer(
     process.exit(0);
   }
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void stopServer());
-  return (server.address() as AddressInfo).port;
+  return getListeningPort(server);
 }

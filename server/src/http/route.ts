@@ -60,6 +60,7 @@ export interface Route extends Omit<RouteDeclaration, 'status'> {
   respond: (context: AppContext, request: Request, response: Response) => Promise<void>;
 }
 
+/** Without `schema` the result is undefined, and its type has no field that a handler could use. */
 function parseInput<Schema extends z.ZodType>(
   schema: Schema | undefined,
   value: unknown,
