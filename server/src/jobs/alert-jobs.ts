@@ -1,7 +1,5 @@
-import { HOUR_MS } from '../lib/time.js';
 import { enqueueChangeAlertBatch } from '../modules/alerts/change-service.js';
 import { dispatchAlertBatch } from '../modules/alerts/dispatcher-service.js';
-import { pruneAlertBatch } from '../modules/alerts/job-service.js';
 import { scheduleAlerts } from '../modules/alerts/scheduler-service.js';
 import { createBatchJob } from './batch-job.js';
 import type { Job } from './job-runner.js';
@@ -10,5 +8,4 @@ export const alertJobs: Job[] = [
   createBatchJob('enqueue-change-alerts', 10_000, enqueueChangeAlertBatch),
   { name: 'schedule-alerts', intervalMs: 10_000, run: scheduleAlerts },
   createBatchJob('dispatch-alerts', 2000, dispatchAlertBatch),
-  createBatchJob('prune-alerts', HOUR_MS, pruneAlertBatch),
 ];

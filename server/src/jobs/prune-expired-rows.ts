@@ -5,6 +5,8 @@ import { MAX_CHANGE_AGE_MS } from '../modules/catalog-changes/queries.js';
 import type { Job } from './job-runner.js';
 
 const BATCH_SIZE = 2000;
+/** Longer than any window in which an alert could be planned or listed again. */
+const ALERT_RETENTION_MS = 14 * DAY_MS;
 
 /** A row expires `retentionMs` after the instant in its `column`. */
 interface ExpiringTable {
@@ -24,6 +26,13 @@ const EXPIRING_TABLES: ExpiringTable[] = [
     column: 'attempted_at',
     retentionMs: HOUR_MS,
   },
+  { table: 'alert_jobs', primaryKey: 'id', column: 'expires_at', retentionMs: ALERT_RETENTION_MS },
+  {
+    table: 'watch_prompt_answers',
+    primaryKey: 'user_id, dedupe_key',
+    column: 'answered_at',
+    retentionMs: ALERT_RETENTION_MS,
+  },
   {
     table: 'applied_mutations',
     primaryKey: 'user_id, mutation_id',
@@ -38,19 +47,26 @@ const EXPIRING_TABLES: ExpiringTable[] = [
   },
 ];
 
-/** Returns the number of deleted rows. */
+/** Returns the number of expired rows, and takes the write lock only if there are any. */
 async function pruneBatch(
   { database, clock }: AppContext,
   { table, primaryKey, column, retentionMs }: ExpiringTable,
 ): Promise<number> {
   const expiredKeysSql = `SELECT ${primaryKey} FROM ${table} WHERE ${column} <= $cutoffAt LIMIT ${BATCH_SIZE}`;
-  return database.runWriteTransaction(async () => {
-    await database.executeStatement(
+  const parameters = { cutoffAt: clock.getNow() - retentionMs };
+  const rowCount = await database.selectJson<number>(
+    `SELECT count(*) AS json FROM (${expiredKeysSql})`,
+    parameters,
+  );
+  if (rowCount === 0) return 0;
+
+  await database.runWriteTransaction(() =>
+    database.executeStatement(
       `DELETE FROM ${table} WHERE (${primaryKey}) IN (${expiredKeysSql})`,
-      { cutoffAt: clock.getNow() - retentionMs },
-    );
-    return database.selectJson<number>('SELECT changes() AS json');
-  });
+      parameters,
+    ),
+  );
+  return rowCount;
 }
 
 export const pruneExpiredRowsJob: Job = {
