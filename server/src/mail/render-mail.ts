@@ -8,7 +8,7 @@ export interface MailRow {
   detail: string;
   url: string;
   coverUrl: string | null;
-  /** "Today" or "Tomorrow", shown as an amber chip. */
+  /** Shown as an amber chip. */
   badge?: string;
 }
 
@@ -17,7 +17,7 @@ export interface MailContent {
   subject: string;
   heading: string;
   paragraphs: string[];
-  sections?: { heading?: string; rows: MailRow[] }[];
+  sections?: { rows: MailRow[] }[];
   action?: { label: string; url: string };
   /** Says why the recipient gets this email. */
   footnote: string;

@@ -1,6 +1,7 @@
 import type { AppContext } from '../../context.js';
 import { groupBy } from '../../lib/collections.js';
 import { compareText } from '../../lib/text.js';
+import { createItemRow } from '../../mail/item-row.js';
 import { MAILING_LISTS } from '../../mail/mailing-lists.js';
 import type { OutboxMail } from '../../mail/outbox.js';
 import type { MailRow } from '../../mail/render-mail.js';
@@ -38,11 +39,10 @@ export async function createReleaseMails(
     const { release } = job.details;
     if (!item || !release) return [];
 
-    const url = `${config.publicUrl}/titles/${item.id}`;
     const text = isOutToday(job)
       ? { badge: 'Today', detail: release.description }
       : { detail: job.body };
-    return [{ title: item.title, coverUrl: item.coverUrl, url, ...text }];
+    return [createItemRow(item, config.publicUrl, text)];
   }
 
   return [...groupBy(releaseJobs, (job) => job.userId)].map(([userId, userJobs]) => ({

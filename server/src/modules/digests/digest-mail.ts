@@ -1,5 +1,6 @@
 import { groupBy } from '../../lib/collections.js';
 import type { DigestFrequency } from '../../lib/user-enums.js';
+import { createItemRow } from '../../mail/item-row.js';
 import type { MailContent, MailRow } from '../../mail/render-mail.js';
 import { summarizeTitles } from '../../mail/summarize-titles.js';
 import { describeRelease } from '../releases/calendar-entries.js';
@@ -35,12 +36,7 @@ function createRow(
     date === today
       ? { badge: 'Today', detail: description }
       : { detail: `${formatDay(date)} · ${description}` };
-  return {
-    title: item.title,
-    coverUrl: item.coverUrl,
-    url: `${publicUrl}/titles/${item.id}`,
-    ...text,
-  };
+  return createItemRow(item, publicUrl, text);
 }
 
 /** Returns an email with one row per item. `entries` are in date order and not empty. */

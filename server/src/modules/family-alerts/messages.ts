@@ -2,6 +2,7 @@ import { createAlertIdentity, type Alert } from '../../lib/alert.js';
 import { groupBy } from '../../lib/collections.js';
 import { formatList } from '../../lib/text.js';
 import { DAY_MS } from '../../lib/time.js';
+import { createItemRow } from '../../mail/item-row.js';
 import type { OutboxMail } from '../../mail/outbox.js';
 import type { MailContent } from '../../mail/render-mail.js';
 import { summarizeTitles } from '../../mail/summarize-titles.js';
@@ -65,15 +66,9 @@ export function createFamilyMail({ id, recipientId }: FamilyBatch): OutboxMail {
 }
 
 export function createFamilyMailContent(batch: FamilyBatch, publicUrl: string): MailContent {
-  const rows = [...groupBy(batch.additions, ({ item }) => item.id).values()].map((additions) => {
-    const { id, title, coverUrl } = additions[0].item;
-    return {
-      title,
-      coverUrl,
-      detail: `Added by ${formatActors(additions)}`,
-      url: `${publicUrl}/titles/${id}`,
-    };
-  });
+  const rows = [...groupBy(batch.additions, ({ item }) => item.id).values()].map((additions) =>
+    createItemRow(additions[0].item, publicUrl, { detail: `Added by ${formatActors(additions)}` }),
+  );
   return {
     subject: `${formatActors(batch.additions)} added ${formatTitles(batch)}`,
     heading: formatHeading(batch),
