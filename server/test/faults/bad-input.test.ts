@@ -1,17 +1,12 @@
 import { describe, expect, it, vi } from 'vitest';
 
-import { callOperation, createEmptyAccount, createFixture } from '../../bench/cases/fixture.js';
-import { listApiEndpoints, listPageEndpoints, prepareRequest } from '../../bench/cases/index.js';
-import { getRoute } from '../../bench/cases/requests.js';
+import { callOperation, createEmptyAccount } from '../../bench/cases/fixture.js';
+import { prepareRequest } from '../../bench/cases/index.js';
 import { sendRequest } from '../../bench/http-client.js';
-import { seedDataset } from '../../bench/seed/dataset.js';
-import { ALERT_INSTANT, NOW } from '../../bench/seed/sql.js';
-import { FakePurchaseVerifier } from '../../dev/fake-purchase-verifier.js';
-import { DATA_DIRECTORY } from '../../dev/settings.js';
+import { ALERT_INSTANT } from '../../bench/seed/sql.js';
 import openApiDocument from '../../openapi.json' with { type: 'json' };
 import { ERROR_STATUSES } from '../../src/http/errors.js';
 import { formatInstant } from '../../src/lib/time.js';
-import { attachGazetteer } from '../../src/modules/cities/gazetteer-service.js';
 import { startWebsite } from '../web-client.js';
 import {
   generateValues,
@@ -19,70 +14,19 @@ import {
   INVALID_TEXTS,
   UNUSUAL_VALUES,
 } from './bad-values.js';
+import {
+  apiEndpoints,
+  assertReadsSucceed,
+  listFields,
+  sendFieldValues,
+  sendInput,
+  startSeededServer,
+} from './field-requests.js';
 
-const DATASET = { itemCount: 20, followCount: 5, friendCount: 3, unrelatedUserCount: 0 };
-const LOCATIONS = ['params', 'query', 'body'];
-/** The query parameters that a page reads and its benchmark case omits. */
-const OPTIONAL_QUERY_NAMES = {
-  'GET /': ['offset', 'section'],
-  'GET /my-list': ['offset', 'filter'],
-  'GET /search': ['category', 'scope'],
-  'GET /titles/:id': ['season', 'marked', 'isPersonal'],
-  'GET /creators/:id': ['offset'],
-  'GET /shared/:token': ['offset', 'category'],
-  'GET /settings': ['saved'],
-  'GET /sign-in': ['token', 'returnTo'],
-  'GET /welcome': ['returnTo'],
-  'GET /plus': ['returnTo'],
-};
-
-const apiEndpoints = listApiEndpoints().map((endpoint) => ({
-  ...endpoint,
-  route: getRoute(endpoint.name),
-}));
+const operations = Object.values(openApiDocument.paths).flatMap((item) => Object.values(item));
 const apiFields = apiEndpoints.flatMap((endpoint) =>
   listFields(endpoint, (location) => endpoint.route[location]?.shape),
 );
-
-function listFields(endpoint, getFieldsByName) {
-  return LOCATIONS.flatMap((location) =>
-    Object.keys(getFieldsByName(location) ?? {}).map((name) => ({ endpoint, location, name })),
-  );
-}
-
-async function startSeededServer() {
-  const server = await startWebsite({
-    settings: { TRUSTED_PROXY_COUNT: '1' },
-    purchaseVerifier: new FakePurchaseVerifier({ getNow: () => NOW }),
-  });
-  const {
-    origin,
-    context: { database },
-  } = server;
-  await attachGazetteer(database, DATA_DIRECTORY);
-  const userId = await seedDataset(database, DATASET);
-  const { followCount } = DATASET;
-  return { server, ...(await createFixture({ origin, database, followCount }, userId)) };
-}
-
-async function sendInput({ origin }, endpoint, input) {
-  return sendRequest(await endpoint.createRequest(origin, input));
-}
-
-/** Sends a request that is valid except for one field, once with each of `values` in that field. */
-async function sendFieldValues(fixture, { endpoint, location, name }, values, assertResponse) {
-  let input;
-  for (const value of values) {
-    input ??= await endpoint.prepareInput(fixture);
-    const fields = { ...input[location], [name]: value };
-    const response = await sendInput(fixture, endpoint, { ...input, [location]: fields });
-    assertResponse(
-      response,
-      `${endpoint.name} ${location}.${name} = ${JSON.stringify(value)?.slice(0, 60)}`,
-    );
-    if (!endpoint.isRead && response.status < 400) input = undefined;
-  }
-}
 
 function assertRefusal({ status, body }, label) {
   const code = status >= 400 && status < 500 ? JSON.parse(body).code : undefined;
@@ -93,34 +37,19 @@ function assertSuccessOrRefusal(response, label) {
   if (response.status >= 300) assertRefusal(response, label);
 }
 
-function assertNoServerError({ status }, label) {
-  expect.soft(status, label).toBeLessThan(500);
-}
-
-async function assertReadsSucceed(fixture) {
-  for (const endpoint of [...apiEndpoints, ...listPageEndpoints()].filter(({ isRead }) => isRead)) {
-    const { status } = await sendRequest(await prepareRequest(fixture, endpoint));
-    expect.soft(status, endpoint.name).toBe(200);
-  }
-}
-
 describe('every API operation', { timeout: 180_000 }, () => {
   it('in the OpenAPI file has a case', () => {
-    const operations = Object.values(openApiDocument.paths).flatMap((item) => Object.values(item));
-
     expect(apiEndpoints.map(({ name }) => name).sort()).toEqual(
       operations.map(({ operationId }) => operationId).sort(),
     );
-    expect(
-      new Set(
-        apiFields
-          .filter(({ location }) => location === 'body')
-          .map(({ endpoint }) => endpoint.name),
-      ),
-    ).toEqual(
-      new Set(
-        operations.filter(({ requestBody }) => requestBody).map(({ operationId }) => operationId),
-      ),
+  });
+
+  it('with a request body has body fields to vary', () => {
+    const bodyFields = apiFields.filter(({ location }) => location === 'body');
+    const bodyOperations = operations.filter(({ requestBody }) => requestBody);
+
+    expect(new Set(bodyFields.map(({ endpoint }) => endpoint.name))).toEqual(
+      new Set(bodyOperations.map(({ operationId }) => operationId)),
     );
   });
 
@@ -198,55 +127,6 @@ describe('every API operation', { timeout: 180_000 }, () => {
       assertSuccessOrRefusal(response, endpoint.name);
       expect.soft(String(response.body), endpoint.name).not.toMatch(/"User \d+"/);
       expect.soft(await exportOwnerData(), endpoint.name).toEqual(expectedData);
-    }
-  });
-});
-
-describe('every web page and form', { timeout: 180_000 }, () => {
-  const values = [...INVALID_TEXTS, ...UNUSUAL_VALUES];
-
-  it('answers a bad value in each field without a server error', async () => {
-    const fixture = await startSeededServer();
-
-    for (const endpoint of listPageEndpoints()) {
-      const input = await endpoint.prepareInput(fixture);
-      for (const field of listFields(endpoint, (location) => input[location])) {
-        await sendFieldValues(fixture, field, [...values, fixture.account.id], assertNoServerError);
-      }
-    }
-
-    await assertReadsSucceed(fixture);
-  });
-
-  it('answers a bad optional parameter without a server error', async () => {
-    const fixture = await startSeededServer();
-
-    for (const endpoint of listPageEndpoints()) {
-      const [location, names] = endpoint.isRead
-        ? ['query', OPTIONAL_QUERY_NAMES[endpoint.name] ?? []]
-        : ['body', ['returnTo']];
-      for (const name of names) {
-        await sendFieldValues(
-          fixture,
-          { endpoint, location, name },
-          ['a\0b', '/%', 999_999, ['a', 'b']],
-          assertNoServerError,
-        );
-      }
-    }
-  });
-
-  it('refuses a post without a body or a CSRF token', async () => {
-    const fixture = await startSeededServer();
-
-    for (const endpoint of listPageEndpoints().filter(
-      ({ name, isRead }) => !isRead && name !== 'POST /unsubscribe',
-    )) {
-      const { status } = await sendRequest({
-        ...(await prepareRequest(fixture, endpoint)),
-        body: undefined,
-      });
-      expect.soft(status, endpoint.name).toBe(403);
     }
   });
 });
