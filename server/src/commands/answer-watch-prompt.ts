@@ -5,7 +5,6 @@ import type { User } from '../database/models/accounts.js';
 import { createViewer } from '../lib/viewer.js';
 import type { WatchPromptAnswer } from '../modules/alerts/schemas.js';
 import { closeWatchPrompt } from '../modules/alerts/watch-prompt-service.js';
-import { episodeMarksMutationSchema } from '../modules/progress/schemas.js';
 import { applyMutation } from './apply-mutation.js';
 import { markEpisodes } from './mark-episodes.js';
 
@@ -19,12 +18,11 @@ export function answerWatchPrompt(
     await closeWatchPrompt(context, user, itemId, answer, answeredAt);
     if (!answer.isWatched) return;
 
-    const mark = episodeMarksMutationSchema.parse({
+    await markEpisodes(context, createViewer(user, context.clock.getNow()), itemId, {
       mutationId: randomUUID(),
       updatedAt: answer.updatedAt,
       episodeIds: [answer.episodeId],
       isDone: true,
     });
-    await markEpisodes(context, createViewer(user, context.clock.getNow()), itemId, mark);
   });
 }

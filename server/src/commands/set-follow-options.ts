@@ -16,8 +16,9 @@ export function setFollowOptions(
     const follow = await database.models.Follow.findOne({
       where: { userId, targetType, targetId: id },
     });
-    if (!follow)
+    if (!follow) {
       throw new HttpError('not_found', `The user has never followed ${targetType} ${id}`);
+    }
 
     const { isMuted, isPrivate } = mutation;
     if (isMuted !== undefined && follow.muteUpdatedAt <= updatedAt) {

@@ -20,8 +20,9 @@ export function updateUser(
   return database.runWriteTransaction(async () => {
     const user = await getUser(database, userId);
     if (update.alertKinds?.some(isPaidAlertKind)) assertPaidPlan(user, 'A paid alert kind');
-    if (Object.keys(update.alertHoursByKind ?? {}).length > 0)
+    if (Object.keys(update.alertHoursByKind ?? {}).length > 0) {
       assertPaidPlan(user, 'alertHoursByKind');
+    }
 
     const alertKinds = update.alertKinds
       ? mergeAlertKinds(user, update.alertKinds)

@@ -1,3 +1,5 @@
+import { LRUCache } from 'lru-cache';
+
 import type { User } from '../../database/models/accounts.js';
 import type { AlertKind, AlertTiming } from '../../lib/alert.js';
 import { addDays, getLocalDateTime, getZonedInstant, HOUR_MS } from '../../lib/time.js';
@@ -8,7 +10,7 @@ const CUTOFF_HOUR = 21;
 const MAX_CACHE_SIZE = 10_000;
 
 // Users share a few zones, dates and hours, and a Temporal conversion costs more than a whole plan.
-const timingCache = new Map<string, AlertTiming>();
+const timingCache = new LRUCache<string, AlertTiming>({ max: MAX_CACHE_SIZE });
 
 function computeTiming(localDate: string, localHour: number, timeZone: string): AlertTiming {
   const sendAt = getZonedInstant(localDate, localHour, timeZone);
@@ -22,7 +24,6 @@ export function getAlertTiming(user: User, kind: AlertKind, localDate: string): 
   const localHour = hoursByKind[kind] ?? user.alertHour;
   const key = `${user.timeZone} ${localDate} ${localHour}`;
   const timing = timingCache.get(key) ?? computeTiming(localDate, localHour, user.timeZone);
-  if (timingCache.size >= MAX_CACHE_SIZE) timingCache.clear();
   timingCache.set(key, timing);
   return timing;
 }
@@ -38,8 +39,9 @@ export function getNextAlertTiming(user: User, kind: AlertKind, instant: number)
 /** Returns the timing of `job`, moved to its user's current time zone and hour while it is queued. */
 export function getJobTiming(job: AlertJob): AlertTiming {
   const { sendAt, expiresAt, localDate, localHour } = job;
-  if (job.state !== 'queued' || localDate === null)
+  if (job.state !== 'queued' || localDate === null) {
     return { sendAt, expiresAt, localDate, localHour };
+  }
 
   const timing = getAlertTiming(job.user, job.kind, localDate);
   return { ...timing, expiresAt: Math.max(expiresAt, timing.expiresAt) };

@@ -7,7 +7,8 @@ import type { CalendarEntry } from '../releases/calendar-queries.js';
 export function getReleaseKeys({ release, episodes }: CalendarEntry): string[] {
   const { type, season, platforms } = release;
   if (type === 'season') return [`episode:${season}:1`];
-  if (type === 'episode')
+  if (type === 'episode') {
     return episodes.map((episode) => `episode:${episode.season}:${episode.number}`);
+  }
   return [...platforms.map((platform) => `${type}:${platform}`), type];
 }

@@ -10,11 +10,16 @@ import { itemLabelSchema } from '../items/schemas.js';
 import { personSchema } from '../users/schemas.js';
 
 const MAX_NAME_LENGTH = 50;
+const MAX_TYPED_CODE_LENGTH = 64;
+/** Fits the comma-separated ids of a full household. */
+const MAX_MEMBER_SET_KEY_LENGTH = 400;
 
 export const householdNameSchema = z.object({ name: createTextSchema(MAX_NAME_LENGTH).min(1) });
 
 export const joinRequestSchema = z.object({
-  joinCode: createTextSchema(64).meta({ description: 'Case, spaces and punctuation are ignored.' }),
+  joinCode: createTextSchema(MAX_TYPED_CODE_LENGTH).meta({
+    description: 'Case, spaces and punctuation are ignored.',
+  }),
 });
 
 const memberSetSchema = z
@@ -45,7 +50,9 @@ export type HouseholdDetails = z.output<typeof householdSchema>;
 
 export const currentHouseholdSchema = z.object({ household: householdSchema.nullable() });
 
-export const memberSetQuerySchema = pageQuerySchema.extend({ memberSetKey: createTextSchema(400) });
+export const memberSetQuerySchema = pageQuerySchema.extend({
+  memberSetKey: createTextSchema(MAX_MEMBER_SET_KEY_LENGTH),
+});
 export type MemberSetQuery = z.output<typeof memberSetQuerySchema>;
 
 export const householdItemPageSchema = z

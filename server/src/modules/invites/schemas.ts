@@ -13,7 +13,7 @@ export const inviteRequestSchema = z.object({
 });
 export type InviteRequest = z.output<typeof inviteRequestSchema>;
 
-/** Accepts any text, so that a truncated link gets `invite_invalid` like any other dead link. */
+/** Accepts any text, so that a truncated link gets `invite_invalid` like an unknown token. */
 export const inviteTokenSchema = z.object({ token: z.string().trim().max(256) });
 
 const pendingInviteSchema = z

@@ -31,9 +31,8 @@ export async function insertReadingInvitations(
   }
 
   if (members.length === 0) {
-    await insertGroupMembers(context, inviterId, { itemId, groupId: randomUUID(), kind: 'read' }, [
-      inviterId,
-    ]);
+    const groupId = randomUUID();
+    await insertGroupMembers(context, inviterId, { itemId, groupId, kind: 'read' }, [inviterId]);
   }
   const createdAt = clock.getNow();
   await database.models.ReadingInvitation.bulkCreate(
