@@ -2,6 +2,8 @@ import { describe, expect, it, vi } from 'vitest';
 
 import { createUser } from '../../test/factories.js';
 import { startTestServer } from '../../test/test-server.js';
+import { sendOutboxMailJob } from '../jobs/send-outbox-mail.js';
+import { formatInstant, HOUR_MS } from '../lib/time.js';
 import { enqueueMail } from './outbox.js';
 import { endMailSubscription } from './unsubscribe.js';
 
@@ -44,6 +46,19 @@ describe('outbox', () => {
 
     await server.runJobsAt('2027-02-01T12:01:00Z');
     expect(server.sentMail).toMatchObject([{ messageId: sendMail.mock.calls[0][0].messageId }]);
+  });
+
+  it('discards an email after 30 failed attempts', async () => {
+    const { server } = await createRecipient();
+    const sendMail = vi.spyOn(server.context.mailTransport, 'sendMail');
+    sendMail.mockRejectedValue(new Error('ECONNREFUSED'));
+
+    for (let hourCount = 0; hourCount <= 30; hourCount += 1) {
+      server.setNow(formatInstant(Date.parse(NOW) + hourCount * HOUR_MS));
+      await sendOutboxMailJob.run(server.context, new AbortController().signal);
+    }
+
+    expect(sendMail).toHaveBeenCalledTimes(30);
   });
 
   it('drops an email whose recipient has unsubscribed meanwhile', async () => {

@@ -125,6 +125,38 @@ describe('release emails', () => {
       { to: user.email, subject: 'Out today: Ash and Oak' },
     ]);
   });
+
+  it('emails an alert that a device scheduled before it lost notification permission', async () => {
+    const user = await createBookFollower();
+    const [{ dedupeKey }] = await listAlerts(user);
+    await registerDevice(user, {
+      hasNotificationPermission: false,
+      scheduledAlertKeys: [dedupeKey],
+    });
+
+    await user.server.runJobsAt(ALERT_INSTANT);
+
+    expect(user.server.sentMail).toMatchObject([{ subject: 'Out today: Tides' }]);
+  });
+
+  it('sends no email when one of two devices has scheduled the alert', async () => {
+    const user = await createBookFollower();
+    const [{ dedupeKey }] = await listAlerts(user);
+    await registerDevice(user, { scheduledAlertKeys: [dedupeKey] });
+    await registerDevice({ ...user, pushToken: 'tablet' });
+
+    await user.server.runJobsAt(ALERT_INSTANT);
+
+    expect(user.server.sentMail).toEqual([]);
+  });
+
+  it('says "Out yesterday" after a day of downtime', async () => {
+    const user = await createBookFollower();
+
+    await user.server.runJobsAt('2027-02-13T08:00:00Z');
+
+    expect(user.server.sentMail).toMatchObject([{ subject: 'Out yesterday: Tides' }]);
+  });
 });
 
 describe('GET /alerts', () => {

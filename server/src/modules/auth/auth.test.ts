@@ -126,6 +126,15 @@ describe('sign-in', () => {
 });
 
 describe('sessions', () => {
+  it('stores only the hash of a session token', async () => {
+    const user = await createUser(await startTestServer());
+
+    const rows = await user.server.context.database.selectRows('SELECT * FROM sessions');
+
+    expect(rows).toHaveLength(1);
+    expect(JSON.stringify(rows)).not.toContain(user.sessionToken);
+  });
+
   it('rejects a session after sign-out', async () => {
     const user = await createUser(await startTestServer());
     await user.api.delete('/auth/sessions/current');

@@ -45,16 +45,23 @@ it('does not repeat a digest after a change of time zone', async () => {
   expect(await countMailAt(user, ['2027-02-08T16:00:00Z'])).toEqual([1]);
 });
 
-it('lists only the releases of the week, with an unsubscribe link', async () => {
+it('lists only the releases of the week', async () => {
   const user = await createSubscriber({ digest: 'weekly' });
   await createFollowedItem(user, { title: 'Whiteout', date: '2027-02-14' });
   await createFollowedItem(user, { title: 'Modular', date: '2027-02-15' });
 
   await user.server.runJobsAt('2027-02-08T08:00:00Z');
 
-  const [mail] = user.server.sentMail;
-  expect(mail.subject).toBe('This week: Whiteout');
-  expect(mail.text).toContain('Unsubscribe: https://morrow.example/');
+  expect(user.server.sentMail).toMatchObject([{ subject: 'This week: Whiteout' }]);
+});
+
+it('has an unsubscribe link', async () => {
+  const user = await createSubscriber({ digest: 'weekly' });
+  await createFollowedItem(user, { date: '2027-02-12' });
+
+  await user.server.runJobsAt('2027-02-08T08:00:00Z');
+
+  expect(user.server.sentMail[0].text).toContain('Unsubscribe: https://morrow.example/');
 });
 
 it('sends the monthly digest on the 1st, with one row per show', async () => {

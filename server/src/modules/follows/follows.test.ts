@@ -30,6 +30,16 @@ describe('follow limit', () => {
     expect((await user.api.get('/me')).body.followCount).toBe(25);
   });
 
+  it('accepts a follow at the limit after an unfollow', async () => {
+    const user = await createUser(await startTestServer());
+    const [newItem, ...followedItems] = await createItems(user.server, 26);
+    for (const item of followedItems) await followTarget(user, item).expect(204);
+
+    await followTarget(user, followedItems[0], { isFollowed: false }).expect(204);
+
+    await followTarget(user, newItem).expect(204);
+  });
+
   it('does not limit the paid plan', async () => {
     const server = await startTestServer();
     const user = await createUser(server, { plan: 'paid' });

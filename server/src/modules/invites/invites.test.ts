@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { createUser } from '../../../test/factories.js';
+import { buildUser, createUser, insertRows } from '../../../test/factories.js';
 import {
   blockUser,
   createFriendship,
@@ -169,14 +169,34 @@ describe('redeeming an invite', () => {
     expect((await jonas.api.get(`/invite-preview?token=${invite.token}`)).body).toEqual(expected);
   });
 
-  it('rejects the inviter and an existing friend without consuming the invite', async () => {
+  it.each([
+    ['the inviter', 'maya', 'self_invite'],
+    ['an existing friend', 'jonas', 'already_friends'],
+  ])('rejects %s without consuming the invite', async (_role, userName, expectedCode) => {
     const [maya, jonas, priya] = await startWithUsers('Maya', 'Jonas', 'Priya');
     await createFriendship(maya, jonas);
     const invite = await createInvite(maya);
 
-    expect((await redeemInvite(maya, invite)).body.code).toBe('self_invite');
-    expect((await redeemInvite(jonas, invite)).body.code).toBe('already_friends');
+    const response = await redeemInvite({ maya, jonas }[userName], invite);
+
+    expect(response.body.code).toBe(expectedCode);
     await redeemInvite(priya, invite).expect(201);
+  });
+
+  it('rejects the inviter’s 501st friend', async () => {
+    const [maya, jonas] = await startWithUsers('Maya', 'Jonas');
+    const { server } = maya;
+    const friends = await insertRows(
+      server,
+      'User',
+      Array.from({ length: 500 }, () => buildUser(server)),
+    );
+    const friendships = friends.map(({ id }) => ({ viewerId: maya.id, ownerId: id, createdAt: 0 }));
+    await insertRows(server, 'Friendship', friendships);
+
+    const response = await redeemInvite(jonas, await createInvite(maya));
+
+    expect(response.body.code).toBe('friend_limit_reached');
   });
 
   it('ignores a cancellation by another user', async () => {

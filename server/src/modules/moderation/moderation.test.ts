@@ -46,6 +46,12 @@ describe('blocking', () => {
     expect((await getBody(maya, '/friends')).friends).toEqual([]);
     await createFriendship(maya, jonas);
   });
+
+  it('rejects the signed-in user as the target', async () => {
+    const [maya] = await startWithUsers('Maya');
+
+    await maya.api.put(`/blocks/${maya.id}`).expect(400);
+  });
 });
 
 describe('reporting', () => {
@@ -69,6 +75,13 @@ describe('reporting', () => {
     const [maya] = await startWithUsers('Maya');
 
     await maya.api.post('/reports').send({ userId: maya.id, reason: 'spam' }).expect(400);
-    await maya.api.put(`/blocks/${maya.id}`).expect(400);
+  });
+
+  it('allows 20 a day', async () => {
+    const [maya, jonas] = await startWithUsers('Maya', 'Jonas');
+    const postReport = () => maya.api.post('/reports').send({ userId: jonas.id, reason: 'spam' });
+    for (let index = 0; index < 20; index += 1) await postReport().expect(204);
+
+    expect((await postReport()).body.code).toBe('rate_limited');
   });
 });

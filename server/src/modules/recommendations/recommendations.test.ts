@@ -28,6 +28,11 @@ describe('recommendations', () => {
     const { jonas, maya, movie } = await createFixture();
 
     await recommendItem(jonas, [maya], movie, '👩‍👩‍👧‍👦'.repeat(280)).expect(204);
+  });
+
+  it('rejects a note of 281 characters', async () => {
+    const { jonas, maya, movie } = await createFixture();
+
     await recommendItem(jonas, [maya], movie, 'a'.repeat(281)).expect(400);
   });
 

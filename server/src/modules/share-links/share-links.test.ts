@@ -70,10 +70,15 @@ describe('share links', () => {
     expect((await postShareLink(maya)).body.code).toBe('share_link_exists');
   });
 
-  it('rejects a short token and an empty set of categories', async () => {
+  it('rejects a short token', async () => {
     const [maya] = await startWithUsers('Maya');
 
     await postShareLink(maya, 'abc123').expect(400);
+  });
+
+  it('rejects an empty set of categories', async () => {
+    const [maya] = await startWithUsers('Maya');
+
     await postShareLink(maya, createToken(), []).expect(400);
   });
 });

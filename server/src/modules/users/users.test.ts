@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createUser } from '../../../test/factories.js';
 import { startTestServer } from '../../../test/test-server.js';
+import { setPlanGrant } from '../../commands/update-plan.js';
 
 describe('PATCH /me', () => {
   it('stores a display name as typed, without its padding', async () => {
@@ -20,16 +21,14 @@ describe('PATCH /me', () => {
     expect(response.body.plan).toBe('free');
   });
 
-  it.each([{ alertKinds: ['delay'] }, { alertHoursByKind: { release: 9 } }])(
-    'refuses %j on the free plan',
-    async (update) => {
-      const user = await createUser(await startTestServer());
+  it('keeps the paid alert kinds of a free user for a later upgrade', async () => {
+    const user = await createUser(await startTestServer(), { alertKinds: ['release', 'delay'] });
+    await user.api.patch('/me').send({ alertKinds: [] }).expect(200);
 
-      const response = await user.api.patch('/me').send(update);
+    await setPlanGrant(user.server.context, user.id, true);
 
-      expect(response.body.code).toBe('paid_plan_required');
-    },
-  );
+    expect((await user.api.get('/me')).body.alertKinds).toEqual(['delay']);
+  });
 
   it.each([
     { timeZone: 'Mars/Olympus' },

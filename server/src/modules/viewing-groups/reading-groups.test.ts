@@ -63,10 +63,15 @@ describe('a reading invitation', () => {
     ]);
   });
 
-  it('cannot be sent to a stranger or accepted by another user', async () => {
-    const { sam, noor, jonas, book, invitation } = await createFixture();
+  it('cannot be sent to a stranger', async () => {
+    const { sam, jonas, book } = await createFixture();
 
     await inviteReaders(sam, book, [jonas]).expect(404);
+  });
+
+  it('cannot be accepted by another user', async () => {
+    const { noor, invitation } = await createFixture();
+
     await acceptInvitation(noor, invitation).expect(404);
   });
 

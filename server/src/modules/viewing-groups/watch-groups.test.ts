@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { createItem, followTarget } from '../../../test/factories.js';
@@ -148,6 +149,15 @@ describe('setting a watch group', () => {
       'Sam',
     ]);
     expect((await getBody(sam, `/items/${movie.id}`)).isPrivate).toBe(true);
+  });
+
+  it('rejects 21 members', async () => {
+    const { maya, show } = await startWithHousehold();
+    const otherMembers = Array.from({ length: 20 }, () => ({ id: randomUUID() }));
+
+    const response = await setWatchGroup(maya, show, [maya, ...otherMembers]);
+
+    expect(response.body.code).toBe('viewing_group_full');
   });
 
   it.each(['book', 'game'])('rejects a %s', async (category) => {
