@@ -47,9 +47,9 @@ export function RegionScreen({ navigation }: RootScreenProps<'Region'>): ReactEl
         )}
         ListHeaderComponent={
           query ? null : (
-            <Text variant="meta" paddingBottom="sm">
-              Morrow shows the release dates of this country.
-            </Text>
+            <View paddingBottom="sm">
+              <Text variant="meta">Morrow shows the release dates of this country.</Text>
+            </View>
           )
         }
         ListEmptyComponent={
