@@ -44,6 +44,15 @@ test('leave-group', async ({ app, page }) => {
   await saveScreenshotsWithText({ app, page }, 'Leave this group?', 'leave-group');
 });
 
+test('friends-together-off', async ({ app, page }) => {
+  await app.launchReadOnly('maya@example.com');
+  await app.openLink('morrow://friends');
+  await clickButton(page, /^Jonas/);
+  await clickButton(page, 'Friend settings');
+  await page.getByRole('switch', { name: 'Watch Together' }).click();
+  await saveScreenshotsWithText({ app, page }, 'Stop watching with', 'friends-together-off');
+});
+
 test('friends-remove', async ({ app, page }) => {
   await app.launchReadOnly('maya@example.com');
   await app.openLink('morrow://friends');

@@ -1,7 +1,7 @@
 import { createFriendship, createInviteLink } from '../../test/support/friends';
 import { fetchItem } from '../../test/support/tracking';
 import { expect, test } from '../support/fixtures';
-import { clickButton, closeSheet } from '../support/interactions';
+import { clickButton, closeSheet, saveScreenshotsWithText } from '../support/interactions';
 import { ALL_WIDTHS } from '../support/settings';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen de la Fuente';
@@ -40,6 +40,8 @@ test('friends-invite', async ({ app, page }) => {
 
   await clickButton(page, 'Scan QR');
   await app.saveScreenshots('friends-scan', ALL_WIDTHS);
+  await page.evaluate(() => devControls.fakes.camera.emitError());
+  await app.saveScreenshots('friends-scan-error');
   await clickButton(page, 'Back');
 
   await page.evaluate(() => devControls.fakes.camera.setPermissionDenied(true));
@@ -92,7 +94,7 @@ test('friends-block', async ({ app, page }) => {
   await clickButton(page, 'Friend settings');
   await clickButton(page, 'Block');
   await app.saveScreenshots('friends-block');
-  await clickButton(page, `Block ${LONG_NAME}`);
+  await clickButton(page, 'Block Maximiliana');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await app.openLink('morrow://settings');
   await clickButton(page, 'Blocked people');
@@ -112,6 +114,33 @@ test('friends-recommend', async ({ app, page }) => {
   await page.getByRole('checkbox', { name: 'Theo' }).click();
   await page.getByLabel('Note (optional)').fill('Give it two episodes. Trust me.');
   await app.saveScreenshots('friends-recommend');
+});
+
+test('friends-block-inviter', async ({ app, page }) => {
+  const { token } = await createInviteLink(await app.createAccount({ displayName: 'Robin' }));
+  await app.launchSignedIn();
+  await app.openLink(`morrow://invite?token=${token}`);
+  await clickButton(page, 'Block or report');
+  await app.saveScreenshots('friends-block-inviter');
+  await clickButton(page, 'Block');
+  await clickButton(page, 'Block Robin');
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+});
+
+test('friends-none', async ({ app, page }) => {
+  const { client } = await app.launchSignedIn(
+    (await app.createAccount({ isFeedEnabled: false })).email,
+  );
+  await app.openLink('morrow://feed');
+  await saveScreenshotsWithText({ app, page }, 'Your feed is off', 'friends-feed-off');
+
+  await app.openLink(`morrow://titles/${(await fetchItem(client, 'The Salt Line')).id}`);
+  await clickButton(page, 'Recommend');
+  await saveScreenshotsWithText({ app, page }, 'Invite a friend', 'friends-recommend-empty');
+  await closeSheet(page);
+
+  await clickButton(page, 'Watch Together');
+  await saveScreenshotsWithText({ app, page }, 'Invite a friend', 'watch-together-empty');
 });
 
 test('friends-share-list', async ({ app, page }) => {

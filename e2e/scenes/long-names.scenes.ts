@@ -1,5 +1,7 @@
 import {
+  acceptReadingInvitation,
   createHousehold,
+  getReadingOverview,
   joinHousehold,
   sendReadingInvitations,
   sendRecommendation,
@@ -11,44 +13,73 @@ import { followItem } from '../../test/support/tracking';
 import { test } from '../support/fixtures';
 import { clickButton, closeSheet, saveScreenshotsWithText } from '../support/interactions';
 
-const DISPLAY_NAMES = [
+const MEMBER_NAMES = [
   'Bartholomew Featherstonehaugh-Cholmondeley Juniper',
-  'Maximiliana Wolfeschlegelsteinhausen de la Fuentes',
+  'Anastasia Wolfeschlegelsteinhausen de la Fuentes',
   'Oluwaseun Chukwuemeka Adebayo-Okonkwo Abimbola III',
+  'Alexandria Montgomery-Smith',
+  'Bo',
+  'Cleo',
+  'Dev',
+  'Eli',
+  'Farah',
+  'Zoë',
 ];
+const FRIEND_COUNT = 100;
+const SHARED_CATEGORIES = ['tv', 'book', 'movie', 'music', 'game'];
+const SHOW_TITLES = ['Night Desk', 'The Salt Line', 'Whiteout', 'Dry Country', 'Signal Lost'];
 
-/** Returns a user whose friend is in their household, and whose other friend is not. */
-async function createLongNameAccounts(app) {
-  const [user, member, friend] = await Promise.all(
-    DISPLAY_NAMES.map((displayName) => app.createAccount({ displayName })),
+/** Returns the members of a full household. The first is its owner. */
+async function createFullHousehold(app) {
+  const members = await Promise.all(
+    MEMBER_NAMES.map((displayName) => app.createAccount({ displayName })),
   );
-  const { client } = member;
   const { data } = await createHousehold({
-    client,
+    client: members[0].client,
     body: { name: 'The Featherstonehaughs of Upper Oak Lane' },
   });
-  await joinHousehold({ client: user.client, body: { joinCode: data.joinCode } });
-  await createFriendship(member, user, ['tv', 'book', 'movie', 'music', 'game']);
-  await createFriendship(friend, user);
-
-  const show = await followItem(client, 'Night Desk');
-  await assignItem(show, [member]);
-  await sendRecommendation({
-    client,
-    body: { itemId: show.id, friendIds: [user.id], note: 'You will love it. '.repeat(15) },
-  });
-  const book = await followItem(client, 'The Orchard at Low Tide');
-  await sendReadingInvitations({ client, body: { itemId: book.id, inviteeIds: [user.id] } });
-  return { user, show };
+  for (const { client } of members.slice(1)) {
+    await joinHousehold({ client, body: { joinCode: data.joinCode } });
+  }
+  return members;
 }
 
-test('long-names', async ({ app, page }) => {
+/** Gives `user` friends who all follow the returned show. */
+async function createManyFriends(app, user) {
+  const displayNames = Array.from(
+    { length: FRIEND_COUNT },
+    (_, index) => MEMBER_NAMES[index + 1] ?? `Friend ${index}`,
+  );
+  const friends = [];
+  let show;
+  for (const displayName of displayNames) {
+    const friend = await app.createAccount({ displayName });
+    await createFriendship(friend, user, SHARED_CATEGORIES);
+    show = await followItem(friend.client, SHOW_TITLES[0]);
+    friends.push(friend);
+  }
+  return { friends, show };
+}
+
+async function inviteToRead({ client }, invitees, title) {
+  const { id: itemId } = await followItem(client, title);
+  await sendReadingInvitations({
+    client,
+    body: { itemId, inviteeIds: invitees.map(({ id }) => id) },
+  });
+}
+
+test('long-names-friends', async ({ app, page }) => {
   const fixtures = { app, page };
-  const { user, show } = await createLongNameAccounts(app);
+  const user = await app.createAccount({ displayName: MEMBER_NAMES[0] });
+  const { friends, show } = await createManyFriends(app, user);
+  await sendRecommendation({
+    client: friends[0].client,
+    body: { itemId: show.id, friendIds: [user.id], note: 'You will love it. '.repeat(15) },
+  });
   await app.launchSignedIn(user.email);
   for (const [path, text] of [
     ['for-you', 'recommends'],
-    ['household', 'Who Watches?'],
     ['feed', 'added'],
     ['friends', 'Your friends'],
   ]) {
@@ -56,12 +87,54 @@ test('long-names', async ({ app, page }) => {
     await saveScreenshotsWithText(fixtures, text, `long-names-${path}`);
   }
 
-  await clickButton(page, /^Maximiliana/);
+  await page.getByLabel('Find a friend').fill('nobody');
+  await saveScreenshotsWithText(fixtures, 'Nobody has that name', 'friends-no-matches');
+
+  await page.getByLabel('Find a friend').fill('anas');
+  await clickButton(page, /^Anastasia/);
   await clickButton(page, 'Friend settings');
   await saveScreenshotsWithText(fixtures, 'Report', 'long-names-friend-settings');
   await closeSheet(page);
 
   await app.openLink(`morrow://titles/${show.id}`);
+  await saveScreenshotsWithText(fixtures, 'follow it', 'long-names-title');
   await clickButton(page, 'Watch Together');
   await saveScreenshotsWithText(fixtures, 'Turn on', 'long-names-watch-together');
+  await closeSheet(page);
+
+  await clickButton(page, 'Recommend');
+  await page.getByRole('checkbox', { name: 'Anastasia' }).click();
+  await app.saveScreenshots('long-names-recommend');
+});
+
+test('long-names-household', async ({ app, page }) => {
+  const fixtures = { app, page };
+  const members = await createFullHousehold(app);
+  const [user, ...otherMembers] = members;
+  const shows = await Promise.all(SHOW_TITLES.map((title) => followItem(user.client, title)));
+  await assignItem(shows[0], members.slice(0, 8));
+  await assignItem(shows[1], members.slice(0, 5));
+  await assignItem(shows[2], [otherMembers[0]]);
+  await inviteToRead(user, otherMembers.slice(0, 5), 'The Orchard at Low Tide');
+  for (const { client } of otherMembers.slice(0, 4)) {
+    const [{ id }] = (await getReadingOverview({ client })).data.invitations;
+    await acceptReadingInvitation({ client, path: { id } });
+  }
+  await inviteToRead(otherMembers[0], [user], 'How Rivers Think');
+
+  await app.launchSignedIn(user.email);
+  await clickButton(page, 'View');
+  await saveScreenshotsWithText(fixtures, 'Your groups', 'long-names-read-together');
+  await clickButton(page, /^Readers of/);
+  await saveScreenshotsWithText(fixtures, 'Invite people', 'long-names-readers');
+  await closeSheet(page);
+
+  await app.openLink('morrow://household');
+  await saveScreenshotsWithText(fixtures, 'Everyone but', 'long-names-household', [390, 320]);
+  await clickButton(page, 'Signal Lost');
+  await saveScreenshotsWithText(fixtures, 'Who watches this?', 'long-names-assignment');
+  await closeSheet(page);
+
+  await clickButton(page, 'Manage household');
+  await saveScreenshotsWithText(fixtures, 'Members', 'long-names-household-settings');
 });
