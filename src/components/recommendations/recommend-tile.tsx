@@ -1,10 +1,11 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import { ActionTile } from '@/components/ui/action-tile';
 import { Sheet } from '@/components/ui/sheet';
 import type { ItemLabel } from '@/lib/api/generated';
-import type { RecommendationValues } from '@/lib/forms/recommendation-schema';
+import { recommendationSchema, type RecommendationValues } from '@/lib/forms/recommendation-schema';
 
 import { RecommendationForm } from './recommendation-form';
 
@@ -14,7 +15,11 @@ interface RecommendTileProps {
 
 export function RecommendTile({ item }: RecommendTileProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const form = useFormContext<RecommendationValues>();
+  // The sheet's content unmounts when it closes, so the draft is held here.
+  const form = useForm<RecommendationValues>({
+    resolver: zodResolver(recommendationSchema),
+    defaultValues: { friendIds: [], note: '' },
+  });
   const closeSheet = (): void => setIsOpen(false);
 
   return (

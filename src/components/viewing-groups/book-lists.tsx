@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { ItemRow } from '@/components/items/item-row';
+import { SearchCredits } from '@/components/search/search-credits';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { MetaLine } from '@/components/ui/meta-line';
@@ -17,7 +18,9 @@ interface BookSelectionProps {
 }
 
 interface BookListProps
-  extends BookSelectionProps, Pick<ComponentProps<typeof SectionList>, 'empty' | 'paging'> {
+  extends
+    BookSelectionProps,
+    Pick<ComponentProps<typeof SectionList>, 'header' | 'empty' | 'paging'> {
   title: string;
   books: ItemLabel[];
 }
@@ -65,7 +68,10 @@ export function BookSearchList({
   onSelect,
 }: BookSelectionProps & { text: string }): ReactElement {
   const isOnline = useIsOnline();
-  const { results, unavailableCategories, isSearching, error, retry } = useSearch(text, 'book');
+  const { results, credits, unavailableCategories, isSearching, error, retry } = useSearch(
+    text,
+    'book',
+  );
   const books = results.filter((result) => result.targetType === 'item');
 
   const renderEmpty = (): ReactElement => {
@@ -80,5 +86,13 @@ export function BookSearchList({
       />
     );
   };
-  return <BookList title="Books" books={books} empty={renderEmpty()} onSelect={onSelect} />;
+  return (
+    <BookList
+      title="Books"
+      books={books}
+      header={<SearchCredits credits={credits} />}
+      empty={renderEmpty()}
+      onSelect={onSelect}
+    />
+  );
 }
