@@ -7,6 +7,9 @@ import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/metrics';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
+// A longer title, such as a friend's or household's name, would be cut off at the large size.
+const MAX_LARGE_TITLE_LENGTH = 22;
+
 export function BackButton(): ReactElement {
   const navigation = useNavigation();
   return <IconButton icon="back" accessibilityLabel="Back" onPress={() => navigation.goBack()} />;
@@ -44,7 +47,11 @@ export function ScreenHeader({
             {overline}
           </Text>
         ) : null}
-        <Text variant="title" role="heading" numberOfLines={2}>
+        <Text
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
+          role="heading"
+          numberOfLines={2}
+        >
           {title}
         </Text>
       </YStack>
