@@ -1,4 +1,11 @@
-import { createContext, use, useImperativeHandle, useState } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useState,
+} from 'react';
 import { Pressable } from 'react-native';
 
 export {
@@ -23,7 +30,13 @@ export function BottomSheetBackdrop({ accessibilityLabel }) {
   );
 }
 
-export function BottomSheetModal({ ref, backdropComponent: Backdrop, onDismiss, children }) {
+export function BottomSheetModal({
+  ref,
+  backdropComponent: Backdrop,
+  onChange,
+  onDismiss,
+  children,
+}) {
   const [isPresented, setIsPresented] = useState(false);
   const sheet = {
     present: () => setIsPresented(true),
@@ -33,6 +46,10 @@ export function BottomSheetModal({ ref, backdropComponent: Backdrop, onDismiss, 
     },
   };
   useImperativeHandle(ref, () => sheet);
+  const reportOpening = useEffectEvent(() => onChange(0));
+  useEffect(() => {
+    if (isPresented) reportOpening();
+  }, [isPresented]);
 
   if (!isPresented) return null;
   return (

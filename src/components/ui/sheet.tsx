@@ -50,6 +50,8 @@ export function Sheet({ isOpen, onClose, title, description, children }: SheetPr
   const modalRef = useRef<BottomSheetModal>(null);
   // Distinguishes a dismissal by the user from one that `isOpen` requested.
   const isPresentedRef = useRef(false);
+  // A modal that is dismissed before its first layout never opens again.
+  const hasAppearedRef = useRef(false);
 
   useBackHandler(isOpen, onClose);
   useModalAccessibility(isOpen);
@@ -69,12 +71,23 @@ export function Sheet({ isOpen, onClose, title, description, children }: SheetPr
       // An earlier toast would cover the sheet's controls.
       dismissToasts();
       modalRef.current?.present();
-    } else {
+    } else if (hasAppearedRef.current) {
       modalRef.current?.dismiss();
     }
   }, [isOpen]);
 
+  const handleAnimate = (): void => {
+    hasAppearedRef.current = true;
+  };
+
+  const handleChange = (index: number): void => {
+    if (index < 0) return;
+    hasAppearedRef.current = true;
+    if (!isPresentedRef.current) modalRef.current?.dismiss();
+  };
+
   const handleDismiss = (): void => {
+    hasAppearedRef.current = false;
     if (!isPresentedRef.current) return;
     isPresentedRef.current = false;
     onClose();
@@ -89,6 +102,8 @@ export function Sheet({ isOpen, onClose, title, description, children }: SheetPr
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       backdropComponent={Backdrop}
+      onAnimate={handleAnimate}
+      onChange={handleChange}
       onDismiss={handleDismiss}
       style={{ marginHorizontal: Math.max(0, (width - READABLE_MAX_WIDTH) / 2) }}
       backgroundStyle={{

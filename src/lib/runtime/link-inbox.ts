@@ -84,11 +84,16 @@ export function createLinkInbox(
 
   async function redeemSignInLink(token: string): Promise<void> {
     store.setState({ signInLink: { token, status: 'redeeming' } });
+    // Synchronous, so that the new session's first render does not offer the link again.
+    const unsubscribe = sessionManager.store.subscribe(({ session }) => {
+      if (session) store.setState({ signInLink: null, redeemedToken: token });
+    });
     try {
       await sessionManager.signIn(token);
-      store.setState({ signInLink: null, redeemedToken: token });
     } catch (error) {
       store.setState({ signInLink: { token, status: 'failed', error } });
+    } finally {
+      unsubscribe();
     }
   }
 
