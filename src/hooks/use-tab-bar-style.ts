@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-const TAB_BAR_HEIGHT = 56;
+export const TAB_BAR_HEIGHT = 56;
 
 /** Returns the whole `tabBarStyle`, because a screen's option replaces that of the navigator. */
 export function useTabBarStyle(isHidden = false): ViewStyle {

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 
 import { Icon, type IconName } from '@/components/icons/icon';
 import { TEXT_STYLES } from '@/components/ui/text';
+import { useToastsAboveTabBar } from '@/components/ui/toaster';
 import { useColors } from '@/hooks/use-colors';
 import { useTabBarStyle } from '@/hooks/use-tab-bar-style';
 import { BriefScreen } from '@/screens/brief/brief-screen';
@@ -28,6 +29,8 @@ function createTabOptions(title: string, icon: IconName): BottomTabNavigationOpt
 export function TabNavigator(): ReactElement {
   const colors = useColors();
   const tabBarStyle = useTabBarStyle();
+  useToastsAboveTabBar();
+
   return (
     <Tab.Navigator
       screenOptions={{

@@ -1,30 +1,46 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster as SonnerToaster } from 'sonner-native';
+import { createStore, useStore } from 'zustand';
 
 import { Icon } from '@/components/icons/icon';
 import { useColors } from '@/hooks/use-colors';
 import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
+import { TAB_BAR_HEIGHT } from '@/hooks/use-tab-bar-style';
 import { RADIUS, READABLE_MAX_WIDTH, SIZE, SPACE } from '@/lib/theme/metrics';
 
 import { TEXT_STYLES } from './text';
 
-const TAB_BAR_CLEARANCE = 64;
 // The action moves below a message that would otherwise be narrower than this at font scale 1.
 const MESSAGE_MIN_WIDTH = 140;
+
+// `Toaster` is outside the navigator, so it cannot read the focused route.
+const tabBarStore = createStore(() => ({ tabBarHeight: 0 }));
+
+function reserveTabBarSpace(): () => void {
+  tabBarStore.setState({ tabBarHeight: TAB_BAR_HEIGHT });
+  return () => tabBarStore.setState({ tabBarHeight: 0 });
+}
+
+/** Keeps toasts above the tab bar while the calling screen is focused. */
+export function useToastsAboveTabBar(): void {
+  useFocusEffect(reserveTabBarSpace);
+}
 
 /** Renders the toasts of `lib/toast`. Mount it once, after the navigator. */
 export function Toaster(): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
+  const { tabBarHeight } = useStore(tabBarStore);
   const { width, fontScale } = useWindowDimensions();
 
   return (
     <SonnerToaster
       position="bottom-center"
-      offset={insets.bottom + Math.max(TAB_BAR_CLEARANCE, keyboardHeight)}
+      offset={insets.bottom + Math.max(tabBarHeight, keyboardHeight) + SPACE.sm}
       visibleToasts={1}
       swipeToDismissDirection="left"
       icons={{
