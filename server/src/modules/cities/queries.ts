@@ -1,5 +1,4 @@
 import type { Database } from '../../database/database.js';
-import { normalizeText } from '../../lib/text.js';
 import { formatArea, isAreaMatch, listSearchWords, type AreaCodes } from './names.js';
 import type { City, Coordinates } from './schemas.js';
 
