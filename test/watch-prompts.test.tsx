@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   getLocalInstant,
@@ -109,6 +109,20 @@ describe('the card on My Brief', () => {
 
     await waitFor(async () => expect(await listWatchedTitles(account)).toEqual(['Homecoming']));
     expect(screen.queryByText(QUESTION)).toBeNull();
+  });
+
+  it('ignores a second press directly after an answer', async () => {
+    await receivePrompt({ isOnline: false });
+    const notYetButton = await screen.findByRole('button', { name: 'Not Yet' });
+    const yesButton = screen.getByRole('button', { name: 'Yes' });
+
+    act(() => {
+      fireEvent.press(notYetButton);
+      fireEvent.press(yesButton);
+    });
+
+    await screen.findByText('We’ll ask again in 2 days');
+    expect(screen.queryByText(/marked as watched/)).toBeNull();
   });
 
   it('closes on an offline Not Yet and returns 2 days later', async () => {

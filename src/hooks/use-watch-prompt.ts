@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useStore } from 'zustand';
 
 import { answerPrompt, findOpenPrompt, getWatchPromptsQuery } from '@/lib/alerts/watch-prompts';
@@ -11,6 +12,8 @@ import { useNow } from './use-clock';
 import { useCurrentUser } from './use-current-user';
 import { useEnqueue, useQueueState } from './use-mutation-queue';
 import { useSession } from './use-session';
+
+const DOUBLE_TAP_INTERVAL_MS = 600;
 
 export function useOpenWatchPrompt(): WatchPrompt | undefined {
   const { alertSync, client } = useSession();
@@ -25,8 +28,13 @@ export function useAnswerWatchPrompt(): (prompt: WatchPrompt, isWatched: boolean
   const session = useSession();
   const enqueue = useEnqueue();
   const { clock, errorReporter } = session.services;
+  const answeredAtRef = useRef(-Infinity);
 
   return ({ alert, item }, isWatched) => {
+    // The next prompt takes the card's position, so a double tap would answer it too.
+    if (performance.now() - answeredAtRef.current < DOUBLE_TAP_INTERVAL_MS) return;
+    answeredAtRef.current = performance.now();
+
     answerPrompt(session, alert, isWatched, clock.getNow()).catch(errorReporter.reportError);
     if (isWatched && alert.prompt) {
       const mark = { targetId: item.id, title: item.title, episodeIds: [alert.prompt.episodeId] };
