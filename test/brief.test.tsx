@@ -25,6 +25,15 @@ it('shows a popular title in Coming Up as soon as it is followed offline', async
   expect(await screen.findByText('Perihelion')).toBeOnTheScreen();
 });
 
+it('keeps offering popular titles after the first follow', async () => {
+  await app.launchSignedIn();
+
+  await pressButton('Follow Perihelion');
+
+  await screen.findByText('Coming Up');
+  expect(screen.getByRole('button', { name: 'Follow Crown of Ash' })).toBeOnTheScreen();
+});
+
 it('hides a title as soon as it is unfollowed offline', async () => {
   await app.launchSignedIn(SAMPLE_EMAIL);
   await screen.findByText('Perihelion');

@@ -25,7 +25,11 @@ test('brief-empty', async ({ app, page }) => {
   await app.launchSignedIn();
   await expect(page.getByText('Coming soon')).toBeVisible();
   await expect(page.getByLabel('Quick Add')).toBeFocused();
-  await app.saveScreenshots('brief-empty');
+  await app.saveScreenshots('brief-empty', ALL_WIDTHS);
+
+  await page.getByRole('button', { name: 'Follow Perihelion' }).click();
+  await expect(page.getByText('More to follow')).toBeVisible();
+  await app.saveScreenshots('brief-first-follow');
 });
 
 test('brief-unavailable', async ({ app, page }) => {

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { View } from 'tamagui';
@@ -14,6 +14,9 @@ import type { BriefResult } from '@/hooks/use-brief';
 
 import { BriefList } from './brief-list';
 import { EmptyBrief } from './empty-brief';
+import { PopularItemsFooter } from './popular-items-footer';
+
+const SHORT_BRIEF_MAX_ENTRY_COUNT = 8;
 
 function BriefSkeleton(): ReactElement {
   return (
@@ -35,6 +38,10 @@ interface BriefBodyProps {
 }
 
 export function BriefBody({ brief: { query, content }, children }: BriefBodyProps): ReactElement {
+  // The empty state's popular items stay below the first follows, so that more can be added.
+  const [hadNoFollows, setHadNoFollows] = useState(false);
+  if (content?.hasFollows === false && !hadNoFollows) setHadNoFollows(true);
+
   if (!content) {
     return (
       <ScrollView keyboardShouldPersistTaps="handled">
@@ -47,11 +54,14 @@ export function BriefBody({ brief: { query, content }, children }: BriefBodyProp
     );
   }
 
-  const hasEntries = Object.values(content.sections).some((entries) => entries.length > 0);
+  const entries = Object.values(content.sections).flat();
+  const footer = hadNoFollows && entries.length <= SHORT_BRIEF_MAX_ENTRY_COUNT && (
+    <PopularItemsFooter entries={entries} />
+  );
   return (
     <Animated.View entering={FadeIn} style={{ flex: 1 }}>
-      {hasEntries ? (
-        <BriefList content={content} header={children} onRefresh={query.refetch} />
+      {entries.length > 0 ? (
+        <BriefList content={content} header={children} footer={footer} onRefresh={query.refetch} />
       ) : (
         <EmptyBrief hasFollows={content.hasFollows} header={children} onRefresh={query.refetch} />
       )}

@@ -27,10 +27,11 @@ interface BriefListProps {
   content: BriefContent;
   /** Scrolls with the list, above the first section. */
   header?: ReactNode;
+  footer?: ReactNode;
   onRefresh: () => Promise<unknown>;
 }
 
-export function BriefList({ content, header, onRefresh }: BriefListProps): ReactElement {
+export function BriefList({ content, header, footer, onRefresh }: BriefListProps): ReactElement {
   const { recentReleases, upcomingReleases, laterReleases } = content.sections;
   const isWide = useIsWide();
   const sharedAnchorRef = useRef<ScrollAnchor>(null);
@@ -75,7 +76,12 @@ export function BriefList({ content, header, onRefresh }: BriefListProps): React
   // The first list stays mounted through a resize, so `header` and the rail keep their state.
   return (
     <XStack flex={1}>
-      <SectionList {...listProps} {...(hasTwoPanes ? leftPane : singlePane)} header={header} />
+      <SectionList
+        {...listProps}
+        {...(hasTwoPanes ? leftPane : singlePane)}
+        header={header}
+        footer={footer}
+      />
       {hasTwoPanes && (
         <SectionList {...listProps} sections={[upcomingSection]} paging={upcomingPaging} />
       )}

@@ -25,7 +25,7 @@ export function UpcomingWorksSection({ creator }: UpcomingWorksSectionProps): Re
       {isEmpty && (
         <SectionNotice
           icon="calendar"
-          title="Nothing announced"
+          title={kind === 'author' ? 'No new book announced' : 'No new album announced'}
           message={
             isFollowed
               ? 'The next release will show in your brief.'

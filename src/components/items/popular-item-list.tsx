@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'tamagui';
 
@@ -7,9 +6,7 @@ import { SectionList } from '@/components/ui/section-list';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { usePopularItems } from '@/hooks/use-popular-items';
 
-import { FollowToggle } from './follow-toggle';
-import { ItemRow } from './item-row';
-import { ReleaseLines } from './release-lines';
+import { PopularItemRow } from './popular-item-row';
 
 interface PopularItemListProps {
   header: ReactNode;
@@ -19,7 +16,6 @@ interface PopularItemListProps {
 
 /** The providers' popular upcoming items, each with a follow button. */
 export function PopularItemList({ header, onRefresh }: PopularItemListProps): ReactElement {
-  const navigation = useNavigation();
   const { data: items = [], isLoading, isLoadingError, refetch } = usePopularItems();
 
   return (
@@ -27,15 +23,7 @@ export function PopularItemList({ header, onRefresh }: PopularItemListProps): Re
       header={header}
       sections={[{ key: 'popular', title: 'Coming soon', items }]}
       getKey={(item) => item.id}
-      renderItem={(item) => (
-        <ItemRow
-          item={item}
-          control={<FollowToggle target={item} />}
-          onPress={() => navigation.navigate('Item', { itemId: item.id })}
-        >
-          {item.nextRelease && <ReleaseLines item={item} release={item.nextRelease} />}
-        </ItemRow>
-      )}
+      renderItem={(item) => <PopularItemRow item={item} />}
       empty={
         <>
           {isLoading && <ListSkeleton rowCount={2} />}
