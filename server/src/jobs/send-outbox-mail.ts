@@ -2,11 +2,12 @@ import PQueue from 'p-queue';
 
 import type { AppContext } from '../context.js';
 import type { User } from '../database/models/accounts.js';
-import { HOUR_MS, MINUTE_MS } from '../lib/time.js';
+import { getLocalDateTime, HOUR_MS, MINUTE_MS } from '../lib/time.js';
 import { MAILING_LISTS } from '../mail/mailing-lists.js';
 import type { OutboxMail } from '../mail/outbox.js';
 import { renderMail, type MailContent } from '../mail/render-mail.js';
 import { createUnsubscribeToken, getUnsubscribeSecret } from '../mail/unsubscribe.js';
+import { createReleaseMailContent } from '../modules/alerts/release-mail.js';
 import { createFamilyMailContent } from '../modules/family-alerts/messages.js';
 import { listFamilyBatches } from '../modules/family-alerts/queries.js';
 import { USER_JSON_SQL } from '../modules/users/queries.js';
@@ -36,11 +37,15 @@ function listDueMail({ database, clock }: AppContext): Promise<StoredMail[]> {
   );
 }
 
-/** Returns null for a family batch in which no addition is visible to the recipient any more. */
+/** Returns null if all releases are too old, or no family addition is visible any more. */
 async function resolveContent(
-  { config, database }: AppContext,
-  { content }: StoredMail,
+  { config, database, clock }: AppContext,
+  { content, user }: StoredMail,
 ): Promise<MailContent | null> {
+  if ('releases' in content) {
+    const today = getLocalDateTime(clock.getNow(), user.timeZone).date;
+    return createReleaseMailContent(content.releases, today, config.publicUrl);
+  }
   if (!('familyBatchId' in content)) return content;
   const [batch] = await listFamilyBatches(database, [content.familyBatchId]);
   return batch ? createFamilyMailContent(batch, config.publicUrl) : null;

@@ -1,15 +1,26 @@
 import { randomUUID } from 'node:crypto';
 
 import type { AppContext } from '../context.js';
+import type { ItemLabel } from '../modules/items/schemas.js';
 import type { MailingListName } from './mailing-lists.js';
 import type { MailContent } from './render-mail.js';
+
+export interface MailedRelease {
+  item: ItemLabel;
+  date: string;
+  description: string;
+}
 
 export interface OutboxMail {
   userId: string;
   /** Checked before sending, and named by the unsubscribe link that the outbox adds. */
   list: MailingListName;
-  /** A family email describes other users, so it is composed from its batch at each attempt. */
-  content: Omit<MailContent, 'unsubscribeUrl'> | { familyBatchId: number };
+  /**
+   * A release email names a relative day and a family email describes other users, so both are
+   * composed at each attempt.
+   */
+  content:
+    Omit<MailContent, 'unsubscribeUrl'> | { releases: MailedRelease[] } | { familyBatchId: number };
 }
 
 /** Stores `mails` for `sendOutboxMailJob`. It joins the caller's write transaction, if any. */

@@ -40,6 +40,21 @@ describe('while SMTP is down', () => {
 
     expect(smtp.messages.map(({ to }) => to.text)).toEqual([user.email]);
   });
+
+  it.each([
+    ['words a release email for the next day', 'book', '2027-02-03', ['Out yesterday: Tides']],
+    ['drops a release email after two days', 'book', '2027-02-04', []],
+    ['drops the email for an event that is over', 'event', '2027-02-03', []],
+  ])('%s', async (_name, category, recoveryDate, expectedSubjects) => {
+    const { smtp, user } = await startWithSmtpDown();
+    await createFollowedItem(user, { title: 'Tides', category, date: '2027-02-02' });
+    await user.server.runJobsAt('2027-02-02T08:00:00Z');
+
+    smtp.isDown = false;
+    await user.server.runJobsAt(`${recoveryDate}T07:00:00Z`);
+
+    expect(smtp.messages.map(({ subject }) => subject)).toEqual(expectedSubjects);
+  });
 });
 
 describe('while a provider fails', () => {

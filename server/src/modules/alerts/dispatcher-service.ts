@@ -80,7 +80,7 @@ export async function dispatchAlertBatch(context: AppContext): Promise<number> {
   const invalidJobs = dueJobs.filter((job) => !validIds.has(job.id));
   const undeliveredIds = new Set(attempts.filter(isUndelivered).map((attempt) => attempt.id));
   const undeliveredJobs = jobs.filter((job) => undeliveredIds.has(job.id));
-  const mails = await createReleaseMails(context, undeliveredJobs);
+  const mails = await createReleaseMails(database, undeliveredJobs);
   await database.runWriteTransaction(async () => {
     await deleteAlertJobs(database, invalidJobs);
     await database.executeStatement(

@@ -1,5 +1,6 @@
 import type { User } from '../../../database/models/accounts.js';
 import { createAlertIdentity, type Alert } from '../../../lib/alert.js';
+import type { Category } from '../../../lib/catalog-enums.js';
 import { addDays, getLocalDateTime } from '../../../lib/time.js';
 import { describeRelease, selectDailyEntries } from '../../releases/calendar-entries.js';
 import type { CalendarEntry } from '../../releases/calendar-queries.js';
@@ -12,6 +13,11 @@ function isFollowedInAdvance(user: User, followedAt: number, entry: CalendarEntr
   const { startsAt } = entry.release;
   const { sendAt } = getAlertTiming(user, 'release', entry.date);
   return startsAt !== null && followedAt < Math.min(Date.parse(startsAt), sendAt);
+}
+
+/** Whether a missed alert is sent on the next day. An event is over by then. */
+export function hasNextDayAlert({ category }: { category: Category }): boolean {
+  return category !== 'event';
 }
 
 /** Returns the alert for the release day, then a fallback unless the next day has its own alert. */
@@ -30,8 +36,7 @@ function createReleaseAlerts(
     ...getAlertTiming(user, 'release', localDate),
   });
 
-  // An event is over by the next day, so it has no fallback.
-  if (item.category === 'event') return [createAlert(date, 'Today')];
+  if (!hasNextDayAlert(item)) return [createAlert(date, 'Today')];
 
   const nextDate = addDays(date, 1);
   const hasNextDayRelease = itemEntries.some((other) => other.date === nextDate);
