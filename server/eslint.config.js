@@ -58,6 +58,12 @@ export default defineConfig(
       ],
     },
   },
+  {
+    // A deployment installs no devDependencies.
+    files: ['{src,migrations}/**/*.ts'],
+    ignores: TEST_FILES,
+    rules: { 'import-x/no-extraneous-dependencies': ['error', { devDependencies: false }] },
+  },
   { files: [...TEST_FILES, '**/*.js'], extends: [tseslint.configs.disableTypeChecked] },
   { files: ['*.js'], languageOptions: { globals: { URL: 'readonly' } } },
 );
