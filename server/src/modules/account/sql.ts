@@ -170,7 +170,7 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
   queuedEmails: {
     tableName: 'mail_outbox',
     conditionSql: `user_id = $userId AND list <> 'family'`,
-    fields: { list: 'list', subject: `content ->> 'subject'` },
+    fields: { list: 'list', subject: `content ->> 'subject'`, releases: `content -> 'releases'` },
   },
   watchPromptAnswers: {
     tableName: 'watch_prompt_answers',
