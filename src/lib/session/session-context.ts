@@ -13,6 +13,6 @@ export interface SessionContext {
   client: ApiClient;
   queryClient: QueryClient;
   cachePersister: Persister;
-  /** Kept when the session expires and destroyed at sign-out. */
+  /** Outlives an expired session, and is destroyed at sign-out. */
   storage: AccountStorage;
 }

@@ -56,11 +56,16 @@ export function createSessionManager(
     store.setState({ session: null, expiredEmail });
   }
 
-  /** Keeps the account's cache and queue, so that signing in again loses nothing. */
+  /**
+   * Keeps the account's queue and settings, so that signing in again loses nothing. The query cache
+   * is removed, because the account may have been deleted on another device.
+   */
   function expireSession(sessionToken: string): void {
     // A late answer to an earlier session must not end the current one.
     if (handle?.sessionToken !== sessionToken) return;
-    closeSession(handle.session.userStore.getState().serverUser.email);
+    const { cachePersister, userStore } = handle.session;
+    closeSession(userStore.getState().serverUser.email);
+    void cachePersister.removeClient();
     tokenStore.deleteCredentials().catch(errorReporter.reportError);
   }
 
