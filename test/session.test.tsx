@@ -17,6 +17,12 @@ async function listAccountKeys(account) {
   return (await app.services.storage.getAllKeys()).filter((key) => key.includes(account.id));
 }
 
+async function waitForAlertHour({ client }, alertHour) {
+  await waitFor(async () =>
+    expect((await getCurrentUser({ client })).data.alertHour).toBe(alertHour),
+  );
+}
+
 async function waitForRevocation(client) {
   await waitFor(() =>
     expect(getCurrentUser({ client })).rejects.toMatchObject({ code: 'unauthenticated' }),
@@ -99,11 +105,30 @@ describe('a session that the server ended', () => {
     expect(screen.getByDisplayValue(account.email)).toBeOnTheScreen();
 
     app.openLink(`morrow://sign-in?token=${await app.devServer.createSignInToken(account.email)}`);
-    await waitFor(async () => {
-      const { data } = await getCurrentUser({ client: account.client });
-      expect(data.alertHour).toBe(6);
-    });
+    await waitForAlertHour(account, 6);
   });
+
+  it('removes the stored query cache', async () => {
+    const account = await app.launchSignedIn();
+    const { client } = await getSession();
+    const cacheRowKey = expect.stringContaining('query-cache/');
+    await waitFor(async () => expect(await listAccountKeys(account)).toContainEqual(cacheRowKey));
+
+    await deleteSession({ client });
+    await waitForRevocation(client);
+
+    await waitFor(async () =>
+      expect(await listAccountKeys(account)).not.toContainEqual(cacheRowKey),
+    );
+  });
+});
+
+it('saves a setting that was sent with a time zone that the server refuses', async () => {
+  const account = await app.launchSignedIn();
+
+  updatePreferences((await getSession()).userStore, { alertHour: 6, timeZone: 'Mars/Olympus' });
+
+  await waitForAlertHour(account, 6);
 });
 
 describe('signing out', () => {

@@ -36,6 +36,16 @@ export function dropPaidPreferences(userStore: UserStore): void {
   userStore.setState({ pendingUpdate: update });
 }
 
+/** Removes what the device reported from the pending update, and keeps what the user chose. */
+export function dropDeviceLocale(userStore: UserStore): void {
+  const {
+    timeZone: _timeZone,
+    language: _language,
+    ...update
+  } = userStore.getState().pendingUpdate ?? {};
+  userStore.setState({ pendingUpdate: update });
+}
+
 /**
  * Restores the user, which is stored apart from the query cache so that it never expires.
  * Returns null if none is stored and `signedInUser` is not given.

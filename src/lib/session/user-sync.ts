@@ -5,7 +5,7 @@ import { type CurrentUser, getCurrentUser, updateCurrentUser } from '@/lib/api/g
 import { invalidateServerData } from '@/lib/offline/queries';
 
 import type { Session, SessionPlugin } from './session';
-import { CURRENT_USER_QUERY_KEY, dropPaidPreferences } from './user-store';
+import { CURRENT_USER_QUERY_KEY, dropDeviceLocale, dropPaidPreferences } from './user-store';
 
 const RETRY_DELAY_MS = 15_000;
 
@@ -50,6 +50,8 @@ function sendPendingUpdates(session: Session): () => void {
         return;
       }
       if (hasErrorCode(error, 'paid_plan_required')) dropPaidPreferences(userStore);
+      // A phone can have a time zone that is newer than the server's database.
+      else if (update.timeZone) dropDeviceLocale(userStore);
       else services.errorReporter.reportError(error);
     } finally {
       isSending = false;
