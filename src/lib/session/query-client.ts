@@ -1,6 +1,7 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { ApiError, hasErrorCode } from '@/lib/api/api-error';
+import { SEARCH_QUERY_ROOT } from '@/lib/offline/queries';
 import type { ErrorReporter } from '@/services/error-reporter';
 
 const STALE_TIME_MS = 30_000;
@@ -16,6 +17,9 @@ export function createQueryClient(errorReporter: ErrorReporter): QueryClient {
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,
+        // The user may have just changed something on the website. A search calls the providers.
+        refetchOnWindowFocus: ({ queryKey }) =>
+          queryKey[0] === SEARCH_QUERY_ROOT ? true : 'always',
         // A garbage-collected query would also leave the persisted cache.
         gcTime: Infinity,
         retry: (failureCount, error) => failureCount === 0 && hasErrorCode(error, 'network_error'),
