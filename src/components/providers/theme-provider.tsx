@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Appearance, Platform } from 'react-native';
 import { TamaguiProvider, Theme } from 'tamagui';
 
 import type { ThemeName } from '@/lib/api/generated';
@@ -13,9 +14,11 @@ interface ThemeProviderProps {
 }
 
 export function ThemeProvider({ themeName, children }: ThemeProviderProps): ReactElement {
-  // The root view shows behind the app during rotation and screen transitions.
   useEffect(() => {
+    // The root view shows behind the app during rotation and screen transitions.
     void setBackgroundColorAsync(THEME_COLORS[themeName].background);
+    // Scroll indicators, menus and system sheets would otherwise follow the phone's theme.
+    if (Platform.OS !== 'web') Appearance.setColorScheme(themeName);
   }, [themeName]);
 
   return (
