@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View, XStack, YStack } from 'tamagui';
 
+import { useHasLargeText } from '@/hooks/use-layout';
+
 import { Button, type Action } from './button';
 import { Text } from './text';
 
@@ -12,6 +14,9 @@ export interface SectionHeaderProps {
 
 /** Includes the space above the section and below its heading. */
 export function SectionHeader({ title, description, action }: SectionHeaderProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const button = action && <Button variant="plain" size="small" {...action} />;
+
   return (
     <XStack alignItems="flex-start" gap="md">
       <YStack flex={1} gap={2} paddingTop="xl" paddingBottom="md">
@@ -19,10 +24,11 @@ export function SectionHeader({ title, description, action }: SectionHeaderProps
           {title}
         </Text>
         {description ? <Text variant="meta">{description}</Text> : null}
+        {button && hasLargeText && <View alignItems="flex-start">{button}</View>}
       </YStack>
-      {action && (
+      {button && !hasLargeText && (
         <View maxWidth="50%" paddingTop={13}>
-          <Button variant="plain" size="small" {...action} />
+          {button}
         </View>
       )}
     </XStack>
