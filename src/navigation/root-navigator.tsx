@@ -57,8 +57,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Region" component={RegionScreen} />
       <Stack.Screen name="ScanInvite" component={ScanInviteScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="WeeklyBrief" component={WeeklyBriefScreen} />
       <Stack.Screen name="ShareList" component={ShareListScreen} />
+      <Stack.Screen name="WeeklyBrief" component={WeeklyBriefScreen} />
     </Stack.Navigator>
   );
 }

@@ -33,8 +33,8 @@ export type RootStackParamList = {
   Region: undefined;
   ScanInvite: undefined;
   Settings: undefined;
-  WeeklyBrief: undefined;
   ShareList: undefined;
+  WeeklyBrief: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
@@ -44,7 +44,6 @@ export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStack
 
 declare global {
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging types useNavigation.
     interface RootParamList extends RootStackParamList {}
   }
 }

@@ -2,7 +2,7 @@ import { createFont, createTamagui, createTokens } from 'tamagui';
 
 import { THEME_COLORS } from './colors';
 import { FONT_FAMILIES } from './fonts';
-import { RADIUS, SIZE, SPACE, WIDE_MIN_WIDTH } from './metrics';
+import { RADIUS, SIZE, SPACE } from './metrics';
 
 export const tamaguiConfig = createTamagui({
   fonts: {
@@ -10,7 +10,6 @@ export const tamaguiConfig = createTamagui({
   },
   tokens: createTokens({ space: SPACE, size: SIZE, radius: RADIUS, zIndex: {} }),
   themes: THEME_COLORS,
-  media: { wide: { minWidth: WIDE_MIN_WIDTH } },
   settings: {
     allowedStyleValues: 'somewhat-strict',
     defaultFont: 'body',
@@ -22,6 +21,5 @@ export const tamaguiConfig = createTamagui({
 type AppConfig = typeof tamaguiConfig;
 
 declare module 'tamagui' {
-  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Tamagui reads its types from this interface.
   interface TamaguiCustomConfig extends AppConfig {}
 }

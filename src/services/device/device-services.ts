@@ -17,8 +17,8 @@ import { systemFileSharing } from './system-file-sharing';
 import { systemGeolocation } from './system-geolocation';
 import { systemLocale } from './system-locale';
 import { systemStoreReview } from './system-store-review';
-import { UnavailableBillingGateway } from './unavailable-billing-gateway';
 import { systemTextSharing } from './system-text-sharing';
+import { UnavailableBillingGateway } from './unavailable-billing-gateway';
 import { createSystemWidgets } from './widgets/system-widgets';
 
 export function createDeviceServices({ serverUrl, sentryDsn }: Settings): AppServices {
