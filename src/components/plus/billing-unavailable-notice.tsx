@@ -15,7 +15,7 @@ export function BillingUnavailableNotice(): ReactElement {
       <SectionNotice
         icon="info"
         title={TITLE}
-        message="Unfollowing makes room, and keeps your progress."
+        message="You can unfollow titles to make room. Your progress is kept."
         action={{
           label: 'Open My List',
           onPress: () => navigation.dispatch(StackActions.popTo('MyList')),

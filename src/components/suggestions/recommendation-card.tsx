@@ -17,7 +17,6 @@ import type { Recommendation } from '@/lib/api/generated';
 import { CATEGORY_LABELS } from '@/lib/format/categories';
 import { formatItemStatus } from '@/lib/format/releases';
 import { joinDetails } from '@/lib/format/text';
-import { playConfirmationHaptic } from '@/lib/haptics';
 
 const COVER_WIDTH = 92;
 // A longer note goes below the cover, at the card's full width.
@@ -51,10 +50,7 @@ function RecommendationButtons({ recommendation }: RecommendationCardProps): Rea
           label="Add to My List"
           icon="plus"
           accessibilityLabel={`Add to My List: ${item.title}`}
-          onPress={() => {
-            setFollowed(true);
-            playConfirmationHaptic();
-          }}
+          onPress={() => setFollowed(true)}
         />
       </View>
       <View flexGrow={1}>

@@ -7,6 +7,7 @@ import { Cover, getPosterHeight, THUMBNAIL_WIDTH } from '@/components/ui/cover';
 import { Panel } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
 import { useDateContext } from '@/hooks/use-date-context';
+import { useColumnWidth } from '@/hooks/use-layout';
 import type { WeeklyBriefDay } from '@/lib/api/generated';
 import { formatDate } from '@/lib/format/dates';
 import { formatCount } from '@/lib/format/text';
@@ -16,14 +17,11 @@ const COVER_WIDTH_RATIO = 0.1;
 
 interface DayColumnProps {
   day: WeeklyBriefDay;
-  coverWidth: number;
 }
 
-function DayColumn({
-  day: { date, releases, releaseCount },
-  coverWidth,
-}: DayColumnProps): ReactElement {
+function DayColumn({ day: { date, releases, releaseCount } }: DayColumnProps): ReactElement {
   const dateContext = useDateContext();
+  const coverWidth = Math.min(THUMBNAIL_WIDTH, useColumnWidth() * COVER_WIDTH_RATIO);
   const release = releases.at(0);
 
   return (
@@ -69,12 +67,9 @@ function DayColumn({
 
 interface WeekStripProps {
   days: WeeklyBriefDay[];
-  /** The width of the screen column that holds the strip, with its gutters. */
-  columnWidth: number;
 }
 
-export function WeekStrip({ days, columnWidth }: WeekStripProps): ReactElement {
-  const coverWidth = Math.min(THUMBNAIL_WIDTH, columnWidth * COVER_WIDTH_RATIO);
+export function WeekStrip({ days }: WeekStripProps): ReactElement {
   const releaseCount = days.reduce((sum, day) => sum + day.releaseCount, 0);
   return (
     <Panel flexGrow={1} justifyContent="center">
@@ -83,7 +78,7 @@ export function WeekStrip({ days, columnWidth }: WeekStripProps): ReactElement {
       </Text>
       <XStack marginHorizontal={-4}>
         {days.map((day) => (
-          <DayColumn key={day.date} day={day} coverWidth={coverWidth} />
+          <DayColumn key={day.date} day={day} />
         ))}
       </XStack>
     </Panel>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { View, XStack, YStack } from 'tamagui';
 
 import { useToday } from '@/hooks/use-clock';
@@ -16,7 +15,6 @@ interface WeekSummaryProps {
 
 /** The week's highlight and its strip of days, side by side on a wide screen. */
 export function WeekSummary({ days }: WeekSummaryProps): ReactElement {
-  const { width } = useWindowDimensions();
   const isWide = useIsWide();
   const highlight = findHighlight(days, useToday());
 
@@ -27,7 +25,7 @@ export function WeekSummary({ days }: WeekSummaryProps): ReactElement {
           <HighlightCard entry={highlight} />
         </View>
         <View flex={1}>
-          <WeekStrip days={days} columnWidth={width / 2} />
+          <WeekStrip days={days} />
         </View>
       </XStack>
     );
@@ -35,7 +33,7 @@ export function WeekSummary({ days }: WeekSummaryProps): ReactElement {
   return (
     <YStack gap="sm">
       {highlight && <HighlightCard entry={highlight} />}
-      <WeekStrip days={days} columnWidth={width} />
+      <WeekStrip days={days} />
     </YStack>
   );
 }
