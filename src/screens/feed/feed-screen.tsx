@@ -37,6 +37,7 @@ export function FeedScreen({ navigation }: RootScreenProps<'Feed'>): ReactElemen
     () => createSections(entries ?? [], newIds, today),
     [entries, newIds, today],
   );
+  const hasEntries = entries !== undefined && entries.length > 0;
 
   const disabledNotice = {
     title: 'Your feed is off',
@@ -66,7 +67,7 @@ export function FeedScreen({ navigation }: RootScreenProps<'Feed'>): ReactElemen
         header={
           <YStack gap="sm">
             {entries && <SyncBanner error={query.error} />}
-            {!isFeedEnabled && sections.length > 0 && <Banner icon="eyeOff" {...disabledNotice} />}
+            {!isFeedEnabled && hasEntries && <Banner icon="eyeOff" {...disabledNotice} />}
           </YStack>
         }
         empty={renderPlaceholder()}
