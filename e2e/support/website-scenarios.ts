@@ -101,6 +101,7 @@ async function visitListPages(page: Page, visit: PageVisitor) {
   await page.goto('/search?query=the+s');
   await visit('search');
   await page.goto('/search?query=zzzz');
+  await page.getByText('Data:').click();
   await visit('search-empty');
   await openSearchResult(page, 'The Salt Line');
   await visit('title-show');

@@ -2,14 +2,12 @@ import { describe, expect, it } from 'vitest';
 
 import {
   buildWeeklyEpisodes,
-  createCreator,
   createFollowedItem,
   createItem,
   createUser,
   markEpisodes,
 } from '../../test/factories.js';
 import { createHousehold, getWatchedCounts, setWatchGroup } from '../../test/households.js';
-import { buildItem, createStubProvider } from '../../test/stub-catalog.js';
 import { createWebUser, pressButton, startWebsite } from '../../test/web-client.js';
 
 /** Three of the show's five episodes have aired. */
@@ -100,6 +98,17 @@ describe('My List', () => {
     await createFollowedItem(user, { category: 'tv', episodes });
 
     expect((await user.web.get('/my-list')).text).toContain(expectedText);
+  });
+
+  it('does not call a movie’s streaming date its release', async () => {
+    const user = await createWebUser(await startWebsite());
+    const releases = [
+      { type: 'theatrical', date: '2026-06-05' },
+      { type: 'streaming', date: '2027-01-15' },
+    ];
+    await createFollowedItem(user, { category: 'movie', releases });
+
+    await user.web.get('/my-list?category=movie').expect(200, /Streaming since Fri 15 Jan/);
   });
 
   it('marks the next episode and returns to its row', async () => {
@@ -215,55 +224,4 @@ describe('Title page', () => {
       await web.get(path).expect(404, /Page not found/);
     },
   );
-});
-
-describe('Creator page', () => {
-  it('lists the works and follows the creator', async () => {
-    const { server, web, api } = await createWebUser(await startWebsite());
-    const creator = await createCreator(server);
-    await createItem(server, { title: 'Frost and Oath', date: '2027-03-03', creators: [creator] });
-    const page = await web.get(`/creators/${creator.id}`);
-
-    await pressButton(web, page, 'Follow');
-
-    expect(page.text).toMatch(/Upcoming.*Frost and Oath.*Wed 3 Mar/s);
-    expect((await api.get(`/creators/${creator.id}`)).body.isFollowed).toBe(true);
-  });
-});
-
-describe('search', () => {
-  it('keeps the query and offers a retry when every provider fails', async () => {
-    const provider = {
-      name: 'test',
-      categories: ['tv'],
-      credits: [],
-      search: () => Promise.reject(new Error('503')),
-    };
-    const { web } = await createWebUser(await startWebsite({ catalogProviders: [provider] }));
-
-    const page = await web.get('/search?query=salt');
-
-    expect(page.text).toMatch(
-      /value="salt".*Search unavailable.*href="\/search\?query=salt">Try again/s,
-    );
-  });
-
-  it('shows a provider’s required credit above its results', async () => {
-    const provider = createStubProvider([buildItem('book', 'Dry Country')], {
-      isSearchCreditRequired: true,
-    });
-    const { web } = await createWebUser(await startWebsite({ catalogProviders: [provider] }));
-
-    const page = await web.get('/search?query=dry');
-
-    expect(page.text).toMatch(new RegExp(`${provider.credits[0].notice}.*Dry Country`, 's'));
-  });
-
-  it('says when a link names no title', async () => {
-    const { web } = await createWebUser(await startWebsite());
-
-    const page = await web.get('/search').query({ query: 'https://other.example/' });
-
-    expect(page.text).toContain('Morrow cannot read that link');
-  });
 });

@@ -91,8 +91,7 @@ a {
   color: inherit;
   text-decoration: none;
 }
-p a,
-.credits a {
+p a {
   text-decoration: underline;
   text-underline-offset: 3px;
 }

@@ -183,6 +183,16 @@
   width: 100%;
 }
 
+@media (max-width: 359.98px) {
+  .pills .pill {
+    padding-inline: 12px;
+  }
+  .wrapping > .button {
+    flex: auto;
+    margin-top: 4px;
+  }
+}
+
 @media (min-width: 760px) {
   .tabs {
     flex-wrap: wrap;

@@ -117,28 +117,29 @@ section {
 .legal-links a:hover {
   color: var(--text);
 }
+.data-sources,
 .credits {
   max-width: 48rem;
   color: var(--text-muted);
   font-size: 0.75rem;
-  line-height: 1.7;
 }
-.section-heading + .credits {
-  margin-bottom: 8px;
+.data-sources summary {
+  min-height: 44px;
+  padding-block: 13px;
 }
 .credits li {
-  display: inline;
-  margin-right: 8px;
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  margin-bottom: 10px;
 }
 .credits img {
-  display: inline;
+  flex: none;
   box-sizing: content-box;
-  margin: 4px 6px 4px 0;
   padding: 4px 6px;
   border-radius: 5px;
   /* The logos are drawn for a light background. */
   background: #fff;
-  vertical-align: middle;
   object-fit: contain;
 }
 

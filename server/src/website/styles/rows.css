@@ -57,11 +57,15 @@
 .row:has(.card-link:hover) {
   background: color-mix(in srgb, var(--surface), var(--surface-raised) 45%);
 }
-.row h3 {
+.row h3,
+.row-detail {
   display: -webkit-box;
   overflow: hidden;
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 3;
+}
+.row-detail {
+  -webkit-line-clamp: 2;
 }
 .row form {
   position: relative;

@@ -60,7 +60,9 @@ function describeLatestRelease(item: ItemSummary, viewer: LabelViewer): string {
 
   const date = formatReleaseDate(latestRelease, viewer).replace('Yesterday', 'yesterday');
   if (category === 'tv') return `Last aired ${date}`;
-  return category === 'event' ? `Took place ${date}` : `Released ${date}`;
+  if (category === 'event') return `Took place ${date}`;
+  if (latestRelease.type === 'streaming') return `Streaming since ${date}`;
+  return joinFacts([`Released ${date}`, latestRelease.platforms.join(', ')]);
 }
 
 function describeDatedRelease(item: ItemSummary, release: Release, viewer: LabelViewer): string {

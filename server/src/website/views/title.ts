@@ -53,10 +53,13 @@ const DATE_ROW_NAMES: Partial<Record<ReleaseType, string>> = {
   album: 'Album release',
 };
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function formatRuntime(runtimeMinutes: number): string {
   const hours = Math.floor(runtimeMinutes / 60);
   const minutes = runtimeMinutes % 60;
-  return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
+  const parts = [...(hours > 0 ? [hours, 'h'] : []), ...(minutes > 0 ? [minutes, 'min'] : [])];
+  return parts.join(NO_BREAK_SPACE);
 }
 
 function createTitleActions(item: ItemDetails): Action[] {
