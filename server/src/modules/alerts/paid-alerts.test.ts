@@ -7,7 +7,12 @@ import {
   createDeviceUser,
   getPushes,
 } from '../../../test/alerts.js';
-import { createFollowedItem, followTarget, insertRows } from '../../../test/factories.js';
+import {
+  buildUser,
+  createFollowedItem,
+  followTarget,
+  insertRows,
+} from '../../../test/factories.js';
 
 const CHANGE_INSTANT = '2027-02-11T12:00:00Z';
 const NEXT_MORNING = '2027-02-12T08:00:00Z';
@@ -42,6 +47,35 @@ describe('delays', () => {
 
     expect(getPushes(user)).toMatchObject([{ kind: 'delay', body: 'Delayed to 19 Mar 2027' }]);
     expect(getPushes(freeUser)).toEqual([]);
+  });
+
+  it('queues one alert for each of more followers than one batch holds', async () => {
+    const user = await createGameFollower();
+    const { server } = user;
+    const { Follow } = server.context.database.models;
+    const follow = (await Follow.findOne()).get();
+    const userRows = Array.from({ length: 500 }, () => buildUser(server, { plan: 'paid' }));
+    const otherUsers = await insertRows(server, 'User', userRows);
+    await insertRows(
+      server,
+      'Follow',
+      otherUsers.map(({ id }) => ({ ...follow, userId: id })),
+    );
+
+    await recordChange(user, DELAY);
+
+    const jobs = await server.context.database.selectRows('SELECT id FROM alert_jobs');
+    expect(jobs).toHaveLength(501);
+  });
+
+  it('does not alert a user who followed after the change', async () => {
+    const user = await createGameFollower();
+    const laterFollower = await addDeviceUser(user.server, { plan: 'paid' });
+    user.server.setNow(CHANGE_INSTANT);
+    await followTarget(laterFollower, user.game).expect(204);
+    await recordChange(user, { ...DELAY, createdAt: Date.parse(CHANGE_INSTANT) - 1000 });
+
+    expect(await collectPushesAt(laterFollower, NEXT_MORNING)).toEqual([]);
   });
 
   it('alerts at the hour of its kind', async () => {

@@ -82,6 +82,13 @@ describe('alert hour', () => {
     expect(await countPushesAround(user, expectedInstant)).toEqual([0, 1, 0]);
   });
 
+  it('ignores a stored per-kind hour on the free plan', async () => {
+    const user = await createDeviceUser({ alertHoursByKind: { release: 18 } });
+    await createFollowedItem(user, { date: '2027-02-12' });
+
+    expect(await countPushesAround(user, '2027-02-12T08:00:00Z')).toEqual([0, 1, 0]);
+  });
+
   it('alerts after the clock has moved backwards', async () => {
     const user = await createDeviceUser();
     await createFollowedItem(user, { date: '2027-02-12' });

@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
 import {
-  buildMutation,
   buildWeeklyEpisodes,
   createFollowedItem,
   createShow,
@@ -10,7 +9,7 @@ import {
   markEpisodes,
 } from '../../../test/factories.js';
 import { getProgress } from '../../../test/households.js';
-import { loveItem } from '../../../test/social.js';
+import { loveItem, markItem } from '../../../test/social.js';
 import { startTestServer } from '../../../test/test-server.js';
 
 async function followShow(episodes, attributes = {}) {
@@ -62,6 +61,15 @@ describe('episode marks', () => {
     expect(response.body.code).toBe('episode_not_aired');
   });
 
+  it('skips an unaired episode in a bulk mark', async () => {
+    const { user, show } = await followShow([{ airDate: '2027-02-01' }, { airDate: '2027-02-02' }]);
+
+    await markEpisodes(user, show.episodes).expect(204);
+
+    user.server.setNow('2027-02-02T12:00:00Z');
+    expect(await getProgress(user, show)).toMatchObject({ watchedCount: 1, airedCount: 2 });
+  });
+
   it('refuses an episode of another show', async () => {
     const { user, show } = await followShow(airedEpisodes);
     const otherShow = await createShow(user.server, airedEpisodes);
@@ -105,10 +113,8 @@ it('resolves done and loved independently', async () => {
   const user = await createUser(await startTestServer());
   const book = await createFollowedItem(user, { date: '2026' });
 
-  await user.api.put(`/items/${book.id}/mark`).send(buildMutation(user, { isDone: true }));
-  await user.api
-    .put(`/items/${book.id}/love`)
-    .send(buildMutation(user, { isLoved: true, updatedAt: '2027-01-01T00:00:00Z' }));
+  await markItem(user, book);
+  await loveItem(user, book, { updatedAt: '2027-01-01T00:00:00Z' });
 
   expect(await getProgress(user, book)).toMatchObject({ isFinished: true, isLoved: true });
 });

@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { listAlerts } from '../../../test/alerts.js';
+import { answerWatchPrompt, listAlerts } from '../../../test/alerts.js';
 import {
-  buildMutation,
   createFollowedItem,
   createItem,
   createShow,
@@ -134,23 +133,42 @@ describe('a shared mark', () => {
     server.setNow('2027-02-02T00:00:00Z');
     expect(await getProgress(sam, show)).toMatchObject({ watchedCount: 1, airedCount: 1 });
   });
+});
 
-  it('withdraws the co-viewers’ prompts when one member answers Yes', async () => {
+describe('one member’s answer to a prompt', () => {
+  async function startWithPrompt() {
     const { server, maya, sam } = await startWithHousehold();
     const show = await createShow(server, [{ airDate: '2027-02-02' }]);
     await setWatchGroup(maya, show, [maya, sam]).expect(204);
     await server.runJobsAt('2027-02-03T08:00:00Z');
-    const [{ alert, coViewers }] = (await getBody(sam, '/watch-prompts')).watchPrompts;
+    return { maya, sam, show };
+  }
 
-    await maya.api
-      .put(`/items/${show.id}/watch-prompt-answer`)
-      .send(buildMutation(maya, { ...alert.prompt, isWatched: true }))
-      .expect(204);
+  it('marks the episode for the group if it is Yes', async () => {
+    const { maya, sam, show } = await startWithPrompt();
 
-    expect(coViewers).toEqual([{ id: maya.id, displayName: 'Maya' }]);
+    await answerWatchPrompt(maya, show.episodes[0], { isWatched: true }).expect(204);
+
     expect(await getWatchedCounts(show, [maya, sam])).toEqual([1, 1]);
+  });
+
+  it('withdraws a co-viewer’s prompt if it is Yes', async () => {
+    const { maya, sam, show } = await startWithPrompt();
+
+    await answerWatchPrompt(maya, show.episodes[0], { isWatched: true }).expect(204);
+
     expect((await getBody(sam, '/watch-prompts')).watchPrompts).toEqual([]);
     expect((await listAlerts(sam)).map(({ kind }) => kind)).not.toContain('did_you_watch');
+  });
+
+  it('keeps a co-viewer’s prompt if it is Not Yet', async () => {
+    const { maya, sam, show } = await startWithPrompt();
+
+    await answerWatchPrompt(maya, show.episodes[0], { isWatched: false }).expect(204);
+
+    expect((await getBody(sam, '/watch-prompts')).watchPrompts).toMatchObject([
+      { alert: { prompt: { isRepeat: false } }, coViewers: [{ id: maya.id, displayName: 'Maya' }] },
+    ]);
   });
 });
 
