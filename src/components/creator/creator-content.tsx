@@ -13,18 +13,13 @@ import { SectionHeader } from '@/components/ui/section-header';
 import type { CreatorQuery } from '@/hooks/use-creator';
 import { useIsWide } from '@/hooks/use-layout';
 import { useNextPageRequest } from '@/hooks/use-next-page-request';
-import type { Category, CreatorDetails, CreatorKind } from '@/lib/api/generated';
+import type { CreatorDetails } from '@/lib/api/generated';
+import { CREATOR_CATEGORIES } from '@/lib/offline/list-overlay';
 
 import { CreatorHero } from './creator-hero';
 import { NearbyEventsSection } from './nearby-events-section';
 import { UpcomingWorksSection } from './upcoming-works-section';
 import { useWorkGrid, WorkTile } from './work-tile';
-
-const CATEGORIES_BY_KIND: Record<CreatorKind, Category> = {
-  author: 'book',
-  artist: 'music',
-  performer: 'event',
-};
 
 function getArtworkUrl(creator: CreatorDetails): string | null {
   const items = [...creator.upcomingWorks, ...creator.nearbyEvents, ...creator.releasedWorks];
@@ -57,7 +52,7 @@ export function CreatorContent({
       onExpand={() => setIsEventListExpanded(true)}
     />
   );
-  const links = <LinksSection category={CATEGORIES_BY_KIND[kind]} links={creator.links} />;
+  const links = <LinksSection category={CREATOR_CATEGORIES[kind]} links={creator.links} />;
   const header = (
     <>
       {hasDetails ? <UpcomingWorksSection creator={creator} /> : <MissingDetails query={query} />}

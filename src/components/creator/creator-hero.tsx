@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
+import { DetailsHero } from '@/components/details/details-hero';
 import { CreatorBadge } from '@/components/items/category-badge';
 import { FollowOptionChips } from '@/components/items/follow-option-chips';
 import { Avatar } from '@/components/ui/avatar';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { useHasLargeText } from '@/hooks/use-layout';
 import type { CreatorDetails } from '@/lib/api/generated';
-import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/metrics';
 
 const AVATAR_SIZE = 88;
 const LARGE_NAME_MAX_LENGTH = 28;
@@ -31,26 +30,25 @@ interface CreatorHeroProps {
 
 export function CreatorHero({ creator }: CreatorHeroProps): ReactElement {
   const { kind, name, subtitle, imageUrl } = creator;
-  const hasLargeName = !useHasLargeText() && name.length <= LARGE_NAME_MAX_LENGTH;
 
   return (
-    <XStack alignItems="center" gap="lg">
-      <Avatar name={name} imageUrl={imageUrl} size={AVATAR_SIZE} initialCount={2} />
-      <YStack flex={1} gap="xs">
-        <XStack flexWrap="wrap" gap={5}>
+    <DetailsHero
+      artwork={<Avatar name={name} imageUrl={imageUrl} size={AVATAR_SIZE} initialCount={2} />}
+      alignment="center"
+      chips={
+        <>
           <CreatorBadge kind={kind} />
           {creator.isFollowed && <FollowOptionChips options={creator} />}
-        </XStack>
-        <Text
-          variant={hasLargeName ? 'title' : 'section'}
-          font="extrabold"
-          role="heading"
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        >
-          {name}
+        </>
+      }
+      title={name}
+      hasLargeTitle={name.length <= LARGE_NAME_MAX_LENGTH}
+    >
+      {subtitle ? (
+        <Text variant="meta" color="text">
+          {subtitle}
         </Text>
-        {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
-      </YStack>
-    </XStack>
+      ) : null}
+    </DetailsHero>
   );
 }

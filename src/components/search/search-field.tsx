@@ -4,6 +4,7 @@ import { View, XStack } from 'tamagui';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { TextField, type TextFieldHandle } from '@/components/ui/text-field';
+import { useHasLargeText } from '@/hooks/use-layout';
 
 interface SearchFieldProps {
   text: string;
@@ -22,6 +23,8 @@ export function SearchField({
   onClose,
   ref,
 }: SearchFieldProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+
   return (
     <XStack alignItems="center" gap="md" paddingHorizontal="lg" paddingBottom={6}>
       <View flex={1}>
@@ -29,7 +32,7 @@ export function SearchField({
           ref={ref}
           label="Quick Add"
           isLabelHidden
-          placeholder="Add a title, name or link"
+          placeholder={hasLargeText ? 'Add a title' : 'Add a title, name or link'}
           icon={isOpen ? 'search' : 'plus'}
           iconColor={isOpen ? 'textMuted' : 'accent'}
           value={text}

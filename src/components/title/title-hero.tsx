@@ -1,13 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
+import { DetailsHero } from '@/components/details/details-hero';
 import { CategoryBadge } from '@/components/items/category-badge';
 import type { ItemArtwork } from '@/components/items/item-row';
 import { Cover } from '@/components/ui/cover';
-import { Text } from '@/components/ui/text';
-import { useColumnWidth } from '@/hooks/use-layout';
-import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/metrics';
+import { useColumnWidth, useHasLargeText } from '@/hooks/use-layout';
 
 export const HERO_COVER_WIDTH = 124;
 const COMPACT_COVER_WIDTH = 96;
@@ -24,31 +22,25 @@ interface TitleHeroProps {
 
 export function TitleHero({ item, chips, children }: TitleHeroProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const isCompact = useColumnWidth() / fontScale < REGULAR_MIN_COLUMN_WIDTH;
-  const hasLargeTitle = !isCompact && item.title.length <= LARGE_TITLE_MAX_LENGTH;
+  const columnWidth = useColumnWidth();
+  // Large text is below the cover, where it has the whole column.
+  const isCompact = !useHasLargeText() && columnWidth / fontScale < REGULAR_MIN_COLUMN_WIDTH;
+  const coverWidth = isCompact ? COMPACT_COVER_WIDTH : HERO_COVER_WIDTH;
 
   return (
-    <XStack alignItems="flex-end" gap="lg">
-      <Cover
-        url={item.coverUrl}
-        category={item.category}
-        width={isCompact ? COMPACT_COVER_WIDTH : HERO_COVER_WIDTH}
-      />
-      <YStack flex={1} gap={6}>
-        <XStack flexWrap="wrap" gap={5}>
+    <DetailsHero
+      artwork={<Cover url={item.coverUrl} category={item.category} width={coverWidth} />}
+      alignment="flex-end"
+      chips={
+        <>
           <CategoryBadge category={item.category} />
           {chips}
-        </XStack>
-        <Text
-          variant={hasLargeTitle ? 'title' : 'section'}
-          font="extrabold"
-          role="heading"
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        >
-          {item.title}
-        </Text>
-        {children}
-      </YStack>
-    </XStack>
+        </>
+      }
+      title={item.title}
+      hasLargeTitle={!isCompact && item.title.length <= LARGE_TITLE_MAX_LENGTH}
+    >
+      {children}
+    </DetailsHero>
   );
 }

@@ -3,7 +3,6 @@ import { useSharedValue } from 'react-native-reanimated';
 import { View } from 'tamagui';
 
 import { FloatingHeader } from '@/components/details/floating-header';
-import { RecommendationDraftProvider } from '@/components/recommendations/recommendation-draft-provider';
 import { TitleContent } from '@/components/title/title-content';
 import { TitleMenu } from '@/components/title/title-menu';
 import { TitlePlaceholder } from '@/components/title/title-placeholder';
@@ -29,9 +28,7 @@ export function TitleScreen({ navigation, route }: RootScreenProps<'Item'>): Rea
           {item && <TitleMenu item={item} />}
         </FloatingHeader>
         {item ? (
-          <RecommendationDraftProvider>
-            <TitleContent item={item} query={query} scrollOffset={scrollOffset} />
-          </RecommendationDraftProvider>
+          <TitleContent item={item} query={query} scrollOffset={scrollOffset} />
         ) : (
           <TitlePlaceholder itemId={itemId} query={query} />
         )}
