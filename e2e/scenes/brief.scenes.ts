@@ -1,10 +1,13 @@
 import { expect, test } from '../support/fixtures';
 import { ALL_WIDTHS } from '../support/settings';
 
+const LOGO_SVG =
+  '<svg xmlns="http://www.w3.org/2000/svg" width="62" height="30"><text x="14" y="20">Logo</text></svg>';
 const BOOK_CREDIT = {
   name: 'Google Books',
   url: 'https://books.google.com/',
   notice: 'Book data powered by Google.',
+  logoUrl: `data:image/svg+xml;base64,${btoa(LOGO_SVG)}`,
 };
 
 test('brief', async ({ app, page }) => {

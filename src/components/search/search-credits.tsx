@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
+import { XStack } from 'tamagui';
 
-import { CreditRow } from '@/components/account/credit-row';
-import { RowGroup } from '@/components/ui/panel';
+import { CreditLogo } from '@/components/items/credit-logo';
+import { Pressable } from '@/components/ui/pressable';
+import { Text } from '@/components/ui/text';
+import { useOpenUrl } from '@/hooks/use-open-url';
 import type { Credit } from '@/lib/api/generated';
 
 interface SearchCreditsProps {
@@ -9,13 +12,17 @@ interface SearchCreditsProps {
 }
 
 /** The marks that some providers' terms require beside their search results. */
-export function SearchCredits({ credits }: SearchCreditsProps): ReactElement | null {
-  if (credits.length === 0) return null;
-  return (
-    <RowGroup borderRadius="lg" marginBottom="sm" paddingVertical={0}>
-      {credits.map((credit) => (
-        <CreditRow key={credit.name} {...credit} />
-      ))}
-    </RowGroup>
-  );
+export function SearchCredits({ credits }: SearchCreditsProps): ReactElement[] {
+  const openUrl = useOpenUrl();
+
+  return credits.map(({ name, notice, url, logoUrl }) => (
+    <Pressable key={name} hasText role="link" feedback="opacity" onPress={() => openUrl(url)}>
+      <XStack alignItems="center" justifyContent="space-between" gap="md" paddingBottom="sm">
+        <Text variant="meta" flexShrink={1}>
+          {notice}
+        </Text>
+        <CreditLogo url={logoUrl} />
+      </XStack>
+    </Pressable>
+  ));
 }
