@@ -81,6 +81,19 @@ describe('Watch Together', () => {
     expect(await screen.findByText('Waiting for Robin to turn it on')).toBeOnTheScreen();
   });
 
+  it('lists a friend who has consented before the others', async () => {
+    const { user } = await createFriends();
+    const consentingFriend = await app.createAccount({ displayName: 'Zoë' });
+    await createFriendship(user, consentingFriend);
+    await grantConsent(consentingFriend, user);
+    await launchOnTitle(user, await fetchItem(user.client, SHOW_TITLE));
+
+    await pressButton('Watch Together');
+
+    const [firstButton] = await screen.findAllByRole('button', { name: /^Turn on Watch/ });
+    expect(firstButton).toHaveAccessibleName(/Zoë$/);
+  });
+
   it('names a friend who already watches the title with others', async () => {
     const { robin, item } = await createWatchGroup(app);
     const user = await app.createAccount();

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { PeopleLine } from '@/components/people/people-line';
+import { PeopleList } from '@/components/people/people-list';
 import { PeopleNames } from '@/components/people/people-names';
 import { PersonRow } from '@/components/people/person-row';
 import { Pressable } from '@/components/ui/pressable';
@@ -62,16 +62,16 @@ export function ItemFriendsSummary({ itemId }: ItemFriendsSummaryProps): ReactEl
         </PeopleLine>
       </Pressable>
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Friends">
-        <YStack>
-          {people.map((person) => (
+        <PeopleList
+          people={people}
+          renderRow={(person) => (
             <PersonRow
-              key={person.id}
               person={person}
               value={lovedBy.includes(person) ? 'Loved it' : 'Follows it'}
               onPress={() => openFriendList(person.id)}
             />
-          ))}
-        </YStack>
+          )}
+        />
       </Sheet>
     </>
   );

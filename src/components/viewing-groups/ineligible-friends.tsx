@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
+import { PeopleList } from '@/components/people/people-list';
 import { PersonRow } from '@/components/people/person-row';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
@@ -8,8 +9,6 @@ import { useGrantWatchConsent } from '@/hooks/use-viewing-groups';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { GroupCandidate } from '@/lib/api/generated';
 import { formatShortName, formatTogetherConsent, formatTogetherStatus } from '@/lib/format/friends';
-
-const INITIAL_ROW_COUNT = 3;
 
 interface IneligibleFriendRowProps {
   friend: GroupCandidate;
@@ -47,31 +46,24 @@ interface IneligibleFriendsProps {
   friends: GroupCandidate[];
 }
 
-/** The friends who cannot be added to a watch group yet, each with the reason. */
+/** The friends who cannot be added to a watch group yet. Those who have consented are first. */
 export function IneligibleFriends({ friends }: IneligibleFriendsProps): ReactElement | null {
-  const [isExpanded, setIsExpanded] = useState(false);
   if (friends.length === 0) return null;
 
-  const visibleFriends = isExpanded ? friends : friends.slice(0, INITIAL_ROW_COUNT);
+  const orderedFriends = [
+    ...friends.filter((friend) => friend.hasIncomingConsent),
+    ...friends.filter((friend) => !friend.hasIncomingConsent),
+  ];
   return (
-    <YStack>
+    <YStack gap="xs">
       <Text variant="rowTitle" role="heading">
         Turn it on with friends
       </Text>
       <Text variant="meta">{formatTogetherConsent('a friend')}</Text>
-      <YStack paddingTop="xs">
-        {visibleFriends.map((friend) => (
-          <IneligibleFriendRow key={friend.id} friend={friend} />
-        ))}
-      </YStack>
-      {visibleFriends.length < friends.length && (
-        <Button
-          label={`Show all ${friends.length}`}
-          variant="plain"
-          size="small"
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
+      <PeopleList
+        people={orderedFriends}
+        renderRow={(friend) => <IneligibleFriendRow friend={friend} />}
+      />
     </YStack>
   );
 }

@@ -75,11 +75,17 @@ interface ReaderRowsProps {
   group: ViewingGroup;
 }
 
-/** The members of a reading group, then the people whom the user has invited to it. */
+/** The user and the other members of a reading group, then the people whom the user has invited to it. */
 export function ReaderRows({ group }: ReaderRowsProps): ReactElement {
+  const { userId } = useSession();
+  const orderedMembers = [
+    ...group.members.filter(({ id }) => id === userId),
+    ...group.members.filter(({ id }) => id !== userId),
+  ];
+
   return (
     <YStack>
-      {group.members.map((member) => (
+      {orderedMembers.map((member) => (
         <ReaderRow key={member.id} member={member} />
       ))}
       {group.candidates.map(

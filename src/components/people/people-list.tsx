@@ -1,0 +1,59 @@
+import { Fragment, useState, type ReactElement } from 'react';
+import { YStack } from 'tamagui';
+
+import { Button } from '@/components/ui/button';
+import { FilterField } from '@/components/ui/filter-field';
+import { Text } from '@/components/ui/text';
+import type { Person } from '@/lib/api/generated';
+import { matchesFilter } from '@/lib/text-filter';
+
+// Keeps the buttons below the list within reach in a sheet.
+const INITIAL_ROW_COUNT = 5;
+// The filter and "Show more" take the space of two rows.
+const MAX_UNFILTERED_COUNT = INITIAL_ROW_COUNT + 2;
+const ROW_COUNT_INCREMENT = 20;
+
+interface PeopleListProps<Row> {
+  people: readonly Row[];
+  /** These rows are rendered whatever the filter and row count. */
+  pinnedIds?: readonly string[];
+  renderRow: (person: Row) => ReactElement;
+}
+
+/** The rows of a sheet. A long list gets a filter and is rendered in steps. */
+export function PeopleList<Row extends Person>({
+  people,
+  pinnedIds = [],
+  renderRow,
+}: PeopleListProps<Row>): ReactElement {
+  const [filter, setFilter] = useState('');
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const hasFilter = people.length > MAX_UNFILTERED_COUNT || filter !== '';
+  const matches = people.filter(({ displayName }) => matchesFilter(displayName, filter));
+  const listedMatches = hasFilter ? matches.slice(0, rowCount) : matches;
+  const visibleIds = new Set([...listedMatches.map(({ id }) => id), ...pinnedIds]);
+
+  return (
+    <YStack gap="xs">
+      {hasFilter && <FilterField value={filter} onChange={setFilter} />}
+      <YStack>
+        {people
+          .filter(({ id }) => visibleIds.has(id))
+          .map((person) => (
+            <Fragment key={person.id}>{renderRow(person)}</Fragment>
+          ))}
+      </YStack>
+      {filter !== '' && matches.length === 0 && (
+        <Text color="textMuted">Nobody has that name.</Text>
+      )}
+      {matches.some(({ id }) => !visibleIds.has(id)) && (
+        <Button
+          label="Show more"
+          variant="plain"
+          size="small"
+          onPress={() => setRowCount(rowCount + ROW_COUNT_INCREMENT)}
+        />
+      )}
+    </YStack>
+  );
+}
