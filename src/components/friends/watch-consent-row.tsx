@@ -41,7 +41,7 @@ export function WatchConsentRow({
       <ConfirmSheet
         isOpen={isConfirming}
         title={`Stop watching with ${name}?`}
-        description="You stop sharing the titles you watch together, unless you are in the same household. You both keep your progress."
+        description="Marks stop counting for both of you on every title, unless you share a household. You each keep your progress."
         confirmLabel="Turn off Watch Together"
         isDestructive
         onConfirm={withdrawConsent}

@@ -13,6 +13,10 @@ interface LeaveGroupButtonProps {
 export function LeaveGroupButton({ item, onLeft }: LeaveGroupButtonProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const leaveGroup = useLeaveViewingGroup(item.id, onLeft);
+  const consequence =
+    item.category === 'book'
+      ? 'Any invitations you sent are withdrawn.'
+      : 'From now on your marks count only for you.';
 
   return (
     <>
@@ -20,7 +24,7 @@ export function LeaveGroupButton({ item, onLeft }: LeaveGroupButtonProps): React
       <ConfirmMutationSheet
         isOpen={isConfirming}
         title="Leave this group?"
-        description={`${item.title} stays on your list with your progress. The others carry on without you.`}
+        description={`${item.title} stays on your list with your progress. ${consequence}`}
         confirmLabel="Leave"
         isDestructive
         mutation={leaveGroup}
