@@ -9,7 +9,7 @@ import { parseAppLink } from '@/lib/runtime/app-link';
 import { showErrorToast } from '@/lib/toast';
 
 // Keeps the whole preview on screen in landscape.
-const MAX_HEIGHT_RATIO = 0.6;
+const MAX_HEIGHT_RATIO = 0.65;
 
 interface InviteScannerProps {
   /** The camera runs only while this is true. */

@@ -4,6 +4,7 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 import { YStack } from 'tamagui';
 
 import { PeoplePicker } from '@/components/people/people-picker';
+import { PeopleSkeleton } from '@/components/people/people-skeleton';
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
 import { RowGroupPlaceholder } from '@/components/ui/row-group-placeholder';
@@ -42,6 +43,7 @@ export function RecommendationForm({
   }).field;
   const friends = friendsQuery.data;
 
+  if (friendsQuery.isLoading) return <PeopleSkeleton isInSheet />;
   if (!friends)
     return <RowGroupPlaceholder query={friendsQuery} errorTitle="Couldn’t load your friends" />;
 

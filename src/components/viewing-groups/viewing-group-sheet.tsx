@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
+import { PeopleSkeleton } from '@/components/people/people-skeleton';
 import { Button } from '@/components/ui/button';
 import { RowGroupPlaceholder } from '@/components/ui/row-group-placeholder';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
@@ -53,6 +54,7 @@ interface GroupContentProps {
 function GroupContent({ item, onClose, onChanged }: GroupContentProps): ReactElement {
   const query = useViewingGroup(item.id);
   const group = query.data;
+  if (query.isLoading) return <PeopleSkeleton isInSheet />;
   if (!group) return <RowGroupPlaceholder query={query} errorTitle="Couldn’t load this group" />;
 
   const GroupForm = group.kind === 'read' ? ReadingGroupForm : WatchGroupForm;

@@ -4,9 +4,9 @@ import { YStack } from 'tamagui';
 import { BlockedUserRow } from '@/components/moderation/blocked-user-row';
 import { ReportSheet } from '@/components/moderation/report-sheet';
 import { SyncBanner } from '@/components/offline/sync-banner';
+import { PeopleSkeleton } from '@/components/people/people-skeleton';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
-import { RowGroupSkeleton } from '@/components/ui/row-group-placeholder';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionList } from '@/components/ui/section-list';
@@ -49,7 +49,7 @@ export function BlockedUsersScreen(): ReactElement {
             <QueryPlaceholder
               query={query}
               errorTitle="Couldn’t load blocked people"
-              skeleton={<RowGroupSkeleton rowCount={2} />}
+              skeleton={<PeopleSkeleton />}
             />
           )
         }

@@ -8,6 +8,7 @@ import { InviteTiles } from '@/components/invites/invite-tiles';
 import { LinkInviteSheet } from '@/components/invites/link-invite-sheet';
 import { PendingInviteRow } from '@/components/invites/pending-invite-row';
 import { SyncBanner } from '@/components/offline/sync-banner';
+import { PeopleSkeleton } from '@/components/people/people-skeleton';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FilterField } from '@/components/ui/filter-field';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
@@ -58,7 +59,13 @@ export function FriendsScreen(): ReactElement {
 
   function renderPlaceholder(): ReactElement {
     if (!friends) {
-      return <QueryPlaceholder query={friendsQuery} errorTitle="Couldn’t load your friends" />;
+      return (
+        <QueryPlaceholder
+          query={friendsQuery}
+          errorTitle="Couldn’t load your friends"
+          skeleton={<PeopleSkeleton hasHeading />}
+        />
+      );
     }
     const action = { label: 'Invite a friend', onPress: () => setIsLinkSheetOpen(true) };
     return filter === '' ? (

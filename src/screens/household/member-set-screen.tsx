@@ -13,6 +13,7 @@ import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionList } from '@/components/ui/section-list';
+import { RowsSkeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { useAssignItem } from '@/hooks/use-assign-item';
 import { useHousehold, useHouseholdItems } from '@/hooks/use-household';
 import { useSession } from '@/hooks/use-session';
@@ -76,7 +77,15 @@ function MemberSetItems({ household, memberIds }: MemberSetItemsProps): ReactEle
               action={{ label: 'Go to Still to Decide', onPress: navigation.goBack }}
             />
           ) : (
-            <QueryPlaceholder query={query} errorTitle="Couldn’t load these titles" />
+            <QueryPlaceholder
+              query={query}
+              errorTitle="Couldn’t load these titles"
+              skeleton={
+                <SkeletonGroup>
+                  <RowsSkeleton rowCount={3} />
+                </SkeletonGroup>
+              }
+            />
           )
         }
         onRefresh={query.refetch}
