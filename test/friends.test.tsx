@@ -266,6 +266,16 @@ describe('the feed', () => {
     expect(screen.queryByText('Priya added')).toBeNull();
   });
 
+  it('says once that it is off when it has no entries', async () => {
+    const { email } = await app.createAccount({ isFeedEnabled: false });
+    await app.launchSignedIn(email);
+
+    app.openLink('morrow://feed');
+
+    await screen.findByRole('heading', { name: 'Your feed is off' });
+    expect(screen.getAllByText('Your feed is off')).toHaveLength(1);
+  });
+
   it('loads the next page at the end of the list', async () => {
     const { httpAdapter } = app.services;
     app.services.httpAdapter = (config) =>

@@ -28,6 +28,9 @@ test('friends', async ({ app, page }) => {
   await app.saveScreenshots('friends-list', ALL_WIDTHS);
   await clickButton(page, 'Friend settings');
   await app.saveScreenshots('friends-settings');
+  await app.setOnline(false);
+  await app.saveScreenshots('friends-settings-offline');
+  await app.setOnline(true);
   await clickButton(page, 'Report');
   await app.saveScreenshots('friends-report');
 });

@@ -60,7 +60,19 @@ test('household-setup', async ({ app, page }) => {
   await page.getByLabel('Household name').fill('Oak Lane');
   await app.saveScreenshots('household-create');
   await clickButton(page, 'Create');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await saveScreenshotsWithText(fixtures, 'Nothing to decide', 'household-empty');
+
+  await clickButton(page, /^Just me/);
+  await saveScreenshotsWithText(fixtures, 'Go to Still to Decide', 'household-member-set-empty');
+});
+
+test('household-offline', async ({ app, page }) => {
+  await app.launchReadOnly('maya@example.com');
+  await app.openLink('morrow://household');
+  await clickButton(page, 'Signal Lost');
+  await app.setOnline(false);
+  await saveScreenshotsWithText({ app, page }, 'You are offline', 'household-assignment-offline');
 });
 
 test('watch-together', async ({ app, page }) => {
