@@ -308,12 +308,11 @@ describe('the Title page', () => {
     expect(screen.getByText('281/280')).toBeOnTheScreen();
   });
 
-  it('keeps the note when the phone is rotated', async () => {
+  it('stays open with its note when the phone is rotated', async () => {
     const { user } = await launchWithFriend(app);
     await composeRecommendation(app, user, 'Stay for the credits');
 
     act(() => setWindow({ width: 844 }));
-    await pressButton('Recommend');
 
     expect(await screen.findByDisplayValue('Stay for the credits')).toBeOnTheScreen();
   });
