@@ -1,7 +1,8 @@
 import { simpleParser } from 'mailparser';
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import { SMTPServer } from 'smtp-server';
+
+import { getListeningPort } from '../src/lib/listening-port.js';
 
 const MAX_MESSAGE_COUNT = 1000;
 
@@ -36,5 +37,5 @@ export async function startMailInbox(): Promise<MailInbox> {
   });
   const server = smtpServer.listen(0, '127.0.0.1');
   await once(server, 'listening');
-  return { smtpUrl: `smtp://127.0.0.1:${(server.address() as AddressInfo).port}`, messages };
+  return { smtpUrl: `smtp://127.0.0.1:${getListeningPort(server)}`, messages };
 }

@@ -4,9 +4,9 @@ import type { SampleAccountName } from './sample-accounts.js';
 
 export interface SampleSeed {
   context: AppContext;
-  users: Record<SampleAccountName, User>;
   /** The day of seeding in London. */
   today: string;
+  getUser: (name: SampleAccountName) => User;
   /** `slug` is the name of the item's cover file; an event's ends in its city. */
   getItemId: (slug: string) => string;
   getCreatorId: (slug: string) => string;

@@ -3,18 +3,23 @@ import { refreshPopularItems } from '../../src/commands/refresh-popular-items.js
 import { storeProviderItems } from '../../src/commands/store-catalog-entries.js';
 import { setPlanGrant } from '../../src/commands/update-plan.js';
 import type { AppContext } from '../../src/context.js';
+import type { User } from '../../src/database/models/accounts.js';
 import { DAY_MS, getLocalDateTime } from '../../src/lib/time.js';
 import { storeCreators } from '../../src/modules/catalog/creator-service.js';
 import type { EntrySource } from '../../src/modules/catalog/entry-source.js';
 import type { FakeCatalogProvider } from '../catalog/fake-catalog-provider.js';
 import { SAMPLE_PROVIDER_NAME, SAMPLE_TIME_ZONE } from '../catalog/sample-builder.js';
 import { sampleSeeders } from './index.js';
-import { getSampleEmail, SAMPLE_ACCOUNT_NAMES, SAMPLE_ACCOUNTS } from './sample-accounts.js';
-import type { SampleSeed } from './sample-seeder.js';
+import {
+  getSampleEmail,
+  SAMPLE_ACCOUNT_NAMES,
+  SAMPLE_ACCOUNTS,
+  type SampleAccountName,
+} from './sample-accounts.js';
 
 const ACCOUNT_AGE_MS = 90 * DAY_MS;
 
-async function createAccounts({ database, clock }: AppContext): Promise<SampleSeed['users']> {
+async function createAccounts({ database, clock }: AppContext): Promise<User[]> {
   const users = await database.models.User.bulkCreate(
     SAMPLE_ACCOUNT_NAMES.map((name) => ({
       email: getSampleEmail(name),
@@ -29,8 +34,7 @@ async function createAccounts({ database, clock }: AppContext): Promise<SampleSe
   for (const user of users.filter(({ plan }) => plan === 'paid')) {
     await setPlanGrant({ database, clock }, user.id, true);
   }
-  const entries = SAMPLE_ACCOUNT_NAMES.map((name, index) => [name, users[index]?.get()]);
-  return Object.fromEntries(entries) as SampleSeed['users'];
+  return users.map((user) => user.get());
 }
 
 async function storeSampleCatalog(
@@ -48,7 +52,7 @@ async function storeSampleCatalog(
   await refreshPopularItems(context, provider, { priority: 'background' });
 }
 
-async function runSeeders(context: AppContext, users: SampleSeed['users']): Promise<void> {
+async function runSeeders(context: AppContext, users: User[]): Promise<void> {
   const { database, clock } = context;
   const idsBySlug = await database.selectJson<Record<string, string>>(
     'SELECT json_group_object(external_id, target_id) AS json FROM external_ids WHERE source = $source',
@@ -59,9 +63,14 @@ async function runSeeders(context: AppContext, users: SampleSeed['users']): Prom
     if (!id) throw new Error(`The sample catalog has no entry with slug "${slug}"`);
     return id;
   };
+  const getUser = (name: SampleAccountName): User => {
+    const user = users.find(({ email }) => email === getSampleEmail(name));
+    if (!user) throw new Error(`users has no sample account with name "${name}"`);
+    return user;
+  };
   const today = getLocalDateTime(clock.getNow(), SAMPLE_TIME_ZONE).date;
   for (const runSeeder of sampleSeeders) {
-    await runSeeder({ context, users, today, getItemId: getTargetId, getCreatorId: getTargetId });
+    await runSeeder({ context, today, getUser, getItemId: getTargetId, getCreatorId: getTargetId });
   }
   // The dev routes store their own edits, so refreshing the samples would only slow each clock change.
   await database.models.RefreshState.update({ refreshAt: Number.MAX_SAFE_INTEGER }, { where: {} });

@@ -47,7 +47,7 @@ const FEED_EVENTS: [actor: SampleAccountName, kind: FeedEventKind, slug: string]
   ['priya', 'added', 'ember-and-oath'],
 ];
 
-export async function seedFriends({ context, users, getItemId }: SampleSeed): Promise<void> {
+export async function seedFriends({ context, getUser, getItemId }: SampleSeed): Promise<void> {
   const { database, clock } = context;
   const { Friendship, Invite, Recommendation, FeedEvent } = database.models;
   const now = clock.getNow();
@@ -55,13 +55,13 @@ export async function seedFriends({ context, users, getItemId }: SampleSeed): Pr
   await Friendship.bulkCreate(
     FRIENDSHIPS.map(({ owner, viewer, ...settings }) => ({
       ...settings,
-      ownerId: users[owner].id,
-      viewerId: users[viewer].id,
-      createdAt: users[owner].createdAt,
+      ownerId: getUser(owner).id,
+      viewerId: getUser(viewer).id,
+      createdAt: getUser(owner).createdAt,
     })),
   );
   await Invite.create({
-    inviterId: users.maya.id,
+    inviterId: getUser('maya').id,
     tokenHash: hashToken(createToken()),
     categories: ['tv', 'movie'],
     isFinishedIncluded: false,
@@ -69,20 +69,20 @@ export async function seedFriends({ context, users, getItemId }: SampleSeed): Pr
     expiresAt: now + 12 * DAY_MS,
   });
   await Recommendation.create({
-    senderId: users.jonas.id,
-    recipientId: users.maya.id,
+    senderId: getUser('jonas').id,
+    recipientId: getUser('maya').id,
     itemId: getItemId('where-the-wolves-winter'),
     note: 'See it on the biggest screen you can find.',
     createdAt: now - 2 * HOUR_MS,
   });
   await FeedEvent.bulkCreate(
     FEED_EVENTS.map(([actor, kind, slug], index) => ({
-      actorId: users[actor].id,
+      actorId: getUser(actor).id,
       kind,
       targetType: 'item',
       targetId: getItemId(slug),
       createdAt: now - (index + 1) * EVENT_INTERVAL_MS,
     })),
   );
-  await advanceReadMarker(database, users.maya.id, now - DAY_MS);
+  await advanceReadMarker(database, getUser('maya').id, now - DAY_MS);
 }

@@ -31,32 +31,32 @@ const RECENT_FOLLOWS: [member: SampleAccountName, slug: string][] = [
   ['sam', 'vertigo-street'],
 ];
 
-export async function seedHouseholds({ context, users, getItemId }: SampleSeed): Promise<void> {
+export async function seedHouseholds({ context, getUser, getItemId }: SampleSeed): Promise<void> {
   const { Household, HouseholdMember, ViewingGroupMember, ReadingInvitation, Follow } =
     context.database.models;
   const now = context.clock.getNow();
 
   const household = await Household.create({ name: 'Elm Street', joinCode: 'K7M2QX' });
   await HouseholdMember.bulkCreate(
-    MEMBERS.map((name) => ({ householdId: household.id, userId: users[name].id })),
+    MEMBERS.map((name) => ({ householdId: household.id, userId: getUser(name).id })),
   );
   await ViewingGroupMember.bulkCreate(
     VIEWING_GROUPS.flatMap(([kind, slug, members], index) => {
       const joinedAt = now - GROUP_AGE_MS - index * HOUR_MS;
       const group = { groupId: randomUUID(), itemId: getItemId(slug), kind, joinedAt };
-      return members.map((name) => ({ ...group, userId: users[name].id }));
+      return members.map((name) => ({ ...group, userId: getUser(name).id }));
     }),
   );
   await ReadingInvitation.create({
-    inviterId: users.jonas.id,
-    inviteeId: users.maya.id,
+    inviterId: getUser('jonas').id,
+    inviteeId: getUser('maya').id,
     itemId: getItemId('no-one-left-the-house'),
     createdAt: now - 5 * HOUR_MS,
   });
   for (const [index, [name, slug]] of RECENT_FOLLOWS.entries()) {
     await Follow.update(
       { followedAt: now - (index + 1) * DAY_MS },
-      { where: { userId: users[name].id, targetId: getItemId(slug) } },
+      { where: { userId: getUser(name).id, targetId: getItemId(slug) } },
     );
   }
 }

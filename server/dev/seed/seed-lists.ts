@@ -48,7 +48,7 @@ async function seedProgress(
 
 export async function seedLists(seed: SampleSeed): Promise<void> {
   for (const name of SAMPLE_ACCOUNT_NAMES) {
-    const userId = seed.users[name].id;
+    const userId = seed.getUser(name).id;
     const list = SAMPLE_LISTS[name];
     await seedFollows(seed, userId, list);
     await seedProgress(seed, userId, list);
