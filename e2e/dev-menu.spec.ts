@@ -1,5 +1,7 @@
+import { DevServerClient } from '../dev/dev-server-client';
 import { createEmail } from '../test/support/accounts';
 import { expect, test } from './support/fixtures';
+import { SERVER_URL } from './support/settings';
 
 test('signs in through the emailed link and stays signed in after a reload', async ({ page }) => {
   await page.goto('/');
@@ -15,6 +17,19 @@ test('signs in through the emailed link and stays signed in after a reload', asy
 
   await page.goto('/settings');
   await expect(page.getByText('Alert time')).toBeVisible();
+});
+
+// Jest mocks the sheet, so only a browser shows that it reopens after closing within one frame.
+test('asks before a second sign-in link replaces the session', async ({ app, page }) => {
+  const devServer = new DevServerClient(SERVER_URL);
+  const { email } = await app.createAccount();
+  await app.launch();
+  await app.openLink(`morrow://sign-in?token=${await devServer.createSignInToken(email)}`);
+  await expect(page.getByRole('heading', { name: 'My Brief' })).toBeVisible();
+
+  await app.openLink(`morrow://sign-in?token=${await devServer.createSignInToken(createEmail())}`);
+
+  await expect(page.getByRole('dialog', { name: 'Sign in with this link?' })).toBeVisible();
 });
 
 test('signs in as a sample account and goes offline', async ({ page }) => {
