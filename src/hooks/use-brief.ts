@@ -6,6 +6,7 @@ import {
 import { useEffect, useMemo } from 'react';
 
 import { getBrief, type Brief } from '@/lib/api/generated';
+import { addCachedEpisodes } from '@/lib/brief/cached-episodes';
 import {
   createBriefSections,
   hasMoreEntries,
@@ -13,12 +14,12 @@ import {
   type BriefSections,
 } from '@/lib/brief/sections';
 import { applyToBrief } from '@/lib/offline/brief-overlay';
-import { BRIEF_QUERY_KEY } from '@/lib/offline/queries';
+import { BRIEF_QUERY_KEY, getCachedItem } from '@/lib/offline/queries';
 
 import { useToday } from './use-clock';
 import { useFollowMutations } from './use-mutation-queue';
 import type { Paging } from './use-next-page-request';
-import { useApiClient } from './use-session';
+import { useSession } from './use-session';
 
 const PAGE_SIZE = 50;
 
@@ -36,7 +37,7 @@ export interface BriefResult {
 
 /** Returns the brief for the current day, with queued follows and unfollows applied. */
 export function useBrief(): BriefResult {
-  const client = useApiClient();
+  const { client, queryClient } = useSession();
   const today = useToday();
   const followMutations = useFollowMutations();
   const query = useInfiniteQuery({
@@ -59,7 +60,12 @@ export function useBrief(): BriefResult {
     () => applyToBrief(data?.pages ?? [], followMutations),
     [data, followMutations],
   );
-  const sections = useMemo(() => createBriefSections(pages, today), [pages, today]);
+  const sections = useMemo(() => {
+    const extendedPages = pages.map((page) =>
+      addCachedEpisodes(page, today, (id) => getCachedItem(queryClient, id)?.episodes ?? []),
+    );
+    return createBriefSections(extendedPages, today);
+  }, [pages, today, queryClient]);
 
   const { isFetching, isFetchingNextPage, isFetchNextPageError, isPaused, fetchNextPage } = query;
   const getPaging = (sectionName: BriefSectionName): Paging => ({

@@ -32,9 +32,9 @@ export function keepFirstPerItem<Entry extends BriefEntry>(entries: Entry[]): En
   return [...entriesByItemId.values()];
 }
 
-function compareNewestFirst(left: BriefEntry, right: BriefEntry): number {
+function compareDates(left: BriefEntry, right: BriefEntry): number {
   if (left.date === right.date) return 0;
-  return (left.date ?? '') < (right.date ?? '') ? 1 : -1;
+  return (left.date ?? '') < (right.date ?? '') ? -1 : 1;
 }
 
 /** Joins `pages`. The entries of a page that was fetched before `today` move to today's sections. */
@@ -50,8 +50,10 @@ export function createBriefSections(pages: readonly Brief[], today: string): Bri
     }
   }
   return {
-    recentReleases: keepFirstPerItem(sections.recentReleases.sort(compareNewestFirst)),
-    upcomingReleases: keepFirstPerItem(sections.upcomingReleases),
+    recentReleases: keepFirstPerItem(
+      sections.recentReleases.sort((left, right) => compareDates(right, left)),
+    ),
+    upcomingReleases: keepFirstPerItem(sections.upcomingReleases.sort(compareDates)),
     laterReleases: keepFirstPerItem(sections.laterReleases),
   };
 }
