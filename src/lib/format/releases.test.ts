@@ -86,6 +86,7 @@ describe('formatItemStatus', () => {
   it.each([
     ['Out 9 Feb', { nextRelease: createRelease('2027-02-09') }],
     ['Out today', { latestRelease: createRelease('2027-01-08') }],
+    ['In cinemas today', { latestRelease: createRelease('2027-01-08', { type: 'theatrical' }) }],
     ['March 2027', { nextRelease: createRelease('2027-03-31', { datePrecision: 'month' }) }],
     [
       'Streaming 16 Jul',

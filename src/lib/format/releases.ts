@@ -155,15 +155,16 @@ export function formatItemStatus(item: ItemSchedule, context: DateContext): stri
 
   const isOutToday = getExactDate(latestRelease) === context.today && !latestRelease?.foreignRegion;
   if (category === 'tv') return isOutToday ? 'New episode today' : formatShowStatus(item, context);
-  if (isOutToday && category !== 'event') return 'Out today';
 
-  const release = nextRelease?.date ? nextRelease : latestRelease;
+  const release = nextRelease?.date && !isOutToday ? nextRelease : latestRelease;
   if (!release) return UNDATED_LABEL;
   if (release.type === 'event') return formatReleaseDateTime(release, context);
 
   const date = formatInlineDate(release, context);
-  const isPast = release === latestRelease;
-  if (release.type === 'streaming') return `Streaming ${isPast ? `since ${date}` : date}`;
-  if (isPast) return `Released ${date}`;
+  const isStreaming = release.type === 'streaming';
+  if (release === latestRelease && !isOutToday) {
+    return `${isStreaming ? 'Streaming since' : 'Released'} ${date}`;
+  }
+  if (isStreaming || release.type === 'theatrical') return `${formatReleaseName(release)} ${date}`;
   return getExactDate(release) ? `Out ${date}` : date;
 }
