@@ -308,7 +308,7 @@ describe('the Title page', () => {
     expect(screen.getByText('281/280')).toBeOnTheScreen();
   });
 
-  it('stays open with its note when the phone is rotated', async () => {
+  it('keeps Recommend open with its note when the phone is rotated', async () => {
     const { user } = await launchWithFriend(app);
     await composeRecommendation(app, user, 'Stay for the credits');
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { View, YStack } from 'tamagui';
 
 import { Icon } from '@/components/icons/icon';
 import { ItemRow } from '@/components/items/item-row';
@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
 import { MetaLine } from '@/components/ui/meta-line';
 import { Text } from '@/components/ui/text';
+import { useHasLargeText } from '@/hooks/use-layout';
 import { useAcceptReadingInvitation, useDeleteReadingInvitation } from '@/hooks/use-viewing-groups';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { ReadingInvitation } from '@/lib/api/generated';
@@ -25,6 +26,8 @@ export function ReadingInvitationCard({
   hasOtherGroup,
 }: ReadingInvitationCardProps): ReactElement {
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
+  const flex = hasLargeText ? undefined : 1;
   const acceptance = useAcceptReadingInvitation(id);
   const refusal = useDeleteReadingInvitation(id);
   const error = acceptance.error ?? refusal.error;
@@ -49,11 +52,11 @@ export function ReadingInvitationCard({
           <Text variant="meta">If you join, you leave your current group for this book.</Text>
         )}
         <ErrorText message={error && getErrorMessage(error)} />
-        <XStack gap="sm">
+        <View flexDirection={hasLargeText ? 'column' : 'row'} gap="sm">
           <Button
             label="Join"
             accessibilityLabel={`Join ${item.title}`}
-            flex={1}
+            flex={flex}
             isLoading={acceptance.isPending}
             isDisabled={refusal.isPending}
             onPress={acceptance.mutate}
@@ -62,12 +65,12 @@ export function ReadingInvitationCard({
             label="Decline"
             accessibilityLabel={`Decline ${item.title}`}
             variant="secondary"
-            flex={1}
+            flex={flex}
             isLoading={refusal.isPending}
             isDisabled={acceptance.isPending}
             onPress={refusal.mutate}
           />
-        </XStack>
+        </View>
       </YStack>
     </YStack>
   );
