@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { buildMutation, createUser, followTarget, markEpisodes } from '../../../test/factories.js';
 import { createFriendship } from '../../../test/social.js';
 import {
+  buildAlbum,
   buildCreator,
   buildEpisodes,
   buildId,
@@ -87,6 +88,23 @@ describe('identity', () => {
     );
 
     expect(await searchCatalog(user, 'night desk')).toHaveLength(2);
+  });
+
+  it('keeps a listed work in the brief when it merges into one that only a search returned', async () => {
+    const artist = buildCreator('artist', 'Juniper Vale');
+    const listedAlbum = buildAlbum(artist, 'Tides', '2027-03-05');
+    const searchedAlbum = { ...listedAlbum, externalIds: [buildId('searched')], releases: [] };
+    const { user, server, provider } = await startStubCatalog([artist, listedAlbum]);
+    provider.search.mockResolvedValueOnce([searchedAlbum]);
+    await searchCatalog(user, 'tides');
+    server.setNow('2027-02-01T13:00:00Z');
+    await followFirstResult(user, 'juniper vale');
+
+    const externalIds = [...searchedAlbum.externalIds, ...listedAlbum.externalIds];
+    provider.search.mockResolvedValueOnce([{ ...searchedAlbum, externalIds }]);
+    await searchCatalog(user, 'tides');
+
+    expect(await listBriefTitles(user)).toEqual(['Tides']);
   });
 
   /** The user follows and marks a second row of a show, which a refresh then links to the first. */

@@ -68,6 +68,17 @@ async function mergeEpisodes(database: Database, itemIds: MergeIds): Promise<voi
   }
 }
 
+/** Keeps a work listed when only its link with the duplicate item or creator is. */
+function copyListedWorks(database: Database, ids: MergeIds): Promise<void> {
+  return database.executeStatement(
+    `INSERT OR REPLACE INTO creator_items (creator_id, item_id, is_listed)
+     SELECT creator_id, $survivorId, 1 FROM creator_items WHERE item_id = $duplicateId AND is_listed
+     UNION ALL
+     SELECT $survivorId, item_id, 1 FROM creator_items WHERE creator_id = $duplicateId AND is_listed`,
+    ids,
+  );
+}
+
 /** Moves everything that refers to the item or creator `duplicateId` to `survivorId` and deletes it. */
 export async function mergeTargets(
   database: Database,
@@ -89,6 +100,7 @@ export async function mergeTargets(
   // Composite foreign keys hold again only once both of their tables have moved.
   await database.executeStatement('PRAGMA defer_foreign_keys = ON');
   await mergeEpisodes(database, ids);
+  await copyListedWorks(database, ids);
   await moveReferences(database, TARGET_COLUMN_NAMES, ids, ITEM_SCOPES_BY_TABLE);
   await database.models.Item.destroy({ where: { id: duplicateId } });
   await database.models.Creator.destroy({ where: { id: duplicateId } });
