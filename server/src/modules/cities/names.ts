@@ -10,23 +10,29 @@ export interface AreaCodes {
 /** By country and admin code: the name, then its abbreviation. */
 const SUBDIVISION_NAMES: Record<string, Record<string, string[]>> = subdivisions;
 const COUNTRY_ABBREVIATIONS: Record<string, string> = { AE: 'UAE', GB: 'UK', US: 'USA' };
-const WORDS_BY_ABBREVIATION = new Map([
-  ['ft', 'fort'],
-  ['mt', 'mount'],
-  ['st', 'saint'],
-  ['ste', 'sainte'],
-]);
-/** The second letter of "ae", "oe", "ue" and "aa", which stand for ä, ö, ü and å. */
-const TRANSLITERATION_PATTERN = /(?<=[aou])e|(?<=a)a/g;
+
+/** Each replacement gives another way in which users type a name. */
+const SPELLING_RULES: [pattern: RegExp, replacement: string][] = [
+  [/^The /, ''],
+  [/\bSaint(e?)\b/, 'St$1'],
+  [/\bSt(e?)(?=[. -])/, 'Saint$1'],
+  [/\bFort\b/, 'Ft'],
+  [/\bMount\b/, 'Mt'],
+  // In decomposed text, these match ä, ö, ü and å.
+  [/([aou])\u0308/gi, '$1e'],
+  [/a\u030a/gi, 'aa'],
+  [/ø/gi, 'oe'],
+];
 
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 
-/** Equal for "St. Louis" and "Saint Louis", "Muenster" and "Münster", "The Bronx" and "Bronx". */
-export function listSearchWords(name: string): string[] {
-  return normalizeText(name)
-    .split(' ')
-    .filter((word) => word !== '' && word !== 'the')
-    .map((word) => WORDS_BY_ABBREVIATION.get(word) ?? word.replace(TRANSLITERATION_PATTERN, ''));
+/** Returns `name` and its variants, such as "muenster" for "Münster", as normalized text. */
+export function listSpellings(name: string): string[] {
+  const spellings = new Set([name.normalize('NFD')]);
+  for (const [pattern, replacement] of SPELLING_RULES) {
+    for (const spelling of [...spellings]) spellings.add(spelling.replace(pattern, replacement));
+  }
+  return [...spellings].map(normalizeText);
 }
 
 export function formatArea({ countryCode, adminCode }: AreaCodes): string {
@@ -34,14 +40,14 @@ export function formatArea({ countryCode, adminCode }: AreaCodes): string {
   return [subdivisionName, countryNames.of(countryCode)].filter(Boolean).join(', ');
 }
 
-/** Whether `areaKey`, search words without spaces, starts a name of the subdivision, the country or both. */
+/** Whether `areaKey`, normalized text without spaces, starts a name of the subdivision, the country or both. */
 export function isAreaMatch({ countryCode, adminCode }: AreaCodes, areaKey: string): boolean {
   if (areaKey === '') return true;
   const subdivisionNames = ['', ...(SUBDIVISION_NAMES[countryCode]?.[adminCode] ?? [])];
   const countries = [countryCode, countryNames.of(countryCode), COUNTRY_ABBREVIATIONS[countryCode]];
   return subdivisionNames.some((subdivision) =>
     countries.some((country = '') =>
-      listSearchWords(`${subdivision} ${country}`).join('').startsWith(areaKey),
+      normalizeText(`${subdivision} ${country}`).replaceAll(' ', '').startsWith(areaKey),
     ),
   );
 }

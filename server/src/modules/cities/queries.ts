@@ -1,5 +1,7 @@
 import type { Database } from '../../database/database.js';
-import { formatArea, isAreaMatch, listSearchWords, type AreaCodes } from './names.js';
+import { groupBy } from '../../lib/collections.js';
+import { normalizeText } from '../../lib/text.js';
+import { formatArea, isAreaMatch, type AreaCodes } from './names.js';
 import type { City, Coordinates } from './schemas.js';
 
 const MAX_CITY_COUNT = 10;
@@ -15,7 +17,7 @@ const RANK_WEIGHTS = { wholeWords: 10, userRegion: 5 };
 type CityRow = Omit<City, 'area'> & AreaCodes;
 type Candidate = CityRow & { areaKey: string; score: number };
 
-/** A key is search words without spaces. */
+/** A key is normalized text without spaces. */
 interface QuerySplit {
   nameWords: string;
   nameKey: string;
@@ -39,20 +41,19 @@ const CITY_RADIUS_KM_SQL = 'sqrt(population) / 150';
 const IS_WHOLE_WORD_MATCH_SQL = `(search_key = name_key
   OR (length(area_key) <> 1 AND instr(search_words, name_words || ' ') = 1))`;
 
-// Only a name without an area can be incomplete. With max() in the result, SQLite takes the other
-// columns from the split with the longest name.
+// Only a name without an area can be incomplete. The splits with the longest name come first.
 const CANDIDATES_SQL = `
   WITH splits AS MATERIALIZED (
     SELECT key AS split_index, value ->> 'nameWords' AS name_words, value ->> 'nameKey' AS name_key,
       value ->> 'areaKey' AS area_key
     FROM json_each($splits))
-  SELECT ${CITY_COLUMNS_SQL}, max(split_index) AS splitIndex, area_key AS areaKey,
-    (population + 1) * iif(${IS_WHOLE_WORD_MATCH_SQL}, ${RANK_WEIGHTS.wholeWords}, 1)
-      * iif(country_code = $region, ${RANK_WEIGHTS.userRegion}, 1) AS score
+  SELECT ${CITY_COLUMNS_SQL}, area_key AS areaKey,
+    max((population + 1) * iif(${IS_WHOLE_WORD_MATCH_SQL}, ${RANK_WEIGHTS.wholeWords}, 1)
+      * iif(country_code = $region, ${RANK_WEIGHTS.userRegion}, 1)) AS score
   FROM splits CROSS JOIN gazetteer.cities
     ON search_key BETWEEN name_key AND name_key || char(0x10FFFF)
   WHERE area_key = '' OR ${IS_WHOLE_WORD_MATCH_SQL}
-  GROUP BY cities.id ORDER BY splitIndex DESC, score DESC LIMIT ${MAX_CANDIDATE_COUNT}`;
+  GROUP BY split_index, cities.id ORDER BY split_index DESC, score DESC LIMIT ${MAX_CANDIDATE_COUNT}`;
 
 function createCity({ id, name, latitude, longitude, ...areaCodes }: CityRow): City {
   return { id, name, latitude, longitude, area: formatArea(areaCodes) };
@@ -77,7 +78,9 @@ export async function findNearestCity(
 /** Returns each way to read `query` as a name followed by an area, shortest name first. */
 function splitQuery(query: string): QuerySplit[] {
   // A word with a digit is part of a postal code.
-  const words = listSearchWords(query).filter((word) => !/\d/.test(word));
+  const words = normalizeText(query)
+    .split(' ')
+    .filter((word) => /^\D+$/.test(word));
   return words.map((_word, index) => ({
     nameWords: words.slice(0, index + 1).join(' '),
     nameKey: words.slice(0, index + 1).join(''),
@@ -110,9 +113,9 @@ export async function searchCities(
     splits: splitQuery(query),
     region,
   });
-  const cities = filterByArea(candidates)
-    .sort((left, right) => right.score - left.score)
+  const matches = filterByArea(candidates).sort((left, right) => right.score - left.score);
+  const cities = [...groupBy(matches, ({ id }) => id).values()]
     .slice(0, MAX_CITY_COUNT)
-    .map(createCity);
+    .map(([match]) => createCity(match));
   return Promise.all(cities.map((city) => distinguishNamesake(database, city, cities)));
 }
