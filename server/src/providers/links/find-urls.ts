@@ -3,8 +3,10 @@ import { isKnownSite, matchSitePatterns } from './link-patterns.js';
 // A URL ends at a space, quotation mark, bracket, emoji or CJK punctuation mark. It includes only
 // balanced parentheses, as in `Dune_(novel)`.
 const URL_CHARACTER = String.raw`(?:[^\s<>"“”«»()[\]\p{Extended_Pictographic}、。「」『』，！？]|\([^\s()]*\))`;
+// Those characters belong to the URL if a slash follows, as in `/Dune™/dp/0441172717`.
+const URL_BODY = String.raw`(?:[^\s<>"/:]*/)*${URL_CHARACTER}*`;
 const URL_PATTERN = new RegExp(
-  String.raw`https?://${URL_CHARACTER}+|(?<![\w.@-])(?:[a-z\d-]+\.)+(?!https?:)[a-z]{2,}(?:[/?]${URL_CHARACTER}*)?`,
+  String.raw`https?://${URL_BODY}|(?<![\w.@-])(?:[a-z\d-]+\.)+(?!https?:)[a-z]{2,}(?:[/?]${URL_BODY})?`,
   'giu',
 );
 const SCHEME_PATTERN = /^https?:\/\//i;

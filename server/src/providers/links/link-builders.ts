@@ -16,9 +16,10 @@ const WIKIPEDIA_QUALIFIERS: [RegExp, Category][] = [
   [/\bgame(?: series)?$/, 'game'],
   [/\bfilm(?: series)?$/, 'movie'],
   [/\b(?:novel|novella|book|author|writer|memoir)(?: series)?$/, 'book'],
-  [/(?:series|show|program|programme|season \d+)$/, 'tv'],
+  [/(?:series|serial|show|program|programme|season)$/, 'tv'],
   [/\b(?:album|ep|band|singer|musician|rapper)$/, 'music'],
 ];
+const WIKIPEDIA_NUMBER_SUFFIX = /,? (?:born )?\d+$/;
 const WIKIPEDIA_SEASON_SUFFIX = /_(?:season|series)_\d+$/;
 
 function convertSlugToQuery(slug: string): string {
@@ -92,7 +93,7 @@ export function buildWikipediaLink({ slug = '' }: LinkParts): CatalogLink | null
   const [title = '', qualifierSlug = ''] = pageName.split(/_\(([^()]*)\)$/);
   if (WIKIPEDIA_SEASON_SUFFIX.test(slug)) return createSearchLink(title, 'tv');
 
-  const qualifier = convertSlugToQuery(qualifierSlug);
+  const qualifier = convertSlugToQuery(qualifierSlug).replace(WIKIPEDIA_NUMBER_SUFFIX, '');
   const category = WIKIPEDIA_QUALIFIERS.find(([pattern]) => pattern.test(qualifier))?.[1];
   return createSearchLink(title, category ?? null);
 }

@@ -53,6 +53,8 @@ describe('parseCatalogLink', () => {
     '９７８０４４１１７２７１９',
     'https://books.example/book/dune/9780441172719',
     'https://books.example/p/dune/15181692?ean=9780441172719',
+    'https://www.amazon.co.jp/「砂の惑星」、新訳/dp/0441172717',
+    'amazon.com/Dune™-[Paperback]/dp/0441172717',
     'Amazon.com: Dune: Books https://www.amazon.com/dp/0441172717',
   ])('reads the ISBN in %j', (text) => {
     expect(parseCatalogLink(text).id).toBe('9780441172719');
@@ -77,6 +79,8 @@ describe('parseCatalogLink', () => {
     ['https://www.rottentomatoes.com/m/1006364-dune', 'dune', 'movie'],
     ['‘Sorry I’m Early’ on Letterboxd https://boxd.it/a', 'sorry i’m early', null],
     ['「砂の惑星」をチェック https://www.netflix.com/title/1', '砂の惑星', null],
+    ['https://fr.wikipedia.org/wiki/Low_Orbit_(film,_2021)', 'low orbit', 'movie'],
+    ['https://en.wikipedia.org/wiki/Low_Orbit_(series_5)', 'low orbit', 'tv'],
     ['https://en.wikipedia.org/wiki/Low_Orbit_season_2', 'low orbit', 'tv'],
     ['https://en.wikipedia.org/wiki/Low_Orbit_(British_game_show)', 'low orbit', 'tv'],
     ['https://en.wikipedia.org/wiki/Low_Orbit_(The_Game_album)', 'low orbit', 'music'],
