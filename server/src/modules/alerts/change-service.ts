@@ -19,11 +19,11 @@ interface ChangeCursor {
   userId: string;
 }
 
-const ITEM_FOLLOWERS_SQL = createAlertedItemsSql(
-  `follows.user_id > $afterUserId AND follows.target_id IN (
+const ITEM_FOLLOWERS_SQL = createAlertedItemsSql({
+  followConditionSql: `follows.user_id > $afterUserId AND follows.target_id IN (
     SELECT $itemId UNION ALL SELECT creator_id FROM creator_items WHERE item_id = $itemId)`,
-  (itemIdSql) => `${itemIdSql} = $itemId`,
-);
+  createItemConditionSql: (itemIdSql) => `${itemIdSql} = $itemId`,
+});
 
 function listPaidFollowers(
   database: Database,

@@ -33,10 +33,10 @@ export async function selectJobsOfAlertedItems(
   jobs: AlertJob[],
   conditionSql = 'true',
 ): Promise<AlertJob[]> {
-  const alertedItemSql = createAlertedItemsSql(
-    'follows.user_id = alert_jobs.user_id',
-    (itemIdSql) => `${itemIdSql} = alert_jobs.item_id`,
-  );
+  const alertedItemSql = createAlertedItemsSql({
+    followConditionSql: 'follows.user_id = alert_jobs.user_id',
+    createItemConditionSql: (itemIdSql) => `${itemIdSql} = alert_jobs.item_id`,
+  });
   const validIds = new Set(
     await database.selectJson<number[]>(
       `SELECT json_group_array(id) AS json FROM alert_jobs

@@ -1,7 +1,7 @@
 import type { Database } from '../../database/database.js';
 import type { User } from '../../database/models/accounts.js';
 import type { Alert } from '../../lib/alert.js';
-import { groupBy } from '../../lib/collections.js';
+import { getOrInsertComputed, groupBy } from '../../lib/collections.js';
 import { addDays, getLocalDateTime } from '../../lib/time.js';
 import {
   createHasDateInRangeSql,
@@ -28,14 +28,14 @@ type Calendar = Map<string, Pick<AlertedItem, 'calendarEntries' | 'ticketSale'> 
 /** Lets the batches of one scheduler run share their calendars. */
 export type CalendarCache = Map<string, Calendar>;
 
-const DATED_ITEMS_SQL = createAlertedItemsSql(
-  'follows.user_id IN (SELECT value FROM json_each($userIds))',
-  (itemIdSql) => `(${createHasDateInRangeSql(itemIdSql)} OR EXISTS (
+const DATED_ITEMS_SQL = createAlertedItemsSql({
+  followConditionSql: 'follows.user_id IN (SELECT value FROM json_each($userIds))',
+  createItemConditionSql: (itemIdSql) => `(${createHasDateInRangeSql(itemIdSql)} OR EXISTS (
     SELECT 1 FROM items AS events INDEXED BY items_id_on_sale_at
     WHERE events.id = ${itemIdSql} AND events.on_sale_at >= $minOnSaleAt))`,
   // Tickets can go on sale for an event that has no date yet.
-  '(max_release_date >= $startDate OR max_release_date IS NULL)',
-);
+  workConditionSql: '(max_release_date >= $startDate OR max_release_date IS NULL)',
+});
 
 /** Omits the follows of items that have neither a date in `range` nor a current ticket sale. */
 function listAlertedFollows(
@@ -96,8 +96,7 @@ async function loadCalendar(
   itemIds: string[],
 ): Promise<Calendar> {
   const cacheKey = [user.timeZone, user.region, range.startDate, range.endDate].join();
-  const calendar = cache.get(cacheKey) ?? new Map<string, null>();
-  cache.set(cacheKey, calendar);
+  const calendar = getOrInsertComputed(cache, cacheKey, (): Calendar => new Map());
   const missingIds = [...new Set(itemIds.filter((itemId) => !calendar.has(itemId)))];
   if (missingIds.length > 0) {
     await addCalendarItems(database, calendar, missingIds, user, range);

@@ -1,18 +1,13 @@
-import { createTrackedItemsSql, type ItemConditionBuilder } from '../follows/sql.js';
+import { createTrackedItemsSql, type TrackedItemConditions } from '../follows/sql.js';
 
 /**
  * Selects `user_id`, `item_id` and the earliest `followed_at` of each tracked item that may alert.
- * Muting an item overrides the follows of its creators. The parameters are those of
- * `createTrackedItemsSql`.
+ * Muting an item overrides the follows of its creators.
  */
-export function createAlertedItemsSql(
-  conditionSql: string,
-  createItemConditionSql: ItemConditionBuilder,
-  workConditionSql?: string,
-): string {
+export function createAlertedItemsSql(conditions: TrackedItemConditions): string {
   return `
     SELECT user_id, item_id, min(followed_at) FILTER (WHERE NOT is_muted) AS followed_at
-    FROM (${createTrackedItemsSql(conditionSql, createItemConditionSql, workConditionSql)})
+    FROM (${createTrackedItemsSql(conditions)})
     GROUP BY user_id, item_id
     HAVING NOT min(is_muted) AND NOT max(is_direct AND is_muted)`;
 }

@@ -8,11 +8,10 @@ const FOLLOWED_SHOWS_SQL = `SELECT target_id AS item_id FROM follows
   WHERE user_id = $userId AND target_type = 'item' AND item_category = 'tv' AND is_followed`;
 
 // Providers leave much of a back catalog undated, so a creator's work needs a current date to appear.
-const OTHER_TRACKED_ITEMS_SQL = createTrackedItemsSql(
-  `follows.user_id = $userId AND follows.item_category IS NOT 'tv'`,
-  () => 'true',
-  'max_release_date >= $recentStartDate',
-);
+const OTHER_TRACKED_ITEMS_SQL = createTrackedItemsSql({
+  followConditionSql: `follows.user_id = $userId AND follows.item_category IS NOT 'tv'`,
+  workConditionSql: 'max_release_date >= $recentStartDate',
+});
 
 const HAS_CURRENT_RELEASE_SQL = `EXISTS (
   SELECT 1 FROM releases WHERE item_id = tracked.item_id AND date >= $recentStartDate)`;

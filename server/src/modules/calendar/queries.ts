@@ -26,11 +26,11 @@ const CHUNK_CONCURRENCY = 2;
 /** Shared by all requests, so that simultaneous calendars occupy memory one after another. */
 const chunkSemaphore = new Semaphore(CHUNK_CONCURRENCY);
 
-const DATED_ITEMS_SQL = createTrackedItemsSql(
-  'follows.user_id IN (SELECT value FROM json_each($userIds))',
-  createHasDateInRangeSql,
-  'max_release_date >= $startDate',
-);
+const DATED_ITEMS_SQL = createTrackedItemsSql({
+  followConditionSql: 'follows.user_id IN (SELECT value FROM json_each($userIds))',
+  workConditionSql: 'max_release_date >= $startDate',
+  createItemConditionSql: createHasDateInRangeSql,
+});
 
 type SortKey = Pick<CalendarEntry, 'date' | 'item'>;
 

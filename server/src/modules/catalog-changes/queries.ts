@@ -31,11 +31,10 @@ const KINDS_BY_FILTER: Record<CatalogChangeFilter, CatalogChangeKind[]> = {
   tickets: ['tickets'],
 };
 
-const TRACKED_ITEMS_SQL = createTrackedItemsSql(
-  'follows.user_id = $userId',
-  () => 'true',
-  'max_changed_at >= follows.followed_at',
-);
+const TRACKED_ITEMS_SQL = createTrackedItemsSql({
+  followConditionSql: 'follows.user_id = $userId',
+  workConditionSql: 'max_changed_at >= follows.followed_at',
+});
 
 /** `FROM` and `WHERE` for the changes of `$kinds` to the viewer's follows since each was followed. */
 const FROM_TRACKED_CHANGES_SQL = `FROM (${TRACKED_ITEMS_SQL}) AS tracked

@@ -32,25 +32,29 @@ export const IS_RELEVANT_WORK_SQL = `(CASE items.category
  */
 export const IS_TRACKED_WORK_SQL = `(creator_items.is_listed AND ${IS_RELEVANT_WORK_SQL})`;
 
-/** Returns a SQL condition on the item whose id is the expression `itemIdSql`. */
-export type ItemConditionBuilder = (itemIdSql: string) => string;
+export interface TrackedItemConditions {
+  /** Filters on `follows`. */
+  followConditionSql: string;
+  /** Filters on a creator's `creator_items` row, before anything else of the work is read. */
+  workConditionSql?: string;
+  /** Filters on the item whose id is the expression `itemIdSql`, before its row is read. */
+  createItemConditionSql?: (itemIdSql: string) => string;
+}
 
 /**
  * Selects `user_id`, `item_id`, `is_direct`, `is_muted` and `followed_at`: one row for each follow
- * that leads to an item, directly or through a creator. `conditionSql` filters on `follows`.
- * `createItemConditionSql` filters on the item before its row is read, and `workConditionSql` on a
- * creator's `creator_items` row before that.
+ * that leads to an item, directly or through a creator.
  */
-export function createTrackedItemsSql(
-  conditionSql = 'follows.user_id = $userId',
-  createItemConditionSql: ItemConditionBuilder = () => 'true',
+export function createTrackedItemsSql({
+  followConditionSql,
   workConditionSql = 'true',
-): string {
+  createItemConditionSql = () => 'true',
+}: TrackedItemConditions): string {
   return `
     SELECT follows.user_id, follows.target_id AS item_id, 1 AS is_direct, follows.is_muted,
       follows.followed_at
     FROM follows
-    WHERE ${conditionSql} AND follows.target_type = 'item' AND follows.is_followed
+    WHERE ${followConditionSql} AND follows.target_type = 'item' AND follows.is_followed
       AND ${createItemConditionSql('follows.target_id')}
     UNION ALL
     SELECT follows.user_id, items.id, 0, follows.is_muted, follows.followed_at
@@ -58,7 +62,7 @@ export function createTrackedItemsSql(
     CROSS JOIN users ON users.id = follows.user_id
     CROSS JOIN creator_items ON creator_items.creator_id = follows.target_id
     CROSS JOIN items ON items.id = creator_items.item_id
-    WHERE ${conditionSql} AND follows.target_type = 'creator' AND follows.is_followed
+    WHERE ${followConditionSql} AND follows.target_type = 'creator' AND follows.is_followed
       AND ${workConditionSql} AND ${createItemConditionSql('creator_items.item_id')}
       AND ${IS_TRACKED_WORK_SQL}`;
 }

@@ -5,10 +5,11 @@ import { listItemSummaries } from '../items/queries.js';
 import type { ItemSummary } from '../items/schemas.js';
 
 // Restricting the follows to those that can lead to a popular item keeps a long list out of the scan.
-const TRACKED_POPULAR_ITEMS_SQL = createTrackedItemsSql(`follows.user_id = $userId
-  AND follows.target_id IN (
+const TRACKED_POPULAR_ITEMS_SQL = createTrackedItemsSql({
+  followConditionSql: `follows.user_id = $userId AND follows.target_id IN (
     SELECT item_id FROM popular_items
-    UNION ALL SELECT creator_id FROM popular_items CROSS JOIN creator_items USING (item_id))`);
+    UNION ALL SELECT creator_id FROM popular_items CROSS JOIN creator_items USING (item_id))`,
+});
 
 /** Returns the providers' popular items that have a date ahead and are not in the viewer's brief. */
 export async function listPopularItems(
