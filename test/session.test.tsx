@@ -108,6 +108,18 @@ describe('a session that the server ended', () => {
     await waitForAlertHour(account, 6);
   });
 
+  it('leaves no data after a sign-out, as when the account is deleted', async () => {
+    const account = await app.launchSignedIn();
+    const { client } = await getSession();
+    await deleteSession({ client });
+    await waitForRevocation(client);
+
+    await app.runtime.sessionManager.signOut();
+
+    await screen.findByText(/Know the day/);
+    expect(await listAccountKeys(account)).toEqual([]);
+  });
+
   it('removes the stored query cache', async () => {
     const account = await app.launchSignedIn();
     const { client } = await getSession();

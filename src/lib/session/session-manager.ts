@@ -41,10 +41,12 @@ export function createSessionManager(
   }));
   const tokenRevoker = createTokenRevoker(services);
   let handle: SessionHandle | null = null;
+  let expiredSession: Session | null = null;
 
   async function startSession(credentials: Credentials, signedInUser?: CurrentUser): Promise<void> {
     const onUnauthenticated = (): void => expireSession(credentials.sessionToken);
     handle = await openSession(services, { ...credentials, signedInUser, onUnauthenticated });
+    expiredSession = null;
     errorReporter.setUserId(handle?.session.userId ?? null);
     store.setState({ session: handle?.session ?? null, expiredEmail: null });
   }
@@ -63,9 +65,9 @@ export function createSessionManager(
   function expireSession(sessionToken: string): void {
     // A late answer to an earlier session must not end the current one.
     if (handle?.sessionToken !== sessionToken) return;
-    const { cachePersister, userStore } = handle.session;
-    closeSession(userStore.getState().serverUser.email);
-    void cachePersister.removeClient();
+    expiredSession = handle.session;
+    closeSession(expiredSession.userStore.getState().serverUser.email);
+    void expiredSession.cachePersister.removeClient();
     tokenStore.deleteCredentials().catch(errorReporter.reportError);
   }
 
@@ -117,7 +119,10 @@ export function createSessionManager(
   }
 
   async function signOut(): Promise<void> {
-    const session = await endSession();
+    // While an account is being deleted, the answer to another request can expire its session first.
+    const session = (await endSession()) ?? expiredSession;
+    expiredSession = null;
+    store.setState({ expiredEmail: null });
     if (session) await clearAccountData(session);
   }
 
