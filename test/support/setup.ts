@@ -37,6 +37,9 @@ jest.mock('expo-localization', () => {
 // React captures a stack for each element in development, and Jest raises the limit to 100 frames.
 Error.stackTraceLimit = 10;
 
+// The preset's mock function records every call, and React makes several for each component.
+performance.now = Date.now;
+
 configure({ asyncUtilTimeout: 10_000 });
 
 setWindow(PHONE_WINDOW);
