@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { YStack } from 'tamagui';
 
 import { Button } from './button';
@@ -14,6 +14,8 @@ interface ConfirmSheetProps extends Omit<SheetProps, 'children'> {
   isDestructive?: boolean;
   isPending?: boolean;
   error?: string;
+  /** Options of the action, rendered above the buttons. */
+  children?: ReactNode;
 }
 
 export function ConfirmSheet({
@@ -22,10 +24,12 @@ export function ConfirmSheet({
   isDestructive = false,
   isPending = false,
   error,
+  children,
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
   return (
     <Sheet {...sheetProps}>
+      {children}
       <ErrorText message={error} />
       <YStack gap="sm">
         <Button
