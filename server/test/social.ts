@@ -60,6 +60,13 @@ export function setFollowPrivate(user, target) {
     .expect(204);
 }
 
+export function muteTarget(user, target) {
+  return user.api
+    .patch(`/follows/${target.targetType}/${target.id}`)
+    .send(buildMutation(user, { isMuted: true }))
+    .expect(204);
+}
+
 export function recommendItem(sender, recipients, item, note?: string) {
   const friendIds = recipients.map((recipient) => recipient.id);
   return sender.api.post('/recommendations').send({ itemId: item.id, friendIds, note });

@@ -7,12 +7,12 @@ import {
   setReleaseDate,
 } from '../../../test/alerts.js';
 import {
-  buildMutation,
   createCreator,
   createFollowedItem,
   createItem,
   followTarget,
 } from '../../../test/factories.js';
+import { muteTarget } from '../../../test/social.js';
 
 const RELEASE_DATE = '2027-02-12';
 const ALERT_INSTANT = '2027-02-12T08:00:00Z';
@@ -21,13 +21,6 @@ async function createFollowedCreator(user) {
   const creator = await createCreator(user.server);
   await followTarget(user, creator).expect(204);
   return creator;
-}
-
-function muteTarget(user, target) {
-  return user.api
-    .patch(`/follows/${target.targetType}/${target.id}`)
-    .send(buildMutation(user, { isMuted: true }))
-    .expect(204);
 }
 
 it('alerts once for a book followed with both of its authors, however often the jobs run', async () => {

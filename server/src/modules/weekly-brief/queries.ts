@@ -2,6 +2,7 @@ import type { Database } from '../../database/database.js';
 import { groupBy } from '../../lib/collections.js';
 import { addDays, getZonedInstant } from '../../lib/time.js';
 import type { Viewer } from '../../lib/viewer.js';
+import { createAlertedItemsSql } from '../alerts/sql.js';
 import { createBriefEntry } from '../brief/queries.js';
 import { listViewerEntries } from '../calendar/queries.js';
 import { DAYS_PER_WEEK, getWeekRange } from '../calendar/ranges.js';
@@ -17,6 +18,14 @@ import type { WeeklyBrief } from './schemas.js';
 
 const MAX_DAY_SIZE = 30;
 const MAX_SECTION_SIZE = 10;
+
+const UNMUTED_ITEMS_SQL = createAlertedItemsSql({
+  followConditionSql: `follows.user_id = $userId AND follows.target_id IN (
+    SELECT value FROM json_each($itemIds)
+    UNION ALL
+    SELECT creator_id FROM creator_items WHERE item_id IN (SELECT value FROM json_each($itemIds)))`,
+  createItemConditionSql: (itemIdSql) => `${itemIdSql} IN (SELECT value FROM json_each($itemIds))`,
+});
 
 const UNWATCHED_SHOWS_SQL = `
   SELECT json_group_array(
@@ -42,21 +51,33 @@ const FRIEND_LOVES_SQL = `
     ORDER BY count(*) DESC, max(item_loves.updated_at) DESC LIMIT ${MAX_SECTION_SIZE}) AS ranked
   CROSS JOIN items ON items.id = ranked.item_id`;
 
+async function getUnmutedItemIds(
+  database: Database,
+  userId: string,
+  itemIds: string[],
+): Promise<Set<string>> {
+  const sql = `SELECT json_group_array(item_id) AS json FROM (${UNMUTED_ITEMS_SQL})`;
+  return new Set(await database.selectJson<string[]>(sql, { userId, itemIds }));
+}
+
 async function listDays(
   database: Database,
   viewer: Viewer,
   week: DateRange,
 ): Promise<WeeklyBrief['days']> {
-  const entriesByDate = groupBy(
-    await listViewerEntries(database, viewer, week),
-    ({ date }) => date,
-  );
+  const weekEntries = await listViewerEntries(database, viewer, week);
+  const entriesByDate = groupBy(weekEntries, ({ date }) => date);
+  const listedItemIds = [...entriesByDate.values()]
+    .flatMap((entries) => entries.slice(0, MAX_DAY_SIZE))
+    .map(({ item }) => item.id);
+  const unmutedItemIds = await getUnmutedItemIds(database, viewer.userId, listedItemIds);
   return Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => {
     const date = addDays(week.startDate, dayIndex);
     const entries = entriesByDate.get(date) ?? [];
-    const releases = entries
-      .slice(0, MAX_DAY_SIZE)
-      .map(({ item, release }) => createBriefEntry(item, release));
+    const releases = entries.slice(0, MAX_DAY_SIZE).map(({ item, release }) => ({
+      ...createBriefEntry(item, release),
+      isMuted: !unmutedItemIds.has(item.id),
+    }));
     return { date, releaseCount: entries.length, releases };
   });
 }

@@ -7,11 +7,15 @@ import { itemLabelSchema } from '../items/schemas.js';
 import { progressSchema } from '../progress/schemas.js';
 import { suggestionsSchema } from '../suggestions/schemas.js';
 
+const weeklyBriefEntrySchema = briefEntrySchema
+  .extend({ isMuted: z.boolean().meta({ description: 'The item sends the user no alerts.' }) })
+  .meta({ id: 'WeeklyBriefEntry' });
+
 const weeklyBriefDaySchema = z
   .object({
     date: dateSchema,
     releaseCount: z.int().meta({ description: 'Can exceed the length of `releases`.' }),
-    releases: z.array(briefEntrySchema),
+    releases: z.array(weeklyBriefEntrySchema),
   })
   .meta({ id: 'WeeklyBriefDay' });
 

@@ -3,12 +3,21 @@ import { describe, expect, it } from 'vitest';
 import { countPushesAround, createDeviceUser, getPushes } from '../../../test/alerts.js';
 import {
   buildWeeklyEpisodes,
+  createCreator,
   createFollowedItem,
+  createItem,
   createUser,
+  followTarget,
   insertRows,
   markEpisodes,
 } from '../../../test/factories.js';
-import { createFriendship, getBody, loveItem, setFollowPrivate } from '../../../test/social.js';
+import {
+  createFriendship,
+  getBody,
+  loveItem,
+  muteTarget,
+  setFollowPrivate,
+} from '../../../test/social.js';
 import { startTestServer } from '../../../test/test-server.js';
 
 async function createPaidUser() {
@@ -27,6 +36,27 @@ describe('GET /weekly-brief', () => {
 
     expect(startDate).toBe('2027-02-01');
     expect(days.map((day) => day.releases.length)).toEqual([1, 0, 0, 0, 0, 0, 1]);
+  });
+
+  it('sets isMuted on the release of a muted item', async () => {
+    const user = await createPaidUser();
+    await muteTarget(user, await createFollowedItem(user, { title: 'Tides', date: '2027-02-01' }));
+    await createFollowedItem(user, { title: 'Whiteout', date: '2027-02-01' });
+
+    expect((await getBody(user, '/weekly-brief')).days[0].releases).toMatchObject([
+      { title: 'Tides', isMuted: true },
+      { title: 'Whiteout', isMuted: false },
+    ]);
+  });
+
+  it.each([true, false])('copies isMuted %s from a creator to their work', async (isMuted) => {
+    const user = await createPaidUser();
+    const creator = await createCreator(user.server);
+    await followTarget(user, creator).expect(204);
+    await createItem(user.server, { date: '2027-02-01', creators: [creator] });
+    if (isMuted) await muteTarget(user, creator);
+
+    expect((await getBody(user, '/weekly-brief')).days[0].releases).toMatchObject([{ isMuted }]);
   });
 
   it('lists a moved date until the end of the following week', async () => {
