@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import type { AppContext } from '../context.js';
 import type { Database } from '../database/database.js';
+import { getOrInsertComputed } from '../lib/collections.js';
 import { DAY_MS } from '../lib/time.js';
 import { findEventPerformerId, resolveMergedId } from '../modules/catalog/queries.js';
 import { scheduleRefresh } from '../modules/catalog/refresh-service.js';
@@ -61,15 +62,14 @@ export function refreshTarget(
   options: ProviderRequestOptions,
 ): Promise<void> {
   const refreshesById = runningRefreshes.get(context.database) ?? new Map<string, Promise<void>>();
-  const refresh =
-    refreshesById.get(target.id) ??
+  runningRefreshes.set(context.database, refreshesById);
+  return getOrInsertComputed(refreshesById, target.id, () =>
     runRefresh(context, target, options)
       .catch((error: unknown) => {
         context.logger.error({ err: error, ...target }, 'Catalog refresh failed');
       })
-      .finally(() => refreshesById.delete(target.id));
-  runningRefreshes.set(context.database, refreshesById.set(target.id, refresh));
-  return refresh;
+      .finally(() => refreshesById.delete(target.id)),
+  );
 }
 
 /**

@@ -16,8 +16,9 @@ export async function replanFollowerAlerts(
   { database }: AppContext,
   itemIds: string[],
 ): Promise<void> {
-  if (itemIds.length > 0)
+  if (itemIds.length > 0) {
     await resetNextAlertAt(database, await listFollowerIds(database, itemIds));
+  }
 }
 
 /** Stores `items` and records how they differ from the provider's previous answer. Returns their ids. */

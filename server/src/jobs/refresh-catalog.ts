@@ -4,6 +4,7 @@ import PQueue from 'p-queue';
 import { refreshPopularItems } from '../commands/refresh-popular-items.js';
 import { refreshTarget } from '../commands/refresh-target.js';
 import type { AppContext } from '../context.js';
+import { getOrInsertComputed } from '../lib/collections.js';
 import { MINUTE_MS } from '../lib/time.js';
 import { recordOpenedSales } from '../modules/catalog-changes/service.js';
 import { listDueTargets, unscheduleUnfollowedTargets } from '../modules/catalog/refresh-service.js';
@@ -21,9 +22,11 @@ async function enqueueDueWork(
   const options: ProviderRequestOptions = { priority: 'background', signal };
   const busyQueues = [...queuesByProvider.values()].filter((queue) => queue.pending > 0);
   const enqueueTask = (provider: string, runTask: () => Promise<void>): void => {
-    const queue =
-      queuesByProvider.get(provider) ?? new PQueue({ concurrency: CONCURRENCY_PER_PROVIDER });
-    queuesByProvider.set(provider, queue);
+    const queue = getOrInsertComputed(
+      queuesByProvider,
+      provider,
+      () => new PQueue({ concurrency: CONCURRENCY_PER_PROVIDER }),
+    );
     if (busyQueues.includes(queue)) return;
     queue
       .add(() => (signal.aborted ? Promise.resolve() : runTask()))

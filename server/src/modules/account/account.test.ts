@@ -183,6 +183,17 @@ describe('GET /me/export', () => {
     expect(records.episodeMarks.map(({ itemId }) => itemId)).toEqual(showIds.sort());
   });
 
+  it('names the releases of a queued email', async () => {
+    const [maya] = await startWithUsers('Maya');
+    vi.spyOn(maya.server.context.mailTransport, 'sendMail').mockRejectedValue(new Error('421'));
+    await createFollowedItem(maya, { title: 'Tides', date: '2027-02-02' });
+    await maya.server.runJobsAt('2027-02-02T08:00:00Z');
+
+    const { records } = await getBody(maya, '/me/export');
+
+    expect(records.queuedEmails).toMatchObject([{ releases: [{ item: { title: 'Tides' } }] }]);
+  });
+
   it('aborts the response when a read fails after its first part', async () => {
     const [maya] = await startWithUsers('Maya');
     vi.spyOn(maya.server.context.database, 'selectRows')

@@ -15,6 +15,7 @@ const REMOVAL_STATEMENTS = [
 /** Removes `user` from the rows that no foreign key ties to them. Call it in a transaction. */
 export async function removeUserReferences(database: Database, user: User): Promise<void> {
   const parameters = { userId: user.id, email: user.email };
-  for (const statement of REMOVAL_STATEMENTS)
+  for (const statement of REMOVAL_STATEMENTS) {
     await database.executeStatement(statement, parameters);
+  }
 }

@@ -171,8 +171,9 @@ describe('followed creators', () => {
 
   it('leaves out old and undated works', async () => {
     const { user, creators } = await followCreators(1);
-    for (const date of ['1996', null, '2027-03-05'])
+    for (const date of ['1996', null, '2027-03-05']) {
       await createItem(user.server, { date, creators });
+    }
 
     expect((await getBrief(user)).totalCounts).toEqual({
       recentReleases: 0,

@@ -11,8 +11,9 @@ export function detectItemChanges(
   today: string,
 ): DetectedChange[] {
   const { category, lifecycle } = after.item;
-  if (lifecycle === 'canceled' && before.item.lifecycle !== 'canceled')
+  if (lifecycle === 'canceled' && before.item.lifecycle !== 'canceled') {
     return [{ kind: 'canceled' }];
+  }
   if (isWithdrawn(after.item)) return [];
   if (category === 'tv') return detectShowChanges(before, after, today);
   if (before.releases === after.releases) return [];

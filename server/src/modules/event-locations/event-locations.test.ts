@@ -6,8 +6,9 @@ import { startTestServer } from '../../../test/test-server.js';
 
 async function createUserWithLocations(plan, locations) {
   const user = await createUser(await startTestServer(), { plan });
-  for (const location of locations)
+  for (const location of locations) {
     await user.api.post('/event-locations').send(location).expect(201);
+  }
   return user;
 }
 

@@ -53,8 +53,9 @@ describe('family alerts', () => {
   it('batches the additions of 15 minutes into one alert', async () => {
     const { server, maya, sam } = await createFixture();
     server.setNow('2027-02-01T12:14:00Z');
-    for (const title of ['A', 'B', 'C', 'D'])
+    for (const title of ['A', 'B', 'C', 'D']) {
       await createFollowedItem(sam, { title, category: 'tv' });
+    }
 
     expect(await collectPushesAt(maya, '2027-02-01T12:14:59Z')).toEqual([]);
     expect(await collectPushesAt(maya, BATCH_DUE_AT)).toMatchObject([

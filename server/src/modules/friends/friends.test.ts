@@ -89,8 +89,9 @@ describe('a friend’s list', () => {
   it('pages the first category that has a follow', async () => {
     const [maya, jonas] = await startWithUsers('Maya', 'Jonas');
     await createFriendship(jonas, maya);
-    for (const title of ['A', 'B', 'C'])
+    for (const title of ['A', 'B', 'C']) {
       await createFollowedItem(jonas, { title, category: 'game' });
+    }
 
     const page = await getBody(maya, `/friends/${jonas.id}/list?offset=1&limit=1`);
 

@@ -79,8 +79,9 @@ function mapReleaseDate(row: ReleaseDate): ProviderRelease[] {
 }
 
 export function mapGameReleases(game: Game): ProviderRelease[] {
-  if (game.release_dates.length === 0)
+  if (game.release_dates.length === 0) {
     return [{ type: 'game', date: mapDate(game.first_release_date) }];
+  }
   const releases = game.release_dates.flatMap(mapReleaseDate);
   return releases.length > 0 ? releases : [{ type: 'game', date: null }];
 }

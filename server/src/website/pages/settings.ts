@@ -79,8 +79,9 @@ function saveAlertHours(input: PageInput): Promise<PageResult> {
 async function saveProfile(input: PageInput): Promise<PageResult> {
   const draft = profileDraftSchema.parse(input.request.body);
   const { data: profile, error } = profileSchema.safeParse(draft);
-  if (error)
+  if (error) {
     return { ...(await showSettings(input, createProfileForm(draft, error))), status: 400 };
+  }
   return saveUpdate(input, profile);
 }
 

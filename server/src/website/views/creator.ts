@@ -70,8 +70,9 @@ export function createCreatorSections(creator: CreatorDetails, viewer: Viewer): 
 /** Explains the absence of upcoming works or nearby events; null when nothing needs explaining. */
 export function describeMissingDates(creator: CreatorDetails): string | null {
   if (!creator.hasDetails || creator.nearbyEvents.length > 0) return null;
-  if (creator.otherEventCount === 0)
+  if (creator.otherEventCount === 0) {
     return creator.upcomingWorks.length === 0 ? 'Nothing announced yet.' : null;
+  }
   return creator.locationNames.length === 0
     ? 'Live dates are announced. Add a place in the app to see those near you.'
     : 'None of the announced live dates is near your places.';

@@ -55,8 +55,9 @@ export function getCurrentRelease(item: ItemSummary, today: string): Release | n
 function describeLatestRelease(item: ItemSummary, viewer: LabelViewer): string {
   const { category, status, latestRelease } = item;
   if (!latestRelease?.date) return 'Ended';
-  if (category === 'tv' && status !== 'awaiting_season')
+  if (category === 'tv' && status !== 'awaiting_season') {
     return `Ended ${latestRelease.date.slice(0, 4)}`;
+  }
 
   const date = formatReleaseDate(latestRelease, viewer).replace('Yesterday', 'yesterday');
   if (category === 'tv') return `Last aired ${date}`;
