@@ -55,8 +55,9 @@ function createEpisodes(show: SampleShow, today: string): ProviderEpisode[] {
         createEpisode(seasonIndex + 1, index + 1, title, dayOffset + index * intervalDays),
       ),
   );
-  if (show.special)
+  if (show.special) {
     episodes.push(createEpisode(1, null, show.special.title, show.special.dayOffset));
+  }
   return episodes;
 }
 
