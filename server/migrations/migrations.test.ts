@@ -1,21 +1,15 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { QueryTypes } from 'sequelize';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { createSequelize } from '../src/database/database.js';
 import { applyMigrations } from '../src/database/migrate.js';
+import { createTemporaryPath } from '../test/temporary-path.js';
 import { migrations } from './index.js';
 
 /** Returns a database with the migrations before `migrationName` and the rows of `statements`. */
 async function createDatabaseBefore(migrationName, statements = []) {
-  const directory = mkdtempSync(path.join(tmpdir(), 'morrow-migration-'));
-  const sequelize = createSequelize(path.join(directory, 'test.sqlite'));
-  onTestFinished(async () => {
-    await sequelize.close();
-    rmSync(directory, { recursive: true });
-  });
+  const sequelize = createSequelize(createTemporaryPath('test.sqlite'));
+  onTestFinished(() => sequelize.close());
   await applyMigrations(
     sequelize,
     migrations.filter(({ name }) => name < migrationName),
