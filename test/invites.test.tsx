@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { listBlockedUsers } from '@/lib/api/generated';
+import { cancelInvite, listBlockedUsers, listInvites } from '@/lib/api/generated';
 
 import { setUpApp } from './support/app-harness';
 import { returnToForeground } from './support/device';
@@ -89,20 +89,6 @@ describe('sending an invite', () => {
     expect(screen.getByDisplayValue(email)).toBeOnTheScreen();
   });
 
-  it('lists the new friend once the displayed QR code is used', async () => {
-    await launchOnFriends();
-    await pressButton('Show QR');
-    await pressButton('Show my code');
-    const image = await screen.findByRole('img', { name: 'Invite QR code' });
-
-    await redeemInviteUrl(
-      await app.createAccount({ displayName: 'Priya' }),
-      image.find((node) => node.props.value).props.value,
-    );
-
-    expect(await screen.findByRole('button', { name: /Priya/ })).toBeOnTheScreen();
-  });
-
   it('invalidates a canceled invite', async () => {
     const invite = await createInviteLink(await app.launchSignedIn());
     await pressButton('Friends');
@@ -114,6 +100,35 @@ describe('sending an invite', () => {
     await expect(redeemInviteUrl(await app.createAccount(), invite.url)).rejects.toMatchObject({
       code: 'invite_invalid',
     });
+  });
+});
+
+describe('a displayed QR code', () => {
+  async function showQrCode() {
+    const { client } = await launchOnFriends();
+    await screen.findByText('Invite your first friend');
+    await pressButton('Show QR');
+    await pressButton('Show my code');
+    const image = await screen.findByRole('img', { name: 'Invite QR code' });
+    return { client, url: image.find((node) => node.props.value).props.value };
+  }
+
+  it('closes with the new friend once it is used', async () => {
+    const { url } = await showQrCode();
+
+    await redeemInviteUrl(await app.createAccount({ displayName: 'Priya' }), url);
+
+    expect(await screen.findByText('You and Priya are friends')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Priya/ })).toBeOnTheScreen();
+  });
+
+  it('closes as invalid once another device cancels it', async () => {
+    const { client } = await showQrCode();
+    const [{ id }] = (await listInvites({ client })).data.invites;
+
+    await cancelInvite({ client, path: { id } });
+
+    expect(await screen.findByText('Invite no longer valid')).toBeOnTheScreen();
   });
 });
 

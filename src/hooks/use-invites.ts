@@ -5,18 +5,21 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { ApiClient } from '@/lib/api/api-client';
 import {
   cancelInvite,
   createInvite,
+  listFriends,
   listInvites,
   type CreatedInvite,
   type CreateInviteData,
+  type Friend,
   type PendingInvite,
 } from '@/lib/api/generated';
 import { createLinkToken } from '@/lib/friends/link-token';
+import { FRIENDS_QUERY_ROOT } from '@/lib/friends/query-roots';
 import { invalidateServerData } from '@/lib/offline/queries';
 
 import { useApiClient, useSession } from './use-session';
@@ -39,22 +42,46 @@ export function usePendingInvites(): UseQueryResult<PendingInvite[]> {
   return useQuery(getInvitesQuery(useApiClient()));
 }
 
+interface InviteStatus {
+  isPending: boolean;
+  /** A friend added while the invite was polled. Withdrawal and expiry close it without one. */
+  newFriend?: Friend;
+}
+
+async function fetchInviteStatus(
+  client: ApiClient,
+  inviteId: string,
+  previousFriends: Friend[] | undefined,
+  signal: AbortSignal,
+): Promise<InviteStatus> {
+  const request = { client, signal, throwOnError: true } as const;
+  const { invites } = (await listInvites(request)).data;
+  if (invites.some(({ id }) => id === inviteId)) return { isPending: true };
+  if (!previousFriends) return { isPending: false };
+
+  const previousIds = new Set(previousFriends.map(({ id }) => id));
+  const { friends } = (await listFriends(request)).data;
+  return { isPending: false, newFriend: friends.find(({ id }) => !previousIds.has(id)) };
+}
+
 /** Polls while the invite `inviteId` is pending, then refetches the data that a new friend changes. */
-export function useIsInvitePending(inviteId: string): boolean {
+export function useInviteStatus(inviteId: string): InviteStatus {
   const { client, queryClient } = useSession();
-  const hasInvite = (invites?: PendingInvite[]): boolean =>
-    invites?.some(({ id }) => id === inviteId) ?? true;
-  const { data } = useQuery({
-    ...getInvitesQuery(client),
-    refetchInterval: ({ state }) => hasInvite(state.data) && POLL_INTERVAL_MS,
+  const [previousFriends] = useState(() =>
+    queryClient.getQueryData<Friend[]>([FRIENDS_QUERY_ROOT]),
+  );
+  const { data: status = { isPending: true } } = useQuery({
+    queryKey: ['invite-status', inviteId],
+    queryFn: ({ signal }) => fetchInviteStatus(client, inviteId, previousFriends, signal),
+    refetchInterval: ({ state }) => state.data?.isPending !== false && POLL_INTERVAL_MS,
+    meta: { isPersisted: false },
   });
-  const isPending = hasInvite(data);
 
   useEffect(() => {
-    if (!isPending) void invalidateServerData(queryClient);
-  }, [isPending, queryClient]);
+    if (!status.isPending) void invalidateServerData(queryClient);
+  }, [status.isPending, queryClient]);
 
-  return isPending;
+  return status;
 }
 
 export function useCreateInvite(): UseMutationResult<CreatedInvite, Error, InviteOptions> {

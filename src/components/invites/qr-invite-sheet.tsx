@@ -7,11 +7,11 @@ import { ErrorText } from '@/components/ui/error-text';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useInviteDraft } from '@/hooks/use-invite-draft';
-import { useIsInvitePending } from '@/hooks/use-invites';
+import { useInviteStatus } from '@/hooks/use-invites';
 import type { CreatedInvite } from '@/lib/api/generated';
-import { formatSharedCategories } from '@/lib/format/friends';
+import { formatSharedCategories, formatShortName } from '@/lib/format/friends';
 import { THEME_COLORS } from '@/lib/theme/colors';
-import { showToast } from '@/lib/toast';
+import { showErrorToast, showToast } from '@/lib/toast';
 
 import { InviteVisibilityFields } from './invite-visibility-fields';
 
@@ -26,14 +26,15 @@ interface InviteQrCodeProps {
 }
 
 function InviteQrCode({ invite, onClose }: InviteQrCodeProps): ReactElement {
-  const isPending = useIsInvitePending(invite.id);
-  const handleAccepted = useEffectEvent(() => {
+  const { isPending, newFriend } = useInviteStatus(invite.id);
+  const handleInviteClosed = useEffectEvent(() => {
     onClose();
-    showToast('Invite accepted');
+    if (newFriend) showToast(`You and ${formatShortName(newFriend)} are friends`);
+    else showErrorToast('Invite no longer valid');
   });
 
   useEffect(() => {
-    if (!isPending) handleAccepted();
+    if (!isPending) handleInviteClosed();
   }, [isPending]);
 
   return (
