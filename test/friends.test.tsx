@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { blockUser, removeFriend, sendRecommendation } from '@/lib/api/generated';
+import { blockUser, listBlockedUsers, removeFriend, sendRecommendation } from '@/lib/api/generated';
 
 import { setUpApp } from './support/app-harness';
 import { setWindow } from './support/device';
@@ -197,6 +197,32 @@ describe('moderation', () => {
 
     expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
     expect(await fetchFriends(user)).toEqual([]);
+  });
+
+  it('blocks a friend as part of removing them', async () => {
+    const { user, friend } = await launchWithFriend(app);
+    await openFriendSettings();
+    await pressButton('Remove');
+
+    await pressControl('switch', 'Also block them');
+    await pressButton('Remove and block');
+
+    await screen.findByText('Removed and blocked Priya');
+    const { blockedUsers } = (await listBlockedUsers({ client: user.client })).data;
+    expect(blockedUsers).toMatchObject([{ id: friend.id }]);
+  });
+
+  it('returns to the removal after a report that was opened from it', async () => {
+    await launchWithFriend(app);
+    await openFriendSettings();
+    await pressButton('Remove');
+
+    await pressButton('Report them first');
+    await pressControl('radio', 'Spam');
+    await pressButton('Send report');
+
+    await screen.findByText('Report sent. Thank you.');
+    expect(await screen.findByRole('button', { name: 'Remove Priya' })).toBeOnTheScreen();
   });
 
   it('reports a person who is already blocked', async () => {

@@ -208,6 +208,18 @@ describe('managing a household', () => {
     expect((await fetchHousehold(alex)).members).toHaveLength(1);
   });
 
+  it('removes a member who is blocked in the same step', async () => {
+    const { robin } = await openSettings();
+    await pressButton('Robin');
+    await pressButton('Remove');
+
+    await pressControl('switch', 'Also block them');
+    await pressButton('Remove and block');
+
+    await screen.findByText('Removed and blocked Robin');
+    expect(await fetchHousehold(robin)).toBeNull();
+  });
+
   it('offers a member no owner actions', async () => {
     await openSettings('robin');
 

@@ -3,20 +3,13 @@ import { View } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { useHasLargeText } from '@/hooks/use-layout';
-import type { RelationshipOperation } from '@/hooks/use-moderation';
 import { blockUser, type Person } from '@/lib/api/generated';
 import { formatShortName } from '@/lib/format/friends';
 import { showToast } from '@/lib/toast';
 
 import { EndRelationshipSheet } from './end-relationship-sheet';
+import { RemovalSheet, type Removal } from './removal-sheet';
 import { ReportSheet } from './report-sheet';
-
-interface Removal {
-  title: string;
-  /** States the consequence of the removal. */
-  description: string;
-  sendRequest: RelationshipOperation;
-}
 
 export interface ModerationButtonsProps {
   person: Person;
@@ -33,11 +26,14 @@ export function ModerationButtons({
   onDone,
 }: ModerationButtonsProps): ReactElement {
   const hasLargeText = useHasLargeText();
-  const [openSheet, setOpenSheet] = useState<'remove' | 'block' | 'report' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'remove' | 'block' | null>(null);
+  // The report can open on top of the removal sheet.
+  const [isReportOpen, setIsReportOpen] = useState(false);
   const { id, displayName } = person;
   const shortName = formatShortName(person);
   const flex = hasLargeText ? undefined : 1;
   const closeSheet = (): void => setOpenSheet(null);
+  const openReport = (): void => setIsReportOpen(true);
 
   function handleSuccess(message: string): void {
     closeSheet();
@@ -57,22 +53,15 @@ export function ModerationButtons({
           />
         )}
         <Button label="Block" variant="danger" flex={flex} onPress={() => setOpenSheet('block')} />
-        <Button
-          label="Report"
-          variant="danger"
-          flex={flex}
-          onPress={() => setOpenSheet('report')}
-        />
+        <Button label="Report" variant="danger" flex={flex} onPress={openReport} />
       </View>
       {removal && (
-        <EndRelationshipSheet
-          personId={id}
-          title={removal.title}
-          description={removal.description}
-          confirmLabel={`Remove ${shortName}`}
+        <RemovalSheet
+          person={person}
+          removal={removal}
           isOpen={openSheet === 'remove'}
-          sendRequest={removal.sendRequest}
-          onSuccess={() => handleSuccess(`Removed ${shortName}`)}
+          onReport={openReport}
+          onSuccess={handleSuccess}
           onClose={closeSheet}
         />
       )}
@@ -86,7 +75,7 @@ export function ModerationButtons({
         onSuccess={() => handleSuccess(`Blocked ${shortName}`)}
         onClose={closeSheet}
       />
-      <ReportSheet person={person} isOpen={openSheet === 'report'} onClose={closeSheet} />
+      <ReportSheet person={person} isOpen={isReportOpen} onClose={() => setIsReportOpen(false)} />
     </>
   );
 }
