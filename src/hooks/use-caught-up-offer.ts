@@ -1,7 +1,11 @@
 import { getMutationTarget, isItem, type FollowTarget } from '@/lib/offline/mutations';
 import { getItemQuery } from '@/lib/offline/queries';
 import { getCurrentItem } from '@/lib/progress/current-item';
-import { getLocalTime, getUnwatchedAiredEpisodes } from '@/lib/progress/episodes';
+import {
+  getLocalTime,
+  getUnwatchedAiredEpisodes,
+  isCaughtUpOfferAvailable,
+} from '@/lib/progress/episodes';
 import { showActionToast } from '@/lib/toast';
 
 import { useMarkEpisodes } from './use-mark-episodes';
@@ -19,9 +23,7 @@ export function useCaughtUpOffer(target: FollowTarget): () => void {
     // The server may refuse the follow.
     await mutationQueue.drain();
     const show = getCurrentItem(session, target.id);
-    // With co-viewers a bulk mark must ask whom it is for, which only the Title page does.
-    if (!show?.isFollowed || show.coViewers.length > 0) return;
-    if (show.progress.airedCount === 0 || show.progress.watchedCount > 0) return;
+    if (!show || !isCaughtUpOfferAvailable(show)) return;
 
     const episodes = getUnwatchedAiredEpisodes(
       show.episodes,

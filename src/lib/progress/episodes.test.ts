@@ -1,6 +1,6 @@
 import { formatProgress } from '@/lib/format/progress';
 
-import { getShowProgress } from './episodes';
+import { getShowProgress, isCaughtUpOfferAvailable } from './episodes';
 
 const TIME = { today: '2027-01-08', now: Date.parse('2027-01-08T12:00:00Z') };
 
@@ -51,4 +51,21 @@ it.each([
   ['ended', 'Watched'],
 ])('labels a fully watched %s show "%s"', (lifecycle, expectedLabel) => {
   expect(formatShowProgress(createEpisodes(2, { isDone: true }), lifecycle)).toBe(expectedLabel);
+});
+
+describe('isCaughtUpOfferAvailable', () => {
+  const show = { isFollowed: true, coViewers: [], progress: { airedCount: 8, watchedCount: 0 } };
+
+  it('is true for a followed, aired show without marks', () => {
+    expect(isCaughtUpOfferAvailable(show)).toBe(true);
+  });
+
+  it.each([
+    ['co-viewers', { coViewers: [{ id: 'robin' }] }],
+    ['no follow', { isFollowed: false }],
+    ['a mark', { progress: { airedCount: 8, watchedCount: 1 } }],
+    ['no aired episode', { progress: { airedCount: 0, watchedCount: 0 } }],
+  ])('is false for a show with %s', (_name, fields) => {
+    expect(isCaughtUpOfferAvailable({ ...show, ...fields })).toBe(false);
+  });
 });

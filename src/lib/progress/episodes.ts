@@ -78,3 +78,13 @@ export function getUnwatchedAiredEpisodes(episodes: Episode[], time: LocalTime):
     .filter(isRegularEpisode)
     .filter((episode) => !episode.isDone && hasAired(episode, time));
 }
+
+/** With co-viewers a bulk mark must ask whom it is for, which a toast cannot do. */
+export function isCaughtUpOfferAvailable({
+  isFollowed,
+  coViewers,
+  progress,
+}: ItemDetails): boolean {
+  const isUnstarted = progress.airedCount > 0 && progress.watchedCount === 0;
+  return isFollowed && isUnstarted && coViewers.length === 0;
+}
