@@ -54,6 +54,7 @@ export const BriefTile = memo(function BriefTile({ entry }: BriefEntryProps): Re
           variant="meta"
           numberOfLines={hasLargeText ? 2 : 1}
           adjustsFontSizeToFit
+          minimumFontScale={0.85}
           flexShrink={1}
         >
           {joinDetails(weekday, formatShortReleaseName(entry))}

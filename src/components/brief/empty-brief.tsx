@@ -6,7 +6,7 @@ import { FannedCovers } from '@/components/ui/fanned-covers';
 
 const NO_FOLLOWS_TEXT = {
   title: 'Follow your first release',
-  message: 'Type a title or a name, or paste a link.\nWe will tell you the morning it comes out.',
+  message: 'Type a title or a name, or paste a link.\nWe’ll tell you the day it comes out.',
 };
 const NO_RELEASES_TEXT = {
   title: 'Nothing coming up',

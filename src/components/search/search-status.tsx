@@ -86,7 +86,7 @@ export function NoSearchResults({ search, onClearCategory }: NoSearchResultsProp
       <EmptyState
         icon="offline"
         title="Search needs a connection"
-        message="Your search will run as soon as you are back online."
+        message="It will run once you are back online."
       />
     );
   }

@@ -5,9 +5,11 @@ import { RecommendTile } from '@/components/recommendations/recommend-tile';
 import { ActionTile, ActionTileRow } from '@/components/ui/action-tile';
 import { ViewingGroupTile } from '@/components/viewing-groups/viewing-group-tile';
 import { useEnqueue } from '@/hooks/use-mutation-queue';
-import type { ItemDetails } from '@/lib/api/generated';
+import type { Category, ItemDetails } from '@/lib/api/generated';
 import { playConfirmationHaptic } from '@/lib/haptics';
 import { getMutationTarget } from '@/lib/offline/mutations';
+
+const GROUP_CATEGORIES: readonly Category[] = ['tv', 'movie', 'book'];
 
 interface TitleActionTilesProps {
   item: ItemDetails;
@@ -31,7 +33,7 @@ export function TitleActionTiles({ item }: TitleActionTilesProps): ReactElement 
         onPress={toggleLove}
       />
       <RecommendTile item={item} />
-      <ViewingGroupTile item={item} />
+      {GROUP_CATEGORIES.includes(item.category) && <ViewingGroupTile item={item} />}
       <CountdownTile item={item} />
     </ActionTileRow>
   );
