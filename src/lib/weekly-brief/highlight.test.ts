@@ -22,3 +22,9 @@ it('returns the next episode when the only premiere has passed', () => {
 
   expect(findHighlight(days, TODAY)).toBe(EPISODE);
 });
+
+it('skips a muted premiere', () => {
+  const days = [{ date: TODAY, releases: [{ ...MOVIE, isMuted: true }, EPISODE] }];
+
+  expect(findHighlight(days, TODAY)).toBe(EPISODE);
+});
