@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { ReleaseLines } from '@/components/items/release-lines';
 import { Chip } from '@/components/ui/chip';
 import { Cover, THUMBNAIL_WIDTH } from '@/components/ui/cover';
+import { Panel } from '@/components/ui/panel';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useToday } from '@/hooks/use-clock';
@@ -15,12 +14,6 @@ import type { BriefEntry } from '@/lib/api/generated';
 import { formatDayDistance, formatImminentDay } from '@/lib/format/dates';
 
 const COVER_WIDTH = 104;
-const BLUR_RADIUS = 40;
-
-const styles = StyleSheet.create({
-  // The opacity keeps muted text legible over any artwork, in both themes.
-  tint: { position: 'absolute', inset: -2 * BLUR_RADIUS, opacity: 0.1 },
-});
 
 interface HighlightCardProps {
   entry: BriefEntry;
@@ -34,38 +27,26 @@ export function HighlightCard({ entry }: HighlightCardProps): ReactElement {
 
   return (
     <Pressable hasText onPress={() => navigate('Item', { itemId: entry.itemId })}>
-      <XStack position="relative" overflow="hidden" borderRadius="xl" backgroundColor="surface">
-        <Image
-          source={entry.coverUrl}
-          blurRadius={BLUR_RADIUS}
-          accessibilityLabel=""
-          style={styles.tint}
-        />
-        <XStack position="relative" flex={1} alignItems="center" gap="lg" padding="lg">
-          <Cover url={entry.coverUrl} category={entry.category} width={coverWidth} />
-          <YStack flex={1} gap="xs">
-            <Text variant="label" color="accent">
-              Don’t miss
-            </Text>
-            <Text
-              variant={hasLargeText ? 'rowTitle' : 'section'}
-              font="extrabold"
-              numberOfLines={3}
-            >
-              {entry.title}
-            </Text>
-            <ReleaseLines item={entry} release={entry} />
-            {entry.date ? (
-              <XStack paddingTop="xs">
-                <Chip
-                  tone={formatImminentDay(entry.date, today) ? 'amber' : 'neutral'}
-                  label={formatDayDistance(entry.date, today)}
-                />
-              </XStack>
-            ) : null}
-          </YStack>
-        </XStack>
-      </XStack>
+      <Panel flexDirection="row" alignItems="center" gap="lg">
+        <Cover url={entry.coverUrl} category={entry.category} width={coverWidth} />
+        <YStack flex={1} gap="xs">
+          <Text variant="label" color="accent">
+            Don’t miss
+          </Text>
+          <Text variant={hasLargeText ? 'rowTitle' : 'section'} font="extrabold" numberOfLines={3}>
+            {entry.title}
+          </Text>
+          <ReleaseLines item={entry} release={entry} />
+          {entry.date ? (
+            <XStack paddingTop="xs">
+              <Chip
+                tone={formatImminentDay(entry.date, today) ? 'amber' : 'neutral'}
+                label={formatDayDistance(entry.date, today)}
+              />
+            </XStack>
+          ) : null}
+        </YStack>
+      </Panel>
     </Pressable>
   );
 }

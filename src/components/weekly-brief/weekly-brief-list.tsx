@@ -81,6 +81,7 @@ export function WeeklyBriefList({ brief, error, onRefresh }: WeeklyBriefListProp
   const navigation = useNavigation();
   const today = useToday();
   const sections = useMemo(() => createSections(brief, today), [brief, today]);
+  const hasContent = sections.some(({ content, items }) => content || items.length > 0);
   const openSuggestions = (): void =>
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Suggestions' }));
 
@@ -93,7 +94,7 @@ export function WeeklyBriefList({ brief, error, onRefresh }: WeeklyBriefListProp
       header={
         <YStack gap="sm">
           <SyncBanner error={error} />
-          <WeekSummary days={brief.days} />
+          {hasContent && <WeekSummary days={brief.days} />}
         </YStack>
       }
       empty={
