@@ -41,12 +41,14 @@ export function formatPaywallReason(
   if (followLimit === null) return undefined;
   if (followCount > followLimit) {
     const unfollowCount = followCount - followLimit + 1;
-    return `You keep all ${followCount} follows. To add another on the free plan, unfollow ${unfollowCount}.`;
+    const refusal = refusedTitles && `, but there is no room for ${refusedTitles}`;
+    return `You keep all ${followCount} follows${refusal}. To add another on the free plan, unfollow ${unfollowCount}.`;
   }
   // `followCount` lags behind queued follows, so a refusal means that the limit is reached.
   if (refusedTitles) {
     return `You have used all ${followLimit} free follows, so there is no room for ${refusedTitles}.`;
   }
+  if (followCount === 0) return `The free plan includes ${followLimit} follows.`;
   const usedCount = followCount < followLimit ? `${followCount} of` : 'all';
   return `You have used ${usedCount} ${followLimit} free follows.`;
 }
