@@ -81,6 +81,12 @@ test('for-you-new-account', async ({ app, page }) => {
   await expect(page.getByText('Popular and coming soon')).toBeVisible();
   await app.saveScreenshots('for-you-popular');
 
+  const json = { recommendations: [], friendLoves: [], creatorWorks: [], popularItems: [] };
+  await page.route('**/api/v1/suggestions', (route) => route.fulfill({ json }));
+  await app.resetQueries();
+  await expect(page.getByText('Nothing to suggest yet')).toBeVisible();
+  await app.saveScreenshots('for-you-empty');
+
   await app.openLink('morrow://news');
   await expect(page.getByText('No news yet')).toBeVisible();
   await app.saveScreenshots('news-empty');

@@ -11,7 +11,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useDateContext } from '@/hooks/use-date-context';
 import { useFollow } from '@/hooks/use-follow';
-import { useHasLargeText } from '@/hooks/use-layout';
+import { useHasLargeText, useIsWide } from '@/hooks/use-layout';
 import { useDismissRecommendation } from '@/hooks/use-suggestions';
 import type { Recommendation } from '@/lib/api/generated';
 import { CATEGORY_LABELS } from '@/lib/format/categories';
@@ -24,6 +24,8 @@ const INLINE_NOTE_MAX_LENGTH = 60;
 
 interface RecommendationCardProps {
   recommendation: Recommendation;
+  /** Whether the card spans both columns of a wide screen, with its buttons in the second. */
+  isFullWidth?: boolean;
 }
 
 function RecommendationButtons({ recommendation }: RecommendationCardProps): ReactElement {
@@ -66,10 +68,15 @@ function RecommendationButtons({ recommendation }: RecommendationCardProps): Rea
   );
 }
 
-export function RecommendationCard({ recommendation }: RecommendationCardProps): ReactElement {
+export function RecommendationCard({
+  recommendation,
+  isFullWidth = false,
+}: RecommendationCardProps): ReactElement {
   const navigation = useNavigation();
   const dateContext = useDateContext();
   const hasLargeText = useHasLargeText();
+  const isHorizontal = useIsWide() && isFullWidth;
+  const columnFlex = isHorizontal ? 1 : undefined;
   const coverWidth = hasLargeText ? THUMBNAIL_WIDTH : COVER_WIDTH;
   const { item, sender, note } = recommendation;
   const status = item.hasSchedule && formatItemStatus(item, dateContext);
@@ -77,30 +84,39 @@ export function RecommendationCard({ recommendation }: RecommendationCardProps):
   const isNoteInline = !hasLargeText && (note ?? '').length <= INLINE_NOTE_MAX_LENGTH;
 
   return (
-    <Panel flexGrow={1} justifyContent="space-between" gap={14}>
-      <Pressable
-        hasText
-        feedback="opacity"
-        onPress={() => navigation.navigate('Item', { itemId: item.id })}
-      >
-        <XStack alignItems="flex-start" gap={14}>
-          <Cover url={item.coverUrl} category={item.category} width={coverWidth} />
-          <YStack flex={1} gap="xs" paddingTop={2}>
-            <ActivityLine
-              leading={<Avatar name={sender.displayName} size={24} />}
-              person={sender}
-              verb="recommends"
-            />
-            <Text variant={hasLargeText ? 'rowTitle' : 'section'} numberOfLines={3}>
-              {item.title}
-            </Text>
-            <Text variant="meta">{joinDetails(CATEGORY_LABELS[item.category], status)}</Text>
-            {isNoteInline && noteText}
-          </YStack>
-        </XStack>
-      </Pressable>
-      {!isNoteInline && noteText}
-      <RecommendationButtons recommendation={recommendation} />
+    <Panel
+      flexGrow={1}
+      flexDirection={isHorizontal ? 'row' : 'column'}
+      justifyContent="space-between"
+      gap={14}
+    >
+      <YStack flex={columnFlex} gap={14}>
+        <Pressable
+          hasText
+          feedback="opacity"
+          onPress={() => navigation.navigate('Item', { itemId: item.id })}
+        >
+          <XStack alignItems="flex-start" gap={14}>
+            <Cover url={item.coverUrl} category={item.category} width={coverWidth} />
+            <YStack flex={1} gap="xs" paddingTop={2}>
+              <ActivityLine
+                leading={<Avatar name={sender.displayName} size={24} />}
+                person={sender}
+                verb="recommends"
+              />
+              <Text variant={hasLargeText ? 'rowTitle' : 'section'} numberOfLines={3}>
+                {item.title}
+              </Text>
+              <Text variant="meta">{joinDetails(CATEGORY_LABELS[item.category], status)}</Text>
+              {isNoteInline && noteText}
+            </YStack>
+          </XStack>
+        </Pressable>
+        {!isNoteInline && noteText}
+      </YStack>
+      <YStack flex={columnFlex} justifyContent="center">
+        <RecommendationButtons recommendation={recommendation} />
+      </YStack>
     </Panel>
   );
 }

@@ -20,14 +20,24 @@ const PERSONALIZATION_HINT = 'Love a book or an album, or add a friend, to get y
 
 type Entry = Recommendation | ItemSuggestion;
 
+/** A single recommendation spans the page, where it would otherwise leave a column empty. */
+function createRecommendationSection(recommendations: Recommendation[]): ListSection<Entry> {
+  const key = 'recommendations';
+  const [recommendation] = recommendations;
+  if (!recommendation || recommendations.length > 1) return { key, items: recommendations };
+
+  const content = <RecommendationCard isFullWidth recommendation={recommendation} />;
+  return { key, content, items: [] };
+}
+
 function createSections(suggestions: Suggestions, openFeed: () => void): ListSection<Entry>[] {
   const { recommendations, friendLoves, creatorWorks, popularItems } = suggestions;
   return [
-    { key: 'recommendations', items: recommendations },
+    createRecommendationSection(recommendations),
     {
       key: 'friendLoves',
       title: 'Loved by friends',
-      action: { label: 'Feed', onPress: openFeed },
+      action: { label: 'Open Feed', onPress: openFeed },
       content: friendLoves.length > 0 ? <FriendLovesRail suggestions={friendLoves} /> : undefined,
       items: [],
     },
