@@ -101,7 +101,7 @@ describe('News', () => {
 
     await openTab('News');
 
-    for (const name of ['Today', 'This week']) {
+    for (const name of ['Today', 'Last 7 days']) {
       expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
     }
   });

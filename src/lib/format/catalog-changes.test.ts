@@ -80,7 +80,7 @@ it.each([
   ['2027-01-21T00:10', 'Today'],
   ['2027-01-20T00:10', 'Today'],
   ['2027-01-19T23:50', 'Yesterday'],
-  ['2027-01-14T12:00', 'This week'],
+  ['2027-01-14T12:00', 'Last 7 days'],
   ['2027-01-13T12:00', 'Earlier this month'],
   ['2026-12-31T12:00', 'December 2026'],
 ])('groups the local time %s under "%s"', (localTime, expected) => {

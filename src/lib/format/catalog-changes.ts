@@ -8,14 +8,14 @@ import { countDaysUntil, type DateContext } from './dates';
 import { formatEpisodeCode, formatItemStatus, formatReleaseDate, getExactDate } from './releases';
 import { joinDetails } from './text';
 
-/** Returns "Today", "Yesterday", "This week", "Earlier this month" or "December 2026". */
+/** Returns "Today", "Yesterday", "Last 7 days", "Earlier this month" or "December 2026". */
 export function formatRecency(createdAt: string, today: string): string {
   const instant = Date.parse(createdAt);
   const date = lightFormat(instant, 'yyyy-MM-dd');
   const ageDays = -countDaysUntil(date, today);
   if (ageDays <= 0) return 'Today';
   if (ageDays === 1) return 'Yesterday';
-  if (ageDays < daysInWeek) return 'This week';
+  if (ageDays < daysInWeek) return 'Last 7 days';
   return date.slice(0, 7) === today.slice(0, 7)
     ? 'Earlier this month'
     : format(instant, 'MMMM yyyy');
