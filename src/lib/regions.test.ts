@@ -15,3 +15,7 @@ it('lists the selected region first and the others by name', () => {
 
   expect(names.slice(0, 2)).toEqual(['United Kingdom', 'Afghanistan']);
 });
+
+it.each(['aland', 'Åland'])('returns the name with its diacritics for "%s"', (query) => {
+  expect(searchRegions(query, 'GB')[0].name).toBe('Åland');
+});

@@ -1,4 +1,4 @@
-import { getCountryDataList } from 'countries-list';
+import { getCountryDataList, type TCountryCode } from 'countries-list';
 
 import { normalizeText } from './text-filter';
 
@@ -10,9 +10,18 @@ interface Region {
   searchTerms: string[];
 }
 
+/** countries-list spells these English names without their diacritics. */
+const NAME_OVERRIDES: Partial<Record<TCountryCode, string>> = {
+  AX: 'Åland',
+  BL: 'Saint Barthélemy',
+  CW: 'Curaçao',
+  RE: 'Réunion',
+  ST: 'São Tomé and Príncipe',
+};
+
 const REGIONS: Region[] = getCountryDataList().map(({ iso2, iso3, name, native, alias = [] }) => ({
   code: iso2,
-  name,
+  name: NAME_OVERRIDES[iso2] ?? name,
   searchTerms: [name, native, iso2, iso3, ...alias].map(normalizeText),
 }));
 
