@@ -114,7 +114,11 @@ test('plus-settings', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Open Settings' }).scrollIntoViewIfNeeded();
   await app.saveScreenshots('settings-calendar-denied');
 
-  await page.getByRole('button', { name: 'Delete my account' }).click();
+  const deleteButton = page.getByRole('button', { name: 'Delete my account' });
+  await deleteButton.scrollIntoViewIfNeeded();
+  await app.saveScreenshots('settings-account');
+
+  await deleteButton.click();
   await app.saveScreenshots('settings-delete-account');
 });
 

@@ -11,7 +11,7 @@ test('sign-in-links', async ({ app, page }) => {
   await app.saveScreenshots('sign-in-redeeming');
 
   failRequests();
-  await expect(page.getByText('Not signed in yet')).toBeVisible();
+  await expect(page.getByText('Couldn’t sign you in')).toBeVisible();
   await app.saveScreenshots('sign-in-failed');
 });
 

@@ -6,7 +6,7 @@ import { useSignOut } from '@/hooks/use-sign-in';
 import { useUnsyncedWarning } from '@/hooks/use-unsynced-warning';
 
 const CONSEQUENCE =
-  'Alerts and widgets stop on this phone. Your list stays in your account, and an emailed link signs you back in.';
+  'Alerts and widgets stop on this phone. Your list stays in your account for when you sign back in.';
 
 export function SignOutRow(): ReactElement {
   const signOut = useSignOut();

@@ -18,7 +18,7 @@ export function SubscriptionPanel(): ReactElement {
       <SettingsRow
         icon="checkCircle"
         label={(subscription && formatSubscription(subscription, dateContext)) ?? 'Active'}
-        description={`${storeNotice}If Plus ends, you keep everything you follow.`}
+        description={`${storeNotice}If Plus ends, you keep your follows.`}
       />
     </RowGroup>
   );

@@ -37,7 +37,7 @@ export function EmailSection(): ReactElement {
         />
         <OptionRow
           label="Family alerts"
-          description="When someone in your household adds a show or movie."
+          description="When your household adds a show or movie."
           options={FAMILY_CHANNEL_OPTIONS}
           value={user.familyChannel}
           onChange={(familyChannel) => updatePreferences({ familyChannel })}

@@ -11,7 +11,7 @@ export function ReleaseEmailRow(): ReactElement {
   return (
     <ToggleRow
       label="Release emails"
-      description="Only when your phone can’t alert you"
+      description="If your phone can’t alert you"
       isChecked={hasReleaseAlerts && isReleaseEmailEnabled}
       isDisabled={!hasReleaseAlerts}
       onChange={(isEnabled) => updatePreferences({ isReleaseEmailEnabled: isEnabled })}

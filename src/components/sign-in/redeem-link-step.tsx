@@ -17,7 +17,7 @@ export function RedeemLinkStep({ link }: RedeemLinkStepProps): ReactElement {
   const hasFailed = link.status === 'failed';
   return (
     <>
-      <SignInHeading title={hasFailed ? 'Not signed in yet' : 'Signing you in'}>
+      <SignInHeading title={hasFailed ? 'Couldn’t sign you in' : 'Signing you in'}>
         {hasFailed ? getErrorMessage(link.error) : 'This only takes a moment.'}
       </SignInHeading>
       <YStack gap="xs">
