@@ -22,7 +22,7 @@ export const FROM_NEARBY_LOCATIONS_SQL = `FROM event_locations
   WHERE event_locations.user_id = users.id AND ${EVENT_DISTANCE_KM_SQL} <= ${ACTIVE_RADIUS_KM_SQL}`;
 
 /** Whether a creator's work (`items`) concerns a user (`users`): a nearby event, or in their language. */
-export const IS_RELEVANT_WORK_SQL = `(CASE items.category
+const IS_RELEVANT_WORK_SQL = `(CASE items.category
   WHEN 'event' THEN EXISTS (SELECT 1 ${FROM_NEARBY_LOCATIONS_SQL})
   ELSE items.language IS NULL OR items.language = users.language END)`;
 
