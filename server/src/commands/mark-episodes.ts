@@ -1,5 +1,6 @@
 import type { AppContext } from '../context.js';
 import type { Viewer } from '../lib/viewer.js';
+import { reopenWatchPrompt } from '../modules/alerts/watch-prompt-service.js';
 import { resolveMergedIds } from '../modules/catalog/queries.js';
 import { recordFeedEvents } from '../modules/feed/service.js';
 import type { EpisodeMarksMutation } from '../modules/progress/schemas.js';
@@ -16,6 +17,7 @@ export function markEpisodes(
 ): Promise<void> {
   const { database } = context;
   const { userId } = viewer;
+  const { reopenedPromptKey } = mutation;
   return applyMutation(context, userId, mutation, async (updatedAt) => {
     const write = { userId, itemId, isDone: mutation.isDone, updatedAt };
     const requestedIds = await resolveMergedIds(database, mutation.episodeIds);
@@ -25,6 +27,7 @@ export function markEpisodes(
       ? []
       : await updateCoViewers(database, write, episodeIds);
     await writeEpisodeMarks(database, write, episodeIds);
+    if (reopenedPromptKey) await reopenWatchPrompt(database, userId, reopenedPromptKey);
     const userIds = [userId, ...coViewerIds];
     await recordFeedEvents(context, userIds, 'finished', { targetType: 'item', id: itemId });
     await resetNextAlertAt(database, userIds);

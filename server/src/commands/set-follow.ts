@@ -14,10 +14,16 @@ export async function setFollow(
   requestedTarget: FollowTarget,
   mutation: FollowMutation,
 ): Promise<void> {
-  const { isFollowed } = mutation;
+  const { isFollowed, isUndo } = mutation;
   const target = isFollowed ? await ensureDetails(context, requestedTarget) : requestedTarget;
   await applyMutation(context, userId, mutation, async (updatedAt) => {
-    const hasChanged = await writeFollow(context, { userId, target, isFollowed, updatedAt });
+    const hasChanged = await writeFollow(context, {
+      userId,
+      target,
+      isFollowed,
+      isUndo,
+      updatedAt,
+    });
     if (!hasChanged) return;
 
     if (isFollowed) {

@@ -45,13 +45,27 @@ export async function closeWatchPrompt(
     'INSERT OR IGNORE INTO watch_prompt_answers VALUES ($userId, $dedupeKey, $now)',
     { userId, dedupeKey, now: clock.getNow() },
   );
+  // Yes retains a sent job, and a repeat, which its mark invalidates, for `reopenWatchPrompt`.
   await database.executeStatement(
-    'DELETE FROM alert_jobs WHERE user_id = $userId AND dedupe_key = $dedupeKey',
-    { userId, dedupeKey },
+    `DELETE FROM alert_jobs WHERE user_id = $userId AND dedupe_key = $dedupeKey
+       AND NOT ($isWatched AND (state = 'sent' OR origin = 'event'))`,
+    { userId, dedupeKey, isWatched: Number(answer.isWatched) },
   );
   if (answer.isWatched || answer.isRepeat) return;
 
   const repeatDate = addDays(answerDate, REPEAT_DELAY_DAYS);
   const repeat = createWatchPrompt(user, { ...source, isRepeat: true }, repeatDate);
   await enqueueAlerts(database, [repeat], 'event');
+}
+
+/** Deletes the answer to the prompt with `dedupeKey`. Call it in a transaction. */
+export async function reopenWatchPrompt(
+  database: Database,
+  userId: string,
+  dedupeKey: string,
+): Promise<void> {
+  await database.executeStatement(
+    'DELETE FROM watch_prompt_answers WHERE user_id = $userId AND dedupe_key = $dedupeKey',
+    { userId, dedupeKey },
+  );
 }

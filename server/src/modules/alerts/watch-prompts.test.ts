@@ -127,6 +127,41 @@ describe('Yes', () => {
   });
 });
 
+describe('Undo of Yes', () => {
+  async function answerAndUndo(user) {
+    const [{ alert }] = await listPrompts(user);
+    await answerPrompt(user, { isWatched: true, isRepeat: alert.prompt.isRepeat }).expect(204);
+    const undo = { isDone: false, isUndo: true, reopenedPromptKey: alert.dedupeKey };
+    await markEpisodes(user, user.show.episodes.slice(0, 1), undo).expect(204);
+  }
+
+  it('reopens the prompt', async () => {
+    const user = await createPromptedUser();
+
+    await answerAndUndo(user);
+
+    expect(await listPrompts(user)).toMatchObject([{ alert: { body: 'S1 E1' } }]);
+  });
+
+  it('reopens a repeat', async () => {
+    const user = await createPromptedUser();
+    await answerPrompt(user, { isWatched: false });
+    await user.server.runJobsAt(REPEAT_INSTANT);
+
+    await answerAndUndo(user);
+
+    expect(await listPrompts(user)).toMatchObject([{ alert: { prompt: { isRepeat: true } } }]);
+  });
+
+  it('sends no second push', async () => {
+    const user = await createPromptedUser();
+
+    await answerAndUndo(user);
+
+    expect(await collectPushesAt(user, '2027-02-13T08:05:00Z')).toEqual([]);
+  });
+});
+
 describe('Not Yet', () => {
   it('asks again 2 days later', async () => {
     const user = await createPromptedUser();

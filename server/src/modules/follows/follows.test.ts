@@ -129,6 +129,27 @@ describe('follow options', () => {
     expect((await getItemDetails(user, item)).isMuted).toBe(expected);
   });
 
+  it('reports an unfollowed item as unmuted', async () => {
+    const user = await createUser(await startTestServer());
+    const item = await createFollowedItem(user);
+    await setOptions(user, item, { isMuted: true });
+
+    await followTarget(user, item, { isFollowed: false });
+
+    expect((await getItemDetails(user, item)).isMuted).toBe(false);
+  });
+
+  it('restores the mute when an unfollow is undone', async () => {
+    const user = await createUser(await startTestServer());
+    const item = await createFollowedItem(user);
+    await setOptions(user, item, { isMuted: true });
+    await followTarget(user, item, { isFollowed: false });
+
+    await followTarget(user, item, { isUndo: true });
+
+    expect((await getItemDetails(user, item)).isMuted).toBe(true);
+  });
+
   it('keeps a title private after an unfollow', async () => {
     const user = await createUser(await startTestServer());
     const item = await createFollowedItem(user);

@@ -16,5 +16,7 @@ export async function getFollowOptions(
   const follow = await database.models.Follow.findOne({
     where: { userId, targetType: target.targetType, targetId: target.id },
   });
-  return { isMuted: follow?.isMuted ?? false, isPrivate: follow?.isPrivate ?? false };
+  if (!follow) return { isMuted: false, isPrivate: false };
+  // An unfollowed row retains isMuted only for Undo.
+  return { isMuted: follow.isFollowed && follow.isMuted, isPrivate: follow.isPrivate };
 }

@@ -5,7 +5,12 @@ import { idSchema, mutationSchema, targetTypeSchema } from '../../http/schemas.j
 export const followTargetSchema = z.object({ targetType: targetTypeSchema, id: idSchema });
 export type FollowTarget = z.output<typeof followTargetSchema>;
 
-export const followMutationSchema = mutationSchema.extend({ isFollowed: z.boolean() });
+export const followMutationSchema = mutationSchema.extend({
+  isFollowed: z.boolean(),
+  isUndo: z.boolean().optional().meta({
+    description: 'True if this follow reverts an unfollow, which restores its mute.',
+  }),
+});
 export type FollowMutation = z.output<typeof followMutationSchema>;
 
 export const followOptionsSchema = z.object({ isMuted: z.boolean(), isPrivate: z.boolean() });

@@ -10,6 +10,7 @@ interface FollowWrite {
   userId: string;
   target: FollowTarget;
   isFollowed: boolean;
+  isUndo?: boolean;
   updatedAt: number;
 }
 
@@ -34,7 +35,7 @@ export async function writeFollow(
   { database, clock }: AppContext,
   write: FollowWrite,
 ): Promise<boolean> {
-  const { userId, target, isFollowed, updatedAt } = write;
+  const { userId, target, isFollowed, isUndo, updatedAt } = write;
   const key = { userId, targetType: target.targetType, targetId: target.id };
   const storedFollow = await database.models.Follow.findOne({ where: key });
   if (!storedFollow) await assertTargetExists(database, target);
@@ -53,8 +54,8 @@ export async function writeFollow(
     await database.models.Follow.create({ ...key, ...fields });
     return isFollowed;
   }
-  // A mute ends with its follow. isPrivate stays, so the title's marks and love remain hidden.
-  if (storedFollow.muteUpdatedAt <= updatedAt) {
+  // A new follow starts unmuted. isPrivate stays, so the title's marks and love remain hidden.
+  if (isFollowed && !isUndo && storedFollow.muteUpdatedAt <= updatedAt) {
     storedFollow.set({ isMuted: false, muteUpdatedAt: updatedAt });
   }
   await storedFollow.set(fields).save();
