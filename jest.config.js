@@ -2,12 +2,43 @@
 process.env.TZ = 'Europe/London';
 
 const ALIAS_MAPPER = { '^@/(.*)$': '<rootDir>/src/$1' };
-const ROOTS = ['<rootDir>/src', '<rootDir>/test'];
+
+const sharedOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  // Reading a global is slow inside Jest's sandbox, and rendering reads these all the time.
+  sandboxInjectedGlobals: [
+    'Array',
+    'Boolean',
+    'Error',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'Reflect',
+    'Set',
+    'String',
+    'WeakMap',
+  ],
+};
+
+/**
+ * Compiles for Hermes, as Metro does, where the preset would compile to ES5. It includes Tamagui's
+ * .mjs files, and does not read the source maps or Babel settings of libraries.
+ */
+function createTransform(platform) {
+  const babelOptions = {
+    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+    babelrc: false,
+    browserslistConfigFile: false,
+    inputSourceMap: false,
+  };
+  return { '\\.(m?js|jsx|tsx?)$': ['babel-jest', babelOptions] };
+}
 
 /** Tests that need no React Native run once, without the start-up cost of a preset. */
 const logicProject = {
+  ...sharedOptions,
   displayName: 'logic',
-  roots: ROOTS,
   testMatch: ['**/*.test.ts', '!**/services/device/**'],
   moduleNameMapper: ALIAS_MAPPER,
 };
@@ -26,15 +57,15 @@ const TEST_PATTERNS_BY_PLATFORM = {
 };
 
 const platformProjects = Object.entries(TEST_PATTERNS_BY_PLATFORM).map(([platform, testMatch]) => ({
+  ...sharedOptions,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  roots: ROOTS,
   testMatch,
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
-  // The preset has no transform for the .mjs files in Tamagui.
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: createTransform(platform),
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@sentry/react-native|tamagui|@tamagui|@gorhom/bottom-sheet|@shopify/flash-list|phosphor-react-native|sonner-native))',
+    '/node_modules/react-native-(gesture-handler|screens|svg)/lib/commonjs/.+\\.js$',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
@@ -47,8 +78,10 @@ const platformProjects = Object.entries(TEST_PATTERNS_BY_PLATFORM).map(([platfor
 
 module.exports = {
   projects: [logicProject, ...platformProjects],
+  testSequencer: '<rootDir>/test/support/sequencer.js',
   testTimeout: 60_000,
   // The default leaves one core idle, which is half of a small CI machine.
   maxWorkers: Math.min(require('node:os').availableParallelism(), 4),
-  workerIdleMemoryLimit: '1GB',
+  // Each whole-app file leaks memory, but a restarted worker must resolve every module again.
+  workerIdleMemoryLimit: '1500MB',
 };
