@@ -2,7 +2,7 @@ import { formatRecency } from '@/lib/format/catalog-changes';
 
 import type { ListSection } from './section-list';
 
-/** Groups `rows`, which are sorted newest first, under "Today", "This week" and so on. */
+/** Groups `rows`, which are sorted newest first, under "Today", "Last 7 days" and so on. */
 export function groupByRecency<Row extends { createdAt: string }>(
   rows: Row[],
   today: string,
