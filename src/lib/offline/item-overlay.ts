@@ -27,9 +27,16 @@ export function applyFollowOptions(
   targetMutations: Mutation[],
 ): FollowOptions {
   const options = { isMuted, isPrivate };
+  let isMutedOnUndo = isMuted;
   for (const mutation of targetMutations) {
-    if (mutation.kind === 'follow_options') Object.assign(options, mutation.options);
-    if (mutation.kind === 'follow' && !mutation.isFollowed) options.isMuted = false;
+    if (mutation.kind === 'follow_options') {
+      Object.assign(options, mutation.options);
+    } else if (mutation.kind === 'follow' && !mutation.isFollowed) {
+      isMutedOnUndo = options.isMuted;
+      options.isMuted = false;
+    } else if (mutation.kind === 'follow' && mutation.isUndo) {
+      options.isMuted = isMutedOnUndo;
+    }
   }
   return options;
 }

@@ -22,8 +22,8 @@ interface MutationTarget {
 type WatchPromptAnswer = Omit<AnswerWatchPromptData['body'], 'mutationId'>;
 
 type MutationFields =
-  /** `summary` lets a list show the target before the server has the follow. */
-  | { kind: 'follow'; summary: FollowTarget; isFollowed: boolean }
+  /** `summary` lets a list show the target before the server has the follow. `isUndo` restores a mute. */
+  | { kind: 'follow'; summary: FollowTarget; isFollowed: boolean; isUndo?: boolean }
   | { kind: 'follow_options'; targetType: TargetType; options: Partial<FollowOptions> }
   /** `isPersonal` skips co-viewers. `isUndo` reverts only those of their marks that the last write changed. */
   | {
@@ -32,6 +32,8 @@ type MutationFields =
       isDone: boolean;
       isPersonal?: boolean;
       isUndo?: boolean;
+      /** The `dedupeKey` of a watch prompt whose Yes this write reverts. */
+      reopenedPromptKey?: string;
     }
   /** `repeat` is the second prompt after Not Yet, which the device schedules without the server. */
   | { kind: 'watch_prompt_answer'; answer: WatchPromptAnswer; repeat: Alert | null }

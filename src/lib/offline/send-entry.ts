@@ -22,7 +22,7 @@ export function sendEntry(client: ApiClient, entry: QueueEntry): Promise<unknown
       return setFollow({
         ...request,
         path: { ...request.path, targetType: getTargetType(mutation.summary) },
-        body: { ...replayFields, isFollowed: mutation.isFollowed },
+        body: { ...replayFields, isFollowed: mutation.isFollowed, isUndo: mutation.isUndo },
       });
     case 'follow_options':
       return setFollowOptions({
@@ -39,6 +39,7 @@ export function sendEntry(client: ApiClient, entry: QueueEntry): Promise<unknown
           isDone: mutation.isDone,
           isPersonal: mutation.isPersonal,
           isUndo: mutation.isUndo,
+          reopenedPromptKey: mutation.reopenedPromptKey,
         },
       });
     case 'watch_prompt_answer':
