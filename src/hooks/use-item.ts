@@ -6,6 +6,7 @@ import { applyToItem } from '@/lib/offline/item-overlay';
 import { findPartialDetails } from '@/lib/offline/item-preview';
 import { getItemQuery } from '@/lib/offline/queries';
 import { getLocalTime } from '@/lib/progress/episodes';
+import { advanceSchedule } from '@/lib/progress/schedule';
 
 import { useNow } from './use-clock';
 import { useTargetMutations } from './use-mutation-queue';
@@ -23,17 +24,20 @@ export function useItem(itemId: string): ItemResult {
   const { client, queryClient } = useSession();
   const mutations = useTargetMutations(itemId);
   const now = useNow();
-  const applyMutations = useCallback(
-    (item: ItemDetails) => applyToItem(item, mutations, getLocalTime(now)),
+  const selectCurrentItem = useCallback(
+    (item: ItemDetails) => {
+      const time = getLocalTime(now);
+      return advanceSchedule(applyToItem(item, mutations, time), time.today, item.episodes);
+    },
     [mutations, now],
   );
   // `select` shares structure with its previous result, so unchanged episodes keep their identity.
-  const query = useQuery({ ...getItemQuery(client, itemId), select: applyMutations });
+  const query = useQuery({ ...getItemQuery(client, itemId), select: selectCurrentItem });
 
   const item = useMemo(() => {
     if (query.data) return query.data;
     const partialDetails = findPartialDetails(queryClient, itemId, mutations);
-    return partialDetails && applyMutations(partialDetails);
-  }, [query.data, queryClient, itemId, mutations, applyMutations]);
+    return partialDetails && selectCurrentItem(partialDetails);
+  }, [query.data, queryClient, itemId, mutations, selectCurrentItem]);
   return { item, query };
 }

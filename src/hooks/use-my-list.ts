@@ -11,6 +11,7 @@ import {
   getMyListQuery,
   type MyListData,
 } from '@/lib/offline/queries';
+import { advanceSchedule } from '@/lib/progress/schedule';
 import { matchesFilter } from '@/lib/text-filter';
 
 import { useToday } from './use-clock';
@@ -77,5 +78,8 @@ export function useListEntry(entry: MyListEntry): MyListEntry {
   const { id } = getEntryTarget(entry);
   const mutations = useTargetMutations(id);
   const time = { today: useToday(), now: services.clock.getNow() };
-  return applyToListEntry(entry, getCachedItem(queryClient, id), mutations, time);
+  const details = getCachedItem(queryClient, id);
+  const result = applyToListEntry(entry, details, mutations, time);
+  if (result.targetType === 'creator') return result;
+  return { ...result, item: advanceSchedule(result.item, time.today, details?.episodes) };
 }

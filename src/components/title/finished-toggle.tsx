@@ -19,8 +19,8 @@ export function FinishedToggle({ item }: FinishedToggleProps): ReactElement | nu
   const today = useToday();
   const { isFinished } = item.progress;
   // Offline, the cached status can be older than the release.
-  const nextDate = item.nextRelease?.date;
-  const isReleased = item.status !== 'coming_soon' || (nextDate ? nextDate <= today : false);
+  const date = (item.latestRelease ?? item.nextRelease)?.date;
+  const isReleased = item.status !== 'coming_soon' || (date ? date <= today : false);
   if (item.category === 'tv' || !(isReleased || isFinished)) return null;
 
   const label = FINISHED_LABELS[item.category];

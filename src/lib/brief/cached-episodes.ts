@@ -1,17 +1,11 @@
 import type { Brief, BriefEntry, Episode } from '@/lib/api/generated';
-import { isRegularEpisode } from '@/lib/progress/episodes';
+import { getFollowingRelease } from '@/lib/progress/schedule';
 
 /** Returns an entry for each air day after that of `entry`, through the first one after `today`. */
 function listFollowingEntries(entry: BriefEntry, episodes: Episode[], today: string): BriefEntry[] {
-  const airDate = entry.date;
-  if (airDate === null || airDate > today) return [];
-  const nextEpisode = episodes.find(({ date }) => date !== null && date > airDate);
-  if (!nextEpisode) return [];
-
-  const { date, time, startsAt, season, number: episodeNumber } = nextEpisode;
-  const episodeCount = episodes.filter((episode) => episode.date === date).length;
-  const nextEntry = { ...entry, date, time, startsAt, season, episodeNumber, episodeCount };
-  return [nextEntry, ...listFollowingEntries(nextEntry, episodes, today)];
+  if (entry.date === null || entry.date > today) return [];
+  const nextEntry = getFollowingRelease(entry, episodes);
+  return nextEntry ? [nextEntry, ...listFollowingEntries(nextEntry, episodes, today)] : [];
 }
 
 /** A `page` from before `today` has one upcoming episode per show. This adds those that followed. */
@@ -21,10 +15,8 @@ export function addCachedEpisodes(
   getEpisodes: (itemId: string) => Episode[],
 ): Brief {
   if (page.today >= today) return page;
-  const addedEntries = page.upcomingReleases
-    .filter((entry) => entry.type === 'episode')
-    .flatMap((entry) =>
-      listFollowingEntries(entry, getEpisodes(entry.itemId).filter(isRegularEpisode), today),
-    );
+  const addedEntries = page.upcomingReleases.flatMap((entry) =>
+    listFollowingEntries(entry, getEpisodes(entry.itemId), today),
+  );
   return { ...page, upcomingReleases: [...page.upcomingReleases, ...addedEntries] };
 }

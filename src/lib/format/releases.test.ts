@@ -70,6 +70,7 @@ describe('formatItemStatus', () => {
     ['Season 3 starts 4 Mar', { nextRelease: createEpisode('2027-03-04', 3, 1) }],
     ['Season 3: Date TBA', { nextRelease: createRelease(null, { type: 'season', season: 3 }) }],
     ['Last aired 2 May 2026', {}],
+    ['Last aired 5 Jan', { nextRelease: createEpisode('2027-01-05', 2, 9) }],
     ['Ended 2026', { lifecycle: 'ended' }],
     ['Ended 2026', { lifecycle: 'canceled' }],
     ['Cancelled', { lifecycle: 'canceled', latestRelease: null }],
@@ -95,6 +96,7 @@ describe('formatItemStatus', () => {
         nextRelease: createRelease('2027-07-16', { type: 'streaming' }),
       },
     ],
+    ['Released 5 Jan', { nextRelease: createRelease('2027-01-05') }],
     ['Released 3 Mar 2019', { latestRelease: createRelease('2019-03-03') }],
     [
       'Streaming since 9 Nov 2026',

@@ -1,6 +1,7 @@
 import { format, parseISO } from 'date-fns';
 
 import type { ItemSummary, Release, ReleaseType } from '@/lib/api/generated';
+import { advanceSchedule } from '@/lib/progress/schedule';
 
 import {
   formatDate,
@@ -145,7 +146,8 @@ function formatShowStatus(
 }
 
 /** Summarizes an item's schedule: "New episode today", "Out 9 Feb", "Ended 2026". */
-export function formatItemStatus(item: ItemSchedule, context: DateContext): string {
+export function formatItemStatus(cachedItem: ItemSchedule, context: DateContext): string {
+  const item = advanceSchedule(cachedItem, context.today);
   const { category, lifecycle, latestRelease, nextRelease } = item;
   const isCanceledAfterAiring = category === 'tv' && lifecycle === 'canceled' && latestRelease;
   if (isCanceledAfterAiring) return formatShowStatus({ ...item, lifecycle: 'ended' }, context);
