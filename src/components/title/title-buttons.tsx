@@ -11,9 +11,9 @@ import { useOpenUrl } from '@/hooks/use-open-url';
 import type { ItemDetails } from '@/lib/api/generated';
 import { SPACE } from '@/lib/theme/metrics';
 
-// The widths that fit the longest labels at font scale 1. The buttons wrap where both do not fit.
-const FOLLOW_BUTTON_MIN_WIDTH = 124;
-const LINKS_BUTTON_MIN_WIDTH = 166;
+// These fit "Following" and "Where to watch" at font scale 1. The buttons wrap where both do not fit.
+const SHORT_LABEL_MIN_WIDTH = 124;
+const LONG_LABEL_MIN_WIDTH = 166;
 
 interface TitleButtonsProps {
   item: ItemDetails;
@@ -49,14 +49,16 @@ export function TitleButtons({ item }: TitleButtonsProps): ReactElement {
   const scaleWidth = (width: number): number => Math.min(width * fontScale, rowWidth);
   const hasLinks = item.links.length > 0;
   const trailerUrl = item.status === 'coming_soon' || !hasLinks ? item.trailerUrl : null;
+  const hasShortLabel = trailerUrl !== null || item.category === 'event';
+  const secondButtonWidth = hasShortLabel ? SHORT_LABEL_MIN_WIDTH : LONG_LABEL_MIN_WIDTH;
 
   return (
     <XStack flexWrap="wrap" gap="sm">
-      <View flexGrow={1} flexBasis={0} minWidth={scaleWidth(FOLLOW_BUTTON_MIN_WIDTH)}>
+      <View flexGrow={1} flexBasis={0} minWidth={scaleWidth(SHORT_LABEL_MIN_WIDTH)}>
         <DetailsFollowButton target={item} />
       </View>
       {(hasLinks || trailerUrl !== null) && (
-        <View flexGrow={1} flexBasis={0} minWidth={scaleWidth(LINKS_BUTTON_MIN_WIDTH)}>
+        <View flexGrow={1} flexBasis={0} minWidth={scaleWidth(secondButtonWidth)}>
           {trailerUrl ? (
             <Button
               label="Trailer"
