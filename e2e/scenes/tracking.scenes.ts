@@ -81,7 +81,7 @@ test('my-list-without-location', async ({ app, page }) => {
   const { client, email } = await app.createAccount();
   await followCreator(client, 'Wendell Achebe');
   await app.launchSignedIn(email);
-  await expect(page.getByText('Nothing coming up')).toBeVisible();
+  await expect(page.getByText('No new dates yet')).toBeVisible();
   await app.saveScreenshots('brief-no-releases');
 
   await page.getByRole('button', { name: 'My List' }).click();

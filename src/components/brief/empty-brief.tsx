@@ -9,8 +9,8 @@ const NO_FOLLOWS_TEXT = {
   message: 'Type a title or a name, or paste a link.\nWe’ll tell you the day it comes out.',
 };
 const NO_RELEASES_TEXT = {
-  title: 'Nothing coming up',
-  message: 'What you follow is in My List. New dates will show here once they are announced.',
+  title: 'No new dates yet',
+  message: 'What you follow is in My List. Releases will show here once they are announced.',
 };
 
 interface EmptyBriefProps {
