@@ -292,6 +292,16 @@ describe('the feed', () => {
     expect(screen.queryByText('Priya added')).toBeNull();
   });
 
+  it('links to Friends when it is empty and the user has a friend', async () => {
+    await launchWithFriend(app, []);
+    await pressButton('Friends');
+    await screen.findByText('Priya');
+
+    await pressButton('Feed');
+
+    expect(await screen.findByRole('button', { name: 'Go to Friends' })).toBeOnTheScreen();
+  });
+
   it('says once that it is off when it has no entries', async () => {
     const { email } = await app.createAccount({ isFeedEnabled: false });
     await app.launchSignedIn(email);

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
+import { EmptyFeed } from '@/components/feed/empty-feed';
 import { FeedRow } from '@/components/feed/feed-row';
 import { SyncBanner } from '@/components/offline/sync-banner';
 import { Banner } from '@/components/ui/banner';
@@ -48,14 +49,7 @@ export function FeedScreen({ navigation }: RootScreenProps<'Feed'>): ReactElemen
   function renderPlaceholder(): ReactElement {
     if (!entries) return <QueryPlaceholder query={query} errorTitle="Couldn’t load your feed" />;
     if (!isFeedEnabled) return <EmptyState icon="eyeOff" {...disabledNotice} />;
-    return (
-      <EmptyState
-        icon="feed"
-        title="Nothing here yet"
-        message="What your friends add, finish, love and recommend will show here."
-        action={{ label: 'Invite a friend', onPress: () => navigation.popTo('Friends') }}
-      />
-    );
+    return <EmptyFeed onOpenFriends={() => navigation.popTo('Friends')} />;
   }
 
   return (
