@@ -14,6 +14,7 @@ import {
   type Person,
   type ReportReason,
 } from '@/lib/api/generated';
+import { formatShortName } from '@/lib/format/friends';
 import { purgePerson } from '@/lib/friends/purge-person';
 import { invalidateServerData } from '@/lib/offline/queries';
 import { showErrorToast, showToast } from '@/lib/toast';
@@ -72,7 +73,7 @@ export function useUnblockUser(): UseMutationResult<unknown, Error, Person> {
   return useMutation({
     mutationFn: ({ id }) => unblockUser({ client, path: { id }, throwOnError: true }),
     onSuccess: (_response, person) => {
-      showToast(`Unblocked ${person.displayName}`);
+      showToast(`Unblocked ${formatShortName(person)}`);
       queryClient.setQueryData<Person[]>(BLOCKED_USERS_QUERY_KEY, (people) =>
         people?.filter(({ id }) => id !== person.id),
       );

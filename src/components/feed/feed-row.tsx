@@ -25,17 +25,20 @@ export const FeedRow = memo(function FeedRow({ entry }: FeedRowProps): ReactElem
 
   return (
     <YStack flexGrow={1} borderRadius="lg" backgroundColor="surface">
-      <FollowTargetRow
-        target={target.targetType === 'item' ? target.item : target.creator}
-        hasCategoryIcon
-        overline={
-          <ActivityLine
-            leading={<Icon name={icon} size={14} color="accent" />}
-            person={actor}
-            verb={verb}
-          />
-        }
-      />
+      {/* The wrapper does not grow, so covers align when the adjacent card has a note. */}
+      <YStack>
+        <FollowTargetRow
+          target={target.targetType === 'item' ? target.item : target.creator}
+          hasCategoryIcon
+          overline={
+            <ActivityLine
+              leading={<Icon name={icon} size={14} color="accent" />}
+              person={actor}
+              verb={verb}
+            />
+          }
+        />
+      </YStack>
       {note ? <Text style={{ padding: SPACE.md, paddingTop: 0 }}>{`“${note}”`}</Text> : null}
     </YStack>
   );

@@ -3,7 +3,8 @@ import { View } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
 
-const MAX_DISPLAYED_COUNT = 99;
+// A wider badge would cover the icon of its button.
+const MAX_DISPLAYED_COUNT = 9;
 const BADGE_SIZE = 18;
 
 function formatUnseenCount(count: number): string {

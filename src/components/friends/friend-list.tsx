@@ -10,6 +10,7 @@ import { SectionList } from '@/components/ui/section-list';
 import { useFriendList } from '@/hooks/use-friends';
 import type { Category } from '@/lib/api/generated';
 import { CATEGORIES, CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
+import { formatShortName } from '@/lib/format/friends';
 
 import { FriendListRow } from './friend-list-row';
 
@@ -78,7 +79,7 @@ export function FriendList({ friendId, onRefresh }: FriendListProps): ReactEleme
         header={pages && <SyncBanner error={query.error} marginTop="sm" />}
         empty={
           pages && overview ? (
-            <EmptyFriendList friendName={overview.friend.displayName} category={category} />
+            <EmptyFriendList friendName={formatShortName(overview.friend)} category={category} />
           ) : (
             <QueryPlaceholder query={query} errorTitle="Couldn’t load this list" />
           )

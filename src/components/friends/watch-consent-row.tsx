@@ -41,7 +41,7 @@ export function WatchConsentRow({
       <ConfirmSheet
         isOpen={isConfirming}
         title={`Stop watching with ${name}?`}
-        description="Marks stop counting for both of you on every title, unless you share a household. You each keep your progress."
+        description="Everything you watch together ends, unless you share a household. You each keep what you have already marked as watched."
         confirmLabel="Turn off Watch Together"
         isDestructive
         onConfirm={withdrawConsent}

@@ -35,7 +35,11 @@ export function PeopleList<Row extends Person>({
 
   return (
     <YStack gap="xs">
-      {hasFilter && <FilterField value={filter} onChange={setFilter} />}
+      {hasFilter && (
+        <YStack paddingVertical="xs">
+          <FilterField value={filter} onChange={setFilter} />
+        </YStack>
+      )}
       <YStack>
         {people
           .filter(({ id }) => visibleIds.has(id))

@@ -49,7 +49,7 @@ export function ReadingGroupForm({ item, group, onDone }: ReadingGroupFormProps)
           <Text variant="rowTitle" role="heading">
             Invite people
           </Text>
-          <Text variant="meta">Everyone who joins sees who is reading and who has finished.</Text>
+          <Text variant="meta">The group sees who is reading and who has finished.</Text>
           <PeoplePicker people={people} selectedIds={selectedIds} onChange={setSelectedIds} />
         </YStack>
       )}

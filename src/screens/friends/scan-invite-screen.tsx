@@ -46,7 +46,7 @@ export function ScanInviteScreen({ navigation }: RootScreenProps<'ScanInvite'>):
         <EmptyState
           icon="warning"
           title="Couldn’t start the camera"
-          message="Another app may be using it. A link works just as well."
+          message="Another app may be using it."
           action={{ label: 'Try again', onPress: restartCamera }}
           secondaryAction={linkAction}
         />
