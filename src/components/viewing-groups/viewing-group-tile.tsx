@@ -1,24 +1,17 @@
 import { useState, type ReactElement } from 'react';
 
 import { ActionTile } from '@/components/ui/action-tile';
-import type { Category, ItemDetails } from '@/lib/api/generated';
+import type { ItemDetails } from '@/lib/api/generated';
 
 import { ViewingGroupSheet } from './viewing-group-sheet';
-
-const ACCESSIBILITY_LABELS: Partial<Record<Category, string>> = {
-  tv: 'Watch Together',
-  movie: 'Watch Together',
-  book: 'Read Together',
-};
 
 interface ViewingGroupTileProps {
   item: ItemDetails;
 }
 
-export function ViewingGroupTile({ item }: ViewingGroupTileProps): ReactElement | null {
+export function ViewingGroupTile({ item }: ViewingGroupTileProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const accessibilityLabel = ACCESSIBILITY_LABELS[item.category];
-  if (!accessibilityLabel) return null;
+  const accessibilityLabel = item.category === 'book' ? 'Read Together' : 'Watch Together';
 
   return (
     <>
