@@ -7,7 +7,7 @@ import { setFollowOptions } from '@/lib/api/generated';
 import { setUpApp } from './support/app-harness';
 import { enterText, pressButton, pressControl } from './support/interactions';
 import { fetchItem, followItem } from './support/tracking';
-import { transformResponses, waitForOfflineData } from './support/tracking-screens';
+import { transformResponses } from './support/tracking-screens';
 
 const UNAVAILABLE_FAILURE = { status: 503, code: 'search_unavailable' };
 
@@ -52,7 +52,7 @@ it('asks for an event location after following a performer', async () => {
   expect(await screen.findByLabelText('Search for a city')).toBeOnTheScreen();
 });
 
-it('restores a muted, private follow when unfollowing is undone', async () => {
+it('restores an uncached muted, private follow when unfollowing is undone', async () => {
   const options = { isMuted: true, isPrivate: true };
   const { client, email } = await app.createAccount();
   const { id } = await followItem(client, 'Perihelion');
@@ -61,8 +61,8 @@ it('restores a muted, private follow when unfollowing is undone', async () => {
     path: { targetType: 'item', id },
     body: { ...options, mutationId: randomUUID(), updatedAt: new Date(0).toISOString() },
   });
+  app.requests.fail('GET /my-list', { status: 404, code: 'not_found' });
   await app.launchSignedIn(email);
-  await waitForOfflineData(app);
   await enterText('Quick Add', 'perihelion');
   await pressButton('Unfollow Perihelion');
   await screen.findByText('0 of 25 free follows used');

@@ -6,11 +6,9 @@ import {
   type FollowOptions,
   type FollowTarget,
 } from '@/lib/offline/mutations';
-import { getCurrentFollowOptions } from '@/lib/progress/follow-options';
 import { showUndoToast } from '@/lib/toast';
 
 import { useEnqueue } from './use-mutation-queue';
-import { useSession } from './use-session';
 
 interface FollowActions {
   followTarget: () => void;
@@ -19,9 +17,7 @@ interface FollowActions {
   setOptions: (options: Partial<FollowOptions>) => void;
 }
 
-/** The options of `target` are read from the cache if it has none, as in a search result. */
-export function useFollowActions(target: FollowTarget & Partial<FollowOptions>): FollowActions {
-  const session = useSession();
+export function useFollowActions(target: FollowTarget): FollowActions {
   const enqueue = useEnqueue();
   const mutationTarget = getMutationTarget(target);
 
@@ -40,12 +36,10 @@ export function useFollowActions(target: FollowTarget & Partial<FollowOptions>):
   }
 
   function unfollowTarget(): void {
-    const isMuted = target.isMuted ?? getCurrentFollowOptions(session, target.id).isMuted;
     enqueue(createFollowMutation(target, false));
     showUndoToast(`Unfollowed ${mutationTarget.title}`, () => {
-      followTarget();
-      // The server unmutes a follow when it ends.
-      if (isMuted) setOptions({ isMuted });
+      enqueue({ ...createFollowMutation(target, true), isUndo: true });
+      playConfirmationHaptic();
     });
   }
 
