@@ -111,6 +111,16 @@ describe('the card on My Brief', () => {
     expect(screen.queryByText(QUESTION)).toBeNull();
   });
 
+  it.each([true, false])('returns when Yes is undone (isOnline: %s)', async (isOnline) => {
+    await receivePrompt({ isOnline });
+    await pressButton('Yes');
+    await getSession(app).mutationQueue.drain();
+
+    fireEvent.press(await screen.findByText('Undo'));
+
+    expect(await screen.findByText(QUESTION)).toBeOnTheScreen();
+  });
+
   it('ignores a second press directly after an answer', async () => {
     await receivePrompt({ isOnline: false });
     const notYetButton = await screen.findByRole('button', { name: 'Not Yet' });

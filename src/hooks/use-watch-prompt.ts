@@ -6,11 +6,12 @@ import { answerPrompt, findOpenPrompt, getWatchPromptsQuery } from '@/lib/alerts
 import type { WatchPrompt } from '@/lib/api/generated';
 import { playConfirmationHaptic } from '@/lib/haptics';
 import { getMutations } from '@/lib/offline/queue-store';
+import { undoPromptAnswer } from '@/lib/progress/undo-prompt-answer';
 import { showToast, showUndoToast } from '@/lib/toast';
 
 import { useNow } from './use-clock';
 import { useCurrentUser } from './use-current-user';
-import { useEnqueue, useQueueState } from './use-mutation-queue';
+import { useQueueState } from './use-mutation-queue';
 import { useSession } from './use-session';
 
 const DOUBLE_TAP_INTERVAL_MS = 600;
@@ -26,21 +27,20 @@ export function useOpenWatchPrompt(): WatchPrompt | undefined {
 
 export function useAnswerWatchPrompt(): (prompt: WatchPrompt, isWatched: boolean) => void {
   const session = useSession();
-  const enqueue = useEnqueue();
   const { clock, errorReporter } = session.services;
   const answeredAtRef = useRef(-Infinity);
 
-  return ({ alert, item }, isWatched) => {
+  return (prompt, isWatched) => {
     // The next prompt takes the card's position, so a double tap would answer it too.
     if (performance.now() - answeredAtRef.current < DOUBLE_TAP_INTERVAL_MS) return;
     answeredAtRef.current = performance.now();
 
+    const { alert } = prompt;
     answerPrompt(session, alert, isWatched, clock.getNow()).catch(errorReporter.reportError);
-    if (isWatched && alert.prompt) {
-      const mark = { targetId: item.id, title: item.title, episodeIds: [alert.prompt.episodeId] };
+    if (isWatched) {
       playConfirmationHaptic();
       showUndoToast(`${alert.body} marked as watched`, () =>
-        enqueue({ kind: 'episode_marks', ...mark, isDone: false, isUndo: true }),
+        undoPromptAnswer(session, prompt).catch(errorReporter.reportError),
       );
     } else if (alert.repeatKey) {
       showToast('We’ll ask again in 2 days');

@@ -1,0 +1,23 @@
+import type { WatchPrompt } from '@/lib/api/generated';
+import type { Session } from '@/lib/session/session';
+
+/** Reverts a Yes: unmarks the prompt's episode and opens the prompt again. */
+export async function undoPromptAnswer(
+  { alertSync, mutationQueue }: Session,
+  { alert, item }: WatchPrompt,
+): Promise<void> {
+  if (!alert.prompt) return;
+
+  await mutationQueue.enqueue({
+    kind: 'episode_marks',
+    targetId: item.id,
+    title: item.title,
+    episodeIds: [alert.prompt.episodeId],
+    isDone: false,
+    isUndo: true,
+    reopenedPromptKey: alert.dedupeKey,
+  });
+  await alertSync.store.setState(({ answeredKeys }) => ({
+    answeredKeys: answeredKeys.filter((key) => key !== alert.dedupeKey),
+  }));
+}
