@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { XStack, YStack } from 'tamagui';
+import { View, XStack, YStack } from 'tamagui';
 
 import { Icon, type IconName } from '@/components/icons/icon';
 import { useColumnWidth } from '@/hooks/use-layout';
@@ -9,8 +9,8 @@ import type { ColorName } from '@/lib/theme/colors';
 import { Pressable } from './pressable';
 import { Text } from './text';
 
-// Four labels of up to nine characters fit in this column width at font scale 1.
-const SINGLE_ROW_MIN_WIDTH = 340;
+// A tile's share of the column, gutters included, that fits nine characters at font scale 1.
+const MIN_WIDTH_PER_TILE = 85;
 
 interface ActionTileProps {
   icon: IconName;
@@ -30,15 +30,12 @@ export function ActionTile({
   iconColor = isSelected ? 'accent' : 'textMuted',
   accessibilityLabel = label,
 }: ActionTileProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const isSingleRow = useColumnWidth() / fontScale >= SINGLE_ROW_MIN_WIDTH;
-
   return (
     <Pressable
       accessibilityLabel={accessibilityLabel}
       accessibilityState={{ selected: isSelected }}
       onPress={() => onPress()}
-      style={{ flexGrow: 1, flexBasis: isSingleRow ? 0 : '40%' }}
+      style={{ flexGrow: 1 }}
     >
       <YStack
         flexGrow={1}
@@ -63,10 +60,19 @@ interface ActionTileRowProps {
   children: ReactNode;
 }
 
+/** Lays out one tile per child: in a single row if all fit, otherwise two to a row. */
 export function ActionTileRow({ children }: ActionTileRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const tiles = Children.toArray(children);
+  const isSingleRow = useColumnWidth() / fontScale >= tiles.length * MIN_WIDTH_PER_TILE;
+
   return (
     <XStack flexWrap="wrap" gap="sm">
-      {children}
+      {Children.map(tiles, (tile) => (
+        <View flexGrow={1} flexBasis={isSingleRow ? 0 : '40%'}>
+          {tile}
+        </View>
+      ))}
     </XStack>
   );
 }

@@ -60,6 +60,7 @@ export function Toaster(): ReactElement {
           minHeight: SIZE.md,
           flexDirection: 'row',
           flexWrap: 'wrap',
+          alignContent: 'center',
           alignItems: 'center',
           columnGap: SPACE.sm,
         },
