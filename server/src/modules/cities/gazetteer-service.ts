@@ -37,11 +37,13 @@ const CREATE_TABLE_SQL = `CREATE TABLE cities (
   longitude REAL NOT NULL,
   latitude REAL NOT NULL,
   search_words TEXT NOT NULL,
-  search_key TEXT AS (replace(search_words, ' ', ''))
+  search_key TEXT AS (replace(search_words, ' ', '')) STORED
 )`;
 
 const CREATE_INDEX_STATEMENTS = [
-  'CREATE INDEX cities_search_key ON cities (search_key)',
+  // It covers the search, in which one letter matches more than 10,000 rows.
+  `CREATE INDEX cities_search_key ON cities
+    (search_key, search_words, population, country_code, admin_code, id, name, latitude, longitude)`,
   'CREATE INDEX cities_latitude ON cities (latitude, population, longitude)',
 ];
 

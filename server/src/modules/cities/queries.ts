@@ -48,12 +48,12 @@ const CANDIDATES_SQL = `
       value ->> 'areaKey' AS area_key
     FROM json_each($splits))
   SELECT ${CITY_COLUMNS_SQL}, area_key AS areaKey,
-    max((population + 1) * iif(${IS_WHOLE_WORD_MATCH_SQL}, ${RANK_WEIGHTS.wholeWords}, 1)
-      * iif(country_code = $region, ${RANK_WEIGHTS.userRegion}, 1)) AS score
+    (population + 1) * iif(${IS_WHOLE_WORD_MATCH_SQL}, ${RANK_WEIGHTS.wholeWords}, 1)
+      * iif(country_code = $region, ${RANK_WEIGHTS.userRegion}, 1) AS score
   FROM splits CROSS JOIN gazetteer.cities
     ON search_key BETWEEN name_key AND name_key || char(0x10FFFF)
   WHERE area_key = '' OR ${IS_WHOLE_WORD_MATCH_SQL}
-  GROUP BY split_index, cities.id ORDER BY split_index DESC, score DESC LIMIT ${MAX_CANDIDATE_COUNT}`;
+  ORDER BY split_index DESC, score DESC LIMIT ${MAX_CANDIDATE_COUNT}`;
 
 function createCity({ id, name, latitude, longitude, ...areaCodes }: CityRow): City {
   return { id, name, latitude, longitude, area: formatArea(areaCodes) };
