@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { deleteSession, getCurrentUser } from '@/lib/api/generated';
+import { commitToCache } from '@/lib/offline/cache-updates';
 import { sessionPlugins } from '@/lib/session/session-plugins';
 import { updatePreferences } from '@/lib/session/user-store';
 
@@ -93,6 +94,8 @@ describe('a stored session', () => {
 });
 
 describe('a session that the server ended', () => {
+  const cacheRowKey = expect.stringContaining('query-cache/');
+
   it('asks to sign in again and then sends the changes made offline', async () => {
     const account = await app.launchSignedIn();
     const { client, userStore } = await getSession();
@@ -123,7 +126,6 @@ describe('a session that the server ended', () => {
   it('removes the stored query cache', async () => {
     const account = await app.launchSignedIn();
     const { client } = await getSession();
-    const cacheRowKey = expect.stringContaining('query-cache/');
     await waitFor(async () => expect(await listAccountKeys(account)).toContainEqual(cacheRowKey));
 
     await deleteSession({ client });
@@ -132,6 +134,18 @@ describe('a session that the server ended', () => {
     await waitFor(async () =>
       expect(await listAccountKeys(account)).not.toContainEqual(cacheRowKey),
     );
+  });
+
+  it('does not store the query cache again when a mutation commits late', async () => {
+    const account = await app.launchSignedIn();
+    const session = await getSession();
+    await waitFor(async () => expect(await listAccountKeys(account)).toContainEqual(cacheRowKey));
+    await deleteSession({ client: session.client });
+    await waitForRevocation(session.client);
+
+    await commitToCache(session, []);
+
+    expect(await listAccountKeys(account)).not.toContainEqual(cacheRowKey);
   });
 });
 

@@ -63,10 +63,12 @@ export function createSessionManager(
    * is removed, because the account may have been deleted on another device.
    */
   function expireSession(sessionToken: string): void {
-    // A late answer to an earlier session must not end the current one.
+    // A late response to an earlier session must not end the current one.
     if (handle?.sessionToken !== sessionToken) return;
     expiredSession = handle.session;
     closeSession(expiredSession.userStore.getState().serverUser.email);
+    // A pending `commitToCache` would otherwise store the queries again.
+    expiredSession.queryClient.removeQueries();
     void expiredSession.cachePersister.removeClient();
     tokenStore.deleteCredentials().catch(errorReporter.reportError);
   }
@@ -119,7 +121,7 @@ export function createSessionManager(
   }
 
   async function signOut(): Promise<void> {
-    // While an account is being deleted, the answer to another request can expire its session first.
+    // During account deletion, the response to another request can expire the session first.
     const session = (await endSession()) ?? expiredSession;
     expiredSession = null;
     store.setState({ expiredEmail: null });
