@@ -65,7 +65,9 @@ const platformProjects = Object.entries(TEST_PATTERNS_BY_PLATFORM).map(([platfor
   transform: createTransform(platform),
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@sentry/react-native|tamagui|@tamagui|@gorhom/bottom-sheet|@shopify/flash-list|phosphor-react-native|sonner-native))',
+    // Already compiled to CommonJS.
     '/node_modules/react-native-(gesture-handler|screens|svg)/lib/commonjs/.+\\.js$',
+    // Babel loads these itself.
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],

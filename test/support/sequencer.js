@@ -1,13 +1,16 @@
 const { default: Sequencer } = require('@jest/test-sequencer');
 
-const isEntryTest = (test) => test.path.endsWith('production-entry.test.tsx');
+function isEntryTest(test) {
+  return test.path.endsWith('production-entry.test.tsx');
+}
 
 /**
  * Starts with the file that loads every module, once per platform. With an empty cache, each worker
  * then transforms another platform's modules instead of the same ones.
  */
-module.exports = class extends Sequencer {
+module.exports = class EntryFirstSequencer extends Sequencer {
   sort(tests) {
-    return super.sort(tests).sort((left, right) => isEntryTest(right) - isEntryTest(left));
+    const otherTests = tests.filter((test) => !isEntryTest(test));
+    return [...tests.filter(isEntryTest), ...super.sort(otherTests)];
   }
 };

@@ -17,7 +17,8 @@ export function createQueryClient(errorReporter: ErrorReporter): QueryClient {
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,
-        // The user may have just changed something on the website. A search calls the providers.
+        // Fresh data is refetched too, because the user may have just changed it on the website.
+        // A search waits until it is stale, because it uses the providers' quotas.
         refetchOnWindowFocus: ({ queryKey }) =>
           queryKey[0] === SEARCH_QUERY_ROOT ? true : 'always',
         // A garbage-collected query would also leave the persisted cache.

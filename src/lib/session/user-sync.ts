@@ -49,10 +49,14 @@ function sendPendingUpdates(session: Session): () => void {
         if (!isStopped) retryTimer = setTimeout(sendPendingUpdate, RETRY_DELAY_MS);
         return;
       }
-      if (hasErrorCode(error, 'paid_plan_required')) dropPaidPreferences(userStore);
-      // A phone can have a time zone that is newer than the server's database.
-      else if (update.timeZone) dropDeviceLocale(userStore);
-      else services.errorReporter.reportError(error);
+      if (hasErrorCode(error, 'paid_plan_required')) {
+        dropPaidPreferences(userStore);
+      } else if (update.timeZone) {
+        // The device's `timeZone` can be missing from the server's time zone database.
+        dropDeviceLocale(userStore);
+      } else {
+        services.errorReporter.reportError(error);
+      }
     } finally {
       isSending = false;
     }
