@@ -57,6 +57,8 @@ test('household-setup', async ({ app, page }) => {
   await closeSheet(page);
 
   await clickButton(page, 'Create a household');
+  // A click waits until the sheet has opened. Focusing the field earlier scrolls the page.
+  await page.getByLabel('Household name').click();
   await page.getByLabel('Household name').fill('Oak Lane');
   await app.saveScreenshots('household-create');
   await clickButton(page, 'Create');
@@ -72,7 +74,7 @@ test('household-offline', async ({ app, page }) => {
   await app.openLink('morrow://household');
   await clickButton(page, 'Signal Lost');
   await app.setOnline(false);
-  await saveScreenshotsWithText({ app, page }, 'You are offline', 'household-assignment-offline');
+  await saveScreenshotsWithText({ app, page }, 'Reconnect', 'household-assignment-offline');
 });
 
 test('watch-together', async ({ app, page }) => {

@@ -4,9 +4,9 @@ import { YStack } from 'tamagui';
 
 import { PeoplePicker } from '@/components/people/people-picker';
 import { ROW_AVATAR_SIZE } from '@/components/people/person-row';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Cover } from '@/components/ui/cover';
-import { ErrorText } from '@/components/ui/error-text';
 import { IconCircle } from '@/components/ui/icon-circle';
 import { SettingsRow, ToggleRow } from '@/components/ui/settings-row';
 import { Sheet } from '@/components/ui/sheet';
@@ -88,7 +88,7 @@ function AssignmentForm({
           {describeSelection(selectedIds, userId)}
         </Text>
       ) : (
-        <ErrorText message="You are offline. Connect to change who watches." />
+        <Banner icon="offline" title="Offline" message="Reconnect to change this" />
       )}
       <YStack gap="sm">
         <Button

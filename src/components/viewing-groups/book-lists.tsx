@@ -75,8 +75,12 @@ export function BookSearchList({
   const books = results.filter((result) => result.targetType === 'item');
 
   const renderEmpty = (): ReactElement => {
-    if (!isOnline || error || unavailableCategories.length > 0)
-      return <ErrorState title="Search unavailable" onRetry={retry} />;
+    if (!isOnline || error || unavailableCategories.length > 0) {
+      const message = isOnline
+        ? 'Books can’t be searched right now.'
+        : 'Reconnect to search for a book.';
+      return <ErrorState title="Search unavailable" message={message} onRetry={retry} />;
+    }
     if (isSearching) return <ListSkeleton />;
     return (
       <EmptyState
