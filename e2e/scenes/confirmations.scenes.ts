@@ -1,5 +1,6 @@
 import { MAX_SERVER_ERROR_COUNT } from '@/lib/offline/replay';
 
+import { createFriendship } from '../../test/support/friends';
 import { fetchItem, followItem } from '../../test/support/tracking';
 import { test } from '../support/fixtures';
 import { clickButton, closeSheet, saveScreenshotsWithText } from '../support/interactions';
@@ -54,10 +55,23 @@ test('friends-together-off', async ({ app, page }) => {
 });
 
 test('friends-remove', async ({ app, page }) => {
-  await app.launchReadOnly('maya@example.com');
+  const fixtures = { app, page };
+  await createFriendship(
+    await app.createAccount({ displayName: 'Theo' }),
+    await app.launchSignedIn(),
+  );
   await app.openLink('morrow://friends');
   await clickButton(page, /^Theo/);
   await clickButton(page, 'Friend settings');
   await clickButton(page, 'Remove');
-  await saveScreenshotsWithText({ app, page }, 'Remove Theo', 'friends-remove');
+  await saveScreenshotsWithText(fixtures, 'Remove Theo', 'friends-remove');
+
+  await page.getByRole('switch', { name: 'Also block them' }).click();
+  await clickButton(page, 'Report them first');
+  await page.getByRole('radio', { name: 'Spam' }).click();
+  await clickButton(page, 'Send report');
+  await saveScreenshotsWithText(fixtures, 'Report sent', 'friends-remove-reported');
+
+  await clickButton(page, 'Remove and block');
+  await saveScreenshotsWithText(fixtures, 'Removed and blocked Theo', 'friends-removed');
 });

@@ -12,6 +12,8 @@ async function saveRequestStates({ app, page }, name, pathPattern, startRequest)
   await app.saveScreenshots(`${name}-loading`);
 
   failRequests();
+  // A trial click waits until a sheet has finished resizing.
+  await page.getByRole('button', { name: 'Try again' }).click({ trial: true });
   await saveScreenshotsWithText({ app, page }, ERROR_TITLE_PATTERN, `${name}-error`);
 }
 
