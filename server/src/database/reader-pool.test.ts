@@ -12,6 +12,14 @@ describe('createReaderPool', () => {
     expect(await runOnReader(getInstance)).toBe('second');
   });
 
+  it('runs a waiting read on the instance that finishes first', async () => {
+    const runOnReader = createReaderPool(['first', 'second']);
+    void runOnReader(() => new Promise(() => undefined));
+    void runOnReader(getInstance);
+
+    expect(await runOnReader(getInstance)).toBe('second');
+  });
+
   it('releases an instance after a failed read', async () => {
     const runOnReader = createReaderPool(['first', 'second']);
     await expect(runOnReader(() => Promise.reject(new Error('SQLITE_ERROR')))).rejects.toThrow();

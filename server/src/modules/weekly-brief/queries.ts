@@ -37,7 +37,7 @@ const UNWATCHED_SHOWS_SQL = `
       ORDER BY air_date DESC LIMIT 1) AS unwatched_air_date
     FROM follows CROSS JOIN items ON items.id = follows.target_id
     WHERE follows.user_id = $userId AND follows.target_type = 'item' AND follows.is_followed
-      AND items.category = 'tv'
+      AND follows.item_category = 'tv'
     ORDER BY unwatched_air_date DESC LIMIT ${MAX_SECTION_SIZE}) AS ranked
   CROSS JOIN items ON items.id = ranked.item_id
   WHERE ranked.unwatched_air_date IS NOT NULL`;
@@ -97,14 +97,14 @@ async function listFriendLoves(
 export async function getWeeklyBrief(database: Database, viewer: Viewer): Promise<WeeklyBrief> {
   const week = getWeekRange(viewer.today);
   const since = getZonedInstant(addDays(week.startDate, -DAYS_PER_WEEK), 0, viewer.timeZone);
-  const [days, dateChanges, unwatchedShows, friendLoves] = await Promise.all([
+  const [friendLoves, days, dateChanges, unwatchedShows] = await Promise.all([
+    listFriendLoves(database, viewer, since),
     listDays(database, viewer, week),
     listLatestDateMoves(database, viewer, since, MAX_SECTION_SIZE),
     database.selectJson<WeeklyBrief['unwatchedShows']>(
       UNWATCHED_SHOWS_SQL,
       getViewerParameters(viewer),
     ),
-    listFriendLoves(database, viewer, since),
   ]);
   return { ...week, days, dateChanges, unwatchedShows, friendLoves };
 }
