@@ -70,13 +70,15 @@ async function addCalendarItems(
   user: User,
   range: DateRange,
 ): Promise<void> {
-  const entries = await listCalendarEntries(database, itemIds, user, range);
-  const sales = await database.selectRows<TicketSale>(
-    `SELECT id AS itemId, title, subtitle, on_sale_at AS onSaleAt FROM items
-     WHERE id IN (SELECT value FROM json_each($itemIds))
-       AND lifecycle = 'active' AND on_sale_at >= $minOnSaleAt`,
-    { itemIds, minOnSaleAt: Date.parse(range.startDate) },
-  );
+  const [entries, sales] = await Promise.all([
+    listCalendarEntries(database, itemIds, user, range),
+    database.selectRows<TicketSale>(
+      `SELECT id AS itemId, title, subtitle, on_sale_at AS onSaleAt FROM items
+       WHERE id IN (SELECT value FROM json_each($itemIds))
+         AND lifecycle = 'active' AND on_sale_at >= $minOnSaleAt`,
+      { itemIds, minOnSaleAt: Date.parse(range.startDate) },
+    ),
+  ]);
   const entriesByItemId = groupBy(entries, (entry) => entry.item.id);
   const salesByItemId = new Map(sales.map((sale) => [sale.itemId, sale]));
   for (const itemId of itemIds) {

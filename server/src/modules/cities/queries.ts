@@ -5,7 +5,8 @@ import { formatArea, isAreaMatch, type AreaCodes } from './names.js';
 import type { City, Coordinates } from './schemas.js';
 
 const MAX_CITY_COUNT = 10;
-const MAX_CANDIDATE_COUNT = 500;
+/** A city can match by several spellings, and an area discards most namesakes. */
+const MAX_CANDIDATE_COUNTS = { withoutArea: 50, withArea: 500 };
 const KM_PER_DEGREE = 111.2;
 const MAX_NEAREST_DISTANCE_KM = 200;
 /** A namesake is described by the nearest city of at least this size. */
@@ -53,7 +54,7 @@ const CANDIDATES_SQL = `
   FROM splits CROSS JOIN gazetteer.cities
     ON search_key BETWEEN name_key AND name_key || char(0x10FFFF)
   WHERE area_key = '' OR ${IS_WHOLE_WORD_MATCH_SQL}
-  ORDER BY split_index DESC, score DESC LIMIT ${MAX_CANDIDATE_COUNT}`;
+  ORDER BY split_index DESC, score DESC LIMIT $limit`;
 
 function createCity({ id, name, latitude, longitude, ...areaCodes }: CityRow): City {
   return { id, name, latitude, longitude, area: formatArea(areaCodes) };
@@ -109,9 +110,12 @@ export async function searchCities(
   query: string,
   region: string,
 ): Promise<City[]> {
+  const splits = splitQuery(query);
+  const limit = MAX_CANDIDATE_COUNTS[splits.length > 1 ? 'withArea' : 'withoutArea'];
   const candidates = await database.selectRows<Candidate>(CANDIDATES_SQL, {
-    splits: splitQuery(query),
+    splits,
     region,
+    limit,
   });
   const matches = filterByArea(candidates).sort((left, right) => right.score - left.score);
   const cities = [...groupBy(matches, ({ id }) => id).values()]

@@ -39,7 +39,7 @@ export async function listOrderedRows(
     listItemSchedules(
       database,
       viewer,
-      `SELECT items.id ${fromSql} AND follows.target_type = 'item'`,
+      `SELECT items.id ${fromSql} AND follows.item_category = $category`,
       parameters,
     ),
     database.selectRows<Pick<ListRow, 'id' | 'normalizedTitle'>>(

@@ -14,13 +14,15 @@ export function createIsEpisodeDoneSql(userIdSql: string): string {
 /** Whether the user `userIdSql` has finished the outer `items` row: marked it, or all of an ended show. */
 export function createIsFinishedSql(userIdSql: string): string {
   const datedEpisodesSql = `SELECT 1 ${FROM_REGULAR_EPISODES_SQL} AND air_date IS NOT NULL`;
+  // The latest episodes are the likeliest to be unmarked, so the scan starts there.
+  const unmarkedEpisodeSql = `${datedEpisodesSql} AND NOT ${createIsEpisodeDoneSql(userIdSql)}
+    ORDER BY air_date DESC LIMIT 1`;
   return `(CASE
     WHEN items.category <> 'tv' THEN EXISTS (
       SELECT 1 FROM item_marks
       WHERE item_marks.user_id = ${userIdSql} AND item_marks.item_id = items.id AND item_marks.is_done)
     WHEN items.lifecycle = 'active' THEN 0
-    ELSE EXISTS (${datedEpisodesSql})
-      AND NOT EXISTS (${datedEpisodesSql} AND NOT ${createIsEpisodeDoneSql(userIdSql)}) END)`;
+    ELSE EXISTS (${datedEpisodesSql}) AND (${unmarkedEpisodeSql}) IS NULL END)`;
 }
 
 /**

@@ -86,13 +86,17 @@ export function getRangeParameters({ startDate, endDate }: DateRange): SqlParame
   };
 }
 
-/** Holds for every item that has a calendar entry in the range, and reads only indexes. */
+/**
+ * Holds for every item that has a calendar entry in the range, and reads only indexes. The outer
+ * `follows` row is the one that leads to the item.
+ */
 export function createHasDateInRangeSql(itemIdSql: string): string {
   return `(
-    EXISTS (SELECT 1 FROM releases
-      WHERE releases.item_id = ${itemIdSql} AND date BETWEEN $startDate AND $endDate)
-    OR EXISTS (SELECT 1 FROM episodes WHERE episodes.item_id = ${itemIdSql}
-      AND deleted_at IS NULL AND air_date BETWEEN $minAirDate AND $maxAirDate))`;
+    (follows.item_category IS 'tv' AND EXISTS (
+      SELECT 1 FROM episodes WHERE episodes.item_id = ${itemIdSql}
+        AND deleted_at IS NULL AND air_date BETWEEN $minAirDate AND $maxAirDate))
+    OR EXISTS (SELECT 1 FROM releases
+      WHERE releases.item_id = ${itemIdSql} AND date BETWEEN $startDate AND $endDate))`;
 }
 
 /** Returns every exactly dated release of `itemIds` within `range`, in date order. */
