@@ -6,6 +6,7 @@ import { listItemLabels } from '../items/queries.js';
 import type { ItemLabel } from '../items/schemas.js';
 import { listItemSchedules } from '../releases/queries.js';
 import type { Release } from '../releases/schemas.js';
+import { NON_EPISODIC_SOURCE_FIELDS_SQL } from '../releases/sql.js';
 import type { Brief, BriefEntry } from './schemas.js';
 import { createBriefSections, getRecentStartDate, type SectionRow } from './sections.js';
 import { NON_EPISODIC_ITEM_IDS_SQL, SHOW_IDS_SQL } from './sql.js';
@@ -24,7 +25,13 @@ export async function getBrief(
   // As separate queries, the two parts of a long list are read in parallel.
   const [shows, nonEpisodicItems, followCount] = await Promise.all([
     listItemSchedules(database, viewer, SHOW_IDS_SQL, parameters),
-    listItemSchedules(database, viewer, NON_EPISODIC_ITEM_IDS_SQL, parameters),
+    listItemSchedules(
+      database,
+      viewer,
+      NON_EPISODIC_ITEM_IDS_SQL,
+      parameters,
+      NON_EPISODIC_SOURCE_FIELDS_SQL,
+    ),
     countFollows(database, viewer.userId),
   ]);
   const sections = createBriefSections([...shows, ...nonEpisodicItems], viewer.today);

@@ -1,6 +1,7 @@
 import type { Database } from '../../database/database.js';
 import { createJsonBooleanSql } from '../../database/sql.js';
 import type { TargetType } from '../../lib/catalog-enums.js';
+import { splitIntoChunks } from '../../lib/collections.js';
 import type { Viewer } from '../../lib/viewer.js';
 import { IS_TRACKED_WORK_SQL } from '../follows/sql.js';
 import { createItemSummary, listItemSummaries, type ItemSummarySource } from '../items/queries.js';
@@ -18,6 +19,10 @@ type ItemEntryRow = Omit<MyListItemEntry, 'group' | 'item'>;
 type CreatorEntryRow = Omit<MyListCreatorEntry, 'group' | 'nextItem'> & {
   works: ItemSummarySource[];
 };
+type EntryRow = ItemEntryRow | CreatorEntryRow;
+
+/** Progress checks every aired episode, so a full page is read by several connections at once. */
+const ENTRIES_PER_QUERY = 25;
 
 const FOLLOW_FIELDS_SQL = `'targetType', follows.target_type,
   'isMuted', ${createJsonBooleanSql('follows.is_muted')},
@@ -42,17 +47,20 @@ async function selectEntryRows(
   viewer: Viewer,
   rows: ListRow[],
   targetType: TargetType,
-): Promise<Record<string, ItemEntryRow | CreatorEntryRow>> {
-  const targetIds = getTargetIds(rows, targetType);
-  if (targetIds.length === 0) return {};
-  return database.selectJson(
-    `SELECT json_group_object(follows.target_id,
-       json_object(${FOLLOW_FIELDS_SQL}, ${TARGET_FIELDS_SQL[targetType]})) AS json
-     ${FROM_FOLLOW_TARGETS_SQL}
-     WHERE follows.user_id = $userId AND follows.target_type = $targetType
-       AND follows.target_id IN (SELECT value FROM json_each($targetIds))`,
-    { ...getViewerParameters(viewer), targetType, targetIds },
+): Promise<Map<string, EntryRow>> {
+  const chunks = await Promise.all(
+    splitIntoChunks(getTargetIds(rows, targetType), ENTRIES_PER_QUERY).map((targetIds) =>
+      database.selectJson<[string, EntryRow][]>(
+        `SELECT json_group_array(json_array(follows.target_id,
+           json_object(${FOLLOW_FIELDS_SQL}, ${TARGET_FIELDS_SQL[targetType]}))) AS json
+         ${FROM_FOLLOW_TARGETS_SQL}
+         WHERE follows.user_id = $userId AND follows.target_type = $targetType
+           AND follows.target_id IN (SELECT value FROM json_each($targetIds))`,
+        { ...getViewerParameters(viewer), targetType, targetIds },
+      ),
+    ),
   );
+  return new Map(chunks.flat());
 }
 
 function findNextItem(works: ItemSummarySource[], viewer: Viewer): ItemSummary | null {
@@ -76,7 +84,7 @@ export async function listEntries(
   ]);
   const itemsById = new Map(items.map((item) => [item.id, item]));
   return rows.flatMap(({ id, group }) => {
-    const entryRow = itemRowsById[id] ?? creatorRowsById[id];
+    const entryRow = itemRowsById.get(id) ?? creatorRowsById.get(id);
     if (!entryRow) return [];
     if (entryRow.targetType === 'item') {
       const item = itemsById.get(id);

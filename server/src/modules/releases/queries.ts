@@ -17,9 +17,10 @@ export async function listItemSchedules(
   viewer: Viewer,
   itemIdsSql: string,
   parameters: SqlParameters = {},
+  sourceFieldsSql = SCHEDULE_SOURCE_FIELDS_SQL,
 ): Promise<ItemSchedule[]> {
   const sources = await database.selectJson<ScheduleSource[]>(
-    `SELECT json_group_array(json_object(${SCHEDULE_SOURCE_FIELDS_SQL})) AS json
+    `SELECT json_group_array(json_object(${sourceFieldsSql})) AS json
      FROM items WHERE items.id IN (${itemIdsSql})`,
     { ...getViewerParameters(viewer), ...parameters },
   );

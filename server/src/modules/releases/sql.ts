@@ -51,8 +51,11 @@ export const RELEASE_SOURCE_FIELDS_SQL = `
     FROM releases
     WHERE item_id = items.id AND (region = $region OR region IS NULL OR is_earliest))`;
 
-/** `json_object` arguments that describe the outer `items` row as a `ScheduleSource`. */
-export const SCHEDULE_SOURCE_FIELDS_SQL = `${RELEASE_SOURCE_FIELDS_SQL},
-  'normalizedTitle', items.normalized_title,
+/** `json_object` arguments that describe the outer `items` row, not a show, as a `ScheduleSource`. */
+export const NON_EPISODIC_SOURCE_FIELDS_SQL = `${RELEASE_SOURCE_FIELDS_SQL},
+  'normalizedTitle', items.normalized_title`;
+
+/** `json_object` arguments that describe any outer `items` row as a `ScheduleSource`. */
+export const SCHEDULE_SOURCE_FIELDS_SQL = `${NON_EPISODIC_SOURCE_FIELDS_SQL},
   'latestEpisodes', CASE items.category WHEN 'tv' THEN ${LATEST_EPISODES_SQL} END,
   'nextEpisodes', CASE items.category WHEN 'tv' THEN ${NEXT_EPISODES_SQL} END`;
