@@ -1,7 +1,10 @@
 import type { Migration } from './migration.js';
 
+// An undated event is still ahead, and its tickets can go on sale. Other undated works are mostly old.
 const UPDATE_WORKS_SQL = `UPDATE creator_items SET
-  max_release_date = (SELECT max(date) FROM releases WHERE item_id = creator_items.item_id),
+  max_release_date = coalesce(
+    (SELECT max(date) FROM releases WHERE item_id = creator_items.item_id),
+    (SELECT '9999-12-31' FROM items WHERE id = creator_items.item_id AND category = 'event')),
   max_changed_at = (SELECT max(created_at) FROM catalog_changes WHERE item_id = creator_items.item_id)`;
 
 function createTriggerStatements(tableName: string, sourceColumns: string[]): string[] {

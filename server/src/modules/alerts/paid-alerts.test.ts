@@ -9,7 +9,9 @@ import {
 } from '../../../test/alerts.js';
 import {
   buildUser,
+  createCreator,
   createFollowedItem,
+  createItem,
   followTarget,
   insertRows,
 } from '../../../test/factories.js';
@@ -148,6 +150,26 @@ describe('tickets', () => {
     const user = await createEventFollower({ alertHoursByKind: { tickets } });
 
     expect(await countPushesAround(user, expectedInstant)).toEqual([0, 1, 0]);
+  });
+
+  it('alerts for the undated event of a followed performer', async () => {
+    const user = await createDeviceUser({ plan: 'paid' });
+    const coordinates = { latitude: 53.48, longitude: -2.24 };
+    await user.api
+      .post('/event-locations')
+      .send({ name: 'Manchester', ...coordinates })
+      .expect(201);
+    const performer = await createCreator(user.server, { kind: 'performer' });
+    await createItem(user.server, {
+      category: 'event',
+      creators: [performer],
+      releases: [{ type: 'event', date: null }],
+      onSaleAt: Date.parse('2027-02-12T10:00:00Z'),
+      ...coordinates,
+    });
+    await followTarget(user, performer);
+
+    expect(await collectPushesAt(user, NEXT_MORNING)).toMatchObject([{ kind: 'tickets' }]);
   });
 
   it('does not alert a free user', async () => {

@@ -33,8 +33,7 @@ const DATED_ITEMS_SQL = createAlertedItemsSql({
   createItemConditionSql: (itemIdSql) => `(${createHasDateInRangeSql(itemIdSql)} OR EXISTS (
     SELECT 1 FROM items AS events INDEXED BY items_id_on_sale_at
     WHERE events.id = ${itemIdSql} AND events.on_sale_at >= $minOnSaleAt))`,
-  // Tickets can go on sale for an event that has no date yet.
-  workConditionSql: '(max_release_date >= $startDate OR max_release_date IS NULL)',
+  workConditionSql: 'max_release_date >= $startDate',
 });
 
 /** Omits the follows of items that have neither a date in `range` nor a current ticket sale. */
