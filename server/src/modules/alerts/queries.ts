@@ -21,6 +21,15 @@ const OPEN_PROMPT_PERIOD_MS = 7 * DAY_MS;
 /** Hundreds of follows reach the limit within this period, which spares planning the full one. */
 const SHORT_PERIOD_MS = 7 * DAY_MS;
 
+async function getAnsweredKeys(database: Database, userId: string): Promise<Set<string>> {
+  return new Set(
+    await database.selectJson<string[]>(
+      'SELECT json_group_array(dedupe_key) AS json FROM watch_prompt_answers WHERE user_id = $userId',
+      { userId },
+    ),
+  );
+}
+
 /** Returns the unanswered alerts in `window`, soonest first. A job replaces its planned alert. */
 async function listUserAlerts(
   database: Database,
@@ -28,19 +37,16 @@ async function listUserAlerts(
   window: TimeWindow,
   now: number,
 ): Promise<Alert[]> {
-  const plannedAlerts = await listPlannedAlerts(database, [user], window);
+  const [plannedAlerts, answeredKeys] = await Promise.all([
+    listPlannedAlerts(database, [user], window),
+    getAnsweredKeys(database, user.id),
+  ]);
   const plannedKeys = new Set(plannedAlerts.map((alert) => alert.dedupeKey));
   const jobs = await listAlertJobs(
     database,
     '$userId',
     `(origin = 'event' OR dedupe_key IN (SELECT value FROM json_each($plannedKeys)))`,
     { userId: user.id, plannedKeys: [...plannedKeys] },
-  );
-  const answeredKeys = new Set(
-    await database.selectJson<string[]>(
-      'SELECT json_group_array(dedupe_key) AS json FROM watch_prompt_answers WHERE user_id = $userId',
-      { userId: user.id },
-    ),
   );
 
   const jobKeys = new Set(jobs.map((job) => job.dedupeKey));

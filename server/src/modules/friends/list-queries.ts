@@ -5,6 +5,7 @@ import type { Viewer } from '../../lib/viewer.js';
 import { listCreatorSummaries, listItemSummaries } from '../items/queries.js';
 import type { ListRow } from '../my-list/order.js';
 import { countFollowsByCategory, listOrderedRows } from '../my-list/row-queries.js';
+import type { CategoryCounts } from '../my-list/schemas.js';
 import { createIsFinishedSql } from '../progress/sql.js';
 import { createIsVisibleSql } from './policy.js';
 import { getFriend } from './queries.js';
@@ -45,6 +46,10 @@ async function listEntries(
   });
 }
 
+function findFirstCategory(categoryCounts: CategoryCounts): Category | null {
+  return CATEGORIES.find((category) => categoryCounts[category] > 0) ?? null;
+}
+
 /** Returns one page of the follows that `grant` covers, without the owner's progress. */
 export async function getVisibleListPage(
   database: Database,
@@ -53,9 +58,12 @@ export async function getVisibleListPage(
   query: VisibleListQuery,
 ): Promise<VisibleListPage> {
   const selection = { conditionSql: IS_VISIBLE_FOLLOW_SQL, parameters: { ...grant } };
-  const categoryCounts = await countFollowsByCategory(database, selection);
-  const category = query.category ?? CATEGORIES.find((name) => categoryCounts[name] > 0) ?? null;
-  const rows = category ? await listOrderedRows(database, viewer, selection, category) : [];
+  const countsPromise = countFollowsByCategory(database, selection);
+  const category = query.category ?? findFirstCategory(await countsPromise);
+  const [categoryCounts, rows] = await Promise.all([
+    countsPromise,
+    category ? listOrderedRows(database, viewer, selection, category) : [],
+  ]);
   const pageRows = rows.slice(query.offset, query.offset + query.limit);
   return {
     categoryCounts,

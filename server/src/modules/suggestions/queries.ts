@@ -27,9 +27,10 @@ function createIsUnfollowedSql(itemIdSql: string): string {
     WHERE user_id = $userId AND target_type = 'item' AND target_id = ${itemIdSql} AND is_followed)`;
 }
 
-/** Whether the outer `items` row is new to `$userId` and absent from `$listedItemIds`. */
+/** Whether the outer `items` row is new to `$userId` and has no open recommendation. */
 const IS_SUGGESTIBLE_SQL = `(${createIsUnfollowedSql('items.id')}
-  AND items.id NOT IN (SELECT value FROM json_each($listedItemIds))
+  AND items.id NOT IN (
+    SELECT item_id FROM recommendations WHERE recipient_id = $userId AND NOT is_dismissed)
   AND NOT ${createIsFinishedSql('$userId')}
   AND NOT EXISTS (SELECT 1 FROM item_loves WHERE user_id = $userId AND item_id = items.id AND is_loved))`;
 
@@ -67,7 +68,7 @@ async function listSection<Suggestion>(
   database: Database,
   viewer: Viewer,
   sql: string,
-  parameters: SqlParameters,
+  parameters: SqlParameters = {},
 ): Promise<(Omit<Suggestion, 'item'> & { item: ItemSummary })[]> {
   const rows = await database.selectJson<
     (Omit<Suggestion, 'item'> & { item: ItemSummarySource })[]
@@ -84,16 +85,14 @@ async function listPersonalSections(
   database: Database,
   viewer: Viewer,
 ): Promise<Omit<Suggestions, 'popularItems'>> {
-  const recommendations = await listRecommendations(database, viewer, {
-    conditionSql: createIsUnfollowedSql('recommendations.item_id'),
-    limit: MAX_RECOMMENDATION_COUNT,
-  });
-  const listedItemIds = getItemIds(recommendations);
-  const [friendLoves, candidateWorks] = await Promise.all([
-    listSection<FriendLoveSuggestion>(database, viewer, FRIEND_LOVES_SQL, { listedItemIds }),
+  const [friendLoves, candidateWorks, recommendations] = await Promise.all([
+    listSection<FriendLoveSuggestion>(database, viewer, FRIEND_LOVES_SQL),
     listSection<CreatorWorkSuggestion>(database, viewer, CREATOR_WORKS_SQL, {
-      listedItemIds,
       minReleaseDate: addDays(viewer.today, -NEW_WORK_DAY_COUNT),
+    }),
+    listRecommendations(database, viewer, {
+      conditionSql: createIsUnfollowedSql('recommendations.item_id'),
+      limit: MAX_RECOMMENDATION_COUNT,
     }),
   ]);
   const lovedItemIds = getItemIds(friendLoves);
