@@ -97,6 +97,7 @@ async function listFriendLoves(
 export async function getWeeklyBrief(database: Database, viewer: Viewer): Promise<WeeklyBrief> {
   const week = getWeekRange(viewer.today);
   const since = getZonedInstant(addDays(week.startDate, -DAYS_PER_WEEK), 0, viewer.timeZone);
+  // There are more queries than reader connections, so the slowest one starts first.
   const [friendLoves, days, dateChanges, unwatchedShows] = await Promise.all([
     listFriendLoves(database, viewer, since),
     listDays(database, viewer, week),
