@@ -1,10 +1,11 @@
 import { Mutex } from 'async-mutex';
 import { AsyncLocalStorage } from 'node:async_hooks';
-import { QueryTypes, Sequelize, Transaction } from 'sequelize';
+import { QueryTypes, Sequelize, Transaction, type Options } from 'sequelize';
 
 import { migrations } from '../../migrations/index.js';
 import { applyMigrations, assertMigrationsApplied } from './migrate.js';
 import { defineModels, type Models } from './models/index.js';
+import { readerDriver } from './reader-driver.js';
 import { createReaderPool } from './reader-pool.js';
 
 /** Values for the `$name` placeholders of a statement. An array is bound as JSON for `json_each`. */
@@ -49,18 +50,27 @@ function isInTransaction(): boolean {
 
 /** Keeps the parameters that `sql` names, because SQLite rejects any other. */
 function createBindings(sql: string, parameters: SqlParameters = {}): Record<string, unknown> {
-  const placeholders = new Set(sql.match(/\$\w+/g));
-  return Object.fromEntries(
-    Object.entries(parameters)
-      .filter(([name]) => placeholders.has(`$${name}`))
-      .map(([name, value]) => [name, Array.isArray(value) ? JSON.stringify(value) : value]),
-  );
+  const bindings: Record<string, unknown> = {};
+  for (const placeholder of new Set(sql.match(/\$\w+/g))) {
+    const name = placeholder.slice(1);
+    const value = parameters[name];
+    bindings[name] = Array.isArray(value) ? JSON.stringify(value) : value;
+  }
+  return bindings;
 }
 
-/** Each of `lockAttemptCount` attempts waits one second for another process's write lock. */
-export function createSequelize(storagePath: string, lockAttemptCount = 10): Sequelize {
+interface ConnectionOptions extends Pick<Options, 'dialectModule'> {
+  /** Each attempt waits one second for another process's write lock. */
+  lockAttemptCount?: number;
+}
+
+export function createSequelize(
+  storagePath: string,
+  { dialectModule, lockAttemptCount = 10 }: ConnectionOptions = {},
+): Sequelize {
   const sequelize = new Sequelize({
     dialect: 'sqlite',
+    dialectModule,
     storage: storagePath,
     logging: false,
     transactionType: Transaction.TYPES.IMMEDIATE,
@@ -78,7 +88,9 @@ export function createSequelize(storagePath: string, lockAttemptCount = 10): Seq
 
 /** `sequelize` serves the models and transactions. Raw reads outside a transaction use a pool. */
 async function createDatabase(sequelize: Sequelize, storagePath: string): Promise<Database> {
-  const readers = Array.from({ length: READER_COUNT }, () => createSequelize(storagePath));
+  const readers = Array.from({ length: READER_COUNT }, () =>
+    createSequelize(storagePath, { dialectModule: readerDriver }),
+  );
   const instances = [...readers, sequelize];
   for (const instance of instances) {
     await instance.query(`PRAGMA cache_size = -${PAGE_CACHE_SIZE_KIB}`);
@@ -131,7 +143,9 @@ export async function openDatabase(storagePath: string): Promise<Database> {
 
 /** Opens a database that a server process may be using, and so leaves its schema unchanged. */
 export async function openLiveDatabase(storagePath: string): Promise<Database> {
-  const sequelize = createSequelize(storagePath, SECOND_PROCESS_LOCK_ATTEMPT_COUNT);
+  const sequelize = createSequelize(storagePath, {
+    lockAttemptCount: SECOND_PROCESS_LOCK_ATTEMPT_COUNT,
+  });
   await assertMigrationsApplied(sequelize, migrations);
   return createDatabase(sequelize, storagePath);
 }

@@ -2,3 +2,6 @@
 export function createJsonBooleanSql(conditionSql: string): string {
   return `json(iif(${conditionSql}, 'true', 'false'))`;
 }
+
+/** With a bare `LIMIT $limit`, SQLite prepares the statement again whenever it is bound. */
+export const LIMIT_SQL = 'LIMIT CAST($limit AS INTEGER)';

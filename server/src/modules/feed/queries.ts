@@ -1,6 +1,6 @@
 import type { Database } from '../../database/database.js';
 import type { User } from '../../database/models/accounts.js';
-import { createJsonBooleanSql } from '../../database/sql.js';
+import { createJsonBooleanSql, LIMIT_SQL } from '../../database/sql.js';
 import { compareText } from '../../lib/text.js';
 import { formatInstant } from '../../lib/time.js';
 import type { Viewer } from '../../lib/viewer.js';
@@ -35,7 +35,7 @@ const EVENT_PAGE_SQL = `
   FROM (
     SELECT feed_events.*, ${IS_EVENT_UNSEEN_SQL} AS is_unseen ${FROM_VISIBLE_EVENTS_SQL}
       AND (feed_events.created_at, feed_events.id) < ($cursorCreatedAt, $cursorId)
-    ORDER BY feed_events.created_at DESC, feed_events.id DESC LIMIT $limit) AS page
+    ORDER BY feed_events.created_at DESC, feed_events.id DESC ${LIMIT_SQL}) AS page
   CROSS JOIN users ON users.id = page.actor_id
   LEFT JOIN items ON items.id = page.target_id
   LEFT JOIN creators ON creators.id = page.target_id`;

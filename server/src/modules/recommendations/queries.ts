@@ -1,5 +1,5 @@
 import type { Database, SqlParameters } from '../../database/database.js';
-import { createJsonBooleanSql } from '../../database/sql.js';
+import { createJsonBooleanSql, LIMIT_SQL } from '../../database/sql.js';
 import { formatInstant } from '../../lib/time.js';
 import type { Viewer } from '../../lib/viewer.js';
 import { createItemSummary, type ItemSummarySource } from '../items/queries.js';
@@ -33,7 +33,7 @@ export async function listRecommendations(
      FROM (
        SELECT * FROM recommendations
        WHERE recipient_id = $userId AND NOT is_dismissed AND ${conditionSql}
-       ORDER BY created_at DESC, id DESC LIMIT $limit) AS page
+       ORDER BY created_at DESC, id DESC ${LIMIT_SQL}) AS page
      CROSS JOIN users ON users.id = page.sender_id
      CROSS JOIN items ON items.id = page.item_id`,
     { ...getViewerParameters(viewer), ...parameters, limit },

@@ -1,0 +1,47 @@
+import { LRUCache } from 'lru-cache';
+import sqlite3 from 'sqlite3';
+
+type RowsCallback = (error: Error | null, rows: unknown[]) => void;
+
+export const MAX_STATEMENT_COUNT = 200;
+
+/** Prepares each distinct query once, because preparing a short read takes longer than running it. */
+class StatementCachingConnection extends sqlite3.Database {
+  private readonly statementsBySql = new LRUCache<string, sqlite3.Statement>({
+    max: MAX_STATEMENT_COUNT,
+    dispose: (statement) => statement.finalize(),
+  });
+
+  override all(sql: string, parameters?: unknown, callback?: RowsCallback): this {
+    const handleResult: RowsCallback = (error, rows) => {
+      // A failed statement can stay active, which would hold the connection at an old snapshot.
+      if (error) this.statementsBySql.delete(sql);
+      callback?.(error, rows);
+    };
+
+    const cachedStatement = this.statementsBySql.get(sql);
+    if (cachedStatement) {
+      cachedStatement.all(parameters, handleResult);
+      return this;
+    }
+
+    const statement = this.prepare(sql, (error) => {
+      if (error) {
+        callback?.(error, []);
+        return;
+      }
+      this.statementsBySql.set(sql, statement);
+      statement.all(parameters, handleResult);
+    });
+    return this;
+  }
+
+  override close(callback?: (error: Error | null) => void): void {
+    // SQLite refuses to close a connection that has a prepared statement.
+    this.statementsBySql.clear();
+    super.close(callback);
+  }
+}
+
+/** The `dialectModule` of a Sequelize instance whose queries bind all their values. */
+export const readerDriver = { ...sqlite3, Database: StatementCachingConnection };
