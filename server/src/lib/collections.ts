@@ -13,9 +13,14 @@ export function groupBy<Value, Key>(
   return groups;
 }
 
-/** `Map.prototype.getOrInsertComputed`, which Node 20 lacks. */
+interface KeyValueStore<Key, Value> {
+  get(key: Key): Value | undefined;
+  set(key: Key, value: Value): unknown;
+}
+
+/** `Map.prototype.getOrInsertComputed`, which Node 20 lacks. `map` can also be an `LRUCache`. */
 export function getOrInsertComputed<Key, Value>(
-  map: Map<Key, Value>,
+  map: KeyValueStore<Key, NoInfer<Value>>,
   key: Key,
   computeValue: () => Value,
 ): Value {

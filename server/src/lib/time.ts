@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { Temporal } from 'temporal-polyfill';
 
 import { getOrInsertComputed } from './collections.js';
@@ -13,8 +14,13 @@ interface LocalDateTime {
   time: string;
 }
 
+const MAX_CACHE_SIZE = 10_000;
+
 // A Temporal conversion takes about 12 µs, which dominates a list of thousands of episodes.
 const dayStartOffsetsByZone = new Map<string, Map<number, number>>();
+const zonedInstants = new LRUCache<string, number>({ max: MAX_CACHE_SIZE });
+// Episodes share their air times, and `toISOString` is the largest cost of a schedule.
+const instantTexts = new LRUCache<number, string>({ max: MAX_CACHE_SIZE });
 
 function getOffsetMs(instant: number, timeZone: string): number {
   const dateTime = Temporal.Instant.fromEpochMilliseconds(instant).toZonedDateTimeISO(timeZone);
@@ -31,7 +37,7 @@ function getDayStartOffsetMs(epochDay: number, timeZone: string): number {
 }
 
 export function formatInstant(instant: number): string {
-  return new Date(instant).toISOString();
+  return getOrInsertComputed(instantTexts, instant, () => new Date(instant).toISOString());
 }
 
 export function getLocalDateTime(instant: number, timeZone: string): LocalDateTime {
@@ -48,8 +54,10 @@ export function getLocalDateTime(instant: number, timeZone: string): LocalDateTi
  * next one, and a repeated hour is its first occurrence.
  */
 export function getZonedInstant(date: string, hour: number, timeZone: string): number {
-  return Temporal.PlainDate.from(date).toZonedDateTime({ timeZone, plainTime: { hour } })
-    .epochMilliseconds;
+  return getOrInsertComputed(zonedInstants, `${timeZone} ${date} ${hour}`, () => {
+    const plainDate = Temporal.PlainDate.from(date);
+    return plainDate.toZonedDateTime({ timeZone, plainTime: { hour } }).epochMilliseconds;
+  });
 }
 
 export function addDays(date: string, dayCount: number): string {

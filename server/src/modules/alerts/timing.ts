@@ -1,5 +1,3 @@
-import { LRUCache } from 'lru-cache';
-
 import type { User } from '../../database/models/accounts.js';
 import type { AlertKind, AlertTiming } from '../../lib/alert.js';
 import { addDays, getLocalDateTime, getZonedInstant, HOUR_MS } from '../../lib/time.js';
@@ -7,25 +5,14 @@ import { getAlertHoursByKind } from '../users/policy.js';
 import type { AlertJob } from './rule.js';
 
 const CUTOFF_HOUR = 21;
-const MAX_CACHE_SIZE = 10_000;
-
-// Users share a few zones, dates and hours, and a Temporal conversion costs more than a whole plan.
-const timingCache = new LRUCache<string, AlertTiming>({ max: MAX_CACHE_SIZE });
-
-function computeTiming(localDate: string, localHour: number, timeZone: string): AlertTiming {
-  const sendAt = getZonedInstant(localDate, localHour, timeZone);
-  const cutoffAt = getZonedInstant(localDate, CUTOFF_HOUR, timeZone);
-  return { localDate, localHour, sendAt, expiresAt: Math.max(cutoffAt, sendAt + HOUR_MS) };
-}
 
 /** Returns the period from the user's hour for `kind` on `localDate` until 21:00, at least 1 hour. */
 export function getAlertTiming(user: User, kind: AlertKind, localDate: string): AlertTiming {
   const hoursByKind: Partial<Record<AlertKind, number>> = getAlertHoursByKind(user);
   const localHour = hoursByKind[kind] ?? user.alertHour;
-  const key = `${user.timeZone} ${localDate} ${localHour}`;
-  const timing = timingCache.get(key) ?? computeTiming(localDate, localHour, user.timeZone);
-  timingCache.set(key, timing);
-  return timing;
+  const sendAt = getZonedInstant(localDate, localHour, user.timeZone);
+  const cutoffAt = getZonedInstant(localDate, CUTOFF_HOUR, user.timeZone);
+  return { localDate, localHour, sendAt, expiresAt: Math.max(cutoffAt, sendAt + HOUR_MS) };
 }
 
 /** Returns the timing of the first occurrence of the user's hour for `kind` from `instant` on. */

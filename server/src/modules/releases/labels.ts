@@ -1,3 +1,5 @@
+import { LRUCache } from 'lru-cache';
+
 import type { Category, ReleaseType } from '../../lib/catalog-enums.js';
 import { getOrInsertComputed } from '../../lib/collections.js';
 import { addDays } from '../../lib/time.js';
@@ -52,8 +54,8 @@ type DateStyle = keyof typeof FORMAT_OPTIONS;
 
 // Constructing a formatter costs about 50 times as much as one `format` call.
 const formatters = new Map<string, Intl.DateTimeFormat>();
-// A calendar repeats a few air times thousands of times.
-const timeLabels = new Map<string, string>();
+// Lists and calendars repeat the same dates and air times.
+const dateLabels = new LRUCache<string, string>({ max: 10_000 });
 
 /** A region without its own English locale would get the US order, which few of them use. */
 function getEnglishLocale(region: string): string {
@@ -61,20 +63,23 @@ function getEnglishLocale(region: string): string {
   return locale === 'en' ? 'en-GB' : locale;
 }
 
-/** Formats an ISO `date` in English, in the field order of `region`. */
-export function formatDate(date: string, style: DateStyle, region: string): string {
-  const formatter = getOrInsertComputed(formatters, `${region}:${style}`, () => {
+function getFormatter(style: DateStyle, region: string): Intl.DateTimeFormat {
+  return getOrInsertComputed(formatters, `${region}:${style}`, () => {
     const options = { ...FORMAT_OPTIONS[style], timeZone: 'UTC' };
     return new Intl.DateTimeFormat(getEnglishLocale(region), options);
   });
-  return formatter.format(Date.parse(date));
+}
+
+/** Formats an ISO `date` in English, in the field order of `region`. */
+export function formatDate(date: string, style: DateStyle, region: string): string {
+  return getOrInsertComputed(dateLabels, `${region}:${style}:${date}`, () =>
+    getFormatter(style, region).format(Date.parse(date)),
+  );
 }
 
 /** Formats an `HH:mm` `time` as "20:00" or "8:00 PM", by `region`. */
 export function formatTime(time: string, region: string): string {
-  return getOrInsertComputed(timeLabels, `${region}:${time}`, () =>
-    formatDate(`1970-01-01T${time}Z`, 'time', region),
-  );
+  return formatDate(`1970-01-01T${time}Z`, 'time', region);
 }
 
 /** "Today", "Tomorrow", "Yesterday", "Fri 15 Jan" or, in another year, "15 Jan 2028". */
