@@ -1,6 +1,8 @@
 import type { Response } from 'express';
 import { pipeline } from 'node:stream/promises';
 
+import { sendText } from './text-response.js';
+
 /** The text of a JSON document in parts, for a body that is too large to hold in memory. */
 export class JsonStream {
   constructor(readonly parts: AsyncIterable<string>) {}
@@ -17,7 +19,7 @@ function isDisconnectError(error: unknown): boolean {
 export async function sendJson(response: Response, body: unknown): Promise<void> {
   try {
     if (body instanceof JsonStream) await pipeline(body.parts, response.type('json'));
-    else response.json(body);
+    else sendText(response, 'json', JSON.stringify(body));
   } catch (error) {
     if (!isDisconnectError(error)) throw error;
   }
