@@ -12,6 +12,7 @@ import { accountDeletionMigration } from './0011-account-deletion.js';
 import { catalogPruningMigration } from './0012-catalog-pruning.js';
 import { itemCategoriesMigration } from './0013-item-categories.js';
 import { workDatesMigration } from './0014-work-dates.js';
+import { progressCheckpointsMigration } from './0015-progress-checkpoints.js';
 import type { Migration } from './migration.js';
 
 /** In order of application. A released migration is never edited; a change is a new entry. */
@@ -30,4 +31,5 @@ export const migrations: Migration[] = [
   catalogPruningMigration,
   itemCategoriesMigration,
   workDatesMigration,
+  progressCheckpointsMigration,
 ];

@@ -1,8 +1,11 @@
 import { QueryTypes } from 'sequelize';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { createSequelize } from '../src/database/database.js';
+import { createSequelize, openDatabase } from '../src/database/database.js';
 import { applyMigrations } from '../src/database/migrate.js';
+import { createViewer } from '../src/lib/viewer.js';
+import { PROGRESS_JSON_SQL } from '../src/modules/progress/sql.js';
+import { getViewerParameters } from '../src/modules/releases/sql.js';
 import { createTemporaryPath } from '../test/temporary-path.js';
 import { migrations } from './index.js';
 
@@ -68,5 +71,33 @@ describe('0014-work-dates', () => {
     expect(await selectRows(sequelize, 'SELECT max_release_date FROM creator_items')).toEqual([
       { max_release_date: '2027-06-04' },
     ]);
+  });
+});
+
+describe('0015-progress-checkpoints', () => {
+  it('reports the progress of marks that have no checkpoint', async () => {
+    const sequelize = await createDatabaseBefore('0015', [
+      `INSERT INTO users (id, email, plan, theme, time_zone, region, language, alert_hour, alert_kinds,
+         alert_hours_by_kind, digest, family_channel, is_feed_enabled, next_alert_at, created_at)
+       VALUES ('maya', 'maya@example.com', 'free', 'dark', 'UTC', 'GB', 'en', 8, '[]', '{}', 'off',
+         'push', 1, 0, 0)`,
+      `INSERT INTO items (id, category, lifecycle, title, normalized_title, provider, created_at)
+       VALUES ('show', 'tv', 'active', 'Salt', 'salt', 'test', 0)`,
+      `INSERT INTO episodes (id, item_id, provider_id, season, number, air_date, title)
+       VALUES ('first', 'show', '1', 1, 1, '2026-09-01', 'First'),
+         ('second', 'show', '2', 1, 2, '2026-09-08', 'Second')`,
+      `INSERT INTO episode_marks VALUES ('maya', 'show', 'first', 1, 'maya', 0)`,
+    ]);
+    const viewer = createViewer({ id: 'maya', timeZone: 'UTC' }, Date.parse('2027-02-01'));
+
+    const database = await openDatabase(sequelize.options.storage);
+    onTestFinished(() => database.close());
+
+    const sql = `SELECT ${PROGRESS_JSON_SQL} AS json FROM items`;
+    expect(await database.selectJson(sql, getViewerParameters(viewer))).toMatchObject({
+      airedCount: 2,
+      watchedCount: 1,
+      nextEpisode: { id: 'second' },
+    });
   });
 });

@@ -4,7 +4,11 @@ import { reopenWatchPrompt } from '../modules/alerts/watch-prompt-service.js';
 import { resolveMergedIds } from '../modules/catalog/queries.js';
 import { recordFeedEvents } from '../modules/feed/service.js';
 import type { EpisodeMarksMutation } from '../modules/progress/schemas.js';
-import { selectMarkableEpisodeIds, writeEpisodeMarks } from '../modules/progress/service.js';
+import {
+  selectMarkableEpisodeIds,
+  writeEpisodeMarks,
+  writeProgressCheckpoint,
+} from '../modules/progress/service.js';
 import { resetNextAlertAt } from '../modules/users/service.js';
 import { shareMark, undoSharedMark } from '../modules/viewing-groups/mark-service.js';
 import { applyMutation } from './apply-mutation.js';
@@ -29,6 +33,7 @@ export function markEpisodes(
     await writeEpisodeMarks(database, write, episodeIds);
     if (reopenedPromptKey) await reopenWatchPrompt(database, userId, reopenedPromptKey);
     const userIds = [userId, ...coViewerIds];
+    for (const id of userIds) await writeProgressCheckpoint(database, viewer, id, itemId);
     await recordFeedEvents(context, userIds, 'finished', { targetType: 'item', id: itemId });
     await resetNextAlertAt(database, userIds);
   });

@@ -97,6 +97,11 @@ export async function mergeTargets(
      WHERE id IN (SELECT user_id FROM follows WHERE ${isEitherTargetSql})`,
     ids,
   );
+  // Its totals do not hold for the survivor's episodes, so a checkpoint must not move with the rest.
+  await database.executeStatement(
+    'DELETE FROM progress_checkpoints WHERE item_id = $duplicateId',
+    ids,
+  );
   // Composite foreign keys hold again only once both of their tables have moved.
   await database.executeStatement('PRAGMA defer_foreign_keys = ON');
   await mergeEpisodes(database, ids);

@@ -2,6 +2,7 @@ import type { Database } from '../../database/database.js';
 import { HttpError } from '../../http/errors.js';
 import type { Viewer } from '../../lib/viewer.js';
 import { getViewerParameters, IS_AIR_DAY_REACHED_SQL } from '../releases/sql.js';
+import { createEpisodeTotalsSql } from './sql.js';
 
 interface MarkWrite {
   userId: string;
@@ -60,6 +61,22 @@ export async function writeEpisodeMarks(
      SELECT $userId, $itemId, value, $isDone, $userId, $updatedAt FROM json_each($episodeIds) WHERE true
      ${UPDATE_OLDER_MARK_SQL}`,
     { ...write, episodeIds },
+  );
+}
+
+/** Stores the totals of `userId` for the episodes of `itemId` that have aired in every time zone. */
+export async function writeProgressCheckpoint(
+  database: Database,
+  viewer: Viewer,
+  userId: string,
+  itemId: string,
+): Promise<void> {
+  await database.executeStatement(
+    `INSERT OR REPLACE INTO progress_checkpoints
+       (user_id, item_id, end_date, aired_count, watched_count, next_position, next_episode)
+     SELECT $userId, $itemId, $minTodayAirDate, *
+     FROM (${createEpisodeTotalsSql('item_id = $itemId AND air_date < $minTodayAirDate')})`,
+    { ...getViewerParameters(viewer), userId, itemId },
   );
 }
 

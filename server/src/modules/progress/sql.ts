@@ -1,5 +1,9 @@
 import { createJsonBooleanSql } from '../../database/sql.js';
-import { FROM_REGULAR_EPISODES_SQL, IS_AIR_DAY_REACHED_SQL } from '../releases/sql.js';
+import {
+  FROM_REGULAR_EPISODES_SQL,
+  IS_AIR_DAY_REACHED_SQL,
+  IS_REGULAR_EPISODE_SQL,
+} from '../releases/sql.js';
 
 export const HAS_AIRED_SQL = 'coalesce(episodes.airs_at <= $now, episodes.air_date <= $today)';
 
@@ -26,21 +30,39 @@ export function createIsFinishedSql(userIdSql: string): string {
 }
 
 /**
- * The `Progress` of `$userId` on the outer `items` row, as JSON. `LIMIT -1` prevents SQLite from
- * flattening the subquery, which would look up each mark twice. The bare columns of `nextEpisode`
- * come from the row that holds the minimum.
+ * Selects the totals of `$userId` over the regular episodes that match `conditionSql`. `LIMIT -1`
+ * prevents SQLite from flattening the subquery, which would look up each mark twice. `next_episode`
+ * comes from the row that holds the minimum, and is meaningless if `next_position` is NULL.
  */
+export function createEpisodeTotalsSql(conditionSql: string): string {
+  return `
+    SELECT count(*) FILTER (WHERE has_aired) AS aired_count,
+      count(*) FILTER (WHERE has_aired AND is_done) AS watched_count,
+      min((season << 32) + number) FILTER (WHERE NOT is_done) AS next_position,
+      json_object('id', id, 'season', season, 'number', number) AS next_episode
+    FROM (
+      SELECT episodes.id, season, number, ${HAS_AIRED_SQL} AS has_aired,
+        ${createIsEpisodeDoneSql('$userId')} AS is_done
+      FROM episodes WHERE ${IS_REGULAR_EPISODE_SQL} AND ${conditionSql} LIMIT -1)`;
+}
+
+/** A checkpoint applies once all of its episodes have aired for the viewer. */
+const FROM_CHECKPOINT_SQL = `FROM progress_checkpoints
+  WHERE user_id = $userId AND item_id = items.id AND end_date <= $minTodayAirDate`;
+
+const LATER_EPISODE_TOTALS_SQL = createEpisodeTotalsSql(
+  `episodes.item_id = items.id AND ${IS_AIR_DAY_REACHED_SQL}
+    AND episodes.air_date >= coalesce((SELECT end_date ${FROM_CHECKPOINT_SQL}), '')`,
+);
+
+/** The `Progress` of `$userId` on the outer `items` row, as JSON: its checkpoint plus later episodes. */
 export const PROGRESS_JSON_SQL = `(
-  SELECT json_object(
-    'airedCount', count(*) FILTER (WHERE has_aired),
-    'watchedCount', count(*) FILTER (WHERE has_aired AND is_done),
-    'nextEpisode', iif(min((season << 32) + number) FILTER (WHERE NOT is_done) IS NOT NULL,
-      json_object('id', id, 'season', season, 'number', number), NULL),
+  SELECT json_object('airedCount', sum(aired_count), 'watchedCount', sum(watched_count),
+    'nextEpisode', iif(min(next_position) IS NOT NULL, json(next_episode), NULL),
     'isFinished', ${createJsonBooleanSql(createIsFinishedSql('$userId'))},
     'isLoved', ${createJsonBooleanSql(
       'EXISTS (SELECT 1 FROM item_loves WHERE user_id = $userId AND item_id = items.id AND is_loved)',
     )})
   FROM (
-    SELECT episodes.id, season, number, ${HAS_AIRED_SQL} AS has_aired,
-      ${createIsEpisodeDoneSql('$userId')} AS is_done
-    ${FROM_REGULAR_EPISODES_SQL} AND ${IS_AIR_DAY_REACHED_SQL} LIMIT -1))`;
+    SELECT aired_count, watched_count, next_position, next_episode ${FROM_CHECKPOINT_SQL}
+    UNION ALL ${LATER_EPISODE_TOTALS_SQL}))`;

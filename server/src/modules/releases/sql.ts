@@ -14,9 +14,12 @@ export function getViewerParameters(viewer: Viewer): SqlParameters {
   };
 }
 
+export const IS_REGULAR_EPISODE_SQL =
+  '(episodes.deleted_at IS NULL AND episodes.number IS NOT NULL)';
+
 /** `FROM` and `WHERE` for the regular episodes of the outer `items` row. */
 export const FROM_REGULAR_EPISODES_SQL = `FROM episodes
-  WHERE episodes.item_id = items.id AND episodes.deleted_at IS NULL AND episodes.number IS NOT NULL`;
+  WHERE episodes.item_id = items.id AND ${IS_REGULAR_EPISODE_SQL}`;
 
 /** Whether an episode's local day is the viewer's today or earlier. The first term bounds the index scan. */
 export const IS_AIR_DAY_REACHED_SQL = `(episodes.air_date <= $maxTodayAirDate
