@@ -7,6 +7,8 @@ import type { City, Coordinates } from './schemas.js';
 const MAX_CITY_COUNT = 10;
 /** A city can match by several spellings, and an area discards most namesakes. */
 const MAX_CANDIDATE_COUNTS = { withoutArea: 50, withArea: 500 };
+/** One Latin letter starts thousands of names, of which no city this small ranks among the first. */
+const MIN_ONE_LETTER_POPULATION = 5000;
 const KM_PER_DEGREE = 111.2;
 const MAX_NEAREST_DISTANCE_KM = 200;
 /** A namesake is described by the nearest city of at least this size. */
@@ -35,25 +37,22 @@ const DISTANCE_KM_SQL = `${KM_PER_DEGREE} * sqrt(pow(latitude - $latitude, 2) + 
 /** A city of a million people extends about 7 km from its center. */
 const CITY_RADIUS_KM_SQL = 'sqrt(population) / 150';
 
-/**
- * Whether a split names the outer city by whole words, as "Frankfurt" does "Frankfurt am Main".
- * One letter after the first words, as in "Santa C", continues the name and is not an area.
- */
-const IS_WHOLE_WORD_MATCH_SQL = `(search_key = name_key
-  OR (length(area_key) <> 1 AND instr(search_words, name_words || ' ') = 1))`;
+/** Whether a split names the outer city by whole words, as "Frankfurt" does "Frankfurt am Main". */
+const IS_WHOLE_WORD_MATCH_SQL = '(search_key = name_key OR instr(search_words, first_words) IS 1)';
 
 // Only a name without an area can be incomplete. The splits with the longest name come first.
+// One letter after the first words, as in "Santa C", continues the name and is not an area.
 const CANDIDATES_SQL = `
   WITH splits AS MATERIALIZED (
-    SELECT key AS split_index, value ->> 'nameWords' AS name_words, value ->> 'nameKey' AS name_key,
-      value ->> 'areaKey' AS area_key
+    SELECT key AS split_index, value ->> 'nameKey' AS name_key, value ->> 'areaKey' AS area_key,
+      iif(length(value ->> 'areaKey') <> 1, (value ->> 'nameWords') || ' ', NULL) AS first_words
     FROM json_each($splits))
   SELECT ${CITY_COLUMNS_SQL}, area_key AS areaKey,
     (population + 1) * iif(${IS_WHOLE_WORD_MATCH_SQL}, ${RANK_WEIGHTS.wholeWords}, 1)
       * iif(country_code = $region, ${RANK_WEIGHTS.userRegion}, 1) AS score
   FROM splits CROSS JOIN gazetteer.cities
     ON search_key BETWEEN name_key AND name_key || char(0x10FFFF)
-  WHERE area_key = '' OR ${IS_WHOLE_WORD_MATCH_SQL}
+  WHERE population >= $minPopulation AND (area_key = '' OR ${IS_WHOLE_WORD_MATCH_SQL})
   ORDER BY split_index DESC, score DESC LIMIT $limit`;
 
 function createCity({ id, name, latitude, longitude, ...areaCodes }: CityRow): City {
@@ -112,10 +111,12 @@ export async function searchCities(
 ): Promise<City[]> {
   const splits = splitQuery(query);
   const limit = MAX_CANDIDATE_COUNTS[splits.length > 1 ? 'withArea' : 'withoutArea'];
+  const isOneLetter = splits.every(({ nameKey }) => /^[a-z]$/.test(nameKey));
   const candidates = await database.selectRows<Candidate>(CANDIDATES_SQL, {
     splits,
     region,
     limit,
+    minPopulation: isOneLetter ? MIN_ONE_LETTER_POPULATION : 0,
   });
   const matches = filterByArea(candidates).sort((left, right) => right.score - left.score);
   const cities = [...groupBy(matches, ({ id }) => id).values()]
