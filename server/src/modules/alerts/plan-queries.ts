@@ -29,10 +29,12 @@ type Calendar = Map<string, Pick<AlertedItem, 'calendarEntries' | 'ticketSale'> 
 export type CalendarCache = Map<string, Calendar>;
 
 const DATED_ITEMS_SQL = createAlertedItemsSql({
-  followConditionSql: 'follows.user_id IN (SELECT value FROM json_each($userIds))',
-  createItemConditionSql: (itemIdSql) => `(${createHasDateInRangeSql(itemIdSql)} OR EXISTS (
-    SELECT 1 FROM items AS events INDEXED BY items_id_on_sale_at
-    WHERE events.id = ${itemIdSql} AND events.on_sale_at >= $minOnSaleAt))`,
+  followConditionSql: `follows.user_id IN (SELECT value FROM json_each($userIds))
+    AND (NOT $hasPromptsOnly OR follows.item_category IS 'tv')`,
+  createItemConditionSql: (itemIdSql) => `(${createHasDateInRangeSql(itemIdSql)}
+    OR (coalesce(follows.item_category, 'event') = 'event' AND EXISTS (
+      SELECT 1 FROM items AS events INDEXED BY items_id_on_sale_at
+      WHERE events.id = ${itemIdSql} AND events.on_sale_at >= $minOnSaleAt)))`,
   workConditionSql: 'max_release_date >= $startDate',
 });
 
@@ -48,6 +50,9 @@ function listAlertedFollows(
      FROM (${DATED_ITEMS_SQL})`,
     {
       userIds: users.map((user) => user.id),
+      hasPromptsOnly: users.every((user) =>
+        user.alertKinds.every((kind) => kind === 'did_you_watch'),
+      ),
       minOnSaleAt: Date.parse(range.startDate),
       ...getRangeParameters(range),
     },

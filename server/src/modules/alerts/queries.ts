@@ -137,14 +137,11 @@ async function listPromptAlerts(
   );
 }
 
-/** Returns the prompts due by `endsAt`: by default in 7 days, so an offline device opens them on time. */
-export async function listWatchPrompts(
+async function createWatchPrompts(
   database: Database,
   user: User,
-  now: number,
-  endsAt = now + OPEN_PROMPT_PERIOD_MS,
+  prompts: Alert[],
 ): Promise<WatchPrompt[]> {
-  const prompts = await listPromptAlerts(database, user, now, endsAt);
   const [alerts, items, coViewersByItemId] = await Promise.all([
     createDeviceAlerts(database, user, prompts),
     listItemLabels(database, getItemIds(prompts)),
@@ -155,4 +152,24 @@ export async function listWatchPrompts(
     const closesAt = formatInstant(Date.parse(alert.sendAt) + OPEN_PROMPT_PERIOD_MS);
     return item ? { alert, item, coViewers: coViewersByItemId[item.id] ?? [], closesAt } : [];
   });
+}
+
+/** Includes the prompts of the next 7 days, so that an offline device opens them on time. */
+export async function listWatchPrompts(
+  database: Database,
+  user: User,
+  now: number,
+): Promise<WatchPrompt[]> {
+  const prompts = await listPromptAlerts(database, user, now, now + OPEN_PROMPT_PERIOD_MS);
+  return createWatchPrompts(database, user, prompts);
+}
+
+/** Returns the first of the prompts in `listWatchPrompts` that are due at `now`. */
+export async function findDueWatchPrompt(
+  database: Database,
+  user: User,
+  now: number,
+): Promise<WatchPrompt | undefined> {
+  const [prompt] = await listPromptAlerts(database, user, now, now);
+  return prompt && (await createWatchPrompts(database, user, [prompt]))[0];
 }

@@ -21,7 +21,6 @@ export interface CalendarEpisode {
   id: string;
   season: number;
   number: number;
-  title: string;
   airDate: string;
   airsAt: number | null;
 }
@@ -111,7 +110,7 @@ export async function listCalendarEntries(
        'title', items.title, 'subtitle', items.subtitle, 'coverUrl', items.cover_url,
        'episodes', (
          SELECT json_group_array(json_object('id', episodes.id, 'season', season, 'number', number,
-           'title', episodes.title, 'airDate', air_date, 'airsAt', airs_at))
+           'airDate', air_date, 'airsAt', airs_at))
          ${FROM_REGULAR_EPISODES_SQL} AND air_date BETWEEN $minAirDate AND $maxAirDate)
      )) AS json
      FROM items WHERE items.id IN (SELECT value FROM json_each($itemIds))`,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { getNextOffset } from '../../http/schemas.js';
-import { listWatchPrompts } from '../../modules/alerts/queries.js';
+import { findDueWatchPrompt } from '../../modules/alerts/queries.js';
 import { getBrief } from '../../modules/brief/queries.js';
 import { formatDate } from '../../modules/releases/labels.js';
 import { requireProfile, type Page, type PageInput, type PageView } from '../page.js';
@@ -28,10 +28,10 @@ async function showBrief(input: PageInput): Promise<PageView> {
   const query = briefQuerySchema.parse(request.query);
   const { section, offset } = query;
   const page = section ? { offset, limit: PAGE_SIZE } : { offset: 0, limit: OVERVIEW_SECTION_SIZE };
-  const promptsDueBy = viewer.now;
-  const [brief, watchPrompts] = await Promise.all([
+  // The prompt takes several queries in a row, so it gets the first reader connection.
+  const [watchPrompt, brief] = await Promise.all([
+    section ? undefined : findDueWatchPrompt(context.database, user, viewer.now),
     getBrief(context.database, viewer, page),
-    section ? [] : listWatchPrompts(context.database, user, viewer.now, promptsDueBy),
   ]);
   const hasFewFollows = !section && brief.followCount < SUGGESTION_FOLLOW_THRESHOLD;
   const popularSections = hasFewFollows ? await listPopularSections(input, '/') : [];
@@ -58,7 +58,7 @@ async function showBrief(input: PageInput): Promise<PageView> {
     data: {
       date: formatDate(brief.today, 'long', viewer.region),
       hasFollows: brief.followCount > 0,
-      watchPrompt: createWatchPromptCard(watchPrompts, viewer.now),
+      watchPrompt: watchPrompt && createWatchPromptCard(watchPrompt),
       hasReleases: releaseSections.length > 0,
       sections: [...releaseSections, ...popularSections],
       paging: section && createPaging('/', query, getNextOffset(page, brief.totalCounts[section])),

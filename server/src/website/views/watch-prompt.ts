@@ -11,12 +11,7 @@ interface WatchPromptCard {
   actions: Action[];
 }
 
-/** Returns the card of the first prompt that is due at `now`, or null if there is none. */
-export function createWatchPromptCard(prompts: WatchPrompt[], now: number): WatchPromptCard | null {
-  const duePrompt = prompts.find(({ alert }) => Date.parse(alert.sendAt) <= now);
-  if (!duePrompt) return null;
-
-  const { alert, item, coViewers } = duePrompt;
+export function createWatchPromptCard({ alert, item, coViewers }: WatchPrompt): WatchPromptCard {
   const path = `/titles/${item.id}/watch-prompt-answer`;
   const fields = { ...alert.prompt, returnTo: '/' };
   return {
