@@ -1,15 +1,19 @@
 import { compareText } from '../../lib/text.js';
 import { addDays } from '../../lib/time.js';
-import type { ItemSchedule } from '../releases/queries.js';
+import type { Viewer } from '../../lib/viewer.js';
+import type { ItemLabel } from '../items/schemas.js';
 import { compareByDate, isWithdrawn } from '../releases/release.js';
+import { getSchedule, type ScheduleSource } from '../releases/schedule.js';
 import type { Release } from '../releases/schemas.js';
 import type { Brief } from './schemas.js';
 
 const RECENT_DAY_COUNT = 7;
 const UPCOMING_DAY_COUNT = 90;
 
+export type BriefItem = ItemLabel & ScheduleSource;
+
 export interface SectionRow {
-  item: ItemSchedule;
+  item: BriefItem;
   release: Release;
 }
 
@@ -40,7 +44,8 @@ function compareNewestFirst(left: SectionRow, right: SectionRow): number {
 }
 
 /** Gives each item at most one recent row (its latest release) and one other row (its next). */
-export function createBriefSections(items: ItemSchedule[], today: string): BriefSections {
+export function createBriefSections(items: BriefItem[], viewer: Viewer): BriefSections {
+  const { today } = viewer;
   const recentStartDate = getRecentStartDate(today);
   const upcomingEndDate = addDays(today, UPCOMING_DAY_COUNT);
   const recentRows: SectionRow[] = [];
@@ -49,7 +54,7 @@ export function createBriefSections(items: ItemSchedule[], today: string): Brief
 
   for (const item of items) {
     if (isWithdrawn(item)) continue;
-    const { latestRelease, nextRelease } = item;
+    const { latestRelease, nextRelease } = getSchedule(item, viewer);
     if (latestRelease && isOnDayBetween(latestRelease, recentStartDate, today)) {
       recentRows.push({ item, release: latestRelease });
     }

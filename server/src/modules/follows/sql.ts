@@ -73,3 +73,14 @@ export function createIsFollowedJsonSql(targetType: TargetType, targetIdSql: str
     SELECT 1 FROM follows WHERE user_id = $userId AND target_type = '${targetType}'
       AND target_id = ${targetIdSql} AND is_followed)`);
 }
+
+/**
+ * The category under which the item or creator `targetIdSql` is listed. The outer `follows` row is
+ * a follow of that target, which spares the lookup of an item, or NULL.
+ */
+export function createTargetCategorySql(targetIdSql = 'follows.target_id'): string {
+  return `coalesce(follows.item_category,
+    (SELECT CASE kind WHEN 'author' THEN 'book' WHEN 'artist' THEN 'music' ELSE 'event' END
+      FROM creators WHERE creators.id = ${targetIdSql}),
+    (SELECT category FROM items WHERE items.id = ${targetIdSql}))`;
+}

@@ -1,11 +1,10 @@
 import type { Database } from '../../database/database.js';
 import { getNextOffset } from '../../http/schemas.js';
-import { CATEGORIES, type Category, type TargetType } from '../../lib/catalog-enums.js';
+import type { Category } from '../../lib/catalog-enums.js';
 import type { Viewer } from '../../lib/viewer.js';
-import { listCreatorSummaries, listItemSummaries } from '../items/queries.js';
-import type { ListRow } from '../my-list/order.js';
-import { countFollowsByCategory, listOrderedRows } from '../my-list/row-queries.js';
-import type { CategoryCounts } from '../my-list/schemas.js';
+import { addSchedule, listCreatorSummaries, listItemSummaryBases } from '../items/queries.js';
+import { getCreatorIds, getItemIds, type ListRow } from '../my-list/order.js';
+import { getOrderedList } from '../my-list/row-queries.js';
 import { createIsFinishedSql } from '../progress/sql.js';
 import { createIsVisibleSql } from './policy.js';
 import { getFriend } from './queries.js';
@@ -32,22 +31,18 @@ async function listEntries(
   viewer: Viewer,
   rows: ListRow[],
 ): Promise<VisibleListEntry[]> {
-  const getIds = (targetType: TargetType): string[] =>
-    rows.filter((row) => row.targetType === targetType).map((row) => row.id);
   const [items, creators] = await Promise.all([
-    listItemSummaries(database, viewer, getIds('item')),
-    listCreatorSummaries(database, viewer, getIds('creator')),
+    listItemSummaryBases(database, viewer, getItemIds(rows)),
+    listCreatorSummaries(database, viewer, getCreatorIds(rows)),
   ]);
-  return rows.flatMap<VisibleListEntry>(({ id, group }) => {
-    const item = items.find((summary) => summary.id === id);
-    if (item) return { targetType: 'item', group, item };
+  return rows.flatMap<VisibleListEntry>(({ id, group, schedule }) => {
+    const item = items.find((base) => base.id === id);
+    if (item && schedule) {
+      return { targetType: 'item', group, item: addSchedule(item, schedule, viewer) };
+    }
     const creator = creators.find((summary) => summary.id === id);
     return creator ? { targetType: 'creator', group, creator } : [];
   });
-}
-
-function findFirstCategory(categoryCounts: CategoryCounts): Category | null {
-  return CATEGORIES.find((category) => categoryCounts[category] > 0) ?? null;
 }
 
 /** Returns one page of the follows that `grant` covers, without the owner's progress. */
@@ -58,16 +53,10 @@ export async function getVisibleListPage(
   query: VisibleListQuery,
 ): Promise<VisibleListPage> {
   const selection = { conditionSql: IS_VISIBLE_FOLLOW_SQL, parameters: { ...grant } };
-  const countsPromise = countFollowsByCategory(database, selection);
-  const category = query.category ?? findFirstCategory(await countsPromise);
-  const [categoryCounts, rows] = await Promise.all([
-    countsPromise,
-    category ? listOrderedRows(database, viewer, selection, category) : [],
-  ]);
+  const { rows, ...list } = await getOrderedList(database, viewer, selection, query.category);
   const pageRows = rows.slice(query.offset, query.offset + query.limit);
   return {
-    categoryCounts,
-    category,
+    ...list,
     entries: await listEntries(database, viewer, pageRows),
     nextOffset: getNextOffset(query, rows.length),
   };

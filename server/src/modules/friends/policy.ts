@@ -1,4 +1,4 @@
-import { FOLLOW_CATEGORY_SQL } from '../my-list/sql.js';
+import { createTargetCategorySql } from '../follows/sql.js';
 import { createIsFinishedSql } from '../progress/sql.js';
 
 /** SQL expressions for what an owner shares with a friend, a household or a share link. */
@@ -10,17 +10,21 @@ interface VisibilityGrant {
 }
 
 /**
- * The visibility policy: whether a grant covers the outer `items` or `creators` row. The outer
+ * The visibility policy: whether a grant covers the item or creator `targetIdSql`. The outer
  * `follows` row is the owner's follow of that target, or NULL if they never followed it.
  */
-export function createIsVisibleSql(grant: VisibilityGrant): string {
-  return `(instr(${grant.categoriesSql}, '"' || ${FOLLOW_CATEGORY_SQL} || '"')
+export function createIsVisibleSql(
+  grant: VisibilityGrant,
+  targetIdSql = 'follows.target_id',
+): string {
+  return `(instr(${grant.categoriesSql}, '"' || ${createTargetCategorySql(targetIdSql)} || '"')
     AND follows.is_private IS NOT TRUE
-    AND (${grant.isFinishedIncludedSql} OR items.id IS NULL
-      OR NOT ${createIsFinishedSql(grant.ownerIdSql)}))`;
+    AND (${grant.isFinishedIncludedSql} OR NOT EXISTS (
+      SELECT 1 FROM items INDEXED BY items_id_category
+      WHERE items.id = ${targetIdSql} AND ${createIsFinishedSql(grant.ownerIdSql)})))`;
 }
 
-/** Applies the policy to one target, for a query that has no outer rows of that target. */
+/** Applies the policy to one target, for a query that has no outer `follows` row. */
 export function createIsTargetVisibleSql(
   grant: VisibilityGrant,
   targetIdSql: string,
@@ -28,11 +32,9 @@ export function createIsTargetVisibleSql(
 ): string {
   return `(
     SELECT 1 FROM (SELECT 1)
-    LEFT JOIN items INDEXED BY items_id_category ON items.id = ${targetIdSql}
-    LEFT JOIN creators ON items.id IS NULL AND creators.id = ${targetIdSql}
     LEFT JOIN follows ON follows.user_id = ${grant.ownerIdSql}
       AND follows.target_type = ${targetTypeSql} AND follows.target_id = ${targetIdSql}
-    WHERE ${createIsVisibleSql(grant)})`;
+    WHERE ${createIsVisibleSql(grant, targetIdSql)})`;
 }
 
 /** The grant in the outer `friendships` row. */

@@ -2,12 +2,10 @@ import type { Database } from '../../database/database.js';
 import { createJsonBooleanSql } from '../../database/sql.js';
 import { HttpError } from '../../http/errors.js';
 import { ITEM_LABEL_JSON_SQL } from '../items/sql.js';
-import { FROM_FOLLOW_TARGETS_SQL } from '../my-list/sql.js';
 import { PERSON_JSON_SQL } from '../users/queries.js';
 import { createIsVisibleSql, FRIENDSHIP_GRANT } from './policy.js';
 import type { Friend, ItemFriends } from './schemas.js';
 import {
-  createCategoryPrefilterSql,
   createLovedByJsonSql,
   FOLLOWED_BY_JSON_SQL,
   IS_SHARING_FRIENDSHIP_SQL,
@@ -26,12 +24,14 @@ const FRIEND_JSON_SQL = `json_patch(${PERSON_JSON_SQL}, json_object(
   'outgoingSettings', ${createSettingsJsonSql('outgoing')},
   'incomingSettings', ${createSettingsJsonSql('friendships')},
   'previewItems', (
-    SELECT json_group_array(json(label)) FROM (
-      SELECT ${ITEM_LABEL_JSON_SQL} AS label ${FROM_FOLLOW_TARGETS_SQL}
+    SELECT json_group_array(${ITEM_LABEL_JSON_SQL})
+    FROM (
+      SELECT target_id FROM follows
       WHERE ${IS_SHARING_FRIENDSHIP_SQL} AND follows.user_id = friendships.owner_id
-        AND ${createCategoryPrefilterSql('follows')}
-        AND follows.is_followed AND creators.id IS NULL AND ${createIsVisibleSql(FRIENDSHIP_GRANT)}
-      ORDER BY follows.followed_at DESC LIMIT ${PREVIEW_ITEM_COUNT}))))`;
+        AND follows.is_followed AND follows.item_category IS NOT NULL
+        AND ${createIsVisibleSql(FRIENDSHIP_GRANT)}
+      ORDER BY follows.followed_at DESC LIMIT ${PREVIEW_ITEM_COUNT})
+    CROSS JOIN items ON items.id = target_id)))`;
 
 const FROM_FRIENDS_SQL = `FROM friendships
   JOIN friendships AS outgoing

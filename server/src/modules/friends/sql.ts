@@ -10,40 +10,39 @@ export const PEOPLE_JSON_SQL = `json_group_array(${PERSON_JSON_SQL} ORDER BY ${P
 export const IS_SHARING_FRIENDSHIP_SQL = `(friendships.viewer_id = $userId
   AND friendships.categories <> '[]')`;
 
-/**
- * Discards an outer `tableName` row whose item is in a category that the outer `friendships` row does
- * not share. It only spares the lookups of the visibility policy, which must still follow it.
- */
-export function createCategoryPrefilterSql(tableName: 'follows' | 'feed_events'): string {
-  return `instr(friendships.categories, ${tableName}.item_category) IS NOT 0`;
-}
-
 /** `FROM` and `WHERE` for the friends' loves that `$userId` can see. The index orders them by time. */
 export const FROM_VISIBLE_LOVES_SQL = `FROM friendships
   CROSS JOIN item_loves INDEXED BY item_loves_updated_at ON item_loves.user_id = friendships.owner_id
   WHERE ${IS_SHARING_FRIENDSHIP_SQL} AND item_loves.is_loved
     AND ${createIsTargetVisibleSql(FRIENDSHIP_GRANT, 'item_loves.item_id')}`;
 
-function createItemFriendsJsonSql(itemIdSql: string, joinSql: string): string {
+/** The friends of `$userId` who have a `source` row that matches `conditionSql` and share the item. */
+function createItemFriendsJsonSql(
+  itemIdSql: string,
+  sourceSql: string,
+  conditionSql: string,
+): string {
   return `(
-    SELECT ${PEOPLE_JSON_SQL}
-    FROM friendships ${joinSql} CROSS JOIN users ON users.id = friendships.owner_id
-    WHERE ${IS_SHARING_FRIENDSHIP_SQL} AND ${createIsTargetVisibleSql(FRIENDSHIP_GRANT, itemIdSql)})`;
+    SELECT ${PEOPLE_JSON_SQL} FROM ${sourceSql}
+    CROSS JOIN friendships ON friendships.viewer_id = $userId AND friendships.owner_id = source.user_id
+    CROSS JOIN users ON users.id = source.user_id
+    WHERE ${conditionSql}
+      AND source.user_id IN (SELECT owner_id FROM friendships WHERE ${IS_SHARING_FRIENDSHIP_SQL})
+      AND ${createIsTargetVisibleSql(FRIENDSHIP_GRANT, itemIdSql)})`;
 }
 
 /** The friends whose love of the item `itemIdSql` is visible to `$userId`, as JSON. */
 export function createLovedByJsonSql(itemIdSql: string): string {
   return createItemFriendsJsonSql(
-    'item_loves.item_id',
-    `CROSS JOIN item_loves ON item_loves.user_id = friendships.owner_id
-      AND item_loves.item_id = ${itemIdSql} AND item_loves.is_loved`,
+    'source.item_id',
+    'item_loves AS source INDEXED BY item_loves_item_id',
+    `source.item_id = ${itemIdSql} AND source.is_loved`,
   );
 }
 
 /** The friends whose follow of the item `$itemId` is visible to `$userId`, as JSON. */
 export const FOLLOWED_BY_JSON_SQL = createItemFriendsJsonSql(
-  'friend_follows.target_id',
-  `CROSS JOIN follows AS friend_follows ON friend_follows.user_id = friendships.owner_id
-    AND friend_follows.target_type = 'item' AND friend_follows.target_id = $itemId
-    AND friend_follows.is_followed`,
+  'source.target_id',
+  'follows AS source INDEXED BY follows_target_id',
+  `source.target_id = $itemId AND source.is_followed = true AND source.target_type = 'item'`,
 );

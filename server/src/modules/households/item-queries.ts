@@ -2,7 +2,6 @@ import type { Database } from '../../database/database.js';
 import { getNextOffset, type PageQuery } from '../../http/schemas.js';
 import { createHouseholdGrant, createIsVisibleSql } from '../friends/policy.js';
 import { listItemLabels } from '../items/queries.js';
-import { FROM_FOLLOW_TARGETS_SQL } from '../my-list/sql.js';
 import type { HouseholdItemPage, MemberSetQuery } from './schemas.js';
 import { createIsSameHouseholdSql, VISIBLE_MEMBER_IDS_SQL } from './sql.js';
 
@@ -11,11 +10,11 @@ const FROM_WATCH_MEMBERSHIPS_SQL = `FROM viewing_group_members AS members
 
 const UNASSIGNED_ITEM_IDS_SQL = `
   SELECT json_group_array(id ORDER BY followed_at DESC, id) AS json FROM (
-    SELECT items.id, min(follows.followed_at) AS followed_at ${FROM_FOLLOW_TARGETS_SQL}
+    SELECT target_id AS id, min(follows.followed_at) AS followed_at FROM follows
     WHERE follows.user_id IN (${VISIBLE_MEMBER_IDS_SQL}) AND follows.target_type = 'item'
       AND follows.is_followed AND follows.target_id NOT IN (SELECT item_id ${FROM_WATCH_MEMBERSHIPS_SQL})
       AND ${createIsVisibleSql(createHouseholdGrant('follows.user_id'))}
-    GROUP BY items.id)`;
+    GROUP BY target_id)`;
 
 const ITEM_IDS_BY_MEMBER_SET_SQL = `
   SELECT json_group_object(member_set_key, json(item_ids)) AS json FROM (

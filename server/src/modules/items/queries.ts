@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database.js';
+import type { Database, SqlParameters } from '../../database/database.js';
 import type { Item } from '../../database/models/catalog.js';
 import { HttpError } from '../../http/errors.js';
 import type { Viewer } from '../../lib/viewer.js';
@@ -9,10 +9,12 @@ import type { CreatorSummary, ItemLabel, ItemSummary, Link } from './schemas.js'
 import {
   CREATOR_SUMMARY_JSON_SQL,
   ITEM_LABEL_JSON_SQL,
+  ITEM_SUMMARY_BASE_JSON_SQL,
   ITEM_SUMMARY_SOURCE_JSON_SQL,
 } from './sql.js';
 
-export type ItemSummarySource = ScheduleSource & Omit<ItemSummary, keyof Schedule>;
+export type ItemSummaryBase = Omit<ItemSummary, keyof Schedule>;
+export type ItemSummarySource = ScheduleSource & ItemSummaryBase;
 
 /** Names no release, so that a title whose dates are not fetched never reads "Date TBA". */
 function createPlaceholderSchedule(year: number | null, { today }: Viewer): Schedule {
@@ -20,9 +22,16 @@ function createPlaceholderSchedule(year: number | null, { today }: Viewer): Sche
   return { status: isOut ? 'out_now' : 'coming_soon', latestRelease: null, nextRelease: null };
 }
 
-export function createItemSummary(source: ItemSummarySource, viewer: Viewer): ItemSummary {
+export function addSchedule(
+  base: ItemSummaryBase,
+  schedule: Schedule,
+  viewer: Viewer,
+): ItemSummary {
   const { id, category, title, subtitle, coverUrl, year, lifecycle, isFollowed, hasSchedule } =
-    source;
+    base;
+  const { status, latestRelease, nextRelease } = hasSchedule
+    ? schedule
+    : createPlaceholderSchedule(year, viewer);
   return {
     id,
     category,
@@ -33,8 +42,14 @@ export function createItemSummary(source: ItemSummarySource, viewer: Viewer): It
     lifecycle,
     isFollowed,
     hasSchedule,
-    ...(hasSchedule ? getSchedule(source, viewer) : createPlaceholderSchedule(year, viewer)),
+    status,
+    latestRelease,
+    nextRelease,
   };
+}
+
+export function createItemSummary(source: ItemSummarySource, viewer: Viewer): ItemSummary {
+  return addSchedule(source, getSchedule(source, viewer), viewer);
 }
 
 export async function getItem(database: Database, itemId: string): Promise<Item> {
@@ -43,40 +58,55 @@ export async function getItem(database: Database, itemId: string): Promise<Item>
   return item;
 }
 
-/** Returns the labels in the order of `itemIds`, skipping unknown ids. */
-export function listItemLabels(database: Database, itemIds: string[]): Promise<ItemLabel[]> {
+/** Returns `jsonSql` for each row of `tableName` in the order of `ids`, skipping unknown ids. */
+async function selectJsonByIds<Value>(
+  database: Database,
+  tableName: 'items' | 'creators',
+  jsonSql: string,
+  ids: string[],
+  parameters?: SqlParameters,
+): Promise<Value[]> {
+  if (ids.length === 0) return [];
   return database.selectJson(
-    `SELECT json_group_array(${ITEM_LABEL_JSON_SQL}) AS json
-     FROM json_each($itemIds) AS ids CROSS JOIN items ON items.id = ids.value`,
-    { itemIds },
+    `SELECT json_group_array(${jsonSql}) AS json
+     FROM json_each($ids) AS ids CROSS JOIN ${tableName} ON ${tableName}.id = ids.value`,
+    { ...parameters, ids },
   );
 }
 
-/** Returns the summaries in the order of `itemIds`, skipping unknown ids. */
+export function listItemLabels(database: Database, itemIds: string[]): Promise<ItemLabel[]> {
+  return selectJsonByIds(database, 'items', ITEM_LABEL_JSON_SQL, itemIds);
+}
+
+export function listItemSummaryBases(
+  database: Database,
+  { userId }: Viewer,
+  itemIds: string[],
+): Promise<ItemSummaryBase[]> {
+  return selectJsonByIds(database, 'items', ITEM_SUMMARY_BASE_JSON_SQL, itemIds, { userId });
+}
+
 export async function listItemSummaries(
   database: Database,
   viewer: Viewer,
   itemIds: string[],
 ): Promise<ItemSummary[]> {
-  const sources = await database.selectJson<ItemSummarySource[]>(
-    `SELECT json_group_array(${ITEM_SUMMARY_SOURCE_JSON_SQL}) AS json
-     FROM json_each($itemIds) AS ids CROSS JOIN items ON items.id = ids.value`,
-    { ...getViewerParameters(viewer), itemIds },
+  const sources = await selectJsonByIds<ItemSummarySource>(
+    database,
+    'items',
+    ITEM_SUMMARY_SOURCE_JSON_SQL,
+    itemIds,
+    getViewerParameters(viewer),
   );
   return sources.map((source) => createItemSummary(source, viewer));
 }
 
-/** Returns the summaries in the order of `creatorIds`, skipping unknown ids. */
 export function listCreatorSummaries(
   database: Database,
   { userId }: Viewer,
   creatorIds: string[],
 ): Promise<CreatorSummary[]> {
-  return database.selectJson(
-    `SELECT json_group_array(${CREATOR_SUMMARY_JSON_SQL}) AS json
-     FROM json_each($creatorIds) AS ids CROSS JOIN creators ON creators.id = ids.value`,
-    { userId, creatorIds },
-  );
+  return selectJsonByIds(database, 'creators', CREATOR_SUMMARY_JSON_SQL, creatorIds, { userId });
 }
 
 /** Returns where to watch, listen to or buy the item or creator `targetId` in the viewer's region. */

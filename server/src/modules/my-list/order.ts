@@ -1,13 +1,14 @@
-import type { TargetType } from '../../lib/catalog-enums.js';
 import { compareText } from '../../lib/text.js';
 import type { ItemSchedule } from '../releases/queries.js';
 import { compareByDate } from '../releases/release.js';
+import type { Schedule } from '../releases/schemas.js';
 import { LIST_GROUPS, type ListGroup } from './schemas.js';
 
 /** A follow reduced to what orders it. */
 export interface ListRow {
-  targetType: TargetType;
   id: string;
+  /** Null for a creator. */
+  schedule: Schedule | null;
   group: ListGroup;
   /** The awaited date; null when there is none. */
   date: string | null;
@@ -25,8 +26,8 @@ function getListGroup({ category, status, nextRelease }: ItemSchedule): ListGrou
 export function createItemRow(item: ItemSchedule, today: string): ListRow {
   const latestDate = item.latestRelease?.date ?? '';
   return {
-    targetType: 'item',
     id: item.id,
+    schedule: item,
     group: getListGroup(item),
     date: latestDate === today ? today : (item.nextRelease?.date ?? null),
     latestDate,
@@ -35,7 +36,7 @@ export function createItemRow(item: ItemSchedule, today: string): ListRow {
 }
 
 export function createCreatorRow(creator: Pick<ListRow, 'id' | 'normalizedTitle'>): ListRow {
-  return { targetType: 'creator', ...creator, group: 'creators', date: null, latestDate: '' };
+  return { ...creator, schedule: null, group: 'creators', date: null, latestDate: '' };
 }
 
 /** Orders by group, then soonest awaited, then most recently released, then title. */
@@ -47,4 +48,12 @@ export function compareListRows(left: ListRow, right: ListRow): number {
     compareText(left.normalizedTitle, right.normalizedTitle) ||
     compareText(left.id, right.id)
   );
+}
+
+export function getItemIds(rows: ListRow[]): string[] {
+  return rows.filter((row) => row.schedule).map((row) => row.id);
+}
+
+export function getCreatorIds(rows: ListRow[]): string[] {
+  return rows.filter((row) => !row.schedule).map((row) => row.id);
 }

@@ -2,9 +2,9 @@ import type { Database } from '../../database/database.js';
 import { getNextOffset } from '../../http/schemas.js';
 import { normalizeText } from '../../lib/text.js';
 import type { Viewer } from '../../lib/viewer.js';
-import { listEntries } from './entry-queries.js';
+import { listEntries, preloadShortList } from './entry-queries.js';
 import type { ListRow } from './order.js';
-import { countFollowsByCategory, listOrderedRows } from './row-queries.js';
+import { getOrderedList } from './row-queries.js';
 import type { MyListPage, MyListQuery } from './schemas.js';
 
 /** Keeps the rows whose title contains every word of `filter`, ignoring the title's word breaks. */
@@ -22,22 +22,15 @@ export async function getMyListPage(
   viewer: Viewer,
   query: MyListQuery,
 ): Promise<MyListPage> {
-  const selection = {
-    conditionSql: 'follows.user_id = $userId',
-    parameters: { userId: viewer.userId },
-  };
-  const [allRows, categoryCounts] = await Promise.all([
-    listOrderedRows(database, viewer, selection, query.category),
-    countFollowsByCategory(database, selection),
+  const [preloadedSources, list] = await Promise.all([
+    preloadShortList(database, viewer, query.category),
+    getOrderedList(database, viewer, { conditionSql: 'follows.user_id = $userId' }, query.category),
   ]);
-  const rows = filterRows(allRows, query.filter);
+  const rows = filterRows(list.rows, query.filter);
+  const pageRows = rows.slice(query.offset, query.offset + query.limit);
   return {
-    categoryCounts,
-    entries: await listEntries(
-      database,
-      viewer,
-      rows.slice(query.offset, query.offset + query.limit),
-    ),
+    categoryCounts: list.categoryCounts,
+    entries: await listEntries(database, viewer, pageRows, preloadedSources),
     nextOffset: getNextOffset(query, rows.length),
   };
 }

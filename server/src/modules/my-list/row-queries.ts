@@ -1,53 +1,72 @@
 import type { Database, SqlParameters } from '../../database/database.js';
-import type { Category } from '../../lib/catalog-enums.js';
+import { CATEGORIES, type Category } from '../../lib/catalog-enums.js';
 import type { Viewer } from '../../lib/viewer.js';
-import { listItemSchedules } from '../releases/queries.js';
+import { createTargetCategorySql } from '../follows/sql.js';
+import { createItemSchedule } from '../releases/queries.js';
+import type { ScheduleSource } from '../releases/schedule.js';
+import { getViewerParameters, SCHEDULE_SOURCE_FIELDS_SQL } from '../releases/sql.js';
 import { compareListRows, createCreatorRow, createItemRow, type ListRow } from './order.js';
 import type { CategoryCounts } from './schemas.js';
-import { FOLLOW_CATEGORY_SQL, FROM_FOLLOW_TARGETS_SQL } from './sql.js';
 
-/** The follows that make up a list, as a condition on `FROM_FOLLOW_TARGETS_SQL`. */
+/** The follows that make up a list, as a condition on `follows`. */
 interface FollowSelection {
   conditionSql: string;
-  parameters: SqlParameters;
+  parameters?: SqlParameters;
 }
 
-export async function countFollowsByCategory(
-  database: Database,
-  { conditionSql, parameters }: FollowSelection,
-): Promise<CategoryCounts> {
-  const counts = await database.selectJson<Partial<CategoryCounts>>(
-    `SELECT json_group_object(category, follow_count) AS json FROM (
-       SELECT ${FOLLOW_CATEGORY_SQL} AS category, count(*) AS follow_count
-       ${FROM_FOLLOW_TARGETS_SQL} WHERE follows.is_followed AND ${conditionSql} GROUP BY 1)`,
-    parameters,
-  );
-  return { tv: 0, movie: 0, book: 0, music: 0, game: 0, event: 0, ...counts };
+interface OrderedList {
+  categoryCounts: CategoryCounts;
+  /** Null if no category was requested and the list is empty. */
+  category: Category | null;
+  rows: ListRow[];
 }
 
-/** Returns every selected follow in `category`, in list order for `viewer`. */
-export async function listOrderedRows(
+interface ListSource extends Omit<OrderedList, 'rows'> {
+  items: ScheduleSource[];
+  creators: Pick<ListRow, 'id' | 'normalizedTitle'>[];
+}
+
+const CATEGORY_COUNT_FIELDS_SQL = CATEGORIES.map(
+  (category) => `'${category}', count(*) FILTER (WHERE category = '${category}')`,
+).join();
+
+function createListSourceSql(conditionSql: string): string {
+  return `
+    WITH
+      listed AS MATERIALIZED (
+        SELECT target_type, target_id, ${createTargetCategorySql()} AS category
+        FROM follows WHERE follows.is_followed AND ${conditionSql}),
+      selected (category) AS MATERIALIZED (
+        SELECT coalesce($category, (
+          SELECT value FROM json_each($categoryOrder)
+          WHERE EXISTS (SELECT 1 FROM listed WHERE category = value) LIMIT 1)))
+    SELECT json_object(
+      'category', selected.category,
+      'categoryCounts', (SELECT json_object(${CATEGORY_COUNT_FIELDS_SQL}) FROM listed),
+      'items', (
+        SELECT json_group_array(json_object(${SCHEDULE_SOURCE_FIELDS_SQL}))
+        FROM listed CROSS JOIN items ON items.id = target_id
+        WHERE listed.category = selected.category AND target_type = 'item'),
+      'creators', (
+        SELECT json_group_array(json_object('id', id, 'normalizedTitle', normalized_name))
+        FROM listed CROSS JOIN creators ON creators.id = target_id
+        WHERE listed.category = selected.category AND target_type = 'creator')) AS json
+    FROM selected`;
+}
+
+/** Orders the selected follows of `category` for `viewer`. The default is the first non-empty one. */
+export async function getOrderedList(
   database: Database,
   viewer: Viewer,
-  selection: FollowSelection,
-  category: Category,
-): Promise<ListRow[]> {
-  const parameters = { ...selection.parameters, category };
-  const fromSql = `${FROM_FOLLOW_TARGETS_SQL}
-    WHERE follows.is_followed AND ${FOLLOW_CATEGORY_SQL} = $category AND ${selection.conditionSql}`;
-  const [items, creators] = await Promise.all([
-    listItemSchedules(
-      database,
-      viewer,
-      `SELECT items.id ${fromSql} AND follows.item_category = $category`,
-      parameters,
-    ),
-    database.selectRows<Pick<ListRow, 'id' | 'normalizedTitle'>>(
-      `SELECT creators.id, creators.normalized_name AS normalizedTitle
-       ${fromSql} AND follows.target_type = 'creator'`,
-      parameters,
-    ),
-  ]);
-  const itemRows = items.map((item) => createItemRow(item, viewer.today));
-  return [...itemRows, ...creators.map(createCreatorRow)].sort(compareListRows);
+  { conditionSql, parameters }: FollowSelection,
+  category: Category | null = null,
+): Promise<OrderedList> {
+  const { items, creators, ...list } = await database.selectJson<ListSource>(
+    createListSourceSql(conditionSql),
+    { ...getViewerParameters(viewer), ...parameters, category, categoryOrder: CATEGORIES },
+  );
+  const itemRows = items.map((item) =>
+    createItemRow(createItemSchedule(item, viewer), viewer.today),
+  );
+  return { ...list, rows: [...itemRows, ...creators.map(createCreatorRow)].sort(compareListRows) };
 }

@@ -8,6 +8,12 @@ import { getViewerParameters, SCHEDULE_SOURCE_FIELDS_SQL } from './sql.js';
 export type ItemSchedule = Schedule &
   Pick<Item, 'id' | 'category' | 'lifecycle' | 'normalizedTitle'>;
 
+export function createItemSchedule(source: ScheduleSource, viewer: Viewer): ItemSchedule {
+  const { id, category, lifecycle, normalizedTitle } = source;
+  const { status, latestRelease, nextRelease } = getSchedule(source, viewer);
+  return { id, category, lifecycle, normalizedTitle, status, latestRelease, nextRelease };
+}
+
 /**
  * Returns the schedule of each item that the subquery `itemIdsSql` selects, in no order. It holds
  * what sorting and grouping need; a list loads the other columns for one page afterwards.
@@ -17,15 +23,11 @@ export async function listItemSchedules(
   viewer: Viewer,
   itemIdsSql: string,
   parameters: SqlParameters = {},
-  sourceFieldsSql = SCHEDULE_SOURCE_FIELDS_SQL,
 ): Promise<ItemSchedule[]> {
   const sources = await database.selectJson<ScheduleSource[]>(
-    `SELECT json_group_array(json_object(${sourceFieldsSql})) AS json
+    `SELECT json_group_array(json_object(${SCHEDULE_SOURCE_FIELDS_SQL})) AS json
      FROM items WHERE items.id IN (${itemIdsSql})`,
     { ...getViewerParameters(viewer), ...parameters },
   );
-  return sources.map((source) => {
-    const { id, category, lifecycle, normalizedTitle } = source;
-    return { id, category, lifecycle, normalizedTitle, ...getSchedule(source, viewer) };
-  });
+  return sources.map((source) => createItemSchedule(source, viewer));
 }

@@ -1,11 +1,13 @@
 import type { AppContext } from '../../context.js';
+import type { User } from '../../database/models/accounts.js';
 import type { ShareLink } from '../../database/models/friends.js';
 import type { Category } from '../../lib/catalog-enums.js';
 import { formatInstant } from '../../lib/time.js';
 import { createViewer } from '../../lib/viewer.js';
 import { getVisibleListPage, type VisibleListPage } from '../friends/list-queries.js';
 import type { VisibleListQuery } from '../friends/schemas.js';
-import { getPerson, getUser } from '../users/queries.js';
+import { PERSON_JSON_SQL, USER_JSON_SQL } from '../users/queries.js';
+import type { Person } from '../users/schemas.js';
 import type { ActiveShareLink } from './schemas.js';
 
 interface SharedListPage extends VisibleListPage {
@@ -13,6 +15,13 @@ interface SharedListPage extends VisibleListPage {
   categories: Category[];
   /** The owner's local day, from which the dates in `entries` are computed. */
   today: string;
+}
+
+interface ShareLinkSource {
+  categories: Category[];
+  owner: User;
+  /** The owner as others see them. */
+  person: Person;
 }
 
 export function presentShareLink(
@@ -42,17 +51,17 @@ export async function findSharedListPage(
   token: string,
   query: VisibleListQuery,
 ): Promise<SharedListPage | null> {
-  const shareLink = await database.selectJson<Pick<ShareLink, 'ownerId' | 'categories'> | null>(
-    `SELECT json_object('ownerId', owner_id, 'categories', json(categories)) AS json
-     FROM share_links WHERE token = $token AND revoked_at IS NULL`,
+  const shareLink = await database.selectJson<ShareLinkSource | null>(
+    `SELECT json_object('categories', json(categories), 'owner', ${USER_JSON_SQL},
+       'person', ${PERSON_JSON_SQL}) AS json
+     FROM share_links JOIN users ON users.id = owner_id WHERE token = $token AND revoked_at IS NULL`,
     { token },
   );
   if (!shareLink) return null;
 
-  const { ownerId, categories } = shareLink;
-  const viewer = createViewer(await getUser(database, ownerId), clock.getNow());
-  const grant = { ownerId, categories, isFinishedIncluded: false };
+  const { categories, owner, person } = shareLink;
+  const viewer = createViewer(owner, clock.getNow());
+  const grant = { ownerId: owner.id, categories, isFinishedIncluded: false };
   const page = await getVisibleListPage(database, viewer, grant, query);
-  const owner = await getPerson(database, ownerId);
-  return { ...page, ownerName: owner.displayName, categories, today: viewer.today };
+  return { ...page, ownerName: person.displayName, categories, today: viewer.today };
 }
