@@ -5,8 +5,8 @@ import { getOrInsertComputed, groupBy } from '../../lib/collections.js';
 import { addDays, getLocalDateTime } from '../../lib/time.js';
 import {
   createHasDateInRangeSql,
+  getCalendarEntriesByItemId,
   getRangeParameters,
-  listCalendarEntries,
   type DateRange,
 } from '../releases/calendar-queries.js';
 import { planAlerts } from './plan.js';
@@ -74,8 +74,8 @@ async function addCalendarItems(
   user: User,
   range: DateRange,
 ): Promise<void> {
-  const [entries, sales] = await Promise.all([
-    listCalendarEntries(database, itemIds, user, range),
+  const [entriesByItemId, sales] = await Promise.all([
+    getCalendarEntriesByItemId(database, itemIds, user, range),
     database.selectRows<TicketSale>(
       `SELECT id AS itemId, title, subtitle, on_sale_at AS onSaleAt FROM items
        WHERE id IN (SELECT value FROM json_each($itemIds))
@@ -83,7 +83,6 @@ async function addCalendarItems(
       { itemIds, minOnSaleAt: Date.parse(range.startDate) },
     ),
   ]);
-  const entriesByItemId = groupBy(entries, (entry) => entry.item.id);
   const salesByItemId = new Map(sales.map((sale) => [sale.itemId, sale]));
   for (const itemId of itemIds) {
     const calendarEntries = entriesByItemId.get(itemId) ?? [];

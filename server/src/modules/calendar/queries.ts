@@ -10,8 +10,8 @@ import { createTrackedItemsSql } from '../follows/sql.js';
 import { describeRelease, selectDailyEntries } from '../releases/calendar-entries.js';
 import {
   createHasDateInRangeSql,
+  getCalendarEntriesByItemId,
   getRangeParameters,
-  listCalendarEntries,
   type CalendarEntry,
   type DateRange,
 } from '../releases/calendar-queries.js';
@@ -65,8 +65,7 @@ export async function listEntriesByUser(
 ): Promise<Map<string, CalendarEntry[]>> {
   const itemIdsByUserId = await listDatedItemIds(database, userIds, range);
   const allItemIds = [...new Set(Object.values(itemIdsByUserId).flat())];
-  const entries = await listCalendarEntries(database, allItemIds, locale, range);
-  const entriesByItemId = groupBy(entries, (entry) => entry.item.id);
+  const entriesByItemId = await getCalendarEntriesByItemId(database, allItemIds, locale, range);
   return new Map(
     Object.entries(itemIdsByUserId).map(([userId, itemIds]) => [
       userId,
@@ -99,24 +98,16 @@ function formatEventTitle({ item, release }: CalendarEntry): string {
   return hasSeveralReleaseTypes ? `${item.title} (${formatReleaseName(release)})` : item.title;
 }
 
-function createEventRows(
-  itemEntries: [CalendarEntry, ...CalendarEntry[]],
-  region: string,
-  publicUrl: string,
-): EventRow[] {
-  const [{ item }] = itemEntries;
-  const url = `${publicUrl}/titles/${item.id}`;
-  return selectDailyEntries(itemEntries).map((entry) => ({
-    date: entry.date,
-    item,
-    event: {
-      uid: createUid(entry),
-      date: entry.date,
-      title: formatEventTitle(entry),
-      description: describeRelease(entry, region),
-      url,
-    },
-  }));
+function createEventRow(entry: CalendarEntry, region: string, url: string): EventRow {
+  const { date, item } = entry;
+  const event = {
+    uid: createUid(entry),
+    date,
+    title: formatEventTitle(entry),
+    description: describeRelease(entry, region),
+    url,
+  };
+  return { date, item, event };
 }
 
 /** Reads the items in chunks, because an entry takes several times the memory of its event. */
@@ -132,12 +123,15 @@ export async function listCalendarEvents(
   const itemIdChunks = splitIntoChunks(itemIdsByUserId[viewer.userId] ?? [], ITEMS_PER_CHUNK);
   const rowChunks = await Promise.all(
     itemIdChunks.map(async (itemIds) => {
-      const entries = await chunkSemaphore.runExclusive(() =>
-        listCalendarEntries(database, itemIds, viewer, range),
+      const entriesByItemId = await chunkSemaphore.runExclusive(() =>
+        getCalendarEntriesByItemId(database, itemIds, viewer, range),
       );
-      return [...groupBy(entries, (entry) => entry.item.id).values()].flatMap((itemEntries) =>
-        createEventRows(itemEntries, viewer.region, config.publicUrl),
-      );
+      return [...entriesByItemId].flatMap(([itemId, entries]) => {
+        const url = `${config.publicUrl}/titles/${itemId}`;
+        return selectDailyEntries(entries).map((entry) =>
+          createEventRow(entry, viewer.region, url),
+        );
+      });
     }),
   );
   return rowChunks

@@ -3,7 +3,7 @@ import { addDays } from '../../lib/time.js';
 import type { Viewer } from '../../lib/viewer.js';
 import { createBriefEntry } from '../brief/queries.js';
 import { selectDailyEntries } from '../releases/calendar-entries.js';
-import { listCalendarEntries, type CalendarEntry } from '../releases/calendar-queries.js';
+import { getCalendarEntriesByItemId, type CalendarEntry } from '../releases/calendar-queries.js';
 import { getReleaseKeys } from './release-keys.js';
 import type { Countdown } from './schemas.js';
 
@@ -15,11 +15,12 @@ export async function listPendingEntries(
   viewer: Viewer,
   itemId: string,
 ): Promise<CalendarEntry[]> {
-  const entries = await listCalendarEntries(database, [itemId], viewer, {
+  const entriesByItemId = await getCalendarEntriesByItemId(database, [itemId], viewer, {
     // An event is dated at its venue, which can be a day behind the viewer.
     startDate: addDays(viewer.today, -1),
     endDate: addDays(viewer.today, FUTURE_DAY_COUNT),
   });
+  const entries = entriesByItemId.get(itemId) ?? [];
   const isShow = entries[0]?.item.category === 'tv';
   return (isShow ? selectDailyEntries(entries) : entries).filter(({ date, release }) =>
     release.startsAt ? Date.parse(release.startsAt) > viewer.now : date > viewer.today,

@@ -1,4 +1,3 @@
-import { groupBy } from '../../lib/collections.js';
 import type { CalendarEntry } from './calendar-queries.js';
 import { formatReleaseName, formatTime } from './labels.js';
 
@@ -14,12 +13,12 @@ export function describeRelease({ item, release }: CalendarEntry, region: string
   return parts.join(' ');
 }
 
-/** Keeps one a day of an item's `entries`. A season's date is redundant once its episodes are dated. */
+/** Keeps one a day of an item's sorted `entries`. A season's date is redundant once its episodes are dated. */
 export function selectDailyEntries(entries: CalendarEntry[]): CalendarEntry[] {
   const hasEpisodes = (season: number | null): boolean =>
     entries.some(({ release }) => release.type === 'episode' && release.season === season);
   const distinctEntries = entries.filter(
     ({ release }) => release.type !== 'season' || !hasEpisodes(release.season),
   );
-  return [...groupBy(distinctEntries, (entry) => entry.date).values()].map(([entry]) => entry);
+  return distinctEntries.filter(({ date }, index) => date !== distinctEntries[index - 1]?.date);
 }

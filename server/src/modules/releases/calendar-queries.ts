@@ -2,6 +2,7 @@ import type { Database, SqlParameters } from '../../database/database.js';
 import type { Item } from '../../database/models/catalog.js';
 import { addDays } from '../../lib/time.js';
 import type { Viewer } from '../../lib/viewer.js';
+import { ITEM_TEXT_FIELDS_SQL } from '../items/sql.js';
 import { getRegionalReleases, type ReleaseSource } from './regional-releases.js';
 import { compareByDate, compareEpisodes, createEpisodeRelease, isWithdrawn } from './release.js';
 import type { Release } from './schemas.js';
@@ -98,16 +99,16 @@ export function createHasDateInRangeSql(itemIdSql: string): string {
       WHERE releases.item_id = ${itemIdSql} AND date BETWEEN $startDate AND $endDate))`;
 }
 
-/** Returns every exactly dated release of `itemIds` within `range`, in date order. */
-export async function listCalendarEntries(
+/** Returns the exactly dated releases of each of `itemIds` within `range`, in date order. */
+export async function getCalendarEntriesByItemId(
   database: Database,
   itemIds: string[],
   locale: CalendarLocale,
   range: DateRange,
-): Promise<CalendarEntry[]> {
+): Promise<Map<string, CalendarEntry[]>> {
   const sources = await database.selectJson<CalendarSource[]>(
     `SELECT json_group_array(json_object(${RELEASE_SOURCE_FIELDS_SQL},
-       'title', items.title, 'subtitle', items.subtitle, 'coverUrl', items.cover_url,
+       ${ITEM_TEXT_FIELDS_SQL},
        'episodes', (
          SELECT json_group_array(json_object('id', episodes.id, 'season', season, 'number', number,
            'airDate', air_date, 'airsAt', airs_at))
@@ -116,9 +117,13 @@ export async function listCalendarEntries(
      FROM items WHERE items.id IN (SELECT value FROM json_each($itemIds))`,
     { itemIds, region: locale.region, ...getRangeParameters(range) },
   );
-  return sources
-    .filter((source) => !isWithdrawn(source))
-    .flatMap((source) => createCalendarEntries(source, locale))
-    .filter(({ date }) => date >= range.startDate && date <= range.endDate)
-    .sort(compareByDate);
+  const listEntries = (source: CalendarSource): CalendarEntry[] =>
+    createCalendarEntries(source, locale)
+      .filter(({ date }) => date >= range.startDate && date <= range.endDate)
+      .sort(compareByDate);
+  return new Map(
+    sources
+      .filter((source) => !isWithdrawn(source))
+      .map((source) => [source.id, listEntries(source)]),
+  );
 }

@@ -48,11 +48,13 @@ export function localizeAirTime(
 export function createEpisodeRelease(batch: EpisodeBatch, timeZone: string): Release {
   const { date, time, startsAt } = localizeAirTime(batch, timeZone);
   return {
-    ...createUndatedRelease('episode'),
+    type: 'episode',
     date,
     datePrecision: date === null ? null : 'day',
     time,
     startsAt,
+    foreignRegion: null,
+    platforms: [],
     season: batch.season,
     episodeNumber: batch.number,
     episodeCount: batch.count,
