@@ -5,7 +5,17 @@ import { sendText } from './text-response.js';
 
 /** The text of a JSON document in parts, for a body that is too large to hold in memory. */
 export class JsonStream {
-  constructor(readonly parts: AsyncIterable<string>) {}
+  constructor(readonly parts: Iterable<string> | AsyncIterable<string>) {}
+}
+
+/** Streams an object whose only field, `name`, is the concatenation of `textParts`. */
+export function streamTextField(name: string, textParts: Iterable<string>): JsonStream {
+  function* generateParts(): Generator<string> {
+    yield `{${JSON.stringify(name)}:"`;
+    for (const text of textParts) yield JSON.stringify(text).slice(1, -1);
+    yield '"}';
+  }
+  return new JsonStream(generateParts());
 }
 
 function isDisconnectError(error: unknown): boolean {

@@ -51,7 +51,7 @@ interface RouteDefinition<Path, Query, Body, Result, Extra> extends RouteDeclara
 > {
   handle: (
     input: PublicInput<Path, Query, Body> & Extra,
-  ) => Promise<z.output<Result>> | z.output<Result> | JsonStream;
+  ) => Promise<z.output<Result> | JsonStream> | z.output<Result> | JsonStream;
 }
 
 export interface Route extends Omit<RouteDeclaration, 'status'> {

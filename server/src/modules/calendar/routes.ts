@@ -1,3 +1,4 @@
+import { streamTextField } from '../../http/json-response.js';
 import { defineRoute, type Route } from '../../http/route.js';
 import { assertPaidPlan } from '../users/policy.js';
 import { listCalendarEvents } from './queries.js';
@@ -24,7 +25,7 @@ export const calendarRoutes: Route[] = [
     response: calendarExportSchema,
     handle: async ({ context, user, viewer }) => {
       assertPaidPlan(user, 'Calendar export');
-      return { content: await exportCalendar(context, viewer) };
+      return streamTextField('content', await exportCalendar(context, viewer));
     },
   }),
 ];

@@ -12,6 +12,11 @@ import type { CalendarEvent } from './schemas.js';
 const CALENDAR_FOOTER = 'END:VCALENDAR';
 const EVENTS_PER_CHUNK = 1000;
 
+interface EventChunk {
+  events: CalendarEvent[];
+  sequencesByUid: Record<string, number>;
+}
+
 /** Increments the sequence of each event that changed since its last export. Returns them by uid. */
 function updateSequences(
   database: Database,
@@ -38,9 +43,7 @@ function updateSequences(
   });
 }
 
-/** Returns an iCalendar document that updates the events of an earlier export when imported. */
-export async function exportCalendar(context: AppContext, viewer: Viewer): Promise<string> {
-  const { hostname } = new URL(context.config.publicUrl);
+function* generateDocument(chunks: EventChunk[], hostname: string, now: number): Generator<string> {
   const calendar = new ICalCalendar({
     name: 'Morrow',
     prodId: { company: 'Morrow', product: 'Morrow' },
@@ -49,7 +52,7 @@ export async function exportCalendar(context: AppContext, viewer: Viewer): Promi
     const data = {
       id: `${event.uid}@${hostname}`,
       sequence,
-      stamp: new Date(viewer.now),
+      stamp: new Date(now),
       allDay: true,
       start: new Date(event.date),
       end: new Date(addDays(event.date, 1)),
@@ -61,14 +64,24 @@ export async function exportCalendar(context: AppContext, viewer: Viewer): Promi
     return foldLines(new ICalEvent(data, calendar).toString());
   };
 
-  const parts = [calendar.toString().replace(CALENDAR_FOOTER, '')];
-  // Thousands of events in one step would block the event loop and the write lock.
-  for (const events of splitIntoChunks(
-    await listCalendarEvents(context, viewer),
-    EVENTS_PER_CHUNK,
-  )) {
-    const sequencesByUid = await updateSequences(context.database, viewer.userId, events);
-    parts.push(events.map((event) => formatEvent(event, sequencesByUid[event.uid])).join(''));
+  yield calendar.toString().replace(CALENDAR_FOOTER, '');
+  for (const { events, sequencesByUid } of chunks) {
+    yield events.map((event) => formatEvent(event, sequencesByUid[event.uid])).join('');
   }
-  return `${parts.join('')}${CALENDAR_FOOTER}\r\n`;
+  yield `${CALENDAR_FOOTER}\r\n`;
+}
+
+/** Returns the parts of an iCalendar document that updates an earlier export when imported. */
+export async function exportCalendar(
+  context: AppContext,
+  viewer: Viewer,
+): Promise<Iterable<string>> {
+  const allEvents = await listCalendarEvents(context, viewer);
+  const chunks: EventChunk[] = [];
+  // Thousands of events in one step would block the event loop and the write lock.
+  for (const events of splitIntoChunks(allEvents, EVENTS_PER_CHUNK)) {
+    const sequencesByUid = await updateSequences(context.database, viewer.userId, events);
+    chunks.push({ events, sequencesByUid });
+  }
+  return generateDocument(chunks, new URL(context.config.publicUrl).hostname, viewer.now);
 }
