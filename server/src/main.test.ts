@@ -53,6 +53,18 @@ describe('start-up', () => {
   });
 });
 
+it('refuses a URL above 16 KB with headers_too_large', async () => {
+  const [user] = await startWithUsers('Maya');
+  const serverProcess = await startServerProcess(await createProcessSettings(user.server));
+
+  const response = await serverProcess
+    .connectUser(user)
+    .api.get('/search')
+    .query({ query: 'x'.repeat(17_000) });
+
+  expect(response).toMatchObject({ status: 431, body: { code: 'headers_too_large' } });
+});
+
 it('finishes a request in progress on SIGTERM, then exits with code 0', async () => {
   const [user] = await startWithUsers('Maya');
   const smtp = await startSmtpServer();

@@ -5,6 +5,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import type { AppContext } from './context.js';
 import { attributeToSetting } from './entry-point.js';
+import { handleClientError } from './http/client-error.js';
 import type { JobRunner } from './jobs/job-runner.js';
 import { getListeningPort } from './lib/listening-port.js';
 
@@ -23,6 +24,7 @@ export async function startServer(
   { config, database, logger }: AppContext,
 ): Promise<number> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  server.on('clientError', handleClientError);
   server.listen(config.port, config.host);
   await attributeToSetting('HOST and PORT', once(server, 'listening'));
   jobRunner.start();

@@ -3,8 +3,10 @@ export const ERROR_STATUSES = {
   unauthenticated: 401,
   forbidden: 403,
   not_found: 404,
+  request_timeout: 408,
   payload_too_large: 413,
   rate_limited: 429,
+  headers_too_large: 431,
   internal_error: 500,
 
   sign_in_link_invalid: 401,
