@@ -9,6 +9,8 @@ export function deleteAccount(context: AppContext, user: User): Promise<void> {
   return database.runWriteTransaction(async () => {
     await removeUserReferences(database, user);
     await leaveHousehold(context, user.id);
+    // In a cascade, SQLite would also look up the user and the episode of each mark.
+    await database.models.EpisodeMark.destroy({ where: { userId: user.id } });
     await database.models.User.destroy({ where: { id: user.id } });
   });
 }
