@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { addEventLocation, listEventLocations } from '@/lib/api/generated';
+import { addEventLocation, deleteEventLocation, listEventLocations } from '@/lib/api/generated';
 
 import { setUpApp } from './support/app-harness';
 import { fetchCreator } from './support/creators';
@@ -205,6 +205,18 @@ describe('event locations', () => {
 
     await screen.findByRole('button', { name: 'Add another place' });
     expect(await fetchLocations(client)).toHaveLength(4);
+  });
+
+  it('removes a location that another device has deleted, without an error', async () => {
+    const { client } = await launchOnSettings(await createAccountWithLocations([LONDON], 'paid'));
+    await pressButton('London');
+    const [{ id }] = await fetchLocations(client);
+    await deleteEventLocation({ client, path: { id } });
+
+    await pressButton('Remove');
+    await pressButton('Remove place');
+
+    expect(await screen.findByRole('button', { name: /^Add a place/ })).toBeOnTheScreen();
   });
 
   it('shows inactive locations after a downgrade and opens the Paywall for more', async () => {

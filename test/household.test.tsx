@@ -208,6 +208,18 @@ describe('managing a household', () => {
     expect((await fetchHousehold(alex)).members).toHaveLength(1);
   });
 
+  it('removes a member who has already left, without an error', async () => {
+    const { robin } = await openSettings();
+    await pressButton('Robin');
+    await leaveHousehold({ client: robin.client });
+
+    await pressButton('Remove');
+    await pressButton('Remove Robin');
+
+    expect(await screen.findByText('Removed Robin')).toBeOnTheScreen();
+    await waitForTextRemoval('Robin');
+  });
+
   it('removes a member who is blocked in the same step', async () => {
     const { robin } = await openSettings();
     await pressButton('Robin');

@@ -101,6 +101,17 @@ describe('sending an invite', () => {
       code: 'invite_invalid',
     });
   });
+
+  it('withdraws an invite that the server has pruned, without an error', async () => {
+    const { expiresAt } = await createInviteLink(await app.launchSignedIn());
+    await pressButton('Friends');
+    await pressButton('Withdraw invite link');
+    await app.setClock(expiresAt);
+
+    await pressButton('Withdraw invite');
+
+    expect(await screen.findByText('Invite your first friend')).toBeOnTheScreen();
+  });
 });
 
 describe('a displayed QR code', () => {

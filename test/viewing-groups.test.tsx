@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   acceptReadingInvitation,
+  deleteReadingInvitation,
   getReadingOverview,
   sendReadingInvitations,
 } from '@/lib/api/generated';
@@ -250,6 +251,20 @@ describe('Read Together', () => {
 
     expect(await screen.findByRole('checkbox', { name: 'Robin' })).toBeOnTheScreen();
     expect((await getReadingOverview({ client: robin.client })).data.invitations).toEqual([]);
+  });
+
+  it('cancels an invitation that was already declined, without an error', async () => {
+    const { alex, robin, item } = await createTestHousehold(app, BOOK_TITLE);
+    const { id } = await inviteToRead(alex, robin, item);
+    await launchOnTitle(alex, item);
+    await pressButton('Read Together');
+    await screen.findByRole('button', { name: 'Cancel the invitation to Robin' });
+    await deleteReadingInvitation({ client: robin.client, path: { id } });
+
+    await pressButton('Cancel the invitation to Robin');
+
+    expect(await screen.findByRole('checkbox', { name: 'Robin' })).toBeOnTheScreen();
+    expect(screen.queryByText('This is no longer available.')).toBeNull();
   });
 
   it('blocks a member who is not a friend', async () => {

@@ -5,6 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { ignoreNotFound } from '@/lib/api/api-error';
 import {
   addEventLocation,
   deleteEventLocation,
@@ -70,6 +71,6 @@ export function useSetEventRadius(id: string): LocationMutation<number> {
 export function useDeleteEventLocation(id: string): LocationMutation<void> {
   const client = useApiClient();
   return useLocationMutation(() =>
-    deleteEventLocation({ client, path: { id }, throwOnError: true }),
+    deleteEventLocation({ client, path: { id }, throwOnError: true }).catch(ignoreNotFound),
   );
 }

@@ -8,6 +8,7 @@ import {
 import { useEffect, useState } from 'react';
 
 import type { ApiClient } from '@/lib/api/api-client';
+import { ignoreNotFound } from '@/lib/api/api-error';
 import {
   cancelInvite,
   createInvite,
@@ -105,7 +106,8 @@ export function useCreateInvite(): UseMutationResult<CreatedInvite, Error, Invit
 export function useCancelInvite(id: string): UseMutationResult<unknown, Error, void> {
   const { client, queryClient } = useSession();
   return useMutation({
-    mutationFn: () => cancelInvite({ client, path: { id }, throwOnError: true }),
+    mutationFn: () =>
+      cancelInvite({ client, path: { id }, throwOnError: true }).catch(ignoreNotFound),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: INVITES_QUERY_KEY }),
   });
 }

@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/lib/api/api-client';
+import { ignoreNotFound } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import {
   listBlockedUsers,
@@ -44,7 +45,9 @@ export function useEndRelationship(
   const session = useSession();
   return useMutation({
     mutationFn: () =>
-      sendRequest({ client: session.client, path: { id: personId }, throwOnError: true }),
+      sendRequest({ client: session.client, path: { id: personId }, throwOnError: true }).catch(
+        ignoreNotFound,
+      ),
     onSuccess: () => {
       onSuccess();
       purgePerson(session, personId);

@@ -60,6 +60,7 @@ export function deleteEventLocation(
   id: string,
 ): Promise<void> {
   return database.runWriteTransaction(async () => {
+    await getEventLocation(database, userId, id);
     await database.models.EventLocation.destroy({ where: { id, userId } });
     await resetNextAlertAt(database, [userId]);
   });

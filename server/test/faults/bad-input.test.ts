@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
 
 import { callOperation, createEmptyAccount } from '../../bench/cases/fixture.js';
@@ -22,6 +23,12 @@ import {
   sendInput,
   startSeededServer,
 } from './field-requests.js';
+
+/** The id in one of these paths names a catalog entry, which belongs to no user. */
+const CATALOG_PATH_PATTERN = /^\/(items|creators|follows)\//;
+/** Each states a result that is true of any person, and so does not reveal an account. */
+const IDEMPOTENT_PERSON_OPERATIONS = ['removeFriend', 'blockUser', 'unblockUser'];
+const USER_ID_LIST_NAMES = ['friendIds', 'inviteeIds', 'memberIds'];
 
 const operations = Object.values(openApiDocument.paths).flatMap((item) => Object.values(item));
 const apiFields = apiEndpoints.flatMap((endpoint) =>
@@ -106,6 +113,38 @@ describe('every API operation', { timeout: 180_000 }, () => {
     const logError = vi.spyOn(fixture.server.context.logger, 'error');
     await fixture.server.runJobsAt(formatInstant(ALERT_INSTANT));
     expect(logError).not.toHaveBeenCalled();
+  });
+
+  it("answers another user's id in the path with the same not_found as an unknown id", async () => {
+    const fixture = await startSeededServer();
+    const account = await createEmptyAccount(fixture);
+
+    for (const endpoint of apiEndpoints.filter(
+      ({ name, route }) =>
+        route.params?.shape.id &&
+        !CATALOG_PATH_PATTERN.test(route.path) &&
+        !IDEMPOTENT_PERSON_OPERATIONS.includes(name),
+    )) {
+      const input = await endpoint.prepareInput(fixture);
+      const sendId = async (id) => {
+        const response = await sendInput(fixture, endpoint, { ...input, account, params: { id } });
+        return `${response.status} ${String(response.body).replace(id, '')}`;
+      };
+
+      const response = await sendId(input.params.id);
+
+      expect.soft(response, endpoint.name).toContain('404 {"code":"not_found"');
+      expect.soft(response, endpoint.name).toBe(await sendId(randomUUID()));
+    }
+  });
+
+  it('refuses an unrelated or unknown user in a list of user ids', async () => {
+    const fixture = await startSeededServer();
+    const { id } = await createEmptyAccount(fixture);
+
+    for (const field of apiFields.filter(({ name }) => USER_ID_LIST_NAMES.includes(name))) {
+      await sendFieldValues(fixture, field, [[id], [randomUUID()]], assertRefusal);
+    }
   });
 
   it("leaves a user's data unchanged when an unrelated user sends their ids", async () => {

@@ -36,6 +36,11 @@ export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
+/** The rejection handler of a deletion: `not_found` means that the resource is already gone. */
+export function ignoreNotFound(error: unknown): void {
+  if (!hasErrorCode(error, 'not_found')) throw error;
+}
+
 /** Returns whether the same request may succeed later: no response, 401, 408, 429 or 5xx. */
 export function isTransientError(error: unknown): boolean {
   if (!(error instanceof ApiError)) return false;

@@ -76,7 +76,7 @@ it('leaves another user’s location unchanged', async () => {
   const otherUser = await createUser(owner.server);
 
   await otherUser.api.patch(`/event-locations/${id}`).send(LONDON).expect(404);
-  await otherUser.api.delete(`/event-locations/${id}`);
+  await otherUser.api.delete(`/event-locations/${id}`).expect(404);
 
   expect(await listLocations(owner)).toMatchObject([MANCHESTER]);
 });

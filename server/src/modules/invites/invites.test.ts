@@ -199,11 +199,11 @@ describe('redeeming an invite', () => {
     expect(response.body.code).toBe('friend_limit_reached');
   });
 
-  it('ignores a cancellation by another user', async () => {
+  it('refuses a cancellation by another user', async () => {
     const [maya, jonas] = await startWithUsers('Maya', 'Jonas');
     const invite = await createInvite(maya);
 
-    await jonas.api.delete(`/invites/${invite.id}`);
+    await jonas.api.delete(`/invites/${invite.id}`).expect(404);
 
     await redeemInvite(jonas, invite).expect(201);
   });

@@ -10,7 +10,7 @@ import {
   inviteTokenSchema,
   pendingInvitesSchema,
 } from './schemas.js';
-import { closeInvites, createInvite } from './service.js';
+import { cancelInvite, createInvite } from './service.js';
 
 export const inviteRoutes: Route[] = [
   defineRoute({
@@ -37,7 +37,7 @@ export const inviteRoutes: Route[] = [
     method: 'delete',
     path: '/invites/{id}',
     params: idParamsSchema,
-    handle: ({ context, user, params }) => closeInvites(context, user.id, { id: params.id }),
+    handle: ({ context, user, params }) => cancelInvite(context, user.id, params.id),
   }),
   defineRoute({
     operationId: 'previewInvite',

@@ -125,3 +125,15 @@ export async function closeInvites(
     ),
   );
 }
+
+/** Also succeeds for an invite of `inviterId` that is already closed. */
+export async function cancelInvite(
+  context: AppContext,
+  inviterId: string,
+  id: string,
+): Promise<void> {
+  if ((await context.database.models.Invite.count({ where: { id, inviterId } })) === 0) {
+    throw new HttpError('not_found', `The user has no invite with id ${id}`);
+  }
+  await closeInvites(context, inviterId, { id });
+}

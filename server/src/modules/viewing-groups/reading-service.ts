@@ -64,9 +64,12 @@ export async function deleteReadingInvitation(
   userId: string,
   invitationId: string,
 ): Promise<void> {
-  await database.runWriteTransaction(() =>
+  const deletedCount = await database.runWriteTransaction(() =>
     database.models.ReadingInvitation.destroy({
       where: { id: invitationId, [Op.or]: [{ inviterId: userId }, { inviteeId: userId }] },
     }),
   );
+  if (deletedCount === 0) {
+    throw new HttpError('not_found', `The user has no reading invitation with id ${invitationId}`);
+  }
 }
