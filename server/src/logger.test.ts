@@ -35,6 +35,15 @@ it('logs an SMTP error without its tokens or email address', async () => {
   expect(readLog()).not.toMatch(/[0-9a-f]{64}|@example\.com/);
 });
 
+it('logs no part of an email address that has an apostrophe', async () => {
+  const sendMail = ({ to }) => Promise.reject(new Error(`Rejected <${to}>`));
+  const { user, readLog } = await startWithLog({ mailTransport: { sendMail } });
+
+  await user.api.post('/auth/sign-in-links').send({ email: "sean.o'brien@example.com" });
+
+  expect(readLog()).toContain('Rejected <[email]>');
+});
+
 it('logs a provider error without the API key', async () => {
   const { provider, requests } = await startProvider('googlebooks', { '/volumes': 400 });
   const { user, readLog } = await startWithLog({ catalogProviders: [provider] });

@@ -2,7 +2,7 @@ import { pino, type DestinationStream, type Logger } from 'pino';
 
 import type { Config } from './config.js';
 
-const EMAIL_ADDRESS_PATTERN = /[^\s<>'"/]+@[^\s<>'"/]+/g;
+const EMAIL_ADDRESS_PATTERN = /[^\s<>"/]+@[^\s<>'"/]+/g;
 const QUERY_STRING_PATTERN = /\?\S+=\S+/g;
 const TOKEN_PATTERN = /[0-9a-f]{64,}/gi;
 
