@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { rmSync, statSync } from 'node:fs';
+import { connect } from 'node:net';
 import { describe, expect, it } from 'vitest';
 
 import {
@@ -86,4 +88,16 @@ it('finishes a request in progress on SIGTERM, then exits with code 0', async ()
     code: 0,
     stdout: expect.not.stringContaining('timed out'),
   });
+});
+
+it('does not wait on SIGTERM for a connection that has sent nothing', async () => {
+  const [user] = await startWithUsers('Maya');
+  const serverProcess = await startServerProcess(await createProcessSettings(user.server));
+  await once(connect(serverProcess.port, '127.0.0.1'), 'connect');
+  // Connections are accepted in order, so this response shows that the first one is open.
+  await serverProcess.connectUser(user).api.get('/me').expect(200);
+
+  const { stdout } = await serverProcess.sendSignal('SIGTERM');
+
+  expect(stdout).not.toContain('timed out');
 });

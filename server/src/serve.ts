@@ -1,6 +1,7 @@
 import type { Express } from 'express';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import type { Socket } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
 
 import type { AppContext } from './context.js';
@@ -25,6 +26,11 @@ export async function startServer(
 ): Promise<number> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   server.on('clientError', handleClientError);
+  const sockets = new Set<Socket>();
+  server.on('connection', (socket) => {
+    sockets.add(socket);
+    socket.once('close', () => sockets.delete(socket));
+  });
   server.listen(config.port, config.host);
   await attributeToSetting('HOST and PORT', once(server, 'listening'));
   jobRunner.start();
@@ -36,6 +42,8 @@ export async function startServer(
     // `close` ends only the keep-alive connections that are idle when it is called.
     setInterval(() => {
       server.closeIdleConnections();
+      // Node does not count a connection as idle before its first request.
+      for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
     }, IDLE_CHECK_INTERVAL_MS);
 
     const outcome = await Promise.race([completion, setTimeout(SHUTDOWN_TIMEOUT_MS, 'timeout')]);

@@ -68,6 +68,7 @@ export async function startServerProcess(settings) {
   const apiUrl = `http://127.0.0.1:${port}${API_BASE_PATH}`;
   return {
     ...serverProcess,
+    port,
     /** Returns `user` with an `api` client for this process. */
     connectUser: (user) => ({
       ...user,
