@@ -43,6 +43,19 @@ describe('the rate limit', () => {
     expect(await listStatuses({}, ['192.0.2.1', '192.0.2.2, 192.0.2.1'])).toEqual([200, 429]);
   });
 
+  it.each([
+    ['192.0.2.1:5001', '192.0.2.2:5001', '192.0.2.1:5002'],
+    ['[2001:db8:1::1]:5001', '[2001:db8:2::1]:5001', '[2001:db8:1::1]:5002'],
+  ])('ignores the port that a proxy appends in %s', async (...headers) => {
+    expect(await listStatuses({}, headers)).toEqual([200, 200, 429]);
+  });
+
+  it('counts an IPv6 subnet as one client', async () => {
+    const headers = ['2001:db8:1::1', '2001:db8:2::1', '2001:db8:1::2'];
+
+    expect(await listStatuses({}, headers)).toEqual([200, 200, 429]);
+  });
+
   it('counts each client behind two proxies with TRUSTED_PROXY_COUNT=2', async () => {
     const headers = ['192.0.2.1', '192.0.2.2', '192.0.2.1'].map((client) => `${client}, 192.0.2.9`);
 
