@@ -1,5 +1,5 @@
 import type { Database, SqlParameters } from '../../database/database.js';
-import { CATEGORIES, type Category } from '../../lib/catalog-enums.js';
+import { CATEGORIES, type Category, type TargetType } from '../../lib/catalog-enums.js';
 import type { Viewer } from '../../lib/viewer.js';
 import { createTargetCategorySql } from '../follows/sql.js';
 import { createItemSchedule } from '../releases/queries.js';
@@ -30,6 +30,11 @@ const CATEGORY_COUNT_FIELDS_SQL = CATEGORIES.map(
   (category) => `'${category}', count(*) FILTER (WHERE category = '${category}')`,
 ).join();
 
+function createListedIdsSql(targetType: TargetType): string {
+  return `SELECT target_id FROM listed
+    WHERE listed.category = selected.category AND target_type = '${targetType}'`;
+}
+
 function createListSourceSql(conditionSql: string): string {
   return `
     WITH
@@ -45,12 +50,10 @@ function createListSourceSql(conditionSql: string): string {
       'categoryCounts', (SELECT json_object(${CATEGORY_COUNT_FIELDS_SQL}) FROM listed),
       'items', (
         SELECT json_group_array(json_object(${SCHEDULE_SOURCE_FIELDS_SQL}))
-        FROM listed CROSS JOIN items ON items.id = target_id
-        WHERE listed.category = selected.category AND target_type = 'item'),
+        FROM items WHERE items.id IN (${createListedIdsSql('item')})),
       'creators', (
         SELECT json_group_array(json_object('id', id, 'normalizedTitle', normalized_name))
-        FROM listed CROSS JOIN creators ON creators.id = target_id
-        WHERE listed.category = selected.category AND target_type = 'creator')) AS json
+        FROM creators WHERE creators.id IN (${createListedIdsSql('creator')}))) AS json
     FROM selected`;
 }
 
