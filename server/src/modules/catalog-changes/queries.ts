@@ -4,15 +4,18 @@ import {
   type CatalogChangeKind,
   type StoredCatalogChange,
 } from '../../database/models/catalog-sync.js';
+import { createJsonBooleanSql } from '../../database/sql.js';
 import { getNextOffset } from '../../http/schemas.js';
 import { groupBy } from '../../lib/collections.js';
 import { DAY_MS, formatInstant } from '../../lib/time.js';
 import type { Viewer } from '../../lib/viewer.js';
 import { createTrackedItemsSql } from '../follows/sql.js';
-import { listItemSummaries } from '../items/queries.js';
-import type { ItemDetails, ItemSummary } from '../items/schemas.js';
+import { createItemSummary, type ItemSummarySource } from '../items/queries.js';
+import type { ItemDetails } from '../items/schemas.js';
+import { ITEM_SUMMARY_SOURCE_JSON_SQL } from '../items/sql.js';
 import { createUndatedRelease, isReleased, localizeAirTime } from '../releases/release.js';
 import type { Release } from '../releases/schemas.js';
+import { getViewerParameters } from '../releases/sql.js';
 import type { DateValue } from './date-change.js';
 import type {
   CatalogChange,
@@ -21,6 +24,10 @@ import type {
   CatalogChangeQuery,
 } from './schemas.js';
 import { createIsChangeInRegionSql } from './sql.js';
+
+interface ChangeSource extends Omit<StoredCatalogChange, 'itemId' | 'regions' | 'excludedRegions'> {
+  item: ItemSummarySource;
+}
 
 export const MAX_CHANGE_AGE_MS = 180 * DAY_MS;
 
@@ -48,8 +55,16 @@ const CHANGE_IDS_SQL = `
   SELECT DISTINCT catalog_changes.id, catalog_changes.created_at ${FROM_TRACKED_CHANGES_SQL}
   ORDER BY ${NEWEST_FIRST_SQL} LIMIT $limit + 1 OFFSET $offset`;
 
+const CHANGE_SOURCE_JSON_SQL = `json_object('id', catalog_changes.id, 'kind', kind,
+  'isDelay', ${createJsonBooleanSql('is_delay')}, 'releaseType', release_type,
+  'platforms', json(platforms), 'season', season, 'episodeNumber', episode_number,
+  'date', date, 'datePrecision', date_precision, 'airsAt', airs_at, 'previousDate', previous_date,
+  'previousDatePrecision', previous_date_precision, 'previousAirsAt', previous_airs_at,
+  'trailerUrl', trailer_url, 'createdAt', catalog_changes.created_at,
+  'item', ${ITEM_SUMMARY_SOURCE_JSON_SQL})`;
+
 function createRelease(
-  change: StoredCatalogChange,
+  change: ChangeSource,
   { date, datePrecision, airsAt }: Required<DateValue>,
   timeZone: string,
 ): Release | null {
@@ -66,11 +81,8 @@ function createRelease(
   };
 }
 
-function createCatalogChange(
-  change: StoredCatalogChange,
-  item: ItemSummary,
-  { timeZone }: Viewer,
-): CatalogChange {
+function createCatalogChange(change: ChangeSource, viewer: Viewer): CatalogChange {
+  const { timeZone } = viewer;
   const { id, kind, isDelay, trailerUrl } = change;
   const previous = {
     date: change.previousDate,
@@ -82,36 +94,26 @@ function createCatalogChange(
     kind,
     isDelay,
     trailerUrl,
-    item,
+    item: createItemSummary(change.item, viewer),
     createdAt: formatInstant(change.createdAt),
     release: createRelease(change, change, timeZone),
     previousRelease: previous.date === null ? null : createRelease(change, previous, timeZone),
   };
 }
 
-/** Returns the changes of `idRows`, newest first. */
+/** Returns the changes of `idRows`, in the same order. */
 async function loadCatalogChanges(
   database: Database,
   viewer: Viewer,
   idRows: { id: number }[],
 ): Promise<CatalogChange[]> {
-  const changes = await database.models.CatalogChange.findAll({
-    where: { id: idRows.map(({ id }) => id) },
-    order: [
-      ['createdAt', 'DESC'],
-      ['id', 'DESC'],
-    ],
-  });
-  const items = await listItemSummaries(
-    database,
-    viewer,
-    changes.map(({ itemId }) => itemId),
+  const changes = await database.selectJson<ChangeSource[]>(
+    `SELECT json_group_array(${CHANGE_SOURCE_JSON_SQL}) AS json
+     FROM json_each($ids) AS ids CROSS JOIN catalog_changes ON catalog_changes.id = ids.value
+     CROSS JOIN items ON items.id = catalog_changes.item_id`,
+    { ...getViewerParameters(viewer), ids: idRows.map(({ id }) => id) },
   );
-  const itemsById = new Map(items.map((item) => [item.id, item]));
-  return changes.flatMap((change) => {
-    const item = itemsById.get(change.itemId);
-    return item ? createCatalogChange(change, item, viewer) : [];
-  });
+  return changes.map((change) => createCatalogChange(change, viewer));
 }
 
 /** Returns the changes to the viewer's follows since each was followed, newest first. */
