@@ -59,7 +59,7 @@ export async function getItem(database: Database, itemId: string): Promise<Item>
 }
 
 /** Returns `jsonSql` for each row of `tableName` in the order of `ids`, skipping unknown ids. */
-async function selectJsonByIds<Value>(
+export async function selectJsonByIds<Value>(
   database: Database,
   tableName: 'items' | 'creators',
   jsonSql: string,

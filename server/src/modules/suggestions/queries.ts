@@ -1,10 +1,11 @@
-import type { Database, SqlParameters } from '../../database/database.js';
+import type { Database } from '../../database/database.js';
 import { addDays } from '../../lib/time.js';
 import type { Viewer } from '../../lib/viewer.js';
 import { IS_TRACKED_WORK_SQL } from '../follows/sql.js';
-import { createLovedByJsonSql, FROM_VISIBLE_LOVES_SQL } from '../friends/sql.js';
+import { listLovedItems } from '../friends/love-queries.js';
+import { FROM_VISIBLE_LOVES_SQL } from '../friends/sql.js';
 import { createItemSummary, type ItemSummarySource } from '../items/queries.js';
-import type { ItemSummary } from '../items/schemas.js';
+import type { ItemLabel, ItemSummary } from '../items/schemas.js';
 import { ITEM_LABEL_JSON_SQL, ITEM_SUMMARY_SOURCE_JSON_SQL } from '../items/sql.js';
 import { listPopularItems } from '../popular-items/queries.js';
 import { createIsFinishedSql } from '../progress/sql.js';
@@ -34,16 +35,15 @@ const IS_SUGGESTIBLE_SQL = `(${createIsUnfollowedSql('items.id')}
   AND NOT ${createIsFinishedSql('$userId')}
   AND NOT EXISTS (SELECT 1 FROM item_loves WHERE user_id = $userId AND item_id = items.id AND is_loved))`;
 
-const FRIEND_LOVES_SQL = `
-  SELECT json_group_array(json_object('item', ${ITEM_SUMMARY_SOURCE_JSON_SQL},
-    'lovedBy', ${createLovedByJsonSql('ranked.item_id')})) AS json
+const FRIEND_LOVE_IDS_SQL = `
+  SELECT json_group_array(item_id) AS json
   FROM (
     SELECT item_id FROM (
       SELECT item_loves.item_id, item_loves.updated_at ${FROM_VISIBLE_LOVES_SQL}
-        AND (SELECT ${IS_SUGGESTIBLE_SQL} FROM items WHERE items.id = item_loves.item_id)
+        AND (SELECT ${IS_SUGGESTIBLE_SQL} FROM items INDEXED BY items_id_category
+          WHERE items.id = item_loves.item_id)
       ORDER BY item_loves.updated_at DESC LIMIT ${RECENT_LOVE_COUNT})
-    GROUP BY item_id ORDER BY count(*) DESC, max(updated_at) DESC LIMIT ${MAX_SECTION_SIZE}) AS ranked
-  CROSS JOIN items ON items.id = ranked.item_id`;
+    GROUP BY item_id ORDER BY count(*) DESC, max(updated_at) DESC LIMIT ${MAX_SECTION_SIZE})`;
 
 // With max() in the result, SQLite takes loved_item_id from the row that holds the maximum.
 const CREATOR_WORKS_SQL = `
@@ -64,15 +64,22 @@ const CREATOR_WORKS_SQL = `
     GROUP BY items.id ORDER BY loved_at DESC LIMIT ${CREATOR_WORK_CANDIDATE_COUNT}) AS ranked
   CROSS JOIN items ON items.id = ranked.item_id`;
 
-async function listSection<Suggestion>(
+async function listFriendLoves(
   database: Database,
   viewer: Viewer,
-  sql: string,
-  parameters: SqlParameters = {},
-): Promise<(Omit<Suggestion, 'item'> & { item: ItemSummary })[]> {
-  const rows = await database.selectJson<
-    (Omit<Suggestion, 'item'> & { item: ItemSummarySource })[]
-  >(sql, { ...getViewerParameters(viewer), ...parameters });
+): Promise<FriendLoveSuggestion[]> {
+  const itemIds = await database.selectJson<string[]>(FRIEND_LOVE_IDS_SQL, { ...viewer });
+  return listLovedItems(database, viewer, itemIds);
+}
+
+async function listCreatorWorks(
+  database: Database,
+  viewer: Viewer,
+): Promise<CreatorWorkSuggestion[]> {
+  const rows = await database.selectJson<{ item: ItemSummarySource; lovedItem: ItemLabel }[]>(
+    CREATOR_WORKS_SQL,
+    { ...getViewerParameters(viewer), minReleaseDate: addDays(viewer.today, -NEW_WORK_DAY_COUNT) },
+  );
   return rows.map((row) => ({ ...row, item: createItemSummary(row.item, viewer) }));
 }
 
@@ -86,10 +93,8 @@ async function listPersonalSections(
   viewer: Viewer,
 ): Promise<Omit<Suggestions, 'popularItems'>> {
   const [friendLoves, candidateWorks, recommendations] = await Promise.all([
-    listSection<FriendLoveSuggestion>(database, viewer, FRIEND_LOVES_SQL),
-    listSection<CreatorWorkSuggestion>(database, viewer, CREATOR_WORKS_SQL, {
-      minReleaseDate: addDays(viewer.today, -NEW_WORK_DAY_COUNT),
-    }),
+    listFriendLoves(database, viewer),
+    listCreatorWorks(database, viewer),
     listRecommendations(database, viewer, {
       conditionSql: createIsUnfollowedSql('recommendations.item_id'),
       limit: MAX_RECOMMENDATION_COUNT,

@@ -7,13 +7,12 @@ import { createBriefEntry } from '../brief/queries.js';
 import { listViewerEntries } from '../calendar/queries.js';
 import { DAYS_PER_WEEK, getWeekRange } from '../calendar/ranges.js';
 import { listLatestDateMoves } from '../catalog-changes/queries.js';
-import { createLovedByJsonSql, FROM_VISIBLE_LOVES_SQL } from '../friends/sql.js';
-import { createItemSummary, type ItemSummarySource } from '../items/queries.js';
-import { ITEM_LABEL_JSON_SQL, ITEM_SUMMARY_SOURCE_JSON_SQL } from '../items/sql.js';
+import { listLovedItems } from '../friends/love-queries.js';
+import { FROM_VISIBLE_LOVES_SQL } from '../friends/sql.js';
+import { ITEM_LABEL_JSON_SQL } from '../items/sql.js';
 import { createIsEpisodeDoneSql, HAS_AIRED_SQL, PROGRESS_JSON_SQL } from '../progress/sql.js';
 import type { DateRange } from '../releases/calendar-queries.js';
 import { FROM_REGULAR_EPISODES_SQL, getViewerParameters } from '../releases/sql.js';
-import type { Person } from '../users/schemas.js';
 import type { WeeklyBrief } from './schemas.js';
 
 const MAX_DAY_SIZE = 30;
@@ -42,14 +41,12 @@ const UNWATCHED_SHOWS_SQL = `
   CROSS JOIN items ON items.id = ranked.item_id
   WHERE ranked.unwatched_air_date IS NOT NULL`;
 
-const FRIEND_LOVES_SQL = `
-  SELECT json_group_array(json_object('item', ${ITEM_SUMMARY_SOURCE_JSON_SQL},
-    'lovedBy', ${createLovedByJsonSql('ranked.item_id')})) AS json
+const FRIEND_LOVE_IDS_SQL = `
+  SELECT json_group_array(item_id) AS json
   FROM (
     SELECT item_loves.item_id ${FROM_VISIBLE_LOVES_SQL} AND item_loves.updated_at >= $since
     GROUP BY item_loves.item_id
-    ORDER BY count(*) DESC, max(item_loves.updated_at) DESC LIMIT ${MAX_SECTION_SIZE}) AS ranked
-  CROSS JOIN items ON items.id = ranked.item_id`;
+    ORDER BY count(*) DESC, max(item_loves.updated_at) DESC LIMIT ${MAX_SECTION_SIZE})`;
 
 async function getUnmutedItemIds(
   database: Database,
@@ -87,11 +84,8 @@ async function listFriendLoves(
   viewer: Viewer,
   since: number,
 ): Promise<WeeklyBrief['friendLoves']> {
-  const rows = await database.selectJson<{ item: ItemSummarySource; lovedBy: Person[] }[]>(
-    FRIEND_LOVES_SQL,
-    { ...getViewerParameters(viewer), since },
-  );
-  return rows.map(({ item, lovedBy }) => ({ item: createItemSummary(item, viewer), lovedBy }));
+  const itemIds = await database.selectJson<string[]>(FRIEND_LOVE_IDS_SQL, { ...viewer, since });
+  return listLovedItems(database, viewer, itemIds);
 }
 
 export async function getWeeklyBrief(database: Database, viewer: Viewer): Promise<WeeklyBrief> {
