@@ -1,6 +1,11 @@
 import { createTrackedItemsSql } from '../follows/sql.js';
-import { HAS_SCHEDULE_SQL } from '../items/sql.js';
-import { FROM_REGULAR_EPISODES_SQL, MAX_AIR_DATE_SHIFT_DAYS } from '../releases/sql.js';
+import { HAS_SCHEDULE_SQL, ITEM_TEXT_FIELDS_SQL } from '../items/sql.js';
+import {
+  FROM_REGULAR_EPISODES_SQL,
+  MAX_AIR_DATE_SHIFT_DAYS,
+  NON_EPISODIC_SOURCE_FIELDS_SQL,
+  SCHEDULE_SOURCE_FIELDS_SQL,
+} from '../releases/sql.js';
 
 // Both queries leave out an item whose dates are not fetched, because its section is unknown.
 
@@ -23,14 +28,27 @@ const IS_AWAITING_DATE_SQL = `(
   SELECT coalesce(max(date IS NULL), true) FROM releases WHERE item_id = tracked.item_id)`;
 
 /** Selects the shows that can have a row: those that continue, or have a date from `$recentStartDate` on. */
-export const SHOW_IDS_SQL = `
+const SHOW_IDS_SQL = `
   SELECT item_id FROM (${FOLLOWED_SHOWS_SQL}) AS tracked
   CROSS JOIN items ON items.id = tracked.item_id
   WHERE (items.lifecycle = 'active' OR ${HAS_CURRENT_EPISODE_SQL} OR ${HAS_CURRENT_RELEASE_SQL})
     AND (${HAS_SCHEDULE_SQL})`;
 
 /** Selects the other items that can have a row. */
-export const NON_EPISODIC_ITEM_IDS_SQL = `
+const NON_EPISODIC_ITEM_IDS_SQL = `
   SELECT item_id FROM (${OTHER_TRACKED_ITEMS_SQL}) AS tracked
   WHERE ${HAS_CURRENT_RELEASE_SQL} OR (is_direct AND ${IS_AWAITING_DATE_SQL}
     AND (SELECT ${HAS_SCHEDULE_SQL} FROM items WHERE items.id = tracked.item_id))`;
+
+function createBriefItemsJsonSql(itemIdsSql: string, sourceFieldsSql: string): string {
+  return `(
+    SELECT json_group_array(json_object(${sourceFieldsSql}, ${ITEM_TEXT_FIELDS_SQL}))
+    FROM items WHERE items.id IN (${itemIdsSql}))`;
+}
+
+export const SHOWS_JSON_SQL = createBriefItemsJsonSql(SHOW_IDS_SQL, SCHEDULE_SOURCE_FIELDS_SQL);
+
+export const NON_EPISODIC_ITEMS_JSON_SQL = createBriefItemsJsonSql(
+  NON_EPISODIC_ITEM_IDS_SQL,
+  NON_EPISODIC_SOURCE_FIELDS_SQL,
+);

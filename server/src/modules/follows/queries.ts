@@ -1,11 +1,9 @@
 import type { Database } from '../../database/database.js';
 import type { FollowOptions, FollowTarget } from './schemas.js';
+import { FOLLOW_COUNT_SQL } from './sql.js';
 
 export function countFollows(database: Database, userId: string): Promise<number> {
-  return database.selectJson(
-    'SELECT count(*) AS json FROM follows WHERE user_id = $userId AND is_followed',
-    { userId },
-  );
+  return database.selectJson(`SELECT ${FOLLOW_COUNT_SQL} AS json`, { userId });
 }
 
 export async function getFollowOptions(

@@ -4,6 +4,9 @@ import { FREE_EVENT_RADIUS_KM } from '../../lib/plan-limits.js';
 
 const EARTH_DIAMETER_KM = 12_742;
 
+export const FOLLOW_COUNT_SQL =
+  '(SELECT count(*) FROM follows WHERE user_id = $userId AND is_followed)';
+
 /** The haversine distance between the outer `items` row and the outer `event_locations` row. */
 export const EVENT_DISTANCE_KM_SQL = `(${EARTH_DIAMETER_KM} * asin(sqrt(
   pow(sin(radians(items.latitude - event_locations.latitude) / 2), 2) +
