@@ -2,7 +2,7 @@ import { Semaphore } from 'async-mutex';
 
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../database/database.js';
-import { groupBy, splitIntoChunks } from '../../lib/collections.js';
+import { splitIntoChunks } from '../../lib/collections.js';
 import { compareText } from '../../lib/text.js';
 import { addDays } from '../../lib/time.js';
 import type { Viewer } from '../../lib/viewer.js';
@@ -87,8 +87,10 @@ export async function listViewerEntries(
 
 /** Identifies the release without its date. */
 function createUid({ item, release, episodes }: CalendarEntry): string {
+  if (episodes[0]) return `${item.id}.${release.type}.${episodes[0].id}`;
+
   const [platform = ''] = release.platforms.toSorted();
-  return [item.id, release.type, episodes[0]?.id ?? release.season, encodeURIComponent(platform)]
+  return [item.id, release.type, release.season, encodeURIComponent(platform)]
     .filter(Boolean)
     .join('.');
 }

@@ -39,10 +39,21 @@ export interface CalendarEntry {
 }
 
 type CalendarLocale = Pick<Viewer, 'region' | 'timeZone'>;
+/** A calendar has thousands of episodes, and JSON arrays parse faster than objects. */
+type EpisodeTuple = [
+  id: string,
+  season: number,
+  number: number,
+  airDate: string,
+  airsAt: number | null,
+];
 type CalendarSource = ReleaseSource &
   CalendarEntry['item'] &
-  Pick<Item, 'lifecycle'> &
-  Pick<CalendarEntry, 'episodes'>;
+  Pick<Item, 'lifecycle'> & { episodes: EpisodeTuple[] };
+
+function createEpisode([id, season, number, airDate, airsAt]: EpisodeTuple): CalendarEpisode {
+  return { id, season, number, airDate, airsAt };
+}
 
 function createCalendarEntries(
   source: CalendarSource,
@@ -52,7 +63,7 @@ function createCalendarEntries(
   const item = { id, category, title, subtitle, coverUrl };
 
   const episodeEntriesByDate = new Map<string, CalendarEntry>();
-  for (const episode of source.episodes.sort(compareEpisodes)) {
+  for (const episode of source.episodes.map(createEpisode).sort(compareEpisodes)) {
     const { season, number, airDate, airsAt } = episode;
     const release = createEpisodeRelease({ season, number, airDate, airsAt, count: 0 }, timeZone);
     const date = release.date ?? airDate;
@@ -110,9 +121,9 @@ export async function getCalendarEntriesByItemId(
     `SELECT json_group_array(json_object(${RELEASE_SOURCE_FIELDS_SQL},
        ${ITEM_TEXT_FIELDS_SQL},
        'episodes', (
-         SELECT json_group_array(json_object('id', episodes.id, 'season', season, 'number', number,
-           'airDate', air_date, 'airsAt', airs_at))
-         ${FROM_REGULAR_EPISODES_SQL} AND air_date BETWEEN $minAirDate AND $maxAirDate)
+         SELECT json_group_array(json_array(episodes.id, season, number, air_date, airs_at))
+         ${FROM_REGULAR_EPISODES_SQL} AND items.category = 'tv'
+           AND air_date BETWEEN $minAirDate AND $maxAirDate)
      )) AS json
      FROM items WHERE items.id IN (SELECT value FROM json_each($itemIds))`,
     { itemIds, region: locale.region, ...getRangeParameters(range) },
