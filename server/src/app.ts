@@ -8,13 +8,12 @@ import { createErrorHandler } from './http/error-handler.js';
 import { createHealthCheck } from './http/health-check.js';
 import { createIpRateLimit } from './http/rate-limit.js';
 import { createRequestLog } from './http/request-log.js';
+import { GZIP_LEVEL } from './http/text-response.js';
 import { HOUR_MS, MINUTE_MS } from './lib/time.js';
 import { routes } from './routes.js';
 import { createWebsite } from './website/router.js';
 
 const JOIN_ATTEMPTS_PER_HOUR = 60;
-/** Takes less than half the time of the default level 6, for up to a fifth more bytes. */
-const LONG_BODY_GZIP_LEVEL = 3;
 
 export function createApp(context: AppContext): Express {
   const { config, logger } = context;
@@ -23,7 +22,7 @@ export function createApp(context: AppContext): Express {
   app.set('etag', false);
 
   app.get('/health', createHealthCheck(context));
-  app.use(createRequestLog(logger), helmet(), compression({ level: LONG_BODY_GZIP_LEVEL }));
+  app.use(createRequestLog(logger), helmet(), compression({ level: GZIP_LEVEL }));
   app.use(createIpRateLimit(config.requestsPerMinute, MINUTE_MS));
   app.post(
     [`${API_BASE_PATH}/auth/sign-in-links`, '/sign-in'],
