@@ -15,6 +15,7 @@ const CITIES_BY_QUERY = {
   'sao paulo': 'São Paulo, Brazil',
   'Saint Louis': 'St. Louis, Missouri, United States',
   stlouis: 'St. Louis, Missouri, United States',
+  l: 'London, England, United Kingdom',
   Ste: 'Stevenage, England, United Kingdom',
   Aac: 'Aachen, Germany',
   Caen: 'Caen, France',
@@ -34,6 +35,7 @@ const CITIES_BY_QUERY = {
 const NAMES_BY_POSITION = [
   [{ latitude: 51.52, longitude: -0.1 }, 'London'],
   [{ latitude: 52.2, longitude: 0.12 }, 'Cambridge'],
+  [{ latitude: -16.5, longitude: -179.9 }, 'Labasa'],
   [{ latitude: 0, longitude: -140 }, undefined],
 ];
 

@@ -65,12 +65,15 @@ export async function findNearestCity(
   { latitude, longitude }: Coordinates,
   minPopulation = 0,
 ): Promise<City | null> {
+  const maxDegrees = MAX_NEAREST_DISTANCE_KM / KM_PER_DEGREE;
+  const maxLongitudeDegrees = maxDegrees / Math.cos((latitude * Math.PI) / 180);
   const [row] = await database.selectRows<CityRow>(
     `SELECT ${CITY_COLUMNS_SQL} FROM gazetteer.cities
      WHERE latitude BETWEEN $latitude - $maxDegrees AND $latitude + $maxDegrees
+       AND abs(longitude - $longitude) NOT BETWEEN $maxLongitudeDegrees AND 360 - $maxLongitudeDegrees
        AND population >= $minPopulation AND ${DISTANCE_KM_SQL} <= ${MAX_NEAREST_DISTANCE_KM}
      ORDER BY ${DISTANCE_KM_SQL} - ${CITY_RADIUS_KM_SQL}, id LIMIT 1`,
-    { latitude, longitude, minPopulation, maxDegrees: MAX_NEAREST_DISTANCE_KM / KM_PER_DEGREE },
+    { latitude, longitude, minPopulation, maxDegrees, maxLongitudeDegrees },
   );
   return row ? createCity(row) : null;
 }
