@@ -2,7 +2,12 @@ import type { Database } from '../../database/database.js';
 import { getNextOffset } from '../../http/schemas.js';
 import type { Category } from '../../lib/catalog-enums.js';
 import type { Viewer } from '../../lib/viewer.js';
-import { addSchedule, listCreatorSummaries, listItemSummaryBases } from '../items/queries.js';
+import {
+  addSchedule,
+  listCreatorSummaries,
+  listItemSummaryBases,
+  selectJsonByIds,
+} from '../items/queries.js';
 import { getCreatorIds, getItemIds, type ListRow } from '../my-list/order.js';
 import { getOrderedList } from '../my-list/row-queries.js';
 import { createIsFinishedSql } from '../progress/sql.js';
@@ -19,6 +24,16 @@ interface ListGrant {
 export interface VisibleListPage extends Omit<FriendListPage, 'friend' | 'entries'> {
   entries: VisibleListEntry[];
 }
+
+interface FriendState {
+  id: string;
+  isFinished: 0 | 1;
+  isLoved: 0 | 1 | null;
+}
+
+const FRIEND_STATE_JSON_SQL = `json_object('id', items.id,
+  'isFinished', ${createIsFinishedSql('$friendId')},
+  'isLoved', (SELECT is_loved FROM item_loves WHERE user_id = $friendId AND item_id = items.id))`;
 
 const IS_VISIBLE_FOLLOW_SQL = `follows.user_id = $ownerId AND ${createIsVisibleSql({
   ownerIdSql: '$ownerId',
@@ -45,6 +60,21 @@ async function listEntries(
   });
 }
 
+async function getVisibleRows(
+  database: Database,
+  viewer: Viewer,
+  grant: ListGrant,
+  query: VisibleListQuery,
+): Promise<Omit<VisibleListPage, 'entries'> & { rows: ListRow[] }> {
+  const selection = { conditionSql: IS_VISIBLE_FOLLOW_SQL, parameters: { ...grant } };
+  const list = await getOrderedList(database, viewer, selection, query.category);
+  return {
+    ...list,
+    rows: list.rows.slice(query.offset, query.offset + query.limit),
+    nextOffset: getNextOffset(query, list.rows.length),
+  };
+}
+
 /** Returns one page of the follows that `grant` covers, without the owner's progress. */
 export async function getVisibleListPage(
   database: Database,
@@ -52,14 +82,8 @@ export async function getVisibleListPage(
   grant: ListGrant,
   query: VisibleListQuery,
 ): Promise<VisibleListPage> {
-  const selection = { conditionSql: IS_VISIBLE_FOLLOW_SQL, parameters: { ...grant } };
-  const { rows, ...list } = await getOrderedList(database, viewer, selection, query.category);
-  const pageRows = rows.slice(query.offset, query.offset + query.limit);
-  return {
-    ...list,
-    entries: await listEntries(database, viewer, pageRows),
-    nextOffset: getNextOffset(query, rows.length),
-  };
+  const { rows, ...page } = await getVisibleRows(database, viewer, grant, query);
+  return { ...page, entries: await listEntries(database, viewer, rows) };
 }
 
 export async function getFriendListPage(
@@ -70,21 +94,14 @@ export async function getFriendListPage(
 ): Promise<FriendListPage> {
   const friend = await getFriend(database, viewer.userId, friendId);
   const grant = { ownerId: friendId, ...friend.incomingSettings };
-  const page = await getVisibleListPage(database, viewer, grant, query);
-  const itemIds = page.entries.flatMap((entry) =>
-    entry.targetType === 'item' ? entry.item.id : [],
-  );
-  const states = await database.selectRows<{
-    id: string;
-    isFinished: 0 | 1;
-    isLoved: 0 | 1 | null;
-  }>(
-    `SELECT items.id, ${createIsFinishedSql('$friendId')} AS isFinished, item_loves.is_loved AS isLoved
-     FROM items LEFT JOIN item_loves ON item_loves.user_id = $friendId AND item_loves.item_id = items.id
-     WHERE items.id IN (SELECT value FROM json_each($itemIds))`,
-    { friendId, itemIds },
-  );
-  const entries = page.entries.map((entry) => {
+  const { rows, ...page } = await getVisibleRows(database, viewer, grant, query);
+  const [visibleEntries, states] = await Promise.all([
+    listEntries(database, viewer, rows),
+    selectJsonByIds<FriendState>(database, 'items', FRIEND_STATE_JSON_SQL, getItemIds(rows), {
+      friendId,
+    }),
+  ]);
+  const entries = visibleEntries.map((entry) => {
     if (entry.targetType === 'creator') return entry;
     const state = states.find(({ id }) => id === entry.item.id);
     return { ...entry, isFinished: state?.isFinished === 1, isLoved: state?.isLoved === 1 };
