@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { promisify } from 'node:util';
 import { QueryTypes } from 'sequelize';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
@@ -63,5 +65,32 @@ describe('readerDriver', () => {
     }
 
     expect(await selectValue('SELECT 0 AS value')).toBe(0);
+  });
+
+  it('runs a query with a quoted table name, whose column types Sequelize reads first', async () => {
+    const { writer, selectValue } = await openConnections();
+    await writer.query('CREATE TABLE notes (text)');
+
+    expect(await selectValue('SELECT count(*) AS value FROM `notes`')).toBe(0);
+  });
+
+  it('does not block truncation of the write-ahead log', async () => {
+    const { writer, selectValue } = await openConnections();
+    await writer.query(`CREATE TABLE notes AS VALUES ('first'), ('second')`);
+    await selectValue('SELECT column1 AS value FROM notes LIMIT 1');
+
+    const rows = await writer.query('PRAGMA wal_checkpoint(TRUNCATE)', { type: QueryTypes.SELECT });
+
+    expect(rows).toMatchObject([{ busy: 0, log: 0 }]);
+  });
+
+  it('closes during the first run of a query', async () => {
+    const connection = new readerDriver.Database(':memory:');
+    await once(connection, 'open');
+    const rowsPromise = promisify(connection.all).call(connection, 'SELECT 1 AS value', []);
+
+    await promisify(connection.close).call(connection);
+
+    expect(await rowsPromise).toEqual([{ value: 1 }]);
   });
 });

@@ -1,6 +1,8 @@
 import { LRUCache } from 'lru-cache';
 import sqlite3 from 'sqlite3';
 
+import { getOrInsertComputed } from '../lib/collections.js';
+
 type RowsCallback = (error: Error | null, rows: unknown[]) => void;
 
 export const MAX_STATEMENT_COUNT = 200;
@@ -13,26 +15,22 @@ class StatementCachingConnection extends sqlite3.Database {
   });
 
   override all(sql: string, parameters?: unknown, callback?: RowsCallback): this {
+    // Sequelize reads column types with `all(sql, callback)`.
+    if (!callback) return super.all(sql, parameters);
+
     const handleResult: RowsCallback = (error, rows) => {
       // A failed statement can stay active, which would hold the connection at an old snapshot.
       if (error) this.statementsBySql.delete(sql);
-      callback?.(error, rows);
+      callback(error, rows);
     };
-
-    const cachedStatement = this.statementsBySql.get(sql);
-    if (cachedStatement) {
-      cachedStatement.all(parameters, handleResult);
-      return this;
-    }
-
-    const statement = this.prepare(sql, (error) => {
-      if (error) {
-        callback?.(error, []);
-        return;
-      }
-      this.statementsBySql.set(sql, statement);
-      statement.all(parameters, handleResult);
-    });
+    // It is cached before it is prepared, so that `close` finalizes it during its first run too.
+    const statement = getOrInsertComputed(this.statementsBySql, sql, () =>
+      this.prepare(sql, (error) => {
+        // A statement that fails to prepare drops its queued calls without calling them back.
+        if (error) handleResult(error, []);
+      }),
+    );
+    statement.all(parameters, handleResult);
     return this;
   }
 
