@@ -107,6 +107,19 @@ describe('progress after a checkpoint', () => {
     expect((await getProgress(user, show)).watchedCount).toBe(0);
   });
 
+  it('counts an episode once it airs, if its air time is long after its air date', async () => {
+    const user = await createUser(await startTestServer({ now: NOW }));
+    const show = await createShow(user.server, [
+      { airDate: '2026-09-01' },
+      { airDate: '2026-09-08', airsAt: '2027-02-10T20:00:00Z' },
+    ]);
+    await markEpisodes(user, show.episodes.slice(0, 1)).expect(204);
+
+    user.server.setNow('2027-02-11T12:00:00Z');
+
+    expect((await getProgress(user, show)).airedCount).toBe(2);
+  });
+
   it('counts the episodes of the survivor of a merge', async () => {
     const { user, show, database } = await markHalfOfShow();
     const survivor = await createShow(user.server, buildWeeklyEpisodes('2026-09-01', 6));

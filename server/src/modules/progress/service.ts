@@ -1,7 +1,11 @@
 import type { Database } from '../../database/database.js';
 import { HttpError } from '../../http/errors.js';
 import type { Viewer } from '../../lib/viewer.js';
-import { getViewerParameters, IS_AIR_DAY_REACHED_SQL } from '../releases/sql.js';
+import {
+  getViewerParameters,
+  IS_AIR_DAY_REACHED_SQL,
+  IS_REGULAR_EPISODE_SQL,
+} from '../releases/sql.js';
 import { createEpisodeTotalsSql } from './sql.js';
 
 interface MarkWrite {
@@ -64,18 +68,24 @@ export async function writeEpisodeMarks(
   );
 }
 
-/** Stores the totals of `userId` for the episodes of `itemId` that have aired in every time zone. */
+/**
+ * Stores the totals of `userId` for the episodes of `itemId` whose air date has passed in every time
+ * zone. Stores nothing while one of them has a future air time, because its totals would go stale.
+ */
 export async function writeProgressCheckpoint(
   database: Database,
   viewer: Viewer,
   userId: string,
   itemId: string,
 ): Promise<void> {
+  const isPastEpisodeSql = 'item_id = $itemId AND air_date < $minTodayAirDate';
   await database.executeStatement(
     `INSERT OR REPLACE INTO progress_checkpoints
        (user_id, item_id, end_date, aired_count, watched_count, next_position, next_episode)
      SELECT $userId, $itemId, $minTodayAirDate, *
-     FROM (${createEpisodeTotalsSql('item_id = $itemId AND air_date < $minTodayAirDate')})`,
+     FROM (${createEpisodeTotalsSql(isPastEpisodeSql)})
+     WHERE NOT EXISTS (
+       SELECT 1 FROM episodes WHERE ${IS_REGULAR_EPISODE_SQL} AND ${isPastEpisodeSql} AND airs_at > $now)`,
     { ...getViewerParameters(viewer), userId, itemId },
   );
 }
