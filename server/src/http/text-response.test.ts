@@ -20,8 +20,11 @@ describe.each([
     expect(body.synopsis).toBe(synopsis);
   });
 
-  it('is plain UTF-8 for a client that refuses gzip', async () => {
-    const { headers, body } = await requestItem(synopsis, 'gzip;q=0, identity');
+  it.each([
+    ['refuses gzip', 'gzip;q=0, identity'],
+    ['prefers no encoding', 'gzip;q=0.1, identity'],
+  ])('is plain UTF-8 for a client that %s', async (_preference, acceptEncoding) => {
+    const { headers, body } = await requestItem(synopsis, acceptEncoding);
 
     expect(headers['content-encoding']).toBeUndefined();
     expect(headers['content-type']).toBe('application/json; charset=utf-8');

@@ -11,9 +11,10 @@ const MAX_INLINE_BYTE_COUNT = 128 * 1024;
 /** Compresses a short `text` inline, and leaves a long one to the `compression` middleware. */
 export function sendText(response: Response, contentType: 'json' | 'html', text: string): void {
   const body = Buffer.from(text);
-  const isShort = body.length >= MIN_INLINE_BYTE_COUNT && body.length <= MAX_INLINE_BYTE_COUNT;
+  const hasInlineSize =
+    body.length >= MIN_INLINE_BYTE_COUNT && body.length <= MAX_INLINE_BYTE_COUNT;
   response.type(contentType);
-  if (isShort && response.req.acceptsEncodings('gzip')) {
+  if (hasInlineSize && response.req.acceptsEncodings('gzip', 'identity') === 'gzip') {
     response.set('Content-Encoding', 'gzip').send(gzipSync(body, { level: GZIP_LEVEL }));
   } else {
     response.send(body);
