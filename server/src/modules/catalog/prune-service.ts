@@ -13,9 +13,15 @@ const TARGET_TABLES = [
   'search_documents',
 ];
 /** Their rows are deleted by `ON DELETE CASCADE`. */
-const CASCADING_TABLES = ['catalog_changes', 'creator_items', 'releases', 'trailers'];
+const CASCADING_TABLES = [
+  'catalog_changes',
+  'creator_items',
+  'progress_checkpoints',
+  'releases',
+  'trailers',
+];
 /** They need no check, because each of their rows implies an episode, follow, mark or love. */
-const IMPLIED_TABLES = ['alert_jobs', 'episode_marks', 'feed_events', 'progress_checkpoints'];
+const IMPLIED_TABLES = ['alert_jobs', 'episode_marks', 'feed_events'];
 
 /** Selects the unused items and creators among `$targetIds`. */
 function createUnusedIdsSql(references: Reference[]): string {

@@ -12,6 +12,7 @@ interface VisibilityGrant {
 /**
  * The visibility policy: whether a grant covers the item or creator `targetIdSql`. The outer
  * `follows` row is the owner's follow of that target, or NULL if they never followed it.
+ * `targetIdSql` must not name `items` or `creators`, because the subqueries shadow those tables.
  */
 export function createIsVisibleSql(
   grant: VisibilityGrant,
