@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import {
+  addDeviceUser,
   answerWatchPrompt,
   collectPushesAt,
   countPushesAround,
@@ -50,6 +51,16 @@ describe('planning', () => {
     expect(getPushes(user)).toMatchObject([
       { kind: 'release', body: 'Out today: Season 1, 8 episodes' },
       { kind: 'did_you_watch', title: 'Did you watch Night Desk?', body: 'S1 E1' },
+    ]);
+  });
+
+  it('sends a release alert to a user who is planned with one who has only prompts', async () => {
+    const user = await createDeviceUser();
+    await createFollowedItem(user, { date: '2027-02-12' });
+    await addDeviceUser(user.server, { alertKinds: ['did_you_watch'] });
+
+    expect(await collectPushesAt(user, '2027-02-12T08:00:00Z')).toMatchObject([
+      { kind: 'release' },
     ]);
   });
 

@@ -41,6 +41,14 @@ it.each(['America/Los_Angeles', 'Pacific/Auckland'])(
   },
 );
 
+it('exports a title with quotes, a backslash and emoji unchanged', async () => {
+  const user = await createPaidUser();
+  const title = `"Salt" \\ Smoke ${'🎬'.repeat(30)}`;
+  await createFollowedItem(user, { title, date: '2027-02-12' });
+
+  expect((await exportEvents(user))[0].summary).toBe(title);
+});
+
 it('keeps the UID and raises SEQUENCE when a date moves', async () => {
   const user = await createPaidUser();
   const item = await createFollowedItem(user, { title: 'Salt, Smoke; Stone', date: '2027-02-12' });

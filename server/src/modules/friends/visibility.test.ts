@@ -5,6 +5,7 @@ import {
   buildWeeklyEpisodes,
   createCreator,
   createFollowedItem,
+  createItem,
   followTarget,
   markEpisodes,
 } from '../../../test/factories.js';
@@ -187,6 +188,36 @@ describe('the visibility policy', () => {
 
     expect((await getBody(viewer, '/feed')).entries).toEqual([]);
     expect((await getBody(viewer, `/items/${book.id}/friends`)).lovedBy).toEqual([]);
+  });
+
+  it.each([
+    ['shows', 'in a shared category', 'movie', false, 1],
+    ['hides', 'in an unshared category', 'book', false, 0],
+    ['hides', 'that is finished', 'movie', true, 0],
+  ])(
+    '%s the love of a never followed item %s',
+    async (_verb, _description, category, isDone, expectedCount) => {
+      const [owner, viewer] = await startWithUsers('Jonas', 'Maya');
+      await createFriendship(owner, viewer, { categories: ['movie'], isFinishedIncluded: false });
+      const item = await createItem(owner.server, { category });
+      await markItem(owner, item, { isDone });
+
+      await loveItem(owner, item);
+
+      const { lovedBy } = await getBody(viewer, `/items/${item.id}/friends`);
+      expect(lovedBy).toHaveLength(expectedCount);
+      expect((await getBody(viewer, '/feed')).entries).toHaveLength(expectedCount);
+    },
+  );
+
+  it('leaves a friend out of followedBy after an unfollow', async () => {
+    const [owner, viewer] = await startWithUsers('Jonas', 'Maya');
+    await createFriendship(owner, viewer);
+    const book = await createFollowedItem(owner);
+
+    await followTarget(owner, book, { isFollowed: false }).expect(204);
+
+    expect((await getBody(viewer, `/items/${book.id}/friends`)).followedBy).toEqual([]);
   });
 
   it('shows a followed creator only with their category', async () => {

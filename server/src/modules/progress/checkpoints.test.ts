@@ -9,7 +9,7 @@ import {
   insertRows,
   markEpisodes,
 } from '../../../test/factories.js';
-import { getProgress } from '../../../test/households.js';
+import { getProgress, setWatchGroup, startWithHousehold } from '../../../test/households.js';
 import { startTestServer } from '../../../test/test-server.js';
 import { addDays } from '../../lib/time.js';
 import { mergeTargets } from '../catalog/merge-service.js';
@@ -83,6 +83,7 @@ describe('progress after a checkpoint', () => {
   it.each([
     ['deleted', 'deleted_at = 1'],
     ['postponed', `air_date = '2027-06-01'`],
+    ['postponed by its air time', `airs_at = ${Date.parse('2027-06-01')}`],
     ['undated', 'air_date = NULL'],
     ['special', 'number = NULL'],
   ])('skips an old episode that is now %s', async (_state, assignmentSql) => {
@@ -94,6 +95,25 @@ describe('progress after a checkpoint', () => {
       airedCount: 3,
       nextEpisode: { number: 4 },
     });
+  });
+
+  it('counts an undated episode that gets an old date', async () => {
+    const { user, show, database } = await markHalfOfShow();
+    await insertRows(user.server, 'Episode', [
+      { itemId: show.id, providerId: 'new', season: 1, number: 5, title: 'New' },
+    ]);
+
+    await runStatement(database, `UPDATE episodes SET air_date = '2026-10-01' WHERE number = 5`);
+
+    expect((await getProgress(user, show)).airedCount).toBe(5);
+  });
+
+  it('reorders an old episode that moves to a later season', async () => {
+    const { user, show, database } = await markHalfOfShow();
+
+    await runStatement(database, 'UPDATE episodes SET season = 2 WHERE number = 3');
+
+    expect((await getProgress(user, show)).nextEpisode).toMatchObject({ season: 1, number: 4 });
   });
 
   it.each([
@@ -127,6 +147,18 @@ describe('progress after a checkpoint', () => {
     await database.runWriteTransaction(() => mergeTargets(database, show.id, survivor.id));
 
     expect(await getProgress(user, survivor)).toMatchObject({ airedCount: 6, watchedCount: 2 });
+  });
+
+  it('counts the episodes of the survivor for a co-viewer who has no marks', async () => {
+    const { server, maya, sam, show: survivor } = await startWithHousehold();
+    const { database } = server.context;
+    const duplicate = await createShow(server, [{ airDate: TODAY }]);
+    await setWatchGroup(maya, duplicate, [maya, sam]).expect(204);
+    await markEpisodes(maya, duplicate.episodes, { isDone: false }).expect(204);
+
+    await database.runWriteTransaction(() => mergeTargets(database, duplicate.id, survivor.id));
+
+    expect((await getProgress(sam, survivor)).airedCount).toBe(3);
   });
 
   it('equals the progress without it, for any episodes, marks and date', async () => {
