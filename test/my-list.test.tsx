@@ -13,16 +13,10 @@ import {
   listHeadings,
   openMyList,
   transformResponses,
+  waitForSync,
 } from './support/tracking-screens';
 
 const app = setUpApp();
-
-async function waitForSync() {
-  const { mutationQueue, queryClient } = await app.runtime.sessionManager.getSession();
-  await waitFor(() =>
-    expect(mutationQueue.store.getState().entries.length + queryClient.isFetching()).toBe(0),
-  );
-}
 
 it('groups shows by status', async () => {
   await launchFollowing(app, ['Dry Country', 'Night Desk', 'Crown of Ash']);
@@ -81,13 +75,14 @@ it('shows a mark in the checkbox, the chip and the list before any response', as
 
 it('re-renders only the marked row', async () => {
   const renderRow = jest.spyOn(itemRowModule, 'ItemRow');
-  await launchFollowing(app, ['Night Desk', 'Dry Country']);
+  // Perihelion has a row in My Brief, which stays mounted below My List and is refetched too.
+  await launchFollowing(app, ['Night Desk', 'Dry Country', 'Perihelion']);
   await openMyList();
   await screen.findByText('Seen 0 of 6');
   renderRow.mockClear();
 
   await pressButton('Mark S1 E1 of Night Desk as watched');
-  await waitForSync();
+  await waitForSync(app);
 
   expect(new Set(renderRow.mock.calls.map(([props]) => props.item.title))).toEqual(
     new Set(['Night Desk']),
@@ -102,7 +97,7 @@ it('never shows the earlier progress while a mark is acknowledged', async () => 
   await pressButton('Mark S1 E1 of Night Desk as watched');
   renderChips.mockClear();
 
-  await waitForSync();
+  await waitForSync(app);
 
   const watchedCounts = renderChips.mock.calls.map(([{ entry }]) => entry.progress.watchedCount);
   expect(new Set(watchedCounts)).toEqual(new Set([1]));

@@ -13,6 +13,7 @@ import {
   listHeadings,
   openTitle,
   transformResponses,
+  waitForSync,
 } from './support/tracking-screens';
 
 const app = setUpApp();
@@ -78,12 +79,12 @@ describe('when the window becomes wide', () => {
 
 it('re-renders only the marked episode', async () => {
   const renderCheckbox = jest.spyOn(checkCircleModule, 'CheckCircle');
-  const { waitForServerItem } = await openFollowedTitle('Night Desk');
+  await openFollowedTitle('Night Desk');
   await findCheckbox(/^S1 E8,/, false);
   renderCheckbox.mockClear();
 
   await pressControl('checkbox', /^S1 E1,/);
-  await waitForServerItem({ progress: { watchedCount: 1 } });
+  await waitForSync(app);
 
   expect(renderCheckbox.mock.calls.map(([props]) => props.isChecked)).toEqual([true]);
   renderCheckbox.mockRestore();

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from './interactions';
 import { fetchItem, followItem } from './tracking';
@@ -55,6 +56,16 @@ export function waitForWatchedCount(client, expectedCount: number) {
   return waitFor(async () =>
     expect((await fetchItem(client, 'Night Desk')).progress.watchedCount).toBe(expectedCount),
   );
+}
+
+/** Waits until the queued mutations are sent and the responses of their refetches are rendered. */
+export async function waitForSync(app) {
+  const { mutationQueue, queryClient } = await app.runtime.sessionManager.getSession();
+  await waitFor(() =>
+    expect(mutationQueue.store.getState().entries.length + queryClient.isFetching()).toBe(0),
+  );
+  // The cache notifies components in a later task.
+  await act(() => new Promise((resolve) => notifyManager.schedule(resolve)));
 }
 
 export async function restartOffline(app) {
