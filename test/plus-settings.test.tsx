@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { updateCurrentUser } from '@/lib/api/generated';
+import { deleteAccount, deleteSession, updateCurrentUser } from '@/lib/api/generated';
 
 import { getSession, listPendingAlerts } from './support/alerts';
 import { setUpApp } from './support/app-harness';
@@ -32,6 +32,16 @@ async function getEventTitles() {
   const { deviceCalendar } = app.services;
   const [calendar] = await deviceCalendar.listCalendars();
   return (await deviceCalendar.listEvents(calendar.id)).map(({ title }) => title).join();
+}
+
+async function expireSession() {
+  await deleteSession({ client: getSession(app).client });
+  returnToForeground();
+  await screen.findByText('Sign in again');
+}
+
+function waitForCalendarRemoval() {
+  return waitFor(async () => expect(await app.services.deviceCalendar.listCalendars()).toEqual([]));
 }
 
 describe('preferences', () => {
@@ -140,14 +150,39 @@ describe('calendar sync', () => {
     ['switching off', () => pressControl('switch', 'Calendar sync')],
     ['a downgrade', (account) => setSubscriptionState(account, 'expired').then(returnToForeground)],
     ['sign-out', () => app.runtime.sessionManager.signOut()],
+    [
+      'account deletion elsewhere',
+      ({ client }) => deleteAccount({ client }).then(returnToForeground),
+    ],
   ])('removes the calendar after %s', async (_name, endSync) => {
     const account = await enableCalendarSync();
 
     await endSync(account);
 
-    await waitFor(async () =>
-      expect(await app.services.deviceCalendar.listCalendars()).toEqual([]),
-    );
+    await waitForCalendarRemoval();
+  });
+
+  it('resumes when the account of an expired session signs in again', async () => {
+    const { email } = await enableCalendarSync();
+    await expireSession();
+    await waitForCalendarRemoval();
+
+    await app.runtime.sessionManager.signIn(await app.devServer.createSignInToken(email));
+
+    await waitFor(async () => expect(await getEventTitles()).toContain('Halcyon Station'));
+  });
+
+  it('completes an interrupted removal at the next launch', async () => {
+    await enableCalendarSync();
+    const deleteCalendar = jest
+      .spyOn(app.services.deviceCalendar, 'deleteCalendar')
+      .mockReturnValueOnce(new Promise(() => undefined));
+    await expireSession();
+    await waitFor(() => expect(deleteCalendar).toHaveBeenCalled());
+
+    await app.restart();
+
+    await waitForCalendarRemoval();
   });
 });
 

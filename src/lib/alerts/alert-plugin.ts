@@ -1,6 +1,5 @@
 import type { SessionPlugin } from '@/lib/session/session';
 
-import { cancelNotifications } from './cancel-notifications';
 import { getWatchPromptsQuery } from './watch-prompts';
 
 export const alertPlugin: SessionPlugin = {
@@ -16,5 +15,9 @@ export const alertPlugin: SessionPlugin = {
     });
   },
 
-  clearDeviceData: cancelNotifications,
+  async clearDeviceData({ alertSync, services }) {
+    // The sync has stopped, so this only waits for a send that is in progress.
+    await alertSync.updateNotifications();
+    await services.pushGateway.cancelAll();
+  },
 };

@@ -14,5 +14,5 @@ export const calendarPlugin: SessionPlugin = {
     return observer.subscribe(() => undefined);
   },
   runInBackground: ({ calendarSync }) => calendarSync.synchronize(),
-  clearDeviceData: ({ calendarSync }) => calendarSync.setEnabled(false),
+  clearDeviceData: ({ calendarSync }) => calendarSync.stopAndClear(),
 };

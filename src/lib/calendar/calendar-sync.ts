@@ -22,6 +22,8 @@ export interface CalendarSync {
   /** Updates the device's calendar, or removes it if sync is off. A failure sets `status`. */
   synchronize(): Promise<void>;
   setEnabled(isEnabled: boolean): Promise<void>;
+  /** Removes the calendar of a session that has ended. `isEnabled` is kept for the next session. */
+  stopAndClear(): Promise<void>;
 }
 
 export async function createCalendarSync(
@@ -41,6 +43,7 @@ export async function createCalendarSync(
     ),
   );
   await store.persist.rehydrate();
+  let isStopped = false;
 
   async function clearCalendar(): Promise<void> {
     const { calendarId } = store.getState();
@@ -67,7 +70,8 @@ export async function createCalendarSync(
   }
 
   const synchronize = createSerialTask(async () => {
-    const isActive = store.getState().isEnabled && userStore.getState().serverUser.plan === 'paid';
+    const isActive =
+      !isStopped && store.getState().isEnabled && userStore.getState().serverUser.plan === 'paid';
     try {
       await (isActive ? updateCalendar() : clearCalendar());
     } catch (error) {
@@ -82,5 +86,10 @@ export async function createCalendarSync(
     await synchronize();
   }
 
-  return { store, synchronize, setEnabled };
+  function stopAndClear(): Promise<void> {
+    isStopped = true;
+    return synchronize();
+  }
+
+  return { store, synchronize, setEnabled, stopAndClear };
 }

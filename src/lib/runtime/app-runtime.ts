@@ -1,7 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
-import { cancelNotificationsOnExpiry } from '@/lib/alerts/cancel-notifications';
 import { createPushActionListener } from '@/lib/alerts/push-actions';
 import { type ApiClient, createApiClient } from '@/lib/api/api-client';
 import { createSessionManager, type SessionManager } from '@/lib/session/session-manager';
@@ -40,7 +39,6 @@ export function createAppRuntime(services: AppServices): AppRuntime {
     runBackgroundSync(sessionManager),
   );
   const stopClearingWidgets = clearWidgetsWhenSignedOut(services, sessionManager);
-  const stopCancelingNotifications = cancelNotificationsOnExpiry(sessionManager);
   return {
     services,
     publicClient,
@@ -52,7 +50,6 @@ export function createAppRuntime(services: AppServices): AppRuntime {
       unsubscribeFromActions();
       unsubscribeFromTask();
       stopClearingWidgets();
-      stopCancelingNotifications();
     },
   };
 }

@@ -42,6 +42,7 @@ export function createSessionManager(
   const tokenRevoker = createTokenRevoker(services);
   let handle: SessionHandle | null = null;
   let expiredSession: Session | null = null;
+  let expiryCleanup = Promise.resolve();
 
   async function startSession(credentials: Credentials, signedInUser?: CurrentUser): Promise<void> {
     const onUnauthenticated = (): void => expireSession(credentials.sessionToken);
@@ -60,7 +61,7 @@ export function createSessionManager(
 
   /**
    * Keeps the account's queue and settings, so that signing in again loses nothing. The query cache
-   * is removed, because the account may have been deleted on another device.
+   * and the device data are removed, because the account may have been deleted on another device.
    */
   function expireSession(sessionToken: string): void {
     // A late response to an earlier session must not end the current one.
@@ -70,7 +71,10 @@ export function createSessionManager(
     // A pending `commitToCache` would otherwise store the queries again.
     expiredSession.queryClient.removeQueries();
     void expiredSession.cachePersister.removeClient();
-    tokenStore.deleteCredentials().catch(errorReporter.reportError);
+    // The credentials are deleted last, so that the next launch repeats an interrupted cleanup.
+    expiryCleanup = clearDeviceData(expiredSession)
+      .then(() => tokenStore.deleteCredentials())
+      .catch(errorReporter.reportError);
   }
 
   /** Returns the session that it ended, if there was one. */
@@ -84,12 +88,16 @@ export function createSessionManager(
     return session;
   }
 
-  async function clearAccountData(session: Session): Promise<void> {
+  async function clearDeviceData(session: Session): Promise<void> {
     await Promise.all(
       sessionPlugins.map((plugin) =>
         plugin.clearDeviceData?.(session).catch(errorReporter.reportError),
       ),
     );
+  }
+
+  async function clearAccountData(session: Session): Promise<void> {
+    await clearDeviceData(session);
     await session.storage.destroy();
   }
 
@@ -116,6 +124,8 @@ export function createSessionManager(
     if (previousSession && previousSession.userId !== credentials.userId) {
       await clearAccountData(previousSession);
     }
+    // A cleanup in progress would remove the new session's credentials and calendar.
+    await expiryCleanup;
     await tokenStore.writeCredentials(credentials);
     await startSession(credentials, data.user);
   }

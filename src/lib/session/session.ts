@@ -19,6 +19,9 @@ export interface SessionPlugin {
   start(session: Session): () => void;
   /** Runs in the system's background task, after the mutation queue has been sent. */
   runInBackground?(session: Session): Promise<void>;
-  /** Removes what the feature put outside `session.storage`. Runs at sign-out, also offline. */
+  /**
+   * Removes what the feature put outside `session.storage`. Runs at sign-out, also offline, and when
+   * the server ends the session, so it can run twice.
+   */
   clearDeviceData?(session: Session): Promise<void>;
 }
