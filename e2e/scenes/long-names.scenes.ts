@@ -69,6 +69,10 @@ async function inviteToRead({ client }, invitees, title) {
   });
 }
 
+function showMorePeople(page) {
+  return page.getByRole('dialog').getByRole('button', { name: 'Show more' }).click();
+}
+
 test('long-names-friends', async ({ app, page }) => {
   const fixtures = { app, page };
   const user = await app.createAccount({ displayName: MEMBER_NAMES[0] });
@@ -105,6 +109,18 @@ test('long-names-friends', async ({ app, page }) => {
   await clickButton(page, 'Recommend');
   await page.getByRole('checkbox', { name: 'Anastasia' }).click();
   await app.saveScreenshots('long-names-recommend');
+  await showMorePeople(page);
+  await app.saveScreenshots('long-names-recommend-expanded');
+  await closeSheet(page);
+
+  const book = await followItem(user.client, 'The Orchard at Low Tide');
+  await app.openLink(`morrow://titles/${book.id}`);
+  await clickButton(page, 'Read Together');
+  await showMorePeople(page);
+  await page.getByRole('checkbox', { name: 'Anastasia' }).click();
+  await app.setOnline(false);
+  await clickButton(page, 'Invite');
+  await saveScreenshotsWithText(fixtures, 'Can’t reach Morrow', 'long-names-invite-error');
 });
 
 test('long-names-household', async ({ app, page }) => {
@@ -137,4 +153,8 @@ test('long-names-household', async ({ app, page }) => {
 
   await clickButton(page, 'Manage household');
   await saveScreenshotsWithText(fixtures, 'Members', 'long-names-household-settings');
+
+  await app.openLink(`morrow://titles/${shows[0].id}`);
+  await clickButton(page, 'Watch Together');
+  await saveScreenshotsWithText(fixtures, 'Leave group', 'long-names-watch-group');
 });

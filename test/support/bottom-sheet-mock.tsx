@@ -11,6 +11,7 @@ import { Pressable } from 'react-native';
 export {
   ScrollView as BottomSheetScrollView,
   TextInput as BottomSheetTextInput,
+  View as BottomSheetFooter,
 } from 'react-native';
 
 // The library's own portal, so that sheet content sees the same contexts as on a phone.
@@ -33,6 +34,7 @@ export function BottomSheetBackdrop({ accessibilityLabel }) {
 export function BottomSheetModal({
   ref,
   backdropComponent: Backdrop,
+  footerComponent: Footer,
   onChange,
   onDismiss,
   children,
@@ -57,6 +59,7 @@ export function BottomSheetModal({
       <SheetContext value={sheet}>
         <Backdrop />
         {children}
+        <Footer />
       </SheetContext>
     </Portal>
   );

@@ -10,6 +10,7 @@ import { Cover } from '@/components/ui/cover';
 import { IconCircle } from '@/components/ui/icon-circle';
 import { SettingsRow, ToggleRow } from '@/components/ui/settings-row';
 import { Sheet } from '@/components/ui/sheet';
+import { SheetFooter } from '@/components/ui/sheet-footer';
 import { Text } from '@/components/ui/text';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useSession } from '@/hooks/use-session';
@@ -83,14 +84,13 @@ function AssignmentForm({
         )}
         <PeoplePicker people={people} selectedIds={selectedIds} onChange={setSelectedIds} />
       </YStack>
-      {isOnline ? (
+      {isOnline && (
         <Text variant="meta" aria-live="polite" style={{ minHeight: 36 }}>
           {describeSelection(selectedIds, userId)}
         </Text>
-      ) : (
-        <Banner icon="offline" title="Offline" message="Reconnect to change this" />
       )}
-      <YStack gap="sm">
+      <SheetFooter>
+        {!isOnline && <Banner icon="offline" title="Offline" message="Reconnect to change this" />}
         <Button
           label="Save"
           isDisabled={!isOnline || !hasChanged || selectedIds.length === 0}
@@ -104,7 +104,7 @@ function AssignmentForm({
             onPress={() => closeAndAssign([])}
           />
         )}
-      </YStack>
+      </SheetFooter>
     </>
   );
 }

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import type { Person } from '@/lib/api/generated';
 import { matchesFilter } from '@/lib/text-filter';
 
-// Keeps the buttons below the list within reach in a sheet.
+// Keeps the content below the list within reach in a sheet.
 const INITIAL_ROW_COUNT = 5;
 // The filter and "Show more" take the space of two rows.
 const MAX_UNFILTERED_COUNT = INITIAL_ROW_COUNT + 2;

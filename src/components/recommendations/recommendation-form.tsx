@@ -8,6 +8,7 @@ import { PeopleSkeleton } from '@/components/people/people-skeleton';
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
 import { RowGroupPlaceholder } from '@/components/ui/row-group-placeholder';
+import { SheetFooter } from '@/components/ui/sheet-footer';
 import { Text } from '@/components/ui/text';
 import { useFriends } from '@/hooks/use-friends';
 import { useSendRecommendation } from '@/hooks/use-send-recommendation';
@@ -84,14 +85,16 @@ export function RecommendationForm({
         </Text>
         <PeoplePicker people={friends} selectedIds={selectedIds} onChange={setSelectedIds} />
       </YStack>
-      <ErrorText message={error && getErrorMessage(error, ERROR_MESSAGES)} />
-      <Button
-        label={recipients.length > 0 ? `Send to ${recipientLabel}` : 'Choose a friend'}
-        icon="send"
-        isDisabled={recipients.length === 0}
-        isLoading={isPending}
-        onPress={submitForm}
-      />
+      <SheetFooter>
+        <ErrorText message={error && getErrorMessage(error, ERROR_MESSAGES)} />
+        <Button
+          label={recipients.length > 0 ? `Send to ${recipientLabel}` : 'Choose a friend'}
+          icon="send"
+          isDisabled={recipients.length === 0}
+          isLoading={isPending}
+          onPress={submitForm}
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -3,22 +3,37 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { YStack } from 'tamagui';
+import { useStore } from 'zustand';
 
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useColors } from '@/hooks/use-colors';
-import { RADIUS, READABLE_MAX_WIDTH, SPACE } from '@/lib/theme/metrics';
+import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
+import { RADIUS, READABLE_MAX_WIDTH, SHEET_GUTTER, SPACE } from '@/lib/theme/metrics';
 import { dismissToasts } from '@/lib/toast';
 
+import {
+  createFooterStore,
+  FooterHost,
+  FooterStoreContext,
+  type FooterStore,
+} from './sheet-footer';
 import { useModalAccessibility } from './sheet-provider';
 import { Text } from './text';
-
-const SHEET_GUTTER = 20;
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
@@ -43,7 +58,55 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({ isOpen, onClose, title, description, children }: SheetProps): ReactElement {
+interface SheetContentProps extends Omit<SheetProps, 'isOpen'> {
+  footerStore: FooterStore;
+}
+
+function SheetContent({
+  footerStore,
+  onClose,
+  title,
+  description,
+  children,
+}: SheetContentProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const hasFooter = useStore(footerStore, (state) => state.content !== null);
+  const footerHeight = useStore(footerStore, (state) => state.height);
+
+  return (
+    <BottomSheetScrollView
+      keyboardShouldPersistTaps="handled"
+      // The system scrolls a focused field into the viewport, which must then end above the footer.
+      style={{ marginBottom: hasFooter && isKeyboardOpen ? footerHeight : 0 }}
+    >
+      <View
+        role="dialog"
+        // The footer is outside this view, and screen readers must reach it.
+        aria-modal={!hasFooter}
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={{
+          gap: SPACE.lg,
+          paddingTop: SPACE.xs,
+          paddingHorizontal: SHEET_GUTTER,
+          // `enableFooterMarginAdjustment` would keep the height of a footer that has unmounted.
+          paddingBottom: insets.bottom + (hasFooter ? footerHeight : SHEET_GUTTER),
+        }}
+      >
+        <YStack gap="xs">
+          <Text variant="section" role="heading">
+            {title}
+          </Text>
+          {description ? <Text color="textMuted">{description}</Text> : null}
+        </YStack>
+        <FooterStoreContext value={footerStore}>{children}</FooterStoreContext>
+      </View>
+    </BottomSheetScrollView>
+  );
+}
+
+export function Sheet({ isOpen, onClose, ...contentProps }: SheetProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -52,6 +115,11 @@ export function Sheet({ isOpen, onClose, title, description, children }: SheetPr
   const isPresentedRef = useRef(false);
   // A modal that is dismissed before its first layout never opens again.
   const hasAppearedRef = useRef(false);
+  const [footerStore] = useState(createFooterStore);
+  const renderFooter = useCallback(
+    (props: BottomSheetFooterProps) => <FooterHost {...props} store={footerStore} />,
+    [footerStore],
+  );
 
   useBackHandler(isOpen, onClose);
   useModalAccessibility(isOpen);
@@ -102,6 +170,7 @@ export function Sheet({ isOpen, onClose, title, description, children }: SheetPr
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       backdropComponent={Backdrop}
+      footerComponent={renderFooter}
       onAnimate={handleAnimate}
       onChange={handleChange}
       onDismiss={handleDismiss}
@@ -114,28 +183,7 @@ export function Sheet({ isOpen, onClose, title, description, children }: SheetPr
       }}
       handleIndicatorStyle={{ width: 36, backgroundColor: colors.control }}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={{
-            gap: SPACE.lg,
-            paddingTop: SPACE.xs,
-            paddingHorizontal: SHEET_GUTTER,
-            paddingBottom: insets.bottom + SHEET_GUTTER,
-          }}
-        >
-          <YStack gap="xs">
-            <Text variant="section" role="heading">
-              {title}
-            </Text>
-            {description ? <Text color="textMuted">{description}</Text> : null}
-          </YStack>
-          {children}
-        </View>
-      </BottomSheetScrollView>
+      <SheetContent {...contentProps} footerStore={footerStore} onClose={onClose} />
     </BottomSheetModal>
   );
 }

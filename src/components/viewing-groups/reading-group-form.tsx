@@ -4,6 +4,7 @@ import { YStack } from 'tamagui';
 import { PeoplePicker } from '@/components/people/people-picker';
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
+import { SheetFooter } from '@/components/ui/sheet-footer';
 import { Text } from '@/components/ui/text';
 import { useSendReadingInvitations } from '@/hooks/use-viewing-groups';
 import { getErrorMessage } from '@/lib/api/error-messages';
@@ -53,18 +54,20 @@ export function ReadingGroupForm({ item, group, onDone }: ReadingGroupFormProps)
           <PeoplePicker people={people} selectedIds={selectedIds} onChange={setSelectedIds} />
         </YStack>
       )}
-      <ErrorText message={error && getErrorMessage(error)} />
-      <YStack gap="sm">
-        {people.length > 0 && (
-          <Button
-            label="Invite"
-            isDisabled={invitees.length === 0}
-            isLoading={isPending}
-            onPress={sendInvitations}
-          />
-        )}
-        {isMember && <LeaveGroupButton item={item} onLeft={onDone} />}
-      </YStack>
+      {(people.length > 0 || isMember) && (
+        <SheetFooter>
+          <ErrorText message={error && getErrorMessage(error)} />
+          {people.length > 0 && (
+            <Button
+              label="Invite"
+              isDisabled={invitees.length === 0}
+              isLoading={isPending}
+              onPress={sendInvitations}
+            />
+          )}
+          {isMember && <LeaveGroupButton item={item} onLeft={onDone} />}
+        </SheetFooter>
+      )}
     </>
   );
 }

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { PeoplePicker } from '@/components/people/people-picker';
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
+import { SheetFooter } from '@/components/ui/sheet-footer';
 import { Text } from '@/components/ui/text';
 import { useSession } from '@/hooks/use-session';
 import { useSetWatchGroup } from '@/hooks/use-viewing-groups';
@@ -72,10 +72,12 @@ export function WatchGroupForm({ item, group, onDone }: WatchGroupFormProps): Re
             selectedPeople.some((person) => !person.isHouseholdMember) && (
               <Text variant="meta">Friends need Watch Together on with everyone in the group.</Text>
             )}
-          <ErrorText
-            message={error && getErrorMessage(error, { together_consent_required: refusalMessage })}
-          />
-          <YStack gap="sm">
+          <SheetFooter>
+            <ErrorText
+              message={
+                error && getErrorMessage(error, { together_consent_required: refusalMessage })
+              }
+            />
             <Button
               label="Save"
               isDisabled={getMemberSetKey(selectedIds) === getMemberSetKey(coViewerIds)}
@@ -83,7 +85,7 @@ export function WatchGroupForm({ item, group, onDone }: WatchGroupFormProps): Re
               onPress={saveGroup}
             />
             {coViewerIds.length > 0 && <LeaveGroupButton item={item} onLeft={onDone} />}
-          </YStack>
+          </SheetFooter>
         </>
       )}
       <IneligibleFriends

@@ -16,3 +16,5 @@ export const COMPACT_MAX_FONT_SCALE = 1.3;
 
 /** The shadow of a cover that is being dragged, in both themes. */
 export const LIFTED_SHADOW = '0 12px 24px rgba(0, 0, 0, 0.35)';
+
+export const SHEET_GUTTER = 20;

@@ -1,0 +1,39 @@
+import type { Page } from '@playwright/test';
+
+import { createFriendship } from '../test/support/friends';
+import { followItem } from '../test/support/tracking';
+import { expect, test } from './support/fixtures';
+import { clickButton } from './support/interactions';
+import { PHONE_INSETS, PHONE_VIEWPORT } from './support/settings';
+
+const FRIEND_NAMES = [...'ABCDEFGHIJKLMNOP'].map((letter) => `Friend ${letter}`);
+
+function getInviteButton(page: Page) {
+  return page.getByRole('button', { name: 'Invite', exact: true });
+}
+
+test.beforeEach(async ({ app, page }) => {
+  const user = await app.createAccount();
+  for (const displayName of FRIEND_NAMES) {
+    await createFriendship(await app.createAccount({ displayName }), user);
+  }
+  const book = await followItem(user.client, 'The Orchard at Low Tide');
+  await app.launchSignedIn(user.email);
+  await app.openLink(`morrow://titles/${book.id}`);
+  await clickButton(page, 'Read Together');
+  await page.getByRole('dialog').getByRole('button', { name: 'Show more' }).click();
+});
+
+test('keeps the main button of a long sheet above the home bar', async ({ page }) => {
+  await expect(async () => {
+    const { y, height } = await getInviteButton(page).boundingBox();
+    expect(y + height).toBeLessThan(PHONE_VIEWPORT.height - PHONE_INSETS.bottom);
+  }).toPass({ timeout: 15_000 });
+});
+
+test('scrolls the last row of a long sheet clear of its footer', async ({ page }) => {
+  await page.getByRole('checkbox', { name: 'Friend P' }).click();
+  await getInviteButton(page).click();
+
+  await expect(page.getByText(/^Invited Friend/)).toBeVisible();
+});
