@@ -13,6 +13,7 @@ import { catalogPruningMigration } from './0012-catalog-pruning.js';
 import { itemCategoriesMigration } from './0013-item-categories.js';
 import { workDatesMigration } from './0014-work-dates.js';
 import { progressCheckpointsMigration } from './0015-progress-checkpoints.js';
+import { itemRevisionsMigration } from './0016-item-revisions.js';
 import type { Migration } from './migration.js';
 
 /** In order of application. A released migration is never edited; a change is a new entry. */
@@ -32,4 +33,5 @@ export const migrations: Migration[] = [
   itemCategoriesMigration,
   workDatesMigration,
   progressCheckpointsMigration,
+  itemRevisionsMigration,
 ];

@@ -101,3 +101,17 @@ describe('0015-progress-checkpoints', () => {
     });
   });
 });
+
+describe('0016-item-revisions', () => {
+  it('keeps a stored item and gives it revision 0', async () => {
+    const sequelize = await createDatabaseBefore('0016', [
+      `INSERT INTO items (id, category, lifecycle, title, normalized_title, provider, created_at)
+       VALUES ('book', 'book', 'active', 'Salt', 'salt', 'test', 0)`,
+    ]);
+    const [item] = await selectRows(sequelize, 'SELECT * FROM items');
+
+    await applyMigrations(sequelize, migrations);
+
+    expect(await selectRows(sequelize, 'SELECT * FROM items')).toEqual([{ ...item, revision: 0 }]);
+  });
+});

@@ -1,7 +1,7 @@
 import { streamTextField } from '../../http/json-response.js';
 import { defineRoute, type Route } from '../../http/route.js';
 import { assertPaidPlan } from '../users/policy.js';
-import { listCalendarEvents } from './queries.js';
+import { listCalendarEvents } from './event-queries.js';
 import { calendarEventListSchema, calendarExportSchema } from './schemas.js';
 import { exportCalendar } from './service.js';
 

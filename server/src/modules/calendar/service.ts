@@ -6,7 +6,7 @@ import { splitIntoChunks } from '../../lib/collections.js';
 import { addDays } from '../../lib/time.js';
 import type { Viewer } from '../../lib/viewer.js';
 import { foldLines } from './line-folding.js';
-import { listCalendarEvents } from './queries.js';
+import { listCalendarEvents } from './event-queries.js';
 import type { CalendarEvent } from './schemas.js';
 
 const CALENDAR_FOOTER = 'END:VCALENDAR';
