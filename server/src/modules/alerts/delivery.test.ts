@@ -11,6 +11,7 @@ import {
 import { createFollowedItem, createUser, followTarget } from '../../../test/factories.js';
 import { addDays } from '../../lib/time.js';
 import { scheduleAlerts } from './scheduler-service.js';
+import { MIN_LONG_LIST_SIZE } from './queries.js';
 
 const ALERT_INSTANT = '2027-02-12T08:00:00Z';
 const RETRY_INSTANT = '2027-02-12T08:01:00Z';
@@ -195,6 +196,21 @@ describe('GET /alerts', () => {
 
     expect(alerts).toHaveLength(60);
     expect(alerts.at(-1).localDate).toBe('2027-02-17');
+  });
+
+  it.each([
+    ['within a week', 4, '2027-02-03'],
+    ['after a week', 25, '2027-02-11'],
+  ])('lists the soonest 60 of a long list that has them %s', async (_name, dayCount, lastDate) => {
+    const user = await createDeviceUser({ plan: 'paid', alertKinds: ['release'] });
+    for (let index = 0; index < MIN_LONG_LIST_SIZE; index++) {
+      await createFollowedItem(user, { date: addDays('2027-02-02', index % dayCount) });
+    }
+
+    const alerts = await listAlerts(user);
+
+    expect(alerts).toHaveLength(60);
+    expect(alerts.at(-1).localDate).toBe(lastDate);
   });
 
   it('lists nothing of another user', async () => {

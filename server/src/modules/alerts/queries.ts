@@ -20,6 +20,8 @@ const MAX_ALERT_COUNT = 60;
 const OPEN_PROMPT_PERIOD_MS = 7 * DAY_MS;
 /** Hundreds of follows reach the limit within this period, which spares planning the full one. */
 const SHORT_PERIOD_MS = 7 * DAY_MS;
+/** Fewer followed items rarely fill `SHORT_PERIOD_MS`, so planning it first would be wasted. */
+export const MIN_LONG_LIST_SIZE = 150;
 
 async function getAnsweredKeys(database: Database, userId: string): Promise<Set<string>> {
   return new Set(
@@ -108,17 +110,29 @@ async function createDeviceAlerts(
   }));
 }
 
+/** Returns the alerts of `UPCOMING_PERIOD_MS`, or at least as many of them as a device holds. */
+async function listUpcomingAlerts(database: Database, user: User, now: number): Promise<Alert[]> {
+  const listAlertsWithin = (periodMs: number): Promise<Alert[]> =>
+    listUserAlerts(database, user, { startsAt: now, endsAt: now + periodMs }, now);
+
+  const itemCount = await database.selectJson<number>(
+    `SELECT count(*) AS json FROM follows
+     WHERE user_id = $userId AND target_type = 'item' AND is_followed`,
+    { userId: user.id },
+  );
+  if (itemCount >= MIN_LONG_LIST_SIZE) {
+    const alerts = await listAlertsWithin(SHORT_PERIOD_MS);
+    if (alerts.filter(({ sendAt }) => sendAt > now).length >= MAX_ALERT_COUNT) return alerts;
+  }
+  return listAlertsWithin(UPCOMING_PERIOD_MS);
+}
+
 export async function listDeviceAlerts(
   database: Database,
   user: User,
   now: number,
 ): Promise<DeviceAlert[]> {
-  const listAlertsWithin = (periodMs: number): Promise<Alert[]> =>
-    listUserAlerts(database, user, { startsAt: now, endsAt: now + periodMs }, now);
-
-  const nearAlerts = await listAlertsWithin(SHORT_PERIOD_MS);
-  const isLimitReached = nearAlerts.filter(({ sendAt }) => sendAt > now).length >= MAX_ALERT_COUNT;
-  const alerts = isLimitReached ? nearAlerts : await listAlertsWithin(UPCOMING_PERIOD_MS);
+  const alerts = await listUpcomingAlerts(database, user, now);
   return createDeviceAlerts(database, user, limitAlerts(alerts, now));
 }
 
