@@ -51,10 +51,15 @@ export function SheetFooter({ children }: SheetFooterProps): null {
 
 interface FooterHostProps extends BottomSheetFooterProps {
   store: FooterStore;
+  onAccessibilityEscape: () => void;
 }
 
 /** Renders the children of `SheetFooter` above the home bar, or above the keyboard if it is open. */
-export function FooterHost({ store, ...footerProps }: FooterHostProps): ReactElement | null {
+export function FooterHost({
+  store,
+  onAccessibilityEscape,
+  ...footerProps
+}: FooterHostProps): ReactElement | null {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const content = useStore(store, (state) => state.content);
@@ -66,6 +71,8 @@ export function FooterHost({ store, ...footerProps }: FooterHostProps): ReactEle
         style={[styles.insetFill, { bottom: -insets.bottom, backgroundColor: colors.surface }]}
       />
       <View
+        collapsable={false}
+        onAccessibilityEscape={onAccessibilityEscape}
         onLayout={({ nativeEvent }) => store.setState({ height: nativeEvent.layout.height })}
         style={styles.content}
       >

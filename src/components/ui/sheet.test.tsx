@@ -5,6 +5,8 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { renderComponent } from '../../../test/support/render-component';
 import { Button } from './button';
 import { OptionSheet } from './option-sheet';
+import { Sheet } from './sheet';
+import { SheetFooter } from './sheet-footer';
 
 const OPTIONS = [
   { value: 'off', label: 'Off' },
@@ -45,6 +47,34 @@ it('hides the screen below it from screen readers', async () => {
   await screen.findByText('Digest');
 
   expect(screen.queryByRole('button', { name: 'Open' })).not.toBeOnTheScreen();
+});
+
+describe('a sheet with a footer', () => {
+  async function openSheet(onClose = jest.fn()) {
+    renderComponent(
+      <Sheet isOpen title="Recommend" onClose={onClose}>
+        <SheetFooter>
+          <Button label="Send" onPress={jest.fn()} />
+        </SheetFooter>
+      </Sheet>,
+    );
+    await screen.findByRole('button', { name: 'Send' });
+  }
+
+  it('closes on the accessibility escape gesture in the footer', async () => {
+    const onClose = jest.fn();
+    await openSheet(onClose);
+
+    fireEvent(screen.getByRole('button', { name: 'Send' }), 'accessibilityEscape');
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps the native view that receives the escape gesture in its content', async () => {
+    await openSheet();
+
+    expect(screen.getByLabelText('Recommend')).toHaveProp('collapsable', false);
+  });
 });
 
 if (Platform.OS === 'android') {

@@ -85,6 +85,8 @@ function SheetContent({
         // The footer is outside this view, and screen readers must reach it.
         aria-modal={!hasFooter}
         aria-label={title}
+        // Without `aria-modal` the view would be flattened, and receive no escape gesture.
+        collapsable={false}
         onAccessibilityEscape={onClose}
         style={{
           gap: SPACE.lg,
@@ -117,7 +119,13 @@ export function Sheet({ isOpen, onClose, ...contentProps }: SheetProps): ReactEl
   const hasAppearedRef = useRef(false);
   const [footerStore] = useState(createFooterStore);
   const renderFooter = useCallback(
-    (props: BottomSheetFooterProps) => <FooterHost {...props} store={footerStore} />,
+    (props: BottomSheetFooterProps) => (
+      <FooterHost
+        {...props}
+        store={footerStore}
+        onAccessibilityEscape={() => modalRef.current?.dismiss()}
+      />
+    ),
     [footerStore],
   );
 
