@@ -28,6 +28,7 @@ type Calendar = Map<string, Pick<AlertedItem, 'calendarEntries' | 'ticketSale'> 
 /** Lets the batches of one scheduler run share their calendars. */
 export type CalendarCache = Map<string, Calendar>;
 
+// Only a show has watch prompts, and only an event has a ticket sale.
 const DATED_ITEMS_SQL = createAlertedItemsSql({
   followConditionSql: `follows.user_id IN (SELECT value FROM json_each($userIds))
     AND (NOT $hasPromptsOnly OR follows.item_category IS 'tv')`,

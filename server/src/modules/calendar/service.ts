@@ -5,8 +5,8 @@ import type { Database } from '../../database/database.js';
 import { splitIntoChunks } from '../../lib/collections.js';
 import { addDays } from '../../lib/time.js';
 import type { Viewer } from '../../lib/viewer.js';
-import { foldLines } from './line-folding.js';
 import { listCalendarEvents } from './event-queries.js';
+import { foldLines } from './line-folding.js';
 import type { CalendarEvent } from './schemas.js';
 
 const CALENDAR_FOOTER = 'END:VCALENDAR';

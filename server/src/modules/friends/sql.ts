@@ -16,7 +16,10 @@ export const FROM_VISIBLE_LOVES_SQL = `FROM friendships
   WHERE ${IS_SHARING_FRIENDSHIP_SQL} AND item_loves.is_loved
     AND ${createIsTargetVisibleSql(FRIENDSHIP_GRANT, 'item_loves.item_id')}`;
 
-/** The friends of `$userId` who have a `source` row that matches `conditionSql` and share the item. */
+/**
+ * The friends of `$userId` who have a `source` row that matches `conditionSql` and share the item.
+ * The `IN` list makes SQLite look up each friend instead of scanning the rows of all users.
+ */
 function createItemFriendsJsonSql(
   itemIdSql: string,
   sourceSql: string,
