@@ -1,6 +1,7 @@
 import { createTrackedItemsSql } from '../follows/sql.js';
 import { HAS_SCHEDULE_SQL, ITEM_TEXT_FIELDS_SQL } from '../items/sql.js';
 import {
+  createItemsJsonSql,
   FROM_REGULAR_EPISODES_SQL,
   MAX_AIR_DATE_SHIFT_DAYS,
   NON_EPISODIC_SOURCE_FIELDS_SQL,
@@ -40,15 +41,12 @@ const NON_EPISODIC_ITEM_IDS_SQL = `
   WHERE ${HAS_CURRENT_RELEASE_SQL} OR (is_direct AND ${IS_AWAITING_DATE_SQL}
     AND (SELECT ${HAS_SCHEDULE_SQL} FROM items WHERE items.id = tracked.item_id))`;
 
-function createBriefItemsJsonSql(itemIdsSql: string, sourceFieldsSql: string): string {
-  return `(
-    SELECT json_group_array(json_object(${sourceFieldsSql}, ${ITEM_TEXT_FIELDS_SQL}))
-    FROM items WHERE items.id IN (${itemIdsSql}))`;
-}
+export const SHOWS_JSON_SQL = createItemsJsonSql(
+  `${SCHEDULE_SOURCE_FIELDS_SQL}, ${ITEM_TEXT_FIELDS_SQL}`,
+  SHOW_IDS_SQL,
+);
 
-export const SHOWS_JSON_SQL = createBriefItemsJsonSql(SHOW_IDS_SQL, SCHEDULE_SOURCE_FIELDS_SQL);
-
-export const NON_EPISODIC_ITEMS_JSON_SQL = createBriefItemsJsonSql(
+export const NON_EPISODIC_ITEMS_JSON_SQL = createItemsJsonSql(
+  `${NON_EPISODIC_SOURCE_FIELDS_SQL}, ${ITEM_TEXT_FIELDS_SQL}`,
   NON_EPISODIC_ITEM_IDS_SQL,
-  NON_EPISODIC_SOURCE_FIELDS_SQL,
 );

@@ -1,4 +1,5 @@
 import type { Database } from '../../database/database.js';
+import { LIMIT_SQL } from '../../database/sql.js';
 import { groupBy } from '../../lib/collections.js';
 import { normalizeText } from '../../lib/text.js';
 import { formatArea, isAreaMatch, type AreaCodes } from './names.js';
@@ -53,7 +54,7 @@ const CANDIDATES_SQL = `
   FROM splits CROSS JOIN gazetteer.cities
     ON search_key BETWEEN name_key AND name_key || char(0x10FFFF)
   WHERE population >= $minPopulation AND (area_key = '' OR ${IS_WHOLE_WORD_MATCH_SQL})
-  ORDER BY split_index DESC, score DESC LIMIT $limit`;
+  ORDER BY split_index DESC, score DESC ${LIMIT_SQL}`;
 
 function createCity({ id, name, latitude, longitude, ...areaCodes }: CityRow): City {
   return { id, name, latitude, longitude, area: formatArea(areaCodes) };

@@ -10,7 +10,7 @@ import {
 } from '../items/queries.js';
 import { getCreatorIds, getItemIds, type ListRow } from '../my-list/order.js';
 import { getOrderedList } from '../my-list/row-queries.js';
-import { createIsFinishedSql } from '../progress/sql.js';
+import { createIsFinishedSql, createIsLovedSql } from '../progress/sql.js';
 import { createIsVisibleSql } from './policy.js';
 import { getFriend } from './queries.js';
 import type { FriendListPage, VisibleListEntry, VisibleListQuery } from './schemas.js';
@@ -28,12 +28,12 @@ export interface VisibleListPage extends Omit<FriendListPage, 'friend' | 'entrie
 interface FriendState {
   id: string;
   isFinished: 0 | 1;
-  isLoved: 0 | 1 | null;
+  isLoved: 0 | 1;
 }
 
 const FRIEND_STATE_JSON_SQL = `json_object('id', items.id,
   'isFinished', ${createIsFinishedSql('$friendId')},
-  'isLoved', (SELECT is_loved FROM item_loves WHERE user_id = $friendId AND item_id = items.id))`;
+  'isLoved', ${createIsLovedSql('$friendId')})`;
 
 const IS_VISIBLE_FOLLOW_SQL = `follows.user_id = $ownerId AND ${createIsVisibleSql({
   ownerIdSql: '$ownerId',

@@ -52,10 +52,11 @@ const ENTRY_SOURCE_JSON_SQL: Record<TargetType, string> = {
 };
 
 const SHORT_LIST_ITEM_IDS_SQL = `
-  WITH listed AS (
+  WITH listed_follows AS (
     SELECT target_id FROM follows WHERE user_id = $userId AND is_followed AND item_category = $category
     LIMIT ${ENTRIES_PER_QUERY + 1})
-  SELECT target_id FROM listed WHERE (SELECT count(*) FROM listed) <= ${ENTRIES_PER_QUERY}`;
+  SELECT target_id FROM listed_follows
+  WHERE (SELECT count(*) FROM listed_follows) <= ${ENTRIES_PER_QUERY}`;
 
 function selectEntrySources(
   database: Database,

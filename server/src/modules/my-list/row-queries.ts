@@ -4,7 +4,11 @@ import type { Viewer } from '../../lib/viewer.js';
 import { createTargetCategorySql } from '../follows/sql.js';
 import { createItemSchedule } from '../releases/queries.js';
 import type { ScheduleSource } from '../releases/schedule.js';
-import { getViewerParameters, SCHEDULE_SOURCE_FIELDS_SQL } from '../releases/sql.js';
+import {
+  createItemsJsonSql,
+  getViewerParameters,
+  SCHEDULE_SOURCE_FIELDS_SQL,
+} from '../releases/sql.js';
 import { compareListRows, createCreatorRow, createItemRow, type ListRow } from './order.js';
 import type { CategoryCounts } from './schemas.js';
 
@@ -31,30 +35,28 @@ const CATEGORY_COUNT_FIELDS_SQL = CATEGORIES.map(
 ).join();
 
 function createListedIdsSql(targetType: TargetType): string {
-  return `SELECT target_id FROM listed
-    WHERE listed.category = selected.category AND target_type = '${targetType}'`;
+  return `SELECT target_id FROM listed_follows
+    WHERE listed_follows.category = selected_category.name AND target_type = '${targetType}'`;
 }
 
 function createListSourceSql(conditionSql: string): string {
   return `
     WITH
-      listed AS MATERIALIZED (
+      listed_follows AS MATERIALIZED (
         SELECT target_type, target_id, ${createTargetCategorySql()} AS category
         FROM follows WHERE follows.is_followed AND ${conditionSql}),
-      selected (category) AS MATERIALIZED (
+      selected_category (name) AS MATERIALIZED (
         SELECT coalesce($category, (
           SELECT value FROM json_each($categoryOrder)
-          WHERE EXISTS (SELECT 1 FROM listed WHERE category = value) LIMIT 1)))
+          WHERE EXISTS (SELECT 1 FROM listed_follows WHERE category = value) LIMIT 1)))
     SELECT json_object(
-      'category', selected.category,
-      'categoryCounts', (SELECT json_object(${CATEGORY_COUNT_FIELDS_SQL}) FROM listed),
-      'items', (
-        SELECT json_group_array(json_object(${SCHEDULE_SOURCE_FIELDS_SQL}))
-        FROM items WHERE items.id IN (${createListedIdsSql('item')})),
+      'category', selected_category.name,
+      'categoryCounts', (SELECT json_object(${CATEGORY_COUNT_FIELDS_SQL}) FROM listed_follows),
+      'items', ${createItemsJsonSql(SCHEDULE_SOURCE_FIELDS_SQL, createListedIdsSql('item'))},
       'creators', (
         SELECT json_group_array(json_object('id', id, 'normalizedTitle', normalized_name))
         FROM creators WHERE creators.id IN (${createListedIdsSql('creator')}))) AS json
-    FROM selected`;
+    FROM selected_category`;
 }
 
 /** Orders the selected follows of `category` for `viewer`. The default is the first non-empty one. */

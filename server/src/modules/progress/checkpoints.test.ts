@@ -26,8 +26,8 @@ async function markHalfOfShow() {
   return { user, show, database: user.server.context.database };
 }
 
-function runStatement(database, sql, parameters) {
-  return database.runWriteTransaction(() => database.executeStatement(sql, parameters));
+function runStatement(database, sql) {
+  return database.runWriteTransaction(() => database.executeStatement(sql));
 }
 
 describe('a progress checkpoint', () => {

@@ -29,6 +29,12 @@ export function createIsFinishedSql(userIdSql: string): string {
     ELSE EXISTS (${datedEpisodesSql}) AND (${unmarkedEpisodeSql}) IS NULL END)`;
 }
 
+/** Whether the user `userIdSql` loves the outer `items` row. */
+export function createIsLovedSql(userIdSql: string): string {
+  return `EXISTS (
+    SELECT 1 FROM item_loves WHERE user_id = ${userIdSql} AND item_id = items.id AND is_loved)`;
+}
+
 /**
  * Selects the totals of `$userId` over the regular episodes that match `conditionSql`. `LIMIT -1`
  * prevents SQLite from flattening the subquery, which would look up each mark twice. `next_episode`
@@ -60,9 +66,7 @@ export const PROGRESS_JSON_SQL = `(
   SELECT json_object('airedCount', sum(aired_count), 'watchedCount', sum(watched_count),
     'nextEpisode', iif(min(next_position) IS NOT NULL, json(next_episode), NULL),
     'isFinished', ${createJsonBooleanSql(createIsFinishedSql('$userId'))},
-    'isLoved', ${createJsonBooleanSql(
-      'EXISTS (SELECT 1 FROM item_loves WHERE user_id = $userId AND item_id = items.id AND is_loved)',
-    )})
+    'isLoved', ${createJsonBooleanSql(createIsLovedSql('$userId'))})
   FROM (
     SELECT aired_count, watched_count, next_position, next_episode ${FROM_CHECKPOINT_SQL}
     UNION ALL ${LATER_EPISODE_TOTALS_SQL}))`;

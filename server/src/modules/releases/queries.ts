@@ -3,7 +3,7 @@ import type { Item } from '../../database/models/catalog.js';
 import type { Viewer } from '../../lib/viewer.js';
 import { getSchedule, type ScheduleSource } from './schedule.js';
 import type { Schedule } from './schemas.js';
-import { getViewerParameters, SCHEDULE_SOURCE_FIELDS_SQL } from './sql.js';
+import { createItemsJsonSql, getViewerParameters, SCHEDULE_SOURCE_FIELDS_SQL } from './sql.js';
 
 export type ItemSchedule = Schedule &
   Pick<Item, 'id' | 'category' | 'lifecycle' | 'normalizedTitle'>;
@@ -25,8 +25,7 @@ export async function listItemSchedules(
   parameters: SqlParameters = {},
 ): Promise<ItemSchedule[]> {
   const sources = await database.selectJson<ScheduleSource[]>(
-    `SELECT json_group_array(json_object(${SCHEDULE_SOURCE_FIELDS_SQL})) AS json
-     FROM items WHERE items.id IN (${itemIdsSql})`,
+    `SELECT ${createItemsJsonSql(SCHEDULE_SOURCE_FIELDS_SQL, itemIdsSql)} AS json`,
     { ...getViewerParameters(viewer), ...parameters },
   );
   return sources.map((source) => createItemSchedule(source, viewer));

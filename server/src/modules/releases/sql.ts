@@ -62,3 +62,9 @@ export const NON_EPISODIC_SOURCE_FIELDS_SQL = `${RELEASE_SOURCE_FIELDS_SQL},
 export const SCHEDULE_SOURCE_FIELDS_SQL = `${NON_EPISODIC_SOURCE_FIELDS_SQL},
   'latestEpisodes', CASE items.category WHEN 'tv' THEN ${LATEST_EPISODES_SQL} END,
   'nextEpisodes', CASE items.category WHEN 'tv' THEN ${NEXT_EPISODES_SQL} END`;
+
+/** A JSON array with an object of `fieldsSql` for each item that `itemIdsSql` selects, in no order. */
+export function createItemsJsonSql(fieldsSql: string, itemIdsSql: string): string {
+  return `(
+    SELECT json_group_array(json_object(${fieldsSql})) FROM items WHERE items.id IN (${itemIdsSql}))`;
+}

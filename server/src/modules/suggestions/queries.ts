@@ -8,7 +8,7 @@ import { createItemSummary, type ItemSummarySource } from '../items/queries.js';
 import type { ItemLabel, ItemSummary } from '../items/schemas.js';
 import { ITEM_LABEL_JSON_SQL, ITEM_SUMMARY_SOURCE_JSON_SQL } from '../items/sql.js';
 import { listPopularItems } from '../popular-items/queries.js';
-import { createIsFinishedSql } from '../progress/sql.js';
+import { createIsFinishedSql, createIsLovedSql } from '../progress/sql.js';
 import { listRecommendations } from '../recommendations/queries.js';
 import { getViewerParameters } from '../releases/sql.js';
 import type { CreatorWorkSuggestion, FriendLoveSuggestion, Suggestions } from './schemas.js';
@@ -33,7 +33,7 @@ const IS_SUGGESTIBLE_SQL = `(${createIsUnfollowedSql('items.id')}
   AND items.id NOT IN (
     SELECT item_id FROM recommendations WHERE recipient_id = $userId AND NOT is_dismissed)
   AND NOT ${createIsFinishedSql('$userId')}
-  AND NOT EXISTS (SELECT 1 FROM item_loves WHERE user_id = $userId AND item_id = items.id AND is_loved))`;
+  AND NOT ${createIsLovedSql('$userId')})`;
 
 const FRIEND_LOVE_IDS_SQL = `
   SELECT json_group_array(item_id) AS json
