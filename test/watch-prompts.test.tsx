@@ -12,6 +12,7 @@ import {
 } from './support/alerts';
 import { setUpApp } from './support/app-harness';
 import { pressButton } from './support/interactions';
+import { waitForSync } from './support/tracking-screens';
 
 const QUESTION = `Did you watch ${SHOW_TITLE}?`;
 const REPEAT_INSTANT = getLocalInstant(4, 8);
@@ -32,6 +33,16 @@ async function receivePrompt({ isOnline }) {
   app.setOnline(isOnline);
   await app.setClock(PROMPT_INSTANT);
   return account;
+}
+
+function markPromptEpisode({ itemId, prompt }) {
+  return getSession(app).mutationQueue.enqueue({
+    kind: 'episode_marks',
+    targetId: itemId,
+    title: SHOW_TITLE,
+    episodeIds: [prompt.episodeId],
+    isDone: true,
+  });
 }
 
 describe('the notification', () => {
@@ -84,17 +95,11 @@ describe('the notification', () => {
   });
 
   it('is canceled by an offline mark of its episode', async () => {
-    const { show } = await launchShowFollower(app);
-    const [{ prompt }] = selectPrompts(listPendingAlerts(app));
+    await launchShowFollower(app);
+    const [alert] = selectPrompts(listPendingAlerts(app));
     app.setOnline(false);
 
-    await getSession(app).mutationQueue.enqueue({
-      kind: 'episode_marks',
-      targetId: show.id,
-      title: show.title,
-      episodeIds: [prompt.episodeId],
-      isDone: true,
-    });
+    await markPromptEpisode(alert);
 
     await waitFor(() => expect(selectPrompts(listPendingAlerts(app))).toEqual([]));
   });
@@ -117,6 +122,51 @@ describe('the card on My Brief', () => {
     await getSession(app).mutationQueue.drain();
 
     fireEvent.press(await screen.findByText('Undo'));
+
+    expect(await screen.findByText(QUESTION)).toBeOnTheScreen();
+  });
+
+  it('returns when a synced Yes is undone offline', async () => {
+    await receivePrompt({ isOnline: true });
+    await pressButton('Yes');
+    await waitForSync(app);
+    app.setOnline(false);
+
+    await pressButton('Undo');
+
+    expect(await screen.findByText(QUESTION)).toBeOnTheScreen();
+  });
+
+  it('stays open when the refetch after an Undo fails', async () => {
+    await receivePrompt({ isOnline: true });
+    await pressButton('Yes');
+    await waitForSync(app);
+    app.requests.fail('GET /watch-prompts', { status: 503 });
+
+    await pressButton('Undo');
+    await waitForSync(app);
+
+    expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+  });
+
+  it('stays closed when the refetch after a mark of its episode fails', async () => {
+    await receivePrompt({ isOnline: true });
+    await screen.findByText(QUESTION);
+    app.requests.fail('GET /watch-prompts', { status: 503 });
+
+    await markPromptEpisode(selectPrompts(listDeliveredAlerts(app))[0]);
+    await waitForSync(app);
+
+    expect(screen.queryByText(QUESTION)).toBeNull();
+  });
+
+  it('returns 2 days after a Not Yet whose refetch fails', async () => {
+    await receivePrompt({ isOnline: true });
+    app.requests.fail('GET /watch-prompts', { status: 503 });
+    await pressButton('Not Yet');
+    await waitForSync(app);
+
+    await app.setClock(REPEAT_INSTANT);
 
     expect(await screen.findByText(QUESTION)).toBeOnTheScreen();
   });

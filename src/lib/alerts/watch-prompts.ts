@@ -2,35 +2,38 @@ import type { UseQueryOptions } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/lib/api/api-client';
 import { listWatchPrompts, type Alert, type WatchPrompt } from '@/lib/api/generated';
-import { getCachedItem } from '@/lib/offline/queries';
+import { getCachedItem, WATCH_PROMPTS_QUERY_KEY } from '@/lib/offline/queries';
 import type { Session } from '@/lib/session/session';
 
 import { selectCurrentAlerts, type LocalAlertState } from './alert-overlay';
 import { addLocalDays, isDue, rescheduleAlert } from './alert-time';
+import { applyToWatchPrompts } from './watch-prompt-overlay';
 
 const REPEAT_DELAY_DAYS = 2;
 const MAX_ANSWERED_KEY_COUNT = 200;
 
 export function getWatchPromptsQuery(client: ApiClient): UseQueryOptions<WatchPrompt[]> {
   return {
-    queryKey: ['watch-prompts'],
+    queryKey: WATCH_PROMPTS_QUERY_KEY,
     queryFn: async ({ signal }) =>
       (await listWatchPrompts({ client, signal, throwOnError: true })).data.watchPrompts,
   };
 }
 
-/** Returns the oldest of the server's `prompts`, or of their local repeats, that is open at `now`. */
+/** Returns the oldest prompt that is open at `now`, once `state` is applied to the server's `prompts`. */
 export function findOpenPrompt(
   prompts: WatchPrompt[],
   state: LocalAlertState,
   now: number,
 ): WatchPrompt | undefined {
-  const unclosedPrompts = prompts.filter((prompt) => Date.parse(prompt.closesAt) > now);
+  const unclosedPrompts = applyToWatchPrompts(prompts, state.mutations).filter(
+    (prompt) => Date.parse(prompt.closesAt) > now,
+  );
   const alerts = unclosedPrompts.map((prompt) => prompt.alert);
   return selectCurrentAlerts(alerts, state)
     .filter((alert) => isDue(alert, now))
     .flatMap((alert) => {
-      const prompt = unclosedPrompts.find(({ item }) => item.id === alert.itemId);
+      const prompt = unclosedPrompts.find((other) => other.alert.dedupeKey === alert.dedupeKey);
       return prompt ? { ...prompt, alert } : [];
     })[0];
 }

@@ -6,12 +6,14 @@ import {
 } from '@tanstack/react-query';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
+import { applyToWatchPrompts } from '@/lib/alerts/watch-prompt-overlay';
 import type {
   Brief,
   CategoryCounts,
   CreatorDetails,
   ItemDetails,
   MyListPage,
+  WatchPrompt,
 } from '@/lib/api/generated';
 import { CATEGORIES } from '@/lib/format/categories';
 import { getLocalTime, type LocalTime } from '@/lib/progress/episodes';
@@ -33,6 +35,7 @@ import {
   ITEM_QUERY_ROOT,
   MY_LIST_QUERY_ROOT,
   SUGGESTIONS_QUERY_ROOT,
+  WATCH_PROMPTS_QUERY_KEY,
 } from './queries';
 
 /** Adds to `counts` the rows that `mutations` add to, or remove from, each cached list. */
@@ -122,6 +125,9 @@ function updateCache(queryClient: QueryClient, mutations: Mutation[], time: Loca
       pages.map((page) => applyToCreator(page, mutations)),
     );
   }
+  updateQueries<WatchPrompt[]>(queryClient, WATCH_PROMPTS_QUERY_KEY, (prompts) =>
+    applyToWatchPrompts(prompts, mutations),
+  );
   const follows = getLatestFollows(mutations);
   if (follows.size === 0) return;
   updatePages<Brief>(queryClient, BRIEF_QUERY_KEY, (pages) => applyToBrief(pages, mutations));

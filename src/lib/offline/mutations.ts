@@ -4,6 +4,7 @@ import type {
   CreatorSummary,
   ItemSummary,
   TargetType,
+  WatchPrompt,
 } from '@/lib/api/generated';
 
 export type FollowTarget = ItemSummary | CreatorSummary;
@@ -34,6 +35,8 @@ type MutationFields =
       isUndo?: boolean;
       /** The `dedupeKey` of a watch prompt whose Yes this write reverts. */
       reopenedPromptKey?: string;
+      /** That prompt, which the server does not list until it has this write. */
+      reopenedPrompt?: WatchPrompt;
     }
   /** `repeat` is the second prompt after Not Yet, which the device schedules without the server. */
   | { kind: 'watch_prompt_answer'; answer: WatchPromptAnswer; repeat: Alert | null }

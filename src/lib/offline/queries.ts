@@ -30,6 +30,8 @@ export const MY_LIST_QUERY_ROOT = 'my-list';
 export const SEARCH_QUERY_ROOT = 'search';
 /** A synced mutation only marks it stale, so that a row stays in view after it is followed. */
 export const SUGGESTIONS_QUERY_ROOT = 'suggestions';
+/** Its data is `WatchPrompt[]`. */
+export const WATCH_PROMPTS_QUERY_KEY = ['watch-prompts'];
 
 export type MyListData = InfiniteData<MyListPage>;
 

@@ -4,8 +4,9 @@ import type { Session } from '@/lib/session/session';
 /** Reverts a Yes: unmarks the prompt's episode and opens the prompt again. */
 export async function undoPromptAnswer(
   { alertSync, mutationQueue }: Session,
-  { alert, item }: WatchPrompt,
+  prompt: WatchPrompt,
 ): Promise<void> {
+  const { alert, item } = prompt;
   if (!alert.prompt) return;
 
   await mutationQueue.enqueue({
@@ -16,6 +17,7 @@ export async function undoPromptAnswer(
     isDone: false,
     isUndo: true,
     reopenedPromptKey: alert.dedupeKey,
+    reopenedPrompt: prompt,
   });
   await alertSync.store.setState(({ answeredKeys }) => ({
     answeredKeys: answeredKeys.filter((key) => key !== alert.dedupeKey),
