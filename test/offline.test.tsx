@@ -10,6 +10,7 @@ import { pressButton, pressControl } from './support/interactions';
 import { START_TIME } from './support/start-time';
 import { fetchItem } from './support/tracking';
 import {
+  fillQueue,
   findCheckbox,
   launchFollowing,
   openMyList,
@@ -86,6 +87,17 @@ it('names the title of a refused change and reverts it', async () => {
 
   await screen.findByText('Couldn’t update Night Desk. This episode has not aired yet.');
   expect(screen.getByText('Seen 0 of 8')).toBeOnTheScreen();
+});
+
+it('does not confirm a mark that a full queue refuses', async () => {
+  await launchFollowing(app, ['Night Desk']);
+  await restartOffline(app);
+  await fillQueue(app);
+
+  await pressButton('Mark S1 E1 of Night Desk as watched');
+
+  await screen.findByText(/Couldn’t update Night Desk. Too many changes are waiting/);
+  expect(screen.queryByText('S1 E1 marked as watched')).toBeNull();
 });
 
 it('offers a retry for a change that the server keeps failing on', async () => {

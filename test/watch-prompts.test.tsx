@@ -12,7 +12,7 @@ import {
 } from './support/alerts';
 import { setUpApp } from './support/app-harness';
 import { pressButton } from './support/interactions';
-import { waitForSync } from './support/tracking-screens';
+import { fillQueue, waitForSync } from './support/tracking-screens';
 
 const QUESTION = `Did you watch ${SHOW_TITLE}?`;
 const REPEAT_INSTANT = getLocalInstant(4, 8);
@@ -169,6 +169,17 @@ describe('the card on My Brief', () => {
     await app.setClock(REPEAT_INSTANT);
 
     expect(await screen.findByText(QUESTION)).toBeOnTheScreen();
+  });
+
+  it('stays open when a full queue refuses Yes', async () => {
+    await receivePrompt({ isOnline: false });
+    await fillQueue(app);
+
+    await pressButton('Yes');
+
+    await screen.findByText(/Too many changes are waiting/);
+    expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+    expect(screen.queryByText(/marked as watched/)).toBeNull();
   });
 
   it('ignores a second press directly after an answer', async () => {

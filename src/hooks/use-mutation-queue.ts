@@ -32,22 +32,31 @@ export function useFollowMutations(): Mutation[] {
   return useQueueState((state) => getMutations(state).filter(({ kind }) => kind === 'follow'));
 }
 
-export function useEnqueue(): (mutation: Mutation) => void {
-  const { mutationQueue } = useSession();
+/** Returns a function that tells the user why a change to `title` was not stored. */
+export function useEnqueueErrorHandler(): (error: unknown, title: string) => void {
   const { errorReporter } = useServices();
   return useCallback(
-    (mutation) => {
-      mutationQueue.enqueue(mutation).catch((error: unknown) => {
-        if (error instanceof QueueFullError) {
-          showErrorToast(
-            `Couldn’t update ${mutation.title}. Too many changes are waiting. Go online to sync them.`,
-          );
-          return;
-        }
-        errorReporter.reportError(error);
-        showErrorToast('This phone couldn’t store your change. Keep Morrow open until it syncs.');
-      });
+    (error, title) => {
+      if (error instanceof QueueFullError) {
+        showErrorToast(
+          `Couldn’t update ${title}. Too many changes are waiting. Go online to sync them.`,
+        );
+        return;
+      }
+      errorReporter.reportError(error);
+      showErrorToast('This phone couldn’t store your change. Keep Morrow open until it syncs.');
     },
-    [mutationQueue, errorReporter],
+    [errorReporter],
+  );
+}
+
+export function useEnqueue(): (mutation: Mutation) => void {
+  const { mutationQueue } = useSession();
+  const handleError = useEnqueueErrorHandler();
+  return useCallback(
+    (mutation) => {
+      mutationQueue.enqueue(mutation).catch((error: unknown) => handleError(error, mutation.title));
+    },
+    [mutationQueue, handleError],
   );
 }

@@ -11,7 +11,7 @@ import { showToast, showUndoToast } from '@/lib/toast';
 
 import { useNow } from './use-clock';
 import { useCurrentUser } from './use-current-user';
-import { useQueueState } from './use-mutation-queue';
+import { useEnqueueErrorHandler, useQueueState } from './use-mutation-queue';
 import { useSession } from './use-session';
 
 const DOUBLE_TAP_INTERVAL_MS = 600;
@@ -27,7 +27,8 @@ export function useOpenWatchPrompt(): WatchPrompt | undefined {
 
 export function useAnswerWatchPrompt(): (prompt: WatchPrompt, isWatched: boolean) => void {
   const session = useSession();
-  const { clock, errorReporter } = session.services;
+  const { clock } = session.services;
+  const handleEnqueueError = useEnqueueErrorHandler();
   const answeredAtRef = useRef(-Infinity);
 
   return (prompt, isWatched) => {
@@ -35,12 +36,13 @@ export function useAnswerWatchPrompt(): (prompt: WatchPrompt, isWatched: boolean
     if (performance.now() - answeredAtRef.current < DOUBLE_TAP_INTERVAL_MS) return;
     answeredAtRef.current = performance.now();
 
-    const { alert } = prompt;
-    answerPrompt(session, alert, isWatched, clock.getNow()).catch(errorReporter.reportError);
+    const { alert, item } = prompt;
+    const handleError = (error: unknown): void => handleEnqueueError(error, item.title);
+    answerPrompt(session, alert, isWatched, clock.getNow()).catch(handleError);
     if (isWatched) {
       playConfirmationHaptic();
       showUndoToast(`${alert.body} marked as watched`, () =>
-        undoPromptAnswer(session, prompt).catch(errorReporter.reportError),
+        undoPromptAnswer(session, prompt).catch(handleError),
       );
     } else if (alert.repeatKey) {
       showToast('We’ll ask again in 2 days');

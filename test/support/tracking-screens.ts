@@ -1,6 +1,8 @@
 import { notifyManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { MAX_JSON_LENGTH } from '@/lib/offline/queue-store';
+
 import { pressButton } from './interactions';
 import { fetchItem, followItem } from './tracking';
 
@@ -66,6 +68,13 @@ export async function waitForSync(app) {
   );
   // The cache notifies components in a later task.
   await act(() => new Promise((resolve) => notifyManager.schedule(resolve)));
+}
+
+/** Leaves no room in the queue for another entry. The app must be offline. */
+export async function fillQueue(app) {
+  const { mutationQueue } = await app.runtime.sessionManager.getSession();
+  const title = 'x'.repeat(MAX_JSON_LENGTH - 300);
+  await mutationQueue.enqueue({ kind: 'love', targetId: 'other', title, isLoved: true });
 }
 
 export async function restartOffline(app) {

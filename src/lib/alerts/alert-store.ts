@@ -45,3 +45,9 @@ export async function loadAlertStore(storage: KeyValueStorage): Promise<AlertSto
   await store.persist.rehydrate();
   return store;
 }
+
+export async function removeAnsweredKey(store: AlertStore, dedupeKey: string): Promise<void> {
+  await store.setState(({ answeredKeys }) => ({
+    answeredKeys: answeredKeys.filter((key) => key !== dedupeKey),
+  }));
+}

@@ -3,9 +3,11 @@ import type { UseQueryOptions } from '@tanstack/react-query';
 import type { ApiClient } from '@/lib/api/api-client';
 import { listWatchPrompts, type Alert, type WatchPrompt } from '@/lib/api/generated';
 import { getCachedItem, WATCH_PROMPTS_QUERY_KEY } from '@/lib/offline/queries';
+import { QueueFullError } from '@/lib/offline/queue-store';
 import type { Session } from '@/lib/session/session';
 
 import { selectCurrentAlerts, type LocalAlertState } from './alert-overlay';
+import { removeAnsweredKey } from './alert-store';
 import { addLocalDays, isDue, rescheduleAlert } from './alert-time';
 import { applyToWatchPrompts } from './watch-prompt-overlay';
 
@@ -49,7 +51,10 @@ function createRepeat(alert: Alert, answeredAt: number, timeZone: string): Alert
   };
 }
 
-/** Stores the answer in the mutation queue. A second answer to the same prompt is ignored. */
+/**
+ * Stores the answer in the mutation queue. A second answer to the same prompt is ignored, unless a
+ * full queue refused the first.
+ */
 export async function answerPrompt(
   { alertSync, mutationQueue, queryClient, services }: Session,
   alert: Alert,
@@ -73,6 +78,9 @@ export async function answerPrompt(
     alertSync.store.setState({
       answeredKeys: [...answeredKeys, dedupeKey].slice(-MAX_ANSWERED_KEY_COUNT),
     }),
-  ]);
+  ]).catch(async (error: unknown) => {
+    if (error instanceof QueueFullError) await removeAnsweredKey(alertSync.store, dedupeKey);
+    throw error;
+  });
   await services.pushGateway.cancel(dedupeKey);
 }

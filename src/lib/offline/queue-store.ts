@@ -7,7 +7,7 @@ import type { Mutation } from './mutations';
 
 const QUEUE_VERSION = 1;
 // The queue is one AsyncStorage row, which Android cannot read back once it exceeds 2 MB.
-const MAX_JSON_LENGTH = 1_000_000;
+export const MAX_JSON_LENGTH = 1_000_000;
 
 export interface QueueEntry {
   mutationId: string;

@@ -1,3 +1,4 @@
+import { removeAnsweredKey } from '@/lib/alerts/alert-store';
 import type { WatchPrompt } from '@/lib/api/generated';
 import type { Session } from '@/lib/session/session';
 
@@ -19,7 +20,5 @@ export async function undoPromptAnswer(
     reopenedPromptKey: alert.dedupeKey,
     reopenedPrompt: prompt,
   });
-  await alertSync.store.setState(({ answeredKeys }) => ({
-    answeredKeys: answeredKeys.filter((key) => key !== alert.dedupeKey),
-  }));
+  await removeAnsweredKey(alertSync.store, alert.dedupeKey);
 }
