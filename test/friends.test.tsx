@@ -1,6 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { blockUser, listBlockedUsers, removeFriend, sendRecommendation } from '@/lib/api/generated';
+import {
+  blockUser,
+  listBlockedUsers,
+  removeFriend,
+  sendRecommendation,
+  unblockUser,
+} from '@/lib/api/generated';
 
 import { setUpApp } from './support/app-harness';
 import { setWindow } from './support/device';
@@ -19,7 +25,7 @@ import {
 import { createFriendship, fetchFriends } from './support/friends';
 import { enterText, pressButton, pressControl } from './support/interactions';
 import { fetchItem } from './support/tracking';
-import { findCheckbox, openTitle } from './support/tracking-screens';
+import { findCheckbox, openTitle, waitForSync } from './support/tracking-screens';
 import { grantConsent } from './support/watch-groups';
 
 const app = setUpApp();
@@ -197,6 +203,31 @@ describe('moderation', () => {
 
     expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
     expect(await fetchFriends(user)).toEqual([]);
+  });
+
+  it('unblocks a person who is already unblocked, without an error', async () => {
+    const { user, friend } = await launchWithFriend(app);
+    const request = { client: user.client, path: { id: friend.id } };
+    await blockUser(request);
+    app.openLink('morrow://settings');
+    await pressButton('Blocked people');
+    await screen.findByRole('button', { name: 'Unblock Priya' });
+    await unblockUser(request);
+
+    await pressButton('Unblock Priya');
+
+    expect(await screen.findByText('Unblocked Priya')).toBeOnTheScreen();
+  });
+
+  it('removes a friend who has already ended the friendship, without an error', async () => {
+    const { user, friend } = await launchWithFriend(app);
+    await openFriendSettings();
+    await waitForSync(app);
+    await removeFriend({ client: friend.client, path: { id: user.id } });
+
+    await confirmAction('Remove');
+
+    expect(await screen.findByText('Removed Priya')).toBeOnTheScreen();
   });
 
   it('blocks a friend as part of removing them', async () => {

@@ -4,6 +4,7 @@ import {
   acceptReadingInvitation,
   deleteReadingInvitation,
   getReadingOverview,
+  leaveViewingGroup,
   sendReadingInvitations,
 } from '@/lib/api/generated';
 
@@ -134,6 +135,19 @@ describe('Watch Together', () => {
     await pressButton('Leave');
 
     await waitFor(async () => expect(await fetchCoViewerNames(robin, item)).toEqual([]));
+  });
+
+  it('closes its sheet on leaving a group that was already left on another device', async () => {
+    const { alex, item } = await createWatchGroup(app);
+    await launchOnTitle(alex, item);
+    await pressButton('Watch Together');
+    await screen.findByRole('checkbox', { name: /Robin/ });
+    await pressButton('Leave group');
+    await leaveViewingGroup({ client: alex.client, path: { id: item.id } });
+
+    await pressButton('Leave');
+
+    await waitFor(() => expect(screen.queryByRole('checkbox', { name: /Robin/ })).toBeNull());
   });
 
   it('asks before an unfollow leaves the group', async () => {

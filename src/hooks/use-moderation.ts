@@ -74,7 +74,8 @@ export function useBlockedUsers(): UseQueryResult<Person[]> {
 export function useUnblockUser(): UseMutationResult<unknown, Error, Person> {
   const { client, queryClient } = useSession();
   return useMutation({
-    mutationFn: ({ id }) => unblockUser({ client, path: { id }, throwOnError: true }),
+    mutationFn: ({ id }) =>
+      unblockUser({ client, path: { id }, throwOnError: true }).catch(ignoreNotFound),
     onSuccess: (_response, person) => {
       showToast(`Unblocked ${formatShortName(person)}`);
       queryClient.setQueryData<Person[]>(BLOCKED_USERS_QUERY_KEY, (people) =>

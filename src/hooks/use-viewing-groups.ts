@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { ignoreNotFound } from '@/lib/api/api-error';
 import {
   acceptReadingInvitation,
   deleteReadingInvitation,
@@ -37,7 +38,7 @@ export function useSetWatchGroup(itemId: string): GroupMutation<string[]> {
 
 export function useLeaveViewingGroup(itemId: string, onLeft: () => void): GroupMutation {
   return useGroupMutation(
-    (options) => leaveViewingGroup({ ...options, path: { id: itemId } }),
+    (options) => leaveViewingGroup({ ...options, path: { id: itemId } }).catch(ignoreNotFound),
     onLeft,
   );
 }

@@ -1,4 +1,5 @@
 import type { AppContext } from '../context.js';
+import { HttpError } from '../http/errors.js';
 import { deleteFriendship } from '../modules/friends/service.js';
 import { endInvalidPairings } from '../modules/viewing-groups/service.js';
 
@@ -9,6 +10,7 @@ export function removeFriend(
 ): Promise<void> {
   return database.runWriteTransaction(async () => {
     const hasDeleted = await deleteFriendship(database, userId, friendId);
-    if (hasDeleted) await endInvalidPairings(database, userId, [friendId]);
+    if (!hasDeleted) throw new HttpError('not_found', `No friend has id ${friendId}`);
+    await endInvalidPairings(database, userId, [friendId]);
   });
 }

@@ -26,8 +26,9 @@ import {
 
 /** The id in one of these paths names a catalog entry, which belongs to no user. */
 const CATALOG_PATH_PATTERN = /^\/(items|creators|follows)\//;
-/** Each states a result that is true of any person, and so does not reveal an account. */
-const IDEMPOTENT_PERSON_OPERATIONS = ['removeFriend', 'blockUser', 'unblockUser'];
+/** Any account is a valid target, so refusing an unknown id would reveal which accounts exist. */
+const ANY_USER_OPERATIONS = ['blockUser', 'reportUser'];
+const ID_NAMES = ['id', 'episodeId', 'itemId', 'userId'];
 const USER_ID_LIST_NAMES = ['friendIds', 'inviteeIds', 'memberIds'];
 
 const operations = Object.values(openApiDocument.paths).flatMap((item) => Object.values(item));
@@ -115,6 +116,17 @@ describe('every API operation', { timeout: 180_000 }, () => {
     expect(logError).not.toHaveBeenCalled();
   });
 
+  it('refuses an unknown id', async () => {
+    const fixture = await startSeededServer();
+
+    for (const field of apiFields.filter(
+      ({ endpoint, name }) =>
+        ID_NAMES.includes(name) && !ANY_USER_OPERATIONS.includes(endpoint.name),
+    )) {
+      await sendFieldValues(fixture, field, [randomUUID()], assertRefusal);
+    }
+  });
+
   it("answers another user's id in the path with the same not_found as an unknown id", async () => {
     const fixture = await startSeededServer();
     const account = await createEmptyAccount(fixture);
@@ -123,7 +135,7 @@ describe('every API operation', { timeout: 180_000 }, () => {
       ({ name, route }) =>
         route.params?.shape.id &&
         !CATALOG_PATH_PATTERN.test(route.path) &&
-        !IDEMPOTENT_PERSON_OPERATIONS.includes(name),
+        !ANY_USER_OPERATIONS.includes(name),
     )) {
       const input = await endpoint.prepareInput(fixture);
       const sendId = async (id) => {

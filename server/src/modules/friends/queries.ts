@@ -61,14 +61,17 @@ export async function getFriend(
   return friend;
 }
 
-export function getItemFriends(
+export async function getItemFriends(
   database: Database,
   userId: string,
   itemId: string,
 ): Promise<ItemFriends> {
-  return database.selectJson(
+  const itemFriends = await database.selectJson<ItemFriends | null>(
     `SELECT json_object('lovedBy', ${createLovedByJsonSql('$itemId')},
-       'followedBy', ${FOLLOWED_BY_JSON_SQL}) AS json`,
+       'followedBy', ${FOLLOWED_BY_JSON_SQL}) AS json
+     FROM items WHERE items.id = $itemId`,
     { userId, itemId },
   );
+  if (!itemFriends) throw new HttpError('not_found', `No item has id ${itemId}`);
+  return itemFriends;
 }

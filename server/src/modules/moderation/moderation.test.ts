@@ -30,7 +30,7 @@ describe('blocking', () => {
     const [maya, jonas] = await startWithUsers('Maya', 'Jonas');
     await blockUser(maya, jonas);
 
-    await jonas.api.delete(`/blocks/${maya.id}`).expect(204);
+    await jonas.api.delete(`/blocks/${maya.id}`).expect(404);
 
     expect(getNames((await getBody(maya, '/blocks')).blockedUsers)).toEqual(['Jonas']);
     expect((await getBody(jonas, '/blocks')).blockedUsers).toEqual([]);

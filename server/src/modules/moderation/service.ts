@@ -32,9 +32,10 @@ export async function unblockUser(
   blockerId: string,
   blockedId: string,
 ): Promise<void> {
-  await database.runWriteTransaction(() =>
+  const rowCount = await database.runWriteTransaction(() =>
     database.models.Block.destroy({ where: { blockerId, blockedId } }),
   );
+  if (rowCount === 0) throw new HttpError('not_found', `No blocked user has id ${blockedId}`);
 }
 
 /** Needs no current friendship, so that ending one does not prevent a report. */

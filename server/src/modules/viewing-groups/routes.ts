@@ -4,7 +4,7 @@ import { defineRoute, type Route } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { getViewingGroup } from './queries.js';
 import { restoreRequestSchema, viewingGroupSchema, watchGroupRequestSchema } from './schemas.js';
-import { deleteGroupMembers, deleteWatchGroup } from './service.js';
+import { deleteWatchGroup, leaveViewingGroup } from './service.js';
 
 export const viewingGroupRoutes: Route[] = [
   defineRoute({
@@ -50,7 +50,6 @@ export const viewingGroupRoutes: Route[] = [
     method: 'delete',
     path: '/items/{id}/viewing-group/membership',
     params: idParamsSchema,
-    handle: ({ context, user, params }) =>
-      deleteGroupMembers(context.database, params.id, [user.id]),
+    handle: ({ context, user, params }) => leaveViewingGroup(context.database, user.id, params.id),
   }),
 ];

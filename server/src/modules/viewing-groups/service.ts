@@ -27,14 +27,26 @@ export async function listGroupMembers(
   });
 }
 
-export async function deleteGroupMembers(
+/** Returns the number of deleted memberships. */
+export function deleteGroupMembers(
   database: Database,
   itemId: string,
   userIds: string[],
-): Promise<void> {
-  await database.runWriteTransaction(() =>
+): Promise<number> {
+  return database.runWriteTransaction(() =>
     database.models.ViewingGroupMember.destroy({ where: { itemId, userId: userIds } }),
   );
+}
+
+export async function leaveViewingGroup(
+  database: Database,
+  userId: string,
+  itemId: string,
+): Promise<void> {
+  const rowCount = await deleteGroupMembers(database, itemId, [userId]);
+  if (rowCount === 0) {
+    throw new HttpError('not_found', `The user is in no group for item ${itemId}`);
+  }
 }
 
 /**
