@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { QueueFullError } from '@/lib/offline/queue-store';
+
 import {
   getLocalInstant,
   getSession,
@@ -66,6 +68,15 @@ describe('the notification', () => {
 
     app.setOnline(true);
     await waitFor(async () => expect(await listWatchedTitles(account)).toEqual(['Homecoming']));
+  });
+
+  it('leaves the card open when a full queue refuses Yes', async () => {
+    await receivePrompt({ isOnline: false });
+    await fillQueue(app);
+
+    await expect(pressNotificationButton('yes')).rejects.toThrow(QueueFullError);
+
+    expect(await screen.findByText(QUESTION)).toBeOnTheScreen();
   });
 
   it('ignores an answer to another account’s prompt', async () => {
