@@ -11,6 +11,7 @@ import {
   fetchDetails,
 } from './support/households';
 import { enterText, pressButton, pressControl } from './support/interactions';
+import { waitForSync } from './support/tracking-screens';
 
 const TITLE = 'Night Desk';
 
@@ -88,6 +89,34 @@ describe('Who Watches?', () => {
     await screen.findByText(`${TITLE} moved to Everyone`);
     expect(await findButton('Everyone, 1 title')).toBeOnTheScreen();
     expect(await fetchCoViewerNames(robin, item)).toEqual(['Alex']);
+  });
+
+  it('keeps showing an assignment while its request is pending', async () => {
+    const { alex } = await createTestHousehold(app, TITLE);
+    await openHousehold(alex);
+    app.requests.delay('PUT /items');
+    await assignByTap();
+    await findButton('Everyone, 1 title');
+
+    await act(() => getSession(app).queryClient.invalidateQueries());
+    await waitForSync(app);
+
+    expect(screen.getByRole('button', { name: 'Everyone, 1 title' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: TITLE })).toBeNull();
+  });
+
+  it('does not show a group as empty while its first assignment is pending', async () => {
+    const { alex } = await createTestHousehold(app, TITLE);
+    await openHousehold(alex);
+    const resumeRequests = app.requests.delay('PUT /items');
+    await assignByTap();
+
+    await pressButton('Everyone, 1 title');
+    await waitForSync(app);
+
+    expect(screen.queryByText('No titles yet')).not.toBeOnTheScreen();
+    resumeRequests();
+    expect(await findButton(`Move ${TITLE}`)).toBeOnTheScreen();
   });
 
   it('selects all members with Everyone', async () => {
@@ -194,7 +223,7 @@ describe('managing a household', () => {
     await pressButton('Replace');
 
     await waitForTextRemoval(joinCode);
-    expect(screen.getByText((await fetchHousehold(alex)).joinCode)).toBeOnTheScreen();
+    expect(await screen.findByText((await fetchHousehold(alex)).joinCode)).toBeOnTheScreen();
   });
 
   it.each(['Remove', 'Block'])('no longer lists a member after %s', async (action) => {

@@ -6,6 +6,7 @@ import { formatMemberSetName, formatRefusedMembers } from '@/lib/format/viewing-
 import { playConfirmationHaptic } from '@/lib/haptics';
 import {
   applyAssignmentToCache,
+  ASSIGNMENT_MUTATION_KEY,
   invertAssignment,
   sendAssignment,
   type Assignment,
@@ -16,17 +17,15 @@ import { showErrorToast, showToast, showUndoToast } from '@/lib/toast';
 import { refreshGroups } from './use-group-mutation';
 import { useSession } from './use-session';
 
-const MUTATION_NAME = 'assignment';
-
 /** Returns a function that shows an assignment at once and reverts it if the request fails. */
 export function useAssignItem(household: Household): (assignment: Assignment) => void {
   const session = useSession();
   const { client, queryClient, userId } = session;
 
   const { mutate } = useMutation<unknown, Error, Assignment>({
-    mutationKey: [MUTATION_NAME],
+    mutationKey: ASSIGNMENT_MUTATION_KEY,
     // Mutations with one scope are sent in order.
-    scope: { id: MUTATION_NAME },
+    scope: { id: 'assignment' },
     mutationFn: (assignment) => sendAssignment(client, assignment),
     onMutate: async (assignment) => {
       playConfirmationHaptic();
@@ -42,7 +41,7 @@ export function useAssignItem(household: Household): (assignment: Assignment) =>
     },
     onSettled: () => {
       // An earlier refetch would overwrite the assignments that are still pending.
-      if (queryClient.isMutating({ mutationKey: [MUTATION_NAME] }) === 1)
+      if (queryClient.isMutating({ mutationKey: ASSIGNMENT_MUTATION_KEY }) === 1)
         void refreshGroups(session);
     },
   });

@@ -1,5 +1,6 @@
 import {
   useInfiniteQuery,
+  useIsMutating,
   useQuery,
   type UseInfiniteQueryResult,
   type UseQueryResult,
@@ -16,6 +17,7 @@ import {
   type ItemLabel,
 } from '@/lib/api/generated';
 import { removeDuplicateIds } from '@/lib/collections';
+import { ASSIGNMENT_MUTATION_KEY } from '@/lib/household/assignment';
 import {
   getHouseholdItemsQuery,
   HOUSEHOLD_QUERY_KEY,
@@ -25,13 +27,20 @@ import {
 import { useGroupMutation, type GroupMutation } from './use-group-mutation';
 import { useApiClient } from './use-session';
 
+/** While it is true, a response would lack an assignment that the cache already shows. */
+function useHasPendingAssignment(): boolean {
+  return useIsMutating({ mutationKey: ASSIGNMENT_MUTATION_KEY }) > 0;
+}
+
 /** The data is null for a user without a household. */
 export function useHousehold(): UseQueryResult<Household | null> {
   const client = useApiClient();
+  const hasPendingAssignment = useHasPendingAssignment();
   return useQuery({
     queryKey: HOUSEHOLD_QUERY_KEY,
     queryFn: async ({ signal }) =>
       (await getHousehold({ client, signal, throwOnError: true })).data.household,
+    enabled: !hasPendingAssignment,
     refetchOnMount: 'always',
   });
 }
@@ -49,8 +58,10 @@ function selectItems({ pages }: HouseholdItemData): HouseholdItems {
 
 /** The items that `memberIds` watch, or the unassigned items if `memberIds` is empty. */
 export function useHouseholdItems(memberIds: string[]): UseInfiniteQueryResult<HouseholdItems> {
+  const hasPendingAssignment = useHasPendingAssignment();
   return useInfiniteQuery({
     ...getHouseholdItemsQuery(useApiClient(), memberIds),
+    enabled: !hasPendingAssignment,
     select: selectItems,
   });
 }

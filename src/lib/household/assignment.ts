@@ -16,6 +16,8 @@ import {
   type HouseholdItemData,
 } from './queries';
 
+export const ASSIGNMENT_MUTATION_KEY = ['assignment'];
+
 /** A change of who watches `item`. An empty list of ids means unassigned. */
 export interface Assignment {
   item: ItemLabel;
