@@ -5,11 +5,11 @@ import { describe, expect, it } from 'vitest';
 
 import {
   createProcessSettings,
+  createProcessUser,
   spawnEntryPoint,
   startServerProcess,
 } from '../test/server-process.js';
 import { startSmtpServer } from '../test/smtp-server.js';
-import { startWithUsers } from '../test/social.js';
 import { startTestServer } from '../test/test-server.js';
 import { createProductionContext } from './production-context.js';
 
@@ -56,7 +56,7 @@ describe('start-up', () => {
 });
 
 it('refuses a URL above 16 KB with headers_too_large', async () => {
-  const [user] = await startWithUsers('Maya');
+  const user = await createProcessUser();
   const serverProcess = await startServerProcess(await createProcessSettings(user.server));
 
   const response = await serverProcess
@@ -68,7 +68,7 @@ it('refuses a URL above 16 KB with headers_too_large', async () => {
 });
 
 it('finishes a request in progress on SIGTERM, then exits with code 0', async () => {
-  const [user] = await startWithUsers('Maya');
+  const user = await createProcessUser();
   const smtp = await startSmtpServer();
   const serverProcess = await startServerProcess(
     await createProcessSettings(user.server, { SMTP_URL: smtp.url }),
@@ -91,7 +91,7 @@ it('finishes a request in progress on SIGTERM, then exits with code 0', async ()
 });
 
 it('does not wait on SIGTERM for a connection that has sent nothing', async () => {
-  const [user] = await startWithUsers('Maya');
+  const user = await createProcessUser();
   const serverProcess = await startServerProcess(await createProcessSettings(user.server));
   await once(connect(serverProcess.port, '127.0.0.1'), 'connect');
   // Connections are accepted in order, so this response shows that the first one is open.

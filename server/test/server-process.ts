@@ -8,12 +8,20 @@ import { onTestFinished, vi } from 'vitest';
 import { DATA_DIRECTORY } from '../dev/settings.js';
 import { backUpDatabase } from '../src/database/backup.js';
 import { API_BASE_PATH } from '../src/http/api-router.js';
+import { formatInstant } from '../src/lib/time.js';
 import { attachGazetteer } from '../src/modules/cities/gazetteer-service.js';
+import { createUser } from './factories.js';
 import { startSmtpServer } from './smtp-server.js';
 import { createTemporaryPath } from './temporary-path.js';
+import { startTestServer } from './test-server.js';
 
 export function waitUntil(getResult) {
   return vi.waitUntil(getResult, { timeout: 55_000, interval: 20 });
+}
+
+/** Returns a user whose session is valid by the system clock, which a server process reads. */
+export async function createProcessUser() {
+  return createUser(await startTestServer({ now: formatInstant(Date.now()) }));
 }
 
 /** Returns the settings of a server process that has its own copy of the database of `server`. */

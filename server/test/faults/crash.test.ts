@@ -17,12 +17,13 @@ import { createTvmazeEpisode, createTvmazeRoutes } from '../provider-fixtures.js
 import { startProviderServer } from '../provider-server.js';
 import {
   createProcessSettings,
+  createProcessUser,
   spawnEntryPoint,
   startServerProcess,
   waitUntil,
 } from '../server-process.js';
 import { startSmtpServer } from '../smtp-server.js';
-import { getBody, startWithUsers } from '../social.js';
+import { getBody } from '../social.js';
 import { startTestServer } from '../test-server.js';
 
 /** Returns users who follow a book whose alert is due by the system clock: it is noon for them. */
@@ -44,7 +45,7 @@ function reopenDatabase({ DATABASE_PATH }, dependencies = {}) {
 
 describe('after SIGKILL and a restart', { timeout: 120_000 }, () => {
   it('has every acknowledged write and no partial one', async () => {
-    const [user] = await startWithUsers('Maya');
+    const user = await createProcessUser();
     const show = await createShow(user.server, buildWeeklyEpisodes('2020-01-01', 60));
     await followTarget(user, show).expect(204);
     const settings = await createProcessSettings(user.server);
@@ -72,7 +73,7 @@ describe('after SIGKILL and a restart', { timeout: 120_000 }, () => {
   });
 
   it('completes an interrupted refresh', async () => {
-    const [user] = await startWithUsers('Maya');
+    const user = await createProcessUser();
     const show = await createShow(user.server, [], { provider: 'tvmaze' });
     const { database } = user.server.context;
     await database.runWriteTransaction(() =>
