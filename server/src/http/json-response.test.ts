@@ -28,9 +28,10 @@ describe('a JsonStream that fails after its first part', () => {
 
   it('logs the error', async () => {
     const logger = { error: vi.fn() };
+    const logCall = new Promise((resolve) => logger.error.mockImplementation(resolve));
 
-    await Promise.allSettled([supertest(createFailingApp(logger)).get('/')]);
+    await Promise.allSettled([supertest(createFailingApp(logger)).get('/'), logCall]);
 
-    await expect.poll(() => logger.error).toHaveBeenCalledWith({ err: error }, 'Request failed');
+    expect(logger.error).toHaveBeenCalledWith({ err: error }, 'Request failed');
   });
 });

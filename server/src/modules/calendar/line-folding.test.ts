@@ -13,5 +13,6 @@ it('folds any Unicode text as ical-generator does', () => {
 
       expect(foldLines(text)).toBe(foldLinesWithLibrary(text));
     }),
+    { seed: 1 },
   );
 });

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createGoogleBooksRoutes, createVolume } from '../../../test/provider-fixtures.js';
@@ -103,15 +104,20 @@ describe('text search', () => {
 
   it('aborts the provider requests when the client disconnects', async () => {
     const { user, provider } = await startStubCatalog([]);
-    provider.search.mockImplementation(() => new Promise(() => undefined));
     const request = user.api.get('/search?query=whiteout');
-    request.end(() => undefined);
-    await vi.waitUntil(() => provider.search.mock.lastCall);
-    const [, { signal }] = provider.search.mock.lastCall;
+    const { signal } = await new Promise((resolve) => {
+      provider.search.mockImplementation((_query, options) => {
+        resolve(options);
+        return new Promise(() => undefined);
+      });
+      request.end(() => undefined);
+    });
 
     request.abort();
 
-    await expect.poll(() => signal.aborted).toBe(true);
+    await once(signal, 'abort');
+    // The provider timeout aborts it too, but with a TimeoutError.
+    expect(signal.reason.name).toBe('AbortError');
   });
 
   it('strips NUL from provider text', async () => {
