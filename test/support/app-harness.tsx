@@ -23,6 +23,7 @@ class AppHarness {
   runtime: AppRuntime | null = null;
   private unmount: (() => void) | null = null;
   private isClockChanged = false;
+  private installCount = 0;
   private readonly createdAt = Date.now();
 
   createAccount(update?: UserUpdate) {
@@ -89,6 +90,7 @@ class AppHarness {
   }
 
   async install() {
+    const installNumber = ++this.installCount;
     await AsyncStorage.clear();
     // Time keeps running across tests, because an earlier write would lose to a stored one.
     const now = START_INSTANT + (Date.now() - this.createdAt);
@@ -106,7 +108,13 @@ class AppHarness {
       deviceLocale: { getLocale: jest.fn(() => TEST_LOCALE) },
       errorReporter: { reportError: jest.fn(console.error), setUserId: jest.fn() },
       httpAdapter: fakes.connectivity.wrapAdapter(this.requests.adapter),
-      storage: AsyncStorage,
+      storage: {
+        ...AsyncStorage,
+        // A response that arrives after its test has ended must not write into the next install.
+        setItem: async (key, value) => {
+          if (installNumber === this.installCount) await AsyncStorage.setItem(key, value);
+        },
+      },
     };
   }
 }
