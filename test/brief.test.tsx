@@ -96,7 +96,8 @@ it('relabels tomorrow’s cached release as Today when a day passes offline', as
 
   await app.setClock(addDays(app.services.clock.getNow(), 1));
 
-  expect(await findEntry(/Halcyon Station/)).toHaveTextContent(/TodayS3 E1/);
+  // Once the show's episodes are prefetched, S3 E2 has a row too.
+  expect(await findEntry(/^S3 E1$/)).toHaveTextContent(/Halcyon StationTodayS3 E1/);
   expect(screen.getByText('Offline')).toBeOnTheScreen();
 });
 

@@ -4,6 +4,7 @@ import { createEmail } from './support/accounts';
 import { setUpApp } from './support/app-harness';
 import { enterText, pressButton, pressControl } from './support/interactions';
 import { fetchItem } from './support/tracking';
+import { findTitleHeading } from './support/tracking-screens';
 
 const app = setUpApp();
 
@@ -157,7 +158,7 @@ describe('opening a link while signed out', () => {
     await enterText('Your name', 'Robin');
     await pressButton('Continue');
 
-    expect(await screen.findByRole('heading', { name: 'Perihelion' })).toBeOnTheScreen();
+    expect(await findTitleHeading('Perihelion')).toBeOnTheScreen();
   });
 });
 

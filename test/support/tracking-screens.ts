@@ -31,6 +31,12 @@ export async function openTitle(app, item) {
   await screen.findByRole('button', { name: 'More options' });
 }
 
+/** Waits for the loaded Title page, which replaces a placeholder that has the same heading. */
+export async function findTitleHeading(name: string) {
+  await screen.findByRole('button', { name: 'More options' });
+  return screen.findByRole('heading', { name });
+}
+
 export async function openMyList() {
   await pressButton('My List');
   await screen.findByRole('heading', { name: 'My List' });
