@@ -7,6 +7,7 @@ import { setUpApp } from './support/app-harness';
 import { waitForServerUser } from './support/billing-screens';
 import { returnToForeground } from './support/device';
 import { enterText, openSettings, pressButton, pressControl } from './support/interactions';
+import { waitForSync } from './support/tracking-screens';
 
 const app = setUpApp();
 
@@ -27,6 +28,7 @@ describe('Appearance', () => {
 
   it('follows a change made on another device after a return to the foreground', async () => {
     const { client } = await openSettings(app);
+    await waitForSync(app);
     await updateCurrentUser({ client, body: { theme: 'light' } });
 
     returnToForeground();

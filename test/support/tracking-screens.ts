@@ -6,11 +6,12 @@ import { MAX_JSON_LENGTH } from '@/lib/offline/queue-store';
 import { pressButton } from './interactions';
 import { fetchItem, followItem } from './tracking';
 
-/** Waits until every category of My List and the shows with `showIds` are stored on the device. */
+/** Waits until the brief, every category of My List and the shows with `showIds` are stored. */
 export function waitForOfflineData(app, showIds: string[] = []) {
   return waitFor(async () => {
     const storedKeys = (await app.services.storage.getAllKeys()).join();
-    for (const key of ['"my-list","event"', ...showIds]) expect(storedKeys).toContain(key);
+    for (const key of ['"brief"', '"my-list","event"', ...showIds])
+      expect(storedKeys).toContain(key);
   });
 }
 
