@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
@@ -9,10 +10,16 @@ import { START_TIME } from './start-time';
 
 const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 
+/** The port is below the ephemeral range, so the system cannot assign it while the server starts. */
 async function findFreePort() {
-  const probe = createServer().listen(0);
-  await once(probe, 'listening');
-  const { port } = probe.address();
+  const port = randomInt(20_000, 32_000);
+  const probe = createServer().listen(port);
+  try {
+    await once(probe, 'listening');
+  } catch (error) {
+    if (error.code === 'EADDRINUSE') return findFreePort();
+    throw error;
+  }
   await once(probe.close(), 'close');
   return port;
 }
