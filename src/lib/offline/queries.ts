@@ -2,6 +2,7 @@ import {
   infiniteQueryOptions,
   type InfiniteData,
   type QueryClient,
+  type QueryFilters,
   type QueryKey,
   type UseInfiniteQueryOptions,
   type UseQueryOptions,
@@ -36,13 +37,23 @@ export const WATCH_PROMPTS_QUERY_KEY = ['watch-prompts'];
 export type MyListData = InfiniteData<MyListPage>;
 
 /** Invalidates every query except searches and those under `excludedRoots`. */
-export function invalidateServerData(
+export async function invalidateServerData(
   queryClient: QueryClient,
   excludedRoots: unknown[] = [],
 ): Promise<void> {
-  return queryClient.invalidateQueries({
+  const filters: QueryFilters = {
     predicate: ({ queryKey }) => ![SEARCH_QUERY_ROOT, ...excludedRoots].includes(queryKey[0]),
-  });
+  };
+  // Invalidation does not restart a query's first fetch, whose response may predate the write.
+  const laterInvalidations = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: 'fetching' })
+    .filter((query) => query.state.data === undefined)
+    .map(async ({ promise, queryKey }) => {
+      await promise;
+      await queryClient.invalidateQueries({ queryKey, exact: true });
+    });
+  await Promise.allSettled([queryClient.invalidateQueries(filters), ...laterInvalidations]);
 }
 
 export function getItemQuery(client: ApiClient, itemId: string): UseQueryOptions<ItemDetails> {
