@@ -3,7 +3,7 @@ import { Router } from 'express';
 import type { AppContext } from '../src/context.js';
 import { HOUR_MS } from '../src/lib/time.js';
 import { createToken, hashToken } from '../src/lib/tokens.js';
-import { signInLinkRequestSchema } from '../src/modules/auth/schemas.js';
+import { signInLinkRequestSchema } from '../src/modules/accounts/auth/schemas.js';
 import { getSampleEmail, SAMPLE_ACCOUNT_NAMES, SAMPLE_ACCOUNTS } from './seed/sample-accounts.js';
 
 /** Lists the sample accounts and creates sign-in links without mail or a rate limit. */

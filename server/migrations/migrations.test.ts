@@ -4,8 +4,8 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { createSequelize, openDatabase } from '../src/database/database.js';
 import { applyMigrations } from '../src/database/migrate.js';
 import { createViewer } from '../src/lib/viewer.js';
-import { PROGRESS_JSON_SQL } from '../src/modules/progress/sql.js';
-import { getViewerParameters } from '../src/modules/releases/sql.js';
+import { PROGRESS_JSON_SQL } from '../src/modules/tracking/progress/sql.js';
+import { getViewerParameters } from '../src/modules/catalog/releases/sql.js';
 import { createTemporaryPath } from '../test/temporary-path.js';
 import { migrations } from './index.js';
 

@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 
-import { createOpenApiDocument } from '../src/http/openapi.js';
-import { routes } from '../src/routes.js';
+import { createOpenApiDocument } from '../src/routes/openapi.js';
+import { routes } from '../src/routes/index.js';
 
 const outputPath = new URL('../openapi.json', import.meta.url);
 writeFileSync(outputPath, `${JSON.stringify(createOpenApiDocument(routes), null, 2)}\n`);

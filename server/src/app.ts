@@ -3,14 +3,14 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 
 import type { AppContext } from './context.js';
-import { API_BASE_PATH, createApiRouter } from './http/api-router.js';
+import { API_BASE_PATH, createApiRouter } from './routes/api-router.js';
 import { createErrorHandler } from './http/error-handler.js';
 import { createHealthCheck } from './http/health-check.js';
 import { createIpRateLimit } from './http/rate-limit.js';
 import { createRequestLog } from './http/request-log.js';
 import { GZIP_LEVEL } from './http/text-response.js';
 import { HOUR_MS, MINUTE_MS } from './lib/time.js';
-import { routes } from './routes.js';
+import { routes } from './routes/index.js';
 import { createWebsite } from './website/router.js';
 
 const JOIN_ATTEMPTS_PER_HOUR = 60;

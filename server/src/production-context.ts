@@ -8,7 +8,7 @@ import { attributeToSetting } from './entry-point.js';
 import { systemClock } from './lib/clock.js';
 import { createLogger } from './logger.js';
 import { createSmtpTransport } from './mail/transport.js';
-import { attachGazetteer } from './modules/cities/gazetteer-service.js';
+import { attachGazetteer } from './modules/catalog/cities/gazetteer-service.js';
 import { createCatalogProviders } from './providers/create-catalog-providers.js';
 import { PollingPushGateway } from './push/polling-push-gateway.js';
 

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { parsePartialDate } from '../src/lib/partial-date.js';
 import { normalizeText } from '../src/lib/text.js';
 import { addDays, formatInstant } from '../src/lib/time.js';
-import { createSession } from '../src/modules/auth/session-service.js';
-import { createReleaseRows } from '../src/modules/releases/regional-releases.js';
+import { createSession } from '../src/modules/accounts/auth/session-service.js';
+import { createReleaseRows } from '../src/modules/catalog/releases/regional-releases.js';
 import type { TestServer } from './test-server.js';
 
 export async function insertRows({ context: { database } }: TestServer, modelName, rows) {

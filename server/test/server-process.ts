@@ -7,9 +7,9 @@ import { onTestFinished, vi } from 'vitest';
 
 import { DATA_DIRECTORY } from '../dev/settings.js';
 import { backUpDatabase } from '../src/database/backup.js';
-import { API_BASE_PATH } from '../src/http/api-router.js';
+import { API_BASE_PATH } from '../src/routes/api-router.js';
 import { formatInstant } from '../src/lib/time.js';
-import { attachGazetteer } from '../src/modules/cities/gazetteer-service.js';
+import { attachGazetteer } from '../src/modules/catalog/cities/gazetteer-service.js';
 import { createUser } from './factories.js';
 import { startSmtpServer } from './smtp-server.js';
 import { createTemporaryPath } from './temporary-path.js';

@@ -8,7 +8,7 @@ import { refusingPurchaseVerifier } from '../src/billing/purchase-verifier.js';
 import { readConfig } from '../src/config.js';
 import type { AppContext } from '../src/context.js';
 import { openDatabase } from '../src/database/database.js';
-import { API_BASE_PATH } from '../src/http/api-router.js';
+import { API_BASE_PATH } from '../src/routes/api-router.js';
 import { jobs } from '../src/jobs/index.js';
 import { createJobRunner } from '../src/jobs/job-runner.js';
 import { createLogger } from '../src/logger.js';

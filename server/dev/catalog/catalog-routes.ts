@@ -2,7 +2,7 @@ import express, { Router, type RequestHandler } from 'express';
 import path from 'node:path';
 import { z } from 'zod';
 
-import { storeProviderItems } from '../../src/commands/store-catalog-entries.js';
+import { storeProviderItems } from '../../src/catalog-sync/store-catalog-entries.js';
 import type { AppContext } from '../../src/context.js';
 import type { JobRunner } from '../../src/jobs/job-runner.js';
 import { addDays, DAY_MS, getLocalDateTime } from '../../src/lib/time.js';

@@ -2,7 +2,7 @@ import type { AppContext } from '../../src/context.js';
 import { CATEGORIES } from '../../src/lib/catalog-enums.js';
 import { normalizeText } from '../../src/lib/text.js';
 import { getLocalDateTime } from '../../src/lib/time.js';
-import { isSameExternalId } from '../../src/modules/catalog/entry-source.js';
+import { isSameExternalId } from '../../src/modules/catalog/storage/entry-source.js';
 import type {
   CatalogProvider,
   CreatorReference,

@@ -1,5 +1,5 @@
 import { addDays, DAY_MS, getZonedInstant, HOUR_MS } from '../../src/lib/time.js';
-import type { DetectedChange } from '../../src/modules/catalog-changes/date-change.js';
+import type { DetectedChange } from '../../src/modules/catalog/changes/date-change.js';
 import { SAMPLE_TIME_ZONE } from '../catalog/sample-builder.js';
 import type { SampleSeed } from './sample-seeder.js';
 

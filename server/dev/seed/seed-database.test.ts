@@ -2,8 +2,8 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
 
-import { createSession } from '../../src/modules/auth/session-service.js';
-import { countFollows } from '../../src/modules/follows/queries.js';
+import { createSession } from '../../src/modules/accounts/auth/session-service.js';
+import { countFollows } from '../../src/modules/tracking/follows/queries.js';
 import { startTestServer } from '../../test/test-server.js';
 import { createFakeCatalogProvider } from '../catalog/fake-catalog-provider.js';
 import { seedDatabase } from './seed-database.js';

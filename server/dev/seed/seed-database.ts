@@ -1,12 +1,12 @@
-import { refreshCreator } from '../../src/commands/refresh-creator.js';
-import { refreshPopularItems } from '../../src/commands/refresh-popular-items.js';
-import { storeProviderItems } from '../../src/commands/store-catalog-entries.js';
-import { setPlanGrant } from '../../src/commands/update-plan.js';
+import { refreshCreator } from '../../src/catalog-sync/refresh-creator.js';
+import { refreshPopularItems } from '../../src/catalog-sync/refresh-popular-items.js';
+import { storeProviderItems } from '../../src/catalog-sync/store-catalog-entries.js';
+import { setPlanGrant } from '../../src/commands/accounts/update-plan.js';
 import type { AppContext } from '../../src/context.js';
 import type { User } from '../../src/database/models/accounts.js';
 import { DAY_MS, getLocalDateTime } from '../../src/lib/time.js';
-import { storeCreators } from '../../src/modules/catalog/creator-service.js';
-import type { EntrySource } from '../../src/modules/catalog/entry-source.js';
+import { storeCreators } from '../../src/modules/catalog/storage/creator-service.js';
+import type { EntrySource } from '../../src/modules/catalog/storage/entry-source.js';
 import type { FakeCatalogProvider } from '../catalog/fake-catalog-provider.js';
 import { SAMPLE_PROVIDER_NAME, SAMPLE_TIME_ZONE } from '../catalog/sample-builder.js';
 import { sampleSeeders } from './index.js';

@@ -2,7 +2,7 @@ import { CATEGORIES, type Category } from '../../src/lib/catalog-enums.js';
 import type { FeedEventKind } from '../../src/lib/social-enums.js';
 import { DAY_MS, HOUR_MS } from '../../src/lib/time.js';
 import { createToken, hashToken } from '../../src/lib/tokens.js';
-import { advanceReadMarker } from '../../src/modules/feed/service.js';
+import { advanceReadMarker } from '../../src/modules/social/feed/service.js';
 import type { SampleAccountName } from './sample-accounts.js';
 import type { SampleSeed } from './sample-seeder.js';
 

@@ -2,15 +2,15 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 
-import { setPlanGrant } from '../commands/update-plan.js';
+import { setPlanGrant } from '../commands/accounts/update-plan.js';
 import { parseSettings, SettingsError, type Environment } from '../config.js';
 import { backUpDatabase } from '../database/backup.js';
 import { openLiveDatabase, type Database } from '../database/database.js';
 import { systemClock } from '../lib/clock.js';
 import { PLANS, type Plan } from '../lib/user-enums.js';
-import { emailSchema } from '../modules/auth/schemas.js';
-import { listReports } from '../modules/moderation/report-queries.js';
-import { getUser } from '../modules/users/queries.js';
+import { emailSchema } from '../modules/accounts/auth/schemas.js';
+import { listReports } from '../modules/social/moderation/report-queries.js';
+import { getUser } from '../modules/accounts/users/queries.js';
 
 const DEFAULT_REPORT_COUNT = 50;
 

@@ -1,6 +1,6 @@
-import { enqueueChangeAlertBatch } from '../modules/alerts/change-service.js';
-import { dispatchAlertBatch } from '../modules/alerts/dispatcher-service.js';
-import { scheduleAlerts } from '../modules/alerts/scheduler-service.js';
+import { enqueueChangeAlertBatch } from '../modules/alerts/delivery/change-service.js';
+import { dispatchAlertBatch } from '../modules/alerts/delivery/dispatcher-service.js';
+import { scheduleAlerts } from '../modules/alerts/delivery/scheduler-service.js';
 import { createBatchJob } from './batch-job.js';
 import type { Job } from './job-runner.js';
 

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../lib/time.js';
-import { enqueueDigests } from '../modules/digests/service.js';
+import { enqueueDigests } from '../modules/alerts/digests/service.js';
 import type { Job } from './job-runner.js';
 
 export const enqueueDigestsJob: Job = {

@@ -1,4 +1,4 @@
-import { enqueueFamilyAlerts } from '../commands/enqueue-family-alerts.js';
+import { enqueueFamilyAlerts } from '../commands/alerts/enqueue-family-alerts.js';
 import { MINUTE_MS } from '../lib/time.js';
 import { createBatchJob } from './batch-job.js';
 

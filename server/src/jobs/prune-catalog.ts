@@ -1,5 +1,5 @@
 import { DAY_MS } from '../lib/time.js';
-import { pruneUnusedTargets } from '../modules/catalog/prune-service.js';
+import { pruneUnusedTargets } from '../modules/catalog/storage/prune-service.js';
 import type { Job } from './job-runner.js';
 
 /** As long as the app's cache, from which a user can follow a result while offline. */

@@ -1,7 +1,7 @@
 import type { AppContext } from '../context.js';
 import { processBatches } from '../lib/batches.js';
 import { DAY_MS, HOUR_MS } from '../lib/time.js';
-import { MAX_CHANGE_AGE_MS } from '../modules/catalog-changes/queries.js';
+import { MAX_CHANGE_AGE_MS } from '../modules/lists/catalog-changes/queries.js';
 import type { Job } from './job-runner.js';
 
 const BATCH_SIZE = 2000;

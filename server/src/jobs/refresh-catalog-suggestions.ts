@@ -1,7 +1,7 @@
-import { refreshTarget } from '../commands/refresh-target.js';
+import { refreshTarget } from '../catalog-sync/refresh-target.js';
 import type { CreatorKind } from '../lib/catalog-enums.js';
 import { DAY_MS, HOUR_MS } from '../lib/time.js';
-import { listStaleLovedCreatorIds } from '../modules/suggestions/creator-queries.js';
+import { listStaleLovedCreatorIds } from '../modules/lists/suggestions/creator-queries.js';
 import type { ProviderRequestOptions } from '../providers/catalog-provider.js';
 import type { Job } from './job-runner.js';
 

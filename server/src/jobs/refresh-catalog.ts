@@ -1,13 +1,13 @@
 import { setTimeout } from 'node:timers/promises';
 import PQueue from 'p-queue';
 
-import { refreshPopularItems } from '../commands/refresh-popular-items.js';
-import { refreshTarget } from '../commands/refresh-target.js';
+import { refreshPopularItems } from '../catalog-sync/refresh-popular-items.js';
+import { refreshTarget } from '../catalog-sync/refresh-target.js';
 import type { AppContext } from '../context.js';
 import { getOrInsertComputed } from '../lib/collections.js';
 import { MINUTE_MS } from '../lib/time.js';
-import { recordOpenedSales } from '../modules/catalog-changes/service.js';
-import { listDueTargets, unscheduleUnfollowedTargets } from '../modules/catalog/refresh-service.js';
+import { recordOpenedSales } from '../modules/catalog/changes/service.js';
+import { listDueTargets, unscheduleUnfollowedTargets } from '../modules/catalog/storage/refresh-service.js';
 import type { ProviderRequestOptions } from '../providers/catalog-provider.js';
 import type { Job } from './job-runner.js';
 

@@ -7,10 +7,10 @@ import { MAILING_LISTS } from '../mail/mailing-lists.js';
 import type { OutboxMail } from '../mail/outbox.js';
 import { renderMail, type MailContent } from '../mail/render-mail.js';
 import { createUnsubscribeToken, getUnsubscribeSecret } from '../mail/unsubscribe.js';
-import { createReleaseMailContent } from '../modules/alerts/release-mail.js';
-import { createFamilyMailContent } from '../modules/family-alerts/messages.js';
-import { listFamilyBatches } from '../modules/family-alerts/queries.js';
-import { USER_JSON_SQL } from '../modules/users/queries.js';
+import { createReleaseMailContent } from '../modules/alerts/delivery/release-mail.js';
+import { createFamilyMailContent } from '../modules/alerts/family-alerts/messages.js';
+import { listFamilyBatches } from '../modules/alerts/family-alerts/queries.js';
+import { USER_JSON_SQL } from '../modules/accounts/users/queries.js';
 import { createBatchJob } from './batch-job.js';
 
 const BATCH_SIZE = 50;

@@ -1,10 +1,10 @@
 import { Op } from 'sequelize';
 
-import { updatePlan } from '../commands/update-plan.js';
+import { updatePlan } from '../commands/accounts/update-plan.js';
 import type { AppContext } from '../context.js';
 import type { Purchase } from '../database/models/billing.js';
 import { HOUR_MS, MINUTE_MS } from '../lib/time.js';
-import { createPurchaseState } from '../modules/billing/purchase-state.js';
+import { createPurchaseState } from '../modules/accounts/billing/purchase-state.js';
 import { createBatchJob } from './batch-job.js';
 
 const PURCHASE_BATCH_SIZE = 20;

@@ -1,4 +1,4 @@
-import type { ItemLabel } from '../modules/items/schemas.js';
+import type { ItemLabel } from '../modules/tracking/items/schemas.js';
 import type { MailRow } from './render-mail.js';
 
 export function createItemRow(

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { AppContext } from '../context.js';
-import type { ItemLabel } from '../modules/items/schemas.js';
+import type { ItemLabel } from '../modules/tracking/items/schemas.js';
 import type { MailingListName } from './mailing-lists.js';
 import type { MailContent } from './render-mail.js';
 

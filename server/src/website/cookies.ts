@@ -1,7 +1,7 @@
 import type { CookieOptions, Request } from 'express';
 
 import type { Config } from '../config.js';
-import { SESSION_LIFETIME_MS } from '../modules/auth/session-service.js';
+import { SESSION_LIFETIME_MS } from '../modules/accounts/auth/session-service.js';
 import type { PublicPageInput } from './page.js';
 
 type CookieKind = 'session' | 'csrf';

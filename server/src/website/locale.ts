@@ -1,6 +1,6 @@
 import type { Request } from 'express';
 
-import type { Locale } from '../modules/users/schemas.js';
+import type { Locale } from '../modules/accounts/users/schemas.js';
 
 const LANGUAGE_TAG_PATTERN = /^[a-z]{2,3}(-[a-z]{4})?(-[a-z]{2})?$/i;
 

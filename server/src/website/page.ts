@@ -2,7 +2,7 @@ import type { Request, Response } from 'express';
 
 import type { AppContext } from '../context.js';
 import { createViewer, type Viewer } from '../lib/viewer.js';
-import type { AuthenticatedSession } from '../modules/auth/session-service.js';
+import type { AuthenticatedSession } from '../modules/accounts/auth/session-service.js';
 import { createSignInPath, createWelcomePath, getOriginatingPath } from './paths.js';
 
 export interface PageView {

@@ -8,7 +8,7 @@ import { seedDataset } from '../../bench/seed/dataset.js';
 import { NOW } from '../../bench/seed/sql.js';
 import { FakePurchaseVerifier } from '../../dev/fake-purchase-verifier.js';
 import { DATA_DIRECTORY } from '../../dev/settings.js';
-import { attachGazetteer } from '../../src/modules/cities/gazetteer-service.js';
+import { attachGazetteer } from '../../src/modules/catalog/cities/gazetteer-service.js';
 import { startWebsite } from '../web-client.js';
 
 const DATASET = { itemCount: 20, followCount: 5, friendCount: 3, unrelatedUserCount: 0 };

@@ -1,5 +1,5 @@
-import { deleteAccount } from '../../commands/delete-account.js';
-import { streamAccountExport } from '../../modules/account/queries.js';
+import { deleteAccount } from '../../commands/accounts/delete-account.js';
+import { streamAccountExport } from '../../modules/reports/account-export/queries.js';
 import { clearSessionCookie } from '../cookies.js';
 import {
   requireSession,

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { getNextOffset } from '../../http/schemas.js';
-import { findDueWatchPrompt } from '../../modules/alerts/queries.js';
-import { getBrief } from '../../modules/brief/queries.js';
-import { formatDate } from '../../modules/releases/labels.js';
+import { findDueWatchPrompt } from '../../modules/alerts/delivery/queries.js';
+import { getBrief } from '../../modules/lists/brief/queries.js';
+import { formatDate } from '../../modules/catalog/releases/labels.js';
 import { requireProfile, type Page, type PageInput, type PageView } from '../page.js';
 import { createPath } from '../paths.js';
 import { createPaging, offsetQuerySchema, PAGE_SIZE } from '../views/paging.js';

@@ -1,5 +1,5 @@
-import { ensureDetails } from '../../commands/refresh-target.js';
-import { getCreatorDetails } from '../../modules/creators/queries.js';
+import { ensureDetails } from '../../catalog-sync/refresh-target.js';
+import { getCreatorDetails } from '../../modules/lists/creators/queries.js';
 import { requireProfile, type Page, type PageInput, type PageView } from '../page.js';
 import { readPathId } from '../paths.js';
 import {

@@ -1,5 +1,5 @@
 import { FREE_FOLLOW_LIMIT, PAID_EVENT_LOCATION_LIMIT } from '../../lib/plan-limits.js';
-import { getCurrentUser } from '../../modules/users/queries.js';
+import { getCurrentUser } from '../../modules/accounts/users/queries.js';
 import { requireProfile, type Page, type PageInput, type PageView } from '../page.js';
 import { readReturnPath } from '../paths.js';
 

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { redeemInvite } from '../../commands/redeem-invite.js';
-import { updateFriendSettings } from '../../commands/update-friend-settings.js';
+import { redeemInvite } from '../../commands/social/redeem-invite.js';
+import { updateFriendSettings } from '../../commands/social/update-friend-settings.js';
 import { HttpError } from '../../http/errors.js';
-import { getFriend } from '../../modules/friends/queries.js';
-import { categorySetSchema } from '../../modules/friends/schemas.js';
-import { findInvitePreview, getInvitePreview } from '../../modules/invites/queries.js';
-import { CATEGORY_PLURAL_LABELS } from '../../modules/releases/labels.js';
+import { getFriend } from '../../modules/social/friends/queries.js';
+import { categorySetSchema } from '../../modules/social/friends/schemas.js';
+import { findInvitePreview, getInvitePreview } from '../../modules/social/invites/queries.js';
+import { CATEGORY_PLURAL_LABELS } from '../../modules/catalog/releases/labels.js';
 import {
   requireProfile,
   type Page,

@@ -1,20 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 
-import { answerWatchPrompt } from '../../commands/answer-watch-prompt.js';
-import { markEpisodes } from '../../commands/mark-episodes.js';
-import { markItem } from '../../commands/mark-item.js';
-import { setFollow } from '../../commands/set-follow.js';
-import { setLove } from '../../commands/set-love.js';
+import { answerWatchPrompt } from '../../commands/tracking/answer-watch-prompt.js';
+import { markEpisodes } from '../../commands/tracking/mark-episodes.js';
+import { markItem } from '../../commands/tracking/mark-item.js';
+import { setFollow } from '../../commands/tracking/set-follow.js';
+import { setLove } from '../../commands/tracking/set-love.js';
 import { HttpError } from '../../http/errors.js';
 import type { Mutation } from '../../http/schemas.js';
 import { formatInstant } from '../../lib/time.js';
-import { watchPromptAnswerSchema } from '../../modules/alerts/schemas.js';
-import { followTargetSchema } from '../../modules/follows/schemas.js';
+import { watchPromptAnswerSchema } from '../../modules/alerts/delivery/schemas.js';
+import { followTargetSchema } from '../../modules/tracking/follows/schemas.js';
 import {
   episodeMarksMutationSchema,
   itemMarkMutationSchema,
-} from '../../modules/progress/schemas.js';
+} from '../../modules/tracking/progress/schemas.js';
 import { requireProfile, type Page, type PageInput } from '../page.js';
 import { createPath, readPathId, readReturnPath } from '../paths.js';
 

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { updateUser } from '../../commands/update-user.js';
+import { updateUser } from '../../commands/accounts/update-user.js';
 import { SWITCHABLE_ALERT_KINDS } from '../../lib/user-enums.js';
-import { getEnabledAlertKinds } from '../../modules/users/policy.js';
-import { getCurrentUser } from '../../modules/users/queries.js';
-import { userUpdateSchema, type UserUpdate } from '../../modules/users/schemas.js';
+import { getEnabledAlertKinds } from '../../modules/accounts/users/policy.js';
+import { getCurrentUser } from '../../modules/accounts/users/queries.js';
+import { userUpdateSchema, type UserUpdate } from '../../modules/accounts/users/schemas.js';
 import {
   requireProfile,
   type Page,

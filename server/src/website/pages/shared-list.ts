@@ -1,5 +1,5 @@
-import { visibleListQuerySchema } from '../../modules/friends/schemas.js';
-import { findSharedListPage } from '../../modules/share-links/queries.js';
+import { visibleListQuerySchema } from '../../modules/social/friends/schemas.js';
+import { findSharedListPage } from '../../modules/lists/share-links/queries.js';
 import { getDefaultLocale } from '../locale.js';
 import type { Page, PageView, PublicPageInput } from '../page.js';
 import { readToken } from '../paths.js';

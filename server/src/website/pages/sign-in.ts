@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import { HttpError, type ErrorCode } from '../../http/errors.js';
-import { emailSchema } from '../../modules/auth/schemas.js';
-import { deleteSession } from '../../modules/auth/session-service.js';
+import { emailSchema } from '../../modules/accounts/auth/schemas.js';
+import { deleteSession } from '../../modules/accounts/auth/session-service.js';
 import {
   findSignInEmail,
   redeemSignInToken,
   sendSignInLink,
-} from '../../modules/auth/sign-in-service.js';
+} from '../../modules/accounts/auth/sign-in-service.js';
 import { clearSessionCookie, setSessionCookie } from '../cookies.js';
 import { getDefaultLocale } from '../locale.js';
 import type { Page, PageResult, PageView, PublicPageInput } from '../page.js';

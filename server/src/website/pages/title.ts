@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { ensureDetails } from '../../commands/refresh-target.js';
-import { getItemFriends } from '../../modules/friends/queries.js';
-import { getItemDetails } from '../../modules/items/details-queries.js';
-import { getItem } from '../../modules/items/queries.js';
+import { ensureDetails } from '../../catalog-sync/refresh-target.js';
+import { getItemFriends } from '../../modules/social/friends/queries.js';
+import { getItemDetails } from '../../modules/lists/item-details/queries.js';
+import { getItem } from '../../modules/tracking/items/queries.js';
 import {
   requireProfile,
   type Page,

@@ -1,4 +1,4 @@
-import { updateUser } from '../../commands/update-user.js';
+import { updateUser } from '../../commands/accounts/update-user.js';
 import {
   requireSession,
   type Page,

@@ -1,4 +1,4 @@
-import type { FollowTarget } from '../../modules/follows/schemas.js';
+import type { FollowTarget } from '../../modules/tracking/follows/schemas.js';
 
 /** A form with one button. `fields.returnTo` is the page and fragment that the post redirects to. */
 export interface Action {

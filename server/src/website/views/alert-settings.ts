@@ -1,7 +1,7 @@
 import { SWITCHABLE_ALERT_KINDS, type SwitchableAlertKind } from '../../lib/user-enums.js';
-import { formatTime } from '../../modules/releases/labels.js';
-import { isPaidAlertKind } from '../../modules/users/policy.js';
-import type { CurrentUser } from '../../modules/users/schemas.js';
+import { formatTime } from '../../modules/catalog/releases/labels.js';
+import { isPaidAlertKind } from '../../modules/accounts/users/policy.js';
+import type { CurrentUser } from '../../modules/accounts/users/schemas.js';
 import type { SelectOption } from './profile-form.js';
 
 interface AlertKindRow {

@@ -1,6 +1,6 @@
 import type { Category, CreatorKind } from '../../lib/catalog-enums.js';
-import type { CreatorSummary, ItemLabel } from '../../modules/items/schemas.js';
-import { CATEGORY_LABELS } from '../../modules/releases/labels.js';
+import type { CreatorSummary, ItemLabel } from '../../modules/tracking/items/schemas.js';
+import { CATEGORY_LABELS } from '../../modules/catalog/releases/labels.js';
 
 /** An image over the `icon` or `initials` that show when it is missing or fails to load. */
 export interface Artwork {

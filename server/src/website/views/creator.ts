@@ -1,8 +1,8 @@
 import type { CreatorKind } from '../../lib/catalog-enums.js';
 import type { Viewer } from '../../lib/viewer.js';
-import type { CreatorDetails, NearbyEvent } from '../../modules/creators/schemas.js';
-import type { ItemSummary } from '../../modules/items/schemas.js';
-import { CATEGORY_LABELS, type LabelViewer } from '../../modules/releases/labels.js';
+import type { CreatorDetails, NearbyEvent } from '../../modules/lists/creators/schemas.js';
+import type { ItemSummary } from '../../modules/tracking/items/schemas.js';
+import { CATEGORY_LABELS, type LabelViewer } from '../../modules/catalog/releases/labels.js';
 import { createFollowAction } from './actions.js';
 import { CATEGORY_ICONS, createCreatorArtwork, CREATOR_CHIPS } from './artwork.js';
 import { formatReleaseDateTime, getUpcomingSale, joinFacts } from './dates.js';

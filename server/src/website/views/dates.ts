@@ -1,15 +1,15 @@
 import { DAY_MS, getLocalDateTime } from '../../lib/time.js';
 import type { Viewer } from '../../lib/viewer.js';
-import type { ItemSummary } from '../../modules/items/schemas.js';
+import type { ItemSummary } from '../../modules/tracking/items/schemas.js';
 import {
   formatDate,
   formatReleaseDate,
   formatReleaseName,
   formatTime,
   type LabelViewer,
-} from '../../modules/releases/labels.js';
-import { createUndatedRelease, isWithdrawn } from '../../modules/releases/release.js';
-import type { Release } from '../../modules/releases/schemas.js';
+} from '../../modules/catalog/releases/labels.js';
+import { createUndatedRelease, isWithdrawn } from '../../modules/catalog/releases/release.js';
+import type { Release } from '../../modules/catalog/releases/schemas.js';
 
 export function joinFacts(facts: (string | number | null | undefined | false)[]): string {
   return facts.filter(Boolean).join(' · ');

@@ -1,11 +1,11 @@
 import { groupBy } from '../../lib/collections.js';
-import type { EpisodeDetails, ItemDetails } from '../../modules/items/schemas.js';
+import type { EpisodeDetails, ItemDetails } from '../../modules/tracking/items/schemas.js';
 import {
   formatDay,
   formatEpisodeCode,
   formatTime,
   type LabelViewer,
-} from '../../modules/releases/labels.js';
+} from '../../modules/catalog/releases/labels.js';
 import { createPath, type QueryValues } from '../paths.js';
 import { createEpisodeMarkForm, createMarkedToast, type Action, type Toast } from './actions.js';
 import { getDaysUntil } from './dates.js';

@@ -5,8 +5,8 @@ import type {
   CategoryCounts,
   ListGroup,
   MyListCreatorEntry,
-} from '../../modules/my-list/schemas.js';
-import { CATEGORY_PLURAL_LABELS, type LabelViewer } from '../../modules/releases/labels.js';
+} from '../../modules/lists/my-list/schemas.js';
+import { CATEGORY_PLURAL_LABELS, type LabelViewer } from '../../modules/catalog/releases/labels.js';
 import { createPath } from '../paths.js';
 import { joinFacts } from './dates.js';
 import type { PageLink } from './message.js';

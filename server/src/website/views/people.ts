@@ -1,7 +1,7 @@
 import { formatList } from '../../lib/text.js';
-import type { ItemFriends } from '../../modules/friends/schemas.js';
-import type { ItemDetails } from '../../modules/items/schemas.js';
-import type { Person } from '../../modules/users/schemas.js';
+import type { ItemFriends } from '../../modules/social/friends/schemas.js';
+import type { ItemDetails } from '../../modules/tracking/items/schemas.js';
+import type { Person } from '../../modules/accounts/users/schemas.js';
 
 const MAX_NAME_COUNT = 3;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { userUpdateSchema } from '../../modules/users/schemas.js';
+import { userUpdateSchema } from '../../modules/accounts/users/schemas.js';
 
 export interface SelectOption {
   value: string;

@@ -1,8 +1,8 @@
 import type { Category } from '../../lib/catalog-enums.js';
-import type { CreatorSummary, ItemLabel, ItemSummary } from '../../modules/items/schemas.js';
-import type { Progress } from '../../modules/progress/schemas.js';
-import { formatReleaseName, type LabelViewer } from '../../modules/releases/labels.js';
-import type { Release } from '../../modules/releases/schemas.js';
+import type { CreatorSummary, ItemLabel, ItemSummary } from '../../modules/tracking/items/schemas.js';
+import type { Progress } from '../../modules/tracking/progress/schemas.js';
+import { formatReleaseName, type LabelViewer } from '../../modules/catalog/releases/labels.js';
+import type { Release } from '../../modules/catalog/releases/schemas.js';
 import type { ProviderCredit } from '../../providers/catalog-provider.js';
 import type { Action } from './actions.js';
 import {

@@ -1,13 +1,13 @@
 import type { Category, ReleaseType } from '../../lib/catalog-enums.js';
 import type { Viewer } from '../../lib/viewer.js';
-import type { ItemDetails } from '../../modules/items/schemas.js';
+import type { ItemDetails } from '../../modules/tracking/items/schemas.js';
 import {
   formatReleaseDate,
   formatReleaseName,
   type LabelViewer,
-} from '../../modules/releases/labels.js';
-import { isWithdrawn } from '../../modules/releases/release.js';
-import type { Release } from '../../modules/releases/schemas.js';
+} from '../../modules/catalog/releases/labels.js';
+import { isWithdrawn } from '../../modules/catalog/releases/release.js';
+import type { Release } from '../../modules/catalog/releases/schemas.js';
 import { createFollowAction, type Action } from './actions.js';
 import { createCategoryChip, createItemArtwork, type Artwork, type Chip } from './artwork.js';
 import {

@@ -1,0 +1,156 @@
+import { setMaxListeners } from 'node:events';
+
+import type { AppContext } from '../context.js';
+import type { User } from '../database/models/accounts.js';
+import { HttpError } from '../http/errors.js';
+import { CATEGORIES, type Category } from '../lib/catalog-enums.js';
+import { createViewer, type Viewer } from '../lib/viewer.js';
+import { callProviders, rejectOnAbort } from './provider-calls.js';
+import type { FollowTarget } from '../modules/tracking/follows/schemas.js';
+import { parseOwnLink } from '../modules/catalog/search/own-link.js';
+import {
+  listSearchCredits,
+  listSearchResults,
+  searchLocalIndex,
+} from '../modules/catalog/search/queries.js';
+import { rankResults } from '../modules/catalog/search/ranking.js';
+import type { SearchQuery, SearchResults } from '../modules/catalog/search/schemas.js';
+import type { CatalogProvider } from '../providers/catalog-provider.js';
+import type { CatalogLink } from '../providers/links/catalog-link.js';
+import { parseCatalogLink } from '../providers/links/parse-catalog-link.js';
+import { ensureDetails } from './refresh-target.js';
+import { resolveExternalId, type ProviderSearch } from './resolve-external-id.js';
+import { storeSummaries } from './store-catalog-entries.js';
+
+/** Leaves time to store and rank the answers within 8 seconds. */
+const PROVIDER_TIMEOUT_MS = 7000;
+const MAX_PROVIDER_QUERY_LENGTH = 200;
+
+type Matches = Omit<SearchResults, 'credits'>;
+
+interface Search extends ProviderSearch {
+  context: AppContext;
+  viewer: Viewer;
+}
+
+function createUnavailableError(failedProviders: CatalogProvider[]): HttpError {
+  const names = failedProviders.map(({ name }) => name).join(', ');
+  return new HttpError('search_unavailable', `No stored match, and no answer from ${names}`);
+}
+
+async function searchByText(search: Search, request: SearchQuery): Promise<Matches> {
+  const { context, viewer, options } = search;
+  const isSearched = (category: Category): boolean => category === (request.category ?? category);
+  const providers = search.providers.filter(({ categories }) => categories.some(isSearched));
+  const query = request.query.replace(/\s+/g, ' ').slice(0, MAX_PROVIDER_QUERY_LENGTH);
+
+  const { values: providerAnswers, failedProviders } = await callProviders(
+    context,
+    providers,
+    async (provider) => {
+      const entries = await rejectOnAbort(provider.search(query, options), options.signal);
+      return storeSummaries(context, provider.name, entries);
+    },
+  );
+  const localTargets = await searchLocalIndex(context.database, viewer, query, request.category);
+  if (localTargets.length === 0 && providerAnswers.length === 0 && failedProviders.length > 0) {
+    throw createUnavailableError(failedProviders);
+  }
+
+  const targets = [...localTargets, ...providerAnswers.flat()];
+  const results = await listSearchResults(context.database, viewer, targets);
+  return {
+    results: rankResults(results, providerAnswers, request),
+    unavailableCategories: CATEGORIES.filter(isSearched).filter((category) =>
+      failedProviders.some(({ categories }) => categories.includes(category)),
+    ),
+  };
+}
+
+async function getLinkResults(search: Search, linkTarget: FollowTarget): Promise<Matches> {
+  const { context, viewer, providers, options } = search;
+  const target =
+    providers.length === 0
+      ? linkTarget
+      : await rejectOnAbort(ensureDetails(context, linkTarget), options.signal).catch(
+          () => linkTarget,
+        );
+  const results = await listSearchResults(context.database, viewer, [target]);
+  return { results, unavailableCategories: [] };
+}
+
+/** A link names its own category, so `request.category` does not apply. */
+async function searchByLink(
+  search: Search,
+  request: SearchQuery,
+  link: CatalogLink,
+): Promise<Matches> {
+  const searchByName = (query: string, category?: Category | null): Promise<Matches> =>
+    searchByText(search, { ...request, query, category: category ?? undefined });
+  if (link.kind === 'unsupported') {
+    throw new HttpError('link_unsupported', 'query is a link that names no catalog id or title');
+  }
+  if (link.kind === 'search') return searchByName(link.query, link.category);
+
+  const { target, title, failedProviders } = await resolveExternalId(search.context, search, link);
+  if (target) return getLinkResults(search, target);
+
+  const name = title ?? link.fallback?.query;
+  const response = name
+    ? await searchByName(name, link.fallback?.category)
+    : { results: [], unavailableCategories: [] };
+  if (response.results.length === 0 && failedProviders.length > 0) {
+    throw createUnavailableError(failedProviders);
+  }
+  return response;
+}
+
+/** Aborts at the timeout or with `clientSignal`, which frees the queues of rate-limited providers. */
+function createProviderSignal(clientSignal: AbortSignal | undefined): AbortSignal {
+  const controller = new AbortController();
+  // With AbortSignal.any, Node 20 can garbage-collect the timeout signal before it fires.
+  for (const signal of [AbortSignal.timeout(PROVIDER_TIMEOUT_MS), clientSignal]) {
+    signal?.addEventListener('abort', () => {
+      controller.abort(signal.reason);
+    });
+  }
+  // Every request to every provider listens to this one signal.
+  setMaxListeners(Infinity, controller.signal);
+  return controller.signal;
+}
+
+async function findMatches(
+  context: AppContext,
+  user: User,
+  request: SearchQuery,
+  clientSignal: AbortSignal | undefined,
+): Promise<Matches> {
+  if (request.query === '') return { results: [], unavailableCategories: [] };
+  const link = parseCatalogLink(request.query);
+  const search: Search = {
+    context,
+    viewer: createViewer(user, context.clock.getNow()),
+    providers: request.scope === 'local' ? [] : context.catalogProviders,
+    options: {
+      priority: 'interactive',
+      signal: createProviderSignal(clientSignal),
+      isEventSlug: link?.kind === 'search' && link.category === 'event',
+    },
+  };
+  const ownTarget = parseOwnLink(request.query);
+  if (ownTarget) return getLinkResults(search, ownTarget);
+  return link ? searchByLink(search, request, link) : searchByText(search, request);
+}
+
+/** Answers Quick Add. A pasted link is only parsed, never fetched. */
+export async function searchCatalog(
+  context: AppContext,
+  user: User,
+  request: SearchQuery,
+  clientSignal?: AbortSignal,
+): Promise<SearchResults> {
+  const { database, catalogProviders } = context;
+  const matches = await findMatches(context, user, request, clientSignal);
+  const credits = await listSearchCredits(database, catalogProviders, matches.results);
+  return { ...matches, credits };
+}

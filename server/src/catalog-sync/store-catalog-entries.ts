@@ -1,0 +1,73 @@
+import type { AppContext } from '../context.js';
+import { getEarliestToday } from '../modules/catalog/changes/date-change.js';
+import { detectItemChanges } from '../modules/catalog/changes/detect-changes.js';
+import { recordChanges } from '../modules/catalog/changes/service.js';
+import { storeCreators } from '../modules/catalog/storage/creator-service.js';
+import type { EntrySource } from '../modules/catalog/storage/entry-source.js';
+import { storeItems } from '../modules/catalog/storage/item-service.js';
+import { isAffectingAlerts } from '../modules/catalog/storage/item-update.js';
+import { listFollowerIds } from '../modules/catalog/storage/queries.js';
+import { setSearchedAt } from '../modules/catalog/storage/search-index-service.js';
+import type { FollowTarget } from '../modules/tracking/follows/schemas.js';
+import { resetNextAlertAt } from '../modules/accounts/users/service.js';
+import type { ProviderEntry, ProviderItem } from '../providers/catalog-provider.js';
+
+export async function replanFollowerAlerts(
+  { database }: AppContext,
+  itemIds: string[],
+): Promise<void> {
+  if (itemIds.length > 0) {
+    await resetNextAlertAt(database, await listFollowerIds(database, itemIds));
+  }
+}
+
+/** Stores `items` and records how they differ from the provider's previous answer. Returns their ids. */
+export function storeProviderItems(
+  context: AppContext,
+  source: EntrySource,
+  items: ProviderItem[],
+): Promise<string[]> {
+  const { database, clock } = context;
+  return database.runWriteTransaction(async () => {
+    const { itemIds, updates, newTrailerUrlsByItemId } = await storeItems(context, source, items);
+    const today = getEarliestToday(clock.getNow());
+    const itemChanges = updates.flatMap(({ entry, before, after }) => {
+      if (!before?.fetchedProviders.includes(source.provider)) return [];
+      const changes = detectItemChanges(before, after, today);
+      const trailerUrl = newTrailerUrlsByItemId.get(entry.id);
+      if (trailerUrl && before.item.detailsFetchedAt !== null) {
+        changes.push({ kind: 'trailer', trailerUrl });
+      }
+      return { itemId: entry.id, changes };
+    });
+    await recordChanges(context, itemChanges);
+    await replanFollowerAlerts(
+      context,
+      updates.filter(isAffectingAlerts).map(({ entry }) => entry.id),
+    );
+    return itemIds;
+  });
+}
+
+/** Stores search results as summaries and returns their targets in the same order. */
+export async function storeSummaries(
+  context: AppContext,
+  provider: string,
+  entries: ProviderEntry[],
+): Promise<FollowTarget[]> {
+  if (entries.length === 0) return [];
+  const source: EntrySource = { provider, depth: 'summary' };
+  const items = entries.filter((entry) => entry.targetType === 'item');
+  const creators = entries.filter((entry) => entry.targetType === 'creator');
+  const { database, clock } = context;
+  const idsByType = await database.runWriteTransaction(async () => {
+    const creatorIds = await storeCreators(context, source, creators);
+    const itemIds = await storeProviderItems(context, source, items);
+    await setSearchedAt(database, [...creatorIds, ...itemIds], clock.getNow());
+    return { creator: creatorIds, item: itemIds };
+  });
+  return entries.flatMap(({ targetType }) => {
+    const id = idsByType[targetType].shift();
+    return id ? { targetType, id } : [];
+  });
+}

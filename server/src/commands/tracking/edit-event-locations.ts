@@ -1,0 +1,67 @@
+import type { AppContext } from '../../context.js';
+import type { User } from '../../database/models/accounts.js';
+import { HttpError } from '../../http/errors.js';
+import { FREE_EVENT_RADIUS_KM } from '../../lib/plan-limits.js';
+import { assertRadiusAllowed, getEventLocationLimit } from '../../modules/tracking/event-locations/policy.js';
+import { getEventLocation } from '../../modules/tracking/event-locations/queries.js';
+import type {
+  EventLocationDetails,
+  EventLocationInput,
+} from '../../modules/tracking/event-locations/schemas.js';
+import { resetNextAlertAt } from '../../modules/accounts/users/service.js';
+
+export function addEventLocation(
+  { database }: AppContext,
+  user: User,
+  input: EventLocationInput,
+): Promise<EventLocationDetails> {
+  const { EventLocation } = database.models;
+  return database.runWriteTransaction(async () => {
+    assertRadiusAllowed(user, input.radiusKm);
+    const locations = await EventLocation.findAll({
+      where: { userId: user.id },
+      order: ['position'],
+    });
+    const limit = getEventLocationLimit(user);
+    if (locations.length >= limit) {
+      throw new HttpError(
+        'event_location_limit_reached',
+        `locationCount ${locations.length} has reached limit ${limit}`,
+      );
+    }
+    const { id } = await EventLocation.create({
+      ...input,
+      userId: user.id,
+      radiusKm: input.radiusKm ?? FREE_EVENT_RADIUS_KM,
+      position: (locations.at(-1)?.position ?? -1) + 1,
+    });
+    await resetNextAlertAt(database, [user.id]);
+    return getEventLocation(database, user.id, id);
+  });
+}
+
+export function updateEventLocation(
+  { database }: AppContext,
+  user: User,
+  id: string,
+  update: Partial<EventLocationInput>,
+): Promise<EventLocationDetails> {
+  return database.runWriteTransaction(async () => {
+    assertRadiusAllowed(user, update.radiusKm);
+    await database.models.EventLocation.update(update, { where: { id, userId: user.id } });
+    await resetNextAlertAt(database, [user.id]);
+    return getEventLocation(database, user.id, id);
+  });
+}
+
+export function deleteEventLocation(
+  { database }: AppContext,
+  userId: string,
+  id: string,
+): Promise<void> {
+  return database.runWriteTransaction(async () => {
+    await getEventLocation(database, userId, id);
+    await database.models.EventLocation.destroy({ where: { id, userId } });
+    await resetNextAlertAt(database, [userId]);
+  });
+}

@@ -1,0 +1,63 @@
+import type { AppContext } from '../../../context.js';
+import type { User } from '../../../database/models/accounts.js';
+import { HttpError } from '../../../http/errors.js';
+import { DAY_MS } from '../../../lib/time.js';
+import { createToken, hashToken } from '../../../lib/tokens.js';
+import { USER_JSON_SQL } from '../users/queries.js';
+
+// Users wait years for some releases without opening the app, so a session outlasts that.
+export const SESSION_LIFETIME_MS = 3 * 365 * DAY_MS;
+const SESSION_RENEWAL_INTERVAL_MS = 30 * DAY_MS;
+
+export interface AuthenticatedSession {
+  user: User;
+  sessionTokenHash: string;
+}
+
+/** Returns the new session's token, of which only the hash is stored. */
+export async function createSession(
+  { database, clock }: Pick<AppContext, 'database' | 'clock'>,
+  userId: string,
+): Promise<string> {
+  const sessionToken = createToken();
+  await database.runWriteTransaction(() =>
+    database.models.Session.create({
+      tokenHash: hashToken(sessionToken),
+      userId,
+      expiresAt: clock.getNow() + SESSION_LIFETIME_MS,
+    }),
+  );
+  return sessionToken;
+}
+
+/** Returns the user of `sessionToken` and extends the session, or throws `unauthenticated`. */
+export async function authenticateSession(
+  { database, clock }: AppContext,
+  sessionToken: string | undefined,
+): Promise<AuthenticatedSession> {
+  if (!sessionToken) throw new HttpError('unauthenticated', 'Session token is missing');
+
+  const now = clock.getNow();
+  const tokenHash = hashToken(sessionToken);
+  const session = await database.selectJson<{ user: User; expiresAt: number } | null>(
+    `SELECT json_object('user', ${USER_JSON_SQL}, 'expiresAt', sessions.expires_at) AS json
+     FROM sessions JOIN users ON users.id = sessions.user_id
+     WHERE sessions.token_hash = $tokenHash AND sessions.expires_at > $now`,
+    { tokenHash, now },
+  );
+  if (!session) throw new HttpError('unauthenticated', 'Session token is unknown or expired');
+
+  const expiresAt = now + SESSION_LIFETIME_MS;
+  if (expiresAt - session.expiresAt > SESSION_RENEWAL_INTERVAL_MS) {
+    await database.runWriteTransaction(() =>
+      database.models.Session.update({ expiresAt }, { where: { tokenHash } }),
+    );
+  }
+  return { user: session.user, sessionTokenHash: tokenHash };
+}
+
+export async function deleteSession({ database }: AppContext, tokenHash: string): Promise<void> {
+  await database.runWriteTransaction(() =>
+    database.models.Session.destroy({ where: { tokenHash } }),
+  );
+}

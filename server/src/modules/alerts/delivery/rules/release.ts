@@ -1,0 +1,55 @@
+import type { User } from '../../../../database/models/accounts.js';
+import { createAlertIdentity, type Alert } from '../../../../lib/alert.js';
+import type { Category } from '../../../../lib/catalog-enums.js';
+import { addDays, getLocalDateTime } from '../../../../lib/time.js';
+import { describeRelease, selectDailyEntries } from '../../../catalog/releases/calendar-entries.js';
+import type { CalendarEntry } from '../../../catalog/releases/calendar-queries.js';
+import { isAlertKindEnabled, type AlertedItem } from '../rule.js';
+import { getAlertTiming } from '../timing.js';
+
+function isFollowedInAdvance(user: User, followedAt: number, entry: CalendarEntry): boolean {
+  if (getLocalDateTime(followedAt, user.timeZone).date < entry.date) return true;
+
+  const { startsAt } = entry.release;
+  const { sendAt } = getAlertTiming(user, 'release', entry.date);
+  return startsAt !== null && followedAt < Math.min(Date.parse(startsAt), sendAt);
+}
+
+/** Whether a missed alert is sent on the next day. An event is over by then. */
+export function hasNextDayAlert({ category }: { category: Category }): boolean {
+  return category !== 'event';
+}
+
+/** Returns the alert for the release day, then a fallback unless the next day has its own alert. */
+function createReleaseAlerts(
+  user: User,
+  entry: CalendarEntry,
+  itemEntries: CalendarEntry[],
+): Alert[] {
+  const { item, date, providerDate } = entry;
+  const description = describeRelease(entry, user.region);
+  const createAlert = (localDate: string, prefix: string): Alert => ({
+    title: item.title,
+    body: `${prefix}: ${description}`,
+    details: { release: { date, description } },
+    ...createAlertIdentity(user.id, 'release', item.id, providerDate),
+    ...getAlertTiming(user, 'release', localDate),
+  });
+
+  if (!hasNextDayAlert(item)) return [createAlert(date, 'Today')];
+
+  const nextDate = addDays(date, 1);
+  const hasNextDayRelease = itemEntries.some((other) => other.date === nextDate);
+  const alert = createAlert(date, 'Out today');
+  return hasNextDayRelease ? [alert] : [alert, createAlert(nextDate, 'Out yesterday')];
+}
+
+export function planReleaseAlerts(user: User, items: AlertedItem[]): Alert[] {
+  if (!isAlertKindEnabled(user, 'release')) return [];
+
+  return items.flatMap(({ calendarEntries, followedAt }) =>
+    selectDailyEntries(calendarEntries)
+      .filter((entry) => isFollowedInAdvance(user, followedAt, entry))
+      .flatMap((entry) => createReleaseAlerts(user, entry, calendarEntries)),
+  );
+}

@@ -1,0 +1,79 @@
+import { z } from 'zod';
+
+import {
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  instantSchema,
+  mutationSchema,
+} from '../../../http/schemas.js';
+import { ALERT_KINDS } from '../../../lib/alert.js';
+import { itemLabelSchema } from '../../tracking/items/schemas.js';
+import { personSchema } from '../../accounts/users/schemas.js';
+
+const MAX_KEY_LENGTH = 200;
+const MAX_SCHEDULED_KEY_COUNT = 1000;
+
+export const deviceParamsSchema = z.object({ pushToken: createTextSchema(MAX_KEY_LENGTH).min(1) });
+
+export const deviceRegistrationSchema = z.object({
+  hasNotificationPermission: z.boolean(),
+  scheduledAlertKeys: z
+    .array(createTextSchema(MAX_KEY_LENGTH))
+    .max(MAX_SCHEDULED_KEY_COUNT)
+    .meta({ description: 'The dedupeKey of each alert that the device has scheduled or shown.' }),
+});
+export type DeviceRegistration = z.output<typeof deviceRegistrationSchema>;
+
+const promptSchema = z.object({
+  episodeId: idSchema,
+  providerDate: dateSchema,
+  isRepeat: z.boolean(),
+});
+
+const deviceAlertSchema = z
+  .object({
+    dedupeKey: z.string(),
+    userId: idSchema,
+    kind: z.enum(ALERT_KINDS).meta({ id: 'AlertKind' }),
+    itemId: idSchema.nullable(),
+    title: z.string(),
+    body: z.string(),
+    sendAt: instantSchema,
+    expiresAt: instantSchema,
+    localDate: dateSchema.nullable().meta({
+      description: 'With localHour, the wall-clock time to keep in any zone. Null to keep sendAt.',
+    }),
+    localHour: z.int().nullable(),
+    timeZone: z.string().meta({ description: 'The zone in which sendAt was computed.' }),
+    followedTargetIds: z
+      .array(idSchema)
+      .meta({ description: 'The unmuted follows, of the item or its creators, that lead to it.' }),
+    prompt: promptSchema.nullable(),
+    repeatKey: z
+      .string()
+      .nullable()
+      .meta({ description: 'The dedupeKey of the prompt that Not Yet causes, if it causes one.' }),
+  })
+  .meta({ id: 'Alert' });
+export type DeviceAlert = z.output<typeof deviceAlertSchema>;
+
+export const alertListSchema = z.object({ alerts: z.array(deviceAlertSchema) });
+
+const watchPromptSchema = z
+  .object({
+    alert: deviceAlertSchema,
+    item: itemLabelSchema,
+    coViewers: z.array(personSchema),
+    closesAt: instantSchema,
+  })
+  .meta({ id: 'WatchPrompt' });
+export type WatchPrompt = z.output<typeof watchPromptSchema>;
+
+export const watchPromptListSchema = z.object({ watchPrompts: z.array(watchPromptSchema) });
+
+export const watchPromptAnswerSchema = mutationSchema.extend({
+  ...promptSchema.shape,
+  isWatched: z.boolean().meta({ description: 'True for Yes, false for Not Yet.' }),
+});
+export type WatchPromptAnswer = z.output<typeof watchPromptAnswerSchema>;

@@ -1,0 +1,32 @@
+import type { Database, SqlParameters } from '../../../database/database.js';
+import type { Item } from '../../../database/models/catalog.js';
+import type { Viewer } from '../../../lib/viewer.js';
+import { getSchedule, type ScheduleSource } from './schedule.js';
+import type { Schedule } from './schemas.js';
+import { createItemsJsonSql, getViewerParameters, SCHEDULE_SOURCE_FIELDS_SQL } from './sql.js';
+
+export type ItemSchedule = Schedule &
+  Pick<Item, 'id' | 'category' | 'lifecycle' | 'normalizedTitle'>;
+
+export function createItemSchedule(source: ScheduleSource, viewer: Viewer): ItemSchedule {
+  const { id, category, lifecycle, normalizedTitle } = source;
+  const { status, latestRelease, nextRelease } = getSchedule(source, viewer);
+  return { id, category, lifecycle, normalizedTitle, status, latestRelease, nextRelease };
+}
+
+/**
+ * Returns the schedule of each item that the subquery `itemIdsSql` selects, in no order. It holds
+ * what sorting and grouping need; a list loads the other columns for one page afterwards.
+ */
+export async function listItemSchedules(
+  database: Database,
+  viewer: Viewer,
+  itemIdsSql: string,
+  parameters: SqlParameters = {},
+): Promise<ItemSchedule[]> {
+  const sources = await database.selectJson<ScheduleSource[]>(
+    `SELECT ${createItemsJsonSql(SCHEDULE_SOURCE_FIELDS_SQL, itemIdsSql)} AS json`,
+    { ...getViewerParameters(viewer), ...parameters },
+  );
+  return sources.map((source) => createItemSchedule(source, viewer));
+}

@@ -1,0 +1,85 @@
+import type { Category, ItemLifecycle, ReleaseType } from '../../../lib/catalog-enums.js';
+import { compareText } from '../../../lib/text.js';
+import { formatInstant, getLocalDateTime } from '../../../lib/time.js';
+import type { Release } from './schemas.js';
+
+const UNDATED_SORT_KEY = '9999';
+
+export interface AirTime {
+  airDate: string | null;
+  airsAt: number | null;
+}
+
+interface EpisodePosition {
+  season: number;
+  number: number;
+}
+
+/** The `count` episodes that air on one day, starting with `number`. */
+export interface EpisodeBatch extends AirTime, EpisodePosition {
+  count: number;
+}
+
+export function createUndatedRelease(type: ReleaseType): Release {
+  return {
+    type,
+    date: null,
+    datePrecision: null,
+    time: null,
+    startsAt: null,
+    foreignRegion: null,
+    platforms: [],
+    season: null,
+    episodeNumber: null,
+    episodeCount: 0,
+  };
+}
+
+/** An air instant falls on its local day in `timeZone`; a bare air date never shifts. */
+export function localizeAirTime(
+  { airDate, airsAt }: AirTime,
+  timeZone: string,
+): Pick<Release, 'date' | 'time' | 'startsAt'> {
+  if (airsAt === null) return { date: airDate, time: null, startsAt: null };
+  const { date, time } = getLocalDateTime(airsAt, timeZone);
+  return { date, time, startsAt: formatInstant(airsAt) };
+}
+
+export function createEpisodeRelease(batch: EpisodeBatch, timeZone: string): Release {
+  const { date, time, startsAt } = localizeAirTime(batch, timeZone);
+  return {
+    type: 'episode',
+    date,
+    datePrecision: date === null ? null : 'day',
+    time,
+    startsAt,
+    foreignRegion: null,
+    platforms: [],
+    season: batch.season,
+    episodeNumber: batch.number,
+    episodeCount: batch.count,
+  };
+}
+
+/** An exact date is out on that day; a month, quarter or year only once it is over. */
+export function isReleased(
+  { date, datePrecision }: Pick<Release, 'date' | 'datePrecision'>,
+  today: string,
+): boolean {
+  if (date === null) return false;
+  return datePrecision === 'day' ? date <= today : date < today;
+}
+
+/** Orders by date or period end, with undated values last. */
+export function compareByDate(left: Pick<Release, 'date'>, right: Pick<Release, 'date'>): number {
+  return compareText(left.date ?? UNDATED_SORT_KEY, right.date ?? UNDATED_SORT_KEY);
+}
+
+export function compareEpisodes(left: EpisodePosition, right: EpisodePosition): number {
+  return left.season - right.season || left.number - right.number;
+}
+
+/** Whether the item's dates no longer hold. A canceled show still airs its dated episodes. */
+export function isWithdrawn(item: { category: Category; lifecycle: ItemLifecycle }): boolean {
+  return item.lifecycle === 'unlisted' || (item.lifecycle === 'canceled' && item.category !== 'tv');
+}

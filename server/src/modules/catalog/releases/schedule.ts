@@ -1,0 +1,109 @@
+import type { Item } from '../../../database/models/catalog.js';
+import type { Category, ReleaseType } from '../../../lib/catalog-enums.js';
+import type { Viewer } from '../../../lib/viewer.js';
+import { getRegionalReleases, type ReleaseSource } from './regional-releases.js';
+import {
+  compareEpisodes,
+  createEpisodeRelease,
+  createUndatedRelease,
+  isReleased,
+  isWithdrawn,
+  type EpisodeBatch,
+} from './release.js';
+import type { ItemStatus, Release, Schedule } from './schemas.js';
+
+export interface ScheduleSource
+  extends ReleaseSource, Pick<Item, 'id' | 'category' | 'lifecycle' | 'normalizedTitle'> {
+  /** The regular episodes of the last air day up to the viewer's today. */
+  latestEpisodes: EpisodeBatch | null;
+  /** The regular episodes of the next air day, or else the first undated one. */
+  nextEpisodes: EpisodeBatch | null;
+}
+
+const FIRST_RELEASE_TYPES: Record<Category, ReleaseType> = {
+  tv: 'season',
+  movie: 'theatrical',
+  book: 'publication',
+  music: 'album',
+  game: 'game',
+  event: 'event',
+};
+
+function getNonEpisodicSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
+  const releases = getRegionalReleases(source, viewer.region);
+  const isWithdrawnEvent = isWithdrawn(source) && source.category === 'event';
+  const latestRelease = isWithdrawnEvent
+    ? undefined
+    : releases.findLast((release) => isReleased(release, viewer.today));
+  const nextRelease =
+    releases.length === 0
+      ? createUndatedRelease(FIRST_RELEASE_TYPES[source.category])
+      : releases.find((release) => !isReleased(release, viewer.today));
+
+  return {
+    status: latestRelease ? 'out_now' : 'coming_soon',
+    latestRelease: latestRelease ?? null,
+    nextRelease: isWithdrawn(source) ? null : (nextRelease ?? null),
+  };
+}
+
+/** Ignores an undated episode that a provider lists before episodes that have already aired. */
+function getNextEpisodeRelease(
+  { latestEpisodes, nextEpisodes }: ScheduleSource,
+  viewer: Viewer,
+): Release | null {
+  if (!nextEpisodes) return null;
+  const isBeforeLatest = latestEpisodes && compareEpisodes(nextEpisodes, latestEpisodes) < 0;
+  if (isBeforeLatest && nextEpisodes.airDate === null) return null;
+  return createEpisodeRelease(nextEpisodes, viewer.timeZone);
+}
+
+function getNextShowRelease(
+  source: ScheduleSource,
+  viewer: Viewer,
+  nextSeason?: Release,
+): Release | null {
+  if (isWithdrawn(source)) return null;
+  const nextEpisode = getNextEpisodeRelease(source, viewer);
+  if (nextEpisode?.date) return nextEpisode;
+  if (nextSeason?.date) return nextSeason;
+  if (source.lifecycle !== 'active') return null;
+  return nextEpisode ?? nextSeason ?? createUndatedRelease('season');
+}
+
+function getShowStatus(
+  latestRelease: Release | null,
+  nextRelease: Release | null,
+  now: number,
+): ItemStatus {
+  if (latestRelease?.startsAt && Date.parse(latestRelease.startsAt) > now) return 'out_now';
+  if (!nextRelease) return 'aired';
+  if (!latestRelease) return 'coming_soon';
+  if (nextRelease.season === latestRelease.season) return 'out_now';
+  return nextRelease.date === null ? 'awaiting_season' : 'aired';
+}
+
+function getShowSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
+  const { latestEpisodes } = source;
+  const laterSeasons = getRegionalReleases(source, viewer.region).filter(
+    (release) => (release.season ?? 0) > (latestEpisodes?.season ?? -1),
+  );
+  const latestRelease =
+    laterSeasons.findLast((release) => isReleased(release, viewer.today)) ??
+    (latestEpisodes && createEpisodeRelease(latestEpisodes, viewer.timeZone));
+  const nextSeason = laterSeasons.find((release) => !isReleased(release, viewer.today));
+  const nextRelease = getNextShowRelease(source, viewer, nextSeason);
+
+  return {
+    status: getShowStatus(latestRelease, nextRelease, viewer.now),
+    latestRelease,
+    nextRelease,
+  };
+}
+
+/** Computes an item's status and its latest and next release for `viewer`. */
+export function getSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
+  return source.category === 'tv'
+    ? getShowSchedule(source, viewer)
+    : getNonEpisodicSchedule(source, viewer);
+}

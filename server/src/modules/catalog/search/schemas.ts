@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import { categorySchema, createTextSchema } from '../../../http/schemas.js';
+import { creditSchema } from '../credits/schemas.js';
+import { creatorSummarySchema, itemSummarySchema } from '../../tracking/items/schemas.js';
+
+const MAX_QUERY_LENGTH = 2000;
+
+export const searchQuerySchema = z.object({
+  query: createTextSchema(MAX_QUERY_LENGTH).meta({
+    description: 'A title, a name or a pasted link.',
+  }),
+  scope: z
+    .enum(['all', 'local'])
+    .default('all')
+    .meta({ description: '`local` skips the providers.' }),
+  category: categorySchema.optional(),
+});
+export type SearchQuery = z.output<typeof searchQuerySchema>;
+
+const searchResultSchema = z
+  .discriminatedUnion('targetType', [
+    z
+      .object({ targetType: z.literal('item'), ...itemSummarySchema.shape })
+      .meta({ id: 'ItemSearchResult' }),
+    z
+      .object({
+        targetType: z.literal('creator'),
+        title: z.string(),
+        ...creatorSummarySchema.shape,
+      })
+      .meta({ id: 'CreatorSearchResult' }),
+  ])
+  .meta({ id: 'SearchResult' });
+export type SearchResult = z.output<typeof searchResultSchema>;
+
+export const searchResultsSchema = z
+  .object({
+    results: z.array(searchResultSchema).meta({ description: 'Best match first.' }),
+    unavailableCategories: z
+      .array(categorySchema)
+      .meta({ description: 'Categories with a provider that failed or was too slow.' }),
+    credits: z
+      .array(creditSchema)
+      .meta({ description: 'The attributions that providers require beside these results.' }),
+  })
+  .meta({ id: 'SearchResults' });
+export type SearchResults = z.output<typeof searchResultsSchema>;

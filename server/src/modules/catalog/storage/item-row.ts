@@ -1,0 +1,63 @@
+import type { Item } from '../../../database/models/catalog.js';
+import type { ItemLifecycle } from '../../../lib/catalog-enums.js';
+import { normalizeText } from '../../../lib/text.js';
+import type { EventDetails, ProviderItem } from '../../../providers/catalog-provider.js';
+import { createFieldSelector, type EntrySource } from './entry-source.js';
+
+export type IdentifiedItem = ProviderItem & { id: string };
+
+function getEventColumns(event: EventDetails | undefined): EventDetails {
+  return {
+    venueName: event?.venueName ?? null,
+    city: event?.city ?? null,
+    latitude: event?.latitude ?? null,
+    longitude: event?.longitude ?? null,
+    localTime: event?.localTime ?? null,
+    startsAt: event?.startsAt ?? null,
+    onSaleAt: event?.onSaleAt ?? null,
+  };
+}
+
+/** An unlisted item that its provider describes again is listed again. */
+function getLifecycle(entry: ProviderItem, stored: Item | undefined): ItemLifecycle {
+  if (entry.lifecycle) return entry.lifecycle;
+  return !stored || stored.lifecycle === 'unlisted' ? 'active' : stored.lifecycle;
+}
+
+/**
+ * Combines `entry` with the stored row. Only the provider that first stored an item overwrites its
+ * columns, and not from a summary; any other source fills the empty ones.
+ */
+export function createItemRow(
+  entry: IdentifiedItem,
+  stored: Item | undefined,
+  { provider, depth }: EntrySource,
+  now: number,
+): Item {
+  const isOwnProvider = !stored || stored.provider === provider;
+  const isOverwriteAllowed = !stored || (isOwnProvider && depth !== 'summary');
+  const selectField = createFieldSelector(isOverwriteAllowed);
+  const title = isOverwriteAllowed ? entry.title : stored.title;
+  // Only a listing has seen all editions, so only it can tell that a book has a single language.
+  const isLanguageKnown = !stored || (isOwnProvider && depth === 'listing');
+  const isComplete = depth === 'details' || (depth === 'listing' && entry.category === 'event');
+  return {
+    id: entry.id,
+    category: entry.category,
+    lifecycle: isOverwriteAllowed ? getLifecycle(entry, stored) : stored.lifecycle,
+    title,
+    normalizedTitle: normalizeText(title),
+    subtitle: selectField(stored?.subtitle, entry.subtitle),
+    coverUrl: selectField(stored?.coverUrl, entry.coverUrl),
+    year: selectField(stored?.year, entry.year),
+    language: isLanguageKnown ? (entry.language ?? null) : stored.language,
+    ...getEventColumns(isOverwriteAllowed ? (entry.event ?? stored) : stored),
+    provider: stored?.provider ?? provider,
+    detailsFetchedAt: isComplete ? now : (stored?.detailsFetchedAt ?? null),
+    createdAt: stored?.createdAt ?? now,
+    genre: selectField(stored?.genre, entry.genre),
+    runtimeMinutes: selectField(stored?.runtimeMinutes, entry.runtimeMinutes),
+    sourceUrl: isOwnProvider ? selectField(stored?.sourceUrl, entry.sourceUrl) : stored.sourceUrl,
+    synopsis: selectField(stored?.synopsis, entry.synopsis),
+  };
+}

@@ -1,0 +1,71 @@
+import { compareText } from '../../../lib/text.js';
+import { addDays } from '../../../lib/time.js';
+import type { Viewer } from '../../../lib/viewer.js';
+import type { ItemLabel } from '../../tracking/items/schemas.js';
+import { compareByDate, isWithdrawn } from '../../catalog/releases/release.js';
+import { getSchedule, type ScheduleSource } from '../../catalog/releases/schedule.js';
+import type { Release } from '../../catalog/releases/schemas.js';
+import type { Brief } from './schemas.js';
+
+const RECENT_DAY_COUNT = 7;
+const UPCOMING_DAY_COUNT = 90;
+
+export type BriefItem = ItemLabel & ScheduleSource;
+
+export interface SectionRow {
+  item: BriefItem;
+  release: Release;
+}
+
+type BriefSections = Record<keyof Brief['totalCounts'], SectionRow[]>;
+
+export function getRecentStartDate(today: string): string {
+  return addDays(today, 1 - RECENT_DAY_COUNT);
+}
+
+function isOnDayBetween(
+  { date, datePrecision }: Release,
+  startDate: string,
+  endDate: string,
+): boolean {
+  return date !== null && datePrecision === 'day' && date >= startDate && date <= endDate;
+}
+
+function compareByTitle({ item: left }: SectionRow, { item: right }: SectionRow): number {
+  return compareText(left.normalizedTitle, right.normalizedTitle) || compareText(left.id, right.id);
+}
+
+function compareSoonestFirst(left: SectionRow, right: SectionRow): number {
+  return compareByDate(left.release, right.release) || compareByTitle(left, right);
+}
+
+function compareNewestFirst(left: SectionRow, right: SectionRow): number {
+  return compareByDate(right.release, left.release) || compareByTitle(left, right);
+}
+
+/** Gives each item at most one recent row (its latest release) and one other row (its next). */
+export function createBriefSections(items: BriefItem[], viewer: Viewer): BriefSections {
+  const { today } = viewer;
+  const recentStartDate = getRecentStartDate(today);
+  const upcomingEndDate = addDays(today, UPCOMING_DAY_COUNT);
+  const recentRows: SectionRow[] = [];
+  const upcomingRows: SectionRow[] = [];
+  const laterRows: SectionRow[] = [];
+
+  for (const item of items) {
+    if (isWithdrawn(item)) continue;
+    const { latestRelease, nextRelease } = getSchedule(item, viewer);
+    if (latestRelease && isOnDayBetween(latestRelease, recentStartDate, today)) {
+      recentRows.push({ item, release: latestRelease });
+    }
+    if (nextRelease) {
+      const rows = isOnDayBetween(nextRelease, today, upcomingEndDate) ? upcomingRows : laterRows;
+      rows.push({ item, release: nextRelease });
+    }
+  }
+  return {
+    recentReleases: recentRows.sort(compareNewestFirst),
+    upcomingReleases: upcomingRows.sort(compareSoonestFirst),
+    laterReleases: laterRows.sort(compareSoonestFirst),
+  };
+}

@@ -1,0 +1,63 @@
+import { Op } from 'sequelize';
+
+import type { AppContext } from '../../../context.js';
+import { HttpError } from '../../../http/errors.js';
+import { DAY_MS } from '../../../lib/time.js';
+import type { ReportRequest } from './schemas.js';
+
+const MAX_REPORTS_PER_DAY = 20;
+
+function assertOtherUser(userId: string, targetId: string): void {
+  if (userId === targetId) {
+    throw new HttpError('invalid_request', `Target user ${targetId} is the signed-in user`);
+  }
+}
+
+/** An unknown `blockedId` succeeds without a write, so the response does not reveal an account. */
+export async function insertBlock(
+  { database, clock }: AppContext,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
+  assertOtherUser(blockerId, blockedId);
+  await database.executeStatement(
+    `INSERT OR IGNORE INTO blocks (blocker_id, blocked_id, created_at)
+     SELECT $blockerId, id, $now FROM users WHERE id = $blockedId`,
+    { blockerId, blockedId, now: clock.getNow() },
+  );
+}
+
+export async function unblockUser(
+  { database }: AppContext,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
+  const rowCount = await database.runWriteTransaction(() =>
+    database.models.Block.destroy({ where: { blockerId, blockedId } }),
+  );
+  if (rowCount === 0) throw new HttpError('not_found', `No blocked user has id ${blockedId}`);
+}
+
+/** Needs no current friendship, so that ending one does not prevent a report. */
+export async function reportUser(
+  { database, clock }: AppContext,
+  reporterId: string,
+  { userId: targetId, reason, details }: ReportRequest,
+): Promise<void> {
+  assertOtherUser(reporterId, targetId);
+  const { Report, User } = database.models;
+  const createdAt = clock.getNow();
+  await database.runWriteTransaction(async () => {
+    const reportCount = await Report.count({
+      where: { reporterId, createdAt: { [Op.gt]: createdAt - DAY_MS } },
+    });
+    if (reportCount >= MAX_REPORTS_PER_DAY) {
+      throw new HttpError(
+        'rate_limited',
+        `reportCount has reached the daily limit ${MAX_REPORTS_PER_DAY}`,
+      );
+    }
+    if ((await User.count({ where: { id: targetId } })) === 0) return;
+    await Report.create({ reporterId, targetId, reason, details, createdAt });
+  });
+}

@@ -1,0 +1,47 @@
+import type { AppContext } from '../../../context.js';
+import { HttpError } from '../../../http/errors.js';
+import { getItem } from '../../tracking/items/queries.js';
+import type { RecommendationRequest, RecommendationUpdate } from './schemas.js';
+
+/** Sends to all of `friendIds` or to none. It replaces the sender's earlier one of the same item. */
+export function sendRecommendation(
+  { database, clock }: AppContext,
+  senderId: string,
+  { itemId, friendIds, note = '' }: RecommendationRequest,
+): Promise<void> {
+  const { Friendship, Recommendation } = database.models;
+  return database.runWriteTransaction(async () => {
+    await getItem(database, itemId);
+    const friendCount = await Friendship.count({
+      where: { viewerId: senderId, ownerId: friendIds },
+    });
+    if (friendCount < friendIds.length) {
+      throw new HttpError('not_found', 'friendIds has an id that is not a friend');
+    }
+    const attributes = {
+      senderId,
+      itemId,
+      note: note === '' ? null : note,
+      createdAt: clock.getNow(),
+    };
+    await Recommendation.destroy({ where: { recipientId: friendIds, senderId, itemId } });
+    await Recommendation.bulkCreate(
+      friendIds.map((recipientId) => ({ ...attributes, recipientId })),
+    );
+  });
+}
+
+export function updateRecommendation(
+  { database }: AppContext,
+  recipientId: string,
+  id: string,
+  update: RecommendationUpdate,
+): Promise<void> {
+  return database.runWriteTransaction(async () => {
+    const recommendation = await database.models.Recommendation.findOne({
+      where: { id, recipientId },
+    });
+    if (!recommendation) throw new HttpError('not_found', `No recommendation has id ${id}`);
+    await recommendation.update(update);
+  });
+}

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { Op } from 'sequelize';
+
+import type { AppContext } from '../../../context.js';
+import type { Database } from '../../../database/database.js';
+import { HttpError } from '../../../http/errors.js';
+import { getItem } from '../../tracking/items/queries.js';
+import { assertGroupKind, assertGroupSize } from './policy.js';
+import { canPairAll } from './queries.js';
+import { getReceivedInvitation } from './reading-queries.js';
+import type { ReadingInvitationRequest } from './reading-schemas.js';
+import { insertGroupMembers, listGroupMembers } from './service.js';
+
+/** Starts a group for `inviterId` if they have none. Members and pending invitees are skipped. */
+export async function insertReadingInvitations(
+  context: AppContext,
+  inviterId: string,
+  { itemId, inviteeIds }: ReadingInvitationRequest,
+): Promise<void> {
+  const { database, clock } = context;
+  assertGroupKind(await getItem(database, itemId), 'read');
+  const members = await listGroupMembers(database, itemId, [inviterId]);
+  const memberIds = new Set([inviterId, ...members.map(({ userId }) => userId)]);
+  const newInviteeIds = inviteeIds.filter((id) => !memberIds.has(id));
+  assertGroupSize(memberIds.size + newInviteeIds.length);
+  if (!(await canPairAll(database, 'read', [inviterId], newInviteeIds))) {
+    throw new HttpError(
+      'not_found',
+      'inviteeIds has an id that is not a friend or household member',
+    );
+  }
+
+  if (members.length === 0) {
+    const groupId = randomUUID();
+    await insertGroupMembers(context, inviterId, { itemId, groupId, kind: 'read' }, [inviterId]);
+  }
+  const createdAt = clock.getNow();
+  await database.models.ReadingInvitation.bulkCreate(
+    newInviteeIds.map((inviteeId) => ({ inviterId, itemId, inviteeId, createdAt })),
+    { ignoreDuplicates: true },
+  );
+}
+
+/** Moves `userId` into the group, closes their invitations for its book and returns the book's id. */
+export async function joinReadingGroup(
+  context: AppContext,
+  userId: string,
+  invitationId: string,
+): Promise<string> {
+  const { database } = context;
+  const { itemId, groupId, memberCount } = await getReceivedInvitation(
+    database,
+    userId,
+    invitationId,
+  );
+  assertGroupSize(memberCount + 1);
+  await insertGroupMembers(context, userId, { itemId, groupId, kind: 'read' }, [userId]);
+  await database.models.ReadingInvitation.destroy({ where: { inviteeId: userId, itemId } });
+  return itemId;
+}
+
+export async function deleteReadingInvitation(
+  database: Database,
+  userId: string,
+  invitationId: string,
+): Promise<void> {
+  const deletedCount = await database.runWriteTransaction(() =>
+    database.models.ReadingInvitation.destroy({
+      where: { id: invitationId, [Op.or]: [{ inviterId: userId }, { inviteeId: userId }] },
+    }),
+  );
+  if (deletedCount === 0) {
+    throw new HttpError('not_found', `The user has no reading invitation with id ${invitationId}`);
+  }
+}

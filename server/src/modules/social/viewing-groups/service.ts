@@ -1,0 +1,160 @@
+import { randomUUID } from 'node:crypto';
+
+import type { AppContext } from '../../../context.js';
+import type { Database } from '../../../database/database.js';
+import type { ViewingGroupMember } from '../../../database/models/households.js';
+import { HttpError } from '../../../http/errors.js';
+import { groupBy } from '../../../lib/collections.js';
+import { getFollowOptions } from '../../tracking/follows/queries.js';
+import { createIsSameHouseholdSql } from '../households/sql.js';
+import { getItem } from '../../tracking/items/queries.js';
+import { assertGroupKind, assertGroupSize, createCanPairSql } from './policy.js';
+import { FROM_GROUP_MEMBERS_SQL } from './sql.js';
+import { assertNoGroupSplit, assertWatchConsent } from './validation.js';
+
+type GroupKey = Pick<ViewingGroupMember, 'itemId' | 'groupId' | 'kind'>;
+
+/** Returns every member of each group that one of `userIds` has for `itemId`. */
+export async function listGroupMembers(
+  database: Database,
+  itemId: string,
+  userIds: string[],
+): Promise<ViewingGroupMember[]> {
+  const { ViewingGroupMember } = database.models;
+  const memberships = await ViewingGroupMember.findAll({ where: { itemId, userId: userIds } });
+  return ViewingGroupMember.findAll({
+    where: { groupId: memberships.map(({ groupId }) => groupId) },
+  });
+}
+
+/** Returns the number of deleted memberships. */
+export function deleteGroupMembers(
+  database: Database,
+  itemId: string,
+  userIds: string[],
+): Promise<number> {
+  return database.runWriteTransaction(() =>
+    database.models.ViewingGroupMember.destroy({ where: { itemId, userId: userIds } }),
+  );
+}
+
+export async function leaveViewingGroup(
+  database: Database,
+  userId: string,
+  itemId: string,
+): Promise<void> {
+  const rowCount = await deleteGroupMembers(database, itemId, [userId]);
+  if (rowCount === 0) {
+    throw new HttpError('not_found', `The user is in no group for item ${itemId}`);
+  }
+}
+
+/**
+ * Moves `userIds` into `group`. Joining by their own action would reveal a private follow of
+ * `actorId`, so it is refused. Anyone else's private follow is ignored, as a refusal would reveal it.
+ */
+export async function insertGroupMembers(
+  { database, clock }: AppContext,
+  actorId: string,
+  { itemId, groupId, kind }: GroupKey,
+  userIds: string[],
+): Promise<void> {
+  const { isPrivate } = await getFollowOptions(database, actorId, {
+    targetType: 'item',
+    id: itemId,
+  });
+  if (isPrivate && userIds.includes(actorId)) {
+    throw new HttpError('follow_private', `The user’s follow of item ${itemId} is private`);
+  }
+  const joinedAt = clock.getNow();
+  await deleteGroupMembers(database, itemId, userIds);
+  await database.models.ViewingGroupMember.bulkCreate(
+    userIds.map((userId) => ({ userId, itemId, groupId, kind, joinedAt })),
+  );
+}
+
+/**
+ * Replaces the group of `actorId` for `itemId` with `memberIds`, and returns the ids that joined. A
+ * group that `actorId` is not in can be extended but never split.
+ */
+export async function writeWatchGroup(
+  context: AppContext,
+  actorId: string,
+  itemId: string,
+  memberIds: string[],
+): Promise<string[]> {
+  const { database } = context;
+  assertGroupKind(await getItem(database, itemId), 'watch');
+  assertGroupSize(memberIds.length);
+  await assertWatchConsent(database, actorId, memberIds);
+
+  const members = await listGroupMembers(database, itemId, [actorId, ...memberIds]);
+  const actorGroupId = members.find(({ userId }) => userId === actorId)?.groupId;
+  const currentIds = members
+    .filter(({ groupId }) => groupId === actorGroupId)
+    .map(({ userId }) => userId);
+  const otherMembers = members.filter(({ groupId }) => groupId !== actorGroupId);
+  await assertNoGroupSplit(database, actorId, otherMembers, memberIds);
+
+  const removedIds = currentIds.filter((id) => !memberIds.includes(id));
+  await deleteGroupMembers(database, itemId, removedIds);
+
+  // The largest group continues, so that its members' queued marks still reach each other.
+  const keptMembers = members.filter(({ userId }) => memberIds.includes(userId));
+  const keptGroups = [...groupBy(keptMembers, ({ groupId }) => groupId).values()];
+  const [largestGroup] = keptGroups.sort((left, right) => right.length - left.length);
+  const groupId = largestGroup?.[0].groupId ?? randomUUID();
+  const joinedIds = memberIds.filter((id) => !largestGroup?.some(({ userId }) => userId === id));
+  await insertGroupMembers(context, actorId, { itemId, groupId, kind: 'watch' }, joinedIds);
+  return joinedIds;
+}
+
+export function deleteWatchGroup(
+  database: Database,
+  actorId: string,
+  itemId: string,
+): Promise<void> {
+  return database.runWriteTransaction(async () => {
+    assertGroupKind(await getItem(database, itemId), 'watch');
+    const members = await listGroupMembers(database, itemId, [actorId]);
+    if (members.length === 0) {
+      throw new HttpError('viewing_group_conflict', `The user is in no group for item ${itemId}`);
+    }
+    await deleteGroupMembers(
+      database,
+      itemId,
+      members.map(({ userId }) => userId),
+    );
+  });
+}
+
+function createHouseholdMemberCountSql(userIdSql: string): string {
+  return `(SELECT count(*) FROM viewing_group_members AS counted
+    WHERE counted.group_id = own.group_id AND ${createIsSameHouseholdSql(userIdSql, 'counted.user_id')})`;
+}
+
+/**
+ * Separates `userId` from each of `otherIds` with whom they may no longer pair up. `userId` leaves
+ * the shared group, unless more of its members are from their household than from the other's.
+ */
+export async function endInvalidPairings(
+  database: Database,
+  userId: string,
+  otherIds: string[],
+): Promise<void> {
+  await database.executeStatement(
+    `DELETE FROM reading_invitations WHERE (inviter_id = $userId OR invitee_id = $userId)
+       AND NOT ${createCanPairSql('read', 'inviter_id', 'invitee_id')}`,
+    { userId },
+  );
+  await database.executeStatement(
+    `DELETE FROM viewing_group_members WHERE (item_id, user_id) IN (
+       SELECT own.item_id, iif(
+         ${createHouseholdMemberCountSql('$userId')} > ${createHouseholdMemberCountSql('users.id')},
+         users.id, $userId)
+       ${FROM_GROUP_MEMBERS_SQL} AND members.user_id IN (SELECT value FROM json_each($otherIds))
+         AND NOT iif(own.kind = 'watch', ${createCanPairSql('watch', '$userId', 'users.id')},
+           ${createCanPairSql('read', '$userId', 'users.id')}))`,
+    { userId, otherIds },
+  );
+}

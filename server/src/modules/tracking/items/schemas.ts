@@ -1,0 +1,105 @@
+import { z } from 'zod';
+
+import { categorySchema, dateSchema, idSchema, instantSchema } from '../../../http/schemas.js';
+import { CREATOR_KINDS, ITEM_LIFECYCLES, LINK_KINDS } from '../../../lib/catalog-enums.js';
+import { followOptionsSchema } from '../follows/schemas.js';
+import { progressSchema } from '../progress/schemas.js';
+import { datePrecisionSchema, releaseSchema, scheduleSchema } from '../../catalog/releases/schemas.js';
+import { personSchema } from '../../accounts/users/schemas.js';
+
+export const itemLabelSchema = z
+  .object({
+    id: idSchema,
+    category: categorySchema,
+    title: z.string(),
+    subtitle: z
+      .string()
+      .nullable()
+      .meta({ description: 'Authors, artist, network, platforms or venue.' }),
+    coverUrl: z.string().nullable(),
+  })
+  .meta({ id: 'ItemLabel' });
+export type ItemLabel = z.output<typeof itemLabelSchema>;
+
+export const itemSummarySchema = z
+  .object({
+    ...itemLabelSchema.shape,
+    year: z.int().nullable(),
+    lifecycle: z.enum(ITEM_LIFECYCLES).meta({ id: 'ItemLifecycle' }),
+    ...scheduleSchema.shape,
+    hasSchedule: z.boolean().meta({
+      description: 'False until the dates are fetched; `status` is then a guess from `year`.',
+    }),
+    isFollowed: z.boolean(),
+  })
+  .meta({ id: 'ItemSummary' });
+export type ItemSummary = z.output<typeof itemSummarySchema>;
+
+export const creatorSummarySchema = z
+  .object({
+    id: idSchema,
+    kind: z.enum(CREATOR_KINDS).meta({ id: 'CreatorKind' }),
+    name: z.string(),
+    subtitle: z.string().nullable(),
+    imageUrl: z.string().nullable(),
+    isFollowed: z.boolean(),
+  })
+  .meta({ id: 'CreatorSummary' });
+export type CreatorSummary = z.output<typeof creatorSummarySchema>;
+
+export const linkSchema = z
+  .object({
+    kind: z.enum(LINK_KINDS).meta({ id: 'LinkKind' }),
+    name: z.string(),
+    url: z.string(),
+    logoUrl: z.string().nullable(),
+    provider: z.string().meta({ description: 'The catalog provider that supplied the link.' }),
+  })
+  .meta({ id: 'CatalogLink' });
+export type Link = z.output<typeof linkSchema>;
+
+const episodeSchema = z
+  .object({
+    id: idSchema,
+    season: z.int(),
+    number: z.int().nullable().meta({ description: 'Null for a special.' }),
+    title: z.string(),
+    ...releaseSchema.pick({ date: true, time: true, startsAt: true }).shape,
+    isDone: z.boolean(),
+  })
+  .meta({ id: 'Episode' });
+export type EpisodeDetails = z.output<typeof episodeSchema>;
+
+const itemReleaseSchema = z
+  .object({
+    ...releaseSchema.shape,
+    previousDate: dateSchema
+      .nullable()
+      .meta({ description: 'Set while a moved release is awaited.' }),
+    previousDatePrecision: datePrecisionSchema.nullable(),
+  })
+  .meta({ id: 'ItemRelease' });
+
+export const itemDetailsSchema = z
+  .object({
+    ...itemSummarySchema.shape,
+    ...followOptionsSchema.shape,
+    hasDetails: z.boolean().meta({ description: 'False until the provider has answered once.' }),
+    genre: z.string().nullable(),
+    runtimeMinutes: z.int().nullable(),
+    synopsis: z.string().nullable(),
+    provider: z.string(),
+    sourceUrl: z.string().nullable(),
+    trailerUrl: z.string().nullable(),
+    onSaleAt: instantSchema.nullable(),
+    creators: z.array(creatorSummarySchema),
+    releases: z
+      .array(itemReleaseSchema)
+      .meta({ description: 'For the user’s region, in date order.' }),
+    links: z.array(linkSchema),
+    episodes: z.array(episodeSchema).meta({ description: 'In viewing order, specials last.' }),
+    progress: progressSchema,
+    coViewers: z.array(personSchema),
+  })
+  .meta({ id: 'ItemDetails' });
+export type ItemDetails = z.output<typeof itemDetailsSchema>;

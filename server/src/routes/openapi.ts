@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import {
+  createDocument,
+  type ZodOpenApiOperationObject,
+  type ZodOpenApiPathsObject,
+} from 'zod-openapi';
+
+import { API_BASE_PATH } from './api-router.js';
+import { ERROR_STATUSES } from '../http/errors.js';
+import type { Route } from './route.js';
+
+const errorSchema = z
+  .object({
+    code: z.enum(Object.keys(ERROR_STATUSES)).meta({ id: 'ErrorCode' }),
+    message: z.string(),
+  })
+  .meta({ id: 'ErrorBody' });
+
+function describeOperation(route: Route): ZodOpenApiOperationObject {
+  return {
+    operationId: route.operationId,
+    summary: route.summary,
+    security: route.isPublic ? [] : [{ sessionToken: [] }],
+    requestParams: {
+      ...(route.params && { path: route.params }),
+      ...(route.query && { query: route.query }),
+    },
+    requestBody: route.body && {
+      required: true,
+      content: { 'application/json': { schema: route.body } },
+    },
+    responses: {
+      [route.status]: {
+        description: 'Success',
+        content: route.response && { 'application/json': { schema: route.response } },
+      },
+      default: { description: 'Error', content: { 'application/json': { schema: errorSchema } } },
+    },
+  };
+}
+
+export function createOpenApiDocument(routes: Route[]): ReturnType<typeof createDocument> {
+  const paths: ZodOpenApiPathsObject = {};
+  for (const route of routes) {
+    paths[route.path] = { ...paths[route.path], [route.method]: describeOperation(route) };
+  }
+  return createDocument({
+    openapi: '3.1.0',
+    info: { title: 'Morrow API', version: '1' },
+    servers: [{ url: API_BASE_PATH }],
+    components: { securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } } },
+    paths,
+  });
+}
