@@ -6,13 +6,13 @@ import { getCountdown, setCountdown } from '@/lib/api/generated';
 import { setUpApp } from './support/app-harness';
 import { pressButton } from './support/interactions';
 import { fetchItem, followItem } from './support/tracking';
-import { openTitle } from './support/tracking-screens';
+import { openItem } from './support/tracking-screens';
 
 const app = setUpApp();
 
-async function launchOnTitle(title) {
+async function launchOnItem(title) {
   const { client } = await app.launchSignedIn();
-  await openTitle(app, await fetchItem(client, title));
+  await openItem(app, await fetchItem(client, title));
 }
 
 /** Starts the app on an account whose countdown was set on another device. */
@@ -35,7 +35,7 @@ function waitForWidgets(expectedContent) {
 
 describe('countdown', () => {
   it('pins a release to the Title page, My Brief and the widgets', async () => {
-    await launchOnTitle('Starwright II');
+    await launchOnItem('Starwright II');
 
     await pressButton('Live countdown');
 
@@ -86,7 +86,7 @@ describe('countdown', () => {
   });
 
   it('says why a title without an exact date has none', async () => {
-    await launchOnTitle('Sands of Ishkar');
+    await launchOnItem('Sands of Ishkar');
 
     await pressButton('Live countdown');
 
@@ -94,7 +94,7 @@ describe('countdown', () => {
   });
 
   it('reports a pin that fails offline', async () => {
-    await launchOnTitle('Starwright II');
+    await launchOnItem('Starwright II');
     app.setOnline(false);
 
     await pressButton('Live countdown');
@@ -107,7 +107,7 @@ describe('countdown', () => {
 
 describe('widgets', () => {
   it('gain a title that is followed in the app', async () => {
-    await launchOnTitle('Perihelion');
+    await launchOnItem('Perihelion');
     await waitForWidgets({ releases: [], notice: { title: 'Nothing coming up' } });
 
     await pressButton('Follow');

@@ -7,7 +7,7 @@ import { fetchCreator } from './support/creators';
 import { setWindow } from './support/device';
 import { enterText, pressButton, pressControl } from './support/interactions';
 import { fetchItem } from './support/tracking';
-import { openMyList, openTitle } from './support/tracking-screens';
+import { openMyList, openItem } from './support/tracking-screens';
 import { setSubscriptionState } from './support/billing';
 
 const MANCHESTER = { name: 'Manchester', latitude: 53.48, longitude: -2.24 };
@@ -74,7 +74,7 @@ describe('Creator page', () => {
     setWindow({ width: 800 });
     const { client } = await app.launchSignedIn();
 
-    await openTitle(app, await fetchItem(client, 'Slow Weather'));
+    await openItem(app, await fetchItem(client, 'Slow Weather'));
     await pressButton(/Folk pop, Canada/);
 
     for (const name of ['Upcoming', 'Live dates', 'Where to listen', 'Released']) {

@@ -6,7 +6,7 @@ import { setUpApp } from './support/app-harness';
 import { createFriendship } from './support/friends';
 import { pressButton, pressControl } from './support/interactions';
 import { fetchItem } from './support/tracking';
-import { findTitleHeading } from './support/tracking-screens';
+import { findItemHeading } from './support/tracking-screens';
 
 const app = setUpApp();
 
@@ -113,7 +113,7 @@ describe('News', () => {
 
     await pressButton(/Season 4 has a date/);
 
-    expect(await findTitleHeading('Fourth Floor Walk-Up')).toBeOnTheScreen();
+    expect(await findItemHeading('Fourth Floor Walk-Up')).toBeOnTheScreen();
   });
 
   it('filters trailers and opens one', async () => {

@@ -25,7 +25,7 @@ import {
 import { createFriendship, fetchFriends } from './support/friends';
 import { enterText, pressButton, pressControl } from './support/interactions';
 import { fetchItem } from './support/tracking';
-import { findCheckbox, openTitle, waitForSync } from './support/tracking-screens';
+import { findCheckbox, openItem, waitForSync } from './support/tracking-screens';
 import { grantConsent } from './support/watch-groups';
 
 const app = setUpApp();
@@ -360,7 +360,7 @@ describe('the Title page', () => {
   it('names the friends who follow the item', async () => {
     const { book } = await launchWithFriend(app);
 
-    await openTitle(app, book);
+    await openItem(app, book);
 
     expect(await screen.findByText('Priya follows it.')).toBeOnTheScreen();
   });

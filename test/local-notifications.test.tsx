@@ -15,7 +15,7 @@ import {
   SHOW_TITLE,
 } from './support/alerts';
 import { setUpApp } from './support/app-harness';
-import { findTitleHeading } from './support/tracking-screens';
+import { findItemHeading } from './support/tracking-screens';
 
 jest.mock('expo-notifications', () => jest.requireActual('./support/notifications-mock'));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
@@ -104,7 +104,7 @@ it('opens the title whose notification launched the app', async () => {
 
   await app.restart();
 
-  expect(await findTitleHeading(SHOW_TITLE)).toBeOnTheScreen();
+  expect(await findItemHeading(SHOW_TITLE)).toBeOnTheScreen();
 });
 
 it('creates a channel for each of the 7 alert kinds, on Android only', async () => {

@@ -14,7 +14,7 @@ import {
   findCheckbox,
   launchFollowing,
   openMyList,
-  openTitle,
+  openItem,
   restartOffline,
   waitForWatchedCount,
 } from './support/tracking-screens';
@@ -68,7 +68,7 @@ it('marks a movie whose details were never loaded', async () => {
 
 it('lists a title that was followed offline', async () => {
   const { client } = await launchFollowing(app, []);
-  await openTitle(app, await fetchItem(client, 'Night Desk'));
+  await openItem(app, await fetchItem(client, 'Night Desk'));
   app.setOnline(false);
 
   await pressButton('Follow');

@@ -18,7 +18,7 @@ import { setUpApp } from './support/app-harness';
 import { returnToForeground } from './support/device';
 import { pressButton, pressControl } from './support/interactions';
 import { fetchItem, followItem } from './support/tracking';
-import { findTitleHeading } from './support/tracking-screens';
+import { findItemHeading } from './support/tracking-screens';
 
 const app = setUpApp();
 
@@ -46,7 +46,7 @@ describe('release day', () => {
     await app.services.pushGateway.fireAction('open', listDeliveredAlerts(app)[0]);
     await app.launch();
 
-    expect(await findTitleHeading(SHOW_TITLE)).toBeOnTheScreen();
+    expect(await findItemHeading(SHOW_TITLE)).toBeOnTheScreen();
   });
 
   it('schedules a follow made elsewhere in the background task', async () => {

@@ -4,7 +4,7 @@ import { createEmail } from './support/accounts';
 import { setUpApp } from './support/app-harness';
 import { enterText, pressButton, pressControl } from './support/interactions';
 import { fetchItem } from './support/tracking';
-import { findTitleHeading } from './support/tracking-screens';
+import { findItemHeading } from './support/tracking-screens';
 
 const app = setUpApp();
 
@@ -158,7 +158,7 @@ describe('opening a link while signed out', () => {
     await enterText('Your name', 'Robin');
     await pressButton('Continue');
 
-    expect(await findTitleHeading('Perihelion')).toBeOnTheScreen();
+    expect(await findItemHeading('Perihelion')).toBeOnTheScreen();
   });
 });
 

@@ -14,7 +14,7 @@ import { createFriendship } from './support/friends';
 import { createTestHousehold, fetchCoViewerNames, fetchDetails } from './support/households';
 import { enterText, pressButton, pressControl } from './support/interactions';
 import { fetchItem } from './support/tracking';
-import { openTitle } from './support/tracking-screens';
+import { openItem } from './support/tracking-screens';
 import {
   createWatchGroup,
   findPrompt,
@@ -55,15 +55,15 @@ function waitUntilSynced() {
   return waitFor(() => expect(getSession(app).mutationQueue.store.getState().entries).toEqual([]));
 }
 
-async function launchOnTitle(account, item) {
+async function launchOnItem(account, item) {
   await app.launchSignedIn(account.email);
-  await openTitle(app, item);
+  await openItem(app, item);
 }
 
 describe('Watch Together', () => {
   it('adds a household member and names them on the Title page', async () => {
     const { alex, item } = await createTestHousehold(app, SHOW_TITLE);
-    await launchOnTitle(alex, item);
+    await launchOnItem(alex, item);
 
     await pressButton('Watch Together');
     await pressControl('checkbox', 'Robin');
@@ -74,7 +74,7 @@ describe('Watch Together', () => {
 
   it('waits for the friend after the user consents', async () => {
     const { user, friend } = await createFriends();
-    await launchOnTitle(user, await fetchItem(friend.client, SHOW_TITLE));
+    await launchOnItem(user, await fetchItem(friend.client, SHOW_TITLE));
     await pressButton('Watch Together');
     await screen.findByText('Works when you both turn it on');
 
@@ -88,7 +88,7 @@ describe('Watch Together', () => {
     const consentingFriend = await app.createAccount({ displayName: 'Zoë' });
     await createFriendship(user, consentingFriend);
     await grantConsent(consentingFriend, user);
-    await launchOnTitle(user, await fetchItem(user.client, SHOW_TITLE));
+    await launchOnItem(user, await fetchItem(user.client, SHOW_TITLE));
 
     await pressButton('Watch Together');
 
@@ -102,7 +102,7 @@ describe('Watch Together', () => {
     await createFriendship(user, robin);
     await grantConsent(user, robin);
     await grantConsent(robin, user);
-    await launchOnTitle(user, item);
+    await launchOnItem(user, item);
 
     await pressButton('Watch Together');
     await pressControl('checkbox', 'Robin');
@@ -113,7 +113,7 @@ describe('Watch Together', () => {
 
   it('names no co-viewer once the follow is made private offline', async () => {
     const { alex, item } = await createWatchGroup(app);
-    await launchOnTitle(alex, item);
+    await launchOnItem(alex, item);
     await screen.findByText('with Robin');
     app.setOnline(false);
 
@@ -128,7 +128,7 @@ describe('Watch Together', () => {
 
   it('leaves a group', async () => {
     const { alex, robin, item } = await createWatchGroup(app);
-    await launchOnTitle(alex, item);
+    await launchOnItem(alex, item);
 
     await pressButton('Watch Together');
     await pressButton('Leave group');
@@ -139,7 +139,7 @@ describe('Watch Together', () => {
 
   it('closes its sheet on leaving a group that was already left on another device', async () => {
     const { alex, item } = await createWatchGroup(app);
-    await launchOnTitle(alex, item);
+    await launchOnItem(alex, item);
     await pressButton('Watch Together');
     await screen.findByRole('checkbox', { name: /Robin/ });
     await pressButton('Leave group');
@@ -152,7 +152,7 @@ describe('Watch Together', () => {
 
   it('asks before an unfollow leaves the group', async () => {
     const { alex, robin, item } = await createWatchGroup(app);
-    await launchOnTitle(alex, item);
+    await launchOnItem(alex, item);
 
     await pressButton(/Unfollow/);
     expect(await fetchCoViewerNames(robin, item)).toEqual(['Alex']);
@@ -168,7 +168,7 @@ describe('a bulk mark', () => {
     ['Everyone', true],
   ])('syncs an offline choice of %s', async (label, isShared) => {
     const { alex, robin, item } = await createWatchGroup(app);
-    await launchOnTitle(alex, item);
+    await launchOnItem(alex, item);
     await pressButton('I’m caught up');
     app.setOnline(false);
 
@@ -182,7 +182,7 @@ describe('a bulk mark', () => {
 
   it('is undone for everyone whom it reached', async () => {
     const { alex, robin, item } = await createWatchGroup(app);
-    await launchOnTitle(alex, item);
+    await launchOnItem(alex, item);
     await pressButton('I’m caught up');
     await pressButton(/^Everyone/);
 
@@ -194,7 +194,7 @@ describe('a bulk mark', () => {
 
   it('stays personal when its unmark for everyone is undone', async () => {
     const { alex, robin, item } = await createWatchGroup(app);
-    await launchOnTitle(alex, item);
+    await launchOnItem(alex, item);
     await pressButton('Mark season');
     await pressButton(/^Just me/);
     await pressButton('Unmark season');
@@ -258,7 +258,7 @@ describe('Read Together', () => {
   it('cancels an invitation', async () => {
     const { alex, robin, item } = await createTestHousehold(app, BOOK_TITLE);
     await inviteToRead(alex, robin, item);
-    await launchOnTitle(alex, item);
+    await launchOnItem(alex, item);
     await pressButton('Read Together');
 
     await pressButton('Cancel the invitation to Robin');
@@ -270,7 +270,7 @@ describe('Read Together', () => {
   it('cancels an invitation that was already declined, without an error', async () => {
     const { alex, robin, item } = await createTestHousehold(app, BOOK_TITLE);
     const { id } = await inviteToRead(alex, robin, item);
-    await launchOnTitle(alex, item);
+    await launchOnItem(alex, item);
     await pressButton('Read Together');
     await screen.findByRole('button', { name: 'Cancel the invitation to Robin' });
     await deleteReadingInvitation({ client: robin.client, path: { id } });
@@ -287,7 +287,7 @@ describe('Read Together', () => {
     await createFriendship(robin, stranger);
     await addReader(robin, alex, item);
     await addReader(robin, stranger, item);
-    await launchOnTitle(alex, item);
+    await launchOnItem(alex, item);
     await pressButton('Read Together');
 
     await pressButton(/^Sam/);

@@ -18,7 +18,7 @@ import type { DevSectionProps } from './dev-section';
 import { LocationSection } from './location-section';
 import { MailSection } from './mail-section';
 import { NetworkSection } from './network-section';
-import { PlusSection } from './plus-section';
+import { BillingSection } from './billing-section';
 import { PushSection } from './push-section';
 import { WidgetsSection } from './widgets-section';
 
@@ -56,7 +56,7 @@ export function DevMenuScreen({ controls }: DevSectionProps): ReactElement {
               <PushSection controls={controls} />
               <LocationSection controls={controls} />
               <CameraSection controls={controls} />
-              <PlusSection controls={controls} />
+              <BillingSection controls={controls} />
               <CalendarSection controls={controls} />
               <WidgetsSection controls={controls} />
             </ScrollScreen>

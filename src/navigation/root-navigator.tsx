@@ -21,7 +21,7 @@ import { ReadingGroupsScreen } from '@/screens/reading-groups/reading-groups-scr
 import { RegionScreen } from '@/screens/settings/region-screen';
 import { SettingsScreen } from '@/screens/settings/settings-screen';
 import { ShareListScreen } from '@/screens/share-list/share-list-screen';
-import { TitleScreen } from '@/screens/title/title-screen';
+import { ItemScreen } from '@/screens/item/item-screen';
 import { WeeklyBriefScreen } from '@/screens/weekly-brief/weekly-brief-screen';
 
 import { TabNavigator } from './tab-navigator';
@@ -45,7 +45,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Friends" component={FriendsScreen} />
       <Stack.Screen name="Household" component={HouseholdScreen} />
       <Stack.Screen name="HouseholdSettings" component={HouseholdSettingsScreen} />
-      <Stack.Screen name="Item" component={TitleScreen} />
+      <Stack.Screen name="Item" component={ItemScreen} />
       <Stack.Screen name="MemberSet" component={MemberSetScreen} />
       <Stack.Screen name="MyList" component={MyListScreen} />
       <Stack.Screen

@@ -5,8 +5,8 @@ import { IncomingInviteSheet } from '@/components/invites/incoming-invite-sheet'
 import { OfflineEffects } from '@/components/offline/offline-effects';
 import { SwitchAccountSheet } from '@/components/sign-in/switch-account-sheet';
 import { SheetProvider } from '@/components/ui/sheet-provider';
-import { useCurrentUser } from '@/hooks/use-current-user';
-import { useOpenedSignInLink } from '@/hooks/use-sign-in';
+import { useCurrentUser } from '@/hooks/queries/use-current-user';
+import { useOpenedSignInLink } from '@/hooks/queries/use-sign-in';
 import { DisplayNameScreen } from '@/screens/sign-in/display-name-screen';
 
 import { usePendingLink } from './linking';

@@ -6,7 +6,7 @@ import { getShareLink } from '@/lib/api/generated';
 import { createFriendship, createInviteLink, fetchFriends } from './friends';
 import { enterText, pressButton, pressControl } from './interactions';
 import { fetchItem, followItem } from './tracking';
-import { openMyList, openTitle } from './tracking-screens';
+import { openMyList, openItem } from './tracking-screens';
 
 export async function createInviter(app) {
   const inviter = await app.createAccount({ displayName: 'Priya' });
@@ -55,7 +55,7 @@ export function waitForSharedCategories(viewer, categories) {
 }
 
 export async function composeRecommendation(app, user, note) {
-  await openTitle(app, await fetchItem(user.client, MOVIE_TITLE));
+  await openItem(app, await fetchItem(user.client, MOVIE_TITLE));
   await pressButton('Recommend');
   await pressControl('checkbox', 'Priya');
   await enterText('Note (optional)', note);

@@ -27,13 +27,13 @@ export async function launchFollowing(app, titles: string[]) {
   return { client, email, items };
 }
 
-export async function openTitle(app, item) {
+export async function openItem(app, item) {
   app.openLink(`morrow://titles/${item.id}`);
   await screen.findByRole('button', { name: 'More options' });
 }
 
 /** Waits for the loaded Title page, which replaces a placeholder that has the same heading. */
-export async function findTitleHeading(name: string) {
+export async function findItemHeading(name: string) {
   await screen.findByRole('button', { name: 'More options' });
   return screen.findByRole('heading', { name });
 }

@@ -20,7 +20,7 @@ export interface SampleOptions {
 /** A day offset, the period that contains one, or null for a date to be announced. */
 export type SampleDate = number | { dayOffset: number; precision: DatePrecision } | null;
 
-export interface SampleTitle {
+export interface SampleItem {
   title: string;
   genre: string;
   synopsis: string;
@@ -77,7 +77,7 @@ export function resolveSampleDate(sampleDate: SampleDate, today: string): Partia
 /** Adds the id, cover, year, links and trailer that every sample item has to `fields`. */
 export function createSampleItem(
   { coversUrl }: SampleOptions,
-  { title, genre, synopsis }: SampleTitle,
+  { title, genre, synopsis }: SampleItem,
   fields: Pick<ProviderItem, 'category'> & Partial<ProviderItem>,
   sampleId = createSlug(title),
 ): ProviderItem {

@@ -1,8 +1,8 @@
 import type { CreatorKind } from '../../src/lib/catalog-enums.js';
-import type { SampleDate, SampleTitle } from './sample-builder.js';
+import type { SampleDate, SampleItem } from './sample-builder.js';
 import type { SAMPLE_VENUES } from './sample-venues.js';
 
-export interface SampleTour extends SampleTitle {
+export interface SampleTour extends SampleItem {
   dates: { venue: keyof typeof SAMPLE_VENUES; dayOffset: number; onSaleDayOffset: number }[];
 }
 
@@ -10,7 +10,7 @@ export interface SampleCreator {
   name: string;
   kind: CreatorKind;
   subtitle: string;
-  works: (SampleTitle & { date: SampleDate })[];
+  works: (SampleItem & { date: SampleDate })[];
   tour?: SampleTour;
 }
 

@@ -1,6 +1,6 @@
-import type { SampleDate, SampleTitle } from './sample-builder.js';
+import type { SampleDate, SampleItem } from './sample-builder.js';
 
-export interface SampleGame extends SampleTitle {
+export interface SampleGame extends SampleItem {
   platforms: string[];
   date: SampleDate;
 }

@@ -1,6 +1,6 @@
-import type { SampleDate, SampleTitle } from './sample-builder.js';
+import type { SampleDate, SampleItem } from './sample-builder.js';
 
-export interface SampleMovie extends SampleTitle {
+export interface SampleMovie extends SampleItem {
   runtimeMinutes: number;
   theatricalDate: SampleDate;
   streamingDate?: SampleDate;

@@ -1,7 +1,7 @@
 import type { ItemLifecycle } from '../../src/lib/catalog-enums.js';
-import type { SampleDate, SampleTitle } from './sample-builder.js';
+import type { SampleDate, SampleItem } from './sample-builder.js';
 
-export interface SampleShow extends SampleTitle {
+export interface SampleShow extends SampleItem {
   network: string;
   /** Each season's first air day and its episode titles, separated by `|`. */
   seasons: [dayOffset: number, titles: string][];

@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { useCurrentUser, useSaveDisplayName } from '@/hooks/use-current-user';
+import { useCurrentUser, useSaveDisplayName } from '@/hooks/queries/use-current-user';
 import { displayNameSchema } from '@/lib/forms/account-schemas';
 
 const formSchema = z.object({ displayName: displayNameSchema });

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Panel } from '@/components/ui/panel';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { useCurrentUser } from '@/hooks/use-current-user';
+import { useCurrentUser } from '@/hooks/queries/use-current-user';
 import { useHasLargeText } from '@/hooks/use-layout';
 
 import { DisplayNameForm } from './display-name-form';

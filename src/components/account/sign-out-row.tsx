@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { SettingsRow } from '@/components/ui/settings-row';
-import { useSignOut } from '@/hooks/use-sign-in';
+import { useSignOut } from '@/hooks/queries/use-sign-in';
 import { useUnsyncedWarning } from '@/hooks/use-unsynced-warning';
 
 const CONSEQUENCE =

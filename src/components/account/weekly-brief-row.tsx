@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { PlusChip } from '@/components/ui/chip';
+import { PaidPlanChip } from '@/components/ui/chip';
 import { SettingsRow } from '@/components/ui/settings-row';
-import { useCurrentUser } from '@/hooks/use-current-user';
+import { useCurrentUser } from '@/hooks/queries/use-current-user';
 
 export function WeeklyBriefRow(): ReactElement {
   const { navigate } = useNavigation();
@@ -12,7 +12,7 @@ export function WeeklyBriefRow(): ReactElement {
     <SettingsRow
       icon="brief"
       label="Weekly Brief"
-      trailing={plan === 'free' ? <PlusChip /> : undefined}
+      trailing={plan === 'free' ? <PaidPlanChip /> : undefined}
       onPress={() => navigate('WeeklyBrief')}
     />
   );

@@ -3,7 +3,7 @@ import { View, type ViewProps } from 'tamagui';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/banner';
-import { useCurrentUser } from '@/hooks/use-current-user';
+import { useCurrentUser } from '@/hooks/queries/use-current-user';
 import { useSession } from '@/hooks/use-session';
 
 type NotificationsBannerProps = Pick<ViewProps, 'marginTop' | 'marginBottom'>;

@@ -10,7 +10,7 @@ import {
   SectionHeaderSkeleton,
   SkeletonGroup,
 } from '@/components/ui/skeleton';
-import type { BriefResult } from '@/hooks/use-brief';
+import type { BriefResult } from '@/hooks/queries/use-brief';
 
 import { BriefList } from './brief-list';
 import { EmptyBrief } from './empty-brief';

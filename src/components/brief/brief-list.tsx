@@ -3,10 +3,10 @@ import { XStack } from 'tamagui';
 
 import { PosterRail } from '@/components/items/poster-rail';
 import { SectionList, type ListSection } from '@/components/ui/section-list';
-import type { BriefContent } from '@/hooks/use-brief';
+import type { BriefContent } from '@/hooks/queries/use-brief';
 import { useIsWide } from '@/hooks/use-layout';
-import { useNextPageRequest } from '@/hooks/use-next-page-request';
-import type { ScrollAnchor } from '@/hooks/use-scroll-anchor';
+import { useNextPageRequest } from '@/hooks/queries/use-next-page-request';
+import type { ScrollAnchor } from '@/components/ui/use-scroll-anchor';
 import type { BriefEntry } from '@/lib/api/generated';
 
 import { BriefRow, BriefTile } from './brief-entry';

@@ -3,7 +3,7 @@ import { View } from 'tamagui';
 
 import { ItemHeading } from '@/components/items/item-heading';
 import { Text } from '@/components/ui/text';
-import { useCountdown } from '@/hooks/use-countdown';
+import { useCountdown } from '@/hooks/queries/use-countdown';
 import { useDateContext } from '@/hooks/use-date-context';
 import { formatReleaseDateTime, formatReleaseDetail } from '@/lib/format/releases';
 

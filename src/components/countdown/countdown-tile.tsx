@@ -4,7 +4,7 @@ import { ActionTile } from '@/components/ui/action-tile';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { useNow } from '@/hooks/use-clock';
-import { useCountdown, useSetCountdown } from '@/hooks/use-countdown';
+import { useCountdown, useSetCountdown } from '@/hooks/queries/use-countdown';
 import { useDateContext } from '@/hooks/use-date-context';
 import type { ItemDetails } from '@/lib/api/generated';
 import { getUnavailableReason } from '@/lib/countdown/countdown';

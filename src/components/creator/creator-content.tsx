@@ -10,9 +10,9 @@ import { SourceCredit } from '@/components/details/source-credit';
 import { SyncBanner } from '@/components/offline/sync-banner';
 import { PagingFooter } from '@/components/ui/paging-footer';
 import { SectionHeader } from '@/components/ui/section-header';
-import type { CreatorQuery } from '@/hooks/use-creator';
+import type { CreatorQuery } from '@/hooks/queries/use-creator';
 import { useIsWide } from '@/hooks/use-layout';
-import { useNextPageRequest } from '@/hooks/use-next-page-request';
+import { useNextPageRequest } from '@/hooks/queries/use-next-page-request';
 import type { CreatorDetails } from '@/lib/api/generated';
 import { CREATOR_CATEGORIES } from '@/lib/offline/list-overlay';
 

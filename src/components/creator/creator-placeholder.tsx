@@ -4,8 +4,8 @@ import { View } from 'tamagui';
 
 import { useFloatingHeaderHeight } from '@/components/details/floating-header';
 import { MissingDetails } from '@/components/details/missing-details';
-import { useBottomPadding } from '@/hooks/use-bottom-padding';
-import type { CreatorQuery } from '@/hooks/use-creator';
+import { useBottomPadding } from '@/components/ui/use-bottom-padding';
+import type { CreatorQuery } from '@/hooks/queries/use-creator';
 import { READABLE_MAX_WIDTH } from '@/lib/theme/metrics';
 
 import { CreatorHeroSkeleton } from './creator-hero';

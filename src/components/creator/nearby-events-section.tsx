@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Panel } from '@/components/ui/panel';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SectionNotice } from '@/components/ui/section-notice';
-import { useEventLocations } from '@/hooks/use-event-locations';
+import { useEventLocations } from '@/hooks/queries/use-event-locations';
 import type { CreatorDetails } from '@/lib/api/generated';
 import { formatCount } from '@/lib/format/text';
 

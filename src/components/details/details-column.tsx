@@ -2,9 +2,9 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { cloneElement, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useBottomPadding } from '@/hooks/use-bottom-padding';
-import { useRefreshControl } from '@/hooks/use-refresh-control';
-import { useScrollAnchor, type SharedAnchorRef } from '@/hooks/use-scroll-anchor';
+import { useBottomPadding } from '@/components/ui/use-bottom-padding';
+import { useRefreshControl } from '@/components/ui/use-refresh-control';
+import { useScrollAnchor, type SharedAnchorRef } from '@/components/ui/use-scroll-anchor';
 import { SPACE } from '@/lib/theme/metrics';
 
 export const GRID_GAP = 10;

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View, XStack } from 'tamagui';
 
 import { useIsWide } from '@/hooks/use-layout';
-import type { ScrollAnchor } from '@/hooks/use-scroll-anchor';
+import type { ScrollAnchor } from '@/components/ui/use-scroll-anchor';
 import { TWO_COLUMN_MAX_WIDTH } from '@/lib/theme/metrics';
 
 import { ArtworkBackdrop } from './artwork-backdrop';

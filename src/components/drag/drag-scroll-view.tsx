@@ -10,8 +10,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useBottomPadding } from '@/hooks/use-bottom-padding';
-import { useRefreshControl } from '@/hooks/use-refresh-control';
+import { useBottomPadding } from '@/components/ui/use-bottom-padding';
+import { useRefreshControl } from '@/components/ui/use-refresh-control';
 import type { ItemLabel } from '@/lib/api/generated';
 import {
   findTargetKey,

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'tamagui';
 
-import { PlusChip } from '@/components/ui/chip';
+import { PaidPlanChip } from '@/components/ui/chip';
 import { ConfirmMutationSheet } from '@/components/ui/confirm-mutation-sheet';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { Sheet } from '@/components/ui/sheet';
-import { useCurrentUser } from '@/hooks/use-current-user';
-import { useDeleteEventLocation } from '@/hooks/use-event-locations';
+import { useCurrentUser } from '@/hooks/queries/use-current-user';
+import { useDeleteEventLocation } from '@/hooks/queries/use-event-locations';
 import type { EventLocation } from '@/lib/api/generated';
 
 import { RadiusPicker } from './radius-picker';
@@ -55,7 +55,7 @@ export function EventLocationRow({ location }: EventLocationRowProps): ReactElem
             <SettingsRow
               icon="compass"
               label={isActive ? 'Change distance' : 'Use this place'}
-              trailing={<PlusChip />}
+              trailing={<PaidPlanChip />}
               onPress={openPaywall}
             />
           )}

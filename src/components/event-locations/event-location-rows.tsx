@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { LockedRow } from '@/components/plus/locked-row';
+import { LockedRow } from '@/components/billing/locked-row';
 import { RowGroup } from '@/components/ui/panel';
 import { RowGroupPlaceholder } from '@/components/ui/row-group-placeholder';
 import { SettingsRow } from '@/components/ui/settings-row';
-import { useCurrentUser } from '@/hooks/use-current-user';
-import { useEventLocations } from '@/hooks/use-event-locations';
+import { useCurrentUser } from '@/hooks/queries/use-current-user';
+import { useEventLocations } from '@/hooks/queries/use-event-locations';
 import type { EventLocations } from '@/lib/api/generated';
 
 import { EventLocationRow } from './event-location-row';

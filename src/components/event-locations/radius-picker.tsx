@@ -3,7 +3,7 @@ import { YStack } from 'tamagui';
 
 import { ErrorText } from '@/components/ui/error-text';
 import { PillRadioGroup } from '@/components/ui/pill-tabs';
-import { useSetEventRadius } from '@/hooks/use-event-locations';
+import { useSetEventRadius } from '@/hooks/queries/use-event-locations';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { EventLocation } from '@/lib/api/generated';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/empty-state';
-import { useFriends } from '@/hooks/use-friends';
+import { useFriends } from '@/hooks/queries/use-friends';
 
 interface EmptyFeedProps {
   onOpenFriends: () => void;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { useFeedUnseenCount } from '@/hooks/use-feed';
+import { useFeedUnseenCount } from '@/hooks/queries/use-feed';
 
 import { formatBadgeLabel, UnseenBadge } from './unseen-badge';
 

@@ -7,7 +7,7 @@ import { SyncBanner } from '@/components/offline/sync-banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { SectionList } from '@/components/ui/section-list';
-import { useFriendList } from '@/hooks/use-friends';
+import { useFriendList } from '@/hooks/queries/use-friends';
 import type { Category } from '@/lib/api/generated';
 import { CATEGORIES, CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
 import { formatShortName } from '@/lib/format/friends';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/banner';
-import { useFriendSettings } from '@/hooks/use-friends';
+import { useFriendSettings } from '@/hooks/queries/use-friends';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { Friend } from '@/lib/api/generated';
 

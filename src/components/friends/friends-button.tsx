@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { formatBadgeLabel, UnseenBadge } from '@/components/feed/unseen-badge';
 import { IconButton } from '@/components/ui/icon-button';
-import { useFeedUnseenCount } from '@/hooks/use-feed';
+import { useFeedUnseenCount } from '@/hooks/queries/use-feed';
 
 export function FriendsButton(): ReactElement {
   const navigation = useNavigation();

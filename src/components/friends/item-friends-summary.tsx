@@ -7,7 +7,7 @@ import { PeopleNames } from '@/components/people/people-names';
 import { PersonRow } from '@/components/people/person-row';
 import { Pressable } from '@/components/ui/pressable';
 import { Sheet } from '@/components/ui/sheet';
-import { useItemFriends } from '@/hooks/use-friends';
+import { useItemFriends } from '@/hooks/queries/use-friends';
 import type { Person } from '@/lib/api/generated';
 
 const MAX_NAME_COUNT = 2;

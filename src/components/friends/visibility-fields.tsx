@@ -3,7 +3,7 @@ import { YStack } from 'tamagui';
 
 import { CategoryPicker } from '@/components/items/category-picker';
 import { ToggleRow } from '@/components/ui/settings-row';
-import type { Visibility } from '@/hooks/use-invite-draft';
+import type { Visibility } from '@/components/invites/use-invite-draft';
 
 interface VisibilityFieldsProps {
   value: Visibility;

@@ -5,11 +5,11 @@ import { DragScrollView } from '@/components/drag/drag-scroll-view';
 import { SyncBanner } from '@/components/offline/sync-banner';
 import { Banner } from '@/components/ui/banner';
 import { SectionHeader } from '@/components/ui/section-header';
-import { useAssignItem } from '@/hooks/use-assign-item';
-import { refreshGroups } from '@/hooks/use-group-mutation';
-import { useJoinCodeSharing } from '@/hooks/use-join-code-sharing';
+import { useAssignItem } from './use-assign-item';
+import { refreshGroups } from '@/hooks/queries/use-group-mutation';
+import { useJoinCodeSharing } from './use-join-code-sharing';
 import { useSession } from '@/hooks/use-session';
-import { useSheetValue } from '@/hooks/use-sheet-value';
+import { useSheetValue } from '@/components/ui/use-sheet-value';
 import type { Household, ItemLabel } from '@/lib/api/generated';
 import type { Assignment } from '@/lib/household/assignment';
 

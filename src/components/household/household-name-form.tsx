@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { useSaveHouseholdName } from '@/hooks/use-household';
+import { useSaveHouseholdName } from '@/hooks/queries/use-household';
 import { householdNameFormSchema } from '@/lib/forms/household-schemas';
 
 interface HouseholdNameFormProps {

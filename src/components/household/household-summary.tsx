@@ -7,7 +7,7 @@ import { PeopleAvatars } from '@/components/people/people-avatars';
 import { IconButton } from '@/components/ui/icon-button';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import { useJoinCodeSharing } from '@/hooks/use-join-code-sharing';
+import { useJoinCodeSharing } from './use-join-code-sharing';
 import type { Household } from '@/lib/api/generated';
 import { formatNames } from '@/lib/format/viewing-groups';
 import { COMPACT_MAX_FONT_SCALE, SIZE } from '@/lib/theme/metrics';

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { useJoinHousehold } from '@/hooks/use-household';
+import { useJoinHousehold } from '@/hooks/queries/use-household';
 import { joinCodeFormSchema } from '@/lib/forms/household-schemas';
 
 export function JoinCodeForm(): ReactElement {

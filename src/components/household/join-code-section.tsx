@@ -4,8 +4,8 @@ import { ConfirmActionRow } from '@/components/ui/confirm-action-row';
 import { RowGroup } from '@/components/ui/panel';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SettingsRow } from '@/components/ui/settings-row';
-import { useReplaceJoinCode } from '@/hooks/use-household';
-import { useJoinCodeSharing } from '@/hooks/use-join-code-sharing';
+import { useReplaceJoinCode } from '@/hooks/queries/use-household';
+import { useJoinCodeSharing } from './use-join-code-sharing';
 import type { Household } from '@/lib/api/generated';
 
 import { JoinCodeText } from './join-code-text';

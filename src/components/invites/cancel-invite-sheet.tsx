@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ConfirmMutationSheet } from '@/components/ui/confirm-mutation-sheet';
 import type { SheetProps } from '@/components/ui/sheet';
-import { useCancelInvite } from '@/hooks/use-invites';
+import { useCancelInvite } from '@/hooks/queries/use-invites';
 
 interface CancelInviteSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   inviteId: string;

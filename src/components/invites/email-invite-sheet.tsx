@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
-import { useInviteDraft } from '@/hooks/use-invite-draft';
+import { useInviteDraft } from './use-invite-draft';
 import { emailSchema } from '@/lib/forms/account-schemas';
 import { showToast } from '@/lib/toast';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { VisibilityFields } from '@/components/friends/visibility-fields';
 import { Text } from '@/components/ui/text';
-import type { InviteDraft } from '@/hooks/use-invite-draft';
+import type { InviteDraft } from './use-invite-draft';
 
 interface InviteVisibilityFieldsProps {
   draft: InviteDraft;

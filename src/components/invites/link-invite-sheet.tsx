@@ -4,7 +4,7 @@ import { YStack } from 'tamagui';
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
-import { useInviteDraft } from '@/hooks/use-invite-draft';
+import { useInviteDraft } from './use-invite-draft';
 import { useTextSharing } from '@/hooks/use-text-sharing';
 
 import { InviteVisibilityFields } from './invite-visibility-fields';

@@ -4,7 +4,7 @@ import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { MetaLine } from '@/components/ui/meta-line';
 import { RowCard } from '@/components/ui/row-card';
-import { useUnblockUser } from '@/hooks/use-moderation';
+import { useUnblockUser } from '@/hooks/queries/use-moderation';
 import type { Person } from '@/lib/api/generated';
 
 interface BlockedUserRowProps {

@@ -4,7 +4,7 @@ import {
   ConfirmMutationSheet,
   type ConfirmMutationSheetProps,
 } from '@/components/ui/confirm-mutation-sheet';
-import { useEndRelationship, type RelationshipOperation } from '@/hooks/use-moderation';
+import { useEndRelationship, type RelationshipOperation } from '@/hooks/queries/use-moderation';
 
 interface EndRelationshipSheetProps extends Omit<ConfirmMutationSheetProps, 'mutation'> {
   personId: string;

@@ -3,7 +3,7 @@ import { YStack } from 'tamagui';
 
 import { SettingsRow, ToggleRow } from '@/components/ui/settings-row';
 import type { SheetProps } from '@/components/ui/sheet';
-import type { RelationshipOperation } from '@/hooks/use-moderation';
+import type { RelationshipOperation } from '@/hooks/queries/use-moderation';
 import { blockUser, type Person } from '@/lib/api/generated';
 import { formatShortName } from '@/lib/format/friends';
 

@@ -8,7 +8,7 @@ import { ErrorText } from '@/components/ui/error-text';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { PillRadioGroup, type PillOption } from '@/components/ui/pill-tabs';
 import { Sheet } from '@/components/ui/sheet';
-import { useReportUser } from '@/hooks/use-moderation';
+import { useReportUser } from '@/hooks/queries/use-moderation';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { Person, ReportReason } from '@/lib/api/generated';
 import { showToast } from '@/lib/toast';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'tamagui';
 
 import { Banner } from '@/components/ui/banner';
-import { useEventLocations } from '@/hooks/use-event-locations';
+import { useEventLocations } from '@/hooks/queries/use-event-locations';
 
 /** Without an event location, a followed performer has no rows and no alerts. */
 export function MissingLocationBanner(): ReactElement | null {

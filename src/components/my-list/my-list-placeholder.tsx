@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
-import type { MyList } from '@/hooks/use-my-list';
+import type { MyList } from '@/hooks/queries/use-my-list';
 import type { Category } from '@/lib/api/generated';
 
 const EMPTY_TEXTS: Record<Category, { title: string; message: string }> = {

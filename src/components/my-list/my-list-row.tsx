@@ -8,7 +8,7 @@ import { Chip } from '@/components/ui/chip';
 import { MetaLine } from '@/components/ui/meta-line';
 import { Text } from '@/components/ui/text';
 import { useDateContext } from '@/hooks/use-date-context';
-import { useListEntry } from '@/hooks/use-my-list';
+import { useListEntry } from '@/hooks/queries/use-my-list';
 import type { MyListCreatorEntry, MyListEntry, MyListItemEntry } from '@/lib/api/generated';
 import {
   formatEpisodeCode,
@@ -17,7 +17,7 @@ import {
   formatReleaseNameAndTime,
 } from '@/lib/format/releases';
 import { joinDetails } from '@/lib/format/text';
-import { getCurrentRelease } from '@/lib/format/title';
+import { getCurrentRelease } from '@/lib/format/item';
 
 import { EntryChips } from './entry-chips';
 import { MarkNextButton } from './mark-next-button';

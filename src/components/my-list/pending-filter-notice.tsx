@@ -3,7 +3,7 @@ import { View } from 'tamagui';
 
 import { Banner } from '@/components/ui/banner';
 import { Spinner } from '@/components/ui/spinner';
-import type { MyListQuery } from '@/hooks/use-my-list';
+import type { MyListQuery } from '@/hooks/queries/use-my-list';
 
 interface PendingFilterNoticeProps {
   query: MyListQuery;

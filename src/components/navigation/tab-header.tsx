@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { FriendsButton } from '@/components/friends/friends-button';
 import { AvatarButton } from '@/components/ui/avatar';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { useCurrentUser } from '@/hooks/use-current-user';
+import { useCurrentUser } from '@/hooks/queries/use-current-user';
 
 interface TabHeaderProps {
   title: string;

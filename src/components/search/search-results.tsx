@@ -4,7 +4,7 @@ import { View } from 'tamagui';
 import { PillTabs, type PillOption } from '@/components/ui/pill-tabs';
 import { SectionList } from '@/components/ui/section-list';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useSearch } from '@/hooks/use-search';
+import { useSearch } from '@/hooks/queries/use-search';
 import type { Category } from '@/lib/api/generated';
 import { CATEGORIES, CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
 

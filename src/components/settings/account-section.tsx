@@ -5,9 +5,9 @@ import { ConfirmActionRow } from '@/components/ui/confirm-action-row';
 import { RowGroup } from '@/components/ui/panel';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SettingsRow } from '@/components/ui/settings-row';
-import { useDeleteAccount } from '@/hooks/use-account-data';
-import { useSubscription } from '@/hooks/use-billing';
-import { useCurrentUser } from '@/hooks/use-current-user';
+import { useDeleteAccount } from '@/hooks/queries/use-account-data';
+import { useSubscription } from '@/hooks/queries/use-billing';
+import { useCurrentUser } from '@/hooks/queries/use-current-user';
 import { useDateContext } from '@/hooks/use-date-context';
 import { formatSubscription, PLAN_LABELS } from '@/lib/format/subscription';
 

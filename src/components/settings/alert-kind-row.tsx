@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { LockedRow } from '@/components/plus/locked-row';
+import { LockedRow } from '@/components/billing/locked-row';
 import { ToggleRow } from '@/components/ui/settings-row';
-import { useCurrentUser, useUpdatePreferences } from '@/hooks/use-current-user';
+import { useCurrentUser, useUpdatePreferences } from '@/hooks/queries/use-current-user';
 import type { SwitchableAlertKind } from '@/lib/api/generated';
 
 import { TimedAlertRow } from './timed-alert-row';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { SettingsRow } from '@/components/ui/settings-row';
-import { useCurrentUser, useUpdatePreferences } from '@/hooks/use-current-user';
+import { useCurrentUser, useUpdatePreferences } from '@/hooks/queries/use-current-user';
 import { useDateContext } from '@/hooks/use-date-context';
 import { formatHour } from '@/lib/format/dates';
 import { formatTimeZone } from '@/lib/format/time-zones';

@@ -4,7 +4,7 @@ import { XStack } from 'tamagui';
 import { RowGroup } from '@/components/ui/panel';
 import { type PillOption, PillRadioGroup } from '@/components/ui/pill-tabs';
 import { Text } from '@/components/ui/text';
-import { useCurrentUser, useUpdatePreferences } from '@/hooks/use-current-user';
+import { useCurrentUser, useUpdatePreferences } from '@/hooks/queries/use-current-user';
 import type { ThemeName } from '@/lib/api/generated';
 
 const THEME_OPTIONS: PillOption<ThemeName>[] = [

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 import { useStore } from 'zustand';
 
-import { LockedRow } from '@/components/plus/locked-row';
+import { LockedRow } from '@/components/billing/locked-row';
 import { Banner } from '@/components/ui/banner';
 import { RowGroup } from '@/components/ui/panel';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SectionNotice } from '@/components/ui/section-notice';
 import { ToggleRow } from '@/components/ui/settings-row';
-import { useCurrentUser } from '@/hooks/use-current-user';
+import { useCurrentUser } from '@/hooks/queries/use-current-user';
 import { useSession } from '@/hooks/use-session';
 import type { CalendarState } from '@/lib/calendar/calendar-sync';
 import { formatCount } from '@/lib/format/text';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { SheetOption } from '@/components/ui/option-sheet';
 import { RowGroup } from '@/components/ui/panel';
 import { SectionHeader } from '@/components/ui/section-header';
-import { useCurrentUser, useUpdatePreferences } from '@/hooks/use-current-user';
+import { useCurrentUser, useUpdatePreferences } from '@/hooks/queries/use-current-user';
 import type { DigestFrequency, FamilyChannel } from '@/lib/api/generated';
 
 import { OptionRow } from './option-row';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { RowGroup } from '@/components/ui/panel';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SettingsRow, ToggleRow } from '@/components/ui/settings-row';
-import { useCurrentUser, useUpdatePreferences } from '@/hooks/use-current-user';
+import { useCurrentUser, useUpdatePreferences } from '@/hooks/queries/use-current-user';
 
 export function FriendsSection(): ReactElement {
   const navigation = useNavigation();

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { RowGroup } from '@/components/ui/panel';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SettingsRow } from '@/components/ui/settings-row';
-import { useCurrentUser } from '@/hooks/use-current-user';
+import { useCurrentUser } from '@/hooks/queries/use-current-user';
 import { getRegionName } from '@/lib/regions';
 
 export function RegionSection(): ReactElement {

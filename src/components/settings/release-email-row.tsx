@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ToggleRow } from '@/components/ui/settings-row';
-import { useCurrentUser, useUpdatePreferences } from '@/hooks/use-current-user';
+import { useCurrentUser, useUpdatePreferences } from '@/hooks/queries/use-current-user';
 
 export function ReleaseEmailRow(): ReactElement {
   const { alertKinds, isReleaseEmailEnabled } = useCurrentUser();

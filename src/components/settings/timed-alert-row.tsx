@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/chip';
 import { Pressable } from '@/components/ui/pressable';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { Switch } from '@/components/ui/switch';
-import { useCurrentUser, useUpdatePreferences } from '@/hooks/use-current-user';
+import { useCurrentUser, useUpdatePreferences } from '@/hooks/queries/use-current-user';
 import { useDateContext } from '@/hooks/use-date-context';
 import { useHasLargeText } from '@/hooks/use-layout';
 import type { SwitchableAlertKind } from '@/lib/api/generated';

@@ -6,7 +6,7 @@ import { IconCircle } from '@/components/ui/icon-circle';
 import { Panel } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
 import { useOpenUrl } from '@/hooks/use-open-url';
-import { useUpdateShareLink } from '@/hooks/use-share-link';
+import { useUpdateShareLink } from '@/hooks/queries/use-share-link';
 import { useTextSharing } from '@/hooks/use-text-sharing';
 import type { Category, ShareLink } from '@/lib/api/generated';
 import { showErrorToast } from '@/lib/toast';

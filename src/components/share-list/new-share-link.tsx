@@ -4,7 +4,7 @@ import { YStack } from 'tamagui';
 import { Button } from '@/components/ui/button';
 import { FannedCovers } from '@/components/ui/fanned-covers';
 import { Text } from '@/components/ui/text';
-import { useCreateShareLink } from '@/hooks/use-share-link';
+import { useCreateShareLink } from '@/hooks/queries/use-share-link';
 import type { Category } from '@/lib/api/generated';
 
 import { SharedCategoriesPanel } from './shared-categories-panel';

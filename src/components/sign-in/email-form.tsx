@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { useSendSignInLink } from '@/hooks/use-sign-in';
+import { useSendSignInLink } from '@/hooks/queries/use-sign-in';
 import { emailSchema } from '@/lib/forms/account-schemas';
 
 const formSchema = z.object({ email: emailSchema });

@@ -4,7 +4,7 @@ import { YStack } from 'tamagui';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { useSendSignInLink } from '@/hooks/use-sign-in';
+import { useSendSignInLink } from '@/hooks/queries/use-sign-in';
 import { getErrorMessage } from '@/lib/api/error-messages';
 
 import { SignInHeading } from './sign-in-heading';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View, XStack } from 'tamagui';
 
 import { Icon, type IconName } from '@/components/icons/icon';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAnnouncement } from './use-announcement';
 import { useHasLargeText } from '@/hooks/use-layout';
 
 import { Button, type Action } from './button';

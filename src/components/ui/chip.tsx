@@ -42,6 +42,6 @@ export function Chip({ label, tone = 'neutral', icon }: ChipProps): ReactElement
 }
 
 /** Marks a feature of the paid plan. The enclosing row opens the Paywall. */
-export function PlusChip(): ReactElement {
+export function PaidPlanChip(): ReactElement {
   return <Chip icon="lock" label="Plus" />;
 }

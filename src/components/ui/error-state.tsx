@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAnnouncement } from './use-announcement';
 
 import { EmptyState } from './empty-state';
 

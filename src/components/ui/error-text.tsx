@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAnnouncement } from './use-announcement';
 
 import { Text } from './text';
 

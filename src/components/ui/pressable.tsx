@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { usePressFeedback, type PressFeedbackKind } from '@/hooks/use-press-feedback';
+import { usePressFeedback, type PressFeedbackKind } from './use-press-feedback';
 import { SIZE } from '@/lib/theme/metrics';
 
 const AnimatedPressable = Animated.createAnimatedComponent(NativePressable);

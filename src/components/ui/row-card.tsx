@@ -4,7 +4,7 @@ import Animated from 'react-native-reanimated';
 
 import { useColors } from '@/hooks/use-colors';
 import { useHasLargeText } from '@/hooks/use-layout';
-import { usePressFeedback } from '@/hooks/use-press-feedback';
+import { usePressFeedback } from './use-press-feedback';
 import { RADIUS, SPACE } from '@/lib/theme/metrics';
 
 import { Text } from './text';

@@ -3,9 +3,9 @@ import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View } from 'tamagui';
 
-import { useBottomPadding } from '@/hooks/use-bottom-padding';
+import { useBottomPadding } from './use-bottom-padding';
 import { useColors } from '@/hooks/use-colors';
-import { useRefreshControl } from '@/hooks/use-refresh-control';
+import { useRefreshControl } from './use-refresh-control';
 import { READABLE_MAX_WIDTH, SPACE, TWO_COLUMN_MAX_WIDTH } from '@/lib/theme/metrics';
 
 const MAX_WIDTHS = { readable: READABLE_MAX_WIDTH, wide: TWO_COLUMN_MAX_WIDTH };

@@ -3,11 +3,11 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useBottomPadding } from '@/hooks/use-bottom-padding';
+import { useBottomPadding } from './use-bottom-padding';
 import { useIsWide } from '@/hooks/use-layout';
-import { useNextPageRequest, type Paging } from '@/hooks/use-next-page-request';
-import { useRefreshControl } from '@/hooks/use-refresh-control';
-import { useScrollAnchor, type SharedAnchorRef } from '@/hooks/use-scroll-anchor';
+import { useNextPageRequest, type Paging } from '@/hooks/queries/use-next-page-request';
+import { useRefreshControl } from './use-refresh-control';
+import { useScrollAnchor, type SharedAnchorRef } from './use-scroll-anchor';
 import { SPACE } from '@/lib/theme/metrics';
 
 import { PagingFooter } from './paging-footer';

@@ -22,7 +22,7 @@ import { useStore } from 'zustand';
 
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useColors } from '@/hooks/use-colors';
-import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
+import { useKeyboardHeight } from './use-keyboard-height';
 import { RADIUS, READABLE_MAX_WIDTH, SHEET_GUTTER, SPACE } from '@/lib/theme/metrics';
 import { dismissToasts } from '@/lib/toast';
 

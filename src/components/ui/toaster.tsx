@@ -7,7 +7,7 @@ import { createStore, useStore } from 'zustand';
 
 import { Icon } from '@/components/icons/icon';
 import { useColors } from '@/hooks/use-colors';
-import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
+import { useKeyboardHeight } from './use-keyboard-height';
 import { TAB_BAR_HEIGHT } from '@/hooks/use-tab-bar-style';
 import { RADIUS, READABLE_MAX_WIDTH, SIZE, SPACE } from '@/lib/theme/metrics';
 

@@ -9,8 +9,8 @@ import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { SectionList } from '@/components/ui/section-list';
 import { ListSkeleton } from '@/components/ui/skeleton';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useMyList } from '@/hooks/use-my-list';
-import { useSearch } from '@/hooks/use-search';
+import { useMyList } from '@/hooks/queries/use-my-list';
+import { useSearch } from '@/hooks/queries/use-search';
 import type { ItemLabel } from '@/lib/api/generated';
 
 interface BookSelectionProps {

@@ -5,7 +5,7 @@ import { PeopleList } from '@/components/people/people-list';
 import { PersonRow } from '@/components/people/person-row';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { useGrantWatchConsent } from '@/hooks/use-viewing-groups';
+import { useGrantWatchConsent } from '@/hooks/queries/use-viewing-groups';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { GroupCandidate } from '@/lib/api/generated';
 import { formatShortName, formatTogetherConsent, formatTogetherStatus } from '@/lib/format/friends';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { ConfirmMutationSheet } from '@/components/ui/confirm-mutation-sheet';
-import { useLeaveViewingGroup } from '@/hooks/use-viewing-groups';
+import { useLeaveViewingGroup } from '@/hooks/queries/use-viewing-groups';
 import type { ItemLabel } from '@/lib/api/generated';
 
 interface LeaveGroupButtonProps {

@@ -5,7 +5,7 @@ import { IconCircle } from '@/components/ui/icon-circle';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { Sheet } from '@/components/ui/sheet';
 import { MarkScopeContext, type MarkScopeRequest } from '@/hooks/use-mark-scope';
-import { useSheetValue } from '@/hooks/use-sheet-value';
+import { useSheetValue } from '@/components/ui/use-sheet-value';
 import type { Person } from '@/lib/api/generated';
 import { formatCount } from '@/lib/format/text';
 import { formatNames } from '@/lib/format/viewing-groups';

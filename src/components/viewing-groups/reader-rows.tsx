@@ -6,7 +6,7 @@ import { ModerationSheet } from '@/components/moderation/moderation-sheet';
 import { PersonRow } from '@/components/people/person-row';
 import { Button } from '@/components/ui/button';
 import { useSession } from '@/hooks/use-session';
-import { useDeleteReadingInvitation } from '@/hooks/use-viewing-groups';
+import { useDeleteReadingInvitation } from '@/hooks/queries/use-viewing-groups';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { GroupMember, Person, ViewingGroup } from '@/lib/api/generated';
 

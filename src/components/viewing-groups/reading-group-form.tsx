@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
 import { SheetFooter } from '@/components/ui/sheet-footer';
 import { Text } from '@/components/ui/text';
-import { useSendReadingInvitations } from '@/hooks/use-viewing-groups';
+import { useSendReadingInvitations } from '@/hooks/queries/use-viewing-groups';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { ItemLabel, ViewingGroup } from '@/lib/api/generated';
 import { formatNames } from '@/lib/format/viewing-groups';

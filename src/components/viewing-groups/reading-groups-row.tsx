@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Chip } from '@/components/ui/chip';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { useHasLargeText } from '@/hooks/use-layout';
-import { useReadingOverview } from '@/hooks/use-viewing-groups';
+import { useReadingOverview } from '@/hooks/queries/use-viewing-groups';
 import { formatCount } from '@/lib/format/text';
 
 /** The Account screen's link to Read Together, with the number of pending invitations. */

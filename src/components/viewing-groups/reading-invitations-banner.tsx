@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'tamagui';
 
 import { Banner } from '@/components/ui/banner';
-import { useReadingOverview } from '@/hooks/use-viewing-groups';
+import { useReadingOverview } from '@/hooks/queries/use-viewing-groups';
 import { formatList } from '@/lib/format/text';
 
 export function ReadingInvitationsBanner(): ReactElement | null {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useSession } from '@/hooks/use-session';
-import { useSheetValue } from '@/hooks/use-sheet-value';
+import { useSheetValue } from '@/components/ui/use-sheet-value';
 import type { ItemDetails } from '@/lib/api/generated';
 import { formatNames } from '@/lib/format/viewing-groups';
 import { findPartialDetails } from '@/lib/offline/item-preview';

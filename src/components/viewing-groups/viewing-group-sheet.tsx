@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { RowGroupPlaceholder } from '@/components/ui/row-group-placeholder';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { useViewingGroup } from '@/hooks/use-viewing-groups';
+import { useViewingGroup } from '@/hooks/queries/use-viewing-groups';
 import type { ItemLabel } from '@/lib/api/generated';
 
 import { ReadingGroupForm } from './reading-group-form';

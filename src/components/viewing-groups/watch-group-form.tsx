@@ -6,7 +6,7 @@ import { ErrorText } from '@/components/ui/error-text';
 import { SheetFooter } from '@/components/ui/sheet-footer';
 import { Text } from '@/components/ui/text';
 import { useSession } from '@/hooks/use-session';
-import { useSetWatchGroup } from '@/hooks/use-viewing-groups';
+import { useSetWatchGroup } from '@/hooks/queries/use-viewing-groups';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { ItemLabel, ViewingGroup } from '@/lib/api/generated';
 import { formatNames, formatRefusedMembers } from '@/lib/format/viewing-groups';

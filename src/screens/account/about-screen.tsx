@@ -11,7 +11,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { Text } from '@/components/ui/text';
-import { useCredits } from '@/hooks/use-credits';
+import { useCredits } from '@/hooks/queries/use-credits';
 import { useOpenUrl } from '@/hooks/use-open-url';
 import { useServices } from '@/hooks/use-runtime';
 

@@ -13,9 +13,9 @@ import { SearchOverlay } from '@/components/search/search-overlay';
 import { Screen } from '@/components/ui/screen';
 import type { TextFieldHandle } from '@/components/ui/text-field';
 import { ReadingInvitationsBanner } from '@/components/viewing-groups/reading-invitations-banner';
-import { useBrief } from '@/hooks/use-brief';
+import { useBrief } from '@/hooks/queries/use-brief';
 import { useRuntime } from '@/hooks/use-runtime';
-import { useSearchInput } from '@/hooks/use-search-input';
+import { useSearchInput } from '@/components/search/use-search-input';
 import type { TabParamList } from '@/navigation/types';
 
 export function BriefScreen({

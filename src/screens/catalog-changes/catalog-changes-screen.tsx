@@ -11,7 +11,7 @@ import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { groupByRecency } from '@/components/ui/recency-sections';
 import { Screen } from '@/components/ui/screen';
 import { SectionList } from '@/components/ui/section-list';
-import { useCatalogChanges } from '@/hooks/use-catalog-changes';
+import { useCatalogChanges } from '@/hooks/queries/use-catalog-changes';
 import { useToday } from '@/hooks/use-clock';
 import type { CatalogChangeFilter } from '@/lib/api/generated';
 

@@ -6,7 +6,7 @@ import { CreatorContent } from '@/components/creator/creator-content';
 import { CreatorMenu } from '@/components/creator/creator-menu';
 import { CreatorPlaceholder } from '@/components/creator/creator-placeholder';
 import { FloatingHeader } from '@/components/details/floating-header';
-import { useCreator } from '@/hooks/use-creator';
+import { useCreator } from '@/hooks/queries/use-creator';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function CreatorScreen({ navigation, route }: RootScreenProps<'Creator'>): ReactElement {

@@ -9,7 +9,7 @@ import { ScrollScreen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Spinner } from '@/components/ui/spinner';
 import type { TextFieldHandle } from '@/components/ui/text-field';
-import { useSaveEventLocation, type NamedPosition } from '@/hooks/use-event-locations';
+import { useSaveEventLocation, type NamedPosition } from '@/hooks/queries/use-event-locations';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { RootScreenProps } from '@/navigation/types';
 

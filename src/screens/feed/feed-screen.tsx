@@ -12,8 +12,8 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionList, type ListSection } from '@/components/ui/section-list';
 import { useToday } from '@/hooks/use-clock';
-import { useCurrentUser, useUpdatePreferences } from '@/hooks/use-current-user';
-import { useFeed, useMarkFeedSeen } from '@/hooks/use-feed';
+import { useCurrentUser, useUpdatePreferences } from '@/hooks/queries/use-current-user';
+import { useFeed, useMarkFeedSeen } from '@/hooks/queries/use-feed';
 import type { FeedEntry } from '@/lib/api/generated';
 import type { RootScreenProps } from '@/navigation/types';
 

@@ -11,8 +11,8 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionList } from '@/components/ui/section-list';
 import { Text } from '@/components/ui/text';
-import { useBlockedUsers } from '@/hooks/use-moderation';
-import { useSheetValue } from '@/hooks/use-sheet-value';
+import { useBlockedUsers } from '@/hooks/queries/use-moderation';
+import { useSheetValue } from '@/components/ui/use-sheet-value';
 import type { Person } from '@/lib/api/generated';
 
 export function BlockedUsersScreen(): ReactElement {

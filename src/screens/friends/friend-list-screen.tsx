@@ -5,7 +5,7 @@ import { FriendSettingsButton } from '@/components/friends/friend-settings-butto
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { useFriend } from '@/hooks/use-friends';
+import { useFriend } from '@/hooks/queries/use-friends';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function FriendListScreen({

@@ -16,9 +16,9 @@ import { RowGroupPlaceholder } from '@/components/ui/row-group-placeholder';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionList, type ListSection } from '@/components/ui/section-list';
-import { useFriends } from '@/hooks/use-friends';
-import { usePendingInvites } from '@/hooks/use-invites';
-import { useSheetValue } from '@/hooks/use-sheet-value';
+import { useFriends } from '@/hooks/queries/use-friends';
+import { usePendingInvites } from '@/hooks/queries/use-invites';
+import { useSheetValue } from '@/components/ui/use-sheet-value';
 import type { Friend, PendingInvite } from '@/lib/api/generated';
 import { matchesFilter } from '@/lib/text-filter';
 

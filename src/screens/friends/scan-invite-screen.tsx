@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScrollScreen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { useCameraStatus } from '@/hooks/use-camera-status';
+import { useCameraStatus } from '@/components/invites/use-camera-status';
 import { useRuntime } from '@/hooks/use-runtime';
 import { playConfirmationHaptic } from '@/lib/haptics';
 import type { RootScreenProps } from '@/navigation/types';

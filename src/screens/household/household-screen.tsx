@@ -5,7 +5,7 @@ import { HouseholdPlaceholder } from '@/components/household/household-placehold
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { useHousehold } from '@/hooks/use-household';
+import { useHousehold } from '@/hooks/queries/use-household';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function HouseholdScreen({ navigation }: RootScreenProps<'Household'>): ReactElement {

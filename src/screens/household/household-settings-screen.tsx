@@ -11,7 +11,7 @@ import { RowGroupSkeleton } from '@/components/ui/row-group-placeholder';
 import { ScrollScreen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionHeader } from '@/components/ui/section-header';
-import { useHousehold, useLeaveHousehold } from '@/hooks/use-household';
+import { useHousehold, useLeaveHousehold } from '@/hooks/queries/use-household';
 import { useSession } from '@/hooks/use-session';
 import type { Household } from '@/lib/api/generated';
 import type { RootScreenProps } from '@/navigation/types';

@@ -13,7 +13,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionList } from '@/components/ui/section-list';
-import { useCategoryCounts, useMyList } from '@/hooks/use-my-list';
+import { useCategoryCounts, useMyList } from '@/hooks/queries/use-my-list';
 import type { Category } from '@/lib/api/generated';
 import { CATEGORIES } from '@/lib/format/categories';
 import { getEntryTarget } from '@/lib/offline/list-overlay';

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { YStack } from 'tamagui';
 
-import { CheckoutForm } from '@/components/plus/checkout-form';
-import { type Feature, FeatureList } from '@/components/plus/feature-list';
-import { PaywallLayout } from '@/components/plus/paywall-layout';
-import { SubscriptionPanel } from '@/components/plus/subscription-panel';
+import { CheckoutForm } from '@/components/billing/checkout-form';
+import { type Feature, FeatureList } from '@/components/billing/feature-list';
+import { PaywallLayout } from '@/components/billing/paywall-layout';
+import { SubscriptionPanel } from '@/components/billing/subscription-panel';
 import { Button } from '@/components/ui/button';
-import { useUpgradeListener } from '@/hooks/use-billing';
-import { useCurrentUser } from '@/hooks/use-current-user';
+import { useUpgradeListener } from '@/hooks/queries/use-billing';
+import { useCurrentUser } from '@/hooks/queries/use-current-user';
 import { useEnqueue } from '@/hooks/use-mutation-queue';
 import { announceMessage } from '@/lib/accessibility';
 import { formatPaywallReason } from '@/lib/format/subscription';

@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { BookSearchList, FollowedBookList } from '@/components/viewing-groups/book-lists';
 import { ViewingGroupSheet } from '@/components/viewing-groups/viewing-group-sheet';
-import { useSheetValue } from '@/hooks/use-sheet-value';
+import { useSheetValue } from '@/components/ui/use-sheet-value';
 import type { ItemLabel } from '@/lib/api/generated';
 import type { RootScreenProps } from '@/navigation/types';
 

@@ -11,8 +11,8 @@ import { SectionList } from '@/components/ui/section-list';
 import { ReadingGroupRow } from '@/components/viewing-groups/reading-group-row';
 import { ReadingInvitationCard } from '@/components/viewing-groups/reading-invitation-card';
 import { ViewingGroupSheet } from '@/components/viewing-groups/viewing-group-sheet';
-import { useSheetValue } from '@/hooks/use-sheet-value';
-import { useReadingOverview } from '@/hooks/use-viewing-groups';
+import { useSheetValue } from '@/components/ui/use-sheet-value';
+import { useReadingOverview } from '@/hooks/queries/use-viewing-groups';
 import type { ItemLabel, ReadingGroup, ReadingInvitation } from '@/lib/api/generated';
 import type { RootScreenProps } from '@/navigation/types';
 

@@ -8,7 +8,7 @@ import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { RowGroupSkeleton } from '@/components/ui/row-group-placeholder';
 import { ScrollScreen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { useRevokeShareLink, useShareLink } from '@/hooks/use-share-link';
+import { useRevokeShareLink, useShareLink } from '@/hooks/queries/use-share-link';
 
 export function ShareListScreen(): ReactElement {
   const query = useShareLink();

@@ -5,7 +5,7 @@ import { DisplayNameForm } from '@/components/account/display-name-form';
 import { SignInHeading } from '@/components/sign-in/sign-in-heading';
 import { SignInLayout } from '@/components/sign-in/sign-in-layout';
 import { Button } from '@/components/ui/button';
-import { useSignOut } from '@/hooks/use-sign-in';
+import { useSignOut } from '@/hooks/queries/use-sign-in';
 
 export function DisplayNameScreen(): ReactElement {
   const signOut = useSignOut();

@@ -7,7 +7,7 @@ import { RedeemLinkStep } from '@/components/sign-in/redeem-link-step';
 import { SignInLayout } from '@/components/sign-in/sign-in-layout';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useRuntime } from '@/hooks/use-runtime';
-import { useExpiredEmail, useOpenedSignInLink } from '@/hooks/use-sign-in';
+import { useExpiredEmail, useOpenedSignInLink } from '@/hooks/queries/use-sign-in';
 import { hasErrorCode } from '@/lib/api/api-error';
 
 export function SignInScreen(): ReactElement {

@@ -12,7 +12,7 @@ import { FannedCovers } from '@/components/ui/fanned-covers';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { Screen } from '@/components/ui/screen';
 import { SectionList, type ListSection } from '@/components/ui/section-list';
-import { useSuggestions } from '@/hooks/use-suggestions';
+import { useSuggestions } from '@/hooks/queries/use-suggestions';
 import type { Recommendation, Suggestions } from '@/lib/api/generated';
 import { CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
 

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { View } from 'tamagui';
 
-import { type Feature, FeatureList } from '@/components/plus/feature-list';
+import { type Feature, FeatureList } from '@/components/billing/feature-list';
 import { Button } from '@/components/ui/button';
-import { PlusChip } from '@/components/ui/chip';
+import { PaidPlanChip } from '@/components/ui/chip';
 import { FannedCovers } from '@/components/ui/fanned-covers';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { Screen, ScrollScreen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { WeeklyBriefList } from '@/components/weekly-brief/weekly-brief-list';
 import { WeeklyBriefSkeleton } from '@/components/weekly-brief/weekly-brief-skeleton';
-import { useCurrentUser } from '@/hooks/use-current-user';
+import { useCurrentUser } from '@/hooks/queries/use-current-user';
 import { useDateContext } from '@/hooks/use-date-context';
-import { useWeeklyBrief } from '@/hooks/use-weekly-brief';
+import { useWeeklyBrief } from '@/hooks/queries/use-weekly-brief';
 import { formatDate } from '@/lib/format/dates';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -56,7 +56,7 @@ export function WeeklyBriefScreen({ navigation }: RootScreenProps<'WeeklyBrief'>
     <ScrollScreen
       header={
         <ScreenHeader title={TITLE}>
-          <PlusChip />
+          <PaidPlanChip />
         </ScreenHeader>
       }
     >

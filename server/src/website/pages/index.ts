@@ -10,7 +10,7 @@ import { searchPages } from './search.js';
 import { settingsPages } from './settings.js';
 import { sharedListPages } from './shared-list.js';
 import { signInPages } from './sign-in.js';
-import { titlePages } from './title.js';
+import { titlePages } from './item.js';
 import { unsubscribePages } from './unsubscribe.js';
 import { welcomePages } from './welcome.js';
 

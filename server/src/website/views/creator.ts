@@ -7,7 +7,7 @@ import { createFollowAction } from './actions.js';
 import { CATEGORY_ICONS, createCreatorArtwork, CREATOR_CHIPS } from './artwork.js';
 import { formatReleaseDateTime, getUpcomingSale, joinFacts } from './dates.js';
 import { createItemRow, type Row, type RowSection } from './rows.js';
-import { LINK_HEADINGS, type Hero } from './title.js';
+import { LINK_HEADINGS, type Hero } from './item.js';
 
 export const CREATOR_LINK_HEADINGS: Record<CreatorKind, string> = {
   author: LINK_HEADINGS.book,

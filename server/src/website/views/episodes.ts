@@ -39,13 +39,13 @@ function getSeasonKey({ season, number }: Pick<EpisodeDetails, 'season' | 'numbe
   return number === null ? SPECIALS_KEY : String(season);
 }
 
-function createTitlePath(itemId: string, query: QueryValues, anchor = 'episodes'): string {
+function createItemPath(itemId: string, query: QueryValues, anchor = 'episodes'): string {
   return `${createPath(`/titles/${itemId}`, query)}#${anchor}`;
 }
 
 function createEpisodeAction(itemId: string, episode: EpisodeDetails): Action {
   const { id, season, number, title, isDone } = episode;
-  const returnTo = createTitlePath(itemId, { season: getSeasonKey(episode) }, id);
+  const returnTo = createItemPath(itemId, { season: getSeasonKey(episode) }, id);
   const name = number === null ? title : formatEpisodeCode(season, number);
   return {
     ...createEpisodeMarkForm({ itemId, episodeIds: [id] }, !isDone, returnTo),
@@ -86,7 +86,7 @@ function createSeasonActions(
   const episodeIds = unmarked.map(({ id }) => id);
   const marked = unmarked.map((episode) => episodes.indexOf(episode)).join('-');
   const createAction = (label: string, isPersonal: boolean): Action => {
-    const returnTo = createTitlePath(item.id, { season, marked, isPersonal: String(isPersonal) });
+    const returnTo = createItemPath(item.id, { season, marked, isPersonal: String(isPersonal) });
     const selection = { itemId: item.id, episodeIds, isPersonal };
     return { ...createEpisodeMarkForm(selection, true, returnTo), label };
   };
@@ -112,11 +112,11 @@ export function createEpisodeList(
     .filter((episode, index) => episode.isDone && query.marked.includes(index))
     .map((episode) => episode.id);
   const selection = { itemId: item.id, episodeIds: markedIds, isPersonal: query.isPersonal };
-  const seasonPath = createTitlePath(item.id, { season });
+  const seasonPath = createItemPath(item.id, { season });
   return {
     tabs: [...seasons.keys()].map((key) => ({
       label: key === SPECIALS_KEY ? 'Specials' : `Season ${key}`,
-      href: createTitlePath(item.id, { season: key }),
+      href: createItemPath(item.id, { season: key }),
       isCurrent: key === season,
     })),
     rows: episodes.map((episode) => createEpisodeRow(item.id, episode, viewer)),

@@ -1,0 +1,78 @@
+import { z } from 'zod';
+
+import { ensureDetails } from '../../catalog-sync/refresh-target.js';
+import { getItemFriends } from '../../modules/social/friends/queries.js';
+import { getItemDetails } from '../../modules/lists/item-details/queries.js';
+import { getItem } from '../../modules/tracking/items/queries.js';
+import {
+  requireProfile,
+  type Page,
+  type PageInput,
+  type PageView,
+  type PublicPageInput,
+} from '../page.js';
+import { createAppUrl, createSignInPath, readPathId } from '../paths.js';
+import { createCategoryChip, createItemArtwork } from '../views/artwork.js';
+import { joinFacts } from '../views/dates.js';
+import { createEpisodeList } from '../views/episodes.js';
+import { describeFriendActivity } from '../views/people.js';
+import { createCreatorRow, createProgressChip } from '../views/rows.js';
+import { createDateRows, createItemHero, LINK_HEADINGS } from '../views/item.js';
+
+const episodeQuerySchema = z.object({
+  season: z.string().optional(),
+  marked: z
+    .string()
+    .transform((indexes) => indexes.split('-').map(Number))
+    .default([]),
+  isPersonal: z.stringbool().default(false),
+});
+
+async function showItem({ context, request, viewer }: PageInput): Promise<PageView> {
+  const { id } = await ensureDetails(context, { targetType: 'item', id: readPathId(request) });
+  const [item, friends] = await Promise.all([
+    getItemDetails(context.database, viewer, id),
+    getItemFriends(context.database, viewer.userId, id),
+  ]);
+  const episodeList = createEpisodeList(item, episodeQuerySchema.parse(request.query), viewer);
+  return {
+    template: 'item',
+    title: item.title,
+    data: {
+      item,
+      episodeList,
+      hero: createItemHero(item, viewer),
+      progressLabel: createProgressChip(item.category, item.progress)?.label,
+      friendActivity: describeFriendActivity(item, friends),
+      dateRows: createDateRows(item, viewer),
+      creatorRows: item.creators.map(createCreatorRow),
+      linkHeading: LINK_HEADINGS[item.category],
+      toast: episodeList?.toast,
+    },
+  };
+}
+
+async function showItemPreview({ context, request }: PublicPageInput): Promise<PageView> {
+  const { database } = context;
+  const item = await getItem(database, readPathId(request));
+  const path = `/titles/${item.id}`;
+  return {
+    template: 'item-preview',
+    title: item.title,
+    data: {
+      artwork: createItemArtwork(item),
+      badge: createCategoryChip(item.category),
+      facts: joinFacts([item.subtitle, item.year, item.genre]),
+      appUrl: createAppUrl(path),
+      signInPath: createSignInPath(path),
+    },
+  };
+}
+
+export const titlePages: Page[] = [
+  {
+    method: 'get',
+    path: '/titles/:id',
+    handle: (input) => (input.session ? requireProfile(showItem)(input) : showItemPreview(input)),
+  },
+];

@@ -1,0 +1,127 @@
+import type { Category, ReleaseType } from '../../lib/catalog-enums.js';
+import type { Viewer } from '../../lib/viewer.js';
+import type { ItemDetails } from '../../modules/tracking/items/schemas.js';
+import {
+  formatReleaseDate,
+  formatReleaseName,
+  type LabelViewer,
+} from '../../modules/catalog/releases/labels.js';
+import { isWithdrawn } from '../../modules/catalog/releases/release.js';
+import type { Release } from '../../modules/catalog/releases/schemas.js';
+import { createFollowAction, type Action } from './actions.js';
+import { createCategoryChip, createItemArtwork, type Artwork, type Chip } from './artwork.js';
+import {
+  describeSchedule,
+  formatReleaseDateTime,
+  getCurrentRelease,
+  getDaysUntil,
+  getUpcomingSale,
+  joinFacts,
+} from './dates.js';
+import { FINISHED_LABELS } from './rows.js';
+
+/** The top of a Title or Creator page. */
+export interface Hero {
+  artwork: Artwork;
+  backdropUrl: string | null;
+  badge: Chip;
+  facts: string | null;
+  schedule?: string;
+  daysUntil?: number | null;
+  actions: Action[];
+  trailerUrl?: string | null;
+}
+
+interface DateRow {
+  name: string;
+  date: string;
+  daysUntil: number | null;
+}
+
+export const LINK_HEADINGS: Record<Category, string> = {
+  tv: 'Where to watch',
+  movie: 'Where to watch',
+  book: 'Where to buy',
+  music: 'Where to listen',
+  game: 'Where to buy',
+  event: 'Tickets',
+};
+
+/** Lists say "New book" and "New album", which would be wrong on the page of an old one. */
+const DATE_ROW_NAMES: Partial<Record<ReleaseType, string>> = {
+  publication: 'Publication',
+  album: 'Album release',
+};
+
+const NO_BREAK_SPACE = '\u00a0';
+
+function formatRuntime(runtimeMinutes: number): string {
+  const hours = Math.floor(runtimeMinutes / 60);
+  const minutes = runtimeMinutes % 60;
+  const parts = [...(hours > 0 ? [hours, 'h'] : []), ...(minutes > 0 ? [minutes, 'min'] : [])];
+  return parts.join(NO_BREAK_SPACE);
+}
+
+function createItemActions(item: ItemDetails): Action[] {
+  const { isLoved, isFinished } = item.progress;
+  const returnTo = `/titles/${item.id}`;
+  const finishedLabel = FINISHED_LABELS[item.category];
+  const actions: Action[] = [
+    createFollowAction({ ...item, targetType: 'item', name: item.title }, returnTo),
+    {
+      path: `${returnTo}/love`,
+      fields: { isLoved: !isLoved, returnTo },
+      label: isLoved ? 'Loved' : 'Love',
+      icon: isLoved ? 'heart-fill' : 'heart',
+      tone: isLoved ? 'selected' : undefined,
+    },
+  ];
+  if (item.category !== 'tv' && (item.status === 'out_now' || isFinished)) {
+    actions.push({
+      path: `${returnTo}/mark`,
+      fields: { isDone: !isFinished, returnTo },
+      label: isFinished ? finishedLabel : `Mark ${finishedLabel.toLowerCase()}`,
+      icon: isFinished ? 'check-circle-fill' : 'check-circle',
+      tone: isFinished ? 'selected' : undefined,
+    });
+  }
+  return actions;
+}
+
+export function createItemHero(item: ItemDetails, viewer: LabelViewer): Hero {
+  const { subtitle, year, genre, runtimeMinutes } = item;
+  return {
+    artwork: createItemArtwork(item),
+    backdropUrl: item.coverUrl,
+    badge: createCategoryChip(item.category),
+    facts: joinFacts([subtitle, year, genre, runtimeMinutes && formatRuntime(runtimeMinutes)]),
+    schedule: describeSchedule(item, viewer),
+    daysUntil: getDaysUntil(getCurrentRelease(item, viewer.today), viewer.today),
+    actions: createItemActions(item),
+    trailerUrl: item.trailerUrl,
+  };
+}
+
+function describeMove(
+  release: ItemDetails['releases'][number],
+  viewer: LabelViewer,
+): string | null {
+  const previous = { date: release.previousDate, datePrecision: release.previousDatePrecision };
+  return previous.date && `moved from ${formatReleaseDate(previous, viewer)}`;
+}
+
+function createDateRow(name: string, release: Release, viewer: LabelViewer): DateRow {
+  const date = formatReleaseDateTime(release, viewer);
+  return { name, date, daysUntil: getDaysUntil(release, viewer.today) };
+}
+
+export function createDateRows(item: ItemDetails, viewer: Viewer): DateRow[] {
+  if (item.category === 'tv' || isWithdrawn(item)) return [];
+  const releaseRows = item.releases.map((release) => {
+    const name = DATE_ROW_NAMES[release.type] ?? formatReleaseName(release);
+    const row = createDateRow(joinFacts([name, release.platforms.join(', ')]), release, viewer);
+    return { ...row, date: joinFacts([row.date, describeMove(release, viewer)]) };
+  });
+  const sale = getUpcomingSale(item.onSaleAt, viewer);
+  return sale ? [createDateRow('Tickets on sale', sale, viewer), ...releaseRows] : releaseRows;
+}

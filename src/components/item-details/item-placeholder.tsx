@@ -1,0 +1,73 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useMemo, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { XStack, YStack } from 'tamagui';
+
+import { ArtworkBackdrop } from '@/components/details/artwork-backdrop';
+import { useFloatingHeaderHeight } from '@/components/details/floating-header';
+import { MissingDetails } from '@/components/details/missing-details';
+import { getPosterHeight } from '@/components/ui/cover';
+import { Skeleton } from '@/components/ui/skeleton';
+import { useBottomPadding } from '@/components/ui/use-bottom-padding';
+import type { ItemQuery } from '@/hooks/queries/use-item';
+import { findCachedPreview } from '@/lib/offline/item-preview';
+import { SIZE, SPACE, TWO_COLUMN_MAX_WIDTH } from '@/lib/theme/metrics';
+
+import { HERO_COVER_WIDTH, ItemHero } from './item-hero';
+
+function HeroSkeleton(): ReactElement {
+  return (
+    <XStack alignItems="flex-end" gap="lg">
+      <Skeleton
+        width={HERO_COVER_WIDTH}
+        height={getPosterHeight(HERO_COVER_WIDTH)}
+        borderRadius="lg"
+      />
+      <YStack flex={1} gap="md">
+        <Skeleton width="80%" height={28} />
+        <Skeleton width="55%" height={14} />
+      </YStack>
+    </XStack>
+  );
+}
+
+function ActionsSkeleton(): ReactElement {
+  return (
+    <YStack gap="md" paddingTop="lg">
+      <Skeleton height={SIZE.lg} borderRadius="lg" />
+      <Skeleton height={62} borderRadius="lg" backgroundColor="surface" />
+    </YStack>
+  );
+}
+
+interface ItemPlaceholderProps {
+  itemId: string;
+  query: ItemQuery;
+}
+
+/** The Title page before it has an item. It shows the cover and title of the row that opened it. */
+export function ItemPlaceholder({ itemId, query }: ItemPlaceholderProps): ReactElement {
+  const queryClient = useQueryClient();
+  const insets = useSafeAreaInsets();
+  const paddingTop = useFloatingHeaderHeight();
+  const paddingBottom = useBottomPadding();
+  const preview = useMemo(() => findCachedPreview(queryClient, itemId), [queryClient, itemId]);
+
+  return (
+    <ScrollView contentContainerStyle={{ paddingTop, paddingBottom }}>
+      {preview && <ArtworkBackdrop url={preview.coverUrl} />}
+      <YStack
+        width="100%"
+        maxWidth={TWO_COLUMN_MAX_WIDTH}
+        alignSelf="center"
+        paddingLeft={insets.left + SPACE.lg}
+        paddingRight={insets.right + SPACE.lg}
+      >
+        {preview ? <ItemHero item={preview} /> : query.isFetching && <HeroSkeleton />}
+        {query.isFetching && <ActionsSkeleton />}
+        <MissingDetails query={query} />
+      </YStack>
+    </ScrollView>
+  );
+}

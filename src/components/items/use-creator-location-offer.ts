@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { getCreator } from '@/lib/api/generated';
+import { isItem, type FollowTarget } from '@/lib/offline/mutations';
+import { showActionToast } from '@/lib/toast';
+
+import { useSession } from '@/hooks/use-session';
+
+/** Returns a function that asks for an event location if `target` is a performer and none is saved. */
+export function useCreatorLocationOffer(target: FollowTarget): () => void {
+  const navigation = useNavigation();
+  const { client, mutationQueue, services } = useSession();
+
+  async function showOffer(): Promise<void> {
+    // The server may refuse the follow.
+    await mutationQueue.drain();
+    const { data: creator } = await getCreator({
+      client,
+      path: { id: target.id },
+      throwOnError: false,
+    });
+    if (!creator?.isFollowed || creator.locationNames.length > 0) return;
+
+    showActionToast('Want dates near you?', 'Choose a place', () =>
+      navigation.navigate('CityPicker'),
+    );
+  }
+
+  return () => {
+    if (!isItem(target) && target.kind === 'performer')
+      showOffer().catch(services.errorReporter.reportError);
+  };
+}

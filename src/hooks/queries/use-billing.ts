@@ -1,0 +1,74 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+
+import {
+  type BillingPeriod,
+  getSubscription,
+  redeemReceipt,
+  type Subscription,
+} from '@/lib/api/generated';
+import { SUBSCRIPTION_QUERY_KEY } from '@/lib/billing/billing-plugin';
+import { setServerUser } from '@/lib/session/user-sync';
+import type { BillingPlan } from '@/services/billing-gateway';
+
+import { useServices } from '@/hooks/use-runtime';
+import { useApiClient, useSession } from '@/hooks/use-session';
+
+/** Its variable is the plan to buy, or `restore`. Its data is whether the account has the paid plan. */
+export type Checkout = UseMutationResult<boolean, Error, BillingPeriod | 'restore'>;
+
+export function useBillingPlans(): UseQueryResult<BillingPlan[]> {
+  const { billingGateway } = useServices();
+  return useQuery({
+    queryKey: ['billing-plans'],
+    queryFn: () => billingGateway.getPlans(),
+    networkMode: 'always',
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
+}
+
+export function useSubscription(): UseQueryResult<Subscription> {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: SUBSCRIPTION_QUERY_KEY,
+    queryFn: async ({ signal }) =>
+      (await getSubscription({ client, signal, throwOnError: true })).data,
+  });
+}
+
+export function useCheckout(): Checkout {
+  const session = useSession();
+  const { client } = session;
+  const { billingGateway } = useServices();
+  return useMutation({
+    mutationFn: async (request) => {
+      const receipt = await (request === 'restore'
+        ? billingGateway.restore()
+        : billingGateway.purchase(request));
+      if (receipt === null) return false;
+
+      const { data: user } = await redeemReceipt({ client, body: { receipt }, throwOnError: true });
+      await setServerUser(session, user);
+      return user.plan === 'paid';
+    },
+  });
+}
+
+/** Calls `listener` when the plan changes from free to paid. */
+export function useUpgradeListener(listener: () => void): void {
+  const { userStore } = useSession();
+  const onUpgrade = useEffectEvent(listener);
+  useEffect(
+    () =>
+      userStore.subscribe(({ serverUser }, previousState) => {
+        if (serverUser.plan === 'paid' && previousState.serverUser.plan === 'free') onUpgrade();
+      }),
+    [userStore],
+  );
+}

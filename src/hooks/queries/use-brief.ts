@@ -1,0 +1,82 @@
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+
+import { getBrief, type Brief } from '@/lib/api/generated';
+import { addCachedEpisodes } from '@/lib/brief/cached-episodes';
+import {
+  createBriefSections,
+  hasMoreEntries,
+  type BriefSectionName,
+  type BriefSections,
+} from '@/lib/brief/sections';
+import { applyToBrief } from '@/lib/offline/brief-overlay';
+import { BRIEF_QUERY_KEY, getCachedItem } from '@/lib/offline/queries';
+
+import { useToday } from '@/hooks/use-clock';
+import { useFollowMutations } from '@/hooks/use-mutation-queue';
+import type { Paging } from './use-next-page-request';
+import { useSession } from '@/hooks/use-session';
+
+const PAGE_SIZE = 50;
+
+export interface BriefContent {
+  sections: BriefSections;
+  hasFollows: boolean;
+  getPaging: (sectionName: BriefSectionName) => Paging;
+}
+
+export interface BriefResult {
+  query: UseInfiniteQueryResult<InfiniteData<Brief>>;
+  /** Undefined until the first page is fetched or restored from the persisted cache. */
+  content: BriefContent | undefined;
+}
+
+/** Returns the brief for the current day, with queued follows and unfollows applied. */
+export function useBrief(): BriefResult {
+  const { client, queryClient } = useSession();
+  const today = useToday();
+  const followMutations = useFollowMutations();
+  const query = useInfiniteQuery({
+    queryKey: BRIEF_QUERY_KEY,
+    queryFn: async ({ signal, pageParam }) => {
+      const page = { offset: pageParam, limit: PAGE_SIZE };
+      return (await getBrief({ client, signal, query: page, throwOnError: true })).data;
+    },
+    initialPageParam: 0,
+    getNextPageParam: (page) => page.nextOffset,
+  });
+  const { data, refetch } = query;
+
+  const isFromEarlierDay = data?.pages.some((page) => page.today < today) ?? false;
+  useEffect(() => {
+    if (isFromEarlierDay) void refetch({ cancelRefetch: false });
+  }, [isFromEarlierDay, today, refetch]);
+
+  const pages = useMemo(
+    () => applyToBrief(data?.pages ?? [], followMutations),
+    [data, followMutations],
+  );
+  const sections = useMemo(() => {
+    const extendedPages = pages.map((page) =>
+      addCachedEpisodes(page, today, (id) => getCachedItem(queryClient, id)?.episodes ?? []),
+    );
+    return createBriefSections(extendedPages, today);
+  }, [pages, today, queryClient]);
+
+  const { isFetching, isFetchingNextPage, isFetchNextPageError, isPaused, fetchNextPage } = query;
+  const getPaging = (sectionName: BriefSectionName): Paging => ({
+    hasNextPage: hasMoreEntries(pages, sectionName),
+    isFetching,
+    isFetchingNextPage,
+    isFetchNextPageError,
+    isPaused,
+    fetchNextPage,
+  });
+  const hasFollows = pages.some((page) => page.followCount > 0);
+
+  return { query, content: data && { sections, hasFollows, getPaging } };
+}

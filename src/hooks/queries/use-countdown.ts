@@ -1,0 +1,47 @@
+import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+
+import { getErrorMessage } from '@/lib/api/error-messages';
+import {
+  deleteCountdown,
+  setCountdown,
+  type BriefEntry,
+  type Countdown,
+} from '@/lib/api/generated';
+import { getCountdownEnd } from '@/lib/countdown/countdown';
+import { COUNTDOWN_QUERY_KEY, getCountdownQuery } from '@/lib/countdown/queries';
+import { showErrorToast } from '@/lib/toast';
+
+import { useNow } from '@/hooks/use-clock';
+import { useApiClient, useSession } from '@/hooks/use-session';
+
+export interface ActiveCountdown {
+  release: BriefEntry;
+  endsAt: number;
+}
+
+/** Returns the pinned release until it starts, with or without a connection. */
+export function useCountdown(): ActiveCountdown | null {
+  const { data } = useQuery(getCountdownQuery(useApiClient()));
+  const release = data?.release ?? null;
+  const endsAt = getCountdownEnd(release, useNow());
+  return release && endsAt !== null ? { release, endsAt } : null;
+}
+
+/** Its variable is the id of the item to pin, or null to remove the countdown. */
+export function useSetCountdown(): UseMutationResult<Countdown, Error, string | null> {
+  const { client, queryClient } = useSession();
+  return useMutation({
+    scope: { id: 'countdown' },
+    mutationFn: async (itemId: string | null): Promise<Countdown> => {
+      if (itemId)
+        return (await setCountdown({ client, body: { itemId }, throwOnError: true })).data;
+      await deleteCountdown({ client, throwOnError: true });
+      return { release: null };
+    },
+    onSuccess: async (countdown) => {
+      await queryClient.cancelQueries({ queryKey: COUNTDOWN_QUERY_KEY });
+      queryClient.setQueryData(COUNTDOWN_QUERY_KEY, countdown);
+    },
+    onError: (error) => showErrorToast(getErrorMessage(error)),
+  });
+}

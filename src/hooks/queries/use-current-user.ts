@@ -1,0 +1,30 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { type CurrentUser, updateCurrentUser, type UserUpdate } from '@/lib/api/generated';
+import { selectCurrentUser, updatePreferences } from '@/lib/session/user-store';
+import { setServerUser } from '@/lib/session/user-sync';
+
+import { useSession } from '@/hooks/use-session';
+
+/** Returns the signed-in user, with the preference changes that are still pending applied. */
+export function useCurrentUser(): CurrentUser {
+  return useStore(useSession().userStore, useShallow(selectCurrentUser));
+}
+
+/** Returns a function that changes preferences at once, also offline. */
+export function useUpdatePreferences(): (update: Omit<UserUpdate, 'displayName'>) => void {
+  const { userStore } = useSession();
+  return (update) => updatePreferences(userStore, update);
+}
+
+export function useSaveDisplayName(): UseMutationResult<CurrentUser, Error, string> {
+  const session = useSession();
+  const { client } = session;
+  return useMutation({
+    mutationFn: async (displayName) =>
+      (await updateCurrentUser({ client, body: { displayName }, throwOnError: true })).data,
+    onSuccess: (user) => setServerUser(session, user),
+  });
+}

@@ -1,0 +1,76 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { ignoreNotFound } from '@/lib/api/api-error';
+import {
+  addEventLocation,
+  deleteEventLocation,
+  listEventLocations,
+  updateEventLocation,
+  type EventLocation,
+  type EventLocations,
+} from '@/lib/api/generated';
+import { invalidateServerData } from '@/lib/offline/queries';
+
+import { useApiClient, useSession } from '@/hooks/use-session';
+
+const QUERY_KEY = ['event-locations'];
+
+export type NamedPosition = Pick<EventLocation, 'name' | 'latitude' | 'longitude'>;
+
+type LocationMutation<Variables> = UseMutationResult<unknown, Error, Variables>;
+
+export function useEventLocations(): UseQueryResult<EventLocations> {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: async ({ signal }) =>
+      (await listEventLocations({ client, signal, throwOnError: true })).data,
+  });
+}
+
+/** The locations select the events in every list and alert. The mutation awaits only their own query. */
+function useLocationMutation<Variables>(
+  mutationFn: (variables: Variables) => Promise<unknown>,
+): LocationMutation<Variables> {
+  const { alertSync, queryClient } = useSession();
+  return useMutation({
+    mutationFn,
+    // Mutations with one scope run in order.
+    scope: { id: 'event-locations' },
+    onSuccess: async () => {
+      void alertSync.synchronize();
+      void invalidateServerData(queryClient);
+      await queryClient.refetchQueries({ queryKey: QUERY_KEY }, { cancelRefetch: false });
+    },
+  });
+}
+
+/** Moves the location `id`, or adds one if `id` is undefined. */
+export function useSaveEventLocation(id?: string): LocationMutation<NamedPosition> {
+  const client = useApiClient();
+  return useLocationMutation(({ name, latitude, longitude }) => {
+    const body = { name, latitude, longitude };
+    return id
+      ? updateEventLocation({ client, path: { id }, body, throwOnError: true })
+      : addEventLocation({ client, body, throwOnError: true });
+  });
+}
+
+export function useSetEventRadius(id: string): LocationMutation<number> {
+  const client = useApiClient();
+  return useLocationMutation((radiusKm) =>
+    updateEventLocation({ client, path: { id }, body: { radiusKm }, throwOnError: true }),
+  );
+}
+
+export function useDeleteEventLocation(id: string): LocationMutation<void> {
+  const client = useApiClient();
+  return useLocationMutation(() =>
+    deleteEventLocation({ client, path: { id }, throwOnError: true }).catch(ignoreNotFound),
+  );
+}

@@ -1,0 +1,90 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { useCallback, useEffect, useState } from 'react';
+
+import {
+  getFeed,
+  getFeedUnseenCount,
+  markFeedSeen,
+  type FeedEntry,
+  type FeedPage,
+} from '@/lib/api/generated';
+
+import { useCurrentUser } from './use-current-user';
+import { useRefetchOnFocus } from './use-refetch-on-focus';
+import { useApiClient, useSession } from '@/hooks/use-session';
+
+const UNSEEN_COUNT_QUERY_ROOT = 'feed-unseen-count';
+const PAGE_SIZE = 30;
+
+export function useFeed(): UseInfiniteQueryResult<FeedEntry[]> {
+  const client = useApiClient();
+  const { isFeedEnabled } = useCurrentUser();
+  // The setting applies to cached entries too, before the server has received it.
+  const selectEntries = useCallback(
+    ({ pages }: InfiniteData<FeedPage>) =>
+      pages
+        .flatMap((page) => page.entries)
+        .filter((entry) => isFeedEnabled || entry.kind === 'recommended'),
+    [isFeedEnabled],
+  );
+
+  return useInfiniteQuery({
+    queryKey: ['feed'],
+    queryFn: async ({ signal, pageParam }) => {
+      const query = { cursor: pageParam || undefined, limit: PAGE_SIZE };
+      return (await getFeed({ client, signal, query, throwOnError: true })).data;
+    },
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+    select: selectEntries,
+    staleTime: 0,
+  });
+}
+
+export function useFeedUnseenCount(): number {
+  const client = useApiClient();
+  useRefetchOnFocus(UNSEEN_COUNT_QUERY_ROOT);
+  const { data = 0 } = useQuery({
+    queryKey: [UNSEEN_COUNT_QUERY_ROOT],
+    queryFn: async ({ signal }) =>
+      (await getFeedUnseenCount({ client, signal, throwOnError: true })).data.unseenCount,
+  });
+  return data;
+}
+
+/**
+ * Marks the entries of `feed` as seen while its screen is focused, and returns the ids of those
+ * that were new during this visit. Each refetch retries a failed request.
+ */
+export function useMarkFeedSeen(feed: UseInfiniteQueryResult<FeedEntry[]>): ReadonlySet<string> {
+  const { client, queryClient } = useSession();
+  const isFocused = useIsFocused();
+  const [newIds, setNewIds] = useState<ReadonlySet<string>>(new Set());
+  // Cached entries still have the `isSeen` values from before the previous visit.
+  const isFresh = feed.isFetchedAfterMount && feed.isSuccess;
+  const unseenEntries = isFresh ? feed.data.filter((entry) => !entry.isSeen) : [];
+  const newestUnseenAt = unseenEntries.at(0)?.createdAt;
+
+  if (unseenEntries.some(({ id }) => !newIds.has(id))) {
+    setNewIds(new Set([...newIds, ...unseenEntries.map(({ id }) => id)]));
+  }
+
+  const { mutate } = useMutation({
+    mutationFn: (seenUntil: string) =>
+      markFeedSeen({ client, body: { seenUntil }, throwOnError: true }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: [UNSEEN_COUNT_QUERY_ROOT] }),
+  });
+
+  useEffect(() => {
+    if (isFocused && newestUnseenAt) mutate(newestUnseenAt);
+  }, [feed.dataUpdatedAt, isFocused, mutate, newestUnseenAt]);
+
+  return newIds;
+}

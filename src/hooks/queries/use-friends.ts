@@ -1,0 +1,152 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import type { ApiClient } from '@/lib/api/api-client';
+import { hasErrorCode } from '@/lib/api/api-error';
+import {
+  getFriend,
+  getFriendList,
+  getItemFriends,
+  listFriends,
+  updateFriendSettings,
+  type Category,
+  type Friend,
+  type FriendListPage,
+  type FriendSettings,
+  type FriendSettingsUpdate,
+  type ItemFriends,
+} from '@/lib/api/generated';
+import { getErrorMessage } from '@/lib/api/error-messages';
+import { removePersonFromCache } from '@/lib/friends/purge-person';
+import { FRIEND_QUERY_ROOT, FRIENDS_QUERY_ROOT } from '@/lib/friends/query-roots';
+import { invalidateServerData } from '@/lib/offline/queries';
+import { showErrorToast } from '@/lib/toast';
+
+import { useApiClient, useSession } from '@/hooks/use-session';
+
+const FRIEND_LIST_PAGE_SIZE = 50;
+
+/** Also removes the cached data of anyone who has ended the friendship since the last fetch. */
+export function useFriends(): UseQueryResult<Friend[]> {
+  const { client, queryClient } = useSession();
+  return useQuery({
+    queryKey: [FRIENDS_QUERY_ROOT],
+    queryFn: async ({ queryKey, signal }) => {
+      const { friends } = (await listFriends({ client, signal, throwOnError: true })).data;
+      const friendIds = new Set(friends.map(({ id }) => id));
+      for (const { id } of queryClient.getQueryData<Friend[]>(queryKey) ?? []) {
+        if (!friendIds.has(id)) removePersonFromCache(queryClient, id);
+      }
+      return friends;
+    },
+    staleTime: 0,
+  });
+}
+
+interface FriendState {
+  friend: Friend | undefined;
+  isFriendshipEnded: boolean;
+  /** Also refetches the friend's lists. */
+  refetch: () => Promise<unknown>;
+}
+
+/** Resolves to null if the two are no longer friends. */
+async function fetchFriend(
+  client: ApiClient,
+  id: string,
+  signal: AbortSignal,
+): Promise<Friend | null> {
+  try {
+    return (await getFriend({ client, signal, path: { id }, throwOnError: true })).data;
+  } catch (error) {
+    if (hasErrorCode(error, 'not_found')) return null;
+    throw error;
+  }
+}
+
+/** Starts from the cached list of friends. */
+export function useFriend(friendId: string): FriendState {
+  const { client, queryClient } = useSession();
+  const queryKey = [FRIEND_QUERY_ROOT, friendId];
+  const { data, isFetchedAfterMount, isSuccess } = useQuery({
+    queryKey,
+    queryFn: ({ signal }) => fetchFriend(client, friendId, signal),
+    staleTime: 0,
+    meta: { isPersisted: false },
+  });
+  // A cached null can be older than a new friendship with the same person.
+  const isFriendshipEnded = data === null && isFetchedAfterMount && isSuccess;
+
+  useEffect(() => {
+    if (isFriendshipEnded) removePersonFromCache(queryClient, friendId);
+  }, [friendId, isFriendshipEnded, queryClient]);
+
+  const cachedFriends = queryClient.getQueryData<Friend[]>([FRIENDS_QUERY_ROOT]);
+  const friend = data ?? cachedFriends?.find(({ id }) => id === friendId);
+  return { friend, isFriendshipEnded, refetch: () => queryClient.invalidateQueries({ queryKey }) };
+}
+
+interface FriendSettingsControl {
+  /** Includes the updates that are still being sent. */
+  settings: FriendSettings;
+  updateSettings: (update: FriendSettingsUpdate) => void;
+}
+
+/** A failed update is reverted and shown in a toast, because its sheet may have closed. */
+export function useFriendSettings({ id, outgoingSettings }: Friend): FriendSettingsControl {
+  const { client, queryClient } = useSession();
+  const { mutate, isPending, variables } = useMutation({
+    mutationFn: async (body: FriendSettingsUpdate) =>
+      (await updateFriendSettings({ client, path: { id }, body, throwOnError: true })).data,
+    // Mutations with one scope run in order.
+    scope: { id: `friend-settings:${id}` },
+    onSuccess: (friend) => {
+      queryClient.setQueryData([FRIEND_QUERY_ROOT, id], friend);
+      void invalidateServerData(queryClient);
+    },
+    onError: (error) => showErrorToast(`Not saved. ${getErrorMessage(error)}`),
+  });
+  const pendingUpdate = isPending ? variables : {};
+
+  return {
+    settings: { ...outgoingSettings, ...pendingUpdate },
+    updateSettings: (update) => mutate({ ...pendingUpdate, ...update }),
+  };
+}
+
+/** Without `category`, the server selects the first one that has a visible follow. */
+export function useFriendList(
+  friendId: string,
+  category?: Category,
+): UseInfiniteQueryResult<InfiniteData<FriendListPage>> {
+  const client = useApiClient();
+  return useInfiniteQuery({
+    queryKey: [FRIEND_QUERY_ROOT, friendId, 'list', { category }],
+    queryFn: async ({ signal, pageParam }) => {
+      const path = { id: friendId };
+      const query = { category, offset: pageParam, limit: FRIEND_LIST_PAGE_SIZE };
+      return (await getFriendList({ client, signal, path, query, throwOnError: true })).data;
+    },
+    initialPageParam: 0,
+    getNextPageParam: (page) => page.nextOffset,
+    staleTime: 0,
+    meta: { isPersisted: false },
+  });
+}
+
+export function useItemFriends(itemId: string): UseQueryResult<ItemFriends> {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: ['item-friends', itemId],
+    queryFn: async ({ signal }) =>
+      (await getItemFriends({ client, signal, path: { id: itemId }, throwOnError: true })).data,
+    meta: { isPersisted: false },
+  });
+}

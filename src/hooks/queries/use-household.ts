@@ -1,0 +1,87 @@
+import {
+  useInfiniteQuery,
+  useIsMutating,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import {
+  createHousehold,
+  getHousehold,
+  joinHousehold,
+  leaveHousehold,
+  renameHousehold,
+  replaceJoinCode,
+  type Household,
+  type ItemLabel,
+} from '@/lib/api/generated';
+import { removeDuplicateIds } from '@/lib/collections';
+import { ASSIGNMENT_MUTATION_KEY } from '@/lib/household/assignment';
+import {
+  getHouseholdItemsQuery,
+  HOUSEHOLD_QUERY_KEY,
+  type HouseholdItemData,
+} from '@/lib/household/queries';
+
+import { useGroupMutation, type GroupMutation } from './use-group-mutation';
+import { useApiClient } from '@/hooks/use-session';
+
+/** While it is true, a response would lack an assignment that the cache already shows. */
+function useHasPendingAssignment(): boolean {
+  return useIsMutating({ mutationKey: ASSIGNMENT_MUTATION_KEY }) > 0;
+}
+
+/** The data is null for a user without a household. */
+export function useHousehold(): UseQueryResult<Household | null> {
+  const client = useApiClient();
+  const hasPendingAssignment = useHasPendingAssignment();
+  return useQuery({
+    queryKey: HOUSEHOLD_QUERY_KEY,
+    queryFn: async ({ signal }) =>
+      (await getHousehold({ client, signal, throwOnError: true })).data.household,
+    enabled: !hasPendingAssignment,
+    refetchOnMount: 'always',
+  });
+}
+
+interface HouseholdItems {
+  items: ItemLabel[];
+  /** Includes the pages that are not loaded. */
+  totalCount: number;
+}
+
+function selectItems({ pages }: HouseholdItemData): HouseholdItems {
+  const items = removeDuplicateIds(pages.flatMap((page) => page.items));
+  return { items, totalCount: pages.at(0)?.totalCount ?? 0 };
+}
+
+/** The items that `memberIds` watch, or the unassigned items if `memberIds` is empty. */
+export function useHouseholdItems(memberIds: string[]): UseInfiniteQueryResult<HouseholdItems> {
+  const hasPendingAssignment = useHasPendingAssignment();
+  return useInfiniteQuery({
+    ...getHouseholdItemsQuery(useApiClient(), memberIds),
+    enabled: !hasPendingAssignment,
+    select: selectItems,
+  });
+}
+
+/** Creates a household if `isNew`, and otherwise renames the user's. */
+export function useSaveHouseholdName(isNew: boolean): GroupMutation<string> {
+  return useGroupMutation((options, name) => {
+    const request = { ...options, body: { name } };
+    return isNew ? createHousehold(request) : renameHousehold(request);
+  });
+}
+
+export function useJoinHousehold(): GroupMutation<string> {
+  return useGroupMutation((options, joinCode) => joinHousehold({ ...options, body: { joinCode } }));
+}
+
+export function useReplaceJoinCode(): GroupMutation {
+  return useGroupMutation(replaceJoinCode);
+}
+
+export function useLeaveHousehold(): GroupMutation {
+  return useGroupMutation(leaveHousehold);
+}

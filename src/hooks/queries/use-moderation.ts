@@ -1,0 +1,88 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { ApiClient } from '@/lib/api/api-client';
+import { ignoreNotFound } from '@/lib/api/api-error';
+import { getErrorMessage } from '@/lib/api/error-messages';
+import {
+  listBlockedUsers,
+  reportUser,
+  unblockUser,
+  type Person,
+  type ReportReason,
+} from '@/lib/api/generated';
+import { formatShortName } from '@/lib/format/friends';
+import { purgePerson } from '@/lib/friends/purge-person';
+import { invalidateServerData } from '@/lib/offline/queries';
+import { showErrorToast, showToast } from '@/lib/toast';
+
+import { useApiClient, useSession } from '@/hooks/use-session';
+
+const BLOCKED_USERS_QUERY_KEY = ['blocked-users'];
+
+interface Report {
+  reason: ReportReason;
+  details: string;
+}
+
+/** A generated operation that removes or blocks the person whose id is in its path. */
+export type RelationshipOperation = (options: {
+  client: ApiClient;
+  path: { id: string };
+  throwOnError: true;
+}) => Promise<unknown>;
+
+/** `onSuccess` runs before `personId` is purged from the cache, which can unmount the caller. */
+export function useEndRelationship(
+  personId: string,
+  sendRequest: RelationshipOperation,
+  onSuccess: () => void,
+): UseMutationResult<unknown, Error, void> {
+  const session = useSession();
+  return useMutation({
+    mutationFn: () =>
+      sendRequest({ client: session.client, path: { id: personId }, throwOnError: true }).catch(
+        ignoreNotFound,
+      ),
+    onSuccess: () => {
+      onSuccess();
+      purgePerson(session, personId);
+    },
+  });
+}
+
+export function useReportUser(userId: string): UseMutationResult<unknown, Error, Report> {
+  const client = useApiClient();
+  return useMutation({
+    mutationFn: (report) => reportUser({ client, body: { userId, ...report }, throwOnError: true }),
+  });
+}
+
+export function useBlockedUsers(): UseQueryResult<Person[]> {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: BLOCKED_USERS_QUERY_KEY,
+    queryFn: async ({ signal }) =>
+      (await listBlockedUsers({ client, signal, throwOnError: true })).data.blockedUsers,
+  });
+}
+
+export function useUnblockUser(): UseMutationResult<unknown, Error, Person> {
+  const { client, queryClient } = useSession();
+  return useMutation({
+    mutationFn: ({ id }) =>
+      unblockUser({ client, path: { id }, throwOnError: true }).catch(ignoreNotFound),
+    onSuccess: (_response, person) => {
+      showToast(`Unblocked ${formatShortName(person)}`);
+      queryClient.setQueryData<Person[]>(BLOCKED_USERS_QUERY_KEY, (people) =>
+        people?.filter(({ id }) => id !== person.id),
+      );
+      void invalidateServerData(queryClient);
+    },
+    onError: (error) => showErrorToast(getErrorMessage(error)),
+  });
+}

@@ -1,0 +1,85 @@
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import type { Category, CategoryCounts, MyListEntry } from '@/lib/api/generated';
+import { applyToCategoryCounts } from '@/lib/offline/cache-updates';
+import { applyFollowsToList, applyToListEntry, getEntryTarget } from '@/lib/offline/list-overlay';
+import { getMutationTarget } from '@/lib/offline/mutations';
+import {
+  getCachedCategoryCounts,
+  getCachedItem,
+  getMyListQuery,
+  type MyListData,
+} from '@/lib/offline/queries';
+import { advanceSchedule } from '@/lib/progress/schedule';
+import { matchesFilter } from '@/lib/text-filter';
+
+import { useToday } from '@/hooks/use-clock';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useFollowMutations, useTargetMutations } from '@/hooks/use-mutation-queue';
+import { useSession } from '@/hooks/use-session';
+
+const FILTER_DEBOUNCE_MS = 250;
+
+export type MyListQuery = UseInfiniteQueryResult<MyListData>;
+
+export interface MyList {
+  /** Includes the queued follows. Undefined until the list has loaded. */
+  entries: MyListEntry[] | undefined;
+  /** The query that `entries` come from. */
+  query: MyListQuery;
+  /** Set while the filter has covered only the loaded part of a longer list. */
+  pendingFilterQuery: MyListQuery | null;
+}
+
+/** Filters the loaded rows at once, and asks the server only if the list has further pages. */
+export function useMyList(category: Category, filter: string): MyList {
+  const { client } = useSession();
+  const follows = useFollowMutations();
+  const listQuery = useInfiniteQuery(getMyListQuery(client, category));
+  const hasServerFilter = filter !== '' && listQuery.hasNextPage;
+  const isFilterSettled = useDebouncedValue(filter, FILTER_DEBOUNCE_MS) === filter;
+  const filterQuery = useInfiniteQuery({
+    ...getMyListQuery(client, category, filter),
+    enabled: hasServerFilter && isFilterSettled,
+  });
+  const query = hasServerFilter && filterQuery.data ? filterQuery : listQuery;
+
+  const entries = useMemo(() => {
+    if (!query.data) return undefined;
+    const matchingEntries = applyFollowsToList(query.data.pages, category, follows)
+      .flatMap((page) => page.entries)
+      .filter(
+        (entry) =>
+          filter === '' || matchesFilter(getMutationTarget(getEntryTarget(entry)).title, filter),
+      );
+    // A row repeats when the list shifts between the requests for two pages.
+    return [...new Map(matchingEntries.map((entry) => [getEntryTarget(entry).id, entry])).values()];
+  }, [query.data, category, follows, filter]);
+
+  return {
+    entries,
+    query,
+    pendingFilterQuery: hasServerFilter && !filterQuery.data ? filterQuery : null,
+  };
+}
+
+/** Returns the latest cached counts with the queued follows applied. It does not observe the cache. */
+export function useCategoryCounts(): CategoryCounts | undefined {
+  const { queryClient } = useSession();
+  const follows = useFollowMutations();
+  const counts = getCachedCategoryCounts(queryClient);
+  return counts && applyToCategoryCounts(queryClient, counts, follows);
+}
+
+/** Applies the queued mutations of one row, so that a mark re-renders no other row. */
+export function useListEntry(entry: MyListEntry): MyListEntry {
+  const { queryClient, services } = useSession();
+  const { id } = getEntryTarget(entry);
+  const mutations = useTargetMutations(id);
+  const time = { today: useToday(), now: services.clock.getNow() };
+  const details = getCachedItem(queryClient, id);
+  const result = applyToListEntry(entry, details, mutations, time);
+  if (result.targetType === 'creator') return result;
+  return { ...result, item: advanceSchedule(result.item, time.today, details?.episodes) };
+}

@@ -1,0 +1,19 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { sendRecommendation } from '@/lib/api/generated';
+import type { RecommendationValues } from '@/lib/forms/recommendation-schema';
+import { FRIENDS_QUERY_ROOT } from '@/lib/friends/query-roots';
+
+import { useSession } from '@/hooks/use-session';
+
+export function useSendRecommendation(
+  itemId: string,
+): UseMutationResult<unknown, Error, RecommendationValues> {
+  const { client, queryClient } = useSession();
+  return useMutation({
+    mutationFn: (values) =>
+      sendRecommendation({ client, body: { itemId, ...values }, throwOnError: true }),
+    // A recipient may have ended the friendship.
+    onError: () => void queryClient.invalidateQueries({ queryKey: [FRIENDS_QUERY_ROOT] }),
+  });
+}

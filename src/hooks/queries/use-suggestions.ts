@@ -1,0 +1,53 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { getErrorMessage } from '@/lib/api/error-messages';
+import {
+  getSuggestions,
+  updateRecommendation,
+  type Recommendation,
+  type Suggestions,
+} from '@/lib/api/generated';
+import { invalidateServerData, SUGGESTIONS_QUERY_ROOT } from '@/lib/offline/queries';
+import { showErrorToast, showUndoToast } from '@/lib/toast';
+
+import { useRefetchOnFocus } from './use-refetch-on-focus';
+import { useApiClient, useSession } from '@/hooks/use-session';
+
+export function useSuggestions(): UseQueryResult<Suggestions> {
+  const client = useApiClient();
+  useRefetchOnFocus(SUGGESTIONS_QUERY_ROOT);
+  return useQuery({
+    queryKey: [SUGGESTIONS_QUERY_ROOT],
+    queryFn: async ({ signal }) =>
+      (await getSuggestions({ client, signal, throwOnError: true })).data,
+  });
+}
+
+function showRequestError(error: Error): void {
+  showErrorToast(getErrorMessage(error));
+}
+
+/** Offers Undo in a toast. */
+export function useDismissRecommendation(): UseMutationResult<void, Error, Recommendation> {
+  const { client, queryClient } = useSession();
+
+  async function setDismissed(id: string, isDismissed: boolean): Promise<void> {
+    await updateRecommendation({ client, path: { id }, body: { isDismissed }, throwOnError: true });
+    await invalidateServerData(queryClient);
+  }
+
+  return useMutation({
+    mutationFn: ({ id }) => setDismissed(id, true),
+    onSuccess: (_data, { id, item }) => {
+      showUndoToast(`Dismissed ${item.title}`, () => {
+        setDismissed(id, false).catch(showRequestError);
+      });
+    },
+    onError: showRequestError,
+  });
+}

@@ -1,0 +1,38 @@
+import { useEffect, type ReactElement } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import { View } from 'tamagui';
+
+import { FloatingHeader } from '@/components/details/floating-header';
+import { ItemContent } from '@/components/item-details/item-content';
+import { ItemMenu } from '@/components/item-details/item-menu';
+import { ItemPlaceholder } from '@/components/item-details/item-placeholder';
+import { MarkScopeProvider } from '@/components/viewing-groups/mark-scope-provider';
+import { useItem } from '@/hooks/queries/use-item';
+import type { RootScreenProps } from '@/navigation/types';
+
+export function ItemScreen({ navigation, route }: RootScreenProps<'Item'>): ReactElement {
+  const { itemId } = route.params;
+  const { item, query } = useItem(itemId);
+  const scrollOffset = useSharedValue(0);
+
+  // The server answers for a merged item with the one that replaced it, which mutations then name.
+  const currentItemId = item?.id ?? itemId;
+  useEffect(() => {
+    if (currentItemId !== itemId) navigation.setParams({ itemId: currentItemId });
+  }, [navigation, currentItemId, itemId]);
+
+  return (
+    <MarkScopeProvider key={itemId} coViewers={item?.coViewers ?? []}>
+      <View flex={1} backgroundColor="background">
+        <FloatingHeader title={item?.title} scrollOffset={scrollOffset}>
+          {item && <ItemMenu item={item} />}
+        </FloatingHeader>
+        {item ? (
+          <ItemContent item={item} query={query} scrollOffset={scrollOffset} />
+        ) : (
+          <ItemPlaceholder itemId={itemId} query={query} />
+        )}
+      </View>
+    </MarkScopeProvider>
+  );
+}
