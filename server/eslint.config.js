@@ -2,27 +2,72 @@ import eslint from '@eslint/js';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
 import { defineConfig } from 'eslint/config';
+import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import tseslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.ts', 'test/**'];
-const featureNames = readdirSync(new URL('src/modules', import.meta.url));
 
-// Imports point one way: routes, website and jobs; commands; services; models and providers.
+/** The areas of `src/modules`, lowest first. An area imports only from those before it. */
+const AREAS = ['accounts', 'catalog', 'tracking', 'social', 'lists', 'alerts', 'reports'];
+
+/** The directories of `src`, lowest layer first. A layer imports only from itself and those before it. */
+const LAYERS = [
+  ['lib'],
+  ['billing', 'database', 'http', 'mail', 'providers', 'push'],
+  ...AREAS.map((area) => [`modules/${area}`]),
+  ['catalog-sync'],
+  ['commands'],
+  ['admin', 'jobs', 'routes', 'website'],
+];
+
+const MAX_RAW_SQL_FILE_COUNT = 20;
+
+function listSourceEntries(directory, options) {
+  return readdirSync(new URL(`src/${directory}`, import.meta.url), options);
+}
+
+assert.deepEqual(listSourceEntries('modules'), AREAS.toSorted(), 'AREAS must list src/modules');
+
+const rawSqlFiles = [
+  ...['backup', 'connection', 'database', 'migrate'].map((name) => `database/${name}.ts`),
+  ...listSourceEntries('', { recursive: true }).filter((path) => path.endsWith('-sql.ts')),
+].map((path) => `src/${path}`);
+assert(
+  rawSqlFiles.length <= MAX_RAW_SQL_FILE_COUNT,
+  `${rawSqlFiles.length} files have raw SQL; the limit is ${MAX_RAW_SQL_FILE_COUNT}`,
+);
+
+const layerPaths = LAYERS.map((layer) => layer.map((directory) => `./src/${directory}`));
+const features = AREAS.flatMap((area) =>
+  listSourceEntries(`modules/${area}`).map((name) => ({ area, name })),
+);
 const layerZones = [
   { target: './src', from: ['./dev', './bench', './test'] },
-  {
-    target: ['./src/database', './src/providers', './src/lib'],
-    from: ['./src/modules', './src/commands'],
-  },
-  { target: ['./src/modules', './src/commands'], from: ['./src/jobs', './src/website'] },
-  { target: './src/modules/*/!(*routes).ts', from: './src/commands/**' },
-  ...featureNames.map((name) => ({
-    target: `./src/modules/!(${name})/**`,
-    from: `./src/modules/${name}/*{service,routes}.ts`,
+  ...layerPaths.slice(0, -1).map((target, index) => ({
+    target,
+    from: layerPaths.slice(index + 1).flat(),
+    message: 'Imports point from a later entry of LAYERS or AREAS to an earlier one.',
+  })),
+  ...features.map(({ area, name }) => ({
+    target: `./src/modules/*/!(${name})/**`,
+    from: `./src/modules/${area}/${name}/*service.ts`,
     message: 'A feature only reads from another. A write that spans features is a command.',
   })),
 ];
+
+const modelsBeforeTransaction = {
+  selector:
+    "VariableDeclaration[declarations.0.init.property.name='models'] ~ :has(Identifier[name=/^(runWriteTransaction|applyMutation)$/])",
+  message: 'Models that are read before a transaction starts are not part of it.',
+};
+const rawSql = {
+  selector: [
+    'CallExpression[callee.property.name=/^(selectRows|selectJson|executeStatement|query)$/]',
+    "ImportDeclaration[source.value='sequelize'] > [imported.name='literal']",
+  ].join(', '),
+  message: 'Use a model. Raw SQL belongs in one of the few *-sql.ts files.',
+};
 
 export default defineConfig(
   { ignores: ['dist/', 'data/'] },
@@ -55,9 +100,18 @@ export default defineConfig(
       ],
       'no-restricted-properties': [
         'error',
-        { property: 'findOrCreate', message: 'It opens a transaction outside the write mutex.' },
+        ...['findOrCreate', 'transaction'].map((property) => ({
+          property,
+          message: 'It opens a connection outside the write mutex. Use runWriteTransaction.',
+        })),
       ],
+      'no-restricted-syntax': ['error', modelsBeforeTransaction],
     },
+  },
+  {
+    files: ['{src,dev}/**/*.ts'],
+    ignores: [...TEST_FILES, ...rawSqlFiles],
+    rules: { 'no-restricted-syntax': ['error', modelsBeforeTransaction, rawSql] },
   },
   {
     // A deployment installs no devDependencies.

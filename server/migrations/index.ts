@@ -14,6 +14,7 @@ import { itemCategoriesMigration } from './0013-item-categories.js';
 import { workDatesMigration } from './0014-work-dates.js';
 import { progressCheckpointsMigration } from './0015-progress-checkpoints.js';
 import { itemRevisionsMigration } from './0016-item-revisions.js';
+import { plainSchemaMigration } from './0017-plain-schema.js';
 import type { Migration } from './migration.js';
 
 /** In order of application. A released migration is never edited; a change is a new entry. */
@@ -34,4 +35,5 @@ export const migrations: Migration[] = [
   workDatesMigration,
   progressCheckpointsMigration,
   itemRevisionsMigration,
+  plainSchemaMigration,
 ];

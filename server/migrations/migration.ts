@@ -1,6 +1,7 @@
 /**
- * A schema change as raw SQL, one statement per entry. Sequelize's `changeColumn`, `removeColumn`
- * and `addConstraint` rebuild a SQLite table and thereby delete its ON DELETE CASCADE children.
+ * A schema change as raw SQL, one statement per entry. To rebuild a table, create its successor,
+ * copy the rows, drop it, rename the successor and create the indexes again. Sequelize's
+ * `changeColumn`, `removeColumn` and `addConstraint` lose a SQLite table's constraints and indexes.
  */
 export interface Migration {
   name: string;

@@ -1,7 +1,8 @@
 import { QueryTypes } from 'sequelize';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { createSequelize, openDatabase } from '../src/database/database.js';
+import { createSequelize } from '../src/database/connection.js';
+import { openDatabase } from '../src/database/database.js';
 import { applyMigrations } from '../src/database/migrate.js';
 import { createViewer } from '../src/lib/viewer.js';
 import { PROGRESS_JSON_SQL } from '../src/modules/tracking/progress/sql.js';

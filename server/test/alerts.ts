@@ -60,8 +60,8 @@ export function answerWatchPrompt(user, episode, fields) {
 
 /** Changes the stored date of `item` and resets `nextAlertAt`, as a catalog refresh does. */
 export async function setReleaseDate({ context: { database } }, item, date) {
-  const { Release, User } = database.models;
   await database.runWriteTransaction(async () => {
+    const { Release, User } = database.models;
     await Release.update({ date, datePrecision: 'day' }, { where: { itemId: item.id } });
     await User.update({ nextAlertAt: 0 }, { where: {} });
   });

@@ -16,8 +16,8 @@ function replacePopularItems(
   provider: string,
   items: ProviderItem[],
 ): Promise<string[]> {
-  const { PopularItem } = context.database.models;
   return context.database.runWriteTransaction(async () => {
+    const { PopularItem } = context.database.models;
     const itemIds = await storeProviderItems(context, { provider, depth: 'summary' }, items);
     await PopularItem.destroy({ where: { provider } });
     const rows = itemIds.map((itemId, position) => ({ itemId, provider, position }));
@@ -50,8 +50,7 @@ export async function refreshPopularItems(
   options: ProviderRequestOptions,
 ): Promise<void> {
   const { database, clock } = context;
-  const { PopularRefreshState } = database.models;
-  const state = await PopularRefreshState.findByPk(provider.name);
+  const state = await database.models.PopularRefreshState.findByPk(provider.name);
   if (state && state.refreshAt > clock.getNow()) return;
 
   const { failedProviders } = await callProviders(context, [provider], () =>
@@ -59,6 +58,6 @@ export async function refreshPopularItems(
   );
   const refreshAt = clock.getNow() + (failedProviders.length > 0 ? HOUR_MS : DAY_MS);
   await database.runWriteTransaction(() =>
-    PopularRefreshState.upsert({ provider: provider.name, refreshAt }),
+    database.models.PopularRefreshState.upsert({ provider: provider.name, refreshAt }),
   );
 }

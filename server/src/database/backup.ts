@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import { createSequelize } from './database.js';
+import { createSequelize } from './connection.js';
 
 /**
  * Writes a consistent snapshot of the database, of any release, without blocking its writers.

@@ -7,11 +7,15 @@ import {
   type Optional,
 } from 'sequelize';
 
-/** A model whose `DefaultedKey` attributes and nullable attributes may be omitted on creation. */
+/**
+ * A model whose `DefaultedKey` attributes and nullable attributes may be omitted on creation. A
+ * field of `Associations` is set only on the rows of a query that includes it.
+ */
 export type ModelOf<
   Attributes extends object,
   DefaultedKey extends keyof Attributes = never,
-> = ModelStatic<Model<Attributes, Optional<Attributes, DefaultedKey>> & Attributes>;
+  Associations extends object = object,
+> = ModelStatic<Model<Attributes, Optional<Attributes, DefaultedKey>> & Attributes & Associations>;
 
 // Sequelize mutates column options, so each use needs its own object.
 

@@ -1,7 +1,8 @@
-import type { Sequelize } from 'sequelize';
+import { QueryTypes, type Sequelize } from 'sequelize';
 import { SequelizeStorage, Umzug } from 'umzug';
 
 import type { Migration } from '../../migrations/migration.js';
+import { runTransaction } from './connection.js';
 
 /** Rejects if the database has a migration that is not one of `migrations`. */
 async function createMigrator(sequelize: Sequelize, migrations: Migration[]): Promise<Umzug> {
@@ -24,13 +25,37 @@ async function createMigrator(sequelize: Sequelize, migrations: Migration[]): Pr
   });
 }
 
-/** Applies the pending `migrations` in one transaction, so a failure leaves the schema unchanged. */
+async function assertForeignKeysHold(sequelize: Sequelize): Promise<void> {
+  const [violation] = await sequelize.query<{ table: string; parent: string }>(
+    'SELECT * FROM pragma_foreign_key_check LIMIT 1',
+    { type: QueryTypes.SELECT },
+  );
+  if (violation) {
+    throw new Error(`A row of ${violation.table} references a missing row of ${violation.parent}`);
+  }
+}
+
+/**
+ * Applies the pending `migrations` in one transaction, so a failure leaves the schema unchanged.
+ * Foreign keys are checked once at the end, so dropping a table to rebuild it deletes no child row.
+ */
 export async function applyMigrations(
   sequelize: Sequelize,
   migrations: Migration[],
 ): Promise<void> {
   const migrator = await createMigrator(sequelize, migrations);
-  await sequelize.transaction(() => migrator.up());
+  if ((await migrator.pending()).length === 0) return;
+
+  // SQLite ignores this PRAGMA inside a transaction.
+  await sequelize.query('PRAGMA foreign_keys = OFF');
+  try {
+    await runTransaction(sequelize, async () => {
+      await migrator.up();
+      await assertForeignKeysHold(sequelize);
+    });
+  } finally {
+    await sequelize.query('PRAGMA foreign_keys = ON');
+  }
 }
 
 export async function assertMigrationsApplied(

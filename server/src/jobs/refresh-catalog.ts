@@ -7,7 +7,10 @@ import type { AppContext } from '../context.js';
 import { getOrInsertComputed } from '../lib/collections.js';
 import { MINUTE_MS } from '../lib/time.js';
 import { recordOpenedSales } from '../modules/catalog/changes/service.js';
-import { listDueTargets, unscheduleUnfollowedTargets } from '../modules/catalog/storage/refresh-service.js';
+import {
+  listDueTargets,
+  unscheduleUnfollowedTargets,
+} from '../modules/catalog/storage/refresh-service.js';
 import type { ProviderRequestOptions } from '../providers/catalog-provider.js';
 import type { Job } from './job-runner.js';
 

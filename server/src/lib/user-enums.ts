@@ -16,3 +16,6 @@ export type DigestFrequency = (typeof DIGEST_FREQUENCIES)[number];
 
 export const FAMILY_CHANNELS = ['push', 'email', 'both', 'none'] as const;
 export type FamilyChannel = (typeof FAMILY_CHANNELS)[number];
+
+export const MAILING_LIST_NAMES = ['release', 'digest', 'family'] as const;
+export type MailingListName = (typeof MAILING_LIST_NAMES)[number];

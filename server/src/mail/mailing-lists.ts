@@ -1,7 +1,5 @@
 import type { User } from '../database/models/accounts.js';
-
-export const MAILING_LIST_NAMES = ['release', 'digest', 'family'] as const;
-export type MailingListName = (typeof MAILING_LIST_NAMES)[number];
+import type { MailingListName } from '../lib/user-enums.js';
 
 interface MailingList {
   /** Completes "Unsubscribe from". */

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import type { AppContext } from '../context.js';
+import type { MailingListName } from '../lib/user-enums.js';
 import type { ItemLabel } from '../modules/tracking/items/schemas.js';
-import type { MailingListName } from './mailing-lists.js';
 import type { MailContent } from './render-mail.js';
 
 export interface MailedRelease {

@@ -3,7 +3,8 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { Database } from '../database/database.js';
 import type { User } from '../database/models/accounts.js';
 import { hashToken } from '../lib/tokens.js';
-import { MAILING_LIST_NAMES, MAILING_LISTS, type MailingListName } from './mailing-lists.js';
+import { MAILING_LIST_NAMES, type MailingListName } from '../lib/user-enums.js';
+import { MAILING_LISTS } from './mailing-lists.js';
 
 export interface MailSubscription {
   user: User;

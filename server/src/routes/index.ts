@@ -6,4 +6,11 @@ import { socialAreaRoutes } from './social/index.js';
 import { trackingAreaRoutes } from './tracking/index.js';
 import type { Route } from './route.js';
 
-export const routes: Route[] = [...accountsAreaRoutes, ...alertsAreaRoutes, ...catalogAreaRoutes, ...listsAreaRoutes, ...socialAreaRoutes, ...trackingAreaRoutes];
+export const routes: Route[] = [
+  ...accountsAreaRoutes,
+  ...alertsAreaRoutes,
+  ...catalogAreaRoutes,
+  ...listsAreaRoutes,
+  ...socialAreaRoutes,
+  ...trackingAreaRoutes,
+];

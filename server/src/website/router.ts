@@ -10,7 +10,10 @@ import type { AppContext } from '../context.js';
 import { createErrorHandler } from '../http/error-handler.js';
 import { HttpError } from '../http/errors.js';
 import { createMergedIdResolver } from '../routes/merged-id-param.js';
-import { authenticateSession, type AuthenticatedSession } from '../modules/accounts/auth/session-service.js';
+import {
+  authenticateSession,
+  type AuthenticatedSession,
+} from '../modules/accounts/auth/session-service.js';
 import { createAppLinkRouter } from './app-links.js';
 import { createAssetRouter } from './assets.js';
 import { readCookie } from './cookies.js';

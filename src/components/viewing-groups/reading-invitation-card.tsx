@@ -10,7 +10,10 @@ import { ErrorText } from '@/components/ui/error-text';
 import { MetaLine } from '@/components/ui/meta-line';
 import { Text } from '@/components/ui/text';
 import { useHasLargeText } from '@/hooks/use-layout';
-import { useAcceptReadingInvitation, useDeleteReadingInvitation } from '@/hooks/queries/use-viewing-groups';
+import {
+  useAcceptReadingInvitation,
+  useDeleteReadingInvitation,
+} from '@/hooks/queries/use-viewing-groups';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { ReadingInvitation } from '@/lib/api/generated';
 import { joinDetails } from '@/lib/format/text';

@@ -17,8 +17,8 @@ export async function redeemReceipt(
   });
   if (!purchase) throw new HttpError('receipt_invalid', 'The purchase verifier refused receipt');
 
-  const { Purchase } = database.models;
   return database.runWriteTransaction(async () => {
+    const { Purchase } = database.models;
     const storedPurchase = await Purchase.findByPk(purchase.id);
     if (storedPurchase?.isActive && storedPurchase.userId !== userId) {
       throw new HttpError('purchase_already_redeemed', 'receipt is active for another user');

@@ -1,5 +1,8 @@
 import type { AppContext } from '../../context.js';
-import { redeemSignInToken, type SignInResult } from '../../modules/accounts/auth/sign-in-service.js';
+import {
+  redeemSignInToken,
+  type SignInResult,
+} from '../../modules/accounts/auth/sign-in-service.js';
 import type { Locale } from '../../modules/accounts/users/schemas.js';
 import { updateUser } from './update-user.js';
 

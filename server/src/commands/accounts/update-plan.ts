@@ -22,8 +22,8 @@ export function setPlanGrant(
   userId: string,
   isGranted: boolean,
 ): Promise<void> {
-  const { PlanGrant } = database.models;
   return database.runWriteTransaction(async () => {
+    const { PlanGrant } = database.models;
     if (isGranted) await PlanGrant.upsert({ userId, createdAt: clock.getNow() });
     else await PlanGrant.destroy({ where: { userId } });
     await updatePlan(database, userId);

@@ -11,8 +11,8 @@ export function applyMutation(
   { mutationId, updatedAt }: Mutation,
   write: (updatedAt: number) => Promise<void>,
 ): Promise<void> {
-  const { AppliedMutation } = database.models;
   return database.runWriteTransaction(async () => {
+    const { AppliedMutation } = database.models;
     if ((await AppliedMutation.count({ where: { userId, mutationId } })) > 0) return;
 
     const now = clock.getNow();

@@ -2,7 +2,10 @@ import type { AppContext } from '../../context.js';
 import type { User } from '../../database/models/accounts.js';
 import { HttpError } from '../../http/errors.js';
 import { FREE_EVENT_RADIUS_KM } from '../../lib/plan-limits.js';
-import { assertRadiusAllowed, getEventLocationLimit } from '../../modules/tracking/event-locations/policy.js';
+import {
+  assertRadiusAllowed,
+  getEventLocationLimit,
+} from '../../modules/tracking/event-locations/policy.js';
 import { getEventLocation } from '../../modules/tracking/event-locations/queries.js';
 import type {
   EventLocationDetails,
@@ -15,8 +18,8 @@ export function addEventLocation(
   user: User,
   input: EventLocationInput,
 ): Promise<EventLocationDetails> {
-  const { EventLocation } = database.models;
   return database.runWriteTransaction(async () => {
+    const { EventLocation } = database.models;
     assertRadiusAllowed(user, input.radiusKm);
     const locations = await EventLocation.findAll({
       where: { userId: user.id },

@@ -1,6 +1,9 @@
 import type { AppContext } from '../../context.js';
 import { HttpError } from '../../http/errors.js';
-import type { FollowOptionsMutation, FollowTarget } from '../../modules/tracking/follows/schemas.js';
+import type {
+  FollowOptionsMutation,
+  FollowTarget,
+} from '../../modules/tracking/follows/schemas.js';
 import { resetNextAlertAt } from '../../modules/accounts/users/service.js';
 import { deleteGroupMembers } from '../../modules/social/viewing-groups/service.js';
 import { applyMutation } from './apply-mutation.js';

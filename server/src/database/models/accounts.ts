@@ -37,6 +37,8 @@ export interface User {
   isReleaseEmailEnabled: boolean;
   /** When the alert scheduler next plans this user; 0 means at its next run. */
   nextAlertAt: number;
+  /** The local date of the last digest run, or an empty string before the first. */
+  lastDigestDate: string;
   createdAt: number;
 }
 
@@ -46,10 +48,15 @@ interface SignInToken {
   expiresAt: number;
 }
 
-interface Session {
+export interface Session {
   tokenHash: string;
   userId: string;
   expiresAt: number;
+}
+
+interface SigningKey {
+  name: string;
+  secret: string;
 }
 
 export interface AccountModels {
@@ -58,7 +65,8 @@ export interface AccountModels {
     Exclude<keyof User, 'email' | 'timeZone' | 'region' | 'language' | 'createdAt'>
   >;
   SignInToken: ModelOf<SignInToken>;
-  Session: ModelOf<Session>;
+  Session: ModelOf<Session, never, { user: User }>;
+  SigningKey: ModelOf<SigningKey>;
 }
 
 export function defineAccountModels(sequelize: Sequelize): AccountModels {
@@ -80,6 +88,7 @@ export function defineAccountModels(sequelize: Sequelize): AccountModels {
       isFeedEnabled: createDefaultedColumn(DataTypes.BOOLEAN, true),
       isReleaseEmailEnabled: createDefaultedColumn(DataTypes.BOOLEAN, true),
       nextAlertAt: createDefaultedColumn(DataTypes.INTEGER, 0),
+      lastDigestDate: createDefaultedColumn(DataTypes.TEXT, ''),
       createdAt: DataTypes.INTEGER,
     }),
     SignInToken: sequelize.define('sign_in_tokens', {
@@ -91,6 +100,10 @@ export function defineAccountModels(sequelize: Sequelize): AccountModels {
       tokenHash: createTextKey(),
       userId: DataTypes.TEXT,
       expiresAt: DataTypes.INTEGER,
+    }),
+    SigningKey: sequelize.define('signing_keys', {
+      name: createTextKey(),
+      secret: DataTypes.TEXT,
     }),
   };
 }

@@ -7,6 +7,7 @@ import {
   createTextKey,
   type ModelOf,
 } from '../define-model.js';
+import type { Item } from './catalog.js';
 
 export const CATALOG_CHANGE_KINDS = [
   'date_set',
@@ -59,6 +60,14 @@ interface ProviderFetch {
   provider: string;
 }
 
+/** One request that counts toward the daily quota of `provider`. */
+interface ProviderRequest {
+  id: number;
+  provider: string;
+  priority: 'interactive' | 'background';
+  sentAt: number;
+}
+
 interface PopularItem {
   itemId: string;
   provider: string;
@@ -72,10 +81,11 @@ interface PopularRefreshState {
 }
 
 export interface CatalogSyncModels {
-  CatalogChange: ModelOf<StoredCatalogChange, 'id' | 'isDelay' | 'platforms'>;
+  CatalogChange: ModelOf<StoredCatalogChange, 'id' | 'isDelay' | 'platforms', { item: Item }>;
   RefreshState: ModelOf<RefreshState>;
   ProviderFetch: ModelOf<ProviderFetch>;
-  PopularItem: ModelOf<PopularItem>;
+  ProviderRequest: ModelOf<ProviderRequest, 'id'>;
+  PopularItem: ModelOf<PopularItem, never, { item: Item }>;
   PopularRefreshState: ModelOf<PopularRefreshState>;
 }
 
@@ -110,6 +120,12 @@ export function defineCatalogSyncModels(sequelize: Sequelize): CatalogSyncModels
     ProviderFetch: sequelize.define('provider_fetches', {
       targetId: createTextKey(),
       provider: createTextKey(),
+    }),
+    ProviderRequest: sequelize.define('provider_requests', {
+      id: createSerialKey(),
+      provider: DataTypes.TEXT,
+      priority: DataTypes.TEXT,
+      sentAt: DataTypes.INTEGER,
     }),
     PopularItem: sequelize.define('popular_items', {
       itemId: createTextKey(),

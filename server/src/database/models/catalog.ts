@@ -15,7 +15,6 @@ import {
   createUuidKey,
   type ModelOf,
 } from '../define-model.js';
-import { defineCatalogSyncModels, type CatalogSyncModels } from './catalog-sync.js';
 
 export interface Item {
   id: string;
@@ -62,6 +61,9 @@ interface CreatorItem {
   itemId: string;
   /** Whether the creator's own listing has named the item, rather than only a search result. */
   isListed: boolean;
+  /** Upper bounds of the item's dates and changes, with which a query skips a back catalog. */
+  maxReleaseDate: string | null;
+  maxChangedAt: number | null;
 }
 
 export interface StoredRelease {
@@ -112,19 +114,18 @@ interface Trailer {
   url: string;
 }
 
-export interface CatalogModels extends CatalogSyncModels {
-  Item: ModelOf<Item, 'id' | 'lifecycle'>;
+export interface CatalogModels {
+  Item: ModelOf<Item, 'id' | 'lifecycle', { releases: StoredRelease[]; episodes: Episode[] }>;
   Creator: ModelOf<Creator, 'id'>;
-  CreatorItem: ModelOf<CreatorItem>;
-  Release: ModelOf<StoredRelease, 'id'>;
-  Episode: ModelOf<Episode, 'id'>;
+  CreatorItem: ModelOf<CreatorItem, never, { creator: Creator; item: Item }>;
+  Release: ModelOf<StoredRelease, 'id', { item: Item }>;
+  Episode: ModelOf<Episode, 'id', { item: Item }>;
   CatalogLink: ModelOf<CatalogLink, 'id'>;
   Trailer: ModelOf<Trailer, 'id'>;
 }
 
 export function defineCatalogModels(sequelize: Sequelize): CatalogModels {
   return {
-    ...defineCatalogSyncModels(sequelize),
     Item: sequelize.define('items', {
       id: createUuidKey(),
       category: DataTypes.TEXT,
@@ -166,6 +167,8 @@ export function defineCatalogModels(sequelize: Sequelize): CatalogModels {
       creatorId: createTextKey(),
       itemId: createTextKey(),
       isListed: DataTypes.BOOLEAN,
+      maxReleaseDate: DataTypes.TEXT,
+      maxChangedAt: DataTypes.INTEGER,
     }),
     Release: sequelize.define('releases', {
       id: createSerialKey(),

@@ -8,6 +8,8 @@ import {
   createUuidKey,
   type ModelOf,
 } from '../define-model.js';
+import type { User } from './accounts.js';
+import type { Creator, Item } from './catalog.js';
 
 /** What `ownerId` shares with `viewerId`. Two friends have one row in each direction. */
 interface Friendship {
@@ -69,6 +71,11 @@ export interface FeedEvent {
   createdAt: number;
 }
 
+interface FeedReadMarker {
+  userId: string;
+  seenUntil: number;
+}
+
 /** A revoked row stays, so that nobody can register its token again. */
 export interface ShareLink {
   token: string;
@@ -79,13 +86,22 @@ export interface ShareLink {
 }
 
 export interface FriendModels {
-  Friendship: ModelOf<Friendship, 'categories' | 'isFinishedIncluded' | 'isTogetherEnabled'>;
-  Invite: ModelOf<Invite, 'id'>;
-  Block: ModelOf<Block>;
-  Report: ModelOf<Report, 'id'>;
-  Recommendation: ModelOf<Recommendation, 'id' | 'isSeen' | 'isDismissed'>;
-  FeedEvent: ModelOf<FeedEvent, 'id'>;
-  ShareLink: ModelOf<ShareLink>;
+  Friendship: ModelOf<
+    Friendship,
+    'categories' | 'isFinishedIncluded' | 'isTogetherEnabled',
+    { owner: User; viewer: User }
+  >;
+  Invite: ModelOf<Invite, 'id', { inviter: User }>;
+  Block: ModelOf<Block, never, { blocker: User; blocked: User }>;
+  Report: ModelOf<Report, 'id', { reporter: User; target: User }>;
+  Recommendation: ModelOf<
+    Recommendation,
+    'id' | 'isSeen' | 'isDismissed',
+    { sender: User; recipient: User; item: Item }
+  >;
+  FeedEvent: ModelOf<FeedEvent, 'id', { actor: User; item: Item | null; creator: Creator | null }>;
+  FeedReadMarker: ModelOf<FeedReadMarker>;
+  ShareLink: ModelOf<ShareLink, never, { owner: User }>;
 }
 
 export function defineFriendModels(sequelize: Sequelize): FriendModels {
@@ -139,6 +155,10 @@ export function defineFriendModels(sequelize: Sequelize): FriendModels {
       targetType: DataTypes.TEXT,
       targetId: DataTypes.TEXT,
       createdAt: DataTypes.INTEGER,
+    }),
+    FeedReadMarker: sequelize.define('feed_read_markers', {
+      userId: createTextKey(),
+      seenUntil: DataTypes.INTEGER,
     }),
     ShareLink: sequelize.define('share_links', {
       token: createTextKey(),

@@ -2,6 +2,8 @@ import { DataTypes, type Sequelize } from 'sequelize';
 
 import type { ViewingGroupKind } from '../../lib/social-enums.js';
 import { createSerialKey, createTextKey, createUuidKey, type ModelOf } from '../define-model.js';
+import type { User } from './accounts.js';
+import type { Item } from './catalog.js';
 
 interface Household {
   id: string;
@@ -40,12 +42,24 @@ interface ReadingInvitation {
   createdAt: number;
 }
 
+/** An item that `actorId` followed, for the family alert of `recipientId`. */
+export interface FamilyAddition {
+  id: number;
+  recipientId: string;
+  actorId: string;
+  itemId: string;
+  createdAt: number;
+  /** Null until the addition is part of an alert. */
+  batchId: number | null;
+}
+
 export interface HouseholdModels {
-  Household: ModelOf<Household, 'id'>;
-  HouseholdMember: ModelOf<HouseholdMember, 'id'>;
+  Household: ModelOf<Household, 'id', { members: (HouseholdMember & { user: User })[] }>;
+  HouseholdMember: ModelOf<HouseholdMember, 'id', { user: User; household: Household }>;
   HouseholdJoinAttempt: ModelOf<HouseholdJoinAttempt, 'id'>;
-  ViewingGroupMember: ModelOf<ViewingGroupMember>;
-  ReadingInvitation: ModelOf<ReadingInvitation, 'id'>;
+  ViewingGroupMember: ModelOf<ViewingGroupMember, never, { user: User; item: Item }>;
+  ReadingInvitation: ModelOf<ReadingInvitation, 'id', { inviter: User; invitee: User; item: Item }>;
+  FamilyAddition: ModelOf<FamilyAddition, 'id', { actor: User; recipient: User; item: Item }>;
 }
 
 export function defineHouseholdModels(sequelize: Sequelize): HouseholdModels {
@@ -78,6 +92,14 @@ export function defineHouseholdModels(sequelize: Sequelize): HouseholdModels {
       itemId: DataTypes.TEXT,
       inviteeId: DataTypes.TEXT,
       createdAt: DataTypes.INTEGER,
+    }),
+    FamilyAddition: sequelize.define('family_additions', {
+      id: createSerialKey(),
+      recipientId: DataTypes.TEXT,
+      actorId: DataTypes.TEXT,
+      itemId: DataTypes.TEXT,
+      createdAt: DataTypes.INTEGER,
+      batchId: DataTypes.INTEGER,
     }),
   };
 }

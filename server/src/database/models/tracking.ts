@@ -7,6 +7,8 @@ import {
   createUuidKey,
   type ModelOf,
 } from '../define-model.js';
+import type { User } from './accounts.js';
+import type { Creator, Episode, Item } from './catalog.js';
 
 /** A row with `isFollowed: false` is the tombstone of an unfollow. */
 export interface Follow {
@@ -61,10 +63,14 @@ export interface EventLocation {
 }
 
 export interface TrackingModels {
-  Follow: ModelOf<Follow, 'isMuted' | 'isPrivate' | 'muteUpdatedAt' | 'privacyUpdatedAt'>;
-  EpisodeMark: ModelOf<EpisodeMark>;
-  ItemMark: ModelOf<ItemMark>;
-  ItemLove: ModelOf<ItemLove>;
+  Follow: ModelOf<
+    Follow,
+    'isMuted' | 'isPrivate' | 'muteUpdatedAt' | 'privacyUpdatedAt',
+    { user: User; item: Item | null; creator: Creator | null }
+  >;
+  EpisodeMark: ModelOf<EpisodeMark, never, { item: Item; episode: Episode }>;
+  ItemMark: ModelOf<ItemMark, never, { item: Item }>;
+  ItemLove: ModelOf<ItemLove, never, { user: User; item: Item }>;
   AppliedMutation: ModelOf<AppliedMutation>;
   EventLocation: ModelOf<EventLocation, 'id'>;
 }

@@ -1,7 +1,11 @@
 import { signInDevice } from '../../commands/accounts/sign-in-device.js';
 import { definePublicRoute, defineRoute, type Route } from '../route.js';
 import { getCurrentUser } from '../../modules/accounts/users/queries.js';
-import { sessionRequestSchema, sessionSchema, signInLinkRequestSchema } from '../../modules/accounts/auth/schemas.js';
+import {
+  sessionRequestSchema,
+  sessionSchema,
+  signInLinkRequestSchema,
+} from '../../modules/accounts/auth/schemas.js';
 import { deleteSession } from '../../modules/accounts/auth/session-service.js';
 import { sendSignInLink } from '../../modules/accounts/auth/sign-in-service.js';
 

@@ -4,4 +4,9 @@ import { authRoutes } from './auth.js';
 import { billingRoutes } from './billing.js';
 import { userRoutes } from './users.js';
 
-export const accountsAreaRoutes: Route[] = [...accountRoutes, ...authRoutes, ...billingRoutes, ...userRoutes];
+export const accountsAreaRoutes: Route[] = [
+  ...accountRoutes,
+  ...authRoutes,
+  ...billingRoutes,
+  ...userRoutes,
+];

@@ -1,6 +1,9 @@
 import { defineRoute, type Route } from '../route.js';
 import { listCatalogChanges } from '../../modules/lists/catalog-changes/queries.js';
-import { catalogChangePageSchema, catalogChangeQuerySchema } from '../../modules/lists/catalog-changes/schemas.js';
+import {
+  catalogChangePageSchema,
+  catalogChangeQuerySchema,
+} from '../../modules/lists/catalog-changes/schemas.js';
 
 export const catalogChangeRoutes: Route[] = [
   defineRoute({

@@ -2,7 +2,11 @@ import { z } from 'zod';
 
 import { defineRoute, type Route } from '../route.js';
 import { findNearestCity, searchCities } from '../../modules/catalog/cities/queries.js';
-import { cityQuerySchema, citySchema, coordinatesQuerySchema } from '../../modules/catalog/cities/schemas.js';
+import {
+  cityQuerySchema,
+  citySchema,
+  coordinatesQuerySchema,
+} from '../../modules/catalog/cities/schemas.js';
 
 export const cityRoutes: Route[] = [
   defineRoute({

@@ -4,4 +4,9 @@ import { cityRoutes } from './cities.js';
 import { creditRoutes } from './credits.js';
 import { searchRoutes } from './search.js';
 
-export const catalogAreaRoutes: Route[] = [...catalogChangeRoutes, ...cityRoutes, ...creditRoutes, ...searchRoutes];
+export const catalogAreaRoutes: Route[] = [
+  ...catalogChangeRoutes,
+  ...cityRoutes,
+  ...creditRoutes,
+  ...searchRoutes,
+];

@@ -2,7 +2,10 @@ import { streamTextField } from '../../http/json-response.js';
 import { defineRoute, type Route } from '../route.js';
 import { assertPaidPlan } from '../../modules/accounts/users/policy.js';
 import { listCalendarEvents } from '../../modules/lists/calendar/event-queries.js';
-import { calendarEventListSchema, calendarExportSchema } from '../../modules/lists/calendar/schemas.js';
+import {
+  calendarEventListSchema,
+  calendarExportSchema,
+} from '../../modules/lists/calendar/schemas.js';
 import { exportCalendar } from '../../modules/lists/calendar/service.js';
 
 export const calendarRoutes: Route[] = [

@@ -11,4 +11,16 @@ import { suggestionRoutes } from './suggestions.js';
 import { weeklyBriefRoutes } from './weekly-brief.js';
 import { widgetRoutes } from './widgets.js';
 
-export const listsAreaRoutes: Route[] = [...briefRoutes, ...calendarRoutes, ...countdownRoutes, ...creatorRoutes, ...itemRoutes, ...myListRoutes, ...popularItemRoutes, ...shareLinkRoutes, ...suggestionRoutes, ...weeklyBriefRoutes, ...widgetRoutes];
+export const listsAreaRoutes: Route[] = [
+  ...briefRoutes,
+  ...calendarRoutes,
+  ...countdownRoutes,
+  ...creatorRoutes,
+  ...itemRoutes,
+  ...myListRoutes,
+  ...popularItemRoutes,
+  ...shareLinkRoutes,
+  ...suggestionRoutes,
+  ...weeklyBriefRoutes,
+  ...widgetRoutes,
+];

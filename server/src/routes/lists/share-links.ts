@@ -6,7 +6,11 @@ import {
   shareLinkSchema,
   shareLinkUpdateSchema,
 } from '../../modules/lists/share-links/schemas.js';
-import { createShareLink, revokeShareLink, updateShareLink } from '../../modules/lists/share-links/service.js';
+import {
+  createShareLink,
+  revokeShareLink,
+  updateShareLink,
+} from '../../modules/lists/share-links/service.js';
 
 export const shareLinkRoutes: Route[] = [
   defineRoute({

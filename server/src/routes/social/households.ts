@@ -3,7 +3,10 @@ import { removeHouseholdMember } from '../../commands/social/remove-household-me
 import { resetHouseholdAccess } from '../../commands/social/reset-household-access.js';
 import { defineRoute, type Route } from '../route.js';
 import { idParamsSchema, pageQuerySchema } from '../../http/schemas.js';
-import { getMemberSetItemPage, getUnassignedItemPage } from '../../modules/social/households/item-queries.js';
+import {
+  getMemberSetItemPage,
+  getUnassignedItemPage,
+} from '../../modules/social/households/item-queries.js';
 import { findHousehold } from '../../modules/social/households/queries.js';
 import {
   currentHouseholdSchema,
@@ -13,7 +16,11 @@ import {
   joinRequestSchema,
   memberSetQuerySchema,
 } from '../../modules/social/households/schemas.js';
-import { createHousehold, joinHousehold, renameHousehold } from '../../modules/social/households/service.js';
+import {
+  createHousehold,
+  joinHousehold,
+  renameHousehold,
+} from '../../modules/social/households/service.js';
 
 export const householdRoutes: Route[] = [
   defineRoute({

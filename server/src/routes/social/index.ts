@@ -8,4 +8,13 @@ import { readingGroupRoutes } from './reading-groups.js';
 import { recommendationRoutes } from './recommendations.js';
 import { viewingGroupRoutes } from './viewing-groups.js';
 
-export const socialAreaRoutes: Route[] = [...feedRoutes, ...friendRoutes, ...householdRoutes, ...inviteRoutes, ...moderationRoutes, ...readingGroupRoutes, ...recommendationRoutes, ...viewingGroupRoutes];
+export const socialAreaRoutes: Route[] = [
+  ...feedRoutes,
+  ...friendRoutes,
+  ...householdRoutes,
+  ...inviteRoutes,
+  ...moderationRoutes,
+  ...readingGroupRoutes,
+  ...recommendationRoutes,
+  ...viewingGroupRoutes,
+];

@@ -2,7 +2,10 @@ import { blockUser } from '../../commands/social/block-user.js';
 import { defineRoute, type Route } from '../route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { listBlockedUsers } from '../../modules/social/moderation/queries.js';
-import { blockedUsersSchema, reportRequestSchema } from '../../modules/social/moderation/schemas.js';
+import {
+  blockedUsersSchema,
+  reportRequestSchema,
+} from '../../modules/social/moderation/schemas.js';
 import { reportUser, unblockUser } from '../../modules/social/moderation/service.js';
 
 export const moderationRoutes: Route[] = [

@@ -6,7 +6,10 @@ import { defineRoute, type Route } from '../route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { resolveMergedId } from '../../modules/catalog/storage/queries.js';
 import { getReadingOverview } from '../../modules/social/viewing-groups/reading-queries.js';
-import { readingInvitationRequestSchema, readingOverviewSchema } from '../../modules/social/viewing-groups/reading-schemas.js';
+import {
+  readingInvitationRequestSchema,
+  readingOverviewSchema,
+} from '../../modules/social/viewing-groups/reading-schemas.js';
 import { deleteReadingInvitation } from '../../modules/social/viewing-groups/reading-service.js';
 
 export const readingGroupRoutes: Route[] = [

@@ -1,8 +1,14 @@
 import { defineRoute, type Route } from '../route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { resolveMergedId } from '../../modules/catalog/storage/queries.js';
-import { recommendationRequestSchema, recommendationUpdateSchema } from '../../modules/social/recommendations/schemas.js';
-import { sendRecommendation, updateRecommendation } from '../../modules/social/recommendations/service.js';
+import {
+  recommendationRequestSchema,
+  recommendationUpdateSchema,
+} from '../../modules/social/recommendations/schemas.js';
+import {
+  sendRecommendation,
+  updateRecommendation,
+} from '../../modules/social/recommendations/service.js';
 
 export const recommendationRoutes: Route[] = [
   defineRoute({

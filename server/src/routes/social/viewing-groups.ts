@@ -3,8 +3,15 @@ import { restoreWatchGroup } from '../../commands/social/restore-watch-group.js'
 import { defineRoute, type Route } from '../route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { getViewingGroup } from '../../modules/social/viewing-groups/queries.js';
-import { restoreRequestSchema, viewingGroupSchema, watchGroupRequestSchema } from '../../modules/social/viewing-groups/schemas.js';
-import { deleteWatchGroup, leaveViewingGroup } from '../../modules/social/viewing-groups/service.js';
+import {
+  restoreRequestSchema,
+  viewingGroupSchema,
+  watchGroupRequestSchema,
+} from '../../modules/social/viewing-groups/schemas.js';
+import {
+  deleteWatchGroup,
+  leaveViewingGroup,
+} from '../../modules/social/viewing-groups/service.js';
 
 export const viewingGroupRoutes: Route[] = [
   defineRoute({

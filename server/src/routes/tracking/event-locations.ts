@@ -7,7 +7,11 @@ import { defineRoute, type Route } from '../route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { getEventLocationLimit } from '../../modules/tracking/event-locations/policy.js';
 import { listEventLocations } from '../../modules/tracking/event-locations/queries.js';
-import { eventLocationInputSchema, eventLocationSchema, eventLocationsSchema } from '../../modules/tracking/event-locations/schemas.js';
+import {
+  eventLocationInputSchema,
+  eventLocationSchema,
+  eventLocationsSchema,
+} from '../../modules/tracking/event-locations/schemas.js';
 
 export const eventLocationRoutes: Route[] = [
   defineRoute({

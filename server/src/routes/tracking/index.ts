@@ -3,4 +3,8 @@ import { eventLocationRoutes } from './event-locations.js';
 import { followRoutes } from './follows.js';
 import { progressRoutes } from './progress.js';
 
-export const trackingAreaRoutes: Route[] = [...eventLocationRoutes, ...followRoutes, ...progressRoutes];
+export const trackingAreaRoutes: Route[] = [
+  ...eventLocationRoutes,
+  ...followRoutes,
+  ...progressRoutes,
+];

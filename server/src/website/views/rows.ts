@@ -1,5 +1,9 @@
 import type { Category } from '../../lib/catalog-enums.js';
-import type { CreatorSummary, ItemLabel, ItemSummary } from '../../modules/tracking/items/schemas.js';
+import type {
+  CreatorSummary,
+  ItemLabel,
+  ItemSummary,
+} from '../../modules/tracking/items/schemas.js';
 import type { Progress } from '../../modules/tracking/progress/schemas.js';
 import { formatReleaseName, type LabelViewer } from '../../modules/catalog/releases/labels.js';
 import type { Release } from '../../modules/catalog/releases/schemas.js';

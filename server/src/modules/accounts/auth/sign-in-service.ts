@@ -18,10 +18,10 @@ export interface SignInResult {
 }
 
 async function createSignInToken({ database, clock }: AppContext, email: string): Promise<string> {
-  const { SignInToken } = database.models;
   const now = clock.getNow();
   const token = createToken();
   await database.runWriteTransaction(async () => {
+    const { SignInToken } = database.models;
     const openLinkCount = await SignInToken.count({
       where: { email, expiresAt: { [Op.gt]: now } },
     });
@@ -88,8 +88,8 @@ export function redeemSignInToken(
   locale: Locale,
 ): Promise<SignInResult> {
   const { database, clock } = context;
-  const { SignInToken, User } = database.models;
   return database.runWriteTransaction(async () => {
+    const { SignInToken, User } = database.models;
     const email = await findSignInEmail(context, token);
     if (!email) throw new HttpError('sign_in_link_invalid', 'token is unknown, used or expired');
     await SignInToken.destroy({ where: { tokenHash: hashToken(token) } });

@@ -28,8 +28,8 @@ export function scheduleRefresh(
   { targetType, id: targetId }: FollowTarget,
   hasFailed: boolean,
 ): Promise<void> {
-  const { RefreshState } = database.models;
   return database.runWriteTransaction(async () => {
+    const { RefreshState } = database.models;
     const now = clock.getNow();
     const previousFailureCount = (await RefreshState.findByPk(targetId))?.failureCount ?? 0;
     const retryDelayMs = Math.min(MINUTE_MS * 4 ** previousFailureCount, MAX_RETRY_DELAY_MS);

@@ -13,7 +13,11 @@ import { createTrackedItemsSql } from '../../tracking/follows/sql.js';
 import { createItemSummary, type ItemSummarySource } from '../../tracking/items/queries.js';
 import type { ItemDetails } from '../../tracking/items/schemas.js';
 import { ITEM_SUMMARY_SOURCE_JSON_SQL } from '../../tracking/items/sql.js';
-import { createUndatedRelease, isReleased, localizeAirTime } from '../../catalog/releases/release.js';
+import {
+  createUndatedRelease,
+  isReleased,
+  localizeAirTime,
+} from '../../catalog/releases/release.js';
 import type { Release } from '../../catalog/releases/schemas.js';
 import { getViewerParameters } from '../../catalog/releases/sql.js';
 import type { DateValue } from '../../catalog/changes/date-change.js';

@@ -3,7 +3,10 @@ import { addDays } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { createBriefEntry } from '../brief/queries.js';
 import { selectDailyEntries } from '../../catalog/releases/calendar-entries.js';
-import { getCalendarEntriesByItemId, type CalendarEntry } from '../../catalog/releases/calendar-queries.js';
+import {
+  getCalendarEntriesByItemId,
+  type CalendarEntry,
+} from '../../catalog/releases/calendar-queries.js';
 import { getReleaseKeys } from './release-keys.js';
 import type { Countdown } from './schemas.js';
 

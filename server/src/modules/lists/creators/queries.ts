@@ -6,7 +6,11 @@ import type { Viewer } from '../../../lib/viewer.js';
 import { listEventLocations } from '../../tracking/event-locations/queries.js';
 import { getFollowOptions } from '../../tracking/follows/queries.js';
 import { IS_TRACKED_WORK_SQL } from '../../tracking/follows/sql.js';
-import { listCreatorSummaries, listItemSummaries, listLinks } from '../../tracking/items/queries.js';
+import {
+  listCreatorSummaries,
+  listItemSummaries,
+  listLinks,
+} from '../../tracking/items/queries.js';
 import { addSearchLinks } from '../../tracking/items/search-links.js';
 import { listItemSchedules, type ItemSchedule } from '../../catalog/releases/queries.js';
 import { getCreatorEvents } from './event-queries.js';

@@ -2,7 +2,11 @@ import { z } from 'zod';
 
 import { instantSchema, nextOffsetSchema } from '../../../http/schemas.js';
 import { followOptionsSchema } from '../../tracking/follows/schemas.js';
-import { creatorSummarySchema, itemSummarySchema, linkSchema } from '../../tracking/items/schemas.js';
+import {
+  creatorSummarySchema,
+  itemSummarySchema,
+  linkSchema,
+} from '../../tracking/items/schemas.js';
 
 const nearbyEventSchema = z
   .object({

@@ -11,10 +11,17 @@ import { getRegionalReleases } from '../../catalog/releases/regional-releases.js
 import { localizeAirTime, type AirTime } from '../../catalog/releases/release.js';
 import { getViewerParameters } from '../../catalog/releases/sql.js';
 import { CO_VIEWERS_JSON_SQL } from '../../social/viewing-groups/sql.js';
-import { createItemSummary, listLinks, type ItemSummarySource } from '../../tracking/items/queries.js';
+import {
+  createItemSummary,
+  listLinks,
+  type ItemSummarySource,
+} from '../../tracking/items/queries.js';
 import type { EpisodeDetails, ItemDetails, ItemSummary } from '../../tracking/items/schemas.js';
 import { addSearchLinks } from '../../tracking/items/search-links.js';
-import { CREATOR_SUMMARY_JSON_SQL, ITEM_SUMMARY_SOURCE_JSON_SQL } from '../../tracking/items/sql.js';
+import {
+  CREATOR_SUMMARY_JSON_SQL,
+  ITEM_SUMMARY_SOURCE_JSON_SQL,
+} from '../../tracking/items/sql.js';
 
 interface ItemDetailsRow extends Omit<
   ItemDetails,

@@ -9,8 +9,8 @@ export function createShareLink(
   request: ShareLinkRequest,
 ): Promise<ActiveShareLink> {
   const { database, clock } = context;
-  const { ShareLink } = database.models;
   return database.runWriteTransaction(async () => {
+    const { ShareLink } = database.models;
     if (await findActiveShareLink(context, ownerId)) {
       throw new HttpError('share_link_exists', 'The user already has an active share link');
     }

@@ -13,7 +13,11 @@ import { getOrderedList } from '../my-list/row-queries.js';
 import { createIsFinishedSql, createIsLovedSql } from '../../tracking/progress/sql.js';
 import { createIsVisibleSql } from '../../social/friends/policy.js';
 import { getFriend } from '../../social/friends/queries.js';
-import type { FriendListPage, VisibleListEntry, VisibleListQuery } from '../../social/friends/schemas.js';
+import type {
+  FriendListPage,
+  VisibleListEntry,
+  VisibleListQuery,
+} from '../../social/friends/schemas.js';
 
 interface ListGrant {
   ownerId: string;

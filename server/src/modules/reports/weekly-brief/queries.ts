@@ -10,7 +10,11 @@ import { listLatestDateMoves } from '../../lists/catalog-changes/queries.js';
 import { listLovedItems } from '../../social/friends/love-queries.js';
 import { FROM_VISIBLE_LOVES_SQL } from '../../social/friends/sql.js';
 import { ITEM_LABEL_JSON_SQL } from '../../tracking/items/sql.js';
-import { createIsEpisodeDoneSql, HAS_AIRED_SQL, PROGRESS_JSON_SQL } from '../../tracking/progress/sql.js';
+import {
+  createIsEpisodeDoneSql,
+  HAS_AIRED_SQL,
+  PROGRESS_JSON_SQL,
+} from '../../tracking/progress/sql.js';
 import type { DateRange } from '../../catalog/releases/calendar-queries.js';
 import { FROM_REGULAR_EPISODES_SQL, getViewerParameters } from '../../catalog/releases/sql.js';
 import type { WeeklyBrief } from './schemas.js';

@@ -6,7 +6,10 @@ import { formatInstant } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { createItemSummary, type ItemSummarySource } from '../../tracking/items/queries.js';
 import type { CreatorSummary } from '../../tracking/items/schemas.js';
-import { CREATOR_SUMMARY_JSON_SQL, ITEM_SUMMARY_SOURCE_JSON_SQL } from '../../tracking/items/sql.js';
+import {
+  CREATOR_SUMMARY_JSON_SQL,
+  ITEM_SUMMARY_SOURCE_JSON_SQL,
+} from '../../tracking/items/sql.js';
 import { countUnseenRecommendations, listRecommendations } from '../recommendations/queries.js';
 import { getViewerParameters } from '../../catalog/releases/sql.js';
 import { PERSON_JSON_SQL } from '../../accounts/users/queries.js';

@@ -1,7 +1,11 @@
 import type { Database } from '../../../database/database.js';
 import { splitIntoChunks } from '../../../lib/collections.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import { createItemSummary, selectJsonByIds, type ItemSummarySource } from '../../tracking/items/queries.js';
+import {
+  createItemSummary,
+  selectJsonByIds,
+  type ItemSummarySource,
+} from '../../tracking/items/queries.js';
 import type { ItemSummary } from '../../tracking/items/schemas.js';
 import { ITEM_SUMMARY_SOURCE_JSON_SQL } from '../../tracking/items/sql.js';
 import { getViewerParameters } from '../../catalog/releases/sql.js';

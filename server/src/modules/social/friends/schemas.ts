@@ -1,8 +1,17 @@
 import { z } from 'zod';
 
-import { categorySchema, idSchema, nextOffsetSchema, pageQuerySchema } from '../../../http/schemas.js';
+import {
+  categorySchema,
+  idSchema,
+  nextOffsetSchema,
+  pageQuerySchema,
+} from '../../../http/schemas.js';
 import { CATEGORIES } from '../../../lib/catalog-enums.js';
-import { creatorSummarySchema, itemLabelSchema, itemSummarySchema } from '../../tracking/items/schemas.js';
+import {
+  creatorSummarySchema,
+  itemLabelSchema,
+  itemSummarySchema,
+} from '../../tracking/items/schemas.js';
 import { categoryCountsSchema, listGroupSchema } from '../../lists/my-list/schemas.js';
 import { personSchema } from '../../accounts/users/schemas.js';
 

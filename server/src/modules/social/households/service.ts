@@ -49,9 +49,9 @@ export function createHousehold(
 
 /** Commits on its own, so that the rollback of a refused join does not erase the attempt. */
 function recordJoinAttempt({ database, clock }: AppContext, userId: string): Promise<void> {
-  const { HouseholdJoinAttempt } = database.models;
   const now = clock.getNow();
   return database.runWriteTransaction(async () => {
+    const { HouseholdJoinAttempt } = database.models;
     await HouseholdJoinAttempt.destroy({
       where: { userId, attemptedAt: { [Op.lte]: now - HOUR_MS } },
     });

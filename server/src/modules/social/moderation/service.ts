@@ -45,9 +45,9 @@ export async function reportUser(
   { userId: targetId, reason, details }: ReportRequest,
 ): Promise<void> {
   assertOtherUser(reporterId, targetId);
-  const { Report, User } = database.models;
   const createdAt = clock.getNow();
   await database.runWriteTransaction(async () => {
+    const { Report, User } = database.models;
     const reportCount = await Report.count({
       where: { reporterId, createdAt: { [Op.gt]: createdAt - DAY_MS } },
     });

@@ -9,8 +9,8 @@ export function sendRecommendation(
   senderId: string,
   { itemId, friendIds, note = '' }: RecommendationRequest,
 ): Promise<void> {
-  const { Friendship, Recommendation } = database.models;
   return database.runWriteTransaction(async () => {
+    const { Friendship, Recommendation } = database.models;
     await getItem(database, itemId);
     const friendCount = await Friendship.count({
       where: { viewerId: senderId, ownerId: friendIds },

@@ -4,7 +4,11 @@ import { categorySchema, dateSchema, idSchema, instantSchema } from '../../../ht
 import { CREATOR_KINDS, ITEM_LIFECYCLES, LINK_KINDS } from '../../../lib/catalog-enums.js';
 import { followOptionsSchema } from '../follows/schemas.js';
 import { progressSchema } from '../progress/schemas.js';
-import { datePrecisionSchema, releaseSchema, scheduleSchema } from '../../catalog/releases/schemas.js';
+import {
+  datePrecisionSchema,
+  releaseSchema,
+  scheduleSchema,
+} from '../../catalog/releases/schemas.js';
 import { personSchema } from '../../accounts/users/schemas.js';
 
 export const itemLabelSchema = z

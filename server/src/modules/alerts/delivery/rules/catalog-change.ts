@@ -5,7 +5,11 @@ import { createAlertIdentity, type Alert } from '../../../../lib/alert.js';
 import { groupBy } from '../../../../lib/collections.js';
 import { DAY_MS } from '../../../../lib/time.js';
 import { createIsChangeInRegionSql } from '../../../catalog/changes/sql.js';
-import { formatDate, formatReleaseDate, formatReleaseName } from '../../../catalog/releases/labels.js';
+import {
+  formatDate,
+  formatReleaseDate,
+  formatReleaseName,
+} from '../../../catalog/releases/labels.js';
 import { localizeAirTime } from '../../../catalog/releases/release.js';
 import { selectJobsOfAlertedItems } from '../job-queries.js';
 import type { AlertJob } from '../rule.js';
