@@ -4,9 +4,12 @@ import type { AppContext } from '../context.js';
 import type { Database } from '../database/database.js';
 import { getOrInsertComputed } from '../lib/collections.js';
 import { DAY_MS } from '../lib/time.js';
-import { findEventPerformerId, resolveMergedId } from '../modules/catalog/storage/queries.js';
+import {
+  findEventPerformerId,
+  resolveMergedId,
+  type CatalogTarget,
+} from '../modules/catalog/storage/queries.js';
 import { scheduleRefresh } from '../modules/catalog/storage/refresh-service.js';
-import type { FollowTarget } from '../modules/tracking/follows/schemas.js';
 import type { ProviderRequestOptions } from '../providers/catalog-provider.js';
 import { refreshCreator } from './refresh-creator.js';
 import { refreshItem, unlistItem } from './refresh-item.js';
@@ -20,7 +23,7 @@ const runningRefreshes = new WeakMap<Database, Map<string, Promise<void>>>();
 
 function findTarget(
   { models }: Database,
-  { targetType, id }: FollowTarget,
+  { targetType, id }: CatalogTarget,
 ): Promise<{ detailsFetchedAt: number | null } | null> {
   const options = { attributes: ['detailsFetchedAt'], raw: true };
   return targetType === 'item'
@@ -45,7 +48,7 @@ async function refreshOrUnlistItem(
 
 async function runRefresh(
   context: AppContext,
-  target: FollowTarget,
+  target: CatalogTarget,
   options: ProviderRequestOptions,
 ): Promise<void> {
   if (!(await findTarget(context.database, target))) return;
@@ -58,7 +61,7 @@ async function runRefresh(
 /** Refreshes `target`, or joins a refresh of it that is running. Never rejects. */
 export function refreshTarget(
   context: AppContext,
-  target: FollowTarget,
+  target: CatalogTarget,
   options: ProviderRequestOptions,
 ): Promise<void> {
   const refreshesById = runningRefreshes.get(context.database) ?? new Map<string, Promise<void>>();
@@ -79,8 +82,8 @@ export function refreshTarget(
  */
 export async function ensureDetails(
   context: AppContext,
-  target: FollowTarget,
-): Promise<FollowTarget> {
+  target: CatalogTarget,
+): Promise<CatalogTarget> {
   const { database, clock } = context;
   const stored = await findTarget(database, target);
   const fetchedAt = stored?.detailsFetchedAt ?? null;

@@ -1,8 +1,7 @@
 import type { AppContext } from '../context.js';
 import { isSameExternalId } from '../modules/catalog/storage/entry-source.js';
 import { callProviders, rejectOnAbort } from './provider-calls.js';
-import { listExternalIdOwners } from '../modules/catalog/storage/queries.js';
-import type { FollowTarget } from '../modules/tracking/follows/schemas.js';
+import { listExternalIdOwners, type CatalogTarget } from '../modules/catalog/storage/queries.js';
 import type {
   CatalogProvider,
   ExternalId,
@@ -16,7 +15,7 @@ export interface ProviderSearch {
 }
 
 interface Resolution {
-  target?: FollowTarget;
+  target?: CatalogTarget;
   /** The title that a provider gave with its aliases, to search for when none of them resolves. */
   title?: string;
   failedProviders: CatalogProvider[];

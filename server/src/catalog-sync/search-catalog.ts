@@ -6,7 +6,7 @@ import { HttpError } from '../http/errors.js';
 import { CATEGORIES, type Category } from '../lib/catalog-enums.js';
 import { createViewer, type Viewer } from '../lib/viewer.js';
 import { callProviders, rejectOnAbort } from './provider-calls.js';
-import type { FollowTarget } from '../modules/tracking/follows/schemas.js';
+import type { CatalogTarget } from '../modules/catalog/storage/queries.js';
 import { parseOwnLink } from '../modules/catalog/search/own-link.js';
 import {
   listSearchCredits,
@@ -67,7 +67,7 @@ async function searchByText(search: Search, request: SearchQuery): Promise<Match
   };
 }
 
-async function getLinkResults(search: Search, linkTarget: FollowTarget): Promise<Matches> {
+async function getLinkResults(search: Search, linkTarget: CatalogTarget): Promise<Matches> {
   const { context, viewer, providers, options } = search;
   const target =
     providers.length === 0

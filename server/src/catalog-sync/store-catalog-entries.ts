@@ -6,9 +6,8 @@ import { storeCreators } from '../modules/catalog/storage/creator-service.js';
 import type { EntrySource } from '../modules/catalog/storage/entry-source.js';
 import { storeItems } from '../modules/catalog/storage/item-service.js';
 import { isAffectingAlerts } from '../modules/catalog/storage/item-update.js';
-import { listFollowerIds } from '../modules/catalog/storage/queries.js';
+import { listFollowerIds, type CatalogTarget } from '../modules/catalog/storage/queries.js';
 import { setSearchedAt } from '../modules/catalog/storage/search-index-service.js';
-import type { FollowTarget } from '../modules/tracking/follows/schemas.js';
 import { resetNextAlertAt } from '../modules/accounts/users/service.js';
 import type { ProviderEntry, ProviderItem } from '../providers/catalog-provider.js';
 
@@ -54,7 +53,7 @@ export async function storeSummaries(
   context: AppContext,
   provider: string,
   entries: ProviderEntry[],
-): Promise<FollowTarget[]> {
+): Promise<CatalogTarget[]> {
   if (entries.length === 0) return [];
   const source: EntrySource = { provider, depth: 'summary' };
   const items = entries.filter((entry) => entry.targetType === 'item');

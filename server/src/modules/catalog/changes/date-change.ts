@@ -62,3 +62,11 @@ export function detectDateChange(
     startDate >= getPeriodStart(previous.date, previous.datePrecision) && date <= previous.date;
   return isNarrowed ? dateSet : { ...dateMoved, isDelay: startDate > previous.date };
 }
+
+/** Whether a change concerns the dates that users in `region` see. */
+export function isChangeInRegion(
+  { regions, excludedRegions }: Pick<StoredCatalogChange, 'regions' | 'excludedRegions'>,
+  region: string,
+): boolean {
+  return (regions?.includes(region) ?? true) && !excludedRegions?.includes(region);
+}

@@ -3,7 +3,7 @@ import type { Category, TargetType } from '../../../lib/catalog-enums.js';
 import { normalizeText } from '../../../lib/text.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import type { CatalogProvider, ProviderCredit } from '../../../providers/catalog-provider.js';
-import type { FollowTarget } from '../../tracking/follows/schemas.js';
+import type { CatalogTarget } from '../storage/queries.js';
 import { listCreatorSummaries, listItemSummaries } from '../../tracking/items/queries.js';
 import { getSearchKinds } from './ranking.js';
 import type { SearchResult } from './schemas.js';
@@ -42,7 +42,7 @@ export async function searchLocalIndex(
   { today }: Viewer,
   query: string,
   category: Category | undefined,
-): Promise<FollowTarget[]> {
+): Promise<CatalogTarget[]> {
   const normalizedQuery = normalizeText(query);
   if (normalizedQuery === '') return [];
   return database.selectRows(
@@ -67,7 +67,7 @@ export async function searchLocalIndex(
 export async function listSearchResults(
   database: Database,
   viewer: Viewer,
-  targets: FollowTarget[],
+  targets: CatalogTarget[],
 ): Promise<SearchResult[]> {
   const listIds = (targetType: TargetType): string[] => [
     ...new Set(targets.flatMap((target) => (target.targetType === targetType ? target.id : []))),

@@ -5,7 +5,7 @@ import {
   type CreatorKind,
 } from '../../../lib/catalog-enums.js';
 import { normalizeText } from '../../../lib/text.js';
-import type { FollowTarget } from '../../tracking/follows/schemas.js';
+import type { CatalogTarget } from '../storage/queries.js';
 import { compareByDate } from '../releases/release.js';
 import type { Release } from '../releases/schemas.js';
 import type { SearchQuery, SearchResult } from './schemas.js';
@@ -69,7 +69,7 @@ function getMatchTier(result: SearchResult, query: string): number {
  */
 export function rankResults(
   results: SearchResult[],
-  providerAnswers: FollowTarget[][],
+  providerAnswers: CatalogTarget[][],
   { query, category }: SearchQuery,
 ): SearchResult[] {
   const normalizedQuery = normalizeText(query);

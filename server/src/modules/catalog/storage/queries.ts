@@ -1,9 +1,14 @@
 import type { Database } from '../../../database/database.js';
-import type { Category } from '../../../lib/catalog-enums.js';
+import type { Category, TargetType } from '../../../lib/catalog-enums.js';
 import type { ExternalId } from '../../../providers/catalog-provider.js';
-import type { FollowTarget } from '../../tracking/follows/schemas.js';
 
-export interface ExternalIdOwner extends FollowTarget {
+/** An item or a creator. */
+export interface CatalogTarget {
+  targetType: TargetType;
+  id: string;
+}
+
+export interface ExternalIdOwner extends CatalogTarget {
   externalId: ExternalId;
   /** Null for a creator. */
   category: Category | null;

@@ -1,7 +1,7 @@
 import type { AppContext } from '../../../context.js';
 import type { Database } from '../../../database/database.js';
 import { addDays, DAY_MS, getLocalDateTime, HOUR_MS, MINUTE_MS } from '../../../lib/time.js';
-import type { FollowTarget } from '../../tracking/follows/schemas.js';
+import type { CatalogTarget } from './queries.js';
 
 const NEAR_DAY_COUNT = 3;
 const NEAR_DATE_INTERVAL_MS = 6 * HOUR_MS;
@@ -22,10 +22,21 @@ function hasNearDate(database: Database, targetId: string, now: number): Promise
   );
 }
 
+/** Makes `target` due now, unless it is scheduled. Call it in the transaction that follows or pins it. */
+export async function addToRefreshSchedule(
+  database: Database,
+  { targetType, id: targetId }: CatalogTarget,
+): Promise<void> {
+  await database.models.RefreshState.bulkCreate(
+    [{ targetId, targetType, refreshAt: 0, failureCount: 0 }],
+    { ignoreDuplicates: true },
+  );
+}
+
 /** Schedules the next refresh: in a day, sooner near a date, or after 1, 4, 16… minutes of backoff. */
 export function scheduleRefresh(
   { database, clock }: AppContext,
-  { targetType, id: targetId }: FollowTarget,
+  { targetType, id: targetId }: CatalogTarget,
   hasFailed: boolean,
 ): Promise<void> {
   return database.runWriteTransaction(async () => {
@@ -61,7 +72,7 @@ export function unscheduleUnfollowedTargets({ database, clock }: AppContext): Pr
 export function listDueTargets({
   database,
   clock,
-}: AppContext): Promise<(FollowTarget & { provider: string })[]> {
+}: AppContext): Promise<(CatalogTarget & { provider: string })[]> {
   return database.selectRows(
     `SELECT target_type AS targetType, target_id AS id,
        coalesce(items.provider, creators.provider) AS provider
