@@ -1,18 +1,14 @@
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../database/database.js';
 import { getSubscription } from '../../modules/accounts/billing/queries.js';
-import { getUser } from '../../modules/accounts/users/queries.js';
-import { resetNextAlertAt } from '../../modules/accounts/users/service.js';
+import { runUserWrite } from '../run-user-write.js';
 
 /** Derives the plan of `userId` from their grant and purchases. Nothing else writes `plan`. */
 export function updatePlan(database: Database, userId: string): Promise<void> {
-  return database.runWriteTransaction(async () => {
+  return runUserWrite(database, userId, async () => {
     const { isGranted, purchase } = await getSubscription(database, userId);
     const plan = isGranted || purchase ? 'paid' : 'free';
-    if ((await getUser(database, userId)).plan === plan) return;
-
     await database.models.User.update({ plan }, { where: { id: userId } });
-    await resetNextAlertAt(database, [userId]);
   });
 }
 

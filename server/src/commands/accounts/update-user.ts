@@ -4,7 +4,7 @@ import type { SwitchableAlertKind } from '../../lib/user-enums.js';
 import { assertPaidPlan, isPaidAlertKind } from '../../modules/accounts/users/policy.js';
 import { getUser } from '../../modules/accounts/users/queries.js';
 import type { UserUpdate } from '../../modules/accounts/users/schemas.js';
-import { resetNextAlertAt } from '../../modules/accounts/users/service.js';
+import { runUserWrite } from '../run-user-write.js';
 
 /** A free user cannot switch the paid kinds, so their stored state is kept for a later upgrade. */
 function mergeAlertKinds(user: User, requestedKinds: SwitchableAlertKind[]): SwitchableAlertKind[] {
@@ -17,7 +17,7 @@ export function updateUser(
   userId: string,
   update: UserUpdate,
 ): Promise<User> {
-  return database.runWriteTransaction(async () => {
+  return runUserWrite(database, userId, async () => {
     const user = await getUser(database, userId);
     if (update.alertKinds?.some(isPaidAlertKind)) assertPaidPlan(user, 'A paid alert kind');
     if (Object.keys(update.alertHoursByKind ?? {}).length > 0) {
@@ -28,7 +28,6 @@ export function updateUser(
       ? mergeAlertKinds(user, update.alertKinds)
       : user.alertKinds;
     await database.models.User.update({ ...update, alertKinds }, { where: { id: userId } });
-    await resetNextAlertAt(database, [userId]);
     return getUser(database, userId);
   });
 }

@@ -17,6 +17,11 @@ import {
 
 const DEFAULT_ALERT_HOUR = 8;
 
+/** The `nextAlertAt` of a user whose data has changed since the scheduler's latest run began. */
+export const REPLAN_IN_NEXT_RUN = 0;
+/** What a run of the scheduler first turns `REPLAN_IN_NEXT_RUN` into: an instant that is always due. */
+export const REPLAN_IN_CURRENT_RUN = 1;
+
 export interface User {
   id: string;
   email: string;
@@ -35,7 +40,7 @@ export interface User {
   isFeedEnabled: boolean;
   /** Whether release alerts that no device has scheduled are emailed. */
   isReleaseEmailEnabled: boolean;
-  /** When the alert scheduler next plans this user; 0 means at its next run. */
+  /** When the alert scheduler next plans this user. */
   nextAlertAt: number;
   /** The local date of the last digest run, or an empty string before the first. */
   lastDigestDate: string;
@@ -87,7 +92,7 @@ export function defineAccountModels(sequelize: Sequelize): AccountModels {
       familyChannel: createDefaultedColumn(DataTypes.TEXT, 'push'),
       isFeedEnabled: createDefaultedColumn(DataTypes.BOOLEAN, true),
       isReleaseEmailEnabled: createDefaultedColumn(DataTypes.BOOLEAN, true),
-      nextAlertAt: createDefaultedColumn(DataTypes.INTEGER, 0),
+      nextAlertAt: createDefaultedColumn(DataTypes.INTEGER, REPLAN_IN_NEXT_RUN),
       lastDigestDate: createDefaultedColumn(DataTypes.TEXT, ''),
       createdAt: DataTypes.INTEGER,
     }),

@@ -2,7 +2,7 @@ import type { Database } from '../../../database/database.js';
 import type { User } from '../../../database/models/accounts.js';
 import { createJsonBooleanSql } from '../../../database/sql.js';
 import { HttpError } from '../../../http/errors.js';
-import { countFollows } from '../../tracking/follows/queries.js';
+import { presentPerson } from './person.js';
 import { getAlertHoursByKind, getEnabledAlertKinds, getFollowLimit } from './policy.js';
 import type { CurrentUser, Person } from './schemas.js';
 
@@ -22,18 +22,18 @@ export const PERSON_JSON_SQL = `json_object(
   'id', users.id, 'displayName', coalesce(users.display_name, 'Someone'))`;
 
 export async function getUser(database: Database, userId: string): Promise<User> {
-  const user = await database.selectJson<User | null>(
-    `SELECT ${USER_JSON_SQL} AS json FROM users WHERE id = $userId`,
-    { userId },
-  );
+  const user = await database.models.User.findByPk(userId);
   if (!user) throw new HttpError('not_found', `User ${userId} does not exist`);
-  return user;
+  return user.get();
 }
 
-export function getPerson(database: Database, userId: string): Promise<Person> {
-  return database.selectJson(`SELECT ${PERSON_JSON_SQL} AS json FROM users WHERE id = $userId`, {
-    userId,
-  });
+export async function getPerson(database: Database, userId: string): Promise<Person> {
+  return presentPerson(await getUser(database, userId));
+}
+
+/** Counts the follows to which the plan's limit applies. */
+export function countFollows(database: Database, userId: string): Promise<number> {
+  return database.models.Follow.count({ where: { userId, isFollowed: true } });
 }
 
 export async function getCurrentUser(database: Database, user: User): Promise<CurrentUser> {

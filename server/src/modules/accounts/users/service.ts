@@ -1,9 +1,10 @@
 import type { Database } from '../../../database/database.js';
+import { REPLAN_IN_NEXT_RUN } from '../../../database/models/accounts.js';
 
-/** Makes the alert scheduler plan `userIds` again at its next run. */
+/** Has the alerts of `userIds` planned again. A command calls it through `runUserWrite`. */
 export async function resetNextAlertAt(database: Database, userIds: string[]): Promise<void> {
-  await database.executeStatement(
-    'UPDATE users SET next_alert_at = 0 WHERE id IN (SELECT value FROM json_each($userIds))',
-    { userIds },
+  await database.models.User.update(
+    { nextAlertAt: REPLAN_IN_NEXT_RUN },
+    { where: { id: userIds } },
   );
 }
