@@ -12,13 +12,13 @@ import {
   listSearchCredits,
   listSearchResults,
   searchLocalIndex,
-} from '../modules/catalog/search/queries.js';
-import { rankResults } from '../modules/catalog/search/ranking.js';
-import type { SearchQuery, SearchResults } from '../modules/catalog/search/schemas.js';
+} from '../modules/lists/search/queries.js';
+import { rankResults } from '../modules/lists/search/ranking.js';
+import type { SearchQuery, SearchResults } from '../modules/lists/search/schemas.js';
 import type { CatalogProvider } from '../providers/catalog-provider.js';
 import type { CatalogLink } from '../providers/links/catalog-link.js';
 import { parseCatalogLink } from '../providers/links/parse-catalog-link.js';
-import { ensureDetails } from './refresh-target.js';
+import { ensureDetails } from './ensure-details.js';
 import { resolveExternalId, type ProviderSearch } from './resolve-external-id.js';
 import { storeSummaries } from './store-catalog-entries.js';
 

@@ -6,7 +6,7 @@ import { writeFollow } from '../../modules/tracking/follows/service.js';
 import { resetNextAlertAt } from '../../modules/accounts/users/service.js';
 import { deleteGroupMembers } from '../../modules/social/viewing-groups/service.js';
 import { applyMutation } from './apply-mutation.js';
-import { ensureDetails } from '../../catalog-sync/refresh-target.js';
+import { ensureDetails } from '../../catalog-sync/ensure-details.js';
 
 export async function setFollow(
   context: AppContext,

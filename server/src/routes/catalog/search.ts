@@ -1,6 +1,6 @@
 import { searchCatalog } from '../../catalog-sync/search-catalog.js';
 import { defineRoute, type Route } from '../route.js';
-import { searchQuerySchema, searchResultsSchema } from '../../modules/catalog/search/schemas.js';
+import { searchQuerySchema, searchResultsSchema } from '../../modules/lists/search/schemas.js';
 
 export const searchRoutes: Route[] = [
   defineRoute({

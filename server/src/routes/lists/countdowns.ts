@@ -1,4 +1,4 @@
-import { ensureDetails } from '../../catalog-sync/refresh-target.js';
+import { ensureDetails } from '../../catalog-sync/ensure-details.js';
 import { defineRoute, type Route } from '../route.js';
 import { getCountdown } from '../../modules/lists/countdowns/queries.js';
 import { countdownInputSchema, countdownSchema } from '../../modules/lists/countdowns/schemas.js';

@@ -1,4 +1,4 @@
-import { ensureDetails } from '../../catalog-sync/refresh-target.js';
+import { ensureDetails } from '../../catalog-sync/ensure-details.js';
 import { defineRoute, type Route } from '../route.js';
 import { idParamsSchema, pageQuerySchema } from '../../http/schemas.js';
 import { getCreatorDetails } from '../../modules/lists/creators/queries.js';

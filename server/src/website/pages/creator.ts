@@ -1,4 +1,4 @@
-import { ensureDetails } from '../../catalog-sync/refresh-target.js';
+import { ensureDetails } from '../../catalog-sync/ensure-details.js';
 import { getCreatorDetails } from '../../modules/lists/creators/queries.js';
 import { requireProfile, type Page, type PageInput, type PageView } from '../page.js';
 import { readPathId } from '../paths.js';

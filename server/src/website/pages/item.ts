@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { ensureDetails } from '../../catalog-sync/refresh-target.js';
+import { ensureDetails } from '../../catalog-sync/ensure-details.js';
 import { getItemFriends } from '../../modules/social/friends/queries.js';
 import { getItemDetails } from '../../modules/lists/item-details/queries.js';
 import { getItem } from '../../modules/tracking/items/queries.js';

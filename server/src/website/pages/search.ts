@@ -3,7 +3,7 @@ import { HttpError } from '../../http/errors.js';
 import { CATEGORIES } from '../../lib/catalog-enums.js';
 import { listPopularItems } from '../../modules/lists/popular-items/queries.js';
 import { CATEGORY_PLURAL_LABELS } from '../../modules/catalog/releases/labels.js';
-import { searchQuerySchema, type SearchQuery } from '../../modules/catalog/search/schemas.js';
+import { searchQuerySchema, type SearchQuery } from '../../modules/lists/search/schemas.js';
 import { getCurrentUser } from '../../modules/accounts/users/queries.js';
 import { describeError } from '../error-view.js';
 import { requireProfile, type Page, type PageInput, type PageView } from '../page.js';

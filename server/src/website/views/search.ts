@@ -1,5 +1,5 @@
 import type { LabelViewer } from '../../modules/catalog/releases/labels.js';
-import type { SearchResult } from '../../modules/catalog/search/schemas.js';
+import type { SearchResult } from '../../modules/lists/search/schemas.js';
 import { createFollowAction } from './actions.js';
 import { createCategoryChip } from './artwork.js';
 import { hasNamedReleases, joinFacts } from './dates.js';

@@ -81,3 +81,13 @@ export function listFollowerIds(database: Database, itemIds: string[]): Promise<
     { itemIds },
   );
 }
+
+export function findTarget(
+  { models }: Database,
+  { targetType, id }: CatalogTarget,
+): Promise<{ detailsFetchedAt: number | null } | null> {
+  const options = { attributes: ['detailsFetchedAt'], raw: true };
+  return targetType === 'item'
+    ? models.Item.findByPk(id, options)
+    : models.Creator.findByPk(id, options);
+}

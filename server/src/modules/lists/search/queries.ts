@@ -3,7 +3,7 @@ import type { Category, TargetType } from '../../../lib/catalog-enums.js';
 import { normalizeText } from '../../../lib/text.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import type { CatalogProvider, ProviderCredit } from '../../../providers/catalog-provider.js';
-import type { CatalogTarget } from '../storage/queries.js';
+import type { CatalogTarget } from '../../catalog/storage/queries.js';
 import { listCreatorSummaries, listItemSummaries } from '../../tracking/items/queries.js';
 import { getSearchKinds } from './ranking.js';
 import type { SearchResult } from './schemas.js';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { categorySchema, createTextSchema } from '../../../http/schemas.js';
-import { creditSchema } from '../credits/schemas.js';
+import { creditSchema } from '../../catalog/credits/schemas.js';
 import { creatorSummarySchema, itemSummarySchema } from '../../tracking/items/schemas.js';
 
 const MAX_QUERY_LENGTH = 2000;

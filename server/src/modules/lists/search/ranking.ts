@@ -5,9 +5,9 @@ import {
   type CreatorKind,
 } from '../../../lib/catalog-enums.js';
 import { normalizeText } from '../../../lib/text.js';
-import type { CatalogTarget } from '../storage/queries.js';
-import { compareByDate } from '../releases/release.js';
-import type { Release } from '../releases/schemas.js';
+import type { CatalogTarget } from '../../catalog/storage/queries.js';
+import { compareByDate } from '../../catalog/releases/release.js';
+import type { Release } from '../../catalog/releases/schemas.js';
 import type { SearchQuery, SearchResult } from './schemas.js';
 
 const MAX_RESULT_COUNT = 40;
