@@ -1,6 +1,7 @@
 import supertest from 'supertest';
 import { describe, expect, it, vi } from 'vitest';
 
+import { createItem, createUser } from '../test/factories.js';
 import { startTestServer } from '../test/test-server.js';
 
 describe('/health', () => {
@@ -13,9 +14,37 @@ describe('/health', () => {
 
   it('returns 503 when the database cannot be read', async () => {
     const { origin, context } = await startTestServer();
-    vi.spyOn(context.database, 'selectRows').mockRejectedValue(new Error('SQLITE_IOERR'));
+    vi.spyOn(context.database.models.User, 'findOne').mockRejectedValue(new Error('SQLITE_IOERR'));
 
     await supertest(origin).get('/health').expect(503);
+  });
+});
+
+describe('a long response', () => {
+  const synopsis = 'Café ☕ '.repeat(200);
+
+  async function requestItem(acceptEncoding) {
+    const user = await createUser(await startTestServer());
+    const item = await createItem(user.server, { synopsis });
+    return user.api.get(`/items/${item.id}`).set('Accept-Encoding', acceptEncoding);
+  }
+
+  it('is compressed for a client that accepts gzip', async () => {
+    const { headers, body } = await requestItem('gzip');
+
+    expect(headers).toMatchObject({ 'content-encoding': 'gzip', vary: 'Accept-Encoding' });
+    expect(body.synopsis).toBe(synopsis);
+  });
+
+  it.each([
+    ['refuses gzip', 'gzip;q=0, identity'],
+    ['prefers no encoding', 'gzip;q=0.1, identity'],
+  ])('is plain UTF-8 for a client that %s', async (_preference, acceptEncoding) => {
+    const { headers, body } = await requestItem(acceptEncoding);
+
+    expect(headers['content-encoding']).toBeUndefined();
+    expect(headers['content-type']).toBe('application/json; charset=utf-8');
+    expect(body.synopsis).toBe(synopsis);
   });
 });
 

@@ -8,7 +8,6 @@ import { createErrorHandler } from './http/error-handler.js';
 import { createHealthCheck } from './http/health-check.js';
 import { createIpRateLimit } from './http/rate-limit.js';
 import { createRequestLog } from './http/request-log.js';
-import { GZIP_LEVEL } from './http/text-response.js';
 import { HOUR_MS, MINUTE_MS } from './lib/time.js';
 import { routes } from './routes/index.js';
 import { createWebsite } from './website/router.js';
@@ -22,7 +21,7 @@ export function createApp(context: AppContext): Express {
   app.set('etag', false);
 
   app.get('/health', createHealthCheck(context));
-  app.use(createRequestLog(logger), helmet(), compression({ level: GZIP_LEVEL }));
+  app.use(createRequestLog(logger), helmet(), compression());
   app.use(createIpRateLimit(config.requestsPerMinute, MINUTE_MS));
   app.post(
     [`${API_BASE_PATH}/auth/sign-in-links`, '/sign-in'],

@@ -7,7 +7,7 @@ export function createHealthCheck({ database, logger }: AppContext): RequestHand
   return async (_request, response) => {
     response.set('Cache-Control', 'no-store');
     try {
-      await database.selectRows('SELECT 1 FROM users LIMIT 1');
+      await database.models.User.findOne({ attributes: ['id'] });
       response.json({ status: 'ok' });
     } catch (error) {
       logger.error({ err: error }, 'Health check failed');

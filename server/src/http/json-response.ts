@@ -1,8 +1,6 @@
 import type { Response } from 'express';
 import { pipeline } from 'node:stream/promises';
 
-import { sendText } from './text-response.js';
-
 /** The text of a JSON document in parts, for a body that is too large to hold in memory. */
 export class JsonStream {
   constructor(readonly parts: Iterable<string> | AsyncIterable<string>) {}
@@ -29,7 +27,7 @@ function isDisconnectError(error: unknown): boolean {
 export async function sendJson(response: Response, body: unknown): Promise<void> {
   try {
     if (body instanceof JsonStream) await pipeline(body.parts, response.type('json'));
-    else sendText(response, 'json', JSON.stringify(body));
+    else response.json(body);
   } catch (error) {
     if (!isDisconnectError(error)) throw error;
   }

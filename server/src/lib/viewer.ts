@@ -1,4 +1,3 @@
-import type { User } from '../database/models/accounts.js';
 import { addDays, getLocalDateTime, getZonedInstant } from './time.js';
 
 /** The user, region and local day from which dates and statuses are computed. */
@@ -11,7 +10,10 @@ export interface Viewer {
   tomorrowStartsAt: number;
 }
 
-export function createViewer(user: Pick<User, 'id' | 'region' | 'timeZone'>, now: number): Viewer {
+export function createViewer(
+  user: { id: string; region: string; timeZone: string },
+  now: number,
+): Viewer {
   const today = getLocalDateTime(now, user.timeZone).date;
   return {
     userId: user.id,

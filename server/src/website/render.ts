@@ -4,7 +4,6 @@ import path from 'node:path';
 
 import type { AppContext } from '../context.js';
 import { sendJson } from '../http/json-response.js';
-import { sendText } from '../http/text-response.js';
 import { renderIcon, STYLESHEET_PATH } from './assets.js';
 import type { PageResult } from './page.js';
 import { getInitials } from './views/artwork.js';
@@ -34,6 +33,6 @@ export async function sendPageResult(
       renderIcon,
       getInitials,
     });
-    sendText(response.status(result.status ?? 200), 'html', html);
+    response.status(result.status ?? 200).send(html);
   }
 }

@@ -1,5 +1,3 @@
-import { LRUCache } from 'lru-cache';
-
 import type { Category, ReleaseType } from '../../../lib/catalog-enums.js';
 import { getOrInsertComputed } from '../../../lib/collections.js';
 import { addDays } from '../../../lib/time.js';
@@ -54,8 +52,6 @@ type DateStyle = keyof typeof FORMAT_OPTIONS;
 
 // Constructing a formatter costs about 50 times as much as one `format` call.
 const formatters = new Map<string, Intl.DateTimeFormat>();
-// Lists and calendars repeat the same dates and air times.
-const dateLabels = new LRUCache<string, string>({ max: 10_000 });
 
 /** A region without its own English locale would get the US order, which few of them use. */
 function getEnglishLocale(region: string): string {
@@ -72,9 +68,7 @@ function getFormatter(style: DateStyle, region: string): Intl.DateTimeFormat {
 
 /** Formats an ISO `date` in English, in the field order of `region`. */
 export function formatDate(date: string, style: DateStyle, region: string): string {
-  return getOrInsertComputed(dateLabels, `${region}:${style}:${date}`, () =>
-    getFormatter(style, region).format(Date.parse(date)),
-  );
+  return getFormatter(style, region).format(Date.parse(date));
 }
 
 /** Formats an `HH:mm` `time` as "20:00" or "8:00 PM", by `region`. */
