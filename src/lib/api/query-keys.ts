@@ -1,0 +1,83 @@
+import type { QueryKey } from '@tanstack/react-query';
+
+/**
+ * The key of each query, or the prefix of its keys if it has parameters. Keys are stored with the
+ * cache, so a changed key needs a migration.
+ */
+export const QUERY_KEYS = {
+  /** Invalidating it synchronizes the alert store. */
+  alerts: ['alerts'],
+  billingPlans: ['billing-plans'],
+  blockedUsers: ['blocked-users'],
+  brief: ['brief'],
+  /** Invalidating it synchronizes the device's calendar. */
+  calendarSync: ['calendar-sync'],
+  catalogChanges: ['catalog-changes'],
+  cities: ['cities'],
+  countdown: ['countdown'],
+  creator: ['creator'],
+  credits: ['credits'],
+  /** Invalidating it refreshes the user store. */
+  currentUser: ['currentUser'],
+  eventLocations: ['event-locations'],
+  feed: ['feed'],
+  feedUnseenCount: ['feed-unseen-count'],
+  /** Also the prefix of a friend's lists. */
+  friend: ['friend'],
+  friends: ['friends'],
+  /** The prefix of `household`, `householdItems`, `readingOverview` and `viewingGroup`. */
+  groups: ['groups'],
+  household: ['groups', 'household'],
+  householdItems: ['groups', 'items'],
+  invitePreview: ['invite-preview'],
+  invites: ['invites'],
+  inviteStatus: ['invite-status'],
+  item: ['item'],
+  itemFriends: ['item-friends'],
+  myList: ['my-list'],
+  popularItems: ['suggestions', 'popular-items'],
+  readingOverview: ['groups', 'reading'],
+  search: ['search'],
+  shareLink: ['share-link'],
+  subscription: ['subscription'],
+  /** Also the prefix of `popularItems`. */
+  suggestions: ['suggestions'],
+  viewingGroup: ['groups', 'viewing-group'],
+  watchPrompts: ['watch-prompts'],
+  weeklyBrief: ['weekly-brief'],
+  widgetSchedule: ['widget-schedule'],
+} as const satisfies Record<string, QueryKey>;
+
+/** The queries that the server derives from the releases of the user's tracked items. */
+export const RELEASE_QUERY_KEYS: QueryKey[] = [
+  QUERY_KEYS.alerts,
+  QUERY_KEYS.brief,
+  QUERY_KEYS.calendarSync,
+  QUERY_KEYS.catalogChanges,
+  QUERY_KEYS.countdown,
+  QUERY_KEYS.watchPrompts,
+  QUERY_KEYS.weeklyBrief,
+  QUERY_KEYS.widgetSchedule,
+];
+
+/** The queries that depend on who the user's friends are and on what they share. */
+export const FRIENDSHIP_QUERY_KEYS: QueryKey[] = [
+  QUERY_KEYS.feed,
+  QUERY_KEYS.feedUnseenCount,
+  QUERY_KEYS.friend,
+  QUERY_KEYS.friends,
+  QUERY_KEYS.groups,
+  QUERY_KEYS.invites,
+  QUERY_KEYS.itemFriends,
+  QUERY_KEYS.suggestions,
+  QUERY_KEYS.weeklyBrief,
+];
+
+/** The queries that name the members of the user's viewing groups. */
+export const CO_VIEWER_QUERY_KEYS: QueryKey[] = [
+  QUERY_KEYS.alerts,
+  QUERY_KEYS.groups,
+  QUERY_KEYS.item,
+  QUERY_KEYS.myList,
+  QUERY_KEYS.watchPrompts,
+];
