@@ -1,4 +1,4 @@
-import { getRecentStartDate } from '../../lists/brief/sections.js';
+import { getRecentStartDate } from '../releases/release.js';
 import type { ItemSnapshot } from '../storage/snapshot-queries.js';
 import { compareByDate, isWithdrawn } from '../releases/release.js';
 import { isAhead, NO_DATE, type DetectedChange } from './date-change.js';

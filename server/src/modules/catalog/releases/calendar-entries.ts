@@ -1,5 +1,68 @@
-import type { CalendarEntry } from './calendar-queries.js';
+import type { Item } from '../../../database/models/catalog.js';
+import type { Viewer } from '../../../lib/viewer.js';
 import { formatReleaseName, formatTime } from './labels.js';
+import { getRegionalReleases, type ReleaseSource } from './regional-releases.js';
+import { compareEpisodes, createEpisodeRelease } from './release.js';
+import type { Release } from './schemas.js';
+
+export interface CalendarEpisode {
+  id: string;
+  season: number;
+  number: number;
+  airDate: string;
+  airsAt: number | null;
+}
+
+/** A release on an exact local day. A show has one per day, however many episodes air. */
+export interface CalendarEntry {
+  item: Pick<Item, 'id' | 'category' | 'title' | 'subtitle' | 'coverUrl'>;
+  release: Release;
+  /** The local day. */
+  date: string;
+  /** The provider's date, which unlike `date` is the same in every time zone. */
+  providerDate: string;
+  /** In viewing order; empty unless `release.type` is `episode`. */
+  episodes: CalendarEpisode[];
+}
+
+export type CalendarLocale = Pick<Viewer, 'region' | 'timeZone'>;
+
+export type CalendarSource = ReleaseSource &
+  CalendarEntry['item'] &
+  Pick<Item, 'lifecycle'> & { episodes: CalendarEpisode[] };
+
+/** Returns the exactly dated releases of `source`, in no order. */
+export function createCalendarEntries(
+  source: CalendarSource,
+  { region, timeZone }: CalendarLocale,
+): CalendarEntry[] {
+  const { id, category, title, subtitle, coverUrl } = source;
+  const item = { id, category, title, subtitle, coverUrl };
+
+  const episodeEntriesByDate = new Map<string, CalendarEntry>();
+  for (const episode of source.episodes.toSorted(compareEpisodes)) {
+    const { season, number, airDate, airsAt } = episode;
+    const release = createEpisodeRelease({ season, number, airDate, airsAt, count: 0 }, timeZone);
+    const date = release.date ?? airDate;
+    const entry = episodeEntriesByDate.get(date) ?? {
+      item,
+      release,
+      date,
+      providerDate: airDate,
+      episodes: [],
+    };
+    entry.episodes.push(episode);
+    entry.release.episodeCount += 1;
+    episodeEntriesByDate.set(date, entry);
+  }
+
+  const entries = [...episodeEntriesByDate.values()];
+  for (const release of getRegionalReleases(source, region)) {
+    if (release.date === null || release.datePrecision !== 'day') continue;
+    entries.push({ item, release, date: release.date, providerDate: release.date, episodes: [] });
+  }
+  return entries;
+}
 
 /** "S2 E6 at 21:00", "In cinemas", "Streaming on Lumen" or "New book by Ada Vale". */
 export function describeRelease({ item, release }: CalendarEntry, region: string): string {
@@ -14,7 +77,7 @@ export function describeRelease({ item, release }: CalendarEntry, region: string
 }
 
 /** Keeps one a day of an item's sorted `entries`. A season's date is redundant once its episodes are dated. */
-export function selectDailyEntries(entries: CalendarEntry[]): CalendarEntry[] {
+export function pickDailyEntries(entries: CalendarEntry[]): CalendarEntry[] {
   const hasEpisodes = (season: number | null): boolean =>
     entries.some(({ release }) => release.type === 'episode' && release.season === season);
   const distinctEntries = entries.filter(
@@ -22,3 +85,5 @@ export function selectDailyEntries(entries: CalendarEntry[]): CalendarEntry[] {
   );
   return distinctEntries.filter(({ date }, index) => date !== distinctEntries[index - 1]?.date);
 }
+
+export const selectDailyEntries = pickDailyEntries;

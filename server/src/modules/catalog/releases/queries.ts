@@ -1,8 +1,18 @@
+import { Op } from 'sequelize';
+
 import type { Database, SqlParameters } from '../../../database/database.js';
 import type { Item } from '../../../database/models/catalog.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import { getSchedule, type ScheduleSource } from './schedule.js';
-import type { Schedule } from './schemas.js';
+import { pickByIds } from '../../../lib/collections.js';
+import { getRegionalReleases } from './regional-releases.js';
+import { selectScheduleSources } from './releases-sql.js';
+import {
+  createScheduledItem,
+  getSchedule,
+  type ScheduledItem,
+  type ScheduleSource,
+} from './schedule.js';
+import type { Release, Schedule } from './schemas.js';
 import { createItemsJsonSql, getViewerParameters, SCHEDULE_SOURCE_FIELDS_SQL } from './sql.js';
 
 export type ItemSchedule = Schedule &
@@ -29,4 +39,28 @@ export async function listItemSchedules(
     { ...getViewerParameters(viewer), ...parameters },
   );
   return sources.map((source) => createItemSchedule(source, viewer));
+}
+
+/** Returns the items in the order of `itemIds`, skipping unknown ids. */
+export async function listScheduledItems(
+  database: Database,
+  viewer: Viewer,
+  itemIds: string[],
+): Promise<ScheduledItem[]> {
+  if (itemIds.length === 0) return [];
+  const sources = await selectScheduleSources(database, viewer, itemIds);
+  return pickByIds(sources, itemIds).map((source) => createScheduledItem(source, viewer));
+}
+
+/** Returns the releases of `item` for `region`, in date order. */
+export async function listRegionalReleases(
+  database: Database,
+  { id, localTime, startsAt }: Item,
+  region: string,
+): Promise<Release[]> {
+  const releases = await database.models.Release.findAll({
+    where: { itemId: id, [Op.or]: [{ region }, { region: null }, { isEarliest: true }] },
+    order: ['region', 'isEarliest', 'type', 'platform'],
+  });
+  return getRegionalReleases({ localTime, startsAt, releases }, region);
 }

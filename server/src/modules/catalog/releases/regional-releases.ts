@@ -42,11 +42,11 @@ export function createReleaseRows(
   );
 }
 
-/** Selects one row per release, in date order: that of `region`, else worldwide, else the earliest. */
-function selectRegionalRows(rows: ReleaseRow[], region: string): ReleaseRow[] {
+/** Picks one row per release, in date order: that of `region`, else worldwide, else the earliest. */
+function pickRegionalRows(rows: ReleaseRow[], region: string): ReleaseRow[] {
   if (rows.length < 2) return rows;
 
-  const selectedRows = [...groupBy(rows.toSorted(compareByDate), getReleaseKey).values()]
+  const pickedRows = [...groupBy(rows.toSorted(compareByDate), getReleaseKey).values()]
     .map(
       (candidates) =>
         candidates.find((row) => row.region === region && row.date !== null) ??
@@ -56,16 +56,16 @@ function selectRegionalRows(rows: ReleaseRow[], region: string): ReleaseRow[] {
     .sort(compareByDate);
 
   // Another country's date must not make the item available before the region's own first release.
-  const firstLocalRow = selectedRows.find(
+  const firstLocalRow = pickedRows.find(
     (row) => row.date !== null && (row.region ?? region) === region,
   );
-  return selectedRows.filter((row) => !firstLocalRow || compareByDate(row, firstLocalRow) >= 0);
+  return pickedRows.filter((row) => !firstLocalRow || compareByDate(row, firstLocalRow) >= 0);
 }
 
 /** Returns an item's releases for `region` in date order, merging platforms that share a date. */
 export function getRegionalReleases(source: ReleaseSource, region: string): Release[] {
   const releases: Release[] = [];
-  for (const row of selectRegionalRows(source.releases, region)) {
+  for (const row of pickRegionalRows(source.releases, region)) {
     const { type, season, date, datePrecision } = row;
     const platforms = row.platform === null ? [] : [row.platform];
     const sameDayRelease = releases.find(

@@ -1,9 +1,18 @@
 import type { Category, ItemLifecycle, ReleaseType } from '../../../lib/catalog-enums.js';
 import { compareText } from '../../../lib/text.js';
-import { formatInstant, getLocalDateTime } from '../../../lib/time.js';
+import { addDays, formatInstant, getLocalDateTime } from '../../../lib/time.js';
 import type { Release } from './schemas.js';
 
 const UNDATED_SORT_KEY = '9999';
+const RECENT_DAY_COUNT = 7;
+/** An episode's local day is within this many days of the broadcaster's `airDate`. */
+export const MAX_AIR_DATE_SHIFT_DAYS = 2;
+
+/** Both ends are included. */
+export interface DateRange {
+  startDate: string;
+  endDate: string;
+}
 
 export interface AirTime {
   airDate: string | null;
@@ -18,6 +27,24 @@ interface EpisodePosition {
 /** The `count` episodes that air on one day, starting with `number`. */
 export interface EpisodeBatch extends AirTime, EpisodePosition {
   count: number;
+}
+
+/** The first day whose releases still count as recent on `today`. */
+export function getRecentStartDate(today: string): string {
+  return addDays(today, 1 - RECENT_DAY_COUNT);
+}
+
+/** Bounds the `airDate` of the episodes whose local day is within `range` in any time zone. */
+export function getAirDateRange(range: DateRange): { minAirDate: string; maxAirDate: string } {
+  return {
+    minAirDate: addDays(range.startDate, -MAX_AIR_DATE_SHIFT_DAYS),
+    maxAirDate: addDays(range.endDate, MAX_AIR_DATE_SHIFT_DAYS),
+  };
+}
+
+/** A range from `startDate` whose end is later than any release. */
+export function createOpenRange(startDate: string): DateRange {
+  return { startDate, endDate: '9999-01-01' };
 }
 
 export function createUndatedRelease(type: ReleaseType): Release {

@@ -12,8 +12,17 @@ import {
 } from './release.js';
 import type { ItemStatus, Release, Schedule } from './schemas.js';
 
-export interface ScheduleSource
-  extends ReleaseSource, Pick<Item, 'id' | 'category' | 'lifecycle' | 'normalizedTitle'> {
+type ListedItem = Pick<
+  Item,
+  'id' | 'category' | 'lifecycle' | 'title' | 'normalizedTitle' | 'subtitle' | 'coverUrl' | 'year'
+>;
+
+export interface ScheduledItem extends ListedItem, Schedule {
+  /** False until the item's dates are fetched. */
+  hasSchedule: boolean;
+}
+
+export interface ScheduleSource extends ListedItem, ReleaseSource, Pick<Item, 'detailsFetchedAt'> {
   /** The regular episodes of the last air day up to the viewer's today. */
   latestEpisodes: EpisodeBatch | null;
   /** The regular episodes of the next air day, or else the first undated one. */
@@ -106,4 +115,22 @@ export function getSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
   return source.category === 'tv'
     ? getShowSchedule(source, viewer)
     : getNonEpisodicSchedule(source, viewer);
+}
+
+export function createScheduledItem(source: ScheduleSource, viewer: Viewer): ScheduledItem {
+  const { id, category, lifecycle, title, normalizedTitle, subtitle, coverUrl, year } = source;
+  const hasSchedule =
+    source.detailsFetchedAt !== null || source.releases.some(({ date }) => date !== null);
+  return {
+    id,
+    category,
+    lifecycle,
+    title,
+    normalizedTitle,
+    subtitle,
+    coverUrl,
+    year,
+    hasSchedule,
+    ...getSchedule(source, viewer),
+  };
 }

@@ -1,18 +1,14 @@
 import type { Database } from '../../../database/database.js';
 import { getNextOffset, type PageQuery } from '../../../http/schemas.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import { FOLLOW_COUNT_SQL } from '../../tracking/follows/sql.js';
-import type { ItemLabel } from '../../tracking/items/schemas.js';
+import { listScheduledItems } from '../../catalog/releases/queries.js';
+import { createOpenRange, getRecentStartDate } from '../../catalog/releases/release.js';
 import type { Release } from '../../catalog/releases/schemas.js';
-import { getViewerParameters } from '../../catalog/releases/sql.js';
+import { countFollows } from '../../tracking/follows/queries.js';
+import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
+import type { ItemLabel } from '../../tracking/items/schemas.js';
 import type { Brief, BriefEntry } from './schemas.js';
-import {
-  createBriefSections,
-  getRecentStartDate,
-  type BriefItem,
-  type SectionRow,
-} from './sections.js';
-import { NON_EPISODIC_ITEMS_JSON_SQL, SHOWS_JSON_SQL } from './sql.js';
+import { createBriefSections, type SectionRow } from './sections.js';
 
 export function createBriefEntry(item: ItemLabel, release: Release): BriefEntry {
   const { id, category, title, subtitle, coverUrl } = item;
@@ -24,20 +20,14 @@ export async function getBrief(
   viewer: Viewer,
   page: PageQuery,
 ): Promise<Brief> {
-  const parameters = {
-    ...getViewerParameters(viewer),
-    recentStartDate: getRecentStartDate(viewer.today),
-  };
-  // As separate queries, the two parts of a long list are read in parallel.
-  const [shows, { nonEpisodicItems, followCount }] = await Promise.all([
-    database.selectJson<BriefItem[]>(`SELECT ${SHOWS_JSON_SQL} AS json`, parameters),
-    database.selectJson<{ nonEpisodicItems: BriefItem[]; followCount: number }>(
-      `SELECT json_object('nonEpisodicItems', ${NON_EPISODIC_ITEMS_JSON_SQL},
-         'followCount', ${FOLLOW_COUNT_SQL}) AS json`,
-      parameters,
-    ),
+  const range = createOpenRange(getRecentStartDate(viewer.today));
+  const [trackedItems, followCount] = await Promise.all([
+    listTrackedItems(database, [viewer.userId], { range, isUndatedIncluded: true }),
+    countFollows(database, viewer.userId),
   ]);
-  const sections = createBriefSections([...shows, ...nonEpisodicItems], viewer);
+  const itemIds = trackedItems.map(({ itemId }) => itemId);
+  const items = await listScheduledItems(database, viewer, itemIds);
+  const sections = createBriefSections(items, viewer.today);
   const createPageEntries = (rows: SectionRow[]): BriefEntry[] =>
     rows
       .slice(page.offset, page.offset + page.limit)

@@ -1,27 +1,18 @@
 import { compareText } from '../../../lib/text.js';
 import { addDays } from '../../../lib/time.js';
-import type { Viewer } from '../../../lib/viewer.js';
-import type { ItemLabel } from '../../tracking/items/schemas.js';
-import { compareByDate, isWithdrawn } from '../../catalog/releases/release.js';
-import { getSchedule, type ScheduleSource } from '../../catalog/releases/schedule.js';
+import { compareByDate, getRecentStartDate, isWithdrawn } from '../../catalog/releases/release.js';
+import type { ScheduledItem } from '../../catalog/releases/schedule.js';
 import type { Release } from '../../catalog/releases/schemas.js';
 import type { Brief } from './schemas.js';
 
-const RECENT_DAY_COUNT = 7;
 const UPCOMING_DAY_COUNT = 90;
 
-export type BriefItem = ItemLabel & ScheduleSource;
-
 export interface SectionRow {
-  item: BriefItem;
+  item: ScheduledItem;
   release: Release;
 }
 
 type BriefSections = Record<keyof Brief['totalCounts'], SectionRow[]>;
-
-export function getRecentStartDate(today: string): string {
-  return addDays(today, 1 - RECENT_DAY_COUNT);
-}
 
 function isOnDayBetween(
   { date, datePrecision }: Release,
@@ -44,8 +35,7 @@ function compareNewestFirst(left: SectionRow, right: SectionRow): number {
 }
 
 /** Gives each item at most one recent row (its latest release) and one other row (its next). */
-export function createBriefSections(items: BriefItem[], viewer: Viewer): BriefSections {
-  const { today } = viewer;
+export function createBriefSections(items: ScheduledItem[], today: string): BriefSections {
   const recentStartDate = getRecentStartDate(today);
   const upcomingEndDate = addDays(today, UPCOMING_DAY_COUNT);
   const recentRows: SectionRow[] = [];
@@ -53,8 +43,8 @@ export function createBriefSections(items: BriefItem[], viewer: Viewer): BriefSe
   const laterRows: SectionRow[] = [];
 
   for (const item of items) {
-    if (isWithdrawn(item)) continue;
-    const { latestRelease, nextRelease } = getSchedule(item, viewer);
+    if (!item.hasSchedule || isWithdrawn(item)) continue;
+    const { latestRelease, nextRelease } = item;
     if (latestRelease && isOnDayBetween(latestRelease, recentStartDate, today)) {
       recentRows.push({ item, release: latestRelease });
     }

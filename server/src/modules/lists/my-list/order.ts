@@ -1,46 +1,54 @@
+import type { Database } from '../../../database/database.js';
+import { CATEGORIES, type Category } from '../../../lib/catalog-enums.js';
 import { compareText } from '../../../lib/text.js';
-import type { ItemSchedule } from '../../catalog/releases/queries.js';
+import type { Viewer } from '../../../lib/viewer.js';
+import { listScheduledItems } from '../../catalog/releases/queries.js';
 import { compareByDate } from '../../catalog/releases/release.js';
-import type { Schedule } from '../../catalog/releases/schemas.js';
-import { LIST_GROUPS, type ListGroup } from './schemas.js';
+import type { ScheduledItem } from '../../catalog/releases/schedule.js';
+import type { ListedFollow } from '../../tracking/follows/queries.js';
+import { LIST_GROUPS, type CategoryCounts, type ListGroup } from './schemas.js';
 
-/** A follow reduced to what orders it. */
+/** A follow with what orders it. */
 export interface ListRow {
   id: string;
+  follow: ListedFollow;
   /** Null for a creator. */
-  schedule: Schedule | null;
+  item: ScheduledItem | null;
   group: ListGroup;
-  /** The awaited date; null when there is none. */
+  /** Today if the item has a release today, else the date of its next one. */
   date: string | null;
   latestDate: string;
   normalizedTitle: string;
 }
 
-function getListGroup({ category, status, nextRelease }: ItemSchedule): ListGroup {
+interface OrderedList {
+  categoryCounts: CategoryCounts;
+  /** Null if no category was requested and the list is empty. */
+  category: Category | null;
+  rows: ListRow[];
+}
+
+function getListGroup({ category, status, nextRelease }: ScheduledItem): ListGroup {
   if (category === 'tv') return status === 'out_now' ? 'coming_soon' : status;
   if (category === 'movie') return status;
   if (nextRelease?.date) return 'upcoming';
   return status === 'out_now' ? 'released' : 'undated';
 }
 
-export function createItemRow(item: ItemSchedule, today: string): ListRow {
+function createItemRow(follow: ListedFollow, item: ScheduledItem, today: string): ListRow {
+  const { id, normalizedTitle } = item;
   const latestDate = item.latestRelease?.date ?? '';
-  return {
-    id: item.id,
-    schedule: item,
-    group: getListGroup(item),
-    date: latestDate === today ? today : (item.nextRelease?.date ?? null),
-    latestDate,
-    normalizedTitle: item.normalizedTitle,
-  };
+  const date = latestDate === today ? today : (item.nextRelease?.date ?? null);
+  return { id, follow, item, group: getListGroup(item), date, latestDate, normalizedTitle };
 }
 
-export function createCreatorRow(creator: Pick<ListRow, 'id' | 'normalizedTitle'>): ListRow {
-  return { ...creator, schedule: null, group: 'creators', date: null, latestDate: '' };
+function createCreatorRow(follow: ListedFollow, normalizedTitle: string): ListRow {
+  const id = follow.targetId;
+  return { id, follow, item: null, group: 'creators', date: null, latestDate: '', normalizedTitle };
 }
 
-/** Orders by group, then soonest awaited, then most recently released, then title. */
-export function compareListRows(left: ListRow, right: ListRow): number {
+/** Orders by group, then soonest date, then most recently released, then title. */
+function compareListRows(left: ListRow, right: ListRow): number {
   return (
     LIST_GROUPS.indexOf(left.group) - LIST_GROUPS.indexOf(right.group) ||
     compareByDate(left, right) ||
@@ -50,10 +58,55 @@ export function compareListRows(left: ListRow, right: ListRow): number {
   );
 }
 
+async function listItemRows(
+  database: Database,
+  viewer: Viewer,
+  follows: ListedFollow[],
+): Promise<ListRow[]> {
+  const followsById = new Map(follows.map((follow) => [follow.targetId, follow]));
+  const items = await listScheduledItems(database, viewer, [...followsById.keys()]);
+  return items.flatMap((item) => {
+    const follow = followsById.get(item.id);
+    return follow ? createItemRow(follow, item, viewer.today) : [];
+  });
+}
+
+async function listCreatorRows(database: Database, follows: ListedFollow[]): Promise<ListRow[]> {
+  if (follows.length === 0) return [];
+  const creators = await database.models.Creator.findAll({
+    attributes: ['id', 'normalizedName'],
+    where: { id: follows.map((follow) => follow.targetId) },
+    raw: true,
+  });
+  const namesById = new Map(creators.map(({ id, normalizedName }) => [id, normalizedName]));
+  return follows.map((follow) => createCreatorRow(follow, namesById.get(follow.targetId) ?? ''));
+}
+
+/** Orders the `follows` of `requestedCategory` for `viewer`. The default is the first non-empty one. */
+export async function orderFollows(
+  database: Database,
+  viewer: Viewer,
+  follows: ListedFollow[],
+  requestedCategory?: Category | null,
+): Promise<OrderedList> {
+  const categoryCounts = { tv: 0, movie: 0, book: 0, music: 0, game: 0, event: 0 };
+  for (const follow of follows) categoryCounts[follow.category] += 1;
+  const category = requestedCategory ?? CATEGORIES.find((name) => categoryCounts[name] > 0) ?? null;
+
+  const categoryFollows = follows.filter((follow) => follow.category === category);
+  const itemFollows = categoryFollows.filter((follow) => follow.targetType === 'item');
+  const creatorFollows = categoryFollows.filter((follow) => follow.targetType === 'creator');
+  const [itemRows, creatorRows] = await Promise.all([
+    listItemRows(database, viewer, itemFollows),
+    listCreatorRows(database, creatorFollows),
+  ]);
+  return { categoryCounts, category, rows: [...itemRows, ...creatorRows].sort(compareListRows) };
+}
+
 export function getItemIds(rows: ListRow[]): string[] {
-  return rows.filter((row) => row.schedule).map((row) => row.id);
+  return rows.filter((row) => row.item).map((row) => row.id);
 }
 
 export function getCreatorIds(rows: ListRow[]): string[] {
-  return rows.filter((row) => !row.schedule).map((row) => row.id);
+  return rows.filter((row) => !row.item).map((row) => row.id);
 }

@@ -9,7 +9,7 @@ import {
   getViewerParameters,
   SCHEDULE_SOURCE_FIELDS_SQL,
 } from '../../catalog/releases/sql.js';
-import { compareListRows, createCreatorRow, createItemRow, type ListRow } from './order.js';
+import { compareListRows, createCreatorRow, createItemRow, type ListRow } from './old-order.js';
 import type { CategoryCounts } from './schemas.js';
 
 /** The follows that make up a list, as a condition on `follows`. */

@@ -8,7 +8,7 @@ import {
   listItemSummaryBases,
   selectJsonByIds,
 } from '../../tracking/items/queries.js';
-import { getCreatorIds, getItemIds, type ListRow } from '../my-list/order.js';
+import { getCreatorIds, getItemIds, type ListRow } from '../my-list/old-order.js';
 import { getOrderedList } from '../my-list/row-queries.js';
 import { createIsFinishedSql, createIsLovedSql } from '../../tracking/progress/sql.js';
 import { createIsVisibleSql } from '../../social/friends/policy.js';

@@ -1,23 +1,36 @@
 import type { Database } from '../../../database/database.js';
-import { createJsonBooleanSql } from '../../../database/sql.js';
+import type { User } from '../../../database/models/accounts.js';
 import { HttpError } from '../../../http/errors.js';
-import { ACTIVE_RADIUS_KM_SQL } from '../follows/sql.js';
+import { groupBy } from '../../../lib/collections.js';
+import { getUser } from '../../accounts/users/queries.js';
+import { applyPlanToLocations } from './policy.js';
 import type { EventLocationDetails } from './schemas.js';
 
-/** Returns the locations in the order in which they were added. */
-export function listEventLocations(
+/** Returns each user's locations in the order in which they were added. */
+export async function getEventLocationsByUserId(
+  database: Database,
+  users: Pick<User, 'id' | 'plan'>[],
+): Promise<Map<string, EventLocationDetails[]>> {
+  const locations = await database.models.EventLocation.findAll({
+    where: { userId: users.map((user) => user.id) },
+    order: ['position'],
+    raw: true,
+  });
+  const locationsByUserId = groupBy(locations, (location) => location.userId);
+  return new Map(
+    users.map((user) => [
+      user.id,
+      applyPlanToLocations(user, locationsByUserId.get(user.id) ?? []),
+    ]),
+  );
+}
+
+export async function listEventLocations(
   database: Database,
   userId: string,
 ): Promise<EventLocationDetails[]> {
-  return database.selectJson(
-    `SELECT json_group_array(json_object('id', event_locations.id, 'name', name,
-       'latitude', latitude, 'longitude', longitude,
-       'radiusKm', coalesce(${ACTIVE_RADIUS_KM_SQL}, radius_km),
-       'isActive', ${createJsonBooleanSql(`${ACTIVE_RADIUS_KM_SQL} IS NOT NULL`)})
-       ORDER BY position) AS json
-     FROM event_locations JOIN users ON users.id = event_locations.user_id WHERE users.id = $userId`,
-    { userId },
-  );
+  const user = await getUser(database, userId);
+  return (await getEventLocationsByUserId(database, [user])).get(userId) ?? [];
 }
 
 export async function getEventLocation(

@@ -1,17 +1,28 @@
+import { Op } from 'sequelize';
+
 import type { Database, SqlParameters } from '../../../database/database.js';
 import type { Item } from '../../../database/models/catalog.js';
 import { HttpError } from '../../../http/errors.js';
+import { groupBy, pickByIds } from '../../../lib/collections.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import { getSchedule, type ScheduleSource } from '../../catalog/releases/schedule.js';
-import type { Schedule } from '../../catalog/releases/schemas.js';
-import { getViewerParameters } from '../../catalog/releases/sql.js';
-import type { CreatorSummary, ItemLabel, ItemSummary, Link } from './schemas.js';
+import { listScheduledItems } from '../../catalog/releases/queries.js';
 import {
-  CREATOR_SUMMARY_JSON_SQL,
-  ITEM_LABEL_JSON_SQL,
-  ITEM_SUMMARY_BASE_JSON_SQL,
-  ITEM_SUMMARY_SOURCE_JSON_SQL,
-} from './sql.js';
+  getSchedule,
+  type ScheduledItem,
+  type ScheduleSource,
+} from '../../catalog/releases/schedule.js';
+import type { Schedule } from '../../catalog/releases/schemas.js';
+import { getFollowedIds } from '../follows/queries.js';
+import type { CreatorSummary, ItemLabel, ItemSummary, Link } from './schemas.js';
+import { ITEM_SUMMARY_BASE_JSON_SQL } from './sql.js';
+
+export const ITEM_LABEL_ATTRIBUTES = [
+  'id',
+  'category',
+  'title',
+  'subtitle',
+  'coverUrl',
+] satisfies (keyof ItemLabel)[];
 
 export type ItemSummaryBase = Omit<ItemSummary, keyof Schedule>;
 export type ItemSummarySource = ScheduleSource & ItemSummaryBase;
@@ -74,10 +85,6 @@ export async function selectJsonByIds<Value>(
   );
 }
 
-export function listItemLabels(database: Database, itemIds: string[]): Promise<ItemLabel[]> {
-  return selectJsonByIds(database, 'items', ITEM_LABEL_JSON_SQL, itemIds);
-}
-
 export function listItemSummaryBases(
   database: Database,
   { userId }: Viewer,
@@ -86,39 +93,97 @@ export function listItemSummaryBases(
   return selectJsonByIds(database, 'items', ITEM_SUMMARY_BASE_JSON_SQL, itemIds, { userId });
 }
 
+export function presentItemSummary(
+  item: ScheduledItem,
+  isFollowed: boolean,
+  viewer: Viewer,
+): ItemSummary {
+  const { id, category, title, subtitle, coverUrl, year, lifecycle, hasSchedule } = item;
+  const { status, latestRelease, nextRelease } = hasSchedule
+    ? item
+    : createPlaceholderSchedule(year, viewer);
+  return {
+    id,
+    category,
+    title,
+    subtitle,
+    coverUrl,
+    year,
+    lifecycle,
+    isFollowed,
+    hasSchedule,
+    status,
+    latestRelease,
+    nextRelease,
+  };
+}
+
+/** Returns the labels in the order of `itemIds`, skipping unknown ids. */
+export async function listItemLabels(database: Database, itemIds: string[]): Promise<ItemLabel[]> {
+  if (itemIds.length === 0) return [];
+  const labels = await database.models.Item.findAll({
+    attributes: ITEM_LABEL_ATTRIBUTES,
+    where: { id: itemIds },
+    raw: true,
+  });
+  return pickByIds(labels, itemIds);
+}
+
+/** Returns the summaries in the order of `itemIds`, skipping unknown ids. */
 export async function listItemSummaries(
   database: Database,
   viewer: Viewer,
   itemIds: string[],
 ): Promise<ItemSummary[]> {
-  const sources = await selectJsonByIds<ItemSummarySource>(
-    database,
-    'items',
-    ITEM_SUMMARY_SOURCE_JSON_SQL,
-    itemIds,
-    getViewerParameters(viewer),
-  );
-  return sources.map((source) => createItemSummary(source, viewer));
+  const [items, followedIds] = await Promise.all([
+    listScheduledItems(database, viewer, itemIds),
+    getFollowedIds(database, viewer.userId, 'item', itemIds),
+  ]);
+  return items.map((item) => presentItemSummary(item, followedIds.has(item.id), viewer));
 }
 
-export function listCreatorSummaries(
+export async function getItemSummariesById(
+  database: Database,
+  viewer: Viewer,
+  itemIds: string[],
+): Promise<Map<string, ItemSummary>> {
+  const items = await listItemSummaries(database, viewer, [...new Set(itemIds)]);
+  return new Map(items.map((item) => [item.id, item]));
+}
+
+/** Returns the summaries in the order of `creatorIds`, skipping unknown ids. */
+export async function listCreatorSummaries(
   database: Database,
   { userId }: Viewer,
   creatorIds: string[],
 ): Promise<CreatorSummary[]> {
-  return selectJsonByIds(database, 'creators', CREATOR_SUMMARY_JSON_SQL, creatorIds, { userId });
+  if (creatorIds.length === 0) return [];
+  const [creators, followedIds] = await Promise.all([
+    database.models.Creator.findAll({ where: { id: creatorIds }, raw: true }),
+    getFollowedIds(database, userId, 'creator', creatorIds),
+  ]);
+  return pickByIds(creators, creatorIds).map(({ id, kind, name, subtitle, imageUrl }) => ({
+    id,
+    kind,
+    name,
+    subtitle,
+    imageUrl,
+    isFollowed: followedIds.has(id),
+  }));
 }
 
 /** Returns where to watch, listen to or buy the item or creator `targetId` in the viewer's region. */
-export function listLinks(
+export async function listLinks(
   database: Database,
   { region }: Viewer,
   targetId: string,
 ): Promise<Link[]> {
-  return database.selectRows(
-    `SELECT kind, name, url, logo_url AS logoUrl, provider
-     FROM catalog_links WHERE target_id = $targetId AND coalesce(region, $region) = $region
-     GROUP BY kind, lower(name) ORDER BY min(id)`,
-    { targetId, region },
-  );
+  const links = await database.models.CatalogLink.findAll({
+    attributes: ['kind', 'name', 'url', 'logoUrl', 'provider'],
+    where: { targetId, [Op.or]: [{ region }, { region: null }] },
+    order: ['id'],
+    raw: true,
+  });
+  const linksByName = groupBy(links, ({ kind, name }) => `${kind} ${name.toLowerCase()}`);
+  return [...linksByName.values()].map(([firstLink]) => firstLink);
 }

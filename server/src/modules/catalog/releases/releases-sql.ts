@@ -1,0 +1,85 @@
+import type { Database } from '../../../database/database.js';
+import type { Viewer } from '../../../lib/viewer.js';
+import type { CalendarSource } from './calendar-entries.js';
+import { getAirDateRange, type DateRange } from './release.js';
+import type { ScheduleSource } from './schedule.js';
+
+/**
+ * Returns the sources in no order. In a query with `min(number)`, SQLite takes the columns that are
+ * not aggregated from the row that holds the minimum.
+ */
+export function selectScheduleSources(
+  database: Database,
+  { region, today, tomorrowStartsAt }: Viewer,
+  itemIds: string[],
+): Promise<ScheduleSource[]> {
+  return database.selectJson(
+    `SELECT json_group_array(json_object(
+       'id', id, 'category', category, 'lifecycle', lifecycle, 'title', title,
+       'normalizedTitle', normalized_title, 'subtitle', subtitle, 'coverUrl', cover_url,
+       'year', year, 'localTime', local_time, 'startsAt', starts_at,
+       'detailsFetchedAt', details_fetched_at,
+       'releases', (
+         SELECT json_group_array(json_object('type', type, 'region', region, 'platform', platform,
+           'season', season, 'date', date, 'datePrecision', date_precision))
+         FROM releases
+         WHERE item_id = items.id AND (region = $region OR region IS NULL OR is_earliest)),
+       'latestEpisodes', CASE category WHEN 'tv' THEN (
+         SELECT json_object('season', season, 'number', min(number), 'count', count(*),
+           'airDate', air_date, 'airsAt', airs_at)
+         FROM episodes
+         WHERE item_id = items.id AND deleted_at IS NULL AND number IS NOT NULL AND air_date = (
+           SELECT max(air_date) FROM episodes
+           WHERE item_id = items.id AND deleted_at IS NULL AND number IS NOT NULL
+             AND air_date <= $maxAirDate
+             AND coalesce(airs_at < $tomorrowStartsAt, air_date <= $today))
+         GROUP BY season ORDER BY season LIMIT 1) END,
+       'nextEpisodes', CASE category WHEN 'tv' THEN (
+         SELECT json_object('season', season, 'number', min(number), 'count', count(*),
+           'airDate', air_date, 'airsAt', airs_at)
+         FROM episodes
+         WHERE item_id = items.id AND deleted_at IS NULL AND number IS NOT NULL AND air_date IS (
+           SELECT min(air_date) FROM episodes
+           WHERE item_id = items.id AND deleted_at IS NULL AND number IS NOT NULL
+             AND air_date >= $minAirDate
+             AND coalesce(airs_at >= $tomorrowStartsAt, air_date > $today))
+         GROUP BY season ORDER BY season LIMIT 1) END
+     )) AS json
+     FROM items WHERE id IN (SELECT value FROM json_each($itemIds))`,
+    {
+      itemIds,
+      region,
+      today,
+      tomorrowStartsAt,
+      ...getAirDateRange({ startDate: today, endDate: today }),
+    },
+  );
+}
+
+/** Returns the sources in no order, each with the regular episodes that can air within `range`. */
+export function selectCalendarSources(
+  database: Database,
+  itemIds: string[],
+  region: string,
+  range: DateRange,
+): Promise<CalendarSource[]> {
+  return database.selectJson(
+    `SELECT json_group_array(json_object(
+       'id', id, 'category', category, 'lifecycle', lifecycle, 'title', title,
+       'subtitle', subtitle, 'coverUrl', cover_url, 'localTime', local_time, 'startsAt', starts_at,
+       'releases', (
+         SELECT json_group_array(json_object('type', type, 'region', region, 'platform', platform,
+           'season', season, 'date', date, 'datePrecision', date_precision))
+         FROM releases
+         WHERE item_id = items.id AND (region = $region OR region IS NULL OR is_earliest)),
+       'episodes', (
+         SELECT json_group_array(json_object('id', episodes.id, 'season', season, 'number', number,
+           'airDate', air_date, 'airsAt', airs_at))
+         FROM episodes
+         WHERE item_id = items.id AND category = 'tv' AND deleted_at IS NULL AND number IS NOT NULL
+           AND air_date BETWEEN $minAirDate AND $maxAirDate)
+     )) AS json
+     FROM items WHERE id IN (SELECT value FROM json_each($itemIds))`,
+    { itemIds, region, ...getAirDateRange(range) },
+  );
+}

@@ -1,0 +1,124 @@
+import type { Database } from '../../../database/database.js';
+import type { Item } from '../../../database/models/catalog.js';
+import type { Category, CreatorKind, TargetType } from '../../../lib/catalog-enums.js';
+import { getAirDateRange, type DateRange } from '../../catalog/releases/release.js';
+
+/** A list has thousands of follows, and JSON arrays parse faster than objects. */
+type FollowRow = [
+  userId: string,
+  targetType: TargetType,
+  targetId: string,
+  category: Category,
+  isMuted: 0 | 1,
+  isPrivate: 0 | 1,
+  followedAt: number,
+];
+
+export type Work = Pick<Item, 'category' | 'language' | 'latitude' | 'longitude'>;
+
+/** A follow with one item that it leads to. */
+export interface FollowPath {
+  userId: string;
+  itemId: string;
+  isMuted: 0 | 1;
+  followedAt: number;
+  /** Set if the follow's target is a creator of the item, and null if it is the item. */
+  work: Work | null;
+}
+
+export interface TrackedItemFilter {
+  itemIds?: string[];
+  /** Keeps the items that can have a release, an episode or a ticket sale within it. */
+  range?: DateRange;
+  /** With `range`, also keeps the directly followed items whose next date is not announced. */
+  isUndatedIncluded?: boolean;
+  /** Keeps the items that have a catalog change from this instant on. */
+  minChangedAt?: number;
+}
+
+export function selectFollowRows(
+  database: Database,
+  userIds: string[],
+  categoryByCreatorKind: Record<CreatorKind, Category>,
+): Promise<FollowRow[]> {
+  return database.selectJson(
+    `SELECT json_group_array(json_array(user_id, target_type, target_id,
+       CASE target_type
+         WHEN 'item' THEN (SELECT category FROM items WHERE id = target_id)
+         ELSE (SELECT $categoryByCreatorKind ->> kind FROM creators WHERE id = target_id) END,
+       is_muted, is_private, followed_at)) AS json
+     FROM follows WHERE user_id IN (SELECT value FROM json_each($userIds)) AND is_followed`,
+    { userIds, categoryByCreatorKind: JSON.stringify(categoryByCreatorKind) },
+  );
+}
+
+export function selectFollowPaths(
+  database: Database,
+  userIds: string[],
+  { itemIds, range, isUndatedIncluded = false, minChangedAt }: TrackedItemFilter,
+): Promise<FollowPath[]> {
+  const rangeParameters = range
+    ? { ...range, ...getAirDateRange(range) }
+    : { startDate: null, endDate: null, minAirDate: null, maxAirDate: null };
+  return database.selectJson(
+    `WITH paths AS (
+       SELECT user_id, target_id AS item_id, target_type, is_muted, followed_at
+       FROM follows
+       WHERE user_id IN (SELECT value FROM json_each($userIds)) AND target_type = 'item'
+         AND is_followed
+       UNION ALL
+       SELECT user_id, item_id, target_type, is_muted, followed_at
+       FROM follows JOIN creator_items ON creator_id = target_id
+       WHERE user_id IN (SELECT value FROM json_each($userIds)) AND target_type = 'creator'
+         AND is_followed AND is_listed)
+     SELECT json_group_array(json_object(
+       'userId', user_id, 'itemId', item_id, 'isMuted', is_muted, 'followedAt', followed_at,
+       'work', CASE target_type WHEN 'creator' THEN (
+         SELECT json_object('category', category, 'language', language,
+           'latitude', latitude, 'longitude', longitude)
+         FROM items WHERE id = paths.item_id) END
+     )) AS json
+     FROM paths
+     WHERE ($itemIds IS NULL OR item_id IN (SELECT value FROM json_each($itemIds)))
+       AND ($minChangedAt IS NULL OR EXISTS (
+         SELECT 1 FROM catalog_changes
+         WHERE item_id = paths.item_id AND created_at >= $minChangedAt))
+       AND ($startDate IS NULL
+         OR EXISTS (
+           SELECT 1 FROM releases
+           WHERE item_id = paths.item_id AND date BETWEEN $startDate AND $endDate)
+         OR EXISTS (
+           SELECT 1 FROM episodes
+           WHERE item_id = paths.item_id AND deleted_at IS NULL AND number IS NOT NULL
+             AND air_date BETWEEN $minAirDate AND $maxAirDate)
+         OR item_id IN (SELECT id FROM items WHERE on_sale_at >= unixepoch($startDate) * 1000)
+         OR ($isUndatedIncluded AND target_type = 'item' AND (
+           (SELECT category = 'tv' AND lifecycle = 'active' FROM items WHERE id = paths.item_id)
+           OR (SELECT count(*) = 0 OR count(date) < count(*) FROM releases
+             WHERE item_id = paths.item_id))))`,
+    {
+      userIds,
+      itemIds: itemIds ?? null,
+      minChangedAt: minChangedAt ?? null,
+      isUndatedIncluded,
+      ...rangeParameters,
+    },
+  );
+}
+
+export function selectCreatorWorks(
+  database: Database,
+  creatorIds: string[],
+  minReleaseDate: string | null,
+): Promise<{ creatorId: string; itemId: string; work: Work }[]> {
+  return database.selectJson(
+    `SELECT json_group_array(json_object('creatorId', creator_id, 'itemId', item_id,
+       'work', json_object('category', category, 'language', language,
+         'latitude', latitude, 'longitude', longitude))) AS json
+     FROM creator_items JOIN items ON items.id = item_id
+     WHERE creator_id IN (SELECT value FROM json_each($creatorIds)) AND is_listed
+       AND ($minReleaseDate IS NULL OR category = 'tv' OR EXISTS (
+         SELECT 1 FROM releases WHERE item_id = items.id AND date >= $minReleaseDate))`,
+    { creatorIds, minReleaseDate },
+  );
+}
