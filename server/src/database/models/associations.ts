@@ -25,6 +25,8 @@ function defineTrackingAssociations(models: Models): void {
   models.EpisodeMark.belongsTo(models.User, { as: 'user', foreignKey: 'userId' });
   models.EpisodeMark.belongsTo(models.Item, { as: 'item', foreignKey: 'itemId' });
   models.EpisodeMark.belongsTo(models.Episode, { as: 'episode', foreignKey: 'episodeId' });
+  models.EpisodeMark.belongsTo(models.User, { as: 'markedBy', foreignKey: 'markedByUserId' });
+  models.ItemMark.belongsTo(models.User, { as: 'markedBy', foreignKey: 'markedByUserId' });
   models.ItemMark.belongsTo(models.User, { as: 'user', foreignKey: 'userId' });
   models.ItemMark.belongsTo(models.Item, { as: 'item', foreignKey: 'itemId' });
   models.ItemLove.belongsTo(models.User, { as: 'user', foreignKey: 'userId' });

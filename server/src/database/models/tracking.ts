@@ -68,8 +68,8 @@ export interface TrackingModels {
     'isMuted' | 'isPrivate' | 'muteUpdatedAt' | 'privacyUpdatedAt',
     { user: User; item: Item | null; creator: Creator | null }
   >;
-  EpisodeMark: ModelOf<EpisodeMark, never, { item: Item; episode: Episode }>;
-  ItemMark: ModelOf<ItemMark, never, { item: Item }>;
+  EpisodeMark: ModelOf<EpisodeMark, never, { item: Item; episode: Episode; markedBy: User }>;
+  ItemMark: ModelOf<ItemMark, never, { item: Item; markedBy: User }>;
   ItemLove: ModelOf<ItemLove, never, { user: User; item: Item }>;
   AppliedMutation: ModelOf<AppliedMutation>;
   EventLocation: ModelOf<EventLocation, 'id'>;

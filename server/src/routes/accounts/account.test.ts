@@ -28,7 +28,7 @@ import {
 import { enqueueFamilyAlerts } from '../../commands/alerts/enqueue-family-alerts.js';
 import { createToken } from '../../lib/tokens.js';
 import { accountExportSchema } from '../../modules/reports/account-export/schemas.js';
-import { EXPORT_SECTIONS } from '../../modules/reports/account-export/sql.js';
+import { EXPORT_SECTIONS } from '../../modules/reports/account-export/sections.js';
 
 /** Gives Maya rows in every feature, and puts her id, name or address into other users' rows. */
 async function startWithActiveAccount() {
@@ -196,9 +196,9 @@ describe('GET /me/export', () => {
 
   it('aborts the response when a read fails after its first part', async () => {
     const [maya] = await startWithUsers('Maya');
-    vi.spyOn(maya.server.context.database, 'selectRows')
-      .mockResolvedValueOnce([{ records: '{}' }])
-      .mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+    vi.spyOn(maya.server.context.database.models.ItemLove, 'findAll').mockRejectedValueOnce(
+      new Error('SQLITE_IOERR'),
+    );
 
     await expect(maya.api.get('/me/export')).rejects.toMatchObject({ code: 'ECONNRESET' });
   });
@@ -230,7 +230,10 @@ describe('GET /me/export', () => {
 
   it('has a section for every table that references users and is not derived', async () => {
     const [{ server }] = await startWithUsers('Maya');
-    const exportedTableNames = Object.values(EXPORT_SECTIONS).map(({ tableName }) => tableName);
+    const { models } = server.context.database;
+    const exportedTableNames = Object.values(EXPORT_SECTIONS).map(
+      ({ modelName }) => models[modelName].tableName,
+    );
 
     const tableNames = await server.context.database.selectJson(
       `SELECT json_group_array(DISTINCT tables.name) AS json
