@@ -1,11 +1,13 @@
 import { refreshCreator } from '../../src/catalog-sync/refresh-creator.js';
 import { refreshPopularItems } from '../../src/catalog-sync/refresh-popular-items.js';
-import { storeProviderItems } from '../../src/catalog-sync/store-catalog-entries.js';
+import {
+  storeProviderCreators,
+  storeProviderItems,
+} from '../../src/catalog-sync/store-catalog-entries.js';
 import { setPlanGrant } from '../../src/commands/accounts/update-plan.js';
 import type { AppContext } from '../../src/context.js';
 import type { User } from '../../src/database/models/accounts.js';
 import { DAY_MS, getLocalDateTime } from '../../src/lib/time.js';
-import { storeCreators } from '../../src/modules/catalog/storage/creator-service.js';
 import type { EntrySource } from '../../src/modules/catalog/storage/entry-source.js';
 import type { FakeCatalogProvider } from '../catalog/fake-catalog-provider.js';
 import { SAMPLE_PROVIDER_NAME, SAMPLE_TIME_ZONE } from '../catalog/sample-builder.js';
@@ -42,7 +44,7 @@ async function storeSampleCatalog(
   provider: FakeCatalogProvider,
 ): Promise<void> {
   const source: EntrySource = { provider: provider.name, depth: 'details' };
-  const creatorIds = await storeCreators(context, source, provider.creators);
+  const creatorIds = await storeProviderCreators(context, source, provider.creators);
   await storeProviderItems(context, source, provider.items);
   for (const creatorId of creatorIds) {
     await refreshCreator({ ...context, catalogProviders: [provider] }, creatorId, {
@@ -54,12 +56,12 @@ async function storeSampleCatalog(
 
 async function runSeeders(context: AppContext, users: User[]): Promise<void> {
   const { database, clock } = context;
-  const idsBySlug = await database.selectJson<Record<string, string>>(
-    'SELECT json_group_object(external_id, target_id) AS json FROM external_ids WHERE source = $source',
-    { source: SAMPLE_PROVIDER_NAME },
-  );
+  const externalIds = await database.models.ExternalId.findAll({
+    where: { source: SAMPLE_PROVIDER_NAME },
+  });
+  const idsBySlug = new Map(externalIds.map(({ externalId, targetId }) => [externalId, targetId]));
   const getTargetId = (slug: string): string => {
-    const id = idsBySlug[slug];
+    const id = idsBySlug.get(slug);
     if (!id) throw new Error(`The sample catalog has no entry with slug "${slug}"`);
     return id;
   };

@@ -1,5 +1,8 @@
+import { Op } from 'sequelize';
+
 import type { TargetType } from '../../src/lib/catalog-enums.js';
 import { DAY_MS, HOUR_MS } from '../../src/lib/time.js';
+import { addToRefreshSchedule } from '../../src/modules/catalog/storage/refresh-service.js';
 import { SAMPLE_ACCOUNT_NAMES } from './sample-accounts.js';
 import { SAMPLE_LISTS, type SampleList } from './sample-lists.js';
 import type { SampleSeed } from './sample-seeder.js';
@@ -19,6 +22,7 @@ async function seedFollows(seed: SampleSeed, userId: string, list: SampleList): 
       return { userId, targetType, targetId, isFollowed: true, followedAt, updatedAt: followedAt };
     }),
   );
+  for (const [targetType, id] of targets) await addToRefreshSchedule(database, { targetType, id });
 }
 
 async function seedProgress(
@@ -30,16 +34,16 @@ async function seedProgress(
   const { watchedCounts = {}, finishedItems = [], lovedItems = [] } = list;
   const updatedAt = clock.getNow() - DAY_MS;
   const mark = { userId, isDone: true, markedByUserId: userId, updatedAt };
-  const watchedEpisodes = await database.selectRows<{ itemId: string; episodeId: string }>(
-    `SELECT item_id AS itemId, episode_id AS episodeId
-     FROM (SELECT item_id, id AS episode_id,
-         row_number() OVER (PARTITION BY item_id ORDER BY season, number) AS position
-       FROM episodes WHERE number IS NOT NULL)
-     JOIN json_each($counts) ON value ->> 0 = item_id AND position <= value ->> 1`,
-    { counts: Object.entries(watchedCounts).map(([slug, count]) => [getItemId(slug), count]) },
-  );
-  const { EpisodeMark, ItemMark, ItemLove } = database.models;
-  await EpisodeMark.bulkCreate(watchedEpisodes.map((episode) => ({ ...mark, ...episode })));
+  const { Episode, EpisodeMark, ItemMark, ItemLove } = database.models;
+  for (const [slug, watchedCount] of Object.entries(watchedCounts)) {
+    const itemId = getItemId(slug);
+    const episodes = await Episode.findAll({
+      where: { itemId, number: { [Op.not]: null } },
+      order: ['season', 'number'],
+      limit: watchedCount,
+    });
+    await EpisodeMark.bulkCreate(episodes.map(({ id }) => ({ ...mark, itemId, episodeId: id })));
+  }
   await ItemMark.bulkCreate(finishedItems.map((slug) => ({ ...mark, itemId: getItemId(slug) })));
   await ItemLove.bulkCreate(
     lovedItems.map((slug) => ({ userId, itemId: getItemId(slug), isLoved: true, updatedAt })),

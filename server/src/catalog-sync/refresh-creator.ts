@@ -2,7 +2,6 @@ import type { AppContext } from '../context.js';
 import { getEarliestToday } from '../modules/catalog/changes/date-change.js';
 import { detectAnnouncement } from '../modules/catalog/changes/detect-changes.js';
 import { recordChanges } from '../modules/catalog/changes/service.js';
-import { storeCreators } from '../modules/catalog/storage/creator-service.js';
 import { addListedItems, listMissingItemIds } from '../modules/catalog/storage/listing-service.js';
 import { listExternalIds, resolveMergedId } from '../modules/catalog/storage/queries.js';
 import { getItemSnapshots } from '../modules/catalog/storage/snapshot-queries.js';
@@ -13,7 +12,11 @@ import type {
   ProviderRequestOptions,
 } from '../providers/catalog-provider.js';
 import { refreshItem, unlistItem } from './refresh-item.js';
-import { replanFollowerAlerts, storeProviderItems } from './store-catalog-entries.js';
+import {
+  replanFollowerAlerts,
+  storeProviderCreators,
+  storeProviderItems,
+} from './store-catalog-entries.js';
 
 async function announceItems(context: AppContext, itemIds: string[], today: string): Promise<void> {
   const snapshots = await getItemSnapshots(context.database, itemIds);
@@ -26,7 +29,7 @@ async function announceItems(context: AppContext, itemIds: string[], today: stri
   );
 }
 
-/** Stores one provider's listing. Returns the ids of the awaited items that it no longer names. */
+/** Stores one provider's listing. Returns the ids of the unreleased items that it no longer names. */
 function storeListing(
   context: AppContext,
   provider: string,
@@ -35,7 +38,7 @@ function storeListing(
 ): Promise<string[]> {
   const { database, clock } = context;
   return database.runWriteTransaction(async () => {
-    await storeCreators(context, { provider, depth: 'details' }, [creator]);
+    await storeProviderCreators(context, { provider, depth: 'details' }, [creator]);
     const itemIds = await storeProviderItems(context, { provider, depth: 'listing' }, items);
     const listing = { provider, itemIds, creatorId: await resolveMergedId(database, requestedId) };
     const today = getEarliestToday(clock.getNow());

@@ -4,7 +4,6 @@ import { recordChanges } from '../modules/catalog/changes/service.js';
 import { callProviders, type ProviderOutcomes } from './provider-calls.js';
 import { listExternalIds, resolveMergedId } from '../modules/catalog/storage/queries.js';
 import { getItemSnapshots } from '../modules/catalog/storage/snapshot-queries.js';
-import { getItem } from '../modules/tracking/items/queries.js';
 import type {
   CatalogProvider,
   ItemReference,
@@ -13,11 +12,11 @@ import type {
 } from '../providers/catalog-provider.js';
 import { replanFollowerAlerts, storeProviderItems } from './store-catalog-entries.js';
 
-/** `missing`: the item is awaited and its own address gave 404. */
+/** `missing`: the item is unreleased and its own address gave 404. */
 type ItemRefreshOutcome = 'done' | 'failed' | 'missing';
 
-/** Providers drop past events and merge old records, so a 404 matters only for an awaited item. */
-async function isItemAwaited({ database, clock }: AppContext, itemId: string): Promise<boolean> {
+/** Providers drop past events and merge old records, so a 404 matters only for an unreleased item. */
+async function isItemUnreleased({ database, clock }: AppContext, itemId: string): Promise<boolean> {
   const snapshot = (await getItemSnapshots(database, [itemId])).get(itemId);
   if (snapshot?.item.lifecycle !== 'active') return false;
   const { item, releases } = snapshot;
@@ -31,7 +30,7 @@ export function unlistItem(context: AppContext, itemId: string): Promise<void> {
   const { database } = context;
   return database.runWriteTransaction(async () => {
     // A concurrent refresh of the item's creator can have unlisted it already.
-    if (!(await isItemAwaited(context, itemId))) return;
+    if (!(await isItemUnreleased(context, itemId))) return;
 
     await database.models.Item.update({ lifecycle: 'unlisted' }, { where: { id: itemId } });
     await recordChanges(context, [{ itemId, changes: [{ kind: 'unlisted' }] }]);
@@ -40,7 +39,7 @@ export function unlistItem(context: AppContext, itemId: string): Promise<void> {
 }
 
 /** Stores each provider's answer as soon as it arrives. */
-async function fetchAndStore(
+async function fetchAndStoreItem(
   context: AppContext,
   itemId: string,
   fetchFields: (
@@ -49,7 +48,8 @@ async function fetchAndStore(
   ) => Promise<ProviderItemExtras | null> | undefined,
 ): Promise<ProviderOutcomes<string[]>> {
   const { database, catalogProviders } = context;
-  const { id, category, title } = await getItem(database, await resolveMergedId(database, itemId));
+  const id = await resolveMergedId(database, itemId);
+  const { category, title } = await database.models.Item.findByPk(id, { rejectOnEmpty: true });
   const reference = { category, title, externalIds: await listExternalIds(database, id) };
   return callProviders(context, catalogProviders, async (provider) => {
     const fields = await fetchFields(provider, reference);
@@ -68,15 +68,15 @@ export async function refreshItem(
   itemId: string,
   options: ProviderRequestOptions,
 ): Promise<ItemRefreshOutcome> {
-  const details = await fetchAndStore(context, itemId, (provider, reference) =>
+  const details = await fetchAndStoreItem(context, itemId, (provider, reference) =>
     provider.fetchItem(reference, options),
   );
   const hasFailed = details.failedProviders.length > 0;
   if (details.values.length === 0) {
     if (hasFailed) return 'failed';
-    return details.isNotFound && (await isItemAwaited(context, itemId)) ? 'missing' : 'done';
+    return details.isNotFound && (await isItemUnreleased(context, itemId)) ? 'missing' : 'done';
   }
-  const extras = await fetchAndStore(context, itemId, (provider, reference) =>
+  const extras = await fetchAndStoreItem(context, itemId, (provider, reference) =>
     provider.fetchItemExtras?.(reference, options),
   );
   return hasFailed || extras.failedProviders.length > 0 ? 'failed' : 'done';

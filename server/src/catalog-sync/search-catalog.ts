@@ -7,13 +7,9 @@ import { CATEGORIES, type Category } from '../lib/catalog-enums.js';
 import { createViewer, type Viewer } from '../lib/viewer.js';
 import { callProviders, rejectOnAbort } from './provider-calls.js';
 import type { CatalogTarget } from '../modules/catalog/storage/queries.js';
-import { parseOwnLink } from '../modules/catalog/search/own-link.js';
-import {
-  listSearchCredits,
-  listSearchResults,
-  searchLocalIndex,
-} from '../modules/lists/search/queries.js';
-import { rankResults } from '../modules/lists/search/ranking.js';
+import { searchLocalIndex } from '../modules/catalog/search/search-sql.js';
+import { listSearchCredits, listSearchResults } from '../modules/lists/search/queries.js';
+import { getSearchKinds, rankResults } from '../modules/lists/search/ranking.js';
 import type { SearchQuery, SearchResults } from '../modules/lists/search/schemas.js';
 import type { CatalogProvider } from '../providers/catalog-provider.js';
 import type { CatalogLink } from '../providers/links/catalog-link.js';
@@ -25,12 +21,20 @@ import { storeSummaries } from './store-catalog-entries.js';
 /** Leaves time to store and rank the answers within 8 seconds. */
 const PROVIDER_TIMEOUT_MS = 7000;
 const MAX_PROVIDER_QUERY_LENGTH = 200;
+const OWN_LINK_PATTERN =
+  /\/(?<section>titles|creators)\/(?<id>[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})\b/;
 
 type Matches = Omit<SearchResults, 'credits'>;
 
 interface Search extends ProviderSearch {
   context: AppContext;
   viewer: Viewer;
+}
+
+/** Reads a link to one of Morrow's own pages. The host is ignored, since a server can have several. */
+function parseOwnLink(text: string): CatalogTarget | null {
+  const { section, id } = OWN_LINK_PATTERN.exec(text.toLowerCase())?.groups ?? {};
+  return id ? { targetType: section === 'titles' ? 'item' : 'creator', id } : null;
 }
 
 function createUnavailableError(failedProviders: CatalogProvider[]): HttpError {
@@ -52,7 +56,8 @@ async function searchByText(search: Search, request: SearchQuery): Promise<Match
       return storeSummaries(context, provider.name, entries);
     },
   );
-  const localTargets = await searchLocalIndex(context.database, viewer, query, request.category);
+  const kinds = getSearchKinds(request.category);
+  const localTargets = await searchLocalIndex(context.database, query, kinds, viewer.today);
   if (localTargets.length === 0 && providerAnswers.length === 0 && failedProviders.length > 0) {
     throw createUnavailableError(failedProviders);
   }

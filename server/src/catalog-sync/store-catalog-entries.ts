@@ -9,15 +9,30 @@ import { isAffectingAlerts } from '../modules/catalog/storage/item-update.js';
 import { listFollowerIds, type CatalogTarget } from '../modules/catalog/storage/queries.js';
 import { setSearchedAt } from '../modules/catalog/storage/search-index-service.js';
 import { resetNextAlertAt } from '../modules/accounts/users/service.js';
-import type { ProviderEntry, ProviderItem } from '../providers/catalog-provider.js';
+import type {
+  ProviderCreator,
+  ProviderEntry,
+  ProviderItem,
+} from '../providers/catalog-provider.js';
 
+/** Has the alerts of those who follow one of `targetIds`, or a creator of one, planned again. */
 export async function replanFollowerAlerts(
   { database }: AppContext,
-  itemIds: string[],
+  targetIds: string[],
 ): Promise<void> {
-  if (itemIds.length > 0) {
-    await resetNextAlertAt(database, await listFollowerIds(database, itemIds));
-  }
+  if (targetIds.length === 0) return;
+  await resetNextAlertAt(database, await listFollowerIds(database, targetIds));
+}
+
+/** Stores `creators` and returns their ids. Call it inside a write transaction. */
+export async function storeProviderCreators(
+  context: AppContext,
+  source: EntrySource,
+  creators: ProviderCreator[],
+): Promise<string[]> {
+  const { creatorIds, survivorIds } = await storeCreators(context, source, creators);
+  await replanFollowerAlerts(context, survivorIds);
+  return creatorIds;
 }
 
 /** Stores `items` and records how they differ from the provider's previous answer. Returns their ids. */
@@ -28,23 +43,21 @@ export function storeProviderItems(
 ): Promise<string[]> {
   const { database, clock } = context;
   return database.runWriteTransaction(async () => {
-    const { itemIds, updates, newTrailerUrlsByItemId } = await storeItems(context, source, items);
+    const stored = await storeItems(context, source, items);
     const today = getEarliestToday(clock.getNow());
-    const itemChanges = updates.flatMap(({ entry, before, after }) => {
+    const itemChanges = stored.updates.flatMap(({ entry, before, after }) => {
       if (!before?.fetchedProviders.includes(source.provider)) return [];
       const changes = detectItemChanges(before, after, today);
-      const trailerUrl = newTrailerUrlsByItemId.get(entry.id);
+      const trailerUrl = stored.newTrailerUrlsByItemId.get(entry.id);
       if (trailerUrl && before.item.detailsFetchedAt !== null) {
         changes.push({ kind: 'trailer', trailerUrl });
       }
       return { itemId: entry.id, changes };
     });
     await recordChanges(context, itemChanges);
-    await replanFollowerAlerts(
-      context,
-      updates.filter(isAffectingAlerts).map(({ entry }) => entry.id),
-    );
-    return itemIds;
+    const changedIds = stored.updates.filter(isAffectingAlerts).map(({ entry }) => entry.id);
+    await replanFollowerAlerts(context, [...changedIds, ...stored.survivorIds]);
+    return stored.itemIds;
   });
 }
 
@@ -60,7 +73,7 @@ export async function storeSummaries(
   const creators = entries.filter((entry) => entry.targetType === 'creator');
   const { database, clock } = context;
   const idsByType = await database.runWriteTransaction(async () => {
-    const creatorIds = await storeCreators(context, source, creators);
+    const creatorIds = await storeProviderCreators(context, source, creators);
     const itemIds = await storeProviderItems(context, source, items);
     await setSearchedAt(database, [...creatorIds, ...itemIds], clock.getNow());
     return { creator: creatorIds, item: itemIds };

@@ -14,6 +14,10 @@ function defineCatalogAssociations(models: Models): void {
   models.Trailer.belongsTo(models.Item, { as: 'item', foreignKey: 'itemId' });
   models.CreatorItem.belongsTo(models.Creator, { as: 'creator', foreignKey: 'creatorId' });
   models.CreatorItem.belongsTo(models.Item, { as: 'item', foreignKey: 'itemId' });
+  models.ExternalId.belongsTo(models.Item, { as: 'item', foreignKey: 'targetId' });
+  models.ExternalId.belongsTo(models.Creator, { as: 'creator', foreignKey: 'targetId' });
+  models.RefreshState.belongsTo(models.Item, { as: 'item', foreignKey: 'targetId' });
+  models.RefreshState.belongsTo(models.Creator, { as: 'creator', foreignKey: 'targetId' });
   models.CatalogChange.belongsTo(models.Item, { as: 'item', foreignKey: 'itemId' });
   models.PopularItem.belongsTo(models.Item, { as: 'item', foreignKey: 'itemId' });
 }

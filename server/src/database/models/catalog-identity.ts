@@ -7,6 +7,7 @@ import {
   createTextKey,
   type ModelOf,
 } from '../define-model.js';
+import type { TargetAssociations } from './catalog.js';
 
 export interface StoredExternalId {
   id: number;
@@ -24,7 +25,7 @@ interface MergedTarget {
 }
 
 /** Triggers copy `terms` to the full-text index `search_index`. */
-interface SearchDocument {
+export interface SearchDocument {
   id: number;
   targetType: TargetType;
   targetId: string;
@@ -35,7 +36,7 @@ interface SearchDocument {
 }
 
 export interface CatalogIdentityModels {
-  ExternalId: ModelOf<StoredExternalId, 'id'>;
+  ExternalId: ModelOf<StoredExternalId, 'id', TargetAssociations>;
   MergedTarget: ModelOf<MergedTarget>;
   SearchDocument: ModelOf<SearchDocument, 'id' | 'searchedAt'>;
 }

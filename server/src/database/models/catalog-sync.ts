@@ -7,7 +7,7 @@ import {
   createTextKey,
   type ModelOf,
 } from '../define-model.js';
-import type { Item } from './catalog.js';
+import type { Item, TargetAssociations } from './catalog.js';
 
 export const CATALOG_CHANGE_KINDS = [
   'date_set',
@@ -82,7 +82,7 @@ interface PopularRefreshState {
 
 export interface CatalogSyncModels {
   CatalogChange: ModelOf<StoredCatalogChange, 'id' | 'isDelay' | 'platforms', { item: Item }>;
-  RefreshState: ModelOf<RefreshState>;
+  RefreshState: ModelOf<RefreshState, never, TargetAssociations>;
   ProviderFetch: ModelOf<ProviderFetch>;
   ProviderRequest: ModelOf<ProviderRequest, 'id'>;
   PopularItem: ModelOf<PopularItem, never, { item: Item }>;

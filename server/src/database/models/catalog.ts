@@ -56,14 +56,17 @@ export interface Creator {
   createdAt: number;
 }
 
+/** The associations of a row whose `targetId` is an item id or a creator id. */
+export interface TargetAssociations {
+  item: Item | null;
+  creator: Creator | null;
+}
+
 interface CreatorItem {
   creatorId: string;
   itemId: string;
   /** Whether the creator's own listing has named the item, rather than only a search result. */
   isListed: boolean;
-  /** Upper bounds of the item's dates and changes, with which a query skips a back catalog. */
-  maxReleaseDate: string | null;
-  maxChangedAt: number | null;
 }
 
 export interface StoredRelease {
@@ -114,10 +117,15 @@ interface Trailer {
   url: string;
 }
 
+interface ItemAssociations {
+  releases: StoredRelease[];
+  episodes: Episode[];
+}
+
 export interface CatalogModels {
-  Item: ModelOf<Item, 'id' | 'lifecycle', { releases: StoredRelease[]; episodes: Episode[] }>;
+  Item: ModelOf<Item, 'id' | 'lifecycle', ItemAssociations>;
   Creator: ModelOf<Creator, 'id'>;
-  CreatorItem: ModelOf<CreatorItem, never, { creator: Creator; item: Item }>;
+  CreatorItem: ModelOf<CreatorItem, never, { creator: Creator; item: Item & ItemAssociations }>;
   Release: ModelOf<StoredRelease, 'id', { item: Item }>;
   Episode: ModelOf<Episode, 'id', { item: Item }>;
   CatalogLink: ModelOf<CatalogLink, 'id'>;
@@ -167,8 +175,6 @@ export function defineCatalogModels(sequelize: Sequelize): CatalogModels {
       creatorId: createTextKey(),
       itemId: createTextKey(),
       isListed: DataTypes.BOOLEAN,
-      maxReleaseDate: DataTypes.TEXT,
-      maxChangedAt: DataTypes.INTEGER,
     }),
     Release: sequelize.define('releases', {
       id: createSerialKey(),

@@ -1,3 +1,5 @@
+import { Op } from 'sequelize';
+
 import type { Database } from '../../database/database.js';
 import type { Clock } from '../../lib/clock.js';
 import { DAY_MS } from '../../lib/time.js';
@@ -25,23 +27,14 @@ export function consumeDailyQuota(
   priority: ProviderRequestOptions['priority'],
 ): Promise<void> {
   return database.runWriteTransaction(async () => {
-    const parameters = { name, priority, now: clock.getNow() };
-    await database.executeStatement(
-      `DELETE FROM provider_requests WHERE sent_at <= $now - ${DAY_MS}`,
-      parameters,
-    );
-    const counts = await database.selectJson<{ total: number; priority: number }>(
-      `SELECT json_object('total', count(*),
-         'priority', count(*) FILTER (WHERE priority = $priority)) AS json
-       FROM provider_requests WHERE provider = $name`,
-      parameters,
-    );
-    if (counts.total >= requestsPerDay || counts.priority >= requestsPerDay * MAX_QUOTA_SHARE) {
+    const { ProviderRequest } = database.models;
+    const now = clock.getNow();
+    await ProviderRequest.destroy({ where: { sentAt: { [Op.lte]: now - DAY_MS } } });
+    const totalCount = await ProviderRequest.count({ where: { provider: name } });
+    const priorityCount = await ProviderRequest.count({ where: { provider: name, priority } });
+    if (totalCount >= requestsPerDay || priorityCount >= requestsPerDay * MAX_QUOTA_SHARE) {
       throw new QuotaExceededError(`${priority} share of requestsPerDay ${requestsPerDay} is used`);
     }
-    await database.executeStatement(
-      'INSERT INTO provider_requests (provider, priority, sent_at) VALUES ($name, $priority, $now)',
-      parameters,
-    );
+    await ProviderRequest.create({ provider: name, priority, sentAt: now });
   });
 }

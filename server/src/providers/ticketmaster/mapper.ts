@@ -16,7 +16,7 @@ export const TICKETMASTER_EVENT: IdNamespace = { source: 'ticketmaster', type: '
 const MIN_IMAGE_WIDTH = 1000;
 
 /** Selects the smallest sufficient image. A `fallback` image is a stock picture of the genre. */
-function selectImageUrl(images: Attraction['images']): string | undefined {
+function pickImageUrl(images: Attraction['images']): string | undefined {
   const candidates = images
     .filter((image) => !image.fallback)
     .sort((left, right) => left.width - right.width);
@@ -50,7 +50,7 @@ export function mapAttraction(attraction: Attraction): ProviderCreator {
       isTribute ? 'Tribute act' : undefined,
       getGenre(attraction.classifications),
     ]),
-    imageUrl: selectImageUrl(attraction.images),
+    imageUrl: pickImageUrl(attraction.images),
     sourceUrl: attraction.url,
     links: attraction.url ? [{ kind: 'tickets', name: 'Ticketmaster', url: attraction.url }] : [],
   };
@@ -96,7 +96,7 @@ export function mapConcert([listing, ...otherListings]: ConcertListings): Provid
     ),
     title: listing.name,
     subtitle: joinLabels([venue?.name, venue?.city?.name]),
-    coverUrl: selectImageUrl(listing.images),
+    coverUrl: pickImageUrl(listing.images),
     sourceUrl: listing.url,
     year: getYear(date),
     genre: getGenre(listing.classifications),

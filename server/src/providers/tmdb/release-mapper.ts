@@ -33,7 +33,7 @@ function isPublicRelease({ type, note }: ReleaseDate): boolean {
 }
 
 /** Returns the public dates of the movie's first rollout, earliest first. */
-function selectOriginalDates(dates: ReleaseDate[]): ReleaseDate[] {
+function filterOriginalDates(dates: ReleaseDate[]): ReleaseDate[] {
   const publicDates = dates
     .filter(isPublicRelease)
     .sort((left, right) => comparePartialDates(left.date, right.date));
@@ -69,7 +69,7 @@ export function mapMovieReleases(movie: Movie): ProviderRelease[] {
   // The top-level date can be a premiere, so it counts only when there is no regional date.
   if (dates.length === 0) return [{ type: 'theatrical', date: movie.release_date }];
 
-  const originalDates = selectOriginalDates(dates);
+  const originalDates = filterOriginalDates(dates);
   const isHomeReleaseOnly = originalDates.every(({ type }) => type >= PHYSICAL);
   const streamingTypes = isHomeReleaseOnly ? [TELEVISION, PHYSICAL] : [DIGITAL];
   const releases = [...groupBy(originalDates, (row) => row.region).values()].flatMap(

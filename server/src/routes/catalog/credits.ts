@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { definePublicRoute, type Route } from '../route.js';
 import type { ProviderCredit } from '../../providers/catalog-provider.js';
-import { creditSchema } from '../../modules/catalog/credits/schemas.js';
+import { creditSchema } from '../../modules/lists/search/schemas.js';
 
 const GEONAMES_CREDIT: ProviderCredit = {
   name: 'GeoNames',

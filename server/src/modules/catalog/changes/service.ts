@@ -1,3 +1,5 @@
+import { col, Op } from 'sequelize';
+
 import type { AppContext } from '../../../context.js';
 import { DAY_MS } from '../../../lib/time.js';
 import type { DetectedChange } from './date-change.js';
@@ -20,13 +22,24 @@ export async function recordChanges(
 /** Records each ticket sale that has opened since its event was stored. */
 export function recordOpenedSales({ database, clock }: AppContext): Promise<void> {
   const now = clock.getNow();
-  return database.runWriteTransaction(() =>
-    database.executeStatement(
-      `INSERT INTO catalog_changes (item_id, kind, created_at)
-       SELECT id, 'tickets', on_sale_at FROM items
-       WHERE on_sale_at BETWEEN $startsAt AND $now AND on_sale_at > created_at AND lifecycle = 'active'
-         AND NOT EXISTS (SELECT 1 FROM catalog_changes WHERE item_id = items.id AND kind = 'tickets')`,
-      { now, startsAt: now - SALE_LOOKBACK_MS },
-    ),
-  );
+  return database.runWriteTransaction(async () => {
+    const { CatalogChange, Item } = database.models;
+    const onSaleAt = { [Op.between]: [now - SALE_LOOKBACK_MS, now], [Op.gt]: col('created_at') };
+    const events = await Item.findAll({
+      attributes: ['id', 'onSaleAt'],
+      where: { lifecycle: 'active', onSaleAt },
+      raw: true,
+    });
+    const recordedChanges = await CatalogChange.findAll({
+      attributes: ['itemId'],
+      where: { kind: 'tickets', itemId: events.map(({ id }) => id) },
+      raw: true,
+    });
+    const recordedIds = new Set(recordedChanges.map(({ itemId }) => itemId));
+    await CatalogChange.bulkCreate(
+      events
+        .filter(({ id }) => !recordedIds.has(id))
+        .map((event) => ({ itemId: event.id, kind: 'tickets', createdAt: event.onSaleAt ?? now })),
+    );
+  });
 }

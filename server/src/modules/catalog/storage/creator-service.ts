@@ -5,7 +5,7 @@ import type { Creator } from '../../../database/models/catalog.js';
 import { upsertRows } from '../../../database/upsert-rows.js';
 import { normalizeText } from '../../../lib/text.js';
 import type { ProviderCreator } from '../../../providers/catalog-provider.js';
-import { createFieldSelector, stripNul, type EntrySource } from './entry-source.js';
+import { createFieldPicker, stripNul, type EntrySource } from './entry-source.js';
 import { identifyEntries } from './identity-service.js';
 import { storeLinks } from './link-service.js';
 import { updateSearchIndex } from './search-index-service.js';
@@ -20,17 +20,17 @@ function createCreatorRow(
   const isBecomingArtist = stored?.kind === 'performer' && entry.kind === 'artist';
   const isOverwriteAllowed =
     !stored || isBecomingArtist || (stored.provider === provider && depth === 'details');
-  const selectField = createFieldSelector(isOverwriteAllowed);
+  const pickField = createFieldPicker(isOverwriteAllowed);
   const name = isOverwriteAllowed ? entry.name : stored.name;
   return {
     id: entry.id,
     kind: !stored || isBecomingArtist ? entry.kind : stored.kind,
     name,
     normalizedName: normalizeText(name),
-    subtitle: selectField(stored?.subtitle, entry.subtitle),
-    imageUrl: selectField(stored?.imageUrl, entry.imageUrl),
+    subtitle: pickField(stored?.subtitle, entry.subtitle),
+    imageUrl: pickField(stored?.imageUrl, entry.imageUrl),
     provider: isOverwriteAllowed ? provider : stored.provider,
-    sourceUrl: selectField(stored?.sourceUrl, entry.sourceUrl),
+    sourceUrl: pickField(stored?.sourceUrl, entry.sourceUrl),
     detailsFetchedAt: depth === 'details' ? now : (stored?.detailsFetchedAt ?? null),
     createdAt: stored?.createdAt ?? now,
   };
@@ -41,12 +41,16 @@ export async function storeCreators(
   { database, clock }: AppContext,
   source: EntrySource,
   creators: ProviderCreator[],
-): Promise<string[]> {
-  if (creators.length === 0) return [];
+): Promise<{ creatorIds: string[]; survivorIds: string[] }> {
+  if (creators.length === 0) return { creatorIds: [], survivorIds: [] };
   const { Creator } = database.models;
-  const entries = await identifyEntries(database, source.provider, stripNul(creators));
-  const ids = entries.map((entry) => entry.id);
-  const storedRows = await Creator.findAll({ where: { id: [...new Set(ids)] }, raw: true });
+  const { entries, survivorIds } = await identifyEntries(
+    database,
+    source.provider,
+    stripNul(creators),
+  );
+  const creatorIds = entries.map((entry) => entry.id);
+  const storedRows = await Creator.findAll({ where: { id: creatorIds }, raw: true });
   const storedRowsById = new Map<string, Creator>(storedRows.map((row) => [row.id, row]));
 
   const rowsById = new Map(storedRowsById);
@@ -59,5 +63,5 @@ export async function storeCreators(
   await upsertRows(Creator, changedRows);
   await updateSearchIndex(database, changedRows);
   if (source.depth === 'details') await storeLinks(database, source.provider, entries);
-  return ids;
+  return { creatorIds, survivorIds };
 }

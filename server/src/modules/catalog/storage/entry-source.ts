@@ -15,11 +15,15 @@ export function stripNul<Value extends object>(value: Value): Value {
 }
 
 /** Returns a function that picks a column's value. An absent value never clears a stored one. */
-export function createFieldSelector(
+export function createFieldPicker(
   isOverwriteAllowed: boolean,
 ): <Value>(stored: Value | null | undefined, received: Value | undefined) => Value | null {
   return (stored, received) =>
     (isOverwriteAllowed ? (received ?? stored) : (stored ?? received)) ?? null;
+}
+
+export function getExternalIdKey({ source, type, id }: ExternalId): string {
+  return JSON.stringify([source, type, id]);
 }
 
 export function isSameExternalId(left: ExternalId, right: ExternalId): boolean {

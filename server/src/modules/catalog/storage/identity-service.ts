@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { Database } from '../../../database/database.js';
 import type { Category } from '../../../lib/catalog-enums.js';
-import type { ExternalId, ProviderEntry } from '../../../providers/catalog-provider.js';
+import type { ProviderEntry } from '../../../providers/catalog-provider.js';
+import { getExternalIdKey } from './entry-source.js';
 import { mergeTargets } from './merge-service.js';
 import { listExternalIdOwners, type ExternalIdOwner } from './queries.js';
 
@@ -14,10 +15,6 @@ interface Identity extends Pick<ExternalIdOwner, 'id' | 'category' | 'provider'>
   /** In a merge the lowest rank survives. */
   rank: number;
   mergedInto?: Identity;
-}
-
-function getKey({ source, type, id }: ExternalId): string {
-  return JSON.stringify([source, type, id]);
 }
 
 function getCategory(entry: ProviderEntry): Category | null {
@@ -39,7 +36,7 @@ function findMatches(
     SINGLE_ID_CATEGORIES.includes(category) &&
     entry.externalIds.some(({ source }) => source === provider);
   const matches = entry.externalIds.flatMap((externalId) => {
-    const identity = identitiesByKey.get(getKey(externalId));
+    const identity = identitiesByKey.get(getExternalIdKey(externalId));
     if (identity?.category !== category) return [];
     const isDistinct =
       isOwnIdRequired && identity.provider === provider && externalId.source !== provider;
@@ -50,13 +47,14 @@ function findMatches(
 
 /**
  * Returns `entries`, each with the id of the item or creator that it describes: a stored one that
- * shares an external id, or a new one. Stored rows that an entry shows to be the same are merged.
+ * shares an external id, or a new one. Stored rows that an entry shows to be the same are merged;
+ * `survivorIds` are the rows that remain of those.
  */
 export async function identifyEntries<Entry extends ProviderEntry>(
   database: Database,
   provider: string,
   entries: Entry[],
-): Promise<(Entry & { id: string })[]> {
+): Promise<{ entries: (Entry & { id: string })[]; survivorIds: string[] }> {
   const identitiesById = new Map<string, Identity>();
   const identitiesByKey = new Map<string, Identity>();
   const addIdentity = (fields: Omit<Identity, 'rank'>): Identity => {
@@ -66,7 +64,10 @@ export async function identifyEntries<Entry extends ProviderEntry>(
   };
   const externalIds = entries.flatMap((entry) => entry.externalIds);
   for (const owner of await listExternalIdOwners(database, externalIds)) {
-    identitiesByKey.set(getKey(owner.externalId), addIdentity({ ...owner, isStored: true }));
+    identitiesByKey.set(
+      getExternalIdKey(owner.externalId),
+      addIdentity({ ...owner, isStored: true }),
+    );
   }
 
   const assignments: [Entry, Identity][] = [];
@@ -79,7 +80,7 @@ export async function identifyEntries<Entry extends ProviderEntry>(
       duplicate.mergedInto = identity;
       if (duplicate.isStored) await mergeTargets(database, duplicate.id, identity.id);
     }
-    for (const key of entry.externalIds.map(getKey)) {
+    for (const key of entry.externalIds.map(getExternalIdKey)) {
       if (!identitiesByKey.has(key)) identitiesByKey.set(key, identity);
     }
     assignments.push([entry, identity]);
@@ -89,20 +90,18 @@ export async function identifyEntries<Entry extends ProviderEntry>(
     ...entry,
     id: getSurvivor(identity).id,
   }));
-  await database.executeStatement(
-    `INSERT OR IGNORE INTO external_ids (source, type, external_id, target_type, target_id)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each($rows)`,
-    {
-      rows: identifiedEntries.flatMap((entry) =>
-        entry.externalIds.map(({ source, type, id }) => [
-          source,
-          type,
-          id,
-          entry.targetType,
-          entry.id,
-        ]),
-      ),
-    },
+  const rows = identifiedEntries.flatMap(({ targetType, id: targetId, externalIds }) =>
+    externalIds.map(({ source, type, id }) => ({
+      source,
+      type,
+      externalId: id,
+      targetType,
+      targetId,
+    })),
   );
-  return identifiedEntries;
+  await database.models.ExternalId.bulkCreate(rows, { ignoreDuplicates: true });
+  const survivorIds = [...identitiesById.values()]
+    .filter(({ isStored, mergedInto }) => isStored && mergedInto)
+    .map((identity) => getSurvivor(identity).id);
+  return { entries: identifiedEntries, survivorIds };
 }

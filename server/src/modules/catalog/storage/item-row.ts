@@ -2,7 +2,7 @@ import type { Item } from '../../../database/models/catalog.js';
 import type { ItemLifecycle } from '../../../lib/catalog-enums.js';
 import { normalizeText } from '../../../lib/text.js';
 import type { EventDetails, ProviderItem } from '../../../providers/catalog-provider.js';
-import { createFieldSelector, type EntrySource } from './entry-source.js';
+import { createFieldPicker, type EntrySource } from './entry-source.js';
 
 export type IdentifiedItem = ProviderItem & { id: string };
 
@@ -36,7 +36,7 @@ export function createItemRow(
 ): Item {
   const isOwnProvider = !stored || stored.provider === provider;
   const isOverwriteAllowed = !stored || (isOwnProvider && depth !== 'summary');
-  const selectField = createFieldSelector(isOverwriteAllowed);
+  const pickField = createFieldPicker(isOverwriteAllowed);
   const title = isOverwriteAllowed ? entry.title : stored.title;
   // Only a listing has seen all editions, so only it can tell that a book has a single language.
   const isLanguageKnown = !stored || (isOwnProvider && depth === 'listing');
@@ -47,17 +47,17 @@ export function createItemRow(
     lifecycle: isOverwriteAllowed ? getLifecycle(entry, stored) : stored.lifecycle,
     title,
     normalizedTitle: normalizeText(title),
-    subtitle: selectField(stored?.subtitle, entry.subtitle),
-    coverUrl: selectField(stored?.coverUrl, entry.coverUrl),
-    year: selectField(stored?.year, entry.year),
+    subtitle: pickField(stored?.subtitle, entry.subtitle),
+    coverUrl: pickField(stored?.coverUrl, entry.coverUrl),
+    year: pickField(stored?.year, entry.year),
     language: isLanguageKnown ? (entry.language ?? null) : stored.language,
     ...getEventColumns(isOverwriteAllowed ? (entry.event ?? stored) : stored),
     provider: stored?.provider ?? provider,
     detailsFetchedAt: isComplete ? now : (stored?.detailsFetchedAt ?? null),
     createdAt: stored?.createdAt ?? now,
-    genre: selectField(stored?.genre, entry.genre),
-    runtimeMinutes: selectField(stored?.runtimeMinutes, entry.runtimeMinutes),
-    sourceUrl: isOwnProvider ? selectField(stored?.sourceUrl, entry.sourceUrl) : stored.sourceUrl,
-    synopsis: selectField(stored?.synopsis, entry.synopsis),
+    genre: pickField(stored?.genre, entry.genre),
+    runtimeMinutes: pickField(stored?.runtimeMinutes, entry.runtimeMinutes),
+    sourceUrl: isOwnProvider ? pickField(stored?.sourceUrl, entry.sourceUrl) : stored.sourceUrl,
+    synopsis: pickField(stored?.synopsis, entry.synopsis),
   };
 }

@@ -17,6 +17,8 @@ import { getItemSnapshots } from './snapshot-queries.js';
 interface StoredItems {
   /** The stored id of each received item. */
   itemIds: string[];
+  /** The items and creators into which a duplicate was merged. */
+  survivorIds: string[];
   updates: ItemUpdate[];
   newTrailerUrlsByItemId: Map<string, string>;
 }
@@ -51,21 +53,24 @@ async function writeUpdates(
   );
 }
 
+/** Returns the ids of the creators into which a duplicate was merged. */
 async function linkCreators(
   context: AppContext,
   provider: string,
   entries: IdentifiedItem[],
-): Promise<void> {
+): Promise<string[]> {
   const credits = entries.flatMap(({ id, creators = [] }) =>
     creators.map((creator) => ({ itemId: id, creator })),
   );
   const creators = credits.map((credit) => credit.creator);
-  const creatorIds = await storeCreators(context, { provider, depth: 'summary' }, creators);
+  const source: EntrySource = { provider, depth: 'summary' };
+  const { creatorIds, survivorIds } = await storeCreators(context, source, creators);
   const rows = credits.flatMap(({ itemId }, index) => {
     const creatorId = creatorIds[index];
     return creatorId ? { itemId, creatorId, isListed: false } : [];
   });
   await context.database.models.CreatorItem.bulkCreate(rows, { ignoreDuplicates: true });
+  return survivorIds;
 }
 
 /** Stores `items` with a fixed number of statements. Call it inside a write transaction. */
@@ -76,20 +81,25 @@ export async function storeItems(
 ): Promise<StoredItems> {
   const { database, clock } = context;
   const { provider } = source;
-  const identifiedItems = await identifyEntries(database, provider, stripNul(items));
-  const itemIds = identifiedItems.map((entry) => entry.id);
+  const identified = await identifyEntries(database, provider, stripNul(items));
+  const itemIds = identified.entries.map((entry) => entry.id);
   const snapshots = await getItemSnapshots(database, itemIds);
-  const updates = combineDuplicates(identifiedItems).map((entry) =>
+  const updates = combineDuplicates(identified.entries).map((entry) =>
     createItemUpdate(entry, snapshots.get(entry.id), source, clock.getNow()),
   );
   const entries = updates.map((update) => update.entry);
 
   await writeUpdates(database, provider, updates);
-  await linkCreators(context, provider, entries);
+  const survivingCreatorIds = await linkCreators(context, provider, entries);
   await storeLinks(database, provider, entries);
   if (source.depth !== 'summary') {
     const fetches = entries.map(({ id }) => ({ targetId: id, provider }));
     await database.models.ProviderFetch.bulkCreate(fetches, { ignoreDuplicates: true });
   }
-  return { itemIds, updates, newTrailerUrlsByItemId: await storeTrailers(database, entries) };
+  return {
+    itemIds,
+    survivorIds: [...identified.survivorIds, ...survivingCreatorIds],
+    updates,
+    newTrailerUrlsByItemId: await storeTrailers(database, entries),
+  };
 }

@@ -1,82 +1,72 @@
+import { Op } from 'sequelize';
+
 import type { Database } from '../../../database/database.js';
-import { listReferences, TARGET_COLUMN_NAMES } from './reference-queries.js';
+import {
+  EPISODE_REFERENCES,
+  getModel,
+  TARGET_REFERENCES,
+  type CatalogReference,
+} from './references.js';
 
 type MergeIds = Record<'duplicateId' | 'survivorId', string>;
 
-/** When a user has a row for both targets, the row with this flag set is kept. */
-const FLAG_COLUMNS_BY_TABLE: Partial<Record<string, string>> = {
-  follows: 'is_followed',
-  episode_marks: 'is_done',
-  item_marks: 'is_done',
-  item_loves: 'is_loved',
-};
-
-/** `episode_marks`, the largest table, is indexed by episode and not by item. */
-const ITEM_SCOPES_BY_TABLE = {
-  episode_marks: `episode_id IN (
-    SELECT id FROM episodes WHERE episodes.item_id IN ($duplicateId, $survivorId))`,
-};
-
-/** `scopesByTable` has an indexed condition that covers the affected rows, which avoids a table scan. */
-async function moveReferences(
+/** Deletes one of each two rows that would have the same unique key after the merge. */
+async function deleteConflictingRows(
   database: Database,
-  columnNames: string[],
-  ids: MergeIds,
-  scopesByTable: Partial<Record<string, string>> = {},
+  reference: CatalogReference,
+  { duplicateId, survivorId }: MergeIds,
 ): Promise<void> {
-  for (const { tableName, columnName } of await listReferences(database, columnNames, [])) {
-    const scopeSql = scopesByTable[tableName] ?? 'true';
-    const isDuplicateSql = `${columnName} = $duplicateId AND ${scopeSql}`;
-    const flagColumn = FLAG_COLUMNS_BY_TABLE[tableName];
-    if (flagColumn) {
-      await database.executeStatement(
-        `DELETE FROM ${tableName} WHERE ${columnName} = $survivorId AND ${scopeSql}
-         AND NOT ${flagColumn} AND user_id IN (SELECT user_id FROM ${tableName} WHERE ${isDuplicateSql})`,
-        ids,
-      );
-    }
-    await database.executeStatement(
-      `UPDATE OR IGNORE ${tableName} SET ${columnName} = $survivorId WHERE ${isDuplicateSql}`,
-      ids,
-    );
-    await database.executeStatement(`DELETE FROM ${tableName} WHERE ${isDuplicateSql}`, ids);
+  const { attribute, uniqueWith, flag } = reference;
+  if (!uniqueWith) return;
+  const model = getModel(database, reference);
+  const duplicateRows = await model.findAll({ where: { [attribute]: duplicateId } });
+  for (const duplicateRow of duplicateRows) {
+    const key = Object.fromEntries(uniqueWith.map((name) => [name, duplicateRow.get(name)]));
+    const survivorRow = await model.findOne({ where: { ...key, [attribute]: survivorId } });
+    if (!survivorRow) continue;
+    const discardedRow = flag && !survivorRow.get(flag) ? survivorRow : duplicateRow;
+    await discardedRow.destroy();
   }
 }
 
-/** Makes `duplicateId`, and every id that was merged into it, resolve to `survivorId`. */
-function recordMerge(database: Database, ids: MergeIds): Promise<void> {
-  return database.executeStatement(
-    `INSERT OR REPLACE INTO merged_targets (merged_id, target_id)
-     SELECT $duplicateId, $survivorId
-     UNION ALL SELECT merged_id, $survivorId FROM merged_targets WHERE target_id = $duplicateId`,
-    ids,
-  );
-}
-
+/** Merges the episodes that both shows have under one season and number. */
 async function mergeEpisodes(database: Database, itemIds: MergeIds): Promise<void> {
-  const episodePairs = await database.selectRows<MergeIds>(
-    `SELECT duplicate.id AS duplicateId, survivor.id AS survivorId
-     FROM episodes AS duplicate JOIN episodes AS survivor USING (season, number)
-     WHERE duplicate.item_id = $duplicateId AND survivor.item_id = $survivorId
-       AND survivor.deleted_at IS NULL`,
-    itemIds,
-  );
-  for (const episodeIds of episodePairs) {
-    await moveReferences(database, ['episode_id'], episodeIds);
-    await database.models.Episode.destroy({ where: { id: episodeIds.duplicateId } });
-    await recordMerge(database, episodeIds);
+  const { Episode, MergedTarget } = database.models;
+  const duplicates = await Episode.findAll({
+    where: { itemId: itemIds.duplicateId, number: { [Op.not]: null } },
+  });
+  for (const duplicate of duplicates) {
+    const { id: duplicateId, season, number } = duplicate;
+    const survivor = await Episode.findOne({
+      where: { itemId: itemIds.survivorId, season, number, deletedAt: null },
+    });
+    if (!survivor) continue;
+
+    for (const reference of EPISODE_REFERENCES) {
+      await deleteConflictingRows(database, reference, { duplicateId, survivorId: survivor.id });
+      const where = { episodeId: duplicateId };
+      await getModel(database, reference).update({ episodeId: survivor.id }, { where });
+    }
+    await MergedTarget.update({ targetId: survivor.id }, { where: { targetId: duplicateId } });
+    await MergedTarget.upsert({ mergedId: duplicateId, targetId: survivor.id });
+    await duplicate.destroy();
   }
 }
 
-/** Keeps a work listed when only its link with the duplicate item or creator is. */
-function copyListedWorks(database: Database, ids: MergeIds): Promise<void> {
-  return database.executeStatement(
-    `INSERT OR REPLACE INTO creator_items (creator_id, item_id, is_listed)
-     SELECT creator_id, $survivorId, 1 FROM creator_items WHERE item_id = $duplicateId AND is_listed
-     UNION ALL
-     SELECT $survivorId, item_id, 1 FROM creator_items WHERE creator_id = $duplicateId AND is_listed`,
-    ids,
-  );
+/** Gives the rows that refer to an episode of `itemId` that item id. */
+async function updateEpisodeItemIds(database: Database, itemId: string): Promise<void> {
+  const episodes = await database.models.Episode.findAll({ attributes: ['id'], where: { itemId } });
+  const where = { episodeId: episodes.map(({ id }) => id), itemId: { [Op.ne]: itemId } };
+  for (const reference of EPISODE_REFERENCES) {
+    await getModel(database, reference).update({ itemId }, { where });
+  }
+}
+
+/** A follow stays private if it was private on either of `targetIds`. */
+async function mergeFollowPrivacy({ models }: Database, targetIds: string[]): Promise<void> {
+  const follows = await models.Follow.findAll({ where: { targetId: targetIds, isPrivate: true } });
+  const where = { targetId: targetIds, userId: follows.map(({ userId }) => userId) };
+  await models.Follow.update({ isPrivate: true }, { where });
 }
 
 /** Moves everything that refers to the item or creator `duplicateId` to `survivorId` and deletes it. */
@@ -86,28 +76,17 @@ export async function mergeTargets(
   survivorId: string,
 ): Promise<void> {
   const ids = { duplicateId, survivorId };
-  const isEitherTargetSql = 'target_id IN ($duplicateId, $survivorId)';
-  await database.executeStatement(
-    `UPDATE follows SET is_private = 1 WHERE ${isEitherTargetSql}
-     AND user_id IN (SELECT user_id FROM follows WHERE ${isEitherTargetSql} AND is_private)`,
-    ids,
-  );
-  await database.executeStatement(
-    `UPDATE users SET next_alert_at = 0
-     WHERE id IN (SELECT user_id FROM follows WHERE ${isEitherTargetSql})`,
-    ids,
-  );
-  // Its totals do not hold for the survivor's episodes, so a checkpoint must not move with the rest.
-  await database.executeStatement(
-    'DELETE FROM progress_checkpoints WHERE item_id = $duplicateId',
-    ids,
-  );
-  // Composite foreign keys hold again only once both of their tables have moved.
-  await database.executeStatement('PRAGMA defer_foreign_keys = ON');
+  await mergeFollowPrivacy(database, [duplicateId, survivorId]);
   await mergeEpisodes(database, ids);
-  await copyListedWorks(database, ids);
-  await moveReferences(database, TARGET_COLUMN_NAMES, ids, ITEM_SCOPES_BY_TABLE);
-  await database.models.Item.destroy({ where: { id: duplicateId } });
-  await database.models.Creator.destroy({ where: { id: duplicateId } });
-  await recordMerge(database, ids);
+  for (const reference of TARGET_REFERENCES) {
+    await deleteConflictingRows(database, reference, ids);
+    const where = { [reference.attribute]: duplicateId };
+    await getModel(database, reference).update({ [reference.attribute]: survivorId }, { where });
+  }
+  await updateEpisodeItemIds(database, survivorId);
+
+  const { Item, Creator, MergedTarget } = database.models;
+  await Item.destroy({ where: { id: duplicateId } });
+  await Creator.destroy({ where: { id: duplicateId } });
+  await MergedTarget.upsert({ mergedId: duplicateId, targetId: survivorId });
 }

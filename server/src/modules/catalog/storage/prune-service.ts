@@ -1,64 +1,81 @@
+import { Op } from 'sequelize';
+
 import type { Database } from '../../../database/database.js';
-import { listReferences, TARGET_COLUMN_NAMES, type Reference } from './reference-queries.js';
+import { getModel, TARGET_REFERENCES } from './references.js';
 
 const BATCH_SIZE = 200;
 
-/** Their rows describe a target by `target_id` and are deleted with it. */
-const TARGET_TABLES = [
-  'catalog_links',
-  'external_ids',
-  'merged_targets',
-  'provider_fetches',
-  'refresh_states',
-  'search_documents',
-];
-/** Their rows are deleted by `ON DELETE CASCADE`. */
-const CASCADING_TABLES = [
-  'catalog_changes',
-  'creator_items',
-  'progress_checkpoints',
-  'releases',
-  'trailers',
-];
-/** They need no check, because each of their rows implies an episode, follow, mark or love. */
-const IMPLIED_TABLES = ['alert_jobs', 'episode_marks', 'feed_events'];
+/** Returns those of `ids` that a row keeps stored, or that were found or fetched after `cutoff`. */
+async function filterUsedIds(
+  database: Database,
+  ids: string[],
+  cutoff: number,
+): Promise<Set<string>> {
+  const { Item, Creator, SearchDocument } = database.models;
+  const afterCutoff = { [Op.gt]: cutoff };
+  const recent = {
+    attributes: ['id'],
+    where: { id: ids, [Op.or]: [{ createdAt: afterCutoff }, { detailsFetchedAt: afterCutoff }] },
+  };
+  const targets = [...(await Item.findAll(recent)), ...(await Creator.findAll(recent))];
+  const documents = await SearchDocument.findAll({
+    attributes: ['targetId'],
+    where: { targetId: ids, searchedAt: afterCutoff },
+  });
+  const usedIds = new Set([
+    ...targets.map((row) => row.id),
+    ...documents.map((row) => row.targetId),
+  ]);
 
-/** Selects the unused items and creators among `$targetIds`. */
-function createUnusedIdsSql(references: Reference[]): string {
-  const createIsUsedSql = (alias: string): string =>
-    [
-      `max(${alias}.created_at, coalesce(${alias}.details_fetched_at, 0)) > $cutoff`,
-      `EXISTS (SELECT 1 FROM search_documents WHERE target_id = ${alias}.id AND searched_at > $cutoff)`,
-      ...references.map(
-        ({ tableName, columnName }) =>
-          `EXISTS (SELECT 1 FROM ${tableName} WHERE ${columnName} = ${alias}.id)`,
-      ),
-    ].join(' OR ');
-  const fromCreditedSql = `FROM creator_items AS credits
-    CROSS JOIN creators AS credited ON credited.id = credits.creator_id
-    WHERE credits.item_id = items.id`;
-  const isItemUsedSql = `(${createIsUsedSql('items')}
-    OR EXISTS (SELECT 1 ${fromCreditedSql} AND (${createIsUsedSql('credited')})))`;
+  for (const reference of TARGET_REFERENCES.filter(({ isPrunable }) => !isPrunable)) {
+    const { attribute } = reference;
+    const rows = await getModel(database, reference).findAll({
+      attributes: [attribute],
+      where: { [attribute]: ids.filter((id) => !usedIds.has(id)) },
+      group: attribute,
+    });
+    for (const row of rows) usedIds.add(row.get(attribute) as string);
+  }
+  return usedIds;
+}
 
-  // A work outlives a creator whose works were fetched, or the next refresh would announce it as new.
-  return `
-    SELECT items.id FROM json_each($targetIds) CROSS JOIN items ON items.id = value
-    WHERE NOT ${isItemUsedSql}
-      AND NOT EXISTS (SELECT 1 ${fromCreditedSql} AND credited.details_fetched_at IS NOT NULL)
-    UNION ALL
-    SELECT creators.id FROM json_each($targetIds) CROSS JOIN creators ON creators.id = value
-    WHERE NOT (${createIsUsedSql('creators')}) AND NOT EXISTS (
-      SELECT 1 FROM creator_items AS works CROSS JOIN items ON items.id = works.item_id
-      WHERE works.creator_id = creators.id AND ${isItemUsedSql})`;
+/** A used item or creator keeps its works, and each such work keeps all of its creators. */
+async function filterPrunableIds(
+  database: Database,
+  ids: string[],
+  cutoff: number,
+): Promise<string[]> {
+  const { CreatorItem } = database.models;
+  const works = await CreatorItem.findAll({
+    attributes: ['itemId'],
+    where: { creatorId: ids },
+    raw: true,
+  });
+  const credits = await CreatorItem.findAll({
+    where: { itemId: [...ids, ...works.map(({ itemId }) => itemId)] },
+    include: { association: 'creator', attributes: ['detailsFetchedAt'] },
+  });
+  const creditIds = credits.flatMap(({ itemId, creatorId }) => [itemId, creatorId]);
+  const usedIds = await filterUsedIds(database, [...new Set([...ids, ...creditIds])], cutoff);
+
+  const usedWorkIds = new Set(
+    credits
+      .filter(({ itemId, creatorId }) => usedIds.has(itemId) || usedIds.has(creatorId))
+      .map(({ itemId }) => itemId),
+  );
+  const keptIds = new Set([...usedIds, ...usedWorkIds]);
+  for (const { itemId, creatorId, creator } of credits) {
+    if (usedWorkIds.has(itemId)) keptIds.add(creatorId);
+    // A work outlives a creator whose works were fetched, or the next refresh would announce it as new.
+    if (creator.detailsFetchedAt !== null) keptIds.add(itemId);
+  }
+  return ids.filter((id) => !keptIds.has(id));
 }
 
 async function deleteTargets(database: Database, ids: string[]): Promise<void> {
   if (ids.length === 0) return;
-  for (const tableName of TARGET_TABLES) {
-    await database.executeStatement(
-      `DELETE FROM ${tableName} WHERE target_id IN (SELECT value FROM json_each($ids))`,
-      { ids },
-    );
+  for (const reference of TARGET_REFERENCES.filter(({ isPrunable }) => isPrunable)) {
+    await getModel(database, reference).destroy({ where: { [reference.attribute]: ids } });
   }
   await database.models.Item.destroy({ where: { id: ids } });
   await database.models.Creator.destroy({ where: { id: ids } });
@@ -70,27 +87,18 @@ export async function pruneUnusedTargets(
   cutoff: number,
   signal: AbortSignal,
 ): Promise<void> {
-  const skippedTables = [...TARGET_TABLES, ...CASCADING_TABLES, ...IMPLIED_TABLES];
-  const references = await listReferences(database, TARGET_COLUMN_NAMES, skippedTables);
-  const unusedIdsSql = createUnusedIdsSql(references);
   let lastTargetId: string | undefined = '';
-
-  while (!signal.aborted) {
-    const targetIds: string[] = await database.selectJson(
-      `SELECT json_group_array(target_id) AS json FROM (
-         SELECT target_id FROM search_documents WHERE target_id > $lastTargetId
-         ORDER BY target_id LIMIT ${BATCH_SIZE})`,
-      { lastTargetId },
-    );
-    lastTargetId = targetIds.at(-1);
-    if (lastTargetId === undefined) return;
-
-    await database.runWriteTransaction(async () => {
-      const rows = await database.selectRows<{ id: string }>(unusedIdsSql, { targetIds, cutoff });
-      await deleteTargets(
-        database,
-        rows.map(({ id }) => id),
-      );
+  while (lastTargetId !== undefined && !signal.aborted) {
+    const documents: { targetId: string }[] = await database.models.SearchDocument.findAll({
+      attributes: ['targetId'],
+      where: { targetId: { [Op.gt]: lastTargetId } },
+      order: ['targetId'],
+      limit: BATCH_SIZE,
     });
+    const ids = documents.map(({ targetId }) => targetId);
+    await database.runWriteTransaction(async () =>
+      deleteTargets(database, await filterPrunableIds(database, ids, cutoff)),
+    );
+    lastTargetId = ids.at(-1);
   }
 }

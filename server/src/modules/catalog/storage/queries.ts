@@ -1,6 +1,7 @@
 import type { Database } from '../../../database/database.js';
 import type { Category, TargetType } from '../../../lib/catalog-enums.js';
 import type { ExternalId } from '../../../providers/catalog-provider.js';
+import { getExternalIdKey, stripNul } from './entry-source.js';
 
 /** An item or a creator. */
 export interface CatalogTarget {
@@ -13,73 +14,8 @@ export interface ExternalIdOwner extends CatalogTarget {
   /** Null for a creator. */
   category: Category | null;
   provider: string;
-}
-
-/** Returns the stored targets that have one of `externalIds`: those with details first, then the oldest. */
-export function listExternalIdOwners(
-  database: Database,
-  externalIds: ExternalId[],
-): Promise<ExternalIdOwner[]> {
-  return database.selectJson(
-    `SELECT json_group_array(
-       json_object('externalId', json(ids.value), 'targetType', target_type, 'id', target_id,
-         'category', items.category, 'provider', coalesce(items.provider, creators.provider))
-       ORDER BY coalesce(items.details_fetched_at, creators.details_fetched_at) IS NULL,
-         coalesce(items.created_at, creators.created_at)) AS json
-     FROM json_each($externalIds) AS ids
-     CROSS JOIN external_ids ON source = ids.value ->> 'source'
-       AND external_ids.type = ids.value ->> 'type' AND external_id = ids.value ->> 'id'
-     LEFT JOIN items ON items.id = target_id
-     LEFT JOIN creators ON creators.id = target_id`,
-    { externalIds },
-  );
-}
-
-/** Returns the ids in the order in which they were stored. */
-export function listExternalIds(database: Database, targetId: string): Promise<ExternalId[]> {
-  return database.selectRows(
-    `SELECT source, type, external_id AS id FROM external_ids
-     WHERE target_id = $targetId ORDER BY external_ids.id`,
-    { targetId },
-  );
-}
-
-/** Replaces each id of a merged item, creator or episode with that of the row it was merged into. */
-export function resolveMergedIds(database: Database, ids: string[]): Promise<string[]> {
-  return database.selectJson(
-    `SELECT json_group_array(coalesce(target_id, value)) AS json
-     FROM json_each($ids) LEFT JOIN merged_targets ON merged_id = value`,
-    { ids },
-  );
-}
-
-export async function resolveMergedId(database: Database, id: string): Promise<string> {
-  const [resolvedId = id] = await resolveMergedIds(database, [id]);
-  return resolvedId;
-}
-
-/** Returns a creator whose listing has named `itemId`, if that item is an event. */
-export async function findEventPerformerId(
-  database: Database,
-  itemId: string,
-): Promise<string | undefined> {
-  const [row] = await database.selectRows<{ creatorId: string }>(
-    `SELECT creator_id AS creatorId FROM creator_items JOIN items ON items.id = item_id
-     WHERE item_id = $itemId AND is_listed AND category = 'event' LIMIT 1`,
-    { itemId },
-  );
-  return row?.creatorId;
-}
-
-/** Returns the users who follow one of `itemIds` or one of their creators. */
-export function listFollowerIds(database: Database, itemIds: string[]): Promise<string[]> {
-  return database.selectJson(
-    `WITH ids AS (SELECT value FROM json_each($itemIds))
-     SELECT json_group_array(DISTINCT user_id) AS json FROM follows
-     WHERE is_followed AND target_id IN (
-       SELECT value FROM ids UNION ALL SELECT creator_id FROM creator_items WHERE item_id IN ids)`,
-    { itemIds },
-  );
+  hasDetails: boolean;
+  createdAt: number;
 }
 
 export function findTarget(
@@ -90,4 +26,91 @@ export function findTarget(
   return targetType === 'item'
     ? models.Item.findByPk(id, options)
     : models.Creator.findByPk(id, options);
+}
+
+/** Returns the stored targets that have one of `externalIds`: those with details first, then the oldest. */
+export async function listExternalIdOwners(
+  { models }: Database,
+  externalIds: ExternalId[],
+): Promise<ExternalIdOwner[]> {
+  const attributes = ['provider', 'detailsFetchedAt', 'createdAt'];
+  const rows = await models.ExternalId.findAll({
+    where: stripNul({
+      source: [...new Set(externalIds.map(({ source }) => source))],
+      type: [...new Set(externalIds.map(({ type }) => type))],
+      externalId: externalIds.map(({ id }) => id),
+    }),
+    include: [
+      { association: 'item', attributes: [...attributes, 'category'] },
+      { association: 'creator', attributes },
+    ],
+    order: ['id'],
+  });
+  const requestedKeys = new Set(externalIds.map(getExternalIdKey));
+  return rows
+    .flatMap((row) => {
+      const externalId = { source: row.source, type: row.type, id: row.externalId };
+      const target = row.item ?? row.creator;
+      if (!target || !requestedKeys.has(getExternalIdKey(externalId))) return [];
+      return {
+        targetType: row.targetType,
+        id: row.targetId,
+        externalId,
+        category: row.item?.category ?? null,
+        provider: target.provider,
+        hasDetails: target.detailsFetchedAt !== null,
+        createdAt: target.createdAt,
+      };
+    })
+    .sort(
+      (left, right) =>
+        Number(right.hasDetails) - Number(left.hasDetails) || left.createdAt - right.createdAt,
+    );
+}
+
+/** Returns the ids in the order in which they were stored. */
+export async function listExternalIds(
+  { models }: Database,
+  targetId: string,
+): Promise<ExternalId[]> {
+  const rows = await models.ExternalId.findAll({ where: { targetId }, order: ['id'] });
+  return rows.map(({ source, type, externalId }) => ({ source, type, id: externalId }));
+}
+
+/** Replaces each id of a merged item, creator or episode with that of the row it was merged into. */
+export async function resolveMergedIds({ models }: Database, ids: string[]): Promise<string[]> {
+  const rows = await models.MergedTarget.findAll({ where: { mergedId: stripNul(ids) } });
+  const survivorIds = new Map(rows.map(({ mergedId, targetId }) => [mergedId, targetId]));
+  return ids.map((id) => survivorIds.get(id) ?? id);
+}
+
+export async function resolveMergedId(database: Database, id: string): Promise<string> {
+  const [resolvedId = id] = await resolveMergedIds(database, [id]);
+  return resolvedId;
+}
+
+/** Returns a creator whose listing has named `itemId`, if that item is an event. */
+export async function findEventPerformerId(
+  { models }: Database,
+  itemId: string,
+): Promise<string | undefined> {
+  const credit = await models.CreatorItem.findOne({
+    where: { itemId, isListed: true },
+    include: { association: 'item', attributes: [], where: { category: 'event' } },
+  });
+  return credit?.creatorId;
+}
+
+/** Returns the users who follow one of `targetIds` or a creator of one. */
+export async function listFollowerIds(
+  { models }: Database,
+  targetIds: string[],
+): Promise<string[]> {
+  const credits = await models.CreatorItem.findAll({ where: { itemId: targetIds } });
+  const follows = await models.Follow.findAll({
+    attributes: ['userId'],
+    where: { isFollowed: true, targetId: [...targetIds, ...credits.map((row) => row.creatorId)] },
+    raw: true,
+  });
+  return [...new Set(follows.map(({ userId }) => userId))];
 }

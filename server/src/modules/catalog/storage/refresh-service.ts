@@ -1,3 +1,5 @@
+import { Op } from 'sequelize';
+
 import type { AppContext } from '../../../context.js';
 import type { Database } from '../../../database/database.js';
 import { addDays, DAY_MS, getLocalDateTime, HOUR_MS, MINUTE_MS } from '../../../lib/time.js';
@@ -7,19 +9,19 @@ const NEAR_DAY_COUNT = 3;
 const NEAR_DATE_INTERVAL_MS = 6 * HOUR_MS;
 const MAX_RETRY_DELAY_MS = 6 * HOUR_MS;
 
-function hasNearDate(database: Database, targetId: string, now: number): Promise<0 | 1> {
+/** Whether the target, or one of its works, has a release or episode within `NEAR_DAY_COUNT` days. */
+async function hasNearDate({ models }: Database, targetId: string, now: number): Promise<boolean> {
   const today = getLocalDateTime(now, 'UTC').date;
-  return database.selectJson(
-    `WITH ids AS (SELECT $targetId UNION ALL SELECT item_id FROM creator_items WHERE creator_id = $targetId)
-     SELECT EXISTS (
-       SELECT 1 FROM releases
-       WHERE item_id IN ids AND date_precision = 'day' AND date BETWEEN $startDate AND $endDate
-       UNION ALL
-       SELECT 1 FROM episodes
-       WHERE item_id = $targetId AND deleted_at IS NULL AND air_date BETWEEN $startDate AND $endDate
-     ) AS json`,
-    { targetId, startDate: today, endDate: addDays(today, NEAR_DAY_COUNT) },
-  );
+  const nearDates = { [Op.gte]: today, [Op.lte]: addDays(today, NEAR_DAY_COUNT) };
+  const works = await models.CreatorItem.findAll({ where: { creatorId: targetId } });
+  const itemIds = [targetId, ...works.map(({ itemId }) => itemId)];
+  const releaseCount = await models.Release.count({
+    where: { itemId: itemIds, datePrecision: 'day', date: nearDates },
+  });
+  const episodeCount = await models.Episode.count({
+    where: { itemId: targetId, deletedAt: null, airDate: nearDates },
+  });
+  return releaseCount + episodeCount > 0;
 }
 
 /** Makes `target` due now, unless it is scheduled. Call it in the transaction that follows or pins it. */
@@ -58,27 +60,40 @@ export function scheduleRefresh(
 
 /** Takes the due targets that nobody follows or pins off the schedule; either puts them back. */
 export function unscheduleUnfollowedTargets({ database, clock }: AppContext): Promise<void> {
-  return database.runWriteTransaction(() =>
-    database.executeStatement(
-      `DELETE FROM refresh_states WHERE refresh_at <= $now AND NOT EXISTS (
-         SELECT 1 FROM follows WHERE follows.target_id = refresh_states.target_id AND is_followed)
-       AND NOT EXISTS (SELECT 1 FROM countdowns WHERE item_id = refresh_states.target_id)`,
-      { now: clock.getNow() },
-    ),
-  );
+  return database.runWriteTransaction(async () => {
+    const { RefreshState, Follow, Countdown } = database.models;
+    const dueStates = await RefreshState.findAll({
+      where: { refreshAt: { [Op.lte]: clock.getNow() } },
+      raw: true,
+    });
+    const unusedIds = new Set(dueStates.map(({ targetId }) => targetId));
+    const follows = await Follow.findAll({
+      attributes: ['targetId'],
+      where: { targetId: [...unusedIds], isFollowed: true },
+      group: 'targetId',
+      raw: true,
+    });
+    for (const { targetId } of follows) unusedIds.delete(targetId);
+    const countdowns = await Countdown.findAll({ where: { itemId: [...unusedIds] } });
+    for (const { itemId } of countdowns) unusedIds.delete(itemId);
+    await RefreshState.destroy({ where: { targetId: [...unusedIds] } });
+  });
 }
 
 /** Returns the due targets, longest overdue first, each with the provider that first stored it. */
-export function listDueTargets({
+export async function listDueTargets({
   database,
   clock,
 }: AppContext): Promise<(CatalogTarget & { provider: string })[]> {
-  return database.selectRows(
-    `SELECT target_type AS targetType, target_id AS id,
-       coalesce(items.provider, creators.provider) AS provider
-     FROM refresh_states
-     LEFT JOIN items ON items.id = target_id LEFT JOIN creators ON creators.id = target_id
-     WHERE refresh_at <= $now ORDER BY refresh_at`,
-    { now: clock.getNow() },
-  );
+  const states = await database.models.RefreshState.findAll({
+    where: { refreshAt: { [Op.lte]: clock.getNow() } },
+    include: ['item', 'creator'].map((association) => ({ association, attributes: ['provider'] })),
+    order: ['refreshAt'],
+    raw: true,
+    nest: true,
+  });
+  return states.flatMap(({ targetType, targetId, item, creator }) => {
+    const provider = item?.provider ?? creator?.provider;
+    return provider ? { targetType, id: targetId, provider } : [];
+  });
 }

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { categorySchema, createTextSchema } from '../../../http/schemas.js';
-import { creditSchema } from '../../catalog/credits/schemas.js';
 import { creatorSummarySchema, itemSummarySchema } from '../../tracking/items/schemas.js';
 
 const MAX_QUERY_LENGTH = 2000;
@@ -33,6 +32,10 @@ const searchResultSchema = z
   ])
   .meta({ id: 'SearchResult' });
 export type SearchResult = z.output<typeof searchResultSchema>;
+
+export const creditSchema = z
+  .object({ name: z.string(), url: z.string(), notice: z.string(), logoUrl: z.string().optional() })
+  .meta({ id: 'Credit' });
 
 export const searchResultsSchema = z
   .object({
