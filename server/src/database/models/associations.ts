@@ -35,6 +35,11 @@ function defineTrackingAssociations(models: Models): void {
   models.ItemMark.belongsTo(models.Item, { as: 'item', foreignKey: 'itemId' });
   models.ItemLove.belongsTo(models.User, { as: 'user', foreignKey: 'userId' });
   models.ItemLove.belongsTo(models.Item, { as: 'item', foreignKey: 'itemId' });
+  models.CreatorItem.hasMany(models.ItemLove, {
+    as: 'loves',
+    sourceKey: 'itemId',
+    foreignKey: 'itemId',
+  });
   models.AppliedMutation.belongsTo(models.User, { as: 'user', foreignKey: 'userId' });
   models.EventLocation.belongsTo(models.User, { as: 'user', foreignKey: 'userId' });
   models.Countdown.belongsTo(models.User, { as: 'user', foreignKey: 'userId' });

@@ -1,7 +1,6 @@
-import { streamTextField } from '../../http/json-response.js';
 import { defineRoute, type Route } from '../route.js';
 import { assertPaidPlan } from '../../modules/accounts/users/policy.js';
-import { listCalendarEvents } from '../../modules/lists/calendar/event-queries.js';
+import { listCalendarEvents } from '../../modules/lists/calendar/events.js';
 import {
   calendarEventListSchema,
   calendarExportSchema,
@@ -28,7 +27,7 @@ export const calendarRoutes: Route[] = [
     response: calendarExportSchema,
     handle: async ({ context, user, viewer }) => {
       assertPaidPlan(user, 'Calendar export');
-      return streamTextField('content', await exportCalendar(context, viewer));
+      return { content: await exportCalendar(context, viewer) };
     },
   }),
 ];

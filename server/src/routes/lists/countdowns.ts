@@ -1,8 +1,8 @@
 import { ensureDetails } from '../../catalog-sync/ensure-details.js';
+import { deleteCountdown, setCountdown } from '../../commands/lists/edit-countdown.js';
 import { defineRoute, type Route } from '../route.js';
 import { getCountdown } from '../../modules/lists/countdowns/queries.js';
 import { countdownInputSchema, countdownSchema } from '../../modules/lists/countdowns/schemas.js';
-import { deleteCountdown, setCountdown } from '../../modules/lists/countdowns/service.js';
 
 export const countdownRoutes: Route[] = [
   defineRoute({

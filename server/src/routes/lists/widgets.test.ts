@@ -1,6 +1,13 @@
 import { expect, it } from 'vitest';
 
-import { buildWeeklyEpisodes, createFollowedItem, createUser } from '../../../test/factories.js';
+import {
+  buildWeeklyEpisodes,
+  createCreator,
+  createFollowedItem,
+  createShow,
+  createUser,
+  followTarget,
+} from '../../../test/factories.js';
 import { startTestServer } from '../../../test/test-server.js';
 
 async function getSchedule(items) {
@@ -16,6 +23,17 @@ it('lists a weekly show’s episodes up to the first after endDate', async () =>
 
   expect(endDate).toBe('2027-02-06');
   expect(releases.map((release) => release.episodeNumber)).toEqual([2, 3, 4, 5, 6, 7]);
+});
+
+it('lists the episodes of a show that is tracked through its creator', async () => {
+  const user = await createUser(await startTestServer());
+  const creator = await createCreator(user.server);
+  await createShow(user.server, buildWeeklyEpisodes('2027-02-03', 2), { creators: [creator] });
+  await followTarget(user, creator).expect(204);
+
+  const { body } = await user.api.get('/widget-schedule').expect(200);
+
+  expect(body.releases.map(({ date }) => date)).toEqual(['2027-02-03', '2027-02-10']);
 });
 
 it('omits an item that is never among the next three', async () => {

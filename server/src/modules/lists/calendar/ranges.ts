@@ -1,7 +1,7 @@
 import { Temporal } from 'temporal-polyfill';
 
 import { addDays } from '../../../lib/time.js';
-import type { DateRange } from '../../catalog/releases/calendar-queries.js';
+import type { DateRange } from '../../catalog/releases/release.js';
 
 export const DAYS_PER_WEEK = 7;
 

@@ -2,18 +2,27 @@ import type { Database } from '../../../database/database.js';
 import { addDays } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { createBriefEntry } from '../brief/queries.js';
-import { selectDailyEntries } from '../../catalog/releases/calendar-entries.js';
-import {
-  getCalendarEntriesByItemId,
-  type CalendarEntry,
-} from '../../catalog/releases/calendar-queries.js';
-import { getReleaseKeys } from './release-keys.js';
+import { pickDailyEntries, type CalendarEntry } from '../../catalog/releases/calendar-entries.js';
+import { getCalendarEntriesByItemId } from '../../catalog/releases/calendar-queries.js';
 import type { Countdown } from './schemas.js';
 
 const FUTURE_DAY_COUNT = 36_500;
 
+/**
+ * Returns the keys that identify `entry` whatever its date, the most specific first. A season has
+ * the key of its first episode, which replaces it once the episodes are dated.
+ */
+function getReleaseKeys({ release, episodes }: CalendarEntry): string[] {
+  const { type, season, platforms } = release;
+  if (type === 'season') return [`episode:${season}:1`];
+  if (type === 'episode') {
+    return episodes.map((episode) => `episode:${episode.season}:${episode.number}`);
+  }
+  return [...platforms.map((platform) => `${type}:${platform}`), type];
+}
+
 /** Returns the exactly dated releases of `itemId` that have not started, soonest first. */
-export async function listPendingEntries(
+async function listPendingEntries(
   database: Database,
   viewer: Viewer,
   itemId: string,
@@ -25,16 +34,22 @@ export async function listPendingEntries(
   });
   const entries = entriesByItemId.get(itemId) ?? [];
   const isShow = entries[0]?.item.category === 'tv';
-  return (isShow ? selectDailyEntries(entries) : entries).filter(({ date, release }) =>
+  return (isShow ? pickDailyEntries(entries) : entries).filter(({ date, release }) =>
     release.startsAt ? Date.parse(release.startsAt) > viewer.now : date > viewer.today,
   );
 }
 
+export async function findNextReleaseKey(
+  database: Database,
+  viewer: Viewer,
+  itemId: string,
+): Promise<string | undefined> {
+  const entries = await listPendingEntries(database, viewer, itemId);
+  return entries.flatMap(getReleaseKeys)[0];
+}
+
 export async function getCountdown(database: Database, viewer: Viewer): Promise<Countdown> {
-  const [countdown] = await database.selectRows<{ itemId: string; releaseKey: string }>(
-    'SELECT item_id AS itemId, release_key AS releaseKey FROM countdowns WHERE user_id = $userId',
-    { userId: viewer.userId },
-  );
+  const countdown = await database.models.Countdown.findByPk(viewer.userId);
   if (!countdown) return { release: null };
 
   const entries = await listPendingEntries(database, viewer, countdown.itemId);

@@ -1,54 +1,70 @@
 import type { Database } from '../../../database/database.js';
+import type { Item } from '../../../database/models/catalog.js';
 import { formatInstant } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import { EVENT_DISTANCE_KM_SQL, FROM_NEARBY_LOCATIONS_SQL } from '../../tracking/follows/sql.js';
-import { createItemSummary, type ItemSummarySource } from '../../tracking/items/queries.js';
-import { ITEM_SUMMARY_SOURCE_JSON_SQL } from '../../tracking/items/sql.js';
-import { getViewerParameters } from '../../catalog/releases/sql.js';
-import type { CreatorDetails, NearbyEvent } from './schemas.js';
-import { FROM_CREATOR_ITEMS_SQL } from './sql.js';
+import { getNearbyDistanceKm } from '../../tracking/event-locations/policy.js';
+import { listEventLocations } from '../../tracking/event-locations/queries.js';
+import { getItemSummariesById } from '../../tracking/items/queries.js';
+import type { CreatorDetails } from './schemas.js';
 
 const MAX_NEARBY_EVENT_COUNT = 100;
 
-interface EventRow extends Pick<NearbyEvent, 'venueName' | 'city' | 'ticketUrl'> {
-  source: ItemSummarySource;
-  /** Null outside every active location. */
-  distanceKm: number | null;
-  onSaleAt: number | null;
+/** Returns the creator's events from `today` on, soonest first and undated ones last. */
+async function listUpcomingEvents(
+  { models }: Database,
+  creatorId: string,
+  today: string,
+): Promise<Item[]> {
+  const credits = await models.CreatorItem.findAll({
+    attributes: ['itemId'],
+    where: { creatorId },
+    raw: true,
+  });
+  const events = await models.Item.findAll({
+    where: { id: credits.map(({ itemId }) => itemId), category: 'event', lifecycle: 'active' },
+    include: { association: 'releases', attributes: ['date'] },
+    order: [['releases', 'date', 'ASC NULLS LAST'], 'localTime'],
+  });
+  return events.filter(({ releases }) => (releases[0]?.date ?? today) >= today);
 }
-
-const EVENT_DATE_SQL = '(SELECT min(date) FROM releases WHERE releases.item_id = items.id)';
-
-const UPCOMING_EVENTS_SQL = `
-  SELECT json_group_array(json_object(
-    'source', ${ITEM_SUMMARY_SOURCE_JSON_SQL},
-    'venueName', items.venue_name, 'city', items.city, 'onSaleAt', items.on_sale_at,
-    'distanceKm', (SELECT round(min(${EVENT_DISTANCE_KM_SQL})) ${FROM_NEARBY_LOCATIONS_SQL}),
-    'ticketUrl', (SELECT url FROM catalog_links WHERE target_id = items.id AND kind = 'tickets')
-  ) ORDER BY ${EVENT_DATE_SQL} NULLS LAST, items.local_time) AS json
-  ${FROM_CREATOR_ITEMS_SQL} AND items.category = 'event' AND items.lifecycle = 'active'
-    AND coalesce(${EVENT_DATE_SQL} >= $today, true)`;
 
 export async function getCreatorEvents(
   database: Database,
   viewer: Viewer,
   creatorId: string,
-): Promise<Pick<CreatorDetails, 'nearbyEvents' | 'otherEventCount'>> {
-  const rows = await database.selectJson<EventRow[]>(UPCOMING_EVENTS_SQL, {
-    ...getViewerParameters(viewer),
-    creatorId,
+): Promise<Pick<CreatorDetails, 'nearbyEvents' | 'otherEventCount' | 'locationNames'>> {
+  const [events, locations] = await Promise.all([
+    listUpcomingEvents(database, creatorId, viewer.today),
+    listEventLocations(database, viewer.userId),
+  ]);
+  const nearbyEvents = events.flatMap((event) => {
+    const distanceKm = getNearbyDistanceKm(event, locations);
+    return distanceKm === null ? [] : { event, distanceKm };
   });
-  const nearbyEvents = rows.flatMap(({ source, distanceKm, onSaleAt, ...venue }) => {
-    if (distanceKm === null) return [];
-    return {
-      ...createItemSummary(source, viewer),
-      ...venue,
-      distanceKm,
-      onSaleAt: onSaleAt === null ? null : formatInstant(onSaleAt),
-    };
-  });
+  const listedEvents = nearbyEvents.slice(0, MAX_NEARBY_EVENT_COUNT);
+  const itemIds = listedEvents.map(({ event }) => event.id);
+  const [summariesById, ticketLinks] = await Promise.all([
+    getItemSummariesById(database, viewer, itemIds),
+    database.models.CatalogLink.findAll({
+      where: { targetId: itemIds, kind: 'tickets' },
+      raw: true,
+    }),
+  ]);
+
   return {
-    nearbyEvents: nearbyEvents.slice(0, MAX_NEARBY_EVENT_COUNT),
-    otherEventCount: rows.length - nearbyEvents.length,
+    nearbyEvents: listedEvents.flatMap(({ event, distanceKm }) => {
+      const summary = summariesById.get(event.id);
+      if (!summary) return [];
+      return {
+        ...summary,
+        venueName: event.venueName,
+        city: event.city,
+        ticketUrl: ticketLinks.find(({ targetId }) => targetId === event.id)?.url ?? null,
+        distanceKm: Math.round(distanceKm),
+        onSaleAt: event.onSaleAt === null ? null : formatInstant(event.onSaleAt),
+      };
+    }),
+    otherEventCount: events.length - nearbyEvents.length,
+    locationNames: locations.filter(({ isActive }) => isActive).map(({ name }) => name),
   };
 }

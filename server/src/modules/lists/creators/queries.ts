@@ -3,31 +3,27 @@ import { HttpError } from '../../../http/errors.js';
 import { getNextOffset, type PageQuery } from '../../../http/schemas.js';
 import { compareText } from '../../../lib/text.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import { listEventLocations } from '../../tracking/event-locations/queries.js';
 import { getFollowOptions } from '../../tracking/follows/queries.js';
-import { IS_TRACKED_WORK_SQL } from '../../tracking/follows/sql.js';
+import { listCreatorWorks } from '../../tracking/follows/tracked-items.js';
 import {
   listCreatorSummaries,
   listItemSummaries,
   listLinks,
 } from '../../tracking/items/queries.js';
 import { addSearchLinks } from '../../tracking/items/search-links.js';
-import { listItemSchedules, type ItemSchedule } from '../../catalog/releases/queries.js';
+import { listScheduledItems } from '../../catalog/releases/queries.js';
+import type { ScheduledItem } from '../../catalog/releases/schedule.js';
 import { getCreatorEvents } from './event-queries.js';
 import type { CreatorDetails } from './schemas.js';
-import { FROM_CREATOR_ITEMS_SQL } from './sql.js';
 
 const MAX_UPCOMING_WORK_COUNT = 50;
 
-const WORK_IDS_SQL = `SELECT items.id ${FROM_CREATOR_ITEMS_SQL}
-  AND items.category <> 'event' AND items.lifecycle = 'active' AND ${IS_TRACKED_WORK_SQL}`;
-
 /** Providers leave much of a back catalog undated, so an undated work counts as released. */
-function isUpcoming({ latestRelease, nextRelease }: ItemSchedule): boolean {
+function isUpcoming({ latestRelease, nextRelease }: ScheduledItem): boolean {
   return latestRelease === null && Boolean(nextRelease?.date);
 }
 
-function getSortKey({ latestRelease, nextRelease, id }: ItemSchedule): string {
+function getSortKey({ latestRelease, nextRelease, id }: ScheduledItem): string {
   return `${(latestRelease ?? nextRelease)?.date ?? ''} ${id}`;
 }
 
@@ -39,8 +35,11 @@ async function getCreatorWorks(
 ): Promise<
   Pick<CreatorDetails, 'upcomingWorks' | 'releasedWorks' | 'releasedWorkCount' | 'nextOffset'>
 > {
-  const works = await listItemSchedules(database, viewer, WORK_IDS_SQL, { creatorId });
-  works.sort((left, right) => compareText(getSortKey(left), getSortKey(right)));
+  const credits = await listCreatorWorks(database, viewer.userId, [creatorId]);
+  const workIds = credits.map(({ itemId }) => itemId);
+  const works = (await listScheduledItems(database, viewer, workIds))
+    .filter(({ category, lifecycle }) => category !== 'event' && lifecycle === 'active')
+    .sort((left, right) => compareText(getSortKey(left), getSortKey(right)));
   const upcomingIds = works.filter(isUpcoming).map(({ id }) => id);
   const releasedIds = works.flatMap((work) => (isUpcoming(work) ? [] : work.id)).reverse();
 
@@ -63,14 +62,13 @@ export async function getCreatorDetails(
   creatorId: string,
   page: PageQuery,
 ): Promise<CreatorDetails> {
-  const [creator, [summary], followOptions, links, works, events, locations] = await Promise.all([
+  const [creator, [summary], followOptions, links, works, events] = await Promise.all([
     database.models.Creator.findByPk(creatorId, { raw: true }),
     listCreatorSummaries(database, viewer, [creatorId]),
     getFollowOptions(database, viewer.userId, { targetType: 'creator', id: creatorId }),
     listLinks(database, viewer, creatorId),
     getCreatorWorks(database, viewer, creatorId, page),
     getCreatorEvents(database, viewer, creatorId),
-    listEventLocations(database, viewer.userId),
   ]);
   if (!creator || !summary) throw new HttpError('not_found', `No creator has id ${creatorId}`);
 
@@ -83,6 +81,5 @@ export async function getCreatorDetails(
     hasDetails: creator.detailsFetchedAt !== null,
     provider: creator.provider,
     sourceUrl: creator.sourceUrl,
-    locationNames: locations.filter(({ isActive }) => isActive).map(({ name }) => name),
   };
 }

@@ -1,91 +1,117 @@
 import type { Database } from '../../../database/database.js';
-import { createJsonBooleanSql } from '../../../database/sql.js';
 import { HttpError } from '../../../http/errors.js';
 import { formatInstant } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import { addPreviousDates } from '../catalog-changes/queries.js';
+import { listRegionalReleases } from '../../catalog/releases/queries.js';
+import { localizeAirTime } from '../../catalog/releases/release.js';
+import { getCoViewersByItemId } from '../../social/viewing-groups/queries.js';
 import { getFollowOptions } from '../../tracking/follows/queries.js';
-import type { FollowOptions } from '../../tracking/follows/schemas.js';
-import { createIsEpisodeDoneSql, PROGRESS_JSON_SQL } from '../../tracking/progress/sql.js';
-import { getRegionalReleases } from '../../catalog/releases/regional-releases.js';
-import { localizeAirTime, type AirTime } from '../../catalog/releases/release.js';
-import { getViewerParameters } from '../../catalog/releases/sql.js';
-import { CO_VIEWERS_JSON_SQL } from '../../social/viewing-groups/sql.js';
 import {
-  createItemSummary,
+  getItem,
+  listCreatorSummaries,
+  listItemSummaries,
   listLinks,
-  type ItemSummarySource,
 } from '../../tracking/items/queries.js';
-import type { EpisodeDetails, ItemDetails, ItemSummary } from '../../tracking/items/schemas.js';
+import type { CreatorSummary, EpisodeDetails, ItemDetails } from '../../tracking/items/schemas.js';
 import { addSearchLinks } from '../../tracking/items/search-links.js';
-import {
-  CREATOR_SUMMARY_JSON_SQL,
-  ITEM_SUMMARY_SOURCE_JSON_SQL,
-} from '../../tracking/items/sql.js';
+import { getProgressByItemId } from '../../tracking/progress/queries.js';
+import { addPreviousDates } from '../catalog-changes/queries.js';
 
-interface ItemDetailsRow extends Omit<
-  ItemDetails,
-  keyof ItemSummary | keyof FollowOptions | 'onSaleAt' | 'releases' | 'links' | 'episodes'
-> {
-  source: ItemSummarySource;
-  onSaleAt: number | null;
-  episodes: (AirTime & Omit<EpisodeDetails, 'date' | 'time' | 'startsAt'>)[];
+/** Returns the episodes in viewing order, followed by the specials. */
+async function listEpisodes(
+  { models }: Database,
+  { userId, timeZone }: Viewer,
+  itemId: string,
+): Promise<EpisodeDetails[]> {
+  const [episodes, marks] = await Promise.all([
+    models.Episode.findAll({
+      attributes: ['id', 'season', 'number', 'title', 'airDate', 'airsAt'],
+      where: { itemId, deletedAt: null },
+      order: ['season', 'number', 'airDate'],
+      raw: true,
+    }),
+    models.EpisodeMark.findAll({
+      attributes: ['episodeId'],
+      where: { userId, itemId, isDone: true },
+      raw: true,
+    }),
+  ]);
+  const doneEpisodeIds = new Set(marks.map(({ episodeId }) => episodeId));
+  return episodes
+    .sort((left, right) => Number(left.number === null) - Number(right.number === null))
+    .map(({ id, season, number, title, airDate, airsAt }) => ({
+      id,
+      season,
+      number,
+      title,
+      isDone: doneEpisodeIds.has(id),
+      ...localizeAirTime({ airDate, airsAt }, timeZone),
+    }));
 }
 
-const ITEM_DETAILS_SQL = `
-  SELECT json_object(
-    'source', ${ITEM_SUMMARY_SOURCE_JSON_SQL},
-    'hasDetails', ${createJsonBooleanSql('items.details_fetched_at IS NOT NULL')},
-    'genre', items.genre, 'runtimeMinutes', items.runtime_minutes, 'synopsis', items.synopsis,
-    'provider', items.provider, 'sourceUrl', items.source_url, 'onSaleAt', items.on_sale_at,
-    'trailerUrl', (SELECT url FROM trailers WHERE item_id = items.id ORDER BY id DESC LIMIT 1),
-    'progress', ${PROGRESS_JSON_SQL},
-    'coViewers', ${CO_VIEWERS_JSON_SQL},
-    'creators', (
-      SELECT json_group_array(${CREATOR_SUMMARY_JSON_SQL} ORDER BY creators.normalized_name)
-      FROM creator_items JOIN creators ON creators.id = creator_items.creator_id
-      WHERE creator_items.item_id = items.id),
-    'episodes', (
-      SELECT json_group_array(
-        json_object('id', episodes.id, 'season', season, 'number', number, 'title', episodes.title,
-          'airDate', air_date, 'airsAt', airs_at,
-          'isDone', ${createJsonBooleanSql(createIsEpisodeDoneSql('$userId'))})
-        ORDER BY number IS NULL, season, number, air_date)
-      FROM episodes WHERE episodes.item_id = items.id AND deleted_at IS NULL)
-  ) AS json
-  FROM items WHERE items.id = $itemId`;
+async function listCreators(
+  database: Database,
+  viewer: Viewer,
+  itemId: string,
+): Promise<CreatorSummary[]> {
+  const credits = await database.models.CreatorItem.findAll({
+    attributes: ['creatorId'],
+    where: { itemId },
+    include: { association: 'creator', attributes: [] },
+    order: [['creator', 'normalizedName', 'ASC']],
+    raw: true,
+  });
+  const creatorIds = credits.map(({ creatorId }) => creatorId);
+  return listCreatorSummaries(database, viewer, creatorIds);
+}
 
 export async function getItemDetails(
   database: Database,
   viewer: Viewer,
   itemId: string,
 ): Promise<ItemDetails> {
-  const [row, followOptions, links] = await Promise.all([
-    database.selectJson<ItemDetailsRow | null>(ITEM_DETAILS_SQL, {
-      ...getViewerParameters(viewer),
-      itemId,
-    }),
-    getFollowOptions(database, viewer.userId, { targetType: 'item', id: itemId }),
+  const { userId, region } = viewer;
+  const item = await getItem(database, itemId);
+  const [
+    [summary],
+    progressByItemId,
+    coViewersByItemId,
+    followOptions,
+    releases,
+    links,
+    trailer,
+    creators,
+    episodes,
+  ] = await Promise.all([
+    listItemSummaries(database, viewer, [itemId]),
+    getProgressByItemId(database, viewer, [itemId]),
+    getCoViewersByItemId(database, userId, [itemId]),
+    getFollowOptions(database, userId, { targetType: 'item', id: itemId }),
+    listRegionalReleases(database, item, region),
     listLinks(database, viewer, itemId),
+    database.models.Trailer.findOne({ where: { itemId }, order: [['id', 'DESC']] }),
+    listCreators(database, viewer, itemId),
+    listEpisodes(database, viewer, itemId),
   ]);
-  if (!row) throw new HttpError('not_found', `No item has id ${itemId}`);
+  const progress = progressByItemId.get(itemId);
+  if (!summary || !progress) throw new HttpError('not_found', `No item has id ${itemId}`);
 
-  const { source, onSaleAt, episodes, ...details } = row;
-  const releases = getRegionalReleases(source, viewer.region);
   return {
-    ...createItemSummary(source, viewer),
+    ...summary,
     ...followOptions,
-    ...details,
-    links: addSearchLinks(links, source.category, [source.title, source.subtitle], viewer.region),
-    onSaleAt: onSaleAt === null ? null : formatInstant(onSaleAt),
+    hasDetails: item.detailsFetchedAt !== null,
+    genre: item.genre,
+    runtimeMinutes: item.runtimeMinutes,
+    synopsis: item.synopsis,
+    provider: item.provider,
+    sourceUrl: item.sourceUrl,
+    trailerUrl: trailer?.url ?? null,
+    progress,
+    coViewers: coViewersByItemId[itemId] ?? [],
+    creators,
+    links: addSearchLinks(links, item.category, [item.title, item.subtitle], region),
+    onSaleAt: item.onSaleAt === null ? null : formatInstant(item.onSaleAt),
     releases: await addPreviousDates(database, viewer, itemId, releases),
-    episodes: episodes.map(({ id, season, number, title, isDone, airDate, airsAt }) => ({
-      id,
-      season,
-      number,
-      title,
-      isDone,
-      ...localizeAirTime({ airDate, airsAt }, viewer.timeZone),
-    })),
+    episodes,
   };
 }

@@ -1,28 +1,25 @@
 import type { Database } from '../../../database/database.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import { createTrackedItemsSql } from '../../tracking/follows/sql.js';
+import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import { listItemSummaries } from '../../tracking/items/queries.js';
 import type { ItemSummary } from '../../tracking/items/schemas.js';
 
-// Restricting the follows to those that can lead to a popular item keeps a long list out of the scan.
-const TRACKED_POPULAR_ITEMS_SQL = createTrackedItemsSql({
-  followConditionSql: `follows.user_id = $userId AND follows.target_id IN (
-    SELECT item_id FROM popular_items
-    UNION ALL SELECT creator_id FROM popular_items CROSS JOIN creator_items USING (item_id))`,
-});
-
-/** Returns the providers' popular items that have a date ahead and are not in the viewer's brief. */
+/** Returns the providers' popular items that have a date ahead and that the viewer does not track. */
 export async function listPopularItems(
   database: Database,
   viewer: Viewer,
   limit: number,
 ): Promise<ItemSummary[]> {
-  const itemIds = await database.selectJson<string[]>(
-    `SELECT json_group_array(item_id ORDER BY position, provider) AS json FROM popular_items
-     WHERE item_id NOT IN (SELECT item_id FROM (${TRACKED_POPULAR_ITEMS_SQL}))`,
-    { userId: viewer.userId },
-  );
-  const items = await listItemSummaries(database, viewer, itemIds);
+  const popularItems = await database.models.PopularItem.findAll({
+    attributes: ['itemId'],
+    order: ['position', 'provider'],
+    raw: true,
+  });
+  const itemIds = popularItems.map(({ itemId }) => itemId);
+  const trackedItems = await listTrackedItems(database, [viewer.userId], { itemIds });
+  const trackedIds = new Set(trackedItems.map(({ itemId }) => itemId));
+  const untrackedIds = itemIds.filter((itemId) => !trackedIds.has(itemId));
+  const items = await listItemSummaries(database, viewer, untrackedIds);
   return items
     .filter((item) => item.nextRelease?.date && (item.category === 'tv' || !item.latestRelease))
     .slice(0, limit);
