@@ -118,7 +118,8 @@ export function selectCreatorWorks(
      FROM creator_items JOIN items ON items.id = item_id
      WHERE creator_id IN (SELECT value FROM json_each($creatorIds)) AND is_listed
        AND ($minReleaseDate IS NULL OR category = 'tv' OR EXISTS (
-         SELECT 1 FROM releases WHERE item_id = items.id AND date >= $minReleaseDate))`,
+         SELECT 1 FROM releases
+         WHERE item_id = items.id AND (date >= $minReleaseDate OR date IS NULL)))`,
     { creatorIds, minReleaseDate },
   );
 }

@@ -76,7 +76,7 @@ export async function listTrackedItems(
 
 /**
  * Returns the works that `userId` tracks by following each of `creatorIds`, or would track. With
- * `minReleaseDate`, only shows and the works that have a release from that day on.
+ * `minReleaseDate`, only shows and the works that have a release from that day on or undated.
  */
 export async function listCreatorWorks(
   database: Database,
