@@ -1,8 +1,10 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { onTestFinished } from 'vitest';
 
 import { openDatabase } from '../src/database/database.js';
+import { createTemporaryPath } from './temporary-path.js';
 
 async function createMigratedDatabase() {
   const directory = mkdtempSync(path.join(tmpdir(), 'morrow-test-'));
@@ -16,3 +18,12 @@ async function createMigratedDatabase() {
 
 /** The file content of an empty, migrated database. Each worker migrates once, not each test. */
 export const MIGRATED_DATABASE = await createMigratedDatabase();
+
+/** Opens an empty, migrated database until the test ends. */
+export async function openTestDatabase() {
+  const databasePath = createTemporaryPath('test.sqlite');
+  writeFileSync(databasePath, MIGRATED_DATABASE);
+  const database = await openDatabase(databasePath);
+  onTestFinished(() => database.close());
+  return database;
+}

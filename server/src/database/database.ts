@@ -69,6 +69,13 @@ async function createDatabase(writer: Sequelize, storagePath: string): Promise<D
     return transactionStorage.getStore()?.isOpen ?? false;
   }
 
+  // A model or row that outlives its transaction would otherwise write into another request's.
+  writer.addHook('beforeQuery', ({ type }) => {
+    if (type !== QueryTypes.RAW && !isInTransaction()) {
+      throw new Error('A model or row of a transaction was used outside runWriteTransaction');
+    }
+  });
+
   async function runInTransactionScope<Result>(callback: () => Promise<Result>): Promise<Result> {
     const scope = { isOpen: true };
     try {
