@@ -16,7 +16,8 @@ function splitWords(text: string): string[] {
   const unaccentedText = text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '');
+    .replace(/[\u0300-\u036f]|['’‘`]/g, '')
+    .normalize('NFC');
   return TRANSLITERATIONS.reduce(
     (result, [letter, replacement]) => result.replaceAll(letter, replacement),
     unaccentedText,

@@ -4,7 +4,7 @@ export type Plan = (typeof PLANS)[number];
 export const THEMES = ['dark', 'light'] as const;
 export type Theme = (typeof THEMES)[number];
 
-const FREE_ALERT_KINDS = ['release', 'did_you_watch'] as const;
+export const FREE_ALERT_KINDS = ['release', 'did_you_watch'] as const;
 export const PAID_ALERT_KINDS = ['delay', 'tickets', 'trailer', 'weekly_brief'] as const;
 
 /** The alert kinds that have a switch and, on the paid plan, their own hour. */

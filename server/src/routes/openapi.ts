@@ -7,7 +7,21 @@ import {
 
 import { API_BASE_PATH } from './api-router.js';
 import { ERROR_STATUSES } from '../http/errors.js';
+import { CATEGORIES } from '../lib/catalog-enums.js';
+import * as sharedLimits from '../lib/shared-limits.js';
+import { FREE_ALERT_KINDS } from '../lib/user-enums.js';
+import { LIST_GROUPS } from '../modules/lists/my-list/schemas.js';
+import { CATEGORY_BY_CREATOR_KIND } from '../modules/tracking/follows/queries.js';
 import type { Route } from './route.js';
+
+/** Values that the app needs without a request. Its generated `constants.gen.ts` exports them. */
+const SHARED_CONSTANTS = {
+  ...sharedLimits,
+  CATEGORIES,
+  CATEGORY_BY_CREATOR_KIND,
+  FREE_ALERT_KINDS,
+  LIST_GROUPS,
+};
 
 const errorSchema = z
   .object({
@@ -50,5 +64,6 @@ export function createOpenApiDocument(routes: Route[]): ReturnType<typeof create
     servers: [{ url: API_BASE_PATH }],
     components: { securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } } },
     paths,
+    'x-constants': SHARED_CONSTANTS,
   });
 }

@@ -11,9 +11,8 @@ import { Sheet } from '@/components/ui/sheet';
 import { useReportUser } from '@/hooks/queries/use-moderation';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { Person, ReportReason } from '@/lib/api/generated';
+import { MAX_REPORT_DETAILS_LENGTH } from '@/lib/api/generated/constants.gen';
 import { showToast } from '@/lib/toast';
-
-const MAX_DETAILS_LENGTH = 2000;
 
 const REASON_OPTIONS: PillOption<ReportReason>[] = [
   { value: 'spam', label: 'Spam' },
@@ -27,7 +26,7 @@ const formSchema = z.object({
   details: z
     .string()
     .trim()
-    .max(MAX_DETAILS_LENGTH, `Use ${MAX_DETAILS_LENGTH} characters or fewer.`),
+    .max(MAX_REPORT_DETAILS_LENGTH, `Use ${MAX_REPORT_DETAILS_LENGTH} characters or fewer.`),
 });
 
 const ERROR_MESSAGES = {

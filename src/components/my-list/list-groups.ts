@@ -1,16 +1,17 @@
 import type { ListSection } from '@/components/ui/section-list';
 import type { Category, ListGroup } from '@/lib/api/generated';
+import { LIST_GROUPS } from '@/lib/api/generated/constants.gen';
 
-const LIST_GROUPS: { key: ListGroup; title: string }[] = [
-  { key: 'coming_soon', title: 'Coming Soon' },
-  { key: 'awaiting_season', title: 'Awaiting Next Season' },
-  { key: 'aired', title: 'Aired' },
-  { key: 'out_now', title: 'Out Now' },
-  { key: 'upcoming', title: 'Upcoming' },
-  { key: 'undated', title: 'Date TBA' },
-  { key: 'creators', title: 'Following' },
-  { key: 'released', title: 'Released' },
-];
+const GROUP_TITLES: Record<ListGroup, string> = {
+  coming_soon: 'Coming Soon',
+  awaiting_season: 'Awaiting Next Season',
+  aired: 'Aired',
+  out_now: 'Out Now',
+  upcoming: 'Upcoming',
+  undated: 'Date TBA',
+  creators: 'Following',
+  released: 'Released',
+};
 
 const CATEGORY_TITLES: Partial<Record<Category, Partial<Record<ListGroup, string>>>> = {
   book: { creators: 'Authors' },
@@ -23,9 +24,9 @@ export function createListSections<Entry extends { group: ListGroup }>(
   entries: Entry[],
   category: Category,
 ): ListSection<Entry>[] {
-  return LIST_GROUPS.map(({ key, title }) => ({
+  return LIST_GROUPS.map((key) => ({
     key,
-    title: CATEGORY_TITLES[category]?.[key] ?? title,
+    title: CATEGORY_TITLES[category]?.[key] ?? GROUP_TITLES[key],
     items: entries.filter((entry) => entry.group === key),
   }));
 }

@@ -4,11 +4,8 @@ import { YStack } from 'tamagui';
 
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Text } from '@/components/ui/text';
-import {
-  getNoteLength,
-  MAX_NOTE_LENGTH,
-  type RecommendationValues,
-} from '@/lib/forms/recommendation-schema';
+import { MAX_NOTE_GRAPHEME_COUNT } from '@/lib/api/generated/constants.gen';
+import { getNoteLength, type RecommendationValues } from '@/lib/forms/recommendation-schema';
 
 interface NoteFieldProps {
   control: Control<RecommendationValues>;
@@ -28,11 +25,11 @@ export function NoteField({ control }: NoteFieldProps): ReactElement {
       />
       <Text
         variant="meta"
-        color={noteLength > MAX_NOTE_LENGTH ? 'danger' : 'textMuted'}
+        color={noteLength > MAX_NOTE_GRAPHEME_COUNT ? 'danger' : 'textMuted'}
         textAlign="right"
-        accessibilityLabel={`${noteLength} of ${MAX_NOTE_LENGTH} characters`}
+        accessibilityLabel={`${noteLength} of ${MAX_NOTE_GRAPHEME_COUNT} characters`}
       >
-        {`${noteLength}/${MAX_NOTE_LENGTH}`}
+        {`${noteLength}/${MAX_NOTE_GRAPHEME_COUNT}`}
       </Text>
     </YStack>
   );

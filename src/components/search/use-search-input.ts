@@ -4,9 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useTabBarStyle } from '@/hooks/use-tab-bar-style';
-
-// The limit of GET /search. Shared and pasted text bypasses a text field's maxLength.
-const MAX_QUERY_LENGTH = 2000;
+import { MAX_SEARCH_QUERY_LENGTH } from '@/lib/api/generated/constants.gen';
 
 interface SearchInput {
   text: string;
@@ -38,5 +36,6 @@ export function useSearchInput(routeParams: { query?: string } | undefined): Sea
   const tabBarStyle = useTabBarStyle(isOpen);
   useLayoutEffect(() => navigation.setOptions({ tabBarStyle }), [navigation, tabBarStyle]);
 
-  return { text: text?.slice(0, MAX_QUERY_LENGTH) ?? '', isOpen, setText, closeSearch };
+  // Shared and pasted text bypasses a text field's maxLength.
+  return { text: text?.slice(0, MAX_SEARCH_QUERY_LENGTH) ?? '', isOpen, setText, closeSearch };
 }

@@ -1,9 +1,9 @@
 import type { ReactElement, Ref } from 'react';
 
+import { MAX_FILTER_LENGTH } from '@/lib/api/generated/constants.gen';
+
 import { IconButton } from './icon-button';
 import { TextField, type TextFieldHandle } from './text-field';
-
-const MAX_FILTER_LENGTH = 200;
 
 interface FilterFieldProps {
   value: string;

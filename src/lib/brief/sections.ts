@@ -1,9 +1,7 @@
 import type { Brief, BriefEntry } from '@/lib/api/generated';
+import { RECENT_DAY_COUNT, UPCOMING_DAY_COUNT } from '@/lib/api/generated/constants.gen';
 import { countDaysUntil } from '@/lib/format/dates';
 import type { ReleaseDate } from '@/lib/format/releases';
-
-const RECENT_DAY_COUNT = 7;
-const UPCOMING_DAY_COUNT = 90;
 
 export const BRIEF_SECTION_NAMES = ['recentReleases', 'upcomingReleases', 'laterReleases'] as const;
 

@@ -1,9 +1,10 @@
 import type { Category, CreatorKind } from '@/lib/api/generated';
+import { CATEGORIES } from '@/lib/api/generated/constants.gen';
 
 import { formatList } from './text';
 
 /** In display order. */
-export const CATEGORIES: readonly Category[] = ['tv', 'movie', 'book', 'music', 'game', 'event'];
+export { CATEGORIES };
 
 /** Names one item of a category. */
 export const CATEGORY_LABELS: Record<Category, string> = {

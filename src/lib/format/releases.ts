@@ -67,13 +67,12 @@ export function formatEpisodeCode(season: number, episodeNumber: number | null):
   return episodeNumber === null ? 'Special' : `S${season} E${episodeNumber}`;
 }
 
-/** Names what is released: "S2 E6", "Season 3 premiere", "Season 2 · 8 episodes", "In cinemas". */
+/** Names what is released: "S2 E6", "Season 3 premiere", "Season 2, 8 episodes", "In cinemas". */
 export function formatReleaseName({ type, season, episodeNumber, episodeCount }: Release): string {
   if (season === null) return RELEASE_TYPE_LABELS[type];
   if (type === 'season') return `Season ${season}`;
-  if (episodeCount > 1)
-    return joinDetails(`Season ${season}`, formatCount(episodeCount, 'episode'));
-  if (episodeNumber === 1) return season === 1 ? 'Series premiere' : `Season ${season} premiere`;
+  if (episodeCount > 1) return `Season ${season}, ${episodeCount} episodes`;
+  if (episodeNumber === 1) return `Season ${season} premiere`;
   return formatEpisodeCode(season, episodeNumber);
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-const MAX_EMAIL_LENGTH = 254;
-const MAX_DISPLAY_NAME_LENGTH = 50;
+import { MAX_DISPLAY_NAME_LENGTH, MAX_EMAIL_LENGTH } from '@/lib/api/generated/constants.gen';
+
 const INVALID_EMAIL_MESSAGE = 'Enter an email address, like name@example.com.';
 
 export const emailSchema = z

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-const MAX_NAME_LENGTH = 50;
-const JOIN_CODE_LENGTH = 6;
+import { JOIN_CODE_LENGTH, MAX_HOUSEHOLD_NAME_LENGTH } from '@/lib/api/generated/constants.gen';
+
 // Chat apps copy a whole message, so the text that `useJoinCodeSharing` sends may be pasted.
 const MESSAGE_PREFIX_PATTERN = /^.*enter the code /;
 
@@ -10,7 +10,7 @@ export const householdNameFormSchema = z.object({
     .string()
     .trim()
     .min(1, 'Enter a name for your household.')
-    .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`),
+    .max(MAX_HOUSEHOLD_NAME_LENGTH, `Use ${MAX_HOUSEHOLD_NAME_LENGTH} characters or fewer.`),
 });
 
 export const joinCodeFormSchema = z.object({

@@ -1,7 +1,7 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
-export const MAX_NOTE_LENGTH = 280;
+import { MAX_NOTE_GRAPHEME_COUNT } from '@/lib/api/generated/constants.gen';
 
 /** Counts as the server does: an emoji is one character, and outer white space is ignored. */
 export function getNoteLength(note: string): number {
@@ -13,8 +13,8 @@ export const recommendationSchema = z.object({
   note: z
     .string()
     .refine(
-      (note) => getNoteLength(note) <= MAX_NOTE_LENGTH,
-      `Use ${MAX_NOTE_LENGTH} characters or fewer.`,
+      (note) => getNoteLength(note) <= MAX_NOTE_GRAPHEME_COUNT,
+      `Use ${MAX_NOTE_GRAPHEME_COUNT} characters or fewer.`,
     ),
 });
 

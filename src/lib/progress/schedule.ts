@@ -1,4 +1,4 @@
-import type { Episode, ItemSummary, Release } from '@/lib/api/generated';
+import type { Episode, ItemSummary, ListGroup, Release } from '@/lib/api/generated';
 
 import { isRegularEpisode } from './episodes';
 
@@ -32,4 +32,12 @@ export function advanceSchedule<Item extends Schedule>(
   const followingRelease = getFollowingRelease(nextRelease, episodes);
   const advancedItem = { ...item, latestRelease: nextRelease, nextRelease: followingRelease };
   return advanceSchedule(advancedItem, today, episodes);
+}
+
+/** Returns the group of an item whose follow is still queued. The server groups all others. */
+export function getListGroup({ category, status, nextRelease }: ItemSummary): ListGroup {
+  if (category === 'tv') return status === 'out_now' ? 'coming_soon' : status;
+  if (category === 'movie') return status;
+  if (nextRelease?.date) return 'upcoming';
+  return status === 'out_now' ? 'released' : 'undated';
 }

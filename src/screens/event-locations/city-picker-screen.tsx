@@ -11,9 +11,8 @@ import { Spinner } from '@/components/ui/spinner';
 import type { TextFieldHandle } from '@/components/ui/text-field';
 import { useSaveEventLocation, type NamedPosition } from '@/hooks/queries/use-event-locations';
 import { getErrorMessage } from '@/lib/api/error-messages';
+import { MAX_CITY_QUERY_LENGTH } from '@/lib/api/generated/constants.gen';
 import type { RootScreenProps } from '@/navigation/types';
-
-const MAX_QUERY_LENGTH = 120;
 
 export function CityPickerScreen({
   navigation,
@@ -39,7 +38,7 @@ export function CityPickerScreen({
         <FilterField
           ref={fieldRef}
           label="Search for a city"
-          maxLength={MAX_QUERY_LENGTH}
+          maxLength={MAX_CITY_QUERY_LENGTH}
           value={text}
           onChange={setText}
         />

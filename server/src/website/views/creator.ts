@@ -31,7 +31,7 @@ function createUpcomingWorkRow(item: ItemSummary, viewer: LabelViewer): Row {
   return {
     ...createItemRow(item, viewer),
     detailIcon: CATEGORY_ICONS[category],
-    detail: category === 'music' ? 'Album' : CATEGORY_LABELS[category],
+    detail: CATEGORY_LABELS[category],
   };
 }
 

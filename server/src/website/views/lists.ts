@@ -28,9 +28,9 @@ const GROUP_HEADINGS: Record<ListGroup, string> = {
   released: 'Released',
 };
 
-const CREATOR_HEADINGS: Partial<Record<Category, string>> = {
-  book: 'Authors',
-  event: 'Performers',
+const CATEGORY_HEADINGS: Partial<Record<Category, Partial<Record<ListGroup, string>>>> = {
+  book: { creators: 'Authors' },
+  event: { creators: 'Performers', released: 'Past' },
 };
 
 export function createListSections<Entry extends { group: ListGroup }>(
@@ -38,9 +38,9 @@ export function createListSections<Entry extends { group: ListGroup }>(
   entries: Entry[],
   createRow: (entry: Entry) => Row,
 ): RowSection[] {
-  const creatorHeading = category && CREATOR_HEADINGS[category];
+  const categoryHeadings = category && CATEGORY_HEADINGS[category];
   return [...groupBy(entries, (entry) => entry.group)].map(([group, groupEntries]) => ({
-    heading: group === 'creators' && creatorHeading ? creatorHeading : GROUP_HEADINGS[group],
+    heading: categoryHeadings?.[group] ?? GROUP_HEADINGS[group],
     rows: groupEntries.map(createRow),
   }));
 }

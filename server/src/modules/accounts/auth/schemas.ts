@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
+import { MAX_EMAIL_LENGTH } from '../../../lib/shared-limits.js';
 import { currentUserSchema, localeSchema } from '../users/schemas.js';
 
 export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .max(254)
+  .max(MAX_EMAIL_LENGTH)
   .regex(z.regexes.html5Email, 'must be an email address')
   .refine((email) => /@.+\./.test(email), 'must have a domain with a dot');
 

@@ -2,6 +2,7 @@ import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
 
 import { createTextSchema, idSchema } from '../../../http/schemas.js';
+import { MAX_DISPLAY_NAME_LENGTH } from '../../../lib/shared-limits.js';
 import {
   DIGEST_FREQUENCIES,
   FAMILY_CHANNELS,
@@ -9,8 +10,6 @@ import {
   SWITCHABLE_ALERT_KINDS,
   THEMES,
 } from '../../../lib/user-enums.js';
-
-const MAX_DISPLAY_NAME_LENGTH = 50;
 
 /** Returns `timeZone` in its canonical letter case, or null if it is unknown. */
 function normalizeTimeZone(timeZone: string): string | null {

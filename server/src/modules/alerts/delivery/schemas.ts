@@ -8,11 +8,11 @@ import {
   mutationSchema,
 } from '../../../http/schemas.js';
 import { ALERT_KINDS } from '../../../lib/alert.js';
+import { MAX_SCHEDULED_KEY_COUNT } from '../../../lib/shared-limits.js';
 import { itemLabelSchema } from '../../tracking/items/schemas.js';
 import { personSchema } from '../../accounts/users/schemas.js';
 
 const MAX_KEY_LENGTH = 200;
-const MAX_SCHEDULED_KEY_COUNT = 1000;
 
 export const deviceParamsSchema = z.object({ pushToken: createTextSchema(MAX_KEY_LENGTH).min(1) });
 

@@ -1,9 +1,12 @@
 import { z } from 'zod';
 
 import { createTextSchema } from '../../../http/schemas.js';
+import { MAX_CITY_QUERY_LENGTH } from '../../../lib/shared-limits.js';
 
 export const cityQuerySchema = z.object({
-  query: createTextSchema(120).meta({ description: 'A name, optionally with a state or country.' }),
+  query: createTextSchema(MAX_CITY_QUERY_LENGTH).meta({
+    description: 'A name, optionally with a state or country.',
+  }),
 });
 
 export const coordinatesQuerySchema = z.object({

@@ -13,7 +13,7 @@ export const CATEGORY_LABELS: Record<Category, string> = {
   tv: 'TV',
   movie: 'Movie',
   book: 'Book',
-  music: 'Music',
+  music: 'Album',
   game: 'Game',
   event: 'Event',
 };
@@ -27,6 +27,7 @@ export const CATEGORY_PLURAL_LABELS: Record<Category, string> = {
   event: 'Events',
 };
 
+/** An alert announces a release, so it says "New book" where a row in the app says "Book". */
 const RELEASE_TYPE_LABELS: Record<ReleaseType, string> = {
   episode: 'New episode',
   season: 'New season',

@@ -1,10 +1,10 @@
 import type { Category, ItemLifecycle, ReleaseType } from '../../../lib/catalog-enums.js';
+import { RECENT_DAY_COUNT } from '../../../lib/shared-limits.js';
 import { compareText } from '../../../lib/text.js';
 import { addDays, formatInstant, getLocalDateTime } from '../../../lib/time.js';
 import type { Release } from './schemas.js';
 
 const UNDATED_SORT_KEY = '9999';
-const RECENT_DAY_COUNT = 7;
 /** An episode's local day is within this many days of the broadcaster's `airDate`. */
 export const MAX_AIR_DATE_SHIFT_DAYS = 2;
 

@@ -1,11 +1,10 @@
+import { UPCOMING_DAY_COUNT } from '../../../lib/shared-limits.js';
 import { compareText } from '../../../lib/text.js';
 import { addDays } from '../../../lib/time.js';
 import { compareByDate, getRecentStartDate, isWithdrawn } from '../../catalog/releases/release.js';
 import type { ScheduledItem } from '../../catalog/releases/schedule.js';
 import type { Release } from '../../catalog/releases/schemas.js';
 import type { Brief } from './schemas.js';
-
-const UPCOMING_DAY_COUNT = 90;
 
 export interface SectionRow {
   item: ScheduledItem;

@@ -28,7 +28,7 @@ interface OrderedList {
   rows: ListRow[];
 }
 
-function getListGroup({ category, status, nextRelease }: ScheduledItem): ListGroup {
+export function getListGroup({ category, status, nextRelease }: ScheduledItem): ListGroup {
   if (category === 'tv') return status === 'out_now' ? 'coming_soon' : status;
   if (category === 'movie') return status;
   if (nextRelease?.date) return 'upcoming';

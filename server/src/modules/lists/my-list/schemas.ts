@@ -6,6 +6,7 @@ import {
   nextOffsetSchema,
   pageQuerySchema,
 } from '../../../http/schemas.js';
+import { MAX_FILTER_LENGTH } from '../../../lib/shared-limits.js';
 import { followOptionsSchema } from '../../tracking/follows/schemas.js';
 import { creatorSummarySchema, itemSummarySchema } from '../../tracking/items/schemas.js';
 import { progressSchema } from '../../tracking/progress/schemas.js';
@@ -27,7 +28,7 @@ export const listGroupSchema = z.enum(LIST_GROUPS).meta({ id: 'ListGroup' });
 
 export const myListQuerySchema = pageQuerySchema.extend({
   category: categorySchema,
-  filter: createTextSchema(200).default(''),
+  filter: createTextSchema(MAX_FILTER_LENGTH).default(''),
 });
 export type MyListQuery = z.output<typeof myListQuerySchema>;
 

@@ -6,15 +6,17 @@ import {
   nextOffsetSchema,
   pageQuerySchema,
 } from '../../../http/schemas.js';
+import { MAX_HOUSEHOLD_NAME_LENGTH } from '../../../lib/shared-limits.js';
 import { itemLabelSchema } from '../../tracking/items/schemas.js';
 import { personSchema } from '../../accounts/users/schemas.js';
 
-const MAX_NAME_LENGTH = 50;
 const MAX_TYPED_CODE_LENGTH = 64;
 /** Fits the comma-separated ids of a full household. */
 const MAX_MEMBER_SET_KEY_LENGTH = 400;
 
-export const householdNameSchema = z.object({ name: createTextSchema(MAX_NAME_LENGTH).min(1) });
+export const householdNameSchema = z.object({
+  name: createTextSchema(MAX_HOUSEHOLD_NAME_LENGTH).min(1),
+});
 
 export const joinRequestSchema = z.object({
   joinCode: createTextSchema(MAX_TYPED_CODE_LENGTH).meta({

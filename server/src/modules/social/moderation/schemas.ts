@@ -1,16 +1,15 @@
 import { z } from 'zod';
 
 import { createTextSchema, idSchema } from '../../../http/schemas.js';
+import { MAX_REPORT_DETAILS_LENGTH } from '../../../lib/shared-limits.js';
 import { REPORT_REASONS } from '../../../lib/social-enums.js';
 import { personSchema } from '../../accounts/users/schemas.js';
-
-const MAX_DETAILS_LENGTH = 2000;
 
 export const blockedUsersSchema = z.object({ blockedUsers: z.array(personSchema) });
 
 export const reportRequestSchema = z.object({
   userId: idSchema,
   reason: z.enum(REPORT_REASONS).meta({ id: 'ReportReason' }),
-  details: createTextSchema(MAX_DETAILS_LENGTH).default(''),
+  details: createTextSchema(MAX_REPORT_DETAILS_LENGTH).default(''),
 });
 export type ReportRequest = z.output<typeof reportRequestSchema>;

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { createTextSchema, idSchema, instantSchema } from '../../../http/schemas.js';
+import { MAX_NOTE_GRAPHEME_COUNT } from '../../../lib/shared-limits.js';
 import { userIdsSchema } from '../friends/schemas.js';
 import { itemSummarySchema } from '../../tracking/items/schemas.js';
 import { personSchema } from '../../accounts/users/schemas.js';
 
-const MAX_NOTE_GRAPHEME_COUNT = 280;
 /** The longest emoji sequences have 15 UTF-16 code units. */
 const MAX_NOTE_LENGTH = MAX_NOTE_GRAPHEME_COUNT * 15;
 

@@ -1,0 +1,19 @@
+// The app receives every export of this file through `npm run generate:api`.
+
+export const MAX_EMAIL_LENGTH = 254;
+export const MAX_DISPLAY_NAME_LENGTH = 50;
+export const MAX_HOUSEHOLD_NAME_LENGTH = 50;
+export const JOIN_CODE_LENGTH = 6;
+export const MAX_NOTE_GRAPHEME_COUNT = 280;
+export const MAX_REPORT_DETAILS_LENGTH = 2000;
+export const MAX_SEARCH_QUERY_LENGTH = 2000;
+export const MAX_CITY_QUERY_LENGTH = 120;
+export const MAX_FILTER_LENGTH = 200;
+export const MAX_SCHEDULED_KEY_COUNT = 1000;
+
+/** The days that `recentReleases` covers, today included. */
+export const RECENT_DAY_COUNT = 7;
+/** The days after today that `upcomingReleases` covers. */
+export const UPCOMING_DAY_COUNT = 90;
+/** The days from a Not Yet answer to the repeated watch prompt. */
+export const PROMPT_REPEAT_DELAY_DAYS = 2;

@@ -1,0 +1,64 @@
+// server/test/shared-rules.test.ts runs the same cases.
+import { createListSections } from '@/components/my-list/list-groups';
+import { getSectionName } from '@/lib/brief/sections';
+import { CATEGORY_LABELS, CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
+import { createDateContext } from '@/lib/format/dates';
+import { FINISHED_LABELS, formatProgress } from '@/lib/format/progress';
+import { formatReleaseDate, formatReleaseName } from '@/lib/format/releases';
+import { getShowProgress } from '@/lib/progress/episodes';
+import { getListGroup } from '@/lib/progress/schedule';
+import { matchesFilter } from '@/lib/text-filter';
+
+import cases from '../server/test/shared-rule-cases.json';
+
+const { today } = cases;
+
+it.each(cases.releaseNames)('names a release $expected', ({ expected, ...fields }) => {
+  const release = { season: null, episodeNumber: null, episodeCount: 1, ...fields };
+
+  expect(formatReleaseName(release)).toBe(expected);
+});
+
+it.each(cases.releaseDates)(
+  'formats $date as $expected',
+  ({ region = 'GB', expected, ...release }) => {
+    const context = createDateContext(today, region, null);
+
+    expect(formatReleaseDate(release, context, 'weekdayShort')).toBe(expected);
+  },
+);
+
+it.each(cases.categoryLabels)('labels the category $category', ({ category, ...expected }) => {
+  expect(CATEGORY_LABELS[category]).toBe(expected.singular);
+  expect(CATEGORY_PLURAL_LABELS[category]).toBe(expected.plural);
+  expect(FINISHED_LABELS[category]).toBe(expected.finished);
+});
+
+it.each(cases.showProgress)('progress $name', ({ lifecycle, episodes, expected }) => {
+  const progress = getShowProgress({ lifecycle, episodes }, { today, now: Date.parse(cases.now) });
+
+  expect(formatProgress('tv', progress)).toBe(expected.label);
+  expect(progress.nextEpisode?.number ?? null).toBe(expected.nextEpisodeNumber);
+});
+
+it.each(cases.briefSections)(
+  'puts $date ($datePrecision) in $expected',
+  ({ expected, ...release }) => {
+    expect(getSectionName(release, today)).toBe(expected);
+  },
+);
+
+it.each(cases.listHeadings)(
+  'lists $category, $status under $expected',
+  ({ category, status, nextDate, expected }) => {
+    const group = getListGroup({ category, status, nextRelease: { date: nextDate } });
+
+    const sections = createListSections([{ group }], category);
+
+    expect(sections.find(({ items }) => items.length > 0).title).toBe(expected);
+  },
+);
+
+it.each(cases.titleFilters)('filters $title by $filter', ({ title, filter, isMatch }) => {
+  expect(matchesFilter(title, filter)).toBe(isMatch);
+});
