@@ -32,7 +32,7 @@ function createTransform(platform) {
     browserslistConfigFile: false,
     inputSourceMap: false,
   };
-  return { '\\.(m?js|jsx|tsx?)$': ['babel-jest', babelOptions] };
+  return { '\\.(m?js|jsx|tsx?)$': ['<rootDir>/test/support/babel-transformer.js', babelOptions] };
 }
 
 /** Tests that need no React Native run once, without the start-up cost of a preset. */
@@ -59,6 +59,8 @@ const TEST_PATTERNS_BY_PLATFORM = {
 const platformProjects = Object.entries(TEST_PATTERNS_BY_PLATFORM).map(([platform, testMatch]) => ({
   ...sharedOptions,
   displayName: platform,
+  // Names the transform cache's directory. The default is a hash of the checkout's path.
+  id: `morrow-${platform}`,
   preset: `jest-expo/${platform}`,
   testMatch,
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
