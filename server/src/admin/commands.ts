@@ -9,7 +9,7 @@ import { openLiveDatabase, type Database } from '../database/database.js';
 import { systemClock } from '../lib/clock.js';
 import { PLANS, type Plan } from '../lib/user-enums.js';
 import { emailSchema } from '../modules/accounts/auth/schemas.js';
-import { listReports } from '../modules/social/moderation/report-queries.js';
+import { listReports } from '../modules/social/moderation/queries.js';
 import { getUser } from '../modules/accounts/users/queries.js';
 
 const DEFAULT_REPORT_COUNT = 50;

@@ -1,30 +1,31 @@
 import type { AppContext } from '../../context.js';
-import type { FollowTarget } from '../../modules/tracking/follows/schemas.js';
-import { isFollowLimitReached, writeFollow } from '../../modules/tracking/follows/service.js';
-import { resetNextAlertAt } from '../../modules/accounts/users/service.js';
-import type { ReadingInvitationRequest } from '../../modules/social/viewing-groups/reading-schemas.js';
+import { MINUTE_MS } from '../../lib/time.js';
+import type { CatalogTarget } from '../../modules/catalog/storage/queries.js';
+import { addToRefreshSchedule } from '../../modules/catalog/storage/refresh-service.js';
+import { listImplicitFollowerIds } from '../../modules/social/viewing-groups/queries.js';
 import {
   insertReadingInvitations,
   joinReadingGroup,
 } from '../../modules/social/viewing-groups/reading-service.js';
-import { writeWatchGroup } from '../../modules/social/viewing-groups/service.js';
+import type { ReadingInvitationRequest } from '../../modules/social/viewing-groups/schemas.js';
+import { deleteWatchGroup, writeWatchGroup } from '../../modules/social/viewing-groups/service.js';
+import { getFollowedIds } from '../../modules/tracking/follows/queries.js';
+import { isFollowLimitReached, writeFollow } from '../../modules/tracking/follows/service.js';
+import { runUserWrite } from '../run-user-write.js';
 
-/** Records no feed event or family alert, and skips a member who is at the follow limit. */
-async function followGroupItem(
-  context: AppContext,
-  itemId: string,
-  userIds: string[],
-): Promise<void> {
+const UNDO_WINDOW_MS = MINUTE_MS;
+
+/** Records no feed event or family alert, and does nothing for a member at the follow limit. */
+function followGroupItem(context: AppContext, userId: string, itemId: string): Promise<void> {
   const { database, clock } = context;
-  const target: FollowTarget = { targetType: 'item', id: itemId };
-  for (const userId of userIds) {
+  const target: CatalogTarget = { targetType: 'item', id: itemId };
+  return runUserWrite(database, userId, async () => {
     // Rewriting an existing follow would override an unfollow that its user has queued offline.
-    const where = { userId, targetType: target.targetType, targetId: itemId, isFollowed: true };
-    const isFollowed = (await database.models.Follow.count({ where })) > 0;
-    if (isFollowed || (await isFollowLimitReached(database, userId))) continue;
+    const followedIds = await getFollowedIds(database, userId, 'item', [itemId]);
+    if (followedIds.has(itemId) || (await isFollowLimitReached(database, userId))) return;
     await writeFollow(context, { userId, target, isFollowed: true, updatedAt: clock.getNow() });
-  }
-  await resetNextAlertAt(database, userIds);
+    await addToRefreshSchedule(database, target);
+  });
 }
 
 export function setWatchGroup(
@@ -35,7 +36,7 @@ export function setWatchGroup(
 ): Promise<void> {
   return context.database.runWriteTransaction(async () => {
     const joinedIds = await writeWatchGroup(context, actorId, itemId, memberIds);
-    await followGroupItem(context, itemId, joinedIds);
+    for (const userId of joinedIds) await followGroupItem(context, userId, itemId);
   });
 }
 
@@ -46,7 +47,7 @@ export function sendReadingInvitations(
 ): Promise<void> {
   return context.database.runWriteTransaction(async () => {
     await insertReadingInvitations(context, inviterId, request);
-    await followGroupItem(context, request.itemId, [inviterId]);
+    await followGroupItem(context, inviterId, request.itemId);
   });
 }
 
@@ -57,6 +58,38 @@ export function acceptReadingInvitation(
 ): Promise<void> {
   return context.database.runWriteTransaction(async () => {
     const itemId = await joinReadingGroup(context, userId, invitationId);
-    await followGroupItem(context, itemId, [userId]);
+    await followGroupItem(context, userId, itemId);
+  });
+}
+
+/**
+ * Undoes an assignment: sets the group of `actorId` to `memberIds`, or ends it if that is empty, and
+ * removes the follows that joining created within `UNDO_WINDOW_MS` for those who are taken out.
+ */
+export function restoreWatchGroup(
+  context: AppContext,
+  actorId: string,
+  itemId: string,
+  memberIds: string[],
+): Promise<void> {
+  const { database, clock } = context;
+  const target: CatalogTarget = { targetType: 'item', id: itemId };
+  return database.runWriteTransaction(async () => {
+    const now = clock.getNow();
+    const followerIds = await listImplicitFollowerIds(
+      database,
+      actorId,
+      itemId,
+      now - UNDO_WINDOW_MS,
+    );
+    if (memberIds.length === 0) await deleteWatchGroup(database, actorId, itemId);
+    else await setWatchGroup(context, actorId, itemId, memberIds);
+
+    const removedIds = followerIds.filter((id) => !memberIds.includes(id));
+    for (const userId of removedIds) {
+      await runUserWrite(database, userId, () =>
+        writeFollow(context, { userId, target, isFollowed: false, updatedAt: now }),
+      );
+    }
   });
 }

@@ -2,7 +2,7 @@ import type { AppContext } from '../../context.js';
 import type { Viewer } from '../../lib/viewer.js';
 import { reopenWatchPrompt } from '../../modules/alerts/delivery/watch-prompt-service.js';
 import { resolveMergedIds } from '../../modules/catalog/storage/queries.js';
-import { recordFeedEvents } from '../../modules/social/feed/service.js';
+import { recordFinishedEvents } from '../../modules/social/feed/service.js';
 import type { EpisodeMarksMutation } from '../../modules/tracking/progress/schemas.js';
 import {
   selectMarkableEpisodeIds,
@@ -34,7 +34,7 @@ export function markEpisodes(
     if (reopenedPromptKey) await reopenWatchPrompt(database, userId, reopenedPromptKey);
     const userIds = [userId, ...coViewerIds];
     for (const id of userIds) await writeProgressCheckpoint(database, viewer, id, itemId);
-    await recordFeedEvents(context, userIds, 'finished', { targetType: 'item', id: itemId });
+    await recordFinishedEvents(context, userIds, itemId);
     await resetNextAlertAt(database, userIds);
   });
 }

@@ -1,6 +1,6 @@
 import type { AppContext } from '../../context.js';
 import { HttpError } from '../../http/errors.js';
-import { recordFeedEvents } from '../../modules/social/feed/service.js';
+import { recordFinishedEvents } from '../../modules/social/feed/service.js';
 import { getItem } from '../../modules/tracking/items/queries.js';
 import type { ItemMarkMutation } from '../../modules/tracking/progress/schemas.js';
 import { writeItemMark } from '../../modules/tracking/progress/service.js';
@@ -26,6 +26,6 @@ export function markItem(
     await writeItemMark(database, write);
     const coViewerIds = mutation.isPersonal ? [] : await shareMark(database, write);
     const userIds = [userId, ...coViewerIds];
-    await recordFeedEvents(context, userIds, 'finished', { targetType: 'item', id: itemId });
+    await recordFinishedEvents(context, userIds, itemId);
   });
 }

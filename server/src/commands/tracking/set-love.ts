@@ -15,6 +15,8 @@ export function setLove(
   return applyMutation(context, userId, mutation, async (updatedAt) => {
     const item = await getItem(database, itemId);
     await writeLove(database, { userId, itemId: item.id, isLoved: mutation.isLoved, updatedAt });
-    await recordFeedEvents(context, [userId], 'loved', { targetType: 'item', id: itemId });
+    if (mutation.isLoved) {
+      await recordFeedEvents(context, [userId], 'loved', { targetType: 'item', id: itemId });
+    }
   });
 }

@@ -12,7 +12,7 @@ import type { User } from './accounts.js';
 import type { Creator, Item } from './catalog.js';
 
 /** What `ownerId` shares with `viewerId`. Two friends have one row in each direction. */
-interface Friendship {
+export interface Friendship {
   viewerId: string;
   ownerId: string;
   categories: Category[];
@@ -50,7 +50,7 @@ interface Report {
 }
 
 /** Deleted with the friendship of its sender and recipient. */
-interface Recommendation {
+export interface StoredRecommendation {
   id: string;
   recipientId: string;
   senderId: string;
@@ -95,7 +95,7 @@ export interface FriendModels {
   Block: ModelOf<Block, never, { blocker: User; blocked: User }>;
   Report: ModelOf<Report, 'id', { reporter: User; target: User }>;
   Recommendation: ModelOf<
-    Recommendation,
+    StoredRecommendation,
     'id' | 'isSeen' | 'isDismissed',
     { sender: User; recipient: User; item: Item }
   >;

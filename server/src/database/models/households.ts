@@ -5,7 +5,7 @@ import { createSerialKey, createTextKey, createUuidKey, type ModelOf } from '../
 import type { User } from './accounts.js';
 import type { Item } from './catalog.js';
 
-interface Household {
+export interface Household {
   id: string;
   name: string;
   joinCode: string;

@@ -1,16 +1,17 @@
-import { removeFriend } from '../../commands/social/remove-friend.js';
-import { updateFriendSettings } from '../../commands/social/update-friend-settings.js';
+import { removeFriend, updateFriendSettings } from '../../commands/social/edit-friendships.js';
 import { defineRoute, type Route } from '../route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { getFriendListPage } from '../../modules/lists/shared-lists/queries.js';
-import { getFriend, getItemFriends, listFriends } from '../../modules/social/friends/queries.js';
 import {
   friendListSchema,
+  visibleListQuerySchema,
+} from '../../modules/lists/shared-lists/schemas.js';
+import { getFriend, getItemFriends, listFriends } from '../../modules/social/friends/queries.js';
+import {
   friendSchema,
   friendSettingsUpdateSchema,
   friendsSchema,
   itemFriendsSchema,
-  visibleListQuerySchema,
 } from '../../modules/social/friends/schemas.js';
 
 export const friendRoutes: Route[] = [

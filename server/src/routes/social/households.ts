@@ -1,13 +1,15 @@
-import { leaveHousehold } from '../../commands/social/leave-household.js';
-import { removeHouseholdMember } from '../../commands/social/remove-household-member.js';
-import { resetHouseholdAccess } from '../../commands/social/reset-household-access.js';
+import {
+  leaveHousehold,
+  removeHouseholdMember,
+  resetHouseholdAccess,
+} from '../../commands/social/leave-household.js';
 import { defineRoute, type Route } from '../route.js';
 import { idParamsSchema, pageQuerySchema } from '../../http/schemas.js';
 import {
+  findHousehold,
   getMemberSetItemPage,
   getUnassignedItemPage,
 } from '../../modules/social/households/item-queries.js';
-import { findHousehold } from '../../modules/social/households/queries.js';
 import {
   currentHouseholdSchema,
   householdItemPageSchema,

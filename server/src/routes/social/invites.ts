@@ -1,4 +1,4 @@
-import { redeemInvite } from '../../commands/social/redeem-invite.js';
+import { redeemInvite } from '../../commands/social/edit-friendships.js';
 import { defineRoute, type Route } from '../route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { friendSchema } from '../../modules/social/friends/schemas.js';

@@ -1,4 +1,4 @@
-import { blockUser } from '../../commands/social/block-user.js';
+import { blockUser } from '../../commands/social/edit-friendships.js';
 import { defineRoute, type Route } from '../route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { listBlockedUsers } from '../../modules/social/moderation/queries.js';

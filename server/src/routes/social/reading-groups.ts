@@ -9,7 +9,7 @@ import { getReadingOverview } from '../../modules/social/viewing-groups/reading-
 import {
   readingInvitationRequestSchema,
   readingOverviewSchema,
-} from '../../modules/social/viewing-groups/reading-schemas.js';
+} from '../../modules/social/viewing-groups/schemas.js';
 import { deleteReadingInvitation } from '../../modules/social/viewing-groups/reading-service.js';
 
 export const readingGroupRoutes: Route[] = [

@@ -1,5 +1,4 @@
-import { setWatchGroup } from '../../commands/social/join-viewing-group.js';
-import { restoreWatchGroup } from '../../commands/social/restore-watch-group.js';
+import { restoreWatchGroup, setWatchGroup } from '../../commands/social/join-viewing-group.js';
 import { defineRoute, type Route } from '../route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { getViewingGroup } from '../../modules/social/viewing-groups/queries.js';

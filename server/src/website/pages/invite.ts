@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { redeemInvite } from '../../commands/social/redeem-invite.js';
-import { updateFriendSettings } from '../../commands/social/update-friend-settings.js';
+import { redeemInvite, updateFriendSettings } from '../../commands/social/edit-friendships.js';
 import { HttpError } from '../../http/errors.js';
 import { getFriend } from '../../modules/social/friends/queries.js';
 import { categorySetSchema } from '../../modules/social/friends/schemas.js';

@@ -1,4 +1,4 @@
-import { visibleListQuerySchema } from '../../modules/social/friends/schemas.js';
+import { visibleListQuerySchema } from '../../modules/lists/shared-lists/schemas.js';
 import { findSharedListPage } from '../../modules/lists/share-links/queries.js';
 import { getDefaultLocale } from '../locale.js';
 import type { Page, PageView, PublicPageInput } from '../page.js';

@@ -1,13 +1,11 @@
 import type { AppContext } from '../../../context.js';
-import type { User } from '../../../database/models/accounts.js';
 import type { ShareLink } from '../../../database/models/friends.js';
 import type { Category } from '../../../lib/catalog-enums.js';
 import { formatInstant } from '../../../lib/time.js';
 import { createViewer } from '../../../lib/viewer.js';
+import { presentPerson } from '../../accounts/users/person.js';
 import { getVisibleListPage, type VisibleListPage } from '../shared-lists/queries.js';
-import type { VisibleListQuery } from '../../social/friends/schemas.js';
-import { PERSON_JSON_SQL, USER_JSON_SQL } from '../../accounts/users/queries.js';
-import type { Person } from '../../accounts/users/schemas.js';
+import type { VisibleListQuery } from '../shared-lists/schemas.js';
 import type { ActiveShareLink } from './schemas.js';
 
 interface SharedListPage extends VisibleListPage {
@@ -15,13 +13,6 @@ interface SharedListPage extends VisibleListPage {
   categories: Category[];
   /** The owner's local day, from which the dates in `entries` are computed. */
   today: string;
-}
-
-interface ShareLinkSource {
-  categories: Category[];
-  owner: User;
-  /** The owner as others see them. */
-  person: Person;
 }
 
 export function presentShareLink(
@@ -51,17 +42,15 @@ export async function findSharedListPage(
   token: string,
   query: VisibleListQuery,
 ): Promise<SharedListPage | null> {
-  const shareLink = await database.selectJson<ShareLinkSource | null>(
-    `SELECT json_object('categories', json(categories), 'owner', ${USER_JSON_SQL},
-       'person', ${PERSON_JSON_SQL}) AS json
-     FROM share_links JOIN users ON users.id = owner_id WHERE token = $token AND revoked_at IS NULL`,
-    { token },
-  );
+  const shareLink = await database.models.ShareLink.findOne({
+    where: { token, revokedAt: null },
+    include: 'owner',
+  });
   if (!shareLink) return null;
 
-  const { categories, owner, person } = shareLink;
+  const { categories, owner } = shareLink;
   const viewer = createViewer(owner, clock.getNow());
   const grant = { ownerId: owner.id, categories, isFinishedIncluded: false };
   const page = await getVisibleListPage(database, viewer, grant, query);
-  return { ...page, ownerName: person.displayName, categories, today: viewer.today };
+  return { ...page, ownerName: presentPerson(owner).displayName, categories, today: viewer.today };
 }

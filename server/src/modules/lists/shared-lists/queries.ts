@@ -1,93 +1,46 @@
 import type { Database } from '../../../database/database.js';
 import { getNextOffset } from '../../../http/schemas.js';
-import type { Category } from '../../../lib/catalog-enums.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import {
-  addSchedule,
-  listCreatorSummaries,
-  listItemSummaryBases,
-  selectJsonByIds,
-} from '../../tracking/items/queries.js';
-import { getCreatorIds, getItemIds, type ListRow } from '../my-list/old-order.js';
-import { getOrderedList } from '../my-list/row-queries.js';
-import { createIsFinishedSql, createIsLovedSql } from '../../tracking/progress/sql.js';
-import { createIsVisibleSql } from '../../social/friends/policy.js';
 import { getFriend } from '../../social/friends/queries.js';
-import type {
-  FriendListPage,
-  VisibleListEntry,
-  VisibleListQuery,
-} from '../../social/friends/schemas.js';
-
-interface ListGrant {
-  ownerId: string;
-  categories: Category[];
-  isFinishedIncluded: boolean;
-}
+import type { Grant } from '../../social/visibility/policy.js';
+import { filterVisibleTargets } from '../../social/visibility/queries.js';
+import { getFollowedIds, listFollows } from '../../tracking/follows/queries.js';
+import { listCreatorSummaries, presentItemSummary } from '../../tracking/items/queries.js';
+import { getFinishedItemIds } from '../../tracking/progress/queries.js';
+import { getCreatorIds, getItemIds, orderFollows } from '../my-list/order.js';
+import type { FriendListPage, VisibleListEntry, VisibleListQuery } from './schemas.js';
 
 export interface VisibleListPage extends Omit<FriendListPage, 'friend' | 'entries'> {
   entries: VisibleListEntry[];
-}
-
-interface FriendState {
-  id: string;
-  isFinished: 0 | 1;
-  isLoved: 0 | 1;
-}
-
-const FRIEND_STATE_JSON_SQL = `json_object('id', items.id,
-  'isFinished', ${createIsFinishedSql('$friendId')},
-  'isLoved', ${createIsLovedSql('$friendId')})`;
-
-const IS_VISIBLE_FOLLOW_SQL = `follows.user_id = $ownerId AND ${createIsVisibleSql({
-  ownerIdSql: '$ownerId',
-  categoriesSql: '$categories',
-  isFinishedIncludedSql: '$isFinishedIncluded',
-})}`;
-
-async function listEntries(
-  database: Database,
-  viewer: Viewer,
-  rows: ListRow[],
-): Promise<VisibleListEntry[]> {
-  const [items, creators] = await Promise.all([
-    listItemSummaryBases(database, viewer, getItemIds(rows)),
-    listCreatorSummaries(database, viewer, getCreatorIds(rows)),
-  ]);
-  return rows.flatMap<VisibleListEntry>(({ id, group, schedule }) => {
-    const item = items.find((base) => base.id === id);
-    if (item && schedule) {
-      return { targetType: 'item', group, item: addSchedule(item, schedule, viewer) };
-    }
-    const creator = creators.find((summary) => summary.id === id);
-    return creator ? { targetType: 'creator', group, creator } : [];
-  });
-}
-
-async function getVisibleRows(
-  database: Database,
-  viewer: Viewer,
-  grant: ListGrant,
-  query: VisibleListQuery,
-): Promise<Omit<VisibleListPage, 'entries'> & { rows: ListRow[] }> {
-  const selection = { conditionSql: IS_VISIBLE_FOLLOW_SQL, parameters: { ...grant } };
-  const list = await getOrderedList(database, viewer, selection, query.category);
-  return {
-    ...list,
-    rows: list.rows.slice(query.offset, query.offset + query.limit),
-    nextOffset: getNextOffset(query, list.rows.length),
-  };
 }
 
 /** Returns one page of the follows that `grant` covers, without the owner's progress. */
 export async function getVisibleListPage(
   database: Database,
   viewer: Viewer,
-  grant: ListGrant,
+  grant: Grant,
   query: VisibleListQuery,
 ): Promise<VisibleListPage> {
-  const { rows, ...page } = await getVisibleRows(database, viewer, grant, query);
-  return { ...page, entries: await listEntries(database, viewer, rows) };
+  const follows = await listFollows(database, [grant.ownerId]);
+  const visibleFollows = await filterVisibleTargets(database, [grant], follows);
+  const { rows, ...list } = await orderFollows(database, viewer, visibleFollows, query.category);
+  const pageRows = rows.slice(query.offset, query.offset + query.limit);
+  const [followedIds, creators] = await Promise.all([
+    getFollowedIds(database, viewer.userId, 'item', getItemIds(pageRows)),
+    listCreatorSummaries(database, viewer, getCreatorIds(pageRows)),
+  ]);
+  const entries = pageRows.flatMap<VisibleListEntry>(({ id, group, item }) => {
+    if (item) {
+      return {
+        targetType: 'item',
+        group,
+        item: presentItemSummary(item, followedIds.has(id), viewer),
+      };
+    }
+    const creator = creators.find((summary) => summary.id === id);
+    return creator ? { targetType: 'creator', group, creator } : [];
+  });
+  return { ...list, entries, nextOffset: getNextOffset(query, rows.length) };
 }
 
 export async function getFriendListPage(
@@ -98,17 +51,21 @@ export async function getFriendListPage(
 ): Promise<FriendListPage> {
   const friend = await getFriend(database, viewer.userId, friendId);
   const grant = { ownerId: friendId, ...friend.incomingSettings };
-  const { rows, ...page } = await getVisibleRows(database, viewer, grant, query);
-  const [visibleEntries, states] = await Promise.all([
-    listEntries(database, viewer, rows),
-    selectJsonByIds<FriendState>(database, 'items', FRIEND_STATE_JSON_SQL, getItemIds(rows), {
-      friendId,
+  const page = await getVisibleListPage(database, viewer, grant, query);
+  const itemIds = page.entries.flatMap((entry) =>
+    entry.targetType === 'item' ? entry.item.id : [],
+  );
+  const [finishedIds, loves] = await Promise.all([
+    getFinishedItemIds(database, friendId, itemIds),
+    database.models.ItemLove.findAll({
+      where: { userId: friendId, itemId: itemIds, isLoved: true },
     }),
   ]);
-  const entries = visibleEntries.map((entry) => {
+  const lovedIds = new Set(loves.map(({ itemId }) => itemId));
+  const entries = page.entries.map((entry) => {
     if (entry.targetType === 'creator') return entry;
-    const state = states.find(({ id }) => id === entry.item.id);
-    return { ...entry, isFinished: state?.isFinished === 1, isLoved: state?.isLoved === 1 };
+    const { id } = entry.item;
+    return { ...entry, isFinished: finishedIds.has(id), isLoved: lovedIds.has(id) };
   });
   return { ...page, friend, entries };
 }

@@ -9,7 +9,7 @@ import type { ItemLabel, ItemSummary } from '../../tracking/items/schemas.js';
 import { ITEM_LABEL_JSON_SQL, ITEM_SUMMARY_SOURCE_JSON_SQL } from '../../tracking/items/sql.js';
 import { listPopularItems } from '../popular-items/queries.js';
 import { createIsFinishedSql, createIsLovedSql } from '../../tracking/progress/sql.js';
-import { listRecommendations } from '../../social/recommendations/queries.js';
+import { listUnfollowedRecommendations } from '../../social/recommendations/queries.js';
 import { getViewerParameters } from '../../catalog/releases/sql.js';
 import type { CreatorWorkSuggestion, FriendLoveSuggestion, Suggestions } from './schemas.js';
 
@@ -95,10 +95,7 @@ async function listPersonalSections(
   const [friendLoves, candidateWorks, recommendations] = await Promise.all([
     listFriendLoves(database, viewer),
     listCreatorWorks(database, viewer),
-    listRecommendations(database, viewer, {
-      conditionSql: createIsUnfollowedSql('recommendations.item_id'),
-      limit: MAX_RECOMMENDATION_COUNT,
-    }),
+    listUnfollowedRecommendations(database, viewer, MAX_RECOMMENDATION_COUNT),
   ]);
   const lovedItemIds = getItemIds(friendLoves);
   const creatorWorks = candidateWorks

@@ -1,96 +1,112 @@
+import { Op, type WhereOptions } from 'sequelize';
+
 import type { Database } from '../../../database/database.js';
 import type { User } from '../../../database/models/accounts.js';
-import { createJsonBooleanSql, LIMIT_SQL } from '../../../database/sql.js';
+import type { FeedEvent } from '../../../database/models/friends.js';
+import { groupBy } from '../../../lib/collections.js';
 import { compareText } from '../../../lib/text.js';
 import { formatInstant } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import { createItemSummary, type ItemSummarySource } from '../../tracking/items/queries.js';
-import type { CreatorSummary } from '../../tracking/items/schemas.js';
+import { listCreatorSummaries, listItemSummaries } from '../../tracking/items/queries.js';
+import { listPeople } from '../friends/queries.js';
 import {
-  CREATOR_SUMMARY_JSON_SQL,
-  ITEM_SUMMARY_SOURCE_JSON_SQL,
-} from '../../tracking/items/sql.js';
-import { countUnseenRecommendations, listRecommendations } from '../recommendations/queries.js';
-import { getViewerParameters } from '../../catalog/releases/sql.js';
-import { PERSON_JSON_SQL } from '../../accounts/users/queries.js';
+  countUnseenRecommendations,
+  listRecommendations,
+  NEWEST_FIRST,
+} from '../recommendations/queries.js';
+import type { Grant } from '../visibility/policy.js';
+import {
+  getFinishedTargets,
+  listFirstMatches,
+  listFriendGrants,
+  listVisibleTargets,
+} from '../visibility/queries.js';
 import { MAX_UNSEEN_COUNT, type FeedEntry, type FeedPage, type FeedQuery } from './schemas.js';
-import { FROM_VISIBLE_EVENTS_SQL, IS_EVENT_UNSEEN_SQL } from './sql.js';
 
-/** The sort key of the last entry of the previous page. */
-interface Cursor {
-  cursorCreatedAt: number;
-  cursorId: string;
+type CursorFilter = WhereOptions<Pick<FeedEvent, 'createdAt' | 'id'>>;
+
+interface FeedGrant extends Grant {
+  /** The owner's events from this instant on are unseen. Those before the friendship never are. */
+  unseenFrom: number;
 }
-
-interface EventRow extends Omit<FeedEntry, 'target' | 'note' | 'createdAt'> {
-  target:
-    | { targetType: 'item'; item: ItemSummarySource }
-    | { targetType: 'creator'; creator: CreatorSummary };
-  createdAt: number;
-}
-
-const EVENT_PAGE_SQL = `
-  SELECT json_group_array(json_object('id', page.id, 'kind', page.kind, 'actor', ${PERSON_JSON_SQL},
-    'target', CASE page.target_type
-      WHEN 'item' THEN json_object('targetType', 'item', 'item', ${ITEM_SUMMARY_SOURCE_JSON_SQL})
-      ELSE json_object('targetType', 'creator', 'creator', ${CREATOR_SUMMARY_JSON_SQL}) END,
-    'isSeen', ${createJsonBooleanSql('NOT page.is_unseen')}, 'createdAt', page.created_at)) AS json
-  FROM (
-    SELECT feed_events.*, ${IS_EVENT_UNSEEN_SQL} AS is_unseen ${FROM_VISIBLE_EVENTS_SQL}
-      AND (feed_events.created_at, feed_events.id) < ($cursorCreatedAt, $cursorId)
-    ORDER BY feed_events.created_at DESC, feed_events.id DESC ${LIMIT_SQL}) AS page
-  CROSS JOIN users ON users.id = page.actor_id
-  LEFT JOIN items ON items.id = page.target_id
-  LEFT JOIN creators ON creators.id = page.target_id`;
 
 function formatCursor({ createdAt, id }: FeedEntry): string {
   return `${Date.parse(createdAt)}_${id}`;
 }
 
-function parseCursor(cursor: string | undefined): Cursor {
-  const [createdAt = Number.MAX_SAFE_INTEGER, cursorId = ''] = cursor?.split('_') ?? [];
-  return { cursorCreatedAt: Number(createdAt), cursorId };
+/** Matches the rows that follow `cursor`, the sort key of the last entry of the previous page. */
+function createCursorFilter(cursor: string | undefined): CursorFilter {
+  if (cursor === undefined) return {};
+  const [instant, id] = cursor.split('_');
+  return {
+    createdAt: { [Op.lte]: Number(instant) },
+    [Op.or]: [{ createdAt: { [Op.lt]: Number(instant) } }, { id: { [Op.lt]: id } }],
+  };
+}
+
+async function listFeedGrants(database: Database, userId: string): Promise<FeedGrant[]> {
+  const [grants, marker] = await Promise.all([
+    listFriendGrants(database, userId),
+    database.models.FeedReadMarker.findByPk(userId),
+  ]);
+  const unseenFrom = marker ? marker.seenUntil + 1 : 0;
+  return grants.map((grant) => ({ ...grant, unseenFrom: Math.max(grant.createdAt, unseenFrom) }));
+}
+
+/** Keeps the events whose target is visible and whose action has not been undone. */
+async function filterVisibleEvents(
+  database: Database,
+  grants: Grant[],
+  events: FeedEvent[],
+): Promise<FeedEvent[]> {
+  const pairs = events.map((event) => ({ ...event, userId: event.actorId }));
+  const visibleEvents = await listVisibleTargets(database, grants, pairs);
+  const finishedEvents = await getFinishedTargets(
+    database,
+    visibleEvents.filter(({ kind }) => kind === 'finished'),
+  );
+  return visibleEvents.filter((event) => {
+    if (event.kind === 'added') return event.isFollowed;
+    return event.kind === 'loved' ? event.isLoved : finishedEvents.has(event);
+  });
 }
 
 async function listEventEntries(
   database: Database,
   viewer: Viewer,
-  cursor: Cursor,
-  limit: number,
+  cursorFilter: CursorFilter,
+  count: number,
 ): Promise<FeedEntry[]> {
-  const rows = await database.selectJson<EventRow[]>(EVENT_PAGE_SQL, {
-    ...getViewerParameters(viewer),
-    ...cursor,
-    limit,
+  const grants = await listFeedGrants(database, viewer.userId);
+  const where = { [Op.and]: [{ actorId: grants.map(({ ownerId }) => ownerId) }, cursorFilter] };
+  const events = await listFirstMatches(
+    count,
+    (limit) => database.models.FeedEvent.findAll({ where, order: NEWEST_FIRST, limit, raw: true }),
+    (rows) => filterVisibleEvents(database, grants, rows),
+  );
+  const getTargetIds = (targetType: FeedEvent['targetType']): string[] =>
+    events.filter((event) => event.targetType === targetType).map(({ targetId }) => targetId);
+  const [actors, items, creators] = await Promise.all([
+    listPeople(
+      database,
+      events.map(({ actorId }) => actorId),
+    ),
+    listItemSummaries(database, viewer, getTargetIds('item')),
+    listCreatorSummaries(database, viewer, getTargetIds('creator')),
+  ]);
+  const targetsById = new Map<string, FeedEntry['target']>([
+    ...items.map((item) => [item.id, { targetType: 'item', item }] as const),
+    ...creators.map((creator) => [creator.id, { targetType: 'creator', creator }] as const),
+  ]);
+  return events.flatMap(({ id, kind, actorId, targetId, createdAt }) => {
+    const actor = actors.find((person) => person.id === actorId);
+    const target = targetsById.get(targetId);
+    if (!actor || !target) return [];
+    const isSeen = grants.some(
+      (grant) => grant.ownerId === actorId && createdAt < grant.unseenFrom,
+    );
+    return { id, kind, actor, target, note: null, isSeen, createdAt: formatInstant(createdAt) };
   });
-  return rows.map(({ target, createdAt, ...entry }) => ({
-    ...entry,
-    target:
-      target.targetType === 'item'
-        ? { ...target, item: createItemSummary(target.item, viewer) }
-        : target,
-    note: null,
-    createdAt: formatInstant(createdAt),
-  }));
-}
-
-async function listRecommendationEntries(
-  database: Database,
-  viewer: Viewer,
-  cursor: Cursor,
-  limit: number,
-): Promise<FeedEntry[]> {
-  const recommendations = await listRecommendations(database, viewer, {
-    conditionSql: '(created_at, id) < ($cursorCreatedAt, $cursorId)',
-    parameters: { ...cursor },
-    limit,
-  });
-  return recommendations.map(({ sender, item, ...entry }) => ({
-    ...entry,
-    kind: 'recommended',
-    actor: sender,
-    target: { targetType: 'item', item },
-  }));
 }
 
 /** Returns events and recommendations, newest first. Without `isFeedEnabled`, only the latter. */
@@ -100,14 +116,20 @@ export async function getFeedPage(
   { isFeedEnabled }: Pick<User, 'isFeedEnabled'>,
   query: FeedQuery,
 ): Promise<FeedPage> {
-  const cursor = parseCursor(query.cursor);
+  const cursorFilter = createCursorFilter(query.cursor);
   // One entry beyond the page shows whether another page follows.
   const readLimit = query.limit + 1;
-  const [events, recommendations] = await Promise.all([
-    isFeedEnabled ? listEventEntries(database, viewer, cursor, readLimit) : [],
-    listRecommendationEntries(database, viewer, cursor, readLimit),
+  const [eventEntries, recommendations] = await Promise.all([
+    isFeedEnabled ? listEventEntries(database, viewer, cursorFilter, readLimit) : [],
+    listRecommendations(database, viewer, cursorFilter, readLimit),
   ]);
-  const mergedEntries = [...events, ...recommendations].sort(
+  const recommendationEntries = recommendations.map<FeedEntry>(({ sender, item, ...entry }) => ({
+    ...entry,
+    kind: 'recommended',
+    actor: sender,
+    target: { targetType: 'item', item },
+  }));
+  const mergedEntries = [...eventEntries, ...recommendationEntries].sort(
     (left, right) => compareText(right.createdAt, left.createdAt) || compareText(right.id, left.id),
   );
   const entries = mergedEntries.slice(0, query.limit);
@@ -116,17 +138,29 @@ export async function getFeedPage(
   return { entries, nextCursor: hasNextPage && lastEntry ? formatCursor(lastEntry) : null };
 }
 
+async function countUnseenEvents(database: Database, userId: string): Promise<number> {
+  const grants = await listFeedGrants(database, userId);
+  // One condition for each distinct instant: most friendships predate the read marker and share it.
+  const conditions = [...groupBy(grants, ({ unseenFrom }) => unseenFrom)].map(
+    ([instant, group]) => ({
+      actorId: group.map(({ ownerId }) => ownerId),
+      createdAt: { [Op.gte]: instant },
+    }),
+  );
+  const events = await listFirstMatches(
+    MAX_UNSEEN_COUNT,
+    (limit) =>
+      database.models.FeedEvent.findAll({ where: { [Op.or]: conditions }, limit, raw: true }),
+    (rows) => filterVisibleEvents(database, grants, rows),
+  );
+  return events.length;
+}
+
 export async function countUnseenEntries(
   database: Database,
   user: Pick<User, 'id' | 'isFeedEnabled'>,
 ): Promise<number> {
-  const eventCount = user.isFeedEnabled
-    ? await database.selectJson<number>(
-        `SELECT count(*) AS json FROM (
-           SELECT 1 ${FROM_VISIBLE_EVENTS_SQL} AND ${IS_EVENT_UNSEEN_SQL} LIMIT ${MAX_UNSEEN_COUNT})`,
-        { userId: user.id },
-      )
-    : 0;
+  const eventCount = user.isFeedEnabled ? await countUnseenEvents(database, user.id) : 0;
   const recommendationCount = await countUnseenRecommendations(database, user.id);
   return Math.min(eventCount + recommendationCount, MAX_UNSEEN_COUNT);
 }

@@ -1,31 +1,32 @@
-import { randomUUID } from 'node:crypto';
-
 import type { AppContext } from '../../../context.js';
 import type { Database } from '../../../database/database.js';
 import type { FeedEventKind } from '../../../lib/social-enums.js';
-import type { FollowTarget } from '../../tracking/follows/schemas.js';
-import { IS_EVENT_CURRENT_SQL } from './sql.js';
+import type { CatalogTarget } from '../../catalog/storage/queries.js';
+import { filterFinished } from '../../tracking/progress/queries.js';
 
-/**
- * Records `kind` for those of `actorIds` for whom it is in effect, so call it after the write. An
- * action that is undone and repeated keeps its first event.
- */
+/** An action that is undone and repeated keeps its first event. */
 export async function recordFeedEvents(
   { database, clock }: AppContext,
   actorIds: string[],
   kind: FeedEventKind,
-  { targetType, id: targetId }: FollowTarget,
+  { targetType, id: targetId }: CatalogTarget,
 ): Promise<void> {
-  const events = actorIds.map((actorId) => ({ id: randomUUID(), actorId }));
-  await database.executeStatement(
-    `INSERT OR IGNORE INTO feed_events (id, actor_id, kind, target_type, target_id, created_at)
-     SELECT *, $now FROM (
-       SELECT value ->> 'id', value ->> 'actorId' AS actor_id, $kind AS kind,
-         $targetType AS target_type, $targetId AS target_id
-       FROM json_each($events)) AS feed_events
-     WHERE ${IS_EVENT_CURRENT_SQL}`,
-    { events, kind, targetType, targetId, now: clock.getNow() },
+  const createdAt = clock.getNow();
+  await database.models.FeedEvent.bulkCreate(
+    actorIds.map((actorId) => ({ actorId, kind, targetType, targetId, createdAt })),
+    { ignoreDuplicates: true },
   );
+}
+
+/** Records an event for those of `userIds` who have finished `itemId`, so call it after the marks. */
+export async function recordFinishedEvents(
+  context: AppContext,
+  userIds: string[],
+  itemId: string,
+): Promise<void> {
+  const pairs = userIds.map((userId) => ({ userId, itemId }));
+  const actorIds = (await filterFinished(context.database, pairs)).map(({ userId }) => userId);
+  await recordFeedEvents(context, actorIds, 'finished', { targetType: 'item', id: itemId });
 }
 
 /** Never moves the marker back, so a second device with an older page cannot undo it. */
@@ -34,9 +35,7 @@ export async function advanceReadMarker(
   userId: string,
   seenUntil: number,
 ): Promise<void> {
-  await database.executeStatement(
-    `INSERT INTO feed_read_markers (user_id, seen_until) VALUES ($userId, $seenUntil)
-     ON CONFLICT DO UPDATE SET seen_until = max(seen_until, excluded.seen_until)`,
-    { userId, seenUntil },
-  );
+  const { FeedReadMarker } = database.models;
+  const marker = await FeedReadMarker.findByPk(userId);
+  if (!marker || marker.seenUntil < seenUntil) await FeedReadMarker.upsert({ userId, seenUntil });
 }

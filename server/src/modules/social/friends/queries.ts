@@ -1,50 +1,110 @@
 import type { Database } from '../../../database/database.js';
-import { createJsonBooleanSql } from '../../../database/sql.js';
+import type { Friendship } from '../../../database/models/friends.js';
 import { HttpError } from '../../../http/errors.js';
-import { ITEM_LABEL_JSON_SQL } from '../../tracking/items/sql.js';
-import { PERSON_JSON_SQL } from '../../accounts/users/queries.js';
-import { createIsVisibleSql, FRIENDSHIP_GRANT } from './policy.js';
-import type { Friend, ItemFriends } from './schemas.js';
+import { groupBy } from '../../../lib/collections.js';
+import { comparePeople, PERSON_ATTRIBUTES, presentPerson } from '../../accounts/users/person.js';
+import type { Person } from '../../accounts/users/schemas.js';
+import { getItem, listItemLabels } from '../../tracking/items/queries.js';
+import type { Grant } from '../visibility/policy.js';
 import {
-  createLovedByJsonSql,
-  FOLLOWED_BY_JSON_SQL,
-  IS_SHARING_FRIENDSHIP_SQL,
-  PERSON_ORDER_SQL,
-} from './sql.js';
+  LIMIT_GROWTH_FACTOR,
+  listFriendGrants,
+  listVisibleTargets,
+} from '../visibility/queries.js';
+import { selectNewestFriendFollows, type UserTarget } from '../visibility/target-sql.js';
+import type { Friend, ItemFriends } from './schemas.js';
 
 const PREVIEW_ITEM_COUNT = 3;
 
-function createSettingsJsonSql(tableName: string): string {
-  return `json_object('categories', json(${tableName}.categories),
-    'isFinishedIncluded', ${createJsonBooleanSql(`${tableName}.is_finished_included`)},
-    'isTogetherEnabled', ${createJsonBooleanSql(`${tableName}.is_together_enabled`)})`;
+/** Returns the users with `userIds`, ordered by name. */
+export async function listPeople(database: Database, userIds: string[]): Promise<Person[]> {
+  if (userIds.length === 0) return [];
+  const users = await database.models.User.findAll({
+    attributes: PERSON_ATTRIBUTES,
+    where: { id: [...new Set(userIds)] },
+    raw: true,
+  });
+  return users.map(presentPerson).sort(comparePeople);
 }
 
-const FRIEND_JSON_SQL = `json_patch(${PERSON_JSON_SQL}, json_object(
-  'outgoingSettings', ${createSettingsJsonSql('outgoing')},
-  'incomingSettings', ${createSettingsJsonSql('friendships')},
-  'previewItems', (
-    SELECT json_group_array(${ITEM_LABEL_JSON_SQL})
-    FROM (
-      SELECT target_id FROM follows
-      WHERE ${IS_SHARING_FRIENDSHIP_SQL} AND follows.user_id = friendships.owner_id
-        AND follows.is_followed AND follows.item_category IS NOT NULL
-        AND ${createIsVisibleSql(FRIENDSHIP_GRANT)}
-      ORDER BY follows.followed_at DESC LIMIT ${PREVIEW_ITEM_COUNT})
-    CROSS JOIN items ON items.id = target_id)))`;
+/** Keeps those of `people` who have one of `rows`. */
+export function filterPeople(people: Person[], rows: { userId: string }[]): Person[] {
+  const userIds = new Set(rows.map(({ userId }) => userId));
+  return people.filter(({ id }) => userIds.has(id));
+}
 
-const FROM_FRIENDS_SQL = `FROM friendships
-  JOIN friendships AS outgoing
-    ON outgoing.viewer_id = friendships.owner_id AND outgoing.owner_id = friendships.viewer_id
-  JOIN users ON users.id = friendships.owner_id
-  WHERE friendships.viewer_id = $userId`;
+/** Returns the newest visible follows of the owner of each of `grants`. */
+async function listPreviewFollows(
+  database: Database,
+  viewerId: string,
+  grants: Grant[],
+): Promise<UserTarget[]> {
+  const previewsByFriendId = new Map<string, UserTarget[]>();
+  let friendIds = grants
+    .filter((grant) => grant.categories.length > 0)
+    .map((grant) => grant.ownerId);
+  for (let limit = PREVIEW_ITEM_COUNT; friendIds.length > 0; limit *= LIMIT_GROWTH_FACTOR) {
+    const follows = await selectNewestFriendFollows(database, viewerId, friendIds, limit);
+    const visibleFollows = await listVisibleTargets(database, grants, follows);
+    for (const [id, rows] of groupBy(visibleFollows, ({ userId }) => userId)) {
+      previewsByFriendId.set(id, rows.slice(0, PREVIEW_ITEM_COUNT));
+    }
+    // Reads again for each friend who has an incomplete preview and may have older follows.
+    const followsByFriendId = groupBy(follows, ({ userId }) => userId);
+    friendIds = friendIds.filter(
+      (id) =>
+        previewsByFriendId.get(id)?.length !== PREVIEW_ITEM_COUNT &&
+        followsByFriendId.get(id)?.length === limit,
+    );
+  }
+  return [...previewsByFriendId.values()].flat();
+}
 
-export function listFriends(database: Database, userId: string): Promise<Friend[]> {
-  return database.selectJson(
-    `SELECT json_group_array(${FRIEND_JSON_SQL} ORDER BY ${PERSON_ORDER_SQL}) AS json
-     ${FROM_FRIENDS_SQL}`,
-    { userId },
+function presentSettings({
+  categories,
+  isFinishedIncluded,
+  isTogetherEnabled,
+}: Friendship): Friend['incomingSettings'] {
+  return { categories, isFinishedIncluded, isTogetherEnabled };
+}
+
+/** Returns the friends of `userId` by name, or only `friendId` if it is given. */
+export async function listFriends(
+  database: Database,
+  userId: string,
+  friendId?: string,
+): Promise<Friend[]> {
+  const { Friendship } = database.models;
+  const incomingRows = await Friendship.findAll({
+    where: { viewerId: userId, ...(friendId !== undefined && { ownerId: friendId }) },
+  });
+  const friendIds = incomingRows.map(({ ownerId }) => ownerId);
+  const [people, outgoingRows, previews] = await Promise.all([
+    listPeople(database, friendIds),
+    Friendship.findAll({ where: { ownerId: userId, viewerId: friendIds } }),
+    listPreviewFollows(database, userId, incomingRows),
+  ]);
+  const labels = await listItemLabels(
+    database,
+    previews.map(({ targetId }) => targetId),
   );
+
+  const incomingByFriendId = new Map(incomingRows.map((row) => [row.ownerId, row]));
+  const outgoingByFriendId = new Map(outgoingRows.map((row) => [row.viewerId, row]));
+  const previewsByFriendId = groupBy(previews, (follow) => follow.userId);
+  const labelsById = new Map(labels.map((label) => [label.id, label]));
+  return people.flatMap((person) => {
+    const incoming = incomingByFriendId.get(person.id);
+    const outgoing = outgoingByFriendId.get(person.id);
+    if (!incoming || !outgoing) return [];
+    const follows = previewsByFriendId.get(person.id) ?? [];
+    return {
+      ...person,
+      outgoingSettings: presentSettings(outgoing),
+      incomingSettings: presentSettings(incoming),
+      previewItems: follows.flatMap(({ targetId }) => labelsById.get(targetId) ?? []),
+    };
+  });
 }
 
 /** Throws the same `not_found` for an unknown id, a stranger, a removed friend and a block. */
@@ -53,25 +113,25 @@ export async function getFriend(
   userId: string,
   friendId: string,
 ): Promise<Friend> {
-  const friend = await database.selectJson<Friend | null>(
-    `SELECT ${FRIEND_JSON_SQL} AS json ${FROM_FRIENDS_SQL} AND friendships.owner_id = $friendId`,
-    { userId, friendId },
-  );
+  const [friend] = await listFriends(database, userId, friendId);
   if (!friend) throw new HttpError('not_found', `No friend has id ${friendId}`);
   return friend;
 }
 
 export async function getItemFriends(
   database: Database,
-  userId: string,
+  viewerId: string,
   itemId: string,
 ): Promise<ItemFriends> {
-  const itemFriends = await database.selectJson<ItemFriends | null>(
-    `SELECT json_object('lovedBy', ${createLovedByJsonSql('$itemId')},
-       'followedBy', ${FOLLOWED_BY_JSON_SQL}) AS json
-     FROM items WHERE items.id = $itemId`,
-    { userId, itemId },
+  await getItem(database, itemId);
+  const grants = await listFriendGrants(database, viewerId);
+  const pairs = grants.map(({ ownerId }) => ({ userId: ownerId, targetId: itemId }));
+  const targets = await listVisibleTargets(database, grants, pairs);
+  const loves = targets.filter(({ isLoved }) => isLoved);
+  const follows = targets.filter(({ isFollowed }) => isFollowed);
+  const people = await listPeople(
+    database,
+    [...loves, ...follows].map(({ userId }) => userId),
   );
-  if (!itemFriends) throw new HttpError('not_found', `No item has id ${itemId}`);
-  return itemFriends;
+  return { lovedBy: filterPeople(people, loves), followedBy: filterPeople(people, follows) };
 }

@@ -1,19 +1,9 @@
 import { z } from 'zod';
 
-import {
-  categorySchema,
-  idSchema,
-  nextOffsetSchema,
-  pageQuerySchema,
-} from '../../../http/schemas.js';
+import { categorySchema, idSchema } from '../../../http/schemas.js';
 import { CATEGORIES } from '../../../lib/catalog-enums.js';
-import {
-  creatorSummarySchema,
-  itemLabelSchema,
-  itemSummarySchema,
-} from '../../tracking/items/schemas.js';
-import { categoryCountsSchema, listGroupSchema } from '../../lists/my-list/schemas.js';
 import { personSchema } from '../../accounts/users/schemas.js';
+import { itemLabelSchema } from '../../tracking/items/schemas.js';
 
 export const MAX_FRIEND_COUNT = 500;
 
@@ -60,48 +50,6 @@ export const friendSchema = z
 export type Friend = z.output<typeof friendSchema>;
 
 export const friendsSchema = z.object({ friends: z.array(friendSchema) });
-
-export const visibleListQuerySchema = pageQuerySchema.extend({
-  category: categorySchema.optional(),
-});
-export type VisibleListQuery = z.output<typeof visibleListQuerySchema>;
-
-const itemEntrySchema = z.object({
-  targetType: z.literal('item'),
-  group: listGroupSchema,
-  item: itemSummarySchema,
-});
-
-const creatorEntrySchema = z
-  .object({
-    targetType: z.literal('creator'),
-    group: listGroupSchema,
-    creator: creatorSummarySchema,
-  })
-  .meta({ id: 'FriendListCreatorEntry' });
-export type VisibleListEntry = z.output<typeof itemEntrySchema | typeof creatorEntrySchema>;
-
-const friendItemEntrySchema = itemEntrySchema
-  .extend({ isFinished: z.boolean(), isLoved: z.boolean() })
-  .meta({
-    id: 'FriendListItemEntry',
-    description: 'isFinished and isLoved are the friend’s; item.isFollowed is the user’s.',
-  });
-
-export const friendListSchema = z
-  .object({
-    friend: friendSchema,
-    categoryCounts: categoryCountsSchema,
-    category: categorySchema.nullable().meta({
-      description: 'The requested category, or else the first that has a visible follow.',
-    }),
-    entries: z.array(
-      z.union([friendItemEntrySchema, creatorEntrySchema]).meta({ id: 'FriendListEntry' }),
-    ),
-    nextOffset: nextOffsetSchema,
-  })
-  .meta({ id: 'FriendListPage' });
-export type FriendListPage = z.output<typeof friendListSchema>;
 
 export const itemFriendsSchema = z
   .object({ lovedBy: z.array(personSchema), followedBy: z.array(personSchema) })

@@ -1,43 +1,127 @@
+import { Op } from 'sequelize';
+
 import type { Database } from '../../../database/database.js';
+import type { ViewingGroupMember } from '../../../database/models/households.js';
+import { HttpError } from '../../../http/errors.js';
 import { getNextOffset, type PageQuery } from '../../../http/schemas.js';
-import { createHouseholdGrant, createIsVisibleSql } from '../friends/policy.js';
+import { groupBy, pickByIds } from '../../../lib/collections.js';
+import { compareText } from '../../../lib/text.js';
+import type { Person } from '../../accounts/users/schemas.js';
+import { listFollows } from '../../tracking/follows/queries.js';
 import { listItemLabels } from '../../tracking/items/queries.js';
-import type { HouseholdItemPage, MemberSetQuery } from './schemas.js';
-import { createIsSameHouseholdSql, VISIBLE_MEMBER_IDS_SQL } from './sql.js';
+import { listPeople } from '../friends/queries.js';
+import { createHouseholdGrant } from '../visibility/policy.js';
+import { filterVisibleTargets } from '../visibility/queries.js';
+import { findMembership, listVisibleMemberIds, type Membership } from './queries.js';
+import type { HouseholdDetails, HouseholdItemPage, MemberSet, MemberSetQuery } from './schemas.js';
 
-const FROM_WATCH_MEMBERSHIPS_SQL = `FROM viewing_group_members AS members
-  WHERE members.user_id IN (${VISIBLE_MEMBER_IDS_SQL}) AND members.kind = 'watch'`;
+const PREVIEW_ITEM_COUNT = 6;
 
-const UNASSIGNED_ITEM_IDS_SQL = `
-  SELECT json_group_array(id ORDER BY followed_at DESC, id) AS json FROM (
-    SELECT target_id AS id, min(follows.followed_at) AS followed_at FROM follows
-    WHERE follows.user_id IN (${VISIBLE_MEMBER_IDS_SQL}) AND follows.target_type = 'item'
-      AND follows.is_followed AND follows.target_id NOT IN (SELECT item_id ${FROM_WATCH_MEMBERSHIPS_SQL})
-      AND ${createIsVisibleSql(createHouseholdGrant('follows.user_id'))}
-    GROUP BY target_id)`;
-
-const ITEM_IDS_BY_MEMBER_SET_SQL = `
-  SELECT json_group_object(member_set_key, json(item_ids)) AS json FROM (
-    SELECT member_set_key, json_group_array(item_id ORDER BY assigned_at DESC, item_id) AS item_ids
-    FROM (
-      SELECT group_id, item_id, max(joined_at) AS assigned_at,
-        group_concat(user_id ORDER BY user_id) AS member_set_key
-      ${FROM_WATCH_MEMBERSHIPS_SQL} GROUP BY group_id) AS watch_groups
-    WHERE NOT EXISTS (
-      SELECT 1 FROM viewing_group_members AS others WHERE others.group_id = watch_groups.group_id
-        AND NOT ${createIsSameHouseholdSql('$userId', 'others.user_id')})
-    GROUP BY member_set_key)`;
-
-export function getMemberSetKey(memberIds: string[]): string {
+function getMemberSetKey(memberIds: string[]): string {
   return memberIds.toSorted().join();
 }
 
+function getItemIdsNewestFirst(entries: { itemId: string; addedAt: number }[]): string[] {
+  return entries
+    .toSorted(
+      (left, right) => right.addedAt - left.addedAt || compareText(left.itemId, right.itemId),
+    )
+    .map(({ itemId }) => itemId);
+}
+
+function listWatchMemberships(
+  database: Database,
+  userIds: string[],
+): Promise<ViewingGroupMember[]> {
+  return database.models.ViewingGroupMember.findAll({
+    where: { userId: userIds, kind: 'watch' },
+    raw: true,
+  });
+}
+
 /** Keyed by `getMemberSetKey`. Omits a group that has a member from outside the household. */
-export function getItemIdsByMemberSet(
+async function getItemIdsByMemberSet(
+  database: Database,
+  { memberIds, visibleMemberIds }: Membership,
+): Promise<Map<string, string[]>> {
+  const members = await listWatchMemberships(database, visibleMemberIds);
+  const groupsById = groupBy(members, ({ groupId }) => groupId);
+  const outsideMembers = await database.models.ViewingGroupMember.findAll({
+    where: { groupId: [...groupsById.keys()], userId: { [Op.notIn]: memberIds } },
+    raw: true,
+  });
+  for (const { groupId } of outsideMembers) groupsById.delete(groupId);
+
+  const assignments = [...groupsById.values()].map((group) => ({
+    key: getMemberSetKey(group.map(({ userId }) => userId)),
+    itemId: group[0].itemId,
+    addedAt: Math.max(...group.map(({ joinedAt }) => joinedAt)),
+  }));
+  const assignmentsByKey = groupBy(assignments, ({ key }) => key);
+  return new Map(
+    [...assignmentsByKey].map(([key, entries]) => [key, getItemIdsNewestFirst(entries)]),
+  );
+}
+
+async function listMemberSets(
   database: Database,
   userId: string,
-): Promise<Record<string, string[]>> {
-  return database.selectJson(ITEM_IDS_BY_MEMBER_SET_SQL, { userId });
+  members: Person[],
+  itemIdsByKey: Map<string, string[]>,
+): Promise<MemberSet[]> {
+  const previewIds = [...itemIdsByKey.values()].flatMap((ids) => ids.slice(0, PREVIEW_ITEM_COUNT));
+  const labels = await listItemLabels(database, previewIds);
+
+  function createMemberSet(key: string, kind: MemberSet['kind']): MemberSet {
+    const itemIds = itemIdsByKey.get(key) ?? [];
+    return {
+      key,
+      kind,
+      members: members.filter(({ id }) => key.includes(id)),
+      itemCount: itemIds.length,
+      previewItems: pickByIds(labels, itemIds.slice(0, PREVIEW_ITEM_COUNT)),
+    };
+  }
+
+  const everyoneKey = getMemberSetKey(members.map((member) => member.id));
+  const selfKey = getMemberSetKey([userId]);
+  const subsets = [...itemIdsByKey.keys()]
+    .filter((key) => key !== everyoneKey && key !== selfKey)
+    .map((key) => createMemberSet(key, 'subset'))
+    .sort(
+      (left, right) =>
+        right.members.length - left.members.length || compareText(left.key, right.key),
+    );
+  const everyone = members.length > 1 ? [createMemberSet(everyoneKey, 'everyone')] : [];
+  return [...everyone, ...subsets, createMemberSet(selfKey, 'self')];
+}
+
+export async function findHousehold(
+  database: Database,
+  userId: string,
+): Promise<HouseholdDetails | null> {
+  const membership = await findMembership(database, userId);
+  if (!membership) return null;
+
+  const { household, memberIds, visibleMemberIds } = membership;
+  const [people, itemIdsByKey] = await Promise.all([
+    listPeople(database, visibleMemberIds),
+    getItemIdsByMemberSet(database, membership),
+  ]);
+  const members = pickByIds(people, visibleMemberIds);
+  return {
+    id: household.id,
+    name: household.name,
+    joinCode: household.joinCode,
+    members: members.map((person) => ({ ...person, isOwner: person.id === memberIds[0] })),
+    memberSets: await listMemberSets(database, userId, members, itemIdsByKey),
+  };
+}
+
+export async function getHousehold(database: Database, userId: string): Promise<HouseholdDetails> {
+  const household = await findHousehold(database, userId);
+  if (!household) throw new HttpError('not_found', `User ${userId} has no household`);
+  return household;
 }
 
 async function getItemPage(
@@ -57,8 +141,24 @@ export async function getUnassignedItemPage(
   userId: string,
   query: PageQuery,
 ): Promise<HouseholdItemPage> {
-  const itemIds = await database.selectJson<string[]>(UNASSIGNED_ITEM_IDS_SQL, { userId });
-  return getItemPage(database, itemIds, query);
+  const memberIds = await listVisibleMemberIds(database, userId);
+  const [follows, groupMembers] = await Promise.all([
+    listFollows(database, memberIds),
+    listWatchMemberships(database, memberIds),
+  ]);
+  const assignedIds = new Set(groupMembers.map(({ itemId }) => itemId));
+  const unassignedFollows = await filterVisibleTargets(
+    database,
+    memberIds.map(createHouseholdGrant),
+    follows.filter(({ targetId }) => !assignedIds.has(targetId)),
+  );
+  const entries = [...groupBy(unassignedFollows, ({ targetId }) => targetId)].map(
+    ([itemId, rows]) => ({
+      itemId,
+      addedAt: Math.min(...rows.map(({ followedAt }) => followedAt)),
+    }),
+  );
+  return getItemPage(database, getItemIdsNewestFirst(entries), query);
 }
 
 export async function getMemberSetItemPage(
@@ -66,6 +166,7 @@ export async function getMemberSetItemPage(
   userId: string,
   query: MemberSetQuery,
 ): Promise<HouseholdItemPage> {
-  const itemIdsByKey = new Map(Object.entries(await getItemIdsByMemberSet(database, userId)));
-  return getItemPage(database, itemIdsByKey.get(query.memberSetKey) ?? [], query);
+  const membership = await findMembership(database, userId);
+  const itemIdsByKey = membership && (await getItemIdsByMemberSet(database, membership));
+  return getItemPage(database, itemIdsByKey?.get(query.memberSetKey) ?? [], query);
 }

@@ -1,89 +1,74 @@
 import type { Database } from '../../../database/database.js';
-import { createJsonBooleanSql } from '../../../database/sql.js';
+import type { FamilyAddition, Household } from '../../../database/models/households.js';
 import { HttpError } from '../../../http/errors.js';
-import { compareText } from '../../../lib/text.js';
-import { listItemLabels } from '../../tracking/items/queries.js';
-import { PERSON_JSON_SQL } from '../../accounts/users/queries.js';
-import type { Person } from '../../accounts/users/schemas.js';
-import { getItemIdsByMemberSet, getMemberSetKey } from './item-queries.js';
-import type { HouseholdDetails, MemberSet } from './schemas.js';
-import { OWNER_ID_SQL, VISIBLE_MEMBER_IDS_SQL } from './sql.js';
+import { loadBlockPredicate } from '../moderation/queries.js';
+import { createHouseholdGrant } from '../visibility/policy.js';
+import { listVisibleTargets } from '../visibility/queries.js';
 
-const PREVIEW_ITEM_COUNT = 6;
-
-const HOUSEHOLD_SQL = `
-  SELECT json_object('id', households.id, 'name', name, 'joinCode', join_code,
-    'members', json_group_array(
-      json_patch(${PERSON_JSON_SQL},
-        json_object('isOwner', ${createJsonBooleanSql(`users.id = ${OWNER_ID_SQL}`)}))
-      ORDER BY members.id)) AS json
-  FROM household_members AS members
-  JOIN households ON households.id = members.household_id
-  JOIN users ON users.id = members.user_id
-  WHERE members.user_id IN (${VISIBLE_MEMBER_IDS_SQL})
-  GROUP BY members.household_id`;
-
-async function listMemberSets(
-  database: Database,
-  userId: string,
-  members: Person[],
-): Promise<MemberSet[]> {
-  const itemIdsByKey = await getItemIdsByMemberSet(database, userId);
-  const previewIds = Object.values(itemIdsByKey).flatMap((ids) => ids.slice(0, PREVIEW_ITEM_COUNT));
-  const labels = await listItemLabels(database, previewIds);
-  const labelsById = new Map(labels.map((label) => [label.id, label]));
-
-  function createMemberSet(key: string, kind: MemberSet['kind']): MemberSet {
-    const itemIds = itemIdsByKey[key] ?? [];
-    return {
-      key,
-      kind,
-      members: members
-        .filter(({ id }) => key.includes(id))
-        .map(({ id, displayName }) => ({ id, displayName })),
-      itemCount: itemIds.length,
-      previewItems: itemIds.slice(0, PREVIEW_ITEM_COUNT).flatMap((id) => labelsById.get(id) ?? []),
-    };
-  }
-
-  const everyoneKey = getMemberSetKey(members.map((member) => member.id));
-  const selfKey = getMemberSetKey([userId]);
-  const subsets = Object.keys(itemIdsByKey)
-    .filter((key) => key !== everyoneKey && key !== selfKey)
-    .map((key) => createMemberSet(key, 'subset'))
-    .sort(
-      (left, right) =>
-        right.members.length - left.members.length || compareText(left.key, right.key),
-    );
-  const everyone = members.length > 1 ? [createMemberSet(everyoneKey, 'everyone')] : [];
-  return [...everyone, ...subsets, createMemberSet(selfKey, 'self')];
+/** A household as one of its members sees it. */
+export interface Membership {
+  household: Household;
+  /** In joining order. The first is the owner. */
+  memberIds: string[];
+  /** `memberIds` without those whom a block hides. */
+  visibleMemberIds: string[];
 }
 
-export async function findHousehold(
-  database: Database,
-  userId: string,
-): Promise<HouseholdDetails | null> {
-  const household = await database.selectJson<Omit<HouseholdDetails, 'memberSets'> | null>(
-    HOUSEHOLD_SQL,
-    { userId },
-  );
-  if (!household) return null;
-  return { ...household, memberSets: await listMemberSets(database, userId, household.members) };
+/** Returns the members in joining order. The first is the owner. */
+export async function listMemberIds(database: Database, householdId: string): Promise<string[]> {
+  const members = await database.models.HouseholdMember.findAll({
+    where: { householdId },
+    order: ['id'],
+    raw: true,
+  });
+  return members.map(({ userId }) => userId);
 }
 
-export async function getHousehold(database: Database, userId: string): Promise<HouseholdDetails> {
-  const household = await findHousehold(database, userId);
-  if (!household) throw new HttpError('not_found', `User ${userId} has no household`);
-  return household;
-}
-
-export async function getOwnedHousehold(
+export async function findMembership(
   database: Database,
   userId: string,
-): Promise<HouseholdDetails> {
-  const household = await getHousehold(database, userId);
-  if (!household.members.some((member) => member.id === userId && member.isOwner)) {
+): Promise<Membership | null> {
+  const member = await database.models.HouseholdMember.findOne({
+    where: { userId },
+    include: 'household',
+  });
+  if (!member) return null;
+
+  const [memberIds, hasBlock] = await Promise.all([
+    listMemberIds(database, member.householdId),
+    loadBlockPredicate(database, [userId]),
+  ]);
+  return {
+    household: member.household,
+    memberIds,
+    visibleMemberIds: memberIds.filter((id) => !hasBlock(userId, id)),
+  };
+}
+
+/** Returns `userId` and the members whom no block hides from them; none without a household. */
+export async function listVisibleMemberIds(database: Database, userId: string): Promise<string[]> {
+  return (await findMembership(database, userId))?.visibleMemberIds ?? [];
+}
+
+export async function getOwnedHouseholdId(database: Database, userId: string): Promise<string> {
+  const membership = await findMembership(database, userId);
+  if (!membership) throw new HttpError('not_found', `User ${userId} has no household`);
+  if (membership.memberIds[0] !== userId) {
     throw new HttpError('forbidden', `User ${userId} is not the owner of their household`);
   }
-  return household;
+  return membership.household.id;
+}
+
+/** Keeps the additions whose actor has a follow of the item that the recipient can see. */
+export async function filterVisibleAdditions<
+  Addition extends Pick<FamilyAddition, 'recipientId' | 'actorId' | 'itemId'>,
+>(database: Database, additions: Addition[]): Promise<Addition[]> {
+  if (additions.length === 0) return [];
+  const actorIds = [...new Set(additions.map(({ actorId }) => actorId))];
+  const hasBlock = await loadBlockPredicate(database, actorIds);
+  const pairs = additions
+    .filter(({ actorId, recipientId }) => !hasBlock(actorId, recipientId))
+    .map((addition) => ({ userId: addition.actorId, targetId: addition.itemId, addition }));
+  const targets = await listVisibleTargets(database, actorIds.map(createHouseholdGrant), pairs);
+  return targets.filter(({ isFollowed }) => isFollowed).map(({ addition }) => addition);
 }

@@ -4,11 +4,11 @@ import type { AppContext } from '../../../context.js';
 import type { Database } from '../../../database/database.js';
 import { HttpError } from '../../../http/errors.js';
 import { HOUR_MS } from '../../../lib/time.js';
-import { createHasBlockSql } from '../moderation/sql.js';
+import { hasBlockBetween } from '../moderation/queries.js';
+import { getHousehold } from './item-queries.js';
 import { createJoinCode, normalizeJoinCode } from './join-code.js';
-import { getHousehold, getOwnedHousehold } from './queries.js';
+import { getOwnedHouseholdId, listMemberIds } from './queries.js';
 import type { HouseholdDetails } from './schemas.js';
-import { OWNER_ID_SQL } from './sql.js';
 
 const MAX_MEMBER_COUNT = 10;
 const MAX_JOIN_ATTEMPTS_PER_HOUR = 10;
@@ -74,12 +74,12 @@ export async function joinHousehold(
   const { database } = context;
   await recordJoinAttempt(context, userId);
   return database.runWriteTransaction(async () => {
-    const [household] = await database.selectRows<{ id: string }>(
-      `SELECT id FROM households
-       WHERE join_code = $joinCode AND NOT ${createHasBlockSql('$userId', OWNER_ID_SQL)}`,
-      { userId, joinCode: normalizeJoinCode(typedCode) },
-    );
-    if (!household) throw new HttpError('join_code_invalid', 'No household has this joinCode');
+    const joinCode = normalizeJoinCode(typedCode);
+    const household = await database.models.Household.findOne({ where: { joinCode } });
+    const [ownerId] = household ? await listMemberIds(database, household.id) : [];
+    if (!household || !ownerId || (await hasBlockBetween(database, userId, [ownerId]))) {
+      throw new HttpError('join_code_invalid', 'No household has this joinCode');
+    }
     return insertMember(database, household.id, userId);
   });
 }
@@ -90,9 +90,9 @@ function updateOwnedHousehold(
   update: Partial<Pick<HouseholdDetails, 'name' | 'joinCode'>>,
 ): Promise<HouseholdDetails> {
   return database.runWriteTransaction(async () => {
-    const household = await getOwnedHousehold(database, ownerId);
-    await database.models.Household.update(update, { where: { id: household.id } });
-    return { ...household, ...update };
+    const id = await getOwnedHouseholdId(database, ownerId);
+    await database.models.Household.update(update, { where: { id } });
+    return getHousehold(database, ownerId);
   });
 }
 
@@ -121,7 +121,7 @@ export async function deleteMember(database: Database, userId: string): Promise<
 
   const { householdId } = member;
   await member.destroy();
-  const remainingMembers = await HouseholdMember.findAll({ where: { householdId } });
-  if (remainingMembers.length === 0) await Household.destroy({ where: { id: householdId } });
-  return remainingMembers.map((remainingMember) => remainingMember.userId);
+  const remainingIds = await listMemberIds(database, householdId);
+  if (remainingIds.length === 0) await Household.destroy({ where: { id: householdId } });
+  return remainingIds;
 }

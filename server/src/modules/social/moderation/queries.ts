@@ -1,26 +1,63 @@
+import { Op } from 'sequelize';
+
 import type { Database } from '../../../database/database.js';
-import { createJsonBooleanSql } from '../../../database/sql.js';
-import { PEOPLE_JSON_SQL } from '../friends/sql.js';
+import { formatInstant } from '../../../lib/time.js';
+import { comparePeople, PERSON_ATTRIBUTES, presentPerson } from '../../accounts/users/person.js';
 import type { Person } from '../../accounts/users/schemas.js';
-import { createHasBlockSql } from './sql.js';
+
+interface ReportSummary {
+  createdAt: string;
+  reason: string;
+  details: string;
+  reporterEmail: string;
+  targetEmail: string;
+  targetName: string | null;
+}
+
+/** Returns a test for a block, in either direction, between one of `userIds` and any other user. */
+export async function loadBlockPredicate(
+  database: Database,
+  userIds: string[],
+): Promise<(userId: string, otherId: string) => boolean> {
+  const blocks = await database.models.Block.findAll({
+    where: { [Op.or]: [{ blockerId: userIds }, { blockedId: userIds }] },
+    raw: true,
+  });
+  const keys = new Set(blocks.map(({ blockerId, blockedId }) => `${blockerId}/${blockedId}`));
+  return (userId, otherId) => keys.has(`${userId}/${otherId}`) || keys.has(`${otherId}/${userId}`);
+}
 
 /** Whether `userId` has blocked, or is blocked by, any of `otherIds`. */
-export function hasBlockBetween(
+export async function hasBlockBetween(
   database: Database,
   userId: string,
   otherIds: string[],
 ): Promise<boolean> {
-  return database.selectJson(
-    `SELECT ${createJsonBooleanSql('count(*) > 0')} AS json
-     FROM json_each($otherIds) AS others WHERE ${createHasBlockSql('$userId', 'others.value')}`,
-    { userId, otherIds },
-  );
+  const hasBlock = await loadBlockPredicate(database, [userId]);
+  return otherIds.some((otherId) => hasBlock(userId, otherId));
 }
 
-export function listBlockedUsers(database: Database, userId: string): Promise<Person[]> {
-  return database.selectJson(
-    `SELECT ${PEOPLE_JSON_SQL} AS json
-     FROM blocks JOIN users ON users.id = blocks.blocked_id WHERE blocks.blocker_id = $userId`,
-    { userId },
-  );
+export async function listBlockedUsers(database: Database, blockerId: string): Promise<Person[]> {
+  const blocks = await database.models.Block.findAll({
+    where: { blockerId },
+    include: { association: 'blocked', attributes: PERSON_ATTRIBUTES },
+  });
+  return blocks.map(({ blocked }) => presentPerson(blocked)).sort(comparePeople);
+}
+
+/** Returns the newest `limit` reports. They hold email addresses, so no route may return them. */
+export async function listReports(database: Database, limit: number): Promise<ReportSummary[]> {
+  const reports = await database.models.Report.findAll({
+    include: ['reporter', 'target'],
+    order: [['createdAt', 'DESC']],
+    limit,
+  });
+  return reports.map(({ createdAt, reason, details, reporter, target }) => ({
+    createdAt: formatInstant(createdAt).replace(/\.\d+Z$/, 'Z'),
+    reason,
+    details,
+    reporterEmail: reporter.email,
+    targetEmail: target.email,
+    targetName: target.displayName,
+  }));
 }

@@ -20,11 +20,11 @@ export async function insertBlock(
   blockedId: string,
 ): Promise<void> {
   assertOtherUser(blockerId, blockedId);
-  await database.executeStatement(
-    `INSERT OR IGNORE INTO blocks (blocker_id, blocked_id, created_at)
-     SELECT $blockerId, id, $now FROM users WHERE id = $blockedId`,
-    { blockerId, blockedId, now: clock.getNow() },
-  );
+  const { Block, User } = database.models;
+  if ((await User.count({ where: { id: blockedId } })) === 0) return;
+  await Block.bulkCreate([{ blockerId, blockedId, createdAt: clock.getNow() }], {
+    ignoreDuplicates: true,
+  });
 }
 
 export async function unblockUser(

@@ -1,48 +1,66 @@
-import type { Database, SqlParameters } from '../../../database/database.js';
-import { createJsonBooleanSql, LIMIT_SQL } from '../../../database/sql.js';
+import { Op, type Order, type WhereOptions } from 'sequelize';
+
+import type { Database } from '../../../database/database.js';
+import type { StoredRecommendation } from '../../../database/models/friends.js';
 import { formatInstant } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import { createItemSummary, type ItemSummarySource } from '../../tracking/items/queries.js';
-import { ITEM_SUMMARY_SOURCE_JSON_SQL } from '../../tracking/items/sql.js';
-import { getViewerParameters } from '../../catalog/releases/sql.js';
-import { PERSON_JSON_SQL } from '../../accounts/users/queries.js';
+import { PERSON_ATTRIBUTES, presentPerson } from '../../accounts/users/person.js';
+import { getFollowedIds } from '../../tracking/follows/queries.js';
+import { getItemSummariesById } from '../../tracking/items/queries.js';
 import type { Recommendation } from './schemas.js';
 
-interface RecommendationRow extends Omit<Recommendation, 'item' | 'createdAt'> {
-  item: ItemSummarySource;
-  createdAt: number;
-}
+export const NEWEST_FIRST: Order = [
+  ['createdAt', 'DESC'],
+  ['id', 'DESC'],
+];
 
-interface RecommendationSelection {
-  /** A condition on `recommendations`. */
-  conditionSql: string;
-  parameters?: SqlParameters;
-  limit: number;
-}
-
-/** Returns the selected recommendations that the viewer has not dismissed, newest first. */
+/** Returns the viewer's undismissed recommendations that match `where`, newest first. */
 export async function listRecommendations(
   database: Database,
   viewer: Viewer,
-  { conditionSql, parameters, limit }: RecommendationSelection,
+  where: WhereOptions<StoredRecommendation>,
+  limit: number,
 ): Promise<Recommendation[]> {
-  const rows = await database.selectJson<RecommendationRow[]>(
-    `SELECT json_group_array(json_object('id', page.id, 'sender', ${PERSON_JSON_SQL},
-       'item', ${ITEM_SUMMARY_SOURCE_JSON_SQL}, 'note', page.note,
-       'isSeen', ${createJsonBooleanSql('page.is_seen')}, 'createdAt', page.created_at)) AS json
-     FROM (
-       SELECT * FROM recommendations
-       WHERE recipient_id = $userId AND NOT is_dismissed AND ${conditionSql}
-       ORDER BY created_at DESC, id DESC ${LIMIT_SQL}) AS page
-     CROSS JOIN users ON users.id = page.sender_id
-     CROSS JOIN items ON items.id = page.item_id`,
-    { ...getViewerParameters(viewer), ...parameters, limit },
+  const rows = await database.models.Recommendation.findAll({
+    where: { [Op.and]: [{ recipientId: viewer.userId, isDismissed: false }, where] },
+    include: { association: 'sender', attributes: PERSON_ATTRIBUTES },
+    order: NEWEST_FIRST,
+    limit,
+  });
+  const itemsById = await getItemSummariesById(
+    database,
+    viewer,
+    rows.map(({ itemId }) => itemId),
   );
-  return rows.map((row) => ({
-    ...row,
-    item: createItemSummary(row.item, viewer),
-    createdAt: formatInstant(row.createdAt),
-  }));
+  return rows.flatMap(({ id, sender, itemId, note, isSeen, createdAt }) => {
+    const item = itemsById.get(itemId);
+    if (!item) return [];
+    return {
+      id,
+      sender: presentPerson(sender),
+      item,
+      note,
+      isSeen,
+      createdAt: formatInstant(createdAt),
+    };
+  });
+}
+
+export async function listUnfollowedRecommendations(
+  database: Database,
+  viewer: Viewer,
+  limit: number,
+): Promise<Recommendation[]> {
+  const rows = await database.models.Recommendation.findAll({
+    attributes: ['itemId'],
+    where: { recipientId: viewer.userId, isDismissed: false },
+    raw: true,
+  });
+  if (rows.length === 0) return [];
+
+  const itemIds = rows.map(({ itemId }) => itemId);
+  const followedIds = await getFollowedIds(database, viewer.userId, 'item', itemIds);
+  return listRecommendations(database, viewer, { itemId: { [Op.notIn]: [...followedIds] } }, limit);
 }
 
 export function countUnseenRecommendations(

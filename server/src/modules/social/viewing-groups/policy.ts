@@ -2,8 +2,15 @@ import type { Item } from '../../../database/models/catalog.js';
 import { HttpError } from '../../../http/errors.js';
 import type { Category } from '../../../lib/catalog-enums.js';
 import type { ViewingGroupKind } from '../../../lib/social-enums.js';
-import { createIsSameHouseholdSql } from '../households/sql.js';
-import { createHasBlockSql } from '../moderation/sql.js';
+
+/** How one user relates to another. Outgoing consent is the first user's Watch Together setting. */
+export interface Relationship {
+  hasBlock: boolean;
+  isHouseholdMember: boolean;
+  isFriend: boolean;
+  hasOutgoingConsent: boolean;
+  hasIncomingConsent: boolean;
+}
 
 const MAX_GROUP_SIZE = 20;
 
@@ -34,19 +41,10 @@ export function assertGroupSize(memberCount: number): void {
   }
 }
 
-/**
- * Whether two users may pair up in a group of `kind`: they are unblocked, and either share a
- * household or are friends. To watch, friends also need the consent of both.
- */
-export function createCanPairSql(
-  kind: ViewingGroupKind,
-  leftIdSql: string,
-  rightIdSql: string,
-): string {
-  const createHasAgreedSql = (ownerIdSql: string, viewerIdSql: string): string =>
-    `EXISTS (SELECT 1 FROM friendships WHERE owner_id = ${ownerIdSql} AND viewer_id = ${viewerIdSql}
-      AND ${kind === 'watch' ? 'is_together_enabled' : 'true'})`;
-  return `(NOT ${createHasBlockSql(leftIdSql, rightIdSql)}
-    AND (${createIsSameHouseholdSql(leftIdSql, rightIdSql)}
-      OR (${createHasAgreedSql(leftIdSql, rightIdSql)} AND ${createHasAgreedSql(rightIdSql, leftIdSql)})))`;
+/** Whether two users may be in one group of `kind`. Household membership implies consent. */
+export function canPair(kind: ViewingGroupKind, relationship: Relationship): boolean {
+  if (relationship.hasBlock) return false;
+  if (relationship.isHouseholdMember) return true;
+  if (kind === 'read') return relationship.isFriend;
+  return relationship.hasOutgoingConsent && relationship.hasIncomingConsent;
 }

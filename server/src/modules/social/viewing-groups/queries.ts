@@ -1,32 +1,181 @@
-import type { Database } from '../../../database/database.js';
-import { createJsonBooleanSql } from '../../../database/sql.js';
-import type { ViewingGroupKind } from '../../../lib/social-enums.js';
-import { PERSON_ORDER_SQL } from '../friends/sql.js';
-import { createIsSameHouseholdSql, VISIBLE_MEMBER_IDS_SQL } from '../households/sql.js';
-import { getItem } from '../../tracking/items/queries.js';
-import { PERSON_JSON_SQL } from '../../accounts/users/queries.js';
-import type { Person } from '../../accounts/users/schemas.js';
-import { createCanPairSql, getGroupKind } from './policy.js';
-import type { ViewingGroup } from './schemas.js';
-import { CO_VIEWERS_JSON_SQL, FROM_GROUP_MEMBERS_SQL, GROUP_MEMBERS_JSON_SQL } from './sql.js';
+import { Op, type WhereOptions } from 'sequelize';
 
-function createCandidatesJsonSql(kind: ViewingGroupKind): string {
-  const isHouseholdMemberSql = createIsSameHouseholdSql('$userId', 'users.id');
-  return `(
-    SELECT json_group_array(json_patch(json_object(
-        'isHouseholdMember', ${createJsonBooleanSql(isHouseholdMemberSql)},
-        'isEligible', ${createJsonBooleanSql(createCanPairSql(kind, '$userId', 'users.id'))},
-        'hasOutgoingConsent', ${createJsonBooleanSql('outgoing.is_together_enabled')},
-        'hasIncomingConsent', ${createJsonBooleanSql('incoming.is_together_enabled')},
-        'invitationId', invitations.id), ${PERSON_JSON_SQL})
-      ORDER BY ${isHouseholdMemberSql} DESC, ${PERSON_ORDER_SQL})
-    FROM users
-    LEFT JOIN friendships AS outgoing ON outgoing.viewer_id = users.id AND outgoing.owner_id = $userId
-    LEFT JOIN friendships AS incoming ON incoming.viewer_id = $userId AND incoming.owner_id = users.id
-    LEFT JOIN reading_invitations AS invitations ON invitations.inviter_id = $userId
-      AND invitations.item_id = $itemId AND invitations.invitee_id = users.id
-    WHERE users.id <> $userId AND users.id IN (
-      ${VISIBLE_MEMBER_IDS_SQL} UNION SELECT owner_id FROM friendships WHERE viewer_id = $userId))`;
+import type { Database } from '../../../database/database.js';
+import type { ViewingGroupMember } from '../../../database/models/households.js';
+import { groupBy } from '../../../lib/collections.js';
+import type { ViewingGroupKind } from '../../../lib/social-enums.js';
+import type { Person } from '../../accounts/users/schemas.js';
+import { getItem } from '../../tracking/items/queries.js';
+import { filterFinished } from '../../tracking/progress/queries.js';
+import { filterPeople, listPeople } from '../friends/queries.js';
+import { listVisibleMemberIds } from '../households/queries.js';
+import { loadBlockPredicate } from '../moderation/queries.js';
+import { canPair, getGroupKind, type Relationship } from './policy.js';
+import type { ViewingGroup } from './schemas.js';
+
+/** Returns every member of each group that has a member who matches `where`. */
+export async function listGroupMembers(
+  database: Database,
+  where: WhereOptions<ViewingGroupMember>,
+): Promise<ViewingGroupMember[]> {
+  const { ViewingGroupMember } = database.models;
+  const matches = await ViewingGroupMember.findAll({ attributes: ['groupId'], where, raw: true });
+  if (matches.length === 0) return [];
+  const groupIds = matches.map(({ groupId }) => groupId);
+  return ViewingGroupMember.findAll({ where: { groupId: groupIds }, raw: true });
+}
+
+/**
+ * Returns the members of the groups of `userId` for `itemIds`, except where their follow is private.
+ * Another member can add such a user, whose marks stay personal because they would reveal the follow.
+ */
+export async function listSharingMembers(
+  database: Database,
+  userId: string,
+  itemIds: string[],
+): Promise<ViewingGroupMember[]> {
+  const members = await listGroupMembers(database, { userId, itemId: itemIds });
+  if (members.length === 0) return [];
+  const privateFollows = await database.models.Follow.findAll({
+    where: { userId, targetType: 'item', targetId: itemIds, isPrivate: true },
+  });
+  return members.filter(
+    ({ itemId }) => !privateFollows.some(({ targetId }) => targetId === itemId),
+  );
+}
+
+/** Returns the people behind `members` for each of their items, ordered by name. */
+async function getPeopleByItemId(
+  database: Database,
+  members: ViewingGroupMember[],
+): Promise<Record<string, Person[]>> {
+  const people = await listPeople(
+    database,
+    members.map(({ userId }) => userId),
+  );
+  const groups = [...groupBy(members, ({ itemId }) => itemId)];
+  return Object.fromEntries(groups.map(([itemId, group]) => [itemId, filterPeople(people, group)]));
+}
+
+/** Returns the co-viewers of `userId` for each of `itemIds` that has any. */
+export async function getCoViewersByItemId(
+  database: Database,
+  userId: string,
+  itemIds: string[],
+): Promise<Record<string, Person[]>> {
+  const members = await listSharingMembers(database, userId, itemIds);
+  return getPeopleByItemId(
+    database,
+    members.filter((member) => member.userId !== userId),
+  );
+}
+
+/** Returns the members of the group of `userId`, themselves included, for each of `itemIds`. */
+export async function getGroupMembersByItemId(
+  database: Database,
+  userId: string,
+  itemIds: string[],
+): Promise<Map<string, ViewingGroup['members']>> {
+  const members = await listGroupMembers(database, { userId, itemId: itemIds });
+  const [peopleByItemId, finishedReaders] = await Promise.all([
+    getPeopleByItemId(database, members),
+    filterFinished(
+      database,
+      members.filter(({ kind }) => kind === 'read'),
+    ),
+  ]);
+  const finishedKeys = new Set(
+    finishedReaders.map((reader) => `${reader.itemId}/${reader.userId}`),
+  );
+  return new Map(
+    Object.entries(peopleByItemId).map(([itemId, people]) => [
+      itemId,
+      people.map((person) => ({
+        ...person,
+        hasFinishedReading: finishedKeys.has(`${itemId}/${person.id}`),
+      })),
+    ]),
+  );
+}
+
+/** Returns a lookup of the relationship between one of `userIds` and one of `otherIds`. */
+export async function loadRelationships(
+  database: Database,
+  userIds: string[],
+  otherIds: string[],
+): Promise<(userId: string, otherId: string) => Relationship> {
+  const { Friendship, HouseholdMember } = database.models;
+  const [hasBlock, members, friendships] = await Promise.all([
+    loadBlockPredicate(database, userIds),
+    HouseholdMember.findAll({ where: { userId: [...userIds, ...otherIds] }, raw: true }),
+    Friendship.findAll({
+      attributes: ['ownerId', 'viewerId', 'isTogetherEnabled'],
+      where: {
+        [Op.or]: [
+          { ownerId: userIds, viewerId: otherIds },
+          { ownerId: otherIds, viewerId: userIds },
+        ],
+      },
+    }),
+  ]);
+  const householdIds = new Map(members.map(({ userId, householdId }) => [userId, householdId]));
+  const consents = new Map(
+    friendships.map((row) => [`${row.ownerId}/${row.viewerId}`, row.isTogetherEnabled]),
+  );
+  return (userId, otherId) => ({
+    hasBlock: hasBlock(userId, otherId),
+    isHouseholdMember:
+      householdIds.has(userId) && householdIds.get(userId) === householdIds.get(otherId),
+    isFriend: consents.has(`${userId}/${otherId}`),
+    hasOutgoingConsent: consents.get(`${userId}/${otherId}`) ?? false,
+    hasIncomingConsent: consents.get(`${otherId}/${userId}`) ?? false,
+  });
+}
+
+/** Whether each of `userIds` may pair up with every other user in `otherIds`. */
+export async function canPairAll(
+  database: Database,
+  kind: ViewingGroupKind,
+  userIds: string[],
+  otherIds: string[],
+): Promise<boolean> {
+  const getRelationship = await loadRelationships(database, userIds, otherIds);
+  return userIds.every((userId) =>
+    otherIds.every((id) => id === userId || canPair(kind, getRelationship(userId, id))),
+  );
+}
+
+async function listCandidates(
+  database: Database,
+  userId: string,
+  itemId: string,
+  kind: ViewingGroupKind,
+): Promise<ViewingGroup['candidates']> {
+  const { Friendship, ReadingInvitation } = database.models;
+  const [memberIds, friendships, invitations] = await Promise.all([
+    listVisibleMemberIds(database, userId),
+    Friendship.findAll({ attributes: ['ownerId'], where: { viewerId: userId }, raw: true }),
+    ReadingInvitation.findAll({ where: { inviterId: userId, itemId }, raw: true }),
+  ]);
+  const friendIds = friendships.map(({ ownerId }) => ownerId);
+  const candidateIds = [...memberIds, ...friendIds].filter((id) => id !== userId);
+  const [people, getRelationship] = await Promise.all([
+    listPeople(database, candidateIds),
+    loadRelationships(database, [userId], candidateIds),
+  ]);
+  return people
+    .map((person) => {
+      const relationship = getRelationship(userId, person.id);
+      return {
+        ...person,
+        isHouseholdMember: relationship.isHouseholdMember,
+        isEligible: canPair(kind, relationship),
+        hasOutgoingConsent: relationship.hasOutgoingConsent,
+        hasIncomingConsent: relationship.hasIncomingConsent,
+        invitationId: invitations.find(({ inviteeId }) => inviteeId === person.id)?.id ?? null,
+      };
+    })
+    .sort((left, right) => Number(right.isHouseholdMember) - Number(left.isHouseholdMember));
 }
 
 export async function getViewingGroup(
@@ -35,56 +184,26 @@ export async function getViewingGroup(
   itemId: string,
 ): Promise<ViewingGroup> {
   const kind = getGroupKind(await getItem(database, itemId));
-  return database.selectJson(
-    `SELECT json_object('kind', $kind, 'members', ${GROUP_MEMBERS_JSON_SQL},
-       'candidates', ${createCandidatesJsonSql(kind)}) AS json
-     FROM items WHERE items.id = $itemId`,
-    { userId, itemId, kind },
-  );
-}
-
-/** Returns the co-viewers of `userId` for each of `itemIds` that has a group. */
-export function getCoViewersByItemId(
-  database: Database,
-  userId: string,
-  itemIds: string[],
-): Promise<Record<string, Person[]>> {
-  return database.selectJson(
-    `SELECT json_group_object(items.id, ${CO_VIEWERS_JSON_SQL}) AS json
-     FROM viewing_group_members AS own CROSS JOIN items ON items.id = own.item_id
-     WHERE own.user_id = $userId AND own.item_id IN (SELECT value FROM json_each($itemIds))`,
-    { userId, itemIds },
-  );
-}
-
-/** Whether each of `leftIds` may pair up with every other user in `rightIds`. */
-export function canPairAll(
-  database: Database,
-  kind: ViewingGroupKind,
-  leftIds: string[],
-  rightIds: string[],
-): Promise<boolean> {
-  return database.selectJson(
-    `SELECT ${createJsonBooleanSql('count(*) = 0')} AS json
-     FROM json_each($leftIds) AS left_ids, json_each($rightIds) AS right_ids
-     WHERE left_ids.value <> right_ids.value
-       AND NOT ${createCanPairSql(kind, 'left_ids.value', 'right_ids.value')}`,
-    { leftIds, rightIds },
-  );
+  const [membersByItemId, candidates] = await Promise.all([
+    getGroupMembersByItemId(database, userId, [itemId]),
+    listCandidates(database, userId, itemId, kind),
+  ]);
+  return { kind, members: membersByItemId.get(itemId) ?? [], candidates };
 }
 
 /** Lists the members of the group of `userId` who joined after `minJoinedAt` and so followed `itemId`. */
-export function listImplicitFollowerIds(
+export async function listImplicitFollowerIds(
   database: Database,
   userId: string,
   itemId: string,
   minJoinedAt: number,
 ): Promise<string[]> {
-  return database.selectJson(
-    `SELECT json_group_array(members.user_id) AS json ${FROM_GROUP_MEMBERS_SQL}
-       AND own.item_id = $itemId AND members.joined_at > $minJoinedAt AND EXISTS (
-         SELECT 1 FROM follows WHERE follows.user_id = members.user_id AND target_type = 'item'
-           AND target_id = $itemId AND is_followed AND followed_at >= members.joined_at)`,
-    { userId, itemId, minJoinedAt },
-  );
+  const members = await listGroupMembers(database, { userId, itemId });
+  const conditions = members
+    .filter(({ joinedAt }) => joinedAt > minJoinedAt)
+    .map((member) => ({ userId: member.userId, followedAt: { [Op.gte]: member.joinedAt } }));
+  const follows = await database.models.Follow.findAll({
+    where: { targetType: 'item', targetId: itemId, isFollowed: true, [Op.or]: conditions },
+  });
+  return follows.map((follow) => follow.userId);
 }

@@ -1,59 +1,77 @@
+import { Op } from 'sequelize';
+
 import type { Database } from '../../../database/database.js';
-import { HttpError } from '../../../http/errors.js';
-import { ITEM_LABEL_JSON_SQL } from '../../tracking/items/sql.js';
-import { createHasBlockSql } from '../moderation/sql.js';
-import { PERSON_JSON_SQL } from '../../accounts/users/queries.js';
-import type { ReadingOverview } from './reading-schemas.js';
-import { GROUP_MEMBERS_JSON_SQL } from './sql.js';
+import { groupBy } from '../../../lib/collections.js';
+import { PERSON_ATTRIBUTES, presentPerson } from '../../accounts/users/person.js';
+import type { Person } from '../../accounts/users/schemas.js';
+import { listItemLabels } from '../../tracking/items/queries.js';
+import { loadBlockPredicate } from '../moderation/queries.js';
+import { getGroupMembersByItemId, listGroupMembers } from './queries.js';
+import type { ReadingOverview } from './schemas.js';
 
 const MAX_LIST_LENGTH = 100;
 
 interface ReceivedInvitation {
+  id: string;
+  inviter: Person;
   itemId: string;
   groupId: string;
   memberCount: number;
 }
 
-/** Selects the invitations to `$userId`, except to a group with a member whom a block hides. */
-const RECEIVED_INVITATIONS_SQL = `
-  SELECT invitations.*, inviters.group_id, count(*) AS member_count
-  FROM reading_invitations AS invitations
-  CROSS JOIN viewing_group_members AS inviters
-    ON inviters.user_id = invitations.inviter_id AND inviters.item_id = invitations.item_id
-  CROSS JOIN viewing_group_members AS members ON members.group_id = inviters.group_id
-  WHERE invitations.invitee_id = $userId
-  GROUP BY invitations.id HAVING NOT max(${createHasBlockSql('$userId', 'members.user_id')})`;
-
-const READING_OVERVIEW_SQL = `
-  SELECT json_object(
-    'invitations', (
-      SELECT json_group_array(json_object('id', page.id, 'inviter', ${PERSON_JSON_SQL},
-        'item', ${ITEM_LABEL_JSON_SQL}, 'memberCount', page.member_count))
-      FROM (${RECEIVED_INVITATIONS_SQL} ORDER BY created_at DESC LIMIT ${MAX_LIST_LENGTH}) AS page
-      CROSS JOIN users ON users.id = page.inviter_id
-      CROSS JOIN items ON items.id = page.item_id),
-    'groups', (
-      SELECT json_group_array(
-        json_object('item', ${ITEM_LABEL_JSON_SQL}, 'members', ${GROUP_MEMBERS_JSON_SQL}))
-      FROM (
-        SELECT item_id FROM viewing_group_members WHERE user_id = $userId AND kind = 'read'
-        ORDER BY joined_at DESC LIMIT ${MAX_LIST_LENGTH}) AS page
-      CROSS JOIN items ON items.id = page.item_id)) AS json`;
-
-export function getReadingOverview(database: Database, userId: string): Promise<ReadingOverview> {
-  return database.selectJson(READING_OVERVIEW_SQL, { userId });
+/** Returns the newest invitations, except to a group with a member whom a block hides. */
+export async function listReceivedInvitations(
+  database: Database,
+  where: { inviteeId: string; id?: string },
+): Promise<ReceivedInvitation[]> {
+  const invitations = await database.models.ReadingInvitation.findAll({
+    where,
+    include: { association: 'inviter', attributes: PERSON_ATTRIBUTES },
+    order: [['createdAt', 'DESC']],
+    limit: MAX_LIST_LENGTH,
+  });
+  const inviterKeys = invitations.map(({ inviterId, itemId }) => ({ userId: inviterId, itemId }));
+  const [members, hasBlock] = await Promise.all([
+    listGroupMembers(database, { [Op.or]: inviterKeys }),
+    loadBlockPredicate(database, [where.inviteeId]),
+  ]);
+  const groups = [...groupBy(members, ({ groupId }) => groupId).values()];
+  return invitations.flatMap(({ id, inviter, itemId }) => {
+    const group = groups.find((rows) =>
+      rows.some((row) => row.itemId === itemId && row.userId === inviter.id),
+    );
+    if (!group || group.some(({ userId }) => hasBlock(where.inviteeId, userId))) return [];
+    const { groupId } = group[0];
+    return { id, inviter: presentPerson(inviter), itemId, groupId, memberCount: group.length };
+  });
 }
 
-export async function getReceivedInvitation(
+export async function getReadingOverview(
   database: Database,
   userId: string,
-  invitationId: string,
-): Promise<ReceivedInvitation> {
-  const [invitation] = await database.selectRows<ReceivedInvitation>(
-    `SELECT item_id AS itemId, group_id AS groupId, member_count AS memberCount
-     FROM (${RECEIVED_INVITATIONS_SQL}) WHERE id = $invitationId`,
-    { userId, invitationId },
-  );
-  if (!invitation) throw new HttpError('not_found', `No reading invitation has id ${invitationId}`);
-  return invitation;
+): Promise<ReadingOverview> {
+  const [invitations, memberships] = await Promise.all([
+    listReceivedInvitations(database, { inviteeId: userId }),
+    database.models.ViewingGroupMember.findAll({
+      where: { userId, kind: 'read' },
+      order: [['joinedAt', 'DESC']],
+      limit: MAX_LIST_LENGTH,
+    }),
+  ]);
+  const groupItemIds = memberships.map(({ itemId }) => itemId);
+  const [labels, membersByItemId] = await Promise.all([
+    listItemLabels(database, [...groupItemIds, ...invitations.map(({ itemId }) => itemId)]),
+    getGroupMembersByItemId(database, userId, groupItemIds),
+  ]);
+  const labelsById = new Map(labels.map((label) => [label.id, label]));
+  return {
+    invitations: invitations.flatMap(({ id, inviter, itemId, memberCount }) => {
+      const item = labelsById.get(itemId);
+      return item ? { id, inviter, item, memberCount } : [];
+    }),
+    groups: groupItemIds.flatMap((itemId) => {
+      const item = labelsById.get(itemId);
+      return item ? { item, members: membersByItemId.get(itemId) ?? [] } : [];
+    }),
+  };
 }

@@ -6,10 +6,10 @@ import type { Database } from '../../../database/database.js';
 import { HttpError } from '../../../http/errors.js';
 import { getItem } from '../../tracking/items/queries.js';
 import { assertGroupKind, assertGroupSize } from './policy.js';
-import { canPairAll } from './queries.js';
-import { getReceivedInvitation } from './reading-queries.js';
-import type { ReadingInvitationRequest } from './reading-schemas.js';
-import { insertGroupMembers, listGroupMembers } from './service.js';
+import { canPairAll, listGroupMembers } from './queries.js';
+import { listReceivedInvitations } from './reading-queries.js';
+import type { ReadingInvitationRequest } from './schemas.js';
+import { insertGroupMembers } from './service.js';
 
 /** Starts a group for `inviterId` if they have none. Members and pending invitees are skipped. */
 export async function insertReadingInvitations(
@@ -19,7 +19,7 @@ export async function insertReadingInvitations(
 ): Promise<void> {
   const { database, clock } = context;
   assertGroupKind(await getItem(database, itemId), 'read');
-  const members = await listGroupMembers(database, itemId, [inviterId]);
+  const members = await listGroupMembers(database, { itemId, userId: inviterId });
   const memberIds = new Set([inviterId, ...members.map(({ userId }) => userId)]);
   const newInviteeIds = inviteeIds.filter((id) => !memberIds.has(id));
   assertGroupSize(memberIds.size + newInviteeIds.length);
@@ -48,11 +48,13 @@ export async function joinReadingGroup(
   invitationId: string,
 ): Promise<string> {
   const { database } = context;
-  const { itemId, groupId, memberCount } = await getReceivedInvitation(
-    database,
-    userId,
-    invitationId,
-  );
+  const [invitation] = await listReceivedInvitations(database, {
+    inviteeId: userId,
+    id: invitationId,
+  });
+  if (!invitation) throw new HttpError('not_found', `No reading invitation has id ${invitationId}`);
+
+  const { itemId, groupId, memberCount } = invitation;
   assertGroupSize(memberCount + 1);
   await insertGroupMembers(context, userId, { itemId, groupId, kind: 'read' }, [userId]);
   await database.models.ReadingInvitation.destroy({ where: { inviteeId: userId, itemId } });

@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import { idSchema } from '../../../http/schemas.js';
 import { VIEWING_GROUP_KINDS } from '../../../lib/social-enums.js';
-import { userIdsSchema } from '../friends/schemas.js';
 import { personSchema } from '../../accounts/users/schemas.js';
+import { itemLabelSchema } from '../../tracking/items/schemas.js';
+import { userIdsSchema } from '../friends/schemas.js';
 
 export const watchGroupRequestSchema = z.object({
   memberIds: userIdsSchema.meta({
@@ -17,7 +18,7 @@ export const restoreRequestSchema = z.object({
     .meta({ description: 'The members before the assignment; empty if the item was unassigned.' }),
 });
 
-export const groupMemberSchema = personSchema
+const groupMemberSchema = personSchema
   .extend({ hasFinishedReading: z.boolean() })
   .meta({ id: 'GroupMember' });
 
@@ -47,3 +48,22 @@ export const viewingGroupSchema = z
   })
   .meta({ id: 'ViewingGroup' });
 export type ViewingGroup = z.output<typeof viewingGroupSchema>;
+
+export const readingInvitationRequestSchema = z.object({
+  itemId: idSchema,
+  inviteeIds: userIdsSchema,
+});
+export type ReadingInvitationRequest = z.output<typeof readingInvitationRequestSchema>;
+
+const readingInvitationSchema = z
+  .object({ id: idSchema, inviter: personSchema, item: itemLabelSchema, memberCount: z.int() })
+  .meta({ id: 'ReadingInvitation' });
+
+const readingGroupSchema = z
+  .object({ item: itemLabelSchema, members: z.array(groupMemberSchema) })
+  .meta({ id: 'ReadingGroup' });
+
+export const readingOverviewSchema = z
+  .object({ invitations: z.array(readingInvitationSchema), groups: z.array(readingGroupSchema) })
+  .meta({ id: 'ReadingOverview' });
+export type ReadingOverview = z.output<typeof readingOverviewSchema>;

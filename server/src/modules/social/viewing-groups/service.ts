@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Op } from 'sequelize';
 
 import type { AppContext } from '../../../context.js';
 import type { Database } from '../../../database/database.js';
@@ -6,26 +7,12 @@ import type { ViewingGroupMember } from '../../../database/models/households.js'
 import { HttpError } from '../../../http/errors.js';
 import { groupBy } from '../../../lib/collections.js';
 import { getFollowOptions } from '../../tracking/follows/queries.js';
-import { createIsSameHouseholdSql } from '../households/sql.js';
 import { getItem } from '../../tracking/items/queries.js';
-import { assertGroupKind, assertGroupSize, createCanPairSql } from './policy.js';
-import { FROM_GROUP_MEMBERS_SQL } from './sql.js';
+import { assertGroupKind, assertGroupSize, canPair } from './policy.js';
+import { listGroupMembers, loadRelationships } from './queries.js';
 import { assertNoGroupSplit, assertWatchConsent } from './validation.js';
 
 type GroupKey = Pick<ViewingGroupMember, 'itemId' | 'groupId' | 'kind'>;
-
-/** Returns every member of each group that one of `userIds` has for `itemId`. */
-export async function listGroupMembers(
-  database: Database,
-  itemId: string,
-  userIds: string[],
-): Promise<ViewingGroupMember[]> {
-  const { ViewingGroupMember } = database.models;
-  const memberships = await ViewingGroupMember.findAll({ where: { itemId, userId: userIds } });
-  return ViewingGroupMember.findAll({
-    where: { groupId: memberships.map(({ groupId }) => groupId) },
-  });
-}
 
 /** Returns the number of deleted memberships. */
 export function deleteGroupMembers(
@@ -88,7 +75,7 @@ export async function writeWatchGroup(
   assertGroupSize(memberIds.length);
   await assertWatchConsent(database, actorId, memberIds);
 
-  const members = await listGroupMembers(database, itemId, [actorId, ...memberIds]);
+  const members = await listGroupMembers(database, { itemId, userId: [actorId, ...memberIds] });
   const actorGroupId = members.find(({ userId }) => userId === actorId)?.groupId;
   const currentIds = members
     .filter(({ groupId }) => groupId === actorGroupId)
@@ -116,7 +103,7 @@ export function deleteWatchGroup(
 ): Promise<void> {
   return database.runWriteTransaction(async () => {
     assertGroupKind(await getItem(database, itemId), 'watch');
-    const members = await listGroupMembers(database, itemId, [actorId]);
+    const members = await listGroupMembers(database, { itemId, userId: actorId });
     if (members.length === 0) {
       throw new HttpError('viewing_group_conflict', `The user is in no group for item ${itemId}`);
     }
@@ -128,11 +115,6 @@ export function deleteWatchGroup(
   });
 }
 
-function createHouseholdMemberCountSql(userIdSql: string): string {
-  return `(SELECT count(*) FROM viewing_group_members AS counted
-    WHERE counted.group_id = own.group_id AND ${createIsSameHouseholdSql(userIdSql, 'counted.user_id')})`;
-}
-
 /**
  * Separates `userId` from each of `otherIds` with whom they may no longer pair up. `userId` leaves
  * the shared group, unless more of its members are from their household than from the other's.
@@ -142,19 +124,35 @@ export async function endInvalidPairings(
   userId: string,
   otherIds: string[],
 ): Promise<void> {
-  await database.executeStatement(
-    `DELETE FROM reading_invitations WHERE (inviter_id = $userId OR invitee_id = $userId)
-       AND NOT ${createCanPairSql('read', 'inviter_id', 'invitee_id')}`,
-    { userId },
-  );
-  await database.executeStatement(
-    `DELETE FROM viewing_group_members WHERE (item_id, user_id) IN (
-       SELECT own.item_id, iif(
-         ${createHouseholdMemberCountSql('$userId')} > ${createHouseholdMemberCountSql('users.id')},
-         users.id, $userId)
-       ${FROM_GROUP_MEMBERS_SQL} AND members.user_id IN (SELECT value FROM json_each($otherIds))
-         AND NOT iif(own.kind = 'watch', ${createCanPairSql('watch', '$userId', 'users.id')},
-           ${createCanPairSql('read', '$userId', 'users.id')}))`,
-    { userId, otherIds },
-  );
+  const { ReadingInvitation, ViewingGroupMember } = database.models;
+  const members = await listGroupMembers(database, { userId });
+  const userIds = [userId, ...otherIds];
+  const relatedIds = new Set([...userIds, ...members.map((member) => member.userId)]);
+  const getRelationship = await loadRelationships(database, userIds, [...relatedIds]);
+
+  const unrelatedIds = otherIds.filter((id) => !canPair('read', getRelationship(userId, id)));
+  await ReadingInvitation.destroy({
+    where: {
+      [Op.or]: [
+        { inviterId: userId, inviteeId: unrelatedIds },
+        { inviterId: unrelatedIds, inviteeId: userId },
+      ],
+    },
+  });
+
+  const leavers = [...groupBy(members, ({ itemId }) => itemId)].flatMap(([itemId, group]) => {
+    const countHouseholdMembers = (id: string): number =>
+      group.filter((member) => getRelationship(id, member.userId).isHouseholdMember).length;
+    return otherIds
+      .filter((id) => group.some((member) => member.userId === id))
+      .filter((id) => !canPair(group[0].kind, getRelationship(userId, id)))
+      .map((id) => ({
+        itemId,
+        userId: countHouseholdMembers(userId) > countHouseholdMembers(id) ? id : userId,
+      }));
+  });
+  for (const [leaverId, rows] of groupBy(leavers, (leaver) => leaver.userId)) {
+    const itemIds = rows.map(({ itemId }) => itemId);
+    await ViewingGroupMember.destroy({ where: { userId: leaverId, itemId: itemIds } });
+  }
 }

@@ -1,7 +1,7 @@
 import type { Database } from '../../../database/database.js';
 import type { ViewingGroupMember } from '../../../database/models/households.js';
 import { HttpError } from '../../../http/errors.js';
-import { findHousehold } from '../households/queries.js';
+import { listVisibleMemberIds } from '../households/queries.js';
 import { canPairAll } from './queries.js';
 
 /** One error for every cause that the user may not see, so that it does not tell them which. */
@@ -14,8 +14,8 @@ async function areVisibleHouseholdMembers(
   actorId: string,
   userIds: string[],
 ): Promise<boolean> {
-  const household = await findHousehold(database, actorId);
-  return userIds.every((id) => household?.members.some((member) => member.id === id));
+  const memberIds = await listVisibleMemberIds(database, actorId);
+  return userIds.every((id) => memberIds.includes(id));
 }
 
 export async function assertWatchConsent(

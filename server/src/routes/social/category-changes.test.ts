@@ -51,7 +51,7 @@ describe.each([
   });
 });
 
-it('keeps a followed creator, which has no item_category, in the feed', async () => {
+it('lists a followed author in the feed of a friend who sees books', async () => {
   const { jonas, maya } = await startWithSharedBooks();
 
   await followTarget(jonas, await createCreator(jonas.server)).expect(204);

@@ -1,0 +1,86 @@
+import type { Database } from '../../../database/database.js';
+import type { Category, CreatorKind } from '../../../lib/catalog-enums.js';
+import { CATEGORY_BY_CREATOR_KIND } from '../../tracking/follows/queries.js';
+
+/** A user and an item or creator. */
+export interface UserTarget {
+  userId: string;
+  targetId: string;
+}
+
+export interface TargetState {
+  category: Category;
+  isFollowed: boolean;
+  /** Outlasts an unfollow, so that the target's love and marks stay hidden. */
+  isPrivate: boolean;
+  isLoved: boolean;
+}
+
+type TargetStateRow = {
+  pairIndex: number;
+  isFollowed: 0 | 1 | null;
+  isPrivate: 0 | 1 | null;
+  isLoved: 0 | 1 | null;
+} & ({ category: Category; creatorKind: null } | { category: null; creatorKind: CreatorKind });
+
+/** Returns `pairs`, in order, each with the user's state of the target. Skips an unknown target. */
+export async function selectTargetStates<Pair extends UserTarget>(
+  database: Database,
+  pairs: Pair[],
+): Promise<(Pair & TargetState)[]> {
+  if (pairs.length === 0) return [];
+  const rows = await database.selectJson<TargetStateRow[]>(
+    `SELECT json_group_array(json_object(
+       'pairIndex', pairs.key, 'category', items.category, 'creatorKind', creators.kind,
+       'isFollowed', follows.is_followed, 'isPrivate', follows.is_private,
+       'isLoved', item_loves.is_loved)) AS json
+     FROM (
+       SELECT key, value ->> 'userId' AS user_id, value ->> 'targetId' AS target_id
+       FROM json_each($pairs)) AS pairs
+     LEFT JOIN items ON items.id = pairs.target_id
+     LEFT JOIN creators ON creators.id = pairs.target_id
+     LEFT JOIN follows ON follows.user_id = pairs.user_id AND follows.target_id = pairs.target_id
+       AND follows.target_type = iif(items.id IS NULL, 'creator', 'item')
+     LEFT JOIN item_loves ON item_loves.user_id = pairs.user_id AND item_loves.item_id = items.id
+     WHERE coalesce(items.id, creators.id) IS NOT NULL`,
+    { pairs: pairs.map(({ userId, targetId }) => ({ userId, targetId })) },
+  );
+  const rowsByIndex = new Map(rows.map((row) => [row.pairIndex, row]));
+  return pairs.flatMap((pair, index) => {
+    const row = rowsByIndex.get(index);
+    if (!row) return [];
+    return {
+      ...pair,
+      category: row.creatorKind ? CATEGORY_BY_CREATOR_KIND[row.creatorKind] : row.category,
+      isFollowed: row.isFollowed === 1,
+      isPrivate: row.isPrivate === 1,
+      isLoved: row.isLoved === 1,
+    };
+  });
+}
+
+/**
+ * Returns, newest first, up to `limit` item follows of each of `friendIds` in the categories that
+ * they share with `viewerId`. These are candidates, to which the visibility rule has yet to be applied.
+ */
+export function selectNewestFriendFollows(
+  database: Database,
+  viewerId: string,
+  friendIds: string[],
+  limit: number,
+): Promise<UserTarget[]> {
+  return database.selectRows(
+    `SELECT follows.user_id AS userId, follows.target_id AS targetId
+     FROM friendships
+     JOIN follows ON follows.user_id = friendships.owner_id AND follows.target_type = 'item'
+     WHERE friendships.viewer_id = $viewerId
+       AND friendships.owner_id IN (SELECT value FROM json_each($friendIds))
+       AND follows.target_id IN (
+         SELECT items.id FROM follows AS newest JOIN items ON items.id = newest.target_id
+         WHERE newest.user_id = friendships.owner_id AND newest.is_followed
+           AND items.category IN (SELECT value FROM json_each(friendships.categories))
+         ORDER BY newest.followed_at DESC LIMIT $limit)
+     ORDER BY follows.followed_at DESC, follows.target_id DESC`,
+    { viewerId, friendIds, limit },
+  );
+}
