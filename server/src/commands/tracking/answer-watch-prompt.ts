@@ -1,12 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
 import type { AppContext } from '../../context.js';
 import type { User } from '../../database/models/accounts.js';
 import { createViewer } from '../../lib/viewer.js';
 import type { WatchPromptAnswer } from '../../modules/alerts/delivery/schemas.js';
 import { closeWatchPrompt } from '../../modules/alerts/delivery/watch-prompt-service.js';
 import { applyMutation } from './apply-mutation.js';
-import { markEpisodes } from './mark-episodes.js';
+import { applyEpisodeMarks } from './mark-episodes.js';
 
 export function answerWatchPrompt(
   context: AppContext,
@@ -18,9 +16,8 @@ export function answerWatchPrompt(
     await closeWatchPrompt(context, user, itemId, answer, answeredAt);
     if (!answer.isWatched) return;
 
-    await markEpisodes(context, createViewer(user, context.clock.getNow()), itemId, {
-      mutationId: randomUUID(),
-      updatedAt: answer.updatedAt,
+    await applyEpisodeMarks(context, createViewer(user, context.clock.getNow()), itemId, {
+      updatedAt: answeredAt,
       episodeIds: [answer.episodeId],
       isDone: true,
     });

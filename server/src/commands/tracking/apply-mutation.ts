@@ -1,5 +1,8 @@
+import { UniqueConstraintError } from 'sequelize';
+
 import type { AppContext } from '../../context.js';
 import type { Mutation } from '../../http/schemas.js';
+import { runUserWrite } from '../run-user-write.js';
 
 /**
  * Runs `write` in a transaction that also records `mutationId`, so a replay changes nothing.
@@ -11,12 +14,14 @@ export function applyMutation(
   { mutationId, updatedAt }: Mutation,
   write: (updatedAt: number) => Promise<void>,
 ): Promise<void> {
-  return database.runWriteTransaction(async () => {
-    const { AppliedMutation } = database.models;
-    if ((await AppliedMutation.count({ where: { userId, mutationId } })) > 0) return;
-
+  return runUserWrite(database, userId, async () => {
     const now = clock.getNow();
+    try {
+      await database.models.AppliedMutation.create({ userId, mutationId, appliedAt: now });
+    } catch (error) {
+      if (error instanceof UniqueConstraintError) return;
+      throw error;
+    }
     await write(Math.min(Date.parse(updatedAt), now));
-    await AppliedMutation.create({ userId, mutationId, appliedAt: now });
   });
 }

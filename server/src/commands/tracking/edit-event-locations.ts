@@ -11,14 +11,14 @@ import type {
   EventLocationDetails,
   EventLocationInput,
 } from '../../modules/tracking/event-locations/schemas.js';
-import { resetNextAlertAt } from '../../modules/accounts/users/service.js';
+import { runUserWrite } from '../run-user-write.js';
 
 export function addEventLocation(
   { database }: AppContext,
   user: User,
   input: EventLocationInput,
 ): Promise<EventLocationDetails> {
-  return database.runWriteTransaction(async () => {
+  return runUserWrite(database, user.id, async () => {
     const { EventLocation } = database.models;
     assertRadiusAllowed(user, input.radiusKm);
     const locations = await EventLocation.findAll({
@@ -38,7 +38,6 @@ export function addEventLocation(
       radiusKm: input.radiusKm ?? FREE_EVENT_RADIUS_KM,
       position: (locations.at(-1)?.position ?? -1) + 1,
     });
-    await resetNextAlertAt(database, [user.id]);
     return getEventLocation(database, user.id, id);
   });
 }
@@ -49,10 +48,9 @@ export function updateEventLocation(
   id: string,
   update: Partial<EventLocationInput>,
 ): Promise<EventLocationDetails> {
-  return database.runWriteTransaction(async () => {
+  return runUserWrite(database, user.id, async () => {
     assertRadiusAllowed(user, update.radiusKm);
     await database.models.EventLocation.update(update, { where: { id, userId: user.id } });
-    await resetNextAlertAt(database, [user.id]);
     return getEventLocation(database, user.id, id);
   });
 }
@@ -62,9 +60,8 @@ export function deleteEventLocation(
   userId: string,
   id: string,
 ): Promise<void> {
-  return database.runWriteTransaction(async () => {
+  return runUserWrite(database, userId, async () => {
     await getEventLocation(database, userId, id);
     await database.models.EventLocation.destroy({ where: { id, userId } });
-    await resetNextAlertAt(database, [userId]);
   });
 }

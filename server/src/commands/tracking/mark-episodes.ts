@@ -1,17 +1,37 @@
 import type { AppContext } from '../../context.js';
+import type { Mutation } from '../../http/schemas.js';
 import type { Viewer } from '../../lib/viewer.js';
 import { reopenWatchPrompt } from '../../modules/alerts/delivery/watch-prompt-service.js';
 import { resolveMergedIds } from '../../modules/catalog/storage/queries.js';
 import { recordFinishedEvents } from '../../modules/social/feed/service.js';
 import type { EpisodeMarksMutation } from '../../modules/tracking/progress/schemas.js';
 import {
-  selectMarkableEpisodeIds,
+  listMarkableEpisodeIds,
   writeEpisodeMarks,
-  writeProgressCheckpoint,
 } from '../../modules/tracking/progress/service.js';
-import { resetNextAlertAt } from '../../modules/accounts/users/service.js';
 import { shareMark, undoSharedMark } from '../../modules/social/viewing-groups/mark-service.js';
 import { applyMutation } from './apply-mutation.js';
+
+/** Writes the marks of the viewer and their co-viewers, as part of a mutation. */
+export async function applyEpisodeMarks(
+  context: AppContext,
+  viewer: Viewer,
+  itemId: string,
+  marks: Omit<EpisodeMarksMutation, keyof Mutation> & { updatedAt: number },
+): Promise<void> {
+  const { database } = context;
+  const { userId } = viewer;
+  const { isDone, isUndo, isPersonal, reopenedPromptKey, updatedAt } = marks;
+  const write = { userId, itemId, isDone, updatedAt };
+  const requestedIds = await resolveMergedIds(database, marks.episodeIds);
+  const episodeIds = await listMarkableEpisodeIds(database, viewer, write, requestedIds);
+  const updateCoViewers = isUndo ? undoSharedMark : shareMark;
+  const coViewerIds = isPersonal ? [] : await updateCoViewers(database, write, episodeIds);
+  await writeEpisodeMarks(database, write, episodeIds);
+  if (reopenedPromptKey) await reopenWatchPrompt(database, userId, reopenedPromptKey);
+  const userIds = [userId, ...coViewerIds];
+  await recordFinishedEvents(context, userIds, itemId);
+}
 
 export function markEpisodes(
   context: AppContext,
@@ -19,22 +39,7 @@ export function markEpisodes(
   itemId: string,
   mutation: EpisodeMarksMutation,
 ): Promise<void> {
-  const { database } = context;
-  const { userId } = viewer;
-  const { reopenedPromptKey } = mutation;
-  return applyMutation(context, userId, mutation, async (updatedAt) => {
-    const write = { userId, itemId, isDone: mutation.isDone, updatedAt };
-    const requestedIds = await resolveMergedIds(database, mutation.episodeIds);
-    const episodeIds = await selectMarkableEpisodeIds(database, viewer, write, requestedIds);
-    const updateCoViewers = mutation.isUndo ? undoSharedMark : shareMark;
-    const coViewerIds = mutation.isPersonal
-      ? []
-      : await updateCoViewers(database, write, episodeIds);
-    await writeEpisodeMarks(database, write, episodeIds);
-    if (reopenedPromptKey) await reopenWatchPrompt(database, userId, reopenedPromptKey);
-    const userIds = [userId, ...coViewerIds];
-    for (const id of userIds) await writeProgressCheckpoint(database, viewer, id, itemId);
-    await recordFinishedEvents(context, userIds, itemId);
-    await resetNextAlertAt(database, userIds);
-  });
+  return applyMutation(context, viewer.userId, mutation, (updatedAt) =>
+    applyEpisodeMarks(context, viewer, itemId, { ...mutation, updatedAt }),
+  );
 }

@@ -1,17 +1,14 @@
 import type { AppContext } from '../../context.js';
 import { HttpError } from '../../http/errors.js';
-import type {
-  FollowOptionsMutation,
-  FollowTarget,
-} from '../../modules/tracking/follows/schemas.js';
-import { resetNextAlertAt } from '../../modules/accounts/users/service.js';
+import type { CatalogTarget } from '../../modules/catalog/storage/queries.js';
+import type { FollowOptionsMutation } from '../../modules/tracking/follows/schemas.js';
 import { deleteGroupMembers } from '../../modules/social/viewing-groups/service.js';
 import { applyMutation } from './apply-mutation.js';
 
 export function setFollowOptions(
   context: AppContext,
   userId: string,
-  { targetType, id }: FollowTarget,
+  { targetType, id }: CatalogTarget,
   mutation: FollowOptionsMutation,
 ): Promise<void> {
   const { database } = context;
@@ -31,6 +28,5 @@ export function setFollowOptions(
       await follow.update({ isPrivate, privacyUpdatedAt: updatedAt });
       if (isPrivate) await deleteGroupMembers(database, id, [userId]);
     }
-    await resetNextAlertAt(database, [userId]);
   });
 }

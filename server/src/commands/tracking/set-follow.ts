@@ -1,37 +1,33 @@
+import { ensureDetails } from '../../catalog-sync/ensure-details.js';
 import type { AppContext } from '../../context.js';
 import { recordFamilyAddition } from '../../modules/alerts/family-alerts/service.js';
+import type { CatalogTarget } from '../../modules/catalog/storage/queries.js';
+import { addToRefreshSchedule } from '../../modules/catalog/storage/refresh-service.js';
 import { recordFeedEvents } from '../../modules/social/feed/service.js';
-import type { FollowMutation, FollowTarget } from '../../modules/tracking/follows/schemas.js';
-import { writeFollow } from '../../modules/tracking/follows/service.js';
-import { resetNextAlertAt } from '../../modules/accounts/users/service.js';
 import { deleteGroupMembers } from '../../modules/social/viewing-groups/service.js';
+import type { FollowMutation } from '../../modules/tracking/follows/schemas.js';
+import { writeFollow } from '../../modules/tracking/follows/service.js';
 import { applyMutation } from './apply-mutation.js';
-import { ensureDetails } from '../../catalog-sync/ensure-details.js';
 
 export async function setFollow(
   context: AppContext,
   userId: string,
-  requestedTarget: FollowTarget,
+  requestedTarget: CatalogTarget,
   mutation: FollowMutation,
 ): Promise<void> {
   const { isFollowed, isUndo } = mutation;
   const target = isFollowed ? await ensureDetails(context, requestedTarget) : requestedTarget;
   await applyMutation(context, userId, mutation, async (updatedAt) => {
-    const hasChanged = await writeFollow(context, {
-      userId,
-      target,
-      isFollowed,
-      isUndo,
-      updatedAt,
-    });
+    const write = { userId, target, isFollowed, isUndo, updatedAt };
+    const hasChanged = await writeFollow(context, write);
     if (!hasChanged) return;
 
     if (isFollowed) {
+      await addToRefreshSchedule(context.database, target);
       await recordFeedEvents(context, [userId], 'added', target);
       await recordFamilyAddition(context, userId, target.id);
     } else {
       await deleteGroupMembers(context.database, target.id, [userId]);
     }
-    await resetNextAlertAt(context.database, [userId]);
   });
 }

@@ -38,7 +38,7 @@ export interface EpisodeMark extends ItemMark {
   episodeId: string;
 }
 
-interface ItemLove {
+export interface ItemLove {
   userId: string;
   itemId: string;
   isLoved: boolean;

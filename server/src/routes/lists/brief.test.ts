@@ -6,6 +6,7 @@ import {
   createCreator,
   createFollowedItem,
   createItem,
+  createShow,
   createUser,
   followTarget,
   insertRows,
@@ -189,6 +190,36 @@ describe('followed creators', () => {
     await setReleaseDate(user.server, item, '2027-03-05');
 
     expect((await getBrief(user)).upcomingReleases).toMatchObject([{ date: '2027-03-05' }]);
+  });
+
+  it('lists the latest and the next episode of a show', async () => {
+    const { user, creators } = await followCreators(1);
+    await createShow(user.server, buildWeeklyEpisodes('2027-01-22', 4), { creators });
+
+    expect(await getBrief(user)).toMatchObject({
+      recentReleases: [{ date: '2027-01-29', episodeNumber: 2 }],
+      upcomingReleases: [{ date: '2027-02-05', episodeNumber: 3 }],
+    });
+  });
+
+  it('leaves out a show that has only old episodes', async () => {
+    const { user, creators } = await followCreators(1);
+    await createShow(user.server, buildWeeklyEpisodes('2020-01-22', 4), { creators });
+
+    expect(await listBriefTitles(user)).toEqual([]);
+  });
+
+  it('leaves out an undated event that has a ticket sale', async () => {
+    const { user, creators } = await followCreators(1);
+    const coordinates = { latitude: 53.48, longitude: -2.24 };
+    await user.api
+      .post('/event-locations')
+      .send({ name: 'Manchester', ...coordinates })
+      .expect(201);
+    const onSaleAt = Date.parse('2027-02-05');
+    await createItem(user.server, { category: 'event', onSaleAt, creators, ...coordinates });
+
+    expect(await listBriefTitles(user)).toEqual([]);
   });
 
   it('lists a book once when it and both authors are followed', async () => {

@@ -1,10 +1,11 @@
 import type { Database } from '../../../database/database.js';
 import { getNextOffset, type PageQuery } from '../../../http/schemas.js';
 import type { Viewer } from '../../../lib/viewer.js';
+import { countFollows } from '../../accounts/users/queries.js';
 import { listScheduledItems } from '../../catalog/releases/queries.js';
 import { createOpenRange, getRecentStartDate } from '../../catalog/releases/release.js';
+import type { ScheduledItem } from '../../catalog/releases/schedule.js';
 import type { Release } from '../../catalog/releases/schemas.js';
-import { countFollows } from '../../tracking/follows/queries.js';
 import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import type { ItemLabel } from '../../tracking/items/schemas.js';
 import type { Brief, BriefEntry } from './schemas.js';
@@ -15,18 +16,29 @@ export function createBriefEntry(item: ItemLabel, release: Release): BriefEntry 
   return { itemId: id, category, title, subtitle, coverUrl, ...release };
 }
 
+/** Providers leave much of a back catalog undated, so a creator's work needs a date to appear. */
+async function listBriefItems(database: Database, viewer: Viewer): Promise<ScheduledItem[]> {
+  const trackedItems = await listTrackedItems(database, [viewer.userId], {
+    range: createOpenRange(getRecentStartDate(viewer.today)),
+    isUndatedIncluded: true,
+  });
+  const isDirectById = new Map(trackedItems.map(({ itemId, isDirect }) => [itemId, isDirect]));
+  const items = await listScheduledItems(database, viewer, [...isDirectById.keys()]);
+  return items.filter(
+    ({ id, latestRelease, nextRelease }) =>
+      isDirectById.get(id) || (latestRelease ?? nextRelease)?.date,
+  );
+}
+
 export async function getBrief(
   database: Database,
   viewer: Viewer,
   page: PageQuery,
 ): Promise<Brief> {
-  const range = createOpenRange(getRecentStartDate(viewer.today));
-  const [trackedItems, followCount] = await Promise.all([
-    listTrackedItems(database, [viewer.userId], { range, isUndatedIncluded: true }),
+  const [items, followCount] = await Promise.all([
+    listBriefItems(database, viewer),
     countFollows(database, viewer.userId),
   ]);
-  const itemIds = trackedItems.map(({ itemId }) => itemId);
-  const items = await listScheduledItems(database, viewer, itemIds);
   const sections = createBriefSections(items, viewer.today);
   const createPageEntries = (rows: SectionRow[]): BriefEntry[] =>
     rows

@@ -1,8 +1,9 @@
 import type { Database } from '../../../database/database.js';
 import type { Follow } from '../../../database/models/tracking.js';
 import type { Category, CreatorKind, TargetType } from '../../../lib/catalog-enums.js';
+import type { CatalogTarget } from '../../catalog/storage/queries.js';
 import { selectFollowRows } from './follows-sql.js';
-import type { FollowOptions, FollowTarget } from './schemas.js';
+import type { FollowOptions } from './schemas.js';
 
 /** The category in which a creator is listed and shared. */
 export const CATEGORY_BY_CREATOR_KIND: Record<CreatorKind, Category> = {
@@ -32,10 +33,6 @@ export async function listFollows(database: Database, userIds: string[]): Promis
   }));
 }
 
-export function countFollows(database: Database, userId: string): Promise<number> {
-  return database.models.Follow.count({ where: { userId, isFollowed: true } });
-}
-
 /** Returns those of `targetIds` that `userId` follows. */
 export async function getFollowedIds(
   database: Database,
@@ -55,7 +52,7 @@ export async function getFollowedIds(
 export async function getFollowOptions(
   database: Database,
   userId: string,
-  target: FollowTarget,
+  target: CatalogTarget,
 ): Promise<FollowOptions> {
   const follow = await database.models.Follow.findOne({
     where: { userId, targetType: target.targetType, targetId: target.id },

@@ -2,27 +2,15 @@ import type { AppContext } from '../../../context.js';
 import type { Database } from '../../../database/database.js';
 import { HttpError } from '../../../http/errors.js';
 import { getFollowLimit } from '../../accounts/users/policy.js';
-import { getUser } from '../../accounts/users/queries.js';
-import { countFollows } from './queries.js';
-import type { FollowTarget } from './schemas.js';
+import { countFollows, getUser } from '../../accounts/users/queries.js';
+import { findTarget, type CatalogTarget } from '../../catalog/storage/queries.js';
 
 interface FollowWrite {
   userId: string;
-  target: FollowTarget;
+  target: CatalogTarget;
   isFollowed: boolean;
   isUndo?: boolean;
   updatedAt: number;
-}
-
-async function assertTargetExists(
-  { models }: Database,
-  { targetType, id }: FollowTarget,
-): Promise<void> {
-  const where = { id };
-  const rowCount = await (targetType === 'item'
-    ? models.Item.count({ where })
-    : models.Creator.count({ where }));
-  if (rowCount === 0) throw new HttpError('not_found', `No ${targetType} has id ${id}`);
 }
 
 export async function isFollowLimitReached(database: Database, userId: string): Promise<boolean> {
@@ -38,7 +26,9 @@ export async function writeFollow(
   const { userId, target, isFollowed, isUndo, updatedAt } = write;
   const key = { userId, targetType: target.targetType, targetId: target.id };
   const storedFollow = await database.models.Follow.findOne({ where: key });
-  if (!storedFollow) await assertTargetExists(database, target);
+  if (!storedFollow && !(await findTarget(database, target))) {
+    throw new HttpError('not_found', `No ${target.targetType} has id ${target.id}`);
+  }
   if (storedFollow && storedFollow.updatedAt > updatedAt) return false;
 
   if (storedFollow?.isFollowed === isFollowed) {
@@ -54,7 +44,7 @@ export async function writeFollow(
     await database.models.Follow.create({ ...key, ...fields });
     return isFollowed;
   }
-  // A new follow starts unmuted. isPrivate stays, so the title's marks and love remain hidden.
+  // A new follow starts unmuted. isPrivate stays, so the item's marks and love remain hidden.
   if (isFollowed && !isUndo && storedFollow.muteUpdatedAt <= updatedAt) {
     storedFollow.set({ isMuted: false, muteUpdatedAt: updatedAt });
   }

@@ -13,6 +13,8 @@ import {
 export interface TrackedItem {
   userId: string;
   itemId: string;
+  /** Whether the user follows the item itself. */
+  isDirect: boolean;
   /** Whether the item's own follow is muted, or else every follow that leads to it. */
   isMuted: boolean;
   /** The time of the earliest follow that leads to the item. */
@@ -49,11 +51,13 @@ function getEarliestFollowedAt(paths: FollowPath[]): number {
 }
 
 function createTrackedItem(paths: [FollowPath, ...FollowPath[]]): TrackedItem {
+  const directPath = paths.find((path) => !path.work);
   const unmutedPaths = paths.filter((path) => !path.isMuted);
   return {
     userId: paths[0].userId,
     itemId: paths[0].itemId,
-    isMuted: unmutedPaths.length === 0 || paths.some((path) => path.isMuted && !path.work),
+    isDirect: directPath !== undefined,
+    isMuted: directPath?.isMuted === 1 || unmutedPaths.length === 0,
     followedAt: getEarliestFollowedAt(paths),
     unmutedFollowedAt: getEarliestFollowedAt(unmutedPaths),
   };

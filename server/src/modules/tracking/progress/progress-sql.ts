@@ -99,7 +99,7 @@ export function selectUnwatchedShowIds(
  * Writes up to thousands of marks. The last write wins, and on a tie the later arrival. A user's own
  * mark also replaces a co-viewer's later write, which would not have changed it had it come in time.
  */
-export function upsertEpisodeMarks(
+export function writeEpisodeMarks(
   database: Database,
   write: MarkWrite,
   episodeIds: string[],
