@@ -14,19 +14,21 @@ import { createSmtpTransport } from '../src/mail/transport.js';
 import { attachGazetteer } from '../src/modules/catalog/cities/gazetteer-service.js';
 import { createCatalogProviders } from '../src/providers/create-catalog-providers.js';
 import { startServer } from '../src/serve.js';
-import { createAccountRoutes } from './account-routes.js';
 import { AdjustableClock } from './adjustable-clock.js';
 import { createCatalogRoutes } from './catalog/catalog-routes.js';
 import { createFakeCatalogProvider } from './catalog/fake-catalog-provider.js';
-import { createClockRoutes } from './clock-routes.js';
 import { FakePurchaseVerifier } from './fake-purchase-verifier.js';
 import { startMailInbox } from './mail-inbox.js';
-import { createMailRoutes } from './mail-routes.js';
-import { createPushRoutes } from './push-routes.js';
 import { RecordingPushGateway } from './recording-push-gateway.js';
+import {
+  createAccountRoutes,
+  createClockRoutes,
+  createMailRoutes,
+  createPushRoutes,
+  handleValidationError,
+} from './routes.js';
 import { seedDatabase } from './seed/seed-database.js';
 import { DATA_DIRECTORY, getDevEnvironment } from './settings.js';
-import { handleValidationError } from './validation-errors.js';
 
 const port = Number(process.env.PORT ?? 3000);
 const inbox = await startMailInbox();

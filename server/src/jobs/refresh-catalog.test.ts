@@ -1,6 +1,8 @@
 import { describe, expect, it, vi } from 'vitest';
 
-import { followTarget } from '../../test/factories.js';
+import { createCreator, createItem, followTarget } from '../../test/factories.js';
+import { setWatchGroup, startWithHousehold } from '../../test/households.js';
+import { getBody } from '../../test/social.js';
 import {
   buildItem,
   buildRelease,
@@ -96,6 +98,54 @@ describe('refresh schedule', () => {
     );
     resolveResponse(null);
     await run;
+  });
+});
+
+describe('a target that is not scheduled', () => {
+  async function listIdsScheduledBy({ context: { database } }, sendRequest) {
+    await database.runWriteTransaction(() => database.models.RefreshState.destroy({ where: {} }));
+    expect((await sendRequest()).ok).toBe(true);
+    return (await database.models.RefreshState.findAll()).map(({ targetId }) => targetId);
+  }
+
+  it.each([
+    ['an item', createItem],
+    ['a creator', createCreator],
+  ])('is scheduled by the follow of %s', async (_description, createTarget) => {
+    const { server, maya } = await startWithHousehold();
+    const target = await createTarget(server);
+
+    expect(await listIdsScheduledBy(server, () => followTarget(maya, target))).toEqual([target.id]);
+  });
+
+  it('is scheduled by the undo of an unfollow', async () => {
+    const { server, maya, show } = await startWithHousehold();
+    await followTarget(maya, show);
+    await followTarget(maya, show, { isFollowed: false });
+
+    const ids = await listIdsScheduledBy(server, () => followTarget(maya, show, { isUndo: true }));
+
+    expect(ids).toEqual([show.id]);
+  });
+
+  it('is scheduled by a new watch group', async () => {
+    const { server, maya, sam, show } = await startWithHousehold();
+
+    const ids = await listIdsScheduledBy(server, () => setWatchGroup(maya, show, [maya, sam]));
+
+    expect(ids).toEqual([show.id]);
+  });
+
+  it('is scheduled by a sent and by an accepted reading invitation', async () => {
+    const { server, maya, sam } = await startWithHousehold();
+    const { id: itemId } = await createItem(server);
+    const sendInvitation = () =>
+      maya.api.post('/reading-invitations').send({ itemId, inviteeIds: [sam.id] });
+    expect(await listIdsScheduledBy(server, sendInvitation)).toEqual([itemId]);
+
+    const [{ id }] = (await getBody(sam, '/reading-groups')).invitations;
+    const acceptInvitation = () => sam.api.post(`/reading-invitations/${id}/acceptance`);
+    expect(await listIdsScheduledBy(server, acceptInvitation)).toEqual([itemId]);
   });
 });
 
