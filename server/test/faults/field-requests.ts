@@ -11,7 +11,13 @@ import { DATA_DIRECTORY } from '../../dev/settings.js';
 import { attachGazetteer } from '../../src/modules/catalog/cities/gazetteer-service.js';
 import { startWebsite } from '../web-client.js';
 
-const DATASET = { itemCount: 20, followCount: 5, friendCount: 3, unrelatedUserCount: 0 };
+const DATASET = {
+  followedArtistCount: 1,
+  itemCount: 20,
+  followCount: 5,
+  friendCount: 3,
+  unrelatedUserCount: 0,
+};
 const LOCATIONS = ['params', 'query', 'body'];
 
 export const apiEndpoints = listApiEndpoints().map((endpoint) => ({
