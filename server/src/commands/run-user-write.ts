@@ -1,22 +1,6 @@
 import type { Database } from '../database/database.js';
 import { resetNextAlertAt } from '../modules/accounts/users/service.js';
-
-async function listCoViewerIds({ models }: Database, userId: string): Promise<string[]> {
-  const groups = await models.ViewingGroupMember.findAll({
-    attributes: ['groupId'],
-    where: { userId },
-    raw: true,
-  });
-  if (groups.length === 0) return [];
-
-  const members = await models.ViewingGroupMember.findAll({
-    attributes: ['userId'],
-    where: { groupId: groups.map(({ groupId }) => groupId) },
-    group: 'userId',
-    raw: true,
-  });
-  return members.map((member) => member.userId);
-}
+import { listGroupMembers } from '../modules/social/viewing-groups/queries.js';
 
 /**
  * The transaction of a command that changes a user's follows, marks, locations, settings or plan.
@@ -30,7 +14,8 @@ export function runUserWrite<Result>(
 ): Promise<Result> {
   return database.runWriteTransaction(async () => {
     const result = await write();
-    await resetNextAlertAt(database, [userId, ...(await listCoViewerIds(database, userId))]);
+    const members = await listGroupMembers(database, { userId });
+    await resetNextAlertAt(database, [userId, ...members.map((member) => member.userId)]);
     return result;
   });
 }

@@ -1,6 +1,4 @@
 import { alertJobs } from './alert-jobs.js';
-import { enqueueDigestsJob } from './enqueue-digests.js';
-import { enqueueFamilyAlertsJob } from './enqueue-family-alerts.js';
 import type { Job } from './job-runner.js';
 import { pruneCatalogJob } from './prune-catalog.js';
 import { pruneExpiredRowsJob } from './prune-expired-rows.js';
@@ -14,9 +12,7 @@ export const jobs: Job[] = [
   verifyPurchasesJob,
   refreshCatalogJob,
   refreshCatalogSuggestionsJob,
-  enqueueFamilyAlertsJob,
   ...alertJobs,
-  enqueueDigestsJob,
   sendOutboxMailJob,
   pruneExpiredRowsJob,
   pruneCatalogJob,

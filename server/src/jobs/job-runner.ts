@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { AppContext } from '../context.js';
+import { processBatches } from '../lib/batches.js';
 
 /** Recurring work. `run` finds what is due from the database and the clock, so it can always repeat. */
 export interface Job {
@@ -17,6 +18,19 @@ export interface JobRunner {
   runAllJobs(): Promise<void>;
   /** Resolves when no job is running. */
   stop(): Promise<void>;
+}
+
+/** Returns a job that repeats `processBatch` until that reports a count of 0. */
+export function createBatchJob(
+  name: string,
+  intervalMs: number,
+  processBatch: (context: AppContext) => Promise<number>,
+): Job {
+  return {
+    name,
+    intervalMs,
+    run: (context, signal) => processBatches(signal, () => processBatch(context)),
+  };
 }
 
 export function createJobRunner(context: AppContext, jobs: Job[]): JobRunner {

@@ -1,7 +1,9 @@
 import PQueue from 'p-queue';
+import { Op } from 'sequelize';
 
 import type { AppContext } from '../context.js';
 import type { User } from '../database/models/accounts.js';
+import type { StoredOutboxMail } from '../database/models/alerts.js';
 import { getLocalDateTime, HOUR_MS, MINUTE_MS } from '../lib/time.js';
 import { MAILING_LISTS } from '../mail/mailing-lists.js';
 import type { OutboxMail } from '../mail/outbox.js';
@@ -10,8 +12,7 @@ import { createUnsubscribeToken, getUnsubscribeSecret } from '../mail/unsubscrib
 import { createReleaseMailContent } from '../modules/alerts/delivery/release-mail.js';
 import { createFamilyMailContent } from '../modules/alerts/family-alerts/messages.js';
 import { listFamilyBatches } from '../modules/alerts/family-alerts/queries.js';
-import { USER_JSON_SQL } from '../modules/accounts/users/queries.js';
-import { createBatchJob } from './batch-job.js';
+import { createBatchJob } from './job-runner.js';
 
 const BATCH_SIZE = 50;
 const SMTP_CONCURRENCY = 5;
@@ -19,28 +20,13 @@ const MAX_RETRY_DELAY_MS = HOUR_MS;
 /** With a delay that doubles from one minute, the attempts span about 24 hours. */
 const MAX_ATTEMPT_COUNT = 30;
 
-interface StoredMail extends Omit<OutboxMail, 'userId'> {
-  id: number;
-  messageId: string;
-  user: User;
-}
-
-function listDueMail({ database, clock }: AppContext): Promise<StoredMail[]> {
-  return database.selectJson(
-    `SELECT json_group_array(json_object('id', mail.id, 'messageId', message_id, 'list', list,
-       'content', json(content), 'user', ${USER_JSON_SQL})) AS json
-     FROM (
-       SELECT * FROM mail_outbox WHERE next_attempt_at <= $now
-       ORDER BY next_attempt_at LIMIT ${BATCH_SIZE}) AS mail
-     CROSS JOIN users ON users.id = mail.user_id`,
-    { now: clock.getNow() },
-  );
-}
+type StoredMail = StoredOutboxMail & { user: User };
 
 /** Returns null if all releases are too old, or no family addition is visible any more. */
 async function resolveContent(
   { config, database, clock }: AppContext,
-  { content, user }: StoredMail,
+  content: OutboxMail['content'],
+  user: User,
 ): Promise<MailContent | null> {
   if ('releases' in content) {
     const today = getLocalDateTime(clock.getNow(), user.timeZone).date;
@@ -59,7 +45,7 @@ async function sendStoredMail(
   const { config, mailTransport } = context;
   const { messageId, user, list } = mail;
   if (!MAILING_LISTS[list].isSubscribed(user)) return;
-  const content = await resolveContent(context, mail);
+  const content = await resolveContent(context, mail.content as OutboxMail['content'], user);
   if (!content) return;
 
   const token = createUnsubscribeToken(secret, user.id, list);
@@ -75,41 +61,43 @@ async function sendStoredMail(
   });
 }
 
+/** Deletes `sentMails`, and postpones each of `failedMails` that has an attempt left. */
 function recordAttempts(
   { database, clock }: AppContext,
-  attemptedIds: number[],
-  sentIds: number[],
+  sentMails: StoredMail[],
+  failedMails: StoredMail[] = [],
 ): Promise<void> {
-  const parameters = { attemptedIds, sentIds, now: clock.getNow() };
-  const isAttemptedSql = 'id IN (SELECT value FROM json_each($attemptedIds))';
   return database.runWriteTransaction(async () => {
-    await database.executeStatement(
-      `DELETE FROM mail_outbox WHERE ${isAttemptedSql}
-       AND (id IN (SELECT value FROM json_each($sentIds)) OR attempt_count + 1 >= ${MAX_ATTEMPT_COUNT})`,
-      parameters,
-    );
-    await database.executeStatement(
-      `UPDATE mail_outbox SET attempt_count = attempt_count + 1,
-         next_attempt_at = $now + min(${MINUTE_MS} << attempt_count, ${MAX_RETRY_DELAY_MS})
-       WHERE ${isAttemptedSql}`,
-      parameters,
-    );
+    const { OutboxMail } = database.models;
+    for (const { id, attemptCount } of failedMails) {
+      const delayMs = Math.min(MINUTE_MS * 2 ** attemptCount, MAX_RETRY_DELAY_MS);
+      const retry = { attemptCount: attemptCount + 1, nextAttemptAt: clock.getNow() + delayMs };
+      if (retry.attemptCount < MAX_ATTEMPT_COUNT) await OutboxMail.update(retry, { where: { id } });
+      else await OutboxMail.destroy({ where: { id } });
+    }
+    await OutboxMail.destroy({ where: { id: sentMails.map((mail) => mail.id) } });
   });
 }
 
 /** Returns the number of emails that left the outbox, so a run ends when SMTP is unavailable. */
 async function sendMailBatch(context: AppContext): Promise<number> {
-  const mails = await listDueMail(context);
+  const mails = await context.database.models.OutboxMail.findAll({
+    where: { nextAttemptAt: { [Op.lte]: context.clock.getNow() } },
+    include: 'user',
+    order: ['nextAttemptAt'],
+    limit: BATCH_SIZE,
+  });
   if (mails.length === 0) return 0;
 
   const secret = await getUnsubscribeSecret(context.database);
-  const sentIds: number[] = [];
+  const sentMails: StoredMail[] = [];
+  const failedMails: StoredMail[] = [];
   // Sent emails are recorded while the rest are being sent, so that a crash does not repeat them.
   const recordQueue = new PQueue({ concurrency: 1 });
   const recordSentMail = (): void => {
     if (recordQueue.size > 0) return;
     recordQueue
-      .add(() => recordAttempts(context, [...sentIds], sentIds))
+      .add(() => recordAttempts(context, sentMails))
       .catch((error: unknown) => {
         context.logger.error({ err: error }, 'Recording sent emails failed');
       });
@@ -118,17 +106,17 @@ async function sendMailBatch(context: AppContext): Promise<number> {
     mails.map((mail) => async () => {
       try {
         await sendStoredMail(context, mail, secret);
-        sentIds.push(mail.id);
+        sentMails.push(mail);
         recordSentMail();
       } catch (error) {
+        failedMails.push(mail);
         context.logger.error({ err: error, messageId: mail.messageId }, 'SMTP delivery failed');
       }
     }),
   );
   recordQueue.clear();
-  const attemptedIds = mails.map((mail) => mail.id);
-  await recordAttempts(context, attemptedIds, sentIds);
-  return sentIds.length;
+  await recordAttempts(context, sentMails, failedMails);
+  return sentMails.length;
 }
 
 export const sendOutboxMailJob = createBatchJob('send-outbox-mail', 5000, sendMailBatch);

@@ -5,7 +5,7 @@ import type { AppContext } from '../context.js';
 import type { Purchase } from '../database/models/billing.js';
 import { HOUR_MS, MINUTE_MS } from '../lib/time.js';
 import { createPurchaseState } from '../modules/accounts/billing/purchase-state.js';
-import { createBatchJob } from './batch-job.js';
+import { createBatchJob } from './job-runner.js';
 
 const PURCHASE_BATCH_SIZE = 20;
 const RETRY_DELAY_MS = HOUR_MS;

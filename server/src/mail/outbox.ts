@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import type { AppContext } from '../context.js';
+import type { Item } from '../database/models/catalog.js';
 import type { MailingListName } from '../lib/user-enums.js';
-import type { ItemLabel } from '../modules/tracking/items/schemas.js';
 import type { MailContent } from './render-mail.js';
 
 export interface MailedRelease {
-  item: ItemLabel;
+  item: Pick<Item, 'id' | 'category' | 'title' | 'coverUrl'>;
   date: string;
   description: string;
 }
@@ -31,13 +31,22 @@ export async function enqueueMail(
   if (mails.length === 0) return;
 
   const { hostname } = new URL(config.publicUrl);
-  const rows = mails.map((mail) => ({ messageId: `<${randomUUID()}@${hostname}>`, ...mail }));
-  await database.runWriteTransaction(() =>
-    database.executeStatement(
-      `INSERT INTO mail_outbox (message_id, user_id, list, content, attempt_count, next_attempt_at)
-       SELECT value ->> 'messageId', users.id, value ->> 'list', value -> 'content', 0, 0
-       FROM json_each($rows) CROSS JOIN users ON users.id = value ->> 'userId'`,
-      { rows },
-    ),
-  );
+  await database.runWriteTransaction(async () => {
+    // An account may have been deleted since the caller read it.
+    const users = await database.models.User.findAll({
+      attributes: ['id'],
+      where: { id: mails.map((mail) => mail.userId) },
+      raw: true,
+    });
+    const userIds = new Set(users.map((user) => user.id));
+    const rows = mails
+      .filter((mail) => userIds.has(mail.userId))
+      .map((mail) => ({
+        ...mail,
+        messageId: `<${randomUUID()}@${hostname}>`,
+        attemptCount: 0,
+        nextAttemptAt: 0,
+      }));
+    await database.models.OutboxMail.bulkCreate(rows);
+  });
 }

@@ -11,10 +11,9 @@ export interface MailSubscription {
   list: MailingListName;
 }
 
-export function getUnsubscribeSecret(database: Database): Promise<string> {
-  return database.selectJson(
-    `SELECT json_quote(secret) AS json FROM signing_keys WHERE name = 'unsubscribe'`,
-  );
+export async function getUnsubscribeSecret(database: Database): Promise<string> {
+  const key = await database.models.SigningKey.findByPk('unsubscribe', { rejectOnEmpty: true });
+  return key.secret;
 }
 
 /** The token never expires, and permits nothing but leaving `list`. */

@@ -1,7 +1,7 @@
 import type { AppContext } from '../../context.js';
 import { MINUTE_MS } from '../../lib/time.js';
 import { enqueueMail } from '../../mail/outbox.js';
-import { enqueueAlerts } from '../../modules/alerts/delivery/job-service.js';
+import { enqueueAlerts } from '../../modules/alerts/delivery/delivery-sql.js';
 import {
   createFamilyAlert,
   createFamilyMail,

@@ -1,7 +1,7 @@
 import type { AppContext } from '../../context.js';
 import type { User } from '../../database/models/accounts.js';
 import { createViewer } from '../../lib/viewer.js';
-import type { WatchPromptAnswer } from '../../modules/alerts/delivery/schemas.js';
+import type { WatchPromptAnswer } from '../../modules/alerts/watch-prompts/schemas.js';
 import { closeWatchPrompt } from '../../modules/alerts/delivery/watch-prompt-service.js';
 import { applyMutation } from './apply-mutation.js';
 import { applyEpisodeMarks } from './mark-episodes.js';

@@ -1,4 +1,4 @@
-import { DataTypes, type Sequelize } from 'sequelize';
+import { DataTypes, type Model, type Sequelize } from 'sequelize';
 
 import {
   SWITCHABLE_ALERT_KINDS,
@@ -70,7 +70,7 @@ export interface AccountModels {
     Exclude<keyof User, 'email' | 'timeZone' | 'region' | 'language' | 'createdAt'>
   >;
   SignInToken: ModelOf<SignInToken>;
-  Session: ModelOf<Session, never, { user: User }>;
+  Session: ModelOf<Session, never, { user: Model<User> }>;
   SigningKey: ModelOf<SigningKey>;
 }
 

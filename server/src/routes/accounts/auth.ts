@@ -1,4 +1,4 @@
-import { signInDevice } from '../../commands/accounts/sign-in-device.js';
+import { signInDevice } from '../../commands/accounts/update-user.js';
 import { definePublicRoute, defineRoute, type Route } from '../route.js';
 import { getCurrentUser } from '../../modules/accounts/users/queries.js';
 import {

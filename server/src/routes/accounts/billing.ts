@@ -1,4 +1,4 @@
-import { redeemReceipt } from '../../commands/accounts/redeem-receipt.js';
+import { redeemReceipt } from '../../commands/accounts/update-plan.js';
 import { defineRoute, type Route } from '../route.js';
 import { getCurrentUser } from '../../modules/accounts/users/queries.js';
 import { currentUserSchema } from '../../modules/accounts/users/schemas.js';

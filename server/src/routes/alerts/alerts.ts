@@ -1,15 +1,18 @@
 import { answerWatchPrompt } from '../../commands/tracking/answer-watch-prompt.js';
-import { defineRoute, type Route } from '../route.js';
 import { idParamsSchema } from '../../http/schemas.js';
-import { registerDevice } from '../../modules/alerts/delivery/device-service.js';
-import { listDeviceAlerts, listWatchPrompts } from '../../modules/alerts/delivery/queries.js';
+import { listDeviceAlerts } from '../../modules/alerts/devices/queries.js';
 import {
   alertListSchema,
   deviceParamsSchema,
   deviceRegistrationSchema,
+} from '../../modules/alerts/devices/schemas.js';
+import { registerDevice } from '../../modules/alerts/devices/service.js';
+import { listWatchPrompts } from '../../modules/alerts/watch-prompts/queries.js';
+import {
   watchPromptAnswerSchema,
   watchPromptListSchema,
-} from '../../modules/alerts/delivery/schemas.js';
+} from '../../modules/alerts/watch-prompts/schemas.js';
+import { defineRoute, type Route } from '../route.js';
 
 export const alertRoutes: Route[] = [
   defineRoute({
@@ -34,7 +37,7 @@ export const alertRoutes: Route[] = [
   }),
   defineRoute({
     operationId: 'listWatchPrompts',
-    summary: 'List the unanswered Did You Watch? prompts of the last and the next 7 days',
+    summary: 'List the first 5 unanswered prompts of the last 7 days, and of the next 7',
     method: 'get',
     path: '/watch-prompts',
     response: watchPromptListSchema,

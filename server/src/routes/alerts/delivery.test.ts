@@ -11,7 +11,6 @@ import {
 import { createFollowedItem, createUser, followTarget } from '../../../test/factories.js';
 import { addDays } from '../../lib/time.js';
 import { scheduleAlerts } from '../../modules/alerts/delivery/scheduler-service.js';
-import { MIN_LONG_LIST_SIZE } from '../../modules/alerts/delivery/queries.js';
 
 const ALERT_INSTANT = '2027-02-12T08:00:00Z';
 const RETRY_INSTANT = '2027-02-12T08:01:00Z';
@@ -203,7 +202,7 @@ describe('GET /alerts', () => {
     ['after a week', 25, '2027-02-11'],
   ])('lists the soonest 60 of a long list that has them %s', async (_name, dayCount, lastDate) => {
     const user = await createDeviceUser({ plan: 'paid', alertKinds: ['release'] });
-    for (let index = 0; index < MIN_LONG_LIST_SIZE; index++) {
+    for (let index = 0; index < 150; index++) {
       await createFollowedItem(user, { date: addDays('2027-02-02', index % dayCount) });
     }
 

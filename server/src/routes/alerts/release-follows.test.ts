@@ -36,6 +36,21 @@ it('alerts once for a book followed with both of its authors, however often the 
   expect(getPushes(user)).toMatchObject([{ kind: 'release', title: 'Tides' }]);
 });
 
+it('alerts and prompts for an episode of a show that is reached through its creator', async () => {
+  const user = await createDeviceUser();
+  const creators = [await createFollowedCreator(user)];
+  const episodes = [{ airDate: RELEASE_DATE }];
+  await createItem(user.server, { category: 'tv', title: 'Night Desk', episodes, creators });
+
+  await user.server.runJobsAt(ALERT_INSTANT);
+  await user.server.runJobsAt('2027-02-13T08:00:00Z');
+
+  expect(getPushes(user)).toMatchObject([
+    { kind: 'release', title: 'Night Desk' },
+    { kind: 'did_you_watch', body: 'S1 E1' },
+  ]);
+});
+
 it('alerts once for two releases of a title on one day', async () => {
   const user = await createDeviceUser();
   const releases = ['theatrical', 'streaming'].map((type) => ({ type, date: RELEASE_DATE }));

@@ -42,6 +42,21 @@ async function listWatchedNumbers(user) {
 }
 
 describe('planning', () => {
+  it('lists the 5 oldest open prompts and the 5 soonest future ones', async () => {
+    const user = await createDeviceUser();
+    const episodes = Array.from({ length: 12 }, (_, index) => ({
+      airDate: `2027-02-${10 + index}`,
+    }));
+    await createFollowedItem(user, { category: 'tv', episodes });
+    user.server.setNow('2027-02-16T12:00:00Z');
+
+    const prompts = await listPrompts(user);
+
+    expect(prompts.map(({ alert }) => alert.body)).toEqual(
+      [1, 2, 3, 4, 5, 7, 8, 9, 10, 11].map((number) => `S1 E${number}`),
+    );
+  });
+
   it('sends one release alert and one prompt for 8 episodes on one day', async () => {
     const user = await createShowFollower();
 

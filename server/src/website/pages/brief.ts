@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { getNextOffset } from '../../http/schemas.js';
-import { findDueWatchPrompt } from '../../modules/alerts/delivery/queries.js';
+import { findDueWatchPrompt } from '../../modules/alerts/watch-prompts/queries.js';
 import { getBrief } from '../../modules/lists/brief/queries.js';
 import { formatDate } from '../../modules/catalog/releases/labels.js';
 import { requireProfile, type Page, type PageInput, type PageView } from '../page.js';

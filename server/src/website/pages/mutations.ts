@@ -9,7 +9,7 @@ import { setLove } from '../../commands/tracking/set-love.js';
 import { HttpError } from '../../http/errors.js';
 import type { Mutation } from '../../http/schemas.js';
 import { formatInstant } from '../../lib/time.js';
-import { watchPromptAnswerSchema } from '../../modules/alerts/delivery/schemas.js';
+import { watchPromptAnswerSchema } from '../../modules/alerts/watch-prompts/schemas.js';
 import { followTargetSchema } from '../../modules/tracking/follows/schemas.js';
 import {
   episodeMarksMutationSchema,

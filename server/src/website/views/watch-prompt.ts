@@ -1,4 +1,4 @@
-import type { WatchPrompt } from '../../modules/alerts/delivery/schemas.js';
+import type { WatchPrompt } from '../../modules/alerts/watch-prompts/schemas.js';
 import type { Action } from './actions.js';
 import { createItemArtwork, type Artwork } from './artwork.js';
 import { joinFacts } from './dates.js';

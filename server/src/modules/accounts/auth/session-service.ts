@@ -3,7 +3,6 @@ import type { User } from '../../../database/models/accounts.js';
 import { HttpError } from '../../../http/errors.js';
 import { DAY_MS } from '../../../lib/time.js';
 import { createToken, hashToken } from '../../../lib/tokens.js';
-import { USER_JSON_SQL } from '../users/queries.js';
 
 // Users wait years for some releases without opening the app, so a session outlasts that.
 export const SESSION_LIFETIME_MS = 3 * 365 * DAY_MS;
@@ -39,13 +38,10 @@ export async function authenticateSession(
 
   const now = clock.getNow();
   const tokenHash = hashToken(sessionToken);
-  const session = await database.selectJson<{ user: User; expiresAt: number } | null>(
-    `SELECT json_object('user', ${USER_JSON_SQL}, 'expiresAt', sessions.expires_at) AS json
-     FROM sessions JOIN users ON users.id = sessions.user_id
-     WHERE sessions.token_hash = $tokenHash AND sessions.expires_at > $now`,
-    { tokenHash, now },
-  );
-  if (!session) throw new HttpError('unauthenticated', 'Session token is unknown or expired');
+  const session = await database.models.Session.findByPk(tokenHash, { include: 'user' });
+  if (!session || session.expiresAt <= now) {
+    throw new HttpError('unauthenticated', 'Session token is unknown or expired');
+  }
 
   const expiresAt = now + SESSION_LIFETIME_MS;
   if (expiresAt - session.expiresAt > SESSION_RENEWAL_INTERVAL_MS) {
@@ -53,7 +49,7 @@ export async function authenticateSession(
       database.models.Session.update({ expiresAt }, { where: { tokenHash } }),
     );
   }
-  return { user: session.user, sessionTokenHash: tokenHash };
+  return { user: session.user.get(), sessionTokenHash: tokenHash };
 }
 
 export async function deleteSession({ database }: AppContext, tokenHash: string): Promise<void> {

@@ -1,3 +1,5 @@
+import type { FindOptions } from 'sequelize';
+
 import type { Database } from '../../../database/database.js';
 import type { User } from '../../../database/models/accounts.js';
 import { createJsonBooleanSql } from '../../../database/sql.js';
@@ -25,6 +27,11 @@ export async function getUser(database: Database, userId: string): Promise<User>
   const user = await database.models.User.findByPk(userId);
   if (!user) throw new HttpError('not_found', `User ${userId} does not exist`);
   return user.get();
+}
+
+export async function listUsers(database: Database, options: FindOptions<User>): Promise<User[]> {
+  const users = await database.models.User.findAll(options);
+  return users.map((user) => user.get());
 }
 
 export async function getPerson(database: Database, userId: string): Promise<Person> {

@@ -1,28 +1,48 @@
+import { Op } from 'sequelize';
+
 import type { AppContext } from '../../../context.js';
+import type { Database } from '../../../database/database.js';
+import { groupBy } from '../../../lib/collections.js';
 import { MINUTE_MS } from '../../../lib/time.js';
 import { enqueueMail } from '../../../mail/outbox.js';
 import type { PushTarget } from '../../../push/push-gateway.js';
-import { listPushTargets } from './device-service.js';
-import { listAlertJobs } from './job-queries.js';
-import { deleteAlertJobs } from './job-service.js';
+import { listUsers } from '../../accounts/users/queries.js';
+import { getUserIds, type AlertJob } from '../rules/rule.js';
+import { recordAttempts, type Attempt } from './delivery-sql.js';
+import { listAlertJobs } from './queries.js';
 import { createReleaseMails } from './release-mail.js';
-import type { AlertJob } from './rule.js';
-import { selectValidJobs } from './validation.js';
+import { filterValidJobs } from './validation.js';
 
 const JOB_BATCH_SIZE = 400;
 const RETRY_DELAY_MS = MINUTE_MS / 2;
 
-const IS_DUE_SQL = 'next_attempt_at <= $now AND expires_at > $now';
+/**
+ * A batch holds every due job of its users, so each gets one email. A user who is due for planning
+ * is skipped, because the scheduler may yet remove or add a job.
+ */
+async function listDueJobs(database: Database, now: number): Promise<AlertJob[]> {
+  const where = { nextAttemptAt: { [Op.lte]: now }, expiresAt: { [Op.gt]: now } };
+  const oldestJobs = await database.models.AlertJob.findAll({
+    attributes: ['userId'],
+    where,
+    include: { association: 'user', attributes: [], where: { nextAlertAt: { [Op.gt]: now } } },
+    order: ['nextAttemptAt'],
+    limit: JOB_BATCH_SIZE,
+    raw: true,
+  });
+  const users = await listUsers(database, { where: { id: getUserIds(oldestJobs) } });
+  return listAlertJobs(database, users, where);
+}
 
-// A batch holds every due job of its users, so each gets one email. A user who is due for planning
-// is skipped, because the scheduler may yet remove or add a job.
-const DUE_USER_IDS_SQL = `
-  SELECT user_id FROM alert_jobs INDEXED BY alert_jobs_next_attempt_at
-  CROSS JOIN users ON users.id = user_id
-  WHERE ${IS_DUE_SQL} AND users.next_alert_at > $now LIMIT ${JOB_BATCH_SIZE}`;
-
-interface Attempt extends Pick<AlertJob, 'id' | 'state' | 'receipts'> {
-  nextAttemptAt: number | null;
+async function getPushTargetsByUserId(
+  database: Database,
+  userIds: string[],
+): Promise<Map<string, PushTarget[]>> {
+  const devices = await database.models.Device.findAll({
+    where: { hasNotificationPermission: true },
+    include: { association: 'session', attributes: ['userId'], where: { userId: userIds } },
+  });
+  return groupBy(devices, (device) => device.session.userId);
 }
 
 /** Sends `job` to those of `targets` that have no receipt for it yet. */
@@ -60,35 +80,26 @@ function isUndelivered({ receipts, nextAttemptAt }: Attempt): boolean {
  */
 export async function dispatchAlertBatch(context: AppContext): Promise<number> {
   const { database, clock } = context;
-  const now = clock.getNow();
-  const dueJobs = await listAlertJobs(database, DUE_USER_IDS_SQL, IS_DUE_SQL, { now });
+  const dueJobs = await listDueJobs(database, clock.getNow());
   if (dueJobs.length === 0) return 0;
 
   // The scheduler keeps planned jobs current, so only those caused by an event need a check.
   const plannedJobs = dueJobs.filter((job) => job.origin === 'plan');
   const eventJobs = dueJobs.filter((job) => job.origin === 'event');
-  const jobs = [...plannedJobs, ...(await selectValidJobs(database, eventJobs, now))];
-  const targetsByUserId = await listPushTargets(
-    database,
-    jobs.map((job) => job.userId),
-  );
+  const jobs = [...plannedJobs, ...(await filterValidJobs(database, eventJobs))];
+  const targetsByUserId = await getPushTargetsByUserId(database, getUserIds(jobs));
   const attempts = await Promise.all(
     jobs.map((job) => sendJob(context, job, targetsByUserId.get(job.userId) ?? [])),
   );
 
   const validIds = new Set(jobs.map((job) => job.id));
-  const invalidJobs = dueJobs.filter((job) => !validIds.has(job.id));
+  const invalidIds = dueJobs.map((job) => job.id).filter((id) => !validIds.has(id));
   const undeliveredIds = new Set(attempts.filter(isUndelivered).map((attempt) => attempt.id));
   const undeliveredJobs = jobs.filter((job) => undeliveredIds.has(job.id));
   const mails = await createReleaseMails(database, undeliveredJobs);
   await database.runWriteTransaction(async () => {
-    await deleteAlertJobs(database, invalidJobs);
-    await database.executeStatement(
-      `UPDATE alert_jobs SET state = value ->> 'state', receipts = value -> 'receipts',
-         next_attempt_at = value ->> 'nextAttemptAt'
-       FROM jsonb_each($attempts) WHERE alert_jobs.id = value ->> 'id'`,
-      { attempts },
-    );
+    await database.models.AlertJob.destroy({ where: { id: invalidIds } });
+    await recordAttempts(database, attempts);
     await enqueueMail(context, mails);
   });
   return dueJobs.length;

@@ -2,14 +2,12 @@ import type { Database } from '../../../database/database.js';
 import { groupBy } from '../../../lib/collections.js';
 import { compareText } from '../../../lib/text.js';
 import { addDays } from '../../../lib/time.js';
-import { createItemRow } from '../../../mail/item-row.js';
 import { MAILING_LISTS } from '../../../mail/mailing-lists.js';
 import type { MailedRelease, OutboxMail } from '../../../mail/outbox.js';
-import type { MailContent } from '../../../mail/render-mail.js';
-import { summarizeTitles } from '../../../mail/summarize-titles.js';
+import { createItemRow, summarizeTitles, type MailContent } from '../../../mail/render-mail.js';
 import { listItemLabels } from '../../tracking/items/queries.js';
-import type { AlertJob } from './rule.js';
-import { hasNextDayAlert } from './rules/release.js';
+import { getItemIds, type AlertJob } from '../rules/rule.js';
+import { hasNextDayAlert } from '../rules/release.js';
 
 /** Returns one email per subscribed user for the release alerts in `jobs`. */
 export async function createReleaseMails(
@@ -19,8 +17,7 @@ export async function createReleaseMails(
   const releaseJobs = jobs.filter(
     (job) => job.kind === 'release' && MAILING_LISTS.release.isSubscribed(job.user),
   );
-  const itemIds = new Set(releaseJobs.flatMap((job) => job.itemId ?? []));
-  const labels = await listItemLabels(database, [...itemIds]);
+  const labels = await listItemLabels(database, getItemIds(releaseJobs));
   const labelsById = new Map(labels.map((label) => [label.id, label]));
 
   return [...groupBy(releaseJobs, (job) => job.userId)].map(([userId, userJobs]) => {

@@ -5,9 +5,9 @@ import { HttpError } from '../../../http/errors.js';
 import { addDays, getLocalDateTime } from '../../../lib/time.js';
 import { resolveMergedId } from '../../catalog/storage/queries.js';
 import { getItem } from '../../tracking/items/queries.js';
-import { enqueueAlerts } from './job-service.js';
-import { createWatchPrompt, type WatchPromptSource } from './rules/watch-prompt.js';
-import type { WatchPromptAnswer } from './schemas.js';
+import { enqueueAlerts } from './delivery-sql.js';
+import { createWatchPrompt, type WatchPromptSource } from '../rules/watch-prompt.js';
+import type { WatchPromptAnswer } from '../watch-prompts/schemas.js';
 
 const REPEAT_DELAY_DAYS = 2;
 
@@ -16,15 +16,15 @@ async function getPromptSource(
   itemId: string,
   { episodeId, providerDate, isRepeat }: WatchPromptAnswer,
 ): Promise<WatchPromptSource> {
-  const [episode] = await database.selectRows<WatchPromptSource['episode']>(
-    `SELECT id, season, number FROM episodes
-     WHERE id = $episodeId AND item_id = $itemId AND number IS NOT NULL`,
-    { episodeId: await resolveMergedId(database, episodeId), itemId },
-  );
-  if (!episode) {
+  const episode = await database.models.Episode.findOne({
+    where: { id: await resolveMergedId(database, episodeId), itemId },
+  });
+  if (!episode || episode.number === null) {
     throw new HttpError('not_found', `Item ${itemId} has no regular episode with id ${episodeId}`);
   }
-  return { item: await getItem(database, itemId), episode, providerDate, isRepeat };
+  const { id, season, number } = episode;
+  const item = await getItem(database, itemId);
+  return { item, episode: { id, season, number }, providerDate, isRepeat };
 }
 
 /**
@@ -41,16 +41,12 @@ export async function closeWatchPrompt(
   const source = await getPromptSource(database, itemId, answer);
   const answerDate = getLocalDateTime(answeredAt, user.timeZone).date;
   const { userId, dedupeKey } = createWatchPrompt(user, source, answerDate);
-  await database.executeStatement(
-    'INSERT OR IGNORE INTO watch_prompt_answers VALUES ($userId, $dedupeKey, $now)',
-    { userId, dedupeKey, now: clock.getNow() },
-  );
+  await database.models.WatchPromptAnswer.upsert({ userId, dedupeKey, answeredAt: clock.getNow() });
+
+  const job = await database.models.AlertJob.findOne({ where: { userId, dedupeKey } });
   // Yes retains a sent job, and a repeat, which its mark invalidates, for `reopenWatchPrompt`.
-  await database.executeStatement(
-    `DELETE FROM alert_jobs WHERE user_id = $userId AND dedupe_key = $dedupeKey
-       AND NOT ($isWatched AND (state = 'sent' OR origin = 'event'))`,
-    { userId, dedupeKey, isWatched: Number(answer.isWatched) },
-  );
+  const isRetained = answer.isWatched && (job?.state === 'sent' || job?.origin === 'event');
+  if (!isRetained) await job?.destroy();
   if (answer.isWatched || answer.isRepeat) return;
 
   const repeatDate = addDays(answerDate, REPEAT_DELAY_DAYS);
@@ -64,8 +60,5 @@ export async function reopenWatchPrompt(
   userId: string,
   dedupeKey: string,
 ): Promise<void> {
-  await database.executeStatement(
-    'DELETE FROM watch_prompt_answers WHERE user_id = $userId AND dedupe_key = $dedupeKey',
-    { userId, dedupeKey },
-  );
+  await database.models.WatchPromptAnswer.destroy({ where: { userId, dedupeKey } });
 }

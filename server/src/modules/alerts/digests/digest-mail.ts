@@ -1,8 +1,11 @@
 import { groupBy } from '../../../lib/collections.js';
 import type { DigestFrequency } from '../../../lib/user-enums.js';
-import { createItemRow } from '../../../mail/item-row.js';
-import type { MailContent, MailRow } from '../../../mail/render-mail.js';
-import { summarizeTitles } from '../../../mail/summarize-titles.js';
+import {
+  createItemRow,
+  summarizeTitles,
+  type MailContent,
+  type MailRow,
+} from '../../../mail/render-mail.js';
 import { describeRelease } from '../../catalog/releases/calendar-entries.js';
 import type { CalendarEntry } from '../../catalog/releases/calendar-queries.js';
 import { formatDate, type LabelViewer } from '../../catalog/releases/labels.js';

@@ -1,3 +1,5 @@
+import { Op } from 'sequelize';
+
 import type { AppContext } from '../../../context.js';
 import type { User } from '../../../database/models/accounts.js';
 import { processBatches } from '../../../lib/batches.js';
@@ -50,33 +52,39 @@ async function createDigestMails(
   return mails;
 }
 
-/** The emails and `last_digest_date` share a transaction, so that a restart repeats no digest. */
+/** The emails and `lastDigestDate` share a transaction, so that a restart repeats no digest. */
 function enqueueDigestBatch(context: AppContext, digest: DueDigest): Promise<number> {
   const { database } = context;
-  const { range, ...parameters } = digest;
+  const { timeZone, period, localHour, range } = digest;
   return database.runWriteTransaction(async () => {
-    const subscribers = await database.selectRows<Subscriber>(
-      `SELECT id, region FROM users
-       WHERE digest <> 'off' AND time_zone = $timeZone AND digest = $period
-         AND last_digest_date < $startDate AND alert_hour <= $localHour
-       LIMIT ${USER_BATCH_SIZE}`,
-      { ...parameters, ...range },
-    );
+    const subscribers = await database.models.User.findAll({
+      attributes: ['id', 'region'],
+      where: {
+        timeZone,
+        // The index users_digest is partial, and applies only to a query that repeats its condition.
+        digest: { [Op.eq]: period, [Op.ne]: 'off' },
+        lastDigestDate: { [Op.lt]: range.startDate },
+        alertHour: { [Op.lte]: localHour },
+      },
+      limit: USER_BATCH_SIZE,
+    });
     await enqueueMail(context, await createDigestMails(context, digest, subscribers));
-    await database.executeStatement(
-      'UPDATE users SET last_digest_date = $startDate WHERE id IN (SELECT value FROM json_each($userIds))',
-      { ...range, userIds: subscribers.map((user) => user.id) },
+    await database.models.User.update(
+      { lastDigestDate: range.startDate },
+      { where: { id: subscribers.map((user) => user.id) } },
     );
     return subscribers.length;
   });
 }
 
 export async function enqueueDigests(context: AppContext, signal: AbortSignal): Promise<void> {
-  const timeZones = await context.database.selectJson<string[]>(
-    `SELECT json_group_array(DISTINCT time_zone) AS json FROM users WHERE digest <> 'off'`,
-  );
+  const zones = await context.database.models.User.findAll({
+    attributes: ['timeZone'],
+    where: { digest: { [Op.ne]: 'off' } },
+    group: 'timeZone',
+  });
   const now = context.clock.getNow();
-  for (const digest of timeZones.flatMap((timeZone) => listDueDigests(timeZone, now))) {
+  for (const digest of zones.flatMap(({ timeZone }) => listDueDigests(timeZone, now))) {
     await processBatches(signal, () => enqueueDigestBatch(context, digest));
   }
 }

@@ -2,10 +2,8 @@ import { createAlertIdentity, type Alert } from '../../../lib/alert.js';
 import { groupBy } from '../../../lib/collections.js';
 import { formatList } from '../../../lib/text.js';
 import { DAY_MS } from '../../../lib/time.js';
-import { createItemRow } from '../../../mail/item-row.js';
 import type { OutboxMail } from '../../../mail/outbox.js';
-import type { MailContent } from '../../../mail/render-mail.js';
-import { summarizeTitles } from '../../../mail/summarize-titles.js';
+import { createItemRow, summarizeTitles, type MailContent } from '../../../mail/render-mail.js';
 import type { ItemLabel } from '../../tracking/items/schemas.js';
 import type { FamilyBatch } from './queries.js';
 
@@ -47,7 +45,7 @@ export function getAlertContent(batch: FamilyBatch): Pick<Alert, 'itemId' | 'tit
   };
 }
 
-/** Stores no name or title. `selectValidFamilyAlerts` adds the text whenever the alert is read. */
+/** Stores no name or title. `filterValidJobs` adds the text whenever the alert is read. */
 export function createFamilyAlert(batch: FamilyBatch, now: number): Alert {
   return {
     ...createAlertIdentity(batch.recipientId, 'family', null, String(batch.id)),

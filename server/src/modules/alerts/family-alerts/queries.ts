@@ -1,10 +1,13 @@
+import { Op } from 'sequelize';
+
 import type { Database } from '../../../database/database.js';
+import { groupBy } from '../../../lib/collections.js';
 import type { FamilyChannel } from '../../../lib/user-enums.js';
-import type { ItemLabel } from '../../tracking/items/schemas.js';
-import { ITEM_LABEL_JSON_SQL } from '../../tracking/items/sql.js';
-import { PERSON_JSON_SQL } from '../../accounts/users/queries.js';
+import { PERSON_ATTRIBUTES, presentPerson } from '../../accounts/users/person.js';
 import type { Person } from '../../accounts/users/schemas.js';
-import { IS_ADDITION_VISIBLE_SQL } from './sql.js';
+import { filterVisibleAdditions } from '../../social/households/queries.js';
+import { ITEM_LABEL_ATTRIBUTES } from '../../tracking/items/queries.js';
+import type { ItemLabel } from '../../tracking/items/schemas.js';
 
 /** The additions that one recipient is told about in one alert. */
 export interface FamilyBatch {
@@ -15,37 +18,38 @@ export interface FamilyBatch {
 }
 
 /** Returns the batches with the additions that are visible now, omitting a batch that has none. */
-export function listFamilyBatches(
+export async function listFamilyBatches(
   database: Database,
-  batchIds: (string | number)[],
+  batchIds: number[],
 ): Promise<FamilyBatch[]> {
-  return database.selectJson(
-    `SELECT json_group_array(json(batch)) AS json FROM (
-       SELECT json_object('id', batch_id, 'recipientId', recipient_id,
-         'familyChannel', recipients.family_channel,
-         'additions', json_group_array(
-           json_object('actor', ${PERSON_JSON_SQL}, 'item', ${ITEM_LABEL_JSON_SQL})
-           ORDER BY family_additions.id)) AS batch
-       FROM family_additions
-       JOIN users AS recipients ON recipients.id = recipient_id
-       JOIN users ON users.id = actor_id
-       JOIN items ON items.id = item_id
-       WHERE batch_id IN (SELECT value FROM json_each($batchIds)) AND ${IS_ADDITION_VISIBLE_SQL}
-       GROUP BY batch_id)`,
-    { batchIds },
-  );
+  const storedAdditions = await database.models.FamilyAddition.findAll({
+    where: { batchId: batchIds },
+    include: [
+      { association: 'actor', attributes: PERSON_ATTRIBUTES },
+      { association: 'recipient', attributes: ['familyChannel'] },
+      { association: 'item', attributes: ITEM_LABEL_ATTRIBUTES },
+    ],
+    order: ['id'],
+  });
+  const visibleAdditions = await filterVisibleAdditions(database, storedAdditions);
+  const additionsByBatchId = groupBy(visibleAdditions, ({ batchId }) => Number(batchId));
+  return [...additionsByBatchId].map(([id, additions]) => ({
+    id,
+    recipientId: additions[0].recipientId,
+    familyChannel: additions[0].recipient.familyChannel,
+    additions: additions.map(({ actor, item }) => ({ actor: presentPerson(actor), item })),
+  }));
 }
 
 /** Returns up to `limit` recipients who have an unbatched addition from `cutoffAt` or earlier. */
-export function listDueRecipientIds(
+export async function listDueRecipientIds(
   database: Database,
   cutoffAt: number,
   limit: number,
 ): Promise<string[]> {
-  return database.selectJson(
-    `SELECT json_group_array(recipient_id) AS json FROM (
-       SELECT DISTINCT recipient_id FROM family_additions
-       WHERE batch_id IS NULL AND created_at <= $cutoffAt LIMIT $limit)`,
-    { cutoffAt, limit },
-  );
+  const additions = await database.models.FamilyAddition.findAll({
+    where: { batchId: null, createdAt: { [Op.lte]: cutoffAt } },
+    limit,
+  });
+  return [...new Set(additions.map((addition) => addition.recipientId))];
 }

@@ -1,11 +1,8 @@
 import type { AppContext } from '../../../context.js';
 import type { Database } from '../../../database/database.js';
-import { VISIBLE_MEMBER_IDS_SQL } from '../../social/households/sql.js';
+import { groupBy } from '../../../lib/collections.js';
+import { filterVisibleAdditions, listVisibleMemberIds } from '../../social/households/queries.js';
 import { listFamilyBatches, type FamilyBatch } from './queries.js';
-import { IS_ADDITION_VISIBLE_SQL } from './sql.js';
-
-const IS_PENDING_SQL = `batch_id IS NULL
-  AND recipient_id IN (SELECT value FROM json_each($recipientIds))`;
 
 /**
  * Records a follow of `targetId` for each other member who can see it. A member who has been told
@@ -13,40 +10,35 @@ const IS_PENDING_SQL = `batch_id IS NULL
  */
 export async function recordFamilyAddition(
   { database, clock }: AppContext,
-  userId: string,
+  actorId: string,
   targetId: string,
 ): Promise<void> {
-  await database.executeStatement(
-    `INSERT OR IGNORE INTO family_additions (recipient_id, actor_id, item_id, created_at)
-     SELECT *, $now FROM (
-       SELECT user_id AS recipient_id, $userId AS actor_id, $targetId AS item_id
-       FROM (${VISIBLE_MEMBER_IDS_SQL}) WHERE user_id <> $userId) AS family_additions
-     WHERE ${IS_ADDITION_VISIBLE_SQL}`,
-    { userId, targetId, now: clock.getNow() },
-  );
+  const additions = (await listVisibleMemberIds(database, actorId))
+    .filter((memberId) => memberId !== actorId)
+    .map((recipientId) => ({ recipientId, actorId, itemId: targetId, createdAt: clock.getNow() }));
+  const visibleAdditions = await filterVisibleAdditions(database, additions);
+  await database.models.FamilyAddition.bulkCreate(visibleAdditions, { ignoreDuplicates: true });
 }
 
-/** Puts the pending additions of each of `recipientIds` into a batch. Call it in a transaction. */
+/**
+ * Puts the visible pending additions of each of `recipientIds` into a batch, and deletes the other
+ * pending ones. Call it in a transaction.
+ */
 export async function createFamilyBatches(
   database: Database,
   recipientIds: string[],
 ): Promise<FamilyBatch[]> {
-  await database.executeStatement(
-    `DELETE FROM family_additions WHERE ${IS_PENDING_SQL} AND NOT ${IS_ADDITION_VISIBLE_SQL}`,
-    { recipientIds },
-  );
-  const batches = await database.selectRows<Pick<FamilyBatch, 'id' | 'recipientId'>>(
-    `SELECT min(id) AS id, recipient_id AS recipientId
-     FROM family_additions WHERE ${IS_PENDING_SQL} GROUP BY recipient_id`,
-    { recipientIds },
-  );
-  await database.executeStatement(
-    `UPDATE family_additions SET batch_id = value ->> 'id' FROM json_each($batches)
-     WHERE recipient_id = value ->> 'recipientId' AND batch_id IS NULL`,
-    { batches },
-  );
-  return listFamilyBatches(
-    database,
-    batches.map(({ id }) => id),
-  );
+  const { FamilyAddition } = database.models;
+  const where = { recipientId: recipientIds, batchId: null };
+  const pendingAdditions = await FamilyAddition.findAll({ where, order: ['id'] });
+  const visibleAdditions = await filterVisibleAdditions(database, pendingAdditions);
+
+  const batchIds: number[] = [];
+  for (const additions of groupBy(visibleAdditions, ({ recipientId }) => recipientId).values()) {
+    const batchId = additions[0].id;
+    await FamilyAddition.update({ batchId }, { where: { id: additions.map(({ id }) => id) } });
+    batchIds.push(batchId);
+  }
+  await FamilyAddition.destroy({ where });
+  return listFamilyBatches(database, batchIds);
 }

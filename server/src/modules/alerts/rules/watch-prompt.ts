@@ -1,13 +1,10 @@
-import type { Database } from '../../../../database/database.js';
-import type { User } from '../../../../database/models/accounts.js';
-import { createAlertIdentity, type Alert } from '../../../../lib/alert.js';
-import { addDays } from '../../../../lib/time.js';
-import { createIsEpisodeDoneSql } from '../../../tracking/progress/sql.js';
-import type { CalendarEpisode } from '../../../catalog/releases/calendar-queries.js';
-import { formatEpisodeCode } from '../../../catalog/releases/labels.js';
-import { selectJobsOfAlertedItems } from '../job-queries.js';
-import { isAlertKindEnabled, type AlertedItem, type AlertJob } from '../rule.js';
-import { getAlertTiming } from '../timing.js';
+import type { User } from '../../../database/models/accounts.js';
+import { createAlertIdentity, type Alert } from '../../../lib/alert.js';
+import { addDays } from '../../../lib/time.js';
+import type { CalendarEpisode } from '../../catalog/releases/calendar-queries.js';
+import { formatEpisodeCode } from '../../catalog/releases/labels.js';
+import { isAlertKindEnabled, type AlertedItem } from './rule.js';
+import { getAlertTiming } from './timing.js';
 
 export interface WatchPromptSource {
   item: { id: string; title: string };
@@ -48,17 +45,5 @@ export function planWatchPrompts(user: User, items: AlertedItem[]): Alert[] {
       const prompt = createWatchPrompt(user, source, addDays(date, 1));
       return followedAt < prompt.sendAt ? prompt : [];
     }),
-  );
-}
-
-/** A stored prompt holds until its episode is marked, whoever marks it. */
-export function selectValidWatchPrompts(database: Database, jobs: AlertJob[]): Promise<AlertJob[]> {
-  return selectJobsOfAlertedItems(
-    database,
-    jobs,
-    `EXISTS (
-      SELECT 1 FROM episodes
-      WHERE episodes.id = alert_jobs.details -> 'prompt' ->> 'episodeId'
-        AND episodes.deleted_at IS NULL AND NOT ${createIsEpisodeDoneSql('alert_jobs.user_id')})`,
   );
 }

@@ -1,6 +1,9 @@
 import type { Database } from '../../../database/database.js';
+import type { User } from '../../../database/models/accounts.js';
+import type { StoredAlertJob } from '../../../database/models/alerts.js';
 import type { Alert } from '../../../lib/alert.js';
-import type { AlertJob } from './rule.js';
+
+export type Attempt = Pick<StoredAlertJob, 'id' | 'state' | 'receipts' | 'nextAttemptAt'>;
 
 /**
  * Inserts a job for each of `alerts` whose key is new and unanswered, and updates the content of one
@@ -9,7 +12,7 @@ import type { AlertJob } from './rule.js';
 export async function enqueueAlerts(
   database: Database,
   alerts: Alert[],
-  origin: AlertJob['origin'],
+  origin: StoredAlertJob['origin'],
 ): Promise<void> {
   await database.executeStatement(
     `INSERT INTO alert_jobs (user_id, dedupe_key, kind, origin, state, next_attempt_at, send_at,
@@ -28,12 +31,22 @@ export async function enqueueAlerts(
   );
 }
 
-export async function deleteAlertJobs(
+export async function recordAttempts(database: Database, attempts: Attempt[]): Promise<void> {
+  await database.executeStatement(
+    `UPDATE alert_jobs SET state = value ->> 'state', receipts = value -> 'receipts',
+       next_attempt_at = value ->> 'nextAttemptAt'
+     FROM jsonb_each($attempts) WHERE alert_jobs.id = value ->> 'id'`,
+    { attempts },
+  );
+}
+
+export async function updateNextAlertAt(
   database: Database,
-  jobs: Pick<AlertJob, 'id'>[],
+  users: Pick<User, 'id' | 'nextAlertAt'>[],
 ): Promise<void> {
   await database.executeStatement(
-    'DELETE FROM alert_jobs WHERE id IN (SELECT value FROM json_each($jobIds))',
-    { jobIds: jobs.map((job) => job.id) },
+    `UPDATE users SET next_alert_at = value ->> 'nextAlertAt'
+     FROM json_each($users) WHERE users.id = value ->> 'id'`,
+    { users },
   );
 }

@@ -1,11 +1,11 @@
-import type { User } from '../../../../database/models/accounts.js';
-import { createAlertIdentity, type Alert } from '../../../../lib/alert.js';
-import type { Category } from '../../../../lib/catalog-enums.js';
-import { addDays, getLocalDateTime } from '../../../../lib/time.js';
-import { describeRelease, selectDailyEntries } from '../../../catalog/releases/calendar-entries.js';
-import type { CalendarEntry } from '../../../catalog/releases/calendar-queries.js';
-import { isAlertKindEnabled, type AlertedItem } from '../rule.js';
-import { getAlertTiming } from '../timing.js';
+import type { User } from '../../../database/models/accounts.js';
+import { createAlertIdentity, type Alert } from '../../../lib/alert.js';
+import type { Category } from '../../../lib/catalog-enums.js';
+import { addDays, getLocalDateTime } from '../../../lib/time.js';
+import { describeRelease, selectDailyEntries } from '../../catalog/releases/calendar-entries.js';
+import type { CalendarEntry } from '../../catalog/releases/calendar-queries.js';
+import { isAlertKindEnabled, type AlertedItem } from './rule.js';
+import { getAlertTiming } from './timing.js';
 
 function isFollowedInAdvance(user: User, followedAt: number, entry: CalendarEntry): boolean {
   if (getLocalDateTime(followedAt, user.timeZone).date < entry.date) return true;
@@ -52,4 +52,17 @@ export function planReleaseAlerts(user: User, items: AlertedItem[]): Alert[] {
       .filter((entry) => isFollowedInAdvance(user, followedAt, entry))
       .flatMap((entry) => createReleaseAlerts(user, entry, calendarEntries)),
   );
+}
+
+/**
+ * Whether `sentAlert` told the same user of the same item, on the same day or the release day. The
+ * unique key cannot detect that, because a corrected date or a merge of two items changes it.
+ */
+export function isRepeatOf(
+  { dedupeKey, userId, itemId, localDate, details: { release } }: Alert,
+  sentAlert: Pick<Alert, 'dedupeKey' | 'userId' | 'itemId' | 'localDate'>,
+): boolean {
+  if (!release || sentAlert.dedupeKey === dedupeKey) return false;
+  const isSameDay = sentAlert.localDate === localDate || sentAlert.localDate === release.date;
+  return isSameDay && sentAlert.userId === userId && sentAlert.itemId === itemId;
 }

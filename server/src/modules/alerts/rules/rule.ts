@@ -1,5 +1,5 @@
-import type { Database } from '../../../database/database.js';
 import type { User } from '../../../database/models/accounts.js';
+import type { StoredAlertJob } from '../../../database/models/alerts.js';
 import type { Alert, AlertKind } from '../../../lib/alert.js';
 import type { CalendarEntry } from '../../catalog/releases/calendar-queries.js';
 import { getEnabledAlertKinds } from '../../accounts/users/policy.js';
@@ -17,9 +17,9 @@ export interface TicketSale {
   onSaleAt: number;
 }
 
-/** An item that a user's unmuted follows lead to, with its dates around the window. */
+/** A tracked item that is not muted, with its dates around the window. */
 export interface AlertedItem {
-  /** The earliest of those follows. */
+  /** The earliest unmuted follow that leads to it. */
   followedAt: number;
   calendarEntries: CalendarEntry[];
   watchedEpisodeIds: Set<string>;
@@ -29,22 +29,18 @@ export interface AlertedItem {
 /** A pure rule for one dated kind. Of the alerts that share a key, the first in the window counts. */
 export type AlertPlanner = (user: User, items: AlertedItem[], window: TimeWindow) => Alert[];
 
-export interface AlertJob extends Alert {
-  id: number;
-  origin: 'plan' | 'event';
-  state: 'queued' | 'sent' | 'failed';
-  /** By the push token of each device already sent to: whether it had scheduled the alert. */
-  receipts: Record<string, boolean>;
+export interface AlertJob extends StoredAlertJob {
   user: User;
 }
 
-/** Returns those of one kind's event-caused `jobs` that still hold. It may reword them. */
-export type AlertValidator = (
-  database: Database,
-  jobs: AlertJob[],
-  now: number,
-) => Promise<AlertJob[]>;
-
 export function isAlertKindEnabled(user: User, kind: AlertKind): boolean {
   return getEnabledAlertKinds(user).some((enabledKind) => enabledKind === kind);
+}
+
+export function getUserIds(rows: Pick<Alert, 'userId'>[]): string[] {
+  return [...new Set(rows.map((row) => row.userId))];
+}
+
+export function getItemIds(rows: Pick<Alert, 'itemId'>[]): string[] {
+  return [...new Set(rows.flatMap((row) => row.itemId ?? []))];
 }

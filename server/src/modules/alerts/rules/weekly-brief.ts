@@ -1,9 +1,9 @@
-import type { User } from '../../../../database/models/accounts.js';
-import { createAlertIdentity, type Alert } from '../../../../lib/alert.js';
-import { addDays, getLocalDateTime } from '../../../../lib/time.js';
-import { DAYS_PER_WEEK, getWeekRange } from '../../../lists/calendar/ranges.js';
-import { isAlertKindEnabled, type AlertedItem, type TimeWindow } from '../rule.js';
-import { getAlertTiming } from '../timing.js';
+import type { User } from '../../../database/models/accounts.js';
+import { createAlertIdentity, type Alert } from '../../../lib/alert.js';
+import { addDays, getLocalDateTime } from '../../../lib/time.js';
+import { DAYS_PER_WEEK, getWeekRange } from '../../lists/calendar/ranges.js';
+import { isAlertKindEnabled, type AlertedItem, type TimeWindow } from './rule.js';
+import { getAlertTiming } from './timing.js';
 
 /** Announces the Weekly Brief each Monday. The text has no counts, as a phone stores it weeks ahead. */
 export function planWeeklyBriefAlerts(

@@ -2,7 +2,7 @@ import type { User } from '../../../database/models/accounts.js';
 import type { AlertKind, AlertTiming } from '../../../lib/alert.js';
 import { addDays, getLocalDateTime, getZonedInstant, HOUR_MS } from '../../../lib/time.js';
 import { getAlertHoursByKind } from '../../accounts/users/policy.js';
-import type { AlertJob } from './rule.js';
+import type { AlertJob, TimeWindow } from './rule.js';
 
 const CUTOFF_HOUR = 21;
 
@@ -32,4 +32,8 @@ export function getJobTiming(job: AlertJob): AlertTiming {
 
   const timing = getAlertTiming(job.user, job.kind, localDate);
   return { ...timing, expiresAt: Math.max(expiresAt, timing.expiresAt) };
+}
+
+export function isInWindow({ sendAt, expiresAt }: AlertTiming, window: TimeWindow): boolean {
+  return expiresAt > window.startsAt && sendAt <= window.endsAt;
 }

@@ -1,16 +1,8 @@
 import { z } from 'zod';
 
-import {
-  createTextSchema,
-  dateSchema,
-  idSchema,
-  instantSchema,
-  mutationSchema,
-} from '../../../http/schemas.js';
+import { createTextSchema, dateSchema, idSchema, instantSchema } from '../../../http/schemas.js';
 import { ALERT_KINDS } from '../../../lib/alert.js';
 import { MAX_SCHEDULED_KEY_COUNT } from '../../../lib/shared-limits.js';
-import { itemLabelSchema } from '../../tracking/items/schemas.js';
-import { personSchema } from '../../accounts/users/schemas.js';
 
 const MAX_KEY_LENGTH = 200;
 
@@ -25,13 +17,13 @@ export const deviceRegistrationSchema = z.object({
 });
 export type DeviceRegistration = z.output<typeof deviceRegistrationSchema>;
 
-const promptSchema = z.object({
+export const promptSchema = z.object({
   episodeId: idSchema,
   providerDate: dateSchema,
   isRepeat: z.boolean(),
 });
 
-const deviceAlertSchema = z
+export const deviceAlertSchema = z
   .object({
     dedupeKey: z.string(),
     userId: idSchema,
@@ -59,21 +51,3 @@ const deviceAlertSchema = z
 export type DeviceAlert = z.output<typeof deviceAlertSchema>;
 
 export const alertListSchema = z.object({ alerts: z.array(deviceAlertSchema) });
-
-const watchPromptSchema = z
-  .object({
-    alert: deviceAlertSchema,
-    item: itemLabelSchema,
-    coViewers: z.array(personSchema),
-    closesAt: instantSchema,
-  })
-  .meta({ id: 'WatchPrompt' });
-export type WatchPrompt = z.output<typeof watchPromptSchema>;
-
-export const watchPromptListSchema = z.object({ watchPrompts: z.array(watchPromptSchema) });
-
-export const watchPromptAnswerSchema = mutationSchema.extend({
-  ...promptSchema.shape,
-  isWatched: z.boolean().meta({ description: 'True for Yes, false for Not Yet.' }),
-});
-export type WatchPromptAnswer = z.output<typeof watchPromptAnswerSchema>;

@@ -1,8 +1,20 @@
 import type { User } from '../../../database/models/accounts.js';
 import type { Alert } from '../../../lib/alert.js';
 import { groupBy } from '../../../lib/collections.js';
-import type { AlertedItem, TimeWindow } from './rule.js';
-import { ALERT_PLANNERS } from './rules/index.js';
+import { planReleaseAlerts } from './release.js';
+import type { AlertedItem, AlertPlanner, TimeWindow } from './rule.js';
+import { planTicketsAlerts } from './tickets.js';
+import { isInWindow } from './timing.js';
+import { planWatchPrompts } from './watch-prompt.js';
+import { planWeeklyBriefAlerts } from './weekly-brief.js';
+
+/** The kinds that follow from dates. */
+const ALERT_PLANNERS: AlertPlanner[] = [
+  planReleaseAlerts,
+  planWatchPrompts,
+  planTicketsAlerts,
+  planWeeklyBriefAlerts,
+];
 
 export function compareBySendAt(left: Alert, right: Alert): number {
   return left.sendAt - right.sendAt;
@@ -11,7 +23,7 @@ export function compareBySendAt(left: Alert, right: Alert): number {
 /** Returns the dated alerts of `user` in `window`, soonest first, with unique keys. */
 export function planAlerts(user: User, items: AlertedItem[], window: TimeWindow): Alert[] {
   const alerts = ALERT_PLANNERS.flatMap((planKind) => planKind(user, items, window))
-    .filter(({ sendAt, expiresAt }) => expiresAt > window.startsAt && sendAt <= window.endsAt)
+    .filter((alert) => isInWindow(alert, window))
     .sort(compareBySendAt);
   return [...groupBy(alerts, (alert) => alert.dedupeKey).values()].map(([alert]) => alert);
 }

@@ -1,0 +1,73 @@
+import type { Database } from '../../../database/database.js';
+import type { User } from '../../../database/models/accounts.js';
+import type { Alert } from '../../../lib/alert.js';
+import { DAY_MS, formatInstant } from '../../../lib/time.js';
+import { listUserAlerts } from '../delivery/queries.js';
+import { getItemIds } from '../rules/rule.js';
+import { getRepeatKey } from '../rules/watch-prompt.js';
+import type { DeviceAlert } from './schemas.js';
+
+const UPCOMING_PERIOD_MS = 30 * DAY_MS;
+/** iOS keeps 64 pending notifications and drops any others without an error. */
+const MAX_ALERT_COUNT = 60;
+
+/** Returns the unmuted follows of `userId` whose target is one of `itemIds` or a creator of one. */
+async function listItemFollows(
+  { models }: Database,
+  userId: string,
+  itemIds: string[],
+): Promise<{ itemId: string; targetId: string }[]> {
+  const credits = await models.CreatorItem.findAll({ where: { itemId: itemIds }, raw: true });
+  const targets = [
+    ...itemIds.map((itemId) => ({ itemId, targetId: itemId })),
+    ...credits.map(({ itemId, creatorId }) => ({ itemId, targetId: creatorId })),
+  ];
+  const targetIds = targets.map((target) => target.targetId);
+  const follows = await models.Follow.findAll({
+    attributes: ['targetId'],
+    where: { userId, targetId: targetIds, isFollowed: true, isMuted: false },
+    raw: true,
+  });
+  const followedIds = new Set(follows.map((follow) => follow.targetId));
+  return targets.filter((target) => followedIds.has(target.targetId));
+}
+
+export async function createDeviceAlerts(
+  database: Database,
+  { id: userId, timeZone }: User,
+  alerts: Alert[],
+): Promise<DeviceAlert[]> {
+  const follows = await listItemFollows(database, userId, getItemIds(alerts));
+  return alerts.map(({ details: { prompt = null }, ...alert }) => ({
+    dedupeKey: alert.dedupeKey,
+    userId,
+    kind: alert.kind,
+    itemId: alert.itemId,
+    title: alert.title,
+    body: alert.body,
+    sendAt: formatInstant(alert.sendAt),
+    expiresAt: formatInstant(alert.expiresAt),
+    localDate: alert.localDate,
+    localHour: alert.localHour,
+    timeZone,
+    followedTargetIds: follows
+      .filter((follow) => follow.itemId === alert.itemId)
+      .map((follow) => follow.targetId),
+    prompt,
+    repeatKey: prompt && !prompt.isRepeat ? getRepeatKey(alert.dedupeKey) : null,
+  }));
+}
+
+/** Returns the latest due and the soonest future alerts. */
+export async function listDeviceAlerts(
+  database: Database,
+  user: User,
+  now: number,
+): Promise<DeviceAlert[]> {
+  const window = { startsAt: now, endsAt: now + UPCOMING_PERIOD_MS };
+  const alerts = await listUserAlerts(database, user, window);
+  return createDeviceAlerts(database, user, [
+    ...alerts.filter((alert) => alert.sendAt <= now).slice(-MAX_ALERT_COUNT),
+    ...alerts.filter((alert) => alert.sendAt > now).slice(0, MAX_ALERT_COUNT),
+  ]);
+}
