@@ -17,7 +17,7 @@ export const isDeviceNotificationsSupported =
 export const isDeviceNotificationsSelected =
   isDeviceNotificationsSupported && getItem(STORAGE_KEY) === 'true';
 
-export function selectDeviceNotifications(isSelected: boolean): void {
+export function setDeviceNotificationsSelected(isSelected: boolean): void {
   setItem(STORAGE_KEY, String(isSelected), { keychainAccessible: AFTER_FIRST_UNLOCK });
   void reloadAppAsync();
 }

@@ -11,7 +11,7 @@ import type { PushActionId } from '@/services/push-gateway';
 import {
   isDeviceNotificationsSelected,
   isDeviceNotificationsSupported,
-  selectDeviceNotifications,
+  setDeviceNotificationsSelected,
 } from '../device-notifications';
 import type { RecordedPush } from '../fakes/fake-push-gateway';
 import { DevSection, type DevSectionProps } from './dev-section';
@@ -68,7 +68,7 @@ export function PushSection({ controls }: DevSectionProps): ReactElement {
             label="Use real notifications"
             description="They follow the phone’s own clock. Reloads the app."
             isChecked={isDeviceNotificationsSelected}
-            onChange={selectDeviceNotifications}
+            onChange={setDeviceNotificationsSelected}
           />
         )}
         <ToggleRow

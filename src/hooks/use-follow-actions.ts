@@ -1,11 +1,6 @@
 import { playConfirmationHaptic } from '@/lib/haptics';
-import {
-  createFollowMutation,
-  getMutationTarget,
-  getTargetType,
-  type FollowOptions,
-  type FollowTarget,
-} from '@/lib/offline/mutations';
+import { getTargetType, type FollowOptions, type FollowTarget } from '@/lib/offline/follow-target';
+import { createFollowMutation, getMutationTarget } from '@/lib/offline/mutations';
 import { showUndoToast } from '@/lib/toast';
 
 import { useEnqueue } from './use-mutation-queue';

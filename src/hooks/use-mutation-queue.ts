@@ -2,8 +2,12 @@ import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { selectTargetMutations } from '@/lib/offline/item-overlay';
-import type { Mutation } from '@/lib/offline/mutations';
+import {
+  filterResourceMutations,
+  filterTargetMutations,
+  type Mutation,
+  type Resources,
+} from '@/lib/offline/mutations';
 import {
   countUnsyncedEntries,
   getMutations,
@@ -25,11 +29,12 @@ export function useUnsyncedCount(): number {
 }
 
 export function useTargetMutations(targetId: string): Mutation[] {
-  return useQueueState((state) => selectTargetMutations(getMutations(state), targetId));
+  return useQueueState((state) => filterTargetMutations(getMutations(state), targetId));
 }
 
-export function useFollowMutations(): Mutation[] {
-  return useQueueState((state) => getMutations(state).filter(({ kind }) => kind === 'follow'));
+/** Returns the queued mutations whose kind changes the resource `name`. */
+export function useResourceMutations(name: keyof Resources): Mutation[] {
+  return useQueueState((state) => filterResourceMutations(getMutations(state), name));
 }
 
 /** Returns a function that tells the user why a change to `title` was not stored. */

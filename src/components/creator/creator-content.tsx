@@ -14,7 +14,7 @@ import type { CreatorQuery } from '@/hooks/queries/use-creator';
 import { useIsWide } from '@/hooks/use-layout';
 import { useNextPageRequest } from '@/hooks/queries/use-next-page-request';
 import type { CreatorDetails } from '@/lib/api/generated';
-import { CREATOR_CATEGORIES } from '@/lib/offline/list-overlay';
+import { CREATOR_CATEGORIES } from '@/lib/offline/follow-target';
 
 import { CreatorHero } from './creator-hero';
 import { NearbyEventsSection } from './nearby-events-section';

@@ -4,7 +4,8 @@ import { Button } from '@/components/ui/button';
 import { SettingsRow, ToggleRow } from '@/components/ui/settings-row';
 import { useGroupExitConfirmation } from '@/components/viewing-groups/use-group-exit-confirmation';
 import { useFollowActions } from '@/hooks/use-follow-actions';
-import { getMutationTarget, type FollowOptions, type FollowTarget } from '@/lib/offline/mutations';
+import type { FollowOptions, FollowTarget } from '@/lib/offline/follow-target';
+import { getMutationTarget } from '@/lib/offline/mutations';
 
 interface FollowControlProps {
   target: FollowTarget & FollowOptions;

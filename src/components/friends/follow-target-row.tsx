@@ -9,7 +9,7 @@ import type { RowCardProps } from '@/components/ui/row-card';
 import { useDateContext } from '@/hooks/use-date-context';
 import { CATEGORY_LABELS } from '@/lib/format/categories';
 import { formatItemStatus } from '@/lib/format/releases';
-import { isItem, type FollowTarget } from '@/lib/offline/mutations';
+import { isItem, type FollowTarget } from '@/lib/offline/follow-target';
 
 interface FollowTargetRowProps extends Pick<RowCardProps, 'overline' | 'children'> {
   target: FollowTarget;

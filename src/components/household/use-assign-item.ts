@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { Household } from '@/lib/api/generated';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { formatMemberSetName, formatRefusedMembers } from '@/lib/format/viewing-groups';
 import { playConfirmationHaptic } from '@/lib/haptics';
 import {
@@ -11,7 +12,6 @@ import {
   sendAssignment,
   type Assignment,
 } from '@/lib/household/assignment';
-import { GROUPS_QUERY_ROOT } from '@/lib/household/queries';
 import { showErrorToast, showToast, showUndoToast } from '@/lib/toast';
 
 import { refreshGroups } from '@/hooks/queries/use-group-mutation';
@@ -29,7 +29,7 @@ export function useAssignItem(household: Household): (assignment: Assignment) =>
     mutationFn: (assignment) => sendAssignment(client, assignment),
     onMutate: async (assignment) => {
       playConfirmationHaptic();
-      await queryClient.cancelQueries({ queryKey: [GROUPS_QUERY_ROOT] });
+      await queryClient.cancelQueries({ queryKey: QUERY_KEYS.groups });
       applyAssignmentToCache(queryClient, assignment);
     },
     onSuccess: (_data, assignment) => {

@@ -2,8 +2,8 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { previewInvite, redeemInvite, type Friend, type InvitePreview } from '@/lib/api/generated';
-import { FRIEND_QUERY_ROOT } from '@/lib/friends/query-roots';
-import { invalidateServerData } from '@/lib/offline/queries';
+import { invalidateQueryKeys } from '@/lib/api/invalidation';
+import { FRIENDSHIP_QUERY_KEYS, QUERY_KEYS } from '@/lib/api/query-keys';
 import type { InviteLink } from '@/lib/runtime/link-inbox';
 
 import { useRuntime } from '@/hooks/use-runtime';
@@ -28,7 +28,7 @@ export function useIncomingInvite({ token, isConfirmed, receivedAt }: InviteLink
   const { dismissInvite } = useRuntime().linkInbox;
 
   const preview = useQuery({
-    queryKey: ['invite-preview', token, receivedAt],
+    queryKey: [...QUERY_KEYS.invitePreview, token, receivedAt],
     queryFn: async ({ signal }) =>
       (await previewInvite({ client, signal, query: { token }, throwOnError: true })).data,
     // It runs once, because a refetch after the redemption would report the invite as invalid.
@@ -42,11 +42,11 @@ export function useIncomingInvite({ token, isConfirmed, receivedAt }: InviteLink
     mutationFn: async () =>
       (await redeemInvite({ client, body: { token }, throwOnError: true })).data,
     onSuccess: (friend) => {
-      queryClient.setQueryData([FRIEND_QUERY_ROOT, friend.id], friend);
+      queryClient.setQueryData([...QUERY_KEYS.friend, friend.id], friend);
       dismissInvite();
     },
     // A request that timed out may still have created the friendship.
-    onSettled: () => void invalidateServerData(queryClient),
+    onSettled: () => void invalidateQueryKeys(queryClient, FRIENDSHIP_QUERY_KEYS),
   });
 
   useEffect(() => {

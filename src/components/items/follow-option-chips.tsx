@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/ui/chip';
-import type { FollowOptions } from '@/lib/offline/mutations';
+import type { FollowOptions } from '@/lib/offline/follow-target';
 
 interface FollowOptionChipsProps {
   options: FollowOptions;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { useGroupExitConfirmation } from '@/components/viewing-groups/use-group-exit-confirmation';
+import { isItem, type FollowTarget } from '@/lib/offline/follow-target';
 import { useFollow } from './use-follow';
-import { isItem, type FollowTarget } from '@/lib/offline/mutations';
 
 /** The dates of one tour share a title, so an event is named with its venue. */
 function formatTargetName(target: FollowTarget): string {

@@ -1,4 +1,5 @@
-import { getMutationTarget, isItem, type FollowTarget } from '@/lib/offline/mutations';
+import { isItem, type FollowTarget } from '@/lib/offline/follow-target';
+import { getMutationTarget } from '@/lib/offline/mutations';
 import { getItemQuery } from '@/lib/offline/queries';
 import { getCurrentItem } from '@/lib/progress/current-item';
 import {

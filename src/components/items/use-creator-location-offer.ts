@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { getCreator } from '@/lib/api/generated';
-import { isItem, type FollowTarget } from '@/lib/offline/mutations';
+import { isItem, type FollowTarget } from '@/lib/offline/follow-target';
 import { showActionToast } from '@/lib/toast';
 
 import { useSession } from '@/hooks/use-session';

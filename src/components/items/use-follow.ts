@@ -1,10 +1,10 @@
-import { getLatestFollows, type FollowTarget } from '@/lib/offline/mutations';
-import { getMutations } from '@/lib/offline/queue-store';
+import { useFollowActions } from '@/hooks/use-follow-actions';
+import { useTargetMutations } from '@/hooks/use-mutation-queue';
+import type { FollowTarget } from '@/lib/offline/follow-target';
+import { getFollowState } from '@/lib/offline/item-overlay';
 
 import { useCaughtUpOffer } from './use-caught-up-offer';
 import { useCreatorLocationOffer } from './use-creator-location-offer';
-import { useFollowActions } from '@/hooks/use-follow-actions';
-import { useQueueState } from '@/hooks/use-mutation-queue';
 
 interface FollowControl {
   isFollowed: boolean;
@@ -17,10 +17,7 @@ export function useFollow(target: FollowTarget): FollowControl {
   const { followTarget, unfollowTarget } = useFollowActions(target);
   const offerCaughtUp = useCaughtUpOffer(target);
   const offerLocation = useCreatorLocationOffer(target);
-  const isFollowed = useQueueState(
-    (state) =>
-      getLatestFollows(getMutations(state)).get(target.id)?.isFollowed ?? target.isFollowed,
-  );
+  const { isFollowed } = getFollowState(target, useTargetMutations(target.id));
 
   function setFollowed(isNowFollowed: boolean): void {
     if (isNowFollowed) {

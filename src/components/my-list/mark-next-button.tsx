@@ -22,7 +22,8 @@ export function MarkNextButton({ entry: { item, progress } }: MarkNextButtonProp
 
   const markNextEpisode = (): void => {
     if (nextEpisode) markEpisodes([nextEpisode], true);
-    void queryClient.prefetchQuery(getItemQuery(client, item.id));
+    // A cached show is refreshed once its row differs, so only a missing one is fetched here.
+    void queryClient.prefetchQuery({ ...getItemQuery(client, item.id), staleTime: 'static' });
   };
 
   return (

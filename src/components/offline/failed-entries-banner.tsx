@@ -8,7 +8,7 @@ import { formatCount, formatList } from '@/lib/format/text';
 import type { QueueEntry } from '@/lib/offline/queue-store';
 import { MAX_SERVER_ERROR_COUNT } from '@/lib/offline/replay';
 
-const MAX_TITLE_COUNT = 2;
+const MAX_NAME_COUNT = 2;
 
 interface FailedEntriesBannerProps {
   entries: QueueEntry[];
@@ -18,9 +18,9 @@ export function FailedEntriesBanner({ entries }: FailedEntriesBannerProps): Reac
   const { mutationQueue } = useSession();
   const [isConfirming, setIsConfirming] = useState(false);
   const changes = formatCount(entries.length, 'change');
-  const titles = formatList(
+  const targetNames = formatList(
     entries.map(({ mutation }) => mutation.title),
-    MAX_TITLE_COUNT,
+    MAX_NAME_COUNT,
   );
   const hasRetryFailed = entries.some((entry) => entry.serverErrorCount > MAX_SERVER_ERROR_COUNT);
 
@@ -30,7 +30,7 @@ export function FailedEntriesBanner({ entries }: FailedEntriesBannerProps): Reac
         icon="warning"
         tone="danger"
         title={`${changes} didn’t sync`}
-        message={titles}
+        message={targetNames}
         action={{ label: 'Retry', onPress: mutationQueue.retryFailedEntries }}
       />
       {hasRetryFailed && (
@@ -45,7 +45,7 @@ export function FailedEntriesBanner({ entries }: FailedEntriesBannerProps): Reac
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title={`Discard ${changes}?`}
-        description={`What you changed in ${titles} will be undone.`}
+        description={`What you changed in ${targetNames} will be undone.`}
         confirmLabel="Discard"
         isDestructive
         onConfirm={mutationQueue.discardFailedEntries}

@@ -4,14 +4,14 @@ import { useEffect } from 'react';
 import { prefetchOfflineData, prefetchShowsOnListChange } from '@/lib/offline/prefetch';
 
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useFollowMutations } from '@/hooks/use-mutation-queue';
+import { useResourceMutations } from '@/hooks/use-mutation-queue';
 import { useSession } from '@/hooks/use-session';
 
 /** Refreshes the offline data at launch, on foreground, on reconnect and once follows have synced. */
 export function useOfflinePrefetch(): void {
   const session = useSession();
   const isOnline = useIsOnline();
-  const hasQueuedFollows = useFollowMutations().length > 0;
+  const hasQueuedFollows = useResourceMutations('myList').length > 0;
 
   useEffect(() => {
     if (!isOnline || hasQueuedFollows) return undefined;

@@ -4,28 +4,28 @@ import { Keyboard } from 'react-native';
 
 import { ApiError } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/api/error-messages';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { formatList } from '@/lib/format/text';
 import { findNextEntry, type Refusal } from '@/lib/offline/queue-store';
-import { CURRENT_USER_QUERY_KEY } from '@/lib/session/user-store';
 import { showErrorToast } from '@/lib/toast';
 
 import { useQueueState } from '@/hooks/use-mutation-queue';
 import { useSession } from '@/hooks/use-session';
 
-const MAX_TITLE_COUNT = 3;
+const MAX_NAME_COUNT = 3;
 
 function formatRefusals(refusals: Refusal[]): string {
   const mutations = refusals.map(({ entry }) => entry.mutation);
-  const titles = formatList([...new Set(mutations.map(({ title }) => title))], MAX_TITLE_COUNT);
+  const targetNames = formatList([...new Set(mutations.map(({ title }) => title))], MAX_NAME_COUNT);
   const isFollow = mutations.every((mutation) => mutation.kind === 'follow' && mutation.isFollowed);
   const reasons = new Set(
     refusals.map(({ code }) => getErrorMessage(new ApiError(code, null, code))),
   );
-  return [`Couldn’t ${isFollow ? 'follow' : 'update'} ${titles}.`, ...reasons].join(' ');
+  return [`Couldn’t ${isFollow ? 'follow' : 'update'} ${targetNames}.`, ...reasons].join(' ');
 }
 
 /** Returns the follows that the limit refused, with the options that were queued for them. */
-function selectLimitRefusals(refusals: Refusal[]): Refusal[] {
+function filterLimitRefusals(refusals: Refusal[]): Refusal[] {
   const targetIds = refusals
     .filter(({ code }) => code === 'follow_limit_reached')
     .map(({ entry }) => entry.mutation.targetId);
@@ -42,12 +42,12 @@ export function useRefusalNotices(): void {
 
   useEffect(() => {
     const refusals = hasRefusalsToShow ? mutationQueue.takeRefusals() : [];
-    const limitRefusals = selectLimitRefusals(refusals);
+    const limitRefusals = filterLimitRefusals(refusals);
     const otherRefusals = refusals.filter((refusal) => !limitRefusals.includes(refusal));
     if (otherRefusals.length > 0) showErrorToast(formatRefusals(otherRefusals));
     if (limitRefusals.length === 0) return;
 
-    void queryClient.invalidateQueries({ queryKey: CURRENT_USER_QUERY_KEY });
+    void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.currentUser });
     Keyboard.dismiss();
     navigate('Paywall', { refusedMutations: limitRefusals.map(({ entry }) => entry.mutation) });
   }, [hasRefusalsToShow, mutationQueue, navigate, queryClient]);

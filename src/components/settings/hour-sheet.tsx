@@ -21,7 +21,7 @@ export function HourSheet({ value, onChange, ...sheetProps }: HourSheetProps): R
   const dateContext = useDateContext();
   const hasLargeText = useHasLargeText();
 
-  function selectHour(hour: number): void {
+  function handleHourSelect(hour: number): void {
     sheetProps.onClose();
     onChange(hour);
   }
@@ -35,7 +35,7 @@ export function HourSheet({ value, onChange, ...sheetProps }: HourSheetProps): R
             hasText
             role="radio"
             aria-checked={hour === value}
-            onPress={() => selectHour(hour)}
+            onPress={() => handleHourSelect(hour)}
             style={{ flexGrow: 1, flexBasis: hasLargeText ? '40%' : '21%' }}
           >
             <View

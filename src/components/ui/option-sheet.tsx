@@ -23,7 +23,7 @@ export function OptionSheet<Value extends string | number>({
   onChange,
   ...sheetProps
 }: OptionSheetProps<Value>): ReactElement {
-  const selectValue = (selectedValue: Value): void => {
+  const handleValueSelect = (selectedValue: Value): void => {
     sheetProps.onClose();
     onChange(selectedValue);
   };
@@ -38,7 +38,7 @@ export function OptionSheet<Value extends string | number>({
             label={option.label}
             description={option.description}
             isChecked={option.value === value}
-            onChange={() => selectValue(option.value)}
+            onChange={() => handleValueSelect(option.value)}
           />
         ))}
       </YStack>

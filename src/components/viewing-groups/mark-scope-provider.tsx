@@ -21,7 +21,7 @@ export function MarkScopeProvider({ coViewers, children }: MarkScopeProviderProp
   const request = sheet.value;
   const names = formatNames(coViewers);
 
-  const selectScope = (isPersonal: boolean): void => {
+  const handleScopeSelect = (isPersonal: boolean): void => {
     sheet.close();
     request?.onSelect(isPersonal);
   };
@@ -42,7 +42,7 @@ export function MarkScopeProvider({ coViewers, children }: MarkScopeProviderProp
               label="Just me"
               description="Nobody else’s progress changes"
               trailing={null}
-              onPress={() => selectScope(true)}
+              onPress={() => handleScopeSelect(true)}
             />
             <SettingsRow
               leading={<IconCircle icon="users" color="accent" />}
@@ -53,7 +53,7 @@ export function MarkScopeProvider({ coViewers, children }: MarkScopeProviderProp
                   : `Also unmarks the ones you marked for ${names}`
               }
               trailing={null}
-              onPress={() => selectScope(false)}
+              onPress={() => handleScopeSelect(false)}
             />
           </YStack>
         </Sheet>

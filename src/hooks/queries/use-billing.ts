@@ -12,7 +12,7 @@ import {
   redeemReceipt,
   type Subscription,
 } from '@/lib/api/generated';
-import { SUBSCRIPTION_QUERY_KEY } from '@/lib/billing/billing-plugin';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { setServerUser } from '@/lib/session/user-sync';
 import type { BillingPlan } from '@/services/billing-gateway';
 
@@ -25,7 +25,7 @@ export type Checkout = UseMutationResult<boolean, Error, BillingPeriod | 'restor
 export function useBillingPlans(): UseQueryResult<BillingPlan[]> {
   const { billingGateway } = useServices();
   return useQuery({
-    queryKey: ['billing-plans'],
+    queryKey: QUERY_KEYS.billingPlans,
     queryFn: () => billingGateway.getPlans(),
     networkMode: 'always',
     gcTime: 0,
@@ -36,7 +36,7 @@ export function useBillingPlans(): UseQueryResult<BillingPlan[]> {
 export function useSubscription(): UseQueryResult<Subscription> {
   const client = useApiClient();
   return useQuery({
-    queryKey: SUBSCRIPTION_QUERY_KEY,
+    queryKey: QUERY_KEYS.subscription,
     queryFn: async ({ signal }) =>
       (await getSubscription({ client, signal, throwOnError: true })).data,
   });

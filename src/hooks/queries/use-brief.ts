@@ -6,6 +6,7 @@ import {
 import { useEffect, useMemo } from 'react';
 
 import { getBrief, type Brief } from '@/lib/api/generated';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { addCachedEpisodes } from '@/lib/brief/cached-episodes';
 import {
   createBriefSections,
@@ -13,11 +14,11 @@ import {
   type BriefSectionName,
   type BriefSections,
 } from '@/lib/brief/sections';
-import { applyToBrief } from '@/lib/offline/brief-overlay';
-import { BRIEF_QUERY_KEY, getCachedItem } from '@/lib/offline/queries';
+import { applyToBrief } from '@/lib/offline/list-overlay';
+import { getCachedItem } from '@/lib/offline/queries';
 
 import { useToday } from '@/hooks/use-clock';
-import { useFollowMutations } from '@/hooks/use-mutation-queue';
+import { useResourceMutations } from '@/hooks/use-mutation-queue';
 import type { Paging } from './use-next-page-request';
 import { useSession } from '@/hooks/use-session';
 
@@ -39,9 +40,9 @@ export interface BriefResult {
 export function useBrief(): BriefResult {
   const { client, queryClient } = useSession();
   const today = useToday();
-  const followMutations = useFollowMutations();
+  const mutations = useResourceMutations('brief');
   const query = useInfiniteQuery({
-    queryKey: BRIEF_QUERY_KEY,
+    queryKey: QUERY_KEYS.brief,
     queryFn: async ({ signal, pageParam }) => {
       const page = { offset: pageParam, limit: PAGE_SIZE };
       return (await getBrief({ client, signal, query: page, throwOnError: true })).data;
@@ -56,10 +57,7 @@ export function useBrief(): BriefResult {
     if (isFromEarlierDay) void refetch({ cancelRefetch: false });
   }, [isFromEarlierDay, today, refetch]);
 
-  const pages = useMemo(
-    () => applyToBrief(data?.pages ?? [], followMutations),
-    [data, followMutations],
-  );
+  const pages = useMemo(() => applyToBrief(data?.pages ?? [], mutations), [data, mutations]);
   const sections = useMemo(() => {
     const extendedPages = pages.map((page) =>
       addCachedEpisodes(page, today, (id) => getCachedItem(queryClient, id)?.episodes ?? []),

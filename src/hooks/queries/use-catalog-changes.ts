@@ -10,12 +10,12 @@ import {
   type CatalogChangeFilter,
   type CatalogChangePage,
 } from '@/lib/api/generated';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { removeDuplicateIds } from '@/lib/collections';
 
 import { useRefetchOnFocus } from './use-refetch-on-focus';
 import { useApiClient } from '@/hooks/use-session';
 
-const QUERY_ROOT = 'catalog-changes';
 const PAGE_SIZE = 30;
 
 function selectChanges({ pages }: InfiniteData<CatalogChangePage>): CatalogChange[] {
@@ -26,9 +26,9 @@ export function useCatalogChanges(
   filter: CatalogChangeFilter | undefined,
 ): UseInfiniteQueryResult<CatalogChange[]> {
   const client = useApiClient();
-  useRefetchOnFocus(QUERY_ROOT);
+  useRefetchOnFocus(QUERY_KEYS.catalogChanges);
   return useInfiniteQuery({
-    queryKey: [QUERY_ROOT, { filter }],
+    queryKey: [...QUERY_KEYS.catalogChanges, { filter }],
     queryFn: async ({ signal, pageParam }) => {
       const query = { filter, offset: pageParam, limit: PAGE_SIZE };
       return (await listCatalogChanges({ client, signal, query, throwOnError: true })).data;

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import { getNearestCity, searchCities, type City } from '@/lib/api/generated';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
 
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import type { NamedPosition } from './use-event-locations';
@@ -21,7 +22,7 @@ export function useCitySearch(text: string): UseQueryResult<City[]> {
   const client = useApiClient();
   const query = useDebouncedValue(text, SEARCH_DEBOUNCE_MS);
   return useQuery({
-    queryKey: ['cities', query],
+    queryKey: [...QUERY_KEYS.cities, query],
     queryFn: async ({ signal }) =>
       (await searchCities({ client, signal, query: { query }, throwOnError: true })).data.cities,
     placeholderData: keepPreviousData,

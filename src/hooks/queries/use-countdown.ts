@@ -7,8 +7,9 @@ import {
   type BriefEntry,
   type Countdown,
 } from '@/lib/api/generated';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { getCountdownEnd } from '@/lib/countdown/countdown';
-import { COUNTDOWN_QUERY_KEY, getCountdownQuery } from '@/lib/countdown/queries';
+import { getCountdownQuery } from '@/lib/countdown/queries';
 import { showErrorToast } from '@/lib/toast';
 
 import { useNow } from '@/hooks/use-clock';
@@ -39,8 +40,8 @@ export function useSetCountdown(): UseMutationResult<Countdown, Error, string | 
       return { release: null };
     },
     onSuccess: async (countdown) => {
-      await queryClient.cancelQueries({ queryKey: COUNTDOWN_QUERY_KEY });
-      queryClient.setQueryData(COUNTDOWN_QUERY_KEY, countdown);
+      await queryClient.cancelQueries({ queryKey: QUERY_KEYS.countdown });
+      queryClient.setQueryData(QUERY_KEYS.countdown, countdown);
     },
     onError: (error) => showErrorToast(getErrorMessage(error)),
   });

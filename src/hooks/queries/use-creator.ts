@@ -6,9 +6,9 @@ import {
 import { useMemo } from 'react';
 
 import { getCreator, type CreatorDetails } from '@/lib/api/generated';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { removeDuplicateIds } from '@/lib/collections';
-import { applyToCreator } from '@/lib/offline/creator-overlay';
-import { CREATOR_QUERY_ROOT } from '@/lib/offline/queries';
+import { applyToCreator } from '@/lib/offline/item-overlay';
 
 import { useTargetMutations } from '@/hooks/use-mutation-queue';
 import { useApiClient } from '@/hooks/use-session';
@@ -27,7 +27,7 @@ export function useCreator(creatorId: string): CreatorResult {
   const client = useApiClient();
   const mutations = useTargetMutations(creatorId);
   const query = useInfiniteQuery({
-    queryKey: [CREATOR_QUERY_ROOT, creatorId],
+    queryKey: [...QUERY_KEYS.creator, creatorId],
     queryFn: async ({ signal, pageParam }) => {
       const request = { path: { id: creatorId }, query: { offset: pageParam, limit: PAGE_SIZE } };
       return (await getCreator({ client, signal, ...request, throwOnError: true })).data;

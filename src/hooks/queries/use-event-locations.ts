@@ -14,11 +14,18 @@ import {
   type EventLocation,
   type EventLocations,
 } from '@/lib/api/generated';
-import { invalidateServerData } from '@/lib/offline/queries';
+import { invalidateQueryKeys } from '@/lib/api/invalidation';
+import { QUERY_KEYS, RELEASE_QUERY_KEYS } from '@/lib/api/query-keys';
 
 import { useApiClient, useSession } from '@/hooks/use-session';
 
-const QUERY_KEY = ['event-locations'];
+const AFFECTED_QUERY_KEYS = [
+  ...RELEASE_QUERY_KEYS,
+  QUERY_KEYS.creator,
+  QUERY_KEYS.eventLocations,
+  QUERY_KEYS.myList,
+  QUERY_KEYS.suggestions,
+];
 
 export type NamedPosition = Pick<EventLocation, 'name' | 'latitude' | 'longitude'>;
 
@@ -27,7 +34,7 @@ type LocationMutation<Variables> = UseMutationResult<unknown, Error, Variables>;
 export function useEventLocations(): UseQueryResult<EventLocations> {
   const client = useApiClient();
   return useQuery({
-    queryKey: QUERY_KEY,
+    queryKey: QUERY_KEYS.eventLocations,
     queryFn: async ({ signal }) =>
       (await listEventLocations({ client, signal, throwOnError: true })).data,
   });
@@ -37,15 +44,17 @@ export function useEventLocations(): UseQueryResult<EventLocations> {
 function useLocationMutation<Variables>(
   mutationFn: (variables: Variables) => Promise<unknown>,
 ): LocationMutation<Variables> {
-  const { alertSync, queryClient } = useSession();
+  const { queryClient } = useSession();
   return useMutation({
     mutationFn,
     // Mutations with one scope run in order.
     scope: { id: 'event-locations' },
     onSuccess: async () => {
-      void alertSync.synchronize();
-      void invalidateServerData(queryClient);
-      await queryClient.refetchQueries({ queryKey: QUERY_KEY }, { cancelRefetch: false });
+      void invalidateQueryKeys(queryClient, AFFECTED_QUERY_KEYS);
+      await queryClient.refetchQueries(
+        { queryKey: QUERY_KEYS.eventLocations },
+        { cancelRefetch: false },
+      );
     },
   });
 }

@@ -15,12 +15,12 @@ import {
   type FeedEntry,
   type FeedPage,
 } from '@/lib/api/generated';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
 
 import { useCurrentUser } from './use-current-user';
 import { useRefetchOnFocus } from './use-refetch-on-focus';
 import { useApiClient, useSession } from '@/hooks/use-session';
 
-const UNSEEN_COUNT_QUERY_ROOT = 'feed-unseen-count';
 const PAGE_SIZE = 30;
 
 export function useFeed(): UseInfiniteQueryResult<FeedEntry[]> {
@@ -36,7 +36,7 @@ export function useFeed(): UseInfiniteQueryResult<FeedEntry[]> {
   );
 
   return useInfiniteQuery({
-    queryKey: ['feed'],
+    queryKey: QUERY_KEYS.feed,
     queryFn: async ({ signal, pageParam }) => {
       const query = { cursor: pageParam || undefined, limit: PAGE_SIZE };
       return (await getFeed({ client, signal, query, throwOnError: true })).data;
@@ -50,9 +50,9 @@ export function useFeed(): UseInfiniteQueryResult<FeedEntry[]> {
 
 export function useFeedUnseenCount(): number {
   const client = useApiClient();
-  useRefetchOnFocus(UNSEEN_COUNT_QUERY_ROOT);
+  useRefetchOnFocus(QUERY_KEYS.feedUnseenCount);
   const { data = 0 } = useQuery({
-    queryKey: [UNSEEN_COUNT_QUERY_ROOT],
+    queryKey: QUERY_KEYS.feedUnseenCount,
     queryFn: async ({ signal }) =>
       (await getFeedUnseenCount({ client, signal, throwOnError: true })).data.unseenCount,
   });
@@ -79,7 +79,7 @@ export function useMarkFeedSeen(feed: UseInfiniteQueryResult<FeedEntry[]>): Read
   const { mutate } = useMutation({
     mutationFn: (seenUntil: string) =>
       markFeedSeen({ client, body: { seenUntil }, throwOnError: true }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: [UNSEEN_COUNT_QUERY_ROOT] }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: QUERY_KEYS.feedUnseenCount }),
   });
 
   useEffect(() => {

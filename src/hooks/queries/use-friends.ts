@@ -24,9 +24,9 @@ import {
   type ItemFriends,
 } from '@/lib/api/generated';
 import { getErrorMessage } from '@/lib/api/error-messages';
+import { invalidateQueryKeys } from '@/lib/api/invalidation';
+import { CO_VIEWER_QUERY_KEYS, FRIENDSHIP_QUERY_KEYS, QUERY_KEYS } from '@/lib/api/query-keys';
 import { removePersonFromCache } from '@/lib/friends/purge-person';
-import { FRIEND_QUERY_ROOT, FRIENDS_QUERY_ROOT } from '@/lib/friends/query-roots';
-import { invalidateServerData } from '@/lib/offline/queries';
 import { showErrorToast } from '@/lib/toast';
 
 import { useApiClient, useSession } from '@/hooks/use-session';
@@ -37,7 +37,7 @@ const FRIEND_LIST_PAGE_SIZE = 50;
 export function useFriends(): UseQueryResult<Friend[]> {
   const { client, queryClient } = useSession();
   return useQuery({
-    queryKey: [FRIENDS_QUERY_ROOT],
+    queryKey: QUERY_KEYS.friends,
     queryFn: async ({ queryKey, signal }) => {
       const { friends } = (await listFriends({ client, signal, throwOnError: true })).data;
       const friendIds = new Set(friends.map(({ id }) => id));
@@ -74,7 +74,7 @@ async function fetchFriend(
 /** Starts from the cached list of friends. */
 export function useFriend(friendId: string): FriendState {
   const { client, queryClient } = useSession();
-  const queryKey = [FRIEND_QUERY_ROOT, friendId];
+  const queryKey = [...QUERY_KEYS.friend, friendId];
   const { data, isFetchedAfterMount, isSuccess } = useQuery({
     queryKey,
     queryFn: ({ signal }) => fetchFriend(client, friendId, signal),
@@ -88,7 +88,7 @@ export function useFriend(friendId: string): FriendState {
     if (isFriendshipEnded) removePersonFromCache(queryClient, friendId);
   }, [friendId, isFriendshipEnded, queryClient]);
 
-  const cachedFriends = queryClient.getQueryData<Friend[]>([FRIENDS_QUERY_ROOT]);
+  const cachedFriends = queryClient.getQueryData<Friend[]>(QUERY_KEYS.friends);
   const friend = data ?? cachedFriends?.find(({ id }) => id === friendId);
   return { friend, isFriendshipEnded, refetch: () => queryClient.invalidateQueries({ queryKey }) };
 }
@@ -108,8 +108,9 @@ export function useFriendSettings({ id, outgoingSettings }: Friend): FriendSetti
     // Mutations with one scope run in order.
     scope: { id: `friend-settings:${id}` },
     onSuccess: (friend) => {
-      queryClient.setQueryData([FRIEND_QUERY_ROOT, id], friend);
-      void invalidateServerData(queryClient);
+      queryClient.setQueryData([...QUERY_KEYS.friend, id], friend);
+      // Withdrawing consent ends the viewing groups with that friend.
+      void invalidateQueryKeys(queryClient, [...FRIENDSHIP_QUERY_KEYS, ...CO_VIEWER_QUERY_KEYS]);
     },
     onError: (error) => showErrorToast(`Not saved. ${getErrorMessage(error)}`),
   });
@@ -128,7 +129,7 @@ export function useFriendList(
 ): UseInfiniteQueryResult<InfiniteData<FriendListPage>> {
   const client = useApiClient();
   return useInfiniteQuery({
-    queryKey: [FRIEND_QUERY_ROOT, friendId, 'list', { category }],
+    queryKey: [...QUERY_KEYS.friend, friendId, 'list', { category }],
     queryFn: async ({ signal, pageParam }) => {
       const path = { id: friendId };
       const query = { category, offset: pageParam, limit: FRIEND_LIST_PAGE_SIZE };
@@ -144,7 +145,7 @@ export function useFriendList(
 export function useItemFriends(itemId: string): UseQueryResult<ItemFriends> {
   const client = useApiClient();
   return useQuery({
-    queryKey: ['item-friends', itemId],
+    queryKey: [...QUERY_KEYS.itemFriends, itemId],
     queryFn: async ({ signal }) =>
       (await getItemFriends({ client, signal, path: { id: itemId }, throwOnError: true })).data,
     meta: { isPersisted: false },

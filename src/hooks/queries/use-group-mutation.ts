@@ -2,20 +2,33 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/lib/api/api-client';
 import { isTransientError } from '@/lib/api/api-error';
-import { GROUPS_QUERY_ROOT } from '@/lib/household/queries';
-import { invalidateServerData } from '@/lib/offline/queries';
+import { invalidateQueryKeys } from '@/lib/api/invalidation';
+import {
+  CO_VIEWER_QUERY_KEYS,
+  FRIENDSHIP_QUERY_KEYS,
+  QUERY_KEYS,
+  RELEASE_QUERY_KEYS,
+} from '@/lib/api/query-keys';
 import type { Session } from '@/lib/session/session';
 
 import { useSession } from '@/hooks/use-session';
 
 export type GroupMutation<Variables = void> = UseMutationResult<unknown, Error, Variables>;
 
-/** Groups affect follows, co-viewers and prompts everywhere. Only their own queries are awaited. */
-export function refreshGroups({ alertSync, queryClient }: Session): Promise<void> {
-  void alertSync.synchronize();
-  void invalidateServerData(queryClient);
+/** Joining a group can add a follow, and consent to one is a friendship's setting. */
+const AFFECTED_QUERY_KEYS = [
+  ...CO_VIEWER_QUERY_KEYS,
+  ...FRIENDSHIP_QUERY_KEYS,
+  ...RELEASE_QUERY_KEYS,
+  QUERY_KEYS.creator,
+  QUERY_KEYS.currentUser,
+];
+
+/** Invalidates what a change to a group affects, and awaits only the groups' own queries. */
+export function refreshGroups({ queryClient }: Session): Promise<void> {
+  void invalidateQueryKeys(queryClient, AFFECTED_QUERY_KEYS);
   return queryClient.refetchQueries(
-    { queryKey: [GROUPS_QUERY_ROOT], type: 'active' },
+    { queryKey: QUERY_KEYS.groups, type: 'active' },
     { cancelRefetch: false },
   );
 }

@@ -16,13 +16,10 @@ import {
   type Household,
   type ItemLabel,
 } from '@/lib/api/generated';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { removeDuplicateIds } from '@/lib/collections';
 import { ASSIGNMENT_MUTATION_KEY } from '@/lib/household/assignment';
-import {
-  getHouseholdItemsQuery,
-  HOUSEHOLD_QUERY_KEY,
-  type HouseholdItemData,
-} from '@/lib/household/queries';
+import { getHouseholdItemsQuery, type HouseholdItemData } from '@/lib/household/queries';
 
 import { useGroupMutation, type GroupMutation } from './use-group-mutation';
 import { useApiClient } from '@/hooks/use-session';
@@ -37,7 +34,7 @@ export function useHousehold(): UseQueryResult<Household | null> {
   const client = useApiClient();
   const hasPendingAssignment = useHasPendingAssignment();
   return useQuery({
-    queryKey: HOUSEHOLD_QUERY_KEY,
+    queryKey: QUERY_KEYS.household,
     queryFn: async ({ signal }) =>
       (await getHousehold({ client, signal, throwOnError: true })).data.household,
     enabled: !hasPendingAssignment,

@@ -19,20 +19,19 @@ import {
   type Friend,
   type PendingInvite,
 } from '@/lib/api/generated';
+import { invalidateQueryKeys } from '@/lib/api/invalidation';
+import { FRIENDSHIP_QUERY_KEYS, QUERY_KEYS } from '@/lib/api/query-keys';
 import { createLinkToken } from '@/lib/friends/link-token';
-import { FRIENDS_QUERY_ROOT } from '@/lib/friends/query-roots';
-import { invalidateServerData } from '@/lib/offline/queries';
 
 import { useApiClient, useSession } from '@/hooks/use-session';
 
-const INVITES_QUERY_KEY = ['invites'];
 const POLL_INTERVAL_MS = 3000;
 
 type InviteOptions = Omit<CreateInviteData['body'], 'token'>;
 
 function getInvitesQuery(client: ApiClient): UseQueryOptions<PendingInvite[]> {
   return {
-    queryKey: INVITES_QUERY_KEY,
+    queryKey: QUERY_KEYS.invites,
     queryFn: async ({ signal }) =>
       (await listInvites({ client, signal, throwOnError: true })).data.invites,
     staleTime: 0,
@@ -68,18 +67,16 @@ async function fetchInviteStatus(
 /** Polls while the invite `inviteId` is pending, then refetches the data that a new friend changes. */
 export function useInviteStatus(inviteId: string): InviteStatus {
   const { client, queryClient } = useSession();
-  const [previousFriends] = useState(() =>
-    queryClient.getQueryData<Friend[]>([FRIENDS_QUERY_ROOT]),
-  );
+  const [previousFriends] = useState(() => queryClient.getQueryData<Friend[]>(QUERY_KEYS.friends));
   const { data: status = { isPending: true } } = useQuery({
-    queryKey: ['invite-status', inviteId],
+    queryKey: [...QUERY_KEYS.inviteStatus, inviteId],
     queryFn: ({ signal }) => fetchInviteStatus(client, inviteId, previousFriends, signal),
     refetchInterval: ({ state }) => state.data?.isPending !== false && POLL_INTERVAL_MS,
     meta: { isPersisted: false },
   });
 
   useEffect(() => {
-    if (!status.isPending) void invalidateServerData(queryClient);
+    if (!status.isPending) void invalidateQueryKeys(queryClient, FRIENDSHIP_QUERY_KEYS);
   }, [status.isPending, queryClient]);
 
   return status;
@@ -94,11 +91,11 @@ export function useCreateInvite(): UseMutationResult<CreatedInvite, Error, Invit
     },
     // The URL holds the token, so it stays out of the stored cache.
     onSuccess: ({ url: _url, ...invite }) => {
-      queryClient.setQueryData<PendingInvite[]>(INVITES_QUERY_KEY, (invites = []) => [
+      queryClient.setQueryData<PendingInvite[]>(QUERY_KEYS.invites, (invites = []) => [
         invite,
         ...invites,
       ]);
-      void queryClient.invalidateQueries({ queryKey: INVITES_QUERY_KEY });
+      void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.invites });
     },
   });
 }
@@ -108,6 +105,6 @@ export function useCancelInvite(id: string): UseMutationResult<unknown, Error, v
   return useMutation({
     mutationFn: () =>
       cancelInvite({ client, path: { id }, throwOnError: true }).catch(ignoreNotFound),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: INVITES_QUERY_KEY }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: QUERY_KEYS.invites }),
   });
 }

@@ -15,14 +15,13 @@ import {
   type Person,
   type ReportReason,
 } from '@/lib/api/generated';
+import { invalidateQueryKeys } from '@/lib/api/invalidation';
+import { BLOCK_QUERY_KEYS, QUERY_KEYS } from '@/lib/api/query-keys';
 import { formatShortName } from '@/lib/format/friends';
 import { purgePerson } from '@/lib/friends/purge-person';
-import { invalidateServerData } from '@/lib/offline/queries';
 import { showErrorToast, showToast } from '@/lib/toast';
 
 import { useApiClient, useSession } from '@/hooks/use-session';
-
-const BLOCKED_USERS_QUERY_KEY = ['blocked-users'];
 
 interface Report {
   reason: ReportReason;
@@ -65,7 +64,7 @@ export function useReportUser(userId: string): UseMutationResult<unknown, Error,
 export function useBlockedUsers(): UseQueryResult<Person[]> {
   const client = useApiClient();
   return useQuery({
-    queryKey: BLOCKED_USERS_QUERY_KEY,
+    queryKey: QUERY_KEYS.blockedUsers,
     queryFn: async ({ signal }) =>
       (await listBlockedUsers({ client, signal, throwOnError: true })).data.blockedUsers,
   });
@@ -78,10 +77,10 @@ export function useUnblockUser(): UseMutationResult<unknown, Error, Person> {
       unblockUser({ client, path: { id }, throwOnError: true }).catch(ignoreNotFound),
     onSuccess: (_response, person) => {
       showToast(`Unblocked ${formatShortName(person)}`);
-      queryClient.setQueryData<Person[]>(BLOCKED_USERS_QUERY_KEY, (people) =>
+      queryClient.setQueryData<Person[]>(QUERY_KEYS.blockedUsers, (people) =>
         people?.filter(({ id }) => id !== person.id),
       );
-      void invalidateServerData(queryClient);
+      void invalidateQueryKeys(queryClient, BLOCK_QUERY_KEYS);
     },
     onError: (error) => showErrorToast(getErrorMessage(error)),
   });

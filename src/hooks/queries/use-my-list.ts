@@ -1,10 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { Category, CategoryCounts, MyListEntry } from '@/lib/api/generated';
-import { applyToCategoryCounts } from '@/lib/offline/cache-updates';
-import { applyFollowsToList, applyToListEntry, getEntryTarget } from '@/lib/offline/list-overlay';
-import { getMutationTarget } from '@/lib/offline/mutations';
+import { getEntryTarget, getTargetName } from '@/lib/offline/follow-target';
+import { applyToCategoryCounts, applyToList, applyToListEntry } from '@/lib/offline/list-overlay';
 import {
   getCachedCategoryCounts,
   getCachedItem,
@@ -16,7 +16,7 @@ import { matchesFilter } from '@/lib/text-filter';
 
 import { useToday } from '@/hooks/use-clock';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
-import { useFollowMutations, useTargetMutations } from '@/hooks/use-mutation-queue';
+import { useResourceMutations, useTargetMutations } from '@/hooks/use-mutation-queue';
 import { useSession } from '@/hooks/use-session';
 
 const FILTER_DEBOUNCE_MS = 250;
@@ -35,27 +35,28 @@ export interface MyList {
 /** Filters the loaded rows at once, and asks the server only if the list has further pages. */
 export function useMyList(category: Category, filter: string): MyList {
   const { client } = useSession();
-  const follows = useFollowMutations();
-  const listQuery = useInfiniteQuery(getMyListQuery(client, category));
+  const mutations = useResourceMutations('myList');
+  // Beneath another screen, the list is refetched once on return instead of after each write.
+  const isFocused = useIsFocused();
+  const listQuery = useInfiniteQuery({ ...getMyListQuery(client, category), enabled: isFocused });
   const hasServerFilter = filter !== '' && listQuery.hasNextPage;
   const isFilterSettled = useDebouncedValue(filter, FILTER_DEBOUNCE_MS) === filter;
   const filterQuery = useInfiniteQuery({
     ...getMyListQuery(client, category, filter),
-    enabled: hasServerFilter && isFilterSettled,
+    enabled: isFocused && hasServerFilter && isFilterSettled,
   });
   const query = hasServerFilter && filterQuery.data ? filterQuery : listQuery;
 
   const entries = useMemo(() => {
     if (!query.data) return undefined;
-    const matchingEntries = applyFollowsToList(query.data.pages, category, follows)
+    const matchingEntries = applyToList(query.data.pages, category, mutations)
       .flatMap((page) => page.entries)
       .filter(
-        (entry) =>
-          filter === '' || matchesFilter(getMutationTarget(getEntryTarget(entry)).title, filter),
+        (entry) => filter === '' || matchesFilter(getTargetName(getEntryTarget(entry)), filter),
       );
     // A row repeats when the list shifts between the requests for two pages.
     return [...new Map(matchingEntries.map((entry) => [getEntryTarget(entry).id, entry])).values()];
-  }, [query.data, category, follows, filter]);
+  }, [query.data, category, mutations, filter]);
 
   return {
     entries,
@@ -67,9 +68,9 @@ export function useMyList(category: Category, filter: string): MyList {
 /** Returns the latest cached counts with the queued follows applied. It does not observe the cache. */
 export function useCategoryCounts(): CategoryCounts | undefined {
   const { queryClient } = useSession();
-  const follows = useFollowMutations();
+  const mutations = useResourceMutations('myList');
   const counts = getCachedCategoryCounts(queryClient);
-  return counts && applyToCategoryCounts(queryClient, counts, follows);
+  return counts && applyToCategoryCounts(queryClient, counts, mutations);
 }
 
 /** Applies the queued mutations of one row, so that a mark re-renders no other row. */

@@ -8,7 +8,7 @@ import {
   type SearchResult,
   type SearchResults,
 } from '@/lib/api/generated';
-import { SEARCH_QUERY_ROOT } from '@/lib/offline/queries';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
 
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useApiClient } from '@/hooks/use-session';
@@ -38,7 +38,7 @@ function useScopedSearch(
   const parameters = { query: debouncedText, scope, category };
 
   const query = useQuery({
-    queryKey: [SEARCH_QUERY_ROOT, parameters] as const,
+    queryKey: [...QUERY_KEYS.search, parameters] as const,
     queryFn: async ({ signal }) =>
       (await searchCatalog({ client, signal, query: parameters, throwOnError: true })).data,
     placeholderData: (previousData, previousQuery) =>

@@ -1,8 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { sendRecommendation } from '@/lib/api/generated';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
 import type { RecommendationValues } from '@/lib/forms/recommendation-schema';
-import { FRIENDS_QUERY_ROOT } from '@/lib/friends/query-roots';
 
 import { useSession } from '@/hooks/use-session';
 
@@ -14,6 +14,6 @@ export function useSendRecommendation(
     mutationFn: (values) =>
       sendRecommendation({ client, body: { itemId, ...values }, throwOnError: true }),
     // A recipient may have ended the friendship.
-    onError: () => void queryClient.invalidateQueries({ queryKey: [FRIENDS_QUERY_ROOT] }),
+    onError: () => void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.friends }),
   });
 }

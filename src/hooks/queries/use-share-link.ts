@@ -14,12 +14,11 @@ import {
   type Category,
   type ShareLink,
 } from '@/lib/api/generated';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { createLinkToken } from '@/lib/friends/link-token';
 import { showToast } from '@/lib/toast';
 
 import { useApiClient } from '@/hooks/use-session';
-
-const QUERY_KEY = ['share-link'];
 
 type ShareLinkMutation<Variables> = UseMutationResult<ShareLink | null, Error, Variables>;
 
@@ -27,7 +26,7 @@ type ShareLinkMutation<Variables> = UseMutationResult<ShareLink | null, Error, V
 export function useShareLink(): UseQueryResult<ShareLink | null> {
   const client = useApiClient();
   return useQuery({
-    queryKey: QUERY_KEY,
+    queryKey: QUERY_KEYS.shareLink,
     queryFn: async ({ signal }) =>
       (await getShareLink({ client, signal, throwOnError: true })).data.shareLink,
     staleTime: 0,
@@ -42,11 +41,11 @@ function useShareLinkMutation<Variables>(
     mutationFn,
     scope: { id: 'share-link' },
     onSuccess: async (shareLink) => {
-      await queryClient.cancelQueries({ queryKey: QUERY_KEY });
-      queryClient.setQueryData(QUERY_KEY, shareLink);
+      await queryClient.cancelQueries({ queryKey: QUERY_KEYS.shareLink });
+      queryClient.setQueryData(QUERY_KEYS.shareLink, shareLink);
     },
     // Another device may have created or revoked the link.
-    onError: () => void queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
+    onError: () => void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.shareLink }),
   });
 }
 

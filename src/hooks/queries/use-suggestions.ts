@@ -12,7 +12,8 @@ import {
   type Recommendation,
   type Suggestions,
 } from '@/lib/api/generated';
-import { invalidateServerData, SUGGESTIONS_QUERY_ROOT } from '@/lib/offline/queries';
+import { invalidateQueryKeys } from '@/lib/api/invalidation';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { showErrorToast, showUndoToast } from '@/lib/toast';
 
 import { useRefetchOnFocus } from './use-refetch-on-focus';
@@ -20,9 +21,9 @@ import { useApiClient, useSession } from '@/hooks/use-session';
 
 export function useSuggestions(): UseQueryResult<Suggestions> {
   const client = useApiClient();
-  useRefetchOnFocus(SUGGESTIONS_QUERY_ROOT);
+  useRefetchOnFocus(QUERY_KEYS.suggestions);
   return useQuery({
-    queryKey: [SUGGESTIONS_QUERY_ROOT],
+    queryKey: QUERY_KEYS.suggestions,
     queryFn: async ({ signal }) =>
       (await getSuggestions({ client, signal, throwOnError: true })).data,
   });
@@ -38,7 +39,11 @@ export function useDismissRecommendation(): UseMutationResult<void, Error, Recom
 
   async function setDismissed(id: string, isDismissed: boolean): Promise<void> {
     await updateRecommendation({ client, path: { id }, body: { isDismissed }, throwOnError: true });
-    await invalidateServerData(queryClient);
+    await invalidateQueryKeys(queryClient, [
+      QUERY_KEYS.feed,
+      QUERY_KEYS.feedUnseenCount,
+      QUERY_KEYS.suggestions,
+    ]);
   }
 
   return useMutation({

@@ -13,7 +13,7 @@ import {
   type ReadingOverview,
   type ViewingGroup,
 } from '@/lib/api/generated';
-import { GROUPS_QUERY_ROOT } from '@/lib/household/queries';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
 
 import { useGroupMutation, type GroupMutation } from './use-group-mutation';
 import { useApiClient } from '@/hooks/use-session';
@@ -22,7 +22,7 @@ import { useApiClient } from '@/hooks/use-session';
 export function useViewingGroup(itemId: string): UseQueryResult<ViewingGroup> {
   const client = useApiClient();
   return useQuery({
-    queryKey: [GROUPS_QUERY_ROOT, 'viewing-group', itemId],
+    queryKey: [...QUERY_KEYS.viewingGroup, itemId],
     queryFn: async ({ signal }) =>
       (await getViewingGroup({ client, signal, path: { id: itemId }, throwOnError: true })).data,
     gcTime: 0,
@@ -52,7 +52,7 @@ export function useGrantWatchConsent(friendId: string): GroupMutation {
 export function useReadingOverview(): UseQueryResult<ReadingOverview> {
   const client = useApiClient();
   return useQuery({
-    queryKey: [GROUPS_QUERY_ROOT, 'reading'],
+    queryKey: QUERY_KEYS.readingOverview,
     queryFn: async ({ signal }) =>
       (await getReadingOverview({ client, signal, throwOnError: true })).data,
   });

@@ -1,4 +1,4 @@
-import { applyAlertHours, applyToAlerts, selectCurrentAlerts } from './alert-overlay';
+import { applyAlertHours, applyToAlerts, listCurrentAlerts } from './alert-overlay';
 
 const ALERT = {
   dedupeKey: 'key',
@@ -41,5 +41,5 @@ it('keeps only family alerts when alertKinds is empty', () => {
   const familyAlert = { ...ALERT, kind: 'family' };
   const state = { mutations: [], answeredKeys: [], alertKinds: [], timeZone: ALERT.timeZone };
 
-  expect(selectCurrentAlerts([ALERT, familyAlert], state)).toEqual([familyAlert]);
+  expect(listCurrentAlerts([ALERT, familyAlert], state)).toEqual([familyAlert]);
 });

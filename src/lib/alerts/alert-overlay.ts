@@ -1,38 +1,41 @@
-import type { Alert, AlertKind, CurrentUser } from '@/lib/api/generated';
+import type { Alert, AlertKind, CurrentUser, WatchPrompt } from '@/lib/api/generated';
+import { getEpisodeMarks, getFollowState } from '@/lib/offline/item-overlay';
 import {
-  applyFollowOptions,
-  getEpisodeMarks,
-  selectTargetMutations,
-} from '@/lib/offline/item-overlay';
-import { getLatestFollows, type Mutation } from '@/lib/offline/mutations';
+  applyMutations,
+  filterTargetMutations,
+  type FollowState,
+  type Mutation,
+} from '@/lib/offline/mutations';
 
 import { rescheduleAlert } from './alert-time';
 
 type AlertPreferences = Pick<CurrentUser, 'alertKinds' | 'alertHour' | 'alertHoursByKind'>;
 
-function isMuted(targetId: string, mutations: Mutation[]): boolean {
-  const targetMutations = selectTargetMutations(mutations, targetId);
-  return applyFollowOptions({ isMuted: false, isPrivate: false }, targetMutations).isMuted;
-}
-
 function isCanceled({ itemId, followedTargetIds, prompt }: Alert, mutations: Mutation[]): boolean {
   if (itemId === null || followedTargetIds.length === 0) return false;
 
-  const follows = getLatestFollows(mutations);
-  const hasAlertingFollow = followedTargetIds.some(
-    (targetId) => follows.get(targetId)?.isFollowed !== false && !isMuted(targetId, mutations),
-  );
-  const marks = getEpisodeMarks(selectTargetMutations(mutations, itemId));
+  const getState = (targetId: string): FollowState =>
+    getFollowState({ isFollowed: true }, filterTargetMutations(mutations, targetId));
+  const hasAlertingFollow = followedTargetIds
+    .map(getState)
+    .some(({ isFollowed, isMuted }) => isFollowed && !isMuted);
+  const marks = getEpisodeMarks(filterTargetMutations(mutations, itemId));
   const isEpisodeMarked = prompt !== null && marks.get(prompt.episodeId) === true;
-  return !hasAlertingFollow || isMuted(itemId, mutations) || isEpisodeMarked;
+  return !hasAlertingFollow || getState(itemId).isMuted || isEpisodeMarked;
 }
 
-/** Removes the `alerts` that `mutations` cancel, and adds the repeat of each Not Yet. */
+/** Adds the alerts that `mutations` create, and removes those that they cancel. */
 export function applyToAlerts(alerts: Alert[], mutations: Mutation[]): Alert[] {
-  const repeats = mutations
-    .flatMap((mutation) => (mutation.kind === 'watch_prompt_answer' && mutation.repeat) || [])
-    .filter((repeat) => !alerts.some((alert) => alert.dedupeKey === repeat.dedupeKey));
-  return [...alerts, ...repeats].filter((alert) => !isCanceled(alert, mutations));
+  return applyMutations('alerts', alerts, mutations).filter(
+    (alert) => !isCanceled(alert, mutations),
+  );
+}
+
+/** Adds the prompts that `mutations` create or reopen, and removes those that they cancel. */
+export function applyToWatchPrompts(prompts: WatchPrompt[], mutations: Mutation[]): WatchPrompt[] {
+  return applyMutations('watchPrompts', prompts, mutations).filter(
+    ({ alert }) => !isCanceled(alert, mutations),
+  );
 }
 
 /** Moves `alerts` to the hours in `preferences`, for a change that the server has yet to receive. */
@@ -52,7 +55,7 @@ export interface LocalAlertState {
 }
 
 /** Returns the `alerts` that still hold, in the device's time zone, soonest first. */
-export function selectCurrentAlerts(alerts: Alert[], state: LocalAlertState): Alert[] {
+export function listCurrentAlerts(alerts: Alert[], state: LocalAlertState): Alert[] {
   return applyToAlerts(alerts, state.mutations)
     .filter(({ dedupeKey }) => !state.answeredKeys.includes(dedupeKey))
     .filter(({ kind }) => kind === 'family' || state.alertKinds.includes(kind))

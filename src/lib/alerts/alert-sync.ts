@@ -1,19 +1,24 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryObserver } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { isTransientError } from '@/lib/api/api-error';
 import { listAlerts, registerDevice, type Alert } from '@/lib/api/generated';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
 import type { MutationQueue } from '@/lib/offline/mutation-queue';
-import { getMutations, type QueueState } from '@/lib/offline/queue-store';
+import { getMutations } from '@/lib/offline/queue-store';
 import { createSerialTask } from '@/lib/offline/serial-task';
 import type { SessionContext } from '@/lib/session/session-context';
 import { selectCurrentUser, type UserStore } from '@/lib/session/user-store';
 
-import { applyAlertHours, applyToAlerts, selectCurrentAlerts } from './alert-overlay';
+import { applyAlertHours, applyToAlerts, listCurrentAlerts } from './alert-overlay';
 import { loadAlertStore, type AlertStore } from './alert-store';
+import {
+  createRegistration,
+  isEquivalentRegistration,
+  type DeviceRegistration,
+} from './device-registration';
 import { createNotificationScheduler } from './notification-scheduler';
-
-const MAX_REPORTED_KEY_COUNT = 1000;
 
 interface AlertSyncContext extends SessionContext {
   userStore: UserStore;
@@ -31,15 +36,18 @@ export interface AlertSync {
 }
 
 export async function createAlertSync(context: AlertSyncContext): Promise<AlertSync> {
-  const { client, mutationQueue, services, userStore } = context;
+  const { client, mutationQueue, queryClient, services, userStore } = context;
   const { pushGateway } = services;
   const lifetime = new AbortController();
   const store = await loadAlertStore(context.storage);
   const scheduler = createNotificationScheduler(services, store, getCurrentAlerts, lifetime.signal);
+  const request = { client, signal: lifetime.signal, throwOnError: true } as const;
+  let hasFetchedAlerts = false;
+  let reportedRegistration: DeviceRegistration | undefined;
 
   function getCurrentAlerts(): Alert[] {
     const { alerts, answeredKeys } = store.getState();
-    return selectCurrentAlerts(alerts, {
+    return listCurrentAlerts(alerts, {
       answeredKeys,
       mutations: getMutations(mutationQueue.store.getState()),
       alertKinds: selectCurrentUser(userStore.getState()).alertKinds,
@@ -66,24 +74,28 @@ export async function createAlertSync(context: AlertSyncContext): Promise<AlertS
     });
   });
 
+  const reportRegistration = createSerialTask(async () => {
+    if (lifetime.signal.aborted || !onlineManager.isOnline()) return;
+    const body = createRegistration(store);
+    if (
+      reportedRegistration &&
+      isEquivalentRegistration(reportedRegistration, body, getCurrentAlerts())
+    )
+      return;
+
+    // After a lost response, the server may hold either registration.
+    reportedRegistration = undefined;
+    await registerDevice({ ...request, path: { pushToken: await scheduler.getPushToken() }, body });
+    reportedRegistration = body;
+  });
+
   const exchangeWithServer = createSerialTask(async () => {
     if (lifetime.signal.aborted || !onlineManager.isOnline()) return;
-    const request = { client, signal: lifetime.signal, throwOnError: true } as const;
     await store.setState({ alerts: (await listAlerts(request)).data.alerts });
+    hasFetchedAlerts = true;
     await applyPendingHours();
     await scheduler.updateNotifications();
-
-    const { permission, sentAlerts } = store.getState();
-    await registerDevice({
-      ...request,
-      path: { pushToken: await scheduler.getPushToken() },
-      body: {
-        hasNotificationPermission: permission === 'granted',
-        scheduledAlertKeys: sentAlerts
-          .slice(-MAX_REPORTED_KEY_COUNT)
-          .map((alert) => alert.dedupeKey),
-      },
-    });
+    await reportRegistration();
   });
 
   async function applyPendingHours(): Promise<void> {
@@ -93,30 +105,43 @@ export async function createAlertSync(context: AlertSyncContext): Promise<AlertS
     await store.setState(({ alerts }) => ({ alerts: applyAlertHours(alerts, user) }));
   }
 
-  async function synchronize(): Promise<void> {
-    try {
-      await applyPendingHours();
-      await updatePermission();
-      await scheduler.updateNotifications();
-      await exchangeWithServer();
-    } catch (error) {
-      if (!lifetime.signal.aborted && !isTransientError(error))
-        services.errorReporter.reportError(error);
-    }
+  function reportFailure(error: unknown): void {
+    if (!lifetime.signal.aborted && !isTransientError(error))
+      services.errorReporter.reportError(error);
   }
 
-  function handleQueueChange({ entries }: QueueState, previousState: QueueState): void {
-    if (entries.length > previousState.entries.length) {
-      updatePermission()
-        .then(scheduler.updateNotifications)
-        .catch(services.errorReporter.reportError);
-    } else if (entries.length < previousState.entries.length) {
-      // An acknowledged mutation leaves the queue, but must keep its effect if the next fetch fails.
-      const acknowledged = previousState.entries.filter(({ status }) => status === 'acknowledged');
-      const mutations = getMutations({ entries: acknowledged });
-      store.setState(({ alerts }) => ({ alerts: applyToAlerts(alerts, mutations) }));
-      void synchronize();
-    }
+  async function updateDevice(): Promise<void> {
+    await applyPendingHours();
+    await updatePermission();
+    await scheduler.updateNotifications();
+  }
+
+  function synchronize(): Promise<void> {
+    return updateDevice().then(exchangeWithServer).catch(reportFailure);
+  }
+
+  /** The first fetch reports the registration itself, so a change that precedes it does not. */
+  function applyLocalChange(): Promise<void> {
+    return updateDevice()
+      .then(() => (hasFetchedAlerts ? reportRegistration() : undefined))
+      .catch(reportFailure);
+  }
+
+  /** Lets a write name the alerts among its affected queries. The query itself holds no data. */
+  function subscribeToInvalidation(): () => void {
+    const observer = new QueryObserver(queryClient, {
+      queryKey: QUERY_KEYS.alerts,
+      queryFn: () =>
+        exchangeWithServer()
+          .catch(reportFailure)
+          .then(() => null),
+      initialData: null,
+      staleTime: Infinity,
+      refetchOnWindowFocus: false,
+      networkMode: 'always',
+      meta: { isPersisted: false },
+    });
+    return observer.subscribe(() => undefined);
   }
 
   function start(): () => void {
@@ -124,8 +149,15 @@ export async function createAlertSync(context: AlertSyncContext): Promise<AlertS
       () => lifetime.abort(),
       focusManager.subscribe((isFocused) => isFocused && void synchronize()),
       onlineManager.subscribe(synchronize),
-      userStore.subscribe(synchronize),
-      mutationQueue.store.subscribe(handleQueueChange),
+      subscribeToInvalidation(),
+      userStore.subscribe(applyLocalChange),
+      mutationQueue.store.subscribe((state, previousState) => {
+        if (!shallow(getMutations(state), getMutations(previousState))) void applyLocalChange();
+      }),
+      // An acknowledged mutation leaves the queue, but must keep its effect if the next fetch fails.
+      mutationQueue.subscribeToAcknowledgements((mutations) =>
+        store.setState(({ alerts }) => ({ alerts: applyToAlerts(alerts, mutations) })),
+      ),
     ];
     void synchronize();
     return () => stopFunctions.forEach((stop) => stop());

@@ -2,21 +2,21 @@ import type { UseQueryOptions } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/lib/api/api-client';
 import { listWatchPrompts, type Alert, type WatchPrompt } from '@/lib/api/generated';
-import { getCachedItem, WATCH_PROMPTS_QUERY_KEY } from '@/lib/offline/queries';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
+import { getCachedItem } from '@/lib/offline/queries';
 import { QueueFullError } from '@/lib/offline/queue-store';
 import type { Session } from '@/lib/session/session';
 
-import { selectCurrentAlerts, type LocalAlertState } from './alert-overlay';
+import { applyToWatchPrompts, listCurrentAlerts, type LocalAlertState } from './alert-overlay';
 import { removeAnsweredKey } from './alert-store';
 import { addLocalDays, isDue, rescheduleAlert } from './alert-time';
-import { applyToWatchPrompts } from './watch-prompt-overlay';
 
 const REPEAT_DELAY_DAYS = 2;
 const MAX_ANSWERED_KEY_COUNT = 200;
 
 export function getWatchPromptsQuery(client: ApiClient): UseQueryOptions<WatchPrompt[]> {
   return {
-    queryKey: WATCH_PROMPTS_QUERY_KEY,
+    queryKey: QUERY_KEYS.watchPrompts,
     queryFn: async ({ signal }) =>
       (await listWatchPrompts({ client, signal, throwOnError: true })).data.watchPrompts,
   };
@@ -32,7 +32,7 @@ export function findOpenPrompt(
     (prompt) => Date.parse(prompt.closesAt) > now,
   );
   const alerts = unclosedPrompts.map((prompt) => prompt.alert);
-  return selectCurrentAlerts(alerts, state)
+  return listCurrentAlerts(alerts, state)
     .filter((alert) => isDue(alert, now))
     .flatMap((alert) => {
       const prompt = unclosedPrompts.find((other) => other.alert.dedupeKey === alert.dedupeKey);

@@ -81,3 +81,10 @@ export const CO_VIEWER_QUERY_KEYS: QueryKey[] = [
   QUERY_KEYS.myList,
   QUERY_KEYS.watchPrompts,
 ];
+
+/** The queries that blocking, unblocking or removing a person changes. */
+export const BLOCK_QUERY_KEYS: QueryKey[] = [
+  ...FRIENDSHIP_QUERY_KEYS,
+  ...CO_VIEWER_QUERY_KEYS,
+  QUERY_KEYS.blockedUsers,
+];

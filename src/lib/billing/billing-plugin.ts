@@ -2,10 +2,8 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { ApiError } from '@/lib/api/api-error';
 import { redeemReceipt } from '@/lib/api/generated';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
 import type { Session, SessionPlugin } from '@/lib/session/session';
-import { CURRENT_USER_QUERY_KEY } from '@/lib/session/user-store';
-
-export const SUBSCRIPTION_QUERY_KEY = ['subscription'];
 
 /** Sends the device's receipt, which completes a purchase that never reached the server. */
 export async function synchronizeEntitlement({
@@ -16,8 +14,8 @@ export async function synchronizeEntitlement({
   const receipt = await services.billingGateway.entitlement();
   if (receipt === null) return;
   await redeemReceipt({ client, body: { receipt }, throwOnError: true });
-  await queryClient.invalidateQueries({ queryKey: CURRENT_USER_QUERY_KEY });
-  await queryClient.invalidateQueries({ queryKey: SUBSCRIPTION_QUERY_KEY });
+  await queryClient.invalidateQueries({ queryKey: QUERY_KEYS.currentUser });
+  await queryClient.invalidateQueries({ queryKey: QUERY_KEYS.subscription });
 }
 
 export const billingPlugin: SessionPlugin = {

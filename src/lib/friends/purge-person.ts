@@ -1,21 +1,15 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { partialMatchKey, type QueryClient } from '@tanstack/react-query';
 
-import {
-  BRIEF_QUERY_KEY,
-  invalidateServerData,
-  ITEM_QUERY_ROOT,
-  MY_LIST_QUERY_ROOT,
-} from '@/lib/offline/queries';
+import { invalidateQueryKeys } from '@/lib/api/invalidation';
+import { BLOCK_QUERY_KEYS, QUERY_KEYS } from '@/lib/api/query-keys';
 import type { Session } from '@/lib/session/session';
 
-import { FRIENDS_QUERY_ROOT } from './query-roots';
-
 /** These queries must stay usable offline, and they hold another user only as an array element. */
-const RETAINED_QUERY_ROOTS: unknown[] = [
-  ...BRIEF_QUERY_KEY,
-  FRIENDS_QUERY_ROOT,
-  ITEM_QUERY_ROOT,
-  MY_LIST_QUERY_ROOT,
+const RETAINED_QUERY_KEYS = [
+  QUERY_KEYS.brief,
+  QUERY_KEYS.friends,
+  QUERY_KEYS.item,
+  QUERY_KEYS.myList,
 ];
 
 function parseWithoutPerson(json: string, personId: string): unknown {
@@ -30,7 +24,7 @@ export function removePersonFromCache(queryClient: QueryClient, personId: string
     const json = JSON.stringify(data ?? null);
     if (!json.includes(personId)) continue;
 
-    if (RETAINED_QUERY_ROOTS.includes(queryKey[0])) {
+    if (RETAINED_QUERY_KEYS.some((prefix) => partialMatchKey(queryKey, prefix))) {
       queryClient.setQueryData(queryKey, parseWithoutPerson(json, personId));
       void queryClient.invalidateQueries({ queryKey, exact: true });
     } else {
@@ -39,9 +33,8 @@ export function removePersonFromCache(queryClient: QueryClient, personId: string
   }
 }
 
-/** Call it after removing or blocking `personId`. Scheduled alerts can name a co-viewer too. */
-export function purgePerson({ alertSync, queryClient }: Session, personId: string): void {
+/** Call it after removing or blocking `personId`. */
+export function purgePerson({ queryClient }: Session, personId: string): void {
   removePersonFromCache(queryClient, personId);
-  void invalidateServerData(queryClient);
-  void alertSync.synchronize();
+  void invalidateQueryKeys(queryClient, BLOCK_QUERY_KEYS);
 }

@@ -8,13 +8,9 @@ import {
   type Household,
   type ItemLabel,
 } from '@/lib/api/generated';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
 
-import {
-  getHouseholdItemsQueryKey,
-  getMemberSetKey,
-  HOUSEHOLD_QUERY_KEY,
-  type HouseholdItemData,
-} from './queries';
+import { getHouseholdItemsQueryKey, getMemberSetKey, type HouseholdItemData } from './queries';
 
 export const ASSIGNMENT_MUTATION_KEY = ['assignment'];
 
@@ -62,7 +58,7 @@ function updateCachedItems(
     return { ...data, pages };
   });
 
-  queryClient.setQueryData<Household | null>(HOUSEHOLD_QUERY_KEY, (household) => {
+  queryClient.setQueryData<Household | null>(QUERY_KEYS.household, (household) => {
     if (!household) return household;
     const memberSets = household.memberSets.map((memberSet) =>
       memberSet.key === getMemberSetKey(memberIds)

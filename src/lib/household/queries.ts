@@ -11,11 +11,7 @@ import {
   listUnassignedItems,
   type HouseholdItemPage,
 } from '@/lib/api/generated';
-
-/** The root of every query about the household and about viewing groups. */
-export const GROUPS_QUERY_ROOT = 'groups';
-/** Its data is `Household | null`. */
-export const HOUSEHOLD_QUERY_KEY = [GROUPS_QUERY_ROOT, 'household'];
+import { QUERY_KEYS } from '@/lib/api/query-keys';
 
 export type HouseholdItemData = InfiniteData<HouseholdItemPage>;
 
@@ -25,7 +21,7 @@ export function getMemberSetKey(memberIds: string[]): string {
 }
 
 export function getHouseholdItemsQueryKey(memberIds: string[]): QueryKey {
-  return [GROUPS_QUERY_ROOT, 'items', getMemberSetKey(memberIds)];
+  return [...QUERY_KEYS.householdItems, getMemberSetKey(memberIds)];
 }
 
 /** Lists the items that `memberIds` watch, or the unassigned items if `memberIds` is empty. */

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { ErrorReporter } from '@/services/error-reporter';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
-import { ITEM_QUERY_ROOT } from './queries';
+import { isItemQueryKey } from './queries';
 
 // Android's AsyncStorage cannot read a row over 2 MB and holds 6 MB in all.
 const MAX_ROW_BYTES = 1_500_000;
@@ -62,12 +62,12 @@ function indexRowsByHash(rows: CacheRow[]): Map<string, CacheRow> {
 /** Item details are the only unbounded resource, so they go last, the least recently fetched at the end. */
 function compareByPriority({ query: left }: CacheRow, { query: right }: CacheRow): number {
   return (
-    Number(left.queryKey[0] === ITEM_QUERY_ROOT) - Number(right.queryKey[0] === ITEM_QUERY_ROOT) ||
+    Number(isItemQueryKey(left.queryKey)) - Number(isItemQueryKey(right.queryKey)) ||
     right.state.dataUpdatedAt - left.state.dataUpdatedAt
   );
 }
 
-function selectRowsWithinBudget(rows: CacheRow[]): CacheRow[] {
+function filterRowsWithinBudget(rows: CacheRow[]): CacheRow[] {
   const selectedRows: CacheRow[] = [];
   let freeByteCount = MAX_CACHE_BYTES;
   for (const row of [...rows].sort(compareByPriority)) {
@@ -111,7 +111,7 @@ export function createCachePersister(
       createRow(query, rowsByHash.get(query.queryHash)),
     );
     rowsByHash = indexRowsByHash(allRows);
-    const rows = selectRowsWithinBudget(allRows);
+    const rows = filterRowsWithinBudget(allRows);
     const changedRows = rows.filter((row) => !storedRows.has(row));
     if (changedRows.length === 0 && rows.length === storedRows.size) return;
 

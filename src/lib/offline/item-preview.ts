@@ -4,9 +4,9 @@ import { z } from 'zod';
 import type { ItemDetails, MyListItemEntry } from '@/lib/api/generated';
 import { CATEGORIES } from '@/lib/format/categories';
 
-import { applyFollowsToList } from './list-overlay';
+import { applyToList } from './list-overlay';
 import type { Mutation } from './mutations';
-import { getCachedListPages, ITEM_QUERY_ROOT } from './queries';
+import { getCachedListPages, isItemQueryKey } from './queries';
 
 const itemPreviewSchema = z.object({
   category: z.enum(CATEGORIES),
@@ -31,7 +31,7 @@ export function findCachedPreview(
   itemId: string,
 ): ItemPreview | undefined {
   const lists = queryClient.getQueriesData({
-    predicate: ({ queryKey }) => queryKey[0] !== ITEM_QUERY_ROOT,
+    predicate: ({ queryKey }) => !isItemQueryKey(queryKey),
   });
   return findPreview(lists, itemId);
 }
@@ -76,7 +76,7 @@ export function findPartialDetails(
     (mutation) => mutation.kind === 'follow' && mutation.isFollowed,
   );
   const entry = CATEGORIES.flatMap((category) =>
-    applyFollowsToList(getCachedListPages(queryClient, category), category, follows),
+    applyToList(getCachedListPages(queryClient, category), category, follows),
   )
     .flatMap((page) => page.entries)
     .filter((other) => other.targetType === 'item')

@@ -1,99 +1,59 @@
+import type { QueryClient } from '@tanstack/react-query';
+
 import type {
+  Brief,
   Category,
-  CreatorKind,
+  CategoryCounts,
   ItemDetails,
-  ItemSummary,
-  ListGroup,
   MyListEntry,
   MyListItemEntry,
   MyListPage,
   Progress,
 } from '@/lib/api/generated';
+import { CATEGORIES } from '@/lib/format/categories';
 import { isRegularEpisode, matchesListEntry, type LocalTime } from '@/lib/progress/episodes';
 
-import {
-  applyFollowOptions,
-  applyGroupExit,
-  applyItemFlags,
-  applyToItem,
-  getEpisodeMarks,
-} from './item-overlay';
-import { getLatestFollows, isItem, type FollowTarget, type Mutation } from './mutations';
+import { applyToItem, getEpisodeMarks, getFollowState } from './item-overlay';
+import { applyMutations, type Mutation } from './mutations';
+import { getCachedListPages } from './queries';
 
-export const CREATOR_CATEGORIES: Record<CreatorKind, Category> = {
-  author: 'book',
-  artist: 'music',
-  performer: 'event',
-};
-
-const EMPTY_PROGRESS: Progress = {
-  airedCount: 0,
-  watchedCount: 0,
-  nextEpisode: null,
-  isFinished: false,
-  isLoved: false,
-};
-
-export function getEntryTarget(entry: MyListEntry): FollowTarget {
-  return entry.targetType === 'item' ? entry.item : entry.creator;
+/** Keeps only the last follow of each target, so that a row survives an unfollow that was undone. */
+function removeSupersededFollows(mutations: Mutation[]): Mutation[] {
+  const follows = mutations.filter(({ kind }) => kind === 'follow');
+  const latestFollows = new Map(follows.map((follow) => [follow.targetId, follow]));
+  return mutations.filter(
+    (mutation) => mutation.kind !== 'follow' || latestFollows.get(mutation.targetId) === mutation,
+  );
 }
 
-function getListCategory(target: FollowTarget): Category {
-  return isItem(target) ? target.category : CREATOR_CATEGORIES[target.kind];
+/** Adds entries to, and removes them from, the brief's `pages`. */
+export function applyToBrief(pages: Brief[], mutations: Mutation[]): Brief[] {
+  return applyMutations('brief', pages, removeSupersededFollows(mutations));
 }
 
-function getListGroup({ category, status, nextRelease }: ItemSummary): ListGroup {
-  if (category === 'tv') return status === 'out_now' ? 'coming_soon' : status;
-  if (category === 'movie') return status;
-  if (nextRelease?.date) return 'upcoming';
-  return status === 'out_now' ? 'released' : 'undated';
-}
-
-function createEntry(target: FollowTarget): MyListEntry {
-  const options = { isMuted: false, isPrivate: false };
-  if (!isItem(target)) {
-    return {
-      ...options,
-      targetType: 'creator',
-      group: 'creators',
-      creator: target,
-      nextItem: null,
-    };
-  }
-  const group = getListGroup(target);
-  return {
-    ...options,
-    targetType: 'item',
-    group,
-    item: target,
-    progress: EMPTY_PROGRESS,
-    coViewers: [],
-  };
-}
-
-/** Removes unfollowed targets from the `pages` of `category` and puts new follows on the first page. */
-export function applyFollowsToList(
+/** Adds rows to, and removes them from, the `pages` of `category`. `applyToListEntry` updates a row. */
+export function applyToList(
   pages: MyListPage[],
   category: Category,
   mutations: Mutation[],
 ): MyListPage[] {
-  const follows = getLatestFollows(mutations);
-  if (follows.size === 0) return pages;
+  return applyMutations('myList', { category, pages }, removeSupersededFollows(mutations)).pages;
+}
 
-  const listedIds = new Set(
-    pages.flatMap((page) => page.entries).map((entry) => getEntryTarget(entry).id),
-  );
-  const addedEntries = [...follows.values()]
-    .filter(({ isFollowed, targetId }) => isFollowed && !listedIds.has(targetId))
-    .filter(({ summary }) => getListCategory(summary) === category)
-    .map(({ summary }) => createEntry(summary));
-
-  return pages.map((page, pageIndex) => {
-    const keptEntries = page.entries.filter(
-      (entry) => follows.get(getEntryTarget(entry).id)?.isFollowed ?? true,
-    );
-    return { ...page, entries: pageIndex === 0 ? [...addedEntries, ...keptEntries] : keptEntries };
-  });
+/** Adds to `counts` the rows that `mutations` add to, or remove from, each cached list. */
+export function applyToCategoryCounts(
+  queryClient: QueryClient,
+  counts: CategoryCounts,
+  mutations: Mutation[],
+): CategoryCounts {
+  const result = { ...counts };
+  for (const category of CATEGORIES) {
+    const pages = getCachedListPages(queryClient, category);
+    for (const page of pages) result[category] -= page.entries.length;
+    for (const page of applyToList(pages, category, mutations))
+      result[category] += page.entries.length;
+  }
+  return result;
 }
 
 /** Adds the marks that a list row implies and an older `show` lacks, such as those of a co-viewer. */
@@ -147,8 +107,11 @@ export function applyToListEntry(
   targetMutations: Mutation[],
   time: LocalTime,
 ): MyListEntry {
-  const options = applyFollowOptions(entry, targetMutations);
-  if (entry.targetType === 'creator') return { ...entry, ...options };
+  const { isMuted, isPrivate, hasLeftViewingGroup } = getFollowState(
+    { ...entry, isFollowed: true },
+    targetMutations,
+  );
+  if (entry.targetType === 'creator') return { ...entry, isMuted, isPrivate };
 
   const progress =
     entry.item.category === 'tv'
@@ -156,8 +119,9 @@ export function applyToListEntry(
       : entry.progress;
   return {
     ...entry,
-    ...options,
-    progress: applyItemFlags(progress, targetMutations),
-    coViewers: applyGroupExit(entry.coViewers, targetMutations),
+    isMuted,
+    isPrivate,
+    progress: applyMutations('progress', progress, targetMutations),
+    coViewers: hasLeftViewingGroup ? [] : entry.coViewers,
   };
 }

@@ -3,7 +3,13 @@ import { AxiosError } from 'axios';
 
 import { SimulatedDevice } from '../../../test/support/simulated-device';
 
-const MOVIE = { id: 'movie', category: 'movie', episodes: [], progress: { isLoved: false } };
+const MOVIE = {
+  id: 'movie',
+  category: 'movie',
+  creators: [],
+  episodes: [],
+  progress: { isLoved: false },
+};
 
 const httpAdapter = jest.fn();
 const getNow = jest.fn();

@@ -20,6 +20,8 @@ import { createSerialTask } from './serial-task';
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
+type AcknowledgementListener = (mutations: Mutation[]) => void;
+
 export interface MutationQueue {
   store: QueueStore;
   /** Shows `mutation` at once, and resolves when it is stored, which is before any request. */
@@ -30,6 +32,8 @@ export interface MutationQueue {
   discardFailedEntries: () => Promise<void>;
   /** Returns the refusals that the user has not been told about, and forgets them. */
   takeRefusals: () => Refusal[];
+  /** Calls `listener` with acknowledged mutations before they leave `store`. Returns `unsubscribe`. */
+  subscribeToAcknowledgements: (listener: AcknowledgementListener) => () => void;
   /** Drains now, after each `enqueue`, on reconnect, on foreground and with backoff. Returns `stop`. */
   start: () => () => void;
 }
@@ -37,6 +41,7 @@ export interface MutationQueue {
 /** Resolves once the account's stored queue is loaded. */
 export async function createMutationQueue(context: SessionContext): Promise<MutationQueue> {
   const { clock, errorReporter } = context.services;
+  const acknowledgementListeners = new Set<AcknowledgementListener>();
   let isStarted = false;
   let retryCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -51,7 +56,9 @@ export async function createMutationQueue(context: SessionContext): Promise<Muta
   const commitAcknowledgedEntries = createSerialTask(async () => {
     const committed = store.getState().entries.filter((entry) => entry.status === 'acknowledged');
     if (committed.length === 0) return;
-    await commitToCache(context, getMutations({ entries: committed }));
+    const mutations = getMutations({ entries: committed });
+    await commitToCache(context, mutations);
+    acknowledgementListeners.forEach((listener) => listener(mutations));
     await store.setState(({ entries }) => ({
       entries: entries.filter((entry) => !committed.includes(entry)),
     }));
@@ -117,6 +124,11 @@ export async function createMutationQueue(context: SessionContext): Promise<Muta
       const { refusals } = store.getState();
       if (refusals.length > 0) store.setState({ refusals: [] });
       return refusals;
+    },
+
+    subscribeToAcknowledgements(listener) {
+      acknowledgementListeners.add(listener);
+      return () => acknowledgementListeners.delete(listener);
     },
 
     start() {

@@ -1,4 +1,4 @@
-import { selectOfflineShows } from './prefetch';
+import { listOfflineShows } from './prefetch';
 
 function createShows(showCount, progress) {
   return Array.from({ length: showCount }, () => ({
@@ -10,7 +10,7 @@ function createShows(showCount, progress) {
 it('selects at most 100 shows, those in progress first', () => {
   const [startedShow] = createShows(1, { airedCount: 10, watchedCount: 3 });
 
-  const shows = selectOfflineShows([
+  const shows = listOfflineShows([
     { entries: [...createShows(199, { airedCount: 10 }), startedShow] },
   ]);
 
@@ -19,5 +19,5 @@ it('selects at most 100 shows, those in progress first', () => {
 });
 
 it('selects at most 8,000 episodes', () => {
-  expect(selectOfflineShows([{ entries: createShows(20, { airedCount: 1000 }) }])).toHaveLength(8);
+  expect(listOfflineShows([{ entries: createShows(20, { airedCount: 1000 }) }])).toHaveLength(8);
 });

@@ -2,22 +2,26 @@ import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query'
 import { milliseconds } from 'date-fns';
 
 import { ApiError } from '@/lib/api/api-error';
-import type { MyListItemEntry, MyListPage } from '@/lib/api/generated';
+import type { Category, MyListItemEntry, MyListPage } from '@/lib/api/generated';
 import { CATEGORIES } from '@/lib/format/categories';
-import { matchesListEntry } from '@/lib/progress/episodes';
+import { getLocalTime, matchesListEntry } from '@/lib/progress/episodes';
+import { advanceSchedule } from '@/lib/progress/schedule';
 import type { SessionContext } from '@/lib/session/session-context';
 
+import { applyToItem } from './item-overlay';
 import {
   getCachedItem,
   getCachedListPages,
   getItemQuery,
+  getItemQueryKey,
   getMyListQuery,
   getMyListQueryKey,
 } from './queries';
 
 const LIST_PAGE_COUNT = 2;
-const LIST_STALE_TIME_MS = milliseconds({ minutes: 15 });
-const SHOW_STALE_TIME_MS = milliseconds({ days: 3 });
+const TV_LIST_STALE_TIME_MS = milliseconds({ minutes: 15 });
+/** Applies to a show or another list for as long as it agrees with the TV list. */
+const MAX_AGE_MS = milliseconds({ days: 3 });
 const MAX_SHOW_COUNT = 100;
 const MAX_EPISODE_COUNT = 8000;
 
@@ -26,7 +30,7 @@ function isInProgress({ progress }: MyListItemEntry): boolean {
 }
 
 /** Returns the shows to keep offline: those in progress first, then in list order. */
-export function selectOfflineShows(pages: MyListPage[]): MyListItemEntry[] {
+export function listOfflineShows(pages: MyListPage[]): MyListItemEntry[] {
   const shows = pages
     .flatMap((page) => page.entries)
     .filter((entry) => entry.targetType === 'item')
@@ -42,15 +46,23 @@ export function selectOfflineShows(pages: MyListPage[]): MyListItemEntry[] {
   return selectedShows.slice(0, MAX_SHOW_COUNT);
 }
 
-// Every synced mutation invalidates all queries, so `staleTime` would refetch every show.
-function isShowCurrent(
-  queryClient: QueryClient,
-  queryKey: QueryKey,
-  entry: MyListItemEntry,
-): boolean {
+/** An episode that has aired as the cached show expects does not make it outdated. */
+function isShowCurrent({ queryClient, services }: SessionContext, entry: MyListItemEntry): boolean {
   const show = getCachedItem(queryClient, entry.item.id);
-  const ageMs = Date.now() - (queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0);
-  return show !== undefined && matchesListEntry(show, entry) && ageMs < SHOW_STALE_TIME_MS;
+  const fetchedAt = queryClient.getQueryState(getItemQueryKey(entry.item.id))?.dataUpdatedAt ?? 0;
+  if (!show || Date.now() - fetchedAt >= MAX_AGE_MS) return false;
+
+  const time = getLocalTime(services.clock.getNow());
+  const currentShow = advanceSchedule(applyToItem(show, [], time), time.today, show.episodes);
+  return matchesListEntry(currentShow, entry);
+}
+
+/** The TV list is fetched first, and its counts reveal follows that were changed elsewhere. */
+function getListStaleTimeMs(queryClient: QueryClient, category: Category): number {
+  if (category === 'tv') return TV_LIST_STALE_TIME_MS;
+  const [page] = getCachedListPages(queryClient, category);
+  const [tvPage] = getCachedListPages(queryClient, 'tv');
+  return page?.categoryCounts[category] === tvPage?.categoryCounts[category] ? MAX_AGE_MS : 0;
 }
 
 function isServerUnreachable(queryClient: QueryClient, queryKey: QueryKey): boolean {
@@ -58,13 +70,11 @@ function isServerUnreachable(queryClient: QueryClient, queryKey: QueryKey): bool
   return error instanceof ApiError && error.status === null;
 }
 
-async function prefetchShows(
-  { client, queryClient }: SessionContext,
-  signal: AbortSignal,
-): Promise<void> {
-  for (const entry of selectOfflineShows(getCachedListPages(queryClient, 'tv'))) {
+async function prefetchShows(context: SessionContext, signal: AbortSignal): Promise<void> {
+  const { client, queryClient } = context;
+  for (const entry of listOfflineShows(getCachedListPages(queryClient, 'tv'))) {
+    if (isShowCurrent(context, entry)) continue;
     const query = getItemQuery(client, entry.item.id);
-    if (isShowCurrent(queryClient, query.queryKey, entry)) continue;
     await queryClient.prefetchQuery({ ...query, staleTime: 0 });
     if (signal.aborted || isServerUnreachable(queryClient, query.queryKey)) return;
   }
@@ -78,12 +88,13 @@ export async function prefetchOfflineData(
   const { client, queryClient } = context;
   for (const category of CATEGORIES) {
     const query = getMyListQuery(client, category);
-    // A list on screen refreshes itself, and `pages` would drop the later pages that it has loaded.
-    if (queryClient.getQueryCache().find({ queryKey: query.queryKey, type: 'active' })) continue;
+    // A mounted list refreshes itself, and `pages` would drop the later pages that it has loaded.
+    if (queryClient.getQueryCache().find({ queryKey: query.queryKey })?.getObserversCount())
+      continue;
     await queryClient.prefetchInfiniteQuery({
       ...query,
       pages: LIST_PAGE_COUNT,
-      staleTime: LIST_STALE_TIME_MS,
+      staleTime: getListStaleTimeMs(queryClient, category),
     });
     if (signal.aborted || isServerUnreachable(queryClient, query.queryKey)) return;
   }

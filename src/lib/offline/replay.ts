@@ -1,8 +1,8 @@
 import type { ApiClient } from '@/lib/api/api-client';
 import { ApiError, isTransientError } from '@/lib/api/api-error';
 
+import { sendMutation } from './mutations';
 import type { QueueEntry, QueueStore } from './queue-store';
-import { sendEntry } from './send-entry';
 
 export const MAX_SERVER_ERROR_COUNT = 5;
 
@@ -32,7 +32,7 @@ export async function replayEntry(
   entry: QueueEntry,
 ): Promise<boolean> {
   try {
-    await sendEntry(client, entry);
+    await sendMutation(client, entry.mutation, entry);
     await updateEntry(store, entry, { status: 'acknowledged' });
     await dropSupersededRefusals(store, entry);
     return true;

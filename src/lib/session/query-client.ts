@@ -1,7 +1,7 @@
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, partialMatchKey, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { ApiError, hasErrorCode } from '@/lib/api/api-error';
-import { SEARCH_QUERY_ROOT } from '@/lib/offline/queries';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
 import type { ErrorReporter } from '@/services/error-reporter';
 
 const STALE_TIME_MS = 30_000;
@@ -20,7 +20,7 @@ export function createQueryClient(errorReporter: ErrorReporter): QueryClient {
         // Fresh data is refetched too, because the user may have just changed it on the website.
         // A search waits until it is stale, because it uses the providers' quotas.
         refetchOnWindowFocus: ({ queryKey }) =>
-          queryKey[0] === SEARCH_QUERY_ROOT ? true : 'always',
+          partialMatchKey(queryKey, QUERY_KEYS.search) ? true : 'always',
         // A garbage-collected query would also leave the persisted cache.
         gcTime: Infinity,
         retry: (failureCount, error) => failureCount === 0 && hasErrorCode(error, 'network_error'),

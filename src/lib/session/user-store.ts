@@ -4,9 +4,6 @@ import type { CurrentUser, SwitchableAlertKind, UserUpdate } from '@/lib/api/gen
 
 import type { SessionContext } from './session-context';
 
-/** Invalidating this key refreshes the user store. */
-export const CURRENT_USER_QUERY_KEY = ['currentUser'];
-
 const STORAGE_KEY = 'user';
 const FREE_ALERT_KINDS: SwitchableAlertKind[] = ['release', 'did_you_watch'];
 

@@ -2,22 +2,35 @@ import { onlineManager, QueryObserver } from '@tanstack/react-query';
 
 import { hasErrorCode, isTransientError } from '@/lib/api/api-error';
 import { type CurrentUser, getCurrentUser, updateCurrentUser } from '@/lib/api/generated';
-import { invalidateServerData } from '@/lib/offline/queries';
+import { invalidateQueryKeys } from '@/lib/api/invalidation';
+import { QUERY_KEYS, RELEASE_QUERY_KEYS } from '@/lib/api/query-keys';
 
 import type { Session, SessionPlugin } from './session';
-import { CURRENT_USER_QUERY_KEY, dropDeviceLocale, dropPaidPreferences } from './user-store';
+import { dropDeviceLocale, dropPaidPreferences } from './user-store';
 
 const RETRY_DELAY_MS = 15_000;
 
+/** The queries that depend on the user's region, time zone, language or preferences. */
+const PREFERENCE_QUERY_KEYS = [
+  ...RELEASE_QUERY_KEYS,
+  QUERY_KEYS.creator,
+  QUERY_KEYS.feed,
+  QUERY_KEYS.feedUnseenCount,
+  QUERY_KEYS.friend,
+  QUERY_KEYS.item,
+  QUERY_KEYS.myList,
+  QUERY_KEYS.suggestions,
+];
+
 /** Stores the `user` that a write returned, and discards any older read that is in flight. */
 export async function setServerUser({ queryClient }: Session, user: CurrentUser): Promise<void> {
-  await queryClient.cancelQueries({ queryKey: CURRENT_USER_QUERY_KEY });
-  queryClient.setQueryData(CURRENT_USER_QUERY_KEY, user);
+  await queryClient.cancelQueries({ queryKey: QUERY_KEYS.currentUser });
+  queryClient.setQueryData(QUERY_KEYS.currentUser, user);
 }
 
 function observeServerUser({ client, queryClient, userStore }: Session): () => void {
   const observer = new QueryObserver(queryClient, {
-    queryKey: CURRENT_USER_QUERY_KEY,
+    queryKey: QUERY_KEYS.currentUser,
     queryFn: async ({ signal }) =>
       (await getCurrentUser({ client, signal, throwOnError: true })).data,
     staleTime: 0,
@@ -42,8 +55,7 @@ function sendPendingUpdates(session: Session): () => void {
     try {
       const { data } = await updateCurrentUser({ client, body: update, throwOnError: true });
       await setServerUser(session, data);
-      // Dates, statuses and alerts depend on the user's region, zone and preferences.
-      void invalidateServerData(queryClient, CURRENT_USER_QUERY_KEY);
+      void invalidateQueryKeys(queryClient, PREFERENCE_QUERY_KEYS);
     } catch (error) {
       if (isTransientError(error)) {
         if (!isStopped) retryTimer = setTimeout(sendPendingUpdate, RETRY_DELAY_MS);

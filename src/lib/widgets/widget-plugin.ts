@@ -3,29 +3,28 @@ import { getCalendars, getLocales } from 'expo-localization';
 
 import type { ApiClient } from '@/lib/api/api-client';
 import { getWidgetSchedule, type Countdown, type WidgetSchedule } from '@/lib/api/generated';
-import { COUNTDOWN_QUERY_KEY, getCountdownQuery } from '@/lib/countdown/queries';
-import { BRIEF_QUERY_KEY } from '@/lib/offline/queries';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
+import { getCountdownQuery } from '@/lib/countdown/queries';
 import type { Session, SessionPlugin } from '@/lib/session/session';
 import type { WidgetEntry } from '@/services/widgets';
 
 import { buildTimeline, createNoticeEntry } from './timeline';
 
-const SCHEDULE_QUERY_KEY = ['widget-schedule'];
 const BACKGROUND_FETCH_OPTIONS = { networkMode: 'always', retry: false, staleTime: 0 } as const;
 
 function getScheduleQuery(client: ApiClient): UseQueryOptions<WidgetSchedule> {
   return {
-    queryKey: SCHEDULE_QUERY_KEY,
+    queryKey: QUERY_KEYS.widgetSchedule,
     queryFn: async ({ signal }) =>
       (await getWidgetSchedule({ client, signal, throwOnError: true })).data,
   };
 }
 
 function buildCachedTimeline({ queryClient }: Session, now: number): WidgetEntry[] {
-  const schedule = queryClient.getQueryData<WidgetSchedule>(SCHEDULE_QUERY_KEY);
+  const schedule = queryClient.getQueryData<WidgetSchedule>(QUERY_KEYS.widgetSchedule);
   if (!schedule) return [createNoticeEntry('outdated', now)];
 
-  const pinnedRelease = queryClient.getQueryData<Countdown>(COUNTDOWN_QUERY_KEY)?.release ?? null;
+  const pinnedRelease = queryClient.getQueryData<Countdown>(QUERY_KEYS.countdown)?.release ?? null;
   const [{ regionCode }] = getLocales();
   const [{ uses24hourClock }] = getCalendars();
   return buildTimeline({ schedule, pinnedRelease, regionCode, is24Hour: uses24hourClock }, now);
@@ -35,9 +34,9 @@ function buildCachedTimeline({ queryClient }: Session, now: number): WidgetEntry
 function refetchWithBrief({ queryClient }: Session): () => void {
   return queryClient.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated' || event.action.type !== 'fetch') return;
-    if (event.action.meta?.fetchMore || !matchQuery({ queryKey: BRIEF_QUERY_KEY }, event.query))
+    if (event.action.meta?.fetchMore || !matchQuery({ queryKey: QUERY_KEYS.brief }, event.query))
       return;
-    for (const queryKey of [SCHEDULE_QUERY_KEY, COUNTDOWN_QUERY_KEY]) {
+    for (const queryKey of [QUERY_KEYS.widgetSchedule, QUERY_KEYS.countdown]) {
       void queryClient.refetchQueries({ queryKey }, { cancelRefetch: false });
     }
   });
@@ -59,7 +58,12 @@ export const widgetPlugin: SessionPlugin = {
     }
 
     function observeData<Data>(query: UseQueryOptions<Data>): () => void {
-      const observer = new QueryObserver(queryClient, { ...query, notifyOnChangeProps: ['data'] });
+      const observer = new QueryObserver(queryClient, {
+        ...query,
+        notifyOnChangeProps: ['data'],
+        // At launch, stored data is refetched with the brief.
+        refetchOnMount: false,
+      });
       return observer.subscribe(publishTimeline);
     }
 
@@ -81,7 +85,8 @@ export const widgetPlugin: SessionPlugin = {
       queryClient.prefetchQuery({ ...getCountdownQuery(client), ...BACKGROUND_FETCH_OPTIONS }),
     ]);
     // The query has no observer if the session ended during the requests.
-    if (!queryClient.getQueryCache().find({ queryKey: SCHEDULE_QUERY_KEY })?.isActive()) return;
+    if (!queryClient.getQueryCache().find({ queryKey: QUERY_KEYS.widgetSchedule })?.isActive())
+      return;
     await services.widgets.setTimeline(buildCachedTimeline(session, services.clock.getNow()));
   },
 };

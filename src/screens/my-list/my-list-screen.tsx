@@ -16,7 +16,7 @@ import { SectionList } from '@/components/ui/section-list';
 import { useCategoryCounts, useMyList } from '@/hooks/queries/use-my-list';
 import type { Category } from '@/lib/api/generated';
 import { CATEGORIES } from '@/lib/format/categories';
-import { getEntryTarget } from '@/lib/offline/list-overlay';
+import { getEntryTarget } from '@/lib/offline/follow-target';
 import type { RootScreenProps } from '@/navigation/types';
 
 const FILTER_MIN_ROW_COUNT = 12;

@@ -15,7 +15,7 @@ import { formatList } from '@/lib/format/text';
 import { playConfirmationHaptic } from '@/lib/haptics';
 import type { RootScreenProps } from '@/navigation/types';
 
-const MAX_TITLE_COUNT = 2;
+const MAX_NAME_COUNT = 2;
 const UPGRADE_TITLE = 'Welcome to Morrow Plus';
 
 const FEATURES: Feature[] = [
@@ -31,9 +31,9 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   const enqueue = useEnqueue();
   const [hasUpgraded, setHasUpgraded] = useState(false);
   const refusedMutations = route.params?.refusedMutations ?? [];
-  const refusedTitles = formatList(
+  const refusedNames = formatList(
     [...new Set(refusedMutations.map(({ title }) => title))],
-    MAX_TITLE_COUNT,
+    MAX_NAME_COUNT,
   );
 
   useUpgradeListener(() => {
@@ -49,7 +49,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
         <>
           <FeatureList
             title="Follow everything with Morrow Plus"
-            message={formatPaywallReason(user, refusedTitles)}
+            message={formatPaywallReason(user, refusedNames)}
             features={FEATURES}
           />
           <CheckoutForm />
@@ -59,8 +59,8 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
           <FeatureList
             title={hasUpgraded ? UPGRADE_TITLE : 'You have Morrow Plus'}
             message={
-              hasUpgraded && refusedTitles
-                ? `You now follow ${refusedTitles}.`
+              hasUpgraded && refusedNames
+                ? `You now follow ${refusedNames}.`
                 : 'It works wherever you sign in.'
             }
             features={FEATURES}

@@ -22,7 +22,7 @@ export function RegionScreen({ navigation }: RootScreenProps<'Region'>): ReactEl
   const [initialRegion] = useState(user.region);
   const [query, setQuery] = useState('');
 
-  function selectRegion(region: string): void {
+  function handleRegionSelect(region: string): void {
     updatePreferences({ region });
     navigation.goBack();
   }
@@ -42,7 +42,7 @@ export function RegionScreen({ navigation }: RootScreenProps<'Region'>): ReactEl
             role="radio"
             label={name}
             isChecked={code === user.region}
-            onChange={() => selectRegion(code)}
+            onChange={() => handleRegionSelect(code)}
           />
         )}
         ListHeaderComponent={

@@ -1,4 +1,4 @@
-import { applyToWatchPrompts } from './watch-prompt-overlay';
+import { applyToWatchPrompts } from './alert-overlay';
 
 const ALERT = {
   dedupeKey: 'first',

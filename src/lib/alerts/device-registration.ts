@@ -1,0 +1,31 @@
+import type { Alert, RegisterDeviceData } from '@/lib/api/generated';
+
+import type { AlertStore } from './alert-store';
+
+const MAX_REPORTED_KEY_COUNT = 1000;
+
+export type DeviceRegistration = Required<RegisterDeviceData['body']>;
+
+export function createRegistration(store: AlertStore): DeviceRegistration {
+  const { permission, sentAlerts } = store.getState();
+  return {
+    hasNotificationPermission: permission === 'granted',
+    scheduledAlertKeys: sentAlerts.slice(-MAX_REPORTED_KEY_COUNT).map((alert) => alert.dedupeKey),
+  };
+}
+
+/** Returns whether the server would deliver each of `alerts` in the same way under both registrations. */
+export function isEquivalentRegistration(
+  left: DeviceRegistration,
+  right: DeviceRegistration,
+  alerts: Alert[],
+): boolean {
+  return (
+    left.hasNotificationPermission === right.hasNotificationPermission &&
+    alerts.every(
+      ({ dedupeKey }) =>
+        left.scheduledAlertKeys.includes(dedupeKey) ===
+        right.scheduledAlertKeys.includes(dedupeKey),
+    )
+  );
+}

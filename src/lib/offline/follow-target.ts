@@ -1,0 +1,41 @@
+import type {
+  Category,
+  CreatorKind,
+  CreatorSummary,
+  ItemSummary,
+  MyListEntry,
+  TargetType,
+} from '@/lib/api/generated';
+
+export type FollowTarget = ItemSummary | CreatorSummary;
+
+export interface FollowOptions {
+  isMuted: boolean;
+  isPrivate: boolean;
+}
+
+export const CREATOR_CATEGORIES: Record<CreatorKind, Category> = {
+  author: 'book',
+  artist: 'music',
+  performer: 'event',
+};
+
+export function isItem(target: FollowTarget): target is ItemSummary {
+  return 'lifecycle' in target;
+}
+
+export function getTargetType(target: FollowTarget): TargetType {
+  return isItem(target) ? 'item' : 'creator';
+}
+
+export function getTargetName(target: FollowTarget): string {
+  return 'name' in target ? target.name : target.title;
+}
+
+export function getListCategory(target: FollowTarget): Category {
+  return isItem(target) ? target.category : CREATOR_CATEGORIES[target.kind];
+}
+
+export function getEntryTarget(entry: MyListEntry): FollowTarget {
+  return entry.targetType === 'item' ? entry.item : entry.creator;
+}

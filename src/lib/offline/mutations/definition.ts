@@ -1,0 +1,66 @@
+import type { QueryKey } from '@tanstack/react-query';
+
+import type { ApiClient } from '@/lib/api/api-client';
+import type {
+  Alert,
+  Brief,
+  Category,
+  MyListPage,
+  Progress,
+  WatchPrompt,
+} from '@/lib/api/generated';
+
+import { getTargetName, type FollowOptions, type FollowTarget } from '../follow-target';
+
+/** The fields that every kind of mutation has. */
+export interface MutationTarget {
+  targetId: string;
+  /** Names the target in a message about the mutation. */
+  title: string;
+}
+
+export function getMutationTarget(target: FollowTarget): MutationTarget {
+  return { targetId: target.id, title: getTargetName(target) };
+}
+
+export interface FollowState extends FollowOptions {
+  isFollowed: boolean;
+  /** The `isMuted` that Undo of an unfollow restores. */
+  isMutedOnUndo: boolean;
+  hasLeftViewingGroup: boolean;
+}
+
+/** What a mutation can change. Several responses share a resource, such as an item's `progress`. */
+export interface Resources {
+  // These belong to one item or creator, and receive only the mutations of that target.
+  follow: FollowState;
+  progress: Progress;
+  /** Oldest first. */
+  episodeMarks: { episodeId: string; isDone: boolean }[];
+
+  // These receive the mutations of every target.
+  brief: Brief[];
+  myList: { category: Category; pages: MyListPage[] };
+  /** Only additions: `follow` and `episodeMarks` decide which alerts and prompts are canceled. */
+  alerts: Alert[];
+  watchPrompts: WatchPrompt[];
+}
+
+/** The options that the operations of all queued writes share. */
+export interface MutationRequest {
+  client: ApiClient;
+  path: { id: string };
+  body: { mutationId: string; updatedAt: string };
+  throwOnError: true;
+}
+
+export interface MutationDefinition<Mutation> {
+  /** Rejects unless the server acknowledges `mutation`. */
+  send: (mutation: Mutation, request: MutationRequest) => Promise<unknown>;
+  /** Each function is pure and idempotent: after a lost response, its input has `mutation` already. */
+  apply: {
+    [Name in keyof Resources]?: (resource: Resources[Name], mutation: Mutation) => Resources[Name];
+  };
+  /** Returns the key prefixes to invalidate once the server has acknowledged `mutation`. */
+  getAffectedQueryKeys: (mutation: Mutation) => QueryKey[];
+}

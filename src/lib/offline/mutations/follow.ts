@@ -1,0 +1,203 @@
+import {
+  setFollow,
+  type Brief,
+  type BriefEntry,
+  type ItemSummary,
+  type ListGroup,
+  type MyListEntry,
+  type Progress,
+} from '@/lib/api/generated';
+import { QUERY_KEYS, RELEASE_QUERY_KEYS } from '@/lib/api/query-keys';
+import { BRIEF_SECTION_NAMES, getSectionName, type BriefSectionName } from '@/lib/brief/sections';
+
+import {
+  getEntryTarget,
+  getListCategory,
+  getTargetType,
+  isItem,
+  type FollowTarget,
+} from '../follow-target';
+import {
+  getMutationTarget,
+  type FollowState,
+  type MutationDefinition,
+  type MutationTarget,
+  type Resources,
+} from './definition';
+
+export interface FollowMutation extends MutationTarget {
+  kind: 'follow';
+  /** Lets a list show the target before the server has the follow. */
+  summary: FollowTarget;
+  isFollowed: boolean;
+  /** Restores the mute that the unfollow removed. */
+  isUndo?: boolean;
+}
+
+const EMPTY_PROGRESS: Progress = {
+  airedCount: 0,
+  watchedCount: 0,
+  nextEpisode: null,
+  isFinished: false,
+  isLoved: false,
+};
+
+/** Copies only the summary fields, because `target` may be a whole details response. */
+function createSummary(target: FollowTarget, isFollowed: boolean): FollowTarget {
+  const common = { id: target.id, subtitle: target.subtitle, isFollowed };
+  if (!isItem(target)) {
+    return { ...common, kind: target.kind, name: target.name, imageUrl: target.imageUrl };
+  }
+  const { category, title, coverUrl, year, lifecycle, status, latestRelease, nextRelease } = target;
+  return {
+    ...common,
+    category,
+    title,
+    coverUrl,
+    year,
+    lifecycle,
+    status,
+    latestRelease,
+    nextRelease,
+    hasSchedule: target.hasSchedule,
+  };
+}
+
+export function createFollowMutation(target: FollowTarget, isFollowed: boolean): FollowMutation {
+  const summary = createSummary(target, isFollowed);
+  return { kind: 'follow', ...getMutationTarget(target), summary, isFollowed };
+}
+
+function updateFollowState(
+  state: FollowState,
+  { isFollowed, isUndo }: FollowMutation,
+): FollowState {
+  if (isFollowed)
+    return { ...state, isFollowed, isMuted: isUndo ? state.isMutedOnUndo : state.isMuted };
+  return {
+    ...state,
+    isFollowed,
+    isMuted: false,
+    isMutedOnUndo: state.isMuted,
+    hasLeftViewingGroup: true,
+  };
+}
+
+function getListGroup({ category, status, nextRelease }: ItemSummary): ListGroup {
+  if (category === 'tv') return status === 'out_now' ? 'coming_soon' : status;
+  if (category === 'movie') return status;
+  if (nextRelease?.date) return 'upcoming';
+  return status === 'out_now' ? 'released' : 'undated';
+}
+
+function createListEntry(target: FollowTarget): MyListEntry {
+  const options = { isMuted: false, isPrivate: false };
+  if (!isItem(target)) {
+    return {
+      ...options,
+      targetType: 'creator',
+      group: 'creators',
+      creator: target,
+      nextItem: null,
+    };
+  }
+  const group = getListGroup(target);
+  return {
+    ...options,
+    targetType: 'item',
+    group,
+    item: target,
+    progress: EMPTY_PROGRESS,
+    coViewers: [],
+  };
+}
+
+/** A new follow goes first, because only the server knows its position. */
+function updateList(
+  list: Resources['myList'],
+  { targetId, summary, isFollowed }: FollowMutation,
+): Resources['myList'] {
+  const { category, pages } = list;
+  const isOtherEntry = (entry: MyListEntry): boolean => getEntryTarget(entry).id !== targetId;
+  if (!isFollowed) {
+    return {
+      category,
+      pages: pages.map((page) => ({ ...page, entries: page.entries.filter(isOtherEntry) })),
+    };
+  }
+
+  const [firstPage, ...laterPages] = pages;
+  const isMissing =
+    getListCategory(summary) === category &&
+    pages.every((page) => page.entries.every(isOtherEntry));
+  if (!firstPage || !isMissing) return list;
+  const entries = [createListEntry(summary), ...firstPage.entries];
+  return { category, pages: [{ ...firstPage, entries }, ...laterPages] };
+}
+
+function insertByDate(
+  entries: BriefEntry[],
+  entry: BriefEntry,
+  section: BriefSectionName,
+): BriefEntry[] {
+  const { date } = entry;
+  const index = entries.findIndex((other) => {
+    if (date === null || other.date === null) return other.date === null;
+    return section === 'recentReleases' ? other.date < date : other.date > date;
+  });
+  return index === -1
+    ? [...entries, entry]
+    : [...entries.slice(0, index), entry, ...entries.slice(index)];
+}
+
+function addBriefItem(brief: Brief, item: ItemSummary): Brief {
+  const { id: itemId, category, title, subtitle, coverUrl } = item;
+  const result = { ...brief };
+  for (const release of [item.latestRelease, item.nextRelease]) {
+    const section = release && getSectionName(release, brief.today);
+    if (!release || !section) continue;
+    const entry = { ...release, itemId, category, title, subtitle, coverUrl };
+    result[section] = insertByDate(brief[section], entry, section);
+  }
+  return result;
+}
+
+function removeBriefItem(brief: Brief, itemId: string): Brief {
+  const result = { ...brief };
+  for (const section of BRIEF_SECTION_NAMES) {
+    result[section] = brief[section].filter((entry) => entry.itemId !== itemId);
+  }
+  return result;
+}
+
+/** `followCount` becomes at least 1 after a follow; only the server knows the exact counts. */
+function updateBrief(pages: Brief[], { targetId, summary, isFollowed }: FollowMutation): Brief[] {
+  if (!isFollowed) return pages.map((page) => removeBriefItem(page, targetId));
+
+  const isListed = pages.some((page) =>
+    BRIEF_SECTION_NAMES.some((section) => page[section].some(({ itemId }) => itemId === targetId)),
+  );
+  return pages.map((page, pageIndex) => {
+    const result = { ...page, followCount: Math.max(page.followCount, 1) };
+    return pageIndex === 0 && isItem(summary) && !isListed ? addBriefItem(result, summary) : result;
+  });
+}
+
+export const followDefinition: MutationDefinition<FollowMutation> = {
+  send: ({ summary, isFollowed, isUndo }, request) =>
+    setFollow({
+      ...request,
+      path: { ...request.path, targetType: getTargetType(summary) },
+      body: { ...request.body, isFollowed, isUndo },
+    }),
+  apply: { follow: updateFollowState, myList: updateList, brief: updateBrief },
+  getAffectedQueryKeys: ({ targetId, summary }) => [
+    ...RELEASE_QUERY_KEYS,
+    [...QUERY_KEYS[getTargetType(summary)], targetId],
+    [...QUERY_KEYS.myList, getListCategory(summary)],
+    QUERY_KEYS.currentUser,
+    QUERY_KEYS.feedUnseenCount,
+    QUERY_KEYS.groups,
+    QUERY_KEYS.suggestions,
+  ],
+};

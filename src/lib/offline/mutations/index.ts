@@ -1,0 +1,84 @@
+import type { QueryKey } from '@tanstack/react-query';
+
+import type { ApiClient } from '@/lib/api/api-client';
+
+import type { MutationDefinition, MutationRequest, Resources } from './definition';
+import { episodeMarksDefinition, type EpisodeMarksMutation } from './episode-marks';
+import { followDefinition, type FollowMutation } from './follow';
+import { followOptionsDefinition, type FollowOptionsMutation } from './follow-options';
+import { itemMarkDefinition, type ItemMarkMutation } from './item-mark';
+import { loveDefinition, type LoveMutation } from './love';
+import { watchPromptAnswerDefinition, type WatchPromptAnswerMutation } from './watch-prompt-answer';
+
+export { getMutationTarget, type FollowState, type Resources } from './definition';
+export { createFollowMutation } from './follow';
+
+interface MutationsByKind {
+  episode_marks: EpisodeMarksMutation;
+  follow: FollowMutation;
+  follow_options: FollowOptionsMutation;
+  item_mark: ItemMarkMutation;
+  love: LoveMutation;
+  watch_prompt_answer: WatchPromptAnswerMutation;
+}
+
+type MutationKind = keyof MutationsByKind;
+
+/** A queued write. It is stored as JSON, so an incompatible change needs a new queue version. */
+export type Mutation = MutationsByKind[MutationKind];
+
+const DEFINITIONS: { [Kind in MutationKind]: MutationDefinition<MutationsByKind[Kind]> } = {
+  episode_marks: episodeMarksDefinition,
+  follow: followDefinition,
+  follow_options: followOptionsDefinition,
+  item_mark: itemMarkDefinition,
+  love: loveDefinition,
+  watch_prompt_answer: watchPromptAnswerDefinition,
+};
+
+function getDefinition<Kind extends MutationKind>(
+  kind: Kind,
+): MutationDefinition<MutationsByKind[Kind]> {
+  return DEFINITIONS[kind];
+}
+
+/** Rejects unless the server acknowledges `mutation`. */
+export function sendMutation(
+  client: ApiClient,
+  mutation: Mutation,
+  { mutationId, updatedAt }: MutationRequest['body'],
+): Promise<unknown> {
+  return getDefinition(mutation.kind).send(mutation, {
+    client,
+    path: { id: mutation.targetId },
+    body: { mutationId, updatedAt },
+    throwOnError: true,
+  });
+}
+
+/** Returns `resource` as it will be once the server has `mutations`. */
+export function applyMutations<Name extends keyof Resources>(
+  name: Name,
+  resource: Resources[Name],
+  mutations: Mutation[],
+): Resources[Name] {
+  return mutations.reduce(
+    (result, mutation) => getDefinition(mutation.kind).apply[name]?.(result, mutation) ?? result,
+    resource,
+  );
+}
+
+export function getAffectedQueryKeys(mutations: Mutation[]): QueryKey[] {
+  const queryKeys = mutations.flatMap((mutation) =>
+    getDefinition(mutation.kind).getAffectedQueryKeys(mutation),
+  );
+  return [...new Set(queryKeys)];
+}
+
+export function filterResourceMutations(mutations: Mutation[], name: keyof Resources): Mutation[] {
+  return mutations.filter((mutation) => name in getDefinition(mutation.kind).apply);
+}
+
+export function filterTargetMutations(mutations: Mutation[], targetId: string): Mutation[] {
+  return mutations.filter((mutation) => mutation.targetId === targetId);
+}
