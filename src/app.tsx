@@ -10,7 +10,7 @@ import { SessionProvider } from '@/components/providers/session-provider';
 import { ThemeProvider } from '@/components/providers/theme-provider';
 import { Toaster } from '@/components/ui/toaster';
 import { RuntimeContext } from '@/hooks/use-runtime';
-import { useSessionTheme } from '@/hooks/use-session-theme';
+import { useSessionTheme } from '@/hooks/use-session';
 import type { AppRuntime } from '@/lib/runtime/app-runtime';
 import { FONT_ASSETS } from '@/lib/theme/fonts';
 import { SignedInApp } from '@/navigation/signed-in-app';

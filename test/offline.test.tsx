@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { markEpisodes } from '@/lib/api/generated';
-import { getCachedItem, MY_LIST_QUERY_ROOT } from '@/lib/offline/queries';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
+import { getCachedItem } from '@/lib/offline/queries';
 import { MAX_SERVER_ERROR_COUNT } from '@/lib/offline/replay';
 
 import { setUpApp } from './support/app-harness';
@@ -47,7 +48,7 @@ it('caches a mark from another device once My List shows it', async () => {
       updatedAt: START_TIME,
     },
   });
-  await queryClient.invalidateQueries({ queryKey: [MY_LIST_QUERY_ROOT] });
+  await queryClient.invalidateQueries({ queryKey: QUERY_KEYS.myList });
 
   await openMyList();
 

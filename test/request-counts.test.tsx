@@ -3,7 +3,7 @@ import { milliseconds } from 'date-fns';
 
 import { setUpApp } from './support/app-harness';
 import { pressButton, pressControl } from './support/interactions';
-import { fetchItem } from './support/tracking';
+import { fetchItem, followItem } from './support/tracking';
 import { openItem, openMyList, waitForOfflineData, waitForSync } from './support/tracking-screens';
 
 const MAX_LAUNCH_REQUEST_COUNT = 10;
@@ -54,8 +54,8 @@ async function relaunchAfter(elapsedMs) {
   await waitUntilIdle();
 }
 
+/** Compares lengths with `toHaveLength`, so that a failure prints `lines`. */
 function expectAtMost(lines, maxCount) {
-  console.log('DEBUG', lines);
   expect(lines).toHaveLength(Math.min(lines.length, maxCount));
 }
 
@@ -82,6 +82,17 @@ describe('a launch on the next day', () => {
 
     expect(await screen.findByText('Seen 5 of 8')).toBeOnTheScreen();
   });
+});
+
+it('refreshes another offline list at launch if its follows changed elsewhere', async () => {
+  await followItem(account.client, 'Drift Protocol');
+  await relaunchAfter(DAY_MS);
+  app.setOnline(false);
+
+  await openMyList();
+  await pressControl('tab', /^Games/);
+
+  expect(await screen.findByText('Drift Protocol')).toBeOnTheScreen();
 });
 
 describe('a mark makes at most 4 requests', () => {

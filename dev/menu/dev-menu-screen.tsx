@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ScrollScreen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { RuntimeContext } from '@/hooks/use-runtime';
-import { useSessionTheme } from '@/hooks/use-session-theme';
+import { useSessionTheme } from '@/hooks/use-session';
 
 import { AccountsSection } from './accounts-section';
 import { CalendarSection } from './calendar-section';

@@ -1,7 +1,10 @@
 import { addDays, lightFormat, startOfDay } from 'date-fns';
-import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
+import { createDateContext, type DateContext } from '@/lib/format/dates';
 import type { Clock } from '@/services/clock';
+
+import { useCalendars, useLocales } from 'expo-localization';
 
 import { useServices } from './use-runtime';
 
@@ -57,4 +60,16 @@ export function useNow(intervalMs = MINUTE_MS): number {
     return subscribeToTicks(clock, getNextTick, () => setNow(clock.getNow()));
   }, [clock, intervalMs]);
   return now;
+}
+
+/** Returns the last argument of the `lib/format` functions: today and the device's formats. */
+export function useDateContext(): DateContext {
+  const today = useToday();
+  const [{ regionCode }] = useLocales();
+  const [{ uses24hourClock }] = useCalendars();
+
+  return useMemo(
+    () => createDateContext(today, regionCode, uses24hourClock),
+    [today, regionCode, uses24hourClock],
+  );
 }

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { createContext, use, useCallback } from 'react';
 
 import type { Episode, ItemDetails, ItemSummary } from '@/lib/api/generated';
 import { formatEpisodeCode } from '@/lib/format/releases';
@@ -9,12 +9,23 @@ import { getLocalTime, getUnwatchedAiredEpisodes } from '@/lib/progress/episodes
 import { requestReviewIfFinished } from '@/lib/progress/store-review';
 import { showUndoToast } from '@/lib/toast';
 
-import { useRequestMarkScope } from './use-mark-scope';
 import { useEnqueue } from './use-mutation-queue';
 import { useSession } from './use-session';
 
 // The system's rating prompt would cover the Undo toast.
 const REVIEW_DELAY_MS = 6500;
+
+export interface MarkScopeRequest {
+  episodeCount: number;
+  isDone: boolean;
+  /** Not called if the user cancels. With `isPersonal`, co-viewers' marks stay as they are. */
+  onSelect: (isPersonal: boolean) => void;
+}
+
+type RequestMarkScope = (request: MarkScopeRequest) => void;
+
+/** Holds the function that asks whom a bulk mark is for, or null if there are no co-viewers. */
+export const MarkScopeContext = createContext<RequestMarkScope | null>(null);
 
 type MarkedEpisode = Pick<Episode, 'id' | 'season' | 'number'>;
 
@@ -24,7 +35,7 @@ export type MarkEpisodes = (episodes: MarkedEpisode[], isDone: boolean) => void;
 export function useMarkEpisodes({ id, title }: Pick<ItemSummary, 'id' | 'title'>): MarkEpisodes {
   const session = useSession();
   const enqueue = useEnqueue();
-  const requestScope = useRequestMarkScope();
+  const requestScope = use(MarkScopeContext);
 
   const enqueueMarks = useCallback(
     (episodes: MarkedEpisode[], isDone: boolean, isPersonal?: boolean) => {

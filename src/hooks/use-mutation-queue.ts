@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { formatCount } from '@/lib/format/text';
 import {
   filterResourceMutations,
   filterTargetMutations,
@@ -26,6 +27,17 @@ export function useQueueState<Selection>(selector: (state: QueueState) => Select
 
 export function useUnsyncedCount(): number {
   return useQueueState(countUnsyncedEntries);
+}
+
+/** Returns the sentence that says what a sign-out would lose, or null if everything is synced. */
+export function useUnsyncedWarning(): string | null {
+  const preferenceCount = useStore(
+    useSession().userStore,
+    (state) => Object.keys(state.pendingUpdate ?? {}).length,
+  );
+  const changeCount = useUnsyncedCount() + preferenceCount;
+  if (changeCount === 0) return null;
+  return `${formatCount(changeCount, 'change has', 'changes have')} not synced yet and would be lost.`;
 }
 
 export function useTargetMutations(targetId: string): Mutation[] {

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { useSignOut } from '@/hooks/queries/use-sign-in';
-import { useUnsyncedWarning } from '@/hooks/use-unsynced-warning';
+import { useUnsyncedWarning } from '@/hooks/use-mutation-queue';
 
 const CONSEQUENCE =
   'Alerts and widgets stop on this phone. Your list stays in your account for when you sign back in.';

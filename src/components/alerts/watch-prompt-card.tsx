@@ -5,7 +5,7 @@ import { ItemHeading } from '@/components/items/item-heading';
 import { Button } from '@/components/ui/button';
 import { Panel } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
-import { useAnswerWatchPrompt, useOpenWatchPrompt } from '@/hooks/queries/use-watch-prompt';
+import { useAnswerWatchPrompt, useOpenWatchPrompt } from './use-watch-prompt';
 import { formatList, joinDetails } from '@/lib/format/text';
 
 const MAX_NAME_COUNT = 3;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { RowGroup } from '@/components/ui/panel';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { useSubscription } from '@/hooks/queries/use-billing';
-import { useDateContext } from '@/hooks/use-date-context';
+import { useDateContext } from '@/hooks/use-clock';
 import { formatSubscription } from '@/lib/format/subscription';
 
 export function SubscriptionPanel(): ReactElement {

@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { TabHeader } from '@/components/navigation/tab-header';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
-import { useDateContext } from '@/hooks/use-date-context';
+import { useDateContext } from '@/hooks/use-clock';
 import { formatDate } from '@/lib/format/dates';
 
 // The window width, at font scale 1, below which a labeled button would truncate the date.

@@ -5,7 +5,7 @@ import { PosterRail } from '@/components/items/poster-rail';
 import { SectionList, type ListSection } from '@/components/ui/section-list';
 import type { BriefContent } from '@/hooks/queries/use-brief';
 import { useIsWide } from '@/hooks/use-layout';
-import { useNextPageRequest } from '@/hooks/queries/use-next-page-request';
+import { useNextPageRequest } from '@/hooks/use-next-page-request';
 import type { ScrollAnchor } from '@/components/ui/use-scroll-anchor';
 import type { BriefEntry } from '@/lib/api/generated';
 

@@ -3,7 +3,7 @@ import { YStack } from 'tamagui';
 
 import { PopularItemRow } from '@/components/items/popular-item-row';
 import { SectionHeader } from '@/components/ui/section-header';
-import { usePopularItems } from '@/hooks/queries/use-popular-items';
+import { usePopularItems } from '@/hooks/queries/use-suggestions';
 import type { BriefEntry } from '@/lib/api/generated';
 
 const MAX_ROW_COUNT = 8;

@@ -6,7 +6,7 @@ import { ItemRow } from '@/components/items/item-row';
 import { IconButton } from '@/components/ui/icon-button';
 import { MetaLine } from '@/components/ui/meta-line';
 import { Text } from '@/components/ui/text';
-import { useDateContext } from '@/hooks/use-date-context';
+import { useDateContext } from '@/hooks/use-clock';
 import { useOpenUrl } from '@/hooks/use-open-url';
 import type { CatalogChange, CatalogChangeKind } from '@/lib/api/generated';
 import {

@@ -3,8 +3,8 @@ import { View } from 'tamagui';
 
 import { ItemHeading } from '@/components/items/item-heading';
 import { Text } from '@/components/ui/text';
-import { useCountdown } from '@/hooks/queries/use-countdown';
-import { useDateContext } from '@/hooks/use-date-context';
+import { useCountdown } from './use-countdown';
+import { useDateContext } from '@/hooks/use-clock';
 import { formatReleaseDateTime, formatReleaseDetail } from '@/lib/format/releases';
 
 import { CountdownPanel } from './countdown-panel';

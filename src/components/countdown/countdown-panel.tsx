@@ -4,7 +4,7 @@ import { View, XStack } from 'tamagui';
 import { IconButton } from '@/components/ui/icon-button';
 import { Panel } from '@/components/ui/panel';
 import { useToday } from '@/hooks/use-clock';
-import { useSetCountdown, type ActiveCountdown } from '@/hooks/queries/use-countdown';
+import { useSetCountdown, type ActiveCountdown } from './use-countdown';
 import { formatImminentDay } from '@/lib/format/dates';
 
 import { CountdownDigits } from './countdown-digits';

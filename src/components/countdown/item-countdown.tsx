@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
-import { useCountdown } from '@/hooks/queries/use-countdown';
-import { useDateContext } from '@/hooks/use-date-context';
+import { useCountdown } from './use-countdown';
+import { useDateContext } from '@/hooks/use-clock';
 import { formatReleaseDateTime, formatReleaseDetail } from '@/lib/format/releases';
 
 import { CountdownPanel } from './countdown-panel';

@@ -12,7 +12,7 @@ import { PagingFooter } from '@/components/ui/paging-footer';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { CreatorQuery } from '@/hooks/queries/use-creator';
 import { useIsWide } from '@/hooks/use-layout';
-import { useNextPageRequest } from '@/hooks/queries/use-next-page-request';
+import { useNextPageRequest } from '@/hooks/use-next-page-request';
 import type { CreatorDetails } from '@/lib/api/generated';
 import { CREATOR_CATEGORIES } from '@/lib/offline/follow-target';
 

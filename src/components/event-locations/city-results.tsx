@@ -5,7 +5,7 @@ import { RowGroup } from '@/components/ui/panel';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { RowGroupSkeleton } from '@/components/ui/row-group-placeholder';
-import { useCitySearch } from '@/hooks/queries/use-cities';
+import { useCitySearch } from './use-cities';
 import type { City } from '@/lib/api/generated';
 
 interface CityResultsProps {

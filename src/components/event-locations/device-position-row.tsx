@@ -5,7 +5,7 @@ import { RowGroup } from '@/components/ui/panel';
 import { SectionNotice } from '@/components/ui/section-notice';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { Spinner } from '@/components/ui/spinner';
-import { useDevicePosition } from '@/hooks/queries/use-cities';
+import { useDevicePosition } from './use-cities';
 import type { NamedPosition } from '@/hooks/queries/use-event-locations';
 import { useServices } from '@/hooks/use-runtime';
 import { getErrorMessage } from '@/lib/api/error-messages';

@@ -6,7 +6,7 @@ import { FollowToggle } from '@/components/items/follow-toggle';
 import { ItemRow } from '@/components/items/item-row';
 import { MetaLine } from '@/components/ui/meta-line';
 import type { RowCardProps } from '@/components/ui/row-card';
-import { useDateContext } from '@/hooks/use-date-context';
+import { useDateContext } from '@/hooks/use-clock';
 import { CATEGORY_LABELS } from '@/lib/format/categories';
 import { formatItemStatus } from '@/lib/format/releases';
 import { isItem, type FollowTarget } from '@/lib/offline/follow-target';

@@ -9,7 +9,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { SectionNotice } from '@/components/ui/section-notice';
 import { RailSkeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { useHouseholdItems } from '@/hooks/queries/use-household';
-import { useNextPageRequest } from '@/hooks/queries/use-next-page-request';
+import { useNextPageRequest } from '@/hooks/use-next-page-request';
 import type { ItemLabel } from '@/lib/api/generated';
 
 /** `itemCount` is undefined until the items have loaded. */

@@ -3,7 +3,7 @@ import { View } from 'tamagui';
 
 import { SettingsRow } from '@/components/ui/settings-row';
 import { Sheet } from '@/components/ui/sheet';
-import { useDateContext } from '@/hooks/use-date-context';
+import { useDateContext } from '@/hooks/use-clock';
 import { useMarkEpisodes, type MarkEpisodes } from '@/hooks/use-mark-episodes';
 import type { Episode, ItemDetails } from '@/lib/api/generated';
 import { formatDate } from '@/lib/format/dates';

@@ -3,8 +3,8 @@ import { useCallback, useRef, useState, type ReactElement } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { DetailsLayout } from '@/components/details/details-layout';
-import { useDateContext } from '@/hooks/use-date-context';
 import type { ItemQuery } from '@/hooks/queries/use-item';
+import { useDateContext } from '@/hooks/use-clock';
 import { useIsWide } from '@/hooks/use-layout';
 import { useMarkEpisodes } from '@/hooks/use-mark-episodes';
 import { useSeasonSelection } from './use-season-selection';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Chip } from '@/components/ui/chip';
 import { MetaLine } from '@/components/ui/meta-line';
 import { Text } from '@/components/ui/text';
-import { useDateContext } from '@/hooks/use-date-context';
+import { useDateContext } from '@/hooks/use-clock';
 import type { ItemDetails } from '@/lib/api/generated';
 import { formatImminentDay } from '@/lib/format/dates';
 import {

@@ -4,7 +4,7 @@ import { View } from 'tamagui';
 import { Banner } from '@/components/ui/banner';
 import { SectionList } from '@/components/ui/section-list';
 import { ListSkeleton } from '@/components/ui/skeleton';
-import { usePopularItems } from '@/hooks/queries/use-popular-items';
+import { usePopularItems } from '@/hooks/queries/use-suggestions';
 
 import { PopularItemRow } from './popular-item-row';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { MetaLine } from '@/components/ui/meta-line';
-import { useDateContext } from '@/hooks/use-date-context';
+import { useDateContext } from '@/hooks/use-clock';
 import type { ItemSummary, Release } from '@/lib/api/generated';
 import { formatReleaseDateTime, formatReleaseDetail } from '@/lib/format/releases';
 

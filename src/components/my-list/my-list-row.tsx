@@ -7,8 +7,8 @@ import { ItemRow } from '@/components/items/item-row';
 import { Chip } from '@/components/ui/chip';
 import { MetaLine } from '@/components/ui/meta-line';
 import { Text } from '@/components/ui/text';
-import { useDateContext } from '@/hooks/use-date-context';
 import { useListEntry } from '@/hooks/queries/use-my-list';
+import { useDateContext } from '@/hooks/use-clock';
 import type { MyListCreatorEntry, MyListEntry, MyListItemEntry } from '@/lib/api/generated';
 import {
   formatEpisodeCode,

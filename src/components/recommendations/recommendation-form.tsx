@@ -11,7 +11,7 @@ import { RowGroupPlaceholder } from '@/components/ui/row-group-placeholder';
 import { SheetFooter } from '@/components/ui/sheet-footer';
 import { Text } from '@/components/ui/text';
 import { useFriends } from '@/hooks/queries/use-friends';
-import { useSendRecommendation } from '@/hooks/queries/use-send-recommendation';
+import { useSendRecommendation } from './use-send-recommendation';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { formatNames } from '@/lib/format/viewing-groups';
 import type { RecommendationValues } from '@/lib/forms/recommendation-schema';

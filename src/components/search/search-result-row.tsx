@@ -6,7 +6,7 @@ import { CreatorRow } from '@/components/items/creator-row';
 import { FollowToggle } from '@/components/items/follow-toggle';
 import { ItemRow } from '@/components/items/item-row';
 import { MetaLine } from '@/components/ui/meta-line';
-import { useDateContext } from '@/hooks/use-date-context';
+import { useDateContext } from '@/hooks/use-clock';
 import type { ItemSummary, SearchResult } from '@/lib/api/generated';
 import { formatItemStatus } from '@/lib/format/releases';
 import { joinDetails } from '@/lib/format/text';

@@ -5,10 +5,10 @@ import { ConfirmActionRow } from '@/components/ui/confirm-action-row';
 import { RowGroup } from '@/components/ui/panel';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SettingsRow } from '@/components/ui/settings-row';
-import { useDeleteAccount } from '@/hooks/queries/use-account-data';
+import { useDeleteAccount } from './use-account-data';
 import { useSubscription } from '@/hooks/queries/use-billing';
 import { useCurrentUser } from '@/hooks/queries/use-current-user';
-import { useDateContext } from '@/hooks/use-date-context';
+import { useDateContext } from '@/hooks/use-clock';
 import { formatSubscription, PLAN_LABELS } from '@/lib/format/subscription';
 
 import { ExportRow } from './export-row';

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { SettingsRow } from '@/components/ui/settings-row';
 import { useCurrentUser, useUpdatePreferences } from '@/hooks/queries/use-current-user';
-import { useDateContext } from '@/hooks/use-date-context';
+import { useDateContext } from '@/hooks/use-clock';
 import { formatHour } from '@/lib/format/dates';
 import { formatTimeZone } from '@/lib/format/time-zones';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Icon } from '@/components/icons/icon';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { Spinner } from '@/components/ui/spinner';
-import { type ExportKind, useShareExport } from '@/hooks/queries/use-account-data';
+import { type ExportKind, useShareExport } from './use-account-data';
 
 interface ExportRowProps {
   kind: ExportKind;

@@ -4,7 +4,7 @@ import { View, XStack } from 'tamagui';
 import { Pressable } from '@/components/ui/pressable';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { useDateContext } from '@/hooks/use-date-context';
+import { useDateContext } from '@/hooks/use-clock';
 import { useHasLargeText } from '@/hooks/use-layout';
 import { formatHour } from '@/lib/format/dates';
 import { SIZE } from '@/lib/theme/metrics';

@@ -6,7 +6,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { Switch } from '@/components/ui/switch';
 import { useCurrentUser, useUpdatePreferences } from '@/hooks/queries/use-current-user';
-import { useDateContext } from '@/hooks/use-date-context';
+import { useDateContext } from '@/hooks/use-clock';
 import { useHasLargeText } from '@/hooks/use-layout';
 import type { SwitchableAlertKind } from '@/lib/api/generated';
 import { formatHour } from '@/lib/format/dates';

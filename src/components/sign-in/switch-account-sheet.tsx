@@ -2,9 +2,9 @@ import { type ReactElement, useEffect } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useCurrentUser } from '@/hooks/queries/use-current-user';
+import { useUnsyncedWarning } from '@/hooks/use-mutation-queue';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useOpenedSignInLink } from '@/hooks/queries/use-sign-in';
-import { useUnsyncedWarning } from '@/hooks/use-unsynced-warning';
 import { hasErrorCode } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { showErrorToast } from '@/lib/toast';

@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { FollowToggle } from '@/components/items/follow-toggle';
 import { ItemRow } from '@/components/items/item-row';
 import { MetaLine } from '@/components/ui/meta-line';
-import { useDateContext } from '@/hooks/use-date-context';
+import { useDateContext } from '@/hooks/use-clock';
 import type { ItemSummary } from '@/lib/api/generated';
 import { formatReleaseDate, formatReleaseDetail } from '@/lib/format/releases';
 import { joinDetails } from '@/lib/format/text';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'tamagui';
 
-import type { Paging } from '@/hooks/queries/use-next-page-request';
+import type { Paging } from '@/hooks/use-next-page-request';
 
 import { Banner } from './banner';
 import { Spinner } from './spinner';

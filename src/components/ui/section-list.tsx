@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBottomPadding } from './use-bottom-padding';
 import { useIsWide } from '@/hooks/use-layout';
-import { useNextPageRequest, type Paging } from '@/hooks/queries/use-next-page-request';
+import { useNextPageRequest, type Paging } from '@/hooks/use-next-page-request';
 import { useRefreshControl } from './use-refresh-control';
 import { useScrollAnchor, type SharedAnchorRef } from './use-scroll-anchor';
 import { SPACE } from '@/lib/theme/metrics';

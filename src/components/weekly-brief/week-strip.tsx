@@ -6,7 +6,7 @@ import { View, XStack } from 'tamagui';
 import { Cover, getPosterHeight, THUMBNAIL_WIDTH } from '@/components/ui/cover';
 import { Panel } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
-import { useDateContext } from '@/hooks/use-date-context';
+import { useDateContext } from '@/hooks/use-clock';
 import { useColumnWidth } from '@/hooks/use-layout';
 import type { WeeklyBriefDay } from '@/lib/api/generated';
 import { formatDate } from '@/lib/format/dates';

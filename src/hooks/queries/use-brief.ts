@@ -19,7 +19,7 @@ import { getCachedItem } from '@/lib/offline/queries';
 
 import { useToday } from '@/hooks/use-clock';
 import { useResourceMutations } from '@/hooks/use-mutation-queue';
-import type { Paging } from './use-next-page-request';
+import type { Paging } from '@/hooks/use-next-page-request';
 import { useSession } from '@/hooks/use-session';
 
 const PAGE_SIZE = 50;

@@ -13,7 +13,7 @@ import {
 import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { removeDuplicateIds } from '@/lib/collections';
 
-import { useRefetchOnFocus } from './use-refetch-on-focus';
+import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 import { useApiClient } from '@/hooks/use-session';
 
 const PAGE_SIZE = 30;

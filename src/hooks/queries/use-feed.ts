@@ -18,7 +18,7 @@ import {
 import { QUERY_KEYS } from '@/lib/api/query-keys';
 
 import { useCurrentUser } from './use-current-user';
-import { useRefetchOnFocus } from './use-refetch-on-focus';
+import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 import { useApiClient, useSession } from '@/hooks/use-session';
 
 const PAGE_SIZE = 30;

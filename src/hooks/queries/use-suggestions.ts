@@ -8,7 +8,9 @@ import {
 import { getErrorMessage } from '@/lib/api/error-messages';
 import {
   getSuggestions,
+  listPopularItems,
   updateRecommendation,
+  type ItemSummary,
   type Recommendation,
   type Suggestions,
 } from '@/lib/api/generated';
@@ -16,7 +18,7 @@ import { invalidateQueryKeys } from '@/lib/api/invalidation';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { showErrorToast, showUndoToast } from '@/lib/toast';
 
-import { useRefetchOnFocus } from './use-refetch-on-focus';
+import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 import { useApiClient, useSession } from '@/hooks/use-session';
 
 export function useSuggestions(): UseQueryResult<Suggestions> {
@@ -26,6 +28,15 @@ export function useSuggestions(): UseQueryResult<Suggestions> {
     queryKey: QUERY_KEYS.suggestions,
     queryFn: async ({ signal }) =>
       (await getSuggestions({ client, signal, throwOnError: true })).data,
+  });
+}
+
+export function usePopularItems(): UseQueryResult<ItemSummary[]> {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: QUERY_KEYS.popularItems,
+    queryFn: async ({ signal }) =>
+      (await listPopularItems({ client, signal, throwOnError: true })).data.items,
   });
 }
 

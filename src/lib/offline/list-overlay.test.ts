@@ -1,6 +1,7 @@
 import { getShowProgress } from '@/lib/progress/episodes';
 
-import { applyToListEntry } from './list-overlay';
+import { applyToList, applyToListEntry } from './list-overlay';
+import { createFollowMutation } from './mutations';
 
 const TIME = { today: '2027-01-08', now: Date.parse('2027-01-08T12:00:00Z') };
 
@@ -24,6 +25,14 @@ function createEntry(watchedNumbers) {
 function createMark(number, isDone = true) {
   return { kind: 'episode_marks', targetId: 'show', episodeIds: [`episode-${number}`], isDone };
 }
+
+it('keeps a row and its progress through an unfollow that is undone', () => {
+  const entry = createEntry([1, 2]);
+  const pages = [{ entries: [entry] }];
+  const follows = [createFollowMutation(entry.item, false), createFollowMutation(entry.item, true)];
+
+  expect(applyToList(pages, 'tv', follows)).toEqual(pages);
+});
 
 describe('a row with a mark that the cached show lacks', () => {
   it('keeps that mark when another is queued', () => {

@@ -198,7 +198,29 @@ describe('an acknowledged mutation', () => {
     expect(device.getDisplayedItem(MOVIE.id).progress.isLoved).toBe(true);
   });
 
-  it('updates isFollowed in every cached resource', async () => {
+  it('invalidates only the queries that its kind names', async () => {
+    const { queryClient } = device.context;
+    queryClient.setQueryData(['item', 'other'], { ...MOVIE, id: 'other' });
+
+    await device.queue.enqueue(createLove());
+    await device.waitUntilQueueIsEmpty();
+
+    expect(queryClient.getQueryState(['item', MOVIE.id]).isInvalidated).toBe(true);
+    expect(queryClient.getQueryState(['item', 'other']).isInvalidated).toBe(false);
+  });
+
+  it('is published to listeners, unlike a refused one', async () => {
+    const listener = jest.fn();
+    device.queue.subscribeToAcknowledgements(listener);
+    httpAdapter.mockRejectedValueOnce(createFailure(404, 'not_found'));
+    await enqueueOffline(createLove('refused'), createLove());
+
+    await restoreConnection();
+
+    expect(listener.mock.calls).toEqual([[[createLove()]]]);
+  });
+
+  it('updates isFollowed in a cached search', async () => {
     const { queryClient } = device.context;
     const creator = { id: 'creator', kind: 'artist', isFollowed: false };
     queryClient.setQueryData(['search', 'vale'], { results: [creator] });

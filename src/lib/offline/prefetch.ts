@@ -1,5 +1,5 @@
 import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
-import { milliseconds } from 'date-fns';
+import { addDays, milliseconds } from 'date-fns';
 
 import { ApiError } from '@/lib/api/api-error';
 import type { Category, MyListItemEntry, MyListPage } from '@/lib/api/generated';
@@ -53,7 +53,9 @@ function isShowCurrent({ queryClient, services }: SessionContext, entry: MyListI
   if (!show || Date.now() - fetchedAt >= MAX_AGE_MS) return false;
 
   const time = getLocalTime(services.clock.getNow());
-  const currentShow = advanceSchedule(applyToItem(show, [], time), time.today, show.episodes);
+  // A row's `nextRelease` is the first one after today.
+  const tomorrow = getLocalTime(addDays(time.now, 1).getTime()).today;
+  const currentShow = advanceSchedule(applyToItem(show, [], time), tomorrow, show.episodes);
   return matchesListEntry(currentShow, entry);
 }
 

@@ -11,8 +11,8 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { WeeklyBriefList } from '@/components/weekly-brief/weekly-brief-list';
 import { WeeklyBriefSkeleton } from '@/components/weekly-brief/weekly-brief-skeleton';
 import { useCurrentUser } from '@/hooks/queries/use-current-user';
-import { useDateContext } from '@/hooks/use-date-context';
 import { useWeeklyBrief } from '@/hooks/queries/use-weekly-brief';
+import { useDateContext } from '@/hooks/use-clock';
 import { formatDate } from '@/lib/format/dates';
 import type { RootScreenProps } from '@/navigation/types';
 

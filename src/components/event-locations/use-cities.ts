@@ -10,7 +10,7 @@ import { getNearestCity, searchCities, type City } from '@/lib/api/generated';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
 
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
-import type { NamedPosition } from './use-event-locations';
+import type { NamedPosition } from '@/hooks/queries/use-event-locations';
 import { useApiClient, useSession } from '@/hooks/use-session';
 
 const SEARCH_DEBOUNCE_MS = 200;

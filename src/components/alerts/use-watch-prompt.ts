@@ -10,7 +10,7 @@ import { undoPromptAnswer } from '@/lib/progress/undo-prompt-answer';
 import { showToast, showUndoToast } from '@/lib/toast';
 
 import { useNow } from '@/hooks/use-clock';
-import { useCurrentUser } from './use-current-user';
+import { useCurrentUser } from '@/hooks/queries/use-current-user';
 import { useEnqueueErrorHandler, useQueueState } from '@/hooks/use-mutation-queue';
 import { useSession } from '@/hooks/use-session';
 
