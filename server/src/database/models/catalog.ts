@@ -67,6 +67,8 @@ interface CreatorItem {
   itemId: string;
   /** Whether the creator's own listing has named the item, rather than only a search result. */
   isListed: boolean;
+  /** An upper bound of the item's dates, or null for none. See `updateMaxReleaseDates`. */
+  maxReleaseDate: string | null;
 }
 
 export interface StoredRelease {
@@ -175,6 +177,7 @@ export function defineCatalogModels(sequelize: Sequelize): CatalogModels {
       creatorId: createTextKey(),
       itemId: createTextKey(),
       isListed: DataTypes.BOOLEAN,
+      maxReleaseDate: DataTypes.TEXT,
     }),
     Release: sequelize.define('releases', {
       id: createSerialKey(),

@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
 
-import { setReleaseDate } from '../../../test/alerts.js';
 import {
   buildWeeklyEpisodes,
   createCreator,
@@ -12,14 +11,20 @@ import {
   insertRows,
 } from '../../../test/factories.js';
 import {
+  buildAlbum,
+  buildCreator,
+  buildEpisodes,
   buildItem,
   buildRelease,
   followFirstResult,
   getTitles,
   listBriefTitles,
+  startFollowing,
   startStubCatalog,
 } from '../../../test/stub-catalog.js';
 import { startTestServer } from '../../../test/test-server.js';
+import { storeItems } from '../../modules/catalog/storage/item-service.js';
+import { mergeTargets } from '../../modules/catalog/storage/merge-service.js';
 
 async function createViewerAt(now, attributes = {}) {
   return createUser(await startTestServer({ now }), attributes);
@@ -184,12 +189,44 @@ describe('followed creators', () => {
   });
 
   it('lists a work whose date moves from the past into the future', async () => {
-    const { user, creators } = await followCreators(1);
-    const item = await createItem(user.server, { date: '2026-11-05', creators });
+    const artist = buildCreator('artist', 'Juniper Vale');
+    const album = buildAlbum(artist, 'Low Tide', '2026-11-05');
+    const { user, server } = await startFollowing([artist, album]);
+    const movedAlbum = { ...album, releases: [buildRelease('album', '2027-03-05')] };
 
-    await setReleaseDate(user.server, item, '2027-03-05');
+    await server.context.database.runWriteTransaction(() =>
+      storeItems(server.context, { provider: 'stub', depth: 'details' }, [movedAlbum]),
+    );
 
     expect((await getBrief(user)).upcomingReleases).toMatchObject([{ date: '2027-03-05' }]);
+  });
+
+  it('lists an old work into which an upcoming duplicate is merged', async () => {
+    const artist = buildCreator('artist', 'Juniper Vale');
+    const { user, server } = await startFollowing([artist, buildAlbum(artist, 'Low Tide', '2020')]);
+    const { database } = server.context;
+    const album = await database.models.Item.findOne();
+    const duplicate = await createItem(server, { date: '2027-03-05' });
+
+    await database.runWriteTransaction(() => mergeTargets(database, duplicate.id, album.id));
+
+    expect(await listBriefTitles(user)).toEqual(['Low Tide']);
+  });
+
+  it('lists a show whose season is dated before its next episode', async () => {
+    const artist = buildCreator('artist', 'Juniper Vale');
+    const show = buildItem('tv', 'On Tour', {
+      creators: [artist],
+      releases: [buildRelease('season', '2026-12-01', { season: 1 })],
+      episodes: buildEpisodes('2026-12-01', 20),
+    });
+    const { user, server } = await startFollowing([artist, show]);
+
+    await server.context.database.runWriteTransaction(() =>
+      storeItems(server.context, { provider: 'stub', depth: 'details' }, [show]),
+    );
+
+    expect(getTitles((await getBrief(user)).upcomingReleases)).toEqual(['On Tour']);
   });
 
   it('lists the latest and the next episode of a show', async () => {

@@ -3,7 +3,7 @@ import { Op } from 'sequelize';
 import type { Database, SqlParameters } from '../../../database/database.js';
 import type { Item } from '../../../database/models/catalog.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import { pickByIds } from '../../../lib/collections.js';
+import { pickByIds, splitIntoChunks } from '../../../lib/collections.js';
 import { getRegionalReleases } from './regional-releases.js';
 import { selectScheduleSources } from './releases-sql.js';
 import {
@@ -41,15 +41,22 @@ export async function listItemSchedules(
   return sources.map((source) => createItemSchedule(source, viewer));
 }
 
+/** Lets the reader connections share a long list. */
+const ITEMS_PER_QUERY = 150;
+
 /** Returns the items in the order of `itemIds`, skipping unknown ids. */
 export async function listScheduledItems(
   database: Database,
   viewer: Viewer,
   itemIds: string[],
 ): Promise<ScheduledItem[]> {
-  if (itemIds.length === 0) return [];
-  const sources = await selectScheduleSources(database, viewer, itemIds);
-  return pickByIds(sources, itemIds).map((source) => createScheduledItem(source, viewer));
+  const chunks = await Promise.all(
+    splitIntoChunks(itemIds, ITEMS_PER_QUERY).map(async (chunkIds) => {
+      const sources = await selectScheduleSources(database, viewer, chunkIds);
+      return pickByIds(sources, chunkIds).map((source) => createScheduledItem(source, viewer));
+    }),
+  );
+  return chunks.flat();
 }
 
 /** Returns the releases of `item` for `region`, in date order. */

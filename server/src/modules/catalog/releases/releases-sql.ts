@@ -83,3 +83,18 @@ export function selectCalendarSources(
     { itemIds, region, ...getAirDateRange(range) },
   );
 }
+
+/**
+ * Copies the last release date of each of `itemIds` to its creators' credits, with which a query
+ * skips their back catalogs. A show gets none, because its episodes date it. Call it after writing
+ * an item's releases or credits.
+ */
+export function updateMaxReleaseDates(database: Database, itemIds: string[]): Promise<void> {
+  return database.executeStatement(
+    `UPDATE creator_items SET max_release_date = (
+       SELECT max(date) FROM releases JOIN items ON items.id = releases.item_id
+       WHERE items.id = creator_items.item_id AND category <> 'tv')
+     WHERE item_id IN (SELECT value FROM json_each($itemIds))`,
+    { itemIds },
+  );
+}

@@ -5,6 +5,7 @@ import type { Database } from '../../../database/database.js';
 import { upsertRows } from '../../../database/upsert-rows.js';
 import { groupBy } from '../../../lib/collections.js';
 import type { ProviderItem } from '../../../providers/catalog-provider.js';
+import { updateMaxReleaseDates } from '../releases/releases-sql.js';
 import { storeCreators } from './creator-service.js';
 import { stripNul, type EntrySource } from './entry-source.js';
 import { identifyEntries } from './identity-service.js';
@@ -91,6 +92,7 @@ export async function storeItems(
 
   await writeUpdates(database, provider, updates);
   const survivingCreatorIds = await linkCreators(context, provider, entries);
+  await updateMaxReleaseDates(database, itemIds);
   await storeLinks(database, provider, entries);
   if (source.depth !== 'summary') {
     const fetches = entries.map(({ id }) => ({ targetId: id, provider }));

@@ -2,6 +2,7 @@ import { Op } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
 import { upsertRows } from '../../../database/upsert-rows.js';
+import { updateMaxReleaseDates } from '../releases/releases-sql.js';
 
 /** The items that `provider` names as a creator's works and events. */
 interface Listing {
@@ -25,6 +26,7 @@ export async function addListedItems(
   const newItemIds = [...new Set(itemIds)].filter((itemId) => !listedIds.has(itemId));
   const rows = newItemIds.map((itemId) => ({ creatorId, itemId, isListed: true }));
   await upsertRows(CreatorItem, rows);
+  await updateMaxReleaseDates(database, newItemIds);
   return { isFirstListing, newItemIds };
 }
 

@@ -1,6 +1,7 @@
 import { Op } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
+import { updateMaxReleaseDates } from '../releases/releases-sql.js';
 import {
   EPISODE_REFERENCES,
   getModel,
@@ -84,6 +85,7 @@ export async function mergeTargets(
     await getModel(database, reference).update({ [reference.attribute]: survivorId }, { where });
   }
   await updateEpisodeItemIds(database, survivorId);
+  await updateMaxReleaseDates(database, [survivorId]);
 
   const { Item, Creator, MergedTarget } = database.models;
   await Item.destroy({ where: { id: duplicateId } });

@@ -70,7 +70,7 @@ export function selectFollowPaths(
        SELECT user_id, item_id, target_type, is_muted, followed_at
        FROM follows JOIN creator_items ON creator_id = target_id
        WHERE user_id IN (SELECT value FROM json_each($userIds)) AND target_type = 'creator'
-         AND is_followed AND is_listed)
+         AND is_followed AND is_listed AND coalesce(max_release_date >= $startDate, true))
      SELECT json_group_array(json_object(
        'userId', user_id, 'itemId', item_id, 'isMuted', is_muted, 'followedAt', followed_at,
        'work', CASE target_type WHEN 'creator' THEN (
@@ -117,9 +117,7 @@ export function selectCreatorWorks(
          'latitude', latitude, 'longitude', longitude))) AS json
      FROM creator_items JOIN items ON items.id = item_id
      WHERE creator_id IN (SELECT value FROM json_each($creatorIds)) AND is_listed
-       AND ($minReleaseDate IS NULL OR category = 'tv' OR EXISTS (
-         SELECT 1 FROM releases
-         WHERE item_id = items.id AND (date >= $minReleaseDate OR date IS NULL)))`,
+       AND coalesce(max_release_date >= $minReleaseDate, true)`,
     { creatorIds, minReleaseDate },
   );
 }

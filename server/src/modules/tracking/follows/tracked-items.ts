@@ -79,8 +79,8 @@ export async function listTrackedItems(
 }
 
 /**
- * Returns the works that `userId` tracks by following each of `creatorIds`, or would track. With
- * `minReleaseDate`, only shows and the works that have a release from that day on or undated.
+ * Returns the works that `userId` tracks by following each of `creatorIds`, or would track. It
+ * omits those whose last release is before `minReleaseDate`, but never a show or an undated work.
  */
 export async function listCreatorWorks(
   database: Database,
