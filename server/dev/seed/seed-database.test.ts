@@ -3,7 +3,7 @@ import path from 'node:path';
 import { describe, expect, it } from 'vitest';
 
 import { createSession } from '../../src/modules/accounts/auth/session-service.js';
-import { countFollows } from '../../src/modules/tracking/follows/queries.js';
+import { countFollows } from '../../src/modules/accounts/users/queries.js';
 import { startTestServer } from '../../test/test-server.js';
 import { createFakeCatalogProvider } from '../catalog/fake-catalog-provider.js';
 import { seedDatabase } from './seed-database.js';
