@@ -100,6 +100,22 @@ describe('suggestions', () => {
 
     expect(creatorWorks).toMatchObject([{ item: { title: 'New' }, lovedItem: { title: 'Loved' } }]);
   });
+
+  it('suggests an undated work once, for the latest loved item of its creators', async () => {
+    const [maya] = await startWithUsers('Maya');
+    const { server } = maya;
+    const creators = [await createCreator(server), await createCreator(server)];
+    await loveItem(maya, await createItem(server, { creators }));
+    server.setNow('2027-02-02T12:00:00Z');
+    await loveItem(maya, await createItem(server, { title: 'Latest', creators: [creators[1]] }));
+    await createItem(server, { title: 'New', releases: [{ type: 'publication' }], creators });
+
+    const { creatorWorks } = await getBody(maya, '/suggestions');
+
+    expect(creatorWorks).toMatchObject([
+      { item: { title: 'New' }, lovedItem: { title: 'Latest' } },
+    ]);
+  });
 });
 
 describe('works of an unfollowed creator', () => {

@@ -1,4 +1,4 @@
-import { ICalCalendar, ICalEventTransparency } from 'ical-generator';
+import { ICalCalendar, ICalEvent, ICalEventTransparency } from 'ical-generator';
 
 import type { AppContext } from '../../../context.js';
 import type { Database } from '../../../database/database.js';
@@ -6,7 +6,10 @@ import { upsertRows } from '../../../database/upsert-rows.js';
 import { addDays } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { listCalendarEvents } from './events.js';
+import { foldLines } from './line-folding.js';
 import type { CalendarEvent } from './schemas.js';
+
+const CALENDAR_FOOTER = 'END:VCALENDAR';
 
 /** Increments the sequence of each event that changed since its last export. Returns them by uid. */
 function updateSequences(
@@ -39,7 +42,9 @@ export async function exportCalendar(context: AppContext, viewer: Viewer): Promi
   const calendar = new ICalCalendar({
     name: 'Morrow',
     prodId: { company: 'Morrow', product: 'Morrow' },
-    events: events.map((event) => ({
+  });
+  const eventTexts = events.map((event) => {
+    const data = {
       id: `${event.uid}@${hostname}`,
       sequence: sequencesByUid.get(event.uid),
       stamp: new Date(viewer.now),
@@ -50,8 +55,9 @@ export async function exportCalendar(context: AppContext, viewer: Viewer): Promi
       summary: event.title,
       description: event.description,
       url: event.url,
-    })),
+    };
+    return foldLines(new ICalEvent(data, calendar).toString());
   });
-  // RFC 5545 ends every line with CRLF; ical-generator omits the last one.
-  return `${calendar.toString()}\r\n`;
+  const header = calendar.toString().replace(CALENDAR_FOOTER, '');
+  return `${header}${eventTexts.join('')}${CALENDAR_FOOTER}\r\n`;
 }

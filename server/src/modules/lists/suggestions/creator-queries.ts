@@ -3,6 +3,7 @@ import { col, fn, Op } from 'sequelize';
 import type { Database } from '../../../database/database.js';
 import type { CreatorKind } from '../../../lib/catalog-enums.js';
 import { groupBy } from '../../../lib/collections.js';
+import { compareText } from '../../../lib/text.js';
 import { addDays } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { listCreatorWorks } from '../../tracking/follows/tracked-items.js';
@@ -60,7 +61,9 @@ export async function getLovedItemIdsByWorkId(
   const works = await listCreatorWorks(database, userId, creatorIds, minReleaseDate);
   const workIds = works.map(({ itemId }) => itemId);
   const newWorkIds = await getNewWorkIds(database, workIds, minReleaseDate);
-  const newWorks = works.filter(({ itemId }) => newWorkIds.has(itemId));
+  const newWorks = works
+    .filter(({ itemId }) => newWorkIds.has(itemId))
+    .sort((left, right) => compareText(left.itemId, right.itemId));
   const worksByCreatorId = groupBy(newWorks, ({ creatorId }) => creatorId);
 
   const lovedItemIdsByWorkId = new Map<string, string>();
