@@ -1,9 +1,7 @@
-import { Op, type WhereOptions } from 'sequelize';
+import { Op } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
 import type { User } from '../../../database/models/accounts.js';
-import type { FeedEvent } from '../../../database/models/friends.js';
-import { groupBy } from '../../../lib/collections.js';
 import { compareText } from '../../../lib/text.js';
 import { formatInstant } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
@@ -14,82 +12,76 @@ import {
   listRecommendations,
   NEWEST_FIRST,
 } from '../recommendations/queries.js';
-import type { Grant } from '../visibility/policy.js';
 import {
   getFinishedTargets,
   listFirstMatches,
   listFriendGrants,
   listVisibleTargets,
 } from '../visibility/queries.js';
+import {
+  selectNewestFriendEvents,
+  type FriendEvent,
+  type FriendEventFilter,
+  type TargetState,
+} from '../visibility/target-sql.js';
 import { MAX_UNSEEN_COUNT, type FeedEntry, type FeedPage, type FeedQuery } from './schemas.js';
 
-type CursorFilter = WhereOptions<Pick<FeedEvent, 'createdAt' | 'id'>>;
-
-interface FeedGrant extends Grant {
-  /** The owner's events from this instant on are unseen. Those before the friendship never are. */
-  unseenFrom: number;
-}
+type Cursor = FriendEventFilter['cursor'];
 
 function formatCursor({ createdAt, id }: FeedEntry): string {
   return `${Date.parse(createdAt)}_${id}`;
 }
 
-/** Matches the rows that follow `cursor`, the sort key of the last entry of the previous page. */
-function createCursorFilter(cursor: string | undefined): CursorFilter {
-  if (cursor === undefined) return {};
-  const [instant, id] = cursor.split('_');
-  return {
-    createdAt: { [Op.lte]: Number(instant) },
-    [Op.or]: [{ createdAt: { [Op.lt]: Number(instant) } }, { id: { [Op.lt]: id } }],
-  };
+/** `cursor` is the sort key of the last entry of the previous page, and undefined for the first. */
+function parseCursor(cursor?: string): Cursor {
+  const [createdAt = Number.MAX_SAFE_INTEGER, id = ''] = cursor?.split('_') ?? [];
+  return { createdAt: Number(createdAt), id };
 }
 
-async function listFeedGrants(database: Database, userId: string): Promise<FeedGrant[]> {
-  const [grants, marker] = await Promise.all([
-    listFriendGrants(database, userId),
-    database.models.FeedReadMarker.findByPk(userId),
-  ]);
-  const unseenFrom = marker ? marker.seenUntil + 1 : 0;
-  return grants.map((grant) => ({ ...grant, unseenFrom: Math.max(grant.createdAt, unseenFrom) }));
-}
-
-/** Keeps the events whose target is visible and whose action has not been undone. */
-async function filterVisibleEvents(
+/** Keeps the events whose action has not been undone. */
+async function filterCurrentEvents(
   database: Database,
-  grants: Grant[],
-  events: FeedEvent[],
-): Promise<FeedEvent[]> {
-  const pairs = events.map((event) => ({ ...event, userId: event.actorId }));
-  const visibleEvents = await listVisibleTargets(database, grants, pairs);
+  events: (FriendEvent & TargetState)[],
+): Promise<FriendEvent[]> {
   const finishedEvents = await getFinishedTargets(
     database,
-    visibleEvents.filter(({ kind }) => kind === 'finished'),
+    events.filter(({ kind }) => kind === 'finished'),
   );
-  return visibleEvents.filter((event) => {
+  return events.filter((event) => {
     if (event.kind === 'added') return event.isFollowed;
     return event.kind === 'loved' ? event.isLoved : finishedEvents.has(event);
   });
 }
 
+async function listVisibleEvents(
+  database: Database,
+  viewerId: string,
+  filter: FriendEventFilter,
+  count: number,
+): Promise<FriendEvent[]> {
+  const grants = await listFriendGrants(database, viewerId);
+  return listFirstMatches(
+    count,
+    (limit) => selectNewestFriendEvents(database, viewerId, filter, limit),
+    async (events) =>
+      filterCurrentEvents(database, await listVisibleTargets(database, grants, events)),
+  );
+}
+
 async function listEventEntries(
   database: Database,
   viewer: Viewer,
-  cursorFilter: CursorFilter,
+  cursor: Cursor,
   count: number,
 ): Promise<FeedEntry[]> {
-  const grants = await listFeedGrants(database, viewer.userId);
-  const where = { [Op.and]: [{ actorId: grants.map(({ ownerId }) => ownerId) }, cursorFilter] };
-  const events = await listFirstMatches(
-    count,
-    (limit) => database.models.FeedEvent.findAll({ where, order: NEWEST_FIRST, limit, raw: true }),
-    (rows) => filterVisibleEvents(database, grants, rows),
-  );
-  const getTargetIds = (targetType: FeedEvent['targetType']): string[] =>
+  const filter = { cursor, isUnseenOnly: false };
+  const events = await listVisibleEvents(database, viewer.userId, filter, count);
+  const getTargetIds = (targetType: FriendEvent['targetType']): string[] =>
     events.filter((event) => event.targetType === targetType).map(({ targetId }) => targetId);
   const [actors, items, creators] = await Promise.all([
     listPeople(
       database,
-      events.map(({ actorId }) => actorId),
+      events.map(({ userId }) => userId),
     ),
     listItemSummaries(database, viewer, getTargetIds('item')),
     listCreatorSummaries(database, viewer, getTargetIds('creator')),
@@ -98,13 +90,11 @@ async function listEventEntries(
     ...items.map((item) => [item.id, { targetType: 'item', item }] as const),
     ...creators.map((creator) => [creator.id, { targetType: 'creator', creator }] as const),
   ]);
-  return events.flatMap(({ id, kind, actorId, targetId, createdAt }) => {
-    const actor = actors.find((person) => person.id === actorId);
+  return events.flatMap(({ id, kind, userId, targetId, createdAt, unseenFrom }) => {
+    const actor = actors.find((person) => person.id === userId);
     const target = targetsById.get(targetId);
     if (!actor || !target) return [];
-    const isSeen = grants.some(
-      (grant) => grant.ownerId === actorId && createdAt < grant.unseenFrom,
-    );
+    const isSeen = createdAt < unseenFrom;
     return { id, kind, actor, target, note: null, isSeen, createdAt: formatInstant(createdAt) };
   });
 }
@@ -116,11 +106,14 @@ export async function getFeedPage(
   { isFeedEnabled }: Pick<User, 'isFeedEnabled'>,
   query: FeedQuery,
 ): Promise<FeedPage> {
-  const cursorFilter = createCursorFilter(query.cursor);
+  const { createdAt, id } = parseCursor(query.cursor);
+  const cursorFilter = {
+    [Op.or]: [{ createdAt: { [Op.lt]: createdAt } }, { createdAt, id: { [Op.lt]: id } }],
+  };
   // One entry beyond the page shows whether another page follows.
   const readLimit = query.limit + 1;
   const [eventEntries, recommendations] = await Promise.all([
-    isFeedEnabled ? listEventEntries(database, viewer, cursorFilter, readLimit) : [],
+    isFeedEnabled ? listEventEntries(database, viewer, { createdAt, id }, readLimit) : [],
     listRecommendations(database, viewer, cursorFilter, readLimit),
   ]);
   const recommendationEntries = recommendations.map<FeedEntry>(({ sender, item, ...entry }) => ({
@@ -138,29 +131,14 @@ export async function getFeedPage(
   return { entries, nextCursor: hasNextPage && lastEntry ? formatCursor(lastEntry) : null };
 }
 
-async function countUnseenEvents(database: Database, userId: string): Promise<number> {
-  const grants = await listFeedGrants(database, userId);
-  // One condition for each distinct instant: most friendships predate the read marker and share it.
-  const conditions = [...groupBy(grants, ({ unseenFrom }) => unseenFrom)].map(
-    ([instant, group]) => ({
-      actorId: group.map(({ ownerId }) => ownerId),
-      createdAt: { [Op.gte]: instant },
-    }),
-  );
-  const events = await listFirstMatches(
-    MAX_UNSEEN_COUNT,
-    (limit) =>
-      database.models.FeedEvent.findAll({ where: { [Op.or]: conditions }, limit, raw: true }),
-    (rows) => filterVisibleEvents(database, grants, rows),
-  );
-  return events.length;
-}
-
 export async function countUnseenEntries(
   database: Database,
   user: Pick<User, 'id' | 'isFeedEnabled'>,
 ): Promise<number> {
-  const eventCount = user.isFeedEnabled ? await countUnseenEvents(database, user.id) : 0;
+  const filter = { cursor: parseCursor(), isUnseenOnly: true };
+  const events = user.isFeedEnabled
+    ? await listVisibleEvents(database, user.id, filter, MAX_UNSEEN_COUNT)
+    : [];
   const recommendationCount = await countUnseenRecommendations(database, user.id);
-  return Math.min(eventCount + recommendationCount, MAX_UNSEEN_COUNT);
+  return Math.min(events.length + recommendationCount, MAX_UNSEEN_COUNT);
 }

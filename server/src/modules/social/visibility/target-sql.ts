@@ -1,4 +1,5 @@
 import type { Database } from '../../../database/database.js';
+import type { FeedEvent } from '../../../database/models/friends.js';
 import type { Category, CreatorKind } from '../../../lib/catalog-enums.js';
 import { CATEGORY_BY_CREATOR_KIND } from '../../tracking/follows/queries.js';
 
@@ -14,6 +15,17 @@ export interface TargetState {
   /** Outlasts an unfollow, so that the target's love and marks stay hidden. */
   isPrivate: boolean;
   isLoved: boolean;
+}
+
+export interface FriendEvent extends UserTarget, Omit<FeedEvent, 'actorId'> {
+  /** The friend's events from this instant on are unseen. Those before the friendship never are. */
+  unseenFrom: number;
+}
+
+export interface FriendEventFilter {
+  /** Selects the events whose sort key is less than this one. */
+  cursor: Pick<FeedEvent, 'createdAt' | 'id'>;
+  isUnseenOnly: boolean;
 }
 
 type TargetStateRow = {
@@ -82,5 +94,28 @@ export function selectNewestFriendFollows(
          ORDER BY newest.followed_at DESC LIMIT $limit)
      ORDER BY follows.followed_at DESC, follows.target_id DESC`,
     { viewerId, friendIds, limit },
+  );
+}
+
+/** Like `selectNewestFriendFollows`, for the `limit` newest feed events of all friends together. */
+export function selectNewestFriendEvents(
+  database: Database,
+  viewerId: string,
+  { cursor, isUnseenOnly }: FriendEventFilter,
+  limit: number,
+): Promise<FriendEvent[]> {
+  return database.selectRows(
+    `WITH friends AS (
+       SELECT owner_id, categories, max(created_at, coalesce(seen_until + 1, 0)) AS unseen_from
+       FROM friendships LEFT JOIN feed_read_markers ON feed_read_markers.user_id = viewer_id
+       WHERE viewer_id = $viewerId AND json_array_length(categories) > 0)
+     SELECT id, actor_id AS userId, kind, target_type AS targetType, target_id AS targetId,
+       created_at AS createdAt, unseen_from AS unseenFrom
+     FROM friends JOIN feed_events ON feed_events.actor_id = friends.owner_id
+     WHERE (created_at, id) < ($createdAt, $id) AND created_at >= iif($isUnseenOnly, unseen_from, 0)
+       AND (target_type = 'creator' OR (SELECT category FROM items WHERE items.id = target_id)
+         IN (SELECT value FROM json_each(friends.categories)))
+     ORDER BY created_at DESC, id DESC LIMIT $limit`,
+    { viewerId, ...cursor, isUnseenOnly, limit },
   );
 }
