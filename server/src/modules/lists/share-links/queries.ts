@@ -4,6 +4,7 @@ import type { Category } from '../../../lib/catalog-enums.js';
 import { formatInstant } from '../../../lib/time.js';
 import { createViewer } from '../../../lib/viewer.js';
 import { presentPerson } from '../../accounts/users/person.js';
+import { clientTokenSchema } from '../../social/friends/schemas.js';
 import { getVisibleListPage, type VisibleListPage } from '../shared-lists/queries.js';
 import type { VisibleListQuery } from '../shared-lists/schemas.js';
 import type { ActiveShareLink } from './schemas.js';
@@ -42,6 +43,7 @@ export async function findSharedListPage(
   token: string,
   query: VisibleListQuery,
 ): Promise<SharedListPage | null> {
+  if (!clientTokenSchema.safeParse(token).success) return null;
   const shareLink = await database.models.ShareLink.findOne({
     where: { token, revokedAt: null },
     include: 'owner',

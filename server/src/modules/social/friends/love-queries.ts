@@ -1,5 +1,3 @@
-import { Op } from 'sequelize';
-
 import type { Database } from '../../../database/database.js';
 import { groupBy } from '../../../lib/collections.js';
 import type { Viewer } from '../../../lib/viewer.js';
@@ -7,8 +5,8 @@ import type { Person } from '../../accounts/users/schemas.js';
 import { listItemSummaries } from '../../tracking/items/queries.js';
 import type { ItemSummary } from '../../tracking/items/schemas.js';
 import type { Grant } from '../visibility/policy.js';
-import { listFirstMatches, listFriendGrants, listVisibleTargets } from '../visibility/queries.js';
-import type { UserTarget } from '../visibility/target-sql.js';
+import { filterVisibleTargets, listFirstMatches, listFriendGrants } from '../visibility/queries.js';
+import { selectItemLoves, selectNewestFriendLoves } from '../visibility/target-sql.js';
 import { filterPeople, listPeople } from './queries.js';
 
 interface FriendLoveQuery {
@@ -22,37 +20,17 @@ interface FriendLoveQuery {
   filterItemIds?: (itemIds: string[]) => Promise<string[]>;
 }
 
-/** Returns loves of the owners of `grants`, visible or not, newest first. */
-async function listLoves(
-  database: Database,
-  grants: Grant[],
-  { itemIds, since, limit }: { itemIds?: string[]; since?: number; limit?: number },
-): Promise<UserTarget[]> {
-  const loves = await database.models.ItemLove.findAll({
-    attributes: ['userId', 'itemId'],
-    where: {
-      userId: grants.map(({ ownerId }) => ownerId),
-      isLoved: true,
-      ...(itemIds && { itemId: itemIds }),
-      ...(since !== undefined && { updatedAt: { [Op.gte]: since } }),
-    },
-    order: [['updatedAt', 'DESC']],
-    limit,
-    raw: true,
-  });
-  return loves.map(({ userId, itemId }) => ({ userId, targetId: itemId }));
-}
-
 async function rankLovedItemIds(
   database: Database,
+  viewerId: string,
   grants: Grant[],
-  { limit, since, maxLoveCount = Number.MAX_SAFE_INTEGER, filterItemIds }: FriendLoveQuery,
+  { limit, since = 0, maxLoveCount = Number.MAX_SAFE_INTEGER, filterItemIds }: FriendLoveQuery,
 ): Promise<string[]> {
   const recentLoves = await listFirstMatches(
     maxLoveCount,
-    (loveLimit) => listLoves(database, grants, { since, limit: loveLimit }),
+    (loveLimit) => selectNewestFriendLoves(database, viewerId, since, loveLimit),
     async (loves) => {
-      const visibleLoves = await listVisibleTargets(database, grants, loves);
+      const visibleLoves = await filterVisibleTargets(database, grants, loves);
       const itemIds = [...new Set(visibleLoves.map(({ targetId }) => targetId))];
       const keptIds = new Set(filterItemIds ? await filterItemIds(itemIds) : itemIds);
       return visibleLoves.filter(({ targetId }) => keptIds.has(targetId));
@@ -72,21 +50,12 @@ export async function listFriendLoves(
   query: FriendLoveQuery,
 ): Promise<{ item: ItemSummary; lovedBy: Person[] }[]> {
   const grants = await listFriendGrants(database, viewer.userId);
-  return listLovedItems(database, viewer, await rankLovedItemIds(database, grants, query));
-}
+  if (grants.length === 0) return [];
 
-export async function listLovedItems(
-  database: Database,
-  viewer: Viewer,
-  itemIds: string[],
-): Promise<{ item: ItemSummary; lovedBy: Person[] }[]> {
-  if (itemIds.length === 0) return [];
-  const grants = await listFriendGrants(database, viewer.userId);
-  const loves = await listVisibleTargets(
-    database,
-    grants,
-    await listLoves(database, grants, { itemIds }),
-  );
+  const itemIds = await rankLovedItemIds(database, viewer.userId, grants, query);
+  const friendIds = grants.map(({ ownerId }) => ownerId);
+  const allLoves = await selectItemLoves(database, friendIds, itemIds);
+  const loves = await filterVisibleTargets(database, grants, allLoves);
   const [items, people] = await Promise.all([
     listItemSummaries(database, viewer, itemIds),
     listPeople(

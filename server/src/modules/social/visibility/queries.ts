@@ -2,7 +2,12 @@ import type { Database } from '../../../database/database.js';
 import type { Friendship } from '../../../database/models/friends.js';
 import { filterFinished } from '../../tracking/progress/queries.js';
 import { isVisible, type Grant } from './policy.js';
-import { selectTargetStates, type TargetState, type UserTarget } from './target-sql.js';
+import {
+  selectTargetStates,
+  type SharedTarget,
+  type TargetState,
+  type UserTarget,
+} from './target-sql.js';
 
 /** How much larger the next read is when too few of the rows read were visible. */
 export const LIMIT_GROWTH_FACTOR = 4;
@@ -30,9 +35,11 @@ export async function getFinishedTargets(
 }
 
 /** Keeps the `targets` that the grant of their user makes visible. A user without one shares nothing. */
-export async function filterVisibleTargets<
-  Target extends UserTarget & Pick<TargetState, 'category' | 'isPrivate'>,
->(database: Database, grants: Grant[], targets: Target[]): Promise<Target[]> {
+export async function filterVisibleTargets<Target extends SharedTarget>(
+  database: Database,
+  grants: Grant[],
+  targets: Target[],
+): Promise<Target[]> {
   const grantsByOwnerId = new Map(grants.map((grant) => [grant.ownerId, grant]));
   const isVisibleWhen = (isFinished: boolean, { userId, category, isPrivate }: Target): boolean => {
     const grant = grantsByOwnerId.get(userId);

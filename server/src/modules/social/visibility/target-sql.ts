@@ -17,6 +17,9 @@ export interface TargetState {
   isLoved: boolean;
 }
 
+/** What the visibility rule needs to know of a target, apart from the user's progress. */
+export type SharedTarget = UserTarget & Pick<TargetState, 'category' | 'isPrivate'>;
+
 export interface FriendEvent extends UserTarget, Omit<FeedEvent, 'actorId'> {
   /** The friend's events from this instant on are unseen. Those before the friendship never are. */
   unseenFrom: number;
@@ -117,5 +120,51 @@ export function selectNewestFriendEvents(
          IN (SELECT value FROM json_each(friends.categories)))
      ORDER BY created_at DESC, id DESC LIMIT $limit`,
     { viewerId, ...cursor, isUnseenOnly, limit },
+  );
+}
+
+/** Like `selectNewestFriendEvents`, for the loves from `since` on. */
+export function selectNewestFriendLoves(
+  database: Database,
+  viewerId: string,
+  since: number,
+  limit: number,
+): Promise<SharedTarget[]> {
+  return database.selectJson(
+    `SELECT json_group_array(
+       json_object('userId', loves.user_id, 'targetId', items.id, 'category', items.category,
+         'isPrivate', json(iif(follows.is_private, 'true', 'false')))
+       ORDER BY loves.updated_at DESC) AS json
+     FROM (
+       SELECT user_id, item_id, updated_at
+       FROM friendships JOIN item_loves ON item_loves.user_id = friendships.owner_id
+       WHERE viewer_id = $viewerId AND is_loved AND updated_at >= $since
+         AND (SELECT category FROM items WHERE items.id = item_id)
+           IN (SELECT value FROM json_each(friendships.categories))
+       ORDER BY updated_at DESC LIMIT $limit) AS loves
+     JOIN items ON items.id = loves.item_id
+     LEFT JOIN follows ON follows.user_id = loves.user_id AND follows.target_type = 'item'
+       AND follows.target_id = items.id`,
+    { viewerId, since, limit },
+  );
+}
+
+/** Returns the loves of `itemIds` by `userIds`, visible or not. */
+export function selectItemLoves(
+  database: Database,
+  userIds: string[],
+  itemIds: string[],
+): Promise<SharedTarget[]> {
+  return database.selectJson(
+    `SELECT json_group_array(
+       json_object('userId', loves.user_id, 'targetId', items.id, 'category', items.category,
+         'isPrivate', json(iif(follows.is_private, 'true', 'false')))) AS json
+     FROM item_loves AS loves
+     JOIN items ON items.id = loves.item_id
+     LEFT JOIN follows ON follows.user_id = loves.user_id AND follows.target_type = 'item'
+       AND follows.target_id = items.id
+     WHERE loves.is_loved AND loves.user_id IN (SELECT value FROM json_each($userIds))
+       AND items.id IN (SELECT value FROM json_each($itemIds))`,
+    { userIds, itemIds },
   );
 }
