@@ -2,26 +2,10 @@ import type { FindOptions } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
 import type { User } from '../../../database/models/accounts.js';
-import { createJsonBooleanSql } from '../../../database/sql.js';
 import { HttpError } from '../../../http/errors.js';
 import { presentPerson } from './person.js';
 import { getAlertHoursByKind, getEnabledAlertKinds, getFollowLimit } from './policy.js';
 import type { CurrentUser, Person } from './schemas.js';
-
-/** A `users` row as the JSON of a `User`, for hot reads that skip model instances. */
-export const USER_JSON_SQL = `json_object(
-  'id', users.id, 'email', users.email, 'displayName', users.display_name, 'plan', users.plan,
-  'theme', users.theme, 'timeZone', users.time_zone, 'region', users.region,
-  'language', users.language, 'alertHour', users.alert_hour,
-  'alertKinds', json(users.alert_kinds), 'alertHoursByKind', json(users.alert_hours_by_kind),
-  'digest', users.digest, 'familyChannel', users.family_channel,
-  'isFeedEnabled', ${createJsonBooleanSql('users.is_feed_enabled')},
-  'isReleaseEmailEnabled', ${createJsonBooleanSql('users.is_release_email_enabled')},
-  'nextAlertAt', users.next_alert_at, 'createdAt', users.created_at)`;
-
-/** A `users` row as the JSON of a `Person`. An email address never stands in for a missing name. */
-export const PERSON_JSON_SQL = `json_object(
-  'id', users.id, 'displayName', coalesce(users.display_name, 'Someone'))`;
 
 export async function getUser(database: Database, userId: string): Promise<User> {
   const user = await database.models.User.findByPk(userId);
