@@ -1,4 +1,4 @@
-import type { FollowTarget } from '../../modules/tracking/follows/schemas.js';
+import type { CatalogTarget } from '../../modules/catalog/storage/queries.js';
 
 /** A form with one button. `fields.returnTo` is the page and fragment that the post redirects to. */
 export interface Action {
@@ -18,7 +18,7 @@ export interface Toast {
 }
 
 export function createFollowAction(
-  target: FollowTarget & { name: string; isFollowed: boolean },
+  target: CatalogTarget & { name: string; isFollowed: boolean },
   returnTo: string,
 ): Action {
   const { targetType, id, name, isFollowed } = target;

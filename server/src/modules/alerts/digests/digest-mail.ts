@@ -6,8 +6,7 @@ import {
   type MailContent,
   type MailRow,
 } from '../../../mail/render-mail.js';
-import { describeRelease } from '../../catalog/releases/calendar-entries.js';
-import type { CalendarEntry } from '../../catalog/releases/calendar-queries.js';
+import { describeRelease, type CalendarEntry } from '../../catalog/releases/calendar-entries.js';
 import { formatDate, type LabelViewer } from '../../catalog/releases/labels.js';
 
 /** Keeps the HTML under the size at which Gmail clips a message. */

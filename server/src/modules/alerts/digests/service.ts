@@ -8,7 +8,7 @@ import { getLocalDateTime } from '../../../lib/time.js';
 import { enqueueMail, type OutboxMail } from '../../../mail/outbox.js';
 import { listEntriesByUser } from '../../lists/calendar/queries.js';
 import { getMonthRange, getWeekRange } from '../../lists/calendar/ranges.js';
-import type { DateRange } from '../../catalog/releases/calendar-queries.js';
+import type { DateRange } from '../../catalog/releases/release.js';
 import { createDigestContent, type DigestPeriod } from './digest-mail.js';
 
 const USER_BATCH_SIZE = 200;

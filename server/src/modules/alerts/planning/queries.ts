@@ -5,10 +5,8 @@ import type { User } from '../../../database/models/accounts.js';
 import type { Alert } from '../../../lib/alert.js';
 import { groupBy } from '../../../lib/collections.js';
 import { addDays, getLocalDateTime } from '../../../lib/time.js';
-import {
-  getCalendarEntriesByItemId,
-  type DateRange,
-} from '../../catalog/releases/calendar-queries.js';
+import { getCalendarEntriesByItemId } from '../../catalog/releases/queries.js';
+import type { DateRange } from '../../catalog/releases/release.js';
 import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import { planAlerts } from '../rules/plan-alerts.js';
 import { isRepeatOf } from '../rules/release.js';

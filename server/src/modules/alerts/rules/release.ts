@@ -2,8 +2,11 @@ import type { User } from '../../../database/models/accounts.js';
 import { createAlertIdentity, type Alert } from '../../../lib/alert.js';
 import type { Category } from '../../../lib/catalog-enums.js';
 import { addDays, getLocalDateTime } from '../../../lib/time.js';
-import { describeRelease, selectDailyEntries } from '../../catalog/releases/calendar-entries.js';
-import type { CalendarEntry } from '../../catalog/releases/calendar-queries.js';
+import {
+  describeRelease,
+  pickDailyEntries,
+  type CalendarEntry,
+} from '../../catalog/releases/calendar-entries.js';
 import { isAlertKindEnabled, type AlertedItem } from './rule.js';
 import { getAlertTiming } from './timing.js';
 
@@ -48,7 +51,7 @@ export function planReleaseAlerts(user: User, items: AlertedItem[]): Alert[] {
   if (!isAlertKindEnabled(user, 'release')) return [];
 
   return items.flatMap(({ calendarEntries, followedAt }) =>
-    selectDailyEntries(calendarEntries)
+    pickDailyEntries(calendarEntries)
       .filter((entry) => isFollowedInAdvance(user, followedAt, entry))
       .flatMap((entry) => createReleaseAlerts(user, entry, calendarEntries)),
   );

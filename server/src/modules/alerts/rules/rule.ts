@@ -1,7 +1,7 @@
 import type { User } from '../../../database/models/accounts.js';
 import type { StoredAlertJob } from '../../../database/models/alerts.js';
 import type { Alert, AlertKind } from '../../../lib/alert.js';
-import type { CalendarEntry } from '../../catalog/releases/calendar-queries.js';
+import type { CalendarEntry } from '../../catalog/releases/calendar-entries.js';
 import { getEnabledAlertKinds } from '../../accounts/users/policy.js';
 
 /** Selects the alerts that have not expired at `startsAt` and are due by `endsAt`. */

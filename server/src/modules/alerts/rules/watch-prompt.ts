@@ -1,7 +1,7 @@
 import type { User } from '../../../database/models/accounts.js';
 import { createAlertIdentity, type Alert } from '../../../lib/alert.js';
 import { addDays } from '../../../lib/time.js';
-import type { CalendarEpisode } from '../../catalog/releases/calendar-queries.js';
+import type { CalendarEpisode } from '../../catalog/releases/calendar-entries.js';
 import { formatEpisodeCode } from '../../catalog/releases/labels.js';
 import { isAlertKindEnabled, type AlertedItem } from './rule.js';
 import { getAlertTiming } from './timing.js';

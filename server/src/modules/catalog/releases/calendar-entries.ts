@@ -85,5 +85,3 @@ export function pickDailyEntries(entries: CalendarEntry[]): CalendarEntry[] {
   );
   return distinctEntries.filter(({ date }, index) => date !== distinctEntries[index - 1]?.date);
 }
-
-export const selectDailyEntries = pickDailyEntries;

@@ -1,45 +1,19 @@
 import { Op } from 'sequelize';
 
-import type { Database, SqlParameters } from '../../../database/database.js';
+import type { Database } from '../../../database/database.js';
 import type { Item } from '../../../database/models/catalog.js';
-import type { Viewer } from '../../../lib/viewer.js';
 import { pickByIds, splitIntoChunks } from '../../../lib/collections.js';
-import { getRegionalReleases } from './regional-releases.js';
-import { selectScheduleSources } from './releases-sql.js';
+import type { Viewer } from '../../../lib/viewer.js';
 import {
-  createScheduledItem,
-  getSchedule,
-  type ScheduledItem,
-  type ScheduleSource,
-} from './schedule.js';
-import type { Release, Schedule } from './schemas.js';
-import { createItemsJsonSql, getViewerParameters, SCHEDULE_SOURCE_FIELDS_SQL } from './sql.js';
-
-export type ItemSchedule = Schedule &
-  Pick<Item, 'id' | 'category' | 'lifecycle' | 'normalizedTitle'>;
-
-export function createItemSchedule(source: ScheduleSource, viewer: Viewer): ItemSchedule {
-  const { id, category, lifecycle, normalizedTitle } = source;
-  const { status, latestRelease, nextRelease } = getSchedule(source, viewer);
-  return { id, category, lifecycle, normalizedTitle, status, latestRelease, nextRelease };
-}
-
-/**
- * Returns the schedule of each item that the subquery `itemIdsSql` selects, in no order. It holds
- * what sorting and grouping need; a list loads the other columns for one page afterwards.
- */
-export async function listItemSchedules(
-  database: Database,
-  viewer: Viewer,
-  itemIdsSql: string,
-  parameters: SqlParameters = {},
-): Promise<ItemSchedule[]> {
-  const sources = await database.selectJson<ScheduleSource[]>(
-    `SELECT ${createItemsJsonSql(SCHEDULE_SOURCE_FIELDS_SQL, itemIdsSql)} AS json`,
-    { ...getViewerParameters(viewer), ...parameters },
-  );
-  return sources.map((source) => createItemSchedule(source, viewer));
-}
+  createCalendarEntries,
+  type CalendarEntry,
+  type CalendarLocale,
+} from './calendar-entries.js';
+import { getRegionalReleases } from './regional-releases.js';
+import { compareByDate, isWithdrawn, type DateRange } from './release.js';
+import { selectCalendarSources, selectScheduleSources } from './releases-sql.js';
+import { createScheduledItem, type ScheduledItem } from './schedule.js';
+import type { Release } from './schemas.js';
 
 /** Lets the reader connections share a long list. */
 const ITEMS_PER_QUERY = 150;
@@ -70,4 +44,24 @@ export async function listRegionalReleases(
     order: ['region', 'isEarliest', 'type', 'platform'],
   });
   return getRegionalReleases({ localTime, startsAt, releases }, region);
+}
+
+/** Returns the exactly dated releases of each of `itemIds` within `range`, in date order. */
+export async function getCalendarEntriesByItemId(
+  database: Database,
+  itemIds: string[],
+  locale: CalendarLocale,
+  range: DateRange,
+): Promise<Map<string, CalendarEntry[]>> {
+  const sources = await selectCalendarSources(database, itemIds, locale.region, range);
+  return new Map(
+    sources
+      .filter((source) => !isWithdrawn(source))
+      .map((source) => [
+        source.id,
+        createCalendarEntries(source, locale)
+          .filter(({ date }) => date >= range.startDate && date <= range.endDate)
+          .sort(compareByDate),
+      ]),
+  );
 }

@@ -111,14 +111,10 @@ function getShowSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
 }
 
 /** Computes an item's status and its latest and next release for `viewer`. */
-export function getSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
-  return source.category === 'tv'
-    ? getShowSchedule(source, viewer)
-    : getNonEpisodicSchedule(source, viewer);
-}
-
 export function createScheduledItem(source: ScheduleSource, viewer: Viewer): ScheduledItem {
   const { id, category, lifecycle, title, normalizedTitle, subtitle, coverUrl, year } = source;
+  const getSchedule = category === 'tv' ? getShowSchedule : getNonEpisodicSchedule;
+  const { status, latestRelease, nextRelease } = getSchedule(source, viewer);
   const hasSchedule =
     source.detailsFetchedAt !== null || source.releases.some(({ date }) => date !== null);
   return {
@@ -131,6 +127,8 @@ export function createScheduledItem(source: ScheduleSource, viewer: Viewer): Sch
     coverUrl,
     year,
     hasSchedule,
-    ...getSchedule(source, viewer),
+    status,
+    latestRelease,
+    nextRelease,
   };
 }

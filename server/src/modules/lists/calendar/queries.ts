@@ -3,7 +3,7 @@ import { groupBy } from '../../../lib/collections.js';
 import { compareText } from '../../../lib/text.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { pickDailyEntries, type CalendarEntry } from '../../catalog/releases/calendar-entries.js';
-import { getCalendarEntriesByItemId } from '../../catalog/releases/calendar-queries.js';
+import { getCalendarEntriesByItemId } from '../../catalog/releases/queries.js';
 import type { DateRange } from '../../catalog/releases/release.js';
 import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 

@@ -19,7 +19,6 @@ import {
   localizeAirTime,
 } from '../../catalog/releases/release.js';
 import type { Release } from '../../catalog/releases/schemas.js';
-import { getViewerParameters } from '../../catalog/releases/sql.js';
 import { isChangeInRegion, type DateValue } from '../../catalog/changes/date-change.js';
 import type {
   CatalogChange,

@@ -3,7 +3,7 @@ import { addDays } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { createBriefEntry } from '../brief/queries.js';
 import { pickDailyEntries, type CalendarEntry } from '../../catalog/releases/calendar-entries.js';
-import { getCalendarEntriesByItemId } from '../../catalog/releases/calendar-queries.js';
+import { getCalendarEntriesByItemId } from '../../catalog/releases/queries.js';
 import type { Countdown } from './schemas.js';
 
 const FUTURE_DAY_COUNT = 36_500;

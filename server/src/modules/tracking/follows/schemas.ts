@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { idSchema, mutationSchema, targetTypeSchema } from '../../../http/schemas.js';
 
 export const followTargetSchema = z.object({ targetType: targetTypeSchema, id: idSchema });
-export type FollowTarget = z.output<typeof followTargetSchema>;
 
 export const followMutationSchema = mutationSchema.extend({
   isFollowed: z.boolean(),

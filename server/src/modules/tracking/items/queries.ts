@@ -1,20 +1,15 @@
 import { Op } from 'sequelize';
 
-import type { Database, SqlParameters } from '../../../database/database.js';
+import type { Database } from '../../../database/database.js';
 import type { Item } from '../../../database/models/catalog.js';
 import { HttpError } from '../../../http/errors.js';
 import { groupBy, pickByIds } from '../../../lib/collections.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { listScheduledItems } from '../../catalog/releases/queries.js';
-import {
-  getSchedule,
-  type ScheduledItem,
-  type ScheduleSource,
-} from '../../catalog/releases/schedule.js';
+import type { ScheduledItem } from '../../catalog/releases/schedule.js';
 import type { Schedule } from '../../catalog/releases/schemas.js';
 import { getFollowedIds } from '../follows/queries.js';
 import type { CreatorSummary, ItemLabel, ItemSummary, Link } from './schemas.js';
-import { ITEM_SUMMARY_BASE_JSON_SQL } from './sql.js';
 
 export const ITEM_LABEL_ATTRIBUTES = [
   'id',
@@ -24,73 +19,16 @@ export const ITEM_LABEL_ATTRIBUTES = [
   'coverUrl',
 ] satisfies (keyof ItemLabel)[];
 
-export type ItemSummaryBase = Omit<ItemSummary, keyof Schedule>;
-export type ItemSummarySource = ScheduleSource & ItemSummaryBase;
-
-/** Names no release, so that a title whose dates are not fetched never reads "Date TBA". */
+/** Names no release, so that an item whose dates are not fetched never reads "Date TBA". */
 function createPlaceholderSchedule(year: number | null, { today }: Viewer): Schedule {
   const isOut = year !== null && year < Number(today.slice(0, 4));
   return { status: isOut ? 'out_now' : 'coming_soon', latestRelease: null, nextRelease: null };
-}
-
-export function addSchedule(
-  base: ItemSummaryBase,
-  schedule: Schedule,
-  viewer: Viewer,
-): ItemSummary {
-  const { id, category, title, subtitle, coverUrl, year, lifecycle, isFollowed, hasSchedule } =
-    base;
-  const { status, latestRelease, nextRelease } = hasSchedule
-    ? schedule
-    : createPlaceholderSchedule(year, viewer);
-  return {
-    id,
-    category,
-    title,
-    subtitle,
-    coverUrl,
-    year,
-    lifecycle,
-    isFollowed,
-    hasSchedule,
-    status,
-    latestRelease,
-    nextRelease,
-  };
-}
-
-export function createItemSummary(source: ItemSummarySource, viewer: Viewer): ItemSummary {
-  return addSchedule(source, getSchedule(source, viewer), viewer);
 }
 
 export async function getItem(database: Database, itemId: string): Promise<Item> {
   const item = await database.models.Item.findByPk(itemId, { raw: true });
   if (!item) throw new HttpError('not_found', `No item has id ${itemId}`);
   return item;
-}
-
-/** Returns `jsonSql` for each row of `tableName` in the order of `ids`, skipping unknown ids. */
-export async function selectJsonByIds<Value>(
-  database: Database,
-  tableName: 'items' | 'creators',
-  jsonSql: string,
-  ids: string[],
-  parameters?: SqlParameters,
-): Promise<Value[]> {
-  if (ids.length === 0) return [];
-  return database.selectJson(
-    `SELECT json_group_array(${jsonSql}) AS json
-     FROM json_each($ids) AS ids CROSS JOIN ${tableName} ON ${tableName}.id = ids.value`,
-    { ...parameters, ids },
-  );
-}
-
-export function listItemSummaryBases(
-  database: Database,
-  { userId }: Viewer,
-  itemIds: string[],
-): Promise<ItemSummaryBase[]> {
-  return selectJsonByIds(database, 'items', ITEM_SUMMARY_BASE_JSON_SQL, itemIds, { userId });
 }
 
 export function presentItemSummary(
