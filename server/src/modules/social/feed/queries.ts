@@ -7,11 +7,7 @@ import { formatInstant } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { listCreatorSummaries, listItemSummaries } from '../../tracking/items/queries.js';
 import { listPeople } from '../friends/queries.js';
-import {
-  countUnseenRecommendations,
-  listRecommendations,
-  NEWEST_FIRST,
-} from '../recommendations/queries.js';
+import { countUnseenRecommendations, listRecommendations } from '../recommendations/queries.js';
 import {
   getFinishedTargets,
   listFirstMatches,

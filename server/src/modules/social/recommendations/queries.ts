@@ -1,4 +1,4 @@
-import { Op, type Order, type WhereOptions } from 'sequelize';
+import { Op, type WhereOptions } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
 import type { StoredRecommendation } from '../../../database/models/friends.js';
@@ -8,11 +8,6 @@ import { PERSON_ATTRIBUTES, presentPerson } from '../../accounts/users/person.js
 import { getFollowedIds } from '../../tracking/follows/queries.js';
 import { getItemSummariesById } from '../../tracking/items/queries.js';
 import type { Recommendation } from './schemas.js';
-
-export const NEWEST_FIRST: Order = [
-  ['createdAt', 'DESC'],
-  ['id', 'DESC'],
-];
 
 /** Returns the viewer's undismissed recommendations that match `where`, newest first. */
 export async function listRecommendations(
@@ -24,7 +19,10 @@ export async function listRecommendations(
   const rows = await database.models.Recommendation.findAll({
     where: { [Op.and]: [{ recipientId: viewer.userId, isDismissed: false }, where] },
     include: { association: 'sender', attributes: PERSON_ATTRIBUTES },
-    order: NEWEST_FIRST,
+    order: [
+      ['createdAt', 'DESC'],
+      ['id', 'DESC'],
+    ],
     limit,
   });
   const itemsById = await getItemSummariesById(
