@@ -45,14 +45,13 @@ const logicProject = {
 
 const DEVICE_SERVICE_TESTS = '**/services/device/**/*.test.ts';
 
-// Whole-app tests are slow, so Android repeats only the acceptance checks and the files that reach
-// platform-specific code.
+// Android repeats only the acceptance checks and the files that reach platform-specific code.
 const TEST_PATTERNS_BY_PLATFORM = {
   ios: [DEVICE_SERVICE_TESTS, '**/*.test.tsx'],
   android: [
     DEVICE_SERVICE_TESTS,
-    '<rootDir>/src/**/*.test.tsx',
-    '<rootDir>/test/{acceptance,local-notifications,production-entry,search}.test.tsx',
+    '**/{acceptance,production-entry}.test.tsx',
+    '**/{invite-services,local-notifications,search-overlay,sheet}.test.tsx',
   ],
 };
 

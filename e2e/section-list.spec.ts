@@ -1,6 +1,6 @@
 import { lightFormat } from 'date-fns';
 
-import { createBriefEntry, createBriefPage } from '../test/support/brief-factories';
+import { createBriefEntry, createBriefPage } from '../test/support/factories/brief';
 import { expect, test } from './support/fixtures';
 import { getRow, getRowTop, scrollRowToTop } from './support/list-rows';
 import { PHONE_VIEWPORT, START_TIME } from './support/settings';

@@ -1,6 +1,6 @@
 import { fetchItem } from '../test/support/tracking';
 import { expect, test } from './support/fixtures';
-import { waitForListLayout } from './support/list-rows';
+import { completeLayout } from './support/page-clock';
 import { PHONE_VIEWPORT } from './support/settings';
 
 test.beforeEach(async ({ app, page }) => {
@@ -27,7 +27,7 @@ test('a season of 1,000 episodes jumps to its first unwatched one', async ({ pag
 test('an episode stays in view when the episodes change column', async ({ page }) => {
   for (const width of [PHONE_VIEWPORT.width, 800, PHONE_VIEWPORT.width]) {
     await page.setViewportSize({ ...PHONE_VIEWPORT, width });
-    await waitForListLayout(page);
+    await completeLayout(page);
     await expect(page.getByRole('checkbox', { name: 'S1 E742' })).toBeInViewport();
   }
 });

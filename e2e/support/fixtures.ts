@@ -3,10 +3,8 @@ import { test as baseTest, expect, type ConsoleMessage, type Page } from '@playw
 import type { UserUpdate } from '@/lib/api/generated';
 
 import { createAccount, signInAccount } from '../../test/support/accounts';
+import { completeLayout } from './page-clock';
 import { DEFAULT_WIDTHS, FONT_SCALE, PHONE_INSETS, PHONE_VIEWPORT, SERVER_URL } from './settings';
-
-// Sheets and covers animate in JavaScript, where Playwright cannot finish them early.
-const ANIMATION_MS = 500;
 
 const FILE_NAME_SUFFIX = FONT_SCALE ? `-font${FONT_SCALE}` : '';
 
@@ -35,6 +33,8 @@ class AppDriver {
         FONT_SCALE,
       );
     }
+    // It runs at normal speed until `completeLayout` advances it.
+    await this.page.clock.install();
     await this.page.goto('/');
     await this.page.evaluate(() => devControls.hideMenuButton());
   }
@@ -95,7 +95,7 @@ class AppDriver {
       await page.setViewportSize({ ...PHONE_VIEWPORT, width });
       for (const theme of isSignedIn ? ['light', 'dark'] : ['dark']) {
         await page.evaluate((themeName) => devControls.setTheme(themeName), theme);
-        await page.waitForTimeout(ANIMATION_MS);
+        await completeLayout(page);
         await page.screenshot({
           path: `screenshots/${name}-${theme}-${width}${FILE_NAME_SUFFIX}.png`,
         });
@@ -103,7 +103,7 @@ class AppDriver {
     }
     await page.setViewportSize(PHONE_VIEWPORT);
     // A two-column page moves its rows and restores their position when it returns to one column.
-    if (widths.at(-1) !== PHONE_VIEWPORT.width) await page.waitForTimeout(ANIMATION_MS);
+    if (widths.at(-1) !== PHONE_VIEWPORT.width) await completeLayout(page);
   }
 }
 

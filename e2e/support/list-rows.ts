@@ -1,11 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-// FlashList finishes a scrollToIndex call 200 ms after it scrolls.
-const LAYOUT_DELAY_MS = 600;
-
-export function waitForListLayout(page: Page) {
-  return page.waitForTimeout(LAYOUT_DELAY_MS);
-}
+import { completeLayout } from './page-clock';
 
 /** Finds the row whose title is `Title <rowNumber>`. */
 export function getRow(page: Page, rowNumber: number) {
@@ -15,7 +10,7 @@ export function getRow(page: Page, rowNumber: number) {
 }
 
 export async function getRowTop(page: Page, rowNumber: number) {
-  await waitForListLayout(page);
+  await completeLayout(page);
   return (await getRow(page, rowNumber).boundingBox()).y;
 }
 

@@ -1,17 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
-import { addDays, setHours, startOfDay } from 'date-fns';
 
-import { START_INSTANT } from './start-time';
+import { getLocalInstant } from './start-time';
 import { fetchItem, followItem } from './tracking';
 
 /** The sample show whose S3 E1 airs tomorrow at 21:00. */
 export const SHOW_TITLE = 'Halcyon Station';
-
-const today = startOfDay(START_INSTANT);
-
-export function getLocalInstant(dayCount: number, hour: number) {
-  return setHours(addDays(today, dayCount), hour).getTime();
-}
 
 export const RELEASE_INSTANT = getLocalInstant(1, 8);
 export const PROMPT_INSTANT = getLocalInstant(2, 8);

@@ -10,7 +10,7 @@ export async function createInviteLink(inviter: TestAccount, categories: Categor
   return { ...data, token };
 }
 
-export function redeemInviteUrl({ client }: TestAccount, url: string) {
+function redeemInviteUrl({ client }: TestAccount, url: string) {
   return redeemInvite({ client, body: { token: new URL(url).searchParams.get('token') } });
 }
 

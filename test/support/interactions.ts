@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 /** Waits for an enabled control, then presses it. */
 export async function pressControl(role: string, name: string | RegExp) {
@@ -11,6 +12,18 @@ export function pressButton(name: string | RegExp) {
 
 export async function enterText(label: string | RegExp, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
+}
+
+export function findHeading(name: string | RegExp) {
+  return screen.findByRole('heading', { name });
+}
+
+export function pullToRefresh() {
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 }
 
 export async function openSettings(app) {

@@ -1,9 +1,17 @@
-import { AxiosError, getAdapter } from 'axios';
+import { type AxiosAdapter, AxiosError } from 'axios';
 
 /** Without `status`, the request gets no response. `code` is then 'timeout' or a network error. */
 interface Failure {
   status?: number;
   code?: string;
+}
+
+export const NOT_FOUND: Failure = { status: 404, code: 'not_found' };
+export const UNAUTHENTICATED: Failure = { status: 401, code: 'unauthenticated' };
+
+/** Returns the method, path and query string, as in `GET /brief?offset=0`. */
+export function getRequestLine({ method, url }) {
+  return `${method.toUpperCase()} ${url.replace(/^.*?\/api\/v1/, '')}`;
 }
 
 function createFailure(config, { status, code }: Failure) {
@@ -30,14 +38,16 @@ export class RequestInterceptor {
   readonly lines: string[] = [];
   private readonly rules = new Set();
 
-  adapter = async (config) => {
-    const line = `${config.method.toUpperCase()} ${config.url.replace(/^.*?\/api\/v1/, '')}`;
-    this.lines.push(line);
-    for (const { prefix, intercept } of [...this.rules]) {
-      if (line.startsWith(prefix)) await intercept(config);
-    }
-    return getAdapter('http')(config);
-  };
+  wrapAdapter(adapter: AxiosAdapter): AxiosAdapter {
+    return async (config) => {
+      const line = getRequestLine(config);
+      this.lines.push(line);
+      for (const { prefix, intercept } of [...this.rules]) {
+        if (line.startsWith(prefix)) await intercept(config);
+      }
+      return adapter(config);
+    };
+  }
 
   /** Fails the matching requests until the returned function is called. */
   fail(prefix: string, failure: Failure = {}) {

@@ -40,6 +40,10 @@ Error.stackTraceLimit = 10;
 // The preset's mock function records every call, and React makes several for each component.
 performance.now = Date.now;
 
+// The preset and the worklets mock start each frame after 0 ms, so an animation would use a whole core.
+jest.requireMock('react-native-worklets');
+globalThis.requestAnimationFrame = (callback) => setTimeout(() => callback(performance.now()), 16);
+
 configure({ asyncUtilTimeout: 10_000 });
 
 setWindow(PHONE_WINDOW);

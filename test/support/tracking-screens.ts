@@ -47,16 +47,6 @@ export function findCheckbox(name: string | RegExp, isChecked: boolean) {
   return screen.findByRole('checkbox', { name, checked: isChecked });
 }
 
-/** Passes the body of each matching response through `transform`. Call it before `launch`. */
-export function transformResponses(app, path: string, transform) {
-  const { httpAdapter } = app.services;
-  app.services.httpAdapter = async (config) => {
-    const response = await httpAdapter(config);
-    if (config.method !== 'get' || !config.url.includes(path)) return response;
-    return { ...response, data: transform(JSON.parse(response.data), config) };
-  };
-}
-
 export function listHeadings() {
   return screen.getAllByRole('heading').map((heading) => heading.props.children);
 }

@@ -1,18 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { listWatchPrompts, markEpisodes, updateFriendSettings } from '@/lib/api/generated';
+import { listWatchPrompts, markEpisodes } from '@/lib/api/generated';
 
-import { getLocalInstant, getSession, PROMPT_INSTANT, SHOW_TITLE } from './alerts';
+import { getSession, PROMPT_INSTANT, SHOW_TITLE } from './alerts';
 import { assignItem, createTestHousehold } from './households';
+import { getLocalInstant } from './start-time';
 
 export async function createWatchGroup(app) {
   const household = await createTestHousehold(app, SHOW_TITLE);
   await assignItem(household.item, [household.alex, household.robin]);
   return household;
-}
-
-export function grantConsent({ client }, { id }) {
-  return updateFriendSettings({ client, path: { id }, body: { isTogetherEnabled: true } });
 }
 
 export async function markAiredEpisodes({ client }, item, now: number) {

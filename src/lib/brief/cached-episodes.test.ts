@@ -1,4 +1,4 @@
-import { createBriefEntry, createBriefPage } from '../../../test/support/brief-factories';
+import { createBriefEntry, createBriefPage } from '../../../test/support/factories/brief';
 import { addCachedEpisodes } from './cached-episodes';
 import { createBriefSections } from './sections';
 

@@ -1,4 +1,4 @@
-import { createBriefEntry, createBriefPage } from '../../../test/support/brief-factories';
+import { createBriefEntry, createBriefPage } from '../../../test/support/factories/brief';
 import { createBriefSections, hasMoreEntries } from './sections';
 
 const FETCH_DATE = '2027-01-08';

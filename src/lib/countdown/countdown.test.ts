@@ -1,6 +1,6 @@
 import { createDateContext } from '@/lib/format/dates';
 
-import { createRelease } from '../../../test/support/brief-factories';
+import { createRelease } from '../../../test/support/factories/brief';
 import { getCountdownEnd, getRemainingTime, getUnavailableReason } from './countdown';
 
 const NOW = Date.parse('2027-01-08T12:00:00Z');

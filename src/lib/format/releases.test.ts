@@ -1,4 +1,4 @@
-import { createRelease } from '../../../test/support/brief-factories';
+import { createRelease } from '../../../test/support/factories/brief';
 import { createDateContext } from './dates';
 import {
   formatItemStatus,

@@ -1,12 +1,12 @@
 import { runInThisContext } from 'node:vm';
 
-import { createBriefEntry } from '../../../test/support/brief-factories';
+import { createBriefEntry } from '../../../test/support/factories/brief';
 import {
   createEpisodeEntry,
   createTimeline,
   LATER_MOVIE,
   TODAY_EPISODE,
-} from '../../../test/support/widget-factories';
+} from '../../../test/support/factories/widgets';
 import { getCurrentContent } from './timeline';
 
 // Jest gives tests a copy of process.env, and only the original changes the time zone.

@@ -7,7 +7,7 @@ import {
   createTimerTimeline,
   LATER_MOVIE,
   TODAY_EPISODE,
-} from '../../../test/support/widget-factories';
+} from '../../../test/support/factories/widgets';
 import { findText, listNodes, listTexts } from '../../../test/support/widget-trees';
 import { CountdownActivity } from './countdown-activity';
 import { HomeScreenWidget } from './home-screen-widget';

@@ -13,7 +13,7 @@ import {
   createTimerTimeline,
   LATER_MOVIE,
   TODAY_EPISODE,
-} from '../../../../test/support/widget-factories';
+} from '../../../../test/support/factories/widgets';
 import {
   cropImage,
   fileUris,

@@ -1,0 +1,171 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { getSession } from '../../../test/support/alerts';
+import { createAlert } from '../../../test/support/factories/alerts';
+import { createShow } from '../../../test/support/factories/catalog';
+import { createHousehold, createMemberSet } from '../../../test/support/factories/groups';
+import { createPerson } from '../../../test/support/factories/social';
+import {
+  enterText,
+  findButton,
+  findHeading,
+  pressButton,
+  pressControl,
+} from '../../../test/support/interactions';
+import { setUpScreens } from '../../../test/support/screen-harness';
+import { createHouseholdResponses } from '../../../test/support/social-responses';
+import { waitForSync } from '../../../test/support/tracking-screens';
+
+const TITLE = 'Night Desk';
+const SHOW = createShow(TITLE, []);
+const [ALEX, ROBIN, SAM] = ['Alex', 'Robin', 'Sam'].map(createPerson);
+const HOUSEHOLD = createHousehold([ALEX, ROBIN]);
+const ASSIGN_OPERATION = 'PUT /items/night-desk/viewing-group';
+
+const UNASSIGNED_RESPONSES = createHouseholdResponses(HOUSEHOLD, [SHOW]);
+const EVERYONE_RESPONSES = createHouseholdResponses({
+  ...HOUSEHOLD,
+  memberSets: [createMemberSet('everyone', [ALEX, ROBIN], [SHOW])],
+});
+const ROBIN_RESPONSES = createHouseholdResponses({
+  ...HOUSEHOLD,
+  memberSets: [...HOUSEHOLD.memberSets, createMemberSet('subset', [ROBIN], [SHOW])],
+});
+
+const app = setUpScreens();
+
+function renderHousehold(responses = {}) {
+  return app.renderScreen('Household', { responses });
+}
+
+describe('without a household', () => {
+  it('creates one from Account', async () => {
+    const household = createHousehold([ALEX], { name: 'Mill Road' });
+    app.api.setResponsesAfter('POST /household', createHouseholdResponses(household), household);
+    await app.renderScreen('Account');
+    await pressButton('Household');
+
+    await pressButton('Create a household');
+    await enterText('Household name', ' Mill Road ');
+    await pressButton('Create');
+
+    await app.api.waitForRequest('POST /household', { name: 'Mill Road' });
+    expect(await findHeading('Mill Road')).toBeOnTheScreen();
+  });
+
+  it('states what members see before joining', async () => {
+    await renderHousehold();
+
+    await pressButton('Join with a code');
+
+    expect(await screen.findByText(/Members see each other’s shows and movies/)).toBeOnTheScreen();
+  });
+});
+
+describe('Who Watches?', () => {
+  beforeEach(() => app.api.setResponsesAfter(ASSIGN_OPERATION, EVERYONE_RESPONSES));
+
+  async function assignByTap() {
+    await pressButton(TITLE);
+    await pressControl('checkbox', 'Robin');
+    await pressButton('Save');
+  }
+
+  it('assigns an item by tap', async () => {
+    await renderHousehold(UNASSIGNED_RESPONSES);
+
+    await assignByTap();
+
+    await screen.findByText(`${TITLE} moved to Everyone`);
+    expect(await findButton('Everyone, 1 title')).toBeOnTheScreen();
+    await app.api.waitForRequest(ASSIGN_OPERATION, { memberIds: ['alex', 'robin'] });
+  });
+
+  it('keeps showing an assignment while its request is pending', async () => {
+    await renderHousehold(UNASSIGNED_RESPONSES);
+    app.requests.delay('PUT /items');
+    await assignByTap();
+    await findButton('Everyone, 1 title');
+
+    await act(() => getSession(app).queryClient.invalidateQueries());
+    await waitForSync(app);
+
+    expect(screen.getByRole('button', { name: 'Everyone, 1 title' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: TITLE })).toBeNull();
+  });
+
+  it('does not show a group as empty while its first assignment is pending', async () => {
+    await renderHousehold(UNASSIGNED_RESPONSES);
+    const resumeRequests = app.requests.delay('PUT /items');
+    await assignByTap();
+
+    await pressButton('Everyone, 1 title');
+    await waitForSync(app);
+
+    expect(screen.queryByText('No titles yet')).not.toBeOnTheScreen();
+    resumeRequests();
+    expect(await findButton(`Move ${TITLE}`)).toBeOnTheScreen();
+  });
+
+  it('returns the item to Still to Decide when the request fails', async () => {
+    await renderHousehold(UNASSIGNED_RESPONSES);
+    app.requests.fail('PUT /items', { status: 500 });
+
+    await assignByTap();
+
+    await screen.findByText(/was not moved/);
+    expect(await findButton(TITLE)).toBeOnTheScreen();
+    expect(await findButton('Everyone, No titles yet')).toBeOnTheScreen();
+  });
+
+  it('selects all members with Everyone', async () => {
+    await renderHousehold(createHouseholdResponses(createHousehold([ALEX, ROBIN, SAM]), [SHOW]));
+
+    await pressButton(TITLE);
+    await pressControl('checkbox', 'Everyone');
+    await pressButton('Save');
+
+    await app.api.waitForRequest(ASSIGN_OPERATION, { memberIds: ['alex', 'robin', 'sam'] });
+  });
+
+  it('closes a group’s screen when one of its members leaves the household', async () => {
+    await renderHousehold(ROBIN_RESPONSES);
+    await pressButton('Just Robin, 1 title');
+    await findButton(`Move ${TITLE}`);
+
+    app.api.setResponses(createHouseholdResponses(createHousehold([ALEX])));
+    await act(() => getSession(app).queryClient.invalidateQueries());
+
+    expect(await findHeading('Oak Lane')).toBeOnTheScreen();
+  });
+
+  it('unassigns an item from its group’s screen', async () => {
+    app.api.setResponsesAfter('DELETE /items/{id}/viewing-group', UNASSIGNED_RESPONSES);
+    await renderHousehold(EVERYONE_RESPONSES);
+
+    await pressButton('Everyone, 1 title');
+    await pressButton(`Move ${TITLE}`);
+    await pressButton('Return to Still to Decide');
+
+    await screen.findByText(`${TITLE} moved to Still to Decide`);
+    await app.api.waitForRequest('DELETE /items/night-desk/viewing-group');
+  });
+
+  it('does not let a non-member take anyone out of a group', async () => {
+    await renderHousehold(ROBIN_RESPONSES);
+
+    await pressButton('Just Robin, 1 title');
+    await pressButton(`Move ${TITLE}`);
+
+    expect(await screen.findByRole('checkbox', { name: 'Robin' })).toBeDisabled();
+    expect(screen.queryByText('Return to Still to Decide')).toBeNull();
+  });
+});
+
+it('opens from a family alert about several items', async () => {
+  await app.renderScreen('Brief', { responses: UNASSIGNED_RESPONSES });
+
+  await act(() => app.services.pushGateway.fireAction('open', createAlert('family', null, 0)));
+
+  expect(await findHeading('Oak Lane')).toBeOnTheScreen();
+});

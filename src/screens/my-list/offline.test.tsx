@@ -1,0 +1,104 @@
+import { screen } from '@testing-library/react-native';
+
+import { MAX_SERVER_ERROR_COUNT } from '@/lib/offline/replay';
+
+import { getSession } from '../../../test/support/alerts';
+import { createAiredSeason, createItem, createShow } from '../../../test/support/factories/catalog';
+import { pressButton, pressControl, pullToRefresh } from '../../../test/support/interactions';
+import { createItemResponses } from '../../../test/support/item-responses';
+import { setUpScreens } from '../../../test/support/screen-harness';
+import { renderMyList } from '../../../test/support/screen-states';
+import {
+  fillQueue,
+  findCheckbox,
+  openItem,
+  waitForOfflineData,
+  waitForSync,
+} from '../../../test/support/tracking-screens';
+
+const SHOW = createShow('Night Desk', createAiredSeason(1, 8));
+const MARK_OPERATION = 'PUT /items/night-desk/episode-marks';
+
+const app = setUpScreens();
+
+async function restartOffline(showIds: string[] = []) {
+  await waitForOfflineData(app, showIds);
+  app.setOnline(false);
+  await app.restart();
+}
+
+it('caches a mark from another device once My List shows it', async () => {
+  await renderMyList(app, [SHOW]);
+  const episodes = SHOW.episodes.map((episode) => ({ ...episode, isDone: episode.number === 1 }));
+  app.api.setResponses(
+    createItemResponses([createShow(SHOW.title, episodes, { isFollowed: true })]),
+  );
+  pullToRefresh();
+  await screen.findByText('Seen 1 of 8');
+  await waitForSync(app);
+  app.setOnline(false);
+
+  await pressButton(/^Night Desk/);
+
+  expect(await findCheckbox(/^S1 E1,/, true)).toBeOnTheScreen();
+});
+
+it('marks a movie whose details were never loaded', async () => {
+  await renderMyList(app, [createItem('Heist at Noon', { category: 'movie' })]);
+  await restartOffline();
+  await pressButton(/^Heist at Noon/);
+
+  await pressControl('checkbox', 'Mark as watched');
+  await findCheckbox('Watched', true);
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: /Watched/ })).toBeOnTheScreen();
+});
+
+it('lists a title that was followed offline', async () => {
+  await app.renderScreen('MyList', { responses: createItemResponses([SHOW]) });
+  await openItem(app, SHOW);
+  await waitForOfflineData(app, [SHOW.id]);
+  app.setOnline(false);
+
+  await pressButton('Follow');
+  await restartOffline();
+
+  await screen.findByText('Seen 0 of 8');
+  expect(screen.getByRole('tab', { name: 'TV 1' })).toBeOnTheScreen();
+});
+
+it('names the title of a refused change and reverts it', async () => {
+  await renderMyList(app, [SHOW]);
+  app.requests.fail('PUT /items', { status: 409, code: 'episode_not_aired' });
+
+  await pressButton('Mark S1 E1 of Night Desk as watched');
+
+  await screen.findByText('Couldn’t update Night Desk. This episode has not aired yet.');
+  expect(screen.getByText('Seen 0 of 8')).toBeOnTheScreen();
+});
+
+it('does not confirm a mark that a full queue refuses', async () => {
+  await renderMyList(app, [SHOW]);
+  await restartOffline([SHOW.id]);
+  await fillQueue(app);
+
+  await pressButton('Mark S1 E1 of Night Desk as watched');
+
+  await screen.findByText(/Couldn’t update Night Desk. Too many changes are waiting/);
+  expect(screen.queryByText('S1 E1 marked as watched')).toBeNull();
+});
+
+it('offers a retry for a change that the server keeps failing on', async () => {
+  await renderMyList(app, [SHOW]);
+  const { mutationQueue } = getSession(app);
+  const stopFailing = app.requests.fail('PUT /items', { status: 500 });
+  await pressButton('Mark S1 E1 of Night Desk as watched');
+  for (let attempt = 0; attempt < MAX_SERVER_ERROR_COUNT; attempt++) await mutationQueue.drain();
+  await screen.findByText('1 change didn’t sync');
+
+  stopFailing();
+  await pressButton('Retry');
+
+  await app.api.waitForRequest(MARK_OPERATION, { episodeIds: ['s1e1'], isDone: true });
+});

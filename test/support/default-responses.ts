@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+
+import type { CurrentUser } from '@/lib/api/generated';
+
+import type { Responses } from './api-stub';
+import { createSubscription } from './factories/accounts';
+import { createBrief, createWidgetSchedule } from './factories/brief';
+import { createEventLocations } from './factories/catalog';
+import { createReadingOverview } from './factories/groups';
+import { createCatalogChangePage, createMyListPage, createSuggestions } from './factories/lists';
+import { createFeedPage, createItemFriends } from './factories/social';
+
+/** Returns the responses that a session needs, and each list of an account without data. */
+export function createDefaultResponses(user: CurrentUser): Responses {
+  return {
+    'POST /auth/sessions': () => ({ sessionToken: randomUUID(), user }),
+    'DELETE /auth/sessions/current': null,
+    'GET /me': user,
+    'PATCH /me': ({ body }) => Object.assign(user, body),
+    'PUT /devices/{pushToken}': null,
+
+    'GET /alerts': { alerts: [] },
+    'GET /blocks': { blockedUsers: [] },
+    'GET /brief': () => createBrief({ followCount: user.followCount }),
+    'GET /calendar/events': { events: [] },
+    'GET /catalog-changes': createCatalogChangePage([]),
+    'GET /countdown': { release: null },
+    'GET /credits': { credits: [] },
+    'GET /event-locations': createEventLocations([]),
+    'GET /feed': createFeedPage([]),
+    'GET /feed/unseen-count': { unseenCount: 0 },
+    'GET /friends': { friends: [] },
+    'GET /household': { household: null },
+    'GET /invites': { invites: [] },
+    'GET /items/{id}/friends': createItemFriends(),
+    'GET /my-list': createMyListPage([]),
+    'GET /popular-items': { items: [] },
+    'GET /reading-groups': createReadingOverview(),
+    'GET /share-link': { shareLink: null },
+    'GET /subscription': createSubscription(),
+    'GET /suggestions': createSuggestions(),
+    'GET /watch-prompts': { watchPrompts: [] },
+    'GET /widget-schedule': createWidgetSchedule([]),
+  };
+}

@@ -1,0 +1,35 @@
+import type { Friend, Household, ItemLabel, ItemSummary } from '@/lib/api/generated';
+
+import type { Responses } from './api-stub';
+import { createHouseholdItemPage } from './factories/groups';
+import { createFriendListPage } from './factories/social';
+
+/** Returns the responses for one friend who shares `items`. They store each change of settings. */
+export function createFriendResponses(initialFriend: Friend, items: ItemSummary[] = []): Responses {
+  const friend = { ...initialFriend };
+  return {
+    'GET /friends': { friends: [friend] },
+    [`GET /friends/${friend.id}`]: friend,
+    [`GET /friends/${friend.id}/list`]: ({ query }) =>
+      createFriendListPage(friend, items, query.category),
+    [`PATCH /friends/${friend.id}`]: ({ body }) => {
+      friend.outgoingSettings = { ...friend.outgoingSettings, ...body };
+      return friend;
+    },
+  };
+}
+
+/** Each member set of `household` lists its `previewItems`. */
+export function createHouseholdResponses(
+  household: Household,
+  unassignedItems: ItemLabel[] = [],
+): Responses {
+  return {
+    'GET /household': { household },
+    'GET /household/unassigned-items': createHouseholdItemPage(unassignedItems),
+    'GET /household/assigned-items': ({ query }) => {
+      const memberSet = household.memberSets.find(({ key }) => key === query.memberSetKey);
+      return createHouseholdItemPage(memberSet?.previewItems ?? []);
+    },
+  };
+}
