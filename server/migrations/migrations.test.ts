@@ -9,7 +9,7 @@ import { migrations } from './index.js';
 
 /** The only data of migration 0016 that a later migration may drop. No user entered it. */
 const DERIVED_TABLE_NAMES = ['progress_checkpoints'];
-const DERIVED_COLUMN_NAMES = ['revision', 'item_category', 'max_release_date', 'max_changed_at'];
+const DERIVED_COLUMN_NAMES = ['revision', 'item_category', 'max_changed_at'];
 
 async function createReleasedDatabase() {
   const sequelize = createSequelize(createTemporaryPath('test.sqlite'));
@@ -80,4 +80,31 @@ describe('a database at migration 0016', () => {
       { rowid: 1 },
     ]);
   });
+});
+
+it('removes the max_release_date of a show in migration 0017', async () => {
+  const sequelize = await createReleasedDatabase();
+  await sequelize.query(`INSERT INTO releases (item_id, provider, type, date, date_precision, is_earliest)
+    VALUES ('show', 'tvmaze', 'season', '2026-09-01', 'day', 1)`);
+  await sequelize.query(
+    `INSERT INTO creator_items VALUES ('author', 'show', 1, '2026-09-01', NULL)`,
+  );
+
+  await applyMigrations(sequelize, migrations);
+
+  const sql = `SELECT max_release_date FROM creator_items WHERE item_id = 'show'`;
+  expect(await selectRows(sequelize, sql)).toEqual([{ max_release_date: null }]);
+});
+
+it('leaves only the triggers of full-text search', async () => {
+  const sequelize = await createReleasedDatabase();
+
+  await applyMigrations(sequelize, migrations);
+
+  const sql = `SELECT name FROM sqlite_schema WHERE type = 'trigger' ORDER BY name`;
+  expect(await selectRows(sequelize, sql)).toEqual([
+    { name: 'search_documents_delete' },
+    { name: 'search_documents_insert' },
+    { name: 'search_documents_update' },
+  ]);
 });

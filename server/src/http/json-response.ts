@@ -3,17 +3,7 @@ import { pipeline } from 'node:stream/promises';
 
 /** The text of a JSON document in parts, for a body that is too large to hold in memory. */
 export class JsonStream {
-  constructor(readonly parts: Iterable<string> | AsyncIterable<string>) {}
-}
-
-/** Streams an object whose only field, `name`, is the concatenation of `textParts`. */
-export function streamTextField(name: string, textParts: Iterable<string>): JsonStream {
-  function* generateParts(): Generator<string> {
-    yield `{${JSON.stringify(name)}:"`;
-    for (const text of textParts) yield JSON.stringify(text).slice(1, -1);
-    yield '"}';
-  }
-  return new JsonStream(generateParts());
+  constructor(readonly parts: AsyncIterable<string>) {}
 }
 
 function isDisconnectError(error: unknown): boolean {
