@@ -238,7 +238,7 @@ describe('GET /me/export', () => {
     const tableNames = await server.context.database.selectJson(
       `SELECT json_group_array(DISTINCT tables.name) AS json
        FROM pragma_table_list AS tables, pragma_foreign_key_list(tables.name) AS keys
-       WHERE keys."table" = 'users' AND tables.name <> 'progress_checkpoints'`,
+       WHERE keys."table" = 'users'`,
     );
 
     expect(exportedTableNames).toEqual(expect.arrayContaining(tableNames));
