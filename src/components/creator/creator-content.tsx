@@ -14,7 +14,7 @@ import type { CreatorQuery } from '@/hooks/queries/use-creator';
 import { useIsWide } from '@/hooks/use-layout';
 import { useNextPageRequest } from '@/hooks/use-next-page-request';
 import type { CreatorDetails } from '@/lib/api/generated';
-import { CREATOR_CATEGORIES } from '@/lib/offline/follow-target';
+import { CATEGORY_BY_CREATOR_KIND } from '@/lib/api/generated/constants.gen';
 
 import { CreatorHero } from './creator-hero';
 import { NearbyEventsSection } from './nearby-events-section';
@@ -52,7 +52,7 @@ export function CreatorContent({
       onExpand={() => setIsEventListExpanded(true)}
     />
   );
-  const links = <LinksSection category={CREATOR_CATEGORIES[kind]} links={creator.links} />;
+  const links = <LinksSection category={CATEGORY_BY_CREATOR_KIND[kind]} links={creator.links} />;
   const header = (
     <>
       {hasDetails ? <UpcomingWorksSection creator={creator} /> : <MissingDetails query={query} />}

@@ -1,8 +1,7 @@
 import type { Alert, RegisterDeviceData } from '@/lib/api/generated';
+import { MAX_SCHEDULED_KEY_COUNT } from '@/lib/api/generated/constants.gen';
 
 import type { AlertStore } from './alert-store';
-
-const MAX_REPORTED_KEY_COUNT = 1000;
 
 export type DeviceRegistration = Required<RegisterDeviceData['body']>;
 
@@ -10,7 +9,7 @@ export function createRegistration(store: AlertStore): DeviceRegistration {
   const { permission, sentAlerts } = store.getState();
   return {
     hasNotificationPermission: permission === 'granted',
-    scheduledAlertKeys: sentAlerts.slice(-MAX_REPORTED_KEY_COUNT).map((alert) => alert.dedupeKey),
+    scheduledAlertKeys: sentAlerts.slice(-MAX_SCHEDULED_KEY_COUNT).map((alert) => alert.dedupeKey),
   };
 }
 

@@ -2,6 +2,7 @@ import type { UseQueryOptions } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/lib/api/api-client';
 import { listWatchPrompts, type Alert, type WatchPrompt } from '@/lib/api/generated';
+import { PROMPT_REPEAT_DELAY_DAYS } from '@/lib/api/generated/constants.gen';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { getCachedItem } from '@/lib/offline/queries';
 import { QueueFullError } from '@/lib/offline/queue-store';
@@ -11,7 +12,6 @@ import { applyToWatchPrompts, listCurrentAlerts, type LocalAlertState } from './
 import { removeAnsweredKey } from './alert-store';
 import { addLocalDays, isDue, rescheduleAlert } from './alert-time';
 
-const REPEAT_DELAY_DAYS = 2;
 const MAX_ANSWERED_KEY_COUNT = 200;
 
 export function getWatchPromptsQuery(client: ApiClient): UseQueryOptions<WatchPrompt[]> {
@@ -42,7 +42,7 @@ export function findOpenPrompt(
 
 function createRepeat(alert: Alert, answeredAt: number, timeZone: string): Alert | null {
   if (!alert.prompt || !alert.repeatKey) return null;
-  const localDate = addLocalDays(answeredAt, REPEAT_DELAY_DAYS, timeZone);
+  const localDate = addLocalDays(answeredAt, PROMPT_REPEAT_DELAY_DAYS, timeZone);
   return {
     ...rescheduleAlert(alert, { localDate, timeZone }),
     dedupeKey: alert.repeatKey,

@@ -29,8 +29,8 @@ it.each([
   [25, '', 'You have used all 25 free follows.'],
   [27, '', 'You keep all 27 follows. To add another on the free plan, unfollow 3.'],
   [24, 'Perihelion', 'You have used all 25 free follows, so there is no room for Perihelion.'],
-])('explains the Paywall at followCount %i', (followCount, refusedTitles, expected) => {
-  expect(formatPaywallReason({ followCount, followLimit: 25 }, refusedTitles)).toBe(expected);
+])('explains the Paywall at followCount %i', (followCount, refusedNames, expected) => {
+  expect(formatPaywallReason({ followCount, followLimit: 25 }, refusedNames)).toBe(expected);
 });
 
 it('names the refused title when followCount exceeds followLimit', () => {

@@ -33,20 +33,20 @@ export function formatFollowUsage({ followCount, followLimit }: FollowUsage): st
     : `${followCount} of ${followLimit} follows used`;
 }
 
-/** `refusedTitles` names the follows that the limit refused, and is empty if there are none. */
+/** `refusedNames` names the follows that the limit refused, and is empty if there are none. */
 export function formatPaywallReason(
   { followCount, followLimit }: FollowUsage,
-  refusedTitles: string,
+  refusedNames: string,
 ): string | undefined {
   if (followLimit === null) return undefined;
   if (followCount > followLimit) {
     const unfollowCount = followCount - followLimit + 1;
-    const refusal = refusedTitles && `, but there is no room for ${refusedTitles}`;
+    const refusal = refusedNames && `, but there is no room for ${refusedNames}`;
     return `You keep all ${followCount} follows${refusal}. To add another on the free plan, unfollow ${unfollowCount}.`;
   }
   // `followCount` lags behind queued follows, so a refusal means that the limit is reached.
-  if (refusedTitles) {
-    return `You have used all ${followLimit} free follows, so there is no room for ${refusedTitles}.`;
+  if (refusedNames) {
+    return `You have used all ${followLimit} free follows, so there is no room for ${refusedNames}.`;
   }
   if (followCount === 0) return `The free plan includes ${followLimit} follows.`;
   const usedCount = followCount < followLimit ? `${followCount} of` : 'all';

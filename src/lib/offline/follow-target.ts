@@ -1,11 +1,11 @@
 import type {
   Category,
-  CreatorKind,
   CreatorSummary,
   ItemSummary,
   MyListEntry,
   TargetType,
 } from '@/lib/api/generated';
+import { CATEGORY_BY_CREATOR_KIND } from '@/lib/api/generated/constants.gen';
 
 export type FollowTarget = ItemSummary | CreatorSummary;
 
@@ -13,12 +13,6 @@ export interface FollowOptions {
   isMuted: boolean;
   isPrivate: boolean;
 }
-
-export const CREATOR_CATEGORIES: Record<CreatorKind, Category> = {
-  author: 'book',
-  artist: 'music',
-  performer: 'event',
-};
 
 export function isItem(target: FollowTarget): target is ItemSummary {
   return 'lifecycle' in target;
@@ -33,7 +27,7 @@ export function getTargetName(target: FollowTarget): string {
 }
 
 export function getListCategory(target: FollowTarget): Category {
-  return isItem(target) ? target.category : CREATOR_CATEGORIES[target.kind];
+  return isItem(target) ? target.category : CATEGORY_BY_CREATOR_KIND[target.kind];
 }
 
 export function getEntryTarget(entry: MyListEntry): FollowTarget {

@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { CurrentUser, SwitchableAlertKind, UserUpdate } from '@/lib/api/generated';
+import type { CurrentUser, UserUpdate } from '@/lib/api/generated';
+import { FREE_ALERT_KINDS } from '@/lib/api/generated/constants.gen';
 
 import type { SessionContext } from './session-context';
 
 const STORAGE_KEY = 'user';
-const FREE_ALERT_KINDS: SwitchableAlertKind[] = ['release', 'did_you_watch'];
 
 interface UserState {
   /** The user as the server last sent it. */
@@ -29,7 +29,9 @@ export function updatePreferences(userStore: UserStore, update: UserUpdate): voi
 export function dropPaidPreferences(userStore: UserStore): void {
   const { alertHoursByKind: _alertHoursByKind, ...update } =
     userStore.getState().pendingUpdate ?? {};
-  update.alertKinds &&= update.alertKinds.filter((kind) => FREE_ALERT_KINDS.includes(kind));
+  update.alertKinds &&= update.alertKinds.filter((kind) =>
+    FREE_ALERT_KINDS.some((freeKind) => freeKind === kind),
+  );
   userStore.setState({ pendingUpdate: update });
 }
 

@@ -150,11 +150,11 @@ export function defineFriendModels(sequelize: Sequelize): FriendModels {
     }),
     FeedEvent: sequelize.define('feed_events', {
       id: createUuidKey(),
-      actorId: DataTypes.TEXT,
+      actorId: createTextKey(),
       kind: DataTypes.TEXT,
       targetType: DataTypes.TEXT,
       targetId: DataTypes.TEXT,
-      createdAt: DataTypes.INTEGER,
+      createdAt: { type: DataTypes.INTEGER, primaryKey: true },
     }),
     FeedReadMarker: sequelize.define('feed_read_markers', {
       userId: createTextKey(),

@@ -3,12 +3,12 @@ import {
   type Brief,
   type BriefEntry,
   type ItemSummary,
-  type ListGroup,
   type MyListEntry,
   type Progress,
 } from '@/lib/api/generated';
 import { QUERY_KEYS, RELEASE_QUERY_KEYS } from '@/lib/api/query-keys';
 import { BRIEF_SECTION_NAMES, getSectionName, type BriefSectionName } from '@/lib/brief/sections';
+import { getListGroup } from '@/lib/progress/schedule';
 
 import {
   getEntryTarget,
@@ -81,13 +81,6 @@ function updateFollowState(
     isMutedOnUndo: state.isMuted,
     hasLeftViewingGroup: true,
   };
-}
-
-function getListGroup({ category, status, nextRelease }: ItemSummary): ListGroup {
-  if (category === 'tv') return status === 'out_now' ? 'coming_soon' : status;
-  if (category === 'movie') return status;
-  if (nextRelease?.date) return 'upcoming';
-  return status === 'out_now' ? 'released' : 'undated';
 }
 
 function createListEntry(target: FollowTarget): MyListEntry {

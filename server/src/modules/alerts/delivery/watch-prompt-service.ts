@@ -2,14 +2,13 @@ import type { AppContext } from '../../../context.js';
 import type { Database } from '../../../database/database.js';
 import type { User } from '../../../database/models/accounts.js';
 import { HttpError } from '../../../http/errors.js';
+import { PROMPT_REPEAT_DELAY_DAYS } from '../../../lib/shared-limits.js';
 import { addDays, getLocalDateTime } from '../../../lib/time.js';
 import { resolveMergedId } from '../../catalog/storage/queries.js';
 import { getItem } from '../../tracking/items/queries.js';
 import { enqueueAlerts } from './delivery-sql.js';
 import { createWatchPrompt, type WatchPromptSource } from '../rules/watch-prompt.js';
 import type { WatchPromptAnswer } from '../watch-prompts/schemas.js';
-
-const REPEAT_DELAY_DAYS = 2;
 
 async function getPromptSource(
   database: Database,
@@ -49,7 +48,7 @@ export async function closeWatchPrompt(
   if (!isRetained) await job?.destroy();
   if (answer.isWatched || answer.isRepeat) return;
 
-  const repeatDate = addDays(answerDate, REPEAT_DELAY_DAYS);
+  const repeatDate = addDays(answerDate, PROMPT_REPEAT_DELAY_DAYS);
   const repeat = createWatchPrompt(user, { ...source, isRepeat: true }, repeatDate);
   await enqueueAlerts(database, [repeat], 'event');
 }

@@ -1,12 +1,11 @@
 import { z } from 'zod';
 
 import { categorySchema, createTextSchema } from '../../../http/schemas.js';
+import { MAX_SEARCH_QUERY_LENGTH } from '../../../lib/shared-limits.js';
 import { creatorSummarySchema, itemSummarySchema } from '../../tracking/items/schemas.js';
 
-const MAX_QUERY_LENGTH = 2000;
-
 export const searchQuerySchema = z.object({
-  query: createTextSchema(MAX_QUERY_LENGTH).meta({
+  query: createTextSchema(MAX_SEARCH_QUERY_LENGTH).meta({
     description: 'A title, a name or a pasted link.',
   }),
   scope: z

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 
-const JOIN_CODE_LENGTH = 6;
+import { JOIN_CODE_LENGTH } from '../../../lib/shared-limits.js';
+
 /** Omits 0, O, 1, I and L, and the letters B, S and Z, which resemble 8, 5 and 2. */
 const JOIN_CODE_ALPHABET = 'ACDEFGHJKMNPQRTUVWXY23456789';
 
