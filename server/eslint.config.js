@@ -56,6 +56,14 @@ const layerZones = [
   })),
 ];
 
+const separateConnections = ['findOrCreate', 'transaction'].map((property) => ({
+  property,
+  message: 'It opens a connection outside the write mutex. Use runWriteTransaction.',
+}));
+const writeWithoutReplanning = {
+  property: 'runWriteTransaction',
+  message: 'Use runUserWrite, so that the alerts of the user are planned again.',
+};
 const modelsBeforeTransaction = {
   selector:
     "VariableDeclaration[declarations.0.init.property.name='models'] ~ :has(Identifier[name=/^(runWriteTransaction|applyMutation)$/])",
@@ -98,13 +106,7 @@ export default defineConfig(
         'error',
         { basePath: import.meta.dirname, zones: layerZones },
       ],
-      'no-restricted-properties': [
-        'error',
-        ...['findOrCreate', 'transaction'].map((property) => ({
-          property,
-          message: 'It opens a connection outside the write mutex. Use runWriteTransaction.',
-        })),
-      ],
+      'no-restricted-properties': ['error', ...separateConnections],
       'no-restricted-syntax': ['error', modelsBeforeTransaction],
     },
   },
@@ -112,6 +114,12 @@ export default defineConfig(
     files: ['{src,dev}/**/*.ts'],
     ignores: [...TEST_FILES, ...rawSqlFiles],
     rules: { 'no-restricted-syntax': ['error', modelsBeforeTransaction, rawSql] },
+  },
+  {
+    files: ['src/commands/tracking/*.ts'],
+    rules: {
+      'no-restricted-properties': ['error', ...separateConnections, writeWithoutReplanning],
+    },
   },
   {
     // A deployment installs no devDependencies.

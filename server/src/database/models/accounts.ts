@@ -17,10 +17,8 @@ import {
 
 const DEFAULT_ALERT_HOUR = 8;
 
-/** The `nextAlertAt` of a user whose data has changed since the scheduler's latest run began. */
+/** A `nextAlertAt` that is always due. */
 export const REPLAN_IN_NEXT_RUN = 0;
-/** What a run of the scheduler first turns `REPLAN_IN_NEXT_RUN` into: an instant that is always due. */
-export const REPLAN_IN_CURRENT_RUN = 1;
 
 export interface User {
   id: string;

@@ -10,6 +10,7 @@ import {
   listAlerts,
 } from '../../../test/alerts.js';
 import { createFollowedItem, followTarget, markEpisodes } from '../../../test/factories.js';
+import { createHousehold, setWatchGroup } from '../../../test/households.js';
 
 const PROMPT_INSTANT = '2027-02-13T08:00:00Z';
 const REPEAT_INSTANT = '2027-02-15T08:00:00Z';
@@ -55,6 +56,20 @@ describe('planning', () => {
     expect(prompts.map(({ alert }) => alert.body)).toEqual(
       [1, 2, 3, 4, 5, 7, 8, 9, 10, 11].map((number) => `S1 E${number}`),
     );
+  });
+
+  it('prompts at once when a co-viewer takes a shared mark back', async () => {
+    const user = await createShowFollower();
+    const coViewer = await addDeviceUser(user.server);
+    await createHousehold(user, coViewer);
+    await setWatchGroup(user, user.show, [user, coViewer]).expect(204);
+    await user.server.runJobsAt('2027-02-12T20:00:00Z');
+    await markEpisodes(coViewer, user.show.episodes).expect(204);
+    expect(await collectPushesAt(user, PROMPT_INSTANT)).toEqual([]);
+
+    await markEpisodes(coViewer, user.show.episodes, { isDone: false }).expect(204);
+
+    expect(await collectPushesAt(user, '2027-02-13T08:01:00Z')).toMatchObject([{ body: 'S1 E1' }]);
   });
 
   it('sends one release alert and one prompt for 8 episodes on one day', async () => {
