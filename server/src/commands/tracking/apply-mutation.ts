@@ -1,5 +1,3 @@
-import { UniqueConstraintError } from 'sequelize';
-
 import type { AppContext } from '../../context.js';
 import type { Mutation } from '../../http/schemas.js';
 import { runUserWrite } from '../run-user-write.js';
@@ -15,13 +13,11 @@ export function applyMutation(
   write: (updatedAt: number) => Promise<void>,
 ): Promise<void> {
   return runUserWrite(database, userId, async () => {
+    const { AppliedMutation } = database.models;
+    if (await AppliedMutation.findOne({ where: { userId, mutationId } })) return;
+
     const now = clock.getNow();
-    try {
-      await database.models.AppliedMutation.create({ userId, mutationId, appliedAt: now });
-    } catch (error) {
-      if (error instanceof UniqueConstraintError) return;
-      throw error;
-    }
+    await AppliedMutation.create({ userId, mutationId, appliedAt: now });
     await write(Math.min(Date.parse(updatedAt), now));
   });
 }
