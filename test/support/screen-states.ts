@@ -26,13 +26,13 @@ export async function renderMyList(app, items: ItemDetails[]) {
   await waitForSync(app);
 }
 
-/** Ends the session as the server does when the token is revoked or the account is deleted. */
+/** Refuses the session, as after an account deletion, until the returned function is called. */
 export async function expireSession(app) {
   await waitFor(() => expect(getSession(app).queryClient.isFetching()).toBe(0));
   const stopFailing = app.requests.fail('GET', UNAUTHENTICATED);
   returnToForeground();
   await screen.findByText('Sign in again');
-  stopFailing();
+  return stopFailing;
 }
 
 /** Returns every stored value in one string. */

@@ -12,6 +12,7 @@ import {
   fillQueue,
   findCheckbox,
   openItem,
+  restartOffline,
   waitForOfflineData,
   waitForSync,
 } from '../../../test/support/tracking-screens';
@@ -21,10 +22,9 @@ const MARK_OPERATION = 'PUT /items/night-desk/episode-marks';
 
 const app = setUpScreens();
 
-async function restartOffline(showIds: string[] = []) {
+async function storeOfflineData(item, showIds: string[] = []) {
+  await app.renderScreen('Brief', { responses: createItemResponses([item]) });
   await waitForOfflineData(app, showIds);
-  app.setOnline(false);
-  await app.restart();
 }
 
 it('caches a mark from another device once My List shows it', async () => {
@@ -44,8 +44,8 @@ it('caches a mark from another device once My List shows it', async () => {
 });
 
 it('marks a movie whose details were never loaded', async () => {
-  await renderMyList(app, [createItem('Heist at Noon', { category: 'movie' })]);
-  await restartOffline();
+  await storeOfflineData(createItem('Heist at Noon', { category: 'movie', isFollowed: true }));
+  await restartOffline(app);
   await pressButton(/^Heist at Noon/);
 
   await pressControl('checkbox', 'Mark as watched');
@@ -56,13 +56,13 @@ it('marks a movie whose details were never loaded', async () => {
 });
 
 it('lists a title that was followed offline', async () => {
-  await app.renderScreen('MyList', { responses: createItemResponses([SHOW]) });
+  await storeOfflineData(SHOW);
   await openItem(app, SHOW);
   await waitForOfflineData(app, [SHOW.id]);
   app.setOnline(false);
 
   await pressButton('Follow');
-  await restartOffline();
+  await restartOffline(app);
 
   await screen.findByText('Seen 0 of 8');
   expect(screen.getByRole('tab', { name: 'TV 1' })).toBeOnTheScreen();
@@ -79,8 +79,8 @@ it('names the title of a refused change and reverts it', async () => {
 });
 
 it('does not confirm a mark that a full queue refuses', async () => {
-  await renderMyList(app, [SHOW]);
-  await restartOffline([SHOW.id]);
+  await storeOfflineData({ ...SHOW, isFollowed: true }, [SHOW.id]);
+  await restartOffline(app);
   await fillQueue(app);
 
   await pressButton('Mark S1 E1 of Night Desk as watched');

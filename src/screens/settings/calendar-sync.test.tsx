@@ -106,9 +106,10 @@ it.each([
 
 it('resumes when the account of an expired session signs in again', async () => {
   await enableCalendarSync();
-  await expireSession(app);
+  const stopFailing = await expireSession(app);
   await waitForCalendarRemoval();
 
+  stopFailing();
   await app.signIn();
 
   await waitFor(async () => expect(await getEventTitles()).toContain('Halcyon Station'));
