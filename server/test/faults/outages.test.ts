@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { collectPushesAt, createDeviceUser } from '../alerts.js';
 import { createFollowedItem, createItem, createUser, followTarget } from '../factories.js';
@@ -58,6 +58,21 @@ describe('while SMTP is down', () => {
 });
 
 describe('while a provider fails', () => {
+  let timeoutController;
+
+  beforeEach(() => {
+    const timeoutSpy = vi.spyOn(AbortSignal, 'timeout').mockImplementation(() => {
+      timeoutController = new AbortController();
+      return timeoutController.signal;
+    });
+    return () => timeoutSpy.mockRestore();
+  });
+
+  function expireSearchTimeout() {
+    timeoutController.abort(new DOMException('The operation timed out', 'TimeoutError'));
+    return new Promise(() => undefined);
+  }
+
   async function startWithProvider() {
     const routes = createTvmazeRoutes([createTvmazeEpisode({ name: 'Launch' })]);
     const { provider } = await startProvider('tvmaze', routes);
@@ -65,7 +80,7 @@ describe('while a provider fails', () => {
   }
 
   it.each([
-    ['never answers', () => new Promise(() => undefined)],
+    ['never answers', expireSearchTimeout],
     ['answers with HTML', (_request, response) => response.send('<h1>Maintenance</h1>')],
     ['answers with the wrong JSON type', { results: 7 }],
   ])('reports search_unavailable if it %s, until it recovers', async (_name, failingRoute) => {

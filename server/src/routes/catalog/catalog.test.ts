@@ -1,5 +1,4 @@
-import { setTimeout } from 'node:timers/promises';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { buildMutation, createUser, followTarget, markEpisodes } from '../../../test/factories.js';
 import { createFriendship } from '../../../test/social.js';
@@ -20,6 +19,7 @@ import {
   startFollowing,
   startStubCatalog,
 } from '../../../test/stub-catalog.js';
+import * as refreshModule from '../../catalog-sync/refresh-target.js';
 
 function buildGame() {
   return buildItem('game', 'Lanternfall', { releases: [buildRelease('game', '2027-03-05')] });
@@ -37,11 +37,17 @@ describe('first details', () => {
 
   it('fetches once for simultaneous requests', async () => {
     const { user, provider } = await startStubCatalog([buildGame()]);
-    provider.fetchItem.mockImplementation(() => setTimeout(100, buildGame()));
+    const refreshSpy = vi.spyOn(refreshModule, 'refreshTarget');
+    onTestFinished(() => refreshSpy.mockRestore());
+    provider.fetchItem.mockImplementation(async () => {
+      await vi.waitFor(() => expect(refreshSpy).toHaveBeenCalledTimes(2), 5000);
+      return buildGame();
+    });
     const [target] = await searchCatalog(user, 'lanternfall');
 
     await Promise.all([getDetails(user, target), followTarget(user, target)]);
 
+    expect(refreshSpy).toHaveBeenCalledTimes(2);
     expect(provider.fetchItem).toHaveBeenCalledOnce();
   });
 
