@@ -73,6 +73,7 @@ const DERIVED_DATA_STATEMENTS = [
 const INDEX_STATEMENTS = [
   'CREATE INDEX follows_followed_at ON follows (user_id, followed_at, is_followed)',
   'CREATE INDEX merged_targets_target_id ON merged_targets (target_id)',
+  'CREATE INDEX recommendations_sender_id ON recommendations (sender_id)',
 ];
 
 export const plainSchemaMigration: Migration = {
