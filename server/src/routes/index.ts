@@ -1,16 +1,22 @@
-import { accountsAreaRoutes } from './accounts/index.js';
-import { alertsAreaRoutes } from './alerts/index.js';
-import { catalogAreaRoutes } from './catalog/index.js';
-import { listsAreaRoutes } from './lists/index.js';
-import { socialAreaRoutes } from './social/index.js';
-import { trackingAreaRoutes } from './tracking/index.js';
+import { accountRoutes } from './accounts/accounts.js';
+import { alertRoutes } from './alerts/alerts.js';
+import { catalogRoutes } from './catalog/catalog.js';
+import { listRoutes } from './lists/lists.js';
 import type { Route } from './route.js';
+import { feedRoutes } from './social/feed.js';
+import { friendRoutes } from './social/friends.js';
+import { householdRoutes } from './social/households.js';
+import { viewingGroupRoutes } from './social/viewing-groups.js';
+import { trackingRoutes } from './tracking/tracking.js';
 
 export const routes: Route[] = [
-  ...accountsAreaRoutes,
-  ...alertsAreaRoutes,
-  ...catalogAreaRoutes,
-  ...listsAreaRoutes,
-  ...socialAreaRoutes,
-  ...trackingAreaRoutes,
+  ...accountRoutes,
+  ...alertRoutes,
+  ...catalogRoutes,
+  ...listRoutes,
+  ...feedRoutes,
+  ...friendRoutes,
+  ...householdRoutes,
+  ...viewingGroupRoutes,
+  ...trackingRoutes,
 ];

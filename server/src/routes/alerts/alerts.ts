@@ -1,4 +1,4 @@
-import { answerWatchPrompt } from '../../commands/tracking/answer-watch-prompt.js';
+import { answerWatchPrompt } from '../../commands/tracking/edit-progress.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { listDeviceAlerts } from '../../modules/alerts/devices/queries.js';
 import {

@@ -1,6 +1,13 @@
-import { removeFriend, updateFriendSettings } from '../../commands/social/edit-friendships.js';
-import { defineRoute, type Route } from '../route.js';
+import { z } from 'zod';
+
+import {
+  blockUser,
+  redeemInvite,
+  removeFriend,
+  updateFriendSettings,
+} from '../../commands/social/edit-friendships.js';
 import { idParamsSchema } from '../../http/schemas.js';
+import { personSchema } from '../../modules/accounts/users/schemas.js';
 import { getFriendListPage } from '../../modules/lists/shared-lists/queries.js';
 import {
   friendListSchema,
@@ -10,9 +17,21 @@ import { getFriend, getItemFriends, listFriends } from '../../modules/social/fri
 import {
   friendSchema,
   friendSettingsUpdateSchema,
-  friendsSchema,
   itemFriendsSchema,
 } from '../../modules/social/friends/schemas.js';
+import { getInvitePreview, listPendingInvites } from '../../modules/social/invites/queries.js';
+import {
+  createdInviteSchema,
+  invitePreviewSchema,
+  inviteRequestSchema,
+  inviteTokenSchema,
+  pendingInviteSchema,
+} from '../../modules/social/invites/schemas.js';
+import { cancelInvite, createInvite } from '../../modules/social/invites/service.js';
+import { listBlockedUsers } from '../../modules/social/moderation/queries.js';
+import { reportRequestSchema } from '../../modules/social/moderation/schemas.js';
+import { reportUser, unblockUser } from '../../modules/social/moderation/service.js';
+import { defineRoute, type Route } from '../route.js';
 
 export const friendRoutes: Route[] = [
   defineRoute({
@@ -20,7 +39,7 @@ export const friendRoutes: Route[] = [
     summary: 'List the user’s friends by name',
     method: 'get',
     path: '/friends',
-    response: friendsSchema,
+    response: z.object({ friends: z.array(friendSchema) }),
     handle: async ({ context, user }) => ({
       friends: await listFriends(context.database, user.id),
     }),
@@ -72,5 +91,84 @@ export const friendRoutes: Route[] = [
     params: idParamsSchema,
     response: itemFriendsSchema,
     handle: ({ context, user, params }) => getItemFriends(context.database, user.id, params.id),
+  }),
+  defineRoute({
+    operationId: 'listInvites',
+    summary: 'List the user’s pending invites, newest first',
+    method: 'get',
+    path: '/invites',
+    response: z.object({ invites: z.array(pendingInviteSchema) }),
+    handle: async ({ context, user }) => ({ invites: await listPendingInvites(context, user.id) }),
+  }),
+  defineRoute({
+    operationId: 'createInvite',
+    summary: 'Create a friend invite for a link, a QR code or an email',
+    method: 'post',
+    path: '/invites',
+    body: inviteRequestSchema,
+    response: createdInviteSchema,
+    status: 201,
+    handle: ({ context, user, body }) => createInvite(context, user, body),
+  }),
+  defineRoute({
+    operationId: 'cancelInvite',
+    summary: 'Cancel a pending invite',
+    method: 'delete',
+    path: '/invites/{id}',
+    params: idParamsSchema,
+    handle: ({ context, user, params }) => cancelInvite(context, user.id, params.id),
+  }),
+  defineRoute({
+    operationId: 'previewInvite',
+    summary: 'Get the sender of an invite without consuming it',
+    method: 'get',
+    path: '/invite-preview',
+    query: inviteTokenSchema,
+    response: invitePreviewSchema,
+    handle: ({ context, user, query }) => getInvitePreview(context, user.id, query.token),
+  }),
+  defineRoute({
+    operationId: 'redeemInvite',
+    summary: 'Consume an invite and become friends with its sender',
+    method: 'post',
+    path: '/friends',
+    body: inviteTokenSchema,
+    response: friendSchema,
+    status: 201,
+    handle: ({ context, user, body }) => redeemInvite(context, user.id, body.token),
+  }),
+  defineRoute({
+    operationId: 'listBlockedUsers',
+    summary: 'List the people whom the user has blocked',
+    method: 'get',
+    path: '/blocks',
+    response: z.object({ blockedUsers: z.array(personSchema) }),
+    handle: async ({ context, user }) => ({
+      blockedUsers: await listBlockedUsers(context.database, user.id),
+    }),
+  }),
+  defineRoute({
+    operationId: 'blockUser',
+    summary: 'Block a user, which ends the friendship and any shared groups',
+    method: 'put',
+    path: '/blocks/{id}',
+    params: idParamsSchema,
+    handle: ({ context, user, params }) => blockUser(context, user.id, params.id),
+  }),
+  defineRoute({
+    operationId: 'unblockUser',
+    summary: 'Remove a block without restoring the friendship',
+    method: 'delete',
+    path: '/blocks/{id}',
+    params: idParamsSchema,
+    handle: ({ context, user, params }) => unblockUser(context, user.id, params.id),
+  }),
+  defineRoute({
+    operationId: 'reportUser',
+    summary: 'Report a user to the operator',
+    method: 'post',
+    path: '/reports',
+    body: reportRequestSchema,
+    handle: ({ context, user, body }) => reportUser(context, user.id, body),
   }),
 ];

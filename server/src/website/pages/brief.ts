@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { getNextOffset } from '../../http/schemas.js';
 import { findDueWatchPrompt } from '../../modules/alerts/watch-prompts/queries.js';
-import { getBrief } from '../../modules/lists/brief/queries.js';
 import { formatDate } from '../../modules/catalog/releases/labels.js';
-import { requireProfile, type Page, type PageInput, type PageView } from '../page.js';
+import { getBrief } from '../../modules/lists/brief/queries.js';
+import type { PageInput, PageView } from '../page.js';
 import { createPath } from '../paths.js';
 import { createPaging, offsetQuerySchema, PAGE_SIZE } from '../views/paging.js';
 import { createReleaseRow } from '../views/rows.js';
@@ -23,7 +23,7 @@ const SECTION_HEADINGS = {
 const briefQuerySchema = offsetQuerySchema.extend({ section: z.enum(SECTION_NAMES).optional() });
 
 /** Shows the start of every section or, with `section` in the query, one page of that section. */
-async function showBrief(input: PageInput): Promise<PageView> {
+export async function showBrief(input: PageInput): Promise<PageView> {
   const { context, request, user, viewer } = input;
   const query = briefQuerySchema.parse(request.query);
   const { section, offset } = query;
@@ -65,5 +65,3 @@ async function showBrief(input: PageInput): Promise<PageView> {
     },
   };
 }
-
-export const briefPages: Page[] = [{ method: 'get', path: '/', handle: requireProfile(showBrief) }];

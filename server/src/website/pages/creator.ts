@@ -1,6 +1,6 @@
 import { ensureDetails } from '../../catalog-sync/ensure-details.js';
 import { getCreatorDetails } from '../../modules/lists/creators/queries.js';
-import { requireProfile, type Page, type PageInput, type PageView } from '../page.js';
+import type { PageInput, PageView } from '../page.js';
 import { readPathId } from '../paths.js';
 import {
   createCreatorHero,
@@ -10,7 +10,7 @@ import {
 } from '../views/creator.js';
 import { createPaging, offsetQuerySchema, PAGE_SIZE } from '../views/paging.js';
 
-async function showCreator({ context, request, viewer }: PageInput): Promise<PageView> {
+export async function showCreator({ context, request, viewer }: PageInput): Promise<PageView> {
   const query = offsetQuerySchema.parse(request.query);
   const { id } = await ensureDetails(context, { targetType: 'creator', id: readPathId(request) });
   const creator = await getCreatorDetails(context.database, viewer, id, {
@@ -30,7 +30,3 @@ async function showCreator({ context, request, viewer }: PageInput): Promise<Pag
     },
   };
 }
-
-export const creatorPages: Page[] = [
-  { method: 'get', path: '/creators/:id', handle: requireProfile(showCreator) },
-];

@@ -1,32 +1,60 @@
-import type { Page } from '../page.js';
-import { accountPages } from './account.js';
-import { briefPages } from './brief.js';
-import { creatorPages } from './creator.js';
-import { informationPages } from './information.js';
-import { invitePages } from './invite.js';
+import { requireProfile, requireSession, type Page } from '../page.js';
+import {
+  downloadExport,
+  showDeletionForm,
+  showDeletionResult,
+  submitDeletionForm,
+} from './account.js';
+import { showBrief } from './brief.js';
+import { showCreator } from './creator.js';
+import { showPaidPlan, showPrivacy, showTerms } from './information.js';
+import { acceptInvite, saveSharing, showInvite, showSharing } from './invite.js';
+import { showItem } from './item.js';
 import { mutationPages } from './mutations.js';
-import { myListPages } from './my-list.js';
-import { searchPages } from './search.js';
-import { settingsPages } from './settings.js';
-import { sharedListPages } from './shared-list.js';
-import { signInPages } from './sign-in.js';
-import { titlePages } from './item.js';
-import { unsubscribePages } from './unsubscribe.js';
-import { welcomePages } from './welcome.js';
+import { showMyList } from './my-list.js';
+import { showSearch } from './search.js';
+import {
+  saveAlertHours,
+  saveAlertKind,
+  saveChoice,
+  saveProfile,
+  showSettings,
+} from './settings.js';
+import { showSharedList } from './shared-list.js';
+import { requestSignInLink, showSignIn, signIn, signOut } from './sign-in.js';
+import { showConfirmation, submitUnsubscribeForm } from './unsubscribe.js';
+import { completeProfile, showWelcome } from './welcome.js';
 
 export const pages: Page[] = [
-  ...accountPages,
-  ...briefPages,
-  ...creatorPages,
-  ...informationPages,
-  ...invitePages,
+  { method: 'get', path: '/sign-in', handle: showSignIn },
+  { method: 'post', path: '/sign-in', handle: requestSignInLink },
+  { method: 'post', path: '/session', handle: signIn },
+  { method: 'post', path: '/sign-out', handle: signOut },
+  { method: 'get', path: '/welcome', handle: requireSession(showWelcome) },
+  { method: 'post', path: '/welcome', handle: requireSession(completeProfile) },
+  { method: 'get', path: '/', handle: requireProfile(showBrief) },
+  { method: 'get', path: '/my-list', handle: requireProfile(showMyList) },
+  { method: 'get', path: '/search', handle: requireProfile(showSearch) },
+  { method: 'get', path: '/titles/:id', handle: showItem },
+  { method: 'get', path: '/creators/:id', handle: requireProfile(showCreator) },
+  { method: 'get', path: '/shared/:token', handle: showSharedList },
+  { method: 'get', path: '/invite', handle: showInvite },
+  { method: 'post', path: '/invite', handle: requireProfile(acceptInvite) },
+  { method: 'get', path: '/friends/:id/sharing', handle: requireProfile(showSharing) },
+  { method: 'post', path: '/friends/:id/sharing', handle: requireProfile(saveSharing) },
+  { method: 'get', path: '/settings', handle: requireProfile(showSettings) },
+  { method: 'post', path: '/settings/choices', handle: requireProfile(saveChoice) },
+  { method: 'post', path: '/settings/alert-kinds', handle: requireProfile(saveAlertKind) },
+  { method: 'post', path: '/settings/alert-hours', handle: requireProfile(saveAlertHours) },
+  { method: 'post', path: '/settings', handle: requireProfile(saveProfile) },
+  { method: 'get', path: '/settings/export', handle: requireSession(downloadExport) },
+  { method: 'get', path: '/settings/delete-account', handle: requireSession(showDeletionForm) },
+  { method: 'post', path: '/settings/delete-account', handle: requireSession(submitDeletionForm) },
+  { method: 'get', path: '/account-deleted', handle: showDeletionResult },
+  { method: 'get', path: '/unsubscribe', handle: showConfirmation },
+  { method: 'post', path: '/unsubscribe', isCsrfExempt: true, handle: submitUnsubscribeForm },
+  { method: 'get', path: '/plus', handle: requireProfile(showPaidPlan) },
+  { method: 'get', path: '/privacy', handle: showPrivacy },
+  { method: 'get', path: '/terms', handle: showTerms },
   ...mutationPages,
-  ...myListPages,
-  ...searchPages,
-  ...settingsPages,
-  ...sharedListPages,
-  ...signInPages,
-  ...titlePages,
-  ...unsubscribePages,
-  ...welcomePages,
 ];

@@ -1,9 +1,9 @@
 import { FREE_FOLLOW_LIMIT, PAID_EVENT_LOCATION_LIMIT } from '../../lib/plan-limits.js';
 import { getCurrentUser } from '../../modules/accounts/users/queries.js';
-import { requireProfile, type Page, type PageInput, type PageView } from '../page.js';
+import type { PageInput, PageView, PublicPageInput } from '../page.js';
 import { readReturnPath } from '../paths.js';
 
-async function showPaidPlan({ context, request, user }: PageInput): Promise<PageView> {
+export async function showPaidPlan({ context, request, user }: PageInput): Promise<PageView> {
   const { followCount, followLimit } = await getCurrentUser(context.database, user);
   return {
     template: 'plus',
@@ -17,24 +17,11 @@ async function showPaidPlan({ context, request, user }: PageInput): Promise<Page
   };
 }
 
-export const informationPages: Page[] = [
-  { method: 'get', path: '/plus', handle: requireProfile(showPaidPlan) },
-  {
-    method: 'get',
-    path: '/privacy',
-    handle: ({ context }) => ({
-      template: 'privacy',
-      title: 'Privacy',
-      data: { contactEmail: context.config.mailFrom },
-    }),
-  },
-  {
-    method: 'get',
-    path: '/terms',
-    handle: ({ context }) => ({
-      template: 'terms',
-      title: 'Terms',
-      data: { contactEmail: context.config.mailFrom, followLimit: FREE_FOLLOW_LIMIT },
-    }),
-  },
-];
+export function showPrivacy({ context }: PublicPageInput): PageView {
+  return { template: 'privacy', title: 'Privacy', data: { contactEmail: context.config.mailFrom } };
+}
+
+export function showTerms({ context }: PublicPageInput): PageView {
+  const data = { contactEmail: context.config.mailFrom, followLimit: FREE_FOLLOW_LIMIT };
+  return { template: 'terms', title: 'Terms', data };
+}

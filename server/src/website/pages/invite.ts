@@ -2,18 +2,11 @@ import { z } from 'zod';
 
 import { redeemInvite, updateFriendSettings } from '../../commands/social/edit-friendships.js';
 import { HttpError } from '../../http/errors.js';
+import { CATEGORY_PLURAL_LABELS } from '../../modules/catalog/releases/labels.js';
 import { getFriend } from '../../modules/social/friends/queries.js';
 import { categorySetSchema } from '../../modules/social/friends/schemas.js';
 import { findInvitePreview, getInvitePreview } from '../../modules/social/invites/queries.js';
-import { CATEGORY_PLURAL_LABELS } from '../../modules/catalog/releases/labels.js';
-import {
-  requireProfile,
-  type Page,
-  type PageInput,
-  type PageResult,
-  type PageView,
-  type PublicPageInput,
-} from '../page.js';
+import type { PageInput, PageResult, PageView, PublicPageInput } from '../page.js';
 import { createAppUrl, createPath, createSignInPath, readPathId, readToken } from '../paths.js';
 import { CATEGORY_ICONS } from '../views/artwork.js';
 import { formatCategories } from '../views/lists.js';
@@ -24,7 +17,11 @@ const sharingFormSchema = z.object({
   isFinishedIncluded: z.stringbool().default(false),
 });
 
-async function showInvite({ context, request, session }: PublicPageInput): Promise<PageView> {
+export async function showInvite({
+  context,
+  request,
+  session,
+}: PublicPageInput): Promise<PageView> {
   const token = readToken(request.query);
   const invite = session
     ? await getInvitePreview(context, session.user.id, token)
@@ -46,12 +43,12 @@ async function showInvite({ context, request, session }: PublicPageInput): Promi
   };
 }
 
-async function acceptInvite({ context, request, user }: PageInput): Promise<PageResult> {
+export async function acceptInvite({ context, request, user }: PageInput): Promise<PageResult> {
   const friend = await redeemInvite(context, user.id, readToken(request.body));
   return { redirectTo: `/friends/${friend.id}/sharing` };
 }
 
-async function showSharing({ context, request, user }: PageInput): Promise<PageView> {
+export async function showSharing({ context, request, user }: PageInput): Promise<PageView> {
   const friend = await getFriend(context.database, user.id, readPathId(request));
   return {
     template: 'sharing',
@@ -60,7 +57,7 @@ async function showSharing({ context, request, user }: PageInput): Promise<PageV
   };
 }
 
-async function saveSharing({ context, request, user }: PageInput): Promise<PageResult> {
+export async function saveSharing({ context, request, user }: PageInput): Promise<PageResult> {
   await updateFriendSettings(
     context,
     user.id,
@@ -69,10 +66,3 @@ async function saveSharing({ context, request, user }: PageInput): Promise<PageR
   );
   return { redirectTo: '/' };
 }
-
-export const invitePages: Page[] = [
-  { method: 'get', path: '/invite', handle: showInvite },
-  { method: 'post', path: '/invite', handle: requireProfile(acceptInvite) },
-  { method: 'get', path: '/friends/:id/sharing', handle: requireProfile(showSharing) },
-  { method: 'post', path: '/friends/:id/sharing', handle: requireProfile(saveSharing) },
-];

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import { ensureDetails } from '../../catalog-sync/ensure-details.js';
-import { getItemFriends } from '../../modules/social/friends/queries.js';
 import { getItemDetails } from '../../modules/lists/item-details/queries.js';
+import { getItemFriends } from '../../modules/social/friends/queries.js';
 import { getItem } from '../../modules/tracking/items/queries.js';
 import {
   requireProfile,
-  type Page,
   type PageInput,
+  type PageResult,
   type PageView,
   type PublicPageInput,
 } from '../page.js';
@@ -15,9 +15,9 @@ import { createAppUrl, createSignInPath, readPathId } from '../paths.js';
 import { createCategoryChip, createItemArtwork } from '../views/artwork.js';
 import { joinFacts } from '../views/dates.js';
 import { createEpisodeList } from '../views/episodes.js';
+import { createDateRows, createItemHero, LINK_HEADINGS } from '../views/item.js';
 import { describeFriendActivity } from '../views/people.js';
 import { createCreatorRow, createProgressChip } from '../views/rows.js';
-import { createDateRows, createItemHero, LINK_HEADINGS } from '../views/item.js';
 
 const episodeQuerySchema = z.object({
   season: z.string().optional(),
@@ -28,7 +28,7 @@ const episodeQuerySchema = z.object({
   isPersonal: z.stringbool().default(false),
 });
 
-async function showItem({ context, request, viewer }: PageInput): Promise<PageView> {
+async function showItemDetails({ context, request, viewer }: PageInput): Promise<PageView> {
   const { id } = await ensureDetails(context, { targetType: 'item', id: readPathId(request) });
   const [item, friends] = await Promise.all([
     getItemDetails(context.database, viewer, id),
@@ -69,10 +69,6 @@ async function showItemPreview({ context, request }: PublicPageInput): Promise<P
   };
 }
 
-export const titlePages: Page[] = [
-  {
-    method: 'get',
-    path: '/titles/:id',
-    handle: (input) => (input.session ? requireProfile(showItem)(input) : showItemPreview(input)),
-  },
-];
+export function showItem(input: PublicPageInput): PageResult | Promise<PageResult> {
+  return input.session ? requireProfile(showItemDetails)(input) : showItemPreview(input);
+}

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 
-import { answerWatchPrompt } from '../../commands/tracking/answer-watch-prompt.js';
-import { markEpisodes } from '../../commands/tracking/mark-episodes.js';
-import { markItem } from '../../commands/tracking/mark-item.js';
-import { setFollow } from '../../commands/tracking/set-follow.js';
-import { setLove } from '../../commands/tracking/set-love.js';
+import { setFollow } from '../../commands/tracking/edit-follows.js';
+import {
+  answerWatchPrompt,
+  markEpisodes,
+  markItem,
+  setLove,
+} from '../../commands/tracking/edit-progress.js';
 import { HttpError } from '../../http/errors.js';
 import type { Mutation } from '../../http/schemas.js';
 import { formatInstant } from '../../lib/time.js';

@@ -3,11 +3,11 @@ import { z } from 'zod';
 import { idSchema } from '../../http/schemas.js';
 import { CATEGORIES } from '../../lib/catalog-enums.js';
 import type { Viewer } from '../../lib/viewer.js';
-import type { FollowOptions } from '../../modules/tracking/follows/schemas.js';
+import { formatEpisodeCode } from '../../modules/catalog/releases/labels.js';
 import { getMyListPage } from '../../modules/lists/my-list/queries.js';
 import { myListQuerySchema, type MyListItemEntry } from '../../modules/lists/my-list/schemas.js';
-import { formatEpisodeCode } from '../../modules/catalog/releases/labels.js';
-import { requireProfile, type Page, type PageInput, type PageResult } from '../page.js';
+import type { FollowOptions } from '../../modules/tracking/follows/schemas.js';
+import type { PageInput, PageResult } from '../page.js';
 import { createPath, type QueryValues } from '../paths.js';
 import { createEpisodeMarkForm, createMarkedToast, type Toast } from '../views/actions.js';
 import type { Chip } from '../views/artwork.js';
@@ -74,7 +74,7 @@ function createUndoToast(requestQuery: unknown, listQuery: QueryValues): Toast |
   return createMarkedToast(selection, createRowPath(listQuery, selection.itemId));
 }
 
-async function showMyList({ context, request, viewer }: PageInput): Promise<PageResult> {
+export async function showMyList({ context, request, viewer }: PageInput): Promise<PageResult> {
   const query = listQuerySchema.parse(request.query);
   const category = query.category ?? 'tv';
   const page = await getMyListPage(context.database, viewer, {
@@ -104,7 +104,3 @@ async function showMyList({ context, request, viewer }: PageInput): Promise<Page
     },
   };
 }
-
-export const myListPages: Page[] = [
-  { method: 'get', path: PATHNAME, handle: requireProfile(showMyList) },
-];

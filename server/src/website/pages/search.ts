@@ -1,12 +1,12 @@
 import { searchCatalog } from '../../catalog-sync/search-catalog.js';
 import { HttpError } from '../../http/errors.js';
 import { CATEGORIES } from '../../lib/catalog-enums.js';
-import { listPopularItems } from '../../modules/lists/popular-items/queries.js';
-import { CATEGORY_PLURAL_LABELS } from '../../modules/catalog/releases/labels.js';
-import { searchQuerySchema, type SearchQuery } from '../../modules/lists/search/schemas.js';
 import { getCurrentUser } from '../../modules/accounts/users/queries.js';
+import { CATEGORY_PLURAL_LABELS } from '../../modules/catalog/releases/labels.js';
+import { listPopularItems } from '../../modules/lists/popular-items/queries.js';
+import { searchQuerySchema, type SearchQuery } from '../../modules/lists/search/schemas.js';
 import { describeError } from '../error-view.js';
-import { requireProfile, type Page, type PageInput, type PageView } from '../page.js';
+import type { PageInput, PageView } from '../page.js';
 import { createPath } from '../paths.js';
 import { formatCategories, type Tab } from '../views/lists.js';
 import type { Message } from '../views/message.js';
@@ -75,7 +75,7 @@ async function getContent(input: PageInput, search: SearchQuery): Promise<Search
   }
 }
 
-async function showSearch(input: PageInput): Promise<PageView> {
+export async function showSearch(input: PageInput): Promise<PageView> {
   const search = searchQuerySchema.parse({ query: '', ...input.request.query });
   const { followCount, followLimit } = await getCurrentUser(input.context.database, input.user);
   return {
@@ -91,7 +91,3 @@ async function showSearch(input: PageInput): Promise<PageView> {
     },
   };
 }
-
-export const searchPages: Page[] = [
-  { method: 'get', path: PATHNAME, handle: requireProfile(showSearch) },
-];

@@ -5,13 +5,7 @@ import { SWITCHABLE_ALERT_KINDS } from '../../lib/user-enums.js';
 import { getEnabledAlertKinds } from '../../modules/accounts/users/policy.js';
 import { getCurrentUser } from '../../modules/accounts/users/queries.js';
 import { userUpdateSchema, type UserUpdate } from '../../modules/accounts/users/schemas.js';
-import {
-  requireProfile,
-  type Page,
-  type PageInput,
-  type PageResult,
-  type PageView,
-} from '../page.js';
+import type { PageInput, PageResult, PageView } from '../page.js';
 import { readReturnPath } from '../paths.js';
 import { createAlertKindRows, createHourOptions } from '../views/alert-settings.js';
 import { createProfileForm, profileDraftSchema, profileSchema } from '../views/profile-form.js';
@@ -26,7 +20,7 @@ const alertKindFormSchema = z.object({
 });
 const alertHoursFormSchema = z.record(z.string(), z.string());
 
-async function showSettings(
+export async function showSettings(
   { context, request, user }: PageInput,
   profile = createProfileForm(user),
 ): Promise<PageView> {
@@ -53,18 +47,18 @@ async function saveUpdate(
   return { redirectTo: readReturnPath(request.body) };
 }
 
-function saveChoice(input: PageInput): Promise<PageResult> {
+export function saveChoice(input: PageInput): Promise<PageResult> {
   return saveUpdate(input, choiceFormSchema.parse(input.request.body));
 }
 
-function saveAlertKind(input: PageInput): Promise<PageResult> {
+export function saveAlertKind(input: PageInput): Promise<PageResult> {
   const { kind, isEnabled } = alertKindFormSchema.parse(input.request.body);
   const otherKinds = getEnabledAlertKinds(input.user).filter((enabledKind) => enabledKind !== kind);
   return saveUpdate(input, { alertKinds: isEnabled ? [...otherKinds, kind] : otherKinds });
 }
 
 /** The free plan's form has no per-kind fields, and leaves the stored hours for a later upgrade. */
-function saveAlertHours(input: PageInput): Promise<PageResult> {
+export function saveAlertHours(input: PageInput): Promise<PageResult> {
   const form = alertHoursFormSchema.parse(input.request.body);
   const postedKinds = SWITCHABLE_ALERT_KINDS.filter((kind) => kind in form);
   const overrides = postedKinds.filter((kind) => form[kind] !== '');
@@ -76,7 +70,7 @@ function saveAlertHours(input: PageInput): Promise<PageResult> {
   return saveUpdate(input, userUpdateSchema.parse(update));
 }
 
-async function saveProfile(input: PageInput): Promise<PageResult> {
+export async function saveProfile(input: PageInput): Promise<PageResult> {
   const draft = profileDraftSchema.parse(input.request.body);
   const { data: profile, error } = profileSchema.safeParse(draft);
   if (error) {
@@ -84,11 +78,3 @@ async function saveProfile(input: PageInput): Promise<PageResult> {
   }
   return saveUpdate(input, profile);
 }
-
-export const settingsPages: Page[] = [
-  { method: 'get', path: '/settings', handle: requireProfile(showSettings) },
-  { method: 'post', path: '/settings/choices', handle: requireProfile(saveChoice) },
-  { method: 'post', path: '/settings/alert-kinds', handle: requireProfile(saveAlertKind) },
-  { method: 'post', path: '/settings/alert-hours', handle: requireProfile(saveAlertHours) },
-  { method: 'post', path: '/settings', handle: requireProfile(saveProfile) },
-];

@@ -1,7 +1,7 @@
-import { visibleListQuerySchema } from '../../modules/lists/shared-lists/schemas.js';
 import { findSharedListPage } from '../../modules/lists/share-links/queries.js';
+import { visibleListQuerySchema } from '../../modules/lists/shared-lists/schemas.js';
 import { getDefaultLocale } from '../locale.js';
-import type { Page, PageView, PublicPageInput } from '../page.js';
+import type { PageView, PublicPageInput } from '../page.js';
 import { readToken } from '../paths.js';
 import { createCategoryTabs, createListSections } from '../views/lists.js';
 import { createMessageView, type Message } from '../views/message.js';
@@ -17,7 +17,11 @@ const REVOKED_MESSAGE: Message = {
   link: { label: 'Go to Morrow', href: '/' },
 };
 
-async function showSharedList({ context, request, session }: PublicPageInput): Promise<PageView> {
+export async function showSharedList({
+  context,
+  request,
+  session,
+}: PublicPageInput): Promise<PageView> {
   const token = readToken(request.params);
   const query = listQuerySchema.parse(request.query);
   const list = await findSharedListPage(context, token, { ...query, limit: PAGE_SIZE });
@@ -40,7 +44,3 @@ async function showSharedList({ context, request, session }: PublicPageInput): P
     },
   };
 }
-
-export const sharedListPages: Page[] = [
-  { method: 'get', path: '/shared/:token', handle: showSharedList },
-];

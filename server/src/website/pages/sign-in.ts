@@ -10,7 +10,7 @@ import {
 } from '../../modules/accounts/auth/sign-in-service.js';
 import { clearSessionCookie, setSessionCookie } from '../cookies.js';
 import { getDefaultLocale } from '../locale.js';
-import type { Page, PageResult, PageView, PublicPageInput } from '../page.js';
+import type { PageResult, PageView, PublicPageInput } from '../page.js';
 import {
   createAppUrl,
   createPath,
@@ -49,14 +49,14 @@ async function showLinkLanding({ context, request }: PublicPageInput): Promise<P
   return { template: 'sign-in-link', title: 'Sign in', data: { email, token, appUrl, returnTo } };
 }
 
-function showSignIn(input: PublicPageInput): PageResult | Promise<PageResult> {
+export function showSignIn(input: PublicPageInput): PageResult | Promise<PageResult> {
   const { request, session } = input;
   if ('token' in request.query) return showLinkLanding(input);
   const returnTo = readReturnPath(request.query);
   return session ? { redirectTo: returnTo } : createFormView({ returnTo });
 }
 
-async function requestSignInLink({ context, request }: PublicPageInput): Promise<PageView> {
+export async function requestSignInLink({ context, request }: PublicPageInput): Promise<PageView> {
   const form = { ...emailFieldSchema.parse(request.body), returnTo: readReturnPath(request.body) };
   const { data: email } = emailSchema.safeParse(form.email);
   if (!email) {
@@ -73,7 +73,7 @@ async function requestSignInLink({ context, request }: PublicPageInput): Promise
   return { template: 'sign-in-sent', title: 'Check your email', data };
 }
 
-async function signIn(input: PublicPageInput): Promise<PageResult> {
+export async function signIn(input: PublicPageInput): Promise<PageResult> {
   const { context, request, session } = input;
   const token = readToken(request.body);
   const { sessionToken, user } = await redeemSignInToken(context, token, getDefaultLocale(request));
@@ -84,15 +84,8 @@ async function signIn(input: PublicPageInput): Promise<PageResult> {
   return { redirectTo: user.displayName === null ? createWelcomePath(returnTo) : returnTo };
 }
 
-async function signOut(input: PublicPageInput): Promise<PageResult> {
+export async function signOut(input: PublicPageInput): Promise<PageResult> {
   if (input.session) await deleteSession(input.context, input.session.sessionTokenHash);
   clearSessionCookie(input);
   return { redirectTo: '/sign-in' };
 }
-
-export const signInPages: Page[] = [
-  { method: 'get', path: '/sign-in', handle: showSignIn },
-  { method: 'post', path: '/sign-in', handle: requestSignInLink },
-  { method: 'post', path: '/session', handle: signIn },
-  { method: 'post', path: '/sign-out', handle: signOut },
-];

@@ -4,7 +4,7 @@ import {
   findMailSubscription,
   type MailSubscription,
 } from '../../mail/unsubscribe.js';
-import type { Page, PageView, PublicPageInput } from '../page.js';
+import type { PageView, PublicPageInput } from '../page.js';
 import { createPath, readToken } from '../paths.js';
 import { createMessageView, type Message } from '../views/message.js';
 
@@ -26,7 +26,7 @@ function createUnsubscribedView({ list }: MailSubscription): PageView {
   });
 }
 
-async function showConfirmation({ context, request }: PublicPageInput): Promise<PageView> {
+export async function showConfirmation({ context, request }: PublicPageInput): Promise<PageView> {
   const token = readToken(request.query);
   const subscription = await findMailSubscription(context.database, token);
   if (!subscription) return createMessageView(INVALID_LINK_MESSAGE, 404);
@@ -41,14 +41,12 @@ async function showConfirmation({ context, request }: PublicPageInput): Promise<
 }
 
 /** Also answers a mail client's RFC 8058 post, which has no cookie and must not be redirected. */
-async function submitUnsubscribeForm({ context, request }: PublicPageInput): Promise<PageView> {
+export async function submitUnsubscribeForm({
+  context,
+  request,
+}: PublicPageInput): Promise<PageView> {
   const subscription = await endMailSubscription(context.database, readToken(request.query));
   return subscription
     ? createUnsubscribedView(subscription)
     : createMessageView(INVALID_LINK_MESSAGE, 404);
 }
-
-export const unsubscribePages: Page[] = [
-  { method: 'get', path: '/unsubscribe', handle: showConfirmation },
-  { method: 'post', path: '/unsubscribe', isCsrfExempt: true, handle: submitUnsubscribeForm },
-];

@@ -1,11 +1,5 @@
 import { updateUser } from '../../commands/accounts/update-user.js';
-import {
-  requireSession,
-  type Page,
-  type PageInput,
-  type PageResult,
-  type PageView,
-} from '../page.js';
+import type { PageInput, PageResult, PageView } from '../page.js';
 import { readReturnPath } from '../paths.js';
 import {
   createProfileForm,
@@ -18,13 +12,13 @@ function createWelcomeView(profile: ProfileForm, returnTo: string, status = 200)
   return { template: 'welcome', title: 'Welcome', status, data: { profile, returnTo } };
 }
 
-function showWelcome({ request, user }: PageInput): PageResult {
+export function showWelcome({ request, user }: PageInput): PageResult {
   const returnTo = readReturnPath(request.query);
   if (user.displayName !== null) return { redirectTo: returnTo };
   return createWelcomeView(createProfileForm(user), returnTo);
 }
 
-async function completeProfile({ context, request, user }: PageInput): Promise<PageResult> {
+export async function completeProfile({ context, request, user }: PageInput): Promise<PageResult> {
   const returnTo = readReturnPath(request.body);
   const draft = profileDraftSchema.parse(request.body);
   const { data: profile, error } = profileSchema.safeParse(draft);
@@ -33,8 +27,3 @@ async function completeProfile({ context, request, user }: PageInput): Promise<P
   await updateUser(context, user.id, profile);
   return { redirectTo: returnTo };
 }
-
-export const welcomePages: Page[] = [
-  { method: 'get', path: '/welcome', handle: requireSession(showWelcome) },
-  { method: 'post', path: '/welcome', handle: requireSession(completeProfile) },
-];

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { dateSchema } from '../../../http/schemas.js';
 
-const calendarEventSchema = z
+export const calendarEventSchema = z
   .object({
     uid: z.string().meta({ description: 'Stays the same when the release moves.' }),
     date: dateSchema,
@@ -12,8 +12,6 @@ const calendarEventSchema = z
   })
   .meta({ id: 'CalendarEvent', description: 'An all-day event.' });
 export type CalendarEvent = z.output<typeof calendarEventSchema>;
-
-export const calendarEventListSchema = z.object({ events: z.array(calendarEventSchema) });
 
 export const calendarExportSchema = z.object({
   content: z.string().meta({ description: 'An iCalendar (RFC 5545) document.' }),

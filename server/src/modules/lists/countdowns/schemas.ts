@@ -1,9 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema } from '../../../http/schemas.js';
 import { briefEntrySchema } from '../brief/schemas.js';
-
-export const countdownInputSchema = z.object({ itemId: idSchema });
 
 export const countdownSchema = z
   .object({

@@ -13,5 +13,3 @@ export const shareLinkSchema = z
   .object({ url: z.string(), categories: z.array(categorySchema), createdAt: instantSchema })
   .meta({ id: 'ShareLink' });
 export type ActiveShareLink = z.output<typeof shareLinkSchema>;
-
-export const currentShareLinkSchema = z.object({ shareLink: shareLinkSchema.nullable() });

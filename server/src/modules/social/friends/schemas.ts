@@ -49,8 +49,6 @@ export const friendSchema = z
   });
 export type Friend = z.output<typeof friendSchema>;
 
-export const friendsSchema = z.object({ friends: z.array(friendSchema) });
-
 export const itemFriendsSchema = z
   .object({ lovedBy: z.array(personSchema), followedBy: z.array(personSchema) })
   .meta({ id: 'ItemFriends' });

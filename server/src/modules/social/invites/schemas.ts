@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { categorySchema, idSchema, instantSchema } from '../../../http/schemas.js';
 import { emailSchema } from '../../accounts/auth/schemas.js';
-import { categorySetSchema, clientTokenSchema } from '../friends/schemas.js';
 import { personSchema } from '../../accounts/users/schemas.js';
+import { categorySetSchema, clientTokenSchema } from '../friends/schemas.js';
 
 export const inviteRequestSchema = z.object({
   token: clientTokenSchema,
@@ -16,7 +16,7 @@ export type InviteRequest = z.output<typeof inviteRequestSchema>;
 /** Accepts any text, so that a truncated link gets `invite_invalid` like an unknown token. */
 export const inviteTokenSchema = z.object({ token: z.string().trim().max(256) });
 
-const pendingInviteSchema = z
+export const pendingInviteSchema = z
   .object({
     id: idSchema,
     email: z.string().nullable().meta({ description: 'Null for a link or a QR code.' }),
@@ -25,8 +25,6 @@ const pendingInviteSchema = z
   })
   .meta({ id: 'PendingInvite' });
 export type PendingInvite = z.output<typeof pendingInviteSchema>;
-
-export const pendingInvitesSchema = z.object({ invites: z.array(pendingInviteSchema) });
 
 export const createdInviteSchema = pendingInviteSchema
   .extend({

@@ -3,9 +3,6 @@ import { z } from 'zod';
 import { createTextSchema, idSchema } from '../../../http/schemas.js';
 import { MAX_REPORT_DETAILS_LENGTH } from '../../../lib/shared-limits.js';
 import { REPORT_REASONS } from '../../../lib/social-enums.js';
-import { personSchema } from '../../accounts/users/schemas.js';
-
-export const blockedUsersSchema = z.object({ blockedUsers: z.array(personSchema) });
 
 export const reportRequestSchema = z.object({
   userId: idSchema,

@@ -1,11 +1,15 @@
 import { ensureDetails } from '../../catalog-sync/ensure-details.js';
 import type { AppContext } from '../../context.js';
+import { HttpError } from '../../http/errors.js';
 import { recordFamilyAddition } from '../../modules/alerts/family-alerts/service.js';
 import type { CatalogTarget } from '../../modules/catalog/storage/queries.js';
 import { addToRefreshSchedule } from '../../modules/catalog/storage/refresh-service.js';
 import { recordFeedEvents } from '../../modules/social/feed/service.js';
 import { deleteGroupMembers } from '../../modules/social/viewing-groups/service.js';
-import type { FollowMutation } from '../../modules/tracking/follows/schemas.js';
+import type {
+  FollowMutation,
+  FollowOptionsMutation,
+} from '../../modules/tracking/follows/schemas.js';
 import { writeFollow } from '../../modules/tracking/follows/service.js';
 import { applyMutation } from './apply-mutation.js';
 
@@ -28,6 +32,32 @@ export async function setFollow(
       await recordFamilyAddition(context, userId, target.id);
     } else {
       await deleteGroupMembers(context.database, target.id, [userId]);
+    }
+  });
+}
+
+export function setFollowOptions(
+  context: AppContext,
+  userId: string,
+  { targetType, id }: CatalogTarget,
+  mutation: FollowOptionsMutation,
+): Promise<void> {
+  const { database } = context;
+  return applyMutation(context, userId, mutation, async (updatedAt) => {
+    const follow = await database.models.Follow.findOne({
+      where: { userId, targetType, targetId: id },
+    });
+    if (!follow) {
+      throw new HttpError('not_found', `The user has never followed ${targetType} ${id}`);
+    }
+
+    const { isMuted, isPrivate } = mutation;
+    if (isMuted !== undefined && follow.muteUpdatedAt <= updatedAt) {
+      await follow.update({ isMuted, muteUpdatedAt: updatedAt });
+    }
+    if (isPrivate !== undefined && follow.privacyUpdatedAt <= updatedAt) {
+      await follow.update({ isPrivate, privacyUpdatedAt: updatedAt });
+      if (isPrivate) await deleteGroupMembers(database, id, [userId]);
     }
   });
 }

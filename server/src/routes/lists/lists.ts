@@ -1,0 +1,209 @@
+import { z } from 'zod';
+
+import { ensureDetails } from '../../catalog-sync/ensure-details.js';
+import { deleteCountdown, setCountdown } from '../../commands/lists/edit-countdown.js';
+import { idParamsSchema, idSchema, pageQuerySchema } from '../../http/schemas.js';
+import { assertPaidPlan } from '../../modules/accounts/users/policy.js';
+import { getBrief } from '../../modules/lists/brief/queries.js';
+import { briefSchema } from '../../modules/lists/brief/schemas.js';
+import { listCalendarEvents } from '../../modules/lists/calendar/events.js';
+import { calendarEventSchema, calendarExportSchema } from '../../modules/lists/calendar/schemas.js';
+import { exportCalendar } from '../../modules/lists/calendar/service.js';
+import { getCountdown } from '../../modules/lists/countdowns/queries.js';
+import { countdownSchema } from '../../modules/lists/countdowns/schemas.js';
+import { getCreatorDetails } from '../../modules/lists/creators/queries.js';
+import { creatorDetailsSchema } from '../../modules/lists/creators/schemas.js';
+import { getItemDetails } from '../../modules/lists/item-details/queries.js';
+import { getMyListPage } from '../../modules/lists/my-list/queries.js';
+import { myListQuerySchema, myListSchema } from '../../modules/lists/my-list/schemas.js';
+import { listPopularItems } from '../../modules/lists/popular-items/queries.js';
+import { findActiveShareLink } from '../../modules/lists/share-links/queries.js';
+import {
+  shareLinkRequestSchema,
+  shareLinkSchema,
+  shareLinkUpdateSchema,
+} from '../../modules/lists/share-links/schemas.js';
+import {
+  createShareLink,
+  revokeShareLink,
+  updateShareLink,
+} from '../../modules/lists/share-links/service.js';
+import { getSuggestions } from '../../modules/lists/suggestions/queries.js';
+import { suggestionsSchema } from '../../modules/lists/suggestions/schemas.js';
+import { getWidgetSchedule } from '../../modules/lists/widgets/queries.js';
+import { widgetScheduleSchema } from '../../modules/lists/widgets/schemas.js';
+import { getWeeklyBrief } from '../../modules/reports/weekly-brief/queries.js';
+import { weeklyBriefSchema } from '../../modules/reports/weekly-brief/schemas.js';
+import { itemDetailsSchema, itemSummarySchema } from '../../modules/tracking/items/schemas.js';
+import { defineRoute, type Route } from '../route.js';
+
+const POPULAR_ITEM_COUNT = 20;
+
+export const listRoutes: Route[] = [
+  defineRoute({
+    operationId: 'getBrief',
+    summary: 'List the recent, upcoming and later releases of everything followed',
+    method: 'get',
+    path: '/brief',
+    query: pageQuerySchema,
+    response: briefSchema,
+    handle: ({ context, viewer, query }) => getBrief(context.database, viewer, query),
+  }),
+  defineRoute({
+    operationId: 'listCalendarEvents',
+    summary: 'List the events that a synced calendar holds (paid plan)',
+    method: 'get',
+    path: '/calendar/events',
+    response: z.object({ events: z.array(calendarEventSchema) }),
+    handle: async ({ context, user, viewer }) => {
+      assertPaidPlan(user, 'Calendar sync');
+      return { events: await listCalendarEvents(context, viewer) };
+    },
+  }),
+  defineRoute({
+    operationId: 'exportCalendar',
+    summary: 'Export the calendar events as an iCalendar document (paid plan)',
+    method: 'post',
+    path: '/calendar/exports',
+    response: calendarExportSchema,
+    handle: async ({ context, user, viewer }) => {
+      assertPaidPlan(user, 'Calendar export');
+      return { content: await exportCalendar(context, viewer) };
+    },
+  }),
+  defineRoute({
+    operationId: 'getCountdown',
+    summary: 'Get the pinned release with its current date',
+    method: 'get',
+    path: '/countdown',
+    response: countdownSchema,
+    handle: ({ context, viewer }) => getCountdown(context.database, viewer),
+  }),
+  defineRoute({
+    operationId: 'setCountdown',
+    summary: 'Pin an item’s next exactly dated release',
+    method: 'put',
+    path: '/countdown',
+    body: z.object({ itemId: idSchema }),
+    response: countdownSchema,
+    handle: async ({ context, viewer, body }) => {
+      const { id } = await ensureDetails(context, { targetType: 'item', id: body.itemId });
+      await setCountdown(context.database, viewer, id);
+      return getCountdown(context.database, viewer);
+    },
+  }),
+  defineRoute({
+    operationId: 'deleteCountdown',
+    summary: 'Unpin the pinned release',
+    method: 'delete',
+    path: '/countdown',
+    handle: ({ context, user }) => deleteCountdown(context.database, user.id),
+  }),
+  defineRoute({
+    operationId: 'getCreator',
+    summary: 'Get a creator with their works and the events near the user',
+    method: 'get',
+    path: '/creators/{id}',
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: creatorDetailsSchema,
+    handle: async ({ context, viewer, params, query }) => {
+      const { id } = await ensureDetails(context, { targetType: 'creator', id: params.id });
+      return getCreatorDetails(context.database, viewer, id, query);
+    },
+  }),
+  defineRoute({
+    operationId: 'getItem',
+    summary: 'Get an item with its dates, links, episodes and the user’s progress',
+    method: 'get',
+    path: '/items/{id}',
+    params: idParamsSchema,
+    response: itemDetailsSchema,
+    handle: async ({ context, viewer, params }) => {
+      const { id } = await ensureDetails(context, { targetType: 'item', id: params.id });
+      return getItemDetails(context.database, viewer, id);
+    },
+  }),
+  defineRoute({
+    operationId: 'getMyList',
+    summary: 'List the follows of one category, grouped by status',
+    method: 'get',
+    path: '/my-list',
+    query: myListQuerySchema,
+    response: myListSchema,
+    handle: ({ context, viewer, query }) => getMyListPage(context.database, viewer, query),
+  }),
+  defineRoute({
+    operationId: 'listPopularItems',
+    summary: 'List the providers’ popular upcoming items that the user does not follow',
+    method: 'get',
+    path: '/popular-items',
+    response: z.object({ items: z.array(itemSummarySchema) }),
+    handle: async ({ context, viewer }) => ({
+      items: await listPopularItems(context.database, viewer, POPULAR_ITEM_COUNT),
+    }),
+  }),
+  defineRoute({
+    operationId: 'getShareLink',
+    summary: 'Get the user’s active share link, if any',
+    method: 'get',
+    path: '/share-link',
+    response: z.object({ shareLink: shareLinkSchema.nullable() }),
+    handle: async ({ context, user }) => ({
+      shareLink: await findActiveShareLink(context, user.id),
+    }),
+  }),
+  defineRoute({
+    operationId: 'createShareLink',
+    summary: 'Create a read-only link to the user’s list',
+    method: 'post',
+    path: '/share-link',
+    body: shareLinkRequestSchema,
+    response: shareLinkSchema,
+    status: 201,
+    handle: ({ context, user, body }) => createShareLink(context, user.id, body),
+  }),
+  defineRoute({
+    operationId: 'updateShareLink',
+    summary: 'Change the categories of the active share link',
+    method: 'patch',
+    path: '/share-link',
+    body: shareLinkUpdateSchema,
+    response: shareLinkSchema,
+    handle: ({ context, user, body }) => updateShareLink(context, user.id, body),
+  }),
+  defineRoute({
+    operationId: 'revokeShareLink',
+    summary: 'Revoke the active share link permanently',
+    method: 'delete',
+    path: '/share-link',
+    handle: ({ context, user }) => revokeShareLink(context, user.id),
+  }),
+  defineRoute({
+    operationId: 'getSuggestions',
+    summary: 'Get the items suggested to the user, grouped by reason',
+    method: 'get',
+    path: '/suggestions',
+    response: suggestionsSchema,
+    handle: ({ context, viewer }) => getSuggestions(context.database, viewer),
+  }),
+  defineRoute({
+    operationId: 'getWeeklyBrief',
+    summary: 'Get the Weekly Brief for the current week (paid plan)',
+    method: 'get',
+    path: '/weekly-brief',
+    response: weeklyBriefSchema,
+    handle: ({ context, user, viewer }) => {
+      assertPaidPlan(user, 'The Weekly Brief');
+      return getWeeklyBrief(context.database, viewer);
+    },
+  }),
+  defineRoute({
+    operationId: 'getWidgetSchedule',
+    summary: 'List the releases that the widgets show over the next 30 days',
+    method: 'get',
+    path: '/widget-schedule',
+    response: widgetScheduleSchema,
+    handle: ({ context, viewer }) => getWidgetSchedule(context.database, viewer),
+  }),
+];
