@@ -2,7 +2,7 @@ import { Op } from 'sequelize';
 
 import { updatePlan } from '../commands/accounts/update-plan.js';
 import type { AppContext } from '../context.js';
-import type { Purchase } from '../database/models/billing.js';
+import type { Purchase } from '../database/models/accounts.js';
 import { HOUR_MS, MINUTE_MS } from '../lib/time.js';
 import { createPurchaseState } from '../modules/accounts/billing/purchase-state.js';
 import { createBatchJob } from './job-runner.js';

@@ -1,5 +1,4 @@
-import { DataTypes, type Model, type Sequelize } from 'sequelize';
-
+import type { VerifiedPurchase } from '../../billing/purchase-verifier.js';
 import {
   SWITCHABLE_ALERT_KINDS,
   type DigestFrequency,
@@ -9,104 +8,89 @@ import {
   type Theme,
 } from '../../lib/user-enums.js';
 import {
-  createDefaultedColumn,
-  createTextKey,
-  createUuidKey,
-  type ModelOf,
-} from '../define-model.js';
+  addDefault,
+  allowNull,
+  belongsTo,
+  BOOLEAN,
+  defineEnum,
+  defineJson,
+  INTEGER,
+  TEXT,
+  TEXT_KEY,
+  UUID_KEY,
+  type RowOf,
+} from '../table.js';
 
 const DEFAULT_ALERT_HOUR = 8;
 
 /** A `nextAlertAt` that is always due. */
 export const REPLAN_IN_NEXT_RUN = 0;
 
-export interface User {
-  id: string;
-  email: string;
-  displayName: string | null;
-  plan: Plan;
-  theme: Theme;
-  timeZone: string;
-  region: string;
-  language: string;
-  alertHour: number;
-  /** The stored choice. Paid kinds have no effect on the free plan. */
-  alertKinds: SwitchableAlertKind[];
-  alertHoursByKind: Partial<Record<SwitchableAlertKind, number>>;
-  digest: DigestFrequency;
-  familyChannel: FamilyChannel;
-  isFeedEnabled: boolean;
-  /** Whether release alerts that no device has scheduled are emailed. */
-  isReleaseEmailEnabled: boolean;
-  /** When the alert scheduler next plans this user. */
-  nextAlertAt: number;
-  /** The local date of the last digest run, or an empty string before the first. */
-  lastDigestDate: string;
-  createdAt: number;
-}
+export const ACCOUNT_TABLES = {
+  User: {
+    name: 'users',
+    columns: {
+      id: UUID_KEY,
+      email: TEXT,
+      displayName: addDefault(allowNull(TEXT), null),
+      plan: addDefault(defineEnum<Plan>(), 'free'),
+      theme: addDefault(defineEnum<Theme>(), 'dark'),
+      timeZone: TEXT,
+      region: TEXT,
+      language: TEXT,
+      alertHour: addDefault(INTEGER, DEFAULT_ALERT_HOUR),
+      /** The stored choice. Paid kinds have no effect on the free plan. */
+      alertKinds: addDefault(defineJson<SwitchableAlertKind[]>(), SWITCHABLE_ALERT_KINDS),
+      alertHoursByKind: addDefault(defineJson<Partial<Record<SwitchableAlertKind, number>>>(), {}),
+      digest: addDefault(defineEnum<DigestFrequency>(), 'off'),
+      familyChannel: addDefault(defineEnum<FamilyChannel>(), 'push'),
+      isFeedEnabled: addDefault(BOOLEAN, true),
+      /** Whether release alerts that no device has scheduled are emailed. */
+      isReleaseEmailEnabled: addDefault(BOOLEAN, true),
+      /** When the alert scheduler next plans this user. */
+      nextAlertAt: addDefault(INTEGER, REPLAN_IN_NEXT_RUN),
+      /** The local date of the last digest run, or an empty string before the first. */
+      lastDigestDate: addDefault(TEXT, ''),
+      createdAt: INTEGER,
+    },
+  },
+  SignInToken: {
+    name: 'sign_in_tokens',
+    columns: { tokenHash: TEXT_KEY, email: TEXT, expiresAt: INTEGER },
+  },
+  Session: {
+    name: 'sessions',
+    columns: { tokenHash: TEXT_KEY, userId: TEXT, expiresAt: INTEGER },
+    associations: { user: belongsTo('User', 'userId') },
+  },
+  SigningKey: {
+    name: 'signing_keys',
+    columns: { name: TEXT_KEY, secret: TEXT },
+  },
+  Purchase: {
+    name: 'purchases',
+    columns: {
+      id: TEXT_KEY,
+      userId: TEXT,
+      receipt: TEXT,
+      period: defineEnum<VerifiedPurchase['period']>(),
+      expiresAt: INTEGER,
+      isRenewing: BOOLEAN,
+      /** As of the last verification, so it stays true past `expiresAt` while the store is unreachable. */
+      isActive: BOOLEAN,
+      /** When an active purchase is next verified. */
+      verifyAt: INTEGER,
+    },
+    associations: { user: belongsTo('User', 'userId') },
+  },
+  /** The paid plan as given by the operator, independent of any purchase. */
+  PlanGrant: {
+    name: 'plan_grants',
+    columns: { userId: TEXT_KEY, createdAt: INTEGER },
+    associations: { user: belongsTo('User', 'userId') },
+  },
+};
 
-interface SignInToken {
-  tokenHash: string;
-  email: string;
-  expiresAt: number;
-}
-
-export interface Session {
-  tokenHash: string;
-  userId: string;
-  expiresAt: number;
-}
-
-interface SigningKey {
-  name: string;
-  secret: string;
-}
-
-export interface AccountModels {
-  User: ModelOf<
-    User,
-    Exclude<keyof User, 'email' | 'timeZone' | 'region' | 'language' | 'createdAt'>
-  >;
-  SignInToken: ModelOf<SignInToken>;
-  Session: ModelOf<Session, never, { user: Model<User> }>;
-  SigningKey: ModelOf<SigningKey>;
-}
-
-export function defineAccountModels(sequelize: Sequelize): AccountModels {
-  return {
-    User: sequelize.define('users', {
-      id: createUuidKey(),
-      email: DataTypes.TEXT,
-      displayName: createDefaultedColumn(DataTypes.TEXT, null),
-      plan: createDefaultedColumn(DataTypes.TEXT, 'free'),
-      theme: createDefaultedColumn(DataTypes.TEXT, 'dark'),
-      timeZone: DataTypes.TEXT,
-      region: DataTypes.TEXT,
-      language: DataTypes.TEXT,
-      alertHour: createDefaultedColumn(DataTypes.INTEGER, DEFAULT_ALERT_HOUR),
-      alertKinds: createDefaultedColumn(DataTypes.JSON, SWITCHABLE_ALERT_KINDS),
-      alertHoursByKind: createDefaultedColumn(DataTypes.JSON, {}),
-      digest: createDefaultedColumn(DataTypes.TEXT, 'off'),
-      familyChannel: createDefaultedColumn(DataTypes.TEXT, 'push'),
-      isFeedEnabled: createDefaultedColumn(DataTypes.BOOLEAN, true),
-      isReleaseEmailEnabled: createDefaultedColumn(DataTypes.BOOLEAN, true),
-      nextAlertAt: createDefaultedColumn(DataTypes.INTEGER, REPLAN_IN_NEXT_RUN),
-      lastDigestDate: createDefaultedColumn(DataTypes.TEXT, ''),
-      createdAt: DataTypes.INTEGER,
-    }),
-    SignInToken: sequelize.define('sign_in_tokens', {
-      tokenHash: createTextKey(),
-      email: DataTypes.TEXT,
-      expiresAt: DataTypes.INTEGER,
-    }),
-    Session: sequelize.define('sessions', {
-      tokenHash: createTextKey(),
-      userId: DataTypes.TEXT,
-      expiresAt: DataTypes.INTEGER,
-    }),
-    SigningKey: sequelize.define('signing_keys', {
-      name: createTextKey(),
-      secret: DataTypes.TEXT,
-    }),
-  };
-}
+export type User = RowOf<typeof ACCOUNT_TABLES.User>;
+export type Session = RowOf<typeof ACCOUNT_TABLES.Session>;
+export type Purchase = RowOf<typeof ACCOUNT_TABLES.Purchase>;

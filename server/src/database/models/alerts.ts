@@ -1,102 +1,78 @@
-import { DataTypes, type Sequelize } from 'sequelize';
-
 import type { Alert } from '../../lib/alert.js';
 import type { MailingListName } from '../../lib/user-enums.js';
-import { createSerialKey, createTextKey, type ModelOf } from '../define-model.js';
-import type { Session, User } from './accounts.js';
+import {
+  allowNull,
+  belongsTo,
+  BOOLEAN,
+  defineEnum,
+  defineJson,
+  INTEGER,
+  SERIAL_KEY,
+  TEXT,
+  TEXT_KEY,
+  type RowOf,
+} from '../table.js';
 
-export interface Device {
-  pushToken: string;
-  sessionTokenHash: string;
-  hasNotificationPermission: boolean;
-  scheduledAlertKeys: string[];
-}
+export const ALERT_TABLES = {
+  Device: {
+    name: 'devices',
+    columns: {
+      pushToken: TEXT_KEY,
+      sessionTokenHash: TEXT,
+      hasNotificationPermission: BOOLEAN,
+      scheduledAlertKeys: defineJson<string[]>(),
+    },
+    associations: { session: belongsTo('Session', 'sessionTokenHash') },
+  },
+  AlertJob: {
+    name: 'alert_jobs',
+    columns: {
+      id: SERIAL_KEY,
+      userId: TEXT,
+      dedupeKey: TEXT,
+      kind: defineEnum<Alert['kind']>(),
+      origin: defineEnum<'plan' | 'event'>(),
+      state: defineEnum<'queued' | 'sent' | 'failed'>(),
+      /** Null once no attempt is left. */
+      nextAttemptAt: allowNull(INTEGER),
+      sendAt: INTEGER,
+      expiresAt: INTEGER,
+      localDate: allowNull(TEXT),
+      localHour: allowNull(INTEGER),
+      itemId: allowNull(TEXT),
+      title: TEXT,
+      body: TEXT,
+      details: defineJson<Alert['details']>(),
+      /** By the push token of each device already sent to: whether it had scheduled the alert. */
+      receipts: defineJson<Record<string, boolean>>(),
+    },
+    associations: { user: belongsTo('User', 'userId') },
+  },
+  WatchPromptAnswer: {
+    name: 'watch_prompt_answers',
+    columns: { userId: TEXT_KEY, dedupeKey: TEXT_KEY, answeredAt: INTEGER },
+    associations: { user: belongsTo('User', 'userId') },
+  },
+  /** The only row: how far catalog changes, and the followers of the current one, have been alerted. */
+  ChangeAlertCursor: {
+    name: 'change_alert_cursor',
+    columns: { id: SERIAL_KEY, changeId: INTEGER, userId: TEXT },
+  },
+  OutboxMail: {
+    name: 'mail_outbox',
+    columns: {
+      id: SERIAL_KEY,
+      messageId: TEXT,
+      userId: TEXT,
+      list: defineEnum<MailingListName>(),
+      attemptCount: INTEGER,
+      nextAttemptAt: INTEGER,
+      content: defineJson<object>(),
+    },
+    associations: { user: belongsTo('User', 'userId') },
+  },
+};
 
-export interface StoredAlertJob extends Alert {
-  id: number;
-  origin: 'plan' | 'event';
-  state: 'queued' | 'sent' | 'failed';
-  /** Null once no attempt is left. */
-  nextAttemptAt: number | null;
-  /** By the push token of each device already sent to: whether it had scheduled the alert. */
-  receipts: Record<string, boolean>;
-}
-
-interface WatchPromptAnswer {
-  userId: string;
-  dedupeKey: string;
-  answeredAt: number;
-}
-
-/** The only row: how far catalog changes, and the followers of the current one, have been alerted. */
-interface ChangeAlertCursor {
-  id: number;
-  changeId: number;
-  userId: string;
-}
-
-export interface StoredOutboxMail {
-  id: number;
-  messageId: string;
-  userId: string;
-  list: MailingListName;
-  attemptCount: number;
-  nextAttemptAt: number;
-  content: object;
-}
-
-export interface AlertModels {
-  Device: ModelOf<Device, never, { session: Session }>;
-  AlertJob: ModelOf<StoredAlertJob, 'id', { user: User }>;
-  WatchPromptAnswer: ModelOf<WatchPromptAnswer>;
-  ChangeAlertCursor: ModelOf<ChangeAlertCursor>;
-  OutboxMail: ModelOf<StoredOutboxMail, 'id', { user: User }>;
-}
-
-export function defineAlertModels(sequelize: Sequelize): AlertModels {
-  return {
-    Device: sequelize.define('devices', {
-      pushToken: createTextKey(),
-      sessionTokenHash: DataTypes.TEXT,
-      hasNotificationPermission: DataTypes.BOOLEAN,
-      scheduledAlertKeys: DataTypes.JSON,
-    }),
-    AlertJob: sequelize.define('alert_jobs', {
-      id: createSerialKey(),
-      userId: DataTypes.TEXT,
-      dedupeKey: DataTypes.TEXT,
-      kind: DataTypes.TEXT,
-      origin: DataTypes.TEXT,
-      state: DataTypes.TEXT,
-      nextAttemptAt: DataTypes.INTEGER,
-      sendAt: DataTypes.INTEGER,
-      expiresAt: DataTypes.INTEGER,
-      localDate: DataTypes.TEXT,
-      localHour: DataTypes.INTEGER,
-      itemId: DataTypes.TEXT,
-      title: DataTypes.TEXT,
-      body: DataTypes.TEXT,
-      details: DataTypes.JSON,
-      receipts: DataTypes.JSON,
-    }),
-    WatchPromptAnswer: sequelize.define('watch_prompt_answers', {
-      userId: createTextKey(),
-      dedupeKey: createTextKey(),
-      answeredAt: DataTypes.INTEGER,
-    }),
-    ChangeAlertCursor: sequelize.define('change_alert_cursor', {
-      id: createSerialKey(),
-      changeId: DataTypes.INTEGER,
-      userId: DataTypes.TEXT,
-    }),
-    OutboxMail: sequelize.define('mail_outbox', {
-      id: createSerialKey(),
-      messageId: DataTypes.TEXT,
-      userId: DataTypes.TEXT,
-      list: DataTypes.TEXT,
-      attemptCount: DataTypes.INTEGER,
-      nextAttemptAt: DataTypes.INTEGER,
-      content: DataTypes.JSON,
-    }),
-  };
-}
+export type Device = RowOf<typeof ALERT_TABLES.Device>;
+export type StoredAlertJob = RowOf<typeof ALERT_TABLES.AlertJob>;
+export type StoredOutboxMail = RowOf<typeof ALERT_TABLES.OutboxMail>;

@@ -1,13 +1,24 @@
-import { DataTypes, type Sequelize } from 'sequelize';
-
-import type { DatePrecision, ReleaseType, TargetType } from '../../lib/catalog-enums.js';
+import type {
+  Category,
+  CreatorKind,
+  DatePrecision,
+  ReleaseType,
+  TargetType,
+} from '../../lib/catalog-enums.js';
 import {
-  createDefaultedColumn,
-  createSerialKey,
-  createTextKey,
-  type ModelOf,
-} from '../define-model.js';
-import type { Item, TargetAssociations } from './catalog.js';
+  addDefault,
+  allowNull,
+  belongsTo,
+  BOOLEAN,
+  defineEnum,
+  defineJson,
+  INTEGER,
+  mayBelongTo,
+  SERIAL_KEY,
+  TEXT,
+  TEXT_KEY,
+  type RowOf,
+} from '../table.js';
 
 export const CATALOG_CHANGE_KINDS = [
   'date_set',
@@ -22,119 +33,112 @@ export const CATALOG_CHANGE_KINDS = [
 ] as const;
 export type CatalogChangeKind = (typeof CATALOG_CHANGE_KINDS)[number];
 
-export interface StoredCatalogChange {
-  id: number;
-  itemId: string;
-  kind: CatalogChangeKind;
-  /** True on a `date_moved` whose date is withdrawn or starts after the previous period. */
-  isDelay: boolean;
-  /** The regions whose date changed; null for every region but `excludedRegions`. */
-  regions: string[] | null;
-  excludedRegions: string[] | null;
-  releaseType: ReleaseType | null;
-  platforms: string[];
-  season: number | null;
-  episodeNumber: number | null;
-  date: string | null;
-  datePrecision: DatePrecision | null;
-  /** An episode's air instant, which decides the user's local day instead of `date`. */
-  airsAt: number | null;
-  previousDate: string | null;
-  previousDatePrecision: DatePrecision | null;
-  previousAirsAt: number | null;
-  trailerUrl: string | null;
-  createdAt: number;
-}
+export const CATALOG_SYNC_TABLES = {
+  ExternalId: {
+    name: 'external_ids',
+    columns: {
+      id: SERIAL_KEY,
+      source: TEXT,
+      type: TEXT,
+      externalId: TEXT,
+      targetType: defineEnum<TargetType>(),
+      targetId: TEXT,
+    },
+    associations: {
+      item: mayBelongTo('Item', 'targetId'),
+      creator: mayBelongTo('Creator', 'targetId'),
+    },
+  },
+  /** Redirects the id of a deleted duplicate to the item or creator that it was merged into. */
+  MergedTarget: {
+    name: 'merged_targets',
+    columns: { mergedId: TEXT_KEY, targetId: TEXT },
+  },
+  /** Triggers copy `terms` to the full-text index `search_index`. */
+  SearchDocument: {
+    name: 'search_documents',
+    columns: {
+      id: SERIAL_KEY,
+      targetType: defineEnum<TargetType>(),
+      targetId: TEXT,
+      kind: defineEnum<Category | CreatorKind>(),
+      title: TEXT,
+      terms: TEXT,
+      searchedAt: addDefault(INTEGER, 0),
+    },
+  },
+  CatalogChange: {
+    name: 'catalog_changes',
+    columns: {
+      id: SERIAL_KEY,
+      itemId: TEXT,
+      kind: defineEnum<CatalogChangeKind>(),
+      /** True on a `date_moved` whose date is withdrawn or starts after the previous period. */
+      isDelay: addDefault(BOOLEAN, false),
+      /** The regions whose date changed; null for every region but `excludedRegions`. */
+      regions: allowNull(defineJson<string[]>()),
+      excludedRegions: allowNull(defineJson<string[]>()),
+      releaseType: allowNull(defineEnum<ReleaseType>()),
+      platforms: addDefault(defineJson<string[]>(), []),
+      season: allowNull(INTEGER),
+      episodeNumber: allowNull(INTEGER),
+      date: allowNull(TEXT),
+      datePrecision: allowNull(defineEnum<DatePrecision>()),
+      /** An episode's air instant, which decides the user's local day instead of `date`. */
+      airsAt: allowNull(INTEGER),
+      previousDate: allowNull(TEXT),
+      previousDatePrecision: allowNull(defineEnum<DatePrecision>()),
+      previousAirsAt: allowNull(INTEGER),
+      trailerUrl: allowNull(TEXT),
+      createdAt: INTEGER,
+    },
+    associations: { item: belongsTo('Item', 'itemId') },
+  },
+  RefreshState: {
+    name: 'refresh_states',
+    columns: {
+      targetId: TEXT_KEY,
+      targetType: defineEnum<TargetType>(),
+      refreshAt: INTEGER,
+      /** Consecutive failed refreshes. */
+      failureCount: INTEGER,
+    },
+    associations: {
+      item: mayBelongTo('Item', 'targetId'),
+      creator: mayBelongTo('Creator', 'targetId'),
+    },
+  },
+  /** Records that `provider` has described the target in full, so its next answer can be compared. */
+  ProviderFetch: {
+    name: 'provider_fetches',
+    columns: { targetId: TEXT_KEY, provider: TEXT_KEY },
+  },
+  /** One request that counts toward the daily quota of `provider`. */
+  ProviderRequest: {
+    name: 'provider_requests',
+    columns: {
+      id: SERIAL_KEY,
+      provider: TEXT,
+      priority: defineEnum<'interactive' | 'background'>(),
+      sentAt: INTEGER,
+    },
+  },
+  PopularItem: {
+    name: 'popular_items',
+    columns: {
+      itemId: TEXT_KEY,
+      provider: TEXT,
+      /** 0 is the provider's most popular item. */
+      position: INTEGER,
+    },
+    associations: { item: belongsTo('Item', 'itemId') },
+  },
+  PopularRefreshState: {
+    name: 'popular_refresh_states',
+    columns: { provider: TEXT_KEY, refreshAt: INTEGER },
+  },
+};
 
-interface RefreshState {
-  targetId: string;
-  targetType: TargetType;
-  refreshAt: number;
-  /** Consecutive failed refreshes. */
-  failureCount: number;
-}
-
-/** Records that `provider` has described the target in full, so its next answer can be compared. */
-interface ProviderFetch {
-  targetId: string;
-  provider: string;
-}
-
-/** One request that counts toward the daily quota of `provider`. */
-interface ProviderRequest {
-  id: number;
-  provider: string;
-  priority: 'interactive' | 'background';
-  sentAt: number;
-}
-
-interface PopularItem {
-  itemId: string;
-  provider: string;
-  /** 0 is the provider's most popular item. */
-  position: number;
-}
-
-interface PopularRefreshState {
-  provider: string;
-  refreshAt: number;
-}
-
-export interface CatalogSyncModels {
-  CatalogChange: ModelOf<StoredCatalogChange, 'id' | 'isDelay' | 'platforms', { item: Item }>;
-  RefreshState: ModelOf<RefreshState, never, TargetAssociations>;
-  ProviderFetch: ModelOf<ProviderFetch>;
-  ProviderRequest: ModelOf<ProviderRequest, 'id'>;
-  PopularItem: ModelOf<PopularItem, never, { item: Item }>;
-  PopularRefreshState: ModelOf<PopularRefreshState>;
-}
-
-export function defineCatalogSyncModels(sequelize: Sequelize): CatalogSyncModels {
-  return {
-    CatalogChange: sequelize.define('catalog_changes', {
-      id: createSerialKey(),
-      itemId: DataTypes.TEXT,
-      kind: DataTypes.TEXT,
-      isDelay: createDefaultedColumn(DataTypes.BOOLEAN, false),
-      regions: DataTypes.JSON,
-      excludedRegions: DataTypes.JSON,
-      releaseType: DataTypes.TEXT,
-      platforms: createDefaultedColumn(DataTypes.JSON, []),
-      season: DataTypes.INTEGER,
-      episodeNumber: DataTypes.INTEGER,
-      date: DataTypes.TEXT,
-      datePrecision: DataTypes.TEXT,
-      airsAt: DataTypes.INTEGER,
-      previousDate: DataTypes.TEXT,
-      previousDatePrecision: DataTypes.TEXT,
-      previousAirsAt: DataTypes.INTEGER,
-      trailerUrl: DataTypes.TEXT,
-      createdAt: DataTypes.INTEGER,
-    }),
-    RefreshState: sequelize.define('refresh_states', {
-      targetId: createTextKey(),
-      targetType: DataTypes.TEXT,
-      refreshAt: DataTypes.INTEGER,
-      failureCount: DataTypes.INTEGER,
-    }),
-    ProviderFetch: sequelize.define('provider_fetches', {
-      targetId: createTextKey(),
-      provider: createTextKey(),
-    }),
-    ProviderRequest: sequelize.define('provider_requests', {
-      id: createSerialKey(),
-      provider: DataTypes.TEXT,
-      priority: DataTypes.TEXT,
-      sentAt: DataTypes.INTEGER,
-    }),
-    PopularItem: sequelize.define('popular_items', {
-      itemId: createTextKey(),
-      provider: DataTypes.TEXT,
-      position: DataTypes.INTEGER,
-    }),
-    PopularRefreshState: sequelize.define('popular_refresh_states', {
-      provider: createTextKey(),
-      refreshAt: DataTypes.INTEGER,
-    }),
-  };
-}
+export type StoredExternalId = RowOf<typeof CATALOG_SYNC_TABLES.ExternalId>;
+export type SearchDocument = RowOf<typeof CATALOG_SYNC_TABLES.SearchDocument>;
+export type StoredCatalogChange = RowOf<typeof CATALOG_SYNC_TABLES.CatalogChange>;

@@ -1,171 +1,131 @@
-import { DataTypes, type Sequelize } from 'sequelize';
-
 import type { Category, TargetType } from '../../lib/catalog-enums.js';
 import type { FeedEventKind, ReportReason } from '../../lib/social-enums.js';
 import {
-  createDefaultedColumn,
-  createTextKey,
-  createUuidKey,
-  type ModelOf,
-} from '../define-model.js';
-import type { User } from './accounts.js';
-import type { Creator, Item } from './catalog.js';
+  addDefault,
+  allowNull,
+  belongsTo,
+  BOOLEAN,
+  defineEnum,
+  defineJson,
+  defineKey,
+  INTEGER,
+  mayBelongTo,
+  TEXT,
+  TEXT_KEY,
+  UUID_KEY,
+  type RowOf,
+} from '../table.js';
 
-/** What `ownerId` shares with `viewerId`. Two friends have one row in each direction. */
-export interface Friendship {
-  viewerId: string;
-  ownerId: string;
-  categories: Category[];
-  isFinishedIncluded: boolean;
-  isTogetherEnabled: boolean;
-  createdAt: number;
-}
+export const FRIEND_TABLES = {
+  /** What `ownerId` shares with `viewerId`. Two friends have one row in each direction. */
+  Friendship: {
+    name: 'friendships',
+    columns: {
+      viewerId: TEXT_KEY,
+      ownerId: TEXT_KEY,
+      categories: addDefault(defineJson<Category[]>(), []),
+      isFinishedIncluded: addDefault(BOOLEAN, false),
+      isTogetherEnabled: addDefault(BOOLEAN, false),
+      createdAt: INTEGER,
+    },
+    associations: { owner: belongsTo('User', 'ownerId'), viewer: belongsTo('User', 'viewerId') },
+  },
+  Invite: {
+    name: 'invites',
+    columns: {
+      id: UUID_KEY,
+      inviterId: TEXT,
+      tokenHash: TEXT,
+      email: allowNull(TEXT),
+      categories: defineJson<Category[]>(),
+      isFinishedIncluded: BOOLEAN,
+      createdAt: INTEGER,
+      expiresAt: INTEGER,
+      /** When it was redeemed or canceled. The row stays, because it counts toward the rate limits. */
+      closedAt: allowNull(INTEGER),
+    },
+    associations: { inviter: belongsTo('User', 'inviterId') },
+  },
+  Block: {
+    name: 'blocks',
+    columns: { blockerId: TEXT_KEY, blockedId: TEXT_KEY, createdAt: INTEGER },
+    associations: {
+      blocker: belongsTo('User', 'blockerId'),
+      blocked: belongsTo('User', 'blockedId'),
+    },
+  },
+  Report: {
+    name: 'reports',
+    columns: {
+      id: UUID_KEY,
+      reporterId: TEXT,
+      targetId: TEXT,
+      reason: defineEnum<ReportReason>(),
+      details: TEXT,
+      createdAt: INTEGER,
+    },
+    associations: {
+      reporter: belongsTo('User', 'reporterId'),
+      target: belongsTo('User', 'targetId'),
+    },
+  },
+  /** Deleted with the friendship of its sender and recipient. */
+  Recommendation: {
+    name: 'recommendations',
+    columns: {
+      id: UUID_KEY,
+      recipientId: TEXT,
+      senderId: TEXT,
+      itemId: TEXT,
+      note: allowNull(TEXT),
+      isSeen: addDefault(BOOLEAN, false),
+      isDismissed: addDefault(BOOLEAN, false),
+      createdAt: INTEGER,
+    },
+    associations: {
+      sender: belongsTo('User', 'senderId'),
+      recipient: belongsTo('User', 'recipientId'),
+      item: belongsTo('Item', 'itemId'),
+    },
+  },
+  /** The first time that an actor did `kind` to a target. It is shown only while that still holds. */
+  FeedEvent: {
+    name: 'feed_events',
+    columns: {
+      id: UUID_KEY,
+      actorId: TEXT_KEY,
+      kind: defineEnum<FeedEventKind>(),
+      targetType: defineEnum<TargetType>(),
+      targetId: TEXT,
+      createdAt: defineKey(INTEGER),
+    },
+    associations: {
+      actor: belongsTo('User', 'actorId'),
+      item: mayBelongTo('Item', 'targetId'),
+      creator: mayBelongTo('Creator', 'targetId'),
+    },
+  },
+  FeedReadMarker: {
+    name: 'feed_read_markers',
+    columns: { userId: TEXT_KEY, seenUntil: INTEGER },
+    associations: { user: belongsTo('User', 'userId') },
+  },
+  /** A revoked row stays, so that nobody can register its token again. */
+  ShareLink: {
+    name: 'share_links',
+    columns: {
+      token: TEXT_KEY,
+      ownerId: TEXT,
+      categories: defineJson<Category[]>(),
+      createdAt: INTEGER,
+      revokedAt: allowNull(INTEGER),
+    },
+    associations: { owner: belongsTo('User', 'ownerId') },
+  },
+};
 
-export interface Invite {
-  id: string;
-  inviterId: string;
-  tokenHash: string;
-  email: string | null;
-  categories: Category[];
-  isFinishedIncluded: boolean;
-  createdAt: number;
-  expiresAt: number;
-  /** When it was redeemed or canceled. The row stays, because it counts toward the rate limits. */
-  closedAt: number | null;
-}
-
-interface Block {
-  blockerId: string;
-  blockedId: string;
-  createdAt: number;
-}
-
-interface Report {
-  id: string;
-  reporterId: string;
-  targetId: string;
-  reason: ReportReason;
-  details: string;
-  createdAt: number;
-}
-
-/** Deleted with the friendship of its sender and recipient. */
-export interface StoredRecommendation {
-  id: string;
-  recipientId: string;
-  senderId: string;
-  itemId: string;
-  note: string | null;
-  isSeen: boolean;
-  isDismissed: boolean;
-  createdAt: number;
-}
-
-/** The first time that an actor did `kind` to a target. It is shown only while that still holds. */
-export interface FeedEvent {
-  id: string;
-  actorId: string;
-  kind: FeedEventKind;
-  targetType: TargetType;
-  targetId: string;
-  createdAt: number;
-}
-
-interface FeedReadMarker {
-  userId: string;
-  seenUntil: number;
-}
-
-/** A revoked row stays, so that nobody can register its token again. */
-export interface ShareLink {
-  token: string;
-  ownerId: string;
-  categories: Category[];
-  createdAt: number;
-  revokedAt: number | null;
-}
-
-export interface FriendModels {
-  Friendship: ModelOf<
-    Friendship,
-    'categories' | 'isFinishedIncluded' | 'isTogetherEnabled',
-    { owner: User; viewer: User }
-  >;
-  Invite: ModelOf<Invite, 'id', { inviter: User }>;
-  Block: ModelOf<Block, never, { blocker: User; blocked: User }>;
-  Report: ModelOf<Report, 'id', { reporter: User; target: User }>;
-  Recommendation: ModelOf<
-    StoredRecommendation,
-    'id' | 'isSeen' | 'isDismissed',
-    { sender: User; recipient: User; item: Item }
-  >;
-  FeedEvent: ModelOf<FeedEvent, 'id', { actor: User; item: Item | null; creator: Creator | null }>;
-  FeedReadMarker: ModelOf<FeedReadMarker>;
-  ShareLink: ModelOf<ShareLink, never, { owner: User }>;
-}
-
-export function defineFriendModels(sequelize: Sequelize): FriendModels {
-  return {
-    Friendship: sequelize.define('friendships', {
-      viewerId: createTextKey(),
-      ownerId: createTextKey(),
-      categories: createDefaultedColumn(DataTypes.JSON, []),
-      isFinishedIncluded: createDefaultedColumn(DataTypes.BOOLEAN, false),
-      isTogetherEnabled: createDefaultedColumn(DataTypes.BOOLEAN, false),
-      createdAt: DataTypes.INTEGER,
-    }),
-    Invite: sequelize.define('invites', {
-      id: createUuidKey(),
-      inviterId: DataTypes.TEXT,
-      tokenHash: DataTypes.TEXT,
-      email: DataTypes.TEXT,
-      categories: DataTypes.JSON,
-      isFinishedIncluded: DataTypes.BOOLEAN,
-      createdAt: DataTypes.INTEGER,
-      expiresAt: DataTypes.INTEGER,
-      closedAt: DataTypes.INTEGER,
-    }),
-    Block: sequelize.define('blocks', {
-      blockerId: createTextKey(),
-      blockedId: createTextKey(),
-      createdAt: DataTypes.INTEGER,
-    }),
-    Report: sequelize.define('reports', {
-      id: createUuidKey(),
-      reporterId: DataTypes.TEXT,
-      targetId: DataTypes.TEXT,
-      reason: DataTypes.TEXT,
-      details: DataTypes.TEXT,
-      createdAt: DataTypes.INTEGER,
-    }),
-    Recommendation: sequelize.define('recommendations', {
-      id: createUuidKey(),
-      recipientId: DataTypes.TEXT,
-      senderId: DataTypes.TEXT,
-      itemId: DataTypes.TEXT,
-      note: DataTypes.TEXT,
-      isSeen: createDefaultedColumn(DataTypes.BOOLEAN, false),
-      isDismissed: createDefaultedColumn(DataTypes.BOOLEAN, false),
-      createdAt: DataTypes.INTEGER,
-    }),
-    FeedEvent: sequelize.define('feed_events', {
-      id: createUuidKey(),
-      actorId: createTextKey(),
-      kind: DataTypes.TEXT,
-      targetType: DataTypes.TEXT,
-      targetId: DataTypes.TEXT,
-      createdAt: { type: DataTypes.INTEGER, primaryKey: true },
-    }),
-    FeedReadMarker: sequelize.define('feed_read_markers', {
-      userId: createTextKey(),
-      seenUntil: DataTypes.INTEGER,
-    }),
-    ShareLink: sequelize.define('share_links', {
-      token: createTextKey(),
-      ownerId: DataTypes.TEXT,
-      categories: DataTypes.JSON,
-      createdAt: DataTypes.INTEGER,
-      revokedAt: DataTypes.INTEGER,
-    }),
-  };
-}
+export type Friendship = RowOf<typeof FRIEND_TABLES.Friendship>;
+export type Invite = RowOf<typeof FRIEND_TABLES.Invite>;
+export type StoredRecommendation = RowOf<typeof FRIEND_TABLES.Recommendation>;
+export type FeedEvent = RowOf<typeof FRIEND_TABLES.FeedEvent>;
+export type ShareLink = RowOf<typeof FRIEND_TABLES.ShareLink>;

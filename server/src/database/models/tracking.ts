@@ -1,128 +1,115 @@
-import { DataTypes, type Sequelize } from 'sequelize';
-
 import type { TargetType } from '../../lib/catalog-enums.js';
 import {
-  createDefaultedColumn,
-  createTextKey,
-  createUuidKey,
-  type ModelOf,
-} from '../define-model.js';
-import type { User } from './accounts.js';
-import type { Creator, Episode, Item } from './catalog.js';
+  addDefault,
+  belongsTo,
+  BOOLEAN,
+  defineEnum,
+  defineKey,
+  INTEGER,
+  mayBelongTo,
+  REAL,
+  TEXT,
+  TEXT_KEY,
+  UUID_KEY,
+  type RowOf,
+} from '../table.js';
 
-/** A row with `isFollowed: false` is the tombstone of an unfollow. */
-export interface Follow {
-  userId: string;
-  targetType: TargetType;
-  targetId: string;
-  isFollowed: boolean;
-  isMuted: boolean;
-  isPrivate: boolean;
-  muteUpdatedAt: number;
-  privacyUpdatedAt: number;
-  followedAt: number;
-  /** The time of the last write of `isFollowed`. */
-  updatedAt: number;
-}
+export const TRACKING_TABLES = {
+  /** A row with `isFollowed: false` is the tombstone of an unfollow. */
+  Follow: {
+    name: 'follows',
+    columns: {
+      userId: TEXT_KEY,
+      targetType: defineKey(defineEnum<TargetType>()),
+      targetId: TEXT_KEY,
+      isFollowed: BOOLEAN,
+      isMuted: addDefault(BOOLEAN, false),
+      isPrivate: addDefault(BOOLEAN, false),
+      muteUpdatedAt: addDefault(INTEGER, 0),
+      privacyUpdatedAt: addDefault(INTEGER, 0),
+      followedAt: INTEGER,
+      /** The time of the last write of `isFollowed`. */
+      updatedAt: INTEGER,
+    },
+    associations: {
+      user: belongsTo('User', 'userId'),
+      item: mayBelongTo('Item', 'targetId'),
+      creator: mayBelongTo('Creator', 'targetId'),
+    },
+  },
+  EpisodeMark: {
+    name: 'episode_marks',
+    columns: {
+      userId: TEXT_KEY,
+      itemId: TEXT_KEY,
+      episodeId: TEXT_KEY,
+      isDone: BOOLEAN,
+      /** The user whose action wrote this row: `userId` or one of their co-viewers. */
+      markedByUserId: TEXT,
+      updatedAt: INTEGER,
+    },
+    associations: {
+      user: belongsTo('User', 'userId'),
+      item: belongsTo('Item', 'itemId'),
+      episode: belongsTo('Episode', 'episodeId'),
+      markedBy: belongsTo('User', 'markedByUserId'),
+    },
+  },
+  ItemMark: {
+    name: 'item_marks',
+    columns: {
+      userId: TEXT_KEY,
+      itemId: TEXT_KEY,
+      isDone: BOOLEAN,
+      /** The user whose action wrote this row: `userId` or one of their co-viewers. */
+      markedByUserId: TEXT,
+      updatedAt: INTEGER,
+    },
+    associations: {
+      markedBy: belongsTo('User', 'markedByUserId'),
+      user: belongsTo('User', 'userId'),
+      item: belongsTo('Item', 'itemId'),
+    },
+  },
+  ItemLove: {
+    name: 'item_loves',
+    columns: { userId: TEXT_KEY, itemId: TEXT_KEY, isLoved: BOOLEAN, updatedAt: INTEGER },
+    associations: { user: belongsTo('User', 'userId'), item: belongsTo('Item', 'itemId') },
+  },
+  AppliedMutation: {
+    name: 'applied_mutations',
+    columns: { userId: TEXT_KEY, mutationId: TEXT_KEY, appliedAt: INTEGER },
+    associations: { user: belongsTo('User', 'userId') },
+  },
+  EventLocation: {
+    name: 'event_locations',
+    columns: {
+      id: UUID_KEY,
+      userId: TEXT,
+      /** Creation order. On the free plan only the location with the lowest position is active. */
+      position: INTEGER,
+      name: TEXT,
+      latitude: REAL,
+      longitude: REAL,
+      radiusKm: INTEGER,
+    },
+    associations: { user: belongsTo('User', 'userId') },
+  },
+  Countdown: {
+    name: 'countdowns',
+    columns: { userId: TEXT_KEY, itemId: TEXT, releaseKey: TEXT },
+    associations: { user: belongsTo('User', 'userId'), item: belongsTo('Item', 'itemId') },
+  },
+  /** The last exported `content` of a calendar event. `sequence` rises when it changes. */
+  CalendarRevision: {
+    name: 'calendar_revisions',
+    columns: { userId: TEXT_KEY, uid: TEXT_KEY, content: TEXT, sequence: INTEGER },
+    associations: { user: belongsTo('User', 'userId') },
+  },
+};
 
-export interface ItemMark {
-  userId: string;
-  itemId: string;
-  isDone: boolean;
-  /** The user whose action wrote this row: `userId` or one of their co-viewers. */
-  markedByUserId: string;
-  updatedAt: number;
-}
-
-export interface EpisodeMark extends ItemMark {
-  episodeId: string;
-}
-
-export interface ItemLove {
-  userId: string;
-  itemId: string;
-  isLoved: boolean;
-  updatedAt: number;
-}
-
-interface AppliedMutation {
-  userId: string;
-  mutationId: string;
-  appliedAt: number;
-}
-
-export interface EventLocation {
-  id: string;
-  userId: string;
-  /** Creation order. On the free plan only the location with the lowest position is active. */
-  position: number;
-  name: string;
-  latitude: number;
-  longitude: number;
-  radiusKm: number;
-}
-
-export interface TrackingModels {
-  Follow: ModelOf<
-    Follow,
-    'isMuted' | 'isPrivate' | 'muteUpdatedAt' | 'privacyUpdatedAt',
-    { user: User; item: Item | null; creator: Creator | null }
-  >;
-  EpisodeMark: ModelOf<EpisodeMark, never, { item: Item; episode: Episode; markedBy: User }>;
-  ItemMark: ModelOf<ItemMark, never, { item: Item; markedBy: User }>;
-  ItemLove: ModelOf<ItemLove, never, { user: User; item: Item }>;
-  AppliedMutation: ModelOf<AppliedMutation>;
-  EventLocation: ModelOf<EventLocation, 'id'>;
-}
-
-export function defineTrackingModels(sequelize: Sequelize): TrackingModels {
-  return {
-    Follow: sequelize.define('follows', {
-      userId: createTextKey(),
-      targetType: createTextKey(),
-      targetId: createTextKey(),
-      isFollowed: DataTypes.BOOLEAN,
-      isMuted: createDefaultedColumn(DataTypes.BOOLEAN, false),
-      isPrivate: createDefaultedColumn(DataTypes.BOOLEAN, false),
-      muteUpdatedAt: createDefaultedColumn(DataTypes.INTEGER, 0),
-      privacyUpdatedAt: createDefaultedColumn(DataTypes.INTEGER, 0),
-      followedAt: DataTypes.INTEGER,
-      updatedAt: DataTypes.INTEGER,
-    }),
-    EpisodeMark: sequelize.define('episode_marks', {
-      userId: createTextKey(),
-      itemId: createTextKey(),
-      episodeId: createTextKey(),
-      isDone: DataTypes.BOOLEAN,
-      markedByUserId: DataTypes.TEXT,
-      updatedAt: DataTypes.INTEGER,
-    }),
-    ItemMark: sequelize.define('item_marks', {
-      userId: createTextKey(),
-      itemId: createTextKey(),
-      isDone: DataTypes.BOOLEAN,
-      markedByUserId: DataTypes.TEXT,
-      updatedAt: DataTypes.INTEGER,
-    }),
-    ItemLove: sequelize.define('item_loves', {
-      userId: createTextKey(),
-      itemId: createTextKey(),
-      isLoved: DataTypes.BOOLEAN,
-      updatedAt: DataTypes.INTEGER,
-    }),
-    AppliedMutation: sequelize.define('applied_mutations', {
-      userId: createTextKey(),
-      mutationId: createTextKey(),
-      appliedAt: DataTypes.INTEGER,
-    }),
-    EventLocation: sequelize.define('event_locations', {
-      id: createUuidKey(),
-      userId: DataTypes.TEXT,
-      position: DataTypes.INTEGER,
-      name: DataTypes.TEXT,
-      latitude: DataTypes.REAL,
-      longitude: DataTypes.REAL,
-      radiusKm: DataTypes.INTEGER,
-    }),
-  };
-}
+export type Follow = RowOf<typeof TRACKING_TABLES.Follow>;
+export type EpisodeMark = RowOf<typeof TRACKING_TABLES.EpisodeMark>;
+export type ItemMark = RowOf<typeof TRACKING_TABLES.ItemMark>;
+export type ItemLove = RowOf<typeof TRACKING_TABLES.ItemLove>;
+export type EventLocation = RowOf<typeof TRACKING_TABLES.EventLocation>;

@@ -1,5 +1,5 @@
 import type { VerifiedPurchase } from '../../../billing/purchase-verifier.js';
-import type { Purchase } from '../../../database/models/billing.js';
+import type { Purchase } from '../../../database/models/accounts.js';
 import { DAY_MS } from '../../../lib/time.js';
 
 /** Bounds the time for which a refund or cancellation goes unnoticed. */

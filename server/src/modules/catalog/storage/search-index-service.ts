@@ -1,5 +1,5 @@
 import type { Database } from '../../../database/database.js';
-import type { SearchDocument } from '../../../database/models/catalog-identity.js';
+import type { SearchDocument } from '../../../database/models/catalog-sync.js';
 import type { Creator, Item } from '../../../database/models/catalog.js';
 import { normalizeText } from '../../../lib/text.js';
 
