@@ -24,7 +24,7 @@ export class GoogleBooksClient {
   }
 
   findVolume(id: string, options: ProviderRequestOptions): Promise<Volume | null> {
-    return this.http.findJson({ path: `volumes/${id}`, schema: volumeSchema }, options);
+    return this.http.findJson(`volumes/${id}`, volumeSchema, options);
   }
 
   /** Reads until a page adds no volume, since neither `totalItems` nor a short page marks the end. */
@@ -37,10 +37,7 @@ export class GoogleBooksClient {
     let startIndex = 0;
     for (let pageIndex = 0; pageIndex < maxPageCount; pageIndex += 1) {
       const query = { ...SEARCH_PARAMETERS, q: text, startIndex };
-      const { items } = await this.http.fetchJson(
-        { path: 'volumes', query, schema: volumePageSchema },
-        options,
-      );
+      const { items } = await this.http.fetchJson('volumes', volumePageSchema, options, { query });
       const previousCount = volumesById.size;
       for (const volume of items) if (volume) volumesById.set(volume.id, volume);
       if (volumesById.size === previousCount) break;

@@ -6,7 +6,7 @@ import { REQUEST_OPTIONS, startProviderServer } from '../../../test/provider-ser
 import { startTestServer } from '../../../test/test-server.js';
 import { createHttpClient } from './http-client.js';
 
-const REQUEST = { path: 'record', schema: z.object({ id: z.int() }) };
+const REQUEST = ['record', z.object({ id: z.int() })];
 const LIMITS = { requestsPerInterval: 100, intervalMs: 1 };
 
 async function startClient(route, options = {}) {
@@ -24,13 +24,13 @@ describe('provider HTTP client', () => {
     const responses = [status, { id: 1 }];
     const { client } = await startClient(() => responses.shift());
 
-    expect(await client.fetchJson(REQUEST, REQUEST_OPTIONS)).toEqual({ id: 1 });
+    expect(await client.fetchJson(...REQUEST, REQUEST_OPTIONS)).toEqual({ id: 1 });
   });
 
   it('repeats the body when it retries a POST', async () => {
     const { client, requests } = await startClient(503);
 
-    await expect(client.fetchJson({ ...REQUEST, body: 'a' }, REQUEST_OPTIONS)).rejects.toThrow(
+    await expect(client.fetchJson(...REQUEST, REQUEST_OPTIONS, { body: 'a' })).rejects.toThrow(
       '503',
     );
     expect(requests.map(({ body }) => body)).toEqual(['a', 'a', 'a']);
@@ -39,7 +39,7 @@ describe('provider HTTP client', () => {
   it('does not retry a rejected credential', async () => {
     const { client, requests } = await startClient(401);
 
-    await expect(client.findJson(REQUEST, REQUEST_OPTIONS)).rejects.toThrow('status 401');
+    await expect(client.findJson(...REQUEST, REQUEST_OPTIONS)).rejects.toThrow('status 401');
     expect(requests).toHaveLength(1);
   });
 
@@ -48,15 +48,15 @@ describe('provider HTTP client', () => {
       limits: { ...LIMITS, requestsPerDay: 2 },
     });
 
-    await expect(client.fetchJson(REQUEST, REQUEST_OPTIONS)).rejects.toThrow('requestsPerDay 2');
+    await expect(client.fetchJson(...REQUEST, REQUEST_OPTIONS)).rejects.toThrow('requestsPerDay 2');
     expect(requests).toHaveLength(2);
   });
 
   it('reads status 404 as null only in findJson', async () => {
     const { client } = await startClient(404);
 
-    expect(await client.findJson(REQUEST, REQUEST_OPTIONS)).toBeNull();
-    await expect(client.fetchJson(REQUEST, REQUEST_OPTIONS)).rejects.toThrow('status 404');
+    expect(await client.findJson(...REQUEST, REQUEST_OPTIONS)).toBeNull();
+    await expect(client.fetchJson(...REQUEST, REQUEST_OPTIONS)).rejects.toThrow('status 404');
   });
 
   it('times out when the body stalls', async () => {
@@ -64,7 +64,7 @@ describe('provider HTTP client', () => {
       timeoutMs: 50,
     });
 
-    await expect(client.fetchJson(REQUEST, REQUEST_OPTIONS)).rejects.toThrow('TimeoutError');
+    await expect(client.fetchJson(...REQUEST, REQUEST_OPTIONS)).rejects.toThrow('TimeoutError');
   });
 
   it('stops when the caller aborts', async () => {
@@ -74,7 +74,7 @@ describe('provider HTTP client', () => {
       return 503;
     });
 
-    const result = client.fetchJson(REQUEST, { ...REQUEST_OPTIONS, signal: controller.signal });
+    const result = client.fetchJson(...REQUEST, { ...REQUEST_OPTIONS, signal: controller.signal });
 
     await expect(result).rejects.toThrow('AbortError');
     expect(requests).toHaveLength(1);
@@ -88,7 +88,7 @@ describe('provider HTTP client', () => {
   ])('reports "%s" without the key', async (reason, route) => {
     const { client } = await startClient(route);
 
-    const error = await client.fetchJson(REQUEST, REQUEST_OPTIONS).catch((failure) => failure);
+    const error = await client.fetchJson(...REQUEST, REQUEST_OPTIONS).catch((failure) => failure);
 
     expect(error.message).toContain(`example request for record failed: ${reason}`);
     expect(inspect(error)).not.toContain('secret-key');

@@ -25,10 +25,7 @@ interface HttpClientOptions {
   retryDelayMs?: number;
 }
 
-interface JsonRequest<Body> {
-  /** Relative to `baseUrl`. It appears in error messages, so it must not contain a credential. */
-  path: string;
-  schema: z.ZodType<Body>;
+interface RequestContent {
   /** An array repeats its parameter. */
   query?: Record<string, string | number | string[]>;
   headers?: Record<string, string>;
@@ -36,11 +33,19 @@ interface JsonRequest<Body> {
   body?: string | URLSearchParams;
 }
 
+/** `path` is relative to `baseUrl`. It appears in error messages, so it must not contain a credential. */
+type JsonRequest<Body> = [
+  path: string,
+  schema: z.ZodType<Body>,
+  options: ProviderRequestOptions,
+  content?: RequestContent,
+];
+
 export interface HttpClient {
   /** Rejects with `ProviderRequestError` on any failure. */
-  fetchJson<Body>(request: JsonRequest<Body>, options: ProviderRequestOptions): Promise<Body>;
+  fetchJson<Body>(...request: JsonRequest<Body>): Promise<Body>;
   /** Like `fetchJson`, but resolves to null on status 404. */
-  findJson<Body>(request: JsonRequest<Body>, options: ProviderRequestOptions): Promise<Body | null>;
+  findJson<Body>(...request: JsonRequest<Body>): Promise<Body | null>;
 }
 
 /** Has no `cause`, URL or response body, each of which can contain a credential. */
@@ -96,8 +101,8 @@ export function createHttpClient(
     },
   });
 
-  const fetchJson: HttpClient['fetchJson'] = async (request, options) => {
-    const { path, schema, query, headers = {}, body } = request;
+  const fetchJson: HttpClient['fetchJson'] = async (path, schema, options, content = {}) => {
+    const { query, headers = {}, body } = content;
     const searchParams = Object.entries({ ...defaults.query, ...query }).flatMap(([key, values]) =>
       [values].flat().map((value) => [key, value]),
     );
@@ -121,8 +126,8 @@ export function createHttpClient(
 
   return {
     fetchJson,
-    findJson: (request, options) =>
-      fetchJson(request, options).catch((error: unknown) => {
+    findJson: (...request) =>
+      fetchJson(...request).catch((error: unknown) => {
         if (error instanceof ProviderRequestError && error.status === 404) return null;
         throw error;
       }),

@@ -65,15 +65,10 @@ export class IgdbClient {
   /** `clauses` is Apicalypse text. A token that has expired or was revoked is replaced once. */
   async queryGames(clauses: string, options: ProviderRequestOptions): Promise<Game[]> {
     const sendQuery = (token: string): Promise<Game[]> =>
-      this.http.fetchJson(
-        {
-          path: 'games',
-          headers: { authorization: `Bearer ${token}` },
-          body: `fields ${GAME_FIELDS}; ${clauses}`,
-          schema: gamesSchema,
-        },
-        options,
-      );
+      this.http.fetchJson('games', gamesSchema, options, {
+        headers: { authorization: `Bearer ${token}` },
+        body: `fields ${GAME_FIELDS}; ${clauses}`,
+      });
 
     const token = await this.getAccessToken(options);
     try {
@@ -100,7 +95,7 @@ export class IgdbClient {
       grant_type: 'client_credentials',
     });
     const path = new URL(this.settings.IGDB_TOKEN_URL).pathname.slice(1);
-    const token = await this.tokenHttp.fetchJson({ path, body, schema: tokenSchema }, options);
+    const token = await this.tokenHttp.fetchJson(path, tokenSchema, options, { body });
     return token.access_token;
   }
 }

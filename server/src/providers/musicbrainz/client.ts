@@ -35,10 +35,7 @@ export class MusicBrainzClient {
 
   async searchArtists(text: string, options: ProviderRequestOptions): Promise<Artist[]> {
     const query = { query: escapeLuceneText(text), limit: 5 };
-    const result = await this.http.fetchJson(
-      { path: 'artist', query, schema: artistSearchSchema },
-      options,
-    );
+    const result = await this.http.fetchJson('artist', artistSearchSchema, options, { query });
     return result.artists;
   }
 
@@ -52,25 +49,22 @@ export class MusicBrainzClient {
       query: `+(releasegroup:(${terms}) artist:(${terms})) +primarytype:(album ep)`,
       limit: 10,
     };
-    const result = await this.http.fetchJson(
-      { path: 'release-group', query, schema: releaseGroupSearchSchema },
-      options,
-    );
+    const result = await this.http.fetchJson('release-group', releaseGroupSearchSchema, options, {
+      query,
+    });
     return result['release-groups'];
   }
 
   findArtist(id: string, options: ProviderRequestOptions): Promise<Artist | null> {
-    return this.http.findJson(
-      { path: `artist/${id}`, query: { inc: 'url-rels' }, schema: artistSchema },
-      options,
-    );
+    return this.http.findJson(`artist/${id}`, artistSchema, options, {
+      query: { inc: 'url-rels' },
+    });
   }
 
   findReleaseGroup(id: string, options: ProviderRequestOptions): Promise<ReleaseGroup | null> {
-    return this.http.findJson(
-      { path: `release-group/${id}`, query: { inc: 'artist-credits' }, schema: releaseGroupSchema },
-      options,
-    );
+    return this.http.findJson(`release-group/${id}`, releaseGroupSchema, options, {
+      query: { inc: 'artist-credits' },
+    });
   }
 
   async findGroupOfRelease(
@@ -78,10 +72,9 @@ export class MusicBrainzClient {
     options: ProviderRequestOptions,
   ): Promise<ReleaseGroup | null> {
     const query = { inc: 'release-groups artist-credits' };
-    const release = await this.http.findJson(
-      { path: `release/${releaseId}`, query, schema: releaseSchema },
-      options,
-    );
+    const release = await this.http.findJson(`release/${releaseId}`, releaseSchema, options, {
+      query,
+    });
     return release?.['release-group'] ?? null;
   }
 
@@ -94,10 +87,9 @@ export class MusicBrainzClient {
       inc: 'artist-credits',
     };
     return fetchAllPages(PAGE_SIZE, async (paging) => {
-      const page = await this.http.fetchJson(
-        { path: 'release-group', query: { ...query, ...paging }, schema: releaseGroupPageSchema },
-        options,
-      );
+      const page = await this.http.fetchJson('release-group', releaseGroupPageSchema, options, {
+        query: { ...query, ...paging },
+      });
       return { rows: page['release-groups'], totalCount: page['release-group-count'] };
     });
   }
@@ -105,20 +97,14 @@ export class MusicBrainzClient {
   /** Listening links belong to a group's releases. One page of releases is enough to find them. */
   async listReleaseUrls(groupId: string, options: ProviderRequestOptions): Promise<UrlRelation[]> {
     const query = { 'release-group': groupId, inc: 'url-rels', limit: PAGE_SIZE };
-    const page = await this.http.findJson(
-      { path: 'release', query, schema: releasePageSchema },
-      options,
-    );
+    const page = await this.http.findJson('release', releasePageSchema, options, { query });
     return page?.releases.flatMap((release) => release.relations) ?? [];
   }
 
   async lookUpUrls(urls: string[], options: ProviderRequestOptions): Promise<UrlTarget[]> {
     if (urls.length === 0) return [];
     const query = { resource: urls, inc: 'artist-rels release-rels' };
-    const matches = await this.http.findJson(
-      { path: 'url', query, schema: urlLookupSchema },
-      options,
-    );
+    const matches = await this.http.findJson('url', urlLookupSchema, options, { query });
     return matches?.flatMap((match) => match.relations) ?? [];
   }
 }

@@ -45,20 +45,16 @@ export class OpenLibraryClient {
   async searchWorks(text: string, options: ProviderRequestOptions): Promise<WorkResult[]> {
     if (!isSearchable(text)) return [];
     const query = { q: text, fields: SUMMARY_FIELDS, limit: 10 };
-    const result = await this.http.fetchJson(
-      { path: 'search.json', query, schema: workSearchSchema },
-      options,
-    );
+    const result = await this.http.fetchJson('search.json', workSearchSchema, options, { query });
     return result.docs;
   }
 
   async searchAuthors(text: string, options: ProviderRequestOptions): Promise<AuthorResult[]> {
     if (!isSearchable(text)) return [];
     const query = { q: text, limit: 20 };
-    const result = await this.http.fetchJson(
-      { path: 'search/authors.json', query, schema: authorSearchSchema },
-      options,
-    );
+    const result = await this.http.fetchJson('search/authors.json', authorSearchSchema, options, {
+      query,
+    });
     return result.docs.filter((author) => author.work_count > 0);
   }
 
@@ -75,15 +71,17 @@ export class OpenLibraryClient {
   }
 
   findEditionByIsbn(isbn: string, options: ProviderRequestOptions): Promise<Edition | null> {
-    return this.http.findJson({ path: `isbn/${isbn}.json`, schema: editionSchema }, options);
+    return this.http.findJson(`isbn/${isbn}.json`, editionSchema, options);
   }
 
   /** Returns the free-text dates of `work` and of all its editions. */
   async listPublishDates(work: Work, options: ProviderRequestOptions): Promise<string[]> {
     const editions = await fetchAllPages(PAGE_SIZE, async (query) => {
       const page = await this.http.fetchJson(
-        { path: `works/${work.key}/editions.json`, query, schema: editionPageSchema },
+        `works/${work.key}/editions.json`,
+        editionPageSchema,
         options,
+        { query },
       );
       return { rows: page.entries, totalCount: page.size };
     });
@@ -99,10 +97,9 @@ export class OpenLibraryClient {
       fields: `${SUMMARY_FIELDS},publish_date,language`,
     };
     return fetchAllPages(PAGE_SIZE, async (paging) => {
-      const page = await this.http.fetchJson(
-        { path: 'search.json', query: { ...query, ...paging }, schema: workSearchSchema },
-        options,
-      );
+      const page = await this.http.fetchJson('search.json', workSearchSchema, options, {
+        query: { ...query, ...paging },
+      });
       return { rows: page.docs, totalCount: page.numFound };
     });
   }
@@ -117,10 +114,7 @@ export class OpenLibraryClient {
     const schema = z.union([redirectSchema.transform(({ location }) => location), entitySchema]);
     let currentId = id;
     for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount += 1) {
-      const record = await this.http.findJson(
-        { path: `${collection}/${currentId}.json`, schema },
-        options,
-      );
+      const record = await this.http.findJson(`${collection}/${currentId}.json`, schema, options);
       if (typeof record !== 'string') return record;
       currentId = record;
     }

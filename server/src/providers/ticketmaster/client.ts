@@ -25,22 +25,18 @@ export class TicketmasterClient {
   }
 
   async searchAttractions(keyword: string, options: ProviderRequestOptions): Promise<Attraction[]> {
-    const response = await this.http.fetchJson(
-      { path: 'attractions.json', query: { keyword, size: 50 }, schema: attractionPageSchema },
-      options,
-    );
+    const response = await this.http.fetchJson('attractions.json', attractionPageSchema, options, {
+      query: { keyword, size: 50 },
+    });
     return response._embedded?.attractions ?? [];
   }
 
   findAttraction(id: string, options: ProviderRequestOptions): Promise<Attraction | null> {
-    return this.http.findJson(
-      { path: `attractions/${id}.json`, schema: attractionSchema },
-      options,
-    );
+    return this.http.findJson(`attractions/${id}.json`, attractionSchema, options);
   }
 
   findListing(id: string, options: ProviderRequestOptions): Promise<Listing | null> {
-    return this.http.findJson({ path: `events/${id}.json`, schema: eventSchema }, options);
+    return this.http.findJson(`events/${id}.json`, eventSchema, options);
   }
 
   /** Has no location filter, so one request serves every follower of the performer. */
@@ -54,10 +50,9 @@ export class TicketmasterClient {
     };
     const listings: Listing[] = [];
     for (let page = 0; page < MAX_PAGE_COUNT; page += 1) {
-      const response = await this.http.fetchJson(
-        { path: 'events.json', query: { ...query, page }, schema: eventPageSchema },
-        options,
-      );
+      const response = await this.http.fetchJson('events.json', eventPageSchema, options, {
+        query: { ...query, page },
+      });
       listings.push(...(response._embedded?.events ?? []));
       if (page + 1 >= response.page.totalPages) break;
     }

@@ -31,10 +31,7 @@ export class TmdbClient {
 
   async searchMovies(text: string, options: ProviderRequestOptions): Promise<MovieSummary[]> {
     const query = { query: text, include_adult: 'false' };
-    const page = await this.http.fetchJson(
-      { path: 'search/movie', query, schema: moviePageSchema },
-      options,
-    );
+    const page = await this.http.fetchJson('search/movie', moviePageSchema, options, { query });
     return page.results;
   }
 
@@ -51,16 +48,13 @@ export class TmdbClient {
       'primary_release_date.gte': addDays(today, -UPCOMING_WINDOW_DAYS),
       sort_by: 'popularity.desc',
     };
-    const page = await this.http.fetchJson(
-      { path: 'discover/movie', query, schema: moviePageSchema },
-      options,
-    );
+    const page = await this.http.fetchJson('discover/movie', moviePageSchema, options, { query });
     return page.results;
   }
 
   findMovie(id: string | number, options: ProviderRequestOptions): Promise<Movie | null> {
     const query = { append_to_response: 'release_dates,watch/providers,videos' };
-    return this.http.findJson({ path: `movie/${id}`, query, schema: movieSchema }, options);
+    return this.http.findJson(`movie/${id}`, movieSchema, options, { query });
   }
 
   /** `source` is `imdb` or `tvdb`. */
@@ -69,26 +63,23 @@ export class TmdbClient {
     options: ProviderRequestOptions,
   ): Promise<FindResult> {
     const query = { external_source: `${source}_id` };
-    return this.http.fetchJson({ path: `find/${id}`, query, schema: findResultSchema }, options);
+    return this.http.fetchJson(`find/${id}`, findResultSchema, options, { query });
   }
 
   findShowIds(id: string | number, options: ProviderRequestOptions): Promise<ShowIds | null> {
-    return this.http.findJson({ path: `tv/${id}/external_ids`, schema: showIdsSchema }, options);
+    return this.http.findJson(`tv/${id}/external_ids`, showIdsSchema, options);
   }
 
   async findShowName(
     id: string | number,
     options: ProviderRequestOptions,
   ): Promise<string | undefined> {
-    const show = await this.http.findJson(
-      { path: `tv/${id}`, schema: optionalNamedObject },
-      options,
-    );
+    const show = await this.http.findJson(`tv/${id}`, optionalNamedObject, options);
     return show?.name;
   }
 
   findShowExtras(id: string | number, options: ProviderRequestOptions): Promise<Extras | null> {
     const query = { append_to_response: 'watch/providers,videos' };
-    return this.http.findJson({ path: `tv/${id}`, query, schema: extrasSchema }, options);
+    return this.http.findJson(`tv/${id}`, extrasSchema, options, { query });
   }
 }

@@ -26,29 +26,22 @@ export class TvmazeClient {
   }
 
   searchShows(text: string, options: ProviderRequestOptions): Promise<Show[]> {
-    return this.http.fetchJson(
-      { path: 'search/shows', query: { q: text }, schema: showRowsSchema },
-      options,
-    );
+    return this.http.fetchJson('search/shows', showRowsSchema, options, { query: { q: text } });
   }
 
   /** Returns the show of each episode on US television or a streaming service on `date`. */
   async listScheduledShows(date: string, options: ProviderRequestOptions): Promise<Show[]> {
     const schedules = await Promise.all([
-      this.http.findJson({ path: 'schedule', query: { date }, schema: showRowsSchema }, options),
-      this.http.findJson(
-        { path: 'schedule/web', query: { date }, schema: embeddedShowRowsSchema },
-        options,
-      ),
+      this.http.findJson('schedule', showRowsSchema, options, { query: { date } }),
+      this.http.findJson('schedule/web', embeddedShowRowsSchema, options, { query: { date } }),
     ]);
     return schedules.flatMap((shows) => shows ?? []);
   }
 
   findShow(id: string, options: ProviderRequestOptions): Promise<ShowWithSeasons | null> {
-    return this.http.findJson(
-      { path: `shows/${id}`, query: { embed: 'seasons' }, schema: showWithSeasonsSchema },
-      options,
-    );
+    return this.http.findJson(`shows/${id}`, showWithSeasonsSchema, options, {
+      query: { embed: 'seasons' },
+    });
   }
 
   lookUpShow(
@@ -56,29 +49,22 @@ export class TvmazeClient {
     id: string,
     options: ProviderRequestOptions,
   ): Promise<Show | null> {
-    return this.http.findJson(
-      { path: 'lookup/shows', query: { [site]: id }, schema: showSchema },
-      options,
-    );
+    return this.http.findJson('lookup/shows', showSchema, options, { query: { [site]: id } });
   }
 
   async findShowOfEpisode(
     episodeId: string,
     options: ProviderRequestOptions,
   ): Promise<Show | null> {
-    const episode = await this.http.findJson(
-      { path: `episodes/${episodeId}`, schema: episodeLinksSchema },
-      options,
-    );
+    const episode = await this.http.findJson(`episodes/${episodeId}`, episodeLinksSchema, options);
     const showId = episode?._links.show.href.split('/').at(-1);
     return showId ? this.findShow(showId, options) : null;
   }
 
   /** A separate request, because the `episodes` embed omits specials. */
   listEpisodes(showId: string, options: ProviderRequestOptions): Promise<Episode[]> {
-    return this.http.fetchJson(
-      { path: `shows/${showId}/episodes`, query: { specials: 1 }, schema: episodesSchema },
-      options,
-    );
+    return this.http.fetchJson(`shows/${showId}/episodes`, episodesSchema, options, {
+      query: { specials: 1 },
+    });
   }
 }
