@@ -1,10 +1,21 @@
-import { DataTypes, type ModelAttributeColumnOptions } from 'sequelize';
+import { DataTypes, type AbstractDataType, type ModelAttributeColumnOptions } from 'sequelize';
 
 /** Sequelize's options for a column. `valueType` is never set: it only carries the value's type. */
 type Column<Value> = ModelAttributeColumnOptions & { valueType?: Value };
 type DefaultedColumn<Value> = Column<Value> & ({ defaultValue: unknown } | { autoIncrement: true });
 
-export const TEXT: Column<string> = { type: DataTypes.TEXT };
+const BaseType = (DataTypes.ABSTRACT.prototype as object).constructor as new () => AbstractDataType;
+
+/** Sequelize writes most values into the statement, which SQLite ends at the first NUL. */
+class TextType extends BaseType {
+  override key = 'TEXT_WITHOUT_NUL';
+
+  override stringify(value: unknown): string {
+    return String(value).replaceAll('\0', '\uFFFD');
+  }
+}
+
+export const TEXT: Column<string> = { type: new TextType() };
 export const INTEGER: Column<number> = { type: DataTypes.INTEGER };
 export const REAL: Column<number> = { type: DataTypes.REAL };
 export const BOOLEAN: Column<boolean> = { type: DataTypes.BOOLEAN };
@@ -13,7 +24,7 @@ export const UUID_KEY: DefaultedColumn<string> = { ...TEXT_KEY, defaultValue: Da
 export const SERIAL_KEY: DefaultedColumn<number> = { ...defineKey(INTEGER), autoIncrement: true };
 
 export function defineEnum<Value extends string>(): Column<Value> {
-  return { type: DataTypes.TEXT };
+  return { type: new TextType() };
 }
 
 export function defineJson<Value>(): Column<Value> {

@@ -42,3 +42,14 @@ it('has an association for every foreign key column', async () => {
   expect(columnNames).toContain('sessions.user_id');
   expect(columnNames.filter((name) => !associatedNames.includes(name))).toEqual([]);
 });
+
+it.each(['a\0b', "$1 $name $$ it's"])('finds a row by the text %j', async (name) => {
+  const database = await openTestDatabase();
+  await database.runWriteTransaction(async () => {
+    await database.models.Household.create({ name, joinCode: 'A' });
+    await database.models.Household.bulkCreate([{ name, joinCode: 'B' }]);
+  });
+
+  expect(await database.models.Household.count({ where: { name } })).toBe(2);
+  expect(await database.models.Household.count({ where: { name: [name] } })).toBe(2);
+});

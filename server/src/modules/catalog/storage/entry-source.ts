@@ -7,7 +7,7 @@ export interface EntrySource {
   depth: 'summary' | 'listing' | 'details';
 }
 
-/** Removes NUL from every string in `value`, because SQLite ends a statement at it. */
+/** Removes NUL from every string in `value`, so that it equals the row that stores it. */
 export function stripNul<Value extends object>(value: Value): Value {
   return JSON.parse(JSON.stringify(value), (_key, field: unknown) =>
     typeof field === 'string' ? field.replaceAll('\0', '') : field,

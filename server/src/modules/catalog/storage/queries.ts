@@ -1,7 +1,7 @@
 import type { Database } from '../../../database/database.js';
 import type { Category, TargetType } from '../../../lib/catalog-enums.js';
 import type { ExternalId } from '../../../providers/catalog-provider.js';
-import { getExternalIdKey, stripNul } from './entry-source.js';
+import { getExternalIdKey } from './entry-source.js';
 
 /** An item or a creator. */
 export interface CatalogTarget {
@@ -35,11 +35,11 @@ export async function listExternalIdOwners(
 ): Promise<ExternalIdOwner[]> {
   const attributes = ['provider', 'detailsFetchedAt', 'createdAt'];
   const rows = await models.ExternalId.findAll({
-    where: stripNul({
+    where: {
       source: [...new Set(externalIds.map(({ source }) => source))],
       type: [...new Set(externalIds.map(({ type }) => type))],
       externalId: externalIds.map(({ id }) => id),
-    }),
+    },
     include: [
       { association: 'item', attributes: [...attributes, 'category'] },
       { association: 'creator', attributes },
@@ -79,7 +79,7 @@ export async function listExternalIds(
 
 /** Replaces each id of a merged item, creator or episode with that of the row it was merged into. */
 export async function resolveMergedIds({ models }: Database, ids: string[]): Promise<string[]> {
-  const rows = await models.MergedTarget.findAll({ where: { mergedId: stripNul(ids) } });
+  const rows = await models.MergedTarget.findAll({ where: { mergedId: ids } });
   const survivorIds = new Map(rows.map(({ mergedId, targetId }) => [mergedId, targetId]));
   return ids.map((id) => survivorIds.get(id) ?? id);
 }
