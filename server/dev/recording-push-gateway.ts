@@ -1,6 +1,5 @@
 import type { Alert } from '../src/lib/alert.js';
-import { PollingPushGateway } from '../src/push/polling-push-gateway.js';
-import type { PushReceipt, PushTarget } from '../src/push/push-gateway.js';
+import { PollingPushGateway, type PushReceipt, type PushTarget } from '../src/push/push-gateway.js';
 
 type RecordedPush = Pick<PushTarget, 'pushToken'> &
   Pick<Alert, 'dedupeKey' | 'kind' | 'title' | 'body'>;

@@ -10,7 +10,7 @@ import { createLogger } from './logger.js';
 import { createSmtpTransport } from './mail/transport.js';
 import { attachGazetteer } from './modules/catalog/cities/gazetteer-service.js';
 import { createCatalogProviders } from './providers/create-catalog-providers.js';
-import { PollingPushGateway } from './push/polling-push-gateway.js';
+import { PollingPushGateway } from './push/push-gateway.js';
 
 /** Validates the settings in `environment`, and opens and migrates the database. */
 export async function createProductionContext(environment: Environment): Promise<AppContext> {

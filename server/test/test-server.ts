@@ -13,7 +13,7 @@ import { jobs } from '../src/jobs/index.js';
 import { createJobRunner } from '../src/jobs/job-runner.js';
 import { createLogger } from '../src/logger.js';
 import type { MailMessage } from '../src/mail/transport.js';
-import { PollingPushGateway } from '../src/push/polling-push-gateway.js';
+import { PollingPushGateway } from '../src/push/push-gateway.js';
 import { MIGRATED_DATABASE } from './migrated-database.js';
 import { createTemporaryPath } from './temporary-path.js';
 

@@ -12,7 +12,7 @@ import { listSearchCredits, listSearchResults } from '../modules/lists/search/qu
 import { getSearchKinds, rankResults } from '../modules/lists/search/ranking.js';
 import type { SearchQuery, SearchResults } from '../modules/lists/search/schemas.js';
 import type { CatalogProvider } from '../providers/catalog-provider.js';
-import type { CatalogLink } from '../providers/links/catalog-link.js';
+import type { CatalogLink } from '../providers/links/link-builders.js';
 import { parseCatalogLink } from '../providers/links/parse-catalog-link.js';
 import { ensureDetails } from './ensure-details.js';
 import { resolveExternalId, type ProviderSearch } from './resolve-external-id.js';

@@ -15,3 +15,10 @@ export interface PushGateway {
   /** Rejects when the send fails. */
   send(target: PushTarget, alert: Alert): Promise<PushReceipt>;
 }
+
+/** Contacts no vendor: devices poll for their alerts and schedule them as local notifications. */
+export class PollingPushGateway implements PushGateway {
+  send(target: PushTarget, alert: Alert): Promise<PushReceipt> {
+    return Promise.resolve({ isScheduled: target.scheduledAlertKeys.includes(alert.dedupeKey) });
+  }
+}

@@ -19,7 +19,7 @@ import type {
 import type { ProviderConnection } from '../http/http-client.js';
 import { createResolution, getIds, quotePhrase } from '../mapping.js';
 import { requiredText } from '../response-fields.js';
-import { cacheSearch } from '../search-cache.js';
+import { cacheSearch } from '../search-wrappers.js';
 import { GoogleBooksClient } from './client.js';
 import {
   getBookTitle,

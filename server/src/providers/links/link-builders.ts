@@ -2,7 +2,21 @@ import isbn from 'isbn3';
 import querystring from 'node:querystring';
 
 import type { Category } from '../../lib/catalog-enums.js';
-import type { CatalogLink, IdLink, LinkQuery } from './catalog-link.js';
+import type { ExternalId } from '../catalog-provider.js';
+
+interface LinkQuery {
+  query: string;
+  /** Null searches every category. */
+  category: Category | null;
+}
+
+interface IdLink extends ExternalId {
+  kind: 'id';
+  /** The search to run when no provider knows the id. */
+  fallback?: LinkQuery;
+}
+
+export type CatalogLink = IdLink | ({ kind: 'search' } & LinkQuery) | { kind: 'unsupported' };
 
 /** The named groups of a link pattern. */
 type LinkParts = Partial<Record<string, string>>;

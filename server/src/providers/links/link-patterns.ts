@@ -1,4 +1,3 @@
-import type { CatalogLink } from './catalog-link.js';
 import {
   buildAmazonLink,
   buildAppleMusicLink,
@@ -8,6 +7,7 @@ import {
   buildSearchWithoutYear,
   buildSteamLink,
   buildWikipediaLink,
+  type CatalogLink,
   type LinkBuilder,
 } from './link-builders.js';
 

@@ -1,6 +1,11 @@
-import type { CatalogLink } from './catalog-link.js';
+import {
+  buildId,
+  createIsbnLink,
+  createSearchLink,
+  type CatalogLink,
+  type LinkBuilder,
+} from './link-builders.js';
 import { findUrls } from './find-urls.js';
-import { buildId, createIsbnLink, createSearchLink, type LinkBuilder } from './link-builders.js';
 import { matchSitePatterns } from './link-patterns.js';
 
 /** Ids that users paste without a URL. */

@@ -7,8 +7,7 @@ import type {
 } from '../catalog-provider.js';
 import { requireRecord, type ProviderConnection } from '../http/http-client.js';
 import { createResolution, getIds, MUSICBRAINZ_ARTIST } from '../mapping.js';
-import { cacheSearch } from '../search-cache.js';
-import { limitConcurrentSearches } from '../search-limit.js';
+import { cacheSearch, limitConcurrentSearches } from '../search-wrappers.js';
 import { MusicBrainzClient } from './client.js';
 import { compareEditions, groupEditions } from './editions.js';
 import { mapAlbum, mapArtist, mapDiscography, MUSICBRAINZ_RELEASE_GROUP } from './mapper.js';

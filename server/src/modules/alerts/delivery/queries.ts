@@ -7,8 +7,7 @@ import type { Alert } from '../../../lib/alert.js';
 import { groupBy } from '../../../lib/collections.js';
 import { listPlannedAlerts } from '../planning/queries.js';
 import { compareBySendAt } from '../rules/plan-alerts.js';
-import type { AlertJob, TimeWindow } from '../rules/rule.js';
-import { getJobTiming, isInWindow } from '../rules/timing.js';
+import { getJobTiming, isInWindow, type AlertJob, type TimeWindow } from '../rules/rule.js';
 import { filterValidJobs } from './validation.js';
 
 /** Returns the jobs of `users` that match `where`. */

@@ -8,8 +8,7 @@ import { groupBy } from '../../../lib/collections.js';
 import { DAY_MS } from '../../../lib/time.js';
 import { listUsers } from '../../accounts/users/queries.js';
 import { listPlannedAlerts } from '../planning/queries.js';
-import { getUserIds } from '../rules/rule.js';
-import { getJobTiming } from '../rules/timing.js';
+import { getJobTiming, getUserIds } from '../rules/rule.js';
 import { enqueueAlerts, updateNextAlertAt } from './delivery-sql.js';
 import { listAlertJobs } from './queries.js';
 

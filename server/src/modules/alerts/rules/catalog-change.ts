@@ -6,8 +6,7 @@ import { DAY_MS } from '../../../lib/time.js';
 import { isChangeInRegion } from '../../catalog/changes/date-change.js';
 import { formatDate, formatReleaseDate, formatReleaseName } from '../../catalog/releases/labels.js';
 import { localizeAirTime } from '../../catalog/releases/release.js';
-import type { AlertJob } from './rule.js';
-import { getNextAlertTiming } from './timing.js';
+import { getNextAlertTiming, type AlertJob } from './rule.js';
 
 /** A change stays news for long enough to reach a device that rarely syncs. */
 const CHANGE_ALERT_LIFETIME_MS = 7 * DAY_MS;

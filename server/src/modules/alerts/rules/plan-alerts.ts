@@ -2,9 +2,8 @@ import type { User } from '../../../database/models/accounts.js';
 import type { Alert } from '../../../lib/alert.js';
 import { groupBy } from '../../../lib/collections.js';
 import { planReleaseAlerts } from './release.js';
-import type { AlertedItem, AlertPlanner, TimeWindow } from './rule.js';
+import { isInWindow, type AlertedItem, type AlertPlanner, type TimeWindow } from './rule.js';
 import { planTicketsAlerts } from './tickets.js';
-import { isInWindow } from './timing.js';
 import { planWatchPrompts } from './watch-prompt.js';
 import { planWeeklyBriefAlerts } from './weekly-brief.js';
 

@@ -7,8 +7,7 @@ import {
   pickDailyEntries,
   type CalendarEntry,
 } from '../../catalog/releases/calendar-entries.js';
-import { isAlertKindEnabled, type AlertedItem } from './rule.js';
-import { getAlertTiming } from './timing.js';
+import { getAlertTiming, isAlertKindEnabled, type AlertedItem } from './rule.js';
 
 function isFollowedInAdvance(user: User, followedAt: number, entry: CalendarEntry): boolean {
   if (getLocalDateTime(followedAt, user.timeZone).date < entry.date) return true;

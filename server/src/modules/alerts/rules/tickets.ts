@@ -2,8 +2,7 @@ import type { User } from '../../../database/models/accounts.js';
 import { createAlertIdentity, type Alert } from '../../../lib/alert.js';
 import { formatInstant, getLocalDateTime, HOUR_MS } from '../../../lib/time.js';
 import { formatTime } from '../../catalog/releases/labels.js';
-import { isAlertKindEnabled, type AlertedItem, type TicketSale } from './rule.js';
-import { getAlertTiming } from './timing.js';
+import { getAlertTiming, isAlertKindEnabled, type AlertedItem, type TicketSale } from './rule.js';
 
 const MIN_LEAD_TIME_MS = HOUR_MS;
 

@@ -3,8 +3,7 @@ import { createAlertIdentity, type Alert } from '../../../lib/alert.js';
 import { addDays } from '../../../lib/time.js';
 import type { CalendarEpisode } from '../../catalog/releases/calendar-entries.js';
 import { formatEpisodeCode } from '../../catalog/releases/labels.js';
-import { isAlertKindEnabled, type AlertedItem } from './rule.js';
-import { getAlertTiming } from './timing.js';
+import { getAlertTiming, isAlertKindEnabled, type AlertedItem } from './rule.js';
 
 export interface WatchPromptSource {
   item: { id: string; title: string };

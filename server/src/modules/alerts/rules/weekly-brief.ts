@@ -2,8 +2,7 @@ import type { User } from '../../../database/models/accounts.js';
 import { createAlertIdentity, type Alert } from '../../../lib/alert.js';
 import { addDays, getLocalDateTime } from '../../../lib/time.js';
 import { DAYS_PER_WEEK, getWeekRange } from '../../lists/calendar/ranges.js';
-import { isAlertKindEnabled, type AlertedItem, type TimeWindow } from './rule.js';
-import { getAlertTiming } from './timing.js';
+import { getAlertTiming, isAlertKindEnabled, type AlertedItem, type TimeWindow } from './rule.js';
 
 /** Announces the Weekly Brief each Monday. The text has no counts, as a phone stores it weeks ahead. */
 export function planWeeklyBriefAlerts(
