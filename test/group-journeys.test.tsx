@@ -9,6 +9,7 @@ import {
 
 import { getSession, listPendingAlerts } from './support/alerts';
 import { setUpApp } from './support/app-harness';
+import { fetchPage, FRIEND_SHOW_TITLE, shareBooks } from './support/friend-screens';
 import { createFriendship } from './support/friends';
 import { createTestHousehold, fetchCoViewerNames, fetchDetails } from './support/households';
 import { enterText, findButton, pressButton, pressControl } from './support/interactions';
@@ -150,4 +151,13 @@ it('blocks a reading group’s member who is not a friend', async () => {
 
   await screen.findByText('Blocked Sam');
   expect(await fetchCoViewerNames(alex, item)).toEqual(['Robin']);
+});
+
+it('shows a category on the shared list only after it is chosen', async () => {
+  const url = await shareBooks(app);
+  expect(await fetchPage(url)).not.toContain(FRIEND_SHOW_TITLE);
+
+  await pressControl('checkbox', 'TV');
+
+  await waitFor(async () => expect(await fetchPage(url)).toContain(FRIEND_SHOW_TITLE));
 });
