@@ -2,7 +2,6 @@ import { CATEGORIES, type Category } from '../../src/lib/catalog-enums.js';
 import type { FeedEventKind } from '../../src/lib/social-enums.js';
 import { DAY_MS, HOUR_MS } from '../../src/lib/time.js';
 import { createToken, hashToken } from '../../src/lib/tokens.js';
-import { advanceReadMarker } from '../../src/modules/social/feed/service.js';
 import type { SampleAccountName } from './sample-accounts.js';
 import type { SampleSeed } from './sample-seeder.js';
 
@@ -84,5 +83,8 @@ export async function seedFriends({ context, getUser, getItemId }: SampleSeed): 
       createdAt: now - (index + 1) * EVENT_INTERVAL_MS,
     })),
   );
-  await advanceReadMarker(database, getUser('maya').id, now - DAY_MS);
+  await database.models.FeedReadMarker.upsert({
+    userId: getUser('maya').id,
+    seenUntil: now - DAY_MS,
+  });
 }

@@ -38,3 +38,10 @@ export const LINK_KINDS = [
   'website',
 ] as const;
 export type LinkKind = (typeof LINK_KINDS)[number];
+
+/** The category in which a creator is listed and shared. */
+export const CATEGORY_BY_CREATOR_KIND: Record<CreatorKind, Category> = {
+  author: 'book',
+  artist: 'music',
+  performer: 'event',
+};

@@ -7,11 +7,10 @@ import {
 
 import { API_BASE_PATH } from './api-router.js';
 import { ERROR_STATUSES } from '../http/errors.js';
-import { CATEGORIES } from '../lib/catalog-enums.js';
+import { CATEGORIES, CATEGORY_BY_CREATOR_KIND } from '../lib/catalog-enums.js';
 import * as sharedLimits from '../lib/shared-limits.js';
 import { FREE_ALERT_KINDS } from '../lib/user-enums.js';
 import { LIST_GROUPS } from '../modules/lists/my-list/schemas.js';
-import { CATEGORY_BY_CREATOR_KIND } from '../modules/tracking/follows/queries.js';
 import type { Route } from './route.js';
 
 /** Values that the app needs without a request. Its generated `constants.gen.ts` exports them. */

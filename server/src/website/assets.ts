@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
+import { getOrInsertComputed } from '../lib/collections.js';
 import { hashToken } from '../lib/tokens.js';
 
 /** In cascade order. */
@@ -48,15 +49,9 @@ const iconMarkupByName = new Map<string, string>();
 
 /** Returns inline SVG for the Phosphor file `name`, such as `heart`, `heart-fill` or `plus-bold`. */
 export function renderIcon(name: string): string {
-  const cachedMarkup = iconMarkupByName.get(name);
-  if (cachedMarkup) return cachedMarkup;
-
-  const weight = /-(bold|fill)$/.exec(name)?.[1] ?? 'regular';
-  const filePath = resolvePackageFile(`@phosphor-icons/core/${weight}/${name}.svg`);
-  const markup = readFileSync(filePath, 'utf8').replace(
-    '<svg',
-    '<svg class="icon" aria-hidden="true"',
-  );
-  iconMarkupByName.set(name, markup);
-  return markup;
+  return getOrInsertComputed(iconMarkupByName, name, () => {
+    const weight = /-(bold|fill)$/.exec(name)?.[1] ?? 'regular';
+    const filePath = resolvePackageFile(`@phosphor-icons/core/${weight}/${name}.svg`);
+    return readFileSync(filePath, 'utf8').replace('<svg', '<svg class="icon" aria-hidden="true"');
+  });
 }

@@ -17,7 +17,7 @@ import {
 import { createAppLinkRouter } from './app-links.js';
 import { createAssetRouter } from './assets.js';
 import { readCookie } from './cookies.js';
-import { createErrorView } from './error-view.js';
+import { createErrorView } from './views/message.js';
 import { pages } from './pages/index.js';
 import { sendPageResult } from './render.js';
 import { createContentSecurityPolicy, createCsrfProtection } from './security.js';

@@ -9,6 +9,7 @@ import {
 } from '../../test/factories.js';
 import { createHousehold, getWatchedCounts, setWatchGroup } from '../../test/households.js';
 import { createWebUser, pressButton, startWebsite } from '../../test/web-client.js';
+import { mergeTargets } from '../modules/catalog/storage/merge-service.js';
 
 /** Three of the show's five episodes have aired. */
 async function createShowFollower() {
@@ -224,4 +225,17 @@ describe('Title page', () => {
       await web.get(path).expect(404, /Page not found/);
     },
   );
+});
+
+it('applies a website form whose item was merged after the page loaded', async () => {
+  const user = await createWebUser(await startWebsite());
+  const { database } = user.server.context;
+  const duplicate = await createItem(user.server);
+  const survivor = await createItem(user.server);
+  const page = await user.web.get(`/titles/${duplicate.id}`);
+  await database.runWriteTransaction(() => mergeTargets(database, duplicate.id, survivor.id));
+
+  await pressButton(user.web, page, 'Follow');
+
+  expect((await user.api.get(`/items/${survivor.id}`)).body.isFollowed).toBe(true);
 });

@@ -105,8 +105,9 @@ export function setLove(
   const { database } = context;
   return applyMutation(context, userId, mutation, async (updatedAt) => {
     const item = await getItem(database, itemId);
-    await writeLove(database, { userId, itemId: item.id, isLoved: mutation.isLoved, updatedAt });
-    if (mutation.isLoved) {
+    const love = { userId, itemId: item.id, isLoved: mutation.isLoved, updatedAt };
+    const isLoved = await writeLove(database, love);
+    if (isLoved) {
       await recordFeedEvents(context, [userId], 'loved', { targetType: 'item', id: itemId });
     }
   });

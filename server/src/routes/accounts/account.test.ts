@@ -159,6 +159,7 @@ describe('GET /me/export', () => {
     const { account, records } = await getBody(maya, '/me/export');
 
     expect(account).toMatchObject({ email: maya.email, displayName: 'Maya', alertHour: 8 });
+    expect(account).not.toHaveProperty('lastDigestDate');
     expect(records).toMatchObject({
       loves: [{ title: 'Show', isLoved: true, updatedAt: '2027-02-01T13:00:00.000Z' }],
       friends: [{ name: 'Jonas' }],

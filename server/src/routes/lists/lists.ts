@@ -6,7 +6,7 @@ import { idParamsSchema, idSchema, pageQuerySchema } from '../../http/schemas.js
 import { assertPaidPlan } from '../../modules/accounts/users/policy.js';
 import { getBrief } from '../../modules/lists/brief/queries.js';
 import { briefSchema } from '../../modules/lists/brief/schemas.js';
-import { listCalendarEvents } from '../../modules/lists/calendar/events.js';
+import { listCalendarEvents } from '../../modules/lists/calendar/queries.js';
 import { calendarEventSchema, calendarExportSchema } from '../../modules/lists/calendar/schemas.js';
 import { exportCalendar } from '../../modules/lists/calendar/service.js';
 import { getCountdown } from '../../modules/lists/countdowns/queries.js';
@@ -16,19 +16,18 @@ import { creatorDetailsSchema } from '../../modules/lists/creators/schemas.js';
 import { getItemDetails } from '../../modules/lists/item-details/queries.js';
 import { getMyListPage } from '../../modules/lists/my-list/queries.js';
 import { myListQuerySchema, myListSchema } from '../../modules/lists/my-list/schemas.js';
-import { listPopularItems } from '../../modules/lists/popular-items/queries.js';
-import { findActiveShareLink } from '../../modules/lists/share-links/queries.js';
+import { findActiveShareLink } from '../../modules/lists/shared-lists/queries.js';
 import {
   shareLinkRequestSchema,
   shareLinkSchema,
   shareLinkUpdateSchema,
-} from '../../modules/lists/share-links/schemas.js';
+} from '../../modules/lists/shared-lists/schemas.js';
 import {
   createShareLink,
   revokeShareLink,
   updateShareLink,
-} from '../../modules/lists/share-links/service.js';
-import { getSuggestions } from '../../modules/lists/suggestions/queries.js';
+} from '../../modules/lists/shared-lists/service.js';
+import { getSuggestions, listPopularItems } from '../../modules/lists/suggestions/queries.js';
 import { suggestionsSchema } from '../../modules/lists/suggestions/schemas.js';
 import { getWidgetSchedule } from '../../modules/lists/widgets/queries.js';
 import { widgetScheduleSchema } from '../../modules/lists/widgets/schemas.js';

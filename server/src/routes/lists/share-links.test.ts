@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createFollowedItem } from '../../../test/factories.js';
 import { getBody, markItem, setFollowPrivate, startWithUsers } from '../../../test/social.js';
 import { createToken } from '../../lib/tokens.js';
-import { findSharedListPage } from '../../modules/lists/share-links/queries.js';
+import { findSharedListPage } from '../../modules/lists/shared-lists/queries.js';
 
 function postShareLink(user, token = createToken(), categories = ['book']) {
   return user.api.post('/share-link').send({ token, categories });

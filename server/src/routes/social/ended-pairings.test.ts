@@ -1,15 +1,23 @@
 import { describe, expect, it } from 'vitest';
 
-import { followTarget, markEpisodes } from '../../../test/factories.js';
+import { createFollowedItem, followTarget, markEpisodes } from '../../../test/factories.js';
 import {
   createConsentingFriendship,
   getCoViewerNames,
+  getHousehold,
   getWatchedCounts,
   setTogetherConsent,
   setWatchGroup,
   startWithHousehold,
 } from '../../../test/households.js';
-import { blockUser, removeFriend, setFollowPrivate } from '../../../test/social.js';
+import {
+  blockUser,
+  createFriendship,
+  getBody,
+  recommendItem,
+  removeFriend,
+  setFollowPrivate,
+} from '../../../test/social.js';
 
 describe('the end of a pairing', () => {
   it.each([
@@ -47,4 +55,27 @@ describe('the end of a pairing', () => {
       expect(await getCoViewerNames(maya, show)).toEqual([]);
     },
   );
+});
+
+it('keeps the others’ household, group and marks when the owner’s row is deleted', async () => {
+  const { server, maya, sam, noor, jonas, show } = await startWithHousehold();
+  const { database } = server.context;
+  await createFriendship(maya, jonas);
+  await recommendItem(maya, [jonas], await createFollowedItem(maya, { category: 'movie' })).expect(
+    204,
+  );
+  await setWatchGroup(maya, show, [maya, sam, noor]).expect(204);
+  await markEpisodes(maya, show.episodes).expect(204);
+
+  await database.runWriteTransaction(() =>
+    database.models.User.destroy({ where: { id: maya.id } }),
+  );
+
+  expect((await getHousehold(noor)).members).toMatchObject([
+    { id: sam.id, isOwner: true },
+    { id: noor.id },
+  ]);
+  expect(await getCoViewerNames(sam, show)).toEqual(['Noor']);
+  expect(await getWatchedCounts(show, [sam, noor])).toEqual([3, 3]);
+  expect((await getBody(jonas, '/feed')).entries).toEqual([]);
 });

@@ -14,8 +14,10 @@ import {
   loveItem,
   markItem,
   recommendItem,
+  setFollowPrivate,
   startWithUsers,
 } from '../../../test/social.js';
+import { mergeTargets } from '../../modules/catalog/storage/merge-service.js';
 
 async function createFixture() {
   const [jonas, maya] = await startWithUsers('Jonas', 'Maya');
@@ -59,6 +61,19 @@ describe.each([
 });
 
 describe('the feed', () => {
+  it('does not date a love by a queued write that a later one had replaced', async () => {
+    const { jonas, maya, server } = await createFixture();
+    const book = await createItem(server);
+    await loveItem(jonas, book, { isLoved: false });
+    await loveItem(jonas, book, { updatedAt: '2027-02-01T11:00:00Z' });
+
+    server.setNow('2027-02-02T12:00:00Z');
+    await loveItem(jonas, book);
+
+    const { entries } = await getBody(maya, '/feed');
+    expect(entries).toMatchObject([{ kind: 'loved', createdAt: '2027-02-02T12:00:00.000Z' }]);
+  });
+
   it('dates a finished show by the mark of its last episode', async () => {
     const { jonas, maya, server } = await createFixture();
     const show = await createShow(server, buildWeeklyEpisodes('2026-01-01', 2), {
@@ -125,4 +140,51 @@ describe('the feed', () => {
     expect((await getBody(maya, '/feed')).entries).toMatchObject([{ kind: 'recommended' }]);
     expect(await getUnseenCount(maya)).toBe(1);
   });
+});
+
+const PRIVATE_FOLLOW_COUNT = 13;
+
+describe('a visible follow that is older than a page of private ones', () => {
+  async function startWithHiddenFollows() {
+    const { jonas, maya } = await createFixture();
+    const book = await createFollowedItem(jonas);
+    jonas.server.setNow('2027-02-02T12:00:00Z');
+    for (let index = 0; index < PRIVATE_FOLLOW_COUNT; index += 1) {
+      await setFollowPrivate(jonas, await createFollowedItem(jonas));
+    }
+    return { maya, book };
+  }
+
+  it('is on the first page of the feed', async () => {
+    const { maya, book } = await startWithHiddenFollows();
+
+    expect(await getBody(maya, '/feed?limit=1')).toMatchObject({
+      entries: [{ target: { item: { id: book.id } } }],
+      nextCursor: null,
+    });
+  });
+
+  it('is in the friend’s previewItems', async () => {
+    const { maya, book } = await startWithHiddenFollows();
+
+    const { friends } = await getBody(maya, '/friends');
+
+    expect(friends[0].previewItems).toMatchObject([{ id: book.id }]);
+  });
+});
+
+it.each([
+  ['changes to', ({ models }, id) => models.Item.update({ category: 'book' }, { where: { id } })],
+  ['is merged into', mergeTargets],
+])('shows a followed item that %s a shared category', async (_description, convertItem) => {
+  const [jonas, maya] = await startWithUsers('Jonas', 'Maya');
+  await createFriendship(jonas, maya, { categories: ['book'] });
+  const { database } = jonas.server.context;
+  const album = await createFollowedItem(jonas, { category: 'music' });
+  const book = await createItem(jonas.server, { category: 'book' });
+
+  await database.runWriteTransaction(() => convertItem(database, album.id, book.id));
+
+  expect((await getBody(maya, '/feed')).entries).toHaveLength(1);
+  expect((await getBody(maya, '/friends')).friends[0].previewItems).toHaveLength(1);
 });

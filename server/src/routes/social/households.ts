@@ -3,7 +3,6 @@ import {
   removeHouseholdMember,
   resetHouseholdAccess,
 } from '../../commands/social/leave-household.js';
-import { defineRoute, type Route } from '../route.js';
 import { idParamsSchema, pageQuerySchema } from '../../http/schemas.js';
 import {
   findHousehold,
@@ -21,8 +20,9 @@ import {
 import {
   createHousehold,
   joinHousehold,
-  renameHousehold,
+  updateOwnedHousehold,
 } from '../../modules/social/households/service.js';
+import { defineRoute, type Route } from '../route.js';
 
 export const householdRoutes: Route[] = [
   defineRoute({
@@ -52,7 +52,7 @@ export const householdRoutes: Route[] = [
     path: '/household',
     body: householdNameSchema,
     response: householdSchema,
-    handle: ({ context, user, body }) => renameHousehold(context, user.id, body.name),
+    handle: ({ context, user, body }) => updateOwnedHousehold(context.database, user.id, body),
   }),
   defineRoute({
     operationId: 'replaceJoinCode',

@@ -28,7 +28,6 @@ export async function showBrief(input: PageInput): Promise<PageView> {
   const query = briefQuerySchema.parse(request.query);
   const { section, offset } = query;
   const page = section ? { offset, limit: PAGE_SIZE } : { offset: 0, limit: OVERVIEW_SECTION_SIZE };
-  // The prompt takes several queries in a row, so it gets the first reader connection.
   const [watchPrompt, brief] = await Promise.all([
     section ? undefined : findDueWatchPrompt(context.database, user, viewer.now),
     getBrief(context.database, viewer, page),

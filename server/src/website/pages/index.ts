@@ -1,15 +1,16 @@
 import { requireProfile, requireSession, type Page } from '../page.js';
 import {
+  completeProfile,
   downloadExport,
   showDeletionForm,
   showDeletionResult,
+  showWelcome,
   submitDeletionForm,
 } from './account.js';
 import { showBrief } from './brief.js';
-import { showCreator } from './creator.js';
+import { showCreator, showItem } from './details.js';
 import { showPaidPlan, showPrivacy, showTerms } from './information.js';
 import { acceptInvite, saveSharing, showInvite, showSharing } from './invite.js';
-import { showItem } from './item.js';
 import { mutationPages } from './mutations.js';
 import { showMyList } from './my-list.js';
 import { showSearch } from './search.js';
@@ -23,7 +24,6 @@ import {
 import { showSharedList } from './shared-list.js';
 import { requestSignInLink, showSignIn, signIn, signOut } from './sign-in.js';
 import { showConfirmation, submitUnsubscribeForm } from './unsubscribe.js';
-import { completeProfile, showWelcome } from './welcome.js';
 
 export const pages: Page[] = [
   { method: 'get', path: '/sign-in', handle: showSignIn },

@@ -3,15 +3,13 @@ import { HttpError } from '../../http/errors.js';
 import { CATEGORIES } from '../../lib/catalog-enums.js';
 import { getCurrentUser } from '../../modules/accounts/users/queries.js';
 import { CATEGORY_PLURAL_LABELS } from '../../modules/catalog/releases/labels.js';
-import { listPopularItems } from '../../modules/lists/popular-items/queries.js';
 import { searchQuerySchema, type SearchQuery } from '../../modules/lists/search/schemas.js';
-import { describeError } from '../error-view.js';
+import { listPopularItems } from '../../modules/lists/suggestions/queries.js';
 import type { PageInput, PageView } from '../page.js';
 import { createPath } from '../paths.js';
 import { formatCategories, type Tab } from '../views/lists.js';
-import type { Message } from '../views/message.js';
-import type { RowSection } from '../views/rows.js';
-import { createSearchResultRow } from '../views/search.js';
+import { describeError, type Message } from '../views/message.js';
+import { createSearchResultRow, type RowSection } from '../views/rows.js';
 
 const PATHNAME = '/search';
 const POPULAR_ITEM_COUNT = 12;

@@ -1,4 +1,4 @@
-import { findSharedListPage } from '../../modules/lists/share-links/queries.js';
+import { findSharedListPage } from '../../modules/lists/shared-lists/queries.js';
 import { visibleListQuerySchema } from '../../modules/lists/shared-lists/schemas.js';
 import { getDefaultLocale } from '../locale.js';
 import type { PageView, PublicPageInput } from '../page.js';

@@ -1,16 +1,18 @@
 import type { Category } from '../../lib/catalog-enums.js';
+import { formatReleaseName, type LabelViewer } from '../../modules/catalog/releases/labels.js';
+import type { Release } from '../../modules/catalog/releases/schemas.js';
+import type { SearchResult } from '../../modules/lists/search/schemas.js';
 import type {
   CreatorSummary,
   ItemLabel,
   ItemSummary,
 } from '../../modules/tracking/items/schemas.js';
 import type { Progress } from '../../modules/tracking/progress/schemas.js';
-import { formatReleaseName, type LabelViewer } from '../../modules/catalog/releases/labels.js';
-import type { Release } from '../../modules/catalog/releases/schemas.js';
 import type { ProviderCredit } from '../../providers/catalog-provider.js';
-import type { Action } from './actions.js';
+import { createFollowAction, type Action } from './actions.js';
 import {
   CATEGORY_ICONS,
+  createCategoryChip,
   createCreatorArtwork,
   createItemArtwork,
   CREATOR_CHIPS,
@@ -23,6 +25,7 @@ import {
   getCurrentRelease,
   getDaysUntil,
   hasNamedReleases,
+  joinFacts,
 } from './dates.js';
 
 /** A card in a list, as `templates/partials/rows.eta` renders it. */
@@ -100,5 +103,24 @@ export function createCreatorRow(creator: CreatorSummary): Row {
     artwork: createCreatorArtwork(creator),
     badge: CREATOR_CHIPS[creator.kind],
     detail: creator.subtitle,
+  };
+}
+
+/** Returns a row whose Follow button returns to that row on the page at `pagePath`. */
+export function createSearchResultRow(
+  result: SearchResult,
+  pagePath: string,
+  viewer: LabelViewer,
+): Row {
+  const action = createFollowAction({ ...result, name: result.title }, `${pagePath}#${result.id}`);
+  if (result.targetType === 'creator') return { ...createCreatorRow(result), action };
+
+  // A show's or movie's next date can be years after its first, so only its year adds information.
+  const isYearShown = hasNamedReleases(result) || !result.hasSchedule;
+  return {
+    ...createItemRow(result, viewer),
+    badge: createCategoryChip(result.category),
+    detail: joinFacts([result.subtitle, isYearShown && result.year]),
+    action,
   };
 }

@@ -14,7 +14,7 @@ export interface DateRange {
   endDate: string;
 }
 
-export interface AirTime {
+interface AirTime {
   airDate: string | null;
   airsAt: number | null;
 }
@@ -75,13 +75,11 @@ export function localizeAirTime(
 export function createEpisodeRelease(batch: EpisodeBatch, timeZone: string): Release {
   const { date, time, startsAt } = localizeAirTime(batch, timeZone);
   return {
-    type: 'episode',
+    ...createUndatedRelease('episode'),
     date,
     datePrecision: date === null ? null : 'day',
     time,
     startsAt,
-    foreignRegion: null,
-    platforms: [],
     season: batch.season,
     episodeNumber: batch.number,
     episodeCount: batch.count,

@@ -113,22 +113,9 @@ function getShowSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
 /** Computes an item's status and its latest and next release for `viewer`. */
 export function createScheduledItem(source: ScheduleSource, viewer: Viewer): ScheduledItem {
   const { id, category, lifecycle, title, normalizedTitle, subtitle, coverUrl, year } = source;
+  const item = { id, category, lifecycle, title, normalizedTitle, subtitle, coverUrl, year };
   const getSchedule = category === 'tv' ? getShowSchedule : getNonEpisodicSchedule;
-  const { status, latestRelease, nextRelease } = getSchedule(source, viewer);
   const hasSchedule =
     source.detailsFetchedAt !== null || source.releases.some(({ date }) => date !== null);
-  return {
-    id,
-    category,
-    lifecycle,
-    title,
-    normalizedTitle,
-    subtitle,
-    coverUrl,
-    year,
-    hasSchedule,
-    status,
-    latestRelease,
-    nextRelease,
-  };
+  return { hasSchedule, ...item, ...getSchedule(source, viewer) };
 }

@@ -28,7 +28,7 @@ export const releaseSchema = z
   .meta({ id: 'Release' });
 export type Release = z.output<typeof releaseSchema>;
 
-export const itemStatusSchema = z
+const itemStatusSchema = z
   .enum(['coming_soon', 'out_now', 'awaiting_season', 'aired'])
   .meta({ id: 'ItemStatus' });
 export type ItemStatus = z.output<typeof itemStatusSchema>;

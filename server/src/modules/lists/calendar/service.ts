@@ -5,8 +5,8 @@ import type { Database } from '../../../database/database.js';
 import { upsertRows } from '../../../database/upsert-rows.js';
 import { addDays } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import { listCalendarEvents } from './events.js';
 import { foldLines } from './line-folding.js';
+import { listCalendarEvents } from './queries.js';
 import type { CalendarEvent } from './schemas.js';
 
 const CALENDAR_FOOTER = 'END:VCALENDAR';

@@ -1,4 +1,4 @@
-import { Op } from 'sequelize';
+import { Op, type Order } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
 import {
@@ -8,18 +8,19 @@ import {
 } from '../../../database/models/catalog-sync.js';
 import { getNextOffset } from '../../../http/schemas.js';
 import { groupBy } from '../../../lib/collections.js';
+import { listFirstMatches } from '../../../lib/first-matches.js';
 import { DAY_MS, formatInstant } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
-import { getItemSummariesById } from '../../tracking/items/queries.js';
-import type { ItemDetails, ItemSummary } from '../../tracking/items/schemas.js';
+import { isChangeInRegion, type DateValue } from '../../catalog/changes/date-change.js';
 import {
   createUndatedRelease,
   isReleased,
   localizeAirTime,
 } from '../../catalog/releases/release.js';
 import type { Release } from '../../catalog/releases/schemas.js';
-import { isChangeInRegion, type DateValue } from '../../catalog/changes/date-change.js';
+import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
+import { getItemSummariesById } from '../../tracking/items/queries.js';
+import type { ItemDetails } from '../../tracking/items/schemas.js';
 import type {
   CatalogChange,
   CatalogChangeFilter,
@@ -28,6 +29,11 @@ import type {
 } from './schemas.js';
 
 export const MAX_CHANGE_AGE_MS = 180 * DAY_MS;
+
+const NEWEST_FIRST: Order = [
+  ['createdAt', 'DESC'],
+  ['id', 'DESC'],
+];
 
 const KINDS_BY_FILTER: Record<CatalogChangeFilter, CatalogChangeKind[]> = {
   dates: ['date_set', 'date_moved', 'canceled', 'unlisted'],
@@ -54,29 +60,6 @@ function createRelease(
   };
 }
 
-function presentChange(
-  change: StoredCatalogChange,
-  item: ItemSummary,
-  timeZone: string,
-): CatalogChange {
-  const { id, kind, isDelay, trailerUrl } = change;
-  const previous = {
-    date: change.previousDate,
-    datePrecision: change.previousDatePrecision,
-    airsAt: change.previousAirsAt,
-  };
-  return {
-    id,
-    kind,
-    isDelay,
-    trailerUrl,
-    item,
-    createdAt: formatInstant(change.createdAt),
-    release: createRelease(change, change, timeZone),
-    previousRelease: previous.date === null ? null : createRelease(change, previous, timeZone),
-  };
-}
-
 async function presentChanges(
   database: Database,
   viewer: Viewer,
@@ -86,33 +69,47 @@ async function presentChanges(
   const itemsById = await getItemSummariesById(database, viewer, itemIds);
   return changes.flatMap((change) => {
     const item = itemsById.get(change.itemId);
-    return item ? presentChange(change, item, viewer.timeZone) : [];
+    if (!item) return [];
+    const { id, kind, isDelay, trailerUrl } = change;
+    const previous = {
+      date: change.previousDate,
+      datePrecision: change.previousDatePrecision,
+      airsAt: change.previousAirsAt,
+    };
+    return {
+      id,
+      kind,
+      isDelay,
+      trailerUrl,
+      item,
+      createdAt: formatInstant(change.createdAt),
+      release: createRelease(change, change, viewer.timeZone),
+      previousRelease:
+        previous.date === null ? null : createRelease(change, previous, viewer.timeZone),
+    };
   });
 }
 
-/** Returns the changes to the viewer's tracked items since each was followed, newest first. */
+/** Returns the `count` newest changes to the viewer's tracked items since each was followed. */
 async function listTrackedChanges(
   database: Database,
   { userId, region }: Viewer,
   kinds: readonly CatalogChangeKind[],
   minChangedAt: number,
+  count = Number.MAX_SAFE_INTEGER,
 ): Promise<StoredCatalogChange[]> {
   const items = await listTrackedItems(database, [userId], { minChangedAt });
   const followedAtByItemId = new Map(items.map(({ itemId, followedAt }) => [itemId, followedAt]));
-  const changes = await database.models.CatalogChange.findAll({
-    where: {
-      itemId: [...followedAtByItemId.keys()],
-      kind: kinds,
-      createdAt: { [Op.gte]: minChangedAt },
-    },
-    order: [
-      ['createdAt', 'DESC'],
-      ['id', 'DESC'],
-    ],
-  });
-  return changes
-    .filter(({ itemId, createdAt }) => createdAt >= (followedAtByItemId.get(itemId) ?? Infinity))
-    .filter((change) => isChangeInRegion(change, region));
+  const itemIds = [...followedAtByItemId.keys()];
+  const where = { itemId: itemIds, kind: kinds, createdAt: { [Op.gte]: minChangedAt } };
+  const isListed = (change: StoredCatalogChange): boolean =>
+    change.createdAt >= (followedAtByItemId.get(change.itemId) ?? Infinity) &&
+    isChangeInRegion(change, region);
+  return listFirstMatches(
+    count,
+    (limit) => database.models.CatalogChange.findAll({ where, order: NEWEST_FIRST, limit }),
+    (changes) => changes.filter(isListed),
+  );
 }
 
 export async function listCatalogChanges(
@@ -121,10 +118,11 @@ export async function listCatalogChanges(
   { filter, ...page }: CatalogChangeQuery,
 ): Promise<CatalogChangePage> {
   const kinds = filter ? KINDS_BY_FILTER[filter] : CATALOG_CHANGE_KINDS;
-  const changes = await listTrackedChanges(database, viewer, kinds, viewer.now - MAX_CHANGE_AGE_MS);
-  const pageChanges = changes.slice(page.offset, page.offset + page.limit);
+  const minChangedAt = viewer.now - MAX_CHANGE_AGE_MS;
+  const endIndex = page.offset + page.limit;
+  const changes = await listTrackedChanges(database, viewer, kinds, minChangedAt, endIndex + 1);
   return {
-    changes: await presentChanges(database, viewer, pageChanges),
+    changes: await presentChanges(database, viewer, changes.slice(page.offset, endIndex)),
     nextOffset: getNextOffset(page, changes.length),
   };
 }

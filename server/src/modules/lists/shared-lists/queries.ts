@@ -1,21 +1,32 @@
+import type { AppContext } from '../../../context.js';
 import type { Database } from '../../../database/database.js';
+import type { ShareLink } from '../../../database/models/friends.js';
 import { getNextOffset } from '../../../http/schemas.js';
-import type { Viewer } from '../../../lib/viewer.js';
+import type { Category } from '../../../lib/catalog-enums.js';
+import { formatInstant } from '../../../lib/time.js';
+import { createViewer, type Viewer } from '../../../lib/viewer.js';
+import { presentPerson } from '../../accounts/users/person.js';
 import { getFriend } from '../../social/friends/queries.js';
+import { clientTokenSchema } from '../../social/friends/schemas.js';
 import type { Grant } from '../../social/visibility/policy.js';
 import { filterVisibleTargets } from '../../social/visibility/queries.js';
 import { getFollowedIds, listFollows } from '../../tracking/follows/queries.js';
 import { listCreatorSummaries, presentItemSummary } from '../../tracking/items/queries.js';
 import { getFinishedItemIds } from '../../tracking/progress/queries.js';
 import { getCreatorIds, getItemIds, orderFollows } from '../my-list/order.js';
-import type { FriendListPage, VisibleListEntry, VisibleListQuery } from './schemas.js';
+import type {
+  ActiveShareLink,
+  FriendListPage,
+  VisibleListEntry,
+  VisibleListQuery,
+} from './schemas.js';
 
-export interface VisibleListPage extends Omit<FriendListPage, 'friend' | 'entries'> {
+interface VisibleListPage extends Omit<FriendListPage, 'friend' | 'entries'> {
   entries: VisibleListEntry[];
 }
 
 /** Returns one page of the follows that `grant` covers, without the owner's progress. */
-export async function getVisibleListPage(
+async function getVisibleListPage(
   database: Database,
   viewer: Viewer,
   grant: Grant,
@@ -68,4 +79,52 @@ export async function getFriendListPage(
     return { ...entry, isFinished: finishedIds.has(id), isLoved: lovedIds.has(id) };
   });
   return { ...page, friend, entries };
+}
+
+interface SharedListPage extends VisibleListPage {
+  ownerName: string;
+  categories: Category[];
+  /** The owner's local day, from which the dates in `entries` are computed. */
+  today: string;
+}
+
+export function presentShareLink(
+  { config }: AppContext,
+  { token, categories, createdAt }: ShareLink,
+): ActiveShareLink {
+  return {
+    url: `${config.publicUrl}/shared/${token}`,
+    categories,
+    createdAt: formatInstant(createdAt),
+  };
+}
+
+export async function findActiveShareLink(
+  context: AppContext,
+  ownerId: string,
+): Promise<ActiveShareLink | null> {
+  const shareLink = await context.database.models.ShareLink.findOne({
+    where: { ownerId, revokedAt: null },
+  });
+  return shareLink && presentShareLink(context, shareLink);
+}
+
+/** Returns one page of the list behind `token`, or null if `token` is unknown or revoked. */
+export async function findSharedListPage(
+  { database, clock }: AppContext,
+  token: string,
+  query: VisibleListQuery,
+): Promise<SharedListPage | null> {
+  if (!clientTokenSchema.safeParse(token).success) return null;
+  const shareLink = await database.models.ShareLink.findOne({
+    where: { token, revokedAt: null },
+    include: 'owner',
+  });
+  if (!shareLink) return null;
+
+  const { categories, owner } = shareLink;
+  const viewer = createViewer(owner, clock.getNow());
+  const grant = { ownerId: owner.id, categories, isFinishedIncluded: false };
+  const page = await getVisibleListPage(database, viewer, grant, query);
+  return { ...page, ownerName: presentPerson(owner).displayName, categories, today: viewer.today };
 }

@@ -1,7 +1,16 @@
 import { z } from 'zod';
 
-import { categorySchema, nextOffsetSchema, pageQuerySchema } from '../../../http/schemas.js';
-import { friendSchema } from '../../social/friends/schemas.js';
+import {
+  categorySchema,
+  instantSchema,
+  nextOffsetSchema,
+  pageQuerySchema,
+} from '../../../http/schemas.js';
+import {
+  categorySetSchema,
+  clientTokenSchema,
+  friendSchema,
+} from '../../social/friends/schemas.js';
 import { creatorSummarySchema, itemSummarySchema } from '../../tracking/items/schemas.js';
 import { categoryCountsSchema, listGroupSchema } from '../my-list/schemas.js';
 
@@ -46,3 +55,14 @@ export const friendListSchema = z
   })
   .meta({ id: 'FriendListPage' });
 export type FriendListPage = z.output<typeof friendListSchema>;
+
+export const shareLinkUpdateSchema = z.object({ categories: categorySetSchema.min(1) });
+export type ShareLinkUpdate = z.output<typeof shareLinkUpdateSchema>;
+
+export const shareLinkRequestSchema = shareLinkUpdateSchema.extend({ token: clientTokenSchema });
+export type ShareLinkRequest = z.output<typeof shareLinkRequestSchema>;
+
+export const shareLinkSchema = z
+  .object({ url: z.string(), categories: z.array(categorySchema), createdAt: instantSchema })
+  .meta({ id: 'ShareLink' });
+export type ActiveShareLink = z.output<typeof shareLinkSchema>;

@@ -1,14 +1,16 @@
+import { Op } from 'sequelize';
+
 import type { Database } from '../../../database/database.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { listFriendLoves } from '../../social/friends/love-queries.js';
-import { listUnfollowedRecommendations } from '../../social/recommendations/queries.js';
-import { getFollowedIds } from '../../tracking/follows/queries.js';
+import { listRecommendations } from '../../social/recommendations/queries.js';
+import { listFollows } from '../../tracking/follows/queries.js';
+import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import { listItemLabels, listItemSummaries } from '../../tracking/items/queries.js';
 import type { ItemSummary } from '../../tracking/items/schemas.js';
 import { getFinishedItemIds } from '../../tracking/progress/queries.js';
-import { listPopularItems } from '../popular-items/queries.js';
 import { getLovedItemIdsByWorkId } from './creator-queries.js';
-import type { CreatorWorkSuggestion, Suggestions } from './schemas.js';
+import type { Suggestions } from './schemas.js';
 
 const MAX_RECOMMENDATION_COUNT = 50;
 const MAX_SECTION_SIZE = 20;
@@ -18,38 +20,35 @@ const MAX_POPULAR_ITEM_COUNT = 80;
 /** How many of the friends' newest loves `friendLoves` is ranked from. */
 const RECENT_LOVE_COUNT = 60;
 
-/** Keeps the items that the user has not followed, finished or loved, and has no open recommendation of. */
-async function filterSuggestibleIds(
+type ItemIdFilter = (itemIds: string[]) => Promise<string[]>;
+
+/** The filter drops what the user has followed, finished or loved, or has an open recommendation of. */
+async function loadSuggestionFilter(
   database: Database,
   userId: string,
-  itemIds: string[],
-): Promise<string[]> {
+  followedIds: string[],
+): Promise<ItemIdFilter> {
   const { ItemLove, Recommendation } = database.models;
-  const [followedIds, finishedIds, loves, recommendations] = await Promise.all([
-    getFollowedIds(database, userId, 'item', itemIds),
-    getFinishedItemIds(database, userId, itemIds),
-    ItemLove.findAll({ where: { userId, itemId: itemIds, isLoved: true }, raw: true }),
-    Recommendation.findAll({
-      where: { recipientId: userId, itemId: itemIds, isDismissed: false },
-      raw: true,
-    }),
+  const options = { attributes: ['itemId'], raw: true };
+  const rows = await Promise.all([
+    ItemLove.findAll({ ...options, where: { userId, isLoved: true } }),
+    Recommendation.findAll({ ...options, where: { recipientId: userId, isDismissed: false } }),
   ]);
-  const excludedIds = new Set([
-    ...followedIds,
-    ...finishedIds,
-    ...[...loves, ...recommendations].map(({ itemId }) => itemId),
-  ]);
-  return itemIds.filter((itemId) => !excludedIds.has(itemId));
+  const excludedIds = new Set([...followedIds, ...rows.flat().map(({ itemId }) => itemId)]);
+  return async (itemIds) => {
+    const candidateIds = itemIds.filter((itemId) => !excludedIds.has(itemId));
+    const finishedIds = await getFinishedItemIds(database, userId, candidateIds);
+    return candidateIds.filter((itemId) => !finishedIds.has(itemId));
+  };
 }
 
 async function listWorkSuggestions(
   database: Database,
   viewer: Viewer,
-): Promise<CreatorWorkSuggestion[]> {
+  filterItemIds: ItemIdFilter,
+): Promise<Suggestions['creatorWorks']> {
   const lovedItemIdsByWorkId = await getLovedItemIdsByWorkId(database, viewer);
-  const suggestibleIds = await filterSuggestibleIds(database, viewer.userId, [
-    ...lovedItemIdsByWorkId.keys(),
-  ]);
+  const suggestibleIds = await filterItemIds([...lovedItemIdsByWorkId.keys()]);
   const [works, lovedItems] = await Promise.all([
     listItemSummaries(database, viewer, suggestibleIds.slice(0, CREATOR_WORK_CANDIDATE_COUNT)),
     listItemLabels(database, [...new Set(lovedItemIdsByWorkId.values())]),
@@ -66,14 +65,17 @@ function getItemIds(...sections: { item: ItemSummary }[][]): Set<string> {
 
 /** Each section omits the items of the sections before it. */
 export async function getSuggestions(database: Database, viewer: Viewer): Promise<Suggestions> {
+  const followedIds = (await listFollows(database, [viewer.userId])).map((row) => row.targetId);
+  const filterItemIds = await loadSuggestionFilter(database, viewer.userId, followedIds);
+  const unfollowedFilter = { itemId: { [Op.notIn]: followedIds } };
   const [recommendations, friendLoves, candidateWorks, popularItems] = await Promise.all([
-    listUnfollowedRecommendations(database, viewer, MAX_RECOMMENDATION_COUNT),
+    listRecommendations(database, viewer, unfollowedFilter, MAX_RECOMMENDATION_COUNT),
     listFriendLoves(database, viewer, {
       limit: MAX_SECTION_SIZE,
       maxLoveCount: RECENT_LOVE_COUNT,
-      filterItemIds: (itemIds) => filterSuggestibleIds(database, viewer.userId, itemIds),
+      filterItemIds,
     }),
-    listWorkSuggestions(database, viewer),
+    listWorkSuggestions(database, viewer, filterItemIds),
     listPopularItems(database, viewer, MAX_POPULAR_ITEM_COUNT),
   ]);
   const lovedItemIds = getItemIds(friendLoves);
@@ -87,4 +89,25 @@ export async function getSuggestions(database: Database, viewer: Viewer): Promis
     creatorWorks,
     popularItems: popularItems.filter(({ id }) => !listedItemIds.has(id)),
   };
+}
+
+/** Returns the providers' popular items that have a date ahead and that the viewer does not track. */
+export async function listPopularItems(
+  database: Database,
+  viewer: Viewer,
+  limit: number,
+): Promise<ItemSummary[]> {
+  const popularItems = await database.models.PopularItem.findAll({
+    attributes: ['itemId'],
+    order: ['position', 'provider'],
+    raw: true,
+  });
+  const itemIds = popularItems.map(({ itemId }) => itemId);
+  const trackedItems = await listTrackedItems(database, [viewer.userId], { itemIds });
+  const trackedIds = new Set(trackedItems.map(({ itemId }) => itemId));
+  const untrackedIds = itemIds.filter((itemId) => !trackedIds.has(itemId));
+  const items = await listItemSummaries(database, viewer, untrackedIds);
+  return items
+    .filter((item) => item.nextRelease?.date && (item.category === 'tv' || !item.latestRelease))
+    .slice(0, limit);
 }

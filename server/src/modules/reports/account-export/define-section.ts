@@ -1,6 +1,7 @@
 import { Op, type Attributes, type Model, type ModelStatic, type WhereOptions } from 'sequelize';
 
 import type { Models } from '../../../database/models/index.js';
+import { formatInstant } from '../../../lib/time.js';
 
 export interface ExportSection {
   modelName: keyof Models;
@@ -12,9 +13,16 @@ interface SectionOptions<Row extends Model> {
   /** A row is the user's if any of these attributes holds their id. Defaults to `userId`. */
   userKeys?: (keyof Attributes<Row> | `$${string}$`)[];
   where?: WhereOptions<Attributes<Row>>;
-  /** The associations that `createRecord` reads. */
+  /** The attributes that are exported under their own name. */
+  fields?: (keyof Attributes<Row> & string)[];
+  /** The associations that `deriveFields` reads. */
   include?: (keyof Row & string)[];
-  createRecord: (row: Row) => object;
+  deriveFields?: (row: Row) => object;
+}
+
+/** A number whose name ends in `At` or `Until` is an instant in epoch milliseconds. */
+function formatField(name: string, value: unknown): unknown {
+  return typeof value === 'number' && /(At|Until)$/.test(name) ? formatInstant(value) : value;
 }
 
 /** Defines a section that has one record for each of the user's rows of `modelName`. */
@@ -22,14 +30,17 @@ export function defineSection<Name extends keyof Models>(
   modelName: Name,
   options: SectionOptions<InstanceType<Models[Name]>>,
 ): ExportSection {
-  const { userKeys = ['userId'], where = {}, include, createRecord } = options;
+  const { userKeys = ['userId'], where = {}, fields = [], include, deriveFields } = options;
   return {
     modelName,
     async *generateBatches(models, userId) {
       const model: ModelStatic<Model> = models[modelName];
       const userCondition = { [Op.or]: userKeys.map((key) => ({ [key]: userId })) };
       const rows = await model.findAll({ where: { [Op.and]: [userCondition, where] }, include });
-      yield (rows as InstanceType<Models[Name]>[]).map(createRecord);
+      yield rows.map((row) => ({
+        ...deriveFields?.(row as InstanceType<Models[Name]>),
+        ...Object.fromEntries(fields.map((name) => [name, formatField(name, row.get(name))])),
+      }));
     },
   };
 }

@@ -19,7 +19,9 @@ async function* generateExport(
   { database, clock }: AppContext,
   user: User,
 ): AsyncGenerator<string> {
-  const account = JSON.stringify({ ...user, createdAt: formatInstant(user.createdAt) });
+  const createdAt = formatInstant(user.createdAt);
+  // The `digests` section holds `lastDigestDate`.
+  const account = JSON.stringify({ ...user, createdAt, lastDigestDate: undefined });
   yield `{"exportedAt":"${formatInstant(clock.getNow())}","account":${account},"records":{`;
   for (const [index, [name, section]] of Object.entries(EXPORT_SECTIONS).entries()) {
     yield `${index > 0 ? ',' : ''}"${name}":`;

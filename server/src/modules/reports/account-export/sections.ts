@@ -1,70 +1,180 @@
 import { Op } from 'sequelize';
 
+import type { Creator, Item } from '../../../database/models/catalog.js';
+import type { TargetType } from '../../../lib/catalog-enums.js';
+import { splitIntoChunks } from '../../../lib/collections.js';
 import { formatInstant } from '../../../lib/time.js';
 import { defineSection, type ExportSection } from './define-section.js';
-import { SOCIAL_SECTIONS } from './social-sections.js';
-import { TRACKING_SECTIONS } from './tracking-sections.js';
+
+const SHOWS_PER_BATCH = 10;
+
+interface TargetRow {
+  targetType: TargetType;
+  targetId: string;
+  item: Item | null;
+  creator: Creator | null;
+}
+
+function getTargetFields({ targetType, targetId, item, creator }: TargetRow): object {
+  return { targetType, targetId, name: item?.title ?? creator?.name ?? null };
+}
+
+function getItemFields({ itemId, item }: { itemId: string; item: Item }): object {
+  return { itemId, title: item.title };
+}
+
+/** A user can have hundreds of thousands of marks, so they are read a few shows at a time. */
+const episodeMarks: ExportSection = {
+  modelName: 'EpisodeMark',
+  async *generateBatches({ EpisodeMark }, userId) {
+    const shows = await EpisodeMark.findAll({
+      attributes: ['itemId'],
+      where: { userId },
+      group: 'itemId',
+    });
+    for (const batch of splitIntoChunks(shows, SHOWS_PER_BATCH)) {
+      const marks = await EpisodeMark.findAll({
+        attributes: ['itemId', 'isDone', 'updatedAt'],
+        where: { userId, itemId: batch.map(({ itemId }) => itemId) },
+        include: [
+          { association: 'item', attributes: ['title'] },
+          { association: 'episode', attributes: ['season', 'number', 'title'] },
+          { association: 'markedBy', attributes: ['displayName'] },
+        ],
+        raw: true,
+        nest: true,
+      });
+      yield marks.map((mark) => ({
+        ...getItemFields(mark),
+        isDone: Number(mark.isDone) === 1,
+        markedBy: mark.markedBy.displayName,
+        updatedAt: formatInstant(mark.updatedAt),
+        episode: mark.episode,
+      }));
+    }
+  },
+};
 
 /** Fields are listed one by one, so that no token and no other person's address is ever exported. */
 export const EXPORT_SECTIONS: Record<string, ExportSection> = {
-  ...TRACKING_SECTIONS,
-  ...SOCIAL_SECTIONS,
+  follows: defineSection('Follow', {
+    fields: ['isFollowed', 'isMuted', 'isPrivate', 'followedAt', 'updatedAt'],
+    include: ['item', 'creator'],
+    deriveFields: getTargetFields,
+  }),
+  episodeMarks,
+  itemMarks: defineSection('ItemMark', {
+    fields: ['isDone', 'updatedAt'],
+    include: ['item', 'markedBy'],
+    deriveFields: (mark) => ({ ...getItemFields(mark), markedBy: mark.markedBy.displayName }),
+  }),
+  loves: defineSection('ItemLove', {
+    fields: ['isLoved', 'updatedAt'],
+    include: ['item'],
+    deriveFields: getItemFields,
+  }),
+  countdowns: defineSection('Countdown', {
+    include: ['item'],
+    deriveFields: (countdown) => ({ ...getItemFields(countdown), release: countdown.releaseKey }),
+  }),
+  eventLocations: defineSection('EventLocation', {
+    fields: ['name', 'latitude', 'longitude', 'radiusKm'],
+  }),
+  friends: defineSection('Friendship', {
+    userKeys: ['ownerId'],
+    fields: ['categories', 'isFinishedIncluded', 'isTogetherEnabled', 'createdAt'],
+    include: ['viewer'],
+    deriveFields: ({ viewer }) => ({ name: viewer.displayName }),
+  }),
+  invites: defineSection('Invite', {
+    userKeys: ['inviterId'],
+    fields: ['categories', 'isFinishedIncluded', 'createdAt', 'expiresAt', 'closedAt'],
+  }),
+  recommendations: defineSection('Recommendation', {
+    userKeys: ['recipientId', 'senderId'],
+    fields: ['note', 'createdAt'],
+    include: ['item', 'sender', 'recipient'],
+    deriveFields: (recommendation) => ({
+      ...getItemFields(recommendation),
+      sender: recommendation.sender.displayName,
+      recipient: recommendation.recipient.displayName,
+    }),
+  }),
+  feedEvents: defineSection('FeedEvent', {
+    userKeys: ['actorId'],
+    fields: ['kind', 'createdAt'],
+    include: ['item', 'creator'],
+    deriveFields: getTargetFields,
+  }),
+  feedReadMarkers: defineSection('FeedReadMarker', { fields: ['seenUntil'] }),
+  blocks: defineSection('Block', {
+    userKeys: ['blockerId'],
+    fields: ['createdAt'],
+    include: ['blocked'],
+    deriveFields: ({ blocked }) => ({ name: blocked.displayName }),
+  }),
+  reports: defineSection('Report', {
+    userKeys: ['reporterId'],
+    fields: ['reason', 'details', 'createdAt'],
+    include: ['target'],
+    deriveFields: ({ target }) => ({ name: target.displayName }),
+  }),
+  shareLinks: defineSection('ShareLink', {
+    userKeys: ['ownerId'],
+    fields: ['categories', 'createdAt', 'revokedAt'],
+  }),
+  households: defineSection('HouseholdMember', {
+    include: ['household'],
+    deriveFields: ({ household }) => ({ name: household.name }),
+  }),
+  householdJoinAttempts: defineSection('HouseholdJoinAttempt', { fields: ['attemptedAt'] }),
+  viewingGroups: defineSection('ViewingGroupMember', {
+    fields: ['kind', 'joinedAt'],
+    include: ['item'],
+    deriveFields: getItemFields,
+  }),
+  readingInvitations: defineSection('ReadingInvitation', {
+    userKeys: ['inviterId', 'inviteeId'],
+    fields: ['createdAt'],
+    include: ['item', 'inviter', 'invitee'],
+    deriveFields: (invitation) => ({
+      ...getItemFields(invitation),
+      inviter: invitation.inviter.displayName,
+      invitee: invitation.invitee.displayName,
+    }),
+  }),
   // A family alert or email describes other members' follows, which may have become private since.
   alerts: defineSection('AlertJob', {
     where: { kind: { [Op.ne]: 'family' } },
-    createRecord: ({ kind, title, body, state, sendAt }) => ({
-      kind,
-      title,
-      body,
-      state,
-      sendAt: formatInstant(sendAt),
-    }),
+    fields: ['kind', 'title', 'body', 'state', 'sendAt'],
   }),
   queuedEmails: defineSection('OutboxMail', {
     where: { list: { [Op.ne]: 'family' } },
-    createRecord: ({ list, content }) => ({
-      list,
+    fields: ['list'],
+    deriveFields: ({ content }) => ({
       subject: 'subject' in content ? content.subject : null,
       releases: 'releases' in content ? content.releases : null,
     }),
   }),
   watchPromptAnswers: defineSection('WatchPromptAnswer', {
-    createRecord: ({ dedupeKey, answeredAt }) => ({
-      alertKey: dedupeKey,
-      answeredAt: formatInstant(answeredAt),
-    }),
+    fields: ['answeredAt'],
+    deriveFields: ({ dedupeKey }) => ({ alertKey: dedupeKey }),
   }),
   purchases: defineSection('Purchase', {
-    createRecord: ({ period, isActive, isRenewing, expiresAt }) => ({
-      period,
-      isActive,
-      isRenewing,
-      expiresAt: formatInstant(expiresAt),
-    }),
+    fields: ['period', 'isActive', 'isRenewing', 'expiresAt'],
   }),
-  planGrants: defineSection('PlanGrant', {
-    createRecord: ({ createdAt }) => ({ createdAt: formatInstant(createdAt) }),
-  }),
+  planGrants: defineSection('PlanGrant', { fields: ['createdAt'] }),
   digests: defineSection('User', {
     userKeys: ['id'],
     where: { lastDigestDate: { [Op.ne]: '' } },
-    createRecord: ({ lastDigestDate }) => ({ lastDate: lastDigestDate }),
+    deriveFields: ({ lastDigestDate }) => ({ lastDate: lastDigestDate }),
   }),
-  exportedCalendarEvents: defineSection('CalendarRevision', {
-    createRecord: ({ content, sequence }) => ({ content, sequence }),
-  }),
-  sessions: defineSection('Session', {
-    createRecord: ({ expiresAt }) => ({ expiresAt: formatInstant(expiresAt) }),
-  }),
+  exportedCalendarEvents: defineSection('CalendarRevision', { fields: ['content', 'sequence'] }),
+  sessions: defineSection('Session', { fields: ['expiresAt'] }),
   devices: defineSection('Device', {
     userKeys: ['$session.user_id$'],
+    fields: ['hasNotificationPermission', 'scheduledAlertKeys'],
     include: ['session'],
-    createRecord: ({ hasNotificationPermission, scheduledAlertKeys }) => ({
-      hasNotificationPermission,
-      scheduledAlertKeys,
-    }),
   }),
-  appliedMutations: defineSection('AppliedMutation', {
-    createRecord: ({ appliedAt }) => ({ appliedAt: formatInstant(appliedAt) }),
-  }),
+  appliedMutations: defineSection('AppliedMutation', { fields: ['appliedAt'] }),
 };

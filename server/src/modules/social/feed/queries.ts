@@ -2,18 +2,14 @@ import { Op } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
 import type { User } from '../../../database/models/accounts.js';
+import { listFirstMatches } from '../../../lib/first-matches.js';
 import { compareText } from '../../../lib/text.js';
 import { formatInstant } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { listCreatorSummaries, listItemSummaries } from '../../tracking/items/queries.js';
 import { listPeople } from '../friends/queries.js';
 import { countUnseenRecommendations, listRecommendations } from '../recommendations/queries.js';
-import {
-  getFinishedTargets,
-  listFirstMatches,
-  listFriendGrants,
-  listVisibleTargets,
-} from '../visibility/queries.js';
+import { getFinishedTargets, listFriendGrants, listVisibleTargets } from '../visibility/queries.js';
 import {
   selectNewestFriendEvents,
   type FriendEvent,

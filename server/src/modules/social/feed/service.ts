@@ -1,5 +1,4 @@
 import type { AppContext } from '../../../context.js';
-import type { Database } from '../../../database/database.js';
 import type { FeedEventKind } from '../../../lib/social-enums.js';
 import type { CatalogTarget } from '../../catalog/storage/queries.js';
 import { filterFinished } from '../../tracking/progress/queries.js';
@@ -27,15 +26,4 @@ export async function recordFinishedEvents(
   const pairs = userIds.map((userId) => ({ userId, itemId }));
   const actorIds = (await filterFinished(context.database, pairs)).map(({ userId }) => userId);
   await recordFeedEvents(context, actorIds, 'finished', { targetType: 'item', id: itemId });
-}
-
-/** Never moves the marker back, so a second device with an older page cannot undo it. */
-export async function advanceReadMarker(
-  database: Database,
-  userId: string,
-  seenUntil: number,
-): Promise<void> {
-  const { FeedReadMarker } = database.models;
-  const marker = await FeedReadMarker.findByPk(userId);
-  if (!marker || marker.seenUntil < seenUntil) await FeedReadMarker.upsert({ userId, seenUntil });
 }

@@ -1,13 +1,14 @@
 import type { Database } from '../../../database/database.js';
 import { groupBy } from '../../../lib/collections.js';
+import { listFirstMatches } from '../../../lib/first-matches.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import type { Person } from '../../accounts/users/schemas.js';
 import { listItemSummaries } from '../../tracking/items/queries.js';
 import type { ItemSummary } from '../../tracking/items/schemas.js';
 import type { Grant } from '../visibility/policy.js';
-import { filterVisibleTargets, listFirstMatches, listFriendGrants } from '../visibility/queries.js';
+import { filterVisibleTargets, listFriendGrants } from '../visibility/queries.js';
 import { selectItemLoves, selectNewestFriendLoves } from '../visibility/target-sql.js';
-import { filterPeople, listPeople } from './queries.js';
+import { groupPeople } from './queries.js';
 
 interface FriendLoveQuery {
   /** The number of items to return. */
@@ -56,16 +57,12 @@ export async function listFriendLoves(
   const friendIds = grants.map(({ ownerId }) => ownerId);
   const allLoves = await selectItemLoves(database, friendIds, itemIds);
   const loves = await filterVisibleTargets(database, grants, allLoves);
-  const [items, people] = await Promise.all([
+  const [items, peopleByItemId] = await Promise.all([
     listItemSummaries(database, viewer, itemIds),
-    listPeople(
-      database,
-      loves.map(({ userId }) => userId),
-    ),
+    groupPeople(database, loves, ({ targetId }) => targetId),
   ]);
-  const lovesByItemId = groupBy(loves, ({ targetId }) => targetId);
   return items.flatMap((item) => {
-    const itemLoves = lovesByItemId.get(item.id);
-    return itemLoves ? { item, lovedBy: filterPeople(people, itemLoves) } : [];
+    const lovedBy = peopleByItemId[item.id];
+    return lovedBy ? { item, lovedBy } : [];
   });
 }

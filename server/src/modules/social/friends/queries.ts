@@ -2,15 +2,12 @@ import type { Database } from '../../../database/database.js';
 import type { Friendship } from '../../../database/models/friends.js';
 import { HttpError } from '../../../http/errors.js';
 import { groupBy } from '../../../lib/collections.js';
+import { LIMIT_GROWTH_FACTOR } from '../../../lib/first-matches.js';
 import { comparePeople, PERSON_ATTRIBUTES, presentPerson } from '../../accounts/users/person.js';
 import type { Person } from '../../accounts/users/schemas.js';
 import { getItem, listItemLabels } from '../../tracking/items/queries.js';
 import type { Grant } from '../visibility/policy.js';
-import {
-  LIMIT_GROWTH_FACTOR,
-  listFriendGrants,
-  listVisibleTargets,
-} from '../visibility/queries.js';
+import { listFriendGrants, listVisibleTargets } from '../visibility/queries.js';
 import { selectNewestFriendFollows, type UserTarget } from '../visibility/target-sql.js';
 import type { Friend, ItemFriends } from './schemas.js';
 
@@ -27,10 +24,20 @@ export async function listPeople(database: Database, userIds: string[]): Promise
   return users.map(presentPerson).sort(comparePeople);
 }
 
-/** Keeps those of `people` who have one of `rows`. */
-export function filterPeople(people: Person[], rows: { userId: string }[]): Person[] {
-  const userIds = new Set(rows.map(({ userId }) => userId));
-  return people.filter(({ id }) => userIds.has(id));
+/** Groups `rows` by `getKey`, and returns the users of each group, ordered by name. */
+export async function groupPeople<Row extends { userId: string }>(
+  database: Database,
+  rows: Row[],
+  getKey: (row: Row) => string,
+): Promise<Record<string, Person[]>> {
+  const rowsByUserId = groupBy(rows, ({ userId }) => userId);
+  const peopleByKey: Record<string, Person[]> = {};
+  for (const person of await listPeople(database, [...rowsByUserId.keys()])) {
+    for (const row of rowsByUserId.get(person.id) ?? []) {
+      (peopleByKey[getKey(row)] ??= []).push(person);
+    }
+  }
+  return peopleByKey;
 }
 
 /** Returns the newest visible follows of the owner of each of `grants`. */
@@ -127,11 +134,10 @@ export async function getItemFriends(
   const grants = await listFriendGrants(database, viewerId);
   const pairs = grants.map(({ ownerId }) => ({ userId: ownerId, targetId: itemId }));
   const targets = await listVisibleTargets(database, grants, pairs);
-  const loves = targets.filter(({ isLoved }) => isLoved);
-  const follows = targets.filter(({ isFollowed }) => isFollowed);
-  const people = await listPeople(
-    database,
-    [...loves, ...follows].map(({ userId }) => userId),
-  );
-  return { lovedBy: filterPeople(people, loves), followedBy: filterPeople(people, follows) };
+  const loverIds = targets.filter(({ isLoved }) => isLoved).map(({ userId }) => userId);
+  const followerIds = targets.filter(({ isFollowed }) => isFollowed).map(({ userId }) => userId);
+  return {
+    lovedBy: await listPeople(database, loverIds),
+    followedBy: await listPeople(database, followerIds),
+  };
 }

@@ -77,14 +77,14 @@ export async function joinHousehold(
     const joinCode = normalizeJoinCode(typedCode);
     const household = await database.models.Household.findOne({ where: { joinCode } });
     const [ownerId] = household ? await listMemberIds(database, household.id) : [];
-    if (!household || !ownerId || (await hasBlockBetween(database, userId, [ownerId]))) {
+    if (!household || !ownerId || (await hasBlockBetween(database, [userId, ownerId]))) {
       throw new HttpError('join_code_invalid', 'No household has this joinCode');
     }
     return insertMember(database, household.id, userId);
   });
 }
 
-function updateOwnedHousehold(
+export function updateOwnedHousehold(
   database: Database,
   ownerId: string,
   update: Partial<Pick<HouseholdDetails, 'name' | 'joinCode'>>,
@@ -94,14 +94,6 @@ function updateOwnedHousehold(
     await database.models.Household.update(update, { where: { id } });
     return getHousehold(database, ownerId);
   });
-}
-
-export function renameHousehold(
-  { database }: AppContext,
-  ownerId: string,
-  name: string,
-): Promise<HouseholdDetails> {
-  return updateOwnedHousehold(database, ownerId, { name });
 }
 
 export function replaceJoinCode(

@@ -6,8 +6,8 @@ import type { Invite } from '../../../database/models/friends.js';
 import { HttpError } from '../../../http/errors.js';
 import { formatInstant } from '../../../lib/time.js';
 import { hashToken } from '../../../lib/tokens.js';
-import { hasBlockBetween } from '../moderation/queries.js';
 import { getPerson } from '../../accounts/users/queries.js';
+import { hasBlockBetween } from '../moderation/queries.js';
 import type { InvitePreview, PendingInvite } from './schemas.js';
 
 function createPendingFilter(now: number): WhereAttributeHash<Invite> {
@@ -43,7 +43,7 @@ export async function getRedeemableInvite(
 ): Promise<Invite> {
   const { database } = context;
   const invite = await findPendingInvite(context, token);
-  if (!invite || (await hasBlockBetween(database, userId, [invite.inviterId]))) {
+  if (!invite || (await hasBlockBetween(database, [userId, invite.inviterId]))) {
     throw new HttpError('invite_invalid', 'token is unknown, used, canceled or expired');
   }
   if (invite.inviterId === userId) {

@@ -7,8 +7,8 @@ import { HttpError } from '../../../http/errors.js';
 import { DAY_MS } from '../../../lib/time.js';
 import { hashToken } from '../../../lib/tokens.js';
 import { sendMailNow } from '../../../mail/send-mail.js';
-import { hasBlockBetween } from '../moderation/queries.js';
 import { getPerson } from '../../accounts/users/queries.js';
+import { hasBlockBetween } from '../moderation/queries.js';
 import { presentInvite } from './queries.js';
 import type { CreatedInvite, InviteRequest } from './schemas.js';
 
@@ -75,7 +75,7 @@ async function sendInviteMail(
 ): Promise<void> {
   const { database } = context;
   const recipient = await database.models.User.findOne({ where: { email } });
-  if (recipient && (await hasBlockBetween(database, inviterId, [recipient.id]))) return;
+  if (recipient && (await hasBlockBetween(database, [inviterId, recipient.id]))) return;
 
   const { displayName } = await getPerson(database, inviterId);
   await sendMailNow(context, email, {

@@ -5,15 +5,6 @@ import { formatInstant } from '../../../lib/time.js';
 import { comparePeople, PERSON_ATTRIBUTES, presentPerson } from '../../accounts/users/person.js';
 import type { Person } from '../../accounts/users/schemas.js';
 
-interface ReportSummary {
-  createdAt: string;
-  reason: string;
-  details: string;
-  reporterEmail: string;
-  targetEmail: string;
-  targetName: string | null;
-}
-
 /** Returns a test for a block, in either direction, between one of `userIds` and any other user. */
 export async function loadBlockPredicate(
   database: Database,
@@ -27,14 +18,11 @@ export async function loadBlockPredicate(
   return (userId, otherId) => keys.has(`${userId}/${otherId}`) || keys.has(`${otherId}/${userId}`);
 }
 
-/** Whether `userId` has blocked, or is blocked by, any of `otherIds`. */
 export async function hasBlockBetween(
-  database: Database,
-  userId: string,
-  otherIds: string[],
+  { models }: Database,
+  userIds: [string, string],
 ): Promise<boolean> {
-  const hasBlock = await loadBlockPredicate(database, [userId]);
-  return otherIds.some((otherId) => hasBlock(userId, otherId));
+  return (await models.Block.count({ where: { blockerId: userIds, blockedId: userIds } })) > 0;
 }
 
 export async function listBlockedUsers(database: Database, blockerId: string): Promise<Person[]> {
@@ -46,7 +34,7 @@ export async function listBlockedUsers(database: Database, blockerId: string): P
 }
 
 /** Returns the newest `limit` reports. They hold email addresses, so no route may return them. */
-export async function listReports(database: Database, limit: number): Promise<ReportSummary[]> {
+export async function listReports(database: Database, limit: number): Promise<object[]> {
   const reports = await database.models.Report.findAll({
     include: ['reporter', 'target'],
     order: [['createdAt', 'DESC']],

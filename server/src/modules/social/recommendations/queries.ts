@@ -5,7 +5,6 @@ import type { StoredRecommendation } from '../../../database/models/friends.js';
 import { formatInstant } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { PERSON_ATTRIBUTES, presentPerson } from '../../accounts/users/person.js';
-import { getFollowedIds } from '../../tracking/follows/queries.js';
 import { getItemSummariesById } from '../../tracking/items/queries.js';
 import type { Recommendation } from './schemas.js';
 
@@ -42,23 +41,6 @@ export async function listRecommendations(
       createdAt: formatInstant(createdAt),
     };
   });
-}
-
-export async function listUnfollowedRecommendations(
-  database: Database,
-  viewer: Viewer,
-  limit: number,
-): Promise<Recommendation[]> {
-  const rows = await database.models.Recommendation.findAll({
-    attributes: ['itemId'],
-    where: { recipientId: viewer.userId, isDismissed: false },
-    raw: true,
-  });
-  if (rows.length === 0) return [];
-
-  const itemIds = rows.map(({ itemId }) => itemId);
-  const followedIds = await getFollowedIds(database, viewer.userId, 'item', itemIds);
-  return listRecommendations(database, viewer, { itemId: { [Op.notIn]: [...followedIds] } }, limit);
 }
 
 export function countUnseenRecommendations(

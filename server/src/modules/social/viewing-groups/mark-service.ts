@@ -1,31 +1,18 @@
-import { Op, type WhereAttributeHash } from 'sequelize';
+import { Op } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
 import type { ItemMark } from '../../../database/models/tracking.js';
 import { groupBy } from '../../../lib/collections.js';
+import type { MarkWrite } from '../../tracking/progress/progress-sql.js';
+import { insertSharedEpisodeMarks } from './marks-sql.js';
 import { listSharingMembers } from './queries.js';
 
-type Mark = Omit<ItemMark, 'markedByUserId'>;
-
 /** Lists those who have been in the watch group of `mark.userId` since before `mark` was made. */
-async function listRecipientIds(database: Database, mark: Mark): Promise<string[]> {
+async function listRecipientIds(database: Database, mark: MarkWrite): Promise<string[]> {
   const memberIds = (await listSharingMembers(database, mark.userId, [mark.itemId]))
     .filter(({ kind, joinedAt }) => kind === 'watch' && joinedAt <= mark.updatedAt)
     .map(({ userId }) => userId);
   return memberIds.includes(mark.userId) ? memberIds.filter((id) => id !== mark.userId) : [];
-}
-
-/**
- * Matches the co-viewers' rows that `mark` replaces. A mark replaces an earlier unmark and never a
- * mark that is set. An unmark reverts only the earlier marks that the same user set.
- */
-function createReplacedFilter(mark: Mark, coViewerIds: string[]): WhereAttributeHash<ItemMark> {
-  return {
-    userId: coViewerIds,
-    itemId: mark.itemId,
-    updatedAt: { [Op.lte]: mark.updatedAt },
-    ...(mark.isDone ? { isDone: false } : { isDone: true, markedByUserId: mark.userId }),
-  };
 }
 
 /**
@@ -34,7 +21,7 @@ function createReplacedFilter(mark: Mark, coViewerIds: string[]): WhereAttribute
  */
 export async function shareMark(
   database: Database,
-  mark: Mark,
+  mark: MarkWrite,
   episodeIds?: string[],
 ): Promise<string[]> {
   const coViewerIds = await listRecipientIds(database, mark);
@@ -43,17 +30,21 @@ export async function shareMark(
   const { EpisodeMark, ItemMark } = database.models;
   const { userId: markedByUserId, itemId, isDone, updatedAt } = mark;
   const values = { isDone, markedByUserId, updatedAt };
-  const where = createReplacedFilter(mark, coViewerIds);
-  const newMarks = isDone ? coViewerIds.map((userId) => ({ ...values, userId, itemId })) : [];
+  // A mark replaces an earlier unmark and never a mark that is set. An unmark reverts only the
+  // earlier marks that the same user set.
+  const where = {
+    userId: coViewerIds,
+    itemId,
+    updatedAt: { [Op.lte]: updatedAt },
+    ...(isDone ? { isDone: false } : { isDone: true, markedByUserId }),
+  };
   if (episodeIds) {
     await EpisodeMark.update(values, { where: { ...where, episodeId: episodeIds } });
-    await EpisodeMark.bulkCreate(
-      newMarks.flatMap((newMark) => episodeIds.map((episodeId) => ({ ...newMark, episodeId }))),
-      { ignoreDuplicates: true },
-    );
+    if (isDone) await insertSharedEpisodeMarks(database, mark, coViewerIds, episodeIds);
   } else {
     await ItemMark.update(values, { where });
-    await ItemMark.bulkCreate(newMarks, { ignoreDuplicates: true });
+    const newMarks = coViewerIds.map((userId) => ({ ...values, userId, itemId }));
+    if (isDone) await ItemMark.bulkCreate(newMarks, { ignoreDuplicates: true });
   }
   return coViewerIds;
 }
@@ -64,7 +55,7 @@ export async function shareMark(
  */
 export async function undoSharedMark(
   database: Database,
-  mark: Mark,
+  mark: MarkWrite,
   episodeIds: string[],
 ): Promise<string[]> {
   const coViewerIds = await listRecipientIds(database, mark);

@@ -2,12 +2,11 @@ import { Op, type WhereOptions } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
 import type { ViewingGroupMember } from '../../../database/models/households.js';
-import { groupBy } from '../../../lib/collections.js';
 import type { ViewingGroupKind } from '../../../lib/social-enums.js';
 import type { Person } from '../../accounts/users/schemas.js';
 import { getItem } from '../../tracking/items/queries.js';
 import { filterFinished } from '../../tracking/progress/queries.js';
-import { filterPeople, listPeople } from '../friends/queries.js';
+import { groupPeople, listPeople } from '../friends/queries.js';
 import { listVisibleMemberIds } from '../households/queries.js';
 import { loadBlockPredicate } from '../moderation/queries.js';
 import { canPair, getGroupKind, type Relationship } from './policy.js';
@@ -44,19 +43,6 @@ export async function listSharingMembers(
   );
 }
 
-/** Returns the people behind `members` for each of their items, ordered by name. */
-async function getPeopleByItemId(
-  database: Database,
-  members: ViewingGroupMember[],
-): Promise<Record<string, Person[]>> {
-  const people = await listPeople(
-    database,
-    members.map(({ userId }) => userId),
-  );
-  const groups = [...groupBy(members, ({ itemId }) => itemId)];
-  return Object.fromEntries(groups.map(([itemId, group]) => [itemId, filterPeople(people, group)]));
-}
-
 /** Returns the co-viewers of `userId` for each of `itemIds` that has any. */
 export async function getCoViewersByItemId(
   database: Database,
@@ -64,10 +50,8 @@ export async function getCoViewersByItemId(
   itemIds: string[],
 ): Promise<Record<string, Person[]>> {
   const members = await listSharingMembers(database, userId, itemIds);
-  return getPeopleByItemId(
-    database,
-    members.filter((member) => member.userId !== userId),
-  );
+  const coViewers = members.filter((member) => member.userId !== userId);
+  return groupPeople(database, coViewers, ({ itemId }) => itemId);
 }
 
 /** Returns the members of the group of `userId`, themselves included, for each of `itemIds`. */
@@ -77,12 +61,10 @@ export async function getGroupMembersByItemId(
   itemIds: string[],
 ): Promise<Map<string, ViewingGroup['members']>> {
   const members = await listGroupMembers(database, { userId, itemId: itemIds });
+  const readers = members.filter(({ kind }) => kind === 'read');
   const [peopleByItemId, finishedReaders] = await Promise.all([
-    getPeopleByItemId(database, members),
-    filterFinished(
-      database,
-      members.filter(({ kind }) => kind === 'read'),
-    ),
+    groupPeople(database, members, ({ itemId }) => itemId),
+    filterFinished(database, readers),
   ]);
   const finishedKeys = new Set(
     finishedReaders.map((reader) => `${reader.itemId}/${reader.userId}`),

@@ -8,11 +8,50 @@ import { HttpError } from '../../../http/errors.js';
 import { groupBy } from '../../../lib/collections.js';
 import { getFollowOptions } from '../../tracking/follows/queries.js';
 import { getItem } from '../../tracking/items/queries.js';
+import { listVisibleMemberIds } from '../households/queries.js';
 import { assertGroupKind, assertGroupSize, canPair } from './policy.js';
-import { listGroupMembers, loadRelationships } from './queries.js';
-import { assertNoGroupSplit, assertWatchConsent } from './validation.js';
+import { canPairAll, listGroupMembers, loadRelationships } from './queries.js';
 
-type GroupKey = Pick<ViewingGroupMember, 'itemId' | 'groupId' | 'kind'>;
+/** One error for every cause that the user may not see, so that it does not tell them which. */
+function createConsentError(): HttpError {
+  return new HttpError('together_consent_required', 'A user in memberIds cannot be in this group');
+}
+
+async function areVisibleHouseholdMembers(
+  database: Database,
+  actorId: string,
+  userIds: string[],
+): Promise<boolean> {
+  const memberIds = await listVisibleMemberIds(database, actorId);
+  return userIds.every((id) => memberIds.includes(id));
+}
+
+async function assertWatchConsent(
+  database: Database,
+  actorId: string,
+  memberIds: string[],
+): Promise<void> {
+  if (
+    !memberIds.includes(actorId) &&
+    !(await areVisibleHouseholdMembers(database, actorId, memberIds))
+  ) {
+    throw new HttpError('forbidden', 'memberIds omits the user and is not within their household');
+  }
+  if (!(await canPairAll(database, 'watch', memberIds, memberIds))) throw createConsentError();
+}
+
+/** `otherMembers` are in groups without `actorId`, which are named only if they are visible to them. */
+async function assertNoGroupSplit(
+  database: Database,
+  actorId: string,
+  otherMembers: ViewingGroupMember[],
+  memberIds: string[],
+): Promise<void> {
+  const otherIds = otherMembers.map(({ userId }) => userId);
+  if (otherIds.every((id) => memberIds.includes(id))) return;
+  if (!(await areVisibleHouseholdMembers(database, actorId, otherIds))) throw createConsentError();
+  throw new HttpError('viewing_group_conflict', 'memberIds splits a group that the user is not in');
+}
 
 /** Returns the number of deleted memberships. */
 export function deleteGroupMembers(
@@ -43,7 +82,7 @@ export async function leaveViewingGroup(
 export async function insertGroupMembers(
   { database, clock }: AppContext,
   actorId: string,
-  { itemId, groupId, kind }: GroupKey,
+  { itemId, groupId, kind }: Pick<ViewingGroupMember, 'itemId' | 'groupId' | 'kind'>,
   userIds: string[],
 ): Promise<void> {
   const { isPrivate } = await getFollowOptions(database, actorId, {

@@ -9,9 +9,6 @@ import {
   type UserTarget,
 } from './target-sql.js';
 
-/** How much larger the next read is when too few of the rows read were visible. */
-export const LIMIT_GROWTH_FACTOR = 4;
-
 /** Returns the friendships in which a friend shares any category with `viewerId`. */
 export async function listFriendGrants(
   database: Database,
@@ -60,17 +57,4 @@ export async function listVisibleTargets<Pair extends UserTarget>(
   pairs: Pair[],
 ): Promise<(Pair & TargetState)[]> {
   return filterVisibleTargets(database, grants, await selectTargetStates(database, pairs));
-}
-
-/** Returns the first `count` rows that `filterRows` keeps, raising the limit until it has them. */
-export async function listFirstMatches<Row, Match>(
-  count: number,
-  listRows: (limit: number) => Promise<Row[]>,
-  filterRows: (rows: Row[]) => Promise<Match[]>,
-): Promise<Match[]> {
-  for (let limit = count; ; limit *= LIMIT_GROWTH_FACTOR) {
-    const rows = await listRows(limit);
-    const matches = await filterRows(rows);
-    if (matches.length >= count || rows.length < limit) return matches.slice(0, count);
-  }
 }

@@ -1,7 +1,10 @@
 import type { Database } from '../../../database/database.js';
 import type { FeedEvent } from '../../../database/models/friends.js';
-import type { Category, CreatorKind } from '../../../lib/catalog-enums.js';
-import { CATEGORY_BY_CREATOR_KIND } from '../../tracking/follows/queries.js';
+import {
+  CATEGORY_BY_CREATOR_KIND,
+  type Category,
+  type CreatorKind,
+} from '../../../lib/catalog-enums.js';
 
 /** A user and an item or creator. */
 export interface UserTarget {

@@ -1,18 +1,15 @@
 import type { Database } from '../../../database/database.js';
 import type { Item } from '../../../database/models/catalog.js';
-import type { Category, CreatorKind, TargetType } from '../../../lib/catalog-enums.js';
+import type { Follow } from '../../../database/models/tracking.js';
+import { CATEGORY_BY_CREATOR_KIND, type Category } from '../../../lib/catalog-enums.js';
 import { getAirDateRange, type DateRange } from '../../catalog/releases/release.js';
 
-/** A list has thousands of follows, and JSON arrays parse faster than objects. */
-type FollowRow = [
-  userId: string,
-  targetType: TargetType,
-  targetId: string,
-  category: Category,
-  isMuted: 0 | 1,
-  isPrivate: 0 | 1,
-  followedAt: number,
-];
+export interface ListedFollow extends Pick<
+  Follow,
+  'userId' | 'targetType' | 'targetId' | 'isMuted' | 'isPrivate' | 'followedAt'
+> {
+  category: Category;
+}
 
 export type Work = Pick<Item, 'category' | 'language' | 'latitude' | 'longitude'>;
 
@@ -36,19 +33,19 @@ export interface TrackedItemFilter {
   minChangedAt?: number;
 }
 
-export function selectFollowRows(
-  database: Database,
-  userIds: string[],
-  categoryByCreatorKind: Record<CreatorKind, Category>,
-): Promise<FollowRow[]> {
+/** Returns the current follows of `userIds`, in no order. */
+export function listFollows(database: Database, userIds: string[]): Promise<ListedFollow[]> {
   return database.selectJson(
-    `SELECT json_group_array(json_array(user_id, target_type, target_id,
-       CASE target_type
+    `SELECT json_group_array(json_object(
+       'userId', user_id, 'targetType', target_type, 'targetId', target_id, 'followedAt', followed_at,
+       'isMuted', json(iif(is_muted, 'true', 'false')),
+       'isPrivate', json(iif(is_private, 'true', 'false')),
+       'category', CASE target_type
          WHEN 'item' THEN (SELECT category FROM items WHERE id = target_id)
-         ELSE (SELECT $categoryByCreatorKind ->> kind FROM creators WHERE id = target_id) END,
-       is_muted, is_private, followed_at)) AS json
+         ELSE (SELECT $categoryByCreatorKind ->> kind FROM creators WHERE id = target_id) END
+     )) AS json
      FROM follows WHERE user_id IN (SELECT value FROM json_each($userIds)) AND is_followed`,
-    { userIds, categoryByCreatorKind: JSON.stringify(categoryByCreatorKind) },
+    { userIds, categoryByCreatorKind: JSON.stringify(CATEGORY_BY_CREATOR_KIND) },
   );
 }
 

@@ -1,37 +1,10 @@
 import type { Database } from '../../../database/database.js';
 import type { Follow } from '../../../database/models/tracking.js';
-import type { Category, CreatorKind, TargetType } from '../../../lib/catalog-enums.js';
+import type { TargetType } from '../../../lib/catalog-enums.js';
 import type { CatalogTarget } from '../../catalog/storage/queries.js';
-import { selectFollowRows } from './follows-sql.js';
 import type { FollowOptions } from './schemas.js';
 
-/** The category in which a creator is listed and shared. */
-export const CATEGORY_BY_CREATOR_KIND: Record<CreatorKind, Category> = {
-  author: 'book',
-  artist: 'music',
-  performer: 'event',
-};
-
-export interface ListedFollow extends Pick<
-  Follow,
-  'userId' | 'targetType' | 'targetId' | 'isMuted' | 'isPrivate' | 'followedAt'
-> {
-  category: Category;
-}
-
-/** Returns the current follows of `userIds`, in no order. */
-export async function listFollows(database: Database, userIds: string[]): Promise<ListedFollow[]> {
-  const rows = await selectFollowRows(database, userIds, CATEGORY_BY_CREATOR_KIND);
-  return rows.map(([userId, targetType, targetId, category, isMuted, isPrivate, followedAt]) => ({
-    userId,
-    targetType,
-    targetId,
-    category,
-    isMuted: isMuted === 1,
-    isPrivate: isPrivate === 1,
-    followedAt,
-  }));
-}
+export { listFollows, type ListedFollow } from './follows-sql.js';
 
 /** Returns those of `targetIds` that `userId` follows. */
 export async function getFollowedIds(

@@ -48,9 +48,11 @@ export async function writeItemMark({ models }: Database, write: MarkWrite): Pro
   }
 }
 
-/** Stores `love` unless a later one is stored. */
-export async function writeLove({ models }: Database, love: ItemLove): Promise<void> {
+/** Stores `love` unless a later one is stored. Returns whether the item is then loved. */
+export async function writeLove({ models }: Database, love: ItemLove): Promise<boolean> {
   const { userId, itemId, updatedAt } = love;
   const storedLove = await models.ItemLove.findOne({ where: { userId, itemId } });
-  if (!storedLove || storedLove.updatedAt <= updatedAt) await models.ItemLove.upsert(love);
+  if (storedLove && storedLove.updatedAt > updatedAt) return storedLove.isLoved;
+  await models.ItemLove.upsert(love);
+  return love.isLoved;
 }

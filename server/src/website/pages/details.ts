@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { ensureDetails } from '../../catalog-sync/ensure-details.js';
+import { getCreatorDetails } from '../../modules/lists/creators/queries.js';
 import { getItemDetails } from '../../modules/lists/item-details/queries.js';
 import { getItemFriends } from '../../modules/social/friends/queries.js';
 import { getItem } from '../../modules/tracking/items/queries.js';
@@ -13,9 +14,16 @@ import {
 } from '../page.js';
 import { createAppUrl, createSignInPath, readPathId } from '../paths.js';
 import { createCategoryChip, createItemArtwork } from '../views/artwork.js';
+import {
+  createCreatorHero,
+  createCreatorSections,
+  CREATOR_LINK_HEADINGS,
+  describeMissingDates,
+} from '../views/creator.js';
 import { joinFacts } from '../views/dates.js';
 import { createEpisodeList } from '../views/episodes.js';
 import { createDateRows, createItemHero, LINK_HEADINGS } from '../views/item.js';
+import { createPaging, offsetQuerySchema, PAGE_SIZE } from '../views/paging.js';
 import { describeFriendActivity } from '../views/people.js';
 import { createCreatorRow, createProgressChip } from '../views/rows.js';
 
@@ -71,4 +79,25 @@ async function showItemPreview({ context, request }: PublicPageInput): Promise<P
 
 export function showItem(input: PublicPageInput): PageResult | Promise<PageResult> {
   return input.session ? requireProfile(showItemDetails)(input) : showItemPreview(input);
+}
+
+export async function showCreator({ context, request, viewer }: PageInput): Promise<PageView> {
+  const query = offsetQuerySchema.parse(request.query);
+  const { id } = await ensureDetails(context, { targetType: 'creator', id: readPathId(request) });
+  const creator = await getCreatorDetails(context.database, viewer, id, {
+    ...query,
+    limit: PAGE_SIZE,
+  });
+  return {
+    template: 'creator',
+    title: creator.name,
+    data: {
+      creator,
+      hero: createCreatorHero(creator),
+      missingDatesText: describeMissingDates(creator),
+      sections: createCreatorSections(creator, viewer),
+      linkHeading: CREATOR_LINK_HEADINGS[creator.kind],
+      paging: createPaging(`/creators/${id}`, query, creator.nextOffset),
+    },
+  };
 }
