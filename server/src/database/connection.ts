@@ -10,7 +10,7 @@ export function createSequelize(storagePath: string, lockAttemptCount = 10): Seq
     storage: storagePath,
     logging: false,
     retry: { max: lockAttemptCount, match: [/SQLITE_BUSY/], backoffExponent: 1 },
-    define: { underscored: true, timestamps: false, freezeTableName: true },
+    define: { underscored: true, timestamps: false },
   });
 }
 

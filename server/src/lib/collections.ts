@@ -13,14 +13,17 @@ export function groupBy<Value, Key>(
   return groups;
 }
 
-interface KeyValueStore<Key, Value> {
-  get(key: Key): Value | undefined;
-  set(key: Key, value: Value): unknown;
+/** Keeps the first value of each key. */
+export function removeDuplicates<Value>(
+  values: Value[],
+  getKey: (value: Value) => unknown,
+): Value[] {
+  return [...groupBy(values, getKey).values()].map(([first]) => first);
 }
 
-/** `Map.prototype.getOrInsertComputed`, which Node 20 lacks. `map` can also be an `LRUCache`. */
+/** `Map.prototype.getOrInsertComputed`, which Node 20 lacks. */
 export function getOrInsertComputed<Key, Value>(
-  map: KeyValueStore<Key, NoInfer<Value>>,
+  map: Map<Key, Value>,
   key: Key,
   computeValue: () => Value,
 ): Value {

@@ -1,3 +1,4 @@
+import type { Episode, Item } from '../database/models/catalog.js';
 import type {
   Category,
   CreatorKind,
@@ -26,16 +27,7 @@ export interface ProviderRelease {
   season?: number;
 }
 
-export interface ProviderEpisode {
-  providerId: string;
-  season: number;
-  /** Null for a special. */
-  number: number | null;
-  title: string;
-  airDate: string | null;
-  /** Epoch milliseconds; null unless the provider knows the real air time. */
-  airsAt: number | null;
-}
+export type ProviderEpisode = Omit<Episode, 'id' | 'itemId' | 'deletedAt'>;
 
 export interface ProviderLink {
   kind: LinkKind;
@@ -51,18 +43,10 @@ export interface ProviderTrailer {
   url: string;
 }
 
-export interface EventDetails {
-  venueName: string | null;
-  city: string | null;
-  latitude: number | null;
-  longitude: number | null;
-  /** `HH:mm` at the venue. */
-  localTime: string | null;
-  /** Epoch milliseconds. */
-  startsAt: number | null;
-  /** Epoch milliseconds. */
-  onSaleAt: number | null;
-}
+export type EventDetails = Pick<
+  Item,
+  'venueName' | 'city' | 'latitude' | 'longitude' | 'localTime' | 'startsAt' | 'onSaleAt'
+>;
 
 /**
  * An item as one provider describes it. An absent field is unknown to this response and leaves the

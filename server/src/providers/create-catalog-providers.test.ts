@@ -7,7 +7,7 @@ import {
   startProvider,
 } from '../../test/provider-server.js';
 import { systemClock } from '../lib/clock.js';
-import { createCatalogProviders } from './create-catalog-providers.js';
+import { createCatalogProviders, PROVIDER_NAMES } from './create-catalog-providers.js';
 
 function getProviderNames(environment) {
   const dependencies = { config: { mailFrom: 'morrow@example.com' }, clock: systemClock };
@@ -38,15 +38,7 @@ describe('createCatalogProviders', () => {
   });
 });
 
-describe.each([
-  'tvmaze',
-  'tmdb',
-  'openlibrary',
-  'googlebooks',
-  'musicbrainz',
-  'igdb',
-  'ticketmaster',
-])('%s adapter contract', (name) => {
+describe.each(PROVIDER_NAMES)('%s adapter contract', (name) => {
   it('sends no request for an id of another provider', async () => {
     const { provider, requests } = await startProvider(name, {});
 

@@ -13,23 +13,13 @@ import { createTicketmasterProvider } from './ticketmaster/provider.js';
 import { createTmdbProvider } from './tmdb/provider.js';
 import { createTvmazeProvider } from './tvmaze/provider.js';
 
-// A provider comes after those whose ids it needs: Google Books after Open Library, for example.
-const PROVIDER_NAMES = [
-  'tvmaze',
-  'tmdb',
-  'openlibrary',
-  'googlebooks',
-  'musicbrainz',
-  'igdb',
-  'ticketmaster',
-] as const;
-
 interface ProviderDefinition {
   defaultBaseUrl: string;
   createProvider: (connection: ProviderConnection, environment: Environment) => CatalogProvider;
 }
 
-const PROVIDER_DEFINITIONS: Record<(typeof PROVIDER_NAMES)[number], ProviderDefinition> = {
+// A provider comes after those whose ids it needs: Google Books after Open Library, for example.
+const PROVIDER_DEFINITIONS: Record<string, ProviderDefinition> = {
   tvmaze: { defaultBaseUrl: 'https://api.tvmaze.com', createProvider: createTvmazeProvider },
   tmdb: { defaultBaseUrl: 'https://api.themoviedb.org/3', createProvider: createTmdbProvider },
   openlibrary: {
@@ -50,6 +40,7 @@ const PROVIDER_DEFINITIONS: Record<(typeof PROVIDER_NAMES)[number], ProviderDefi
     createProvider: createTicketmasterProvider,
   },
 };
+export const PROVIDER_NAMES = Object.keys(PROVIDER_DEFINITIONS);
 
 const providerListSchema = z.object({
   CATALOG_PROVIDERS: z
@@ -81,9 +72,10 @@ export function createCatalogProviders(
   // MusicBrainz and Open Library require a contact address.
   const userAgent = `Morrow/1.0 ( ${config.mailFrom} )`;
 
-  return PROVIDER_NAMES.filter((name) => enabledNames.includes(name)).map((name) => {
-    const { defaultBaseUrl, createProvider } = PROVIDER_DEFINITIONS[name];
-    const baseUrl = readBaseUrl(name, environment) ?? defaultBaseUrl;
-    return createProvider({ name, baseUrl, userAgent, database, clock }, environment);
-  });
+  return Object.entries(PROVIDER_DEFINITIONS)
+    .filter(([name]) => enabledNames.includes(name))
+    .map(([name, { defaultBaseUrl, createProvider }]) => {
+      const baseUrl = readBaseUrl(name, environment) ?? defaultBaseUrl;
+      return createProvider({ name, baseUrl, userAgent, database, clock }, environment);
+    });
 }

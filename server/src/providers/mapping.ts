@@ -1,4 +1,3 @@
-import { groupBy } from '../lib/collections.js';
 import type { PartialDate } from '../lib/partial-date.js';
 import { compareText } from '../lib/text.js';
 import { DATE_PRECISIONS } from '../lib/catalog-enums.js';
@@ -28,14 +27,6 @@ export function createResolution(
   entry: ProviderEntry | null | undefined,
 ): ExternalIdResolution | null {
   return entry ? { kind: 'entry', entry } : null;
-}
-
-/** Keeps the first value of each key. */
-export function removeDuplicates<Value>(
-  values: Value[],
-  getKey: (value: Value) => string,
-): Value[] {
-  return [...groupBy(values, getKey).values()].map(([first]) => first);
 }
 
 /** Joins the present values of `parts` with commas; undefined when there are none. */

@@ -139,6 +139,5 @@ export const CATALOG_SYNC_TABLES = {
   },
 };
 
-export type StoredExternalId = RowOf<typeof CATALOG_SYNC_TABLES.ExternalId>;
 export type SearchDocument = RowOf<typeof CATALOG_SYNC_TABLES.SearchDocument>;
 export type StoredCatalogChange = RowOf<typeof CATALOG_SYNC_TABLES.CatalogChange>;

@@ -40,6 +40,7 @@ export const CATALOG_TABLES = {
       city: allowNull(TEXT),
       latitude: allowNull(REAL),
       longitude: allowNull(REAL),
+      /** `HH:mm` at the venue. */
       localTime: allowNull(TEXT),
       startsAt: allowNull(INTEGER),
       onSaleAt: allowNull(INTEGER),
@@ -116,6 +117,7 @@ export const CATALOG_TABLES = {
       number: allowNull(INTEGER),
       title: TEXT,
       airDate: allowNull(TEXT),
+      /** Null unless the provider knows the real air time. */
       airsAt: allowNull(INTEGER),
       deletedAt: allowNull(INTEGER),
     },

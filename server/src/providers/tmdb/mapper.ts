@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../../lib/collections.js';
 import type { LinkKind } from '../../lib/catalog-enums.js';
 import { compareText } from '../../lib/text.js';
 import type { ProviderItem, ProviderLink, ProviderTrailer } from '../catalog-provider.js';
@@ -6,7 +7,6 @@ import {
   getYear,
   getYouTubeUrl,
   IMDB_TITLE,
-  removeDuplicates,
   type IdNamespace,
 } from '../mapping.js';
 import { mapMovieReleases } from './release-mapper.js';

@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../../lib/collections.js';
 import type {
   ProviderEpisode,
   ProviderItem,
@@ -7,7 +8,6 @@ import type {
 import {
   createExternalIds,
   getYear,
-  removeDuplicates,
   IMDB_TITLE,
   TVDB_SERIES,
   type IdNamespace,

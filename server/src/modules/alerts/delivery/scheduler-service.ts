@@ -50,7 +50,7 @@ async function reconcileJobs(
   await AlertJob.destroy({ where: { id: obsoleteJobs.map((job) => job.id) } });
   for (const job of pendingJobs.filter(({ origin }) => origin === 'event')) {
     const timing = getJobTiming(job);
-    if (timing.sendAt === job.sendAt) continue;
+    if (timing.sendAt === job.sendAt && timing.expiresAt === job.expiresAt) continue;
     await AlertJob.update({ ...timing, nextAttemptAt: timing.sendAt }, { where: { id: job.id } });
   }
   await enqueueAlerts(database, dueAlerts, 'plan');

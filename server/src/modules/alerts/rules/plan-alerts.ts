@@ -1,6 +1,6 @@
 import type { User } from '../../../database/models/accounts.js';
 import type { Alert } from '../../../lib/alert.js';
-import { groupBy } from '../../../lib/collections.js';
+import { removeDuplicates } from '../../../lib/collections.js';
 import { planReleaseAlerts } from './release.js';
 import { isInWindow, type AlertedItem, type AlertPlanner, type TimeWindow } from './rule.js';
 import { planTicketsAlerts } from './tickets.js';
@@ -24,5 +24,5 @@ export function planAlerts(user: User, items: AlertedItem[], window: TimeWindow)
   const alerts = ALERT_PLANNERS.flatMap((planKind) => planKind(user, items, window))
     .filter((alert) => isInWindow(alert, window))
     .sort(compareBySendAt);
-  return [...groupBy(alerts, (alert) => alert.dedupeKey).values()].map(([alert]) => alert);
+  return removeDuplicates(alerts, (alert) => alert.dedupeKey);
 }

@@ -1,6 +1,5 @@
-import { getRecentStartDate } from '../releases/release.js';
+import { compareByDate, getRecentStartDate, isWithdrawn } from '../releases/release.js';
 import type { ItemSnapshot } from '../storage/snapshot-queries.js';
-import { compareByDate, isWithdrawn } from '../releases/release.js';
 import { isAhead, NO_DATE, type DetectedChange } from './date-change.js';
 import { detectReleaseChanges } from './release-changes.js';
 import { detectShowChanges } from './show-changes.js';

@@ -1,5 +1,5 @@
 import type { Database } from '../../../database/database.js';
-import { groupBy } from '../../../lib/collections.js';
+import { removeDuplicates } from '../../../lib/collections.js';
 import { normalizeText } from '../../../lib/text.js';
 import {
   selectCandidates,
@@ -68,8 +68,8 @@ export async function searchCities(
   const limit = MAX_CANDIDATE_COUNTS[splits.length > 1 ? 'withArea' : 'withoutArea'];
   const candidates = await selectCandidates(database, splits, region, limit);
   const matches = filterByArea(candidates).sort((left, right) => right.score - left.score);
-  const cities = [...groupBy(matches, ({ id }) => id).values()]
+  const cities = removeDuplicates(matches, ({ id }) => id)
     .slice(0, MAX_CITY_COUNT)
-    .map(([match]) => createCity(match));
+    .map(createCity);
   return Promise.all(cities.map((city) => disambiguateCityArea(database, city, cities)));
 }
