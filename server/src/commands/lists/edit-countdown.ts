@@ -2,7 +2,7 @@ import type { Database } from '../../database/database.js';
 import { HttpError } from '../../http/errors.js';
 import type { Viewer } from '../../lib/viewer.js';
 import { addToRefreshSchedule } from '../../modules/catalog/storage/refresh-service.js';
-import { findNextReleaseKey } from '../../modules/lists/countdowns/queries.js';
+import { findNextReleaseKey } from '../../modules/lists/widgets/queries.js';
 import { getItem } from '../../modules/tracking/items/queries.js';
 
 /** Pins the next exactly dated release of `itemId`, in place of the viewer's current countdown. */

@@ -11,7 +11,7 @@ import type {
   FollowOptionsMutation,
 } from '../../modules/tracking/follows/schemas.js';
 import { writeFollow } from '../../modules/tracking/follows/service.js';
-import { applyMutation } from './apply-mutation.js';
+import { applyMutation } from '../run-user-write.js';
 
 export async function setFollow(
   context: AppContext,

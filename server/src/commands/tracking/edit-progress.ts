@@ -23,7 +23,7 @@ import {
   writeItemMark,
   writeLove,
 } from '../../modules/tracking/progress/service.js';
-import { applyMutation } from './apply-mutation.js';
+import { applyMutation } from '../run-user-write.js';
 
 /** Writes the marks of the viewer and their co-viewers, as part of a mutation. */
 async function applyEpisodeMarks(

@@ -262,3 +262,11 @@ describe('pasted links', () => {
     );
   });
 });
+
+it('credits the enabled providers and GeoNames', async () => {
+  const { server, provider } = await startStubCatalog([]);
+
+  const { body } = await server.createApiClient().get('/credits').expect(200);
+
+  expect(body.credits).toMatchObject([...provider.credits, { name: 'GeoNames' }]);
+});

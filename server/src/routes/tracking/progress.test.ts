@@ -11,6 +11,7 @@ import {
 import { getProgress } from '../../../test/households.js';
 import { loveItem, markItem } from '../../../test/social.js';
 import { startTestServer } from '../../../test/test-server.js';
+import { mergeTargets } from '../../modules/catalog/storage/merge-service.js';
 
 async function followShow(episodes, attributes = {}) {
   const user = await createUser(await startTestServer({ now: '2027-02-01T12:00:00Z' }));
@@ -127,4 +128,63 @@ it('keeps a love over an earlier removal that arrives later', async () => {
   await loveItem(user, book, { isLoved: false, updatedAt: '2027-02-01T10:00:00Z' });
 
   expect((await getProgress(user, book)).isLoved).toBe(true);
+});
+
+/** Returns a user who has marked the first two of a show's four old episodes. */
+async function markHalfOfShow() {
+  const { user, show } = await followShow(buildWeeklyEpisodes('2026-09-01', 4));
+  await markEpisodes(user, show.episodes.slice(0, 2)).expect(204);
+  return { user, show, database: user.server.context.database };
+}
+
+function runStatement(database, sql) {
+  return database.runWriteTransaction(() => database.executeStatement(sql));
+}
+
+describe('progress after a catalog change', () => {
+  it.each([
+    ['deleted', 'deleted_at = 1'],
+    ['postponed', `air_date = '2027-06-01'`],
+    ['postponed by its air time', `airs_at = ${Date.parse('2027-06-01')}`],
+    ['undated', 'air_date = NULL'],
+    ['special', 'number = NULL'],
+  ])('skips an old episode that is now %s', async (_state, assignmentSql) => {
+    const { user, show, database } = await markHalfOfShow();
+
+    await runStatement(database, `UPDATE episodes SET ${assignmentSql} WHERE number = 3`);
+
+    expect(await getProgress(user, show)).toMatchObject({
+      airedCount: 3,
+      nextEpisode: { number: 4 },
+    });
+  });
+
+  it('reorders an old episode that moves to a later season', async () => {
+    const { user, show, database } = await markHalfOfShow();
+
+    await runStatement(database, 'UPDATE episodes SET season = 2 WHERE number = 3');
+
+    expect((await getProgress(user, show)).nextEpisode).toMatchObject({ season: 1, number: 4 });
+  });
+
+  it('counts an episode once it airs, if its air time is long after its air date', async () => {
+    const { user, show } = await followShow([
+      { airDate: '2026-09-01' },
+      { airDate: '2026-09-08', airsAt: '2027-02-10T20:00:00Z' },
+    ]);
+    await markEpisodes(user, show.episodes.slice(0, 1)).expect(204);
+
+    user.server.setNow('2027-02-11T12:00:00Z');
+
+    expect((await getProgress(user, show)).airedCount).toBe(2);
+  });
+
+  it('counts the episodes of the survivor of a merge', async () => {
+    const { user, show, database } = await markHalfOfShow();
+    const survivor = await createShow(user.server, buildWeeklyEpisodes('2026-09-01', 6));
+
+    await database.runWriteTransaction(() => mergeTargets(database, show.id, survivor.id));
+
+    expect(await getProgress(user, survivor)).toMatchObject({ airedCount: 6, watchedCount: 2 });
+  });
 });

@@ -2,13 +2,16 @@ import { z } from 'zod';
 
 import { getNextOffset } from '../../http/schemas.js';
 import { findDueWatchPrompt } from '../../modules/alerts/watch-prompts/queries.js';
+import type { WatchPrompt } from '../../modules/alerts/watch-prompts/schemas.js';
 import { formatDate } from '../../modules/catalog/releases/labels.js';
 import { getBrief } from '../../modules/lists/brief/queries.js';
 import type { PageInput, PageView } from '../page.js';
 import { createPath } from '../paths.js';
+import { createItemArtwork } from '../views/artwork.js';
+import { joinFacts } from '../views/dates.js';
 import { createPaging, offsetQuerySchema, PAGE_SIZE } from '../views/paging.js';
+import { formatNames } from '../views/people.js';
 import { createReleaseRow } from '../views/rows.js';
-import { createWatchPromptCard } from '../views/watch-prompt.js';
 import { listPopularSections } from './search.js';
 
 const OVERVIEW_SECTION_SIZE = 24;
@@ -21,6 +24,23 @@ const SECTION_HEADINGS = {
 };
 
 const briefQuerySchema = offsetQuerySchema.extend({ section: z.enum(SECTION_NAMES).optional() });
+
+function createWatchPromptCard({ alert, item, coViewers }: WatchPrompt): object {
+  const path = `/titles/${item.id}/watch-prompt-answer`;
+  const fields = { ...alert.prompt, returnTo: '/' };
+  return {
+    artwork: createItemArtwork(item),
+    heading: alert.title,
+    detail: joinFacts([
+      alert.body,
+      coViewers.length > 0 && `also marks it for ${formatNames(coViewers)}`,
+    ]),
+    actions: [
+      { path, fields: { ...fields, isWatched: true }, label: 'Yes', tone: 'primary' },
+      { path, fields: { ...fields, isWatched: false }, label: 'Not Yet' },
+    ],
+  };
+}
 
 /** Shows the start of every section or, with `section` in the query, one page of that section. */
 export async function showBrief(input: PageInput): Promise<PageView> {

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
 import { redeemInvite, updateFriendSettings } from '../../commands/social/edit-friendships.js';
-import { HttpError } from '../../http/errors.js';
 import { CATEGORY_PLURAL_LABELS } from '../../modules/catalog/releases/labels.js';
 import { getFriend } from '../../modules/social/friends/queries.js';
 import { categorySetSchema } from '../../modules/social/friends/schemas.js';
-import { findInvitePreview, getInvitePreview } from '../../modules/social/invites/queries.js';
+import { getInvitePreview } from '../../modules/social/invites/queries.js';
 import type { PageInput, PageResult, PageView, PublicPageInput } from '../page.js';
 import { createAppUrl, createPath, createSignInPath, readPathId, readToken } from '../paths.js';
 import { CATEGORY_ICONS } from '../views/artwork.js';
@@ -23,11 +22,7 @@ export async function showInvite({
   session,
 }: PublicPageInput): Promise<PageView> {
   const token = readToken(request.query);
-  const invite = session
-    ? await getInvitePreview(context, session.user.id, token)
-    : await findInvitePreview(context, token);
-  if (!invite) throw new HttpError('invite_invalid', 'token is not that of a pending invite');
-
+  const invite = await getInvitePreview(context, session?.user.id ?? null, token);
   const invitePath = createPath('/invite', { token });
   return {
     template: 'invite',

@@ -15,7 +15,6 @@ import {
   createCategoryTabs,
   createFollowedCreatorRow,
   createListSections,
-  findFirstFilledCategory,
 } from '../views/lists.js';
 import { createPaging, PAGE_SIZE } from '../views/paging.js';
 import { formatNames } from '../views/people.js';
@@ -82,7 +81,7 @@ export async function showMyList({ context, request, viewer }: PageInput): Promi
     category,
     limit: PAGE_SIZE,
   });
-  const defaultCategory = findFirstFilledCategory(page.categoryCounts) ?? category;
+  const defaultCategory = CATEGORIES.find((name) => page.categoryCounts[name] > 0) ?? category;
   if (!query.category && defaultCategory !== category) {
     return { redirectTo: createPath(PATHNAME, { category: defaultCategory }) };
   }

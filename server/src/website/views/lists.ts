@@ -1,12 +1,12 @@
-import { CATEGORIES, type Category } from '../../lib/catalog-enums.js';
+import type { Category } from '../../lib/catalog-enums.js';
 import { groupBy } from '../../lib/collections.js';
 import { formatList } from '../../lib/text.js';
+import { CATEGORY_PLURAL_LABELS, type LabelViewer } from '../../modules/catalog/releases/labels.js';
 import type {
   CategoryCounts,
   ListGroup,
   MyListCreatorEntry,
 } from '../../modules/lists/my-list/schemas.js';
-import { CATEGORY_PLURAL_LABELS, type LabelViewer } from '../../modules/catalog/releases/labels.js';
 import { createPath } from '../paths.js';
 import { joinFacts } from './dates.js';
 import type { PageLink } from './message.js';
@@ -43,10 +43,6 @@ export function createListSections<Entry extends { group: ListGroup }>(
     heading: categoryHeadings?.[group] ?? GROUP_HEADINGS[group],
     rows: groupEntries.map(createRow),
   }));
-}
-
-export function findFirstFilledCategory(counts: CategoryCounts): Category | undefined {
-  return CATEGORIES.find((category) => counts[category] > 0);
 }
 
 export function createCategoryTabs(

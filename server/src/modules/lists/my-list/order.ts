@@ -35,18 +35,6 @@ export function getListGroup({ category, status, nextRelease }: ScheduledItem): 
   return status === 'out_now' ? 'released' : 'undated';
 }
 
-function createItemRow(follow: ListedFollow, item: ScheduledItem, today: string): ListRow {
-  const { id, normalizedTitle } = item;
-  const latestDate = item.latestRelease?.date ?? '';
-  const date = latestDate === today ? today : (item.nextRelease?.date ?? null);
-  return { id, follow, item, group: getListGroup(item), date, latestDate, normalizedTitle };
-}
-
-function createCreatorRow(follow: ListedFollow, normalizedTitle: string): ListRow {
-  const id = follow.targetId;
-  return { id, follow, item: null, group: 'creators', date: null, latestDate: '', normalizedTitle };
-}
-
 /** Orders by group, then soonest date, then most recently released, then title. */
 function compareListRows(left: ListRow, right: ListRow): number {
   return (
@@ -66,8 +54,12 @@ async function listItemRows(
   const followsById = new Map(follows.map((follow) => [follow.targetId, follow]));
   const items = await listScheduledItems(database, viewer, [...followsById.keys()]);
   return items.flatMap((item) => {
-    const follow = followsById.get(item.id);
-    return follow ? createItemRow(follow, item, viewer.today) : [];
+    const { id, normalizedTitle, latestRelease, nextRelease } = item;
+    const follow = followsById.get(id);
+    if (!follow) return [];
+    const latestDate = latestRelease?.date ?? '';
+    const date = latestDate === viewer.today ? latestDate : (nextRelease?.date ?? null);
+    return { id, follow, item, group: getListGroup(item), date, latestDate, normalizedTitle };
   });
 }
 
@@ -79,7 +71,11 @@ async function listCreatorRows(database: Database, follows: ListedFollow[]): Pro
     raw: true,
   });
   const namesById = new Map(creators.map(({ id, normalizedName }) => [id, normalizedName]));
-  return follows.map((follow) => createCreatorRow(follow, namesById.get(follow.targetId) ?? ''));
+  const fields = { item: null, group: 'creators', date: null, latestDate: '' } as const;
+  return follows.map((follow) => {
+    const id = follow.targetId;
+    return { id, follow, normalizedTitle: namesById.get(id) ?? '', ...fields };
+  });
 }
 
 /** Orders the `follows` of `requestedCategory` for `viewer`. The default is the first non-empty one. */

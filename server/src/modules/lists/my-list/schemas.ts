@@ -7,10 +7,10 @@ import {
   pageQuerySchema,
 } from '../../../http/schemas.js';
 import { MAX_FILTER_LENGTH } from '../../../lib/shared-limits.js';
+import { personSchema } from '../../accounts/users/schemas.js';
 import { followOptionsSchema } from '../../tracking/follows/schemas.js';
 import { creatorSummarySchema, itemSummarySchema } from '../../tracking/items/schemas.js';
 import { progressSchema } from '../../tracking/progress/schemas.js';
-import { personSchema } from '../../accounts/users/schemas.js';
 
 /** In display order. Shows use the first three, movies `coming_soon` and `out_now`, others the rest. */
 export const LIST_GROUPS = [

@@ -12,3 +12,12 @@ export const widgetScheduleSchema = z
   })
   .meta({ id: 'WidgetSchedule' });
 export type WidgetSchedule = z.output<typeof widgetScheduleSchema>;
+
+export const countdownSchema = z
+  .object({
+    release: briefEntrySchema.nullable().meta({
+      description: 'Null unless a release is pinned, has an exact date and is still ahead.',
+    }),
+  })
+  .meta({ id: 'Countdown' });
+export type Countdown = z.output<typeof countdownSchema>;

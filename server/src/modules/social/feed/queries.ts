@@ -8,7 +8,7 @@ import { formatInstant } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { listCreatorSummaries, listItemSummaries } from '../../tracking/items/queries.js';
 import { listPeople } from '../friends/queries.js';
-import { countUnseenRecommendations, listRecommendations } from '../recommendations/queries.js';
+import { listRecommendations } from '../recommendations/queries.js';
 import { getFinishedTargets, listFriendGrants, listVisibleTargets } from '../visibility/queries.js';
 import {
   selectNewestFriendEvents,
@@ -131,6 +131,8 @@ export async function countUnseenEntries(
   const events = user.isFeedEnabled
     ? await listVisibleEvents(database, user.id, filter, MAX_UNSEEN_COUNT)
     : [];
-  const recommendationCount = await countUnseenRecommendations(database, user.id);
+  const recommendationCount = await database.models.Recommendation.count({
+    where: { recipientId: user.id, isSeen: false, isDismissed: false },
+  });
   return Math.min(events.length + recommendationCount, MAX_UNSEEN_COUNT);
 }

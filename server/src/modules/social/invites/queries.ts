@@ -1,7 +1,6 @@
 import { Op, type WhereAttributeHash } from 'sequelize';
 
 import type { AppContext } from '../../../context.js';
-import type { Database } from '../../../database/database.js';
 import type { Invite } from '../../../database/models/friends.js';
 import { HttpError } from '../../../http/errors.js';
 import { formatInstant } from '../../../lib/time.js';
@@ -29,23 +28,22 @@ export async function listPendingInvites(
   return invites.map(presentInvite);
 }
 
-function findPendingInvite({ database, clock }: AppContext, token: string): Promise<Invite | null> {
-  return database.models.Invite.findOne({
-    where: { ...createPendingFilter(clock.getNow()), tokenHash: hashToken(token) },
-  });
-}
-
-/** Throws unless `userId` can redeem `token`. A block is indistinguishable from a used token. */
+/**
+ * Throws unless `userId`, or any visitor if it is null, can redeem `token`. A block is
+ * indistinguishable from a used token.
+ */
 export async function getRedeemableInvite(
-  context: AppContext,
-  userId: string,
+  { database, clock }: AppContext,
+  userId: string | null,
   token: string,
 ): Promise<Invite> {
-  const { database } = context;
-  const invite = await findPendingInvite(context, token);
-  if (!invite || (await hasBlockBetween(database, [userId, invite.inviterId]))) {
+  const invite = await database.models.Invite.findOne({
+    where: { ...createPendingFilter(clock.getNow()), tokenHash: hashToken(token) },
+  });
+  if (!invite || (userId && (await hasBlockBetween(database, [userId, invite.inviterId])))) {
     throw new HttpError('invite_invalid', 'token is unknown, used, canceled or expired');
   }
+  if (userId === null) return invite;
   if (invite.inviterId === userId) {
     throw new HttpError('self_invite', 'token belongs to an invite of the same user');
   }
@@ -56,25 +54,13 @@ export async function getRedeemableInvite(
   return invite;
 }
 
-async function createPreview(database: Database, invite: Invite): Promise<InvitePreview> {
-  const { categories, expiresAt } = presentInvite(invite);
-  return { inviter: await getPerson(database, invite.inviterId), categories, expiresAt };
-}
-
-/** For a visitor without a session. Returns null unless `token` is pending, and never consumes it. */
-export async function findInvitePreview(
-  context: AppContext,
-  token: string,
-): Promise<InvitePreview | null> {
-  const invite = await findPendingInvite(context, token);
-  return invite && createPreview(context.database, invite);
-}
-
 /** Throws what redeeming `token` as `userId` would throw, and never consumes it. */
 export async function getInvitePreview(
   context: AppContext,
-  userId: string,
+  userId: string | null,
   token: string,
 ): Promise<InvitePreview> {
-  return createPreview(context.database, await getRedeemableInvite(context, userId, token));
+  const { inviterId, categories, expiresAt } = await getRedeemableInvite(context, userId, token);
+  const inviter = await getPerson(context.database, inviterId);
+  return { inviter, categories, expiresAt: formatInstant(expiresAt) };
 }

@@ -42,12 +42,3 @@ export async function listRecommendations(
     };
   });
 }
-
-export function countUnseenRecommendations(
-  database: Database,
-  recipientId: string,
-): Promise<number> {
-  return database.models.Recommendation.count({
-    where: { recipientId, isSeen: false, isDismissed: false },
-  });
-}

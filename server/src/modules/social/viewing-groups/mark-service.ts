@@ -1,7 +1,6 @@
 import { Op } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
-import type { ItemMark } from '../../../database/models/tracking.js';
 import { groupBy } from '../../../lib/collections.js';
 import type { MarkWrite } from '../../tracking/progress/progress-sql.js';
 import { insertSharedEpisodeMarks } from './marks-sql.js';

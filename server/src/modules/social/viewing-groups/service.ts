@@ -142,15 +142,12 @@ export function deleteWatchGroup(
 ): Promise<void> {
   return database.runWriteTransaction(async () => {
     assertGroupKind(await getItem(database, itemId), 'watch');
-    const members = await listGroupMembers(database, { itemId, userId: actorId });
-    if (members.length === 0) {
+    const { ViewingGroupMember } = database.models;
+    const member = await ViewingGroupMember.findOne({ where: { itemId, userId: actorId } });
+    if (!member) {
       throw new HttpError('viewing_group_conflict', `The user is in no group for item ${itemId}`);
     }
-    await deleteGroupMembers(
-      database,
-      itemId,
-      members.map(({ userId }) => userId),
-    );
+    await ViewingGroupMember.destroy({ where: { groupId: member.groupId } });
   });
 }
 

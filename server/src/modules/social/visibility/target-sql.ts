@@ -1,10 +1,6 @@
 import type { Database } from '../../../database/database.js';
 import type { FeedEvent } from '../../../database/models/friends.js';
-import {
-  CATEGORY_BY_CREATOR_KIND,
-  type Category,
-  type CreatorKind,
-} from '../../../lib/catalog-enums.js';
+import { CATEGORY_BY_CREATOR_KIND, type Category } from '../../../lib/catalog-enums.js';
 
 /** A user and an item or creator. */
 export interface UserTarget {
@@ -34,24 +30,18 @@ export interface FriendEventFilter {
   isUnseenOnly: boolean;
 }
 
-type TargetStateRow = {
-  pairIndex: number;
-  isFollowed: 0 | 1 | null;
-  isPrivate: 0 | 1 | null;
-  isLoved: 0 | 1 | null;
-} & ({ category: Category; creatorKind: null } | { category: null; creatorKind: CreatorKind });
-
 /** Returns `pairs`, in order, each with the user's state of the target. Skips an unknown target. */
 export async function selectTargetStates<Pair extends UserTarget>(
   database: Database,
   pairs: Pair[],
 ): Promise<(Pair & TargetState)[]> {
   if (pairs.length === 0) return [];
-  const rows = await database.selectJson<TargetStateRow[]>(
-    `SELECT json_group_array(json_object(
-       'pairIndex', pairs.key, 'category', items.category, 'creatorKind', creators.kind,
-       'isFollowed', follows.is_followed, 'isPrivate', follows.is_private,
-       'isLoved', item_loves.is_loved)) AS json
+  const statesByIndex = await database.selectJson<Record<number, TargetState>>(
+    `SELECT json_group_object(CAST(pairs.key AS TEXT), json_object(
+       'category', coalesce(items.category, $categoryByCreatorKind ->> creators.kind),
+       'isFollowed', json(iif(follows.is_followed, 'true', 'false')),
+       'isPrivate', json(iif(follows.is_private, 'true', 'false')),
+       'isLoved', json(iif(item_loves.is_loved, 'true', 'false')))) AS json
      FROM (
        SELECT key, value ->> 'userId' AS user_id, value ->> 'targetId' AS target_id
        FROM json_each($pairs)) AS pairs
@@ -61,19 +51,14 @@ export async function selectTargetStates<Pair extends UserTarget>(
        AND follows.target_type = iif(items.id IS NULL, 'creator', 'item')
      LEFT JOIN item_loves ON item_loves.user_id = pairs.user_id AND item_loves.item_id = items.id
      WHERE coalesce(items.id, creators.id) IS NOT NULL`,
-    { pairs: pairs.map(({ userId, targetId }) => ({ userId, targetId })) },
+    {
+      pairs: pairs.map(({ userId, targetId }) => ({ userId, targetId })),
+      categoryByCreatorKind: JSON.stringify(CATEGORY_BY_CREATOR_KIND),
+    },
   );
-  const rowsByIndex = new Map(rows.map((row) => [row.pairIndex, row]));
   return pairs.flatMap((pair, index) => {
-    const row = rowsByIndex.get(index);
-    if (!row) return [];
-    return {
-      ...pair,
-      category: row.creatorKind ? CATEGORY_BY_CREATOR_KIND[row.creatorKind] : row.category,
-      isFollowed: row.isFollowed === 1,
-      isPrivate: row.isPrivate === 1,
-      isLoved: row.isLoved === 1,
-    };
+    const state = statesByIndex[index];
+    return state ? { ...pair, ...state } : [];
   });
 }
 

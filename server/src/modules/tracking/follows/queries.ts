@@ -1,5 +1,4 @@
 import type { Database } from '../../../database/database.js';
-import type { Follow } from '../../../database/models/tracking.js';
 import type { TargetType } from '../../../lib/catalog-enums.js';
 import type { CatalogTarget } from '../../catalog/storage/queries.js';
 import type { FollowOptions } from './schemas.js';

@@ -40,20 +40,8 @@ export function presentItemSummary(
   const { status, latestRelease, nextRelease } = hasSchedule
     ? item
     : createPlaceholderSchedule(year, viewer);
-  return {
-    id,
-    category,
-    title,
-    subtitle,
-    coverUrl,
-    year,
-    lifecycle,
-    isFollowed,
-    hasSchedule,
-    status,
-    latestRelease,
-    nextRelease,
-  };
+  const schedule = { hasSchedule, status, latestRelease, nextRelease };
+  return { id, category, title, subtitle, coverUrl, year, lifecycle, isFollowed, ...schedule };
 }
 
 /** Returns the labels in the order of `itemIds`, skipping unknown ids. */
