@@ -1,6 +1,5 @@
-import { deleteAccount } from '../../commands/accounts/delete-account.js';
+import { deleteAccount, signInDevice, updateUser } from '../../commands/accounts/edit-account.js';
 import { redeemReceipt } from '../../commands/accounts/update-plan.js';
-import { signInDevice, updateUser } from '../../commands/accounts/update-user.js';
 import {
   sessionRequestSchema,
   sessionSchema,

@@ -8,11 +8,8 @@ import {
   createUser,
   followTarget,
 } from '../../../test/factories.js';
+import { getDetails } from '../../../test/stub-catalog.js';
 import { startTestServer } from '../../../test/test-server.js';
-
-async function getItemDetails(user, item) {
-  return (await user.api.get(`/items/${item.id}`)).body;
-}
 
 function createItems(server, itemCount) {
   return Promise.all(Array.from({ length: itemCount }, () => createItem(server)));
@@ -20,9 +17,8 @@ function createItems(server, itemCount) {
 
 describe('follow limit', () => {
   it('ends 30 concurrent follows on the free plan at 25', async () => {
-    const server = await startTestServer();
-    const user = await createUser(server);
-    const items = await createItems(server, 30);
+    const user = await createUser(await startTestServer());
+    const items = await createItems(user.server, 30);
 
     const responses = await Promise.all(items.map((item) => followTarget(user, item)));
 
@@ -41,10 +37,9 @@ describe('follow limit', () => {
   });
 
   it('does not limit the paid plan', async () => {
-    const server = await startTestServer();
-    const user = await createUser(server, { plan: 'paid' });
+    const user = await createUser(await startTestServer(), { plan: 'paid' });
 
-    for (const item of await createItems(server, 26)) await followTarget(user, item);
+    for (const item of await createItems(user.server, 26)) await followTarget(user, item);
 
     expect((await user.api.get('/me')).body.followCount).toBe(26);
   });
@@ -52,37 +47,34 @@ describe('follow limit', () => {
 
 describe('last write wins', () => {
   it('keeps an unfollow over an earlier follow that arrives later', async () => {
-    const server = await startTestServer();
-    const user = await createUser(server);
-    const item = await createItem(server);
+    const user = await createUser(await startTestServer());
+    const item = await createItem(user.server);
 
     await followTarget(user, item, { isFollowed: false, updatedAt: '2027-02-01T11:00:00Z' });
     await followTarget(user, item, { updatedAt: '2027-02-01T10:00:00Z' });
 
-    expect((await getItemDetails(user, item)).isFollowed).toBe(false);
+    expect((await getDetails(user, item)).isFollowed).toBe(false);
   });
 
   it('clamps a future updatedAt to the server time', async () => {
-    const server = await startTestServer();
-    const user = await createUser(server);
-    const item = await createItem(server);
+    const user = await createUser(await startTestServer());
+    const item = await createItem(user.server);
 
     await followTarget(user, item, { updatedAt: '2030-01-01T00:00:00Z' });
     await followTarget(user, item, { isFollowed: false });
 
-    expect((await getItemDetails(user, item)).isFollowed).toBe(false);
+    expect((await getDetails(user, item)).isFollowed).toBe(false);
   });
 
   it('ignores a replayed mutationId', async () => {
-    const server = await startTestServer();
-    const user = await createUser(server);
-    const item = await createItem(server);
+    const user = await createUser(await startTestServer());
+    const item = await createItem(user.server);
     await followTarget(user, item, { mutationId: 'first' });
     await followTarget(user, item, { isFollowed: false });
 
     await followTarget(user, item, { mutationId: 'first' });
 
-    expect((await getItemDetails(user, item)).isFollowed).toBe(false);
+    expect((await getDetails(user, item)).isFollowed).toBe(false);
   });
 });
 
@@ -98,7 +90,7 @@ describe('follow options', () => {
     await setOptions(user, item, { isMuted: true });
     await setOptions(user, item, { isPrivate: true });
 
-    expect(await getItemDetails(user, item)).toMatchObject({ isMuted: true, isPrivate: true });
+    expect(await getDetails(user, item)).toMatchObject({ isMuted: true, isPrivate: true });
   });
 
   it.each(['isMuted', 'isPrivate'])(
@@ -110,7 +102,7 @@ describe('follow options', () => {
 
       await setOptions(user, item, { [option]: false, updatedAt: '2027-02-01T11:00:00Z' });
 
-      expect((await getItemDetails(user, item))[option]).toBe(true);
+      expect((await getDetails(user, item))[option]).toBe(true);
     },
   );
 
@@ -126,7 +118,7 @@ describe('follow options', () => {
     await followTarget(user, item, { isFollowed: false, updatedAt: '2027-02-01T10:00:00Z' });
     await followTarget(user, item, { updatedAt: '2027-02-01T11:00:00Z' });
 
-    expect((await getItemDetails(user, item)).isMuted).toBe(expected);
+    expect((await getDetails(user, item)).isMuted).toBe(expected);
   });
 
   it('reports an unfollowed item as unmuted', async () => {
@@ -136,7 +128,7 @@ describe('follow options', () => {
 
     await followTarget(user, item, { isFollowed: false });
 
-    expect((await getItemDetails(user, item)).isMuted).toBe(false);
+    expect((await getDetails(user, item)).isMuted).toBe(false);
   });
 
   it('restores the mute when an unfollow is undone', async () => {
@@ -147,7 +139,7 @@ describe('follow options', () => {
 
     await followTarget(user, item, { isUndo: true });
 
-    expect((await getItemDetails(user, item)).isMuted).toBe(true);
+    expect((await getDetails(user, item)).isMuted).toBe(true);
   });
 
   it('keeps a title private after an unfollow', async () => {
@@ -157,7 +149,7 @@ describe('follow options', () => {
 
     await followTarget(user, item, { isFollowed: false });
 
-    expect((await getItemDetails(user, item)).isPrivate).toBe(true);
+    expect((await getDetails(user, item)).isPrivate).toBe(true);
   });
 });
 

@@ -1,5 +1,4 @@
-import { deleteAccount } from '../../commands/accounts/delete-account.js';
-import { updateUser } from '../../commands/accounts/update-user.js';
+import { deleteAccount, updateUser } from '../../commands/accounts/edit-account.js';
 import { streamAccountExport } from '../../modules/reports/account-export/queries.js';
 import { clearSessionCookie } from '../cookies.js';
 import type { PageInput, PageResult, PageView, PublicPageInput } from '../page.js';

@@ -63,20 +63,12 @@ export const mutationPages: Page[] = [
   }),
   defineMutationPage('/titles/:id/episode-marks', ({ context, request, viewer }, mutation) => {
     const fields = { ...mutation, ...episodeMarksFormSchema.parse(request.body) };
-    return markEpisodes(
-      context,
-      viewer,
-      readPathId(request),
-      episodeMarksMutationSchema.parse(fields),
-    );
+    const marks = episodeMarksMutationSchema.parse(fields);
+    return markEpisodes(context, viewer, readPathId(request), marks);
   }),
   defineMutationPage('/titles/:id/watch-prompt-answer', ({ context, request, user }, mutation) => {
     const fields = { ...answerFormSchema.parse(request.body), ...mutation };
-    return answerWatchPrompt(
-      context,
-      user,
-      readPathId(request),
-      watchPromptAnswerSchema.parse(fields),
-    );
+    const answer = watchPromptAnswerSchema.parse(fields);
+    return answerWatchPrompt(context, user, readPathId(request), answer);
   }),
 ];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { updateUser } from '../../commands/accounts/update-user.js';
+import { updateUser } from '../../commands/accounts/edit-account.js';
 import { SWITCHABLE_ALERT_KINDS } from '../../lib/user-enums.js';
 import { getEnabledAlertKinds } from '../../modules/accounts/users/policy.js';
 import { getCurrentUser } from '../../modules/accounts/users/queries.js';

@@ -1,5 +1,8 @@
+import { col, Op } from 'sequelize';
+
 import type { AppContext } from '../../context.js';
 import type { User } from '../../database/models/accounts.js';
+import type { Models } from '../../database/models/index.js';
 import type { SwitchableAlertKind } from '../../lib/user-enums.js';
 import {
   redeemSignInToken,
@@ -9,6 +12,7 @@ import { assertPaidPlan, isPaidAlertKind } from '../../modules/accounts/users/po
 import { getUser } from '../../modules/accounts/users/queries.js';
 import type { Locale, UserUpdate } from '../../modules/accounts/users/schemas.js';
 import { runUserWrite } from '../run-user-write.js';
+import { leaveHousehold } from '../social/leave-household.js';
 
 /** A free user cannot switch the paid kinds, so their stored state is kept for a later upgrade. */
 function mergeAlertKinds(user: User, requestedKinds: SwitchableAlertKind[]): SwitchableAlertKind[] {
@@ -46,5 +50,25 @@ export function signInDevice(
     const { sessionToken, user } = await redeemSignInToken(context, token, locale);
     const { timeZone, language } = locale;
     return { sessionToken, user: await updateUser(context, user.id, { timeZone, language }) };
+  });
+}
+
+/** A mark that `userId` set for a co-viewer becomes that co-viewer's own. */
+async function transferSharedMarks(models: Models, userId: string): Promise<void> {
+  const values = { markedByUserId: col('user_id') };
+  const where = { markedByUserId: { [Op.eq]: userId, [Op.ne]: col('user_id') } };
+  await models.EpisodeMark.update(values, { where });
+  await models.ItemMark.update(values, { where });
+}
+
+/** Deletes the user and, through cascading foreign keys, every row that belongs to them. */
+export function deleteAccount(context: AppContext, { id, email }: User): Promise<void> {
+  return context.database.runWriteTransaction(async () => {
+    const { models } = context.database;
+    await models.SignInToken.destroy({ where: { email } });
+    await models.Invite.update({ email: null }, { where: { email } });
+    await transferSharedMarks(models, id);
+    await leaveHousehold(context, id);
+    await models.User.destroy({ where: { id } });
   });
 }
