@@ -27,6 +27,11 @@ const phosphorModules = {
   group: ['phosphor-react-native', 'phosphor-react-native/**'],
   message: 'Import icons from @/components/icons.',
 };
+const flashList = {
+  name: '@shopify/flash-list',
+  importNames: ['FlashList', 'AnimatedFlashList'],
+  message: 'It throws when its data shrinks. Use VirtualList from @/components/ui/virtual-list.',
+};
 
 // Node and Chromium implement these, so no test fails on them.
 const hermesMessage = 'Hermes does not implement it.';
@@ -73,13 +78,17 @@ module.exports = defineConfig(
         'error',
         { name: '__DEV__', message: 'The dev entry hands in what differs.' },
       ],
-      'no-restricted-imports': ['error', { patterns: [phosphorModules] }],
+      'no-restricted-imports': ['error', { paths: [flashList], patterns: [phosphorModules] }],
       'no-restricted-properties': ['error', ...missingHermesApis],
     },
   },
   {
     files: ['src/components/icons/**'],
     rules: { 'no-restricted-imports': ['error', { paths: [phosphorBarrel] }] },
+  },
+  {
+    files: ['src/components/ui/virtual-list.tsx'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [phosphorModules] }] },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 );

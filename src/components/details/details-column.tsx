@@ -1,10 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { cloneElement, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBottomPadding } from '@/components/ui/use-bottom-padding';
 import { useRefreshControl } from '@/components/ui/use-refresh-control';
 import { useScrollAnchor, type SharedAnchorRef } from '@/components/ui/use-scroll-anchor';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { SPACE } from '@/lib/theme/metrics';
 
 export const GRID_GAP = 10;
@@ -58,7 +59,7 @@ export function DetailsColumn<Item extends { id: string }>({
   const { onLayout, onScroll } = useScrollAnchor(listRef, sharedAnchorRef);
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={items}
       keyExtractor={(item) => item.id}

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +12,7 @@ import { SPACE } from '@/lib/theme/metrics';
 
 import { PagingFooter } from './paging-footer';
 import { SectionHeader, type SectionHeaderProps } from './section-header';
+import { VirtualList } from './virtual-list';
 
 // The grid always has two tracks and a narrow cell spans both, so measured heights survive a resize.
 const GRID_TRACK_COUNT = 2;
@@ -105,7 +106,7 @@ export function SectionList<Item>({
   };
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={cells}
       keyExtractor={(cell) =>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { View } from 'tamagui';
 
@@ -8,6 +7,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ToggleRow } from '@/components/ui/settings-row';
 import { Text } from '@/components/ui/text';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { useBottomPadding } from '@/components/ui/use-bottom-padding';
 import { useCurrentUser, useUpdatePreferences } from '@/hooks/queries/use-current-user';
 import { searchRegions } from '@/lib/regions';
@@ -32,7 +32,7 @@ export function RegionScreen({ navigation }: RootScreenProps<'Region'>): ReactEl
       <View paddingHorizontal="lg" paddingBottom="sm">
         <FilterField label="Search countries" value={query} onChange={setQuery} />
       </View>
-      <FlashList
+      <VirtualList
         // A new list starts at its first row.
         key={query}
         data={searchRegions(query, initialRegion)}
