@@ -124,5 +124,5 @@ it('does not create a database at a mistyped DATABASE_PATH', async () => {
 });
 
 it('prints the usage for an unknown command', async () => {
-  await expect(runAdminCommand(['restore'], {})).rejects.toThrow('Usage:');
+  await expect(runAdminCommand(['unknown'], {})).rejects.toThrow('Usage:');
 });
