@@ -11,6 +11,7 @@ import { API_BASE_PATH } from '../src/routes/api-router.js';
 import { formatInstant } from '../src/lib/time.js';
 import { attachGazetteer } from '../src/modules/catalog/cities/gazetteer-service.js';
 import { createUser } from './factories.js';
+import { startProviderServer } from './provider-server.js';
 import { startSmtpServer } from './smtp-server.js';
 import { createTemporaryPath } from './temporary-path.js';
 import { startTestServer } from './test-server.js';
@@ -34,6 +35,8 @@ export async function createProcessSettings({ context: { config, database } }, s
     symlinkSync(path.join(DATA_DIRECTORY, name), path.join(path.dirname(databasePath), name));
   }
   return {
+    CATALOG_PROVIDERS: 'tvmaze',
+    TVMAZE_BASE_URL: (await startProviderServer({})).baseUrl,
     DATABASE_PATH: databasePath,
     HOST: '127.0.0.1',
     PORT: '0',

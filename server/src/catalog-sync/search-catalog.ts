@@ -24,7 +24,7 @@ const MAX_PROVIDER_QUERY_LENGTH = 200;
 const OWN_LINK_PATTERN =
   /\/(?<section>titles|creators)\/(?<id>[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})\b/;
 
-type Matches = Omit<SearchResults, 'credits'>;
+type Matches = Omit<SearchResults, 'credits' | 'unconfiguredCategories'>;
 
 interface Search extends ProviderSearch {
   context: AppContext;
@@ -157,5 +157,8 @@ export async function searchCatalog(
   const { database, catalogProviders } = context;
   const matches = await findMatches(context, user, request, clientSignal);
   const credits = await listSearchCredits(database, catalogProviders, matches.results);
-  return { ...matches, credits };
+  const unconfiguredCategories = (request.category ? [request.category] : CATEGORIES).filter(
+    (category) => !catalogProviders.some(({ categories }) => categories.includes(category)),
+  );
+  return { ...matches, unconfiguredCategories, credits };
 }

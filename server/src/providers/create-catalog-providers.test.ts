@@ -16,7 +16,15 @@ function getProviderNames(environment) {
 
 describe('createCatalogProviders', () => {
   it('creates no provider unless it is listed', () => {
-    expect(getProviderNames({ TMDB_ACCESS_TOKEN: 'token' })).toEqual([]);
+    const environment = { CATALOG_PROVIDERS: 'tvmaze', TMDB_ACCESS_TOKEN: 'token' };
+
+    expect(getProviderNames(environment)).toEqual(['tvmaze']);
+  });
+
+  it.each([undefined, '', ' , '])('suggests the keyless providers when the list is %j', (list) => {
+    expect(() => getProviderNames({ CATALOG_PROVIDERS: list })).toThrow(
+      'CATALOG_PROVIDERS=tvmaze,openlibrary,musicbrainz',
+    );
   });
 
   it('ignores case, spaces, order and repetition in the list', () => {

@@ -42,17 +42,19 @@ const PROVIDER_DEFINITIONS: Record<string, ProviderDefinition> = {
 };
 export const PROVIDER_NAMES = Object.keys(PROVIDER_DEFINITIONS);
 
+const MISSING_PROVIDERS_MESSAGE =
+  'is required. These need no key: CATALOG_PROVIDERS=tvmaze,openlibrary,musicbrainz';
+
 const providerListSchema = z.object({
   CATALOG_PROVIDERS: z
-    .string()
+    .string(MISSING_PROVIDERS_MESSAGE)
     .transform((names) =>
       names
         .toLowerCase()
         .split(/[\s,]+/)
         .filter(Boolean),
     )
-    .pipe(z.array(z.enum(PROVIDER_NAMES)))
-    .default([]),
+    .pipe(z.array(z.enum(PROVIDER_NAMES)).min(1, MISSING_PROVIDERS_MESSAGE)),
 });
 
 function readBaseUrl(providerName: string, environment: Environment): string | undefined {

@@ -163,6 +163,16 @@ it('says that nothing matches', async () => {
   expect(await screen.findByText('No matches')).toBeOnTheScreen();
 });
 
+it.each([
+  ['below the results', [SHOW]],
+  ['instead of blaming the spelling', []],
+])('names the categories that the server is not set up for, %s', async (_position, targets) => {
+  await renderSearch('halcyon', createSearchResults(targets, { unconfiguredCategories: ['game'] }));
+
+  expect(await screen.findByText(/This server isn’t set up for Games\./)).toBeOnTheScreen();
+  expect(screen.queryByText(/spelling/)).not.toBeOnTheScreen();
+});
+
 it('says that a link is not supported', async () => {
   app.requests.fail('GET /search', { status: 422, code: 'link_unsupported' });
 

@@ -11,6 +11,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import type { Search } from '@/hooks/queries/use-search';
 import { hasErrorCode } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/api/error-messages';
+import type { Category } from '@/lib/api/generated';
 import { formatCategoryList } from '@/lib/format/categories';
 
 const UNAVAILABLE_TITLE = 'Search unavailable';
@@ -21,6 +22,16 @@ function getFailureMessage({ error, unavailableCategories }: Search): string | n
   if (error) return getErrorMessage(error);
   if (unavailableCategories.length === 0) return null;
   return `${formatCategoryList(unavailableCategories)} could not be searched.`;
+}
+
+function describeUnconfigured(categories: Category[]): string {
+  return `This server isn’t set up for ${formatCategoryList(categories)}.`;
+}
+
+/** Returns `advice`, unless a missing provider may be why nothing matches. */
+export function getNoMatchMessage(unconfiguredCategories: Category[], advice: string): string {
+  if (unconfiguredCategories.length === 0) return advice;
+  return `${describeUnconfigured(unconfiguredCategories)} Whoever runs it can change that.`;
 }
 
 interface SearchStatusProps {
@@ -52,6 +63,11 @@ export function SearchFooter({ search }: SearchStatusProps): ReactElement {
   return (
     <YStack gap="md" paddingTop="xs">
       {search.isSearching && isOnline && <Spinner accessibilityLabel="Searching" />}
+      {search.unconfiguredCategories.length > 0 && (
+        <Text variant="meta" textAlign="center">
+          {describeUnconfigured(search.unconfiguredCategories)}
+        </Text>
+      )}
       {followLimit !== null && (
         <Text variant="meta" textAlign="center">
           {followCount > followLimit
@@ -97,7 +113,10 @@ export function NoSearchResults({ search, onClearCategory }: NoSearchResultsProp
     <EmptyState
       icon="search"
       title="No matches"
-      message="Check the spelling, try fewer words or paste a link to the title."
+      message={getNoMatchMessage(
+        search.unconfiguredCategories,
+        'Check the spelling, try fewer words or paste a link to the title.',
+      )}
       action={onClearCategory && { label: 'Search all categories', onPress: onClearCategory }}
     />
   );

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { ItemRow } from '@/components/items/item-row';
 import { SearchCredits } from '@/components/search/search-credits';
+import { getNoMatchMessage } from '@/components/search/search-status';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { MetaLine } from '@/components/ui/meta-line';
@@ -68,10 +69,15 @@ export function BookSearchList({
   onSelect,
 }: BookSelectionProps & { text: string }): ReactElement {
   const isOnline = useIsOnline();
-  const { results, credits, unavailableCategories, isSearching, error, retry } = useSearch(
-    text,
-    'book',
-  );
+  const {
+    results,
+    credits,
+    unavailableCategories,
+    unconfiguredCategories,
+    isSearching,
+    error,
+    retry,
+  } = useSearch(text, 'book');
   const books = results.filter((result) => result.targetType === 'item');
 
   const renderEmpty = (): ReactElement => {
@@ -86,7 +92,10 @@ export function BookSearchList({
       <EmptyState
         icon="search"
         title="No books found"
-        message="Check the spelling, or try the author’s name."
+        message={getNoMatchMessage(
+          unconfiguredCategories,
+          'Check the spelling, or try the author’s name.',
+        )}
       />
     );
   };

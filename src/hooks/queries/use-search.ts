@@ -58,6 +58,8 @@ export interface Search {
   /** Must be shown with `results`. */
   credits: Credit[];
   unavailableCategories: Category[];
+  /** The searched categories for which the server has no provider. */
+  unconfiguredCategories: Category[];
   isSearching: boolean;
   isLinkUnsupported: boolean;
   error: Error | null;
@@ -77,6 +79,7 @@ export function useSearch(text: string, category?: Category): Search {
     results: response?.results ?? [],
     credits: response?.credits ?? [],
     unavailableCategories: fullResponse?.unavailableCategories ?? [],
+    unconfiguredCategories: response?.unconfiguredCategories ?? [],
     isSearching,
     isLinkUnsupported: hasErrorCode(local.query.error, 'link_unsupported'),
     error: isSearching ? null : full.query.error,

@@ -65,6 +65,7 @@ export function createSearchResults(
   return {
     results: targets.map(createSearchResult),
     unavailableCategories: [],
+    unconfiguredCategories: [],
     credits: [],
     ...fields,
   };

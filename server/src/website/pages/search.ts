@@ -18,6 +18,7 @@ interface SearchContent {
   sections: RowSection[];
   message?: Message;
   unavailableCategories?: string;
+  unconfiguredNotice?: string;
 }
 
 function createSearchPath({ query, category }: SearchQuery): string {
@@ -47,14 +48,26 @@ async function getResultContent(
   { context, user, viewer }: PageInput,
   search: SearchQuery,
 ): Promise<SearchContent> {
-  const { results, unavailableCategories, credits } = await searchCatalog(context, user, search);
+  const { results, unavailableCategories, unconfiguredCategories, credits } = await searchCatalog(
+    context,
+    user,
+    search,
+  );
   const rows = results.map((result) =>
     createSearchResultRow(result, createSearchPath(search), viewer),
   );
   const content = { unavailableCategories: formatCategories(unavailableCategories) };
-  if (rows.length > 0) return { ...content, sections: [{ heading: 'Results', credits, rows }] };
+  const unconfiguredNotice =
+    unconfiguredCategories.length > 0
+      ? `This server isn’t set up for ${formatCategories(unconfiguredCategories)}.`
+      : undefined;
+  if (rows.length > 0) {
+    return { ...content, unconfiguredNotice, sections: [{ heading: 'Results', credits, rows }] };
+  }
 
-  const text = 'Check the spelling, or paste a link to the title.';
+  const text = unconfiguredNotice
+    ? `${unconfiguredNotice} Whoever runs it can change that.`
+    : 'Check the spelling, or paste a link to the title.';
   return {
     ...content,
     sections: [],

@@ -42,6 +42,9 @@ export const searchResultsSchema = z
     unavailableCategories: z
       .array(categorySchema)
       .meta({ description: 'Categories with a provider that failed or was too slow.' }),
+    unconfiguredCategories: z
+      .array(categorySchema)
+      .meta({ description: 'Searched categories for which this server has no provider.' }),
     credits: z
       .array(creditSchema)
       .meta({ description: 'The attributions that providers require beside these results.' }),
