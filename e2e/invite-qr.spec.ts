@@ -13,7 +13,8 @@ for (const theme of ['dark', 'light']) {
     const inviter = await app.createAccount({ theme });
     const { client } = await app.createAccount();
     await app.launchSignedIn(inviter.email);
-    for (const name of ['Friends', 'Show QR', 'Show my code']) {
+    await app.openLink('morrow://friends');
+    for (const name of ['Show QR', 'Show my code']) {
       await page.getByRole('button', { name, exact: true }).click();
     }
 

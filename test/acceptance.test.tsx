@@ -33,7 +33,13 @@ import {
   waitForSharedCategories,
 } from './support/friend-screens';
 import { createFriendship, fetchFriends } from './support/friends';
-import { enterText, openSettings, pressButton, pressControl } from './support/interactions';
+import {
+  enterText,
+  openSettings,
+  openTogether,
+  pressButton,
+  pressControl,
+} from './support/interactions';
 import { fetchItem, followItem } from './support/tracking';
 import {
   findCheckbox,
@@ -136,7 +142,7 @@ it('6. creates a friendship when the invitee signs in through the invite link', 
   await pressButton('Continue');
   await screen.findByText('You and Priya are friends');
   await pressButton('Close');
-  await pressButton('Friends');
+  await openTogether('Friends');
 
   expect(await screen.findByRole('button', { name: /Priya/ })).toHaveTextContent(/Shares Books/);
   expect(await fetchFriends(inviter)).toMatchObject([{ displayName: 'Robin' }]);
@@ -165,9 +171,9 @@ it('8. hides two people from each other’s Friends and Feed after a block', asy
 
   for (const account of [user, friend]) {
     await switchAccount(app, account);
-    await pressButton(/^Friends/);
+    await openTogether('Friends');
     expect(await screen.findByText('Invite your first friend')).toBeOnTheScreen();
-    await pressButton(/^Feed/);
+    await pressControl('tab', /^Feed/);
     expect(await screen.findByText('Nothing here yet')).toBeOnTheScreen();
   }
 });

@@ -1,16 +1,22 @@
 import { createFriendship, createInviteLink } from '../../test/support/friends';
 import { fetchItem } from '../../test/support/tracking';
 import { expect, test } from '../support/fixtures';
-import { clickButton, closeSheet, saveScreenshotsWithText } from '../support/interactions';
+import {
+  clickButton,
+  clickTab,
+  closeSheet,
+  openTogether,
+  saveScreenshotsWithText,
+} from '../support/interactions';
 import { ALL_WIDTHS } from '../support/settings';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen de la Fuente';
 
 test('friends', async ({ app, page }) => {
   await app.launchReadOnly('maya@example.com');
-  await expect(page.getByRole('button', { name: /^Friends/ })).toBeVisible();
+  await expect(page.getByRole('tab', { name: /^Together/ })).toBeVisible();
   await app.saveScreenshots('friends-badge');
-  await clickButton(page, /^Friends/);
+  await openTogether(page, 'Friends');
   await expect(page.getByText('Pending invites')).toBeVisible();
   await app.saveScreenshots('friends', ALL_WIDTHS);
 
@@ -18,10 +24,10 @@ test('friends', async ({ app, page }) => {
   await app.saveScreenshots('friends-invite-withdraw');
   await closeSheet(page);
 
-  await clickButton(page, /^Feed/);
+  await clickTab(page, /^Feed/);
   await expect(page.getByText('Jonas recommends')).toBeVisible();
   await app.saveScreenshots('friends-feed', ALL_WIDTHS);
-  await clickButton(page, 'Back');
+  await clickTab(page, 'Friends');
 
   await clickButton(page, /^Priya/);
   await expect(page.getByRole('tab', { name: /^Books/ })).toBeVisible();
@@ -37,7 +43,7 @@ test('friends', async ({ app, page }) => {
 
 test('friends-invite', async ({ app, page }) => {
   await app.launchSignedIn();
-  await clickButton(page, 'Friends');
+  await openTogether(page, 'Friends');
   await expect(page.getByText('Invite your first friend')).toBeVisible();
   await app.saveScreenshots('friends-empty');
 
@@ -92,7 +98,7 @@ test('friends-block', async ({ app, page }) => {
     await app.createAccount({ displayName: LONG_NAME }),
     await app.launchSignedIn(),
   );
-  await clickButton(page, 'Friends');
+  await openTogether(page, 'Friends');
   await clickButton(page, new RegExp(`^${LONG_NAME}`));
   await clickButton(page, 'Friend settings');
   await clickButton(page, 'Block');

@@ -61,8 +61,7 @@ test('city-picker-states', async ({ app, page }) => {
 test('book-picker-states', async ({ app, page }) => {
   const fixtures = { app, page };
   await app.launchSignedIn();
-  await clickButton(page, 'Account');
-  await clickButton(page, 'Read Together');
+  await app.openLink('morrow://reading');
   await clickButton(page, 'Pick a book');
   await saveScreenshotsWithText(fixtures, 'No books on your list', 'book-picker-empty');
   await saveRequestStates(fixtures, 'book-picker', '/my-list?*', () => app.resetQueries());

@@ -13,7 +13,7 @@ const SCREENS = [
   { name: 'weekly-brief', apiPath: 'weekly-brief', link: 'weekly-brief' },
   { name: 'friends', apiPath: 'friends', link: 'friends' },
   { name: 'feed', apiPath: 'feed', link: 'feed' },
-  { name: 'read-together', apiPath: 'reading-groups', rowLabel: 'Read Together' },
+  { name: 'read-together', apiPath: 'reading-groups', link: 'reading' },
   { name: 'share-list', apiPath: 'share-link', rowLabel: 'Share My List' },
   { name: 'about', apiPath: 'credits', rowLabel: 'About' },
 ];

@@ -4,6 +4,16 @@ export function clickButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
+export function clickTab(page: Page, name: string | RegExp) {
+  return page.getByRole('tab', { name, exact: true }).click();
+}
+
+/** Opens the Together tab, then the section whose pill is named `name`. */
+export async function openTogether(page: Page, name: string | RegExp) {
+  await clickTab(page, /^Together/);
+  await clickTab(page, name);
+}
+
 export async function closeSheet(page: Page) {
   await page.mouse.click(195, 20);
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -14,11 +14,15 @@ import type { RootStackParamList } from './types';
 
 /** The path of each screen that a link can open, under `morrow://` or the server's URL. */
 const SCREEN_PATHS: PathConfigMap<RootStackParamList> = {
-  Tabs: { screens: { Brief: 'brief', Suggestions: 'for-you', CatalogChanges: 'news' } },
+  Tabs: {
+    screens: {
+      Brief: 'brief',
+      Suggestions: 'for-you',
+      CatalogChanges: 'news',
+      Together: ':section(household|friends|feed|reading)',
+    },
+  },
   Creator: 'creators/:creatorId',
-  Feed: 'feed',
-  Friends: 'friends',
-  Household: 'household',
   Item: 'titles/:itemId',
   Settings: 'settings',
   WeeklyBrief: 'weekly-brief',

@@ -6,18 +6,14 @@ import { AccountScreen } from '@/screens/account/account-screen';
 import { CreatorScreen } from '@/screens/creator/creator-screen';
 import { CityPickerScreen } from '@/screens/event-locations/city-picker-screen';
 import { EventLocationsScreen } from '@/screens/event-locations/event-locations-screen';
-import { FeedScreen } from '@/screens/feed/feed-screen';
 import { BlockedUsersScreen } from '@/screens/friends/blocked-users-screen';
 import { FriendListScreen } from '@/screens/friends/friend-list-screen';
-import { FriendsScreen } from '@/screens/friends/friends-screen';
 import { ScanInviteScreen } from '@/screens/friends/scan-invite-screen';
-import { HouseholdScreen } from '@/screens/household/household-screen';
 import { HouseholdSettingsScreen } from '@/screens/household/household-settings-screen';
 import { MemberSetScreen } from '@/screens/household/member-set-screen';
 import { MyListScreen } from '@/screens/my-list/my-list-screen';
 import { PaywallScreen } from '@/screens/paywall/paywall-screen';
 import { BookPickerScreen } from '@/screens/reading-groups/book-picker-screen';
-import { ReadingGroupsScreen } from '@/screens/reading-groups/reading-groups-screen';
 import { RegionScreen } from '@/screens/settings/region-screen';
 import { SettingsScreen } from '@/screens/settings/settings-screen';
 import { ShareListScreen } from '@/screens/share-list/share-list-screen';
@@ -40,10 +36,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="CityPicker" component={CityPickerScreen} />
       <Stack.Screen name="Creator" component={CreatorScreen} />
       <Stack.Screen name="EventLocations" component={EventLocationsScreen} />
-      <Stack.Screen name="Feed" component={FeedScreen} />
       <Stack.Screen name="FriendList" component={FriendListScreen} />
-      <Stack.Screen name="Friends" component={FriendsScreen} />
-      <Stack.Screen name="Household" component={HouseholdScreen} />
       <Stack.Screen name="HouseholdSettings" component={HouseholdSettingsScreen} />
       <Stack.Screen name="Item" component={ItemScreen} />
       <Stack.Screen name="MemberSet" component={MemberSetScreen} />
@@ -53,7 +46,6 @@ export function RootNavigator(): ReactElement {
         component={PaywallScreen}
         options={{ animation: 'slide_from_bottom' }}
       />
-      <Stack.Screen name="ReadingGroups" component={ReadingGroupsScreen} />
       <Stack.Screen name="Region" component={RegionScreen} />
       <Stack.Screen name="ScanInvite" component={ScanInviteScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />

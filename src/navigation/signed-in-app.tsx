@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { IncomingInviteSheet } from '@/components/invites/incoming-invite-sheet';
 import { OfflineEffects } from '@/components/offline/offline-effects';
+import { HouseholdMembersProvider } from '@/components/providers/household-members-provider';
 import { SwitchAccountSheet } from '@/components/sign-in/switch-account-sheet';
 import { SheetProvider } from '@/components/ui/sheet-provider';
 import { useCurrentUser } from '@/hooks/queries/use-current-user';
@@ -28,12 +29,14 @@ export function SignedInApp(): ReactElement {
       documentTitle={{ enabled: false }}
       onReady={() => setIsNavigatorReady(true)}
     >
-      <SheetProvider>
-        {displayName === null ? <DisplayNameScreen /> : <RootNavigator />}
-        {displayName !== null && !hasSignInLink && <IncomingInviteSheet />}
-        <SwitchAccountSheet />
-        <OfflineEffects />
-      </SheetProvider>
+      <HouseholdMembersProvider>
+        <SheetProvider>
+          {displayName === null ? <DisplayNameScreen /> : <RootNavigator />}
+          {displayName !== null && !hasSignInLink && <IncomingInviteSheet />}
+          <SwitchAccountSheet />
+          <OfflineEffects />
+        </SheetProvider>
+      </HouseholdMembersProvider>
     </NavigationContainer>
   );
 }

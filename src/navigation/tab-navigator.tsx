@@ -7,11 +7,15 @@ import type { ReactElement } from 'react';
 import { Icon, type IconName } from '@/components/icons/icon';
 import { TEXT_STYLES } from '@/components/ui/text';
 import { useToastsAboveTabBar } from '@/components/ui/toaster';
+import { useFeedUnseenCount } from '@/hooks/queries/use-feed';
 import { useColors } from '@/hooks/use-colors';
 import { useTabBarStyle } from '@/hooks/use-tab-bar-style';
+import { formatBadgeCount, formatBadgeLabel } from '@/lib/format/badges';
+import { FONT_FAMILIES } from '@/lib/theme/fonts';
 import { BriefScreen } from '@/screens/brief/brief-screen';
 import { CatalogChangesScreen } from '@/screens/catalog-changes/catalog-changes-screen';
 import { SuggestionsScreen } from '@/screens/suggestions/suggestions-screen';
+import { TogetherScreen } from '@/screens/together/together-screen';
 
 import type { TabParamList } from './types';
 
@@ -29,6 +33,7 @@ function createTabOptions(title: string, icon: IconName): BottomTabNavigationOpt
 export function TabNavigator(): ReactElement {
   const colors = useColors();
   const tabBarStyle = useTabBarStyle();
+  const unseenCount = useFeedUnseenCount();
   useToastsAboveTabBar();
 
   return (
@@ -57,6 +62,21 @@ export function TabNavigator(): ReactElement {
         name="CatalogChanges"
         component={CatalogChangesScreen}
         options={createTabOptions('News', 'news')}
+      />
+      <Tab.Screen
+        name="Together"
+        component={TogetherScreen}
+        options={{
+          ...createTabOptions('Together', 'users'),
+          tabBarAccessibilityLabel: formatBadgeLabel('Together', unseenCount),
+          tabBarBadge: unseenCount > 0 ? formatBadgeCount(unseenCount) : undefined,
+          tabBarBadgeStyle: {
+            fontFamily: FONT_FAMILIES.semibold,
+            fontSize: 11,
+            color: colors.onAccent,
+            backgroundColor: colors.accent,
+          },
+        }}
       />
     </Tab.Navigator>
   );

@@ -3,10 +3,13 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Mutation } from '@/lib/offline/mutations';
 
+export type TogetherSection = 'household' | 'friends' | 'feed' | 'reading';
+
 export type TabParamList = {
   Brief: { query?: string } | undefined;
   Suggestions: undefined;
   CatalogChanges: undefined;
+  Together: { section: TogetherSection } | undefined;
 };
 
 export type RootStackParamList = {
@@ -19,17 +22,13 @@ export type RootStackParamList = {
   CityPicker: { locationId: string } | undefined;
   Creator: { creatorId: string };
   EventLocations: undefined;
-  Feed: undefined;
   FriendList: { friendId: string };
-  Friends: undefined;
-  Household: undefined;
   HouseholdSettings: undefined;
   Item: { itemId: string };
   MemberSet: { memberIds: string[] };
   MyList: undefined;
   /** `refusedMutations` were refused at the follow limit; a purchase sends them again. */
   Paywall: { refusedMutations: Mutation[] } | undefined;
-  ReadingGroups: undefined;
   Region: undefined;
   ScanInvite: undefined;
   Settings: undefined;

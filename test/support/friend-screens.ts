@@ -4,7 +4,7 @@ import axios from 'axios';
 import { getShareLink } from '@/lib/api/generated';
 
 import { createFriendship, createInviteLink, fetchFriends } from './friends';
-import { enterText, pressButton, pressControl } from './interactions';
+import { enterText, openTogether, pressButton, pressControl } from './interactions';
 import { fetchItem, followItem } from './tracking';
 import { openMyList, openItem } from './tracking-screens';
 
@@ -34,7 +34,7 @@ export async function switchAccount(app, account) {
 }
 
 export async function openFriendList() {
-  await pressButton(/^Friends/);
+  await openTogether('Friends');
   await pressButton(/Priya/);
 }
 

@@ -26,6 +26,12 @@ export function pullToRefresh() {
   fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 }
 
+/** Opens the Together tab, then the section whose pill is named `name`. */
+export async function openTogether(name: string | RegExp) {
+  fireEvent.press(await screen.findByLabelText(/^Together/));
+  await pressControl('tab', name);
+}
+
 export async function openSettings(app) {
   const account = await app.launchSignedIn();
   await pressButton('Account');

@@ -7,7 +7,14 @@ import { createUser } from './factories/accounts';
 import { START_INSTANT } from './start-time';
 import { TestPhone } from './test-phone';
 
-type ScreenName = keyof RootStackParamList | keyof TabParamList;
+const TOGETHER_SECTIONS = {
+  Household: 'household',
+  Friends: 'friends',
+  Feed: 'feed',
+  ReadingGroups: 'reading',
+};
+
+type ScreenName = keyof RootStackParamList | keyof TabParamList | keyof typeof TOGETHER_SECTIONS;
 
 interface ScreenOptions {
   params?: object;
@@ -15,7 +22,7 @@ interface ScreenOptions {
   responses?: Responses;
 }
 
-const TAB_NAMES: ScreenName[] = ['Brief', 'Suggestions', 'CatalogChanges'];
+const TAB_NAMES = ['Brief', 'Suggestions', 'CatalogChanges', 'Together'];
 
 let mockInitialState;
 
@@ -38,8 +45,12 @@ class ScreenHarness extends TestPhone {
 
   /** Signs in and mounts only the screen `name`. Its buttons open the app's real other screens. */
   async renderScreen(name: ScreenName, { params, user = {}, responses = {} }: ScreenOptions = {}) {
-    const state = { routes: [{ name, params }] };
-    mockInitialState = TAB_NAMES.includes(name) ? { routes: [{ name: 'Tabs', state }] } : state;
+    const section = TOGETHER_SECTIONS[name];
+    const route = section ? { name: 'Together', params: { section } } : { name, params };
+    const state = { routes: [route] };
+    mockInitialState = TAB_NAMES.includes(route.name)
+      ? { routes: [{ name: 'Tabs', state }] }
+      : state;
     this.updateUser(user);
     this.api.setResponses(responses);
     await this.signIn();

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { XStack, YStack } from 'tamagui';
 
-import { Avatar } from '@/components/ui/avatar';
+import { PersonAvatar } from '@/components/people/person-avatar';
 import { IconButton } from '@/components/ui/icon-button';
 import { Panel } from '@/components/ui/panel';
 import { Sheet } from '@/components/ui/sheet';
@@ -12,7 +12,7 @@ import { useHasLargeText } from '@/hooks/use-layout';
 import { DisplayNameForm } from './display-name-form';
 
 export function ProfilePanel(): ReactElement {
-  const { displayName, email } = useCurrentUser();
+  const { id, displayName, email } = useCurrentUser();
   const hasLargeText = useHasLargeText();
   const [isEditing, setIsEditing] = useState(false);
   const closeSheet = (): void => setIsEditing(false);
@@ -26,7 +26,7 @@ export function ProfilePanel(): ReactElement {
   return (
     <Panel>
       <XStack alignItems="center" gap="md">
-        <Avatar name={displayName ?? email} size={56} />
+        <PersonAvatar person={{ id, displayName: displayName ?? email }} size={56} />
         <YStack flex={1}>{!hasLargeText && labels}</YStack>
         <IconButton icon="edit" accessibilityLabel="Edit name" onPress={() => setIsEditing(true)} />
       </XStack>

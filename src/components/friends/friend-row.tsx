@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { XStack } from 'tamagui';
 
 import { Icon } from '@/components/icons/icon';
-import { Avatar } from '@/components/ui/avatar';
+import { PersonAvatar } from '@/components/people/person-avatar';
 import { Cover } from '@/components/ui/cover';
 import { MetaLine } from '@/components/ui/meta-line';
 import { RowCard } from '@/components/ui/row-card';
@@ -29,7 +29,7 @@ export const FriendRow = memo(function FriendRow({ friend }: FriendRowProps): Re
   return (
     <RowCard
       title={friend.displayName}
-      leading={<Avatar name={friend.displayName} size={AVATAR_SIZE} />}
+      leading={<PersonAvatar person={friend} size={AVATAR_SIZE} />}
       accessory={
         <XStack alignItems="center" gap={10}>
           <XStack alignItems="center" gap="xs">

@@ -2,8 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
-import { ScrollScreen } from '@/components/ui/screen';
-import { ScreenHeader } from '@/components/ui/screen-header';
+import { ScrollContent } from '@/components/ui/screen';
 import {
   RailSkeleton,
   RowsSkeleton,
@@ -31,14 +30,10 @@ interface HouseholdPlaceholderProps {
   query: UseQueryResult<Household | null>;
 }
 
-/** The whole screen while `query` has no household: loading, offline, failed, or not a member. */
+/** Shown while `query` has no household: loading, offline, failed, or not a member. */
 export function HouseholdPlaceholder({ query }: HouseholdPlaceholderProps): ReactElement {
   return (
-    <ScrollScreen
-      header={<ScreenHeader title="Household" />}
-      width="wide"
-      onRefresh={query.refetch}
-    >
+    <ScrollContent onRefresh={query.refetch}>
       {query.data === null ? (
         <HouseholdSetup />
       ) : (
@@ -48,6 +43,6 @@ export function HouseholdPlaceholder({ query }: HouseholdPlaceholderProps): Reac
           skeleton={<HouseholdSkeleton />}
         />
       )}
-    </ScrollScreen>
+    </ScrollContent>
   );
 }

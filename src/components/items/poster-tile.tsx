@@ -1,39 +1,76 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, YStack } from 'tamagui';
 
+import { CheckCircle } from '@/components/ui/check-circle';
 import { Cover, getPosterHeight, POSTER_WIDTH } from '@/components/ui/cover';
 import { Pressable } from '@/components/ui/pressable';
+import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useHasLargeText } from '@/hooks/use-layout';
+import type { Progress } from '@/lib/api/generated';
 
 import type { ItemArtwork } from './item-row';
 
 const LARGE_TEXT_POSTER_WIDTH = 160;
+const DONE_BADGE_SIZE = 22;
 
 interface PosterTileProps {
   item: ItemArtwork;
   onPress: () => void;
+  /** By default, the width follows the text size. */
+  width?: number;
+  /** Draws a bar below the cover once an episode is watched. */
+  progress?: Pick<Progress, 'watchedCount' | 'airedCount'>;
+  /** Draws a check on the cover, which screen readers announce with this text, such as "Read". */
+  doneLabel?: string;
   /** The line below the title. */
   children?: ReactNode;
 }
 
-export function PosterTile({ item, onPress, children }: PosterTileProps): ReactElement {
+export function PosterTile({
+  item,
+  onPress,
+  width: fixedWidth,
+  progress,
+  doneLabel,
+  children,
+}: PosterTileProps): ReactElement {
   const hasLargeText = useHasLargeText();
-  const width = hasLargeText ? LARGE_TEXT_POSTER_WIDTH : POSTER_WIDTH;
+  const width = fixedWidth ?? (hasLargeText ? LARGE_TEXT_POSTER_WIDTH : POSTER_WIDTH);
 
   return (
     <Pressable hasText onPress={() => onPress()} style={{ width, justifyContent: 'flex-start' }}>
       <View height={getPosterHeight(width)} justifyContent="flex-end">
-        <Cover url={item.coverUrl} category={item.category} width={width} />
+        <Cover url={item.coverUrl} category={item.category} title={item.title} width={width} />
       </View>
-      <YStack gap="xs" paddingTop={6}>
+      {progress && progress.watchedCount > 0 && (
+        <View paddingTop="xs">
+          <ProgressBar
+            value={progress.watchedCount}
+            max={progress.airedCount}
+            accessibilityLabel={`Seen ${progress.watchedCount} of ${progress.airedCount}`}
+          />
+        </View>
+      )}
+      <YStack gap={2} paddingTop={6}>
         <Text variant="label" numberOfLines={hasLargeText ? 2 : 1}>
           {item.title}
         </Text>
-        <View minHeight={21} justifyContent="center">
+        <View minHeight={18} justifyContent="center">
           {children}
         </View>
       </YStack>
+      {doneLabel ? (
+        <View
+          role="img"
+          aria-label={doneLabel}
+          position="absolute"
+          top={getPosterHeight(width) - DONE_BADGE_SIZE - 6}
+          right={6}
+        >
+          <CheckCircle isChecked size={DONE_BADGE_SIZE} />
+        </View>
+      ) : null}
     </Pressable>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Avatar } from '@/components/ui/avatar';
+import { PersonAvatar } from '@/components/people/person-avatar';
 import { Button } from '@/components/ui/button';
 import { MetaLine } from '@/components/ui/meta-line';
 import { RowCard } from '@/components/ui/row-card';
@@ -19,7 +19,7 @@ export function BlockedUserRow({ person, onReport }: BlockedUserRowProps): React
   return (
     <RowCard
       title={displayName}
-      leading={<Avatar name={displayName} />}
+      leading={<PersonAvatar person={person} />}
       hasWideControl
       control={
         <Button

@@ -1,31 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { FriendsButton } from '@/components/friends/friends-button';
-import { AvatarButton } from '@/components/ui/avatar';
+import { PersonAvatar } from '@/components/people/person-avatar';
+import { ROUND_TARGET_STYLE } from '@/components/ui/icon-button';
+import { Pressable } from '@/components/ui/pressable';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useCurrentUser } from '@/hooks/queries/use-current-user';
 
 interface TabHeaderProps {
   title: string;
   overline?: string;
-  /** Buttons before the ones that every tab has. */
+  /** Buttons before the Account button. */
   children?: ReactNode;
 }
 
 export function TabHeader({ title, overline, children }: TabHeaderProps): ReactElement {
   const navigation = useNavigation();
-  const { displayName, email } = useCurrentUser();
+  const { id, displayName, email } = useCurrentUser();
 
   return (
     <ScreenHeader title={title} overline={overline} hasBackButton={false}>
       {children}
-      <FriendsButton />
-      <AvatarButton
-        name={displayName ?? email}
+      <Pressable
         accessibilityLabel="Account"
         onPress={() => navigation.navigate('Account')}
-      />
+        style={ROUND_TARGET_STYLE}
+      >
+        <PersonAvatar person={{ id, displayName: displayName ?? email }} />
+      </Pressable>
     </ScreenHeader>
   );
 }

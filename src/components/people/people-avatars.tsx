@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { XStack } from 'tamagui';
 
-import { Avatar } from '@/components/ui/avatar';
 import type { Person } from '@/lib/api/generated';
 
-const GAP_RATIO = 0.2;
+import { PersonAvatar } from './person-avatar';
+
+const GAP_RATIO = 0.12;
 
 interface PeopleAvatarsProps {
   people: Person[];
@@ -14,8 +15,8 @@ interface PeopleAvatarsProps {
 export function PeopleAvatars({ people, size }: PeopleAvatarsProps): ReactElement {
   return (
     <XStack gap={size * GAP_RATIO}>
-      {people.map(({ id, displayName }) => (
-        <Avatar key={id} name={displayName} size={size} />
+      {people.map((person) => (
+        <PersonAvatar key={person.id} person={person} size={size} />
       ))}
     </XStack>
   );

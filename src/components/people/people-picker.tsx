@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { Avatar } from '@/components/ui/avatar';
 import { ToggleRow } from '@/components/ui/settings-row';
 import type { Person } from '@/lib/api/generated';
 
 import { PeopleList } from './people-list';
+import { PersonAvatar } from './person-avatar';
 import { ROW_AVATAR_SIZE } from './person-row';
 
 interface PersonOption extends Person {
@@ -35,7 +35,7 @@ export function PeoplePicker({ people, selectedIds, onChange }: PeoplePickerProp
       renderRow={({ id, displayName, description, isDisabled }) => (
         <ToggleRow
           role="checkbox"
-          leading={<Avatar name={displayName} size={ROW_AVATAR_SIZE} />}
+          leading={<PersonAvatar person={{ id, displayName }} size={ROW_AVATAR_SIZE} />}
           label={displayName}
           description={description}
           isDisabled={isDisabled}

@@ -1,9 +1,10 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
-import { Avatar } from '@/components/ui/avatar';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { useHasLargeText } from '@/hooks/use-layout';
 import type { Person } from '@/lib/api/generated';
+
+import { PersonAvatar } from './person-avatar';
 
 export const ROW_AVATAR_SIZE = 36;
 
@@ -14,18 +15,14 @@ interface PersonRowProps extends Partial<ComponentProps<typeof SettingsRow>> {
 }
 
 /** A `SettingsRow` with the avatar of `person`, labeled with their name by default. */
-export function PersonRow({
-  person: { displayName },
-  control,
-  ...rowProps
-}: PersonRowProps): ReactElement {
+export function PersonRow({ person, control, ...rowProps }: PersonRowProps): ReactElement {
   const hasLargeText = useHasLargeText();
 
   return (
     <>
       <SettingsRow
-        leading={<Avatar name={displayName} size={ROW_AVATAR_SIZE} />}
-        label={displayName}
+        leading={<PersonAvatar person={person} size={ROW_AVATAR_SIZE} />}
+        label={person.displayName}
         trailing={hasLargeText ? undefined : control}
         {...rowProps}
       />

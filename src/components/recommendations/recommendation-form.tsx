@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { YStack } from 'tamagui';
@@ -12,6 +11,7 @@ import { SheetFooter } from '@/components/ui/sheet-footer';
 import { Text } from '@/components/ui/text';
 import { useFriends } from '@/hooks/queries/use-friends';
 import { useSendRecommendation } from './use-send-recommendation';
+import { useOpenTogether } from '@/hooks/use-open-together';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { formatNames } from '@/lib/format/viewing-groups';
 import type { RecommendationValues } from '@/lib/forms/recommendation-schema';
@@ -35,7 +35,7 @@ export function RecommendationForm({
   form,
   onClose,
 }: RecommendationFormProps): ReactElement {
-  const navigation = useNavigation();
+  const openTogether = useOpenTogether();
   const friendsQuery = useFriends();
   const { mutate, isPending, error } = useSendRecommendation(itemId);
   const { value: selectedIds, onChange: setSelectedIds } = useController({
@@ -51,7 +51,7 @@ export function RecommendationForm({
   if (friends.length === 0) {
     const openFriends = (): void => {
       onClose();
-      navigation.navigate('Friends');
+      openTogether('friends');
     };
     return (
       <>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View, XStack, YStack } from 'tamagui';
 
 import { ActivityLine } from '@/components/people/activity-line';
-import { Avatar } from '@/components/ui/avatar';
+import { PersonAvatar } from '@/components/people/person-avatar';
 import { Button } from '@/components/ui/button';
 import { Cover, THUMBNAIL_WIDTH } from '@/components/ui/cover';
 import { Panel } from '@/components/ui/panel';
@@ -100,7 +100,7 @@ export function RecommendationCard({
             <Cover url={item.coverUrl} category={item.category} width={coverWidth} />
             <YStack flex={1} gap="xs" paddingTop={2}>
               <ActivityLine
-                leading={<Avatar name={sender.displayName} size={24} />}
+                leading={<PersonAvatar person={sender} size={24} />}
                 person={sender}
                 verb="recommends"
               />

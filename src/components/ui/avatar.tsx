@@ -4,10 +4,9 @@ import { StyleSheet } from 'react-native';
 import { View } from 'tamagui';
 
 import { getInitials } from '@/lib/format/text';
+import type { AvatarColor } from '@/lib/theme/colors';
 import { SIZE } from '@/lib/theme/metrics';
 
-import { ROUND_TARGET_STYLE } from './icon-button';
-import { Pressable } from './pressable';
 import { Text } from './text';
 
 const FONT_SIZE_RATIO = 0.38;
@@ -16,6 +15,8 @@ const MIN_FONT_SIZE = 11;
 interface AvatarProps {
   name: string;
   size?: number;
+  /** Set by `PersonAvatar`. Creators keep the neutral fill. */
+  color?: AvatarColor;
   /** 1 for users and 2 for creators. */
   initialCount?: number;
   /** Drawn over the initials once it has loaded. */
@@ -25,6 +26,7 @@ interface AvatarProps {
 export function Avatar({
   name,
   size = SIZE.sm,
+  color,
   initialCount = 1,
   imageUrl,
 }: AvatarProps): ReactElement {
@@ -39,9 +41,14 @@ export function Avatar({
       justifyContent="center"
       overflow="hidden"
       borderRadius="full"
-      backgroundColor="control"
+      backgroundColor={color ?? 'control'}
     >
-      <Text font="bold" allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.25 }}>
+      <Text
+        font="bold"
+        color={color ? 'onAvatar' : 'text'}
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * 1.25 }}
+      >
         {getInitials(name, initialCount)}
       </Text>
       {imageUrl ? (
@@ -53,23 +60,5 @@ export function Avatar({
         />
       ) : null}
     </View>
-  );
-}
-
-interface AvatarButtonProps {
-  name: string;
-  accessibilityLabel: string;
-  onPress: () => void;
-}
-
-export function AvatarButton({
-  name,
-  accessibilityLabel,
-  onPress,
-}: AvatarButtonProps): ReactElement {
-  return (
-    <Pressable accessibilityLabel={accessibilityLabel} onPress={onPress} style={ROUND_TARGET_STYLE}>
-      <Avatar name={name} />
-    </Pressable>
   );
 }

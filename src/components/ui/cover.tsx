@@ -1,12 +1,15 @@
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { View } from 'tamagui';
 
 import { Icon } from '@/components/icons/icon';
 import type { Category } from '@/lib/api/generated';
 
-const POSTER_HEIGHT_RATIO = 1.5;
+import { Text } from './text';
+import { useImageSource } from './use-image-source';
+
+export const POSTER_HEIGHT_RATIO = 1.5;
 const LARGE_COVER_MIN_WIDTH = 80;
 const ICON_SIZE_RATIO = 0.4;
 
@@ -21,36 +24,45 @@ interface CoverProps {
   url: string | null;
   category: Category;
   width?: number;
+  /** Shown below the icon of a large cover that has no image. */
+  title?: string;
 }
 
 /** Artwork at 2:3, or 1:1 for music. A missing or failed image shows the category's icon. */
-export function Cover({ url, category, width = THUMBNAIL_WIDTH }: CoverProps): ReactElement {
-  // The URL is stored instead of a flag because list cells are reused for other items.
-  const [failedUrl, setFailedUrl] = useState<string | null>(null);
+export function Cover({ url, category, width = THUMBNAIL_WIDTH, title }: CoverProps): ReactElement {
+  const image = useImageSource(url);
+  const isLarge = width >= LARGE_COVER_MIN_WIDTH;
+  const isSquare = category === 'music';
 
   return (
     <View
       aria-hidden
       width={width}
-      height={category === 'music' ? width : getPosterHeight(width)}
+      height={isSquare ? width : getPosterHeight(width)}
       alignItems="center"
       justifyContent="center"
+      gap="xs"
       overflow="hidden"
-      borderRadius={width >= LARGE_COVER_MIN_WIDTH ? 'lg' : 'sm'}
+      borderRadius={isLarge ? 'lg' : 'sm'}
       backgroundColor="surfaceRaised"
     >
-      {url && url !== failedUrl ? (
-        <Image
-          source={url}
-          recyclingKey={url}
-          cachePolicy="memory-disk"
-          accessibilityLabel=""
-          onError={() => setFailedUrl(url)}
-          style={StyleSheet.absoluteFill}
-        />
+      {image ? (
+        <Image {...image} style={StyleSheet.absoluteFill} />
       ) : (
         <Icon name={category} size={Math.round(width * ICON_SIZE_RATIO)} color="textMuted" />
       )}
+      {!image && isLarge && title ? (
+        <Text
+          variant="chip"
+          color="textMuted"
+          textAlign="center"
+          numberOfLines={isSquare ? 2 : 3}
+          allowFontScaling={false}
+          style={{ maxWidth: width, paddingHorizontal: 6 }}
+        >
+          {title}
+        </Text>
+      ) : null}
     </View>
   );
 }

@@ -3,22 +3,24 @@ import { StyleSheet } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { useColors } from '@/hooks/use-colors';
+import type { ColorName } from '@/lib/theme/colors';
 
 interface PageFadeProps {
-  /** The opacity of the page color at each `offset`, from 0 at the top to 1 at the bottom. */
+  /** The opacity of `color` at each `offset`, from 0 at the top to 1 at the bottom. */
   stops: readonly { offset: number; opacity: number }[];
+  color?: ColorName;
 }
 
 /** Covers its parent and fades the artwork below it into the page. */
-export function PageFade({ stops }: PageFadeProps): ReactElement {
-  const { background } = useColors();
+export function PageFade({ stops, color = 'background' }: PageFadeProps): ReactElement {
+  const stopColor = useColors()[color];
   const gradientId = useId();
   return (
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
           {stops.map(({ offset, opacity }) => (
-            <Stop key={offset} offset={offset} stopColor={background} stopOpacity={opacity} />
+            <Stop key={offset} offset={offset} stopColor={stopColor} stopOpacity={opacity} />
           ))}
         </LinearGradient>
       </Defs>

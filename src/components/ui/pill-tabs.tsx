@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { View, XStack } from 'tamagui';
 
@@ -10,26 +10,45 @@ import { Text } from './text';
 
 // Leaves the previous tab visible beside the selected one.
 const SELECTED_TAB_OFFSET = 140;
+// At font scale 1. It keeps the next tab in view beside a name that a user chose.
+const LABEL_MAX_WIDTH = 170;
 
 export interface PillOption<Value> {
   value: Value;
   label: string;
+  accessibilityLabel?: string;
 }
 
 interface PillProps {
   role: 'tab' | 'radio';
   label: string;
+  accessibilityLabel?: string;
   isSelected: boolean;
   onPress: () => void;
   onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-function Pill({ role, label, isSelected, onPress, onLayout }: PillProps): ReactElement {
+function Pill({
+  role,
+  label,
+  accessibilityLabel,
+  isSelected,
+  onPress,
+  onLayout,
+}: PillProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const stateProps =
     role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected };
 
   return (
-    <Pressable hasText role={role} onPress={onPress} onLayout={onLayout} {...stateProps}>
+    <Pressable
+      hasText
+      accessibilityLabel={accessibilityLabel}
+      role={role}
+      onPress={onPress}
+      onLayout={onLayout}
+      {...stateProps}
+    >
       <View
         alignItems="center"
         marginVertical="xs"
@@ -40,6 +59,8 @@ function Pill({ role, label, isSelected, onPress, onLayout }: PillProps): ReactE
       >
         <Text
           variant="label"
+          numberOfLines={1}
+          style={{ maxWidth: LABEL_MAX_WIDTH * fontScale }}
           font={isSelected ? 'semibold' : 'medium'}
           color={isSelected ? 'onAccent' : 'text'}
         >
@@ -91,6 +112,7 @@ export function PillTabs<Value extends string | number>({
         <Pill
           key={option.value}
           role="tab"
+          accessibilityLabel={option.accessibilityLabel}
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}

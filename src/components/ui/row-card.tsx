@@ -7,6 +7,7 @@ import { useHasLargeText } from '@/hooks/use-layout';
 import { usePressFeedback } from './use-press-feedback';
 import { RADIUS, SPACE } from '@/lib/theme/metrics';
 
+import { createLongPressProps } from './long-press';
 import { Text } from './text';
 
 const styles = StyleSheet.create({
@@ -42,6 +43,8 @@ export interface RowCardProps {
   /** Set it for a `control` with a text label, which moves below the row at large font sizes. */
   hasWideControl?: boolean;
   onPress?: () => void;
+  /** Needs `onPress`. */
+  onLongPress?: () => void;
 }
 
 export function RowCard({
@@ -53,6 +56,7 @@ export function RowCard({
   control,
   hasWideControl = false,
   onPress,
+  onLongPress,
 }: RowCardProps): ReactElement {
   const colors = useColors();
   const hasLargeText = useHasLargeText();
@@ -87,7 +91,13 @@ export function RowCard({
       ]}
     >
       {onPress ? (
-        <Pressable role="button" onPress={() => onPress()} style={contentStyle} {...pressHandlers}>
+        <Pressable
+          role="button"
+          onPress={() => onPress()}
+          style={contentStyle}
+          {...pressHandlers}
+          {...createLongPressProps(onLongPress)}
+        >
           {content}
         </Pressable>
       ) : (

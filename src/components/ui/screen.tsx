@@ -43,8 +43,25 @@ export function Screen({ header, width = 'readable', children }: ScreenProps): R
   );
 }
 
-interface ScrollScreenProps extends ScreenProps {
+interface ScrollContentProps {
   onRefresh?: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+/** Scrolls `children` inside the gutter. */
+export function ScrollContent({ onRefresh, children }: ScrollContentProps): ReactElement {
+  const paddingBottom = useBottomPadding();
+  const refreshControl = useRefreshControl(onRefresh);
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom }}
+    >
+      {children}
+    </ScrollView>
+  );
 }
 
 /** A screen whose `children` scroll inside the gutter. */
@@ -52,19 +69,10 @@ export function ScrollScreen({
   onRefresh,
   children,
   ...screenProps
-}: ScrollScreenProps): ReactElement {
-  const paddingBottom = useBottomPadding();
-  const refreshControl = useRefreshControl(onRefresh);
-
+}: ScreenProps & ScrollContentProps): ReactElement {
   return (
     <Screen {...screenProps}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}
-        contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom }}
-      >
-        {children}
-      </ScrollView>
+      <ScrollContent onRefresh={onRefresh}>{children}</ScrollContent>
     </Screen>
   );
 }

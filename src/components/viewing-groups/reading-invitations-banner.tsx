@@ -1,13 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'tamagui';
 
 import { Banner } from '@/components/ui/banner';
 import { useReadingOverview } from '@/hooks/queries/use-viewing-groups';
+import { useOpenTogether } from '@/hooks/use-open-together';
 import { formatList } from '@/lib/format/text';
 
 export function ReadingInvitationsBanner(): ReactElement | null {
-  const navigation = useNavigation();
+  const openTogether = useOpenTogether();
   const invitations = useReadingOverview().data?.invitations ?? [];
   if (invitations.length === 0) return null;
 
@@ -17,7 +17,7 @@ export function ReadingInvitationsBanner(): ReactElement | null {
       <Banner
         icon="book"
         title={`${formatList([...inviterNames], 2)} invited you to read together`}
-        action={{ label: 'View', onPress: () => navigation.navigate('ReadingGroups') }}
+        action={{ label: 'View', onPress: () => openTogether('reading') }}
       />
     </View>
   );

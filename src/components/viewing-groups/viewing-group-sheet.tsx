@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
@@ -8,6 +7,7 @@ import { RowGroupPlaceholder } from '@/components/ui/row-group-placeholder';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useViewingGroup } from '@/hooks/queries/use-viewing-groups';
+import { useOpenTogether } from '@/hooks/use-open-together';
 import type { ItemLabel } from '@/lib/api/generated';
 
 import { ReadingGroupForm } from './reading-group-form';
@@ -18,10 +18,10 @@ interface NoCandidatesProps {
 }
 
 function NoCandidates({ onClose }: NoCandidatesProps): ReactElement {
-  const navigation = useNavigation();
-  const closeAndNavigate = (screen: 'Friends' | 'Household'): void => {
+  const openTogether = useOpenTogether();
+  const closeAndNavigate = (section: 'friends' | 'household'): void => {
     onClose();
-    navigation.navigate(screen);
+    openTogether(section);
   };
 
   return (
@@ -31,13 +31,13 @@ function NoCandidates({ onClose }: NoCandidatesProps): ReactElement {
         <Button
           label="Invite a friend"
           icon="userPlus"
-          onPress={() => closeAndNavigate('Friends')}
+          onPress={() => closeAndNavigate('friends')}
         />
         <Button
           label="Invite your household"
           icon="house"
           variant="secondary"
-          onPress={() => closeAndNavigate('Household')}
+          onPress={() => closeAndNavigate('household')}
         />
       </YStack>
     </>

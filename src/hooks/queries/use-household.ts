@@ -8,7 +8,6 @@ import {
 
 import {
   createHousehold,
-  getHousehold,
   joinHousehold,
   leaveHousehold,
   renameHousehold,
@@ -16,10 +15,13 @@ import {
   type Household,
   type ItemLabel,
 } from '@/lib/api/generated';
-import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { removeDuplicateIds } from '@/lib/collections';
 import { ASSIGNMENT_MUTATION_KEY } from '@/lib/household/assignment';
-import { getHouseholdItemsQuery, type HouseholdItemData } from '@/lib/household/queries';
+import {
+  getHouseholdItemsQuery,
+  getHouseholdQuery,
+  type HouseholdItemData,
+} from '@/lib/household/queries';
 
 import { useGroupMutation, type GroupMutation } from './use-group-mutation';
 import { useApiClient } from '@/hooks/use-session';
@@ -34,9 +36,7 @@ export function useHousehold(): UseQueryResult<Household | null> {
   const client = useApiClient();
   const hasPendingAssignment = useHasPendingAssignment();
   return useQuery({
-    queryKey: QUERY_KEYS.household,
-    queryFn: async ({ signal }) =>
-      (await getHousehold({ client, signal, throwOnError: true })).data.household,
+    ...getHouseholdQuery(client),
     enabled: !hasPendingAssignment,
     refetchOnMount: 'always',
   });

@@ -3,17 +3,31 @@ import {
   type InfiniteData,
   type QueryKey,
   type UseInfiniteQueryOptions,
+  type UseQueryOptions,
 } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/lib/api/api-client';
 import {
+  getHousehold,
   listMemberSetItems,
   listUnassignedItems,
+  type Household,
   type HouseholdItemPage,
 } from '@/lib/api/generated';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
 
 export type HouseholdItemData = InfiniteData<HouseholdItemPage>;
+
+/** The data is null for a user without a household. */
+export function getHouseholdQuery(
+  client: ApiClient,
+): Pick<UseQueryOptions<Household | null>, 'queryKey' | 'queryFn'> {
+  return {
+    queryKey: QUERY_KEYS.household,
+    queryFn: async ({ signal }) =>
+      (await getHousehold({ client, signal, throwOnError: true })).data.household,
+  };
+}
 
 /** Equals `MemberSet.key` for the same members. */
 export function getMemberSetKey(memberIds: string[]): string {

@@ -13,6 +13,7 @@ const DARK_COLORS = {
   amber: '#FFB938',
   onAmber: '#06151E',
   amberText: '#FFB938',
+  onAvatar: '#06151E',
   danger: '#FF7A6B',
 } as const;
 
@@ -32,7 +33,19 @@ const LIGHT_COLORS: Colors = {
   amber: '#FFB938',
   onAmber: '#06151E',
   amberText: '#8A5300',
+  onAvatar: '#06151E',
   danger: '#C0261B',
 };
 
 export const THEME_COLORS: Record<ThemeName, Colors> = { dark: DARK_COLORS, light: LIGHT_COLORS };
+
+/** The fills of people's avatars, the same in both themes. */
+export const AVATAR_COLORS = [
+  '#C9A7FF',
+  '#6FDCA8',
+  '#FF9FB2',
+  '#8FB4FF',
+  '#C6E06B',
+  '#FFAE8A',
+] as const;
+export type AvatarColor = (typeof AVATAR_COLORS)[number];

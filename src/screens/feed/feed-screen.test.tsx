@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createItem } from '../../../test/support/factories/catalog';
 import {
@@ -10,7 +10,7 @@ import {
 import {
   findButton,
   findHeading,
-  pressButton,
+  openTogether,
   pressControl,
 } from '../../../test/support/interactions';
 import { setUpScreens } from '../../../test/support/screen-harness';
@@ -36,20 +36,20 @@ describe('with an unseen entry', () => {
   });
 
   it('clears the badge once it is opened', async () => {
-    await pressButton('Friends, 1 new');
+    await screen.findByLabelText('Together, 1 new');
 
-    await pressButton('Feed, 1 new');
+    await openTogether('Feed, 1 new');
     await screen.findByText('Priya added');
-    await pressButton('Back');
 
     expect(await screen.findByLabelText('Feed')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Together')).toBeOnTheScreen();
   });
 
   it('marks an entry as new only during the first visit', async () => {
     app.openLink('morrow://feed');
     await screen.findByText('New');
-    await pressButton('Back');
-    await screen.findByLabelText('Friends');
+    fireEvent.press(screen.getByLabelText(/^My Brief/));
+    await screen.findByLabelText('Together');
 
     app.openLink('morrow://feed');
 
@@ -76,7 +76,7 @@ it('links to Friends when it is empty and the user has a friend', async () => {
   });
   await screen.findByText('Priya');
 
-  await pressButton('Feed');
+  await pressControl('tab', 'Feed');
 
   expect(await findButton('Go to Friends')).toBeOnTheScreen();
 });

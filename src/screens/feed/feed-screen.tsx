@@ -8,14 +8,12 @@ import { Banner } from '@/components/ui/banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { groupByRecency } from '@/components/ui/recency-sections';
-import { Screen } from '@/components/ui/screen';
-import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionList, type ListSection } from '@/components/ui/section-list';
 import { useToday } from '@/hooks/use-clock';
 import { useCurrentUser, useUpdatePreferences } from '@/hooks/queries/use-current-user';
 import { useFeed, useMarkFeedSeen } from '@/hooks/queries/use-feed';
+import { useOpenTogether } from '@/hooks/use-open-together';
 import type { FeedEntry } from '@/lib/api/generated';
-import type { RootScreenProps } from '@/navigation/types';
 
 function createSections(
   entries: FeedEntry[],
@@ -27,7 +25,8 @@ function createSections(
   return [{ key: 'new', title: 'New', items: newEntries }, ...groupByRecency(seenEntries, today)];
 }
 
-export function FeedScreen({ navigation }: RootScreenProps<'Feed'>): ReactElement {
+export function FeedScreen(): ReactElement {
+  const openTogether = useOpenTogether();
   const today = useToday();
   const { isFeedEnabled } = useCurrentUser();
   const updatePreferences = useUpdatePreferences();
@@ -49,25 +48,23 @@ export function FeedScreen({ navigation }: RootScreenProps<'Feed'>): ReactElemen
   function renderPlaceholder(): ReactElement {
     if (!entries) return <QueryPlaceholder query={query} errorTitle="Couldn’t load your feed" />;
     if (!isFeedEnabled) return <EmptyState icon="eyeOff" {...disabledNotice} />;
-    return <EmptyFeed onOpenFriends={() => navigation.popTo('Friends')} />;
+    return <EmptyFeed onOpenFriends={() => openTogether('friends')} />;
   }
 
   return (
-    <Screen width="wide" header={<ScreenHeader title="Feed" />}>
-      <SectionList
-        sections={sections}
-        getKey={(entry) => entry.id}
-        renderItem={(entry) => <FeedRow entry={entry} />}
-        header={
-          <YStack gap="sm">
-            {entries && <SyncBanner error={query.error} />}
-            {!isFeedEnabled && hasEntries && <Banner icon="eyeOff" {...disabledNotice} />}
-          </YStack>
-        }
-        empty={renderPlaceholder()}
-        paging={query}
-        onRefresh={query.refetch}
-      />
-    </Screen>
+    <SectionList
+      sections={sections}
+      getKey={(entry) => entry.id}
+      renderItem={(entry) => <FeedRow entry={entry} />}
+      header={
+        <YStack gap="sm">
+          {entries && <SyncBanner error={query.error} />}
+          {!isFeedEnabled && hasEntries && <Banner icon="eyeOff" {...disabledNotice} />}
+        </YStack>
+      }
+      empty={renderPlaceholder()}
+      paging={query}
+      onRefresh={query.refetch}
+    />
   );
 }

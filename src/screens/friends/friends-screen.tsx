@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
-import { FeedButton } from '@/components/feed/feed-button';
 import { FriendRow } from '@/components/friends/friend-row';
 import { CancelInviteSheet } from '@/components/invites/cancel-invite-sheet';
 import { InviteTiles } from '@/components/invites/invite-tiles';
@@ -13,8 +12,6 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { FilterField } from '@/components/ui/filter-field';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { RowGroupPlaceholder } from '@/components/ui/row-group-placeholder';
-import { Screen } from '@/components/ui/screen';
-import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionList, type ListSection } from '@/components/ui/section-list';
 import { useFriends } from '@/hooks/queries/use-friends';
 import { usePendingInvites } from '@/hooks/queries/use-invites';
@@ -86,14 +83,7 @@ export function FriendsScreen(): ReactElement {
   }
 
   return (
-    <Screen
-      width="wide"
-      header={
-        <ScreenHeader title="Friends">
-          <FeedButton />
-        </ScreenHeader>
-      }
-    >
+    <>
       <SectionList
         sections={sections}
         getKey={(row) => row.id}
@@ -128,6 +118,6 @@ export function FriendsScreen(): ReactElement {
           onClose={cancelSheet.close}
         />
       )}
-    </Screen>
+    </>
   );
 }

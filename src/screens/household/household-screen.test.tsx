@@ -39,18 +39,17 @@ function renderHousehold(responses = {}) {
 }
 
 describe('without a household', () => {
-  it('creates one from Account', async () => {
+  it('creates one from the Together tab', async () => {
     const household = createHousehold([ALEX], { name: 'Mill Road' });
     app.api.setResponsesAfter('POST /household', createHouseholdResponses(household), household);
-    await app.renderScreen('Account');
-    await pressButton('Household');
+    await app.renderScreen('Together');
 
     await pressButton('Create a household');
     await enterText('Household name', ' Mill Road ');
     await pressButton('Create');
 
     await app.api.waitForRequest('POST /household', { name: 'Mill Road' });
-    expect(await findHeading('Mill Road')).toBeOnTheScreen();
+    expect(await screen.findByRole('tab', { name: 'Mill Road' })).toBeOnTheScreen();
   });
 
   it('states what members see before joining', async () => {

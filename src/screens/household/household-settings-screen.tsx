@@ -68,7 +68,7 @@ export function HouseholdSettingsScreen({
   const hasLeft = query.data === null;
 
   useEffect(() => {
-    if (hasLeft) navigation.popTo('Household');
+    if (hasLeft) navigation.popTo('Tabs', { screen: 'Together', params: { section: 'household' } });
   }, [hasLeft, navigation]);
 
   return (

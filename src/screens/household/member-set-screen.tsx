@@ -116,6 +116,12 @@ export function MemberSetScreen({ navigation, route }: RootScreenProps<'MemberSe
     if (isFocused && hasFormerMember) navigation.goBack();
   }, [hasFormerMember, isFocused, navigation]);
 
-  if (!household) return <HouseholdPlaceholder query={query} />;
+  if (!household) {
+    return (
+      <Screen width="wide" header={<ScreenHeader title="Household" />}>
+        <HouseholdPlaceholder query={query} />
+      </Screen>
+    );
+  }
   return <MemberSetItems household={household} memberIds={memberIds} />;
 }

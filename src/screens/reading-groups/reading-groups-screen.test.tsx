@@ -42,13 +42,13 @@ it('invites a household member to a book found by search', async () => {
     'POST /reading-invitations',
     createOverviewResponses({ groups: [createReadingGroup(BOOK, [ALEX])] }),
   );
-  await app.renderScreen('Account', {
+  await app.renderScreen('Together', {
     responses: {
       ...createGroupResponses([], [createGroupCandidate(ROBIN)]),
       'GET /search': createSearchResults([BOOK]),
     },
   });
-  await pressButton('Read Together');
+  await pressControl('tab', 'Reading');
 
   await pressButton('Pick a book');
   await enterText('Search for a book', 'orchard at low');

@@ -1,12 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { SyncBanner } from '@/components/offline/sync-banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FannedCovers } from '@/components/ui/fanned-covers';
-import { IconButton } from '@/components/ui/icon-button';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
-import { Screen } from '@/components/ui/screen';
-import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionList } from '@/components/ui/section-list';
 import { ReadingGroupRow } from '@/components/viewing-groups/reading-group-row';
 import { ReadingInvitationCard } from '@/components/viewing-groups/reading-invitation-card';
@@ -14,11 +12,9 @@ import { ViewingGroupSheet } from '@/components/viewing-groups/viewing-group-she
 import { useSheetValue } from '@/components/ui/use-sheet-value';
 import { useReadingOverview } from '@/hooks/queries/use-viewing-groups';
 import type { ItemLabel, ReadingGroup, ReadingInvitation } from '@/lib/api/generated';
-import type { RootScreenProps } from '@/navigation/types';
 
-export function ReadingGroupsScreen({
-  navigation,
-}: RootScreenProps<'ReadingGroups'>): ReactElement {
+export function ReadingGroupsScreen(): ReactElement {
+  const navigation = useNavigation();
   const query = useReadingOverview();
   const { invitations = [], groups = [] } = query.data ?? {};
   const sheet = useSheetValue<ItemLabel>();
@@ -35,18 +31,8 @@ export function ReadingGroupsScreen({
     return <ReadingInvitationCard key={row.id} invitation={row} hasOtherGroup={hasOtherGroup} />;
   }
 
-  const header = (
-    <ScreenHeader title="Read Together">
-      <IconButton
-        icon="plus"
-        variant="primary"
-        accessibilityLabel="Start a reading group"
-        onPress={openBookPicker}
-      />
-    </ScreenHeader>
-  );
   return (
-    <Screen header={header} width="wide">
+    <>
       <SectionList<ReadingInvitation | ReadingGroup>
         sections={[
           {
@@ -81,6 +67,6 @@ export function ReadingGroupsScreen({
       {sheet.value && (
         <ViewingGroupSheet item={sheet.value} isOpen={sheet.isOpen} onClose={sheet.close} />
       )}
-    </Screen>
+    </>
   );
 }

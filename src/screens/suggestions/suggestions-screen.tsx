@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 
 import { TabHeader } from '@/components/navigation/tab-header';
@@ -13,6 +12,7 @@ import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { Screen } from '@/components/ui/screen';
 import { SectionList, type ListSection } from '@/components/ui/section-list';
 import { useSuggestions } from '@/hooks/queries/use-suggestions';
+import { useOpenTogether } from '@/hooks/use-open-together';
 import type { Recommendation, Suggestions } from '@/lib/api/generated';
 import { CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
 
@@ -73,12 +73,12 @@ function renderEntry(entry: Entry): ReactElement {
 }
 
 export function SuggestionsScreen(): ReactElement {
-  const navigation = useNavigation();
+  const openTogether = useOpenTogether();
   const query = useSuggestions();
   const suggestions = query.data;
   const sections = useMemo(
-    () => (suggestions ? createSections(suggestions, () => navigation.navigate('Feed')) : []),
-    [suggestions, navigation],
+    () => (suggestions ? createSections(suggestions, () => openTogether('feed')) : []),
+    [suggestions, openTogether],
   );
 
   return (
@@ -103,7 +103,7 @@ export function SuggestionsScreen(): ReactElement {
               artwork={<FannedCovers />}
               title="Nothing to suggest yet"
               message={PERSONALIZATION_HINT}
-              action={{ label: 'Invite a friend', onPress: () => navigation.navigate('Friends') }}
+              action={{ label: 'Invite a friend', onPress: () => openTogether('friends') }}
             />
           ) : (
             <QueryPlaceholder query={query} errorTitle="Couldn’t load your suggestions" />
