@@ -15,6 +15,7 @@ import { workDatesMigration } from './0014-work-dates.js';
 import { progressCheckpointsMigration } from './0015-progress-checkpoints.js';
 import { itemRevisionsMigration } from './0016-item-revisions.js';
 import { plainSchemaMigration } from './0017-plain-schema.js';
+import { itemFactsMigration } from './0018-item-facts.js';
 import type { Migration } from './migration.js';
 
 /** In order of application. A released migration is never edited; a change is a new entry. */
@@ -36,4 +37,5 @@ export const migrations: Migration[] = [
   progressCheckpointsMigration,
   itemRevisionsMigration,
   plainSchemaMigration,
+  itemFactsMigration,
 ];

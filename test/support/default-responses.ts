@@ -32,6 +32,7 @@ export function createDefaultResponses(user: CurrentUser): Responses {
     'GET /friends': { friends: [] },
     'GET /household': { household: null },
     'GET /invites': { invites: [] },
+    'GET /items/{id}/episode-details': { episodes: [] },
     'GET /items/{id}/friends': createItemFriends(),
     'GET /my-list': createMyListPage([]),
     'GET /popular-items': { items: [] },

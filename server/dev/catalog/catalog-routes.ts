@@ -35,6 +35,10 @@ function addTrailer(item: ProviderItem): void {
   ];
 }
 
+function serveImages(directoryName: string): RequestHandler {
+  return express.static(path.join(import.meta.dirname, directoryName), { maxAge: DAY_MS });
+}
+
 export function createCatalogRoutes(
   context: AppContext,
   provider: FakeCatalogProvider,
@@ -56,7 +60,9 @@ export function createCatalogRoutes(
   }
 
   return Router()
-    .use('/covers', express.static(path.join(import.meta.dirname, 'covers'), { maxAge: DAY_MS }))
+    .use('/backdrops', serveImages('backdrops'))
+    .use('/covers', serveImages('covers'))
+    .use('/stills', serveImages('stills'))
     .post('/catalog/:slug/trailers', createEditHandler(addTrailer))
     .post(
       '/catalog/:slug/date-moves',

@@ -105,6 +105,6 @@ export async function createFakeCatalogProvider({
   });
   const today = getLocalDateTime(seededItem?.createdAt ?? clock.getNow(), SAMPLE_TIME_ZONE).date;
   return new FakeCatalogProvider(
-    createSampleCatalog({ today, coversUrl: `${config.publicUrl}/dev/covers` }),
+    createSampleCatalog({ today, imagesUrl: `${config.publicUrl}/dev` }),
   );
 }

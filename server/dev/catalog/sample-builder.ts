@@ -1,3 +1,6 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
 import type { Category, DatePrecision, LinkKind, TargetType } from '../../src/lib/catalog-enums.js';
 import { parsePartialDate, type PartialDate } from '../../src/lib/partial-date.js';
 import { normalizeText } from '../../src/lib/text.js';
@@ -14,7 +17,8 @@ export const SAMPLE_TIME_ZONE = 'Europe/London';
 export interface SampleOptions {
   /** The day of seeding, from which every day offset is counted. */
   today: string;
-  coversUrl: string;
+  /** Serves the directories `backdrops`, `covers` and `stills`. */
+  imagesUrl: string;
 }
 
 /** A day offset, the period that contains one, or null for a date to be announced. */
@@ -74,9 +78,16 @@ export function resolveSampleDate(sampleDate: SampleDate, today: string): Partia
   return parsePartialDate({ day, month: day.slice(0, 7), quarter, year }[sampleDate.precision]);
 }
 
-/** Adds the id, cover, year, links and trailer that every sample item has to `fields`. */
+/** Returns undefined if the sample catalog has no image at `imagePath`. */
+export function findImageUrl({ imagesUrl }: SampleOptions, imagePath: string): string | undefined {
+  return existsSync(path.join(import.meta.dirname, imagePath))
+    ? `${imagesUrl}/${imagePath}`
+    : undefined;
+}
+
+/** Adds the id, artwork, year, links and trailer that every sample item has to `fields`. */
 export function createSampleItem(
-  { coversUrl }: SampleOptions,
+  options: SampleOptions,
   { title, genre, synopsis }: SampleItem,
   fields: Pick<ProviderItem, 'category'> & Partial<ProviderItem>,
   sampleId = createSlug(title),
@@ -87,10 +98,11 @@ export function createSampleItem(
   return {
     targetType: 'item',
     title,
-    genre,
+    genres: genre.split(', '),
     synopsis,
     year: firstDate ? Number(firstDate.slice(0, 4)) : undefined,
-    coverUrl: `${coversUrl}/${createSlug(title)}.jpg`,
+    coverUrl: findImageUrl(options, `covers/${createSlug(title)}.jpg`),
+    backdropUrl: findImageUrl(options, `backdrops/${createSlug(title)}.jpg`),
     links: createLinks(category, sampleId),
     trailers: TRAILER_CATEGORIES.includes(category) ? [trailer] : [],
     ...fields,

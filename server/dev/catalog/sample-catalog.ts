@@ -2,7 +2,6 @@ import { addDays, getZonedInstant } from '../../src/lib/time.js';
 import type {
   ProviderCreator,
   ProviderEntry,
-  ProviderEpisode,
   ProviderItem,
   ProviderRelease,
 } from '../../src/providers/catalog-provider.js';
@@ -16,9 +15,11 @@ import {
   type SampleOptions,
 } from './sample-builder.js';
 import { SAMPLE_CREATORS, type SampleCreator, type SampleTour } from './sample-creators.js';
+import { createSampleEpisodes } from './sample-episodes.js';
+import { addSampleFacts } from './sample-facts.js';
 import { SAMPLE_GAMES, type SampleGame } from './sample-games.js';
 import { SAMPLE_MOVIES, type SampleMovie } from './sample-movies.js';
-import { SAMPLE_SHOWS, type SampleShow } from './sample-shows.js';
+import { LONG_RUNNING_SHOW, SAMPLE_SHOWS, type SampleShow } from './sample-shows.js';
 import { SAMPLE_VENUES } from './sample-venues.js';
 
 // Ids for pasted links count up from these, in the order of each sample list.
@@ -28,38 +29,6 @@ const FIRST_GAME_ID = 920_001;
 
 const EVENT_HOUR = 20;
 const ON_SALE_HOUR = 10;
-
-function createEpisodes(show: SampleShow, today: string): ProviderEpisode[] {
-  const createEpisode = (
-    season: number,
-    number: number | null,
-    title: string,
-    dayOffset: number,
-  ): ProviderEpisode => {
-    const airDate = addDays(today, dayOffset);
-    const airsAt = show.airHour ? getZonedInstant(airDate, show.airHour, SAMPLE_TIME_ZONE) : null;
-    return {
-      providerId: `${season}-${number ?? 'special'}`,
-      season,
-      number,
-      title,
-      airDate,
-      airsAt,
-    };
-  };
-  const intervalDays = show.isFullSeasonDrop ? 0 : 7;
-  const episodes = show.seasons.flatMap(([dayOffset, titles], seasonIndex) =>
-    titles
-      .split('|')
-      .map((title, index) =>
-        createEpisode(seasonIndex + 1, index + 1, title, dayOffset + index * intervalDays),
-      ),
-  );
-  if (show.special) {
-    episodes.push(createEpisode(1, null, show.special.title, show.special.dayOffset));
-  }
-  return episodes;
-}
 
 function createShow(options: SampleOptions, show: SampleShow, linkId: number): ProviderItem {
   const { announcedSeasonDate, seasons } = show;
@@ -73,7 +42,7 @@ function createShow(options: SampleOptions, show: SampleShow, linkId: number): P
     ],
     subtitle: show.network,
     lifecycle: show.lifecycle,
-    episodes: createEpisodes(show, options.today),
+    episodes: createSampleEpisodes(options, show),
     releases: seasonDates.map((date) => ({
       type: 'season',
       season: seasons.length + 1,
@@ -181,9 +150,11 @@ function createCreatorEntries(options: SampleOptions, sample: SampleCreator): Pr
 /** Returns every sample item and creator, all of them invented. */
 export function createSampleCatalog(options: SampleOptions): ProviderEntry[] {
   return [
-    ...SAMPLE_SHOWS.map((show, index) => createShow(options, show, FIRST_SHOW_ID + index)),
+    ...[...SAMPLE_SHOWS, LONG_RUNNING_SHOW].map((show, index) =>
+      createShow(options, show, FIRST_SHOW_ID + index),
+    ),
     ...SAMPLE_MOVIES.map((movie, index) => createMovie(options, movie, FIRST_MOVIE_ID + index)),
     ...SAMPLE_GAMES.map((game, index) => createGame(options, game, FIRST_GAME_ID + index)),
     ...SAMPLE_CREATORS.flatMap((creator) => createCreatorEntries(options, creator)),
-  ];
+  ].map((entry) => (entry.targetType === 'item' ? addSampleFacts(entry) : entry));
 }

@@ -18,7 +18,7 @@ export const SAMPLE_MOVIES: SampleMovie[] = [
   },
   {
     title: 'Perihelion',
-    genre: 'Science fiction',
+    genre: 'Science fiction, Thriller',
     runtimeMinutes: 127,
     synopsis:
       'The crew of a solar probe has one pass around the sun to repair its shield, and fuel to bring only half of them home.',

@@ -16,7 +16,7 @@ export interface SampleShow extends SampleItem {
 export const SAMPLE_SHOWS: SampleShow[] = [
   {
     title: 'The Salt Line',
-    genre: 'Mystery',
+    genre: 'Mystery, Drama',
     network: 'Harbour One',
     synopsis:
       'A detective returns to the tidal village she fled as a girl when the lighthouse keeper vanishes, leaving the lamp lit and the door bolted from inside.',
@@ -48,7 +48,7 @@ export const SAMPLE_SHOWS: SampleShow[] = [
   },
   {
     title: 'Black Pine County',
-    genre: 'Crime',
+    genre: 'Crime, Drama',
     network: 'Northlight',
     synopsis:
       'A forest ranger and a disgraced sheriff work the cases that the logging company would rather leave under the snow.',
@@ -88,7 +88,7 @@ export const SAMPLE_SHOWS: SampleShow[] = [
   },
   {
     title: 'Crown of Ash',
-    genre: 'Fantasy',
+    genre: 'Fantasy, Adventure',
     network: 'Lumen+',
     synopsis:
       'The volcano that crowns each ruler of Veyra has chosen a kitchen girl, and three royal houses mean to correct its mistake.',
@@ -176,3 +176,18 @@ export const SAMPLE_SHOWS: SampleShow[] = [
     seasons: [],
   },
 ];
+
+const LONG_RUN_SEASON_COUNT = 26;
+const LONG_RUN_TITLES = Array.from({ length: 40 }, (_, index) => `Week ${index + 1}`).join('|');
+
+/** Has 1,040 episodes and no artwork. No sample account follows it. */
+export const LONG_RUNNING_SHOW: SampleShow = {
+  title: 'Ashby Wharf',
+  genre: 'Soap, Drama',
+  network: 'Channel Nine',
+  synopsis: 'Three families, one canal basin and a pub that has burned down four times.',
+  seasons: Array.from({ length: LONG_RUN_SEASON_COUNT }, (_, index) => [
+    (index + 1 - LONG_RUN_SEASON_COUNT) * 364 - 120,
+    LONG_RUN_TITLES,
+  ]),
+};

@@ -62,10 +62,17 @@ it('creates the accounts without titles for real providers', async () => {
   expect(await countSampleFollows(context, 'maya')).toBe(0);
 });
 
-it('has a sample item for each cover and a cover for each item', async () => {
+it.each([
+  ['covers', 'coverUrl'],
+  ['backdrops', 'backdropUrl'],
+  ['stills', 'stillUrl'],
+])('uses every image in %s', async (directoryName, fieldName) => {
   const { items } = await createFakeCatalogProvider((await startTestServer()).context);
 
-  expect(new Set(items.map((item) => path.basename(item.coverUrl)))).toEqual(
-    new Set(readdirSync(new URL('../catalog/covers', import.meta.url))),
+  const entries = items.flatMap((item) => [item, ...(item.episodes ?? [])]);
+  const urls = entries.flatMap((entry) => entry[fieldName] ?? []);
+
+  expect(new Set(urls.map((url) => path.basename(url)))).toEqual(
+    new Set(readdirSync(new URL(`../catalog/${directoryName}`, import.meta.url))),
   );
 });

@@ -4,6 +4,9 @@ export type Category = (typeof CATEGORIES)[number];
 export const CREATOR_KINDS = ['author', 'artist', 'performer'] as const;
 export type CreatorKind = (typeof CREATOR_KINDS)[number];
 
+export const CREDIT_KINDS = ['cast', 'crew', 'studio'] as const;
+export type CreditKind = (typeof CREDIT_KINDS)[number];
+
 export const TARGET_TYPES = ['item', 'creator'] as const;
 export type TargetType = (typeof TARGET_TYPES)[number];
 

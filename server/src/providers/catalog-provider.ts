@@ -2,6 +2,7 @@ import type { Episode, Item } from '../database/models/catalog.js';
 import type {
   Category,
   CreatorKind,
+  CreditKind,
   ItemLifecycle,
   LinkKind,
   ReleaseType,
@@ -27,7 +28,37 @@ export interface ProviderRelease {
   season?: number;
 }
 
-export type ProviderEpisode = Omit<Episode, 'id' | 'itemId' | 'deletedAt'>;
+export type ProviderEpisode = Pick<
+  Episode,
+  'providerId' | 'season' | 'number' | 'title' | 'airDate' | 'airsAt'
+> &
+  Partial<Pick<Episode, 'stillUrl' | 'runtimeMinutes' | 'summary'>>;
+
+export interface ProviderAgeRating {
+  /** ISO 3166-1 alpha-2 code. */
+  region: string;
+  /** As the region's board writes it, for example "12A". */
+  rating: string;
+}
+
+export interface ProviderItemCredit {
+  kind: CreditKind;
+  /** The id of the person or studio. */
+  externalId: ExternalId;
+  name: string;
+  /** A character, or a job such as "Director", "Creator" or "Developer". One credit per role. */
+  role?: string;
+  imageUrl?: string;
+}
+
+export interface ProviderSeries {
+  externalId?: ExternalId;
+  name: string;
+  /** Counts from 1. A novella between two books can be 1.5. */
+  position?: number;
+  itemCount?: number;
+  imageUrl?: string;
+}
 
 export interface ProviderLink {
   kind: LinkKind;
@@ -60,10 +91,19 @@ export interface ProviderItem {
   /** Tells namesakes apart: authors, artist, network, platforms or "venue, city". */
   subtitle?: string;
   coverUrl?: string;
+  /** 16:9 artwork without text. */
+  backdropUrl?: string;
   /** The item's page at the provider, for attribution. */
   sourceUrl?: string;
   year?: number;
-  genre?: string;
+  /** The main genre first. */
+  genres?: string[];
+  /** The audience's mean rating, from 0 to 10. */
+  score?: number;
+  ageRatings?: ProviderAgeRating[];
+  /** In billing order. */
+  credits?: ProviderItemCredit[];
+  series?: ProviderSeries;
   runtimeMinutes?: number;
   /** Plain text. */
   synopsis?: string;
@@ -100,7 +140,10 @@ export interface ProviderCreatorDetails {
 }
 
 /** What a provider adds to an item whose details come from another provider. */
-export type ProviderItemExtras = Pick<ProviderItem, 'externalIds' | 'links' | 'trailers'>;
+export type ProviderItemExtras = Pick<
+  ProviderItem,
+  'externalIds' | 'links' | 'trailers' | 'backdropUrl' | 'score' | 'ageRatings' | 'credits'
+>;
 
 export type ItemReference = Pick<ProviderItem, 'category' | 'externalIds' | 'title'>;
 export type CreatorReference = Pick<ProviderCreator, 'kind' | 'externalIds' | 'name'>;

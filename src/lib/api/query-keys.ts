@@ -19,6 +19,7 @@ export const QUERY_KEYS = {
   credits: ['credits'],
   /** Invalidating it refreshes the user store. */
   currentUser: ['currentUser'],
+  episodeDetails: ['episode-details'],
   eventLocations: ['event-locations'],
   feed: ['feed'],
   feedUnseenCount: ['feed-unseen-count'],

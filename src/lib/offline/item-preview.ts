@@ -12,6 +12,7 @@ const itemPreviewSchema = z.object({
   category: z.enum(CATEGORIES),
   title: z.string(),
   coverUrl: z.string().nullable(),
+  backdropUrl: z.string().nullable(),
 });
 
 type ItemPreview = z.output<typeof itemPreviewSchema>;
@@ -54,6 +55,12 @@ function createPartialDetails({
       .map((release) => ({ ...release, previousDate: null, previousDatePrecision: null })),
     hasDetails: false,
     genre: null,
+    score: null,
+    ageRating: null,
+    credits: [],
+    series: null,
+    omittedSeasons: [],
+    coViewerWatchedCounts: {},
     runtimeMinutes: null,
     synopsis: null,
     provider: '',

@@ -36,6 +36,7 @@ export function createBriefEntry(
     title,
     subtitle: null,
     coverUrl: null,
+    backdropUrl: null,
     ...createRelease(date),
     ...fields,
   };

@@ -1,6 +1,7 @@
 import type {
   Category,
   CreatorKind,
+  CreditKind,
   DatePrecision,
   ItemLifecycle,
   LinkKind,
@@ -47,10 +48,13 @@ export const CATALOG_TABLES = {
       provider: TEXT,
       detailsFetchedAt: allowNull(INTEGER),
       createdAt: INTEGER,
+      /** The main genres, joined by commas. */
       genre: allowNull(TEXT),
       runtimeMinutes: allowNull(INTEGER),
       sourceUrl: allowNull(TEXT),
       synopsis: allowNull(TEXT),
+      backdropUrl: allowNull(TEXT),
+      score: allowNull(REAL),
     },
     associations: {
       releases: hasMany('Release', 'itemId'),
@@ -120,6 +124,47 @@ export const CATALOG_TABLES = {
       /** Null unless the provider knows the real air time. */
       airsAt: allowNull(INTEGER),
       deletedAt: allowNull(INTEGER),
+      stillUrl: allowNull(TEXT),
+      runtimeMinutes: allowNull(INTEGER),
+      /** Plain text. */
+      summary: allowNull(TEXT),
+    },
+    associations: { item: belongsTo('Item', 'itemId') },
+  },
+  AgeRating: {
+    name: 'age_ratings',
+    columns: { itemId: TEXT_KEY, region: TEXT_KEY, rating: TEXT },
+    associations: { item: belongsTo('Item', 'itemId') },
+  },
+  /** `id` is the billing order. `source`, `type` and `externalId` identify the person or studio. */
+  ItemCredit: {
+    name: 'item_credits',
+    columns: {
+      id: SERIAL_KEY,
+      itemId: TEXT,
+      provider: TEXT,
+      kind: defineEnum<CreditKind>(),
+      name: TEXT,
+      role: allowNull(TEXT),
+      imageUrl: allowNull(TEXT),
+      source: TEXT,
+      type: TEXT,
+      externalId: TEXT,
+    },
+    associations: { item: belongsTo('Item', 'itemId') },
+  },
+  /** `source`, `type` and `externalId` identify the series, if its provider has an id for it. */
+  ItemSeries: {
+    name: 'item_series',
+    columns: {
+      itemId: TEXT_KEY,
+      name: TEXT,
+      position: allowNull(REAL),
+      itemCount: allowNull(INTEGER),
+      imageUrl: allowNull(TEXT),
+      source: allowNull(TEXT),
+      type: allowNull(TEXT),
+      externalId: allowNull(TEXT),
     },
     associations: { item: belongsTo('Item', 'itemId') },
   },

@@ -98,7 +98,7 @@ export function mapBookSummary(editions: Editions): ProviderItem {
     coverUrl: thumbnailUrl?.replace(/^http:/, 'https:').replace('&edge=curl', ''),
     sourceUrl: getPageUrl(first),
     year: getYear(first.publishedDate),
-    genre: first.categories?.[0],
+    genres: first.categories,
     synopsis: candidates.find((edition) => edition.description)?.description,
   };
 }

@@ -59,7 +59,7 @@ export function mapGame(game: Game): ProviderItem {
       `https://images.igdb.com/igdb/image/upload/t_cover_big_2x/${game.cover.image_id}.jpg`,
     sourceUrl: game.url,
     year: getYear(parsePartialDate(game.first_release_date)),
-    genre: game.genres?.[0]?.name,
+    genres: game.genres?.flatMap((genre) => genre?.name ?? []),
     synopsis: game.summary,
     lifecycle: isCanceled(game) ? 'canceled' : 'active',
     releases: mapGameReleases(game),

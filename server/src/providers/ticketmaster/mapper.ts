@@ -99,7 +99,7 @@ export function mapConcert([listing, ...otherListings]: ConcertListings): Provid
     coverUrl: pickImageUrl(listing.images),
     sourceUrl: listing.url,
     year: getYear(date),
-    genre: getGenre(listing.classifications),
+    genres: [getGenre(listing.classifications) ?? []].flat(),
     synopsis: listing.info,
     lifecycle: isCanceled(listing) ? 'canceled' : 'active',
     event: mapEventDetails(listing),

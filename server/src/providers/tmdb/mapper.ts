@@ -73,7 +73,7 @@ export function mapMovieSummary(movie: MovieSummary, imdbId?: string): ProviderI
 export function mapMovieDetails(movie: Movie): ProviderItem {
   return {
     ...mapMovieSummary(movie, movie.imdb_id),
-    genre: movie.genres?.[0]?.name,
+    genres: movie.genres?.flatMap((genre) => genre?.name ?? []),
     runtimeMinutes: movie.runtime,
     lifecycle: movie.status === 'Canceled' ? 'canceled' : 'active',
     releases: mapMovieReleases(movie),

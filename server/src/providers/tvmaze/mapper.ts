@@ -33,7 +33,7 @@ export function mapShowSummary(show: Show): ProviderItem {
     coverUrl: show.image?.medium ?? show.image?.original,
     sourceUrl: show.url,
     year: getYear(show.premiered),
-    genre: show.genres?.[0],
+    genres: show.genres,
     runtimeMinutes: show.runtime ?? show.averageRuntime,
     synopsis: show.summary,
     lifecycle: show.status === 'Ended' ? 'ended' : 'active',

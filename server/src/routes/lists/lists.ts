@@ -11,6 +11,7 @@ import { calendarEventSchema, calendarExportSchema } from '../../modules/lists/c
 import { exportCalendar } from '../../modules/lists/calendar/service.js';
 import { getCreatorDetails } from '../../modules/lists/creators/queries.js';
 import { creatorDetailsSchema } from '../../modules/lists/creators/schemas.js';
+import { listEpisodeDetails } from '../../modules/lists/item-details/episode-queries.js';
 import { getItemDetails } from '../../modules/lists/item-details/queries.js';
 import { getMyListPage } from '../../modules/lists/my-list/queries.js';
 import { myListQuerySchema, myListSchema } from '../../modules/lists/my-list/schemas.js';
@@ -31,7 +32,12 @@ import { getCountdown, getWidgetSchedule } from '../../modules/lists/widgets/que
 import { countdownSchema, widgetScheduleSchema } from '../../modules/lists/widgets/schemas.js';
 import { getWeeklyBrief } from '../../modules/reports/weekly-brief/queries.js';
 import { weeklyBriefSchema } from '../../modules/reports/weekly-brief/schemas.js';
-import { itemDetailsSchema, itemSummarySchema } from '../../modules/tracking/items/schemas.js';
+import {
+  episodeDetailsQuerySchema,
+  episodeDetailsSchema,
+  itemDetailsSchema,
+  itemSummarySchema,
+} from '../../modules/tracking/items/schemas.js';
 import { defineRoute, type Route } from '../route.js';
 
 const POPULAR_ITEM_COUNT = 20;
@@ -120,6 +126,18 @@ export const listRoutes: Route[] = [
       const { id } = await ensureDetails(context, { targetType: 'item', id: params.id });
       return getItemDetails(context.database, viewer, id);
     },
+  }),
+  defineRoute({
+    operationId: 'listEpisodeDetails',
+    summary: 'List the stills, runtimes and summaries of one season',
+    method: 'get',
+    path: '/items/{id}/episode-details',
+    params: idParamsSchema,
+    query: episodeDetailsQuerySchema,
+    response: z.object({ episodes: z.array(episodeDetailsSchema) }),
+    handle: async ({ context, params, query }) => ({
+      episodes: await listEpisodeDetails(context.database, params.id, query.season),
+    }),
   }),
   defineRoute({
     operationId: 'getMyList',

@@ -1,5 +1,5 @@
 import { groupBy } from '../../lib/collections.js';
-import type { EpisodeDetails, ItemDetails } from '../../modules/tracking/items/schemas.js';
+import type { ListedEpisode, ItemDetails } from '../../modules/tracking/items/schemas.js';
 import {
   formatDay,
   formatEpisodeCode,
@@ -21,7 +21,7 @@ interface EpisodeQuery {
   isPersonal: boolean;
 }
 
-interface EpisodeRow extends Pick<EpisodeDetails, 'id' | 'number' | 'title'> {
+interface EpisodeRow extends Pick<ListedEpisode, 'id' | 'number' | 'title'> {
   day: string;
   time: string | null;
   daysUntil: number | null;
@@ -35,7 +35,7 @@ interface EpisodeList {
   toast: Toast | null;
 }
 
-function getSeasonKey({ season, number }: Pick<EpisodeDetails, 'season' | 'number'>): string {
+function getSeasonKey({ season, number }: Pick<ListedEpisode, 'season' | 'number'>): string {
   return number === null ? SPECIALS_KEY : String(season);
 }
 
@@ -43,7 +43,7 @@ function createItemPath(itemId: string, query: QueryValues, anchor = 'episodes')
   return `${createPath(`/titles/${itemId}`, query)}#${anchor}`;
 }
 
-function createEpisodeAction(itemId: string, episode: EpisodeDetails): Action {
+function createEpisodeAction(itemId: string, episode: ListedEpisode): Action {
   const { id, season, number, title, isDone } = episode;
   const returnTo = createItemPath(itemId, { season: getSeasonKey(episode) }, id);
   const name = number === null ? title : formatEpisodeCode(season, number);
@@ -55,11 +55,7 @@ function createEpisodeAction(itemId: string, episode: EpisodeDetails): Action {
   };
 }
 
-function createEpisodeRow(
-  itemId: string,
-  episode: EpisodeDetails,
-  viewer: LabelViewer,
-): EpisodeRow {
+function createEpisodeRow(itemId: string, episode: ListedEpisode, viewer: LabelViewer): EpisodeRow {
   const { id, number, title, date, time, isDone } = episode;
   const daysUntil = getDaysUntil({ date, datePrecision: 'day' }, viewer.today);
   const isUpcoming = daysUntil !== null && daysUntil > 0;
@@ -77,7 +73,7 @@ function createEpisodeRow(
 function createSeasonActions(
   item: ItemDetails,
   season: string,
-  episodes: EpisodeDetails[],
+  episodes: ListedEpisode[],
   today: string,
 ): Action[] {
   const unmarked = episodes.filter(({ date, isDone }) => !isDone && date !== null && date <= today);

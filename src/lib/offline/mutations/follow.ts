@@ -54,6 +54,7 @@ function createSummary(target: FollowTarget, isFollowed: boolean): FollowTarget 
     category,
     title,
     coverUrl,
+    backdropUrl: target.backdropUrl,
     year,
     lifecycle,
     status,
@@ -144,12 +145,12 @@ function insertByDate(
 }
 
 function addBriefItem(brief: Brief, item: ItemSummary): Brief {
-  const { id: itemId, category, title, subtitle, coverUrl } = item;
+  const { id: itemId, category, title, subtitle, coverUrl, backdropUrl } = item;
   const result = { ...brief };
   for (const release of [item.latestRelease, item.nextRelease]) {
     const section = release && getSectionName(release, brief.today);
     if (!release || !section) continue;
-    const entry = { ...release, itemId, category, title, subtitle, coverUrl };
+    const entry = { ...release, itemId, category, title, subtitle, coverUrl, backdropUrl };
     result[section] = insertByDate(brief[section], entry, section);
   }
   return result;

@@ -15,7 +15,7 @@ export interface CalendarEpisode {
 
 /** A release on an exact local day. A show has one per day, however many episodes air. */
 export interface CalendarEntry {
-  item: Pick<Item, 'id' | 'category' | 'title' | 'subtitle' | 'coverUrl'>;
+  item: Pick<Item, 'id' | 'category' | 'title' | 'subtitle' | 'coverUrl' | 'backdropUrl'>;
   release: Release;
   /** The local day. */
   date: string;
@@ -36,8 +36,8 @@ export function createCalendarEntries(
   source: CalendarSource,
   { region, timeZone }: CalendarLocale,
 ): CalendarEntry[] {
-  const { id, category, title, subtitle, coverUrl } = source;
-  const item = { id, category, title, subtitle, coverUrl };
+  const { id, category, title, subtitle, coverUrl, backdropUrl } = source;
+  const item = { id, category, title, subtitle, coverUrl, backdropUrl };
 
   const episodeEntriesByDate = new Map<string, CalendarEntry>();
   for (const episode of source.episodes.toSorted(compareEpisodes)) {

@@ -17,7 +17,7 @@ export function selectScheduleSources(
     `SELECT json_group_array(json_object(
        'id', id, 'category', category, 'lifecycle', lifecycle, 'title', title,
        'normalizedTitle', normalized_title, 'subtitle', subtitle, 'coverUrl', cover_url,
-       'year', year, 'localTime', local_time, 'startsAt', starts_at,
+       'backdropUrl', backdrop_url, 'year', year, 'localTime', local_time, 'startsAt', starts_at,
        'detailsFetchedAt', details_fetched_at,
        'releases', (
          SELECT json_group_array(json_object('type', type, 'region', region, 'platform', platform,
@@ -66,7 +66,8 @@ export function selectCalendarSources(
   return database.selectJson(
     `SELECT json_group_array(json_object(
        'id', id, 'category', category, 'lifecycle', lifecycle, 'title', title,
-       'subtitle', subtitle, 'coverUrl', cover_url, 'localTime', local_time, 'startsAt', starts_at,
+       'subtitle', subtitle, 'coverUrl', cover_url, 'backdropUrl', backdrop_url,
+       'localTime', local_time, 'startsAt', starts_at,
        'releases', (
          SELECT json_group_array(json_object('type', type, 'region', region, 'platform', platform,
            'season', season, 'date', date, 'datePrecision', date_precision))

@@ -14,7 +14,15 @@ import type { ItemStatus, Release, Schedule } from './schemas.js';
 
 type ListedItem = Pick<
   Item,
-  'id' | 'category' | 'lifecycle' | 'title' | 'normalizedTitle' | 'subtitle' | 'coverUrl' | 'year'
+  | 'id'
+  | 'category'
+  | 'lifecycle'
+  | 'title'
+  | 'normalizedTitle'
+  | 'subtitle'
+  | 'coverUrl'
+  | 'backdropUrl'
+  | 'year'
 >;
 
 export interface ScheduledItem extends ListedItem, Schedule {
@@ -117,5 +125,5 @@ export function createScheduledItem(source: ScheduleSource, viewer: Viewer): Sch
   const getSchedule = category === 'tv' ? getShowSchedule : getNonEpisodicSchedule;
   const hasSchedule =
     source.detailsFetchedAt !== null || source.releases.some(({ date }) => date !== null);
-  return { hasSchedule, ...item, ...getSchedule(source, viewer) };
+  return { hasSchedule, ...item, backdropUrl: source.backdropUrl, ...getSchedule(source, viewer) };
 }

@@ -48,6 +48,9 @@ export function createEpisodeRows(
   const uniqueEpisodes = [...new Map(episodes.map((row) => [row.providerId, row])).values()];
   const matches = matchEpisodes(storedEpisodes, uniqueEpisodes);
   const listedRows = uniqueEpisodes.map((episode) => ({
+    stillUrl: null,
+    runtimeMinutes: null,
+    summary: null,
     ...episode,
     id: matches.get(episode)?.id ?? randomUUID(),
     itemId,

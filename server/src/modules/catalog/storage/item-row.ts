@@ -2,7 +2,10 @@ import type { Item } from '../../../database/models/catalog.js';
 import type { ItemLifecycle } from '../../../lib/catalog-enums.js';
 import { normalizeText } from '../../../lib/text.js';
 import type { EventDetails, ProviderItem } from '../../../providers/catalog-provider.js';
+import { joinLabels } from '../../../providers/mapping.js';
 import { createFieldPicker, type EntrySource } from './entry-source.js';
+
+const MAX_GENRE_COUNT = 3;
 
 export type IdentifiedItem = ProviderItem & { id: string };
 
@@ -55,9 +58,11 @@ export function createItemRow(
     provider: stored?.provider ?? provider,
     detailsFetchedAt: isComplete ? now : (stored?.detailsFetchedAt ?? null),
     createdAt: stored?.createdAt ?? now,
-    genre: pickField(stored?.genre, entry.genre),
+    genre: pickField(stored?.genre, joinLabels(entry.genres?.slice(0, MAX_GENRE_COUNT) ?? [])),
     runtimeMinutes: pickField(stored?.runtimeMinutes, entry.runtimeMinutes),
     sourceUrl: isOwnProvider ? pickField(stored?.sourceUrl, entry.sourceUrl) : stored.sourceUrl,
     synopsis: pickField(stored?.synopsis, entry.synopsis),
+    backdropUrl: pickField(stored?.backdropUrl, entry.backdropUrl),
+    score: pickField(stored?.score, entry.score),
   };
 }

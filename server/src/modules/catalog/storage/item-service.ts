@@ -8,6 +8,7 @@ import type { ProviderItem } from '../../../providers/catalog-provider.js';
 import { updateMaxReleaseDates } from '../releases/releases-sql.js';
 import { storeCreators } from './creator-service.js';
 import { stripNul, type EntrySource } from './entry-source.js';
+import { storeItemFacts } from './fact-service.js';
 import { identifyEntries } from './identity-service.js';
 import type { IdentifiedItem } from './item-row.js';
 import { createItemUpdate, type ItemUpdate } from './item-update.js';
@@ -93,6 +94,7 @@ export async function storeItems(
   await writeUpdates(database, provider, updates);
   const survivingCreatorIds = await linkCreators(context, provider, entries);
   await updateMaxReleaseDates(database, itemIds);
+  await storeItemFacts(database, provider, entries);
   await storeLinks(database, provider, entries);
   if (source.depth !== 'summary') {
     const fetches = entries.map(({ id }) => ({ targetId: id, provider }));

@@ -62,7 +62,15 @@ export function createItemUpdate(
   const { releases = [], episodes = [], fetchedProviders = [] } = before ?? {};
   const isSuperseded = source.depth === 'summary' && fetchedProviders.length > 0;
   const entry = isSuperseded
-    ? { ...receivedEntry, releases: [], episodes: [], links: [], trailers: [] }
+    ? {
+        ...receivedEntry,
+        releases: [],
+        episodes: [],
+        links: [],
+        trailers: [],
+        credits: [],
+        series: undefined,
+      }
     : receivedEntry;
 
   const changedReleases = getChangedReleases(entry, releases, source.provider, now);
@@ -86,8 +94,8 @@ export function isAffectingAlerts(update: ItemUpdate): boolean {
     changedReleases !== null ||
     changedEpisodes.length > 0 ||
     !isDeepStrictEqual(
-      { ...before?.item, detailsFetchedAt: 0 },
-      { ...after.item, detailsFetchedAt: 0 },
+      { ...before?.item, score: 0, detailsFetchedAt: 0 },
+      { ...after.item, score: 0, detailsFetchedAt: 0 },
     )
   );
 }

@@ -28,6 +28,9 @@ export const CATALOG_REFERENCES: CatalogReference[] = [
   { model: 'ProviderFetch', attribute: 'targetId', uniqueWith: ['provider'], isPrunable: true },
   { model: 'Release', attribute: 'itemId', isPrunable: true },
   { model: 'CatalogChange', attribute: 'itemId', isPrunable: true },
+  { model: 'AgeRating', attribute: 'itemId', uniqueWith: ['region'], isPrunable: true },
+  { model: 'ItemCredit', attribute: 'itemId', isPrunable: true },
+  { model: 'ItemSeries', attribute: 'itemId', uniqueWith: [], isPrunable: true },
   { model: 'Trailer', attribute: 'itemId', uniqueWith: ['url'], isPrunable: true },
   {
     model: 'CreatorItem',

@@ -12,8 +12,8 @@ import type { Brief, BriefEntry } from './schemas.js';
 import { createBriefSections, type SectionRow } from './sections.js';
 
 export function createBriefEntry(item: ItemLabel, release: Release): BriefEntry {
-  const { id, category, title, subtitle, coverUrl } = item;
-  return { itemId: id, category, title, subtitle, coverUrl, ...release };
+  const { id, category, title, subtitle, coverUrl, backdropUrl } = item;
+  return { itemId: id, category, title, subtitle, coverUrl, backdropUrl, ...release };
 }
 
 /** Providers leave much of a back catalog undated, so a creator's work needs a date to appear. */

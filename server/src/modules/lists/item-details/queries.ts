@@ -3,7 +3,6 @@ import { HttpError } from '../../../http/errors.js';
 import { formatInstant } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { listRegionalReleases } from '../../catalog/releases/queries.js';
-import { localizeAirTime } from '../../catalog/releases/release.js';
 import { getCoViewersByItemId } from '../../social/viewing-groups/queries.js';
 import { getFollowOptions } from '../../tracking/follows/queries.js';
 import {
@@ -12,42 +11,12 @@ import {
   listItemSummaries,
   listLinks,
 } from '../../tracking/items/queries.js';
-import type { CreatorSummary, EpisodeDetails, ItemDetails } from '../../tracking/items/schemas.js';
+import type { CreatorSummary, ItemDetails } from '../../tracking/items/schemas.js';
 import { addSearchLinks } from '../../tracking/items/search-links.js';
 import { getProgressByItemId } from '../../tracking/progress/queries.js';
 import { addPreviousDates } from '../catalog-changes/queries.js';
-
-/** Returns the episodes in viewing order, followed by the specials. */
-async function listEpisodes(
-  { models }: Database,
-  { userId, timeZone }: Viewer,
-  itemId: string,
-): Promise<EpisodeDetails[]> {
-  const [episodes, marks] = await Promise.all([
-    models.Episode.findAll({
-      attributes: ['id', 'season', 'number', 'title', 'airDate', 'airsAt'],
-      where: { itemId, deletedAt: null },
-      order: ['season', 'number', 'airDate'],
-      raw: true,
-    }),
-    models.EpisodeMark.findAll({
-      attributes: ['episodeId'],
-      where: { userId, itemId, isDone: true },
-      raw: true,
-    }),
-  ]);
-  const doneEpisodeIds = new Set(marks.map(({ episodeId }) => episodeId));
-  return episodes
-    .sort((left, right) => Number(left.number === null) - Number(right.number === null))
-    .map(({ id, season, number, title, airDate, airsAt }) => ({
-      id,
-      season,
-      number,
-      title,
-      isDone: doneEpisodeIds.has(id),
-      ...localizeAirTime({ airDate, airsAt }, timeZone),
-    }));
-}
+import { getCoViewerWatchedCounts, listEpisodes } from './episode-queries.js';
+import { getItemFacts } from './fact-queries.js';
 
 async function listCreators(
   database: Database,
@@ -82,6 +51,7 @@ export async function getItemDetails(
     trailer,
     creators,
     episodes,
+    facts,
   ] = await Promise.all([
     listItemSummaries(database, viewer, [itemId]),
     getProgressByItemId(database, viewer, [itemId]),
@@ -92,26 +62,32 @@ export async function getItemDetails(
     database.models.Trailer.findOne({ where: { itemId }, order: [['id', 'DESC']] }),
     listCreators(database, viewer, itemId),
     listEpisodes(database, viewer, itemId),
+    getItemFacts(database, itemId, region),
   ]);
   const progress = progressByItemId.get(itemId);
   if (!summary || !progress) throw new HttpError('not_found', `No item has id ${itemId}`);
 
+  const coViewers = coViewersByItemId[itemId] ?? [];
   return {
     ...summary,
+    ...facts,
     ...followOptions,
     hasDetails: item.detailsFetchedAt !== null,
     genre: item.genre,
+    score: item.score,
     runtimeMinutes: item.runtimeMinutes,
     synopsis: item.synopsis,
     provider: item.provider,
     sourceUrl: item.sourceUrl,
     trailerUrl: trailer?.url ?? null,
     progress,
-    coViewers: coViewersByItemId[itemId] ?? [],
+    coViewers,
+    coViewerWatchedCounts: await getCoViewerWatchedCounts(database, viewer, itemId, coViewers),
     creators,
     links: addSearchLinks(links, item.category, [item.title, item.subtitle], region),
     onSaleAt: item.onSaleAt === null ? null : formatInstant(item.onSaleAt),
     releases: await addPreviousDates(database, viewer, itemId, releases),
     episodes,
+    omittedSeasons: [],
   };
 }

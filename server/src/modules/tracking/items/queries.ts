@@ -17,6 +17,7 @@ export const ITEM_LABEL_ATTRIBUTES = [
   'title',
   'subtitle',
   'coverUrl',
+  'backdropUrl',
 ] satisfies (keyof ItemLabel)[];
 
 /** Names no release, so that an item whose dates are not fetched never reads "Date TBA". */
@@ -36,12 +37,14 @@ export function presentItemSummary(
   isFollowed: boolean,
   viewer: Viewer,
 ): ItemSummary {
-  const { id, category, title, subtitle, coverUrl, year, lifecycle, hasSchedule } = item;
+  const { id, category, title, subtitle, coverUrl, backdropUrl, year, lifecycle, hasSchedule } =
+    item;
   const { status, latestRelease, nextRelease } = hasSchedule
     ? item
     : createPlaceholderSchedule(year, viewer);
   const schedule = { hasSchedule, status, latestRelease, nextRelease };
-  return { id, category, title, subtitle, coverUrl, year, lifecycle, isFollowed, ...schedule };
+  const label = { id, category, title, subtitle, coverUrl, backdropUrl };
+  return { ...label, year, lifecycle, isFollowed, ...schedule };
 }
 
 /** Returns the labels in the order of `itemIds`, skipping unknown ids. */

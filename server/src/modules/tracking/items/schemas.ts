@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 import { categorySchema, dateSchema, idSchema, instantSchema } from '../../../http/schemas.js';
-import { CREATOR_KINDS, ITEM_LIFECYCLES, LINK_KINDS } from '../../../lib/catalog-enums.js';
+import {
+  CREATOR_KINDS,
+  CREDIT_KINDS,
+  ITEM_LIFECYCLES,
+  LINK_KINDS,
+} from '../../../lib/catalog-enums.js';
 import { followOptionsSchema } from '../follows/schemas.js';
 import { progressSchema } from '../progress/schemas.js';
 import {
@@ -21,6 +26,7 @@ export const itemLabelSchema = z
       .nullable()
       .meta({ description: 'Authors, artist, network, platforms or venue.' }),
     coverUrl: z.string().nullable(),
+    backdropUrl: z.string().nullable().meta({ description: '16:9 artwork without text.' }),
   })
   .meta({ id: 'ItemLabel' });
 export type ItemLabel = z.output<typeof itemLabelSchema>;
@@ -72,7 +78,54 @@ const episodeSchema = z
     isDone: z.boolean(),
   })
   .meta({ id: 'Episode' });
-export type EpisodeDetails = z.output<typeof episodeSchema>;
+export type ListedEpisode = z.output<typeof episodeSchema>;
+
+export const episodeDetailsSchema = z
+  .object({
+    id: idSchema,
+    stillUrl: z.string().nullable(),
+    runtimeMinutes: z.int().nullable(),
+    summary: z.string().nullable(),
+  })
+  .meta({ id: 'EpisodeDetails' });
+export type EpisodeDetails = z.output<typeof episodeDetailsSchema>;
+
+const seasonParameterSchema = z.coerce.number().int().min(0).optional();
+
+export const itemQuerySchema = z.object({
+  season: seasonParameterSchema.meta({ description: 'A season that must not be omitted.' }),
+});
+
+export const episodeDetailsQuerySchema = z.object({
+  season: seasonParameterSchema.meta({ description: 'Absent for the specials.' }),
+});
+
+const omittedSeasonSchema = z
+  .object({
+    season: z.int(),
+    ...progressSchema.pick({ airedCount: true, watchedCount: true, nextEpisode: true }).shape,
+  })
+  .meta({ id: 'OmittedSeason' });
+export type OmittedSeason = z.output<typeof omittedSeasonSchema>;
+
+const itemCreditSchema = z
+  .object({
+    kind: z.enum(CREDIT_KINDS).meta({ id: 'CreditKind' }),
+    name: z.string(),
+    roles: z.array(z.string()).meta({ description: 'Characters or jobs.' }),
+    imageUrl: z.string().nullable(),
+  })
+  .meta({ id: 'ItemCredit' });
+export type ItemCredit = z.output<typeof itemCreditSchema>;
+
+const itemSeriesSchema = z
+  .object({
+    name: z.string(),
+    position: z.number().nullable(),
+    itemCount: z.int().nullable(),
+    imageUrl: z.string().nullable(),
+  })
+  .meta({ id: 'ItemSeries' });
 
 const itemReleaseSchema = z
   .object({
@@ -89,7 +142,11 @@ export const itemDetailsSchema = z
     ...itemSummarySchema.shape,
     ...followOptionsSchema.shape,
     hasDetails: z.boolean().meta({ description: 'False until the provider has answered once.' }),
-    genre: z.string().nullable(),
+    genre: z.string().nullable().meta({ description: 'Up to three genres, joined by commas.' }),
+    score: z.number().nullable().meta({ description: 'The audience’s rating, from 0 to 10.' }),
+    ageRating: z.string().nullable().meta({ description: 'For the user’s region.' }),
+    credits: z.array(itemCreditSchema).meta({ description: 'In billing order.' }),
+    series: itemSeriesSchema.nullable(),
     runtimeMinutes: z.int().nullable(),
     synopsis: z.string().nullable(),
     provider: z.string(),
@@ -102,8 +159,14 @@ export const itemDetailsSchema = z
       .meta({ description: 'For the user’s region, in date order.' }),
     links: z.array(linkSchema),
     episodes: z.array(episodeSchema).meta({ description: 'In viewing order, specials last.' }),
+    omittedSeasons: z
+      .array(omittedSeasonSchema)
+      .meta({ description: 'The past seasons of a long show that `episodes` leaves out.' }),
     progress: progressSchema,
     coViewers: z.array(personSchema),
+    coViewerWatchedCounts: z
+      .record(z.string(), z.int())
+      .meta({ description: 'The `watchedCount` of each co-viewer, by user id.' }),
   })
   .meta({ id: 'ItemDetails' });
 export type ItemDetails = z.output<typeof itemDetailsSchema>;

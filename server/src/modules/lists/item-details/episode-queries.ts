@@ -1,0 +1,99 @@
+import { Op } from 'sequelize';
+
+import type { Database } from '../../../database/database.js';
+import type { Viewer } from '../../../lib/viewer.js';
+import { localizeAirTime } from '../../catalog/releases/release.js';
+import { getFollowOptions } from '../../tracking/follows/queries.js';
+import { getItem } from '../../tracking/items/queries.js';
+import type { EpisodeDetails, ListedEpisode } from '../../tracking/items/schemas.js';
+
+/** Returns the episodes in viewing order, followed by the specials. */
+export async function listEpisodes(
+  { models }: Database,
+  { userId, timeZone }: Viewer,
+  itemId: string,
+): Promise<ListedEpisode[]> {
+  const [episodes, marks] = await Promise.all([
+    models.Episode.findAll({
+      attributes: ['id', 'season', 'number', 'title', 'airDate', 'airsAt'],
+      where: { itemId, deletedAt: null },
+      order: ['season', 'number', 'airDate'],
+      raw: true,
+    }),
+    models.EpisodeMark.findAll({
+      attributes: ['episodeId'],
+      where: { userId, itemId, isDone: true },
+      raw: true,
+    }),
+  ]);
+  const doneEpisodeIds = new Set(marks.map(({ episodeId }) => episodeId));
+  return episodes
+    .sort((left, right) => Number(left.number === null) - Number(right.number === null))
+    .map(({ id, season, number, title, airDate, airsAt }) => ({
+      id,
+      season,
+      number,
+      title,
+      isDone: doneEpisodeIds.has(id),
+      ...localizeAirTime({ airDate, airsAt }, timeZone),
+    }));
+}
+
+/** Returns the details of the regular episodes of `season`, or without one those of the specials. */
+export async function listEpisodeDetails(
+  database: Database,
+  itemId: string,
+  season: number | undefined,
+): Promise<EpisodeDetails[]> {
+  await getItem(database, itemId);
+  const position = season === undefined ? { number: null } : { season, number: { [Op.not]: null } };
+  return database.models.Episode.findAll({
+    attributes: ['id', 'stillUrl', 'runtimeMinutes', 'summary'],
+    where: { itemId, deletedAt: null, ...position },
+    raw: true,
+  });
+}
+
+/** With a private follow, the co-viewer's own marks are left out, because they would reveal it. */
+async function countCoViewerMarks(
+  database: Database,
+  { now, today }: Viewer,
+  itemId: string,
+  userId: string,
+): Promise<number> {
+  const { isPrivate } = await getFollowOptions(database, userId, {
+    targetType: 'item',
+    id: itemId,
+  });
+  return database.models.EpisodeMark.count({
+    where: {
+      userId,
+      itemId,
+      isDone: true,
+      ...(isPrivate && { markedByUserId: { [Op.ne]: userId } }),
+    },
+    include: {
+      association: 'episode',
+      where: {
+        deletedAt: null,
+        number: { [Op.not]: null },
+        [Op.or]: [{ airsAt: { [Op.lte]: now } }, { airsAt: null, airDate: { [Op.lte]: today } }],
+      },
+    },
+  });
+}
+
+/** Counts, by user id, the marks of `coViewers` on the episodes that have aired for `viewer`. */
+export async function getCoViewerWatchedCounts(
+  database: Database,
+  viewer: Viewer,
+  itemId: string,
+  coViewers: { id: string }[],
+): Promise<Record<string, number>> {
+  const entries = await Promise.all(
+    coViewers.map(
+      async ({ id }) => [id, await countCoViewerMarks(database, viewer, itemId, id)] as const,
+    ),
+  );
+  return Object.fromEntries(entries);
+}
