@@ -59,7 +59,7 @@ await seedDatabase(context, fakeProvider);
 const jobRunner = createJobRunner(context, jobs);
 
 // The browser preview has its own origin, which only the dev entry allows.
-const app = express().use(cors());
+const app = express().use(cors({ exposedHeaders: 'Server-Time' }));
 app.use('/dev', express.json());
 app.use('/dev', createAccountRoutes(context));
 if (fakeProvider) app.use('/dev', createCatalogRoutes(context, fakeProvider, jobRunner));

@@ -16,6 +16,7 @@ import { progressCheckpointsMigration } from './0015-progress-checkpoints.js';
 import { itemRevisionsMigration } from './0016-item-revisions.js';
 import { plainSchemaMigration } from './0017-plain-schema.js';
 import { itemFactsMigration } from './0018-item-facts.js';
+import { rowChangesMigration } from './0019-row-changes.js';
 import type { Migration } from './migration.js';
 
 /** In order of application. A released migration is never edited; a change is a new entry. */
@@ -38,4 +39,5 @@ export const migrations: Migration[] = [
   itemRevisionsMigration,
   plainSchemaMigration,
   itemFactsMigration,
+  rowChangesMigration,
 ];

@@ -135,6 +135,10 @@ export function markEpisodes(user, episodes, fields = {}) {
     .send(buildMutation(user, { episodeIds, isDone: true, ...fields }));
 }
 
+export function undoMutation(user, mutationId: string) {
+  return user.api.post(`/mutations/${mutationId}/undo`);
+}
+
 /** Creates an item from `options` (see `createItem`) that `user` follows. */
 export async function createFollowedItem(user, options = {}) {
   const item = await createItem(user.server, options);

@@ -3,6 +3,11 @@ import type { Database } from '../database/database.js';
 import type { Mutation } from '../http/schemas.js';
 import { resetNextAlertAt } from '../modules/accounts/users/service.js';
 import { listGroupMembers } from '../modules/social/viewing-groups/queries.js';
+import {
+  openMutation,
+  replanAffectedUsers,
+  setMutationState,
+} from '../modules/tracking/mutations/mutations-sql.js';
 
 /**
  * The transaction of a command that changes a user's follows, marks, locations, settings or plan.
@@ -23,21 +28,23 @@ export function runUserWrite<Result>(
 }
 
 /**
- * Runs `write` in a transaction that also records `mutationId`, so a replay changes nothing.
- * `write` receives `updatedAt` in epoch milliseconds, clamped to the server's time.
+ * Runs `write` in a transaction that records `mutationId`, so a replay changes nothing, and every
+ * row that `write` changes, so `undoMutation` can restore it. `write` receives `updatedAt` in epoch
+ * milliseconds, clamped to the server's time, which is also its default.
  */
 export function applyMutation(
   { database, clock }: AppContext,
   userId: string,
-  { mutationId, updatedAt }: Mutation,
+  { mutationId, updatedAt }: Pick<Mutation, 'mutationId'> & Partial<Mutation>,
   write: (updatedAt: number) => Promise<void>,
 ): Promise<void> {
-  return runUserWrite(database, userId, async () => {
-    const { AppliedMutation } = database.models;
-    if (await AppliedMutation.findOne({ where: { userId, mutationId } })) return;
-
+  const key = { userId, mutationId };
+  return database.runWriteTransaction(async () => {
     const now = clock.getNow();
-    await AppliedMutation.create({ userId, mutationId, appliedAt: now });
-    await write(Math.min(Date.parse(updatedAt), now));
+    if (!(await openMutation(database, key, now))) return;
+
+    await write(updatedAt ? Math.min(Date.parse(updatedAt), now) : now);
+    await setMutationState(database, key, 'applied');
+    await replanAffectedUsers(database, key);
   });
 }

@@ -3,6 +3,7 @@ import { AsyncLocalStorage } from 'node:async_hooks';
 import { QueryTypes, type Sequelize } from 'sequelize';
 
 import { migrations } from '../../migrations/index.js';
+import { enableChangeLog } from './change-log-sql.js';
 import { createSequelize, runTransaction } from './connection.js';
 import { applyMigrations, assertMigrationsApplied } from './migrate.js';
 import { defineModels, type Models } from './models/index.js';
@@ -60,6 +61,7 @@ async function createDatabase(writer: Sequelize, storagePath: string): Promise<D
 
   const writerModels = defineModels(writer);
   const readerModels = defineModels(modelReader);
+  await enableChangeLog(writer);
   const runOnRawReader = createReaderPool(rawReaders);
   const writeMutex = new Mutex();
   // Work that a transaction starts without awaiting it inherits the store, so `isOpen` ends it.

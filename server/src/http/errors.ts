@@ -15,6 +15,7 @@ export const ERROR_STATUSES = {
   follow_limit_reached: 403,
   paid_plan_required: 403,
   episode_not_aired: 409,
+  undo_expired: 410,
   countdown_unavailable: 409,
 
   link_unsupported: 422,

@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import type { AppContext } from '../context.js';
 import type { User } from '../database/models/accounts.js';
 import { authenticateSession } from '../modules/accounts/auth/session-service.js';
+import { formatInstant } from '../lib/time.js';
 import { createViewer, type Viewer } from '../lib/viewer.js';
 import { sendJson, type JsonStream } from '../http/json-response.js';
 
@@ -104,6 +105,8 @@ function createRouteFactory<Extra extends object>(
           query: parseInput(declaration.query, request.query),
           body: parseInput(declaration.body, request.body),
         });
+        // A device corrects `updatedAt` by it. The standard `Date` header has only whole seconds.
+        response.set('Server-Time', formatInstant(context.clock.getNow()));
         if (declaration.response) await sendJson(response.status(status), result);
         else response.status(status).end();
       },

@@ -11,6 +11,7 @@ import {
 import { assertPaidPlan, isPaidAlertKind } from '../../modules/accounts/users/policy.js';
 import { getUser } from '../../modules/accounts/users/queries.js';
 import type { Locale, UserUpdate } from '../../modules/accounts/users/schemas.js';
+import { removeUserFromRowChanges } from '../../modules/tracking/mutations/mutations-sql.js';
 import { runUserWrite } from '../run-user-write.js';
 import { leaveHousehold } from '../social/leave-household.js';
 
@@ -70,5 +71,6 @@ export function deleteAccount(context: AppContext, { id, email }: User): Promise
     await transferSharedMarks(models, id);
     await leaveHousehold(context, id);
     await models.User.destroy({ where: { id } });
+    await removeUserFromRowChanges(context.database, id);
   });
 }

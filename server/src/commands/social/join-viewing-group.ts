@@ -16,7 +16,11 @@ import { runUserWrite } from '../run-user-write.js';
 const UNDO_WINDOW_MS = MINUTE_MS;
 
 /** Records no feed event or family alert, and does nothing for a member at the follow limit. */
-function followGroupItem(context: AppContext, userId: string, itemId: string): Promise<void> {
+export function followGroupItem(
+  context: AppContext,
+  userId: string,
+  itemId: string,
+): Promise<void> {
   const { database, clock } = context;
   const target: CatalogTarget = { targetType: 'item', id: itemId };
   return runUserWrite(database, userId, async () => {

@@ -1,18 +1,28 @@
 import type { TargetType } from '../../lib/catalog-enums.js';
+import { DAY_MS } from '../../lib/time.js';
 import {
   addDefault,
+  allowNull,
   belongsTo,
   BOOLEAN,
   defineEnum,
+  defineJson,
   defineKey,
   INTEGER,
   mayBelongTo,
   REAL,
+  SERIAL_KEY,
   TEXT,
   TEXT_KEY,
   UUID_KEY,
   type RowOf,
 } from '../table.js';
+
+/** How long a mutation's `RowChange` rows are kept. */
+export const UNDO_PERIOD_MS = DAY_MS;
+
+/** A row of any model, by attribute name. */
+export type LoggedRow = Record<string, unknown>;
 
 export const TRACKING_TABLES = {
   /** A row with `isFollowed: false` is the tombstone of an unfollow. */
@@ -22,7 +32,7 @@ export const TRACKING_TABLES = {
       userId: TEXT_KEY,
       targetType: defineKey(defineEnum<TargetType>()),
       targetId: TEXT_KEY,
-      isFollowed: BOOLEAN,
+      isFollowed: addDefault(BOOLEAN, false),
       isMuted: addDefault(BOOLEAN, false),
       isPrivate: addDefault(BOOLEAN, false),
       muteUpdatedAt: addDefault(INTEGER, 0),
@@ -78,8 +88,31 @@ export const TRACKING_TABLES = {
   },
   AppliedMutation: {
     name: 'applied_mutations',
-    columns: { userId: TEXT_KEY, mutationId: TEXT_KEY, appliedAt: INTEGER },
+    columns: {
+      userId: TEXT_KEY,
+      mutationId: TEXT_KEY,
+      appliedAt: INTEGER,
+      /** `open` lasts only while the mutation's transaction writes its rows. */
+      state: defineEnum<'open' | 'applied' | 'undone'>(),
+    },
     associations: { user: belongsTo('User', 'userId') },
+  },
+  /** One insertion, update or deletion by a mutation of `userId`; see `enableChangeLog`. */
+  RowChange: {
+    name: 'row_changes',
+    columns: {
+      id: SERIAL_KEY,
+      userId: TEXT,
+      mutationId: TEXT,
+      modelName: TEXT,
+      oldRow: allowNull(defineJson<LoggedRow>()),
+      newRow: allowNull(defineJson<LoggedRow>()),
+      createdAt: INTEGER,
+    },
+    associations: {
+      user: belongsTo('User', 'userId'),
+      mutation: { ...belongsTo('AppliedMutation', 'mutationId'), targetKey: 'mutationId' },
+    },
   },
   EventLocation: {
     name: 'event_locations',

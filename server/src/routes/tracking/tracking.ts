@@ -5,7 +5,8 @@ import {
 } from '../../commands/tracking/edit-event-locations.js';
 import { setFollow, setFollowOptions } from '../../commands/tracking/edit-follows.js';
 import { markEpisodes, markItem, setLove } from '../../commands/tracking/edit-progress.js';
-import { idParamsSchema } from '../../http/schemas.js';
+import { undoMutation } from '../../commands/tracking/undo-mutation.js';
+import { idParamsSchema, mutationSchema } from '../../http/schemas.js';
 import { getEventLocationLimit } from '../../modules/tracking/event-locations/policy.js';
 import { listEventLocations } from '../../modules/tracking/event-locations/queries.js';
 import {
@@ -110,5 +111,13 @@ export const trackingRoutes: Route[] = [
     params: idParamsSchema,
     body: loveMutationSchema,
     handle: ({ context, user, params, body }) => setLove(context, user.id, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'undoMutation',
+    summary: 'Restore what a mutation of the last day changed, except the values changed since',
+    method: 'post',
+    path: '/mutations/{mutationId}/undo',
+    params: mutationSchema.pick({ mutationId: true }),
+    handle: ({ context, user, params }) => undoMutation(context, user.id, params.mutationId),
   }),
 ];

@@ -12,7 +12,7 @@ export interface Relationship {
   hasIncomingConsent: boolean;
 }
 
-const MAX_GROUP_SIZE = 20;
+export const MAX_GROUP_SIZE = 20;
 
 const GROUP_KINDS: Partial<Record<Category, ViewingGroupKind>> = {
   tv: 'watch',

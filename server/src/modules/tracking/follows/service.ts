@@ -19,10 +19,7 @@ export async function isFollowLimitReached(database: Database, userId: string): 
 }
 
 /** Stores `write` unless a later one is stored. Returns whether `isFollowed` changed. */
-export async function writeFollow(
-  { database, clock }: AppContext,
-  write: FollowWrite,
-): Promise<boolean> {
+export async function writeFollow({ database }: AppContext, write: FollowWrite): Promise<boolean> {
   const { userId, target, isFollowed, isUndo, updatedAt } = write;
   const key = { userId, targetType: target.targetType, targetId: target.id };
   const storedFollow = await database.models.Follow.findOne({ where: key });
@@ -39,7 +36,7 @@ export async function writeFollow(
     throw new HttpError('follow_limit_reached', 'followCount has reached the limit of plan "free"');
   }
 
-  const fields = { isFollowed, followedAt: clock.getNow(), updatedAt };
+  const fields = { isFollowed, followedAt: updatedAt, updatedAt };
   if (!storedFollow) {
     await database.models.Follow.create({ ...key, ...fields });
     return isFollowed;

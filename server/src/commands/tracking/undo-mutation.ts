@@ -1,0 +1,100 @@
+import type { Attributes } from 'sequelize';
+
+import type { AppContext } from '../../context.js';
+import type { Database } from '../../database/database.js';
+import type { Models } from '../../database/models/index.js';
+import { UNDO_PERIOD_MS } from '../../database/models/tracking.js';
+import { HttpError } from '../../http/errors.js';
+import { addToRefreshSchedule } from '../../modules/catalog/storage/refresh-service.js';
+import { canPairAll } from '../../modules/social/viewing-groups/queries.js';
+import { canRejoinGroup } from '../../modules/social/viewing-groups/rejoin-queries.js';
+import { deleteGroupMembers } from '../../modules/social/viewing-groups/service.js';
+import {
+  replanAffectedUsers,
+  setMutationState,
+} from '../../modules/tracking/mutations/mutations-sql.js';
+import { planUndo, type UndoPlan } from '../../modules/tracking/mutations/queries.js';
+import type { RowDiff } from '../../modules/tracking/mutations/restored-row.js';
+import { restoreRows } from '../../modules/tracking/mutations/service.js';
+import { runUserWrite } from '../run-user-write.js';
+import { followGroupItem } from '../social/join-viewing-group.js';
+
+/** Their rows tell others about a follow, mark or love of `actorId`, and show only while it holds. */
+const ANNOUNCEMENT_MODEL_NAMES: (keyof Models)[] = ['FeedEvent', 'FamilyAddition'];
+
+function listRows<Name extends keyof Models>(
+  writes: RowDiff[],
+  modelName: Name,
+  version: 'oldRow' | 'newRow',
+): Attributes<InstanceType<Models[Name]>>[] {
+  const modelWrites = writes.filter((write) => write.modelName === modelName);
+  const rows = modelWrites.flatMap((write) => write[version] ?? []);
+  return rows as Attributes<InstanceType<Models[Name]>>[];
+}
+
+/** A later write that repeated the mutation relies on its announcements, and added none of its own. */
+function omitNeededAnnouncements({ writes, supersededDiffs }: UndoPlan): RowDiff[] {
+  const userIds = new Set(supersededDiffs.map(({ primaryKey }) => primaryKey.userId));
+  return writes.filter(
+    ({ modelName, oldRow }) =>
+      !(ANNOUNCEMENT_MODEL_NAMES.includes(modelName) && oldRow && userIds.has(oldRow.actorId)),
+  );
+}
+
+/** Deletes the restored memberships and invitations for which consent has ended since `appliedAt`. */
+async function enforceConsent(
+  database: Database,
+  writes: RowDiff[],
+  appliedAt: number,
+): Promise<void> {
+  for (const member of listRows(writes, 'ViewingGroupMember', 'newRow')) {
+    if (await canRejoinGroup(database, member, appliedAt)) continue;
+    await deleteGroupMembers(database, member.itemId, [member.userId]);
+  }
+  for (const { id, inviterId, inviteeId } of listRows(writes, 'ReadingInvitation', 'newRow')) {
+    if (await canPairAll(database, 'read', [inviterId], [inviteeId])) continue;
+    await database.models.ReadingInvitation.destroy({ where: { id } });
+  }
+}
+
+/** A restored follow needs refreshing, and joining a group after `appliedAt` would have made one. */
+async function reconcileFollows(
+  context: AppContext,
+  writes: RowDiff[],
+  appliedAt: number,
+): Promise<void> {
+  const { database } = context;
+  for (const { isFollowed, targetType, targetId } of listRows(writes, 'Follow', 'newRow')) {
+    if (isFollowed) await addToRefreshSchedule(database, { targetType, id: targetId });
+  }
+  for (const { isFollowed, userId, targetId: itemId } of listRows(writes, 'Follow', 'oldRow')) {
+    if (!isFollowed) continue;
+    const member = await database.models.ViewingGroupMember.findOne({ where: { userId, itemId } });
+    if (member && member.joinedAt >= appliedAt) await followGroupItem(context, userId, itemId);
+  }
+}
+
+/** Restores the rows that a mutation of `userId` changed, except the fields changed since. */
+export function undoMutation(
+  context: AppContext,
+  userId: string,
+  mutationId: string,
+): Promise<void> {
+  const { database, clock } = context;
+  const key = { userId, mutationId };
+  return runUserWrite(database, userId, async () => {
+    const mutation = await database.models.AppliedMutation.findOne({ where: key });
+    if (!mutation) throw new HttpError('not_found', 'The user has no mutation with mutationId');
+    if (mutation.state === 'undone') return;
+    if (clock.getNow() >= mutation.appliedAt + UNDO_PERIOD_MS) {
+      throw new HttpError('undo_expired', `The mutation is older than ${UNDO_PERIOD_MS} ms`);
+    }
+
+    const writes = omitNeededAnnouncements(await planUndo(database, key));
+    await restoreRows(database, writes);
+    await enforceConsent(database, writes, mutation.appliedAt);
+    await reconcileFollows(context, writes, mutation.appliedAt);
+    await replanAffectedUsers(database, key);
+    await setMutationState(database, key, 'undone');
+  });
+}
