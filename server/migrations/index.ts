@@ -17,6 +17,7 @@ import { itemRevisionsMigration } from './0016-item-revisions.js';
 import { plainSchemaMigration } from './0017-plain-schema.js';
 import { itemFactsMigration } from './0018-item-facts.js';
 import { rowChangesMigration } from './0019-row-changes.js';
+import { releaseDetailsMigration } from './0020-release-details.js';
 import type { Migration } from './migration.js';
 
 /** In order of application. A released migration is never edited; a change is a new entry. */
@@ -40,4 +41,5 @@ export const migrations: Migration[] = [
   plainSchemaMigration,
   itemFactsMigration,
   rowChangesMigration,
+  releaseDetailsMigration,
 ];

@@ -57,7 +57,11 @@ function createMovie(options: SampleOptions, movie: SampleMovie, linkId: number)
     { type: 'theatrical', date: resolveSampleDate(theatricalDate, options.today) },
   ];
   if (streamingDate !== undefined) {
-    releases.push({ type: 'streaming', date: resolveSampleDate(streamingDate, options.today) });
+    releases.push({
+      type: 'streaming',
+      platform: 'Lumen+',
+      date: resolveSampleDate(streamingDate, options.today),
+    });
   }
   const isStreaming = typeof streamingDate === 'number' && streamingDate <= 0;
   return createSampleItem(options, movie, {

@@ -2,6 +2,7 @@ import type { AppContext } from '../context.js';
 import { getEarliestToday } from '../modules/catalog/changes/date-change.js';
 import { detectAnnouncement } from '../modules/catalog/changes/detect-changes.js';
 import { recordChanges } from '../modules/catalog/changes/service.js';
+import { locateVenues } from '../modules/catalog/events/venues.js';
 import { addListedItems, listMissingItemIds } from '../modules/catalog/storage/listing-service.js';
 import { listExternalIds, resolveMergedId } from '../modules/catalog/storage/queries.js';
 import { getItemSnapshots } from '../modules/catalog/storage/snapshot-queries.js';
@@ -68,7 +69,8 @@ async function fetchListing(
     ...details.creator,
     externalIds: [...details.creator.externalIds, ...storedIds],
   };
-  return storeListing(context, provider.name, creatorId, { ...details, creator });
+  const items = await locateVenues(database, details.items);
+  return storeListing(context, provider.name, creatorId, { creator, items });
 }
 
 /** Fetches and stores a creator's works and events. Returns whether a provider failed. */

@@ -1,6 +1,7 @@
 import type { AppContext } from '../context.js';
 import { getEarliestToday, isAhead } from '../modules/catalog/changes/date-change.js';
 import { recordChanges } from '../modules/catalog/changes/service.js';
+import { locateVenues } from '../modules/catalog/events/venues.js';
 import { callProviders, type ProviderOutcomes } from './provider-calls.js';
 import { listExternalIds, resolveMergedId } from '../modules/catalog/storage/queries.js';
 import { getItemSnapshots } from '../modules/catalog/storage/snapshot-queries.js';
@@ -56,9 +57,10 @@ async function fetchAndStoreItem(
     if (!fields) return null;
     // The stored ids tie the answer to this item even when the provider has redirected its own id.
     const externalIds = [...fields.externalIds, ...reference.externalIds];
-    return storeProviderItems(context, { provider: provider.name, depth: 'details' }, [
+    const items = await locateVenues(database, [
       { targetType: 'item', title, ...fields, category, externalIds },
     ]);
+    return storeProviderItems(context, { provider: provider.name, depth: 'details' }, items);
   });
 }
 

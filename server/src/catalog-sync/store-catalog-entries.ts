@@ -56,7 +56,11 @@ export function storeProviderItems(
     });
     await recordChanges(context, itemChanges);
     const changedIds = stored.updates.filter(isAffectingAlerts).map(({ entry }) => entry.id);
-    await replanFollowerAlerts(context, [...changedIds, ...stored.survivorIds]);
+    await replanFollowerAlerts(context, [
+      ...changedIds,
+      ...stored.presaleItemIds,
+      ...stored.survivorIds,
+    ]);
     return stored.itemIds;
   });
 }

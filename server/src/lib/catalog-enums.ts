@@ -13,12 +13,18 @@ export type TargetType = (typeof TARGET_TYPES)[number];
 export const DATE_PRECISIONS = ['day', 'month', 'quarter', 'year'] as const;
 export type DatePrecision = (typeof DATE_PRECISIONS)[number];
 
-/** `season` is an announced season without a dated episode; `episode` is derived from episodes. */
+/**
+ * `episode` and `special` are derived from episodes; `season` is an announced season without a dated
+ * one. `digital` is a date to rent or buy, and `streaming` one on the service that is its platform.
+ */
 export const RELEASE_TYPES = [
   'episode',
+  'special',
   'season',
   'theatrical',
+  'digital',
   'streaming',
+  'television',
   'publication',
   'album',
   'early_access',
@@ -26,6 +32,9 @@ export const RELEASE_TYPES = [
   'event',
 ] as const;
 export type ReleaseType = (typeof RELEASE_TYPES)[number];
+
+/** A movie's releases outside cinemas. */
+export const HOME_RELEASE_TYPES: ReleaseType[] = ['digital', 'streaming', 'television'];
 
 /** `ended` applies to shows only. `unlisted` means that the provider no longer has the item. */
 export const ITEM_LIFECYCLES = ['active', 'ended', 'canceled', 'unlisted'] as const;

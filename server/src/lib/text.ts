@@ -24,6 +24,11 @@ export function normalizeText(text: string): string {
     .trim();
 }
 
+/** Like `normalizeText`, but a title without a letter or digit, such as "±", keeps its symbols. */
+export function normalizeTitle(title: string): string {
+  return normalizeText(title) || title.replace(/[^\p{S}\p{P}]/gu, '');
+}
+
 /** Orders by code unit, which suits ISO dates and normalized text and is faster than `localeCompare`. */
 export function compareText(left: string, right: string): number {
   if (left === right) return 0;

@@ -1,4 +1,4 @@
-import type { Episode, Item } from '../database/models/catalog.js';
+import type { Episode, Item, Presale } from '../database/models/catalog.js';
 import type {
   Category,
   CreatorKind,
@@ -19,12 +19,14 @@ export interface ExternalId {
 }
 
 export interface ProviderRelease {
-  type: Exclude<ReleaseType, 'episode'>;
+  type: Exclude<ReleaseType, 'episode' | 'special'>;
   /** Null when the release is announced without a date. */
   date: PartialDate | null;
   /** ISO 3166-1 alpha-2 code; absent for a worldwide release. */
   region?: string;
+  /** A game platform, or the service of a `streaming` release. */
   platform?: string;
+  platformId?: number;
   season?: number;
 }
 
@@ -32,7 +34,7 @@ export type ProviderEpisode = Pick<
   Episode,
   'providerId' | 'season' | 'number' | 'title' | 'airDate' | 'airsAt'
 > &
-  Partial<Pick<Episode, 'stillUrl' | 'runtimeMinutes' | 'summary'>>;
+  Partial<Pick<Episode, 'specialType' | 'stillUrl' | 'runtimeMinutes' | 'summary'>>;
 
 export interface ProviderAgeRating {
   /** ISO 3166-1 alpha-2 code. */
@@ -87,6 +89,8 @@ export interface ProviderItem {
   targetType: 'item';
   category: Category;
   externalIds: ExternalId[];
+  /** Ambiguous ids, which match only an item of another provider and are not stored. */
+  aliasIds?: ExternalId[];
   title: string;
   /** Tells namesakes apart: authors, artist, network, platforms or "venue, city". */
   subtitle?: string;
@@ -111,6 +115,10 @@ export interface ProviderItem {
   language?: string;
   lifecycle?: ItemLifecycle;
   event?: EventDetails;
+  /** The state and country of an event's city, which locate a venue without coordinates. */
+  venueArea?: { stateCode?: string; countryCode?: string };
+  /** Soonest first, each with its own `startsAt`. */
+  presales?: Omit<Presale, 'itemId'>[];
   creators?: ProviderCreator[];
   releases?: ProviderRelease[];
   episodes?: ProviderEpisode[];

@@ -18,6 +18,8 @@ import {
 const CHANGE_ICONS: Record<CatalogChangeKind, IconName> = {
   date_set: 'calendarCheck',
   date_moved: 'delay',
+  time_changed: 'delay',
+  reinstated: 'calendarCheck',
   canceled: 'calendarCancel',
   unlisted: 'warning',
   new_season: 'megaphone',
@@ -53,6 +55,7 @@ export const CatalogChangeRow = memo(function CatalogChangeRow({
   const dateContext = useDateContext();
   const openUrl = useOpenUrl();
   const { kind, item, trailerUrl } = change;
+  const detail = formatChangeDetail(change, dateContext);
 
   return (
     <ItemRow
@@ -71,7 +74,8 @@ export const CatalogChangeRow = memo(function CatalogChangeRow({
       }
       onPress={() => navigation.navigate('Item', { itemId: item.id })}
     >
-      <DetailLine {...formatChangeDetail(change, dateContext)} />
+      {detail.venue ? <Text variant="meta">{detail.venue}</Text> : null}
+      <DetailLine {...detail} />
     </ItemRow>
   );
 });

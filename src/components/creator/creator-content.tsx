@@ -17,7 +17,7 @@ import type { CreatorDetails } from '@/lib/api/generated';
 import { CATEGORY_BY_CREATOR_KIND } from '@/lib/api/generated/constants.gen';
 
 import { CreatorHero } from './creator-hero';
-import { NearbyEventsSection } from './nearby-events-section';
+import { EventsSection } from './events-section';
 import { UpcomingWorksSection } from './upcoming-works-section';
 import { useWorkGrid, WorkTile } from './work-tile';
 
@@ -46,7 +46,7 @@ export function CreatorContent({
   const hasEventsInLeftColumn = isWide && kind !== 'performer';
 
   const events = hasDetails && kind !== 'author' && (
-    <NearbyEventsSection
+    <EventsSection
       creator={creator}
       isExpanded={isEventListExpanded}
       onExpand={() => setIsEventListExpanded(true)}

@@ -10,6 +10,7 @@ import type { ItemDetails, ItemRelease, Release, ReleaseType } from '@/lib/api/g
 import type { DateContext } from '@/lib/format/dates';
 import { formatSaleDateTime, isBeforeSale } from '@/lib/format/events';
 import {
+  formatPlatforms,
   formatReleaseDate,
   formatReleaseDateTime,
   formatReleaseName,
@@ -80,7 +81,7 @@ export function DatesSection({ item }: DatesSectionProps): ReactElement | null {
             key={index}
             label={joinDetails(
               DATE_LABELS[release.type] ?? formatReleaseName(release),
-              release.platforms.join(', '),
+              formatPlatforms(release),
             )}
             detail={joinDetails(
               formatReleaseDateTime(release, dateContext, 'weekdayLong'),
@@ -93,6 +94,13 @@ export function DatesSection({ item }: DatesSectionProps): ReactElement | null {
         {item.category === 'event' && item.subtitle ? (
           <DateRow label="Venue" detail={item.subtitle} />
         ) : null}
+        {item.presales.map(({ name, startsAt }) => (
+          <DateRow
+            key={startsAt}
+            label={name ?? 'Presale'}
+            detail={formatSaleDateTime(startsAt, dateContext)}
+          />
+        ))}
         {item.onSaleAt && !withdrawal ? (
           <DateRow
             label={isBeforeSale(item.onSaleAt, now) ? 'Tickets go on sale' : 'On sale since'}

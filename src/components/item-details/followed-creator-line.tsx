@@ -11,8 +11,10 @@ interface FollowedCreatorLineProps {
 
 /** Says that an upcoming `item` needs no follow of its own when one of its creators is followed. */
 export function FollowedCreatorLine({ item }: FollowedCreatorLineProps): ReactElement | null {
-  const creator = item.creators.find(({ isFollowed }) => isFollowed);
-  if (!creator || item.isFollowed || item.status !== 'coming_soon') return null;
+  const creator = item.creators.find(
+    ({ id, isFollowed }) => isFollowed && item.briefCreatorIds.includes(id),
+  );
+  if (!creator || item.isFollowed) return null;
 
   const subject = item.category === 'event' ? 'dates near you' : 'new releases';
   return (

@@ -6,7 +6,7 @@ import { showActionToast } from '@/lib/toast';
 
 import { useSession } from '@/hooks/use-session';
 
-/** Returns a function that asks for an event location if `target` is a performer and none is saved. */
+/** Returns a function that asks for an event location if `target` has live dates and none is saved. */
 export function useCreatorLocationOffer(target: FollowTarget): () => void {
   const navigation = useNavigation();
   const { client, mutationQueue, services } = useSession();
@@ -20,6 +20,7 @@ export function useCreatorLocationOffer(target: FollowTarget): () => void {
       throwOnError: false,
     });
     if (!creator?.isFollowed || creator.locationNames.length > 0) return;
+    if (creator.kind === 'artist' && creator.otherEventCount === 0) return;
 
     showActionToast('Want dates near you?', 'Choose a place', () =>
       navigation.navigate('CityPicker'),
@@ -27,7 +28,7 @@ export function useCreatorLocationOffer(target: FollowTarget): () => void {
   }
 
   return () => {
-    if (!isItem(target) && target.kind === 'performer')
+    if (!isItem(target) && ['artist', 'performer'].includes(target.kind))
       showOffer().catch(services.errorReporter.reportError);
   };
 }

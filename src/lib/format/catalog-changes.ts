@@ -5,7 +5,15 @@ import type { CatalogChange, ItemSummary, Release } from '@/lib/api/generated';
 
 import { CATEGORY_LABELS } from './categories';
 import { countDaysUntil, type DateContext } from './dates';
-import { formatEpisodeCode, formatItemStatus, formatReleaseDate, getExactDate } from './releases';
+import {
+  formatEpisodeCode,
+  formatItemStatus,
+  formatReleaseDate,
+  formatReleaseDateTime,
+  formatReleaseName,
+  getExactDate,
+  isMovieRelease,
+} from './releases';
 import { joinDetails } from './text';
 
 /** Returns "Today", "Yesterday", "Last 7 days", "Earlier this month" or "December 2026". */
@@ -21,14 +29,15 @@ export function formatRecency(createdAt: string, today: string): string {
     : format(instant, 'MMMM yyyy');
 }
 
-/** Names `release` among the several that its item can have: "Season 4", "Streaming", "PC, PS5". */
-function formatReleaseQualifier({ type, season, episodeNumber, platforms }: Release): string {
+/** Names `release` among the several that its item can have: "Season 4", "Rent or buy", "PC, PS5". */
+function formatReleaseQualifier(release: Release): string {
+  const { type, season, episodeNumber, platforms } = release;
   if (season !== null) {
     return type === 'episode' ? formatEpisodeCode(season, episodeNumber) : `Season ${season}`;
   }
   if (type === 'theatrical') return 'Cinemas';
-  if (type === 'streaming') return 'Streaming';
-  return type === 'early_access' ? 'Early access' : platforms.join(', ');
+  const isNamed = isMovieRelease(release) || type === 'early_access' || type === 'special';
+  return isNamed ? formatReleaseName(release) : platforms.join(', ');
 }
 
 function formatMoveHeadline({ isDelay, release, previousRelease }: CatalogChange): string {
@@ -46,6 +55,10 @@ export function formatChangeHeadline(change: CatalogChange): string {
       return release?.season ? `${qualifier} has a date` : joinDetails('Date announced', qualifier);
     case 'date_moved':
       return joinDetails(formatMoveHeadline(change), qualifier);
+    case 'time_changed':
+      return joinDetails('New start time', qualifier);
+    case 'reinstated':
+      return 'Back on';
     case 'canceled':
       return 'Cancelled';
     case 'unlisted':
@@ -63,11 +76,11 @@ export function formatChangeHeadline(change: CatalogChange): string {
   }
 }
 
-function getReleaseVerb({ type, season }: Release): string {
+function getReleaseVerb(release: Release): string {
+  const { type, season } = release;
   if (type === 'season') return season === 1 ? 'Premieres' : 'Returns';
-  if (type === 'episode') return 'Airs';
-  if (type === 'theatrical') return 'In cinemas';
-  if (type === 'streaming') return 'Streaming';
+  if (type === 'episode' || type === 'special') return 'Airs';
+  if (isMovieRelease(release)) return formatReleaseName(release);
   return type === 'event' ? 'Live' : 'Out';
 }
 
@@ -88,19 +101,30 @@ export interface ChangeDetail {
   /** Set for a moved date, whose new value is then `text`. */
   previousDate?: string;
   text: string;
+  /** The venue and city of an event, unless `text` has them. */
+  venue?: string | null;
 }
 
 export function formatChangeDetail(
   { kind, item, release, previousRelease }: CatalogChange,
   context: DateContext,
 ): ChangeDetail {
+  const venue = item.category === 'event' ? item.subtitle : null;
+  if (kind === 'time_changed' && release && previousRelease) {
+    return {
+      venue,
+      previousDate: formatReleaseDateTime(previousRelease, context, 'short'),
+      text: formatReleaseDateTime(release, context, 'short'),
+    };
+  }
   if (kind === 'date_moved' && release && previousRelease) {
     return {
+      venue,
       previousDate: formatReleaseDate(previousRelease, context, 'long'),
       text: formatReleaseDate(release, context, 'long'),
     };
   }
-  if (release) return { text: formatReleaseSentence(release, context) };
+  if (release) return { venue, text: formatReleaseSentence(release, context) };
   if (kind === 'new_work' || item.category === 'event') {
     return { text: formatSubtitleWithDate(item, context) };
   }

@@ -18,9 +18,12 @@ const PERIOD_PATTERNS = { month: 'MMMM yyyy', quarter: 'QQQ yyyy', year: 'yyyy' 
 
 const RELEASE_TYPE_LABELS: Record<ReleaseType, string> = {
   episode: 'New episode',
+  special: 'Special',
   season: 'New season',
   theatrical: 'In cinemas',
+  digital: 'Rent or buy',
   streaming: 'Streaming',
+  television: 'On TV',
   publication: 'Book',
   album: 'Album',
   early_access: 'Early access',
@@ -67,8 +70,10 @@ export function formatEpisodeCode(season: number, episodeNumber: number | null):
   return episodeNumber === null ? 'Special' : `S${season} E${episodeNumber}`;
 }
 
-/** Names what is released: "S2 E6", "Season 3 premiere", "Season 2, 8 episodes", "In cinemas". */
-export function formatReleaseName({ type, season, episodeNumber, episodeCount }: Release): string {
+/** Names what is released: "S2 E6", "Season 3 premiere", "In cinemas", "Streaming on Lumen". */
+export function formatReleaseName(release: Release): string {
+  const { type, season, episodeNumber, episodeCount, platforms } = release;
+  if (type === 'streaming' && platforms.length > 0) return `Streaming on ${platforms.join(', ')}`;
   if (season === null) return RELEASE_TYPE_LABELS[type];
   if (type === 'season') return `Season ${season}`;
   if (episodeCount > 1) return `Season ${season}, ${episodeCount} episodes`;
@@ -76,10 +81,20 @@ export function formatReleaseName({ type, season, episodeNumber, episodeCount }:
   return formatEpisodeCode(season, episodeNumber);
 }
 
+/** Returns "PC, PS5". Empty for a streaming release, whose name has its services. */
+export function formatPlatforms({ type, platforms }: Release): string {
+  return type === 'streaming' ? '' : platforms.join(', ');
+}
+
+export function isMovieRelease({ type }: Release): boolean {
+  return ['theatrical', 'digital', 'streaming', 'television'].includes(type);
+}
+
 /** The form of `formatReleaseName` that fits under a poster: "S3 E1", "8 episodes", "Cinemas". */
 export function formatShortReleaseName(release: Release): string {
   const { type, season, episodeNumber, episodeCount } = release;
   if (type === 'theatrical') return 'Cinemas';
+  if (type === 'streaming' && release.platforms[0]) return release.platforms[0];
   if (episodeCount > 1) return formatCount(episodeCount, 'episode');
   if (type === 'episode' && season !== null) return formatEpisodeCode(season, episodeNumber);
   return formatReleaseName(release);
@@ -102,7 +117,6 @@ export function formatReleaseDetail(release: Release, subtitle: string | null): 
     case 'event':
     case 'game':
       return platforms || subtitle || name;
-    case 'streaming':
     case 'early_access':
       return joinDetails(name, platforms);
     case 'season':
@@ -133,6 +147,7 @@ function formatShowStatus(
 ): string {
   if (nextRelease?.date) {
     const date = formatInlineDate(nextRelease, context);
+    if (nextRelease.type === 'special') return `Special ${date}`;
     if (!latestRelease) return `Premieres ${date}`;
     const isSeasonStart = nextRelease.type === 'season' || nextRelease.episodeNumber === 1;
     if (!isSeasonStart) return `New episode ${date}`;
@@ -142,6 +157,13 @@ function formatShowStatus(
   if (lifecycle === 'ended') return `Ended ${latestRelease.date.slice(0, 4)}`;
   if (nextRelease?.season) return `Season ${nextRelease.season}: ${UNDATED_LABEL}`;
   return `Last aired ${formatInlineDate(latestRelease, context)}`;
+}
+
+function formatPastRelease(release: Release, date: string): string {
+  if (release.type === 'streaming' || release.type === 'digital') {
+    return `${formatReleaseName(release)} since ${date}`;
+  }
+  return `${release.type === 'television' ? 'Aired on TV' : 'Released'} ${date}`;
 }
 
 /** Summarizes an item's schedule: "New episode today", "Out 9 Feb", "Ended 2026". */
@@ -155,6 +177,7 @@ export function formatItemStatus(cachedItem: ItemSchedule, context: DateContext)
   if (withdrawal) return withdrawal;
 
   const isOutToday = getExactDate(latestRelease) === context.today && !latestRelease?.foreignRegion;
+  if (isOutToday && latestRelease?.type === 'special') return 'Special today';
   if (category === 'tv') return isOutToday ? 'New episode today' : formatShowStatus(item, context);
 
   const release = nextRelease?.date && !isOutToday ? nextRelease : latestRelease;
@@ -162,10 +185,7 @@ export function formatItemStatus(cachedItem: ItemSchedule, context: DateContext)
   if (release.type === 'event') return formatReleaseDateTime(release, context);
 
   const date = formatInlineDate(release, context);
-  const isStreaming = release.type === 'streaming';
-  if (release === latestRelease && !isOutToday) {
-    return `${isStreaming ? 'Streaming since' : 'Released'} ${date}`;
-  }
-  if (isStreaming || release.type === 'theatrical') return `${formatReleaseName(release)} ${date}`;
+  if (release === latestRelease && !isOutToday) return formatPastRelease(release, date);
+  if (isMovieRelease(release)) return `${formatReleaseName(release)} ${date}`;
   return getExactDate(release) ? `Out ${date}` : date;
 }

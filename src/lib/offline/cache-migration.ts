@@ -27,8 +27,11 @@ const SCHEMA_UPGRADES: Record<string, SchemaUpgrade> = {
       series: null,
       omittedSeasons: [],
       coViewerWatchedCounts: {},
+      briefCreatorIds: [],
     }),
   },
+  TicketSales: { keys: ['onSaleAt'], getDefaults: () => ({ presales: [] }) },
+  CreatorDetails: { keys: ['nearbyEvents'], getDefaults: () => ({ otherEvents: [] }) },
 };
 
 /** Applies `SCHEMA_UPGRADES` to every object inside the JSON `value`. */

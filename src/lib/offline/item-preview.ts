@@ -67,6 +67,8 @@ function createPartialDetails({
     sourceUrl: null,
     trailerUrl: null,
     onSaleAt: null,
+    presales: [],
+    briefCreatorIds: [],
     creators: [],
     links: [],
     episodes: [],

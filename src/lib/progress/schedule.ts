@@ -10,14 +10,14 @@ export function getFollowingRelease<EpisodeRelease extends Release>(
   episodes: Episode[],
 ): EpisodeRelease | null {
   const airDate = release.date;
-  if (airDate === null || release.type !== 'episode') return null;
+  if (airDate === null || !['episode', 'special'].includes(release.type)) return null;
   const regularEpisodes = episodes.filter(isRegularEpisode);
   const nextEpisode = regularEpisodes.find(({ date }) => date !== null && date > airDate);
   if (!nextEpisode) return null;
 
   const { date, time, startsAt, season, number: episodeNumber } = nextEpisode;
   const episodeCount = regularEpisodes.filter((episode) => episode.date === date).length;
-  return { ...release, date, time, startsAt, season, episodeNumber, episodeCount };
+  return { ...release, type: 'episode', date, time, startsAt, season, episodeNumber, episodeCount };
 }
 
 /** Updates a cached `item` whose `nextRelease` is before `today`, as happens offline. */

@@ -3,11 +3,11 @@ import type {
   City,
   LinkKind,
   CreatorDetails,
+  CreatorEvent,
   Episode,
   EventLocation,
   EventLocations,
   ItemDetails,
-  NearbyEvent,
   Progress,
   Release,
 } from '@/lib/api/generated';
@@ -95,6 +95,8 @@ export function createItem(title: string, fields: Partial<ItemDetails> = {}): It
     sourceUrl: null,
     trailerUrl: null,
     onSaleAt: null,
+    presales: [],
+    briefCreatorIds: [],
     creators: [],
     releases: [],
     links: [],
@@ -151,7 +153,7 @@ export function createShow(
   });
 }
 
-export function createNearbyEvent(title: string, fields: Partial<NearbyEvent> = {}): NearbyEvent {
+export function createNearbyEvent(title: string, fields: Partial<CreatorEvent> = {}): CreatorEvent {
   const nextRelease = createRelease(getLocalDate(60), { type: 'event' });
   return {
     ...createItem(title, {
@@ -190,6 +192,7 @@ export function createCreator(name: string, fields: Partial<CreatorDetails> = {}
     nextOffset: null,
     locationNames: [],
     nearbyEvents: [],
+    otherEvents: [],
     otherEventCount: 0,
     ...fields,
   };

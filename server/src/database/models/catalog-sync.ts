@@ -23,8 +23,10 @@ import {
 export const CATALOG_CHANGE_KINDS = [
   'date_set',
   'date_moved',
+  'time_changed',
   'canceled',
   'unlisted',
+  'reinstated',
   'new_season',
   'new_work',
   'new_event',
@@ -89,6 +91,9 @@ export const CATALOG_SYNC_TABLES = {
       previousDate: allowNull(TEXT),
       previousDatePrecision: allowNull(defineEnum<DatePrecision>()),
       previousAirsAt: allowNull(INTEGER),
+      /** An event's `HH:mm` at its venue. */
+      localTime: allowNull(TEXT),
+      previousLocalTime: allowNull(TEXT),
       trailerUrl: allowNull(TEXT),
       createdAt: INTEGER,
     },

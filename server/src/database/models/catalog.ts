@@ -13,6 +13,7 @@ import {
   belongsTo,
   BOOLEAN,
   defineEnum,
+  defineKey,
   hasMany,
   INTEGER,
   REAL,
@@ -31,7 +32,7 @@ export const CATALOG_TABLES = {
       category: defineEnum<Category>(),
       lifecycle: addDefault(defineEnum<ItemLifecycle>(), 'active'),
       title: TEXT,
-      /** `normalizeText(title)`, for sorting and filtering. */
+      /** `normalizeTitle(title)`, for sorting and filtering. */
       normalizedTitle: TEXT,
       subtitle: allowNull(TEXT),
       coverUrl: allowNull(TEXT),
@@ -45,6 +46,8 @@ export const CATALOG_TABLES = {
       localTime: allowNull(TEXT),
       startsAt: allowNull(INTEGER),
       onSaleAt: allowNull(INTEGER),
+      /** Set while an item that had a future date has none. */
+      postponedAt: allowNull(INTEGER),
       provider: TEXT,
       detailsFetchedAt: allowNull(INTEGER),
       createdAt: INTEGER,
@@ -59,6 +62,7 @@ export const CATALOG_TABLES = {
     associations: {
       releases: hasMany('Release', 'itemId'),
       episodes: hasMany('Episode', 'itemId'),
+      presales: hasMany('Presale', 'itemId'),
     },
   },
   Creator: {
@@ -100,7 +104,10 @@ export const CATALOG_TABLES = {
       provider: TEXT,
       type: defineEnum<ReleaseType>(),
       region: allowNull(TEXT),
+      /** A game platform or a streaming service. */
       platform: allowNull(TEXT),
+      /** IGDB's id of the game platform, or TMDB's provider id of the service. */
+      platformId: allowNull(INTEGER),
       season: allowNull(INTEGER),
       /** The last day of the period that `datePrecision` describes. */
       date: allowNull(TEXT),
@@ -119,6 +126,8 @@ export const CATALOG_TABLES = {
       season: INTEGER,
       /** Null for a special. */
       number: allowNull(INTEGER),
+      /** A `story` special is a release; an `extra`, such as a recap, is not. */
+      specialType: allowNull(defineEnum<'story' | 'extra'>()),
       title: TEXT,
       airDate: allowNull(TEXT),
       /** Null unless the provider knows the real air time. */
@@ -168,6 +177,17 @@ export const CATALOG_TABLES = {
     },
     associations: { item: belongsTo('Item', 'itemId') },
   },
+  /** A ticket sale before an event's `onSaleAt`. */
+  Presale: {
+    name: 'presales',
+    columns: {
+      itemId: TEXT_KEY,
+      startsAt: defineKey(INTEGER),
+      endsAt: allowNull(INTEGER),
+      name: TEXT,
+    },
+    associations: { item: belongsTo('Item', 'itemId') },
+  },
   CatalogLink: {
     name: 'catalog_links',
     columns: {
@@ -194,4 +214,5 @@ export type Item = RowOf<typeof CATALOG_TABLES.Item>;
 export type Creator = RowOf<typeof CATALOG_TABLES.Creator>;
 export type StoredRelease = RowOf<typeof CATALOG_TABLES.Release>;
 export type Episode = RowOf<typeof CATALOG_TABLES.Episode>;
+export type Presale = RowOf<typeof CATALOG_TABLES.Presale>;
 export type CatalogLink = RowOf<typeof CATALOG_TABLES.CatalogLink>;

@@ -73,6 +73,7 @@ function mapReleaseDate(row: ReleaseDate): ProviderRelease[] {
     type,
     date: mapDate(row.date, row.date_format),
     platform: getPlatformName(row.platform),
+    platformId: row.platform?.id,
   };
   const countries = row.release_region && REGION_COUNTRIES[row.release_region];
   return countries ? countries.map((region) => ({ ...release, region })) : [release];

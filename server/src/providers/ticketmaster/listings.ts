@@ -3,22 +3,16 @@ import { compareText, normalizeText } from '../../lib/text.js';
 import { HOUR_MS } from '../../lib/time.js';
 import type { Listing } from './schemas.js';
 
-const UPSELL_NAME_PATTERN =
+export const UPSELL_NAME_PATTERN =
   /\b(?:premium|vip|packages?|upgrades?|hospitality|parking|suites?|platinum|resale|meet (?:&|and) greet)\b/i;
 const RESALE_ID_PREFIX = 'Z7r9';
 // An unknown on-sale time is a placeholder in the year 1900.
-const MIN_ON_SALE_INSTANT = Date.parse('2000-01-01');
+export const MIN_ON_SALE_INSTANT = Date.parse('2000-01-01');
 // Listings of one performance can differ by the time between doors and stage.
 const MAX_START_DIFFERENCE_MS = 2 * HOUR_MS;
 
 /** The listings of one performance, the standard listing first. */
 export type ConcertListings = [Listing, ...Listing[]];
-
-export function getOnSaleInstant({ sales }: Listing): number | null {
-  if (!sales) return null;
-  const { startDateTime = 0, startTBA, startTBD } = sales.public;
-  return startTBA || startTBD || startDateTime < MIN_ON_SALE_INSTANT ? null : startDateTime;
-}
 
 export function isCanceled({ dates }: Listing): boolean {
   return dates.status?.code === 'canceled' || dates.status?.code === 'cancelled';
@@ -32,7 +26,7 @@ function isUpsell({ name, classifications }: Listing): boolean {
 
 /** No field marks a resale listing. It has its own id prefix and often a placeholder on-sale time. */
 function isResale({ id, sales }: Listing): boolean {
-  const onSaleAt = sales?.public.startDateTime ?? Infinity;
+  const onSaleAt = sales?.public?.startDateTime ?? Infinity;
   return id.startsWith(RESALE_ID_PREFIX) || onSaleAt < MIN_ON_SALE_INSTANT;
 }
 
@@ -89,7 +83,8 @@ export function groupListings(listings: Listing[]): ConcertListings[] {
     ]),
   );
 
-  const groups = groupBy(listings.toSorted(compareListings), (listing) => {
+  const realListings = listings.filter((listing) => !listing.test);
+  const groups = groupBy(realListings.sort(compareListings), (listing) => {
     const key = getCurrentKey(listing);
     return isStandard(listing) ? key : (currentKeysByInitialKey.get(key) ?? key);
   });

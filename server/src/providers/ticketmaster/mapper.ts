@@ -7,7 +7,8 @@ import {
   MUSICBRAINZ_ARTIST,
   type IdNamespace,
 } from '../mapping.js';
-import { getOnSaleInstant, isCanceled, type ConcertListings } from './listings.js';
+import { isCanceled, type ConcertListings } from './listings.js';
+import { getOnSaleInstant, mapPresales, MIN_PLACEHOLDER_DATE } from './sales.js';
 import type { Attraction, Listing } from './schemas.js';
 
 export const TICKETMASTER_ATTRACTION: IdNamespace = { source: 'ticketmaster', type: 'attraction' };
@@ -59,7 +60,8 @@ export function mapAttraction(attraction: Attraction): ProviderCreator {
 /** A postponed listing can still carry its former date. */
 function getConfirmedDate({ dates: { start, status } }: Listing): PartialDate | null {
   const isUnconfirmed = status?.code === 'postponed' || start.dateTBA || start.dateTBD;
-  return isUnconfirmed ? null : parsePartialDate(start.localDate);
+  const isPlaceholder = start.localDate !== null && start.localDate >= MIN_PLACEHOLDER_DATE;
+  return isUnconfirmed || isPlaceholder ? null : parsePartialDate(start.localDate);
 }
 
 function mapEventDetails(listing: Listing): EventDetails {
@@ -100,9 +102,12 @@ export function mapConcert([listing, ...otherListings]: ConcertListings): Provid
     sourceUrl: listing.url,
     year: getYear(date),
     genres: [getGenre(listing.classifications) ?? []].flat(),
-    synopsis: listing.info,
+    synopsis:
+      [...new Set([listing.info, listing.pleaseNote])].filter(Boolean).join('\n\n') || undefined,
     lifecycle: isCanceled(listing) ? 'canceled' : 'active',
     event: mapEventDetails(listing),
+    venueArea: { ...venue?.state, ...venue?.country },
+    presales: mapPresales(listing),
     creators: listing._embedded.attractions.map(mapAttraction),
     releases: [{ type: 'event', date }],
     links: listing.url

@@ -42,7 +42,20 @@ export const attractionSchema = z.object({
 const venueSchema = z.object({
   name: optionalText,
   city: optionalNamedObject,
-  location: createLenientSchema(z.object({ latitude: coordinate, longitude: coordinate })),
+  state: createLenientSchema(z.object({ stateCode: requiredText })),
+  country: createLenientSchema(z.object({ countryCode: requiredText })),
+  // An unknown position is 0, 0.
+  location: createLenientSchema(
+    z
+      .object({ latitude: coordinate, longitude: coordinate })
+      .refine(({ latitude, longitude }) => latitude !== 0 || longitude !== 0),
+  ),
+});
+
+const presaleSchema = z.object({
+  name: optionalText,
+  startDateTime: optionalInstant,
+  endDateTime: optionalInstant,
 });
 
 export const eventSchema = z.object({
@@ -50,6 +63,8 @@ export const eventSchema = z.object({
   name: requiredText,
   url: optionalUrl,
   info: optionalText,
+  pleaseNote: optionalText,
+  test: flag,
   images: imagesSchema,
   classifications: classificationsSchema,
   dates: z.object({
@@ -67,7 +82,10 @@ export const eventSchema = z.object({
   }),
   sales: createLenientSchema(
     z.object({
-      public: z.object({ startDateTime: optionalInstant, startTBA: flag, startTBD: flag }),
+      public: createLenientSchema(
+        z.object({ startDateTime: optionalInstant, startTBA: flag, startTBD: flag }),
+      ),
+      presales: createRowsSchema(presaleSchema).catch([]),
     }),
   ),
   _embedded: z

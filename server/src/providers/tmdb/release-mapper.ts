@@ -1,9 +1,10 @@
-import { groupBy } from '../../lib/collections.js';
+import { groupBy, removeDuplicates } from '../../lib/collections.js';
 import type { PartialDate } from '../../lib/partial-date.js';
 import { addDays } from '../../lib/time.js';
 import type { ProviderRelease } from '../catalog-provider.js';
 import { comparePartialDates } from '../mapping.js';
 import type { Movie } from './schemas.js';
+import { findNamedServices } from './services.js';
 
 const PREMIERE = 1;
 const LIMITED_THEATRICAL = 2;
@@ -47,19 +48,44 @@ function filterOriginalDates(dates: ReleaseDate[]): ReleaseDate[] {
   });
 }
 
-/** Maps the earliest date of the first of `sourceTypes` that `regionDates` contains. */
-function mapPreferredDate(
-  regionDates: ReleaseDate[],
-  sourceTypes: number[],
-  type: ProviderRelease['type'],
+function mapReleaseDate(
+  movie: Movie,
+  { type, date, region, note }: ReleaseDate,
 ): ProviderRelease[] {
-  const [row] = sourceTypes.flatMap((sourceType) =>
-    regionDates.filter((date) => date.type === sourceType),
-  );
-  return row ? [{ type, date: row.date, region: row.region }] : [];
+  switch (type) {
+    case LIMITED_THEATRICAL:
+    case THEATRICAL:
+      return [{ type: 'theatrical', date, region }];
+    case DIGITAL: {
+      const services = findNamedServices(movie, region, note);
+      if (services.length === 0) return [{ type: 'digital', date, region }];
+      return services.map(({ id, name }) => ({
+        type: 'streaming',
+        date,
+        region,
+        platform: name,
+        platformId: id,
+      }));
+    }
+    case PHYSICAL:
+      return [{ type: 'digital', date, region }];
+    case TELEVISION:
+      return [{ type: 'television', date, region }];
+    default:
+      return [];
+  }
 }
 
-/** Returns at most one theatrical and one streaming release for each region. */
+/** `regionDates` are in date order. A limited cinema release counts only without a general one. */
+function mapRegionDates(movie: Movie, regionDates: ReleaseDate[]): ProviderRelease[] {
+  const hasGeneralRelease = regionDates.some(({ type }) => type === THEATRICAL);
+  const releases = regionDates
+    .filter(({ type }) => type !== LIMITED_THEATRICAL || !hasGeneralRelease)
+    .flatMap((row) => mapReleaseDate(movie, row));
+  return removeDuplicates(releases, ({ type, platform }) => platform ?? type);
+}
+
+/** Returns each region's first date in cinemas, to rent or buy, on each service and on television. */
 export function mapMovieReleases(movie: Movie): ProviderRelease[] {
   const dates = movie.release_dates.results.flatMap(({ iso_3166_1: region, release_dates: rows }) =>
     rows.flatMap(({ type, note, release_date: date }) =>
@@ -69,14 +95,7 @@ export function mapMovieReleases(movie: Movie): ProviderRelease[] {
   // The top-level date can be a premiere, so it counts only when there is no regional date.
   if (dates.length === 0) return [{ type: 'theatrical', date: movie.release_date }];
 
-  const originalDates = filterOriginalDates(dates);
-  const isHomeReleaseOnly = originalDates.every(({ type }) => type >= PHYSICAL);
-  const streamingTypes = isHomeReleaseOnly ? [TELEVISION, PHYSICAL] : [DIGITAL];
-  const releases = [...groupBy(originalDates, (row) => row.region).values()].flatMap(
-    (regionDates) => [
-      ...mapPreferredDate(regionDates, [THEATRICAL, LIMITED_THEATRICAL], 'theatrical'),
-      ...mapPreferredDate(regionDates, streamingTypes, 'streaming'),
-    ],
-  );
+  const datesByRegion = groupBy(filterOriginalDates(dates), (row) => row.region);
+  const releases = [...datesByRegion.values()].flatMap((rows) => mapRegionDates(movie, rows));
   return releases.length > 0 ? releases : [{ type: 'theatrical', date: null }];
 }

@@ -33,7 +33,11 @@ const countryReleasesSchema = z.object({
 });
 
 const offersSchema = createRowsSchema(
-  z.object({ provider_name: requiredText, logo_path: optionalText }),
+  z.object({
+    provider_id: optionalPositiveInteger,
+    provider_name: requiredText,
+    logo_path: optionalText,
+  }),
 ).default([]);
 
 const countryOffersSchema = z.object({

@@ -9,6 +9,8 @@ import {
   resolveId,
   startProvider,
 } from '../../../test/provider-server.js';
+import { mapMovieReleases } from './release-mapper.js';
+import { movieSchema } from './schemas.js';
 
 const EMPTY_FIND_RESULT = { movie_results: [], tv_results: [], tv_episode_results: [] };
 
@@ -51,17 +53,17 @@ describe('TMDB release dates', () => {
           [4, '2027-07-16'],
         ],
       },
-      ['US theatrical 2027-06-04', 'US streaming 2027-07-16'],
+      ['US theatrical 2027-06-04', 'US digital 2027-07-16'],
     ],
     [
       'takes the earliest of several digital dates',
       {
         US: [
-          [4, '2027-08-20', 'Streamly'],
+          [4, '2027-08-20', 'iTunes'],
           [4, '2027-07-16'],
         ],
       },
-      ['US streaming 2027-07-16'],
+      ['US digital 2027-07-16'],
     ],
     [
       'ignores a labeled re-release in a region without an original date',
@@ -91,11 +93,47 @@ describe('TMDB release dates', () => {
     [
       'dates a television movie by its broadcast',
       { US: [[6, '2027-02-12']] },
-      ['US streaming 2027-02-12'],
+      ['US television 2027-02-12'],
     ],
     ['uses the top-level date without regional dates', {}, ['worldwide theatrical 2027-01-20']],
   ])('%s', async (_description, datesByRegion, expected) => {
     expect(formatReleases(await fetchMovie(datesByRegion))).toEqual(expected);
+  });
+});
+
+describe('TMDB digital dates', () => {
+  const offers = { flatrate: [{ provider_id: 77, provider_name: 'Lumen Plus' }] };
+
+  it.each([
+    ['US', '', [['digital']]],
+    ['US', 'iTunes / Apple TV', [['digital']]],
+    ['US', 'Prime Video (rent or buy)', [['digital']]],
+    ['US', 'IMAX Enhanced', [['digital']]],
+    ['US', 'Apple TV+', [['streaming', 'Apple TV+', 350]]],
+    ['US', 'Amazon Prime Video', [['streaming', 'Prime Video', 9]]],
+    ['FR', 'Amazon Prime Video', [['streaming', 'Prime Video', 119]]],
+    ['US', 'Lumen+', [['streaming', 'Lumen Plus', 77]]],
+    [
+      'US',
+      'Hulu / Disney+',
+      [
+        ['streaming', 'Disney+', 337],
+        ['streaming', 'Hulu', 15],
+      ],
+    ],
+  ])('in %s reads the note %j as %j', (region, note, expected) => {
+    const movie = createTmdbMovie(
+      { [region]: [[4, '2027-02-19', note]] },
+      { 'watch/providers': { results: { US: offers } } },
+    );
+
+    const releases = mapMovieReleases(movieSchema.parse(movie));
+
+    expect(
+      releases.map(({ type, platform, platformId }) =>
+        [type, platform, platformId].filter(Boolean),
+      ),
+    ).toEqual(expected);
   });
 });
 

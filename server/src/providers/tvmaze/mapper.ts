@@ -44,15 +44,18 @@ function mapEpisode({
   id,
   season,
   number,
+  type,
   name,
   airdate,
   airtime,
   airstamp,
 }: Episode): ProviderEpisode {
+  const specialType = type === 'significant_special' ? 'story' : 'extra';
   return {
     providerId: String(id),
     season,
     number,
+    specialType: number === null ? specialType : null,
     title: name ?? 'TBA',
     airDate: airdate,
     // Without `airtime`, `airstamp` is a placeholder.

@@ -47,6 +47,7 @@ const episodeSchema = z.object({
   id: z.int(),
   season: z.int(),
   number: z.int().nullable(),
+  type: optionalText,
   name: optionalText,
   airdate: calendarDate,
   airtime: optionalText,

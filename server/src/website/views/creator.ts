@@ -1,11 +1,13 @@
 import type { CreatorKind } from '../../lib/catalog-enums.js';
 import type { Viewer } from '../../lib/viewer.js';
-import type { CreatorDetails, NearbyEvent } from '../../modules/lists/creators/schemas.js';
+import { listComingSales } from '../../modules/catalog/events/sales.js';
+import type { CreatorDetails, CreatorEvent } from '../../modules/lists/creators/schemas.js';
 import type { ItemSummary } from '../../modules/tracking/items/schemas.js';
 import { CATEGORY_LABELS, type LabelViewer } from '../../modules/catalog/releases/labels.js';
 import { createFollowAction } from './actions.js';
 import { CATEGORY_ICONS, createCreatorArtwork, CREATOR_CHIPS } from './artwork.js';
-import { formatReleaseDateTime, getUpcomingSale, joinFacts } from './dates.js';
+import { joinFacts } from './dates.js';
+import { createSaleChips } from './events.js';
 import { createItemRow, type Row, type RowSection } from './rows.js';
 import { LINK_HEADINGS, type Hero } from './item.js';
 
@@ -35,16 +37,14 @@ function createUpcomingWorkRow(item: ItemSummary, viewer: LabelViewer): Row {
   };
 }
 
-function createEventRow(event: NearbyEvent, viewer: Viewer): Row {
-  const sale = getUpcomingSale(event.onSaleAt, viewer);
+function createEventRow(event: CreatorEvent, viewer: Viewer): Row {
+  const { venueName, title, city, distanceKm } = event;
   return {
     ...createItemRow(event, viewer),
-    title: event.venueName ?? event.title,
+    title: venueName ?? title,
     detailIcon: 'map-pin-fill',
-    detail: joinFacts([event.city, `${event.distanceKm} km`]),
-    chips: sale
-      ? [{ label: `On sale ${formatReleaseDateTime(sale, viewer)}`, icon: 'ticket-fill' }]
-      : [],
+    detail: joinFacts([city, distanceKm !== null && `${Math.max(1, distanceKm)} km`]),
+    chips: createSaleChips(listComingSales(event, viewer.now)[0], viewer),
   };
 }
 
@@ -53,11 +53,15 @@ function createReleasedWorkRow(item: ItemSummary, viewer: LabelViewer): Row {
 }
 
 export function createCreatorSections(creator: CreatorDetails, viewer: Viewer): RowSection[] {
-  const { upcomingWorks, nearbyEvents, releasedWorks, locationNames } = creator;
+  const { upcomingWorks, nearbyEvents, otherEvents, releasedWorks, locationNames } = creator;
   const eventHeading = locationNames.length === 1 ? `Near ${locationNames.join()}` : 'Near you';
   const sections = [
     { heading: 'Upcoming', rows: upcomingWorks.map((item) => createUpcomingWorkRow(item, viewer)) },
     { heading: eventHeading, rows: nearbyEvents.map((event) => createEventRow(event, viewer)) },
+    {
+      heading: locationNames.length > 0 ? 'Elsewhere' : 'Live dates',
+      rows: otherEvents.map((event) => createEventRow(event, viewer)),
+    },
     {
       heading: 'Released',
       isShelf: true,

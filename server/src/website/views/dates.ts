@@ -1,5 +1,4 @@
-import { DAY_MS, getLocalDateTime } from '../../lib/time.js';
-import type { Viewer } from '../../lib/viewer.js';
+import { DAY_MS } from '../../lib/time.js';
 import type { ItemSummary } from '../../modules/tracking/items/schemas.js';
 import {
   formatDate,
@@ -8,7 +7,7 @@ import {
   formatTime,
   type LabelViewer,
 } from '../../modules/catalog/releases/labels.js';
-import { createUndatedRelease, isWithdrawn } from '../../modules/catalog/releases/release.js';
+import { isWithdrawn } from '../../modules/catalog/releases/release.js';
 import type { Release } from '../../modules/catalog/releases/schemas.js';
 
 export function joinFacts(facts: (string | number | null | undefined | false)[]): string {
@@ -35,13 +34,6 @@ export function formatReleaseDateTime(release: Release, viewer: LabelViewer): st
   return time && date ? `${day}, ${formatTime(time, viewer.region)}` : day;
 }
 
-/** Returns the start of a ticket sale in the viewer's time zone; null if it is unknown or has passed. */
-export function getUpcomingSale(onSaleAt: string | null, viewer: Viewer): Release | null {
-  if (onSaleAt === null || Date.parse(onSaleAt) <= viewer.now) return null;
-  const { date, time } = getLocalDateTime(Date.parse(onSaleAt), viewer.timeZone);
-  return { ...createUndatedRelease('event'), date, time, datePrecision: 'day' };
-}
-
 /** Shows and movies have several kinds of release, so their rows name the release. */
 export function hasNamedReleases({ category }: Pick<ItemSummary, 'category'>): boolean {
   return category === 'tv' || category === 'movie';
@@ -62,7 +54,10 @@ function describeLatestRelease(item: ItemSummary, viewer: LabelViewer): string {
   const date = formatReleaseDate(latestRelease, viewer).replace('Yesterday', 'yesterday');
   if (category === 'tv') return `Last aired ${date}`;
   if (category === 'event') return `Took place ${date}`;
-  if (latestRelease.type === 'streaming') return `Streaming since ${date}`;
+  if (latestRelease.type === 'streaming' || latestRelease.type === 'digital') {
+    return `${formatReleaseName(latestRelease)} since ${date}`;
+  }
+  if (latestRelease.type === 'television') return `Aired on TV ${date}`;
   return joinFacts([`Released ${date}`, latestRelease.platforms.join(', ')]);
 }
 

@@ -1,7 +1,9 @@
 import type { Category, ReleaseType } from '../../lib/catalog-enums.js';
 import type { Viewer } from '../../lib/viewer.js';
 import type { ItemDetails } from '../../modules/tracking/items/schemas.js';
+import { listComingSales } from '../../modules/catalog/events/sales.js';
 import {
+  formatPlatforms,
   formatReleaseDate,
   formatReleaseName,
   type LabelViewer,
@@ -15,9 +17,9 @@ import {
   formatReleaseDateTime,
   getCurrentRelease,
   getDaysUntil,
-  getUpcomingSale,
   joinFacts,
 } from './dates.js';
+import { localizeSale } from './events.js';
 import { FINISHED_LABELS } from './rows.js';
 
 /** The top of a Title or Creator page. */
@@ -119,9 +121,11 @@ export function createDateRows(item: ItemDetails, viewer: Viewer): DateRow[] {
   if (item.category === 'tv' || isWithdrawn(item)) return [];
   const releaseRows = item.releases.map((release) => {
     const name = DATE_ROW_NAMES[release.type] ?? formatReleaseName(release);
-    const row = createDateRow(joinFacts([name, release.platforms.join(', ')]), release, viewer);
+    const row = createDateRow(joinFacts([name, formatPlatforms(release)]), release, viewer);
     return { ...row, date: joinFacts([row.date, describeMove(release, viewer)]) };
   });
-  const sale = getUpcomingSale(item.onSaleAt, viewer);
-  return sale ? [createDateRow('Tickets on sale', sale, viewer), ...releaseRows] : releaseRows;
+  const saleRows = listComingSales(item, viewer.now).map((sale) =>
+    createDateRow(sale.name ?? 'Tickets on sale', localizeSale(sale, viewer), viewer),
+  );
+  return [...saleRows, ...releaseRows];
 }

@@ -1,6 +1,7 @@
 import type { User } from '../../../database/models/accounts.js';
 import type { StoredCatalogChange } from '../../../database/models/catalog-sync.js';
 import { createAlertIdentity, type Alert } from '../../../lib/alert.js';
+import { HOME_RELEASE_TYPES } from '../../../lib/catalog-enums.js';
 import { groupBy } from '../../../lib/collections.js';
 import { DAY_MS } from '../../../lib/time.js';
 import { isChangeInRegion } from '../../catalog/changes/date-change.js';
@@ -13,10 +14,11 @@ const CHANGE_ALERT_LIFETIME_MS = 7 * DAY_MS;
 
 /** "Delayed to 19 Mar 2027" or "S2 E6: Delayed, with no new date yet". */
 export function describeDelay(user: User, change: StoredCatalogChange): string {
-  const { releaseType: type, season, episodeNumber, datePrecision } = change;
-  const isOneOfSeveral = type !== null && (season !== null || type === 'streaming');
+  const { releaseType: type, season, episodeNumber, datePrecision, platforms } = change;
+  const isOneOfSeveral =
+    type !== null && (season !== null || type === 'special' || HOME_RELEASE_TYPES.includes(type));
   const prefix = isOneOfSeveral
-    ? `${formatReleaseName({ type, season, episodeNumber, episodeCount: 1 })}: `
+    ? `${formatReleaseName({ type, season, episodeNumber, episodeCount: 1, platforms })}: `
     : '';
   const { date } = localizeAirTime({ airDate: change.date, airsAt: change.airsAt }, user.timeZone);
   if (date === null) return `${prefix}Delayed, with no new date yet`;

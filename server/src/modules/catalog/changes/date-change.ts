@@ -63,6 +63,17 @@ export function detectDateChange(
   return isNarrowed ? dateSet : { ...dateMoved, isDelay: startDate > previous.date };
 }
 
+/** Describes a release that keeps its date. The caller adds the two times. */
+export function createTimeChange({ date, datePrecision }: DateValue): DetectedChange {
+  return {
+    kind: 'time_changed',
+    date,
+    datePrecision,
+    previousDate: date,
+    previousDatePrecision: datePrecision,
+  };
+}
+
 /** Whether a change concerns the dates that users in `region` see. */
 export function isChangeInRegion(
   { regions, excludedRegions }: Pick<StoredCatalogChange, 'regions' | 'excludedRegions'>,

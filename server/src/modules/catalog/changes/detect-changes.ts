@@ -1,22 +1,55 @@
 import { compareByDate, getRecentStartDate, isWithdrawn } from '../releases/release.js';
 import type { ItemSnapshot } from '../storage/snapshot-queries.js';
-import { isAhead, NO_DATE, type DetectedChange } from './date-change.js';
+import { createTimeChange, isAhead, NO_DATE, type DetectedChange } from './date-change.js';
 import { detectReleaseChanges } from './release-changes.js';
 import { detectShowChanges } from './show-changes.js';
+
+/** Reports an upcoming event that starts at another time on the same day. */
+function detectStartTimeChange(
+  before: ItemSnapshot,
+  after: ItemSnapshot,
+  today: string,
+): DetectedChange[] {
+  const { localTime } = after.item;
+  const previousLocalTime = before.item.localTime;
+  if (!localTime || !previousLocalTime || localTime === previousLocalTime) return [];
+
+  const { date, datePrecision } = after.releases[0] ?? NO_DATE;
+  if (!isAhead({ date }, today)) return [];
+  return [
+    {
+      ...createTimeChange({ date, datePrecision }),
+      releaseType: 'event',
+      localTime,
+      previousLocalTime,
+    },
+  ];
+}
+
+function detectScheduleChanges(
+  before: ItemSnapshot,
+  after: ItemSnapshot,
+  today: string,
+): DetectedChange[] {
+  if (after.item.category === 'tv') return detectShowChanges(before, after, today);
+  if (before.releases === after.releases) return detectStartTimeChange(before, after, today);
+  return detectReleaseChanges(before.releases, after.releases, today);
+}
 
 export function detectItemChanges(
   before: ItemSnapshot,
   after: ItemSnapshot,
   today: string,
 ): DetectedChange[] {
-  const { category, lifecycle } = after.item;
-  if (lifecycle === 'canceled' && before.item.lifecycle !== 'canceled') {
-    return [{ kind: 'canceled' }];
-  }
+  const { lifecycle } = after.item;
+  const previousLifecycle = before.item.lifecycle;
+  if (lifecycle === 'canceled' && previousLifecycle !== 'canceled') return [{ kind: 'canceled' }];
   if (isWithdrawn(after.item)) return [];
-  if (category === 'tv') return detectShowChanges(before, after, today);
-  if (before.releases === after.releases) return [];
-  return detectReleaseChanges(before.releases, after.releases, today);
+
+  const changes = detectScheduleChanges(before, after, today);
+  const isReinstated =
+    lifecycle === 'active' && ['canceled', 'unlisted'].includes(previousLifecycle);
+  return isReinstated ? [{ kind: 'reinstated' }, ...changes] : changes;
 }
 
 /** Announces a work that is new in a creator's listing, unless it belongs to the back catalog. */

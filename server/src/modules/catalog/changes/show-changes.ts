@@ -2,6 +2,7 @@ import type { Episode } from '../../../database/models/catalog.js';
 import { groupBy } from '../../../lib/collections.js';
 import type { ItemSnapshot } from '../storage/snapshot-queries.js';
 import {
+  createTimeChange,
   detectDateChange,
   isAhead,
   NO_DATE,
@@ -59,6 +60,37 @@ function detectSeasonChanges(
   });
 }
 
+function detectAirTimeChange(
+  previous: Episode,
+  next: Episode,
+  today: string,
+): DetectedChange | null {
+  const airDate = getAirDate(next);
+  if (previous.airDate !== next.airDate)
+    return detectDateChange(getAirDate(previous), airDate, today);
+
+  const isChanged =
+    previous.airsAt !== null && next.airsAt !== null && previous.airsAt !== next.airsAt;
+  if (!isChanged || !isAhead(airDate, today)) return null;
+  return { ...createTimeChange(airDate), airsAt: next.airsAt, previousAirsAt: previous.airsAt };
+}
+
+function detectSpecialChanges(
+  before: ItemSnapshot,
+  after: ItemSnapshot,
+  today: string,
+): DetectedChange[] {
+  return after.episodes
+    .filter(({ specialType, deletedAt }) => specialType === 'story' && deletedAt === null)
+    .flatMap((special) => {
+      const previous = before.episodes.find(({ id }) => id === special.id);
+      const change = previous
+        ? detectAirTimeChange(previous, special, today)
+        : detectDateChange(NO_DATE, getAirDate(special), today);
+      return change ? { ...change, releaseType: 'special' } : [];
+    });
+}
+
 function detectEpisodeChanges(
   before: ItemSnapshot,
   after: ItemSnapshot,
@@ -67,8 +99,8 @@ function detectEpisodeChanges(
   const previousEpisodes = new Map(before.episodes.map((episode) => [episode.id, episode]));
   return listRegularEpisodes(after).flatMap((episode) => {
     const previous = previousEpisodes.get(episode.id);
-    const change = previous && detectDateChange(getAirDate(previous), getAirDate(episode), today);
-    if (change?.kind !== 'date_moved') return [];
+    const change = previous && detectAirTimeChange(previous, episode, today);
+    if (!change || change.kind === 'date_set') return [];
     return {
       ...change,
       releaseType: 'episode',
@@ -78,7 +110,7 @@ function detectEpisodeChanges(
   });
 }
 
-/** Reports each season that is new or starts on another date, and the first other episode that moved. */
+/** Reports each season or story special that is new or has moved, and the first other episode that moved. */
 export function detectShowChanges(
   before: ItemSnapshot,
   after: ItemSnapshot,
@@ -88,5 +120,11 @@ export function detectShowChanges(
   const episodeChanges = detectEpisodeChanges(before, after, today).filter(
     ({ season }) => !seasonChanges.some((change) => change.season === season),
   );
-  return [...seasonChanges, ...episodeChanges.slice(0, 1)];
+  const episodeChange =
+    episodeChanges.find(({ kind }) => kind === 'date_moved') ?? episodeChanges[0];
+  return [
+    ...seasonChanges,
+    ...(episodeChange ? [episodeChange] : []),
+    ...detectSpecialChanges(before, after, today),
+  ];
 }

@@ -73,3 +73,23 @@ export async function searchCities(
     .map(createCity);
   return Promise.all(cities.map((city) => disambiguateCityArea(database, city, cities)));
 }
+
+/** Returns the largest city called `name` in the country, preferring one in the state. */
+export async function findCity(
+  database: Database,
+  name: string,
+  { stateCode = '', countryCode }: { stateCode?: string; countryCode?: string },
+): Promise<City | null> {
+  const splits = splitQuery(name);
+  const candidates = await selectCandidates(
+    database,
+    splits,
+    countryCode ?? '',
+    MAX_CANDIDATE_COUNTS.withArea,
+  );
+  const matches = candidates.filter(
+    (city) => city.countryCode === (countryCode ?? city.countryCode),
+  );
+  const match = matches.find((city) => isAreaMatch(city, normalizeText(stateCode))) ?? matches[0];
+  return match ? createCity(match) : null;
+}

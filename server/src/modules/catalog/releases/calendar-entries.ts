@@ -1,8 +1,13 @@
 import type { Item } from '../../../database/models/catalog.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import { formatReleaseName, formatTime } from './labels.js';
+import { formatPlatforms, formatReleaseName, formatTime } from './labels.js';
 import { getRegionalReleases, type ReleaseSource } from './regional-releases.js';
-import { compareEpisodes, createEpisodeRelease } from './release.js';
+import {
+  compareEpisodes,
+  createEpisodeRelease,
+  createSpecialRelease,
+  type StorySpecial,
+} from './release.js';
 import type { Release } from './schemas.js';
 
 export interface CalendarEpisode {
@@ -23,13 +28,15 @@ export interface CalendarEntry {
   providerDate: string;
   /** In viewing order; empty unless `release.type` is `episode`. */
   episodes: CalendarEpisode[];
+  /** The episode id if `release.type` is `special`. */
+  specialId?: string;
 }
 
 export type CalendarLocale = Pick<Viewer, 'region' | 'timeZone'>;
 
 export type CalendarSource = ReleaseSource &
   CalendarEntry['item'] &
-  Pick<Item, 'lifecycle'> & { episodes: CalendarEpisode[] };
+  Pick<Item, 'lifecycle'> & { episodes: CalendarEpisode[]; specials: StorySpecial[] };
 
 /** Returns the exactly dated releases of `source`, in no order. */
 export function createCalendarEntries(
@@ -57,6 +64,12 @@ export function createCalendarEntries(
   }
 
   const entries = [...episodeEntriesByDate.values()];
+  for (const special of source.specials) {
+    const { id: specialId, airDate: providerDate } = special;
+    const release = createSpecialRelease(special, timeZone);
+    const date = release.date ?? providerDate;
+    entries.push({ item, release, date, providerDate, episodes: [], specialId });
+  }
   for (const release of getRegionalReleases(source, region)) {
     if (release.date === null || release.datePrecision !== 'day') continue;
     entries.push({ item, release, date: release.date, providerDate: release.date, episodes: [] });
@@ -68,8 +81,9 @@ export function createCalendarEntries(
 export function describeRelease({ item, release }: CalendarEntry, region: string): string {
   const parts = [formatReleaseName(release)];
   const hasCreatorSubtitle = item.category === 'book' || item.category === 'music';
+  const platforms = formatPlatforms(release);
   if (release.time) parts.push(`at ${formatTime(release.time, region)}`);
-  if (release.platforms.length > 0) parts.push(`on ${release.platforms.join(', ')}`);
+  if (platforms) parts.push(`on ${platforms}`);
   if (item.subtitle && hasCreatorSubtitle) parts.push(`by ${item.subtitle}`);
   if (item.subtitle && item.category === 'event') parts.push(`· ${item.subtitle}`);
   if (release.foreignRegion) parts.push(`(${release.foreignRegion})`);

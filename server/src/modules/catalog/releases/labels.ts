@@ -30,9 +30,12 @@ export const CATEGORY_PLURAL_LABELS: Record<Category, string> = {
 /** An alert announces a release, so it says "New book" where a row in the app says "Book". */
 const RELEASE_TYPE_LABELS: Record<ReleaseType, string> = {
   episode: 'New episode',
+  special: 'Special',
   season: 'New season',
   theatrical: 'In cinemas',
+  digital: 'Rent or buy',
   streaming: 'Streaming',
+  television: 'On TV',
   publication: 'New book',
   album: 'New album',
   early_access: 'Early access',
@@ -106,16 +109,23 @@ export function formatEpisodeCode(season: number, episodeNumber: number): string
   return `S${season} E${episodeNumber}`;
 }
 
-/** "S2 E6", "Season 3 premiere", "Season 1, 8 episodes", "Season 3" or "In cinemas". */
+/** "S2 E6", "Season 3 premiere", "Season 1, 8 episodes", "In cinemas" or "Streaming on Lumen". */
 export function formatReleaseName({
   type,
   season,
   episodeNumber,
   episodeCount,
-}: Pick<Release, 'type' | 'season' | 'episodeNumber' | 'episodeCount'>): string {
+  platforms,
+}: Pick<Release, 'type' | 'season' | 'episodeNumber' | 'episodeCount' | 'platforms'>): string {
+  if (type === 'streaming' && platforms.length > 0) return `Streaming on ${platforms.join(', ')}`;
   if (season === null) return RELEASE_TYPE_LABELS[type];
   if (episodeNumber === null) return `Season ${season}`;
   if (episodeCount > 1) return `Season ${season}, ${episodeCount} episodes`;
   if (episodeNumber === 1) return `Season ${season} premiere`;
   return formatEpisodeCode(season, episodeNumber);
+}
+
+/** "PC, PS5". Empty for a streaming release, whose name has its services. */
+export function formatPlatforms({ type, platforms }: Release): string {
+  return type === 'streaming' ? '' : platforms.join(', ');
 }

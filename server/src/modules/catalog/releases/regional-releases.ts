@@ -22,12 +22,13 @@ function getReleaseKey({ type, platform, season }: ReleaseRow): string {
 /** Keeps each region's earliest date of each release, so that a re-release never replaces it. */
 export function createReleaseRows(
   releases: ProviderRelease[],
-): (ReleaseRow & Pick<StoredRelease, 'isEarliest'>)[] {
+): (ReleaseRow & Pick<StoredRelease, 'platformId' | 'isEarliest'>)[] {
   const rows = releases
-    .map(({ type, date, region = null, platform = null, season = null }) => ({
+    .map(({ type, date, region = null, platform = null, platformId = null, season = null }) => ({
       type,
       region,
       platform,
+      platformId,
       season,
       date: date?.date ?? null,
       datePrecision: date?.precision ?? null,
@@ -40,6 +41,11 @@ export function createReleaseRows(
       isEarliest: index === 0,
     })),
   );
+}
+
+/** A service or channel is of no use outside its own country. */
+function isForeignBroadcast({ type, region: rowRegion }: ReleaseRow, region: string): boolean {
+  return (type === 'streaming' || type === 'television') && (rowRegion ?? region) !== region;
 }
 
 /** Picks one row per release, in date order: that of `region`, else worldwide, else the earliest. */
@@ -55,11 +61,19 @@ function pickRegionalRows(rows: ReleaseRow[], region: string): ReleaseRow[] {
     )
     .sort(compareByDate);
 
-  // Another country's date must not make the item available before the region's own first release.
   const firstLocalRow = pickedRows.find(
     (row) => row.date !== null && (row.region ?? region) === region,
   );
-  return pickedRows.filter((row) => !firstLocalRow || compareByDate(row, firstLocalRow) >= 0);
+  if (!firstLocalRow) {
+    const firstStreamingDate = pickedRows.find(({ type }) => type === 'streaming')?.date;
+    return pickedRows.filter(
+      ({ type, date }) => type !== 'streaming' || date === firstStreamingDate,
+    );
+  }
+  // Another country's date must not make the item available before the region's own first release.
+  return pickedRows.filter(
+    (row) => compareByDate(row, firstLocalRow) >= 0 && !isForeignBroadcast(row, region),
+  );
 }
 
 /** Returns an item's releases for `region` in date order, merging platforms that share a date. */

@@ -29,6 +29,11 @@ export interface EpisodeBatch extends AirTime, EpisodePosition {
   count: number;
 }
 
+export interface StorySpecial extends AirTime {
+  id: string;
+  airDate: string;
+}
+
 /** The first day whose releases still count as recent on `today`. */
 export function getRecentStartDate(today: string): string {
   return addDays(today, 1 - RECENT_DAY_COUNT);
@@ -83,6 +88,14 @@ export function createEpisodeRelease(batch: EpisodeBatch, timeZone: string): Rel
     season: batch.season,
     episodeNumber: batch.number,
     episodeCount: batch.count,
+  };
+}
+
+export function createSpecialRelease(special: StorySpecial, timeZone: string): Release {
+  return {
+    ...createUndatedRelease('special'),
+    ...localizeAirTime(special, timeZone),
+    datePrecision: 'day',
   };
 }
 

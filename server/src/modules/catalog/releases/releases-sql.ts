@@ -18,12 +18,17 @@ export function selectScheduleSources(
        'id', id, 'category', category, 'lifecycle', lifecycle, 'title', title,
        'normalizedTitle', normalized_title, 'subtitle', subtitle, 'coverUrl', cover_url,
        'backdropUrl', backdrop_url, 'year', year, 'localTime', local_time, 'startsAt', starts_at,
-       'detailsFetchedAt', details_fetched_at,
+       'detailsFetchedAt', details_fetched_at, 'postponedAt', postponed_at,
        'releases', (
          SELECT json_group_array(json_object('type', type, 'region', region, 'platform', platform,
            'season', season, 'date', date, 'datePrecision', date_precision))
          FROM releases
          WHERE item_id = items.id AND (region = $region OR region IS NULL OR is_earliest)),
+       'specials', CASE category WHEN 'tv' THEN (
+         SELECT json_group_array(json_object('id', episodes.id, 'airDate', air_date, 'airsAt', airs_at))
+         FROM episodes
+         WHERE item_id = items.id AND deleted_at IS NULL AND special_type = 'story'
+           AND air_date IS NOT NULL) END,
        'latestEpisodes', CASE category WHEN 'tv' THEN (
          SELECT json_object('season', season, 'number', min(number), 'count', count(*),
            'airDate', air_date, 'airsAt', airs_at)
@@ -56,7 +61,7 @@ export function selectScheduleSources(
   );
 }
 
-/** Returns the sources in no order, each with the regular episodes that can air within `range`. */
+/** Returns the sources in no order, each with the episodes that can air within `range`. */
 export function selectCalendarSources(
   database: Database,
   itemIds: string[],
@@ -73,6 +78,11 @@ export function selectCalendarSources(
            'season', season, 'date', date, 'datePrecision', date_precision))
          FROM releases
          WHERE item_id = items.id AND (region = $region OR region IS NULL OR is_earliest)),
+       'specials', (
+         SELECT json_group_array(json_object('id', episodes.id, 'airDate', air_date, 'airsAt', airs_at))
+         FROM episodes
+         WHERE item_id = items.id AND category = 'tv' AND deleted_at IS NULL
+           AND special_type = 'story' AND air_date BETWEEN $minAirDate AND $maxAirDate),
        'episodes', (
          SELECT json_group_array(json_object('id', episodes.id, 'season', season, 'number', number,
            'airDate', air_date, 'airsAt', airs_at))

@@ -3,12 +3,15 @@ import type { Category, ReleaseType } from '../../../lib/catalog-enums.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { getRegionalReleases, type ReleaseSource } from './regional-releases.js';
 import {
+  compareByDate,
   compareEpisodes,
   createEpisodeRelease,
+  createSpecialRelease,
   createUndatedRelease,
   isReleased,
   isWithdrawn,
   type EpisodeBatch,
+  type StorySpecial,
 } from './release.js';
 import type { ItemStatus, Release, Schedule } from './schemas.js';
 
@@ -28,13 +31,17 @@ type ListedItem = Pick<
 export interface ScheduledItem extends ListedItem, Schedule {
   /** False until the item's dates are fetched. */
   hasSchedule: boolean;
+  /** Whether the item had a future date and now has none. */
+  isPostponed: boolean;
 }
 
-export interface ScheduleSource extends ListedItem, ReleaseSource, Pick<Item, 'detailsFetchedAt'> {
+export interface ScheduleSource
+  extends ListedItem, ReleaseSource, Pick<Item, 'detailsFetchedAt' | 'postponedAt'> {
   /** The regular episodes of the last air day up to the viewer's today. */
   latestEpisodes: EpisodeBatch | null;
   /** The regular episodes of the next air day, or else the first undated one. */
   nextEpisodes: EpisodeBatch | null;
+  specials: StorySpecial[] | null;
 }
 
 const FIRST_RELEASE_TYPES: Record<Category, ReleaseType> = {
@@ -100,7 +107,7 @@ function getShowStatus(
   return nextRelease.date === null ? 'awaiting_season' : 'aired';
 }
 
-function getShowSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
+function getSeasonSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
   const { latestEpisodes } = source;
   const laterSeasons = getRegionalReleases(source, viewer.region).filter(
     (release) => (release.season ?? 0) > (latestEpisodes?.season ?? -1),
@@ -118,6 +125,34 @@ function getShowSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
   };
 }
 
+/** Adds the story specials to the seasons. On a day with both, the regular episode counts. */
+function getShowSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
+  const schedule = getSeasonSchedule(source, viewer);
+  const specials = (source.specials ?? [])
+    .map((special) => createSpecialRelease(special, viewer.timeZone))
+    .sort(compareByDate);
+  const latest = specials.findLast((special) => isReleased(special, viewer.today));
+  const next = specials.find((special) => !isReleased(special, viewer.today));
+  const { latestRelease, nextRelease } = schedule;
+
+  if (latest && (!latestRelease || compareByDate(latest, latestRelease) > 0)) {
+    schedule.latestRelease = latest;
+  }
+  if (next && !isWithdrawn(source) && (!nextRelease || compareByDate(next, nextRelease) < 0)) {
+    schedule.nextRelease = next;
+    schedule.status = latestRelease ? 'out_now' : 'coming_soon';
+  }
+  return schedule;
+}
+
+/** Providers leave much of a back catalog undated, so a creator's work needs a date, or a lost one. */
+export function isAnnounced({
+  nextRelease,
+  isPostponed,
+}: Pick<ScheduledItem, 'nextRelease' | 'isPostponed'>): boolean {
+  return nextRelease !== null && (nextRelease.date !== null || isPostponed);
+}
+
 /** Computes an item's status and its latest and next release for `viewer`. */
 export function createScheduledItem(source: ScheduleSource, viewer: Viewer): ScheduledItem {
   const { id, category, lifecycle, title, normalizedTitle, subtitle, coverUrl, year } = source;
@@ -125,5 +160,12 @@ export function createScheduledItem(source: ScheduleSource, viewer: Viewer): Sch
   const getSchedule = category === 'tv' ? getShowSchedule : getNonEpisodicSchedule;
   const hasSchedule =
     source.detailsFetchedAt !== null || source.releases.some(({ date }) => date !== null);
-  return { hasSchedule, ...item, backdropUrl: source.backdropUrl, ...getSchedule(source, viewer) };
+  const isPostponed = source.postponedAt !== null;
+  return {
+    hasSchedule,
+    isPostponed,
+    ...item,
+    backdropUrl: source.backdropUrl,
+    ...getSchedule(source, viewer),
+  };
 }

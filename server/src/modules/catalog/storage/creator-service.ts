@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { AppContext } from '../../../context.js';
 import type { Creator } from '../../../database/models/catalog.js';
 import { upsertRows } from '../../../database/upsert-rows.js';
-import { normalizeText } from '../../../lib/text.js';
+import { normalizeTitle } from '../../../lib/text.js';
 import type { ProviderCreator } from '../../../providers/catalog-provider.js';
 import { createFieldPicker, stripNul, type EntrySource } from './entry-source.js';
 import { identifyEntries } from './identity-service.js';
@@ -26,7 +26,7 @@ function createCreatorRow(
     id: entry.id,
     kind: !stored || isBecomingArtist ? entry.kind : stored.kind,
     name,
-    normalizedName: normalizeText(name),
+    normalizedName: normalizeTitle(name),
     subtitle: pickField(stored?.subtitle, entry.subtitle),
     imageUrl: pickField(stored?.imageUrl, entry.imageUrl),
     provider: isOverwriteAllowed ? provider : stored.provider,

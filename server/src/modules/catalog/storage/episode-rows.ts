@@ -48,6 +48,7 @@ export function createEpisodeRows(
   const uniqueEpisodes = [...new Map(episodes.map((row) => [row.providerId, row])).values()];
   const matches = matchEpisodes(storedEpisodes, uniqueEpisodes);
   const listedRows = uniqueEpisodes.map((episode) => ({
+    specialType: null,
     stillUrl: null,
     runtimeMinutes: null,
     summary: null,

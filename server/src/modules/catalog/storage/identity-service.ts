@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Database } from '../../../database/database.js';
 import type { Category } from '../../../lib/catalog-enums.js';
-import type { ProviderEntry } from '../../../providers/catalog-provider.js';
+import type { ExternalId, ProviderEntry } from '../../../providers/catalog-provider.js';
 import { getExternalIdKey } from './entry-source.js';
 import { mergeTargets } from './merge-service.js';
 import { listExternalIdOwners, type ExternalIdOwner } from './queries.js';
@@ -19,6 +19,10 @@ interface Identity extends Pick<ExternalIdOwner, 'id' | 'category' | 'provider'>
 
 function getCategory(entry: ProviderEntry): Category | null {
   return entry.targetType === 'item' ? entry.category : null;
+}
+
+function getAliasIds(entry: ProviderEntry): ExternalId[] {
+  return entry.targetType === 'item' ? (entry.aliasIds ?? []) : [];
 }
 
 function getSurvivor(identity: Identity): Identity {
@@ -42,7 +46,11 @@ function findMatches(
       isOwnIdRequired && identity.provider === provider && externalId.source !== provider;
     return isDistinct ? [] : getSurvivor(identity);
   });
-  return [...new Set(matches)].sort((left, right) => left.rank - right.rank);
+  const aliasMatches = getAliasIds(entry).flatMap((aliasId) => {
+    const identity = identitiesByKey.get(getExternalIdKey(aliasId));
+    return identity && identity.provider !== provider ? getSurvivor(identity) : [];
+  });
+  return [...new Set([...matches, ...aliasMatches])].sort((left, right) => left.rank - right.rank);
 }
 
 /**
@@ -62,7 +70,7 @@ export async function identifyEntries<Entry extends ProviderEntry>(
     identitiesById.set(fields.id, identity);
     return identity;
   };
-  const externalIds = entries.flatMap((entry) => entry.externalIds);
+  const externalIds = entries.flatMap((entry) => [...entry.externalIds, ...getAliasIds(entry)]);
   for (const owner of await listExternalIdOwners(database, externalIds)) {
     identitiesByKey.set(
       getExternalIdKey(owner.externalId),

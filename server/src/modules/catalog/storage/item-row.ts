@@ -1,6 +1,6 @@
 import type { Item } from '../../../database/models/catalog.js';
 import type { ItemLifecycle } from '../../../lib/catalog-enums.js';
-import { normalizeText } from '../../../lib/text.js';
+import { normalizeTitle } from '../../../lib/text.js';
 import type { EventDetails, ProviderItem } from '../../../providers/catalog-provider.js';
 import { joinLabels } from '../../../providers/mapping.js';
 import { createFieldPicker, type EntrySource } from './entry-source.js';
@@ -49,12 +49,13 @@ export function createItemRow(
     category: entry.category,
     lifecycle: isOverwriteAllowed ? getLifecycle(entry, stored) : stored.lifecycle,
     title,
-    normalizedTitle: normalizeText(title),
+    normalizedTitle: normalizeTitle(title),
     subtitle: pickField(stored?.subtitle, entry.subtitle),
     coverUrl: pickField(stored?.coverUrl, entry.coverUrl),
     year: pickField(stored?.year, entry.year),
     language: isLanguageKnown ? (entry.language ?? null) : stored.language,
     ...getEventColumns(isOverwriteAllowed ? (entry.event ?? stored) : stored),
+    postponedAt: stored?.postponedAt ?? null,
     provider: stored?.provider ?? provider,
     detailsFetchedAt: isComplete ? now : (stored?.detailsFetchedAt ?? null),
     createdAt: stored?.createdAt ?? now,

@@ -13,6 +13,7 @@ import { identifyEntries } from './identity-service.js';
 import type { IdentifiedItem } from './item-row.js';
 import { createItemUpdate, type ItemUpdate } from './item-update.js';
 import { storeLinks, storeTrailers } from './link-service.js';
+import { storePresales } from './presale-service.js';
 import { updateSearchIndex } from './search-index-service.js';
 import { getItemSnapshots } from './snapshot-queries.js';
 
@@ -22,6 +23,8 @@ interface StoredItems {
   /** The items and creators into which a duplicate was merged. */
   survivorIds: string[];
   updates: ItemUpdate[];
+  /** The events whose presales changed. */
+  presaleItemIds: string[];
   newTrailerUrlsByItemId: Map<string, string>;
 }
 
@@ -34,11 +37,7 @@ function combineDuplicates(entries: IdentifiedItem[]): IdentifiedItem[] {
   );
 }
 
-async function writeUpdates(
-  database: Database,
-  provider: string,
-  updates: ItemUpdate[],
-): Promise<void> {
+async function writeUpdates(database: Database, updates: ItemUpdate[]): Promise<void> {
   const { Item, Release, Episode } = database.models;
   const changedItems = updates
     .filter(({ before, after }) => !isDeepStrictEqual(before?.item, after.item))
@@ -47,7 +46,7 @@ async function writeUpdates(
   await updateSearchIndex(database, changedItems);
 
   const redatedIds = updates.flatMap((update) => (update.changedReleases ? update.entry.id : []));
-  if (redatedIds.length > 0) await Release.destroy({ where: { provider, itemId: redatedIds } });
+  if (redatedIds.length > 0) await Release.destroy({ where: { itemId: redatedIds } });
   await Release.bulkCreate(updates.flatMap((update) => update.changedReleases ?? []));
   await upsertRows(
     Episode,
@@ -91,7 +90,7 @@ export async function storeItems(
   );
   const entries = updates.map((update) => update.entry);
 
-  await writeUpdates(database, provider, updates);
+  await writeUpdates(database, updates);
   const survivingCreatorIds = await linkCreators(context, provider, entries);
   await updateMaxReleaseDates(database, itemIds);
   await storeItemFacts(database, provider, entries);
@@ -104,6 +103,7 @@ export async function storeItems(
     itemIds,
     survivorIds: [...identified.survivorIds, ...survivingCreatorIds],
     updates,
+    presaleItemIds: await storePresales(database, entries),
     newTrailerUrlsByItemId: await storeTrailers(database, entries),
   };
 }

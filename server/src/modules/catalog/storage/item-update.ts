@@ -1,12 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import type { Episode } from '../../../database/models/catalog.js';
-import { DAY_MS } from '../../../lib/time.js';
-import { createReleaseRows, type ReleaseRow } from '../releases/regional-releases.js';
-import { compareByDate } from '../releases/release.js';
+import { getEarliestToday, isAhead } from '../changes/date-change.js';
 import type { EntrySource } from './entry-source.js';
 import { createEpisodeRows } from './episode-rows.js';
 import { createItemRow, type IdentifiedItem } from './item-row.js';
+import { getChangedReleases } from './release-rows.js';
 import type { ItemSnapshot } from './snapshot-queries.js';
 
 /** What storing one provider entry changes. */
@@ -14,43 +13,19 @@ export interface ItemUpdate {
   entry: IdentifiedItem;
   before: ItemSnapshot | undefined;
   after: ItemSnapshot;
-  /** The rows that replace those of the entry's provider; null when they stay. */
+  /** The rows that replace those of the item; null when they stay. */
   changedReleases: ItemSnapshot['releases'] | null;
   changedEpisodes: Episode[];
 }
 
-/** A later date for a book that is already out belongs to another edition. */
-function isReissue(
-  stored: ReleaseRow | undefined,
-  received: ReleaseRow | undefined,
+function getPostponedAt(
+  before: ItemSnapshot,
+  releases: ItemSnapshot['releases'],
   now: number,
-): boolean {
-  if (stored?.type !== 'publication' || stored.date === null || !received) return false;
-  return Date.parse(stored.date) + DAY_MS < now && compareByDate(received, stored) > 0;
-}
-
-/** A movie that is still dated but has lost every regional date comes from a partial response. */
-function hasLostRegionalDates(storedRows: ReleaseRow[], receivedRows: ReleaseRow[]): boolean {
-  return (
-    storedRows.some(({ region }) => region !== null) &&
-    receivedRows.every(
-      ({ type, region, date }) => type === 'theatrical' && region === null && date !== null,
-    )
-  );
-}
-
-function getChangedReleases(
-  { id, releases, episodes = [] }: IdentifiedItem,
-  storedReleases: ItemSnapshot['releases'],
-  provider: string,
-  now: number,
-): ItemUpdate['changedReleases'] {
-  // A show whose seasons all have episodes has no releases; any other empty list deletes nothing.
-  if (!releases || releases.length + episodes.length === 0) return null;
-  const rows = createReleaseRows(releases).map((row) => ({ ...row, itemId: id, provider }));
-  const storedRows = storedReleases.filter((row) => row.provider === provider);
-  if (isReissue(storedRows[0], rows[0], now) || hasLostRegionalDates(storedRows, rows)) return null;
-  return isDeepStrictEqual(rows, storedRows) ? null : rows;
+): number | null {
+  if (before.item.category === 'tv' || releases.some(({ date }) => date !== null)) return null;
+  const today = getEarliestToday(now);
+  return before.releases.some((row) => isAhead(row, today)) ? now : before.item.postponedAt;
 }
 
 export function createItemUpdate(
@@ -73,14 +48,15 @@ export function createItemUpdate(
       }
     : receivedEntry;
 
-  const changedReleases = getChangedReleases(entry, releases, source.provider, now);
-  const otherReleases = releases.filter((row) => row.provider !== source.provider);
+  const changedReleases = getChangedReleases(entry, before, source.provider, now);
   const after = {
     item: createItemRow(entry, before?.item, source, now),
-    releases: changedReleases ? [...otherReleases, ...changedReleases] : releases,
+    releases: changedReleases ?? releases,
     episodes: createEpisodeRows(entry.id, episodes, entry.episodes ?? [], now),
     fetchedProviders,
   };
+  if (before && changedReleases)
+    after.item.postponedAt = getPostponedAt(before, changedReleases, now);
   const episodesById = new Map(episodes.map((episode) => [episode.id, episode]));
   const changedEpisodes = after.episodes.filter(
     (episode) => !isDeepStrictEqual(episode, episodesById.get(episode.id)),

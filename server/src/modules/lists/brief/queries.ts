@@ -16,7 +16,7 @@ export function createBriefEntry(item: ItemLabel, release: Release): BriefEntry 
   return { itemId: id, category, title, subtitle, coverUrl, backdropUrl, ...release };
 }
 
-/** Providers leave much of a back catalog undated, so a creator's work needs a date to appear. */
+/** Providers leave much of a back catalog undated, so a creator's work needs a date, or a lost one. */
 async function listBriefItems(database: Database, viewer: Viewer): Promise<ScheduledItem[]> {
   const trackedItems = await listTrackedItems(database, [viewer.userId], {
     range: createOpenRange(getRecentStartDate(viewer.today)),
@@ -25,8 +25,8 @@ async function listBriefItems(database: Database, viewer: Viewer): Promise<Sched
   const isDirectById = new Map(trackedItems.map(({ itemId, isDirect }) => [itemId, isDirect]));
   const items = await listScheduledItems(database, viewer, [...isDirectById.keys()]);
   return items.filter(
-    ({ id, latestRelease, nextRelease }) =>
-      isDirectById.get(id) || (latestRelease ?? nextRelease)?.date,
+    ({ id, isPostponed, latestRelease, nextRelease }) =>
+      isPostponed || isDirectById.get(id) || (latestRelease ?? nextRelease)?.date,
   );
 }
 

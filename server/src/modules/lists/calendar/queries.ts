@@ -56,8 +56,9 @@ export async function listViewerEntries(
 }
 
 /** Identifies the release without its date. */
-function createUid({ item, release, episodes }: CalendarEntry): string {
-  if (episodes[0]) return `${item.id}.${release.type}.${episodes[0].id}`;
+function createUid({ item, release, episodes, specialId }: CalendarEntry): string {
+  const episodeId = episodes[0]?.id ?? specialId;
+  if (episodeId) return `${item.id}.${release.type}.${episodeId}`;
 
   const [platform = ''] = release.platforms.toSorted();
   return [item.id, release.type, release.season, encodeURIComponent(platform)]

@@ -36,7 +36,7 @@ const NEWEST_FIRST: Order = [
 ];
 
 const KINDS_BY_FILTER: Record<CatalogChangeFilter, CatalogChangeKind[]> = {
-  dates: ['date_set', 'date_moved', 'canceled', 'unlisted'],
+  dates: ['date_set', 'date_moved', 'time_changed', 'canceled', 'unlisted', 'reinstated'],
   announced: ['new_season', 'new_work', 'new_event'],
   trailers: ['trailer'],
   tickets: ['tickets'],
@@ -44,7 +44,12 @@ const KINDS_BY_FILTER: Record<CatalogChangeFilter, CatalogChangeKind[]> = {
 
 function createRelease(
   change: StoredCatalogChange,
-  { date, datePrecision, airsAt }: Required<DateValue>,
+  {
+    date,
+    datePrecision,
+    airsAt,
+    localTime,
+  }: Required<DateValue> & Pick<StoredCatalogChange, 'localTime'>,
   timeZone: string,
 ): Release | null {
   const { releaseType, platforms, season, episodeNumber } = change;
@@ -52,6 +57,7 @@ function createRelease(
   return {
     ...createUndatedRelease(releaseType),
     ...localizeAirTime({ airDate: date, airsAt }, timeZone),
+    ...(localTime !== null && { time: localTime }),
     datePrecision,
     platforms,
     season,
@@ -75,6 +81,7 @@ async function presentChanges(
       date: change.previousDate,
       datePrecision: change.previousDatePrecision,
       airsAt: change.previousAirsAt,
+      localTime: change.previousLocalTime,
     };
     return {
       id,

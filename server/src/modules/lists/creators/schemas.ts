@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { instantSchema, nextOffsetSchema } from '../../../http/schemas.js';
+import { nextOffsetSchema } from '../../../http/schemas.js';
+import { ticketSalesSchema } from '../../catalog/events/schemas.js';
 import { followOptionsSchema } from '../../tracking/follows/schemas.js';
 import {
   creatorSummarySchema,
@@ -8,17 +9,20 @@ import {
   linkSchema,
 } from '../../tracking/items/schemas.js';
 
-const nearbyEventSchema = z
+const creatorEventSchema = z
   .object({
     ...itemSummarySchema.shape,
     venueName: z.string().nullable(),
     city: z.string().nullable(),
-    distanceKm: z.int().meta({ description: 'From the nearest active event location.' }),
-    onSaleAt: instantSchema.nullable(),
+    distanceKm: z
+      .int()
+      .nullable()
+      .meta({ description: 'From the nearest active event location; null outside all of them.' }),
+    ...ticketSalesSchema.shape,
     ticketUrl: z.string().nullable(),
   })
-  .meta({ id: 'NearbyEvent' });
-export type NearbyEvent = z.output<typeof nearbyEventSchema>;
+  .meta({ id: 'CreatorEvent' });
+export type CreatorEvent = z.output<typeof creatorEventSchema>;
 
 export const creatorDetailsSchema = z
   .object({
@@ -33,7 +37,10 @@ export const creatorDetailsSchema = z
     releasedWorkCount: z.int(),
     nextOffset: nextOffsetSchema,
     locationNames: z.array(z.string()).meta({ description: 'The user’s active event locations.' }),
-    nearbyEvents: z.array(nearbyEventSchema).meta({ description: 'Soonest first.' }),
+    nearbyEvents: z.array(creatorEventSchema).meta({ description: 'Soonest first.' }),
+    otherEvents: z
+      .array(creatorEventSchema)
+      .meta({ description: 'The rest of the tour, soonest first; at most 200.' }),
     otherEventCount: z.int().meta({ description: 'Upcoming events outside every location.' }),
   })
   .meta({ id: 'CreatorDetails' });

@@ -1,6 +1,5 @@
 import type { Database } from '../../../database/database.js';
 import { HttpError } from '../../../http/errors.js';
-import { formatInstant } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { listRegionalReleases } from '../../catalog/releases/queries.js';
 import { getCoViewersByItemId } from '../../social/viewing-groups/queries.js';
@@ -12,9 +11,9 @@ import {
   listLinks,
 } from '../../tracking/items/queries.js';
 import type { CreatorSummary, ItemDetails } from '../../tracking/items/schemas.js';
-import { addSearchLinks } from '../../tracking/items/search-links.js';
 import { getProgressByItemId } from '../../tracking/progress/queries.js';
 import { addPreviousDates } from '../catalog-changes/queries.js';
+import { getOffers, listBriefCreatorIds } from './availability.js';
 import { getCoViewerWatchedCounts, listEpisodes } from './episode-queries.js';
 import { getItemFacts } from './fact-queries.js';
 
@@ -84,8 +83,8 @@ export async function getItemDetails(
     coViewers,
     coViewerWatchedCounts: await getCoViewerWatchedCounts(database, viewer, itemId, coViewers),
     creators,
-    links: addSearchLinks(links, item.category, [item.title, item.subtitle], region),
-    onSaleAt: item.onSaleAt === null ? null : formatInstant(item.onSaleAt),
+    ...(await getOffers(database, viewer, { ...item, ...summary }, links)),
+    briefCreatorIds: await listBriefCreatorIds(database, viewer, { ...item, ...summary }, creators),
     releases: await addPreviousDates(database, viewer, itemId, releases),
     episodes,
     omittedSeasons: [],

@@ -1,4 +1,5 @@
 import type { Database } from '../../../database/database.js';
+import { HOME_RELEASE_TYPES } from '../../../lib/catalog-enums.js';
 import { addDays } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { pickDailyEntries, type CalendarEntry } from '../../catalog/releases/calendar-entries.js';
@@ -52,7 +53,8 @@ function getReleaseKeys({ release, episodes }: CalendarEntry): string[] {
   if (type === 'episode') {
     return episodes.map((episode) => `episode:${episode.season}:${episode.number}`);
   }
-  return [...platforms.map((platform) => `${type}:${platform}`), type];
+  const keys = [...platforms.map((platform) => `${type}:${platform}`), type];
+  return HOME_RELEASE_TYPES.includes(type) ? [...keys, 'home'] : keys;
 }
 
 /** Returns the exactly dated releases of `itemId` that have not started, soonest first. */

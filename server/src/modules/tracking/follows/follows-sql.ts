@@ -27,7 +27,7 @@ export interface TrackedItemFilter {
   itemIds?: string[];
   /** Keeps the items that can have a release, an episode or a ticket sale within it. */
   range?: DateRange;
-  /** With `range`, also keeps the directly followed items whose next date is not announced. */
+  /** With `range`, also keeps postponed items, and directly followed ones without a next date. */
   isUndatedIncluded?: boolean;
   /** Keeps the items that have a catalog change from this instant on. */
   minChangedAt?: number;
@@ -86,9 +86,12 @@ export function selectFollowPaths(
            WHERE item_id = paths.item_id AND date BETWEEN $startDate AND $endDate)
          OR EXISTS (
            SELECT 1 FROM episodes
-           WHERE item_id = paths.item_id AND deleted_at IS NULL AND number IS NOT NULL
+           WHERE item_id = paths.item_id AND deleted_at IS NULL
+             AND (number IS NOT NULL OR special_type = 'story')
              AND air_date BETWEEN $minAirDate AND $maxAirDate)
          OR item_id IN (SELECT id FROM items WHERE on_sale_at >= unixepoch($startDate) * 1000)
+         OR item_id IN (SELECT item_id FROM presales WHERE starts_at >= unixepoch($startDate) * 1000)
+         OR ($isUndatedIncluded AND item_id IN (SELECT id FROM items WHERE postponed_at IS NOT NULL))
          OR ($isUndatedIncluded AND target_type = 'item' AND (
            (SELECT category = 'tv' AND lifecycle = 'active' FROM items WHERE id = paths.item_id)
            OR (SELECT count(*) = 0 OR count(date) < count(*) FROM releases

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { categorySchema, dateSchema, idSchema, instantSchema } from '../../../http/schemas.js';
+import { categorySchema, dateSchema, idSchema } from '../../../http/schemas.js';
 import {
   CREATOR_KINDS,
   CREDIT_KINDS,
@@ -9,6 +9,7 @@ import {
 } from '../../../lib/catalog-enums.js';
 import { followOptionsSchema } from '../follows/schemas.js';
 import { progressSchema } from '../progress/schemas.js';
+import { ticketSalesSchema } from '../../catalog/events/schemas.js';
 import {
   datePrecisionSchema,
   releaseSchema,
@@ -152,7 +153,10 @@ export const itemDetailsSchema = z
     provider: z.string(),
     sourceUrl: z.string().nullable(),
     trailerUrl: z.string().nullable(),
-    onSaleAt: instantSchema.nullable(),
+    ...ticketSalesSchema.shape,
+    briefCreatorIds: z.array(idSchema).meta({
+      description: 'The creators whose follow puts this upcoming item in the user’s brief.',
+    }),
     creators: z.array(creatorSummarySchema),
     releases: z
       .array(itemReleaseSchema)

@@ -10,15 +10,15 @@ import { Text } from '@/components/ui/text';
 import { useDateContext, useNow } from '@/hooks/use-clock';
 import { useHasLargeText } from '@/hooks/use-layout';
 import { useOpenUrl } from '@/hooks/use-open-url';
-import type { NearbyEvent } from '@/lib/api/generated';
-import { formatEventDetails, isBeforeSale } from '@/lib/format/events';
+import type { CreatorEvent } from '@/lib/api/generated';
+import { formatEventDetails, isOnSale } from '@/lib/format/events';
 import { getExactDate } from '@/lib/format/releases';
 
-interface NearbyEventRowProps {
-  event: NearbyEvent;
+interface EventRowProps {
+  event: CreatorEvent;
 }
 
-export function NearbyEventRow({ event }: NearbyEventRowProps): ReactElement {
+export function EventRow({ event }: EventRowProps): ReactElement {
   const navigation = useNavigation();
   const dateContext = useDateContext();
   const now = useNow();
@@ -26,8 +26,7 @@ export function NearbyEventRow({ event }: NearbyEventRowProps): ReactElement {
   const openUrl = useOpenUrl();
   const date = getExactDate(event.nextRelease ?? event.latestRelease);
   const venueName = event.venueName ?? event.title;
-  const isOnSale = event.lifecycle === 'active' && !isBeforeSale(event.onSaleAt, now);
-  const ticketUrl = isOnSale ? event.ticketUrl : null;
+  const ticketUrl = isOnSale(event, now) ? event.ticketUrl : null;
 
   return (
     <XStack flexWrap="wrap" alignItems="center" gap="sm">
