@@ -67,7 +67,7 @@ app.use('/dev', createClockRoutes(clock, jobRunner));
 app.use('/dev', createMailRoutes(inbox));
 app.use('/dev', createPushRoutes(pushGateway));
 app.use('/dev', handleValidationError);
-app.use(createApp(context));
+app.use(createApp(context, jobRunner));
 
 await startServer(app, jobRunner, context);
 console.log(`Morrow API:        ${config.publicUrl}${API_BASE_PATH}`);

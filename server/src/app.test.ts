@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import supertest from 'supertest';
 import { describe, expect, it, vi } from 'vitest';
 
@@ -17,6 +18,41 @@ describe('/health', () => {
     vi.spyOn(context.database.models.User, 'findOne').mockRejectedValue(new Error('SQLITE_IOERR'));
 
     await supertest(origin).get('/health').expect(503);
+  });
+
+  it('returns 503 when the database cannot be written', async () => {
+    const { origin, context } = await startTestServer();
+    const { database } = context;
+    await database.runWriteTransaction(() => database.executeStatement('PRAGMA query_only = ON'));
+
+    await supertest(origin)
+      .get('/health')
+      .expect(503, { status: 'unavailable', failures: ['database'] });
+  });
+
+  it('writes to the disk', async () => {
+    const { origin, context } = await startTestServer();
+    const getWalSize = () => statSync(`${context.config.databasePath}-wal`).size;
+    const previousSize = getWalSize();
+
+    await supertest(origin).get('/health').expect(200);
+
+    expect(getWalSize()).toBeGreaterThan(previousSize);
+  });
+
+  it('names a failed delivery job until it succeeds', async () => {
+    const { origin, context, runJobsAt } = await startTestServer();
+    const findAll = vi.spyOn(context.database.models.OutboxMail, 'findAll');
+    findAll.mockRejectedValue(new Error('SQLITE_IOERR'));
+    await runJobsAt('2027-02-01T12:00:00Z');
+    await supertest(origin)
+      .get('/health')
+      .expect(503, { status: 'unavailable', failures: ['send-outbox-mail'] });
+
+    findAll.mockRestore();
+    await runJobsAt('2027-02-01T12:01:00Z');
+
+    await supertest(origin).get('/health').expect(200);
   });
 });
 

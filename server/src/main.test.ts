@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { rmSync, statSync } from 'node:fs';
+import { existsSync, mkdirSync, rmSync, statSync, symlinkSync } from 'node:fs';
 import { connect } from 'node:net';
 import { describe, expect, it } from 'vitest';
 
@@ -11,6 +11,7 @@ import {
 } from '../test/server-process.js';
 import { startSmtpServer } from '../test/smtp-server.js';
 import { startTestServer } from '../test/test-server.js';
+import { runAdminCommand } from './admin/commands.js';
 import { createProductionContext } from './production-context.js';
 
 describe('start-up', () => {
@@ -33,9 +34,42 @@ describe('start-up', () => {
     expect(stderr).toMatch(/^Cannot use HOST and PORT\. .*EADDRINUSE.*\n$/);
   });
 
+  it('names DATABASE_PATH when it is a directory', async () => {
+    const settings = await createProcessSettings(await startTestServer());
+    rmSync(settings.DATABASE_PATH);
+    mkdirSync(settings.DATABASE_PATH);
+
+    await expect(createProductionContext(settings)).rejects.toThrow('DATABASE_PATH');
+  });
+
+  it('does not create a missing directory', async () => {
+    const directory = createTemporaryPath('unmounted');
+    const DATABASE_PATH = `${directory}/morrow.sqlite`;
+    const settings = await createProcessSettings(await startTestServer(), { DATABASE_PATH });
+
+    await expect(createProductionContext(settings)).rejects.toThrow(
+      `Cannot use DATABASE_PATH. Directory ${directory} does not exist`,
+    );
+    expect(existsSync(directory)).toBe(false);
+  });
+
+  it('refuses the database of another server, until that one is killed', async () => {
+    const settings = await createProcessSettings(await startTestServer());
+    const serverProcess = await startServerProcess(settings);
+    const linkSettings = { ...settings, DATABASE_PATH: `${settings.DATABASE_PATH}.link` };
+    symlinkSync(settings.DATABASE_PATH, linkSettings.DATABASE_PATH);
+
+    await expect(createProductionContext(linkSettings)).rejects.toThrow('Another Morrow process');
+    await expect(runAdminCommand(['reports'], settings)).resolves.toBe('[]');
+    await serverProcess.sendSignal('SIGKILL');
+
+    const { database } = await createProductionContext(linkSettings);
+    await database.close();
+  });
+
   it.each([
     ['TMDB_ACCESS_TOKEN', { CATALOG_PROVIDERS: 'tmdb' }],
-    ['DATABASE_PATH', { DATABASE_PATH: import.meta.dirname }],
+    ['CATALOG_PROVIDERS', { CATALOG_PROVIDERS: '' }],
   ])('names %s when it is unusable', async (name, overrides) => {
     const settings = await createProcessSettings(await startTestServer(), overrides);
 

@@ -16,6 +16,7 @@ await runEntryPoint(async () => {
     process.exit(1);
   });
 
-  const port = await startServer(createApp(context), createJobRunner(context, jobs), context);
+  const jobRunner = createJobRunner(context, jobs);
+  const port = await startServer(createApp(context, jobRunner), jobRunner, context);
   context.logger.info({ port }, 'Server listening');
 });

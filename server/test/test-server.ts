@@ -54,7 +54,8 @@ export async function startTestServer({
     ...dependencies,
   };
 
-  const httpServer = createApp(context).listen(0, '127.0.0.1');
+  const jobRunner = createJobRunner(context, jobs);
+  const httpServer = createApp(context, jobRunner).listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
   const origin = `http://127.0.0.1:${httpServer.address().port}`;
   onTestFinished(async () => {
@@ -78,7 +79,7 @@ export async function startTestServer({
     /** Sets the clock and runs every job once, as a restarted server would. */
     runJobsAt: async (instant: string) => {
       currentInstant = Date.parse(instant);
-      await createJobRunner(context, jobs).runAllJobs();
+      await jobRunner.runAllJobs();
     },
   };
 }

@@ -2,9 +2,10 @@ import type { Environment } from '../config.js';
 import { backupCommand } from './backup.js';
 import { USAGE_PREFIX, type AdminCommand } from './command.js';
 import { reportsCommand } from './reports.js';
+import { restoreCommand } from './restore.js';
 import { setPlanCommand } from './set-plan.js';
 
-const COMMANDS: AdminCommand[] = [backupCommand, reportsCommand, setPlanCommand];
+const COMMANDS: AdminCommand[] = [backupCommand, reportsCommand, restoreCommand, setPlanCommand];
 
 function formatUsage(): string {
   const columnWidth = Math.max(...COMMANDS.map(({ usage }) => usage.length));

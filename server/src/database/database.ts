@@ -142,3 +142,9 @@ export async function openLiveDatabase(storagePath: string): Promise<Database> {
   await assertMigrationsApplied(writer, migrations);
   return createDatabase(writer, storagePath);
 }
+
+/** Rejects unless `database` can be read and written. The write changes no value. */
+export async function checkDatabase(database: Database): Promise<void> {
+  await database.models.User.findOne({ attributes: ['id'] });
+  await database.runWriteTransaction(() => database.executeStatement('PRAGMA user_version = 0'));
+}

@@ -11,6 +11,8 @@ export const ERROR_STATUSES = {
 
   sign_in_link_invalid: 401,
   mail_unavailable: 503,
+  email_not_allowed: 403,
+  email_rejected: 422,
 
   follow_limit_reached: 403,
   paid_plan_required: 403,

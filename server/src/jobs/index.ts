@@ -7,13 +7,18 @@ import { refreshCatalogJob } from './refresh-catalog.js';
 import { sendOutboxMailJob } from './send-outbox-mail.js';
 import { verifyPurchasesJob } from './verify-purchases.js';
 
+/** Alerts stop when one of these does. The catalog jobs can rightly wait hours for a provider. */
+const deliveryJobs = [...alertJobs, sendOutboxMailJob].map((job) => ({
+  ...job,
+  isMonitored: true,
+}));
+
 /** In dependency order, so that one pass of `runAllJobs` carries a change through to its alert. */
 export const jobs: Job[] = [
   verifyPurchasesJob,
   refreshCatalogJob,
   refreshCatalogSuggestionsJob,
-  ...alertJobs,
-  sendOutboxMailJob,
+  ...deliveryJobs,
   pruneExpiredRowsJob,
   pruneCatalogJob,
 ];

@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
+import { HOUR_MS } from '../lib/time.js';
 import { createLogger } from '../logger.js';
 import { createJobRunner } from './job-runner.js';
 
@@ -9,7 +10,12 @@ beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
 function startJobs(...runFunctions) {
-  const jobs = runFunctions.map((run) => ({ name: 'test', intervalMs: INTERVAL_MS, run }));
+  const jobs = runFunctions.map((run) => ({
+    name: 'test',
+    intervalMs: INTERVAL_MS,
+    isMonitored: true,
+    run,
+  }));
   const jobRunner = createJobRunner({ logger: createLogger('silent') }, jobs);
   jobRunner.start();
   return jobRunner;
@@ -44,6 +50,16 @@ it('skips the intervals that pass during a run', async () => {
   await vi.advanceTimersByTimeAsync(3 * INTERVAL_MS - 1);
 
   expect(runSlowJob).toHaveBeenCalledTimes(1);
+});
+
+it('reports a run as unhealthy once it has lasted 30 minutes', async () => {
+  const jobRunner = startJobs(createSlowRun(HOUR_MS));
+
+  await vi.advanceTimersByTimeAsync(HOUR_MS / 2 - 1);
+  expect(jobRunner.listUnhealthyJobs()).toEqual([]);
+
+  await vi.advanceTimersByTimeAsync(1);
+  expect(jobRunner.listUnhealthyJobs()).toEqual(['test']);
 });
 
 it('stops only after the run in progress has finished', async () => {

@@ -2,11 +2,16 @@ import { Mutex } from 'async-mutex';
 
 import type { AppContext } from '../context.js';
 import { processBatches } from '../lib/batches.js';
+import { MINUTE_MS } from '../lib/time.js';
+
+const STALL_TIMEOUT_MS = 30 * MINUTE_MS;
 
 /** Recurring work. `run` finds what is due from the database and the clock, so it can always repeat. */
 export interface Job {
   name: string;
   intervalMs: number;
+  /** Whether `/health` reports a run that fails or stalls. */
+  isMonitored?: boolean;
   /** `signal` aborts at shutdown; a long job checks it between batches. */
   run(context: AppContext, signal: AbortSignal): Promise<void>;
 }
@@ -16,6 +21,8 @@ export interface JobRunner {
   start(): void;
   /** Runs every job once, in order, each after any run of it that is in progress. */
   runAllJobs(): Promise<void>;
+  /** Names the monitored jobs whose last run failed or has lasted `STALL_TIMEOUT_MS`. */
+  listUnhealthyJobs(): string[];
   /** Resolves when no job is running. */
   stop(): Promise<void>;
 }
@@ -37,12 +44,18 @@ export function createJobRunner(context: AppContext, jobs: Job[]): JobRunner {
   const shutdown = new AbortController();
   const entries = jobs.map((job) => ({ job, mutex: new Mutex() }));
   const timers: NodeJS.Timeout[] = [];
+  const unhealthyJobs = new Set<Job>();
 
   async function runJob(job: Job, mutex: Mutex): Promise<void> {
+    const stallTimer = setTimeout(() => unhealthyJobs.add(job), STALL_TIMEOUT_MS);
     try {
       await mutex.runExclusive(() => job.run(context, shutdown.signal));
+      unhealthyJobs.delete(job);
     } catch (error) {
+      unhealthyJobs.add(job);
       context.logger.error({ err: error, job: job.name }, 'Job failed');
+    } finally {
+      clearTimeout(stallTimer);
     }
   }
 
@@ -59,6 +72,8 @@ export function createJobRunner(context: AppContext, jobs: Job[]): JobRunner {
     async runAllJobs() {
       for (const { job, mutex } of entries) await runJob(job, mutex);
     },
+    listUnhealthyJobs: () =>
+      [...unhealthyJobs].filter((job) => job.isMonitored).map((job) => job.name),
     async stop() {
       timers.forEach(clearInterval);
       shutdown.abort();

@@ -4,21 +4,27 @@ import { Op } from 'sequelize';
 import type { AppContext } from '../context.js';
 import type { User } from '../database/models/accounts.js';
 import type { StoredOutboxMail } from '../database/models/alerts.js';
+import { processBatches } from '../lib/batches.js';
 import { getLocalDateTime, HOUR_MS, MINUTE_MS } from '../lib/time.js';
 import { MAILING_LISTS } from '../mail/mailing-lists.js';
 import type { OutboxMail } from '../mail/outbox.js';
 import { renderMail, type MailContent } from '../mail/render-mail.js';
+import { isRecipientRejection, SMTP_CONNECTION_COUNT } from '../mail/transport.js';
 import { createUnsubscribeToken, getUnsubscribeSecret } from '../mail/unsubscribe.js';
 import { createReleaseMailContent } from '../modules/alerts/delivery/release-mail.js';
 import { createFamilyMailContent } from '../modules/alerts/family-alerts/messages.js';
 import { listFamilyBatches } from '../modules/alerts/family-alerts/queries.js';
-import { createBatchJob } from './job-runner.js';
+import type { Job } from './job-runner.js';
 
 const BATCH_SIZE = 50;
-const SMTP_CONCURRENCY = 5;
+/** Leaves one connection for sign-in links and invites. */
+const SMTP_CONCURRENCY = SMTP_CONNECTION_COUNT - 1;
 const MAX_RETRY_DELAY_MS = HOUR_MS;
 /** With a delay that doubles from one minute, the attempts span about 24 hours. */
 const MAX_ATTEMPT_COUNT = 30;
+
+/** Finished emails whose rows are not deleted yet, so that a failed deletion does not repeat one. */
+const finishedMessageIds = new Set<string>();
 
 type StoredMail = StoredOutboxMail & { user: User };
 
@@ -61,62 +67,85 @@ async function sendStoredMail(
   });
 }
 
-/** Deletes `sentMails`, and postpones each of `failedMails` that has an attempt left. */
-function recordAttempts(
-  { database, clock }: AppContext,
-  sentMails: StoredMail[],
-  failedMails: StoredMail[] = [],
-): Promise<void> {
+/** Postpones `mails` before they are sent, so that nothing is sent while writes fail. */
+function recordAttempts({ database, clock }: AppContext, mails: StoredMail[]): Promise<void> {
   return database.runWriteTransaction(async () => {
-    const { OutboxMail } = database.models;
-    for (const { id, attemptCount } of failedMails) {
+    for (const attemptCount of new Set(mails.map((mail) => mail.attemptCount))) {
       const delayMs = Math.min(MINUTE_MS * 2 ** attemptCount, MAX_RETRY_DELAY_MS);
-      const retry = { attemptCount: attemptCount + 1, nextAttemptAt: clock.getNow() + delayMs };
-      if (retry.attemptCount < MAX_ATTEMPT_COUNT) await OutboxMail.update(retry, { where: { id } });
-      else await OutboxMail.destroy({ where: { id } });
+      const ids = mails.filter((mail) => mail.attemptCount === attemptCount).map(({ id }) => id);
+      await database.models.OutboxMail.update(
+        { attemptCount: attemptCount + 1, nextAttemptAt: clock.getNow() + delayMs },
+        { where: { id: ids } },
+      );
     }
-    await OutboxMail.destroy({ where: { id: sentMails.map((mail) => mail.id) } });
   });
 }
 
+/** Returns whether `mail` is finished: sent, undeliverable or without a further attempt. */
+async function attemptDelivery(
+  context: AppContext,
+  mail: StoredMail,
+  secret: string,
+): Promise<boolean> {
+  const { messageId, attemptCount } = mail;
+  try {
+    await sendStoredMail(context, mail, secret);
+    return true;
+  } catch (error) {
+    if (isRecipientRejection(error)) {
+      context.logger.warn({ err: error, messageId }, 'SMTP recipient rejected');
+      return true;
+    }
+    context.logger.error({ err: error, messageId }, 'SMTP delivery failed');
+    return attemptCount + 1 >= MAX_ATTEMPT_COUNT;
+  }
+}
+
+/** Returns whether `mail` left the outbox. */
+async function processMail(
+  context: AppContext,
+  mail: StoredMail,
+  secret: string,
+): Promise<boolean> {
+  const { database } = context;
+  const { id, messageId } = mail;
+  const isFinished =
+    finishedMessageIds.has(messageId) || (await attemptDelivery(context, mail, secret));
+  if (!isFinished) return false;
+
+  finishedMessageIds.add(messageId);
+  await database.runWriteTransaction(() => database.models.OutboxMail.destroy({ where: { id } }));
+  finishedMessageIds.delete(messageId);
+  return true;
+}
+
 /** Returns the number of emails that left the outbox, so a run ends when SMTP is unavailable. */
-async function sendMailBatch(context: AppContext): Promise<number> {
+async function sendMailBatch(context: AppContext, signal: AbortSignal): Promise<number> {
   const mails = await context.database.models.OutboxMail.findAll({
     where: { nextAttemptAt: { [Op.lte]: context.clock.getNow() } },
     include: 'user',
-    order: ['nextAttemptAt'],
+    order: ['id'],
     limit: BATCH_SIZE,
   });
   if (mails.length === 0) return 0;
 
   const secret = await getUnsubscribeSecret(context.database);
-  const sentMails: StoredMail[] = [];
-  const failedMails: StoredMail[] = [];
-  // Sent emails are recorded while the rest are being sent, so that a crash does not repeat them.
-  const recordQueue = new PQueue({ concurrency: 1 });
-  const recordSentMail = (): void => {
-    if (recordQueue.size > 0) return;
-    recordQueue
-      .add(() => recordAttempts(context, sentMails))
-      .catch((error: unknown) => {
-        context.logger.error({ err: error }, 'Recording sent emails failed');
-      });
-  };
-  await new PQueue({ concurrency: SMTP_CONCURRENCY }).addAll(
-    mails.map((mail) => async () => {
-      try {
-        await sendStoredMail(context, mail, secret);
-        sentMails.push(mail);
-        recordSentMail();
-      } catch (error) {
-        failedMails.push(mail);
-        context.logger.error({ err: error, messageId: mail.messageId }, 'SMTP delivery failed');
-      }
-    }),
-  );
-  recordQueue.clear();
-  await recordAttempts(context, sentMails, failedMails);
-  return sentMails.length;
+  await recordAttempts(context, mails);
+  const queue = new PQueue({ concurrency: SMTP_CONCURRENCY });
+  try {
+    const results = await queue.addAll(
+      mails.map((mail) => async () => !signal.aborted && processMail(context, mail, secret)),
+    );
+    return results.filter(Boolean).length;
+  } finally {
+    // After a failed write, the next run must not select an email that is still being sent.
+    queue.clear();
+    await queue.onIdle();
+  }
 }
 
-export const sendOutboxMailJob = createBatchJob('send-outbox-mail', 5000, sendMailBatch);
+export const sendOutboxMailJob: Job = {
+  name: 'send-outbox-mail',
+  intervalMs: 5000,
+  run: (context, signal) => processBatches(signal, () => sendMailBatch(context, signal)),
+};

@@ -16,6 +16,8 @@ const ERROR_MESSAGES: ErrorMessages = {
 
   sign_in_link_invalid: 'Link no longer valid',
   mail_unavailable: 'The email could not be sent. Check the address, or wait a moment.',
+  email_not_allowed: 'This Morrow server is private. Ask whoever runs it to add this address.',
+  email_rejected: 'This address can’t receive email. Check it for a typo.',
 
   follow_limit_reached: 'You have used all your free follows.',
   paid_plan_required: 'This needs Morrow Plus.',

@@ -7,7 +7,7 @@ import { getSubscription } from '../../modules/accounts/billing/queries.js';
 import { getUser } from '../../modules/accounts/users/queries.js';
 import { runUserWrite } from '../run-user-write.js';
 
-/** Derives the plan of `userId` from their grant and purchases. Nothing else writes `plan`. */
+/** Derives the plan of `userId` from their grant and purchases. Nothing else changes `plan`. */
 export function updatePlan(database: Database, userId: string): Promise<void> {
   return runUserWrite(database, userId, async () => {
     const { isGranted, purchase } = await getSubscription(database, userId);

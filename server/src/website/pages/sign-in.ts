@@ -24,6 +24,8 @@ const emailFieldSchema = z.object({ email: z.string() });
 
 const SEND_ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   rate_limited: 'We have sent several links to this address. Use one of them, or try again later.',
+  email_not_allowed: 'This Morrow server is private. Ask whoever runs it to add this address.',
+  email_rejected: 'This address can’t receive email. Check it for a typo.',
   mail_unavailable: 'We could not send the email. Try again.',
 };
 

@@ -1,6 +1,7 @@
 import type { AppContext } from '../../../context.js';
 import type { User } from '../../../database/models/accounts.js';
 import { HttpError } from '../../../http/errors.js';
+import { isEmailAllowed } from '../../../lib/allowed-emails.js';
 import { DAY_MS } from '../../../lib/time.js';
 import { createToken, hashToken } from '../../../lib/tokens.js';
 
@@ -31,7 +32,7 @@ export async function createSession(
 
 /** Returns the user of `sessionToken` and extends the session, or throws `unauthenticated`. */
 export async function authenticateSession(
-  { database, clock }: AppContext,
+  { config, database, clock }: AppContext,
   sessionToken: string | undefined,
 ): Promise<AuthenticatedSession> {
   if (!sessionToken) throw new HttpError('unauthenticated', 'Session token is missing');
@@ -41,6 +42,9 @@ export async function authenticateSession(
   const session = await database.models.Session.findByPk(tokenHash, { include: 'user' });
   if (!session || session.expiresAt <= now) {
     throw new HttpError('unauthenticated', 'Session token is unknown or expired');
+  }
+  if (!isEmailAllowed(config.allowedEmails, session.user.email)) {
+    throw new HttpError('unauthenticated', 'The email of the session is not in ALLOWED_EMAILS');
   }
 
   const expiresAt = now + SESSION_LIFETIME_MS;

@@ -81,13 +81,25 @@ export async function findSignInEmail(
   return signInToken && signInToken.expiresAt > clock.getNow() ? signInToken.email : null;
 }
 
+async function createAccount(
+  { config, database, clock }: AppContext,
+  email: string,
+  locale: Locale,
+): Promise<User> {
+  const { PlanGrant, User } = database.models;
+  const createdAt = clock.getNow();
+  const user = await User.create({ email, ...locale, plan: config.defaultPlan, createdAt });
+  if (user.plan === 'paid') await PlanGrant.create({ userId: user.id, createdAt });
+  return user.get();
+}
+
 /** Consumes `token` and opens a session. `locale` initializes the account at the first sign-in. */
 export function redeemSignInToken(
   context: AppContext,
   token: string,
   locale: Locale,
 ): Promise<SignInResult> {
-  const { database, clock } = context;
+  const { database } = context;
   return database.runWriteTransaction(async () => {
     const { SignInToken, User } = database.models;
     const email = await findSignInEmail(context, token);
@@ -95,8 +107,8 @@ export function redeemSignInToken(
     await SignInToken.destroy({ where: { tokenHash: hashToken(token) } });
 
     const user =
-      (await User.findOne({ where: { email } })) ??
-      (await User.create({ email, ...locale, createdAt: clock.getNow() }));
-    return { user: user.get(), sessionToken: await createSession(context, user.id) };
+      (await User.findOne({ where: { email } }))?.get() ??
+      (await createAccount(context, email, locale));
+    return { user, sessionToken: await createSession(context, user.id) };
   });
 }
