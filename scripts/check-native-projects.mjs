@@ -14,6 +14,11 @@ const EXPECTED_NATIVE_TEXT = {
     'ExpoWidgetsTarget.appex',
     'expo-sharing-extension.appex',
   ],
+  'ios/Morrow/AppDelegate.swift': [
+    'import React\n',
+    'factory.rootViewFactory.initializeReactHost(',
+  ],
+  'ios/Morrow/PrivacyInfo.xcprivacy': ['1C8F.1', 'CA92.1'],
   'ios/Morrow/Info.plist': [
     '<string>morrow</string>',
     'UIApplicationSceneManifest',
@@ -49,6 +54,8 @@ const EXPECTED_IOS_USAGE_KEYS = [
   // expo-dev-client adds this key, and a build phase that removes it from a release build.
   'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  // App Store Connect requires this key, because expo-location links CoreMotion.
+  'NSMotionUsageDescription',
 ];
 
 const EXPECTED_ANDROID_PERMISSIONS = [
@@ -76,7 +83,7 @@ function checkGeneratedText(projectDirectory) {
   }
 }
 
-function checkLocalModule(projectDirectory) {
+function checkLocalModules(projectDirectory) {
   const { modules } = runAutolinking(projectDirectory, 'resolve', 'apple');
   assert(
     modules.some((module) =>
@@ -84,6 +91,53 @@ function checkLocalModule(projectDirectory) {
     ),
     'autolinking does not resolve modules/notification-responses',
   );
+  assert(
+    JSON.stringify(runAutolinking(projectDirectory, 'resolve', 'android')).includes(
+      'app.morrow.alarms.ExactAlarmsModule',
+    ),
+    'autolinking does not resolve modules/alarms',
+  );
+}
+
+function checkXcodeProject(projectDirectory) {
+  const { Target, XcodeUtils } = configPlugins.IOSConfig;
+  const project = XcodeUtils.getPbxproj(projectDirectory);
+  assert(!project.writeSync().includes('sentry'), 'the build runs sentry-cli without SENTRY_ORG');
+
+  const resourcePhasesById = project.hash.project.objects.PBXResourcesBuildPhase;
+  for (const [, { name, buildPhases }] of Target.getNativeTargets(project)) {
+    const manifests = buildPhases
+      .flatMap(({ value }) => resourcePhasesById[value]?.files ?? [])
+      .filter(({ comment }) => comment.startsWith('PrivacyInfo.xcprivacy'));
+    assert.equal(manifests.length, 1, `target ${name} has ${manifests.length} privacy manifests`);
+  }
+}
+
+async function readReceiver(sourceDirectory, className) {
+  const { manifest } = await configPlugins.AndroidConfig.Manifest.readAndroidManifestAsync(
+    path.join(sourceDirectory, MANIFEST_PATH),
+  );
+  const receiver = manifest.application[0].receiver.find(({ $: attributes }) =>
+    attributes['android:name'].endsWith(className),
+  );
+  assert(receiver, `the manifest in ${sourceDirectory} lacks receiver ${className}`);
+  const actions = receiver['intent-filter']?.[0].action ?? [];
+  return {
+    isRemoved: receiver.$['tools:node'] === 'remove',
+    actions: actions.map(({ $: attributes }) => attributes['android:name']),
+  };
+}
+
+async function checkAlertReceiver(projectDirectory) {
+  const appDirectory = path.join(projectDirectory, 'android/app');
+  const libraryDirectory = path.join(projectDirectory, 'node_modules/expo-notifications/android');
+  const { isRemoved } = await readReceiver(appDirectory, 'NotificationsService');
+  assert(isRemoved, 'NotificationsService is not removed');
+
+  const { actions } = await readReceiver(appDirectory, 'AlertReceiver');
+  for (const action of (await readReceiver(libraryDirectory, 'NotificationsService')).actions) {
+    assert(actions.includes(action), `AlertReceiver lacks action ${action}`);
+  }
 }
 
 function checkIosPermissions(projectDirectory) {
@@ -126,10 +180,12 @@ async function checkAndroidPermissions(projectDirectory) {
 /** Checks the iOS and Android projects that `expo prebuild` wrote to `projectDirectory`. */
 export async function checkNativeProjects(projectDirectory) {
   checkGeneratedText(projectDirectory);
-  checkLocalModule(projectDirectory);
+  checkLocalModules(projectDirectory);
+  checkXcodeProject(projectDirectory);
+  await checkAlertReceiver(projectDirectory);
   checkIosPermissions(projectDirectory);
   await checkAndroidPermissions(projectDirectory);
   console.log(
-    'prebuild: found the widgets, share extension, local module and expected permissions',
+    'prebuild: found the extensions, local modules, privacy manifests and expected permissions',
   );
 }

@@ -13,6 +13,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { checkNativeProjects } from './check-native-projects.mjs';
+import { checkNativeSymbols } from './check-native-symbols.mjs';
 
 const PLATFORMS = ['ios', 'android'];
 const MAX_BUNDLE_BYTES = 10_000_000;
@@ -30,6 +31,7 @@ function runExpo(workingDirectory, args) {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_PUBLIC_SERVER_URL: 'https://morrow.example.com',
+      SENTRY_ORG: '',
     },
   });
 }
@@ -82,9 +84,11 @@ function prebuildCopy(projectDirectory) {
 const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'morrow-native-'));
 try {
   const projectDirectory = path.join(temporaryDirectory, 'project');
+  checkNativeSymbols(rootDirectory);
   prebuildCopy(projectDirectory);
   await checkNativeProjects(projectDirectory);
-  checkBundles(path.join(temporaryDirectory, 'export'));
+  if (!process.argv.includes('--skip-bundles'))
+    checkBundles(path.join(temporaryDirectory, 'export'));
 } finally {
   rmSync(temporaryDirectory, { recursive: true });
 }

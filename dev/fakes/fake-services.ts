@@ -7,6 +7,7 @@ import { FakeBackgroundTask } from './fake-background-task';
 import { FakeBillingGateway } from './fake-billing-gateway';
 import { FakeCalendar } from './fake-calendar';
 import { FakeCamera } from './fake-camera';
+import { FakeExactAlarms } from './fake-exact-alarms';
 import { FakeFileSharing } from './fake-file-sharing';
 import { FakeGeolocation } from './fake-geolocation';
 import { FakeIncomingLinks } from './fake-incoming-links';
@@ -24,6 +25,7 @@ export class FakeServices {
   readonly billingGateway = new FakeBillingGateway(this.clock, AsyncStorage);
   readonly connectivity = new FakeNetwork();
   readonly deviceCalendar = new FakeCalendar();
+  readonly exactAlarms = new FakeExactAlarms();
   readonly fileSharing = new FakeFileSharing();
   readonly geolocation = new FakeGeolocation();
   readonly incomingLinks = new FakeIncomingLinks();

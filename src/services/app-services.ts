@@ -9,6 +9,7 @@ import type { Connectivity } from './connectivity';
 import type { DeviceCalendar } from './device-calendar';
 import type { DeviceLocale } from './device-locale';
 import type { ErrorReporter } from './error-reporter';
+import type { ExactAlarms } from './exact-alarms';
 import type { FileSharing } from './file-sharing';
 import type { Geolocation } from './geolocation';
 import type { IncomingLinks } from './incoming-links';
@@ -33,6 +34,7 @@ export interface AppServices {
   deviceCalendar: DeviceCalendar;
   deviceLocale: DeviceLocale;
   errorReporter: ErrorReporter;
+  exactAlarms: ExactAlarms;
   fileSharing: FileSharing;
   geolocation: Geolocation;
   httpAdapter: AxiosAdapter;
