@@ -10,6 +10,7 @@ import {
   startServerProcess,
 } from '../test/server-process.js';
 import { startSmtpServer } from '../test/smtp-server.js';
+import { createTemporaryPath } from '../test/temporary-path.js';
 import { startTestServer } from '../test/test-server.js';
 import { runAdminCommand } from './admin/commands.js';
 import { createProductionContext } from './production-context.js';

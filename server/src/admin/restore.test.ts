@@ -71,7 +71,7 @@ it('ends every invite', async () => {
 
 it('ends every share link', async () => {
   const [maya] = await startWithUsers('Maya');
-  const { body } = await maya.api.post('/share-link').send({ categories: ['book'] });
+  const { body } = await maya.api.post('/share-links').send({ categories: ['book'] });
   const { pathname } = new URL(body.url);
   await supertest(maya.server.origin).get(pathname).expect(200);
 
