@@ -18,6 +18,7 @@ import { plainSchemaMigration } from './0017-plain-schema.js';
 import { itemFactsMigration } from './0018-item-facts.js';
 import { rowChangesMigration } from './0019-row-changes.js';
 import { releaseDetailsMigration } from './0020-release-details.js';
+import { alertDeliveryMigration } from './0021-alert-delivery.js';
 import type { Migration } from './migration.js';
 
 /** In order of application. A released migration is never edited; a change is a new entry. */
@@ -42,4 +43,5 @@ export const migrations: Migration[] = [
   itemFactsMigration,
   rowChangesMigration,
   releaseDetailsMigration,
+  alertDeliveryMigration,
 ];

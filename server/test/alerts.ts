@@ -50,6 +50,18 @@ export async function listAlerts(user) {
   return (await user.api.get('/alerts').expect(200)).body.alerts;
 }
 
+/** Reports every listed alert as scheduled, as the app does. */
+export async function synchronizeDevice(user) {
+  const alerts = await listAlerts(user);
+  const releases = alerts.filter(({ kind }) => kind === 'release');
+  await registerDevice(user, {
+    scheduledAlertKeys: alerts.map(({ dedupeKey }) => dedupeKey),
+    releaseDatesByKey: Object.fromEntries(
+      releases.map((alert) => [alert.dedupeKey, alert.localDate]),
+    ),
+  });
+}
+
 /** Answers the first prompt about `episode`, unless `fields` sets `isRepeat`. */
 export function answerWatchPrompt(user, episode, fields) {
   const prompt = { episodeId: episode.id, providerDate: episode.airDate, isRepeat: false };
@@ -58,11 +70,23 @@ export function answerWatchPrompt(user, episode, fields) {
     .send(buildMutation(user, { ...prompt, ...fields }));
 }
 
-/** Changes the stored date of `item` and resets `nextAlertAt`, as a catalog refresh does. */
-export async function setReleaseDate({ context: { database } }, item, date) {
-  await database.runWriteTransaction(async () => {
-    const { Release, User } = database.models;
-    await Release.update({ date, datePrecision: 'day' }, { where: { itemId: item.id } });
-    await User.update({ nextAlertAt: 0 }, { where: {} });
+/** Changes catalog rows and resets `nextAlertAt`, as a catalog refresh does. */
+export function updateCatalog({ context: { database } }, modelName, values, where) {
+  return database.runWriteTransaction(async () => {
+    await database.models[modelName].update(values, { where });
+    await database.models.User.update({ nextAlertAt: 0 }, { where: {} });
   });
+}
+
+export function setReleaseDate(server, item, date) {
+  return updateCatalog(
+    server,
+    'Release',
+    { date, datePrecision: date && 'day' },
+    { itemId: item.id },
+  );
+}
+
+export function setAirDate(server, episode, airDate) {
+  return updateCatalog(server, 'Episode', { airDate, airsAt: null }, { id: episode.id });
 }

@@ -33,6 +33,7 @@ export function createItemResponses(initialItems: ItemDetails[]): Responses {
     'PUT /follows/item/{id}': createWriteHandler((_item, { isFollowed }) => ({ isFollowed })),
     'PATCH /follows/item/{id}': createWriteHandler((item, body) => ({
       isMuted: body.isMuted ?? item.isMuted,
+      alertMode: body.alertMode ?? item.alertMode,
       isPrivate: body.isPrivate ?? item.isPrivate,
     })),
     'PUT /items/{id}/episode-marks': createWriteHandler((item, { episodeIds, isDone }) => {

@@ -11,6 +11,10 @@ import type { OutboxMail } from '../mail/outbox.js';
 import { renderMail, type MailContent } from '../mail/render-mail.js';
 import { isRecipientRejection, SMTP_CONNECTION_COUNT } from '../mail/transport.js';
 import { createUnsubscribeToken, getUnsubscribeSecret } from '../mail/unsubscribe.js';
+import {
+  reclaimMailedAlerts,
+  unclaimMailedAlerts,
+} from '../modules/alerts/delivery/mail-claim-service.js';
 import { createReleaseMailContent } from '../modules/alerts/delivery/release-mail.js';
 import { createFamilyMailContent } from '../modules/alerts/family-alerts/messages.js';
 import { listFamilyBatches } from '../modules/alerts/family-alerts/queries.js';
@@ -28,15 +32,16 @@ const finishedMessageIds = new Set<string>();
 
 type StoredMail = StoredOutboxMail & { user: User };
 
-/** Returns null if all releases are too old, or no family addition is visible any more. */
-async function resolveContent(
-  { config, database, clock }: AppContext,
-  content: OutboxMail['content'],
-  user: User,
-): Promise<MailContent | null> {
+/** Returns null if every alert is too old or on a device, or no family addition is visible any more. */
+async function resolveContent(context: AppContext, mail: StoredMail): Promise<MailContent | null> {
+  const { config, database, clock } = context;
+  const content = mail.content as OutboxMail['content'];
   if ('releases' in content) {
-    const today = getLocalDateTime(clock.getNow(), user.timeZone).date;
-    return createReleaseMailContent(content.releases, today, config.publicUrl);
+    const isRetry = mail.attemptCount > 0;
+    const alerts = isRetry ? await reclaimMailedAlerts(context, mail.userId, content) : content;
+    const now = clock.getNow();
+    const today = getLocalDateTime(now, mail.user.timeZone).date;
+    return createReleaseMailContent(alerts, { now, today }, config.publicUrl);
   }
   if (!('familyBatchId' in content)) return content;
   const [batch] = await listFamilyBatches(database, [content.familyBatchId]);
@@ -51,7 +56,7 @@ async function sendStoredMail(
   const { config, mailTransport } = context;
   const { messageId, user, list } = mail;
   if (!MAILING_LISTS[list].isSubscribed(user)) return;
-  const content = await resolveContent(context, mail.content as OutboxMail['content'], user);
+  const content = await resolveContent(context, mail);
   if (!content) return;
 
   const token = createUnsubscribeToken(secret, user.id, list);
@@ -92,6 +97,8 @@ async function attemptDelivery(
     await sendStoredMail(context, mail, secret);
     return true;
   } catch (error) {
+    const content = mail.content as OutboxMail['content'];
+    if ('releases' in content) await unclaimMailedAlerts(context.database, mail.userId, content);
     if (isRecipientRejection(error)) {
       context.logger.warn({ err: error, messageId }, 'SMTP recipient rejected');
       return true;

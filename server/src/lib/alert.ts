@@ -1,4 +1,4 @@
-import { SWITCHABLE_ALERT_KINDS } from './user-enums.js';
+import { SWITCHABLE_ALERT_KINDS, type AlertMode } from './user-enums.js';
 
 export const ALERT_KINDS = [...SWITCHABLE_ALERT_KINDS, 'family'] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
@@ -14,7 +14,13 @@ export interface AlertTiming {
 /** What a kind needs to check its alert again, or to act on an answer. */
 export interface AlertDetails {
   release?: { date: string; description: string };
+  /** Set if the alert says that `release` is not out on its date. Only an email delivers it. */
+  isCorrection?: true;
+  /** The modes in which a show sends the alert. Without it, every mode does. */
+  alertModes?: AlertMode[];
   prompt?: { episodeId: string; providerDate: string; isRepeat: boolean };
+  /** Every episode of the air day that `prompt` asks about. */
+  episodeIds?: string[];
   /** The row that records the event behind the alert. */
   eventId?: string | number;
 }
@@ -37,4 +43,14 @@ export function createAlertIdentity(
   occurrence: string,
 ): Pick<Alert, 'dedupeKey' | 'userId' | 'kind' | 'itemId'> {
   return { dedupeKey: [userId, kind, itemId, occurrence].join(':'), userId, kind, itemId };
+}
+
+/** Reverses `createAlertIdentity` for a release. Returns null for any other `dedupeKey`. */
+export function parseReleaseKey(
+  dedupeKey: string,
+): { userId: string; itemId: string; providerDate: string } | null {
+  const [userId, kind, itemId, providerDate] = dedupeKey.split(':');
+  return userId && kind === 'release' && itemId && providerDate
+    ? { userId, itemId, providerDate }
+    : null;
 }

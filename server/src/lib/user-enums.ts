@@ -11,6 +11,10 @@ export const PAID_ALERT_KINDS = ['delay', 'tickets', 'trailer', 'weekly_brief'] 
 export const SWITCHABLE_ALERT_KINDS = [...FREE_ALERT_KINDS, ...PAID_ALERT_KINDS] as const;
 export type SwitchableAlertKind = (typeof SWITCHABLE_ALERT_KINDS)[number];
 
+/** Which releases of a show alert: every episode, or only the first or the last of each season. */
+export const ALERT_MODES = ['episodes', 'premieres', 'season_complete'] as const;
+export type AlertMode = (typeof ALERT_MODES)[number];
+
 export const DIGEST_FREQUENCIES = ['off', 'weekly', 'monthly'] as const;
 export type DigestFrequency = (typeof DIGEST_FREQUENCIES)[number];
 

@@ -6,9 +6,24 @@ import type { MailingListName } from '../lib/user-enums.js';
 import type { MailContent } from './render-mail.js';
 
 export interface MailedRelease {
+  /** Absent from an email that release 1.0.0 queued, like `MailedAlerts.notices`. */
+  dedupeKey?: string;
   item: Pick<Item, 'id' | 'category' | 'title' | 'coverUrl'>;
   date: string;
   description: string;
+}
+
+export interface MailedNotice {
+  dedupeKey: string;
+  kind: 'tickets' | 'correction' | 'delay';
+  item: MailedRelease['item'];
+  body: string;
+  expiresAt: number;
+}
+
+export interface MailedAlerts {
+  releases: MailedRelease[];
+  notices?: MailedNotice[];
 }
 
 export interface OutboxMail {
@@ -19,8 +34,7 @@ export interface OutboxMail {
    * A release email names a relative day and a family email describes other users, so both are
    * composed at each attempt.
    */
-  content:
-    Omit<MailContent, 'unsubscribeUrl'> | { releases: MailedRelease[] } | { familyBatchId: number };
+  content: Omit<MailContent, 'unsubscribeUrl'> | MailedAlerts | { familyBatchId: number };
 }
 
 /** Stores `mails` for `sendOutboxMailJob`. It joins the caller's write transaction, if any. */

@@ -11,7 +11,10 @@ import { rescheduleAlert } from './alert-time';
 
 type AlertPreferences = Pick<CurrentUser, 'alertKinds' | 'alertHour' | 'alertHoursByKind'>;
 
-function isCanceled({ itemId, followedTargetIds, prompt }: Alert, mutations: Mutation[]): boolean {
+function isCanceled(
+  { itemId, followedTargetIds, alertModes, prompt }: Alert,
+  mutations: Mutation[],
+): boolean {
   if (itemId === null || followedTargetIds.length === 0) return false;
 
   const getState = (targetId: string): FollowState =>
@@ -21,7 +24,9 @@ function isCanceled({ itemId, followedTargetIds, prompt }: Alert, mutations: Mut
     .some(({ isFollowed, isMuted }) => isFollowed && !isMuted);
   const marks = getEpisodeMarks(filterTargetMutations(mutations, itemId));
   const isEpisodeMarked = prompt !== null && marks.get(prompt.episodeId) === true;
-  return !hasAlertingFollow || getState(itemId).isMuted || isEpisodeMarked;
+  const { isMuted, alertMode } = getState(itemId);
+  const isSentInMode = alertModes?.includes(alertMode) ?? true;
+  return !hasAlertingFollow || isMuted || !isSentInMode || isEpisodeMarked;
 }
 
 /** Adds the alerts that `mutations` create, and removes those that they cancel. */

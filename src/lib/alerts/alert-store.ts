@@ -6,11 +6,14 @@ import type { KeyValueStorage } from '@/services/key-value-storage';
 
 const STORE_VERSION = 1;
 
-/** An alert given to the push gateway. It counts as shown once `sendAt` has passed. */
-export type SentAlert = Pick<
+/** An alert given to the push gateway. */
+export interface SentAlert extends Pick<
   Alert,
   'dedupeKey' | 'kind' | 'itemId' | 'localDate' | 'sendAt' | 'expiresAt'
->;
+> {
+  /** The key of the summary that names the alert, which then has no notification of its own. */
+  summaryKey?: string;
+}
 
 interface AlertState {
   /** The server's latest list, with the mutations that it has acknowledged since. */

@@ -13,11 +13,7 @@ import { selectCurrentUser, type UserStore } from '@/lib/session/user-store';
 
 import { applyAlertHours, applyToAlerts, listCurrentAlerts } from './alert-overlay';
 import { loadAlertStore, type AlertStore } from './alert-store';
-import {
-  createRegistration,
-  isEquivalentRegistration,
-  type DeviceRegistration,
-} from './device-registration';
+import { createRegistration, getRegistrationSignature } from './device-registration';
 import { createNotificationScheduler } from './notification-scheduler';
 
 interface AlertSyncContext extends SessionContext {
@@ -43,7 +39,7 @@ export async function createAlertSync(context: AlertSyncContext): Promise<AlertS
   const scheduler = createNotificationScheduler(services, store, getCurrentAlerts, lifetime.signal);
   const request = { client, signal: lifetime.signal, throwOnError: true } as const;
   let hasFetchedAlerts = false;
-  let reportedRegistration: DeviceRegistration | undefined;
+  let reportedSignature: string | undefined;
 
   function getCurrentAlerts(): Alert[] {
     const { alerts, answeredKeys } = store.getState();
@@ -55,10 +51,12 @@ export async function createAlertSync(context: AlertSyncContext): Promise<AlertS
     });
   }
 
-  function hasFollows(): boolean {
+  function hasAlertSource(): boolean {
+    const { followCount, isHouseholdMember } = userStore.getState().serverUser;
     const mutations = getMutations(mutationQueue.store.getState());
     return (
-      userStore.getState().serverUser.followCount > 0 ||
+      followCount > 0 ||
+      isHouseholdMember ||
       mutations.some((mutation) => mutation.kind === 'follow' && mutation.isFollowed)
     );
   }
@@ -66,7 +64,7 @@ export async function createAlertSync(context: AlertSyncContext): Promise<AlertS
   const updatePermission = createSerialTask(async () => {
     const isUndetermined = store.getState().permission === 'undetermined';
     if (isUndetermined && !(await pushGateway.hasPermission())) {
-      if (!hasFollows() || AppState.currentState !== 'active') return;
+      if (!hasAlertSource() || AppState.currentState !== 'active') return;
       await pushGateway.requestPermission();
     }
     await store.setState({
@@ -76,17 +74,15 @@ export async function createAlertSync(context: AlertSyncContext): Promise<AlertS
 
   const reportRegistration = createSerialTask(async () => {
     if (lifetime.signal.aborted || !onlineManager.isOnline()) return;
-    const body = createRegistration(store);
-    if (
-      reportedRegistration &&
-      isEquivalentRegistration(reportedRegistration, body, getCurrentAlerts())
-    )
-      return;
+    const { permission, sentAlerts } = store.getState();
+    const signature = getRegistrationSignature(permission === 'granted', sentAlerts);
+    if (signature === reportedSignature) return;
 
     // After a lost response, the server may hold either registration.
-    reportedRegistration = undefined;
+    reportedSignature = undefined;
+    const body = createRegistration(permission === 'granted', sentAlerts);
     await registerDevice({ ...request, path: { pushToken: await scheduler.getPushToken() }, body });
-    reportedRegistration = body;
+    reportedSignature = signature;
   });
 
   const exchangeWithServer = createSerialTask(async () => {
@@ -117,6 +113,8 @@ export async function createAlertSync(context: AlertSyncContext): Promise<AlertS
   }
 
   function synchronize(): Promise<void> {
+    // Even an unchanged report tells the server that the device is still in use.
+    reportedSignature = undefined;
     return updateDevice().then(exchangeWithServer).catch(reportFailure);
   }
 

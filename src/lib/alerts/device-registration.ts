@@ -1,30 +1,31 @@
-import type { Alert, RegisterDeviceData } from '@/lib/api/generated';
+import type { RegisterDeviceData } from '@/lib/api/generated';
 import { MAX_SCHEDULED_KEY_COUNT } from '@/lib/api/generated/constants.gen';
 
-import type { AlertStore } from './alert-store';
+import type { SentAlert } from './alert-store';
 
-export type DeviceRegistration = Required<RegisterDeviceData['body']>;
-
-export function createRegistration(store: AlertStore): DeviceRegistration {
-  const { permission, sentAlerts } = store.getState();
+export function createRegistration(
+  hasNotificationPermission: boolean,
+  sentAlerts: SentAlert[],
+): Required<RegisterDeviceData['body']> {
+  const alerts = sentAlerts.slice(-MAX_SCHEDULED_KEY_COUNT);
   return {
-    hasNotificationPermission: permission === 'granted',
-    scheduledAlertKeys: sentAlerts.slice(-MAX_SCHEDULED_KEY_COUNT).map((alert) => alert.dedupeKey),
+    hasNotificationPermission,
+    scheduledAlertKeys: alerts.map((alert) => alert.dedupeKey),
+    releaseDatesByKey: Object.fromEntries(
+      alerts.flatMap(({ dedupeKey, kind, localDate }) =>
+        kind === 'release' && localDate ? [[dedupeKey, localDate]] : [],
+      ),
+    ),
   };
 }
 
-/** Returns whether the server would deliver each of `alerts` in the same way under both registrations. */
-export function isEquivalentRegistration(
-  left: DeviceRegistration,
-  right: DeviceRegistration,
-  alerts: Alert[],
-): boolean {
-  return (
-    left.hasNotificationPermission === right.hasNotificationPermission &&
-    alerts.every(
-      ({ dedupeKey }) =>
-        left.scheduledAlertKeys.includes(dedupeKey) ===
-        right.scheduledAlertKeys.includes(dedupeKey),
-    )
-  );
+/** Returns a value that changes whenever the server would email differently. It emails no prompt. */
+export function getRegistrationSignature(
+  hasNotificationPermission: boolean,
+  sentAlerts: SentAlert[],
+): string {
+  const entries = sentAlerts
+    .filter(({ kind }) => kind !== 'did_you_watch')
+    .map(({ dedupeKey, localDate }) => `${dedupeKey} ${localDate}`);
+  return [hasNotificationPermission, ...entries.sort()].join();
 }

@@ -4,6 +4,7 @@ import type { Alert } from '@/lib/api/generated';
 
 import type { SentAlert } from './alert-store';
 import { isDue, isExpired } from './alert-time';
+import { findReleaseSummary } from './release-summary';
 
 /** iOS keeps 64 pending notifications and drops any others without an error. */
 const MAX_PENDING_COUNT = 60;
@@ -16,15 +17,13 @@ interface NotificationPlan {
   sentAlerts: SentAlert[];
 }
 
-function createSentAlert({
-  dedupeKey,
-  kind,
-  itemId,
-  localDate,
-  sendAt,
-  expiresAt,
-}: SentAlert): SentAlert {
-  return { dedupeKey, kind, itemId, localDate, sendAt, expiresAt };
+function createSentAlert(alert: Alert, summary: Alert | undefined): SentAlert {
+  const { dedupeKey, kind, itemId, localDate, sendAt, expiresAt } = alert;
+  return { dedupeKey, kind, itemId, localDate, sendAt, expiresAt, summaryKey: summary?.dedupeKey };
+}
+
+export function getNotificationKey({ dedupeKey, summaryKey }: SentAlert): string {
+  return summaryKey ?? dedupeKey;
 }
 
 function isPrompt({ kind }: SentAlert): boolean {
@@ -45,8 +44,9 @@ function removeSameDayPrompts(alerts: Alert[], shownAlerts: SentAlert[]): Alert[
 
 /**
  * Returns the steps that make the device's future notifications equal to the sorted `alerts`. A
- * notification whose time has passed is neither sent again nor canceled: Android may still deliver
- * it late. The exception is a prompt that no longer holds, whose buttons must go.
+ * notification whose time has passed stays as it is, with two exceptions. One that is still pending
+ * is sent now, because Android loses its alarm in a restart. A prompt that no longer holds is
+ * canceled, because its buttons must go.
  */
 export function planNotifications(
   alerts: Alert[],
@@ -54,23 +54,43 @@ export function planNotifications(
   pendingKeys: string[],
   now: number,
 ): NotificationPlan {
-  const shownAlerts = previousSentAlerts.filter(
+  const currentAlerts = alerts.filter((alert) => !isExpired(alert, now));
+  const currentKeys = new Set(currentAlerts.map((alert) => alert.dedupeKey));
+  const pastAlerts = previousSentAlerts.filter(
     (alert) => isDue(alert, now) && !isExpired(alert, now - SHOWN_RETENTION_MS),
   );
+  const overdueKeys = pastAlerts
+    .filter((alert) => currentKeys.has(alert.dedupeKey))
+    .map(getNotificationKey)
+    .filter((key) => pendingKeys.includes(key));
+  const shownAlerts = pastAlerts.filter(
+    (alert) => !overdueKeys.includes(getNotificationKey(alert)),
+  );
   const shownKeys = new Set(shownAlerts.map((alert) => alert.dedupeKey));
+
   const unshownAlerts = removeSameDayPrompts(
-    alerts.filter((alert) => !shownKeys.has(alert.dedupeKey) && !isExpired(alert, now)),
+    currentAlerts.filter((alert) => !shownKeys.has(alert.dedupeKey)),
     shownAlerts,
   );
   const dueCount = unshownAlerts.filter((alert) => isDue(alert, now)).length;
-  const alertsToSend = unshownAlerts.slice(0, dueCount + MAX_PENDING_COUNT);
-  const sentAlerts = [...shownAlerts, ...alertsToSend].map(createSentAlert);
+  const nextAlerts = unshownAlerts.slice(0, dueCount + MAX_PENDING_COUNT);
+  const sentAlerts = [...shownAlerts];
+  const notificationsByKey = new Map<string, Alert>();
+  for (const alert of nextAlerts) {
+    const summary = findReleaseSummary(alert, nextAlerts);
+    const notification = summary ?? alert;
+    notificationsByKey.set(notification.dedupeKey, notification);
+    sentAlerts.push(createSentAlert(alert, summary));
+  }
 
-  const sentKeys = new Set(sentAlerts.map((alert) => alert.dedupeKey));
+  const sentKeys = new Set(sentAlerts.map(getNotificationKey));
   const closedPromptKeys = shownAlerts
     .filter((alert) => isPrompt(alert) && !isExpired(alert, now))
     .map((prompt) => prompt.dedupeKey)
-    .filter((key) => !alerts.some((alert) => alert.dedupeKey === key));
-  const keysToCancel = [...pendingKeys.filter((key) => !sentKeys.has(key)), ...closedPromptKeys];
-  return { alertsToSend, keysToCancel, sentAlerts };
+    .filter((key) => !currentKeys.has(key));
+  const keysToCancel = [
+    ...pendingKeys.filter((key) => !sentKeys.has(key) || overdueKeys.includes(key)),
+    ...closedPromptKeys,
+  ];
+  return { alertsToSend: [...notificationsByKey.values()], keysToCancel, sentAlerts };
 }

@@ -4,7 +4,7 @@ import type { AppServices } from '@/services/app-services';
 import type { PushAction } from '@/services/push-gateway';
 
 import type { AlertStore } from './alert-store';
-import { planNotifications } from './notification-plan';
+import { getNotificationKey, planNotifications } from './notification-plan';
 
 const PROMPT_ACTIONS: PushAction[] = [
   { id: 'yes', label: 'Yes' },
@@ -33,18 +33,19 @@ export function createNotificationScheduler(
     return pushToken;
   }
 
-  async function sendAlert(alert: Alert, isPending: boolean): Promise<void> {
+  /** Returns whether the gateway has the notification. */
+  async function sendAlert(alert: Alert, isPending: boolean): Promise<boolean> {
     const json = JSON.stringify(alert);
-    if (isPending && sentJsonByKey.get(alert.dedupeKey) === json) return;
+    if (isPending && sentJsonByKey.get(alert.dedupeKey) === json) return true;
     try {
       const token = await getPushToken();
-      if (!signal.aborted) await pushGateway.send(token, alert, alert.prompt ? PROMPT_ACTIONS : []);
+      if (signal.aborted) return false;
+      await pushGateway.send(token, alert, alert.prompt ? PROMPT_ACTIONS : []);
       sentJsonByKey.set(alert.dedupeKey, json);
+      return true;
     } catch (error) {
       errorReporter.reportError(error);
-      await store.setState(({ sentAlerts }) => ({
-        sentAlerts: sentAlerts.filter(({ dedupeKey }) => dedupeKey !== alert.dedupeKey),
-      }));
+      return false;
     }
   }
 
@@ -55,12 +56,22 @@ export function createNotificationScheduler(
     const { permission, sentAlerts } = store.getState();
     const alerts = permission === 'granted' ? getCurrentAlerts() : [];
     const plan = planNotifications(alerts, sentAlerts, pendingKeys, clock.getNow());
-    // Stored first, so that an alert is not shown twice if the process ends during the sends.
-    await store.setState({ sentAlerts: plan.sentAlerts });
-    for (const key of plan.keysToCancel) await pushGateway.cancel(key);
-    for (const alert of plan.alertsToSend) {
-      await sendAlert(alert, pendingKeys.includes(alert.dedupeKey));
+    for (const key of plan.keysToCancel) {
+      await pushGateway.cancel(key);
+      sentJsonByKey.delete(key);
     }
+    const failedKeys: string[] = [];
+    for (const alert of plan.alertsToSend) {
+      const isSent = await sendAlert(alert, pendingKeys.includes(alert.dedupeKey));
+      if (!isSent) failedKeys.push(alert.dedupeKey);
+    }
+    // Stored last, so that a process that ends during the sends repeats an alert instead of losing it.
+    if (signal.aborted) return;
+    await store.setState({
+      sentAlerts: plan.sentAlerts.filter(
+        (alert) => !failedKeys.includes(getNotificationKey(alert)),
+      ),
+    });
   });
 
   return { getPushToken, updateNotifications };

@@ -1,4 +1,5 @@
 import type {
+  AlertMode,
   Category,
   CreatorSummary,
   ItemSummary,
@@ -12,6 +13,7 @@ export type FollowTarget = ItemSummary | CreatorSummary;
 export interface FollowOptions {
   isMuted: boolean;
   isPrivate: boolean;
+  alertMode: AlertMode;
 }
 
 export function isItem(target: FollowTarget): target is ItemSummary {

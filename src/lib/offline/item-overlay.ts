@@ -20,6 +20,7 @@ export function getFollowState(
     isFollowed,
     isMuted = false,
     isPrivate = false,
+    alertMode = 'episodes',
   }: { isFollowed: boolean } & Partial<FollowOptions>,
   targetMutations: Mutation[],
 ): FollowState {
@@ -27,6 +28,7 @@ export function getFollowState(
     isFollowed,
     isMuted,
     isPrivate,
+    alertMode,
     isMutedOnUndo: isMuted,
     hasLeftViewingGroup: false,
   };
@@ -62,7 +64,7 @@ export function applyToItem(
   time: LocalTime,
 ): ItemDetails {
   const targetMutations = filterTargetMutations(mutations, item.id);
-  const { isFollowed, isMuted, isPrivate, hasLeftViewingGroup } = getFollowState(
+  const { isFollowed, isMuted, isPrivate, alertMode, hasLeftViewingGroup } = getFollowState(
     item,
     targetMutations,
   );
@@ -71,6 +73,7 @@ export function applyToItem(
     isFollowed,
     isMuted,
     isPrivate,
+    alertMode,
     coViewers: hasLeftViewingGroup ? [] : item.coViewers,
     episodes: applyEpisodeMarks(item.episodes, targetMutations),
     progress: applyMutations('progress', item.progress, targetMutations),

@@ -43,6 +43,7 @@ function createPartialDetails({
   coViewers,
   isMuted,
   isPrivate,
+  alertMode,
 }: MyListItemEntry): ItemDetails {
   return {
     ...item,
@@ -50,6 +51,7 @@ function createPartialDetails({
     coViewers,
     isMuted,
     isPrivate,
+    alertMode,
     releases: [item.latestRelease, item.nextRelease]
       .filter((release) => release !== null)
       .map((release) => ({ ...release, previousDate: null, previousDatePrecision: null })),

@@ -107,7 +107,7 @@ export function applyToListEntry(
   targetMutations: Mutation[],
   time: LocalTime,
 ): MyListEntry {
-  const { isMuted, isPrivate, hasLeftViewingGroup } = getFollowState(
+  const { isMuted, isPrivate, alertMode, hasLeftViewingGroup } = getFollowState(
     { ...entry, isFollowed: true },
     targetMutations,
   );
@@ -121,6 +121,7 @@ export function applyToListEntry(
     ...entry,
     isMuted,
     isPrivate,
+    alertMode,
     progress: applyMutations('progress', progress, targetMutations),
     coViewers: hasLeftViewingGroup ? [] : entry.coViewers,
   };

@@ -19,6 +19,7 @@ export function createUser(fields: Partial<CurrentUser> = {}): CurrentUser {
     isReleaseEmailEnabled: true,
     followCount: 0,
     followLimit: 25,
+    isHouseholdMember: false,
     ...fields,
   };
 }

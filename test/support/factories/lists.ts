@@ -29,8 +29,18 @@ export function createListEntry(
   item: ItemDetails,
   fields: Partial<MyListItemEntry> = {},
 ): MyListItemEntry {
-  const { status: group, progress, coViewers, isMuted, isPrivate } = item;
-  return { targetType: 'item', group, item, progress, coViewers, isMuted, isPrivate, ...fields };
+  const { status: group, progress, coViewers, isMuted, isPrivate, alertMode } = item;
+  return {
+    targetType: 'item',
+    group,
+    item,
+    progress,
+    coViewers,
+    isMuted,
+    isPrivate,
+    alertMode,
+    ...fields,
+  };
 }
 
 export function createCreatorListEntry(creator: CreatorSummary): MyListCreatorEntry {
@@ -40,6 +50,7 @@ export function createCreatorListEntry(creator: CreatorSummary): MyListCreatorEn
     creator,
     nextItem: null,
     isMuted: false,
+    alertMode: 'episodes',
     isPrivate: false,
   };
 }

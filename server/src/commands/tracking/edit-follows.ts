@@ -1,6 +1,5 @@
 import { ensureDetails } from '../../catalog-sync/ensure-details.js';
 import type { AppContext } from '../../context.js';
-import { HttpError } from '../../http/errors.js';
 import { recordFamilyAddition } from '../../modules/alerts/family-alerts/service.js';
 import type { CatalogTarget } from '../../modules/catalog/storage/queries.js';
 import { addToRefreshSchedule } from '../../modules/catalog/storage/refresh-service.js';
@@ -10,7 +9,7 @@ import type {
   FollowMutation,
   FollowOptionsMutation,
 } from '../../modules/tracking/follows/schemas.js';
-import { writeFollow } from '../../modules/tracking/follows/service.js';
+import { ensureFollowRow, writeFollow } from '../../modules/tracking/follows/service.js';
 import { applyMutation } from '../run-user-write.js';
 
 export async function setFollow(
@@ -44,16 +43,10 @@ export function setFollowOptions(
 ): Promise<void> {
   const { database } = context;
   return applyMutation(context, userId, mutation, async (updatedAt) => {
-    const follow = await database.models.Follow.findOne({
-      where: { userId, targetType, targetId: id },
-    });
-    if (!follow) {
-      throw new HttpError('not_found', `The user has never followed ${targetType} ${id}`);
-    }
-
-    const { isMuted, isPrivate } = mutation;
-    if (isMuted !== undefined && follow.muteUpdatedAt <= updatedAt) {
-      await follow.update({ isMuted, muteUpdatedAt: updatedAt });
+    const follow = await ensureFollowRow(database, userId, { targetType, id });
+    const { isMuted, alertMode, isPrivate } = mutation;
+    if ((isMuted !== undefined || alertMode) && follow.muteUpdatedAt <= updatedAt) {
+      await follow.update({ isMuted, alertMode, muteUpdatedAt: updatedAt });
     }
     if (isPrivate !== undefined && follow.privacyUpdatedAt <= updatedAt) {
       await follow.update({ isPrivate, privacyUpdatedAt: updatedAt });

@@ -1,6 +1,7 @@
 import type { Alert } from '../../lib/alert.js';
 import type { MailingListName } from '../../lib/user-enums.js';
 import {
+  addDefault,
   allowNull,
   belongsTo,
   BOOLEAN,
@@ -21,6 +22,8 @@ export const ALERT_TABLES = {
       sessionTokenHash: TEXT,
       hasNotificationPermission: BOOLEAN,
       scheduledAlertKeys: defineJson<string[]>(),
+      releaseDatesByKey: defineJson<Record<string, string>>(),
+      syncedAt: INTEGER,
     },
     associations: { session: belongsTo('Session', 'sessionTokenHash') },
   },
@@ -45,6 +48,8 @@ export const ALERT_TABLES = {
       details: defineJson<Alert['details']>(),
       /** By the push token of each device already sent to: whether it had scheduled the alert. */
       receipts: defineJson<Record<string, boolean>>(),
+      /** Whether an email has delivered the alert or is about to, so that no device may fetch it. */
+      isEmailed: addDefault(BOOLEAN, false),
     },
     associations: { user: belongsTo('User', 'userId') },
   },

@@ -1,5 +1,6 @@
 import type { TargetType } from '../../lib/catalog-enums.js';
 import { DAY_MS } from '../../lib/time.js';
+import type { AlertMode } from '../../lib/user-enums.js';
 import {
   addDefault,
   allowNull,
@@ -25,7 +26,10 @@ export const UNDO_PERIOD_MS = DAY_MS;
 export type LoggedRow = Record<string, unknown>;
 
 export const TRACKING_TABLES = {
-  /** A row with `isFollowed: false` is the tombstone of an unfollow. */
+  /**
+   * A row with `isFollowed: false` is the tombstone of an unfollow, or holds `isMuted` and
+   * `alertMode` for the work of a followed creator.
+   */
   Follow: {
     name: 'follows',
     columns: {
@@ -35,6 +39,8 @@ export const TRACKING_TABLES = {
       isFollowed: addDefault(BOOLEAN, false),
       isMuted: addDefault(BOOLEAN, false),
       isPrivate: addDefault(BOOLEAN, false),
+      alertMode: addDefault(defineEnum<AlertMode>(), 'episodes'),
+      /** The time of the last write of `isMuted` or `alertMode`. */
       muteUpdatedAt: addDefault(INTEGER, 0),
       privacyUpdatedAt: addDefault(INTEGER, 0),
       followedAt: INTEGER,

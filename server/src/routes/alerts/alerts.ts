@@ -23,7 +23,7 @@ export const alertRoutes: Route[] = [
     params: deviceParamsSchema,
     body: deviceRegistrationSchema,
     handle: ({ context, sessionTokenHash, params, body }) =>
-      registerDevice(context.database, sessionTokenHash, params.pushToken, body),
+      registerDevice(context, sessionTokenHash, params.pushToken, body),
   }),
   defineRoute({
     operationId: 'listAlerts',

@@ -7,16 +7,18 @@ import {
   getPushes,
   listAlerts,
   registerDevice,
+  synchronizeDevice,
 } from '../../../test/alerts.js';
 import { createFollowedItem, createUser, followTarget } from '../../../test/factories.js';
 import { addDays } from '../../lib/time.js';
+import { MAX_DEVICE_COUNT } from '../../modules/alerts/devices/service.js';
 import { scheduleAlerts } from '../../modules/alerts/delivery/scheduler-service.js';
 
 const ALERT_INSTANT = '2027-02-12T08:00:00Z';
 const RETRY_INSTANT = '2027-02-12T08:01:00Z';
 
 async function createBookFollower() {
-  const user = await createDeviceUser();
+  const user = await createDeviceUser({}, { now: '2027-02-10T12:00:00Z' });
   return { ...user, book: await createFollowedItem(user, { title: 'Tides', date: '2027-02-12' }) };
 }
 
@@ -30,6 +32,20 @@ describe('devices', () => {
     await registerDevice(user, { hasNotificationPermission: false });
 
     expect(await collectPushesAt(user, ALERT_INSTANT)).toEqual([]);
+  });
+
+  it('replaces the least recently synced device beyond the limit', async () => {
+    const user = await createBookFollower();
+    const otherUser = await addDeviceUser(user.server);
+    user.server.setNow('2027-02-11T12:00:00Z');
+    const pushTokens = Array.from({ length: MAX_DEVICE_COUNT }, (_, index) => `device-${index}`);
+
+    for (const pushToken of pushTokens) await registerDevice({ ...user, pushToken });
+
+    const devices = await user.server.context.database.models.Device.findAll();
+    expect(devices.map(({ pushToken }) => pushToken).sort()).toEqual(
+      [...pushTokens, otherUser.pushToken].sort(),
+    );
   });
 
   it('unregisters a device at sign-out', async () => {
@@ -176,6 +192,7 @@ describe('GET /alerts', () => {
 
   it('lists a sent alert until it expires', async () => {
     const user = await createBookFollower();
+    await synchronizeDevice(user);
     await user.server.runJobsAt(ALERT_INSTANT);
     expect(await listAlerts(user)).toHaveLength(1);
 

@@ -8,6 +8,7 @@ import {
   createDeviceUser,
   getPushes,
   listAlerts,
+  setAirDate,
 } from '../../../test/alerts.js';
 import { createFollowedItem, followTarget, markEpisodes } from '../../../test/factories.js';
 import { createHousehold, setWatchGroup } from '../../../test/households.js';
@@ -235,6 +236,18 @@ describe('Not Yet', () => {
     expect(await collectPushesAt(user, '2027-02-17T08:00:00Z')).toEqual([]);
   });
 
+  it('keeps the repeat open for 7 days when the answer arrives after it', async () => {
+    const user = await createPromptedUser();
+    user.server.setNow('2027-02-16T12:00:00Z');
+    await answerPrompt(user, { isWatched: false, updatedAt: PROMPT_INSTANT }).expect(204);
+
+    await user.server.runJobsAt('2027-02-22T07:59:00Z');
+    expect(await listPrompts(user)).toMatchObject([{ alert: { prompt: { isRepeat: true } } }]);
+
+    await user.server.runJobsAt('2027-02-22T08:00:00Z');
+    expect(await listPrompts(user)).toEqual([]);
+  });
+
   it('moves the repeat to a changed alert hour', async () => {
     const user = await createPromptedUser();
     await answerPrompt(user, { isWatched: false });
@@ -255,5 +268,45 @@ describe('Not Yet', () => {
     await sendRequest(user);
 
     expect(await collectPushesAt(user, REPEAT_INSTANT)).toEqual([]);
+  });
+});
+
+describe('an air date that is corrected by a day', () => {
+  async function correctAirDate(user, airDate) {
+    for (const episode of user.show.episodes) await setAirDate(user.server, episode, airDate);
+  }
+
+  it.each(['2027-02-11', '2027-02-13'])(
+    'to %s does not ask after two Not Yets',
+    async (airDate) => {
+      const user = await createPromptedUser();
+      await answerPrompt(user, { isWatched: false });
+      await user.server.runJobsAt(REPEAT_INSTANT);
+      await answerPrompt(user, { isWatched: false, isRepeat: true });
+
+      await correctAirDate(user, airDate);
+
+      expect(await listPrompts(user)).toEqual([]);
+    },
+  );
+
+  it('does not ask about the next episode of that day after Yes', async () => {
+    const user = await createPromptedUser();
+    await answerPrompt(user, { isWatched: true });
+
+    await correctAirDate(user, '2027-02-13');
+
+    expect(await listPrompts(user)).toEqual([]);
+  });
+
+  it('keeps an unanswered prompt open and sends no second one', async () => {
+    const user = await createPromptedUser();
+    const expectedPrompts = await listPrompts(user);
+
+    await correctAirDate(user, '2027-02-13');
+    await user.server.runJobsAt('2027-02-14T08:00:00Z');
+
+    expect(getPushes(user).filter(({ kind }) => kind === 'did_you_watch')).toHaveLength(1);
+    expect(await listPrompts(user)).toEqual(expectedPrompts);
   });
 });

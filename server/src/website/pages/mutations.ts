@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 
-import { setFollow } from '../../commands/tracking/edit-follows.js';
+import { setFollow, setFollowOptions } from '../../commands/tracking/edit-follows.js';
 import {
   answerWatchPrompt,
   markEpisodes,
@@ -12,7 +12,7 @@ import { HttpError } from '../../http/errors.js';
 import type { Mutation } from '../../http/schemas.js';
 import { formatInstant } from '../../lib/time.js';
 import { watchPromptAnswerSchema } from '../../modules/alerts/watch-prompts/schemas.js';
-import { followTargetSchema } from '../../modules/tracking/follows/schemas.js';
+import { alertModeSchema, followTargetSchema } from '../../modules/tracking/follows/schemas.js';
 import {
   episodeMarksMutationSchema,
   itemMarkMutationSchema,
@@ -21,6 +21,10 @@ import { requireProfile, type Page, type PageInput } from '../page.js';
 import { createPath, readPathId, readReturnPath } from '../paths.js';
 
 const followFormSchema = z.object({ isFollowed: z.stringbool() });
+const alertsFormSchema = z.object({
+  isMuted: z.stringbool(),
+  alertMode: alertModeSchema.optional(),
+});
 const loveFormSchema = z.object({ isLoved: z.stringbool() });
 const markFormSchema = z.object({ isDone: z.stringbool() });
 const episodeMarksFormSchema = markFormSchema.extend({
@@ -52,6 +56,15 @@ export const mutationPages: Page[] = [
   defineMutationPage('/follows/:targetType/:id', ({ context, request, user }, mutation) => {
     const fields = { ...mutation, ...followFormSchema.parse(request.body) };
     return setFollow(context, user.id, followTargetSchema.parse(request.params), fields);
+  }),
+  defineMutationPage('/titles/:id/alerts', ({ context, request, user }, mutation) => {
+    const fields = { ...mutation, ...alertsFormSchema.parse(request.body) };
+    return setFollowOptions(
+      context,
+      user.id,
+      { targetType: 'item', id: readPathId(request) },
+      fields,
+    );
   }),
   defineMutationPage('/titles/:id/love', ({ context, request, user }, mutation) => {
     const fields = { ...mutation, ...loveFormSchema.parse(request.body) };

@@ -10,6 +10,7 @@ import type { FollowOptions } from '../../modules/tracking/follows/schemas.js';
 import type { PageInput, PageResult } from '../page.js';
 import { createPath, type QueryValues } from '../paths.js';
 import { createEpisodeMarkForm, createMarkedToast, type Toast } from '../views/actions.js';
+import { ALERT_MODE_LABELS } from '../views/alert-choice.js';
 import type { Chip } from '../views/artwork.js';
 import {
   createCategoryTabs,
@@ -29,8 +30,12 @@ function createRowPath(query: QueryValues, itemId: string): string {
   return `${createPath(PATHNAME, query)}#${itemId}`;
 }
 
-function createOptionChips({ isMuted, isPrivate }: FollowOptions): Chip[] {
+function createOptionChips({ isMuted, isPrivate, alertMode }: FollowOptions): Chip[] {
+  const hasReducedAlerts = !isMuted && alertMode !== 'episodes';
   return [
+    ...(hasReducedAlerts
+      ? [{ label: ALERT_MODE_LABELS[alertMode], icon: 'bell-ringing-fill' }]
+      : []),
     ...(isMuted ? [{ label: 'Muted', icon: 'bell-slash-fill' }] : []),
     ...(isPrivate ? [{ label: 'Private', icon: 'eye-slash-fill' }] : []),
   ];

@@ -79,13 +79,14 @@ function updateFollowState(
     ...state,
     isFollowed,
     isMuted: false,
+    alertMode: 'episodes',
     isMutedOnUndo: state.isMuted,
     hasLeftViewingGroup: true,
   };
 }
 
 function createListEntry(target: FollowTarget): MyListEntry {
-  const options = { isMuted: false, isPrivate: false };
+  const options = { isMuted: false, isPrivate: false, alertMode: 'episodes' } as const;
   if (!isItem(target)) {
     return {
       ...options,

@@ -1,6 +1,7 @@
 import type { FindOptions } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
+import { findRows } from '../../../database/find-rows.js';
 import type { User } from '../../../database/models/accounts.js';
 import { HttpError } from '../../../http/errors.js';
 import { presentPerson } from './person.js';
@@ -13,9 +14,8 @@ export async function getUser(database: Database, userId: string): Promise<User>
   return user.get();
 }
 
-export async function listUsers(database: Database, options: FindOptions<User>): Promise<User[]> {
-  const users = await database.models.User.findAll(options);
-  return users.map((user) => user.get());
+export function listUsers(database: Database, options: FindOptions<User>): Promise<User[]> {
+  return findRows(database.models.User, options);
 }
 
 export async function getPerson(database: Database, userId: string): Promise<Person> {
@@ -44,6 +44,8 @@ export async function getCurrentUser(database: Database, user: User): Promise<Cu
     familyChannel: user.familyChannel,
     isFeedEnabled: user.isFeedEnabled,
     isReleaseEmailEnabled: user.isReleaseEmailEnabled,
+    isHouseholdMember:
+      (await database.models.HouseholdMember.count({ where: { userId: user.id } })) > 0,
     followCount: await countFollows(database, user.id),
     followLimit: getFollowLimit(user),
   };

@@ -75,6 +75,7 @@ export const currentUserSchema = z
     region: z.string(),
     language: z.string(),
     ...preferencesSchema.shape,
+    isHouseholdMember: z.boolean(),
     followCount: z.int(),
     followLimit: z.int().nullable().meta({ description: 'Null on the paid plan.' }),
   })

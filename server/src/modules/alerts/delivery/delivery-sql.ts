@@ -1,9 +1,13 @@
 import type { Database } from '../../../database/database.js';
 import type { User } from '../../../database/models/accounts.js';
 import type { StoredAlertJob } from '../../../database/models/alerts.js';
+import type { EpisodeMark } from '../../../database/models/tracking.js';
 import type { Alert } from '../../../lib/alert.js';
 
-export type Attempt = Pick<StoredAlertJob, 'id' | 'state' | 'receipts' | 'nextAttemptAt'>;
+export type Attempt = Pick<
+  StoredAlertJob,
+  'id' | 'state' | 'receipts' | 'nextAttemptAt' | 'isEmailed'
+>;
 
 /**
  * Inserts a job for each of `alerts` whose key is new and unanswered, and updates the content of one
@@ -34,7 +38,7 @@ export async function enqueueAlerts(
 export async function recordAttempts(database: Database, attempts: Attempt[]): Promise<void> {
   await database.executeStatement(
     `UPDATE alert_jobs SET state = value ->> 'state', receipts = value -> 'receipts',
-       next_attempt_at = value ->> 'nextAttemptAt'
+       next_attempt_at = value ->> 'nextAttemptAt', is_emailed = value ->> 'isEmailed'
      FROM jsonb_each($attempts) WHERE alert_jobs.id = value ->> 'id'`,
     { attempts },
   );
@@ -48,5 +52,20 @@ export async function updateNextAlertAt(
     `UPDATE users SET next_alert_at = value ->> 'nextAlertAt'
      FROM json_each($users) WHERE users.id = value ->> 'id'`,
     { users },
+  );
+}
+
+/** Returns the ids of those of `userEpisodes` that their user has marked. */
+export function getWatchedIdsByUserId(
+  database: Database,
+  userEpisodes: Pick<EpisodeMark, 'userId' | 'itemId' | 'episodeId'>[],
+): Promise<Partial<Record<string, string[]>>> {
+  return database.selectJson(
+    `SELECT json_group_object(user_id, json(episode_ids)) AS json FROM (
+       SELECT user_id, json_group_array(episode_id) AS episode_ids
+       FROM jsonb_each($userEpisodes) JOIN episode_marks ON user_id = value ->> 'userId'
+         AND item_id = value ->> 'itemId' AND episode_id = value ->> 'episodeId'
+       WHERE is_done GROUP BY user_id)`,
+    { userEpisodes },
   );
 }

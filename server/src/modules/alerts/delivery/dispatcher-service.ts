@@ -2,15 +2,15 @@ import { Op } from 'sequelize';
 
 import type { AppContext } from '../../../context.js';
 import type { Database } from '../../../database/database.js';
-import { groupBy } from '../../../lib/collections.js';
 import { MINUTE_MS } from '../../../lib/time.js';
 import { enqueueMail } from '../../../mail/outbox.js';
 import type { PushTarget } from '../../../push/push-gateway.js';
 import { listUsers } from '../../accounts/users/queries.js';
+import { getDevicesByUserId } from '../devices/queries.js';
 import { getUserIds, type AlertJob } from '../rules/rule.js';
 import { recordAttempts, type Attempt } from './delivery-sql.js';
 import { listAlertJobs } from './queries.js';
-import { createReleaseMails } from './release-mail.js';
+import { createReleaseMails, hasEmailFallback } from './release-mail.js';
 import { filterValidJobs } from './validation.js';
 
 const JOB_BATCH_SIZE = 400;
@@ -34,18 +34,7 @@ async function listDueJobs(database: Database, now: number): Promise<AlertJob[]>
   return listAlertJobs(database, users, where);
 }
 
-async function getPushTargetsByUserId(
-  database: Database,
-  userIds: string[],
-): Promise<Map<string, PushTarget[]>> {
-  const devices = await database.models.Device.findAll({
-    where: { hasNotificationPermission: true },
-    include: { association: 'session', attributes: ['userId'], where: { userId: userIds } },
-  });
-  return groupBy(devices, (device) => device.session.userId);
-}
-
-/** Sends `job` to those of `targets` that have no receipt for it yet. */
+/** Sends `job` to those of `targets` that have no receipt for it yet, and decides whether to email it. */
 async function sendJob(
   { pushGateway, clock, logger }: AppContext,
   job: AlertJob,
@@ -56,8 +45,9 @@ async function sendJob(
     state: 'sent',
     receipts: { ...job.receipts },
     nextAttemptAt: null,
+    isEmailed: false,
   };
-  for (const target of targets) {
+  for (const target of job.details.isCorrection ? [] : targets) {
     if (Object.hasOwn(job.receipts, target.pushToken)) continue;
     try {
       attempt.receipts[target.pushToken] = (await pushGateway.send(target, job)).isScheduled;
@@ -67,11 +57,9 @@ async function sendJob(
       attempt.nextAttemptAt = job.state === 'queued' ? clock.getNow() + RETRY_DELAY_MS : null;
     }
   }
+  const isDelivered = Object.values(attempt.receipts).includes(true);
+  attempt.isEmailed = !isDelivered && attempt.nextAttemptAt === null && hasEmailFallback(job);
   return attempt;
-}
-
-function isUndelivered({ receipts, nextAttemptAt }: Attempt): boolean {
-  return nextAttemptAt === null && !Object.values(receipts).includes(true);
 }
 
 /**
@@ -87,16 +75,15 @@ export async function dispatchAlertBatch(context: AppContext): Promise<number> {
   const plannedJobs = dueJobs.filter((job) => job.origin === 'plan');
   const eventJobs = dueJobs.filter((job) => job.origin === 'event');
   const jobs = [...plannedJobs, ...(await filterValidJobs(database, eventJobs))];
-  const targetsByUserId = await getPushTargetsByUserId(database, getUserIds(jobs));
+  const targetsByUserId = await getDevicesByUserId(database, getUserIds(jobs));
   const attempts = await Promise.all(
     jobs.map((job) => sendJob(context, job, targetsByUserId.get(job.userId) ?? [])),
   );
 
   const validIds = new Set(jobs.map((job) => job.id));
   const invalidIds = dueJobs.map((job) => job.id).filter((id) => !validIds.has(id));
-  const undeliveredIds = new Set(attempts.filter(isUndelivered).map((attempt) => attempt.id));
-  const undeliveredJobs = jobs.filter((job) => undeliveredIds.has(job.id));
-  const mails = await createReleaseMails(database, undeliveredJobs);
+  const emailedJobs = jobs.filter((_job, index) => attempts[index]?.isEmailed);
+  const mails = await createReleaseMails(database, emailedJobs);
   await database.runWriteTransaction(async () => {
     await database.models.AlertJob.destroy({ where: { id: invalidIds } });
     await recordAttempts(database, attempts);

@@ -1,6 +1,7 @@
 import { Op, type WhereOptions } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
+import { findRows } from '../../../database/find-rows.js';
 import type { User } from '../../../database/models/accounts.js';
 import type { StoredAlertJob } from '../../../database/models/alerts.js';
 import type { Alert } from '../../../lib/alert.js';
@@ -16,16 +17,17 @@ export async function listAlertJobs(
   users: User[],
   where: WhereOptions<StoredAlertJob>,
 ): Promise<AlertJob[]> {
-  const jobs = await database.models.AlertJob.findAll({
+  const jobs = await findRows(database.models.AlertJob, {
     where: { [Op.and]: [{ userId: users.map((user) => user.id) }, where] },
   });
   const jobsByUserId = groupBy(jobs, (job) => job.userId);
-  return users.flatMap(
-    (user) => jobsByUserId.get(user.id)?.map((job) => ({ ...job.get(), user })) ?? [],
-  );
+  return users.flatMap((user) => jobsByUserId.get(user.id)?.map((job) => ({ ...job, user })) ?? []);
 }
 
-/** Returns the unanswered alerts in `window`, soonest first. A job replaces its planned alert. */
+/**
+ * Returns the alerts in `window` that are neither answered nor emailed, soonest first. A job replaces
+ * its planned alert.
+ */
 export async function listUserAlerts(
   database: Database,
   user: User,
@@ -47,7 +49,7 @@ export async function listUserAlerts(
     .map((job) => ({ ...job, ...getJobTiming(job) }))
     .filter((job) => isInWindow(job, window));
   return [
-    ...(await filterValidJobs(database, jobsInWindow)),
+    ...(await filterValidJobs(database, jobsInWindow)).filter((job) => !job.isEmailed),
     ...plannedAlerts.filter((alert) => !jobKeys.has(alert.dedupeKey)),
   ]
     .filter((alert) => !answeredKeys.has(alert.dedupeKey))

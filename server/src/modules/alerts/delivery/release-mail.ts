@@ -1,31 +1,65 @@
 import type { Database } from '../../../database/database.js';
+import type { AlertKind } from '../../../lib/alert.js';
 import { groupBy } from '../../../lib/collections.js';
 import { compareText } from '../../../lib/text.js';
 import { addDays } from '../../../lib/time.js';
+import type { Viewer } from '../../../lib/viewer.js';
 import { MAILING_LISTS } from '../../../mail/mailing-lists.js';
-import type { MailedRelease, OutboxMail } from '../../../mail/outbox.js';
-import { createItemRow, summarizeTitles, type MailContent } from '../../../mail/render-mail.js';
+import type {
+  MailedAlerts,
+  MailedNotice,
+  MailedRelease,
+  OutboxMail,
+} from '../../../mail/outbox.js';
+import {
+  createItemRow,
+  summarizeTitles,
+  type MailContent,
+  type MailRow,
+} from '../../../mail/render-mail.js';
 import { listItemLabels } from '../../tracking/items/queries.js';
-import { getItemIds, type AlertJob } from '../rules/rule.js';
 import { hasNextDayAlert } from '../rules/release.js';
+import { getItemIds, type AlertJob } from '../rules/rule.js';
 
-/** Returns one email per subscribed user for the release alerts in `jobs`. */
+const EMAILED_KINDS: AlertKind[] = ['release', 'delay', 'tickets'];
+
+/** In the order of their sections. */
+const NOTICE_HEADINGS: Record<MailedNotice['kind'], string> = {
+  tickets: 'Tickets',
+  correction: 'Not out today',
+  delay: 'Delayed',
+};
+
+interface Section {
+  heading: string;
+  rows: MailRow[];
+}
+
+/** Whether `job` is emailed if no device has scheduled it. */
+export function hasEmailFallback({ kind, user }: AlertJob): boolean {
+  return EMAILED_KINDS.includes(kind) && MAILING_LISTS.release.isSubscribed(user);
+}
+
+/** Returns one email per user for `jobs`. */
 export async function createReleaseMails(
   database: Database,
   jobs: AlertJob[],
 ): Promise<OutboxMail[]> {
-  const releaseJobs = jobs.filter(
-    (job) => job.kind === 'release' && MAILING_LISTS.release.isSubscribed(job.user),
-  );
-  const labels = await listItemLabels(database, getItemIds(releaseJobs));
+  const labels = await listItemLabels(database, getItemIds(jobs));
   const labelsById = new Map(labels.map((label) => [label.id, label]));
 
-  return [...groupBy(releaseJobs, (job) => job.userId)].map(([userId, userJobs]) => {
-    const releases = userJobs.flatMap(({ itemId, details: { release } }) => {
+  return [...groupBy(jobs, (job) => job.userId)].map(([userId, userJobs]) => {
+    const releases: MailedRelease[] = [];
+    const notices: MailedNotice[] = [];
+    for (const { dedupeKey, kind, itemId, body, expiresAt, details } of userJobs) {
       const item = labelsById.get(itemId ?? '');
-      return item && release ? { item, ...release } : [];
-    });
-    return { userId, list: 'release', content: { releases } };
+      if (!item) continue;
+      const notice = { dedupeKey, item, body, expiresAt };
+      if (kind === 'delay' || kind === 'tickets') notices.push({ ...notice, kind });
+      else if (details.isCorrection) notices.push({ ...notice, kind: 'correction' });
+      else if (details.release) releases.push({ dedupeKey, item, ...details.release });
+    }
+    return { userId, list: 'release', content: { releases, notices } };
   });
 }
 
@@ -35,12 +69,11 @@ function getHeading(releases: MailedRelease[], today: string): string {
   return todayCount > 0 ? 'Out now' : 'Out yesterday';
 }
 
-/** Words the email for the recipient's local date `today`. Returns null if every release is too old. */
-export function createReleaseMailContent(
+function createReleaseSection(
   queuedReleases: MailedRelease[],
   today: string,
   publicUrl: string,
-): MailContent | null {
+): Section {
   const yesterday = addDays(today, -1);
   const releases = queuedReleases
     .filter(({ item, date }) => date >= (hasNextDayAlert(item) ? yesterday : today))
@@ -48,9 +81,6 @@ export function createReleaseMailContent(
       (left, right) =>
         compareText(right.date, left.date) || compareText(left.item.title, right.item.title),
     );
-  if (releases.length === 0) return null;
-
-  const heading = getHeading(releases, today);
   const rows = releases.map(({ item, date, description }) => {
     const text =
       date === yesterday
@@ -58,12 +88,50 @@ export function createReleaseMailContent(
         : { badge: 'Today', detail: description };
     return createItemRow(item, publicUrl, text);
   });
-  return {
-    subject: `${heading}: ${summarizeTitles(releases.map(({ item }) => item.title))}`,
+  return { heading: getHeading(releases, today), rows };
+}
+
+/** A correction names the new date, so it replaces the delay of its item. */
+function createNoticeSections(
+  queuedNotices: MailedNotice[],
+  now: number,
+  publicUrl: string,
+): Section[] {
+  const notices = queuedNotices.filter(({ expiresAt }) => expiresAt > now);
+  const correctedIds = notices
+    .filter(({ kind }) => kind === 'correction')
+    .map(({ item }) => item.id);
+  return Object.entries(NOTICE_HEADINGS).map(([kind, heading]) => ({
     heading,
+    rows: notices
+      .filter((notice) => notice.kind === kind)
+      .filter(({ item }) => kind !== 'delay' || !correctedIds.includes(item.id))
+      .map(({ item, body }) => createItemRow(item, publicUrl, { detail: body })),
+  }));
+}
+
+/** Words the email for the recipient's local date `today`. Returns null if every alert is too old. */
+export function createReleaseMailContent(
+  { releases, notices = [] }: MailedAlerts,
+  { now, today }: Pick<Viewer, 'now' | 'today'>,
+  publicUrl: string,
+): MailContent | null {
+  const sections = [
+    createReleaseSection(releases, today, publicUrl),
+    ...createNoticeSections(notices, now, publicUrl),
+  ].filter(({ rows }) => rows.length > 0);
+  const [firstSection] = sections;
+  if (!firstSection) return null;
+
+  return {
+    subject: sections
+      .map(({ heading, rows }) => `${heading}: ${summarizeTitles(rows.map(({ title }) => title))}`)
+      .join(' · '),
+    heading: sections.length === 1 ? firstSection.heading : 'Your alerts',
     paragraphs: [],
-    sections: [{ rows }],
+    sections: [{ rows: sections.flatMap(({ rows }) => rows) }],
     action: { label: 'Open My Brief', url: publicUrl },
-    footnote: 'Morrow emails you when your phone has no alert ready for a release you follow.',
+    footnote:
+      'Morrow emails you when your phone has no alert ready, or has one that is out of date.',
   };
 }

@@ -7,7 +7,9 @@ import type { Alert } from '../../../lib/alert.js';
 import { groupBy } from '../../../lib/collections.js';
 import { DAY_MS } from '../../../lib/time.js';
 import { listUsers } from '../../accounts/users/queries.js';
+import { listCorrections } from '../planning/corrections.js';
 import { listPlannedAlerts } from '../planning/queries.js';
+import { compareBySendAt } from '../rules/plan-alerts.js';
 import { getJobTiming, getUserIds } from '../rules/rule.js';
 import { enqueueAlerts, updateNextAlertAt } from './delivery-sql.js';
 import { listAlertJobs } from './queries.js';
@@ -45,10 +47,15 @@ async function reconcileJobs(
   const pendingJobs = await listAlertJobs(database, users, { nextAttemptAt: { [Op.ne]: null } });
   const dueKeys = new Set(dueAlerts.map((alert) => alert.dedupeKey));
   const obsoleteJobs = pendingJobs.filter(
-    (job) => job.expiresAt <= now || (job.origin === 'plan' && !dueKeys.has(job.dedupeKey)),
+    (job) => job.origin === 'plan' && (job.expiresAt <= now || !dueKeys.has(job.dedupeKey)),
   );
   await AlertJob.destroy({ where: { id: obsoleteJobs.map((job) => job.id) } });
-  for (const job of pendingJobs.filter(({ origin }) => origin === 'event')) {
+
+  // No plan creates such a job again, and My Brief lists a prompt for days after it has expired.
+  const eventJobs = pendingJobs.filter(({ origin }) => origin === 'event');
+  const expiredIds = eventJobs.filter((job) => job.expiresAt <= now).map((job) => job.id);
+  await AlertJob.update({ state: 'failed', nextAttemptAt: null }, { where: { id: expiredIds } });
+  for (const job of eventJobs.filter(({ expiresAt }) => expiresAt > now)) {
     const timing = getJobTiming(job);
     if (timing.sendAt === job.sendAt && timing.expiresAt === job.expiresAt) continue;
     await AlertJob.update({ ...timing, nextAttemptAt: timing.sendAt }, { where: { id: job.id } });
@@ -63,7 +70,9 @@ async function scheduleUserBatch(database: Database, now: number): Promise<numbe
     limit: USER_BATCH_SIZE,
   });
   const window = { startsAt: now, endsAt: now + PLAN_HORIZON_MS };
-  const alerts = await listPlannedAlerts(database, users, window);
+  const plannedAlerts = await listPlannedAlerts(database, users, window);
+  const corrections = await listCorrections(database, users, plannedAlerts, window);
+  const alerts = [...plannedAlerts, ...corrections].sort(compareBySendAt);
   const dueAlerts = alerts.filter((alert) => alert.sendAt <= now);
   const futureAlerts = alerts.filter((alert) => alert.sendAt > now);
   await reconcileJobs(database, users, dueAlerts, now);

@@ -4,38 +4,47 @@ import { groupBy } from '../../../lib/collections.js';
 import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import { getAlertContent, isPushEnabled } from '../family-alerts/messages.js';
 import { listFamilyBatches } from '../family-alerts/queries.js';
-import { getWatchedIdsByUserId } from '../planning/queries.js';
+import { isSentInMode } from '../rules/alert-mode.js';
 import { describeDelay, findCurrentDelay, pickOnePerItemAndDay } from '../rules/catalog-change.js';
 import { getItemIds, getUserIds, isAlertKindEnabled, type AlertJob } from '../rules/rule.js';
+import { getWatchedIdsByUserId } from './delivery-sql.js';
 
 /** Returns those of one kind's `jobs` that still hold. It may reword them. */
 type AlertValidator = (database: Database, jobs: AlertJob[]) => Promise<AlertJob[]>;
 
-/** Keeps the jobs whose kind is enabled and whose item is tracked and not muted. */
+/** Keeps the jobs whose kind is enabled and whose item is tracked, not muted and in a mode that sends them. */
 async function filterEnabledJobs(database: Database, jobs: AlertJob[]): Promise<AlertJob[]> {
   const items = await listTrackedItems(database, getUserIds(jobs), { itemIds: getItemIds(jobs) });
   const itemsByUserId = groupBy(items, (item) => item.userId);
   return jobs.filter(
-    ({ user, kind, itemId }) =>
+    ({ user, kind, itemId, details }) =>
       isAlertKindEnabled(user, kind) &&
-      itemsByUserId.get(user.id)?.some((item) => item.itemId === itemId && !item.isMuted),
+      itemsByUserId
+        .get(user.id)
+        ?.some(
+          (item) =>
+            item.itemId === itemId && !item.isMuted && isSentInMode(details, item.alertMode),
+        ),
   );
 }
 
 /** A stored prompt holds until its episode is marked, whoever marks it. */
 async function filterValidWatchPrompts(database: Database, jobs: AlertJob[]): Promise<AlertJob[]> {
+  const userEpisodes = jobs.flatMap(({ userId, itemId, details: { prompt } }) =>
+    itemId && prompt ? { userId, itemId, episodeId: prompt.episodeId } : [],
+  );
   const episodes = await database.models.Episode.findAll({
     attributes: ['id'],
-    where: { id: jobs.flatMap((job) => job.details.prompt?.episodeId ?? []), deletedAt: null },
+    where: { id: userEpisodes.map(({ episodeId }) => episodeId), deletedAt: null },
     raw: true,
   });
   const episodeIds = episodes.map((episode) => episode.id);
-  const watchedIdsByUserId = await getWatchedIdsByUserId(database, getUserIds(jobs), episodeIds);
+  const watchedIdsByUserId = await getWatchedIdsByUserId(database, userEpisodes);
   return (await filterEnabledJobs(database, jobs)).filter(
     ({ userId, details: { prompt } }) =>
       prompt &&
       episodeIds.includes(prompt.episodeId) &&
-      !watchedIdsByUserId.get(userId)?.has(prompt.episodeId),
+      !watchedIdsByUserId[userId]?.includes(prompt.episodeId),
   );
 }
 

@@ -44,7 +44,7 @@ export async function closeWatchPrompt(
 
   const job = await database.models.AlertJob.findOne({ where: { userId, dedupeKey } });
   // Yes retains a sent job, and a repeat, which its mark invalidates, for `reopenWatchPrompt`.
-  const isRetained = answer.isWatched && (job?.state === 'sent' || job?.origin === 'event');
+  const isRetained = job?.state === 'sent' || (answer.isWatched && job?.origin === 'event');
   if (!isRetained) await job?.destroy();
   if (answer.isWatched || answer.isRepeat) return;
 

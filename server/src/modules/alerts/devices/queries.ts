@@ -1,6 +1,9 @@
 import type { Database } from '../../../database/database.js';
+import { findRows } from '../../../database/find-rows.js';
 import type { User } from '../../../database/models/accounts.js';
+import type { Device } from '../../../database/models/alerts.js';
 import type { Alert } from '../../../lib/alert.js';
+import { groupBy } from '../../../lib/collections.js';
 import { DAY_MS, formatInstant } from '../../../lib/time.js';
 import { listUserAlerts } from '../delivery/queries.js';
 import { getItemIds } from '../rules/rule.js';
@@ -10,6 +13,18 @@ import type { DeviceAlert } from './schemas.js';
 const UPCOMING_PERIOD_MS = 30 * DAY_MS;
 /** iOS keeps 64 pending notifications and drops any others without an error. */
 const MAX_ALERT_COUNT = 60;
+
+/** Returns the devices of `userIds` that may show notifications. */
+export async function getDevicesByUserId(
+  { models }: Database,
+  userIds: string[],
+): Promise<Map<string, Device[]>> {
+  const devices = (await findRows(models.Device, {
+    where: { hasNotificationPermission: true },
+    include: { association: 'session', attributes: ['userId'], where: { userId: userIds } },
+  })) as (Device & { 'session.userId': string })[];
+  return groupBy(devices, (device) => device['session.userId']);
+}
 
 /** Returns the unmuted follows of `userId` whose target is one of `itemIds` or a creator of one. */
 async function listItemFollows(
@@ -38,7 +53,7 @@ export async function createDeviceAlerts(
   alerts: Alert[],
 ): Promise<DeviceAlert[]> {
   const follows = await listItemFollows(database, userId, getItemIds(alerts));
-  return alerts.map(({ details: { prompt = null }, ...alert }) => ({
+  return alerts.map(({ details: { prompt = null, alertModes }, ...alert }) => ({
     dedupeKey: alert.dedupeKey,
     userId,
     kind: alert.kind,
@@ -53,6 +68,7 @@ export async function createDeviceAlerts(
     followedTargetIds: follows
       .filter((follow) => follow.itemId === alert.itemId)
       .map((follow) => follow.targetId),
+    alertModes,
     prompt,
     repeatKey: prompt && !prompt.isRepeat ? getRepeatKey(alert.dedupeKey) : null,
   }));

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createTextSchema, dateSchema, idSchema, instantSchema } from '../../../http/schemas.js';
 import { ALERT_KINDS } from '../../../lib/alert.js';
 import { MAX_SCHEDULED_KEY_COUNT } from '../../../lib/shared-limits.js';
+import { alertModeSchema } from '../../tracking/follows/schemas.js';
 
 const MAX_KEY_LENGTH = 200;
 
@@ -14,6 +15,9 @@ export const deviceRegistrationSchema = z.object({
     .array(createTextSchema(MAX_KEY_LENGTH))
     .max(MAX_SCHEDULED_KEY_COUNT)
     .meta({ description: 'The dedupeKey of each alert that the device has scheduled or shown.' }),
+  releaseDatesByKey: z.record(createTextSchema(MAX_KEY_LENGTH), dateSchema).default({}).meta({
+    description: 'The localDate of each release alert. It defaults to the provider’s date.',
+  }),
 });
 export type DeviceRegistration = z.output<typeof deviceRegistrationSchema>;
 
@@ -41,6 +45,10 @@ export const deviceAlertSchema = z
     followedTargetIds: z
       .array(idSchema)
       .meta({ description: 'The unmuted follows, of the item or its creators, that lead to it.' }),
+    alertModes: z
+      .array(alertModeSchema)
+      .optional()
+      .meta({ description: 'The modes in which a show sends it. Absent if every mode does.' }),
     prompt: promptSchema.nullable(),
     repeatKey: z
       .string()

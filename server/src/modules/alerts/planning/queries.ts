@@ -1,19 +1,20 @@
-import { Op } from 'sequelize';
+import { col, fn, Op } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
 import type { User } from '../../../database/models/accounts.js';
 import type { Alert } from '../../../lib/alert.js';
-import { groupBy } from '../../../lib/collections.js';
-import { addDays, getLocalDateTime } from '../../../lib/time.js';
+import { getOrInsertComputed, groupBy } from '../../../lib/collections.js';
+import { addDays, getLocalDateTime, getZonedInstant } from '../../../lib/time.js';
 import { getCalendarEntriesByItemId } from '../../catalog/releases/queries.js';
-import type { DateRange } from '../../catalog/releases/release.js';
+import { getAirDateRange, type DateRange } from '../../catalog/releases/release.js';
 import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
+import { getWatchedIdsByUserId } from '../delivery/delivery-sql.js';
 import { planAlerts } from '../rules/plan-alerts.js';
-import { isRepeatOf } from '../rules/release.js';
-import { getItemIds, getUserIds, type TicketSale, type TimeWindow } from '../rules/rule.js';
+import { getItemIds, type TicketSale, type TimeWindow } from '../rules/rule.js';
+import { removeRepeatedReleases, restorePromptIdentities } from './repeats.js';
 
 /** A release alerts up to one day later, and the next day's episodes can supersede a season's date. */
-function getCalendarRange({ startsAt, endsAt }: TimeWindow, timeZone: string): DateRange {
+export function getCalendarRange({ startsAt, endsAt }: TimeWindow, timeZone: string): DateRange {
   return {
     startDate: addDays(getLocalDateTime(startsAt, timeZone).date, -1),
     endDate: addDays(getLocalDateTime(endsAt, timeZone).date, 1),
@@ -37,23 +38,43 @@ async function getTicketSalesByItemId(
   );
 }
 
-/** Returns those of `episodeIds` that each of `userIds` has marked. */
-export async function getWatchedIdsByUserId(
+/**
+ * Returns the last episode of each season that does not end before `range`. With `max`, SQLite takes
+ * `id` from the row that holds the maximum.
+ */
+async function getFinaleIds(
   database: Database,
-  userIds: string[],
-  episodeIds: string[],
-): Promise<Map<string, Set<string>>> {
-  const marks = await database.models.EpisodeMark.findAll({
-    attributes: ['userId', 'episodeId'],
-    where: { userId: userIds, episodeId: episodeIds, isDone: true },
+  itemIds: string[],
+  range: DateRange,
+): Promise<Set<string>> {
+  const episodes = await database.models.Episode.findAll({
+    attributes: ['id', 'itemId', [fn('max', col('number')), 'maxNumber']],
+    where: {
+      itemId: itemIds,
+      deletedAt: null,
+      number: { [Op.ne]: null },
+      [Op.or]: [{ airDate: null }, { airDate: { [Op.gte]: getAirDateRange(range).minAirDate } }],
+    },
+    group: ['itemId', 'season'],
     raw: true,
   });
-  const watchedIdsByUserId = new Map(userIds.map((userId) => [userId, new Set<string>()]));
-  for (const { userId, episodeId } of marks) watchedIdsByUserId.get(userId)?.add(episodeId);
-  return watchedIdsByUserId;
+  return new Set(episodes.map(({ id }) => id));
 }
 
-/** All of `users` share a time zone and region, and therefore the dates of each item. */
+/** A conversion is slow, and the users of one batch need the same few instants. */
+function memoizeZonedInstant(): typeof getZonedInstant {
+  const instants = new Map<string, number>();
+  return (date, hour, timeZone) =>
+    getOrInsertComputed(instants, `${date} ${hour} ${timeZone}`, () =>
+      getZonedInstant(date, hour, timeZone),
+    );
+}
+
+/** The users of a group share a time zone and region, and therefore the dates of each item. */
+export function groupByLocale(users: User[]): [User, ...User[]][] {
+  return [...groupBy(users, (user) => `${user.timeZone} ${user.region}`).values()];
+}
+
 async function listLocaleAlerts(
   database: Database,
   users: [User, ...User[]],
@@ -62,45 +83,34 @@ async function listLocaleAlerts(
   const userIds = users.map((user) => user.id);
   const range = getCalendarRange(window, users[0].timeZone);
   const trackedItems = await listTrackedItems(database, userIds, { range });
-  const itemIds = getItemIds(trackedItems);
+  const unmutedItems = trackedItems.filter(({ isMuted }) => !isMuted);
+  const itemIds = getItemIds(unmutedItems);
   const entriesByItemId = await getCalendarEntriesByItemId(database, itemIds, users[0], range);
   const salesByItemId = await getTicketSalesByItemId(database, itemIds, window.startsAt);
-  const episodes = [...entriesByItemId.values()].flat().flatMap((entry) => entry.episodes);
-  const episodeIds = episodes.map((episode) => episode.id);
-  const watchedIdsByUserId = await getWatchedIdsByUserId(database, userIds, episodeIds);
-
-  const trackedItemsByUserId = groupBy(trackedItems, ({ userId }) => userId);
-  return users.flatMap((user) => {
-    const items = (trackedItemsByUserId.get(user.id) ?? [])
-      .filter(({ isMuted }) => !isMuted)
-      .map(({ itemId, unmutedFollowedAt }) => ({
-        followedAt: unmutedFollowedAt,
-        calendarEntries: entriesByItemId.get(itemId) ?? [],
-        watchedEpisodeIds: watchedIdsByUserId.get(user.id) ?? new Set<string>(),
-        ticketSale: salesByItemId.get(itemId),
-      }));
-    return planAlerts(user, items, window);
-  });
-}
-
-async function removeRepeatedReleases(database: Database, alerts: Alert[]): Promise<Alert[]> {
-  const [startDate] = alerts.flatMap(({ details }) => details.release?.date ?? []).sort();
-  if (!startDate) return alerts;
-
-  const sentJobs = await database.models.AlertJob.findAll({
-    attributes: ['dedupeKey', 'userId', 'itemId', 'localDate'],
-    where: {
-      userId: getUserIds(alerts),
-      kind: 'release',
-      state: { [Op.ne]: 'queued' },
-      localDate: { [Op.gte]: startDate },
-    },
-    raw: true,
-  });
-  const sentJobsByItemId = groupBy(sentJobs, (job) => job.itemId);
-  return alerts.filter(
-    (alert) => !sentJobsByItemId.get(alert.itemId)?.some((job) => isRepeatOf(alert, job)),
+  const userEpisodes = unmutedItems.flatMap(({ userId, itemId }) =>
+    (entriesByItemId.get(itemId) ?? []).flatMap(({ episodes }) =>
+      episodes.map(({ id }) => ({ userId, itemId, episodeId: id })),
+    ),
   );
+  const watchedIdsByUserId = await getWatchedIdsByUserId(database, userEpisodes);
+  const finaleIds = await getFinaleIds(database, getItemIds(userEpisodes), range);
+
+  const getInstant = memoizeZonedInstant();
+  const itemsByUserId = groupBy(unmutedItems, ({ userId }) => userId);
+  return users.flatMap((user) => {
+    const watchedEpisodeIds = new Set(watchedIdsByUserId[user.id]);
+    const items = (itemsByUserId.get(user.id) ?? []).map(
+      ({ itemId, alertMode, unmutedFollowedAt }) => ({
+        followedAt: unmutedFollowedAt,
+        alertMode,
+        calendarEntries: entriesByItemId.get(itemId) ?? [],
+        finaleIds,
+        watchedEpisodeIds,
+        ticketSale: salesByItemId.get(itemId),
+      }),
+    );
+    return planAlerts({ user, items, window, getInstant });
+  });
 }
 
 /** Loads the input of `planAlerts` for `users` and returns its alerts, soonest first for each user. */
@@ -109,9 +119,9 @@ export async function listPlannedAlerts(
   users: User[],
   window: TimeWindow,
 ): Promise<Alert[]> {
-  const usersByLocale = groupBy(users, (user) => `${user.timeZone} ${user.region}`);
   const alertLists = await Promise.all(
-    [...usersByLocale.values()].map((group) => listLocaleAlerts(database, group, window)),
+    groupByLocale(users).map((group) => listLocaleAlerts(database, group, window)),
   );
-  return removeRepeatedReleases(database, alertLists.flat());
+  const alerts = await removeRepeatedReleases(database, alertLists.flat());
+  return restorePromptIdentities(database, alerts);
 }

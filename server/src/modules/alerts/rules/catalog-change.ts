@@ -7,10 +7,22 @@ import { DAY_MS } from '../../../lib/time.js';
 import { isChangeInRegion } from '../../catalog/changes/date-change.js';
 import { formatDate, formatReleaseDate, formatReleaseName } from '../../catalog/releases/labels.js';
 import { localizeAirTime } from '../../catalog/releases/release.js';
+import type { Release } from '../../catalog/releases/schemas.js';
 import { getNextAlertTiming, type AlertJob } from './rule.js';
 
 /** A change stays news for long enough to reach a device that rarely syncs. */
 const CHANGE_ALERT_LIFETIME_MS = 7 * DAY_MS;
+
+/** An alert can be read days later, so its date is never relative. */
+export function formatAbsoluteDate(
+  date: string,
+  datePrecision: Release['datePrecision'],
+  region: string,
+): string {
+  return datePrecision === 'day'
+    ? formatDate(date, 'dayWithYear', region)
+    : formatReleaseDate({ date, datePrecision }, { region, today: date });
+}
 
 /** "Delayed to 19 Mar 2027" or "S2 E6: Delayed, with no new date yet". */
 export function describeDelay(user: User, change: StoredCatalogChange): string {
@@ -22,26 +34,21 @@ export function describeDelay(user: User, change: StoredCatalogChange): string {
     : '';
   const { date } = localizeAirTime({ airDate: change.date, airsAt: change.airsAt }, user.timeZone);
   if (date === null) return `${prefix}Delayed, with no new date yet`;
-
-  // A device can show this days later, so the date is never relative.
-  const newDate =
-    datePrecision === 'day'
-      ? formatDate(date, 'dayWithYear', user.region)
-      : formatReleaseDate({ date, datePrecision }, { region: user.region, today: date });
-  return `${prefix}Delayed to ${newDate}`;
+  return `${prefix}Delayed to ${formatAbsoluteDate(date, datePrecision, user.region)}`;
 }
 
 /** Returns the delay or trailer alert for `change`, due at the user's next hour for that kind. */
 export function createChangeAlert(user: User, change: StoredCatalogChange, title: string): Alert {
   const kind = change.isDelay ? 'delay' : 'trailer';
   const timing = getNextAlertTiming(user, kind, change.createdAt);
+  const isMidSeason = change.releaseType === 'special' || (change.episodeNumber ?? 1) > 1;
   return {
     ...createAlertIdentity(user.id, kind, change.itemId, change.date ?? String(change.id)),
     ...timing,
     expiresAt: timing.sendAt + CHANGE_ALERT_LIFETIME_MS,
     title,
     body: change.isDelay ? describeDelay(user, change) : 'There is a new trailer',
-    details: { eventId: change.id },
+    details: { eventId: change.id, alertModes: isMidSeason ? ['episodes'] : undefined },
   };
 }
 

@@ -1,8 +1,7 @@
-import type { User } from '../../../database/models/accounts.js';
 import type { Alert } from '../../../lib/alert.js';
 import { removeDuplicates } from '../../../lib/collections.js';
 import { planReleaseAlerts } from './release.js';
-import { isInWindow, type AlertedItem, type AlertPlanner, type TimeWindow } from './rule.js';
+import { isInWindow, type AlertPlanner, type PlanInput } from './rule.js';
 import { planTicketsAlerts } from './tickets.js';
 import { planWatchPrompts } from './watch-prompt.js';
 import { planWeeklyBriefAlerts } from './weekly-brief.js';
@@ -19,10 +18,10 @@ export function compareBySendAt(left: Alert, right: Alert): number {
   return left.sendAt - right.sendAt;
 }
 
-/** Returns the dated alerts of `user` in `window`, soonest first, with unique keys. */
-export function planAlerts(user: User, items: AlertedItem[], window: TimeWindow): Alert[] {
-  const alerts = ALERT_PLANNERS.flatMap((planKind) => planKind(user, items, window))
-    .filter((alert) => isInWindow(alert, window))
+/** Returns the dated alerts in `input.window`, soonest first, with unique keys. */
+export function planAlerts(input: PlanInput): Alert[] {
+  const alerts = ALERT_PLANNERS.flatMap((planKind) => planKind(input))
+    .filter((alert) => isInWindow(alert, input.window))
     .sort(compareBySendAt);
   return removeDuplicates(alerts, (alert) => alert.dedupeKey);
 }

@@ -1,19 +1,23 @@
-import type { User } from '../../../database/models/accounts.js';
 import { createAlertIdentity, type Alert } from '../../../lib/alert.js';
 import type { Category } from '../../../lib/catalog-enums.js';
-import { addDays, getLocalDateTime } from '../../../lib/time.js';
+import { addDays } from '../../../lib/time.js';
 import {
   describeRelease,
   pickDailyEntries,
   type CalendarEntry,
 } from '../../catalog/releases/calendar-entries.js';
-import { getAlertTiming, isAlertKindEnabled, type AlertedItem } from './rule.js';
+import { getEntryAlertModes, isSentInMode } from './alert-mode.js';
+import { getAlertTiming, isAlertKindEnabled, type AlertedItem, type PlanInput } from './rule.js';
 
-function isFollowedInAdvance(user: User, followedAt: number, entry: CalendarEntry): boolean {
-  if (getLocalDateTime(followedAt, user.timeZone).date < entry.date) return true;
+function isFollowedInAdvance(
+  { user, getInstant }: PlanInput,
+  followedAt: number,
+  entry: CalendarEntry,
+): boolean {
+  if (followedAt < getInstant(entry.date, 0, user.timeZone)) return true;
 
   const { startsAt } = entry.release;
-  const { sendAt } = getAlertTiming(user, 'release', entry.date);
+  const { sendAt } = getAlertTiming(user, 'release', entry.date, getInstant);
   return startsAt !== null && followedAt < Math.min(Date.parse(startsAt), sendAt);
 }
 
@@ -24,35 +28,39 @@ export function hasNextDayAlert({ category }: { category: Category }): boolean {
 
 /** Returns the alert for the release day, then a fallback unless the next day has its own alert. */
 function createReleaseAlerts(
-  user: User,
+  { user, getInstant }: PlanInput,
+  { alertMode, calendarEntries, finaleIds }: AlertedItem,
   entry: CalendarEntry,
-  itemEntries: CalendarEntry[],
 ): Alert[] {
   const { item, date, providerDate } = entry;
-  const description = describeRelease(entry, user.region);
+  const alertModes = getEntryAlertModes(entry, finaleIds);
+  if (!isSentInMode({ alertModes }, alertMode)) return [];
+
+  const suffix = alertModes && alertMode === 'season_complete' ? ' · Season complete' : '';
+  const description = describeRelease(entry, user.region) + suffix;
   const createAlert = (localDate: string, prefix: string): Alert => ({
     title: item.title,
     body: `${prefix}: ${description}`,
-    details: { release: { date, description } },
+    details: { release: { date, description }, alertModes },
     ...createAlertIdentity(user.id, 'release', item.id, providerDate),
-    ...getAlertTiming(user, 'release', localDate),
+    ...getAlertTiming(user, 'release', localDate, getInstant),
   });
 
   if (!hasNextDayAlert(item)) return [createAlert(date, 'Today')];
 
   const nextDate = addDays(date, 1);
-  const hasNextDayRelease = itemEntries.some((other) => other.date === nextDate);
+  const hasNextDayRelease = calendarEntries.some((other) => other.date === nextDate);
   const alert = createAlert(date, 'Out today');
   return hasNextDayRelease ? [alert] : [alert, createAlert(nextDate, 'Out yesterday')];
 }
 
-export function planReleaseAlerts(user: User, items: AlertedItem[]): Alert[] {
-  if (!isAlertKindEnabled(user, 'release')) return [];
+export function planReleaseAlerts(input: PlanInput): Alert[] {
+  if (!isAlertKindEnabled(input.user, 'release')) return [];
 
-  return items.flatMap(({ calendarEntries, followedAt }) =>
-    pickDailyEntries(calendarEntries)
-      .filter((entry) => isFollowedInAdvance(user, followedAt, entry))
-      .flatMap((entry) => createReleaseAlerts(user, entry, calendarEntries)),
+  return input.items.flatMap((item) =>
+    pickDailyEntries(item.calendarEntries)
+      .filter((entry) => isFollowedInAdvance(input, item.followedAt, entry))
+      .flatMap((entry) => createReleaseAlerts(input, item, entry)),
   );
 }
 

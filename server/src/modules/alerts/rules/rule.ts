@@ -2,6 +2,7 @@ import type { User } from '../../../database/models/accounts.js';
 import type { StoredAlertJob } from '../../../database/models/alerts.js';
 import type { Alert, AlertKind, AlertTiming } from '../../../lib/alert.js';
 import { addDays, getLocalDateTime, getZonedInstant, HOUR_MS } from '../../../lib/time.js';
+import type { AlertMode } from '../../../lib/user-enums.js';
 import { getAlertHoursByKind, getEnabledAlertKinds } from '../../accounts/users/policy.js';
 import type { CalendarEntry } from '../../catalog/releases/calendar-entries.js';
 
@@ -22,13 +23,24 @@ export interface TicketSale {
 export interface AlertedItem {
   /** The earliest unmuted follow that leads to it. */
   followedAt: number;
+  alertMode: AlertMode;
   calendarEntries: CalendarEntry[];
+  /** The last episode of each season. */
+  finaleIds: Set<string>;
   watchedEpisodeIds: Set<string>;
   ticketSale: TicketSale | undefined;
 }
 
+export interface PlanInput {
+  user: User;
+  items: AlertedItem[];
+  window: TimeWindow;
+  /** `getZonedInstant`, computed once for all the users that are planned together. */
+  getInstant: typeof getZonedInstant;
+}
+
 /** A pure rule for one dated kind. Of the alerts that share a key, the first in the window counts. */
-export type AlertPlanner = (user: User, items: AlertedItem[], window: TimeWindow) => Alert[];
+export type AlertPlanner = (input: PlanInput) => Alert[];
 
 export interface AlertJob extends StoredAlertJob {
   user: User;
@@ -49,11 +61,16 @@ export function getItemIds(rows: Pick<Alert, 'itemId'>[]): string[] {
 const CUTOFF_HOUR = 21;
 
 /** Returns the period from the user's hour for `kind` on `localDate` until 21:00, at least 1 hour. */
-export function getAlertTiming(user: User, kind: AlertKind, localDate: string): AlertTiming {
+export function getAlertTiming(
+  user: User,
+  kind: AlertKind,
+  localDate: string,
+  getInstant = getZonedInstant,
+): AlertTiming {
   const hoursByKind: Partial<Record<AlertKind, number>> = getAlertHoursByKind(user);
   const localHour = hoursByKind[kind] ?? user.alertHour;
-  const sendAt = getZonedInstant(localDate, localHour, user.timeZone);
-  const cutoffAt = getZonedInstant(localDate, CUTOFF_HOUR, user.timeZone);
+  const sendAt = getInstant(localDate, localHour, user.timeZone);
+  const cutoffAt = getInstant(localDate, CUTOFF_HOUR, user.timeZone);
   return { localDate, localHour, sendAt, expiresAt: Math.max(cutoffAt, sendAt + HOUR_MS) };
 }
 

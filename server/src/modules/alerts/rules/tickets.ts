@@ -2,7 +2,7 @@ import type { User } from '../../../database/models/accounts.js';
 import { createAlertIdentity, type Alert } from '../../../lib/alert.js';
 import { formatInstant, getLocalDateTime, HOUR_MS } from '../../../lib/time.js';
 import { formatTime } from '../../catalog/releases/labels.js';
-import { getAlertTiming, isAlertKindEnabled, type AlertedItem, type TicketSale } from './rule.js';
+import { getAlertTiming, isAlertKindEnabled, type PlanInput, type TicketSale } from './rule.js';
 
 const MIN_LEAD_TIME_MS = HOUR_MS;
 
@@ -25,7 +25,7 @@ function createTicketsAlert(user: User, { itemId, title, subtitle, onSaleAt }: T
 }
 
 /** Alerts at the chosen hour on the day of a sale, or 1 hour before it opens if that is earlier. */
-export function planTicketsAlerts(user: User, items: AlertedItem[]): Alert[] {
+export function planTicketsAlerts({ user, items }: PlanInput): Alert[] {
   if (!isAlertKindEnabled(user, 'tickets')) return [];
   return items.flatMap(({ ticketSale }) =>
     ticketSale ? createTicketsAlert(user, ticketSale) : [],

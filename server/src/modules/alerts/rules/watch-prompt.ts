@@ -1,9 +1,9 @@
 import type { User } from '../../../database/models/accounts.js';
 import { createAlertIdentity, type Alert } from '../../../lib/alert.js';
-import { addDays } from '../../../lib/time.js';
+import { addDays, getZonedInstant } from '../../../lib/time.js';
 import type { CalendarEpisode } from '../../catalog/releases/calendar-entries.js';
 import { formatEpisodeCode } from '../../catalog/releases/labels.js';
-import { getAlertTiming, isAlertKindEnabled, type AlertedItem } from './rule.js';
+import { getAlertTiming, isAlertKindEnabled, type PlanInput } from './rule.js';
 
 export interface WatchPromptSource {
   item: { id: string; title: string };
@@ -20,29 +20,60 @@ export function createWatchPrompt(
   user: User,
   { item, episode, providerDate, isRepeat }: WatchPromptSource,
   localDate: string,
+  getInstant = getZonedInstant,
 ): Alert {
   const identity = createAlertIdentity(user.id, 'did_you_watch', item.id, providerDate);
   return {
     title: `Did you watch ${item.title.replace(/\?$/, '')}?`,
     body: formatEpisodeCode(episode.season, episode.number),
-    details: { prompt: { episodeId: episode.id, providerDate, isRepeat } },
+    details: {
+      prompt: { episodeId: episode.id, providerDate, isRepeat },
+      alertModes: ['episodes'],
+    },
     ...identity,
-    ...getAlertTiming(user, 'did_you_watch', localDate),
+    ...getAlertTiming(user, 'did_you_watch', localDate, getInstant),
     dedupeKey: isRepeat ? getRepeatKey(identity.dedupeKey) : identity.dedupeKey,
   };
 }
 
-export function planWatchPrompts(user: User, items: AlertedItem[]): Alert[] {
+export function planWatchPrompts({ user, items, getInstant }: PlanInput): Alert[] {
   if (!isAlertKindEnabled(user, 'did_you_watch')) return [];
 
-  return items.flatMap(({ calendarEntries, watchedEpisodeIds, followedAt }) =>
+  const promptedItems = items.filter(({ alertMode }) => alertMode === 'episodes');
+  return promptedItems.flatMap(({ calendarEntries, watchedEpisodeIds, followedAt }) =>
     calendarEntries.flatMap(({ item, episodes, date, providerDate }) => {
       const episode = episodes.find(({ id }) => !watchedEpisodeIds.has(id));
       if (!episode) return [];
 
       const source = { item, episode, providerDate, isRepeat: false };
-      const prompt = createWatchPrompt(user, source, addDays(date, 1));
+      const prompt = createWatchPrompt(user, source, addDays(date, 1), getInstant);
+      prompt.details.episodeIds = episodes.map(({ id }) => id);
       return followedAt < prompt.sendAt ? prompt : [];
     }),
   );
+}
+
+/**
+ * Gives `alert` the identity under which one of the user's `storedPrompts` has asked about its
+ * episode, so that a corrected air date does not ask again.
+ */
+export function restorePromptIdentity(
+  alert: Alert,
+  storedPrompts: Pick<Alert, 'details'>[],
+): Alert {
+  const { userId, kind, itemId, details } = alert;
+  const { prompt } = details;
+  if (!prompt) return alert;
+
+  const providerDate = storedPrompts.find(
+    ({ details: stored }) =>
+      stored.prompt?.episodeId === prompt.episodeId ||
+      stored.episodeIds?.includes(prompt.episodeId),
+  )?.details.prompt?.providerDate;
+  if (!providerDate) return alert;
+  return {
+    ...alert,
+    ...createAlertIdentity(userId, kind, itemId, providerDate),
+    details: { ...details, prompt: { ...prompt, providerDate } },
+  };
 }

@@ -1,19 +1,15 @@
-import type { User } from '../../../database/models/accounts.js';
 import { createAlertIdentity, type Alert } from '../../../lib/alert.js';
-import { addDays, getLocalDateTime } from '../../../lib/time.js';
+import { addDays, DAY_MS, formatInstant } from '../../../lib/time.js';
 import { DAYS_PER_WEEK, getWeekRange } from '../../lists/calendar/ranges.js';
-import { getAlertTiming, isAlertKindEnabled, type AlertedItem, type TimeWindow } from './rule.js';
+import { getAlertTiming, isAlertKindEnabled, type PlanInput } from './rule.js';
 
 /** Announces the Weekly Brief each Monday. The text has no counts, as a phone stores it weeks ahead. */
-export function planWeeklyBriefAlerts(
-  user: User,
-  _items: AlertedItem[],
-  window: TimeWindow,
-): Alert[] {
+export function planWeeklyBriefAlerts({ user, window, getInstant }: PlanInput): Alert[] {
   if (!isAlertKindEnabled(user, 'weekly_brief')) return [];
 
-  const { startDate } = getWeekRange(getLocalDateTime(window.startsAt, user.timeZone).date);
-  const endDate = getLocalDateTime(window.endsAt, user.timeZone).date;
+  // These UTC dates enclose the window in every time zone.
+  const { startDate } = getWeekRange(formatInstant(window.startsAt - DAY_MS).slice(0, 10));
+  const endDate = formatInstant(window.endsAt + DAY_MS).slice(0, 10);
   const alerts: Alert[] = [];
   for (let date = startDate; date <= endDate; date = addDays(date, DAYS_PER_WEEK)) {
     alerts.push({
@@ -21,7 +17,7 @@ export function planWeeklyBriefAlerts(
       body: 'What’s out this week, what moved and what friends loved.',
       details: {},
       ...createAlertIdentity(user.id, 'weekly_brief', null, date),
-      ...getAlertTiming(user, 'weekly_brief', date),
+      ...getAlertTiming(user, 'weekly_brief', date, getInstant),
     });
   }
   return alerts;

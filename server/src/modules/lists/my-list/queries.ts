@@ -58,8 +58,9 @@ async function listEntries(
     listCreatorSummaries(database, viewer, getCreatorIds(rows)),
     getNextItemsByCreatorId(database, viewer, getCreatorIds(rows)),
   ]);
-  return rows.flatMap<MyListEntry>(({ id, group, item, follow: { isMuted, isPrivate } }) => {
-    const fields = { group, isMuted, isPrivate };
+  return rows.flatMap<MyListEntry>(({ id, group, item, follow }) => {
+    const { isMuted, isPrivate, alertMode } = follow;
+    const fields = { group, isMuted, isPrivate, alertMode };
     const progress = progressByItemId.get(id);
     if (item && progress) {
       const coViewers = coViewersByItemId[id] ?? [];

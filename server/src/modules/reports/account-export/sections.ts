@@ -58,7 +58,7 @@ const episodeMarks: ExportSection = {
 /** Fields are listed one by one, so that no token and no other person's address is ever exported. */
 export const EXPORT_SECTIONS: Record<string, ExportSection> = {
   follows: defineSection('Follow', {
-    fields: ['isFollowed', 'isMuted', 'isPrivate', 'followedAt', 'updatedAt'],
+    fields: ['isFollowed', 'isMuted', 'alertMode', 'isPrivate', 'followedAt', 'updatedAt'],
     include: ['item', 'creator'],
     deriveFields: getTargetFields,
   }),
@@ -146,7 +146,7 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
   // A family alert or email describes other members' follows, which may have become private since.
   alerts: defineSection('AlertJob', {
     where: { kind: { [Op.ne]: 'family' } },
-    fields: ['kind', 'title', 'body', 'state', 'sendAt'],
+    fields: ['kind', 'title', 'body', 'state', 'sendAt', 'isEmailed'],
   }),
   queuedEmails: defineSection('OutboxMail', {
     where: { list: { [Op.ne]: 'family' } },
@@ -154,6 +154,7 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
     deriveFields: ({ content }) => ({
       subject: 'subject' in content ? content.subject : null,
       releases: 'releases' in content ? content.releases : null,
+      notices: 'notices' in content ? content.notices : null,
     }),
   }),
   watchPromptAnswers: defineSection('WatchPromptAnswer', {
@@ -173,7 +174,7 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
   sessions: defineSection('Session', { fields: ['expiresAt'] }),
   devices: defineSection('Device', {
     userKeys: ['$session.user_id$'],
-    fields: ['hasNotificationPermission', 'scheduledAlertKeys'],
+    fields: ['hasNotificationPermission', 'scheduledAlertKeys', 'syncedAt'],
     include: ['session'],
   }),
   appliedMutations: defineSection('AppliedMutation', { fields: ['appliedAt'] }),

@@ -6,18 +6,20 @@ import { getAirDateRange, type DateRange } from '../../catalog/releases/release.
 
 export interface ListedFollow extends Pick<
   Follow,
-  'userId' | 'targetType' | 'targetId' | 'isMuted' | 'isPrivate' | 'followedAt'
+  'userId' | 'targetType' | 'targetId' | 'isMuted' | 'isPrivate' | 'alertMode' | 'followedAt'
 > {
   category: Category;
 }
 
 export type Work = Pick<Item, 'category' | 'language' | 'latitude' | 'longitude'>;
 
-/** A follow with one item that it leads to. */
+/** A follow with one item that it leads to, or the alert options of an item that is not followed. */
 export interface FollowPath {
   userId: string;
   itemId: string;
+  isFollowed: 0 | 1;
   isMuted: 0 | 1;
+  alertMode: Follow['alertMode'];
   followedAt: number;
   /** Set if the follow's target is a creator of the item, and null if it is the item. */
   work: Work | null;
@@ -39,7 +41,7 @@ export function listFollows(database: Database, userIds: string[]): Promise<List
     `SELECT json_group_array(json_object(
        'userId', user_id, 'targetType', target_type, 'targetId', target_id, 'followedAt', followed_at,
        'isMuted', json(iif(is_muted, 'true', 'false')),
-       'isPrivate', json(iif(is_private, 'true', 'false')),
+       'isPrivate', json(iif(is_private, 'true', 'false')), 'alertMode', alert_mode,
        'category', CASE target_type
          WHEN 'item' THEN (SELECT category FROM items WHERE id = target_id)
          ELSE (SELECT $categoryByCreatorKind ->> kind FROM creators WHERE id = target_id) END
@@ -59,17 +61,19 @@ export function selectFollowPaths(
     : { startDate: null, endDate: null, minAirDate: null, maxAirDate: null };
   return database.selectJson(
     `WITH paths AS (
-       SELECT user_id, target_id AS item_id, target_type, is_muted, followed_at
+       SELECT user_id, target_id AS item_id, target_type, is_followed, is_muted, alert_mode,
+         followed_at
        FROM follows
        WHERE user_id IN (SELECT value FROM json_each($userIds)) AND target_type = 'item'
-         AND is_followed
+         AND (is_followed OR is_muted OR alert_mode <> 'episodes')
        UNION ALL
-       SELECT user_id, item_id, target_type, is_muted, followed_at
+       SELECT user_id, item_id, target_type, is_followed, is_muted, alert_mode, followed_at
        FROM follows JOIN creator_items ON creator_id = target_id
        WHERE user_id IN (SELECT value FROM json_each($userIds)) AND target_type = 'creator'
          AND is_followed AND is_listed AND coalesce(max_release_date >= $startDate, true))
      SELECT json_group_array(json_object(
-       'userId', user_id, 'itemId', item_id, 'isMuted', is_muted, 'followedAt', followed_at,
+       'userId', user_id, 'itemId', item_id, 'isFollowed', is_followed, 'isMuted', is_muted,
+       'alertMode', alert_mode, 'followedAt', followed_at,
        'work', CASE target_type WHEN 'creator' THEN (
          SELECT json_object('category', category, 'language', language,
            'latitude', latitude, 'longitude', longitude)

@@ -29,7 +29,6 @@ export async function getFollowOptions(
   const follow = await database.models.Follow.findOne({
     where: { userId, targetType: target.targetType, targetId: target.id },
   });
-  if (!follow) return { isMuted: false, isPrivate: false };
-  // An unfollowed row retains isMuted only for Undo.
-  return { isMuted: follow.isFollowed && follow.isMuted, isPrivate: follow.isPrivate };
+  if (!follow) return { isMuted: false, isPrivate: false, alertMode: 'episodes' };
+  return { isMuted: follow.isMuted, isPrivate: follow.isPrivate, alertMode: follow.alertMode };
 }

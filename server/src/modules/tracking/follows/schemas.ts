@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, mutationSchema, targetTypeSchema } from '../../../http/schemas.js';
+import { ALERT_MODES } from '../../../lib/user-enums.js';
 
 export const followTargetSchema = z.object({ targetType: targetTypeSchema, id: idSchema });
 
@@ -12,7 +13,15 @@ export const followMutationSchema = mutationSchema.extend({
 });
 export type FollowMutation = z.output<typeof followMutationSchema>;
 
-export const followOptionsSchema = z.object({ isMuted: z.boolean(), isPrivate: z.boolean() });
+export const alertModeSchema = z
+  .enum(ALERT_MODES)
+  .meta({ id: 'AlertMode', description: 'Which episodes alert. It affects only a show.' });
+
+export const followOptionsSchema = z.object({
+  isMuted: z.boolean(),
+  isPrivate: z.boolean(),
+  alertMode: alertModeSchema,
+});
 export type FollowOptions = z.output<typeof followOptionsSchema>;
 
 export const followOptionsMutationSchema = mutationSchema.extend(

@@ -41,10 +41,31 @@ export async function writeFollow({ database }: AppContext, write: FollowWrite):
     await database.models.Follow.create({ ...key, ...fields });
     return isFollowed;
   }
-  // A new follow starts unmuted. isPrivate stays, so the item's marks and love remain hidden.
-  if (isFollowed && !isUndo && storedFollow.muteUpdatedAt <= updatedAt) {
-    storedFollow.set({ isMuted: false, muteUpdatedAt: updatedAt });
+  // The alert options start afresh. isPrivate stays, so the item's marks and love remain hidden.
+  if (!isUndo && storedFollow.muteUpdatedAt <= updatedAt) {
+    storedFollow.set({ isMuted: false, alertMode: 'episodes', muteUpdatedAt: updatedAt });
   }
   await storedFollow.set(fields).save();
   return true;
+}
+
+/**
+ * Returns the row that holds the options of `target`. An item needs no follow of its own, because it
+ * can alert through a creator.
+ */
+export async function ensureFollowRow(
+  database: Database,
+  userId: string,
+  target: CatalogTarget,
+): Promise<InstanceType<Database['models']['Follow']>> {
+  const key = { userId, targetType: target.targetType, targetId: target.id };
+  const follow = await database.models.Follow.findOne({ where: key });
+  if (follow) return follow;
+  if (target.targetType !== 'item' || !(await findTarget(database, target))) {
+    throw new HttpError(
+      'not_found',
+      `The user has never followed ${target.targetType} ${target.id}`,
+    );
+  }
+  return database.models.Follow.create({ ...key, isFollowed: false, followedAt: 0, updatedAt: 0 });
 }

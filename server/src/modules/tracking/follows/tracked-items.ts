@@ -1,5 +1,6 @@
 import type { Database } from '../../../database/database.js';
 import { groupBy } from '../../../lib/collections.js';
+import type { AlertMode } from '../../../lib/user-enums.js';
 import { getNearbyDistanceKm } from '../event-locations/policy.js';
 import { getEventLocationsByUserId } from '../event-locations/queries.js';
 import {
@@ -15,8 +16,9 @@ export interface TrackedItem {
   itemId: string;
   /** Whether the user follows the item itself. */
   isDirect: boolean;
-  /** Whether the item's own follow is muted, or else every follow that leads to it. */
+  /** Whether the item itself is muted, or else every follow that leads to it. */
   isMuted: boolean;
+  alertMode: AlertMode;
   /** The time of the earliest follow that leads to the item. */
   followedAt: number;
   /** The time of the earliest unmuted one; `Infinity` without one. */
@@ -52,13 +54,15 @@ function getEarliestFollowedAt(paths: FollowPath[]): number {
 
 function createTrackedItem(paths: [FollowPath, ...FollowPath[]]): TrackedItem {
   const directPath = paths.find((path) => !path.work);
-  const unmutedPaths = paths.filter((path) => !path.isMuted);
+  const followedPaths = paths.filter((path) => path.isFollowed);
+  const unmutedPaths = followedPaths.filter((path) => !path.isMuted);
   return {
     userId: paths[0].userId,
     itemId: paths[0].itemId,
-    isDirect: directPath !== undefined,
+    isDirect: directPath?.isFollowed === 1,
     isMuted: directPath?.isMuted === 1 || unmutedPaths.length === 0,
-    followedAt: getEarliestFollowedAt(paths),
+    alertMode: directPath?.alertMode ?? 'episodes',
+    followedAt: getEarliestFollowedAt(followedPaths),
     unmutedFollowedAt: getEarliestFollowedAt(unmutedPaths),
   };
 }
@@ -74,7 +78,9 @@ export async function listTrackedItems(
 ): Promise<TrackedItem[]> {
   const paths = await filterRelevant(database, await selectFollowPaths(database, userIds, filter));
   return [...groupBy(paths, (path) => path.userId).values()].flatMap((userPaths) =>
-    [...groupBy(userPaths, (path) => path.itemId).values()].map(createTrackedItem),
+    [...groupBy(userPaths, (path) => path.itemId).values()]
+      .filter((itemPaths) => itemPaths.some((path) => path.isFollowed))
+      .map(createTrackedItem),
   );
 }
 

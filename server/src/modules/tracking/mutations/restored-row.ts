@@ -17,7 +17,7 @@ export interface RowDiff {
  */
 const SEPARATE_FIELDS: Partial<Record<keyof Models, string[][]>> = {
   Follow: [
-    ['isMuted', 'muteUpdatedAt'],
+    ['isMuted', 'alertMode', 'muteUpdatedAt'],
     ['isPrivate', 'privacyUpdatedAt'],
   ],
 };

@@ -1,0 +1,87 @@
+import type { Database } from '../../../database/database.js';
+import type { User } from '../../../database/models/accounts.js';
+import type { Device } from '../../../database/models/alerts.js';
+import type { Alert } from '../../../lib/alert.js';
+import { groupBy } from '../../../lib/collections.js';
+import { addDays } from '../../../lib/time.js';
+import { createViewer } from '../../../lib/viewer.js';
+import { getCalendarEntriesByItemId, listScheduledItems } from '../../catalog/releases/queries.js';
+import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
+import { getDevicesByUserId } from '../devices/queries.js';
+import {
+  createCorrection,
+  hasMoved,
+  listScheduledReleases,
+  type ScheduledRelease,
+} from '../rules/correction.js';
+import { getItemIds, isAlertKindEnabled, isInWindow, type TimeWindow } from '../rules/rule.js';
+import { getCalendarRange, groupByLocale } from './queries.js';
+import { removeRepeatedReleases } from './repeats.js';
+
+/** An "Out yesterday" alert on the same day corrects `release` already. */
+function isPlanned(release: ScheduledRelease, plannedAlerts: Alert[]): boolean {
+  return plannedAlerts.some(
+    ({ kind, itemId, localDate }) =>
+      kind === 'release' && itemId === release.itemId && localDate === release.localDate,
+  );
+}
+
+/** All of `users` share a time zone and region. */
+async function listLocaleCorrections(
+  database: Database,
+  users: [User, ...User[]],
+  devicesByUserId: Map<string, Device[]>,
+  alertsByUserId: Map<string, Alert[]>,
+  window: TimeWindow,
+): Promise<Alert[]> {
+  const viewer = createViewer(users[0], window.startsAt);
+  const localDates = [viewer.today, addDays(viewer.today, 1)];
+  const releases = users.flatMap((user) =>
+    (devicesByUserId.get(user.id) ?? [])
+      .flatMap((device) => listScheduledReleases(user, device, localDates))
+      .filter((release) => !isPlanned(release, alertsByUserId.get(user.id) ?? [])),
+  );
+  if (releases.length === 0) return [];
+
+  const itemIds = getItemIds(releases);
+  const userIds = releases.map(({ user }) => user.id);
+  const trackedItems = await listTrackedItems(database, userIds, { itemIds });
+  const range = getCalendarRange(window, viewer.timeZone);
+  const entriesByItemId = await getCalendarEntriesByItemId(database, itemIds, viewer, range);
+  const items = await listScheduledItems(database, viewer, itemIds);
+  return releases.flatMap((release) => {
+    const item = items.find(({ id }) => id === release.itemId);
+    const isAlerting = trackedItems.some(
+      ({ userId, itemId, isMuted }) =>
+        userId === release.user.id && itemId === release.itemId && !isMuted,
+    );
+    return item && isAlerting && hasMoved(release, entriesByItemId.get(item.id) ?? [])
+      ? createCorrection(release, item)
+      : [];
+  });
+}
+
+/**
+ * Returns a correction for each release alert that a device will show within `window`, of at most a
+ * day, although its date has moved. `plannedAlerts` are those of `users` in that window.
+ */
+export async function listCorrections(
+  database: Database,
+  users: User[],
+  plannedAlerts: Alert[],
+  window: TimeWindow,
+): Promise<Alert[]> {
+  const alertedUsers = users.filter((user) => isAlertKindEnabled(user, 'release'));
+  const devicesByUserId = await getDevicesByUserId(
+    database,
+    alertedUsers.map(({ id }) => id),
+  );
+  const alertsByUserId = groupBy(plannedAlerts, (alert) => alert.userId);
+  const correctionLists = await Promise.all(
+    groupByLocale(alertedUsers).map((group) =>
+      listLocaleCorrections(database, group, devicesByUserId, alertsByUserId, window),
+    ),
+  );
+  const corrections = correctionLists.flat().filter((alert) => isInWindow(alert, window));
+  return removeRepeatedReleases(database, corrections);
+}
