@@ -19,6 +19,7 @@ import { itemFactsMigration } from './0018-item-facts.js';
 import { rowChangesMigration } from './0019-row-changes.js';
 import { releaseDetailsMigration } from './0020-release-details.js';
 import { alertDeliveryMigration } from './0021-alert-delivery.js';
+import { refreshSchedulesMigration } from './0022-refresh-schedules.js';
 import type { Migration } from './migration.js';
 
 /** In order of application. A released migration is never edited; a change is a new entry. */
@@ -44,4 +45,5 @@ export const migrations: Migration[] = [
   rowChangesMigration,
   releaseDetailsMigration,
   alertDeliveryMigration,
+  refreshSchedulesMigration,
 ];

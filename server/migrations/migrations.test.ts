@@ -8,7 +8,7 @@ import { createTemporaryPath } from '../test/temporary-path.js';
 import { migrations } from './index.js';
 
 /** The only data of migration 0016 that a later migration may drop. No user entered it. */
-const DERIVED_TABLE_NAMES = ['progress_checkpoints'];
+const DERIVED_TABLE_NAMES = ['progress_checkpoints', 'refresh_states'];
 const DERIVED_COLUMN_NAMES = ['revision', 'item_category', 'max_changed_at'];
 
 async function createReleasedDatabase() {
@@ -107,4 +107,14 @@ it('leaves only the triggers of full-text search', async () => {
     { name: 'search_documents_insert' },
     { name: 'search_documents_update' },
   ]);
+});
+
+it('keeps each scheduled target on the refresh schedule', async () => {
+  const sequelize = await createReleasedDatabase();
+
+  await applyMigrations(sequelize, migrations);
+
+  expect(await selectRows(sequelize, 'SELECT * FROM refresh_targets')).toEqual(
+    ['author', 'book', 'show'].map((id) => ({ target_id: id, provider_names: '' })),
+  );
 });

@@ -74,6 +74,7 @@ export function createWorkResult(id, title, year, fields = {}) {
   return {
     key: `/works/${id}`,
     title,
+    author_key: ['OL1A'],
     author_name: ['R.K. Vale'],
     first_publish_year: year,
     ...fields,
@@ -114,6 +115,7 @@ export function createMusicBrainzRoutes(groups) {
     '/artist': { artists: [ARTIST] },
     [`/artist/${ARTIST.id}`]: ARTIST,
     '/release-group': ({ query }) => ({
+      count: groups.length,
       'release-group-count': groups.length,
       'release-groups': groups.slice(Number(query.offset ?? 0)).slice(0, Number(query.limit)),
     }),

@@ -1,9 +1,9 @@
 import express from 'express';
 import { once } from 'node:events';
-import { onTestFinished, vi } from 'vitest';
+import { onTestFinished } from 'vitest';
 
 import { createCatalogProviders } from '../src/providers/create-catalog-providers.js';
-import * as requestLimiter from '../src/providers/http/request-limiter.js';
+import { RequestLimiter } from '../src/providers/http/request-limiter.js';
 import { startTestServer } from './test-server.js';
 
 export const REQUEST_OPTIONS = { priority: 'interactive' };
@@ -29,17 +29,9 @@ export async function startProviderServer(routes) {
   return { baseUrl: `http://127.0.0.1:${server.address().port}`, requests };
 }
 
-/** Creates the providers with their daily quotas, but without a pause between requests. */
-function createUnthrottledProviders(environment, context) {
-  const { createRequestLimiter } = requestLimiter;
-  const limiterSpy = vi
-    .spyOn(requestLimiter, 'createRequestLimiter')
-    .mockImplementation((limits, quotaContext) =>
-      createRequestLimiter({ ...limits, intervalMs: 0 }, quotaContext),
-    );
-  const providers = createCatalogProviders(environment, context);
-  limiterSpy.mockRestore();
-  return providers;
+/** Keeps the daily quota, but makes no pause between requests. */
+export function createUnthrottledLimiter(limits, context) {
+  return new RequestLimiter({ ...limits, intervalMs: 0 }, context);
 }
 
 /** Returns the real adapter called `name`, connected to a loopback server that serves `routes`. */
@@ -56,7 +48,7 @@ export async function startProvider(name, routes) {
     TICKETMASTER_API_KEY: 'ticketmaster-key',
   };
   const { context } = await startTestServer({ settings: { MAIL_FROM: 'morrow@example.com' } });
-  const [provider] = createUnthrottledProviders(environment, context);
+  const [provider] = createCatalogProviders(environment, context, createUnthrottledLimiter);
   return { provider, requests };
 }
 

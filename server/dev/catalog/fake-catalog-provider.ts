@@ -1,7 +1,7 @@
 import type { AppContext } from '../../src/context.js';
-import { CATEGORIES } from '../../src/lib/catalog-enums.js';
+import { CATEGORIES, CREATOR_KINDS } from '../../src/lib/catalog-enums.js';
 import { normalizeText } from '../../src/lib/text.js';
-import { getLocalDateTime } from '../../src/lib/time.js';
+import { DAY_MS, getLocalDateTime } from '../../src/lib/time.js';
 import { isSameExternalId } from '../../src/modules/catalog/storage/entry-source.js';
 import type {
   CatalogProvider,
@@ -45,6 +45,7 @@ function findEntry<Entry extends ProviderEntry>(
 export class FakeCatalogProvider implements CatalogProvider {
   readonly name = SAMPLE_PROVIDER_NAME;
   readonly categories = CATEGORIES;
+  readonly refreshPolicy = { kinds: [...CATEGORIES, ...CREATOR_KINDS], maxIntervalMs: DAY_MS };
   readonly credits = [
     {
       name: 'Sample catalogue',

@@ -47,9 +47,7 @@ async function storeSampleCatalog(
   const creatorIds = await storeProviderCreators(context, source, provider.creators);
   await storeProviderItems(context, source, provider.items);
   for (const creatorId of creatorIds) {
-    await refreshCreator({ ...context, catalogProviders: [provider] }, creatorId, {
-      priority: 'background',
-    });
+    await refreshCreator(context, provider, creatorId, { priority: 'background' });
   }
   await refreshPopularItems(context, provider, { priority: 'background' });
 }
@@ -75,7 +73,7 @@ async function runSeeders(context: AppContext, users: User[]): Promise<void> {
     await runSeeder({ context, today, getUser, getItemId: getTargetId, getCreatorId: getTargetId });
   }
   // The dev routes store their own edits, so refreshing the samples would only slow each clock change.
-  await database.models.RefreshState.update({ refreshAt: Number.MAX_SAFE_INTEGER }, { where: {} });
+  await database.models.RefreshTarget.destroy({ where: {} });
 }
 
 /**

@@ -1,11 +1,20 @@
 import type { Environment } from '../config.js';
 import { backupCommand } from './backup.js';
+import { checkProvidersCommand } from './check-providers.js';
 import { USAGE_PREFIX, type AdminCommand } from './command.js';
 import { reportsCommand } from './reports.js';
 import { restoreCommand } from './restore.js';
 import { setPlanCommand } from './set-plan.js';
+import { statusCommand } from './status.js';
 
-const COMMANDS: AdminCommand[] = [backupCommand, reportsCommand, restoreCommand, setPlanCommand];
+const COMMANDS: AdminCommand[] = [
+  backupCommand,
+  checkProvidersCommand,
+  reportsCommand,
+  restoreCommand,
+  setPlanCommand,
+  statusCommand,
+];
 
 function formatUsage(): string {
   const columnWidth = Math.max(...COMMANDS.map(({ usage }) => usage.length));

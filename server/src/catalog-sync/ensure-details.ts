@@ -11,7 +11,7 @@ import { refreshTarget } from './refresh-target.js';
 
 const FIRST_FETCH_TIMEOUT_MS = 6000;
 const STALE_FETCH_TIMEOUT_MS = 1500;
-/** Longer than the refresh interval, so that only a target which nobody follows becomes stale. */
+/** Older details are fetched again, but only from providers whose schedule is due or absent. */
 const MAX_DETAILS_AGE_MS = 2 * DAY_MS;
 
 /**

@@ -1,7 +1,12 @@
+import PQueue from 'p-queue';
+
 import type { AppContext } from '../context.js';
 import { ProviderNotFoundError, type CatalogProvider } from '../providers/catalog-provider.js';
 
-export interface ProviderOutcomes<Value> {
+/** Below the 8 open requests that IGDB allows. */
+const CONCURRENCY_PER_PROVIDER = 3;
+
+interface ProviderOutcomes<Value> {
   /** The answers other than null, in provider order. */
   values: Value[];
   failedProviders: CatalogProvider[];
@@ -53,4 +58,15 @@ export async function callProviders<Value>(
     if (value !== null) outcomes.values.push(value);
   }
   return outcomes;
+}
+
+/** Maps `values` with a function that calls one provider, a few at a time. */
+export function mapConcurrently<Value, Result>(
+  values: Value[],
+  mapValue: (value: Value, index: number) => Promise<Result>,
+): Promise<Result[]> {
+  return new PQueue({ concurrency: CONCURRENCY_PER_PROVIDER }).addAll(
+    values.map((value, index) => () => mapValue(value, index)),
+    { throwOnTimeout: true },
+  );
 }

@@ -1,23 +1,40 @@
+import { Op } from 'sequelize';
+
 import type { AppContext } from '../context.js';
+import { splitIntoChunks } from '../lib/collections.js';
 import { getEarliestToday, isAhead } from '../modules/catalog/changes/date-change.js';
 import { recordChanges } from '../modules/catalog/changes/service.js';
 import { locateVenues } from '../modules/catalog/events/venues.js';
-import { callProviders, type ProviderOutcomes } from './provider-calls.js';
-import { listExternalIds, resolveMergedId } from '../modules/catalog/storage/queries.js';
+import {
+  listItemReferences,
+  type StoredReference,
+} from '../modules/catalog/refresh/reference-queries.js';
 import { getItemSnapshots } from '../modules/catalog/storage/snapshot-queries.js';
 import type {
   CatalogProvider,
   ItemReference,
+  ProviderItem,
   ProviderItemExtras,
   ProviderRequestOptions,
 } from '../providers/catalog-provider.js';
+import { callProviders, mapConcurrently } from './provider-calls.js';
 import { replanFollowerAlerts, storeProviderItems } from './store-catalog-entries.js';
 
-/** `missing`: the item is unreleased and its own address gave 404. */
-type ItemRefreshOutcome = 'done' | 'failed' | 'missing';
+/** Keeps a transaction short, because users' writes wait for it. */
+const ITEMS_PER_TRANSACTION = 10;
+
+interface ItemOutcome {
+  targetId: string;
+  /** `missing`: the item is unreleased and its own address gave 404. */
+  status: 'fetched' | 'unknown' | 'failed' | 'missing';
+  item?: ProviderItem;
+}
 
 /** Providers drop past events and merge old records, so a 404 matters only for an unreleased item. */
-async function isItemUnreleased({ database, clock }: AppContext, itemId: string): Promise<boolean> {
+export async function isItemUnreleased(
+  { database, clock }: AppContext,
+  itemId: string,
+): Promise<boolean> {
   const snapshot = (await getItemSnapshots(database, [itemId])).get(itemId);
   if (snapshot?.item.lifecycle !== 'active') return false;
   const { item, releases } = snapshot;
@@ -39,47 +56,100 @@ export function unlistItem(context: AppContext, itemId: string): Promise<void> {
   });
 }
 
-/** Stores each provider's answer as soon as it arrives. */
-async function fetchAndStoreItem(
-  context: AppContext,
-  itemId: string,
-  fetchFields: (
-    provider: CatalogProvider,
-    reference: ItemReference,
-  ) => Promise<ProviderItemExtras | null> | undefined,
-): Promise<ProviderOutcomes<string[]>> {
-  const { database, catalogProviders } = context;
-  const id = await resolveMergedId(database, itemId);
-  const { category, title } = await database.models.Item.findByPk(id, { rejectOnEmpty: true });
-  const reference = { category, title, externalIds: await listExternalIds(database, id) };
-  return callProviders(context, catalogProviders, async (provider) => {
-    const fields = await fetchFields(provider, reference);
-    if (!fields) return null;
-    // The stored ids tie the answer to this item even when the provider has redirected its own id.
-    const externalIds = [...fields.externalIds, ...reference.externalIds];
-    const items = await locateVenues(database, [
-      { targetType: 'item', title, ...fields, category, externalIds },
-    ]);
-    return storeProviderItems(context, { provider: provider.name, depth: 'details' }, items);
-  });
+/** The stored ids tie the answer to this item even when the provider has redirected its own id. */
+function createFetchedOutcome(
+  { targetId, reference }: StoredReference<ItemReference>,
+  fields: ProviderItemExtras,
+): ItemOutcome {
+  const { title, category } = reference;
+  const externalIds = [...fields.externalIds, ...reference.externalIds];
+  const item: ProviderItem = { targetType: 'item', title, ...fields, category, externalIds };
+  return { targetId, status: 'fetched', item };
 }
 
-/** Fetches and stores an item's details. */
-export async function refreshItem(
+/** An item that another provider dates is not missing. */
+async function isItemMissing(
   context: AppContext,
+  provider: string,
   itemId: string,
+): Promise<boolean> {
+  const otherReleaseCount = await context.database.models.Release.count({
+    where: { itemId, provider: { [Op.ne]: provider } },
+  });
+  return otherReleaseCount === 0 && isItemUnreleased(context, itemId);
+}
+
+async function fetchSingleItem(
+  context: AppContext,
+  provider: CatalogProvider,
+  stored: StoredReference<ItemReference>,
   options: ProviderRequestOptions,
-): Promise<ItemRefreshOutcome> {
-  const details = await fetchAndStoreItem(context, itemId, (provider, reference) =>
-    provider.fetchItem(reference, options),
+): Promise<ItemOutcome> {
+  const { targetId, reference } = stored;
+  const { values, failedProviders, isNotFound } = await callProviders(
+    context,
+    [provider],
+    async () => {
+      const item = await provider.fetchItem(reference, options);
+      if (item || !provider.fetchItemExtras) return item;
+      // Stored extras would mark the item's details as fetched.
+      const row = await context.database.models.Item.findByPk(targetId);
+      if (row?.detailsFetchedAt === null) throw new Error(`Item ${targetId} has no details yet`);
+      return provider.fetchItemExtras(reference, options);
+    },
   );
-  const hasFailed = details.failedProviders.length > 0;
-  if (details.values.length === 0) {
-    if (hasFailed) return 'failed';
-    return details.isNotFound && (await isItemUnreleased(context, itemId)) ? 'missing' : 'done';
+  if (values[0]) return createFetchedOutcome(stored, values[0]);
+  if (failedProviders.length > 0) return { targetId, status: 'failed' };
+  const isMissing = isNotFound && (await isItemMissing(context, provider.name, targetId));
+  return { targetId, status: isMissing ? 'missing' : 'unknown' };
+}
+
+/** Stores the items of `outcomes` in one transaction. If that fails, so have they all. */
+async function storeOutcomes(
+  context: AppContext,
+  provider: CatalogProvider,
+  outcomes: ItemOutcome[],
+): Promise<ItemOutcome[]> {
+  const fetchedItems = outcomes.flatMap(({ item }) => item ?? []);
+  if (fetchedItems.length === 0) return outcomes;
+  const items = await locateVenues(context.database, fetchedItems);
+  const { failedProviders } = await callProviders(context, [provider], () =>
+    storeProviderItems(context, { provider: provider.name, depth: 'details' }, items),
+  );
+  return failedProviders.length > 0 ? outcomes.map(createFailedOutcome) : outcomes;
+}
+
+export function createFailedOutcome({ targetId }: { targetId: string }): {
+  targetId: string;
+  status: 'failed';
+} {
+  return { targetId, status: 'failed' };
+}
+
+/** Fetches and stores the details that `provider` has of each of `itemIds`. */
+export async function refreshItems(
+  context: AppContext,
+  provider: CatalogProvider,
+  itemIds: string[],
+  options: ProviderRequestOptions,
+): Promise<ItemOutcome[]> {
+  if (itemIds.length === 0) return [];
+  const storedItems = await listItemReferences(context.database, itemIds);
+  const references = storedItems.map(({ reference }) => reference);
+  const batch = await callProviders(context, [provider], async () =>
+    references.length > 1 ? provider.fetchItems?.(references, options) : null,
+  );
+  if (batch.failedProviders.length > 0) return storedItems.map(createFailedOutcome);
+
+  const outcomes: ItemOutcome[] = [];
+  for (const chunk of splitIntoChunks([...storedItems.entries()], ITEMS_PER_TRANSACTION)) {
+    const fetchedOutcomes = await mapConcurrently(chunk, async ([index, stored]) => {
+      const item = batch.values[0]?.[index];
+      return item
+        ? createFetchedOutcome(stored, item)
+        : fetchSingleItem(context, provider, stored, options);
+    });
+    outcomes.push(...(await storeOutcomes(context, provider, fetchedOutcomes)));
   }
-  const extras = await fetchAndStoreItem(context, itemId, (provider, reference) =>
-    provider.fetchItemExtras?.(reference, options),
-  );
-  return hasFailed || extras.failedProviders.length > 0 ? 'failed' : 'done';
+  return outcomes;
 }

@@ -1,32 +1,68 @@
 import type { AppContext } from '../context.js';
 import type { Database } from '../database/database.js';
 import { getOrInsertComputed } from '../lib/collections.js';
-import {
-  findEventPerformerId,
-  findTarget,
-  resolveMergedId,
-  type CatalogTarget,
-} from '../modules/catalog/storage/queries.js';
-import { scheduleRefresh } from '../modules/catalog/storage/refresh-service.js';
-import type { ProviderRequestOptions } from '../providers/catalog-provider.js';
-import { refreshCreator } from './refresh-creator.js';
-import { refreshItem, unlistItem } from './refresh-item.js';
+import { isUpToDate } from '../modules/catalog/refresh/queries.js';
+import { recordRefreshOutcomes, type RefreshOutcome } from '../modules/catalog/refresh/service.js';
+import { findEventPerformerId, type CatalogTarget } from '../modules/catalog/storage/queries.js';
+import type { CatalogProvider, ProviderRequestOptions } from '../providers/catalog-provider.js';
+import { refreshCreator, refreshCreators, type RefreshRequest } from './refresh-creator.js';
+import { refreshItems, unlistItem } from './refresh-item.js';
 
 const runningRefreshes = new WeakMap<Database, Map<string, Promise<void>>>();
 
-/** Returns whether a provider failed. An event stays while its performer's listing names it. */
-async function refreshOrUnlistItem(
+/** Unlists an item whose own address gave 404. An event stays while its performer's listing names it. */
+async function resolveMissingItem(
   context: AppContext,
+  provider: CatalogProvider,
   itemId: string,
   options: ProviderRequestOptions,
-): Promise<boolean> {
-  const outcome = await refreshItem(context, itemId, options);
-  if (outcome !== 'missing') return outcome === 'failed';
-
+): Promise<RefreshOutcome['status']> {
   const performerId = await findEventPerformerId(context.database, itemId);
-  if (performerId) return refreshCreator(context, performerId, options);
+  if (performerId) return refreshCreator(context, provider, performerId, options);
   await unlistItem(context, itemId);
-  return false;
+  return 'fetched';
+}
+
+/** Refreshes the targets of `requests` at one provider and schedules their next refresh there. */
+export async function refreshAtProvider(
+  context: AppContext,
+  provider: CatalogProvider,
+  requests: RefreshRequest[],
+  options: ProviderRequestOptions,
+): Promise<RefreshOutcome[]> {
+  const creatorRequests = requests.filter(({ targetType }) => targetType === 'creator');
+  const itemIds = requests.flatMap((row) => (row.targetType === 'item' ? row.targetId : []));
+  const outcomes = await refreshCreators(context, provider, creatorRequests, options);
+  for (const { targetId, status } of await refreshItems(context, provider, itemIds, options)) {
+    outcomes.push({
+      targetId,
+      status:
+        status === 'missing'
+          ? await resolveMissingItem(context, provider, targetId, options)
+          : status,
+    });
+  }
+  await recordRefreshOutcomes(context, provider, outcomes);
+  return outcomes;
+}
+
+/** Returns the providers that cover `target` and whose description of it is missing or due. */
+async function listOutdatedProviders(
+  { database, clock, catalogProviders }: AppContext,
+  { targetType, id }: CatalogTarget,
+): Promise<CatalogProvider[]> {
+  const { Item, Creator, RefreshSchedule } = database.models;
+  const kind =
+    targetType === 'item'
+      ? (await Item.findByPk(id))?.category
+      : (await Creator.findByPk(id))?.kind;
+  if (!kind) return [];
+  const schedules = await RefreshSchedule.findAll({ where: { targetId: id }, raw: true });
+  return catalogProviders.filter(
+    ({ name, refreshPolicy }) =>
+      refreshPolicy.kinds.includes(kind) &&
+      !schedules.some((row) => row.provider === name && isUpToDate(row, clock.getNow())),
+  );
 }
 
 async function runRefresh(
@@ -34,14 +70,17 @@ async function runRefresh(
   target: CatalogTarget,
   options: ProviderRequestOptions,
 ): Promise<void> {
-  if (!(await findTarget(context.database, target))) return;
-  const refresh = target.targetType === 'item' ? refreshOrUnlistItem : refreshCreator;
-  const hasFailed = await refresh(context, target.id, options);
-  const id = await resolveMergedId(context.database, target.id);
-  await scheduleRefresh(context, { ...target, id }, hasFailed);
+  const requests = [{ targetType: target.targetType, targetId: target.id }];
+  const runs: Promise<unknown>[] = [];
+  for (const provider of await listOutdatedProviders(context, target)) {
+    // These lookups need the ids that the earlier providers supply.
+    if (target.targetType === 'creator' || provider.fetchItemExtras) await Promise.all(runs);
+    runs.push(refreshAtProvider(context, provider, requests, options));
+  }
+  await Promise.all(runs);
 }
 
-/** Refreshes `target`, or joins a refresh of it that is running. Never rejects. */
+/** Refreshes `target` wherever it is not up to date, or joins a running refresh. Never rejects. */
 export function refreshTarget(
   context: AppContext,
   target: CatalogTarget,

@@ -11,7 +11,7 @@ import { storeSummaries } from './store-catalog-entries.js';
 
 export interface ProviderSearch {
   providers: CatalogProvider[];
-  options: Required<ProviderSearchOptions>;
+  options: ProviderSearchOptions & { signal: AbortSignal };
 }
 
 interface Resolution {

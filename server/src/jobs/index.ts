@@ -3,7 +3,7 @@ import type { Job } from './job-runner.js';
 import { pruneCatalogJob } from './prune-catalog.js';
 import { pruneExpiredRowsJob } from './prune-expired-rows.js';
 import { refreshCatalogSuggestionsJob } from './refresh-catalog-suggestions.js';
-import { refreshCatalogJob } from './refresh-catalog.js';
+import { readChangeFeedsJob, refreshCatalogJob } from './refresh-catalog.js';
 import { sendOutboxMailJob } from './send-outbox-mail.js';
 import { verifyPurchasesJob } from './verify-purchases.js';
 
@@ -16,6 +16,7 @@ const deliveryJobs = [...alertJobs, sendOutboxMailJob].map((job) => ({
 /** In dependency order, so that one pass of `runAllJobs` carries a change through to its alert. */
 export const jobs: Job[] = [
   verifyPurchasesJob,
+  readChangeFeedsJob,
   refreshCatalogJob,
   refreshCatalogSuggestionsJob,
   ...deliveryJobs,

@@ -38,10 +38,10 @@ describe('refresh schedule', () => {
     expect(catalog.provider.fetchItem.mock.lastCall[1].priority).toBe('background');
   });
 
-  it('refreshes every 6 hours near a date', async () => {
+  it('confirms a date on the day before it', async () => {
     const catalog = await startFollowing([buildGame('Tessellate', '2027-02-03')]);
 
-    expect(await countFetchesAt(catalog, ['2027-02-01T17:59Z', '2027-02-01T18:00Z'])).toEqual([
+    expect(await countFetchesAt(catalog, ['2027-02-02T05:59Z', '2027-02-02T06:00Z'])).toEqual([
       0, 1,
     ]);
   });
@@ -103,9 +103,9 @@ describe('refresh schedule', () => {
 
 describe('a target that is not scheduled', () => {
   async function listIdsScheduledBy({ context: { database } }, sendRequest) {
-    await database.runWriteTransaction(() => database.models.RefreshState.destroy({ where: {} }));
+    await database.runWriteTransaction(() => database.models.RefreshTarget.destroy({ where: {} }));
     expect((await sendRequest()).ok).toBe(true);
-    return (await database.models.RefreshState.findAll()).map(({ targetId }) => targetId);
+    return (await database.models.RefreshTarget.findAll()).map(({ targetId }) => targetId);
   }
 
   it.each([

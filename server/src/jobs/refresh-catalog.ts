@@ -1,66 +1,61 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
-import PQueue from 'p-queue';
 
+import { readChangeFeed, refreshDueBatch } from '../catalog-sync/refresh-due-targets.js';
 import { refreshPopularItems } from '../catalog-sync/refresh-popular-items.js';
-import { refreshTarget } from '../catalog-sync/refresh-target.js';
 import type { AppContext } from '../context.js';
-import { getOrInsertComputed } from '../lib/collections.js';
-import { MINUTE_MS } from '../lib/time.js';
+import { processBatches } from '../lib/batches.js';
+import { MINUTE_MS, HOUR_MS } from '../lib/time.js';
 import { recordOpenedSales } from '../modules/catalog/changes/service.js';
-import {
-  listDueTargets,
-  unscheduleUnfollowedTargets,
-} from '../modules/catalog/storage/refresh-service.js';
-import type { ProviderRequestOptions } from '../providers/catalog-provider.js';
+import { scheduleNewTargets } from '../modules/catalog/refresh/service.js';
+import type { CatalogProvider } from '../providers/catalog-provider.js';
 import type { Job } from './job-runner.js';
 
-const CONCURRENCY_PER_PROVIDER = 3;
-
-/** Gives each provider whose queue is idle its due work. */
-async function enqueueDueWork(
+async function refreshProvider(
   context: AppContext,
-  queuesByProvider: Map<string, PQueue>,
+  provider: CatalogProvider,
   signal: AbortSignal,
 ): Promise<void> {
-  const options: ProviderRequestOptions = { priority: 'background', signal };
-  const busyQueues = [...queuesByProvider.values()].filter((queue) => queue.pending > 0);
-  const enqueueTask = (provider: string, runTask: () => Promise<void>): void => {
-    const queue = getOrInsertComputed(
-      queuesByProvider,
-      provider,
-      () => new PQueue({ concurrency: CONCURRENCY_PER_PROVIDER }),
-    );
-    if (busyQueues.includes(queue)) return;
-    queue
-      .add(() => (signal.aborted ? Promise.resolve() : runTask()))
-      .catch((error: unknown) => {
-        context.logger.error({ err: error, provider }, 'Catalog refresh failed');
-      });
-  };
-
-  await recordOpenedSales(context);
-  await unscheduleUnfollowedTargets(context);
-  for (const { provider, ...target } of await listDueTargets(context)) {
-    enqueueTask(provider, () => refreshTarget(context, target, options));
-  }
-  for (const provider of context.catalogProviders) {
-    enqueueTask(provider.name, () => refreshPopularItems(context, provider, options));
+  try {
+    await refreshPopularItems(context, provider, { priority: 'background', signal });
+    await processBatches(signal, () => refreshDueBatch(context, provider, signal));
+  } catch (error) {
+    context.logger.error({ err: error, provider: provider.name }, 'Catalog refresh failed');
   }
 }
+
+export const readChangeFeedsJob: Job = {
+  name: 'read-change-feeds',
+  intervalMs: HOUR_MS,
+  async run(context, signal) {
+    await Promise.all(
+      context.catalogProviders.map((provider) => readChangeFeed(context, provider, signal)),
+    );
+  },
+};
 
 /** While a slow provider keeps a run going, the others receive their newly due work every minute. */
 export const refreshCatalogJob: Job = {
   name: 'refresh-catalog',
   intervalMs: MINUTE_MS,
   async run(context, signal) {
-    const queuesByProvider = new Map<string, PQueue>();
-    let isIdle = false;
-    while (!isIdle) {
-      await enqueueDueWork(context, queuesByProvider, signal);
-      isIdle = await Promise.race([
-        Promise.all([...queuesByProvider.values()].map((queue) => queue.onIdle())).then(() => true),
-        setTimeout(MINUTE_MS, false, { ref: false }),
+    // Every queued request of every provider listens to this one signal.
+    setMaxListeners(Infinity, signal);
+    const runsByProvider = new Map<CatalogProvider, Promise<void>>();
+    do {
+      await recordOpenedSales(context);
+      await processBatches(signal, () => scheduleNewTargets(context));
+      for (const provider of context.catalogProviders) {
+        if (signal.aborted || runsByProvider.has(provider)) continue;
+        const run = refreshProvider(context, provider, signal).finally(() =>
+          runsByProvider.delete(provider),
+        );
+        runsByProvider.set(provider, run);
+      }
+      await Promise.race([
+        Promise.all(runsByProvider.values()),
+        setTimeout(MINUTE_MS, null, { ref: false }),
       ]);
-    }
+    } while (runsByProvider.size > 0);
   },
 };

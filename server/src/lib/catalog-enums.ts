@@ -57,3 +57,10 @@ export const CATEGORY_BY_CREATOR_KIND: Record<CreatorKind, Category> = {
   artist: 'music',
   performer: 'event',
 };
+
+/**
+ * Why a provider request is sent. `interactive`: a user is waiting. `confirmation`: a refresh just
+ * before an alert. `background`: any other refresh. `import`: matching a user's imported file.
+ */
+export const REQUEST_PRIORITIES = ['interactive', 'confirmation', 'background', 'import'] as const;
+export type RequestPriority = (typeof REQUEST_PRIORITIES)[number];

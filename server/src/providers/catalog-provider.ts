@@ -6,6 +6,7 @@ import type {
   ItemLifecycle,
   LinkKind,
   ReleaseType,
+  RequestPriority,
 } from '../lib/catalog-enums.js';
 import type { PartialDate } from '../lib/partial-date.js';
 
@@ -157,9 +158,12 @@ export type ItemReference = Pick<ProviderItem, 'category' | 'externalIds' | 'tit
 export type CreatorReference = Pick<ProviderCreator, 'kind' | 'externalIds' | 'name'>;
 
 export interface ProviderRequestOptions {
-  /** `interactive` requests go ahead of queued `background` requests. */
-  priority: 'interactive' | 'background';
+  priority: RequestPriority;
+  /** The user whose share of a daily quota an `interactive` request counts against. */
+  userId?: string;
   signal?: AbortSignal;
+  /** Called when the result lacks pages that could not be fetched. */
+  onPartialResult?: () => void;
 }
 
 export interface ProviderSearchOptions extends ProviderRequestOptions {
@@ -180,6 +184,32 @@ export interface ProviderCredit {
   logoUrl?: string;
 }
 
+/** How `planRefresh` and the refresh job treat one provider. */
+export interface RefreshPolicy {
+  /** The kinds of target that the provider can describe. */
+  kinds: readonly (Category | CreatorKind)[];
+  /** The most targets that one `fetchItems` or `checkCreators` call receives. */
+  batchSize?: number;
+  minIntervalMs?: number;
+  maxIntervalMs?: number;
+  /** How long it is remembered that the provider does not know a target. */
+  missIntervalMs?: number;
+}
+
+/** One creator's part of a batch query. */
+export interface CreatorCheck {
+  /** Changes whenever the creator's recent or coming works do. */
+  revision: string;
+  /** Present when the batch holds all that `fetchCreator` would return. */
+  details?: ProviderCreatorDetails;
+}
+
+export interface ProviderChange {
+  externalId: ExternalId;
+  /** A fetch before this instant can lack the change. */
+  changedAt: number;
+}
+
 /** Thrown by `fetchItem` and `fetchCreator` when the provider answers 404 for one of its own ids. */
 export class ProviderNotFoundError extends Error {}
 
@@ -194,6 +224,9 @@ export interface CatalogProvider {
   readonly credits: readonly ProviderCredit[];
   /** Whether the provider's terms also require `credits` beside the search results that it supplied. */
   readonly isSearchCreditRequired?: boolean;
+  readonly refreshPolicy: RefreshPolicy;
+  /** The provider's daily quota, if it has one. */
+  readonly requestsPerDay?: number;
   /** Returns matches in the provider's order of relevance. */
   search(query: string, options: ProviderSearchOptions): Promise<ProviderEntry[]>;
   resolveExternalId(
@@ -209,6 +242,18 @@ export interface CatalogProvider {
     creator: CreatorReference,
     options: ProviderRequestOptions,
   ): Promise<ProviderCreatorDetails | null>;
+  /** Fetches `items` in one query. Answers in their order, with null where `fetchItem` is needed. */
+  fetchItems?(
+    items: ItemReference[],
+    options: ProviderRequestOptions,
+  ): Promise<(ProviderItem | null)[]>;
+  /** Checks `creators` in one query. Answers in their order, with null where it cannot tell. */
+  checkCreators?(
+    creators: CreatorReference[],
+    options: ProviderRequestOptions,
+  ): Promise<(CreatorCheck | null)[]>;
+  /** Returns the records that have changed in the last week. */
+  listChanges?(options: ProviderRequestOptions): Promise<ProviderChange[]>;
   /** Returns upcoming items, most popular first. */
   listPopularItems?(today: string, options: ProviderRequestOptions): Promise<ProviderItem[]>;
 }

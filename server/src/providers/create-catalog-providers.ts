@@ -5,6 +5,7 @@ import type { AppContext } from '../context.js';
 import type { CatalogProvider } from './catalog-provider.js';
 import { createGoogleBooksProvider } from './googlebooks/provider.js';
 import type { ProviderConnection } from './http/http-client.js';
+import { RequestLimiter } from './http/request-limiter.js';
 import { createIgdbProvider } from './igdb/provider.js';
 import { createMusicBrainzProvider } from './musicbrainz/provider.js';
 import { createOpenLibraryProvider } from './openlibrary/provider.js';
@@ -69,6 +70,8 @@ function readBaseUrl(providerName: string, environment: Environment): string | u
 export function createCatalogProviders(
   environment: Environment,
   { config, database, clock }: Pick<AppContext, 'config' | 'database' | 'clock'>,
+  createLimiter: ProviderConnection['createLimiter'] = (limits, context) =>
+    new RequestLimiter(limits, context),
 ): CatalogProvider[] {
   const enabledNames = parseSettings(providerListSchema, environment).CATALOG_PROVIDERS;
   // MusicBrainz and Open Library require a contact address.
@@ -78,6 +81,7 @@ export function createCatalogProviders(
     .filter(([name]) => enabledNames.includes(name))
     .map(([name, { defaultBaseUrl, createProvider }]) => {
       const baseUrl = readBaseUrl(name, environment) ?? defaultBaseUrl;
-      return createProvider({ name, baseUrl, userAgent, database, clock }, environment);
+      const connection = { name, baseUrl, userAgent, database, clock, createLimiter };
+      return createProvider(connection, environment);
     });
 }

@@ -1,6 +1,6 @@
 import { expect, it, vi } from 'vitest';
 
-import { cacheSearch, limitConcurrentSearches } from './search-wrappers.js';
+import { cacheSearch, combineSearches, limitConcurrentSearches } from './search-wrappers.js';
 
 it('answers a repeated query from the cache, in any letter case', async () => {
   const searchProvider = vi.fn().mockResolvedValue(['entry']);
@@ -44,4 +44,11 @@ it('does not count an aborted search that is still queued', async () => {
   const results = Promise.all([search('a', { signal: AbortSignal.abort() }), search('ab', {})]);
 
   expect(await results).toEqual([[], []]);
+});
+
+it('combines the searches that answer, and fails only when none does', async () => {
+  const failingSearch = vi.fn().mockRejectedValue(new Error('503'));
+
+  expect(await combineSearches([failingSearch, async () => ['album']])('a', {})).toEqual(['album']);
+  await expect(combineSearches([failingSearch, failingSearch])('a', {})).rejects.toThrow('503');
 });

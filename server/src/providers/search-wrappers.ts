@@ -49,3 +49,12 @@ export function limitConcurrentSearches(
     }
   };
 }
+
+/** Runs all of `searches` and joins the results of those that answer. Rejects only if none does. */
+export function combineSearches(searches: CatalogProvider['search'][]): CatalogProvider['search'] {
+  return async (query, options) => {
+    const results = await Promise.allSettled(searches.map((search) => search(query, options)));
+    if (results.every((result) => result.status === 'rejected')) throw results[0]?.reason;
+    return results.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
+  };
+}

@@ -3,6 +3,7 @@ import type {
   CreatorKind,
   DatePrecision,
   ReleaseType,
+  RequestPriority,
   TargetType,
 } from '../../lib/catalog-enums.js';
 import {
@@ -99,20 +100,6 @@ export const CATALOG_SYNC_TABLES = {
     },
     associations: { item: belongsTo('Item', 'itemId') },
   },
-  RefreshState: {
-    name: 'refresh_states',
-    columns: {
-      targetId: TEXT_KEY,
-      targetType: defineEnum<TargetType>(),
-      refreshAt: INTEGER,
-      /** Consecutive failed refreshes. */
-      failureCount: INTEGER,
-    },
-    associations: {
-      item: mayBelongTo('Item', 'targetId'),
-      creator: mayBelongTo('Creator', 'targetId'),
-    },
-  },
   /** Records that `provider` has described the target in full, so its next answer can be compared. */
   ProviderFetch: {
     name: 'provider_fetches',
@@ -124,7 +111,7 @@ export const CATALOG_SYNC_TABLES = {
     columns: {
       id: SERIAL_KEY,
       provider: TEXT,
-      priority: defineEnum<'interactive' | 'background'>(),
+      priority: defineEnum<RequestPriority>(),
       sentAt: INTEGER,
     },
   },

@@ -27,7 +27,10 @@ export class GoogleBooksClient {
     return this.http.findJson(`volumes/${id}`, volumeSchema, options);
   }
 
-  /** Reads until a page adds no volume, since neither `totalItems` nor a short page marks the end. */
+  /**
+   * Reads until a page adds no volume, since neither `totalItems` nor a short page marks the end.
+   * When a later page fails, it returns the pages received.
+   */
   async searchVolumes(
     text: string,
     options: ProviderRequestOptions,
@@ -37,7 +40,13 @@ export class GoogleBooksClient {
     let startIndex = 0;
     for (let pageIndex = 0; pageIndex < maxPageCount; pageIndex += 1) {
       const query = { ...SEARCH_PARAMETERS, q: text, startIndex };
-      const { items } = await this.http.fetchJson('volumes', volumePageSchema, options, { query });
+      const { items } = await this.http
+        .fetchJson('volumes', volumePageSchema, options, { query })
+        .catch((error: unknown) => {
+          if (pageIndex === 0 || options.signal?.aborted) throw error;
+          options.onPartialResult?.();
+          return { items: [] };
+        });
       const previousCount = volumesById.size;
       for (const volume of items) if (volume) volumesById.set(volume.id, volume);
       if (volumesById.size === previousCount) break;

@@ -2,6 +2,7 @@ import isbn from 'isbn3';
 import { z } from 'zod';
 
 import { parseSettings, type Environment } from '../../config.js';
+import { DAY_MS } from '../../lib/time.js';
 import { createBibliography } from '../books/bibliography.js';
 import {
   BOOK_AUTHOR,
@@ -96,6 +97,8 @@ export function createGoogleBooksProvider(
       },
     ],
     isSearchCreditRequired: true,
+    refreshPolicy: { kinds: ['book', 'author'], batchSize: 1, minIntervalMs: 7 * DAY_MS },
+    requestsPerDay: settings.GOOGLEBOOKS_REQUESTS_PER_DAY,
 
     search: cacheSearch(async (query, options) => {
       const volumes = await client.searchVolumes(query, options);

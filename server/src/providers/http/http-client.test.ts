@@ -1,10 +1,16 @@
+import { once } from 'node:events';
 import { inspect } from 'node:util';
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
 
-import { REQUEST_OPTIONS, startProviderServer } from '../../../test/provider-server.js';
+import {
+  createUnthrottledLimiter,
+  REQUEST_OPTIONS,
+  startProviderServer,
+} from '../../../test/provider-server.js';
 import { startTestServer } from '../../../test/test-server.js';
 import { createHttpClient } from './http-client.js';
+import { MAX_BODY_BYTE_COUNT } from './read-response.js';
 
 const REQUEST = ['record', z.object({ id: z.int() })];
 const LIMITS = { requestsPerInterval: 100, intervalMs: 1 };
@@ -13,7 +19,14 @@ async function startClient(route, options = {}) {
   const { baseUrl, requests } = await startProviderServer({ '/record': route });
   const { database, clock } = (await startTestServer()).context;
   const client = createHttpClient(
-    { name: 'example', baseUrl, userAgent: 'Morrow/1.0', database, clock },
+    {
+      name: 'example',
+      baseUrl,
+      userAgent: 'Morrow/1.0',
+      database,
+      clock,
+      createLimiter: createUnthrottledLimiter,
+    },
     { limits: LIMITS, query: { key: 'secret-key' }, retryDelayMs: 1, ...options },
   );
   return { client, requests };
@@ -66,6 +79,43 @@ describe('provider HTTP client', () => {
 
     await expect(client.fetchJson(...REQUEST, REQUEST_OPTIONS)).rejects.toThrow('TimeoutError');
   });
+
+  it('closes the connection of a body that outlasts the timeout', async () => {
+    let closeEvent;
+    const { client } = await startClient(
+      (_request, response) => {
+        closeEvent = once(response, 'close');
+        response.write(' '.repeat(1_000_000));
+      },
+      { timeoutMs: 300 },
+    );
+
+    await expect(client.fetchJson(...REQUEST, REQUEST_OPTIONS)).rejects.toThrow('TimeoutError');
+    await closeEvent;
+  });
+
+  it('rejects an oversized body without a retry', async () => {
+    const { client, requests } = await startClient((_request, response) =>
+      response.write(Buffer.alloc(MAX_BODY_BYTE_COUNT + 1)),
+    );
+
+    await expect(client.fetchJson(...REQUEST, REQUEST_OPTIONS)).rejects.toThrow('body exceeds');
+    expect(requests).toHaveLength(1);
+  });
+
+  it.each(['600', 'Mon, 01 Feb 2027 12:10:00 GMT'])(
+    'sends no further request after Retry-After: %s',
+    async (retryAfter) => {
+      const { client, requests } = await startClient((_request, response) =>
+        response.set('retry-after', retryAfter).sendStatus(429),
+      );
+
+      for (const priority of ['interactive', 'background']) {
+        await expect(client.fetchJson(...REQUEST, { priority })).rejects.toThrow('Retry-After');
+      }
+      expect(requests).toHaveLength(1);
+    },
+  );
 
   it('stops when the caller aborts', async () => {
     const controller = new AbortController();

@@ -3,15 +3,16 @@ import { z } from 'zod';
 
 import { ProviderNotFoundError, type ProviderRequestOptions } from '../catalog-provider.js';
 import { QuotaExceededError, type QuotaContext } from './daily-quota.js';
-import { createRequestLimiter, type RequestLimits } from './request-limiter.js';
+import { BodyTooLargeError, bufferResponse, getPauseMs } from './read-response.js';
+import type { RequestLimiter, RequestLimits } from './request-limiter.js';
 
 const RETRY_LIMIT = 2;
-const MAX_RETRY_AFTER_MS = 30_000;
 
 /** What every adapter needs to reach its provider. */
 export interface ProviderConnection extends QuotaContext {
   baseUrl: string;
   userAgent: string;
+  createLimiter: (limits: RequestLimits, context: QuotaContext) => RequestLimiter;
 }
 
 interface HttpClientOptions {
@@ -64,21 +65,18 @@ export function requireRecord<Value>(record: Value | null | undefined, id: strin
   return record;
 }
 
+function isPermanentFailure(error: unknown): error is Error {
+  return error instanceof QuotaExceededError || error instanceof BodyTooLargeError;
+}
+
 function describeFailure(error: unknown): string {
   if (error instanceof HTTPError) return `status ${error.response.status}`;
-  if (error instanceof QuotaExceededError) return error.message;
+  if (isPermanentFailure(error)) return error.message;
   if (error instanceof z.ZodError) return `invalid body: ${z.prettifyError(error)}`;
   if (error instanceof SyntaxError) return 'body is not JSON';
   if (error instanceof TypeError) return 'network error';
   return error instanceof Error ? error.name : 'aborted';
 }
-
-/** ky's timeout ends when `fetch` resolves, so reading the body here puts it under the timeout. */
-const fetchWithBody: typeof fetch = async (input, init) => {
-  const response = await fetch(input, init);
-  await response.clone().arrayBuffer();
-  return response;
-};
 
 /** Creates the rate-limited JSON client of one provider. Every retry counts against `limits`. */
 export function createHttpClient(
@@ -86,7 +84,15 @@ export function createHttpClient(
   { limits, timeoutMs = 10_000, retryDelayMs = 1000, ...defaults }: HttpClientOptions,
 ): HttpClient {
   const { name, baseUrl, userAgent } = connection;
-  const acquirePermit = createRequestLimiter(limits, connection);
+  const limiter = connection.createLimiter(limits, connection);
+
+  /** ky's timeout ends when `fetch` resolves, so reading the body here puts it under the timeout. */
+  const fetchWithBody: typeof fetch = async (input, init) => {
+    const response = await fetch(input, init);
+    limiter.pauseRequests(getPauseMs(response, connection.clock.getNow()));
+    return bufferResponse(response, (input as Request).signal);
+  };
+
   const sendRequest = ky.create({
     prefixUrl: baseUrl,
     headers: { 'user-agent': userAgent, ...defaults.headers },
@@ -95,9 +101,10 @@ export function createHttpClient(
     retry: {
       limit: RETRY_LIMIT,
       methods: ['get', 'post'],
-      maxRetryAfter: MAX_RETRY_AFTER_MS,
+      // The limiter waits for `Retry-After`, for the provider's whole queue.
+      maxRetryAfter: 0,
       delay: (retryCount) => retryCount * retryDelayMs,
-      shouldRetry: ({ error }) => (error instanceof QuotaExceededError ? false : undefined),
+      shouldRetry: ({ error }) => (isPermanentFailure(error) ? false : undefined),
     },
   });
 
@@ -113,7 +120,7 @@ export function createHttpClient(
         headers,
         body,
         signal: options.signal,
-        hooks: { beforeRequest: [() => acquirePermit(options)] },
+        hooks: { beforeRequest: [() => limiter.acquirePermit(options)] },
       });
       return schema.parse(await response.json());
     } catch (error) {

@@ -1,4 +1,5 @@
 import { parseSettings, type Environment } from '../../config.js';
+import { runBatchQuery } from '../batch-query.js';
 import type { CatalogProvider, ExternalId, ProviderRequestOptions } from '../catalog-provider.js';
 import { requireRecord, type ProviderConnection } from '../http/http-client.js';
 import { createResolution, getIds, quotePhrase } from '../mapping.js';
@@ -50,6 +51,7 @@ export function createIgdbProvider(
   return {
     name: connection.name,
     categories: ['game'],
+    refreshPolicy: { kinds: ['game'], batchSize: 100 },
     credits: [{ name: 'IGDB', url: 'https://www.igdb.com', notice: 'Game data from IGDB.com.' }],
 
     async search(query, options) {
@@ -68,6 +70,15 @@ export function createIgdbProvider(
       if (!id) return null;
       return mapGame(requireRecord(await findGame({ ...IGDB_GAME, id }, options), id));
     },
+
+    fetchItems: (items, options) =>
+      runBatchQuery(items, {
+        namespace: IGDB_GAME,
+        fetchRows: (ids) =>
+          client.queryGames(`where id = (${ids.map(Number).join(',')}); limit 500;`, options),
+        getRowIds: ({ id }) => [String(id)],
+        createAnswer: ([game]) => (game ? mapGame(game) : null),
+      }),
 
     async listPopularItems(today, options) {
       const filter = `${GAME_FILTER} & hypes > 0 & first_release_date >= ${Date.parse(today) / 1000}`;

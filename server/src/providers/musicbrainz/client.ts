@@ -4,6 +4,7 @@ import { createHttpClient, type HttpClient, type ProviderConnection } from '../h
 import {
   artistSchema,
   artistSearchSchema,
+  releaseGroupMatchesSchema,
   releaseGroupPageSchema,
   releaseGroupSchema,
   releaseGroupSearchSchema,
@@ -92,6 +93,22 @@ export class MusicBrainzClient {
       });
       return { rows: page['release-groups'], totalCount: page['release-group-count'] };
     });
+  }
+
+  /** Returns the albums of `artistIds` from `minYear` on, or null if they exceed one page. */
+  async searchRecentReleaseGroups(
+    artistIds: string[],
+    minYear: number,
+    options: ProviderRequestOptions,
+  ): Promise<ReleaseGroup[] | null> {
+    const query = {
+      query: `arid:(${artistIds.join(' OR ')}) AND primarytype:(album OR ep) AND firstreleasedate:[${minYear} TO *]`,
+      limit: PAGE_SIZE,
+    };
+    const result = await this.http.fetchJson('release-group', releaseGroupMatchesSchema, options, {
+      query,
+    });
+    return result.count > PAGE_SIZE ? null : result['release-groups'];
   }
 
   /** Listening links belong to a group's releases. One page of releases is enough to find them. */

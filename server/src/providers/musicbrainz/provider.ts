@@ -1,3 +1,4 @@
+import { createRevision, getRevisionYear, runBatchQuery } from '../batch-query.js';
 import type {
   CatalogProvider,
   ExternalId,
@@ -7,7 +8,7 @@ import type {
 } from '../catalog-provider.js';
 import { requireRecord, type ProviderConnection } from '../http/http-client.js';
 import { createResolution, getIds, MUSICBRAINZ_ARTIST } from '../mapping.js';
-import { cacheSearch, limitConcurrentSearches } from '../search-wrappers.js';
+import { cacheSearch, combineSearches, limitConcurrentSearches } from '../search-wrappers.js';
 import { MusicBrainzClient } from './client.js';
 import { compareEditions, groupEditions } from './editions.js';
 import { mapAlbum, mapArtist, mapDiscography, MUSICBRAINZ_RELEASE_GROUP } from './mapper.js';
@@ -29,19 +30,19 @@ const CREDITS: ProviderCredit[] = [
   },
 ];
 
+function createSearch(search: CatalogProvider['search']): CatalogProvider['search'] {
+  return cacheSearch(limitConcurrentSearches(search, MAX_RUNNING_SEARCH_COUNT));
+}
+
 export function createMusicBrainzProvider(connection: ProviderConnection): CatalogProvider {
   const client = new MusicBrainzClient(connection);
 
-  async function searchEntries(
-    query: string,
-    options: ProviderRequestOptions,
-  ): Promise<ProviderEntry[]> {
-    const [artists, groups] = await Promise.all([
-      client.searchArtists(query, options),
-      client.searchReleaseGroups(query, options),
-    ]);
-    return [...artists.map(mapArtist), ...groupEditions(groups).map(mapAlbum)];
-  }
+  const searchArtists = createSearch(async (query, options) =>
+    (await client.searchArtists(query, options)).map(mapArtist),
+  );
+  const searchAlbums = createSearch(async (query, options) =>
+    groupEditions(await client.searchReleaseGroups(query, options)).map(mapAlbum),
+  );
 
   async function findAlbumOfRelease(
     releaseId: string,
@@ -85,9 +86,10 @@ export function createMusicBrainzProvider(connection: ProviderConnection): Catal
   return {
     name: connection.name,
     categories: ['music'],
+    refreshPolicy: { kinds: ['music', 'artist', 'performer'], batchSize: 50 },
     credits: CREDITS,
 
-    search: cacheSearch(limitConcurrentSearches(searchEntries, MAX_RUNNING_SEARCH_COUNT)),
+    search: combineSearches([searchArtists, searchAlbums]),
 
     async resolveExternalId(externalId, options) {
       return createResolution(await findEntry(externalId, options));
@@ -103,6 +105,16 @@ export function createMusicBrainzProvider(connection: ProviderConnection): Catal
       const links = mapListeningLinks(await client.listReleaseUrls(original.id, options));
       return { ...mapAlbum([original, ...editions]), links };
     },
+
+    /** Only the whole discography tells a new album from an edition, so a check has no details. */
+    checkCreators: (creators, options) =>
+      runBatchQuery(creators, {
+        namespace: MUSICBRAINZ_ARTIST,
+        fetchRows: (ids) =>
+          client.searchRecentReleaseGroups(ids, getRevisionYear(connection.clock), options),
+        getRowIds: (group) => group['artist-credit']?.map(({ artist }) => artist.id) ?? [],
+        createAnswer: (groups) => ({ revision: createRevision(groups) }),
+      }),
 
     async fetchCreator(creator, options) {
       const [id] = getIds(creator, MUSICBRAINZ_ARTIST);

@@ -40,6 +40,8 @@ export const releaseGroupSearchSchema = z.object({
   'release-groups': createRowsSchema(releaseGroupSchema),
 });
 
+export const releaseGroupMatchesSchema = releaseGroupSearchSchema.extend({ count: z.int() });
+
 export const releaseGroupPageSchema = releaseGroupSearchSchema.extend({
   'release-group-count': z.int(),
 });

@@ -11,6 +11,7 @@ import {
 import {
   authorSchema,
   authorSearchSchema,
+  deletionSchema,
   editionPageSchema,
   editionSchema,
   redirectSchema,
@@ -104,14 +105,36 @@ export class OpenLibraryClient {
     });
   }
 
-  /** A merged record has status 200 and names its replacement, which can be merged in turn. */
+  /** Returns the works of `authorIds` from `minYear` on, or null if they exceed one page. */
+  async searchRecentWorks(
+    authorIds: string[],
+    minYear: number,
+    options: ProviderRequestOptions,
+  ): Promise<WorkResult[] | null> {
+    const query = {
+      q: `author_key:(${authorIds.join(' OR ')}) AND first_publish_year:[${minYear} TO *]`,
+      fields: 'key,title,author_key,cover_i,publish_date',
+      limit: PAGE_SIZE,
+    };
+    const page = await this.http.fetchJson('search.json', workSearchSchema, options, { query });
+    return page.numFound > PAGE_SIZE ? null : page.docs;
+  }
+
+  /**
+   * A deleted or merged record has status 200. A merged one names its replacement, which can be
+   * merged in turn.
+   */
   private async findRecord<Entity extends object>(
     collection: string,
     id: string,
     entitySchema: z.ZodType<Entity>,
     options: ProviderRequestOptions,
   ): Promise<Entity | null> {
-    const schema = z.union([redirectSchema.transform(({ location }) => location), entitySchema]);
+    const schema = z.union([
+      redirectSchema.transform(({ location }) => location),
+      deletionSchema.transform(() => null),
+      entitySchema,
+    ]);
     let currentId = id;
     for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount += 1) {
       const record = await this.http.findJson(`${collection}/${currentId}.json`, schema, options);

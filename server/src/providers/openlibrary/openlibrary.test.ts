@@ -109,3 +109,13 @@ describe('Open Library', () => {
     expect(requests).toEqual([]);
   });
 });
+
+it('reports a deleted work as not found', async () => {
+  const { provider } = await startProvider('openlibrary', {
+    '/works/OL9W.json': { key: '/works/OL9W', type: { key: '/type/delete' } },
+  });
+
+  await expect(fetchItem(provider, ['openlibrary:work:OL9W'])).rejects.toThrow(
+    'no record with id OL9W',
+  );
+});

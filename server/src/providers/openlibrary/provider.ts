@@ -1,3 +1,5 @@
+import { DAY_MS } from '../../lib/time.js';
+import { createRevision, getRevisionYear, runBatchQuery } from '../batch-query.js';
 import { isDerivedProduct } from '../books/bibliography.js';
 import { BOOK_AUTHOR, MAX_AUTHOR_COUNT } from '../books/identity.js';
 import type {
@@ -100,6 +102,7 @@ export function createOpenLibraryProvider(connection: ProviderConnection): Catal
   return {
     name: connection.name,
     categories: ['book'],
+    refreshPolicy: { kinds: ['book', 'author'], batchSize: 50, missIntervalMs: 30 * DAY_MS },
     credits: [
       {
         name: 'Open Library',
@@ -129,6 +132,15 @@ export function createOpenLibraryProvider(connection: ProviderConnection): Catal
       const ids = getIds(item, OPEN_LIBRARY_WORK);
       return ids.length > 0 ? requireRecord(await findBook(ids, options), ids.join(', ')) : null;
     },
+
+    checkCreators: (creators, options) =>
+      runBatchQuery(creators, {
+        namespace: OPEN_LIBRARY_AUTHOR,
+        fetchRows: (ids) =>
+          client.searchRecentWorks(ids, getRevisionYear(connection.clock), options),
+        getRowIds: (work) => work.author_key,
+        createAnswer: (works) => ({ revision: createRevision(works) }),
+      }),
 
     async fetchCreator(reference, options) {
       const id = await findAuthorId(reference, options);

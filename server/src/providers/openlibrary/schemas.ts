@@ -24,6 +24,8 @@ export const redirectSchema = z.object({
   location: recordId,
 });
 
+export const deletionSchema = z.object({ type: z.object({ key: z.literal('/type/delete') }) });
+
 export const workSchema = z.object({
   key: recordId,
   title: requiredText,
@@ -58,6 +60,7 @@ const authorResultSchema = z.object({
 const workResultSchema = z.object({
   key: recordId,
   title: requiredText,
+  author_key: textList,
   author_name: textList,
   first_publish_year: optionalPositiveInteger,
   publish_date: textList,

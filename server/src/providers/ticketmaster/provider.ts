@@ -2,16 +2,19 @@ import { z } from 'zod';
 
 import { parseSettings, type Environment } from '../../config.js';
 import { normalizeText } from '../../lib/text.js';
+import { DAY_MS } from '../../lib/time.js';
+import { createRevision, runBatchQuery } from '../batch-query.js';
 import type {
   CatalogProvider,
   CreatorReference,
+  ProviderCreatorDetails,
   ProviderItem,
   ProviderRequestOptions,
 } from '../catalog-provider.js';
 import { requireRecord, type ProviderConnection } from '../http/http-client.js';
 import { createResolution, getIds, MUSICBRAINZ_ARTIST } from '../mapping.js';
 import { requiredText } from '../response-fields.js';
-import { TicketmasterClient } from './client.js';
+import { REQUESTS_PER_DAY, TicketmasterClient } from './client.js';
 import { compareListings, groupListings } from './listings.js';
 import {
   isTributeAct,
@@ -20,7 +23,7 @@ import {
   TICKETMASTER_ATTRACTION,
   TICKETMASTER_EVENT,
 } from './mapper.js';
-import type { Attraction } from './schemas.js';
+import type { Attraction, Listing } from './schemas.js';
 
 const MAX_SEARCH_RESULTS = 8;
 const MAX_SLUG_WORDS = 8;
@@ -34,6 +37,23 @@ function rankAttractions(attractions: Attraction[], query: string): Attraction[]
     return normalizeText(attraction.name) === normalizeText(query) ? 0 : 1;
   };
   return attractions.toSorted((left, right) => getRank(left) - getRank(right));
+}
+
+function mapListingsOfConcert(listings: Listing[]): ProviderItem | null {
+  const [first, ...others] = listings.toSorted(compareListings);
+  return first ? mapConcert([first, ...others]) : null;
+}
+
+/** Listings embed their attractions, which saves a request for the performer's own record. */
+function mapPerformer(reference: CreatorReference, listings: Listing[]): ProviderCreatorDetails {
+  const [id] = getIds(reference, TICKETMASTER_ATTRACTION);
+  const attraction = listings
+    .flatMap((listing) => listing._embedded.attractions)
+    .find((candidate) => candidate.id === id);
+  return {
+    creator: attraction ? mapAttraction(attraction) : { ...reference, targetType: 'creator' },
+    items: groupListings(listings).map(mapConcert),
+  };
 }
 
 export function createTicketmasterProvider(
@@ -64,9 +84,6 @@ export function createTicketmasterProvider(
     creator: CreatorReference,
     options: ProviderRequestOptions,
   ): Promise<Attraction | undefined> {
-    const [id] = getIds(creator, TICKETMASTER_ATTRACTION);
-    if (id) return requireRecord(await client.findAttraction(id, options), id);
-
     const artistIds = getIds(creator, MUSICBRAINZ_ARTIST);
     if (artistIds.length === 0) return undefined;
     const candidates = await client.searchAttractions(creator.name, options);
@@ -80,15 +97,20 @@ export function createTicketmasterProvider(
   async function findConcert(
     ids: string[],
     options: ProviderRequestOptions,
-  ): Promise<ProviderItem | undefined> {
+  ): Promise<ProviderItem | null> {
     const listings = await Promise.all(ids.map((id) => client.findListing(id, options)));
-    const [first, ...others] = listings.filter((listing) => listing !== null).sort(compareListings);
-    return first && mapConcert([first, ...others]);
+    return mapListingsOfConcert(listings.filter((listing) => listing !== null));
   }
 
   return {
     name: connection.name,
     categories: ['event'],
+    refreshPolicy: {
+      kinds: ['event', 'performer', 'artist'],
+      batchSize: 50,
+      missIntervalMs: 30 * DAY_MS,
+    },
+    requestsPerDay: REQUESTS_PER_DAY,
     credits: [
       {
         name: 'Ticketmaster',
@@ -117,17 +139,35 @@ export function createTicketmasterProvider(
       return ids.length > 0 ? requireRecord(await findConcert(ids, options), ids.join(', ')) : null;
     },
 
-    async fetchCreator(creator, options) {
-      const attraction = await findAttraction(creator, options);
-      if (!attraction) return null;
+    fetchItems: (items, options) =>
+      runBatchQuery(items, {
+        namespace: TICKETMASTER_EVENT,
+        fetchRows: (ids) => client.fetchAllListings({ id: ids.join(',') }, options),
+        getRowIds: ({ id }) => [id],
+        createAnswer: mapListingsOfConcert,
+      }),
 
+    async fetchCreator(reference, options) {
+      let creator = reference;
+      if (getIds(reference, TICKETMASTER_ATTRACTION).length === 0) {
+        const attraction = await findAttraction(reference, options);
+        if (!attraction) return null;
+        creator = mapAttraction(attraction);
+      }
       // Several attractions can link to one MusicBrainz artist and so be one creator.
-      const ids = new Set([attraction.id, ...getIds(creator, TICKETMASTER_ATTRACTION)]);
-      const listings = await Promise.all([...ids].map((id) => client.fetchListings(id, options)));
-      return {
-        creator: mapAttraction(attraction),
-        items: groupListings(listings.flat()).map(mapConcert),
-      };
+      const attractionId = getIds(creator, TICKETMASTER_ATTRACTION).join(',');
+      return mapPerformer(creator, await client.fetchListings({ attractionId }, options));
     },
+
+    checkCreators: (creators, options) =>
+      runBatchQuery(creators, {
+        namespace: TICKETMASTER_ATTRACTION,
+        fetchRows: (ids) => client.fetchAllListings({ attractionId: ids.join(',') }, options),
+        getRowIds: (listing) => listing._embedded.attractions.map(({ id }) => id),
+        createAnswer: (listings, creator) => {
+          const details = mapPerformer(creator, listings);
+          return { revision: createRevision(details.items), details };
+        },
+      }),
   };
 }

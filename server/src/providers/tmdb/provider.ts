@@ -100,6 +100,7 @@ export function createTmdbProvider(
   return {
     name: connection.name,
     categories: ['movie'],
+    refreshPolicy: { kinds: ['movie', 'tv'] },
     credits: CREDITS,
 
     async search(query, options) {

@@ -6,6 +6,7 @@ import {
   episodesSchema,
   showRowsSchema,
   showSchema,
+  showUpdatesSchema,
   showWithSeasonsSchema,
   type Episode,
   type Show,
@@ -42,6 +43,12 @@ export class TvmazeClient {
     return this.http.findJson(`shows/${id}`, showWithSeasonsSchema, options, {
       query: { embed: 'seasons' },
     });
+  }
+
+  /** A week, so that an outage of some days loses no change. */
+  fetchShowUpdates(options: ProviderRequestOptions): Promise<Record<string, number>> {
+    const query = { since: 'week' };
+    return this.http.fetchJson('updates/shows', showUpdatesSchema, options, { query });
   }
 
   lookUpShow(

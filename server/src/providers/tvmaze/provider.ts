@@ -1,4 +1,4 @@
-import { addDays } from '../../lib/time.js';
+import { addDays, HOUR_MS } from '../../lib/time.js';
 import type { CatalogProvider, ExternalId, ProviderRequestOptions } from '../catalog-provider.js';
 import { requireRecord, type ProviderConnection } from '../http/http-client.js';
 import { createResolution, getIds } from '../mapping.js';
@@ -9,6 +9,7 @@ import type { Show } from './schemas.js';
 // The popular list lasts a day, and its episodes must stay ahead in every time zone.
 const POPULAR_SCHEDULE_OFFSET_DAYS = 3;
 const POPULAR_SHOW_COUNT = 10;
+const RESPONSE_CACHE_MS = HOUR_MS;
 
 export function createTvmazeProvider(connection: ProviderConnection): CatalogProvider {
   const client = new TvmazeClient(connection);
@@ -34,6 +35,7 @@ export function createTvmazeProvider(connection: ProviderConnection): CatalogPro
   return {
     name: connection.name,
     categories: ['tv'],
+    refreshPolicy: { kinds: ['tv'] },
     credits: [
       {
         name: 'TVmaze',
@@ -56,6 +58,13 @@ export function createTvmazeProvider(connection: ProviderConnection): CatalogPro
       if (!id) return null;
       const show = requireRecord(await client.findShow(id, options), id);
       return mapShowDetails(show, await client.listEpisodes(id, options));
+    },
+
+    async listChanges(options) {
+      return Object.entries(await client.fetchShowUpdates(options)).map(([id, seconds]) => ({
+        externalId: { ...TVMAZE_SHOW, id },
+        changedAt: seconds * 1000 + RESPONSE_CACHE_MS,
+      }));
     },
 
     async listPopularItems(today, options) {

@@ -66,6 +66,9 @@ export const showWithSeasonsSchema = showSchema.extend({
   _embedded: z.object({ seasons: createRowsSchema(seasonSchema) }),
 });
 
+/** Unix seconds by show id. */
+export const showUpdatesSchema = z.record(z.string().regex(/^\d+$/), z.int());
+
 export const episodeLinksSchema = z.object({
   _links: z.object({ show: z.object({ href: z.string().regex(/\/\d+$/) }) }),
 });

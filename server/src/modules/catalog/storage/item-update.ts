@@ -41,7 +41,7 @@ export function createItemUpdate(
         ...receivedEntry,
         releases: [],
         episodes: [],
-        links: [],
+        links: undefined,
         trailers: [],
         credits: [],
         series: undefined,

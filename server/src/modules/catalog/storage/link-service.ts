@@ -3,7 +3,7 @@ import type { ProviderItem } from '../../../providers/catalog-provider.js';
 
 type EntryWith<Key extends keyof ProviderItem> = Pick<ProviderItem, Key> & { id: string };
 
-/** Replaces the links that `provider` supplied for each entry that has any. */
+/** Replaces the links that `provider` supplied for each entry. Absent `links` leave them unchanged. */
 export async function storeLinks(
   { models }: Database,
   provider: string,
@@ -12,9 +12,9 @@ export async function storeLinks(
   const rows = entries.flatMap(({ id, links = [] }) =>
     links.map((link) => ({ ...link, targetId: id, provider })),
   );
-  if (rows.length === 0) return;
+  const targetIds = entries.filter(({ links }) => links).map(({ id }) => id);
+  if (targetIds.length === 0) return;
 
-  const targetIds = [...new Set(rows.map((row) => row.targetId))];
   await models.CatalogLink.destroy({ where: { provider, targetId: targetIds } });
   await models.CatalogLink.bulkCreate(rows);
 }
