@@ -70,6 +70,7 @@ const configSchema = z
     DEFAULT_PLAN: z.string().trim().toLowerCase().pipe(z.enum(PLANS)).default('free'),
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).optional(),
     REQUESTS_PER_MINUTE: limitSchema.default(3000),
+    SEARCHES_PER_MINUTE: limitSchema.default(60),
     SIGN_IN_LINKS_PER_HOUR: limitSchema.default(120),
     APP_ID: z.string().default('app.morrow.tracker'),
     APPLE_TEAM_ID: z
@@ -102,6 +103,7 @@ const configSchema = z
     defaultPlan: settings.DEFAULT_PLAN,
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     requestsPerMinute: settings.REQUESTS_PER_MINUTE,
+    searchesPerMinute: settings.SEARCHES_PER_MINUTE,
     signInLinksPerHour: settings.SIGN_IN_LINKS_PER_HOUR,
     /** The iOS bundle identifier and Android package name. */
     appId: settings.APP_ID,

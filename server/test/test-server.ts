@@ -38,6 +38,8 @@ export async function startTestServer({
     PUBLIC_URL: 'https://morrow.example',
     SMTP_URL: 'smtp://127.0.0.1',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
+    // The clock is stopped, so a whole test falls within one minute.
+    SEARCHES_PER_MINUTE: '10000',
     ...settings,
   });
   const sentMail: MailMessage[] = [];

@@ -22,6 +22,7 @@ const MAX_DETAILS_AGE_MS = 2 * DAY_MS;
 export async function ensureDetails(
   context: AppContext,
   target: CatalogTarget,
+  userId: string,
 ): Promise<CatalogTarget> {
   const { database, clock } = context;
   const stored = await findTarget(database, target);
@@ -29,7 +30,7 @@ export async function ensureDetails(
   if (fetchedAt !== null && clock.getNow() - fetchedAt < MAX_DETAILS_AGE_MS) return target;
 
   await Promise.race([
-    refreshTarget(context, target, { priority: 'interactive' }),
+    refreshTarget(context, target, { priority: 'interactive', userId }),
     setTimeout(fetchedAt === null ? FIRST_FETCH_TIMEOUT_MS : STALE_FETCH_TIMEOUT_MS, null, {
       ref: false,
     }),

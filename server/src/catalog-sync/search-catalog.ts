@@ -5,7 +5,7 @@ import type { User } from '../database/models/accounts.js';
 import { HttpError } from '../http/errors.js';
 import { CATEGORIES, type Category } from '../lib/catalog-enums.js';
 import { createViewer, type Viewer } from '../lib/viewer.js';
-import { callProviders, rejectOnAbort } from './provider-calls.js';
+import { rejectOnAbort } from './provider-calls.js';
 import type { CatalogTarget } from '../modules/catalog/storage/queries.js';
 import { searchLocalIndex } from '../modules/catalog/search/search-sql.js';
 import { listSearchCredits, listSearchResults } from '../modules/lists/search/queries.js';
@@ -16,7 +16,8 @@ import type { CatalogLink } from '../providers/links/link-builders.js';
 import { parseCatalogLink } from '../providers/links/parse-catalog-link.js';
 import { ensureDetails } from './ensure-details.js';
 import { resolveExternalId, type ProviderSearch } from './resolve-external-id.js';
-import { storeSummaries } from './store-catalog-entries.js';
+import { runLimitedSearch } from './search-limit.js';
+import { searchProviders } from './search-providers.js';
 
 /** Leaves time to store and rank the answers within 8 seconds. */
 const PROVIDER_TIMEOUT_MS = 7000;
@@ -43,18 +44,14 @@ function createUnavailableError(failedProviders: CatalogProvider[]): HttpError {
 }
 
 async function searchByText(search: Search, request: SearchQuery): Promise<Matches> {
-  const { context, viewer, options } = search;
-  const isSearched = (category: Category): boolean => category === (request.category ?? category);
-  const providers = search.providers.filter(({ categories }) => categories.some(isSearched));
+  const { context, viewer } = search;
   const query = request.query.replace(/\s+/g, ' ').slice(0, MAX_PROVIDER_QUERY_LENGTH);
 
-  const { values: providerAnswers, failedProviders } = await callProviders(
+  const { providerAnswers, failedProviders, unavailableCategories } = await searchProviders(
     context,
-    providers,
-    async (provider) => {
-      const entries = await rejectOnAbort(provider.search(query, options), options.signal);
-      return storeSummaries(context, provider.name, entries);
-    },
+    search,
+    query,
+    request.category,
   );
   const kinds = getSearchKinds(request.category);
   const localTargets = await searchLocalIndex(context.database, query, kinds, viewer.today);
@@ -66,9 +63,7 @@ async function searchByText(search: Search, request: SearchQuery): Promise<Match
   const results = await listSearchResults(context.database, viewer, targets);
   return {
     results: rankResults(results, providerAnswers, request),
-    unavailableCategories: CATEGORIES.filter(isSearched).filter((category) =>
-      failedProviders.some(({ categories }) => categories.includes(category)),
-    ),
+    unavailableCategories,
   };
 }
 
@@ -77,9 +72,10 @@ async function getLinkResults(search: Search, linkTarget: CatalogTarget): Promis
   const target =
     providers.length === 0
       ? linkTarget
-      : await rejectOnAbort(ensureDetails(context, linkTarget), options.signal).catch(
-          () => linkTarget,
-        );
+      : await rejectOnAbort(
+          ensureDetails(context, linkTarget, viewer.userId),
+          options.signal,
+        ).catch(() => linkTarget);
   const results = await listSearchResults(context.database, viewer, [target]);
   return { results, unavailableCategories: [] };
 }
@@ -113,6 +109,7 @@ async function searchByLink(
 /** Aborts at the timeout or with `clientSignal`, which frees the queues of rate-limited providers. */
 function createProviderSignal(clientSignal: AbortSignal | undefined): AbortSignal {
   const controller = new AbortController();
+  if (clientSignal?.aborted) controller.abort();
   // With AbortSignal.any, Node 20 can garbage-collect the timeout signal before it fires.
   for (const signal of [AbortSignal.timeout(PROVIDER_TIMEOUT_MS), clientSignal]) {
     signal?.addEventListener('abort', () => {
@@ -138,6 +135,7 @@ async function findMatches(
     providers: request.scope === 'local' ? [] : context.catalogProviders,
     options: {
       priority: 'interactive',
+      userId: user.id,
       signal: createProviderSignal(clientSignal),
       isEventSlug: link?.kind === 'search' && link.category === 'event',
     },
@@ -155,7 +153,11 @@ export async function searchCatalog(
   clientSignal?: AbortSignal,
 ): Promise<SearchResults> {
   const { database, catalogProviders } = context;
-  const matches = await findMatches(context, user, request, clientSignal);
+  const matches = await runLimitedSearch(
+    context,
+    { userId: user.id, isLocal: request.scope === 'local' },
+    () => findMatches(context, user, request, clientSignal),
+  );
   const credits = await listSearchCredits(database, catalogProviders, matches.results);
   const unconfiguredCategories = (request.category ? [request.category] : CATEGORIES).filter(
     (category) => !catalogProviders.some(({ categories }) => categories.includes(category)),

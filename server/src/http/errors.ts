@@ -22,6 +22,7 @@ export const ERROR_STATUSES = {
 
   link_unsupported: 422,
   search_unavailable: 503,
+  search_rate_limited: 429,
   event_location_limit_reached: 403,
 
   invite_invalid: 410,

@@ -224,6 +224,8 @@ export interface CatalogProvider {
   readonly credits: readonly ProviderCredit[];
   /** Whether the provider's terms also require `credits` beside the search results that it supplied. */
   readonly isSearchCreditRequired?: boolean;
+  /** Whether its quota is too small to ask it in every search. See `searchProviders`. */
+  readonly isSearchFallback?: boolean;
   readonly refreshPolicy: RefreshPolicy;
   /** The provider's daily quota, if it has one. */
   readonly requestsPerDay?: number;

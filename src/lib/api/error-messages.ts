@@ -36,6 +36,7 @@ const ERROR_MESSAGES: ErrorMessages = {
   follow_private: 'You keep this title private. Turn off Keep private on its page first.',
 
   link_unsupported: 'Morrow can’t read this link. Type the title instead.',
+  search_rate_limited: 'You have searched a lot in the last minute. Wait a moment, then try again.',
   search_unavailable: 'Search unavailable',
   event_location_limit_reached: 'You have used all your places. Remove one to add another.',
 

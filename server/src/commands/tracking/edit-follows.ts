@@ -19,7 +19,9 @@ export async function setFollow(
   mutation: FollowMutation,
 ): Promise<void> {
   const { isFollowed, isUndo } = mutation;
-  const target = isFollowed ? await ensureDetails(context, requestedTarget) : requestedTarget;
+  const target = isFollowed
+    ? await ensureDetails(context, requestedTarget, userId)
+    : requestedTarget;
   await applyMutation(context, userId, mutation, async (updatedAt) => {
     const write = { userId, target, isFollowed, isUndo, updatedAt };
     const hasChanged = await writeFollow(context, write);

@@ -97,6 +97,7 @@ export function createGoogleBooksProvider(
       },
     ],
     isSearchCreditRequired: true,
+    isSearchFallback: true,
     refreshPolicy: { kinds: ['book', 'author'], batchSize: 1, minIntervalMs: 7 * DAY_MS },
     requestsPerDay: settings.GOOGLEBOOKS_REQUESTS_PER_DAY,
 

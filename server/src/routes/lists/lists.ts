@@ -90,7 +90,11 @@ export const listRoutes: Route[] = [
     body: z.object({ itemId: idSchema }),
     response: countdownSchema,
     handle: async ({ context, viewer, body }) => {
-      const { id } = await ensureDetails(context, { targetType: 'item', id: body.itemId });
+      const { id } = await ensureDetails(
+        context,
+        { targetType: 'item', id: body.itemId },
+        viewer.userId,
+      );
       await setCountdown(context.database, viewer, id);
       return getCountdown(context.database, viewer);
     },
@@ -111,7 +115,11 @@ export const listRoutes: Route[] = [
     query: pageQuerySchema,
     response: creatorDetailsSchema,
     handle: async ({ context, viewer, params, query }) => {
-      const { id } = await ensureDetails(context, { targetType: 'creator', id: params.id });
+      const { id } = await ensureDetails(
+        context,
+        { targetType: 'creator', id: params.id },
+        viewer.userId,
+      );
       return getCreatorDetails(context.database, viewer, id, query);
     },
   }),
@@ -123,7 +131,11 @@ export const listRoutes: Route[] = [
     params: idParamsSchema,
     response: itemDetailsSchema,
     handle: async ({ context, viewer, params }) => {
-      const { id } = await ensureDetails(context, { targetType: 'item', id: params.id });
+      const { id } = await ensureDetails(
+        context,
+        { targetType: 'item', id: params.id },
+        viewer.userId,
+      );
       return getItemDetails(context.database, viewer, id);
     },
   }),

@@ -99,7 +99,7 @@ describe('Undo of an unfollow', () => {
 
     expect((await getBody(maya, '/catalog-changes')).changes).toHaveLength(1);
     expect(await listAlerts(maya)).toMatchObject([{ kind: 'release', itemId: item.id }]);
-    expect(await server.context.database.models.RefreshState.count()).toBe(1);
+    expect(await server.context.database.models.RefreshTarget.count()).toBe(1);
   });
 
   it('is not refused above the follow limit', async () => {

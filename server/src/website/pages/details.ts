@@ -37,7 +37,11 @@ const episodeQuerySchema = z.object({
 });
 
 async function showItemDetails({ context, request, viewer }: PageInput): Promise<PageView> {
-  const { id } = await ensureDetails(context, { targetType: 'item', id: readPathId(request) });
+  const { id } = await ensureDetails(
+    context,
+    { targetType: 'item', id: readPathId(request) },
+    viewer.userId,
+  );
   const [item, friends] = await Promise.all([
     getItemDetails(context.database, viewer, id),
     getItemFriends(context.database, viewer.userId, id),
@@ -83,7 +87,11 @@ export function showItem(input: PublicPageInput): PageResult | Promise<PageResul
 
 export async function showCreator({ context, request, viewer }: PageInput): Promise<PageView> {
   const query = offsetQuerySchema.parse(request.query);
-  const { id } = await ensureDetails(context, { targetType: 'creator', id: readPathId(request) });
+  const { id } = await ensureDetails(
+    context,
+    { targetType: 'creator', id: readPathId(request) },
+    viewer.userId,
+  );
   const creator = await getCreatorDetails(context.database, viewer, id, {
     ...query,
     limit: PAGE_SIZE,

@@ -97,6 +97,13 @@ export function describeError(code: ErrorCode, originatingPath: string): Message
         text: 'The catalogues did not answer. Try again in a moment.',
         link: retryLink,
       };
+    case 'search_rate_limited':
+      return {
+        icon: 'hourglass-medium-fill',
+        heading: 'Too many searches',
+        text: 'You have searched a lot in the last minute. Wait a moment, then try again.',
+        link: retryLink,
+      };
     case 'link_unsupported':
       return {
         icon: 'link-break-bold',

@@ -45,7 +45,11 @@ async function listItemSubjects(
   today: string,
 ): Promise<StoredSubject[]> {
   const { Item, Release } = database.models;
-  const items = await Item.findAll({ where: { id: itemIds } });
+  const items = await Item.findAll({
+    attributes: ['id', 'category', 'provider', 'onSaleAt', 'detailsFetchedAt'],
+    where: { id: itemIds },
+    include: 'presales',
+  });
   if (items.length === 0) return [];
   const releaseRows = await Release.findAll({ where: { itemId: itemIds }, raw: true });
   const releasesByItemId = groupBy(releaseRows, (row) => row.itemId);
@@ -55,7 +59,9 @@ async function listItemSubjects(
   return items.map((item) => {
     const releases = releasesByItemId.get(item.id) ?? [];
     const airDates = airDatesByItemId.get(item.id)?.map((row) => row.airDate) ?? [];
-    const saleDates = item.onSaleAt === null ? [] : [getUtcDate(item.onSaleAt)];
+    const saleDates = [item.onSaleAt, ...item.presales.map(({ startsAt }) => startsAt)]
+      .filter((instant) => instant !== null)
+      .map(getUtcDate);
     const alertDates = [
       ...releases
         .filter((row) => row.provider === provider && row.datePrecision === 'day')
