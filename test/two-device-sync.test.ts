@@ -57,14 +57,16 @@ beforeAll(async () => {
 }, 60_000);
 afterAll(() => server?.stop());
 
-function createFaultyAdapter(network) {
+function createFaultyAdapter(network, getServerTime) {
   const sendRequest = getAdapter('http');
   return async (config) => {
     const { mode } = network;
     if (mode === 'duplicate_requests' || mode === 'lose_responses') await sendRequest(config);
     if (mode === 'offline' || mode === 'lose_responses')
       throw new AxiosError(mode, AxiosError.ERR_NETWORK);
-    return sendRequest(config);
+    const response = await sendRequest(config);
+    response.headers.set('server-time', new Date(getServerTime()).toISOString());
+    return response;
   };
 }
 
@@ -99,6 +101,7 @@ class Simulation {
   // In the past, so that the server clamps no updatedAt.
   now = START_INSTANT - 3_600_000;
   networks = [{ mode: 'online' }, { mode: 'online' }];
+  clockErrorsMs = [0, -300_000];
   lastWrites = new Map();
 
   async start() {
@@ -106,10 +109,10 @@ class Simulation {
     this.items = await this.fetchServerItems();
     const connection = { serverUrl: server.url, sessionToken: this.client.getConfig().auth };
     this.devices = this.networks.map(
-      (network) =>
+      (network, index) =>
         new SimulatedDevice(
-          { ...connection, httpAdapter: createFaultyAdapter(network) },
-          () => this.now,
+          { ...connection, httpAdapter: createFaultyAdapter(network, () => this.now) },
+          () => this.now + this.clockErrorsMs[index],
         ),
     );
     for (const device of this.devices) {

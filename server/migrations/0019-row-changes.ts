@@ -18,5 +18,9 @@ export const rowChangesMigration: Migration = {
         ON DELETE CASCADE
     )`,
     'CREATE INDEX row_changes_mutation_id ON row_changes (user_id, mutation_id)',
+    `CREATE TABLE deleted_account_sessions (
+      token_hash TEXT PRIMARY KEY,
+      expires_at INTEGER NOT NULL
+    ) WITHOUT ROWID`,
   ],
 };

@@ -1,9 +1,8 @@
 import { playConfirmationHaptic } from '@/lib/haptics';
 import { getTargetType, type FollowOptions, type FollowTarget } from '@/lib/offline/follow-target';
 import { createFollowMutation, getMutationTarget } from '@/lib/offline/mutations';
-import { showUndoToast } from '@/lib/toast';
 
-import { useEnqueue } from './use-mutation-queue';
+import { useEnqueue, useEnqueueWithUndo } from './use-mutation-queue';
 
 interface FollowActions {
   followTarget: () => void;
@@ -14,6 +13,7 @@ interface FollowActions {
 
 export function useFollowActions(target: FollowTarget): FollowActions {
   const enqueue = useEnqueue();
+  const enqueueWithUndo = useEnqueueWithUndo();
   const mutationTarget = getMutationTarget(target);
 
   function setOptions(options: Partial<FollowOptions>): void {
@@ -31,11 +31,7 @@ export function useFollowActions(target: FollowTarget): FollowActions {
   }
 
   function unfollowTarget(): void {
-    enqueue(createFollowMutation(target, false));
-    showUndoToast(`Unfollowed ${mutationTarget.title}`, () => {
-      enqueue({ ...createFollowMutation(target, true), isUndo: true });
-      playConfirmationHaptic();
-    });
+    enqueueWithUndo(createFollowMutation(target, false), `Unfollowed ${mutationTarget.title}`);
   }
 
   return { followTarget, unfollowTarget, setOptions };

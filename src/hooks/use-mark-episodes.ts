@@ -7,9 +7,8 @@ import { playConfirmationHaptic } from '@/lib/haptics';
 import type { Mutation } from '@/lib/offline/mutations';
 import { getLocalTime, getUnwatchedAiredEpisodes } from '@/lib/progress/episodes';
 import { requestReviewIfFinished } from '@/lib/progress/store-review';
-import { showUndoToast } from '@/lib/toast';
 
-import { useEnqueue } from './use-mutation-queue';
+import { useEnqueueWithUndo } from './use-mutation-queue';
 import { useSession } from './use-session';
 
 // The system's rating prompt would cover the Undo toast.
@@ -29,12 +28,12 @@ export const MarkScopeContext = createContext<RequestMarkScope | null>(null);
 
 type MarkedEpisode = Pick<Episode, 'id' | 'season' | 'number'>;
 
-/** `episodes` must be only those that change, so that Undo restores the earlier marks. */
+/** `episodes` must be only those that change, because the toast counts them. */
 export type MarkEpisodes = (episodes: MarkedEpisode[], isDone: boolean) => void;
 
 export function useMarkEpisodes({ id, title }: Pick<ItemSummary, 'id' | 'title'>): MarkEpisodes {
   const session = useSession();
-  const enqueue = useEnqueue();
+  const enqueueWithUndo = useEnqueueWithUndo();
   const requestScope = use(MarkScopeContext);
 
   const enqueueMarks = useCallback(
@@ -50,23 +49,19 @@ export function useMarkEpisodes({ id, title }: Pick<ItemSummary, 'id' | 'title'>
         isDone,
         isPersonal,
       };
-      enqueue(mutation);
-      playConfirmationHaptic();
-
       const subject =
         episodes.length === 1
           ? formatEpisodeCode(firstEpisode.season, firstEpisode.number)
           : formatCount(episodes.length, 'episode');
-      showUndoToast(`${subject} marked as ${isDone ? 'watched' : 'unwatched'}`, () =>
-        enqueue({ ...mutation, isDone: !isDone, isUndo: true }),
-      );
+      enqueueWithUndo(mutation, `${subject} marked as ${isDone ? 'watched' : 'unwatched'}`);
+      playConfirmationHaptic();
 
       if (!isDone) return;
       setTimeout(() => {
         requestReviewIfFinished(session, id).catch(session.services.errorReporter.reportError);
       }, REVIEW_DELAY_MS);
     },
-    [id, title, enqueue, session],
+    [id, title, enqueueWithUndo, session],
   );
 
   return useCallback(

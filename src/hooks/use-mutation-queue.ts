@@ -15,7 +15,7 @@ import {
   QueueFullError,
   type QueueState,
 } from '@/lib/offline/queue-store';
-import { showErrorToast } from '@/lib/toast';
+import { showErrorToast, showUndoToast } from '@/lib/toast';
 
 import { useServices } from './use-runtime';
 import { useSession } from './use-session';
@@ -75,5 +75,21 @@ export function useEnqueue(): (mutation: Mutation) => void {
       mutationQueue.enqueue(mutation).catch((error: unknown) => handleError(error, mutation.title));
     },
     [mutationQueue, handleError],
+  );
+}
+
+/** Like `useEnqueue`, and confirms the mutation with `message` in a toast that offers Undo. */
+export function useEnqueueWithUndo(): (mutation: Mutation, message: string) => void {
+  const { mutationQueue } = useSession();
+  const enqueue = useEnqueue();
+  const handleError = useEnqueueErrorHandler();
+  return useCallback(
+    (mutation, message) => {
+      enqueue(mutation);
+      showUndoToast(message, () => {
+        mutationQueue.undo(mutation).catch((error: unknown) => handleError(error, mutation.title));
+      });
+    },
+    [mutationQueue, enqueue, handleError],
   );
 }

@@ -4,6 +4,7 @@ import { toast } from 'sonner-native';
 import { useTheme } from 'tamagui';
 
 import { announceMessage } from './accessibility';
+import { ignoreRepeatedTap } from './repeated-tap';
 import { FONT_FAMILIES } from './theme/fonts';
 import { SIZE, SPACE } from './theme/metrics';
 
@@ -26,7 +27,7 @@ function ToastButton({ label, onPress }: ToastButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
-      onPress={onPress}
+      onPress={ignoreRepeatedTap(onPress)}
       style={({ pressed }) => [styles.action, pressed && styles.pressedAction]}
     >
       <Text style={[styles.actionLabel, { color }]}>{label}</Text>

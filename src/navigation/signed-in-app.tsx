@@ -2,6 +2,7 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { type ReactElement, useState } from 'react';
 
 import { IncomingInviteSheet } from '@/components/invites/incoming-invite-sheet';
+import { FailedEntriesLayout } from '@/components/offline/failed-entries-layout';
 import { OfflineEffects } from '@/components/offline/offline-effects';
 import { HouseholdMembersProvider } from '@/components/providers/household-members-provider';
 import { SwitchAccountSheet } from '@/components/sign-in/switch-account-sheet';
@@ -31,7 +32,9 @@ export function SignedInApp(): ReactElement {
     >
       <HouseholdMembersProvider>
         <SheetProvider>
-          {displayName === null ? <DisplayNameScreen /> : <RootNavigator />}
+          <FailedEntriesLayout>
+            {displayName === null ? <DisplayNameScreen /> : <RootNavigator />}
+          </FailedEntriesLayout>
           {displayName !== null && !hasSignInLink && <IncomingInviteSheet />}
           <SwitchAccountSheet />
           <OfflineEffects />

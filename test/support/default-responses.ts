@@ -15,6 +15,7 @@ export function createDefaultResponses(user: CurrentUser): Responses {
   return {
     'POST /auth/sessions': () => ({ sessionToken: randomUUID(), user }),
     'DELETE /auth/sessions/current': null,
+    'POST /mutations/{id}/undo': null,
     'GET /me': user,
     'PATCH /me': ({ body }) => Object.assign(user, body),
     'PUT /devices/{pushToken}': null,

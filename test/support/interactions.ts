@@ -10,6 +10,11 @@ export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
 }
 
+/** Returns the event of a tap at `pageY`. A press without one is never part of a double tap. */
+export function createTap(pageY: number, timestamp: number) {
+  return { currentTarget: {}, nativeEvent: { pageX: 100, pageY, timestamp } };
+}
+
 export async function enterText(label: string | RegExp, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -26,7 +26,7 @@ export async function renderMyList(app, items: ItemDetails[]) {
   await waitForSync(app);
 }
 
-/** Refuses the session, as after an account deletion, until the returned function is called. */
+/** Refuses the session, as after its expiry, until the returned function is called. */
 export async function expireSession(app) {
   await waitFor(() => expect(getSession(app).queryClient.isFetching()).toBe(0));
   const stopFailing = app.requests.fail('GET', UNAUTHENTICATED);

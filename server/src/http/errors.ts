@@ -9,6 +9,7 @@ export const ERROR_STATUSES = {
   headers_too_large: 431,
   internal_error: 500,
 
+  account_deleted: 401,
   sign_in_link_invalid: 401,
   mail_unavailable: 503,
   email_not_allowed: 403,

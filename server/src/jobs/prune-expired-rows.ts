@@ -23,6 +23,7 @@ interface ExpiryRule {
 const EXPIRY_RULES: ExpiryRule[] = [
   { modelName: 'SignInToken', attribute: 'expiresAt', retentionMs: 0 },
   { modelName: 'Session', attribute: 'expiresAt', retentionMs: 0 },
+  { modelName: 'DeletedAccountSession', attribute: 'expiresAt', retentionMs: 0 },
   { modelName: 'Invite', attribute: 'expiresAt', retentionMs: 0 },
   { modelName: 'HouseholdJoinAttempt', attribute: 'attemptedAt', retentionMs: HOUR_MS },
   { modelName: 'AlertJob', attribute: 'expiresAt', retentionMs: ALERT_RETENTION_MS },

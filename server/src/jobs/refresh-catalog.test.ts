@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 
-import { createCreator, createItem, followTarget } from '../../test/factories.js';
+import { createCreator, createItem, followTarget, undoMutation } from '../../test/factories.js';
 import { setWatchGroup, startWithHousehold } from '../../test/households.js';
 import { getBody } from '../../test/social.js';
 import {
@@ -121,9 +121,9 @@ describe('a target that is not scheduled', () => {
   it('is scheduled by the undo of an unfollow', async () => {
     const { server, maya, show } = await startWithHousehold();
     await followTarget(maya, show);
-    await followTarget(maya, show, { isFollowed: false });
+    await followTarget(maya, show, { isFollowed: false, mutationId: 'unfollow' });
 
-    const ids = await listIdsScheduledBy(server, () => followTarget(maya, show, { isUndo: true }));
+    const ids = await listIdsScheduledBy(server, () => undoMutation(maya, 'unfollow'));
 
     expect(ids).toEqual([show.id]);
   });

@@ -31,7 +31,7 @@ async function findSession(
   try {
     return await authenticateSession(context, readCookie(context.config, request, 'session'));
   } catch (error) {
-    if (error instanceof HttpError && error.code === 'unauthenticated') return null;
+    if (error instanceof HttpError && error.status === 401) return null;
     throw error;
   }
 }

@@ -9,7 +9,7 @@ import {
   PROMPT_INSTANT,
   SHOW_TITLE,
 } from '../../../test/support/alerts';
-import { pressButton } from '../../../test/support/interactions';
+import { createTap, pressButton } from '../../../test/support/interactions';
 import { setUpScreens } from '../../../test/support/screen-harness';
 import {
   ANSWER_OPERATION,
@@ -135,10 +135,7 @@ describe('the card on My Brief', () => {
     await receivePrompt({ isOnline });
     await pressButton('Yes');
     await getSession(app).mutationQueue.drain();
-    app.api.setResponsesAfter(
-      'PUT /items/{id}/episode-marks',
-      createPromptResponses([WATCH_PROMPT]),
-    );
+    app.api.setResponsesAfter('POST /mutations/{id}/undo', createPromptResponses([WATCH_PROMPT]));
 
     fireEvent.press(await screen.findByText('Undo'));
 
@@ -207,8 +204,8 @@ describe('the card on My Brief', () => {
     const yesButton = screen.getByRole('button', { name: 'Yes' });
 
     act(() => {
-      fireEvent.press(notYetButton);
-      fireEvent.press(yesButton);
+      fireEvent.press(notYetButton, createTap(100, 0));
+      fireEvent.press(yesButton, createTap(100, 200));
     });
 
     await screen.findByText('We’ll ask again in 2 days');

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useSession } from '@/hooks/use-session';
 import { formatCount, formatList } from '@/lib/format/text';
-import type { QueueEntry } from '@/lib/offline/queue-store';
+import type { QueueEntry } from '@/lib/offline/queue-entries';
 import { MAX_SERVER_ERROR_COUNT } from '@/lib/offline/replay';
 
 const MAX_NAME_COUNT = 2;
@@ -19,7 +19,7 @@ export function FailedEntriesBanner({ entries }: FailedEntriesBannerProps): Reac
   const [isConfirming, setIsConfirming] = useState(false);
   const changes = formatCount(entries.length, 'change');
   const targetNames = formatList(
-    entries.map(({ mutation }) => mutation.title),
+    [...new Set(entries.map(({ mutation }) => mutation.title))],
     MAX_NAME_COUNT,
   );
   const hasRetryFailed = entries.some((entry) => entry.serverErrorCount > MAX_SERVER_ERROR_COUNT);

@@ -3,19 +3,28 @@ import { YStack, type YStackProps } from 'tamagui';
 
 import { Banner } from '@/components/ui/banner';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useQueueState, useUnsyncedCount } from '@/hooks/use-mutation-queue';
-import { isTransientError } from '@/lib/api/api-error';
+import { useQueueState } from '@/hooks/use-mutation-queue';
+import { isServerError, isTransientError } from '@/lib/api/api-error';
 import { formatCount } from '@/lib/format/text';
+import { listSendableEntries } from '@/lib/offline/queue-entries';
 
-import { FailedEntriesBanner } from './failed-entries-banner';
+const CAUSES = {
+  offline: { icon: 'offline', title: 'Offline', condition: 'when you are back' },
+  server: { icon: 'warning', title: 'Server problem', condition: 'once it is fixed' },
+} as const;
 
-function OfflineBanner(): ReactElement {
-  const unsyncedCount = useUnsyncedCount();
+interface CauseBannerProps {
+  cause: keyof typeof CAUSES;
+}
+
+function CauseBanner({ cause }: CauseBannerProps): ReactElement {
+  const { icon, title, condition } = CAUSES[cause];
+  const changeCount = useQueueState(({ entries }) => listSendableEntries(entries).length);
   const message =
-    unsyncedCount > 0
-      ? `${formatCount(unsyncedCount, 'change')} will sync when you are back`
+    changeCount > 0
+      ? `${formatCount(changeCount, 'change')} will sync ${condition}`
       : 'Showing what was last saved';
-  return <Banner icon="offline" title="Offline" message={message} />;
+  return <Banner icon={icon} title={title} message={message} />;
 }
 
 interface SyncBannerProps extends Pick<YStackProps, 'marginTop' | 'marginBottom'> {
@@ -23,20 +32,15 @@ interface SyncBannerProps extends Pick<YStackProps, 'marginTop' | 'marginBottom'
   error?: Error | null;
 }
 
-/** Shows the offline state and the changes that failed to sync. Empty, margins included, otherwise. */
+/** Says why the screen may be out of date. Empty, margins included, if it is not. */
 export function SyncBanner({ error, ...margins }: SyncBannerProps): ReactElement | null {
   const isOnline = useIsOnline();
-  const isRetrying = useQueueState((state) => state.isRetrying);
-  const failedEntries = useQueueState(({ entries }) =>
-    entries.filter((entry) => entry.status === 'failed'),
-  );
-  const isOffline = !isOnline || isRetrying || isTransientError(error);
-  if (!isOffline && failedEntries.length === 0) return null;
+  const syncError = useQueueState((state) => state.retryError) ?? error;
+  if (isOnline && !isTransientError(syncError)) return null;
 
   return (
-    <YStack gap="sm" {...margins}>
-      {isOffline && <OfflineBanner />}
-      {failedEntries.length > 0 && <FailedEntriesBanner entries={failedEntries} />}
+    <YStack {...margins}>
+      <CauseBanner cause={isOnline && isServerError(syncError) ? 'server' : 'offline'} />
     </YStack>
   );
 }

@@ -6,7 +6,8 @@ import { ApiError } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { formatList } from '@/lib/format/text';
-import { findNextEntry, type Refusal } from '@/lib/offline/queue-store';
+import type { Refusal } from '@/lib/offline/queue-entries';
+import { findNextEntry } from '@/lib/offline/queue-store';
 import { showErrorToast } from '@/lib/toast';
 
 import { useQueueState } from '@/hooks/use-mutation-queue';
@@ -37,7 +38,7 @@ export function useRefusalNotices(): void {
   const { navigate } = useNavigation();
   const { mutationQueue, queryClient } = useSession();
   const hasRefusalsToShow = useQueueState(
-    (state) => state.refusals.length > 0 && (state.isRetrying || !findNextEntry(state)),
+    (state) => state.refusals.length > 0 && (state.retryError !== null || !findNextEntry(state)),
   );
 
   useEffect(() => {

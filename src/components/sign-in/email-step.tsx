@@ -18,6 +18,10 @@ const HEADINGS = {
     title: 'Link no longer valid',
     message: 'It has expired or was already used. Enter your email to get a new one.',
   },
+  deletedAccount: {
+    title: 'Account deleted',
+    message: 'Your account was deleted, and its data has been removed from this phone.',
+  },
   expiredSession: {
     title: 'Sign in again',
     message: 'You were signed out. Changes you made on this phone will sync once you are back in.',

@@ -8,6 +8,7 @@ import {
 import Animated from 'react-native-reanimated';
 
 import { usePressFeedback, type PressFeedbackKind } from './use-press-feedback';
+import { ignoreRepeatedTap } from '@/lib/repeated-tap';
 import { SIZE } from '@/lib/theme/metrics';
 
 const AnimatedPressable = Animated.createAnimatedComponent(NativePressable);
@@ -33,13 +34,17 @@ interface BaseProps extends Omit<
 type NameProps =
   { accessibilityLabel: string; hasText?: never } | { accessibilityLabel?: string; hasText: true };
 
-/** A touch target of at least 44 by 44 with a pressed state. `children` draw its surface. */
+/**
+ * A touch target of at least 44 by 44 with a pressed state, on which a double tap counts once.
+ * `children` draw its surface.
+ */
 export function Pressable({
   feedback = 'scale',
   role = 'button',
   accessibilityLabel,
   hasText: _hasText,
   style,
+  onPress,
   ...pressableProps
 }: BaseProps & NameProps): ReactElement {
   const { animatedStyle, pressHandlers } = usePressFeedback(feedback);
@@ -49,6 +54,7 @@ export function Pressable({
       role={role}
       aria-label={accessibilityLabel}
       style={[TOUCH_TARGET_STYLE, style, animatedStyle]}
+      onPress={onPress && ignoreRepeatedTap(onPress)}
       {...pressHandlers}
       {...pressableProps}
     />

@@ -41,6 +41,8 @@ export function Toaster(): ReactElement {
     <SonnerToaster
       position="bottom-center"
       offset={insets.bottom + Math.max(tabBarHeight, keyboardHeight) + SPACE.sm}
+      // The overlay is modal to VoiceOver, which could not leave a toast.
+      fullWindowOverlay={false}
       visibleToasts={1}
       swipeToDismissDirection="left"
       icons={{

@@ -20,7 +20,7 @@ interface GroupExitConfirmation {
   confirmationSheet: ReactElement | null;
 }
 
-/** Unfollowing `targetId` or making it private also leaves its group, which Undo does not restore. */
+/** Unfollowing `targetId` or making it private also leaves its group. */
 export function useGroupExitConfirmation(targetId: string): GroupExitConfirmation {
   const { queryClient } = useSession();
   const { value: pending, isOpen, open, close } = useSheetValue<PendingAction>();

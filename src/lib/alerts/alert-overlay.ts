@@ -36,7 +36,7 @@ export function applyToAlerts(alerts: Alert[], mutations: Mutation[]): Alert[] {
   );
 }
 
-/** Adds the prompts that `mutations` create or reopen, and removes those that they cancel. */
+/** Adds the prompts that `mutations` create, and removes those that they cancel. */
 export function applyToWatchPrompts(prompts: WatchPrompt[], mutations: Mutation[]): WatchPrompt[] {
   return applyMutations('watchPrompts', prompts, mutations).filter(
     ({ alert }) => !isCanceled(alert, mutations),

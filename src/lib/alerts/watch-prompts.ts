@@ -4,6 +4,7 @@ import type { ApiClient } from '@/lib/api/api-client';
 import { listWatchPrompts, type Alert, type WatchPrompt } from '@/lib/api/generated';
 import { PROMPT_REPEAT_DELAY_DAYS } from '@/lib/api/generated/constants.gen';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
+import type { Mutation } from '@/lib/offline/mutations';
 import { getCachedItem } from '@/lib/offline/queries';
 import { QueueFullError } from '@/lib/offline/queue-store';
 import type { Session } from '@/lib/session/session';
@@ -52,29 +53,31 @@ function createRepeat(alert: Alert, answeredAt: number, timeZone: string): Alert
 }
 
 /**
- * Stores the answer in the mutation queue. A second answer to the same prompt is ignored, unless a
- * full queue refused the first.
+ * Stores the answer in the mutation queue and returns its mutation. A second answer to the same
+ * prompt is ignored, unless a full queue refused the first.
  */
 export async function answerPrompt(
   { alertSync, mutationQueue, queryClient, services }: Session,
   alert: Alert,
   isWatched: boolean,
   answeredAt: number,
-): Promise<void> {
+): Promise<Mutation | null> {
   const { dedupeKey, itemId, prompt } = alert;
   const { answeredKeys } = alertSync.store.getState();
-  if (!prompt || !itemId || answeredKeys.includes(dedupeKey)) return;
+  if (!prompt || !itemId || answeredKeys.includes(dedupeKey)) return null;
 
+  const updatedAt = new Date(mutationQueue.getServerTime(answeredAt)).toISOString();
+  const mutation: Mutation = {
+    kind: 'watch_prompt_answer',
+    targetId: itemId,
+    title: getCachedItem(queryClient, itemId)?.title ?? alert.body,
+    answer: { ...prompt, isWatched, updatedAt },
+    repeat: isWatched
+      ? null
+      : createRepeat(alert, answeredAt, services.deviceLocale.getLocale().timeZone),
+  };
   await Promise.all([
-    mutationQueue.enqueue({
-      kind: 'watch_prompt_answer',
-      targetId: itemId,
-      title: getCachedItem(queryClient, itemId)?.title ?? alert.body,
-      answer: { ...prompt, isWatched, updatedAt: new Date(answeredAt).toISOString() },
-      repeat: isWatched
-        ? null
-        : createRepeat(alert, answeredAt, services.deviceLocale.getLocale().timeZone),
-    }),
+    mutationQueue.enqueue(mutation),
     alertSync.store.setState({
       answeredKeys: [...answeredKeys, dedupeKey].slice(-MAX_ANSWERED_KEY_COUNT),
     }),
@@ -83,4 +86,15 @@ export async function answerPrompt(
     throw error;
   });
   await services.pushGateway.cancel(dedupeKey);
+  return mutation;
+}
+
+/** Reverts the `mutation` that `answerPrompt` returned for `alert`, which opens the prompt again. */
+export async function undoPromptAnswer(
+  { alertSync, mutationQueue }: Session,
+  alert: Alert,
+  mutation: Mutation,
+): Promise<void> {
+  await mutationQueue.undo(mutation);
+  await removeAnsweredKey(alertSync.store, alert.dedupeKey);
 }

@@ -52,3 +52,14 @@ export function isTransientError(error: unknown): boolean {
     [401, 408, 429].includes(status)
   );
 }
+
+/** Returns whether the server, or its proxy, was reached but could not serve the request. */
+export function isServerError(error: unknown): boolean {
+  const status = error instanceof ApiError ? (error.status ?? 0) : 0;
+  return status >= 500 || status === 429;
+}
+
+/** Returns whether the server no longer accepts the request's session token. */
+export function isSessionError(error: unknown): boolean {
+  return hasErrorCode(error, 'unauthenticated') || hasErrorCode(error, 'account_deleted');
+}

@@ -24,6 +24,7 @@ const ERROR_MESSAGES: ErrorMessages = {
   receipt_invalid: 'The store did not confirm this purchase.',
   purchase_already_redeemed:
     'This subscription belongs to another Morrow account. Sign in to that one to use it.',
+  account_deleted: 'This account has been deleted.',
   undo_expired: 'It’s too late to undo that.',
   countdown_unavailable: 'This title no longer has an exact date to count down to.',
   episode_not_aired: 'This episode has not aired yet.',

@@ -1,4 +1,9 @@
-import { notifyManager, type QueryClient } from '@tanstack/react-query';
+import {
+  notifyManager,
+  partialMatchKey,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
 import { invalidateQueryKeys } from '@/lib/api/invalidation';
@@ -7,34 +12,65 @@ import { getLocalTime } from '@/lib/progress/episodes';
 import { createPersistOptions } from '@/lib/session/query-persistence';
 import type { SessionContext } from '@/lib/session/session-context';
 
-import { updateCachedResponses } from './cached-responses';
+import { updateCachedResponses, updateQueries } from './cached-responses';
 import { getAffectedQueryKeys, type Mutation } from './mutations';
 
-function invalidateAffectedQueries(queryClient: QueryClient, mutations: Mutation[]): void {
-  const queryKeys = getAffectedQueryKeys(mutations);
-  void invalidateQueryKeys(
-    queryClient,
-    queryKeys.filter((queryKey) => queryKey !== QUERY_KEYS.suggestions),
-  );
+export type CachedResponse = [queryKey: QueryKey, data: unknown];
+
+function invalidateAffectedQueries(queryClient: QueryClient, queryKeys: QueryKey[]): void {
+  const refetchedKeys = queryKeys.filter((key) => !partialMatchKey(key, QUERY_KEYS.suggestions));
+  void invalidateQueryKeys(queryClient, refetchedKeys);
   // Suggestions only become stale, so that a row stays in view after it is followed.
-  if (queryKeys.includes(QUERY_KEYS.suggestions)) {
+  if (refetchedKeys.length < queryKeys.length) {
     void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.suggestions, refetchType: 'none' });
   }
 }
 
-/**
- * Writes acknowledged `mutations` into the query cache, stores it and invalidates the queries that
- * they affect. Once this resolves, no screen can fall back to older data, even after a restart.
- */
-export async function commitToCache(context: SessionContext, mutations: Mutation[]): Promise<void> {
-  const { queryClient, services } = context;
-  // A read in flight may have been answered before the writes, and would overwrite them.
+export async function waitForReads({ queryClient }: SessionContext): Promise<void> {
   const reads = queryClient.getQueryCache().findAll({ fetchStatus: 'fetching' });
   await Promise.allSettled(reads.map((query) => query.promise));
+}
 
+/**
+ * Writes acknowledged `mutations` into the query cache and invalidates the queries that they affect.
+ * Returns the previous response of each query that it changed or invalidated.
+ */
+export function commitToCache(
+  { queryClient, services }: SessionContext,
+  mutations: Mutation[],
+): CachedResponse[] {
+  const previousResponses = queryClient.getQueriesData({
+    predicate: ({ state }) => Boolean(state.data),
+  });
+  const affectedKeys = getAffectedQueryKeys(mutations);
   updateCachedResponses(queryClient, mutations, getLocalTime(services.clock.getNow()));
-  invalidateAffectedQueries(queryClient, mutations);
+  invalidateAffectedQueries(queryClient, affectedKeys);
+  return previousResponses.filter(
+    ([queryKey, data]) =>
+      queryClient.getQueryData(queryKey) !== data ||
+      affectedKeys.some((affectedKey) => partialMatchKey(queryKey, affectedKey)),
+  );
+}
+
+/** Restores the `previousResponses` of a commit, with the `keptMutations` of it and later commits. */
+export function revertCommit(
+  { queryClient, services }: SessionContext,
+  previousResponses: CachedResponse[],
+  keptMutations: Mutation[],
+): void {
+  notifyManager.batch(() => {
+    for (const [queryKey, data] of previousResponses) {
+      // A read in flight was answered with the mutation that is being undone.
+      void queryClient.cancelQueries({ queryKey, exact: true });
+      updateQueries(queryClient, { queryKey, exact: true }, () => data);
+    }
+    updateCachedResponses(queryClient, keptMutations, getLocalTime(services.clock.getNow()));
+  });
+}
+
+/** Once this resolves, no screen can fall back to older data, even after a restart. */
+export async function flushCache(context: SessionContext): Promise<void> {
   await persistQueryClientSave(createPersistOptions(context));
-  // Components are notified in a later task, and until then they hold the data without `mutations`.
+  // Components are notified in a later task, and until then they hold the previous data.
   await new Promise<void>((resolve) => notifyManager.schedule(resolve));
 }

@@ -33,7 +33,7 @@ import { filterTargetMutations, type Mutation } from './mutations';
 import { getCachedItem, getItemQueryKey } from './queries';
 
 /** Unlike `setQueriesData`, keeps each query as stale as it was, and skips unchanged ones. */
-function updateQueries<Data>(
+export function updateQueries<Data>(
   queryClient: QueryClient,
   filters: QueryFilters,
   update: (data: Data) => Data,

@@ -29,7 +29,6 @@ export function getFollowState(
     isMuted,
     isPrivate,
     alertMode,
-    isMutedOnUndo: isMuted,
     hasLeftViewingGroup: false,
   };
   return applyMutations('follow', state, targetMutations);

@@ -1,9 +1,10 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 
-import type { ItemDetails, MyListItemEntry } from '@/lib/api/generated';
+import type { ItemDetails, MyListEntry, MyListItemEntry } from '@/lib/api/generated';
 import { CATEGORIES } from '@/lib/format/categories';
 
+import { getEntryTarget } from './follow-target';
 import { applyToList } from './list-overlay';
 import type { Mutation } from './mutations';
 import { getCachedListPages, isItemQueryKey } from './queries';
@@ -77,20 +78,28 @@ function createPartialDetails({
   };
 }
 
+/** Returns the cached or queued My List row of `targetId`, also while its unfollow is queued. */
+export function findListEntry(
+  queryClient: QueryClient,
+  targetId: string,
+  targetMutations: Mutation[],
+): MyListEntry | undefined {
+  const follows = targetMutations.filter(
+    (mutation) => mutation.kind === 'follow' && mutation.isFollowed,
+  );
+  return CATEGORIES.flatMap((category) =>
+    applyToList(getCachedListPages(queryClient, category), category, follows),
+  )
+    .flatMap((page) => page.entries)
+    .find((entry) => getEntryTarget(entry).id === targetId);
+}
+
 /** Builds details from the item's My List row, which is enough to act on it without a network. */
 export function findPartialDetails(
   queryClient: QueryClient,
   itemId: string,
   targetMutations: Mutation[],
 ): ItemDetails | undefined {
-  const follows = targetMutations.filter(
-    (mutation) => mutation.kind === 'follow' && mutation.isFollowed,
-  );
-  const entry = CATEGORIES.flatMap((category) =>
-    applyToList(getCachedListPages(queryClient, category), category, follows),
-  )
-    .flatMap((page) => page.entries)
-    .filter((other) => other.targetType === 'item')
-    .find(({ item }) => item.id === itemId);
-  return entry && createPartialDetails(entry);
+  const entry = findListEntry(queryClient, itemId, targetMutations);
+  return entry?.targetType === 'item' ? createPartialDetails(entry) : undefined;
 }

@@ -17,7 +17,7 @@ import { applyToItem, getEpisodeMarks, getFollowState } from './item-overlay';
 import { applyMutations, type Mutation } from './mutations';
 import { getCachedListPages } from './queries';
 
-/** Keeps only the last follow of each target, so that a row survives an unfollow that was undone. */
+/** Keeps only the last follow of each target, so that a row that is followed again keeps its data. */
 function removeSupersededFollows(mutations: Mutation[]): Mutation[] {
   const follows = mutations.filter(({ kind }) => kind === 'follow');
   const latestFollows = new Map(follows.map((follow) => [follow.targetId, follow]));

@@ -77,7 +77,7 @@ it('stores an entry, with the format version, before its request', async () => {
   await device.waitUntilQueueIsEmpty();
 
   expect(storedQueue).toMatchObject({
-    version: 1,
+    version: 2,
     state: { entries: [{ mutation: createLove() }] },
   });
 });
@@ -142,11 +142,11 @@ describe('an entry that keeps getting status 500', () => {
     expect(listRequestBodies().map((body) => body.isLoved)).toEqual([true, false]);
   });
 
-  it('unblocks its target when discarded', async () => {
+  it('is discarded with the entries that wait for it', async () => {
     await device.queue.discardFailedEntries();
-    await device.waitUntilQueueIsEmpty();
 
-    expect(listRequestBodies().map((body) => body.isLoved)).toEqual([false]);
+    expect(device.getEntries()).toEqual([]);
+    expect(httpAdapter).not.toHaveBeenCalled();
   });
 });
 
@@ -157,6 +157,131 @@ it('does not decrease updatedAt when the clock is set back', async () => {
   await enqueueOffline(createLove(MOVIE.id, false));
 
   expect(device.getEntries()[1].updatedAt).toBe('2027-01-08T12:00:00.000Z');
+});
+
+it.each([
+  ['corrects', 'a slow clock', '2027-01-08T12:05:00.000Z', 0, '2027-01-08T12:05:00.000Z'],
+  ['corrects', 'a fast clock', '2027-01-08T11:55:00.000Z', 0, '2027-01-08T11:55:00.000Z'],
+  ['keeps', 'a late response', '2027-01-08T12:00:01.000Z', 60_000, '2027-01-08T12:01:00.000Z'],
+])('%s updatedAt for %s', async (_result, _cause, serverTime, latencyMs, expectedUpdatedAt) => {
+  httpAdapter.mockImplementation(async (config) => {
+    getNow.mockReturnValue(getNow() + latencyMs);
+    return { ...createResponse(MOVIE), config, headers: { 'server-time': serverTime } };
+  });
+  await device.fetchItem(MOVIE.id);
+  await device.restart();
+
+  await enqueueOffline(createLove());
+
+  expect(device.getEntries()[0].updatedAt).toBe(expectedUpdatedAt);
+});
+
+describe('at the follow limit', () => {
+  const followedIds = new Set();
+
+  function createFollow(targetId, isFollowed) {
+    return { kind: 'follow', targetId, summary: { id: targetId, kind: 'artist' }, isFollowed };
+  }
+
+  beforeEach(() => {
+    followedIds.clear();
+    followedIds.add('old');
+    httpAdapter.mockImplementation(async ({ url, data }) => {
+      const targetId = url.split('/').at(-1);
+      if (!JSON.parse(data).isFollowed) followedIds.delete(targetId);
+      else if (followedIds.size === 0) followedIds.add(targetId);
+      else throw createFailure(403, 'follow_limit_reached');
+      return createResponse();
+    });
+  });
+
+  it('sends a follow again after a later unfollow', async () => {
+    await enqueueOffline(createFollow('new', true), createFollow('old', false));
+
+    await restoreConnection();
+
+    expect([...followedIds]).toEqual(['new']);
+    expect(device.queue.takeRefusals()).toEqual([]);
+  });
+
+  it('empties the queue when no unfollow makes room', async () => {
+    const follows = [true, false].flatMap((isFollowed) =>
+      ['first', 'second'].map((targetId) => createFollow(targetId, isFollowed)),
+    );
+    await enqueueOffline(...follows);
+
+    await restoreConnection();
+
+    expect([...followedIds]).toEqual(['old']);
+    expect(device.getEntries()).toEqual([]);
+  });
+});
+
+describe('undo', () => {
+  function listRequestUrls() {
+    return httpAdapter.mock.calls.map(([config]) => config.url.replace('/api/v1', ''));
+  }
+
+  beforeEach(async () => {
+    httpAdapter.mockResolvedValueOnce(createResponse(MOVIE));
+    await device.fetchItem(MOVIE.id);
+    httpAdapter.mockClear();
+  });
+
+  it('removes an entry that was never sent', async () => {
+    const love = createLove();
+    await enqueueOffline(love);
+
+    await device.queue.undo(love);
+
+    expect(device.getEntries()).toEqual([]);
+  });
+
+  it('follows an entry whose response was lost with a request', async () => {
+    const love = createLove();
+    httpAdapter.mockRejectedValueOnce(createFailure());
+    await enqueueOffline(love);
+    await device.queue.drain();
+    const [{ mutationId }] = device.getEntries();
+
+    await device.queue.undo(love);
+    expect(device.getDisplayedItem(MOVIE.id).progress.isLoved).toBe(false);
+    await restoreConnection();
+
+    expect(listRequestUrls().at(-1)).toBe(`/mutations/${mutationId}/undo`);
+    expect(device.getDisplayedItem(MOVIE.id).progress.isLoved).toBe(false);
+  });
+
+  it('shows the state without a synced mutation while offline, also after a restart', async () => {
+    const love = createLove();
+    await enqueueOffline(love);
+    await restoreConnection();
+    await enqueueOffline({ kind: 'item_mark', targetId: MOVIE.id, isDone: true });
+    await restoreConnection();
+    onlineManager.setOnline(false);
+
+    await device.queue.undo(love);
+    await device.restart();
+
+    expect(device.getDisplayedItem(MOVIE.id).progress).toEqual({
+      isLoved: false,
+      isFinished: true,
+    });
+  });
+
+  it('is dropped with a mutation that the server refuses', async () => {
+    const love = createLove();
+    httpAdapter.mockRejectedValueOnce(createFailure());
+    await enqueueOffline(love);
+    await device.queue.drain();
+    await device.queue.undo(love);
+    httpAdapter.mockRejectedValue(createFailure(404, 'not_found'));
+
+    await restoreConnection();
+
+    expect(device.getEntries()).toEqual([]);
+    expect(device.queue.takeRefusals()).toEqual([]);
+  });
 });
 
 it('refuses an entry past the size limit and keeps the others', async () => {

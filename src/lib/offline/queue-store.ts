@@ -1,37 +1,24 @@
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 import { createStore, type Mutate, type StoreApi } from 'zustand/vanilla';
 
-import type { ApiErrorCode } from '@/lib/api/api-error';
+import type { ApiError } from '@/lib/api/api-error';
 
 import type { Mutation } from './mutations';
+import { getUndoneId, listSendableEntries, type QueueEntry, type Refusal } from './queue-entries';
+import { migrateQueue } from './queue-migration';
 
-const QUEUE_VERSION = 1;
+const QUEUE_VERSION = 2;
 // The queue is one AsyncStorage row, which Android cannot read back once it exceeds 2 MB.
 export const MAX_JSON_LENGTH = 1_000_000;
-
-export interface QueueEntry {
-  mutationId: string;
-  updatedAt: string;
-  mutation: Mutation;
-  /**
-   * `failed` waits for the user to retry or discard it. `acknowledged` is on the server but not yet
-   * in the stored query cache, so screens still apply it.
-   */
-  status: 'pending' | 'failed' | 'acknowledged';
-  serverErrorCount: number;
-}
-
-export interface Refusal {
-  code: ApiErrorCode;
-  entry: QueueEntry;
-}
 
 export interface QueueState {
   entries: QueueEntry[];
   /** Stored until the user has been told, because a refusal can arrive in the background. */
   refusals: Refusal[];
-  /** True while the next entry waits for another attempt. It is not stored. */
-  isRetrying: boolean;
+  /** The server's clock minus the device's. */
+  clockOffsetMs: number;
+  /** Why the next entry waits for another attempt, if it does. It is not stored. */
+  retryError: ApiError | null;
 }
 
 export type QueueStore = Mutate<StoreApi<QueueState>, [['zustand/persist', unknown]]>;
@@ -39,11 +26,16 @@ export type QueueStore = Mutate<StoreApi<QueueState>, [['zustand/persist', unkno
 /** The store is empty until `persist.rehydrate()`. Its `setState` resolves once the state is stored. */
 export function createQueueStore(storage: StateStorage): QueueStore {
   return createStore(
-    persist((): QueueState => ({ entries: [], refusals: [], isRetrying: false }), {
+    persist((): QueueState => ({ entries: [], refusals: [], clockOffsetMs: 0, retryError: null }), {
       name: 'mutation-queue',
       version: QUEUE_VERSION,
+      migrate: migrateQueue,
       storage: createJSONStorage(() => storage),
-      partialize: ({ entries, refusals }): unknown => ({ entries, refusals }),
+      partialize: ({ entries, refusals, clockOffsetMs }): unknown => ({
+        entries,
+        refusals,
+        clockOffsetMs,
+      }),
       skipHydration: true,
     }),
   );
@@ -64,15 +56,12 @@ export function countUnsyncedEntries({ entries }: QueueState): number {
   return entries.filter((entry) => entry.status !== 'acknowledged').length;
 }
 
-/** Skips the entries of a target that has a failed one, because they may depend on it. */
 export function findNextEntry({ entries }: QueueState): QueueEntry | undefined {
-  const failedEntries = entries.filter((entry) => entry.status === 'failed');
-  const blockedTargetIds = new Set(failedEntries.map((entry) => entry.mutation.targetId));
-  return entries.find(
-    (entry) => entry.status === 'pending' && !blockedTargetIds.has(entry.mutation.targetId),
-  );
+  return listSendableEntries(entries)[0];
 }
 
+/** Returns the mutations that screens apply, which excludes those that a later entry undoes. */
 export function getMutations({ entries }: Pick<QueueState, 'entries'>): Mutation[] {
-  return entries.map((entry) => entry.mutation);
+  const undoneIds = new Set(entries.map(getUndoneId));
+  return entries.filter((entry) => !undoneIds.has(entry.mutationId)).map((entry) => entry.mutation);
 }

@@ -1,8 +1,9 @@
 import type { ApiClient } from '@/lib/api/api-client';
-import { ApiError, isTransientError } from '@/lib/api/api-error';
+import { ApiError, isTransientError, type ApiErrorCode } from '@/lib/api/api-error';
 
 import { sendMutation } from './mutations';
-import type { QueueEntry, QueueStore } from './queue-store';
+import { deferTarget, getUndoneId, hasPendingUnfollow, type QueueEntry } from './queue-entries';
+import type { QueueState, QueueStore } from './queue-store';
 
 export const MAX_SERVER_ERROR_COUNT = 5;
 
@@ -25,31 +26,42 @@ async function dropSupersededRefusals(store: QueueStore, { mutation }: QueueEntr
   });
 }
 
-/** Sends `entry` and records the outcome in `store`. Returns false when it must be sent again. */
+function applyRefusal(
+  { entries, refusals }: QueueState,
+  entry: QueueEntry,
+  code: ApiErrorCode,
+): Partial<QueueState> {
+  const otherEntries = entries.filter((other) => other !== entry);
+  const undoEntry = entries.find((other) => getUndoneId(other) === entry.mutationId);
+  if (undoEntry) return { entries: otherEntries.filter((other) => other !== undoEntry) };
+  if (code === 'follow_limit_reached' && hasPendingUnfollow(entries)) {
+    return { entries: deferTarget(entries, entry.mutation.targetId) };
+  }
+  return { entries: otherEntries, refusals: [...refusals, { code, entry }] };
+}
+
+/** Sends `entry` and records the outcome in `store`. Returns the error if the queue must wait. */
 export async function replayEntry(
   client: ApiClient,
   store: QueueStore,
   entry: QueueEntry,
-): Promise<boolean> {
+): Promise<ApiError | null> {
   try {
     await sendMutation(client, entry.mutation, entry);
     await updateEntry(store, entry, { status: 'acknowledged' });
     await dropSupersededRefusals(store, entry);
-    return true;
+    return null;
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     if (!isTransientError(error)) {
-      await store.setState(({ entries, refusals }) => ({
-        entries: entries.filter((other) => other !== entry),
-        refusals: [...refusals, { code: error.code, entry }],
-      }));
-      return true;
+      await store.setState((state) => applyRefusal(state, entry, error.code));
+      return null;
     }
-    if (error.status !== 500) return false;
+    if (error.status !== 500) return error;
 
     const serverErrorCount = entry.serverErrorCount + 1;
     const hasFailed = serverErrorCount >= MAX_SERVER_ERROR_COUNT;
     await updateEntry(store, entry, { serverErrorCount, status: hasFailed ? 'failed' : 'pending' });
-    return hasFailed;
+    return hasFailed ? null : error;
   }
 }

@@ -2,6 +2,7 @@ import { persistQueryClient } from '@tanstack/react-query-persist-client';
 
 import { createAlertSync } from '@/lib/alerts/alert-sync';
 import { createApiClient } from '@/lib/api/api-client';
+import type { ApiError } from '@/lib/api/api-error';
 import type { CurrentUser } from '@/lib/api/generated';
 import { createCalendarSync } from '@/lib/calendar/calendar-sync';
 import { createCachePersister } from '@/lib/offline/cache-persister';
@@ -20,7 +21,7 @@ import { loadUserStore } from './user-store';
 interface OpenSessionOptions extends Credentials {
   /** The user that a sign-in returned; absent when a stored session is restored. */
   signedInUser?: CurrentUser;
-  onUnauthenticated: () => void;
+  onUnauthenticated: (error: ApiError) => void;
 }
 
 export interface SessionHandle {

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { ApiClient } from '@/lib/api/api-client';
+import type { ApiError } from '@/lib/api/api-error';
 import { createSession, type CurrentUser } from '@/lib/api/generated';
 import type { AppServices } from '@/services/app-services';
 import type { Credentials } from '@/services/token-store';
@@ -15,6 +16,8 @@ interface SessionState {
   session: Session | null;
   /** The address of the account whose session the server ended, until the next sign-in. */
   expiredEmail: string | null;
+  /** Whether the session ended because its account was deleted elsewhere, until the next sign-in. */
+  isAccountDeleted: boolean;
 }
 
 export interface SessionManager {
@@ -38,6 +41,7 @@ export function createSessionManager(
     isRestoring: true,
     session: null,
     expiredEmail: null,
+    isAccountDeleted: false,
   }));
   const tokenRevoker = createTokenRevoker(services);
   let handle: SessionHandle | null = null;
@@ -45,11 +49,16 @@ export function createSessionManager(
   let expiryCleanup = Promise.resolve();
 
   async function startSession(credentials: Credentials, signedInUser?: CurrentUser): Promise<void> {
-    const onUnauthenticated = (): void => expireSession(credentials.sessionToken);
+    const onUnauthenticated = (error: ApiError): void =>
+      expireSession(credentials.sessionToken, error);
     handle = await openSession(services, { ...credentials, signedInUser, onUnauthenticated });
     expiredSession = null;
     errorReporter.setUserId(handle?.session.userId ?? null);
-    store.setState({ session: handle?.session ?? null, expiredEmail: null });
+    store.setState({
+      session: handle?.session ?? null,
+      expiredEmail: null,
+      isAccountDeleted: false,
+    });
   }
 
   function closeSession(expiredEmail: string | null = null): void {
@@ -60,19 +69,22 @@ export function createSessionManager(
   }
 
   /**
-   * Keeps the account's queue and settings, so that signing in again loses nothing. The query cache
-   * and the device data are removed, because the account may have been deleted on another device.
+   * Removes the query cache and the device data. Unless the account is deleted, it keeps the queue
+   * and settings, so that signing in again loses nothing.
    */
-  function expireSession(sessionToken: string): void {
+  function expireSession(sessionToken: string, { code }: ApiError): void {
     // A late response to an earlier session must not end the current one.
     if (handle?.sessionToken !== sessionToken) return;
     expiredSession = handle.session;
-    closeSession(expiredSession.userStore.getState().serverUser.email);
-    // A pending `commitToCache` would otherwise store the queries again.
+    const isAccountDeleted = code === 'account_deleted';
+    store.setState({ isAccountDeleted });
+    closeSession(isAccountDeleted ? null : expiredSession.userStore.getState().serverUser.email);
+    // A pending `flushCache` would otherwise store the queries again.
     expiredSession.queryClient.removeQueries();
     void expiredSession.cachePersister.removeClient();
+    const clearData = isAccountDeleted ? clearAccountData : clearDeviceData;
     // The credentials are deleted last, so that the next launch repeats an interrupted cleanup.
-    expiryCleanup = clearDeviceData(expiredSession)
+    expiryCleanup = clearData(expiredSession)
       .then(() => tokenStore.deleteCredentials())
       .catch(errorReporter.reportError);
   }
@@ -134,7 +146,7 @@ export function createSessionManager(
     // During account deletion, the response to another request can expire the session first.
     const session = (await endSession()) ?? expiredSession;
     expiredSession = null;
-    store.setState({ expiredEmail: null });
+    store.setState({ expiredEmail: null, isAccountDeleted: false });
     if (session) await clearAccountData(session);
   }
 

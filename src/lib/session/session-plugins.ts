@@ -3,6 +3,7 @@ import { billingPlugin } from '@/lib/billing/billing-plugin';
 import { calendarPlugin } from '@/lib/calendar/calendar-plugin';
 import { widgetPlugin } from '@/lib/widgets/widget-plugin';
 
+import { dateChangePlugin } from './date-change-plugin';
 import { localePlugin } from './locale-plugin';
 import type { SessionPlugin } from './session';
 import { sharedFilesPlugin } from './shared-files-plugin';
@@ -16,6 +17,7 @@ export const sessionPlugins: SessionPlugin[] = [
   alertPlugin,
   billingPlugin,
   calendarPlugin,
+  dateChangePlugin,
   sharedFilesPlugin,
   toastPlugin,
   widgetPlugin,

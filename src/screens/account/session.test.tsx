@@ -4,6 +4,7 @@ import { getCurrentUser } from '@/lib/api/generated';
 import { sessionPlugins } from '@/lib/session/session-plugins';
 
 import { getSession } from '../../../test/support/alerts';
+import { returnToForeground } from '../../../test/support/device';
 import { pressButton } from '../../../test/support/interactions';
 import { setUpScreens } from '../../../test/support/screen-harness';
 import { expireSession } from '../../../test/support/screen-states';
@@ -93,6 +94,17 @@ describe('a session that the server ended', () => {
 
     await screen.findByText(/Know the day/);
     expect(await listAccountKeys()).toEqual([]);
+  });
+
+  it('leaves no data and promises no sync if the account was deleted elsewhere', async () => {
+    await waitFor(() => expect(getSession(app).queryClient.isFetching()).toBe(0));
+    app.requests.fail('GET', { status: 401, code: 'account_deleted' });
+
+    returnToForeground();
+
+    await screen.findByText('Account deleted');
+    expect(screen.getByLabelText('Email address')).toHaveDisplayValue('');
+    await waitFor(async () => expect(await listAccountKeys()).toEqual([]));
   });
 
   it('removes the stored query cache', async () => {

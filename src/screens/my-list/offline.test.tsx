@@ -1,10 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MAX_SERVER_ERROR_COUNT } from '@/lib/offline/replay';
 
 import { getSession } from '../../../test/support/alerts';
 import { createAiredSeason, createItem, createShow } from '../../../test/support/factories/catalog';
-import { pressButton, pressControl, pullToRefresh } from '../../../test/support/interactions';
+import {
+  createTap,
+  findButton,
+  pressButton,
+  pressControl,
+  pullToRefresh,
+} from '../../../test/support/interactions';
 import { createItemResponses } from '../../../test/support/item-responses';
 import { setUpScreens } from '../../../test/support/screen-harness';
 import { renderMyList } from '../../../test/support/screen-states';
@@ -89,16 +95,38 @@ it('does not confirm a mark that a full queue refuses', async () => {
   expect(screen.queryByText('S1 E1 marked as watched')).toBeNull();
 });
 
-it('offers a retry for a change that the server keeps failing on', async () => {
+it('marks one episode for a double tap on the row’s check', async () => {
+  await renderMyList(app, [SHOW]);
+
+  fireEvent.press(await findButton(/^Mark S1 E1/), createTap(100, 0));
+  fireEvent.press(await findButton(/^Mark S1 E2/), createTap(100, 200));
+  await waitForSync(app);
+
+  expect(app.api.listRequests(MARK_OPERATION)).toHaveLength(1);
+});
+
+it('does not call status 500 offline', async () => {
+  await renderMyList(app, [SHOW]);
+  app.requests.fail('PUT /items', { status: 500 });
+
+  await pressButton('Mark S1 E1 of Night Desk as watched');
+
+  expect(await screen.findByText('Server problem')).toBeOnTheScreen();
+  expect(screen.queryByText('Offline')).toBeNull();
+});
+
+it('offers a retry for the changes of a title that the server keeps failing on', async () => {
   await renderMyList(app, [SHOW]);
   const { mutationQueue } = getSession(app);
   const stopFailing = app.requests.fail('PUT /items', { status: 500 });
   await pressButton('Mark S1 E1 of Night Desk as watched');
+  await pressButton('Mark S1 E2 of Night Desk as watched');
   for (let attempt = 0; attempt < MAX_SERVER_ERROR_COUNT; attempt++) await mutationQueue.drain();
-  await screen.findByText('1 change didn’t sync');
+  await screen.findByText('2 changes didn’t sync');
 
   stopFailing();
   await pressButton('Retry');
 
-  await app.api.waitForRequest(MARK_OPERATION, { episodeIds: ['s1e1'], isDone: true });
+  await app.api.waitForRequest(MARK_OPERATION, { episodeIds: ['s1e2'], isDone: true });
+  expect(app.api.listRequests(MARK_OPERATION)).toHaveLength(2);
 });

@@ -11,11 +11,13 @@ import { useExpiredEmail, useOpenedSignInLink } from '@/hooks/queries/use-sign-i
 import { hasErrorCode } from '@/lib/api/api-error';
 
 export function SignInScreen(): ReactElement {
-  const { linkInbox } = useRuntime();
+  const { linkInbox, sessionManager } = useRuntime();
   const link = useOpenedSignInLink();
   const expiredEmail = useExpiredEmail();
   const hasInvite = useStore(linkInbox.store, (state) => state.inviteLink !== null);
-  const defaultReason = hasInvite ? 'invite' : 'welcome';
+  const isAccountDeleted = useStore(sessionManager.store, (state) => state.isAccountDeleted);
+  const signedOutReason = isAccountDeleted ? 'deletedAccount' : 'welcome';
+  const defaultReason = hasInvite ? 'invite' : signedOutReason;
   const [email, setEmail] = useState(expiredEmail ?? '');
   const [isLinkSent, setIsLinkSent] = useState(false);
   const editEmail = (): void => setIsLinkSent(false);

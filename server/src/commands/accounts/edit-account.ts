@@ -70,6 +70,8 @@ export function deleteAccount(context: AppContext, { id, email }: User): Promise
     await models.Invite.update({ email: null }, { where: { email } });
     await transferSharedMarks(models, id);
     await leaveHousehold(context, id);
+    const sessions = await models.Session.findAll({ where: { userId: id }, raw: true });
+    await models.DeletedAccountSession.bulkCreate(sessions);
     await models.User.destroy({ where: { id } });
     await removeUserFromRowChanges(context.database, id);
   });

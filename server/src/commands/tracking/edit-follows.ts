@@ -18,13 +18,12 @@ export async function setFollow(
   requestedTarget: CatalogTarget,
   mutation: FollowMutation,
 ): Promise<void> {
-  const { isFollowed, isUndo } = mutation;
+  const { isFollowed } = mutation;
   const target = isFollowed
     ? await ensureDetails(context, requestedTarget, userId)
     : requestedTarget;
   await applyMutation(context, userId, mutation, async (updatedAt) => {
-    const write = { userId, target, isFollowed, isUndo, updatedAt };
-    const hasChanged = await writeFollow(context, write);
+    const hasChanged = await writeFollow(context, { userId, target, isFollowed, updatedAt });
     if (!hasChanged) return;
 
     if (isFollowed) {

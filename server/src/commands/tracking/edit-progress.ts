@@ -3,14 +3,11 @@ import type { User } from '../../database/models/accounts.js';
 import { HttpError } from '../../http/errors.js';
 import type { Mutation } from '../../http/schemas.js';
 import { createViewer, type Viewer } from '../../lib/viewer.js';
-import {
-  closeWatchPrompt,
-  reopenWatchPrompt,
-} from '../../modules/alerts/delivery/watch-prompt-service.js';
+import { closeWatchPrompt } from '../../modules/alerts/delivery/watch-prompt-service.js';
 import type { WatchPromptAnswer } from '../../modules/alerts/watch-prompts/schemas.js';
 import { resolveMergedIds } from '../../modules/catalog/storage/queries.js';
 import { recordFeedEvents, recordFinishedEvents } from '../../modules/social/feed/service.js';
-import { shareMark, undoSharedMark } from '../../modules/social/viewing-groups/mark-service.js';
+import { shareMark } from '../../modules/social/viewing-groups/mark-service.js';
 import { getItem } from '../../modules/tracking/items/queries.js';
 import type {
   EpisodeMarksMutation,
@@ -34,14 +31,12 @@ async function applyEpisodeMarks(
 ): Promise<void> {
   const { database } = context;
   const { userId } = viewer;
-  const { isDone, isUndo, isPersonal, reopenedPromptKey, updatedAt } = marks;
+  const { isDone, isPersonal, updatedAt } = marks;
   const write = { userId, itemId, isDone, updatedAt };
   const requestedIds = await resolveMergedIds(database, marks.episodeIds);
   const episodeIds = await listMarkableEpisodeIds(database, viewer, write, requestedIds);
-  const updateCoViewers = isUndo ? undoSharedMark : shareMark;
-  const coViewerIds = isPersonal ? [] : await updateCoViewers(database, write, episodeIds);
+  const coViewerIds = isPersonal ? [] : await shareMark(database, write, episodeIds);
   await writeEpisodeMarks(database, write, episodeIds);
-  if (reopenedPromptKey) await reopenWatchPrompt(database, userId, reopenedPromptKey);
   await recordFinishedEvents(context, [userId, ...coViewerIds], itemId);
 }
 

@@ -63,6 +63,11 @@ export const ACCOUNT_TABLES = {
     columns: { tokenHash: TEXT_KEY, userId: TEXT, expiresAt: INTEGER },
     associations: { user: belongsTo('User', 'userId') },
   },
+  /** Lets a device learn that its account is gone. It names no user. */
+  DeletedAccountSession: {
+    name: 'deleted_account_sessions',
+    columns: { tokenHash: TEXT_KEY, expiresAt: INTEGER },
+  },
   SigningKey: {
     name: 'signing_keys',
     columns: { name: TEXT_KEY, secret: TEXT },

@@ -101,7 +101,7 @@ describe('DELETE /me', () => {
 
     await maya.api.delete('/me').expect(204);
 
-    await maya.api.get('/me').expect(401);
+    await maya.api.get('/me').expect(401, /account_deleted/);
   });
 
   it('keeps the marks that the user set for a co-viewer', async () => {

@@ -10,7 +10,12 @@ import {
   listAlerts,
   setAirDate,
 } from '../../../test/alerts.js';
-import { createFollowedItem, followTarget, markEpisodes } from '../../../test/factories.js';
+import {
+  createFollowedItem,
+  followTarget,
+  markEpisodes,
+  undoMutation,
+} from '../../../test/factories.js';
 import { createHousehold, setWatchGroup } from '../../../test/households.js';
 
 const PROMPT_INSTANT = '2027-02-13T08:00:00Z';
@@ -172,9 +177,9 @@ describe('Yes', () => {
 describe('Undo of Yes', () => {
   async function answerAndUndo(user) {
     const [{ alert }] = await listPrompts(user);
-    await answerPrompt(user, { isWatched: true, isRepeat: alert.prompt.isRepeat }).expect(204);
-    const undo = { isDone: false, isUndo: true, reopenedPromptKey: alert.dedupeKey };
-    await markEpisodes(user, user.show.episodes.slice(0, 1), undo).expect(204);
+    const answer = { isWatched: true, isRepeat: alert.prompt.isRepeat, mutationId: 'answer' };
+    await answerPrompt(user, answer).expect(204);
+    await undoMutation(user, 'answer').expect(204);
   }
 
   it('reopens the prompt', async () => {

@@ -7,6 +7,7 @@ import {
   createShow,
   followTarget,
   markEpisodes,
+  undoMutation,
 } from '../../../test/factories.js';
 import {
   createConsentingFriendship,
@@ -196,11 +197,14 @@ describe('an undo', () => {
     const { maya, sam, show } = await startWithGroup();
     for (const [index, write] of writes.entries()) {
       const updatedAt = `2027-02-01T17:0${index}:00Z`;
-      await markEpisodes(maya, show.episodes, { ...write, updatedAt }).expect(204);
+      await markEpisodes(maya, show.episodes, {
+        ...write,
+        updatedAt,
+        mutationId: `${index}`,
+      }).expect(204);
     }
 
-    const undo = { isDone: !writes.at(-1).isDone, isUndo: true };
-    await markEpisodes(maya, show.episodes, undo).expect(204);
+    await undoMutation(maya, `${writes.length - 1}`).expect(204);
 
     expect(await getWatchedCounts(show, [maya, sam])).toEqual(expectedCounts);
   });

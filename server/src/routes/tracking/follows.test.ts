@@ -7,6 +7,7 @@ import {
   createItem,
   createUser,
   followTarget,
+  undoMutation,
 } from '../../../test/factories.js';
 import { getDetails } from '../../../test/stub-catalog.js';
 import { startTestServer } from '../../../test/test-server.js';
@@ -135,9 +136,9 @@ describe('follow options', () => {
     const user = await createUser(await startTestServer());
     const item = await createFollowedItem(user);
     await setOptions(user, item, { isMuted: true });
-    await followTarget(user, item, { isFollowed: false });
+    await followTarget(user, item, { isFollowed: false, mutationId: 'unfollow' });
 
-    await followTarget(user, item, { isUndo: true });
+    await undoMutation(user, 'unfollow').expect(204);
 
     expect((await getDetails(user, item)).isMuted).toBe(true);
   });

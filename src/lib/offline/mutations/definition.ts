@@ -25,8 +25,6 @@ export function getMutationTarget(target: FollowTarget): MutationTarget {
 
 export interface FollowState extends FollowOptions {
   isFollowed: boolean;
-  /** The `isMuted` that Undo of an unfollow restores. */
-  isMutedOnUndo: boolean;
   hasLeftViewingGroup: boolean;
 }
 

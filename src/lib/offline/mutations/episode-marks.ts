@@ -1,6 +1,6 @@
 import type { QueryKey } from '@tanstack/react-query';
 
-import { markEpisodes, type WatchPrompt } from '@/lib/api/generated';
+import { markEpisodes } from '@/lib/api/generated';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
 
 import { getItemQueryKey } from '../queries';
@@ -12,21 +12,6 @@ export interface EpisodeMarksMutation extends MutationTarget {
   isDone: boolean;
   /** Leaves the marks of co-viewers as they are. */
   isPersonal?: boolean;
-  /** Reverts only those marks of co-viewers that the last write changed. */
-  isUndo?: boolean;
-  /** The `dedupeKey` of a watch prompt whose Yes this write reverts. */
-  reopenedPromptKey?: string;
-  /** That prompt, which the server does not list until it has this write. */
-  reopenedPrompt?: WatchPrompt;
-}
-
-function addReopenedPrompt(
-  prompts: WatchPrompt[],
-  { reopenedPrompt }: EpisodeMarksMutation,
-): WatchPrompt[] {
-  if (!reopenedPrompt) return prompts;
-  const isListed = prompts.some(({ alert }) => alert.dedupeKey === reopenedPrompt.alert.dedupeKey);
-  return isListed ? prompts : [reopenedPrompt, ...prompts];
 }
 
 export function getEpisodeMarkQueryKeys({ targetId }: MutationTarget): QueryKey[] {
@@ -43,15 +28,14 @@ export function getEpisodeMarkQueryKeys({ targetId }: MutationTarget): QueryKey[
 }
 
 export const episodeMarksDefinition: MutationDefinition<EpisodeMarksMutation> = {
-  send: ({ episodeIds, isDone, isPersonal, isUndo, reopenedPromptKey }, request) =>
+  send: ({ episodeIds, isDone, isPersonal }, request) =>
     markEpisodes({
       ...request,
-      body: { ...request.body, episodeIds, isDone, isPersonal, isUndo, reopenedPromptKey },
+      body: { ...request.body, episodeIds, isDone, isPersonal },
     }),
   apply: {
     episodeMarks: (marks, { episodeIds, isDone }) =>
       marks.concat(episodeIds.map((episodeId) => ({ episodeId, isDone }))),
-    watchPrompts: addReopenedPrompt,
   },
   getAffectedQueryKeys: getEpisodeMarkQueryKeys,
 };

@@ -30,8 +30,6 @@ export interface FollowMutation extends MutationTarget {
   /** Lets a list show the target before the server has the follow. */
   summary: FollowTarget;
   isFollowed: boolean;
-  /** Restores the mute that the unfollow removed. */
-  isUndo?: boolean;
 }
 
 const EMPTY_PROGRESS: Progress = {
@@ -69,18 +67,13 @@ export function createFollowMutation(target: FollowTarget, isFollowed: boolean):
   return { kind: 'follow', ...getMutationTarget(target), summary, isFollowed };
 }
 
-function updateFollowState(
-  state: FollowState,
-  { isFollowed, isUndo }: FollowMutation,
-): FollowState {
-  if (isFollowed)
-    return { ...state, isFollowed, isMuted: isUndo ? state.isMutedOnUndo : state.isMuted };
+function updateFollowState(state: FollowState, { isFollowed }: FollowMutation): FollowState {
+  if (isFollowed) return { ...state, isFollowed };
   return {
     ...state,
     isFollowed,
     isMuted: false,
     alertMode: 'episodes',
-    isMutedOnUndo: state.isMuted,
     hasLeftViewingGroup: true,
   };
 }
@@ -179,11 +172,11 @@ function updateBrief(pages: Brief[], { targetId, summary, isFollowed }: FollowMu
 }
 
 export const followDefinition: MutationDefinition<FollowMutation> = {
-  send: ({ summary, isFollowed, isUndo }, request) =>
+  send: ({ summary, isFollowed }, request) =>
     setFollow({
       ...request,
       path: { ...request.path, targetType: getTargetType(summary) },
-      body: { ...request.body, isFollowed, isUndo },
+      body: { ...request.body, isFollowed },
     }),
   apply: { follow: updateFollowState, myList: updateList, brief: updateBrief },
   getAffectedQueryKeys: ({ targetId, summary }) => [

@@ -8,6 +8,7 @@ import { followDefinition, type FollowMutation } from './follow';
 import { followOptionsDefinition, type FollowOptionsMutation } from './follow-options';
 import { itemMarkDefinition, type ItemMarkMutation } from './item-mark';
 import { loveDefinition, type LoveMutation } from './love';
+import { undoDefinition, type UndoMutation } from './undo';
 import { watchPromptAnswerDefinition, type WatchPromptAnswerMutation } from './watch-prompt-answer';
 
 export { getMutationTarget, type FollowState, type Resources } from './definition';
@@ -19,6 +20,7 @@ interface MutationsByKind {
   follow_options: FollowOptionsMutation;
   item_mark: ItemMarkMutation;
   love: LoveMutation;
+  undo: UndoMutation;
   watch_prompt_answer: WatchPromptAnswerMutation;
 }
 
@@ -33,6 +35,7 @@ const DEFINITIONS: { [Kind in MutationKind]: MutationDefinition<MutationsByKind[
   follow_options: followOptionsDefinition,
   item_mark: itemMarkDefinition,
   love: loveDefinition,
+  undo: undoDefinition,
   watch_prompt_answer: watchPromptAnswerDefinition,
 };
 
@@ -73,6 +76,17 @@ export function getAffectedQueryKeys(mutations: Mutation[]): QueryKey[] {
     getDefinition(mutation.kind).getAffectedQueryKeys(mutation),
   );
   return [...new Set(queryKeys)];
+}
+
+/** `restoredQueryKeys` are the queries that show the Undo before the server has it. */
+export function createUndoMutation(
+  mutation: Mutation,
+  undoneMutationId: string,
+  restoredQueryKeys: QueryKey[] = [],
+): UndoMutation {
+  const { targetId, title } = mutation;
+  const affectedQueryKeys = [...getAffectedQueryKeys([mutation]), ...restoredQueryKeys];
+  return { kind: 'undo', targetId, title, undoneMutationId, affectedQueryKeys };
 }
 
 export function filterResourceMutations(mutations: Mutation[], name: keyof Resources): Mutation[] {

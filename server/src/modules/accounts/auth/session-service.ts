@@ -40,6 +40,9 @@ export async function authenticateSession(
   const now = clock.getNow();
   const tokenHash = hashToken(sessionToken);
   const session = await database.models.Session.findByPk(tokenHash, { include: 'user' });
+  if (!session && (await database.models.DeletedAccountSession.findByPk(tokenHash))) {
+    throw new HttpError('account_deleted', 'The account of the session token has been deleted');
+  }
   if (!session || session.expiresAt <= now) {
     throw new HttpError('unauthenticated', 'Session token is unknown or expired');
   }

@@ -42,22 +42,12 @@ export async function closeWatchPrompt(
   const { userId, dedupeKey } = createWatchPrompt(user, source, answerDate);
   await database.models.WatchPromptAnswer.upsert({ userId, dedupeKey, answeredAt: clock.getNow() });
 
-  const job = await database.models.AlertJob.findOne({ where: { userId, dedupeKey } });
-  // Yes retains a sent job, and a repeat, which its mark invalidates, for `reopenWatchPrompt`.
-  const isRetained = job?.state === 'sent' || (answer.isWatched && job?.origin === 'event');
-  if (!isRetained) await job?.destroy();
+  await database.models.AlertJob.destroy({
+    where: { userId, dedupeKey, state: ['queued', 'failed'] },
+  });
   if (answer.isWatched || answer.isRepeat) return;
 
   const repeatDate = addDays(answerDate, PROMPT_REPEAT_DELAY_DAYS);
   const repeat = createWatchPrompt(user, { ...source, isRepeat: true }, repeatDate);
   await enqueueAlerts(database, [repeat], 'event');
-}
-
-/** Deletes the answer to the prompt with `dedupeKey`. Call it in a transaction. */
-export async function reopenWatchPrompt(
-  database: Database,
-  userId: string,
-  dedupeKey: string,
-): Promise<void> {
-  await database.models.WatchPromptAnswer.destroy({ where: { userId, dedupeKey } });
 }

@@ -1,7 +1,6 @@
 import { Op } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
-import { groupBy } from '../../../lib/collections.js';
 import type { MarkWrite } from '../../tracking/progress/progress-sql.js';
 import { insertSharedEpisodeMarks } from './marks-sql.js';
 import { listSharingMembers } from './queries.js';
@@ -44,34 +43,6 @@ export async function shareMark(
     await ItemMark.update(values, { where });
     const newMarks = coViewerIds.map((userId) => ({ ...values, userId, itemId }));
     if (isDone) await ItemMark.bulkCreate(newMarks, { ignoreDuplicates: true });
-  }
-  return coViewerIds;
-}
-
-/**
- * Like `shareMark`, but changes only the marks that the user's previous write to `episodeIds`
- * changed. It must run before the user's own marks are written.
- */
-export async function undoSharedMark(
-  database: Database,
-  mark: MarkWrite,
-  episodeIds: string[],
-): Promise<string[]> {
-  const coViewerIds = await listRecipientIds(database, mark);
-  if (coViewerIds.length === 0) return [];
-
-  const { EpisodeMark } = database.models;
-  const { userId, itemId, isDone, updatedAt } = mark;
-  const ownMarks = await EpisodeMark.findAll({
-    where: { userId, itemId, episodeId: episodeIds, updatedAt: { [Op.lte]: updatedAt } },
-  });
-  const where = { userId: coViewerIds, itemId, markedByUserId: userId };
-  // The marks that one write changed have the same `updatedAt` as its user's own mark.
-  for (const [writtenAt, marks] of groupBy(ownMarks, (ownMark) => ownMark.updatedAt)) {
-    await EpisodeMark.update(
-      { isDone, updatedAt },
-      { where: { ...where, updatedAt: writtenAt, episodeId: marks.map((row) => row.episodeId) } },
-    );
   }
   return coViewerIds;
 }

@@ -5,12 +5,7 @@ import { ALERT_MODES } from '../../../lib/user-enums.js';
 
 export const followTargetSchema = z.object({ targetType: targetTypeSchema, id: idSchema });
 
-export const followMutationSchema = mutationSchema.extend({
-  isFollowed: z.boolean(),
-  isUndo: z.boolean().optional().meta({
-    description: 'True if this follow reverts an unfollow, which restores its mute.',
-  }),
-});
+export const followMutationSchema = mutationSchema.extend({ isFollowed: z.boolean() });
 export type FollowMutation = z.output<typeof followMutationSchema>;
 
 export const alertModeSchema = z

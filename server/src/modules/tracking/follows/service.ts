@@ -9,7 +9,6 @@ interface FollowWrite {
   userId: string;
   target: CatalogTarget;
   isFollowed: boolean;
-  isUndo?: boolean;
   updatedAt: number;
 }
 
@@ -20,7 +19,7 @@ export async function isFollowLimitReached(database: Database, userId: string): 
 
 /** Stores `write` unless a later one is stored. Returns whether `isFollowed` changed. */
 export async function writeFollow({ database }: AppContext, write: FollowWrite): Promise<boolean> {
-  const { userId, target, isFollowed, isUndo, updatedAt } = write;
+  const { userId, target, isFollowed, updatedAt } = write;
   const key = { userId, targetType: target.targetType, targetId: target.id };
   const storedFollow = await database.models.Follow.findOne({ where: key });
   if (!storedFollow && !(await findTarget(database, target))) {
@@ -42,7 +41,7 @@ export async function writeFollow({ database }: AppContext, write: FollowWrite):
     return isFollowed;
   }
   // The alert options start afresh. isPrivate stays, so the item's marks and love remain hidden.
-  if (!isUndo && storedFollow.muteUpdatedAt <= updatedAt) {
+  if (storedFollow.muteUpdatedAt <= updatedAt) {
     storedFollow.set({ isMuted: false, alertMode: 'episodes', muteUpdatedAt: updatedAt });
   }
   await storedFollow.set(fields).save();

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
-import { createTextSchema, idSchema, mutationSchema } from '../../../http/schemas.js';
+import { idSchema, mutationSchema } from '../../../http/schemas.js';
 
 const MAX_EPISODES_PER_MARK = 20_000;
-const MAX_PROMPT_KEY_LENGTH = 200;
 
 export const progressSchema = z
   .object({
@@ -30,12 +29,6 @@ export type ItemMarkMutation = z.output<typeof itemMarkMutationSchema>;
 
 export const episodeMarksMutationSchema = itemMarkMutationSchema.extend({
   episodeIds: z.array(idSchema).min(1).max(MAX_EPISODES_PER_MARK),
-  isUndo: z.boolean().optional().meta({
-    description: 'True to change only the co-viewers’ marks that the previous write changed.',
-  }),
-  reopenedPromptKey: createTextSchema(MAX_PROMPT_KEY_LENGTH).optional().meta({
-    description: 'The `dedupeKey` of a watch prompt whose Yes this write reverts.',
-  }),
 });
 export type EpisodeMarksMutation = z.output<typeof episodeMarksMutationSchema>;
 
