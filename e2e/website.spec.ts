@@ -76,6 +76,25 @@ test('a form post keeps the scroll position', async ({ page }) => {
   expect((await button.boundingBox()).y).toBeCloseTo(expectedTop, -1);
 });
 
+test('a double click does not revert a switch on the page that its first click loaded', async ({
+  page,
+}) => {
+  const { email } = await createAccount(SERVER_URL);
+  await page.clock.setFixedTime(0);
+  await openSignedIn(page, email, '/settings');
+  const releaseSwitch = page.getByRole('switch', { name: 'Release day' });
+  await releaseSwitch.click();
+  await expect(releaseSwitch).not.toBeChecked();
+  await page.waitForLoadState();
+
+  await releaseSwitch.click();
+  await expect(releaseSwitch).not.toBeChecked();
+
+  await page.clock.setFixedTime(1000);
+  await releaseSwitch.click();
+  await expect(releaseSwitch).toBeChecked();
+});
+
 test('a form post from another origin changes nothing', async ({ page }) => {
   const { client, email } = await createAccount(SERVER_URL);
   await openSignedIn(page, email, '/my-list');

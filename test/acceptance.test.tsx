@@ -131,7 +131,7 @@ it('6. creates a friendship when the invitee signs in through the invite link', 
   const { inviter, invite } = await createInviter(app);
   app.openLink(`morrow://invite?token=${invite.token}`);
   await app.launch();
-  await screen.findByText('You’re invited');
+  await screen.findByText('Priya invited you');
   await enterText('Email address', createEmail());
   await pressButton('Email me a sign-in link');
   await screen.findByText('Check your email');

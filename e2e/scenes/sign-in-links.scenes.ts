@@ -1,9 +1,15 @@
+import { createInviteLink } from '../../test/support/friends';
 import { expect, test } from '../support/fixtures';
 
 test('sign-in-links', async ({ app, page }) => {
   await app.launch();
   await app.openLink('morrow://invite?token=unknown');
-  await expect(page.getByText('You’re invited')).toBeVisible();
+  await expect(page.getByText('Invite no longer valid')).toBeVisible();
+  await app.saveScreenshots('sign-in-invalid-invite');
+
+  const { token } = await createInviteLink(await app.createAccount({ displayName: 'Priya' }));
+  await app.openLink(`morrow://invite?token=${token}`);
+  await expect(page.getByText('Priya invited you')).toBeVisible();
   await app.saveScreenshots('sign-in-invited');
 
   const failRequests = await app.holdRequests('/**');

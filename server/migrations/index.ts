@@ -20,6 +20,7 @@ import { rowChangesMigration } from './0019-row-changes.js';
 import { releaseDetailsMigration } from './0020-release-details.js';
 import { alertDeliveryMigration } from './0021-alert-delivery.js';
 import { refreshSchedulesMigration } from './0022-refresh-schedules.js';
+import { inviteRecipientsMigration } from './0023-invite-recipients.js';
 import type { Migration } from './migration.js';
 
 /** In order of application. A released migration is never edited; a change is a new entry. */
@@ -46,4 +47,5 @@ export const migrations: Migration[] = [
   releaseDetailsMigration,
   alertDeliveryMigration,
   refreshSchedulesMigration,
+  inviteRecipientsMigration,
 ];

@@ -118,3 +118,17 @@ it('keeps each scheduled target on the refresh schedule', async () => {
     ['author', 'book', 'show'].map((id) => ({ target_id: id, provider_names: '' })),
   );
 });
+
+it('ends the pending invites that were made before a stored block', async () => {
+  const sequelize = await createReleasedDatabase();
+  const [block] = await selectRows(sequelize, 'SELECT * FROM blocks');
+  await sequelize.query(
+    `UPDATE invites SET inviter_id = '${block.blocker_id}', created_at = 0, closed_at = NULL`,
+  );
+
+  await applyMigrations(sequelize, migrations);
+
+  expect(await selectRows(sequelize, 'SELECT DISTINCT user_id FROM invite_exclusions')).toEqual([
+    { user_id: block.blocked_id },
+  ]);
+});

@@ -34,10 +34,14 @@ export async function createConsentingFriendship(user, friend) {
   await setTogetherConsent(friend, user, true);
 }
 
-export function setWatchGroup(user, item, members) {
+export function getIds(people) {
+  return people.map((person) => person.id);
+}
+
+export function setWatchGroup(user, item, members, fields = {}) {
   return user.api
     .put(`/items/${item.id}/viewing-group`)
-    .send({ memberIds: members.map((member) => member.id) });
+    .send({ memberIds: getIds(members), ...fields });
 }
 
 export async function getCoViewerNames(user, item) {

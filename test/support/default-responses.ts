@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { CurrentUser } from '@/lib/api/generated';
+import { applyUserUpdate } from '@/lib/session/user-store';
 
 import type { Responses } from './api-stub';
 import { createSubscription } from './factories/accounts';
@@ -8,7 +9,12 @@ import { createBrief, createWidgetSchedule } from './factories/brief';
 import { createEventLocations } from './factories/catalog';
 import { createReadingOverview } from './factories/groups';
 import { createCatalogChangePage, createMyListPage, createSuggestions } from './factories/lists';
-import { createFeedPage, createItemFriends } from './factories/social';
+import {
+  createFeedPage,
+  createInvitePreview,
+  createItemFriends,
+  createPerson,
+} from './factories/social';
 
 /** Returns the responses that a session needs, and each list of an account without data. */
 export function createDefaultResponses(user: CurrentUser): Responses {
@@ -17,10 +23,11 @@ export function createDefaultResponses(user: CurrentUser): Responses {
     'DELETE /auth/sessions/current': null,
     'POST /mutations/{id}/undo': null,
     'GET /me': user,
-    'PATCH /me': ({ body }) => Object.assign(user, body),
+    'PATCH /me': ({ body }) => Object.assign(user, applyUserUpdate(user, body)),
     'PUT /devices/{pushToken}': null,
 
     'GET /alerts': { alerts: [] },
+    'GET /auth/invite-preview': createInvitePreview(createPerson('Priya')),
     'GET /blocks': { blockedUsers: [] },
     'GET /brief': () => createBrief({ followCount: user.followCount }),
     'GET /calendar/events': { events: [] },
@@ -35,6 +42,7 @@ export function createDefaultResponses(user: CurrentUser): Responses {
     'GET /invites': { invites: [] },
     'GET /items/{id}/episode-details': { episodes: [] },
     'GET /items/{id}/friends': createItemFriends(),
+    'GET /items/{id}/viewing-group/earlier-marks': { coViewers: [], episodeIds: [] },
     'GET /my-list': createMyListPage([]),
     'GET /popular-items': { items: [] },
     'GET /reading-groups': createReadingOverview(),

@@ -1,4 +1,5 @@
 import type { Friend, Household, ItemLabel, ItemSummary } from '@/lib/api/generated';
+import { applySelectionChanges } from '@/lib/collections';
 
 import type { Responses } from './api-stub';
 import { createHouseholdItemPage } from './factories/groups';
@@ -12,8 +13,9 @@ export function createFriendResponses(initialFriend: Friend, items: ItemSummary[
     [`GET /friends/${friend.id}`]: friend,
     [`GET /friends/${friend.id}/list`]: ({ query }) =>
       createFriendListPage(friend, items, query.category),
-    [`PATCH /friends/${friend.id}`]: ({ body }) => {
-      friend.outgoingSettings = { ...friend.outgoingSettings, ...body };
+    [`PATCH /friends/${friend.id}`]: ({ body: { categoryChanges, ...fields } }) => {
+      const categories = applySelectionChanges(friend.outgoingSettings.categories, categoryChanges);
+      friend.outgoingSettings = { ...friend.outgoingSettings, ...fields, categories };
       return friend;
     },
   };

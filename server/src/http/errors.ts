@@ -4,6 +4,7 @@ export const ERROR_STATUSES = {
   forbidden: 403,
   not_found: 404,
   request_timeout: 408,
+  stale_value: 409,
   payload_too_large: 413,
   rate_limited: 429,
   headers_too_large: 431,
@@ -25,6 +26,7 @@ export const ERROR_STATUSES = {
   search_unavailable: 503,
   search_rate_limited: 429,
   event_location_limit_reached: 403,
+  event_location_exists: 409,
 
   invite_invalid: 410,
   self_invite: 409,

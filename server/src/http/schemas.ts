@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { CATEGORIES, TARGET_TYPES } from '../lib/catalog-enums.js';
+import { VISIBLE_CHARACTER_PATTERN } from '../lib/shared-limits.js';
 
 const MAX_PAGE_SIZE = 200;
 const DEFAULT_PAGE_SIZE = 50;
@@ -21,6 +22,15 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .trim()
     .max(maxLength)
     .refine((text) => !/[\0\p{Surrogate}]/u.test(text), 'must not contain NUL or a lone surrogate');
+}
+
+/** A name that other people see. */
+export function createNameSchema(maxLength: number): z.ZodString {
+  const pattern = new RegExp(VISIBLE_CHARACTER_PATTERN, 'u');
+  return createTextSchema(maxLength).refine(
+    (name) => pattern.test(name),
+    'must have a visible character',
+  );
 }
 
 export const pageQuerySchema = z.object({

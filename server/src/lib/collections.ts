@@ -46,3 +46,12 @@ export function pickByIds<Value extends { id: string }>(values: Value[], ids: st
   const valuesById = new Map(values.map((value) => [value.id, value]));
   return ids.map((id) => valuesById.get(id)).filter((value) => value !== undefined);
 }
+
+/** Returns those of `allValues` that `changes` sets to true, or that it omits and `selection` has. */
+export function applySelectionChanges<Value extends string>(
+  allValues: readonly Value[],
+  selection: readonly Value[],
+  changes: Partial<Record<Value, boolean>> = {},
+): Value[] {
+  return allValues.filter((value) => changes[value] ?? selection.includes(value));
+}

@@ -3,6 +3,8 @@
 export const MAX_EMAIL_LENGTH = 254;
 export const MAX_DISPLAY_NAME_LENGTH = 50;
 export const MAX_HOUSEHOLD_NAME_LENGTH = 50;
+/** A name must match it, with the `u` flag. U+2800 is the blank Braille pattern. */
+export const VISIBLE_CHARACTER_PATTERN = String.raw`[^\s\p{Cc}\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]`;
 export const JOIN_CODE_LENGTH = 6;
 export const MAX_NOTE_GRAPHEME_COUNT = 280;
 export const MAX_REPORT_DETAILS_LENGTH = 2000;

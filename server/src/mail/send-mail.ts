@@ -4,6 +4,7 @@ import type { AppContext } from '../context.js';
 import { HttpError } from '../http/errors.js';
 import { isEmailAllowed } from '../lib/allowed-emails.js';
 import { renderMail, type MailContent } from './render-mail.js';
+import { sendTimedMail } from './send-timing.js';
 import { isRecipientRejection } from './transport.js';
 
 /**
@@ -20,7 +21,7 @@ export async function sendMailNow(
   }
 
   const message = { to, ...renderMail(content) };
-  const delivery = mailTransport.sendMail(message).catch((error: unknown) => {
+  const delivery = sendTimedMail(mailTransport, message).catch((error: unknown) => {
     if (isRecipientRejection(error)) {
       logger.warn({ err: error }, 'SMTP recipient rejected');
       throw new HttpError('email_rejected', 'The SMTP server has no mailbox for email');

@@ -59,7 +59,12 @@ export function createOpenApiDocument(routes: Route[]): ReturnType<typeof create
   }
   return createDocument({
     openapi: '3.1.0',
-    info: { title: 'Morrow API', version: '1' },
+    info: {
+      title: 'Morrow API',
+      version: '1',
+      description:
+        'A write that is repeated within 15 minutes with the same Idempotency-Key header gets the response of its first success.',
+    },
     servers: [{ url: API_BASE_PATH }],
     components: { securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } } },
     paths,

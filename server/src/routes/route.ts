@@ -4,9 +4,8 @@ import type { z } from 'zod';
 import type { AppContext } from '../context.js';
 import type { User } from '../database/models/accounts.js';
 import { authenticateSession } from '../modules/accounts/auth/session-service.js';
-import { formatInstant } from '../lib/time.js';
 import { createViewer, type Viewer } from '../lib/viewer.js';
-import { sendJson, type JsonStream } from '../http/json-response.js';
+import type { JsonStream } from '../http/json-response.js';
 
 interface RouteDeclaration<
   Path = z.ZodObject,
@@ -58,7 +57,8 @@ interface RouteDefinition<Path, Query, Body, Result, Extra> extends RouteDeclara
 export interface Route extends Omit<RouteDeclaration, 'status'> {
   status: number;
   isPublic: boolean;
-  respond: (context: AppContext, request: Request, response: Response) => Promise<void>;
+  /** Authenticates and validates `request`, and returns the body of its response. */
+  handleRequest: (context: AppContext, request: Request, response: Response) => Promise<unknown>;
 }
 
 /** Without `schema` the result is undefined, and its type has no field that a handler could use. */
@@ -96,20 +96,15 @@ function createRouteFactory<Extra extends object>(
       ...declaration,
       status,
       isPublic,
-      respond: async (context, request, response) => {
-        const result = await handle({
+      handleRequest: async (context, request, response) =>
+        handle({
           signal: createDisconnectSignal(response),
           ...(await readExtraInput(context, request)),
           context,
           params: parseInput(declaration.params, request.params),
           query: parseInput(declaration.query, request.query),
           body: parseInput(declaration.body, request.body),
-        });
-        // A device corrects `updatedAt` by it. The standard `Date` header has only whole seconds.
-        response.set('Server-Time', formatInstant(context.clock.getNow()));
-        if (declaration.response) await sendJson(response.status(status), result);
-        else response.status(status).end();
-      },
+        }),
     };
   };
 }

@@ -1,11 +1,9 @@
-import type { CookieOptions, Request } from 'express';
+import type { CookieOptions, Request, Response } from 'express';
 
 import type { Config } from '../config.js';
 import { SESSION_LIFETIME_MS } from '../modules/accounts/auth/session-service.js';
-import type { PublicPageInput } from './page.js';
 
 type CookieKind = 'session' | 'csrf';
-type CookieTarget = Pick<PublicPageInput, 'context' | 'response'>;
 
 function isHttps(config: Config): boolean {
   return config.publicUrl.startsWith('https:');
@@ -31,13 +29,13 @@ export function readCookie(config: Config, request: Request, kind: CookieKind): 
   return typeof value === 'string' ? value : undefined;
 }
 
-export function setSessionCookie(
-  { context: { config }, response }: CookieTarget,
-  sessionToken: string,
+/** A null `sessionToken` clears the cookie. */
+export function writeSessionCookie(
+  config: Config,
+  response: Response,
+  sessionToken: string | null,
 ): void {
-  response.cookie(getCookieName(config, 'session'), sessionToken, getCookieOptions(config));
-}
-
-export function clearSessionCookie({ context: { config }, response }: CookieTarget): void {
-  response.clearCookie(getCookieName(config, 'session'), getCookieOptions(config));
+  const name = getCookieName(config, 'session');
+  if (sessionToken === null) response.clearCookie(name, getCookieOptions(config));
+  else response.cookie(name, sessionToken, getCookieOptions(config));
 }

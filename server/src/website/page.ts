@@ -13,7 +13,13 @@ export interface PageView {
   data?: object;
 }
 
-export type PageResult = PageView | { redirectTo: string } | { json: unknown };
+interface Redirect {
+  redirectTo: string;
+  /** The new value of the session cookie. Null clears it. */
+  sessionToken?: string | null;
+}
+
+export type PageResult = PageView | Redirect | { json: unknown };
 
 export interface PublicPageInput {
   context: AppContext;

@@ -1,10 +1,12 @@
 import { Eta } from 'eta';
 import type { Response } from 'express';
+import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
 import type { AppContext } from '../context.js';
 import { sendJson } from '../http/json-response.js';
 import { renderIcon, STYLESHEET_PATH } from './assets.js';
+import { writeSessionCookie } from './cookies.js';
 import type { PageResult } from './page.js';
 import { getInitials } from './views/artwork.js';
 
@@ -20,6 +22,9 @@ export async function sendPageResult(
   response.set({ 'Cache-Control': 'no-store', 'X-Robots-Tag': 'noindex' });
 
   if ('redirectTo' in result) {
+    if (result.sessionToken !== undefined) {
+      writeSessionCookie(context.config, response, result.sessionToken);
+    }
     response.redirect(303, result.redirectTo);
   } else if ('json' in result) {
     await sendJson(response, result.json);
@@ -28,6 +33,7 @@ export async function sendPageResult(
       ...response.locals,
       ...result.data,
       title: result.title,
+      idempotencyKey: randomUUID(),
       credits: context.catalogProviders.flatMap((provider) => provider.credits),
       stylesheetPath: STYLESHEET_PATH,
       renderIcon,

@@ -5,10 +5,12 @@ import express, {
   type Request,
   type RequestHandler,
 } from 'express';
+import { z } from 'zod';
 
 import type { AppContext } from '../context.js';
 import { createErrorHandler } from '../http/error-handler.js';
 import { HttpError } from '../http/errors.js';
+import { createIdempotencyStore } from '../http/idempotency.js';
 import { createMergedIdResolver } from '../routes/merged-id-param.js';
 import {
   authenticateSession,
@@ -18,11 +20,14 @@ import { createAppLinkRouter } from './app-links.js';
 import { createAssetRouter } from './assets.js';
 import { readCookie } from './cookies.js';
 import { createErrorView } from './views/message.js';
+import type { PageResult } from './page.js';
 import { pages } from './pages/index.js';
 import { sendPageResult } from './render.js';
 import { createContentSecurityPolicy, createCsrfProtection } from './security.js';
 
 const MAX_FORM_SIZE = '1mb';
+
+const idempotencyFieldSchema = z.object({ idempotencyKey: z.string() });
 
 async function findSession(
   context: AppContext,
@@ -38,6 +43,9 @@ async function findSession(
 
 function createPageRouter(context: AppContext): Router {
   const csrf = createCsrfProtection(context.config);
+  const idempotencyStore = createIdempotencyStore<PageResult>(
+    (request) => idempotencyFieldSchema.safeParse(request.body).data?.idempotencyKey,
+  );
   const router = Router().use(cookieParser(), express.urlencoded({ limit: MAX_FORM_SIZE }));
   router.param('id', createMergedIdResolver(context.database));
 
@@ -46,6 +54,12 @@ function createPageRouter(context: AppContext): Router {
       const session = await findSession(context, request);
       response.locals.user = session?.user;
       if (page.method === 'post' && !page.isCsrfExempt && !csrf.validateRequest(request)) {
+        // The first copy of this post may have replaced the session cookie that signs `csrfToken`.
+        // Only its redirect is repeated, so that a cross-site post can never set a cookie.
+        const firstResult = await idempotencyStore.findResult(request);
+        if (firstResult && 'redirectTo' in firstResult) {
+          return sendPageResult(context, response, { redirectTo: firstResult.redirectTo });
+        }
         throw new HttpError(
           'forbidden',
           'csrfToken does not match the CSRF cookie and the session',
@@ -53,7 +67,9 @@ function createPageRouter(context: AppContext): Router {
       }
       if (!page.isCsrfExempt) response.locals.csrfToken = csrf.generateCsrfToken(request, response);
 
-      const result = await page.handle({ context, request, response, session });
+      const result = await idempotencyStore.runOnce(request, async () =>
+        page.handle({ context, request, response, session }),
+      );
       await sendPageResult(context, response, result);
     });
   }

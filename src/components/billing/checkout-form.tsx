@@ -6,11 +6,11 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { useBillingPlans, useCheckout } from '@/hooks/queries/use-billing';
+import { useBillingPlans, useCheckout, usePendingPurchase } from '@/hooks/queries/use-billing';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { isTransientError } from '@/lib/api/api-error';
 import type { BillingPeriod } from '@/lib/api/generated';
 import { PERIOD_LABELS } from '@/lib/format/subscription';
+import type { Mutation } from '@/lib/offline/mutations';
 import { SIZE } from '@/lib/theme/metrics';
 
 import { BillingUnavailableNotice } from './billing-unavailable-notice';
@@ -31,9 +31,14 @@ function CheckoutSkeleton(): ReactElement {
   );
 }
 
-export function CheckoutForm(): ReactElement {
+interface CheckoutFormProps {
+  refusedMutations: Mutation[];
+}
+
+export function CheckoutForm({ refusedMutations }: CheckoutFormProps): ReactElement {
   const { data: plans, isPending, refetch } = useBillingPlans();
-  const checkout = useCheckout();
+  const checkout = useCheckout(refusedMutations);
+  const pendingPurchase = usePendingPurchase();
   const isOnline = useIsOnline();
   const [selectedPlanId, setSelectedPlanId] = useState<BillingPeriod>('annual');
 
@@ -51,10 +56,9 @@ export function CheckoutForm(): ReactElement {
   const selectedPlan = plans.find((plan) => plan.id === selectedPlanId) ?? plans.at(0);
   if (!selectedPlan) return <BillingUnavailableNotice />;
 
-  // Only the server's errors are transient, so the store has already issued a receipt.
-  const hasUnconfirmedReceipt = isTransientError(checkout.error);
   const isRestoring = checkout.isPending && checkout.variables === 'restore';
   const isPurchasing = checkout.isPending && !isRestoring;
+  const hasUnconfirmedReceipt = pendingPurchase !== null && !isPurchasing;
   return (
     <YStack gap="md">
       <YStack role="radiogroup" aria-label="Plan" gap="sm">
@@ -68,7 +72,7 @@ export function CheckoutForm(): ReactElement {
           />
         ))}
       </YStack>
-      <CheckoutNotice checkout={checkout} />
+      <CheckoutNotice checkout={checkout} hasUnconfirmedReceipt={hasUnconfirmedReceipt} />
       <Button
         label={
           hasUnconfirmedReceipt ? 'Check again' : `Continue with ${PERIOD_LABELS[selectedPlan.id]}`

@@ -3,20 +3,24 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/banner';
 import type { Checkout } from '@/hooks/queries/use-billing';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { ApiError, isTransientError } from '@/lib/api/api-error';
+import { ApiError } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/api/error-messages';
 
 interface CheckoutNoticeProps {
   checkout: Checkout;
+  hasUnconfirmedReceipt: boolean;
 }
 
 /** Explains why the latest purchase or restore has not unlocked the paid plan. */
-export function CheckoutNotice({ checkout }: CheckoutNoticeProps): ReactElement | null {
+export function CheckoutNotice({
+  checkout,
+  hasUnconfirmedReceipt,
+}: CheckoutNoticeProps): ReactElement | null {
   const isOnline = useIsOnline();
   const { error, data: isUnlocked } = checkout;
   const isRestore = checkout.variables === 'restore';
 
-  if (isTransientError(error)) {
+  if (hasUnconfirmedReceipt) {
     return (
       <Banner
         icon="clock"

@@ -36,7 +36,8 @@ export function useSetCountdown(): UseMutationResult<Countdown, Error, string | 
     mutationFn: async (itemId: string | null): Promise<Countdown> => {
       if (itemId)
         return (await setCountdown({ client, body: { itemId }, throwOnError: true })).data;
-      await deleteCountdown({ client, throwOnError: true });
+      const { release } = queryClient.getQueryData<Countdown>(QUERY_KEYS.countdown) ?? {};
+      await deleteCountdown({ client, query: { itemId: release?.itemId }, throwOnError: true });
       return { release: null };
     },
     onSuccess: async (countdown) => {

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/banner';
-import { useFriendSettings } from '@/hooks/queries/use-friends';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { Friend } from '@/lib/api/generated';
+import { formatShortName } from '@/lib/format/friends';
 
+import { useFriendSettings } from './use-friend-settings';
 import { VisibilityFields } from './visibility-fields';
 import { WatchConsentRow } from './watch-consent-row';
 
@@ -21,6 +22,13 @@ export function FriendSettingsForm({ friend }: FriendSettingsFormProps): ReactEl
   return (
     <>
       {!isOnline && <Banner icon="offline" title="Offline" message="Reconnect to change this" />}
+      {friend.isHouseholdMember && (
+        <Banner
+          icon="house"
+          title={`${formatShortName(friend)} is in your household`}
+          message="They also see your shows and movies there, except those you keep private."
+        />
+      )}
       <VisibilityFields value={settings} onChange={updateSettings}>
         <WatchConsentRow
           friend={friend}

@@ -23,7 +23,7 @@ function describeSelection(memberIds: string[], userId: string): string {
   if (!memberIds.includes(userId))
     return 'You are not in this group, so only its members can take the title out again.';
   if (memberIds.length === 1) return 'Marking it as watched changes only your progress.';
-  return 'It goes on each list. When one of you marks it as watched, it is marked for all.';
+  return 'It goes on each list that has room. You see each other’s progress, and one mark counts for all.';
 }
 
 interface AssignmentFormProps {
@@ -56,9 +56,9 @@ function AssignmentForm({
   const setAllSelected = (isSelected: boolean): void =>
     setSelectedIds(people.filter(({ isDisabled }) => isSelected || isDisabled).map(({ id }) => id));
 
-  const closeAndAssign = (memberIds: string[]): void => {
+  const closeAndAssign = (fields: Partial<Assignment>): void => {
     onClose();
-    onAssign({ ...draft, memberIds });
+    onAssign({ ...draft, ...fields });
   };
 
   return (
@@ -94,14 +94,22 @@ function AssignmentForm({
         <Button
           label="Save"
           isDisabled={!isOnline || !hasChanged || selectedIds.length === 0}
-          onPress={() => closeAndAssign(selectedIds)}
+          onPress={() => closeAndAssign({ memberIds: selectedIds })}
         />
+        {!isMember && previousMemberIds.length > 0 && (
+          <Button
+            label="Watch it on my own too"
+            variant="secondary"
+            isDisabled={!isOnline}
+            onPress={() => closeAndAssign({ previousMemberIds: [], memberIds: [userId] })}
+          />
+        )}
         {isMember && (
           <Button
             label="Return to Still to Decide"
             variant="secondary"
             isDisabled={!isOnline}
-            onPress={() => closeAndAssign([])}
+            onPress={() => closeAndAssign({ memberIds: [] })}
           />
         )}
       </SheetFooter>

@@ -3,17 +3,16 @@ import { YStack } from 'tamagui';
 
 import { DragScrollView } from '@/components/drag/drag-scroll-view';
 import { SyncBanner } from '@/components/offline/sync-banner';
-import { Banner } from '@/components/ui/banner';
 import { SectionHeader } from '@/components/ui/section-header';
 import { useAssignItem } from './use-assign-item';
 import { refreshGroups } from '@/hooks/queries/use-group-mutation';
-import { useJoinCodeSharing } from './use-join-code-sharing';
 import { useSession } from '@/hooks/use-session';
 import { useSheetValue } from '@/components/ui/use-sheet-value';
 import type { Household, ItemLabel } from '@/lib/api/generated';
 import type { Assignment } from '@/lib/household/assignment';
 
 import { AssignmentSheet } from './assignment-sheet';
+import { HouseholdNotices } from './household-notices';
 import { HouseholdSummary } from './household-summary';
 import { MemberSetGrid } from './member-set-grid';
 import { UnassignedItems } from './unassigned-items';
@@ -26,14 +25,13 @@ interface HouseholdContentProps {
 export function HouseholdContent({ household, error }: HouseholdContentProps): ReactElement {
   const session = useSession();
   const assignItem = useAssignItem(household);
-  const { shareJoinCode } = useJoinCodeSharing(household);
   const sheet = useSheetValue<Assignment>();
 
   const handleDrop = (item: ItemLabel, memberSetKey: string): void => {
     const memberSet = household.memberSets.find(({ key }) => key === memberSetKey);
     const memberIds = memberSet?.members.map(({ id }) => id) ?? [];
     const assignment = { item, previousMemberIds: [], memberIds };
-    // The user cannot undo an assignment to a group without them, so the sheet confirms it first.
+    // The user cannot later change a group without them, so the sheet confirms it first.
     if (memberIds.includes(session.userId)) assignItem(assignment);
     else sheet.open(assignment);
   };
@@ -44,14 +42,7 @@ export function HouseholdContent({ household, error }: HouseholdContentProps): R
         <YStack gap="sm">
           <SyncBanner error={error} />
           <HouseholdSummary household={household} />
-          {household.members.length === 1 && (
-            <Banner
-              icon="userPlus"
-              title="Only you so far"
-              message="Invite the people you live with."
-              action={{ label: 'Send code', onPress: shareJoinCode }}
-            />
-          )}
+          <HouseholdNotices household={household} />
         </YStack>
         <UnassignedItems
           onSelect={(item) =>

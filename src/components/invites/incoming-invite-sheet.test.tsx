@@ -32,6 +32,24 @@ it('keeps an invite whose redemption fails after sign-in, and redeems it at the 
   expect(await screen.findByText('You and Priya are friends')).toBeOnTheScreen();
 });
 
+describe('while signed out', () => {
+  it('names its sender', async () => {
+    app.openLink(INVITE_URL);
+    await app.launch();
+
+    expect(await screen.findByText('Priya invited you')).toBeOnTheScreen();
+  });
+
+  it('is refused before sign-in', async () => {
+    app.requests.fail('GET /auth/invite-preview', { status: 410, code: 'invite_invalid' });
+
+    app.openLink(INVITE_URL);
+    await app.launch();
+
+    expect(await screen.findByText('Invite no longer valid')).toBeOnTheScreen();
+  });
+});
+
 describe('while signed in', () => {
   beforeEach(() => app.renderScreen('Brief'));
 
@@ -52,7 +70,7 @@ describe('while signed in', () => {
 
     await pressControl('checkbox', 'Games');
 
-    await app.api.waitForRequest('PATCH /friends/priya', { categories: ['game'] });
+    await app.api.waitForRequest('PATCH /friends/priya', { categoryChanges: { game: true } });
   });
 
   it('can be retried after it was opened offline', async () => {

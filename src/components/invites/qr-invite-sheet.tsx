@@ -26,10 +26,10 @@ interface InviteQrCodeProps {
 }
 
 function InviteQrCode({ invite, onClose }: InviteQrCodeProps): ReactElement {
-  const { isPending, newFriend } = useInviteStatus(invite.id);
+  const { isPending, friend } = useInviteStatus(invite.id);
   const handleInviteClosed = useEffectEvent(() => {
     onClose();
-    if (newFriend) showToast(`You and ${formatShortName(newFriend)} are friends`);
+    if (friend) showToast(`You and ${formatShortName(friend)} are friends`);
     else showErrorToast('Invite no longer valid');
   });
 

@@ -19,8 +19,7 @@ export function AlertKindRow({ kind, isPaid, ...labelProps }: AlertKindRowProps)
   const updatePreferences = useUpdatePreferences();
 
   function setEnabled(isEnabled: boolean): void {
-    const otherKinds = alertKinds.filter((alertKind) => alertKind !== kind);
-    updatePreferences({ alertKinds: isEnabled ? [...otherKinds, kind] : otherKinds });
+    updatePreferences({ alertKindChanges: { [kind]: isEnabled } });
   }
 
   const rowProps = { ...labelProps, isChecked: alertKinds.includes(kind), onChange: setEnabled };

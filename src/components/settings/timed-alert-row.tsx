@@ -34,14 +34,13 @@ export function TimedAlertRow({
   const dateContext = useDateContext();
   const hasLargeText = useHasLargeText();
   const [isChoosing, setIsChoosing] = useState(false);
-  const { [kind]: hour = alertHour, ...otherHours } = alertHoursByKind;
+  const hour = alertHoursByKind[kind] ?? alertHour;
   const hourLabel = formatHour(hour, dateContext);
 
   /** Selecting `alertHour` removes the override, so the kind follows later changes to it. */
   function setHour(selectedHour: number): void {
     updatePreferences({
-      alertHoursByKind:
-        selectedHour === alertHour ? otherHours : { ...otherHours, [kind]: selectedHour },
+      alertHourChanges: { [kind]: selectedHour === alertHour ? null : selectedHour },
     });
   }
 

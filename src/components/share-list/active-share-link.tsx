@@ -9,6 +9,7 @@ import { useOpenUrl } from '@/hooks/use-open-url';
 import { useUpdateShareLink } from '@/hooks/queries/use-share-link';
 import { useTextSharing } from '@/hooks/use-text-sharing';
 import type { Category, ShareLink } from '@/lib/api/generated';
+import { applySelectionChanges, getSelectionChanges } from '@/lib/collections';
 import { showErrorToast } from '@/lib/toast';
 
 import { SharedCategoriesPanel } from './shared-categories-panel';
@@ -23,9 +24,12 @@ export function ActiveShareLink({ shareLink, onRevoke }: ActiveShareLinkProps): 
   const openUrl = useOpenUrl();
   const update = useUpdateShareLink();
   const { url } = shareLink;
+  const pendingChanges = update.isPending ? update.variables : {};
+  const shownCategories = applySelectionChanges(shareLink.categories, pendingChanges);
 
   function setCategories(categories: Category[]): void {
-    if (categories.length > 0) update.mutate(categories);
+    const changes = getSelectionChanges(shownCategories, categories);
+    if (categories.length > 0) update.mutate({ ...pendingChanges, ...changes });
     else showErrorToast('Keep one category, or stop sharing.');
   }
 
@@ -66,7 +70,7 @@ export function ActiveShareLink({ shareLink, onRevoke }: ActiveShareLinkProps): 
         </YStack>
       </Panel>
       <SharedCategoriesPanel
-        value={update.isPending ? update.variables : shareLink.categories}
+        value={shownCategories}
         onChange={setCategories}
         error={update.error}
       />

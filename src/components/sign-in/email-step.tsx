@@ -14,6 +14,11 @@ const HEADINGS = {
     title: 'You’re invited',
     message: 'Sign in to accept your friend’s invite. They see only what you choose to share.',
   },
+  invalidInvite: {
+    title: 'Invite no longer valid',
+    message:
+      'It has expired or was already used. Ask your friend for a new one. You can still sign in.',
+  },
   invalidLink: {
     title: 'Link no longer valid',
     message: 'It has expired or was already used. Enter your email to get a new one.',
@@ -30,12 +35,18 @@ const HEADINGS = {
 
 interface EmailStepProps {
   reason: keyof typeof HEADINGS;
+  /** Replaces the title of `reason`. */
+  title?: string;
   defaultEmail: string;
   onSent: (email: string) => void;
 }
 
-export function EmailStep({ reason, ...formProps }: EmailStepProps): ReactElement {
-  const { title, message } = HEADINGS[reason];
+export function EmailStep({
+  reason,
+  title = HEADINGS[reason].title,
+  ...formProps
+}: EmailStepProps): ReactElement {
+  const { message } = HEADINGS[reason];
   return (
     <>
       <SignInHeading title={title}>{message}</SignInHeading>

@@ -24,7 +24,7 @@ export function LeaveGroupButton({ item, onLeft }: LeaveGroupButtonProps): React
       <ConfirmMutationSheet
         isOpen={isConfirming}
         title="Leave this group?"
-        description={`${item.title} stays on your list with your progress. ${consequence}`}
+        description={`Your list and your progress in ${item.title} stay as they are. ${consequence}`}
         confirmLabel="Leave"
         isDestructive
         mutation={leaveGroup}

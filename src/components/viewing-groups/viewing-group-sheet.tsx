@@ -85,7 +85,7 @@ function getHeading(
     title: 'Watch Together',
     description: isPrivate
       ? `You keep ${title} private, so your marks stay yours. Turn off Keep private to share them.`
-      : `When one of you marks ${title} as watched, it is marked for all.`,
+      : `When one of you marks ${title} as watched, it is marked for all. You see each other’s progress on it.`,
   };
 }
 

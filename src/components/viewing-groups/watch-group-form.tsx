@@ -9,6 +9,11 @@ import { useSession } from '@/hooks/use-session';
 import { useSetWatchGroup } from '@/hooks/queries/use-viewing-groups';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { ItemLabel, ViewingGroup } from '@/lib/api/generated';
+import {
+  applySelectionChanges,
+  getSelectionChanges,
+  type SelectionChanges,
+} from '@/lib/collections';
 import { formatNames, formatRefusedMembers } from '@/lib/format/viewing-groups';
 import { playConfirmationHaptic } from '@/lib/haptics';
 import { getMemberSetKey } from '@/lib/household/queries';
@@ -25,9 +30,12 @@ interface WatchGroupFormProps {
 
 export function WatchGroupForm({ item, group, onDone }: WatchGroupFormProps): ReactElement {
   const { userId } = useSession();
-  const coViewerIds = group.members.map(({ id }) => id).filter((id) => id !== userId);
-  const [selectedIds, setSelectedIds] = useState(coViewerIds);
-  const { mutate, reset, isPending, error } = useSetWatchGroup(item.id);
+  const memberIds = group.members.map(({ id }) => id);
+  const coViewerIds = memberIds.filter((id) => id !== userId);
+  // Only the user's own changes are state, so that a refetched group shows its new members.
+  const [changes, setChanges] = useState<SelectionChanges<string>>({});
+  const selectedIds = applySelectionChanges(coViewerIds, changes);
+  const { mutate, reset, isPending, error } = useSetWatchGroup(item.id, memberIds);
   const people = group.candidates.filter(
     ({ id, isEligible }) => isEligible || coViewerIds.includes(id),
   );
@@ -39,7 +47,7 @@ export function WatchGroupForm({ item, group, onDone }: WatchGroupFormProps): Re
 
   const changeSelection = (ids: string[]): void => {
     if (error) reset();
-    setSelectedIds(ids);
+    setChanges(getSelectionChanges(coViewerIds, ids));
   };
 
   const saveGroup = (): void =>
@@ -72,6 +80,9 @@ export function WatchGroupForm({ item, group, onDone }: WatchGroupFormProps): Re
             selectedPeople.some((person) => !person.isHouseholdMember) && (
               <Text variant="meta">Friends need Watch Together on with everyone in the group.</Text>
             )}
+          {coViewerIds.length > 1 && !coViewerIds.some((id) => selectedIds.includes(id)) && (
+            <Text variant="meta">You leave this group, and it goes on without you.</Text>
+          )}
           <SheetFooter>
             <ErrorText
               message={

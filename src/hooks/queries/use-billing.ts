@@ -5,7 +5,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
+import { useStore } from 'zustand';
 
+import { ApiError, isTransientError } from '@/lib/api/api-error';
 import {
   type BillingPeriod,
   getSubscription,
@@ -13,6 +15,8 @@ import {
   type Subscription,
 } from '@/lib/api/generated';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
+import type { Mutation } from '@/lib/offline/mutations';
+import type { PendingPurchase } from '@/lib/session/user-store';
 import { setServerUser } from '@/lib/session/user-sync';
 import type { BillingPlan } from '@/services/billing-gateway';
 
@@ -42,9 +46,14 @@ export function useSubscription(): UseQueryResult<Subscription> {
   });
 }
 
-export function useCheckout(): Checkout {
+export function usePendingPurchase(): PendingPurchase | null {
+  return useStore(useSession().userStore, (state) => state.pendingPurchase);
+}
+
+/** A receipt stays pending, with `refusedMutations`, until the server has accepted or refused it. */
+export function useCheckout(refusedMutations: Mutation[]): Checkout {
   const session = useSession();
-  const { client } = session;
+  const { client, userStore } = session;
   const { billingGateway } = useServices();
   return useMutation({
     mutationFn: async (request) => {
@@ -53,21 +62,28 @@ export function useCheckout(): Checkout {
         : billingGateway.purchase(request));
       if (receipt === null) return false;
 
+      userStore.setState({ pendingPurchase: { refusedMutations } });
       const { data: user } = await redeemReceipt({ client, body: { receipt }, throwOnError: true });
       await setServerUser(session, user);
       return user.plan === 'paid';
     },
+    onSettled: (isUnlocked, error) => {
+      const isRefused = error instanceof ApiError && !isTransientError(error);
+      if (isUnlocked === false || isRefused) userStore.setState({ pendingPurchase: null });
+    },
   });
 }
 
-/** Calls `listener` when the plan changes from free to paid. */
-export function useUpgradeListener(listener: () => void): void {
+/** Calls `listener` when the plan changes from free to paid, with the purchase that was pending. */
+export function useUpgradeListener(listener: (purchase: PendingPurchase | null) => void): void {
   const { userStore } = useSession();
   const onUpgrade = useEffectEvent(listener);
   useEffect(
     () =>
       userStore.subscribe(({ serverUser }, previousState) => {
-        if (serverUser.plan === 'paid' && previousState.serverUser.plan === 'free') onUpgrade();
+        if (serverUser.plan === 'paid' && previousState.serverUser.plan === 'free') {
+          onUpgrade(previousState.pendingPurchase);
+        }
       }),
     [userStore],
   );

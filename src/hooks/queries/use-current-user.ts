@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
 import { type CurrentUser, updateCurrentUser, type UserUpdate } from '@/lib/api/generated';
 import { selectCurrentUser, updatePreferences } from '@/lib/session/user-store';
@@ -10,7 +10,8 @@ import { useSession } from '@/hooks/use-session';
 
 /** Returns the signed-in user, with the preference changes that are still pending applied. */
 export function useCurrentUser(): CurrentUser {
-  return useStore(useSession().userStore, useShallow(selectCurrentUser));
+  const state = useStore(useSession().userStore);
+  return useMemo(() => selectCurrentUser(state), [state]);
 }
 
 /** Returns a function that changes preferences at once, also offline. */

@@ -1,6 +1,5 @@
 import {
   useInfiniteQuery,
-  useMutation,
   useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
@@ -15,19 +14,13 @@ import {
   getFriendList,
   getItemFriends,
   listFriends,
-  updateFriendSettings,
   type Category,
   type Friend,
   type FriendListPage,
-  type FriendSettings,
-  type FriendSettingsUpdate,
   type ItemFriends,
 } from '@/lib/api/generated';
-import { getErrorMessage } from '@/lib/api/error-messages';
-import { invalidateQueryKeys } from '@/lib/api/invalidation';
-import { CO_VIEWER_QUERY_KEYS, FRIENDSHIP_QUERY_KEYS, QUERY_KEYS } from '@/lib/api/query-keys';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { removePersonFromCache } from '@/lib/friends/purge-person';
-import { showErrorToast } from '@/lib/toast';
 
 import { useApiClient, useSession } from '@/hooks/use-session';
 
@@ -91,35 +84,6 @@ export function useFriend(friendId: string): FriendState {
   const cachedFriends = queryClient.getQueryData<Friend[]>(QUERY_KEYS.friends);
   const friend = data ?? cachedFriends?.find(({ id }) => id === friendId);
   return { friend, isFriendshipEnded, refetch: () => queryClient.invalidateQueries({ queryKey }) };
-}
-
-interface FriendSettingsControl {
-  /** Includes the updates that are still being sent. */
-  settings: FriendSettings;
-  updateSettings: (update: FriendSettingsUpdate) => void;
-}
-
-/** A failed update is reverted and shown in a toast, because its sheet may have closed. */
-export function useFriendSettings({ id, outgoingSettings }: Friend): FriendSettingsControl {
-  const { client, queryClient } = useSession();
-  const { mutate, isPending, variables } = useMutation({
-    mutationFn: async (body: FriendSettingsUpdate) =>
-      (await updateFriendSettings({ client, path: { id }, body, throwOnError: true })).data,
-    // Mutations with one scope run in order.
-    scope: { id: `friend-settings:${id}` },
-    onSuccess: (friend) => {
-      queryClient.setQueryData([...QUERY_KEYS.friend, id], friend);
-      // Withdrawing consent ends the viewing groups with that friend.
-      void invalidateQueryKeys(queryClient, [...FRIENDSHIP_QUERY_KEYS, ...CO_VIEWER_QUERY_KEYS]);
-    },
-    onError: (error) => showErrorToast(`Not saved. ${getErrorMessage(error)}`),
-  });
-  const pendingUpdate = isPending ? variables : {};
-
-  return {
-    settings: { ...outgoingSettings, ...pendingUpdate },
-    updateSettings: (update) => mutate({ ...pendingUpdate, ...update }),
-  };
 }
 
 /** Without `category`, the server selects the first one that has a visible follow. */

@@ -12,16 +12,16 @@ import { ignoreNotFound } from '@/lib/api/api-error';
 import {
   cancelInvite,
   createInvite,
-  listFriends,
+  getInviteStatus,
   listInvites,
   type CreatedInvite,
   type CreateInviteData,
-  type Friend,
+  type InviteStatus,
   type PendingInvite,
 } from '@/lib/api/generated';
 import { invalidateQueryKeys } from '@/lib/api/invalidation';
 import { FRIENDSHIP_QUERY_KEYS, QUERY_KEYS } from '@/lib/api/query-keys';
-import { createLinkToken } from '@/lib/friends/link-token';
+import { createLinkSender } from '@/lib/friends/link-token';
 
 import { useApiClient, useSession } from '@/hooks/use-session';
 
@@ -42,35 +42,13 @@ export function usePendingInvites(): UseQueryResult<PendingInvite[]> {
   return useQuery(getInvitesQuery(useApiClient()));
 }
 
-interface InviteStatus {
-  isPending: boolean;
-  /** A friend added while the invite was polled. Withdrawal and expiry close it without one. */
-  newFriend?: Friend;
-}
-
-async function fetchInviteStatus(
-  client: ApiClient,
-  inviteId: string,
-  previousFriends: Friend[] | undefined,
-  signal: AbortSignal,
-): Promise<InviteStatus> {
-  const request = { client, signal, throwOnError: true } as const;
-  const { invites } = (await listInvites(request)).data;
-  if (invites.some(({ id }) => id === inviteId)) return { isPending: true };
-  if (!previousFriends) return { isPending: false };
-
-  const previousIds = new Set(previousFriends.map(({ id }) => id));
-  const { friends } = (await listFriends(request)).data;
-  return { isPending: false, newFriend: friends.find(({ id }) => !previousIds.has(id)) };
-}
-
 /** Polls while the invite `inviteId` is pending, then refetches the data that a new friend changes. */
 export function useInviteStatus(inviteId: string): InviteStatus {
   const { client, queryClient } = useSession();
-  const [previousFriends] = useState(() => queryClient.getQueryData<Friend[]>(QUERY_KEYS.friends));
-  const { data: status = { isPending: true } } = useQuery({
+  const { data: status = { isPending: true, friend: null } } = useQuery({
     queryKey: [...QUERY_KEYS.inviteStatus, inviteId],
-    queryFn: ({ signal }) => fetchInviteStatus(client, inviteId, previousFriends, signal),
+    queryFn: async ({ signal }) =>
+      (await getInviteStatus({ client, signal, path: { id: inviteId }, throwOnError: true })).data,
     refetchInterval: ({ state }) => state.data?.isPending !== false && POLL_INTERVAL_MS,
     meta: { isPersisted: false },
   });
@@ -84,11 +62,13 @@ export function useInviteStatus(inviteId: string): InviteStatus {
 
 export function useCreateInvite(): UseMutationResult<CreatedInvite, Error, InviteOptions> {
   const { client, queryClient } = useSession();
+  const [sendInvite] = useState(() =>
+    createLinkSender<InviteOptions, CreatedInvite>(
+      async (body) => (await createInvite({ client, body, throwOnError: true })).data,
+    ),
+  );
   return useMutation({
-    mutationFn: async (options) => {
-      const body = { ...options, token: await createLinkToken() };
-      return (await createInvite({ client, body, throwOnError: true })).data;
-    },
+    mutationFn: sendInvite,
     // The URL holds the token, so it stays out of the stored cache.
     onSuccess: ({ url: _url, ...invite }) => {
       queryClient.setQueryData<PendingInvite[]>(QUERY_KEYS.invites, (invites = []) => [

@@ -5,6 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import {
   createShareLink,
@@ -15,7 +16,8 @@ import {
   type ShareLink,
 } from '@/lib/api/generated';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
-import { createLinkToken } from '@/lib/friends/link-token';
+import type { SelectionChanges } from '@/lib/collections';
+import { createLinkSender } from '@/lib/friends/link-token';
 import { showToast } from '@/lib/toast';
 
 import { useApiClient } from '@/hooks/use-session';
@@ -51,17 +53,19 @@ function useShareLinkMutation<Variables>(
 
 export function useCreateShareLink(): ShareLinkMutation<Category[]> {
   const client = useApiClient();
-  return useShareLinkMutation(async (categories) => {
-    const body = { categories, token: await createLinkToken() };
-    return (await createShareLink({ client, body, throwOnError: true })).data;
-  });
+  const [sendLink] = useState(() =>
+    createLinkSender<{ categories: Category[] }, ShareLink>(
+      async (body) => (await createShareLink({ client, body, throwOnError: true })).data,
+    ),
+  );
+  return useShareLinkMutation((categories) => sendLink({ categories }));
 }
 
-export function useUpdateShareLink(): ShareLinkMutation<Category[]> {
+export function useUpdateShareLink(): ShareLinkMutation<SelectionChanges<Category>> {
   const client = useApiClient();
   return useShareLinkMutation(
-    async (categories) =>
-      (await updateShareLink({ client, body: { categories }, throwOnError: true })).data,
+    async (categoryChanges) =>
+      (await updateShareLink({ client, body: { categoryChanges }, throwOnError: true })).data,
   );
 }
 

@@ -1,19 +1,54 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+  skipToken,
+  useMutation,
+  useQuery,
+  type QueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { getErrorMessage } from '@/lib/api/error-messages';
-import { createSignInLink } from '@/lib/api/generated';
+import { createSignInLink, previewInviteSignedOut, type InvitePreview } from '@/lib/api/generated';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
 import type { SignInLink } from '@/lib/runtime/link-inbox';
 import { createQueryClient } from '@/lib/session/query-client';
 import { showErrorToast } from '@/lib/toast';
 
 import { useRuntime } from '@/hooks/use-runtime';
 
-/** Emails a sign-in link. It has its own query client, because there is no session yet. */
+/** The signed-out screens have no session, and so no query client from one. */
+function useSignedOutQueryClient(): QueryClient {
+  const { errorReporter } = useRuntime().services;
+  const [queryClient] = useState(() => createQueryClient(errorReporter));
+  return queryClient;
+}
+
+/** Checks the invite that waits for sign-in. Returns null without one. */
+export function useSignedOutInvite(): UseQueryResult<InvitePreview> | null {
+  const { linkInbox, publicClient: client } = useRuntime();
+  const link = useStore(linkInbox.store, (state) => state.inviteLink);
+  const preview = useQuery(
+    {
+      queryKey: [...QUERY_KEYS.invitePreview, link],
+      queryFn: link
+        ? async ({ signal }) => {
+            const query = { token: link.token };
+            return (await previewInviteSignedOut({ client, signal, query, throwOnError: true }))
+              .data;
+          }
+        : skipToken,
+      networkMode: 'always',
+    },
+    useSignedOutQueryClient(),
+  );
+  return link && preview;
+}
+
 export function useSendSignInLink(): UseMutationResult<unknown, Error, string> {
-  const { publicClient, services } = useRuntime();
-  const [queryClient] = useState(() => createQueryClient(services.errorReporter));
+  const { publicClient } = useRuntime();
+  const queryClient = useSignedOutQueryClient();
   return useMutation(
     {
       mutationFn: (email) =>

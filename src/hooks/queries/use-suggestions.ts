@@ -5,6 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { ignoreNotFound } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import {
   getSuggestions,
@@ -49,7 +50,12 @@ export function useDismissRecommendation(): UseMutationResult<void, Error, Recom
   const { client, queryClient } = useSession();
 
   async function setDismissed(id: string, isDismissed: boolean): Promise<void> {
-    await updateRecommendation({ client, path: { id }, body: { isDismissed }, throwOnError: true });
+    await updateRecommendation({
+      client,
+      path: { id },
+      body: { isDismissed },
+      throwOnError: true,
+    }).catch(ignoreNotFound);
     await invalidateQueryKeys(queryClient, [
       QUERY_KEYS.feed,
       QUERY_KEYS.feedUnseenCount,

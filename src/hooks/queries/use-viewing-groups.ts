@@ -4,12 +4,14 @@ import { ignoreNotFound } from '@/lib/api/api-error';
 import {
   acceptReadingInvitation,
   deleteReadingInvitation,
+  getEarlierMarks,
   getReadingOverview,
   getViewingGroup,
   leaveViewingGroup,
   sendReadingInvitations,
   setWatchGroup,
   updateFriendSettings,
+  type EarlierMarks,
   type ReadingOverview,
   type ViewingGroup,
 } from '@/lib/api/generated';
@@ -30,9 +32,28 @@ export function useViewingGroup(itemId: string): UseQueryResult<ViewingGroup> {
   });
 }
 
-export function useSetWatchGroup(itemId: string): GroupMutation<string[]> {
+/** A change of `coViewerIds` starts a new query. */
+export function useEarlierMarks(
+  itemId: string,
+  coViewerIds: string[],
+): UseQueryResult<EarlierMarks> {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: [...QUERY_KEYS.earlierMarks, itemId, coViewerIds],
+    queryFn: async ({ signal }) =>
+      (await getEarlierMarks({ client, signal, path: { id: itemId }, throwOnError: true })).data,
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
+}
+
+/** `previousMemberIds` are the members that the form shows. */
+export function useSetWatchGroup(
+  itemId: string,
+  previousMemberIds: string[],
+): GroupMutation<string[]> {
   return useGroupMutation((options, memberIds) =>
-    setWatchGroup({ ...options, path: { id: itemId }, body: { memberIds } }),
+    setWatchGroup({ ...options, path: { id: itemId }, body: { memberIds, previousMemberIds } }),
   );
 }
 

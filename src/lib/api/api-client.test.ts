@@ -1,11 +1,13 @@
-import { getAdapter } from 'axios';
+import { AxiosError, getAdapter } from 'axios';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
 import { createApiClient } from './api-client';
 import { isTransientError } from './api-error';
 import { getErrorMessage } from './error-messages';
-import { getCurrentUser } from './generated';
+import { blockUser, getCurrentUser, leaveHousehold, unblockUser } from './generated';
+
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 /** Returns what a request throws when the server answers it with `handleRequest`. */
 async function getRequestError(handleRequest, requestOptions = {}) {
@@ -65,4 +67,39 @@ it('reports a dropped connection', async () => {
   const error = await getRequestError((response) => response.destroy());
 
   expect(error).toMatchObject({ code: 'network_error', status: null });
+});
+
+describe('the idempotency key of a repeated write', () => {
+  /** Sends each of `operations`, of which the first gets no response, and returns their keys. */
+  async function listKeys(operations) {
+    const keys = [];
+    const httpAdapter = async (config) => {
+      keys.push(config.headers.get('Idempotency-Key'));
+      if (keys.length === 1) throw new AxiosError('lost response', AxiosError.ERR_NETWORK, config);
+      return { status: 204, headers: {}, config };
+    };
+    const client = createApiClient({ serverUrl: 'https://morrow.test', httpAdapter });
+    for (const operation of operations) {
+      await operation({ client, path: { id: 'priya' }, throwOnError: false });
+    }
+    return keys;
+  }
+
+  it('stays the same until the server has answered', async () => {
+    const [first, , retry, next] = await listKeys([
+      blockUser,
+      leaveHousehold,
+      blockUser,
+      blockUser,
+    ]);
+
+    expect(retry).toBe(first);
+    expect(next).not.toBe(first);
+  });
+
+  it('changes after another write to the same resource', async () => {
+    const [first, , repeat] = await listKeys([blockUser, unblockUser, blockUser]);
+
+    expect(repeat).not.toBe(first);
+  });
 });

@@ -41,6 +41,13 @@ export function ignoreNotFound(error: unknown): void {
   if (!hasErrorCode(error, 'not_found')) throw error;
 }
 
+/** Returns whether the server's answer is missing, so that it may have applied the request. */
+export function isOutcomeUnknown(error: unknown): boolean {
+  return (
+    error instanceof ApiError && (error.status === null || error.code === 'unexpected_response')
+  );
+}
+
 /** Returns whether the same request may succeed later: no response, 401, 408, 429 or 5xx. */
 export function isTransientError(error: unknown): boolean {
   if (!(error instanceof ApiError)) return false;

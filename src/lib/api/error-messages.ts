@@ -1,4 +1,4 @@
-import { ApiError, type ApiErrorCode } from './api-error';
+import { ApiError, isOutcomeUnknown, type ApiErrorCode } from './api-error';
 
 const GENERAL_MESSAGE = 'Something went wrong. Try again in a moment.';
 
@@ -11,6 +11,7 @@ const ERROR_MESSAGES: ErrorMessages = {
   invalid_request: 'That could not be saved. Check what you entered.',
   forbidden: 'You don’t have access to this.',
   not_found: 'This is no longer available.',
+  stale_value: 'It was just changed elsewhere. Check it and try again.',
   payload_too_large: 'That is too long. Shorten it and try again.',
   rate_limited: 'Too many attempts. Try again later.',
 
@@ -39,6 +40,7 @@ const ERROR_MESSAGES: ErrorMessages = {
   link_unsupported: 'Morrow can’t read this link. Type the title instead.',
   search_rate_limited: 'You have searched a lot in the last minute. Wait a moment, then try again.',
   search_unavailable: 'Search unavailable',
+  event_location_exists: 'You have already saved this place.',
   event_location_limit_reached: 'You have used all your places. Remove one to add another.',
 
   invite_invalid: 'Invite no longer valid',
@@ -52,4 +54,15 @@ const ERROR_MESSAGES: ErrorMessages = {
 export function getErrorMessage(error: unknown, overrides: ErrorMessages = {}): string {
   if (!(error instanceof ApiError)) return GENERAL_MESSAGE;
   return overrides[error.code] ?? ERROR_MESSAGES[error.code] ?? GENERAL_MESSAGE;
+}
+
+/** Starts with `refusalText` only if the server refused the write or it was attempted offline. */
+export function getWriteErrorMessage(
+  error: unknown,
+  wasOnline: boolean,
+  refusalText: string,
+  overrides?: ErrorMessages,
+): string {
+  const isUnconfirmed = isOutcomeUnknown(error) && wasOnline;
+  return `${isUnconfirmed ? 'This may not have been saved.' : refusalText} ${getErrorMessage(error, overrides)}`;
 }

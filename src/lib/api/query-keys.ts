@@ -20,6 +20,7 @@ export const QUERY_KEYS = {
   /** Invalidating it refreshes the user store. */
   currentUser: ['currentUser'],
   episodeDetails: ['episode-details'],
+  earlierMarks: ['earlier-marks'],
   eventLocations: ['event-locations'],
   feed: ['feed'],
   feedUnseenCount: ['feed-unseen-count'],

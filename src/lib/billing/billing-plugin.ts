@@ -18,6 +18,16 @@ export async function synchronizeEntitlement({
   await queryClient.invalidateQueries({ queryKey: QUERY_KEYS.subscription });
 }
 
+/** Queues the follows that waited for a purchase, once the account has the paid plan. */
+function completePendingPurchase({ mutationQueue, services, userStore }: Session): void {
+  const { serverUser, pendingPurchase } = userStore.getState();
+  if (!pendingPurchase || serverUser.plan !== 'paid') return;
+  userStore.setState({ pendingPurchase: null });
+  for (const mutation of pendingPurchase.refusedMutations) {
+    mutationQueue.enqueue(mutation).catch(services.errorReporter.reportError);
+  }
+}
+
 export const billingPlugin: SessionPlugin = {
   start(session) {
     function requestSync(isActive: boolean): void {
@@ -31,6 +41,7 @@ export const billingPlugin: SessionPlugin = {
     const stopFunctions = [
       focusManager.subscribe(requestSync),
       onlineManager.subscribe(requestSync),
+      session.userStore.subscribe(() => completePendingPurchase(session)),
       session.userStore.subscribe(({ serverUser }, previousState) => {
         if (serverUser.plan !== previousState.serverUser.plan) {
           void session.queryClient.invalidateQueries();

@@ -1,7 +1,7 @@
-import type { GroupMember, Household, Person } from '@/lib/api/generated';
+import type { EarlierMarks, GroupMember, Household, Person } from '@/lib/api/generated';
 
 import { formatShortName } from './friends';
-import { formatList } from './text';
+import { formatCount, formatList } from './text';
 
 const MAX_NAME_COUNT = 3;
 
@@ -40,4 +40,11 @@ export function formatReadingProgress(members: GroupMember[]): string {
   if (finishedCount === 0) return 'Nobody has finished yet';
   if (finishedCount === members.length) return 'Everyone has finished';
   return `${finishedCount} of ${members.length} finished`;
+}
+
+/** Returns "Sam has already seen 4 more episodes", or "… already seen it" for a movie. */
+export function formatEarlierMarks({ coViewers, episodeIds }: EarlierMarks): string {
+  const verb = coViewers.length === 1 ? 'has' : 'have';
+  const subject = episodeIds.length === 0 ? 'it' : formatCount(episodeIds.length, 'more episode');
+  return `${formatNames(coViewers)} ${verb} already seen ${subject}`;
 }

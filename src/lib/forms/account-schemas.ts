@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-import { MAX_DISPLAY_NAME_LENGTH, MAX_EMAIL_LENGTH } from '@/lib/api/generated/constants.gen';
+import {
+  MAX_DISPLAY_NAME_LENGTH,
+  MAX_EMAIL_LENGTH,
+  VISIBLE_CHARACTER_PATTERN,
+} from '@/lib/api/generated/constants.gen';
 
 const INVALID_EMAIL_MESSAGE = 'Enter an email address, like name@example.com.';
 
@@ -15,5 +19,5 @@ export const emailSchema = z
 export const displayNameSchema = z
   .string()
   .trim()
-  .min(1, 'Enter your name.')
+  .regex(new RegExp(VISIBLE_CHARACTER_PATTERN, 'u'), 'Enter your name.')
   .max(MAX_DISPLAY_NAME_LENGTH, `Use ${MAX_DISPLAY_NAME_LENGTH} characters or fewer.`);

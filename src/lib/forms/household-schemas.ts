@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-import { JOIN_CODE_LENGTH, MAX_HOUSEHOLD_NAME_LENGTH } from '@/lib/api/generated/constants.gen';
+import {
+  JOIN_CODE_LENGTH,
+  MAX_HOUSEHOLD_NAME_LENGTH,
+  VISIBLE_CHARACTER_PATTERN,
+} from '@/lib/api/generated/constants.gen';
 
 // Chat apps copy a whole message, so the text that `useJoinCodeSharing` sends may be pasted.
 const MESSAGE_PREFIX_PATTERN = /^.*enter the code /;
@@ -9,7 +13,7 @@ export const householdNameFormSchema = z.object({
   name: z
     .string()
     .trim()
-    .min(1, 'Enter a name for your household.')
+    .regex(new RegExp(VISIBLE_CHARACTER_PATTERN, 'u'), 'Enter a name for your household.')
     .max(MAX_HOUSEHOLD_NAME_LENGTH, `Use ${MAX_HOUSEHOLD_NAME_LENGTH} characters or fewer.`),
 });
 

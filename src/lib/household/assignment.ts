@@ -1,13 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { ApiClient } from '@/lib/api/api-client';
-import {
-  deleteWatchGroup,
-  restoreWatchGroup,
-  setWatchGroup,
-  type Household,
-  type ItemLabel,
-} from '@/lib/api/generated';
+import type { Household, ItemLabel } from '@/lib/api/generated';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
 
 import { getHouseholdItemsQueryKey, getMemberSetKey, type HouseholdItemData } from './queries';
@@ -19,21 +12,10 @@ export interface Assignment {
   item: ItemLabel;
   previousMemberIds: string[];
   memberIds: string[];
-  isUndo?: boolean;
 }
 
 export function invertAssignment({ item, previousMemberIds, memberIds }: Assignment): Assignment {
-  return { item, previousMemberIds: memberIds, memberIds: previousMemberIds, isUndo: true };
-}
-
-export function sendAssignment(
-  client: ApiClient,
-  { item, memberIds, isUndo }: Assignment,
-): Promise<unknown> {
-  const request = { client, path: { id: item.id }, throwOnError: true };
-  if (isUndo) return restoreWatchGroup({ ...request, body: { memberIds } });
-  if (memberIds.length === 0) return deleteWatchGroup(request);
-  return setWatchGroup({ ...request, body: { memberIds } });
+  return { item, previousMemberIds: memberIds, memberIds: previousMemberIds };
 }
 
 /** Prepends `item` to (`countChange` 1), or removes it from (-1), the cached items of `memberIds`. */

@@ -14,6 +14,14 @@ interface SchemaUpgrade {
 }
 
 const SCHEMA_UPGRADES: Record<string, SchemaUpgrade> = {
+  Friend: {
+    keys: ['outgoingSettings'],
+    getDefaults: () => ({ isHouseholdMember: false }),
+  },
+  Household: {
+    keys: ['joinCode', 'memberSets'],
+    getDefaults: () => ({ blockedMembers: [], unfollowedItems: [] }),
+  },
   ItemLabel: {
     keys: ['category', 'title', 'coverUrl'],
     getDefaults: () => ({ backdropUrl: null }),

@@ -1,6 +1,6 @@
 import { MutationCache, partialMatchKey, QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { ApiError, hasErrorCode } from '@/lib/api/api-error';
+import { ApiError, hasErrorCode, isOutcomeUnknown } from '@/lib/api/api-error';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
 import type { ErrorReporter } from '@/services/error-reporter';
 
@@ -11,9 +11,14 @@ export function createQueryClient(errorReporter: ErrorReporter): QueryClient {
     if (!(error instanceof ApiError)) errorReporter.reportError(error);
   }
 
-  return new QueryClient({
+  function handleMutationError(error: Error): void {
+    reportUnexpectedError(error);
+    if (isOutcomeUnknown(error)) void queryClient.invalidateQueries();
+  }
+
+  const queryClient = new QueryClient({
     queryCache: new QueryCache({ onError: reportUnexpectedError }),
-    mutationCache: new MutationCache({ onError: reportUnexpectedError }),
+    mutationCache: new MutationCache({ onError: handleMutationError }),
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,
@@ -29,4 +34,5 @@ export function createQueryClient(errorReporter: ErrorReporter): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
+  return queryClient;
 }

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 
 import { returnToForeground } from '../../../test/support/device';
 import { createItem, createShow } from '../../../test/support/factories/catalog';
@@ -127,7 +128,40 @@ describe('friend settings', () => {
     await pressControl('checkbox', 'Games');
     resumeRequests();
 
-    await app.api.waitForRequest('PATCH /friends/priya', { categories: ['music', 'game'] });
+    await app.api.waitForRequest('PATCH /friends/priya', {
+      categoryChanges: { music: true, game: true },
+    });
+  });
+
+  it('sends only the changed category, and shows it as saved after a lost response', async () => {
+    const outgoingSettings = createFriendSettings({ categories: ['book'] });
+    await renderFriendSettings({ ...FRIEND, outgoingSettings });
+    const savedFriend = {
+      ...FRIEND,
+      outgoingSettings: createFriendSettings({ categories: ['tv'] }),
+    };
+    app.api.setResponses({
+      'PATCH /friends/priya': () => {
+        app.api.setResponses(createFriendResponses(savedFriend, [BOOK]));
+        throw new AxiosError('lost response', AxiosError.ERR_NETWORK);
+      },
+    });
+
+    await pressControl('checkbox', 'TV');
+
+    await findCheckbox('Books', false);
+    await waitForSync(app);
+    expect(app.api.listRequests('PATCH /friends/priya')[0].body).toEqual({
+      categoryChanges: { tv: true },
+    });
+    expect(await findCheckbox('TV', true)).toBeOnTheScreen();
+    expect(screen.queryByText(/saved/)).toBeNull();
+  });
+
+  it('says that a household member also sees shows and movies', async () => {
+    await renderFriendSettings({ ...FRIEND, isHouseholdMember: true });
+
+    expect(await screen.findByText(/also see your shows and movies/)).toBeOnTheScreen();
   });
 
   it('reverts a change that could not be saved', async () => {

@@ -131,6 +131,7 @@ describe('a displayed QR code', () => {
   beforeEach(async () => {
     await renderFriends();
     await screen.findByText('Invite your first friend');
+    app.api.setResponses({ 'GET /invites/{id}': { isPending: true, friend: null } });
     fireTimer = recordTimers('setInterval');
     await pressButton('Show QR');
     await pressButton('Show my code');
@@ -150,8 +151,8 @@ describe('a displayed QR code', () => {
 
   it('closes with the new friend once it is used', async () => {
     app.api.setResponses({
-      'GET /invites': { invites: [] },
-      'GET /friends': { friends: [FRIEND] },
+      'GET /invites/{id}': { isPending: false, friend: FRIEND },
+      'GET /friends': { friends: [createFriend('Ada'), FRIEND] },
     });
 
     fireTimer(POLL_INTERVAL_MS);
@@ -161,7 +162,7 @@ describe('a displayed QR code', () => {
   });
 
   it('closes as invalid once another device cancels it', async () => {
-    app.api.setResponses({ 'GET /invites': { invites: [] } });
+    app.api.setResponses({ 'GET /invites/{id}': { isPending: false, friend: null } });
 
     fireTimer(POLL_INTERVAL_MS);
 

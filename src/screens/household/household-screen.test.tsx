@@ -117,6 +117,40 @@ describe('Who Watches?', () => {
     expect(await findButton('Everyone, No titles yet')).toBeOnTheScreen();
   });
 
+  it('undoes an assignment by its mutationId', async () => {
+    app.api.setResponsesAfter('POST /mutations/{id}/undo', UNASSIGNED_RESPONSES);
+    await renderHousehold(UNASSIGNED_RESPONSES);
+    await assignByTap();
+
+    await pressButton('Undo');
+
+    const [{ body }] = app.api.listRequests(ASSIGN_OPERATION);
+    await app.api.waitForRequest(`POST /mutations/${body.mutationId}/undo`);
+    expect(await findButton('Everyone, No titles yet')).toBeOnTheScreen();
+  });
+
+  it('refreshes after a stale assignment is refused', async () => {
+    await renderHousehold(UNASSIGNED_RESPONSES);
+    await findButton(TITLE);
+    app.api.setResponses(ROBIN_RESPONSES);
+    app.requests.fail('PUT /items', { status: 409, code: 'stale_value' });
+
+    await assignByTap();
+
+    await screen.findByText(/was not moved. It was just changed elsewhere/);
+    expect(await findButton('Just Robin, 1 title')).toBeOnTheScreen();
+  });
+
+  it('lets the user watch another member’s title on their own', async () => {
+    await renderHousehold(ROBIN_RESPONSES);
+
+    await pressButton('Just Robin, 1 title');
+    await pressButton(`Move ${TITLE}`);
+    await pressButton('Watch it on my own too');
+
+    await app.api.waitForRequest(ASSIGN_OPERATION, { memberIds: ['alex'], previousMemberIds: [] });
+  });
+
   it('selects all members with Everyone', async () => {
     await renderHousehold(createHouseholdResponses(createHousehold([ALEX, ROBIN, SAM]), [SHOW]));
 
@@ -139,7 +173,7 @@ describe('Who Watches?', () => {
   });
 
   it('unassigns an item from its group’s screen', async () => {
-    app.api.setResponsesAfter('DELETE /items/{id}/viewing-group', UNASSIGNED_RESPONSES);
+    app.api.setResponsesAfter(ASSIGN_OPERATION, UNASSIGNED_RESPONSES);
     await renderHousehold(EVERYONE_RESPONSES);
 
     await pressButton('Everyone, 1 title');
@@ -147,7 +181,10 @@ describe('Who Watches?', () => {
     await pressButton('Return to Still to Decide');
 
     await screen.findByText(`${TITLE} moved to Still to Decide`);
-    await app.api.waitForRequest('DELETE /items/night-desk/viewing-group');
+    await app.api.waitForRequest(ASSIGN_OPERATION, {
+      memberIds: [],
+      previousMemberIds: ['alex', 'robin'],
+    });
   });
 
   it('does not let a non-member take anyone out of a group', async () => {
@@ -159,6 +196,28 @@ describe('Who Watches?', () => {
     expect(await screen.findByRole('checkbox', { name: 'Robin' })).toBeDisabled();
     expect(screen.queryByText('Return to Still to Decide')).toBeNull();
   });
+});
+
+it('offers to leave when the only other member is blocked', async () => {
+  app.api.setResponsesAfter('DELETE /household/membership', {
+    'GET /household': { household: null },
+  });
+  await renderHousehold(
+    createHouseholdResponses(createHousehold([ALEX], { blockedMembers: [ROBIN] })),
+  );
+  await screen.findByText('You blocked Robin');
+  expect(screen.queryByText('Only you so far')).toBeNull();
+
+  await pressButton('Leave it');
+  await pressButton('Leave');
+
+  expect(await findButton('Create a household')).toBeOnTheScreen();
+});
+
+it('names a shared title that the follow limit kept off the list', async () => {
+  await renderHousehold(createHouseholdResponses({ ...HOUSEHOLD, unfollowedItems: [SHOW] }));
+
+  expect(await screen.findByText(`Not on your list: ${TITLE}`)).toBeOnTheScreen();
 });
 
 it('opens from a family alert about several items', async () => {

@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { JoinCodeSection } from '@/components/household/join-code-section';
 import { MemberRow } from '@/components/household/member-row';
 import { RenameRow } from '@/components/household/rename-row';
+import { useLeaveConfirmation } from '@/components/household/use-leave-confirmation';
 import { SyncBanner } from '@/components/offline/sync-banner';
 import { ConfirmActionRow } from '@/components/ui/confirm-action-row';
 import { RowGroup } from '@/components/ui/panel';
@@ -11,18 +12,10 @@ import { RowGroupSkeleton } from '@/components/ui/row-group-placeholder';
 import { ScrollScreen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionHeader } from '@/components/ui/section-header';
-import { useHousehold, useLeaveHousehold } from '@/hooks/queries/use-household';
+import { useHousehold } from '@/hooks/queries/use-household';
 import { useSession } from '@/hooks/use-session';
 import type { Household } from '@/lib/api/generated';
 import type { RootScreenProps } from '@/navigation/types';
-
-function describeLeaving({ members }: Household, isOwner: boolean): string {
-  const retainedData = 'You keep your list and what you have watched.';
-  if (members.length === 1)
-    return `A household is deleted when its last member leaves. ${retainedData}`;
-  const ownership = isOwner ? ' The member who has been here longest becomes the owner.' : '';
-  return `You stop sharing shows and movies with this household. ${retainedData}${ownership}`;
-}
 
 interface HouseholdSettingsProps {
   household: Household;
@@ -30,7 +23,7 @@ interface HouseholdSettingsProps {
 
 function HouseholdSettings({ household }: HouseholdSettingsProps): ReactElement {
   const { userId } = useSession();
-  const leaveHousehold = useLeaveHousehold();
+  const leaveConfirmation = useLeaveConfirmation(household);
   const isOwner = household.members.some((member) => member.id === userId && member.isOwner);
 
   return (
@@ -47,15 +40,7 @@ function HouseholdSettings({ household }: HouseholdSettingsProps): ReactElement 
       </RowGroup>
       <JoinCodeSection household={household} isOwner={isOwner} />
       <RowGroup marginTop="xl">
-        <ConfirmActionRow
-          icon="signOut"
-          label="Leave household"
-          title="Leave this household?"
-          description={describeLeaving(household, isOwner)}
-          confirmLabel="Leave"
-          isDestructive
-          mutation={leaveHousehold}
-        />
+        <ConfirmActionRow icon="signOut" label="Leave household" {...leaveConfirmation} />
       </RowGroup>
     </>
   );

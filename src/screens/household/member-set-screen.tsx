@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 
+import { AssignmentOffer } from '@/components/household/assignment-offer';
 import { AssignmentSheet } from '@/components/household/assignment-sheet';
 import { HouseholdPlaceholder } from '@/components/household/household-placeholder';
 import { CategoryBadge } from '@/components/items/category-badge';
@@ -67,7 +68,14 @@ function MemberSetItems({ household, memberIds }: MemberSetItemsProps): ReactEle
         sections={[{ key: 'items', items: query.data?.items ?? [] }]}
         getKey={(item) => item.id}
         renderItem={renderItem}
-        header={query.data && <SyncBanner error={query.error} marginBottom="sm" />}
+        header={
+          query.data && (
+            <>
+              <SyncBanner error={query.error} marginBottom="sm" />
+              <AssignmentOffer marginBottom="sm" />
+            </>
+          )
+        }
         empty={
           query.data ? (
             <EmptyState

@@ -1,11 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { createFollowMutation } from '@/lib/offline/mutations/follow';
 import { UnavailableBillingGateway } from '@/services/device/unavailable-billing-gateway';
 
+import { getSession } from '../../../test/support/alerts';
 import { returnToForeground } from '../../../test/support/device';
 import { createSubscription, PAID_USER_FIELDS } from '../../../test/support/factories/accounts';
+import { createItem } from '../../../test/support/factories/catalog';
 import { pressButton, pressControl } from '../../../test/support/interactions';
+import { createItemResponses } from '../../../test/support/item-responses';
 import { setUpScreens } from '../../../test/support/screen-harness';
+import { waitForSync } from '../../../test/support/tracking-screens';
 
 const SUCCESS_TITLE = 'Welcome to Morrow Plus';
 
@@ -63,6 +68,30 @@ it('sends an unconfirmed receipt again on foreground', async () => {
   returnToForeground();
 
   expect(await screen.findByText(SUCCESS_TITLE)).toBeOnTheScreen();
+});
+
+it('remembers an unconfirmed purchase and its refused follow when it is opened again', async () => {
+  const book = createItem('How Rivers Think');
+  const purchase = jest.spyOn(app.services.billingGateway, 'purchase');
+  const endLimit = app.requests.fail('PUT /follows', { status: 403, code: 'follow_limit_reached' });
+  const endOutage = app.requests.fail('POST /purchases', { status: 503 });
+  await app.renderScreen('Settings', {
+    responses: { ...createItemResponses([book]), 'POST /purchases': redeemReceipt },
+  });
+  await act(() => getSession(app).mutationQueue.enqueue(createFollowMutation(book, true)));
+  await pressButton('Continue with Annual');
+  await screen.findByText(/You won’t pay twice/);
+  await pressButton('Close');
+  await pressButton(/^Subscription/);
+  endLimit();
+  endOutage();
+
+  await pressButton('Check again');
+
+  expect(await screen.findByText(`You now follow ${book.title}.`)).toBeOnTheScreen();
+  await waitForSync(app);
+  expect(app.api.listRequests(`PUT /follows/item/${book.id}`)).toHaveLength(1);
+  expect(purchase).toHaveBeenCalledTimes(1);
 });
 
 it('restores a purchase', async () => {

@@ -6,7 +6,7 @@ import { type Feature, FeatureList } from '@/components/billing/feature-list';
 import { PaywallLayout } from '@/components/billing/paywall-layout';
 import { SubscriptionPanel } from '@/components/billing/subscription-panel';
 import { Button } from '@/components/ui/button';
-import { useUpgradeListener } from '@/hooks/queries/use-billing';
+import { usePendingPurchase, useUpgradeListener } from '@/hooks/queries/use-billing';
 import { useCurrentUser } from '@/hooks/queries/use-current-user';
 import { useEnqueue } from '@/hooks/use-mutation-queue';
 import { announceMessage } from '@/lib/accessibility';
@@ -30,17 +30,21 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   const user = useCurrentUser();
   const enqueue = useEnqueue();
   const [hasUpgraded, setHasUpgraded] = useState(false);
-  const refusedMutations = route.params?.refusedMutations ?? [];
+  const [earlierMutations] = useState(usePendingPurchase()?.refusedMutations ?? []);
+  const refusedMutations = [...earlierMutations, ...(route.params?.refusedMutations ?? [])];
   const refusedNames = formatList(
     [...new Set(refusedMutations.map(({ title }) => title))],
     MAX_NAME_COUNT,
   );
 
-  useUpgradeListener(() => {
+  useUpgradeListener((purchase) => {
     setHasUpgraded(true);
     playConfirmationHaptic();
     announceMessage(UPGRADE_TITLE);
-    refusedMutations.forEach(enqueue);
+    // `billingPlugin` queues those of a purchase, because this screen may be closed by then.
+    for (const mutation of refusedMutations) {
+      if (!purchase?.refusedMutations.includes(mutation)) enqueue(mutation);
+    }
   });
 
   return (
@@ -52,7 +56,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
             message={formatPaywallReason(user, refusedNames)}
             features={FEATURES}
           />
-          <CheckoutForm />
+          <CheckoutForm refusedMutations={refusedMutations} />
         </>
       ) : (
         <>

@@ -1,5 +1,3 @@
-import {} from '@testing-library/react-native';
-
 import { createShareLink } from '../../../test/support/factories/social';
 import { pressButton, pressControl } from '../../../test/support/interactions';
 import { setUpScreens } from '../../../test/support/screen-harness';
@@ -23,9 +21,12 @@ it('sends, copies and opens the same link', async () => {
 });
 
 it('adds a chosen category to the link', async () => {
-  app.api.setResponses({ 'PATCH /share-link': ({ body }) => createShareLink(body) });
+  app.api.setResponses({ 'PATCH /share-link': createShareLink({ categories: ['book', 'tv'] }) });
 
   await pressControl('checkbox', 'TV');
 
-  await app.api.waitForRequest('PATCH /share-link', { categories: ['book', 'tv'] });
+  await app.api.waitForRequest('PATCH /share-link');
+  expect(app.api.listRequests('PATCH /share-link')[0].body).toEqual({
+    categoryChanges: { tv: true },
+  });
 });

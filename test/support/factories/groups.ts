@@ -32,6 +32,8 @@ export function createHousehold(people: Person[], fields: Partial<Household> = {
     name: 'Oak Lane',
     joinCode: 'ABC234',
     members: people.map((person, index) => ({ ...person, isOwner: index === 0 })),
+    blockedMembers: [],
+    unfollowedItems: [],
     memberSets: [createMemberSet('everyone', people)],
     ...fields,
   };

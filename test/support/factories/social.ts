@@ -34,6 +34,7 @@ export function createFriend(displayName: string, fields: Partial<Friend> = {}):
     ...createPerson(displayName),
     outgoingSettings: createFriendSettings(),
     incomingSettings: createFriendSettings(),
+    isHouseholdMember: false,
     previewItems: [],
     ...fields,
   };

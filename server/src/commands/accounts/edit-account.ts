@@ -3,7 +3,8 @@ import { col, Op } from 'sequelize';
 import type { AppContext } from '../../context.js';
 import type { User } from '../../database/models/accounts.js';
 import type { Models } from '../../database/models/index.js';
-import type { SwitchableAlertKind } from '../../lib/user-enums.js';
+import { applySelectionChanges } from '../../lib/collections.js';
+import { SWITCHABLE_ALERT_KINDS, type SwitchableAlertKind } from '../../lib/user-enums.js';
 import {
   redeemSignInToken,
   type SignInResult,
@@ -21,6 +22,30 @@ function mergeAlertKinds(user: User, requestedKinds: SwitchableAlertKind[]): Swi
   return [...new Set([...requestedKinds, ...lockedKinds])];
 }
 
+function assertPreferencesAllowed(user: User, update: UserUpdate): void {
+  const { alertKinds = [], alertKindChanges, alertHoursByKind, alertHourChanges } = update;
+  const enabledKinds = applySelectionChanges(SWITCHABLE_ALERT_KINDS, alertKinds, alertKindChanges);
+  if (enabledKinds.some(isPaidAlertKind)) assertPaidPlan(user, 'A paid alert kind');
+  if (Object.keys({ ...alertHoursByKind, ...alertHourChanges }).length > 0) {
+    assertPaidPlan(user, 'alertHoursByKind');
+  }
+}
+
+function applyAlertChanges(
+  user: User,
+  update: UserUpdate,
+): Pick<User, 'alertKinds' | 'alertHoursByKind'> {
+  const kinds = update.alertKinds ? mergeAlertKinds(user, update.alertKinds) : user.alertKinds;
+  const hours = {
+    ...(update.alertHoursByKind ?? user.alertHoursByKind),
+    ...update.alertHourChanges,
+  };
+  return {
+    alertKinds: applySelectionChanges(SWITCHABLE_ALERT_KINDS, kinds, update.alertKindChanges),
+    alertHoursByKind: Object.fromEntries(Object.entries(hours).filter(([, hour]) => hour !== null)),
+  };
+}
+
 export function updateUser(
   { database }: AppContext,
   userId: string,
@@ -28,15 +53,9 @@ export function updateUser(
 ): Promise<User> {
   return runUserWrite(database, userId, async () => {
     const user = await getUser(database, userId);
-    if (update.alertKinds?.some(isPaidAlertKind)) assertPaidPlan(user, 'A paid alert kind');
-    if (Object.keys(update.alertHoursByKind ?? {}).length > 0) {
-      assertPaidPlan(user, 'alertHoursByKind');
-    }
-
-    const alertKinds = update.alertKinds
-      ? mergeAlertKinds(user, update.alertKinds)
-      : user.alertKinds;
-    await database.models.User.update({ ...update, alertKinds }, { where: { id: userId } });
+    assertPreferencesAllowed(user, update);
+    const values = { ...update, ...applyAlertChanges(user, update) };
+    await database.models.User.update(values, { where: { id: userId } });
     return getUser(database, userId);
   });
 }

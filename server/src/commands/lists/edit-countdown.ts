@@ -21,8 +21,13 @@ export function setCountdown(database: Database, viewer: Viewer, itemId: string)
   });
 }
 
-export async function deleteCountdown(database: Database, userId: string): Promise<void> {
+/** With `itemId`, a countdown to another item stays. */
+export async function deleteCountdown(
+  database: Database,
+  userId: string,
+  itemId?: string,
+): Promise<void> {
   await database.runWriteTransaction(() =>
-    database.models.Countdown.destroy({ where: { userId } }),
+    database.models.Countdown.destroy({ where: { userId, ...(itemId && { itemId }) } }),
   );
 }

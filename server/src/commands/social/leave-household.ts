@@ -3,13 +3,13 @@ import { HttpError } from '../../http/errors.js';
 import { getOwnedHouseholdId, listMemberIds } from '../../modules/social/households/queries.js';
 import type { HouseholdDetails } from '../../modules/social/households/schemas.js';
 import { deleteMember, replaceJoinCode } from '../../modules/social/households/service.js';
-import { endInvalidPairings } from '../../modules/social/viewing-groups/service.js';
+import { endHouseholdPairings } from '../../modules/social/viewing-groups/pairing-service.js';
 
 /** Does nothing for a user without a household. Ownership passes to the earliest other member. */
 export function leaveHousehold({ database }: AppContext, userId: string): Promise<void> {
   return database.runWriteTransaction(async () => {
     const remainingMemberIds = await deleteMember(database, userId);
-    await endInvalidPairings(database, userId, remainingMemberIds);
+    await endHouseholdPairings(database, userId, remainingMemberIds);
   });
 }
 

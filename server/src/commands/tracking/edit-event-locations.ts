@@ -5,14 +5,19 @@ import { FREE_EVENT_RADIUS_KM } from '../../lib/plan-limits.js';
 import {
   assertRadiusAllowed,
   getEventLocationLimit,
+  isSameCity,
 } from '../../modules/tracking/event-locations/policy.js';
-import { getEventLocation } from '../../modules/tracking/event-locations/queries.js';
+import {
+  getEventLocation,
+  listEventLocations,
+} from '../../modules/tracking/event-locations/queries.js';
 import type {
   EventLocationDetails,
   EventLocationInput,
 } from '../../modules/tracking/event-locations/schemas.js';
 import { runUserWrite } from '../run-user-write.js';
 
+/** Returns the stored location if the user has already saved that city. */
 export function addEventLocation(
   { database }: AppContext,
   user: User,
@@ -25,6 +30,9 @@ export function addEventLocation(
       where: { userId: user.id },
       order: ['position'],
     });
+    const storedLocation = locations.find((location) => isSameCity(location, input));
+    if (storedLocation) return getEventLocation(database, user.id, storedLocation.id);
+
     const limit = getEventLocationLimit(user);
     if (locations.length >= limit) {
       throw new HttpError(
@@ -51,7 +59,12 @@ export function updateEventLocation(
   return runUserWrite(database, user.id, async () => {
     assertRadiusAllowed(user, update.radiusKm);
     await database.models.EventLocation.update(update, { where: { id, userId: user.id } });
-    return getEventLocation(database, user.id, id);
+    const location = await getEventLocation(database, user.id, id);
+    const locations = await listEventLocations(database, user.id);
+    if (update.name && locations.some((other) => other.id !== id && isSameCity(other, location))) {
+      throw new HttpError('event_location_exists', 'Another location of the user has this city');
+    }
+    return location;
   });
 }
 

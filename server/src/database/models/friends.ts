@@ -43,8 +43,22 @@ export const FRIEND_TABLES = {
       expiresAt: INTEGER,
       /** When it was redeemed or canceled. The row stays, because it counts toward the rate limits. */
       closedAt: allowNull(INTEGER),
+      redeemerId: allowNull(TEXT),
     },
-    associations: { inviter: belongsTo('User', 'inviterId') },
+    associations: {
+      inviter: belongsTo('User', 'inviterId'),
+      redeemer: mayBelongTo('User', 'redeemerId'),
+    },
+  },
+  /** An invite that `userId` cannot redeem, since `actorId` removed or blocked one of the two. */
+  InviteExclusion: {
+    name: 'invite_exclusions',
+    columns: { inviteId: TEXT_KEY, userId: TEXT_KEY, actorId: TEXT, createdAt: INTEGER },
+    associations: {
+      invite: belongsTo('Invite', 'inviteId'),
+      user: belongsTo('User', 'userId'),
+      actor: belongsTo('User', 'actorId'),
+    },
   },
   Block: {
     name: 'blocks',

@@ -104,7 +104,10 @@ export const listRoutes: Route[] = [
     summary: 'Unpin the pinned release',
     method: 'delete',
     path: '/countdown',
-    handle: ({ context, user }) => deleteCountdown(context.database, user.id),
+    query: z.object({
+      itemId: idSchema.optional().meta({ description: 'Unpins only this item.' }),
+    }),
+    handle: ({ context, user, query }) => deleteCountdown(context.database, user.id, query.itemId),
   }),
   defineRoute({
     operationId: 'getCreator',

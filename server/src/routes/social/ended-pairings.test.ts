@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createFollowedItem, followTarget, markEpisodes } from '../../../test/factories.js';
 import {
   createConsentingFriendship,
+  createHousehold,
   getCoViewerNames,
   getHousehold,
   getWatchedCounts,
@@ -17,6 +18,7 @@ import {
   recommendItem,
   removeFriend,
   setFollowPrivate,
+  startWithUsers,
 } from '../../../test/social.js';
 
 describe('the end of a pairing', () => {
@@ -79,3 +81,41 @@ it('keeps the others’ household, group and marks when the owner’s row is del
   expect(await getWatchedCounts(show, [sam, noor])).toEqual([3, 3]);
   expect((await getBody(jonas, '/feed')).entries).toEqual([]);
 });
+
+it('removes the member who withdraws consent, although only they have a household', async () => {
+  const [maya, jonas, priya] = await startWithUsers('Maya', 'Jonas', 'Priya');
+  const movie = await createFollowedItem(maya, { category: 'movie' });
+  await createHousehold(jonas);
+  await createConsentingFriendship(maya, jonas);
+  await createConsentingFriendship(maya, priya);
+  await createConsentingFriendship(jonas, priya);
+  await setWatchGroup(maya, movie, [maya, jonas, priya]).expect(204);
+
+  await setTogetherConsent(jonas, maya, false);
+
+  expect(await getCoViewerNames(priya, movie)).toEqual(['Maya']);
+});
+
+it.each([
+  ['maya', ['Jonas', 'Sam']],
+  ['sam', []],
+])(
+  'keeps a reading group on leaving the household only with a friend in it: %s',
+  async (leaverName, expectedNames) => {
+    const fixture = await startWithHousehold();
+    const { maya, sam, jonas, [leaverName]: leaver } = fixture;
+    await createFriendship(maya, jonas);
+    const book = await createFollowedItem(maya);
+    await maya.api
+      .post('/reading-invitations')
+      .send({ itemId: book.id, inviteeIds: [sam.id, jonas.id] });
+    for (const invitee of [sam, jonas]) {
+      const [{ id }] = (await getBody(invitee, '/reading-groups')).invitations;
+      await invitee.api.post(`/reading-invitations/${id}/acceptance`).expect(204);
+    }
+
+    await leaver.api.delete('/household/membership').expect(204);
+
+    expect(await getCoViewerNames(leaver, book)).toEqual(expectedNames);
+  },
+);

@@ -7,6 +7,7 @@ import {
   updateFriendSettings,
 } from '../../commands/social/edit-friendships.js';
 import { idParamsSchema } from '../../http/schemas.js';
+import { sortPeople } from '../../modules/accounts/users/person.js';
 import { personSchema } from '../../modules/accounts/users/schemas.js';
 import { getFriendListPage } from '../../modules/lists/shared-lists/queries.js';
 import {
@@ -19,11 +20,16 @@ import {
   friendSettingsUpdateSchema,
   itemFriendsSchema,
 } from '../../modules/social/friends/schemas.js';
-import { getInvitePreview, listPendingInvites } from '../../modules/social/invites/queries.js';
+import {
+  getInvitePreview,
+  getInviteStatus,
+  listPendingInvites,
+} from '../../modules/social/invites/queries.js';
 import {
   createdInviteSchema,
   invitePreviewSchema,
   inviteRequestSchema,
+  inviteStatusSchema,
   inviteTokenSchema,
   pendingInviteSchema,
 } from '../../modules/social/invites/schemas.js';
@@ -31,7 +37,7 @@ import { cancelInvite, createInvite } from '../../modules/social/invites/service
 import { listBlockedUsers } from '../../modules/social/moderation/queries.js';
 import { reportRequestSchema } from '../../modules/social/moderation/schemas.js';
 import { reportUser, unblockUser } from '../../modules/social/moderation/service.js';
-import { defineRoute, type Route } from '../route.js';
+import { definePublicRoute, defineRoute, type Route } from '../route.js';
 
 export const friendRoutes: Route[] = [
   defineRoute({
@@ -41,7 +47,7 @@ export const friendRoutes: Route[] = [
     path: '/friends',
     response: z.object({ friends: z.array(friendSchema) }),
     handle: async ({ context, user }) => ({
-      friends: await listFriends(context.database, user.id),
+      friends: sortPeople(await listFriends(context.database, user.id), user.language),
     }),
   }),
   defineRoute({
@@ -111,6 +117,15 @@ export const friendRoutes: Route[] = [
     handle: ({ context, user, body }) => createInvite(context, user, body),
   }),
   defineRoute({
+    operationId: 'getInviteStatus',
+    summary: 'Get whether an invite of the user is pending, and who redeemed it',
+    method: 'get',
+    path: '/invites/{id}',
+    params: idParamsSchema,
+    response: inviteStatusSchema,
+    handle: ({ context, user, params }) => getInviteStatus(context, user.id, params.id),
+  }),
+  defineRoute({
     operationId: 'cancelInvite',
     summary: 'Cancel a pending invite',
     method: 'delete',
@@ -126,6 +141,15 @@ export const friendRoutes: Route[] = [
     query: inviteTokenSchema,
     response: invitePreviewSchema,
     handle: ({ context, user, query }) => getInvitePreview(context, user.id, query.token),
+  }),
+  definePublicRoute({
+    operationId: 'previewInviteSignedOut',
+    summary: 'Get the sender of an invite before sign-in',
+    method: 'get',
+    path: '/auth/invite-preview',
+    query: inviteTokenSchema,
+    response: invitePreviewSchema,
+    handle: ({ context, query }) => getInvitePreview(context, null, query.token),
   }),
   defineRoute({
     operationId: 'redeemInvite',

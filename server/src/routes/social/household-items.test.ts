@@ -81,11 +81,30 @@ describe('member sets', () => {
     expect(await getAssignedNames(maya)).toEqual([['Sam', 'Noor']]);
   });
 
+  it('lets two members each watch an item alone', async () => {
+    const { maya, sam, show } = await startWithHousehold();
+    await setWatchGroup(sam, show, [sam], { previousMemberIds: [] }).expect(204);
+
+    await setWatchGroup(maya, show, [maya], { previousMemberIds: [] }).expect(204);
+
+    expect(await getAssignedNames(maya)).toEqual([['Sam'], ['Maya']]);
+  });
+
+  it('tells only the member at the follow limit that the item is not on their list', async () => {
+    const { maya, sam, show } = await startWithHousehold();
+    for (let index = 0; index < 25; index += 1) await createFollowedItem(sam);
+
+    await setWatchGroup(maya, show, [maya, sam]).expect(204);
+
+    expect((await getHousehold(sam)).unfollowedItems).toMatchObject([{ id: show.id }]);
+    expect((await getHousehold(maya)).unfollowedItems).toEqual([]);
+  });
+
   it('returns an item to the unassigned items', async () => {
     const { maya, sam, show } = await startWithHousehold();
     await setWatchGroup(maya, show, [maya, sam]).expect(204);
 
-    await sam.api.delete(`/items/${show.id}/viewing-group`).expect(204);
+    await setWatchGroup(sam, show, []).expect(204);
 
     expect(await getAssignedNames(maya)).toEqual([]);
     expect(await getUnassignedTitles(maya)).toEqual(['Show']);
@@ -122,4 +141,27 @@ describe('member sets', () => {
     expect(await getAssignedNames(sam)).toEqual([]);
     expect(await getUnassignedTitles(sam)).toEqual([]);
   });
+});
+
+it('names a blocked member to the blocker only', async () => {
+  const { maya, sam, jonas } = await startWithHousehold();
+
+  await blockUser(sam, maya);
+  await blockUser(sam, jonas);
+
+  expect(getNames((await getHousehold(sam)).blockedMembers)).toEqual(['Maya']);
+  expect((await getHousehold(maya)).blockedMembers).toEqual([]);
+});
+
+it('restores both members’ own groups and removes the new follow when an assignment is undone', async () => {
+  const { maya, sam, noor, show } = await startWithHousehold();
+  await setWatchGroup(sam, show, [sam]).expect(204);
+  await setWatchGroup(maya, show, [maya]).expect(204);
+  await setWatchGroup(maya, show, [maya, sam, noor], { mutationId: 'assignment' }).expect(204);
+
+  await maya.api.post('/mutations/assignment/undo').expect(204);
+
+  expect(await getAssignedNames(maya)).toEqual([['Sam'], ['Maya']]);
+  expect((await getBody(noor, `/items/${show.id}`)).isFollowed).toBe(false);
+  expect((await getBody(sam, `/items/${show.id}`)).isFollowed).toBe(true);
 });

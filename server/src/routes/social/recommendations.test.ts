@@ -53,6 +53,25 @@ describe('recommendations', () => {
     expect((await getBody(maya, '/feed')).entries).toMatchObject([{ note: null }]);
   });
 
+  it('can be dismissed from a screen that shows the one it replaced', async () => {
+    const { jonas, maya, movie } = await createFixture();
+    await recommendItem(jonas, [maya], movie, 'First').expect(204);
+    const [{ id }] = (await getBody(maya, '/suggestions')).recommendations;
+    await recommendItem(jonas, [maya], movie, 'Second').expect(204);
+
+    await maya.api.patch(`/recommendations/${id}`).send({ isDismissed: true }).expect(204);
+
+    expect((await getBody(maya, '/suggestions')).recommendations).toEqual([]);
+  });
+
+  it('shows a note on at most 5 lines, with all of its words', async () => {
+    const { jonas, maya, movie } = await createFixture();
+
+    await recommendItem(jonas, [maya], movie, `a${'\n'.repeat(200)}b\r\nc\nd\ne\nf\ng`).expect(204);
+
+    expect((await getBody(maya, '/feed')).entries).toMatchObject([{ note: 'a\nb\nc\nd\ne f g' }]);
+  });
+
   it('can be dismissed by the recipient only', async () => {
     const { jonas, maya, movie } = await createFixture();
     await recommendItem(jonas, [maya], movie).expect(204);

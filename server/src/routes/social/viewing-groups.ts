@@ -1,25 +1,22 @@
 import {
   acceptReadingInvitation,
-  restoreWatchGroup,
   sendReadingInvitations,
   setWatchGroup,
 } from '../../commands/social/join-viewing-group.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { resolveMergedId } from '../../modules/catalog/storage/queries.js';
+import { getEarlierMarks } from '../../modules/social/viewing-groups/earlier-mark-queries.js';
 import { getViewingGroup } from '../../modules/social/viewing-groups/queries.js';
 import { getReadingOverview } from '../../modules/social/viewing-groups/reading-queries.js';
 import { deleteReadingInvitation } from '../../modules/social/viewing-groups/reading-service.js';
 import {
+  assignmentSchema,
+  earlierMarksSchema,
   readingInvitationRequestSchema,
   readingOverviewSchema,
-  restoreRequestSchema,
   viewingGroupSchema,
-  watchGroupRequestSchema,
 } from '../../modules/social/viewing-groups/schemas.js';
-import {
-  deleteWatchGroup,
-  leaveViewingGroup,
-} from '../../modules/social/viewing-groups/service.js';
+import { leaveViewingGroup } from '../../modules/social/viewing-groups/service.js';
 import { defineRoute, type Route } from '../route.js';
 
 export const viewingGroupRoutes: Route[] = [
@@ -74,27 +71,17 @@ export const viewingGroupRoutes: Route[] = [
     method: 'put',
     path: '/items/{id}/viewing-group',
     params: idParamsSchema,
-    body: watchGroupRequestSchema,
-    handle: ({ context, user, params, body }) =>
-      setWatchGroup(context, user.id, params.id, body.memberIds),
+    body: assignmentSchema,
+    handle: ({ context, user, params, body }) => setWatchGroup(context, user.id, params.id, body),
   }),
   defineRoute({
-    operationId: 'restoreWatchGroup',
-    summary: 'Undo an assignment, with the follows that it created in the last minute',
-    method: 'post',
-    path: '/items/{id}/viewing-group/restoration',
+    operationId: 'getEarlierMarks',
+    summary: 'Get what the user’s co-viewers had watched before joining, and the user has not',
+    method: 'get',
+    path: '/items/{id}/viewing-group/earlier-marks',
     params: idParamsSchema,
-    body: restoreRequestSchema,
-    handle: ({ context, user, params, body }) =>
-      restoreWatchGroup(context, user.id, params.id, body.memberIds),
-  }),
-  defineRoute({
-    operationId: 'deleteWatchGroup',
-    summary: 'End the user’s group for a show or movie, which makes it unassigned again',
-    method: 'delete',
-    path: '/items/{id}/viewing-group',
-    params: idParamsSchema,
-    handle: ({ context, user, params }) => deleteWatchGroup(context.database, user.id, params.id),
+    response: earlierMarksSchema,
+    handle: ({ context, user, params }) => getEarlierMarks(context.database, user.id, params.id),
   }),
   defineRoute({
     operationId: 'leaveViewingGroup',

@@ -20,7 +20,11 @@ it.each([
   ['free', 1],
   ['paid', 5],
 ])('limits the %s plan to %i', async (plan, limit) => {
-  const user = await createUserWithLocations(plan, Array(limit).fill(MANCHESTER));
+  const locations = Array.from({ length: limit }, (_, index) => ({
+    ...MANCHESTER,
+    name: `City ${index}`,
+  }));
+  const user = await createUserWithLocations(plan, locations);
 
   const response = await user.api.post('/event-locations').send(LONDON);
 

@@ -1,6 +1,5 @@
 import { deleteAccount, updateUser } from '../../commands/accounts/edit-account.js';
 import { streamAccountExport } from '../../modules/reports/account-export/queries.js';
-import { clearSessionCookie } from '../cookies.js';
 import type { PageInput, PageResult, PageView, PublicPageInput } from '../page.js';
 import { readReturnPath } from '../paths.js';
 import { createMessageView } from '../views/message.js';
@@ -42,8 +41,7 @@ export function showDeletionForm(): PageResult {
 
 export async function submitDeletionForm(input: PageInput): Promise<PageResult> {
   await deleteAccount(input.context, input.user);
-  clearSessionCookie(input);
-  return { redirectTo: '/account-deleted' };
+  return { redirectTo: '/account-deleted', sessionToken: null };
 }
 
 export function showDeletionResult({ session }: PublicPageInput): PageResult {

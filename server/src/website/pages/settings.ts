@@ -2,13 +2,22 @@ import { z } from 'zod';
 
 import { updateUser } from '../../commands/accounts/edit-account.js';
 import { SWITCHABLE_ALERT_KINDS } from '../../lib/user-enums.js';
-import { getEnabledAlertKinds } from '../../modules/accounts/users/policy.js';
 import { getCurrentUser } from '../../modules/accounts/users/queries.js';
 import { userUpdateSchema, type UserUpdate } from '../../modules/accounts/users/schemas.js';
+import { encodeInitialValues, pickChangedValues } from '../form-changes.js';
 import type { PageInput, PageResult, PageView } from '../page.js';
 import { readReturnPath } from '../paths.js';
-import { createAlertKindRows, createHourOptions } from '../views/alert-settings.js';
-import { createProfileForm, profileDraftSchema, profileSchema } from '../views/profile-form.js';
+import {
+  createAlertKindRows,
+  createHourOptions,
+  getAlertHourValues,
+} from '../views/alert-settings.js';
+import {
+  createProfileForm,
+  getProfileValues,
+  profileDraftSchema,
+  profileSchema,
+} from '../views/profile-form.js';
 
 const savedQuerySchema = z.object({ saved: z.enum(['alert-times', 'profile']) });
 const choiceFormSchema = userUpdateSchema
@@ -32,6 +41,8 @@ export async function showSettings(
     data: {
       settings,
       profile,
+      initialProfile: encodeInitialValues(getProfileValues(user)),
+      initialAlertHours: encodeInitialValues(getAlertHourValues(settings)),
       alertKindRows: createAlertKindRows(settings),
       hourOptions: createHourOptions(user.region),
       toast: savedSection && { text: 'Saved', closePath: `/settings#${savedSection}` },
@@ -53,28 +64,30 @@ export function saveChoice(input: PageInput): Promise<PageResult> {
 
 export function saveAlertKind(input: PageInput): Promise<PageResult> {
   const { kind, isEnabled } = alertKindFormSchema.parse(input.request.body);
-  const otherKinds = getEnabledAlertKinds(input.user).filter((enabledKind) => enabledKind !== kind);
-  return saveUpdate(input, { alertKinds: isEnabled ? [...otherKinds, kind] : otherKinds });
+  return saveUpdate(input, { alertKindChanges: { [kind]: isEnabled } });
 }
 
-/** The free plan's form has no per-kind fields, and leaves the stored hours for a later upgrade. */
 export function saveAlertHours(input: PageInput): Promise<PageResult> {
   const form = alertHoursFormSchema.parse(input.request.body);
-  const postedKinds = SWITCHABLE_ALERT_KINDS.filter((kind) => kind in form);
-  const overrides = postedKinds.filter((kind) => form[kind] !== '');
-  const alertHoursByKind = Object.fromEntries(overrides.map((kind) => [kind, Number(form[kind])]));
+  const changes = pickChangedValues(form, form);
+  const hourChanges = SWITCHABLE_ALERT_KINDS.filter((kind) => kind in changes).map(
+    (kind) => [kind, changes[kind] === '' ? null : Number(changes[kind])] as const,
+  );
   const update = {
-    alertHour: Number(form.alertHour),
-    ...(postedKinds.length > 0 && { alertHoursByKind }),
+    ...('alertHour' in changes && { alertHour: Number(changes.alertHour) }),
+    alertHourChanges: Object.fromEntries(hourChanges),
   };
   return saveUpdate(input, userUpdateSchema.parse(update));
 }
 
 export async function saveProfile(input: PageInput): Promise<PageResult> {
-  const draft = profileDraftSchema.parse(input.request.body);
-  const { data: profile, error } = profileSchema.safeParse(draft);
+  const { request, user } = input;
+  const values = getProfileValues(profileDraftSchema.parse(request.body));
+  const changes = pickChangedValues(request.body, values);
+  const { data: update, error } = profileSchema.partial().safeParse(changes);
   if (error) {
-    return { ...(await showSettings(input, createProfileForm(draft, error))), status: 400 };
+    const profile = createProfileForm({ ...user, ...changes }, error);
+    return { ...(await showSettings(input, profile)), status: 400 };
   }
-  return saveUpdate(input, profile);
+  return saveUpdate(input, update);
 }

@@ -8,7 +8,6 @@ import {
   redeemSignInToken,
   sendSignInLink,
 } from '../../modules/accounts/auth/sign-in-service.js';
-import { clearSessionCookie, setSessionCookie } from '../cookies.js';
 import { getDefaultLocale } from '../locale.js';
 import type { PageResult, PageView, PublicPageInput } from '../page.js';
 import {
@@ -75,19 +74,17 @@ export async function requestSignInLink({ context, request }: PublicPageInput): 
   return { template: 'sign-in-sent', title: 'Check your email', data };
 }
 
-export async function signIn(input: PublicPageInput): Promise<PageResult> {
-  const { context, request, session } = input;
+export async function signIn({ context, request, session }: PublicPageInput): Promise<PageResult> {
   const token = readToken(request.body);
   const { sessionToken, user } = await redeemSignInToken(context, token, getDefaultLocale(request));
   if (session) await deleteSession(context, session.sessionTokenHash);
 
   const returnTo = readReturnPath(request.body);
-  setSessionCookie(input, sessionToken);
-  return { redirectTo: user.displayName === null ? createWelcomePath(returnTo) : returnTo };
+  const redirectTo = user.displayName === null ? createWelcomePath(returnTo) : returnTo;
+  return { redirectTo, sessionToken };
 }
 
-export async function signOut(input: PublicPageInput): Promise<PageResult> {
-  if (input.session) await deleteSession(input.context, input.session.sessionTokenHash);
-  clearSessionCookie(input);
-  return { redirectTo: '/sign-in' };
+export async function signOut({ context, session }: PublicPageInput): Promise<PageResult> {
+  if (session) await deleteSession(context, session.sessionTokenHash);
+  return { redirectTo: '/sign-in', sessionToken: null };
 }

@@ -1,6 +1,26 @@
 // Optional conveniences. Every page works without this script.
 const { document, location, sessionStorage } = globalThis;
 const SCROLL_POSITION_KEY = 'scrollPosition';
+const LAST_SUBMIT_KEY = 'lastSubmit';
+const DOUBLE_CLICK_INTERVAL_MS = 500;
+const DOUBLE_CLICK_RADIUS_PX = 4;
+
+/** The second click of a double click can land on the page that the first one has loaded. */
+function ignoreRepeatedClick(event) {
+  // A click from the keyboard has no position.
+  if (event.detail === 0) return;
+  const click = { time: Date.now(), x: event.clientX, y: event.clientY };
+  const lastSubmit = JSON.parse(sessionStorage.getItem(LAST_SUBMIT_KEY));
+  if (
+    lastSubmit &&
+    Math.abs(click.time - lastSubmit.time) < DOUBLE_CLICK_INTERVAL_MS &&
+    Math.hypot(click.x - lastSubmit.x, click.y - lastSubmit.y) <= DOUBLE_CLICK_RADIUS_PX
+  ) {
+    event.preventDefault();
+  } else if (event.target.closest('form[method="post"] button')) {
+    sessionStorage.setItem(LAST_SUBMIT_KEY, JSON.stringify(click));
+  }
+}
 
 function saveScrollPosition({ target: form }) {
   if (form.method !== 'post') return;
@@ -38,4 +58,5 @@ function centerCurrentTab() {
 selectBrowserTimeZone();
 centerCurrentTab();
 restoreScrollPosition();
+document.addEventListener('click', ignoreRepeatedClick);
 document.addEventListener('submit', saveScrollPosition);

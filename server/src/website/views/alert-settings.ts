@@ -2,6 +2,7 @@ import { SWITCHABLE_ALERT_KINDS, type SwitchableAlertKind } from '../../lib/user
 import { formatTime } from '../../modules/catalog/releases/labels.js';
 import { isPaidAlertKind } from '../../modules/accounts/users/policy.js';
 import type { CurrentUser } from '../../modules/accounts/users/schemas.js';
+import type { FormValues } from '../form-changes.js';
 import type { SelectOption } from './profile-form.js';
 
 interface AlertKindRow {
@@ -31,6 +32,11 @@ export function createAlertKindRows(user: CurrentUser): AlertKindRow[] {
     isLocked: user.plan !== 'paid' && isPaidAlertKind(kind),
     hour: String(user.alertHoursByKind[kind] ?? ''),
   }));
+}
+
+export function getAlertHourValues(user: CurrentUser): FormValues {
+  const hours = createAlertKindRows(user).map(({ kind, hour }) => [kind, hour] as const);
+  return { alertHour: String(user.alertHour), ...Object.fromEntries(hours) };
 }
 
 export function createHourOptions(region: string): SelectOption[] {

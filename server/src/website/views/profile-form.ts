@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { userUpdateSchema } from '../../modules/accounts/users/schemas.js';
+import type { FormValues } from '../form-changes.js';
 
 export interface SelectOption {
   value: string;
@@ -48,6 +49,10 @@ const TIME_ZONE_OPTIONS = Intl.supportedValuesOf('timeZone').map((value) => ({
 function includeOption(options: SelectOption[], value: string): SelectOption[] {
   const isListed = options.some((option) => option.value === value);
   return isListed ? options : [{ value, label: value }, ...options];
+}
+
+export function getProfileValues({ displayName, timeZone, region }: ProfileDraft): FormValues {
+  return { displayName: displayName ?? '', timeZone, region };
 }
 
 export function createProfileForm(

@@ -10,10 +10,10 @@ export function presentPerson({ id, displayName }: Pick<User, 'id' | 'displayNam
   return { id, displayName: displayName ?? 'Someone' };
 }
 
-/** Orders by name in any letter case, then by id. */
-export function comparePeople(left: Person, right: Person): number {
-  return (
-    compareText(left.displayName.toLowerCase(), right.displayName.toLowerCase()) ||
-    compareText(left.id, right.id)
+/** Orders by name in the alphabet of `language`, then by id. */
+export function sortPeople<Value extends Person>(people: Value[], language = 'en'): Value[] {
+  return people.toSorted(
+    (left, right) =>
+      left.displayName.localeCompare(right.displayName, language) || compareText(left.id, right.id),
   );
 }

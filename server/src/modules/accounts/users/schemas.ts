@@ -1,7 +1,7 @@
 import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
 
-import { createTextSchema, idSchema } from '../../../http/schemas.js';
+import { createNameSchema, idSchema } from '../../../http/schemas.js';
 import { MAX_DISPLAY_NAME_LENGTH } from '../../../lib/shared-limits.js';
 import {
   DIGEST_FREQUENCIES,
@@ -57,9 +57,15 @@ const preferencesSchema = z.object({
 
 export const userUpdateSchema = z
   .object({
-    displayName: createTextSchema(MAX_DISPLAY_NAME_LENGTH).min(1),
+    displayName: createNameSchema(MAX_DISPLAY_NAME_LENGTH),
     ...localeSchema.shape,
     ...preferencesSchema.shape,
+    alertKindChanges: z
+      .partialRecord(z.enum(SWITCHABLE_ALERT_KINDS), z.boolean())
+      .meta({ description: 'Switches single kinds of alertKinds.' }),
+    alertHourChanges: z
+      .partialRecord(z.enum(SWITCHABLE_ALERT_KINDS), hourSchema.nullable())
+      .meta({ description: 'Sets single hours of alertHoursByKind. Null removes one.' }),
   })
   .partial()
   .meta({ id: 'UserUpdate' });

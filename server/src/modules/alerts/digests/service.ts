@@ -9,6 +9,7 @@ import { enqueueMail, type OutboxMail } from '../../../mail/outbox.js';
 import { listEntriesByUser } from '../../lists/calendar/queries.js';
 import { getMonthRange, getWeekRange } from '../../lists/calendar/ranges.js';
 import type { DateRange } from '../../catalog/releases/release.js';
+import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import { createDigestContent, type DigestPeriod } from './digest-mail.js';
 
 const USER_BATCH_SIZE = 200;
@@ -33,7 +34,7 @@ function listDueDigests(timeZone: string, now: number): DueDigest[] {
   return digests.filter(({ range }) => range.startDate === date);
 }
 
-/** Returns an email for each of `subscribers` who has a release in the digest's range. */
+/** Returns an email for each of `subscribers` who has an unmuted release in the digest's range. */
 async function createDigestMails(
   { database, config }: AppContext,
   { timeZone, period, range }: DueDigest,
@@ -43,7 +44,10 @@ async function createDigestMails(
   for (const [region, users] of groupBy(subscribers, (user) => user.region)) {
     const viewer = { region, timeZone, today: range.startDate };
     const userIds = users.map((user) => user.id);
-    for (const [userId, entries] of await listEntriesByUser(database, userIds, viewer, range)) {
+    const trackedItems = await listTrackedItems(database, userIds, { range });
+    const unmutedItems = trackedItems.filter(({ isMuted }) => !isMuted);
+    const entriesByUserId = await listEntriesByUser(database, unmutedItems, viewer, range);
+    for (const [userId, entries] of entriesByUserId) {
       if (entries.length === 0) continue;
       const content = createDigestContent(period, entries, viewer, config.publicUrl);
       mails.push({ userId, list: 'digest', content });

@@ -12,7 +12,7 @@ import {
 import { formatReleaseName } from '../../catalog/releases/labels.js';
 import { getCalendarEntriesByItemId } from '../../catalog/releases/queries.js';
 import type { DateRange } from '../../catalog/releases/release.js';
-import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
+import { listTrackedItems, type TrackedItem } from '../../tracking/follows/tracked-items.js';
 import type { CalendarEvent } from './schemas.js';
 
 const PAST_DAY_COUNT = 30;
@@ -26,14 +26,13 @@ function compareEntries(left: CalendarEntry, right: CalendarEntry): number {
   );
 }
 
-/** Returns the releases in `range` of each user's tracked items, by user id, in date order. */
+/** Returns the releases in `range` of `trackedItems`, by user id, in date order. */
 export async function listEntriesByUser(
   database: Database,
-  userIds: string[],
+  trackedItems: TrackedItem[],
   locale: Pick<Viewer, 'region' | 'timeZone'>,
   range: DateRange,
 ): Promise<Map<string, CalendarEntry[]>> {
-  const trackedItems = await listTrackedItems(database, userIds, { range });
   const itemIds = [...new Set(trackedItems.map(({ itemId }) => itemId))];
   const entriesByItemId = await getCalendarEntriesByItemId(database, itemIds, locale, range);
   return new Map(
@@ -51,7 +50,8 @@ export async function listViewerEntries(
   viewer: Viewer,
   range: DateRange,
 ): Promise<CalendarEntry[]> {
-  const entriesByUserId = await listEntriesByUser(database, [viewer.userId], viewer, range);
+  const trackedItems = await listTrackedItems(database, [viewer.userId], { range });
+  const entriesByUserId = await listEntriesByUser(database, trackedItems, viewer, range);
   return entriesByUserId.get(viewer.userId) ?? [];
 }
 

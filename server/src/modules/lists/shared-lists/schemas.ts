@@ -7,6 +7,7 @@ import {
   pageQuerySchema,
 } from '../../../http/schemas.js';
 import {
+  categoryChangesSchema,
   categorySetSchema,
   clientTokenSchema,
   friendSchema,
@@ -56,10 +57,15 @@ export const friendListSchema = z
   .meta({ id: 'FriendListPage' });
 export type FriendListPage = z.output<typeof friendListSchema>;
 
-export const shareLinkUpdateSchema = z.object({ categories: categorySetSchema.min(1) });
+export const shareLinkUpdateSchema = z
+  .object({ categories: categorySetSchema.min(1), categoryChanges: categoryChangesSchema })
+  .partial();
 export type ShareLinkUpdate = z.output<typeof shareLinkUpdateSchema>;
 
-export const shareLinkRequestSchema = shareLinkUpdateSchema.extend({ token: clientTokenSchema });
+export const shareLinkRequestSchema = z.object({
+  categories: categorySetSchema.min(1),
+  token: clientTokenSchema,
+});
 export type ShareLinkRequest = z.output<typeof shareLinkRequestSchema>;
 
 export const shareLinkSchema = z

@@ -1,5 +1,7 @@
 import type { AppContext } from '../../../context.js';
 import { HttpError } from '../../../http/errors.js';
+import { CATEGORIES } from '../../../lib/catalog-enums.js';
+import { applySelectionChanges } from '../../../lib/collections.js';
 import { findActiveShareLink, presentShareLink } from './queries.js';
 import type { ActiveShareLink, ShareLinkRequest, ShareLinkUpdate } from './schemas.js';
 
@@ -29,10 +31,16 @@ export function updateShareLink(
 ): Promise<ActiveShareLink> {
   const { database } = context;
   return database.runWriteTransaction(async () => {
-    await database.models.ShareLink.update(update, { where: { ownerId, revokedAt: null } });
-    const shareLink = await findActiveShareLink(context, ownerId);
+    const shareLink = await database.models.ShareLink.findOne({
+      where: { ownerId, revokedAt: null },
+    });
     if (!shareLink) throw new HttpError('not_found', 'The user has no active share link');
-    return shareLink;
+    const selection = update.categories ?? shareLink.categories;
+    const categories = applySelectionChanges(CATEGORIES, selection, update.categoryChanges);
+    if (categories.length === 0) {
+      throw new HttpError('stale_value', 'categoryChanges hides the last category of the link');
+    }
+    return presentShareLink(context, await shareLink.update({ categories }));
   });
 }
 

@@ -90,6 +90,11 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
     userKeys: ['inviterId'],
     fields: ['categories', 'isFinishedIncluded', 'createdAt', 'expiresAt', 'closedAt'],
   }),
+  // A row in which the user is only the excluded person would reveal a block.
+  inviteExclusions: defineSection('InviteExclusion', {
+    userKeys: ['actorId'],
+    fields: ['createdAt'],
+  }),
   recommendations: defineSection('Recommendation', {
     userKeys: ['recipientId', 'senderId'],
     fields: ['note', 'createdAt'],

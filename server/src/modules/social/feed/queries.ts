@@ -18,16 +18,26 @@ import {
 } from '../visibility/target-sql.js';
 import { MAX_UNSEEN_COUNT, type FeedEntry, type FeedPage, type FeedQuery } from './schemas.js';
 
-type Cursor = FriendEventFilter['cursor'];
+/**
+ * Every page uses the `seenUntil` of the first, because showing that page moves the read marker past
+ * all the others.
+ */
+type FeedPosition = Omit<FriendEventFilter, 'isUnseenOnly'>;
 
-function formatCursor({ createdAt, id }: FeedEntry): string {
-  return `${Date.parse(createdAt)}_${id}`;
+function formatCursor({ createdAt, id }: FeedEntry, seenUntil: number): string {
+  return `${Date.parse(createdAt)}_${id}_${seenUntil}`;
 }
 
-/** `cursor` is the sort key of the last entry of the previous page, and undefined for the first. */
-function parseCursor(cursor?: string): Cursor {
-  const [createdAt = Number.MAX_SAFE_INTEGER, id = ''] = cursor?.split('_') ?? [];
-  return { createdAt: Number(createdAt), id };
+/** `cursor` is the `nextCursor` of the previous page, and undefined for the first. */
+async function getFeedPosition(
+  database: Database,
+  userId: string,
+  cursor?: string,
+): Promise<FeedPosition> {
+  const marker = await database.models.FeedReadMarker.findByPk(userId);
+  const [createdAt = Number.MAX_SAFE_INTEGER, id = '', seenUntil = marker?.seenUntil ?? 0] =
+    cursor?.split('_') ?? [];
+  return { cursor: { createdAt: Number(createdAt), id }, seenUntil: Number(seenUntil) };
 }
 
 /** Keeps the events whose action has not been undone. */
@@ -63,10 +73,10 @@ async function listVisibleEvents(
 async function listEventEntries(
   database: Database,
   viewer: Viewer,
-  cursor: Cursor,
+  position: FeedPosition,
   count: number,
 ): Promise<FeedEntry[]> {
-  const filter = { cursor, isUnseenOnly: false };
+  const filter = { ...position, isUnseenOnly: false };
   const events = await listVisibleEvents(database, viewer.userId, filter, count);
   const getTargetIds = (targetType: FriendEvent['targetType']): string[] =>
     events.filter((event) => event.targetType === targetType).map(({ targetId }) => targetId);
@@ -98,18 +108,20 @@ export async function getFeedPage(
   { isFeedEnabled }: Pick<User, 'isFeedEnabled'>,
   query: FeedQuery,
 ): Promise<FeedPage> {
-  const { createdAt, id } = parseCursor(query.cursor);
+  const position = await getFeedPosition(database, viewer.userId, query.cursor);
+  const { createdAt, id } = position.cursor;
   const cursorFilter = {
     [Op.or]: [{ createdAt: { [Op.lt]: createdAt } }, { createdAt, id: { [Op.lt]: id } }],
   };
   // One entry beyond the page shows whether another page follows.
   const readLimit = query.limit + 1;
   const [eventEntries, recommendations] = await Promise.all([
-    isFeedEnabled ? listEventEntries(database, viewer, { createdAt, id }, readLimit) : [],
+    isFeedEnabled ? listEventEntries(database, viewer, position, readLimit) : [],
     listRecommendations(database, viewer, cursorFilter, readLimit),
   ]);
   const recommendationEntries = recommendations.map<FeedEntry>(({ sender, item, ...entry }) => ({
     ...entry,
+    isSeen: entry.isSeen && (!query.cursor || Date.parse(entry.createdAt) <= position.seenUntil),
     kind: 'recommended',
     actor: sender,
     target: { targetType: 'item', item },
@@ -120,14 +132,15 @@ export async function getFeedPage(
   const entries = mergedEntries.slice(0, query.limit);
   const lastEntry = entries.at(-1);
   const hasNextPage = mergedEntries.length > query.limit;
-  return { entries, nextCursor: hasNextPage && lastEntry ? formatCursor(lastEntry) : null };
+  const nextCursor = hasNextPage && lastEntry ? formatCursor(lastEntry, position.seenUntil) : null;
+  return { entries, nextCursor };
 }
 
 export async function countUnseenEntries(
   database: Database,
   user: Pick<User, 'id' | 'isFeedEnabled'>,
 ): Promise<number> {
-  const filter = { cursor: parseCursor(), isUnseenOnly: true };
+  const filter = { ...(await getFeedPosition(database, user.id)), isUnseenOnly: true };
   const events = user.isFeedEnabled
     ? await listVisibleEvents(database, user.id, filter, MAX_UNSEEN_COUNT)
     : [];

@@ -8,7 +8,7 @@ import { personSchema } from '../../accounts/users/schemas.js';
 export const feedQuerySchema = pageQuerySchema.pick({ limit: true }).extend({
   cursor: z
     .string()
-    .regex(/^\d{1,15}_[0-9a-f-]{36}$/, 'must be the nextCursor of a page')
+    .regex(/^\d{1,15}_[0-9a-f-]{36}(_\d{1,15})?$/, 'must be the nextCursor of a page')
     .optional(),
 });
 export type FeedQuery = z.output<typeof feedQuerySchema>;

@@ -3,9 +3,10 @@ import type { Friendship } from '../../../database/models/friends.js';
 import { HttpError } from '../../../http/errors.js';
 import { groupBy } from '../../../lib/collections.js';
 import { LIMIT_GROWTH_FACTOR } from '../../../lib/first-matches.js';
-import { comparePeople, PERSON_ATTRIBUTES, presentPerson } from '../../accounts/users/person.js';
+import { PERSON_ATTRIBUTES, presentPerson, sortPeople } from '../../accounts/users/person.js';
 import type { Person } from '../../accounts/users/schemas.js';
 import { getItem, listItemLabels } from '../../tracking/items/queries.js';
+import { listVisibleMemberIds } from '../households/queries.js';
 import type { Grant } from '../visibility/policy.js';
 import { listFriendGrants, listVisibleTargets } from '../visibility/queries.js';
 import { selectNewestFriendFollows, type UserTarget } from '../visibility/target-sql.js';
@@ -21,7 +22,7 @@ export async function listPeople(database: Database, userIds: string[]): Promise
     where: { id: [...new Set(userIds)] },
     raw: true,
   });
-  return users.map(presentPerson).sort(comparePeople);
+  return sortPeople(users.map(presentPerson));
 }
 
 /** Groups `rows` by `getKey`, and returns the users of each group, ordered by name. */
@@ -86,10 +87,11 @@ export async function listFriends(
     where: { viewerId: userId, ...(friendId !== undefined && { ownerId: friendId }) },
   });
   const friendIds = incomingRows.map(({ ownerId }) => ownerId);
-  const [people, outgoingRows, previews] = await Promise.all([
+  const [people, outgoingRows, previews, householdMemberIds] = await Promise.all([
     listPeople(database, friendIds),
     Friendship.findAll({ where: { ownerId: userId, viewerId: friendIds } }),
     listPreviewFollows(database, userId, incomingRows),
+    listVisibleMemberIds(database, userId),
   ]);
   const labels = await listItemLabels(
     database,
@@ -109,6 +111,7 @@ export async function listFriends(
       ...person,
       outgoingSettings: presentSettings(outgoing),
       incomingSettings: presentSettings(incoming),
+      isHouseholdMember: householdMemberIds.includes(person.id),
       previewItems: follows.flatMap(({ targetId }) => labelsById.get(targetId) ?? []),
     };
   });

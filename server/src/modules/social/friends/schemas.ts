@@ -23,6 +23,10 @@ export const categorySetSchema = z
   .array(categorySchema)
   .overwrite((categories) => CATEGORIES.filter((category) => categories.includes(category)));
 
+export const categoryChangesSchema = z
+  .partialRecord(z.enum(CATEGORIES), z.boolean())
+  .meta({ description: 'Shares (true) or hides (false) single categories.' });
+
 const friendSettingsSchema = z
   .object({
     categories: categorySetSchema,
@@ -32,6 +36,7 @@ const friendSettingsSchema = z
   .meta({ id: 'FriendSettings' });
 
 export const friendSettingsUpdateSchema = friendSettingsSchema
+  .extend({ categoryChanges: categoryChangesSchema })
   .partial()
   .meta({ id: 'FriendSettingsUpdate' });
 export type FriendSettingsUpdate = z.output<typeof friendSettingsUpdateSchema>;
@@ -41,6 +46,10 @@ export const friendSchema = z
     ...personSchema.shape,
     outgoingSettings: friendSettingsSchema,
     incomingSettings: friendSettingsSchema,
+    isHouseholdMember: z.boolean().meta({
+      description:
+        'Members of a household see each other’s shows and movies, whatever their settings.',
+    }),
     previewItems: z.array(itemLabelSchema).meta({ description: 'The newest visible follows.' }),
   })
   .meta({

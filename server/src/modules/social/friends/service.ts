@@ -2,7 +2,9 @@ import type { AppContext } from '../../../context.js';
 import type { Database } from '../../../database/database.js';
 import type { Invite } from '../../../database/models/friends.js';
 import { HttpError } from '../../../http/errors.js';
-import { MAX_FRIEND_COUNT } from './schemas.js';
+import { CATEGORIES } from '../../../lib/catalog-enums.js';
+import { applySelectionChanges } from '../../../lib/collections.js';
+import { MAX_FRIEND_COUNT, type FriendSettingsUpdate } from './schemas.js';
 
 /** The inviter shares what `invite` names. `inviteeId` shares nothing until they choose. */
 export async function createFriendship(
@@ -25,6 +27,21 @@ export async function createFriendship(
     { ownerId: inviterId, viewerId: inviteeId, categories, isFinishedIncluded, createdAt },
     { ownerId: inviteeId, viewerId: inviterId, createdAt },
   ]);
+}
+
+export async function writeFriendSettings(
+  database: Database,
+  ownerId: string,
+  viewerId: string,
+  { categoryChanges, ...update }: FriendSettingsUpdate,
+): Promise<void> {
+  const friendship = await database.models.Friendship.findOne({ where: { ownerId, viewerId } });
+  if (!friendship) throw new HttpError('not_found', `No friend has id ${viewerId}`);
+  const selection = update.categories ?? friendship.categories;
+  await friendship.update({
+    ...update,
+    categories: applySelectionChanges(CATEGORIES, selection, categoryChanges),
+  });
 }
 
 /** Also deletes their recommendations, by cascade. Returns whether the two were friends. */

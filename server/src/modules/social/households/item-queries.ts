@@ -7,9 +7,11 @@ import { getNextOffset, type PageQuery } from '../../../http/schemas.js';
 import { groupBy, pickByIds } from '../../../lib/collections.js';
 import { compareText } from '../../../lib/text.js';
 import type { Person } from '../../accounts/users/schemas.js';
-import { listFollows } from '../../tracking/follows/queries.js';
+import { getFollowedIds, listFollows } from '../../tracking/follows/queries.js';
 import { listItemLabels } from '../../tracking/items/queries.js';
+import type { ItemLabel } from '../../tracking/items/schemas.js';
 import { listPeople } from '../friends/queries.js';
+import { listBlockedUsers } from '../moderation/queries.js';
 import { createHouseholdGrant } from '../visibility/policy.js';
 import { filterVisibleTargets } from '../visibility/queries.js';
 import { findMembership, listVisibleMemberIds, type Membership } from './queries.js';
@@ -96,6 +98,15 @@ async function listMemberSets(
   return [...everyone, ...subsets, createMemberSet(selfKey, 'self')];
 }
 
+async function listUnfollowedItems(database: Database, userId: string): Promise<ItemLabel[]> {
+  const itemIds = (await listWatchMemberships(database, [userId])).map(({ itemId }) => itemId);
+  const followedIds = await getFollowedIds(database, userId, 'item', itemIds);
+  return listItemLabels(
+    database,
+    itemIds.filter((id) => !followedIds.has(id)),
+  );
+}
+
 export async function findHousehold(
   database: Database,
   userId: string,
@@ -104,9 +115,11 @@ export async function findHousehold(
   if (!membership) return null;
 
   const { household, memberIds, visibleMemberIds } = membership;
-  const [people, itemIdsByKey] = await Promise.all([
+  const [people, itemIdsByKey, blockedUsers, unfollowedItems] = await Promise.all([
     listPeople(database, visibleMemberIds),
     getItemIdsByMemberSet(database, membership),
+    listBlockedUsers(database, userId),
+    listUnfollowedItems(database, userId),
   ]);
   const members = pickByIds(people, visibleMemberIds);
   return {
@@ -114,6 +127,8 @@ export async function findHousehold(
     name: household.name,
     joinCode: household.joinCode,
     members: members.map((person) => ({ ...person, isOwner: person.id === memberIds[0] })),
+    blockedMembers: blockedUsers.filter(({ id }) => memberIds.includes(id)),
+    unfollowedItems,
     memberSets: await listMemberSets(database, userId, members, itemIdsByKey),
   };
 }

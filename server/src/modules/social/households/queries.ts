@@ -1,6 +1,7 @@
 import type { Database } from '../../../database/database.js';
 import type { FamilyAddition, Household } from '../../../database/models/households.js';
 import { HttpError } from '../../../http/errors.js';
+import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import { loadBlockPredicate } from '../moderation/queries.js';
 import { createHouseholdGrant } from '../visibility/policy.js';
 import { listVisibleTargets } from '../visibility/queries.js';
@@ -59,14 +60,23 @@ export async function getOwnedHouseholdId(database: Database, userId: string): P
   return membership.household.id;
 }
 
-/** Keeps the additions whose actor has a follow of the item that the recipient can see. */
+/** Keeps the additions whose recipient can see the actor's follow and has not muted the item. */
 export async function filterVisibleAdditions<
   Addition extends Pick<FamilyAddition, 'recipientId' | 'actorId' | 'itemId'>,
 >(database: Database, additions: Addition[]): Promise<Addition[]> {
   if (additions.length === 0) return [];
   const actorIds = [...new Set(additions.map(({ actorId }) => actorId))];
   const hasBlock = await loadBlockPredicate(database, actorIds);
+  const recipientIds = [...new Set(additions.map(({ recipientId }) => recipientId))];
+  const itemIds = [...new Set(additions.map(({ itemId }) => itemId))];
+  const trackedItems = await listTrackedItems(database, recipientIds, { itemIds });
+  const mutedKeys = new Set(
+    trackedItems
+      .filter(({ isMuted }) => isMuted)
+      .map(({ userId, itemId }) => `${userId}/${itemId}`),
+  );
   const pairs = additions
+    .filter(({ recipientId, itemId }) => !mutedKeys.has(`${recipientId}/${itemId}`))
     .filter(({ actorId, recipientId }) => !hasBlock(actorId, recipientId))
     .map((addition) => ({ userId: addition.actorId, targetId: addition.itemId, addition }));
   const targets = await listVisibleTargets(database, actorIds.map(createHouseholdGrant), pairs);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  createNameSchema,
   createTextSchema,
   idSchema,
   nextOffsetSchema,
@@ -15,7 +16,7 @@ const MAX_TYPED_CODE_LENGTH = 64;
 const MAX_MEMBER_SET_KEY_LENGTH = 400;
 
 export const householdNameSchema = z.object({
-  name: createTextSchema(MAX_HOUSEHOLD_NAME_LENGTH).min(1),
+  name: createNameSchema(MAX_HOUSEHOLD_NAME_LENGTH),
 });
 
 export const joinRequestSchema = z.object({
@@ -43,6 +44,13 @@ export const householdSchema = z
     members: z
       .array(personSchema.extend({ isOwner: z.boolean() }).meta({ id: 'HouseholdMember' }))
       .meta({ description: 'In joining order, the user included.' }),
+    blockedMembers: z.array(personSchema).meta({
+      description: 'The members whom the user has blocked. Never those who blocked the user.',
+    }),
+    unfollowedItems: z.array(itemLabelSchema).meta({
+      description:
+        'The items whose watch group the user joined at the follow limit, and does not follow.',
+    }),
     memberSets: z.array(memberSetSchema).meta({
       description: '"everyone" is first, unless the user is alone, and "self" is last.',
     }),

@@ -1,15 +1,18 @@
 import { Op, type WhereAttributeHash } from 'sequelize';
 
 import type { AppContext } from '../../../context.js';
+import type { Database } from '../../../database/database.js';
 import type { Invite } from '../../../database/models/friends.js';
 import { HttpError } from '../../../http/errors.js';
 import { formatInstant } from '../../../lib/time.js';
 import { hashToken } from '../../../lib/tokens.js';
+import { presentPerson } from '../../accounts/users/person.js';
 import { getPerson } from '../../accounts/users/queries.js';
+import { listFriends } from '../friends/queries.js';
 import { hasBlockBetween } from '../moderation/queries.js';
-import type { InvitePreview, PendingInvite } from './schemas.js';
+import type { InvitePreview, InviteStatus, PendingInvite } from './schemas.js';
 
-function createPendingFilter(now: number): WhereAttributeHash<Invite> {
+export function createPendingFilter(now: number): WhereAttributeHash<Invite> {
   return { closedAt: null, expiresAt: { [Op.gt]: now } };
 }
 
@@ -28,6 +31,29 @@ export async function listPendingInvites(
   return invites.map(presentInvite);
 }
 
+export async function getInviteStatus(
+  { database, clock }: AppContext,
+  inviterId: string,
+  id: string,
+): Promise<InviteStatus> {
+  const invite = await database.models.Invite.findOne({ where: { id, inviterId } });
+  if (!invite) throw new HttpError('not_found', `The user has no invite with id ${id}`);
+  const { closedAt, expiresAt, redeemerId } = invite;
+  const [friend] = redeemerId ? await listFriends(database, inviterId, redeemerId) : [];
+  return {
+    isPending: closedAt === null && expiresAt > clock.getNow(),
+    friend: friend ? presentPerson(friend) : null,
+  };
+}
+
+async function isExcluded(database: Database, invite: Invite, userId: string): Promise<boolean> {
+  const where = { inviteId: invite.id, userId };
+  return (
+    (await database.models.InviteExclusion.count({ where })) > 0 ||
+    hasBlockBetween(database, [userId, invite.inviterId])
+  );
+}
+
 /**
  * Throws unless `userId`, or any visitor if it is null, can redeem `token`. A block is
  * indistinguishable from a used token.
@@ -40,7 +66,7 @@ export async function getRedeemableInvite(
   const invite = await database.models.Invite.findOne({
     where: { ...createPendingFilter(clock.getNow()), tokenHash: hashToken(token) },
   });
-  if (!invite || (userId && (await hasBlockBetween(database, [userId, invite.inviterId])))) {
+  if (!invite || (userId && (await isExcluded(database, invite, userId)))) {
     throw new HttpError('invite_invalid', 'token is unknown, used, canceled or expired');
   }
   if (userId === null) return invite;

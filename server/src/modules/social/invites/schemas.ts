@@ -33,6 +33,16 @@ export const createdInviteSchema = pendingInviteSchema
   .meta({ id: 'CreatedInvite' });
 export type CreatedInvite = z.output<typeof createdInviteSchema>;
 
+export const inviteStatusSchema = z
+  .object({
+    isPending: z.boolean(),
+    friend: personSchema
+      .nullable()
+      .meta({ description: 'Who redeemed it, while they are a friend.' }),
+  })
+  .meta({ id: 'InviteStatus' });
+export type InviteStatus = z.output<typeof inviteStatusSchema>;
+
 export const invitePreviewSchema = z
   .object({ inviter: personSchema, categories: z.array(categorySchema), expiresAt: instantSchema })
   .meta({ id: 'InvitePreview' });

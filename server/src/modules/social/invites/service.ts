@@ -7,9 +7,10 @@ import { HttpError } from '../../../http/errors.js';
 import { DAY_MS } from '../../../lib/time.js';
 import { hashToken } from '../../../lib/tokens.js';
 import { sendMailNow } from '../../../mail/send-mail.js';
+import { createDiscardingTransport } from '../../../mail/send-timing.js';
 import { getPerson } from '../../accounts/users/queries.js';
 import { hasBlockBetween } from '../moderation/queries.js';
-import { presentInvite } from './queries.js';
+import { createPendingFilter, presentInvite } from './queries.js';
 import type { CreatedInvite, InviteRequest } from './schemas.js';
 
 const INVITE_LIFETIME_DAYS = 14;
@@ -66,7 +67,7 @@ function insertInvite(
   });
 }
 
-/** Sends nothing across a block, and does not tell the inviter. */
+/** Sends nothing across a block, and tells the inviter neither by its result nor by its duration. */
 async function sendInviteMail(
   context: AppContext,
   inviterId: string,
@@ -75,10 +76,13 @@ async function sendInviteMail(
 ): Promise<void> {
   const { database } = context;
   const recipient = await database.models.User.findOne({ where: { email } });
-  if (recipient && (await hasBlockBetween(database, [inviterId, recipient.id]))) return;
+  const hasBlock = recipient && (await hasBlockBetween(database, [inviterId, recipient.id]));
+  const mailTransport = hasBlock
+    ? createDiscardingTransport(context.mailTransport)
+    : context.mailTransport;
 
   const { displayName } = await getPerson(database, inviterId);
-  await sendMailNow(context, email, {
+  await sendMailNow({ ...context, mailTransport }, email, {
     subject: `${displayName} invited you to Morrow`,
     heading: `${displayName} wants to be friends on Morrow`,
     paragraphs: [
@@ -113,7 +117,7 @@ export async function createInvite(
   return { ...presentInvite(invite), url };
 }
 
-export async function closeInvites(
+async function closeInvites(
   { database, clock }: AppContext,
   inviterId: string,
   filter: { id: string } | { email: string },
@@ -124,6 +128,35 @@ export async function closeInvites(
       { where: { ...filter, inviterId, closedAt: null } },
     ),
   );
+}
+
+/** Also closes the inviter's other invites to the same address. */
+export async function consumeInvite(
+  context: AppContext,
+  { id, inviterId, email }: Invite,
+  redeemerId: string,
+): Promise<void> {
+  await context.database.models.Invite.update({ redeemerId }, { where: { id } });
+  await closeInvites(context, inviterId, email === null ? { id } : { email });
+}
+
+/** Ends the pending invites of each of the two users for the other. Anyone else can still redeem them. */
+export async function excludeFromInvites(
+  { database, clock }: AppContext,
+  actorId: string,
+  otherId: string,
+): Promise<void> {
+  const createdAt = clock.getNow();
+  const invites = await database.models.Invite.findAll({
+    where: { ...createPendingFilter(createdAt), inviterId: [actorId, otherId] },
+  });
+  const exclusions = invites.map(({ id, inviterId }) => ({
+    inviteId: id,
+    userId: inviterId === actorId ? otherId : actorId,
+    actorId,
+    createdAt,
+  }));
+  await database.models.InviteExclusion.bulkCreate(exclusions, { ignoreDuplicates: true });
 }
 
 /** Also succeeds for an invite of `inviterId` that is already closed. */

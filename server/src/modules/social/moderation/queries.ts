@@ -2,7 +2,7 @@ import { Op } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
 import { formatInstant } from '../../../lib/time.js';
-import { comparePeople, PERSON_ATTRIBUTES, presentPerson } from '../../accounts/users/person.js';
+import { PERSON_ATTRIBUTES, presentPerson, sortPeople } from '../../accounts/users/person.js';
 import type { Person } from '../../accounts/users/schemas.js';
 
 /** Returns a test for a block, in either direction, between one of `userIds` and any other user. */
@@ -30,7 +30,7 @@ export async function listBlockedUsers(database: Database, blockerId: string): P
     where: { blockerId },
     include: { association: 'blocked', attributes: PERSON_ATTRIBUTES },
   });
-  return blocks.map(({ blocked }) => presentPerson(blocked)).sort(comparePeople);
+  return sortPeople(blocks.map(({ blocked }) => presentPerson(blocked)));
 }
 
 /** Returns the newest `limit` reports. They hold email addresses, so no route may return them. */

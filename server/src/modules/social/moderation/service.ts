@@ -13,18 +13,19 @@ function assertOtherUser(userId: string, targetId: string): void {
   }
 }
 
-/** An unknown `blockedId` succeeds without a write, so the response does not reveal an account. */
+/** Returns whether `blockedId` exists. An error for an unknown one would reveal an account. */
 export async function insertBlock(
   { database, clock }: AppContext,
   blockerId: string,
   blockedId: string,
-): Promise<void> {
+): Promise<boolean> {
   assertOtherUser(blockerId, blockedId);
   const { Block, User } = database.models;
-  if ((await User.count({ where: { id: blockedId } })) === 0) return;
+  if ((await User.count({ where: { id: blockedId } })) === 0) return false;
   await Block.bulkCreate([{ blockerId, blockedId, createdAt: clock.getNow() }], {
     ignoreDuplicates: true,
   });
+  return true;
 }
 
 export async function unblockUser(

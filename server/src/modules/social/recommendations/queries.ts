@@ -8,6 +8,15 @@ import { PERSON_ATTRIBUTES, presentPerson } from '../../accounts/users/person.js
 import { getItemSummariesById } from '../../tracking/items/queries.js';
 import type { Recommendation } from './schemas.js';
 
+const MAX_NOTE_LINE_COUNT = 5;
+
+/** Drops blank lines and joins those from `MAX_NOTE_LINE_COUNT` on, which bounds a card's height. */
+function compactNote(note: string): string {
+  const lines = note.split(/[\n\v\f\r\x85\u2028\u2029]/).filter((line) => line.trim() !== '');
+  const lastLine = lines.splice(MAX_NOTE_LINE_COUNT - 1).join(' ');
+  return [...lines, lastLine].join('\n').trimEnd();
+}
+
 /** Returns the viewer's undismissed recommendations that match `where`, newest first. */
 export async function listRecommendations(
   database: Database,
@@ -36,7 +45,7 @@ export async function listRecommendations(
       id,
       sender: presentPerson(sender),
       item,
-      note,
+      note: note && compactNote(note),
       isSeen,
       createdAt: formatInstant(createdAt),
     };

@@ -18,15 +18,17 @@ export function sendRecommendation(
     if (friendCount < friendIds.length) {
       throw new HttpError('not_found', 'friendIds has an id that is not a friend');
     }
-    const attributes = {
-      senderId,
-      itemId,
+    const values = {
       note: note === '' ? null : note,
+      isSeen: false,
+      isDismissed: false,
       createdAt: clock.getNow(),
     };
-    await Recommendation.destroy({ where: { recipientId: friendIds, senderId, itemId } });
+    // An earlier row keeps its id, by which the recipient's open screen dismisses it.
+    await Recommendation.update(values, { where: { recipientId: friendIds, senderId, itemId } });
     await Recommendation.bulkCreate(
-      friendIds.map((recipientId) => ({ ...attributes, recipientId })),
+      friendIds.map((recipientId) => ({ ...values, recipientId, senderId, itemId })),
+      { ignoreDuplicates: true },
     );
   });
 }

@@ -172,20 +172,3 @@ export async function getViewingGroup(
   ]);
   return { kind, members: membersByItemId.get(itemId) ?? [], candidates };
 }
-
-/** Lists the members of the group of `userId` who joined after `minJoinedAt` and so followed `itemId`. */
-export async function listImplicitFollowerIds(
-  database: Database,
-  userId: string,
-  itemId: string,
-  minJoinedAt: number,
-): Promise<string[]> {
-  const members = await listGroupMembers(database, { userId, itemId });
-  const conditions = members
-    .filter(({ joinedAt }) => joinedAt > minJoinedAt)
-    .map((member) => ({ userId: member.userId, followedAt: { [Op.gte]: member.joinedAt } }));
-  const follows = await database.models.Follow.findAll({
-    where: { targetType: 'item', targetId: itemId, isFollowed: true, [Op.or]: conditions },
-  });
-  return follows.map((follow) => follow.userId);
-}

@@ -1,22 +1,33 @@
 import { z } from 'zod';
 
-import { idSchema } from '../../../http/schemas.js';
+import { idSchema, mutationSchema } from '../../../http/schemas.js';
 import { VIEWING_GROUP_KINDS } from '../../../lib/social-enums.js';
 import { personSchema } from '../../accounts/users/schemas.js';
 import { itemLabelSchema } from '../../tracking/items/schemas.js';
 import { userIdsSchema } from '../friends/schemas.js';
 
-export const watchGroupRequestSchema = z.object({
-  memberIds: userIdsSchema.meta({
-    description: 'Every member. It may omit the user only if all are in the user’s household.',
-  }),
-});
+const memberIdsSchema = userIdsSchema.or(z.array(idSchema).length(0));
 
-export const restoreRequestSchema = z.object({
-  memberIds: userIdsSchema
-    .or(z.array(idSchema).length(0))
-    .meta({ description: 'The members before the assignment; empty if the item was unassigned.' }),
+export const assignmentSchema = z.object({
+  memberIds: memberIdsSchema.meta({
+    description:
+      'Every member; empty to end the user’s group. It may omit the user only if all are in the user’s household.',
+  }),
+  previousMemberIds: memberIdsSchema.optional().meta({
+    description:
+      'The members that the screen showed; empty for none. If the user’s group has changed since, the answer is stale_value.',
+  }),
+  mutationId: mutationSchema.shape.mutationId.optional(),
 });
+export type Assignment = z.output<typeof assignmentSchema>;
+
+export const earlierMarksSchema = z
+  .object({
+    coViewers: z.array(personSchema).meta({ description: 'Those who have such marks.' }),
+    episodeIds: z.array(idSchema).meta({ description: 'Empty for a movie.' }),
+  })
+  .meta({ id: 'EarlierMarks' });
+export type EarlierMarks = z.output<typeof earlierMarksSchema>;
 
 const groupMemberSchema = personSchema
   .extend({ hasFinishedReading: z.boolean() })

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { Op } from 'sequelize';
 
 import type { AppContext } from '../../../context.js';
 import type { Database } from '../../../database/database.js';
@@ -9,8 +8,9 @@ import { groupBy } from '../../../lib/collections.js';
 import { getFollowOptions } from '../../tracking/follows/queries.js';
 import { getItem } from '../../tracking/items/queries.js';
 import { listVisibleMemberIds } from '../households/queries.js';
-import { assertGroupKind, assertGroupSize, canPair } from './policy.js';
-import { canPairAll, listGroupMembers, loadRelationships } from './queries.js';
+import { assertGroupKind, assertGroupSize } from './policy.js';
+import { canPairAll, listGroupMembers } from './queries.js';
+import type { Assignment } from './schemas.js';
 
 /** One error for every cause that the user may not see, so that it does not tell them which. */
 function createConsentError(): HttpError {
@@ -99,31 +99,93 @@ export async function insertGroupMembers(
   );
 }
 
+function hasSameIds(leftIds: string[], rightIds: string[]): boolean {
+  return leftIds.length === rightIds.length && leftIds.every((id) => rightIds.includes(id));
+}
+
 /**
- * Replaces the group of `actorId` for `itemId` with `memberIds`, and returns the ids that joined. A
- * group that `actorId` is not in can be extended but never split.
+ * Returns the members whom `assignment` takes out of the actor's group, which has `currentIds`. It
+ * is refused if the actor's screen showed that group with other members.
+ */
+function getRemovedIds(
+  actorId: string,
+  currentIds: string[],
+  { memberIds, previousMemberIds = currentIds }: Assignment,
+): string[] {
+  const ownIds = [actorId, ...currentIds];
+  const isOtherGroup =
+    previousMemberIds.length > 0 && !previousMemberIds.some((id) => ownIds.includes(id));
+  if (isOtherGroup || hasSameIds(currentIds, memberIds)) return [];
+  if (!hasSameIds(currentIds, previousMemberIds)) {
+    throw new HttpError(
+      'stale_value',
+      'previousMemberIds differs from the members of the user’s group',
+    );
+  }
+  return currentIds.filter((id) => !memberIds.includes(id));
+}
+
+/**
+ * Takes `removedIds` out of the group of `actorId`. The co-viewers among them continue as a group of
+ * their own, except a single one who is dropped from a group in which other co-viewers remain.
+ */
+async function splitWatchGroup(
+  database: Database,
+  actorId: string,
+  itemId: string,
+  currentIds: string[],
+  removedIds: string[],
+): Promise<void> {
+  const coViewerIds = removedIds.filter((id) => id !== actorId);
+  const hasRemainingCoViewers = coViewerIds.length < currentIds.length - 1;
+  const continuingIds = coViewerIds.length === 1 && hasRemainingCoViewers ? [] : coViewerIds;
+  await database.models.ViewingGroupMember.update(
+    { groupId: randomUUID() },
+    { where: { itemId, userId: continuingIds } },
+  );
+  await deleteGroupMembers(
+    database,
+    itemId,
+    removedIds.filter((id) => !continuingIds.includes(id)),
+  );
+}
+
+/**
+ * Makes `assignment.memberIds` a group for `itemId` and returns the ids that joined. Without members
+ * it ends the group of `actorId`. A group that `actorId` is not in can be extended but never split.
  */
 export async function writeWatchGroup(
   context: AppContext,
   actorId: string,
   itemId: string,
-  memberIds: string[],
+  assignment: Assignment,
 ): Promise<string[]> {
   const { database } = context;
+  const { memberIds } = assignment;
   assertGroupKind(await getItem(database, itemId), 'watch');
   assertGroupSize(memberIds.length);
-  await assertWatchConsent(database, actorId, memberIds);
 
   const members = await listGroupMembers(database, { itemId, userId: [actorId, ...memberIds] });
   const actorGroupId = members.find(({ userId }) => userId === actorId)?.groupId;
   const currentIds = members
     .filter(({ groupId }) => groupId === actorGroupId)
     .map(({ userId }) => userId);
+  const removedIds = getRemovedIds(actorId, currentIds, assignment);
+  if (memberIds.length === 0) {
+    if (!(assignment.previousMemberIds ?? currentIds).includes(actorId)) {
+      throw new HttpError(
+        'viewing_group_conflict',
+        `The user is not in this group for item ${itemId}`,
+      );
+    }
+    await deleteGroupMembers(database, itemId, removedIds);
+    return [];
+  }
+
+  await assertWatchConsent(database, actorId, memberIds);
   const otherMembers = members.filter(({ groupId }) => groupId !== actorGroupId);
   await assertNoGroupSplit(database, actorId, otherMembers, memberIds);
-
-  const removedIds = currentIds.filter((id) => !memberIds.includes(id));
-  await deleteGroupMembers(database, itemId, removedIds);
+  await splitWatchGroup(database, actorId, itemId, currentIds, removedIds);
 
   // The largest group continues, so that its members' queued marks still reach each other.
   const keptMembers = members.filter(({ userId }) => memberIds.includes(userId));
@@ -133,62 +195,4 @@ export async function writeWatchGroup(
   const joinedIds = memberIds.filter((id) => !largestGroup?.some(({ userId }) => userId === id));
   await insertGroupMembers(context, actorId, { itemId, groupId, kind: 'watch' }, joinedIds);
   return joinedIds;
-}
-
-export function deleteWatchGroup(
-  database: Database,
-  actorId: string,
-  itemId: string,
-): Promise<void> {
-  return database.runWriteTransaction(async () => {
-    assertGroupKind(await getItem(database, itemId), 'watch');
-    const { ViewingGroupMember } = database.models;
-    const member = await ViewingGroupMember.findOne({ where: { itemId, userId: actorId } });
-    if (!member) {
-      throw new HttpError('viewing_group_conflict', `The user is in no group for item ${itemId}`);
-    }
-    await ViewingGroupMember.destroy({ where: { groupId: member.groupId } });
-  });
-}
-
-/**
- * Separates `userId` from each of `otherIds` with whom they may no longer pair up. `userId` leaves
- * the shared group, unless more of its members are from their household than from the other's.
- */
-export async function endInvalidPairings(
-  database: Database,
-  userId: string,
-  otherIds: string[],
-): Promise<void> {
-  const { ReadingInvitation, ViewingGroupMember } = database.models;
-  const members = await listGroupMembers(database, { userId });
-  const userIds = [userId, ...otherIds];
-  const relatedIds = new Set([...userIds, ...members.map((member) => member.userId)]);
-  const getRelationship = await loadRelationships(database, userIds, [...relatedIds]);
-
-  const unrelatedIds = otherIds.filter((id) => !canPair('read', getRelationship(userId, id)));
-  await ReadingInvitation.destroy({
-    where: {
-      [Op.or]: [
-        { inviterId: userId, inviteeId: unrelatedIds },
-        { inviterId: unrelatedIds, inviteeId: userId },
-      ],
-    },
-  });
-
-  const leavers = [...groupBy(members, ({ itemId }) => itemId)].flatMap(([itemId, group]) => {
-    const countHouseholdMembers = (id: string): number =>
-      group.filter((member) => getRelationship(id, member.userId).isHouseholdMember).length;
-    return otherIds
-      .filter((id) => group.some((member) => member.userId === id))
-      .filter((id) => !canPair(group[0].kind, getRelationship(userId, id)))
-      .map((id) => ({
-        itemId,
-        userId: countHouseholdMembers(userId) > countHouseholdMembers(id) ? id : userId,
-      }));
-  });
-  for (const [leaverId, rows] of groupBy(leavers, (leaver) => leaver.userId)) {
-    const itemIds = rows.map(({ itemId }) => itemId);
-    await ViewingGroupMember.destroy({ where: { userId: leaverId, itemId: itemIds } });
-  }
 }

@@ -27,6 +27,8 @@ export interface FriendEvent extends UserTarget, Omit<FeedEvent, 'actorId'> {
 export interface FriendEventFilter {
   /** Selects the events whose sort key is less than this one. */
   cursor: Pick<FeedEvent, 'createdAt' | 'id'>;
+  /** The viewer has seen the events up to this instant. */
+  seenUntil: number;
   isUnseenOnly: boolean;
 }
 
@@ -92,13 +94,13 @@ export function selectNewestFriendFollows(
 export function selectNewestFriendEvents(
   database: Database,
   viewerId: string,
-  { cursor, isUnseenOnly }: FriendEventFilter,
+  { cursor, seenUntil, isUnseenOnly }: FriendEventFilter,
   limit: number,
 ): Promise<FriendEvent[]> {
   return database.selectRows(
     `WITH friends AS (
-       SELECT owner_id, categories, max(created_at, coalesce(seen_until + 1, 0)) AS unseen_from
-       FROM friendships LEFT JOIN feed_read_markers ON feed_read_markers.user_id = viewer_id
+       SELECT owner_id, categories, max(created_at, $seenUntil + 1) AS unseen_from
+       FROM friendships
        WHERE viewer_id = $viewerId AND json_array_length(categories) > 0)
      SELECT id, actor_id AS userId, kind, target_type AS targetType, target_id AS targetId,
        created_at AS createdAt, unseen_from AS unseenFrom
@@ -107,7 +109,7 @@ export function selectNewestFriendEvents(
        AND (target_type = 'creator' OR (SELECT category FROM items WHERE items.id = target_id)
          IN (SELECT value FROM json_each(friends.categories)))
      ORDER BY created_at DESC, id DESC LIMIT $limit`,
-    { viewerId, ...cursor, isUnseenOnly, limit },
+    { viewerId, ...cursor, isUnseenOnly, limit, seenUntil },
   );
 }
 

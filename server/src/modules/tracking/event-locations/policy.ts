@@ -10,6 +10,8 @@ import { assertPaidPlan } from '../../accounts/users/policy.js';
 import type { EventLocationDetails } from './schemas.js';
 
 const EARTH_DIAMETER_KM = 12_742;
+/** A city's center and a device's position in that city have one name and lie within this distance. */
+const SAME_CITY_DISTANCE_KM = 25;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 type Coordinates = Pick<EventLocation, 'latitude' | 'longitude'>;
@@ -48,6 +50,13 @@ function getHaversineDistanceKm(from: Coordinates, to: Coordinates): number {
       Math.cos(from.latitude * RADIANS_PER_DEGREE) *
       Math.cos(to.latitude * RADIANS_PER_DEGREE);
   return EARTH_DIAMETER_KM * Math.asin(Math.sqrt(haversine));
+}
+
+export function isSameCity(
+  left: Coordinates & { name: string },
+  right: Coordinates & { name: string },
+): boolean {
+  return left.name === right.name && getHaversineDistanceKm(left, right) <= SAME_CITY_DISTANCE_KM;
 }
 
 /** Returns an event's distance from the nearest active location whose radius contains it, if any. */

@@ -1,0 +1,32 @@
+import type { ConfirmMutationSheetProps } from '@/components/ui/confirm-mutation-sheet';
+import { useLeaveHousehold } from '@/hooks/queries/use-household';
+import { useSession } from '@/hooks/use-session';
+import type { Household } from '@/lib/api/generated';
+
+function describeLeaving({ members, blockedMembers }: Household, userId: string): string {
+  const retainedData = 'You keep your list and what you have watched.';
+  if (members.length + blockedMembers.length === 1) {
+    return `A household is deleted when its last member leaves. ${retainedData}`;
+  }
+  const isOwner = members.some((member) => member.id === userId && member.isOwner);
+  return [
+    'You stop sharing shows and movies with this household.',
+    'You leave what you watch with its members, unless you have Watch Together on as friends, and any reading group with no friend of yours in it.',
+    retainedData,
+    ...(isOwner ? ['The member who has been here longest becomes the owner.'] : []),
+  ].join(' ');
+}
+
+/** Returns the props of the sheet that confirms leaving `household`. */
+export function useLeaveConfirmation(
+  household: Household,
+): Omit<ConfirmMutationSheetProps, 'isOpen' | 'onClose'> {
+  const { userId } = useSession();
+  return {
+    title: 'Leave this household?',
+    description: describeLeaving(household, userId),
+    confirmLabel: 'Leave',
+    isDestructive: true,
+    mutation: useLeaveHousehold(),
+  };
+}
