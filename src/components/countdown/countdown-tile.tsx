@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { ActionTile } from '@/components/ui/action-tile';
+import { DetailsAction } from '@/components/details/details-action';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { useDateContext, useNow } from '@/hooks/use-clock';
@@ -37,7 +37,7 @@ export function CountdownTile({ item }: CountdownTileProps): ReactElement {
 
   return (
     <>
-      <ActionTile
+      <DetailsAction
         icon="timer"
         label="Countdown"
         accessibilityLabel="Live countdown"

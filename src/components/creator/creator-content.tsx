@@ -7,7 +7,7 @@ import { DetailsFollowButton } from '@/components/details/follow-controls';
 import { LinksSection } from '@/components/details/link-rows';
 import { MissingDetails } from '@/components/details/missing-details';
 import { SourceCredit } from '@/components/details/source-credit';
-import { SyncBanner } from '@/components/offline/sync-banner';
+import type { BackdropArtwork } from '@/components/ui/backdrop';
 import { PagingFooter } from '@/components/ui/paging-footer';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { CreatorQuery } from '@/hooks/queries/use-creator';
@@ -21,9 +21,13 @@ import { EventsSection } from './events-section';
 import { UpcomingWorksSection } from './upcoming-works-section';
 import { useWorkGrid, WorkTile } from './work-tile';
 
-function getArtworkUrl(creator: CreatorDetails): string | null {
+function getArtwork(creator: CreatorDetails): BackdropArtwork {
   const items = [...creator.upcomingWorks, ...creator.nearbyEvents, ...creator.releasedWorks];
-  return creator.imageUrl ?? items.find((item) => item.coverUrl)?.coverUrl ?? null;
+  return {
+    backdropUrl: items.find((item) => item.backdropUrl)?.backdropUrl ?? null,
+    coverUrl: creator.imageUrl ?? items.find((item) => item.coverUrl)?.coverUrl ?? null,
+    category: CATEGORY_BY_CREATOR_KIND[creator.kind],
+  };
 }
 
 interface CreatorContentProps {
@@ -70,9 +74,9 @@ export function CreatorContent({
 
   return (
     <DetailsLayout
-      artworkUrl={getArtworkUrl(creator)}
+      artwork={getArtwork(creator)}
       scrollOffset={scrollOffset}
-      onRefresh={query.refetch}
+      query={query}
       list={{
         items: releasedWorks,
         renderItem: (work) => <WorkTile work={work} width={tileWidth} />,
@@ -82,9 +86,8 @@ export function CreatorContent({
         footer,
       }}
     >
-      <YStack gap="md">
+      <YStack gap="lg">
         <CreatorHero creator={creator} />
-        <SyncBanner error={query.error} />
         <DetailsFollowButton target={creator} />
       </YStack>
       {hasEventsInLeftColumn && events}

@@ -9,12 +9,12 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import type { CreatorDetails } from '@/lib/api/generated';
 
-const AVATAR_SIZE = 88;
+const AVATAR_SIZE = 112;
 const LARGE_NAME_MAX_LENGTH = 28;
 
 export function CreatorHeroSkeleton(): ReactElement {
   return (
-    <XStack alignItems="center" gap="lg">
+    <XStack alignItems="flex-end" gap="lg">
       <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius="full" />
       <YStack flex={1} gap="md">
         <Skeleton width="70%" height={28} />
@@ -34,7 +34,6 @@ export function CreatorHero({ creator }: CreatorHeroProps): ReactElement {
   return (
     <DetailsHero
       artwork={<Avatar name={name} imageUrl={imageUrl} size={AVATAR_SIZE} initialCount={2} />}
-      alignment="center"
       chips={
         <>
           <CreatorBadge kind={kind} />

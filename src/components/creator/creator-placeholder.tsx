@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { View } from 'tamagui';
 
-import { useFloatingHeaderHeight } from '@/components/details/floating-header';
 import { MissingDetails } from '@/components/details/missing-details';
+import { useHeroMetrics } from '@/components/details/use-hero-metrics';
 import { useBottomPadding } from '@/components/ui/use-bottom-padding';
 import type { CreatorQuery } from '@/hooks/queries/use-creator';
 import { READABLE_MAX_WIDTH } from '@/lib/theme/metrics';
@@ -15,7 +15,8 @@ interface CreatorPlaceholderProps {
 }
 
 export function CreatorPlaceholder({ query }: CreatorPlaceholderProps): ReactElement {
-  const paddingTop = useFloatingHeaderHeight();
+  const { headerHeight, heroTop } = useHeroMetrics();
+  const paddingTop = query.isFetching ? heroTop : headerHeight;
   const paddingBottom = useBottomPadding();
 
   return (

@@ -1,57 +1,100 @@
-import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Animated, {
+  interpolate,
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useReducedMotion,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Theme } from 'tamagui';
 
+import { Backdrop, useBackdropImages, type BackdropArtwork } from '@/components/ui/backdrop';
 import { PageFade } from '@/components/ui/page-fade';
+import { useIsWide } from '@/hooks/use-layout';
 
-const BACKDROP_HEIGHT = 280;
-const BLUR_RADIUS = 40;
-const FADE_STOPS = [
-  // This opacity keeps the status bar legible over the lightest and darkest artwork.
-  { offset: 0, opacity: 0.55 },
-  { offset: 0.55, opacity: 0.76 },
-  { offset: 0.9, opacity: 1 },
+import { useHeroMetrics } from './use-hero-metrics';
+
+const PARALLAX_RATIO = 0.5;
+// It keeps a light status bar legible over a white image.
+const STATUS_BAR_STOPS = [
+  { offset: 0, opacity: 0.7 },
+  { offset: 0.35, opacity: 0.45 },
+  { offset: 0.7, opacity: 0.12 },
+  { offset: 1, opacity: 0 },
+];
+const PAGE_STOPS = [
+  { offset: 0.6, opacity: 0 },
+  { offset: 0.72, opacity: 0.18 },
+  { offset: 0.88, opacity: 0.74 },
+  { offset: 0.99, opacity: 1 },
 ];
 
 const styles = StyleSheet.create({
-  backdrop: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    overflow: 'hidden',
-    pointerEvents: 'none',
-  },
-  // A blurred image fades at its edges, so they are kept outside the backdrop.
-  image: {
-    position: 'absolute',
-    top: -2 * BLUR_RADIUS,
-    left: -2 * BLUR_RADIUS,
-    right: -2 * BLUR_RADIUS,
-    bottom: 1,
-  },
+  frame: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  // The fade ends a point below the artwork, so that no edge shows after rounding.
+  clip: { position: 'absolute', top: 0, left: 0, right: 0, bottom: 1, overflow: 'hidden' },
 });
 
 interface ArtworkBackdropProps {
-  url: string | null;
+  artwork: BackdropArtwork;
+  scrollOffset: SharedValue<number>;
 }
 
-/** Blurred artwork at the top of its parent that fades into the page. */
-export function ArtworkBackdrop({ url }: ArtworkBackdropProps): ReactElement | null {
-  const insets = useSafeAreaInsets();
-  if (!url) return null;
+function LightStatusBar({
+  scrollOffset,
+}: Pick<ArtworkBackdropProps, 'scrollOffset'>): ReactElement | null {
+  const isFocused = useIsFocused();
+  const { collapseOffset } = useHeroMetrics();
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  useAnimatedReaction(
+    () => scrollOffset.get() >= collapseOffset,
+    (value, previousValue) => {
+      if (value !== previousValue) scheduleOnRN(setIsCollapsed, value);
+    },
+  );
+  return isFocused && !isCollapsed ? <StatusBar style="light" /> : null;
+}
+
+/**
+ * Artwork at the top of its parent that fades into the page. In one column it scrolls at half speed
+ * and stretches when pulled; behind two columns it stays in position and fades out.
+ */
+export function ArtworkBackdrop({ artwork, scrollOffset }: ArtworkBackdropProps): ReactElement {
+  const images = useBackdropImages(artwork);
+  const { headerHeight, backdropHeight, collapseOffset } = useHeroMetrics();
+  const isWide = useIsWide();
+  const isStatic = useReducedMotion() || isWide;
+
+  const frameStyle = useAnimatedStyle(() => {
+    const offset = scrollOffset.get();
+    const overscroll = isStatic ? 0 : Math.max(0, -offset);
+    return {
+      opacity: isWide ? interpolate(offset, [0, collapseOffset], [1, 0], 'clamp') : 1,
+      transform: [{ translateY: -overscroll / 2 }, { scale: 1 + overscroll / backdropHeight }],
+    };
+  });
+  const imageStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: isStatic ? 0 : Math.max(0, scrollOffset.get()) * PARALLAX_RATIO }],
+  }));
 
   return (
-    <View aria-hidden style={[styles.backdrop, { height: insets.top + BACKDROP_HEIGHT }]}>
-      <Image
-        source={url}
-        blurRadius={BLUR_RADIUS}
-        cachePolicy="memory-disk"
-        accessibilityLabel=""
-        style={styles.image}
-      />
-      <PageFade stops={FADE_STOPS} />
-    </View>
+    <Animated.View aria-hidden style={[styles.frame, { height: backdropHeight }, frameStyle]}>
+      <View style={styles.clip}>
+        <Animated.View style={[StyleSheet.absoluteFill, imageStyle]}>
+          <Backdrop {...images} />
+        </Animated.View>
+      </View>
+      <View style={{ height: headerHeight }}>
+        <Theme name="dark">
+          <PageFade stops={STATUS_BAR_STOPS} />
+        </Theme>
+      </View>
+      <PageFade stops={PAGE_STOPS} />
+      <LightStatusBar scrollOffset={scrollOffset} />
+    </Animated.View>
   );
 }

@@ -8,11 +8,15 @@ import { useScrollAnchor, type SharedAnchorRef } from '@/components/ui/use-scrol
 import { VirtualList } from '@/components/ui/virtual-list';
 import { SPACE } from '@/lib/theme/metrics';
 
+import { useHeroMetrics } from './use-hero-metrics';
+
 export const GRID_GAP = 10;
 const LIST_PADDING = SPACE.lg - GRID_GAP / 2;
 
 const styles = StyleSheet.create({
   overview: { marginHorizontal: -LIST_PADDING, paddingHorizontal: SPACE.lg },
+  // iOS would draw the spinner behind the backdrop.
+  refreshControl: { zIndex: 1 },
   cell: { paddingHorizontal: GRID_GAP / 2 },
 });
 
@@ -31,9 +35,9 @@ export interface DetailsList<Item> {
 interface DetailsColumnProps<Item> extends Partial<DetailsList<Item>> {
   sharedAnchorRef: SharedAnchorRef;
   onRefresh: () => Promise<unknown>;
-  onScrollOffsetChange?: (offset: number) => void;
-  /** The height of a header that covers the top of the column. */
-  topInset?: number;
+  onScrollOffsetChange: (offset: number) => void;
+  /** The space above the content, for the header and the backdrop. */
+  topInset: number;
   /** Rendered above the list. An absolutely positioned child reaches the column's edges. */
   children?: ReactNode;
 }
@@ -49,12 +53,13 @@ export function DetailsColumn<Item extends { id: string }>({
   sharedAnchorRef,
   onRefresh,
   onScrollOffsetChange,
-  topInset = 0,
+  topInset,
   children,
 }: DetailsColumnProps<Item>): ReactElement {
   const defaultListRef = useRef<FlashListRef<Item>>(null);
   const listRef = providedListRef ?? defaultListRef;
   const paddingBottom = useBottomPadding();
+  const { headerHeight } = useHeroMetrics();
   const refreshControl = useRefreshControl(onRefresh);
   const { onLayout, onScroll } = useScrollAnchor(listRef, sharedAnchorRef);
 
@@ -75,7 +80,11 @@ export function DetailsColumn<Item extends { id: string }>({
       ListFooterComponent={<View style={styles.cell}>{footer}</View>}
       contentContainerStyle={{ paddingHorizontal: LIST_PADDING, paddingBottom }}
       refreshControl={
-        refreshControl && cloneElement(refreshControl, { progressViewOffset: topInset })
+        refreshControl &&
+        cloneElement(refreshControl, {
+          progressViewOffset: headerHeight,
+          style: styles.refreshControl,
+        })
       }
       scrollEventThrottle={16}
       onEndReached={onEndReached}
@@ -83,7 +92,7 @@ export function DetailsColumn<Item extends { id: string }>({
       onLayout={onLayout}
       onScroll={(event) => {
         onScroll(event);
-        onScrollOffsetChange?.(event.nativeEvent.contentOffset.y);
+        onScrollOffsetChange(event.nativeEvent.contentOffset.y);
       }}
     />
   );

@@ -3,44 +3,51 @@ import { View, XStack, YStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
 import { useHasLargeText } from '@/hooks/use-layout';
+import { SPACE } from '@/lib/theme/metrics';
+
+import { HERO_OVERLAP } from './use-hero-metrics';
 
 interface DetailsHeroProps {
   artwork: ReactNode;
-  /** Aligns the text with `artwork` while they are side by side. */
-  alignment: 'center' | 'flex-end';
-  chips: ReactNode;
   title: string;
   hasLargeTitle: boolean;
   /** The lines below the title. */
   children?: ReactNode;
+  /** The last line, which wraps. */
+  chips?: ReactNode;
 }
 
-/** The artwork and heading of a details page. Large text moves below the artwork. */
+/** The artwork reaches into the backdrop, and the text starts below it. Large text is stacked. */
 export function DetailsHero({
   artwork,
-  alignment,
-  chips,
   title,
   hasLargeTitle,
   children,
+  chips,
 }: DetailsHeroProps): ReactElement {
   const isStacked = useHasLargeText();
 
   return (
     <View
       flexDirection={isStacked ? 'column' : 'row'}
-      alignItems={isStacked ? 'stretch' : alignment}
-      gap="lg"
+      alignItems={isStacked ? 'stretch' : 'flex-start'}
+      gap={14}
     >
       {artwork}
-      <YStack flex={isStacked ? undefined : 1} gap={6}>
-        <XStack flexWrap="wrap" gap={5}>
-          {chips}
-        </XStack>
+      <YStack
+        flex={isStacked ? undefined : 1}
+        alignSelf="stretch"
+        justifyContent="flex-end"
+        gap="xs"
+        paddingTop={isStacked ? 0 : HERO_OVERLAP - SPACE.md}
+      >
         <Text variant={hasLargeTitle ? 'title' : 'section'} font="extrabold" role="heading">
           {title}
         </Text>
         {children}
+        <XStack flexWrap="wrap" alignItems="center" columnGap={6} rowGap="xs">
+          {chips}
+        </XStack>
       </YStack>
     </View>
   );

@@ -3,18 +3,21 @@ import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View, XStack } from 'tamagui';
 
-import { useIsWide } from '@/hooks/use-layout';
+import { SyncBanner } from '@/components/offline/sync-banner';
+import type { BackdropArtwork } from '@/components/ui/backdrop';
 import type { ScrollAnchor } from '@/components/ui/use-scroll-anchor';
-import { TWO_COLUMN_MAX_WIDTH } from '@/lib/theme/metrics';
+import { useIsWide } from '@/hooks/use-layout';
+import { SPACE, TWO_COLUMN_MAX_WIDTH } from '@/lib/theme/metrics';
 
 import { ArtworkBackdrop } from './artwork-backdrop';
 import { DetailsColumn, type DetailsList } from './details-column';
-import { useFloatingHeaderHeight } from './floating-header';
+import { useHeroMetrics } from './use-hero-metrics';
 
 interface DetailsLayoutProps<Item> {
-  artworkUrl: string | null;
+  artwork: BackdropArtwork;
+  /** Receives the offset of the column that has scrolled farther. */
   scrollOffset: SharedValue<number>;
-  onRefresh: () => Promise<unknown>;
+  query: { error: Error | null; refetch: () => Promise<unknown> };
   /** Its elements remount when they change column, so they must not hold state. */
   list: DetailsList<Item>;
   /** The top of the first column. It stays mounted through a resize, and so do its sheets. */
@@ -23,41 +26,57 @@ interface DetailsLayoutProps<Item> {
 
 /** Puts `list` below `children`, or on a wide screen in a second column that scrolls separately. */
 export function DetailsLayout<Item extends { id: string }>({
-  artworkUrl,
+  artwork,
   scrollOffset,
-  onRefresh,
+  query,
   list,
   children,
 }: DetailsLayoutProps<Item>): ReactElement {
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
-  const headerHeight = useFloatingHeaderHeight();
+  const { backdropHeight, heroTop } = useHeroMetrics();
   const sharedAnchorRef = useRef<ScrollAnchor>(null);
-  const backdrop = <ArtworkBackdrop url={artworkUrl} />;
+  const offsetsRef = useRef({ first: 0, second: 0 });
+  const backdrop = <ArtworkBackdrop artwork={artwork} scrollOffset={scrollOffset} />;
+
+  const setColumnOffset = (column: 'first' | 'second', offset: number): void => {
+    offsetsRef.current[column] = offset;
+    if (!isWide) offsetsRef.current.second = -Infinity;
+    scrollOffset.set(Math.max(offsetsRef.current.first, offsetsRef.current.second));
+  };
 
   return (
     <View flex={1} alignItems="center" paddingLeft={insets.left} paddingRight={insets.right}>
       {isWide && backdrop}
-      <XStack
-        flex={1}
-        width="100%"
-        maxWidth={TWO_COLUMN_MAX_WIDTH}
-        paddingTop={isWide ? headerHeight : 0}
-      >
+      <XStack flex={1} width="100%" maxWidth={TWO_COLUMN_MAX_WIDTH}>
         <DetailsColumn
           {...(isWide ? undefined : list)}
           sharedAnchorRef={sharedAnchorRef}
-          topInset={isWide ? 0 : headerHeight}
-          onRefresh={onRefresh}
-          onScrollOffsetChange={(offset) => scrollOffset.set(offset)}
+          topInset={heroTop}
+          onRefresh={query.refetch}
+          onScrollOffsetChange={(offset) => setColumnOffset('first', offset)}
         >
           {!isWide && backdrop}
           {children}
         </DetailsColumn>
         {isWide && (
-          <DetailsColumn {...list} sharedAnchorRef={sharedAnchorRef} onRefresh={onRefresh} />
+          <DetailsColumn
+            {...list}
+            sharedAnchorRef={sharedAnchorRef}
+            topInset={backdropHeight - SPACE.xl}
+            onRefresh={query.refetch}
+            onScrollOffsetChange={(offset) => setColumnOffset('second', offset)}
+          />
         )}
       </XStack>
+      {/* A mark can show or resize the banner, which above the list would move the rows. */}
+      <View width="100%" maxWidth={TWO_COLUMN_MAX_WIDTH} paddingHorizontal="lg">
+        <SyncBanner
+          error={query.error}
+          marginTop="sm"
+          marginBottom={Math.max(insets.bottom, SPACE.sm)}
+        />
+      </View>
     </View>
   );
 }

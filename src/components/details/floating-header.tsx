@@ -7,17 +7,11 @@ import { XStack } from 'tamagui';
 import { BackButton } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { useColors } from '@/hooks/use-colors';
-import { useIsWide } from '@/hooks/use-layout';
 import { COMPACT_MAX_FONT_SCALE, SPACE } from '@/lib/theme/metrics';
 
-const BAR_HEIGHT = 58;
-const FILL_SCROLL_RANGE = [0, 40];
-const TITLE_SCROLL_RANGE = [130, 170];
+import { HEADER_BAR_HEIGHT, useHeroMetrics } from './use-hero-metrics';
 
-/** Returns the height of `FloatingHeader`, the status bar included. */
-export function useFloatingHeaderHeight(): number {
-  return Math.max(useSafeAreaInsets().top, SPACE.sm) + BAR_HEIGHT;
-}
+const FADE_SCROLL_DISTANCE = 40;
 
 interface FloatingHeaderProps {
   title?: string;
@@ -34,14 +28,16 @@ export function FloatingHeader({
 }: FloatingHeaderProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const height = useFloatingHeaderHeight();
-  // The columns of a wide page start below the header, and its artwork does not scroll.
-  const hasFill = !useIsWide();
+  const { headerHeight, backdropHeight, collapseOffset } = useHeroMetrics();
+  const fillRange = [collapseOffset - FADE_SCROLL_DISTANCE, collapseOffset];
+  // From this offset, the hero's title passes under the header.
+  const titleOffset = backdropHeight - headerHeight;
+  const titleRange = [titleOffset, titleOffset + FADE_SCROLL_DISTANCE];
   const fillStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.get(), FILL_SCROLL_RANGE, [0, 1], 'clamp'),
+    opacity: interpolate(scrollOffset.get(), fillRange, [0, 1], 'clamp'),
   }));
   const titleStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.get(), TITLE_SCROLL_RANGE, [0, 1], 'clamp'),
+    opacity: interpolate(scrollOffset.get(), titleRange, [0, 1], 'clamp'),
   }));
 
   return (
@@ -51,18 +47,16 @@ export function FloatingHeader({
       left={0}
       right={0}
       zIndex={1}
-      height={height}
+      height={headerHeight}
       alignItems="center"
       gap="md"
-      paddingTop={height - BAR_HEIGHT}
+      paddingTop={headerHeight - HEADER_BAR_HEIGHT}
       paddingLeft={insets.left + SPACE.lg}
       paddingRight={insets.right + SPACE.lg}
     >
-      {hasFill && (
-        <Animated.View
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }, fillStyle]}
-        />
-      )}
+      <Animated.View
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }, fillStyle]}
+      />
       <BackButton />
       <Animated.View aria-hidden style={[{ flex: 1 }, titleStyle]}>
         <Text variant="section" numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>

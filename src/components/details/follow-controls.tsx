@@ -39,15 +39,32 @@ export function FollowMenuRows({ target, onClose }: FollowMenuRowsProps): ReactE
   const { followTarget, unfollowTarget, setOptions } = useFollowActions(target);
   const { runAfterConfirmation, confirmationSheet } = useGroupExitConfirmation(target.id);
 
+  const privacyRow = (
+    <ToggleRow
+      icon="eyeOff"
+      label="Keep private"
+      description="Hidden from friends, household and shared links."
+      isChecked={target.isPrivate}
+      onChange={(isPrivate) =>
+        isPrivate
+          ? runAfterConfirmation('Keep private', () => setOptions({ isPrivate }))
+          : setOptions({ isPrivate })
+      }
+    />
+  );
+
   if (!target.isFollowed) {
     return (
-      <SettingsRow
-        icon="plus"
-        label="Follow"
-        description="Then you can mute it or keep it private."
-        trailing={null}
-        onPress={followTarget}
-      />
+      <>
+        <SettingsRow
+          icon="plus"
+          label="Follow"
+          description="Then you can mute it or keep it private."
+          trailing={null}
+          onPress={followTarget}
+        />
+        {target.isPrivate && privacyRow}
+      </>
     );
   }
   return (
@@ -59,17 +76,7 @@ export function FollowMenuRows({ target, onClose }: FollowMenuRowsProps): ReactE
         isChecked={target.isMuted}
         onChange={(isMuted) => setOptions({ isMuted })}
       />
-      <ToggleRow
-        icon="eyeOff"
-        label="Keep private"
-        description="Hidden from friends, household and shared links."
-        isChecked={target.isPrivate}
-        onChange={(isPrivate) =>
-          isPrivate
-            ? runAfterConfirmation('Keep private', () => setOptions({ isPrivate }))
-            : setOptions({ isPrivate })
-        }
-      />
+      {privacyRow}
       <SettingsRow
         icon="minus"
         label="Unfollow"

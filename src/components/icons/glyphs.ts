@@ -59,6 +59,7 @@ import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import { SunHorizonIcon } from 'phosphor-react-native/src/icons/SunHorizon';
 import { TelevisionSimpleIcon } from 'phosphor-react-native/src/icons/TelevisionSimple';
 import { TicketIcon } from 'phosphor-react-native/src/icons/Ticket';
+import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { TimerIcon } from 'phosphor-react-native/src/icons/Timer';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
@@ -139,6 +140,7 @@ export const GLYPHS = {
   send: PaperPlaneTiltIcon,
   settings: GearSixIcon,
   shop: ShoppingBagIcon,
+  star: StarIcon,
   timer: TimerIcon,
   trash: TrashIcon,
   tv: TelevisionSimpleIcon,

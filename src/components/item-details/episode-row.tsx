@@ -1,148 +1,109 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { CheckCircle } from '@/components/ui/check-circle';
+import { CheckButton } from '@/components/ui/check-button';
 import { Chip } from '@/components/ui/chip';
 import { MetaLine } from '@/components/ui/meta-line';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useColors } from '@/hooks/use-colors';
-import type { Episode } from '@/lib/api/generated';
-import {
-  formatDate,
-  formatDayDistance,
-  formatImminentDay,
-  formatTime,
-  type DateContext,
-} from '@/lib/format/dates';
-import { formatEpisodeCode, UNDATED_LABEL } from '@/lib/format/releases';
+import type { Episode, EpisodeDetails } from '@/lib/api/generated';
+import { countDaysUntil, formatImminentDay, type DateContext } from '@/lib/format/dates';
+import { formatEpisodeFacts, formatEpisodeRuntime, formatEpisodeTime } from '@/lib/format/episodes';
+import { formatEpisodeCode } from '@/lib/format/releases';
+import { formatCount } from '@/lib/format/text';
 import { isMarkable } from '@/lib/progress/episodes';
 import { RADIUS, SPACE } from '@/lib/theme/metrics';
 
+import { EpisodeStill, useStillWidth } from './episode-still';
+
 const styles = StyleSheet.create({
-  cell: { paddingLeft: SPACE.lg, paddingRight: 11 },
-  firstCell: { paddingTop: 6, borderTopLeftRadius: RADIUS.xl, borderTopRightRadius: RADIUS.xl },
-  lastCell: {
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.md },
+  firstRow: { paddingTop: 6, borderTopLeftRadius: RADIUS.xl, borderTopRightRadius: RADIUS.xl },
+  lastRow: {
     paddingBottom: 6,
     borderBottomLeftRadius: RADIUS.xl,
     borderBottomRightRadius: RADIUS.xl,
   },
   // FlashList positions cells to within a point, which would show the page between two rows.
   gapFill: { position: 'absolute', left: 0, right: 0, bottom: -2, height: 3 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   content: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.sm,
-    paddingVertical: 9,
+    gap: SPACE.md,
+    paddingVertical: 6,
   },
-  number: { minWidth: 22, fontVariant: ['tabular-nums'] },
   text: { flex: 1, gap: 3 },
-  checkbox: { alignSelf: 'stretch', alignItems: 'center' },
-  dayDistance: { maxWidth: '35%', paddingRight: 5 },
-  action: { paddingRight: 5, paddingBottom: SPACE.xs },
 });
 
-interface EpisodeDateProps {
+interface EpisodeRowProps {
   episode: Episode;
+  /** Undefined until the details of the season have loaded. */
+  details: EpisodeDetails | undefined;
   dateContext: DateContext;
-}
-
-function EpisodeDate({ episode: { date, time }, dateContext }: EpisodeDateProps): ReactElement {
-  if (date === null) return <MetaLine text={UNDATED_LABEL} />;
-  const imminentDay = formatImminentDay(date, dateContext.today);
-  if (!imminentDay) return <MetaLine text={formatDate(date, dateContext)} />;
-  return (
-    <MetaLine
-      chip={<Chip tone="amber" label={imminentDay} />}
-      text={time && formatTime(time, dateContext)}
-    />
-  );
-}
-
-interface EpisodeRowProps extends EpisodeDateProps {
+  isBlurred: boolean;
   isFirst: boolean;
   isLast: boolean;
   onToggle: (episode: Episode) => void;
   onOpen: (episode: Episode) => void;
-  /** Shows the "Mark up to here" button. */
-  onMarkUpTo?: () => void;
 }
 
 export const EpisodeRow = memo(function EpisodeRow({
   episode,
+  details,
   dateContext,
+  isBlurred,
   isFirst,
   isLast,
   onToggle,
   onOpen,
-  onMarkUpTo,
 }: EpisodeRowProps): ReactElement {
-  const colors = useColors();
-  const { date } = episode;
+  const fill = { backgroundColor: useColors().surface };
+  const stillWidth = useStillWidth();
+  const { season, number, title, date, isDone } = episode;
   const { today } = dateContext;
-  const hasCheckbox = episode.isDone || isMarkable(episode, today);
+  const hasCheckbox = isDone || isMarkable(episode, today);
+  const imminentDay = date && formatImminentDay(date, today);
 
   return (
-    <View
-      style={[
-        styles.cell,
-        isFirst && styles.firstCell,
-        isLast && styles.lastCell,
-        { backgroundColor: colors.surface },
-      ]}
-    >
-      {!isLast && <View style={[styles.gapFill, { backgroundColor: colors.surface }]} />}
-      <View style={styles.row}>
-        <Pressable
-          hasText
-          feedback="opacity"
-          accessibilityHint={hasCheckbox ? 'Shows more ways to mark episodes' : undefined}
-          disabled={!hasCheckbox}
-          onPress={() => onOpen(episode)}
-          style={styles.content}
-        >
-          {episode.number !== null && (
-            <Text font="semibold" color="textMuted" style={styles.number}>
-              {episode.number}
-            </Text>
-          )}
-          <View style={styles.text}>
-            <Text variant="rowTitle" numberOfLines={3}>
-              {episode.title}
-            </Text>
-            <EpisodeDate episode={episode} dateContext={dateContext} />
-          </View>
-        </Pressable>
-        {hasCheckbox && (
-          <Pressable
-            role="checkbox"
-            accessibilityLabel={`${formatEpisodeCode(episode.season, episode.number)}, ${episode.title}`}
-            aria-checked={episode.isDone}
-            onPress={() => onToggle(episode)}
-            style={styles.checkbox}
-          >
-            <CheckCircle isChecked={episode.isDone} />
-          </Pressable>
+    <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow, fill]}>
+      {!isLast && <View style={[styles.gapFill, fill]} />}
+      <Pressable
+        hasText
+        feedback="opacity"
+        accessibilityHint="Shows the summary and more ways to mark episodes"
+        onPress={() => onOpen(episode)}
+        style={styles.content}
+      >
+        {stillWidth !== null && (
+          <EpisodeStill url={details?.stillUrl ?? null} width={stillWidth} isBlurred={isBlurred} />
         )}
-        {!hasCheckbox && date !== null && !formatImminentDay(date, today) && (
-          <Text variant="meta" textAlign="right" style={styles.dayDistance}>
-            {formatDayDistance(date, today)}
+        <View style={styles.text}>
+          <Text variant="rowTitle" numberOfLines={3}>
+            {number === null ? title : `${number}. ${title}`}
           </Text>
-        )}
-      </View>
-      {onMarkUpTo && (
-        <View style={styles.action}>
-          <Button
-            variant="secondary"
-            size="small"
-            icon="checkAll"
-            label="Mark up to here"
-            onPress={onMarkUpTo}
-          />
+          {imminentDay ? (
+            <MetaLine
+              chip={<Chip tone="amber" label={imminentDay} />}
+              text={formatEpisodeTime(episode, dateContext) ?? formatEpisodeRuntime(details)}
+            />
+          ) : (
+            <MetaLine text={formatEpisodeFacts(episode, details, dateContext)} />
+          )}
         </View>
+      </Pressable>
+      {hasCheckbox && (
+        // A reused cell would otherwise animate from the state of its previous episode.
+        <CheckButton
+          key={episode.id}
+          accessibilityLabel={`${formatEpisodeCode(season, number)}, ${title}`}
+          isChecked={isDone}
+          onChange={() => onToggle(episode)}
+        />
+      )}
+      {!hasCheckbox && date !== null && !imminentDay && (
+        <Text variant="meta">{formatCount(countDaysUntil(date, today), 'day')}</Text>
       )}
     </View>
   );

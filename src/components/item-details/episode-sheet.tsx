@@ -3,13 +3,18 @@ import { View } from 'tamagui';
 
 import { SettingsRow } from '@/components/ui/settings-row';
 import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useEpisodeDetails } from '@/hooks/queries/use-episode-details';
 import { useDateContext } from '@/hooks/use-clock';
 import { useMarkEpisodes, type MarkEpisodes } from '@/hooks/use-mark-episodes';
 import type { Episode, ItemDetails } from '@/lib/api/generated';
-import { formatDate } from '@/lib/format/dates';
+import { formatEpisodeFacts } from '@/lib/format/episodes';
 import { formatEpisodeCode } from '@/lib/format/releases';
 import { formatCount, joinDetails } from '@/lib/format/text';
-import { getUnwatchedEpisodesUpTo } from '@/lib/progress/episodes';
+import { getUnwatchedEpisodesUpTo, isMarkable } from '@/lib/progress/episodes';
+import { getSeasonKey } from '@/lib/progress/seasons';
+
+import { EpisodeStill } from './episode-still';
 
 interface EpisodeSheetProps {
   show: ItemDetails;
@@ -21,10 +26,11 @@ interface EpisodeSheetProps {
 export function EpisodeSheet({ show, episode, isOpen, onClose }: EpisodeSheetProps): ReactElement {
   const dateContext = useDateContext();
   const markEpisodes = useMarkEpisodes(show);
+  const details = useEpisodeDetails(show.id, getSeasonKey(episode))[episode.id];
   const unwatchedEpisodes = getUnwatchedEpisodesUpTo(show.episodes, episode, dateContext.today);
   const description = joinDetails(
     formatEpisodeCode(episode.season, episode.number),
-    episode.date && formatDate(episode.date, dateContext, 'weekdayLong'),
+    formatEpisodeFacts(episode, details, dateContext, 'weekdayLong'),
   );
 
   const closeAndMark: MarkEpisodes = (episodes, isDone) => {
@@ -34,23 +40,27 @@ export function EpisodeSheet({ show, episode, isOpen, onClose }: EpisodeSheetPro
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={episode.title} description={description}>
-      <View>
-        <SettingsRow
-          icon={episode.isDone ? 'close' : 'check'}
-          label={episode.isDone ? 'Mark as unwatched' : 'Mark as watched'}
-          trailing={null}
-          onPress={() => closeAndMark([episode], !episode.isDone)}
-        />
-        {unwatchedEpisodes.some(({ id }) => id !== episode.id) && (
+      {details?.stillUrl ? <EpisodeStill url={details.stillUrl} width="100%" /> : null}
+      {details?.summary ? <Text>{details.summary}</Text> : null}
+      {(episode.isDone || isMarkable(episode, dateContext.today)) && (
+        <View>
           <SettingsRow
-            icon="checkAll"
-            label="Mark up to here"
-            description={formatCount(unwatchedEpisodes.length, 'unwatched episode')}
+            icon={episode.isDone ? 'close' : 'check'}
+            label={episode.isDone ? 'Mark as unwatched' : 'Mark as watched'}
             trailing={null}
-            onPress={() => closeAndMark(unwatchedEpisodes, true)}
+            onPress={() => closeAndMark([episode], !episode.isDone)}
           />
-        )}
-      </View>
+          {unwatchedEpisodes.some(({ id }) => id !== episode.id) && (
+            <SettingsRow
+              icon="checkAll"
+              label="Mark up to here"
+              description={formatCount(unwatchedEpisodes.length, 'unwatched episode')}
+              trailing={null}
+              onPress={() => closeAndMark(unwatchedEpisodes, true)}
+            />
+          )}
+        </View>
+      )}
     </Sheet>
   );
 }

@@ -1,21 +1,25 @@
 import type { ReactElement } from 'react';
-import { View, XStack, YStack } from 'tamagui';
+import { View } from 'tamagui';
 
 import { Button, type Action } from '@/components/ui/button';
 import { PillTabs } from '@/components/ui/pill-tabs';
-import { ProgressBar } from '@/components/ui/progress-bar';
 import { SectionHeader } from '@/components/ui/section-header';
-import { Text } from '@/components/ui/text';
 import { useToday } from '@/hooks/use-clock';
 import { useMarkEpisodes } from '@/hooks/use-mark-episodes';
-import type { SeasonSelection } from './use-season-selection';
-import type { ItemDetails } from '@/lib/api/generated';
-import { formatProgress } from '@/lib/format/progress';
-import { formatNames } from '@/lib/format/viewing-groups';
+import type { Episode, ItemDetails } from '@/lib/api/generated';
 import { getUnwatchedEpisodes } from '@/lib/progress/episodes';
 import { listSeasonKeys } from '@/lib/progress/seasons';
 
+import type { SeasonSelection } from './use-item-with-season';
+import { ViewerProgress } from './viewer-progress';
+
 const JUMP_MIN_INDEX = 15;
+
+/** Falls back to the last episode, so that no mark adds or removes the button above the rows. */
+function getJumpIndex({ progress }: ItemDetails, episodes: Episode[]): number {
+  const nextIndex = episodes.findIndex(({ id }) => id === progress.nextEpisode?.id);
+  return nextIndex >= JUMP_MIN_INDEX ? nextIndex : episodes.length - 1;
+}
 
 interface EpisodesHeaderProps {
   show: ItemDetails;
@@ -32,9 +36,9 @@ export function EpisodesHeader({
   const markEpisodes = useMarkEpisodes(show);
   if (season.key === null) return null;
 
-  const { airedCount, watchedCount, nextEpisode } = show.progress;
-  const nextEpisodeIndex = season.episodes.findIndex(({ id }) => id === nextEpisode?.id);
-  const tabs = listSeasonKeys(show.episodes).map((value) => ({
+  const jumpIndex = getJumpIndex(show, season.episodes);
+  const jumpNumber = season.episodes[jumpIndex]?.number;
+  const tabs = listSeasonKeys(show).map((value) => ({
     value,
     label: value === 'specials' ? 'Specials' : `Season ${value}`,
   }));
@@ -53,36 +57,20 @@ export function EpisodesHeader({
   return (
     <View paddingBottom="sm">
       <SectionHeader title="Episodes" action={getSeasonAction()} />
-      {airedCount > 0 && (
-        <YStack gap={6} paddingBottom="sm">
-          <XStack flexWrap="wrap" columnGap={6}>
-            <Text variant="meta" font="semibold" color="text">
-              {formatProgress(show.category, show.progress)}
-            </Text>
-            {show.coViewers.length > 0 && (
-              <Text variant="meta">with {formatNames(show.coViewers)}</Text>
-            )}
-          </XStack>
-          <ProgressBar
-            value={watchedCount}
-            max={airedCount}
-            accessibilityLabel="Episodes watched"
-          />
-        </YStack>
-      )}
+      <ViewerProgress show={show} />
       <PillTabs
         accessibilityLabel="Seasons"
         options={tabs}
         value={season.key}
         onChange={season.selectKey}
       />
-      {nextEpisode && nextEpisodeIndex >= JUMP_MIN_INDEX && (
+      {season.key !== 'specials' && jumpIndex >= JUMP_MIN_INDEX && (
         <Button
           variant="plain"
           size="small"
           icon="chevronDown"
-          label={`Jump to episode ${nextEpisode.number}`}
-          onPress={() => onScrollToIndex(nextEpisodeIndex)}
+          label={`Jump to episode ${jumpNumber}`}
+          onPress={() => onScrollToIndex(jumpIndex)}
         />
       )}
     </View>

@@ -4,31 +4,32 @@ import { View, XStack } from 'tamagui';
 
 import { DetailsFollowButton } from '@/components/details/follow-controls';
 import { LINK_HEADINGS, LinkRows } from '@/components/details/link-rows';
-import { Button } from '@/components/ui/button';
+import { Button, type ButtonVariant } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { useColumnWidth } from '@/hooks/use-layout';
 import { useOpenUrl } from '@/hooks/use-open-url';
-import type { ItemDetails } from '@/lib/api/generated';
+import type { CatalogLink, ItemDetails } from '@/lib/api/generated';
 import { SPACE } from '@/lib/theme/metrics';
 
 // These fit "Following" and "Where to watch" at font scale 1. The buttons wrap where both do not fit.
 const SHORT_LABEL_MIN_WIDTH = 124;
 const LONG_LABEL_MIN_WIDTH = 166;
+const MAX_SERVICE_NAME_LENGTH = 14;
 
 interface ItemButtonsProps {
   item: ItemDetails;
 }
 
-function LinksButton({ item }: ItemButtonsProps): ReactElement {
+interface LinksButtonProps extends ItemButtonsProps {
+  variant: ButtonVariant;
+}
+
+function LinksButton({ item, variant }: LinksButtonProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const heading = LINK_HEADINGS[item.category];
   return (
     <>
-      <Button
-        {...heading}
-        variant={item.isFollowed ? 'primary' : 'secondary'}
-        onPress={() => setIsSheetOpen(true)}
-      />
+      <Button {...heading} variant={variant} onPress={() => setIsSheetOpen(true)} />
       <Sheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
@@ -41,33 +42,48 @@ function LinksButton({ item }: ItemButtonsProps): ReactElement {
   );
 }
 
-/** Follow, beside the links of a released item or the trailer of one that is still to come. */
+/** Returns the trailer of an item that is still to come, or the only service that streams it. */
+function findDirectLink({
+  status,
+  links,
+  trailerUrl,
+}: ItemDetails): Pick<CatalogLink, 'name' | 'url'> | undefined {
+  if (trailerUrl && (status === 'coming_soon' || links.length === 0)) {
+    return { name: 'Trailer', url: trailerUrl };
+  }
+  const [stream, ...otherStreams] = links.filter(({ kind }) => kind === 'stream');
+  const isOnlyStream = stream && otherStreams.length === 0;
+  return isOnlyStream && stream.name.length <= MAX_SERVICE_NAME_LENGTH ? stream : undefined;
+}
+
+/** Follow, beside the way to watch, read or buy the item. The second is primary once it is followed. */
 export function ItemButtons({ item }: ItemButtonsProps): ReactElement {
   const openUrl = useOpenUrl();
   const { fontScale } = useWindowDimensions();
   const rowWidth = useColumnWidth() - 2 * SPACE.lg;
   const scaleWidth = (width: number): number => Math.min(width * fontScale, rowWidth);
-  const hasLinks = item.links.length > 0;
-  const trailerUrl = item.status === 'coming_soon' || !hasLinks ? item.trailerUrl : null;
-  const hasShortLabel = trailerUrl !== null || item.category === 'event';
-  const secondButtonWidth = hasShortLabel ? SHORT_LABEL_MIN_WIDTH : LONG_LABEL_MIN_WIDTH;
+  const directLink = findDirectLink(item);
+  const label = directLink?.name ?? LINK_HEADINGS[item.category].label;
+  const secondButtonWidth =
+    label.length <= 'Following'.length ? SHORT_LABEL_MIN_WIDTH : LONG_LABEL_MIN_WIDTH;
+  const variant = item.isFollowed ? 'primary' : 'secondary';
 
   return (
     <XStack flexWrap="wrap" gap="sm">
       <View flexGrow={1} flexBasis={0} minWidth={scaleWidth(SHORT_LABEL_MIN_WIDTH)}>
         <DetailsFollowButton target={item} />
       </View>
-      {(hasLinks || trailerUrl !== null) && (
+      {(directLink || item.links.length > 0) && (
         <View flexGrow={1} flexBasis={0} minWidth={scaleWidth(secondButtonWidth)}>
-          {trailerUrl ? (
+          {directLink ? (
             <Button
-              label="Trailer"
+              label={label}
               icon="play"
-              variant="secondary"
-              onPress={() => openUrl(trailerUrl)}
+              variant={variant}
+              onPress={() => openUrl(directLink.url)}
             />
           ) : (
-            <LinksButton item={item} />
+            <LinksButton item={item} variant={variant} />
           )}
         </View>
       )}

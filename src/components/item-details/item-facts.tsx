@@ -1,18 +1,22 @@
 import type { ReactElement } from 'react';
+import { XStack } from 'tamagui';
 
+import { Icon } from '@/components/icons/icon';
+import { CategoryBadge } from '@/components/items/category-badge';
+import { FollowOptionChips } from '@/components/items/follow-option-chips';
 import { Chip } from '@/components/ui/chip';
 import { MetaLine } from '@/components/ui/meta-line';
 import { Text } from '@/components/ui/text';
 import { useDateContext } from '@/hooks/use-clock';
 import type { ItemDetails } from '@/lib/api/generated';
 import { formatImminentDay } from '@/lib/format/dates';
+import { formatItemFacts, formatItemLength, getByline, getCurrentRelease } from '@/lib/format/item';
 import {
   formatItemStatus,
   formatReleaseNameAndTime,
   formatWithdrawal,
   getExactDate,
 } from '@/lib/format/releases';
-import { formatItemFacts, getCurrentRelease } from '@/lib/format/item';
 
 interface ItemFactsProps {
   item: ItemDetails;
@@ -22,6 +26,8 @@ function StatusLine({ item }: ItemFactsProps): ReactElement | null {
   const dateContext = useDateContext();
   const withdrawal = formatWithdrawal(item);
   if (withdrawal) return <MetaLine chip={<Chip tone="danger" label={withdrawal} />} />;
+  // The other categories have a timeline.
+  if (item.category !== 'tv') return null;
 
   const release = getCurrentRelease(item, dateContext.today);
   const date = getExactDate(release);
@@ -31,26 +37,46 @@ function StatusLine({ item }: ItemFactsProps): ReactElement | null {
     return <MetaLine chip={<Chip tone="amber" label={imminentDay} />} text={text} />;
   }
   const isDateAhead = Boolean(item.nextRelease?.date);
-  // The Dates section has the past releases of the other categories.
-  if (!isDateAhead && item.category !== 'tv') return null;
   return <MetaLine text={formatItemStatus(item, dateContext)} isAccented={isDateAhead} />;
 }
 
+/** The lines below the title. */
 export function ItemFacts({ item }: ItemFactsProps): ReactElement {
+  const byline = getByline(item);
   const facts = formatItemFacts(item);
   return (
     <>
-      {item.subtitle ? (
-        <Text variant="label" font="medium" numberOfLines={3}>
-          {item.subtitle}
+      {byline && (
+        <Text variant="meta" numberOfLines={3}>
+          {byline.prefix}{' '}
+          <Text variant="meta" font="semibold" color="text">
+            {byline.names}
+          </Text>
         </Text>
-      ) : null}
-      {facts ? (
-        <Text variant="meta" color="text">
-          {facts}
-        </Text>
-      ) : null}
+      )}
+      {facts ? <Text variant="meta">{facts}</Text> : null}
       {item.hasSchedule && <StatusLine item={item} />}
+    </>
+  );
+}
+
+/** The last line of the hero: score, age rating, length and follow options. */
+export function ItemChips({ item }: ItemFactsProps): ReactElement {
+  const score = item.score?.toFixed(1);
+  const length = formatItemLength(item);
+  return (
+    <>
+      {score ? (
+        <XStack alignItems="center" gap="xs">
+          <Icon name="star" size={14} color="textMuted" />
+          <Text variant="meta" font="bold" color="text" aria-label={`Rated ${score} out of 10`}>
+            {score}
+          </Text>
+        </XStack>
+      ) : null}
+      {item.ageRating ? <Chip label={item.ageRating} /> : null}
+      {length ? <Text variant="meta">{length}</Text> : <CategoryBadge category={item.category} />}
+      {item.isFollowed && <FollowOptionChips options={item} />}
     </>
   );
 }

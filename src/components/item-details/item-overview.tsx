@@ -1,46 +1,51 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View, YStack } from 'tamagui';
 
 import { ItemCountdown } from '@/components/countdown/item-countdown';
 import { ItemFriendsSummary } from '@/components/friends/item-friends-summary';
-import { FollowOptionChips } from '@/components/items/follow-option-chips';
-import { SyncBanner } from '@/components/offline/sync-banner';
+import { Banner } from '@/components/ui/banner';
 import { CoViewersLine } from '@/components/viewing-groups/co-viewers-line';
 import type { ItemDetails } from '@/lib/api/generated';
 
-import { CaughtUpPrompt } from './caught-up-prompt';
-import { FinishedToggle } from './finished-toggle';
 import { FollowedCreatorLine } from './followed-creator-line';
-import { Synopsis } from './synopsis';
-import { ItemActionTiles } from './item-action-tiles';
+import { ItemActions } from './item-actions';
 import { ItemButtons } from './item-buttons';
-import { ItemFacts } from './item-facts';
+import { ItemChips, ItemFacts } from './item-facts';
 import { ItemHero } from './item-hero';
+import { SeriesCard } from './series-card';
+import { Synopsis } from './synopsis';
 
 interface ItemOverviewProps {
   item: ItemDetails;
-  error: Error | null;
+  /** What comes next: the next episode or the timeline. */
+  children: ReactNode;
 }
 
 /** The top of the Title page, and its left column on a wide screen. */
-export function ItemOverview({ item, error }: ItemOverviewProps): ReactElement {
+export function ItemOverview({ item, children }: ItemOverviewProps): ReactElement {
   return (
     <YStack gap="md">
       <View paddingBottom="xs">
-        <ItemHero item={item} chips={item.isFollowed && <FollowOptionChips options={item} />}>
+        <ItemHero item={item} chips={<ItemChips item={item} />}>
           <ItemFacts item={item} />
         </ItemHero>
       </View>
-      <SyncBanner error={error} />
       <ItemButtons item={item} />
+      <ItemActions item={item} />
+      {item.coViewers.length > 0 && !item.isFollowed && (
+        <Banner
+          icon="info"
+          title="Not on your list"
+          message="You get this group’s marks, but no alerts until you follow it."
+        />
+      )}
       <FollowedCreatorLine item={item} />
-      <CaughtUpPrompt item={item} />
-      <ItemActionTiles item={item} />
-      <CoViewersLine item={item} />
       <ItemCountdown itemId={item.id} />
-      <ItemFriendsSummary itemId={item.id} />
-      <FinishedToggle item={item} />
+      {children}
       {item.synopsis ? <Synopsis text={item.synopsis} /> : null}
+      <CoViewersLine item={item} />
+      <ItemFriendsSummary itemId={item.id} />
+      <SeriesCard item={item} />
     </YStack>
   );
 }

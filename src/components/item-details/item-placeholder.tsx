@@ -1,12 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { XStack, YStack } from 'tamagui';
 
 import { ArtworkBackdrop } from '@/components/details/artwork-backdrop';
-import { useFloatingHeaderHeight } from '@/components/details/floating-header';
 import { MissingDetails } from '@/components/details/missing-details';
+import { useHeroMetrics } from '@/components/details/use-hero-metrics';
+import { CategoryBadge } from '@/components/items/category-badge';
 import { getPosterHeight } from '@/components/ui/cover';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useBottomPadding } from '@/components/ui/use-bottom-padding';
@@ -44,19 +46,29 @@ function ActionsSkeleton(): ReactElement {
 interface ItemPlaceholderProps {
   itemId: string;
   query: ItemQuery;
+  scrollOffset: SharedValue<number>;
 }
 
 /** The Title page before it has an item. It shows the cover and title of the row that opened it. */
-export function ItemPlaceholder({ itemId, query }: ItemPlaceholderProps): ReactElement {
+export function ItemPlaceholder({
+  itemId,
+  query,
+  scrollOffset,
+}: ItemPlaceholderProps): ReactElement {
   const queryClient = useQueryClient();
   const insets = useSafeAreaInsets();
-  const paddingTop = useFloatingHeaderHeight();
+  const { headerHeight, heroTop } = useHeroMetrics();
   const paddingBottom = useBottomPadding();
   const preview = useMemo(() => findCachedPreview(queryClient, itemId), [queryClient, itemId]);
+  const paddingTop = preview || query.isFetching ? heroTop : headerHeight;
 
   return (
-    <ScrollView contentContainerStyle={{ paddingTop, paddingBottom }}>
-      {preview && <ArtworkBackdrop url={preview.coverUrl} />}
+    <ScrollView
+      contentContainerStyle={{ paddingTop, paddingBottom }}
+      scrollEventThrottle={16}
+      onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
+    >
+      {preview && <ArtworkBackdrop artwork={preview} scrollOffset={scrollOffset} />}
       <YStack
         width="100%"
         maxWidth={TWO_COLUMN_MAX_WIDTH}
@@ -64,7 +76,11 @@ export function ItemPlaceholder({ itemId, query }: ItemPlaceholderProps): ReactE
         paddingLeft={insets.left + SPACE.lg}
         paddingRight={insets.right + SPACE.lg}
       >
-        {preview ? <ItemHero item={preview} /> : query.isFetching && <HeroSkeleton />}
+        {preview ? (
+          <ItemHero item={preview} chips={<CategoryBadge category={preview.category} />} />
+        ) : (
+          query.isFetching && <HeroSkeleton />
+        )}
         {query.isFetching && <ActionsSkeleton />}
         <MissingDetails query={query} />
       </YStack>

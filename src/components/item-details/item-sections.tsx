@@ -8,20 +8,21 @@ import type { ItemQuery } from '@/hooks/queries/use-item';
 import type { ItemDetails } from '@/lib/api/generated';
 
 import { CreatorsSection } from './creators-section';
-import { DatesSection } from './dates-section';
+import { CreditsSection } from './credits-section';
 
 interface ItemSectionsProps {
   item: ItemDetails;
   query: ItemQuery;
+  onShowCredits: () => void;
 }
 
 /** The sections of the Title page other than the overview and the episodes. */
-export function ItemSections({ item, query }: ItemSectionsProps): ReactElement {
+export function ItemSections({ item, query, onShowCredits }: ItemSectionsProps): ReactElement {
   return (
     <View>
-      <DatesSection item={item} />
-      <LinksSection category={item.category} links={item.links} />
+      <CreditsSection credits={item.credits} onShowAll={onShowCredits} />
       <CreatorsSection creators={item.creators} />
+      <LinksSection category={item.category} links={item.links} />
       {!item.hasDetails && <MissingDetails query={query} />}
       {item.sourceUrl ? <SourceCredit provider={item.provider} sourceUrl={item.sourceUrl} /> : null}
     </View>

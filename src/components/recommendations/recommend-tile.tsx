@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { ActionTile } from '@/components/ui/action-tile';
+import { DetailsAction } from '@/components/details/details-action';
 import { Sheet } from '@/components/ui/sheet';
 import type { ItemLabel } from '@/lib/api/generated';
 import { recommendationSchema, type RecommendationValues } from '@/lib/forms/recommendation-schema';
@@ -24,7 +24,7 @@ export function RecommendTile({ item }: RecommendTileProps): ReactElement {
 
   return (
     <>
-      <ActionTile icon="send" label="Recommend" onPress={() => setIsOpen(true)} />
+      <DetailsAction icon="send" label="Recommend" onPress={() => setIsOpen(true)} />
       <Sheet isOpen={isOpen} onClose={closeSheet} title={`Recommend ${item.title}`}>
         <RecommendationForm itemId={item.id} form={form} onClose={closeSheet} />
       </Sheet>

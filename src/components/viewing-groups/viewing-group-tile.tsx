@@ -1,9 +1,17 @@
 import { useState, type ReactElement } from 'react';
 
-import { ActionTile } from '@/components/ui/action-tile';
-import type { ItemDetails } from '@/lib/api/generated';
+import { DetailsAction } from '@/components/details/details-action';
+import type { ItemDetails, Person } from '@/lib/api/generated';
+import { formatNames } from '@/lib/format/viewing-groups';
 
 import { ViewingGroupSheet } from './viewing-group-sheet';
+
+function formatLabel(coViewers: Person[]): string {
+  if (coViewers.length === 0) return 'Together';
+  return coViewers.length === 1
+    ? `With ${formatNames(coViewers)}`
+    : `${coViewers.length + 1} together`;
+}
 
 interface ViewingGroupTileProps {
   item: ItemDetails;
@@ -15,10 +23,10 @@ export function ViewingGroupTile({ item }: ViewingGroupTileProps): ReactElement 
 
   return (
     <>
-      <ActionTile
+      <DetailsAction
         icon="users"
-        iconColor={item.coViewers.length > 0 ? 'accent' : 'textMuted'}
-        label="Together"
+        isSelected={item.coViewers.length > 0}
+        label={formatLabel(item.coViewers)}
         accessibilityLabel={accessibilityLabel}
         onPress={() => setIsOpen(true)}
       />

@@ -14,7 +14,7 @@ import { useSession } from '@/hooks/use-session';
 
 export type ItemQuery = UseQueryResult<ItemDetails>;
 
-interface ItemResult {
+export interface ItemResult {
   /** Includes the queued mutations. Until `query` has data, it is built from the My List row. */
   item: ItemDetails | undefined;
   query: ItemQuery;

@@ -3,7 +3,7 @@ import { secondsInDay, secondsInHour, secondsInMinute } from 'date-fns/constants
 
 import type { ItemSummary, Release } from '@/lib/api/generated';
 import type { DateContext } from '@/lib/format/dates';
-import { formatReleaseDate, formatWithdrawal, getExactDate } from '@/lib/format/releases';
+import { formatReleaseDate, getExactDate } from '@/lib/format/releases';
 
 type RemainingTime = Record<'day' | 'hour' | 'minute' | 'second', number>;
 
@@ -28,23 +28,29 @@ export function getRemainingTime(endsAt: number, now: number): RemainingTime {
   };
 }
 
-/** Returns the sentence that says why `item` cannot have a countdown, or null if it can. */
+type ItemSchedule = Pick<ItemSummary, 'status' | 'latestRelease' | 'nextRelease'>;
+
+function hasCountdownEnd({ latestRelease, nextRelease }: ItemSchedule, now: number): boolean {
+  // `latestRelease` includes an episode that airs later today.
+  return (getCountdownEnd(latestRelease, now) ?? getCountdownEnd(nextRelease, now)) !== null;
+}
+
+/** Whether `item` has an exact date ahead, or is not out and waits for one. */
+export function isAwaited(item: ItemSchedule, now: number): boolean {
+  const { status, nextRelease } = item;
+  const isUnscheduled =
+    status === 'coming_soon' && nextRelease !== null && !getExactDate(nextRelease);
+  return isUnscheduled || hasCountdownEnd(item, now);
+}
+
+/** Returns the sentence that says why an awaited `item` cannot have a countdown, or null if it can. */
 export function getUnavailableReason(
-  item: Pick<ItemSummary, 'hasSchedule' | 'lifecycle' | 'latestRelease' | 'nextRelease'>,
+  item: ItemSchedule,
   now: number,
   context: DateContext,
 ): string | null {
-  const { hasSchedule, latestRelease, nextRelease } = item;
-  // `latestRelease` includes an episode that airs later today.
-  if (getCountdownEnd(latestRelease, now) ?? getCountdownEnd(nextRelease, now)) return null;
-
-  if (!hasSchedule) return 'The dates of this title haven’t loaded yet.';
-  const withdrawal = formatWithdrawal(item);
-  if (withdrawal) return `This title is ${withdrawal.toLowerCase()}, so it has no date ahead.`;
-  if (!nextRelease || getExactDate(nextRelease)) {
-    return 'This title is already out, and nothing more is announced.';
-  }
-  return nextRelease.date
-    ? `A countdown needs an exact day, and all we know so far is ${formatReleaseDate(nextRelease, context)}.`
+  if (hasCountdownEnd(item, now)) return null;
+  return item.nextRelease?.date
+    ? `A countdown needs an exact day, and all we know so far is ${formatReleaseDate(item.nextRelease, context)}.`
     : 'A countdown needs an exact day, and none is announced yet.';
 }

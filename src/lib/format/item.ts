@@ -1,9 +1,20 @@
-import type { ItemDetails, ItemSummary, Release } from '@/lib/api/generated';
-import { listSeasonKeys } from '@/lib/progress/seasons';
+import type { Category, ItemDetails, ItemSeries, ItemSummary, Release } from '@/lib/api/generated';
+import { listSeasonNumbers } from '@/lib/progress/seasons';
 
 import { formatRuntime } from './dates';
 import { getExactDate } from './releases';
-import { formatCount, joinDetails } from './text';
+import { formatCount, formatList, joinDetails } from './text';
+
+const MAX_BYLINE_NAME_COUNT = 2;
+
+/** The names are those credited with `role`, or without one the item's subtitle. */
+const BYLINE_SOURCES: Partial<Record<Category, { prefix: string; role?: string }>> = {
+  movie: { prefix: 'Directed by', role: 'Director' },
+  book: { prefix: 'By' },
+  music: { prefix: 'By' },
+  game: { prefix: 'By', role: 'Developer' },
+  event: { prefix: 'At' },
+};
 
 /** Returns today's release if `item` has one, otherwise its next. */
 export function getCurrentRelease(
@@ -13,18 +24,44 @@ export function getCurrentRelease(
   return getExactDate(latestRelease) === today ? latestRelease : nextRelease;
 }
 
-/** Returns "2025 · Mystery · 2 seasons" or "2027 · Adventure · 2 h 18 min". */
-export function formatItemFacts({
-  category,
-  year,
-  genre,
-  episodes,
-  runtimeMinutes,
-}: ItemDetails): string {
-  const seasonCount = listSeasonKeys(episodes).filter((key) => key !== 'specials').length;
-  const length =
-    category === 'tv'
-      ? seasonCount && formatCount(seasonCount, 'season')
-      : runtimeMinutes && formatRuntime(runtimeMinutes);
-  return joinDetails(year, genre, length);
+interface Byline {
+  prefix: string;
+  names: string;
+}
+
+/** Names who made `item`, or for an event where it is. Null if that is unknown. */
+export function getByline({ category, subtitle, credits }: ItemDetails): Byline | null {
+  const source = BYLINE_SOURCES[category];
+  if (!source) return null;
+  const { prefix, role } = source;
+  const names = role
+    ? formatList(
+        credits.filter(({ roles }) => roles.includes(role)).map(({ name }) => name),
+        MAX_BYLINE_NAME_COUNT,
+      )
+    : subtitle;
+  return names ? { prefix, names } : null;
+}
+
+/** Returns "2025 · Mystery, Drama · Harbour One". */
+export function formatItemFacts({ category, year, genre, subtitle }: ItemDetails): string {
+  return joinDetails(year, genre, category === 'tv' && subtitle);
+}
+
+/** Returns "2 seasons" or "2 h 18 min". Null if the length is unknown. */
+export function formatItemLength(item: ItemDetails): string | null {
+  if (item.category !== 'tv')
+    return item.runtimeMinutes ? formatRuntime(item.runtimeMinutes) : null;
+  const seasonCount = listSeasonNumbers(item).length;
+  return seasonCount > 0 ? formatCount(seasonCount, 'season') : null;
+}
+
+/** Returns "Part 2 of 3", "Book 2" or, without a position, "Part of this series". */
+export function formatSeriesPosition(
+  category: Category,
+  { position, itemCount }: ItemSeries,
+): string {
+  if (position === null) return 'Part of this series';
+  const label = `${category === 'book' ? 'Book' : 'Part'} ${position}`;
+  return itemCount === null ? label : `${label} of ${itemCount}`;
 }

@@ -44,6 +44,14 @@ export function getUnwatchedEpisodesUpTo(
   return getUnwatchedEpisodes(regularEpisodes.slice(0, lastIndex + 1), today);
 }
 
+/** Returns the first unwatched regular episode, which may not have aired. Undefined if it is omitted. */
+export function findNextEpisode({ episodes, progress }: ItemDetails): Episode | undefined {
+  const { nextEpisode } = progress;
+  return nextEpisode
+    ? episodes.find(({ id }) => id === nextEpisode.id)
+    : episodes.filter(isRegularEpisode).find(({ isDone, date }) => !isDone && date !== null);
+}
+
 /** Derives a show's progress from its episodes, by the rules that the server applies. */
 export function getShowProgress(show: ItemDetails, time: LocalTime): Progress {
   const datedEpisodes = show.episodes.filter(isRegularEpisode).filter(({ date }) => date !== null);

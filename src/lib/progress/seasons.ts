@@ -1,6 +1,6 @@
 import type { Episode, ItemDetails } from '@/lib/api/generated';
 
-import { isRegularEpisode } from './episodes';
+import { findNextEpisode, isRegularEpisode } from './episodes';
 
 export type SeasonKey = number | 'specials';
 
@@ -8,18 +8,26 @@ export function getSeasonKey(episode: Episode): SeasonKey {
   return isRegularEpisode(episode) ? episode.season : 'specials';
 }
 
-/** `episodes` are in viewing order, so the result has the specials last. */
-export function listSeasonKeys(episodes: Episode[]): SeasonKey[] {
-  return [...new Set(episodes.map(getSeasonKey))];
+/** Returns the regular seasons in order, the omitted ones included. */
+export function listSeasonNumbers({ episodes, omittedSeasons }: ItemDetails): number[] {
+  const seasons = [...episodes.filter(isRegularEpisode), ...omittedSeasons].map(
+    ({ season }) => season,
+  );
+  return [...new Set(seasons)].sort((left, right) => left - right);
+}
+
+export function listSeasonKeys(show: ItemDetails): SeasonKey[] {
+  const seasons = listSeasonNumbers(show);
+  return show.episodes.every(isRegularEpisode) ? seasons : [...seasons, 'specials'];
+}
+
+/** The result is empty for an omitted season. */
+export function listSeasonEpisodes({ episodes }: ItemDetails, key: SeasonKey | null): Episode[] {
+  return episodes.filter((episode) => getSeasonKey(episode) === key);
 }
 
 /** Returns the season of the first unwatched episode, else the last season. Null without episodes. */
-export function getInitialSeasonKey({ episodes, progress }: ItemDetails): SeasonKey | null {
-  if (progress.nextEpisode) return progress.nextEpisode.season;
-  const regularEpisodes = episodes.filter(isRegularEpisode);
-  const episode =
-    regularEpisodes.find(({ isDone, date }) => !isDone && date !== null) ??
-    regularEpisodes.at(-1) ??
-    episodes.at(0);
-  return episode ? getSeasonKey(episode) : null;
+export function getInitialSeasonKey(show: ItemDetails): SeasonKey | null {
+  const nextEpisode = show.progress.nextEpisode ?? findNextEpisode(show);
+  return nextEpisode?.season ?? listSeasonNumbers(show).at(-1) ?? listSeasonKeys(show)[0] ?? null;
 }

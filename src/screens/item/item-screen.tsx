@@ -6,13 +6,13 @@ import { FloatingHeader } from '@/components/details/floating-header';
 import { ItemContent } from '@/components/item-details/item-content';
 import { ItemMenu } from '@/components/item-details/item-menu';
 import { ItemPlaceholder } from '@/components/item-details/item-placeholder';
+import { useItemWithSeason } from '@/components/item-details/use-item-with-season';
 import { MarkScopeProvider } from '@/components/viewing-groups/mark-scope-provider';
-import { useItem } from '@/hooks/queries/use-item';
 import type { RootScreenProps } from '@/navigation/types';
 
-export function ItemScreen({ navigation, route }: RootScreenProps<'Item'>): ReactElement {
+function ItemPage({ navigation, route }: RootScreenProps<'Item'>): ReactElement {
   const { itemId } = route.params;
-  const { item, query } = useItem(itemId);
+  const { item, query, season } = useItemWithSeason(itemId);
   const scrollOffset = useSharedValue(0);
 
   // The server answers for a merged item with the one that replaced it, which mutations then name.
@@ -22,17 +22,22 @@ export function ItemScreen({ navigation, route }: RootScreenProps<'Item'>): Reac
   }, [navigation, currentItemId, itemId]);
 
   return (
-    <MarkScopeProvider key={itemId} coViewers={item?.coViewers ?? []}>
+    <MarkScopeProvider coViewers={item?.coViewers ?? []}>
       <View flex={1} backgroundColor="background">
         <FloatingHeader title={item?.title} scrollOffset={scrollOffset}>
           {item && <ItemMenu item={item} />}
         </FloatingHeader>
         {item ? (
-          <ItemContent item={item} query={query} scrollOffset={scrollOffset} />
+          <ItemContent item={item} query={query} season={season} scrollOffset={scrollOffset} />
         ) : (
-          <ItemPlaceholder itemId={itemId} query={query} />
+          <ItemPlaceholder itemId={itemId} query={query} scrollOffset={scrollOffset} />
         )}
       </View>
     </MarkScopeProvider>
   );
+}
+
+/** A link can replace `itemId`, and no state of the previous item may remain. */
+export function ItemScreen(props: RootScreenProps<'Item'>): ReactElement {
+  return <ItemPage key={props.route.params.itemId} {...props} />;
 }

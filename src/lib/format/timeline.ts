@@ -1,0 +1,100 @@
+import type { ItemDetails, ItemRelease, Release, ReleaseType } from '@/lib/api/generated';
+import { getLocalTime } from '@/lib/progress/episodes';
+
+import type { DateContext } from './dates';
+import { formatSaleDateTime, isBeforeSale } from './events';
+import {
+  formatReleaseDate,
+  formatReleaseDateTime,
+  formatReleaseName,
+  formatWithdrawal,
+  getExactDate,
+} from './releases';
+import { joinDetails } from './text';
+
+/** Replaces the release names that would only repeat the item's category. */
+const RELEASE_LABELS: Partial<Record<ReleaseType, string>> = {
+  publication: 'Publication',
+  album: 'Release',
+  game: 'Release',
+  event: 'Event',
+};
+
+export interface TimelineEntry {
+  type: ReleaseType | 'sale';
+  label: string;
+  detail: string;
+  state: 'past' | 'awaited' | 'withdrawn';
+  /** Null unless the day is known. */
+  date: string | null;
+}
+
+/** A show's episodes have their own list, so only an announced season is a date here. */
+function listReleases({ category, releases, nextRelease }: ItemDetails): Release[] {
+  const awaitedReleases = nextRelease ? [nextRelease] : [];
+  if (category === 'tv')
+    return awaitedReleases.filter(({ type, season }) => type === 'season' && season !== null);
+  return releases.length > 0 ? releases : awaitedReleases;
+}
+
+function formatDateMove(release: Release | ItemRelease, context: DateContext): string | null {
+  if (!('previousDate' in release) || release.previousDate === null) return null;
+  const previousRelease = {
+    date: release.previousDate,
+    datePrecision: release.previousDatePrecision,
+  };
+  return `moved from ${formatReleaseDate(previousRelease, context)}`;
+}
+
+function createReleaseEntry(
+  release: Release,
+  withdrawal: string | null,
+  context: DateContext,
+): TimelineEntry {
+  const isPast = release.date !== null && release.date < context.today;
+  const state = isPast ? 'past' : 'awaited';
+  return {
+    type: release.type,
+    label: joinDetails(
+      RELEASE_LABELS[release.type] ?? formatReleaseName(release),
+      release.platforms.join(', '),
+    ),
+    detail: joinDetails(
+      formatReleaseDateTime(release, context, 'weekdayLong'),
+      withdrawal ?? formatDateMove(release, context),
+    ),
+    state: withdrawal ? 'withdrawn' : state,
+    date: getExactDate(release),
+  };
+}
+
+function createSaleEntry(
+  label: string,
+  startsAt: string,
+  now: number,
+  context: DateContext,
+): TimelineEntry {
+  return {
+    type: 'sale',
+    label,
+    detail: formatSaleDateTime(startsAt, context),
+    state: isBeforeSale(startsAt, now) ? 'awaited' : 'past',
+    date: getLocalTime(Date.parse(startsAt)).today,
+  };
+}
+
+/** Returns the ticket sales and releases of `item`, earliest first. */
+export function listTimelineEntries(
+  item: ItemDetails,
+  now: number,
+  context: DateContext,
+): TimelineEntry[] {
+  if (!item.hasSchedule) return [];
+  const withdrawal = formatWithdrawal(item);
+  const sales =
+    item.onSaleAt && !withdrawal ? [{ name: 'Tickets on sale', startsAt: item.onSaleAt }] : [];
+  return [
+    ...sales.map(({ name, startsAt }) => createSaleEntry(name, startsAt, now, context)),
+    ...listReleases(item).map((release) => createReleaseEntry(release, withdrawal, context)),
+  ];
+}
