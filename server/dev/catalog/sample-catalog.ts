@@ -52,10 +52,13 @@ function createShow(options: SampleOptions, show: SampleShow, linkId: number): P
 }
 
 function createMovie(options: SampleOptions, movie: SampleMovie, linkId: number): ProviderItem {
-  const { theatricalDate, streamingDate } = movie;
+  const { theatricalDate, digitalDate, streamingDate } = movie;
   const releases: ProviderRelease[] = [
     { type: 'theatrical', date: resolveSampleDate(theatricalDate, options.today) },
   ];
+  if (digitalDate !== undefined) {
+    releases.push({ type: 'digital', date: resolveSampleDate(digitalDate, options.today) });
+  }
   if (streamingDate !== undefined) {
     releases.push({
       type: 'streaming',

@@ -3,6 +3,7 @@ import type { SampleDate, SampleItem } from './sample-builder.js';
 export interface SampleMovie extends SampleItem {
   runtimeMinutes: number;
   theatricalDate: SampleDate;
+  digitalDate?: SampleDate;
   streamingDate?: SampleDate;
 }
 
@@ -31,6 +32,7 @@ export const SAMPLE_MOVIES: SampleMovie[] = [
     synopsis:
       'A window cleaner sees a murder on the fortieth floor of a building that has thirty-nine.',
     theatricalDate: -50,
+    digitalDate: -20,
     streamingDate: 10,
   },
   {

@@ -1,8 +1,45 @@
 import { describe, expect, it } from 'vitest';
 
 import { createCreator, createItem } from '../../test/factories.js';
-import { buildItem, createStubProvider } from '../../test/stub-catalog.js';
+import { buildEpisodes, buildId, buildItem, createStubProvider } from '../../test/stub-catalog.js';
 import { createWebUser, pressButton, startWebsite } from '../../test/web-client.js';
+import { storeProviderItems } from '../catalog-sync/store-catalog-entries.js';
+
+describe('Title page', () => {
+  async function getItemPage(item) {
+    const { server, web } = await createWebUser(await startWebsite());
+    const [id] = await storeProviderItems(server.context, { provider: 'stub', depth: 'details' }, [
+      item,
+    ]);
+    return web.get(`/titles/${id}`);
+  }
+
+  it('shows the backdrop, score, age rating, series and credits', async () => {
+    const page = await getItemPage(
+      buildItem('movie', 'Perihelion', {
+        backdropUrl: 'https://example.com/backdrop.jpg',
+        score: 8,
+        ageRatings: [{ region: 'GB', rating: '12A' }],
+        series: { name: 'Far Light', position: 2, itemCount: 3 },
+        credits: [
+          { kind: 'cast', name: 'Kofi Ansah', role: '<Voss>', externalId: buildId('kofi') },
+        ],
+      }),
+    );
+
+    expect(page.text).toMatch(
+      /backdrop\.jpg.*8\.0.*12A.*Far Light.*Part 2 of 3.*Kofi Ansah.*&lt;Voss&gt;/s,
+    );
+  });
+
+  it('blurs the stills after the next episode', async () => {
+    const page = await getItemPage(
+      buildItem('tv', 'The Salt Line', { episodes: buildEpisodes('2020-01-01', 3) }),
+    );
+
+    expect(page.text.match(/(?<=artwork still )\w*/g)).toEqual(['', 'spoiler', 'spoiler']);
+  });
+});
 
 describe('Creator page', () => {
   it('lists the works and follows the creator', async () => {

@@ -14,9 +14,12 @@ import type { TimelineEntry } from '@/lib/format/timeline';
 
 const ICONS: Record<TimelineEntry['type'], IconName> = {
   episode: 'tv',
+  special: 'tv',
   season: 'tv',
   theatrical: 'movie',
+  digital: 'shop',
   streaming: 'tv',
+  television: 'tv',
   publication: 'book',
   album: 'music',
   early_access: 'clock',

@@ -4,6 +4,7 @@ import { getLocalTime } from '@/lib/progress/episodes';
 import type { DateContext } from './dates';
 import { formatSaleDateTime, isBeforeSale } from './events';
 import {
+  formatPlatforms,
   formatReleaseDate,
   formatReleaseDateTime,
   formatReleaseName,
@@ -57,7 +58,7 @@ function createReleaseEntry(
     type: release.type,
     label: joinDetails(
       RELEASE_LABELS[release.type] ?? formatReleaseName(release),
-      release.platforms.join(', '),
+      formatPlatforms(release),
     ),
     detail: joinDetails(
       formatReleaseDateTime(release, context, 'weekdayLong'),
@@ -91,10 +92,12 @@ export function listTimelineEntries(
 ): TimelineEntry[] {
   if (!item.hasSchedule) return [];
   const withdrawal = formatWithdrawal(item);
-  const sales =
-    item.onSaleAt && !withdrawal ? [{ name: 'Tickets on sale', startsAt: item.onSaleAt }] : [];
+  const publicSales = item.onSaleAt ? [{ name: 'Tickets on sale', startsAt: item.onSaleAt }] : [];
+  const sales = withdrawal ? [] : [...item.presales, ...publicSales];
   return [
-    ...sales.map(({ name, startsAt }) => createSaleEntry(name, startsAt, now, context)),
+    ...sales.map(({ name, startsAt }) =>
+      createSaleEntry(name ?? 'Presale', startsAt, now, context),
+    ),
     ...listReleases(item).map((release) => createReleaseEntry(release, withdrawal, context)),
   ];
 }

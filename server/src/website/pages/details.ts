@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { ensureDetails } from '../../catalog-sync/ensure-details.js';
 import { getCreatorDetails } from '../../modules/lists/creators/queries.js';
+import { listEpisodeDetails } from '../../modules/lists/item-details/episode-queries.js';
 import { getItemDetails } from '../../modules/lists/item-details/queries.js';
 import { getItemFriends } from '../../modules/social/friends/queries.js';
 import { getItem } from '../../modules/tracking/items/queries.js';
@@ -22,6 +23,7 @@ import {
 } from '../views/creator.js';
 import { joinFacts } from '../views/dates.js';
 import { createEpisodeList } from '../views/episodes.js';
+import { createCreditRows, createEpisodeDetailRows, describeSeries } from '../views/item-facts.js';
 import { createDateRows, createItemHero, LINK_HEADINGS } from '../views/item.js';
 import { createPaging, offsetQuerySchema, PAGE_SIZE } from '../views/paging.js';
 import { describeFriendActivity } from '../views/people.js';
@@ -47,12 +49,18 @@ async function showItemDetails({ context, request, viewer }: PageInput): Promise
     getItemFriends(context.database, viewer.userId, id),
   ]);
   const episodeList = createEpisodeList(item, episodeQuerySchema.parse(request.query), viewer);
+  const firstEpisode = item.episodes.find((episode) => episode.id === episodeList?.rows[0]?.id);
+  const season = firstEpisode?.number === null ? undefined : firstEpisode?.season;
+  const episodeDetails = firstEpisode ? await listEpisodeDetails(context.database, id, season) : [];
   return {
     template: 'item',
     title: item.title,
     data: {
       item,
       episodeList,
+      episodeDetails: createEpisodeDetailRows(item, episodeDetails),
+      creditRows: createCreditRows(item),
+      seriesLabel: describeSeries(item),
       hero: createItemHero(item, viewer),
       progressLabel: createProgressChip(item.category, item.progress)?.label,
       friendActivity: describeFriendActivity(item, friends),

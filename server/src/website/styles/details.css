@@ -15,6 +15,30 @@
   scale: 1.3;
 }
 
+.hero-banner {
+  position: relative;
+  z-index: -1;
+  height: min(56vw, 420px);
+  margin-inline: calc(var(--gutter) * -1);
+  overflow: hidden;
+  background: var(--surface-raised);
+  mask-image: linear-gradient(black 55%, transparent);
+}
+.hero-banner img {
+  min-width: 100%;
+  max-width: 100%;
+  min-height: 100%;
+  max-height: 100%;
+  object-fit: cover;
+}
+.hero-banner + .hero {
+  --overlap: 58px;
+  margin-top: calc(var(--overlap) * -1);
+}
+.hero-banner + .hero .hero-text {
+  padding-top: calc(var(--overlap) * 0.8);
+}
+
 .hero {
   display: grid;
   grid-template-columns: auto minmax(0, 1fr);
@@ -33,6 +57,14 @@
   align-items: start;
   gap: 6px;
   font-size: 0.8125rem;
+}
+.score {
+  display: inline-flex;
+  align-items: center;
+  gap: 4px;
+}
+.score .icon {
+  color: var(--text-muted);
 }
 .hero h1.long {
   font-size: clamp(1.125rem, 4.6vw, 2.25rem);
@@ -77,6 +109,12 @@
   color: var(--accent);
 }
 
+.viewers {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 8rem), 1fr));
+  align-items: end;
+  column-gap: 16px;
+}
 .progress {
   display: block;
   margin-bottom: 8px;
@@ -84,7 +122,7 @@
   font-weight: 600;
   font-variant-numeric: tabular-nums;
 }
-.progress + .panel {
+.viewers + .panel {
   margin-top: 14px;
 }
 progress {
@@ -108,12 +146,65 @@ progress::-moz-progress-bar {
   background: var(--accent);
 }
 
-.episode-number {
-  flex: none;
-  min-width: 1.25rem;
-  color: var(--text-muted);
+.episode details {
+  flex: 1;
+  min-width: 0;
+}
+.episode summary {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-height: 44px;
+  cursor: pointer;
+}
+.episode summary::-webkit-details-marker {
+  display: none;
+}
+.episode strong {
   font-weight: 600;
-  font-variant-numeric: tabular-nums;
+}
+.episode details > p {
+  margin-top: 8px;
+  color: var(--text-muted);
+  font-size: 0.875rem;
+}
+.episode .still {
+  width: min(96px, 23vw);
+  aspect-ratio: 16 / 9;
+}
+.episode .still .icon {
+  width: 24px;
+  color: var(--control);
+}
+details:not([open]) .spoiler img {
+  filter: blur(8px);
+  scale: 1.5;
+}
+
+.cast {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(5rem, 1fr));
+  gap: 16px 8px;
+  margin-bottom: 4px;
+}
+.cast li {
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  color: var(--text-muted);
+  font-size: 0.75rem;
+  line-height: 1.35;
+  text-align: center;
+}
+.cast strong {
+  margin-top: 6px;
+  color: var(--text);
+  font-weight: 600;
+}
+.cast .artwork {
+  width: 64px;
+  color: var(--text);
+  font-size: 22px;
 }
 
 @media (max-width: 18em) {
@@ -128,6 +219,17 @@ progress::-moz-progress-bar {
   }
   .backdrop img {
     filter: blur(90px) saturate(1.5);
+  }
+  .hero-banner {
+    margin-inline: 0;
+    border-radius: 16px 16px 0 0;
+  }
+  .hero-banner + .hero {
+    --overlap: 120px;
+    padding-inline: 32px;
+  }
+  .episode .still {
+    width: 128px;
   }
   .hero {
     grid-template-rows: 1fr auto;

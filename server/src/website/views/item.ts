@@ -25,7 +25,12 @@ import { FINISHED_LABELS } from './rows.js';
 /** The top of a Title or Creator page. */
 export interface Hero {
   artwork: Artwork;
+  /** Shown blurred behind the top of the page. */
   backdropUrl: string | null;
+  /** Shown sharp above the heading. */
+  bannerUrl?: string | null;
+  score?: string;
+  ageRating?: string | null;
   badge: Chip;
   facts: string | null;
   schedule?: string;
@@ -57,7 +62,7 @@ const DATE_ROW_NAMES: Partial<Record<ReleaseType, string>> = {
 
 const NO_BREAK_SPACE = '\u00a0';
 
-function formatRuntime(runtimeMinutes: number): string {
+export function formatRuntime(runtimeMinutes: number): string {
   const hours = Math.floor(runtimeMinutes / 60);
   const minutes = runtimeMinutes % 60;
   const parts = [...(hours > 0 ? [hours, 'h'] : []), ...(minutes > 0 ? [minutes, 'min'] : [])];
@@ -94,7 +99,10 @@ export function createItemHero(item: ItemDetails, viewer: LabelViewer): Hero {
   const { subtitle, year, genre, runtimeMinutes } = item;
   return {
     artwork: createItemArtwork(item),
-    backdropUrl: item.coverUrl,
+    backdropUrl: item.backdropUrl ? null : item.coverUrl,
+    bannerUrl: item.backdropUrl,
+    score: item.score?.toFixed(1),
+    ageRating: item.ageRating,
     badge: createCategoryChip(item.category),
     facts: joinFacts([subtitle, year, genre, runtimeMinutes && formatRuntime(runtimeMinutes)]),
     schedule: describeSchedule(item, viewer),
