@@ -39,7 +39,7 @@ export function DetailsHero({
         alignSelf="stretch"
         justifyContent="flex-end"
         gap="xs"
-        paddingTop={isStacked ? 0 : HERO_OVERLAP - SPACE.md}
+        paddingTop={isStacked ? 0 : HERO_OVERLAP - SPACE.sm}
       >
         <Text variant={hasLargeTitle ? 'title' : 'section'} font="extrabold" role="heading">
           {title}

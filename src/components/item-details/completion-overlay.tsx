@@ -24,6 +24,7 @@ const VISIBLE_DURATION_MS = 1500;
 const FADE = { duration: 200 };
 const SPRING = { duration: 500, dampingRatio: 0.5 };
 const COVER_WIDTH = 88;
+const SCRIM_OPACITY = 0.7;
 
 const styles = StyleSheet.create({
   overlay: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
@@ -56,6 +57,7 @@ function CompletionCard({ item, completion }: CompletionCardProps): ReactElement
     opacity: opacity.get(),
     transform: [{ scale: 0.9 + 0.1 * opacity.get() }],
   }));
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: SCRIM_OPACITY * opacity.get() }));
   const badgeStyle = useAnimatedStyle(() => ({ transform: [{ scale: badgeScale.get() }] }));
 
   useEffect(() => {
@@ -67,6 +69,9 @@ function CompletionCard({ item, completion }: CompletionCardProps): ReactElement
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }, scrimStyle]}
+      />
       <Animated.View style={[styles.card, { backgroundColor: colors.surfaceRaised }, cardStyle]}>
         <View style={styles.cover}>
           <Cover url={item.coverUrl} category={item.category} width={COVER_WIDTH} />
@@ -85,7 +90,7 @@ function CompletionCard({ item, completion }: CompletionCardProps): ReactElement
   );
 }
 
-/** Briefly marks a season or item that the user has just finished. It never receives a touch. */
+/** Appears briefly when the user finishes a season or the item. It never receives a touch. */
 export function CompletionOverlay({ item }: CompletionOverlayProps): ReactElement | null {
   // A change without a queued mutation comes from a refetch, not from the user.
   const hasMutations = useTargetMutations(item.id).length > 0;

@@ -48,7 +48,7 @@ export function EpisodeStill({ url, width, isBlurred = false }: EpisodeStillProp
           style={isBlurred ? styles.blurredImage : StyleSheet.absoluteFill}
         />
       ) : (
-        <Icon name="tv" color="control" size={24} />
+        <Icon name="tv" color="textMuted" size={18} />
       )}
     </View>
   );

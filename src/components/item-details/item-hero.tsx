@@ -8,7 +8,7 @@ import type { ItemLabel } from '@/lib/api/generated';
 
 export const HERO_COVER_WIDTH = 100;
 const COMPACT_COVER_WIDTH = 84;
-const SQUARE_COVER_SCALE = 1.2;
+const SQUARE_COVER_SCALE = 1.35;
 const REGULAR_MIN_COLUMN_WIDTH = 360;
 const LARGE_TITLE_MAX_LENGTH = 30;
 

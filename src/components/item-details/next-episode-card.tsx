@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { View, XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
+import { CheckButton } from '@/components/ui/check-button';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useEpisodeDetails } from '@/hooks/queries/use-episode-details';
@@ -11,11 +11,12 @@ import { useDateContext } from '@/hooks/use-clock';
 import { useMarkAiredEpisodes, useMarkEpisodes } from '@/hooks/use-mark-episodes';
 import type { Episode, ItemDetails } from '@/lib/api/generated';
 import { describeNextEpisode } from '@/lib/format/episodes';
-import { formatEpisodeCode } from '@/lib/format/releases';
 import { findNextEpisode } from '@/lib/progress/episodes';
 import { SIZE, SPACE } from '@/lib/theme/metrics';
 
 import { EpisodeStill, useStillWidth } from './episode-still';
+
+const CHECKED_DURATION_MS = 400;
 
 const styles = StyleSheet.create({
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
@@ -26,11 +27,38 @@ interface NextEpisodeCardProps {
   onOpen: (episode: Episode) => void;
 }
 
+/** Stays checked for a moment after a mark, although the card has moved to the following episode. */
+function NextEpisodeCheck({ show }: Pick<NextEpisodeCardProps, 'show'>): ReactElement | null {
+  const markEpisodes = useMarkEpisodes(show);
+  const [markedId, setMarkedId] = useState<string | null>(null);
+  const { nextEpisode } = show.progress;
+
+  useEffect(() => {
+    if (markedId === null) return undefined;
+    const timer = setTimeout(() => setMarkedId(null), CHECKED_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [markedId]);
+
+  const markNextEpisode = (): void => {
+    if (!nextEpisode) return;
+    markEpisodes([nextEpisode], true);
+    setMarkedId(nextEpisode.id);
+  };
+
+  if (!nextEpisode && markedId === null) return null;
+  return (
+    <CheckButton
+      accessibilityLabel="Mark the next episode as watched"
+      isChecked={markedId !== null}
+      onChange={markNextEpisode}
+    />
+  );
+}
+
 /** No mark changes its height, because that would move the episode list under the user's finger. */
 export function NextEpisodeCard({ show, onOpen }: NextEpisodeCardProps): ReactElement {
-  const { nextEpisode, airedCount, watchedCount } = show.progress;
+  const { airedCount, watchedCount } = show.progress;
   const [wasUnstarted] = useState(airedCount > 1 && watchedCount === 0);
-  const markEpisodes = useMarkEpisodes(show);
   const markAiredEpisodes = useMarkAiredEpisodes(show);
   const stillWidth = useStillWidth();
   const episode = findNextEpisode(show);
@@ -64,14 +92,7 @@ export function NextEpisodeCard({ show, onOpen }: NextEpisodeCardProps): ReactEl
           </YStack>
         </Pressable>
         <View width={SIZE.sm}>
-          {nextEpisode && (
-            <IconButton
-              icon="check"
-              size={36}
-              accessibilityLabel={`Mark ${formatEpisodeCode(nextEpisode.season, nextEpisode.number)} as watched`}
-              onPress={() => markEpisodes([nextEpisode], true)}
-            />
-          )}
+          <NextEpisodeCheck show={show} />
         </View>
       </XStack>
       {wasUnstarted && show.isFollowed && (

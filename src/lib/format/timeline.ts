@@ -30,11 +30,11 @@ export interface TimelineEntry {
   date: string | null;
 }
 
-/** A show's episodes have their own list, so only an announced season is a date here. */
+/** A show's episodes have their own list, so only an announced season's date is shown here. */
 function listReleases({ category, releases, nextRelease }: ItemDetails): Release[] {
   const awaitedReleases = nextRelease ? [nextRelease] : [];
   if (category === 'tv')
-    return awaitedReleases.filter(({ type, season }) => type === 'season' && season !== null);
+    return awaitedReleases.filter(({ type, date }) => type === 'season' && date !== null);
   return releases.length > 0 ? releases : awaitedReleases;
 }
 

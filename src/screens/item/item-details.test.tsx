@@ -86,9 +86,9 @@ describe('a show', () => {
     await renderItemScreen(app, SHOW, DETAIL_RESPONSES);
     await screen.findByText('52 min · 2 left');
 
-    await pressButton('Mark S1 E2 as watched');
+    await pressControl('checkbox', 'Mark the next episode as watched');
 
-    await findButton('Mark S1 E3 as watched');
+    await findButton(/^Up next · S1 E3/);
     await app.api.waitForRequest('PUT /items/{id}/episode-marks', { episodeIds: ['s1e2'] });
   });
 

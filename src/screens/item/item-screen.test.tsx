@@ -86,7 +86,7 @@ describe('when the window becomes wide', () => {
   });
 });
 
-it('re-renders only the marked episode', async () => {
+it('re-renders only the marked episode and the one that it reveals', async () => {
   const renderCheckbox = jest.spyOn(checkButtonModule, 'CheckButton');
   await renderItemScreen(app, SHOW);
   await findCheckbox(/^S1 E8,/, false);
@@ -95,7 +95,7 @@ it('re-renders only the marked episode', async () => {
   await pressControl('checkbox', /^S1 E1,/);
   await waitForSync(app);
 
-  expect(renderCheckbox.mock.calls.map(([props]) => props.isChecked)).toEqual([true]);
+  expect(renderCheckbox.mock.calls.map(([props]) => props.isChecked)).toEqual([true, false]);
   renderCheckbox.mockRestore();
 });
 
@@ -190,7 +190,11 @@ it('says that the work of a followed creator is already in the brief', async () 
 
   await renderItemScreen(
     app,
-    createUpcomingMovie('Slow Weather', 7, { category: 'music', creators }),
+    createUpcomingMovie('Slow Weather', 7, {
+      category: 'music',
+      creators,
+      briefCreatorIds: ['juniper-vale'],
+    }),
   );
 
   expect(await screen.findByText(/^You follow Juniper Vale/)).toBeOnTheScreen();
@@ -200,7 +204,7 @@ it('opens the only streaming service in the in-app browser', async () => {
   const link = createCatalogLink('stream', 'Streamly');
   await renderItemScreen(app, { ...SHOW, links: [link] });
 
-  await pressButton('Streamly');
+  fireEvent.press(screen.getByLabelText('Streamly'));
 
   expect(app.services.browser.openUrl).toHaveBeenCalledWith(link.url);
 });

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { View } from 'tamagui';
 
+import { AlertModeButton } from '@/components/alerts/alert-mode-button';
 import { FloatingHeader } from '@/components/details/floating-header';
 import { ItemContent } from '@/components/item-details/item-content';
 import { ItemMenu } from '@/components/item-details/item-menu';
@@ -25,6 +26,7 @@ function ItemPage({ navigation, route }: RootScreenProps<'Item'>): ReactElement 
     <MarkScopeProvider coViewers={item?.coViewers ?? []}>
       <View flex={1} backgroundColor="background">
         <FloatingHeader title={item?.title} scrollOffset={scrollOffset}>
+          {item && <AlertModeButton item={item} />}
           {item && <ItemMenu item={item} />}
         </FloatingHeader>
         {item ? (
