@@ -1,18 +1,16 @@
 import type { Migration } from './migration.js';
 
-const TMDB_MOVIE_IDS_SQL = `SELECT item_id FROM releases WHERE provider = 'tmdb'`;
-
 /**
  * A stored `streaming` row is a movie's first date outside cinemas, which is usually its rental
- * date. Each movie is fetched again at once, as a first fetch, so the correction records no change.
+ * date. A movie's next fetch counts as its first, so the correction records no change.
  */
 const MOVIE_DATE_STATEMENTS = [
   'ALTER TABLE releases ADD COLUMN platform_id INTEGER',
   `UPDATE releases SET type = 'digital' WHERE type = 'streaming' AND platform IS NULL`,
   `UPDATE catalog_changes SET release_type = 'digital' WHERE release_type = 'streaming'`,
   `UPDATE countdowns SET release_key = 'home' WHERE release_key = 'streaming'`,
-  `DELETE FROM provider_fetches WHERE provider = 'tmdb' AND target_id IN (${TMDB_MOVIE_IDS_SQL})`,
-  `UPDATE refresh_states SET refresh_at = 0 WHERE target_id IN (${TMDB_MOVIE_IDS_SQL})`,
+  `DELETE FROM provider_fetches
+    WHERE provider = 'tmdb' AND target_id IN (SELECT item_id FROM releases WHERE provider = 'tmdb')`,
 ];
 
 const CHANGE_KIND_STATEMENTS = [
@@ -62,8 +60,6 @@ const SPECIAL_STATEMENTS = [
   'ALTER TABLE episodes ADD COLUMN special_type TEXT',
   `CREATE INDEX episodes_story_specials ON episodes (item_id, deleted_at, air_date, airs_at, id)
     WHERE special_type = 'story'`,
-  `UPDATE refresh_states SET refresh_at = 0
-    WHERE target_id IN (SELECT item_id FROM episodes WHERE number IS NULL AND air_date >= date())`,
 ];
 
 const POSTPONEMENT_STATEMENTS = [

@@ -132,3 +132,32 @@ it('ends the pending invites that were made before a stored block', async () => 
     { user_id: block.blocked_id },
   ]);
 });
+
+describe('the migration of release details', () => {
+  it('makes a stored streaming date a rental date whose next fetch is a first one', async () => {
+    const sequelize = await createReleasedDatabase();
+    await sequelize.query(
+      `UPDATE releases SET provider = 'tmdb', type = 'streaming', platform = NULL`,
+    );
+    await sequelize.query(`INSERT INTO provider_fetches VALUES ('book', 'tmdb')`);
+
+    await applyMigrations(sequelize, migrations);
+
+    expect(await getRowsByTable(sequelize)).toMatchObject({
+      releases: [{ type: 'digital', date: '2027-03-19' }],
+      provider_fetches: [{ provider: 'tvmaze' }],
+    });
+  });
+
+  it('finds a stored postponement and keeps the sequence of change ids', async () => {
+    const sequelize = await createReleasedDatabase();
+    await sequelize.query('UPDATE releases SET date = NULL, date_precision = NULL');
+    await sequelize.query('UPDATE catalog_changes SET date = NULL, id = 3');
+
+    await applyMigrations(sequelize, migrations);
+
+    const sql = `SELECT id, seq FROM items, sqlite_sequence
+      WHERE postponed_at IS NOT NULL AND name LIKE '%catalog_changes'`;
+    expect(await selectRows(sequelize, sql)).toEqual([{ id: 'book', seq: 7 }]);
+  });
+});

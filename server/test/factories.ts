@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { parsePartialDate } from '../src/lib/partial-date.js';
-import { normalizeText } from '../src/lib/text.js';
+import { normalizeTitle } from '../src/lib/text.js';
 import { addDays, formatInstant } from '../src/lib/time.js';
 import { createSession } from '../src/modules/accounts/auth/session-service.js';
 import { createReleaseRows } from '../src/modules/catalog/releases/regional-releases.js';
@@ -46,7 +46,7 @@ export async function createItem(server: TestServer, options = {}) {
       {
         category: 'book',
         title,
-        normalizedTitle: normalizeText(title),
+        normalizedTitle: normalizeTitle(title),
         provider: 'test',
         detailsFetchedAt: now,
         createdAt: now,
@@ -103,7 +103,7 @@ export async function createCreator(server: TestServer, { name = 'Unnamed', ...a
     {
       kind: 'author',
       name,
-      normalizedName: normalizeText(name),
+      normalizedName: normalizeTitle(name),
       provider: 'test',
       detailsFetchedAt: now,
       createdAt: now,

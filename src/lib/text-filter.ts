@@ -12,16 +12,18 @@ const TRANSLITERATIONS = Object.entries({
   '&': ' and ',
 });
 
-function splitWords(text: string): string[] {
+/** A text without a letter or digit, such as "±", is one word of its symbols. */
+export function splitWords(text: string): string[] {
   const unaccentedText = text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]|['’‘`]/g, '')
     .normalize('NFC');
-  return TRANSLITERATIONS.reduce(
+  const words = TRANSLITERATIONS.reduce(
     (result, [letter, replacement]) => result.replaceAll(letter, replacement),
     unaccentedText,
-  ).split(/[^\p{L}\p{M}\p{N}]+/u);
+  ).match(/[\p{L}\p{M}\p{N}]+/gu);
+  return words ?? [text.replace(/[^\p{S}\p{P}]/gu, '')];
 }
 
 /** Returns `text` without case, accents, punctuation or spaces. */

@@ -1,6 +1,6 @@
 import type { AppContext } from '../../src/context.js';
 import { CATEGORIES, CREATOR_KINDS } from '../../src/lib/catalog-enums.js';
-import { normalizeText } from '../../src/lib/text.js';
+import { normalizeTitle } from '../../src/lib/text.js';
 import { DAY_MS, getLocalDateTime } from '../../src/lib/time.js';
 import { isSameExternalId } from '../../src/modules/catalog/storage/entry-source.js';
 import type {
@@ -66,9 +66,9 @@ export class FakeCatalogProvider implements CatalogProvider {
   }
 
   search(query: string): Promise<ProviderEntry[]> {
-    const words = normalizeText(query).split(' ');
+    const words = normalizeTitle(query).split(' ');
     const matches = this.entries.filter((entry) => {
-      const title = normalizeText(entry.targetType === 'item' ? entry.title : entry.name);
+      const title = normalizeTitle(entry.targetType === 'item' ? entry.title : entry.name);
       return words.every((word) => word !== '' && ` ${title}`.includes(` ${word}`));
     });
     return Promise.resolve(matches);

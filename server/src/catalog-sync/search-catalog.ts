@@ -7,9 +7,9 @@ import { CATEGORIES, type Category } from '../lib/catalog-enums.js';
 import { createViewer, type Viewer } from '../lib/viewer.js';
 import { rejectOnAbort } from './provider-calls.js';
 import type { CatalogTarget } from '../modules/catalog/storage/queries.js';
-import { searchLocalIndex } from '../modules/catalog/search/search-sql.js';
+import { searchLocalIndex } from '../modules/catalog/search/queries.js';
 import { listSearchCredits, listSearchResults } from '../modules/lists/search/queries.js';
-import { getSearchKinds, rankResults } from '../modules/lists/search/ranking.js';
+import { getSearchScope, rankResults } from '../modules/lists/search/ranking.js';
 import type { SearchQuery, SearchResults } from '../modules/lists/search/schemas.js';
 import type { CatalogProvider } from '../providers/catalog-provider.js';
 import type { CatalogLink } from '../providers/links/link-builders.js';
@@ -26,6 +26,8 @@ const OWN_LINK_PATTERN =
   /\/(?<section>titles|creators)\/(?<id>[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})\b/;
 
 type Matches = Omit<SearchResults, 'credits' | 'unconfiguredCategories'>;
+
+const NO_MATCHES: Matches = { results: [], hasMoreEvents: false, unavailableCategories: [] };
 
 interface Search extends ProviderSearch {
   context: AppContext;
@@ -53,8 +55,8 @@ async function searchByText(search: Search, request: SearchQuery): Promise<Match
     query,
     request.category,
   );
-  const kinds = getSearchKinds(request.category);
-  const localTargets = await searchLocalIndex(context.database, query, kinds, viewer.today);
+  const scope = getSearchScope(request.category, viewer.today);
+  const localTargets = await searchLocalIndex(context.database, query, scope);
   if (localTargets.length === 0 && providerAnswers.length === 0 && failedProviders.length > 0) {
     throw createUnavailableError(failedProviders);
   }
@@ -62,7 +64,7 @@ async function searchByText(search: Search, request: SearchQuery): Promise<Match
   const targets = [...localTargets, ...providerAnswers.flat()];
   const results = await listSearchResults(context.database, viewer, targets);
   return {
-    results: rankResults(results, providerAnswers, request),
+    ...rankResults(results, providerAnswers, { ...request, query }),
     unavailableCategories,
   };
 }
@@ -77,7 +79,7 @@ async function getLinkResults(search: Search, linkTarget: CatalogTarget): Promis
           options.signal,
         ).catch(() => linkTarget);
   const results = await listSearchResults(context.database, viewer, [target]);
-  return { results, unavailableCategories: [] };
+  return { ...NO_MATCHES, results };
 }
 
 /** A link names its own category, so `request.category` does not apply. */
@@ -97,9 +99,7 @@ async function searchByLink(
   if (target) return getLinkResults(search, target);
 
   const name = title ?? link.fallback?.query;
-  const response = name
-    ? await searchByName(name, link.fallback?.category)
-    : { results: [], unavailableCategories: [] };
+  const response = name ? await searchByName(name, link.fallback?.category) : NO_MATCHES;
   if (response.results.length === 0 && failedProviders.length > 0) {
     throw createUnavailableError(failedProviders);
   }
@@ -127,7 +127,7 @@ async function findMatches(
   request: SearchQuery,
   clientSignal: AbortSignal | undefined,
 ): Promise<Matches> {
-  if (request.query === '') return { results: [], unavailableCategories: [] };
+  if (request.query === '') return NO_MATCHES;
   const link = parseCatalogLink(request.query);
   const search: Search = {
     context,

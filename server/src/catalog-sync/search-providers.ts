@@ -5,6 +5,7 @@ import type { CatalogTarget } from '../modules/catalog/storage/queries.js';
 import type { CatalogProvider, ProviderEntry } from '../providers/catalog-provider.js';
 import { callProviders, rejectOnAbort } from './provider-calls.js';
 import type { ProviderSearch } from './resolve-external-id.js';
+import { searchTitle } from './search-title.js';
 import { storeSummaries } from './store-catalog-entries.js';
 
 interface ProviderMatches {
@@ -38,7 +39,7 @@ export async function searchProviders(
   );
   const entriesByProvider = new Map<CatalogProvider, ProviderEntry[]>();
   const searchProvider = async (provider: CatalogProvider): Promise<CatalogTarget[]> => {
-    const entries = await rejectOnAbort(provider.search(query, options), options.signal);
+    const entries = await rejectOnAbort(searchTitle(provider, query, options), options.signal);
     const targets = await storeSummaries(context, provider.name, entries);
     entriesByProvider.set(provider, entries);
     return targets;

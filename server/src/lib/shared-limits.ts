@@ -19,3 +19,28 @@ export const RECENT_DAY_COUNT = 7;
 export const UPCOMING_DAY_COUNT = 90;
 /** The days from a Not Yet answer to the repeated watch prompt. */
 export const PROMPT_REPEAT_DELAY_DAYS = 2;
+
+/** A shorter word is one letter away from too many others. */
+export const MIN_TYPO_WORD_LENGTH = 4;
+/** The words that people type after a title to say what it is. */
+export const CATEGORIES_BY_SEARCH_WORD = {
+  tv: 'tv',
+  show: 'tv',
+  series: 'tv',
+  season: 'tv',
+  movie: 'movie',
+  film: 'movie',
+  book: 'book',
+  books: 'book',
+  novel: 'book',
+  author: 'book',
+  album: 'music',
+  music: 'music',
+  band: 'music',
+  game: 'game',
+  dlc: 'game',
+  event: 'event',
+  concert: 'event',
+  tour: 'event',
+  tickets: 'event',
+} as const;

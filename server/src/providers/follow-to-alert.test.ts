@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
-import { countPushesAround, createDeviceUser, getPushes } from '../../test/alerts.js';
-import { followTarget, insertRows } from '../../test/factories.js';
+import { createBostonUser } from '../../test/adapter-users.js';
+import { countPushesAround, getPushes } from '../../test/alerts.js';
+import { followTarget } from '../../test/factories.js';
 import * as fixtures from '../../test/provider-fixtures.js';
-import { startProvider } from '../../test/provider-server.js';
 import { searchCatalog } from '../../test/stub-catalog.js';
 
 const BOOK_ROUTES = {
@@ -71,27 +71,6 @@ const CASES = [
     routes: { ticketmaster: fixtures.createTicketmasterRoutes(fixtures.createDuplicateListings()) },
   },
 ];
-
-async function createBostonUser(routesByProvider) {
-  const adapters = await Promise.all(
-    Object.entries(routesByProvider).map(([name, routes]) => startProvider(name, routes)),
-  );
-  const user = await createDeviceUser(
-    { timeZone: 'America/New_York', region: 'US' },
-    { catalogProviders: adapters.map(({ provider }) => provider) },
-  );
-  await insertRows(user.server, 'EventLocation', [
-    {
-      userId: user.id,
-      name: 'Boston',
-      latitude: 42.36,
-      longitude: -71.06,
-      radiusKm: 50,
-      position: 0,
-    },
-  ]);
-  return user;
-}
 
 describe('following through the real adapters', () => {
   it.each(CASES)(

@@ -55,3 +55,10 @@ export function getYouTubeUrl(videoId: string): string {
 export function quotePhrase(text: string): string {
   return `"${text.replace(/["\\\s]+/g, ' ').trim()}"`;
 }
+
+/** Converts a `rating` out of `maxRating` to a score out of 10 with one decimal. */
+export function scaleScore(rating: number | undefined, maxRating: number): number | undefined {
+  return rating && Math.round((rating / maxRating) * 100) / 10;
+}
+
+export const MAX_CAST_COUNT = 20;

@@ -37,6 +37,7 @@ export const optionalText = createLenientSchema(requiredText);
 export const httpUrl = z.url({ protocol: /^https?$/ });
 export const optionalUrl = createLenientSchema(httpUrl);
 export const optionalPositiveInteger = createLenientSchema(z.int().positive());
+export const optionalPositiveNumber = createLenientSchema(z.number().positive());
 
 /** HTML, converted to plain text. */
 export const optionalHtmlText = createLenientSchema(

@@ -1,9 +1,18 @@
 import { describe, expect, it } from 'vitest';
 
+import { DATA_DIRECTORY } from '../../dev/settings.js';
 import { createCreator, createItem } from '../../test/factories.js';
-import { buildEpisodes, buildId, buildItem, createStubProvider } from '../../test/stub-catalog.js';
+import {
+  buildEpisodes,
+  buildId,
+  buildItem,
+  createStubProvider,
+  LONDON,
+  MANCHESTER,
+} from '../../test/stub-catalog.js';
 import { createWebUser, pressButton, startWebsite } from '../../test/web-client.js';
 import { storeProviderItems } from '../catalog-sync/store-catalog-entries.js';
+import { attachGazetteer } from '../modules/catalog/cities/gazetteer-service.js';
 
 describe('Title page', () => {
   async function getItemPage(item) {
@@ -52,6 +61,22 @@ describe('Creator page', () => {
 
     expect(page.text).toMatch(/Upcoming.*Frost and Oath.*Wed 3 Mar/s);
     expect((await api.get(`/creators/${creator.id}`)).body.isFollowed).toBe(true);
+  });
+
+  it('lists the whole tour and asks for a place', async () => {
+    const { server, web } = await createWebUser(await startWebsite());
+    await attachGazetteer(server.context.database, DATA_DIRECTORY);
+    const creator = await createCreator(server, { kind: 'artist' });
+    for (const { name: city, ...coordinates } of [LONDON, MANCHESTER]) {
+      await createItem(server, { category: 'event', creators: [creator], city, ...coordinates });
+    }
+    const path = `/creators/${creator.id}`;
+    await web.get(path).expect(200, /Choose a place.*Live dates.*London/s);
+
+    const picker = await web.get(`/places?query=manchester&returnTo=${path}`);
+    await pressButton(web, picker, 'Choose Manchester, England, United Kingdom');
+
+    await web.get(path).expect(200, /Near Manchester.*Elsewhere.*London/s);
   });
 });
 

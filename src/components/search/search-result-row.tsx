@@ -7,12 +7,19 @@ import { FollowToggle } from '@/components/items/follow-toggle';
 import { ItemRow } from '@/components/items/item-row';
 import { MetaLine } from '@/components/ui/meta-line';
 import { useDateContext } from '@/hooks/use-clock';
-import type { ItemSummary, SearchResult } from '@/lib/api/generated';
+import type { ItemSearchResult, SearchResult } from '@/lib/api/generated';
 import { formatItemStatus } from '@/lib/format/releases';
 import { joinDetails } from '@/lib/format/text';
 
-/** Shows and movies that share a title differ by year; other items differ by their subtitle. */
-function formatDisambiguation({ category, year, subtitle }: ItemSummary): string {
+/** Shows and movies that share a title differ by year, tour dates by city, others by subtitle. */
+function formatDisambiguation({
+  category,
+  year,
+  subtitle,
+  city,
+  venueName,
+}: ItemSearchResult): string {
+  if (city) return joinDetails(city, venueName);
   return category === 'tv' || category === 'movie'
     ? joinDetails(year, subtitle)
     : joinDetails(subtitle ?? year);

@@ -8,6 +8,7 @@ import { useSearch } from '@/hooks/queries/use-search';
 import type { Category } from '@/lib/api/generated';
 import { CATEGORIES, CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
 
+import { MoreEventsBanner } from './more-events-banner';
 import { PendingSearch } from './pending-search';
 import { SearchCredits } from './search-credits';
 import { SearchResultRow } from './search-result-row';
@@ -58,7 +59,18 @@ export function SearchResults({ text }: SearchResultsProps): ReactElement {
               </>
             )
           }
-          footer={hasResults && <SearchFooter search={search} />}
+          footer={
+            hasResults && (
+              <>
+                {search.hasMoreEvents && (
+                  <MoreEventsBanner
+                    onShowEvents={filter === 'all' ? () => setFilter('event') : undefined}
+                  />
+                )}
+                <SearchFooter search={search} />
+              </>
+            )
+          }
           empty={
             <NoSearchResults
               search={search}

@@ -3,7 +3,7 @@ import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-q
 import { useMemo } from 'react';
 
 import type { Category, CategoryCounts, MyListEntry } from '@/lib/api/generated';
-import { getEntryTarget, getTargetName } from '@/lib/offline/follow-target';
+import { getEntryTarget } from '@/lib/offline/follow-target';
 import { applyToCategoryCounts, applyToList, applyToListEntry } from '@/lib/offline/list-overlay';
 import {
   getCachedCategoryCounts,
@@ -12,7 +12,7 @@ import {
   type MyListData,
 } from '@/lib/offline/queries';
 import { advanceSchedule } from '@/lib/progress/schedule';
-import { matchesFilter } from '@/lib/text-filter';
+import { filterByTitle } from '@/lib/title-filter';
 
 import { useToday } from '@/hooks/use-clock';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
@@ -32,6 +32,10 @@ export interface MyList {
   pendingFilterQuery: MyListQuery | null;
 }
 
+function describeEntry(entry: MyListEntry): { title: string; year?: number | null } {
+  return entry.targetType === 'item' ? entry.item : { title: entry.creator.name };
+}
+
 /** Filters the loaded rows at once, and asks the server only if the list has further pages. */
 export function useMyList(category: Category, filter: string): MyList {
   const { client } = useSession();
@@ -49,11 +53,12 @@ export function useMyList(category: Category, filter: string): MyList {
 
   const entries = useMemo(() => {
     if (!query.data) return undefined;
-    const matchingEntries = applyToList(query.data.pages, category, mutations)
-      .flatMap((page) => page.entries)
-      .filter(
-        (entry) => filter === '' || matchesFilter(getTargetName(getEntryTarget(entry)), filter),
-      );
+    const pages = applyToList(query.data.pages, category, mutations);
+    const matchingEntries = filterByTitle(
+      pages.flatMap((page) => page.entries),
+      filter,
+      describeEntry,
+    );
     // A row repeats when the list shifts between the requests for two pages.
     return [...new Map(matchingEntries.map((entry) => [getEntryTarget(entry).id, entry])).values()];
   }, [query.data, category, mutations, filter]);

@@ -55,6 +55,7 @@ function useScopedSearch(
 export interface Search {
   /** The stored matches, until the providers' answer replaces them. */
   results: SearchResult[];
+  hasMoreEvents: boolean;
   /** Must be shown with `results`. */
   credits: Credit[];
   unavailableCategories: Category[];
@@ -77,6 +78,7 @@ export function useSearch(text: string, category?: Category): Search {
 
   return {
     results: response?.results ?? [],
+    hasMoreEvents: response?.hasMoreEvents ?? false,
     credits: response?.credits ?? [],
     unavailableCategories: fullResponse?.unavailableCategories ?? [],
     unconfiguredCategories: response?.unconfiguredCategories ?? [],

@@ -66,13 +66,27 @@ it.each([
     { kind: 'new_event', item: concert },
   ],
   ['Tickets on sale: Albert Hall, Manchester · 12 Mar', { kind: 'tickets', item: concert }],
+  ['Back on: Albert Hall, Manchester · 12 Mar', { kind: 'reinstated', item: concert }],
+  [
+    'New start time: Albert Hall, Manchester, 12 Mar, 20:00, 12 Mar, 18:30',
+    {
+      kind: 'time_changed',
+      item: concert,
+      previousRelease: { ...concert.nextRelease, time: '20:00' },
+      release: { ...concert.nextRelease, time: '18:30' },
+    },
+  ],
+  [
+    'Delayed · Streaming on Netflix: 12 February, 19 March',
+    createDateMove(createRelease('streaming', '2027-03-19', { platforms: ['Netflix'] }), true),
+  ],
   ['New trailer: In cinemas 29 January', { kind: 'trailer', item: movie }],
   ['Cancelled: No further seasons', { kind: 'canceled', item: createItem('tv') }],
   ['No longer listed: No alerts until it is listed again', { kind: 'unlisted', item: movie }],
 ])('formats "%s"', (expected, change) => {
-  const { previousDate, text } = formatChangeDetail(change, context);
+  const { venue, previousDate, text } = formatChangeDetail({ item: movie, ...change }, context);
 
-  const detail = [previousDate, text].filter(Boolean).join(', ');
+  const detail = [venue, previousDate, text].filter(Boolean).join(', ');
   expect(`${formatChangeHeadline(change)}: ${detail}`).toBe(expected);
 });
 

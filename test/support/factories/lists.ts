@@ -75,6 +75,7 @@ export function createSearchResults(
 ): SearchResults {
   return {
     results: targets.map(createSearchResult),
+    hasMoreEvents: false,
     unavailableCategories: [],
     unconfiguredCategories: [],
     credits: [],

@@ -1,22 +1,32 @@
 import { normalizeText } from '../../lib/text.js';
 import type { ExternalId } from '../catalog-provider.js';
 import { createExternalIds, type IdNamespace } from '../mapping.js';
+import { getAuthorKey, getShortAuthorKey } from './authors.js';
 
-// Google Books has no work or author ids. Both book adapters derive these from titles and names,
-// so that a book or author is one entry whichever of them found it.
+// Google Books has no work ids. Both book adapters derive this from the title and names,
+// so that a book is one entry whichever of them found it.
 export const BOOK_WORK: IdNamespace = { source: 'book', type: 'work' };
-export const BOOK_AUTHOR: IdNamespace = { source: 'book', type: 'author' };
 
 /** Later names are usually translators, illustrators or the contributors to an anthology. */
 export const MAX_AUTHOR_COUNT = 3;
 
-export const VOLUME_LABEL_PATTERN = /^(?:vol(?:ume|\.)?|part|book) \w+$/i;
+const VOLUME_LABEL_PATTERN = /^(?:vol(?:ume|\.)?|part|book) \w+$/i;
 
 const BRACKETED_TEXT_PATTERN = /\s+[([]([^()[\]]*)[)\]]/g;
 const MARKETING_SUBTITLE_PATTERN =
   /(?:[:,]|\s\p{Pd})\s[^:,–—]*\b(?:novel|thriller|memoir|edition|bestsell\w+|book club|tie-in|book \w+ of)\b[^:]*$/iu;
 const EDITION_SUFFIX_PATTERN =
   /(?:,? (?:annotated|illustrated|unabridged|paperback|hardcover|large print|(?:annotated|illustrated|deluxe|special|collector['’]s|\d+\w\w anniversary) edition))+$/i;
+
+/** These describe or advertise a book, so its editions differ in them. Any other subtitle names it. */
+const DESCRIPTIVE_SUBTITLE_PATTERNS = [
+  /\b(?:novel|novella|thriller|memoir|biography|history|guide|edition|series|trilogy)\b/i,
+  /\b(?:bestsell\w+|book club|tie-in|award|winner|author|gripping|brand[- ]new|now an?)\b/i,
+  /\b(?:mystery|romance|roman|novela|story|stories|poems|essays|book \w+)$|\bbook \w+ (?:of|in)\b|#\d/i,
+  /^(?:how|why|what)\b|^(?:\S+ ){7}/i,
+];
+const PLACEHOLDER_TITLE_PATTERN =
+  /\buntitled\b|^unti\b|\bto be (?:announced|confirmed)\b|^tb[acd]$/i;
 
 /** Removes edition labels, series names and marketing text, but keeps a volume number. */
 export function cleanBookTitle(title: string): string {
@@ -28,19 +38,39 @@ export function cleanBookTitle(title: string): string {
     .replace(EDITION_SUFFIX_PATTERN, '');
 }
 
+/** Returns the cleaned `title`, followed by the parts of `subtitle` that tell it from its namesakes. */
+export function joinSubtitle(title: string, subtitle = ''): string {
+  const mainTitle = cleanBookTitle(title);
+  const isDistinguishing = (part: string): boolean =>
+    VOLUME_LABEL_PATTERN.test(part) ||
+    !DESCRIPTIVE_SUBTITLE_PATTERNS.some((pattern) => pattern.test(part));
+  const parts = cleanBookTitle(` ${subtitle}`)
+    .split(':')
+    .map((part) => part.trim())
+    .filter(
+      (part) => !normalizeText(mainTitle).includes(normalizeText(part)) && isDistinguishing(part),
+    );
+  return [mainTitle, ...parts].join(': ');
+}
+
+export function removeSubtitle(title: string): string {
+  return title.replace(/: .*/s, '');
+}
+
+/** A publisher uses the same placeholder for one book after another. */
+export function isPlaceholderTitle(title: string): boolean {
+  return PLACEHOLDER_TITLE_PATTERN.test(title);
+}
+
 /** Equal for the editions of one book. */
 export function getTitleKey(title: string): string {
   return normalizeText(cleanBookTitle(title)).replace(/^(?:the|an?) /, '') || title;
 }
 
-/** Equal for "L. J. Ross", "L.J. Ross" and "LJ Ross". */
-export function getAuthorKey(name: string): string {
-  return normalizeText(name).replace(/(?<=\b[a-z]) (?=[a-z]\b)/g, '');
-}
-
-/** Returns one id for each author, because editions list co-authors in different orders. */
+/** Returns ids for each author, because editions differ in the co-authors' order and middle names. */
 export function createWorkIds(title: string, authorNames: string[]): ExternalId[] {
-  const authorKeys = authorNames.slice(0, MAX_AUTHOR_COUNT).map(getAuthorKey);
+  const names = authorNames.slice(0, MAX_AUTHOR_COUNT);
+  const authorKeys = [...names.map(getAuthorKey), ...names.map(getShortAuthorKey)];
   return createExternalIds(BOOK_WORK, ...authorKeys.map((key) => `${key}/${getTitleKey(title)}`));
 }
 

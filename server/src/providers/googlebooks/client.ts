@@ -6,7 +6,9 @@ const SEARCH_PARAMETERS = { showPreorders: 'true', printType: 'books', maxResult
 
 interface VolumeQuery {
   /** Values by search operator. */
-  terms: Partial<Record<'intitle' | 'inauthor' | 'isbn', string>>;
+  terms: Partial<Record<'intitle' | 'inauthor' | 'isbn', string | string[]>>;
+  /** The search without operators; by default the values of `terms`. */
+  plainWords?: string[];
   /** Google also returns volumes that do not match `terms`. */
   isMatch: (volume: Volume) => boolean;
   maxPageCount?: number;
@@ -57,13 +59,17 @@ export class GoogleBooksClient {
 
   /** Repeats an empty search as plain text, because the operators have returned nothing for weeks at a time. */
   async queryVolumes(
-    { terms, isMatch, maxPageCount }: VolumeQuery,
+    { terms, plainWords = Object.values(terms).flat(), isMatch, maxPageCount }: VolumeQuery,
     options: ProviderRequestOptions,
   ): Promise<Volume[]> {
     const searchMatches = async (words: string[]): Promise<Volume[]> =>
       (await this.searchVolumes(words.join(' '), options, maxPageCount)).filter(isMatch);
 
-    const matches = await searchMatches(Object.entries(terms).map((term) => term.join(':')));
-    return matches.length > 0 ? matches : searchMatches(Object.values(terms));
+    const matches = await searchMatches(
+      Object.entries(terms).flatMap(([operator, values]) =>
+        [values].flat().map((value) => `${operator}:${value}`),
+      ),
+    );
+    return matches.length > 0 ? matches : searchMatches(plainWords);
   }
 }

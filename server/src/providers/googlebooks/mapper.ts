@@ -1,40 +1,28 @@
-import { groupBy } from '../../lib/collections.js';
-import { isDerivedProduct, type Book } from '../books/bibliography.js';
+import isbn from 'isbn3';
+
+import { removeDuplicates } from '../../lib/collections.js';
+import { BOOK_AUTHOR, getAuthorKey } from '../books/authors.js';
+import type { Book } from '../books/bibliography.js';
+import { createWorkIds, isPlaceholderTitle, MAX_AUTHOR_COUNT } from '../books/identity.js';
+import type {
+  ExternalId,
+  ProviderCreator,
+  ProviderItem,
+  ProviderLink,
+} from '../catalog-provider.js';
 import {
-  BOOK_AUTHOR,
-  cleanBookTitle,
-  createWorkIds,
-  getAuthorKey,
-  getTitleKey,
-  MAX_AUTHOR_COUNT,
-  VOLUME_LABEL_PATTERN,
-} from '../books/identity.js';
-import type { ProviderCreator, ProviderItem, ProviderLink } from '../catalog-provider.js';
-import {
-  comparePartialDates,
   createExternalIds,
   getYear,
   joinLabels,
+  scaleScore,
   type IdNamespace,
 } from '../mapping.js';
+import { getBookTitle, getFirstEdition, getIdentifyingTitle, type Editions } from './editions.js';
 import type { Volume } from './schemas.js';
 
 export const GOOGLE_VOLUME: IdNamespace = { source: 'googlebooks', type: 'volume' };
 
-type Editions = [Volume, ...Volume[]];
-
-/** Removes a trailing "by <author>", and appends a subtitle that is the volume number. */
-export function getBookTitle({ title, subtitle = '', authors }: Volume): string {
-  const [mainTitle = title, byline = ''] = title.split(/ by (?!.* by )/i);
-  const bylineWords = getAuthorKey(byline).split(' ');
-  const hasByline = authors.some((name) => getAuthorKey(name).split(' ')[0] === bylineWords[0]);
-  const bookTitle = cleanBookTitle(hasByline ? mainTitle : title);
-  return VOLUME_LABEL_PATTERN.test(subtitle) ? `${bookTitle}: ${subtitle}` : bookTitle;
-}
-
-export function hasAuthor(volume: Volume, authorKey: string): boolean {
-  return volume.authors.some((name) => getAuthorKey(name) === authorKey);
-}
+const ISBN_EDITION: IdNamespace = { source: 'isbn', type: 'edition' };
 
 export function mapAuthor(name: string): ProviderCreator {
   return {
@@ -45,27 +33,14 @@ export function mapAuthor(name: string): ProviderCreator {
   };
 }
 
-/**
- * Groups volumes by title and author, without box sets and study guides. `authorKey` is an author
- * whom all `volumes` share; without it each volume's first author counts.
- */
-export function groupEditions(volumes: Volume[], authorKey?: string): Editions[] {
-  const books = volumes.filter(
-    ({ title, subtitle = '' }) => ![title, subtitle].some(isDerivedProduct),
-  );
-  const groups = groupBy(books, (volume) =>
-    [
-      authorKey ?? getAuthorKey(volume.authors[0] ?? volume.id),
-      getTitleKey(getBookTitle(volume)),
-    ].join('/'),
-  );
-  return [...groups.values()];
-}
-
-function getFirstEdition(editions: Editions): Volume {
-  return editions.reduce((first, edition) =>
-    comparePartialDates(edition.publishedDate, first.publishedDate) < 0 ? edition : first,
-  );
+/** Unlike its title and volume ids, a book's first ISBNs do not change before publication. */
+function createIsbnIds(editions: Editions): ExternalId[] {
+  const year = getYear(getFirstEdition(editions).publishedDate);
+  const isbns = editions
+    .filter(({ publishedDate }) => getYear(publishedDate) === year)
+    .flatMap((edition) => edition.industryIdentifiers)
+    .flatMap(({ identifier }) => isbn.asIsbn13(identifier) ?? []);
+  return createExternalIds(ISBN_EDITION, ...isbns);
 }
 
 function getPageUrl({ id }: Volume): string {
@@ -83,31 +58,40 @@ function mapLinks(editions: Editions): ProviderLink[] {
 /** Has no release, because `editions` can lack the first edition. */
 export function mapBookSummary(editions: Editions): ProviderItem {
   const first = getFirstEdition(editions);
-  const title = getBookTitle(first);
   const candidates = [first, ...editions];
+  const title = candidates.map(getBookTitle).find((text) => !isPlaceholderTitle(text));
   const thumbnailUrl = candidates.map((edition) => edition.imageLinks?.thumbnail).find(Boolean);
   return {
     targetType: 'item',
     category: 'book',
     externalIds: [
       ...createExternalIds(GOOGLE_VOLUME, first.id),
-      ...createWorkIds(title, first.authors),
+      ...createWorkIds(getIdentifyingTitle(first), first.authors),
     ],
-    title,
+    title: title ?? getBookTitle(first),
     subtitle: joinLabels(first.authors.slice(0, MAX_AUTHOR_COUNT)),
     coverUrl: thumbnailUrl?.replace(/^http:/, 'https:').replace('&edge=curl', ''),
     sourceUrl: getPageUrl(first),
     year: getYear(first.publishedDate),
     genres: first.categories,
+    score: scaleScore(candidates.find((edition) => edition.averageRating)?.averageRating, 5),
     synopsis: candidates.find((edition) => edition.description)?.description,
   };
 }
 
 export function mapBook(editions: Editions): Book {
   const first = getFirstEdition(editions);
+  const summary = mapBookSummary(editions);
+  const workIds = editions.flatMap((edition) =>
+    createWorkIds(getIdentifyingTitle(edition), first.authors),
+  );
   return {
     item: {
-      ...mapBookSummary(editions),
+      ...summary,
+      externalIds: removeDuplicates(
+        [...summary.externalIds, ...workIds, ...createIsbnIds(editions)],
+        ({ id }) => id,
+      ),
       lifecycle: 'active',
       creators: first.authors.slice(0, MAX_AUTHOR_COUNT).map(mapAuthor),
       releases: [{ type: 'publication', date: first.publishedDate }],

@@ -3,38 +3,18 @@ import { z } from 'zod';
 
 import { parseSettings, type Environment } from '../../config.js';
 import { DAY_MS } from '../../lib/time.js';
-import { createBibliography } from '../books/bibliography.js';
-import {
-  BOOK_AUTHOR,
-  BOOK_WORK,
-  getAuthorKey,
-  getAuthorKeyOfWork,
-  getTitleKey,
-} from '../books/identity.js';
-import type {
-  CatalogProvider,
-  ExternalId,
-  ItemReference,
-  ProviderRequestOptions,
-} from '../catalog-provider.js';
+import { getAuthorKey } from '../books/authors.js';
+import type { CatalogProvider, ExternalId, ProviderRequestOptions } from '../catalog-provider.js';
 import type { ProviderConnection } from '../http/http-client.js';
-import { createResolution, getIds, quotePhrase } from '../mapping.js';
+import { createResolution } from '../mapping.js';
 import { requiredText } from '../response-fields.js';
 import { cacheSearch } from '../search-wrappers.js';
+import { fetchBibliography, fetchBook, searchEditions } from './books.js';
 import { GoogleBooksClient } from './client.js';
-import {
-  getBookTitle,
-  GOOGLE_VOLUME,
-  groupEditions,
-  hasAuthor,
-  mapAuthor,
-  mapBook,
-  mapBookSummary,
-} from './mapper.js';
+import { groupEditions } from './editions.js';
+import { GOOGLE_VOLUME, mapAuthor, mapBook, mapBookSummary } from './mapper.js';
 import type { Volume } from './schemas.js';
 
-// Bounds the share of the daily quota that one much-reprinted author can use.
-const MAX_AUTHOR_PAGE_COUNT = 10;
 const MAX_SEARCH_RESULTS = 10;
 
 const settingsSchema = z.object({
@@ -52,25 +32,6 @@ export function createGoogleBooksProvider(
     settings.GOOGLEBOOKS_API_KEY,
     settings.GOOGLEBOOKS_REQUESTS_PER_DAY,
   );
-
-  async function searchEditions(
-    book: ItemReference,
-    options: ProviderRequestOptions,
-  ): Promise<Volume[]> {
-    const [authorKey] = getIds(book, BOOK_WORK).map(getAuthorKeyOfWork);
-    if (!authorKey) return [];
-
-    const surname = authorKey.slice(authorKey.lastIndexOf(' ') + 1);
-    const titleKey = getTitleKey(book.title);
-    return client.queryVolumes(
-      {
-        terms: { intitle: quotePhrase(book.title), inauthor: surname },
-        isMatch: (volume) =>
-          hasAuthor(volume, authorKey) && getTitleKey(getBookTitle(volume)) === titleKey,
-      },
-      options,
-    );
-  }
 
   async function findVolume(
     { source, id }: ExternalId,
@@ -113,40 +74,11 @@ export function createGoogleBooksProvider(
     async resolveExternalId(externalId, options) {
       const volume = await findVolume(externalId, options);
       if (!volume) return null;
-      const editions = await searchEditions(mapBookSummary([volume]), options);
+      const editions = await searchEditions(client, mapBookSummary([volume]), options);
       return createResolution(mapBook([volume, ...editions]).item);
     },
 
-    /** A volume is one edition, so its removal does not mean that the book is unlisted. */
-    async fetchItem(item, options) {
-      const editions = await searchEditions(item, options);
-      // Search results vary between calls. Without the known editions a reprint could set the date.
-      const missingIds = getIds(item, GOOGLE_VOLUME).filter(
-        (id) => !editions.some((edition) => edition.id === id),
-      );
-      const knownEditions = await Promise.all(
-        missingIds.map((id) => client.findVolume(id, options)),
-      );
-      const [first, ...others] = [...knownEditions, ...editions].filter(
-        (volume) => volume !== null,
-      );
-      return first ? mapBook([first, ...others]).item : null;
-    },
-
-    async fetchCreator(creator, options) {
-      const [authorKey] = getIds(creator, BOOK_AUTHOR);
-      if (!authorKey) return null;
-
-      const volumes = await client.queryVolumes(
-        {
-          terms: { inauthor: quotePhrase(creator.name) },
-          isMatch: (volume) => hasAuthor(volume, authorKey),
-          maxPageCount: MAX_AUTHOR_PAGE_COUNT,
-        },
-        options,
-      );
-      const books = groupEditions(volumes, authorKey).map(mapBook);
-      return { creator: mapAuthor(creator.name), items: createBibliography(books) };
-    },
+    fetchItem: (item, options) => fetchBook(client, item, options),
+    fetchCreator: (creator, options) => fetchBibliography(client, creator, options),
   };
 }

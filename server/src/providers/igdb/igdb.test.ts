@@ -30,7 +30,9 @@ describe('IGDB', () => {
       release_dates: [createGameRelease(date, { date_format: format })],
     });
 
-    expect(game.releases).toEqual([{ type: 'game', platform: 'PC', date: expected }]);
+    expect(game.releases).toEqual([
+      { type: 'game', platform: 'PC', platformId: 6, date: expected },
+    ]);
   });
 
   it('expands a release region to its countries', async () => {

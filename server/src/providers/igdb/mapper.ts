@@ -1,10 +1,16 @@
 import { parsePartialDate } from '../../lib/partial-date.js';
-import type { ProviderItem, ProviderLink, ProviderTrailer } from '../catalog-provider.js';
+import type {
+  ProviderItem,
+  ProviderItemCredit,
+  ProviderLink,
+  ProviderTrailer,
+} from '../catalog-provider.js';
 import {
   createExternalIds,
   getYear,
   getYouTubeUrl,
   joinLabels,
+  scaleScore,
   type IdNamespace,
 } from '../mapping.js';
 import { getPlatformName, isCanceled, mapGameReleases } from './release-mapper.js';
@@ -47,16 +53,49 @@ function mapTrailers(game: Game): ProviderTrailer[] {
     .filter(({ name }) => /trailer|teaser/i.test(name));
 }
 
+function getImageUrl(image: Game['cover'], size: string): string | undefined {
+  return image && `https://images.igdb.com/igdb/image/upload/t_${size}/${image.image_id}.jpg`;
+}
+
+/** Artworks also include portrait key art, icons and wide logos. */
+function isLandscape({ width = 16, height = 9 }: Game['artworks'][number]): boolean {
+  return width / height >= 1.5 && width / height <= 2;
+}
+
+function mapStudios(
+  game: Game,
+  involvement: 'developer' | 'publisher',
+  role: string,
+): ProviderItemCredit[] {
+  return game.involved_companies
+    .filter((row) => row[involvement])
+    .map(({ company: { id, name } }) => ({
+      kind: 'studio',
+      externalId: { source: 'igdb', type: 'company', id: String(id) },
+      name,
+      role,
+    }));
+}
+
 export function mapGame(game: Game): ProviderItem {
+  const [collection] = game.collections;
   return {
     targetType: 'item',
     category: 'game',
     externalIds: createExternalIds(IGDB_GAME, game.id),
     title: game.name,
     subtitle: joinLabels(game.platforms.map(getPlatformName).sort()),
-    coverUrl:
-      game.cover &&
-      `https://images.igdb.com/igdb/image/upload/t_cover_big_2x/${game.cover.image_id}.jpg`,
+    coverUrl: getImageUrl(game.cover, 'cover_big_2x'),
+    backdropUrl: getImageUrl(game.artworks.find(isLandscape) ?? game.screenshots[0], '720p'),
+    score: scaleScore(game.total_rating, 100),
+    credits: [
+      ...mapStudios(game, 'developer', 'Developer'),
+      ...mapStudios(game, 'publisher', 'Publisher'),
+    ],
+    series: collection && {
+      externalId: { source: 'igdb', type: 'collection', id: String(collection.id) },
+      name: collection.name,
+    },
     sourceUrl: game.url,
     year: getYear(parsePartialDate(game.first_release_date)),
     genres: game.genres?.flatMap((genre) => genre?.name ?? []),

@@ -9,6 +9,8 @@ import type { Game } from './schemas.js';
 
 // Main games, expansions, remakes, remasters, expanded games and ports, without their editions.
 const GAME_FILTER = 'game_type = (0,2,4,8,9,10,11) & version_parent = null';
+// Also every add-on that has its own date: all types but bundles, mods and forks.
+const SEARCH_FILTER = 'game_type = (0,1,2,4,6,7,8,9,10,11,13,14) & version_parent = null';
 
 export function createIgdbProvider(
   connection: ProviderConnection,
@@ -55,7 +57,7 @@ export function createIgdbProvider(
     credits: [{ name: 'IGDB', url: 'https://www.igdb.com', notice: 'Game data from IGDB.com.' }],
 
     async search(query, options) {
-      const clauses = `search ${quotePhrase(query)}; where ${GAME_FILTER}; limit 10;`;
+      const clauses = `search ${quotePhrase(query)}; where ${SEARCH_FILTER}; limit 30;`;
       return (await client.queryGames(clauses, options)).map(mapGame);
     },
 

@@ -5,6 +5,7 @@ import {
   createRowsSchema,
   createLenientSchema,
   optionalNamedObject,
+  optionalPositiveNumber,
   optionalText,
   optionalUrl,
   requiredText,
@@ -43,6 +44,14 @@ const externalGameSchema = z.object({
 const websiteSchema = z.object({ url: optionalUrl, type: optionalCode });
 const videoSchema = z.object({ id: z.int(), name: optionalText, video_id: requiredText });
 
+const imageSchema = z.object({ image_id: requiredText, width: optionalCode, height: optionalCode });
+const namedRecordSchema = z.object({ id: z.int(), name: requiredText });
+const involvedCompanySchema = z.object({
+  company: namedRecordSchema,
+  developer: z.boolean().catch(false),
+  publisher: z.boolean().catch(false),
+});
+
 const gameSchema = z.object({
   id: z.int(),
   name: requiredText,
@@ -50,7 +59,12 @@ const gameSchema = z.object({
   summary: optionalText,
   game_status: optionalCode,
   first_release_date: createLenientSchema(unixDate),
-  cover: createLenientSchema(z.object({ image_id: requiredText })),
+  cover: createLenientSchema(imageSchema),
+  artworks: createRowsSchema(imageSchema).catch([]),
+  screenshots: createRowsSchema(imageSchema).catch([]),
+  total_rating: optionalPositiveNumber,
+  collections: createRowsSchema(namedRecordSchema).catch([]),
+  involved_companies: createRowsSchema(involvedCompanySchema).catch([]),
   genres: createLenientSchema(z.array(optionalNamedObject)),
   platforms: createRowsSchema(platformSchema).catch([]),
   release_dates: createRowsSchema(releaseDateSchema).default([]),

@@ -8,6 +8,7 @@ import {
   type HttpClient,
   type ProviderConnection,
 } from '../http/http-client.js';
+import { quotePhrase } from '../mapping.js';
 import {
   authorSchema,
   authorSearchSchema,
@@ -26,7 +27,8 @@ import {
 
 const PAGE_SIZE = 500;
 const MAX_REDIRECT_COUNT = 5;
-const SUMMARY_FIELDS = 'key,title,author_name,first_publish_year,cover_i';
+const SUMMARY_FIELDS =
+  'key,title,subtitle,author_name,first_publish_year,cover_i,ratings_average,series_name,series_position';
 
 /** Open Library answers any other query with status 422. */
 function isSearchable(text: string): boolean {
@@ -44,8 +46,8 @@ export class OpenLibraryClient {
   }
 
   async searchWorks(text: string, options: ProviderRequestOptions): Promise<WorkResult[]> {
-    if (!isSearchable(text)) return [];
-    const query = { q: text, fields: SUMMARY_FIELDS, limit: 10 };
+    const q = isSearchable(text) ? text : `title:${quotePhrase(text)}`;
+    const query = { q, fields: SUMMARY_FIELDS, limit: 10 };
     const result = await this.http.fetchJson('search.json', workSearchSchema, options, { query });
     return result.docs;
   }

@@ -1,12 +1,12 @@
 import { groupBy } from '../../lib/collections.js';
 import type { PartialDate } from '../../lib/partial-date.js';
+import { BOOK_AUTHOR, createAlternateNameIds, getAuthorKey } from '../books/authors.js';
 import { createBibliography, isDerivedProduct, type Book } from '../books/bibliography.js';
 import {
-  BOOK_AUTHOR,
-  cleanBookTitle,
   createWorkIds,
-  getAuthorKey,
   getTitleKey,
+  isPlaceholderTitle,
+  joinSubtitle,
   MAX_AUTHOR_COUNT,
 } from '../books/identity.js';
 import type { ProviderCreator, ProviderItem } from '../catalog-provider.js';
@@ -15,6 +15,7 @@ import {
   createExternalIds,
   getYear,
   joinLabels,
+  scaleScore,
   type IdNamespace,
 } from '../mapping.js';
 import { parsePublishDate } from './publish-date.js';
@@ -48,7 +49,7 @@ export function findPrincipalAuthor(
 
 /** Only the principal author among `namesakes` gets the name-based id that Google Books uses. */
 export function mapAuthor(
-  { key, name, photos }: Author,
+  { key, name, photos, alternate_names: alternateNames }: Author,
   namesakes: AuthorResult[],
 ): ProviderCreator {
   const isPrincipal = (findPrincipalAuthor(name, namesakes)?.key ?? key) === key;
@@ -60,6 +61,7 @@ export function mapAuthor(
     externalIds: [
       ...createExternalIds(OPEN_LIBRARY_AUTHOR, key),
       ...createExternalIds(BOOK_AUTHOR, isPrincipal ? getAuthorKey(name) : undefined),
+      ...createAlternateNameIds(key, alternateNames),
     ],
     name,
     subtitle: topWork && `Author of ${topWork}`,
@@ -70,18 +72,20 @@ export function mapAuthor(
 }
 
 export function mapWorkSummary(
-  { key, title, covers }: Pick<Work, 'key' | 'title' | 'covers'>,
+  work: Pick<Work, 'key' | 'title' | 'subtitle' | 'covers'>,
   authorNames: string[],
 ): ProviderItem {
+  const { key, covers } = work;
+  const title = joinSubtitle(work.title, work.subtitle);
   const sourceUrl = `${SITE_URL}/works/${key}`;
   return {
     targetType: 'item',
     category: 'book',
     externalIds: [
       ...createExternalIds(OPEN_LIBRARY_WORK, key),
-      ...createWorkIds(title, authorNames),
+      ...(isPlaceholderTitle(title) ? [] : createWorkIds(title, authorNames)),
     ],
-    title: cleanBookTitle(title),
+    title,
     subtitle: joinLabels(authorNames.slice(0, MAX_AUTHOR_COUNT)),
     coverUrl: getImageUrl('b', covers[0]),
     sourceUrl,
@@ -91,9 +95,12 @@ export function mapWorkSummary(
 
 export function mapWorkResult(result: WorkResult): ProviderItem {
   const covers = result.cover_i ? [result.cover_i] : [];
+  const [seriesName] = result.series_name;
   return {
     ...mapWorkSummary({ ...result, covers }, result.author_name),
     year: result.first_publish_year,
+    score: scaleScore(result.ratings_average, 5),
+    series: seriesName ? { name: seriesName, position: result.series_position[0] } : undefined,
   };
 }
 
@@ -140,7 +147,11 @@ function mapDuplicateWorks(results: [WorkResult, ...WorkResult[]]): Book {
 }
 
 export function mapAuthorWorks(results: WorkResult[]): ProviderItem[] {
-  const books = results.filter(({ title }) => !isDerivedProduct(title));
-  const duplicates = groupBy(books, ({ title }) => getTitleKey(title));
+  const books = results.filter(
+    ({ title, subtitle = '' }) => ![title, subtitle].some(isDerivedProduct),
+  );
+  const duplicates = groupBy(books, ({ title, subtitle }) =>
+    getTitleKey(joinSubtitle(title, subtitle)),
+  );
   return createBibliography([...duplicates.values()].map(mapDuplicateWorks));
 }

@@ -1,7 +1,8 @@
 import { DAY_MS } from '../../lib/time.js';
 import { createRevision, getRevisionYear, runBatchQuery } from '../batch-query.js';
+import { BOOK_AUTHOR } from '../books/authors.js';
 import { isDerivedProduct } from '../books/bibliography.js';
-import { BOOK_AUTHOR, MAX_AUTHOR_COUNT } from '../books/identity.js';
+import { MAX_AUTHOR_COUNT } from '../books/identity.js';
 import type {
   CatalogProvider,
   CreatorReference,

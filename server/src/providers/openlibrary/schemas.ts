@@ -4,6 +4,7 @@ import {
   createRowsSchema,
   createLenientSchema,
   optionalPositiveInteger,
+  optionalPositiveNumber,
   optionalText,
   requiredText,
 } from '../response-fields.js';
@@ -29,6 +30,7 @@ export const deletionSchema = z.object({ type: z.object({ key: z.literal('/type/
 export const workSchema = z.object({
   key: recordId,
   title: requiredText,
+  subtitle: optionalText,
   description: createLenientSchema(
     z.union([requiredText, z.object({ value: requiredText }).transform(({ value }) => value)]),
   ),
@@ -48,11 +50,17 @@ export const editionPageSchema = z.object({
   entries: createRowsSchema(z.object({ publish_date: optionalText })),
 });
 
-export const authorSchema = z.object({ key: recordId, name: requiredText, photos: imageIds });
+export const authorSchema = z.object({
+  key: recordId,
+  name: requiredText,
+  alternate_names: textList,
+  photos: imageIds,
+});
 
 const authorResultSchema = z.object({
   key: recordId,
   name: requiredText,
+  alternate_names: textList,
   work_count: z.int().catch(0),
   top_work: optionalText,
 });
@@ -65,6 +73,10 @@ const workResultSchema = z.object({
   first_publish_year: optionalPositiveInteger,
   publish_date: textList,
   cover_i: optionalPositiveInteger,
+  subtitle: optionalText,
+  ratings_average: optionalPositiveNumber,
+  series_name: textList,
+  series_position: createRowsSchema(z.coerce.number().positive()).catch([]),
   // MARC codes; `und` and `mul` name no language.
   language: createRowsSchema(z.string().regex(/^(?!und|mul)[a-z]{3}$/)).catch([]),
 });

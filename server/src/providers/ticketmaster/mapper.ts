@@ -14,14 +14,18 @@ import type { Attraction, Listing } from './schemas.js';
 export const TICKETMASTER_ATTRACTION: IdNamespace = { source: 'ticketmaster', type: 'attraction' };
 export const TICKETMASTER_EVENT: IdNamespace = { source: 'ticketmaster', type: 'event' };
 
-const MIN_IMAGE_WIDTH = 1000;
+const MIN_COVER_WIDTH = 600;
+const MIN_BACKDROP_WIDTH = 1000;
 
 /** Selects the smallest sufficient image. A `fallback` image is a stock picture of the genre. */
-function pickImageUrl(images: Attraction['images']): string | undefined {
+function pickImageUrl(
+  images: Attraction['images'],
+  minWidth = MIN_COVER_WIDTH,
+): string | undefined {
   const candidates = images
     .filter((image) => !image.fallback)
     .sort((left, right) => left.width - right.width);
-  return (candidates.find((image) => image.width >= MIN_IMAGE_WIDTH) ?? candidates.at(-1))?.url;
+  return (candidates.find((image) => image.width >= minWidth) ?? candidates.at(-1))?.url;
 }
 
 function getGenre([classification]: Attraction['classifications']): string | undefined {
@@ -99,6 +103,10 @@ export function mapConcert([listing, ...otherListings]: ConcertListings): Provid
     title: listing.name,
     subtitle: joinLabels([venue?.name, venue?.city?.name]),
     coverUrl: pickImageUrl(listing.images),
+    backdropUrl: pickImageUrl(
+      listing.images.filter(({ ratio }) => ratio === '16_9'),
+      MIN_BACKDROP_WIDTH,
+    ),
     sourceUrl: listing.url,
     year: getYear(date),
     genres: [getGenre(listing.classifications) ?? []].flat(),

@@ -16,7 +16,7 @@ const flag = z.boolean().catch(false);
 const coordinate = z.union([z.number(), requiredText.transform(Number)]).pipe(z.number());
 
 const imagesSchema = createRowsSchema(
-  z.object({ url: httpUrl, width: z.number(), fallback: flag }),
+  z.object({ url: httpUrl, width: z.number(), ratio: optionalText, fallback: flag }),
 ).catch([]);
 
 const classificationsSchema = createRowsSchema(

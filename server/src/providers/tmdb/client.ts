@@ -3,15 +3,15 @@ import type { ExternalId, ProviderRequestOptions } from '../catalog-provider.js'
 import { createHttpClient, type HttpClient, type ProviderConnection } from '../http/http-client.js';
 import { optionalNamedObject } from '../response-fields.js';
 import {
-  extrasSchema,
   findResultSchema,
   moviePageSchema,
   movieSchema,
+  showExtrasSchema,
   showIdsSchema,
-  type Extras,
   type FindResult,
   type Movie,
   type MovieSummary,
+  type ShowExtras,
   type ShowIds,
 } from './schemas.js';
 
@@ -53,7 +53,7 @@ export class TmdbClient {
   }
 
   findMovie(id: string | number, options: ProviderRequestOptions): Promise<Movie | null> {
-    const query = { append_to_response: 'release_dates,watch/providers,videos' };
+    const query = { append_to_response: 'release_dates,watch/providers,videos,credits' };
     return this.http.findJson(`movie/${id}`, movieSchema, options, { query });
   }
 
@@ -78,8 +78,10 @@ export class TmdbClient {
     return show?.name;
   }
 
-  findShowExtras(id: string | number, options: ProviderRequestOptions): Promise<Extras | null> {
-    const query = { append_to_response: 'watch/providers,videos' };
-    return this.http.findJson(`tv/${id}`, extrasSchema, options, { query });
+  findShowExtras(id: string | number, options: ProviderRequestOptions): Promise<ShowExtras | null> {
+    const query = {
+      append_to_response: 'watch/providers,videos,aggregate_credits,content_ratings',
+    };
+    return this.http.findJson(`tv/${id}`, showExtrasSchema, options, { query });
   }
 }

@@ -1,7 +1,12 @@
 import { removeDuplicates } from '../../lib/collections.js';
 import type { LinkKind } from '../../lib/catalog-enums.js';
 import { compareText } from '../../lib/text.js';
-import type { ProviderItem, ProviderLink, ProviderTrailer } from '../catalog-provider.js';
+import type {
+  ProviderItem,
+  ProviderItemExtras,
+  ProviderLink,
+  ProviderTrailer,
+} from '../catalog-provider.js';
 import {
   createExternalIds,
   getYear,
@@ -9,19 +14,14 @@ import {
   IMDB_TITLE,
   type IdNamespace,
 } from '../mapping.js';
+import { getImageUrl, mapBackdropAndScore, mapMovieFacts, mapShowFacts } from './facts-mapper.js';
 import { mapMovieReleases } from './release-mapper.js';
-import type { Extras, Movie, MovieSummary } from './schemas.js';
+import type { Extras, Movie, MovieSummary, ShowExtras } from './schemas.js';
 
 export const TMDB_MOVIE: IdNamespace = { source: 'tmdb', type: 'movie' };
 export const TMDB_SHOW: IdNamespace = { source: 'tmdb', type: 'tv' };
 
-function getImageUrl(path: string | undefined, size: string): string | undefined {
-  return path && `https://image.tmdb.org/t/p/${size}${path}`;
-}
-
-export function mapWatchLinks({
-  'watch/providers': availability,
-}: Extras): ProviderLink[] | undefined {
+function mapWatchLinks({ 'watch/providers': availability }: Extras): ProviderLink[] | undefined {
   if (!availability) return undefined;
   return Object.entries(availability.results).flatMap(([region, country]) => {
     if (!country?.link) return [];
@@ -43,7 +43,7 @@ export function mapWatchLinks({
 }
 
 /** Returns the official trailers and teasers, or the unofficial ones when there are no others. */
-export function mapTrailers({ videos }: Extras): ProviderTrailer[] | undefined {
+function mapTrailers({ videos }: Extras): ProviderTrailer[] | undefined {
   if (!videos) return undefined;
   const trailers = videos.results.filter(
     ({ site, type }) => site === 'YouTube' && ['Trailer', 'Teaser'].includes(type),
@@ -64,6 +64,7 @@ export function mapMovieSummary(movie: MovieSummary, imdbId?: string): ProviderI
     ],
     title: movie.title,
     coverUrl: getImageUrl(movie.poster_path, 'w500'),
+    ...mapBackdropAndScore(movie),
     sourceUrl: `https://www.themoviedb.org/movie/${movie.id}`,
     year: getYear(movie.release_date),
     synopsis: movie.overview,
@@ -73,11 +74,22 @@ export function mapMovieSummary(movie: MovieSummary, imdbId?: string): ProviderI
 export function mapMovieDetails(movie: Movie): ProviderItem {
   return {
     ...mapMovieSummary(movie, movie.imdb_id),
+    ...mapMovieFacts(movie),
     genres: movie.genres?.flatMap((genre) => genre?.name ?? []),
     runtimeMinutes: movie.runtime,
     lifecycle: movie.status === 'Canceled' ? 'canceled' : 'active',
     releases: mapMovieReleases(movie),
     links: mapWatchLinks(movie),
     trailers: mapTrailers(movie),
+  };
+}
+
+export function mapShowExtras(showId: string, show: ShowExtras): ProviderItemExtras {
+  return {
+    externalIds: createExternalIds(TMDB_SHOW, showId),
+    ...mapBackdropAndScore(show),
+    ...mapShowFacts(show),
+    links: mapWatchLinks(show),
+    trailers: mapTrailers(show),
   };
 }

@@ -22,8 +22,7 @@ import { TmdbClient } from './client.js';
 import {
   mapMovieDetails,
   mapMovieSummary,
-  mapTrailers,
-  mapWatchLinks,
+  mapShowExtras,
   TMDB_MOVIE,
   TMDB_SHOW,
 } from './mapper.js';
@@ -131,12 +130,7 @@ export function createTmdbProvider(
       if (item.category !== 'tv') return null;
       const showId = await findShowId(item, options);
       const extras = showId && (await client.findShowExtras(showId, options));
-      if (!extras) return null;
-      return {
-        externalIds: createExternalIds(TMDB_SHOW, showId),
-        links: mapWatchLinks(extras),
-        trailers: mapTrailers(extras),
-      };
+      return extras ? mapShowExtras(showId, extras) : null;
     },
 
     async listPopularItems(today, options) {

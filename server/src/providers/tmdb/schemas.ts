@@ -6,13 +6,20 @@ import {
   createLenientSchema,
   optionalNamedObject,
   optionalPositiveInteger,
+  optionalPositiveNumber,
   optionalText,
   optionalUrl,
   partialDate,
   requiredText,
 } from '../response-fields.js';
 
-const movieSummarySchema = z.object({
+const titleSchema = z.object({
+  backdrop_path: optionalText,
+  vote_average: optionalPositiveNumber,
+  vote_count: createLenientSchema(z.int()),
+});
+
+const movieSummarySchema = titleSchema.extend({
   id: z.int(),
   title: requiredText,
   overview: optionalText,
@@ -28,6 +35,7 @@ const countryReleasesSchema = z.object({
       // A calendar date in the format of an instant.
       release_date: z.string().transform((text) => parsePartialDate(text.slice(0, 10))),
       note: z.string().catch(''),
+      certification: optionalText,
     }),
   ),
 });
@@ -58,11 +66,32 @@ const videoSchema = z.object({
   published_at: z.string().catch(''),
 });
 
-export const extrasSchema = z.object({
+const personSchema = z.object({ id: z.int(), name: requiredText, profile_path: optionalText });
+
+const creditsSchema = z.object({
+  cast: createRowsSchema(personSchema.extend({ character: optionalText })).catch([]),
+  crew: createRowsSchema(personSchema.extend({ job: requiredText })).catch([]),
+});
+
+const showCastSchema = personSchema.extend({
+  roles: createRowsSchema(z.object({ character: optionalText })).catch([]),
+});
+
+const extrasSchema = titleSchema.extend({
   'watch/providers': createLenientSchema(
     z.object({ results: z.record(z.string(), createLenientSchema(countryOffersSchema)) }),
   ),
   videos: createLenientSchema(z.object({ results: createRowsSchema(videoSchema) })),
+});
+
+export const showExtrasSchema = extrasSchema.extend({
+  created_by: createRowsSchema(personSchema).catch([]),
+  aggregate_credits: createLenientSchema(z.object({ cast: createRowsSchema(showCastSchema) })),
+  content_ratings: createLenientSchema(
+    z.object({
+      results: createRowsSchema(z.object({ iso_3166_1: requiredText, rating: requiredText })),
+    }),
+  ),
 });
 
 export const movieSchema = z.object({
@@ -72,6 +101,10 @@ export const movieSchema = z.object({
   runtime: optionalPositiveInteger,
   status: optionalText,
   genres: createLenientSchema(z.array(optionalNamedObject)),
+  credits: createLenientSchema(creditsSchema),
+  belongs_to_collection: createLenientSchema(
+    z.object({ id: z.int(), name: requiredText, poster_path: optionalText }),
+  ),
   release_dates: z.object({ results: createRowsSchema(countryReleasesSchema) }),
 });
 
@@ -88,5 +121,7 @@ export const showIdsSchema = z.object({ imdb_id: optionalText, tvdb_id: optional
 export type MovieSummary = z.output<typeof movieSummarySchema>;
 export type Movie = z.output<typeof movieSchema>;
 export type Extras = z.output<typeof extrasSchema>;
+export type ShowExtras = z.output<typeof showExtrasSchema>;
+export type Person = z.output<typeof personSchema>;
 export type FindResult = z.output<typeof findResultSchema>;
 export type ShowIds = z.output<typeof showIdsSchema>;

@@ -41,7 +41,7 @@ export class TvmazeClient {
 
   findShow(id: string, options: ProviderRequestOptions): Promise<ShowWithSeasons | null> {
     return this.http.findJson(`shows/${id}`, showWithSeasonsSchema, options, {
-      query: { embed: 'seasons' },
+      query: { 'embed[]': ['seasons', 'cast', 'images'] },
     });
   }
 

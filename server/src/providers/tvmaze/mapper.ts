@@ -2,6 +2,7 @@ import { removeDuplicates } from '../../lib/collections.js';
 import type {
   ProviderEpisode,
   ProviderItem,
+  ProviderItemCredit,
   ProviderLink,
   ProviderRelease,
 } from '../catalog-provider.js';
@@ -9,6 +10,7 @@ import {
   createExternalIds,
   getYear,
   IMDB_TITLE,
+  MAX_CAST_COUNT,
   TVDB_SERIES,
   type IdNamespace,
 } from '../mapping.js';
@@ -18,6 +20,8 @@ export const TVMAZE_SHOW: IdNamespace = { source: 'tvmaze', type: 'show' };
 
 // News, talk and sports shows air on most days and would fill the popular list.
 const POPULAR_SHOW_TYPES = ['Scripted', 'Animation'];
+// A background has only its original size, which can be several megabytes.
+const MAX_BACKDROP_WIDTH = 1920;
 
 export function mapShowSummary(show: Show): ProviderItem {
   return {
@@ -34,22 +38,15 @@ export function mapShowSummary(show: Show): ProviderItem {
     sourceUrl: show.url,
     year: getYear(show.premiered),
     genres: show.genres,
+    score: show.rating?.average,
     runtimeMinutes: show.runtime ?? show.averageRuntime,
     synopsis: show.summary,
     lifecycle: show.status === 'Ended' ? 'ended' : 'active',
   };
 }
 
-function mapEpisode({
-  id,
-  season,
-  number,
-  type,
-  name,
-  airdate,
-  airtime,
-  airstamp,
-}: Episode): ProviderEpisode {
+function mapEpisode(episode: Episode): ProviderEpisode {
+  const { id, season, number, type, name, airdate, airtime, airstamp } = episode;
   const specialType = type === 'significant_special' ? 'story' : 'extra';
   return {
     providerId: String(id),
@@ -60,6 +57,9 @@ function mapEpisode({
     airDate: airdate,
     // Without `airtime`, `airstamp` is a placeholder.
     airsAt: airdate && airtime ? (airstamp ?? null) : null,
+    stillUrl: episode.image?.medium ?? null,
+    runtimeMinutes: episode.runtime ?? null,
+    summary: episode.summary ?? null,
   };
 }
 
@@ -83,9 +83,28 @@ function mapLinks({ webChannel, network, officialSite }: Show): ProviderLink[] {
     : [{ kind: 'website', name: network?.name ?? 'Official site', url }];
 }
 
+function findBackdropUrl({ _embedded }: ShowWithSeasons): string | undefined {
+  return _embedded.images
+    .filter(({ type }) => type === 'background')
+    .map(({ resolutions }) => resolutions.original)
+    .find(({ width }) => width <= MAX_BACKDROP_WIDTH)?.url;
+}
+
+function mapCast({ _embedded }: ShowWithSeasons): ProviderItemCredit[] | undefined {
+  return _embedded.cast?.slice(0, MAX_CAST_COUNT).map(({ person, character }) => ({
+    kind: 'cast',
+    externalId: { source: 'tvmaze', type: 'person', id: String(person.id) },
+    name: person.name,
+    role: character?.name,
+    imageUrl: person.image?.medium,
+  }));
+}
+
 export function mapShowDetails(show: ShowWithSeasons, episodes: Episode[]): ProviderItem {
   return {
     ...mapShowSummary(show),
+    backdropUrl: findBackdropUrl(show),
+    credits: mapCast(show),
     episodes: episodes.map(mapEpisode),
     releases: mapAnnouncedSeasons(show, episodes),
     links: mapLinks(show),

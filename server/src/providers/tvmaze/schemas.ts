@@ -4,14 +4,19 @@ import {
   calendarDate,
   createRowsSchema,
   createLenientSchema,
+  httpUrl,
   optionalHtmlText,
   optionalInstant,
+  optionalNamedObject,
   optionalPositiveInteger,
+  optionalPositiveNumber,
   optionalText,
   optionalUrl,
   partialDate,
   requiredText,
 } from '../response-fields.js';
+
+const imageSchema = createLenientSchema(z.object({ medium: optionalUrl, original: optionalUrl }));
 
 const channelSchema = z.object({
   name: requiredText,
@@ -33,7 +38,8 @@ export const showSchema = z.object({
   averageRuntime: optionalPositiveInteger,
   officialSite: optionalUrl,
   summary: optionalHtmlText,
-  image: createLenientSchema(z.object({ medium: optionalUrl, original: optionalUrl })),
+  image: imageSchema,
+  rating: createLenientSchema(z.object({ average: optionalPositiveNumber })),
   network: createLenientSchema(channelSchema),
   webChannel: createLenientSchema(channelSchema),
   externals: createLenientSchema(
@@ -52,6 +58,19 @@ const episodeSchema = z.object({
   airdate: calendarDate,
   airtime: optionalText,
   airstamp: optionalInstant,
+  runtime: optionalPositiveInteger,
+  summary: optionalHtmlText,
+  image: imageSchema,
+});
+
+const castSchema = z.object({
+  person: z.object({ id: z.int(), name: requiredText, image: imageSchema }),
+  character: optionalNamedObject,
+});
+
+const artworkSchema = z.object({
+  type: optionalText,
+  resolutions: z.object({ original: z.object({ url: httpUrl, width: z.int() }) }),
 });
 
 const showRowSchema = z.object({ show: showSchema }).transform(({ show }) => show);
@@ -63,7 +82,11 @@ export const embeddedShowRowsSchema = createRowsSchema(
 export const episodesSchema = createRowsSchema(episodeSchema);
 
 export const showWithSeasonsSchema = showSchema.extend({
-  _embedded: z.object({ seasons: createRowsSchema(seasonSchema) }),
+  _embedded: z.object({
+    seasons: createRowsSchema(seasonSchema),
+    cast: createLenientSchema(createRowsSchema(castSchema)),
+    images: createRowsSchema(artworkSchema).catch([]),
+  }),
 });
 
 /** Unix seconds by show id. */

@@ -32,12 +32,56 @@ describe('text search', () => {
     ["sorry i'm early", 'Sorry I’m Early'],
     ['walkup', 'Fourth Floor Walk-Up'],
     ['lantern fall', 'Lanternfall'],
+    ['lanternfall game', 'Lanternfall'],
+    ['low orbit season 2', 'Low Orbit'],
+    ['kanternfall', 'Lanternfall'],
+    ['lanterfall', 'Lanternfall'],
+    ['low obrit', 'Low Orbit'],
+    ['салярис', 'Солярис'],
+    ['巨人', '進撃の巨人'],
+    ['!!!', '!!!'],
     ['"proof" AND butter*', 'Proof & Butter'],
   ])('finds %s in the local index', async (query, title) => {
     const { user } = await startStubCatalog([buildItem('tv', title)]);
     await searchCatalog(user, title);
 
     expect(getTitles(await searchCatalog(user, query, { scope: 'local' }))).toEqual([title]);
+  });
+
+  it('finds only the album "±" by its name', async () => {
+    const { user } = await startStubCatalog(['±', '÷'].map((title) => buildItem('music', title)));
+    await searchCatalog(user, '÷');
+
+    expect(getTitles(await searchCatalog(user, '±'))).toEqual(['±']);
+  });
+
+  it('ranks a title that ends in a category word first, then the titles of that category', async () => {
+    const { user } = await startStubCatalog([
+      buildItem('book', 'Salt'),
+      buildItem('game', 'Salt', { externalIds: [buildId('2')] }),
+      buildItem('tv', 'Salt Game'),
+    ]);
+    await searchCatalog(user, 'salt');
+
+    const results = await searchCatalog(user, 'salt game');
+
+    expect(results.map(({ category }) => category)).toEqual(['tv', 'game', 'book']);
+  });
+
+  it('names the city of each date and says when there are more', async () => {
+    const performer = buildCreator('performer', 'Wendell Achebe');
+    const { user } = await startStubCatalog(
+      [1, 2, 3, 4].map((day) => buildEvent(performer, LONDON, `2027-03-0${day}`)),
+    );
+
+    const allResponse = await user.api.get('/search?query=wendell');
+    const eventResponse = await user.api.get('/search?query=wendell&category=event');
+
+    expect(allResponse.body.results.at(-1).city).toBe('London');
+    expect([allResponse.body.hasMoreEvents, eventResponse.body.hasMoreEvents]).toEqual([
+      true,
+      false,
+    ]);
   });
 
   it('calls no provider for the local scope', async () => {
@@ -161,7 +205,8 @@ describe('provider failures', () => {
     ['fails', rejectRequest],
     ['never answers', () => new Promise(() => undefined)],
   ])('names the category of a provider that %s', async (_description, search) => {
-    const { user, server } = await startStubCatalog([buildItem('tv', 'Whiteout')]);
+    const { user, server, provider } = await startStubCatalog([buildItem('tv', 'Whiteout')]);
+    provider.categories = ['tv'];
     addProvider(server, [], { categories: ['game'], search });
     const createTimeoutSignal = AbortSignal.timeout;
     const timeoutSpy = vi

@@ -141,6 +141,21 @@ describe('works', () => {
     expect(getTitles((await getDetails(user, target)).releasedWorks)).toEqual(['The Orchard']);
   });
 
+  it('keeps a work that loses its date under Later and among the upcoming works', async () => {
+    const album = buildAlbum(artist, 'Slow Weather', '2027-02-03');
+    const { user, server, target } = await startFollowing([artist, album]);
+
+    album.releases = [buildRelease('album', null)];
+    for (const instant of [NEXT_DAY, '2027-03-10T12:00:00Z']) await server.runJobsAt(instant);
+
+    const expectedWorks = [{ title: 'Slow Weather' }];
+    expect((await getBody(user, '/brief')).laterReleases).toMatchObject(expectedWorks);
+    expect(await getDetails(user, target)).toMatchObject({
+      upcomingWorks: expectedWorks,
+      releasedWorks: [],
+    });
+  });
+
   it('keeps namesakes apart', async () => {
     const namesake = buildCreator('artist', artist.name, {
       externalIds: [buildId('2')],
@@ -174,7 +189,7 @@ describe('events', () => {
     return catalog;
   }
 
-  it('lists nearby events and counts the others', async () => {
+  it('lists the whole tour, nearby events apart', async () => {
     const stockport = { name: 'Stockport', latitude: 53.408, longitude: -2.162 };
     const { user, target } = await followFromManchester([
       buildEvent(artist, stockport, '2027-03-12', { onSaleAt: Date.parse('2027-02-05T10:00:00Z') }),
@@ -193,8 +208,69 @@ describe('events', () => {
           ticketUrl: 'https://example.com/tickets',
         },
       ],
+      otherEvents: [{ city: 'London', distanceKm: null }],
       otherEventCount: 1,
     });
+  });
+
+  it('has only the nearby event in My List and says so on its page', async () => {
+    const { user, target } = await followFromManchester([
+      concert,
+      buildEvent(artist, LONDON, '2027-03-14'),
+    ]);
+    const { nearbyEvents, otherEvents } = await getDetails(user, target);
+
+    expect(await getBody(user, '/my-list?category=event')).toMatchObject({
+      categoryCounts: { music: 1, event: 1 },
+      entries: [{ group: 'upcoming', item: { id: nearbyEvents[0].id, isFollowed: false } }],
+    });
+    expect((await getBody(user, `/items/${nearbyEvents[0].id}`)).briefCreatorIds).toEqual([
+      target.id,
+    ]);
+    expect((await getBody(user, `/items/${otherEvents[0].id}`)).briefCreatorIds).toEqual([]);
+  });
+
+  it.each([
+    ['past', {}, '2027-02-04T12:00:00Z'],
+    ['canceled', { lifecycle: 'canceled' }, NEXT_DAY],
+  ])('offers no tickets for a %s event', async (_description, fields, instant) => {
+    const event = buildEvent(artist, MANCHESTER, '2027-02-03', {
+      onSaleAt: Date.parse('2027-01-05'),
+    });
+    const { user, server, target } = await followFromManchester([event]);
+    const [{ id }] = (await getDetails(user, target)).nearbyEvents;
+
+    Object.assign(event, fields);
+    await server.runJobsAt(instant);
+
+    expect(await getBody(user, `/items/${id}`)).toMatchObject({ links: [], onSaleAt: null });
+  });
+
+  it('reports a changed start time', async () => {
+    const event = buildEvent(artist, MANCHESTER, '2027-02-03', { localTime: '20:00' });
+    const { user, server } = await followFromManchester([event]);
+
+    event.event.localTime = '18:30';
+    await server.runJobsAt(NEXT_DAY);
+
+    expect(await listChanges(user, { filter: 'dates' })).toMatchObject([
+      {
+        kind: 'time_changed',
+        isDelay: false,
+        previousRelease: { time: '20:00' },
+        release: { time: '18:30' },
+      },
+    ]);
+  });
+
+  it('reports a canceled event that is on again', async () => {
+    const event = { ...buildEvent(artist, MANCHESTER, '2027-06-03'), lifecycle: 'canceled' };
+    const { user, server } = await followFromManchester([event]);
+
+    event.lifecycle = 'active';
+    await server.runJobsAt('2027-03-10T12:00:00Z');
+
+    expect(await listChanges(user)).toMatchObject([{ kind: 'reinstated' }]);
   });
 
   it('reports a new nearby event and then the opening of its sale', async () => {

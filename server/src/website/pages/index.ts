@@ -9,6 +9,7 @@ import {
 } from './account.js';
 import { showBrief } from './brief.js';
 import { showCreator, showItem } from './details.js';
+import { saveEventLocation, showCityPicker } from './event-locations.js';
 import { showPaidPlan, showPrivacy, showTerms } from './information.js';
 import { acceptInvite, saveSharing, showInvite, showSharing } from './invite.js';
 import { mutationPages } from './mutations.js';
@@ -37,6 +38,8 @@ export const pages: Page[] = [
   { method: 'get', path: '/search', handle: requireProfile(showSearch) },
   { method: 'get', path: '/titles/:id', handle: showItem },
   { method: 'get', path: '/creators/:id', handle: requireProfile(showCreator) },
+  { method: 'get', path: '/places', handle: requireProfile(showCityPicker) },
+  { method: 'post', path: '/places', handle: requireProfile(saveEventLocation) },
   { method: 'get', path: '/shared/:token', handle: showSharedList },
   { method: 'get', path: '/invite', handle: showInvite },
   { method: 'post', path: '/invite', handle: requireProfile(acceptInvite) },

@@ -17,6 +17,7 @@ const POPULAR_ITEM_COUNT = 12;
 interface SearchContent {
   sections: RowSection[];
   message?: Message;
+  hasMoreEvents?: boolean;
   unavailableCategories?: string;
   unconfiguredNotice?: string;
 }
@@ -48,11 +49,8 @@ async function getResultContent(
   { context, user, viewer }: PageInput,
   search: SearchQuery,
 ): Promise<SearchContent> {
-  const { results, unavailableCategories, unconfiguredCategories, credits } = await searchCatalog(
-    context,
-    user,
-    search,
-  );
+  const { results, unavailableCategories, unconfiguredCategories, credits, hasMoreEvents } =
+    await searchCatalog(context, user, search);
   const rows = results.map((result) =>
     createSearchResultRow(result, createSearchPath(search), viewer),
   );
@@ -62,7 +60,12 @@ async function getResultContent(
       ? `This server isn’t set up for ${formatCategories(unconfiguredCategories)}.`
       : undefined;
   if (rows.length > 0) {
-    return { ...content, unconfiguredNotice, sections: [{ heading: 'Results', credits, rows }] };
+    return {
+      ...content,
+      unconfiguredNotice,
+      hasMoreEvents,
+      sections: [{ heading: 'Results', credits, rows }],
+    };
   }
 
   const text = unconfiguredNotice
@@ -97,6 +100,7 @@ export async function showSearch(input: PageInput): Promise<PageView> {
       query: search.query,
       searchPath: createSearchPath(search),
       tabs: createTabs(search),
+      eventsPath: search.category ? null : createSearchPath({ ...search, category: 'event' }),
       followCount,
       followLimit,
     },

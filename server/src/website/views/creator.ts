@@ -78,6 +78,6 @@ export function describeMissingDates(creator: CreatorDetails): string | null {
     return creator.upcomingWorks.length === 0 ? 'Nothing announced yet.' : null;
   }
   return creator.locationNames.length === 0
-    ? 'Live dates are announced. Add a place in the app to see those near you.'
+    ? 'Want to hear about dates near you?'
     : 'None of the announced live dates is near your places.';
 }

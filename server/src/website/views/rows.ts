@@ -120,7 +120,9 @@ export function createSearchResultRow(
   return {
     ...createItemRow(result, viewer),
     badge: createCategoryChip(result.category),
-    detail: joinFacts([result.subtitle, isYearShown && result.year]),
+    detail: result.city
+      ? joinFacts([result.city, result.venueName])
+      : joinFacts([result.subtitle, isYearShown && result.year]),
     action,
   };
 }

@@ -183,6 +183,8 @@ export const followDefinition: MutationDefinition<FollowMutation> = {
     ...RELEASE_QUERY_KEYS,
     [...QUERY_KEYS[getTargetType(summary)], targetId],
     [...QUERY_KEYS.myList, getListCategory(summary)],
+    // A creator's nearby events are listed too.
+    ...(isItem(summary) ? [] : [[...QUERY_KEYS.myList, 'event']]),
     QUERY_KEYS.currentUser,
     QUERY_KEYS.feedUnseenCount,
     QUERY_KEYS.groups,

@@ -5,12 +5,13 @@ import type { User } from '../../../database/models/accounts.js';
 import type { Alert } from '../../../lib/alert.js';
 import { getOrInsertComputed, groupBy } from '../../../lib/collections.js';
 import { addDays, getLocalDateTime, getZonedInstant } from '../../../lib/time.js';
+import { getSaleStartsByItemId } from '../../catalog/events/queries.js';
 import { getCalendarEntriesByItemId } from '../../catalog/releases/queries.js';
 import { getAirDateRange, type DateRange } from '../../catalog/releases/release.js';
 import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import { getWatchedIdsByUserId } from '../delivery/delivery-sql.js';
 import { planAlerts } from '../rules/plan-alerts.js';
-import { getItemIds, type TicketSale, type TimeWindow } from '../rules/rule.js';
+import { getItemIds, type TimeWindow } from '../rules/rule.js';
 import { removeRepeatedReleases, restorePromptIdentities } from './repeats.js';
 
 /** A release alerts up to one day later, and the next day's episodes can supersede a season's date. */
@@ -19,23 +20,6 @@ export function getCalendarRange({ startsAt, endsAt }: TimeWindow, timeZone: str
     startDate: addDays(getLocalDateTime(startsAt, timeZone).date, -1),
     endDate: addDays(getLocalDateTime(endsAt, timeZone).date, 1),
   };
-}
-
-async function getTicketSalesByItemId(
-  database: Database,
-  itemIds: string[],
-  minOnSaleAt: number,
-): Promise<Map<string, TicketSale>> {
-  const items = await database.models.Item.findAll({
-    attributes: ['id', 'title', 'subtitle', 'onSaleAt'],
-    where: { id: itemIds, lifecycle: 'active', onSaleAt: { [Op.gte]: minOnSaleAt } },
-    raw: true,
-  });
-  return new Map(
-    items.flatMap(({ id, title, subtitle, onSaleAt }) =>
-      onSaleAt === null ? [] : [[id, { itemId: id, title, subtitle, onSaleAt }]],
-    ),
-  );
 }
 
 /**
@@ -86,7 +70,7 @@ async function listLocaleAlerts(
   const unmutedItems = trackedItems.filter(({ isMuted }) => !isMuted);
   const itemIds = getItemIds(unmutedItems);
   const entriesByItemId = await getCalendarEntriesByItemId(database, itemIds, users[0], range);
-  const salesByItemId = await getTicketSalesByItemId(database, itemIds, window.startsAt);
+  const salesByItemId = await getSaleStartsByItemId(database, itemIds, window.startsAt);
   const userEpisodes = unmutedItems.flatMap(({ userId, itemId }) =>
     (entriesByItemId.get(itemId) ?? []).flatMap(({ episodes }) =>
       episodes.map(({ id }) => ({ userId, itemId, episodeId: id })),
@@ -106,7 +90,7 @@ async function listLocaleAlerts(
         calendarEntries: entriesByItemId.get(itemId) ?? [],
         finaleIds,
         watchedEpisodeIds,
-        ticketSale: salesByItemId.get(itemId),
+        ticketSales: salesByItemId.get(itemId) ?? [],
       }),
     );
     return planAlerts({ user, items, window, getInstant });

@@ -4,19 +4,13 @@ import type { Alert, AlertKind, AlertTiming } from '../../../lib/alert.js';
 import { addDays, getLocalDateTime, getZonedInstant, HOUR_MS } from '../../../lib/time.js';
 import type { AlertMode } from '../../../lib/user-enums.js';
 import { getAlertHoursByKind, getEnabledAlertKinds } from '../../accounts/users/policy.js';
+import type { SaleStart } from '../../catalog/events/queries.js';
 import type { CalendarEntry } from '../../catalog/releases/calendar-entries.js';
 
 /** Selects the alerts that have not expired at `startsAt` and are due by `endsAt`. */
 export interface TimeWindow {
   startsAt: number;
   endsAt: number;
-}
-
-export interface TicketSale {
-  itemId: string;
-  title: string;
-  subtitle: string | null;
-  onSaleAt: number;
 }
 
 /** A tracked item that is not muted, with its dates around the window. */
@@ -28,7 +22,7 @@ export interface AlertedItem {
   /** The last episode of each season. */
   finaleIds: Set<string>;
   watchedEpisodeIds: Set<string>;
-  ticketSale: TicketSale | undefined;
+  ticketSales: SaleStart[];
 }
 
 export interface PlanInput {

@@ -1,19 +1,24 @@
 import type { User } from '../../../database/models/accounts.js';
 import { createAlertIdentity, type Alert } from '../../../lib/alert.js';
 import { formatInstant, getLocalDateTime, HOUR_MS } from '../../../lib/time.js';
+import type { SaleStart } from '../../catalog/events/queries.js';
 import { formatTime } from '../../catalog/releases/labels.js';
-import { getAlertTiming, isAlertKindEnabled, type PlanInput, type TicketSale } from './rule.js';
+import { getAlertTiming, isAlertKindEnabled, type PlanInput } from './rule.js';
 
 const MIN_LEAD_TIME_MS = HOUR_MS;
 
-function createTicketsAlert(user: User, { itemId, title, subtitle, onSaleAt }: TicketSale): Alert {
+function createTicketsAlert(user: User, saleStart: SaleStart): Alert {
+  const { itemId, title, subtitle, presaleName, onSaleAt } = saleStart;
   const sale = getLocalDateTime(onSaleAt, user.timeZone);
   const chosenAt = getAlertTiming(user, 'tickets', sale.date).sendAt;
   const sendAt = Math.min(chosenAt, onSaleAt - MIN_LEAD_TIME_MS);
   const day = getLocalDateTime(sendAt, user.timeZone).date === sale.date ? 'today' : 'tomorrow';
-  const announcement = `Tickets go on sale ${day} at ${formatTime(sale.time, user.region)}`;
+  const subject = presaleName === null ? 'Tickets go on sale' : `${presaleName} starts`;
+  // Several presales can start on one day, also on that of the public sale.
+  const occurrence = presaleName === null ? formatInstant(onSaleAt).slice(0, 10) : String(onSaleAt);
+  const announcement = `${subject} ${day} at ${formatTime(sale.time, user.region)}`;
   return {
-    ...createAlertIdentity(user.id, 'tickets', itemId, formatInstant(onSaleAt).slice(0, 10)),
+    ...createAlertIdentity(user.id, 'tickets', itemId, occurrence),
     title,
     body: subtitle ? `${announcement} · ${subtitle}` : announcement,
     sendAt,
@@ -27,7 +32,7 @@ function createTicketsAlert(user: User, { itemId, title, subtitle, onSaleAt }: T
 /** Alerts at the chosen hour on the day of a sale, or 1 hour before it opens if that is earlier. */
 export function planTicketsAlerts({ user, items }: PlanInput): Alert[] {
   if (!isAlertKindEnabled(user, 'tickets')) return [];
-  return items.flatMap(({ ticketSale }) =>
-    ticketSale ? createTicketsAlert(user, ticketSale) : [],
+  return items.flatMap(({ ticketSales }) =>
+    ticketSales.map((sale) => createTicketsAlert(user, sale)),
   );
 }

@@ -158,9 +158,11 @@ export function createScheduledItem(source: ScheduleSource, viewer: Viewer): Sch
   const { id, category, lifecycle, title, normalizedTitle, subtitle, coverUrl, year } = source;
   const item = { id, category, lifecycle, title, normalizedTitle, subtitle, coverUrl, year };
   const getSchedule = category === 'tv' ? getShowSchedule : getNonEpisodicSchedule;
-  const hasSchedule =
-    source.detailsFetchedAt !== null || source.releases.some(({ date }) => date !== null);
   const isPostponed = source.postponedAt !== null;
+  const hasSchedule =
+    isPostponed ||
+    source.detailsFetchedAt !== null ||
+    source.releases.some(({ date }) => date !== null);
   return {
     hasSchedule,
     isPostponed,

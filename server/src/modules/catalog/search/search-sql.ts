@@ -1,32 +1,27 @@
 import type { Database } from '../../../database/database.js';
 import type { Category, CreatorKind } from '../../../lib/catalog-enums.js';
-import { normalizeText } from '../../../lib/text.js';
 import type { CatalogTarget } from '../storage/queries.js';
 
-const MAX_QUERY_WORD_COUNT = 16;
-const MAX_MATCHES_PER_KIND = 20;
 /** Bounds the cost of a query such as "t", which matches much of the catalog. */
 export const MAX_CANDIDATE_COUNT = 1500;
 
-/** Every word must start a term; or all words joined, so that "walk up" also finds "Walkup". */
-function createMatchExpression(normalizedQuery: string): string {
-  const words = normalizedQuery.split(' ').slice(0, MAX_QUERY_WORD_COUNT);
-  return `(${words.map((word) => `"${word}"*`).join(' ')}) OR "${words.join('')}"*`;
+export interface SearchScope {
+  kinds: (Category | CreatorKind)[];
+  today: string;
+  maxMatchesPerKind: number;
 }
 
 /**
  * Returns the stored matches without past events, shortest title first. Titles that start with
- * `query` have their own candidate limit, so an exact title is always found. The final limit is per
+ * the query have their own candidate limit, so an exact title is always found. The final limit is per
  * kind, so a tour crowds nothing out.
  */
-export async function searchLocalIndex(
+export function selectMatches(
   database: Database,
-  query: string,
-  kinds: (Category | CreatorKind)[],
-  today: string,
+  normalizedQuery: string,
+  expression: string,
+  scope: SearchScope,
 ): Promise<CatalogTarget[]> {
-  const normalizedQuery = normalizeText(query);
-  if (normalizedQuery === '') return [];
   return database.selectRows(
     `WITH prefix_matches AS (
        SELECT id, target_type, target_id, kind, title FROM search_documents
@@ -53,13 +48,6 @@ export async function searchLocalIndex(
      )
      SELECT target_type AS targetType, target_id AS id FROM ranked_matches
      WHERE position <= $maxMatchesPerKind ORDER BY is_inner_match, title_length, ranked_matches.id`,
-    {
-      normalizedQuery,
-      expression: createMatchExpression(normalizedQuery),
-      kinds,
-      today,
-      maxCandidateCount: MAX_CANDIDATE_COUNT,
-      maxMatchesPerKind: MAX_MATCHES_PER_KIND,
-    },
+    { ...scope, normalizedQuery, expression, maxCandidateCount: MAX_CANDIDATE_COUNT },
   );
 }

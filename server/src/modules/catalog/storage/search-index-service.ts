@@ -3,11 +3,19 @@ import type { SearchDocument } from '../../../database/models/catalog-sync.js';
 import type { Creator, Item } from '../../../database/models/catalog.js';
 import { normalizeText } from '../../../lib/text.js';
 
+const UNSPACED_LETTER_PATTERN =
+  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}]/gu;
+
+/** In a script without spaces a word can start at any letter, as "巨人" does in "進撃の巨人". */
+function listInnerWords(word: string): string[] {
+  return [...word.matchAll(UNSPACED_LETTER_PATTERN)].map(({ index }) => word.slice(index));
+}
+
 /** Adds each word joined to its successors, so that "walkup" finds "Fourth Floor Walk-Up". */
 function createTitleTerms(normalizedTitle: string): string {
   const words = normalizedTitle.split(' ');
   const joinedWords = words.map((_word, index) => words.slice(index, index + 4).join(''));
-  return [...new Set([...words, ...joinedWords])].join(' ');
+  return [...new Set([...words, ...joinedWords, ...words.flatMap(listInnerWords)])].join(' ');
 }
 
 function createDocument(row: Item | Creator): Omit<SearchDocument, 'id' | 'searchedAt'> {

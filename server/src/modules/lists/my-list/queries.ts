@@ -1,48 +1,69 @@
 import type { Database } from '../../../database/database.js';
 import { getNextOffset } from '../../../http/schemas.js';
-import { normalizeText } from '../../../lib/text.js';
+import { groupBy, removeDuplicates } from '../../../lib/collections.js';
+import { filterByTitle } from '../../../lib/title-query.js';
 import type { Viewer } from '../../../lib/viewer.js';
+import { NO_DATE } from '../../catalog/changes/date-change.js';
+import { listScheduledItems } from '../../catalog/releases/queries.js';
+import { compareByDate } from '../../catalog/releases/release.js';
+import { isAnnounced, type ScheduledItem } from '../../catalog/releases/schedule.js';
 import { getCoViewersByItemId } from '../../social/viewing-groups/queries.js';
-import { listFollows } from '../../tracking/follows/queries.js';
+import { listNearbyEventCredits } from '../../tracking/follows/creator-events.js';
+import { listFollows, type ListedFollow } from '../../tracking/follows/queries.js';
 import { listCreatorWorks } from '../../tracking/follows/tracked-items.js';
-import {
-  getItemSummariesById,
-  listCreatorSummaries,
-  presentItemSummary,
-} from '../../tracking/items/queries.js';
-import type { ItemSummary } from '../../tracking/items/schemas.js';
+import { listCreatorSummaries, presentItemSummary } from '../../tracking/items/queries.js';
 import { getProgressByItemId } from '../../tracking/progress/queries.js';
 import { getCreatorIds, getItemIds, orderFollows, type ListRow } from './order.js';
 import type { MyListPage, MyListQuery } from './schemas.js';
 
 type MyListEntry = MyListPage['entries'][number];
 
-/** Keeps the rows whose title contains every word of `filter`, ignoring the title's word breaks. */
 function filterRows(rows: ListRow[], filter: string): ListRow[] {
   if (filter === '') return rows;
-  const words = normalizeText(filter).split(' ');
-  return rows.filter((row) => {
-    const compactTitle = row.normalizedTitle.replaceAll(' ', '');
-    return words.every((word) => compactTitle.includes(word));
+  return filterByTitle(rows, filter, ({ normalizedTitle, item }) => ({
+    normalizedTitle,
+    year: item?.year,
+  }));
+}
+
+/** Returns a row for each nearby event that only one of the creators in `follows` brings. */
+async function listCreatorEventFollows(
+  database: Database,
+  viewer: Viewer,
+  follows: ListedFollow[],
+): Promise<ListedFollow[]> {
+  const followsById = new Map(follows.map((follow) => [follow.targetId, follow]));
+  const creatorIds = follows
+    .filter(({ targetType, category }) => targetType === 'creator' && category !== 'book')
+    .map(({ targetId }) => targetId);
+  const credits = await listNearbyEventCredits(database, viewer, creatorIds);
+  return removeDuplicates(credits, ({ itemId }) => itemId).flatMap(({ creatorId, itemId }) => {
+    const follow = followsById.get(creatorId);
+    if (!follow || followsById.has(itemId)) return [];
+    return { ...follow, targetType: 'item', targetId: itemId, category: 'event' };
   });
 }
 
-/** Returns each creator's tracked work with the soonest dated release, if it has one. */
+/** Returns each creator's tracked work with the soonest announced release, if it has one. */
 async function getNextItemsByCreatorId(
   database: Database,
   viewer: Viewer,
   creatorIds: string[],
-): Promise<Map<string, ItemSummary>> {
+): Promise<Map<string, ScheduledItem>> {
   const works = await listCreatorWorks(database, viewer.userId, creatorIds, viewer.today);
-  const itemIds = works.map((work) => work.itemId);
-  const itemsById = await getItemSummariesById(database, viewer, itemIds);
+  const worksByItemId = groupBy(works, (work) => work.itemId);
+  const items = await listScheduledItems(database, viewer, [...worksByItemId.keys()]);
+  const announcedItems = items
+    .filter(isAnnounced)
+    .sort((left, right) =>
+      compareByDate(left.nextRelease ?? NO_DATE, right.nextRelease ?? NO_DATE),
+    );
 
-  const nextItems = new Map<string, ItemSummary>();
-  for (const { creatorId, itemId } of works) {
-    const item = itemsById.get(itemId);
-    const date = item?.nextRelease?.date;
-    const soonestDate = nextItems.get(creatorId)?.nextRelease?.date;
-    if (date && (!soonestDate || date < soonestDate)) nextItems.set(creatorId, item);
+  const nextItems = new Map<string, ScheduledItem>();
+  for (const item of announcedItems) {
+    for (const { creatorId } of worksByItemId.get(item.id) ?? []) {
+      if (!nextItems.has(creatorId)) nextItems.set(creatorId, item);
+    }
   }
   return nextItems;
 }
@@ -51,6 +72,7 @@ async function listEntries(
   database: Database,
   viewer: Viewer,
   rows: ListRow[],
+  followedIds: Set<string>,
 ): Promise<MyListEntry[]> {
   const [progressByItemId, coViewersByItemId, creators, nextItemsByCreatorId] = await Promise.all([
     getProgressByItemId(database, viewer, getItemIds(rows)),
@@ -64,11 +86,12 @@ async function listEntries(
     const progress = progressByItemId.get(id);
     if (item && progress) {
       const coViewers = coViewersByItemId[id] ?? [];
-      const summary = presentItemSummary(item, true, viewer);
+      const summary = presentItemSummary(item, followedIds.has(id), viewer);
       return { targetType: 'item', ...fields, item: summary, progress, coViewers };
     }
     const creator = creators.find((summary) => summary.id === id);
-    const nextItem = nextItemsByCreatorId.get(id) ?? null;
+    const work = nextItemsByCreatorId.get(id);
+    const nextItem = work ? presentItemSummary(work, followedIds.has(work.id), viewer) : null;
     return creator ? { targetType: 'creator', ...fields, creator, nextItem } : [];
   });
 }
@@ -79,12 +102,14 @@ export async function getMyListPage(
   query: MyListQuery,
 ): Promise<MyListPage> {
   const follows = await listFollows(database, [viewer.userId]);
-  const list = await orderFollows(database, viewer, follows, query.category);
+  const followedIds = new Set(follows.map(({ targetId }) => targetId));
+  const eventFollows = await listCreatorEventFollows(database, viewer, follows);
+  const list = await orderFollows(database, viewer, [...follows, ...eventFollows], query.category);
   const rows = filterRows(list.rows, query.filter);
   const pageRows = rows.slice(query.offset, query.offset + query.limit);
   return {
     categoryCounts: list.categoryCounts,
-    entries: await listEntries(database, viewer, pageRows),
+    entries: await listEntries(database, viewer, pageRows, followedIds),
     nextOffset: getNextOffset(query, rows.length),
   };
 }

@@ -15,12 +15,21 @@ export async function listSearchResults(
   const listIds = (targetType: TargetType): string[] => [
     ...new Set(targets.flatMap((target) => (target.targetType === targetType ? target.id : []))),
   ];
-  const [items, creators] = await Promise.all([
+  const [items, creators, venues] = await Promise.all([
     listItemSummaries(database, viewer, listIds('item')),
     listCreatorSummaries(database, viewer, listIds('creator')),
+    database.models.Item.findAll({
+      attributes: ['id', 'venueName', 'city'],
+      where: { id: listIds('item'), category: 'event' },
+      raw: true,
+    }),
   ]);
   return [
-    ...items.map((item): SearchResult => ({ targetType: 'item', ...item })),
+    ...items.map((item): SearchResult => ({
+      targetType: 'item',
+      ...item,
+      ...venues.find(({ id }) => id === item.id),
+    })),
     ...creators.map((creator): SearchResult => ({
       targetType: 'creator',
       title: creator.name,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { categorySchema, createTextSchema } from '../../../http/schemas.js';
 import { MAX_SEARCH_QUERY_LENGTH } from '../../../lib/shared-limits.js';
+import { eventSummarySchema } from '../../catalog/events/schemas.js';
 import { creatorSummarySchema, itemSummarySchema } from '../../tracking/items/schemas.js';
 
 export const searchQuerySchema = z.object({
@@ -19,7 +20,11 @@ export type SearchQuery = z.output<typeof searchQuerySchema>;
 const searchResultSchema = z
   .discriminatedUnion('targetType', [
     z
-      .object({ targetType: z.literal('item'), ...itemSummarySchema.shape })
+      .object({
+        targetType: z.literal('item'),
+        ...itemSummarySchema.shape,
+        ...eventSummarySchema.pick({ venueName: true, city: true }).partial().shape,
+      })
       .meta({ id: 'ItemSearchResult' }),
     z
       .object({
@@ -39,6 +44,7 @@ export const creditSchema = z
 export const searchResultsSchema = z
   .object({
     results: z.array(searchResultSchema).meta({ description: 'Best match first.' }),
+    hasMoreEvents: z.boolean().meta({ description: 'Whether more events match than are listed.' }),
     unavailableCategories: z
       .array(categorySchema)
       .meta({ description: 'Categories with a provider that failed or was too slow.' }),
