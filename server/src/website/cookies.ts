@@ -3,7 +3,7 @@ import type { CookieOptions, Request, Response } from 'express';
 import type { Config } from '../config.js';
 import { SESSION_LIFETIME_MS } from '../modules/accounts/auth/session-service.js';
 
-type CookieKind = 'session' | 'csrf';
+type CookieKind = 'session' | 'csrf' | 'flash';
 
 function isHttps(config: Config): boolean {
   return config.publicUrl.startsWith('https:');

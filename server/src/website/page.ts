@@ -5,6 +5,12 @@ import { createViewer, type Viewer } from '../lib/viewer.js';
 import type { AuthenticatedSession } from '../modules/accounts/auth/session-service.js';
 import { createSignInPath, createWelcomePath, getOriginatingPath } from './paths.js';
 
+/** A toast for the page after a redirect. With `mutationId`, it offers Undo. */
+export interface Flash {
+  text: string;
+  mutationId?: string;
+}
+
 export interface PageView {
   /** A file in `templates/`, without its extension. */
   template: string;
@@ -17,6 +23,7 @@ interface Redirect {
   redirectTo: string;
   /** The new value of the session cookie. Null clears it. */
   sessionToken?: string | null;
+  flash?: Flash;
 }
 
 export type PageResult = PageView | Redirect | { json: unknown };

@@ -7,6 +7,7 @@ import type { AppContext } from '../context.js';
 import { sendJson } from '../http/json-response.js';
 import { renderIcon, STYLESHEET_PATH } from './assets.js';
 import { writeSessionCookie } from './cookies.js';
+import { takeFlashToast, writeFlash } from './flash.js';
 import type { PageResult } from './page.js';
 import { getInitials } from './views/artwork.js';
 
@@ -25,12 +26,14 @@ export async function sendPageResult(
     if (result.sessionToken !== undefined) {
       writeSessionCookie(context.config, response, result.sessionToken);
     }
+    if (result.flash) writeFlash(context.config, response, result.flash, result.redirectTo);
     response.redirect(303, result.redirectTo);
   } else if ('json' in result) {
     await sendJson(response, result.json);
   } else {
     const html = templates.render(result.template, {
       ...response.locals,
+      toast: takeFlashToast(context.config, response),
       ...result.data,
       title: result.title,
       idempotencyKey: randomUUID(),

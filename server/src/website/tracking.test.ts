@@ -7,7 +7,12 @@ import {
   createUser,
   markEpisodes,
 } from '../../test/factories.js';
-import { createHousehold, getWatchedCounts, setWatchGroup } from '../../test/households.js';
+import {
+  createHousehold,
+  getCoViewerNames,
+  getWatchedCounts,
+  setWatchGroup,
+} from '../../test/households.js';
 import { createWebUser, pressButton, startWebsite } from '../../test/web-client.js';
 import { mergeTargets } from '../modules/catalog/storage/merge-service.js';
 
@@ -57,6 +62,19 @@ describe('My Brief', () => {
 
     expect(nextPage.text).not.toContain('Did you watch');
     expect(await getProgress()).toMatchObject({ watchedCount: 1 });
+  });
+
+  it('confirms Yes once, and reopens the prompt on Undo', async () => {
+    const { user, web, getProgress } = await createShowFollower();
+    user.server.setNow('2027-02-06T09:00:00Z');
+    const page = await pressButton(web, await web.get('/'), 'Yes').redirects(1);
+    expect(page.text).toContain('Episode marked as watched');
+    expect((await web.get('/')).text).not.toContain('Episode marked as watched');
+
+    const nextPage = await pressButton(web, page, 'Undo').redirects(1);
+
+    expect(nextPage.text).toContain('Did you watch Night Desk?');
+    expect(await getProgress()).toMatchObject({ watchedCount: 0 });
   });
 
   it('pages a long section', async () => {
@@ -131,15 +149,28 @@ describe('Title page', () => {
     expect(page.text.match(/(?<=Mark )S1 E\d/g)).toEqual(['S1 E1', 'S1 E2', 'S1 E3']);
   });
 
-  it('undoes Mark season without removing earlier marks', async () => {
+  it('asks before an unfollow ends a group, and restores the group on Undo', async () => {
+    const { user, web, show } = await createShowFollower();
+    const sam = await createUser(user.server, { displayName: 'Sam' });
+    await createHousehold(user, sam);
+    await setWatchGroup(user, show, [user, sam]);
+
+    const question = await pressButton(web, await web.get(`/titles/${show.id}`), 'Following');
+    expect(question.text).toMatch(/no longer share.*Night Desk.*with Sam/);
+    expect(await getCoViewerNames(user, show)).toEqual(['Sam']);
+    const page = await pressButton(web, question, 'Unfollow and leave').redirects(1);
+    expect(await getCoViewerNames(user, show)).toEqual([]);
+    await pressButton(web, page, 'Undo');
+
+    expect(await getCoViewerNames(user, show)).toEqual(['Sam']);
+  });
+
+  it('undoes Mark season without removing a mark that the page did not show', async () => {
     const { user, web, show, getProgress } = await createShowFollower();
+    const stalePage = await web.get(`/titles/${show.id}`);
     await markEpisodes(user, [show.episodes[1]]);
 
-    const page = await pressButton(
-      web,
-      await web.get(`/titles/${show.id}`),
-      'Mark season',
-    ).redirects(1);
+    const page = await pressButton(web, stalePage, 'Mark season').redirects(1);
     expect(page.text).toContain('Caught up');
     await pressButton(web, page, 'Undo');
 

@@ -29,14 +29,7 @@ import { createPaging, offsetQuerySchema, PAGE_SIZE } from '../views/paging.js';
 import { describeFriendActivity } from '../views/people.js';
 import { createCreatorRow, createProgressChip } from '../views/rows.js';
 
-const episodeQuerySchema = z.object({
-  season: z.string().optional(),
-  marked: z
-    .string()
-    .transform((indexes) => indexes.split('-').map(Number))
-    .default([]),
-  isPersonal: z.stringbool().default(false),
-});
+const episodeQuerySchema = z.object({ season: z.string().optional() });
 
 async function showItemDetails({ context, request, viewer }: PageInput): Promise<PageView> {
   const { id } = await ensureDetails(
@@ -67,7 +60,6 @@ async function showItemDetails({ context, request, viewer }: PageInput): Promise
       dateRows: createDateRows(item, viewer),
       creatorRows: item.creators.map(createCreatorRow),
       linkHeading: LINK_HEADINGS[item.category],
-      toast: episodeList?.toast,
     },
   };
 }

@@ -1,6 +1,3 @@
-import { z } from 'zod';
-
-import { idSchema } from '../../http/schemas.js';
 import { CATEGORIES } from '../../lib/catalog-enums.js';
 import type { Viewer } from '../../lib/viewer.js';
 import { formatEpisodeCode } from '../../modules/catalog/releases/labels.js';
@@ -9,7 +6,7 @@ import { myListQuerySchema, type MyListItemEntry } from '../../modules/lists/my-
 import type { FollowOptions } from '../../modules/tracking/follows/schemas.js';
 import type { PageInput, PageResult } from '../page.js';
 import { createPath, type QueryValues } from '../paths.js';
-import { createEpisodeMarkForm, createMarkedToast, type Toast } from '../views/actions.js';
+import { createEpisodeMarkForm } from '../views/actions.js';
 import { ALERT_MODE_LABELS } from '../views/alert-choice.js';
 import type { Chip } from '../views/artwork.js';
 import {
@@ -24,7 +21,6 @@ import { createItemRow, createProgressChip, type Row } from '../views/rows.js';
 const PATHNAME = '/my-list';
 
 const listQuerySchema = myListQuerySchema.omit({ limit: true }).partial({ category: true });
-const markedQuerySchema = z.object({ markedItemId: idSchema, markedEpisodeId: idSchema });
 
 function createRowPath(query: QueryValues, itemId: string): string {
   return `${createPath(PATHNAME, query)}#${itemId}`;
@@ -57,7 +53,7 @@ function createFollowedItemRow(entry: MyListItemEntry, query: QueryValues, viewe
 
   const { id, season, number } = progress.nextEpisode;
   const code = formatEpisodeCode(season, number);
-  const returnTo = createRowPath({ ...query, markedItemId: item.id, markedEpisodeId: id }, item.id);
+  const returnTo = createRowPath(query, item.id);
   // An episode that airs later today can be marked while the user is still caught up.
   const isCaughtUp = progress.watchedCount >= progress.airedCount;
   return {
@@ -69,13 +65,6 @@ function createFollowedItemRow(entry: MyListItemEntry, query: QueryValues, viewe
       icon: 'check-bold',
     },
   };
-}
-
-function createUndoToast(requestQuery: unknown, listQuery: QueryValues): Toast | null {
-  const { data: marked } = markedQuerySchema.safeParse(requestQuery);
-  if (!marked) return null;
-  const selection = { itemId: marked.markedItemId, episodeIds: [marked.markedEpisodeId] };
-  return createMarkedToast(selection, createRowPath(listQuery, selection.itemId));
 }
 
 export async function showMyList({ context, request, viewer }: PageInput): Promise<PageResult> {
@@ -104,7 +93,6 @@ export async function showMyList({ context, request, viewer }: PageInput): Promi
           : { ...createFollowedCreatorRow(entry, viewer), chips: createOptionChips(entry) },
       ),
       paging: createPaging(PATHNAME, query, page.nextOffset),
-      toast: createUndoToast(request.query, query),
     },
   };
 }

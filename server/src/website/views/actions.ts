@@ -54,12 +54,3 @@ export function createEpisodeMarkForm(
     fields: { episodeIds: episodeIds.join(','), isPersonal, isDone, returnTo },
   };
 }
-
-export function createMarkedToast(selection: EpisodeSelection, returnTo: string): Toast {
-  const episodeCount = selection.episodeIds.length;
-  return {
-    text: `${episodeCount === 1 ? 'Episode' : `${episodeCount} episodes`} marked as watched`,
-    closePath: returnTo,
-    undoAction: { ...createEpisodeMarkForm(selection, false, returnTo), label: 'Undo' },
-  };
-}

@@ -7,7 +7,7 @@ import {
   type LabelViewer,
 } from '../../modules/catalog/releases/labels.js';
 import { createPath, type QueryValues } from '../paths.js';
-import { createEpisodeMarkForm, createMarkedToast, type Action, type Toast } from './actions.js';
+import { createEpisodeMarkForm, type Action } from './actions.js';
 import { getDaysUntil } from './dates.js';
 import type { Tab } from './lists.js';
 
@@ -16,9 +16,6 @@ const SPECIALS_KEY = 'specials';
 interface EpisodeQuery {
   /** A season number or `specials`. */
   season?: string;
-  /** The indexes, within that season, of the episodes that Undo unmarks. */
-  marked: number[];
-  isPersonal: boolean;
 }
 
 interface EpisodeRow extends Pick<ListedEpisode, 'id' | 'number' | 'title'> {
@@ -32,7 +29,6 @@ interface EpisodeList {
   tabs: Tab[];
   rows: EpisodeRow[];
   seasonActions: Action[];
-  toast: Toast | null;
 }
 
 function getSeasonKey({ season, number }: Pick<ListedEpisode, 'season' | 'number'>): string {
@@ -80,9 +76,8 @@ function createSeasonActions(
   if (unmarked.length === 0) return [];
 
   const episodeIds = unmarked.map(({ id }) => id);
-  const marked = unmarked.map((episode) => episodes.indexOf(episode)).join('-');
   const createAction = (label: string, isPersonal: boolean): Action => {
-    const returnTo = createItemPath(item.id, { season, marked, isPersonal: String(isPersonal) });
+    const returnTo = createItemPath(item.id, { season });
     const selection = { itemId: item.id, episodeIds, isPersonal };
     return { ...createEpisodeMarkForm(selection, true, returnTo), label };
   };
@@ -104,11 +99,6 @@ export function createEpisodeList(
   if (!episodes) return null;
 
   const season = getSeasonKey(episodes[0]);
-  const markedIds = episodes
-    .filter((episode, index) => episode.isDone && query.marked.includes(index))
-    .map((episode) => episode.id);
-  const selection = { itemId: item.id, episodeIds: markedIds, isPersonal: query.isPersonal };
-  const seasonPath = createItemPath(item.id, { season });
   return {
     tabs: [...seasons.keys()].map((key) => ({
       label: key === SPECIALS_KEY ? 'Specials' : `Season ${key}`,
@@ -117,6 +107,5 @@ export function createEpisodeList(
     })),
     rows: episodes.map((episode) => createEpisodeRow(item.id, episode, viewer)),
     seasonActions: createSeasonActions(item, season, episodes, viewer.today),
-    toast: markedIds.length > 0 ? createMarkedToast(selection, seasonPath) : null,
   };
 }

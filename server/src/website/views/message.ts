@@ -48,6 +48,13 @@ export function describeError(code: ErrorCode, originatingPath: string): Message
         text: 'Nothing was changed. Open the page again and repeat your last step.',
         link: retryLink,
       };
+    case 'undo_expired':
+      return {
+        icon: 'clock-countdown-fill',
+        heading: 'Too late to undo',
+        text: 'A change can be undone for one day.',
+        link: { label: 'Go back', href: originatingPath },
+      };
     case 'rate_limited':
       return {
         icon: 'hourglass-medium-fill',

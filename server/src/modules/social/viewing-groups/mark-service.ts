@@ -1,4 +1,4 @@
-import { Op } from 'sequelize';
+import { col, fn, Op } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
 import type { MarkWrite } from '../../tracking/progress/progress-sql.js';
@@ -27,21 +27,22 @@ export async function shareMark(
 
   const { EpisodeMark, ItemMark } = database.models;
   const { userId: markedByUserId, itemId, isDone, updatedAt } = mark;
-  const values = { isDone, markedByUserId, updatedAt };
-  // A mark replaces an earlier unmark and never a mark that is set. An unmark reverts only the
-  // earlier marks that the same user set.
+  // A mark that is set keeps its author. It takes the new `updatedAt`, so that an Undo of the write
+  // that set it leaves it set. An unmark reverts only the earlier marks that the same user set.
+  const author = fn('iif', col('is_done'), col('marked_by_user_id'), markedByUserId);
+  const values = { isDone, markedByUserId: author, updatedAt };
   const where = {
     userId: coViewerIds,
     itemId,
     updatedAt: { [Op.lte]: updatedAt },
-    ...(isDone ? { isDone: false } : { isDone: true, markedByUserId }),
+    ...(!isDone && { markedByUserId }),
   };
   if (episodeIds) {
     await EpisodeMark.update(values, { where: { ...where, episodeId: episodeIds } });
     if (isDone) await insertSharedEpisodeMarks(database, mark, coViewerIds, episodeIds);
   } else {
     await ItemMark.update(values, { where });
-    const newMarks = coViewerIds.map((userId) => ({ ...values, userId, itemId }));
+    const newMarks = coViewerIds.map((userId) => ({ ...mark, userId, markedByUserId }));
     if (isDone) await ItemMark.bulkCreate(newMarks, { ignoreDuplicates: true });
   }
   return coViewerIds;
