@@ -3,6 +3,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { createSequelize } from '../src/database/connection.js';
 import { applyMigrations } from '../src/database/migrate.js';
+import { DAY_MS } from '../src/lib/time.js';
 import { RELEASED_VALUES_BY_TABLE } from '../test/released-rows.js';
 import { createTemporaryPath } from '../test/temporary-path.js';
 import { migrations } from './index.js';
@@ -160,4 +161,17 @@ describe('the migration of release details', () => {
       WHERE postponed_at IS NOT NULL AND name LIKE '%catalog_changes'`;
     expect(await selectRows(sequelize, sql)).toEqual([{ id: 'book', seq: 7 }]);
   });
+});
+
+it('keeps stored devices active, and only the mutes of current follows', async () => {
+  const sequelize = await createReleasedDatabase();
+  await sequelize.query('UPDATE follows SET is_muted = true');
+
+  await applyMigrations(sequelize, migrations);
+
+  const [device] = await selectRows(sequelize, 'SELECT synced_at FROM devices');
+  expect(Date.now() - device.synced_at).toBeLessThan(DAY_MS);
+  expect(
+    await selectRows(sequelize, 'SELECT * FROM follows WHERE is_muted <> is_followed'),
+  ).toEqual([]);
 });

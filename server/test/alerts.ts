@@ -50,9 +50,7 @@ export async function listAlerts(user) {
   return (await user.api.get('/alerts').expect(200)).body.alerts;
 }
 
-/** Reports every listed alert as scheduled, as the app does. */
-export async function synchronizeDevice(user) {
-  const alerts = await listAlerts(user);
+export async function reportScheduledAlerts(user, alerts) {
   const releases = alerts.filter(({ kind }) => kind === 'release');
   await registerDevice(user, {
     scheduledAlertKeys: alerts.map(({ dedupeKey }) => dedupeKey),
@@ -60,6 +58,11 @@ export async function synchronizeDevice(user) {
       releases.map((alert) => [alert.dedupeKey, alert.localDate]),
     ),
   });
+}
+
+/** Reports every listed alert as scheduled, as the app does. */
+export async function synchronizeDevice(user) {
+  await reportScheduledAlerts(user, await listAlerts(user));
 }
 
 /** Answers the first prompt about `episode`, unless `fields` sets `isRepeat`. */

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import {
   collectPushesAt,
@@ -72,6 +72,34 @@ describe('a release that is found at 12:00 on its day', () => {
     await synchronizeDevice(user);
 
     expect(await collectSubjectsAt(user, FOUND_INSTANT)).toEqual([]);
+  });
+
+  describe('after SMTP has refused its email', () => {
+    const RETRY_INSTANT = '2027-02-12T12:05:00Z';
+
+    async function createUnmailedFollower() {
+      const user = await createLateFollower();
+      vi.spyOn(user.server.context.mailTransport, 'sendMail').mockRejectedValueOnce(
+        new Error('451'),
+      );
+      await user.server.runJobsAt(FOUND_INSTANT);
+      return user;
+    }
+
+    it('is listed for a device until the retry', async () => {
+      const user = await createUnmailedFollower();
+      expect(await listAlerts(user)).toHaveLength(1);
+
+      expect(await collectSubjectsAt(user, RETRY_INSTANT)).toEqual(['Out today: Tides']);
+      expect(await listAlerts(user)).toEqual([]);
+    });
+
+    it('is not retried once a device has fetched it', async () => {
+      const user = await createUnmailedFollower();
+      await synchronizeDevice(user);
+
+      expect(await collectSubjectsAt(user, RETRY_INSTANT)).toEqual([]);
+    });
   });
 
   it('stays listed for a user without release emails', async () => {

@@ -77,6 +77,14 @@ it('does not alert for a release that was out when the user followed', async () 
   expect(await collectPushesAt(user, ALERT_INSTANT)).toEqual([]);
 });
 
+it('alerts for an offline follow that arrives at 07:00 on the release day', async () => {
+  const user = await createDeviceUser({}, { now: '2027-02-12T07:00:00Z' });
+  const item = await createItem(user.server, { date: RELEASE_DATE });
+  await followTarget(user, item, { updatedAt: '2027-02-10T18:00:00Z' }).expect(204);
+
+  expect(await collectPushesAt(user, ALERT_INSTANT)).toHaveLength(1);
+});
+
 it('does not alert for a muted title whose creator is followed', async () => {
   const user = await createDeviceUser();
   const creators = [await createFollowedCreator(user)];

@@ -14,6 +14,7 @@ import {
   type PublicPageInput,
 } from '../page.js';
 import { createAppUrl, createSignInPath, readPathId } from '../paths.js';
+import { createAlertChoice } from '../views/alert-choice.js';
 import { createCategoryChip, createItemArtwork } from '../views/artwork.js';
 import {
   createCreatorHero,
@@ -53,6 +54,7 @@ async function showItemDetails({ context, request, viewer }: PageInput): Promise
       episodeList,
       episodeDetails: createEpisodeDetailRows(item, episodeDetails),
       creditRows: createCreditRows(item),
+      alertChoice: createAlertChoice(item),
       seriesLabel: describeSeries(item),
       hero: createItemHero(item, viewer),
       progressLabel: createProgressChip(item.category, item.progress)?.label,

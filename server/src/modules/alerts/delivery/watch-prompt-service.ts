@@ -42,9 +42,13 @@ export async function closeWatchPrompt(
   const { userId, dedupeKey } = createWatchPrompt(user, source, answerDate);
   await database.models.WatchPromptAnswer.upsert({ userId, dedupeKey, answeredAt: clock.getNow() });
 
-  await database.models.AlertJob.destroy({
-    where: { userId, dedupeKey, state: ['queued', 'failed'] },
-  });
+  // The job stays as the record that its episodes were asked about.
+  await database.models.AlertJob.update(
+    { state: 'sent', nextAttemptAt: null },
+    {
+      where: { userId, dedupeKey, state: ['queued', 'failed'] },
+    },
+  );
   if (answer.isWatched || answer.isRepeat) return;
 
   const repeatDate = addDays(answerDate, PROMPT_REPEAT_DELAY_DAYS);
