@@ -11,7 +11,9 @@ const LANDSCAPE_VIEWPORT = { width: 844, height: 390 };
 
 // Albums have square covers, so the rows differ in height.
 const entries = Array.from({ length: ENTRY_COUNT }, (_, index) =>
-  createBriefEntry(`Title ${index + 1}`, null, { category: index % 3 === 0 ? 'music' : 'book' }),
+  createBriefEntry(`Title ${index + 1}`, '2027-03-01', {
+    category: index % 3 === 0 ? 'music' : 'book',
+  }),
 );
 
 /** Opens a brief whose section `sectionName` pages through `entries`. */

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { openTogether, scrollBy } from '../support/interactions';
 import { ALL_WIDTHS } from '../support/settings';
 
 const LOGO_SVG =
@@ -12,16 +13,39 @@ const BOOK_CREDIT = {
 
 test('brief', async ({ app, page }) => {
   await app.launchReadOnly('maya@example.com');
-  await expect(page.getByText('Coming Up')).toBeVisible();
+  await expect(page.getByText('Out Now')).toBeVisible();
   await app.saveScreenshots('brief', ALL_WIDTHS);
 
   await app.setOnline(false);
   await app.saveScreenshots('brief-offline');
 
   await app.setOnline(true);
-  await page.mouse.move(200, 600);
-  await page.mouse.wheel(0, 1800);
-  await app.saveScreenshots('brief-scrolled');
+  await scrollBy(page, 600);
+  await app.saveScreenshots('brief-timeline', ALL_WIDTHS);
+
+  await scrollBy(page, 640);
+  await app.saveScreenshots('brief-timeline-months');
+
+  await scrollBy(page, 9000);
+  await app.saveScreenshots('brief-later');
+});
+
+test('brief-actions', async ({ app, page }) => {
+  await app.launchReadOnly('maya@example.com');
+  await page
+    .getByRole('button', { name: /^Today/ })
+    .first()
+    .click({ delay: 900 });
+  await expect(page.getByText('Unfollow')).toBeAttached();
+  await app.saveScreenshots('brief-actions');
+
+  await app.openLink('morrow://household');
+  await expect(page.getByText('Still to Decide')).toBeVisible();
+  await app.saveScreenshots('together', ALL_WIDTHS);
+
+  await openTogether(page, 'Friends');
+  await expect(page.getByText('Your friends')).toBeVisible();
+  await app.saveScreenshots('together-friends');
 });
 
 test('brief-empty', async ({ app, page }) => {

@@ -14,6 +14,11 @@ export async function openTogether(page: Page, name: string | RegExp) {
   await clickTab(page, name);
 }
 
+export async function scrollBy(page: Page, distance: number) {
+  await page.mouse.move(200, 600);
+  await page.mouse.wheel(0, distance);
+}
+
 export async function closeSheet(page: Page) {
   await page.mouse.click(195, 20);
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -1,4 +1,4 @@
-import { addDays, lightFormat, startOfDay } from 'date-fns';
+import { addDays, lightFormat, startOfDay, type Day } from 'date-fns';
 import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
 import { createDateContext, type DateContext } from '@/lib/format/dates';
@@ -9,6 +9,7 @@ import { useCalendars, useLocales } from 'expo-localization';
 import { useServices } from './use-runtime';
 
 const MINUTE_MS = 60_000;
+const MONDAY = 1;
 
 /** Calls `listener` at each instant that `getNextTick` returns and whenever `clock` jumps. */
 function subscribeToTicks(
@@ -60,6 +61,12 @@ export function useNow(intervalMs = MINUTE_MS): number {
     return subscribeToTicks(clock, getNextTick, () => setNow(clock.getNow()));
   }, [clock, intervalMs]);
   return now;
+}
+
+/** Returns the device's first day of the week as date-fns numbers it, from 0 for Sunday. */
+export function useWeekStart(): Day {
+  const [{ firstWeekday }] = useCalendars();
+  return firstWeekday ? ((firstWeekday - 1) as Day) : MONDAY;
 }
 
 /** Returns the last argument of the `lib/format` functions: today and the device's formats. */

@@ -2,6 +2,7 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { type ReactElement, useState } from 'react';
 
 import { IncomingInviteSheet } from '@/components/invites/incoming-invite-sheet';
+import { ItemActionsProvider } from '@/components/item-actions/item-actions-provider';
 import { FailedEntriesLayout } from '@/components/offline/failed-entries-layout';
 import { OfflineEffects } from '@/components/offline/offline-effects';
 import { HouseholdMembersProvider } from '@/components/providers/household-members-provider';
@@ -33,7 +34,13 @@ export function SignedInApp(): ReactElement {
       <HouseholdMembersProvider>
         <SheetProvider>
           <FailedEntriesLayout>
-            {displayName === null ? <DisplayNameScreen /> : <RootNavigator />}
+            {displayName === null ? (
+              <DisplayNameScreen />
+            ) : (
+              <ItemActionsProvider>
+                <RootNavigator />
+              </ItemActionsProvider>
+            )}
           </FailedEntriesLayout>
           {displayName !== null && !hasSignInLink && <IncomingInviteSheet />}
           <SwitchAccountSheet />

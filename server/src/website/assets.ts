@@ -14,6 +14,7 @@ const STYLE_NAMES = [
   'controls',
   'forms',
   'rows',
+  'cards',
   'details',
   'messages',
 ];

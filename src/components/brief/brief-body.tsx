@@ -8,6 +8,7 @@ import {
   RailSkeleton,
   RowsSkeleton,
   SectionHeaderSkeleton,
+  Skeleton,
   SkeletonGroup,
 } from '@/components/ui/skeleton';
 import type { BriefResult } from '@/hooks/queries/use-brief';
@@ -23,6 +24,7 @@ function BriefSkeleton(): ReactElement {
     <View paddingHorizontal="lg">
       <SkeletonGroup>
         <SectionHeaderSkeleton />
+        <Skeleton height={196} marginBottom="md" borderRadius="xl" />
         <RailSkeleton />
         <SectionHeaderSkeleton />
         <RowsSkeleton />

@@ -1,26 +1,33 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { XStack } from 'tamagui';
 
-import { PosterRail } from '@/components/items/poster-rail';
 import { SectionList, type ListSection } from '@/components/ui/section-list';
-import type { BriefContent } from '@/hooks/queries/use-brief';
-import { useIsWide } from '@/hooks/use-layout';
-import { useNextPageRequest } from '@/hooks/use-next-page-request';
 import type { ScrollAnchor } from '@/components/ui/use-scroll-anchor';
-import type { BriefEntry } from '@/lib/api/generated';
+import type { BriefContent } from '@/hooks/queries/use-brief';
+import { useToday, useWeekStart } from '@/hooks/use-clock';
+import { useIsWide } from '@/hooks/use-layout';
+import type { BriefRelease } from '@/lib/api/generated';
+import { createTimeline, type TimelineRow } from '@/lib/brief/timeline';
 
-import { BriefRow, BriefTile } from './brief-entry';
+import { RecentReleases } from './recent-releases';
+import { ReleaseRow } from './release-row';
+import { TimelineEntry } from './timeline-entry';
+import { UndatedGroup } from './undated-group';
 
-function getEntryKey(entry: BriefEntry): string {
-  return entry.itemId;
+type Row = TimelineRow | { type: 'later'; entry: BriefRelease } | { type: 'undatedGroup' };
+
+function getRowKey(row: Row): string {
+  return row.type === 'undatedGroup' ? row.type : row.entry.itemId;
 }
 
-function renderRow(entry: BriefEntry): ReactElement {
-  return <BriefRow entry={entry} />;
-}
+/** The undated `entries` come last, so the row of their group precedes the first of them. */
+function createLaterRows(entries: BriefRelease[], isUndatedExpanded: boolean): Row[] {
+  const rows = entries.map((entry): Row => ({ type: 'later', entry }));
+  const undatedIndex = entries.findIndex(({ date }) => date === null);
+  if (undatedIndex === -1) return rows;
 
-function renderTile(entry: BriefEntry): ReactElement {
-  return <BriefTile entry={entry} />;
+  const undatedRows = isUndatedExpanded ? rows.slice(undatedIndex) : [];
+  return [...rows.slice(0, undatedIndex), { type: 'undatedGroup' }, ...undatedRows];
 }
 
 interface BriefListProps {
@@ -33,47 +40,66 @@ interface BriefListProps {
 
 export function BriefList({ content, header, footer, onRefresh }: BriefListProps): ReactElement {
   const { recentReleases, upcomingReleases, laterReleases } = content.sections;
+  const undatedReleases = laterReleases.filter(({ date }) => date === null);
+  const today = useToday();
+  const weekStartsOn = useWeekStart();
   const isWide = useIsWide();
   const sharedAnchorRef = useRef<ScrollAnchor>(null);
-  const requestRecentPage = useNextPageRequest(content.getPaging('recentReleases'));
-  const upcomingPaging = content.getPaging('upcomingReleases');
-  const laterPaging = content.getPaging('laterReleases');
-
-  // With an empty pane, the single list's own two columns use the width better.
-  const hasTwoPanes =
-    isWide && upcomingReleases.length > 0 && recentReleases.length + laterReleases.length > 0;
-
-  const rail = (
-    <PosterRail
-      items={recentReleases}
-      getKey={getEntryKey}
-      renderItem={renderTile}
-      onEndReached={requestRecentPage}
-    />
+  // A brief without any dated release would otherwise show no title at all.
+  const [isUndatedExpanded, setIsUndatedExpanded] = useState(
+    Object.values(content.sections).flat().length === undatedReleases.length,
   );
-  const recentSection: ListSection<BriefEntry> = {
+  const timelineRows = useMemo(
+    () => createTimeline(upcomingReleases, today, weekStartsOn),
+    [upcomingReleases, today, weekStartsOn],
+  );
+
+  function renderRow(row: Row): ReactElement {
+    if (row.type === 'later') return <ReleaseRow entry={row.entry} />;
+    if (row.type !== 'undatedGroup') return <TimelineEntry row={row} />;
+    return (
+      <UndatedGroup
+        entries={undatedReleases}
+        totalCount={undatedReleases.length + content.unloadedLaterCount}
+        isExpanded={isUndatedExpanded}
+        onChange={setIsUndatedExpanded}
+      />
+    );
+  }
+
+  const rails = (
+    <RecentReleases entries={recentReleases} paging={content.getPaging('recentReleases')} />
+  );
+  const recentSection: ListSection<Row> = {
     key: 'recent',
     title: 'Out Now',
-    content: recentReleases.length > 0 ? rail : undefined,
+    content: recentReleases.length > 0 ? rails : undefined,
     items: [],
   };
-  const upcomingSection = { key: 'upcoming', title: 'Coming Up', items: upcomingReleases };
-  const laterSection = { key: 'later', title: 'Later', items: laterReleases };
+  const upcomingSection = { key: 'upcoming', title: 'Coming Up', items: timelineRows };
+  const laterRows = createLaterRows(laterReleases, isUndatedExpanded);
+  const laterSection = { key: 'later', title: 'Later', items: laterRows };
+  const upcomingPaging = content.getPaging('upcomingReleases');
+  const isNextPageHidden = undatedReleases.length > 0 && !isUndatedExpanded;
+  const laterPaging = isNextPageHidden ? undefined : content.getPaging('laterReleases');
+
+  const hasTimeline = timelineRows.length > 0;
+  const hasTwoPanes = isWide && hasTimeline && recentReleases.length + laterReleases.length > 0;
   const listProps = {
-    getKey: getEntryKey,
+    getKey: getRowKey,
+    getItemType: (row: Row) => row.type,
     renderItem: renderRow,
-    isSingleColumn: hasTwoPanes,
+    isSingleColumn: hasTimeline,
     sharedAnchorRef,
     onRefresh,
   };
-
   // Later is appended once Coming Up is complete, so that a page never inserts rows mid-list.
   const singlePane = upcomingPaging.hasNextPage
     ? { sections: [recentSection, upcomingSection], paging: upcomingPaging }
     : { sections: [recentSection, upcomingSection, laterSection], paging: laterPaging };
   const leftPane = { sections: [recentSection, laterSection], paging: laterPaging };
 
-  // The first list stays mounted through a resize, so `header` and the rail keep their state.
+  // The first list stays mounted through a resize, so `header` and the rails keep their state.
   return (
     <XStack flex={1}>
       <SectionList

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
 import { GRID_GAP } from '@/components/details/details-column';
+import { useItemActions } from '@/components/items/use-item-actions';
 import { Cover } from '@/components/ui/cover';
+import { createLongPressProps } from '@/components/ui/long-press';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useColumnWidth, useHasLargeText } from '@/hooks/use-layout';
@@ -33,12 +35,14 @@ interface WorkTileProps {
 
 export function WorkTile({ work, width }: WorkTileProps): ReactElement {
   const navigation = useNavigation();
+  const openActions = useItemActions(work);
 
   return (
     <Pressable
       hasText
       onPress={() => navigation.navigate('Item', { itemId: work.id })}
       style={{ width, marginBottom: SPACE.lg }}
+      {...createLongPressProps(openActions)}
     >
       <Cover url={work.coverUrl} category={work.category} width={width} />
       <YStack gap={2} paddingTop={6}>

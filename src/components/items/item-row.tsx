@@ -2,19 +2,22 @@ import type { ReactElement } from 'react';
 
 import { Cover } from '@/components/ui/cover';
 import { RowCard, type RowCardProps } from '@/components/ui/row-card';
-import type { ItemSummary } from '@/lib/api/generated';
 
-export type ItemArtwork = Pick<ItemSummary, 'title' | 'category' | 'coverUrl'>;
+import { useItemActions, type ActionTarget } from './use-item-actions';
 
-interface ItemRowProps extends Omit<RowCardProps, 'title' | 'leading'> {
-  item: ItemArtwork;
+interface ItemRowProps extends Omit<RowCardProps, 'title' | 'leading' | 'onLongPress'> {
+  item: ActionTarget;
+  coverWidth?: number;
 }
 
-export function ItemRow({ item, ...cardProps }: ItemRowProps): ReactElement {
+export function ItemRow({ item, coverWidth, ...cardProps }: ItemRowProps): ReactElement {
+  const openActions = useItemActions(item);
+
   return (
     <RowCard
       title={item.title}
-      leading={<Cover url={item.coverUrl} category={item.category} />}
+      leading={<Cover url={item.coverUrl} category={item.category} width={coverWidth} />}
+      onLongPress={openActions}
       {...cardProps}
     />
   );

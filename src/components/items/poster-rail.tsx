@@ -9,14 +9,17 @@ interface PosterRailProps<Item> {
   items: readonly Item[];
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
+  /** The width of an item, at whose multiples scrolling stops. */
+  snapWidth?: number;
   onEndReached?: () => void;
 }
 
-/** A row of `PosterTile`s that scrolls over the parent's 16-point gutter. */
+/** A row of tiles or cards that scrolls over the parent's 16-point gutter. */
 export function PosterRail<Item>({
   items,
   getKey,
   renderItem,
+  snapWidth,
   onEndReached,
 }: PosterRailProps<Item>): ReactElement {
   return (
@@ -26,6 +29,8 @@ export function PosterRail<Item>({
       keyExtractor={getKey}
       renderItem={({ item }) => renderItem(item)}
       onEndReached={onEndReached}
+      snapToInterval={snapWidth && snapWidth + TILE_GAP}
+      decelerationRate={snapWidth ? 'fast' : 'normal'}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

@@ -3,19 +3,20 @@ import { View, YStack } from 'tamagui';
 
 import { CheckCircle } from '@/components/ui/check-circle';
 import { Cover, getPosterHeight, POSTER_WIDTH } from '@/components/ui/cover';
+import { createLongPressProps } from '@/components/ui/long-press';
 import { Pressable } from '@/components/ui/pressable';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useHasLargeText } from '@/hooks/use-layout';
 import type { Progress } from '@/lib/api/generated';
 
-import type { ItemArtwork } from './item-row';
+import { useItemActions, type ActionTarget } from './use-item-actions';
 
 const LARGE_TEXT_POSTER_WIDTH = 160;
 const DONE_BADGE_SIZE = 22;
 
 interface PosterTileProps {
-  item: ItemArtwork;
+  item: ActionTarget;
   onPress: () => void;
   /** By default, the width follows the text size. */
   width?: number;
@@ -35,11 +36,17 @@ export function PosterTile({
   doneLabel,
   children,
 }: PosterTileProps): ReactElement {
+  const openActions = useItemActions(item);
   const hasLargeText = useHasLargeText();
   const width = fixedWidth ?? (hasLargeText ? LARGE_TEXT_POSTER_WIDTH : POSTER_WIDTH);
 
   return (
-    <Pressable hasText onPress={() => onPress()} style={{ width, justifyContent: 'flex-start' }}>
+    <Pressable
+      hasText
+      onPress={() => onPress()}
+      style={{ width, justifyContent: 'flex-start' }}
+      {...createLongPressProps(openActions)}
+    >
       <View height={getPosterHeight(width)} justifyContent="flex-end">
         <Cover url={item.coverUrl} category={item.category} title={item.title} width={width} />
       </View>

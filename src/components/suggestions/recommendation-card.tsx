@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View, XStack, YStack } from 'tamagui';
 
+import { useItemActions } from '@/components/items/use-item-actions';
 import { ActivityLine } from '@/components/people/activity-line';
 import { PersonAvatar } from '@/components/people/person-avatar';
 import { Button } from '@/components/ui/button';
 import { Cover, THUMBNAIL_WIDTH } from '@/components/ui/cover';
+import { createLongPressProps } from '@/components/ui/long-press';
 import { Panel } from '@/components/ui/panel';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
@@ -79,6 +81,7 @@ export function RecommendationCard({
   const columnFlex = isHorizontal ? 1 : undefined;
   const coverWidth = hasLargeText ? THUMBNAIL_WIDTH : COVER_WIDTH;
   const { item, sender, note } = recommendation;
+  const openActions = useItemActions(item);
   const status = item.hasSchedule && formatItemStatus(item, dateContext);
   const noteText = note ? <Text color="textMuted">{`“${note}”`}</Text> : null;
   const isNoteInline = !hasLargeText && (note ?? '').length <= INLINE_NOTE_MAX_LENGTH;
@@ -94,6 +97,7 @@ export function RecommendationCard({
         <Pressable
           hasText
           feedback="opacity"
+          {...createLongPressProps(openActions)}
           onPress={() => navigation.navigate('Item', { itemId: item.id })}
         >
           <XStack alignItems="flex-start" gap={14}>

@@ -18,19 +18,20 @@ const DEFAULT_HEIGHT = 196;
 // The accessory moves below text that would otherwise be narrower than this at font scale 1.
 const TEXT_MIN_WIDTH = 120;
 const LARGE_TEXT_ARTWORK_HEIGHT = 112;
-// The caption starts at offset 0.41. From there, light text is legible over a white image.
+// The caption starts at offset 0.5. From there, light text is legible over a white image.
 const SCRIM_STOPS = [
   { offset: 0, opacity: 0 },
-  { offset: 0.18, opacity: 0.16 },
-  { offset: 0.44, opacity: 0.58 },
-  { offset: 0.7, opacity: 0.82 },
+  { offset: 0.2, opacity: 0.14 },
+  { offset: 0.5, opacity: 0.58 },
+  { offset: 0.75, opacity: 0.82 },
   { offset: 1, opacity: 0.95 },
 ];
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, overflow: 'hidden', borderRadius: RADIUS.xl },
   target: { flexGrow: 1, justifyContent: 'flex-end' },
-  scrim: { position: 'absolute', top: '-70%', left: 0, right: 0, bottom: -1 },
+  chip: { zIndex: 1, alignItems: 'flex-start', paddingLeft: PADDING, paddingBottom: 3 },
+  scrim: { position: 'absolute', top: '-100%', left: 0, right: 0, bottom: -1 },
   caption: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -86,6 +87,7 @@ export function BackdropCard({
     hasCover && !hasLargeText ? coverWidth + SPACE.md : 0,
     control ? SIZE.sm + SPACE.sm : 0,
   );
+  const paddingRight = PADDING + reservedWidth;
   const paddingTop = hasLargeText ? LARGE_TEXT_ARTWORK_HEIGHT : PADDING;
 
   return (
@@ -99,13 +101,13 @@ export function BackdropCard({
           {...pressHandlers}
           {...createLongPressProps(onLongPress)}
         >
+          <View style={[styles.chip, { paddingRight }]}>{chip}</View>
           <View>
             <View style={styles.scrim}>
               <PageFade color="surface" stops={SCRIM_STOPS} />
             </View>
-            <View style={[styles.caption, { paddingRight: PADDING + reservedWidth }]}>
+            <View style={[styles.caption, { paddingRight }]}>
               <View style={[styles.text, { flexBasis: TEXT_MIN_WIDTH * fontScale }]}>
-                {chip}
                 <Text variant="section" numberOfLines={hasLargeText ? 4 : 2}>
                   {title}
                 </Text>

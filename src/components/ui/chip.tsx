@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { XStack } from 'tamagui';
 
 import { Icon, type IconName } from '@/components/icons/icon';
+import { useColors } from '@/hooks/use-colors';
 import type { ColorName } from '@/lib/theme/colors';
 
 import { Text } from './text';
@@ -21,6 +22,7 @@ interface ChipProps {
 }
 
 export function Chip({ label, tone = 'neutral', icon }: ChipProps): ReactElement {
+  const colors = useColors();
   const { fill, content } = CHIP_COLORS[tone];
 
   return (
@@ -31,7 +33,7 @@ export function Chip({ label, tone = 'neutral', icon }: ChipProps): ReactElement
       paddingHorizontal={7}
       paddingVertical={2.5}
       borderRadius="sm"
-      backgroundColor={fill}
+      backgroundColor={colors[fill]}
     >
       {icon && <Icon name={icon} size={12} color={content} />}
       <Text variant="chip" color={content} flexShrink={1}>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'tamagui';
 
 import { Icon, type IconName } from '@/components/icons/icon';
+import { useColors } from '@/hooks/use-colors';
 import type { ColorName } from '@/lib/theme/colors';
 import { SIZE } from '@/lib/theme/metrics';
 
@@ -19,6 +20,8 @@ export function IconCircle({
   color = 'text',
   fill = 'surfaceRaised',
 }: IconCircleProps): ReactElement {
+  const colors = useColors();
+
   return (
     <View
       width={size}
@@ -26,7 +29,7 @@ export function IconCircle({
       alignItems="center"
       justifyContent="center"
       borderRadius="full"
-      backgroundColor={fill}
+      backgroundColor={fill === 'transparent' ? fill : colors[fill]}
     >
       {icon && <Icon name={icon} size={size / 2} color={color} />}
     </View>

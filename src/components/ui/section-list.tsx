@@ -53,6 +53,8 @@ interface SectionListProps<Item> {
   getKey: (item: Item) => string;
   /** The element is reused for other items, so it must not keep state about its item. */
   renderItem: (item: Item) => ReactElement;
+  /** An element is reused only for items of the same type. */
+  getItemType?: (item: Item) => string;
   header?: ReactNode;
   /** Rendered when every section is empty: the loading, error or empty state. */
   empty?: ReactNode;
@@ -71,6 +73,7 @@ export function SectionList<Item>({
   sections,
   getKey,
   renderItem,
+  getItemType,
   header,
   empty,
   footer,
@@ -112,7 +115,9 @@ export function SectionList<Item>({
       keyExtractor={(cell) =>
         cell.type === 'item' ? `${cell.section.key}:${getKey(cell.item)}` : cell.section.key
       }
-      getItemType={getCellType}
+      getItemType={(cell) =>
+        cell.type === 'item' && getItemType ? getItemType(cell.item) : getCellType(cell)
+      }
       renderItem={({ item }) => renderCell(item)}
       numColumns={GRID_TRACK_COUNT}
       overrideItemLayout={(layout, cell) => {

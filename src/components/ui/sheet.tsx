@@ -17,7 +17,7 @@ import {
 } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { YStack } from 'tamagui';
+import { XStack, YStack } from 'tamagui';
 import { useStore } from 'zustand';
 
 import { useBackHandler } from '@/hooks/use-back-handler';
@@ -54,6 +54,8 @@ export interface SheetProps {
   onClose: () => void;
   title: string;
   description?: string;
+  /** Rendered before the title, such as a cover. */
+  leading?: ReactNode;
   /** Rendered at `SheetProvider`, so it reads only the contexts above that provider. */
   children: ReactNode;
 }
@@ -67,6 +69,7 @@ function SheetContent({
   onClose,
   title,
   description,
+  leading,
   children,
 }: SheetContentProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -96,12 +99,15 @@ function SheetContent({
           paddingBottom: insets.bottom + (hasFooter ? footerHeight : SHEET_GUTTER),
         }}
       >
-        <YStack gap="xs">
-          <Text variant="section" role="heading">
-            {title}
-          </Text>
-          {description ? <Text color="textMuted">{description}</Text> : null}
-        </YStack>
+        <XStack alignItems="center" gap="md">
+          {leading}
+          <YStack flex={1} gap="xs">
+            <Text variant="section" role="heading">
+              {title}
+            </Text>
+            {description ? <Text color="textMuted">{description}</Text> : null}
+          </YStack>
+        </XStack>
         <FooterStoreContext value={footerStore}>{children}</FooterStoreContext>
       </View>
     </BottomSheetScrollView>

@@ -3,7 +3,6 @@ import { format, parseISO } from 'date-fns';
 import { type ReactElement, useMemo } from 'react';
 import { YStack } from 'tamagui';
 
-import { BriefRow, BriefTile } from '@/components/brief/brief-entry';
 import { CatalogChangeRow } from '@/components/catalog-changes/catalog-change-row';
 import { PosterRail } from '@/components/items/poster-rail';
 import { SyncBanner } from '@/components/offline/sync-banner';
@@ -21,11 +20,12 @@ import type {
 
 import { UnwatchedShowRow } from './unwatched-show-row';
 import { WeekSummary } from './week-summary';
+import { WeeklyRow, WeeklyTile } from './weekly-entry';
 
 type Row = BriefEntry | CatalogChange | UnwatchedShow;
 
 function renderRow(row: Row): ReactElement {
-  if ('itemId' in row) return <BriefRow entry={row} />;
+  if ('itemId' in row) return <WeeklyRow entry={row} />;
   return 'progress' in row ? <UnwatchedShowRow {...row} /> : <CatalogChangeRow change={row} />;
 }
 
@@ -48,7 +48,7 @@ function createSections(brief: WeeklyBrief, today: string): ListSection<Row>[] {
     <PosterRail
       items={pastReleases}
       getKey={({ itemId, date }) => `${itemId} ${date}`}
-      renderItem={(entry) => <BriefTile entry={entry} />}
+      renderItem={(entry) => <WeeklyTile entry={entry} />}
     />
   );
   return [

@@ -9,16 +9,17 @@ import { getBrief, type Brief } from '@/lib/api/generated';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { addCachedEpisodes } from '@/lib/brief/cached-episodes';
 import {
+  countUnloadedEntries,
   createBriefSections,
-  hasMoreEntries,
   type BriefSectionName,
   type BriefSections,
 } from '@/lib/brief/sections';
 import { applyToBrief } from '@/lib/offline/list-overlay';
 import { getCachedItem } from '@/lib/offline/queries';
+import { getMutations } from '@/lib/offline/queue-store';
 
 import { useToday } from '@/hooks/use-clock';
-import { useResourceMutations } from '@/hooks/use-mutation-queue';
+import { useQueueState } from '@/hooks/use-mutation-queue';
 import type { Paging } from '@/hooks/use-next-page-request';
 import { useSession } from '@/hooks/use-session';
 
@@ -27,6 +28,8 @@ const PAGE_SIZE = 50;
 export interface BriefContent {
   sections: BriefSections;
   hasFollows: boolean;
+  isEventLocationMissing: boolean;
+  unloadedLaterCount: number;
   getPaging: (sectionName: BriefSectionName) => Paging;
 }
 
@@ -36,11 +39,11 @@ export interface BriefResult {
   content: BriefContent | undefined;
 }
 
-/** Returns the brief for the current day, with queued follows and unfollows applied. */
+/** Returns the brief for the current day, with queued follows and marks applied. */
 export function useBrief(): BriefResult {
   const { client, queryClient } = useSession();
   const today = useToday();
-  const mutations = useResourceMutations('brief');
+  const mutations = useQueueState(getMutations);
   const query = useInfiniteQuery({
     queryKey: QUERY_KEYS.brief,
     queryFn: async ({ signal, pageParam }) => {
@@ -57,24 +60,29 @@ export function useBrief(): BriefResult {
     if (isFromEarlierDay) void refetch({ cancelRefetch: false });
   }, [isFromEarlierDay, today, refetch]);
 
-  const pages = useMemo(() => applyToBrief(data?.pages ?? [], mutations), [data, mutations]);
-  const sections = useMemo(() => {
-    const extendedPages = pages.map((page) =>
+  const pages = useMemo(() => {
+    const extendedPages = (data?.pages ?? []).map((page) =>
       addCachedEpisodes(page, today, (id) => getCachedItem(queryClient, id)?.episodes ?? []),
     );
-    return createBriefSections(extendedPages, today);
-  }, [pages, today, queryClient]);
+    return applyToBrief(extendedPages, mutations);
+  }, [data, mutations, today, queryClient]);
+  const sections = useMemo(() => createBriefSections(pages, today), [pages, today]);
 
   const { isFetching, isFetchingNextPage, isFetchNextPageError, isPaused, fetchNextPage } = query;
   const getPaging = (sectionName: BriefSectionName): Paging => ({
-    hasNextPage: hasMoreEntries(pages, sectionName),
+    hasNextPage: countUnloadedEntries(pages, sectionName) > 0,
     isFetching,
     isFetchingNextPage,
     isFetchNextPageError,
     isPaused,
     fetchNextPage,
   });
-  const hasFollows = pages.some((page) => page.followCount > 0);
-
-  return { query, content: data && { sections, hasFollows, getPaging } };
+  const content = {
+    sections,
+    hasFollows: pages.some((page) => page.followCount > 0),
+    isEventLocationMissing: pages.some((page) => page.isEventLocationMissing),
+    unloadedLaterCount: countUnloadedEntries(pages, 'laterReleases'),
+    getPaging,
+  };
+  return { query, content: data && content };
 }

@@ -78,6 +78,7 @@ export const FRIENDSHIP_QUERY_KEYS: QueryKey[] = [
 /** The queries that name the members of the user's viewing groups. */
 export const CO_VIEWER_QUERY_KEYS: QueryKey[] = [
   QUERY_KEYS.alerts,
+  QUERY_KEYS.brief,
   QUERY_KEYS.groups,
   QUERY_KEYS.item,
   QUERY_KEYS.myList,

@@ -1,4 +1,4 @@
-import type { Brief, BriefEntry } from '@/lib/api/generated';
+import type { Brief, BriefEntry, BriefRelease } from '@/lib/api/generated';
 import { RECENT_DAY_COUNT, UPCOMING_DAY_COUNT } from '@/lib/api/generated/constants.gen';
 import { countDaysUntil } from '@/lib/format/dates';
 import type { ReleaseDate } from '@/lib/format/releases';
@@ -6,7 +6,7 @@ import type { ReleaseDate } from '@/lib/format/releases';
 export const BRIEF_SECTION_NAMES = ['recentReleases', 'upcomingReleases', 'laterReleases'] as const;
 
 export type BriefSectionName = (typeof BRIEF_SECTION_NAMES)[number];
-export type BriefSections = Record<BriefSectionName, BriefEntry[]>;
+export type BriefSections = Record<BriefSectionName, BriefRelease[]>;
 
 /** Returns the section that lists a release on `today`, or null once it is too old for any. */
 export function getSectionName(
@@ -56,9 +56,12 @@ export function createBriefSections(pages: readonly Brief[], today: string): Bri
   };
 }
 
-/** Returns true if the page after `pages` has entries for `sectionName`. */
-export function hasMoreEntries(pages: readonly Brief[], sectionName: BriefSectionName): boolean {
+/** Returns the number of entries of `sectionName` on the pages after `pages`. */
+export function countUnloadedEntries(
+  pages: readonly Brief[],
+  sectionName: BriefSectionName,
+): number {
   const lastPage = pages.at(-1);
-  if (!lastPage || lastPage.nextOffset === null) return false;
-  return lastPage.nextOffset < lastPage.totalCounts[sectionName];
+  if (!lastPage || lastPage.nextOffset === null) return 0;
+  return Math.max(0, lastPage.totalCounts[sectionName] - lastPage.nextOffset);
 }

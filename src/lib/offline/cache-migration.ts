@@ -1,5 +1,7 @@
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
+import { EMPTY_RELEASE_FACTS } from '@/lib/brief/releases';
+
 /** Names the shapes of the stored responses. A cache that cannot be migrated to it is discarded. */
 export const CACHE_VERSION = '2';
 const PREVIOUS_CACHE_VERSION = '1.0.0';
@@ -14,6 +16,14 @@ interface SchemaUpgrade {
 }
 
 const SCHEMA_UPGRADES: Record<string, SchemaUpgrade> = {
+  Brief: {
+    keys: ['recentReleases', 'followCount'],
+    getDefaults: () => ({ isEventLocationMissing: false }),
+  },
+  BriefRelease: {
+    keys: ['itemId', 'coverUrl', 'episodeCount'],
+    getDefaults: () => EMPTY_RELEASE_FACTS,
+  },
   Friend: {
     keys: ['outgoingSettings'],
     getDefaults: () => ({ isHouseholdMember: false }),

@@ -13,6 +13,7 @@ import type {
 import { CATEGORIES } from '@/lib/format/categories';
 import { isRegularEpisode, matchesListEntry, type LocalTime } from '@/lib/progress/episodes';
 
+import { applyMarksToBrief } from './brief-overlay';
 import { applyToItem, getEpisodeMarks, getFollowState } from './item-overlay';
 import { applyMutations, type Mutation } from './mutations';
 import { getCachedListPages } from './queries';
@@ -26,9 +27,11 @@ function removeSupersededFollows(mutations: Mutation[]): Mutation[] {
   );
 }
 
-/** Adds entries to, and removes them from, the brief's `pages`. */
+/** Adds, removes and marks the entries of the brief's `pages`. */
 export function applyToBrief(pages: Brief[], mutations: Mutation[]): Brief[] {
-  return applyMutations('brief', pages, removeSupersededFollows(mutations));
+  return applyMutations('brief', pages, removeSupersededFollows(mutations)).map((page) =>
+    applyMarksToBrief(page, mutations),
+  );
 }
 
 /** Adds rows to, and removes them from, the `pages` of `category`. `applyToListEntry` updates a row. */

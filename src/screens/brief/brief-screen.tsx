@@ -6,6 +6,7 @@ import { NotificationsBanner } from '@/components/alerts/notifications-banner';
 import { WatchPromptCard } from '@/components/alerts/watch-prompt-card';
 import { BriefBody } from '@/components/brief/brief-body';
 import { BriefHeader } from '@/components/brief/brief-header';
+import { LocationRequest } from '@/components/brief/location-request';
 import { BriefCountdown } from '@/components/countdown/brief-countdown';
 import { SyncBanner } from '@/components/offline/sync-banner';
 import { SearchField } from '@/components/search/search-field';
@@ -61,6 +62,7 @@ export function BriefScreen({
             <BriefCountdown />
             <WatchPromptCard />
             <ReadingInvitationsBanner />
+            {brief.content?.isEventLocationMissing && <LocationRequest />}
           </BriefBody>
         </View>
         {search.isOpen && <SearchOverlay text={search.text} onChangeText={search.setText} />}

@@ -8,7 +8,6 @@ import { createPerson } from '../../../test/support/factories/social';
 import {
   enterText,
   findButton,
-  findHeading,
   pressButton,
   pressControl,
 } from '../../../test/support/interactions';
@@ -169,7 +168,7 @@ describe('Who Watches?', () => {
     app.api.setResponses(createHouseholdResponses(createHousehold([ALEX])));
     await act(() => getSession(app).queryClient.invalidateQueries());
 
-    expect(await findHeading('Oak Lane')).toBeOnTheScreen();
+    expect(await screen.findByRole('tab', { name: 'Oak Lane', selected: true })).toBeOnTheScreen();
   });
 
   it('unassigns an item from its group’s screen', async () => {
@@ -225,5 +224,5 @@ it('opens from a family alert about several items', async () => {
 
   await act(() => app.services.pushGateway.fireAction('open', createAlert('family', null, 0)));
 
-  expect(await findHeading('Oak Lane')).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', { name: 'Oak Lane', selected: true })).toBeOnTheScreen();
 });

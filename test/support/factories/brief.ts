@@ -1,11 +1,12 @@
 import type {
   Brief,
-  BriefEntry,
+  BriefRelease,
   ItemSummary,
   Release,
   WeeklyBrief,
   WidgetSchedule,
 } from '@/lib/api/generated';
+import { EMPTY_RELEASE_FACTS } from '@/lib/brief/releases';
 
 import { getLocalDate } from '../start-time';
 
@@ -28,8 +29,8 @@ export function createRelease(date: string | null, fields: Partial<Release> = {}
 export function createBriefEntry(
   title: string,
   date: string | null,
-  fields: Partial<BriefEntry> = {},
-): BriefEntry {
+  fields: Partial<BriefRelease> = {},
+): BriefRelease {
   return {
     itemId: title,
     category: 'book',
@@ -37,6 +38,7 @@ export function createBriefEntry(
     subtitle: null,
     coverUrl: null,
     backdropUrl: null,
+    ...EMPTY_RELEASE_FACTS,
     ...createRelease(date),
     ...fields,
   };
@@ -47,6 +49,7 @@ export function createBriefPage(today: string, fields: Partial<Brief>): Brief {
   return {
     today,
     followCount: 1,
+    isEventLocationMissing: false,
     recentReleases,
     upcomingReleases,
     laterReleases,
@@ -61,7 +64,7 @@ export function createBriefPage(today: string, fields: Partial<Brief>): Brief {
 }
 
 /** Returns the entry of `item`'s next release, or of its latest one. */
-export function createItemEntry(item: ItemSummary): BriefEntry {
+export function createItemEntry(item: ItemSummary): BriefRelease {
   const release = item.nextRelease ?? item.latestRelease;
   return createBriefEntry(item.title, null, {
     itemId: item.id,

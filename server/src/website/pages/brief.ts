@@ -8,10 +8,10 @@ import { getBrief } from '../../modules/lists/brief/queries.js';
 import type { PageInput, PageView } from '../page.js';
 import { createPath } from '../paths.js';
 import { createItemArtwork } from '../views/artwork.js';
+import { createBriefRow, createUpcomingRows } from '../views/brief.js';
 import { joinFacts } from '../views/dates.js';
 import { createPaging, offsetQuerySchema, PAGE_SIZE } from '../views/paging.js';
 import { formatNames } from '../views/people.js';
-import { createReleaseRow } from '../views/rows.js';
 import { listPopularSections } from './search.js';
 
 const OVERVIEW_SECTION_SIZE = 24;
@@ -65,9 +65,16 @@ export async function showBrief(input: PageInput): Promise<PageView> {
         label: `See all ${totalCount}`,
         href: createPath('/', { section: name }),
       },
-      rows: brief[name].map((entry) =>
-        createReleaseRow({ ...entry, id: entry.itemId }, entry, viewer),
-      ),
+      rows:
+        name === 'upcomingReleases'
+          ? createUpcomingRows(brief[name], viewer)
+          : brief[name].map((entry) =>
+              createBriefRow(
+                entry,
+                viewer,
+                name === 'recentReleases' && entry.date === brief.today,
+              ),
+            ),
     };
   });
   const releaseSections = sections.filter(({ rows }) => rows.length > 0);
@@ -76,6 +83,7 @@ export async function showBrief(input: PageInput): Promise<PageView> {
     title: 'My Brief',
     data: {
       date: formatDate(brief.today, 'long', viewer.region),
+      isEventLocationMissing: brief.isEventLocationMissing,
       hasFollows: brief.followCount > 0,
       watchPrompt: watchPrompt && createWatchPromptCard(watchPrompt),
       hasReleases: releaseSections.length > 0,

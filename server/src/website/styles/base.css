@@ -1,4 +1,5 @@
-:root {
+:root,
+.backdrop-card {
   color-scheme: dark;
   --background: #06151e;
   --surface: #0d222e;

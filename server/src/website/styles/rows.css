@@ -121,6 +121,7 @@
   color: var(--accent);
 }
 .shelf-cover {
+  position: relative;
   display: flex;
   align-items: end;
   margin-bottom: 6px;

@@ -1,12 +1,13 @@
 import {
   setFollow,
   type Brief,
-  type BriefEntry,
+  type BriefRelease,
   type ItemSummary,
   type MyListEntry,
   type Progress,
 } from '@/lib/api/generated';
 import { QUERY_KEYS, RELEASE_QUERY_KEYS } from '@/lib/api/query-keys';
+import { EMPTY_RELEASE_FACTS } from '@/lib/brief/releases';
 import { BRIEF_SECTION_NAMES, getSectionName, type BriefSectionName } from '@/lib/brief/sections';
 import { getListGroup } from '@/lib/progress/schedule';
 
@@ -32,7 +33,7 @@ export interface FollowMutation extends MutationTarget {
   isFollowed: boolean;
 }
 
-const EMPTY_PROGRESS: Progress = {
+export const EMPTY_PROGRESS: Progress = {
   airedCount: 0,
   watchedCount: 0,
   nextEpisode: null,
@@ -124,10 +125,10 @@ function updateList(
 }
 
 function insertByDate(
-  entries: BriefEntry[],
-  entry: BriefEntry,
+  entries: BriefRelease[],
+  entry: BriefRelease,
   section: BriefSectionName,
-): BriefEntry[] {
+): BriefRelease[] {
   const { date } = entry;
   const index = entries.findIndex((other) => {
     if (date === null || other.date === null) return other.date === null;
@@ -144,7 +145,16 @@ function addBriefItem(brief: Brief, item: ItemSummary): Brief {
   for (const release of [item.latestRelease, item.nextRelease]) {
     const section = release && getSectionName(release, brief.today);
     if (!release || !section) continue;
-    const entry = { ...release, itemId, category, title, subtitle, coverUrl, backdropUrl };
+    const entry = {
+      ...EMPTY_RELEASE_FACTS,
+      ...release,
+      itemId,
+      category,
+      title,
+      subtitle,
+      coverUrl,
+      backdropUrl,
+    };
     result[section] = insertByDate(brief[section], entry, section);
   }
   return result;

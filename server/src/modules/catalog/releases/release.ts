@@ -6,7 +6,7 @@ import type { Release } from './schemas.js';
 
 const UNDATED_SORT_KEY = '9999';
 /** An episode's local day is within this many days of the broadcaster's `airDate`. */
-const MAX_AIR_DATE_SHIFT_DAYS = 2;
+export const MAX_AIR_DATE_SHIFT_DAYS = 2;
 
 /** Both ends are included. */
 export interface DateRange {

@@ -2,13 +2,17 @@ import type { Database } from '../../../database/database.js';
 import { getNextOffset, type PageQuery } from '../../../http/schemas.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { countFollows } from '../../accounts/users/queries.js';
+import { getEventSummariesByItemId } from '../../catalog/events/queries.js';
 import { listScheduledItems } from '../../catalog/releases/queries.js';
 import { createOpenRange, getRecentStartDate } from '../../catalog/releases/release.js';
 import type { ScheduledItem } from '../../catalog/releases/schedule.js';
 import type { Release } from '../../catalog/releases/schemas.js';
+import { getCoViewersByItemId } from '../../social/viewing-groups/queries.js';
+import { isEventLocationMissing } from '../../tracking/follows/creator-events.js';
 import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import type { ItemLabel } from '../../tracking/items/schemas.js';
-import type { Brief, BriefEntry } from './schemas.js';
+import { selectReleaseMarks } from './brief-sql.js';
+import type { Brief, BriefEntry, BriefRelease } from './schemas.js';
 import { createBriefSections, type SectionRow } from './sections.js';
 
 export function createBriefEntry(item: ItemLabel, release: Release): BriefEntry {
@@ -30,20 +34,49 @@ async function listBriefItems(database: Database, viewer: Viewer): Promise<Sched
   );
 }
 
+async function getReleasesByRow(
+  database: Database,
+  viewer: Viewer,
+  rows: SectionRow[],
+): Promise<Map<SectionRow, BriefRelease>> {
+  const itemIds = [...new Set(rows.map(({ item }) => item.id))];
+  const eventIds = rows.flatMap(({ item }) => (item.category === 'event' ? item.id : []));
+  const [marksByIndex, coViewersByItemId, eventsByItemId] = await Promise.all([
+    selectReleaseMarks(database, viewer, rows),
+    getCoViewersByItemId(database, viewer.userId, itemIds),
+    getEventSummariesByItemId(database, eventIds, viewer.now),
+  ]);
+  const releasesByRow = new Map<SectionRow, BriefRelease>();
+  for (const [index, row] of rows.entries()) {
+    const marks = marksByIndex[index];
+    if (!marks) continue;
+    releasesByRow.set(row, {
+      ...createBriefEntry(row.item, row.release),
+      ...marks,
+      event: eventsByItemId.get(row.item.id) ?? null,
+      coViewers: coViewersByItemId[row.item.id] ?? [],
+    });
+  }
+  return releasesByRow;
+}
+
 export async function getBrief(
   database: Database,
   viewer: Viewer,
   page: PageQuery,
 ): Promise<Brief> {
-  const [items, followCount] = await Promise.all([
+  const [items, followCount, isLocationMissing] = await Promise.all([
     listBriefItems(database, viewer),
     countFollows(database, viewer.userId),
+    isEventLocationMissing(database, viewer),
   ]);
   const sections = createBriefSections(items, viewer.today);
-  const createPageEntries = (rows: SectionRow[]): BriefEntry[] =>
-    rows
-      .slice(page.offset, page.offset + page.limit)
-      .map(({ item, release }) => createBriefEntry(item, release));
+  const getPageRows = (rows: SectionRow[]): SectionRow[] =>
+    rows.slice(page.offset, page.offset + page.limit);
+  const pageRows = Object.values(sections).flatMap(getPageRows);
+  const releasesByRow = await getReleasesByRow(database, viewer, pageRows);
+  const createPageEntries = (rows: SectionRow[]): BriefRelease[] =>
+    getPageRows(rows).flatMap((row) => releasesByRow.get(row) ?? []);
 
   const totalCounts = {
     recentReleases: sections.recentReleases.length,
@@ -53,6 +86,7 @@ export async function getBrief(
   return {
     today: viewer.today,
     followCount,
+    isEventLocationMissing: isLocationMissing,
     recentReleases: createPageEntries(sections.recentReleases),
     upcomingReleases: createPageEntries(sections.upcomingReleases),
     laterReleases: createPageEntries(sections.laterReleases),

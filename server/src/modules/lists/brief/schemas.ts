@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
 import { dateSchema, idSchema, nextOffsetSchema } from '../../../http/schemas.js';
+import { personSchema } from '../../accounts/users/schemas.js';
 import { itemLabelSchema } from '../../tracking/items/schemas.js';
+import { eventSummarySchema } from '../../catalog/events/schemas.js';
 import { releaseSchema } from '../../catalog/releases/schemas.js';
 
 export const briefEntrySchema = z
@@ -9,13 +11,29 @@ export const briefEntrySchema = z
   .meta({ id: 'BriefEntry' });
 export type BriefEntry = z.output<typeof briefEntrySchema>;
 
+const briefReleaseSchema = z
+  .object({
+    ...briefEntrySchema.shape,
+    episodes: z
+      .array(z.object({ id: idSchema, season: z.int(), number: z.int(), isDone: z.boolean() }))
+      .meta({ description: 'The regular episodes of a dated release, in order.' }),
+    isFinished: z.boolean().meta({ description: 'Whether the item is marked; false for a show.' }),
+    coViewers: z.array(personSchema),
+    event: eventSummarySchema.nullable(),
+  })
+  .meta({ id: 'BriefRelease' });
+export type BriefRelease = z.output<typeof briefReleaseSchema>;
+
 export const briefSchema = z
   .object({
     today: dateSchema,
     followCount: z.int(),
-    recentReleases: z.array(briefEntrySchema),
-    upcomingReleases: z.array(briefEntrySchema),
-    laterReleases: z.array(briefEntrySchema),
+    isEventLocationMissing: z.boolean().meta({
+      description: 'A followed creator has coming events, and the user has no event location.',
+    }),
+    recentReleases: z.array(briefReleaseSchema),
+    upcomingReleases: z.array(briefReleaseSchema),
+    laterReleases: z.array(briefReleaseSchema),
     totalCounts: z.object({
       recentReleases: z.int(),
       upcomingReleases: z.int(),
