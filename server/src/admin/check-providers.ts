@@ -13,13 +13,13 @@ const OPTIONS: ProviderRequestOptions = { priority: 'interactive' };
 /** Names that each catalog is certain to have. */
 const QUERIES_BY_PROVIDER: Record<string, string> = {
   tvmaze: 'Slow Horses',
+  tmdb: '007',
   openlibrary: 'Brandon Sanderson',
   googlebooks: 'The Masque of the Red Death',
   musicbrainz: 'Radiohead',
   igdb: 'Grand Theft Auto VI',
   ticketmaster: 'Radiohead',
 };
-const DEFAULT_QUERY = 'Dune';
 
 function formatName(entry: ProviderEntry): string {
   return JSON.stringify(entry.targetType === 'item' ? entry.title : entry.name);
@@ -65,7 +65,7 @@ export const checkProvidersCommand = defineCommand({
   async run([query], environment) {
     const failedNames: string[] = [];
     const report = await describeProviders(environment, async (provider) => {
-      const providerQuery = query ?? QUERIES_BY_PROVIDER[provider.name] ?? DEFAULT_QUERY;
+      const providerQuery = query ?? QUERIES_BY_PROVIDER[provider.name] ?? provider.name;
       const lines: string[] = [];
       try {
         for await (const line of checkProvider(provider, providerQuery)) lines.push(line);

@@ -13,7 +13,7 @@ export interface AlertTiming {
 
 /** What a kind needs to check its alert again, or to act on an answer. */
 export interface AlertDetails {
-  release?: { date: string; description: string };
+  release?: { date: string; description: string; isUnconfirmed?: boolean };
   /** Set if the alert says that `release` is not out on its date. Only an email delivers it. */
   isCorrection?: true;
   /** The modes in which a show sends the alert. Without it, every mode does. */

@@ -11,6 +11,7 @@ export interface MailedRelease {
   item: Pick<Item, 'id' | 'category' | 'title' | 'coverUrl'>;
   date: string;
   description: string;
+  isUnconfirmed?: boolean;
 }
 
 export interface MailedNotice {

@@ -63,13 +63,14 @@ export async function createReleaseMails(
   });
 }
 
-function getHeading(releases: MailedRelease[], today: string): string {
+function describePeriod(releases: MailedRelease[], today: string): string {
   const todayCount = releases.filter(({ date }) => date >= today).length;
-  if (todayCount === releases.length) return 'Out today';
-  return todayCount > 0 ? 'Out now' : 'Out yesterday';
+  if (todayCount === releases.length) return 'today';
+  return todayCount > 0 ? 'now' : 'yesterday';
 }
 
 function createReleaseSection(
+  status: 'Out' | 'Expected',
   queuedReleases: MailedRelease[],
   today: string,
   publicUrl: string,
@@ -84,11 +85,11 @@ function createReleaseSection(
   const rows = releases.map(({ item, date, description }) => {
     const text =
       date === yesterday
-        ? { detail: `Out yesterday: ${description}` }
-        : { badge: 'Today', detail: description };
+        ? { detail: `${status} yesterday: ${description}` }
+        : { badge: status === 'Out' ? 'Today' : 'Expected today', detail: description };
     return createItemRow(item, publicUrl, text);
   });
-  return { heading: getHeading(releases, today), rows };
+  return { heading: `${status} ${describePeriod(releases, today)}`, rows };
 }
 
 /** A correction names the new date, so it replaces the delay of its item. */
@@ -116,8 +117,11 @@ export function createReleaseMailContent(
   { now, today }: Pick<Viewer, 'now' | 'today'>,
   publicUrl: string,
 ): MailContent | null {
+  const confirmedReleases = releases.filter(({ isUnconfirmed }) => !isUnconfirmed);
+  const unconfirmedReleases = releases.filter(({ isUnconfirmed }) => isUnconfirmed);
   const sections = [
-    createReleaseSection(releases, today, publicUrl),
+    createReleaseSection('Out', confirmedReleases, today, publicUrl),
+    createReleaseSection('Expected', unconfirmedReleases, today, publicUrl),
     ...createNoticeSections(notices, now, publicUrl),
   ].filter(({ rows }) => rows.length > 0);
   const [firstSection] = sections;

@@ -6,6 +6,7 @@ import type { Alert } from '../../../lib/alert.js';
 import { getOrInsertComputed, groupBy } from '../../../lib/collections.js';
 import { addDays, getLocalDateTime, getZonedInstant } from '../../../lib/time.js';
 import { getSaleStartsByItemId } from '../../catalog/events/queries.js';
+import { getUnconfirmedItemIds } from '../../catalog/refresh/queries.js';
 import { getCalendarEntriesByItemId } from '../../catalog/releases/queries.js';
 import { getAirDateRange, type DateRange } from '../../catalog/releases/release.js';
 import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
@@ -71,6 +72,8 @@ async function listLocaleAlerts(
   const itemIds = getItemIds(unmutedItems);
   const entriesByItemId = await getCalendarEntriesByItemId(database, itemIds, users[0], range);
   const salesByItemId = await getSaleStartsByItemId(database, itemIds, window.startsAt);
+  const datedIds = itemIds.filter((itemId) => entriesByItemId.get(itemId)?.length);
+  const unconfirmedIds = await getUnconfirmedItemIds(database, datedIds, window.startsAt);
   const userEpisodes = unmutedItems.flatMap(({ userId, itemId }) =>
     (entriesByItemId.get(itemId) ?? []).flatMap(({ episodes }) =>
       episodes.map(({ id }) => ({ userId, itemId, episodeId: id })),
@@ -88,6 +91,7 @@ async function listLocaleAlerts(
         followedAt: unmutedFollowedAt,
         alertMode,
         calendarEntries: entriesByItemId.get(itemId) ?? [],
+        isUnconfirmed: unconfirmedIds.has(itemId),
         finaleIds,
         watchedEpisodeIds,
         ticketSales: salesByItemId.get(itemId) ?? [],

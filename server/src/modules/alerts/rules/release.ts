@@ -29,7 +29,7 @@ export function hasNextDayAlert({ category }: { category: Category }): boolean {
 /** Returns the alert for the release day, then a fallback unless the next day has its own alert. */
 function createReleaseAlerts(
   { user, getInstant }: PlanInput,
-  { alertMode, calendarEntries, finaleIds }: AlertedItem,
+  { alertMode, calendarEntries, finaleIds, isUnconfirmed }: AlertedItem,
   entry: CalendarEntry,
 ): Alert[] {
   const { item, date, providerDate } = entry;
@@ -41,17 +41,19 @@ function createReleaseAlerts(
   const createAlert = (localDate: string, prefix: string): Alert => ({
     title: item.title,
     body: `${prefix}: ${description}`,
-    details: { release: { date, description }, alertModes },
+    details: { release: { date, description, isUnconfirmed }, alertModes },
     ...createAlertIdentity(user.id, 'release', item.id, providerDate),
     ...getAlertTiming(user, 'release', localDate, getInstant),
   });
 
-  if (!hasNextDayAlert(item)) return [createAlert(date, 'Today')];
+  if (!hasNextDayAlert(item))
+    return [createAlert(date, isUnconfirmed ? 'Expected today' : 'Today')];
 
   const nextDate = addDays(date, 1);
   const hasNextDayRelease = calendarEntries.some((other) => other.date === nextDate);
-  const alert = createAlert(date, 'Out today');
-  return hasNextDayRelease ? [alert] : [alert, createAlert(nextDate, 'Out yesterday')];
+  const status = isUnconfirmed ? 'Expected' : 'Out';
+  const alert = createAlert(date, `${status} today`);
+  return hasNextDayRelease ? [alert] : [alert, createAlert(nextDate, `${status} yesterday`)];
 }
 
 export function planReleaseAlerts(input: PlanInput): Alert[] {

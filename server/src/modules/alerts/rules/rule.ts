@@ -19,6 +19,8 @@ export interface AlertedItem {
   followedAt: number;
   alertMode: AlertMode;
   calendarEntries: CalendarEntry[];
+  /** See `getUnconfirmedItemIds`. */
+  isUnconfirmed: boolean;
   /** The last episode of each season. */
   finaleIds: Set<string>;
   watchedEpisodeIds: Set<string>;
