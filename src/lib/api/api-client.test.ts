@@ -6,6 +6,7 @@ import { createApiClient } from './api-client';
 import { isTransientError } from './api-error';
 import { getErrorMessage } from './error-messages';
 import { blockUser, getCurrentUser, leaveHousehold, unblockUser } from './generated';
+import { createIdempotentAdapter } from './idempotency';
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
@@ -78,7 +79,10 @@ describe('the idempotency key of a repeated write', () => {
       if (keys.length === 1) throw new AxiosError('lost response', AxiosError.ERR_NETWORK, config);
       return { status: 204, headers: {}, config };
     };
-    const client = createApiClient({ serverUrl: 'https://morrow.test', httpAdapter });
+    const client = createApiClient({
+      serverUrl: 'https://morrow.test',
+      httpAdapter: createIdempotentAdapter(httpAdapter),
+    });
     for (const operation of operations) {
       await operation({ client, path: { id: 'priya' }, throwOnError: false });
     }

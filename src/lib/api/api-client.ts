@@ -4,7 +4,6 @@ import type { AppServices } from '@/services/app-services';
 
 import { ApiError, createApiError, isSessionError } from './api-error';
 import { type Client, createClient } from './generated/client';
-import { addIdempotencyKeys } from './idempotency';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
@@ -35,7 +34,6 @@ export function createApiClient(
     timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
   });
-  addIdempotencyKeys(axios);
   axios.interceptors.response.use(rejectHtmlResponse, (error: unknown) => {
     if (isCancel(error) || !isAxiosError(error)) throw error;
     const apiError = createApiError(error);

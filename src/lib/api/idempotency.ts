@@ -1,12 +1,16 @@
-import { isAxiosError, type AxiosInstance, type InternalAxiosRequestConfig } from 'axios';
+import { isAxiosError, type AxiosAdapter } from 'axios';
 import { randomUUID } from 'expo-crypto';
 
 import { createApiError, isOutcomeUnknown } from './api-error';
 
-const HEADER_NAME = 'Idempotency-Key';
+interface Write {
+  fingerprint: string;
+  key: string;
+  isAnswered: boolean;
+}
 
 /** Returns the first segment of the API path, such as `friends`. */
-function getResourceName({ url = '' }: InternalAxiosRequestConfig): string {
+function getResourceName(url = ''): string {
   return url.match(/\/api\/v1\/([\w-]+)/)?.[1] ?? '';
 }
 
@@ -15,36 +19,26 @@ function getResourceName({ url = '' }: InternalAxiosRequestConfig): string {
  * server gives it the first one's answer. Any other write to that resource ends the repetition,
  * because it may have reversed the first.
  */
-export function addIdempotencyKeys(axios: AxiosInstance): void {
-  const unansweredWrites = new Map<string, { fingerprint: string; key: string }>();
+export function createIdempotentAdapter(adapter: AxiosAdapter): AxiosAdapter {
+  const lastWritesByResource = new Map<string, Write>();
 
-  function recordAnswer(config: InternalAxiosRequestConfig): void {
-    const resourceName = getResourceName(config);
-    if (unansweredWrites.get(resourceName)?.key === config.headers.get(HEADER_NAME)) {
-      unansweredWrites.delete(resourceName);
-    }
-  }
+  return async (config) => {
+    if (config.method === 'get') return adapter(config);
 
-  axios.interceptors.request.use((config) => {
-    if (config.method === 'get') return config;
-    const resourceName = getResourceName(config);
+    const resourceName = getResourceName(config.url);
     const fingerprint = JSON.stringify([config.method, config.url, config.data]);
-    const lastWrite = unansweredWrites.get(resourceName);
-    const key = lastWrite?.fingerprint === fingerprint ? lastWrite.key : randomUUID();
-    unansweredWrites.set(resourceName, { fingerprint, key });
-    config.headers.set(HEADER_NAME, key);
-    return config;
-  });
-  axios.interceptors.response.use(
-    (response) => {
-      recordAnswer(response.config);
+    const lastWrite = lastWritesByResource.get(resourceName);
+    const isRetry = lastWrite?.fingerprint === fingerprint && !lastWrite.isAnswered;
+    const write = isRetry ? lastWrite : { fingerprint, key: randomUUID(), isAnswered: false };
+    lastWritesByResource.set(resourceName, write);
+    config.headers.set('Idempotency-Key', write.key);
+    try {
+      const response = await adapter(config);
+      write.isAnswered = true;
       return response;
-    },
-    (error: unknown) => {
-      if (isAxiosError(error) && error.config && !isOutcomeUnknown(createApiError(error))) {
-        recordAnswer(error.config);
-      }
+    } catch (error) {
+      write.isAnswered ||= isAxiosError(error) && !isOutcomeUnknown(createApiError(error));
       throw error;
-    },
-  );
+    }
+  };
 }

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 
 import { createPushActionListener } from '@/lib/alerts/push-actions';
 import { type ApiClient, createApiClient } from '@/lib/api/api-client';
+import { createIdempotentAdapter } from '@/lib/api/idempotency';
 import { createSessionManager, type SessionManager } from '@/lib/session/session-manager';
 import { clearWidgetsWhenSignedOut } from '@/lib/widgets/signed-out-widgets';
 import type { AppServices } from '@/services/app-services';
@@ -29,7 +30,8 @@ export function createAppRuntime(services: AppServices): AppRuntime {
     return () => subscription.remove();
   });
 
-  const publicClient = createApiClient(services);
+  const httpAdapter = createIdempotentAdapter(services.httpAdapter);
+  const publicClient = createApiClient({ ...services, httpAdapter });
   const sessionManager = createSessionManager(services, publicClient);
   const linkInbox = createLinkInbox(services, sessionManager);
   const unsubscribeFromActions = services.pushGateway.onAction(

@@ -2,6 +2,7 @@ import { persistQueryClient } from '@tanstack/react-query-persist-client';
 
 import { createAlertSync } from '@/lib/alerts/alert-sync';
 import { createApiClient } from '@/lib/api/api-client';
+import { createIdempotentAdapter } from '@/lib/api/idempotency';
 import type { ApiError } from '@/lib/api/api-error';
 import type { CurrentUser } from '@/lib/api/generated';
 import { createCalendarSync } from '@/lib/calendar/calendar-sync';
@@ -43,7 +44,10 @@ export async function openSession(
   const context: SessionContext = {
     services,
     userId,
-    client: createApiClient(services, { sessionToken, onUnauthenticated }),
+    client: createApiClient(
+      { ...services, httpAdapter: createIdempotentAdapter(services.httpAdapter) },
+      { sessionToken, onUnauthenticated },
+    ),
     queryClient: createQueryClient(services.errorReporter),
     cachePersister: createCachePersister(storage, services.errorReporter),
     storage,
