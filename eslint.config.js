@@ -32,6 +32,11 @@ const flashList = {
   importNames: ['FlashList', 'AnimatedFlashList'],
   message: 'It throws when its data shrinks. Use VirtualList from @/components/ui/virtual-list.',
 };
+const localDateFunctions = {
+  name: 'date-fns',
+  importNames: ['endOfDay', 'isToday', 'isTomorrow', 'isYesterday', 'lightFormat', 'startOfDay'],
+  message: 'After travel, Date keeps the old time zone on Hermes. Use @/lib/time-zone.',
+};
 
 // Node and Chromium implement these, so no test fails on them.
 const hermesMessage = 'Hermes does not implement it.';
@@ -78,7 +83,10 @@ module.exports = defineConfig(
         'error',
         { name: '__DEV__', message: 'The dev entry hands in what differs.' },
       ],
-      'no-restricted-imports': ['error', { paths: [flashList], patterns: [phosphorModules] }],
+      'no-restricted-imports': [
+        'error',
+        { paths: [flashList, localDateFunctions], patterns: [phosphorModules] },
+      ],
       'no-restricted-properties': ['error', ...missingHermesApis],
     },
   },

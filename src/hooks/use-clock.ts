@@ -1,7 +1,8 @@
-import { addDays, lightFormat, startOfDay, type Day } from 'date-fns';
+import type { Day } from 'date-fns';
 import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
 import { createDateContext, type DateContext } from '@/lib/format/dates';
+import { getDeviceDateTime, getNextMidnight } from '@/lib/time-zone';
 import type { Clock } from '@/services/clock';
 
 import { useCalendars, useLocales } from 'expo-localization';
@@ -38,10 +39,6 @@ function subscribeToTicks(
   };
 }
 
-function getNextMidnight(now: number): number {
-  return startOfDay(addDays(now, 1)).getTime();
-}
-
 /** Returns the device's calendar date as `YYYY-MM-DD`. It advances at midnight and on foreground. */
 export function useToday(): string {
   const { clock } = useServices();
@@ -49,7 +46,7 @@ export function useToday(): string {
     (listener: () => void) => subscribeToTicks(clock, getNextMidnight, listener),
     [clock],
   );
-  return useSyncExternalStore(subscribe, () => lightFormat(clock.getNow(), 'yyyy-MM-dd'));
+  return useSyncExternalStore(subscribe, () => getDeviceDateTime(clock.getNow()).date);
 }
 
 /** Returns epoch milliseconds, refreshed every `intervalMs` and on foreground. */

@@ -6,6 +6,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 
 import { AlertKindRow } from './alert-kind-row';
 import { AlertTimeRow } from './alert-time-row';
+import { ExactAlarmRow } from './exact-alarm-row';
 import { ReleaseEmailRow } from './release-email-row';
 
 export function AlertsSection(): ReactElement {
@@ -15,6 +16,7 @@ export function AlertsSection(): ReactElement {
       <NotificationsBanner marginBottom="sm" />
       <RowGroup>
         <AlertTimeRow />
+        <ExactAlarmRow />
         <AlertKindRow kind="release" label="Release day" />
         <ReleaseEmailRow />
         <AlertKindRow

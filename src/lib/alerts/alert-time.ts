@@ -1,37 +1,9 @@
-import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Alert } from '@/lib/api/generated';
+import { getOffsetMs, getZonedInstant } from '@/lib/time-zone';
 
 type LocalSchedule = Pick<Alert, 'localDate' | 'localHour' | 'timeZone'>;
-
-// Hermes has neither Temporal nor the `longOffset` format that the time zone libraries rely on.
-function getOffsetMs(instant: number, timeZone: string): number {
-  const parts = new Intl.DateTimeFormat('en-GB', {
-    timeZone,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-  }).formatToParts(instant);
-  const { year, month, day, hour, minute } = Object.fromEntries(
-    parts.map(({ type, value }) => [type, value]),
-  );
-  const wallClockTime = Date.parse(`${year}-${month}-${day}T${hour}:${minute}:00Z`);
-  return wallClockTime - (instant - (instant % millisecondsInMinute));
-}
-
-/** As on the server, a skipped hour becomes the next one and a repeated hour is its first occurrence. */
-function getZonedInstant(date: string, hour: number, timeZone: string): number {
-  const wallClockTime = Date.parse(date) + hour * millisecondsInHour;
-  const earlierOffsetMs = getOffsetMs(wallClockTime - millisecondsInDay, timeZone);
-  const laterOffsetMs = getOffsetMs(wallClockTime + millisecondsInDay, timeZone);
-  const offsetMs = [earlierOffsetMs, laterOffsetMs].find(
-    (candidate) => getOffsetMs(wallClockTime - candidate, timeZone) === candidate,
-  );
-  return wallClockTime - (offsetMs ?? earlierOffsetMs);
-}
 
 /** Returns the date `dayCount` days after that of `instant` in `timeZone`. */
 export function addLocalDays(instant: number, dayCount: number, timeZone: string): string {

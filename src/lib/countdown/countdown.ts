@@ -1,9 +1,9 @@
-import { parseISO } from 'date-fns';
 import { secondsInDay, secondsInHour, secondsInMinute } from 'date-fns/constants';
 
 import type { ItemSummary, Release } from '@/lib/api/generated';
 import type { DateContext } from '@/lib/format/dates';
 import { formatReleaseDate, getExactDate } from '@/lib/format/releases';
+import { getMidnight } from '@/lib/time-zone';
 
 type RemainingTime = Record<'day' | 'hour' | 'minute' | 'second', number>;
 
@@ -14,7 +14,7 @@ type RemainingTime = Record<'day' | 'hour' | 'minute' | 'second', number>;
 export function getCountdownEnd(release: Release | null, now: number): number | null {
   const date = getExactDate(release);
   if (date === null) return null;
-  const endsAt = parseISO(release?.startsAt ?? date).getTime();
+  const endsAt = release?.startsAt ? Date.parse(release.startsAt) : getMidnight(date);
   return endsAt > now ? endsAt : null;
 }
 

@@ -1,7 +1,8 @@
-import { format, lightFormat } from 'date-fns';
+import { format, parseISO } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
 
 import type { CatalogChange, ItemSummary, Release } from '@/lib/api/generated';
+import { getDeviceDateTime } from '@/lib/time-zone';
 
 import { CATEGORY_LABELS } from './categories';
 import { countDaysUntil, type DateContext } from './dates';
@@ -18,15 +19,14 @@ import { joinDetails } from './text';
 
 /** Returns "Today", "Yesterday", "Last 7 days", "Earlier this month" or "December 2026". */
 export function formatRecency(createdAt: string, today: string): string {
-  const instant = Date.parse(createdAt);
-  const date = lightFormat(instant, 'yyyy-MM-dd');
+  const { date } = getDeviceDateTime(Date.parse(createdAt));
   const ageDays = -countDaysUntil(date, today);
   if (ageDays <= 0) return 'Today';
   if (ageDays === 1) return 'Yesterday';
   if (ageDays < daysInWeek) return 'Last 7 days';
   return date.slice(0, 7) === today.slice(0, 7)
     ? 'Earlier this month'
-    : format(instant, 'MMMM yyyy');
+    : format(parseISO(date), 'MMMM yyyy');
 }
 
 /** Names `release` among the several that its item can have: "Season 4", "Rent or buy", "PC, PS5". */

@@ -1,6 +1,7 @@
-import { format, lightFormat, parseISO } from 'date-fns';
+import { format, parseISO } from 'date-fns';
 
 import type { CreatorEvent, TicketSale } from '@/lib/api/generated';
+import { getDeviceDateTime } from '@/lib/time-zone';
 
 import {
   countDaysUntil,
@@ -32,11 +33,8 @@ function getLocalDateAndTime(
   instant: string,
   context: DateContext,
 ): { date: string; time: string } {
-  const instantMs = Date.parse(instant);
-  return {
-    date: lightFormat(instantMs, 'yyyy-MM-dd'),
-    time: formatTime(lightFormat(instantMs, 'HH:mm'), context),
-  };
+  const { date, time } = getDeviceDateTime(Date.parse(instant));
+  return { date, time: formatTime(time, context) };
 }
 
 /** Returns "Friday 15 January, 10:00", in device time. */

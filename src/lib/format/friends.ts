@@ -1,6 +1,5 @@
-import { lightFormat } from 'date-fns';
-
 import type { Category, Person } from '@/lib/api/generated';
+import { getDeviceDateTime } from '@/lib/time-zone';
 
 import { CATEGORIES, formatCategoryList } from './categories';
 import { formatDayDistance } from './dates';
@@ -25,7 +24,7 @@ export function formatSharedCategories(categories: readonly Category[]): string 
 
 /** Returns "Expires in 12 days", "Expires tomorrow" or "Expires today". */
 export function formatInviteExpiry(expiresAt: string, today: string): string {
-  const date = lightFormat(Date.parse(expiresAt), 'yyyy-MM-dd');
+  const { date } = getDeviceDateTime(Date.parse(expiresAt));
   return date < today ? 'Expired' : `Expires ${formatDayDistance(date, today).toLowerCase()}`;
 }
 

@@ -1,6 +1,5 @@
-import { lightFormat, parseISO } from 'date-fns';
-
 import type { BillingPeriod, CurrentUser, Plan, Subscription } from '@/lib/api/generated';
+import { getDeviceDateTime } from '@/lib/time-zone';
 
 import { type DateContext, formatDate } from './dates';
 import { formatCount } from './text';
@@ -21,7 +20,7 @@ export function formatSubscription(
   if (isGranted && !purchase?.isRenewing) return 'Complimentary';
   if (!purchase) return undefined;
 
-  const date = formatDate(lightFormat(parseISO(purchase.expiresAt), 'yyyy-MM-dd'), context);
+  const date = formatDate(getDeviceDateTime(Date.parse(purchase.expiresAt)).date, context);
   return `${PERIOD_LABELS[purchase.period]}, ${purchase.isRenewing ? 'renews' : 'ends'} ${date}`;
 }
 

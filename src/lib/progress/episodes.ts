@@ -1,6 +1,5 @@
-import { lightFormat } from 'date-fns';
-
 import type { Episode, ItemDetails, MyListItemEntry, Progress } from '@/lib/api/generated';
+import { getDeviceDateTime } from '@/lib/time-zone';
 
 export interface LocalTime {
   /** The user's calendar date, as `YYYY-MM-DD`. */
@@ -10,7 +9,7 @@ export interface LocalTime {
 }
 
 export function getLocalTime(now: number): LocalTime {
-  return { now, today: lightFormat(now, 'yyyy-MM-dd') };
+  return { now, today: getDeviceDateTime(now).date };
 }
 
 type RegularEpisode = Episode & { number: number };

@@ -5,6 +5,7 @@ import { createPushActionListener } from '@/lib/alerts/push-actions';
 import { type ApiClient, createApiClient } from '@/lib/api/api-client';
 import { createIdempotentAdapter } from '@/lib/api/idempotency';
 import { createSessionManager, type SessionManager } from '@/lib/session/session-manager';
+import { refreshDeviceTimeZone } from '@/lib/time-zone';
 import { clearWidgetsWhenSignedOut } from '@/lib/widgets/signed-out-widgets';
 import type { AppServices } from '@/services/app-services';
 
@@ -24,9 +25,10 @@ export interface AppRuntime {
 export function createAppRuntime(services: AppServices): AppRuntime {
   onlineManager.setEventListener((setOnline) => services.connectivity.subscribe(setOnline));
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      setFocused(state === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      refreshDeviceTimeZone();
+      setFocused(state === 'active');
+    });
     return () => subscription.remove();
   });
 

@@ -1,8 +1,10 @@
 import type { SessionManager } from '@/lib/session/session-manager';
 import { sessionPlugins } from '@/lib/session/session-plugins';
+import { refreshDeviceTimeZone } from '@/lib/time-zone';
 
 /** Sends the queued mutations, then runs each plugin's background work. It never rejects. */
 export async function runBackgroundSync(sessionManager: SessionManager): Promise<void> {
+  refreshDeviceTimeZone();
   const session = await sessionManager.getSession();
   if (!session) return;
 

@@ -1,4 +1,4 @@
-import { addDays, eachDayOfInterval, hoursToMilliseconds, lightFormat, parseISO } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns';
 
 import type { BriefEntry, WidgetSchedule } from '@/lib/api/generated';
 import { keepFirstPerItem } from '@/lib/brief/sections';
@@ -14,8 +14,8 @@ import {
   formatReleaseDateTime,
   formatReleaseDetail,
 } from '@/lib/format/releases';
-import { getLocalTime } from '@/lib/progress/episodes';
 import { APP_URL_PREFIX } from '@/lib/runtime/app-link';
+import { getDeviceDateTime, getMidnight, getNextMidnight } from '@/lib/time-zone';
 import type { WidgetContent, WidgetEntry, WidgetRelease } from '@/services/widgets';
 
 export const WIDGET_ROW_COUNT = 3;
@@ -40,8 +40,7 @@ type DatedEntry = BriefEntry & { date: string };
 /** Dates an episode in the device's time zone, which may have changed since `entry` was fetched. */
 function localizeEntry(entry: BriefEntry): BriefEntry {
   if (entry.type !== 'episode' || entry.startsAt === null) return entry;
-  const startsAt = Date.parse(entry.startsAt);
-  return { ...entry, date: getLocalTime(startsAt).today, time: lightFormat(startsAt, 'HH:mm') };
+  return { ...entry, ...getDeviceDateTime(Date.parse(entry.startsAt)) };
 }
 
 function isDated(entry: BriefEntry): entry is DatedEntry {
@@ -86,7 +85,7 @@ function createContent(
   localEntries: DatedEntry[],
   instant: number,
 ): WidgetContent {
-  const context = createDateContext(getLocalTime(instant).today, regionCode, is24Hour);
+  const context = createDateContext(getDeviceDateTime(instant).date, regionCode, is24Hour);
   const remainingEntries = localEntries.filter((entry) => entry.date >= context.today);
   const releases = keepFirstPerItem(remainingEntries)
     .slice(0, WIDGET_ROW_COUNT)
@@ -94,6 +93,11 @@ function createContent(
   const countdown =
     (pinnedRelease && createPinnedRelease(pinnedRelease, instant, context)) ?? releases[0];
   return { releases, ...(countdown && { countdown }), notice: NOTICES.empty };
+}
+
+function listMidnights(startsAt: number, endsAt: number): number[] {
+  const midnight = getNextMidnight(startsAt);
+  return midnight < endsAt ? [midnight, ...listMidnights(midnight, endsAt)] : [];
 }
 
 export function createNoticeEntry(name: keyof typeof NOTICES, startsAt: number): WidgetEntry {
@@ -106,8 +110,8 @@ export function createNoticeEntry(name: keyof typeof NOTICES, startsAt: number):
  * replaces labels that could no longer advance with a notice.
  */
 export function buildTimeline(source: TimelineSource, now: number): WidgetEntry[] {
-  const expiresAt = Math.max(now, addDays(parseISO(source.schedule.endDate), 1).getTime());
-  const midnights = eachDayOfInterval({ start: now, end: expiresAt }).map(Number);
+  const expiresAt = Math.max(now, getNextMidnight(getMidnight(source.schedule.endDate)));
+  const midnights = listMidnights(now, expiresAt);
   const endsAt = getCountdownEnd(source.pinnedRelease, now);
   const timerInstants = endsAt === null ? [] : [endsAt - TIMER_DURATION_MS, endsAt];
   const localEntries = source.schedule.releases

@@ -1,4 +1,4 @@
-import { addHours, addYears, lightFormat, parseISO } from 'date-fns';
+import { addHours, addYears } from 'date-fns';
 import {
   CalendarAccessLevel,
   createCalendar,
@@ -14,6 +14,8 @@ import {
 } from 'expo-calendar';
 import { updateCalendarAsync } from 'expo-calendar/legacy';
 import { Linking, Platform } from 'react-native';
+
+import { getDeviceDateTime, getMidnight } from '@/lib/time-zone';
 
 import type { DeviceCalendar, EventDetails } from '../device-calendar';
 
@@ -51,7 +53,7 @@ function createEventProperties({
           endDate: addHours(new Date(date), HOURS_PER_DAY),
           timeZone: 'UTC',
         }
-      : { startDate: parseISO(date), endDate: parseISO(date) };
+      : { startDate: new Date(getMidnight(date)), endDate: new Date(getMidnight(date)) };
   return { title, notes, allDay: true, ...period };
 }
 
@@ -59,7 +61,7 @@ function getEventDate({ startDate }: ExpoCalendarEvent): string {
   const instant = new Date(startDate);
   return Platform.OS === 'android'
     ? instant.toISOString().slice(0, 10)
-    : lightFormat(instant, 'yyyy-MM-dd');
+    : getDeviceDateTime(instant.getTime()).date;
 }
 
 /**
