@@ -8,6 +8,7 @@ import { createInvite, startWithUsers } from '../../test/social.js';
 import { createTemporaryPath } from '../../test/temporary-path.js';
 import { startTestServer } from '../../test/test-server.js';
 import { lockDatabase } from '../database/connection.js';
+import { createToken } from '../lib/tokens.js';
 import { runAdminCommand } from './commands.js';
 
 async function createBackup({ server }) {
@@ -71,8 +72,9 @@ it('ends every invite', async () => {
 
 it('ends every share link', async () => {
   const [maya] = await startWithUsers('Maya');
-  const { body } = await maya.api.post('/share-links').send({ categories: ['book'] });
-  const { pathname } = new URL(body.url);
+  const token = createToken();
+  const pathname = `/shared/${token}`;
+  await maya.api.post('/share-link').send({ token, categories: ['book'] });
   await supertest(maya.server.origin).get(pathname).expect(200);
 
   const server = await startRestoredServer(maya);
