@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { addDays, addHours, addWeeks, format, setHours, startOfDay } from 'date-fns';
+import { addDays, addHours, addWeeks, format, setHours, startOfHour } from 'date-fns';
 import type { ReactElement } from 'react';
 
 import { SettingsRow } from '@/components/ui/settings-row';
@@ -12,7 +12,7 @@ export function ClockSection({ controls }: DevSectionProps): ReactElement {
   const setClock = useMutation({ mutationFn: (date: Date) => controls.setNow(date.getTime()) });
   const datesByLabel = {
     'Forward an hour': addHours(now, 1),
-    'Tomorrow at 08:00': setHours(startOfDay(addDays(now, 1)), 8),
+    'Tomorrow at 08:00': startOfHour(setHours(addDays(now, 1), 8)),
     'Forward a week': addWeeks(now, 1),
   };
 

@@ -1,9 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
+import { hoursToMilliseconds } from 'date-fns';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 
-import { LocalPushGateway } from '@/services/device/local-push-gateway';
+import { createNotificationServices } from '@/services/device/notification-services';
 
 import { notificationResponseStore } from '../../../modules/notification-responses';
 import {
@@ -12,6 +13,7 @@ import {
   RELEASE_INSTANT,
   SHOW_TITLE,
 } from '../../../test/support/alerts';
+import { notificationSystem } from '../../../test/support/notifications-mock';
 import { setUpScreens } from '../../../test/support/screen-harness';
 import { ANSWER_OPERATION, renderBriefWithAlerts } from '../../../test/support/show-alerts';
 import { findItemHeading } from '../../../test/support/tracking-screens';
@@ -19,6 +21,11 @@ import { findItemHeading } from '../../../test/support/tracking-screens';
 jest.mock('expo-notifications', () =>
   jest.requireActual('../../../test/support/notifications-mock'),
 );
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1 },
+  registerTaskAsync: async () => undefined,
+  unregisterTaskAsync: async () => undefined,
+}));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('../../../modules/notification-responses', () => ({
   notificationResponseStore: { listResponses: jest.fn(() => []), removeResponse: jest.fn() },
@@ -26,11 +33,33 @@ jest.mock('../../../modules/notification-responses', () => ({
 
 const app = setUpScreens();
 
-beforeEach(async () => {
-  await Notifications.cancelAllScheduledNotificationsAsync();
+beforeEach(() => {
+  notificationSystem.reset();
   jest.clearAllMocks();
-  app.services.pushGateway = new LocalPushGateway(app.services.storage, app.services.errorReporter);
+  const { storage, errorReporter } = app.services;
+  Object.assign(app.services, createNotificationServices(storage, errorReporter));
 });
+afterEach(() => Date.now.mockRestore?.());
+
+/** Also sets `Date.now`, by which the gateway tells a due alert from a future one. */
+async function setSystemTime(now) {
+  jest.spyOn(Date, 'now').mockReturnValue(now);
+  await app.setClock(now);
+}
+
+function runTask(taskName, data) {
+  const [, executeTask] = defineTask.mock.calls.findLast(([name]) => name === taskName);
+  return executeTask({ data });
+}
+
+async function runBackgroundSync() {
+  await app.launchHeadless();
+  await runTask('background-sync');
+}
+
+function listShownTitles() {
+  return notificationSystem.shownRequests.map(({ content }) => content.title);
+}
 
 /** Returns every request that would have been shown by `instant`, in the order of scheduling. */
 function listRequestsDueBy(instant) {
@@ -44,8 +73,7 @@ const pressYesWhileTerminated = Platform.select({
   async android({ content: { data, ...content } }) {
     await app.launchHeadless();
     const request = { content: { ...content, dataString: JSON.stringify(data) } };
-    const [, runTask] = defineTask.mock.lastCall;
-    await runTask({ data: { actionIdentifier: 'yes', notification: { request } } });
+    await runTask('notification-response', { actionIdentifier: 'yes', notification: { request } });
   },
   async ios({ identifier, content }) {
     notificationResponseStore.listResponses.mockReturnValueOnce([
@@ -61,7 +89,8 @@ const pressYesWhileTerminated = Platform.select({
 it('schedules one release alert for tomorrow at 08:00 (acceptance check 4)', async () => {
   await renderBriefWithAlerts(app);
 
-  await app.setClock(RELEASE_INSTANT);
+  notificationSystem.fireAlarms(RELEASE_INSTANT);
+  await setSystemTime(RELEASE_INSTANT);
   await getSession(app).alertSync.synchronize();
 
   expect(listRequestsDueBy(RELEASE_INSTANT)).toMatchObject([
@@ -70,6 +99,42 @@ it('schedules one release alert for tomorrow at 08:00 (acceptance check 4)', asy
       trigger: { type: 'date', date: RELEASE_INSTANT, channelId: 'release' },
     },
   ]);
+});
+
+it('gets the permission on a fresh install, and shows the alert', async () => {
+  notificationSystem.isGranted = false;
+  await renderBriefWithAlerts(app);
+
+  notificationSystem.fireAlarms(RELEASE_INSTANT);
+
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+  expect(listShownTitles()).toEqual([SHOW_TITLE]);
+});
+
+it('cancels the alert of a moved release in a background launch', async () => {
+  await renderBriefWithAlerts(app);
+  app.terminate();
+  app.api.setResponses({ 'GET /alerts': { alerts: [] } });
+
+  await runBackgroundSync();
+  notificationSystem.fireAlarms(RELEASE_INSTANT);
+
+  expect(listShownTitles()).toEqual([]);
+});
+
+it.each([
+  ['the phone was off', notificationSystem.completeBoot],
+  ['the app was force-stopped', notificationSystem.fireAlarms],
+])('shows an alert once that fell due while %s', async (_cause, resumeSystem) => {
+  await renderBriefWithAlerts(app);
+  app.terminate();
+  notificationSystem.clearAlarms();
+  await setSystemTime(RELEASE_INSTANT + hoursToMilliseconds(2));
+
+  resumeSystem(Date.now());
+  await runBackgroundSync();
+
+  expect(listShownTitles()).toEqual([SHOW_TITLE]);
 });
 
 it('gives a prompt Yes and Not Yet buttons that do not open the app', async () => {

@@ -1,5 +1,7 @@
 import { runInThisContext } from 'node:vm';
 
+import { refreshDeviceTimeZone } from '@/lib/time-zone';
+
 import { createBriefEntry } from '../../../test/support/factories/brief';
 import {
   createEpisodeEntry,
@@ -13,8 +15,13 @@ import { getCurrentContent } from './timeline';
 const { env: environment } = runInThisContext('process');
 const initialTimeZone = environment.TZ;
 
+function setTimeZone(timeZone) {
+  environment.TZ = timeZone;
+  refreshDeviceTimeZone();
+}
+
 afterEach(() => {
-  environment.TZ = initialTimeZone;
+  setTimeZone(initialTimeZone);
 });
 
 function getContent(timeline, instant) {
@@ -81,7 +88,7 @@ describe('releases', () => {
 
 describe('time zones', () => {
   it('re-dates an episode but not a calendar date after a time zone change', () => {
-    environment.TZ = 'Asia/Tokyo';
+    setTimeZone('Asia/Tokyo');
 
     const timeline = createTimeline({ releases: [TODAY_EPISODE, LATER_MOVIE] });
 
@@ -92,7 +99,7 @@ describe('time zones', () => {
   });
 
   it('advances at the midnight of the new time zone', () => {
-    environment.TZ = 'America/New_York';
+    setTimeZone('America/New_York');
 
     expect(createTimeline()[1].startsAt).toBe(Date.parse('2027-01-09T05:00Z'));
   });
