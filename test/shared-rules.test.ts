@@ -35,7 +35,10 @@ it.each(cases.categoryLabels)('labels the category $category', ({ category, ...e
 });
 
 it.each(cases.showProgress)('progress $name', ({ lifecycle, episodes, expected }) => {
-  const progress = getShowProgress({ lifecycle, episodes }, { today, now: Date.parse(cases.now) });
+  const progress = getShowProgress(
+    { lifecycle, episodes, omittedSeasons: [] },
+    { today, now: Date.parse(cases.now) },
+  );
 
   expect(formatProgress('tv', progress)).toBe(expected.label);
   expect(progress.nextEpisode?.number ?? null).toBe(expected.nextEpisodeNumber);

@@ -1,11 +1,16 @@
 import { createContext, use, useCallback } from 'react';
 
-import type { Episode, ItemDetails, ItemSummary } from '@/lib/api/generated';
+import type { Episode, ItemDetails, ItemSummary, OmittedSeason } from '@/lib/api/generated';
 import { formatEpisodeCode } from '@/lib/format/releases';
 import { formatCount } from '@/lib/format/text';
 import { playConfirmationHaptic } from '@/lib/haptics';
 import type { Mutation } from '@/lib/offline/mutations';
-import { getLocalTime, getUnwatchedAiredEpisodes } from '@/lib/progress/episodes';
+import {
+  countUnwatchedEpisodes,
+  filterUnwatchedSeasons,
+  getLocalTime,
+  getUnwatchedAiredEpisodes,
+} from '@/lib/progress/episodes';
 import { requestReviewIfFinished } from '@/lib/progress/store-review';
 
 import { useEnqueueWithUndo } from './use-mutation-queue';
@@ -28,8 +33,21 @@ export const MarkScopeContext = createContext<RequestMarkScope | null>(null);
 
 type MarkedEpisode = Pick<Episode, 'id' | 'season' | 'number'>;
 
-/** `episodes` must be only those that change, because the toast counts them. */
-export type MarkEpisodes = (episodes: MarkedEpisode[], isDone: boolean) => void;
+interface MarkSelection {
+  episodes: MarkedEpisode[];
+  isDone: boolean;
+  seasons: OmittedSeason[];
+}
+
+/**
+ * `episodes` must be only those that change, because the toast counts them. With `isDone`, the
+ * omitted `seasons` are marked as a whole.
+ */
+export type MarkEpisodes = (
+  episodes: MarkedEpisode[],
+  isDone: boolean,
+  seasons?: OmittedSeason[],
+) => void;
 
 export function useMarkEpisodes({ id, title }: Pick<ItemSummary, 'id' | 'title'>): MarkEpisodes {
   const session = useSession();
@@ -37,22 +55,22 @@ export function useMarkEpisodes({ id, title }: Pick<ItemSummary, 'id' | 'title'>
   const requestScope = use(MarkScopeContext);
 
   const enqueueMarks = useCallback(
-    (episodes: MarkedEpisode[], isDone: boolean, isPersonal?: boolean) => {
-      const [firstEpisode] = episodes;
-      if (!firstEpisode) return;
-      const episodeIds = episodes.map((episode) => episode.id);
+    ({ episodes, isDone, seasons }: MarkSelection, isPersonal?: boolean) => {
       const mutation: Mutation = {
         kind: 'episode_marks',
         targetId: id,
         title,
-        episodeIds,
+        episodeIds: episodes.map((episode) => episode.id),
+        seasons: seasons.length > 0 ? seasons.map(({ season }) => season) : undefined,
         isDone,
         isPersonal,
       };
+      const [firstEpisode] = episodes;
+      const episodeCount = episodes.length + countUnwatchedEpisodes(seasons);
       const subject =
-        episodes.length === 1
+        firstEpisode && episodeCount === 1
           ? formatEpisodeCode(firstEpisode.season, firstEpisode.number)
-          : formatCount(episodes.length, 'episode');
+          : formatCount(episodeCount, 'episode');
       enqueueWithUndo(mutation, `${subject} marked as ${isDone ? 'watched' : 'unwatched'}`);
       playConfirmationHaptic();
 
@@ -65,13 +83,12 @@ export function useMarkEpisodes({ id, title }: Pick<ItemSummary, 'id' | 'title'>
   );
 
   return useCallback(
-    (episodes, isDone) => {
-      if (requestScope && episodes.length > 1) {
-        const onSelect = (isPersonal: boolean): void => enqueueMarks(episodes, isDone, isPersonal);
-        requestScope({ episodeCount: episodes.length, isDone, onSelect });
-      } else {
-        enqueueMarks(episodes, isDone);
-      }
+    (episodes, isDone, seasons = []) => {
+      const episodeCount = episodes.length + countUnwatchedEpisodes(seasons);
+      const onSelect = (isPersonal?: boolean): void =>
+        enqueueMarks({ episodes, isDone, seasons }, isPersonal);
+      if (requestScope && episodeCount > 1) requestScope({ episodeCount, isDone, onSelect });
+      else if (episodeCount > 0) onSelect();
     },
     [requestScope, enqueueMarks],
   );
@@ -82,5 +99,9 @@ export function useMarkAiredEpisodes(show: ItemDetails): () => void {
   const { clock } = useSession().services;
   const markEpisodes = useMarkEpisodes(show);
   return () =>
-    markEpisodes(getUnwatchedAiredEpisodes(show.episodes, getLocalTime(clock.getNow())), true);
+    markEpisodes(
+      getUnwatchedAiredEpisodes(show.episodes, getLocalTime(clock.getNow())),
+      true,
+      filterUnwatchedSeasons(show.omittedSeasons),
+    );
 }

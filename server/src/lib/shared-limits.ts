@@ -44,3 +44,6 @@ export const CATEGORIES_BY_SEARCH_WORD = {
   tour: 'event',
   tickets: 'event',
 } as const;
+
+/** Beyond this many episodes, a show's details replace distant seasons with their counts. */
+export const MAX_LISTED_EPISODE_COUNT = 500;

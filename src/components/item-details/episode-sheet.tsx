@@ -11,7 +11,13 @@ import type { Episode, ItemDetails } from '@/lib/api/generated';
 import { formatEpisodeFacts } from '@/lib/format/episodes';
 import { formatEpisodeCode } from '@/lib/format/releases';
 import { formatCount, joinDetails } from '@/lib/format/text';
-import { getUnwatchedEpisodesUpTo, isMarkable } from '@/lib/progress/episodes';
+import {
+  countUnwatchedEpisodes,
+  filterUnwatchedSeasons,
+  getUnwatchedEpisodesUpTo,
+  isMarkable,
+  isRegularEpisode,
+} from '@/lib/progress/episodes';
 import { getSeasonKey } from '@/lib/progress/seasons';
 
 import { EpisodeStill } from './episode-still';
@@ -28,14 +34,20 @@ export function EpisodeSheet({ show, episode, isOpen, onClose }: EpisodeSheetPro
   const markEpisodes = useMarkEpisodes(show);
   const details = useEpisodeDetails(show.id, getSeasonKey(episode))[episode.id];
   const unwatchedEpisodes = getUnwatchedEpisodesUpTo(show.episodes, episode, dateContext.today);
+  const earlierSeasons = filterUnwatchedSeasons(show.omittedSeasons).filter(
+    ({ season }) => isRegularEpisode(episode) && season < episode.season,
+  );
+  const unwatchedCount = unwatchedEpisodes.length + countUnwatchedEpisodes(earlierSeasons);
+  const hasEarlierEpisodes =
+    earlierSeasons.length > 0 || unwatchedEpisodes.some(({ id }) => id !== episode.id);
   const description = joinDetails(
     formatEpisodeCode(episode.season, episode.number),
     formatEpisodeFacts(episode, details, dateContext, 'weekdayLong'),
   );
 
-  const closeAndMark: MarkEpisodes = (episodes, isDone) => {
+  const closeAndMark: MarkEpisodes = (...selection) => {
     onClose();
-    markEpisodes(episodes, isDone);
+    markEpisodes(...selection);
   };
 
   return (
@@ -50,13 +62,13 @@ export function EpisodeSheet({ show, episode, isOpen, onClose }: EpisodeSheetPro
             trailing={null}
             onPress={() => closeAndMark([episode], !episode.isDone)}
           />
-          {unwatchedEpisodes.some(({ id }) => id !== episode.id) && (
+          {hasEarlierEpisodes && (
             <SettingsRow
               icon="checkAll"
               label="Mark up to here"
-              description={formatCount(unwatchedEpisodes.length, 'unwatched episode')}
+              description={formatCount(unwatchedCount, 'unwatched episode')}
               trailing={null}
-              onPress={() => closeAndMark(unwatchedEpisodes, true)}
+              onPress={() => closeAndMark(unwatchedEpisodes, true, earlierSeasons)}
             />
           )}
         </View>

@@ -7,7 +7,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { useToday } from '@/hooks/use-clock';
 import { useMarkEpisodes } from '@/hooks/use-mark-episodes';
 import type { Episode, ItemDetails } from '@/lib/api/generated';
-import { getUnwatchedEpisodes } from '@/lib/progress/episodes';
+import { filterUnwatchedSeasons, getUnwatchedEpisodes } from '@/lib/progress/episodes';
 import { listSeasonKeys } from '@/lib/progress/seasons';
 
 import type { SeasonSelection } from './use-item-with-season';
@@ -46,8 +46,14 @@ export function EpisodesHeader({
   const getSeasonAction = (): Action | undefined => {
     const subject = season.key === 'specials' ? 'specials' : 'season';
     const unwatchedEpisodes = getUnwatchedEpisodes(season.episodes, today);
-    if (unwatchedEpisodes.length > 0) {
-      return { label: `Mark ${subject}`, onPress: () => markEpisodes(unwatchedEpisodes, true) };
+    const unwatchedSeasons = filterUnwatchedSeasons(
+      season.omittedSeason ? [season.omittedSeason] : [],
+    );
+    if (unwatchedEpisodes.length + unwatchedSeasons.length > 0) {
+      return {
+        label: `Mark ${subject}`,
+        onPress: () => markEpisodes(unwatchedEpisodes, true, unwatchedSeasons),
+      };
     }
     const watchedEpisodes = season.episodes.filter((episode) => episode.isDone);
     if (watchedEpisodes.length === 0) return undefined;

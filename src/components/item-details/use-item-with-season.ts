@@ -24,7 +24,7 @@ export interface SeasonSelection {
  */
 export function useItemWithSeason(itemId: string): ItemResult & { season: SeasonSelection } {
   const [key, selectKey] = useState<SeasonKey | null>(null);
-  const { item, query } = useItem(itemId);
+  const { item, query } = useItem(itemId, typeof key === 'number' ? key : undefined);
   // The episodes have only just loaded, or a refresh has removed the selected season.
   if (item && (key === null || !listSeasonKeys(item).includes(key))) {
     const initialKey = getInitialSeasonKey(item);

@@ -3,6 +3,7 @@ import { getMutationTarget } from '@/lib/offline/mutations';
 import { getItemQuery } from '@/lib/offline/queries';
 import { getCurrentItem } from '@/lib/progress/current-item';
 import {
+  filterUnwatchedSeasons,
   getLocalTime,
   getUnwatchedAiredEpisodes,
   isCaughtUpOfferAvailable,
@@ -31,7 +32,7 @@ export function useCaughtUpOffer(target: FollowTarget): () => void {
       getLocalTime(services.clock.getNow()),
     );
     showActionToast(`Seen all of ${show.title}?`, 'I’m caught up', () =>
-      markEpisodes(episodes, true),
+      markEpisodes(episodes, true, filterUnwatchedSeasons(show.omittedSeasons)),
     );
   }
 

@@ -20,7 +20,8 @@ export interface ItemResult {
   query: ItemQuery;
 }
 
-export function useItem(itemId: string): ItemResult {
+/** Each fetch includes the episodes of `season`. A change of `season` does not start one. */
+export function useItem(itemId: string, season?: number): ItemResult {
   const { client, queryClient } = useSession();
   const mutations = useTargetMutations(itemId);
   const now = useNow();
@@ -32,7 +33,7 @@ export function useItem(itemId: string): ItemResult {
     [mutations, now],
   );
   // `select` shares structure with its previous result, so unchanged episodes keep their identity.
-  const query = useQuery({ ...getItemQuery(client, itemId), select: selectCurrentItem });
+  const query = useQuery({ ...getItemQuery(client, itemId, season), select: selectCurrentItem });
 
   const item = useMemo(() => {
     if (query.data) return query.data;

@@ -49,8 +49,11 @@ export function describeNextEpisode(
   const { nextEpisode, airedCount, watchedCount, isFinished } = show.progress;
   const episode = findNextEpisode(show);
   const position = episode ?? nextEpisode;
+  const leftCount = airedCount - watchedCount;
+  if (!nextEpisode && leftCount > 0) {
+    return { overline: 'Up next', title: 'Not loaded yet', detail: `${leftCount} left` };
+  }
   if (position) {
-    const leftCount = airedCount - watchedCount;
     return {
       overline: joinDetails(
         nextEpisode ? 'Up next' : 'Coming up',

@@ -1,5 +1,10 @@
-import type { CreatorDetails, Episode, ItemDetails } from '@/lib/api/generated';
-import { getShowProgress, type LocalTime } from '@/lib/progress/episodes';
+import type { CreatorDetails, Episode, ItemDetails, OmittedSeason } from '@/lib/api/generated';
+import {
+  completeSeason,
+  getShowProgress,
+  isRegularEpisode,
+  type LocalTime,
+} from '@/lib/progress/episodes';
 
 import type { FollowOptions, FollowTarget } from './follow-target';
 import {
@@ -48,8 +53,30 @@ export function applyToCreator(creator: CreatorDetails, mutations: Mutation[]): 
   return { ...creator, isFollowed, isMuted, isPrivate };
 }
 
-function applyEpisodeMarks(episodes: Episode[], targetMutations: Mutation[]): Episode[] {
+/** Adds the ids of those of `episodes` whose season has been loaded since `mutation` marked it. */
+function addSeasonEpisodeIds(mutation: Mutation, episodes: Episode[]): Mutation {
+  if (mutation.kind !== 'episode_marks' || !mutation.seasons) return mutation;
+  const { episodeIds, seasons } = mutation;
+  const seasonEpisodes = episodes
+    .filter(isRegularEpisode)
+    .filter(({ season, date }) => date !== null && seasons.includes(season));
+  return { ...mutation, episodeIds: [...episodeIds, ...seasonEpisodes.map(({ id }) => id)] };
+}
+
+function applySeasonMarks(seasons: OmittedSeason[], targetMutations: Mutation[]): OmittedSeason[] {
+  const markedSeasons = applyMutations('markedSeasons', [], targetMutations);
   const marks = getEpisodeMarks(targetMutations);
+  return seasons.map((season) => {
+    if (markedSeasons.includes(season.season)) return completeSeason(season);
+    if (!season.nextEpisode || !marks.get(season.nextEpisode.id)) return season;
+    return { ...season, watchedCount: season.watchedCount + 1, nextEpisode: null };
+  });
+}
+
+function applyEpisodeMarks(episodes: Episode[], targetMutations: Mutation[]): Episode[] {
+  const marks = getEpisodeMarks(
+    targetMutations.map((mutation) => addSeasonEpisodeIds(mutation, episodes)),
+  );
   return episodes.map((episode) => {
     const isDone = marks.get(episode.id) ?? episode.isDone;
     return isDone === episode.isDone ? episode : { ...episode, isDone };
@@ -75,6 +102,7 @@ export function applyToItem(
     alertMode,
     coViewers: hasLeftViewingGroup ? [] : item.coViewers,
     episodes: applyEpisodeMarks(item.episodes, targetMutations),
+    omittedSeasons: applySeasonMarks(item.omittedSeasons, targetMutations),
     progress: applyMutations('progress', item.progress, targetMutations),
   };
   return item.episodes.length > 0 ? { ...result, progress: getShowProgress(result, time) } : result;

@@ -11,7 +11,13 @@ import type {
   Progress,
 } from '@/lib/api/generated';
 import { CATEGORIES } from '@/lib/format/categories';
-import { isRegularEpisode, matchesListEntry, type LocalTime } from '@/lib/progress/episodes';
+import {
+  completeSeason,
+  isRegularEpisode,
+  matchesListEntry,
+  sumCounts,
+  type LocalTime,
+} from '@/lib/progress/episodes';
 
 import { applyMarksToBrief } from './brief-overlay';
 import { applyToItem, getEpisodeMarks, getFollowState } from './item-overlay';
@@ -67,13 +73,20 @@ function addImpliedMarks(show: ItemDetails, { watchedCount, nextEpisode }: Progr
     (episode) => isRegularEpisode(episode) && episode.date,
   );
   const nextIndex = datedEpisodes.findIndex(({ id }) => id === nextEpisode?.id);
+  const earlierSeasons = show.omittedSeasons.filter(
+    ({ season }) => season < (nextEpisode?.season ?? Infinity),
+  );
+  const listedWatchedCount = watchedCount - sumCounts(earlierSeasons, 'airedCount');
   const watchedEpisodes = new Set(
-    datedEpisodes.slice(0, nextIndex === -1 ? watchedCount : nextIndex),
+    datedEpisodes.slice(0, nextIndex === -1 ? listedWatchedCount : nextIndex),
   );
   const episodes = show.episodes.map((episode) =>
     watchedEpisodes.has(episode) ? { ...episode, isDone: true } : episode,
   );
-  return { ...show, episodes };
+  const omittedSeasons = show.omittedSeasons.map((season) =>
+    earlierSeasons.includes(season) ? completeSeason(season) : season,
+  );
+  return { ...show, episodes, omittedSeasons };
 }
 
 /**

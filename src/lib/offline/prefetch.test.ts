@@ -18,6 +18,6 @@ it('selects at most 100 shows, those in progress first', () => {
   expect(shows[0]).toBe(startedShow);
 });
 
-it('selects at most 8,000 episodes', () => {
-  expect(listOfflineShows([{ entries: createShows(20, { airedCount: 1000 }) }])).toHaveLength(8);
+it('selects at most 8,000 episodes, of which a long show lists 500', () => {
+  expect(listOfflineShows([{ entries: createShows(20, { airedCount: 1000 }) }])).toHaveLength(16);
 });

@@ -3,6 +3,7 @@ import { addDays, milliseconds } from 'date-fns';
 
 import { ApiError } from '@/lib/api/api-error';
 import type { Category, MyListItemEntry, MyListPage } from '@/lib/api/generated';
+import { MAX_LISTED_EPISODE_COUNT } from '@/lib/api/generated/constants.gen';
 import { CATEGORIES } from '@/lib/format/categories';
 import { getLocalTime, matchesListEntry } from '@/lib/progress/episodes';
 import { advanceSchedule } from '@/lib/progress/schedule';
@@ -39,9 +40,10 @@ export function listOfflineShows(pages: MyListPage[]): MyListItemEntry[] {
   const selectedShows: MyListItemEntry[] = [];
   let episodeCount = 0;
   for (const show of shows) {
-    if (episodeCount + show.progress.airedCount > MAX_EPISODE_COUNT) continue;
+    const listedCount = Math.min(show.progress.airedCount, MAX_LISTED_EPISODE_COUNT);
+    if (episodeCount + listedCount > MAX_EPISODE_COUNT) continue;
     selectedShows.push(show);
-    episodeCount += show.progress.airedCount;
+    episodeCount += listedCount;
   }
   return selectedShows.slice(0, MAX_SHOW_COUNT);
 }
@@ -67,6 +69,10 @@ function getListStaleTimeMs(queryClient: QueryClient, category: Category): numbe
   return page?.categoryCounts[category] === tvPage?.categoryCounts[category] ? MAX_AGE_MS : 0;
 }
 
+function isObserved(queryClient: QueryClient, queryKey: QueryKey): boolean {
+  return Boolean(queryClient.getQueryCache().find({ queryKey })?.getObserversCount());
+}
+
 function isServerUnreachable(queryClient: QueryClient, queryKey: QueryKey): boolean {
   const error = queryClient.getQueryState(queryKey)?.error;
   return error instanceof ApiError && error.status === null;
@@ -77,6 +83,8 @@ async function prefetchShows(context: SessionContext, signal: AbortSignal): Prom
   for (const entry of listOfflineShows(getCachedListPages(queryClient, 'tv'))) {
     if (isShowCurrent(context, entry)) continue;
     const query = getItemQuery(client, entry.item.id);
+    // An open Title page refreshes itself, and this fetch could omit the season that it shows.
+    if (isObserved(queryClient, query.queryKey)) continue;
     await queryClient.prefetchQuery({ ...query, staleTime: 0 });
     if (signal.aborted || isServerUnreachable(queryClient, query.queryKey)) return;
   }
@@ -91,8 +99,7 @@ export async function prefetchOfflineData(
   for (const category of CATEGORIES) {
     const query = getMyListQuery(client, category);
     // A mounted list refreshes itself, and `pages` would drop the later pages that it has loaded.
-    if (queryClient.getQueryCache().find({ queryKey: query.queryKey })?.getObserversCount())
-      continue;
+    if (isObserved(queryClient, query.queryKey)) continue;
     await queryClient.prefetchInfiniteQuery({
       ...query,
       pages: LIST_PAGE_COUNT,

@@ -32,11 +32,24 @@ export function isItemQueryKey(queryKey: QueryKey): boolean {
   return partialMatchKey(queryKey, QUERY_KEYS.item);
 }
 
-export function getItemQuery(client: ApiClient, itemId: string): UseQueryOptions<ItemDetails> {
+/** `season` is not part of the key, so that a show's marks and counts have one cache entry. */
+export function getItemQuery(
+  client: ApiClient,
+  itemId: string,
+  season?: number,
+): UseQueryOptions<ItemDetails> {
   return {
     queryKey: getItemQueryKey(itemId),
     queryFn: async ({ signal }) =>
-      (await getItem({ client, signal, path: { id: itemId }, throwOnError: true })).data,
+      (
+        await getItem({
+          client,
+          signal,
+          path: { id: itemId },
+          query: { season },
+          throwOnError: true,
+        })
+      ).data,
   };
 }
 

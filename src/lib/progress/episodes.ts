@@ -1,4 +1,10 @@
-import type { Episode, ItemDetails, MyListItemEntry, Progress } from '@/lib/api/generated';
+import type {
+  Episode,
+  ItemDetails,
+  MyListItemEntry,
+  OmittedSeason,
+  Progress,
+} from '@/lib/api/generated';
 import { getDeviceDateTime } from '@/lib/time-zone';
 
 export interface LocalTime {
@@ -51,18 +57,40 @@ export function findNextEpisode({ episodes, progress }: ItemDetails): Episode | 
     : episodes.filter(isRegularEpisode).find(({ isDone, date }) => !isDone && date !== null);
 }
 
-/** Derives a show's progress from its episodes, by the rules that the server applies. */
+export function sumCounts(seasons: OmittedSeason[], key: 'airedCount' | 'watchedCount'): number {
+  return seasons.reduce((sum, season) => sum + season[key], 0);
+}
+
+export function completeSeason(season: OmittedSeason): OmittedSeason {
+  return { ...season, watchedCount: season.airedCount, nextEpisode: null };
+}
+
+export function filterUnwatchedSeasons(seasons: OmittedSeason[]): OmittedSeason[] {
+  return seasons.filter(({ airedCount, watchedCount }) => watchedCount < airedCount);
+}
+
+export function countUnwatchedEpisodes(seasons: OmittedSeason[]): number {
+  return sumCounts(seasons, 'airedCount') - sumCounts(seasons, 'watchedCount');
+}
+
+/** Derives a show's progress from its episodes and omitted seasons, by the server's rules. */
 export function getShowProgress(show: ItemDetails, time: LocalTime): Progress {
+  const { omittedSeasons } = show;
   const datedEpisodes = show.episodes.filter(isRegularEpisode).filter(({ date }) => date !== null);
   const airedEpisodes = datedEpisodes.filter((episode) => hasAired(episode, time));
+  const watchedEpisodes = airedEpisodes.filter((episode) => episode.isDone);
   const [next] = getUnwatchedEpisodes(datedEpisodes, time.today);
+  const [unwatchedSeason] = filterUnwatchedSeasons(omittedSeasons);
+  const isNextOmitted = unwatchedSeason && (!next || unwatchedSeason.season < next.season);
+  const listedNext = next ? { id: next.id, season: next.season, number: next.number } : null;
   return {
     ...show.progress,
-    airedCount: airedEpisodes.length,
-    watchedCount: airedEpisodes.filter((episode) => episode.isDone).length,
-    nextEpisode: next ? { id: next.id, season: next.season, number: next.number } : null,
+    airedCount: airedEpisodes.length + sumCounts(omittedSeasons, 'airedCount'),
+    watchedCount: watchedEpisodes.length + sumCounts(omittedSeasons, 'watchedCount'),
+    nextEpisode: isNextOmitted ? unwatchedSeason.nextEpisode : listedNext,
     isFinished:
       show.lifecycle !== 'active' &&
+      !unwatchedSeason &&
       datedEpisodes.length > 0 &&
       datedEpisodes.every((episode) => episode.isDone),
   };

@@ -16,6 +16,7 @@ import type {
 } from '../../modules/tracking/progress/schemas.js';
 import {
   listMarkableEpisodeIds,
+  listSeasonEpisodeIds,
   writeEpisodeMarks,
   writeItemMark,
   writeLove,
@@ -33,7 +34,10 @@ async function applyEpisodeMarks(
   const { userId } = viewer;
   const { isDone, isPersonal, updatedAt } = marks;
   const write = { userId, itemId, isDone, updatedAt };
-  const requestedIds = await resolveMergedIds(database, marks.episodeIds);
+  const requestedIds = [
+    ...(await resolveMergedIds(database, marks.episodeIds)),
+    ...(await listSeasonEpisodeIds(database, itemId, marks.seasons)),
+  ];
   const episodeIds = await listMarkableEpisodeIds(database, viewer, write, requestedIds);
   const coViewerIds = isPersonal ? [] : await shareMark(database, write, episodeIds);
   await writeEpisodeMarks(database, write, episodeIds);

@@ -36,6 +36,7 @@ import {
   episodeDetailsQuerySchema,
   episodeDetailsSchema,
   itemDetailsSchema,
+  itemQuerySchema,
   itemSummarySchema,
 } from '../../modules/tracking/items/schemas.js';
 import { defineRoute, type Route } from '../route.js';
@@ -132,14 +133,15 @@ export const listRoutes: Route[] = [
     method: 'get',
     path: '/items/{id}',
     params: idParamsSchema,
+    query: itemQuerySchema,
     response: itemDetailsSchema,
-    handle: async ({ context, viewer, params }) => {
+    handle: async ({ context, viewer, params, query }) => {
       const { id } = await ensureDetails(
         context,
         { targetType: 'item', id: params.id },
         viewer.userId,
       );
-      return getItemDetails(context.database, viewer, id);
+      return getItemDetails(context.database, viewer, id, query.season);
     },
   }),
   defineRoute({

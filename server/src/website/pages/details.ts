@@ -6,6 +6,7 @@ import { listEpisodeDetails } from '../../modules/lists/item-details/episode-que
 import { getItemDetails } from '../../modules/lists/item-details/queries.js';
 import { getItemFriends } from '../../modules/social/friends/queries.js';
 import { getItem } from '../../modules/tracking/items/queries.js';
+import { itemQuerySchema } from '../../modules/tracking/items/schemas.js';
 import {
   requireProfile,
   type PageInput,
@@ -39,7 +40,12 @@ async function showItemDetails({ context, request, viewer }: PageInput): Promise
     viewer.userId,
   );
   const [item, friends] = await Promise.all([
-    getItemDetails(context.database, viewer, id),
+    getItemDetails(
+      context.database,
+      viewer,
+      id,
+      itemQuerySchema.safeParse(request.query).data?.season,
+    ),
     getItemFriends(context.database, viewer.userId, id),
   ]);
   const episodeList = createEpisodeList(item, episodeQuerySchema.parse(request.query), viewer);
@@ -53,6 +59,7 @@ async function showItemDetails({ context, request, viewer }: PageInput): Promise
       item,
       episodeList,
       episodeDetails: createEpisodeDetailRows(item, episodeDetails),
+      alertChoice: createAlertChoice(item),
       creditRows: createCreditRows(item),
       alertChoice: createAlertChoice(item),
       seriesLabel: describeSeries(item),

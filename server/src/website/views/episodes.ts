@@ -35,6 +35,17 @@ function getSeasonKey({ season, number }: Pick<ListedEpisode, 'season' | 'number
   return number === null ? SPECIALS_KEY : String(season);
 }
 
+/** Returns the keys in order, with the omitted seasons and with the specials last. */
+function listSeasonKeys({ episodes, omittedSeasons }: ItemDetails): string[] {
+  const keys = [
+    ...episodes.map(getSeasonKey),
+    ...omittedSeasons.map(({ season }) => String(season)),
+  ];
+  return [...new Set(keys)].sort((left, right) =>
+    left.localeCompare(right, 'en', { numeric: true }),
+  );
+}
+
 function createItemPath(itemId: string, query: QueryValues, anchor = 'episodes'): string {
   return `${createPath(`/titles/${itemId}`, query)}#${anchor}`;
 }
@@ -100,7 +111,7 @@ export function createEpisodeList(
 
   const season = getSeasonKey(episodes[0]);
   return {
-    tabs: [...seasons.keys()].map((key) => ({
+    tabs: listSeasonKeys(item).map((key) => ({
       label: key === SPECIALS_KEY ? 'Specials' : `Season ${key}`,
       href: createItemPath(item.id, { season: key }),
       isCurrent: key === season,

@@ -35,6 +35,8 @@ export interface Resources {
   progress: Progress;
   /** Oldest first. */
   episodeMarks: { episodeId: string; isDone: boolean }[];
+  /** The seasons that are marked as a whole. */
+  markedSeasons: number[];
 
   // These receive the mutations of every target.
   brief: Brief[];

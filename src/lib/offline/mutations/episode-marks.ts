@@ -9,6 +9,8 @@ import type { MutationDefinition, MutationTarget } from './definition';
 export interface EpisodeMarksMutation extends MutationTarget {
   kind: 'episode_marks';
   episodeIds: string[];
+  /** Marked as a whole, because the ids of their episodes are not cached. Only with `isDone`. */
+  seasons?: number[];
   isDone: boolean;
   /** Leaves the marks of co-viewers as they are. */
   isPersonal?: boolean;
@@ -28,14 +30,15 @@ export function getEpisodeMarkQueryKeys({ targetId }: MutationTarget): QueryKey[
 }
 
 export const episodeMarksDefinition: MutationDefinition<EpisodeMarksMutation> = {
-  send: ({ episodeIds, isDone, isPersonal }, request) =>
+  send: ({ episodeIds, seasons, isDone, isPersonal }, request) =>
     markEpisodes({
       ...request,
-      body: { ...request.body, episodeIds, isDone, isPersonal },
+      body: { ...request.body, episodeIds, seasons, isDone, isPersonal },
     }),
   apply: {
     episodeMarks: (marks, { episodeIds, isDone }) =>
       marks.concat(episodeIds.map((episodeId) => ({ episodeId, isDone }))),
+    markedSeasons: (markedSeasons, { seasons = [] }) => markedSeasons.concat(seasons),
   },
   getAffectedQueryKeys: getEpisodeMarkQueryKeys,
 };

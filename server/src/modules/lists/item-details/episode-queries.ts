@@ -5,14 +5,16 @@ import type { Viewer } from '../../../lib/viewer.js';
 import { localizeAirTime } from '../../catalog/releases/release.js';
 import { getFollowOptions } from '../../tracking/follows/queries.js';
 import { getItem } from '../../tracking/items/queries.js';
-import type { EpisodeDetails, ListedEpisode } from '../../tracking/items/schemas.js';
+import type { EpisodeDetails, ItemDetails } from '../../tracking/items/schemas.js';
+import { listOmittedSeasons } from './omitted-seasons.js';
 
 /** Returns the episodes in viewing order, followed by the specials. */
 export async function listEpisodes(
   { models }: Database,
-  { userId, timeZone }: Viewer,
+  { userId, timeZone, today }: Viewer,
   itemId: string,
-): Promise<ListedEpisode[]> {
+  requestedSeason: number | undefined,
+): Promise<Pick<ItemDetails, 'episodes' | 'omittedSeasons'>> {
   const [episodes, marks] = await Promise.all([
     models.Episode.findAll({
       attributes: ['id', 'season', 'number', 'title', 'airDate', 'airsAt'],
@@ -27,16 +29,19 @@ export async function listEpisodes(
     }),
   ]);
   const doneEpisodeIds = new Set(marks.map(({ episodeId }) => episodeId));
-  return episodes
-    .sort((left, right) => Number(left.number === null) - Number(right.number === null))
-    .map(({ id, season, number, title, airDate, airsAt }) => ({
-      id,
-      season,
-      number,
-      title,
-      isDone: doneEpisodeIds.has(id),
-      ...localizeAirTime({ airDate, airsAt }, timeZone),
-    }));
+  const markedEpisodes = episodes.map((row) => ({ ...row, isDone: doneEpisodeIds.has(row.id) }));
+  const omittedSeasons = listOmittedSeasons(markedEpisodes, today, requestedSeason);
+  const omittedNumbers = new Set(omittedSeasons.map(({ season }) => season));
+  return {
+    omittedSeasons,
+    episodes: markedEpisodes
+      .filter(({ season, number }) => number === null || !omittedNumbers.has(season))
+      .sort((left, right) => Number(left.number === null) - Number(right.number === null))
+      .map(({ airDate, airsAt, ...episode }) => ({
+        ...episode,
+        ...localizeAirTime({ airDate, airsAt }, timeZone),
+      })),
+  };
 }
 
 /** Returns the details of the regular episodes of `season`, or without one those of the specials. */

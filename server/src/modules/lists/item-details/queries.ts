@@ -37,6 +37,7 @@ export async function getItemDetails(
   database: Database,
   viewer: Viewer,
   itemId: string,
+  requestedSeason?: number,
 ): Promise<ItemDetails> {
   const { userId, region } = viewer;
   const item = await getItem(database, itemId);
@@ -49,7 +50,7 @@ export async function getItemDetails(
     links,
     trailer,
     creators,
-    episodes,
+    episodeLists,
     facts,
   ] = await Promise.all([
     listItemSummaries(database, viewer, [itemId]),
@@ -60,7 +61,7 @@ export async function getItemDetails(
     listLinks(database, viewer, itemId),
     database.models.Trailer.findOne({ where: { itemId }, order: [['id', 'DESC']] }),
     listCreators(database, viewer, itemId),
-    listEpisodes(database, viewer, itemId),
+    listEpisodes(database, viewer, itemId, requestedSeason),
     getItemFacts(database, itemId, region),
   ]);
   const progress = progressByItemId.get(itemId);
@@ -86,7 +87,6 @@ export async function getItemDetails(
     ...(await getOffers(database, viewer, { ...item, ...summary }, links)),
     briefCreatorIds: await listBriefCreatorIds(database, viewer, { ...item, ...summary }, creators),
     releases: await addPreviousDates(database, viewer, itemId, releases),
-    episodes,
-    omittedSeasons: [],
+    ...episodeLists,
   };
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { idSchema, mutationSchema } from '../../../http/schemas.js';
 
 const MAX_EPISODES_PER_MARK = 20_000;
+const MAX_SEASONS_PER_MARK = 1000;
 
 export const progressSchema = z
   .object({
@@ -27,9 +28,18 @@ export const itemMarkMutationSchema = mutationSchema.extend({
 });
 export type ItemMarkMutation = z.output<typeof itemMarkMutationSchema>;
 
-export const episodeMarksMutationSchema = itemMarkMutationSchema.extend({
-  episodeIds: z.array(idSchema).min(1).max(MAX_EPISODES_PER_MARK),
-});
+export const episodeMarksMutationSchema = itemMarkMutationSchema
+  .extend({
+    episodeIds: z.array(idSchema).max(MAX_EPISODES_PER_MARK),
+    seasons: z
+      .array(z.int().min(0))
+      .max(MAX_SEASONS_PER_MARK)
+      .optional()
+      .meta({ description: 'Adds every dated regular episode of these seasons to `episodeIds`.' }),
+  })
+  .refine(({ episodeIds, seasons = [] }) => episodeIds.length + seasons.length > 0, {
+    error: 'episodeIds and seasons are both empty',
+  });
 export type EpisodeMarksMutation = z.output<typeof episodeMarksMutationSchema>;
 
 export const loveMutationSchema = mutationSchema.extend({ isLoved: z.boolean() });

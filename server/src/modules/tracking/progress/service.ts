@@ -1,3 +1,5 @@
+import { Op } from 'sequelize';
+
 import type { Database } from '../../../database/database.js';
 import type { ItemLove } from '../../../database/models/tracking.js';
 import { HttpError } from '../../../http/errors.js';
@@ -6,6 +8,22 @@ import { localizeAirTime } from '../../catalog/releases/release.js';
 import type { MarkWrite } from './progress-sql.js';
 
 export { writeEpisodeMarks } from './progress-sql.js';
+
+/** Returns the ids of the dated regular episodes in `seasons`. */
+export async function listSeasonEpisodeIds(
+  { models }: Database,
+  itemId: string,
+  seasons: number[] = [],
+): Promise<string[]> {
+  if (seasons.length === 0) return [];
+  const isSet = { [Op.not]: null };
+  const episodes = await models.Episode.findAll({
+    attributes: ['id'],
+    where: { itemId, season: seasons, deletedAt: null, number: isSet, airDate: isSet },
+    raw: true,
+  });
+  return episodes.map(({ id }) => id);
+}
 
 /**
  * Returns those of `episodeIds` that `isDone` can be set on. An episode dated after today cannot be
