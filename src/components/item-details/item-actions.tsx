@@ -5,6 +5,7 @@ import { DetailsAction, DetailsActionRow } from '@/components/details/details-ac
 import { RecommendTile } from '@/components/recommendations/recommend-tile';
 import { ViewingGroupTile } from '@/components/viewing-groups/viewing-group-tile';
 import { useNow, useToday } from '@/hooks/use-clock';
+import { useMarkItem } from '@/hooks/use-mark-item';
 import { useEnqueue } from '@/hooks/use-mutation-queue';
 import type { Category, ItemDetails } from '@/lib/api/generated';
 import { isAwaited } from '@/lib/countdown/countdown';
@@ -27,14 +28,9 @@ interface ItemActionsProps {
 }
 
 function FinishedAction({ item }: ItemActionsProps): ReactElement {
-  const enqueue = useEnqueue();
+  const markItem = useMarkItem(item);
   const { isFinished } = item.progress;
   const label = FINISHED_LABELS[item.category];
-
-  const toggleFinished = (): void => {
-    enqueue({ kind: 'item_mark', ...getMutationTarget(item), isDone: !isFinished });
-    playConfirmationHaptic();
-  };
 
   return (
     <DetailsAction
@@ -43,7 +39,7 @@ function FinishedAction({ item }: ItemActionsProps): ReactElement {
       label={isFinished ? label : `${label}?`}
       accessibilityLabel={isFinished ? label : `Mark as ${label.toLowerCase()}`}
       isSelected={isFinished}
-      onPress={toggleFinished}
+      onPress={() => markItem(!isFinished)}
     />
   );
 }

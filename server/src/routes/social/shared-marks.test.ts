@@ -29,6 +29,10 @@ async function startWithGroup() {
   return fixture;
 }
 
+async function getCoViewerCounts(user, show) {
+  return (await getBody(user, `/items/${show.id}`)).coViewerWatchedCounts;
+}
+
 describe('a shared mark', () => {
   it('reaches the group and nobody else', async () => {
     const { maya, sam, noor, jonas, show } = await startWithGroup();
@@ -47,6 +51,16 @@ describe('a shared mark', () => {
     await markEpisodes(maya, show.episodes, { isPersonal: true }).expect(204);
 
     expect(await getWatchedCounts(show, [maya, sam])).toEqual([3, 0]);
+  });
+
+  it('is counted for each co-viewer on the item, and for nobody outside the group', async () => {
+    const { maya, sam, noor, show } = await startWithGroup();
+
+    await markEpisodes(sam, show.episodes.slice(0, 1)).expect(204);
+    await markEpisodes(sam, show.episodes.slice(1, 2), { isPersonal: true }).expect(204);
+
+    expect(await getCoViewerCounts(maya, show)).toEqual({ [sam.id]: 2 });
+    expect(await getCoViewerCounts(noor, show)).toEqual({});
   });
 
   it('marks and unmarks a movie', async () => {
@@ -227,6 +241,14 @@ describe('a member who was added to a group while their follow is private', () =
     await markEpisodes(sam, show.episodes).expect(204);
 
     expect(await getWatchedCounts(show, [maya, sam])).toEqual([0, 1]);
+  });
+
+  it('shows no progress to the group', async () => {
+    const { maya, sam, show } = await startWithPrivateMember();
+
+    await markEpisodes(sam, show.episodes).expect(204);
+
+    expect(await getCoViewerCounts(maya, show)).toEqual({ [sam.id]: 0 });
   });
 
   it('sees no co-viewer on the item', async () => {

@@ -59,7 +59,6 @@ async function showItemDetails({ context, request, viewer }: PageInput): Promise
       item,
       episodeList,
       episodeDetails: createEpisodeDetailRows(item, episodeDetails),
-      alertChoice: createAlertChoice(item),
       creditRows: createCreditRows(item),
       alertChoice: createAlertChoice(item),
       seriesLabel: describeSeries(item),
