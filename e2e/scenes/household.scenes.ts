@@ -81,7 +81,7 @@ test('watch-together', async ({ app, page }) => {
   const fixtures = { app, page };
   const { client } = await app.launchReadOnly('maya@example.com');
   await app.openLink(`morrow://titles/${(await fetchItem(client, 'Night Desk')).id}`);
-  await saveScreenshotsWithText(fixtures, 'with Jonas', 'watch-together-title');
+  await saveScreenshotsWithText(fixtures, 'With Jonas', 'watch-together-title');
 
   await clickButton(page, 'Watch Together');
   await saveScreenshotsWithText(fixtures, 'Leave group', 'watch-together');

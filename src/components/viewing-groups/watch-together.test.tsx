@@ -40,7 +40,7 @@ it('adds a household member and names them on the Title page', async () => {
   await app.api.waitForRequest('PUT /items/night-desk/viewing-group', {
     memberIds: ['alex', 'robin'],
   });
-  expect(await screen.findByText('with Robin')).toBeOnTheScreen();
+  expect(await screen.findByText('With Robin')).toBeOnTheScreen();
 });
 
 it('waits for the friend after the user consents', async () => {
@@ -90,7 +90,7 @@ describe('in a group', () => {
   );
 
   it('names no co-viewer once the follow is made private offline', async () => {
-    await screen.findByText('with Robin');
+    await screen.findByText('With Robin');
     app.setOnline(false);
 
     await pressButton('More options');
@@ -99,7 +99,7 @@ describe('in a group', () => {
 
     await waitFor(() =>
       expect(
-        screen.queryByText('with Robin', { includeHiddenElements: true }),
+        screen.queryByText('With Robin', { includeHiddenElements: true }),
       ).not.toBeOnTheScreen(),
     );
   });
