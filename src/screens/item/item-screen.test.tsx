@@ -95,7 +95,10 @@ it('re-renders only the marked episode and the one that it reveals', async () =>
   await pressControl('checkbox', /^S1 E1,/);
   await waitForSync(app);
 
-  expect(renderCheckbox.mock.calls.map(([props]) => props.isChecked)).toEqual([true, false]);
+  const codes = renderCheckbox.mock.calls.flatMap(
+    ([props]) => props.accessibilityLabel.match(/^S1 E\d/) ?? [],
+  );
+  expect(codes).toEqual(['S1 E1', 'S1 E2']);
   renderCheckbox.mockRestore();
 });
 
