@@ -1,10 +1,29 @@
 import type { Database } from '../../../database/database.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { MAX_AIR_DATE_SHIFT_DAYS } from '../../catalog/releases/release.js';
-import type { BriefRelease } from './schemas.js';
+import type { Brief, BriefRelease } from './schemas.js';
 import type { SectionRow } from './sections.js';
 
 type ReleaseMarks = Pick<BriefRelease, 'episodes' | 'isFinished'>;
+
+export function selectFollowSummary(
+  database: Database,
+  { userId, today }: Viewer,
+): Promise<Pick<Brief, 'followCount' | 'isEventLocationMissing'>> {
+  return database.selectJson(
+    `SELECT json_object(
+       'followCount', (SELECT count(*) FROM follows WHERE user_id = $userId AND is_followed),
+       'isEventLocationMissing', json(iif(
+         NOT EXISTS (SELECT 1 FROM event_locations WHERE user_id = $userId) AND EXISTS (
+           SELECT 1 FROM follows JOIN creator_items ON creator_id = target_id
+           WHERE user_id = $userId AND target_type = 'creator' AND is_followed AND is_listed
+             AND coalesce(max_release_date >= $today, true)
+             AND (SELECT category = 'event' AND lifecycle = 'active' FROM items WHERE id = item_id)
+         ), 'true', 'false'))
+     ) AS json`,
+    { userId, today },
+  );
+}
 
 /** Returns the marks by index in `rows`, without those of an item that has just been merged away. */
 export function selectReleaseMarks(

@@ -1,17 +1,15 @@
 import type { Database } from '../../../database/database.js';
 import { getNextOffset, type PageQuery } from '../../../http/schemas.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import { countFollows } from '../../accounts/users/queries.js';
 import { getEventSummariesByItemId } from '../../catalog/events/queries.js';
 import { listScheduledItems } from '../../catalog/releases/queries.js';
 import { createOpenRange, getRecentStartDate } from '../../catalog/releases/release.js';
 import type { ScheduledItem } from '../../catalog/releases/schedule.js';
 import type { Release } from '../../catalog/releases/schemas.js';
 import { getCoViewersByItemId } from '../../social/viewing-groups/queries.js';
-import { isEventLocationMissing } from '../../tracking/follows/creator-events.js';
 import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import type { ItemLabel } from '../../tracking/items/schemas.js';
-import { selectReleaseMarks } from './brief-sql.js';
+import { selectFollowSummary, selectReleaseMarks } from './brief-sql.js';
 import type { Brief, BriefEntry, BriefRelease } from './schemas.js';
 import { createBriefSections, type SectionRow } from './sections.js';
 
@@ -65,10 +63,9 @@ export async function getBrief(
   viewer: Viewer,
   page: PageQuery,
 ): Promise<Brief> {
-  const [items, followCount, isLocationMissing] = await Promise.all([
+  const [items, followSummary] = await Promise.all([
     listBriefItems(database, viewer),
-    countFollows(database, viewer.userId),
-    isEventLocationMissing(database, viewer),
+    selectFollowSummary(database, viewer),
   ]);
   const sections = createBriefSections(items, viewer.today);
   const getPageRows = (rows: SectionRow[]): SectionRow[] =>
@@ -85,8 +82,7 @@ export async function getBrief(
   };
   return {
     today: viewer.today,
-    followCount,
-    isEventLocationMissing: isLocationMissing,
+    ...followSummary,
     recentReleases: createPageEntries(sections.recentReleases),
     upcomingReleases: createPageEntries(sections.upcomingReleases),
     laterReleases: createPageEntries(sections.laterReleases),

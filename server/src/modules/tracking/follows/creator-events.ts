@@ -47,20 +47,3 @@ export async function listNearbyEventCredits(
   const locations = await listEventLocations(database, userId);
   return credits.filter(({ item }) => getNearbyDistanceKm(item, locations) !== null);
 }
-
-/** Whether the viewer has no event location although a creator they follow has upcoming events. */
-export async function isEventLocationMissing(
-  database: Database,
-  { userId, today }: Viewer,
-): Promise<boolean> {
-  const { EventLocation, Follow } = database.models;
-  if ((await EventLocation.count({ where: { userId } })) > 0) return false;
-
-  const follows = await Follow.findAll({
-    attributes: ['targetId'],
-    where: { userId, targetType: 'creator', isFollowed: true },
-    raw: true,
-  });
-  const creatorIds = follows.map(({ targetId }) => targetId);
-  return (await listEventCredits(database, creatorIds, today)).length > 0;
-}
