@@ -102,6 +102,10 @@ describe('a mark makes at most 4 requests', () => {
     expectAtMost(lines, MAX_MARK_REQUEST_COUNT);
   }
 
+  it('on a card in My Brief', async () => {
+    await expectMarkWithinLimit(() => pressControl('checkbox', /The Salt Line/));
+  });
+
   it('in My List', async () => {
     await openMyList();
 

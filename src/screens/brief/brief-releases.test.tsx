@@ -63,6 +63,17 @@ describe('today’s episode', () => {
     expect(await findCheck(true)).toBeOnTheScreen();
   });
 
+  it('is unchecked by an offline Undo of a synced mark', async () => {
+    await pressControl('checkbox', CHECK_NAME);
+    await app.api.waitForRequest('PUT /items/night-desk/episode-marks');
+    await waitForSync(app);
+    app.setOnline(false);
+
+    await pressButton('Undo');
+
+    expect(await findCheck(false)).toBeOnTheScreen();
+  });
+
   it('is checked and undone offline', async () => {
     app.setOnline(false);
     await pressControl('checkbox', CHECK_NAME);
