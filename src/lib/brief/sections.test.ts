@@ -1,5 +1,5 @@
 import { createBriefEntry, createBriefPage } from '../../../test/support/factories/brief';
-import { createBriefSections, hasMoreEntries } from './sections';
+import { countUnloadedEntries, createBriefSections } from './sections';
 
 const FETCH_DATE = '2027-01-08';
 
@@ -39,10 +39,10 @@ describe('createBriefSections', () => {
   });
 });
 
-it('reports more entries only for a section that extends past nextOffset', () => {
+it('counts unloaded entries only for a section that extends past nextOffset', () => {
   const totalCounts = { recentReleases: 0, upcomingReleases: 50, laterReleases: 51 };
   const pages = [createBriefPage(FETCH_DATE, { nextOffset: 50, totalCounts })];
 
-  expect(hasMoreEntries(pages, 'upcomingReleases')).toBe(false);
-  expect(hasMoreEntries(pages, 'laterReleases')).toBe(true);
+  expect(countUnloadedEntries(pages, 'upcomingReleases')).toBe(0);
+  expect(countUnloadedEntries(pages, 'laterReleases')).toBe(1);
 });
