@@ -62,7 +62,7 @@ describe('a household', () => {
     await enterText('Join code', ` ${joinCode.toLowerCase().replace(/.{3}/, '$&-')} `);
     await pressButton('Join');
 
-    expect(await screen.findByRole('heading', { name: 'Oak Lane' })).toBeOnTheScreen();
+    expect(await screen.findByRole('tab', { name: 'Oak Lane' })).toBeOnTheScreen();
   });
 
   it('reverts the group and the added follow on Undo', async () => {

@@ -22,7 +22,7 @@ test('group-notices', async ({ app, page }) => {
   await saveScreenshotsWithText(fixtures, 'on my own too', 'group-notices-own');
   await page.getByRole('checkbox', { name: /Alex/ }).click();
   await clickButton(page, 'Save');
-  await saveScreenshotsWithText(fixtures, 'So have I', 'group-notices-earlier-marks');
+  await saveScreenshotsWithText(fixtures, 'Mark for me', 'group-notices-earlier-marks');
 
   await app.openLink('morrow://friends');
   await clickButton(page, /^Robin/);

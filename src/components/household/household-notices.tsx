@@ -39,7 +39,7 @@ function SingleMemberNotice({ household }: NoticeProps): ReactElement {
         icon="warning"
         title={`You blocked ${formatNames(household.blockedMembers)}`}
         message="They are still in this household, so anyone who uses the code joins them too."
-        action={{ label: 'Leave it', onPress: () => setIsLeaving(true) }}
+        action={{ label: 'Leave', onPress: () => setIsLeaving(true) }}
       />
       <ConfirmMutationSheet
         {...leaveConfirmation}

@@ -5,6 +5,7 @@ import { ItemCountdown } from '@/components/countdown/item-countdown';
 import { ItemFriendsSummary } from '@/components/friends/item-friends-summary';
 import { Banner } from '@/components/ui/banner';
 import { CoViewersLine } from '@/components/viewing-groups/co-viewers-line';
+import { ItemMarksOffer } from '@/components/viewing-groups/item-marks-offer';
 import type { ItemDetails } from '@/lib/api/generated';
 
 import { FollowedCreatorLine } from './followed-creator-line';
@@ -39,6 +40,7 @@ export function ItemOverview({ item, children }: ItemOverviewProps): ReactElemen
           message="You get this group’s marks, but no alerts until you follow it."
         />
       )}
+      <ItemMarksOffer item={item} />
       <FollowedCreatorLine item={item} />
       <ItemCountdown itemId={item.id} />
       {children}

@@ -13,13 +13,19 @@ function renderProgressChip({ item, progress }: MyListItemEntry): ReactElement |
   return label === null ? null : <Chip label={label} tone={tone} />;
 }
 
+function formatCoViewers({ coViewers, laggingCoViewerIds }: MyListItemEntry): string[] {
+  return coViewers.map(({ id, displayName }) =>
+    laggingCoViewerIds.includes(id) ? `${displayName} (behind)` : displayName,
+  );
+}
+
 interface EntryChipsProps {
   entry: MyListEntry;
 }
 
 export function EntryChips({ entry }: EntryChipsProps): ReactElement | null {
   const progressChip = entry.targetType === 'item' ? renderProgressChip(entry) : null;
-  const coViewers = entry.targetType === 'item' ? entry.coViewers : [];
+  const coViewers = entry.targetType === 'item' ? formatCoViewers(entry) : [];
   if (!progressChip && coViewers.length === 0 && !entry.isMuted && !entry.isPrivate) return null;
 
   return (
@@ -28,10 +34,7 @@ export function EntryChips({ entry }: EntryChipsProps): ReactElement | null {
       <FollowOptionChips options={entry} />
       {coViewers.length > 0 && (
         <View maxWidth="100%">
-          <MetaLine
-            icon="users"
-            text={coViewers.map(({ displayName }) => displayName).join(', ')}
-          />
+          <MetaLine icon="users" text={coViewers.join(', ')} />
         </View>
       )}
     </XStack>

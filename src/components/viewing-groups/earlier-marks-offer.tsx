@@ -1,36 +1,33 @@
-import { useState, type ReactElement } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'tamagui';
 
 import { Banner } from '@/components/ui/banner';
 import { useEarlierMarks } from '@/hooks/queries/use-viewing-groups';
 import { useEnqueueWithUndo } from '@/hooks/use-mutation-queue';
 import type { ItemLabel } from '@/lib/api/generated';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { formatCount } from '@/lib/format/text';
 import { formatEarlierMarks } from '@/lib/format/viewing-groups';
 
 interface EarlierMarksOfferProps extends ViewProps {
   item: ItemLabel;
   coViewerIds: string[];
-  /** The episodes that the user has marked on this screen, which the offer leaves out. */
-  watchedEpisodeIds?: string[];
 }
 
 /** Offers to mark, for the user only, what their co-viewers had watched before joining. */
 export function EarlierMarksOffer({
   item,
   coViewerIds,
-  watchedEpisodeIds,
   ...viewProps
 }: EarlierMarksOfferProps): ReactElement | null {
   const { data: marks } = useEarlierMarks(item.id, coViewerIds);
   const enqueueWithUndo = useEnqueueWithUndo();
-  const [isAccepted, setIsAccepted] = useState(false);
-  if (!marks || marks.coViewers.length === 0 || isAccepted) return null;
+  const queryClient = useQueryClient();
+  if (!marks || marks.coViewers.length === 0) return null;
 
   const isShow = item.category === 'tv';
-  const watchedIds = new Set(watchedEpisodeIds);
-  const episodeIds = marks.episodeIds.filter((id) => !watchedIds.has(id));
-  if (isShow && episodeIds.length === 0) return null;
+  const { episodeIds } = marks;
 
   function copyMarks(): void {
     const fields = { targetId: item.id, title: item.title, isDone: true, isPersonal: true };
@@ -38,15 +35,18 @@ export function EarlierMarksOffer({
       isShow ? { ...fields, kind: 'episode_marks', episodeIds } : { ...fields, kind: 'item_mark' },
       `${isShow ? formatCount(episodeIds.length, 'episode') : item.title} marked as watched`,
     );
-    setIsAccepted(true);
+    queryClient.setQueriesData(
+      { queryKey: [...QUERY_KEYS.earlierMarks, item.id] },
+      { coViewers: [], episodeIds: [] },
+    );
   }
 
   return (
     <View {...viewProps}>
       <Banner
         icon="users"
-        title={formatEarlierMarks({ ...marks, episodeIds })}
-        action={{ label: 'So have I', onPress: copyMarks }}
+        title={formatEarlierMarks(marks, item.title)}
+        action={{ label: 'Mark for me', onPress: copyMarks }}
       />
     </View>
   );

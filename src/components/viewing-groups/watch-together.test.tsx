@@ -80,6 +80,35 @@ it('names a friend who already watches the title with others', async () => {
   expect(await screen.findByText('Robin can’t be added to this title.')).toBeOnTheScreen();
 });
 
+it('offers a co-viewer’s earlier marks, and sets them for the user only', async () => {
+  await renderItemScreen(
+    app,
+    { ...SHARED_SHOW, coViewerWatchedCounts: { robin: 1 } },
+    {
+      'GET /items/{id}/viewing-group/earlier-marks': { coViewers: [ROBIN], episodeIds: ['s1e1'] },
+    },
+  );
+  await screen.findByText('Robin saw 1 episode of Night Desk without you');
+
+  await pressButton('Mark for me');
+
+  await app.api.waitForRequest(MARK_OPERATION, {
+    episodeIds: ['s1e1'],
+    isDone: true,
+    isPersonal: true,
+  });
+  expect(screen.queryByText('Mark for me')).toBeNull();
+});
+
+it('clears the private flag of a title that is no longer followed', async () => {
+  await renderItemScreen(app, { ...SHOW, isFollowed: false, isPrivate: true });
+
+  await pressButton('More options');
+  await pressControl('switch', 'Keep private');
+
+  await app.api.waitForRequest('PATCH /follows/item/night-desk', { isPrivate: false });
+});
+
 describe('in a group', () => {
   beforeEach(() =>
     renderItemScreen(app, SHARED_SHOW, {

@@ -42,9 +42,9 @@ export function formatReadingProgress(members: GroupMember[]): string {
   return `${finishedCount} of ${members.length} finished`;
 }
 
-/** Returns "Sam has already seen 4 more episodes", or "… already seen it" for a movie. */
-export function formatEarlierMarks({ coViewers, episodeIds }: EarlierMarks): string {
-  const verb = coViewers.length === 1 ? 'has' : 'have';
-  const subject = episodeIds.length === 0 ? 'it' : formatCount(episodeIds.length, 'more episode');
-  return `${formatNames(coViewers)} ${verb} already seen ${subject}`;
+/** Returns "Sam saw 4 episodes of Night Desk without you". */
+export function formatEarlierMarks({ coViewers, episodeIds }: EarlierMarks, title: string): string {
+  const subject =
+    episodeIds.length === 0 ? title : `${formatCount(episodeIds.length, 'episode')} of ${title}`;
+  return `${formatNames(coViewers)} saw ${subject} without you`;
 }

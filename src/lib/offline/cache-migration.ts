@@ -32,6 +32,10 @@ const SCHEMA_UPGRADES: Record<string, SchemaUpgrade> = {
     keys: ['joinCode', 'memberSets'],
     getDefaults: () => ({ blockedMembers: [], unfollowedItems: [] }),
   },
+  MyListItemEntry: {
+    keys: ['group', 'coViewers'],
+    getDefaults: () => ({ laggingCoViewerIds: [] }),
+  },
   ItemLabel: {
     keys: ['category', 'title', 'coverUrl'],
     getDefaults: () => ({ backdropUrl: null }),

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getSession } from '../../../test/support/alerts';
 import { createAlert } from '../../../test/support/factories/alerts';
@@ -207,8 +207,9 @@ it('offers to leave when the only other member is blocked', async () => {
   await screen.findByText('You blocked Robin');
   expect(screen.queryByText('Only you so far')).toBeNull();
 
-  await pressButton('Leave it');
   await pressButton('Leave');
+  await screen.findByText('Leave this household?');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Leave' }).at(-1));
 
   expect(await findButton('Create a household')).toBeOnTheScreen();
 });

@@ -36,6 +36,7 @@ export function createListEntry(
     item,
     progress,
     coViewers,
+    laggingCoViewerIds: [],
     isMuted,
     isPrivate,
     alertMode,

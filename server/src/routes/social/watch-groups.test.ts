@@ -277,6 +277,31 @@ describe('earlier marks', () => {
     expect((await getEarlierMarks(sam, show)).coViewers).toEqual([]);
   });
 
+  it('names in My List the co-viewer who lacks them', async () => {
+    const { maya, sam, noor, show } = await startWithHousehold();
+    for (const user of [maya, noor]) await markEpisodes(user, show.episodes).expect(204);
+
+    await setWatchGroup(maya, show, [maya, sam, noor]).expect(204);
+
+    expect((await getBody(maya, '/my-list?category=tv')).entries).toMatchObject([
+      { laggingCoViewerIds: [sam.id] },
+    ]);
+  });
+
+  it('counts only the shared marks of a private follower', async () => {
+    const { maya, sam, show } = await startWithHousehold();
+    await followTarget(sam, show);
+    await setFollowPrivate(sam, show);
+    await markEpisodes(sam, show.episodes.slice(1)).expect(204);
+    await setWatchGroup(maya, show, [maya, sam]).expect(204);
+
+    await markEpisodes(maya, [show.episodes[0]]).expect(204);
+
+    expect((await getBody(maya, `/items/${show.id}`)).coViewerWatchedCounts).toEqual({
+      [sam.id]: 1,
+    });
+  });
+
   it('reveals nothing of a private follow or to a non-member', async () => {
     const { server, maya, sam, noor, jonas } = await startWithHousehold();
     const movie = await createItem(server, { category: 'movie' });

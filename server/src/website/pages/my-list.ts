@@ -38,7 +38,11 @@ function createOptionChips({ isMuted, isPrivate, alertMode }: FollowOptions): Ch
 }
 
 function createFollowedItemRow(entry: MyListItemEntry, query: QueryValues, viewer: Viewer): Row {
-  const { item, progress, coViewers } = entry;
+  const { item, progress, laggingCoViewerIds } = entry;
+  const coViewers = entry.coViewers.map(({ id, displayName }) => ({
+    id,
+    displayName: laggingCoViewerIds.includes(id) ? `${displayName} (behind)` : displayName,
+  }));
   const chips = [
     createProgressChip(item.category, progress),
     coViewers.length > 0 ? { label: formatNames(coViewers), icon: 'users-fill' } : null,

@@ -98,6 +98,7 @@ function createListEntry(target: FollowTarget): MyListEntry {
     item: target,
     progress: EMPTY_PROGRESS,
     coViewers: [],
+    laggingCoViewerIds: [],
   };
 }
 

@@ -3,7 +3,7 @@ import { Op } from 'sequelize';
 import type { Database } from '../../../database/database.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { localizeAirTime } from '../../catalog/releases/release.js';
-import { getFollowOptions } from '../../tracking/follows/queries.js';
+import { loadWatchedCounts } from '../../social/viewing-groups/progress-queries.js';
 import { getItem } from '../../tracking/items/queries.js';
 import type { EpisodeDetails, ItemDetails } from '../../tracking/items/schemas.js';
 import { listOmittedSeasons } from './omitted-seasons.js';
@@ -59,35 +59,6 @@ export async function listEpisodeDetails(
   });
 }
 
-/** With a private follow, the co-viewer's own marks are left out, because they would reveal it. */
-async function countCoViewerMarks(
-  database: Database,
-  { now, today }: Viewer,
-  itemId: string,
-  userId: string,
-): Promise<number> {
-  const { isPrivate } = await getFollowOptions(database, userId, {
-    targetType: 'item',
-    id: itemId,
-  });
-  return database.models.EpisodeMark.count({
-    where: {
-      userId,
-      itemId,
-      isDone: true,
-      ...(isPrivate && { markedByUserId: { [Op.ne]: userId } }),
-    },
-    include: {
-      association: 'episode',
-      where: {
-        deletedAt: null,
-        number: { [Op.not]: null },
-        [Op.or]: [{ airsAt: { [Op.lte]: now } }, { airsAt: null, airDate: { [Op.lte]: today } }],
-      },
-    },
-  });
-}
-
 /** Counts, by user id, the marks of `coViewers` on the episodes that have aired for `viewer`. */
 export async function getCoViewerWatchedCounts(
   database: Database,
@@ -95,10 +66,7 @@ export async function getCoViewerWatchedCounts(
   itemId: string,
   coViewers: { id: string }[],
 ): Promise<Record<string, number>> {
-  const entries = await Promise.all(
-    coViewers.map(
-      async ({ id }) => [id, await countCoViewerMarks(database, viewer, itemId, id)] as const,
-    ),
-  );
-  return Object.fromEntries(entries);
+  const coViewerIds = coViewers.map(({ id }) => id);
+  const getWatchedCount = await loadWatchedCounts(database, viewer, [itemId], coViewerIds);
+  return Object.fromEntries(coViewerIds.map((id) => [id, getWatchedCount(itemId, id)]));
 }

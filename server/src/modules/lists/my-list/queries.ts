@@ -7,6 +7,7 @@ import { NO_DATE } from '../../catalog/changes/date-change.js';
 import { listScheduledItems } from '../../catalog/releases/queries.js';
 import { compareByDate } from '../../catalog/releases/release.js';
 import { isAnnounced, type ScheduledItem } from '../../catalog/releases/schedule.js';
+import { loadWatchedCounts } from '../../social/viewing-groups/progress-queries.js';
 import { getCoViewersByItemId } from '../../social/viewing-groups/queries.js';
 import { listNearbyEventCredits } from '../../tracking/follows/creator-events.js';
 import { listFollows, type ListedFollow } from '../../tracking/follows/queries.js';
@@ -80,14 +81,38 @@ async function listEntries(
     listCreatorSummaries(database, viewer, getCreatorIds(rows)),
     getNextItemsByCreatorId(database, viewer, getCreatorIds(rows)),
   ]);
+  const coViewerIds = new Set(
+    Object.values(coViewersByItemId)
+      .flat()
+      .map(({ id }) => id),
+  );
+  const getWatchedCount = await loadWatchedCounts(
+    database,
+    viewer,
+    Object.keys(coViewersByItemId),
+    [...coViewerIds],
+  );
   return rows.flatMap<MyListEntry>(({ id, group, item, follow }) => {
     const { isMuted, isPrivate, alertMode } = follow;
     const fields = { group, isMuted, isPrivate, alertMode };
     const progress = progressByItemId.get(id);
     if (item && progress) {
       const coViewers = coViewersByItemId[id] ?? [];
+      const laggingCoViewerIds = coViewers
+        .map((coViewer) => coViewer.id)
+        .filter(
+          (coViewerId) =>
+            item.category === 'tv' && getWatchedCount(id, coViewerId) < progress.watchedCount,
+        );
       const summary = presentItemSummary(item, followedIds.has(id), viewer);
-      return { targetType: 'item', ...fields, item: summary, progress, coViewers };
+      return {
+        targetType: 'item',
+        ...fields,
+        item: summary,
+        progress,
+        coViewers,
+        laggingCoViewerIds,
+      };
     }
     const creator = creators.find((summary) => summary.id === id);
     const work = nextItemsByCreatorId.get(id);

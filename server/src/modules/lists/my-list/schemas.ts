@@ -39,6 +39,9 @@ const itemEntrySchema = z
     item: itemSummarySchema,
     progress: progressSchema,
     coViewers: z.array(personSchema),
+    laggingCoViewerIds: z
+      .array(personSchema.shape.id)
+      .meta({ description: 'The coViewers who have seen fewer episodes than the user.' }),
     ...followOptionsSchema.shape,
   })
   .meta({ id: 'MyListItemEntry' });
