@@ -1,6 +1,7 @@
 import { addDays, setHours } from 'date-fns';
 
 import { DevServerClient } from '../../dev/dev-server-client';
+import { fetchItem, followItem } from '../../test/support/tracking';
 import { expect, test } from '../support/fixtures';
 import { SERVER_URL } from '../support/settings';
 
@@ -40,4 +41,24 @@ test('notifications-denied', async ({ app, page }) => {
   await app.openLink('morrow://settings');
   await expect(page.getByText('Release emails')).toBeVisible();
   await app.saveScreenshots('settings-notifications-denied');
+});
+
+test('alert-modes', async ({ app, page }) => {
+  const { client } = await app.launchSignedIn();
+  const show = await fetchItem(client, 'The Salt Line');
+  await app.openLink(`morrow://titles/${show.id}`);
+  await page.getByRole('button', { name: 'Follow', exact: true }).click();
+  await page.getByRole('button', { name: /^Alerts:/ }).click();
+  await expect(page.getByText(/^Season \d ends on/)).toBeVisible();
+  await app.saveScreenshots('title-alert-modes', [320, 390]);
+});
+
+test('alert-earlier-episodes', async ({ app, page }) => {
+  const { client } = await app.launchSignedIn();
+  await followItem(client, 'Halcyon Station');
+  await setClock(page, setHours(addDays(initialTime, 2), 12));
+  await app.resetQueries();
+  await page.getByRole('button', { name: 'Yes', exact: true }).click();
+  await expect(page.getByText(/earlier episodes too/)).toBeVisible();
+  await app.saveScreenshots('brief-earlier-episodes', [320, 390]);
 });

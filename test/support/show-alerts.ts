@@ -9,7 +9,9 @@ const EPISODE = createEpisode(3, 1, 1);
 
 /** A followed show whose S3 E1 airs tomorrow at 21:00. */
 export const ALERTED_SHOW = createShow(SHOW_TITLE, [EPISODE], { isFollowed: true });
-export const RELEASE_ALERT = createAlert('release', ALERTED_SHOW, 1);
+export const RELEASE_ALERT = createAlert('release', ALERTED_SHOW, 1, {
+  alertModes: ['episodes', 'premieres'],
+});
 export const WATCH_PROMPT = createWatchPrompt(ALERTED_SHOW, EPISODE, 2);
 
 export const ANSWER_OPERATION = `PUT /items/${ALERTED_SHOW.id}/watch-prompt-answer`;
@@ -22,7 +24,7 @@ export function createPromptResponses(watchPrompts) {
 }
 
 /** Renders My Brief with `RELEASE_ALERT` and `WATCH_PROMPT` scheduled. An answer closes the prompt. */
-export async function renderBriefWithAlerts(app) {
+export async function renderBriefWithAlerts(app, responses = {}) {
   app.api.setResponsesAfter(ANSWER_OPERATION, createPromptResponses([]));
   await app.renderScreen('Brief', {
     user: { followCount: 1 },
@@ -30,6 +32,7 @@ export async function renderBriefWithAlerts(app) {
       ...createItemResponses([ALERTED_SHOW]),
       ...createPromptResponses([WATCH_PROMPT]),
       'GET /brief': createBrief({ upcomingReleases: [createItemEntry(ALERTED_SHOW)] }),
+      ...responses,
     },
   });
   await getSession(app).alertSync.synchronize();

@@ -25,3 +25,15 @@ it('changes the alerts of a show on its page', async () => {
   });
   expect((await user.web.get('/my-list')).text).toContain('Premieres only');
 });
+
+it('offers to mark the earlier episodes after Yes', async () => {
+  const user = await createShowFollower();
+  const { web } = user;
+  user.server.setNow('2027-02-06T12:00:00Z');
+
+  const offerPage = await pressButton(web, await web.get('/'), '>Yes<').redirects(1);
+  expect(offerPage.text).toContain('Mark 2 earlier episodes too?');
+
+  await pressButton(web, offerPage, '>Mark<').expect(303);
+  expect((await getDetails(user, user.show)).progress.watchedCount).toBe(3);
+});

@@ -1,4 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { refreshGroups } from '@/hooks/queries/use-group-mutation';
 
 import { TEST_LOCALE } from '../../../test/support/accounts';
 import {
@@ -9,9 +11,10 @@ import {
   SHOW_TITLE,
 } from '../../../test/support/alerts';
 import { returnToForeground } from '../../../test/support/device';
+import { createUser } from '../../../test/support/factories/accounts';
 import { createAlert } from '../../../test/support/factories/alerts';
 import { createUpcomingMovie } from '../../../test/support/factories/catalog';
-import { pressButton, pressControl } from '../../../test/support/interactions';
+import { findHeading, pressButton, pressControl } from '../../../test/support/interactions';
 import { UNAUTHENTICATED } from '../../../test/support/request-interceptor';
 import { setUpScreens } from '../../../test/support/screen-harness';
 import { renderItemScreen } from '../../../test/support/screen-states';
@@ -50,6 +53,33 @@ describe('release day', () => {
     await app.launch();
 
     expect(await findItemHeading(SHOW_TITLE)).toBeOnTheScreen();
+  });
+
+  it('shows four releases as one notification, which opens My Brief', async () => {
+    const alerts = ['Oak', 'Ash', 'Yew', 'Elm'].map((title) =>
+      createAlert('release', createUpcomingMovie(title, 1), 1),
+    );
+    await renderBriefWithAlerts(app, { 'GET /alerts': { alerts } });
+    await openItem(app, ALERTED_SHOW);
+
+    await app.setClock(RELEASE_INSTANT);
+    await getSession(app).alertSync.synchronize();
+    await act(() => app.services.pushGateway.fireAction('open', listDeliveredAlerts(app)[0]));
+
+    expect(listDeliveredAlerts(app)).toMatchObject([
+      { title: '4 new releases', body: 'Ash, Elm, Oak and Yew' },
+    ]);
+    expect(await findHeading('My Brief')).toBeOnTheScreen();
+  });
+
+  it('reports unchanged alerts in the background task, so that the device stays active', async () => {
+    await renderBriefWithAlerts(app);
+    const operation = `PUT /devices/${await app.services.pushGateway.register()}`;
+    const reportCount = app.api.listRequests(operation).length;
+
+    await app.services.backgroundTask.runTask();
+
+    expect(app.api.listRequests(operation)).toHaveLength(reportCount + 1);
   });
 
   it('schedules a follow made elsewhere in the background task', async () => {
@@ -95,6 +125,18 @@ describe('offline changes', () => {
     await waitFor(() => expect(listPendingAlerts(app)).toEqual([]));
   });
 
+  it('keeps only the premiere after Premieres only is chosen', async () => {
+    await renderBriefWithAlerts(app);
+    await openItem(app, ALERTED_SHOW);
+    app.setOnline(false);
+
+    await pressButton('Alerts: Every episode');
+    await pressControl('radio', 'Premieres only');
+
+    expect(await screen.findByRole('button', { name: 'Alerts: Premieres only' })).toBeOnTheScreen();
+    await waitFor(() => expect(listPendingAlerts(app)).toEqual([RELEASE_ALERT]));
+  });
+
   it('reschedules for 08:00 in a new time zone', async () => {
     await renderBriefWithAlerts(app);
     const [{ localDate }] = listPendingAlerts(app);
@@ -135,6 +177,20 @@ describe('permission', () => {
 
     await waitFor(() => expect(getNextSendAt()).toBe(RELEASE_INSTANT));
     expect(requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('is requested after joining a household without a follow', async () => {
+    await app.renderScreen('Brief');
+    const alert = createAlert('family', null, 0);
+    app.api.setResponses({
+      'GET /me': createUser({ isHouseholdMember: true }),
+      'GET /alerts': { alerts: [alert] },
+    });
+    expect(await app.services.pushGateway.hasPermission()).toBe(false);
+
+    await act(() => refreshGroups(getSession(app)));
+
+    await waitFor(() => expect(listDeliveredAlerts(app)).toEqual([alert]));
   });
 
   it('hides the banner and schedules alerts once granted in system settings', async () => {

@@ -9,9 +9,12 @@ import {
   PROMPT_INSTANT,
   SHOW_TITLE,
 } from '../../../test/support/alerts';
+import { createAiredSeason } from '../../../test/support/factories/catalog';
 import { createTap, pressButton } from '../../../test/support/interactions';
+import { createItemResponses } from '../../../test/support/item-responses';
 import { setUpScreens } from '../../../test/support/screen-harness';
 import {
+  ALERTED_SHOW,
   ANSWER_OPERATION,
   createPromptResponses,
   renderBriefWithAlerts,
@@ -35,8 +38,8 @@ function pressNotificationButton(actionId) {
   return app.services.pushGateway.fireAction(actionId, prompt);
 }
 
-async function receivePrompt({ isOnline }) {
-  await renderBriefWithAlerts(app);
+async function receivePrompt({ isOnline, responses }) {
+  await renderBriefWithAlerts(app, responses);
   app.setOnline(isOnline);
   await app.setClock(PROMPT_INSTANT);
 }
@@ -220,5 +223,39 @@ describe('the card on My Brief', () => {
 
     await app.setClock(REPEAT_INSTANT);
     expect(await screen.findByText(QUESTION)).toBeOnTheScreen();
+  });
+});
+
+describe('the offer to mark earlier episodes', () => {
+  const OFFER = 'Mark 2 earlier episodes too?';
+
+  beforeEach(async () => {
+    const episodes = [...createAiredSeason(2, 2), ...ALERTED_SHOW.episodes];
+    await receivePrompt({
+      isOnline: true,
+      responses: createItemResponses([{ ...ALERTED_SHOW, episodes }]),
+    });
+  });
+
+  it('marks them', async () => {
+    await pressButton('Yes');
+    await screen.findByText(OFFER);
+
+    await pressButton('Mark');
+
+    await app.api.waitForRequest(`PUT /items/${ALERTED_SHOW.id}/episode-marks`, {
+      episodeIds: ['s2e1', 's2e2'],
+      isDone: true,
+    });
+    expect(screen.queryByText(OFFER)).toBeNull();
+  });
+
+  it('follows a Yes on the notification, and closes on No', async () => {
+    await act(() => pressNotificationButton('yes'));
+    await screen.findByText(OFFER);
+
+    await pressButton('No');
+
+    expect(screen.queryByText(OFFER)).toBeNull();
   });
 });

@@ -21,6 +21,8 @@ interface AlertState {
   sentAlerts: SentAlert[];
   /** The prompts answered on this device, oldest first. */
   answeredKeys: string[];
+  /** The last prompt answered with Yes, until the offer to mark earlier episodes is closed. */
+  lastWatchedPrompt: { dedupeKey: string; itemId: string; episodeId: string } | null;
   /** `undetermined` until this account has been asked on this device. */
   permission: 'undetermined' | 'granted' | 'denied';
 }
@@ -35,6 +37,7 @@ export async function loadAlertStore(storage: KeyValueStorage): Promise<AlertSto
         alerts: [],
         sentAlerts: [],
         answeredKeys: [],
+        lastWatchedPrompt: null,
         permission: 'undetermined',
       }),
       {
@@ -50,7 +53,8 @@ export async function loadAlertStore(storage: KeyValueStorage): Promise<AlertSto
 }
 
 export async function removeAnsweredKey(store: AlertStore, dedupeKey: string): Promise<void> {
-  await store.setState(({ answeredKeys }) => ({
+  await store.setState(({ answeredKeys, lastWatchedPrompt }) => ({
     answeredKeys: answeredKeys.filter((key) => key !== dedupeKey),
+    lastWatchedPrompt: lastWatchedPrompt?.dedupeKey === dedupeKey ? null : lastWatchedPrompt,
   }));
 }

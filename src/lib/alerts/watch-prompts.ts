@@ -80,6 +80,7 @@ export async function answerPrompt(
     mutationQueue.enqueue(mutation),
     alertSync.store.setState({
       answeredKeys: [...answeredKeys, dedupeKey].slice(-MAX_ANSWERED_KEY_COUNT),
+      ...(isWatched && { lastWatchedPrompt: { dedupeKey, itemId, episodeId: prompt.episodeId } }),
     }),
   ]).catch(async (error: unknown) => {
     if (error instanceof QueueFullError) await removeAnsweredKey(alertSync.store, dedupeKey);

@@ -39,6 +39,7 @@ export function createWatchPrompt(
   const alert = createAlert('did_you_watch', item, dayCount, {
     title: `Did you watch ${item.title}?`,
     body: `S${episode.season} E${episode.number}`,
+    alertModes: ['episodes'],
     prompt: { episodeId: episode.id, providerDate: getLocalDate(dayCount - 1), isRepeat: false },
     repeatKey: `did_you_watch:${item.id}:${dayCount}:repeat`,
   });

@@ -1,17 +1,19 @@
 import { z } from 'zod';
 
-import { getNextOffset } from '../../http/schemas.js';
+import { getNextOffset, idSchema } from '../../http/schemas.js';
 import { findDueWatchPrompt } from '../../modules/alerts/watch-prompts/queries.js';
-import type { WatchPrompt } from '../../modules/alerts/watch-prompts/schemas.js';
 import { formatDate } from '../../modules/catalog/releases/labels.js';
 import { getBrief } from '../../modules/lists/brief/queries.js';
+import { getItemDetails } from '../../modules/lists/item-details/queries.js';
 import type { PageInput, PageView } from '../page.js';
 import { createPath } from '../paths.js';
-import { createItemArtwork } from '../views/artwork.js';
 import { createBriefRow, createUpcomingRows } from '../views/brief.js';
-import { joinFacts } from '../views/dates.js';
 import { createPaging, offsetQuerySchema, PAGE_SIZE } from '../views/paging.js';
-import { formatNames } from '../views/people.js';
+import {
+  createEarlierEpisodesCard,
+  createWatchPromptCard,
+  type QuestionCard,
+} from '../views/watch-prompt.js';
 import { listPopularSections } from './search.js';
 
 const OVERVIEW_SECTION_SIZE = 24;
@@ -24,32 +26,33 @@ const SECTION_HEADINGS = {
 };
 
 const briefQuerySchema = offsetQuerySchema.extend({ section: z.enum(SECTION_NAMES).optional() });
+const watchedQuerySchema = z.object({ watchedItemId: idSchema, watchedEpisodeId: idSchema });
 
-function createWatchPromptCard({ alert, item, coViewers }: WatchPrompt): object {
-  const path = `/titles/${item.id}/watch-prompt-answer`;
-  const fields = { ...alert.prompt, returnTo: '/' };
-  return {
-    artwork: createItemArtwork(item),
-    heading: alert.title,
-    detail: joinFacts([
-      alert.body,
-      coViewers.length > 0 && `also marks it for ${formatNames(coViewers)}`,
-    ]),
-    actions: [
-      { path, fields: { ...fields, isWatched: true }, label: 'Yes', tone: 'primary' },
-      { path, fields: { ...fields, isWatched: false }, label: 'Not Yet' },
-    ],
-  };
+/** After a Yes, the offer to mark earlier episodes precedes the next prompt. */
+async function findQuestionCard({
+  context: { database },
+  request,
+  user,
+  viewer,
+}: PageInput): Promise<QuestionCard | undefined> {
+  const { data: query } = watchedQuerySchema.safeParse(request.query);
+  if (query) {
+    const show = await getItemDetails(database, viewer, query.watchedItemId);
+    const card = createEarlierEpisodesCard(show, query.watchedEpisodeId, viewer.today);
+    if (card) return card;
+  }
+  const prompt = await findDueWatchPrompt(database, user, viewer.now);
+  return prompt && createWatchPromptCard(prompt);
 }
 
 /** Shows the start of every section or, with `section` in the query, one page of that section. */
 export async function showBrief(input: PageInput): Promise<PageView> {
-  const { context, request, user, viewer } = input;
+  const { context, request, viewer } = input;
   const query = briefQuerySchema.parse(request.query);
   const { section, offset } = query;
   const page = section ? { offset, limit: PAGE_SIZE } : { offset: 0, limit: OVERVIEW_SECTION_SIZE };
   const [watchPrompt, brief] = await Promise.all([
-    section ? undefined : findDueWatchPrompt(context.database, user, viewer.now),
+    section ? undefined : findQuestionCard(input),
     getBrief(context.database, viewer, page),
   ]);
   const hasFewFollows = !section && brief.followCount < SUGGESTION_FOLLOW_THRESHOLD;
@@ -85,7 +88,7 @@ export async function showBrief(input: PageInput): Promise<PageView> {
       date: formatDate(brief.today, 'long', viewer.region),
       isEventLocationMissing: brief.isEventLocationMissing,
       hasFollows: brief.followCount > 0,
-      watchPrompt: watchPrompt && createWatchPromptCard(watchPrompt),
+      watchPrompt,
       hasReleases: releaseSections.length > 0,
       sections: [...releaseSections, ...popularSections],
       paging: section && createPaging('/', query, getNextOffset(page, brief.totalCounts[section])),
