@@ -12,5 +12,6 @@ export const alertDeliveryMigration: Migration = {
     'UPDATE devices SET synced_at = unixepoch() * 1000',
     `ALTER TABLE devices ADD COLUMN release_dates_by_key JSON NOT NULL DEFAULT '{}'`,
     'ALTER TABLE alert_jobs ADD COLUMN is_emailed INTEGER NOT NULL DEFAULT 0',
+    'ALTER TABLE episodes ADD COLUMN later_episode_count INTEGER NOT NULL DEFAULT 0',
   ],
 };

@@ -35,7 +35,9 @@ export type ProviderEpisode = Pick<
   Episode,
   'providerId' | 'season' | 'number' | 'title' | 'airDate' | 'airsAt'
 > &
-  Partial<Pick<Episode, 'specialType' | 'stillUrl' | 'runtimeMinutes' | 'summary'>>;
+  Partial<
+    Pick<Episode, 'specialType' | 'laterEpisodeCount' | 'stillUrl' | 'runtimeMinutes' | 'summary'>
+  >;
 
 export interface ProviderAgeRating {
   /** ISO 3166-1 alpha-2 code. */

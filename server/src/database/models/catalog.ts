@@ -133,6 +133,8 @@ export const CATALOG_TABLES = {
       /** Null unless the provider knows the real air time. */
       airsAt: allowNull(INTEGER),
       deletedAt: allowNull(INTEGER),
+      /** How many more episodes were ordered for its season, listed or not. 0 if unknown. */
+      laterEpisodeCount: addDefault(INTEGER, 0),
       stillUrl: allowNull(TEXT),
       runtimeMinutes: allowNull(INTEGER),
       /** Plain text. */

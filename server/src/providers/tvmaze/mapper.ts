@@ -45,7 +45,15 @@ export function mapShowSummary(show: Show): ProviderItem {
   };
 }
 
-function mapEpisode(episode: Episode): ProviderEpisode {
+/** A season that was cut short keeps its `episodeOrder`, so its `endDate` takes precedence. */
+function countLaterEpisodes({ season, number, airdate }: Episode, show: ShowWithSeasons): number {
+  const { episodeOrder, endDate } =
+    show._embedded.seasons.find((row) => row.number === season) ?? {};
+  if (!episodeOrder || number === null || (endDate && airdate && airdate >= endDate)) return 0;
+  return Math.max(episodeOrder - number, 0);
+}
+
+function mapEpisode(episode: Episode, show: ShowWithSeasons): ProviderEpisode {
   const { id, season, number, type, name, airdate, airtime, airstamp } = episode;
   const specialType = type === 'significant_special' ? 'story' : 'extra';
   return {
@@ -53,6 +61,7 @@ function mapEpisode(episode: Episode): ProviderEpisode {
     season,
     number,
     specialType: number === null ? specialType : null,
+    laterEpisodeCount: countLaterEpisodes(episode, show),
     title: name ?? 'TBA',
     airDate: airdate,
     // Without `airtime`, `airstamp` is a placeholder.
@@ -105,7 +114,7 @@ export function mapShowDetails(show: ShowWithSeasons, episodes: Episode[]): Prov
     ...mapShowSummary(show),
     backdropUrl: findBackdropUrl(show),
     credits: mapCast(show),
-    episodes: episodes.map(mapEpisode),
+    episodes: episodes.map((episode) => mapEpisode(episode, show)),
     releases: mapAnnouncedSeasons(show, episodes),
     links: mapLinks(show),
   };

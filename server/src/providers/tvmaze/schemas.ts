@@ -47,7 +47,12 @@ export const showSchema = z.object({
   ),
 });
 
-const seasonSchema = z.object({ number: z.int(), premiereDate: partialDate });
+const seasonSchema = z.object({
+  number: z.int(),
+  premiereDate: partialDate,
+  endDate: calendarDate,
+  episodeOrder: optionalPositiveInteger,
+});
 
 const episodeSchema = z.object({
   id: z.int(),

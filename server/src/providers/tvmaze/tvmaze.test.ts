@@ -45,6 +45,18 @@ describe('TVmaze', () => {
     expect(show.episodes).toMatchObject([expected]);
   });
 
+  it.each([
+    [{ episodeOrder: 22, endDate: null }, 3],
+    [{ episodeOrder: 22, endDate: '2027-02-12' }, 0],
+    [{ episodeOrder: null }, 0],
+  ])('counts for season %j %i episodes after the 19th', async (fields, laterEpisodeCount) => {
+    const episodes = [createTvmazeEpisode({ number: 19 })];
+
+    const show = await fetchShow(createTvmazeRoutes(episodes, [{ number: 1, ...fields }]));
+
+    expect(show.episodes).toMatchObject([{ laterEpisodeCount }]);
+  });
+
   it('announces only seasons that have no dated episode', async () => {
     const seasons = [
       { number: 1, premiereDate: '2027-02-12' },

@@ -48,6 +48,7 @@ it.each([
   ],
   ['season_complete', { episodes: buildWeeklyEpisodes('2027-02-05', 10) }, []],
   ['season_complete', { episodes: [...EPISODES, { airDate: null }] }, []],
+  ['season_complete', { episodes: [{ airDate: '2027-02-05', laterEpisodeCount: 9 }] }, []],
 ])('lists only the releases of mode %s, and no prompt (%#)', async (alertMode, show, expected) => {
   expect(await listBodies(await createShowFollower(alertMode, show))).toEqual(expected);
 });

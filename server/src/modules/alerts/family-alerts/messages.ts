@@ -7,7 +7,7 @@ import { createItemRow, summarizeTitles, type MailContent } from '../../../mail/
 import type { ItemLabel } from '../../tracking/items/schemas.js';
 import type { FamilyBatch } from './queries.js';
 
-const FAMILY_ALERT_LIFETIME_MS = 2 * DAY_MS;
+const FAMILY_ALERT_LIFETIME_MS = 7 * DAY_MS;
 const MAX_NAMED_TITLE_COUNT = 3;
 
 function formatActors(additions: FamilyBatch['additions']): string {

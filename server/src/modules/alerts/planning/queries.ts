@@ -25,7 +25,7 @@ export function getCalendarRange({ startsAt, endsAt }: TimeWindow, timeZone: str
 
 /**
  * Returns the last episode of each season that does not end before `range`. With `max`, SQLite takes
- * `id` from the row that holds the maximum.
+ * the other attributes from the row that holds the maximum.
  */
 async function getFinaleIds(
   database: Database,
@@ -33,7 +33,7 @@ async function getFinaleIds(
   range: DateRange,
 ): Promise<Set<string>> {
   const episodes = await database.models.Episode.findAll({
-    attributes: ['id', 'itemId', [fn('max', col('number')), 'maxNumber']],
+    attributes: ['id', 'itemId', 'laterEpisodeCount', [fn('max', col('number')), 'maxNumber']],
     where: {
       itemId: itemIds,
       deletedAt: null,
@@ -43,7 +43,7 @@ async function getFinaleIds(
     group: ['itemId', 'season'],
     raw: true,
   });
-  return new Set(episodes.map(({ id }) => id));
+  return new Set(episodes.filter((episode) => episode.laterEpisodeCount === 0).map(({ id }) => id));
 }
 
 /** A conversion is slow, and the users of one batch need the same few instants. */

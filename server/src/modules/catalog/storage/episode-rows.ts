@@ -49,6 +49,7 @@ export function createEpisodeRows(
   const matches = matchEpisodes(storedEpisodes, uniqueEpisodes);
   const listedRows = uniqueEpisodes.map((episode) => ({
     specialType: null,
+    laterEpisodeCount: 0,
     stillUrl: null,
     runtimeMinutes: null,
     summary: null,
