@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import PQueue from 'p-queue';
 import { Op } from 'sequelize';
 
@@ -29,6 +30,7 @@ const MAX_ATTEMPT_COUNT = 30;
 
 /** Finished emails whose rows are not deleted yet, so that a failed deletion does not repeat one. */
 const finishedMessageIds = new Set<string>();
+const deletionMutex = new Mutex();
 
 type StoredMail = StoredOutboxMail & { user: User };
 
@@ -108,21 +110,32 @@ async function attemptDelivery(
   }
 }
 
+/** The emails of `batch` that finish during one deletion share the next, as a commit is slow. */
+function deleteFinishedMails({ database }: AppContext, batch: StoredMail[]): Promise<void> {
+  return deletionMutex.runExclusive(async () => {
+    const mails = batch.filter(({ messageId }) => finishedMessageIds.has(messageId));
+    if (mails.length === 0) return;
+
+    const where = { id: mails.map(({ id }) => id) };
+    await database.runWriteTransaction(() => database.models.OutboxMail.destroy({ where }));
+    for (const { messageId } of mails) finishedMessageIds.delete(messageId);
+  });
+}
+
 /** Returns whether `mail` left the outbox. */
 async function processMail(
   context: AppContext,
   mail: StoredMail,
+  batch: StoredMail[],
   secret: string,
 ): Promise<boolean> {
-  const { database } = context;
-  const { id, messageId } = mail;
+  const { messageId } = mail;
   const isFinished =
     finishedMessageIds.has(messageId) || (await attemptDelivery(context, mail, secret));
   if (!isFinished) return false;
 
   finishedMessageIds.add(messageId);
-  await database.runWriteTransaction(() => database.models.OutboxMail.destroy({ where: { id } }));
-  finishedMessageIds.delete(messageId);
+  await deleteFinishedMails(context, batch);
   return true;
 }
 
@@ -141,7 +154,7 @@ async function sendMailBatch(context: AppContext, signal: AbortSignal): Promise<
   const queue = new PQueue({ concurrency: SMTP_CONCURRENCY });
   try {
     const results = await queue.addAll(
-      mails.map((mail) => async () => !signal.aborted && processMail(context, mail, secret)),
+      mails.map((mail) => async () => !signal.aborted && processMail(context, mail, mails, secret)),
     );
     return results.filter(Boolean).length;
   } finally {
