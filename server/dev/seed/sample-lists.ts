@@ -1,5 +1,6 @@
 import type { EventLocation } from '../../src/database/models/tracking.js';
 import { FREE_FOLLOW_LIMIT } from '../../src/lib/plan-limits.js';
+import type { AlertMode } from '../../src/lib/user-enums.js';
 import { createSlug } from '../catalog/sample-builder.js';
 import { SAMPLE_CREATORS } from '../catalog/sample-creators.js';
 import { SAMPLE_GAMES } from '../catalog/sample-games.js';
@@ -13,6 +14,7 @@ export interface SampleList {
   creators?: string[];
   /** How many episodes of each show are watched, from the first. */
   watchedCounts?: Record<string, number>;
+  alertModes?: Record<string, AlertMode>;
   finishedItems?: string[];
   lovedItems?: string[];
   locations?: Pick<EventLocation, 'name' | 'latitude' | 'longitude' | 'radiusKm'>[];
@@ -71,6 +73,7 @@ export const SAMPLE_LISTS: Record<SampleAccountName, SampleList> = {
       'signal-lost': 2,
       'dry-country': 6,
     },
+    alertModes: { 'night-desk': 'season_complete', 'proof-butter': 'premieres' },
     finishedItems: ['glass-city', 'tiny-tenants'],
     lovedItems: ['halcyon-station', 'glass-city'],
     locations: [MANCHESTER, LONDON],

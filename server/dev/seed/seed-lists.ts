@@ -11,7 +11,7 @@ const FOLLOW_AGE_MS = 30 * DAY_MS;
 
 async function seedFollows(seed: SampleSeed, userId: string, list: SampleList): Promise<void> {
   const { database, clock } = seed.context;
-  const { items = [], creators = [] } = list;
+  const { items = [], creators = [], alertModes = {} } = list;
   const targets = [
     ...items.map((slug): [TargetType, string] => ['item', seed.getItemId(slug)]),
     ...creators.map((slug): [TargetType, string] => ['creator', seed.getCreatorId(slug)]),
@@ -22,6 +22,12 @@ async function seedFollows(seed: SampleSeed, userId: string, list: SampleList): 
       return { userId, targetType, targetId, isFollowed: true, followedAt, updatedAt: followedAt };
     }),
   );
+  for (const [slug, alertMode] of Object.entries(alertModes)) {
+    await database.models.Follow.update(
+      { alertMode },
+      { where: { userId, targetId: seed.getItemId(slug) } },
+    );
+  }
   for (const [targetType, id] of targets) await addToRefreshSchedule(database, { targetType, id });
 }
 

@@ -47,3 +47,5 @@ export const CATEGORIES_BY_SEARCH_WORD = {
 
 /** Beyond this many episodes, a show's details replace distant seasons with their counts. */
 export const MAX_LISTED_EPISODE_COUNT = 500;
+/** The alert kinds that `isReleaseEmailEnabled` emails if no device has scheduled them. */
+export const EMAILED_ALERT_KINDS = ['release', 'delay', 'tickets'] as const;

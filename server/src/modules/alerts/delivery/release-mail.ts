@@ -1,6 +1,6 @@
 import type { Database } from '../../../database/database.js';
-import type { AlertKind } from '../../../lib/alert.js';
 import { groupBy } from '../../../lib/collections.js';
+import { EMAILED_ALERT_KINDS } from '../../../lib/shared-limits.js';
 import { compareText } from '../../../lib/text.js';
 import { addDays } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
@@ -21,8 +21,6 @@ import { listItemLabels } from '../../tracking/items/queries.js';
 import { hasNextDayAlert } from '../rules/release.js';
 import { getItemIds, type AlertJob } from '../rules/rule.js';
 
-const EMAILED_KINDS: AlertKind[] = ['release', 'delay', 'tickets'];
-
 /** In the order of their sections. */
 const NOTICE_HEADINGS: Record<MailedNotice['kind'], string> = {
   tickets: 'Tickets',
@@ -37,7 +35,10 @@ interface Section {
 
 /** Whether `job` is emailed if no device has scheduled it. */
 export function hasEmailFallback({ kind, user }: AlertJob): boolean {
-  return EMAILED_KINDS.includes(kind) && MAILING_LISTS.release.isSubscribed(user);
+  return (
+    EMAILED_ALERT_KINDS.some((emailedKind) => emailedKind === kind) &&
+    MAILING_LISTS.release.isSubscribed(user)
+  );
 }
 
 /** Returns one email per user for `jobs`. */
