@@ -110,10 +110,10 @@ async function attemptDelivery(
   }
 }
 
-/** The emails of `batch` that finish during one deletion share the next, as a commit is slow. */
-function deleteFinishedMails({ database }: AppContext, batch: StoredMail[]): Promise<void> {
+/** Empties `finishedMails`. Those added during one deletion share the next, as a commit is slow. */
+function deleteFinishedMails({ database }: AppContext, finishedMails: StoredMail[]): Promise<void> {
   return deletionMutex.runExclusive(async () => {
-    const mails = batch.filter(({ messageId }) => finishedMessageIds.has(messageId));
+    const mails = finishedMails.splice(0);
     if (mails.length === 0) return;
 
     const where = { id: mails.map(({ id }) => id) };
@@ -126,7 +126,7 @@ function deleteFinishedMails({ database }: AppContext, batch: StoredMail[]): Pro
 async function processMail(
   context: AppContext,
   mail: StoredMail,
-  batch: StoredMail[],
+  finishedMails: StoredMail[],
   secret: string,
 ): Promise<boolean> {
   const { messageId } = mail;
@@ -135,7 +135,8 @@ async function processMail(
   if (!isFinished) return false;
 
   finishedMessageIds.add(messageId);
-  await deleteFinishedMails(context, batch);
+  finishedMails.push(mail);
+  await deleteFinishedMails(context, finishedMails);
   return true;
 }
 
@@ -151,10 +152,13 @@ async function sendMailBatch(context: AppContext, signal: AbortSignal): Promise<
 
   const secret = await getUnsubscribeSecret(context.database);
   await recordAttempts(context, mails);
+  const finishedMails: StoredMail[] = [];
   const queue = new PQueue({ concurrency: SMTP_CONCURRENCY });
   try {
     const results = await queue.addAll(
-      mails.map((mail) => async () => !signal.aborted && processMail(context, mail, mails, secret)),
+      mails.map(
+        (mail) => async () => !signal.aborted && processMail(context, mail, finishedMails, secret),
+      ),
     );
     return results.filter(Boolean).length;
   } finally {
