@@ -113,8 +113,9 @@ describe('books', () => {
     );
 
     volume.volumeInfo.publishedDate = '2027-09-14';
-    for (const date of ['2027-03-08', '2027-06-30'])
+    for (const date of ['2027-03-08', '2027-06-30']) {
       await user.server.runJobsAt(`${date}T12:00:00Z`);
+    }
 
     expect((await getBody(user, '/brief')).upcomingReleases).toMatchObject([
       { date: '2027-09-14' },

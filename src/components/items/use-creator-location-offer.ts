@@ -28,7 +28,8 @@ export function useCreatorLocationOffer(target: FollowTarget): () => void {
   }
 
   return () => {
-    if (!isItem(target) && ['artist', 'performer'].includes(target.kind))
+    if (!isItem(target) && ['artist', 'performer'].includes(target.kind)) {
       showOffer().catch(services.errorReporter.reportError);
+    }
   };
 }

@@ -31,6 +31,17 @@ async function renderSearch(text: string, results?) {
   await enterText('Quick Add', text);
 }
 
+it('asks for a place after following an artist who tours', async () => {
+  await renderSearch('juniper', createSearchResults([ARTIST]));
+  app.api.setResponsesAfter('PUT /follows/creator/{id}', {
+    'GET /creators/{id}': { ...ARTIST, isFollowed: true, otherEventCount: 6 },
+  });
+
+  await pressButton(`Follow ${ARTIST.name}`);
+
+  expect(await screen.findByText('Want dates near you?')).toBeOnTheScreen();
+});
+
 it.each([
   ['a title', 'second witness', BOOK, BOOK.title],
   ['a creator', '  JUNIPER ', ARTIST, ARTIST.name],
@@ -40,6 +51,7 @@ it.each([
   await renderSearch(text, createSearchResults([target]));
   app.api.setResponsesAfter(operation, {
     'GET /me': createUser({ followCount: 1 }),
+    'GET /creators/{id}': { ...ARTIST, isFollowed: true },
     'GET /search': createSearchResults([{ ...target, isFollowed: true }]),
   });
 

@@ -66,8 +66,9 @@ function detectAirTimeChange(
   today: string,
 ): DetectedChange | null {
   const airDate = getAirDate(next);
-  if (previous.airDate !== next.airDate)
+  if (previous.airDate !== next.airDate) {
     return detectDateChange(getAirDate(previous), airDate, today);
+  }
 
   const isChanged =
     previous.airsAt !== null && next.airsAt !== null && previous.airsAt !== next.airsAt;

@@ -1,5 +1,3 @@
-import { Op } from 'sequelize';
-
 import type { Database } from '../../../database/database.js';
 import type { Item, Presale } from '../../../database/models/catalog.js';
 import { groupBy } from '../../../lib/collections.js';

@@ -42,8 +42,9 @@ export function createTypoExpression(normalizedQuery: string): string | null {
   if (
     normalizedQuery.length < MIN_TYPO_WORD_LENGTH ||
     normalizedQuery.length > MAX_TYPO_QUERY_LENGTH
-  )
+  ) {
     return null;
+  }
   return normalizedQuery
     .split(' ')
     .map((word) => [`${quoteTerm(word)}*`, ...listCorrections(word).map(quoteTerm)])

@@ -55,8 +55,9 @@ export function createItemUpdate(
     episodes: createEpisodeRows(entry.id, episodes, entry.episodes ?? [], now),
     fetchedProviders,
   };
-  if (before && changedReleases)
+  if (before && changedReleases) {
     after.item.postponedAt = getPostponedAt(before, changedReleases, now);
+  }
   const episodesById = new Map(episodes.map((episode) => [episode.id, episode]));
   const changedEpisodes = after.episodes.filter(
     (episode) => !isDeepStrictEqual(episode, episodesById.get(episode.id)),

@@ -25,11 +25,10 @@ export async function listSearchResults(
     }),
   ]);
   return [
-    ...items.map((item): SearchResult => ({
-      targetType: 'item',
-      ...item,
-      ...venues.find(({ id }) => id === item.id),
-    })),
+    ...items.map((item): SearchResult => {
+      const { venueName, city } = venues.find(({ id }) => id === item.id) ?? {};
+      return { targetType: 'item', ...item, venueName, city };
+    }),
     ...creators.map((creator): SearchResult => ({
       targetType: 'creator',
       title: creator.name,

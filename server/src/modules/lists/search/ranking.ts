@@ -66,8 +66,9 @@ function getMatchTier(result: SearchResult, query: string): number {
   if (title.startsWith(query)) return MATCH_TIERS.prefix;
   if (startsEveryWord(title)) return MATCH_TIERS.titleWords;
   const isJoinedMatch = getExactKey(title).includes(getExactKey(query));
-  if (isJoinedMatch || startsEveryWord([title, ...details].join(' ')))
+  if (isJoinedMatch || startsEveryWord([title, ...details].join(' '))) {
     return MATCH_TIERS.detailWords;
+  }
   return hasEveryWord(title, query, true) ? MATCH_TIERS.typo : MATCH_TIERS.other;
 }
 
