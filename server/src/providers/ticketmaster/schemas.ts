@@ -28,7 +28,7 @@ const classificationsSchema = createRowsSchema(
   }),
 ).catch([]);
 
-export const attractionSchema = z.object({
+const attractionSchema = z.object({
   id: requiredText,
   name: requiredText,
   url: optionalUrl,

@@ -1,4 +1,4 @@
-import { addDays, HOUR_MS } from '../../lib/time.js';
+import { addDays, DAY_MS, HOUR_MS } from '../../lib/time.js';
 import type { CatalogProvider, ExternalId, ProviderRequestOptions } from '../catalog-provider.js';
 import { requireRecord, type ProviderConnection } from '../http/http-client.js';
 import { createResolution, getIds } from '../mapping.js';
@@ -35,7 +35,8 @@ export function createTvmazeProvider(connection: ProviderConnection): CatalogPro
   return {
     name: connection.name,
     categories: ['tv'],
-    refreshPolicy: { kinds: ['tv'] },
+    // The change feed makes a show due sooner.
+    refreshPolicy: { kinds: ['tv'], minIntervalMs: 7 * DAY_MS },
     credits: [
       {
         name: 'TVmaze',

@@ -68,15 +68,6 @@ export async function listExternalIdOwners(
     );
 }
 
-/** Returns the ids in the order in which they were stored. */
-export async function listExternalIds(
-  { models }: Database,
-  targetId: string,
-): Promise<ExternalId[]> {
-  const rows = await models.ExternalId.findAll({ where: { targetId }, order: ['id'] });
-  return rows.map(({ source, type, externalId }) => ({ source, type, id: externalId }));
-}
-
 /** Replaces each id of a merged item, creator or episode with that of the row it was merged into. */
 export async function resolveMergedIds({ models }: Database, ids: string[]): Promise<string[]> {
   const rows = await models.MergedTarget.findAll({ where: { mergedId: ids } });
