@@ -8,7 +8,13 @@ interface FollowActions {
   followTarget: () => void;
   /** Offers Undo in a toast. */
   unfollowTarget: () => void;
+  /** Offers Undo in a toast. */
   setOptions: (options: Partial<FollowOptions>) => void;
+}
+
+function describeOptions({ isMuted, isPrivate }: Partial<FollowOptions>, title: string): string {
+  if (isPrivate !== undefined) return `${title} is ${isPrivate ? 'now' : 'no longer'} private`;
+  return `Alerts ${isMuted ? 'muted' : 'updated'} for ${title}`;
 }
 
 export function useFollowActions(target: FollowTarget): FollowActions {
@@ -17,12 +23,10 @@ export function useFollowActions(target: FollowTarget): FollowActions {
   const mutationTarget = getMutationTarget(target);
 
   function setOptions(options: Partial<FollowOptions>): void {
-    enqueue({
-      kind: 'follow_options',
-      ...mutationTarget,
-      targetType: getTargetType(target),
-      options,
-    });
+    enqueueWithUndo(
+      { kind: 'follow_options', ...mutationTarget, targetType: getTargetType(target), options },
+      describeOptions(options, mutationTarget.title),
+    );
   }
 
   function followTarget(): void {

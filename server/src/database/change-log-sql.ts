@@ -4,7 +4,7 @@ import { ACCOUNT_TABLES } from './models/accounts.js';
 import { CATALOG_SYNC_TABLES } from './models/catalog-sync.js';
 
 /** Undo must not revert credentials, plans or the state of catalog synchronization. */
-const UNLOGGED_MODEL_NAMES = [
+export const UNLOGGED_MODEL_NAMES = [
   'AppliedMutation',
   'RowChange',
   ...Object.keys({ ...ACCOUNT_TABLES, ...CATALOG_SYNC_TABLES }),

@@ -19,8 +19,8 @@ import { restoreRows } from '../../modules/tracking/mutations/service.js';
 import { runUserWrite } from '../run-user-write.js';
 import { followGroupItem } from '../social/join-viewing-group.js';
 
-/** Their rows tell others about a follow, mark or love of `actorId`, and show only while it holds. */
-const ANNOUNCEMENT_MODEL_NAMES: (keyof Models)[] = ['FeedEvent', 'FamilyAddition'];
+/** Only the first of two equal mutations writes these, and a row shows only while its cause holds. */
+const SIDE_EFFECT_MODEL_NAMES: (keyof Models)[] = ['AlertJob', 'FamilyAddition', 'FeedEvent'];
 
 function listRows<Name extends keyof Models>(
   writes: RowDiff[],
@@ -32,13 +32,13 @@ function listRows<Name extends keyof Models>(
   return rows as Attributes<InstanceType<Models[Name]>>[];
 }
 
-/** A later write that repeated the mutation relies on its announcements, and added none of its own. */
-function omitNeededAnnouncements({ writes, supersededDiffs }: UndoPlan): RowDiff[] {
+/** A later write that repeated the mutation relies on its side effects. */
+function omitSharedSideEffects({ writes, supersededDiffs }: UndoPlan): RowDiff[] {
   const userIds = new Set(supersededDiffs.map(({ primaryKey }) => primaryKey.userId));
-  return writes.filter(
-    ({ modelName, oldRow }) =>
-      !(ANNOUNCEMENT_MODEL_NAMES.includes(modelName) && oldRow && userIds.has(oldRow.actorId)),
-  );
+  return writes.filter(({ modelName, oldRow, newRow }) => {
+    const { actorId, userId } = { ...oldRow, ...newRow };
+    return !(SIDE_EFFECT_MODEL_NAMES.includes(modelName) && userIds.has(actorId ?? userId));
+  });
 }
 
 /** Deletes the restored memberships and invitations for which consent has ended since `appliedAt`. */
@@ -90,7 +90,7 @@ export function undoMutation(
       throw new HttpError('undo_expired', `The mutation is older than ${UNDO_PERIOD_MS} ms`);
     }
 
-    const writes = omitNeededAnnouncements(await planUndo(database, key));
+    const writes = omitSharedSideEffects(await planUndo(database, key));
     await restoreRows(database, writes);
     await enforceConsent(database, writes, mutation.appliedAt);
     await reconcileFollows(context, writes, mutation.appliedAt);

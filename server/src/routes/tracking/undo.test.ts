@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { listAlerts } from '../../../test/alerts.js';
+import { answerWatchPrompt, listAlerts } from '../../../test/alerts.js';
 import {
   buildMutation,
   buildWeeklyEpisodes,
@@ -246,6 +246,18 @@ describe('Undo of marks', () => {
       { userId: maya.id, markedByUserId: maya.id, isDone: true },
     ]);
   });
+});
+
+it('keeps the second prompt of a Not Yet that another device repeated', async () => {
+  const { server, maya, show } = await startWithHousehold();
+  await followTarget(maya, show).expect(204);
+  await answerWatchPrompt(maya, show.episodes[0], { ...ACTION, isWatched: false }).expect(204);
+  server.setNow('2027-02-01T12:00:05Z');
+  await answerWatchPrompt(maya, show.episodes[0], { isWatched: false }).expect(204);
+
+  await undoAction(maya).expect(204);
+
+  expect(await listAlerts(maya)).toMatchObject([{ prompt: { isRepeat: true } }]);
 });
 
 it('dates a follow from when the user acted', async () => {

@@ -1,23 +1,28 @@
 import type { AppContext } from '../../../context.js';
 import type { Database } from '../../../database/database.js';
 import { groupBy } from '../../../lib/collections.js';
-import { filterVisibleAdditions, listVisibleMemberIds } from '../../social/households/queries.js';
+import { filterVisibleAdditions, listMemberIds } from '../../social/households/queries.js';
+import { createHouseholdGrant } from '../../social/visibility/policy.js';
 import { listFamilyBatches, type FamilyBatch } from './queries.js';
 
 /**
- * Records a follow of `targetId` for each other member who can see it. A member who has been told
- * keeps their row, so a toggled follow does not alert again.
+ * Records a follow of `targetId` for each other member; `createFamilyBatches` decides who can see
+ * it. A member who has been told keeps their row, so a toggled follow does not alert again.
  */
 export async function recordFamilyAddition(
   { database, clock }: AppContext,
   actorId: string,
   targetId: string,
 ): Promise<void> {
-  const additions = (await listVisibleMemberIds(database, actorId))
+  const { FamilyAddition, HouseholdMember, Item } = database.models;
+  const actor = await HouseholdMember.findOne({ where: { userId: actorId }, raw: true });
+  const { categories } = createHouseholdGrant(actorId);
+  if (!actor || (await Item.count({ where: { id: targetId, category: categories } })) === 0) return;
+
+  const additions = (await listMemberIds(database, actor.householdId))
     .filter((memberId) => memberId !== actorId)
     .map((recipientId) => ({ recipientId, actorId, itemId: targetId, createdAt: clock.getNow() }));
-  const visibleAdditions = await filterVisibleAdditions(database, additions);
-  await database.models.FamilyAddition.bulkCreate(visibleAdditions, { ignoreDuplicates: true });
+  await FamilyAddition.bulkCreate(additions, { ignoreDuplicates: true });
 }
 
 /**

@@ -1,0 +1,84 @@
+import fc from 'fast-check';
+
+/** Whether `write` has the same effect whoever follows its item or is in a group for it. */
+function isPersonal({ kind, fields }) {
+  return kind === 'love' || fields.isPersonal === true;
+}
+
+/** A co-viewer's unmark reverts the marks that they set, and a user's own write makes a mark theirs. */
+function isIndependentOfMarks({ userIndex, fields }) {
+  return userIndex === 0 || fields.isDone !== false;
+}
+
+/**
+ * Every kind of mutation, for the properties of Undo and replay.
+ *
+ * - `categories`: those of the items to which it applies.
+ * - `fields`: generates the input of `createRequest`, which returns `[method, path, body]`.
+ * - `isIndependent`: whether a later write to the same item would do the same without the mutation
+ *   of user 0. Undo keeps what any other write did, so it cannot then equal no action.
+ */
+export const MUTATION_KINDS = {
+  follow: {
+    categories: ['tv', 'movie', 'book'],
+    fields: fc.record({ isFollowed: fc.boolean() }),
+    createRequest: (item, fields) => ['put', `/follows/item/${item.id}`, fields],
+    isIndependent: isPersonal,
+  },
+  followOptions: {
+    categories: ['tv', 'movie', 'book'],
+    fields: fc.oneof(
+      fc.record({ isMuted: fc.boolean() }),
+      fc.record({ isPrivate: fc.boolean() }),
+      fc.record({ alertMode: fc.constantFrom('episodes', 'premieres') }),
+    ),
+    createRequest: (item, fields) => ['patch', `/follows/item/${item.id}`, fields],
+    isIndependent: isPersonal,
+  },
+  watchGroup: {
+    categories: ['tv', 'movie'],
+    fields: fc.record({ memberIndexes: fc.subarray([0, 1, 2]) }),
+    createRequest: (item, { memberIndexes }, users) => [
+      'put',
+      `/items/${item.id}/viewing-group`,
+      { memberIds: memberIndexes.map((index) => users[index].id) },
+    ],
+    isIndependent: isPersonal,
+  },
+  episodeMarks: {
+    categories: ['tv'],
+    fields: fc.record({
+      episodeIndexes: fc.subarray([0, 1, 2], { minLength: 1 }),
+      isDone: fc.boolean(),
+      isPersonal: fc.boolean(),
+    }),
+    createRequest: (item, { episodeIndexes, ...fields }) => [
+      'put',
+      `/items/${item.id}/episode-marks`,
+      { ...fields, episodeIds: episodeIndexes.map((index) => item.episodes[index].id) },
+    ],
+    isIndependent: isIndependentOfMarks,
+  },
+  itemMark: {
+    categories: ['movie', 'book'],
+    fields: fc.record({ isDone: fc.boolean(), isPersonal: fc.boolean() }),
+    createRequest: (item, fields) => ['put', `/items/${item.id}/mark`, fields],
+    isIndependent: isIndependentOfMarks,
+  },
+  watchPromptAnswer: {
+    categories: ['tv'],
+    fields: fc.record({ episodeIndex: fc.nat(2), isWatched: fc.boolean(), isRepeat: fc.boolean() }),
+    createRequest: (item, { episodeIndex, ...fields }) => {
+      const { id: episodeId, airDate: providerDate } = item.episodes[episodeIndex];
+      const body = { ...fields, episodeId, providerDate };
+      return ['put', `/items/${item.id}/watch-prompt-answer`, body];
+    },
+    isIndependent: isIndependentOfMarks,
+  },
+  love: {
+    categories: ['tv', 'movie', 'book'],
+    fields: fc.record({ isLoved: fc.boolean() }),
+    createRequest: (item, fields) => ['put', `/items/${item.id}/love`, fields],
+    isIndependent: () => true,
+  },
+};
