@@ -6,7 +6,7 @@ import { RecommendTile } from '@/components/recommendations/recommend-tile';
 import { ViewingGroupTile } from '@/components/viewing-groups/viewing-group-tile';
 import { useNow, useToday } from '@/hooks/use-clock';
 import { useMarkItem } from '@/hooks/use-mark-item';
-import { useEnqueue } from '@/hooks/use-mutation-queue';
+import { useEnqueueWithUndo } from '@/hooks/use-mutation-queue';
 import type { Category, ItemDetails } from '@/lib/api/generated';
 import { isAwaited } from '@/lib/countdown/countdown';
 import { FINISHED_LABELS } from '@/lib/format/progress';
@@ -45,13 +45,16 @@ function FinishedAction({ item }: ItemActionsProps): ReactElement {
 }
 
 export function ItemActions({ item }: ItemActionsProps): ReactElement {
-  const enqueue = useEnqueue();
+  const enqueueWithUndo = useEnqueueWithUndo();
   const now = useNow();
   const today = useToday();
   const { isLoved } = item.progress;
 
   const toggleLove = (): void => {
-    enqueue({ kind: 'love', ...getMutationTarget(item), isLoved: !isLoved });
+    enqueueWithUndo(
+      { kind: 'love', ...getMutationTarget(item), isLoved: !isLoved },
+      `${isLoved ? 'Removed your love for' : 'You loved'} ${item.title}`,
+    );
     playConfirmationHaptic();
   };
 
