@@ -60,6 +60,13 @@ export function ItemContent({ item, query, season, scrollOffset }: ItemContentPr
     [openSheet],
   );
 
+  const scrollToEpisode = async (index: number): Promise<void> => {
+    const position = { index, viewPosition: 0.5 };
+    await listRef.current?.scrollToIndex(position);
+    // The rows measured there change the estimated height of all the skipped ones.
+    await listRef.current?.scrollToIndex(position);
+  };
+
   const renderEpisode = (episode: Episode, index: number): ReactElement => (
     <EpisodeRow
       episode={episode}
@@ -86,7 +93,7 @@ export function ItemContent({ item, query, season, scrollOffset }: ItemContentPr
       <EpisodesHeader
         show={item}
         season={season}
-        onScrollToIndex={(index) => listRef.current?.scrollToIndex({ index, viewPosition: 0.5 })}
+        onScrollToIndex={(index) => void scrollToEpisode(index)}
       />
       {season.omittedSeason && <MissingDetails query={query} />}
     </>
