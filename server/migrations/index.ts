@@ -21,6 +21,7 @@ import { releaseDetailsMigration } from './0020-release-details.js';
 import { alertDeliveryMigration } from './0021-alert-delivery.js';
 import { refreshSchedulesMigration } from './0022-refresh-schedules.js';
 import { inviteRecipientsMigration } from './0023-invite-recipients.js';
+import { importsMigration } from './0024-imports.js';
 import type { Migration } from './migration.js';
 
 /** In order of application. A released migration is never edited; a change is a new entry. */
@@ -48,4 +49,5 @@ export const migrations: Migration[] = [
   alertDeliveryMigration,
   refreshSchedulesMigration,
   inviteRecipientsMigration,
+  importsMigration,
 ];

@@ -175,3 +175,14 @@ it('keeps stored devices active, and only the mutes of current follows', async (
     await selectRows(sequelize, 'SELECT * FROM follows WHERE is_muted <> is_followed'),
   ).toEqual([]);
 });
+
+it('dates each stored mark by the time at which it was made', async () => {
+  const sequelize = await createReleasedDatabase();
+
+  await applyMigrations(sequelize, migrations);
+
+  expect(await getRowsByTable(sequelize)).toMatchObject({
+    episode_marks: [{ completed_at: 310 }, { is_done: 0, completed_at: null }],
+    item_marks: [{ completed_at: 312 }],
+  });
+});

@@ -39,7 +39,7 @@ async function seedProgress(
   const { database, clock } = context;
   const { watchedCounts = {}, finishedItems = [], lovedItems = [] } = list;
   const updatedAt = clock.getNow() - DAY_MS;
-  const mark = { userId, isDone: true, markedByUserId: userId, updatedAt };
+  const mark = { userId, isDone: true, markedByUserId: userId, updatedAt, completedAt: updatedAt };
   const { Episode, EpisodeMark, ItemMark, ItemLove } = database.models;
   for (const [slug, watchedCount] of Object.entries(watchedCounts)) {
     const itemId = getItemId(slug);

@@ -1,5 +1,6 @@
 import type { AppContext } from '../context.js';
 import type { Database } from '../database/database.js';
+import { UNDO_PERIOD_MS } from '../database/models/tracking.js';
 import type { Mutation } from '../http/schemas.js';
 import { resetNextAlertAt } from '../modules/accounts/users/service.js';
 import { listGroupMembers } from '../modules/social/viewing-groups/queries.js';
@@ -37,11 +38,12 @@ export function applyMutation(
   userId: string,
   { mutationId, updatedAt }: Pick<Mutation, 'mutationId'> & Partial<Mutation>,
   write: (updatedAt: number) => Promise<void>,
+  undoPeriodMs = UNDO_PERIOD_MS,
 ): Promise<void> {
   const key = { userId, mutationId };
   return database.runWriteTransaction(async () => {
     const now = clock.getNow();
-    if (!(await openMutation(database, key, now))) return;
+    if (!(await openMutation(database, key, now, undoPeriodMs))) return;
 
     await write(updatedAt ? Math.min(Date.parse(updatedAt), now) : now);
     await setMutationState(database, key, 'applied');

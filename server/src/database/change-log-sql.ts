@@ -2,12 +2,13 @@ import { DataTypes, type ModelAttributeColumnOptions, type Sequelize } from 'seq
 
 import { ACCOUNT_TABLES } from './models/accounts.js';
 import { CATALOG_SYNC_TABLES } from './models/catalog-sync.js';
+import { IMPORT_TABLES } from './models/imports.js';
 
-/** Undo must not revert credentials, plans or the state of catalog synchronization. */
+/** Undo must not revert credentials, plans or the state of imports and catalog synchronization. */
 export const UNLOGGED_MODEL_NAMES = [
   'AppliedMutation',
   'RowChange',
-  ...Object.keys({ ...ACCOUNT_TABLES, ...CATALOG_SYNC_TABLES }),
+  ...Object.keys({ ...ACCOUNT_TABLES, ...CATALOG_SYNC_TABLES, ...IMPORT_TABLES }),
 ];
 
 type Attributes = Record<string, ModelAttributeColumnOptions>;
@@ -38,8 +39,9 @@ export async function enableChangeLog(writer: Sequelize): Promise<void> {
       await writer.query(
         `CREATE TEMP TRIGGER log_${model.tableName}_${event} AFTER ${event} ON main.${model.tableName}
          BEGIN
-           INSERT INTO row_changes (user_id, mutation_id, model_name, old_row, new_row, created_at)
-           SELECT user_id, mutation_id, '${modelName}', ${oldRow}, ${newRow}, applied_at
+           INSERT INTO row_changes (user_id, mutation_id, model_name, old_row, new_row, expires_at)
+           SELECT user_id, mutation_id, '${modelName}', ${oldRow}, ${newRow},
+             applied_at + undo_period_ms
            FROM applied_mutations WHERE state = 'open';
          END`,
       );

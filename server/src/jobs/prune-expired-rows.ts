@@ -2,7 +2,6 @@ import { Op, type Model, type ModelStatic, type WhereOptions } from 'sequelize';
 
 import type { AppContext } from '../context.js';
 import type { Models } from '../database/models/index.js';
-import { UNDO_PERIOD_MS } from '../database/models/tracking.js';
 import { processBatches } from '../lib/batches.js';
 import { DAY_MS, HOUR_MS } from '../lib/time.js';
 import { MAX_CHANGE_AGE_MS } from '../modules/lists/catalog-changes/queries.js';
@@ -28,7 +27,7 @@ const EXPIRY_RULES: ExpiryRule[] = [
   { modelName: 'HouseholdJoinAttempt', attribute: 'attemptedAt', retentionMs: HOUR_MS },
   { modelName: 'AlertJob', attribute: 'expiresAt', retentionMs: ALERT_RETENTION_MS },
   { modelName: 'WatchPromptAnswer', attribute: 'answeredAt', retentionMs: ALERT_RETENTION_MS },
-  { modelName: 'RowChange', attribute: 'createdAt', retentionMs: UNDO_PERIOD_MS },
+  { modelName: 'RowChange', attribute: 'expiresAt', retentionMs: 0 },
   { modelName: 'AppliedMutation', attribute: 'appliedAt', retentionMs: 90 * DAY_MS },
   { modelName: 'CatalogChange', attribute: 'createdAt', retentionMs: MAX_CHANGE_AGE_MS },
 ];

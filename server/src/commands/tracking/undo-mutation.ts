@@ -3,7 +3,6 @@ import type { Attributes } from 'sequelize';
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../database/database.js';
 import type { Models } from '../../database/models/index.js';
-import { UNDO_PERIOD_MS } from '../../database/models/tracking.js';
 import { HttpError } from '../../http/errors.js';
 import { addToRefreshSchedule } from '../../modules/catalog/storage/refresh-service.js';
 import { canPairAll } from '../../modules/social/viewing-groups/queries.js';
@@ -12,6 +11,7 @@ import { deleteGroupMembers } from '../../modules/social/viewing-groups/service.
 import {
   replanAffectedUsers,
   setMutationState,
+  type MutationKey,
 } from '../../modules/tracking/mutations/mutations-sql.js';
 import { planUndo, type UndoPlan } from '../../modules/tracking/mutations/queries.js';
 import type { RowDiff } from '../../modules/tracking/mutations/restored-row.js';
@@ -74,7 +74,22 @@ async function reconcileFollows(
   }
 }
 
-/** Restores the rows that a mutation of `userId` changed, except the fields changed since. */
+/** Restores the rows that a mutation changed, except the fields changed since. Call it in a transaction. */
+export async function revertMutation(
+  context: AppContext,
+  { userId, mutationId, appliedAt }: MutationKey & { appliedAt: number },
+): Promise<void> {
+  const { database } = context;
+  const key = { userId, mutationId };
+  const writes = omitSharedSideEffects(await planUndo(database, key));
+  await restoreRows(database, writes);
+  await enforceConsent(database, writes, appliedAt);
+  await reconcileFollows(context, writes, appliedAt);
+  await replanAffectedUsers(database, key);
+  await setMutationState(database, key, 'undone');
+}
+
+/** Reverts a mutation of `userId` within its undo period. */
 export function undoMutation(
   context: AppContext,
   userId: string,
@@ -86,15 +101,9 @@ export function undoMutation(
     const mutation = await database.models.AppliedMutation.findOne({ where: key });
     if (!mutation) throw new HttpError('not_found', 'The user has no mutation with mutationId');
     if (mutation.state === 'undone') return;
-    if (clock.getNow() >= mutation.appliedAt + UNDO_PERIOD_MS) {
-      throw new HttpError('undo_expired', `The mutation is older than ${UNDO_PERIOD_MS} ms`);
+    if (clock.getNow() >= mutation.appliedAt + mutation.undoPeriodMs) {
+      throw new HttpError('undo_expired', `The mutation is older than ${mutation.undoPeriodMs} ms`);
     }
-
-    const writes = omitSharedSideEffects(await planUndo(database, key));
-    await restoreRows(database, writes);
-    await enforceConsent(database, writes, mutation.appliedAt);
-    await reconcileFollows(context, writes, mutation.appliedAt);
-    await replanAffectedUsers(database, key);
-    await setMutationState(database, key, 'undone');
+    await revertMutation(context, mutation);
   });
 }

@@ -7,6 +7,7 @@ import { CATALOG_SYNC_TABLES } from './catalog-sync.js';
 import { CATALOG_TABLES } from './catalog.js';
 import { FRIEND_TABLES } from './friends.js';
 import { HOUSEHOLD_TABLES } from './households.js';
+import { IMPORT_TABLES } from './imports.js';
 import { REFRESH_TABLES } from './refresh.js';
 import { TRACKING_TABLES } from './tracking.js';
 
@@ -18,6 +19,7 @@ const TABLES = {
   ...CATALOG_TABLES,
   ...FRIEND_TABLES,
   ...HOUSEHOLD_TABLES,
+  ...IMPORT_TABLES,
   ...REFRESH_TABLES,
   ...TRACKING_TABLES,
 };

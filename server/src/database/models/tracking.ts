@@ -19,7 +19,7 @@ import {
   type RowOf,
 } from '../table.js';
 
-/** How long a mutation's `RowChange` rows are kept. */
+/** How long a mutation's `RowChange` rows are kept, unless it has a period of its own. */
 export const UNDO_PERIOD_MS = DAY_MS;
 
 /** A row of any model, by attribute name. */
@@ -62,6 +62,8 @@ export const TRACKING_TABLES = {
       isDone: BOOLEAN,
       /** The user whose action wrote this row: `userId` or one of their co-viewers. */
       markedByUserId: TEXT,
+      /** Null if unknown or not done. It never orders writes. */
+      completedAt: allowNull(INTEGER),
       updatedAt: INTEGER,
     },
     associations: {
@@ -79,6 +81,8 @@ export const TRACKING_TABLES = {
       isDone: BOOLEAN,
       /** The user whose action wrote this row: `userId` or one of their co-viewers. */
       markedByUserId: TEXT,
+      /** Null if unknown or not done. It never orders writes. */
+      completedAt: allowNull(INTEGER),
       updatedAt: INTEGER,
     },
     associations: {
@@ -98,6 +102,7 @@ export const TRACKING_TABLES = {
       userId: TEXT_KEY,
       mutationId: TEXT_KEY,
       appliedAt: INTEGER,
+      undoPeriodMs: addDefault(INTEGER, UNDO_PERIOD_MS),
       /** `open` lasts only while the mutation's transaction writes its rows. */
       state: defineEnum<'open' | 'applied' | 'undone'>(),
     },
@@ -113,7 +118,7 @@ export const TRACKING_TABLES = {
       modelName: TEXT,
       oldRow: allowNull(defineJson<LoggedRow>()),
       newRow: allowNull(defineJson<LoggedRow>()),
-      createdAt: INTEGER,
+      expiresAt: INTEGER,
     },
     associations: {
       user: belongsTo('User', 'userId'),

@@ -66,6 +66,8 @@ export const CATALOG_REFERENCES: CatalogReference[] = [
   { model: 'ReadingInvitation', attribute: 'itemId', uniqueWith: ['inviterId', 'inviteeId'] },
   { model: 'FamilyAddition', attribute: 'itemId', uniqueWith: ['recipientId', 'actorId'] },
   { model: 'AlertJob', attribute: 'itemId' },
+  { model: 'ImportEntry', attribute: 'targetId' },
+  { model: 'ImportFollow', attribute: 'targetId' },
 ];
 
 export const EPISODE_REFERENCES = CATALOG_REFERENCES.filter((row) => row.attribute === 'episodeId');

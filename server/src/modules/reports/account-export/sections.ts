@@ -34,7 +34,7 @@ const episodeMarks: ExportSection = {
     });
     for (const batch of splitIntoChunks(shows, SHOWS_PER_BATCH)) {
       const marks = await EpisodeMark.findAll({
-        attributes: ['itemId', 'isDone', 'updatedAt'],
+        attributes: ['itemId', 'isDone', 'completedAt', 'updatedAt'],
         where: { userId, itemId: batch.map(({ itemId }) => itemId) },
         include: [
           { association: 'item', attributes: ['title'] },
@@ -48,6 +48,7 @@ const episodeMarks: ExportSection = {
         ...getItemFields(mark),
         isDone: Number(mark.isDone) === 1,
         markedBy: mark.markedBy.displayName,
+        completedAt: mark.completedAt === null ? null : formatInstant(mark.completedAt),
         updatedAt: formatInstant(mark.updatedAt),
         episode: mark.episode,
       }));
@@ -64,7 +65,7 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
   }),
   episodeMarks,
   itemMarks: defineSection('ItemMark', {
-    fields: ['isDone', 'updatedAt'],
+    fields: ['isDone', 'completedAt', 'updatedAt'],
     include: ['item', 'markedBy'],
     deriveFields: (mark) => ({ ...getItemFields(mark), markedBy: mark.markedBy.displayName }),
   }),
@@ -181,6 +182,9 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
     userKeys: ['$session.user_id$'],
     fields: ['hasNotificationPermission', 'scheduledAlertKeys', 'syncedAt'],
     include: ['session'],
+  }),
+  imports: defineSection('Import', {
+    fields: ['status', 'contents', 'result', 'createdAt', 'confirmedAt'],
   }),
   appliedMutations: defineSection('AppliedMutation', { fields: ['appliedAt'] }),
 };

@@ -27,10 +27,11 @@ export async function shareMark(
 
   const { EpisodeMark, ItemMark } = database.models;
   const { userId: markedByUserId, itemId, isDone, updatedAt } = mark;
-  // A mark that is set keeps its author. It takes the new `updatedAt`, so that an Undo of the write
+  // A mark that is set keeps its author and date. It takes the new `updatedAt`, so that an Undo of the write
   // that set it leaves it set. An unmark reverts only the earlier marks that the same user set.
   const author = fn('iif', col('is_done'), col('marked_by_user_id'), markedByUserId);
-  const values = { isDone, markedByUserId: author, updatedAt };
+  const completedAt = isDone ? fn('iif', col('is_done'), col('completed_at'), updatedAt) : null;
+  const values = { isDone, markedByUserId: author, updatedAt, completedAt };
   const where = {
     userId: coViewerIds,
     itemId,
@@ -42,7 +43,12 @@ export async function shareMark(
     if (isDone) await insertSharedEpisodeMarks(database, mark, coViewerIds, episodeIds);
   } else {
     await ItemMark.update(values, { where });
-    const newMarks = coViewerIds.map((userId) => ({ ...mark, userId, markedByUserId }));
+    const newMarks = coViewerIds.map((userId) => ({
+      ...mark,
+      userId,
+      markedByUserId,
+      completedAt: updatedAt,
+    }));
     if (isDone) await ItemMark.bulkCreate(newMarks, { ignoreDuplicates: true });
   }
   return coViewerIds;

@@ -8,11 +8,12 @@ export async function openMutation(
   database: Database,
   key: MutationKey,
   now: number,
+  undoPeriodMs: number,
 ): Promise<boolean> {
   const insertedRows = await database.selectRows(
-    `INSERT OR IGNORE INTO applied_mutations (user_id, mutation_id, applied_at, state)
-     VALUES ($userId, $mutationId, $now, 'open') RETURNING state`,
-    { ...key, now },
+    `INSERT OR IGNORE INTO applied_mutations (user_id, mutation_id, applied_at, undo_period_ms, state)
+     VALUES ($userId, $mutationId, $now, $undoPeriodMs, 'open') RETURNING state`,
+    { ...key, now, undoPeriodMs },
   );
   return insertedRows.length > 0;
 }

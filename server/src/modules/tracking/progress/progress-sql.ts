@@ -4,7 +4,7 @@ import type { Viewer } from '../../../lib/viewer.js';
 import type { Progress } from './schemas.js';
 
 export type UserItem = Pick<ItemMark, 'userId' | 'itemId'>;
-export type MarkWrite = Omit<ItemMark, 'markedByUserId'>;
+export type MarkWrite = Omit<ItemMark, 'markedByUserId' | 'completedAt'>;
 
 interface ProgressRow {
   itemId: string;
@@ -98,6 +98,7 @@ export function selectUnwatchedShowIds(
 /**
  * Writes up to thousands of marks. The last write wins, and on a tie the later arrival. A user's own
  * mark also replaces a co-viewer's later write, which would not have changed it had it come in time.
+ * A mark that is set already keeps its `completedAt`.
  */
 export function writeEpisodeMarks(
   database: Database,
@@ -105,10 +106,13 @@ export function writeEpisodeMarks(
   episodeIds: string[],
 ): Promise<void> {
   return database.executeStatement(
-    `INSERT INTO episode_marks (user_id, item_id, episode_id, is_done, marked_by_user_id, updated_at)
-     SELECT $userId, $itemId, value, $isDone, $userId, $updatedAt FROM json_each($episodeIds) WHERE true
+    `INSERT INTO episode_marks
+       (user_id, item_id, episode_id, is_done, marked_by_user_id, updated_at, completed_at)
+     SELECT $userId, $itemId, value, $isDone, $userId, $updatedAt, iif($isDone, $updatedAt, NULL)
+     FROM json_each($episodeIds) WHERE true
      ON CONFLICT DO UPDATE
-     SET is_done = $isDone, marked_by_user_id = $userId, updated_at = max(updated_at, $updatedAt)
+     SET is_done = $isDone, marked_by_user_id = $userId, updated_at = max(updated_at, $updatedAt),
+       completed_at = iif(is_done AND $isDone, completed_at, excluded.completed_at)
      WHERE updated_at <= $updatedAt OR ($isDone AND marked_by_user_id <> $userId)`,
     { ...write, episodeIds },
   );

@@ -62,7 +62,9 @@ export async function writeItemMark({ models }: Database, write: MarkWrite): Pro
   const storedMark = await models.ItemMark.findOne({ where: { userId, itemId } });
   const updatedAt = Math.max(write.updatedAt, storedMark?.updatedAt ?? write.updatedAt);
   if (updatedAt === write.updatedAt || (isDone && storedMark?.markedByUserId !== userId)) {
-    await models.ItemMark.upsert({ ...write, markedByUserId: userId, updatedAt });
+    const markedAt = storedMark?.isDone ? storedMark.completedAt : write.updatedAt;
+    const completedAt = isDone ? markedAt : null;
+    await models.ItemMark.upsert({ ...write, markedByUserId: userId, updatedAt, completedAt });
   }
 }
 
