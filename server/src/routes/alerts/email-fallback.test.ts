@@ -127,6 +127,14 @@ describe('corrections', () => {
     expect(user.server.sentMail[0].text).toContain(expectedText);
   });
 
+  it('follow a release that was announced a day earlier', async () => {
+    const user = await createSyncedFollower();
+    await setReleaseDate(user.server, user.item, '2027-02-11');
+
+    expect(await collectSubjectsAt(user, '2027-02-11T08:00:00Z')).toEqual(['Out today: Tides']);
+    expect(await collectSubjectsAt(user, ALERT_INSTANT)).toEqual(['Not out today: Tides']);
+  });
+
   it('name a cancellation', async () => {
     const user = await createSyncedFollower();
     await updateCatalog(user.server, 'Item', { lifecycle: 'canceled' }, { id: user.item.id });

@@ -18,11 +18,11 @@ import { getItemIds, isAlertKindEnabled, isInWindow, type TimeWindow } from '../
 import { getCalendarRange, groupByLocale } from './queries.js';
 import { removeRepeatedReleases } from './repeats.js';
 
-/** An "Out yesterday" alert on the same day corrects `release` already. */
+/** A release that is still planned for its day has not moved, and needs no further query. */
 function isPlanned(release: ScheduledRelease, plannedAlerts: Alert[]): boolean {
   return plannedAlerts.some(
-    ({ kind, itemId, localDate }) =>
-      kind === 'release' && itemId === release.itemId && localDate === release.localDate,
+    ({ itemId, details }) =>
+      itemId === release.itemId && details.release?.date === release.localDate,
   );
 }
 
