@@ -137,8 +137,9 @@ describe('a creator at a second provider', () => {
   it('is looked up again 30 days after a miss', async () => {
     const { server, otherProvider } = await followAtTwoProviders();
 
-    for (const day of ['02-01', '02-02', '03-02', '03-03'])
+    for (const day of ['02-01', '02-02', '03-02', '03-03']) {
       await server.runJobsAt(`2027-${day}T12:00Z`);
+    }
 
     expect(otherProvider.fetchCreator).toHaveBeenCalledTimes(2);
   });

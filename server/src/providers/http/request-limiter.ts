@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { createSlidingWindowLimit, type ConsumeLimit } from '../../lib/sliding-window-limit.js';
 import { DAY_MS } from '../../lib/time.js';
-import { systemTimer, type Timer } from '../../lib/timer.js';
+import { systemTimer } from '../../lib/timer.js';
 import type { ProviderRequestOptions } from '../catalog-provider.js';
 import { consumeDailyQuota, QuotaExceededError, type QuotaContext } from './daily-quota.js';
 import { FairQueue } from './fair-queue.js';
@@ -35,7 +35,7 @@ export class RequestLimiter {
   constructor(
     private readonly limits: RequestLimits,
     private readonly quotaContext: QuotaContext,
-    private readonly timer: Timer = systemTimer,
+    private readonly timer = systemTimer,
   ) {
     const userShare = (limits.requestsPerDay ?? 0) * USER_QUOTA_SHARE;
     const userLimit = Math.max(userShare, MIN_USER_REQUESTS_PER_DAY);
