@@ -46,8 +46,9 @@ function createReleaseAlerts(
     ...getAlertTiming(user, 'release', localDate, getInstant),
   });
 
-  if (!hasNextDayAlert(item))
+  if (!hasNextDayAlert(item)) {
     return [createAlert(date, isUnconfirmed ? 'Expected today' : 'Today')];
+  }
 
   const nextDate = addDays(date, 1);
   const hasNextDayRelease = calendarEntries.some((other) => other.date === nextDate);
