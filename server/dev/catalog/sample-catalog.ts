@@ -11,7 +11,6 @@ import {
   createSampleItem,
   createSlug,
   resolveSampleDate,
-  SAMPLE_TIME_ZONE,
   type SampleOptions,
 } from './sample-builder.js';
 import { SAMPLE_CREATORS, type SampleCreator, type SampleTour } from './sample-creators.js';

@@ -29,7 +29,15 @@ export async function listEpisodes(
     }),
   ]);
   const doneEpisodeIds = new Set(marks.map(({ episodeId }) => episodeId));
-  const markedEpisodes = episodes.map((row) => ({ ...row, isDone: doneEpisodeIds.has(row.id) }));
+  const markedEpisodes = episodes.map(({ id, season, number, title, airDate, airsAt }) => ({
+    id,
+    season,
+    number,
+    title,
+    airDate,
+    airsAt,
+    isDone: doneEpisodeIds.has(id),
+  }));
   const omittedSeasons = listOmittedSeasons(markedEpisodes, today, requestedSeason);
   const omittedNumbers = new Set(omittedSeasons.map(({ season }) => season));
   return {
