@@ -9,7 +9,16 @@ import tseslint from 'typescript-eslint';
 const TEST_FILES = ['**/*.test.ts', 'test/**'];
 
 /** The areas of `src/modules`, lowest first. An area imports only from those before it. */
-const AREAS = ['accounts', 'catalog', 'tracking', 'social', 'lists', 'alerts', 'reports'];
+const AREAS = [
+  'accounts',
+  'catalog',
+  'tracking',
+  'social',
+  'lists',
+  'alerts',
+  'reports',
+  'imports',
+];
 
 /** The directories of `src`, lowest layer first. A layer imports only from itself and those before it. */
 const LAYERS = [

@@ -7,6 +7,7 @@ import { setTimeout } from 'node:timers/promises';
 import type { AppContext } from './context.js';
 import { attributeToSetting } from './entry-point.js';
 import { handleClientError } from './http/client-error.js';
+import { deleteAbandonedUploads } from './http/uploads.js';
 import type { JobRunner } from './jobs/job-runner.js';
 import { getListeningPort } from './lib/listening-port.js';
 
@@ -24,6 +25,7 @@ export async function startServer(
   jobRunner: JobRunner,
   { config, database, logger }: AppContext,
 ): Promise<number> {
+  await deleteAbandonedUploads(config);
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   server.on('clientError', handleClientError);
   const sockets = new Set<Socket>();

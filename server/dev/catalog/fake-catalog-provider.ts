@@ -12,6 +12,7 @@ import type {
   ProviderCreator,
   ProviderCreatorDetails,
   ProviderEntry,
+  ProviderEpisode,
   ProviderItem,
 } from '../../src/providers/catalog-provider.js';
 import { createSampleId, SAMPLE_PROVIDER_NAME, SAMPLE_TIME_ZONE } from './sample-builder.js';
@@ -81,6 +82,10 @@ export class FakeCatalogProvider implements CatalogProvider {
 
   fetchItem({ externalIds }: ItemReference): Promise<ProviderItem | null> {
     return Promise.resolve(findEntry(this.items, externalIds) ?? null);
+  }
+
+  fetchEpisodes({ externalIds }: ItemReference): Promise<ProviderEpisode[] | null> {
+    return Promise.resolve(findEntry(this.items, externalIds)?.episodes ?? null);
   }
 
   fetchCreator({ externalIds }: CreatorReference): Promise<ProviderCreatorDetails | null> {

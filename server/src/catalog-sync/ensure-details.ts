@@ -14,6 +14,10 @@ const STALE_FETCH_TIMEOUT_MS = 1500;
 /** Older details are fetched again, but only from providers whose schedule is due or absent. */
 const MAX_DETAILS_AGE_MS = 2 * DAY_MS;
 
+export function hasFreshDetails(fetchedAt: number | null, now: number): boolean {
+  return fetchedAt !== null && now - fetchedAt < MAX_DETAILS_AGE_MS;
+}
+
 /**
  * Fetches the details of `target` if they are missing or stale; call it outside any transaction.
  * A fetch that outlasts the timeout finishes in the background. Returns the target to use from
@@ -27,7 +31,7 @@ export async function ensureDetails(
   const { database, clock } = context;
   const stored = await findTarget(database, target);
   const fetchedAt = stored?.detailsFetchedAt ?? null;
-  if (fetchedAt !== null && clock.getNow() - fetchedAt < MAX_DETAILS_AGE_MS) return target;
+  if (hasFreshDetails(fetchedAt, clock.getNow())) return target;
 
   await Promise.race([
     refreshTarget(context, target, { priority: 'interactive', userId }),

@@ -13,7 +13,7 @@ import { getSearchScope, rankResults } from '../modules/lists/search/ranking.js'
 import type { SearchQuery, SearchResults } from '../modules/lists/search/schemas.js';
 import type { CatalogProvider } from '../providers/catalog-provider.js';
 import type { CatalogLink } from '../providers/links/link-builders.js';
-import { parseCatalogLink } from '../providers/links/parse-catalog-link.js';
+import { parseCatalogLink, parseOwnLink } from '../providers/links/parse-catalog-link.js';
 import { ensureDetails } from './ensure-details.js';
 import { resolveExternalId, type ProviderSearch } from './resolve-external-id.js';
 import { runLimitedSearch } from './search-limit.js';
@@ -22,8 +22,6 @@ import { searchProviders } from './search-providers.js';
 /** Leaves time to store and rank the answers within 8 seconds. */
 const PROVIDER_TIMEOUT_MS = 7000;
 const MAX_PROVIDER_QUERY_LENGTH = 200;
-const OWN_LINK_PATTERN =
-  /\/(?<section>titles|creators)\/(?<id>[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})\b/;
 
 type Matches = Omit<SearchResults, 'credits' | 'unconfiguredCategories'>;
 
@@ -32,12 +30,6 @@ const NO_MATCHES: Matches = { results: [], hasMoreEvents: false, unavailableCate
 interface Search extends ProviderSearch {
   context: AppContext;
   viewer: Viewer;
-}
-
-/** Reads a link to one of Morrow's own pages. The host is ignored, since a server can have several. */
-function parseOwnLink(text: string): CatalogTarget | null {
-  const { section, id } = OWN_LINK_PATTERN.exec(text.toLowerCase())?.groups ?? {};
-  return id ? { targetType: section === 'titles' ? 'item' : 'creator', id } : null;
 }
 
 function createUnavailableError(failedProviders: CatalogProvider[]): HttpError {

@@ -42,6 +42,15 @@ export const ERROR_STATUSES = {
   viewing_group_full: 409,
   follow_private: 409,
 
+  import_running: 409,
+  import_too_large: 413,
+  import_format_unknown: 422,
+  import_encoding_invalid: 422,
+  import_file_damaged: 422,
+  import_password_required: 422,
+  import_password_invalid: 422,
+  import_kind_required: 422,
+
   receipt_invalid: 422,
   purchase_already_redeemed: 409,
   billing_unavailable: 503,

@@ -1,4 +1,5 @@
 import { alertJobs } from './alert-jobs.js';
+import { importJobs } from './import-jobs.js';
 import type { Job } from './job-runner.js';
 import { pruneCatalogJob } from './prune-catalog.js';
 import { pruneExpiredRowsJob } from './prune-expired-rows.js';
@@ -16,6 +17,7 @@ const deliveryJobs = [...alertJobs, sendOutboxMailJob].map((job) => ({
 /** In dependency order, so that one pass of `runAllJobs` carries a change through to its alert. */
 export const jobs: Job[] = [
   verifyPurchasesJob,
+  ...importJobs,
   readChangeFeedsJob,
   refreshCatalogJob,
   refreshCatalogSuggestionsJob,

@@ -93,6 +93,8 @@ export interface EntryFields {
   unsupportedReason?: Extract<EntryReason, `${string}_unsupported`>;
   listStatus?: ListStatus;
   followOptions?: { isMuted: boolean; isPrivate: boolean; alertMode: AlertMode };
+  /** Whether the source counts plays of the show, with or without naming the episodes. */
+  hasPlays?: boolean;
   isFinished?: boolean;
   isLoved?: boolean;
   completedAt?: number;

@@ -49,3 +49,6 @@ export const CATEGORIES_BY_SEARCH_WORD = {
 export const MAX_LISTED_EPISODE_COUNT = 500;
 /** The alert kinds that `isReleaseEmailEnabled` emails if no device has scheduled them. */
 export const EMAILED_ALERT_KINDS = ['release', 'delay', 'tickets'] as const;
+
+export const MAX_IMPORT_UPLOAD_BYTES = 50 * 2 ** 20;
+export const IMPORT_UNDO_DAY_COUNT = 7;

@@ -39,6 +39,12 @@ export type ProviderEpisode = Pick<
     Pick<Episode, 'specialType' | 'laterEpisodeCount' | 'stillUrl' | 'runtimeMinutes' | 'summary'>
   >;
 
+/** What identifies an episode across catalogs that number it differently. */
+export interface EpisodeDescription {
+  title?: string;
+  airDate?: string;
+}
+
 export interface ProviderAgeRating {
   /** ISO 3166-1 alpha-2 code. */
   region: string;
@@ -242,6 +248,16 @@ export interface CatalogProvider {
     item: ItemReference,
     options: ProviderRequestOptions,
   ): Promise<ProviderItemExtras | null>;
+  /** Returns only the episodes of a show, in one request. Required of a provider of shows. */
+  fetchEpisodes?(
+    item: ItemReference,
+    options: ProviderRequestOptions,
+  ): Promise<ProviderEpisode[] | null>;
+  /** Looks an episode up by its id in another catalog. */
+  describeEpisode?(
+    externalId: ExternalId,
+    options: ProviderRequestOptions,
+  ): Promise<EpisodeDescription | null>;
   fetchCreator?(
     creator: CreatorReference,
     options: ProviderRequestOptions,

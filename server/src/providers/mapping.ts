@@ -21,6 +21,7 @@ export function createExternalIds(
 
 export const IMDB_TITLE: IdNamespace = { source: 'imdb', type: 'title' };
 export const TVDB_SERIES: IdNamespace = { source: 'tvdb', type: 'series' };
+export const TVDB_EPISODE: IdNamespace = { source: 'tvdb', type: 'episode' };
 export const MUSICBRAINZ_ARTIST: IdNamespace = { source: 'musicbrainz', type: 'artist' };
 
 export function createResolution(

@@ -1,6 +1,7 @@
 import { accountRoutes } from './accounts/accounts.js';
 import { alertRoutes } from './alerts/alerts.js';
 import { catalogRoutes } from './catalog/catalog.js';
+import { importRoutes } from './imports/imports.js';
 import { listRoutes } from './lists/lists.js';
 import type { Route } from './route.js';
 import { feedRoutes } from './social/feed.js';
@@ -13,6 +14,7 @@ export const routes: Route[] = [
   ...accountRoutes,
   ...alertRoutes,
   ...catalogRoutes,
+  ...importRoutes,
   ...listRoutes,
   ...feedRoutes,
   ...friendRoutes,

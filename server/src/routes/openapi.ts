@@ -40,7 +40,9 @@ function describeOperation(route: Route): ZodOpenApiOperationObject {
     },
     requestBody: route.body && {
       required: true,
-      content: { 'application/json': { schema: route.body } },
+      content: {
+        [route.hasUploads ? 'multipart/form-data' : 'application/json']: { schema: route.body },
+      },
     },
     responses: {
       [route.status]: {

@@ -6,6 +6,7 @@ import type { User } from '../database/models/accounts.js';
 import { authenticateSession } from '../modules/accounts/auth/session-service.js';
 import { createViewer, type Viewer } from '../lib/viewer.js';
 import type { JsonStream } from '../http/json-response.js';
+import { runWithUploads } from '../http/uploads.js';
 
 interface RouteDeclaration<
   Path = z.ZodObject,
@@ -22,6 +23,8 @@ interface RouteDeclaration<
   params?: Path;
   query?: Query;
   body?: Body;
+  /** Whether `body` is sent as `multipart/form-data`, with its files in `files`. */
+  hasUploads?: true;
   /** Omit for a response without a body. */
   response?: Result;
   /** Defaults to 200, or to 204 without `response`. */
@@ -96,15 +99,22 @@ function createRouteFactory<Extra extends object>(
       ...declaration,
       status,
       isPublic,
-      handleRequest: async (context, request, response) =>
-        handle({
-          signal: createDisconnectSignal(response),
-          ...(await readExtraInput(context, request)),
-          context,
-          params: parseInput(declaration.params, request.params),
-          query: parseInput(declaration.query, request.query),
-          body: parseInput(declaration.body, request.body),
-        }),
+      handleRequest: async (context, request, response) => {
+        const signal = createDisconnectSignal(response);
+        const extraInput = await readExtraInput(context, request);
+        const runHandler = async (): Promise<unknown> =>
+          handle({
+            signal,
+            ...extraInput,
+            context,
+            params: parseInput(declaration.params, request.params),
+            query: parseInput(declaration.query, request.query),
+            body: parseInput(declaration.body, request.body),
+          });
+        return declaration.hasUploads
+          ? runWithUploads(context.config, request, runHandler)
+          : runHandler();
+      },
     };
   };
 }

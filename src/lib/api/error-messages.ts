@@ -26,6 +26,16 @@ const ERROR_MESSAGES: ErrorMessages = {
   purchase_already_redeemed:
     'This subscription belongs to another Morrow account. Sign in to that one to use it.',
   account_deleted: 'This account has been deleted.',
+  import_running: 'Finish or cancel your current import first.',
+  import_too_large:
+    'That is too much for one import. The limits are 50 MB (250 MB unzipped), 500,000 rows and 20,000 titles.',
+  import_format_unknown:
+    'Morrow doesn’t recognise that file. Choose the ZIP, CSV or JSON export from one of the listed trackers.',
+  import_encoding_invalid: 'That file isn’t UTF-8 text. Save it as “CSV UTF-8” and try again.',
+  import_file_damaged: 'That file is damaged or incomplete. Download or copy it again.',
+  import_password_required: 'This ZIP file needs its password.',
+  import_password_invalid: 'That password doesn’t open the ZIP file.',
+  import_kind_required: 'Is this Letterboxd file your watchlist, your watched films or your likes?',
   undo_expired: 'It’s too late to undo that.',
   countdown_unavailable: 'This title no longer has an exact date to count down to.',
   episode_not_aired: 'This episode has not aired yet.',

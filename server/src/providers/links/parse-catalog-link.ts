@@ -1,3 +1,4 @@
+import type { TargetType } from '../../lib/catalog-enums.js';
 import {
   buildId,
   createIsbnLink,
@@ -18,6 +19,8 @@ const IDENTIFIER_PATTERNS: [RegExp, LinkBuilder][] = [
   ],
 ];
 
+const OWN_LINK_PATTERN =
+  /\/(?<section>titles|creators)\/(?<id>[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})\b/;
 const URL_ISBN_PATTERN = /[/=](?<isbn>97[89]\d{10})\b/;
 
 // ’ is also an apostrophe, so it closes a quotation only at the end of a word.
@@ -55,4 +58,10 @@ export function parseCatalogLink(pastedText: string): CatalogLink | null {
 
   const [link] = urls.flatMap((url) => matchSitePatterns(url) ?? parseUrlIsbn(url) ?? []);
   return link ?? parseQuotedTitle(text) ?? { kind: 'unsupported' };
+}
+
+/** Reads a link to one of Morrow's own pages. The host is ignored, since a server can have several. */
+export function parseOwnLink(text: string): { targetType: TargetType; id: string } | null {
+  const { section, id } = OWN_LINK_PATTERN.exec(text.toLowerCase())?.groups ?? {};
+  return id ? { targetType: section === 'titles' ? 'item' : 'creator', id } : null;
 }

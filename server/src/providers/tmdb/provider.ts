@@ -133,6 +133,11 @@ export function createTmdbProvider(
       return extras ? mapShowExtras(showId, extras) : null;
     },
 
+    async describeEpisode(externalId, options) {
+      const [episode] = (await client.lookUpExternalId(externalId, options)).tv_episode_results;
+      return episode ? { title: episode.name, airDate: episode.air_date } : null;
+    },
+
     async listPopularItems(today, options) {
       // A list row has one region's date, so each movie's own record is needed.
       const summaries = await client.listPopularUpcomingMovies(today, options);

@@ -113,7 +113,9 @@ export const moviePageSchema = z.object({ results: createRowsSchema(movieSummary
 export const findResultSchema = z.object({
   movie_results: createRowsSchema(movieSummarySchema),
   tv_results: createRowsSchema(z.object({ id: z.int(), name: optionalText })),
-  tv_episode_results: createRowsSchema(z.object({ show_id: z.int() })).default([]),
+  tv_episode_results: createRowsSchema(
+    z.object({ show_id: z.int(), name: optionalText, air_date: createLenientSchema(z.iso.date()) }),
+  ).default([]),
 });
 
 export const showIdsSchema = z.object({ imdb_id: optionalText, tvdb_id: optionalPositiveInteger });

@@ -14,7 +14,7 @@ import {
   TVDB_SERIES,
   type IdNamespace,
 } from '../mapping.js';
-import type { Episode, Show, ShowWithSeasons } from './schemas.js';
+import type { Episode, Season, Show, ShowWithSeasons } from './schemas.js';
 
 export const TVMAZE_SHOW: IdNamespace = { source: 'tvmaze', type: 'show' };
 
@@ -46,14 +46,13 @@ export function mapShowSummary(show: Show): ProviderItem {
 }
 
 /** A season that was cut short keeps its `episodeOrder`, so its `endDate` takes precedence. */
-function countLaterEpisodes({ season, number, airdate }: Episode, show: ShowWithSeasons): number {
-  const { episodeOrder, endDate } =
-    show._embedded.seasons.find((row) => row.number === season) ?? {};
+function countLaterEpisodes({ season, number, airdate }: Episode, seasons: Season[]): number {
+  const { episodeOrder, endDate } = seasons.find((row) => row.number === season) ?? {};
   if (!episodeOrder || number === null || (endDate && airdate && airdate >= endDate)) return 0;
   return Math.max(episodeOrder - number, 0);
 }
 
-function mapEpisode(episode: Episode, show: ShowWithSeasons): ProviderEpisode {
+export function mapEpisode(episode: Episode, seasons: Season[]): ProviderEpisode {
   const { id, season, number, type, name, airdate, airtime, airstamp } = episode;
   const specialType = type === 'significant_special' ? 'story' : 'extra';
   return {
@@ -61,7 +60,7 @@ function mapEpisode(episode: Episode, show: ShowWithSeasons): ProviderEpisode {
     season,
     number,
     specialType: number === null ? specialType : null,
-    laterEpisodeCount: countLaterEpisodes(episode, show),
+    laterEpisodeCount: countLaterEpisodes(episode, seasons),
     title: name ?? 'TBA',
     airDate: airdate,
     // Without `airtime`, `airstamp` is a placeholder.
@@ -114,7 +113,7 @@ export function mapShowDetails(show: ShowWithSeasons, episodes: Episode[]): Prov
     ...mapShowSummary(show),
     backdropUrl: findBackdropUrl(show),
     credits: mapCast(show),
-    episodes: episodes.map((episode) => mapEpisode(episode, show)),
+    episodes: episodes.map((episode) => mapEpisode(episode, show._embedded.seasons)),
     releases: mapAnnouncedSeasons(show, episodes),
     links: mapLinks(show),
   };

@@ -3,7 +3,13 @@ import type { CatalogProvider, ExternalId, ProviderRequestOptions } from '../cat
 import { requireRecord, type ProviderConnection } from '../http/http-client.js';
 import { createResolution, getIds } from '../mapping.js';
 import { TvmazeClient } from './client.js';
-import { mapPopularShows, mapShowDetails, mapShowSummary, TVMAZE_SHOW } from './mapper.js';
+import {
+  mapEpisode,
+  mapPopularShows,
+  mapShowDetails,
+  mapShowSummary,
+  TVMAZE_SHOW,
+} from './mapper.js';
 import type { Show } from './schemas.js';
 
 // The popular list lasts a day, and its episodes must stay ahead in every time zone.
@@ -59,6 +65,12 @@ export function createTvmazeProvider(connection: ProviderConnection): CatalogPro
       if (!id) return null;
       const show = requireRecord(await client.findShow(id, options), id);
       return mapShowDetails(show, await client.listEpisodes(id, options));
+    },
+
+    async fetchEpisodes(item, options) {
+      const [id] = getIds(item, TVMAZE_SHOW);
+      if (!id) return null;
+      return (await client.listEpisodes(id, options)).map((episode) => mapEpisode(episode, []));
     },
 
     async listChanges(options) {

@@ -104,3 +104,4 @@ export const episodeLinksSchema = z.object({
 export type Show = z.output<typeof showSchema>;
 export type ShowWithSeasons = z.output<typeof showWithSeasonsSchema>;
 export type Episode = z.output<typeof episodeSchema>;
+export type Season = z.output<typeof seasonSchema>;

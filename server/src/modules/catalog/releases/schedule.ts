@@ -162,6 +162,7 @@ export function createScheduledItem(source: ScheduleSource, viewer: Viewer): Sch
   const hasSchedule =
     isPostponed ||
     source.detailsFetchedAt !== null ||
+    Boolean(source.latestEpisodes ?? source.nextEpisodes) ||
     source.releases.some(({ date }) => date !== null);
   return {
     hasSchedule,

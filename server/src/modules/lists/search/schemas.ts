@@ -17,7 +17,7 @@ export const searchQuerySchema = z.object({
 });
 export type SearchQuery = z.output<typeof searchQuerySchema>;
 
-const searchResultSchema = z
+export const searchResultSchema = z
   .discriminatedUnion('targetType', [
     z
       .object({

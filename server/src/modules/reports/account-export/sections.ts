@@ -1,9 +1,10 @@
 import { Op } from 'sequelize';
 
-import type { Creator, Item } from '../../../database/models/catalog.js';
+import type { Creator, Episode, Item } from '../../../database/models/catalog.js';
 import type { TargetType } from '../../../lib/catalog-enums.js';
 import { splitIntoChunks } from '../../../lib/collections.js';
 import { formatInstant } from '../../../lib/time.js';
+import { catalogSection } from './catalog-section.js';
 import { defineSection, type ExportSection } from './define-section.js';
 
 const SHOWS_PER_BATCH = 10;
@@ -23,6 +24,10 @@ function getItemFields({ itemId, item }: { itemId: string; item: Item }): object
   return { itemId, title: item.title };
 }
 
+function getEpisodeFields({ season, number, title, airDate, deletedAt }: Episode): object {
+  return { season, number, title, airDate, isRemoved: deletedAt !== null };
+}
+
 /** A user can have hundreds of thousands of marks, so they are read a few shows at a time. */
 const episodeMarks: ExportSection = {
   modelName: 'EpisodeMark',
@@ -38,7 +43,10 @@ const episodeMarks: ExportSection = {
         where: { userId, itemId: batch.map(({ itemId }) => itemId) },
         include: [
           { association: 'item', attributes: ['title'] },
-          { association: 'episode', attributes: ['season', 'number', 'title'] },
+          {
+            association: 'episode',
+            attributes: ['season', 'number', 'title', 'airDate', 'deletedAt'],
+          },
           { association: 'markedBy', attributes: ['displayName'] },
         ],
         raw: true,
@@ -50,7 +58,7 @@ const episodeMarks: ExportSection = {
         markedBy: mark.markedBy.displayName,
         completedAt: mark.completedAt === null ? null : formatInstant(mark.completedAt),
         updatedAt: formatInstant(mark.updatedAt),
-        episode: mark.episode,
+        episode: getEpisodeFields(mark.episode),
       }));
     }
   },
@@ -74,6 +82,7 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
     include: ['item'],
     deriveFields: getItemFields,
   }),
+  catalog: catalogSection,
   countdowns: defineSection('Countdown', {
     include: ['item'],
     deriveFields: (countdown) => ({ ...getItemFields(countdown), release: countdown.releaseKey }),

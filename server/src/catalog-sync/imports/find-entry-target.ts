@@ -1,0 +1,126 @@
+import { removeDuplicates } from '../../lib/collections.js';
+import type { EntryFields, EntryReason } from '../../lib/import-types.js';
+import type { CatalogTarget } from '../../modules/catalog/storage/queries.js';
+import {
+  findStoredTarget,
+  listCandidates,
+  listNamesakeIds,
+} from '../../modules/imports/matching/queries.js';
+import {
+  getShortTitle,
+  hasSameKind,
+  isFittingCandidate,
+  isNamesake,
+  listReadings,
+  type Candidate,
+  type TitleReading,
+} from '../../modules/imports/matching/titles.js';
+import type { CatalogProvider } from '../../providers/catalog-provider.js';
+import { searchProviders } from '../search-providers.js';
+import { assertProvidersAnswered, type ImportLookup } from './import-lookup.js';
+import { resolveEntryIds } from './resolve-entry-ids.js';
+
+const MAX_CANDIDATE_COUNT = 8;
+const MAX_QUERY_LENGTH = 200;
+
+export interface UnresolvedEntry {
+  reason: EntryReason;
+  candidates: CatalogTarget[];
+}
+
+interface ReadingSearch {
+  candidates: Candidate[];
+  failedProviders: CatalogProvider[];
+}
+
+function createUnresolvedEntry(reason: EntryReason, candidates: Candidate[] = []): UnresolvedEntry {
+  const targets = removeDuplicates(candidates, ({ id }) => id).slice(0, MAX_CANDIDATE_COUNT);
+  return { reason, candidates: targets.map(({ targetType, id }) => ({ targetType, id })) };
+}
+
+function listProviders({ context }: ImportLookup, { category }: EntryFields): CatalogProvider[] {
+  return context.catalogProviders.filter(
+    ({ categories }) => !category || categories.includes(category),
+  );
+}
+
+/** A title alone, or a year that is one off, can fit a namesake that is not stored yet. */
+async function findStoredTitle(
+  { context: { database } }: ImportLookup,
+  fields: EntryFields,
+): Promise<CatalogTarget | undefined> {
+  for (const reading of listReadings(fields)) {
+    const namesakes = await listCandidates(database, await listNamesakeIds(database, reading));
+    const [fit, otherFit] = namesakes.filter((candidate) => isFittingCandidate(reading, candidate));
+    if (fit && !otherFit && (reading.authors?.length || reading.year === fit.year)) return fit;
+  }
+  return undefined;
+}
+
+/** Asks a provider with a small quota only if no other has a fitting candidate. */
+async function searchReading(lookup: ImportLookup, reading: TitleReading): Promise<ReadingSearch> {
+  const { context, options } = lookup;
+  const query = [getShortTitle(reading), reading.authors?.[0]]
+    .join(' ')
+    .trim()
+    .slice(0, MAX_QUERY_LENGTH);
+  const search: ReadingSearch = { candidates: [], failedProviders: [] };
+  const foundIds: string[] = [];
+  for (const isFallback of [false, true]) {
+    const providers = listProviders(lookup, reading).filter(
+      ({ isSearchFallback = false }) => isSearchFallback === isFallback,
+    );
+    const matches = await searchProviders(context, { providers, options }, query, undefined);
+    foundIds.push(...matches.providerAnswers.flat().map(({ id }) => id));
+    const storedIds = await listNamesakeIds(context.database, reading);
+    search.candidates = await listCandidates(context.database, [...foundIds, ...storedIds]);
+    search.failedProviders.push(...matches.failedProviders);
+    if (search.candidates.some((candidate) => isFittingCandidate(reading, candidate))) break;
+  }
+  return search;
+}
+
+/** The first reading that any candidate fits decides. It matches if exactly one does. */
+async function searchByTitle(
+  lookup: ImportLookup,
+  fields: EntryFields,
+  isTitleDecisive: boolean,
+): Promise<CatalogTarget | UnresolvedEntry> {
+  const namesakes: Candidate[] = [];
+  const suggestions: Candidate[] = [];
+  const failedProviders: CatalogProvider[] = [];
+  for (const reading of listReadings(fields)) {
+    const search = await searchReading(lookup, reading);
+    failedProviders.push(...search.failedProviders);
+    namesakes.push(...search.candidates.filter((candidate) => isNamesake(reading, candidate)));
+    suggestions.push(...search.candidates.filter((candidate) => hasSameKind(reading, candidate)));
+
+    const fits = search.candidates.filter((candidate) => isFittingCandidate(reading, candidate));
+    if (fits.length > 1) return createUnresolvedEntry('several_matches', fits);
+    if (!fits[0]) continue;
+    const isCertain = isTitleDecisive && failedProviders.length === 0;
+    if (isCertain) return fits[0];
+    if (reading.category) assertProvidersAnswered(failedProviders);
+    return createUnresolvedEntry('uncertain_match', [...fits, ...namesakes]);
+  }
+  if (namesakes.length > 0) return createUnresolvedEntry('uncertain_match', namesakes);
+  assertProvidersAnswered(failedProviders);
+  const hasProvider = listProviders(lookup, fields).length > 0;
+  return createUnresolvedEntry(hasProvider ? 'not_found' : 'provider_missing', suggestions);
+}
+
+/** Finds the item or creator of an entry. One that is stored costs no request. */
+export async function findEntryTarget(
+  lookup: ImportLookup,
+  fields: EntryFields,
+): Promise<CatalogTarget | UnresolvedEntry> {
+  // An ISBN names one edition of a book. Any other unknown id may well belong to a namesake.
+  const isTitleDecisive = !fields.externalIds?.length || Boolean(fields.authors?.length);
+  const target =
+    (await findStoredTarget(lookup.context.database, fields)) ??
+    (isTitleDecisive ? await findStoredTitle(lookup, fields) : undefined) ??
+    (await resolveEntryIds(lookup, fields));
+  if (target) return target;
+  if (fields.unsupportedReason) return createUnresolvedEntry(fields.unsupportedReason);
+  return searchByTitle(lookup, fields, isTitleDecisive);
+}

@@ -1,0 +1,137 @@
+import { planEntry } from '../../catalog-sync/imports/plan-entry.js';
+import type { AppContext } from '../../context.js';
+import type { StoredImport } from '../../database/models/imports.js';
+import { HttpError } from '../../http/errors.js';
+import type { Viewer } from '../../lib/viewer.js';
+import { findStoredTarget } from '../../modules/imports/matching/queries.js';
+import { getStoredEntry } from '../../modules/imports/records/entry-queries.js';
+import {
+  resetFailedEntries,
+  savePlan,
+  saveSkip,
+} from '../../modules/imports/records/entry-service.js';
+import {
+  saveFollowSelection,
+  selectRecommendedFollows,
+} from '../../modules/imports/records/follow-service.js';
+import {
+  assertStatus,
+  getUndoDeadline,
+  IMPORT_RETENTION_MS,
+} from '../../modules/imports/records/policy.js';
+import { getStoredImport } from '../../modules/imports/records/queries.js';
+import type {
+  EntryMatchInput,
+  EntryParams,
+  FollowSelection,
+} from '../../modules/imports/records/schemas.js';
+
+/** Runs `edit` on an import of the viewer in one transaction, and stores the fields that it returns. */
+function editImport(
+  { database }: AppContext,
+  { userId }: Viewer,
+  id: string,
+  edit: (stored: StoredImport) => Partial<StoredImport> | Promise<Partial<StoredImport>>,
+): Promise<void> {
+  return database.runWriteTransaction(async () => {
+    const changes = await edit(await getStoredImport(database, userId, id));
+    await database.models.Import.update(changes, { where: { id } });
+  });
+}
+
+function editPreview(
+  { database }: AppContext,
+  { userId }: Viewer,
+  id: string,
+  edit: (stored: StoredImport) => Promise<void>,
+): Promise<void> {
+  return database.runWriteTransaction(async () => {
+    const stored = await getStoredImport(database, userId, id);
+    assertStatus(stored, 'ready');
+    await edit(stored);
+  });
+}
+
+export async function matchImportEntry(
+  context: AppContext,
+  viewer: Viewer,
+  { id, entryId }: EntryParams,
+  { targetType, targetId }: EntryMatchInput,
+): Promise<void> {
+  const { database } = context;
+  const preview = await getStoredImport(database, viewer.userId, id);
+  assertStatus(preview, 'ready');
+  const entry = await getStoredEntry(database, preview, entryId);
+  const target = await findStoredTarget(database, { morrowId: targetId });
+  if (target?.targetType !== targetType) {
+    throw new HttpError('not_found', `No ${targetType} has id ${targetId}`);
+  }
+  // The match is saved even if the client stops waiting, so its requests are never aborted.
+  const { signal } = new AbortController();
+  const options = { priority: 'interactive', userId: viewer.userId, signal } as const;
+  const plan = await planEntry({ context, viewer, options }, entry, target);
+  await editPreview(context, viewer, id, async (stored) => {
+    await savePlan(database, entry, plan);
+    await selectRecommendedFollows(database, stored, plan.target.id);
+  });
+}
+
+export function skipImportEntry(
+  context: AppContext,
+  viewer: Viewer,
+  { id, entryId }: EntryParams,
+): Promise<void> {
+  const { database } = context;
+  return editPreview(context, viewer, id, async (stored) =>
+    saveSkip(database, await getStoredEntry(database, stored, entryId)),
+  );
+}
+
+export function selectImportFollows(
+  context: AppContext,
+  viewer: Viewer,
+  id: string,
+  selection: FollowSelection,
+): Promise<void> {
+  return editPreview(context, viewer, id, (stored) =>
+    saveFollowSelection(context.database, stored, selection),
+  );
+}
+
+export function retryImport(context: AppContext, viewer: Viewer, id: string): Promise<void> {
+  return editImport(context, viewer, id, async (stored) => {
+    assertStatus(stored, 'ready', 'matching');
+    return (await resetFailedEntries(context.database, id)) > 0 ? { status: 'matching' } : {};
+  });
+}
+
+export function cancelImport(context: AppContext, viewer: Viewer, id: string): Promise<void> {
+  return editImport(context, viewer, id, (stored) => {
+    assertStatus(stored, 'matching', 'ready', 'canceled');
+    return { status: 'canceled', expiresAt: viewer.now };
+  });
+}
+
+export function confirmImport(context: AppContext, viewer: Viewer, id: string): Promise<void> {
+  return editImport(context, viewer, id, (stored) => {
+    assertStatus(stored, 'ready', 'applying', 'applied');
+    if (stored.status !== 'ready') return {};
+    return {
+      status: 'applying',
+      result: { followCount: 0, episodeCount: 0, finishedCount: 0, lovedCount: 0 },
+      confirmedAt: viewer.now,
+      expiresAt: viewer.now + IMPORT_RETENTION_MS,
+    };
+  });
+}
+
+export function undoImport(context: AppContext, viewer: Viewer, id: string): Promise<void> {
+  return editImport(context, viewer, id, (stored) => {
+    assertStatus(stored, 'applied', 'undoing', 'undone');
+    if (stored.status !== 'applied') return {};
+    if (getUndoDeadline(stored, viewer.now) === null) {
+      throw new HttpError('undo_expired', `The undo period of import ${id} has ended`);
+    }
+    return { status: 'undoing' };
+  });
+}

@@ -1,0 +1,97 @@
+import type { Category } from '../../../lib/catalog-enums.js';
+import { removeDuplicates } from '../../../lib/collections.js';
+import type { EntryFields } from '../../../lib/import-types.js';
+import { normalizeTitle } from '../../../lib/text.js';
+import { parseTitleQuery } from '../../../lib/title-query.js';
+import { isSameAuthor } from '../../../providers/books/authors.js';
+import {
+  cleanBookTitle,
+  getTitleKey,
+  joinSubtitle,
+  removeSubtitle,
+} from '../../../providers/books/identity.js';
+import type { CatalogTarget } from '../../catalog/storage/queries.js';
+
+const MAX_YEAR_DIFFERENCE = 1;
+const AUTHOR_SUFFIX_PATTERN = /^(?<title>.+?),? (?:by|\p{Pd}) (?<author>(?:(?! by ).)+)$/iu;
+
+/** One way to read an entry's title. */
+export interface TitleReading extends Pick<
+  EntryFields,
+  'targetType' | 'category' | 'year' | 'authors'
+> {
+  title: string;
+}
+
+export interface Candidate extends CatalogTarget {
+  title: string;
+  category: Category;
+  year: number | null;
+  /** The authors of a book or the artist of an album, joined by commas. */
+  subtitle: string | null;
+}
+
+/** "Quince (2027)" and "Tides by Ada Vale" carry their year or author in the text. */
+function listTextReadings(reading: TitleReading): TitleReading[] {
+  const query = parseTitleQuery(reading.title);
+  const { title, author } = AUTHOR_SUFFIX_PATTERN.exec(reading.title)?.groups ?? {};
+  return [
+    { ...reading, ...query, category: reading.category ?? query.category },
+    ...(title && author && !reading.category ? [{ ...reading, title, authors: [author] }] : []),
+  ];
+}
+
+/** Returns the readings of an entry in the order in which they are tried. */
+export function listReadings(fields: EntryFields): TitleReading[] {
+  const { targetType, category, year, authors = [] } = fields;
+  const readings = [fields.title, fields.alternateTitle].flatMap((title): TitleReading[] => {
+    if (!title) return [];
+    const reading = { targetType, category, year, authors, title };
+    return year || authors.length > 0 ? [reading] : [reading, ...listTextReadings(reading)];
+  });
+  const [firstReading] = readings;
+  if (firstReading && fields.isMiniseriesPossible)
+    readings.push({ ...firstReading, category: 'tv' });
+  return removeDuplicates(readings, (row) => [normalizeTitle(row.title), row.category].join());
+}
+
+/** Returns the title as a catalog would have it: a book's without its series or subtitle. */
+export function getShortTitle({ title, category }: TitleReading): string {
+  return category === 'book' ? removeSubtitle(cleanBookTitle(title)) : title;
+}
+
+/** Editions of a book differ in descriptive subtitles, but any other subtitle names another book. */
+function getComparisonKey(title: string, category: Category): string {
+  if (category !== 'book') return normalizeTitle(title);
+  const cleanTitle = cleanBookTitle(title);
+  const mainTitle = removeSubtitle(cleanTitle);
+  return getTitleKey(joinSubtitle(mainTitle, cleanTitle.slice(mainTitle.length + 1)));
+}
+
+export function hasSameKind(reading: TitleReading, candidate: Candidate): boolean {
+  // A tour has one event for each night, all named after the performer.
+  const isCategoryAllowed = reading.category
+    ? candidate.category === reading.category
+    : candidate.category !== 'event' || candidate.targetType === 'creator';
+  return isCategoryAllowed && candidate.targetType === (reading.targetType ?? candidate.targetType);
+}
+
+export function isNamesake(reading: TitleReading, candidate: Candidate): boolean {
+  const { title, category } = candidate;
+  return (
+    hasSameKind(reading, candidate) &&
+    getComparisonKey(reading.title, category) === getComparisonKey(title, category)
+  );
+}
+
+/** Whether `candidate` has the title of `reading`, and its year and author where it gives them. */
+export function isFittingCandidate(reading: TitleReading, candidate: Candidate): boolean {
+  const { year, authors = [] } = reading;
+  const names = candidate.subtitle?.split(',') ?? [];
+  return (
+    isNamesake(reading, candidate) &&
+    (!year || Math.abs(year - (candidate.year ?? Infinity)) <= MAX_YEAR_DIFFERENCE) &&
+    (authors.length === 0 ||
+      authors.some((author) => names.some((name) => isSameAuthor(author, name))))
+  );
+}
