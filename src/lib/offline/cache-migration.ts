@@ -43,6 +43,7 @@ const SCHEMA_UPGRADES: Record<string, SchemaUpgrade> = {
   ItemDetails: {
     keys: ['synopsis', 'episodes'],
     getDefaults: () => ({
+      alertMode: 'episodes',
       score: null,
       ageRating: null,
       credits: [],
