@@ -9,11 +9,15 @@ import { inAppBrowser } from '@/services/device/in-app-browser';
 import { secureTokenStore } from '@/services/device/secure-token-store';
 import { systemCalendar } from '@/services/device/system-calendar';
 import { systemCamera } from '@/services/device/system-camera';
+import { systemDatePicker } from '@/services/device/system-date-picker';
+import { systemFilePicker } from '@/services/device/system-file-picker';
 import { systemFileSharing } from '@/services/device/system-file-sharing';
 import { systemGeolocation } from '@/services/device/system-geolocation';
 import { systemLocale } from '@/services/device/system-locale';
 import { systemTextSharing } from '@/services/device/system-text-sharing';
 
+import { browserDatePicker } from './browser-date-picker';
+import { browserFilePicker } from './browser-file-picker';
 import { browserFileSharing } from './browser-file-sharing';
 import { loadDeviceNotifications } from './device-notifications';
 import { loadDeviceWidgets } from './device-widgets';
@@ -41,8 +45,10 @@ export function createDevServices(fakes: FakeServices): AppServices {
     browser: inAppBrowser,
     deviceCalendar: isBrowser || isRunningInExpoGo() ? fakes.deviceCalendar : systemCalendar,
     camera: isBrowser ? fakes.camera : systemCamera,
+    datePicker: isBrowser ? browserDatePicker : systemDatePicker,
     deviceLocale: systemLocale,
     errorReporter,
+    filePicker: isBrowser ? browserFilePicker : systemFilePicker,
     fileSharing: isBrowser ? browserFileSharing : systemFileSharing,
     geolocation: isBrowser ? fakes.geolocation : systemGeolocation,
     httpAdapter: fakes.connectivity.wrapAdapter(getAdapter('xhr')),

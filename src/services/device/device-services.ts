@@ -13,6 +13,8 @@ import type { Settings } from './settings';
 import { systemCalendar } from './system-calendar';
 import { systemCamera } from './system-camera';
 import { systemClock } from './system-clock';
+import { systemDatePicker } from './system-date-picker';
+import { systemFilePicker } from './system-file-picker';
 import { systemFileSharing } from './system-file-sharing';
 import { systemGeolocation } from './system-geolocation';
 import { systemLocale } from './system-locale';
@@ -32,9 +34,11 @@ export function createDeviceServices({ serverUrl, sentryDsn }: Settings): AppSer
     camera: systemCamera,
     clock: systemClock,
     connectivity: networkConnectivity,
+    datePicker: systemDatePicker,
     deviceCalendar: systemCalendar,
     deviceLocale: systemLocale,
     errorReporter,
+    filePicker: systemFilePicker,
     fileSharing: systemFileSharing,
     geolocation: systemGeolocation,
     httpAdapter: getAdapter('xhr'),

@@ -1,0 +1,18 @@
+import type { ComponentType } from 'react';
+
+/** Dates are `YYYY-MM-DD`. */
+export interface DateInputProps {
+  /** Names the control where the platform's own has no name. */
+  label: string;
+  value: string;
+  minDate?: string;
+  maxDate?: string;
+  onChange: (date: string) => void;
+  accentColor: string;
+  themeName: 'dark' | 'light';
+}
+
+export interface DatePicker {
+  /** An inline calendar as wide as its parent. */
+  DateInput: ComponentType<DateInputProps>;
+}

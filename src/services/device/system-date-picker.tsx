@@ -1,0 +1,36 @@
+import { DateTimePicker } from '@expo/ui/community/datetime-picker';
+import { millisecondsInHour } from 'date-fns/constants';
+import type { ReactElement } from 'react';
+
+import { getDeviceDateTime, getMidnight } from '@/lib/time-zone';
+
+import type { DateInputProps, DatePicker } from '../date-picker';
+
+/** The picker keeps the time of day, and noon stays on its date across a clock change. */
+function getNoon(date: string): Date {
+  return new Date(getMidnight(date) + 12 * millisecondsInHour);
+}
+
+function DateInput({
+  value,
+  minDate,
+  maxDate,
+  onChange,
+  accentColor,
+  themeName,
+}: DateInputProps): ReactElement {
+  return (
+    <DateTimePicker
+      display="inline"
+      presentation="inline"
+      value={getNoon(value)}
+      minimumDate={minDate ? getNoon(minDate) : undefined}
+      maximumDate={maxDate ? getNoon(maxDate) : undefined}
+      accentColor={accentColor}
+      themeVariant={themeName}
+      onValueChange={(_event, date) => onChange(getDeviceDateTime(date.getTime()).date)}
+    />
+  );
+}
+
+export const systemDatePicker: DatePicker = { DateInput };
