@@ -3,12 +3,18 @@ import { DataTypes, type ModelAttributeColumnOptions, type Sequelize } from 'seq
 import { ACCOUNT_TABLES } from './models/accounts.js';
 import { CATALOG_SYNC_TABLES } from './models/catalog-sync.js';
 import { IMPORT_TABLES } from './models/imports.js';
+import { REFRESH_TABLES } from './models/refresh.js';
 
 /** Undo must not revert credentials, plans or the state of imports and catalog synchronization. */
 export const UNLOGGED_MODEL_NAMES = [
   'AppliedMutation',
   'RowChange',
-  ...Object.keys({ ...ACCOUNT_TABLES, ...CATALOG_SYNC_TABLES, ...IMPORT_TABLES }),
+  ...Object.keys({
+    ...ACCOUNT_TABLES,
+    ...CATALOG_SYNC_TABLES,
+    ...IMPORT_TABLES,
+    ...REFRESH_TABLES,
+  }),
 ];
 
 type Attributes = Record<string, ModelAttributeColumnOptions>;

@@ -17,6 +17,7 @@ const STYLE_NAMES = [
   'cards',
   'details',
   'messages',
+  'imports',
 ];
 
 const { resolve: resolvePackageFile } = createRequire(import.meta.url);

@@ -46,6 +46,8 @@ export interface Page {
   path: string;
   /** Only for a POST that is authorized by a token in its URL and ignores the session. */
   isCsrfExempt?: boolean;
+  /** Whether a signed-in user's form can be `multipart/form-data`, with its files in `files`. */
+  hasUploads?: true;
   handle: PageHandler<PublicPageInput>;
 }
 

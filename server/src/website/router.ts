@@ -11,6 +11,7 @@ import type { AppContext } from '../context.js';
 import { createErrorHandler } from '../http/error-handler.js';
 import { HttpError } from '../http/errors.js';
 import { createIdempotencyStore } from '../http/idempotency.js';
+import { runWithUploads } from '../http/uploads.js';
 import { createMergedIdResolver } from '../routes/merged-id-param.js';
 import {
   authenticateSession,
@@ -20,7 +21,7 @@ import { createAppLinkRouter } from './app-links.js';
 import { createAssetRouter } from './assets.js';
 import { readCookie } from './cookies.js';
 import { createErrorView } from './views/message.js';
-import type { PageResult } from './page.js';
+import type { Page, PageResult, PublicPageInput } from './page.js';
 import { pages } from './pages/index.js';
 import { sendPageResult } from './render.js';
 import { createContentSecurityPolicy, createCsrfProtection } from './security.js';
@@ -49,27 +50,31 @@ function createPageRouter(context: AppContext): Router {
   const router = Router().use(cookieParser(), express.urlencoded({ limit: MAX_FORM_SIZE }));
   router.param('id', createMergedIdResolver(context.database));
 
+  async function handlePage(page: Page, input: PublicPageInput): Promise<PageResult> {
+    const { request, response } = input;
+    if (page.method === 'post' && !page.isCsrfExempt && !csrf.validateRequest(request)) {
+      // The first copy of this post may have replaced the session cookie that signs `csrfToken`.
+      // Only its redirect is repeated, so that a cross-site post can never set a cookie.
+      const firstResult = await idempotencyStore.findResult(request);
+      if (firstResult && 'redirectTo' in firstResult) {
+        return { redirectTo: firstResult.redirectTo };
+      }
+      throw new HttpError('forbidden', 'csrfToken does not match the CSRF cookie and the session');
+    }
+    if (!page.isCsrfExempt) response.locals.csrfToken = csrf.generateCsrfToken(request, response);
+
+    return idempotencyStore.runOnce(request, async () => page.handle(input));
+  }
+
   for (const page of pages) {
     router[page.method](page.path, async (request, response) => {
       const session = await findSession(context, request);
       response.locals.user = session?.user;
-      if (page.method === 'post' && !page.isCsrfExempt && !csrf.validateRequest(request)) {
-        // The first copy of this post may have replaced the session cookie that signs `csrfToken`.
-        // Only its redirect is repeated, so that a cross-site post can never set a cookie.
-        const firstResult = await idempotencyStore.findResult(request);
-        if (firstResult && 'redirectTo' in firstResult) {
-          return sendPageResult(context, response, { redirectTo: firstResult.redirectTo });
-        }
-        throw new HttpError(
-          'forbidden',
-          'csrfToken does not match the CSRF cookie and the session',
-        );
-      }
-      if (!page.isCsrfExempt) response.locals.csrfToken = csrf.generateCsrfToken(request, response);
-
-      const result = await idempotencyStore.runOnce(request, async () =>
-        page.handle({ context, request, response, session }),
-      );
+      const runHandler = (): Promise<PageResult> =>
+        handlePage(page, { context, request, response, session });
+      const result = await (page.hasUploads && session
+        ? runWithUploads(context.config, request, runHandler)
+        : runHandler());
       await sendPageResult(context, response, result);
     });
   }

@@ -10,6 +10,7 @@ import {
 import { showBrief } from './brief.js';
 import { showCreator, showItem } from './details.js';
 import { saveEventLocation, showCityPicker } from './event-locations.js';
+import { importPages } from './imports.js';
 import { showPaidPlan, showPrivacy, showTerms } from './information.js';
 import { acceptInvite, saveSharing, showInvite, showSharing } from './invite.js';
 import { mutationPages } from './mutations.js';
@@ -59,5 +60,6 @@ export const pages: Page[] = [
   { method: 'get', path: '/plus', handle: requireProfile(showPaidPlan) },
   { method: 'get', path: '/privacy', handle: showPrivacy },
   { method: 'get', path: '/terms', handle: showTerms },
+  ...importPages,
   ...mutationPages,
 ];

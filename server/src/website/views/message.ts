@@ -55,6 +55,13 @@ export function describeError(code: ErrorCode, originatingPath: string): Message
         text: 'A change can be undone for one day.',
         link: { label: 'Go back', href: originatingPath },
       };
+    case 'import_too_large':
+      return {
+        icon: 'file-zip-fill',
+        heading: 'That upload is too large',
+        text: 'An import can have up to 50 MB. Zip the files, or bring them in parts.',
+        link: { label: 'Back to Import', href: '/import' },
+      };
     case 'rate_limited':
       return {
         icon: 'hourglass-medium-fill',
