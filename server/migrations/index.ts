@@ -22,6 +22,7 @@ import { alertDeliveryMigration } from './0021-alert-delivery.js';
 import { refreshSchedulesMigration } from './0022-refresh-schedules.js';
 import { inviteRecipientsMigration } from './0023-invite-recipients.js';
 import { importsMigration } from './0024-imports.js';
+import { upNextMigration } from './0025-up-next.js';
 import type { Migration } from './migration.js';
 
 /** In order of application. A released migration is never edited; a change is a new entry. */
@@ -50,4 +51,5 @@ export const migrations: Migration[] = [
   refreshSchedulesMigration,
   inviteRecipientsMigration,
   importsMigration,
+  upNextMigration,
 ];

@@ -28,7 +28,7 @@ export function createApp(context: AppContext, jobRunner: JobRunner): Express {
     createIpRateLimit(config.signInLinksPerHour, HOUR_MS),
   );
   app.post(
-    `${API_BASE_PATH}/household/membership`,
+    [`${API_BASE_PATH}/household/membership`, '/household'],
     createIpRateLimit(JOIN_ATTEMPTS_PER_HOUR, HOUR_MS),
   );
 

@@ -55,3 +55,29 @@ export async function getProgress(user, item) {
 export function getWatchedCounts(show, users) {
   return Promise.all(users.map(async (user) => (await getProgress(user, show)).watchedCount));
 }
+
+export function postManagedUser(user, displayName: string) {
+  return user.api.post('/household/managed-users').send({ displayName });
+}
+
+export async function createManagedUser(user, displayName: string) {
+  return (await postManagedUser(user, displayName).expect(201)).body.members.at(-1);
+}
+
+/** Adds the managed users Leo and Ida to `startWithHousehold`. */
+export async function startWithFamily() {
+  const household = await startWithHousehold();
+  const leo = await createManagedUser(household.maya, 'Leo');
+  const ida = await createManagedUser(household.maya, 'Ida');
+  return { ...household, leo, ida };
+}
+
+/** Reads the stored marks, because a managed user has no API client. */
+export function countEpisodeMarks(server, show, people) {
+  const { EpisodeMark } = server.context.database.models;
+  return Promise.all(
+    people.map(({ id }) =>
+      EpisodeMark.count({ where: { userId: id, itemId: show.id, isDone: true } }),
+    ),
+  );
+}

@@ -75,6 +75,12 @@ export const MUTATION_KINDS = {
     },
     isIndependent: isIndependentOfMarks,
   },
+  hide: {
+    categories: ['tv', 'movie', 'book'],
+    fields: fc.constant({}),
+    createRequest: (item, fields) => ['put', `/items/${item.id}/hidden`, fields],
+    isIndependent: () => true,
+  },
   love: {
     categories: ['tv', 'movie', 'book'],
     fields: fc.record({ isLoved: fc.boolean() }),

@@ -41,6 +41,7 @@ export const ERROR_STATUSES = {
   viewing_group_conflict: 409,
   viewing_group_full: 409,
   follow_private: 409,
+  mark_not_allowed: 403,
 
   import_running: 409,
   import_too_large: 413,

@@ -12,6 +12,7 @@ import type { OutboxMail } from '../mail/outbox.js';
 import { renderMail, type MailContent } from '../mail/render-mail.js';
 import { isRecipientRejection, SMTP_CONNECTION_COUNT } from '../mail/transport.js';
 import { createUnsubscribeToken, getUnsubscribeSecret } from '../mail/unsubscribe.js';
+import { getAccountEmail } from '../modules/accounts/users/policy.js';
 import {
   reclaimMailedAlerts,
   unclaimMailedAlerts,
@@ -64,7 +65,7 @@ async function sendStoredMail(
   const token = createUnsubscribeToken(secret, user.id, list);
   const unsubscribeUrl = `${config.publicUrl}/unsubscribe?token=${token}`;
   await mailTransport.sendMail({
-    to: user.email,
+    to: getAccountEmail(user),
     messageId,
     headers: {
       'List-Unsubscribe': `<${unsubscribeUrl}>`,

@@ -3,6 +3,8 @@
 export const MAX_EMAIL_LENGTH = 254;
 export const MAX_DISPLAY_NAME_LENGTH = 50;
 export const MAX_HOUSEHOLD_NAME_LENGTH = 50;
+/** Managed users included. */
+export const MAX_HOUSEHOLD_MEMBER_COUNT = 10;
 /** A name must match it, with the `u` flag. U+2800 is the blank Braille pattern. */
 export const VISIBLE_CHARACTER_PATTERN = String.raw`[^\s\p{Cc}\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]`;
 export const JOIN_CODE_LENGTH = 6;
@@ -52,3 +54,11 @@ export const EMAILED_ALERT_KINDS = ['release', 'delay', 'tickets'] as const;
 
 export const MAX_IMPORT_UPLOAD_BYTES = 50 * 2 ** 20;
 export const IMPORT_UNDO_DAY_COUNT = 7;
+
+/** The categories under each tab of Up Next. */
+export const CATEGORIES_BY_ACTIVITY = {
+  watch: ['tv', 'movie'],
+  read: ['book'],
+  listen: ['music'],
+  play: ['game'],
+} as const;

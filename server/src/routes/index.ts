@@ -3,6 +3,7 @@ import { alertRoutes } from './alerts/alerts.js';
 import { catalogRoutes } from './catalog/catalog.js';
 import { importRoutes } from './imports/imports.js';
 import { listRoutes } from './lists/lists.js';
+import { upNextRoutes } from './lists/up-next.js';
 import type { Route } from './route.js';
 import { feedRoutes } from './social/feed.js';
 import { friendRoutes } from './social/friends.js';
@@ -16,6 +17,7 @@ export const routes: Route[] = [
   ...catalogRoutes,
   ...importRoutes,
   ...listRoutes,
+  ...upNextRoutes,
   ...feedRoutes,
   ...friendRoutes,
   ...householdRoutes,

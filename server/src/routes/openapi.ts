@@ -11,6 +11,7 @@ import { CATEGORIES, CATEGORY_BY_CREATOR_KIND } from '../lib/catalog-enums.js';
 import * as sharedLimits from '../lib/shared-limits.js';
 import { FREE_ALERT_KINDS } from '../lib/user-enums.js';
 import { LIST_GROUPS } from '../modules/lists/my-list/schemas.js';
+import { ACTIVITIES, UP_NEXT_SECTIONS } from '../modules/lists/up-next/schemas.js';
 import type { Route } from './route.js';
 
 /** Values that the app needs without a request. Its generated `constants.gen.ts` exports them. */
@@ -20,6 +21,8 @@ const SHARED_CONSTANTS = {
   CATEGORY_BY_CREATOR_KIND,
   FREE_ALERT_KINDS,
   LIST_GROUPS,
+  ACTIVITIES,
+  UP_NEXT_SECTIONS,
 };
 
 const errorSchema = z

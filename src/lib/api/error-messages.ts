@@ -45,6 +45,7 @@ const ERROR_MESSAGES: ErrorMessages = {
   household_full: 'This household is full. It can have 10 members.',
   viewing_group_conflict: 'Another group in your household has it. Only its members can change it.',
   viewing_group_full: 'This group is full. It can have 20 people.',
+  mark_not_allowed: 'One of the people is no longer in your household.',
   follow_private: 'You keep this title private. Turn off Keep private on its page first.',
 
   link_unsupported: 'Morrow can’t read this link. Type the title instead.',

@@ -32,6 +32,7 @@ const SCHEMA_UPGRADES: Record<string, SchemaUpgrade> = {
     keys: ['joinCode', 'memberSets'],
     getDefaults: () => ({ blockedMembers: [], unfollowedItems: [] }),
   },
+  HouseholdMember: { keys: ['isOwner'], getDefaults: () => ({ isManaged: false }) },
   MyListItemEntry: {
     keys: ['group', 'coViewers'],
     getDefaults: () => ({ laggingCoViewerIds: [] }),

@@ -31,7 +31,7 @@ export function createHousehold(people: Person[], fields: Partial<Household> = {
     id: 'household',
     name: 'Oak Lane',
     joinCode: 'ABC234',
-    members: people.map((person, index) => ({ ...person, isOwner: index === 0 })),
+    members: people.map((person, index) => ({ isManaged: false, ...person, isOwner: index === 0 })),
     blockedMembers: [],
     unfollowedItems: [],
     memberSets: [createMemberSet('everyone', people)],

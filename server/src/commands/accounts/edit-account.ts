@@ -9,7 +9,11 @@ import {
   redeemSignInToken,
   type SignInResult,
 } from '../../modules/accounts/auth/sign-in-service.js';
-import { assertPaidPlan, isPaidAlertKind } from '../../modules/accounts/users/policy.js';
+import {
+  assertPaidPlan,
+  getAccountEmail,
+  isPaidAlertKind,
+} from '../../modules/accounts/users/policy.js';
 import { getUser } from '../../modules/accounts/users/queries.js';
 import type { Locale, UserUpdate } from '../../modules/accounts/users/schemas.js';
 import { removeUserFromRowChanges } from '../../modules/tracking/mutations/mutations-sql.js';
@@ -82,7 +86,9 @@ async function transferSharedMarks(models: Models, userId: string): Promise<void
 }
 
 /** Deletes the user and, through cascading foreign keys, every row that belongs to them. */
-export function deleteAccount(context: AppContext, { id, email }: User): Promise<void> {
+export function deleteAccount(context: AppContext, user: User): Promise<void> {
+  const { id } = user;
+  const email = getAccountEmail(user);
   return context.database.runWriteTransaction(async () => {
     const { models } = context.database;
     await models.SignInToken.destroy({ where: { email } });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { AppContext } from '../../context.js';
+import { filterManagedUserIds } from '../../modules/accounts/users/queries.js';
 import type { CatalogTarget } from '../../modules/catalog/storage/queries.js';
 import { addToRefreshSchedule } from '../../modules/catalog/storage/refresh-service.js';
 import {
@@ -33,7 +34,10 @@ export function followGroupItem(
   });
 }
 
-/** A mutation, so it can be undone by its `mutationId`. */
+/**
+ * A mutation, so it can be undone by its `mutationId`. Managed users have no follows, so `actorId`
+ * follows an item that is assigned only to them.
+ */
 export function setWatchGroup(
   context: AppContext,
   actorId: string,
@@ -42,7 +46,13 @@ export function setWatchGroup(
 ): Promise<void> {
   return applyMutation(context, actorId, { mutationId }, async () => {
     const joinedIds = await writeWatchGroup(context, actorId, itemId, assignment);
-    for (const userId of joinedIds) await followGroupItem(context, userId, itemId);
+    const { memberIds } = assignment;
+    const managedUserIds = await filterManagedUserIds(context.database, memberIds);
+    const isManagedGroup = memberIds.length > 0 && managedUserIds.length === memberIds.length;
+    const followerIds = isManagedGroup
+      ? [actorId]
+      : joinedIds.filter((id) => !managedUserIds.includes(id));
+    for (const userId of followerIds) await followGroupItem(context, userId, itemId);
   });
 }
 

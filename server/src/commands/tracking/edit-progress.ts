@@ -7,6 +7,7 @@ import { closeWatchPrompt } from '../../modules/alerts/delivery/watch-prompt-ser
 import type { WatchPromptAnswer } from '../../modules/alerts/watch-prompts/schemas.js';
 import { resolveMergedIds } from '../../modules/catalog/storage/queries.js';
 import { recordFeedEvents, recordFinishedEvents } from '../../modules/social/feed/service.js';
+import { listMarkedUserIds } from '../../modules/social/viewing-groups/mark-queries.js';
 import { shareMark } from '../../modules/social/viewing-groups/mark-service.js';
 import { getItem } from '../../modules/tracking/items/queries.js';
 import type {
@@ -23,7 +24,7 @@ import {
 } from '../../modules/tracking/progress/service.js';
 import { applyMutation } from '../run-user-write.js';
 
-/** Writes the marks of the viewer and their co-viewers, as part of a mutation. */
+/** Writes the marks of everyone whom they are for, as part of a mutation. */
 async function applyEpisodeMarks(
   context: AppContext,
   viewer: Viewer,
@@ -32,16 +33,17 @@ async function applyEpisodeMarks(
 ): Promise<void> {
   const { database } = context;
   const { userId } = viewer;
-  const { isDone, isPersonal, updatedAt } = marks;
+  const { isDone, updatedAt } = marks;
   const write = { userId, itemId, isDone, updatedAt };
   const requestedIds = [
     ...(await resolveMergedIds(database, marks.episodeIds)),
     ...(await listSeasonEpisodeIds(database, itemId, marks.seasons)),
   ];
   const episodeIds = await listMarkableEpisodeIds(database, viewer, write, requestedIds);
-  const coViewerIds = isPersonal ? [] : await shareMark(database, write, episodeIds);
-  await writeEpisodeMarks(database, write, episodeIds);
-  await recordFinishedEvents(context, [userId, ...coViewerIds], itemId);
+  const userIds = await listMarkedUserIds(database, write, marks);
+  await shareMark(database, write, userIds, episodeIds);
+  if (userIds.includes(userId)) await writeEpisodeMarks(database, write, episodeIds);
+  await recordFinishedEvents(context, userIds, itemId);
 }
 
 export function markEpisodes(
@@ -89,9 +91,10 @@ export function markItem(
       );
     }
     const write = { userId, itemId, isDone: mutation.isDone, updatedAt };
-    await writeItemMark(database, write);
-    const coViewerIds = mutation.isPersonal ? [] : await shareMark(database, write);
-    await recordFinishedEvents(context, [userId, ...coViewerIds], itemId);
+    const userIds = await listMarkedUserIds(database, write, mutation);
+    if (userIds.includes(userId)) await writeItemMark(database, write);
+    await shareMark(database, write, userIds);
+    await recordFinishedEvents(context, userIds, itemId);
   });
 }
 

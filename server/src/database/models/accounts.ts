@@ -31,7 +31,8 @@ export const ACCOUNT_TABLES = {
     name: 'users',
     columns: {
       id: UUID_KEY,
-      email: TEXT,
+      /** Null for a managed user: a household member without an account, who cannot sign in. */
+      email: allowNull(TEXT),
       displayName: addDefault(allowNull(TEXT), null),
       plan: addDefault(defineEnum<Plan>(), 'free'),
       theme: addDefault(defineEnum<Theme>(), 'dark'),

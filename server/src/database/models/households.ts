@@ -18,7 +18,7 @@ export const HOUSEHOLD_TABLES = {
     columns: { id: UUID_KEY, name: TEXT, joinCode: TEXT },
     associations: { members: hasMany('HouseholdMember', 'householdId') },
   },
-  /** The member with the lowest `id` is the owner, so ownership passes on in joining order. */
+  /** The account with the lowest `id` is the owner, so ownership passes on in joining order. */
   HouseholdMember: {
     name: 'household_members',
     columns: { id: SERIAL_KEY, householdId: TEXT, userId: TEXT },

@@ -96,6 +96,12 @@ export const TRACKING_TABLES = {
     columns: { userId: TEXT_KEY, itemId: TEXT_KEY, isLoved: BOOLEAN, updatedAt: INTEGER },
     associations: { user: belongsTo('User', 'userId'), item: belongsTo('Item', 'itemId') },
   },
+  /** Keeps an item out of the user's Up Next until a mark that is later than `hiddenAt`. */
+  HiddenItem: {
+    name: 'hidden_items',
+    columns: { userId: TEXT_KEY, itemId: TEXT_KEY, hiddenAt: INTEGER },
+    associations: { user: belongsTo('User', 'userId'), item: belongsTo('Item', 'itemId') },
+  },
   AppliedMutation: {
     name: 'applied_mutations',
     columns: {

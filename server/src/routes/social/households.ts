@@ -1,6 +1,7 @@
 import {
   leaveHousehold,
   removeHouseholdMember,
+  removeManagedUser,
   resetHouseholdAccess,
 } from '../../commands/social/leave-household.js';
 import { idParamsSchema, pageQuerySchema } from '../../http/schemas.js';
@@ -15,11 +16,14 @@ import {
   householdNameSchema,
   householdSchema,
   joinRequestSchema,
+  managedUserSchema,
   memberSetQuerySchema,
 } from '../../modules/social/households/schemas.js';
 import {
   createHousehold,
+  createManagedUser,
   joinHousehold,
+  renameManagedUser,
   updateOwnedHousehold,
 } from '../../modules/social/households/service.js';
 import { defineRoute, type Route } from '../route.js';
@@ -87,6 +91,36 @@ export const householdRoutes: Route[] = [
     params: idParamsSchema,
     response: householdSchema,
     handle: ({ context, user, params }) => removeHouseholdMember(context, user.id, params.id),
+  }),
+  defineRoute({
+    operationId: 'createManagedUser',
+    summary: 'Add a member without an account to the household',
+    method: 'post',
+    path: '/household/managed-users',
+    body: managedUserSchema,
+    response: householdSchema,
+    status: 201,
+    handle: ({ context, user, body }) => createManagedUser(context, user, body.displayName),
+  }),
+  defineRoute({
+    operationId: 'renameManagedUser',
+    summary: 'Rename a member without an account',
+    method: 'patch',
+    path: '/household/managed-users/{id}',
+    params: idParamsSchema,
+    body: managedUserSchema,
+    response: householdSchema,
+    handle: ({ context, user, params, body }) =>
+      renameManagedUser(context.database, user.id, params.id, body.displayName),
+  }),
+  defineRoute({
+    operationId: 'removeManagedUser',
+    summary: 'Delete a member without an account, with their progress',
+    method: 'delete',
+    path: '/household/managed-users/{id}',
+    params: idParamsSchema,
+    response: householdSchema,
+    handle: ({ context, user, params }) => removeManagedUser(context, user.id, params.id),
   }),
   defineRoute({
     operationId: 'listUnassignedItems',

@@ -10,6 +10,11 @@ import {
   markEpisodes,
 } from '../../../test/factories.js';
 import {
+  createConsentingFriendship,
+  setWatchGroup,
+  startWithFamily,
+} from '../../../test/households.js';
+import {
   blockUser,
   createFriendship,
   createInvite,
@@ -21,6 +26,7 @@ import {
   setFollowPrivate,
   startWithUsers,
 } from '../../../test/social.js';
+import { createFollowedMovie, createFollowedShow, getUpNext } from '../../../test/up-next.js';
 import { setPlanGrant } from '../../commands/accounts/update-plan.js';
 import { CATEGORIES } from '../../lib/catalog-enums.js';
 
@@ -235,5 +241,110 @@ describe('the visibility policy', () => {
     expect(list.categoryCounts).toMatchObject({ book: 1, music: 0, event: 0 });
     expect(list.entries).toMatchObject([{ creator: { name: 'author', isFollowed: false } }]);
     expect(feed.entries).toMatchObject([{ target: { creator: { name: 'author' } } }]);
+  });
+});
+
+describe('the visibility of Up Next', () => {
+  /** Returns every response from which `user` could learn what `member` watches. */
+  function readUpNextResponses(user, member) {
+    const paths = [
+      '/up-next',
+      `/up-next?memberIds=${member.id}`,
+      `/up-next?memberIds=${member.id}&category=read`,
+      `/up-next?memberIds=${user.id},${member.id}`,
+      '/up-next/snapshot',
+      '/household/backlogs',
+    ];
+    return Promise.all(paths.map((path) => getBody(user, path)));
+  }
+
+  async function followPrivately({ sam }, item) {
+    await followTarget(sam, item).expect(204);
+    await setFollowPrivate(sam, item);
+  }
+
+  it.each([
+    ['a private item', followPrivately],
+    [
+      'a group with an outside friend',
+      ({ sam, jonas }, item) => setWatchGroup(sam, item, [sam, jonas]).expect(204),
+    ],
+  ])('reveals nothing of %s, even if the user follows it too', async (_name, concealItem) => {
+    const family = await startWithFamily();
+    const { maya, sam, jonas, show } = family;
+    await createConsentingFriendship(sam, jonas);
+    const followedShow = await createFollowedShow(maya, 'Followed show');
+    const movie = await createFollowedMovie(maya, 'Followed movie');
+    const expectedResponses = await readUpNextResponses(maya, sam);
+
+    for (const item of [show, followedShow, movie]) await concealItem(family, item);
+    await markEpisodes(sam, [followedShow.episodes[0]]).expect(204);
+    await markItem(sam, movie);
+
+    expect(await readUpNextResponses(maya, sam)).toEqual(expectedResponses);
+  });
+
+  it('advances past an episode that a private follower had already seen', async () => {
+    const family = await startWithFamily();
+    const { server, maya, sam, show } = family;
+    await followTarget(maya, show).expect(204);
+    await followPrivately(family, show);
+    await markEpisodes(sam, show.episodes).expect(204);
+    server.setNow('2027-02-01T20:00:00Z');
+
+    await markEpisodes(maya, [show.episodes[0]], { userIds: [maya.id, sam.id] }).expect(204);
+
+    const { entries } = await getUpNext(maya, { people: [maya, sam] });
+    expect(entries[0].viewers).toMatchObject([{ watchedCount: 1 }, { watchedCount: 1 }]);
+  });
+
+  it('reveals neither a member’s books nor their finished movies', async () => {
+    const { maya, sam } = await startWithFamily();
+    const book = await createFollowedItem(maya, { date: '2027-01-01' });
+    const expectedResponses = await readUpNextResponses(maya, sam);
+
+    await createFollowedItem(sam, { date: '2027-01-01' });
+    await markItem(sam, book);
+    await markItem(sam, await createFollowedMovie(sam, 'Movie'));
+
+    expect(await readUpNextResponses(maya, sam)).toEqual(expectedResponses);
+  });
+
+  it('lists the user’s private item only for the user alone', async () => {
+    const family = await startWithFamily();
+    const { maya, sam, show } = family;
+
+    await followPrivately(family, show);
+
+    expect((await getUpNext(sam)).entries).toHaveLength(1);
+    expect((await getUpNext(sam, { people: [sam, maya] })).entries).toEqual([]);
+  });
+
+  it.each([
+    ['blocked', ({ maya, noor }) => blockUser(maya, noor)],
+    ['blocking', ({ maya, noor }) => blockUser(noor, maya)],
+  ])('omits a %s member and their items', async (_name, createBlock) => {
+    const family = await startWithFamily();
+    const { maya, sam, noor, show } = family;
+    const movie = await createFollowedMovie(noor, 'Movie');
+    await setWatchGroup(noor, show, [noor, sam]).expect(204);
+
+    await createBlock(family);
+
+    const text = JSON.stringify(await readUpNextResponses(maya, sam));
+    expect(text).toContain(show.id);
+    expect(text).not.toContain(noor.id);
+    expect(text).not.toContain(movie.id);
+    await maya.api.get(`/up-next?memberIds=${noor.id}`).expect(404);
+  });
+
+  it('shows a co-viewer from outside nothing else of the household', async () => {
+    const { maya, jonas, leo, show } = await startWithFamily();
+    await createConsentingFriendship(maya, jonas);
+    await setWatchGroup(maya, show, [leo]).expect(204);
+    await setWatchGroup(maya, show, [maya, jonas]).expect(204);
+
+    expect(JSON.stringify(await readUpNextResponses(jonas, jonas))).not.toContain(leo.id);
+    for (const { id } of [maya, leo]) await jonas.api.get(`/up-next?memberIds=${id}`).expect(404);
   });
 });

@@ -11,6 +11,7 @@ import { showBrief } from './brief.js';
 import { showCreator, showItem } from './details.js';
 import { saveEventLocation, showCityPicker } from './event-locations.js';
 import { importPages } from './imports.js';
+import { showHousehold, submitJoinForm } from './household.js';
 import { showPaidPlan, showPrivacy, showTerms } from './information.js';
 import { acceptInvite, saveSharing, showInvite, showSharing } from './invite.js';
 import { mutationPages } from './mutations.js';
@@ -26,6 +27,7 @@ import {
 import { showSharedList } from './shared-list.js';
 import { requestSignInLink, showSignIn, signIn, signOut } from './sign-in.js';
 import { showConfirmation, submitUnsubscribeForm } from './unsubscribe.js';
+import { showUpNext } from './up-next.js';
 
 export const pages: Page[] = [
   { method: 'get', path: '/sign-in', handle: showSignIn },
@@ -35,12 +37,15 @@ export const pages: Page[] = [
   { method: 'get', path: '/welcome', handle: requireSession(showWelcome) },
   { method: 'post', path: '/welcome', handle: requireSession(completeProfile) },
   { method: 'get', path: '/', handle: requireProfile(showBrief) },
+  { method: 'get', path: '/up-next', handle: requireProfile(showUpNext) },
   { method: 'get', path: '/my-list', handle: requireProfile(showMyList) },
   { method: 'get', path: '/search', handle: requireProfile(showSearch) },
   { method: 'get', path: '/titles/:id', handle: showItem },
   { method: 'get', path: '/creators/:id', handle: requireProfile(showCreator) },
   { method: 'get', path: '/places', handle: requireProfile(showCityPicker) },
   { method: 'post', path: '/places', handle: requireProfile(saveEventLocation) },
+  { method: 'get', path: '/household', handle: requireProfile(showHousehold) },
+  { method: 'post', path: '/household', handle: requireProfile(submitJoinForm) },
   { method: 'get', path: '/shared/:token', handle: showSharedList },
   { method: 'get', path: '/invite', handle: showInvite },
   { method: 'post', path: '/invite', handle: requireProfile(acceptInvite) },

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 
+import { hideItem } from '../../commands/lists/hide-item.js';
 import { setFollow, setFollowOptions } from '../../commands/tracking/edit-follows.js';
 import {
   answerWatchPrompt,
@@ -117,6 +118,10 @@ export const mutationPages: Page[] = [
     const id = readPathId(request);
     await setFollowOptions(context, user.id, { targetType: 'item', id }, fields);
     return fields.isMuted ? 'Alerts muted' : 'Alerts updated';
+  }),
+  defineMutationPage('/titles/:id/hidden', async ({ context, request, user }, mutation) => {
+    await hideItem(context, user.id, readPathId(request), mutation);
+    return 'Hidden from Up Next';
   }),
   defineMutationPage('/titles/:id/love', async ({ context, request, user }, mutation) => {
     const fields = { ...mutation, ...loveFormSchema.parse(request.body) };

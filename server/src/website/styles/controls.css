@@ -67,6 +67,10 @@
   font-size: 15px;
   vertical-align: middle;
 }
+.icon-button.plain:not(:hover) {
+  background-color: transparent;
+  color: var(--text-muted);
+}
 .icon-button.unchecked {
   background-color: var(--control);
   color: transparent;

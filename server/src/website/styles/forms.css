@@ -8,6 +8,7 @@
   display: flex;
   flex-direction: column;
   gap: 6px;
+  text-align: start;
 }
 .field label {
   font-size: 0.875rem;

@@ -43,6 +43,8 @@ export interface Row {
   /** Shown as a countdown. A row with an `action` has room for Today and Tomorrow only. */
   daysUntil?: number | null;
   action?: Action;
+  /** An icon without a fill, before `action`. */
+  secondaryAction?: Action;
 }
 
 export interface RowSection {
@@ -70,7 +72,7 @@ export function createProgressChip(category: Category, progress: Progress): Chip
   return { label: `Seen ${watchedCount} of ${airedCount}` };
 }
 
-function createItemLink(item: ItemLabel): Pick<Row, 'href' | 'title' | 'artwork'> {
+export function createItemLink(item: ItemLabel): Pick<Row, 'href' | 'title' | 'artwork'> {
   return { href: `/titles/${item.id}`, title: item.title, artwork: createItemArtwork(item) };
 }
 

@@ -4,6 +4,7 @@ import { HttpError } from '../../../http/errors.js';
 import { isEmailAllowed } from '../../../lib/allowed-emails.js';
 import { DAY_MS } from '../../../lib/time.js';
 import { createToken, hashToken } from '../../../lib/tokens.js';
+import { getAccountEmail } from '../users/policy.js';
 
 // Users wait years for some releases without opening the app, so a session outlasts that.
 export const SESSION_LIFETIME_MS = 3 * 365 * DAY_MS;
@@ -46,7 +47,7 @@ export async function authenticateSession(
   if (!session || session.expiresAt <= now) {
     throw new HttpError('unauthenticated', 'Session token is unknown or expired');
   }
-  if (!isEmailAllowed(config.allowedEmails, session.user.email)) {
+  if (!isEmailAllowed(config.allowedEmails, getAccountEmail(session.user))) {
     throw new HttpError('unauthenticated', 'The email of the session is not in ALLOWED_EMAILS');
   }
 

@@ -30,3 +30,9 @@ export function getAlertHoursByKind(
 ): User['alertHoursByKind'] {
   return user.plan === 'paid' ? user.alertHoursByKind : {};
 }
+
+/** Throws for a managed user, who has no session and is sent no email. */
+export function getAccountEmail({ id, email }: Pick<User, 'id' | 'email'>): string {
+  if (email === null) throw new Error(`User ${id} is a managed user and has no email`);
+  return email;
+}

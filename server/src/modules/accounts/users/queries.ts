@@ -1,11 +1,16 @@
-import type { FindOptions } from 'sequelize';
+import { Op, type FindOptions } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
 import { findRows } from '../../../database/find-rows.js';
 import type { User } from '../../../database/models/accounts.js';
 import { HttpError } from '../../../http/errors.js';
 import { presentPerson } from './person.js';
-import { getAlertHoursByKind, getEnabledAlertKinds, getFollowLimit } from './policy.js';
+import {
+  getAccountEmail,
+  getAlertHoursByKind,
+  getEnabledAlertKinds,
+  getFollowLimit,
+} from './policy.js';
 import type { CurrentUser, Person } from './schemas.js';
 
 export async function getUser(database: Database, userId: string): Promise<User> {
@@ -16,6 +21,24 @@ export async function getUser(database: Database, userId: string): Promise<User>
 
 export function listUsers(database: Database, options: FindOptions<User>): Promise<User[]> {
   return findRows(database.models.User, options);
+}
+
+/** False for an unknown id and for a managed user. */
+export async function hasAccount({ models }: Database, userId: string): Promise<boolean> {
+  return (await models.User.count({ where: { id: userId, email: { [Op.not]: null } } })) > 0;
+}
+
+/** Returns those of `userIds` that are managed users. */
+export async function filterManagedUserIds(
+  { models }: Database,
+  userIds: string[],
+): Promise<string[]> {
+  const users = await models.User.findAll({
+    attributes: ['id', 'email'],
+    where: { id: userIds },
+    raw: true,
+  });
+  return users.filter(({ email }) => email === null).map(({ id }) => id);
 }
 
 export async function getPerson(database: Database, userId: string): Promise<Person> {
@@ -30,7 +53,7 @@ export function countFollows(database: Database, userId: string): Promise<number
 export async function getCurrentUser(database: Database, user: User): Promise<CurrentUser> {
   return {
     id: user.id,
-    email: user.email,
+    email: getAccountEmail(user),
     displayName: user.displayName,
     plan: user.plan,
     timeZone: user.timeZone,

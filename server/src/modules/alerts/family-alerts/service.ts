@@ -1,7 +1,7 @@
 import type { AppContext } from '../../../context.js';
 import type { Database } from '../../../database/database.js';
 import { groupBy } from '../../../lib/collections.js';
-import { filterVisibleAdditions, listMemberIds } from '../../social/households/queries.js';
+import { filterVisibleAdditions, listAccountIds } from '../../social/households/queries.js';
 import { createHouseholdGrant } from '../../social/visibility/policy.js';
 import { listFamilyBatches, type FamilyBatch } from './queries.js';
 
@@ -19,7 +19,7 @@ export async function recordFamilyAddition(
   const { categories } = createHouseholdGrant(actorId);
   if (!actor || (await Item.count({ where: { id: targetId, category: categories } })) === 0) return;
 
-  const additions = (await listMemberIds(database, actor.householdId))
+  const additions = (await listAccountIds(database, actor.householdId))
     .filter((memberId) => memberId !== actorId)
     .map((recipientId) => ({ recipientId, actorId, itemId: targetId, createdAt: clock.getNow() }));
   await FamilyAddition.bulkCreate(additions, { ignoreDuplicates: true });

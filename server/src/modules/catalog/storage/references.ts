@@ -59,6 +59,7 @@ export const CATALOG_REFERENCES: CatalogReference[] = [
   { model: 'EpisodeMark', attribute: 'episodeId', uniqueWith: ['userId'], flag: 'isDone' },
   { model: 'ItemMark', attribute: 'itemId', uniqueWith: ['userId'], flag: 'isDone' },
   { model: 'ItemLove', attribute: 'itemId', uniqueWith: ['userId'], flag: 'isLoved' },
+  { model: 'HiddenItem', attribute: 'itemId', uniqueWith: ['userId'] },
   { model: 'Countdown', attribute: 'itemId' },
   { model: 'FeedEvent', attribute: 'targetId', uniqueWith: ['actorId', 'kind'] },
   { model: 'Recommendation', attribute: 'itemId', uniqueWith: ['recipientId', 'senderId'] },

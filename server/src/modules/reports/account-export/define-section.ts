@@ -44,3 +44,25 @@ export function defineSection<Name extends keyof Models>(
     },
   };
 }
+
+/** Defines a section with the records that `section` has for each managed user of the household. */
+export function defineManagedUserSection(section: ExportSection): ExportSection {
+  return {
+    modelName: section.modelName,
+    async *generateBatches(models, userId) {
+      const ownMember = await models.HouseholdMember.findOne({ where: { userId } });
+      if (!ownMember) return;
+
+      const members = await models.HouseholdMember.findAll({
+        where: { householdId: ownMember.householdId },
+        include: 'user',
+        order: ['id'],
+      });
+      for (const { user } of members.filter((member) => member.user.email === null)) {
+        for await (const records of section.generateBatches(models, user.id)) {
+          yield records.map((record) => ({ name: user.displayName, ...record }));
+        }
+      }
+    },
+  };
+}

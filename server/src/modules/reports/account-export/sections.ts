@@ -5,7 +5,7 @@ import type { TargetType } from '../../../lib/catalog-enums.js';
 import { splitIntoChunks } from '../../../lib/collections.js';
 import { formatInstant } from '../../../lib/time.js';
 import { catalogSection } from './catalog-section.js';
-import { defineSection, type ExportSection } from './define-section.js';
+import { defineManagedUserSection, defineSection, type ExportSection } from './define-section.js';
 
 const SHOWS_PER_BATCH = 10;
 
@@ -64,6 +64,18 @@ const episodeMarks: ExportSection = {
   },
 };
 
+const itemMarks = defineSection('ItemMark', {
+  fields: ['isDone', 'completedAt', 'updatedAt'],
+  include: ['item', 'markedBy'],
+  deriveFields: (mark) => ({ ...getItemFields(mark), markedBy: mark.markedBy.displayName }),
+});
+
+const viewingGroups = defineSection('ViewingGroupMember', {
+  fields: ['kind', 'joinedAt'],
+  include: ['item'],
+  deriveFields: getItemFields,
+});
+
 /** Fields are listed one by one, so that no token and no other person's address is ever exported. */
 export const EXPORT_SECTIONS: Record<string, ExportSection> = {
   follows: defineSection('Follow', {
@@ -72,10 +84,11 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
     deriveFields: getTargetFields,
   }),
   episodeMarks,
-  itemMarks: defineSection('ItemMark', {
-    fields: ['isDone', 'completedAt', 'updatedAt'],
-    include: ['item', 'markedBy'],
-    deriveFields: (mark) => ({ ...getItemFields(mark), markedBy: mark.markedBy.displayName }),
+  itemMarks,
+  hiddenItems: defineSection('HiddenItem', {
+    fields: ['hiddenAt'],
+    include: ['item'],
+    deriveFields: getItemFields,
   }),
   loves: defineSection('ItemLove', {
     fields: ['isLoved', 'updatedAt'],
@@ -143,11 +156,13 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
     deriveFields: ({ household }) => ({ name: household.name }),
   }),
   householdJoinAttempts: defineSection('HouseholdJoinAttempt', { fields: ['attemptedAt'] }),
-  viewingGroups: defineSection('ViewingGroupMember', {
-    fields: ['kind', 'joinedAt'],
-    include: ['item'],
-    deriveFields: getItemFields,
-  }),
+  viewingGroups,
+  managedUsers: defineManagedUserSection(
+    defineSection('User', { userKeys: ['id'], fields: ['createdAt'] }),
+  ),
+  managedUserEpisodeMarks: defineManagedUserSection(episodeMarks),
+  managedUserItemMarks: defineManagedUserSection(itemMarks),
+  managedUserViewingGroups: defineManagedUserSection(viewingGroups),
   readingInvitations: defineSection('ReadingInvitation', {
     userKeys: ['inviterId', 'inviteeId'],
     fields: ['createdAt'],

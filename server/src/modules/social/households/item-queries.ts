@@ -19,7 +19,7 @@ import type { HouseholdDetails, HouseholdItemPage, MemberSet, MemberSetQuery } f
 
 const PREVIEW_ITEM_COUNT = 6;
 
-function getMemberSetKey(memberIds: string[]): string {
+export function getMemberSetKey(memberIds: string[]): string {
   return memberIds.toSorted().join();
 }
 
@@ -114,7 +114,7 @@ export async function findHousehold(
   const membership = await findMembership(database, userId);
   if (!membership) return null;
 
-  const { household, memberIds, visibleMemberIds } = membership;
+  const { household, ownerId, memberIds, managedUserIds, visibleMemberIds } = membership;
   const [people, itemIdsByKey, blockedUsers, unfollowedItems] = await Promise.all([
     listPeople(database, visibleMemberIds),
     getItemIdsByMemberSet(database, membership),
@@ -126,7 +126,11 @@ export async function findHousehold(
     id: household.id,
     name: household.name,
     joinCode: household.joinCode,
-    members: members.map((person) => ({ ...person, isOwner: person.id === memberIds[0] })),
+    members: members.map((person) => ({
+      ...person,
+      isOwner: person.id === ownerId,
+      isManaged: managedUserIds.includes(person.id),
+    })),
     blockedMembers: blockedUsers.filter(({ id }) => memberIds.includes(id)),
     unfollowedItems,
     memberSets: await listMemberSets(database, userId, members, itemIdsByKey),

@@ -9,20 +9,32 @@ import { listVisibleTargets } from '../visibility/queries.js';
 /** A household as one of its members sees it. */
 export interface Membership {
   household: Household;
-  /** In joining order. The first is the owner. */
+  ownerId: string;
+  /** In joining order, managed users included. */
   memberIds: string[];
+  managedUserIds: string[];
   /** `memberIds` without those whom a block hides. */
   visibleMemberIds: string[];
 }
 
-/** Returns the members in joining order. The first is the owner. */
-export async function listMemberIds(database: Database, householdId: string): Promise<string[]> {
+async function listMembers(
+  database: Database,
+  householdId: string,
+): Promise<{ id: string; isManaged: boolean }[]> {
   const members = await database.models.HouseholdMember.findAll({
     where: { householdId },
+    include: { association: 'user', attributes: ['email'] },
     order: ['id'],
     raw: true,
+    nest: true,
   });
-  return members.map(({ userId }) => userId);
+  return members.map(({ userId, user }) => ({ id: userId, isManaged: user.email === null }));
+}
+
+/** Returns the members who have an account, in joining order. The first is the owner. */
+export async function listAccountIds(database: Database, householdId: string): Promise<string[]> {
+  const members = await listMembers(database, householdId);
+  return members.filter(({ isManaged }) => !isManaged).map(({ id }) => id);
 }
 
 export async function findMembership(
@@ -35,15 +47,36 @@ export async function findMembership(
   });
   if (!member) return null;
 
-  const [memberIds, hasBlock] = await Promise.all([
-    listMemberIds(database, member.householdId),
+  const [members, hasBlock] = await Promise.all([
+    listMembers(database, member.householdId),
     loadBlockPredicate(database, [userId]),
   ]);
+  const memberIds = members.map(({ id }) => id);
   return {
     household: member.household,
+    ownerId: members.find(({ isManaged }) => !isManaged)?.id ?? userId,
     memberIds,
+    managedUserIds: members.filter(({ isManaged }) => isManaged).map(({ id }) => id),
     visibleMemberIds: memberIds.filter((id) => !hasBlock(userId, id)),
   };
+}
+
+export async function getMembership(database: Database, userId: string): Promise<Membership> {
+  const membership = await findMembership(database, userId);
+  if (!membership) throw new HttpError('not_found', `User ${userId} has no household`);
+  return membership;
+}
+
+/** Rejects unless `managedUserId` is a managed user in the household of `userId`. */
+export async function assertManagedUser(
+  database: Database,
+  userId: string,
+  managedUserId: string,
+): Promise<void> {
+  const { managedUserIds } = await getMembership(database, userId);
+  if (!managedUserIds.includes(managedUserId)) {
+    throw new HttpError('not_found', `No managed user of the household has id ${managedUserId}`);
+  }
 }
 
 /** Returns `userId` and the members whom no block hides from them; none without a household. */
@@ -52,9 +85,8 @@ export async function listVisibleMemberIds(database: Database, userId: string): 
 }
 
 export async function getOwnedHouseholdId(database: Database, userId: string): Promise<string> {
-  const membership = await findMembership(database, userId);
-  if (!membership) throw new HttpError('not_found', `User ${userId} has no household`);
-  if (membership.memberIds[0] !== userId) {
+  const membership = await getMembership(database, userId);
+  if (membership.ownerId !== userId) {
     throw new HttpError('forbidden', `User ${userId} is not the owner of their household`);
   }
   return membership.household.id;

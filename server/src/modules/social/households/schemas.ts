@@ -7,7 +7,7 @@ import {
   nextOffsetSchema,
   pageQuerySchema,
 } from '../../../http/schemas.js';
-import { MAX_HOUSEHOLD_NAME_LENGTH } from '../../../lib/shared-limits.js';
+import { MAX_DISPLAY_NAME_LENGTH, MAX_HOUSEHOLD_NAME_LENGTH } from '../../../lib/shared-limits.js';
 import { itemLabelSchema } from '../../tracking/items/schemas.js';
 import { personSchema } from '../../accounts/users/schemas.js';
 
@@ -25,6 +25,17 @@ export const joinRequestSchema = z.object({
   }),
 });
 
+export const managedUserSchema = z.object({
+  displayName: createNameSchema(MAX_DISPLAY_NAME_LENGTH),
+});
+
+const memberSchema = personSchema
+  .extend({
+    isOwner: z.boolean(),
+    isManaged: z.boolean().meta({ description: 'True for a profile, which has no account.' }),
+  })
+  .meta({ id: 'HouseholdMember' });
+
 const memberSetSchema = z
   .object({
     key: z.string().meta({ description: 'The memberSetKey for listMemberSetItems.' }),
@@ -41,9 +52,7 @@ export const householdSchema = z
     id: idSchema,
     name: z.string(),
     joinCode: z.string(),
-    members: z
-      .array(personSchema.extend({ isOwner: z.boolean() }).meta({ id: 'HouseholdMember' }))
-      .meta({ description: 'In joining order, the user included.' }),
+    members: z.array(memberSchema).meta({ description: 'In joining order, the user included.' }),
     blockedMembers: z.array(personSchema).meta({
       description: 'The members whom the user has blocked. Never those who blocked the user.',
     }),

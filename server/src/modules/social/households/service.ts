@@ -2,15 +2,21 @@ import { Op } from 'sequelize';
 
 import type { AppContext } from '../../../context.js';
 import type { Database } from '../../../database/database.js';
+import type { User } from '../../../database/models/accounts.js';
 import { HttpError } from '../../../http/errors.js';
+import { MAX_HOUSEHOLD_MEMBER_COUNT } from '../../../lib/shared-limits.js';
 import { HOUR_MS } from '../../../lib/time.js';
 import { hasBlockBetween } from '../moderation/queries.js';
 import { getHousehold } from './item-queries.js';
 import { createJoinCode, normalizeJoinCode } from './join-code.js';
-import { getOwnedHouseholdId, listMemberIds } from './queries.js';
+import {
+  assertManagedUser,
+  getMembership,
+  getOwnedHouseholdId,
+  listAccountIds,
+} from './queries.js';
 import type { HouseholdDetails } from './schemas.js';
 
-const MAX_MEMBER_COUNT = 10;
 const MAX_JOIN_ATTEMPTS_PER_HOUR = 10;
 
 async function createUnusedJoinCode(database: Database): Promise<string> {
@@ -23,16 +29,18 @@ async function insertMember(
   database: Database,
   householdId: string,
   userId: string,
-): Promise<HouseholdDetails> {
+): Promise<void> {
   const { HouseholdMember } = database.models;
   if ((await HouseholdMember.count({ where: { userId } })) > 0) {
     throw new HttpError('already_in_household', `User ${userId} already has a household`);
   }
-  if ((await HouseholdMember.count({ where: { householdId } })) >= MAX_MEMBER_COUNT) {
-    throw new HttpError('household_full', `memberCount has reached limit ${MAX_MEMBER_COUNT}`);
+  if ((await HouseholdMember.count({ where: { householdId } })) >= MAX_HOUSEHOLD_MEMBER_COUNT) {
+    throw new HttpError(
+      'household_full',
+      `memberCount has reached limit ${MAX_HOUSEHOLD_MEMBER_COUNT}`,
+    );
   }
   await HouseholdMember.create({ householdId, userId });
-  return getHousehold(database, userId);
 }
 
 export function createHousehold(
@@ -43,7 +51,8 @@ export function createHousehold(
   return database.runWriteTransaction(async () => {
     const joinCode = await createUnusedJoinCode(database);
     const { id } = await database.models.Household.create({ name, joinCode });
-    return insertMember(database, id, userId);
+    await insertMember(database, id, userId);
+    return getHousehold(database, userId);
   });
 }
 
@@ -76,11 +85,12 @@ export async function joinHousehold(
   return database.runWriteTransaction(async () => {
     const joinCode = normalizeJoinCode(typedCode);
     const household = await database.models.Household.findOne({ where: { joinCode } });
-    const [ownerId] = household ? await listMemberIds(database, household.id) : [];
+    const [ownerId] = household ? await listAccountIds(database, household.id) : [];
     if (!household || !ownerId || (await hasBlockBetween(database, [userId, ownerId]))) {
       throw new HttpError('join_code_invalid', 'No household has this joinCode');
     }
-    return insertMember(database, household.id, userId);
+    await insertMember(database, household.id, userId);
+    return getHousehold(database, userId);
   });
 }
 
@@ -105,15 +115,35 @@ export function replaceJoinCode(
   );
 }
 
-/** Returns the ids of the remaining members. The household is deleted with its last member. */
-export async function deleteMember(database: Database, userId: string): Promise<string[]> {
-  const { Household, HouseholdMember } = database.models;
-  const member = await HouseholdMember.findOne({ where: { userId } });
-  if (!member) return [];
+export function createManagedUser(
+  { database, clock }: AppContext,
+  { id: userId, timeZone, region, language }: User,
+  displayName: string,
+): Promise<HouseholdDetails> {
+  return database.runWriteTransaction(async () => {
+    const { household } = await getMembership(database, userId);
+    const { id } = await database.models.User.create({
+      email: null,
+      displayName,
+      timeZone,
+      region,
+      language,
+      createdAt: clock.getNow(),
+    });
+    await insertMember(database, household.id, id);
+    return getHousehold(database, userId);
+  });
+}
 
-  const { householdId } = member;
-  await member.destroy();
-  const remainingIds = await listMemberIds(database, householdId);
-  if (remainingIds.length === 0) await Household.destroy({ where: { id: householdId } });
-  return remainingIds;
+export function renameManagedUser(
+  database: Database,
+  userId: string,
+  managedUserId: string,
+  displayName: string,
+): Promise<HouseholdDetails> {
+  return database.runWriteTransaction(async () => {
+    await assertManagedUser(database, userId, managedUserId);
+    await database.models.User.update({ displayName }, { where: { id: managedUserId } });
+    return getHousehold(database, userId);
+  });
 }

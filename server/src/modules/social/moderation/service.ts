@@ -3,6 +3,7 @@ import { Op } from 'sequelize';
 import type { AppContext } from '../../../context.js';
 import { HttpError } from '../../../http/errors.js';
 import { DAY_MS } from '../../../lib/time.js';
+import { hasAccount } from '../../accounts/users/queries.js';
 import type { ReportRequest } from './schemas.js';
 
 const MAX_REPORTS_PER_DAY = 20;
@@ -13,16 +14,15 @@ function assertOtherUser(userId: string, targetId: string): void {
   }
 }
 
-/** Returns whether `blockedId` exists. An error for an unknown one would reveal an account. */
+/** Returns whether `blockedId` has an account. An error for an unknown id would reveal that. */
 export async function insertBlock(
   { database, clock }: AppContext,
   blockerId: string,
   blockedId: string,
 ): Promise<boolean> {
   assertOtherUser(blockerId, blockedId);
-  const { Block, User } = database.models;
-  if ((await User.count({ where: { id: blockedId } })) === 0) return false;
-  await Block.bulkCreate([{ blockerId, blockedId, createdAt: clock.getNow() }], {
+  if (!(await hasAccount(database, blockedId))) return false;
+  await database.models.Block.bulkCreate([{ blockerId, blockedId, createdAt: clock.getNow() }], {
     ignoreDuplicates: true,
   });
   return true;
@@ -48,7 +48,7 @@ export async function reportUser(
   assertOtherUser(reporterId, targetId);
   const createdAt = clock.getNow();
   await database.runWriteTransaction(async () => {
-    const { Report, User } = database.models;
+    const { Report } = database.models;
     const reportCount = await Report.count({
       where: { reporterId, createdAt: { [Op.gt]: createdAt - DAY_MS } },
     });
@@ -58,7 +58,7 @@ export async function reportUser(
         `reportCount has reached the daily limit ${MAX_REPORTS_PER_DAY}`,
       );
     }
-    if ((await User.count({ where: { id: targetId } })) === 0) return;
+    if (!(await hasAccount(database, targetId))) return;
     await Report.create({ reporterId, targetId, reason, details, createdAt });
   });
 }

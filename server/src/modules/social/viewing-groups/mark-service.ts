@@ -1,29 +1,22 @@
 import { col, fn, Op } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
+import { filterManagedUserIds } from '../../accounts/users/queries.js';
 import type { MarkWrite } from '../../tracking/progress/progress-sql.js';
 import { insertSharedEpisodeMarks } from './marks-sql.js';
-import { listSharingMembers } from './queries.js';
-
-/** Lists those who have been in the watch group of `mark.userId` since before `mark` was made. */
-async function listRecipientIds(database: Database, mark: MarkWrite): Promise<string[]> {
-  const memberIds = (await listSharingMembers(database, mark.userId, [mark.itemId]))
-    .filter(({ kind, joinedAt }) => kind === 'watch' && joinedAt <= mark.updatedAt)
-    .map(({ userId }) => userId);
-  return memberIds.includes(mark.userId) ? memberIds.filter((id) => id !== mark.userId) : [];
-}
 
 /**
- * Applies `mark` to its user's co-viewers and returns their ids. Without `episodeIds` it applies to
- * the item itself.
+ * Applies `mark` to those of `userIds` who did not make it. Without `episodeIds` it applies to the
+ * item itself.
  */
 export async function shareMark(
   database: Database,
   mark: MarkWrite,
+  userIds: string[],
   episodeIds?: string[],
-): Promise<string[]> {
-  const coViewerIds = await listRecipientIds(database, mark);
-  if (coViewerIds.length === 0) return [];
+): Promise<void> {
+  const coViewerIds = userIds.filter((id) => id !== mark.userId);
+  if (coViewerIds.length === 0) return;
 
   const { EpisodeMark, ItemMark } = database.models;
   const { userId: markedByUserId, itemId, isDone, updatedAt } = mark;
@@ -36,7 +29,10 @@ export async function shareMark(
     userId: coViewerIds,
     itemId,
     updatedAt: { [Op.lte]: updatedAt },
-    ...(!isDone && { markedByUserId }),
+    // A managed user cannot correct their own marks, so anyone who marks for them can.
+    ...(!isDone && {
+      [Op.or]: [{ markedByUserId }, { userId: await filterManagedUserIds(database, coViewerIds) }],
+    }),
   };
   if (episodeIds) {
     await EpisodeMark.update(values, { where: { ...where, episodeId: episodeIds } });
@@ -51,5 +47,4 @@ export async function shareMark(
     }));
     if (isDone) await ItemMark.bulkCreate(newMarks, { ignoreDuplicates: true });
   }
-  return coViewerIds;
 }

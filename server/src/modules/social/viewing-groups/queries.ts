@@ -7,7 +7,7 @@ import type { Person } from '../../accounts/users/schemas.js';
 import { getItem } from '../../tracking/items/queries.js';
 import { filterFinished } from '../../tracking/progress/queries.js';
 import { groupPeople, listPeople } from '../friends/queries.js';
-import { listVisibleMemberIds } from '../households/queries.js';
+import { findMembership } from '../households/queries.js';
 import { loadBlockPredicate } from '../moderation/queries.js';
 import { canPair, getGroupKind, type Relationship } from './policy.js';
 import type { ViewingGroup } from './schemas.js';
@@ -134,13 +134,18 @@ async function listCandidates(
   kind: ViewingGroupKind,
 ): Promise<ViewingGroup['candidates']> {
   const { Friendship, ReadingInvitation } = database.models;
-  const [memberIds, friendships, invitations] = await Promise.all([
-    listVisibleMemberIds(database, userId),
+  const [membership, friendships, invitations] = await Promise.all([
+    findMembership(database, userId),
     Friendship.findAll({ attributes: ['ownerId'], where: { viewerId: userId }, raw: true }),
     ReadingInvitation.findAll({ where: { inviterId: userId, itemId }, raw: true }),
   ]);
   const friendIds = friendships.map(({ ownerId }) => ownerId);
-  const candidateIds = [...memberIds, ...friendIds].filter((id) => id !== userId);
+  const { visibleMemberIds = [], managedUserIds = [] } = membership ?? {};
+  // A managed user could not answer a reading invitation.
+  const excludedIds = kind === 'read' ? [userId, ...managedUserIds] : [userId];
+  const candidateIds = [...visibleMemberIds, ...friendIds].filter(
+    (id) => !excludedIds.includes(id),
+  );
   const [people, getRelationship] = await Promise.all([
     listPeople(database, candidateIds),
     loadRelationships(database, [userId], candidateIds),

@@ -4,6 +4,7 @@ import { Op } from 'sequelize';
 import type { AppContext } from '../../../context.js';
 import type { Database } from '../../../database/database.js';
 import { HttpError } from '../../../http/errors.js';
+import { filterManagedUserIds } from '../../accounts/users/queries.js';
 import { getItem } from '../../tracking/items/queries.js';
 import { assertGroupKind, assertGroupSize } from './policy.js';
 import { canPairAll, listGroupMembers } from './queries.js';
@@ -23,10 +24,14 @@ export async function insertReadingInvitations(
   const memberIds = new Set([inviterId, ...members.map(({ userId }) => userId)]);
   const newInviteeIds = inviteeIds.filter((id) => !memberIds.has(id));
   assertGroupSize(memberIds.size + newInviteeIds.length);
-  if (!(await canPairAll(database, 'read', [inviterId], newInviteeIds))) {
+  const managedUserIds = await filterManagedUserIds(database, newInviteeIds);
+  if (
+    managedUserIds.length > 0 ||
+    !(await canPairAll(database, 'read', [inviterId], newInviteeIds))
+  ) {
     throw new HttpError(
       'not_found',
-      'inviteeIds has an id that is not a friend or household member',
+      'inviteeIds has an id that is not the account of a friend or household member',
     );
   }
 

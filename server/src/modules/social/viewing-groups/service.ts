@@ -7,7 +7,7 @@ import { HttpError } from '../../../http/errors.js';
 import { groupBy } from '../../../lib/collections.js';
 import { getFollowOptions } from '../../tracking/follows/queries.js';
 import { getItem } from '../../tracking/items/queries.js';
-import { listVisibleMemberIds } from '../households/queries.js';
+import { findMembership, listVisibleMemberIds } from '../households/queries.js';
 import { assertGroupKind, assertGroupSize } from './policy.js';
 import { canPairAll, listGroupMembers } from './queries.js';
 import type { Assignment } from './schemas.js';
@@ -117,12 +117,30 @@ function getRemovedIds(
     previousMemberIds.length > 0 && !previousMemberIds.some((id) => ownIds.includes(id));
   if (isOtherGroup || hasSameIds(currentIds, memberIds)) return [];
   if (!hasSameIds(currentIds, previousMemberIds)) {
-    throw new HttpError(
-      'stale_value',
-      'previousMemberIds differs from the members of the user’s group',
-    );
+    throw new HttpError('stale_value', 'previousMemberIds differs from the members of the group');
   }
   return currentIds.filter((id) => !memberIds.includes(id));
+}
+
+/**
+ * Managed users cannot act, so any member of their household takes them out of a group that has no
+ * account in it. Returns whether `assignment` changes such a group.
+ */
+async function shrinkManagedGroup(
+  database: Database,
+  actorId: string,
+  itemId: string,
+  assignment: Assignment,
+): Promise<boolean> {
+  const { previousMemberIds = [] } = assignment;
+  const [firstId] = previousMemberIds;
+  const managedUserIds = (await findMembership(database, actorId))?.managedUserIds ?? [];
+  if (!firstId || !previousMemberIds.every((id) => managedUserIds.includes(id))) return false;
+
+  const members = await listGroupMembers(database, { itemId, userId: firstId });
+  const currentIds = members.map(({ userId }) => userId);
+  await deleteGroupMembers(database, itemId, getRemovedIds(firstId, currentIds, assignment));
+  return true;
 }
 
 /**
@@ -152,7 +170,7 @@ async function splitWatchGroup(
 
 /**
  * Makes `assignment.memberIds` a group for `itemId` and returns the ids that joined. Without members
- * it ends the group of `actorId`. A group that `actorId` is not in can be extended but never split.
+ * it ends the group of `actorId`. Another account's group can be extended but never split.
  */
 export async function writeWatchGroup(
   context: AppContext,
@@ -164,6 +182,8 @@ export async function writeWatchGroup(
   const { memberIds } = assignment;
   assertGroupKind(await getItem(database, itemId), 'watch');
   assertGroupSize(memberIds.length);
+  const isManagedGroup = await shrinkManagedGroup(database, actorId, itemId, assignment);
+  if (isManagedGroup && memberIds.length === 0) return [];
 
   const members = await listGroupMembers(database, { itemId, userId: [actorId, ...memberIds] });
   const actorGroupId = members.find(({ userId }) => userId === actorId)?.groupId;

@@ -4,6 +4,8 @@ import { idSchema, mutationSchema } from '../../../http/schemas.js';
 
 const MAX_EPISODES_PER_MARK = 20_000;
 const MAX_SEASONS_PER_MARK = 1000;
+/** A full watch group and a full household. */
+const MAX_USERS_PER_MARK = 30;
 
 export const progressSchema = z
   .object({
@@ -25,6 +27,10 @@ export const itemMarkMutationSchema = mutationSchema.extend({
     .boolean()
     .optional()
     .meta({ description: 'True to leave co-viewers’ marks as they are.' }),
+  userIds: z.array(idSchema).min(1).max(MAX_USERS_PER_MARK).optional().meta({
+    description:
+      'Marks exactly these people instead of the user and their co-viewers. Each is the user or, for a show or movie, in their watch group or household.',
+  }),
 });
 export type ItemMarkMutation = z.output<typeof itemMarkMutationSchema>;
 

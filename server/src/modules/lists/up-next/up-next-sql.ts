@@ -1,0 +1,99 @@
+import type { Database } from '../../../database/database.js';
+import type { Viewer } from '../../../lib/viewer.js';
+import type { UserItem } from '../../tracking/progress/progress-sql.js';
+import type { UpNextEpisode } from './schemas.js';
+
+/** Whose marks to read. A mark in `concealedMarkKeys` counts as absent; see `getMarkKey`. */
+export interface MarkScope {
+  userIds: string[];
+  concealedMarkKeys: string[];
+}
+
+export interface MarkTotals {
+  watchedCount: number;
+  lastWatchedAt: number | null;
+  /** The time of the last mark or unmark. */
+  lastMarkedAt: number | null;
+  /** When the oldest unwatched episode aired. */
+  firstUnwatchedAt: number | null;
+}
+
+/** Counts the aired regular episodes of each of `itemIds` that has any. */
+export function selectAiredTotals(
+  database: Database,
+  { now, today }: Viewer,
+  itemIds: string[],
+): Promise<{ itemId: string; releasedCount: number; releaseDate: string }[]> {
+  return database.selectJson(
+    `SELECT json_group_array(json_object(
+       'itemId', item_id, 'releasedCount', aired_count, 'releaseDate', last_air_date)) AS json
+     FROM (
+       SELECT item_id, count(*) AS aired_count, max(air_date) AS last_air_date
+       FROM episodes
+       WHERE item_id IN (SELECT value FROM json_each($itemIds)) AND deleted_at IS NULL
+         AND number IS NOT NULL AND coalesce(airs_at <= $now, air_date <= $today)
+       GROUP BY item_id)`,
+    { now, today, itemIds },
+  );
+}
+
+/** Returns a row for each user and show with a mark. An episode without a time airs at local midnight. */
+export function selectMarkTotals(
+  database: Database,
+  { now, today, tomorrowStartsAt }: Viewer,
+  scope: MarkScope,
+  itemIds: string[],
+): Promise<(UserItem & { totals: MarkTotals })[]> {
+  return database.selectJson(
+    `SELECT json_group_array(json_object('userId', user_ids.value, 'itemId', item_ids.value,
+       'totals', (
+         SELECT json_object(
+           'watchedCount', count(*) FILTER (WHERE is_done),
+           'lastWatchedAt', max(coalesce(completed_at, updated_at)) FILTER (WHERE is_done),
+           'lastMarkedAt', max(updated_at),
+           'firstUnwatchedAt', min(coalesce(airs_at,
+             $tomorrowStartsAt + (unixepoch(air_date) - unixepoch($today, '+1 day')) * 1000))
+             FILTER (WHERE is_done IS NOT true))
+         FROM episodes LEFT JOIN episode_marks
+           ON user_id = user_ids.value AND episode_marks.item_id = episodes.item_id
+             AND episode_id = episodes.id
+             AND user_id || '/' || episode_id NOT IN (SELECT value FROM json_each($concealedMarkKeys))
+         WHERE episodes.item_id = item_ids.value AND deleted_at IS NULL AND number IS NOT NULL
+           AND coalesce(airs_at <= $now, air_date <= $today))
+     )) AS json
+     FROM json_each($userIds) AS user_ids, json_each($itemIds) AS item_ids
+     WHERE (SELECT true FROM episode_marks WHERE user_id = user_ids.value AND item_id = item_ids.value)`,
+    { now, today, tomorrowStartsAt, ...scope, itemIds },
+  );
+}
+
+/** Returns the first `limit` aired episodes that each user has not watched of each show. */
+export function selectUnwatchedEpisodes(
+  database: Database,
+  { now, today }: Viewer,
+  scope: MarkScope,
+  itemIds: string[],
+  limit: number,
+): Promise<{ itemId: string; userIds: string[]; episode: UpNextEpisode }[]> {
+  return database.selectJson(
+    `WITH unwatched AS (
+       SELECT episode_ids.value AS episode_id, json_group_array(user_ids.value) AS user_ids
+       FROM json_each($userIds) AS user_ids, json_each($itemIds) AS item_ids, json_each((
+         SELECT json_group_array(id) FROM (
+           SELECT episodes.id FROM episodes
+           WHERE item_id = item_ids.value AND deleted_at IS NULL AND number IS NOT NULL
+             AND coalesce(airs_at <= $now, air_date <= $today) AND NOT EXISTS (
+               SELECT 1 FROM episode_marks
+               WHERE user_id = user_ids.value AND item_id = item_ids.value
+                 AND episode_id = episodes.id AND is_done
+                 AND user_id || '/' || episode_id NOT IN (
+                   SELECT value FROM json_each($concealedMarkKeys)))
+           ORDER BY season, number LIMIT $limit))) AS episode_ids
+       GROUP BY episode_ids.value)
+     SELECT json_group_array(json_object('itemId', item_id, 'userIds', json(user_ids),
+       'episode', json_object('id', id, 'season', season, 'number', number, 'title', title,
+         'runtimeMinutes', runtime_minutes)) ORDER BY season, number) AS json
+     FROM unwatched JOIN episodes ON episodes.id = episode_id`,
+    { now, today, ...scope, itemIds, limit },
+  );
+}
