@@ -20,7 +20,7 @@ test('assigns a cover that is dropped on a group', async ({ app, page }) => {
   await expect(target).toContainText('Let go to add');
   await page.mouse.up();
 
-  await expect(target).toContainText('1 title');
+  await expect(target).toContainText('8 episodes waiting');
   await expect.poll(() => fetchCoViewerNames(robin, item)).toEqual(['Alex']);
 });
 
@@ -49,5 +49,5 @@ test('scrolls to an off-screen group while a cover is near the edge', async ({ a
   await expect(target).toContainText('Let go to add');
   await page.mouse.up();
 
-  await expect(target).toContainText('1 title');
+  await expect(target).toContainText('8 episodes waiting');
 });

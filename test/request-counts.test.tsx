@@ -74,6 +74,15 @@ describe('a launch on the next day', () => {
     expectAtMost(app.requests.lines, MAX_LAUNCH_REQUEST_COUNT);
   });
 
+  it('keeps Up Next available offline for any people', async () => {
+    app.setOnline(false);
+    app.openLink('morrow://up-next');
+
+    for (const name of ['Leo', 'Ida', 'Maya']) await pressControl('checkbox', name);
+
+    expect(await screen.findByText('Leo is 2 behind')).toBeOnTheScreen();
+  });
+
   it('keeps episodes markable offline', async () => {
     app.setOnline(false);
     await openMyList();
@@ -104,6 +113,19 @@ describe('a mark makes at most 4 requests', () => {
 
   it('on a card in My Brief', async () => {
     await expectMarkWithinLimit(() => pressControl('checkbox', /The Salt Line/));
+  });
+
+  it('in Up Next', async () => {
+    app.openLink('morrow://up-next');
+
+    await expectMarkWithinLimit(() => pressControl('checkbox', /of Night Desk as watched/));
+  });
+
+  it('on the screen of a group', async () => {
+    app.openLink('morrow://household');
+    await pressButton(/^Leo and Ida/);
+
+    await expectMarkWithinLimit(() => pressControl('checkbox', /of Fourth Floor Walk-Up/));
   });
 
   it('in My List', async () => {

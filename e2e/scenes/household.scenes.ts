@@ -22,8 +22,16 @@ test('household', async ({ app, page }) => {
   await closeSheet(page);
 
   await clickButton(page, /^Everyone/);
-  await saveScreenshotsWithText(fixtures, /^Move$/, 'household-member-set', ALL_WIDTHS);
+  await saveScreenshotsWithText(fixtures, 'Leo is 1 behind', 'household-member-set', ALL_WIDTHS);
   await clickButton(page, 'Back');
+
+  await clickButton(page, 'Add someone');
+  await saveScreenshotsWithText(fixtures, 'No account?', 'household-add');
+  await closeSheet(page);
+
+  await clickButton(page, 'Profile Leo');
+  await saveScreenshotsWithText(fixtures, 'Remove profile', 'household-profile');
+  await closeSheet(page);
 
   await clickButton(page, 'Manage household');
   await saveScreenshotsWithText(fixtures, 'Leave household', 'household-settings', ALL_WIDTHS);

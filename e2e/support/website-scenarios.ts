@@ -83,6 +83,8 @@ async function visitOnboardingPages(page: Page, visit: PageVisitor) {
   await visit('brief-empty');
   await openLink(page, 'My List');
   await visit('my-list-empty');
+  await page.goto('/household');
+  await visit('household-join');
   await openSearchResult(page, 'Night Desk');
   await pressButton(page, 'Mark season', 'Undo');
   await visit('title-undo');
@@ -98,6 +100,10 @@ async function visitListPages(page: Page, visit: PageVisitor) {
   await visit('brief');
   await openLink(page, 'My List');
   await visit('my-list');
+  await openLink(page, 'Up Next');
+  await visit('up-next');
+  await page.goto('/household');
+  await visit('household');
   await page.goto('/search?query=the+s');
   await visit('search');
   await page.goto('/search?query=zzzz');

@@ -1,6 +1,6 @@
 import { createContext, use, useCallback } from 'react';
 
-import type { Episode, ItemDetails, ItemSummary, OmittedSeason } from '@/lib/api/generated';
+import type { Episode, ItemDetails, ItemSummary, OmittedSeason, Person } from '@/lib/api/generated';
 import { formatEpisodeCode } from '@/lib/format/releases';
 import { formatCount } from '@/lib/format/text';
 import { playConfirmationHaptic } from '@/lib/haptics';
@@ -13,6 +13,7 @@ import {
 } from '@/lib/progress/episodes';
 import { requestReviewIfFinished } from '@/lib/progress/store-review';
 
+import { useMarkRecipients } from './use-mark-recipients';
 import { useEnqueueWithUndo } from './use-mutation-queue';
 import { useSession } from './use-session';
 
@@ -49,9 +50,13 @@ export type MarkEpisodes = (
   seasons?: OmittedSeason[],
 ) => void;
 
-export function useMarkEpisodes({ id, title }: Pick<ItemSummary, 'id' | 'title'>): MarkEpisodes {
+export function useMarkEpisodes(
+  { id, title }: Pick<ItemSummary, 'id' | 'title'>,
+  viewers?: Person[],
+): MarkEpisodes {
   const session = useSession();
   const enqueueWithUndo = useEnqueueWithUndo();
+  const recipients = useMarkRecipients(viewers);
   const requestScope = use(MarkScopeContext);
 
   const enqueueMarks = useCallback(
@@ -64,6 +69,7 @@ export function useMarkEpisodes({ id, title }: Pick<ItemSummary, 'id' | 'title'>
         seasons: seasons.length > 0 ? seasons.map(({ season }) => season) : undefined,
         isDone,
         isPersonal,
+        ...recipients.fields,
       };
       const [firstEpisode] = episodes;
       const episodeCount = episodes.length + countUnwatchedEpisodes(seasons);
@@ -71,7 +77,10 @@ export function useMarkEpisodes({ id, title }: Pick<ItemSummary, 'id' | 'title'>
         firstEpisode && episodeCount === 1
           ? formatEpisodeCode(firstEpisode.season, firstEpisode.number)
           : formatCount(episodeCount, 'episode');
-      enqueueWithUndo(mutation, `${subject} marked as ${isDone ? 'watched' : 'unwatched'}`);
+      enqueueWithUndo(
+        mutation,
+        `${subject} marked as ${isDone ? 'watched' : 'unwatched'}${recipients.toastSuffix}`,
+      );
       playConfirmationHaptic();
 
       if (!isDone) return;
@@ -79,7 +88,7 @@ export function useMarkEpisodes({ id, title }: Pick<ItemSummary, 'id' | 'title'>
         requestReviewIfFinished(session, id).catch(session.services.errorReporter.reportError);
       }, REVIEW_DELAY_MS);
     },
-    [id, title, enqueueWithUndo, session],
+    [id, title, recipients, enqueueWithUndo, session],
   );
 
   return useCallback(

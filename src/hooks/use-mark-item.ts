@@ -1,23 +1,24 @@
-import type { ItemLabel } from '@/lib/api/generated';
+import type { ItemLabel, Person } from '@/lib/api/generated';
 import { FINISHED_LABELS } from '@/lib/format/progress';
 import { playConfirmationHaptic } from '@/lib/haptics';
 
+import { useMarkRecipients } from './use-mark-recipients';
 import { useEnqueueWithUndo } from './use-mutation-queue';
 
 /** Returns a function that marks an item other than a show, and offers Undo in a toast. */
-export function useMarkItem({
-  id,
-  title,
-  category,
-}: Pick<ItemLabel, 'id' | 'title' | 'category'>): (isDone: boolean) => void {
+export function useMarkItem(
+  { id, title, category }: Pick<ItemLabel, 'id' | 'title' | 'category'>,
+  viewers?: Person[],
+): (isDone: boolean) => void {
   const enqueueWithUndo = useEnqueueWithUndo();
+  const recipients = useMarkRecipients(viewers);
 
   return (isDone) => {
     playConfirmationHaptic();
     const state = `${isDone ? '' : 'not '}${FINISHED_LABELS[category].toLowerCase()}`;
     enqueueWithUndo(
-      { kind: 'item_mark', targetId: id, title, isDone },
-      `${title} marked as ${state}`,
+      { kind: 'item_mark', targetId: id, title, isDone, ...recipients.fields },
+      `${title} marked as ${state}${recipients.toastSuffix}`,
     );
   };
 }

@@ -17,6 +17,7 @@ const SCREEN_PATHS: PathConfigMap<RootStackParamList> = {
   Tabs: {
     screens: {
       Brief: 'brief',
+      UpNext: 'up-next',
       Suggestions: 'for-you',
       CatalogChanges: 'news',
       Together: ':section(household|friends|feed|reading)',

@@ -16,6 +16,7 @@ import { BriefScreen } from '@/screens/brief/brief-screen';
 import { CatalogChangesScreen } from '@/screens/catalog-changes/catalog-changes-screen';
 import { SuggestionsScreen } from '@/screens/suggestions/suggestions-screen';
 import { TogetherScreen } from '@/screens/together/together-screen';
+import { UpNextScreen } from '@/screens/up-next/up-next-screen';
 
 import type { TabParamList } from './types';
 
@@ -52,6 +53,11 @@ export function TabNavigator(): ReactElement {
         name="Brief"
         component={BriefScreen}
         options={createTabOptions('My Brief', 'brief')}
+      />
+      <Tab.Screen
+        name="UpNext"
+        component={UpNextScreen}
+        options={createTabOptions('Up Next', 'playCircle')}
       />
       <Tab.Screen
         name="Suggestions"

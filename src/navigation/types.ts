@@ -7,6 +7,7 @@ export type TogetherSection = 'household' | 'friends' | 'feed' | 'reading';
 
 export type TabParamList = {
   Brief: { query?: string } | undefined;
+  UpNext: undefined;
   Suggestions: undefined;
   CatalogChanges: undefined;
   Together: { section: TogetherSection } | undefined;

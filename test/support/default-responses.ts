@@ -15,6 +15,7 @@ import {
   createItemFriends,
   createPerson,
 } from './factories/social';
+import { createUpNextPage } from './factories/up-next';
 
 /** Returns the responses that a session needs, and each list of an account without data. */
 export function createDefaultResponses(user: CurrentUser): Responses {
@@ -39,6 +40,7 @@ export function createDefaultResponses(user: CurrentUser): Responses {
     'GET /feed/unseen-count': { unseenCount: 0 },
     'GET /friends': { friends: [] },
     'GET /household': { household: null },
+    'GET /household/backlogs': { backlogs: [] },
     'GET /invites': { invites: [] },
     'GET /items/{id}/episode-details': { episodes: [] },
     'GET /items/{id}/friends': createItemFriends(),
@@ -49,6 +51,8 @@ export function createDefaultResponses(user: CurrentUser): Responses {
     'GET /share-link': { shareLink: null },
     'GET /subscription': createSubscription(),
     'GET /suggestions': createSuggestions(),
+    'GET /up-next': createUpNextPage([]),
+    'GET /up-next/snapshot': { candidates: [] },
     'GET /watch-prompts': { watchPrompts: [] },
     'GET /widget-schedule': createWidgetSchedule([]),
   };

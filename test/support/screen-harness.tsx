@@ -22,7 +22,7 @@ interface ScreenOptions {
   responses?: Responses;
 }
 
-const TAB_NAMES = ['Brief', 'Suggestions', 'CatalogChanges', 'Together'];
+const TAB_NAMES = ['Brief', 'UpNext', 'Suggestions', 'CatalogChanges', 'Together'];
 
 let mockInitialState;
 

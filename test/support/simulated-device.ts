@@ -38,6 +38,7 @@ export class SimulatedDevice {
       serverUrl: string;
       httpAdapter: AxiosAdapter;
       sessionToken: string;
+      userId?: string;
     },
     private readonly getNow = Date.now,
   ) {}
@@ -46,6 +47,7 @@ export class SimulatedDevice {
     const { connection, storage } = this;
     const errorReporter = { reportError: this.reportError };
     this.context = {
+      userId: connection.userId,
       services: { appVersion: '1.0.0', clock: { getNow: this.getNow }, errorReporter },
       client: createApiClient(connection, { ...connection, onUnauthenticated() {} }),
       queryClient: createQueryClient(errorReporter),

@@ -15,13 +15,14 @@ import { Text } from '@/components/ui/text';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useSession } from '@/hooks/use-session';
 import type { Household } from '@/lib/api/generated';
-import type { Assignment } from '@/lib/household/assignment';
+import { canEditGroup, type Assignment } from '@/lib/household/assignment';
 import { getMemberSetKey } from '@/lib/household/queries';
 
-function describeSelection(memberIds: string[], userId: string): string {
+function describeSelection(household: Household, memberIds: string[], userId: string): string {
   if (memberIds.length === 0) return 'Pick at least one person.';
-  if (!memberIds.includes(userId))
+  if (!canEditGroup(household, memberIds, userId))
     return 'You are not in this group, so only its members can take the title out again.';
+  if (!memberIds.includes(userId)) return 'You follow it for them, and get its alerts.';
   if (memberIds.length === 1) return 'Marking it as watched changes only your progress.';
   return 'It goes on each list that has room. You see each other’s progress, and one mark counts for all.';
 }
@@ -45,12 +46,12 @@ function AssignmentForm({
   const isOnline = useIsOnline();
   const [selectedIds, setSelectedIds] = useState(draft.memberIds);
   const { item, previousMemberIds } = draft;
-  const isMember = previousMemberIds.includes(userId);
+  const isEditable = canEditGroup(household, previousMemberIds, userId);
   const hasChanged = getMemberSetKey(selectedIds) !== getMemberSetKey(previousMemberIds);
   const people = household.members.map((member) => ({
     ...member,
     description: member.id === userId ? 'You' : undefined,
-    isDisabled: !isMember && previousMemberIds.includes(member.id),
+    isDisabled: !isEditable && previousMemberIds.includes(member.id),
   }));
 
   const setAllSelected = (isSelected: boolean): void =>
@@ -86,7 +87,7 @@ function AssignmentForm({
       </YStack>
       {isOnline && (
         <Text variant="meta" aria-live="polite" style={{ minHeight: 36 }}>
-          {describeSelection(selectedIds, userId)}
+          {describeSelection(household, selectedIds, userId)}
         </Text>
       )}
       <SheetFooter>
@@ -96,7 +97,7 @@ function AssignmentForm({
           isDisabled={!isOnline || !hasChanged || selectedIds.length === 0}
           onPress={() => closeAndAssign({ memberIds: selectedIds })}
         />
-        {!isMember && previousMemberIds.length > 0 && (
+        {!previousMemberIds.includes(userId) && previousMemberIds.length > 0 && (
           <Button
             label="Watch it on my own too"
             variant="secondary"
@@ -104,7 +105,7 @@ function AssignmentForm({
             onPress={() => closeAndAssign({ previousMemberIds: [], memberIds: [userId] })}
           />
         )}
-        {isMember && (
+        {isEditable && (
           <Button
             label="Return to Still to Decide"
             variant="secondary"

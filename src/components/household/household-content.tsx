@@ -9,11 +9,11 @@ import { refreshGroups } from '@/hooks/queries/use-group-mutation';
 import { useSession } from '@/hooks/use-session';
 import { useSheetValue } from '@/components/ui/use-sheet-value';
 import type { Household, ItemLabel } from '@/lib/api/generated';
-import type { Assignment } from '@/lib/household/assignment';
+import { canEditGroup, type Assignment } from '@/lib/household/assignment';
 
 import { AssignmentSheet } from './assignment-sheet';
+import { HouseholdMembers } from './household-members';
 import { HouseholdNotices } from './household-notices';
-import { HouseholdSummary } from './household-summary';
 import { MemberSetGrid } from './member-set-grid';
 import { UnassignedItems } from './unassigned-items';
 
@@ -31,8 +31,8 @@ export function HouseholdContent({ household, error }: HouseholdContentProps): R
     const memberSet = household.memberSets.find(({ key }) => key === memberSetKey);
     const memberIds = memberSet?.members.map(({ id }) => id) ?? [];
     const assignment = { item, previousMemberIds: [], memberIds };
-    // The user cannot later change a group without them, so the sheet confirms it first.
-    if (memberIds.includes(session.userId)) assignItem(assignment);
+    // The sheet confirms a group that the user could not change later.
+    if (canEditGroup(household, memberIds, session.userId)) assignItem(assignment);
     else sheet.open(assignment);
   };
 
@@ -41,7 +41,7 @@ export function HouseholdContent({ household, error }: HouseholdContentProps): R
       <DragScrollView onDrop={handleDrop} onRefresh={() => refreshGroups(session)}>
         <YStack gap="sm">
           <SyncBanner error={error} />
-          <HouseholdSummary household={household} />
+          <HouseholdMembers household={household} />
           <HouseholdNotices household={household} />
         </YStack>
         <UnassignedItems

@@ -10,7 +10,7 @@ import { HouseholdNameForm } from './household-name-form';
 import { JoinCodeForm } from './join-code-form';
 
 const VISIBILITY_NOTICE =
-  'Members see each other’s shows and movies, except the ones you make private, and can add you to what they watch.';
+  'Members see each other’s shows and movies, except the ones you make private, and can add you to what they watch and mark it for you.';
 
 /** Creates or joins a household. Its parent replaces it once the user has one. */
 export function HouseholdSetup(): ReactElement {

@@ -15,8 +15,23 @@ interface JoinCodeSectionProps {
   isOwner: boolean;
 }
 
-export function JoinCodeSection({ household, isOwner }: JoinCodeSectionProps): ReactElement {
+export function JoinCodeRows({ household }: Pick<JoinCodeSectionProps, 'household'>): ReactElement {
   const { copyJoinCode, shareJoinCode } = useJoinCodeSharing(household);
+
+  return (
+    <>
+      <SettingsRow
+        icon="copy"
+        label="Copy"
+        trailing={<JoinCodeText joinCode={household.joinCode} />}
+        onPress={copyJoinCode}
+      />
+      <SettingsRow icon="share" label="Send to someone" trailing={null} onPress={shareJoinCode} />
+    </>
+  );
+}
+
+export function JoinCodeSection({ household, isOwner }: JoinCodeSectionProps): ReactElement {
   const replaceJoinCode = useReplaceJoinCode();
 
   return (
@@ -26,13 +41,7 @@ export function JoinCodeSection({ household, isOwner }: JoinCodeSectionProps): R
         description="Anyone with the code can join, up to 10 people."
       />
       <RowGroup>
-        <SettingsRow
-          icon="copy"
-          label="Copy"
-          trailing={<JoinCodeText joinCode={household.joinCode} />}
-          onPress={copyJoinCode}
-        />
-        <SettingsRow icon="share" label="Send to someone" trailing={null} onPress={shareJoinCode} />
+        <JoinCodeRows household={household} />
         {isOwner && (
           <ConfirmActionRow
             icon="refresh"

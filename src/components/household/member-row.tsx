@@ -6,6 +6,8 @@ import { useSession } from '@/hooks/use-session';
 import { removeHouseholdMember, type HouseholdMember } from '@/lib/api/generated';
 import { joinDetails } from '@/lib/format/text';
 
+import { ManagedUserSheet } from './managed-user-sheet';
+
 interface MemberRowProps {
   member: HouseholdMember;
   isRemovable: boolean;
@@ -14,6 +16,7 @@ interface MemberRowProps {
 export function MemberRow({ member, isRemovable }: MemberRowProps): ReactElement {
   const isCurrentUser = useSession().userId === member.id;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheetProps = { isOpen: isSheetOpen, onClose: () => setIsSheetOpen(false) };
   const removal = {
     title: `Remove ${member.displayName}?`,
     description:
@@ -25,16 +28,23 @@ export function MemberRow({ member, isRemovable }: MemberRowProps): ReactElement
     <>
       <PersonRow
         person={member}
-        description={joinDetails(isCurrentUser && 'You', member.isOwner && 'Owner')}
+        description={joinDetails(
+          isCurrentUser && 'You',
+          member.isOwner && 'Owner',
+          member.isManaged && 'Profile',
+        )}
         onPress={isCurrentUser ? undefined : () => setIsSheetOpen(true)}
       />
-      <ModerationSheet
-        person={member}
-        description="Sees your shows and movies, except private ones."
-        removal={isRemovable ? removal : undefined}
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-      />
+      {member.isManaged ? (
+        <ManagedUserSheet managedUser={member} {...sheetProps} />
+      ) : (
+        <ModerationSheet
+          person={member}
+          description="Sees your shows and movies, except private ones."
+          removal={isRemovable ? removal : undefined}
+          {...sheetProps}
+        />
+      )}
     </>
   );
 }

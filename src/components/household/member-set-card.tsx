@@ -4,7 +4,8 @@ import Animated, { LayoutAnimationConfig, ZoomIn } from 'react-native-reanimated
 import { XStack, YStack } from 'tamagui';
 
 import type { DropTargetState } from '@/components/drag/drop-target';
-import { Cover, getPosterHeight, THUMBNAIL_WIDTH } from '@/components/ui/cover';
+import { PeopleAvatars } from '@/components/people/people-avatars';
+import { Cover, getPosterHeight } from '@/components/ui/cover';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useIsWide } from '@/hooks/use-layout';
@@ -13,6 +14,9 @@ import { formatCount } from '@/lib/format/text';
 import type { ColorName } from '@/lib/theme/colors';
 
 const CARD_PADDING = 10;
+const COVER_WIDTH = 44;
+const AVATAR_SIZE = 22;
+const MAX_AVATAR_COUNT = 6;
 // Each cover needs this much of the column, at font scale 1, to leave room for the name.
 const COLUMN_WIDTH_PER_COVER = 120;
 
@@ -25,13 +29,16 @@ const FILL_COLORS: Record<DropTargetState, ColorName> = {
 interface MemberSetCardProps {
   name: string;
   memberSet: MemberSet;
+  /** What the set has left to watch. Without it, the card shows the number of titles. */
+  backlogLabel: string | null;
   dropState: DropTargetState;
   onPress: () => void;
 }
 
 export function MemberSetCard({
   name,
-  memberSet: { itemCount, previewItems },
+  memberSet: { members, itemCount, previewItems },
+  backlogLabel,
   dropState,
   onPress,
 }: MemberSetCardProps): ReactElement {
@@ -43,32 +50,33 @@ export function MemberSetCard({
 
   return (
     <Pressable
-      accessibilityLabel={`${name}, ${countLabel}`}
+      accessibilityLabel={[name, countLabel, backlogLabel].filter(Boolean).join(', ')}
       onPress={onPress}
       style={{ flexGrow: 1 }}
     >
       <XStack
         flexGrow={1}
-        minHeight={getPosterHeight(THUMBNAIL_WIDTH) + 2 * CARD_PADDING}
+        minHeight={getPosterHeight(COVER_WIDTH) + 2 * CARD_PADDING}
         alignItems="center"
         gap={6}
         padding={CARD_PADDING}
-        paddingLeft="lg"
+        paddingLeft={14}
         borderRadius="lg"
         backgroundColor={FILL_COLORS[dropState]}
       >
-        <YStack flex={1} gap="xs">
+        <YStack flex={1} gap={2}>
+          <PeopleAvatars people={members.slice(0, MAX_AVATAR_COUNT)} size={AVATAR_SIZE} />
           <Text variant="rowTitle" color={isActive ? 'onAccent' : 'text'}>
             {name}
           </Text>
-          <Text variant="meta" color={isActive ? 'onAccent' : 'textMuted'} numberOfLines={1}>
-            {isActive ? 'Let go to add' : countLabel}
+          <Text variant="meta" color={isActive ? 'onAccent' : 'textMuted'}>
+            {isActive ? 'Let go to add' : (backlogLabel ?? countLabel)}
           </Text>
         </YStack>
         <LayoutAnimationConfig skipEntering>
           {previewItems.slice(0, coverCount).map((item) => (
             <Animated.View key={item.id} entering={ZoomIn}>
-              <Cover url={item.coverUrl} category={item.category} />
+              <Cover url={item.coverUrl} category={item.category} width={COVER_WIDTH} />
             </Animated.View>
           ))}
         </LayoutAnimationConfig>

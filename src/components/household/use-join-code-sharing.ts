@@ -9,6 +9,6 @@ interface JoinCodeSharing {
 
 export function useJoinCodeSharing({ name, joinCode }: Household): JoinCodeSharing {
   const { copyText, shareText } = useTextSharing('Join code');
-  const message = `Join ${name} on Morrow. Open Account, then Household, and enter the code ${joinCode}.`;
+  const message = `Join ${name} on Morrow. Open Together and enter the code ${joinCode}.`;
   return { copyJoinCode: () => copyText(joinCode), shareJoinCode: () => shareText(message) };
 }

@@ -2,11 +2,15 @@ import type { ConfirmMutationSheetProps } from '@/components/ui/confirm-mutation
 import { useLeaveHousehold } from '@/hooks/queries/use-household';
 import { useSession } from '@/hooks/use-session';
 import type { Household } from '@/lib/api/generated';
+import { formatNames } from '@/lib/format/viewing-groups';
 
 function describeLeaving({ members, blockedMembers }: Household, userId: string): string {
   const retainedData = 'You keep your list and what you have watched.';
-  if (members.length + blockedMembers.length === 1) {
-    return `A household is deleted when its last member leaves. ${retainedData}`;
+  const managedUsers = members.filter(({ isManaged }) => isManaged);
+  if (members.length - managedUsers.length + blockedMembers.length === 1) {
+    const lostData =
+      managedUsers.length > 0 ? ` So is the progress of ${formatNames(managedUsers)}.` : '';
+    return `A household is deleted when its last member with an account leaves.${lostData} ${retainedData}`;
   }
   const isOwner = members.some((member) => member.id === userId && member.isOwner);
   return [

@@ -17,6 +17,8 @@ interface AvatarProps {
   size?: number;
   /** Set by `PersonAvatar`. Creators keep the neutral fill. */
   color?: AvatarColor;
+  /** Draws a person who is not selected. */
+  isMuted?: boolean;
   /** 1 for users and 2 for creators. */
   initialCount?: number;
   /** Drawn over the initials once it has loaded. */
@@ -27,10 +29,13 @@ export function Avatar({
   name,
   size = SIZE.sm,
   color,
+  isMuted = false,
   initialCount = 1,
   imageUrl,
 }: AvatarProps): ReactElement {
   const fontSize = Math.max(MIN_FONT_SIZE, Math.round(size * FONT_SIZE_RATIO));
+  const neutralFill = isMuted ? 'surfaceRaised' : 'control';
+  const neutralText = isMuted ? 'textMuted' : 'text';
 
   return (
     <View
@@ -41,11 +46,11 @@ export function Avatar({
       justifyContent="center"
       overflow="hidden"
       borderRadius="full"
-      backgroundColor={color ?? 'control'}
+      backgroundColor={color ?? neutralFill}
     >
       <Text
         font="bold"
-        color={color ? 'onAvatar' : 'text'}
+        color={color ? 'onAvatar' : neutralText}
         allowFontScaling={false}
         style={{ fontSize, lineHeight: fontSize * 1.25 }}
       >

@@ -20,7 +20,7 @@ export interface PillOption<Value> {
 }
 
 interface PillProps {
-  role: 'tab' | 'radio';
+  role: 'tab' | 'radio' | 'checkbox';
   label: string;
   accessibilityLabel?: string;
   isSelected: boolean;
@@ -28,7 +28,7 @@ interface PillProps {
   onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-function Pill({
+export function Pill({
   role,
   label,
   accessibilityLabel,

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
   useIsMutating,
@@ -8,13 +9,19 @@ import {
 
 import {
   createHousehold,
+  createManagedUser,
   joinHousehold,
   leaveHousehold,
+  listMemberSetBacklogs,
+  removeManagedUser,
   renameHousehold,
+  renameManagedUser,
   replaceJoinCode,
   type Household,
   type ItemLabel,
+  type MemberSetBacklog,
 } from '@/lib/api/generated';
+import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { removeDuplicateIds } from '@/lib/collections';
 import { ASSIGNMENT_MUTATION_KEY } from '@/lib/household/assignment';
 import {
@@ -56,11 +63,36 @@ function selectItems({ pages }: HouseholdItemData): HouseholdItems {
 /** The items that `memberIds` watch, or the unassigned items if `memberIds` is empty. */
 export function useHouseholdItems(memberIds: string[]): UseInfiniteQueryResult<HouseholdItems> {
   const hasPendingAssignment = useHasPendingAssignment();
+  const isFocused = useIsFocused();
   return useInfiniteQuery({
     ...getHouseholdItemsQuery(useApiClient(), memberIds),
-    enabled: !hasPendingAssignment,
+    enabled: isFocused && !hasPendingAssignment,
     select: selectItems,
   });
+}
+
+/** Omits the member sets that have nothing left to watch. */
+export function useMemberSetBacklogs(): UseQueryResult<MemberSetBacklog[]> {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: QUERY_KEYS.memberSetBacklogs,
+    queryFn: async ({ signal }) =>
+      (await listMemberSetBacklogs({ client, signal, throwOnError: true })).data.backlogs,
+    enabled: useIsFocused(),
+    refetchOnMount: 'always',
+  });
+}
+
+/** Renames the managed user `id`, or creates one without it. */
+export function useSaveManagedUser(id?: string): GroupMutation<string> {
+  return useGroupMutation((options, displayName) => {
+    const request = { ...options, body: { displayName } };
+    return id ? renameManagedUser({ ...request, path: { id } }) : createManagedUser(request);
+  });
+}
+
+export function useRemoveManagedUser(id: string): GroupMutation {
+  return useGroupMutation((options) => removeManagedUser({ ...options, path: { id } }));
 }
 
 /** Creates a household if `isNew`, and otherwise renames the user's. */

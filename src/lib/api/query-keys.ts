@@ -27,7 +27,7 @@ export const QUERY_KEYS = {
   /** Also the prefix of a friend's lists. */
   friend: ['friend'],
   friends: ['friends'],
-  /** The prefix of `household`, `householdItems`, `readingOverview` and `viewingGroup`. */
+  /** The prefix of every query that depends on the household or on viewing groups. */
   groups: ['groups'],
   household: ['groups', 'household'],
   householdItems: ['groups', 'items'],
@@ -36,6 +36,7 @@ export const QUERY_KEYS = {
   inviteStatus: ['invite-status'],
   item: ['item'],
   itemFriends: ['item-friends'],
+  memberSetBacklogs: ['groups', 'up-next', 'backlogs'],
   myList: ['my-list'],
   popularItems: ['suggestions', 'popular-items'],
   readingOverview: ['groups', 'reading'],
@@ -44,6 +45,12 @@ export const QUERY_KEYS = {
   subscription: ['subscription'],
   /** Also the prefix of `popularItems`. */
   suggestions: ['suggestions'],
+  /** The `householdItems` of no members. */
+  unassignedItems: ['groups', 'items', ''],
+  /** The prefix of `memberSetBacklogs`, `upNextList` and `upNextSnapshot`. */
+  upNext: ['groups', 'up-next'],
+  upNextList: ['groups', 'up-next', 'list'],
+  upNextSnapshot: ['groups', 'up-next', 'snapshot'],
   viewingGroup: ['groups', 'viewing-group'],
   watchPrompts: ['watch-prompts'],
   weeklyBrief: ['weekly-brief'],

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   JOIN_CODE_LENGTH,
+  MAX_DISPLAY_NAME_LENGTH,
   MAX_HOUSEHOLD_NAME_LENGTH,
   VISIBLE_CHARACTER_PATTERN,
 } from '@/lib/api/generated/constants.gen';
@@ -9,12 +10,20 @@ import {
 // Chat apps copy a whole message, so the text that `useJoinCodeSharing` sends may be pasted.
 const MESSAGE_PREFIX_PATTERN = /^.*enter the code /;
 
-export const householdNameFormSchema = z.object({
-  name: z
+function createNameSchema(maxLength: number, emptyMessage: string): z.ZodString {
+  return z
     .string()
     .trim()
-    .regex(new RegExp(VISIBLE_CHARACTER_PATTERN, 'u'), 'Enter a name for your household.')
-    .max(MAX_HOUSEHOLD_NAME_LENGTH, `Use ${MAX_HOUSEHOLD_NAME_LENGTH} characters or fewer.`),
+    .regex(new RegExp(VISIBLE_CHARACTER_PATTERN, 'u'), emptyMessage)
+    .max(maxLength, `Use ${maxLength} characters or fewer.`);
+}
+
+export const householdNameFormSchema = z.object({
+  name: createNameSchema(MAX_HOUSEHOLD_NAME_LENGTH, 'Enter a name for your household.'),
+});
+
+export const managedUserFormSchema = z.object({
+  displayName: createNameSchema(MAX_DISPLAY_NAME_LENGTH, 'Enter their name.'),
 });
 
 export const joinCodeFormSchema = z.object({

@@ -14,6 +14,13 @@ export interface Assignment {
   memberIds: string[];
 }
 
+/** Whether `userId` may take people out of the group: their own, or one of only managed users. */
+export function canEditGroup({ members }: Household, memberIds: string[], userId: string): boolean {
+  const isManaged = (id: string): boolean =>
+    members.some((member) => member.id === id && member.isManaged);
+  return memberIds.includes(userId) || (memberIds.length > 0 && memberIds.every(isManaged));
+}
+
 export function invertAssignment({ item, previousMemberIds, memberIds }: Assignment): Assignment {
   return { item, previousMemberIds: memberIds, memberIds: previousMemberIds };
 }

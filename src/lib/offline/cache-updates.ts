@@ -14,6 +14,7 @@ import type { SessionContext } from '@/lib/session/session-context';
 
 import { updateCachedResponses, updateQueries } from './cached-responses';
 import { getAffectedQueryKeys, type Mutation } from './mutations';
+import { updateCachedUpNext } from './up-next-overlay';
 
 export type CachedResponse = [queryKey: QueryKey, data: unknown];
 
@@ -26,6 +27,14 @@ function invalidateAffectedQueries(queryClient: QueryClient, queryKeys: QueryKey
   }
 }
 
+function applyToCache(
+  { queryClient, services, userId }: SessionContext,
+  mutations: Mutation[],
+): void {
+  updateCachedResponses(queryClient, mutations, getLocalTime(services.clock.getNow()));
+  updateCachedUpNext(queryClient, mutations, userId);
+}
+
 export async function waitForReads({ queryClient }: SessionContext): Promise<void> {
   const reads = queryClient.getQueryCache().findAll({ fetchStatus: 'fetching' });
   await Promise.allSettled(reads.map((query) => query.promise));
@@ -35,15 +44,13 @@ export async function waitForReads({ queryClient }: SessionContext): Promise<voi
  * Writes acknowledged `mutations` into the query cache and invalidates the queries that they affect.
  * Returns the previous response of each query that it changed or invalidated.
  */
-export function commitToCache(
-  { queryClient, services }: SessionContext,
-  mutations: Mutation[],
-): CachedResponse[] {
+export function commitToCache(context: SessionContext, mutations: Mutation[]): CachedResponse[] {
+  const { queryClient } = context;
   const previousResponses = queryClient.getQueriesData({
     predicate: ({ state }) => Boolean(state.data),
   });
   const affectedKeys = getAffectedQueryKeys(mutations);
-  updateCachedResponses(queryClient, mutations, getLocalTime(services.clock.getNow()));
+  applyToCache(context, mutations);
   invalidateAffectedQueries(queryClient, affectedKeys);
   return previousResponses.filter(
     ([queryKey, data]) =>
@@ -54,17 +61,18 @@ export function commitToCache(
 
 /** Restores the `previousResponses` of a commit, with the `keptMutations` of it and later commits. */
 export function revertCommit(
-  { queryClient, services }: SessionContext,
+  context: SessionContext,
   previousResponses: CachedResponse[],
   keptMutations: Mutation[],
 ): void {
+  const { queryClient } = context;
   notifyManager.batch(() => {
     for (const [queryKey, data] of previousResponses) {
       // A read in flight was answered with the mutation that is being undone.
       void queryClient.cancelQueries({ queryKey, exact: true });
       updateQueries(queryClient, { queryKey, exact: true }, () => data);
     }
-    updateCachedResponses(queryClient, keptMutations, getLocalTime(services.clock.getNow()));
+    applyToCache(context, keptMutations);
   });
 }
 

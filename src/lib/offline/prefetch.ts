@@ -8,6 +8,7 @@ import { CATEGORIES } from '@/lib/format/categories';
 import { getLocalTime, matchesListEntry } from '@/lib/progress/episodes';
 import { advanceSchedule } from '@/lib/progress/schedule';
 import type { SessionContext } from '@/lib/session/session-context';
+import { getUpNextSnapshotQuery } from '@/lib/up-next/queries';
 
 import { applyToItem } from './item-overlay';
 import {
@@ -90,12 +91,16 @@ async function prefetchShows(context: SessionContext, signal: AbortSignal): Prom
   }
 }
 
-/** Caches My List and its shows' episodes, one request at a time, until a request gets no response. */
+/** Caches Up Next, My List and its shows' episodes, one at a time, until a request gets no response. */
 export async function prefetchOfflineData(
   context: SessionContext,
   signal: AbortSignal,
 ): Promise<void> {
   const { client, queryClient } = context;
+  const snapshotQuery = getUpNextSnapshotQuery(client);
+  await queryClient.prefetchQuery({ ...snapshotQuery, staleTime: TV_LIST_STALE_TIME_MS });
+  if (signal.aborted || isServerUnreachable(queryClient, snapshotQuery.queryKey)) return;
+
   for (const category of CATEGORIES) {
     const query = getMyListQuery(client, category);
     // A mounted list refreshes itself, and `pages` would drop the later pages that it has loaded.

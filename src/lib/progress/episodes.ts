@@ -29,7 +29,7 @@ export function isMarkable(episode: Episode, today: string): boolean {
   return episode.date === null ? !isRegularEpisode(episode) : episode.date <= today;
 }
 
-function hasAired(episode: Episode, { today, now }: LocalTime): boolean {
+export function hasAired(episode: Episode, { today, now }: LocalTime): boolean {
   return episode.startsAt ? Date.parse(episode.startsAt) <= now : isMarkable(episode, today);
 }
 

@@ -4,12 +4,10 @@ import { useEffect, type ReactElement } from 'react';
 import { AssignmentOffer } from '@/components/household/assignment-offer';
 import { AssignmentSheet } from '@/components/household/assignment-sheet';
 import { HouseholdPlaceholder } from '@/components/household/household-placeholder';
-import { CategoryBadge } from '@/components/items/category-badge';
-import { ItemRow } from '@/components/items/item-row';
+import { MemberSetRow } from '@/components/household/member-set-row';
+import { useMemberSetUpNext } from '@/components/household/use-member-set-up-next';
 import { SyncBanner } from '@/components/offline/sync-banner';
-import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { MetaLine } from '@/components/ui/meta-line';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -32,27 +30,9 @@ function MemberSetItems({ household, memberIds }: MemberSetItemsProps): ReactEle
   const navigation = useNavigation();
   const { userId } = useSession();
   const query = useHouseholdItems(memberIds);
+  const upNext = useMemberSetUpNext(memberIds);
   const assignItem = useAssignItem(household);
   const sheet = useSheetValue<ItemLabel>();
-
-  const renderItem = (item: ItemLabel): ReactElement => (
-    <ItemRow
-      item={item}
-      hasWideControl
-      control={
-        <Button
-          label="Move"
-          accessibilityLabel={`Move ${item.title}`}
-          variant="secondary"
-          size="small"
-          onPress={() => sheet.open(item)}
-        />
-      }
-      onPress={() => navigation.navigate('Item', { itemId: item.id })}
-    >
-      <MetaLine chip={<CategoryBadge category={item.category} />} text={item.subtitle} />
-    </ItemRow>
-  );
 
   return (
     <Screen
@@ -67,7 +47,9 @@ function MemberSetItems({ household, memberIds }: MemberSetItemsProps): ReactEle
       <SectionList
         sections={[{ key: 'items', items: query.data?.items ?? [] }]}
         getKey={(item) => item.id}
-        renderItem={renderItem}
+        renderItem={(item) => (
+          <MemberSetRow item={item} upNext={upNext} onMove={() => sheet.open(item)} />
+        )}
         header={
           query.data && (
             <>
@@ -96,7 +78,7 @@ function MemberSetItems({ household, memberIds }: MemberSetItemsProps): ReactEle
             />
           )
         }
-        onRefresh={query.refetch}
+        onRefresh={() => Promise.all([query.refetch(), upNext.query.refetch()])}
         paging={query}
       />
       {sheet.value && (

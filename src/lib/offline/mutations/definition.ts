@@ -9,6 +9,7 @@ import type {
   Progress,
   WatchPrompt,
 } from '@/lib/api/generated';
+import type { UpNextResource } from '@/lib/up-next/marks';
 
 import { getTargetName, type FollowOptions, type FollowTarget } from '../follow-target';
 
@@ -21,6 +22,14 @@ export interface MutationTarget {
 
 export function getMutationTarget(target: FollowTarget): MutationTarget {
   return { targetId: target.id, title: getTargetName(target) };
+}
+
+/** Without them, a mark is for the user and their co-viewers. */
+export interface MarkRecipients {
+  /** Marks exactly these people. */
+  userIds?: string[];
+  /** Whether `userIds` omits the user, whose own progress then stays as it is. */
+  isForOthers?: boolean;
 }
 
 export interface FollowState extends FollowOptions {
@@ -37,6 +46,7 @@ export interface Resources {
   episodeMarks: { episodeId: string; isDone: boolean }[];
   /** The seasons that are marked as a whole. */
   markedSeasons: number[];
+  upNext: UpNextResource;
 
   // These receive the mutations of every target.
   brief: Brief[];

@@ -2,11 +2,12 @@ import type { QueryKey } from '@tanstack/react-query';
 
 import { markEpisodes } from '@/lib/api/generated';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
+import { applyEpisodeMarks } from '@/lib/up-next/marks';
 
 import { getItemQueryKey } from '../queries';
-import type { MutationDefinition, MutationTarget } from './definition';
+import type { MarkRecipients, MutationDefinition, MutationTarget } from './definition';
 
-export interface EpisodeMarksMutation extends MutationTarget {
+export interface EpisodeMarksMutation extends MutationTarget, MarkRecipients {
   kind: 'episode_marks';
   episodeIds: string[];
   /** Marked as a whole, because the ids of their episodes are not cached. Only with `isDone`. */
@@ -21,24 +22,26 @@ export function getEpisodeMarkQueryKeys({ targetId }: MutationTarget): QueryKey[
     getItemQueryKey(targetId),
     [...QUERY_KEYS.myList, 'tv'],
     QUERY_KEYS.alerts,
-    QUERY_KEYS.household,
-    QUERY_KEYS.householdItems,
     QUERY_KEYS.suggestions,
+    QUERY_KEYS.unassignedItems,
+    QUERY_KEYS.upNext,
     QUERY_KEYS.watchPrompts,
     QUERY_KEYS.weeklyBrief,
   ];
 }
 
 export const episodeMarksDefinition: MutationDefinition<EpisodeMarksMutation> = {
-  send: ({ episodeIds, seasons, isDone, isPersonal }, request) =>
+  send: ({ episodeIds, seasons, isDone, userIds, isPersonal }, request) =>
     markEpisodes({
       ...request,
-      body: { ...request.body, episodeIds, seasons, isDone, isPersonal },
+      body: { ...request.body, episodeIds, seasons, isDone, userIds, isPersonal },
     }),
   apply: {
-    episodeMarks: (marks, { episodeIds, isDone }) =>
-      marks.concat(episodeIds.map((episodeId) => ({ episodeId, isDone }))),
-    markedSeasons: (markedSeasons, { seasons = [] }) => markedSeasons.concat(seasons),
+    episodeMarks: (marks, { episodeIds, isDone, isForOthers }) =>
+      isForOthers ? marks : marks.concat(episodeIds.map((episodeId) => ({ episodeId, isDone }))),
+    markedSeasons: (markedSeasons, { seasons = [], isForOthers }) =>
+      isForOthers ? markedSeasons : markedSeasons.concat(seasons),
+    upNext: applyEpisodeMarks,
   },
   getAffectedQueryKeys: getEpisodeMarkQueryKeys,
 };

@@ -10,6 +10,7 @@ import { QUERY_KEYS, RELEASE_QUERY_KEYS } from '@/lib/api/query-keys';
 import { EMPTY_RELEASE_FACTS } from '@/lib/brief/releases';
 import { BRIEF_SECTION_NAMES, getSectionName, type BriefSectionName } from '@/lib/brief/sections';
 import { getListGroup } from '@/lib/progress/schedule';
+import { updateViewers } from '@/lib/up-next/marks';
 
 import {
   getEntryTarget,
@@ -189,7 +190,13 @@ export const followDefinition: MutationDefinition<FollowMutation> = {
       path: { ...request.path, targetType: getTargetType(summary) },
       body: { ...request.body, isFollowed },
     }),
-  apply: { follow: updateFollowState, myList: updateList, brief: updateBrief },
+  apply: {
+    follow: updateFollowState,
+    myList: updateList,
+    brief: updateBrief,
+    upNext: (resource, { isFollowed }) =>
+      updateViewers(resource, [resource.userId], () => ({ isHidden: !isFollowed })),
+  },
   getAffectedQueryKeys: ({ targetId, summary }) => [
     ...RELEASE_QUERY_KEYS,
     [...QUERY_KEYS[getTargetType(summary)], targetId],

@@ -6,18 +6,25 @@ import type { MutationDefinition, MutationRequest, Resources } from './definitio
 import { episodeMarksDefinition, type EpisodeMarksMutation } from './episode-marks';
 import { followDefinition, type FollowMutation } from './follow';
 import { followOptionsDefinition, type FollowOptionsMutation } from './follow-options';
+import { hideDefinition, type HideMutation } from './hide';
 import { itemMarkDefinition, type ItemMarkMutation } from './item-mark';
 import { loveDefinition, type LoveMutation } from './love';
 import { undoDefinition, type UndoMutation } from './undo';
 import { watchPromptAnswerDefinition, type WatchPromptAnswerMutation } from './watch-prompt-answer';
 
-export { getMutationTarget, type FollowState, type Resources } from './definition';
+export {
+  getMutationTarget,
+  type FollowState,
+  type MarkRecipients,
+  type Resources,
+} from './definition';
 export { createFollowMutation } from './follow';
 
 interface MutationsByKind {
   episode_marks: EpisodeMarksMutation;
   follow: FollowMutation;
   follow_options: FollowOptionsMutation;
+  hide: HideMutation;
   item_mark: ItemMarkMutation;
   love: LoveMutation;
   undo: UndoMutation;
@@ -33,6 +40,7 @@ const DEFINITIONS: { [Kind in MutationKind]: MutationDefinition<MutationsByKind[
   episode_marks: episodeMarksDefinition,
   follow: followDefinition,
   follow_options: followOptionsDefinition,
+  hide: hideDefinition,
   item_mark: itemMarkDefinition,
   love: loveDefinition,
   undo: undoDefinition,

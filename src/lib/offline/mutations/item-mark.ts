@@ -1,23 +1,30 @@
 import { markItem } from '@/lib/api/generated';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
+import { applyItemMark } from '@/lib/up-next/marks';
 
 import { getItemQueryKey } from '../queries';
-import type { MutationDefinition, MutationTarget } from './definition';
+import type { MarkRecipients, MutationDefinition, MutationTarget } from './definition';
 
-export interface ItemMarkMutation extends MutationTarget {
+export interface ItemMarkMutation extends MutationTarget, MarkRecipients {
   kind: 'item_mark';
   isDone: boolean;
 }
 
 export const itemMarkDefinition: MutationDefinition<ItemMarkMutation> = {
-  send: ({ isDone }, request) => markItem({ ...request, body: { ...request.body, isDone } }),
+  send: ({ isDone, userIds }, request) =>
+    markItem({ ...request, body: { ...request.body, isDone, userIds } }),
   apply: {
-    progress: (progress, { isDone }) => ({ ...progress, isFinished: isDone }),
+    progress: (progress, { isDone, isForOthers }) =>
+      isForOthers ? progress : { ...progress, isFinished: isDone },
+    upNext: applyItemMark,
   },
   getAffectedQueryKeys: ({ targetId }) => [
     getItemQueryKey(targetId),
-    QUERY_KEYS.groups,
     QUERY_KEYS.myList,
+    QUERY_KEYS.readingOverview,
     QUERY_KEYS.suggestions,
+    QUERY_KEYS.unassignedItems,
+    QUERY_KEYS.upNext,
+    QUERY_KEYS.viewingGroup,
   ],
 };

@@ -4,6 +4,7 @@ import {
   type AnswerWatchPromptData,
   type WatchPrompt,
 } from '@/lib/api/generated';
+import { applyEpisodeMarks } from '@/lib/up-next/marks';
 
 import type { MutationDefinition, MutationTarget } from './definition';
 import { getEpisodeMarkQueryKeys } from './episode-marks';
@@ -40,6 +41,8 @@ export const watchPromptAnswerDefinition: MutationDefinition<WatchPromptAnswerMu
   apply: {
     episodeMarks: (marks, { answer: { episodeId, isWatched } }) =>
       isWatched ? [...marks, { episodeId, isDone: true }] : marks,
+    upNext: (resource, { answer: { episodeId, isWatched } }) =>
+      isWatched ? applyEpisodeMarks(resource, { episodeIds: [episodeId], isDone: true }) : resource,
     alerts: addRepeatAlert,
     watchPrompts: addRepeatPrompt,
   },

@@ -50,7 +50,7 @@ async function getReleaseFactsByItemId(
     facts.set(itemId, { latestRelease: null, releaseDate, releasedCount });
   }
   for (const { id, latestRelease } of otherItems) {
-    if (!latestRelease?.date) continue;
+    if (!latestRelease) continue;
     facts.set(id, { latestRelease, releaseDate: latestRelease.date, releasedCount: 1 });
   }
   return facts;
@@ -110,7 +110,7 @@ export async function listCandidates(
   return sources.flatMap((source) => {
     const { itemId, minReleaseDate = '', isUnassigned, isForManagedUsers, groups } = source;
     const facts = factsByItemId.get(itemId);
-    if (!facts || facts.releaseDate < minReleaseDate) return [];
+    if (!facts || (facts.releaseDate ?? '') < minReleaseDate) return [];
 
     const getProgress = (id: string): ViewerProgress =>
       createProgress(

@@ -76,7 +76,9 @@ const itemSchema = z
     runtimeMinutes: z.int().nullable(),
     serviceName: z.string().nullable().meta({ description: 'Where it streams in the region.' }),
     latestRelease: releaseSchema.nullable().meta({ description: 'Null for a show.' }),
-    releaseDate: dateSchema.meta({ description: 'Of the latest release or aired episode.' }),
+    releaseDate: dateSchema
+      .nullable()
+      .meta({ description: 'Of the latest release or aired episode.' }),
     releasedCount: z.int().meta({ description: 'The aired regular episodes; 1 unless a show.' }),
     episodes: z.array(episodeSchema).meta({
       description: 'The next few of each viewer, in viewing order. The first is the one to watch.',

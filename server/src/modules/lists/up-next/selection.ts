@@ -57,7 +57,7 @@ function getRecency({ viewers }: Candidate): number {
 export function compareCandidates(left: Candidate, right: Candidate): number {
   return (
     getRecency(right) - getRecency(left) ||
-    compareText(right.releaseDate, left.releaseDate) ||
+    compareText(right.releaseDate ?? '', left.releaseDate ?? '') ||
     compareText(left.itemId, right.itemId)
   );
 }

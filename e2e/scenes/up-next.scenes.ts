@@ -1,0 +1,36 @@
+import { expect, test } from '../support/fixtures';
+import { clickTab, closeSheet, saveScreenshotsWithText } from '../support/interactions';
+import { ALL_WIDTHS } from '../support/settings';
+
+async function toggleCheckboxes(page, ...names: string[]) {
+  for (const name of names) await page.getByRole('checkbox', { name, exact: true }).click();
+}
+
+test('up-next', async ({ app, page }) => {
+  const fixtures = { app, page };
+  await app.launchReadOnly('maya@example.com');
+  await app.openLink('morrow://up-next');
+  await saveScreenshotsWithText(fixtures, 'With others', 'up-next', ALL_WIDTHS);
+
+  await clickTab(page, /^Read/);
+  await expect(page.getByRole('checkbox', { name: /as read$/ })).toBeVisible();
+  await app.saveScreenshots('up-next-read');
+  await clickTab(page, /^Watch/);
+
+  await toggleCheckboxes(page, 'Leo', 'Ida', 'Maya');
+  await saveScreenshotsWithText(fixtures, 'Leo is 2 behind', 'up-next-people', ALL_WIDTHS);
+
+  await page.getByRole('button', { name: /Fourth Floor Walk-Up/ }).click({ delay: 700 });
+  await saveScreenshotsWithText(fixtures, 'Go back to', 'up-next-actions');
+  await closeSheet(page);
+
+  await app.setOnline(false);
+  await toggleCheckboxes(page, 'Maya', 'Sam', 'Under 1 hour');
+  await saveScreenshotsWithText(fixtures, 'Noor isn’t here', 'up-next-offline');
+});
+
+test('up-next-empty', async ({ app, page }) => {
+  await app.launchSignedIn();
+  await app.openLink('morrow://up-next');
+  await saveScreenshotsWithText({ app, page }, 'Nothing to watch', 'up-next-empty');
+});
