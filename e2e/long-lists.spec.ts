@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { fetchCreator } from '../test/support/creators';
 import { expect, test } from './support/fixtures';
+import { clickButton, clickTab } from './support/interactions';
 import { getRow, getRowTop, scrollRowToTop } from './support/list-rows';
 import { PHONE_VIEWPORT } from './support/settings';
 
@@ -77,6 +78,25 @@ for (const { name, urlPattern, createFields } of LISTS) {
     await expect.poll(() => getRowTop(page, 40)).toBeCloseTo(expectedTop, -1);
   });
 }
+
+test('My List keeps its position behind a title, and no other category takes it', async ({
+  app,
+  page,
+}) => {
+  await routeLongList(page, /my-list\?.*category=(tv|movie)/, LISTS[0].createFields);
+  await app.launchSignedIn('maya@example.com');
+  await clickButton(page, 'My List');
+  await scrollRowToTop(page, 40);
+  const expectedTop = await getRowTop(page, 40);
+
+  await getRow(page, 41).click();
+  await clickButton(page, 'Back');
+  await expect.poll(() => getRowTop(page, 40)).toBeCloseTo(expectedTop, -1);
+
+  await clickTab(page, /^Movies/);
+  await page.setViewportSize({ ...PHONE_VIEWPORT, width: 800 });
+  expect(await getRowTop(page, 1)).toBeGreaterThan(0);
+});
 
 test('the Creator page loads 1,000 works by page and mounts only those near the viewport', async ({
   app,

@@ -7,6 +7,7 @@ import { FINISHED_LABELS, formatProgress } from '@/lib/format/progress';
 import { formatReleaseDate, formatReleaseName } from '@/lib/format/releases';
 import { getShowProgress } from '@/lib/progress/episodes';
 import { getListGroup } from '@/lib/progress/schedule';
+import { getTitleSortKey } from '@/lib/list-sort';
 import { filterByTitle } from '@/lib/title-filter';
 
 import cases from '../server/test/shared-rule-cases.json';
@@ -64,4 +65,8 @@ it.each(cases.listHeadings)(
 
 it.each(cases.titleFilters)('filters $title by $filter', ({ title, filter, isMatch }) => {
   expect(filterByTitle([{ title }], filter, (row) => row)).toHaveLength(isMatch ? 1 : 0);
+});
+
+it.each(cases.titleSortKeys)('sorts $title as $expected', ({ title, expected }) => {
+  expect(getTitleSortKey(title)).toBe(expected);
 });

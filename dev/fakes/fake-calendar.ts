@@ -8,6 +8,7 @@ interface StoredEvent extends DeviceEvent {
 
 export class FakeCalendar implements DeviceCalendar {
   readonly store = createStore(() => ({ isPermissionDenied: false }));
+  readonly subscribedUrls: string[] = [];
   private readonly titlesByCalendarId = new Map<string, string>();
   private events: StoredEvent[] = [];
   private nextId = 1;
@@ -20,6 +21,10 @@ export class FakeCalendar implements DeviceCalendar {
 
   async openSystemSettings(): Promise<void> {
     this.store.setState({ isPermissionDenied: false });
+  }
+
+  async openSubscription(url: string): Promise<void> {
+    this.subscribedUrls.push(url);
   }
 
   async listCalendars(): Promise<{ id: string; title: string }[]> {

@@ -9,9 +9,14 @@ export function getRow(page: Page, rowNumber: number) {
     .filter({ has: page.getByText(`Title ${rowNumber}`, { exact: true }) });
 }
 
+/** Returns the row's distance from the top edge of its list. */
 export async function getRowTop(page: Page, rowNumber: number) {
   await completeLayout(page);
-  return (await getRow(page, rowNumber).boundingBox()).y;
+  return getRow(page, rowNumber).evaluate((row) => {
+    let list = row.parentElement;
+    while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+    return row.getBoundingClientRect().y - list.getBoundingClientRect().y;
+  });
 }
 
 export async function scrollRowToTop(page: Page, rowNumber: number) {

@@ -23,6 +23,7 @@ import { refreshSchedulesMigration } from './0022-refresh-schedules.js';
 import { inviteRecipientsMigration } from './0023-invite-recipients.js';
 import { importsMigration } from './0024-imports.js';
 import { upNextMigration } from './0025-up-next.js';
+import { calendarSubscriptionsMigration } from './0026-calendar-subscriptions.js';
 import type { Migration } from './migration.js';
 
 /** In order of application. A released migration is never edited; a change is a new entry. */
@@ -52,4 +53,5 @@ export const migrations: Migration[] = [
   inviteRecipientsMigration,
   importsMigration,
   upNextMigration,
+  calendarSubscriptionsMigration,
 ];

@@ -10,6 +10,7 @@ import type { JobRunner } from './jobs/job-runner.js';
 import { HOUR_MS, MINUTE_MS } from './lib/time.js';
 import { createHealthCheck } from './routes/health.js';
 import { routes } from './routes/index.js';
+import { createCalendarFeed } from './routes/lists/calendar.js';
 import { createWebsite } from './website/router.js';
 
 const JOIN_ATTEMPTS_PER_HOUR = 60;
@@ -39,6 +40,7 @@ export function createApp(context: AppContext, jobRunner: JobRunner): Express {
       response.status(status).json({ code, message }),
     ),
   );
+  app.get('/calendars/:token.ics', createCalendarFeed(context));
   app.use(createWebsite(context));
   return app;
 }

@@ -9,11 +9,16 @@ export function useIsWide(): boolean {
   return useWindowDimensions().width >= WIDE_MIN_WIDTH;
 }
 
-/** Returns the width of one column, with its gutters, on a page that has two on a wide screen. */
-export function useColumnWidth(): number {
+/** Returns the width of a wide `Screen`, with its gutters. */
+export function usePageWidth(): number {
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const pageWidth = Math.min(width - insets.left - insets.right, TWO_COLUMN_MAX_WIDTH);
+  return Math.min(width - insets.left - insets.right, TWO_COLUMN_MAX_WIDTH);
+}
+
+/** Returns the width of one column, with its gutters, on a page that has two on a wide screen. */
+export function useColumnWidth(): number {
+  const pageWidth = usePageWidth();
   return useIsWide() ? pageWidth / 2 : pageWidth;
 }
 

@@ -8,7 +8,7 @@ interface TextActions {
 }
 
 /** `label` names the text in the toasts that report the result. */
-export function useTextSharing(label: 'Link' | 'Join code'): TextActions {
+export function useTextSharing(label: 'Link' | 'Address' | 'Join code'): TextActions {
   const { textSharing } = useServices();
   const noun = label.toLowerCase();
 

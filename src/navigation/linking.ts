@@ -23,6 +23,7 @@ const SCREEN_PATHS: PathConfigMap<RootStackParamList> = {
       Together: ':section(household|friends|feed|reading)',
     },
   },
+  Calendar: 'calendar',
   Creator: 'creators/:creatorId',
   Item: 'titles/:itemId',
   Settings: 'settings',

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import { AboutScreen } from '@/screens/account/about-screen';
 import { AccountScreen } from '@/screens/account/account-screen';
+import { CalendarScreen } from '@/screens/calendar/calendar-screen';
+import { CalendarSubscriptionScreen } from '@/screens/calendar/calendar-subscription-screen';
 import { CreatorScreen } from '@/screens/creator/creator-screen';
 import { CityPickerScreen } from '@/screens/event-locations/city-picker-screen';
 import { EventLocationsScreen } from '@/screens/event-locations/event-locations-screen';
@@ -33,6 +35,13 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
       <Stack.Screen name="BookPicker" component={BookPickerScreen} />
+      <Stack.Screen
+        name="Calendar"
+        component={CalendarScreen}
+        // A swipe on the grid changes the month, so only a swipe from the edge goes back.
+        options={{ fullScreenGestureEnabled: false }}
+      />
+      <Stack.Screen name="CalendarSubscription" component={CalendarSubscriptionScreen} />
       <Stack.Screen name="CityPicker" component={CityPickerScreen} />
       <Stack.Screen name="Creator" component={CreatorScreen} />
       <Stack.Screen name="EventLocations" component={EventLocationsScreen} />

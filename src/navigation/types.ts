@@ -19,6 +19,8 @@ export type RootStackParamList = {
   Account: undefined;
   BlockedUsers: undefined;
   BookPicker: undefined;
+  Calendar: undefined;
+  CalendarSubscription: undefined;
   /** Moves the event location `locationId`, or adds one. */
   CityPicker: { locationId: string } | undefined;
   Creator: { creatorId: string };

@@ -14,6 +14,8 @@ export interface DeviceCalendar {
   hasPermission(): Promise<boolean>;
   requestPermission(): Promise<void>;
   openSystemSettings(): Promise<void>;
+  /** Hands an iCalendar `url` to a calendar app. Rejects if none accepts subscriptions. */
+  openSubscription(url: string): Promise<void>;
   listCalendars(): Promise<{ id: string; title: string }[]>;
   /** Returns the id of the new calendar. */
   createCalendar(title: string, color: string): Promise<string>;

@@ -32,6 +32,8 @@ export function createDefaultResponses(user: CurrentUser): Responses {
     'GET /blocks': { blockedUsers: [] },
     'GET /brief': () => createBrief({ followCount: user.followCount }),
     'GET /calendar/events': { events: [] },
+    'GET /calendar/months/{month}': ({ params }) => ({ month: params.month, releases: [] }),
+    'GET /calendar/subscriptions/current': { id: null },
     'GET /catalog-changes': createCatalogChangePage([]),
     'GET /countdown': { release: null },
     'GET /credits': { credits: [] },

@@ -82,6 +82,16 @@ it('ends every share link', async () => {
   await supertest(server.origin).get(pathname).expect(404);
 });
 
+it('ends every calendar subscription', async () => {
+  const maya = await createUser(await startTestServer(), { plan: 'paid' });
+  const { pathname } = new URL((await maya.api.post('/calendar/subscriptions')).body.url);
+  await supertest(maya.server.origin).get(pathname).expect(200);
+
+  const server = await startRestoredServer(maya);
+
+  await supertest(server.origin).get(pathname).expect(404);
+});
+
 it('replaces every household code', async () => {
   const maya = await createUser(await startTestServer(), { plan: 'paid' });
   const { body } = await maya.api.post('/household').send({ name: 'Home' });

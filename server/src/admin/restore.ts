@@ -16,9 +16,11 @@ const FILE_SUFFIXES = ['', '-wal', '-shm'];
 /** A backup cannot tell which of its credentials were revoked after it was taken. */
 function revokeCredentials(database: Database, now: number): Promise<void> {
   return database.runWriteTransaction(async () => {
-    const { Household, Invite, Session, ShareLink, SignInToken } = database.models;
+    const { CalendarSubscription, Household, Invite, Session, ShareLink, SignInToken } =
+      database.models;
     await Session.destroy({ where: {} });
     await SignInToken.destroy({ where: {} });
+    await CalendarSubscription.destroy({ where: {} });
     await Invite.update({ closedAt: now }, { where: { closedAt: null } });
     await ShareLink.update({ revokedAt: now }, { where: { revokedAt: null } });
     for (const household of await Household.findAll()) {
@@ -58,7 +60,7 @@ async function restoreDatabase(backupPath: string, databasePath: string): Promis
     for (const suffix of FILE_SUFFIXES) await rm(copyPath + suffix, { force: true });
   }
 
-  const summary = `Restored ${backupPath}. All sessions, invites and share links have ended, and every household has a new code.`;
+  const summary = `Restored ${backupPath}. All sessions, invites, share links and calendar addresses have ended, and every household has a new code.`;
   return existsSync(replacedPath)
     ? `${summary}\nThe replaced database is ${replacedPath}`
     : summary;

@@ -2,6 +2,7 @@ import { accountRoutes } from './accounts/accounts.js';
 import { alertRoutes } from './alerts/alerts.js';
 import { catalogRoutes } from './catalog/catalog.js';
 import { importRoutes } from './imports/imports.js';
+import { calendarRoutes } from './lists/calendar.js';
 import { listRoutes } from './lists/lists.js';
 import { upNextRoutes } from './lists/up-next.js';
 import type { Route } from './route.js';
@@ -16,6 +17,7 @@ export const routes: Route[] = [
   ...alertRoutes,
   ...catalogRoutes,
   ...importRoutes,
+  ...calendarRoutes,
   ...listRoutes,
   ...upNextRoutes,
   ...feedRoutes,

@@ -4,6 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { View } from 'tamagui';
 
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
+import type { ScrollingHeaderState } from '@/components/ui/scrolling-header';
 import {
   RailSkeleton,
   RowsSkeleton,
@@ -35,11 +36,16 @@ function BriefSkeleton(): ReactElement {
 
 interface BriefBodyProps {
   brief: BriefResult;
+  scrollingHeader: ScrollingHeaderState;
   /** Banners and cards that scroll with the brief, above its first section. */
   children?: ReactNode;
 }
 
-export function BriefBody({ brief: { query, content }, children }: BriefBodyProps): ReactElement {
+export function BriefBody({
+  brief: { query, content },
+  scrollingHeader,
+  children,
+}: BriefBodyProps): ReactElement {
   // The empty state's popular items stay below the first follows, so that more can be added.
   const [hadNoFollows, setHadNoFollows] = useState(false);
   if (content?.hasFollows === false && !hadNoFollows) setHadNoFollows(true);
@@ -63,7 +69,13 @@ export function BriefBody({ brief: { query, content }, children }: BriefBodyProp
   return (
     <Animated.View entering={FadeIn} style={{ flex: 1 }}>
       {entries.length > 0 ? (
-        <BriefList content={content} header={children} footer={footer} onRefresh={query.refetch} />
+        <BriefList
+          content={content}
+          scrollingHeader={scrollingHeader}
+          header={children}
+          footer={footer}
+          onRefresh={query.refetch}
+        />
       ) : (
         <EmptyBrief hasFollows={content.hasFollows} header={children} onRefresh={query.refetch} />
       )}

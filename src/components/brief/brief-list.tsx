@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { XStack } from 'tamagui';
 
+import type { ScrollingHeaderState } from '@/components/ui/scrolling-header';
 import { SectionList, type ListSection } from '@/components/ui/section-list';
 import type { ScrollAnchor } from '@/components/ui/use-scroll-anchor';
 import type { BriefContent } from '@/hooks/queries/use-brief';
@@ -32,15 +34,24 @@ function createLaterRows(entries: BriefRelease[], isUndatedExpanded: boolean): R
 
 interface BriefListProps {
   content: BriefContent;
+  /** Stays in place above two panes, which scroll separately. */
+  scrollingHeader: ScrollingHeaderState;
   /** Scrolls with the list, above the first section. */
   header?: ReactNode;
   footer?: ReactNode;
   onRefresh: () => Promise<unknown>;
 }
 
-export function BriefList({ content, header, footer, onRefresh }: BriefListProps): ReactElement {
+export function BriefList({
+  content,
+  scrollingHeader,
+  header,
+  footer,
+  onRefresh,
+}: BriefListProps): ReactElement {
   const { recentReleases, upcomingReleases, laterReleases } = content.sections;
   const undatedReleases = laterReleases.filter(({ date }) => date === null);
+  const navigation = useNavigation();
   const today = useToday();
   const weekStartsOn = useWeekStart();
   const isWide = useIsWide();
@@ -76,7 +87,12 @@ export function BriefList({ content, header, footer, onRefresh }: BriefListProps
     content: recentReleases.length > 0 ? rails : undefined,
     items: [],
   };
-  const upcomingSection = { key: 'upcoming', title: 'Coming Up', items: timelineRows };
+  const upcomingSection = {
+    key: 'upcoming',
+    title: 'Coming Up',
+    action: { label: 'Calendar', onPress: () => navigation.navigate('Calendar') },
+    items: timelineRows,
+  };
   const laterRows = createLaterRows(laterReleases, isUndatedExpanded);
   const laterSection = { key: 'later', title: 'Later', items: laterRows };
   const upcomingPaging = content.getPaging('upcomingReleases');
@@ -105,6 +121,7 @@ export function BriefList({ content, header, footer, onRefresh }: BriefListProps
       <SectionList
         {...listProps}
         {...(hasTwoPanes ? leftPane : singlePane)}
+        scrollingHeader={hasTwoPanes ? undefined : scrollingHeader}
         header={header}
         footer={footer}
       />

@@ -3,7 +3,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { ItemRow } from '@/components/items/item-row';
 import { MetaLine } from '@/components/ui/meta-line';
 import { useDateContext } from '@/hooks/use-clock';
-import type { BriefRelease } from '@/lib/api/generated';
+import type { ListedRelease } from '@/lib/brief/releases';
 import { formatBriefDetail, formatPerformer } from '@/lib/format/brief';
 import { formatReleaseDateTime, formatReleaseDetail } from '@/lib/format/releases';
 
@@ -14,7 +14,7 @@ import { ViewerAvatars } from './viewer-avatars';
 const COVER_WIDTH = 44;
 
 interface EventLinesProps {
-  entry: BriefRelease;
+  entry: ListedRelease;
   venue: string;
 }
 
@@ -32,7 +32,7 @@ function EventLines({ entry, venue }: EventLinesProps): ReactElement {
 }
 
 interface ReleaseRowProps {
-  entry: BriefRelease;
+  entry: ListedRelease;
   /** False in the timeline, where the date stands beside the row. */
   hasDate?: boolean;
   accessory?: ReactNode;

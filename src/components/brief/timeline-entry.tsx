@@ -3,16 +3,15 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ItemRow } from '@/components/items/item-row';
-import { Chip } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
-import { useDateContext, useToday } from '@/hooks/use-clock';
+import { useDateContext } from '@/hooks/use-clock';
 import { useHasLargeText } from '@/hooks/use-layout';
 import type { TimelineRow } from '@/lib/brief/timeline';
-import { countDaysUntil, formatDate, formatImminentDay } from '@/lib/format/dates';
+import { formatDate, formatImminentDay } from '@/lib/format/dates';
 import { formatShortReleaseName } from '@/lib/format/releases';
-import { formatCount } from '@/lib/format/text';
 import { SPACE } from '@/lib/theme/metrics';
 
+import { DaysUntil } from './days-until';
 import { ReleaseCard } from './release-card';
 import { ReleaseRow } from './release-row';
 import { useEntryHandlers } from './use-entry-handlers';
@@ -62,7 +61,6 @@ interface TimelineEntryProps {
 }
 
 function WeightedRelease({ row: { type, entry } }: TimelineEntryProps): ReactElement {
-  const today = useToday();
   const { item, openItem } = useEntryHandlers(entry);
 
   if (type === 'line') {
@@ -73,14 +71,7 @@ function WeightedRelease({ row: { type, entry } }: TimelineEntryProps): ReactEle
   }
   if (type === 'card') return <ReleaseCard entry={entry} minHeight={CARD_HEIGHT} />;
 
-  const date = entry.date ?? today;
-  const imminentDay = formatImminentDay(date, today);
-  const accessory = imminentDay ? (
-    <Chip tone="amber" label={imminentDay} />
-  ) : (
-    <Text variant="meta">{formatCount(countDaysUntil(date, today), 'day')}</Text>
-  );
-  return <ReleaseRow entry={entry} hasDate={false} accessory={accessory} />;
+  return <ReleaseRow entry={entry} hasDate={false} accessory={<DaysUntil date={entry.date} />} />;
 }
 
 export const TimelineEntry = memo(function TimelineEntry({

@@ -1,9 +1,9 @@
 import { useDateContext, useNow } from '@/hooks/use-clock';
-import type { BriefRelease } from '@/lib/api/generated';
+import type { ListedRelease } from '@/lib/brief/releases';
 import { formatSaleStart, isBeforeSale } from '@/lib/format/events';
 
 /** Returns "Tickets on sale Fri 10:00" or "Ticket presale Fri 10:00"; null once it has started. */
-export function useSaleNotice({ event }: BriefRelease): string | null {
+export function useSaleNotice({ event }: ListedRelease): string | null {
   const context = useDateContext();
   const now = useNow();
   const sale = event?.nextSale;

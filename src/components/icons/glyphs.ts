@@ -56,6 +56,8 @@ import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
 import { ScanIcon } from 'phosphor-react-native/src/icons/Scan';
 import { ShoppingBagIcon } from 'phosphor-react-native/src/icons/ShoppingBag';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
+import { SortAscendingIcon } from 'phosphor-react-native/src/icons/SortAscending';
+import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
 import { SunHorizonIcon } from 'phosphor-react-native/src/icons/SunHorizon';
 import { TelevisionSimpleIcon } from 'phosphor-react-native/src/icons/TelevisionSimple';
 import { TicketIcon } from 'phosphor-react-native/src/icons/Ticket';
@@ -91,6 +93,7 @@ export const LINE_GLYPHS = {
   search: MagnifyingGlassIcon,
   share: ExportIcon,
   signOut: SignOutIcon,
+  sort: SortAscendingIcon,
   unlink: LinkBreakIcon,
 };
 
@@ -120,6 +123,7 @@ export const GLYPHS = {
   feed: ChatsCircleIcon,
   game: GameControllerIcon,
   globe: GlobeHemisphereWestIcon,
+  grid: SquaresFourIcon,
   headphones: HeadphonesIcon,
   heart: HeartIcon,
   house: HouseIcon,

@@ -20,6 +20,8 @@ interface PosterTileProps {
   onPress: () => void;
   /** By default, the width follows the text size. */
   width?: number;
+  /** By default a poster's, so that the titles of mixed categories line up. */
+  coverHeight?: number;
   /** Draws a bar below the cover once an episode is watched. */
   progress?: Pick<Progress, 'watchedCount' | 'airedCount'>;
   /** Draws a check on the cover, which screen readers announce with this text, such as "Read". */
@@ -32,6 +34,7 @@ export function PosterTile({
   item,
   onPress,
   width: fixedWidth,
+  coverHeight,
   progress,
   doneLabel,
   children,
@@ -39,6 +42,7 @@ export function PosterTile({
   const openActions = useItemActions(item);
   const hasLargeText = useHasLargeText();
   const width = fixedWidth ?? (hasLargeText ? LARGE_TEXT_POSTER_WIDTH : POSTER_WIDTH);
+  const height = coverHeight ?? getPosterHeight(width);
 
   return (
     <Pressable
@@ -47,7 +51,7 @@ export function PosterTile({
       style={{ width, justifyContent: 'flex-start' }}
       {...createLongPressProps(openActions)}
     >
-      <View height={getPosterHeight(width)} justifyContent="flex-end">
+      <View height={height} justifyContent="flex-end">
         <Cover url={item.coverUrl} category={item.category} title={item.title} width={width} />
       </View>
       {progress && progress.watchedCount > 0 && (
@@ -72,7 +76,7 @@ export function PosterTile({
           role="img"
           aria-label={doneLabel}
           position="absolute"
-          top={getPosterHeight(width) - DONE_BADGE_SIZE - 6}
+          top={height - DONE_BADGE_SIZE - 6}
           right={6}
         >
           <CheckCircle isChecked size={DONE_BADGE_SIZE} />

@@ -40,10 +40,10 @@ export function MyListPlaceholder({
   filter,
 }: MyListPlaceholderProps): ReactElement | null {
   const navigation = useNavigation();
-  const { entries, query, pendingFilterQuery } = list;
+  const { entries, query, pendingQuery } = list;
 
   if (!entries) return <QueryPlaceholder query={query} errorTitle="Couldn’t load your list" />;
-  if (pendingFilterQuery) return null;
+  if (pendingQuery) return null;
   if (filter !== '')
     return (
       <EmptyState

@@ -13,12 +13,11 @@ import type { MyListCreatorEntry, MyListEntry, MyListItemEntry } from '@/lib/api
 import {
   formatEpisodeCode,
   formatItemStatus,
-  formatReleaseDate,
   formatReleaseNameAndTime,
 } from '@/lib/format/releases';
-import { joinDetails } from '@/lib/format/text';
 import { getCurrentRelease } from '@/lib/format/item';
 
+import { formatAnnouncement } from './announcement';
 import { EntryChips } from './entry-chips';
 import { MarkNextButton } from './mark-next-button';
 
@@ -84,11 +83,6 @@ function CreatorEntryRow({ entry }: EntryRowProps<MyListCreatorEntry>): ReactEle
   const navigation = useNavigation();
   const dateContext = useDateContext();
   const { creator, nextItem } = entry;
-  // `nextItem` of a performer is a nearby event, and there may be others elsewhere.
-  const emptyText = creator.kind === 'performer' ? 'No dates near you' : 'Nothing announced';
-  const announcement = nextItem?.nextRelease
-    ? joinDetails(nextItem.title, formatReleaseDate(nextItem.nextRelease, dateContext))
-    : emptyText;
 
   return (
     <CreatorRow
@@ -97,7 +91,7 @@ function CreatorEntryRow({ entry }: EntryRowProps<MyListCreatorEntry>): ReactEle
       accessory={nextItem && <DayCount release={nextItem.nextRelease} />}
       onPress={() => navigation.navigate('Creator', { creatorId: creator.id })}
     >
-      <MetaLine text={announcement} />
+      <MetaLine text={formatAnnouncement(entry, dateContext)} />
       <EntryChips entry={entry} />
     </CreatorRow>
   );

@@ -26,6 +26,7 @@ interface IconButtonProps {
   /** The diameter of the circle. The touch target is at least 44. */
   size?: number;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -36,6 +37,7 @@ export function IconButton({
   color,
   size,
   isDisabled = false,
+  isRepeatable,
 }: IconButtonProps): ReactElement {
   const { fill = 'transparent', content } = BUTTON_COLORS[variant];
 
@@ -43,6 +45,7 @@ export function IconButton({
     <Pressable
       accessibilityLabel={accessibilityLabel}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={ROUND_TARGET_STYLE}
     >

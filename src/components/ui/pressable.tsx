@@ -26,6 +26,8 @@ interface BaseProps extends Omit<
   'accessibilityLabel' | 'children' | 'style' | 'onPressIn' | 'onPressOut'
 > {
   feedback?: PressFeedbackKind;
+  /** Counts both taps of a double tap, as a stepper must. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -40,6 +42,7 @@ type NameProps =
  */
 export function Pressable({
   feedback = 'scale',
+  isRepeatable = false,
   role = 'button',
   accessibilityLabel,
   hasText: _hasText,
@@ -54,7 +57,7 @@ export function Pressable({
       role={role}
       aria-label={accessibilityLabel}
       style={[TOUCH_TARGET_STYLE, style, animatedStyle]}
-      onPress={onPress && ignoreRepeatedTap(onPress)}
+      onPress={onPress && !isRepeatable ? ignoreRepeatedTap(onPress) : onPress}
       {...pressHandlers}
       {...pressableProps}
     />

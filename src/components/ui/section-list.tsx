@@ -11,11 +11,12 @@ import { useScrollAnchor, type SharedAnchorRef } from './use-scroll-anchor';
 import { SPACE } from '@/lib/theme/metrics';
 
 import { PagingFooter } from './paging-footer';
+import type { ScrollingHeaderState } from './scrolling-header';
 import { SectionHeader, type SectionHeaderProps } from './section-header';
 import { VirtualList } from './virtual-list';
 
-// The grid always has two tracks and a narrow cell spans both, so measured heights survive a resize.
-const GRID_TRACK_COUNT = 2;
+// Rows always have two tracks and a narrow cell spans both, so measured heights survive a resize.
+const ROW_TRACK_COUNT = 2;
 const CELL_PADDING = SPACE.sm / 2;
 
 const styles = StyleSheet.create({
@@ -63,6 +64,10 @@ interface SectionListProps<Item> {
   paging?: Paging;
   /** Keeps one column on a wide screen. */
   isSingleColumn?: boolean;
+  /** Lays the items out as tiles in this many columns. */
+  gridColumnCount?: number;
+  /** Extends the list beneath this header, and moves the header as it scrolls. */
+  scrollingHeader?: ScrollingHeaderState;
   /** The list scrolls to the top when this changes, such as for a new tab or filter. */
   scrollResetKey?: string;
   sharedAnchorRef?: SharedAnchorRef;
@@ -80,21 +85,29 @@ export function SectionList<Item>({
   onRefresh,
   paging,
   isSingleColumn = false,
+  gridColumnCount,
+  scrollingHeader,
   scrollResetKey,
   sharedAnchorRef,
 }: SectionListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Cell<Item>>>(null);
-  const columnCount = useIsWide() && !isSingleColumn ? 2 : 1;
+  const rowColumnCount = useIsWide() && !isSingleColumn ? 2 : 1;
+  const trackCount = gridColumnCount ?? ROW_TRACK_COUNT;
+  const itemSpan = trackCount / (gridColumnCount ?? rowColumnCount);
+  const { height: topInset = 0, scrollOffset } = scrollingHeader ?? {};
   const cells = useMemo(() => sections.flatMap(createCells), [sections]);
   const paddingBottom = useBottomPadding();
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh, topInset);
   const requestNextPage = useNextPageRequest(paging);
-  const { onLayout, onScroll } = useScrollAnchor(listRef, sharedAnchorRef);
+  const { onLayout, onScroll, resetScroll } = useScrollAnchor(listRef, sharedAnchorRef);
   useScrollToTop(listRef);
 
   useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
-  }, [scrollResetKey]);
+    if (scrollResetKey !== undefined) resetScroll();
+  }, [scrollResetKey, resetScroll]);
+
+  // The header returns when this list no longer moves it.
+  useEffect(() => () => scrollOffset?.set(0), [scrollOffset]);
 
   const renderCell = (cell: Cell<Item>): ReactElement => {
     if (cell.type === 'item') return <View style={styles.item}>{renderItem(cell.item)}</View>;
@@ -119,13 +132,16 @@ export function SectionList<Item>({
         cell.type === 'item' && getItemType ? getItemType(cell.item) : getCellType(cell)
       }
       renderItem={({ item }) => renderCell(item)}
-      numColumns={GRID_TRACK_COUNT}
+      numColumns={trackCount}
       overrideItemLayout={(layout, cell) => {
-        layout.span = cell.type === 'item' ? GRID_TRACK_COUNT / columnCount : GRID_TRACK_COUNT;
+        layout.span = cell.type === 'item' ? itemSpan : trackCount;
       }}
       // It would scroll past the rows that a refresh inserts at the top.
       maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={<View style={styles.fullWidth}>{header}</View>}
+      style={{ marginTop: -topInset }}
+      ListHeaderComponent={
+        <View style={[styles.fullWidth, { paddingTop: topInset }]}>{header}</View>
+      }
       ListEmptyComponent={<View style={styles.fullWidth}>{empty}</View>}
       ListFooterComponent={
         <View style={styles.fullWidth}>
@@ -140,7 +156,10 @@ export function SectionList<Item>({
       onEndReached={requestNextPage}
       onEndReachedThreshold={1.5}
       onLayout={onLayout}
-      onScroll={onScroll}
+      onScroll={(event) => {
+        onScroll(event);
+        scrollOffset?.set(event.nativeEvent.contentOffset.y);
+      }}
     />
   );
 }

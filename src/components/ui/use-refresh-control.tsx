@@ -7,6 +7,7 @@ import { useColors } from '@/hooks/use-colors';
 /** Returns a pull-to-refresh control that spins until `onRefresh` settles. */
 export function useRefreshControl(
   onRefresh?: () => Promise<unknown>,
+  topOffset = 0,
 ): ReactElement<RefreshControlProps> | undefined {
   const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -22,6 +23,7 @@ export function useRefreshControl(
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={startRefresh}
+      progressViewOffset={topOffset}
       tintColor={colors.textMuted}
       colors={[colors.accent]}
       progressBackgroundColor={colors.surfaceRaised}

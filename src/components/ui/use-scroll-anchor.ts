@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 import { useIsWide } from '@/hooks/use-layout';
@@ -17,6 +17,8 @@ export type SharedAnchorRef = RefObject<ScrollAnchor | null>;
 interface ScrollAnchorHandlers {
   onLayout: (event: LayoutChangeEvent) => void;
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  /** Scrolls to the top and drops the anchor, which a list that has shrunk reports no event for. */
+  resetScroll: () => void;
 }
 
 function getCellKey<Cell>({ props }: FlashListRef<Cell>, index: number): string | undefined {
@@ -92,16 +94,20 @@ export function useScrollAnchor<Cell>(
     });
   }, [listRef, listWidth, isWide]);
 
+  const resetScroll = useCallback(() => {
+    anchorRef.current = null;
+    listRef.current?.scrollToTop({ animated: false });
+  }, [listRef]);
+
   return {
-    onLayout: ({ nativeEvent: { layout } }) => {
-      // A screen that is covered by another can report a width of 0.
-      if (layout.width > 0) setListWidth(layout.width);
-    },
+    resetScroll,
+    // A covered screen can report a width of 0 and lose its offset, so its return is a resize too.
+    onLayout: ({ nativeEvent: { layout } }) => setListWidth(layout.width),
     onScroll: ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
       // A resize clamps the scroll offset, which emits scroll events that the user did not cause.
       const isResizing =
         pendingRestoreCountRef.current > 0 || Math.abs(layoutMeasurement.width - listWidth) > 1;
-      if (isResizing || !listRef.current) return;
+      if (isResizing || listWidth === 0 || !listRef.current) return;
       anchorRef.current = findScrollAnchor(
         listRef.current,
         contentOffset.y,

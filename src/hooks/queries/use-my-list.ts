@@ -2,7 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import type { Category, CategoryCounts, MyListEntry } from '@/lib/api/generated';
+import type { Category, CategoryCounts, ListSort, MyListEntry } from '@/lib/api/generated';
+import { sortListEntries } from '@/lib/list-sort';
 import { getEntryTarget } from '@/lib/offline/follow-target';
 import { applyToCategoryCounts, applyToList, applyToListEntry } from '@/lib/offline/list-overlay';
 import {
@@ -28,28 +29,28 @@ export interface MyList {
   entries: MyListEntry[] | undefined;
   /** The query that `entries` come from. */
   query: MyListQuery;
-  /** Set while the filter has covered only the loaded part of a longer list. */
-  pendingFilterQuery: MyListQuery | null;
+  /** Set while the filter or sort has covered only the loaded part of a longer list. */
+  pendingQuery: MyListQuery | null;
 }
 
 function describeEntry(entry: MyListEntry): { title: string; year?: number | null } {
   return entry.targetType === 'item' ? entry.item : { title: entry.creator.name };
 }
 
-/** Filters the loaded rows at once, and asks the server only if the list has further pages. */
-export function useMyList(category: Category, filter: string): MyList {
+/** Filters and sorts the loaded rows at once, and asks the server only if there are further pages. */
+export function useMyList(category: Category, filter: string, sort: ListSort = 'date'): MyList {
   const { client } = useSession();
   const mutations = useResourceMutations('myList');
   // Beneath another screen, the list is refetched once on return instead of after each write.
   const isFocused = useIsFocused();
   const listQuery = useInfiniteQuery({ ...getMyListQuery(client, category), enabled: isFocused });
-  const hasServerFilter = filter !== '' && listQuery.hasNextPage;
+  const isServerNeeded = (filter !== '' || sort !== 'date') && listQuery.hasNextPage;
   const isFilterSettled = useDebouncedValue(filter, FILTER_DEBOUNCE_MS) === filter;
-  const filterQuery = useInfiniteQuery({
-    ...getMyListQuery(client, category, filter),
-    enabled: isFocused && hasServerFilter && isFilterSettled,
+  const serverQuery = useInfiniteQuery({
+    ...getMyListQuery(client, category, filter, sort),
+    enabled: isFocused && isServerNeeded && isFilterSettled,
   });
-  const query = hasServerFilter && filterQuery.data ? filterQuery : listQuery;
+  const query = isServerNeeded && serverQuery.data ? serverQuery : listQuery;
 
   const entries = useMemo(() => {
     if (!query.data) return undefined;
@@ -60,13 +61,14 @@ export function useMyList(category: Category, filter: string): MyList {
       describeEntry,
     );
     // A row repeats when the list shifts between the requests for two pages.
-    return [...new Map(matchingEntries.map((entry) => [getEntryTarget(entry).id, entry])).values()];
-  }, [query.data, category, mutations, filter]);
+    const entriesById = new Map(matchingEntries.map((entry) => [getEntryTarget(entry).id, entry]));
+    return sortListEntries([...entriesById.values()], sort);
+  }, [query.data, category, mutations, filter, sort]);
 
   return {
     entries,
     query,
-    pendingFilterQuery: hasServerFilter && !filterQuery.data ? filterQuery : null,
+    pendingQuery: isServerNeeded && !serverQuery.data ? serverQuery : null,
   };
 }
 

@@ -10,6 +10,8 @@ export const QUERY_KEYS = {
   billingPlans: ['billing-plans'],
   blockedUsers: ['blocked-users'],
   brief: ['brief'],
+  calendarMonth: ['calendar-month'],
+  calendarSubscription: ['calendar-subscription'],
   /** Invalidating it synchronizes the device's calendar. */
   calendarSync: ['calendar-sync'],
   catalogChanges: ['catalog-changes'],
@@ -61,6 +63,7 @@ export const QUERY_KEYS = {
 export const RELEASE_QUERY_KEYS: QueryKey[] = [
   QUERY_KEYS.alerts,
   QUERY_KEYS.brief,
+  QUERY_KEYS.calendarMonth,
   QUERY_KEYS.calendarSync,
   QUERY_KEYS.catalogChanges,
   QUERY_KEYS.countdown,
@@ -86,6 +89,7 @@ export const FRIENDSHIP_QUERY_KEYS: QueryKey[] = [
 export const CO_VIEWER_QUERY_KEYS: QueryKey[] = [
   QUERY_KEYS.alerts,
   QUERY_KEYS.brief,
+  QUERY_KEYS.calendarMonth,
   QUERY_KEYS.groups,
   QUERY_KEYS.item,
   QUERY_KEYS.myList,

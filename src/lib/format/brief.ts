@@ -1,6 +1,7 @@
 import { format, parseISO } from 'date-fns';
 
 import type { BriefEntry, BriefRelease } from '@/lib/api/generated';
+import type { ListedRelease } from '@/lib/brief/releases';
 import { matchesFilter } from '@/lib/text-filter';
 
 import { formatTime, type DateContext } from './dates';
@@ -8,7 +9,7 @@ import { formatReleaseDetail, formatShortReleaseName } from './releases';
 import { joinDetails } from './text';
 
 /** Returns "S2 E6 at 21:00 on Harbour One", "In cinemas · US date" or "Albert Hall · 19:30". */
-export function formatBriefDetail(entry: BriefRelease, context: DateContext): string {
+export function formatBriefDetail(entry: ListedRelease, context: DateContext): string {
   const { category, subtitle, foreignRegion } = entry;
   const detail = formatReleaseDetail(entry, subtitle);
   const time = entry.time && formatTime(entry.time, context);
@@ -22,7 +23,7 @@ export function formatBriefDetail(entry: BriefRelease, context: DateContext): st
 }
 
 /** Returns the performer of an event, or null if its title already names them. */
-export function formatPerformer({ title, event }: BriefRelease): string | null {
+export function formatPerformer({ title, event }: ListedRelease): string | null {
   const name = event?.performerName;
   return name && !matchesFilter(title, name) ? name : null;
 }

@@ -7,6 +7,7 @@ import type { Session } from '@/lib/session/session';
 /** These queries must stay usable offline, and they hold another user only as an array element. */
 const RETAINED_QUERY_KEYS = [
   QUERY_KEYS.brief,
+  QUERY_KEYS.calendarMonth,
   QUERY_KEYS.friends,
   QUERY_KEYS.item,
   QUERY_KEYS.myList,

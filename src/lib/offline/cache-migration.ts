@@ -33,6 +33,7 @@ const SCHEMA_UPGRADES: Record<string, SchemaUpgrade> = {
     getDefaults: () => ({ blockedMembers: [], unfollowedItems: [] }),
   },
   HouseholdMember: { keys: ['isOwner'], getDefaults: () => ({ isManaged: false }) },
+  MyListEntry: { keys: ['group', 'isMuted'], getDefaults: () => ({ followedAt: null }) },
   MyListItemEntry: {
     keys: ['group', 'coViewers'],
     getDefaults: () => ({ laggingCoViewerIds: [] }),

@@ -8,6 +8,7 @@ import {
 import { applyToWatchPrompts } from '@/lib/alerts/alert-overlay';
 import type {
   Brief,
+  CalendarMonth,
   CatalogChangePage,
   CreatorDetails,
   FeedPage,
@@ -28,7 +29,13 @@ import type { LocalTime } from '@/lib/progress/episodes';
 
 import { getEntryTarget, type FollowTarget } from './follow-target';
 import { applyToCreator, applyToItem, applyToSummary } from './item-overlay';
-import { applyToBrief, applyToCategoryCounts, applyToList, applyToListEntry } from './list-overlay';
+import {
+  applyToBrief,
+  applyToCalendarMonth,
+  applyToCategoryCounts,
+  applyToList,
+  applyToListEntry,
+} from './list-overlay';
 import { filterTargetMutations, type Mutation } from './mutations';
 import { getCachedItem, getItemQueryKey } from './queries';
 
@@ -180,6 +187,9 @@ export function updateCachedResponses(
   updateSummaries(queryClient, mutations);
   updatePages<Brief>(queryClient, { queryKey: QUERY_KEYS.brief }, (pages) =>
     applyToBrief(pages, mutations),
+  );
+  updateQueries<CalendarMonth>(queryClient, { queryKey: QUERY_KEYS.calendarMonth }, (month) =>
+    applyToCalendarMonth(month, mutations),
   );
   updateQueries<WatchPrompt[]>(queryClient, { queryKey: QUERY_KEYS.watchPrompts }, (prompts) =>
     applyToWatchPrompts(prompts, mutations),

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type {
   Brief,
+  CalendarMonth,
   Category,
   CategoryCounts,
   ItemDetails,
@@ -38,6 +39,10 @@ export function applyToBrief(pages: Brief[], mutations: Mutation[]): Brief[] {
   return applyMutations('brief', pages, removeSupersededFollows(mutations)).map((page) =>
     applyMarksToBrief(page, mutations),
   );
+}
+
+export function applyToCalendarMonth(month: CalendarMonth, mutations: Mutation[]): CalendarMonth {
+  return applyMutations('calendarMonth', month, removeSupersededFollows(mutations));
 }
 
 /** Adds rows to, and removes them from, the `pages` of `category`. `applyToListEntry` updates a row. */

@@ -4,6 +4,7 @@ import { addDays, milliseconds } from 'date-fns';
 import { ApiError } from '@/lib/api/api-error';
 import type { Category, MyListItemEntry, MyListPage } from '@/lib/api/generated';
 import { MAX_LISTED_EPISODE_COUNT } from '@/lib/api/generated/constants.gen';
+import { getMonth, shiftMonth } from '@/lib/calendar/month';
 import { CATEGORIES } from '@/lib/format/categories';
 import { getLocalTime, matchesListEntry } from '@/lib/progress/episodes';
 import { advanceSchedule } from '@/lib/progress/schedule';
@@ -14,6 +15,7 @@ import { applyToItem } from './item-overlay';
 import {
   getCachedItem,
   getCachedListPages,
+  getCalendarMonthQuery,
   getItemQuery,
   getItemQueryKey,
   getMyListQuery,
@@ -91,7 +93,20 @@ async function prefetchShows(context: SessionContext, signal: AbortSignal): Prom
   }
 }
 
-/** Caches Up Next, My List and its shows' episodes, one at a time, until a request gets no response. */
+async function prefetchCalendar(context: SessionContext, signal: AbortSignal): Promise<void> {
+  const { client, queryClient, services } = context;
+  const currentMonth = getMonth(getLocalTime(services.clock.getNow()).today);
+  for (const month of [currentMonth, shiftMonth(currentMonth, 1)]) {
+    const query = getCalendarMonthQuery(client, month);
+    await queryClient.prefetchQuery({ ...query, staleTime: MAX_AGE_MS });
+    if (signal.aborted || isServerUnreachable(queryClient, query.queryKey)) return;
+  }
+}
+
+/**
+ * Caches Up Next, My List, two calendar months and the shows' episodes, one at a time, until a
+ * request gets no response.
+ */
 export async function prefetchOfflineData(
   context: SessionContext,
   signal: AbortSignal,
@@ -112,7 +127,8 @@ export async function prefetchOfflineData(
     });
     if (signal.aborted || isServerUnreachable(queryClient, query.queryKey)) return;
   }
-  await prefetchShows(context, signal);
+  await prefetchCalendar(context, signal);
+  if (!signal.aborted) await prefetchShows(context, signal);
 }
 
 /** Refetches the shows whose rows changed, each time the TV list loads. Returns `unsubscribe`. */

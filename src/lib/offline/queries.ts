@@ -10,11 +10,14 @@ import {
 
 import type { ApiClient } from '@/lib/api/api-client';
 import {
+  getCalendarMonth,
   getItem,
   getMyList,
+  type CalendarMonth,
   type Category,
   type CategoryCounts,
   type ItemDetails,
+  type ListSort,
   type MyListPage,
 } from '@/lib/api/generated';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
@@ -57,19 +60,36 @@ export function getCachedItem(queryClient: QueryClient, itemId: string): ItemDet
   return queryClient.getQueryData(getItemQueryKey(itemId));
 }
 
-export function getMyListQueryKey(category: Category, filter = ''): QueryKey {
-  return [...QUERY_KEYS.myList, category, filter];
+export function getCalendarMonthQuery(
+  client: ApiClient,
+  month: string,
+): UseQueryOptions<CalendarMonth> {
+  return {
+    queryKey: [...QUERY_KEYS.calendarMonth, month],
+    queryFn: async ({ signal }) =>
+      (await getCalendarMonth({ client, signal, path: { month }, throwOnError: true })).data,
+  };
+}
+
+/** The default `sort` is left out, as in the keys of stored lists. */
+export function getMyListQueryKey(
+  category: Category,
+  filter = '',
+  sort: ListSort = 'date',
+): QueryKey {
+  return [...QUERY_KEYS.myList, category, filter, ...(sort === 'date' ? [] : [sort])];
 }
 
 export function getMyListQuery(
   client: ApiClient,
   category: Category,
   filter = '',
+  sort: ListSort = 'date',
 ): UseInfiniteQueryOptions<MyListPage, Error, MyListData, QueryKey, number> {
   return infiniteQueryOptions({
-    queryKey: getMyListQueryKey(category, filter),
+    queryKey: getMyListQueryKey(category, filter, sort),
     queryFn: async ({ signal, pageParam }) => {
-      const query = { category, filter, offset: pageParam, limit: MY_LIST_PAGE_SIZE };
+      const query = { category, filter, sort, offset: pageParam, limit: MY_LIST_PAGE_SIZE };
       return (await getMyList({ client, signal, query, throwOnError: true })).data;
     },
     initialPageParam: 0,

@@ -12,6 +12,7 @@ import type { AppServices } from '@/services/app-services';
 import type { Credentials } from '@/services/token-store';
 
 import { createAccountStorage } from './account-storage';
+import { loadPreferenceStore } from './preference-store';
 import { createQueryClient } from './query-client';
 import { createPersistOptions } from './query-persistence';
 import type { Session } from './session';
@@ -61,7 +62,15 @@ export async function openSession(
   const mutationQueue = await createMutationQueue(context);
   const alertSync = await createAlertSync({ ...context, userStore, mutationQueue });
   const calendarSync = await createCalendarSync(context, userStore);
-  const session: Session = { ...context, userStore, mutationQueue, alertSync, calendarSync };
+  const preferenceStore = await loadPreferenceStore(context);
+  const session: Session = {
+    ...context,
+    userStore,
+    preferenceStore,
+    mutationQueue,
+    alertSync,
+    calendarSync,
+  };
   const stopFunctions = [
     stopPersisting,
     mutationQueue.start(),

@@ -2,12 +2,14 @@ import type { AlertSync } from '@/lib/alerts/alert-sync';
 import type { CalendarSync } from '@/lib/calendar/calendar-sync';
 import type { MutationQueue } from '@/lib/offline/mutation-queue';
 
+import type { PreferenceStore } from './preference-store';
 import type { SessionContext } from './session-context';
 import type { UserStore } from './user-store';
 
 /** One signed-in account. Screens, notification actions and background tasks share it. */
 export interface Session extends SessionContext {
   userStore: UserStore;
+  preferenceStore: PreferenceStore;
   mutationQueue: MutationQueue;
   alertSync: AlertSync;
   calendarSync: CalendarSync;

@@ -12,6 +12,7 @@ import { SyncBanner } from '@/components/offline/sync-banner';
 import { SearchField } from '@/components/search/search-field';
 import { SearchOverlay } from '@/components/search/search-overlay';
 import { Screen } from '@/components/ui/screen';
+import { ScrollingHeader, useScrollingHeader } from '@/components/ui/scrolling-header';
 import type { TextFieldHandle } from '@/components/ui/text-field';
 import { ReadingInvitationsBanner } from '@/components/viewing-groups/reading-invitations-banner';
 import { useBrief } from '@/hooks/queries/use-brief';
@@ -25,6 +26,7 @@ export function BriefScreen({
 }: BottomTabScreenProps<TabParamList, 'Brief'>): ReactElement {
   const brief = useBrief();
   const search = useSearchInput(route.params);
+  const scrollingHeader = useScrollingHeader();
   const fieldRef = useRef<TextFieldHandle>(null);
   const hasNoFollows = brief.content?.hasFollows === false;
   const { linkInbox } = useRuntime();
@@ -41,31 +43,36 @@ export function BriefScreen({
   };
 
   return (
-    <Screen width="wide" header={search.isOpen ? <View height={8} /> : <BriefHeader />}>
-      {brief.content && (
-        <View paddingHorizontal="lg">
-          <SyncBanner error={brief.query.error} marginBottom="md" />
+    <Screen width="wide">
+      <View flex={1} overflow="hidden">
+        <ScrollingHeader state={scrollingHeader} isPinned={search.isOpen}>
+          {search.isOpen ? <View height={8} /> : <BriefHeader />}
+          {brief.content && (
+            <View paddingHorizontal="lg">
+              <SyncBanner error={brief.query.error} marginBottom="md" />
+            </View>
+          )}
+          <SearchField
+            ref={fieldRef}
+            text={search.text}
+            isOpen={search.isOpen}
+            onChangeText={search.setText}
+            onFocus={handleFieldFocus}
+            onClose={search.closeSearch}
+          />
+        </ScrollingHeader>
+        <View flex={1}>
+          <View flex={1} aria-hidden={search.isOpen}>
+            <BriefBody brief={brief} scrollingHeader={scrollingHeader}>
+              <NotificationsBanner marginTop="md" />
+              <BriefCountdown />
+              <WatchPromptCard />
+              <ReadingInvitationsBanner />
+              {brief.content?.isEventLocationMissing && <LocationRequest />}
+            </BriefBody>
+          </View>
+          {search.isOpen && <SearchOverlay text={search.text} onChangeText={search.setText} />}
         </View>
-      )}
-      <SearchField
-        ref={fieldRef}
-        text={search.text}
-        isOpen={search.isOpen}
-        onChangeText={search.setText}
-        onFocus={handleFieldFocus}
-        onClose={search.closeSearch}
-      />
-      <View flex={1}>
-        <View flex={1} aria-hidden={search.isOpen}>
-          <BriefBody brief={brief}>
-            <NotificationsBanner marginTop="md" />
-            <BriefCountdown />
-            <WatchPromptCard />
-            <ReadingInvitationsBanner />
-            {brief.content?.isEventLocationMissing && <LocationRequest />}
-          </BriefBody>
-        </View>
-        {search.isOpen && <SearchOverlay text={search.text} onChangeText={search.setText} />}
       </View>
     </Screen>
   );

@@ -86,6 +86,7 @@ async function readEvents(
 export const systemCalendar: DeviceCalendar = {
   hasPermission: async () => (await getCalendarPermissions()).granted,
   openSystemSettings: () => Linking.openSettings(),
+  openSubscription: (url) => Linking.openURL(url.replace(/^https?:/, 'webcal:')),
   listCalendars: () => getCalendars(EntityTypes.EVENT),
 
   async requestPermission() {

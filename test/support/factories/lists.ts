@@ -33,6 +33,7 @@ export function createListEntry(
   return {
     targetType: 'item',
     group,
+    followedAt: START_TIME,
     item,
     progress,
     coViewers,
@@ -48,6 +49,7 @@ export function createCreatorListEntry(creator: CreatorSummary): MyListCreatorEn
   return {
     targetType: 'creator',
     group: 'creators',
+    followedAt: START_TIME,
     creator,
     nextItem: null,
     isMuted: false,

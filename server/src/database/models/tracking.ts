@@ -150,6 +150,12 @@ export const TRACKING_TABLES = {
     columns: { userId: TEXT_KEY, itemId: TEXT, releaseKey: TEXT },
     associations: { user: belongsTo('User', 'userId'), item: belongsTo('Item', 'itemId') },
   },
+  /** At most one for each user. */
+  CalendarSubscription: {
+    name: 'calendar_subscriptions',
+    columns: { id: UUID_KEY, userId: TEXT, tokenHash: TEXT, createdAt: INTEGER },
+    associations: { user: belongsTo('User', 'userId') },
+  },
   /** The last exported `content` of a calendar event. `sequence` rises when it changes. */
   CalendarRevision: {
     name: 'calendar_revisions',

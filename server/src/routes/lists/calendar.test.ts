@@ -142,3 +142,43 @@ it.each([
 
   expect(await listDates(user)).toEqual(expectedDates);
 });
+
+async function listMonthDates(user, month) {
+  return (await getBody(user, `/calendar/months/${month}`)).releases.map(({ date }) => date);
+}
+
+it('lists the exact dates of one month on the free plan', async () => {
+  const user = await createUser(await startTestServer());
+  for (const date of ['2027-01-31', '2027-02-28', '2027-02-01', '2027-03-01', '2027-02']) {
+    await createFollowedItem(user, { date });
+  }
+
+  expect(await listMonthDates(user, '2027-02')).toEqual(['2027-02-01', '2027-02-28']);
+});
+
+it('lists every episode of a past month', async () => {
+  const user = await createUser(await startTestServer());
+  await createFollowedItem(user, {
+    category: 'tv',
+    episodes: buildWeeklyEpisodes('2025-06-20', 3),
+  });
+
+  expect(await listMonthDates(user, '2025-06')).toEqual(['2025-06-20', '2025-06-27']);
+});
+
+it('puts an episode in the month of the user’s local day', async () => {
+  const user = await createUser(await startTestServer(), { timeZone: 'Asia/Tokyo' });
+  await createFollowedItem(user, {
+    category: 'tv',
+    episodes: [{ airDate: '2027-02-28', airsAt: '2027-02-28T21:00:00Z' }],
+  });
+
+  expect(await listMonthDates(user, '2027-02')).toEqual([]);
+  expect(await listMonthDates(user, '2027-03')).toEqual(['2027-03-01']);
+});
+
+it.each(['2027-13', '2027-2', '9999-12'])('rejects the month %s', async (month) => {
+  const user = await createUser(await startTestServer());
+
+  await user.api.get(`/calendar/months/${month}`).expect(400);
+});

@@ -6,9 +6,6 @@ import { idParamsSchema, idSchema, pageQuerySchema } from '../../http/schemas.js
 import { assertPaidPlan } from '../../modules/accounts/users/policy.js';
 import { getBrief } from '../../modules/lists/brief/queries.js';
 import { briefSchema } from '../../modules/lists/brief/schemas.js';
-import { listCalendarEvents } from '../../modules/lists/calendar/queries.js';
-import { calendarEventSchema, calendarExportSchema } from '../../modules/lists/calendar/schemas.js';
-import { exportCalendar } from '../../modules/lists/calendar/service.js';
 import { getCreatorDetails } from '../../modules/lists/creators/queries.js';
 import { creatorDetailsSchema } from '../../modules/lists/creators/schemas.js';
 import { listEpisodeDetails } from '../../modules/lists/item-details/episode-queries.js';
@@ -52,28 +49,6 @@ export const listRoutes: Route[] = [
     query: pageQuerySchema,
     response: briefSchema,
     handle: ({ context, viewer, query }) => getBrief(context.database, viewer, query),
-  }),
-  defineRoute({
-    operationId: 'listCalendarEvents',
-    summary: 'List the events that a synced calendar holds (paid plan)',
-    method: 'get',
-    path: '/calendar/events',
-    response: z.object({ events: z.array(calendarEventSchema) }),
-    handle: async ({ context, user, viewer }) => {
-      assertPaidPlan(user, 'Calendar sync');
-      return { events: await listCalendarEvents(context, viewer) };
-    },
-  }),
-  defineRoute({
-    operationId: 'exportCalendar',
-    summary: 'Export the calendar events as an iCalendar document (paid plan)',
-    method: 'post',
-    path: '/calendar/exports',
-    response: calendarExportSchema,
-    handle: async ({ context, user, viewer }) => {
-      assertPaidPlan(user, 'Calendar export');
-      return { content: await exportCalendar(context, viewer) };
-    },
   }),
   defineRoute({
     operationId: 'getCountdown',

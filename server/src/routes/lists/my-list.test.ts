@@ -41,6 +41,31 @@ describe('GET /my-list', () => {
     ]);
   });
 
+  it.each([
+    ['date', ['Cove', 'Zinc', 'The Birch', 'Ash']],
+    ['title', ['The Birch', 'Cove', 'Zinc', 'Ash']],
+    ['followed_at', ['Cove', 'The Birch', 'Zinc', 'Ash']],
+  ])('sorts by %s within groups and across pages', async (sort, expectedTitles) => {
+    const user = await createUser(await startTestServer());
+    const books = [
+      { title: 'Zinc', date: '2027-04-01' },
+      { title: 'The Birch', date: '2027-05-01' },
+      { title: 'Cove', date: '2027-03-01' },
+      { title: 'Ash', date: '2020-01-01' },
+    ];
+    for (const [index, book] of books.entries()) {
+      user.server.setNow(`2027-02-01T12:0${index}:00Z`);
+      await createFollowedItem(user, book);
+    }
+
+    const pages = await Promise.all(
+      [0, 2].map((offset) => getMyList(user, { category: 'book', sort, offset, limit: 2 })),
+    );
+
+    const titles = pages.flatMap(({ entries }) => entries.map(({ item }) => item.title));
+    expect(titles).toEqual(expectedTitles);
+  });
+
   it('orders other categories as upcoming, undated, released', async () => {
     const user = await createUser(await startTestServer());
     for (const date of ['2019', null, '2027-06', '2026-12-01', '2027-02-12']) {

@@ -4,6 +4,7 @@ import type { ApiClient } from '@/lib/api/api-client';
 import type {
   Alert,
   Brief,
+  CalendarMonth,
   Category,
   MyListPage,
   Progress,
@@ -50,6 +51,7 @@ export interface Resources {
 
   // These receive the mutations of every target.
   brief: Brief[];
+  calendarMonth: CalendarMonth;
   myList: { category: Category; pages: MyListPage[] };
   /** Only additions: `follow` and `episodeMarks` decide which alerts and prompts are canceled. */
   alerts: Alert[];

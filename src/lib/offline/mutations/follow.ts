@@ -2,13 +2,17 @@ import {
   setFollow,
   type Brief,
   type BriefRelease,
+  type CalendarMonth,
   type ItemSummary,
   type MyListEntry,
   type Progress,
+  type Release,
 } from '@/lib/api/generated';
 import { QUERY_KEYS, RELEASE_QUERY_KEYS } from '@/lib/api/query-keys';
 import { EMPTY_RELEASE_FACTS } from '@/lib/brief/releases';
 import { BRIEF_SECTION_NAMES, getSectionName, type BriefSectionName } from '@/lib/brief/sections';
+import { getMonth } from '@/lib/calendar/month';
+import { getExactDate } from '@/lib/format/releases';
 import { getListGroup } from '@/lib/progress/schedule';
 import { updateViewers } from '@/lib/up-next/marks';
 
@@ -81,7 +85,12 @@ function updateFollowState(state: FollowState, { isFollowed }: FollowMutation): 
 }
 
 function createListEntry(target: FollowTarget): MyListEntry {
-  const options = { isMuted: false, isPrivate: false, alertMode: 'episodes' } as const;
+  const options = {
+    followedAt: null,
+    isMuted: false,
+    isPrivate: false,
+    alertMode: 'episodes',
+  } as const;
   if (!isItem(target)) {
     return {
       ...options,
@@ -141,22 +150,26 @@ function insertByDate(
     : [...entries.slice(0, index), entry, ...entries.slice(index)];
 }
 
-function addBriefItem(brief: Brief, item: ItemSummary): Brief {
+function createBriefRelease(item: ItemSummary, release: Release): BriefRelease {
   const { id: itemId, category, title, subtitle, coverUrl, backdropUrl } = item;
+  return {
+    ...EMPTY_RELEASE_FACTS,
+    ...release,
+    itemId,
+    category,
+    title,
+    subtitle,
+    coverUrl,
+    backdropUrl,
+  };
+}
+
+function addBriefItem(brief: Brief, item: ItemSummary): Brief {
   const result = { ...brief };
   for (const release of [item.latestRelease, item.nextRelease]) {
     const section = release && getSectionName(release, brief.today);
     if (!release || !section) continue;
-    const entry = {
-      ...EMPTY_RELEASE_FACTS,
-      ...release,
-      itemId,
-      category,
-      title,
-      subtitle,
-      coverUrl,
-      backdropUrl,
-    };
+    const entry = createBriefRelease(item, release);
     result[section] = insertByDate(brief[section], entry, section);
   }
   return result;
@@ -183,6 +196,23 @@ function updateBrief(pages: Brief[], { targetId, summary, isFollowed }: FollowMu
   });
 }
 
+/** A follow adds only the releases in its `summary`; the server knows the others. */
+function updateCalendarMonth(
+  { month, releases }: CalendarMonth,
+  { targetId, summary, isFollowed }: FollowMutation,
+): CalendarMonth {
+  const otherReleases = releases.filter(({ itemId }) => itemId !== targetId);
+  if (!isFollowed) return { month, releases: otherReleases };
+  if (!isItem(summary) || otherReleases.length < releases.length) return { month, releases };
+
+  const newReleases = [summary.latestRelease, summary.nextRelease].flatMap((release) => {
+    const date = getExactDate(release);
+    if (!release || !date || getMonth(date) !== month) return [];
+    return { ...createBriefRelease(summary, release), date };
+  });
+  return { month, releases: [...releases, ...newReleases] };
+}
+
 export const followDefinition: MutationDefinition<FollowMutation> = {
   send: ({ summary, isFollowed }, request) =>
     setFollow({
@@ -196,6 +226,7 @@ export const followDefinition: MutationDefinition<FollowMutation> = {
     brief: updateBrief,
     upNext: (resource, { isFollowed }) =>
       updateViewers(resource, [resource.userId], () => ({ isHidden: !isFollowed })),
+    calendarMonth: updateCalendarMonth,
   },
   getAffectedQueryKeys: ({ targetId, summary }) => [
     ...RELEASE_QUERY_KEYS,

@@ -11,7 +11,7 @@ export const briefEntrySchema = z
   .meta({ id: 'BriefEntry' });
 export type BriefEntry = z.output<typeof briefEntrySchema>;
 
-const briefReleaseSchema = z
+export const briefReleaseSchema = z
   .object({
     ...briefEntrySchema.shape,
     episodes: z

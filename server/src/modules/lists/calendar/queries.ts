@@ -87,3 +87,11 @@ export async function listCalendarEvents(
     url: `${config.publicUrl}/titles/${entry.item.id}`,
   }));
 }
+
+export async function findSubscriptionId(
+  database: Database,
+  userId: string,
+): Promise<string | null> {
+  const subscription = await database.models.CalendarSubscription.findOne({ where: { userId } });
+  return subscription?.id ?? null;
+}

@@ -10,6 +10,15 @@ import { listCalendarEvents } from './queries.js';
 import type { CalendarEvent } from './schemas.js';
 
 const CALENDAR_FOOTER = 'END:VCALENDAR';
+const REFRESH_INTERVAL_SECONDS = 6 * 60 * 60;
+
+export function createCalendar(): ICalCalendar {
+  return new ICalCalendar({
+    name: 'Morrow',
+    prodId: { company: 'Morrow', product: 'Morrow' },
+    ttl: REFRESH_INTERVAL_SECONDS,
+  });
+}
 
 /** Increments the sequence of each event that changed since its last export. Returns them by uid. */
 function updateSequences(
@@ -39,10 +48,7 @@ export async function exportCalendar(context: AppContext, viewer: Viewer): Promi
   const events = await listCalendarEvents(context, viewer);
   const sequencesByUid = await updateSequences(context.database, viewer.userId, events);
   const { hostname } = new URL(context.config.publicUrl);
-  const calendar = new ICalCalendar({
-    name: 'Morrow',
-    prodId: { company: 'Morrow', product: 'Morrow' },
-  });
+  const calendar = createCalendar();
   const eventTexts = events.map((event) => {
     const data = {
       id: `${event.uid}@${hostname}`,

@@ -6,7 +6,7 @@ import { listScheduledItems } from '../../catalog/releases/queries.js';
 import { compareByDate } from '../../catalog/releases/release.js';
 import type { ScheduledItem } from '../../catalog/releases/schedule.js';
 import type { ListedFollow } from '../../tracking/follows/queries.js';
-import { LIST_GROUPS, type CategoryCounts, type ListGroup } from './schemas.js';
+import { LIST_GROUPS, type CategoryCounts, type ListGroup, type ListSort } from './schemas.js';
 
 /** A follow with what orders it. */
 export interface ListRow {
@@ -35,14 +35,41 @@ export function getListGroup({ category, status, nextRelease }: ScheduledItem): 
   return status === 'out_now' ? 'released' : 'undated';
 }
 
+function compareGroups(left: ListRow, right: ListRow): number {
+  return LIST_GROUPS.indexOf(left.group) - LIST_GROUPS.indexOf(right.group);
+}
+
 /** Orders by group, then soonest date, then most recently released, then title. */
 function compareListRows(left: ListRow, right: ListRow): number {
   return (
-    LIST_GROUPS.indexOf(left.group) - LIST_GROUPS.indexOf(right.group) ||
+    compareGroups(left, right) ||
     compareByDate(left, right) ||
     compareText(right.latestDate, left.latestDate) ||
     compareText(left.normalizedTitle, right.normalizedTitle) ||
     compareText(left.id, right.id)
+  );
+}
+
+/** Drops a leading English article. */
+export function getTitleSortKey(normalizedTitle: string): string {
+  return normalizedTitle.replace(/^(the|an?) /, '');
+}
+
+/** A creator's name keeps its first word, which can be an initial. */
+function getSortKey({ item, normalizedTitle }: ListRow): string {
+  return item ? getTitleSortKey(normalizedTitle) : normalizedTitle;
+}
+
+const COMPARATORS: Record<ListSort, (left: ListRow, right: ListRow) => number> = {
+  date: compareListRows,
+  title: (left, right) => compareText(getSortKey(left), getSortKey(right)),
+  followed_at: (left, right) => right.follow.followedAt - left.follow.followedAt,
+};
+
+/** Orders `rows` within their groups. Equal rows keep their order. */
+export function sortRows(rows: ListRow[], sort: ListSort): ListRow[] {
+  return rows.toSorted(
+    (left, right) => compareGroups(left, right) || COMPARATORS[sort](left, right),
   );
 }
 

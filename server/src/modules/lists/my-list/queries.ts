@@ -1,6 +1,7 @@
 import type { Database } from '../../../database/database.js';
 import { getNextOffset } from '../../../http/schemas.js';
 import { groupBy, removeDuplicates } from '../../../lib/collections.js';
+import { formatInstant } from '../../../lib/time.js';
 import { filterByTitle } from '../../../lib/title-query.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { NO_DATE } from '../../catalog/changes/date-change.js';
@@ -14,7 +15,7 @@ import { listFollows, type ListedFollow } from '../../tracking/follows/queries.j
 import { listCreatorWorks } from '../../tracking/follows/tracked-items.js';
 import { listCreatorSummaries, presentItemSummary } from '../../tracking/items/queries.js';
 import { getProgressByItemId } from '../../tracking/progress/queries.js';
-import { getCreatorIds, getItemIds, orderFollows, type ListRow } from './order.js';
+import { getCreatorIds, getItemIds, orderFollows, sortRows, type ListRow } from './order.js';
 import type { MyListPage, MyListQuery } from './schemas.js';
 
 type MyListEntry = MyListPage['entries'][number];
@@ -94,7 +95,8 @@ async function listEntries(
   );
   return rows.flatMap<MyListEntry>(({ id, group, item, follow }) => {
     const { isMuted, isPrivate, alertMode } = follow;
-    const fields = { group, isMuted, isPrivate, alertMode };
+    const followedAt = formatInstant(follow.followedAt);
+    const fields = { group, followedAt, isMuted, isPrivate, alertMode };
     const progress = progressByItemId.get(id);
     if (item && progress) {
       const coViewers = coViewersByItemId[id] ?? [];
@@ -130,7 +132,7 @@ export async function getMyListPage(
   const followedIds = new Set(follows.map(({ targetId }) => targetId));
   const eventFollows = await listCreatorEventFollows(database, viewer, follows);
   const list = await orderFollows(database, viewer, [...follows, ...eventFollows], query.category);
-  const rows = filterRows(list.rows, query.filter);
+  const rows = filterRows(sortRows(list.rows, query.sort), query.filter);
   const pageRows = rows.slice(query.offset, query.offset + query.limit);
   return {
     categoryCounts: list.categoryCounts,

@@ -26,16 +26,28 @@ export const LIST_GROUPS = [
 export type ListGroup = (typeof LIST_GROUPS)[number];
 export const listGroupSchema = z.enum(LIST_GROUPS).meta({ id: 'ListGroup' });
 
+const listSortSchema = z
+  .enum(['date', 'title', 'followed_at'])
+  .meta({ id: 'ListSort', description: 'The order within each group.' });
+export type ListSort = z.output<typeof listSortSchema>;
+
 export const myListQuerySchema = pageQuerySchema.extend({
   category: categorySchema,
   filter: createTextSchema(MAX_FILTER_LENGTH).default(''),
+  sort: listSortSchema.default('date'),
 });
 export type MyListQuery = z.output<typeof myListQuerySchema>;
+
+const followedAtSchema = z.iso
+  .datetime()
+  .nullable()
+  .meta({ description: 'Null only in an entry that a client adds before the server has it.' });
 
 const itemEntrySchema = z
   .object({
     targetType: z.literal('item'),
     group: listGroupSchema,
+    followedAt: followedAtSchema,
     item: itemSummarySchema,
     progress: progressSchema,
     coViewers: z.array(personSchema),
@@ -51,6 +63,7 @@ const creatorEntrySchema = z
   .object({
     targetType: z.literal('creator'),
     group: listGroupSchema,
+    followedAt: followedAtSchema,
     creator: creatorSummarySchema,
     nextItem: itemSummarySchema
       .nullable()

@@ -151,6 +151,7 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
     userKeys: ['ownerId'],
     fields: ['categories', 'createdAt', 'revokedAt'],
   }),
+  calendarSubscriptions: defineSection('CalendarSubscription', { fields: ['createdAt'] }),
   households: defineSection('HouseholdMember', {
     include: ['household'],
     deriveFields: ({ household }) => ({ name: household.name }),

@@ -1,0 +1,34 @@
+import { expect, test } from './support/fixtures';
+import { clickButton, scrollBy } from './support/interactions';
+
+test('a swipe on the calendar opens the next month', async ({ app, page }) => {
+  await app.launchReadOnly('maya@example.com');
+  await clickButton(page, 'Open calendar');
+  const { x, y } = await page.getByRole('button', { name: /^Friday 15 January, / }).boundingBox();
+
+  await page.mouse.move(x + 20, y + 40);
+  await page.mouse.down();
+  await page.mouse.move(x - 140, y + 40, { steps: 8 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('heading', { name: 'February', exact: true })).toBeVisible();
+});
+
+test('My Brief’s header scrolls away, and a scrolled Quick Add keeps its focus', async ({
+  app,
+  page,
+}) => {
+  await app.launchReadOnly('maya@example.com');
+  await expect(page.getByText('Out Now')).toBeVisible();
+  const field = page.getByLabel('Quick Add');
+
+  await scrollBy(page, 400);
+  await expect(field).not.toBeInViewport();
+
+  await scrollBy(page, -330);
+  await expect(field).toBeInViewport();
+  await field.click();
+  await page.keyboard.type('salt');
+  await expect(field).toHaveValue('salt');
+  await expect(field).toBeInViewport({ ratio: 1 });
+});
