@@ -6,7 +6,9 @@ function isPersonal({ kind, fields }) {
 }
 
 /** A co-viewer's unmark reverts the marks that they set, and a user's own write makes a mark theirs. */
-function isIndependentOfMarks({ userIndex, fields }) {
+function isIndependentOfMarks({ kind, userIndex, fields }) {
+  // Only a mark that is set can be dated.
+  if (kind === 'completionDate') return false;
   return userIndex === 0 || fields.isDone !== false;
 }
 
@@ -80,6 +82,12 @@ export const MUTATION_KINDS = {
     fields: fc.constant({}),
     createRequest: (item, fields) => ['put', `/items/${item.id}/hidden`, fields],
     isIndependent: () => true,
+  },
+  completionDate: {
+    categories: ['tv', 'movie', 'book'],
+    fields: fc.record({ date: fc.constantFrom('2026-06-01', '2027-01-20', null) }),
+    createRequest: (item, fields) => ['put', `/items/${item.id}/completion-date`, fields],
+    isIndependent: ({ kind }) => ['follow', 'followOptions', 'love', 'watchGroup'].includes(kind),
   },
   love: {
     categories: ['tv', 'movie', 'book'],

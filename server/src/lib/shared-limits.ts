@@ -14,6 +14,8 @@ export const MAX_SEARCH_QUERY_LENGTH = 2000;
 export const MAX_CITY_QUERY_LENGTH = 120;
 export const MAX_FILTER_LENGTH = 200;
 export const MAX_SCHEDULED_KEY_COUNT = 1000;
+/** The first day whose noon is a valid instant in every time zone. */
+export const MIN_COMPLETION_DATE = '1970-01-02';
 
 /** The days that `recentReleases` covers, today included. */
 export const RECENT_DAY_COUNT = 7;

@@ -23,3 +23,7 @@ export type FamilyChannel = (typeof FAMILY_CHANNELS)[number];
 
 export const MAILING_LIST_NAMES = ['release', 'digest', 'family'] as const;
 export type MailingListName = (typeof MAILING_LIST_NAMES)[number];
+
+/** What a new account is offered to do, in display order. */
+export const SETUP_STEPS = ['import', 'event_location', 'household'] as const;
+export type SetupStep = (typeof SETUP_STEPS)[number];

@@ -3,6 +3,7 @@ import { alertRoutes } from './alerts/alerts.js';
 import { catalogRoutes } from './catalog/catalog.js';
 import { importRoutes } from './imports/imports.js';
 import { calendarRoutes } from './lists/calendar.js';
+import { historyRoutes } from './lists/history.js';
 import { listRoutes } from './lists/lists.js';
 import { upNextRoutes } from './lists/up-next.js';
 import type { Route } from './route.js';
@@ -18,6 +19,7 @@ export const routes: Route[] = [
   ...catalogRoutes,
   ...importRoutes,
   ...calendarRoutes,
+  ...historyRoutes,
   ...listRoutes,
   ...upNextRoutes,
   ...feedRoutes,

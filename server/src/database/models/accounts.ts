@@ -48,6 +48,8 @@ export const ACCOUNT_TABLES = {
       isFeedEnabled: addDefault(BOOLEAN, true),
       /** Whether release alerts that no device has scheduled are emailed. */
       isReleaseEmailEnabled: addDefault(BOOLEAN, true),
+      /** True from the first sign-in until the user completes or hides the setup steps. */
+      isSetupPending: addDefault(BOOLEAN, false),
       /** When the alert scheduler next plans this user. */
       nextAlertAt: addDefault(INTEGER, REPLAN_IN_NEXT_RUN),
       /** The local date of the last digest run, or an empty string before the first. */

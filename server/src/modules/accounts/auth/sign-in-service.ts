@@ -88,7 +88,13 @@ async function createAccount(
 ): Promise<User> {
   const { PlanGrant, User } = database.models;
   const createdAt = clock.getNow();
-  const user = await User.create({ email, ...locale, plan: config.defaultPlan, createdAt });
+  const user = await User.create({
+    email,
+    ...locale,
+    plan: config.defaultPlan,
+    isSetupPending: true,
+    createdAt,
+  });
   if (user.plan === 'paid') await PlanGrant.create({ userId: user.id, createdAt });
   return user.get();
 }

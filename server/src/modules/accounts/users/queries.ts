@@ -12,6 +12,7 @@ import {
   getFollowLimit,
 } from './policy.js';
 import type { CurrentUser, Person } from './schemas.js';
+import { listCompletedSetupSteps } from './setup-queries.js';
 
 export async function getUser(database: Database, userId: string): Promise<User> {
   const user = await database.models.User.findByPk(userId);
@@ -67,6 +68,8 @@ export async function getCurrentUser(database: Database, user: User): Promise<Cu
     familyChannel: user.familyChannel,
     isFeedEnabled: user.isFeedEnabled,
     isReleaseEmailEnabled: user.isReleaseEmailEnabled,
+    isSetupPending: user.isSetupPending,
+    completedSetupSteps: await listCompletedSetupSteps(database, user),
     isHouseholdMember:
       (await database.models.HouseholdMember.count({ where: { userId: user.id } })) > 0,
     followCount: await countFollows(database, user.id),

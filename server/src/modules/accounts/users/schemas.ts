@@ -7,6 +7,7 @@ import {
   DIGEST_FREQUENCIES,
   FAMILY_CHANNELS,
   PLANS,
+  SETUP_STEPS,
   SWITCHABLE_ALERT_KINDS,
   THEMES,
 } from '../../../lib/user-enums.js';
@@ -53,6 +54,7 @@ const preferencesSchema = z.object({
   familyChannel: z.enum(FAMILY_CHANNELS).meta({ id: 'FamilyChannel' }),
   isFeedEnabled: z.boolean(),
   isReleaseEmailEnabled: z.boolean(),
+  isSetupPending: z.boolean().meta({ description: 'Whether the app offers the setup steps.' }),
 });
 
 export const userUpdateSchema = z
@@ -81,6 +83,9 @@ export const currentUserSchema = z
     region: z.string(),
     language: z.string(),
     ...preferencesSchema.shape,
+    completedSetupSteps: z
+      .array(z.enum(SETUP_STEPS).meta({ id: 'SetupStep' }))
+      .meta({ description: 'Empty unless `isSetupPending`.' }),
     isHouseholdMember: z.boolean(),
     followCount: z.int(),
     followLimit: z.int().nullable().meta({ description: 'Null on the paid plan.' }),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { idSchema, mutationSchema } from '../../../http/schemas.js';
+import { dateSchema, idSchema, mutationSchema } from '../../../http/schemas.js';
+import { MIN_COMPLETION_DATE } from '../../../lib/shared-limits.js';
 
 const MAX_EPISODES_PER_MARK = 20_000;
 const MAX_SEASONS_PER_MARK = 1000;
@@ -50,3 +51,21 @@ export type EpisodeMarksMutation = z.output<typeof episodeMarksMutationSchema>;
 
 export const loveMutationSchema = mutationSchema.extend({ isLoved: z.boolean() });
 export type LoveMutation = z.output<typeof loveMutationSchema>;
+
+export const completionDateSchema = z.object({
+  date: dateSchema.nullable().meta({ description: 'Null if unknown.' }),
+});
+
+export const completionDateMutationSchema = mutationSchema.extend({
+  date: completionDateSchema.shape.date.refine(
+    (date) => date === null || date >= MIN_COMPLETION_DATE,
+    `must not be before ${MIN_COMPLETION_DATE}`,
+  ),
+  episodeIds: z
+    .array(idSchema)
+    .min(1)
+    .max(MAX_EPISODES_PER_MARK)
+    .optional()
+    .meta({ description: 'Absent for the date of the item itself.' }),
+});
+export type CompletionDateMutation = z.output<typeof completionDateMutationSchema>;

@@ -1,0 +1,18 @@
+import type { Database } from '../../../database/database.js';
+import type { User } from '../../../database/models/accounts.js';
+import { SETUP_STEPS, type SetupStep } from '../../../lib/user-enums.js';
+
+/** Returns nothing once the user's setup is no longer pending. */
+export async function listCompletedSetupSteps(
+  { models }: Database,
+  user: User,
+): Promise<SetupStep[]> {
+  if (!user.isSetupPending) return [];
+  const where = { userId: user.id };
+  const rowCounts: Record<SetupStep, number> = {
+    import: await models.Import.count({ where: { ...where, status: 'applied' } }),
+    event_location: await models.EventLocation.count({ where }),
+    household: await models.HouseholdMember.count({ where }),
+  };
+  return SETUP_STEPS.filter((step) => rowCounts[step] > 0);
+}
