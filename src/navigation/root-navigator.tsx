@@ -11,8 +11,13 @@ import { EventLocationsScreen } from '@/screens/event-locations/event-locations-
 import { BlockedUsersScreen } from '@/screens/friends/blocked-users-screen';
 import { FriendListScreen } from '@/screens/friends/friend-list-screen';
 import { ScanInviteScreen } from '@/screens/friends/scan-invite-screen';
+import { HistoryScreen } from '@/screens/history/history-screen';
 import { HouseholdSettingsScreen } from '@/screens/household/household-settings-screen';
 import { MemberSetScreen } from '@/screens/household/member-set-screen';
+import { ImportScreen } from '@/screens/imports/import-screen';
+import { ImportDetailsScreen } from '@/screens/imports/import-details-screen';
+import { ImportEntriesScreen } from '@/screens/imports/import-entries-screen';
+import { ImportProblemsScreen } from '@/screens/imports/import-problems-screen';
 import { MyListScreen } from '@/screens/my-list/my-list-screen';
 import { PaywallScreen } from '@/screens/paywall/paywall-screen';
 import { BookPickerScreen } from '@/screens/reading-groups/book-picker-screen';
@@ -46,7 +51,12 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Creator" component={CreatorScreen} />
       <Stack.Screen name="EventLocations" component={EventLocationsScreen} />
       <Stack.Screen name="FriendList" component={FriendListScreen} />
+      <Stack.Screen name="History" component={HistoryScreen} />
       <Stack.Screen name="HouseholdSettings" component={HouseholdSettingsScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="ImportDetails" component={ImportDetailsScreen} />
+      <Stack.Screen name="ImportEntries" component={ImportEntriesScreen} />
+      <Stack.Screen name="ImportProblems" component={ImportProblemsScreen} />
       <Stack.Screen name="Item" component={ItemScreen} />
       <Stack.Screen name="MemberSet" component={MemberSetScreen} />
       <Stack.Screen name="MyList" component={MyListScreen} />

@@ -9,6 +9,7 @@ import { HouseholdMembersProvider } from '@/components/providers/household-membe
 import { SwitchAccountSheet } from '@/components/sign-in/switch-account-sheet';
 import { SheetProvider } from '@/components/ui/sheet-provider';
 import { useCurrentUser } from '@/hooks/queries/use-current-user';
+import { useImportPolling } from '@/hooks/queries/use-imports';
 import { useOpenedSignInLink } from '@/hooks/queries/use-sign-in';
 import { DisplayNameScreen } from '@/screens/sign-in/display-name-screen';
 
@@ -23,6 +24,7 @@ export function SignedInApp(): ReactElement {
   const [isNavigatorReady, setIsNavigatorReady] = useState(false);
 
   usePendingLink(isNavigatorReady ? navigationRef : null);
+  useImportPolling();
 
   return (
     <NavigationContainer

@@ -26,7 +26,12 @@ export type RootStackParamList = {
   Creator: { creatorId: string };
   EventLocations: undefined;
   FriendList: { friendId: string };
+  History: { period: 'all_time' } | undefined;
   HouseholdSettings: undefined;
+  Import: undefined;
+  ImportDetails: { importId: string };
+  ImportEntries: { importId: string };
+  ImportProblems: { importId: string };
   Item: { itemId: string };
   MemberSet: { memberIds: string[] };
   MyList: undefined;

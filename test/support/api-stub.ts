@@ -23,7 +23,7 @@ function parseRequest(operation: string, config): RecordedRequest | undefined {
   return {
     params: { ...match.groups },
     query: Object.fromEntries(new URLSearchParams(queryString)),
-    body: config.data && JSON.parse(config.data),
+    body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
   };
 }
 

@@ -1,12 +1,14 @@
 import type { SampleSeeder } from './sample-seeder.js';
 import { seedCatalogChanges } from './seed-catalog-changes.js';
 import { seedFriends } from './seed-friends.js';
+import { seedHistory } from './seed-history.js';
 import { seedHouseholds } from './seed-households.js';
 import { seedLists } from './seed-lists.js';
 
 /** In the order in which they run. */
 export const sampleSeeders: SampleSeeder[] = [
   seedLists,
+  seedHistory,
   seedCatalogChanges,
   seedFriends,
   seedHouseholds,

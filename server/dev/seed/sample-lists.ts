@@ -63,7 +63,11 @@ export const SAMPLE_LISTS: Record<SampleAccountName, SampleList> = {
     locations: [MANCHESTER],
   },
   new: {},
-  limit: { items: SHOW_MOVIE_GAME_SLUGS.slice(0, FREE_FOLLOW_LIMIT) },
+  limit: {
+    items: SHOW_MOVIE_GAME_SLUGS.slice(0, FREE_FOLLOW_LIMIT),
+    watchedCounts: { 'dry-country': 6 },
+    finishedItems: ['glass-city', 'heist-at-noon'],
+  },
   plus: {
     items: [...SHOW_MOVIE_GAME_SLUGS, 'the-second-witness', 'sorry-im-early-london'],
     creators: SAMPLE_CREATORS.map(({ name }) => createSlug(name)),

@@ -30,6 +30,7 @@ async function createAccounts({ database, clock }: AppContext): Promise<User[]> 
       timeZone: SAMPLE_TIME_ZONE,
       region: 'GB',
       language: 'en',
+      isSetupPending: name === 'new',
       createdAt: clock.getNow() - ACCOUNT_AGE_MS,
     })),
   );

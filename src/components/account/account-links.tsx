@@ -10,6 +10,8 @@ export function AccountLinks(): ReactElement {
   const { navigate } = useNavigation();
   return (
     <RowGroup>
+      <SettingsRow icon="history" label="History" onPress={() => navigate('History')} />
+      <SettingsRow icon="import" label="Import" onPress={() => navigate('Import')} />
       <SettingsRow icon="share" label="Share My List" onPress={() => navigate('ShareList')} />
       <WeeklyBriefRow />
       <SettingsRow icon="settings" label="Settings" onPress={() => navigate('Settings')} />

@@ -16,6 +16,7 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { ChecksIcon } from 'phosphor-react-native/src/icons/Checks';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { ClockCountdownIcon } from 'phosphor-react-native/src/icons/ClockCountdown';
+import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
 import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
@@ -25,6 +26,7 @@ import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
+import { FileZipIcon } from 'phosphor-react-native/src/icons/FileZip';
 import { FilmSlateIcon } from 'phosphor-react-native/src/icons/FilmSlate';
 import { GameControllerIcon } from 'phosphor-react-native/src/icons/GameController';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
@@ -53,6 +55,7 @@ import { PlayCircleIcon } from 'phosphor-react-native/src/icons/PlayCircle';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
+import { QuestionIcon } from 'phosphor-react-native/src/icons/Question';
 import { ScanIcon } from 'phosphor-react-native/src/icons/Scan';
 import { ShoppingBagIcon } from 'phosphor-react-native/src/icons/ShoppingBag';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
@@ -64,6 +67,7 @@ import { TicketIcon } from 'phosphor-react-native/src/icons/Ticket';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { TimerIcon } from 'phosphor-react-native/src/icons/Timer';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { TrayArrowDownIcon } from 'phosphor-react-native/src/icons/TrayArrowDown';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { UserMinusIcon } from 'phosphor-react-native/src/icons/UserMinus';
 import { UserPlusIcon } from 'phosphor-react-native/src/icons/UserPlus';
@@ -83,6 +87,7 @@ export const LINE_GLYPHS = {
   chevronRight: CaretRightIcon,
   close: XIcon,
   externalLink: ArrowUpRightIcon,
+  history: ClockCounterClockwiseIcon,
   infinity: InfinityIcon,
   link: LinkIcon,
   list: ListBulletsIcon,
@@ -99,6 +104,7 @@ export const LINE_GLYPHS = {
 
 export const GLYPHS = {
   ...LINE_GLYPHS,
+  archive: FileZipIcon,
   author: PenNibIcon,
   bell: BellRingingIcon,
   bellOff: BellSlashIcon,
@@ -127,6 +133,7 @@ export const GLYPHS = {
   headphones: HeadphonesIcon,
   heart: HeartIcon,
   house: HouseIcon,
+  import: TrayArrowDownIcon,
   info: InfoIcon,
   locate: NavigationArrowIcon,
   lock: LockSimpleIcon,
@@ -140,6 +147,7 @@ export const GLYPHS = {
   play: PlayIcon,
   playCircle: PlayCircleIcon,
   qrCode: QrCodeIcon,
+  question: QuestionIcon,
   scan: ScanIcon,
   send: PaperPlaneTiltIcon,
   settings: GearSixIcon,

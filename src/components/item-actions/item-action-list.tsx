@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'tamagui';
 
 import { FollowMenuRows } from '@/components/details/follow-controls';
+import { CompletionDateRow } from '@/components/history/completion-date-row';
 import { ItemActions } from '@/components/item-details/item-actions';
 import { useFollow } from '@/components/items/use-follow';
 import type { ActionTarget } from '@/components/items/use-item-actions';
@@ -71,6 +72,7 @@ export function ItemActionList({ target, onClose }: ItemActionListProps): ReactE
       <ItemActions item={item} />
       <View>
         <NextEpisodeRow item={item} onMarked={onClose} />
+        <CompletionDateRow item={item} onSaved={onClose} />
         <FollowMenuRows target={item} onClose={onClose} />
       </View>
     </>

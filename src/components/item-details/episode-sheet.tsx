@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'tamagui';
 
+import { CompletionDateRow } from '@/components/history/completion-date-row';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
@@ -62,6 +63,7 @@ export function EpisodeSheet({ show, episode, isOpen, onClose }: EpisodeSheetPro
             trailing={null}
             onPress={() => closeAndMark([episode], !episode.isDone)}
           />
+          <CompletionDateRow item={show} episode={episode} onSaved={onClose} />
           {hasEarlierEpisodes && (
             <SettingsRow
               icon="checkAll"

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'tamagui';
 
 import { FollowMenuRows } from '@/components/details/follow-controls';
+import { CompletionDateRow } from '@/components/history/completion-date-row';
 import { IconButton } from '@/components/ui/icon-button';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { Sheet } from '@/components/ui/sheet';
@@ -48,6 +49,7 @@ export function ItemMenu({ item }: ItemMenuProps): ReactElement {
               onPress={() => closeAndRun(() => openUrl(trailerUrl))}
             />
           ) : null}
+          <CompletionDateRow item={item} onSaved={() => setIsOpen(false)} />
           <FollowMenuRows target={item} onClose={() => setIsOpen(false)} />
         </View>
       </Sheet>

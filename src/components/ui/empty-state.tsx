@@ -15,6 +15,8 @@ interface EmptyStateProps {
   artwork?: ReactNode;
   action?: Action;
   secondaryAction?: Action;
+  /** Leaves less space above, for a state that other content follows. */
+  isCompact?: boolean;
 }
 
 export function EmptyState({
@@ -24,9 +26,10 @@ export function EmptyState({
   artwork,
   action,
   secondaryAction,
+  isCompact = false,
 }: EmptyStateProps): ReactElement {
   return (
-    <YStack alignItems="center" gap="lg" paddingHorizontal="lg" paddingTop={48}>
+    <YStack alignItems="center" gap="lg" paddingHorizontal="lg" paddingTop={isCompact ? 'lg' : 48}>
       {artwork ?? <IconCircle icon={icon} size={72} color="accent" />}
       <YStack maxWidth={320} gap={6}>
         <Text variant="section" role="heading" textAlign="center">

@@ -22,6 +22,7 @@ import { useApiClient, useSession } from '@/hooks/use-session';
 const AFFECTED_QUERY_KEYS = [
   ...RELEASE_QUERY_KEYS,
   QUERY_KEYS.creator,
+  QUERY_KEYS.currentUser,
   QUERY_KEYS.eventLocations,
   QUERY_KEYS.myList,
   QUERY_KEYS.suggestions,

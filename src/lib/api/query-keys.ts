@@ -16,6 +16,7 @@ export const QUERY_KEYS = {
   calendarSync: ['calendar-sync'],
   catalogChanges: ['catalog-changes'],
   cities: ['cities'],
+  completionDate: ['history', 'completion-date'],
   countdown: ['countdown'],
   creator: ['creator'],
   credits: ['credits'],
@@ -26,13 +27,24 @@ export const QUERY_KEYS = {
   eventLocations: ['event-locations'],
   feed: ['feed'],
   feedUnseenCount: ['feed-unseen-count'],
+  finishedFollows: ['history', 'finished-follows'],
   /** Also the prefix of a friend's lists. */
   friend: ['friend'],
   friends: ['friends'],
   /** The prefix of every query that depends on the household or on viewing groups. */
   groups: ['groups'],
+  /** The prefix of `completionDate`, `finishedFollows`, `historyEntries` and `historySummary`. */
+  history: ['history'],
+  historyEntries: ['history', 'entries'],
+  historySummary: ['history', 'summary'],
   household: ['groups', 'household'],
   householdItems: ['groups', 'items'],
+  importEntries: ['imports', 'entries'],
+  importFollows: ['imports', 'follows'],
+  importList: ['imports', 'list'],
+  importProblems: ['imports', 'problems'],
+  /** The prefix of the four keys above. */
+  imports: ['imports'],
   invitePreview: ['invite-preview'],
   invites: ['invites'],
   inviteStatus: ['invite-status'],
@@ -101,4 +113,5 @@ export const BLOCK_QUERY_KEYS: QueryKey[] = [
   ...FRIENDSHIP_QUERY_KEYS,
   ...CO_VIEWER_QUERY_KEYS,
   QUERY_KEYS.blockedUsers,
+  QUERY_KEYS.historySummary,
 ];

@@ -16,6 +16,16 @@ export const CATEGORY_LABELS: Record<Category, string> = {
   event: 'Event',
 };
 
+/** Names one item inside a sentence. Each plural adds an s. */
+export const CATEGORY_NOUNS: Record<Category, string> = {
+  tv: 'show',
+  movie: 'movie',
+  book: 'book',
+  music: 'album',
+  game: 'game',
+  event: 'event',
+};
+
 /** Names a whole category. */
 export const CATEGORY_PLURAL_LABELS: Record<Category, string> = {
   tv: 'TV',

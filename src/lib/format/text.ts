@@ -3,9 +3,16 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 // From the first letter or digit of a word, so that "&" and an opening quote are skipped.
 const WORD_PATTERN = /[\p{L}\p{N}]\S*/gu;
 
+const NUMBER_FORMAT = new Intl.NumberFormat('en');
+
+/** Returns "6,180". */
+export function formatNumber(value: number): string {
+  return NUMBER_FORMAT.format(value);
+}
+
 /** Returns "1 episode" or "8 episodes". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Returns "Sam, Noor and Jonas", or "Sam, Noor and 2 others" when `names` exceeds `maxCount`. */

@@ -14,6 +14,7 @@ import type {
   FeedPage,
   FeedTarget,
   FriendListPage,
+  HistoryPage,
   ItemDetails,
   ItemSummary,
   MyListEntry,
@@ -36,7 +37,7 @@ import {
   applyToList,
   applyToListEntry,
 } from './list-overlay';
-import { filterTargetMutations, type Mutation } from './mutations';
+import { applyMutations, filterTargetMutations, type Mutation, type Resources } from './mutations';
 import { getCachedItem, getItemQueryKey } from './queries';
 
 /** Unlike `setQueriesData`, keeps each query as stale as it was, and skips unchanged ones. */
@@ -67,7 +68,7 @@ function updatePages<Page>(
   }));
 }
 
-function updateEachPage<Page>(
+export function updateEachPage<Page>(
   queryClient: QueryClient,
   filters: QueryFilters,
   update: (page: Page) => Page,
@@ -190,6 +191,15 @@ export function updateCachedResponses(
   );
   updateQueries<CalendarMonth>(queryClient, { queryKey: QUERY_KEYS.calendarMonth }, (month) =>
     applyToCalendarMonth(month, mutations),
+  );
+  updateEachPage<HistoryPage>(queryClient, { queryKey: QUERY_KEYS.historyEntries }, (page) => ({
+    ...page,
+    entries: applyMutations('history', page.entries, mutations),
+  }));
+  updateQueries<Resources['completionDate']>(
+    queryClient,
+    { queryKey: QUERY_KEYS.completionDate },
+    (completion) => applyMutations('completionDate', completion, mutations),
   );
   updateQueries<WatchPrompt[]>(queryClient, { queryKey: QUERY_KEYS.watchPrompts }, (prompts) =>
     applyToWatchPrompts(prompts, mutations),

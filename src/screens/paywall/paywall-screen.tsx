@@ -3,6 +3,7 @@ import { YStack } from 'tamagui';
 
 import { CheckoutForm } from '@/components/billing/checkout-form';
 import { type Feature, FeatureList } from '@/components/billing/feature-list';
+import { FinishedFollowsOffer } from '@/components/billing/finished-follows-offer';
 import { PaywallLayout } from '@/components/billing/paywall-layout';
 import { SubscriptionPanel } from '@/components/billing/subscription-panel';
 import { Button } from '@/components/ui/button';
@@ -56,6 +57,14 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
             message={formatPaywallReason(user, refusedNames)}
             features={FEATURES}
           />
+          {user.followLimit !== null && user.followCount >= user.followLimit && (
+            <FinishedFollowsOffer
+              requiredCount={user.followCount - user.followLimit + 1}
+              refusedMutations={refusedMutations}
+              refusedNames={refusedNames}
+              onDone={navigation.goBack}
+            />
+          )}
           <CheckoutForm refusedMutations={refusedMutations} />
         </>
       ) : (

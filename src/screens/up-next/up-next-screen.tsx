@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { View, YStack } from 'tamagui';
 
 import { TabHeader } from '@/components/navigation/tab-header';
 import { SyncBanner } from '@/components/offline/sync-banner';
+import { IconButton } from '@/components/ui/icon-button';
 import { PillTabs } from '@/components/ui/pill-tabs';
 import { Screen } from '@/components/ui/screen';
 import { EmptyUpNext } from '@/components/up-next/empty-up-next';
@@ -18,6 +20,7 @@ import { ACTIVITY_LABELS } from '@/lib/format/up-next';
 import type { UpNextSelection } from '@/lib/up-next/selection';
 
 export function UpNextScreen(): ReactElement {
+  const { navigate } = useNavigation();
   const { userId } = useSession();
   const { data: household, refetch: refetchHousehold } = useHousehold();
   const members = household?.members;
@@ -60,7 +63,18 @@ export function UpNextScreen(): ReactElement {
   );
 
   return (
-    <Screen width="wide" header={<TabHeader title="Up Next" />}>
+    <Screen
+      width="wide"
+      header={
+        <TabHeader title="Up Next">
+          <IconButton
+            icon="history"
+            accessibilityLabel="History"
+            onPress={() => navigate('History')}
+          />
+        </TabHeader>
+      }
+    >
       <View marginTop={-4} paddingHorizontal="lg" paddingBottom={2}>
         <PillTabs
           accessibilityLabel="Activities"

@@ -19,6 +19,8 @@ export function createUser(fields: Partial<CurrentUser> = {}): CurrentUser {
     isReleaseEmailEnabled: true,
     followCount: 0,
     followLimit: 25,
+    isSetupPending: false,
+    completedSetupSteps: [],
     isHouseholdMember: false,
     ...fields,
   };

@@ -6,6 +6,7 @@ import type {
   Brief,
   CalendarMonth,
   Category,
+  HistoryEntry,
   MyListPage,
   Progress,
   WatchPrompt,
@@ -52,6 +53,9 @@ export interface Resources {
   // These receive the mutations of every target.
   brief: Brief[];
   calendarMonth: CalendarMonth;
+  /** `date` is absent until it has loaded. */
+  completionDate: { itemId: string; episodeId?: string; date?: string | null };
+  history: HistoryEntry[];
   myList: { category: Category; pages: MyListPage[] };
   /** Only additions: `follow` and `episodeMarks` decide which alerts and prompts are canceled. */
   alerts: Alert[];

@@ -22,6 +22,7 @@ export function getEpisodeMarkQueryKeys({ targetId }: MutationTarget): QueryKey[
     getItemQueryKey(targetId),
     [...QUERY_KEYS.myList, 'tv'],
     QUERY_KEYS.alerts,
+    QUERY_KEYS.history,
     QUERY_KEYS.suggestions,
     QUERY_KEYS.unassignedItems,
     QUERY_KEYS.upNext,

@@ -237,6 +237,7 @@ export const followDefinition: MutationDefinition<FollowMutation> = {
     QUERY_KEYS.currentUser,
     QUERY_KEYS.feedUnseenCount,
     QUERY_KEYS.groups,
+    QUERY_KEYS.history,
     QUERY_KEYS.suggestions,
   ],
 };

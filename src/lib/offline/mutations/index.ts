@@ -2,6 +2,7 @@ import type { QueryKey } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/lib/api/api-client';
 
+import { completionDateDefinition, type CompletionDateMutation } from './completion-date';
 import type { MutationDefinition, MutationRequest, Resources } from './definition';
 import { episodeMarksDefinition, type EpisodeMarksMutation } from './episode-marks';
 import { followDefinition, type FollowMutation } from './follow';
@@ -21,6 +22,7 @@ export {
 export { createFollowMutation } from './follow';
 
 interface MutationsByKind {
+  completion_date: CompletionDateMutation;
   episode_marks: EpisodeMarksMutation;
   follow: FollowMutation;
   follow_options: FollowOptionsMutation;
@@ -37,6 +39,7 @@ type MutationKind = keyof MutationsByKind;
 export type Mutation = MutationsByKind[MutationKind];
 
 const DEFINITIONS: { [Kind in MutationKind]: MutationDefinition<MutationsByKind[Kind]> } = {
+  completion_date: completionDateDefinition,
   episode_marks: episodeMarksDefinition,
   follow: followDefinition,
   follow_options: followOptionsDefinition,

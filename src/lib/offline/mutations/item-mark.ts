@@ -20,6 +20,7 @@ export const itemMarkDefinition: MutationDefinition<ItemMarkMutation> = {
   },
   getAffectedQueryKeys: ({ targetId }) => [
     getItemQueryKey(targetId),
+    QUERY_KEYS.history,
     QUERY_KEYS.myList,
     QUERY_KEYS.readingOverview,
     QUERY_KEYS.suggestions,

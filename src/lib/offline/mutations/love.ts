@@ -16,6 +16,7 @@ export const loveDefinition: MutationDefinition<LoveMutation> = {
   },
   getAffectedQueryKeys: ({ targetId }) => [
     getItemQueryKey(targetId),
+    QUERY_KEYS.history,
     QUERY_KEYS.myList,
     QUERY_KEYS.suggestions,
   ],

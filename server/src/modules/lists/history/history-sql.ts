@@ -83,7 +83,9 @@ export function selectCoViewerRows(
      received_marks AS (
        SELECT * FROM marks WHERE user_id = $userId AND marked_by_user_id <> $userId),
      shared_marks (co_viewer_id, episode_id, completed_at) AS (
-       SELECT marked_by_user_id, episode_id, completed_at FROM received_marks
+       SELECT other.user_id, episode_id, own.completed_at
+       FROM received_marks AS own JOIN marks AS other USING (item_id, episode_id, marked_by_user_id)
+       WHERE other.user_id = own.marked_by_user_id
        UNION ALL
        SELECT other.user_id, episode_id, own.completed_at
        FROM marks AS other JOIN marks AS own USING (item_id, episode_id, marked_by_user_id)

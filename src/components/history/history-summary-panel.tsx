@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { XStack } from 'tamagui';
+
+import { PersonAvatar } from '@/components/people/person-avatar';
+import { Banner } from '@/components/ui/banner';
+import { Panel } from '@/components/ui/panel';
+import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { Totals } from '@/components/ui/totals';
+import { useHistorySummary, type HistoryPeriod } from '@/hooks/queries/use-history';
+import { formatSharedCounts, listHistoryTotals } from '@/lib/format/history';
+
+import { HistoryChart } from './history-chart';
+
+interface HistorySummaryPanelProps {
+  period: HistoryPeriod;
+}
+
+export function HistorySummaryPanel({ period }: HistorySummaryPanelProps): ReactElement | null {
+  const { data: summary, isLoading, isLoadingError, refetch } = useHistorySummary(period);
+
+  if (isLoading) {
+    return (
+      <SkeletonGroup>
+        <Skeleton height={210} borderRadius="xl" />
+      </SkeletonGroup>
+    );
+  }
+  if (isLoadingError) {
+    const action = { label: 'Reload', onPress: refetch };
+    return (
+      <Banner icon="warning" tone="danger" title="Couldn’t load your totals" action={action} />
+    );
+  }
+  const totals = summary ? listHistoryTotals(summary) : [];
+  if (!summary || totals.length === 0) return null;
+
+  const { periods, topCoViewer } = summary;
+  return (
+    <Panel>
+      <Totals totals={totals} />
+      {periods.length > 1 && (
+        <HistoryChart periods={periods} unit={period === 'all_time' ? 'year' : 'month'} />
+      )}
+      {topCoViewer && (
+        <XStack alignItems="center" gap="sm" paddingTop="xs">
+          <PersonAvatar person={topCoViewer.person} size={24} />
+          <Text variant="meta" flex={1}>
+            <Text variant="meta" font="semibold" color="text">
+              {formatSharedCounts(topCoViewer)}
+            </Text>{' '}
+            with {topCoViewer.person.displayName}
+          </Text>
+        </XStack>
+      )}
+    </Panel>
+  );
+}
