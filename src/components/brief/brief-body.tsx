@@ -17,6 +17,7 @@ import type { BriefResult } from '@/hooks/queries/use-brief';
 import { BriefList } from './brief-list';
 import { EmptyBrief } from './empty-brief';
 import { PopularItemsFooter } from './popular-items-footer';
+import { SetupChecklist } from './setup-checklist';
 
 const SHORT_BRIEF_MAX_ENTRY_COUNT = 8;
 
@@ -63,8 +64,13 @@ export function BriefBody({
   }
 
   const entries = Object.values(content.sections).flat();
-  const footer = hadNoFollows && entries.length <= SHORT_BRIEF_MAX_ENTRY_COUNT && (
-    <PopularItemsFooter entries={entries} />
+  const footer = (
+    <>
+      <SetupChecklist />
+      {hadNoFollows && entries.length <= SHORT_BRIEF_MAX_ENTRY_COUNT && (
+        <PopularItemsFooter entries={entries} />
+      )}
+    </>
   );
   return (
     <Animated.View entering={FadeIn} style={{ flex: 1 }}>

@@ -4,6 +4,8 @@ import { PopularItemList } from '@/components/items/popular-item-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FannedCovers } from '@/components/ui/fanned-covers';
 
+import { SetupChecklist } from './setup-checklist';
+
 const NO_FOLLOWS_TEXT = {
   title: 'Follow your first release',
   message: 'Type a title or a name, or paste a link.\nWe’ll tell you the day it comes out.',
@@ -27,9 +29,11 @@ export function EmptyBrief({ hasFollows, header, onRefresh }: EmptyBriefProps): 
         <>
           {header}
           <EmptyState
+            isCompact
             artwork={<FannedCovers />}
             {...(hasFollows ? NO_RELEASES_TEXT : NO_FOLLOWS_TEXT)}
           />
+          <SetupChecklist />
         </>
       }
       onRefresh={onRefresh}

@@ -116,7 +116,7 @@ it('matches a doubtful title to the chosen candidate', async () => {
 it('refreshes the account once a confirmed import is applied', async () => {
   await renderDetails();
   await screen.findByRole('checkbox');
-  app.api.setResponsesAfter('POST /imports/{id}/confirm', {
+  app.api.setResponsesAfter('POST /imports/{id}/confirmation', {
     ...createListResponse(APPLIED_FIELDS),
     'GET /me': { ...app.user, followCount: 1 },
   });
