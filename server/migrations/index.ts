@@ -24,7 +24,7 @@ import { inviteRecipientsMigration } from './0023-invite-recipients.js';
 import { importsMigration } from './0024-imports.js';
 import { upNextMigration } from './0025-up-next.js';
 import { calendarSubscriptionsMigration } from './0026-calendar-subscriptions.js';
-import { accountSetupMigration } from './0027-account-setup.js';
+import { setupAndDateEditsMigration } from './0027-setup-and-date-edits.js';
 import type { Migration } from './migration.js';
 
 /** In order of application. A released migration is never edited; a change is a new entry. */
@@ -55,5 +55,5 @@ export const migrations: Migration[] = [
   importsMigration,
   upNextMigration,
   calendarSubscriptionsMigration,
-  accountSetupMigration,
+  setupAndDateEditsMigration,
 ];

@@ -92,7 +92,7 @@ it('clears the date of one episode', async () => {
   });
 
   await pressButton(/Pilot/);
-  await pressButton(/^Watched on.*2025/);
+  await pressButton('4 Mar 2025');
   await pressButton('I don’t remember');
 
   await app.api.waitForRequest(SET_DATE, { date: null, episodeIds: [episodes[0].id] });

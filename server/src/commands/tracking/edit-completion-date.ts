@@ -17,12 +17,12 @@ export function setCompletionDate(
   const { database } = context;
   const { userId } = viewer;
   const { date, episodeIds } = mutation;
-  return applyMutation(context, userId, mutation, async (updatedAt) => {
+  return applyMutation(context, userId, mutation, async (dateUpdatedAt) => {
     const item = await getItem(database, itemId);
     const completedAt = date === null ? null : getCompletionInstant(date, viewer);
     await writeCompletedAt(
       database,
-      { userId, itemId: item.id, completedAt, updatedAt },
+      { userId, itemId: item.id, completedAt, dateUpdatedAt },
       episodeIds,
     );
   });

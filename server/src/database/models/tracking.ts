@@ -64,6 +64,8 @@ export const TRACKING_TABLES = {
       markedByUserId: TEXT,
       /** Null if unknown or not done. It never orders writes. */
       completedAt: allowNull(INTEGER),
+      /** The time of the user's last edit of `completedAt`. */
+      dateUpdatedAt: addDefault(INTEGER, 0),
       updatedAt: INTEGER,
     },
     associations: {
@@ -83,6 +85,8 @@ export const TRACKING_TABLES = {
       markedByUserId: TEXT,
       /** Null if unknown or not done. It never orders writes. */
       completedAt: allowNull(INTEGER),
+      /** The time of the user's last edit of `completedAt`. */
+      dateUpdatedAt: addDefault(INTEGER, 0),
       updatedAt: INTEGER,
     },
     associations: {

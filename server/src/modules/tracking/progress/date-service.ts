@@ -7,7 +7,7 @@ import { addDays, getZonedInstant } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { resolveMergedIds } from '../../catalog/storage/queries.js';
 
-type DateWrite = Pick<ItemMark, 'userId' | 'itemId' | 'completedAt' | 'updatedAt'>;
+type DateWrite = Pick<ItemMark, 'userId' | 'itemId' | 'completedAt' | 'dateUpdatedAt'>;
 
 /** Noon stays on its day when the user's time zone changes. */
 const COMPLETION_HOUR = 12;
@@ -40,7 +40,7 @@ async function listRedatedEpisodeIds(
     .map(({ episodeId }) => episodeId);
 }
 
-/** Dates the marks of `episodeIds`, or else the item. It sets no mark, and a later write wins. */
+/** Dates the marks of `episodeIds`, or else the item. It sets no mark, and a later edit wins. */
 export async function writeCompletedAt(
   database: Database,
   write: DateWrite,
@@ -48,7 +48,7 @@ export async function writeCompletedAt(
 ): Promise<void> {
   const { EpisodeMark, ItemMark } = database.models;
   const { userId, itemId, ...values } = write;
-  const where = { userId, itemId, isDone: true, updatedAt: { [Op.lte]: write.updatedAt } };
+  const where = { userId, itemId, isDone: true, dateUpdatedAt: { [Op.lte]: write.dateUpdatedAt } };
   const episodeId = episodeIds
     ? await resolveMergedIds(database, episodeIds)
     : await listRedatedEpisodeIds(database, write);

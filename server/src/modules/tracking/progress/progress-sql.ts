@@ -4,7 +4,7 @@ import type { Viewer } from '../../../lib/viewer.js';
 import type { Progress } from './schemas.js';
 
 export type UserItem = Pick<ItemMark, 'userId' | 'itemId'>;
-export type MarkWrite = Omit<ItemMark, 'markedByUserId' | 'completedAt'>;
+export type MarkWrite = Omit<ItemMark, 'markedByUserId' | 'completedAt' | 'dateUpdatedAt'>;
 
 interface ProgressRow {
   itemId: string;
