@@ -25,6 +25,7 @@ import { importsMigration } from './0024-imports.js';
 import { upNextMigration } from './0025-up-next.js';
 import { calendarSubscriptionsMigration } from './0026-calendar-subscriptions.js';
 import { setupAndDateEditsMigration } from './0027-setup-and-date-edits.js';
+import { releasePreferencesMigration } from './0028-release-preferences.js';
 import type { Migration } from './migration.js';
 
 /** In order of application. A released migration is never edited; a change is a new entry. */
@@ -56,4 +57,5 @@ export const migrations: Migration[] = [
   upNextMigration,
   calendarSubscriptionsMigration,
   setupAndDateEditsMigration,
+  releasePreferencesMigration,
 ];

@@ -26,6 +26,7 @@ const SCREEN_PATHS: PathConfigMap<RootStackParamList> = {
   Calendar: 'calendar',
   Creator: 'creators/:creatorId',
   Item: 'titles/:itemId',
+  ReleasePreferences: 'settings/services',
   Settings: 'settings',
   WeeklyBrief: 'weekly-brief',
 };

@@ -21,6 +21,8 @@ import { ImportProblemsScreen } from '@/screens/imports/import-problems-screen';
 import { MyListScreen } from '@/screens/my-list/my-list-screen';
 import { PaywallScreen } from '@/screens/paywall/paywall-screen';
 import { BookPickerScreen } from '@/screens/reading-groups/book-picker-screen';
+import { ReleasePreferencesScreen } from '@/screens/release-preferences/release-preferences-screen';
+import { ServicePickerScreen } from '@/screens/release-preferences/service-picker-screen';
 import { RegionScreen } from '@/screens/settings/region-screen';
 import { SettingsScreen } from '@/screens/settings/settings-screen';
 import { ShareListScreen } from '@/screens/share-list/share-list-screen';
@@ -66,7 +68,9 @@ export function RootNavigator(): ReactElement {
         options={{ animation: 'slide_from_bottom' }}
       />
       <Stack.Screen name="Region" component={RegionScreen} />
+      <Stack.Screen name="ReleasePreferences" component={ReleasePreferencesScreen} />
       <Stack.Screen name="ScanInvite" component={ScanInviteScreen} />
+      <Stack.Screen name="ServicePicker" component={ServicePickerScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="ShareList" component={ShareListScreen} />
       <Stack.Screen name="WeeklyBrief" component={WeeklyBriefScreen} />

@@ -38,7 +38,9 @@ export type RootStackParamList = {
   /** `refusedMutations` were refused at the follow limit; a purchase sends them again. */
   Paywall: { refusedMutations: Mutation[] } | undefined;
   Region: undefined;
+  ReleasePreferences: undefined;
   ScanInvite: undefined;
+  ServicePicker: undefined;
   Settings: undefined;
   ShareList: undefined;
   WeeklyBrief: undefined;

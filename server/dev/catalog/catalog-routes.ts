@@ -9,8 +9,17 @@ import { addDays, DAY_MS, getLocalDateTime } from '../../src/lib/time.js';
 import type { ProviderItem } from '../../src/providers/catalog-provider.js';
 import type { FakeCatalogProvider } from './fake-catalog-provider.js';
 import { SAMPLE_TIME_ZONE } from './sample-builder.js';
+import { SAMPLE_SERVICES, setOffer } from './sample-services.js';
 
 const dateMoveSchema = z.object({ dayCount: z.int().default(14) }).prefault({});
+const offerSchema = z
+  .object({
+    service: z
+      .enum(Object.keys(SAMPLE_SERVICES) as (keyof typeof SAMPLE_SERVICES)[])
+      .default('lumen'),
+    isOffered: z.boolean().default(true),
+  })
+  .prefault({});
 
 /** Moves every date of `item` that is after `today`. */
 function moveDates(item: ProviderItem, today: string, dayCount: number): void {
@@ -63,6 +72,13 @@ export function createCatalogRoutes(
     .use('/backdrops', serveImages('backdrops'))
     .use('/covers', serveImages('covers'))
     .use('/stills', serveImages('stills'))
+    .post(
+      '/catalog/:slug/offers',
+      createEditHandler((item, body) => {
+        const { service, isOffered } = offerSchema.parse(body);
+        setOffer(item, SAMPLE_SERVICES[service], isOffered);
+      }),
+    )
     .post('/catalog/:slug/trailers', createEditHandler(addTrailer))
     .post(
       '/catalog/:slug/date-moves',

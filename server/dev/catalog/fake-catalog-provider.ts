@@ -14,9 +14,11 @@ import type {
   ProviderEntry,
   ProviderEpisode,
   ProviderItem,
+  ProviderStreamingService,
 } from '../../src/providers/catalog-provider.js';
 import { createSampleId, SAMPLE_PROVIDER_NAME, SAMPLE_TIME_ZONE } from './sample-builder.js';
 import { createSampleCatalog } from './sample-catalog.js';
+import { SAMPLE_SERVICES } from './sample-services.js';
 
 const POPULAR_SLUGS = [
   'perihelion',
@@ -93,6 +95,10 @@ export class FakeCatalogProvider implements CatalogProvider {
     if (!creator) return Promise.resolve(null);
     const items = this.items.filter((item) => item.creators?.includes(creator));
     return Promise.resolve({ creator, items });
+  }
+
+  listStreamingServices(): Promise<ProviderStreamingService[]> {
+    return Promise.resolve(Object.values(SAMPLE_SERVICES));
   }
 
   listPopularItems(): Promise<ProviderItem[]> {

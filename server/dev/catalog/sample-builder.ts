@@ -31,14 +31,8 @@ export interface SampleItem {
 }
 
 const SERVICES_BY_CATEGORY: Record<Category, [LinkKind, string][]> = {
-  tv: [
-    ['stream', 'Lumen+'],
-    ['buy', 'Reel Store'],
-  ],
-  movie: [
-    ['stream', 'Lumen+'],
-    ['rent', 'Reel Store'],
-  ],
+  tv: [['buy', 'Reel Store']],
+  movie: [['rent', 'Reel Store']],
   book: [
     ['buy', 'Foxglove Books'],
     ['read', 'Your library'],

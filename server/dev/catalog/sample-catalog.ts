@@ -1,3 +1,4 @@
+import { GAME_PLATFORMS } from '../../src/lib/release-preferences.js';
 import { addDays, getZonedInstant } from '../../src/lib/time.js';
 import type {
   ProviderCreator,
@@ -18,6 +19,7 @@ import { createSampleEpisodes } from './sample-episodes.js';
 import { addSampleFacts } from './sample-facts.js';
 import { SAMPLE_GAMES, type SampleGame } from './sample-games.js';
 import { SAMPLE_MOVIES, type SampleMovie } from './sample-movies.js';
+import { getNetworkService, SAMPLE_SERVICES, setOffer } from './sample-services.js';
 import { LONG_RUNNING_SHOW, SAMPLE_SHOWS, type SampleShow } from './sample-shows.js';
 import { SAMPLE_VENUES } from './sample-venues.js';
 
@@ -32,7 +34,7 @@ const ON_SALE_HOUR = 10;
 function createShow(options: SampleOptions, show: SampleShow, linkId: number): ProviderItem {
   const { announcedSeasonDate, seasons } = show;
   const seasonDates = announcedSeasonDate === undefined ? [] : [announcedSeasonDate];
-  return createSampleItem(options, show, {
+  const item = createSampleItem(options, show, {
     category: 'tv',
     externalIds: [
       { source: 'tvmaze', type: 'show', id: String(linkId) },
@@ -48,6 +50,8 @@ function createShow(options: SampleOptions, show: SampleShow, linkId: number): P
       date: resolveSampleDate(date, options.today),
     })),
   });
+  setOffer(item, getNetworkService(show.network), true);
+  return item;
 }
 
 function createMovie(options: SampleOptions, movie: SampleMovie, linkId: number): ProviderItem {
@@ -61,12 +65,13 @@ function createMovie(options: SampleOptions, movie: SampleMovie, linkId: number)
   if (streamingDate !== undefined) {
     releases.push({
       type: 'streaming',
-      platform: 'Lumen+',
+      platform: SAMPLE_SERVICES.lumen.name,
+      platformId: SAMPLE_SERVICES.lumen.id,
       date: resolveSampleDate(streamingDate, options.today),
     });
   }
   const isStreaming = typeof streamingDate === 'number' && streamingDate <= 0;
-  return createSampleItem(options, movie, {
+  const item = createSampleItem(options, movie, {
     category: 'movie',
     externalIds: [
       { source: 'tmdb', type: 'movie', id: String(linkId) },
@@ -79,6 +84,8 @@ function createMovie(options: SampleOptions, movie: SampleMovie, linkId: number)
         ? []
         : createLinks(isStreaming ? 'movie' : 'event', createSlug(movie.title)),
   });
+  setOffer(item, SAMPLE_SERVICES.lumen, isStreaming);
+  return item;
 }
 
 function createGame(options: SampleOptions, game: SampleGame, linkId: number): ProviderItem {
@@ -87,7 +94,12 @@ function createGame(options: SampleOptions, game: SampleGame, linkId: number): P
     category: 'game',
     externalIds: [{ source: 'steam', type: 'app', id: String(linkId) }],
     subtitle: game.platforms.join(', '),
-    releases: game.platforms.map((platform) => ({ type: 'game', platform, date })),
+    releases: game.platforms.map((platform) => ({
+      type: 'game',
+      platform,
+      platformId: GAME_PLATFORMS.find(({ name }) => name === platform)?.id,
+      date,
+    })),
   });
 }
 

@@ -89,7 +89,7 @@ export const SAMPLE_SHOWS: SampleShow[] = [
   {
     title: 'Crown of Ash',
     genre: 'Fantasy, Adventure',
-    network: 'Lumen+',
+    network: 'Kestrel',
     synopsis:
       'The volcano that crowns each ruler of Veyra has chosen a kitchen girl, and three royal houses mean to correct its mistake.',
     seasons: [[23, 'The Choosing|Cinders|A House Divided|The Glass Road|Smoke Signals|Coronation']],

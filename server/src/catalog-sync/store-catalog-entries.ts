@@ -1,6 +1,7 @@
 import type { AppContext } from '../context.js';
 import { getEarliestToday } from '../modules/catalog/changes/date-change.js';
 import { detectItemChanges } from '../modules/catalog/changes/detect-changes.js';
+import { createOfferChanges } from '../modules/catalog/changes/offer-changes.js';
 import { recordChanges } from '../modules/catalog/changes/service.js';
 import { storeCreators } from '../modules/catalog/storage/creator-service.js';
 import type { EntrySource } from '../modules/catalog/storage/entry-source.js';
@@ -47,7 +48,11 @@ export function storeProviderItems(
     const today = getEarliestToday(clock.getNow());
     const itemChanges = stored.updates.flatMap(({ entry, before, after }) => {
       if (!before?.fetchedProviders.includes(source.provider)) return [];
-      const changes = detectItemChanges(before, after, today);
+      const newOffers = stored.newOffers.filter(({ itemId }) => itemId === entry.id);
+      const changes = [
+        ...detectItemChanges(before, after, today),
+        ...createOfferChanges(newOffers),
+      ];
       const trailerUrl = stored.newTrailerUrlsByItemId.get(entry.id);
       if (trailerUrl && before.item.detailsFetchedAt !== null) {
         changes.push({ kind: 'trailer', trailerUrl });
@@ -58,6 +63,7 @@ export function storeProviderItems(
     const changedIds = stored.updates.filter(isAffectingAlerts).map(({ entry }) => entry.id);
     await replanFollowerAlerts(context, [
       ...changedIds,
+      ...new Set(stored.newOffers.map(({ itemId }) => itemId)),
       ...stored.presaleItemIds,
       ...stored.survivorIds,
     ]);

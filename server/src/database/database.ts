@@ -9,8 +9,8 @@ import { applyMigrations, assertMigrationsApplied } from './migrate.js';
 import { defineModels, type Models } from './models/index.js';
 import { createReaderPool } from './reader-pool.js';
 
-/** Values for the `$name` placeholders of a statement. An array is bound as JSON for `json_each`. */
-export type SqlParameters = Record<string, string | number | boolean | null | readonly unknown[]>;
+/** Values for the `$name` placeholders of a statement. An array or object is bound as JSON. */
+export type SqlParameters = Record<string, string | number | boolean | null | object>;
 
 export interface Database {
   /**
@@ -43,7 +43,7 @@ function createBindings(sql: string, parameters: SqlParameters = {}): Record<str
   for (const placeholder of new Set(sql.match(/\$\w+/g))) {
     const name = placeholder.slice(1);
     const value = parameters[name];
-    bindings[name] = Array.isArray(value) ? JSON.stringify(value) : value;
+    bindings[name] = value && typeof value === 'object' ? JSON.stringify(value) : value;
   }
   return bindings;
 }

@@ -25,6 +25,7 @@ export const ERROR_STATUSES = {
   link_unsupported: 422,
   search_unavailable: 503,
   search_rate_limited: 429,
+  services_unavailable: 503,
   event_location_limit_reached: 403,
   event_location_exists: 409,
 

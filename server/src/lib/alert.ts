@@ -45,12 +45,12 @@ export function createAlertIdentity(
   return { dedupeKey: [userId, kind, itemId, occurrence].join(':'), userId, kind, itemId };
 }
 
-/** Reverses `createAlertIdentity` for a release. Returns null for any other `dedupeKey`. */
+/** Reverses `createAlertIdentity` for a dated release. Returns null for any other `dedupeKey`. */
 export function parseReleaseKey(
   dedupeKey: string,
 ): { userId: string; itemId: string; providerDate: string } | null {
   const [userId, kind, itemId, providerDate] = dedupeKey.split(':');
-  return userId && kind === 'release' && itemId && providerDate
+  return userId && kind === 'release' && itemId && providerDate && providerDate !== 'offer'
     ? { userId, itemId, providerDate }
     : null;
 }

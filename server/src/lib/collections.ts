@@ -42,7 +42,10 @@ export function splitIntoChunks<Value>(values: Value[], chunkSize: number): Valu
 }
 
 /** Returns the value with each of `ids`, in that order, skipping an id that no value has. */
-export function pickByIds<Value extends { id: string }>(values: Value[], ids: string[]): Value[] {
+export function pickByIds<Value extends { id: string | number }>(
+  values: Value[],
+  ids: Value['id'][],
+): Value[] {
   const valuesById = new Map(values.map((value) => [value.id, value]));
   return ids.map((id) => valuesById.get(id)).filter((value) => value !== undefined);
 }

@@ -78,6 +78,23 @@ export interface ProviderLink {
   /** ISO 3166-1 alpha-2 code; absent when the link applies everywhere. */
   region?: string;
   logoUrl?: string;
+  /** TMDB's provider id of the service of a `stream` link. */
+  serviceId?: number;
+}
+
+export interface ProviderStreamingService {
+  /** TMDB's provider id. */
+  id: number;
+  name: string;
+  logoUrl?: string;
+}
+
+/** A service that includes an item now. */
+export interface ProviderOffer {
+  serviceId: number;
+  serviceName: string;
+  /** ISO 3166-1 alpha-2 code; absent when the offer applies everywhere. */
+  region?: string;
 }
 
 export interface ProviderTrailer {
@@ -132,6 +149,7 @@ export interface ProviderItem {
   releases?: ProviderRelease[];
   episodes?: ProviderEpisode[];
   links?: ProviderLink[];
+  offers?: ProviderOffer[];
   /** Newest first. */
   trailers?: ProviderTrailer[];
 }
@@ -159,7 +177,14 @@ export interface ProviderCreatorDetails {
 /** What a provider adds to an item whose details come from another provider. */
 export type ProviderItemExtras = Pick<
   ProviderItem,
-  'externalIds' | 'links' | 'trailers' | 'backdropUrl' | 'score' | 'ageRatings' | 'credits'
+  | 'externalIds'
+  | 'links'
+  | 'offers'
+  | 'trailers'
+  | 'backdropUrl'
+  | 'score'
+  | 'ageRatings'
+  | 'credits'
 >;
 
 export type ItemReference = Pick<ProviderItem, 'category' | 'externalIds' | 'title'>;
@@ -274,6 +299,11 @@ export interface CatalogProvider {
   ): Promise<(CreatorCheck | null)[]>;
   /** Returns the records that have changed in the last week. */
   listChanges?(options: ProviderRequestOptions): Promise<ProviderChange[]>;
+  /** Returns the streaming services of `region`, the most prominent first. */
+  listStreamingServices?(
+    region: string,
+    options: ProviderRequestOptions,
+  ): Promise<ProviderStreamingService[]>;
   /** Returns upcoming items, most popular first. */
   listPopularItems?(today: string, options: ProviderRequestOptions): Promise<ProviderItem[]>;
 }

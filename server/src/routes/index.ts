@@ -11,6 +11,7 @@ import { feedRoutes } from './social/feed.js';
 import { friendRoutes } from './social/friends.js';
 import { householdRoutes } from './social/households.js';
 import { viewingGroupRoutes } from './social/viewing-groups.js';
+import { releasePreferenceRoutes } from './tracking/release-preferences.js';
 import { trackingRoutes } from './tracking/tracking.js';
 
 export const routes: Route[] = [
@@ -26,5 +27,6 @@ export const routes: Route[] = [
   ...friendRoutes,
   ...householdRoutes,
   ...viewingGroupRoutes,
+  ...releasePreferenceRoutes,
   ...trackingRoutes,
 ];

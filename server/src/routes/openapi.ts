@@ -5,6 +5,7 @@ import {
   type ZodOpenApiPathsObject,
 } from 'zod-openapi';
 
+import { GAME_PLATFORMS } from '../lib/release-preferences.js';
 import { API_BASE_PATH } from './api-router.js';
 import { ERROR_STATUSES } from '../http/errors.js';
 import { CATEGORIES, CATEGORY_BY_CREATOR_KIND } from '../lib/catalog-enums.js';
@@ -20,6 +21,7 @@ const SHARED_CONSTANTS = {
   CATEGORIES,
   CATEGORY_BY_CREATOR_KIND,
   FREE_ALERT_KINDS,
+  GAME_PLATFORMS,
   LIST_GROUPS,
   ACTIVITIES,
   UP_NEXT_SECTIONS,

@@ -12,6 +12,7 @@ export function AccountLinks(): ReactElement {
     <RowGroup>
       <SettingsRow icon="history" label="History" onPress={() => navigate('History')} />
       <SettingsRow icon="import" label="Import" onPress={() => navigate('Import')} />
+      <SettingsRow icon="tv" label="My services" onPress={() => navigate('ReleasePreferences')} />
       <SettingsRow icon="share" label="Share My List" onPress={() => navigate('ShareList')} />
       <WeeklyBriefRow />
       <SettingsRow icon="settings" label="Settings" onPress={() => navigate('Settings')} />

@@ -29,6 +29,7 @@ export function UndatedGroup({
   onChange,
 }: UndatedGroupProps): ReactElement {
   const hasPreview = !useHasLargeText() && !isExpanded;
+  const hasUnavailable = entries.some(({ availability }) => availability === 'unavailable');
 
   return (
     <Pressable hasText aria-expanded={isExpanded} onPress={() => onChange(!isExpanded)}>
@@ -42,7 +43,7 @@ export function UndatedGroup({
         backgroundColor="surface"
       >
         <YStack flex={1} gap={2}>
-          <Text variant="rowTitle">{UNDATED_LABEL}</Text>
+          <Text variant="rowTitle">{hasUnavailable ? 'No date for you yet' : UNDATED_LABEL}</Text>
           <Text variant="meta">{formatCount(totalCount, 'title')}</Text>
         </YStack>
         {hasPreview &&

@@ -25,6 +25,7 @@ const CHANGE_ICONS: Record<CatalogChangeKind, IconName> = {
   new_season: 'megaphone',
   new_work: 'megaphone',
   new_event: 'mapPin',
+  new_offer: 'tv',
   trailer: 'playCircle',
   tickets: 'event',
 };

@@ -10,6 +10,7 @@ import { SettingsRow } from '@/components/ui/settings-row';
 import { Text } from '@/components/ui/text';
 import { useOpenUrl } from '@/hooks/use-open-url';
 import type { CatalogLink, Category, LinkKind } from '@/lib/api/generated';
+import { joinDetails } from '@/lib/format/text';
 import { RADIUS, SIZE } from '@/lib/theme/metrics';
 
 export const LINK_HEADINGS: Record<Category, { label: string; icon: IconName }> = {
@@ -46,11 +47,11 @@ export function LinkRows({ links }: LinkRowsProps): ReactElement {
 
   return (
     <View>
-      {links.map(({ kind, name, url, logoUrl }) => (
+      {links.map(({ kind, name, url, logoUrl, isSubscribed }) => (
         <SettingsRow
           key={`${kind}:${name}:${url}`}
           label={name}
-          description={LINK_KINDS[kind].label}
+          description={joinDetails(LINK_KINDS[kind].label, isSubscribed && 'You have it')}
           leading={
             logoUrl ? (
               <Image source={logoUrl} accessibilityLabel="" style={LOGO_STYLE} />

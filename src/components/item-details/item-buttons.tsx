@@ -42,7 +42,7 @@ function LinksButton({ item, variant }: LinksButtonProps): ReactElement {
   );
 }
 
-/** Returns the trailer of an item that is still to come, or the only service that streams it. */
+/** Returns the trailer of an item that is still to come, else the user's own service or the only one. */
 function findDirectLink({
   status,
   links,
@@ -51,6 +51,9 @@ function findDirectLink({
   if (trailerUrl && (status === 'coming_soon' || links.length === 0)) {
     return { name: 'Trailer', url: trailerUrl };
   }
+  const subscribedLink = links.find(({ isSubscribed }) => isSubscribed);
+  if (subscribedLink) return subscribedLink;
+
   const [stream, ...otherStreams] = links.filter(({ kind }) => kind === 'stream');
   const isOnlyStream = stream && otherStreams.length === 0;
   return isOnlyStream && stream.name.length <= MAX_SERVICE_NAME_LENGTH ? stream : undefined;

@@ -23,6 +23,8 @@ interface AvatarProps {
   initialCount?: number;
   /** Drawn over the initials once it has loaded. */
   imageUrl?: string | null;
+  /** For a brand's logo. */
+  isSquare?: boolean;
 }
 
 export function Avatar({
@@ -32,6 +34,7 @@ export function Avatar({
   isMuted = false,
   initialCount = 1,
   imageUrl,
+  isSquare = false,
 }: AvatarProps): ReactElement {
   const fontSize = Math.max(MIN_FONT_SIZE, Math.round(size * FONT_SIZE_RATIO));
   const neutralFill = isMuted ? 'surfaceRaised' : 'control';
@@ -45,7 +48,7 @@ export function Avatar({
       alignItems="center"
       justifyContent="center"
       overflow="hidden"
-      borderRadius="full"
+      borderRadius={isSquare ? 'lg' : 'full'}
       backgroundColor={color ?? neutralFill}
     >
       <Text

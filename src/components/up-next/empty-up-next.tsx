@@ -55,6 +55,20 @@ export function EmptyUpNext({ selection, onChange }: EmptyUpNextProps): ReactEle
       />
     );
   }
+  if (activity === 'watch' && selection.services) {
+    return (
+      <EmptyState
+        icon="tv"
+        title="Nothing on your services"
+        message="No next episode or movie is on a service that has been picked."
+        action={{ label: 'Show everything', onPress: () => onChange({ services: undefined }) }}
+        secondaryAction={{
+          label: 'Choose services',
+          onPress: () => navigation.navigate('ServicePicker'),
+        }}
+      />
+    );
+  }
   if (activity === 'watch' && !isUserAlone(userId, memberIds)) {
     return (
       <EmptyState

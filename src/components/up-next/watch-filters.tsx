@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { XStack } from 'tamagui';
 
 import { Pill } from '@/components/ui/pill-tabs';
+import { useCurrentUser } from '@/hooks/queries/use-current-user';
 import type { UpNextSelection } from '@/lib/up-next/selection';
 
 const RUNTIME_OPTIONS = [
@@ -15,6 +16,7 @@ interface WatchFiltersProps {
 }
 
 export function WatchFilters({ selection, onChange }: WatchFiltersProps): ReactElement {
+  const { isHouseholdMember } = useCurrentUser();
   return (
     <XStack role="group" aria-label="Filters" flexWrap="wrap" columnGap="sm">
       {RUNTIME_OPTIONS.map(({ minutes, label }) => {
@@ -29,6 +31,12 @@ export function WatchFilters({ selection, onChange }: WatchFiltersProps): ReactE
           />
         );
       })}
+      <Pill
+        role="checkbox"
+        label={isHouseholdMember ? 'Our services' : 'My services'}
+        isSelected={selection.services !== undefined}
+        onPress={() => onChange({ services: selection.services ? undefined : 'household' })}
+      />
     </XStack>
   );
 }

@@ -50,6 +50,7 @@ const ERROR_MESSAGES: ErrorMessages = {
 
   link_unsupported: 'Morrow can’t read this link. Type the title instead.',
   search_rate_limited: 'You have searched a lot in the last minute. Wait a moment, then try again.',
+  services_unavailable: 'The catalogue is not answering right now. Try again in a moment.',
   search_unavailable: 'Search unavailable',
   event_location_exists: 'You have already saved this place.',
   event_location_limit_reached: 'You have used all your places. Remove one to add another.',

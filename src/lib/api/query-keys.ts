@@ -54,8 +54,11 @@ export const QUERY_KEYS = {
   myList: ['my-list'],
   popularItems: ['suggestions', 'popular-items'],
   readingOverview: ['groups', 'reading'],
+  releasePreferences: ['release-preferences'],
   search: ['search'],
+  servicePlanner: ['groups', 'service-planner'],
   shareLink: ['share-link'],
+  streamingServices: ['streaming-services'],
   subscription: ['subscription'],
   /** Also the prefix of `popularItems`. */
   suggestions: ['suggestions'],
@@ -82,6 +85,21 @@ export const RELEASE_QUERY_KEYS: QueryKey[] = [
   QUERY_KEYS.watchPrompts,
   QUERY_KEYS.weeklyBrief,
   QUERY_KEYS.widgetSchedule,
+];
+
+/** The queries that depend on the user's region, time zone, language or preferences. */
+export const PREFERENCE_QUERY_KEYS: QueryKey[] = [
+  ...RELEASE_QUERY_KEYS,
+  QUERY_KEYS.creator,
+  QUERY_KEYS.feed,
+  QUERY_KEYS.feedUnseenCount,
+  QUERY_KEYS.friend,
+  QUERY_KEYS.item,
+  QUERY_KEYS.myList,
+  QUERY_KEYS.servicePlanner,
+  QUERY_KEYS.streamingServices,
+  QUERY_KEYS.suggestions,
+  QUERY_KEYS.upNext,
 ];
 
 /** The queries that depend on who the user's friends are and on what they share. */

@@ -69,6 +69,8 @@ export function formatChangeHeadline(change: CatalogChange): string {
       return `New ${CATEGORY_LABELS[item.category].toLowerCase()} announced`;
     case 'new_event':
       return 'New live date near you';
+    case 'new_offer':
+      return `Now on ${release?.platforms.join(', ')}`;
     case 'trailer':
       return 'New trailer';
     case 'tickets':
@@ -124,6 +126,7 @@ export function formatChangeDetail(
       text: formatReleaseDate(release, context, 'long'),
     };
   }
+  if (kind === 'new_offer') return { text: 'Included in a service you have' };
   if (release) return { venue, text: formatReleaseSentence(release, context) };
   if (kind === 'new_work' || item.category === 'event') {
     return { text: formatSubtitleWithDate(item, context) };

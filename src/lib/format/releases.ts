@@ -32,19 +32,26 @@ const RELEASE_TYPE_LABELS: Record<ReleaseType, string> = {
 };
 
 export type ReleaseDate = Pick<Release, 'date' | 'datePrecision'> &
-  Partial<Pick<Release, 'foreignRegion' | 'time'>>;
+  Partial<Pick<Release, 'foreignRegion' | 'time' | 'availability' | 'platforms'>>;
 
 /** Returns the date of `release` if it is known to the day, otherwise null. */
 export function getExactDate(release: ReleaseDate | null): string | null {
   return release?.datePrecision === 'day' ? release.date : null;
 }
 
+function formatUnavailability(platforms: string[]): string {
+  return platforms.length > 0
+    ? `Not announced for ${platforms.join(' or ')}`
+    : 'Not on your services yet';
+}
+
 /** Returns "12 Feb", "12 Feb (US)", "April 2027", "Q3 2027", "2028" or "Date TBA". */
 export function formatReleaseDate(
-  { date, datePrecision, foreignRegion }: ReleaseDate,
+  { date, datePrecision, foreignRegion, availability, platforms = [] }: ReleaseDate,
   context: DateContext,
   style: DateStyle = 'short',
 ): string {
+  if (availability === 'unavailable') return formatUnavailability(platforms);
   if (date === null || datePrecision === null) return UNDATED_LABEL;
   const label =
     datePrecision === 'day'
@@ -110,6 +117,10 @@ export function formatReleaseNameAndTime(release: Release, context: DateContext)
 export function formatReleaseDetail(release: Release, subtitle: string | null): string {
   const name = formatReleaseName(release);
   const platforms = release.platforms.join(', ');
+  if (release.availability === 'new_offer') return `Now on ${platforms}`;
+  if (release.availability === 'subscribed') return `On ${platforms}, which you have`;
+  if (release.availability === 'unavailable')
+    return release.type === 'game' ? (subtitle ?? name) : 'Movie';
 
   switch (release.type) {
     case 'publication':
@@ -181,7 +192,8 @@ export function formatItemStatus(cachedItem: ItemSchedule, context: DateContext)
   if (category === 'tv') return isOutToday ? 'New episode today' : formatShowStatus(item, context);
 
   const release = nextRelease?.date && !isOutToday ? nextRelease : latestRelease;
-  if (!release) return UNDATED_LABEL;
+  if (!release) return nextRelease ? formatReleaseDate(nextRelease, context) : UNDATED_LABEL;
+  if (release.date === null) return formatReleaseName(release);
   if (release.type === 'event') return formatReleaseDateTime(release, context);
 
   const date = formatInlineDate(release, context);

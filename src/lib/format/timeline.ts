@@ -47,6 +47,18 @@ function formatDateMove(release: Release | ItemRelease, context: DateContext): s
   return `moved from ${formatReleaseDate(previousRelease, context)}`;
 }
 
+function isSubscribed({ availability }: Release): boolean {
+  return availability === 'subscribed' || availability === 'new_offer';
+}
+
+function formatReleaseLabel(release: Release): string {
+  if (isSubscribed(release)) return `On ${release.platforms.join(', ')}`;
+  return joinDetails(
+    RELEASE_LABELS[release.type] ?? formatReleaseName(release),
+    formatPlatforms(release),
+  );
+}
+
 function createReleaseEntry(
   release: Release,
   withdrawal: string | null,
@@ -56,12 +68,10 @@ function createReleaseEntry(
   const state = isPast ? 'past' : 'awaited';
   return {
     type: release.type,
-    label: joinDetails(
-      RELEASE_LABELS[release.type] ?? formatReleaseName(release),
-      formatPlatforms(release),
-    ),
+    label: formatReleaseLabel(release),
     detail: joinDetails(
       formatReleaseDateTime(release, context, 'weekdayLong'),
+      isSubscribed(release) && 'You have it',
       withdrawal ?? formatDateMove(release, context),
     ),
     state: withdrawal ? 'withdrawn' : state,

@@ -3,24 +3,12 @@ import { onlineManager, QueryObserver } from '@tanstack/react-query';
 import { hasErrorCode, isTransientError } from '@/lib/api/api-error';
 import { type CurrentUser, getCurrentUser, updateCurrentUser } from '@/lib/api/generated';
 import { invalidateQueryKeys } from '@/lib/api/invalidation';
-import { QUERY_KEYS, RELEASE_QUERY_KEYS } from '@/lib/api/query-keys';
+import { PREFERENCE_QUERY_KEYS, QUERY_KEYS } from '@/lib/api/query-keys';
 
 import type { Session, SessionPlugin } from './session';
 import { dropDeviceLocale, dropPaidPreferences } from './user-store';
 
 const RETRY_DELAY_MS = 15_000;
-
-/** The queries that depend on the user's region, time zone, language or preferences. */
-const PREFERENCE_QUERY_KEYS = [
-  ...RELEASE_QUERY_KEYS,
-  QUERY_KEYS.creator,
-  QUERY_KEYS.feed,
-  QUERY_KEYS.feedUnseenCount,
-  QUERY_KEYS.friend,
-  QUERY_KEYS.item,
-  QUERY_KEYS.myList,
-  QUERY_KEYS.suggestions,
-];
 
 /** Stores the `user` that a write returned, and discards any older read that is in flight. */
 export async function setServerUser({ queryClient }: Session, user: CurrentUser): Promise<void> {

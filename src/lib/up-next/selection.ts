@@ -16,11 +16,12 @@ import {
   type UpNextItem,
 } from './progress';
 
-/** `memberIds` and `maxRuntimeMinutes` apply to the `watch` activity only. */
+/** `memberIds`, `maxRuntimeMinutes` and `services` apply to the `watch` activity only. */
 export interface UpNextSelection {
   activity: Activity;
   memberIds: string[];
   maxRuntimeMinutes?: number;
+  services?: 'household';
   hiddenItems?: 'include';
 }
 
@@ -70,7 +71,7 @@ function getRuntimeMinutes(entry: UpNextItem): number {
 function selectEntries(
   candidates: UpNextCandidate[],
   userId: string,
-  { activity, memberIds, maxRuntimeMinutes = Infinity, hiddenItems }: UpNextSelection,
+  { activity, memberIds, maxRuntimeMinutes = Infinity, services, hiddenItems }: UpNextSelection,
 ): UpNextEntry[] {
   const categories: readonly Category[] = CATEGORIES_BY_ACTIVITY[activity];
   return candidates
@@ -84,6 +85,7 @@ function selectEntries(
         : [];
     })
     .filter((entry) => countRemaining(entry) > 0 && getRuntimeMinutes(entry) <= maxRuntimeMinutes)
+    .filter((entry) => !services || entry.isOnHouseholdService)
     .filter((entry) => hiddenItems === 'include' || !isHidden(entry))
     .sort(compareEntries);
 }

@@ -20,6 +20,7 @@ export function createUpNextItem(
     item,
     runtimeMinutes: 45,
     serviceName: null,
+    isOnHouseholdService: false,
     latestRelease: null,
     releaseDate: '2027-01-01',
     releasedCount: Math.max(episodes.length, 1),

@@ -1,5 +1,9 @@
 import type { VerifiedPurchase } from '../../billing/purchase-verifier.js';
 import {
+  DEFAULT_RELEASE_PREFERENCES,
+  type ReleasePreferences,
+} from '../../lib/release-preferences.js';
+import {
   SWITCHABLE_ALERT_KINDS,
   type DigestFrequency,
   type FamilyChannel,
@@ -39,6 +43,7 @@ export const ACCOUNT_TABLES = {
       timeZone: TEXT,
       region: TEXT,
       language: TEXT,
+      releasePreferences: addDefault(defineJson<ReleasePreferences>(), DEFAULT_RELEASE_PREFERENCES),
       alertHour: addDefault(INTEGER, DEFAULT_ALERT_HOUR),
       /** The stored choice. Paid kinds have no effect on the free plan. */
       alertKinds: addDefault(defineJson<SwitchableAlertKind[]>(), SWITCHABLE_ALERT_KINDS),

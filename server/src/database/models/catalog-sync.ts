@@ -31,6 +31,7 @@ export const CATALOG_CHANGE_KINDS = [
   'new_season',
   'new_work',
   'new_event',
+  'new_offer',
   'trailer',
   'tickets',
 ] as const;
@@ -83,6 +84,7 @@ export const CATALOG_SYNC_TABLES = {
       excludedRegions: allowNull(defineJson<string[]>()),
       releaseType: allowNull(defineEnum<ReleaseType>()),
       platforms: addDefault(defineJson<string[]>(), []),
+      platformIds: addDefault(defineJson<number[]>(), []),
       season: allowNull(INTEGER),
       episodeNumber: allowNull(INTEGER),
       date: allowNull(TEXT),

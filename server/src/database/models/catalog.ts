@@ -202,6 +202,8 @@ export const CATALOG_TABLES = {
       url: TEXT,
       region: allowNull(TEXT),
       logoUrl: allowNull(TEXT),
+      /** TMDB's provider id of the service of a `stream` link. */
+      serviceId: allowNull(INTEGER),
     },
   },
   /** Rows are inserted oldest first, so the highest `id` is an item's newest trailer. */

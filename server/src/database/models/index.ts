@@ -8,6 +8,7 @@ import { CATALOG_TABLES } from './catalog.js';
 import { FRIEND_TABLES } from './friends.js';
 import { HOUSEHOLD_TABLES } from './households.js';
 import { IMPORT_TABLES } from './imports.js';
+import { OFFER_TABLES } from './offers.js';
 import { REFRESH_TABLES } from './refresh.js';
 import { TRACKING_TABLES } from './tracking.js';
 
@@ -20,6 +21,7 @@ const TABLES = {
   ...FRIEND_TABLES,
   ...HOUSEHOLD_TABLES,
   ...IMPORT_TABLES,
+  ...OFFER_TABLES,
   ...REFRESH_TABLES,
   ...TRACKING_TABLES,
 };

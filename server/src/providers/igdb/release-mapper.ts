@@ -1,4 +1,5 @@
 import { parsePartialDate, type PartialDate } from '../../lib/partial-date.js';
+import { GAME_PLATFORMS } from '../../lib/release-preferences.js';
 import type { ProviderRelease } from '../catalog-provider.js';
 import type { Game, Platform, ReleaseDate } from './schemas.js';
 
@@ -30,20 +31,9 @@ const REGION_COUNTRIES: Partial<Record<number, string[]>> = {
   10: ['BR'],
 };
 
-/** Short forms of names such as "PC (Microsoft Windows)". */
-const PLATFORM_NAMES: Partial<Record<number, string>> = {
-  6: 'PC',
-  14: 'Mac',
-  48: 'PS4',
-  49: 'Xbox One',
-  130: 'Switch',
-  167: 'PS5',
-  169: 'Xbox Series',
-  508: 'Switch 2',
-};
-
+/** Shortens names such as "PC (Microsoft Windows)". */
 export function getPlatformName(platform: Platform | undefined): string | undefined {
-  return platform && (PLATFORM_NAMES[platform.id] ?? platform.name);
+  return platform && (GAME_PLATFORMS.find(({ id }) => id === platform.id)?.name ?? platform.name);
 }
 
 /** Without `format`, a date that could stand for a longer period counts as its year. */

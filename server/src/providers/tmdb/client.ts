@@ -8,11 +8,13 @@ import {
   movieSchema,
   showExtrasSchema,
   showIdsSchema,
+  watchProviderListSchema,
   type FindResult,
   type Movie,
   type MovieSummary,
   type ShowExtras,
   type ShowIds,
+  type WatchProvider,
 } from './schemas.js';
 
 const UPCOMING_WINDOW_DAYS = 180;
@@ -50,6 +52,16 @@ export class TmdbClient {
     };
     const page = await this.http.fetchJson('discover/movie', moviePageSchema, options, { query });
     return page.results;
+  }
+
+  async listWatchProviders(
+    mediaType: 'movie' | 'tv',
+    region: string,
+    options: ProviderRequestOptions,
+  ): Promise<WatchProvider[]> {
+    const path = `watch/providers/${mediaType}`;
+    const query = { watch_region: region };
+    return (await this.http.fetchJson(path, watchProviderListSchema, options, { query })).results;
   }
 
   findMovie(id: string | number, options: ProviderRequestOptions): Promise<Movie | null> {

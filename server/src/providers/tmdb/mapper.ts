@@ -5,6 +5,7 @@ import type {
   ProviderItem,
   ProviderItemExtras,
   ProviderLink,
+  ProviderOffer,
   ProviderTrailer,
 } from '../catalog-provider.js';
 import {
@@ -17,6 +18,7 @@ import {
 import { getImageUrl, mapBackdropAndScore, mapMovieFacts, mapShowFacts } from './facts-mapper.js';
 import { mapMovieReleases } from './release-mapper.js';
 import type { Extras, Movie, MovieSummary, ShowExtras } from './schemas.js';
+import { listOfferingServices, mapServices } from './services.js';
 
 export const TMDB_MOVIE: IdNamespace = { source: 'tmdb', type: 'movie' };
 export const TMDB_SHOW: IdNamespace = { source: 'tmdb', type: 'tv' };
@@ -26,20 +28,33 @@ function mapWatchLinks({ 'watch/providers': availability }: Extras): ProviderLin
   return Object.entries(availability.results).flatMap(([region, country]) => {
     if (!country?.link) return [];
     const { link: url, flatrate, free, ads, rent, buy } = country;
-    const mapOffers = (kind: LinkKind, offers: typeof rent): ProviderLink[] =>
-      removeDuplicates(offers, (offer) => offer.provider_name).map((offer) => ({
-        kind,
-        name: offer.provider_name,
-        url,
-        region,
-        logoUrl: getImageUrl(offer.logo_path, 'w92'),
-      }));
+    const mapLinks = (kind: LinkKind, providers: typeof rent): ProviderLink[] => {
+      const links = providers.map((provider) => {
+        const [service] = kind === 'stream' ? mapServices([provider], region) : [];
+        const name = service?.name ?? provider.provider_name;
+        const logoUrl = getImageUrl(provider.logo_path, 'w92');
+        return { kind, name, url, region, logoUrl, serviceId: service?.id };
+      });
+      return removeDuplicates(links, ({ name }) => name);
+    };
     return [
-      ...mapOffers('stream', [...flatrate, ...free, ...ads]),
-      ...mapOffers('rent', rent),
-      ...mapOffers('buy', buy),
+      ...mapLinks('stream', [...flatrate, ...free, ...ads]),
+      ...mapLinks('rent', rent),
+      ...mapLinks('buy', buy),
     ];
   });
+}
+
+function mapOffers(title: Extras): ProviderOffer[] | undefined {
+  const availability = title['watch/providers'];
+  if (!availability) return undefined;
+  return Object.keys(availability.results).flatMap((region) =>
+    listOfferingServices(title, region).map(({ id, name }) => ({
+      region,
+      serviceId: id,
+      serviceName: name,
+    })),
+  );
 }
 
 /** Returns the official trailers and teasers, or the unofficial ones when there are no others. */
@@ -80,6 +95,7 @@ export function mapMovieDetails(movie: Movie): ProviderItem {
     lifecycle: movie.status === 'Canceled' ? 'canceled' : 'active',
     releases: mapMovieReleases(movie),
     links: mapWatchLinks(movie),
+    offers: mapOffers(movie),
     trailers: mapTrailers(movie),
   };
 }
@@ -90,6 +106,7 @@ export function mapShowExtras(showId: string, show: ShowExtras): ProviderItemExt
     ...mapBackdropAndScore(show),
     ...mapShowFacts(show),
     links: mapWatchLinks(show),
+    offers: mapOffers(show),
     trailers: mapTrailers(show),
   };
 }

@@ -26,6 +26,7 @@ import {
   TMDB_MOVIE,
   TMDB_SHOW,
 } from './mapper.js';
+import { mapServiceList } from './services.js';
 
 const settingsSchema = z.object({ TMDB_ACCESS_TOKEN: requiredText });
 
@@ -136,6 +137,14 @@ export function createTmdbProvider(
     async describeEpisode(externalId, options) {
       const [episode] = (await client.lookUpExternalId(externalId, options)).tv_episode_results;
       return episode ? { title: episode.name, airDate: episode.air_date } : null;
+    },
+
+    async listStreamingServices(region, options) {
+      const providerLists = await Promise.all([
+        client.listWatchProviders('movie', region, options),
+        client.listWatchProviders('tv', region, options),
+      ]);
+      return mapServiceList(providerLists.flat(), region);
     },
 
     async listPopularItems(today, options) {

@@ -40,13 +40,16 @@ const countryReleasesSchema = z.object({
   ),
 });
 
-const offersSchema = createRowsSchema(
-  z.object({
-    provider_id: optionalPositiveInteger,
-    provider_name: requiredText,
-    logo_path: optionalText,
-  }),
-).default([]);
+const watchProviderSchema = z.object({
+  provider_id: optionalPositiveInteger,
+  provider_name: requiredText,
+  logo_path: optionalText,
+  display_priorities: createLenientSchema(z.record(z.string(), z.number())),
+});
+
+export const watchProviderListSchema = z.object({ results: createRowsSchema(watchProviderSchema) });
+
+const offersSchema = createRowsSchema(watchProviderSchema).default([]);
 
 const countryOffersSchema = z.object({
   link: optionalUrl,
@@ -122,6 +125,7 @@ export const showIdsSchema = z.object({ imdb_id: optionalText, tvdb_id: optional
 
 export type MovieSummary = z.output<typeof movieSummarySchema>;
 export type Movie = z.output<typeof movieSchema>;
+export type WatchProvider = z.output<typeof watchProviderSchema>;
 export type Extras = z.output<typeof extrasSchema>;
 export type ShowExtras = z.output<typeof showExtrasSchema>;
 export type Person = z.output<typeof personSchema>;

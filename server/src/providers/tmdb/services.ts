@@ -1,19 +1,30 @@
+import { removeDuplicates } from '../../lib/collections.js';
 import { normalizeText } from '../../lib/text.js';
-import type { Movie } from './schemas.js';
-
-/** `id` is TMDB's `provider_id`. */
-export interface StreamingService {
-  id: number;
-  name: string;
-}
+import type { ProviderStreamingService } from '../catalog-provider.js';
+import { getImageUrl } from './facts-mapper.js';
+import type { Extras, Movie, WatchProvider } from './schemas.js';
 
 const PRIME_VIDEO_ID = 9;
 /** TMDB lists Prime Video under a second id in all other regions. */
 const PRIME_VIDEO_REGIONS = ['US', 'GB', 'DE', 'AT', 'JP'];
 const INTERNATIONAL_PRIME_VIDEO_ID = 119;
 
+/** TMDB lists some plans of a service, such as the one with ads, as providers of their own. */
+const SERVICE_IDS_BY_PLAN_ID: Partial<Record<number, number>> = {
+  [INTERNATIONAL_PRIME_VIDEO_ID]: PRIME_VIDEO_ID,
+  384: 1899,
+  387: 386,
+  1796: 8,
+  2100: PRIME_VIDEO_ID,
+  2303: 531,
+  2616: 531,
+};
+
+/** Apple, Google Play, Fandango, Amazon, Microsoft, Sky and YouTube. TMDB's list has no offer types. */
+const STORE_IDS = [2, 3, 7, 10, 68, 130, 192];
+
 /** An unreleased movie has no offers to take a service's id from. Patterns match `normalizeNote`. */
-const KNOWN_SERVICES: (StreamingService & { pattern: RegExp })[] = [
+const KNOWN_SERVICES: (ProviderStreamingService & { pattern: RegExp })[] = [
   { id: 8, name: 'Netflix', pattern: /\bnetflix\b/ },
   { id: PRIME_VIDEO_ID, name: 'Prime Video', pattern: /\bprime\b/ },
   { id: 337, name: 'Disney+', pattern: /\bdisney plus\b/ },
@@ -45,16 +56,53 @@ function normalizeNote(text: string): string {
   return normalizeText(text.replaceAll('+', ' plus '));
 }
 
-function listOfferingServices(movie: Movie, region: string): StreamingService[] {
-  const offers = movie['watch/providers']?.results[region];
-  if (!offers) return [];
-  return [...offers.flatrate, ...offers.free, ...offers.ads].flatMap(
-    ({ provider_id: id, provider_name: name }) => (id ? { id, name } : []),
+/** Returns the one id that a service has in `region`, whichever of its plans `providerId` is. */
+function getServiceId(providerId: number, region: string): number {
+  const id = SERVICE_IDS_BY_PLAN_ID[providerId] ?? providerId;
+  const isInternational = id === PRIME_VIDEO_ID && !PRIME_VIDEO_REGIONS.includes(region);
+  return isInternational ? INTERNATIONAL_PRIME_VIDEO_ID : id;
+}
+
+/** Returns each service among the `providers` of `region` once, in their order. */
+export function mapServices(
+  providers: WatchProvider[],
+  region: string,
+): ProviderStreamingService[] {
+  const services = providers.flatMap((provider) => {
+    if (!provider.provider_id) return [];
+    const id = getServiceId(provider.provider_id, region);
+    const knownService = KNOWN_SERVICES.find((service) => getServiceId(service.id, region) === id);
+    const name = knownService?.name ?? provider.provider_name;
+    return { id, name, logoUrl: getImageUrl(provider.logo_path, 'w92') };
+  });
+  return removeDuplicates(services, ({ id }) => id);
+}
+
+/** Returns the services that a user in `region` can pick, the most prominent first. */
+export function mapServiceList(
+  providers: WatchProvider[],
+  region: string,
+): ProviderStreamingService[] {
+  const getPriority = (provider: WatchProvider): number =>
+    provider.display_priorities?.[region] ?? Number.MAX_SAFE_INTEGER;
+  const sortedProviders = providers.toSorted(
+    (left, right) => getPriority(left) - getPriority(right),
   );
+  return mapServices(sortedProviders, region).filter(({ id }) => !STORE_IDS.includes(id));
+}
+
+export function listOfferingServices(title: Extras, region: string): ProviderStreamingService[] {
+  const offers = title['watch/providers']?.results[region];
+  if (!offers) return [];
+  return mapServices([...offers.flatrate, ...offers.free, ...offers.ads], region);
 }
 
 /** Returns the services that the `note` of a digital date names; none if it is a date to rent or buy. */
-export function findNamedServices(movie: Movie, region: string, note: string): StreamingService[] {
+export function findNamedServices(
+  movie: Movie,
+  region: string,
+  note: string,
+): ProviderStreamingService[] {
   const text = normalizeNote(note);
   if (STORE_PATTERN.test(text)) return [];
 
@@ -64,8 +112,5 @@ export function findNamedServices(movie: Movie, region: string, note: string): S
       ` ${text} `.includes(` ${normalizeNote(name)} `),
     );
   }
-  return knownServices.map(({ id, name }) => {
-    const isInternational = id === PRIME_VIDEO_ID && !PRIME_VIDEO_REGIONS.includes(region);
-    return { id: isInternational ? INTERNATIONAL_PRIME_VIDEO_ID : id, name };
-  });
+  return knownServices.map(({ id, name }) => ({ id: getServiceId(id, region), name }));
 }

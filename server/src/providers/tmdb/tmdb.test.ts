@@ -185,6 +185,41 @@ describe('TMDB', () => {
     expect(links).toEqual([{ kind: 'stream', name: 'Streamly', region: 'GB', url: offers.link }]);
   });
 
+  it('lists the services of a region by priority, without stores or second plans', async () => {
+    const buildProvider = (id, name, priority) => ({
+      provider_id: id,
+      provider_name: name,
+      display_priorities: { GB: priority },
+    });
+    const { provider } = await startProvider('tmdb', {
+      '/watch/providers/movie': {
+        results: [
+          buildProvider(1796, 'Netflix Standard with Ads', 9),
+          buildProvider(2, 'Apple TV Store', 1),
+          buildProvider(8, 'Netflix', 3),
+        ],
+      },
+      '/watch/providers/tv': { results: [buildProvider(77, 'Streamly', 2)] },
+    });
+
+    expect(await provider.listStreamingServices('GB', REQUEST_OPTIONS)).toEqual([
+      { id: 77, name: 'Streamly' },
+      { id: 8, name: 'Netflix' },
+    ]);
+  });
+
+  it('maps the plans of one service to one offer, and a rental to none', async () => {
+    const offers = {
+      flatrate: [{ provider_id: 9, provider_name: 'Amazon Prime Video' }],
+      ads: [{ provider_id: 2100, provider_name: 'Amazon Prime Video with Ads' }],
+      rent: [{ provider_id: 35, provider_name: 'Rakuten TV' }],
+    };
+
+    const movie = await fetchMovie({}, { 'watch/providers': { results: { GB: offers } } });
+
+    expect(movie.offers).toEqual([{ region: 'GB', serviceId: 9, serviceName: 'Prime Video' }]);
+  });
+
   it('resolves the IMDb id of an episode to the ids and name of its show', async () => {
     const { provider } = await startProvider('tmdb', {
       '/find/tt70': { ...EMPTY_FIND_RESULT, tv_episode_results: [{ show_id: 8 }] },

@@ -16,6 +16,7 @@ import { showPaidPlan, showPrivacy, showTerms } from './information.js';
 import { acceptInvite, saveSharing, showInvite, showSharing } from './invite.js';
 import { mutationPages } from './mutations.js';
 import { showMyList } from './my-list.js';
+import { saveReleasePreferences, showReleasePreferences } from './release-preferences.js';
 import { showSearch } from './search.js';
 import {
   saveAlertHours,
@@ -56,6 +57,8 @@ export const pages: Page[] = [
   { method: 'post', path: '/settings/alert-kinds', handle: requireProfile(saveAlertKind) },
   { method: 'post', path: '/settings/alert-hours', handle: requireProfile(saveAlertHours) },
   { method: 'post', path: '/settings', handle: requireProfile(saveProfile) },
+  { method: 'get', path: '/settings/services', handle: requireProfile(showReleasePreferences) },
+  { method: 'post', path: '/settings/services', handle: requireProfile(saveReleasePreferences) },
   { method: 'get', path: '/settings/export', handle: requireSession(downloadExport) },
   { method: 'get', path: '/settings/delete-account', handle: requireSession(showDeletionForm) },
   { method: 'post', path: '/settings/delete-account', handle: requireSession(submitDeletionForm) },

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
 import { updateUser } from '../../commands/accounts/edit-account.js';
+import { getPlatformNames } from '../../lib/release-preferences.js';
 import { SWITCHABLE_ALERT_KINDS } from '../../lib/user-enums.js';
 import { getCurrentUser } from '../../modules/accounts/users/queries.js';
 import { userUpdateSchema, type UserUpdate } from '../../modules/accounts/users/schemas.js';
+import { getReleasePreferenceDetails } from '../../modules/tracking/release-preferences/queries.js';
 import { encodeInitialValues, pickChangedValues } from '../form-changes.js';
 import type { PageInput, PageResult, PageView } from '../page.js';
 import { readReturnPath } from '../paths.js';
@@ -19,7 +21,7 @@ import {
   profileSchema,
 } from '../views/profile-form.js';
 
-const savedQuerySchema = z.object({ saved: z.enum(['alert-times', 'profile']) });
+const savedQuerySchema = z.object({ saved: z.enum(['alert-times', 'profile', 'services']) });
 const choiceFormSchema = userUpdateSchema
   .pick({ theme: true, digest: true, familyChannel: true })
   .extend({ isReleaseEmailEnabled: z.stringbool().optional() });
@@ -34,6 +36,7 @@ export async function showSettings(
   profile = createProfileForm(user),
 ): Promise<PageView> {
   const settings = await getCurrentUser(context.database, user);
+  const { services } = await getReleasePreferenceDetails(context.database, user.releasePreferences);
   const savedSection = savedQuerySchema.safeParse(request.query).data?.saved;
   return {
     template: 'settings',
@@ -44,6 +47,10 @@ export async function showSettings(
       initialProfile: encodeInitialValues(getProfileValues(user)),
       initialAlertHours: encodeInitialValues(getAlertHourValues(settings)),
       alertKindRows: createAlertKindRows(settings),
+      pickedNames: [
+        ...services.map(({ name }) => name),
+        ...getPlatformNames(user.releasePreferences),
+      ],
       hourOptions: createHourOptions(user.region),
       toast: savedSection && { text: 'Saved', closePath: `/settings#${savedSection}` },
     },

@@ -4,6 +4,10 @@
   gap: 12px;
 }
 
+.preference-form {
+  max-width: 44rem;
+}
+
 .field {
   display: flex;
   flex-direction: column;
@@ -133,6 +137,9 @@ input.switch {
   grid-template-columns: repeat(auto-fit, minmax(max(30%, 6.5rem), 1fr));
   gap: 8px;
   border: 0;
+}
+.checkbox-grid.wide {
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, 10rem), 1fr));
 }
 .checkbox-grid label {
   position: relative;

@@ -46,7 +46,8 @@ export function getCurrentRelease(item: ItemSummary, today: string): Release | n
 
 function describeLatestRelease(item: ItemSummary, viewer: LabelViewer): string {
   const { category, status, latestRelease } = item;
-  if (!latestRelease?.date) return 'Ended';
+  if (!latestRelease) return 'Ended';
+  if (!latestRelease.date) return formatReleaseName(latestRelease);
   if (category === 'tv' && status !== 'awaiting_season') {
     return `Ended ${latestRelease.date.slice(0, 4)}`;
   }
@@ -79,5 +80,7 @@ export function describeSchedule(item: ItemSummary, viewer: LabelViewer): string
   if (!release || isNextSeasonUnknown) return describeLatestRelease(item, viewer);
 
   if (release.date) return describeDatedRelease(item, release, viewer);
-  return release.season === null ? 'Date TBA' : `Season ${release.season}: Date TBA`;
+  return release.season === null
+    ? formatReleaseDate(release, viewer)
+    : `Season ${release.season}: Date TBA`;
 }

@@ -36,6 +36,8 @@ export interface Hero {
   schedule?: string;
   daysUntil?: number | null;
   actions: Action[];
+  /** Opens the item on a service of the user's. */
+  serviceLink?: ItemDetails['links'][number];
   trailerUrl?: string | null;
 }
 
@@ -108,6 +110,7 @@ export function createItemHero(item: ItemDetails, viewer: LabelViewer): Hero {
     schedule: describeSchedule(item, viewer),
     daysUntil: getDaysUntil(getCurrentRelease(item, viewer.today), viewer.today),
     actions: createItemActions(item),
+    serviceLink: item.links.find(({ isSubscribed }) => isSubscribed),
     trailerUrl: item.trailerUrl,
   };
 }
@@ -130,7 +133,14 @@ export function createDateRows(item: ItemDetails, viewer: Viewer): DateRow[] {
   const releaseRows = item.releases.map((release) => {
     const name = DATE_ROW_NAMES[release.type] ?? formatReleaseName(release);
     const row = createDateRow(joinFacts([name, formatPlatforms(release)]), release, viewer);
-    return { ...row, date: joinFacts([row.date, describeMove(release, viewer)]) };
+    return {
+      ...row,
+      date: joinFacts([
+        row.date,
+        release.availability && 'You have it',
+        describeMove(release, viewer),
+      ]),
+    };
   });
   const saleRows = listComingSales(item, viewer.now).map((sale) =>
     createDateRow(sale.name ?? 'Tickets on sale', localizeSale(sale, viewer), viewer),

@@ -104,6 +104,13 @@ export function describeError(code: ErrorCode, originatingPath: string): Message
         text: 'One of you has reached the limit. Remove a friend in the app, then try again.',
         link: retryLink,
       };
+    case 'services_unavailable':
+      return {
+        icon: 'cloud-slash-fill',
+        heading: 'Couldn’t load the services',
+        text: 'The catalogue did not answer. Try again in a moment.',
+        link: retryLink,
+      };
     case 'search_unavailable':
       return {
         icon: 'cloud-slash-fill',

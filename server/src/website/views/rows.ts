@@ -1,5 +1,5 @@
 import type { Category } from '../../lib/catalog-enums.js';
-import { formatReleaseName, type LabelViewer } from '../../modules/catalog/releases/labels.js';
+import { formatReleaseDetail, type LabelViewer } from '../../modules/catalog/releases/labels.js';
 import type { Release } from '../../modules/catalog/releases/schemas.js';
 import type { SearchResult } from '../../modules/lists/search/schemas.js';
 import type {
@@ -81,7 +81,10 @@ export function createReleaseRow(item: ItemLabel, release: Release, viewer: Labe
   return {
     ...createItemLink(item),
     detailIcon: CATEGORY_ICONS[item.category],
-    detail: hasNamedReleases(item) || !subtitle ? formatReleaseName(release) : subtitle,
+    detail:
+      hasNamedReleases(item) || !subtitle || release.availability
+        ? formatReleaseDetail(release)
+        : subtitle,
     note: formatReleaseDateTime(release, viewer),
     daysUntil: getDaysUntil(release, viewer.today),
   };

@@ -5,7 +5,7 @@ import type { Database } from '../../../database/database.js';
 import type { StoredCatalogChange } from '../../../database/models/catalog-sync.js';
 import type { Alert } from '../../../lib/alert.js';
 import { listUsers } from '../../accounts/users/queries.js';
-import { isChangeInRegion } from '../../catalog/changes/date-change.js';
+import { isChangeRelevant } from '../../catalog/changes/date-change.js';
 import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import { getItem } from '../../tracking/items/queries.js';
 import { createChangeAlert } from '../rules/catalog-change.js';
@@ -49,7 +49,7 @@ async function createChangeAlerts(
   );
   const users = await listUsers(database, { where: { id: userIds } });
   return users
-    .filter((user) => isChangeInRegion(change, user.region))
+    .filter((user) => isChangeRelevant(change, user))
     .flatMap((user) => {
       const alert = createChangeAlert(user, change, title);
       return isAlertKindEnabled(user, alert.kind) ? alert : [];

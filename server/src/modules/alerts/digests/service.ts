@@ -14,7 +14,7 @@ import { createDigestContent, type DigestPeriod } from './digest-mail.js';
 
 const USER_BATCH_SIZE = 200;
 
-type Subscriber = Pick<User, 'id' | 'region'>;
+type Subscriber = Pick<User, 'id' | 'region' | 'releasePreferences'>;
 
 /** A digest whose `range` starts on the current day in `timeZone`. */
 interface DueDigest {
@@ -46,7 +46,12 @@ async function createDigestMails(
     const userIds = users.map((user) => user.id);
     const trackedItems = await listTrackedItems(database, userIds, { range });
     const unmutedItems = trackedItems.filter(({ isMuted }) => !isMuted);
-    const entriesByUserId = await listEntriesByUser(database, unmutedItems, viewer, range);
+    const entriesByUserId = await listEntriesByUser(
+      database,
+      unmutedItems,
+      { ...viewer, users },
+      range,
+    );
     for (const [userId, entries] of entriesByUserId) {
       if (entries.length === 0) continue;
       const content = createDigestContent(period, entries, viewer, config.publicUrl);
@@ -62,7 +67,7 @@ function enqueueDigestBatch(context: AppContext, digest: DueDigest): Promise<num
   const { timeZone, period, localHour, range } = digest;
   return database.runWriteTransaction(async () => {
     const subscribers = await database.models.User.findAll({
-      attributes: ['id', 'region'],
+      attributes: ['id', 'region', 'releasePreferences'],
       where: {
         timeZone,
         // The index users_digest is partial, and applies only to a query that repeats its condition.

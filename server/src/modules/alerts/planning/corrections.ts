@@ -26,23 +26,19 @@ function isPlanned(release: ScheduledRelease, plannedAlerts: Alert[]): boolean {
   );
 }
 
-/** All of `users` share a time zone and region. */
-async function listLocaleCorrections(
+/** Users of one locale with the same key see the same announced dates. */
+function getPreferenceKey({ releasePreferences }: User): string {
+  const services = releasePreferences.services.map(({ id }) => id);
+  return JSON.stringify({ ...releasePreferences, services });
+}
+
+/** Corrects those of `releases` that have moved. Their users share a locale and a preference key. */
+async function createCorrections(
   database: Database,
-  users: [User, ...User[]],
-  devicesByUserId: Map<string, Device[]>,
-  alertsByUserId: Map<string, Alert[]>,
+  releases: [ScheduledRelease, ...ScheduledRelease[]],
   window: TimeWindow,
 ): Promise<Alert[]> {
-  const viewer = createViewer(users[0], window.startsAt);
-  const localDates = [viewer.today, addDays(viewer.today, 1)];
-  const releases = users.flatMap((user) =>
-    (devicesByUserId.get(user.id) ?? [])
-      .flatMap((device) => listScheduledReleases(user, device, localDates))
-      .filter((release) => !isPlanned(release, alertsByUserId.get(user.id) ?? [])),
-  );
-  if (releases.length === 0) return [];
-
+  const viewer = createViewer(releases[0].user, window.startsAt);
   const itemIds = getItemIds(releases);
   const userIds = releases.map(({ user }) => user.id);
   const trackedItems = await listTrackedItems(database, userIds, { itemIds });
@@ -59,6 +55,29 @@ async function listLocaleCorrections(
       ? createCorrection(release, item)
       : [];
   });
+}
+
+/** All of `users` share a time zone and region. */
+async function listLocaleCorrections(
+  database: Database,
+  users: [User, ...User[]],
+  devicesByUserId: Map<string, Device[]>,
+  alertsByUserId: Map<string, Alert[]>,
+  window: TimeWindow,
+): Promise<Alert[]> {
+  const viewer = createViewer(users[0], window.startsAt);
+  const localDates = [viewer.today, addDays(viewer.today, 1)];
+  const releases = users.flatMap((user) =>
+    (devicesByUserId.get(user.id) ?? [])
+      .flatMap((device) => listScheduledReleases(user, device, localDates))
+      .filter((release) => !isPlanned(release, alertsByUserId.get(user.id) ?? [])),
+  );
+  const correctionLists = await Promise.all(
+    [...groupBy(releases, ({ user }) => getPreferenceKey(user)).values()].map((group) =>
+      createCorrections(database, group, window),
+    ),
+  );
+  return correctionLists.flat();
 }
 
 /**

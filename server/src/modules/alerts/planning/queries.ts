@@ -7,8 +7,8 @@ import { getOrInsertComputed, groupBy } from '../../../lib/collections.js';
 import { addDays, getLocalDateTime, getZonedInstant } from '../../../lib/time.js';
 import { getSaleStartsByItemId } from '../../catalog/events/queries.js';
 import { getUnconfirmedItemIds } from '../../catalog/refresh/queries.js';
-import { getCalendarEntriesByItemId } from '../../catalog/releases/queries.js';
 import { getAirDateRange, type DateRange } from '../../catalog/releases/release.js';
+import { listTrackedEntries } from '../../tracking/follows/tracked-entries.js';
 import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import { getWatchedIdsByUserId } from '../delivery/delivery-sql.js';
 import { planAlerts } from '../rules/plan-alerts.js';
@@ -66,16 +66,19 @@ async function listLocaleAlerts(
   window: TimeWindow,
 ): Promise<Alert[]> {
   const userIds = users.map((user) => user.id);
-  const range = getCalendarRange(window, users[0].timeZone);
+  const { region, timeZone } = users[0];
+  const range = getCalendarRange(window, timeZone);
   const trackedItems = await listTrackedItems(database, userIds, { range });
   const unmutedItems = trackedItems.filter(({ isMuted }) => !isMuted);
   const itemIds = getItemIds(unmutedItems);
-  const entriesByItemId = await getCalendarEntriesByItemId(database, itemIds, users[0], range);
+  const rows = await listTrackedEntries(database, unmutedItems, { region, timeZone, users }, range);
   const salesByItemId = await getSaleStartsByItemId(database, itemIds, window.startsAt);
-  const datedIds = itemIds.filter((itemId) => entriesByItemId.get(itemId)?.length);
+  const datedIds = getItemIds(
+    rows.filter(({ entries }) => entries.length > 0).map(({ trackedItem }) => trackedItem),
+  );
   const unconfirmedIds = await getUnconfirmedItemIds(database, datedIds, window.startsAt);
-  const userEpisodes = unmutedItems.flatMap(({ userId, itemId }) =>
-    (entriesByItemId.get(itemId) ?? []).flatMap(({ episodes }) =>
+  const userEpisodes = rows.flatMap(({ trackedItem: { userId, itemId }, entries }) =>
+    entries.flatMap(({ episodes }) =>
       episodes.map(({ id }) => ({ userId, itemId, episodeId: id })),
     ),
   );
@@ -83,14 +86,14 @@ async function listLocaleAlerts(
   const finaleIds = await getFinaleIds(database, getItemIds(userEpisodes), range);
 
   const getInstant = memoizeZonedInstant();
-  const itemsByUserId = groupBy(unmutedItems, ({ userId }) => userId);
+  const rowsByUserId = groupBy(rows, ({ trackedItem }) => trackedItem.userId);
   return users.flatMap((user) => {
     const watchedEpisodeIds = new Set(watchedIdsByUserId[user.id]);
-    const items = (itemsByUserId.get(user.id) ?? []).map(
-      ({ itemId, alertMode, unmutedFollowedAt }) => ({
+    const items = (rowsByUserId.get(user.id) ?? []).map(
+      ({ trackedItem: { itemId, alertMode, unmutedFollowedAt }, entries }) => ({
         followedAt: unmutedFollowedAt,
         alertMode,
-        calendarEntries: entriesByItemId.get(itemId) ?? [],
+        calendarEntries: entries,
         isUnconfirmed: unconfirmedIds.has(itemId),
         finaleIds,
         watchedEpisodeIds,

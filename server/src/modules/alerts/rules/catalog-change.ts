@@ -4,7 +4,7 @@ import { createAlertIdentity, type Alert } from '../../../lib/alert.js';
 import { HOME_RELEASE_TYPES } from '../../../lib/catalog-enums.js';
 import { groupBy } from '../../../lib/collections.js';
 import { DAY_MS } from '../../../lib/time.js';
-import { isChangeInRegion } from '../../catalog/changes/date-change.js';
+import { isChangeRelevant } from '../../catalog/changes/date-change.js';
 import { formatDate, formatReleaseDate, formatReleaseName } from '../../catalog/releases/labels.js';
 import { localizeAirTime } from '../../catalog/releases/release.js';
 import type { Release } from '../../catalog/releases/schemas.js';
@@ -79,7 +79,7 @@ export function findCurrentDelay(
 
   const latestChange = dateChanges.findLast(
     (change) =>
-      getReleaseKey(change) === getReleaseKey(delay) && isChangeInRegion(change, job.user.region),
+      getReleaseKey(change) === getReleaseKey(delay) && isChangeRelevant(change, job.user),
   );
   const hasMovedBack = latestChange?.date && latestChange.date <= delay.previousDate;
   return hasMovedBack ? undefined : latestChange;

@@ -6,6 +6,7 @@ import {
   pickDailyEntries,
   type CalendarEntry,
 } from '../../catalog/releases/calendar-entries.js';
+import { isNewOffer } from '../../catalog/releases/release.js';
 import { getEntryAlertModes, isSentInMode } from './alert-mode.js';
 import { getAlertTiming, isAlertKindEnabled, type AlertedItem, type PlanInput } from './rule.js';
 
@@ -17,8 +18,10 @@ function isFollowedInAdvance(
   if (followedAt < getInstant(entry.date, 0, user.timeZone)) return true;
 
   const { startsAt } = entry.release;
+  if (startsAt === null) return false;
+  if (isNewOffer(entry.release)) return followedAt <= Date.parse(startsAt);
   const { sendAt } = getAlertTiming(user, 'release', entry.date, getInstant);
-  return startsAt !== null && followedAt < Math.min(Date.parse(startsAt), sendAt);
+  return followedAt < Math.min(Date.parse(startsAt), sendAt);
 }
 
 /** Whether a missed alert is sent on the next day. An event is over by then. */
@@ -26,7 +29,12 @@ export function hasNextDayAlert({ category }: { category: Category }): boolean {
   return category !== 'event';
 }
 
-/** Returns the alert for the release day, then a fallback unless the next day has its own alert. */
+/** Returns the release day, then the next day as a fallback unless that has its own release. */
+function listAlertDates(date: string, calendarEntries: CalendarEntry[]): string[] {
+  const nextDate = addDays(date, 1);
+  return calendarEntries.some((other) => other.date === nextDate) ? [date] : [date, nextDate];
+}
+
 function createReleaseAlerts(
   { user, getInstant }: PlanInput,
   { alertMode, calendarEntries, finaleIds, isUnconfirmed }: AlertedItem,
@@ -50,11 +58,27 @@ function createReleaseAlerts(
     return [createAlert(date, isUnconfirmed ? 'Expected today' : 'Today')];
   }
 
-  const nextDate = addDays(date, 1);
-  const hasNextDayRelease = calendarEntries.some((other) => other.date === nextDate);
   const status = isUnconfirmed ? 'Expected' : 'Out';
-  const alert = createAlert(date, `${status} today`);
-  return hasNextDayRelease ? [alert] : [alert, createAlert(nextDate, `${status} yesterday`)];
+  return listAlertDates(date, calendarEntries).map((localDate) =>
+    createAlert(localDate, `${status} ${localDate === date ? 'today' : 'yesterday'}`),
+  );
+}
+
+/** An offer can appear at any hour, and "Now on Lumen" is as true on the next morning. */
+function createOfferAlerts(
+  { user, getInstant }: PlanInput,
+  { calendarEntries }: AlertedItem,
+  entry: CalendarEntry,
+): Alert[] {
+  const { item, date, release } = entry;
+  const description = describeRelease(entry, user.region);
+  return listAlertDates(date, calendarEntries).map((localDate) => ({
+    title: item.title,
+    body: description,
+    details: { release: { date, description } },
+    ...createAlertIdentity(user.id, 'release', item.id, `offer:${String(release.startsAt)}`),
+    ...getAlertTiming(user, 'release', localDate, getInstant),
+  }));
 }
 
 export function planReleaseAlerts(input: PlanInput): Alert[] {
@@ -63,7 +87,11 @@ export function planReleaseAlerts(input: PlanInput): Alert[] {
   return input.items.flatMap((item) =>
     pickDailyEntries(item.calendarEntries)
       .filter((entry) => isFollowedInAdvance(input, item.followedAt, entry))
-      .flatMap((entry) => createReleaseAlerts(input, item, entry)),
+      .flatMap((entry) =>
+        isNewOffer(entry.release)
+          ? createOfferAlerts(input, item, entry)
+          : createReleaseAlerts(input, item, entry),
+      ),
   );
 }
 

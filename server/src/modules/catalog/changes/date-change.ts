@@ -1,6 +1,8 @@
 import type { StoredCatalogChange } from '../../../database/models/catalog-sync.js';
 import type { DatePrecision } from '../../../lib/catalog-enums.js';
+import { hasService, isReleaseIncluded } from '../../../lib/release-preferences.js';
 import { addDays, getLocalDateTime } from '../../../lib/time.js';
+import type { Viewer } from '../../../lib/viewer.js';
 
 export type DetectedChange = Pick<StoredCatalogChange, 'kind'> &
   Partial<Omit<StoredCatalogChange, 'id' | 'itemId' | 'createdAt'>>;
@@ -80,4 +82,20 @@ export function isChangeInRegion(
   region: string,
 ): boolean {
   return (regions?.includes(region) ?? true) && !excludedRegions?.includes(region);
+}
+
+/** Whether a change concerns the item as a whole, or one of the releases that count for a user. */
+export function isChangeRelevant(
+  change: StoredCatalogChange,
+  { region, releasePreferences }: Pick<Viewer, 'region' | 'releasePreferences'>,
+): boolean {
+  const { kind, releaseType, platformIds, createdAt } = change;
+  if (!isChangeInRegion(change, region)) return false;
+  if (releaseType === null) return true;
+  if (kind === 'new_offer') {
+    return platformIds.some((serviceId) => hasService(releasePreferences, serviceId, createdAt));
+  }
+  return (platformIds.length > 0 ? platformIds : [null]).some((platformId) =>
+    isReleaseIncluded(releasePreferences, releaseType, platformId),
+  );
 }

@@ -1,4 +1,5 @@
 import { groupBy } from '../../../lib/collections.js';
+import { DEFAULT_RELEASE_PREFERENCES } from '../../../lib/release-preferences.js';
 import { getRegionalReleases, type ReleaseRow } from '../releases/regional-releases.js';
 import type { Release } from '../releases/schemas.js';
 import { detectDateChange, NO_DATE, type DetectedChange } from './date-change.js';
@@ -6,15 +7,17 @@ import { detectDateChange, NO_DATE, type DetectedChange } from './date-change.js
 /** Stands for every region that has no date of its own. */
 const OTHER_REGIONS = '*';
 
-type PlatformRelease = Release & { platform: string | null };
+type PlatformRelease = Release & Pick<ReleaseRow, 'platform' | 'platformId'>;
 
 function listPlatformReleases(releases: ReleaseRow[], region: string): PlatformRelease[] {
-  return getRegionalReleases({ releases, localTime: null, startsAt: null }, region).flatMap(
-    (release) =>
-      (release.platforms.length > 0 ? release.platforms : [null]).map((platform) => ({
-        ...release,
-        platform,
-      })),
+  const source = { releases, offers: [], localTime: null, startsAt: null };
+  const viewer = { region, timeZone: 'UTC', releasePreferences: DEFAULT_RELEASE_PREFERENCES };
+  return getRegionalReleases(source, viewer).flatMap((release) =>
+    (release.platforms.length > 0 ? release.platforms : [null]).map((platform) => ({
+      ...release,
+      platform,
+      platformId: releases.find((row) => row.platform === platform)?.platformId ?? null,
+    })),
   );
 }
 
@@ -52,13 +55,17 @@ function detectRegionChanges(
       next,
       today,
     );
-    return change ? { change: { ...change, releaseType: next.type }, platform: next.platform } : [];
+    const { type: releaseType, platform, platformId } = next;
+    return change ? { change: { ...change, releaseType }, platform, platformId } : [];
   });
 
   return [...groupBy(platformChanges, ({ change }) => JSON.stringify(change)).values()].map(
     (group) => ({
       ...group[0].change,
       platforms: group.flatMap(({ platform }) => platform ?? []).sort(),
+      platformIds: group
+        .flatMap(({ platformId }) => platformId ?? [])
+        .sort((left, right) => left - right),
     }),
   );
 }

@@ -124,3 +124,25 @@ export async function getUnconfirmedItemIds(
   });
   return new Set(unconfirmedItems.map(({ id }) => id));
 }
+
+/** Returns the shows and movies among `targetIds` that a user with a streaming service follows. */
+export async function listOfferTargetIds(
+  { models }: Database,
+  targetIds: string[],
+): Promise<string[]> {
+  const follows = await models.Follow.findAll({
+    attributes: ['targetId'],
+    where: { targetId: targetIds, isFollowed: true },
+    include: [
+      { association: 'item', attributes: [], where: { category: ['tv', 'movie'] } },
+      {
+        association: 'user',
+        attributes: [],
+        where: { 'releasePreferences.services': { [Op.ne]: '[]' } },
+      },
+    ],
+    group: 'targetId',
+    raw: true,
+  });
+  return follows.map(({ targetId }) => targetId);
+}

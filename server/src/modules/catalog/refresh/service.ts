@@ -4,11 +4,12 @@ import type { AppContext } from '../../../context.js';
 import type { Database } from '../../../database/database.js';
 import { FIRST_REFRESH_AT, type RefreshSchedule } from '../../../database/models/refresh.js';
 import { upsertRows } from '../../../database/upsert-rows.js';
-import { HOUR_MS, MINUTE_MS } from '../../../lib/time.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../lib/time.js';
 import type { CatalogProvider, ProviderChange } from '../../../providers/catalog-provider.js';
 import { getExternalIdKey } from '../storage/entry-source.js';
 import { listExternalIdOwners, resolveMergedIds } from '../storage/queries.js';
 import { planRefresh } from './plan-refresh.js';
+import { listOfferTargetIds } from './queries.js';
 import { listRefreshSubjects, type StoredSubject } from './subject-queries.js';
 
 const MAX_RETRY_DELAY_MS = 6 * HOUR_MS;
@@ -64,6 +65,8 @@ export function recordRefreshOutcomes(
     ...refreshPolicy,
     minIntervalMs: refreshPolicy.missIntervalMs ?? refreshPolicy.minIntervalMs,
   };
+  // An item of any age can appear on a service on any day.
+  const offerPolicy = { ...refreshPolicy, maxIntervalMs: DAY_MS };
   return database.runWriteTransaction(async () => {
     const { RefreshSchedule } = database.models;
     const now = clock.getNow();
@@ -72,6 +75,9 @@ export function recordRefreshOutcomes(
     const where = { provider: name, targetId: targetIds };
     const storedSchedules = await RefreshSchedule.findAll({ where, raw: true });
     const subjects = await listRefreshSubjects(database, name, targetIds, now);
+    const offerTargetIds = provider.listStreamingServices
+      ? await listOfferTargetIds(database, targetIds)
+      : [];
 
     const schedules = subjects.map((subject): RefreshSchedule => {
       const outcome = outcomes[targetIds.indexOf(subject.targetId)];
@@ -79,9 +85,10 @@ export function recordRefreshOutcomes(
         storedSchedules.find(({ targetId }) => targetId === subject.targetId) ??
         createFirstSchedule(subject, provider, now);
       if (!outcome || outcome.status === 'failed') return applyFailure(previous, now);
+      const policy = offerTargetIds.includes(subject.targetId) ? offerPolicy : refreshPolicy;
       return {
         ...previous,
-        ...planRefresh(subject, outcome.status === 'unknown' ? missPolicy : refreshPolicy, now),
+        ...planRefresh(subject, outcome.status === 'unknown' ? missPolicy : policy, now),
         retryAt: 0,
         failureCount: 0,
         fetchedAt: outcome.status === 'unchanged' ? previous.fetchedAt : now,

@@ -1,11 +1,16 @@
 import type { Item } from '../../../database/models/catalog.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import { formatPlatforms, formatReleaseName, formatTime } from './labels.js';
-import { getRegionalReleases, type ReleaseSource } from './regional-releases.js';
+import { formatPlatforms, formatReleaseDetail, formatReleaseName, formatTime } from './labels.js';
+import {
+  getRegionalReleases,
+  type ReleaseSource,
+  type ReleaseViewer,
+} from './regional-releases.js';
 import {
   compareEpisodes,
   createEpisodeRelease,
   createSpecialRelease,
+  isNewOffer,
   type StorySpecial,
 } from './release.js';
 import type { Release } from './schemas.js';
@@ -38,14 +43,14 @@ export type CalendarSource = ReleaseSource &
   CalendarEntry['item'] &
   Pick<Item, 'lifecycle'> & { episodes: CalendarEpisode[]; specials: StorySpecial[] };
 
-/** Returns the exactly dated releases of `source`, in no order. */
-export function createCalendarEntries(
-  source: CalendarSource,
-  { region, timeZone }: CalendarLocale,
-): CalendarEntry[] {
+function pickItemFields(source: CalendarSource): CalendarEntry['item'] {
   const { id, category, title, subtitle, coverUrl, backdropUrl } = source;
-  const item = { id, category, title, subtitle, coverUrl, backdropUrl };
+  return { id, category, title, subtitle, coverUrl, backdropUrl };
+}
 
+/** Returns the entries of the episodes and specials of `source`, in no order. */
+export function createEpisodeEntries(source: CalendarSource, timeZone: string): CalendarEntry[] {
+  const item = pickItemFields(source);
   const episodeEntriesByDate = new Map<string, CalendarEntry>();
   for (const episode of source.episodes.toSorted(compareEpisodes)) {
     const { season, number, airDate, airsAt } = episode;
@@ -70,15 +75,24 @@ export function createCalendarEntries(
     const date = release.date ?? providerDate;
     entries.push({ item, release, date, providerDate, episodes: [], specialId });
   }
-  for (const release of getRegionalReleases(source, region)) {
-    if (release.date === null || release.datePrecision !== 'day') continue;
-    entries.push({ item, release, date: release.date, providerDate: release.date, episodes: [] });
-  }
   return entries;
+}
+
+/** Returns the other exactly dated releases of `source` that count for `viewer`. */
+export function createReleaseEntries(
+  source: CalendarSource,
+  viewer: ReleaseViewer,
+): CalendarEntry[] {
+  return getRegionalReleases(source, viewer).flatMap((release) => {
+    const { date, datePrecision } = release;
+    if (date === null || datePrecision !== 'day') return [];
+    return { item: pickItemFields(source), release, date, providerDate: date, episodes: [] };
+  });
 }
 
 /** "S2 E6 at 21:00", "In cinemas", "Streaming on Lumen" or "New book by Ada Vale". */
 export function describeRelease({ item, release }: CalendarEntry, region: string): string {
+  if (isNewOffer(release)) return formatReleaseDetail(release);
   const parts = [formatReleaseName(release)];
   const hasCreatorSubtitle = item.category === 'book' || item.category === 'music';
   const platforms = formatPlatforms(release);

@@ -7,7 +7,7 @@ import type { Release } from './schemas.js';
 export type LabelViewer = Pick<Viewer, 'region' | 'today'>;
 
 type DatedRelease = Pick<Release, 'date' | 'datePrecision'> &
-  Partial<Pick<Release, 'foreignRegion'>>;
+  Partial<Pick<Release, 'foreignRegion' | 'availability' | 'platforms'>>;
 
 export const CATEGORY_LABELS: Record<Category, string> = {
   tv: 'TV',
@@ -98,8 +98,15 @@ function formatPeriod({ date, datePrecision }: DatedRelease, viewer: LabelViewer
   return formatDay(date, viewer);
 }
 
+function formatUnavailability({ platforms = [] }: DatedRelease): string {
+  return platforms.length > 0
+    ? `Not announced for ${platforms.join(' or ')}`
+    : 'Not on your services yet';
+}
+
 /** "Today", "Fri 15 Jan", "April 2027", "Q3 2027", "2028", "Date TBA" or "Fri 12 Feb (US)". */
 export function formatReleaseDate(release: DatedRelease, viewer: LabelViewer): string {
+  if (release.availability === 'unavailable') return formatUnavailability(release);
   const period = formatPeriod(release, viewer);
   return release.foreignRegion ? `${period} (${release.foreignRegion})` : period;
 }
@@ -123,6 +130,21 @@ export function formatReleaseName({
   if (episodeCount > 1) return `Season ${season}, ${episodeCount} episodes`;
   if (episodeNumber === 1) return `Season ${season} premiere`;
   return formatEpisodeCode(season, episodeNumber);
+}
+
+/** The name of `release` in a row: "Now on Lumen" or "On Lumen, which you have" where that applies. */
+export function formatReleaseDetail(release: Release): string {
+  const services = release.platforms.join(', ');
+  switch (release.availability) {
+    case 'new_offer':
+      return `Now on ${services}`;
+    case 'subscribed':
+      return `On ${services}, which you have`;
+    case 'unavailable':
+      return CATEGORY_LABELS[release.type === 'game' ? 'game' : 'movie'];
+    default:
+      return formatReleaseName(release);
+  }
 }
 
 /** "PC, PS5". Empty for a streaming release, whose name has its services. */

@@ -3,13 +3,15 @@ import { Op } from 'sequelize';
 import type { Database } from '../../../database/database.js';
 import type { Item } from '../../../database/models/catalog.js';
 import { pickByIds, splitIntoChunks } from '../../../lib/collections.js';
+import type { ReleasePreferences } from '../../../lib/release-preferences.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import {
-  createCalendarEntries,
+  createEpisodeEntries,
+  createReleaseEntries,
   type CalendarEntry,
   type CalendarLocale,
 } from './calendar-entries.js';
-import { getRegionalReleases } from './regional-releases.js';
+import { getAllRegionalReleases, type ReleaseViewer } from './regional-releases.js';
 import { compareByDate, isWithdrawn, type DateRange } from './release.js';
 import { selectCalendarSources, selectScheduleSources } from './releases-sql.js';
 import { createScheduledItem, type ScheduledItem } from './schedule.js';
@@ -33,35 +35,72 @@ export async function listScheduledItems(
   return chunks.flat();
 }
 
-/** Returns the releases of `item` for `region`, in date order. */
+/** Returns every release of `item` in the viewer's region, in date order. */
 export async function listRegionalReleases(
-  database: Database,
-  { id, localTime, startsAt }: Item,
-  region: string,
+  { models }: Database,
+  { id: itemId, localTime, startsAt }: Item,
+  viewer: ReleaseViewer,
 ): Promise<Release[]> {
-  const releases = await database.models.Release.findAll({
-    where: { itemId: id, [Op.or]: [{ region }, { region: null }, { isEarliest: true }] },
-    order: ['region', 'isEarliest', 'type', 'platform'],
-  });
-  return getRegionalReleases({ localTime, startsAt, releases }, region);
+  const regionConditions = [{ region: viewer.region }, { region: null }];
+  const [releases, offers] = await Promise.all([
+    models.Release.findAll({
+      where: { itemId, [Op.or]: [...regionConditions, { isEarliest: true }] },
+      order: ['region', 'isEarliest', 'type', 'platform'],
+      raw: true,
+    }),
+    models.Offer.findAll({
+      where: { itemId, removedAt: null, [Op.or]: regionConditions },
+      raw: true,
+    }),
+  ]);
+  return getAllRegionalReleases({ localTime, startsAt, releases, offers }, viewer);
+}
+
+/** Returns the exactly dated releases of `itemId` that count with `releasePreferences`, in date order. */
+type CalendarEntrySelector = (
+  itemId: string,
+  releasePreferences: ReleasePreferences,
+) => CalendarEntry[];
+
+/** Loads the dates of `itemIds` within `range` once, for all users of `locale`. */
+export async function loadCalendarEntrySelector(
+  database: Database,
+  itemIds: string[],
+  { region, timeZone }: CalendarLocale,
+  range: DateRange,
+): Promise<CalendarEntrySelector> {
+  const sources = await selectCalendarSources(database, itemIds, region, range);
+  const datesByItemId = new Map(
+    sources
+      .filter((source) => !isWithdrawn(source))
+      .map((source) => [
+        source.id,
+        { source, episodeEntries: createEpisodeEntries(source, timeZone) },
+      ]),
+  );
+  return (itemId, releasePreferences) => {
+    const dates = datesByItemId.get(itemId);
+    if (!dates) return [];
+    const releaseEntries = createReleaseEntries(dates.source, {
+      region,
+      timeZone,
+      releasePreferences,
+    });
+    return [...dates.episodeEntries, ...releaseEntries]
+      .filter(({ date }) => date >= range.startDate && date <= range.endDate)
+      .sort(compareByDate);
+  };
 }
 
 /** Returns the exactly dated releases of each of `itemIds` within `range`, in date order. */
 export async function getCalendarEntriesByItemId(
   database: Database,
   itemIds: string[],
-  locale: CalendarLocale,
+  viewer: ReleaseViewer,
   range: DateRange,
 ): Promise<Map<string, CalendarEntry[]>> {
-  const sources = await selectCalendarSources(database, itemIds, locale.region, range);
+  const selectEntries = await loadCalendarEntrySelector(database, itemIds, viewer, range);
   return new Map(
-    sources
-      .filter((source) => !isWithdrawn(source))
-      .map((source) => [
-        source.id,
-        createCalendarEntries(source, locale)
-          .filter(({ date }) => date >= range.startDate && date <= range.endDate)
-          .sort(compareByDate),
-      ]),
+    itemIds.map((itemId) => [itemId, selectEntries(itemId, viewer.releasePreferences)]),
   );
 }

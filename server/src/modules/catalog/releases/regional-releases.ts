@@ -1,18 +1,27 @@
 import type { Item, StoredRelease } from '../../../database/models/catalog.js';
+import type { Offer } from '../../../database/models/offers.js';
 import { groupBy } from '../../../lib/collections.js';
-import { formatInstant } from '../../../lib/time.js';
+import { hasService, isReleaseIncluded } from '../../../lib/release-preferences.js';
+import { formatInstant, getLocalDateTime } from '../../../lib/time.js';
+import type { Viewer } from '../../../lib/viewer.js';
 import type { ProviderRelease } from '../../../providers/catalog-provider.js';
 import { compareByDate, createUndatedRelease } from './release.js';
 import type { Release } from './schemas.js';
 
 export type ReleaseRow = Pick<
   StoredRelease,
-  'type' | 'region' | 'platform' | 'season' | 'date' | 'datePrecision'
+  'type' | 'region' | 'platform' | 'platformId' | 'season' | 'date' | 'datePrecision'
 >;
 
 export interface ReleaseSource extends Pick<Item, 'localTime' | 'startsAt'> {
   releases: ReleaseRow[];
+  /** The current offers in the region. */
+  offers: Pick<Offer, 'serviceId' | 'serviceName' | 'releasedAt'>[];
 }
+
+export type ReleaseViewer = Pick<Viewer, 'region' | 'timeZone' | 'releasePreferences'>;
+
+type ViewerRow = ReleaseRow & Pick<Release, 'availability'> & { startsAt?: number };
 
 /** Rows with the same key are one release, dated by different regions or providers. */
 function getReleaseKey({ type, platform, season }: ReleaseRow): string {
@@ -22,7 +31,7 @@ function getReleaseKey({ type, platform, season }: ReleaseRow): string {
 /** Keeps each region's earliest date of each release, so that a re-release never replaces it. */
 export function createReleaseRows(
   releases: ProviderRelease[],
-): (ReleaseRow & Pick<StoredRelease, 'platformId' | 'isEarliest'>)[] {
+): (ReleaseRow & Pick<StoredRelease, 'isEarliest'>)[] {
   const rows = releases
     .map(({ type, date, region = null, platform = null, platformId = null, season = null }) => ({
       type,
@@ -76,18 +85,53 @@ function pickRegionalRows(rows: ReleaseRow[], region: string): ReleaseRow[] {
   );
 }
 
-/** Returns an item's releases for `region` in date order, merging platforms that share a date. */
-export function getRegionalReleases(source: ReleaseSource, region: string): Release[] {
+/** An offer is a release for those who had its service when it appeared. */
+function listNewOfferRows(
+  { offers }: ReleaseSource,
+  { region, timeZone, releasePreferences }: ReleaseViewer,
+): ViewerRow[] {
+  return offers.flatMap<ViewerRow>(({ serviceId, serviceName, releasedAt }) => {
+    if (releasedAt === null || !hasService(releasePreferences, serviceId, releasedAt)) return [];
+    return {
+      type: 'streaming',
+      availability: 'new_offer',
+      region,
+      platform: serviceName,
+      platformId: serviceId,
+      season: null,
+      date: getLocalDateTime(releasedAt, timeZone).date,
+      datePrecision: 'day',
+      startsAt: releasedAt,
+    };
+  });
+}
+
+/** Returns the rows in date order. A new offer replaces the date that its service had announced. */
+function listViewerRows(source: ReleaseSource, viewer: ReleaseViewer): ViewerRow[] {
+  const offerRows = listNewOfferRows(source, viewer);
+  const datedRows = pickRegionalRows(source.releases, viewer.region).flatMap<ViewerRow>((row) => {
+    if (row.type !== 'streaming' || !hasService(viewer.releasePreferences, row.platformId)) {
+      return row;
+    }
+    const isReplaced = offerRows.some(({ platformId }) => platformId === row.platformId);
+    return isReplaced ? [] : { ...row, availability: 'subscribed' };
+  });
+  return [...datedRows, ...offerRows].sort(compareByDate);
+}
+
+/** Merges the platforms of the `rows` that share a date. */
+function createReleases(rows: ViewerRow[], source: ReleaseSource, region: string): Release[] {
   const releases: Release[] = [];
-  for (const row of pickRegionalRows(source.releases, region)) {
-    const { type, season, date, datePrecision } = row;
+  for (const row of rows) {
+    const { type, season, date, datePrecision, availability, startsAt = source.startsAt } = row;
     const platforms = row.platform === null ? [] : [row.platform];
     const sameDayRelease = releases.find(
       (release) =>
         release.type === type &&
         release.season === season &&
         release.date === date &&
-        release.datePrecision === datePrecision,
+        release.datePrecision === datePrecision &&
+        release.availability === availability,
     );
     if (sameDayRelease) {
       sameDayRelease.platforms.push(...platforms);
@@ -98,11 +142,25 @@ export function getRegionalReleases(source: ReleaseSource, region: string): Rele
       date,
       datePrecision,
       time: source.localTime,
-      startsAt: source.startsAt === null ? null : formatInstant(source.startsAt),
+      startsAt: startsAt === null ? null : formatInstant(startsAt),
       foreignRegion: row.region === region || date === null ? null : row.region,
       platforms,
       season,
+      availability,
     });
   }
   return releases;
+}
+
+/** Returns the releases of an item that count for `viewer`, in date order. */
+export function getRegionalReleases(source: ReleaseSource, viewer: ReleaseViewer): Release[] {
+  const rows = listViewerRows(source, viewer).filter(({ type, platformId }) =>
+    isReleaseIncluded(viewer.releasePreferences, type, platformId),
+  );
+  return createReleases(rows, source, viewer.region);
+}
+
+/** Like `getRegionalReleases`, but with the releases that the viewer's preferences exclude. */
+export function getAllRegionalReleases(source: ReleaseSource, viewer: ReleaseViewer): Release[] {
+  return createReleases(listViewerRows(source, viewer), source, viewer.region);
 }

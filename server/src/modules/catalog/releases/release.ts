@@ -99,6 +99,11 @@ export function createSpecialRelease(special: StorySpecial, timeZone: string): R
   };
 }
 
+/** A new offer is a release only for a user who has not finished the item. */
+export function isNewOffer({ availability }: Pick<Release, 'availability'>): boolean {
+  return availability === 'new_offer';
+}
+
 /** An exact date is out on that day; a month, quarter or year only once it is over. */
 export function isReleased(
   { date, datePrecision }: Pick<Release, 'date' | 'datePrecision'>,

@@ -21,9 +21,14 @@ export function selectScheduleSources(
        'detailsFetchedAt', details_fetched_at, 'postponedAt', postponed_at,
        'releases', (
          SELECT json_group_array(json_object('type', type, 'region', region, 'platform', platform,
-           'season', season, 'date', date, 'datePrecision', date_precision))
+           'platformId', platform_id, 'season', season, 'date', date, 'datePrecision', date_precision))
          FROM releases
          WHERE item_id = items.id AND (region = $region OR region IS NULL OR is_earliest)),
+       'offers', (
+         SELECT json_group_array(json_object('serviceId', service_id, 'serviceName', service_name,
+           'releasedAt', released_at))
+         FROM offers
+         WHERE item_id = items.id AND (region = $region OR region IS NULL) AND removed_at IS NULL),
        'specials', CASE category WHEN 'tv' THEN (
          SELECT json_group_array(json_object('id', episodes.id, 'airDate', air_date, 'airsAt', airs_at))
          FROM episodes
@@ -75,9 +80,14 @@ export function selectCalendarSources(
        'localTime', local_time, 'startsAt', starts_at,
        'releases', (
          SELECT json_group_array(json_object('type', type, 'region', region, 'platform', platform,
-           'season', season, 'date', date, 'datePrecision', date_precision))
+           'platformId', platform_id, 'season', season, 'date', date, 'datePrecision', date_precision))
          FROM releases
          WHERE item_id = items.id AND (region = $region OR region IS NULL OR is_earliest)),
+       'offers', (
+         SELECT json_group_array(json_object('serviceId', service_id, 'serviceName', service_name,
+           'releasedAt', released_at))
+         FROM offers
+         WHERE item_id = items.id AND (region = $region OR region IS NULL) AND removed_at IS NULL),
        'specials', (
          SELECT json_group_array(json_object('id', episodes.id, 'airDate', air_date, 'airsAt', airs_at))
          FROM episodes

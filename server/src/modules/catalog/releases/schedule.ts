@@ -1,13 +1,23 @@
 import type { Item } from '../../../database/models/catalog.js';
 import type { Category, ReleaseType } from '../../../lib/catalog-enums.js';
+import {
+  getPlatformNames,
+  hasService,
+  isReleaseIncluded,
+} from '../../../lib/release-preferences.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import { getRegionalReleases, type ReleaseSource } from './regional-releases.js';
+import {
+  getAllRegionalReleases,
+  getRegionalReleases,
+  type ReleaseSource,
+} from './regional-releases.js';
 import {
   compareByDate,
   compareEpisodes,
   createEpisodeRelease,
   createSpecialRelease,
   createUndatedRelease,
+  isNewOffer,
   isReleased,
   isWithdrawn,
   type EpisodeBatch,
@@ -31,8 +41,12 @@ type ListedItem = Pick<
 export interface ScheduledItem extends ListedItem, Schedule {
   /** False until the item's dates are fetched. */
   hasSchedule: boolean;
+  /** Whether the item has any date, even one that does not count for the viewer. */
+  isDated: boolean;
   /** Whether the item had a future date and now has none. */
   isPostponed: boolean;
+  /** A show's last arrival on a service of the viewer's. Its `latestRelease` is always an airing. */
+  latestOffer?: Release;
 }
 
 export interface ScheduleSource
@@ -53,20 +67,54 @@ const FIRST_RELEASE_TYPES: Record<Category, ReleaseType> = {
   event: 'event',
 };
 
+/** Returns an undated release if a service that counts has had the item since an unknown day. */
+function findOfferRelease(
+  { offers }: ScheduleSource,
+  { releasePreferences }: Viewer,
+): Release | null {
+  const offer = offers.find(({ serviceId }) =>
+    isReleaseIncluded(releasePreferences, 'streaming', serviceId),
+  );
+  if (!offer) return null;
+  return {
+    ...createUndatedRelease('streaming'),
+    platforms: [offer.serviceName],
+    availability: hasService(releasePreferences, offer.serviceId) ? 'subscribed' : undefined,
+  };
+}
+
+/** Returns what the viewer awaits of an item that has no release that counts. */
+function createAwaitedRelease(
+  { category, releases }: ScheduleSource,
+  { releasePreferences }: Viewer,
+): Release {
+  if (releases.length === 0) return createUndatedRelease(FIRST_RELEASE_TYPES[category]);
+  const isGame = category === 'game';
+  return {
+    ...createUndatedRelease(isGame ? 'game' : 'streaming'),
+    platforms: isGame ? getPlatformNames(releasePreferences) : [],
+    availability: 'unavailable',
+  };
+}
+
+/** `status` follows from every date, and the two releases from those that count for `viewer`. */
 function getNonEpisodicSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
-  const releases = getRegionalReleases(source, viewer.region);
   const isWithdrawnEvent = isWithdrawn(source) && source.category === 'event';
-  const latestRelease = isWithdrawnEvent
-    ? undefined
-    : releases.findLast((release) => isReleased(release, viewer.today));
+  const isOut = (release: Release): boolean =>
+    !isWithdrawnEvent && isReleased(release, viewer.today);
+  const isPubliclyOut = getAllRegionalReleases(source, viewer).some(isOut);
+  const releases = getRegionalReleases(source, viewer);
+  const latestRelease = isPubliclyOut
+    ? (releases.findLast(isOut) ?? findOfferRelease(source, viewer))
+    : null;
   const nextRelease =
-    releases.length === 0
-      ? createUndatedRelease(FIRST_RELEASE_TYPES[source.category])
+    releases.length === 0 && !latestRelease
+      ? createAwaitedRelease(source, viewer)
       : releases.find((release) => !isReleased(release, viewer.today));
 
   return {
-    status: latestRelease ? 'out_now' : 'coming_soon',
-    latestRelease: latestRelease ?? null,
+    status: isPubliclyOut ? 'out_now' : 'coming_soon',
+    latestRelease,
     nextRelease: isWithdrawn(source) ? null : (nextRelease ?? null),
   };
 }
@@ -109,8 +157,8 @@ function getShowStatus(
 
 function getSeasonSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
   const { latestEpisodes } = source;
-  const laterSeasons = getRegionalReleases(source, viewer.region).filter(
-    (release) => (release.season ?? 0) > (latestEpisodes?.season ?? -1),
+  const laterSeasons = getRegionalReleases(source, viewer).filter(
+    (release) => !isNewOffer(release) && (release.season ?? 0) > (latestEpisodes?.season ?? -1),
   );
   const latestRelease =
     laterSeasons.findLast((release) => isReleased(release, viewer.today)) ??
@@ -159,16 +207,18 @@ export function createScheduledItem(source: ScheduleSource, viewer: Viewer): Sch
   const item = { id, category, lifecycle, title, normalizedTitle, subtitle, coverUrl, year };
   const getSchedule = category === 'tv' ? getShowSchedule : getNonEpisodicSchedule;
   const isPostponed = source.postponedAt !== null;
+  const episodes = source.latestEpisodes ?? source.nextEpisodes;
+  const isDated = Boolean(episodes?.airDate) || source.releases.some(({ date }) => date !== null);
   const hasSchedule =
-    isPostponed ||
-    source.detailsFetchedAt !== null ||
-    Boolean(source.latestEpisodes ?? source.nextEpisodes) ||
-    source.releases.some(({ date }) => date !== null);
+    isPostponed || isDated || source.detailsFetchedAt !== null || episodes !== null;
   return {
     hasSchedule,
+    isDated,
     isPostponed,
     ...item,
     backdropUrl: source.backdropUrl,
     ...getSchedule(source, viewer),
+    latestOffer:
+      category === 'tv' ? getRegionalReleases(source, viewer).findLast(isNewOffer) : undefined,
   };
 }

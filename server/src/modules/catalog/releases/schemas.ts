@@ -6,6 +6,12 @@ import { DATE_PRECISIONS, RELEASE_TYPES } from '../../../lib/catalog-enums.js';
 export const datePrecisionSchema = z.enum(DATE_PRECISIONS).meta({ id: 'DatePrecision' });
 const releaseTypeSchema = z.enum(RELEASE_TYPES).meta({ id: 'ReleaseType' });
 
+const availabilitySchema = z.enum(['subscribed', 'new_offer', 'unavailable']).meta({
+  id: 'ReleaseAvailability',
+  description:
+    '`subscribed`: on a service of the user’s. `new_offer`: it appeared there without a date. `unavailable`: the item has no date that counts for the user, whose game platforms are `platforms`.',
+});
+
 export const releaseSchema = z
   .object({
     type: releaseTypeSchema,
@@ -21,6 +27,7 @@ export const releaseSchema = z
       description: 'The country that the date belongs to, when the user’s region has none.',
     }),
     platforms: z.array(z.string()),
+    availability: availabilitySchema.optional(),
     season: z.int().nullable(),
     episodeNumber: z.int().nullable().meta({ description: 'The first episode of that day.' }),
     episodeCount: z.int().meta({ description: 'Episodes on that day; 0 for other types.' }),

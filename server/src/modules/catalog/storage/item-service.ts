@@ -13,6 +13,8 @@ import { identifyEntries } from './identity-service.js';
 import type { IdentifiedItem } from './item-row.js';
 import { createItemUpdate, type ItemUpdate } from './item-update.js';
 import { storeLinks, storeTrailers } from './link-service.js';
+import type { OfferRow } from './offer-rows.js';
+import { storeOffers } from './offer-service.js';
 import { storePresales } from './presale-service.js';
 import { updateSearchIndex } from './search-index-service.js';
 import { getItemSnapshots } from './snapshot-queries.js';
@@ -25,6 +27,7 @@ interface StoredItems {
   updates: ItemUpdate[];
   /** The events whose presales changed. */
   presaleItemIds: string[];
+  newOffers: OfferRow[];
   newTrailerUrlsByItemId: Map<string, string>;
 }
 
@@ -104,6 +107,7 @@ export async function storeItems(
     survivorIds: [...identified.survivorIds, ...survivingCreatorIds],
     updates,
     presaleItemIds: await storePresales(database, entries),
+    newOffers: await storeOffers(context, provider, updates),
     newTrailerUrlsByItemId: await storeTrailers(database, entries),
   };
 }

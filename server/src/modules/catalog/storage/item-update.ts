@@ -42,6 +42,7 @@ export function createItemUpdate(
         releases: [],
         episodes: [],
         links: undefined,
+        offers: undefined,
         trailers: [],
         credits: [],
         series: undefined,

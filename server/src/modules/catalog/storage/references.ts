@@ -32,6 +32,7 @@ export const CATALOG_REFERENCES: CatalogReference[] = [
   { model: 'AgeRating', attribute: 'itemId', uniqueWith: ['region'], isPrunable: true },
   { model: 'ItemCredit', attribute: 'itemId', isPrunable: true },
   { model: 'ItemSeries', attribute: 'itemId', uniqueWith: [], isPrunable: true },
+  { model: 'Offer', attribute: 'itemId', uniqueWith: ['region', 'serviceId'], isPrunable: true },
   { model: 'Presale', attribute: 'itemId', uniqueWith: ['startsAt'], isPrunable: true },
   { model: 'Trailer', attribute: 'itemId', uniqueWith: ['url'], isPrunable: true },
   {

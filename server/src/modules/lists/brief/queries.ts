@@ -1,5 +1,6 @@
 import type { Database } from '../../../database/database.js';
 import { getNextOffset, type PageQuery } from '../../../http/schemas.js';
+import { listRestrictedCategories } from '../../../lib/release-preferences.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { getEventSummariesByItemId } from '../../catalog/events/queries.js';
 import { listScheduledItems } from '../../catalog/releases/queries.js';
@@ -9,6 +10,7 @@ import type { Release } from '../../catalog/releases/schemas.js';
 import { getCoViewersByItemId } from '../../social/viewing-groups/queries.js';
 import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import type { ItemLabel } from '../../tracking/items/schemas.js';
+import { getFinishedItemIds } from '../../tracking/progress/queries.js';
 import { selectFollowSummary, selectReleaseMarks } from './brief-sql.js';
 import type { Brief, BriefEntry, BriefRelease } from './schemas.js';
 import { createBriefSections, type SectionRow } from './sections.js';
@@ -18,18 +20,46 @@ export function createBriefEntry(item: ItemLabel, release: Release): BriefEntry 
   return { itemId: id, category, title, subtitle, coverUrl, backdropUrl, ...release };
 }
 
+function isAvailabilityNotice(release: Release | null | undefined): boolean {
+  return release?.availability === 'new_offer' || release?.availability === 'unavailable';
+}
+
+/** A user who has finished an item neither awaits it on their services nor is told that it arrived. */
+async function removeFinishedAvailability(
+  database: Database,
+  { userId }: Viewer,
+  items: ScheduledItem[],
+): Promise<ScheduledItem[]> {
+  const itemIds = items
+    .filter((item) =>
+      [item.latestOffer, item.latestRelease, item.nextRelease].some(isAvailabilityNotice),
+    )
+    .map(({ id }) => id);
+  const finishedIds = await getFinishedItemIds(database, userId, itemIds);
+  return items.map((item) => {
+    if (!finishedIds.has(item.id)) return item;
+    return {
+      ...item,
+      latestOffer: undefined,
+      latestRelease: isAvailabilityNotice(item.latestRelease) ? null : item.latestRelease,
+      nextRelease: isAvailabilityNotice(item.nextRelease) ? null : item.nextRelease,
+    };
+  });
+}
+
 /** Providers leave much of a back catalog undated, so a creator's work needs a date, or a lost one. */
 async function listBriefItems(database: Database, viewer: Viewer): Promise<ScheduledItem[]> {
   const trackedItems = await listTrackedItems(database, [viewer.userId], {
     range: createOpenRange(getRecentStartDate(viewer.today)),
     isUndatedIncluded: true,
+    includedCategories: listRestrictedCategories(viewer.releasePreferences),
   });
   const isDirectById = new Map(trackedItems.map(({ itemId, isDirect }) => [itemId, isDirect]));
   const items = await listScheduledItems(database, viewer, [...isDirectById.keys()]);
-  return items.filter(
-    ({ id, isPostponed, latestRelease, nextRelease }) =>
-      isPostponed || isDirectById.get(id) || (latestRelease ?? nextRelease)?.date,
+  const listedItems = items.filter(
+    ({ id, isPostponed, isDated }) => isPostponed || isDated || isDirectById.get(id),
   );
+  return removeFinishedAvailability(database, viewer, listedItems);
 }
 
 async function getReleasesByRow(

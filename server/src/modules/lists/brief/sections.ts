@@ -33,6 +33,14 @@ function compareNewestFirst(left: SectionRow, right: SectionRow): number {
   return compareByDate(right.release, left.release) || compareByTitle(left, right);
 }
 
+/** On a day with both, a show's episode counts instead of its new offer. */
+function getLatestRelease({ latestRelease, latestOffer }: ScheduledItem): Release | null {
+  if (!latestOffer) return latestRelease;
+  return latestRelease && compareByDate(latestRelease, latestOffer) >= 0
+    ? latestRelease
+    : latestOffer;
+}
+
 /** Gives each item at most one recent row (its latest release) and one other row (its next). */
 export function createBriefSections(items: ScheduledItem[], today: string): BriefSections {
   const recentStartDate = getRecentStartDate(today);
@@ -43,7 +51,8 @@ export function createBriefSections(items: ScheduledItem[], today: string): Brie
 
   for (const item of items) {
     if (!item.hasSchedule || isWithdrawn(item)) continue;
-    const { latestRelease, nextRelease } = item;
+    const { nextRelease } = item;
+    const latestRelease = getLatestRelease(item);
     if (latestRelease && isOnDayBetween(latestRelease, recentStartDate, today)) {
       recentRows.push({ item, release: latestRelease });
     }

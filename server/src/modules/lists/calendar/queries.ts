@@ -10,8 +10,8 @@ import {
   type CalendarEntry,
 } from '../../catalog/releases/calendar-entries.js';
 import { formatReleaseName } from '../../catalog/releases/labels.js';
-import { getCalendarEntriesByItemId } from '../../catalog/releases/queries.js';
 import type { DateRange } from '../../catalog/releases/release.js';
+import { listTrackedEntries, type LocaleUsers } from '../../tracking/follows/tracked-entries.js';
 import { listTrackedItems, type TrackedItem } from '../../tracking/follows/tracked-items.js';
 import type { CalendarEvent } from './schemas.js';
 
@@ -30,17 +30,14 @@ function compareEntries(left: CalendarEntry, right: CalendarEntry): number {
 export async function listEntriesByUser(
   database: Database,
   trackedItems: TrackedItem[],
-  locale: Pick<Viewer, 'region' | 'timeZone'>,
+  localeUsers: LocaleUsers,
   range: DateRange,
 ): Promise<Map<string, CalendarEntry[]>> {
-  const itemIds = [...new Set(trackedItems.map(({ itemId }) => itemId))];
-  const entriesByItemId = await getCalendarEntriesByItemId(database, itemIds, locale, range);
+  const rows = await listTrackedEntries(database, trackedItems, localeUsers, range);
   return new Map(
-    [...groupBy(trackedItems, ({ userId }) => userId)].map(([userId, items]) => [
+    [...groupBy(rows, ({ trackedItem }) => trackedItem.userId)].map(([userId, userRows]) => [
       userId,
-      items
-        .flatMap(({ itemId }) => pickDailyEntries(entriesByItemId.get(itemId) ?? []))
-        .sort(compareEntries),
+      userRows.flatMap(({ entries }) => pickDailyEntries(entries)).sort(compareEntries),
     ]),
   );
 }
@@ -51,7 +48,13 @@ export async function listViewerEntries(
   range: DateRange,
 ): Promise<CalendarEntry[]> {
   const trackedItems = await listTrackedItems(database, [viewer.userId], { range });
-  const entriesByUserId = await listEntriesByUser(database, trackedItems, viewer, range);
+  const users = [{ id: viewer.userId, releasePreferences: viewer.releasePreferences }];
+  const entriesByUserId = await listEntriesByUser(
+    database,
+    trackedItems,
+    { ...viewer, users },
+    range,
+  );
   return entriesByUserId.get(viewer.userId) ?? [];
 }
 

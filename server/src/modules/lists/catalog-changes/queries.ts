@@ -11,7 +11,11 @@ import { groupBy } from '../../../lib/collections.js';
 import { listFirstMatches } from '../../../lib/first-matches.js';
 import { DAY_MS, formatInstant } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import { isChangeInRegion, type DateValue } from '../../catalog/changes/date-change.js';
+import {
+  isChangeInRegion,
+  isChangeRelevant,
+  type DateValue,
+} from '../../catalog/changes/date-change.js';
 import {
   createUndatedRelease,
   isReleased,
@@ -21,6 +25,7 @@ import type { Release } from '../../catalog/releases/schemas.js';
 import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import { getItemSummariesById } from '../../tracking/items/queries.js';
 import type { ItemDetails } from '../../tracking/items/schemas.js';
+import { getFinishedItemIds } from '../../tracking/progress/queries.js';
 import type {
   CatalogChange,
   CatalogChangeFilter,
@@ -36,7 +41,15 @@ const NEWEST_FIRST: Order = [
 ];
 
 const KINDS_BY_FILTER: Record<CatalogChangeFilter, CatalogChangeKind[]> = {
-  dates: ['date_set', 'date_moved', 'time_changed', 'canceled', 'unlisted', 'reinstated'],
+  dates: [
+    'date_set',
+    'date_moved',
+    'time_changed',
+    'canceled',
+    'unlisted',
+    'reinstated',
+    'new_offer',
+  ],
   announced: ['new_season', 'new_work', 'new_event'],
   trailers: ['trailer'],
   tickets: ['tickets'],
@@ -97,25 +110,36 @@ async function presentChanges(
   });
 }
 
+/** A new offer is no news to a user who has finished the item. */
+async function removeFinishedOffers(
+  database: Database,
+  { userId }: Viewer,
+  changes: StoredCatalogChange[],
+): Promise<StoredCatalogChange[]> {
+  const itemIds = changes.filter(({ kind }) => kind === 'new_offer').map(({ itemId }) => itemId);
+  const finishedIds = await getFinishedItemIds(database, userId, itemIds);
+  return changes.filter(({ kind, itemId }) => kind !== 'new_offer' || !finishedIds.has(itemId));
+}
+
 /** Returns the `count` newest changes to the viewer's tracked items since each was followed. */
 async function listTrackedChanges(
   database: Database,
-  { userId, region }: Viewer,
+  viewer: Viewer,
   kinds: readonly CatalogChangeKind[],
   minChangedAt: number,
   count = Number.MAX_SAFE_INTEGER,
 ): Promise<StoredCatalogChange[]> {
-  const items = await listTrackedItems(database, [userId], { minChangedAt });
+  const items = await listTrackedItems(database, [viewer.userId], { minChangedAt });
   const followedAtByItemId = new Map(items.map(({ itemId, followedAt }) => [itemId, followedAt]));
   const itemIds = [...followedAtByItemId.keys()];
   const where = { itemId: itemIds, kind: kinds, createdAt: { [Op.gte]: minChangedAt } };
   const isListed = (change: StoredCatalogChange): boolean =>
     change.createdAt >= (followedAtByItemId.get(change.itemId) ?? Infinity) &&
-    isChangeInRegion(change, region);
+    isChangeRelevant(change, viewer);
   return listFirstMatches(
     count,
     (limit) => database.models.CatalogChange.findAll({ where, order: NEWEST_FIRST, limit }),
-    (changes) => changes.filter(isListed),
+    (changes) => removeFinishedOffers(database, viewer, changes.filter(isListed)),
   );
 }
 

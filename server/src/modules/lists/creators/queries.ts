@@ -2,7 +2,7 @@ import type { Database } from '../../../database/database.js';
 import { HttpError } from '../../../http/errors.js';
 import { getNextOffset, type PageQuery } from '../../../http/schemas.js';
 import { compareText } from '../../../lib/text.js';
-import type { Viewer } from '../../../lib/viewer.js';
+import { omitReleasePreferences, type Viewer } from '../../../lib/viewer.js';
 import { listScheduledItems } from '../../catalog/releases/queries.js';
 import { isAnnounced, type ScheduledItem } from '../../catalog/releases/schedule.js';
 import { getFollowOptions } from '../../tracking/follows/queries.js';
@@ -38,7 +38,7 @@ async function getCreatorWorks(
 > {
   const credits = await listCreatorWorks(database, viewer.userId, [creatorId]);
   const workIds = credits.map(({ itemId }) => itemId);
-  const works = (await listScheduledItems(database, viewer, workIds))
+  const works = (await listScheduledItems(database, omitReleasePreferences(viewer), workIds))
     .filter(({ category, lifecycle }) => category !== 'event' && lifecycle === 'active')
     .sort((left, right) => compareText(getSortKey(left), getSortKey(right)));
   const upcomingIds = works.filter(isUpcoming).map(({ id }) => id);

@@ -7,8 +7,8 @@ import { getFollowOptions } from '../../tracking/follows/queries.js';
 import {
   getItem,
   listCreatorSummaries,
-  listItemSummaries,
   listLinks,
+  listPersonalItemSummaries,
 } from '../../tracking/items/queries.js';
 import type { CreatorSummary, ItemDetails } from '../../tracking/items/schemas.js';
 import { getProgressByItemId } from '../../tracking/progress/queries.js';
@@ -53,11 +53,11 @@ export async function getItemDetails(
     episodeLists,
     facts,
   ] = await Promise.all([
-    listItemSummaries(database, viewer, [itemId]),
+    listPersonalItemSummaries(database, viewer, [itemId]),
     getProgressByItemId(database, viewer, [itemId]),
     getCoViewersByItemId(database, userId, [itemId]),
     getFollowOptions(database, userId, { targetType: 'item', id: itemId }),
-    listRegionalReleases(database, item, region),
+    listRegionalReleases(database, item, viewer),
     listLinks(database, viewer, itemId),
     database.models.Trailer.findOne({ where: { itemId }, order: [['id', 'DESC']] }),
     listCreators(database, viewer, itemId),

@@ -4,7 +4,7 @@ import type { ShareLink } from '../../../database/models/friends.js';
 import { getNextOffset } from '../../../http/schemas.js';
 import type { Category } from '../../../lib/catalog-enums.js';
 import { formatInstant } from '../../../lib/time.js';
-import { createViewer, type Viewer } from '../../../lib/viewer.js';
+import { createViewer, omitReleasePreferences, type Viewer } from '../../../lib/viewer.js';
 import { presentPerson } from '../../accounts/users/person.js';
 import { getFriend } from '../../social/friends/queries.js';
 import { clientTokenSchema } from '../../social/friends/schemas.js';
@@ -34,7 +34,12 @@ async function getVisibleListPage(
 ): Promise<VisibleListPage> {
   const follows = await listFollows(database, [grant.ownerId]);
   const visibleFollows = await filterVisibleTargets(database, [grant], follows);
-  const { rows, ...list } = await orderFollows(database, viewer, visibleFollows, query.category);
+  const { rows, ...list } = await orderFollows(
+    database,
+    omitReleasePreferences(viewer),
+    visibleFollows,
+    query.category,
+  );
   const pageRows = rows.slice(query.offset, query.offset + query.limit);
   const [followedIds, creators] = await Promise.all([
     getFollowedIds(database, viewer.userId, 'item', getItemIds(pageRows)),

@@ -10,6 +10,7 @@ import { ITEM_LABEL_ATTRIBUTES } from '../../tracking/items/queries.js';
 import type { ItemLabel } from '../../tracking/items/schemas.js';
 import type { Candidate } from './candidate-queries.js';
 import type { UpNextItem } from './schemas.js';
+import { getHouseholdServiceNames } from './service-queries.js';
 import { selectUnwatchedEpisodes, type MarkScope } from './up-next-sql.js';
 
 /** How many episodes in a row a viewer can mark without another response. */
@@ -61,7 +62,7 @@ export async function presentCandidates<Value extends Candidate, ExtraFields>(
 ): Promise<(UpNextItem & ExtraFields)[]> {
   if (candidates.length === 0) return [];
   const itemIds = candidates.map(({ itemId }) => itemId);
-  const [itemsById, episodeRows, links, people] = await Promise.all([
+  const [itemsById, episodeRows, links, serviceNames, people] = await Promise.all([
     getItemsById(database, itemIds),
     selectUnwatchedEpisodes(database, viewer, scope, itemIds, EPISODES_PER_VIEWER),
     database.models.CatalogLink.findAll({
@@ -74,6 +75,7 @@ export async function presentCandidates<Value extends Candidate, ExtraFields>(
       order: ['id'],
       raw: true,
     }),
+    getHouseholdServiceNames(database, viewer, itemIds),
     listPeople(database, [...scope.userIds, ...candidates.flatMap(({ groups }) => groups.flat())]),
   ]);
   const rowsByItemId = groupBy(episodeRows, ({ itemId }) => itemId);
@@ -102,7 +104,9 @@ export async function presentCandidates<Value extends Candidate, ExtraFields>(
     return {
       item,
       runtimeMinutes,
-      serviceName: links.find(({ targetId }) => targetId === itemId)?.name ?? null,
+      isOnHouseholdService: serviceNames.has(itemId),
+      serviceName:
+        serviceNames.get(itemId) ?? links.find(({ targetId }) => targetId === itemId)?.name ?? null,
       latestRelease,
       releaseDate,
       releasedCount,

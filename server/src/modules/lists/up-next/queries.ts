@@ -19,6 +19,7 @@ import {
   isInActivity,
   selectCandidates,
 } from './selection.js';
+import { filterByHouseholdServices } from './service-queries.js';
 
 const SNAPSHOT_ENTRIES_PER_ACTIVITY = 100;
 const SNAPSHOT_ASSIGNED_COUNT = 60;
@@ -29,7 +30,7 @@ export async function getHouseholdAudience(database: Database, userId: string): 
   return getAudience(database, userId, membership, membership?.visibleMemberIds ?? [userId]);
 }
 
-/** `memberIds` and `maxRuntimeMinutes` apply to shows and movies only. */
+/** `memberIds`, `maxRuntimeMinutes` and `services` apply to shows and movies only. */
 export async function getUpNextPage(
   database: Database,
   viewer: Viewer,
@@ -43,7 +44,11 @@ export async function getUpNextPage(
 
   const watchable = candidates.filter((candidate) => isInActivity(candidate, 'watch'));
   const others = candidates.filter((candidate) => !isInActivity(candidate, 'watch'));
-  const watchRows = selectCandidates(watchable, userId, memberIds);
+  const memberRows = selectCandidates(watchable, userId, memberIds);
+  const watchRows =
+    query.services === 'household'
+      ? await filterByHouseholdServices(database, viewer, memberRows)
+      : memberRows;
   const allRows = [
     ...(await filterByRuntime(database, viewer, audience.marks, watchRows, maxRuntimeMinutes)),
     ...selectCandidates(others, userId, [userId]),

@@ -37,6 +37,10 @@ export const upNextQuerySchema = pageQuerySchema.extend({
   maxRuntimeMinutes: z.coerce.number().int().min(1).max(MINUTES_PER_DAY).optional().meta({
     description: 'Keeps the movies and next episodes that are known to be no longer than this.',
   }),
+  services: z
+    .enum(['household'])
+    .optional()
+    .meta({ description: 'Keeps the shows and movies on a service of any household member.' }),
   hiddenItems: z.enum(['omit', 'include']).default('omit'),
 });
 export type UpNextQuery = z.output<typeof upNextQuerySchema>;
@@ -75,6 +79,7 @@ const itemSchema = z
     item: itemLabelSchema,
     runtimeMinutes: z.int().nullable(),
     serviceName: z.string().nullable().meta({ description: 'Where it streams in the region.' }),
+    isOnHouseholdService: z.boolean(),
     latestRelease: releaseSchema.nullable().meta({ description: 'Null for a show.' }),
     releaseDate: dateSchema
       .nullable()

@@ -27,10 +27,12 @@ export interface FollowPath {
 
 export interface TrackedItemFilter {
   itemIds?: string[];
-  /** Keeps the items that can have a release, an episode or a ticket sale within it. */
+  /** Keeps the items that can have a release, an episode, a new offer or a ticket sale within it. */
   range?: DateRange;
   /** With `range`, also keeps postponed items, and directly followed ones without a next date. */
   isUndatedIncluded?: boolean;
+  /** With `range`, also keeps every directly followed item of these categories. */
+  includedCategories?: Category[];
   /** Keeps the items that have a catalog change from this instant on. */
   minChangedAt?: number;
 }
@@ -54,7 +56,13 @@ export function listFollows(database: Database, userIds: string[]): Promise<List
 export function selectFollowPaths(
   database: Database,
   userIds: string[],
-  { itemIds, range, isUndatedIncluded = false, minChangedAt }: TrackedItemFilter,
+  {
+    itemIds,
+    range,
+    isUndatedIncluded = false,
+    includedCategories = [],
+    minChangedAt,
+  }: TrackedItemFilter,
 ): Promise<FollowPath[]> {
   const rangeParameters = range
     ? { ...range, ...getAirDateRange(range) }
@@ -93,6 +101,12 @@ export function selectFollowPaths(
            WHERE item_id = paths.item_id AND deleted_at IS NULL
              AND (number IS NOT NULL OR special_type = 'story')
              AND air_date BETWEEN $minAirDate AND $maxAirDate)
+         OR EXISTS (
+           SELECT 1 FROM offers
+           WHERE item_id = paths.item_id AND released_at >= unixepoch($startDate, '-1 day') * 1000)
+         OR ($includedCategories <> '[]' AND target_type = 'item'
+           AND (SELECT category FROM items WHERE id = paths.item_id)
+             IN (SELECT value FROM json_each($includedCategories)))
          OR item_id IN (SELECT id FROM items WHERE on_sale_at >= unixepoch($startDate) * 1000)
          OR item_id IN (SELECT item_id FROM presales WHERE starts_at >= unixepoch($startDate) * 1000)
          OR ($isUndatedIncluded AND item_id IN (SELECT id FROM items WHERE postponed_at IS NOT NULL))
@@ -105,6 +119,7 @@ export function selectFollowPaths(
       itemIds: itemIds ?? null,
       minChangedAt: minChangedAt ?? null,
       isUndatedIncluded,
+      includedCategories,
       ...rangeParameters,
     },
   );

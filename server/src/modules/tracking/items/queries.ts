@@ -4,7 +4,8 @@ import type { Database } from '../../../database/database.js';
 import type { Item } from '../../../database/models/catalog.js';
 import { HttpError } from '../../../http/errors.js';
 import { groupBy, pickByIds } from '../../../lib/collections.js';
-import type { Viewer } from '../../../lib/viewer.js';
+import { hasService } from '../../../lib/release-preferences.js';
+import { omitReleasePreferences, type Viewer } from '../../../lib/viewer.js';
 import { listScheduledItems } from '../../catalog/releases/queries.js';
 import type { ScheduledItem } from '../../catalog/releases/schedule.js';
 import type { Schedule } from '../../catalog/releases/schemas.js';
@@ -58,8 +59,8 @@ export async function listItemLabels(database: Database, itemIds: string[]): Pro
   return pickByIds(labels, itemIds);
 }
 
-/** Returns the summaries in the order of `itemIds`, skipping unknown ids. */
-export async function listItemSummaries(
+/** Like `listItemSummaries`, but with only the releases that count for the viewer. */
+export async function listPersonalItemSummaries(
   database: Database,
   viewer: Viewer,
   itemIds: string[],
@@ -69,6 +70,15 @@ export async function listItemSummaries(
     getFollowedIds(database, viewer.userId, 'item', itemIds),
   ]);
   return items.map((item) => presentItemSummary(item, followedIds.has(item.id), viewer));
+}
+
+/** Returns the summaries in the order of `itemIds`, skipping unknown ids. */
+export function listItemSummaries(
+  database: Database,
+  viewer: Viewer,
+  itemIds: string[],
+): Promise<ItemSummary[]> {
+  return listPersonalItemSummaries(database, omitReleasePreferences(viewer), itemIds);
 }
 
 export async function getItemSummariesById(
@@ -104,15 +114,27 @@ export async function listCreatorSummaries(
 /** Returns where to watch, listen to or buy the item or creator `targetId` in the viewer's region. */
 export async function listLinks(
   database: Database,
-  { region }: Viewer,
+  { region, releasePreferences }: Viewer,
   targetId: string,
 ): Promise<Link[]> {
   const links = await database.models.CatalogLink.findAll({
-    attributes: ['kind', 'name', 'url', 'logoUrl', 'provider'],
+    attributes: ['kind', 'name', 'url', 'logoUrl', 'provider', 'serviceId'],
     where: { targetId, [Op.or]: [{ region }, { region: null }] },
     order: ['id'],
     raw: true,
   });
   const linksByName = groupBy(links, ({ kind, name }) => `${kind} ${name.toLowerCase()}`);
-  return [...linksByName.values()].map(([firstLink]) => firstLink);
+  const distinctLinks = [...linksByName.values()].map((duplicates): Link => {
+    const { kind, name, logoUrl, provider } = duplicates[0];
+    // A link with a service id leads to TMDB's page of offers, and the other to the service itself.
+    const { url } = duplicates.find(({ serviceId }) => serviceId === null) ?? duplicates[0];
+    const isSubscribed = duplicates.some(({ serviceId }) =>
+      hasService(releasePreferences, serviceId),
+    );
+    return { kind, name, url, logoUrl, provider, ...(isSubscribed && { isSubscribed }) };
+  });
+  return [
+    ...distinctLinks.filter((link) => link.isSubscribed),
+    ...distinctLinks.filter((link) => !link.isSubscribed),
+  ];
 }

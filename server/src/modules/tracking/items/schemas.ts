@@ -65,6 +65,10 @@ export const linkSchema = z
     url: z.string(),
     logoUrl: z.string().nullable(),
     provider: z.string().meta({ description: 'The catalog provider that supplied the link.' }),
+    isSubscribed: z
+      .boolean()
+      .optional()
+      .meta({ description: 'True for a service of the user’s. These links come first.' }),
   })
   .meta({ id: 'CatalogLink' });
 export type Link = z.output<typeof linkSchema>;

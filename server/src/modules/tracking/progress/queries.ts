@@ -3,7 +3,10 @@ import type { Viewer } from '../../../lib/viewer.js';
 import { selectFinishedIndexes, selectProgressRows, type UserItem } from './progress-sql.js';
 import type { Progress } from './schemas.js';
 
-export { selectUnwatchedShowIds as listUnwatchedShowIds } from './progress-sql.js';
+export {
+  selectUnwatchedMinutes as getUnwatchedMinutesByItemId,
+  selectUnwatchedShowIds as listUnwatchedShowIds,
+} from './progress-sql.js';
 
 /** Keeps the `pairs` whose user has finished the item. */
 export async function filterFinished<Pair extends UserItem>(
