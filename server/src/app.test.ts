@@ -3,7 +3,12 @@ import supertest from 'supertest';
 import { describe, expect, it, vi } from 'vitest';
 
 import { createItem, createUser } from '../test/factories.js';
+import { createTemporaryPath } from '../test/temporary-path.js';
 import { startTestServer } from '../test/test-server.js';
+
+function startOnNewFile() {
+  return startTestServer({ settings: { DATABASE_PATH: createTemporaryPath('test.sqlite') } });
+}
 
 describe('/health', () => {
   it('is exempt from the rate limit', async () => {
@@ -21,7 +26,7 @@ describe('/health', () => {
   });
 
   it('returns 503 when the database cannot be written', async () => {
-    const { origin, context } = await startTestServer();
+    const { origin, context } = await startOnNewFile();
     const { database } = context;
     await database.runWriteTransaction(() => database.executeStatement('PRAGMA query_only = ON'));
 
@@ -31,7 +36,7 @@ describe('/health', () => {
   });
 
   it('writes to the disk', async () => {
-    const { origin, context } = await startTestServer();
+    const { origin, context } = await startOnNewFile();
     const getWalSize = () => statSync(`${context.config.databasePath}-wal`).size;
     const previousSize = getWalSize();
 

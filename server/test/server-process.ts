@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { readdirSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 import supertest from 'supertest';
-import { onTestFinished, vi } from 'vitest';
+import { inject, onTestFinished, vi } from 'vitest';
 
 import { DATA_DIRECTORY } from '../dev/settings.js';
 import { backUpDatabase } from '../src/database/backup.js';
@@ -48,8 +48,9 @@ export async function createProcessSettings({ context: { config, database } }, s
 
 /** Runs `entryPath`, relative to the server's directory, in a process that ends with the test. */
 export function spawnEntryPoint(entryPath: string, settings, ...commandArguments: string[]) {
-  const child = spawn(process.execPath, ['--import', 'tsx', entryPath, ...commandArguments], {
-    cwd: path.join(import.meta.dirname, '..'),
+  const compiledPath = entryPath.replace(/\.ts$/, '.js');
+  const child = spawn(process.execPath, [compiledPath, ...commandArguments], {
+    cwd: inject('buildDirectory'),
     env: settings,
   });
   const output = { stdout: '', stderr: '' };

@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { writeFileSync } from 'node:fs';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
 
@@ -7,15 +6,13 @@ import { createApp } from '../src/app.js';
 import { refusingPurchaseVerifier } from '../src/billing/purchase-verifier.js';
 import { readConfig } from '../src/config.js';
 import type { AppContext } from '../src/context.js';
-import { openDatabase } from '../src/database/database.js';
 import { API_BASE_PATH } from '../src/routes/api-router.js';
 import { jobs } from '../src/jobs/index.js';
 import { createJobRunner } from '../src/jobs/job-runner.js';
 import { createLogger } from '../src/logger.js';
 import type { MailMessage } from '../src/mail/transport.js';
 import { PollingPushGateway } from '../src/push/push-gateway.js';
-import { MIGRATED_DATABASE } from './migrated-database.js';
-import { createTemporaryPath } from './temporary-path.js';
+import { acquireTestDatabase, openDatabaseFile } from './migrated-database.js';
 
 /** A Monday. */
 const DEFAULT_NOW = '2027-02-01T12:00:00Z';
@@ -31,8 +28,9 @@ export async function startTestServer({
   settings,
   ...dependencies
 }: TestServerOptions = {}) {
-  const databasePath = createTemporaryPath('test.sqlite');
-  writeFileSync(databasePath, MIGRATED_DATABASE);
+  const { database, databasePath } = await (settings?.DATABASE_PATH
+    ? openDatabaseFile(settings.DATABASE_PATH)
+    : acquireTestDatabase());
   const config = readConfig({
     DATABASE_PATH: databasePath,
     PUBLIC_URL: 'https://morrow.example',
@@ -52,7 +50,7 @@ export async function startTestServer({
     pushGateway: new PollingPushGateway(),
     purchaseVerifier: refusingPurchaseVerifier,
     catalogProviders: [],
-    database: await openDatabase(config.databasePath),
+    database,
     ...dependencies,
   };
 
@@ -60,10 +58,7 @@ export async function startTestServer({
   const httpServer = createApp(context, jobRunner).listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
   const origin = `http://127.0.0.1:${httpServer.address().port}`;
-  onTestFinished(async () => {
-    httpServer.close().closeAllConnections();
-    await context.database.close();
-  });
+  onTestFinished(() => httpServer.close().closeAllConnections());
 
   return {
     context,
