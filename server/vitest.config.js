@@ -3,7 +3,8 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{src,dev,migrations,test}/**/*.test.ts'],
-    // Every test builds its own database and dependencies, so files can share loaded modules.
+    globalSetup: 'test/global-setup.ts',
+    // Every test has an empty database and its own dependencies, so files can share loaded modules.
     isolate: false,
     // The default reserves a core for the main process, which is mostly idle.
     maxWorkers: '100%',

@@ -1,14 +1,14 @@
 import { expect } from 'vitest';
 
 import { createFixture } from '../../bench/cases/fixture.js';
-import { listApiEndpoints, listPageEndpoints, prepareRequest } from '../../bench/cases/index.js';
-import { getRoute } from '../../bench/cases/requests.js';
+import { getApiEndpoint, listPageEndpoints, prepareRequest } from '../../bench/cases/index.js';
 import { sendRequest } from '../../bench/http-client.js';
 import { seedDataset } from '../../bench/seed/dataset.js';
 import { NOW } from '../../bench/seed/sql.js';
 import { FakePurchaseVerifier } from '../../dev/fake-purchase-verifier.js';
 import { DATA_DIRECTORY } from '../../dev/settings.js';
 import { attachGazetteer } from '../../src/modules/catalog/cities/gazetteer-service.js';
+import { routes } from '../../src/routes/index.js';
 import { startWebsite } from '../web-client.js';
 
 const DATASET = {
@@ -20,9 +20,9 @@ const DATASET = {
 };
 const LOCATIONS = ['params', 'query', 'body'];
 
-export const apiEndpoints = listApiEndpoints().map((endpoint) => ({
-  ...endpoint,
-  route: getRoute(endpoint.name),
+export const apiEndpoints = routes.map((route) => ({
+  ...getApiEndpoint(route.operationId),
+  route,
 }));
 
 export function listFields(endpoint, getFieldsByName) {
