@@ -55,7 +55,7 @@ const context: AppContext = {
     : createCatalogProviders(environment, { config, database, clock }),
   database,
 };
-await seedDatabase(context, fakeProvider);
+if (!environment.SKIP_SEEDING) await seedDatabase(context, fakeProvider);
 const jobRunner = createJobRunner(context, jobs);
 
 // The browser preview has its own origin, which only the dev entry allows.

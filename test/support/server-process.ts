@@ -1,14 +1,19 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { copyFileSync, existsSync, mkdtempSync, renameSync, symlinkSync } from 'node:fs';
 import { createServer } from 'node:net';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { START_TIME } from './start-time';
+import { START_INSTANT, START_TIME } from './start-time';
 
-const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
+const COMPILE_SCRIPT_PATH = path.resolve(__dirname, '../../server/test/compile-server.js');
+const RUN_DIRECTORY = process.env.TEST_RUN_DIRECTORY;
+/** Holds the compiled server and a seeded database. The first journey of a run creates it. */
+const TEMPLATE_DIRECTORY = path.join(RUN_DIRECTORY, 'template');
+const DATABASE_NAME = 'test.sqlite';
+/** Before `START_TIME`, so that no seeded row is newer than a test's first write. */
+const SEED_TIME = new Date(START_INSTANT - 120_000).toISOString();
 
 /** The port is below the ephemeral range, so the system cannot assign it while the server starts. */
 async function findFreePort() {
@@ -24,22 +29,17 @@ async function findFreePort() {
   return port;
 }
 
-/** Starts the server's dev entry on a free port, with a database that `stop` deletes. */
-export async function startServerProcess(environment: Record<string, string>) {
+function createDirectory() {
+  return mkdtempSync(path.join(RUN_DIRECTORY, 'server-'));
+}
+
+async function startDevEntry(buildDirectory: string, environment: Record<string, string>) {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
-  const dataDirectory = mkdtempSync(path.join(tmpdir(), 'morrow-test-'));
-  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
-    cwd: SERVER_DIRECTORY,
+  const child = spawn(process.execPath, ['dev/main.js'], {
+    cwd: buildDirectory,
     stdio: ['ignore', 'pipe', 'inherit'],
-    env: {
-      PATH: process.env.PATH,
-      PORT: String(port),
-      PUBLIC_URL: url,
-      START_TIME,
-      DATABASE_PATH: path.join(dataDirectory, 'test.sqlite'),
-      ...environment,
-    },
+    env: { PORT: String(port), PUBLIC_URL: url, ...environment },
   });
   const exit = once(child, 'exit');
 
@@ -51,10 +51,35 @@ export async function startServerProcess(environment: Record<string, string>) {
 
   return {
     url,
-    async stop() {
-      child.kill('SIGKILL');
+    async stop(signal = 'SIGKILL') {
+      child.kill(signal);
       await exit;
-      rmSync(dataDirectory, { recursive: true });
     },
   };
+}
+
+async function createTemplate() {
+  const directory = createDirectory();
+  execFileSync(process.execPath, [COMPILE_SCRIPT_PATH, directory]);
+  const server = await startDevEntry(directory, {
+    DATABASE_PATH: path.join(directory, DATABASE_NAME),
+    START_TIME: SEED_TIME,
+  });
+  await server.stop('SIGTERM');
+  // Renaming a link is atomic, and succeeds even if another worker has just created the template.
+  symlinkSync(directory, `${directory}.link`);
+  renameSync(`${directory}.link`, TEMPLATE_DIRECTORY);
+}
+
+/** Starts the server's dev entry on a free port, with its own copy of the sample database. */
+export async function startServerProcess(environment: Record<string, string>) {
+  if (!existsSync(TEMPLATE_DIRECTORY)) await createTemplate();
+  const databasePath = path.join(createDirectory(), DATABASE_NAME);
+  copyFileSync(path.join(TEMPLATE_DIRECTORY, DATABASE_NAME), databasePath);
+  return startDevEntry(TEMPLATE_DIRECTORY, {
+    DATABASE_PATH: databasePath,
+    SKIP_SEEDING: 'true',
+    START_TIME,
+    ...environment,
+  });
 }
