@@ -4,11 +4,11 @@ process.env.TZ = 'Europe/London';
 // Workers inherit these V8 options too. Each test file gets a new realm, which can reuse bytecode
 // but not optimized code, so optimizing early costs more than it saves.
 process.execArgv.push(
-  '--interrupt-budget=2000000',
   '--no-flush-bytecode',
   '--min-semi-space-size=64',
   '--max-semi-space-size=64',
 );
+if (process.versions.node.startsWith('20.')) process.execArgv.push('--interrupt-budget=2000000');
 
 const ALIAS_MAPPER = { '^@/(.*)$': '<rootDir>/src/$1' };
 

@@ -11,21 +11,9 @@ async function openHousehold(app) {
   return household;
 }
 
-test('assigns a cover that is dropped on a group', async ({ app, page }) => {
+test('assigns a cover only when it is dropped on a group', async ({ app, page }) => {
   const { robin, item } = await openHousehold(app);
   const target = page.getByRole('button', { name: /^Everyone/ });
-
-  await startDrag(page, TITLE);
-  await movePointerTo(page, target);
-  await expect(target).toContainText('Let go to add');
-  await page.mouse.up();
-
-  await expect(target).toContainText('8 episodes waiting');
-  await expect.poll(() => fetchCoViewerNames(robin, item)).toEqual(['Alex']);
-});
-
-test('returns a cover that is released outside every group', async ({ app, page }) => {
-  await openHousehold(app);
 
   await startDrag(page, TITLE);
   await movePointerTo(page, page.getByRole('heading', { name: 'Who Watches?' }));
@@ -34,6 +22,14 @@ test('returns a cover that is released outside every group', async ({ app, page 
   await expect(page.getByTestId('drag-preview')).toBeHidden();
   await expect(page.getByText('No titles yet')).toHaveCount(2);
   await expect(page.getByRole('dialog')).toBeHidden();
+
+  await startDrag(page, TITLE);
+  await movePointerTo(page, target);
+  await expect(target).toContainText('Let go to add');
+  await page.mouse.up();
+
+  await expect(target).toContainText('8 episodes waiting');
+  await expect.poll(() => fetchCoViewerNames(robin, item)).toEqual(['Alex']);
 });
 
 test('scrolls to an off-screen group while a cover is near the edge', async ({ app, page }) => {

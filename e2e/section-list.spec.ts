@@ -3,6 +3,7 @@ import { lightFormat } from 'date-fns';
 import { createBriefEntry, createBriefPage } from '../test/support/factories/brief';
 import { expect, test } from './support/fixtures';
 import { getRow, getRowTop, scrollRowToTop } from './support/list-rows';
+import { completeLayout } from './support/page-clock';
 import { PHONE_VIEWPORT, START_TIME } from './support/settings';
 
 const ENTRY_COUNT = 500;
@@ -34,7 +35,10 @@ async function launchWithEntries({ app, page }, sectionName, otherSections = {})
   await expect(getRow(page, 1)).toBeVisible();
 }
 
-test('uses two columns from a width of 600', async ({ app, page }) => {
+test('a long list has two columns from a width of 600 and mounts only nearby rows', async ({
+  app,
+  page,
+}) => {
   await launchWithEntries({ app, page }, 'laterReleases');
 
   await page.setViewportSize({ width: 599, height: 844 });
@@ -42,6 +46,11 @@ test('uses two columns from a width of 600', async ({ app, page }) => {
 
   await page.setViewportSize({ width: 600, height: 844 });
   expect(await getRowTop(page, 2)).toBe(await getRowTop(page, 1));
+
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await completeLayout(page);
+  await scrollRowToTop(page, 110);
+  expect(await page.getByText(/^Title \d+$/).count()).toBeLessThan(40);
 });
 
 // With a second section, a wide brief moves Coming Up to a list of its own.
@@ -65,11 +74,3 @@ for (const [layout, otherSections] of Object.entries(OTHER_SECTIONS_BY_WIDE_LAYO
     }
   });
 }
-
-test('loads further pages and mounts only the rows near the viewport', async ({ app, page }) => {
-  await launchWithEntries({ app, page }, 'laterReleases');
-
-  await scrollRowToTop(page, 110);
-
-  expect(await page.getByText(/^Title \d+$/).count()).toBeLessThan(40);
-});

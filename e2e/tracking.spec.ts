@@ -3,7 +3,10 @@ import { expect, test } from './support/fixtures';
 import { completeLayout } from './support/page-clock';
 import { PHONE_VIEWPORT } from './support/settings';
 
-test.beforeEach(async ({ app, page }) => {
+test('the first unwatched of 1,000 episodes stays in view after a jump and a resize', async ({
+  app,
+  page,
+}) => {
   const { client } = await app.launchSignedIn();
   const show = await fetchItem(client, 'Night Desk');
   const episodes = Array.from({ length: 1000 }, (_, index) => ({
@@ -17,14 +20,10 @@ test.beforeEach(async ({ app, page }) => {
   );
   await app.openLink(`morrow://titles/${show.id}`);
   await page.getByRole('button', { name: 'Jump to episode 742' }).click();
-});
 
-test('a season of 1,000 episodes jumps to its first unwatched one', async ({ page }) => {
   await expect(page.getByRole('checkbox', { name: 'S1 E742' })).toBeInViewport();
   expect(await page.getByRole('checkbox').count()).toBeLessThan(60);
-});
 
-test('an episode stays in view when the episodes change column', async ({ page }) => {
   for (const width of [PHONE_VIEWPORT.width, 800, PHONE_VIEWPORT.width]) {
     await page.setViewportSize({ ...PHONE_VIEWPORT, width });
     await completeLayout(page);

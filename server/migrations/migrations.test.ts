@@ -5,7 +5,6 @@ import { createSequelize } from '../src/database/connection.js';
 import { applyMigrations } from '../src/database/migrate.js';
 import { DAY_MS } from '../src/lib/time.js';
 import { RELEASED_VALUES_BY_TABLE } from '../test/released-rows.js';
-import { createTemporaryPath } from '../test/temporary-path.js';
 import { migrations } from './index.js';
 
 /** The only data of migration 0016 that a later migration may drop. No user entered it. */
@@ -13,7 +12,7 @@ const DERIVED_TABLE_NAMES = ['progress_checkpoints', 'refresh_states'];
 const DERIVED_COLUMN_NAMES = ['revision', 'item_category', 'max_changed_at'];
 
 async function createReleasedDatabase() {
-  const sequelize = createSequelize(createTemporaryPath('test.sqlite'));
+  const sequelize = createSequelize(':memory:');
   onTestFinished(() => sequelize.close());
   await applyMigrations(
     sequelize,

@@ -17,7 +17,10 @@ export async function setup(project) {
   project.provide('templateDatabasePath', templatePath);
 
   const buildDirectory = path.join(directory, 'build');
-  execFileSync(process.execPath, [path.join(import.meta.dirname, 'compile-server.js'), buildDirectory]);
+  execFileSync(process.execPath, [
+    path.join(import.meta.dirname, 'compile-server.js'),
+    buildDirectory,
+  ]);
   project.provide('buildDirectory', buildDirectory);
   return () => rmSync(directory, { recursive: true });
 }

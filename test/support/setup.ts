@@ -35,7 +35,8 @@ jest.mock('expo-localization', () => {
 });
 
 // React captures a stack for each element in development, and Jest raises the limit to 100 frames.
-Error.stackTraceLimit = Number(process.env.STACK_TRACE_LIMIT ?? 3);
+// While modules load, jest-expo needs about ten to find the stub of a native module.
+Error.stackTraceLimit = 10;
 
 // The preset's mock function records every call, and React makes several for each component.
 performance.now = Date.now;

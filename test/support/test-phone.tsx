@@ -10,6 +10,9 @@ import { FakeServices } from '../../dev/fakes/fake-services';
 import { TEST_LOCALE } from './accounts';
 import { RequestInterceptor } from './request-interceptor';
 
+/** React captures a stack for each element in development, at a cost for every frame. */
+const RENDER_STACK_TRACE_LIMIT = Number(process.env.STACK_TRACE_LIMIT ?? 3);
+
 /** A phone that runs the app on the dev fakes. Screen tests and journeys extend it. */
 export class TestPhone {
   readonly requests = new RequestInterceptor();
@@ -30,6 +33,7 @@ export class TestPhone {
   /** Starts the app with whatever its storage holds. */
   async launch() {
     const runtime = await this.launchHeadless();
+    Error.stackTraceLimit = RENDER_STACK_TRACE_LIMIT;
     this.unmount = render(<App runtime={runtime} />).unmount;
   }
 
