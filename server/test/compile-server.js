@@ -10,6 +10,7 @@ process.chdir(path.join(import.meta.dirname, '..'));
 
 buildSync({
   entryPoints: ['src/**/*.ts', 'dev/**/*.ts', 'migrations/*.ts', 'test/faults/*.ts'],
+  absWorkingDir: process.cwd(),
   outdir: outputDirectory,
 });
 for (const name of ['src', 'dev', 'package.json']) {
