@@ -1,7 +1,12 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import { createCreator, createItem, followTarget, undoMutation } from '../../test/factories.js';
-import { setWatchGroup, startWithHousehold } from '../../test/households.js';
+import {
+  createHousehold,
+  createManagedUser,
+  setWatchGroup,
+  startWithHousehold,
+} from '../../test/households.js';
 import { getBody } from '../../test/social.js';
 import {
   buildItem,
@@ -69,6 +74,18 @@ describe('refresh schedule', () => {
     await countFetchesAt(catalog, ['2027-02-02T12:00Z']);
 
     await catalog.user.api.put('/countdown').send({ itemId: catalog.target.id }).expect(200);
+
+    expect(await countFetchesAt(catalog, ['2027-02-04T12:00Z'])).toEqual([1]);
+  });
+
+  it('refreshes an unfollowed item that a managed user watches', async () => {
+    const releases = [buildRelease('theatrical', '2027-06-01')];
+    const catalog = await startFollowing([buildItem('movie', 'Perihelion', { releases })]);
+    const { user, target } = catalog;
+    await createHousehold(user);
+    await setWatchGroup(user, target, [await createManagedUser(user, 'Leo')]).expect(204);
+
+    await followTarget(user, target, { isFollowed: false });
 
     expect(await countFetchesAt(catalog, ['2027-02-04T12:00Z'])).toEqual([1]);
   });

@@ -34,7 +34,7 @@ export async function submitJoinForm({ context, request, user }: PageInput): Pro
   } catch (error) {
     if (!(error instanceof HttpError)) throw error;
     if (error.code === 'already_in_household') {
-      return { redirectTo: '/household', flash: { text: 'You are already in this household' } };
+      return { redirectTo: '/household', flash: { text: 'You are already in a household' } };
     }
     const errorText = JOIN_ERROR_TEXTS[error.code];
     if (!errorText) throw error;

@@ -133,14 +133,15 @@ export async function scheduleNewTargets({
   return targets.length;
 }
 
-/** Deletes those of `schedules` whose target nobody follows or pins, and returns the others. */
+/** Deletes those of `schedules` whose target has no follow, pin or viewing group. Returns the others. */
 export function removeUnusedSchedules(
   database: Database,
   provider: string,
   schedules: RefreshSchedule[],
 ): Promise<RefreshSchedule[]> {
   return database.runWriteTransaction(async () => {
-    const { RefreshSchedule, RefreshTarget, Follow, Countdown } = database.models;
+    const { RefreshSchedule, RefreshTarget, Follow, Countdown, ViewingGroupMember } =
+      database.models;
     const unusedIds = new Set(schedules.map(({ targetId }) => targetId));
     const follows = await Follow.findAll({
       attributes: ['targetId'],
@@ -151,8 +152,11 @@ export function removeUnusedSchedules(
     for (const { targetId } of follows) unusedIds.delete(targetId);
     if (unusedIds.size === 0) return schedules;
 
-    const countdowns = await Countdown.findAll({ where: { itemId: [...unusedIds] } });
-    for (const { itemId } of countdowns) unusedIds.delete(itemId);
+    const where = { itemId: [...unusedIds] };
+    const countdowns = await Countdown.findAll({ where });
+    // Managed users have groups but no follows.
+    const groupMembers = await ViewingGroupMember.findAll({ where });
+    for (const { itemId } of [...countdowns, ...groupMembers]) unusedIds.delete(itemId);
     await RefreshSchedule.destroy({ where: { provider, targetId: [...unusedIds] } });
     await RefreshTarget.destroy({ where: { targetId: [...unusedIds] } });
     return schedules.filter(({ targetId }) => !unusedIds.has(targetId));

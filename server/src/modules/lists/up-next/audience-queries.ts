@@ -18,6 +18,8 @@ export interface Audience {
   followerIds: string[];
   managedUserIds: string[];
   groups: WatchGroup[];
+  /** What other members watch with outside friends. */
+  outsideItems: UserItem[];
 }
 
 /** `targetId` is that of the marked episode, or of an item that is not a show. */
@@ -99,10 +101,11 @@ export async function getAudience(
     group.memberIds.includes(userId) || group.memberIds.every((id) => memberIds.includes(id));
   const outsideItems = groups
     .filter((group) => !isVisible(group))
-    .flatMap((group) => group.memberIds.map((id) => ({ userId: id, itemId: group.itemId })))
-    .filter((item) => otherIds.includes(item.userId));
+    .flatMap((group) => group.memberIds.map((id) => ({ userId: id, itemId: group.itemId })));
   const blockedIds = memberIds.filter((id) => !visibleMemberIds.includes(id));
-  const concealedItems = [...privateItems, ...outsideItems];
+  const concealedItems = [...privateItems, ...outsideItems].filter((item) =>
+    otherIds.includes(item.userId),
+  );
   return {
     marks: {
       userIds: viewerIds,
@@ -110,6 +113,7 @@ export async function getAudience(
     },
     followerIds: isAlone ? [userId] : visibleMemberIds,
     managedUserIds,
+    outsideItems,
     groups: groups.filter(isVisible).map((group) => ({
       ...group,
       memberIds: group.memberIds.filter((id) => !blockedIds.includes(id)),

@@ -8,7 +8,7 @@ import { filterVisibleTargets } from '../../social/visibility/queries.js';
 import { listFollows, type ListedFollow } from '../../tracking/follows/queries.js';
 import { listCreatorWorks } from '../../tracking/follows/tracked-items.js';
 import { listItemLabels } from '../../tracking/items/queries.js';
-import { isUserAlone, type Audience } from './audience-queries.js';
+import { getMarkKey, isUserAlone, type Audience } from './audience-queries.js';
 
 /** Why an item can be in Up Next, whether or not it is out. */
 export interface Source {
@@ -55,12 +55,17 @@ async function getWorkFollowDates(
 async function getSharedFollowsByItemId(
   database: Database,
   userId: string,
-  { followerIds }: Audience,
+  { followerIds, outsideItems }: Audience,
   follows: ListedFollow[],
 ): Promise<Map<string, ListedFollow[]>> {
   if (isUserAlone(userId, followerIds)) return new Map();
   const grants = followerIds.map(createHouseholdGrant);
-  const visibleFollows = await filterVisibleTargets(database, grants, follows);
+  const outsideKeys = new Set(outsideItems.map((item) => getMarkKey(item.userId, item.itemId)));
+  const visibleFollows = await filterVisibleTargets(
+    database,
+    grants,
+    follows.filter((follow) => !outsideKeys.has(getMarkKey(follow.userId, follow.targetId))),
+  );
   return groupBy(visibleFollows, ({ targetId }) => targetId);
 }
 
