@@ -69,9 +69,17 @@ export function MemberSetCard({
           <Text variant="rowTitle" color={isActive ? 'onAccent' : 'text'}>
             {name}
           </Text>
-          <Text variant="meta" color={isActive ? 'onAccent' : 'textMuted'}>
-            {isActive ? 'Let go to add' : (backlogLabel ?? countLabel)}
-          </Text>
+          {/* The label keeps its space, so that no drop target moves during a drag. */}
+          <YStack position="relative">
+            <Text variant="meta" style={{ opacity: isActive ? 0 : 1 }}>
+              {backlogLabel ?? countLabel}
+            </Text>
+            {isActive && (
+              <Text variant="meta" color="onAccent" style={{ position: 'absolute' }}>
+                Let go to add
+              </Text>
+            )}
+          </YStack>
         </YStack>
         <LayoutAnimationConfig skipEntering>
           {previewItems.slice(0, coverCount).map((item) => (

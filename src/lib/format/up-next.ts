@@ -2,13 +2,14 @@ import type { Activity, MemberSetBacklog, Person, UpNextEntry } from '@/lib/api/
 import { countRemaining, findNextEpisode, getLag, hasNewEpisode } from '@/lib/up-next/progress';
 
 import { CATEGORY_LABELS } from './categories';
-import { formatRuntime, type DateContext } from './dates';
+import { countDaysUntil, formatRuntime, type DateContext } from './dates';
 import { FINISHED_LABELS } from './progress';
-import { formatEpisodeCode, formatReleaseDate } from './releases';
+import { formatEpisodeCode, formatReleaseDate, formatReleaseName } from './releases';
 import { formatCount, formatList, joinDetails } from './text';
 import { formatNames } from './viewing-groups';
 
-const MAX_NAME_COUNT = 2;
+/** Providers do not say when a run ends, so an older theatrical release is not named. */
+const THEATRICAL_RUN_DAY_COUNT = 45;
 
 export const ACTIVITY_LABELS: Record<Activity, string> = {
   watch: 'Watch',
@@ -50,15 +51,18 @@ export function formatEntryFacts(entry: UpNextEntry, context: DateContext): stri
       remainingCount === releasedCount ? 'Not started' : `${remainingCount} left`,
     );
   }
-  return (
-    runtime ?? (latestRelease?.date ? `Out since ${formatReleaseDate(latestRelease, context)}` : '')
-  );
+  if (!latestRelease?.date) return runtime ?? '';
+  const isInCinemas =
+    latestRelease.type === 'theatrical' &&
+    -countDaysUntil(latestRelease.date, context.today) < THEATRICAL_RUN_DAY_COUNT;
+  if (isInCinemas) return joinDetails(runtime, formatReleaseName(latestRelease));
+  return runtime ?? `Out since ${formatReleaseDate(latestRelease, context)}`;
 }
 
 function createNote(people: Person[], singular: string, plural: string): PeopleNote {
   return {
     people,
-    text: `${formatNames(people, MAX_NAME_COUNT)} ${people.length === 1 ? singular : plural}`,
+    text: `${formatNames(people)} ${people.length === 1 ? singular : plural}`,
   };
 }
 
@@ -77,8 +81,7 @@ function createLagNote(entry: UpNextEntry): PeopleNote {
 /** Names who is behind, who would be left out, and whom a mark also reaches. */
 export function listPeopleNotes(entry: UpNextEntry): PeopleNote[] {
   const { section, coViewers, absentMembers } = entry;
-  if (section === 'shared')
-    return [{ people: coViewers, text: `With ${formatNames(coViewers, MAX_NAME_COUNT)}` }];
+  if (section === 'shared') return [{ people: coViewers, text: `With ${formatNames(coViewers)}` }];
   return [createLagNote(entry), createNote(absentMembers, 'isn’t here', 'aren’t here')].filter(
     ({ people }) => people.length > 0,
   );
