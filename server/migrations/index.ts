@@ -26,6 +26,7 @@ import { upNextMigration } from './0025-up-next.js';
 import { calendarSubscriptionsMigration } from './0026-calendar-subscriptions.js';
 import { setupAndDateEditsMigration } from './0027-setup-and-date-edits.js';
 import { releasePreferencesMigration } from './0028-release-preferences.js';
+import { customItemsMigration } from './0029-custom-items.js';
 import type { Migration } from './migration.js';
 
 /** In order of application. A released migration is never edited; a change is a new entry. */
@@ -58,4 +59,5 @@ export const migrations: Migration[] = [
   calendarSubscriptionsMigration,
   setupAndDateEditsMigration,
   releasePreferencesMigration,
+  customItemsMigration,
 ];

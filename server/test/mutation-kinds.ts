@@ -12,10 +12,22 @@ function isIndependentOfMarks({ kind, userIndex, fields }) {
   return userIndex === 0 || fields.isDone !== false;
 }
 
+/** Another user's love of a custom item is refused whether or not the item exists. */
+function isIndependentOfDeletion({ kind, userIndex }) {
+  return kind === 'love' && userIndex !== 0;
+}
+
+const CUSTOM_ITEM_FIELDS = fc.record({
+  category: fc.constantFrom('tv', 'book'),
+  title: fc.constantFrom('Ash', 'Ember'),
+  date: fc.constantFrom(null, '2027-03-01'),
+  isSearchEnabled: fc.boolean(),
+});
+
 /**
  * Every kind of mutation, for the properties of Undo and replay.
  *
- * - `categories`: those of the items to which it applies.
+ * - `categories`: those of the items to which it applies. `custom` is a custom item of user 0.
  * - `fields`: generates the input of `createRequest`, which returns `[method, path, body]`.
  * - `isIndependent`: whether a later write to the same item would do the same without the mutation
  *   of user 0. Undo keeps what any other write did, so it cannot then equal no action.
@@ -89,8 +101,36 @@ export const MUTATION_KINDS = {
     createRequest: (item, fields) => ['put', `/items/${item.id}/completion-date`, fields],
     isIndependent: ({ kind }) => ['follow', 'followOptions', 'love', 'watchGroup'].includes(kind),
   },
+  customItem: {
+    categories: ['custom'],
+    fields: CUSTOM_ITEM_FIELDS,
+    createRequest: (item, fields) => ['put', `/custom-items/${item.id}`, fields],
+    isIndependent: isPersonal,
+  },
+  customItemUpdate: {
+    categories: ['custom'],
+    fields: CUSTOM_ITEM_FIELDS,
+    createRequest: (item, fields) => ['patch', `/custom-items/${item.id}`, fields],
+    isIndependent: isPersonal,
+  },
+  customItemDeletion: {
+    categories: ['custom'],
+    fields: fc.constant({}),
+    createRequest: (item) => ['put', `/custom-items/${item.id}/deletion`, {}],
+    isIndependent: isIndependentOfDeletion,
+  },
+  customItemMatchAnswer: {
+    categories: ['custom'],
+    fields: fc.record({ isAccepted: fc.boolean() }),
+    createRequest: (item, fields) => [
+      'put',
+      `/custom-items/${item.id}/match-answer`,
+      { ...fields, itemId: item.matchId },
+    ],
+    isIndependent: isIndependentOfDeletion,
+  },
   love: {
-    categories: ['tv', 'movie', 'book'],
+    categories: ['tv', 'movie', 'book', 'custom'],
     fields: fc.record({ isLoved: fc.boolean() }),
     createRequest: (item, fields) => ['put', `/items/${item.id}/love`, fields],
     isIndependent: () => true,

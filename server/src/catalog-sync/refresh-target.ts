@@ -3,7 +3,11 @@ import type { Database } from '../database/database.js';
 import { getOrInsertComputed } from '../lib/collections.js';
 import { isUpToDate } from '../modules/catalog/refresh/queries.js';
 import { recordRefreshOutcomes, type RefreshOutcome } from '../modules/catalog/refresh/service.js';
-import { findEventPerformerId, type CatalogTarget } from '../modules/catalog/storage/queries.js';
+import {
+  findEventPerformerId,
+  findItem,
+  type CatalogTarget,
+} from '../modules/catalog/storage/queries.js';
 import type { CatalogProvider, ProviderRequestOptions } from '../providers/catalog-provider.js';
 import { refreshCreator, refreshCreators, type RefreshRequest } from './refresh-creator.js';
 import { refreshItems, unlistItem } from './refresh-item.js';
@@ -51,10 +55,10 @@ async function listOutdatedProviders(
   { database, clock, catalogProviders }: AppContext,
   { targetType, id }: CatalogTarget,
 ): Promise<CatalogProvider[]> {
-  const { Item, Creator, RefreshSchedule } = database.models;
+  const { Creator, RefreshSchedule } = database.models;
   const kind =
     targetType === 'item'
-      ? (await Item.findByPk(id))?.category
+      ? (await findItem(database, id))?.category
       : (await Creator.findByPk(id))?.kind;
   if (!kind) return [];
   const schedules = await RefreshSchedule.findAll({ where: { targetId: id }, raw: true });

@@ -11,6 +11,7 @@ import { searchLocalIndex } from '../modules/catalog/search/queries.js';
 import { listSearchCredits, listSearchResults } from '../modules/lists/search/queries.js';
 import { getSearchScope, rankResults } from '../modules/lists/search/ranking.js';
 import type { SearchQuery, SearchResults } from '../modules/lists/search/schemas.js';
+import { searchCustomItems } from '../modules/tracking/custom-items/queries.js';
 import type { CatalogProvider } from '../providers/catalog-provider.js';
 import type { CatalogLink } from '../providers/links/link-builders.js';
 import { parseCatalogLink, parseOwnLink } from '../providers/links/parse-catalog-link.js';
@@ -48,7 +49,10 @@ async function searchByText(search: Search, request: SearchQuery): Promise<Match
     request.category,
   );
   const scope = getSearchScope(request.category, viewer.today);
-  const localTargets = await searchLocalIndex(context.database, query, scope);
+  const localTargets = [
+    ...(await searchCustomItems(context.database, viewer.userId, query, request.category)),
+    ...(await searchLocalIndex(context.database, query, scope)),
+  ];
   if (localTargets.length === 0 && providerAnswers.length === 0 && failedProviders.length > 0) {
     throw createUnavailableError(failedProviders);
   }

@@ -5,6 +5,7 @@ import { pruneCatalogJob } from './prune-catalog.js';
 import { pruneExpiredRowsJob } from './prune-expired-rows.js';
 import { refreshCatalogSuggestionsJob } from './refresh-catalog-suggestions.js';
 import { readChangeFeedsJob, refreshCatalogJob } from './refresh-catalog.js';
+import { searchCustomItemsJob } from './search-custom-items.js';
 import { sendOutboxMailJob } from './send-outbox-mail.js';
 import { verifyPurchasesJob } from './verify-purchases.js';
 
@@ -21,6 +22,7 @@ export const jobs: Job[] = [
   readChangeFeedsJob,
   refreshCatalogJob,
   refreshCatalogSuggestionsJob,
+  searchCustomItemsJob,
   ...deliveryJobs,
   pruneExpiredRowsJob,
   pruneCatalogJob,

@@ -16,11 +16,13 @@ export type DatePrecision = (typeof DATE_PRECISIONS)[number];
 /**
  * `episode` and `special` are derived from episodes; `season` is an announced season without a dated
  * one. `digital` is a date to rent or buy, and `streaming` one on the service that is its platform.
+ * `premiere` is the date of a custom show or movie, wherever it takes place.
  */
 export const RELEASE_TYPES = [
   'episode',
   'special',
   'season',
+  'premiere',
   'theatrical',
   'digital',
   'streaming',

@@ -34,3 +34,11 @@ export function parsePartialDate(text: string | null | undefined): PartialDate |
   if (!parts.day) return { date: monthEnd, precision: 'month' };
   return text <= monthEnd ? { date: text, precision: 'day' } : null;
 }
+
+/** Returns the last day of the period of `precision` that contains `date`. */
+export function getPeriodEnd(date: string, precision: DatePrecision): string {
+  if (precision === 'day') return date;
+  const { year, month } = Temporal.PlainDate.from(date);
+  const lastMonths = { month, quarter: Math.ceil(month / 3) * 3, year: 12 };
+  return getMonthEnd(year, lastMonths[precision]);
+}

@@ -17,10 +17,24 @@ export const MAX_SCHEDULED_KEY_COUNT = 1000;
 /** The first day whose noon is a valid instant in every time zone. */
 export const MIN_COMPLETION_DATE = '1970-01-02';
 
+/** Applies to a custom item's title and to its creator's name. */
+export const MAX_CUSTOM_TEXT_LENGTH = 200;
+/** The type of a custom item's only release, by category. */
+export const CUSTOM_RELEASE_TYPES = {
+  tv: 'premiere',
+  movie: 'premiere',
+  book: 'publication',
+  music: 'album',
+  game: 'game',
+  event: 'event',
+} as const;
+
 /** The days that `recentReleases` covers, today included. */
 export const RECENT_DAY_COUNT = 7;
 /** The days after today that `upcomingReleases` covers. */
 export const UPCOMING_DAY_COUNT = 90;
+/** The local hour after which an alert is no longer sent. */
+export const ALERT_CUTOFF_HOUR = 21;
 /** The days from a Not Yet answer to the repeated watch prompt. */
 export const PROMPT_REPEAT_DELAY_DAYS = 2;
 

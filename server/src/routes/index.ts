@@ -12,6 +12,7 @@ import { friendRoutes } from './social/friends.js';
 import { householdRoutes } from './social/households.js';
 import { viewingGroupRoutes } from './social/viewing-groups.js';
 import { releasePreferenceRoutes } from './tracking/release-preferences.js';
+import { customItemRoutes } from './tracking/custom-items.js';
 import { trackingRoutes } from './tracking/tracking.js';
 
 export const routes: Route[] = [
@@ -28,5 +29,6 @@ export const routes: Route[] = [
   ...householdRoutes,
   ...viewingGroupRoutes,
   ...releasePreferenceRoutes,
+  ...customItemRoutes,
   ...trackingRoutes,
 ];

@@ -5,6 +5,7 @@ import { OptionSheet, type SheetOption } from '@/components/ui/option-sheet';
 import { useDateContext } from '@/hooks/use-clock';
 import { useFollowActions } from '@/hooks/use-follow-actions';
 import type { AlertMode, ItemDetails } from '@/lib/api/generated';
+import { isMarkedByEpisode } from '@/lib/custom-items/summary';
 import { formatDate, type DateContext } from '@/lib/format/dates';
 import { isRegularEpisode } from '@/lib/progress/episodes';
 
@@ -26,7 +27,7 @@ function describeSeasonEnd({ episodes }: ItemDetails, context: DateContext): str
 }
 
 function listUnmutedOptions(item: ItemDetails, context: DateContext): SheetOption<AlertChoice>[] {
-  if (item.category === 'tv') {
+  if (isMarkedByEpisode(item)) {
     return [
       { value: 'episodes', label: 'Every episode', description: 'On the morning it airs' },
       { value: 'premieres', label: 'Premieres only', description: 'When a season starts' },

@@ -31,8 +31,9 @@ const TodayCard = memo(function TodayCard({
   entry,
   width,
 }: EntryProps & { width: number }): ReactElement {
-  // A show is marked through its episodes, which a season announcement does not have.
-  const isMarkable = entry.category !== 'tv' || entry.episodes.length > 0;
+  // A catalog show is marked through its episodes, which a season announcement does not have.
+  const isMarkable =
+    entry.category !== 'tv' || entry.type === 'premiere' || entry.episodes.length > 0;
 
   return (
     <View width={width} flexGrow={1}>

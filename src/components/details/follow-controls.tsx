@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/button';
 import { SettingsRow, ToggleRow } from '@/components/ui/settings-row';
 import { useGroupExitConfirmation } from '@/components/viewing-groups/use-group-exit-confirmation';
 import { useFollowActions } from '@/hooks/use-follow-actions';
-import type { FollowOptions, FollowTarget } from '@/lib/offline/follow-target';
+import { isItem, type FollowOptions, type FollowTarget } from '@/lib/offline/follow-target';
 import { getMutationTarget } from '@/lib/offline/mutations';
 
 interface FollowControlProps {
@@ -39,7 +39,8 @@ export function FollowMenuRows({ target, onClose }: FollowMenuRowsProps): ReactE
   const { followTarget, unfollowTarget, setOptions } = useFollowActions(target);
   const { runAfterConfirmation, confirmationSheet } = useGroupExitConfirmation(target.id);
 
-  const privacyRow = (
+  const isAlwaysPrivate = isItem(target) && target.customItem !== undefined;
+  const privacyRow = !isAlwaysPrivate && (
     <ToggleRow
       icon="eyeOff"
       label="Keep private"

@@ -15,8 +15,9 @@ import { getMutationTarget } from '@/lib/offline/mutations';
 
 const GROUP_CATEGORIES: readonly Category[] = ['tv', 'movie', 'book'];
 
-/** A show is finished through its episodes instead. */
+/** A catalog show is finished through its episodes instead. */
 function isFinishable(item: ItemDetails, today: string): boolean {
+  if (item.customItem) return true;
   // Offline, the cached status can be older than the release.
   const date = (item.latestRelease ?? item.nextRelease)?.date;
   const isReleased = item.status !== 'coming_soon' || (date ? date <= today : false);
@@ -67,8 +68,10 @@ export function ItemActions({ item }: ItemActionsProps): ReactElement {
         isSelected={isLoved}
         onPress={toggleLove}
       />
-      <RecommendTile item={item} />
-      {GROUP_CATEGORIES.includes(item.category) && <ViewingGroupTile item={item} />}
+      {!item.customItem && <RecommendTile item={item} />}
+      {!item.customItem && GROUP_CATEGORIES.includes(item.category) && (
+        <ViewingGroupTile item={item} />
+      )}
       {isAwaited(item, now) && <CountdownTile item={item} />}
     </DetailsActionRow>
   );

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { View, XStack } from 'tamagui';
 
+import { EditCustomItemButton } from '@/components/custom-items/custom-item-controls';
 import { DetailsFollowButton } from '@/components/details/follow-controls';
 import { LINK_HEADINGS, LinkRows } from '@/components/details/link-rows';
 import { Button, type ButtonVariant } from '@/components/ui/button';
@@ -76,7 +77,12 @@ export function ItemButtons({ item }: ItemButtonsProps): ReactElement {
       <View flexGrow={1} flexBasis={0} minWidth={scaleWidth(SHORT_LABEL_MIN_WIDTH)}>
         <DetailsFollowButton target={item} />
       </View>
-      {(directLink || item.links.length > 0) && (
+      {item.customItem && (
+        <View flexGrow={1} flexBasis={0} minWidth={scaleWidth(SHORT_LABEL_MIN_WIDTH)}>
+          <EditCustomItemButton item={item} />
+        </View>
+      )}
+      {!item.customItem && (directLink || item.links.length > 0) && (
         <View flexGrow={1} flexBasis={0} minWidth={scaleWidth(secondButtonWidth)}>
           {directLink ? (
             <Button

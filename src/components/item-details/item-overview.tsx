@@ -2,6 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, YStack } from 'tamagui';
 
 import { ItemCountdown } from '@/components/countdown/item-countdown';
+import {
+  CustomItemOffer,
+  CustomItemSettings,
+} from '@/components/custom-items/custom-item-controls';
 import { ItemFriendsSummary } from '@/components/friends/item-friends-summary';
 import { Banner } from '@/components/ui/banner';
 import { CoViewersLine } from '@/components/viewing-groups/co-viewers-line';
@@ -40,13 +44,18 @@ export function ItemOverview({ item, children }: ItemOverviewProps): ReactElemen
           message="You get this group’s marks, but no alerts until you follow it."
         />
       )}
+      <CustomItemOffer item={item} />
       <ItemMarksOffer item={item} />
       <FollowedCreatorLine item={item} />
       <ItemCountdown itemId={item.id} />
       {children}
       {item.synopsis ? <Synopsis text={item.synopsis} /> : null}
       <CoViewersLine item={item} />
-      <ItemFriendsSummary itemId={item.id} />
+      {item.customItem ? (
+        <CustomItemSettings item={item} />
+      ) : (
+        <ItemFriendsSummary itemId={item.id} />
+      )}
       <SeriesCard item={item} />
     </YStack>
   );

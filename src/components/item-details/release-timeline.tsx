@@ -16,6 +16,7 @@ const ICONS: Record<TimelineEntry['type'], IconName> = {
   episode: 'tv',
   special: 'tv',
   season: 'tv',
+  premiere: 'calendar',
   theatrical: 'movie',
   digital: 'shop',
   streaming: 'tv',

@@ -6,6 +6,7 @@ import { ApiError } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { formatList } from '@/lib/format/text';
+import { isFollowAdded } from '@/lib/offline/mutations';
 import type { Refusal } from '@/lib/offline/queue-entries';
 import { findNextEntry } from '@/lib/offline/queue-store';
 import { showErrorToast } from '@/lib/toast';
@@ -18,7 +19,7 @@ const MAX_NAME_COUNT = 3;
 function formatRefusals(refusals: Refusal[]): string {
   const mutations = refusals.map(({ entry }) => entry.mutation);
   const targetNames = formatList([...new Set(mutations.map(({ title }) => title))], MAX_NAME_COUNT);
-  const isFollow = mutations.every((mutation) => mutation.kind === 'follow' && mutation.isFollowed);
+  const isFollow = mutations.every(isFollowAdded);
   const reasons = new Set(
     refusals.map(({ code }) => getErrorMessage(new ApiError(code, null, code))),
   );

@@ -12,10 +12,11 @@ import { SearchResults } from './search-results';
 interface SearchOverlayProps {
   text: string;
   onChangeText: (text: string) => void;
+  onClose: () => void;
 }
 
 /** Covers its parent with the results for `text`, or with popular items while `text` is blank. */
-export function SearchOverlay({ text, onChangeText }: SearchOverlayProps): ReactElement {
+export function SearchOverlay({ text, onChangeText, onClose }: SearchOverlayProps): ReactElement {
   const trimmedText = text.trim();
 
   const pasteText = async (): Promise<void> => {
@@ -38,7 +39,7 @@ export function SearchOverlay({ text, onChangeText }: SearchOverlayProps): React
             <PopularItemList header={pasteBanner} />
           </View>
         ) : (
-          <SearchResults text={trimmedText} />
+          <SearchResults text={trimmedText} onClose={onClose} />
         )}
       </BottomTabBarHeightContext>
     </View>

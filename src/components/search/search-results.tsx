@@ -1,12 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'tamagui';
 
+import { CustomItemSheet } from '@/components/custom-items/custom-item-sheet';
+import { useCreateCustomItem } from '@/components/custom-items/use-custom-item-actions';
+import { Banner } from '@/components/ui/banner';
 import { PillTabs, type PillOption } from '@/components/ui/pill-tabs';
 import { SectionList } from '@/components/ui/section-list';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useSearch } from '@/hooks/queries/use-search';
 import type { Category } from '@/lib/api/generated';
+import { UNKNOWN_PERIOD } from '@/lib/custom-items/period';
 import { CATEGORIES, CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
+import type { CustomItemValues } from '@/lib/forms/custom-item-schema';
 
 import { MoreEventsBanner } from './more-events-banner';
 import { PendingSearch } from './pending-search';
@@ -21,14 +26,27 @@ const FILTER_OPTIONS: PillOption<CategoryFilter>[] = [
   ...CATEGORIES.map((value) => ({ value, label: CATEGORY_PLURAL_LABELS[value] })),
 ];
 
-interface SearchResultsProps {
-  text: string;
+function createInitialValues(text: string, filter: CategoryFilter): CustomItemValues {
+  return {
+    title: text.includes('://') ? '' : text,
+    category: filter === 'all' ? 'tv' : filter,
+    creatorName: '',
+    period: UNKNOWN_PERIOD,
+  };
 }
 
-export function SearchResults({ text }: SearchResultsProps): ReactElement {
+interface SearchResultsProps {
+  text: string;
+  onClose: () => void;
+}
+
+export function SearchResults({ text, onClose }: SearchResultsProps): ReactElement {
   const [filter, setFilter] = useState<CategoryFilter>('all');
   const search = useSearch(text, filter === 'all' ? undefined : filter);
   const isOnline = useIsOnline();
+  const createCustomItem = useCreateCustomItem();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const customItemAction = { label: 'Wait for it anyway', onPress: () => setIsSheetOpen(true) };
   const hasResults = search.results.length > 0;
   const isAwaitingResults =
     !hasResults && search.isSearching && isOnline && !search.isLinkUnsupported;
@@ -67,6 +85,9 @@ export function SearchResults({ text }: SearchResultsProps): ReactElement {
                     onShowEvents={filter === 'all' ? () => setFilter('event') : undefined}
                   />
                 )}
+                <View paddingBottom="sm">
+                  <Banner icon="plus" title="Not listed?" action={customItemAction} />
+                </View>
                 <SearchFooter search={search} />
               </>
             )
@@ -74,11 +95,22 @@ export function SearchResults({ text }: SearchResultsProps): ReactElement {
           empty={
             <NoSearchResults
               search={search}
+              customItemAction={customItemAction}
               onClearCategory={filter === 'all' ? undefined : () => setFilter('all')}
             />
           }
         />
       )}
+      <CustomItemSheet
+        mode="create"
+        initialValues={createInitialValues(text, filter)}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        onSubmit={(values) => {
+          createCustomItem(values);
+          onClose();
+        }}
+      />
     </View>
   );
 }

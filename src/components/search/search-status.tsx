@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View, YStack } from 'tamagui';
 
 import { Banner } from '@/components/ui/banner';
+import { Button, type Action } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { Spinner } from '@/components/ui/spinner';
@@ -80,11 +81,16 @@ export function SearchFooter({ search }: SearchStatusProps): ReactElement {
 }
 
 interface NoSearchResultsProps extends SearchStatusProps {
+  customItemAction: Action;
   /** Set while a category filter is active. */
   onClearCategory?: () => void;
 }
 
-export function NoSearchResults({ search, onClearCategory }: NoSearchResultsProps): ReactElement {
+export function NoSearchResults({
+  search,
+  customItemAction,
+  onClearCategory,
+}: NoSearchResultsProps): ReactElement {
   const isOnline = useIsOnline();
   const failureMessage = getFailureMessage(search);
 
@@ -94,6 +100,7 @@ export function NoSearchResults({ search, onClearCategory }: NoSearchResultsProp
         icon="unlink"
         title="Morrow can’t read this link"
         message="Type the title instead, or paste a link to its own page on a site such as IMDb, TVmaze or Goodreads."
+        action={customItemAction}
       />
     );
   }
@@ -103,11 +110,17 @@ export function NoSearchResults({ search, onClearCategory }: NoSearchResultsProp
         icon="offline"
         title="Search needs a connection"
         message="It will run once you are back online."
+        action={customItemAction}
       />
     );
   }
   if (failureMessage) {
-    return <ErrorState title={UNAVAILABLE_TITLE} message={failureMessage} onRetry={search.retry} />;
+    return (
+      <YStack gap="xs">
+        <ErrorState title={UNAVAILABLE_TITLE} message={failureMessage} onRetry={search.retry} />
+        <Button variant="plain" {...customItemAction} />
+      </YStack>
+    );
   }
   return (
     <EmptyState
@@ -117,7 +130,10 @@ export function NoSearchResults({ search, onClearCategory }: NoSearchResultsProp
         search.unconfiguredCategories,
         'Check the spelling, try fewer words or paste a link to the title.',
       )}
-      action={onClearCategory && { label: 'Search all categories', onPress: onClearCategory }}
+      action={customItemAction}
+      secondaryAction={
+        onClearCategory && { label: 'Search all categories', onPress: onClearCategory }
+      }
     />
   );
 }

@@ -12,6 +12,7 @@ import { Text } from './text';
 const SELECTED_TAB_OFFSET = 140;
 // At font scale 1. It keeps the next tab in view beside a name that a user chose.
 const LABEL_MAX_WIDTH = 170;
+const CELL_MIN_WIDTH = 60;
 
 export interface PillOption<Value> {
   value: Value;
@@ -125,23 +126,39 @@ export function PillTabs<Value extends string | number>({
   );
 }
 
+interface PillRadioGroupProps<Value> extends PillSelectionProps<Value> {
+  /** Gives the options equal widths, this many to a row. */
+  columnCount?: number;
+}
+
 /** A short single-choice group that wraps instead of scrolling. */
 export function PillRadioGroup<Value extends string | number>({
   options,
   value,
   onChange,
   accessibilityLabel,
-}: PillSelectionProps<Value>): ReactElement {
+  columnCount,
+}: PillRadioGroupProps<Value>): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  // One more cell of this width would not fit beside the gaps.
+  const cellStyle = columnCount
+    ? ({
+        minWidth: CELL_MIN_WIDTH * fontScale,
+        flexGrow: 1,
+        flexBasis: `${100 / (columnCount + 1)}%`,
+      } as const)
+    : undefined;
   return (
     <XStack role="radiogroup" aria-label={accessibilityLabel} flexWrap="wrap" columnGap="sm">
       {options.map((option) => (
-        <Pill
-          key={option.value}
-          role="radio"
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+        <View key={option.value} style={cellStyle}>
+          <Pill
+            role="radio"
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
       ))}
     </XStack>
   );

@@ -31,7 +31,8 @@ export function EntryCheck({ entry, variant, onMark }: EntryCheckProps): ReactEl
       variant={variant}
       accessibilityLabel={`Mark ${subject} as ${FINISHED_LABELS[item.category].toLowerCase()}`}
       isChecked={isFinished}
-      isDisabled={item.category === 'tv' && !episode}
+      // Among shows, only a custom one has `latestRelease`, and it is marked as a whole.
+      isDisabled={item.category === 'tv' && !episode && !entry.latestRelease}
       onChange={(isDone) => {
         onMark();
         if (episode) markEpisodes([episode], isDone);

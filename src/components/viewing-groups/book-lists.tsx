@@ -12,7 +12,7 @@ import { ListSkeleton } from '@/components/ui/skeleton';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useMyList } from '@/hooks/queries/use-my-list';
 import { useSearch } from '@/hooks/queries/use-search';
-import type { ItemLabel } from '@/lib/api/generated';
+import type { ItemLabel, ItemSummary } from '@/lib/api/generated';
 
 interface BookSelectionProps {
   onSelect: (book: ItemLabel) => void;
@@ -23,14 +23,14 @@ interface BookListProps
     BookSelectionProps,
     Pick<ComponentProps<typeof SectionList>, 'header' | 'empty' | 'paging'> {
   title: string;
-  books: ItemLabel[];
+  books: ItemSummary[];
 }
 
 function BookList({ title, books, onSelect, ...listProps }: BookListProps): ReactElement {
   return (
     <SectionList
       {...listProps}
-      sections={[{ key: 'books', title, items: books }]}
+      sections={[{ key: 'books', title, items: books.filter((book) => !book.customItem) }]}
       getKey={(book) => book.id}
       renderItem={(book) => (
         <ItemRow item={book} onPress={() => onSelect(book)}>

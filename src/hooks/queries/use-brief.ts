@@ -5,7 +5,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
-import { getBrief, type Brief } from '@/lib/api/generated';
+import { getBrief, type Brief, type CustomItemMatch } from '@/lib/api/generated';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { addCachedEpisodes } from '@/lib/brief/cached-episodes';
 import {
@@ -29,6 +29,7 @@ export interface BriefContent {
   sections: BriefSections;
   hasFollows: boolean;
   isEventLocationMissing: boolean;
+  customItemMatch?: CustomItemMatch;
   unloadedLaterCount: number;
   getPaging: (sectionName: BriefSectionName) => Paging;
 }
@@ -81,6 +82,7 @@ export function useBrief(): BriefResult {
     sections,
     hasFollows: pages.some((page) => page.followCount > 0),
     isEventLocationMissing: pages.some((page) => page.isEventLocationMissing),
+    customItemMatch: pages[0]?.customItemMatches[0],
     unloadedLaterCount: countUnloadedEntries(pages, 'laterReleases'),
     getPaging,
   };

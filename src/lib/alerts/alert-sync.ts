@@ -6,6 +6,7 @@ import { isTransientError } from '@/lib/api/api-error';
 import { listAlerts, registerDevice, type Alert } from '@/lib/api/generated';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
 import type { MutationQueue } from '@/lib/offline/mutation-queue';
+import { isFollowAdded } from '@/lib/offline/mutations';
 import { getMutations } from '@/lib/offline/queue-store';
 import { createSerialTask } from '@/lib/offline/serial-task';
 import type { SessionContext } from '@/lib/session/session-context';
@@ -54,11 +55,7 @@ export async function createAlertSync(context: AlertSyncContext): Promise<AlertS
   function hasAlertSource(): boolean {
     const { followCount, isHouseholdMember } = userStore.getState().serverUser;
     const mutations = getMutations(mutationQueue.store.getState());
-    return (
-      followCount > 0 ||
-      isHouseholdMember ||
-      mutations.some((mutation) => mutation.kind === 'follow' && mutation.isFollowed)
-    );
+    return followCount > 0 || isHouseholdMember || mutations.some(isFollowAdded);
   }
 
   const updatePermission = createSerialTask(async () => {

@@ -30,9 +30,10 @@ interface Byline {
 }
 
 /** Names who made `item`, or for an event where it is. Null if that is unknown. */
-export function getByline({ category, subtitle, credits }: ItemDetails): Byline | null {
+export function getByline({ category, subtitle, credits, customItem }: ItemDetails): Byline | null {
   const source = BYLINE_SOURCES[category];
   if (!source) return null;
+  if (customItem) return subtitle ? { prefix: 'By', names: subtitle } : null;
   const { prefix, role } = source;
   const names = role
     ? formatList(

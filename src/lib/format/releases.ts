@@ -20,6 +20,7 @@ const RELEASE_TYPE_LABELS: Record<ReleaseType, string> = {
   episode: 'New episode',
   special: 'Special',
   season: 'New season',
+  premiere: 'Premiere',
   theatrical: 'In cinemas',
   digital: 'Rent or buy',
   streaming: 'Streaming',
@@ -189,6 +190,11 @@ export function formatItemStatus(cachedItem: ItemSchedule, context: DateContext)
 
   const isOutToday = getExactDate(latestRelease) === context.today && !latestRelease?.foreignRegion;
   if (isOutToday && latestRelease?.type === 'special') return 'Special today';
+  const premiere = [latestRelease, nextRelease].find((release) => release?.type === 'premiere');
+  if (premiere?.date) {
+    const verb = premiere === latestRelease && !isOutToday ? 'Premiered' : 'Premieres';
+    return `${verb} ${formatInlineDate(premiere, context)}`;
+  }
   if (category === 'tv') return isOutToday ? 'New episode today' : formatShowStatus(item, context);
 
   const release = nextRelease?.date && !isOutToday ? nextRelease : latestRelease;

@@ -20,11 +20,14 @@ function applyToRelease(entry: BriefRelease, mutations: Mutation[]): BriefReleas
   };
 }
 
-/** Returns `page` with the marks that it will have once the server has `mutations`. */
+/** Returns `page` with the marks and open matches that it will have once the server has `mutations`. */
 export function applyMarksToBrief(page: Brief, mutations: Mutation[]): Brief {
   const applyMarks = (entry: BriefRelease): BriefRelease => applyToRelease(entry, mutations);
   return {
     ...page,
+    customItemMatches: page.customItemMatches.filter(({ customItem }) =>
+      applyMutations('isMatchOpen', true, filterTargetMutations(mutations, customItem.id)),
+    ),
     recentReleases: page.recentReleases.map(applyMarks),
     upcomingReleases: page.upcomingReleases.map(applyMarks),
     laterReleases: page.laterReleases.map(applyMarks),

@@ -18,7 +18,7 @@ interface SchemaUpgrade {
 const SCHEMA_UPGRADES: Record<string, SchemaUpgrade> = {
   Brief: {
     keys: ['recentReleases', 'followCount'],
-    getDefaults: () => ({ isEventLocationMissing: false }),
+    getDefaults: () => ({ isEventLocationMissing: false, customItemMatches: [] }),
   },
   BriefRelease: {
     keys: ['itemId', 'coverUrl', 'episodeCount'],

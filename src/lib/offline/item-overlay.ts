@@ -94,8 +94,10 @@ export function applyToItem(
     item,
     targetMutations,
   );
+  const isMatchOpen = applyMutations('isMatchOpen', true, targetMutations);
   const result = {
-    ...item,
+    ...applyMutations('details', item, targetMutations),
+    ...(!isMatchOpen && { customItemMatch: undefined }),
     isFollowed,
     isMuted,
     isPrivate,

@@ -6,7 +6,8 @@ import { CATEGORIES } from '@/lib/format/categories';
 
 import { getEntryTarget } from './follow-target';
 import { applyToList } from './list-overlay';
-import type { Mutation } from './mutations';
+import { isFollowAdded, type Mutation } from './mutations';
+import { createListEntry } from './mutations/follow';
 import { getCachedListPages, isItemQueryKey } from './queries';
 
 const itemPreviewSchema = z.object({
@@ -56,7 +57,7 @@ function createPartialDetails({
     releases: [item.latestRelease, item.nextRelease]
       .filter((release) => release !== null)
       .map((release) => ({ ...release, previousDate: null, previousDatePrecision: null })),
-    hasDetails: false,
+    hasDetails: item.customItem !== undefined,
     genre: null,
     score: null,
     ageRating: null,
@@ -84,9 +85,7 @@ export function findListEntry(
   targetId: string,
   targetMutations: Mutation[],
 ): MyListEntry | undefined {
-  const follows = targetMutations.filter(
-    (mutation) => mutation.kind === 'follow' && mutation.isFollowed,
-  );
+  const follows = targetMutations.filter(isFollowAdded);
   return CATEGORIES.flatMap((category) =>
     applyToList(getCachedListPages(queryClient, category), category, follows),
   )
@@ -100,6 +99,9 @@ export function findPartialDetails(
   itemId: string,
   targetMutations: Mutation[],
 ): ItemDetails | undefined {
-  const entry = findListEntry(queryClient, itemId, targetMutations);
+  const creation = targetMutations.find((mutation) => mutation.kind === 'custom_item');
+  const entry = creation
+    ? createListEntry(creation.summary)
+    : findListEntry(queryClient, itemId, targetMutations);
   return entry?.targetType === 'item' ? createPartialDetails(entry) : undefined;
 }

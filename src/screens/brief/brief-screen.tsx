@@ -8,6 +8,7 @@ import { BriefBody } from '@/components/brief/brief-body';
 import { BriefHeader } from '@/components/brief/brief-header';
 import { LocationRequest } from '@/components/brief/location-request';
 import { BriefCountdown } from '@/components/countdown/brief-countdown';
+import { MatchCard } from '@/components/custom-items/match-card';
 import { SyncBanner } from '@/components/offline/sync-banner';
 import { SearchField } from '@/components/search/search-field';
 import { SearchOverlay } from '@/components/search/search-overlay';
@@ -67,11 +68,20 @@ export function BriefScreen({
               <NotificationsBanner marginTop="md" />
               <BriefCountdown />
               <WatchPromptCard />
+              {brief.content?.customItemMatch && (
+                <MatchCard match={brief.content.customItemMatch} />
+              )}
               <ReadingInvitationsBanner />
               {brief.content?.isEventLocationMissing && <LocationRequest />}
             </BriefBody>
           </View>
-          {search.isOpen && <SearchOverlay text={search.text} onChangeText={search.setText} />}
+          {search.isOpen && (
+            <SearchOverlay
+              text={search.text}
+              onChangeText={search.setText}
+              onClose={search.closeSearch}
+            />
+          )}
         </View>
       </View>
     </Screen>

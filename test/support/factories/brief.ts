@@ -50,6 +50,7 @@ export function createBriefPage(today: string, fields: Partial<Brief>): Brief {
     today,
     followCount: 1,
     isEventLocationMissing: false,
+    customItemMatches: [],
     recentReleases,
     upcomingReleases,
     laterReleases,

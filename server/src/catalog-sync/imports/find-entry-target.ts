@@ -117,7 +117,7 @@ export async function findEntryTarget(
   // An ISBN names one edition of a book. Any other unknown id may well belong to a namesake.
   const isTitleDecisive = !fields.externalIds?.length || Boolean(fields.authors?.length);
   const target =
-    (await findStoredTarget(lookup.context.database, fields)) ??
+    (await findStoredTarget(lookup.context.database, fields, lookup.viewer.userId)) ??
     (isTitleDecisive ? await findStoredTitle(lookup, fields) : undefined) ??
     (await resolveEntryIds(lookup, fields));
   if (target) return target;

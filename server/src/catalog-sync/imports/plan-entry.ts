@@ -130,8 +130,8 @@ export async function planEntry(
 
   const { context, viewer, options } = lookup;
   const { database } = context;
-  const storedItem = await getItem(database, target.id);
-  const isShow = storedItem.category === 'tv';
+  const storedItem = await getItem(database, target.id, viewer.userId);
+  const isShow = storedItem.category === 'tv' && storedItem.ownerId === null;
   if (!isShow && isScheduleNeeded(parsedEntry, storedItem, viewer.today)) {
     await refreshTarget(context, target, options);
   }

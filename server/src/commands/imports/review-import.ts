@@ -62,7 +62,7 @@ export async function matchImportEntry(
   const preview = await getStoredImport(database, viewer.userId, id);
   assertStatus(preview, 'ready');
   const entry = await getStoredEntry(database, preview, entryId);
-  const target = await findStoredTarget(database, { morrowId: targetId });
+  const target = await findStoredTarget(database, { morrowId: targetId }, viewer.userId);
   if (target?.targetType !== targetType) {
     throw new HttpError('not_found', `No ${targetType} has id ${targetId}`);
   }

@@ -8,7 +8,7 @@ import { getItem } from '../../modules/tracking/items/queries.js';
 /** Pins the next exactly dated release of `itemId`, in place of the viewer's current countdown. */
 export function setCountdown(database: Database, viewer: Viewer, itemId: string): Promise<void> {
   return database.runWriteTransaction(async () => {
-    const item = await getItem(database, itemId);
+    const item = await getItem(database, itemId, viewer.userId);
     const releaseKey = await findNextReleaseKey(database, viewer, item.id);
     if (!releaseKey) {
       throw new HttpError(

@@ -13,7 +13,7 @@ export function hideItem(
   const { database } = context;
   return applyMutation(context, userId, mutation, async (hiddenAt) => {
     const { HiddenItem } = database.models;
-    const key = { userId, itemId: (await getItem(database, itemId)).id };
+    const key = { userId, itemId: (await getItem(database, itemId, userId)).id };
     const storedRow = await HiddenItem.findOne({ where: key });
     if (!storedRow || storedRow.hiddenAt < hiddenAt) await HiddenItem.upsert({ ...key, hiddenAt });
   });

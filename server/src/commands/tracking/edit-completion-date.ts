@@ -18,7 +18,7 @@ export function setCompletionDate(
   const { userId } = viewer;
   const { date, episodeIds } = mutation;
   return applyMutation(context, userId, mutation, async (dateUpdatedAt) => {
-    const item = await getItem(database, itemId);
+    const item = await getItem(database, itemId, userId);
     const completedAt = date === null ? null : getCompletionInstant(date, viewer);
     await writeCompletedAt(
       database,

@@ -1,7 +1,7 @@
 import { ensureDetails } from '../../catalog-sync/ensure-details.js';
 import type { AppContext } from '../../context.js';
 import { recordFamilyAddition } from '../../modules/alerts/family-alerts/service.js';
-import type { CatalogTarget } from '../../modules/catalog/storage/queries.js';
+import { findTarget, type CatalogTarget } from '../../modules/catalog/storage/queries.js';
 import { addToRefreshSchedule } from '../../modules/catalog/storage/refresh-service.js';
 import { recordFeedEvents } from '../../modules/social/feed/service.js';
 import { deleteGroupMembers } from '../../modules/social/viewing-groups/service.js';
@@ -49,7 +49,9 @@ export function setFollowOptions(
     if ((isMuted !== undefined || alertMode) && follow.muteUpdatedAt <= updatedAt) {
       await follow.update({ isMuted, alertMode, muteUpdatedAt: updatedAt });
     }
-    if (isPrivate !== undefined && follow.privacyUpdatedAt <= updatedAt) {
+    // A custom item is always private.
+    const isInCatalog = (await findTarget(database, { targetType, id })) !== null;
+    if (isPrivate !== undefined && isInCatalog && follow.privacyUpdatedAt <= updatedAt) {
       await follow.update({ isPrivate, privacyUpdatedAt: updatedAt });
       if (isPrivate) await deleteGroupMembers(database, id, [userId]);
     }

@@ -83,8 +83,8 @@ export function markItem(
 ): Promise<void> {
   const { database } = context;
   return applyMutation(context, userId, mutation, async (updatedAt) => {
-    const item = await getItem(database, itemId);
-    if (item.category === 'tv') {
+    const item = await getItem(database, itemId, userId);
+    if (item.category === 'tv' && item.ownerId === null) {
       throw new HttpError(
         'invalid_request',
         `Item ${itemId} is a show, which is marked by episode`,
@@ -106,7 +106,7 @@ export function setLove(
 ): Promise<void> {
   const { database } = context;
   return applyMutation(context, userId, mutation, async (updatedAt) => {
-    const item = await getItem(database, itemId);
+    const item = await getItem(database, itemId, userId);
     const love = { userId, itemId: item.id, isLoved: mutation.isLoved, updatedAt };
     const isLoved = await writeLove(database, love);
     if (isLoved) {

@@ -8,6 +8,8 @@ import { addToRefreshSchedule } from '../../modules/catalog/storage/refresh-serv
 import { canPairAll } from '../../modules/social/viewing-groups/queries.js';
 import { canRejoinGroup } from '../../modules/social/viewing-groups/rejoin-queries.js';
 import { deleteGroupMembers } from '../../modules/social/viewing-groups/service.js';
+import { isCustomItemTracked } from '../../modules/tracking/custom-items/queries.js';
+import { updateDerivedRows } from '../../modules/tracking/custom-items/service.js';
 import {
   replanAffectedUsers,
   setMutationState,
@@ -74,6 +76,27 @@ async function reconcileFollows(
   }
 }
 
+/**
+ * A custom item outlasts the Undo of its creation if it has been followed, marked or loved since.
+ * Undo decides on each row separately, so the derived rows of one that remains are written again.
+ */
+async function reconcileCustomItems(
+  context: AppContext,
+  { writes, supersededDiffs }: UndoPlan,
+): Promise<void> {
+  const { CustomItem, Item } = context.database.models;
+  for (const row of listRows(writes, 'CustomItem', 'oldRow')) {
+    if (!(await isCustomItemTracked(context.database, row))) continue;
+    await CustomItem.bulkCreate([row], { ignoreDuplicates: true });
+  }
+  for (const { modelName, primaryKey } of [...writes, ...supersededDiffs]) {
+    if (modelName !== 'CustomItem') continue;
+    const customItem = await CustomItem.findOne({ where: primaryKey });
+    if (customItem) await updateDerivedRows(context, customItem);
+    else await Item.destroy({ where: primaryKey });
+  }
+}
+
 /** Restores the rows that a mutation changed, except the fields changed since. Call it in a transaction. */
 export async function revertMutation(
   context: AppContext,
@@ -81,8 +104,10 @@ export async function revertMutation(
 ): Promise<void> {
   const { database } = context;
   const key = { userId, mutationId };
-  const writes = omitSharedSideEffects(await planUndo(database, key));
+  const plan = await planUndo(database, key);
+  const writes = omitSharedSideEffects(plan);
   await restoreRows(database, writes);
+  await reconcileCustomItems(context, plan);
   await enforceConsent(database, writes, appliedAt);
   await reconcileFollows(context, writes, appliedAt);
   await replanAffectedUsers(database, key);

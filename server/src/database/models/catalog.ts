@@ -16,6 +16,7 @@ import {
   defineKey,
   hasMany,
   INTEGER,
+  mayBelongTo,
   REAL,
   SERIAL_KEY,
   TEXT,
@@ -58,8 +59,11 @@ export const CATALOG_TABLES = {
       synopsis: allowNull(TEXT),
       backdropUrl: allowNull(TEXT),
       score: allowNull(REAL),
+      /** Set only on a custom item; see `isItemVisible`. */
+      ownerId: allowNull(TEXT),
     },
     associations: {
+      owner: mayBelongTo('User', 'ownerId'),
       releases: hasMany('Release', 'itemId'),
       episodes: hasMany('Episode', 'itemId'),
       presales: hasMany('Presale', 'itemId'),

@@ -5,6 +5,7 @@ import { ACCOUNT_TABLES } from './accounts.js';
 import { ALERT_TABLES } from './alerts.js';
 import { CATALOG_SYNC_TABLES } from './catalog-sync.js';
 import { CATALOG_TABLES } from './catalog.js';
+import { CUSTOM_ITEM_TABLES } from './custom-items.js';
 import { FRIEND_TABLES } from './friends.js';
 import { HOUSEHOLD_TABLES } from './households.js';
 import { IMPORT_TABLES } from './imports.js';
@@ -18,6 +19,7 @@ const TABLES = {
   ...ALERT_TABLES,
   ...CATALOG_SYNC_TABLES,
   ...CATALOG_TABLES,
+  ...CUSTOM_ITEM_TABLES,
   ...FRIEND_TABLES,
   ...HOUSEHOLD_TABLES,
   ...IMPORT_TABLES,

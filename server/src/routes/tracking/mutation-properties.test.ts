@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { createCustomItem } from '../../../test/custom-items.js';
 import {
   buildMutation,
   buildWeeklyEpisodes,
   createItem,
   createUser,
+  insertRows,
   undoMutation,
 } from '../../../test/factories.js';
 import { createHousehold, setWatchGroup } from '../../../test/households.js';
@@ -59,12 +61,25 @@ class Simulation {
     const episodes = category === 'tv' ? buildWeeklyEpisodes('2027-01-15', 3) : [];
     const items = [];
     while (items.length < itemCount) {
+      if (category === 'custom') {
+        items.push(await this.createMatchedCustomItem());
+        continue;
+      }
       const item = await createItem(this.server, { category, episodes, lifecycle: 'ended' });
       if (hasGroup) await this.createGroup(item).expect(204);
       items.push(item);
     }
     for (const write of earlierWrites) await this.sendWrite(write, items);
     return items;
+  }
+
+  async createMatchedCustomItem() {
+    const { id } = await createCustomItem(this.users[0]);
+    const { id: matchId } = await createItem(this.server);
+    await insertRows(this.server, 'CustomItemMatch', [
+      { customId: id, itemId: matchId, createdAt: 0 },
+    ]);
+    return { id, matchId, episodes: [] };
   }
 
   createGroup(item) {

@@ -8,6 +8,7 @@ import { getItemDetails } from '../../modules/lists/item-details/queries.js';
 import type { PageInput, PageView } from '../page.js';
 import { createPath } from '../paths.js';
 import { createBriefRow, createUpcomingRows } from '../views/brief.js';
+import { createMatchCard } from '../views/custom-item.js';
 import { createPaging, offsetQuerySchema, PAGE_SIZE } from '../views/paging.js';
 import {
   createEarlierEpisodesCard,
@@ -80,6 +81,7 @@ export async function showBrief(input: PageInput): Promise<PageView> {
             ),
     };
   });
+  const [match] = section ? [] : brief.customItemMatches;
   const releaseSections = sections.filter(({ rows }) => rows.length > 0);
   return {
     template: 'brief',
@@ -89,6 +91,7 @@ export async function showBrief(input: PageInput): Promise<PageView> {
       isEventLocationMissing: brief.isEventLocationMissing,
       hasFollows: brief.followCount > 0,
       watchPrompt,
+      matchCard: match && createMatchCard(match, '/', viewer),
       hasReleases: releaseSections.length > 0,
       sections: [...releaseSections, ...popularSections],
       paging: section && createPaging('/', query, getNextOffset(page, brief.totalCounts[section])),

@@ -23,6 +23,7 @@ import {
   CREATOR_LINK_HEADINGS,
   describeMissingDates,
 } from '../views/creator.js';
+import { createMatchCard } from '../views/custom-item.js';
 import { joinFacts } from '../views/dates.js';
 import { createEpisodeList } from '../views/episodes.js';
 import { createCreditRows, createEpisodeDetailRows, describeSeries } from '../views/item-facts.js';
@@ -60,6 +61,8 @@ async function showItemDetails({ context, request, viewer }: PageInput): Promise
       episodeList,
       episodeDetails: createEpisodeDetailRows(item, episodeDetails),
       creditRows: createCreditRows(item),
+      matchCard:
+        item.customItemMatch && createMatchCard(item.customItemMatch, `/titles/${id}`, viewer),
       alertChoice: createAlertChoice(item),
       seriesLabel: describeSeries(item),
       hero: createItemHero(item, viewer),

@@ -8,6 +8,7 @@ import {
   submitDeletionForm,
 } from './account.js';
 import { showBrief } from './brief.js';
+import { customItemPages } from './custom-items.js';
 import { showCreator, showItem } from './details.js';
 import { saveEventLocation, showCityPicker } from './event-locations.js';
 import { importPages } from './imports.js';
@@ -68,6 +69,7 @@ export const pages: Page[] = [
   { method: 'get', path: '/plus', handle: requireProfile(showPaidPlan) },
   { method: 'get', path: '/privacy', handle: showPrivacy },
   { method: 'get', path: '/terms', handle: showTerms },
+  ...customItemPages,
   ...importPages,
   ...mutationPages,
 ];

@@ -46,7 +46,7 @@ const answerFormSchema = z.looseObject({ isWatched: z.stringbool(), isRepeat: z.
  * Declares a form post that runs `write` as a mutation made now. `write` returns the text of a toast,
  * which the form's page then shows with Undo, or else a page that asks for confirmation first.
  */
-function defineMutationPage(
+export function defineMutationPage(
   path: string,
   write: (input: PageInput, mutation: Mutation) => Promise<string | PageView>,
 ): Page {

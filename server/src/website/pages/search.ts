@@ -92,6 +92,7 @@ async function getContent(input: PageInput, search: SearchQuery): Promise<Search
 export async function showSearch(input: PageInput): Promise<PageView> {
   const search = searchQuerySchema.parse({ query: '', ...input.request.query });
   const { followCount, followLimit } = await getCurrentUser(input.context.database, input.user);
+  const isTitle = search.query !== '' && !search.query.includes('://');
   return {
     template: 'search',
     title: 'Search',
@@ -99,6 +100,9 @@ export async function showSearch(input: PageInput): Promise<PageView> {
       ...(await getContent(input, search)),
       query: search.query,
       searchPath: createSearchPath(search),
+      customItemPath:
+        isTitle &&
+        createPath('/custom-items/new', { title: search.query, category: search.category }),
       tabs: createTabs(search),
       eventsPath: search.category ? null : createSearchPath({ ...search, category: 'event' }),
       followCount,

@@ -164,3 +164,14 @@ input.switch {
 .checkbox-grid input:not(:checked) ~ .icon + .icon {
   display: none;
 }
+
+.custom-item-form {
+  max-width: 560px;
+  margin-top: 22px;
+}
+.date-fields {
+  display: grid;
+  grid-template-columns: minmax(0, 2fr) minmax(0, 5fr) minmax(0, 3fr);
+  align-items: end;
+  gap: 8px;
+}

@@ -1,4 +1,5 @@
 import { ALERT_MODES, type AlertMode } from '../../lib/user-enums.js';
+import { isMarkedByEpisode } from '../../modules/tracking/custom-items/policy.js';
 import type { ItemDetails } from '../../modules/tracking/items/schemas.js';
 import type { Action } from './actions.js';
 
@@ -25,8 +26,9 @@ interface AlertChoice {
   options: AlertOption[];
 }
 
-function listUnmutedOptions({ category, isMuted, alertMode }: ItemDetails): AlertOption[] {
-  if (category !== 'tv') {
+function listUnmutedOptions(item: ItemDetails): AlertOption[] {
+  const { category, isMuted, alertMode } = item;
+  if (!isMarkedByEpisode(item)) {
     const hint =
       category === 'event' ? 'On the morning of the event.' : 'On the morning it comes out.';
     return [{ label: 'On', hint, fields: { isMuted: false }, isSelected: !isMuted }];

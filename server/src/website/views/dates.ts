@@ -1,4 +1,5 @@
 import { DAY_MS } from '../../lib/time.js';
+import { isMarkedByEpisode } from '../../modules/tracking/custom-items/policy.js';
 import type { ItemSummary } from '../../modules/tracking/items/schemas.js';
 import {
   formatDate,
@@ -48,12 +49,12 @@ function describeLatestRelease(item: ItemSummary, viewer: LabelViewer): string {
   const { category, status, latestRelease } = item;
   if (!latestRelease) return 'Ended';
   if (!latestRelease.date) return formatReleaseName(latestRelease);
-  if (category === 'tv' && status !== 'awaiting_season') {
+  if (isMarkedByEpisode(item) && status !== 'awaiting_season') {
     return `Ended ${latestRelease.date.slice(0, 4)}`;
   }
 
   const date = formatReleaseDate(latestRelease, viewer).replace('Yesterday', 'yesterday');
-  if (category === 'tv') return `Last aired ${date}`;
+  if (isMarkedByEpisode(item)) return `Last aired ${date}`;
   if (category === 'event') return `Took place ${date}`;
   if (latestRelease.type === 'streaming' || latestRelease.type === 'digital') {
     return `${formatReleaseName(latestRelease)} since ${date}`;

@@ -1,5 +1,6 @@
 import type { Category, ReleaseType } from '../../lib/catalog-enums.js';
 import type { Viewer } from '../../lib/viewer.js';
+import { isMarkedByEpisode } from '../../modules/tracking/custom-items/policy.js';
 import type { ItemDetails } from '../../modules/tracking/items/schemas.js';
 import { listComingSales } from '../../modules/catalog/events/sales.js';
 import {
@@ -85,7 +86,7 @@ function createItemActions(item: ItemDetails): Action[] {
       tone: isLoved ? 'selected' : undefined,
     },
   ];
-  if (item.category !== 'tv' && (item.status === 'out_now' || isFinished)) {
+  if (!isMarkedByEpisode(item) && (item.customItem || item.status === 'out_now' || isFinished)) {
     actions.push({
       path: `${returnTo}/mark`,
       fields: { isDone: !isFinished, returnTo },
@@ -129,7 +130,7 @@ function createDateRow(name: string, release: Release, viewer: LabelViewer): Dat
 }
 
 export function createDateRows(item: ItemDetails, viewer: Viewer): DateRow[] {
-  if (item.category === 'tv' || isWithdrawn(item)) return [];
+  if (isMarkedByEpisode(item) || isWithdrawn(item)) return [];
   const releaseRows = item.releases.map((release) => {
     const name = DATE_ROW_NAMES[release.type] ?? formatReleaseName(release);
     const row = createDateRow(joinFacts([name, formatPlatforms(release)]), release, viewer);

@@ -10,6 +10,8 @@ export interface QuestionCard {
   artwork: Artwork;
   heading: string;
   detail: string;
+  /** Makes `detail` a link. */
+  href?: string;
   actions: Action[];
   /** Where "No" leads, if declining writes nothing. */
   declinePath?: string;

@@ -7,6 +7,7 @@ import type {
   CalendarMonth,
   Category,
   HistoryEntry,
+  ItemDetails,
   MyListPage,
   Progress,
   WatchPrompt,
@@ -43,6 +44,9 @@ export interface FollowState extends FollowOptions {
 export interface Resources {
   // These belong to one item or creator, and receive only the mutations of that target.
   follow: FollowState;
+  details: ItemDetails;
+  /** Whether the match that was offered for a custom item still awaits an answer. */
+  isMatchOpen: boolean;
   progress: Progress;
   /** Oldest first. */
   episodeMarks: { episodeId: string; isDone: boolean }[];
@@ -57,7 +61,7 @@ export interface Resources {
   completionDate: { itemId: string; episodeId?: string; date?: string | null };
   history: HistoryEntry[];
   myList: { category: Category; pages: MyListPage[] };
-  /** Only additions: `follow` and `episodeMarks` decide which alerts and prompts are canceled. */
+  /** Additions and moves: `follow` and `episodeMarks` decide which alerts and prompts are canceled. */
   alerts: Alert[];
   watchPrompts: WatchPrompt[];
 }

@@ -65,6 +65,7 @@ function createSummary(target: FollowTarget, isFollowed: boolean): FollowTarget 
     latestRelease,
     nextRelease,
     hasSchedule: target.hasSchedule,
+    customItem: target.customItem,
   };
 }
 
@@ -84,7 +85,7 @@ function updateFollowState(state: FollowState, { isFollowed }: FollowMutation): 
   };
 }
 
-function createListEntry(target: FollowTarget): MyListEntry {
+export function createListEntry(target: FollowTarget): MyListEntry {
   const options = {
     followedAt: null,
     isMuted: false,
@@ -105,6 +106,7 @@ function createListEntry(target: FollowTarget): MyListEntry {
     ...options,
     targetType: 'item',
     group,
+    isPrivate: target.customItem !== undefined,
     item: target,
     progress: EMPTY_PROGRESS,
     coViewers: [],

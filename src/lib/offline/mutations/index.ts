@@ -3,6 +3,16 @@ import type { QueryKey } from '@tanstack/react-query';
 import type { ApiClient } from '@/lib/api/api-client';
 
 import { completionDateDefinition, type CompletionDateMutation } from './completion-date';
+import { customItemDefinition, type CustomItemMutation } from './custom-item';
+import {
+  customItemDeletionDefinition,
+  type CustomItemDeletionMutation,
+} from './custom-item-deletion';
+import {
+  customItemMatchAnswerDefinition,
+  type CustomItemMatchAnswerMutation,
+} from './custom-item-match-answer';
+import { customItemUpdateDefinition, type CustomItemUpdateMutation } from './custom-item-update';
 import type { MutationDefinition, MutationRequest, Resources } from './definition';
 import { episodeMarksDefinition, type EpisodeMarksMutation } from './episode-marks';
 import { followDefinition, type FollowMutation } from './follow';
@@ -23,6 +33,10 @@ export { createFollowMutation } from './follow';
 
 interface MutationsByKind {
   completion_date: CompletionDateMutation;
+  custom_item: CustomItemMutation;
+  custom_item_deletion: CustomItemDeletionMutation;
+  custom_item_match_answer: CustomItemMatchAnswerMutation;
+  custom_item_update: CustomItemUpdateMutation;
   episode_marks: EpisodeMarksMutation;
   follow: FollowMutation;
   follow_options: FollowOptionsMutation;
@@ -40,6 +54,10 @@ export type Mutation = MutationsByKind[MutationKind];
 
 const DEFINITIONS: { [Kind in MutationKind]: MutationDefinition<MutationsByKind[Kind]> } = {
   completion_date: completionDateDefinition,
+  custom_item: customItemDefinition,
+  custom_item_deletion: customItemDeletionDefinition,
+  custom_item_match_answer: customItemMatchAnswerDefinition,
+  custom_item_update: customItemUpdateDefinition,
   episode_marks: episodeMarksDefinition,
   follow: followDefinition,
   follow_options: followOptionsDefinition,
@@ -98,6 +116,11 @@ export function createUndoMutation(
   const { targetId, title } = mutation;
   const affectedQueryKeys = [...getAffectedQueryKeys([mutation]), ...restoredQueryKeys];
   return { kind: 'undo', targetId, title, undoneMutationId, affectedQueryKeys };
+}
+
+/** Whether `mutation` adds its target to My List. */
+export function isFollowAdded(mutation: Mutation): boolean {
+  return mutation.kind === 'custom_item' || (mutation.kind === 'follow' && mutation.isFollowed);
 }
 
 export function filterResourceMutations(mutations: Mutation[], name: keyof Resources): Mutation[] {

@@ -1,6 +1,7 @@
 import type { User } from '../../../database/models/accounts.js';
 import type { StoredAlertJob } from '../../../database/models/alerts.js';
 import type { Alert, AlertKind, AlertTiming } from '../../../lib/alert.js';
+import { ALERT_CUTOFF_HOUR } from '../../../lib/shared-limits.js';
 import { addDays, getLocalDateTime, getZonedInstant, HOUR_MS } from '../../../lib/time.js';
 import type { AlertMode } from '../../../lib/user-enums.js';
 import { getAlertHoursByKind, getEnabledAlertKinds } from '../../accounts/users/policy.js';
@@ -54,8 +55,6 @@ export function getItemIds(rows: Pick<Alert, 'itemId'>[]): string[] {
   return [...new Set(rows.flatMap((row) => row.itemId ?? []))];
 }
 
-const CUTOFF_HOUR = 21;
-
 /** Returns the period from the user's hour for `kind` on `localDate` until 21:00, at least 1 hour. */
 export function getAlertTiming(
   user: User,
@@ -66,7 +65,7 @@ export function getAlertTiming(
   const hoursByKind: Partial<Record<AlertKind, number>> = getAlertHoursByKind(user);
   const localHour = hoursByKind[kind] ?? user.alertHour;
   const sendAt = getInstant(localDate, localHour, user.timeZone);
-  const cutoffAt = getInstant(localDate, CUTOFF_HOUR, user.timeZone);
+  const cutoffAt = getInstant(localDate, ALERT_CUTOFF_HOUR, user.timeZone);
   return { localDate, localHour, sendAt, expiresAt: Math.max(cutoffAt, sendAt + HOUR_MS) };
 }
 

@@ -32,6 +32,7 @@ const RELEASE_TYPE_LABELS: Record<ReleaseType, string> = {
   episode: 'New episode',
   special: 'Special',
   season: 'New season',
+  premiere: 'Premiere',
   theatrical: 'In cinemas',
   digital: 'Rent or buy',
   streaming: 'Streaming',

@@ -18,7 +18,10 @@ export function selectScheduleSources(
        'id', id, 'category', category, 'lifecycle', lifecycle, 'title', title,
        'normalizedTitle', normalized_title, 'subtitle', subtitle, 'coverUrl', cover_url,
        'backdropUrl', backdrop_url, 'year', year, 'localTime', local_time, 'startsAt', starts_at,
-       'detailsFetchedAt', details_fetched_at, 'postponedAt', postponed_at,
+       'detailsFetchedAt', details_fetched_at, 'postponedAt', postponed_at, 'ownerId', owner_id,
+       'customItem', CASE WHEN owner_id IS NOT NULL THEN (
+         SELECT json_object('isSearchEnabled', json(iif(is_search_enabled, 'true', 'false')))
+         FROM custom_items WHERE custom_items.id = items.id) END,
        'releases', (
          SELECT json_group_array(json_object('type', type, 'region', region, 'platform', platform,
            'platformId', platform_id, 'season', season, 'date', date, 'datePrecision', date_precision))

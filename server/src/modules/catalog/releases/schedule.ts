@@ -1,4 +1,5 @@
 import type { Item } from '../../../database/models/catalog.js';
+import type { CustomItem } from '../../../database/models/custom-items.js';
 import type { Category, ReleaseType } from '../../../lib/catalog-enums.js';
 import {
   getPlatformNames,
@@ -36,6 +37,7 @@ type ListedItem = Pick<
   | 'coverUrl'
   | 'backdropUrl'
   | 'year'
+  | 'ownerId'
 >;
 
 export interface ScheduledItem extends ListedItem, Schedule {
@@ -47,6 +49,7 @@ export interface ScheduledItem extends ListedItem, Schedule {
   isPostponed: boolean;
   /** A show's last arrival on a service of the viewer's. Its `latestRelease` is always an airing. */
   latestOffer?: Release;
+  customItem?: Pick<CustomItem, 'isSearchEnabled'>;
 }
 
 export interface ScheduleSource
@@ -56,6 +59,7 @@ export interface ScheduleSource
   /** The regular episodes of the next air day, or else the first undated one. */
   nextEpisodes: EpisodeBatch | null;
   specials: StorySpecial[] | null;
+  customItem: ScheduledItem['customItem'] | null;
 }
 
 const FIRST_RELEASE_TYPES: Record<Category, ReleaseType> = {
@@ -173,8 +177,15 @@ function getSeasonSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
   };
 }
 
+/** A custom show has one date and no episodes. */
+function getCustomShowSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
+  const schedule = getNonEpisodicSchedule(source, viewer);
+  return { ...schedule, status: schedule.latestRelease ? 'aired' : 'coming_soon' };
+}
+
 /** Adds the story specials to the seasons. On a day with both, the regular episode counts. */
 function getShowSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
+  if (source.customItem) return getCustomShowSchedule(source, viewer);
   const schedule = getSeasonSchedule(source, viewer);
   const specials = (source.specials ?? [])
     .map((special) => createSpecialRelease(special, viewer.timeZone))
@@ -217,6 +228,8 @@ export function createScheduledItem(source: ScheduleSource, viewer: Viewer): Sch
     isPostponed,
     ...item,
     backdropUrl: source.backdropUrl,
+    ownerId: source.ownerId,
+    customItem: source.customItem ?? undefined,
     ...getSchedule(source, viewer),
     latestOffer:
       category === 'tv' ? getRegionalReleases(source, viewer).findLast(isNewOffer) : undefined,

@@ -46,6 +46,7 @@ export function createItemRow(
   const isComplete = depth === 'details' || (depth === 'listing' && entry.category === 'event');
   return {
     id: entry.id,
+    ownerId: null,
     category: entry.category,
     lifecycle: isOverwriteAllowed ? getLifecycle(entry, stored) : stored.lifecycle,
     title,

@@ -1,7 +1,9 @@
 import type { Database } from '../../../database/database.js';
+import type { Item } from '../../../database/models/catalog.js';
 import type { Category, TargetType } from '../../../lib/catalog-enums.js';
 import type { ExternalId } from '../../../providers/catalog-provider.js';
 import { getExternalIdKey } from './entry-source.js';
+import { isItemVisible } from './policy.js';
 
 /** An item or a creator. */
 export interface CatalogTarget {
@@ -18,14 +20,25 @@ export interface ExternalIdOwner extends CatalogTarget {
   createdAt: number;
 }
 
-export function findTarget(
+/** Finds a catalog item, or a custom item of `userId`. */
+export async function findItem(
   { models }: Database,
+  itemId: string,
+  userId?: string,
+): Promise<Item | null> {
+  const item = await models.Item.findByPk(itemId, { raw: true });
+  return item && isItemVisible(item, userId) ? item : null;
+}
+
+/** Like `findItem`, for an item or a creator. */
+export function findTarget(
+  database: Database,
   { targetType, id }: CatalogTarget,
+  userId?: string,
 ): Promise<{ detailsFetchedAt: number | null } | null> {
-  const options = { attributes: ['detailsFetchedAt'], raw: true };
   return targetType === 'item'
-    ? models.Item.findByPk(id, options)
-    : models.Creator.findByPk(id, options);
+    ? findItem(database, id, userId)
+    : database.models.Creator.findByPk(id, { attributes: ['detailsFetchedAt'], raw: true });
 }
 
 /** Returns the stored targets that have one of `externalIds`: those with details first, then the oldest. */

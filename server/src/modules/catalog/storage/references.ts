@@ -61,6 +61,7 @@ export const CATALOG_REFERENCES: CatalogReference[] = [
   { model: 'ItemMark', attribute: 'itemId', uniqueWith: ['userId'], flag: 'isDone' },
   { model: 'ItemLove', attribute: 'itemId', uniqueWith: ['userId'], flag: 'isLoved' },
   { model: 'HiddenItem', attribute: 'itemId', uniqueWith: ['userId'] },
+  { model: 'CustomItemMatch', attribute: 'itemId', uniqueWith: ['customId'], flag: 'isDeclined' },
   { model: 'Countdown', attribute: 'itemId' },
   { model: 'FeedEvent', attribute: 'targetId', uniqueWith: ['actorId', 'kind'] },
   { model: 'Recommendation', attribute: 'itemId', uniqueWith: ['recipientId', 'senderId'] },

@@ -1,10 +1,16 @@
 import type { Database } from '../../../database/database.js';
-import type { CatalogTarget } from './queries.js';
+import { findTarget, type CatalogTarget } from './queries.js';
 
-/** Has the refresh job schedule `target`. Call it in the transaction that follows or pins it. */
+/**
+ * Has the refresh job schedule `target`, unless it is a custom item. Call it in the transaction that
+ * follows or pins it.
+ */
 export async function addToRefreshSchedule(
-  { models }: Database,
+  database: Database,
   target: CatalogTarget,
 ): Promise<void> {
-  await models.RefreshTarget.bulkCreate([{ targetId: target.id }], { ignoreDuplicates: true });
+  if (!(await findTarget(database, target))) return;
+  await database.models.RefreshTarget.bulkCreate([{ targetId: target.id }], {
+    ignoreDuplicates: true,
+  });
 }

@@ -16,6 +16,7 @@ import type { Viewer } from '../../../lib/viewer.js';
 import { isSameAuthor } from '../../../providers/books/authors.js';
 import { formatEpisodeCode } from '../../catalog/releases/labels.js';
 import type { CatalogTarget } from '../../catalog/storage/queries.js';
+import { isMarkedByEpisode } from '../../tracking/custom-items/policy.js';
 import type { ItemSummary } from '../../tracking/items/schemas.js';
 import { createEpisodeFinder, type CatalogEpisode } from './episodes.js';
 
@@ -60,7 +61,7 @@ function describeEpisodes(reason: ProblemReason, episodes: ImportedEpisode[]): M
 
 function planEpisodeMarks(input: PlanInput): Pick<EntryPlan, 'episodeMarks' | 'problems'> {
   const { fields, episodes, item, catalog, viewer } = input;
-  if (episodes.length === 0 && item.category === 'tv' && (fields.isFinished || fields.hasPlays)) {
+  if (episodes.length === 0 && isMarkedByEpisode(item) && (fields.isFinished || fields.hasPlays)) {
     const regularRows = catalog.filter((row) => row.number !== null && hasAired(row, viewer));
     const isMiniseries =
       item.lifecycle === 'ended' && new Set(regularRows.map((row) => row.season)).size === 1;
@@ -157,10 +158,10 @@ function offerAuthors({ fields, authors }: PlanInput): FollowOffer[] {
 export function planItemEntry(input: PlanInput): EntryPlan {
   const { fields, item } = input;
   const { episodeMarks, problems } = planEpisodeMarks(input);
-  const progress = item.category === 'tv' ? getProgress(input, episodeMarks) : null;
+  const progress = isMarkedByEpisode(item) ? getProgress(input, episodeMarks) : null;
   return {
     target: { targetType: 'item', id: item.id },
-    isFinished: fields.isFinished === true && item.category !== 'tv',
+    isFinished: fields.isFinished === true && !isMarkedByEpisode(item),
     isLoved: fields.isLoved === true,
     episodeMarks,
     follows: [...offerTitle(input, progress), ...offerAuthors(input)],

@@ -5,6 +5,7 @@ import type { EntryFields } from '../../../lib/import-types.js';
 import { normalizeTitle } from '../../../lib/text.js';
 import { cleanBookTitle } from '../../../providers/books/identity.js';
 import { isSameExternalId } from '../../catalog/storage/entry-source.js';
+import { isItemVisible } from '../../catalog/storage/policy.js';
 import {
   listExternalIdOwners,
   resolveMergedId,
@@ -15,30 +16,33 @@ import { getShortTitle, type Candidate, type TitleReading } from './titles.js';
 
 const MAX_NAMESAKE_COUNT = 200;
 
-/** Returns the items and creators with `targetIds`, in that order. */
+/** Returns the items and creators with `targetIds`, in that order. A custom item needs its `userId`. */
 export async function listCandidates(
   { models }: Database,
   targetIds: string[],
+  userId?: string,
 ): Promise<Candidate[]> {
   const ids = [...new Set(targetIds)];
   if (ids.length === 0) return [];
   const [items, creators] = await Promise.all([
     models.Item.findAll({
-      attributes: ['id', 'title', 'category', 'year', 'subtitle'],
+      attributes: ['id', 'title', 'category', 'year', 'subtitle', 'ownerId'],
       where: { id: ids },
       raw: true,
     }),
     models.Creator.findAll({ attributes: ['id', 'name', 'kind'], where: { id: ids }, raw: true }),
   ]);
   const candidates = [
-    ...items.map(({ id, title, category, year, subtitle }): Candidate => ({
-      targetType: 'item',
-      id,
-      title,
-      category,
-      year,
-      subtitle,
-    })),
+    ...items
+      .filter((item) => isItemVisible(item, userId))
+      .map(({ id, title, category, year, subtitle }): Candidate => ({
+        targetType: 'item',
+        id,
+        title,
+        category,
+        year,
+        subtitle,
+      })),
     ...creators.map(({ id, name, kind }): Candidate => ({
       targetType: 'creator',
       id,
@@ -69,9 +73,10 @@ export async function listNamesakeIds(
 export async function findStoredTarget(
   database: Database,
   { morrowId, externalIds = [] }: EntryFields,
+  userId?: string,
 ): Promise<CatalogTarget | undefined> {
   const ownIds = morrowId ? [await resolveMergedId(database, morrowId)] : [];
-  const [ownTarget] = await listCandidates(database, ownIds);
+  const [ownTarget] = await listCandidates(database, ownIds, userId);
   if (ownTarget || externalIds.length === 0) return ownTarget;
 
   const owners = await listExternalIdOwners(database, externalIds);

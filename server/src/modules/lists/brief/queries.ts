@@ -8,6 +8,7 @@ import { createOpenRange, getRecentStartDate } from '../../catalog/releases/rele
 import type { ScheduledItem } from '../../catalog/releases/schedule.js';
 import type { Release } from '../../catalog/releases/schemas.js';
 import { getCoViewersByItemId } from '../../social/viewing-groups/queries.js';
+import { listCustomItemMatches } from '../../tracking/custom-items/queries.js';
 import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import type { ItemLabel } from '../../tracking/items/schemas.js';
 import { getFinishedItemIds } from '../../tracking/progress/queries.js';
@@ -93,9 +94,10 @@ export async function getBrief(
   viewer: Viewer,
   page: PageQuery,
 ): Promise<Brief> {
-  const [items, followSummary] = await Promise.all([
+  const [items, followSummary, customItemMatches] = await Promise.all([
     listBriefItems(database, viewer),
     selectFollowSummary(database, viewer),
+    listCustomItemMatches(database, viewer),
   ]);
   const sections = createBriefSections(items, viewer.today);
   const getPageRows = (rows: SectionRow[]): SectionRow[] =>
@@ -113,6 +115,7 @@ export async function getBrief(
   return {
     today: viewer.today,
     ...followSummary,
+    customItemMatches,
     recentReleases: createPageEntries(sections.recentReleases),
     upcomingReleases: createPageEntries(sections.upcomingReleases),
     laterReleases: createPageEntries(sections.laterReleases),

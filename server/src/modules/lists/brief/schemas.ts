@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { dateSchema, idSchema, nextOffsetSchema } from '../../../http/schemas.js';
 import { personSchema } from '../../accounts/users/schemas.js';
-import { itemLabelSchema } from '../../tracking/items/schemas.js';
+import { customItemMatchSchema, itemLabelSchema } from '../../tracking/items/schemas.js';
 import { eventSummarySchema } from '../../catalog/events/schemas.js';
 import { releaseSchema } from '../../catalog/releases/schemas.js';
 
@@ -31,6 +31,7 @@ export const briefSchema = z
     isEventLocationMissing: z.boolean().meta({
       description: 'A followed creator has coming events, and the user has no event location.',
     }),
+    customItemMatches: z.array(customItemMatchSchema).meta({ description: 'Oldest first.' }),
     recentReleases: z.array(briefReleaseSchema),
     upcomingReleases: z.array(briefReleaseSchema),
     laterReleases: z.array(briefReleaseSchema),

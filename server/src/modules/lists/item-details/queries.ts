@@ -3,6 +3,7 @@ import { HttpError } from '../../../http/errors.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { listRegionalReleases } from '../../catalog/releases/queries.js';
 import { getCoViewersByItemId } from '../../social/viewing-groups/queries.js';
+import { listCustomItemMatches } from '../../tracking/custom-items/queries.js';
 import { getFollowOptions } from '../../tracking/follows/queries.js';
 import {
   getItem,
@@ -40,7 +41,7 @@ export async function getItemDetails(
   requestedSeason?: number,
 ): Promise<ItemDetails> {
   const { userId, region } = viewer;
-  const item = await getItem(database, itemId);
+  const item = await getItem(database, itemId, userId);
   const [
     [summary],
     progressByItemId,
@@ -68,10 +69,14 @@ export async function getItemDetails(
   if (!summary || !progress) throw new HttpError('not_found', `No item has id ${itemId}`);
 
   const coViewers = coViewersByItemId[itemId] ?? [];
+  const [customItemMatch] = summary.customItem
+    ? await listCustomItemMatches(database, viewer, itemId)
+    : [];
   return {
     ...summary,
     ...facts,
     ...followOptions,
+    customItemMatch,
     hasDetails: item.detailsFetchedAt !== null,
     genre: item.genre,
     score: item.score,

@@ -2,6 +2,7 @@ import type { Database } from '../../../database/database.js';
 import { findRows } from '../../../database/find-rows.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { listScheduledItems } from '../../catalog/releases/queries.js';
+import { getCustomItemIds } from '../../tracking/custom-items/queries.js';
 import { getMarkKey, type Audience } from './audience-queries.js';
 import type { UpNextItem } from './schemas.js';
 import { listSources, type Source } from './source-queries.js';
@@ -96,8 +97,11 @@ export async function listCandidates(
 ): Promise<Candidate[]> {
   const { userId } = viewer;
   const sources = await listSources(database, viewer, audience);
-  const showIds = sources.filter(({ category }) => category === 'tv').map(({ itemId }) => itemId);
-  const otherIds = sources.filter(({ category }) => category !== 'tv').map(({ itemId }) => itemId);
+  const customIds = await getCustomItemIds(database, userId);
+  const hasEpisodes = ({ category, itemId }: Source): boolean =>
+    category === 'tv' && !customIds.has(itemId);
+  const showIds = sources.filter(hasEpisodes).map(({ itemId }) => itemId);
+  const otherIds = sources.filter((source) => !hasEpisodes(source)).map(({ itemId }) => itemId);
   // Whoever watches, the other activities are the user's own.
   const userIds = [...new Set([...audience.marks.userIds, userId])];
   const [factsByItemId, totalsByKey, hiddenItems] = await Promise.all([

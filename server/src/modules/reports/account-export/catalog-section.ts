@@ -21,7 +21,7 @@ async function listTrackedIds(models: Models, userId: string): Promise<string[]>
 
 /** What the user follows, marks or loves, with the ids by which another server can find it. */
 export const catalogSection: ExportSection = {
-  modelName: 'ExternalId',
+  modelName: 'Item',
   async *generateBatches(models, userId) {
     for (const ids of splitIntoChunks(await listTrackedIds(models, userId), TARGETS_PER_BATCH)) {
       const items = await models.Item.findAll({ where: { id: ids }, raw: true });

@@ -96,6 +96,24 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
     deriveFields: getItemFields,
   }),
   catalog: catalogSection,
+  customItems: defineSection('CustomItem', {
+    fields: [
+      'id',
+      'category',
+      'title',
+      'creatorName',
+      'date',
+      'datePrecision',
+      'isSearchEnabled',
+      'createdAt',
+    ],
+  }),
+  customItemMatches: defineSection('CustomItemMatch', {
+    userKeys: ['$customItem.user_id$'],
+    fields: ['customId', 'isDeclined', 'createdAt'],
+    include: ['customItem', 'item'],
+    deriveFields: getItemFields,
+  }),
   countdowns: defineSection('Countdown', {
     include: ['item'],
     deriveFields: (countdown) => ({ ...getItemFields(countdown), release: countdown.releaseKey }),

@@ -133,7 +133,7 @@ export async function getItemFriends(
   viewerId: string,
   itemId: string,
 ): Promise<ItemFriends> {
-  await getItem(database, itemId);
+  await getItem(database, itemId, viewerId);
   const grants = await listFriendGrants(database, viewerId);
   const pairs = grants.map(({ ownerId }) => ({ userId: ownerId, targetId: itemId }));
   const targets = await listVisibleTargets(database, grants, pairs);

@@ -16,7 +16,7 @@ async function listCoViewerIds(database: Database, mark: MarkWrite): Promise<str
 }
 
 async function listMarkableMemberIds(database: Database, mark: MarkWrite): Promise<string[]> {
-  const { category } = await getItem(database, mark.itemId);
+  const { category } = await getItem(database, mark.itemId, mark.userId);
   const isShared = createHouseholdGrant(mark.userId).categories.includes(category);
   return isShared ? listVisibleMemberIds(database, mark.userId) : [];
 }

@@ -22,7 +22,7 @@ export async function writeFollow({ database }: AppContext, write: FollowWrite):
   const { userId, target, isFollowed, updatedAt } = write;
   const key = { userId, targetType: target.targetType, targetId: target.id };
   const storedFollow = await database.models.Follow.findOne({ where: key });
-  if (!storedFollow && !(await findTarget(database, target))) {
+  if (!storedFollow && !(await findTarget(database, target, userId))) {
     throw new HttpError('not_found', `No ${target.targetType} has id ${target.id}`);
   }
   if (storedFollow && storedFollow.updatedAt > updatedAt) return false;
@@ -60,7 +60,7 @@ export async function ensureFollowRow(
   const key = { userId, targetType: target.targetType, targetId: target.id };
   const follow = await database.models.Follow.findOne({ where: key });
   if (follow) return follow;
-  if (target.targetType !== 'item' || !(await findTarget(database, target))) {
+  if (target.targetType !== 'item' || !(await findTarget(database, target, userId))) {
     throw new HttpError(
       'not_found',
       `The user has never followed ${target.targetType} ${target.id}`,

@@ -9,6 +9,8 @@ import { omitReleasePreferences, type Viewer } from '../../../lib/viewer.js';
 import { listScheduledItems } from '../../catalog/releases/queries.js';
 import type { ScheduledItem } from '../../catalog/releases/schedule.js';
 import type { Schedule } from '../../catalog/releases/schemas.js';
+import { isItemVisible } from '../../catalog/storage/policy.js';
+import { findItem } from '../../catalog/storage/queries.js';
 import { getFollowedIds } from '../follows/queries.js';
 import type { CreatorSummary, ItemLabel, ItemSummary, Link } from './schemas.js';
 
@@ -27,8 +29,9 @@ function createPlaceholderSchedule(year: number | null, { today }: Viewer): Sche
   return { status: isOut ? 'out_now' : 'coming_soon', latestRelease: null, nextRelease: null };
 }
 
-export async function getItem(database: Database, itemId: string): Promise<Item> {
-  const item = await database.models.Item.findByPk(itemId, { raw: true });
+/** Returns a catalog item, or a custom item of `userId`. Omit `userId` where others are involved. */
+export async function getItem(database: Database, itemId: string, userId?: string): Promise<Item> {
+  const item = await findItem(database, itemId, userId);
   if (!item) throw new HttpError('not_found', `No item has id ${itemId}`);
   return item;
 }
@@ -45,7 +48,7 @@ export function presentItemSummary(
     : createPlaceholderSchedule(year, viewer);
   const schedule = { hasSchedule, status, latestRelease, nextRelease };
   const label = { id, category, title, subtitle, coverUrl, backdropUrl };
-  return { ...label, year, lifecycle, isFollowed, ...schedule };
+  return { ...label, year, lifecycle, isFollowed, ...schedule, customItem: item.customItem };
 }
 
 /** Returns the labels in the order of `itemIds`, skipping unknown ids. */
@@ -69,7 +72,9 @@ export async function listPersonalItemSummaries(
     listScheduledItems(database, viewer, itemIds),
     getFollowedIds(database, viewer.userId, 'item', itemIds),
   ]);
-  return items.map((item) => presentItemSummary(item, followedIds.has(item.id), viewer));
+  return items
+    .filter((item) => isItemVisible(item, viewer.userId))
+    .map((item) => presentItemSummary(item, followedIds.has(item.id), viewer));
 }
 
 /** Returns the summaries in the order of `itemIds`, skipping unknown ids. */

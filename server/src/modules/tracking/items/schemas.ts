@@ -42,9 +42,18 @@ export const itemSummarySchema = z
       description: 'False until the dates are fetched; `status` is then a guess from `year`.',
     }),
     isFollowed: z.boolean(),
+    customItem: z
+      .object({ isSearchEnabled: z.boolean() })
+      .optional()
+      .meta({ description: 'Set on the user’s own item, whose `subtitle` is its creator’s name.' }),
   })
   .meta({ id: 'ItemSummary' });
 export type ItemSummary = z.output<typeof itemSummarySchema>;
+
+export const customItemMatchSchema = z
+  .object({ customItem: itemSummarySchema, item: itemSummarySchema })
+  .meta({ id: 'CustomItemMatch', description: 'A catalog item offered for a custom item.' });
+export type CustomItemMatch = z.output<typeof customItemMatchSchema>;
 
 export const creatorSummarySchema = z
   .object({
@@ -170,6 +179,7 @@ export const itemDetailsSchema = z
     omittedSeasons: z
       .array(omittedSeasonSchema)
       .meta({ description: 'The past seasons of a long show that `episodes` leaves out.' }),
+    customItemMatch: customItemMatchSchema.optional(),
     progress: progressSchema,
     coViewers: z.array(personSchema),
     coViewerWatchedCounts: z

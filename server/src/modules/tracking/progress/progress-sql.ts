@@ -43,7 +43,7 @@ export function selectProgressRows(
 
 /**
  * Returns the indexes of the `pairs` whose user has finished the item: marked it, or every dated
- * regular episode of a show that has ended.
+ * regular episode of a catalog show that has ended.
  */
 export function selectFinishedIndexes(database: Database, pairs: UserItem[]): Promise<number[]> {
   return database.selectJson(
@@ -52,8 +52,8 @@ export function selectFinishedIndexes(database: Database, pairs: UserItem[]): Pr
        FROM jsonb_each($pairs))
      SELECT json_group_array(pair_index) AS json
      FROM pairs JOIN items ON items.id = pairs.item_id
-     WHERE CASE category
-       WHEN 'tv' THEN lifecycle <> 'active'
+     WHERE CASE
+       WHEN category = 'tv' AND owner_id IS NULL THEN lifecycle <> 'active'
          AND EXISTS (
            SELECT 1 FROM episodes
            WHERE item_id = items.id AND deleted_at IS NULL AND number IS NOT NULL

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+import type { Release } from '@/lib/api/generated';
+import {
+  CATEGORIES,
+  MAX_CUSTOM_TEXT_LENGTH,
+  VISIBLE_CHARACTER_PATTERN,
+} from '@/lib/api/generated/constants.gen';
+
+export type Period = Pick<Release, 'date' | 'datePrecision'>;
+
+const textSchema = z
+  .string()
+  .trim()
+  .overwrite((text) => text.replace(/\s+/g, ' '))
+  .max(MAX_CUSTOM_TEXT_LENGTH, `Use ${MAX_CUSTOM_TEXT_LENGTH} characters or fewer.`);
+
+export const customItemFormSchema = z.object({
+  title: textSchema.regex(new RegExp(VISIBLE_CHARACTER_PATTERN, 'u'), 'Enter a title.'),
+  category: z.enum(CATEGORIES),
+  creatorName: textSchema,
+  period: z.custom<Period>(),
+});
+export type CustomItemValues = z.output<typeof customItemFormSchema>;
