@@ -8,6 +8,7 @@ const MOVIE = {
   category: 'movie',
   creators: [],
   episodes: [],
+  omittedSeasons: [],
   progress: { isLoved: false },
 };
 
