@@ -13,7 +13,7 @@ function createShow(watchedNumbers) {
     date: '2027-01-01',
     isDone: watchedNumbers.includes(number),
   }));
-  const show = { id: 'show', category: 'tv', lifecycle: 'active', episodes };
+  const show = { id: 'show', category: 'tv', lifecycle: 'active', episodes, omittedSeasons: [] };
   return { ...show, progress: getShowProgress(show, TIME) };
 }
 
