@@ -8,6 +8,7 @@ import { createAppRuntime } from '@/lib/runtime/app-runtime';
 import { nativeLinks } from '@/services/device/native-links';
 import { systemLinks } from '@/services/device/system-links';
 
+import { preserveCoveredScreenLayout } from './browser-covered-screens';
 import { simulateFontScale } from './browser-font-scale';
 import { DevControls } from './dev-controls';
 import { createDevServices, isDevelopmentBuild } from './dev-services';
@@ -18,6 +19,7 @@ const CLOCK_POLL_INTERVAL_MS = 5000;
 
 const storedFontScale = Platform.OS === 'web' ? localStorage.getItem('fontScale') : null;
 if (storedFontScale) simulateFontScale(Number(storedFontScale));
+if (Platform.OS === 'web') preserveCoveredScreenLayout();
 
 const fakes = new FakeServices();
 const runtime = createAppRuntime(createDevServices(fakes));

@@ -25,8 +25,11 @@ test('My Brief’s header scrolls away, and a scrolled Quick Add keeps its focus
   await scrollBy(page, 400);
   await expect(field).not.toBeInViewport();
 
-  await scrollBy(page, -330);
+  await scrollBy(page, -2000);
   await expect(field).toBeInViewport();
+
+  await scrollBy(page, 70);
+  await expect(page.getByRole('heading', { name: 'My Brief' })).not.toBeInViewport();
   await field.click();
   await page.keyboard.type('salt');
   await expect(field).toHaveValue('salt');

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { useImageSource } from '@/components/ui/use-image-source';
 import { useColors } from '@/hooks/use-colors';
 import type { CalendarRelease } from '@/lib/api/generated';
+import { getMonth } from '@/lib/calendar/month';
 import { formatDate, type DateContext } from '@/lib/format/dates';
 import type { ColorName } from '@/lib/theme/colors';
 import { RADIUS } from '@/lib/theme/metrics';
@@ -76,9 +77,11 @@ export const DayCell = memo(function DayCell(props: DayCellProps): ReactElement 
   const colors = useColors();
   const image = useImageSource(release?.coverUrl ?? null);
   const { fill, content } = getNumberColors(props);
+  const isEarlierThisMonth =
+    date < dateContext.today && getMonth(date) === getMonth(dateContext.today);
   const tileStyle = {
     backgroundColor: release ? colors.control : colors.surface,
-    opacity: date < dateContext.today && !isSelected ? PAST_DAY_OPACITY : 1,
+    opacity: isEarlierThisMonth && !isSelected ? PAST_DAY_OPACITY : 1,
   };
 
   return (
