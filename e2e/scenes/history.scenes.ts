@@ -14,9 +14,9 @@ const DATES_BY_SHOW = {
   'Black Pine County': '11-14',
   'Fourth Floor Walk-Up': '11-02',
   'Night Desk': '10-11',
-  Whiteout: '08-30',
+  'Proof & Butter': '08-30',
   'The Salt Line': '05-17',
-  'Café Mañana': '02-09',
+  'Mile Marker 9': '02-09',
 };
 
 const TV_TIME_CSV = [
@@ -37,7 +37,7 @@ test('history', async ({ app, page }) => {
       body: { mutationId: randomUUID(), updatedAt: '2100-01-01T00:00:00Z', ...fields },
     });
     const episodeIds = episodes
-      .slice(0, progress.airedCount - (index % 3))
+      .slice(0, progress.airedCount - (index % 2))
       .map((episode) => episode.id);
     await markEpisodes(createRequest({ episodeIds, isDone: true }));
     await setCompletionDate(createRequest({ date: `${year}-${day}` }));

@@ -25,5 +25,10 @@ export const MAILING_LIST_NAMES = ['release', 'digest', 'family'] as const;
 export type MailingListName = (typeof MAILING_LIST_NAMES)[number];
 
 /** What a new account is offered to do, in display order. */
-export const SETUP_STEPS = ['import', 'event_location', 'household'] as const;
+export const SETUP_STEPS = [
+  'import',
+  'release_preferences',
+  'event_location',
+  'household',
+] as const;
 export type SetupStep = (typeof SETUP_STEPS)[number];

@@ -32,6 +32,13 @@ function useStepRows(): StepRow[] {
       onPress: () => navigate('Import'),
     },
     {
+      step: 'release_preferences',
+      icon: 'tv',
+      label: 'Pick services and platforms',
+      description: 'Get the dates that apply to you',
+      onPress: () => navigate('ReleasePreferences'),
+    },
+    {
       step: 'event_location',
       icon: 'mapPin',
       label: 'Add your city',

@@ -49,7 +49,7 @@ export function ImportProgress({ summary }: ImportProps): ReactElement {
         title={IMPORT_STATUS_LABELS[summary.status]}
         message={
           isMatching
-            ? 'You can leave. Nothing changes until you confirm.'
+            ? 'You can leave and come back.\nNothing changes until you confirm.'
             : 'You can leave. It carries on without you.'
         }
       />

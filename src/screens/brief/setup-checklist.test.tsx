@@ -29,7 +29,7 @@ it('is hidden for the account by Hide', async () => {
 });
 
 it('ends once every step is done', async () => {
-  const completedSetupSteps = ['import', 'event_location', 'household'];
+  const completedSetupSteps = ['import', 'release_preferences', 'event_location', 'household'];
 
   await app.renderScreen('Brief', { user: { isSetupPending: true, completedSetupSteps } });
 

@@ -161,6 +161,15 @@ describe('GET /history/summary', () => {
     expect(await getTopCoViewer(maya)).toBeNull();
   });
 
+  it('does not count someone who marked for the user without watching', async () => {
+    const { maya, sam, show } = await startWithHousehold();
+    await setWatchGroup(maya, show, [maya, sam]).expect(204);
+    await markEpisodes(sam, show.episodes);
+    await markEpisodes(sam, show.episodes, { isDone: false, isPersonal: true });
+
+    expect(await getTopCoViewer(maya)).toBeNull();
+  });
+
   it('names neither side of a block to the other', async () => {
     const { maya, sam, show } = await startWithHousehold();
     await setWatchGroup(maya, show, [maya, sam]).expect(204);

@@ -1,5 +1,6 @@
 import type { Database } from '../../../database/database.js';
 import type { User } from '../../../database/models/accounts.js';
+import { listRestrictedCategories } from '../../../lib/release-preferences.js';
 import { SETUP_STEPS, type SetupStep } from '../../../lib/user-enums.js';
 
 /** Returns nothing once the user's setup is no longer pending. */
@@ -9,10 +10,11 @@ export async function listCompletedSetupSteps(
 ): Promise<SetupStep[]> {
   if (!user.isSetupPending) return [];
   const where = { userId: user.id };
-  const rowCounts: Record<SetupStep, number> = {
+  const countsByStep: Record<SetupStep, number> = {
     import: await models.Import.count({ where: { ...where, status: 'applied' } }),
+    release_preferences: listRestrictedCategories(user.releasePreferences).length,
     event_location: await models.EventLocation.count({ where }),
     household: await models.HouseholdMember.count({ where }),
   };
-  return SETUP_STEPS.filter((step) => rowCounts[step] > 0);
+  return SETUP_STEPS.filter((step) => countsByStep[step] > 0);
 }
