@@ -130,7 +130,10 @@ async function applyBatch(
     order: ['id'],
     limit: ENTRIES_PER_BATCH,
   });
-  if (entries.length === 0) return { status: 'applied' };
+  if (entries.length === 0) {
+    await context.database.models.User.update({ hasImported: true }, { where: { id: userId } });
+    return { status: 'applied' };
+  }
   if (!result || confirmedAt === null) throw new Error(`Import ${id} has not been confirmed`);
 
   await applyMutation(

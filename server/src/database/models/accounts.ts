@@ -55,6 +55,8 @@ export const ACCOUNT_TABLES = {
       isReleaseEmailEnabled: addDefault(BOOLEAN, true),
       /** True from the first sign-in until the user completes or hides the setup steps. */
       isSetupPending: addDefault(BOOLEAN, false),
+      /** Outlives the rows of an import, which expire. */
+      hasImported: addDefault(BOOLEAN, false),
       /** When the alert scheduler next plans this user. */
       nextAlertAt: addDefault(INTEGER, REPLAN_IN_NEXT_RUN),
       /** The local date of the last digest run, or an empty string before the first. */

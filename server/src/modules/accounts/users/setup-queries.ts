@@ -10,11 +10,11 @@ export async function listCompletedSetupSteps(
 ): Promise<SetupStep[]> {
   if (!user.isSetupPending) return [];
   const where = { userId: user.id };
-  const countsByStep: Record<SetupStep, number> = {
-    import: await models.Import.count({ where: { ...where, status: 'applied' } }),
-    release_preferences: listRestrictedCategories(user.releasePreferences).length,
-    event_location: await models.EventLocation.count({ where }),
-    household: await models.HouseholdMember.count({ where }),
+  const isCompletedByStep: Record<SetupStep, boolean> = {
+    import: user.hasImported,
+    release_preferences: listRestrictedCategories(user.releasePreferences).length > 0,
+    event_location: (await models.EventLocation.count({ where })) > 0,
+    household: (await models.HouseholdMember.count({ where })) > 0,
   };
-  return SETUP_STEPS.filter((step) => countsByStep[step] > 0);
+  return SETUP_STEPS.filter((step) => isCompletedByStep[step]);
 }
