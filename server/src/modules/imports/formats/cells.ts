@@ -24,7 +24,7 @@ export const integerCell = z
   .regex(/^\d{1,15}$/)
   .transform(Number);
 
-export const booleanCell = z.stringbool();
+export const booleanCell = z.string().overwrite(removeNumberFormatting).pipe(z.stringbool());
 
 /** Equal for "to-read" and "To Read". */
 export const keywordCell = z.string().transform(getColumnKey);

@@ -6,22 +6,24 @@ import {
   TVDB_EPISODE,
   TVDB_SERIES,
 } from '../../../providers/mapping.js';
-import { optionalPositiveInteger, optionalText } from '../../../providers/response-fields.js';
+import { createLenientSchema, optionalText } from '../../../providers/response-fields.js';
 import { TMDB_MOVIE, TMDB_SHOW } from '../../../providers/tmdb/mapper.js';
-import { imdbIdCell } from './cells.js';
+import { imdbIdCell, integerCell } from './cells.js';
 import { isLoveRating, type Fact, type FileContext, type TitleFact } from './format.js';
 
 const MAX_RATING = 10;
 
+const optionalInteger = createLenientSchema(z.union([z.int().positive(), integerCell]));
+
 const idsSchema = z.object({
-  trakt: optionalPositiveInteger,
-  tmdb: optionalPositiveInteger,
-  tvdb: optionalPositiveInteger,
+  trakt: optionalInteger,
+  tmdb: optionalInteger,
+  tvdb: optionalInteger,
   imdb: imdbIdCell.optional().catch(undefined),
 });
 const titleSchema = z.object({
   title: optionalText,
-  year: optionalPositiveInteger,
+  year: optionalInteger,
   ids: idsSchema,
 });
 const watchedEpisodeSchema = z.object({ number: z.int(), last_watched_at: optionalText });

@@ -1,3 +1,5 @@
+import { DAY_MS, formatInstant } from '../../../lib/time.js';
+
 /** A calendar day, an instant, or the reason why the text is neither. */
 export type ParsedDate =
   { day: string } | { instant: number } | { problem: 'date_ambiguous' | 'date_unreadable' };
@@ -11,6 +13,9 @@ const MONTH_NAMES =
 const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
 const TIME_PATTERN =
   /(?:t|,? (?:at )?)(?<hour>\d\d?):(?<minute>\d\d)(?::(?<second>\d\d(?:\.\d+)?))? ?(?<period>[ap]m)? ?(?<zone>z|utc|gmt|[+-]\d\d:?\d\d)?$/;
+/** A spreadsheet cell without a date format shows the days since this instant. */
+const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
+const SERIAL_PATTERN = /^[3-5]\d{4}(?:[.,]\d+)?$/;
 const MAX_TEXT_LENGTH = 60;
 const MIN_YEAR = 1900;
 /** A two-digit year from here on is in the 1900s. */
@@ -48,10 +53,15 @@ function listReadings(text: string): string[] {
   return [...new Set(possibleOrders.flatMap((order) => formatDay(order) ?? []))];
 }
 
+function formatSerialDate(text: string): string {
+  const seconds = Math.round((Number(text.replace(',', '.')) * DAY_MS) / 1000);
+  return formatInstant(SERIAL_EPOCH + seconds * 1000).replace('Z', '');
+}
+
 /** Reads the spellings of trackers and spreadsheets. A time without a zone is UTC. */
 export function parseDate(dateText: string): ParsedDate {
   if (dateText.length > MAX_TEXT_LENGTH) return { problem: 'date_unreadable' };
-  const text = dateText.toLowerCase().replace(/\s+/g, ' ').replace(WEEKDAY_PATTERN, '');
+  const text = dateText.replace(SERIAL_PATTERN, formatSerialDate).toLowerCase().replace(/\s+/g, ' ').replace(WEEKDAY_PATTERN, '');
   const [day, otherDay] = listReadings(text.replace(TIME_PATTERN, ''));
   if (!day) return { problem: 'date_unreadable' };
   if (otherDay) return { problem: 'date_ambiguous' };

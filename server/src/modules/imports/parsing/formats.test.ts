@@ -40,7 +40,7 @@ describe('TV Time', () => {
   it('takes the union of both follow files, and an archived show as stopped', async () => {
     const olderFollows = [2, 3, 4].map((id) => ({
       tv_show_id: id,
-      active: 1,
+      active: '1.0',
       archived: 0,
       notification_offset: 0,
     }));

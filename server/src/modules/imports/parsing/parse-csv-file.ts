@@ -42,7 +42,7 @@ function createRow(columnKeys: string[], cells: string[]): CsvRow {
   const row: CsvRow = {};
   for (const [index, cell] of cells.entries()) {
     const key = columnKeys[index];
-    const value = cell.trim();
+    const value = cell.replaceAll('\u00a0', ' ').trim();
     if (key && value) row[key] ??= value;
   }
   return row;

@@ -7,6 +7,8 @@ import { DAY_MS } from '../../../lib/time.js';
 export const IMPORT_UNDO_PERIOD_MS = IMPORT_UNDO_DAY_COUNT * DAY_MS;
 /** How long an import is kept after its upload, and again after its confirmation. */
 export const IMPORT_RETENTION_MS = 30 * DAY_MS;
+/** The `expiresAt` of an applied import whose entries have been deleted. It is no longer shown. */
+export const PRUNED_EXPIRES_AT = Number.MAX_SAFE_INTEGER;
 
 /** A user has at most one import with one of these. */
 export const RUNNING_STATUSES: ImportStatus[] = ['matching', 'ready', 'applying', 'undoing'];

@@ -10,12 +10,13 @@ import { formatInstant } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { listItemLabels } from '../../tracking/items/queries.js';
 import { summarizeFollows } from './follow-queries.js';
-import { getUndoDeadline } from './policy.js';
+import { getUndoDeadline, PRUNED_EXPIRES_AT } from './policy.js';
 import type { ImportOmission, ImportSummary } from './schemas.js';
 
 const MAX_LISTED_IMPORT_COUNT = 10;
 const RECENT_ITEM_COUNT = 10;
 const MIN_ESTIMATE_SAMPLE_COUNT = 5;
+const UNPRUNED = { expiresAt: { [Op.ne]: PRUNED_EXPIRES_AT } };
 
 const OMISSIONS_BY_SOURCE: Record<ImportSource, ImportOmission[]> = {
   tvtime: ['ratings', 'list_names', 'repeat_viewings'],
@@ -33,7 +34,7 @@ export async function getStoredImport(
   userId: string,
   id: string,
 ): Promise<StoredImport> {
-  const [stored] = await findRows(database.models.Import, { where: { id, userId } });
+  const [stored] = await findRows(database.models.Import, { where: { id, userId, ...UNPRUNED } });
   if (!stored) throw new HttpError('not_found', `The user has no import with id ${id}`);
   return stored;
 }
@@ -140,7 +141,7 @@ export async function getImport(
 /** Newest first. */
 export async function listImports(database: Database, viewer: Viewer): Promise<ImportSummary[]> {
   const storedImports = await findRows(database.models.Import, {
-    where: { userId: viewer.userId, status: { [Op.notIn]: ['storing', 'canceled'] } },
+    where: { userId: viewer.userId, status: { [Op.notIn]: ['storing', 'canceled'] }, ...UNPRUNED },
     order: [['createdAt', 'DESC']],
     limit: MAX_LISTED_IMPORT_COUNT,
   });

@@ -5,7 +5,7 @@ import { groupBy, splitIntoChunks } from '../../../lib/collections.js';
 import type { ImportContents } from '../../../lib/import-types.js';
 import { HOUR_MS } from '../../../lib/time.js';
 import type { ParsedEntry, ParsedUpload } from '../parsing/entry-collector.js';
-import { IMPORT_RETENTION_MS } from './policy.js';
+import { IMPORT_RETENTION_MS, PRUNED_EXPIRES_AT } from './policy.js';
 
 // These keep a transaction short, because other users' writes wait for it.
 const ROWS_PER_TRANSACTION = 100;
@@ -79,16 +79,24 @@ export async function storeUpload(
   return importId;
 }
 
-/** Deletes some entries of an expired import, and at last the import. Returns the number of rows. */
+/**
+ * Deletes some entries of an expired import, and at last the import. An applied one keeps its own
+ * row, as the record that the user has imported. Returns the number of changed rows.
+ */
 export function pruneImportBatch({ database, clock }: AppContext): Promise<number> {
   return database.runWriteTransaction(async () => {
-    const { Import, ImportEntry } = database.models;
+    const { Import, ImportEntry, ImportProblem } = database.models;
     const expired = await Import.findOne({ where: { expiresAt: { [Op.lte]: clock.getNow() } } });
     if (!expired) return 0;
 
-    await expired.update({ status: 'canceled' });
+    const isApplied = expired.status === 'applied';
+    if (!isApplied) await expired.update({ status: 'canceled' });
     const where = { importId: expired.id };
     const entryCount = await ImportEntry.destroy({ where, limit: ROWS_PER_TRANSACTION });
-    return entryCount || Import.destroy({ where: { id: expired.id } });
+    if (entryCount > 0) return entryCount;
+
+    await ImportProblem.destroy({ where });
+    await (isApplied ? expired.update({ expiresAt: PRUNED_EXPIRES_AT }) : expired.destroy());
+    return 1;
   });
 }
