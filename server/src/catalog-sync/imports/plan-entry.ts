@@ -2,6 +2,7 @@ import type { Database } from '../../database/database.js';
 import type { Item } from '../../database/models/catalog.js';
 import type { ImportedEpisode } from '../../lib/import-types.js';
 import { listItemReferences } from '../../modules/catalog/refresh/reference-queries.js';
+import { listScheduledItems } from '../../modules/catalog/releases/queries.js';
 import { isSameExternalId } from '../../modules/catalog/storage/entry-source.js';
 import { resolveMergedId, type CatalogTarget } from '../../modules/catalog/storage/queries.js';
 import {
@@ -16,7 +17,7 @@ import {
 } from '../../modules/imports/matching/plan.js';
 import { listAuthors, listCatalogEpisodes } from '../../modules/imports/matching/queries.js';
 import type { ParsedEntry } from '../../modules/imports/parsing/entry-collector.js';
-import { getItem, listItemSummaries } from '../../modules/tracking/items/queries.js';
+import { getItem } from '../../modules/tracking/items/queries.js';
 import type {
   EpisodeDescription,
   ExternalId,
@@ -64,7 +65,7 @@ async function loadEpisodes(
   } else {
     return catalog;
   }
-  return listCatalogEpisodes(context.database, await resolveMergedId(context.database, show.id));
+  return listCatalogEpisodes(context.database, show.id);
 }
 
 async function describeEpisode(
@@ -139,10 +140,14 @@ export async function planEntry(
   const catalog = isShow ? await loadEpisodes(lookup, storedItem, entry.episodes) : [];
   const episodes = await describeDoubtfulEpisodes(lookup, entry.episodes, catalog);
 
-  const [item] = await listItemSummaries(database, viewer, [
-    await resolveMergedId(database, target.id),
-  ]);
-  if (!item) throw new Error(`Item ${target.id} was deleted while it was matched`);
+  const [item] = await listScheduledItems(database, viewer, [target.id]);
+  // A fetch can show the item to be a duplicate, and merge it into another.
+  if (!item)
+    return planEntry(lookup, parsedEntry, {
+      ...target,
+      id: await resolveMergedId(database, target.id),
+    });
+
   const authors = item.category === 'book' ? await listAuthors(database, item.id) : [];
   return planItemEntry({ fields: entry.fields, episodes, item, catalog, authors, viewer });
 }

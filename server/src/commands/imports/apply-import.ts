@@ -1,9 +1,9 @@
 import type { AppContext } from '../../context.js';
 import { findRows } from '../../database/find-rows.js';
 import type { StoredImport, StoredImportEntry } from '../../database/models/imports.js';
-import type { ImportResult } from '../../lib/import-types.js';
+import { HttpError } from '../../http/errors.js';
+import type { ImportResult, MatchedEpisode } from '../../lib/import-types.js';
 import { DAY_MS, formatInstant } from '../../lib/time.js';
-import { resolveMergedId } from '../../modules/catalog/storage/queries.js';
 import { addToRefreshSchedule } from '../../modules/catalog/storage/refresh-service.js';
 import {
   writeImportedEpisodeMarks,
@@ -12,107 +12,116 @@ import {
   writeImportedOptions,
   type ImportWrite,
 } from '../../modules/imports/applying/service.js';
-import { getEntryTitle } from '../../modules/imports/parsing/entry-title.js';
+import { listCandidates } from '../../modules/imports/matching/queries.js';
 import { IMPORT_UNDO_PERIOD_MS } from '../../modules/imports/records/policy.js';
-import { getFollowedIds } from '../../modules/tracking/follows/queries.js';
-import { isFollowLimitReached, writeFollow } from '../../modules/tracking/follows/service.js';
+import { writeFollow } from '../../modules/tracking/follows/service.js';
 import { applyMutation } from '../run-user-write.js';
 import { revertMutation } from '../tracking/undo-mutation.js';
 
 // These keep a batch and its Undo short, because other users' writes wait for them.
-const ENTRIES_PER_BATCH = 5;
-const EPISODES_PER_BATCH = 300;
+const ENTRIES_PER_BATCH = 8;
+const EPISODES_PER_BATCH = 500;
 /** An Undo that starts at the end of its period needs time to finish. */
 const BATCH_UNDO_PERIOD_MS = IMPORT_UNDO_PERIOD_MS + DAY_MS;
 
 type MatchedEntry = Omit<StoredImportEntry, 'episodes'>;
+type UserWrite = Omit<ImportWrite, 'target'>;
 
 function getBatchMutationId(importId: string, batchIndex: number): string {
   return `import:${importId}:${batchIndex}`;
 }
 
-async function isFollowed(
-  { database }: AppContext,
-  { userId, target }: ImportWrite,
-): Promise<boolean> {
-  return (await getFollowedIds(database, userId, target.targetType, [target.id])).size > 0;
-}
-
 /** Returns the number of new follows. The user can have reached the limit since the preview. */
 async function applyFollows(
   context: AppContext,
-  entry: MatchedEntry,
-  entryWrite: ImportWrite,
+  entries: MatchedEntry[],
+  write: UserWrite,
 ): Promise<number> {
   const { database } = context;
-  const key = { importId: entry.importId, entryId: entry.id };
   const offers = await database.models.ImportFollow.findAll({
-    attributes: ['targetType', 'targetId'],
-    where: { entryId: entry.id, isSelected: true },
+    where: { entryId: entries.map(({ id }) => id), isSelected: true },
     raw: true,
   });
+  const follows = await database.models.Follow.findAll({
+    where: {
+      userId: write.userId,
+      targetId: offers.map(({ targetId }) => targetId),
+      isFollowed: true,
+    },
+    raw: true,
+  });
+  const newOffers = offers.filter(
+    (offer) => !follows.some(({ targetId }) => targetId === offer.targetId),
+  );
+
   let followCount = 0;
-  for (const { targetType, targetId } of offers) {
-    const target = { targetType, id: await resolveMergedId(database, targetId) };
-    if (await isFollowed(context, { ...entryWrite, target })) continue;
-    if (await isFollowLimitReached(database, entryWrite.userId)) {
-      const title = getEntryTitle(entry.fields);
-      await database.models.ImportProblem.create({ ...key, reason: 'follow_limit_reached', title });
-    } else if (await writeFollow(context, { ...entryWrite, target, isFollowed: true })) {
+  for (const { importId, entryId, targetType, targetId } of newOffers) {
+    const target = { targetType, id: targetId };
+    try {
+      if (!(await writeFollow(context, { ...write, target, isFollowed: true }))) continue;
       await addToRefreshSchedule(database, target);
       followCount += 1;
+    } catch (error) {
+      if (!(error instanceof HttpError && error.code === 'follow_limit_reached')) throw error;
+      const [candidate] = await listCandidates(database, [targetId]);
+      await database.models.ImportProblem.create({
+        importId,
+        entryId,
+        reason: error.code,
+        title: candidate?.title,
+      });
     }
   }
   return followCount;
 }
 
-/** Writes everything of `entry` but its episodes, and adds what changed to `result`. */
-async function applyTitle(
+/** Writes everything of `entries` but their episodes, and adds what changed to `result`. */
+async function applyTitles(
   context: AppContext,
-  entry: MatchedEntry,
-  userWrite: Omit<ImportWrite, 'target'>,
+  entries: MatchedEntry[],
+  userWrite: UserWrite,
   result: ImportResult,
 ): Promise<void> {
   const { database } = context;
-  const { targetType, targetId, fields } = entry;
-  if (!targetType || !targetId) return;
-  const target = { targetType, id: await resolveMergedId(database, targetId) };
-  const write = { ...userWrite, target };
-
-  const newOptions =
-    fields.followOptions && !(await isFollowed(context, write)) && fields.followOptions;
-  result.followCount += await applyFollows(context, entry, write);
-  if (newOptions) await writeImportedOptions(database, write, newOptions);
-  if (
-    entry.isFinished &&
-    (await writeImportedItemMark(database, write, fields.completedAt ?? null))
-  ) {
-    result.finishedCount += 1;
+  result.followCount += await applyFollows(context, entries, userWrite);
+  for (const { targetType, targetId, fields, isFinished, isLoved } of entries) {
+    if (!targetType || !targetId) continue;
+    const write = { ...userWrite, target: { targetType, id: targetId } };
+    if (fields.followOptions) await writeImportedOptions(database, write, fields.followOptions);
+    if (isFinished && (await writeImportedItemMark(database, write, fields.completedAt ?? null))) {
+      result.finishedCount += 1;
+    }
+    if (isLoved && (await writeImportedLove(database, write))) result.lovedCount += 1;
   }
-  if (entry.isLoved && (await writeImportedLove(database, write))) result.lovedCount += 1;
 }
 
 /** Applies `entries` in order until the batch is full. A long show continues in the next batch. */
 async function applyEntries(
   context: AppContext,
   entries: MatchedEntry[],
-  userWrite: Omit<ImportWrite, 'target'>,
+  write: UserWrite,
   result: ImportResult,
 ): Promise<void> {
   const { database } = context;
-  let remainingCount = EPISODES_PER_BATCH;
+  const startedEntries: MatchedEntry[] = [];
+  const completedIds: number[] = [];
+  const marks: MatchedEpisode[] = [];
   for (const entry of entries) {
     const { id, episodeMarks, appliedEpisodeCount: startIndex } = entry;
-    const marks = episodeMarks.slice(startIndex, startIndex + remainingCount);
-    if (startIndex === 0) await applyTitle(context, entry, userWrite, result);
-    result.episodeCount += await writeImportedEpisodeMarks(database, userWrite, marks);
-
-    const appliedEpisodeCount = startIndex + marks.length;
-    const isApplied = appliedEpisodeCount === episodeMarks.length;
-    await database.models.ImportEntry.update({ appliedEpisodeCount, isApplied }, { where: { id } });
-    remainingCount -= marks.length;
-    if (remainingCount === 0) return;
+    const endIndex = startIndex + EPISODES_PER_BATCH - marks.length;
+    marks.push(...episodeMarks.slice(startIndex, endIndex));
+    if (startIndex === 0) startedEntries.push(entry);
+    if (endIndex >= episodeMarks.length) completedIds.push(id);
+    else
+      await database.models.ImportEntry.update(
+        { appliedEpisodeCount: endIndex },
+        { where: { id } },
+      );
+    if (marks.length === EPISODES_PER_BATCH) break;
   }
+  await applyTitles(context, startedEntries, write, result);
+  result.episodeCount += await writeImportedEpisodeMarks(database, write, marks);
+  await database.models.ImportEntry.update({ isApplied: true }, { where: { id: completedIds } });
 }
 
 /**

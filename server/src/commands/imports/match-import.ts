@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { Op } from 'sequelize';
 
 import {
@@ -16,22 +17,30 @@ import { createViewer } from '../../lib/viewer.js';
 import type { EntryPlan } from '../../modules/imports/matching/plan.js';
 import {
   saveFailure,
-  savePlan,
+  savePlans,
   saveUnresolved,
 } from '../../modules/imports/records/entry-service.js';
 import { selectRecommendedFollows } from '../../modules/imports/records/follow-service.js';
 
-const ENTRIES_PER_BATCH = 24;
+const ENTRIES_PER_BATCH = 20;
+/** While providers are slow, progress is saved this often. */
+const SAVE_INTERVAL_MS = 1000;
+
+interface EntryOutcome {
+  entry: StoredImportEntry;
+  /** Null if the attempt failed. */
+  result: EntryPlan | UnresolvedEntry | null;
+}
 
 async function isMatching({ models }: Database, id: string): Promise<boolean> {
   return (await models.Import.count({ where: { id, status: 'matching' } })) > 0;
 }
 
-/** Returns null if the attempt failed, so that one entry never stops the others. */
+/** Never rejects, so that one entry cannot stop the others. */
 async function lookUpEntry(
   lookup: ImportLookup,
   entry: StoredImportEntry,
-): Promise<EntryPlan | UnresolvedEntry | null> {
+): Promise<EntryOutcome['result']> {
   try {
     const target = await findEntryTarget(lookup, entry.fields);
     return 'reason' in target ? target : await planEntry(lookup, entry, target);
@@ -44,17 +53,21 @@ async function lookUpEntry(
   }
 }
 
-async function matchEntry(lookup: ImportLookup, entry: StoredImportEntry): Promise<void> {
-  const { database, clock } = lookup.context;
-  const { signal } = lookup.options;
-  const outcome = signal.aborted ? null : await lookUpEntry(lookup, entry);
-  if (signal.aborted) return;
-
+async function saveOutcomes(
+  { database, clock }: AppContext,
+  importId: string,
+  outcomes: EntryOutcome[],
+): Promise<void> {
+  if (outcomes.length === 0) return;
   await database.runWriteTransaction(async () => {
-    if (!(await isMatching(database, entry.importId))) return;
-    if (!outcome) await saveFailure(database, entry, clock.getNow());
-    else if ('reason' in outcome) await saveUnresolved(database, entry, outcome);
-    else await savePlan(database, entry, outcome);
+    if (!(await isMatching(database, importId))) return;
+    const plans = [];
+    for (const { entry, result } of outcomes) {
+      if (!result) await saveFailure(database, entry, clock.getNow());
+      else if ('reason' in result) await saveUnresolved(database, entry, result);
+      else plans.push({ entry, plan: result });
+    }
+    await savePlans(database, plans);
   });
 }
 
@@ -70,8 +83,8 @@ function finishMatching(database: Database, stored: StoredImport): Promise<void>
 }
 
 /**
- * Matches the next entries that are due and returns their number. Each is saved by itself, so a
- * restart repeats only those in progress. The import becomes `ready` when none is pending.
+ * Matches the next entries that are due and returns their number. A restart repeats only those
+ * of the last second. The import becomes `ready` when none is pending.
  */
 export async function matchNextEntries(
   context: AppContext,
@@ -94,7 +107,18 @@ export async function matchNextEntries(
     limit: ENTRIES_PER_BATCH,
   });
   const lookup: ImportLookup = { context, viewer, options: { priority: 'import', signal } };
-  await mapConcurrently(entries, (entry) => matchEntry(lookup, entry));
+  const outcomes: EntryOutcome[] = [];
+  const completion = mapConcurrently(entries, async (entry) => {
+    if (!signal.aborted) outcomes.push({ entry, result: await lookUpEntry(lookup, entry) });
+  }).then(() => true);
+  for (let isComplete = false; !isComplete;) {
+    isComplete = await Promise.race([
+      completion,
+      setTimeout(SAVE_INTERVAL_MS, false, { ref: false }),
+    ]);
+    // An aborted request has not failed, so its outcome is dropped.
+    if (!signal.aborted) await saveOutcomes(context, stored.id, outcomes.splice(0));
+  }
   if (entries.length === 0) await finishMatching(database, stored);
   return entries.length;
 }

@@ -6,8 +6,9 @@ import type { Viewer } from '../../lib/viewer.js';
 import { findStoredTarget } from '../../modules/imports/matching/queries.js';
 import { getStoredEntry } from '../../modules/imports/records/entry-queries.js';
 import {
+  deletePlan,
   resetFailedEntries,
-  savePlan,
+  savePlans,
   saveSkip,
 } from '../../modules/imports/records/entry-service.js';
 import {
@@ -71,7 +72,8 @@ export async function matchImportEntry(
   const options = { priority: 'interactive', userId: viewer.userId, signal } as const;
   const plan = await planEntry({ context, viewer, options }, entry, target);
   await editPreview(context, viewer, id, async (stored) => {
-    await savePlan(database, entry, plan);
+    await deletePlan(database, entry);
+    await savePlans(database, [{ entry, plan }]);
     await selectRecommendedFollows(database, stored, plan.target.id);
   });
 }

@@ -104,7 +104,7 @@ describe('an upload', () => {
 
     const { Import, ImportEntry } = server.context.database.models;
     expect(await Import.findAll()).toMatchObject([{ status: 'applied' }]);
- expect(await ImportEntry.count()).toBe(0);
+    expect(await ImportEntry.count()).toBe(0);
   });
 });
 

@@ -43,7 +43,7 @@ export async function writeImportedLove(
   return true;
 }
 
-/** Sets the options of a Morrow export. It never makes a private title visible. */
+/** Sets the options of a Morrow export, unless the user follows the title already. Private stays private. */
 export async function writeImportedOptions(
   { models }: Database,
   { userId, target, updatedAt }: ImportWrite,
@@ -53,6 +53,7 @@ export async function writeImportedOptions(
   const follow =
     (await models.Follow.findOne({ where: key })) ??
     models.Follow.build({ ...key, followedAt: 0, updatedAt: 0 });
+  if (follow.isFollowed && follow.followedAt !== updatedAt) return;
   follow.set({ ...options, isPrivate: follow.isPrivate || options.isPrivate });
   if (follow.changed())
     await follow.set({ muteUpdatedAt: updatedAt, privacyUpdatedAt: updatedAt }).save();

@@ -15,9 +15,9 @@ import { normalizeTitle } from '../../../lib/text.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { isSameAuthor } from '../../../providers/books/authors.js';
 import { formatEpisodeCode } from '../../catalog/releases/labels.js';
+import type { ScheduledItem } from '../../catalog/releases/schedule.js';
 import type { CatalogTarget } from '../../catalog/storage/queries.js';
 import { isMarkedByEpisode } from '../../tracking/custom-items/policy.js';
-import type { ItemSummary } from '../../tracking/items/schemas.js';
 import { createEpisodeFinder, type CatalogEpisode } from './episodes.js';
 
 export type FollowOffer = Omit<StoredImportFollow, 'id' | 'importId' | 'entryId' | 'isSelected'>;
@@ -36,7 +36,7 @@ export interface EntryPlan extends Pick<
 export interface PlanInput {
   fields: EntryFields;
   episodes: ImportedEpisode[];
-  item: ItemSummary;
+  item: ScheduledItem;
   catalog: CatalogEpisode[];
   authors: { id: string; name: string }[];
   viewer: Viewer;
@@ -109,12 +109,12 @@ function getProgress({ catalog, viewer }: PlanInput, marks: MatchedEpisode[]): I
 
 /** Orders titles with a coming date by that date, then those that are awaited, then the others. */
 function getScheduleKey(
-  { latestRelease, nextRelease, status }: ItemSummary,
+  { latestRelease, nextRelease, hasSchedule }: ScheduledItem,
   today: string,
 ): string {
   const comingDate = latestRelease?.date === today ? today : nextRelease?.date;
   if (comingDate) return `0 ${comingDate}`;
-  return nextRelease || status === 'coming_soon' ? '1' : '2';
+  return nextRelease && hasSchedule ? '1' : '2';
 }
 
 /** Every show is offered. Any other title is offered if the source has it on a list. */

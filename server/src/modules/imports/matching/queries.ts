@@ -1,16 +1,13 @@
+import { Op } from 'sequelize';
+
 import type { Database } from '../../../database/database.js';
 import { CATEGORY_BY_CREATOR_KIND } from '../../../lib/catalog-enums.js';
 import { pickByIds } from '../../../lib/collections.js';
 import type { EntryFields } from '../../../lib/import-types.js';
 import { normalizeTitle } from '../../../lib/text.js';
 import { cleanBookTitle } from '../../../providers/books/identity.js';
-import { isSameExternalId } from '../../catalog/storage/entry-source.js';
 import { isItemVisible } from '../../catalog/storage/policy.js';
-import {
-  listExternalIdOwners,
-  resolveMergedId,
-  type CatalogTarget,
-} from '../../catalog/storage/queries.js';
+import { resolveMergedId, type CatalogTarget } from '../../catalog/storage/queries.js';
 import type { CatalogEpisode } from './episodes.js';
 import { getShortTitle, type Candidate, type TitleReading } from './titles.js';
 
@@ -79,10 +76,14 @@ export async function findStoredTarget(
   const [ownTarget] = await listCandidates(database, ownIds, userId);
   if (ownTarget || externalIds.length === 0) return ownTarget;
 
-  const owners = await listExternalIdOwners(database, externalIds);
-  return externalIds.flatMap((id) =>
-    owners.filter((owner) => isSameExternalId(owner.externalId, id)),
-  )[0];
+  const rows = await database.models.ExternalId.findAll({
+    where: {
+      [Op.or]: externalIds.map(({ source, type, id }) => ({ source, type, externalId: id })),
+    },
+    raw: true,
+  });
+  const [owner] = externalIds.flatMap(({ id }) => rows.filter((row) => row.externalId === id));
+  return owner && { targetType: owner.targetType, id: owner.targetId };
 }
 
 /** In viewing order. */

@@ -61,7 +61,11 @@ function formatSerialDate(text: string): string {
 /** Reads the spellings of trackers and spreadsheets. A time without a zone is UTC. */
 export function parseDate(dateText: string): ParsedDate {
   if (dateText.length > MAX_TEXT_LENGTH) return { problem: 'date_unreadable' };
-  const text = dateText.replace(SERIAL_PATTERN, formatSerialDate).toLowerCase().replace(/\s+/g, ' ').replace(WEEKDAY_PATTERN, '');
+  const text = dateText
+    .replace(SERIAL_PATTERN, formatSerialDate)
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .replace(WEEKDAY_PATTERN, '');
   const [day, otherDay] = listReadings(text.replace(TIME_PATTERN, ''));
   if (!day) return { problem: 'date_unreadable' };
   if (otherDay) return { problem: 'date_ambiguous' };

@@ -47,26 +47,27 @@ function getEarliest(left: number | undefined, right: number | undefined): numbe
 }
 
 /** The first row that has a value decides it, except for the fields that rows add up to. */
-function mergeFields(known: EntryFields, added: EntryFields): EntryFields {
-  const knownIds = known.externalIds ?? [];
-  const addedIds = (added.externalIds ?? []).filter(
-    (addedId) => !knownIds.some((knownId) => isSameExternalId(knownId, addedId)),
+function addFields(fields: EntryFields, added: EntryFields): void {
+  const values = fields as Record<string, unknown>;
+  for (const [name, value] of Object.entries(added)) values[name] ??= value;
+
+  const ids = (fields.externalIds ??= []);
+  for (const addedId of added.externalIds ?? []) {
+    if (!ids.some((id) => isSameExternalId(id, addedId))) ids.push(addedId);
+  }
+  ids.splice(MAX_ID_COUNT);
+  fields.listStatus = LIST_STATUSES.findLast(
+    (status) => status === fields.listStatus || status === added.listStatus,
   );
-  const knownValues = Object.entries(known).filter(([, value]) => value !== undefined);
-  return {
-    ...added,
-    ...Object.fromEntries(knownValues),
-    externalIds: [...knownIds, ...addedIds].slice(0, MAX_ID_COUNT),
-    listStatus: LIST_STATUSES.findLast(
-      (status) => status === known.listStatus || status === added.listStatus,
-    ),
-    isFinished: known.isFinished === true || added.isFinished === true,
-    isLoved: known.isLoved === true || added.isLoved === true,
-    completedAt: getEarliest(known.completedAt, added.completedAt),
-  };
+  fields.isFinished ||= added.isFinished === true;
+  fields.isLoved ||= added.isLoved === true;
 }
 
-function addEpisode({ episodesByKey }: EntryDraft, episode: ImportedEpisode): void {
+function addEpisode(
+  { episodesByKey }: EntryDraft,
+  episode: ImportedEpisode,
+  completedAt?: number,
+): void {
   const { season, number, externalId, title, airDate } = episode;
   const key = (number ? [season, number] : [season, externalId?.id, title, airDate]).join();
   const known = episodesByKey.get(key);
@@ -76,7 +77,7 @@ function addEpisode({ episodesByKey }: EntryDraft, episode: ImportedEpisode): vo
     airDate,
     externalId: known?.externalId ?? externalId,
     title: known?.title ?? title,
-    completedAt: getEarliest(known?.completedAt, episode.completedAt),
+    completedAt: getEarliest(known?.completedAt, completedAt),
   });
   assertWithinLimit('episodeCountOfOneTitle', episodesByKey.size);
 }
@@ -139,7 +140,7 @@ export class EntryCollector {
       return;
     }
     const { key, episode, dateText, ...fields } = fact;
-    const draft = getOrInsertComputed(this.draftsByKey, `${source}:${key}`, () => ({
+    const draft = getOrInsertComputed(this.draftsByKey, `${source}:${key}`, (): EntryDraft => ({
       location,
       fields: {},
       episodesByKey: new Map(),
@@ -147,8 +148,9 @@ export class EntryCollector {
     assertWithinLimit('titleCount', this.draftsByKey.size);
 
     const completedAt = dateText ? this.readInstant(dateText, fields.title, location) : undefined;
-    draft.fields = mergeFields(draft.fields, episode ? fields : { ...fields, completedAt });
-    if (episode) addEpisode(draft, { ...episode, completedAt });
+    addFields(draft.fields, fields);
+    if (episode) addEpisode(draft, episode, completedAt);
+    else draft.fields.completedAt = getEarliest(draft.fields.completedAt, completedAt);
   }
 
   /** Returns undefined, and reports why, for a date that is ambiguous, invalid or in the future. */

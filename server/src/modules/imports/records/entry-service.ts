@@ -2,6 +2,7 @@ import type { Database } from '../../../database/database.js';
 import type { StoredImportEntry } from '../../../database/models/imports.js';
 import type { EntryReason } from '../../../lib/import-types.js';
 import { MINUTE_MS } from '../../../lib/time.js';
+import { resolveMergedIds } from '../../catalog/storage/queries.js';
 import type { EntryPlan } from '../matching/plan.js';
 import { getEntryTitle } from '../parsing/entry-title.js';
 
@@ -10,34 +11,64 @@ const RETRY_DELAYS_MS = [MINUTE_MS / 4, MINUTE_MS];
 const AMBIGUOUS_REASONS: (EntryReason | null)[] = ['several_matches', 'uncertain_match'];
 
 /** Deletes what depends on the entry's current match. */
-async function deletePlan({ models }: Database, { id: entryId }: StoredImportEntry): Promise<void> {
+export async function deletePlan(
+  { models }: Database,
+  { id: entryId }: StoredImportEntry,
+): Promise<void> {
   await models.ImportFollow.destroy({ where: { entryId } });
   await models.ImportProblem.destroy({ where: { entryId } });
 }
 
-export async function savePlan(
+/** Saves the plans of entries that have none. A target can have been merged since it was planned. */
+export async function savePlans(
   database: Database,
-  entry: StoredImportEntry,
-  plan: EntryPlan,
+  plans: { entry: StoredImportEntry; plan: EntryPlan }[],
 ): Promise<void> {
   const { ImportEntry, ImportFollow, ImportProblem } = database.models;
-  const { target, follows, problems, ...marks } = plan;
-  const key = { importId: entry.importId, entryId: entry.id };
-  const title = getEntryTitle(entry.fields);
-  await deletePlan(database, entry);
-  await ImportEntry.update(
-    {
-      ...marks,
-      status: 'matched',
-      reason: null,
-      targetType: target.targetType,
-      targetId: target.id,
-      matchedEpisodeCount: marks.episodeMarks.length,
-    },
-    { where: { id: entry.id } },
+  const targetIds = await resolveMergedIds(
+    database,
+    plans.map(({ plan }) => plan.target.id),
   );
-  await ImportFollow.bulkCreate(follows.map((follow) => ({ ...follow, ...key })));
-  await ImportProblem.bulkCreate(problems.map((problem) => ({ ...problem, ...key, title })));
+  for (const [index, { entry, plan }] of plans.entries()) {
+    const { target, isFinished, isLoved, episodeMarks } = plan;
+    await ImportEntry.update(
+      {
+        status: 'matched',
+        reason: null,
+        targetType: target.targetType,
+        targetId: targetIds[index],
+        isFinished,
+        isLoved,
+        episodeMarks,
+        matchedEpisodeCount: episodeMarks.length,
+      },
+      { where: { id: entry.id } },
+    );
+  }
+
+  const follows = plans.flatMap(({ entry: { id: entryId, importId }, plan }) =>
+    plan.follows.map((follow) => ({ ...follow, importId, entryId })),
+  );
+  const followedIds = await resolveMergedIds(
+    database,
+    follows.map(({ targetId }) => targetId),
+  );
+  await ImportFollow.bulkCreate(
+    follows.map((follow, index) => ({
+      ...follow,
+      targetId: followedIds[index] ?? follow.targetId,
+    })),
+  );
+  await ImportProblem.bulkCreate(
+    plans.flatMap(({ entry: { id: entryId, importId, fields }, plan }) =>
+      plan.problems.map((problem) => ({
+        ...problem,
+        importId,
+        entryId,
+        title: getEntryTitle(fields),
+      })),
+    ),
+  );
 }
 
 export async function saveUnresolved(
