@@ -1,4 +1,4 @@
-import type { Category, TargetType } from './catalog-enums.js';
+import type { Category, DatePrecision, TargetType } from './catalog-enums.js';
 import type { AlertMode } from './user-enums.js';
 
 export const IMPORT_SOURCES = [
@@ -73,6 +73,15 @@ export type ImportFollowKind = (typeof IMPORT_FOLLOW_KINDS)[number];
 
 type ImportedId = Record<'source' | 'type' | 'id', string>;
 
+export interface ImportedCustomItem {
+  category: Category;
+  title: string;
+  creatorName?: string | null;
+  date?: string | null;
+  datePrecision?: DatePrecision | null;
+  isSearchEnabled?: boolean;
+}
+
 /** What the files say about one title or creator, apart from its episodes. */
 export interface EntryFields {
   /** Absent when the files have only an id. */
@@ -91,6 +100,8 @@ export interface EntryFields {
   morrowId?: string;
   /** Set when `title` must not be searched for. */
   unsupportedReason?: Extract<EntryReason, `${string}_unsupported`>;
+  /** The custom item that applying the entry creates, unless its target exists. */
+  customItem?: ImportedCustomItem;
   listStatus?: ListStatus;
   followOptions?: { isMuted: boolean; isPrivate: boolean; alertMode: AlertMode };
   /** Whether the source counts plays of the show, with or without naming the episodes. */

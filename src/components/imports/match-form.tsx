@@ -16,6 +16,7 @@ import { MAX_SEARCH_QUERY_LENGTH } from '@/lib/api/generated/constants.gen';
 import { removeDuplicateIds } from '@/lib/collections';
 import { formatTargetFacts } from '@/lib/format/imports';
 
+import { KeepEntryButton } from './keep-entry-button';
 import { TargetArtwork } from './target-artwork';
 
 interface SearchCandidatesProps {
@@ -76,6 +77,9 @@ export function MatchForm({ importId, entry, onResolved }: MatchFormProps): Reac
         <View>{candidates.map(renderCandidate)}</View>
       ) : (
         <SearchCandidates text={text.trim()} renderCandidate={renderCandidate} />
+      )}
+      {!entry.match && (
+        <KeepEntryButton importId={importId} entry={entry} onResolved={onResolved} />
       )}
       <SheetFooter>
         <ErrorText message={error && getErrorMessage(error)} />

@@ -4,11 +4,13 @@ import type { ApiClient } from '@/lib/api/api-client';
 import {
   cancelImport,
   confirmImport,
+  keepImportEntry,
   matchImportEntry,
   retryImport,
   selectImportFollows,
   skipImportEntry,
   undoImport,
+  type Category,
   type ImportFollowPage,
   type SearchResult,
 } from '@/lib/api/generated';
@@ -70,6 +72,21 @@ export function useResolveImportEntry(
       body: { targetType: target.targetType, targetId: target.id },
     });
   });
+}
+
+/** Has the import create a custom item of the given category for the entry. */
+export function useKeepImportEntry(
+  importId: string,
+  entryId: number,
+): UseMutationResult<unknown, Error, Category> {
+  return useImportMutation<unknown, Category>((client, category) =>
+    keepImportEntry({
+      client,
+      path: { id: importId, entryId },
+      body: { category },
+      throwOnError: true,
+    }),
+  );
 }
 
 export interface FollowSelection {

@@ -87,6 +87,32 @@ it('unticks a follow that the limit refuses', async () => {
   expect(await screen.findByRole('checkbox', { checked: false })).toBeOnTheScreen();
 });
 
+it('keeps an unmatched line as a custom item of the chosen category', async () => {
+  const entry = {
+    id: 7,
+    title: 'Quince',
+    authors: [],
+    status: 'unmatched',
+    reason: 'not_found',
+    candidates: [target],
+  };
+  const operation = 'PUT /imports/{id}/entries/7/custom-item';
+  await renderDetails(
+    { statusCounts: { ...summary.statusCounts, unmatched: 1 } },
+    { 'GET /imports/{id}/entries': { entries: [entry], nextOffset: null } },
+  );
+  app.api.setResponsesAfter(operation, {});
+  await pressButton(/^1 title needs your help/);
+  await pressButton(/^Quince/);
+
+  await pressButton('Keep as my own title');
+  await pressControl('radio', 'Book');
+
+  await waitFor(() =>
+    expect(app.api.listRequests(operation)).toMatchObject([{ body: { category: 'book' } }]),
+  );
+});
+
 it('matches a doubtful title to the chosen candidate', async () => {
   const entry = {
     id: 7,

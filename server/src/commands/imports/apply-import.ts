@@ -4,6 +4,7 @@ import type { StoredImport, StoredImportEntry } from '../../database/models/impo
 import { HttpError } from '../../http/errors.js';
 import type { ImportResult, MatchedEpisode } from '../../lib/import-types.js';
 import { DAY_MS, formatInstant } from '../../lib/time.js';
+import { findTarget } from '../../modules/catalog/storage/queries.js';
 import { addToRefreshSchedule } from '../../modules/catalog/storage/refresh-service.js';
 import {
   writeImportedEpisodeMarks,
@@ -14,6 +15,7 @@ import {
 } from '../../modules/imports/applying/service.js';
 import { listCandidates } from '../../modules/imports/matching/queries.js';
 import { IMPORT_UNDO_PERIOD_MS } from '../../modules/imports/records/policy.js';
+import { insertCustomItem } from '../../modules/tracking/custom-items/service.js';
 import { writeFollow } from '../../modules/tracking/follows/service.js';
 import { applyMutation } from '../run-user-write.js';
 import { revertMutation } from '../tracking/undo-mutation.js';
@@ -29,6 +31,18 @@ type UserWrite = Omit<ImportWrite, 'target'>;
 
 function getBatchMutationId(importId: string, batchIndex: number): string {
   return `import:${importId}:${batchIndex}`;
+}
+
+async function createCustomItems(
+  context: AppContext,
+  entries: MatchedEntry[],
+  { userId, updatedAt }: UserWrite,
+): Promise<void> {
+  for (const { targetType, targetId: id, fields } of entries) {
+    if (!fields.customItem || !targetType || !id) continue;
+    if (await findTarget(context.database, { targetType, id }, userId)) continue;
+    await insertCustomItem(context, { id, userId }, fields.customItem, updatedAt);
+  }
 }
 
 /** Returns the number of new follows. The user can have reached the limit since the preview. */
@@ -63,7 +77,7 @@ async function applyFollows(
       followCount += 1;
     } catch (error) {
       if (!(error instanceof HttpError && error.code === 'follow_limit_reached')) throw error;
-      const [candidate] = await listCandidates(database, [targetId]);
+      const [candidate] = await listCandidates(database, [targetId], write.userId);
       await database.models.ImportProblem.create({
         importId,
         entryId,
@@ -83,6 +97,7 @@ async function applyTitles(
   result: ImportResult,
 ): Promise<void> {
   const { database } = context;
+  await createCustomItems(context, entries, userWrite);
   result.followCount += await applyFollows(context, entries, userWrite);
   for (const { targetType, targetId, fields, isFinished, isLoved } of entries) {
     if (!targetType || !targetId) continue;

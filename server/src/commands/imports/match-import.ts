@@ -6,6 +6,7 @@ import {
   type UnresolvedEntry,
 } from '../../catalog-sync/imports/find-entry-target.js';
 import type { ImportLookup } from '../../catalog-sync/imports/import-lookup.js';
+import { planCustomEntry } from '../../catalog-sync/imports/plan-custom-entry.js';
 import { planEntry } from '../../catalog-sync/imports/plan-entry.js';
 import { mapConcurrently } from '../../catalog-sync/provider-calls.js';
 import type { AppContext } from '../../context.js';
@@ -42,6 +43,8 @@ async function lookUpEntry(
   entry: StoredImportEntry,
 ): Promise<EntryOutcome['result']> {
   try {
+    const { customItem } = entry.fields;
+    if (customItem) return await planCustomEntry(lookup, entry, customItem);
     const target = await findEntryTarget(lookup, entry.fields);
     return 'reason' in target ? target : await planEntry(lookup, entry, target);
   } catch (error) {

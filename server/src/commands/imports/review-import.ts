@@ -1,8 +1,13 @@
+import type { ImportLookup } from '../../catalog-sync/imports/import-lookup.js';
+import { planCustomEntry } from '../../catalog-sync/imports/plan-custom-entry.js';
 import { planEntry } from '../../catalog-sync/imports/plan-entry.js';
 import type { AppContext } from '../../context.js';
-import type { StoredImport } from '../../database/models/imports.js';
+import type { StoredImport, StoredImportEntry } from '../../database/models/imports.js';
 import { HttpError } from '../../http/errors.js';
+import type { Category } from '../../lib/catalog-enums.js';
 import type { Viewer } from '../../lib/viewer.js';
+import { createCustomItemFields } from '../../modules/imports/matching/custom-items.js';
+import type { EntryPlan } from '../../modules/imports/matching/plan.js';
 import { findStoredTarget } from '../../modules/imports/matching/queries.js';
 import { getStoredEntry } from '../../modules/imports/records/entry-queries.js';
 import {
@@ -53,28 +58,58 @@ function editPreview(
   });
 }
 
-export async function matchImportEntry(
+/** Replaces the plan of an entry. `createPlan` can call providers, so it runs before the transaction. */
+async function replanEntry(
   context: AppContext,
   viewer: Viewer,
   { id, entryId }: EntryParams,
-  { targetType, targetId }: EntryMatchInput,
+  createPlan: (
+    lookup: ImportLookup,
+    entry: StoredImportEntry,
+  ) => Promise<{ entry: StoredImportEntry; plan: EntryPlan }>,
 ): Promise<void> {
   const { database } = context;
   const preview = await getStoredImport(database, viewer.userId, id);
   assertStatus(preview, 'ready');
-  const entry = await getStoredEntry(database, preview, entryId);
-  const target = await findStoredTarget(database, { morrowId: targetId }, viewer.userId);
-  if (target?.targetType !== targetType) {
-    throw new HttpError('not_found', `No ${targetType} has id ${targetId}`);
-  }
-  // The match is saved even if the client stops waiting, so its requests are never aborted.
+  // The plan is saved even if the client stops waiting, so its requests are never aborted.
   const { signal } = new AbortController();
   const options = { priority: 'interactive', userId: viewer.userId, signal } as const;
-  const plan = await planEntry({ context, viewer, options }, entry, target);
+  const { entry, plan } = await createPlan(
+    { context, viewer, options },
+    await getStoredEntry(database, preview, entryId),
+  );
   await editPreview(context, viewer, id, async (stored) => {
     await deletePlan(database, entry);
     await savePlans(database, [{ entry, plan }]);
     await selectRecommendedFollows(database, stored, plan.target.id);
+  });
+}
+
+export function matchImportEntry(
+  context: AppContext,
+  viewer: Viewer,
+  params: EntryParams,
+  { targetType, targetId }: EntryMatchInput,
+): Promise<void> {
+  return replanEntry(context, viewer, params, async (lookup, entry) => {
+    const target = await findStoredTarget(context.database, { morrowId: targetId }, viewer.userId);
+    if (target?.targetType !== targetType) {
+      throw new HttpError('not_found', `No ${targetType} has id ${targetId}`);
+    }
+    return { entry, plan: await planEntry(lookup, entry, target) };
+  });
+}
+
+export function keepImportEntry(
+  context: AppContext,
+  viewer: Viewer,
+  params: EntryParams,
+  category: Category,
+): Promise<void> {
+  return replanEntry(context, viewer, params, async (lookup, storedEntry) => {
+    const customItem = createCustomItemFields(storedEntry.fields, category);
+    const entry = { ...storedEntry, fields: { ...storedEntry.fields, customItem } };
+    return { entry, plan: await planCustomEntry(lookup, entry, customItem) };
   });
 }
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   cancelImport,
   confirmImport,
+  keepImportEntry,
   matchImportEntry,
   retryImport,
   selectImportFollows,
@@ -18,6 +19,7 @@ import {
 import { listImportFollows } from '../../modules/imports/records/follow-queries.js';
 import { getImport, getStoredImport, listImports } from '../../modules/imports/records/queries.js';
 import {
+  entryCategorySchema,
   entryMatchSchema,
   entryPageSchema,
   entryParamsSchema,
@@ -94,6 +96,16 @@ export const importRoutes: Route[] = [
     params: entryParamsSchema,
     body: entryMatchSchema,
     handle: ({ context, viewer, params, body }) => matchImportEntry(context, viewer, params, body),
+  }),
+  defineRoute({
+    operationId: 'keepImportEntry',
+    summary: 'Keep an entry as a custom item, which confirming the import creates',
+    method: 'put',
+    path: '/imports/{id}/entries/{entryId}/custom-item',
+    params: entryParamsSchema,
+    body: entryCategorySchema,
+    handle: ({ context, viewer, params, body }) =>
+      keepImportEntry(context, viewer, params, body.category),
   }),
   defineRoute({
     operationId: 'skipImportEntry',

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 import { searchCatalog } from '../../catalog-sync/search-catalog.js';
+import { CATEGORIES } from '../../lib/catalog-enums.js';
+import { CATEGORY_LABELS } from '../../modules/catalog/releases/labels.js';
 import { getStoredEntry, presentEntries } from '../../modules/imports/records/entry-queries.js';
 import { getStoredImport } from '../../modules/imports/records/queries.js';
 import { searchQuerySchema } from '../../modules/lists/search/schemas.js';
@@ -8,6 +10,8 @@ import { entryParamsSchema } from '../../modules/imports/records/schemas.js';
 import type { PageInput, PageResult } from '../page.js';
 import { readReturnPath } from '../paths.js';
 import { createCandidateRow, createEntryRow } from '../views/import.js';
+
+const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({ value, label: CATEGORY_LABELS[value] }));
 
 const entryQuerySchema = z.object({ query: searchQuerySchema.shape.query.default('') });
 
@@ -39,6 +43,14 @@ export async function showImportEntry({
   return {
     template: 'import-entry',
     title: entry.title,
-    data: { entry: createEntryRow(entry, null, viewer), entryPath, returnTo, query, sections },
+    data: {
+      entry: createEntryRow(entry, null, viewer),
+      entryPath,
+      returnTo,
+      query,
+      sections,
+      category: entry.category,
+      categoryOptions: CATEGORY_OPTIONS,
+    },
   };
 }

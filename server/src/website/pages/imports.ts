@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   cancelImport,
   confirmImport,
+  keepImportEntry,
   matchImportEntry,
   retryImport,
   selectImportFollows,
@@ -12,6 +13,7 @@ import {
 import { HttpError, type ErrorCode } from '../../http/errors.js';
 import { IMPORT_UNDO_DAY_COUNT } from '../../lib/shared-limits.js';
 import {
+  entryCategorySchema,
   entryMatchSchema,
   entryParamsSchema,
   followSelectionSchema,
@@ -64,6 +66,14 @@ export const importPages: Page[] = [
       viewer,
       entryParamsSchema.parse(request.params),
       entryMatchSchema.parse(request.body),
+    ),
+  ),
+  defineImportForm('entries/:entryId/custom-item', ({ context, viewer, request }) =>
+    keepImportEntry(
+      context,
+      viewer,
+      entryParamsSchema.parse(request.params),
+      entryCategorySchema.parse(request.body).category,
     ),
   ),
   defineImportForm('entries/:entryId/skip', ({ context, viewer, request }) =>

@@ -83,6 +83,8 @@ export function createFollowRow(
   const row = createSearchResultRow(target, pagePath, viewer);
   return {
     ...row,
+    // A custom item has no page until the import is confirmed.
+    href: target.targetType === 'item' && target.customItem ? null : row.href,
     detail: describeProgress(follow) ?? row.detail,
     action: {
       path: `${importPath}/follows`,

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { categorySchema, idSchema, targetTypeSchema } from '../../../http/schemas.js';
 import { ALERT_MODES } from '../../../lib/user-enums.js';
 import { optionalPositiveInteger, optionalText } from '../../../providers/response-fields.js';
+import { customItemFieldsSchema } from '../../tracking/custom-items/schemas.js';
 import type { TitleFact } from './format.js';
 
 /** An adapter puts an id into a request path. Ids in other forms are derived from the title. */
@@ -100,11 +101,19 @@ function parseLove(value: unknown): TitleFact[] {
   return love.isLoved ? [{ ...describeItem(love), isLoved: true }] : [];
 }
 
+const customItemSchema = customItemFieldsSchema.extend({ id: idSchema });
+
+function parseCustomItem(value: unknown): TitleFact[] {
+  const { id, ...customItem } = customItemSchema.parse(value);
+  return [{ ...describeItem({ itemId: id, title: customItem.title }), customItem }];
+}
+
 const PARSERS_BY_SECTION = new Map([
   ['follows', parseFollow],
   ['episodeMarks', parseEpisodeMark],
   ['itemMarks', parseItemMark],
   ['loves', parseLove],
+  ['customItems', parseCustomItem],
   ['catalog', parseCatalogRecord],
 ]);
 

@@ -8,6 +8,7 @@ import type {
   EntryFields,
   ImportedEpisode,
   ImportedProgress,
+  ListStatus,
   MatchedEpisode,
   ProblemReason,
 } from '../../../lib/import-types.js';
@@ -169,25 +170,36 @@ export function planItemEntry(input: PlanInput): EntryPlan {
   };
 }
 
-/** A creator can only be followed, and ranks with the titles that are awaited without a date. */
-export function planCreatorEntry({ listStatus }: EntryFields, id: string): EntryPlan {
-  const isRecommended = listStatus === 'followed' || listStatus === 'watchlist';
+/** It ranks with the titles that are awaited without a date. */
+function offerUndatedTarget(
+  { targetType, id }: CatalogTarget,
+  listStatus: ListStatus,
+): FollowOffer {
+  const isRecommended = listStatus !== 'inactive' && listStatus !== 'stopped';
   const sortKey = `${isRecommended ? 0 : 1} 1`;
+  return { kind: 'titles', targetType, targetId: id, sortKey, isRecommended, progress: null };
+}
+
+/** A creator can only be followed. */
+export function planCreatorEntry({ listStatus = 'inactive' }: EntryFields, id: string): EntryPlan {
+  const target = { targetType: 'creator', id } as const;
+  const follows = [offerUndatedTarget(target, listStatus)];
+  return { target, isFinished: false, isLoved: false, episodeMarks: [], follows, problems: [] };
+}
+
+/** `id` is that of a custom item that does not exist yet. It has no episodes to mark. */
+export function planNewCustomEntry(
+  { fields, episodes }: Pick<PlanInput, 'fields' | 'episodes'>,
+  id: string,
+): EntryPlan {
+  const { listStatus = episodes.length > 0 ? 'in_progress' : undefined } = fields;
+  const target = { targetType: 'item', id } as const;
   return {
-    target: { targetType: 'creator', id },
-    isFinished: false,
-    isLoved: false,
+    target,
+    isFinished: fields.isFinished === true,
+    isLoved: fields.isLoved === true,
     episodeMarks: [],
-    follows: [
-      {
-        kind: 'titles',
-        targetType: 'creator',
-        targetId: id,
-        sortKey,
-        isRecommended,
-        progress: null,
-      },
-    ],
-    problems: [],
+    follows: listStatus ? [offerUndatedTarget(target, listStatus)] : [],
+    problems: describeEpisodes('episodes_unmatched', episodes),
   };
 }

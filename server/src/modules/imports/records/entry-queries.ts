@@ -8,6 +8,7 @@ import { ENTRY_STATUSES, type EntryStatus } from '../../../lib/import-types.js';
 import { formatInstant } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { listSearchResults } from '../../lists/search/queries.js';
+import { presentPlannedCustomItem } from '../matching/custom-items.js';
 import { getEntryTitle } from '../parsing/entry-title.js';
 import type { EntryPage, EntryQuery, ImportEntry, ProblemPage } from './schemas.js';
 
@@ -48,7 +49,9 @@ export async function presentEntries(
     episodeCount,
     status,
     reason,
-    match: results.find((result) => result.id === targetId) ?? null,
+    match:
+      results.find((result) => result.id === targetId) ??
+      presentPlannedCustomItem({ targetId, fields }),
     candidates: pickByIds(
       results,
       candidates.map((candidate) => candidate.id),

@@ -35,6 +35,7 @@ export async function savePlans(
       {
         status: 'matched',
         reason: null,
+        fields: entry.fields,
         targetType: target.targetType,
         targetId: targetIds[index],
         isFinished,

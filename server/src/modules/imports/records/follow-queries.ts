@@ -6,6 +6,7 @@ import type { Viewer } from '../../../lib/viewer.js';
 import { getFollowLimit } from '../../accounts/users/policy.js';
 import { getUser } from '../../accounts/users/queries.js';
 import { listSearchResults } from '../../lists/search/queries.js';
+import { presentPlannedCustomItem } from '../matching/custom-items.js';
 import type { FollowPage, FollowQuery, ImportSummary } from './schemas.js';
 
 type FollowChoice = Pick<
@@ -78,7 +79,7 @@ export async function listImportFollows(
   const pageChoices = choices.slice(query.offset, query.offset + query.limit);
   const offers = await database.models.ImportFollow.findAll({
     where: { id: pageChoices.map(({ id }) => id) },
-    include: { association: 'entry', attributes: ['fields', 'isFinished'] },
+    include: { association: 'entry', attributes: ['targetId', 'fields', 'isFinished'] },
   });
   const targets = await listSearchResults(
     database,
@@ -87,7 +88,9 @@ export async function listImportFollows(
   );
   const follows = pageChoices.flatMap(({ id, kind, targetId, isSelected }) => {
     const offer = offers.find((row) => row.id === id);
-    const target = targets.find((row) => row.id === targetId);
+    const target =
+      targets.find((row) => row.id === targetId) ??
+      (offer && presentPlannedCustomItem(offer.entry));
     if (!offer || !target) return [];
     const entry = kind === 'titles' ? offer.entry : null;
     const listStatus = entry?.fields.listStatus ?? null;

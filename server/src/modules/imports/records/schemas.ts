@@ -137,6 +137,8 @@ export type EntryParams = z.output<typeof entryParamsSchema>;
 export const entryMatchSchema = z.object({ targetType: targetTypeSchema, targetId: idSchema });
 export type EntryMatchInput = z.output<typeof entryMatchSchema>;
 
+export const entryCategorySchema = z.object({ category: categorySchema });
+
 export const followQuerySchema = pageQuerySchema.extend({
   kind: z.enum(IMPORT_FOLLOW_KINDS).default('titles'),
 });
