@@ -19,7 +19,7 @@ const TITLE_MEMBER_PATTERNS = [
   /\/(?:hidden-(?:progress-watched|calendar)[^a-z/]*|_errors|morrow[^/]*)\.json$/,
 ];
 const EXCLUDED_MEMBER_PATTERN =
-  /\/(?:deleted|orphaned|__macosx)\/|\/(?:\.|profile|user[-_.]|network-)[^/]*$/;
+  /\/(?:deleted|orphaned|__macosx)\/|\/(?:\.|likes\/reviews|profile|user[-_.]|network-)[^/]*$/;
 
 const pathCollator = new Intl.Collator('en', { numeric: true });
 

@@ -23,12 +23,22 @@ export function listHeadRecords(head: string, delimiter: string): string[][] {
   return parseText(head, { ...CSV_OPTIONS, ...options });
 }
 
+/** Counting lines is far faster than parsing them, so a file that is too long is refused at once. */
+async function assertLineCount(file: SourceFile): Promise<void> {
+  let lineCount = 0;
+  for await (const text of readText(file)) {
+    lineCount += text.match(/[^\r\n][\r\n]/g)?.length ?? 0;
+    assertWithinLimit('rowCount', lineCount - 1);
+  }
+}
+
 /** Calls `onRecord` for each record below the one at `headerIndex`, without keeping any. */
 export async function readCsvRecords(
   file: SourceFile,
   { delimiter, headerIndex }: { delimiter: string; headerIndex: number },
   onRecord: (cells: string[], lineNumber: number) => void,
 ): Promise<void> {
+  await assertLineCount(file);
   let recordLength = 0;
   async function* readLimitedText(): AsyncGenerator<string> {
     for await (const text of readText(file)) {

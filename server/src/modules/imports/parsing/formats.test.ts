@@ -223,6 +223,15 @@ describe('Letterboxd', () => {
     ]);
   });
 
+  it('does not report the liked reviews as an unknown file', async () => {
+    const archive = await createZip({
+      'watched.csv': formatLetterboxdCsv([['Quince', 2003]]),
+      'likes/reviews.csv': 'Date,Content',
+    });
+
+    expect((await parseFiles({ 'export.zip': archive })).problems).toEqual([]);
+  });
+
   it('reads a list below a description with blank lines', async () => {
     const text =
       'Letterboxd list export v7\nDate,Name,Tags,URL,Description\n2026-01-01,Mine,,u,"a\n\nb"\n\nPosition,Name,Year,URL,Description\n1,1917,2019,u,';

@@ -207,6 +207,7 @@ it.each([
   ['has no known header', 'a,b\n1,2', 'import_format_unknown'],
   ['is empty', '', 'import_format_unknown'],
   ['ends inside a quoted cell', 'Const,Title\ntt0000001,"Quin', 'import_file_damaged'],
+  ['has too many rows', `Const,Title\n${'tt1,A\n'.repeat(500_001)}`, 'import_too_large'],
   ['has an endless row', `Const,Title\n${'x'.repeat(2 ** 21)}`, 'import_too_large'],
   [
     'has too many titles',
