@@ -3,7 +3,8 @@ import type { MatchedEpisode } from '../../../lib/import-types.js';
 
 /**
  * Marks the episodes that are unmarked, unless the user has unmarked one after `updatedAt`. A mark
- * that is set stays as it is, except that it takes a date if it has none. Returns how many changed.
+ * that is set stays as it is, except that it takes a date if it has none and the user has never
+ * edited that. Returns how many changed.
  */
 export async function writeImportedEpisodeMarks(
   database: Database,
@@ -25,7 +26,8 @@ export async function writeImportedEpisodeMarks(
      SET is_done = true, marked_by_user_id = $userId, updated_at = $updatedAt,
        completed_at = excluded.completed_at
      WHERE updated_at <= $updatedAt
-       AND (NOT is_done OR (completed_at IS NULL AND excluded.completed_at IS NOT NULL))
+       AND (NOT is_done
+         OR (completed_at IS NULL AND date_updated_at = 0 AND excluded.completed_at IS NOT NULL))
      RETURNING is_done`,
     { ...write, marks },
   );

@@ -19,7 +19,8 @@ export async function writeImportedItemMark(
 ): Promise<boolean> {
   const key = { userId, itemId: target.id };
   const stored = await models.ItemMark.findOne({ where: key });
-  const isDateAdded = stored?.completedAt === null && completedAt !== null;
+  const isDateAdded =
+    stored?.completedAt === null && stored.dateUpdatedAt === 0 && completedAt !== null;
   if (stored && (stored.updatedAt > updatedAt || (stored.isDone && !isDateAdded))) return false;
   await models.ItemMark.upsert({
     ...key,
