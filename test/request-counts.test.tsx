@@ -111,6 +111,13 @@ describe('a mark makes at most 4 requests', () => {
     expectAtMost(lines, MAX_MARK_REQUEST_COUNT);
   }
 
+  // First, because the later tests share the account and mark its prompted episodes.
+  it('on a watch prompt', async () => {
+    await relaunchAfter(2 * DAY_MS);
+
+    await expectMarkWithinLimit(() => pressButton('Yes'));
+  });
+
   it('on a card in My Brief', async () => {
     await expectMarkWithinLimit(() => pressControl('checkbox', /The Salt Line/));
   });
@@ -146,11 +153,5 @@ describe('a mark makes at most 4 requests', () => {
     await openItem(app, await fetchItem(account.client, 'Heist at Noon'));
 
     await expectMarkWithinLimit(() => pressControl('checkbox', 'Mark as watched'));
-  });
-
-  it('on a watch prompt', async () => {
-    await relaunchAfter(2 * DAY_MS);
-
-    await expectMarkWithinLimit(() => pressButton('Yes'));
   });
 });
