@@ -138,7 +138,7 @@ describe('a mark makes at most 4 requests', () => {
   it('in My List', async () => {
     await openMyList();
 
-    await expectMarkWithinLimit(() => pressButton(/^Mark .* of Mile Marker 9 as watched/));
+    await expectMarkWithinLimit(() => pressButton(/^Mark .* of Night Desk as watched/));
   });
 
   it('on the screen of a show above My List, for an episode with an open prompt', async () => {

@@ -2,16 +2,21 @@ import type { ReactElement } from 'react';
 import { View } from 'tamagui';
 
 import { Banner } from '@/components/ui/banner';
-import { useReadingOverview } from '@/hooks/queries/use-viewing-groups';
 import { useOpenTogether } from '@/hooks/use-open-together';
+import type { Person } from '@/lib/api/generated';
 import { formatList } from '@/lib/format/text';
 
-export function ReadingInvitationsBanner(): ReactElement | null {
-  const openTogether = useOpenTogether();
-  const invitations = useReadingOverview().data?.invitations ?? [];
-  if (invitations.length === 0) return null;
+interface ReadingInvitationsBannerProps {
+  inviters: Person[];
+}
 
-  const inviterNames = new Set(invitations.map(({ inviter }) => inviter.displayName));
+export function ReadingInvitationsBanner({
+  inviters,
+}: ReadingInvitationsBannerProps): ReactElement | null {
+  const openTogether = useOpenTogether();
+  if (inviters.length === 0) return null;
+
+  const inviterNames = new Set(inviters.map(({ displayName }) => displayName));
   return (
     <View marginTop="md">
       <Banner

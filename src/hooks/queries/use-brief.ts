@@ -5,7 +5,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
-import { getBrief, type Brief, type CustomItemMatch } from '@/lib/api/generated';
+import { getBrief, type Brief, type CustomItemMatch, type Person } from '@/lib/api/generated';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { addCachedEpisodes } from '@/lib/brief/cached-episodes';
 import {
@@ -30,6 +30,7 @@ export interface BriefContent {
   hasFollows: boolean;
   isEventLocationMissing: boolean;
   customItemMatch?: CustomItemMatch;
+  readingInviters: Person[];
   unloadedLaterCount: number;
   getPaging: (sectionName: BriefSectionName) => Paging;
 }
@@ -83,6 +84,7 @@ export function useBrief(): BriefResult {
     hasFollows: pages.some((page) => page.followCount > 0),
     isEventLocationMissing: pages.some((page) => page.isEventLocationMissing),
     customItemMatch: pages[0]?.customItemMatches[0],
+    readingInviters: pages[0]?.readingInviters ?? [],
     unloadedLaterCount: countUnloadedEntries(pages, 'laterReleases'),
     getPaging,
   };

@@ -18,7 +18,11 @@ interface SchemaUpgrade {
 const SCHEMA_UPGRADES: Record<string, SchemaUpgrade> = {
   Brief: {
     keys: ['recentReleases', 'followCount'],
-    getDefaults: () => ({ isEventLocationMissing: false, customItemMatches: [] }),
+    getDefaults: () => ({
+      isEventLocationMissing: false,
+      readingInviters: [],
+      customItemMatches: [],
+    }),
   },
   BriefRelease: {
     keys: ['itemId', 'coverUrl', 'episodeCount'],

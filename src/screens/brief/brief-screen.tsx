@@ -71,7 +71,7 @@ export function BriefScreen({
               {brief.content?.customItemMatch && (
                 <MatchCard match={brief.content.customItemMatch} />
               )}
-              <ReadingInvitationsBanner />
+              <ReadingInvitationsBanner inviters={brief.content?.readingInviters ?? []} />
               {brief.content?.isEventLocationMissing && <LocationRequest />}
             </BriefBody>
           </View>

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createBrief } from '../../../test/support/factories/brief';
 import { createItem } from '../../../test/support/factories/catalog';
 import {
   createGroupCandidate,
@@ -76,7 +77,10 @@ it.each([
   async (answer, operation, groups, expectedText) => {
     app.api.setResponsesAfter(operation, createOverviewResponses({ groups }));
     await app.renderScreen('Brief', {
-      responses: createOverviewResponses({ invitations: [INVITATION] }),
+      responses: {
+        ...createOverviewResponses({ invitations: [INVITATION] }),
+        'GET /brief': createBrief({ readingInviters: [INVITATION.inviter] }),
+      },
     });
     await screen.findByText('Robin invited you to read together');
 

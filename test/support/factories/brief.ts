@@ -49,6 +49,7 @@ export function createBriefPage(today: string, fields: Partial<Brief>): Brief {
   return {
     today,
     followCount: 1,
+    readingInviters: [],
     isEventLocationMissing: false,
     customItemMatches: [],
     recentReleases,

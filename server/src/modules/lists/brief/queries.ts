@@ -8,6 +8,7 @@ import { createOpenRange, getRecentStartDate } from '../../catalog/releases/rele
 import type { ScheduledItem } from '../../catalog/releases/schedule.js';
 import type { Release } from '../../catalog/releases/schemas.js';
 import { getCoViewersByItemId } from '../../social/viewing-groups/queries.js';
+import { listReceivedInvitations } from '../../social/viewing-groups/reading-queries.js';
 import { listCustomItemMatches } from '../../tracking/custom-items/queries.js';
 import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import type { ItemLabel } from '../../tracking/items/schemas.js';
@@ -94,9 +95,10 @@ export async function getBrief(
   viewer: Viewer,
   page: PageQuery,
 ): Promise<Brief> {
-  const [items, followSummary, customItemMatches] = await Promise.all([
+  const [items, followSummary, invitations, customItemMatches] = await Promise.all([
     listBriefItems(database, viewer),
     selectFollowSummary(database, viewer),
+    listReceivedInvitations(database, { inviteeId: viewer.userId }),
     listCustomItemMatches(database, viewer),
   ]);
   const sections = createBriefSections(items, viewer.today);
@@ -115,6 +117,7 @@ export async function getBrief(
   return {
     today: viewer.today,
     ...followSummary,
+    readingInviters: invitations.map(({ inviter }) => inviter),
     customItemMatches,
     recentReleases: createPageEntries(sections.recentReleases),
     upcomingReleases: createPageEntries(sections.upcomingReleases),

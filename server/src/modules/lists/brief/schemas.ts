@@ -28,6 +28,9 @@ export const briefSchema = z
   .object({
     today: dateSchema,
     followCount: z.int(),
+    readingInviters: z
+      .array(personSchema)
+      .meta({ description: 'The sender of each pending reading invitation, newest first.' }),
     isEventLocationMissing: z.boolean().meta({
       description: 'A followed creator has coming events, and the user has no event location.',
     }),

@@ -30,6 +30,8 @@ export async function listReceivedInvitations(
     order: [['createdAt', 'DESC']],
     limit: MAX_LIST_LENGTH,
   });
+  if (invitations.length === 0) return [];
+
   const inviterKeys = invitations.map(({ inviterId, itemId }) => ({ userId: inviterId, itemId }));
   const [members, hasBlock] = await Promise.all([
     listGroupMembers(database, { [Op.or]: inviterKeys }),
