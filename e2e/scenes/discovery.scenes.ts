@@ -81,7 +81,13 @@ test('for-you-new-account', async ({ app, page }) => {
   await expect(page.getByText('Popular and coming soon')).toBeVisible();
   await app.saveScreenshots('for-you-popular');
 
-  const json = { recommendations: [], friendLoves: [], creatorWorks: [], popularItems: [] };
+  const json = {
+    recommendations: [],
+    friendLoves: [],
+    creatorWorks: [],
+    relatedWorks: [],
+    popularItems: [],
+  };
   await page.route('**/api/v1/suggestions', (route) => route.fulfill({ json }));
   await app.resetQueries();
   await expect(page.getByText('Nothing to suggest yet')).toBeVisible();

@@ -27,6 +27,7 @@ import { calendarSubscriptionsMigration } from './0026-calendar-subscriptions.js
 import { setupAndDateEditsMigration } from './0027-setup-and-date-edits.js';
 import { releasePreferencesMigration } from './0028-release-preferences.js';
 import { customItemsMigration } from './0029-custom-items.js';
+import { peopleAndSeriesMigration } from './0030-people-and-series.js';
 import type { Migration } from './migration.js';
 
 /** In order of application. A released migration is never edited; a change is a new entry. */
@@ -60,4 +61,5 @@ export const migrations: Migration[] = [
   setupAndDateEditsMigration,
   releasePreferencesMigration,
   customItemsMigration,
+  peopleAndSeriesMigration,
 ];

@@ -185,3 +185,15 @@ it('dates each stored mark by the time at which it was made', async () => {
     item_marks: [{ completed_at: 312 }],
   });
 });
+
+it('accepts a person in the rebuilt creators table, which its works still refer to', async () => {
+  const sequelize = await createReleasedDatabase();
+  await applyMigrations(sequelize, migrations);
+
+  await sequelize.query(`UPDATE creators SET kind = 'person'`);
+
+  const worksSql = 'SELECT kind, item_id FROM creators JOIN creator_items ON creator_id = id';
+  const keysSql = `SELECT "table" FROM pragma_foreign_key_list('creator_items')`;
+  expect(await selectRows(sequelize, worksSql)).toEqual([{ kind: 'person', item_id: 'book' }]);
+  expect(await selectRows(sequelize, keysSql)).toContainEqual({ table: 'creators' });
+});

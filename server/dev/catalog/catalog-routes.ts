@@ -7,6 +7,7 @@ import type { AppContext } from '../../src/context.js';
 import type { JobRunner } from '../../src/jobs/job-runner.js';
 import { addDays, DAY_MS, getLocalDateTime } from '../../src/lib/time.js';
 import type { ProviderItem } from '../../src/providers/catalog-provider.js';
+import { createAnnouncementHandler } from './announce-work.js';
 import type { FakeCatalogProvider } from './fake-catalog-provider.js';
 import { SAMPLE_TIME_ZONE } from './sample-builder.js';
 import { SAMPLE_SERVICES, setOffer } from './sample-services.js';
@@ -80,6 +81,7 @@ export function createCatalogRoutes(
       }),
     )
     .post('/catalog/:slug/trailers', createEditHandler(addTrailer))
+    .post('/catalog/:slug/works', createAnnouncementHandler(context, provider, jobRunner))
     .post(
       '/catalog/:slug/date-moves',
       createEditHandler((item, body) => {

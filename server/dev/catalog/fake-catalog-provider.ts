@@ -18,6 +18,7 @@ import type {
 } from '../../src/providers/catalog-provider.js';
 import { createSampleId, SAMPLE_PROVIDER_NAME, SAMPLE_TIME_ZONE } from './sample-builder.js';
 import { createSampleCatalog } from './sample-catalog.js';
+import { listCreditedCreators, listSampleWorks } from './sample-facts.js';
 import { SAMPLE_SERVICES } from './sample-services.js';
 
 const POPULAR_SLUGS = [
@@ -93,7 +94,7 @@ export class FakeCatalogProvider implements CatalogProvider {
   fetchCreator({ externalIds }: CreatorReference): Promise<ProviderCreatorDetails | null> {
     const creator = findEntry(this.creators, externalIds);
     if (!creator) return Promise.resolve(null);
-    const items = this.items.filter((item) => item.creators?.includes(creator));
+    const items = listSampleWorks(this.items, creator);
     return Promise.resolve({ creator, items });
   }
 
@@ -116,7 +117,7 @@ export async function createFakeCatalogProvider({
     where: { provider: SAMPLE_PROVIDER_NAME },
   });
   const today = getLocalDateTime(seededItem?.createdAt ?? clock.getNow(), SAMPLE_TIME_ZONE).date;
-  return new FakeCatalogProvider(
-    createSampleCatalog({ today, imagesUrl: `${config.publicUrl}/dev` }),
-  );
+  const entries = createSampleCatalog({ today, imagesUrl: `${config.publicUrl}/dev` });
+  const items = entries.filter((entry) => entry.targetType === 'item');
+  return new FakeCatalogProvider([...entries, ...listCreditedCreators(items)]);
 }

@@ -1,9 +1,17 @@
 import type { Category, CreditKind } from '../../src/lib/catalog-enums.js';
+import { removeDuplicates } from '../../src/lib/collections.js';
+import {
+  createCreditCreator,
+  createSeriesCreator,
+} from '../../src/modules/catalog/storage/credited-creators.js';
 import type {
+  ProviderCreator,
   ProviderItem,
   ProviderItemCredit,
   ProviderSeries,
+  ProviderWork,
 } from '../../src/providers/catalog-provider.js';
+import { formatRole } from '../../src/providers/people.js';
 import { createSlug, SAMPLE_PROVIDER_NAME } from './sample-builder.js';
 
 const ACTORS =
@@ -29,7 +37,7 @@ const TITLES_BY_SERIES_NAME = {
   'The Far Light films': ['Glass City', 'Perihelion', 'The Last Cartographer'],
   'The Oath trilogy': ['Ember and Oath', 'Frost and Oath', 'Ash and Oath'],
   'Inspector Roake': ['No One Left the House', 'The Second Witness'],
-  Starwright: ['Starwright', 'Starwright II'],
+  'The Starwright games': ['Starwright', 'Starwright II'],
 };
 
 /** `index` wraps around. */
@@ -92,4 +100,30 @@ export function addSampleFacts(item: ProviderItem): ProviderItem {
     })),
     credits: createCredits(item.category, seed),
   };
+}
+
+/** Returns each person, game studio and series that one of `items` names. */
+export function listCreditedCreators(items: ProviderItem[]): ProviderCreator[] {
+  const creators = items.flatMap((item) => [
+    createSeriesCreator(item),
+    ...(item.credits ?? []).map((credit) => createCreditCreator(item.category, credit)),
+  ]);
+  return removeDuplicates(
+    creators.filter((creator) => creator !== null),
+    ({ name }) => name,
+  );
+}
+
+/** Returns those of `items` that name `creator` as an author, artist, series or credit. */
+export function listSampleWorks<Item extends ProviderWork>(
+  items: Item[],
+  creator: ProviderCreator,
+): Item[] {
+  return items.flatMap((item) => {
+    if (item.creators?.includes(creator) || item.series?.name === creator.name) return [item];
+    const credits = (item.credits ?? []).filter(({ name }) => name === creator.name);
+    const jobs = credits.filter(({ kind }) => kind !== 'cast').flatMap(({ role }) => role ?? []);
+    const characters = credits.filter(({ kind }) => kind === 'cast').map(({ role }) => role);
+    return credits.length > 0 ? [{ ...item, role: formatRole(jobs, characters) }] : [];
+  });
 }

@@ -70,7 +70,12 @@ export const SAMPLE_LISTS: Record<SampleAccountName, SampleList> = {
   },
   plus: {
     items: [...SHOW_MOVIE_GAME_SLUGS, 'the-second-witness', 'sorry-im-early-london'],
-    creators: SAMPLE_CREATORS.map(({ name }) => createSlug(name)),
+    creators: [
+      ...SAMPLE_CREATORS.map(({ name }) => createSlug(name)),
+      'anouk-ferrand',
+      'the-far-light-films',
+      'mothlamp-games',
+    ],
     watchedCounts: {
       'the-salt-line': 11,
       'halcyon-station': 12,

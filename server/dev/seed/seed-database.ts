@@ -1,4 +1,3 @@
-import { refreshCreator } from '../../src/catalog-sync/refresh-creator.js';
 import { refreshPopularItems } from '../../src/catalog-sync/refresh-popular-items.js';
 import {
   storeProviderCreators,
@@ -9,8 +8,10 @@ import type { AppContext } from '../../src/context.js';
 import type { User } from '../../src/database/models/accounts.js';
 import { DAY_MS, getLocalDateTime } from '../../src/lib/time.js';
 import type { EntrySource } from '../../src/modules/catalog/storage/entry-source.js';
+import { addListedItems } from '../../src/modules/catalog/storage/listing-service.js';
 import type { FakeCatalogProvider } from '../catalog/fake-catalog-provider.js';
 import { SAMPLE_PROVIDER_NAME, SAMPLE_TIME_ZONE } from '../catalog/sample-builder.js';
+import { listSampleWorks } from '../catalog/sample-facts.js';
 import { sampleSeeders } from './index.js';
 import {
   getSampleEmail,
@@ -46,9 +47,15 @@ async function storeSampleCatalog(
 ): Promise<void> {
   const source: EntrySource = { provider: provider.name, depth: 'details' };
   const creatorIds = await storeProviderCreators(context, source, provider.creators);
-  await storeProviderItems(context, source, provider.items);
-  for (const creatorId of creatorIds) {
-    await refreshCreator(context, provider, creatorId, { priority: 'background' });
+  const itemIds = await storeProviderItems(context, source, provider.items);
+  const items = provider.items.map((item, index) => ({ ...item, id: itemIds[index] ?? '' }));
+  // A refresh of each creator would store every item again for each of its credits.
+  for (const [index, creator] of provider.creators.entries()) {
+    await addListedItems(context.database, {
+      creatorId: creatorIds[index] ?? '',
+      provider: provider.name,
+      worksById: new Map(listSampleWorks(items, creator).map((work) => [work.id, work])),
+    });
   }
   await refreshPopularItems(context, provider, { priority: 'background' });
 }

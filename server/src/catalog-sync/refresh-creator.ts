@@ -1,5 +1,6 @@
 import type { AppContext } from '../context.js';
 import type { RefreshSchedule } from '../database/models/refresh.js';
+import { groupBy } from '../lib/collections.js';
 import { DAY_MS } from '../lib/time.js';
 import { getEarliestToday } from '../modules/catalog/changes/date-change.js';
 import { detectAnnouncement } from '../modules/catalog/changes/detect-changes.js';
@@ -10,7 +11,11 @@ import {
   type StoredReference,
 } from '../modules/catalog/refresh/reference-queries.js';
 import type { RefreshOutcome } from '../modules/catalog/refresh/service.js';
-import { addListedItems, listMissingItemIds } from '../modules/catalog/storage/listing-service.js';
+import {
+  addListedItems,
+  listMissingItemIds,
+  removeOmittedItems,
+} from '../modules/catalog/storage/listing-service.js';
 import { resolveMergedId } from '../modules/catalog/storage/queries.js';
 import { getItemSnapshots } from '../modules/catalog/storage/snapshot-queries.js';
 import type {
@@ -18,6 +23,7 @@ import type {
   CreatorReference,
   ProviderCreatorDetails,
   ProviderRequestOptions,
+  ProviderWork,
 } from '../providers/catalog-provider.js';
 import { callProviders, mapConcurrently } from './provider-calls.js';
 import { createFailedOutcome, isItemUnreleased, refreshItems, unlistItem } from './refresh-item.js';
@@ -39,15 +45,37 @@ interface ListingRequest extends StoredReference<CreatorReference> {
   details?: ProviderCreatorDetails;
 }
 
-async function announceItems(context: AppContext, itemIds: string[], today: string): Promise<void> {
+async function announceItems(
+  context: AppContext,
+  creatorId: string,
+  itemIds: string[],
+  today: string,
+): Promise<void> {
   const snapshots = await getItemSnapshots(context.database, itemIds);
   await recordChanges(
     context,
     [...snapshots].map(([itemId, snapshot]) => ({
       itemId,
-      changes: detectAnnouncement(snapshot, today),
+      changes: detectAnnouncement(snapshot, creatorId, today),
     })),
   );
+}
+
+/** Returns `works` by stored id. One without its releases is a summary, and no base for News. */
+async function storeWorks(
+  context: AppContext,
+  provider: string,
+  works: ProviderWork[],
+): Promise<Map<string, ProviderWork>> {
+  const worksById = new Map<string, ProviderWork>();
+  for (const [depth, group] of groupBy(works, (work) => (work.releases ? 'listing' : 'summary'))) {
+    const itemIds = await storeProviderItems(context, { provider, depth }, group);
+    for (const [index, work] of group.entries()) {
+      const itemId = itemIds[index];
+      if (itemId) worksById.set(itemId, work);
+    }
+  }
+  return worksById;
 }
 
 /** Stores one provider's listing. Returns the ids of the unreleased items that it no longer names. */
@@ -55,18 +83,20 @@ function storeListing(
   context: AppContext,
   provider: string,
   requestedId: string,
-  { creator, items }: ProviderCreatorDetails,
+  { creator, items, isExhaustive }: ProviderCreatorDetails,
 ): Promise<string[]> {
   const { database, clock } = context;
   return database.runWriteTransaction(async () => {
     await storeProviderCreators(context, { provider, depth: 'details' }, [creator]);
-    const itemIds = await storeProviderItems(context, { provider, depth: 'listing' }, items);
-    const listing = { provider, itemIds, creatorId: await resolveMergedId(database, requestedId) };
+    const worksById = await storeWorks(context, provider, items);
+    const creatorId = await resolveMergedId(database, requestedId);
+    const listing = { provider, worksById, creatorId };
     const today = getEarliestToday(clock.getNow());
 
     const { isFirstListing, newItemIds } = await addListedItems(database, listing);
-    if (!isFirstListing) await announceItems(context, newItemIds, today);
-    await replanFollowerAlerts(context, newItemIds);
+    if (!isFirstListing) await announceItems(context, creatorId, newItemIds, today);
+    const removedCount = isExhaustive ? await removeOmittedItems(database, listing) : 0;
+    if (newItemIds.length + removedCount > 0) await replanFollowerAlerts(context, [creatorId]);
     return listMissingItemIds(database, listing, today);
   });
 }
@@ -105,6 +135,7 @@ async function refreshListing(
 
     const externalIds = [...listing.creator.externalIds, ...reference.externalIds];
     const missingItemIds = await storeListing(context, provider.name, targetId, {
+      ...listing,
       creator: { ...listing.creator, externalIds },
       items: await locateVenues(context.database, listing.items),
     });

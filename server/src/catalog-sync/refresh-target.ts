@@ -56,17 +56,19 @@ async function listOutdatedProviders(
   { targetType, id }: CatalogTarget,
 ): Promise<CatalogProvider[]> {
   const { Creator, RefreshSchedule } = database.models;
-  const kind =
-    targetType === 'item'
-      ? (await findItem(database, id))?.category
-      : (await Creator.findByPk(id))?.kind;
+  const creator = targetType === 'creator' ? await Creator.findByPk(id) : null;
+  const kind = creator?.kind ?? (await findItem(database, id))?.category;
   if (!kind) return [];
   const schedules = await RefreshSchedule.findAll({ where: { targetId: id }, raw: true });
-  return catalogProviders.filter(
-    ({ name, refreshPolicy }) =>
-      refreshPolicy.kinds.includes(kind) &&
-      !schedules.some((row) => row.provider === name && isUpToDate(row, clock.getNow())),
-  );
+  // The other providers find a person by the birthday that the person's own provider supplies.
+  const ownProvider = kind === 'person' ? creator?.provider : undefined;
+  return catalogProviders
+    .filter(
+      ({ name, refreshPolicy }) =>
+        refreshPolicy.kinds.includes(kind) &&
+        !schedules.some((row) => row.provider === name && isUpToDate(row, clock.getNow())),
+    )
+    .sort((left, right) => Number(right.name === ownProvider) - Number(left.name === ownProvider));
 }
 
 async function runRefresh(

@@ -46,7 +46,7 @@ export function addDefault<Value>(
   return { ...column, defaultValue };
 }
 
-/** `mayBelongTo` is for a `foreignKey` that holds an item id or a creator id. */
+/** `mayBelongTo` is for a `foreignKey` that can be null, or holds an item id or a creator id. */
 interface Association {
   kind: 'belongsTo' | 'mayBelongTo' | 'hasMany';
   modelName: string;

@@ -3,7 +3,10 @@ import { importJobs } from './import-jobs.js';
 import type { Job } from './job-runner.js';
 import { pruneCatalogJob } from './prune-catalog.js';
 import { pruneExpiredRowsJob } from './prune-expired-rows.js';
-import { refreshCatalogSuggestionsJob } from './refresh-catalog-suggestions.js';
+import {
+  refreshCatalogSuggestionsJob,
+  refreshRelatedWorksJob,
+} from './refresh-catalog-suggestions.js';
 import { readChangeFeedsJob, refreshCatalogJob } from './refresh-catalog.js';
 import { searchCustomItemsJob } from './search-custom-items.js';
 import { sendOutboxMailJob } from './send-outbox-mail.js';
@@ -22,6 +25,7 @@ export const jobs: Job[] = [
   readChangeFeedsJob,
   refreshCatalogJob,
   refreshCatalogSuggestionsJob,
+  refreshRelatedWorksJob,
   searchCustomItemsJob,
   ...deliveryJobs,
   pruneExpiredRowsJob,

@@ -1,11 +1,23 @@
 export const CATEGORIES = ['tv', 'movie', 'book', 'music', 'game', 'event'] as const;
 export type Category = (typeof CATEGORIES)[number];
 
-export const CREATOR_KINDS = ['author', 'artist', 'performer'] as const;
+/** A `person` works in film or television. */
+export const CREATOR_KINDS = [
+  'author',
+  'artist',
+  'performer',
+  'person',
+  'film_collection',
+  'game_series',
+  'game_studio',
+] as const;
 export type CreatorKind = (typeof CREATOR_KINDS)[number];
 
 export const CREDIT_KINDS = ['cast', 'crew', 'studio'] as const;
 export type CreditKind = (typeof CREDIT_KINDS)[number];
+
+/** The categories whose items name their creators in credits and a series. */
+export const CREDITED_CATEGORIES: readonly Category[] = ['tv', 'movie', 'game'];
 
 export const TARGET_TYPES = ['item', 'creator'] as const;
 export type TargetType = (typeof TARGET_TYPES)[number];
@@ -58,6 +70,10 @@ export const CATEGORY_BY_CREATOR_KIND: Record<CreatorKind, Category> = {
   author: 'book',
   artist: 'music',
   performer: 'event',
+  person: 'movie',
+  film_collection: 'movie',
+  game_series: 'game',
+  game_studio: 'game',
 };
 
 /**

@@ -140,6 +140,8 @@ export interface ProviderItem {
   /** ISO 639-1 code of a translation, which concerns only the readers of that language. */
   language?: string;
   lifecycle?: ItemLifecycle;
+  /** Tells an announced item without a date from an old one whose date is unknown. */
+  isInProduction?: boolean;
   event?: EventDetails;
   /** The state and country of an event's city, which locate a venue without coordinates. */
   venueArea?: { stateCode?: string; countryCode?: string };
@@ -168,10 +170,20 @@ export interface ProviderCreator {
 
 export type ProviderEntry = ProviderItem | ProviderCreator;
 
+/** An item in a creator's listing. It has all of its `releases`, unless it is long out. */
+export interface ProviderWork extends ProviderItem {
+  /** What the creator did in it, for example "Director, Writer" or "As Iris". */
+  role?: string;
+  /** True if the creator is billed below the leads. */
+  isSupportingRole?: boolean;
+}
+
 export interface ProviderCreatorDetails {
   creator: ProviderCreator;
-  /** Every original work or listed event, each with its `releases`; editions are already merged. */
-  items: ProviderItem[];
+  /** Every original work or listed event; editions are already merged. */
+  items: ProviderWork[];
+  /** Whether a work that `items` omits is no longer the creator's, as after a recasting. */
+  isExhaustive?: boolean;
 }
 
 /** What a provider adds to an item whose details come from another provider. */

@@ -58,3 +58,21 @@ export function combineSearches(searches: CatalogProvider['search'][]): CatalogP
     return results.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
   };
 }
+
+/**
+ * Adds the results of `creatorSearches` when a user is searching; matching a title needs none. Only
+ * a failure of `itemSearch` rejects.
+ */
+export function addCreatorSearches(
+  itemSearch: CatalogProvider['search'],
+  creatorSearches: CatalogProvider['search'][],
+): CatalogProvider['search'] {
+  return async (query, options) => {
+    const searches = options.priority === 'interactive' ? creatorSearches : [];
+    const results = await Promise.all([
+      itemSearch(query, options),
+      ...searches.map((search) => search(query, options).catch(() => [])),
+    ]);
+    return results.flat();
+  };
+}

@@ -8,7 +8,7 @@ import {
 import { GAME_PLATFORMS } from '../lib/release-preferences.js';
 import { API_BASE_PATH } from './api-router.js';
 import { ERROR_STATUSES } from '../http/errors.js';
-import { CATEGORIES, CATEGORY_BY_CREATOR_KIND } from '../lib/catalog-enums.js';
+import { CATEGORIES, CATEGORY_BY_CREATOR_KIND, CREDITED_CATEGORIES } from '../lib/catalog-enums.js';
 import * as sharedLimits from '../lib/shared-limits.js';
 import { FREE_ALERT_KINDS } from '../lib/user-enums.js';
 import { LIST_GROUPS } from '../modules/lists/my-list/schemas.js';
@@ -20,6 +20,7 @@ const SHARED_CONSTANTS = {
   ...sharedLimits,
   CATEGORIES,
   CATEGORY_BY_CREATOR_KIND,
+  CREDITED_CATEGORIES,
   FREE_ALERT_KINDS,
   GAME_PLATFORMS,
   LIST_GROUPS,

@@ -41,6 +41,22 @@ describe('Title page', () => {
     );
   });
 
+  it('links the director and follows the series', async () => {
+    const { server, web } = await createWebUser(await startWebsite());
+    const [id] = await storeProviderItems(server.context, { provider: 'stub', depth: 'details' }, [
+      buildItem('movie', 'Perihelion', {
+        series: { name: 'Far Light', externalId: buildId('far-light') },
+        credits: [{ kind: 'crew', name: 'Ada Vale', role: 'Director', externalId: buildId('ada') }],
+      }),
+    ]);
+
+    await pressButton(web, await web.get(`/titles/${id}`), 'Follow Far Light');
+
+    const { text } = await web.get(`/titles/${id}`);
+    expect(text).toMatch(/Directed by\s*<a href="\/creators\/[\w-]+">Ada Vale/);
+    expect(text).toContain('Unfollow Far Light');
+  });
+
   it('blurs the stills after the next episode', async () => {
     const page = await getItemPage(
       buildItem('tv', 'The Salt Line', { episodes: buildEpisodes('2020-01-01', 3) }),

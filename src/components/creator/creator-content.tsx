@@ -49,7 +49,7 @@ export function CreatorContent({
   // A performer has no works, so the events fill the right column instead.
   const hasEventsInLeftColumn = isWide && kind !== 'performer';
 
-  const events = hasDetails && kind !== 'author' && (
+  const events = hasDetails && ['artist', 'performer'].includes(kind) && (
     <EventsSection
       creator={creator}
       isExpanded={isEventListExpanded}

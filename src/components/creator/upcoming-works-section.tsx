@@ -5,9 +5,15 @@ import { YStack } from 'tamagui';
 import { DayCount } from '@/components/items/day-count';
 import { ItemRow } from '@/components/items/item-row';
 import { ReleaseLines } from '@/components/items/release-lines';
+import { MetaLine } from '@/components/ui/meta-line';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SectionNotice } from '@/components/ui/section-notice';
-import type { CreatorDetails } from '@/lib/api/generated';
+import type { CreatorDetails, CreatorKind } from '@/lib/api/generated';
+
+const EMPTY_TITLES: Partial<Record<CreatorKind, string>> = {
+  author: 'No new book announced',
+  artist: 'No new album announced',
+};
 
 interface UpcomingWorksSectionProps {
   creator: CreatorDetails;
@@ -25,7 +31,7 @@ export function UpcomingWorksSection({ creator }: UpcomingWorksSectionProps): Re
       {isEmpty && (
         <SectionNotice
           icon="calendar"
-          title={kind === 'author' ? 'No new book announced' : 'No new album announced'}
+          title={EMPTY_TITLES[kind] ?? 'Nothing new announced'}
           message={
             isFollowed
               ? 'The next release will show in your brief.'
@@ -41,6 +47,7 @@ export function UpcomingWorksSection({ creator }: UpcomingWorksSectionProps): Re
             accessory={<DayCount release={work.nextRelease} />}
             onPress={() => navigation.navigate('Item', { itemId: work.id })}
           >
+            {work.role ? <MetaLine text={work.role} /> : null}
             {work.nextRelease && (
               <ReleaseLines
                 item={{ ...work, subtitle: work.subtitle === name ? null : work.subtitle }}

@@ -9,7 +9,8 @@ import { createLongPressProps } from '@/components/ui/long-press';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useColumnWidth, useHasLargeText } from '@/hooks/use-layout';
-import type { ItemSummary } from '@/lib/api/generated';
+import type { CreatorWork } from '@/lib/api/generated';
+import { joinDetails } from '@/lib/format/text';
 import { SPACE } from '@/lib/theme/metrics';
 
 const MIN_TILE_WIDTH = 100;
@@ -29,7 +30,7 @@ export function useWorkGrid(): WorkGrid {
 }
 
 interface WorkTileProps {
-  work: ItemSummary;
+  work: CreatorWork;
   width: number;
 }
 
@@ -49,7 +50,9 @@ export function WorkTile({ work, width }: WorkTileProps): ReactElement {
         <Text variant="label" numberOfLines={2}>
           {work.title}
         </Text>
-        <Text variant="meta">{work.latestRelease?.date?.slice(0, 4) ?? work.year}</Text>
+        <Text variant="meta" numberOfLines={2}>
+          {joinDetails(work.latestRelease?.date?.slice(0, 4) ?? work.year, work.role)}
+        </Text>
       </YStack>
     </Pressable>
   );

@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { PosterRail } from '@/components/items/poster-rail';
 import { Avatar } from '@/components/ui/avatar';
 import { RowGroup } from '@/components/ui/panel';
+import { Pressable } from '@/components/ui/pressable';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { Sheet } from '@/components/ui/sheet';
@@ -27,10 +29,16 @@ interface CreditProps {
   credit: ItemCredit;
 }
 
-function CreditTile({ credit: { name, roles, imageUrl } }: CreditProps): ReactElement {
+function CreditTile({ credit: { name, roles, imageUrl, creatorId } }: CreditProps): ReactElement {
+  const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
   return (
-    <View accessible style={{ width: TILE_WIDTH * fontScale, gap: 1 }}>
+    <Pressable
+      accessibilityLabel={[name, ...roles].join(', ')}
+      disabled={!creatorId}
+      onPress={creatorId ? () => navigation.navigate('Creator', { creatorId }) : undefined}
+      style={{ width: TILE_WIDTH * fontScale, justifyContent: 'flex-start', gap: 1 }}
+    >
       <View style={{ alignItems: 'center', paddingBottom: 5 }}>
         <Avatar name={name} imageUrl={imageUrl} size={PORTRAIT_SIZE} initialCount={2} />
       </View>
@@ -40,18 +48,32 @@ function CreditTile({ credit: { name, roles, imageUrl } }: CreditProps): ReactEl
       <Text variant="caption" font="regular" color="textMuted" textAlign="center" numberOfLines={2}>
         {roles.join(', ')}
       </Text>
-    </View>
+    </Pressable>
   );
 }
 
-function CreditRow({ credit: { kind, name, roles, imageUrl } }: CreditProps): ReactElement {
+interface CreditRowProps extends CreditProps {
+  /** Called before the creator's page opens. */
+  onLeave?: () => void;
+}
+
+function CreditRow({ credit, onLeave }: CreditRowProps): ReactElement {
+  const navigation = useNavigation();
+  const { kind, name, roles, imageUrl, creatorId } = credit;
   // A studio's image is a wide logo, which a circle would crop.
   const portraitUrl = kind === 'studio' ? null : imageUrl;
+
+  function openCreator(id: string): void {
+    onLeave?.();
+    navigation.navigate('Creator', { creatorId: id });
+  }
+
   return (
     <SettingsRow
       leading={<Avatar name={name} imageUrl={portraitUrl} initialCount={2} />}
       label={name}
       description={roles.join(', ')}
+      onPress={creatorId ? () => openCreator(creatorId) : undefined}
     />
   );
 }
@@ -111,7 +133,7 @@ export function CreditsSheet({ item, isOpen, onClose }: CreditsSheetProps): Reac
             {heading}
           </Text>
           {credits.map((credit) => (
-            <CreditRow key={credit.name} credit={credit} />
+            <CreditRow key={credit.name} credit={credit} onLeave={onClose} />
           ))}
         </View>
       ))}

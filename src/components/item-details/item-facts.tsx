@@ -10,13 +10,15 @@ import { Text } from '@/components/ui/text';
 import { useDateContext } from '@/hooks/use-clock';
 import type { ItemDetails } from '@/lib/api/generated';
 import { formatImminentDay } from '@/lib/format/dates';
-import { formatItemFacts, formatItemLength, getByline, getCurrentRelease } from '@/lib/format/item';
+import { formatItemFacts, formatItemLength, getCurrentRelease } from '@/lib/format/item';
 import {
   formatItemStatus,
   formatReleaseNameAndTime,
   formatWithdrawal,
   getExactDate,
 } from '@/lib/format/releases';
+
+import { Byline } from './byline';
 
 interface ItemFactsProps {
   item: ItemDetails;
@@ -42,18 +44,10 @@ function StatusLine({ item }: ItemFactsProps): ReactElement | null {
 
 /** The lines below the title. */
 export function ItemFacts({ item }: ItemFactsProps): ReactElement {
-  const byline = getByline(item);
   const facts = formatItemFacts(item);
   return (
     <>
-      {byline && (
-        <Text variant="meta" numberOfLines={3}>
-          {byline.prefix}{' '}
-          <Text variant="meta" font="semibold" color="text">
-            {byline.names}
-          </Text>
-        </Text>
-      )}
+      <Byline item={item} />
       {facts ? <Text variant="meta">{facts}</Text> : null}
       {item.hasSchedule && <StatusLine item={item} />}
     </>

@@ -6,6 +6,7 @@ import { MissingDetails } from '@/components/details/missing-details';
 import { SourceCredit } from '@/components/details/source-credit';
 import type { ItemQuery } from '@/hooks/queries/use-item';
 import type { ItemDetails } from '@/lib/api/generated';
+import { CREDITED_CATEGORIES } from '@/lib/api/generated/constants.gen';
 
 import { CreatorsSection } from './creators-section';
 import { CreditsSection } from './credits-section';
@@ -18,10 +19,11 @@ interface ItemSectionsProps {
 
 /** The sections of the Title page other than the overview and the episodes. */
 export function ItemSections({ item, query, onShowCredits }: ItemSectionsProps): ReactElement {
+  const isCredited = CREDITED_CATEGORIES.some((category) => category === item.category);
   return (
     <View>
       <CreditsSection credits={item.credits} onShowAll={onShowCredits} />
-      <CreatorsSection creators={item.creators} />
+      {!isCredited && <CreatorsSection creators={item.creators} />}
       <LinksSection category={item.category} links={item.links} />
       {!item.hasDetails && <MissingDetails query={query} />}
       {item.sourceUrl ? <SourceCredit provider={item.provider} sourceUrl={item.sourceUrl} /> : null}

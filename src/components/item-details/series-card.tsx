@@ -1,10 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View, XStack } from 'tamagui';
 
+import { useFollow } from '@/components/items/use-follow';
+import { Button } from '@/components/ui/button';
 import { Cover } from '@/components/ui/cover';
 import { MetaLine } from '@/components/ui/meta-line';
 import { RowCard } from '@/components/ui/row-card';
-import type { ItemDetails, ItemSeries } from '@/lib/api/generated';
+import type { CreatorSummary, ItemDetails, ItemSeries } from '@/lib/api/generated';
 import { formatSeriesPosition } from '@/lib/format/item';
 
 const COVER_WIDTH = 36;
@@ -33,6 +36,24 @@ function PositionIndicator({
   );
 }
 
+interface SeriesFollowButtonProps {
+  creator: CreatorSummary;
+}
+
+function SeriesFollowButton({ creator }: SeriesFollowButtonProps): ReactElement {
+  const { isFollowed, setFollowed } = useFollow(creator);
+  return (
+    <Button
+      variant="secondary"
+      size="small"
+      icon={isFollowed ? 'check' : 'plus'}
+      label={isFollowed ? 'Following' : 'Follow'}
+      accessibilityLabel={`${isFollowed ? 'Following. Unfollow' : 'Follow'} ${creator.name}`}
+      onPress={() => setFollowed(!isFollowed)}
+    />
+  );
+}
+
 interface SeriesCardProps {
   item: ItemDetails;
 }
@@ -40,12 +61,20 @@ interface SeriesCardProps {
 export function SeriesCard({
   item: { series, category, coverUrl },
 }: SeriesCardProps): ReactElement | null {
+  const navigation = useNavigation();
   if (!series) return null;
+
+  const { creator } = series;
   return (
     <RowCard
       title={series.name}
       leading={<Cover url={series.imageUrl ?? coverUrl} category={category} width={COVER_WIDTH} />}
-      accessory={<PositionIndicator series={series} />}
+      accessory={!creator && <PositionIndicator series={series} />}
+      control={creator && <SeriesFollowButton creator={creator} />}
+      hasWideControl
+      onPress={
+        creator ? () => navigation.navigate('Creator', { creatorId: creator.id }) : undefined
+      }
     >
       <MetaLine text={formatSeriesPosition(category, series)} />
     </RowCard>

@@ -14,8 +14,10 @@ const GROUP_TITLES: Record<ListGroup, string> = {
 };
 
 const CATEGORY_TITLES: Partial<Record<Category, Partial<Record<ListGroup, string>>>> = {
+  movie: { creators: 'People and Series' },
   book: { creators: 'Authors' },
   music: { creators: 'Artists' },
+  game: { creators: 'Studios and Series' },
   event: { creators: 'Performers', released: 'Past' },
 };
 

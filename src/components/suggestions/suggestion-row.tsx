@@ -26,7 +26,7 @@ export const SuggestionRow = memo(function SuggestionRow({
         formatReleaseDate(release, dateContext),
         formatReleaseDetail(release, item.subtitle),
       )
-    : item.subtitle;
+    : joinDetails(item.year, item.subtitle);
 
   return (
     <ItemRow

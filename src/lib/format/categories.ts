@@ -40,6 +40,10 @@ export const CREATOR_KIND_LABELS: Record<CreatorKind, string> = {
   author: 'Author',
   artist: 'Artist',
   performer: 'Performer',
+  person: 'Person',
+  film_collection: 'Movie series',
+  game_series: 'Game series',
+  game_studio: 'Game studio',
 };
 
 /** Returns "TV, Movies and Books", in display order. */

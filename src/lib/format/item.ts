@@ -1,17 +1,28 @@
-import type { Category, ItemDetails, ItemSeries, ItemSummary, Release } from '@/lib/api/generated';
+import type {
+  Category,
+  ItemCredit,
+  ItemDetails,
+  ItemSeries,
+  ItemSummary,
+  Release,
+} from '@/lib/api/generated';
 import { listSeasonNumbers } from '@/lib/progress/seasons';
 
 import { formatRuntime } from './dates';
 import { getExactDate } from './releases';
-import { formatCount, formatList, joinDetails } from './text';
-
-const MAX_BYLINE_NAME_COUNT = 2;
+import { formatCount, joinDetails } from './text';
 
 /** The names are those credited with `role`, or without one the item's subtitle. */
-const BYLINE_SOURCES: Partial<Record<Category, { prefix: string; role?: string }>> = {
+interface BylineSource {
+  prefix: string;
+  role?: string;
+}
+
+const SUBTITLE_BYLINE_SOURCE: BylineSource = { prefix: 'By' };
+const BYLINE_SOURCES: Partial<Record<Category, BylineSource>> = {
   movie: { prefix: 'Directed by', role: 'Director' },
-  book: { prefix: 'By' },
-  music: { prefix: 'By' },
+  book: SUBTITLE_BYLINE_SOURCE,
+  music: SUBTITLE_BYLINE_SOURCE,
   game: { prefix: 'By', role: 'Developer' },
   event: { prefix: 'At' },
 };
@@ -26,22 +37,26 @@ export function getCurrentRelease(
 
 interface Byline {
   prefix: string;
-  names: string;
+  makers: Pick<ItemCredit, 'name' | 'creatorId'>[];
 }
 
 /** Names who made `item`, or for an event where it is. Null if that is unknown. */
-export function getByline({ category, subtitle, credits, customItem }: ItemDetails): Byline | null {
-  const source = BYLINE_SOURCES[category];
+export function getByline({
+  category,
+  subtitle,
+  credits,
+  creators,
+  customItem,
+}: ItemDetails): Byline | null {
+  const source = customItem ? SUBTITLE_BYLINE_SOURCE : BYLINE_SOURCES[category];
   if (!source) return null;
-  if (customItem) return subtitle ? { prefix: 'By', names: subtitle } : null;
   const { prefix, role } = source;
-  const names = role
-    ? formatList(
-        credits.filter(({ roles }) => roles.includes(role)).map(({ name }) => name),
-        MAX_BYLINE_NAME_COUNT,
-      )
-    : subtitle;
-  return names ? { prefix, names } : null;
+  if (role) {
+    const makers = credits.filter(({ kind, roles }) => kind !== 'cast' && roles.includes(role));
+    return makers.length > 0 ? { prefix, makers } : null;
+  }
+  const creatorId = creators.find(({ name }) => name === subtitle)?.id ?? null;
+  return subtitle ? { prefix, makers: [{ name: subtitle, creatorId }] } : null;
 }
 
 /** Returns "2025 · Mystery, Drama · Harbour One". */

@@ -59,6 +59,7 @@ const SCHEMA_UPGRADES: Record<string, SchemaUpgrade> = {
       briefCreatorIds: [],
     }),
   },
+  Suggestions: { keys: ['creatorWorks'], getDefaults: () => ({ relatedWorks: [] }) },
   TicketSales: { keys: ['onSaleAt'], getDefaults: () => ({ presales: [] }) },
   CreatorDetails: { keys: ['nearbyEvents'], getDefaults: () => ({ otherEvents: [] }) },
 };

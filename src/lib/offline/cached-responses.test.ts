@@ -32,6 +32,7 @@ it.each([
       recommendations: [{ item }],
       friendLoves: [{ item }],
       creatorWorks: [{ item }],
+      relatedWorks: [{ item }],
       popularItems: [item],
     }),
   ],

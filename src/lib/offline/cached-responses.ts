@@ -128,6 +128,9 @@ function updateSummaries(queryClient: QueryClient, mutations: Mutation[]): void 
   updateQueries<ItemDetails>(queryClient, { queryKey: QUERY_KEYS.item }, (item) => ({
     ...item,
     creators: item.creators.map(updateSummary),
+    series: item.series?.creator
+      ? { ...item.series, creator: updateSummary(item.series.creator) }
+      : item.series,
   }));
   updateEachPage<CreatorDetails>(queryClient, { queryKey: QUERY_KEYS.creator }, (page) => ({
     ...page,
@@ -149,6 +152,7 @@ function updateSummaries(queryClient: QueryClient, mutations: Mutation[]): void 
       recommendations: suggestions.recommendations.map(updateItemRow),
       friendLoves: suggestions.friendLoves.map(updateItemRow),
       creatorWorks: suggestions.creatorWorks.map(updateItemRow),
+      relatedWorks: suggestions.relatedWorks.map(updateItemRow),
       popularItems: suggestions.popularItems.map(updateSummary),
     }),
   );

@@ -30,6 +30,14 @@ const SUGGESTIONS = createSuggestions({
   creatorWorks: [
     { item: createItem('The Second Witness'), lovedItem: createItem('Ember and Oath') },
   ],
+  relatedWorks: [
+    {
+      item: createItem('Glass City'),
+      relation: 'cast',
+      creatorName: 'Kofi Ansah',
+      sourceTitle: 'Night Desk',
+    },
+  ],
   popularItems: [MOVIE],
 });
 const TRAILER = createCatalogChange('trailer', MOVIE, {
@@ -70,6 +78,7 @@ describe('For You', () => {
       '“Read it twice.”',
       'Loved by friends',
       'You loved Ember and Oath',
+      'With Kofi Ansah from Night Desk',
       'Popular in Movies',
     ]) {
       expect(screen.getByText(text)).toBeOnTheScreen();

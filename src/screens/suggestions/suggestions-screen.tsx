@@ -13,10 +13,10 @@ import { Screen } from '@/components/ui/screen';
 import { SectionList, type ListSection } from '@/components/ui/section-list';
 import { useSuggestions } from '@/hooks/queries/use-suggestions';
 import { useOpenTogether } from '@/hooks/use-open-together';
-import type { Recommendation, Suggestions } from '@/lib/api/generated';
+import type { Recommendation, RelatedWorkSuggestion, Suggestions } from '@/lib/api/generated';
 import { CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
 
-const PERSONALIZATION_HINT = 'Love a book or an album, or add a friend, to get your own picks.';
+const PERSONALIZATION_HINT = 'Follow or love a title, or add a friend, to get your own picks.';
 
 type Entry = Recommendation | ItemSuggestion;
 
@@ -30,8 +30,15 @@ function createRecommendationSection(recommendations: Recommendation[]): ListSec
   return { key, content, items: [] };
 }
 
+function formatRelation({ relation, creatorName, sourceTitle }: RelatedWorkSuggestion): string {
+  if (relation === 'series') return `In the same series as ${sourceTitle}`;
+  return relation === 'cast'
+    ? `With ${creatorName} from ${sourceTitle}`
+    : `From ${creatorName}, who made ${sourceTitle}`;
+}
+
 function createSections(suggestions: Suggestions, openFeed: () => void): ListSection<Entry>[] {
-  const { recommendations, friendLoves, creatorWorks, popularItems } = suggestions;
+  const { recommendations, friendLoves, creatorWorks, relatedWorks, popularItems } = suggestions;
   return [
     createRecommendationSection(recommendations),
     {
@@ -48,6 +55,11 @@ function createSections(suggestions: Suggestions, openFeed: () => void): ListSec
         item,
         reason: `You loved ${lovedItem.title}`,
       })),
+    },
+    {
+      key: 'relatedWorks',
+      title: 'From names on your list',
+      items: relatedWorks.map((work) => ({ item: work.item, reason: formatRelation(work) })),
     },
     {
       key: 'popularItems',

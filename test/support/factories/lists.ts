@@ -87,7 +87,14 @@ export function createSearchResults(
 }
 
 export function createSuggestions(fields: Partial<Suggestions> = {}): Suggestions {
-  return { recommendations: [], friendLoves: [], creatorWorks: [], popularItems: [], ...fields };
+  return {
+    recommendations: [],
+    friendLoves: [],
+    creatorWorks: [],
+    relatedWorks: [],
+    popularItems: [],
+    ...fields,
+  };
 }
 
 export function createCatalogChange(

@@ -98,9 +98,14 @@ export const CATALOG_SYNC_TABLES = {
       localTime: allowNull(TEXT),
       previousLocalTime: allowNull(TEXT),
       trailerUrl: allowNull(TEXT),
+      /** On a `new_work`, the creator whose listing gained it. */
+      creatorId: allowNull(TEXT),
       createdAt: INTEGER,
     },
-    associations: { item: belongsTo('Item', 'itemId') },
+    associations: {
+      item: belongsTo('Item', 'itemId'),
+      creator: mayBelongTo('Creator', 'creatorId'),
+    },
   },
   /** Records that `provider` has described the target in full, so its next answer can be compared. */
   ProviderFetch: {

@@ -47,7 +47,7 @@ export const CATALOG_TABLES = {
       localTime: allowNull(TEXT),
       startsAt: allowNull(INTEGER),
       onSaleAt: allowNull(INTEGER),
-      /** Set while an item that had a future date has none. */
+      /** Set while an item is awaited without a date: it has lost a future one, or is in production. */
       postponedAt: allowNull(INTEGER),
       provider: TEXT,
       detailsFetchedAt: allowNull(INTEGER),
@@ -91,8 +91,11 @@ export const CATALOG_TABLES = {
       itemId: TEXT_KEY,
       /** Whether the creator's own listing has named the item, rather than only a search result. */
       isListed: BOOLEAN,
-      /** An upper bound of the item's dates, or null for none. See `updateMaxReleaseDates`. */
+      /** The last date that a follow of the creator covers, or null for no limit. See `updateMaxReleaseDates`. */
       maxReleaseDate: allowNull(TEXT),
+      role: allowNull(TEXT),
+      /** Whether it is one of the creator's few works that For You can suggest. */
+      isFeatured: addDefault(BOOLEAN, false),
     },
     associations: {
       creator: belongsTo('Creator', 'creatorId'),
@@ -165,8 +168,15 @@ export const CATALOG_TABLES = {
       source: TEXT,
       type: TEXT,
       externalId: TEXT,
+      /** Null for a film studio, which cannot be followed. */
+      creatorId: allowNull(TEXT),
+      /** True for a director, a show's creator, a developer and the first of the cast. */
+      isLead: addDefault(BOOLEAN, false),
     },
-    associations: { item: belongsTo('Item', 'itemId') },
+    associations: {
+      item: belongsTo('Item', 'itemId'),
+      creator: mayBelongTo('Creator', 'creatorId'),
+    },
   },
   /** `source`, `type` and `externalId` identify the series, if its provider has an id for it. */
   ItemSeries: {
@@ -180,8 +190,13 @@ export const CATALOG_TABLES = {
       source: allowNull(TEXT),
       type: allowNull(TEXT),
       externalId: allowNull(TEXT),
+      /** Null for a book series, which cannot be followed. */
+      creatorId: allowNull(TEXT),
     },
-    associations: { item: belongsTo('Item', 'itemId') },
+    associations: {
+      item: belongsTo('Item', 'itemId'),
+      creator: mayBelongTo('Creator', 'creatorId'),
+    },
   },
   /** A ticket sale before an event's `onSaleAt`. */
   Presale: {

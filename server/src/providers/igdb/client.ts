@@ -9,7 +9,15 @@ import {
   type ProviderConnection,
 } from '../http/http-client.js';
 import { httpUrl, requiredText } from '../response-fields.js';
-import { gamesSchema, tokenSchema, type Game } from './schemas.js';
+import {
+  creatorRecordsSchema,
+  gamesSchema,
+  tokenSchema,
+  type CreatorRecord,
+  type Game,
+} from './schemas.js';
+
+export type CreatorEndpoint = 'companies' | 'collections';
 
 const GAME_FIELDS = [
   'name',
@@ -43,6 +51,9 @@ const GAME_FIELDS = [
   'videos.video_id',
 ].join(',');
 
+// Main games, expansions, remakes, remasters, expanded games and ports, without their editions.
+export const GAME_FILTER = 'game_type = (0,2,4,8,9,10,11) & version_parent = null';
+
 const LIMITS = { requestsPerInterval: 4, intervalMs: 1100 };
 
 export const settingsSchema = z.object({
@@ -71,12 +82,30 @@ export class IgdbClient {
     );
   }
 
-  /** `clauses` is Apicalypse text. A token that has expired or was revoked is replaced once. */
-  async queryGames(clauses: string, options: ProviderRequestOptions): Promise<Game[]> {
-    const sendQuery = (token: string): Promise<Game[]> =>
-      this.http.fetchJson('games', gamesSchema, options, {
+  /** `clauses` is Apicalypse text. */
+  queryGames(clauses: string, options: ProviderRequestOptions): Promise<Game[]> {
+    return this.queryRows('games', gamesSchema, `fields ${GAME_FIELDS}; ${clauses}`, options);
+  }
+
+  queryCreators(
+    endpoint: CreatorEndpoint,
+    clauses: string,
+    options: ProviderRequestOptions,
+  ): Promise<CreatorRecord[]> {
+    return this.queryRows(endpoint, creatorRecordsSchema, `fields name,url; ${clauses}`, options);
+  }
+
+  /** A token that has expired or was revoked is replaced once. */
+  private async queryRows<Row>(
+    endpoint: string,
+    schema: z.ZodType<Row[]>,
+    body: string,
+    options: ProviderRequestOptions,
+  ): Promise<Row[]> {
+    const sendQuery = (token: string): Promise<Row[]> =>
+      this.http.fetchJson(endpoint, schema, options, {
         headers: { authorization: `Bearer ${token}` },
-        body: `fields ${GAME_FIELDS}; ${clauses}`,
+        body,
       });
 
     const token = await this.getAccessToken(options);

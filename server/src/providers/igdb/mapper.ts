@@ -17,7 +17,12 @@ import { getPlatformName, isCanceled, mapGameReleases } from './release-mapper.j
 import type { Game } from './schemas.js';
 
 export const IGDB_GAME: IdNamespace = { source: 'igdb', type: 'game' };
+export const IGDB_COMPANY: IdNamespace = { source: 'igdb', type: 'company' };
+export const IGDB_COLLECTION: IdNamespace = { source: 'igdb', type: 'collection' };
 export const STEAM_SOURCE = 1;
+
+/** No status, alpha and beta. The others mean that a game is out, canceled or only rumored. */
+const PRODUCTION_STATUSES = [undefined, 2, 3];
 
 interface Site extends Pick<ProviderLink, 'kind' | 'name'> {
   websiteType: number;
@@ -71,14 +76,20 @@ function mapStudios(
     .filter((row) => row[involvement])
     .map(({ company: { id, name } }) => ({
       kind: 'studio',
-      externalId: { source: 'igdb', type: 'company', id: String(id) },
+      externalId: { ...IGDB_COMPANY, id: String(id) },
       name,
       role,
     }));
 }
 
-export function mapGame(game: Game): ProviderItem {
-  const [collection] = game.collections;
+export function mapGameCredits(game: Game): ProviderItemCredit[] {
+  return [
+    ...mapStudios(game, 'developer', 'Developer'),
+    ...mapStudios(game, 'publisher', 'Publisher'),
+  ];
+}
+
+export function mapGameSummary(game: Game): ProviderItem {
   return {
     targetType: 'item',
     category: 'game',
@@ -88,19 +99,28 @@ export function mapGame(game: Game): ProviderItem {
     coverUrl: getImageUrl(game.cover, 'cover_big_2x'),
     backdropUrl: getImageUrl(game.artworks.find(isLandscape) ?? game.screenshots[0], '720p'),
     score: scaleScore(game.total_rating, 100),
-    credits: [
-      ...mapStudios(game, 'developer', 'Developer'),
-      ...mapStudios(game, 'publisher', 'Publisher'),
-    ],
-    series: collection && {
-      externalId: { source: 'igdb', type: 'collection', id: String(collection.id) },
-      name: collection.name,
-    },
     sourceUrl: game.url,
     year: getYear(parsePartialDate(game.first_release_date)),
     genres: game.genres?.flatMap((genre) => genre?.name ?? []),
     synopsis: game.summary,
     lifecycle: isCanceled(game) ? 'canceled' : 'active',
+  };
+}
+
+export function mapGame(game: Game): ProviderItem {
+  const [collection] = game.collections;
+  return {
+    ...mapGameSummary(game),
+    credits: mapGameCredits(game),
+    series: collection && {
+      externalId: { ...IGDB_COLLECTION, id: String(collection.id) },
+      name: collection.name,
+    },
+    // An announced game has a release "to be determined". An obscure old one has no release at all.
+    isInProduction:
+      !game.first_release_date &&
+      game.release_dates.length > 0 &&
+      PRODUCTION_STATUSES.includes(game.game_status),
     releases: mapGameReleases(game),
     links: mapLinks(game),
     trailers: mapTrailers(game),

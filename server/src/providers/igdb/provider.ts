@@ -1,15 +1,20 @@
 import { parseSettings, type Environment } from '../../config.js';
 import { runBatchQuery } from '../batch-query.js';
-import type { CatalogProvider, ExternalId, ProviderRequestOptions } from '../catalog-provider.js';
+import type {
+  CatalogProvider,
+  ExternalId,
+  ProviderItem,
+  ProviderRequestOptions,
+} from '../catalog-provider.js';
 import { requireRecord, type ProviderConnection } from '../http/http-client.js';
 import { createResolution, getIds, quotePhrase } from '../mapping.js';
-import { IgdbClient, settingsSchema } from './client.js';
+import { addCreatorSearches } from '../search-wrappers.js';
+import { GAME_FILTER, IgdbClient, settingsSchema } from './client.js';
+import { IgdbCreators } from './creators.js';
 import { IGDB_GAME, mapGame, STEAM_SOURCE } from './mapper.js';
 import type { Game } from './schemas.js';
 
-// Main games, expansions, remakes, remasters, expanded games and ports, without their editions.
-const GAME_FILTER = 'game_type = (0,2,4,8,9,10,11) & version_parent = null';
-// Also every add-on that has its own date: all types but bundles, mods and forks.
+// `GAME_FILTER` with every add-on that has its own date: all types but bundles, mods and forks.
 const SEARCH_FILTER = 'game_type = (0,1,2,4,6,7,8,9,10,11,13,14) & version_parent = null';
 
 export function createIgdbProvider(
@@ -17,6 +22,15 @@ export function createIgdbProvider(
   environment: Environment,
 ): CatalogProvider {
   const client = new IgdbClient(connection, parseSettings(settingsSchema, environment));
+  const creators = new IgdbCreators(client, connection.clock);
+
+  async function searchGames(
+    query: string,
+    options: ProviderRequestOptions,
+  ): Promise<ProviderItem[]> {
+    const clauses = `search ${quotePhrase(query)}; where ${SEARCH_FILTER}; limit 30;`;
+    return (await client.queryGames(clauses, options)).map(mapGame);
+  }
 
   async function findSteamGame(
     appId: string,
@@ -53,17 +67,20 @@ export function createIgdbProvider(
   return {
     name: connection.name,
     categories: ['game'],
-    refreshPolicy: { kinds: ['game'], batchSize: 100 },
+    refreshPolicy: { kinds: ['game', 'game_series', 'game_studio'], batchSize: 100 },
     credits: [{ name: 'IGDB', url: 'https://www.igdb.com', notice: 'Game data from IGDB.com.' }],
 
-    async search(query, options) {
-      const clauses = `search ${quotePhrase(query)}; where ${SEARCH_FILTER}; limit 30;`;
-      return (await client.queryGames(clauses, options)).map(mapGame);
-    },
+    search: addCreatorSearches(searchGames, [
+      (query, options) => creators.searchStudios(query, options),
+    ]),
+
+    fetchCreator: (creator, options) => creators.fetchCreator(creator, options),
 
     async resolveExternalId(externalId, options) {
       const game = await findGame(externalId, options);
-      return createResolution(game && mapGame(game));
+      return createResolution(
+        game ? mapGame(game) : await creators.findBySlug(externalId, options),
+      );
     },
 
     /** IGDB has no 404: a successful lookup omits the id of a deleted game. */

@@ -74,8 +74,13 @@ const gameSchema = z.object({
 });
 
 export const gamesSchema = createRowsSchema(gameSchema);
+/** The fields that a company and a collection share. */
+export const creatorRecordsSchema = createRowsSchema(
+  namedRecordSchema.extend({ url: optionalUrl }),
+);
 export const tokenSchema = z.object({ access_token: requiredText });
 
 export type Game = z.output<typeof gameSchema>;
+export type CreatorRecord = z.output<typeof creatorRecordsSchema>[number];
 export type Platform = z.output<typeof platformSchema>;
 export type ReleaseDate = z.output<typeof releaseDateSchema>;

@@ -28,15 +28,21 @@ function matchDomain(domain: string): RegExp {
 const SITE_PATTERNS: SitePatterns[] = [
   {
     host: matchDomain('imdb.com'),
-    paths: [[/^(?:\/[a-z-]+)?\/title\/(?<id>tt\d+)/, buildId('imdb', 'title')]],
+    paths: [
+      [/^(?:\/[a-z-]+)?\/title\/(?<id>tt\d+)/, buildId('imdb', 'title')],
+      [/^(?:\/[a-z-]+)?\/name\/(?<id>nm\d+)/, buildId('imdb', 'name')],
+    ],
   },
   {
     host: matchDomain('themoviedb.org'),
-    paths: [[/^\/(?<type>movie|tv)\/(?<id>\d+)/, buildId('tmdb')]],
+    paths: [[/^\/(?<type>movie|tv|person|collection)\/(?<id>\d+)/, buildId('tmdb')]],
   },
   {
     host: matchDomain('tvmaze.com'),
-    paths: [[/^\/(?<type>show|episode)s\/(?<id>\d+)/, buildId('tvmaze')]],
+    paths: [
+      [/^\/(?<type>show|episode)s\/(?<id>\d+)/, buildId('tvmaze')],
+      [/^\/people\/(?<id>\d+)/, buildId('tvmaze', 'person')],
+    ],
   },
   {
     host: matchDomain('thetvdb.com'),
@@ -56,7 +62,10 @@ const SITE_PATTERNS: SitePatterns[] = [
   },
   {
     host: matchDomain('letterboxd.com'),
-    paths: [[/\/film\/(?<slug>[^/?]+)/, buildSearchWithoutYear('movie')]],
+    paths: [
+      [/\/film\/(?<slug>[^/?]+)/, buildSearchWithoutYear('movie')],
+      [/^\/(?:actor|director|writer)\/(?<slug>[^/?]+?)(?:-\d+)?(?:[/?]|$)/, buildSearch('movie')],
+    ],
   },
   {
     host: matchDomain('justwatch.com'),
@@ -144,7 +153,11 @@ const SITE_PATTERNS: SitePatterns[] = [
   },
   {
     host: matchDomain('igdb.com'),
-    paths: [[/^\/games\/(?<id>[\w-]+)/, buildId('igdb', 'slug')]],
+    paths: [
+      [/^\/games\/(?<id>[\w-]+)/, buildId('igdb', 'slug')],
+      [/^\/companies\/(?<id>[\w-]+)/, buildId('igdb', 'company-slug')],
+      [/^\/collections\/(?<id>[\w-]+)/, buildId('igdb', 'collection-slug')],
+    ],
   },
   {
     // Only a link without a slug has an id that the API accepts.

@@ -3,12 +3,22 @@ import type { ExternalId, ProviderRequestOptions } from '../catalog-provider.js'
 import { createHttpClient, type HttpClient, type ProviderConnection } from '../http/http-client.js';
 import { optionalNamedObject } from '../response-fields.js';
 import {
+  collectionDetailsSchema,
+  collectionPageSchema,
+  personDetailsSchema,
+  personPageSchema,
+  type CollectionDetails,
+  type PersonDetails,
+  type PersonResult,
+} from './creator-schemas.js';
+import {
   findResultSchema,
   moviePageSchema,
   movieSchema,
   showExtrasSchema,
   showIdsSchema,
   watchProviderListSchema,
+  type Collection,
   type FindResult,
   type Movie,
   type MovieSummary,
@@ -35,6 +45,29 @@ export class TmdbClient {
     const query = { query: text, include_adult: 'false' };
     const page = await this.http.fetchJson('search/movie', moviePageSchema, options, { query });
     return page.results;
+  }
+
+  async searchPeople(text: string, options: ProviderRequestOptions): Promise<PersonResult[]> {
+    const query = { query: text, include_adult: 'false' };
+    const page = await this.http.fetchJson('search/person', personPageSchema, options, { query });
+    return page.results;
+  }
+
+  async searchCollections(text: string, options: ProviderRequestOptions): Promise<Collection[]> {
+    const query = { query: text, include_adult: 'false' };
+    const page = await this.http.fetchJson('search/collection', collectionPageSchema, options, {
+      query,
+    });
+    return page.results;
+  }
+
+  findPerson(id: string | number, options: ProviderRequestOptions): Promise<PersonDetails | null> {
+    const query = { append_to_response: 'movie_credits' };
+    return this.http.findJson(`person/${id}`, personDetailsSchema, options, { query });
+  }
+
+  findCollection(id: string, options: ProviderRequestOptions): Promise<CollectionDetails | null> {
+    return this.http.findJson(`collection/${id}`, collectionDetailsSchema, options);
   }
 
   async listPopularUpcomingMovies(

@@ -1,15 +1,18 @@
 import { removeDuplicates } from '../../lib/collections.js';
 import type { ProviderItem, ProviderItemCredit } from '../catalog-provider.js';
-import { MAX_CAST_COUNT, scaleScore } from '../mapping.js';
+import { MAX_CAST_COUNT, scaleScore, type IdNamespace } from '../mapping.js';
 import type { Extras, Movie, MovieSummary, Person, ShowExtras } from './schemas.js';
 
 type Facts = Pick<ProviderItem, 'ageRatings' | 'credits' | 'series'>;
+
+export const TMDB_PERSON: IdNamespace = { source: 'tmdb', type: 'person' };
+export const TMDB_COLLECTION: IdNamespace = { source: 'tmdb', type: 'collection' };
 
 /** An unreleased title collects a few votes of 10 from people who have not seen it. */
 const MIN_VOTE_COUNT = 10;
 
 /** In the order in which the crew is listed. */
-const ROLES_BY_JOB = {
+export const ROLES_BY_JOB = {
   Director: 'Director',
   Screenplay: 'Writer',
   Writer: 'Writer',
@@ -37,7 +40,7 @@ function mapCredit(
 ): ProviderItemCredit {
   return {
     kind,
-    externalId: { source: 'tmdb', type: 'person', id: String(person.id) },
+    externalId: { ...TMDB_PERSON, id: String(person.id) },
     name: person.name,
     role,
     imageUrl: getImageUrl(person.profile_path, 'w185'),
@@ -67,7 +70,7 @@ export function mapMovieFacts(movie: Movie): Facts {
     ),
     credits: credits && mapMovieCredits(credits),
     series: collection && {
-      externalId: { source: 'tmdb', type: 'collection', id: String(collection.id) },
+      externalId: { ...TMDB_COLLECTION, id: String(collection.id) },
       name: collection.name,
       imageUrl: getImageUrl(collection.poster_path, 'w185'),
     },

@@ -23,6 +23,8 @@ import { listOfferingServices, mapServices } from './services.js';
 export const TMDB_MOVIE: IdNamespace = { source: 'tmdb', type: 'movie' };
 export const TMDB_SHOW: IdNamespace = { source: 'tmdb', type: 'tv' };
 
+const PRODUCTION_STATUSES = ['Planned', 'In Production', 'Post Production'];
+
 function mapWatchLinks({ 'watch/providers': availability }: Extras): ProviderLink[] | undefined {
   if (!availability) return undefined;
   return Object.entries(availability.results).flatMap(([region, country]) => {
@@ -93,6 +95,7 @@ export function mapMovieDetails(movie: Movie): ProviderItem {
     genres: movie.genres?.flatMap((genre) => genre?.name ?? []),
     runtimeMinutes: movie.runtime,
     lifecycle: movie.status === 'Canceled' ? 'canceled' : 'active',
+    isInProduction: PRODUCTION_STATUSES.includes(movie.status ?? ''),
     releases: mapMovieReleases(movie),
     links: mapWatchLinks(movie),
     offers: mapOffers(movie),

@@ -18,7 +18,9 @@ import {
   TVDB_SERIES,
 } from '../mapping.js';
 import { requiredText } from '../response-fields.js';
+import { addCreatorSearches } from '../search-wrappers.js';
 import { TmdbClient } from './client.js';
+import { TmdbCreators } from './creators.js';
 import {
   mapMovieDetails,
   mapMovieSummary,
@@ -52,6 +54,7 @@ export function createTmdbProvider(
 ): CatalogProvider {
   const settings = parseSettings(settingsSchema, environment);
   const client = new TmdbClient(connection, settings.TMDB_ACCESS_TOKEN);
+  const creators = new TmdbCreators(client, connection.clock);
 
   /** TMDB is not the source of shows, so a show resolves to the ids that other providers know. */
   async function resolveShow(
@@ -100,12 +103,19 @@ export function createTmdbProvider(
   return {
     name: connection.name,
     categories: ['movie'],
-    refreshPolicy: { kinds: ['movie', 'tv'] },
+    refreshPolicy: { kinds: ['movie', 'tv', 'person', 'film_collection'] },
     credits: CREDITS,
 
-    async search(query, options) {
-      return (await client.searchMovies(query, options)).map((movie) => mapMovieSummary(movie));
-    },
+    search: addCreatorSearches(
+      async (query, options) =>
+        (await client.searchMovies(query, options)).map((movie) => mapMovieSummary(movie)),
+      [
+        (query, options) => creators.searchPeople(query, options),
+        (query, options) => creators.searchCollections(query, options),
+      ],
+    ),
+
+    fetchCreator: (creator, options) => creators.fetchCreator(creator, options),
 
     async resolveExternalId(externalId, options) {
       switch (`${externalId.source}:${externalId.type}`) {
@@ -118,7 +128,7 @@ export function createTmdbProvider(
         case 'imdb:title':
           return resolveImdbTitle(externalId, options);
         default:
-          return null;
+          return createResolution(await creators.findCreator(externalId, options));
       }
     },
 

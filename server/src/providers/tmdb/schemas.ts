@@ -19,7 +19,7 @@ const titleSchema = z.object({
   vote_count: createLenientSchema(z.int()),
 });
 
-const movieSummarySchema = titleSchema.extend({
+export const movieSummarySchema = titleSchema.extend({
   id: z.int(),
   title: requiredText,
   overview: optionalText,
@@ -69,7 +69,17 @@ const videoSchema = z.object({
   published_at: z.string().catch(''),
 });
 
-const personSchema = z.object({ id: z.int(), name: requiredText, profile_path: optionalText });
+export const personSchema = z.object({
+  id: z.int(),
+  name: requiredText,
+  profile_path: optionalText,
+});
+
+export const collectionSchema = z.object({
+  id: z.int(),
+  name: requiredText,
+  poster_path: optionalText,
+});
 
 const creditsSchema = z.object({
   cast: createRowsSchema(personSchema.extend({ character: optionalText })).catch([]),
@@ -105,9 +115,7 @@ export const movieSchema = z.object({
   status: optionalText,
   genres: createLenientSchema(z.array(optionalNamedObject)),
   credits: createLenientSchema(creditsSchema),
-  belongs_to_collection: createLenientSchema(
-    z.object({ id: z.int(), name: requiredText, poster_path: optionalText }),
-  ),
+  belongs_to_collection: createLenientSchema(collectionSchema),
   release_dates: z.object({ results: createRowsSchema(countryReleasesSchema) }),
 });
 
@@ -115,6 +123,7 @@ export const moviePageSchema = z.object({ results: createRowsSchema(movieSummary
 
 export const findResultSchema = z.object({
   movie_results: createRowsSchema(movieSummarySchema),
+  person_results: createRowsSchema(personSchema).default([]),
   tv_results: createRowsSchema(z.object({ id: z.int(), name: optionalText })),
   tv_episode_results: createRowsSchema(
     z.object({ show_id: z.int(), name: optionalText, air_date: createLenientSchema(z.iso.date()) }),
@@ -129,5 +138,6 @@ export type WatchProvider = z.output<typeof watchProviderSchema>;
 export type Extras = z.output<typeof extrasSchema>;
 export type ShowExtras = z.output<typeof showExtrasSchema>;
 export type Person = z.output<typeof personSchema>;
+export type Collection = z.output<typeof collectionSchema>;
 export type FindResult = z.output<typeof findResultSchema>;
 export type ShowIds = z.output<typeof showIdsSchema>;

@@ -1,14 +1,21 @@
 import type { ProviderRequestOptions } from '../catalog-provider.js';
 import { createHttpClient, type HttpClient, type ProviderConnection } from '../http/http-client.js';
 import {
+  castCreditsSchema,
+  crewCreditsSchema,
   embeddedShowRowsSchema,
   episodeLinksSchema,
   episodesSchema,
+  personRowsSchema,
+  personSchema,
   showRowsSchema,
   showSchema,
   showUpdatesSchema,
   showWithSeasonsSchema,
+  type CastCredit,
+  type CrewCredit,
   type Episode,
+  type Person,
   type Show,
   type ShowWithSeasons,
 } from './schemas.js';
@@ -41,7 +48,7 @@ export class TvmazeClient {
 
   findShow(id: string, options: ProviderRequestOptions): Promise<ShowWithSeasons | null> {
     return this.http.findJson(`shows/${id}`, showWithSeasonsSchema, options, {
-      query: { 'embed[]': ['seasons', 'cast', 'images'] },
+      query: { 'embed[]': ['seasons', 'cast', 'crew', 'images'] },
     });
   }
 
@@ -66,6 +73,27 @@ export class TvmazeClient {
     const episode = await this.http.findJson(`episodes/${episodeId}`, episodeLinksSchema, options);
     const showId = episode?._links.show.href.split('/').at(-1);
     return showId ? this.findShow(showId, options) : null;
+  }
+
+  searchPeople(name: string, options: ProviderRequestOptions): Promise<Person[]> {
+    return this.http.fetchJson('search/people', personRowsSchema, options, { query: { q: name } });
+  }
+
+  findPerson(id: string, options: ProviderRequestOptions): Promise<Person | null> {
+    return this.http.findJson(`people/${id}`, personSchema, options);
+  }
+
+  /** Main roles only: guest roles are a separate resource. */
+  listCastCredits(personId: number, options: ProviderRequestOptions): Promise<CastCredit[]> {
+    return this.http.fetchJson(`people/${personId}/castcredits`, castCreditsSchema, options, {
+      query: { 'embed[]': ['show', 'character'] },
+    });
+  }
+
+  listCrewCredits(personId: number, options: ProviderRequestOptions): Promise<CrewCredit[]> {
+    return this.http.fetchJson(`people/${personId}/crewcredits`, crewCreditsSchema, options, {
+      query: { embed: 'show' },
+    });
   }
 
   /** A separate request, because the `episodes` embed omits specials. */

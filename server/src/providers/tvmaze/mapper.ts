@@ -14,14 +14,26 @@ import {
   TVDB_SERIES,
   type IdNamespace,
 } from '../mapping.js';
-import type { Episode, Season, Show, ShowWithSeasons } from './schemas.js';
+import type { Episode, Person, Season, Show, ShowWithSeasons } from './schemas.js';
 
 export const TVMAZE_SHOW: IdNamespace = { source: 'tvmaze', type: 'show' };
+export const TVMAZE_PERSON: IdNamespace = { source: 'tvmaze', type: 'person' };
+
+// A show that is adapted from another work has a "Developer".
+const CREATOR_CREW_TYPES = ['Creator', 'Co-Creator', 'Developer'];
 
 // News, talk and sports shows air on most days and would fill the popular list.
 const POPULAR_SHOW_TYPES = ['Scripted', 'Animation'];
 // A background has only its original size, which can be several megabytes.
 const MAX_BACKDROP_WIDTH = 1920;
+
+export function isCreatorCredit({ type }: { type: string }): boolean {
+  return CREATOR_CREW_TYPES.includes(type);
+}
+
+export function isInDevelopment({ status }: Show): boolean {
+  return status === 'In Development';
+}
 
 export function mapShowSummary(show: Show): ProviderItem {
   return {
@@ -98,21 +110,33 @@ function findBackdropUrl({ _embedded }: ShowWithSeasons): string | undefined {
     .find(({ width }) => width <= MAX_BACKDROP_WIDTH)?.url;
 }
 
-function mapCast({ _embedded }: ShowWithSeasons): ProviderItemCredit[] | undefined {
-  return _embedded.cast?.slice(0, MAX_CAST_COUNT).map(({ person, character }) => ({
-    kind: 'cast',
-    externalId: { source: 'tvmaze', type: 'person', id: String(person.id) },
-    name: person.name,
-    role: character?.name,
-    imageUrl: person.image?.medium,
-  }));
+function mapCredit(
+  kind: ProviderItemCredit['kind'],
+  person: Person,
+  role: string | undefined,
+): ProviderItemCredit {
+  const externalId = { ...TVMAZE_PERSON, id: String(person.id) };
+  return { kind, externalId, name: person.name, role, imageUrl: person.image?.medium };
+}
+
+function mapCredits({
+  _embedded: { cast, crew },
+}: ShowWithSeasons): ProviderItemCredit[] | undefined {
+  if (!cast) return undefined;
+  return [
+    ...crew.filter(isCreatorCredit).map(({ person }) => mapCredit('crew', person, 'Creator')),
+    ...cast
+      .slice(0, MAX_CAST_COUNT)
+      .map(({ person, character }) => mapCredit('cast', person, character?.name)),
+  ];
 }
 
 export function mapShowDetails(show: ShowWithSeasons, episodes: Episode[]): ProviderItem {
   return {
     ...mapShowSummary(show),
     backdropUrl: findBackdropUrl(show),
-    credits: mapCast(show),
+    credits: mapCredits(show),
+    isInProduction: isInDevelopment(show) && episodes.every(({ airdate }) => airdate === null),
     episodes: episodes.map((episode) => mapEpisode(episode, show._embedded.seasons)),
     releases: mapAnnouncedSeasons(show, episodes),
     links: mapLinks(show),

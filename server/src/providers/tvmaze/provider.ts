@@ -8,8 +8,10 @@ import {
   mapPopularShows,
   mapShowDetails,
   mapShowSummary,
+  TVMAZE_PERSON,
   TVMAZE_SHOW,
 } from './mapper.js';
+import { mapPerson, TvmazePeople } from './people.js';
 import type { Show } from './schemas.js';
 
 // The popular list lasts a day, and its episodes must stay ahead in every time zone.
@@ -19,6 +21,7 @@ const RESPONSE_CACHE_MS = HOUR_MS;
 
 export function createTvmazeProvider(connection: ProviderConnection): CatalogProvider {
   const client = new TvmazeClient(connection);
+  const people = new TvmazePeople(client, connection.clock);
 
   async function findShow(
     { source, type, id }: ExternalId,
@@ -42,7 +45,7 @@ export function createTvmazeProvider(connection: ProviderConnection): CatalogPro
     name: connection.name,
     categories: ['tv'],
     // The change feed makes a show due sooner.
-    refreshPolicy: { kinds: ['tv'], minIntervalMs: 7 * DAY_MS },
+    refreshPolicy: { kinds: ['tv', 'person'], minIntervalMs: 7 * DAY_MS },
     credits: [
       {
         name: 'TVmaze',
@@ -56,9 +59,16 @@ export function createTvmazeProvider(connection: ProviderConnection): CatalogPro
     },
 
     async resolveExternalId(externalId, options) {
+      const [personId] = getIds({ externalIds: [externalId] }, TVMAZE_PERSON);
+      if (personId) {
+        const person = await client.findPerson(personId, options);
+        return createResolution(person && mapPerson(person));
+      }
       const show = await findShow(externalId, options);
       return createResolution(show && mapShowSummary(show));
     },
+
+    fetchCreator: (creator, options) => people.fetchCreator(creator, options),
 
     async fetchItem(item, options) {
       const [id] = getIds(item, TVMAZE_SHOW);

@@ -68,10 +68,31 @@ const episodeSchema = z.object({
   image: imageSchema,
 });
 
-const castSchema = z.object({
-  person: z.object({ id: z.int(), name: requiredText, image: imageSchema }),
-  character: optionalNamedObject,
+export const personSchema = z.object({
+  id: z.int(),
+  name: requiredText,
+  url: optionalUrl,
+  birthday: createLenientSchema(z.iso.date()),
+  image: imageSchema,
 });
+
+export const personRowsSchema = createRowsSchema(
+  z.object({ person: personSchema }).transform(({ person }) => person),
+);
+
+const castSchema = z.object({ person: personSchema, character: optionalNamedObject });
+const crewSchema = z.object({ person: personSchema, type: requiredText });
+
+export const castCreditsSchema = createRowsSchema(
+  z.object({
+    self: z.boolean().catch(false),
+    _embedded: z.object({ show: showSchema, character: optionalNamedObject }),
+  }),
+);
+
+export const crewCreditsSchema = createRowsSchema(
+  z.object({ type: requiredText, _embedded: z.object({ show: showSchema }) }),
+);
 
 const artworkSchema = z.object({
   type: optionalText,
@@ -90,6 +111,7 @@ export const showWithSeasonsSchema = showSchema.extend({
   _embedded: z.object({
     seasons: createRowsSchema(seasonSchema),
     cast: createLenientSchema(createRowsSchema(castSchema)),
+    crew: createRowsSchema(crewSchema).catch([]),
     images: createRowsSchema(artworkSchema).catch([]),
   }),
 });
@@ -105,3 +127,6 @@ export type Show = z.output<typeof showSchema>;
 export type ShowWithSeasons = z.output<typeof showWithSeasonsSchema>;
 export type Episode = z.output<typeof episodeSchema>;
 export type Season = z.output<typeof seasonSchema>;
+export type Person = z.output<typeof personSchema>;
+export type CastCredit = z.output<typeof castCreditsSchema>[number];
+export type CrewCredit = z.output<typeof crewCreditsSchema>[number];

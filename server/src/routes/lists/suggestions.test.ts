@@ -17,7 +17,13 @@ import {
   startStubCatalog,
 } from '../../../test/stub-catalog.js';
 
-const NO_SUGGESTIONS = { recommendations: [], friendLoves: [], creatorWorks: [], popularItems: [] };
+const NO_SUGGESTIONS = {
+  recommendations: [],
+  friendLoves: [],
+  creatorWorks: [],
+  relatedWorks: [],
+  popularItems: [],
+};
 
 async function createPopularItem(server) {
   const item = await createItem(server, { date: '2027-03-01' });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { ensureDetails } from '../../catalog-sync/ensure-details.js';
+import { CATEGORY_BY_CREATOR_KIND, CREDITED_CATEGORIES } from '../../lib/catalog-enums.js';
 import { getCreatorDetails } from '../../modules/lists/creators/queries.js';
 import { listEpisodeDetails } from '../../modules/lists/item-details/episode-queries.js';
 import { getItemDetails } from '../../modules/lists/item-details/queries.js';
@@ -20,13 +21,12 @@ import { createCategoryChip, createItemArtwork } from '../views/artwork.js';
 import {
   createCreatorHero,
   createCreatorSections,
-  CREATOR_LINK_HEADINGS,
   describeMissingDates,
 } from '../views/creator.js';
 import { createMatchCard } from '../views/custom-item.js';
 import { joinFacts } from '../views/dates.js';
 import { createEpisodeList } from '../views/episodes.js';
-import { createCreditRows, createEpisodeDetailRows, describeSeries } from '../views/item-facts.js';
+import { createCreditRows, createEpisodeDetailRows, createSeriesRow } from '../views/item-facts.js';
 import { createDateRows, createItemHero, LINK_HEADINGS } from '../views/item.js';
 import { createPaging, offsetQuerySchema, PAGE_SIZE } from '../views/paging.js';
 import { describeFriendActivity } from '../views/people.js';
@@ -64,12 +64,14 @@ async function showItemDetails({ context, request, viewer }: PageInput): Promise
       matchCard:
         item.customItemMatch && createMatchCard(item.customItemMatch, `/titles/${id}`, viewer),
       alertChoice: createAlertChoice(item),
-      seriesLabel: describeSeries(item),
+      seriesRow: createSeriesRow(item),
       hero: createItemHero(item, viewer),
       progressLabel: createProgressChip(item.category, item.progress)?.label,
       friendActivity: describeFriendActivity(item, friends),
       dateRows: createDateRows(item, viewer),
-      creatorRows: item.creators.map(createCreatorRow),
+      creatorRows: CREDITED_CATEGORIES.includes(item.category)
+        ? []
+        : item.creators.map(createCreatorRow),
       linkHeading: LINK_HEADINGS[item.category],
     },
   };
@@ -115,7 +117,7 @@ export async function showCreator({ context, request, viewer }: PageInput): Prom
       hero: createCreatorHero(creator),
       missingDatesText: describeMissingDates(creator),
       sections: createCreatorSections(creator, viewer),
-      linkHeading: CREATOR_LINK_HEADINGS[creator.kind],
+      linkHeading: LINK_HEADINGS[CATEGORY_BY_CREATOR_KIND[creator.kind]],
       paging: createPaging(`/creators/${id}`, query, creator.nextOffset),
     },
   };

@@ -58,6 +58,20 @@
   gap: 6px;
   font-size: 0.8125rem;
 }
+.byline {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 0.3em;
+}
+.byline a[href] {
+  margin-block: -13px;
+  padding-block: 13px;
+  color: var(--accent);
+  font-weight: 600;
+}
+.byline a:not(:last-child)::after {
+  content: ',';
+}
 .score {
   display: inline-flex;
   align-items: center;
@@ -188,6 +202,7 @@ details:not([open]) .spoiler img {
   margin-bottom: 4px;
 }
 .cast li {
+  position: relative;
   display: flex;
   flex-direction: column;
   align-items: center;

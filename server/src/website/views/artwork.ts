@@ -29,6 +29,10 @@ export const CREATOR_CHIPS: Record<CreatorKind, Chip> = {
   author: { label: 'Author', icon: 'pen-nib-fill' },
   artist: { label: 'Artist', icon: 'microphone-stage-fill' },
   performer: { label: 'Performer', icon: 'microphone-stage-fill' },
+  person: { label: 'Person', icon: 'user-fill' },
+  film_collection: { label: 'Movie series', icon: CATEGORY_ICONS.movie },
+  game_series: { label: 'Game series', icon: CATEGORY_ICONS.game },
+  game_studio: { label: 'Game studio', icon: CATEGORY_ICONS.game },
 };
 
 const graphemeSegmenter = new Intl.Segmenter();

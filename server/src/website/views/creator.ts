@@ -1,21 +1,17 @@
-import type { CreatorKind } from '../../lib/catalog-enums.js';
 import type { Viewer } from '../../lib/viewer.js';
 import { listComingSales } from '../../modules/catalog/events/sales.js';
-import type { CreatorDetails, CreatorEvent } from '../../modules/lists/creators/schemas.js';
-import type { ItemSummary } from '../../modules/tracking/items/schemas.js';
+import type {
+  CreatorDetails,
+  CreatorEvent,
+  CreatorWork,
+} from '../../modules/lists/creators/schemas.js';
 import { CATEGORY_LABELS, type LabelViewer } from '../../modules/catalog/releases/labels.js';
 import { createFollowAction } from './actions.js';
 import { CATEGORY_ICONS, createCreatorArtwork, CREATOR_CHIPS } from './artwork.js';
 import { joinFacts } from './dates.js';
 import { createSaleChips } from './events.js';
 import { createItemRow, type Row, type RowSection } from './rows.js';
-import { LINK_HEADINGS, type Hero } from './item.js';
-
-export const CREATOR_LINK_HEADINGS: Record<CreatorKind, string> = {
-  author: LINK_HEADINGS.book,
-  artist: LINK_HEADINGS.music,
-  performer: LINK_HEADINGS.event,
-};
+import type { Hero } from './item.js';
 
 export function createCreatorHero(creator: CreatorDetails): Hero {
   const items = [...creator.upcomingWorks, ...creator.nearbyEvents, ...creator.releasedWorks];
@@ -28,12 +24,12 @@ export function createCreatorHero(creator: CreatorDetails): Hero {
   };
 }
 
-function createUpcomingWorkRow(item: ItemSummary, viewer: LabelViewer): Row {
+function createUpcomingWorkRow(item: CreatorWork, viewer: LabelViewer): Row {
   const { category } = item;
   return {
     ...createItemRow(item, viewer),
     detailIcon: CATEGORY_ICONS[category],
-    detail: CATEGORY_LABELS[category],
+    detail: joinFacts([CATEGORY_LABELS[category], item.role]),
   };
 }
 
@@ -48,8 +44,12 @@ function createEventRow(event: CreatorEvent, viewer: Viewer): Row {
   };
 }
 
-function createReleasedWorkRow(item: ItemSummary, viewer: LabelViewer): Row {
-  return { ...createItemRow(item, viewer), detail: null, note: String(item.year ?? '') };
+function createReleasedWorkRow(item: CreatorWork, viewer: LabelViewer): Row {
+  return {
+    ...createItemRow(item, viewer),
+    detail: item.role ?? null,
+    note: String(item.year ?? ''),
+  };
 }
 
 export function createCreatorSections(creator: CreatorDetails, viewer: Viewer): RowSection[] {

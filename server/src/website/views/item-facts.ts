@@ -1,9 +1,11 @@
 import type { EpisodeDetails, ItemDetails } from '../../modules/tracking/items/schemas.js';
-import { getInitials, type Artwork } from './artwork.js';
-import { joinFacts } from './dates.js';
+import { createFollowAction } from './actions.js';
+import { createItemArtwork, getInitials, type Artwork } from './artwork.js';
 import { formatRuntime } from './item.js';
+import type { Row } from './rows.js';
 
 interface CreditRow {
+  href: string | null;
   artwork: Artwork;
   name: string;
   roles: string;
@@ -16,10 +18,11 @@ interface EpisodeDetailRow extends Pick<EpisodeDetails, 'stillUrl' | 'summary'> 
 }
 
 export function createCreditRows({ credits }: ItemDetails): CreditRow[] {
-  return credits.map(({ kind, name, roles, imageUrl }) => {
+  return credits.map(({ kind, name, roles, imageUrl, creatorId }) => {
     // A studio's image is a wide logo, which a circle would crop.
     const url = kind === 'studio' ? null : imageUrl;
     return {
+      href: creatorId && `/creators/${creatorId}`,
       name,
       roles: roles.join(', '),
       artwork: { url, shape: 'round', initials: getInitials(name) },
@@ -27,13 +30,27 @@ export function createCreditRows({ credits }: ItemDetails): CreditRow[] {
   });
 }
 
-/** Returns "The Far Light films · Part 2 of 3". */
-export function describeSeries({ category, series }: ItemDetails): string | null {
-  if (!series) return null;
-  const { name, position, itemCount } = series;
-  if (position === null) return name;
-  const label = `${category === 'book' ? 'Book' : 'Part'} ${position}`;
-  return joinFacts([name, itemCount === null ? label : `${label} of ${itemCount}`]);
+/** Returns "Part 2 of 3", "Book 2" or, without a position, "Part of this series". */
+function formatSeriesPosition({ category, series }: ItemDetails): string {
+  if (typeof series?.position !== 'number') return 'Part of this series';
+  const label = `${category === 'book' ? 'Book' : 'Part'} ${series.position}`;
+  return series.itemCount === null ? label : `${label} of ${series.itemCount}`;
+}
+
+export function createSeriesRow(item: ItemDetails): Row | null {
+  if (!item.series) return null;
+  const { name, imageUrl, creator } = item.series;
+  const returnTo = `/titles/${item.id}#series`;
+  return {
+    anchor: 'series',
+    href: creator && `/creators/${creator.id}`,
+    title: name,
+    artwork: createItemArtwork({ ...item, coverUrl: imageUrl ?? item.coverUrl }),
+    detail: formatSeriesPosition(item),
+    action: creator
+      ? createFollowAction({ ...creator, targetType: 'creator' }, returnTo)
+      : undefined,
+  };
 }
 
 /** Returns the rows by episode id. */

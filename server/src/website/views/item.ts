@@ -1,7 +1,7 @@
 import type { Category, ReleaseType } from '../../lib/catalog-enums.js';
 import type { Viewer } from '../../lib/viewer.js';
 import { isMarkedByEpisode } from '../../modules/tracking/custom-items/policy.js';
-import type { ItemDetails } from '../../modules/tracking/items/schemas.js';
+import type { ItemCredit, ItemDetails } from '../../modules/tracking/items/schemas.js';
 import { listComingSales } from '../../modules/catalog/events/sales.js';
 import {
   formatPlatforms,
@@ -33,6 +33,7 @@ export interface Hero {
   score?: string;
   ageRating?: string | null;
   badge: Chip;
+  byline?: { prefix: string; credits: ItemCredit[] };
   facts: string | null;
   schedule?: string;
   daysUntil?: number | null;
@@ -61,6 +62,11 @@ export const LINK_HEADINGS: Record<Category, string> = {
 const DATE_ROW_NAMES: Partial<Record<ReleaseType, string>> = {
   publication: 'Publication',
   album: 'Album release',
+};
+
+const BYLINES: Partial<Record<Category, { prefix: string; role: string }>> = {
+  movie: { prefix: 'Directed by', role: 'Director' },
+  game: { prefix: 'By', role: 'Developer' },
 };
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -98,6 +104,15 @@ function createItemActions(item: ItemDetails): Action[] {
   return actions;
 }
 
+function createByline(item: ItemDetails): Hero['byline'] {
+  const byline = BYLINES[item.category];
+  if (!byline) return undefined;
+  const credits = item.credits.filter(
+    ({ kind, roles }) => kind !== 'cast' && roles.includes(byline.role),
+  );
+  return credits.length > 0 ? { prefix: byline.prefix, credits } : undefined;
+}
+
 export function createItemHero(item: ItemDetails, viewer: LabelViewer): Hero {
   const { subtitle, year, genre, runtimeMinutes } = item;
   return {
@@ -107,6 +122,7 @@ export function createItemHero(item: ItemDetails, viewer: LabelViewer): Hero {
     score: item.score?.toFixed(1),
     ageRating: item.ageRating,
     badge: createCategoryChip(item.category),
+    byline: createByline(item),
     facts: joinFacts([subtitle, year, genre, runtimeMinutes && formatRuntime(runtimeMinutes)]),
     schedule: describeSchedule(item, viewer),
     daysUntil: getDaysUntil(getCurrentRelease(item, viewer.today), viewer.today),

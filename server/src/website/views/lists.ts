@@ -29,7 +29,9 @@ const GROUP_HEADINGS: Record<ListGroup, string> = {
 };
 
 const CATEGORY_HEADINGS: Partial<Record<Category, Partial<Record<ListGroup, string>>>> = {
+  movie: { creators: 'People and Series' },
   book: { creators: 'Authors' },
+  game: { creators: 'Studios and Series' },
   event: { creators: 'Performers', released: 'Past' },
 };
 

@@ -45,7 +45,12 @@ async function createChangeAlerts(
   const { title } = await getItem(database, change.itemId);
   const trackedItems = await listTrackedItems(database, followerIds, { itemIds: [change.itemId] });
   const userIds = getUserIds(
-    trackedItems.filter((item) => !item.isMuted && item.unmutedFollowedAt <= change.createdAt),
+    trackedItems.filter(
+      (item) =>
+        !item.isMuted &&
+        item.unmutedFollowedAt <= change.createdAt &&
+        change.createdAt < item.trackedUntil,
+    ),
   );
   const users = await listUsers(database, { where: { id: userIds } });
   return users

@@ -54,16 +54,21 @@ export function detectItemChanges(
 
 /** Announces a work that is new in a creator's listing, unless it belongs to the back catalog. */
 export function detectAnnouncement(
-  { item, releases }: ItemSnapshot,
+  { item, releases, episodes }: ItemSnapshot,
+  creatorId: string,
   today: string,
 ): DetectedChange[] {
   if (isWithdrawn(item)) return [];
-  const firstRelease = releases.toSorted(compareByDate)[0] ?? NO_DATE;
+  const airDates = episodes
+    .filter(({ number, deletedAt }) => number !== null && deletedAt === null)
+    .map(({ airDate }) => ({ date: airDate, datePrecision: 'day' }));
+  const firstRelease = [...releases, ...airDates].sort(compareByDate)[0] ?? NO_DATE;
   if (item.category === 'event') {
     return firstRelease.date === null || isAhead(firstRelease, today)
       ? [{ kind: 'new_event' }]
       : [];
   }
   const startDate = firstRelease.datePrecision === 'day' ? getRecentStartDate(today) : today;
-  return isAhead(firstRelease, startDate) ? [{ kind: 'new_work' }] : [];
+  const isNew = isAhead(firstRelease, startDate) || item.postponedAt !== null;
+  return isNew ? [{ kind: 'new_work', creatorId }] : [];
 }

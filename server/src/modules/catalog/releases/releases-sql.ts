@@ -109,15 +109,24 @@ export function selectCalendarSources(
 }
 
 /**
- * Copies the last release date of each of `itemIds` to its creators' credits, with which a query
- * skips their back catalogs. A show gets none, because its episodes date it. Call it after writing
- * an item's releases or credits.
+ * Sets the last date of each of `itemIds` that a follow of one of its creators covers. For a show
+ * that is the end of its first season, because no provider says when a person leaves. For a game it
+ * excludes ports after two years. Call it after writing an item's releases, episodes or creators.
  */
 export function updateMaxReleaseDates(database: Database, itemIds: string[]): Promise<void> {
   return database.executeStatement(
     `UPDATE creator_items SET max_release_date = (
-       SELECT max(date) FROM releases JOIN items ON items.id = releases.item_id
-       WHERE items.id = creator_items.item_id AND category <> 'tv')
+       SELECT CASE category
+         WHEN 'tv' THEN (
+           SELECT min(date) FROM (
+             SELECT max(air_date) AS date FROM episodes
+             WHERE item_id = items.id AND deleted_at IS NULL AND number IS NOT NULL GROUP BY season
+             UNION ALL SELECT date FROM releases WHERE item_id = items.id
+             UNION ALL SELECT (year + 1) || '-12-31'))
+         ELSE (
+           SELECT min(max(date), coalesce(date(min(date) FILTER (WHERE type = 'game'), '2 years'), max(date)))
+           FROM releases WHERE item_id = items.id) END
+       FROM items WHERE id = creator_items.item_id)
      WHERE item_id IN (SELECT value FROM json_each($itemIds))`,
     { itemIds },
   );

@@ -1,11 +1,13 @@
 import type { Item } from '../../../database/models/catalog.js';
-import type { ItemLifecycle } from '../../../lib/catalog-enums.js';
+import type { Category, ItemLifecycle } from '../../../lib/catalog-enums.js';
 import { normalizeTitle } from '../../../lib/text.js';
 import type { EventDetails, ProviderItem } from '../../../providers/catalog-provider.js';
 import { joinLabels } from '../../../providers/mapping.js';
 import { createFieldPicker, type EntrySource } from './entry-source.js';
 
 const MAX_GENRE_COUNT = 3;
+/** A listing holds all that a fetch of such an item would return. */
+const FULLY_LISTED_CATEGORIES: Category[] = ['event', 'movie', 'game'];
 
 export type IdentifiedItem = ProviderItem & { id: string };
 
@@ -43,7 +45,9 @@ export function createItemRow(
   const title = isOverwriteAllowed ? entry.title : stored.title;
   // Only a listing has seen all editions, so only it can tell that a book has a single language.
   const isLanguageKnown = !stored || (isOwnProvider && depth === 'listing');
-  const isComplete = depth === 'details' || (depth === 'listing' && entry.category === 'event');
+  const isComplete =
+    depth === 'details' ||
+    (depth === 'listing' && FULLY_LISTED_CATEGORIES.includes(entry.category));
   return {
     id: entry.id,
     ownerId: null,

@@ -96,7 +96,7 @@ export async function storeItems(
   await writeUpdates(database, updates);
   const survivingCreatorIds = await linkCreators(context, provider, entries);
   await updateMaxReleaseDates(database, itemIds);
-  await storeItemFacts(database, provider, entries);
+  survivingCreatorIds.push(...(await storeItemFacts(context, provider, entries)));
   await storeLinks(database, provider, entries);
   if (source.depth !== 'summary') {
     const fetches = entries.map(({ id }) => ({ targetId: id, provider }));

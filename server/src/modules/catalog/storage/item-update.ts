@@ -59,6 +59,9 @@ export function createItemUpdate(
   if (before && changedReleases) {
     after.item.postponedAt = getPostponedAt(before, changedReleases, now);
   }
+  if (entry.isInProduction && after.releases.every(({ date }) => date === null)) {
+    after.item.postponedAt ??= now;
+  }
   const episodesById = new Map(episodes.map((episode) => [episode.id, episode]));
   const changedEpisodes = after.episodes.filter(
     (episode) => !isDeepStrictEqual(episode, episodesById.get(episode.id)),

@@ -39,6 +39,24 @@ async function filterUsedIds(
   return usedIds;
 }
 
+/** Returns those of `ids` that a used item names in its credits or as its series. */
+async function filterCreditedIds(
+  database: Database,
+  ids: string[],
+  cutoff: number,
+): Promise<string[]> {
+  const { ItemCredit, ItemSeries } = database.models;
+  const options = { attributes: ['itemId', 'creatorId'], where: { creatorId: ids }, raw: true };
+  const rows = [...(await ItemCredit.findAll(options)), ...(await ItemSeries.findAll(options))];
+  if (rows.length === 0) return [];
+  const usedIds = await filterUsedIds(
+    database,
+    [...new Set(rows.map((row) => row.itemId))],
+    cutoff,
+  );
+  return rows.filter(({ itemId }) => usedIds.has(itemId)).flatMap((row) => row.creatorId ?? []);
+}
+
 /** A used item or creator keeps its works, and each such work keeps all of its creators. */
 async function filterPrunableIds(
   database: Database,
@@ -63,7 +81,8 @@ async function filterPrunableIds(
       .filter(({ itemId, creatorId }) => usedIds.has(itemId) || usedIds.has(creatorId))
       .map(({ itemId }) => itemId),
   );
-  const keptIds = new Set([...usedIds, ...usedWorkIds]);
+  const creditedIds = await filterCreditedIds(database, ids, cutoff);
+  const keptIds = new Set([...usedIds, ...usedWorkIds, ...creditedIds]);
   for (const { itemId, creatorId, creator } of credits) {
     if (usedWorkIds.has(itemId)) keptIds.add(creatorId);
     // A work outlives a creator whose works were fetched, or the next refresh would announce it as new.

@@ -1,4 +1,4 @@
-import type { Category } from '../../../lib/catalog-enums.js';
+import { CREDITED_CATEGORIES, type Category } from '../../../lib/catalog-enums.js';
 import { removeDuplicates } from '../../../lib/collections.js';
 import type { EntryFields } from '../../../lib/import-types.js';
 import { normalizeTitle } from '../../../lib/text.js';
@@ -73,7 +73,11 @@ export function hasSameKind(reading: TitleReading, candidate: Candidate): boolea
   const isCategoryAllowed = reading.category
     ? candidate.category === reading.category
     : candidate.category !== 'event' || candidate.targetType === 'creator';
-  return isCategoryAllowed && candidate.targetType === (reading.targetType ?? candidate.targetType);
+  // A movie can be named after a person, and a game after its series.
+  const defaultType = CREDITED_CATEGORIES.includes(candidate.category)
+    ? 'item'
+    : candidate.targetType;
+  return isCategoryAllowed && candidate.targetType === (reading.targetType ?? defaultType);
 }
 
 export function isNamesake(reading: TitleReading, candidate: Candidate): boolean {

@@ -22,10 +22,11 @@ import {
   localizeAirTime,
 } from '../../catalog/releases/release.js';
 import type { Release } from '../../catalog/releases/schemas.js';
-import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
+import { listTrackedItems, type TrackedItem } from '../../tracking/follows/tracked-items.js';
 import { getItemSummariesById } from '../../tracking/items/queries.js';
 import type { ItemDetails } from '../../tracking/items/schemas.js';
 import { getFinishedItemIds } from '../../tracking/progress/queries.js';
+import { filterAnnouncements } from './announcements.js';
 import type {
   CatalogChange,
   CatalogChangeFilter,
@@ -121,6 +122,10 @@ async function removeFinishedOffers(
   return changes.filter(({ kind, itemId }) => kind !== 'new_offer' || !finishedIds.has(itemId));
 }
 
+function isTrackedAt(item: TrackedItem | undefined, instant: number): boolean {
+  return item !== undefined && item.followedAt <= instant && instant < item.trackedUntil;
+}
+
 /** Returns the `count` newest changes to the viewer's tracked items since each was followed. */
 async function listTrackedChanges(
   database: Database,
@@ -130,16 +135,22 @@ async function listTrackedChanges(
   count = Number.MAX_SAFE_INTEGER,
 ): Promise<StoredCatalogChange[]> {
   const items = await listTrackedItems(database, [viewer.userId], { minChangedAt });
-  const followedAtByItemId = new Map(items.map(({ itemId, followedAt }) => [itemId, followedAt]));
-  const itemIds = [...followedAtByItemId.keys()];
+  const itemsById = new Map(items.map((item) => [item.itemId, item]));
+  const itemIds = [...itemsById.keys()];
   const where = { itemId: itemIds, kind: kinds, createdAt: { [Op.gte]: minChangedAt } };
   const isListed = (change: StoredCatalogChange): boolean =>
-    change.createdAt >= (followedAtByItemId.get(change.itemId) ?? Infinity) &&
-    isChangeRelevant(change, viewer);
+    isTrackedAt(itemsById.get(change.itemId), change.createdAt) && isChangeRelevant(change, viewer);
   return listFirstMatches(
     count,
     (limit) => database.models.CatalogChange.findAll({ where, order: NEWEST_FIRST, limit }),
-    (changes) => removeFinishedOffers(database, viewer, changes.filter(isListed)),
+    async (changes) => {
+      const relevantChanges = await removeFinishedOffers(
+        database,
+        viewer,
+        changes.filter(isListed),
+      );
+      return filterAnnouncements(database, viewer.userId, relevantChanges);
+    },
   );
 }
 

@@ -4,6 +4,7 @@ import { getNextOffset, type PageQuery } from '../../../http/schemas.js';
 import { compareText } from '../../../lib/text.js';
 import { omitReleasePreferences, type Viewer } from '../../../lib/viewer.js';
 import { listScheduledItems } from '../../catalog/releases/queries.js';
+import { isWithdrawn } from '../../catalog/releases/release.js';
 import { isAnnounced, type ScheduledItem } from '../../catalog/releases/schedule.js';
 import { getFollowOptions } from '../../tracking/follows/queries.js';
 import { listCreatorWorks } from '../../tracking/follows/tracked-items.js';
@@ -14,7 +15,7 @@ import {
 } from '../../tracking/items/queries.js';
 import { addSearchLinks } from '../../tracking/items/search-links.js';
 import { getCreatorEvents } from './event-queries.js';
-import type { CreatorDetails } from './schemas.js';
+import type { CreatorDetails, CreatorWork } from './schemas.js';
 
 const MAX_UPCOMING_WORK_COUNT = 50;
 
@@ -22,10 +23,29 @@ function isUpcoming(work: ScheduledItem): boolean {
   return work.latestRelease === null && isAnnounced(work);
 }
 
-/** A postponed work sorts after every dated one, and any other undated work before them. */
-function getSortKey({ latestRelease, nextRelease, isPostponed, id }: ScheduledItem): string {
-  const undatedKey = isPostponed ? '9999' : '';
+/** A postponed work sorts after every dated one, and any other undated work by its year. */
+function getSortKey({ latestRelease, nextRelease, isPostponed, year, id }: ScheduledItem): string {
+  const undatedKey = isPostponed ? '9999' : String(year ?? '');
   return `${(latestRelease ?? nextRelease)?.date ?? undatedKey} ${id}`;
+}
+
+async function listWorks(
+  database: Database,
+  viewer: Viewer,
+  creatorId: string,
+  itemIds: string[],
+): Promise<CreatorWork[]> {
+  if (itemIds.length === 0) return [];
+  const [items, credits] = await Promise.all([
+    listItemSummaries(database, viewer, itemIds),
+    database.models.CreatorItem.findAll({
+      attributes: ['itemId', 'role'],
+      where: { creatorId, itemId: itemIds },
+      raw: true,
+    }),
+  ]);
+  const rolesByItemId = new Map(credits.map(({ itemId, role }) => [itemId, role]));
+  return items.map((item) => ({ ...item, role: rolesByItemId.get(item.id) ?? undefined }));
 }
 
 async function getCreatorWorks(
@@ -39,14 +59,19 @@ async function getCreatorWorks(
   const credits = await listCreatorWorks(database, viewer.userId, [creatorId]);
   const workIds = credits.map(({ itemId }) => itemId);
   const works = (await listScheduledItems(database, omitReleasePreferences(viewer), workIds))
-    .filter(({ category, lifecycle }) => category !== 'event' && lifecycle === 'active')
+    .filter((work) => work.category !== 'event' && !isWithdrawn(work))
     .sort((left, right) => compareText(getSortKey(left), getSortKey(right)));
   const upcomingIds = works.filter(isUpcoming).map(({ id }) => id);
   const releasedIds = works.flatMap((work) => (isUpcoming(work) ? [] : work.id)).reverse();
 
   const [upcomingWorks, releasedWorks] = await Promise.all([
-    listItemSummaries(database, viewer, upcomingIds.slice(0, MAX_UPCOMING_WORK_COUNT)),
-    listItemSummaries(database, viewer, releasedIds.slice(page.offset, page.offset + page.limit)),
+    listWorks(database, viewer, creatorId, upcomingIds.slice(0, MAX_UPCOMING_WORK_COUNT)),
+    listWorks(
+      database,
+      viewer,
+      creatorId,
+      releasedIds.slice(page.offset, page.offset + page.limit),
+    ),
   ]);
   return {
     upcomingWorks,

@@ -24,6 +24,14 @@ const creatorEventSchema = z
   .meta({ id: 'CreatorEvent' });
 export type CreatorEvent = z.output<typeof creatorEventSchema>;
 
+const creatorWorkSchema = z
+  .object({
+    ...itemSummarySchema.shape,
+    role: z.string().optional().meta({ description: 'What a person or studio did in it.' }),
+  })
+  .meta({ id: 'CreatorWork' });
+export type CreatorWork = z.output<typeof creatorWorkSchema>;
+
 export const creatorDetailsSchema = z
   .object({
     ...creatorSummarySchema.shape,
@@ -32,8 +40,8 @@ export const creatorDetailsSchema = z
     provider: z.string(),
     sourceUrl: z.string().nullable(),
     links: z.array(linkSchema),
-    upcomingWorks: z.array(itemSummarySchema).meta({ description: 'Soonest first.' }),
-    releasedWorks: z.array(itemSummarySchema).meta({ description: 'One page, newest first.' }),
+    upcomingWorks: z.array(creatorWorkSchema).meta({ description: 'Soonest first.' }),
+    releasedWorks: z.array(creatorWorkSchema).meta({ description: 'One page, newest first.' }),
     releasedWorkCount: z.int(),
     nextOffset: nextOffsetSchema,
     locationNames: z.array(z.string()).meta({ description: 'The user’s active event locations.' }),

@@ -1,6 +1,8 @@
 import type { Database } from '../../../database/database.js';
 import { groupBy } from '../../../lib/collections.js';
 import { normalizeText } from '../../../lib/text.js';
+import type { Viewer } from '../../../lib/viewer.js';
+import { listCreatorSummaries } from '../../tracking/items/queries.js';
 import type { ItemCredit, ItemDetails } from '../../tracking/items/schemas.js';
 
 /** Returns one credit per name and kind, with every role that its first provider gave it. */
@@ -11,23 +13,36 @@ async function listCredits({ models }: Database, itemId: string): Promise<ItemCr
     const [{ kind, name, provider }] = sameNameRows;
     const roles = sameNameRows.flatMap((row) => (row.provider === provider && row.role) || []);
     const imageUrl = sameNameRows.find((row) => row.imageUrl)?.imageUrl ?? null;
-    return { kind, name, roles: [...new Set(roles)], imageUrl };
+    const creatorId = sameNameRows.find((row) => row.creatorId)?.creatorId ?? null;
+    return { kind, name, roles: [...new Set(roles)], imageUrl, creatorId };
   });
+}
+
+async function findSeries(
+  database: Database,
+  viewer: Viewer,
+  itemId: string,
+): Promise<ItemDetails['series']> {
+  const series = await database.models.ItemSeries.findByPk(itemId, { raw: true });
+  if (!series) return null;
+  const { name, position, itemCount, imageUrl, creatorId } = series;
+  const [creator = null] = await listCreatorSummaries(
+    database,
+    viewer,
+    creatorId ? [creatorId] : [],
+  );
+  return { name, position, itemCount, imageUrl, creator };
 }
 
 export async function getItemFacts(
   database: Database,
+  viewer: Viewer,
   itemId: string,
-  region: string,
 ): Promise<Pick<ItemDetails, 'ageRating' | 'credits' | 'series'>> {
-  const { AgeRating, ItemSeries } = database.models;
   const [ageRating, credits, series] = await Promise.all([
-    AgeRating.findOne({ where: { itemId, region }, raw: true }),
+    database.models.AgeRating.findOne({ where: { itemId, region: viewer.region }, raw: true }),
     listCredits(database, itemId),
-    ItemSeries.findByPk(itemId, {
-      attributes: ['name', 'position', 'itemCount', 'imageUrl'],
-      raw: true,
-    }),
+    findSeries(database, viewer, itemId),
   ]);
   return { ageRating: ageRating?.rating ?? null, credits, series };
 }

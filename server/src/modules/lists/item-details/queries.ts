@@ -1,5 +1,7 @@
 import type { Database } from '../../../database/database.js';
+import type { Item } from '../../../database/models/catalog.js';
 import { HttpError } from '../../../http/errors.js';
+import { CREDITED_CATEGORIES } from '../../../lib/catalog-enums.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { listRegionalReleases } from '../../catalog/releases/queries.js';
 import { getCoViewersByItemId } from '../../social/viewing-groups/queries.js';
@@ -18,19 +20,23 @@ import { getOffers, listBriefCreatorIds } from './availability.js';
 import { getCoViewerWatchedCounts, listEpisodes } from './episode-queries.js';
 import { getItemFacts } from './fact-queries.js';
 
+/** An item with credits names its creators there. Only those whose follow still covers it count. */
 async function listCreators(
   database: Database,
   viewer: Viewer,
-  itemId: string,
+  { id: itemId, category }: Item,
 ): Promise<CreatorSummary[]> {
   const credits = await database.models.CreatorItem.findAll({
-    attributes: ['creatorId'],
+    attributes: ['creatorId', 'maxReleaseDate'],
     where: { itemId },
     include: { association: 'creator', attributes: [] },
     order: [['creator', 'normalizedName', 'ASC']],
     raw: true,
   });
-  const creatorIds = credits.map(({ creatorId }) => creatorId);
+  const minDate = CREDITED_CATEGORIES.includes(category) ? viewer.today : '';
+  const creatorIds = credits
+    .filter(({ maxReleaseDate }) => (maxReleaseDate ?? minDate) >= minDate)
+    .map(({ creatorId }) => creatorId);
   return listCreatorSummaries(database, viewer, creatorIds);
 }
 
@@ -61,9 +67,9 @@ export async function getItemDetails(
     listRegionalReleases(database, item, viewer),
     listLinks(database, viewer, itemId),
     database.models.Trailer.findOne({ where: { itemId }, order: [['id', 'DESC']] }),
-    listCreators(database, viewer, itemId),
+    listCreators(database, viewer, item),
     listEpisodes(database, viewer, itemId, requestedSeason),
-    getItemFacts(database, itemId, region),
+    getItemFacts(database, viewer, itemId),
   ]);
   const progress = progressByItemId.get(itemId);
   if (!summary || !progress) throw new HttpError('not_found', `No item has id ${itemId}`);

@@ -36,7 +36,10 @@ async function listCreatorEventFollows(
 ): Promise<ListedFollow[]> {
   const followsById = new Map(follows.map((follow) => [follow.targetId, follow]));
   const creatorIds = follows
-    .filter(({ targetType, category }) => targetType === 'creator' && category !== 'book')
+    .filter(
+      ({ targetType, category }) =>
+        targetType === 'creator' && ['music', 'event'].includes(category),
+    )
     .map(({ targetId }) => targetId);
   const credits = await listNearbyEventCredits(database, viewer, creatorIds);
   return removeDuplicates(credits, ({ itemId }) => itemId).flatMap(({ creatorId, itemId }) => {

@@ -15,9 +15,14 @@ import type { SearchQuery, SearchResult, SearchResults } from './schemas.js';
 const MAX_RESULT_COUNT = 40;
 /** Applies unless the search is limited to events. */
 const MAX_EVENT_COUNT = 3;
+/** Every stored title's cast is searchable, and would crowd the titles out. */
+const MAX_PERSON_COUNT = 4;
 const MAX_MATCHES_PER_KIND = 20;
 
-const CREATOR_KINDS_BY_CATEGORY: Partial<Record<Category, CreatorKind[]>> = {
+const CREATOR_KINDS_BY_CATEGORY: Record<Category, CreatorKind[]> = {
+  tv: ['person'],
+  movie: ['person', 'film_collection'],
+  game: ['game_series', 'game_studio'],
   book: ['author'],
   music: ['artist'],
   event: ['performer', 'artist'],
@@ -28,7 +33,7 @@ const MATCH_TIERS = { exact: 0, prefix: 1, titleWords: 2, detailWords: 3, typo: 
 /** Returns the item categories and creator kinds that a search in `category` covers. */
 function getSearchKinds(category: Category | undefined): (Category | CreatorKind)[] {
   if (!category) return [...CATEGORIES, ...CREATOR_KINDS];
-  return [category, ...(CREATOR_KINDS_BY_CATEGORY[category] ?? [])];
+  return [category, ...CREATOR_KINDS_BY_CATEGORY[category]];
 }
 
 /** A search for events reads one more than it can show, to know whether there are more. */
@@ -128,8 +133,11 @@ export function rankResults(
     .map(({ result }) => result);
 
   const surplusEvents = category ? [] : rankedResults.filter(isEvent).slice(MAX_EVENT_COUNT);
+  const surplusPeople = rankedResults
+    .filter((result) => getKind(result) === 'person')
+    .slice(MAX_PERSON_COUNT);
   const listedResults = rankedResults
-    .filter((result) => !surplusEvents.includes(result))
+    .filter((result) => !surplusEvents.includes(result) && !surplusPeople.includes(result))
     .slice(0, MAX_RESULT_COUNT);
   const hasMoreEvents = rankedResults.some(
     (result) => isEvent(result) && !listedResults.includes(result),

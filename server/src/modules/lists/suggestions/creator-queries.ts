@@ -1,7 +1,7 @@
 import { col, fn, Op } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
-import type { CreatorKind } from '../../../lib/catalog-enums.js';
+import { CREDITED_CATEGORIES, type CreatorKind } from '../../../lib/catalog-enums.js';
 import { groupBy } from '../../../lib/collections.js';
 import { compareText } from '../../../lib/text.js';
 import { addDays } from '../../../lib/time.js';
@@ -42,8 +42,8 @@ async function getNewWorkIds(
 }
 
 /**
- * Maps the id of each new work by a creator of the viewer's loved items to the id of the latest
- * such item, in the order of those loves, newest first.
+ * Maps the id of each new work by an author or artist of the viewer's loved items to the id of the
+ * latest such item, in the order of those loves, newest first.
  */
 export async function getLovedItemIdsByWorkId(
   database: Database,
@@ -51,7 +51,14 @@ export async function getLovedItemIdsByWorkId(
 ): Promise<Map<string, string>> {
   const credits = await database.models.CreatorItem.findAll({
     attributes: ['creatorId', 'itemId'],
-    include: { association: 'loves', attributes: [], where: { userId, isLoved: true } },
+    include: [
+      { association: 'loves', attributes: [], where: { userId, isLoved: true } },
+      {
+        association: 'item',
+        attributes: [],
+        where: { category: { [Op.notIn]: CREDITED_CATEGORIES } },
+      },
+    ],
     order: [['loves', 'updatedAt', 'DESC']],
     raw: true,
   });

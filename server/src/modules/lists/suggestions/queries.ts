@@ -10,6 +10,7 @@ import { listItemLabels, listItemSummaries } from '../../tracking/items/queries.
 import type { ItemSummary } from '../../tracking/items/schemas.js';
 import { getFinishedItemIds } from '../../tracking/progress/queries.js';
 import { getLovedItemIdsByWorkId } from './creator-queries.js';
+import { listRelatedWorks } from './related-work-queries.js';
 import type { Suggestions } from './schemas.js';
 
 const MAX_RECOMMENDATION_COUNT = 50;
@@ -22,19 +23,27 @@ const RECENT_LOVE_COUNT = 60;
 
 type ItemIdFilter = (itemIds: string[]) => Promise<string[]>;
 
-/** The filter drops what the user has followed, finished or loved, or has an open recommendation of. */
-async function loadSuggestionFilter(
+/** Returns `followedIds` with the items that the user has loved or has an open recommendation of. */
+async function getExcludedIds(
   database: Database,
   userId: string,
   followedIds: string[],
-): Promise<ItemIdFilter> {
+): Promise<Set<string>> {
   const { ItemLove, Recommendation } = database.models;
   const options = { attributes: ['itemId'], raw: true };
   const rows = await Promise.all([
     ItemLove.findAll({ ...options, where: { userId, isLoved: true } }),
     Recommendation.findAll({ ...options, where: { recipientId: userId, isDismissed: false } }),
   ]);
-  const excludedIds = new Set([...followedIds, ...rows.flat().map(({ itemId }) => itemId)]);
+  return new Set([...followedIds, ...rows.flat().map(({ itemId }) => itemId)]);
+}
+
+/** The filter drops `excludedIds` and what the user has finished. */
+function createSuggestionFilter(
+  database: Database,
+  userId: string,
+  excludedIds: Set<string>,
+): ItemIdFilter {
   return async (itemIds) => {
     const candidateIds = itemIds.filter((itemId) => !excludedIds.has(itemId));
     const finishedIds = await getFinishedItemIds(database, userId, candidateIds);
@@ -66,27 +75,33 @@ function getItemIds(...sections: { item: ItemSummary }[][]): Set<string> {
 /** Each section omits the items of the sections before it. */
 export async function getSuggestions(database: Database, viewer: Viewer): Promise<Suggestions> {
   const followedIds = (await listFollows(database, [viewer.userId])).map((row) => row.targetId);
-  const filterItemIds = await loadSuggestionFilter(database, viewer.userId, followedIds);
+  const excludedIds = await getExcludedIds(database, viewer.userId, followedIds);
+  const filterItemIds = createSuggestionFilter(database, viewer.userId, excludedIds);
   const unfollowedFilter = { itemId: { [Op.notIn]: followedIds } };
-  const [recommendations, friendLoves, candidateWorks, popularItems] = await Promise.all([
-    listRecommendations(database, viewer, unfollowedFilter, MAX_RECOMMENDATION_COUNT),
-    listFriendLoves(database, viewer, {
-      limit: MAX_SECTION_SIZE,
-      maxLoveCount: RECENT_LOVE_COUNT,
-      filterItemIds,
-    }),
-    listWorkSuggestions(database, viewer, filterItemIds),
-    listPopularItems(database, viewer, MAX_POPULAR_ITEM_COUNT),
-  ]);
+  const [recommendations, friendLoves, candidateWorks, relatedCandidates, popularItems] =
+    await Promise.all([
+      listRecommendations(database, viewer, unfollowedFilter, MAX_RECOMMENDATION_COUNT),
+      listFriendLoves(database, viewer, {
+        limit: MAX_SECTION_SIZE,
+        maxLoveCount: RECENT_LOVE_COUNT,
+        filterItemIds,
+      }),
+      listWorkSuggestions(database, viewer, filterItemIds),
+      listRelatedWorks(database, viewer, excludedIds),
+      listPopularItems(database, viewer, MAX_POPULAR_ITEM_COUNT),
+    ]);
   const lovedItemIds = getItemIds(friendLoves);
   const creatorWorks = candidateWorks
     .filter(({ item }) => !lovedItemIds.has(item.id))
     .slice(0, MAX_SECTION_SIZE);
-  const listedItemIds = getItemIds(recommendations, friendLoves, creatorWorks);
+  const earlierItemIds = getItemIds(friendLoves, creatorWorks);
+  const relatedWorks = relatedCandidates.filter(({ item }) => !earlierItemIds.has(item.id));
+  const listedItemIds = getItemIds(recommendations, friendLoves, creatorWorks, relatedWorks);
   return {
     recommendations,
     friendLoves,
     creatorWorks,
+    relatedWorks,
     popularItems: popularItems.filter(({ id }) => !listedItemIds.has(id)),
   };
 }

@@ -13,6 +13,11 @@ export interface ListedFollow extends Pick<
 
 export type Work = Pick<Item, 'category' | 'language' | 'latitude' | 'longitude'>;
 
+interface FollowedWork extends Work {
+  /** The last day on which the follow covers a show; null for no limit. */
+  endDate: string | null;
+}
+
 /** A follow with one item that it leads to, or the alert options of an item that is not followed. */
 export interface FollowPath {
   userId: string;
@@ -22,7 +27,7 @@ export interface FollowPath {
   alertMode: Follow['alertMode'];
   followedAt: number;
   /** Set if the follow's target is a creator of the item, and null if it is the item. */
-  work: Work | null;
+  work: FollowedWork | null;
 }
 
 export interface TrackedItemFilter {
@@ -53,6 +58,10 @@ export function listFollows(database: Database, userIds: string[]): Promise<List
   );
 }
 
+/**
+ * A creator's follow omits the works that were over before `range`, or without one a week before
+ * the follow. It keeps a movie that came out after the follow, which can still reach a service.
+ */
 export function selectFollowPaths(
   database: Database,
   userIds: string[],
@@ -70,21 +79,26 @@ export function selectFollowPaths(
   return database.selectJson(
     `WITH paths AS (
        SELECT user_id, target_id AS item_id, target_type, is_followed, is_muted, alert_mode,
-         followed_at
+         followed_at, NULL AS max_release_date
        FROM follows
        WHERE user_id IN (SELECT value FROM json_each($userIds)) AND target_type = 'item'
          AND (is_followed OR is_muted OR alert_mode <> 'episodes')
        UNION ALL
-       SELECT user_id, item_id, target_type, is_followed, is_muted, alert_mode, followed_at
+       SELECT user_id, item_id, target_type, is_followed, is_muted, alert_mode, followed_at,
+         max_release_date
        FROM follows JOIN creator_items ON creator_id = target_id
        WHERE user_id IN (SELECT value FROM json_each($userIds)) AND target_type = 'creator'
-         AND is_followed AND is_listed AND coalesce(max_release_date >= $startDate, true))
+         AND is_followed AND is_listed AND (max_release_date IS NULL
+           OR max_release_date >= coalesce($startDate, date(followed_at / 1000, 'unixepoch', '-7 days'))
+           OR (max_release_date >= date(followed_at / 1000, 'unixepoch')
+             AND (SELECT category FROM items WHERE id = item_id) = 'movie')))
      SELECT json_group_array(json_object(
        'userId', user_id, 'itemId', item_id, 'isFollowed', is_followed, 'isMuted', is_muted,
        'alertMode', alert_mode, 'followedAt', followed_at,
        'work', CASE target_type WHEN 'creator' THEN (
          SELECT json_object('category', category, 'language', language,
-           'latitude', latitude, 'longitude', longitude)
+           'latitude', latitude, 'longitude', longitude,
+           'endDate', iif(category = 'tv', max_release_date, NULL))
          FROM items WHERE id = paths.item_id) END
      )) AS json
      FROM paths

@@ -1,5 +1,6 @@
 import type { Database } from '../../../database/database.js';
 import { groupBy } from '../../../lib/collections.js';
+import { DAY_MS } from '../../../lib/time.js';
 import type { AlertMode } from '../../../lib/user-enums.js';
 import { getNearbyDistanceKm } from '../event-locations/policy.js';
 import { getEventLocationsByUserId } from '../event-locations/queries.js';
@@ -23,6 +24,8 @@ export interface TrackedItem {
   followedAt: number;
   /** The time of the earliest unmuted one; `Infinity` without one. */
   unmutedFollowedAt: number;
+  /** When a show that only a creator leads to ends its first season; otherwise `Infinity`. */
+  trackedUntil: number;
 }
 
 /** A creator's event concerns a user if it is nearby, and another work if it is in their language. */
@@ -52,6 +55,10 @@ function getEarliestFollowedAt(paths: FollowPath[]): number {
   return Math.min(...paths.map((path) => path.followedAt));
 }
 
+function getEndInstant({ work }: FollowPath): number {
+  return work?.endDate ? Date.parse(work.endDate) + DAY_MS : Infinity;
+}
+
 function createTrackedItem(paths: [FollowPath, ...FollowPath[]]): TrackedItem {
   const directPath = paths.find((path) => !path.work);
   const followedPaths = paths.filter((path) => path.isFollowed);
@@ -64,6 +71,7 @@ function createTrackedItem(paths: [FollowPath, ...FollowPath[]]): TrackedItem {
     alertMode: directPath?.alertMode ?? 'episodes',
     followedAt: getEarliestFollowedAt(followedPaths),
     unmutedFollowedAt: getEarliestFollowedAt(unmutedPaths),
+    trackedUntil: Math.max(...followedPaths.map(getEndInstant)),
   };
 }
 

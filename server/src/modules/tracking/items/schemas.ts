@@ -128,6 +128,7 @@ const itemCreditSchema = z
     name: z.string(),
     roles: z.array(z.string()).meta({ description: 'Characters or jobs.' }),
     imageUrl: z.string().nullable(),
+    creatorId: idSchema.nullable().meta({ description: 'Null if it cannot be followed.' }),
   })
   .meta({ id: 'ItemCredit' });
 export type ItemCredit = z.output<typeof itemCreditSchema>;
@@ -138,6 +139,7 @@ const itemSeriesSchema = z
     position: z.number().nullable(),
     itemCount: z.int().nullable(),
     imageUrl: z.string().nullable(),
+    creator: creatorSummarySchema.nullable(),
   })
   .meta({ id: 'ItemSeries' });
 
