@@ -119,6 +119,7 @@ export function mapGame(game: Game): ProviderItem {
     // An announced game has a release "to be determined". An obscure old one has no release at all.
     isInProduction:
       !game.first_release_date &&
+      !isCanceled(game) &&
       game.release_dates.length > 0 &&
       PRODUCTION_STATUSES.includes(game.game_status),
     releases: mapGameReleases(game),
