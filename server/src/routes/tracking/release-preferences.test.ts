@@ -124,7 +124,9 @@ describe('the dates of a selective user', () => {
       ['2027-02-09', undefined],
       ['2027-02-12', 'subscribed'],
     ]);
-    expect((await getBody(user, '/my-list')).entries).toMatchObject([{ group: 'out_now' }]);
+    expect((await getBody(user, '/my-list?category=movie')).entries).toMatchObject([
+      { group: 'out_now' },
+    ]);
   });
 
   it.each([
