@@ -211,11 +211,21 @@ async function visitUnsubscribePages(page: Page, visit: PageVisitor) {
   await visit('unsubscribed');
 }
 
+async function visitCustomItemPages(page: Page, visit: PageVisitor) {
+  await openSignedIn(page, 'plus@example.com', '/search?query=Ash and Oath');
+  await page.getByRole('link', { name: 'Wait for it anyway' }).click();
+  await visit('custom-item-form');
+  await page.goBack();
+  await page.getByRole('link', { name: 'Ash and Oath' }).click();
+  await visit('custom-item');
+}
+
 /** Each scenario opens a sequence of pages and calls `visit` on every one. */
 export const WEBSITE_SCENARIOS = {
   onboarding: visitOnboardingPages,
   list: visitListPages,
   account: visitAccountPages,
+  'custom-item': visitCustomItemPages,
   public: visitPublicPages,
   unsubscribe: visitUnsubscribePages,
   'watch-prompt': visitWatchPromptPage,

@@ -1,5 +1,6 @@
 import type { SampleSeeder } from './sample-seeder.js';
 import { seedCatalogChanges } from './seed-catalog-changes.js';
+import { seedCustomItems } from './seed-custom-items.js';
 import { seedFriends } from './seed-friends.js';
 import { seedHistory } from './seed-history.js';
 import { seedHouseholds } from './seed-households.js';
@@ -12,6 +13,7 @@ export const sampleSeeders: SampleSeeder[] = [
   seedHistory,
   seedReleasePreferences,
   seedCatalogChanges,
+  seedCustomItems,
   seedFriends,
   seedHouseholds,
 ];

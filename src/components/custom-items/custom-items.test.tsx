@@ -9,7 +9,9 @@ import { setUpScreens } from '../../../test/support/screen-harness';
 const app = setUpScreens();
 
 async function openSheet(results = []) {
-  await app.renderScreen('Brief', { responses: { 'GET /search': createSearchResults(results) } });
+  await app.renderScreen('Brief', {
+    responses: { 'PUT /custom-items/{id}': null, 'GET /search': createSearchResults(results) },
+  });
   await enterText('Quick Add', 'Ash and Oath');
   await pressButton('Wait for it anyway');
 }
@@ -53,7 +55,10 @@ it.each([
   });
   const item = createItem('Frost and Oath');
   await app.renderScreen('Brief', {
-    responses: { 'GET /brief': createBrief({ customItemMatches: [{ customItem, item }] }) },
+    responses: {
+      'PUT /custom-items/{id}/match-answer': null,
+      'GET /brief': createBrief({ customItemMatches: [{ customItem, item }] }),
+    },
   });
   await screen.findByText('Is this it?');
   app.setOnline(false);

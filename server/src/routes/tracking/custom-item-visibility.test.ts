@@ -24,6 +24,7 @@ import { searchCatalog } from '../../../test/stub-catalog.js';
 import { createWebClient } from '../../../test/web-client.js';
 import { createToken } from '../../lib/tokens.js';
 
+const UUID_PATTERN = /[0-9a-f]{8}-[0-9a-f-]{27}/g;
 const ITEM_PATH_PATTERN = /\/(items|titles|follows|custom-items|history)\//;
 /** These create an item under an unknown id, and refuse any id that is taken. */
 const CREATION_ENDPOINTS = ['putCustomItem', 'POST /custom-items/:id'];
@@ -91,7 +92,7 @@ describe('every API route and page', { timeout: 120_000 }, () => {
         return {
           status,
           text: String(body)
-            .replaceAll(id, 'id')
+            .replace(UUID_PATTERN, 'id')
             .replace(/ (value|nonce)="[^"]*"/g, ''),
         };
       };
@@ -140,6 +141,8 @@ describe('a custom item', () => {
     ];
     const getBodies = () => Promise.all(paths.map((path) => getBody(otherUser, path)));
     const expectedBodies = await getBodies();
+    // Sends the weekly brief alert, which is due already.
+    await owner.server.runJobsAt('2027-02-01T12:00:00Z');
 
     await createTrackedItems(owner);
 
