@@ -95,6 +95,6 @@ module.exports = {
   testTimeout: 120_000,
   // The default leaves one core idle, which is half of a small CI machine.
   maxWorkers: Math.min(require('node:os').availableParallelism(), 4),
-  // Each whole-app file leaks memory, but a restarted worker must resolve every module again.
+  // Whole-app files leave much garbage, but a restarted worker must resolve every module again.
   workerIdleMemoryLimit: '1500MB',
 };

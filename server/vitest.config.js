@@ -8,6 +8,8 @@ export default defineConfig({
     isolate: false,
     // The default reserves a core for the main process, which is mostly idle.
     maxWorkers: '100%',
+    // A larger young generation makes garbage collection less frequent.
+    execArgv: ['--max-semi-space-size=64'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -180,7 +180,13 @@ it('lists a performer’s events near the device’s position', async () => {
   await pressButton(/^Use my location/);
 
   await findHeading('Near Manchester');
-  expect(await findButton(/^Tickets for/)).toBeOnTheScreen();
+  const names = screen.getAllByText(/^(Near Manchester|The Hatworks Theatre|Elsewhere)$/);
+  expect(names.map(({ props }) => props.children)).toEqual([
+    'Near Manchester',
+    'The Hatworks Theatre',
+    'Elsewhere',
+  ]);
+  expect(await findButton('Tickets for The Hatworks Theatre')).toBeOnTheScreen();
 });
 
 it('moves a countdown with its release date', async () => {
