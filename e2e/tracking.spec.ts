@@ -15,7 +15,7 @@ test('the first unwatched of 1,000 episodes stays in view after a jump and a res
     number: index + 1,
     isDone: index < 741,
   }));
-  await page.route(`**/api/v1/items/${show.id}`, (route) =>
+  await page.route(`**/api/v1/items/${show.id}*`, (route) =>
     route.fulfill({ json: { ...show, episodes } }),
   );
   await app.openLink(`morrow://titles/${show.id}`);

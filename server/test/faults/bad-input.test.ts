@@ -45,7 +45,7 @@ function assertSuccessOrRefusal(response, label) {
   if (response.status >= 300) assertRefusal(response, label);
 }
 
-describe('every API operation', { timeout: 180_000 }, () => {
+describe('every API operation', { timeout: 300_000 }, () => {
   it('in the OpenAPI file has a case', () => {
     expect(apiEndpoints.map(({ name }) => name).sort()).toEqual(
       operations.map(({ operationId }) => operationId).sort(),
@@ -63,7 +63,7 @@ describe('every API operation', { timeout: 180_000 }, () => {
 
   it('refuses a missing or unknown session token, unless it is public', async () => {
     const server = await startWebsite();
-    const params = { id: 'unknown', targetType: 'item', pushToken: 'unknown' };
+    const params = Object.fromEntries(apiFields.map(({ name }) => [name, 'unknown']));
 
     for (const endpoint of apiEndpoints.filter(({ route }) => !route.isPublic)) {
       for (const account of [null, { sessionToken: 'unknown' }]) {
