@@ -26,8 +26,16 @@ import {
 
 /** The id in one of these paths names a catalog entry, which belongs to no user. */
 const CATALOG_PATH_PATTERN = /^\/(items|creators|follows)\//;
-/** Any account is a valid target, so refusing an unknown id would reveal which accounts exist. */
-const ANY_USER_OPERATIONS = ['blockUser', 'reportUser'];
+const ANY_ID_OPERATIONS = [
+  // Any account is a valid target, so refusing an unknown id would reveal which accounts exist.
+  'blockUser',
+  'reportUser',
+  // The client chooses a custom item's id, and a queued deletion can follow another device's.
+  'putCustomItem',
+  'deleteCustomItem',
+  // Its itemId is a condition, not a target.
+  'deleteCountdown',
+];
 const ID_NAMES = ['id', 'episodeId', 'itemId', 'userId'];
 const USER_ID_LIST_NAMES = ['friendIds', 'inviteeIds', 'memberIds'];
 
@@ -120,8 +128,7 @@ describe('every API operation', { timeout: 300_000 }, () => {
     const fixture = await startSeededServer();
 
     for (const field of apiFields.filter(
-      ({ endpoint, name }) =>
-        ID_NAMES.includes(name) && !ANY_USER_OPERATIONS.includes(endpoint.name),
+      ({ endpoint, name }) => ID_NAMES.includes(name) && !ANY_ID_OPERATIONS.includes(endpoint.name),
     )) {
       await sendFieldValues(fixture, field, [randomUUID()], assertRefusal);
     }
@@ -135,7 +142,7 @@ describe('every API operation', { timeout: 300_000 }, () => {
       ({ name, route }) =>
         route.params?.shape.id &&
         !CATALOG_PATH_PATTERN.test(route.path) &&
-        !ANY_USER_OPERATIONS.includes(name),
+        !ANY_ID_OPERATIONS.includes(name),
     )) {
       const input = await endpoint.prepareInput(fixture);
       const sendId = async (id) => {

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
+import { ignoreNotFound } from '@/lib/api/api-error';
 import {
   createCalendarSubscription,
   getCalendarSubscription,
@@ -89,6 +90,9 @@ export function useRevokeCalendarSubscription(
 ): UseMutationResult<void, Error, void> {
   const { client } = useSession();
   return useSubscriptionMutation(async () => {
-    if (id) await revokeCalendarSubscription({ client, path: { id }, throwOnError: true });
+    if (!id) return;
+    await revokeCalendarSubscription({ client, path: { id }, throwOnError: true }).catch(
+      ignoreNotFound,
+    );
   });
 }

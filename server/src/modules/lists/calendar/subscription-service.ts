@@ -31,9 +31,10 @@ export async function revokeSubscription(
   userId: string,
   id: string,
 ): Promise<void> {
-  await database.runWriteTransaction(() =>
+  const deletedCount = await database.runWriteTransaction(() =>
     database.models.CalendarSubscription.destroy({ where: { id, userId } }),
   );
+  if (deletedCount === 0) throw new HttpError('not_found', `The user has no subscription ${id}`);
 }
 
 /**
