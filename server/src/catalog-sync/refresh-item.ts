@@ -9,6 +9,7 @@ import {
   listItemReferences,
   type StoredReference,
 } from '../modules/catalog/refresh/reference-queries.js';
+import { findItem } from '../modules/catalog/storage/queries.js';
 import { getItemSnapshots } from '../modules/catalog/storage/snapshot-queries.js';
 import type {
   CatalogProvider,
@@ -86,20 +87,23 @@ async function fetchSingleItem(
   options: ProviderRequestOptions,
 ): Promise<ItemOutcome> {
   const { targetId, reference } = stored;
+  // Stored extras would mark the item's details as fetched, so they wait for the next attempt.
+  const isAwaitingDetails =
+    provider.fetchItemExtras !== undefined &&
+    (await findItem(context.database, targetId))?.detailsFetchedAt === null;
   const { values, failedProviders, isNotFound } = await callProviders(
     context,
     [provider],
     async () => {
       const item = await provider.fetchItem(reference, options);
-      if (item || !provider.fetchItemExtras) return item;
-      // Stored extras would mark the item's details as fetched.
-      const row = await context.database.models.Item.findByPk(targetId);
-      if (row?.detailsFetchedAt === null) throw new Error(`Item ${targetId} has no details yet`);
+      if (item || isAwaitingDetails || !provider.fetchItemExtras) return item;
       return provider.fetchItemExtras(reference, options);
     },
   );
   if (values[0]) return createFetchedOutcome(stored, values[0]);
-  if (failedProviders.length > 0) return { targetId, status: 'failed' };
+  if (failedProviders.length > 0 || (isAwaitingDetails && !isNotFound)) {
+    return createFailedOutcome(stored);
+  }
   const isMissing = isNotFound && (await isItemMissing(context, provider.name, targetId));
   return { targetId, status: isMissing ? 'missing' : 'unknown' };
 }
