@@ -59,7 +59,8 @@ export const PROBLEM_REASON_LABELS: Record<ImportProblemReason, string> = {
   title_missing: 'The file doesn’t say which title this is.',
   date_ambiguous: 'The day and month could be either way round, so the date is left unknown.',
   date_unreadable: 'This isn’t a past date, so it is left unknown.',
-  episodes_unmatched: 'The catalogue doesn’t have these episodes, so they aren’t marked.',
+  episodes_unmatched:
+    'The catalogue lacks these episodes or numbers them differently, so they aren’t marked.',
   episodes_not_aired: 'These episodes haven’t aired, so they aren’t marked.',
   episodes_unknown: 'The file doesn’t say which episodes you saw, so none are marked.',
   follow_limit_reached: 'Not followed, because your free follows were used up.',

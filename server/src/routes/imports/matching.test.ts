@@ -150,6 +150,7 @@ describe('episodes whose numbers do not fit', () => {
     const episodes = [...buildEpisodes('2026-01-01', 2), ...buildEpisodes('2027-01-28', 2, 2)];
     const { user } = await startStubCatalog([buildShow(7, { episodes })]);
     const plays = [
+      [1, 1],
       [1, 2],
       [1, 3],
       [0, 1],
@@ -158,10 +159,23 @@ describe('episodes whose numbers do not fit', () => {
 
     const importPath = await importFiles(user, buildTvTimeFiles(plays));
 
-    expect(await listMarkedEpisodes(user)).toEqual(['1x2']);
+    expect(await listMarkedEpisodes(user)).toEqual(['1x1', '1x2']);
     expect((await getBody(user, `${importPath}/problems`)).problems).toMatchObject([
       { reason: 'episodes_unmatched', title: 'Show 7', detail: 'S0 E1, S1 E3', count: 2 },
       { reason: 'episodes_not_aired', detail: 'S2 E2' },
+    ]);
+  });
+
+  it('make the numbers after a gap in their season unreliable, so those are listed too', async () => {
+    const episodes = [...buildEpisodes('2026-01-01', 3), ...buildEpisodes('2026-06-01', 2, 2)];
+    const { user } = await startStubCatalog([buildShow(7, { episodes })]);
+    const plays = [...[1, 3, 4].map((number) => buildPlay(7, 1, number)), buildPlay(7, 2, 2)];
+
+    const importPath = await importFiles(user, buildTvTimeFiles(plays));
+
+    expect(await listMarkedEpisodes(user)).toEqual(['1x1', '2x2']);
+    expect((await getBody(user, `${importPath}/problems`)).problems).toMatchObject([
+      { reason: 'episodes_unmatched', detail: 'S1 E3, S1 E4' },
     ]);
   });
 
@@ -238,6 +252,23 @@ describe('provider requests', () => {
     await importFiles(user, buildWatchedFiles(['Quince', 2003]));
 
     expect(provider.search.mock.calls).toMatchObject([['Quince', { priority: 'import' }]]);
+  });
+
+  it('for extras wait, without a warning, until a followed show has its details', async () => {
+    const { user, server, provider } = await startStubCatalog([buildShow(7)]);
+    await importFiles(user, buildTvTimeFiles([buildPlay(7, 1, 1)]));
+    provider.fetchItem.mockResolvedValue(null);
+    provider.fetchItemExtras = vi.fn();
+    provider.listPopularItems.mockResolvedValue([]);
+    const logWarning = vi.spyOn(server.context.logger, 'warn');
+
+    await server.runJobsAt('2027-02-01T12:01:00Z');
+
+    expect(await server.context.database.models.RefreshSchedule.findAll()).toMatchObject([
+      { retryAt: Date.parse('2027-02-01T12:02:00Z') },
+    ]);
+    expect(provider.fetchItemExtras).not.toHaveBeenCalled();
+    expect(logWarning).not.toHaveBeenCalled();
   });
 
   it('that fail are tried three times, and again when the user asks', async () => {

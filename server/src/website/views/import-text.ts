@@ -84,7 +84,8 @@ export const PROBLEM_TEXTS: Record<ProblemReason, string> = {
   title_missing: 'The file does not say which title this is',
   date_ambiguous: 'The day and month could be either way round, so the date is left unknown',
   date_unreadable: 'This is not a past date, so it is left unknown',
-  episodes_unmatched: 'The catalogue does not have these episodes, so they are not marked',
+  episodes_unmatched:
+    'The catalogue lacks these episodes or numbers them differently, so they are not marked',
   episodes_not_aired: 'These episodes have not aired, so they are not marked',
   episodes_unknown: 'The file does not say which episodes you saw, so none are marked',
   follow_limit_reached: 'Not followed, because your free follows were used up',

@@ -13,7 +13,7 @@ export type CatalogEpisode = Pick<
 const GENERIC_TITLE_PATTERN = /^(?:tba|tbd|(?:episode|ep) [\d ]+|\d*)$/;
 
 function getNumberKey({ season, number }: ImportedEpisode | CatalogEpisode): string {
-  return [season, number].join();
+  return `${String(season)},${String(number)}`;
 }
 
 /** Other catalogs number specials in season 0, where Morrow's have no number. */
@@ -44,23 +44,42 @@ export function listDoubtfulEpisodes(
   return episodes.filter((episode) => !isRegular(episode) || (episode.season ?? 0) >= firstSeason);
 }
 
+/**
+ * In a season with a misfit, a number can name a neighboring episode. Within an unbroken run from
+ * episode 1 that one is watched too, so only the numbers after a gap are unreliable.
+ */
+function listUnreliableEpisodes(
+  episodes: ImportedEpisode[],
+  catalog: CatalogEpisode[],
+): ImportedEpisode[] {
+  const misfitSeasons = new Set(listMisfits(episodes, catalog).map(({ season }) => season));
+  return [...misfitSeasons].flatMap((season) =>
+    episodes
+      .filter((episode) => episode.season === season && isRegular(episode))
+      .sort((left, right) => (left.number ?? 0) - (right.number ?? 0))
+      .filter(({ number }, index) => number !== index + 1),
+  );
+}
+
 function getOnlyElement<Value>(values: Value[]): Value | undefined {
   return values.length === 1 ? values[0] : undefined;
 }
 
 /**
- * Returns a function that finds an imported episode in `catalog`, by its title and air date where
- * it has them, and otherwise by the same season and number. It never counts episodes off.
+ * Returns a function that finds one of `episodes` in `catalog`, by its title and air date where it
+ * has them, and otherwise by the same season and number, if those are reliable.
  */
 export function createEpisodeFinder(
+  episodes: ImportedEpisode[],
   catalog: CatalogEpisode[],
 ): (episode: ImportedEpisode) => CatalogEpisode | undefined {
+  const unreliableEpisodes = new Set(listUnreliableEpisodes(episodes, catalog));
   const rowsByNumber = groupBy(catalog, getNumberKey);
   const rowsByTitle = groupBy(catalog, ({ title }) => normalizeTitle(title));
   const rowsByDate = groupBy(catalog, ({ airDate }) => airDate);
 
   return (episode) => {
-    const title = normalizeTitle(episode.title ?? '');
+    const title = episode.title ? normalizeTitle(episode.title) : '';
     const titleRows = GENERIC_TITLE_PATTERN.test(title) ? [] : (rowsByTitle.get(title) ?? []);
     const numberRow =
       episode.number === undefined ? undefined : rowsByNumber.get(getNumberKey(episode))?.[0];
@@ -68,7 +87,10 @@ export function createEpisodeFinder(
       episode.season === undefined || isRegular(episode) === (row.number !== null);
 
     const { airDate } = episode;
-    if (!airDate) return getOnlyElement(titleRows.filter(hasSameKind)) ?? numberRow;
+    if (!airDate) {
+      const titleRow = getOnlyElement(titleRows.filter(hasSameKind));
+      return titleRow ?? (unreliableEpisodes.has(episode) ? undefined : numberRow);
+    }
 
     // Catalogs can differ by a day for an episode that airs around midnight.
     const dateRows = [-1, 0, 1].flatMap((offset) => rowsByDate.get(addDays(airDate, offset)) ?? []);

@@ -75,7 +75,7 @@ function planEpisodeMarks(input: PlanInput): Pick<EntryPlan, 'episodeMarks' | 'p
       : { episodeMarks: [], problems: [{ reason: 'episodes_unknown', detail: null, count: 1 }] };
   }
 
-  const findEpisode = createEpisodeFinder(catalog);
+  const findEpisode = createEpisodeFinder(episodes, catalog);
   const marks: MatchedEpisode[] = [];
   const unmatchedEpisodes: ImportedEpisode[] = [];
   const unairedEpisodes: ImportedEpisode[] = [];
