@@ -1,11 +1,11 @@
 import type { AppContext } from '../../context.js';
 import { findRows } from '../../database/find-rows.js';
 import type { StoredImport, StoredImportEntry } from '../../database/models/imports.js';
-import { HttpError } from '../../http/errors.js';
+import { pickByIds } from '../../lib/collections.js';
 import type { ImportResult, MatchedEpisode } from '../../lib/import-types.js';
 import { DAY_MS, formatInstant } from '../../lib/time.js';
 import { findTarget } from '../../modules/catalog/storage/queries.js';
-import { addToRefreshSchedule } from '../../modules/catalog/storage/refresh-service.js';
+import { insertRefreshTargets } from '../../modules/catalog/storage/refresh-service.js';
 import {
   writeImportedEpisodeMarks,
   writeImportedItemMark,
@@ -16,7 +16,7 @@ import {
 import { listCandidates } from '../../modules/imports/matching/queries.js';
 import { IMPORT_UNDO_PERIOD_MS } from '../../modules/imports/records/policy.js';
 import { insertCustomItem } from '../../modules/tracking/custom-items/service.js';
-import { writeFollow } from '../../modules/tracking/follows/service.js';
+import { followTargets } from '../../modules/tracking/follows/service.js';
 import { applyMutation } from '../run-user-write.js';
 import { revertMutation } from '../tracking/undo-mutation.js';
 
@@ -47,46 +47,37 @@ async function createCustomItems(
 
 /** Returns the number of new follows. The user can have reached the limit since the preview. */
 async function applyFollows(
-  context: AppContext,
+  { database }: AppContext,
   entries: MatchedEntry[],
   write: UserWrite,
 ): Promise<number> {
-  const { database } = context;
   const offers = await database.models.ImportFollow.findAll({
     where: { entryId: entries.map(({ id }) => id), isSelected: true },
     raw: true,
   });
-  const follows = await database.models.Follow.findAll({
-    where: {
-      userId: write.userId,
-      targetId: offers.map(({ targetId }) => targetId),
-      isFollowed: true,
-    },
-    raw: true,
-  });
-  const newOffers = offers.filter(
-    (offer) => !follows.some(({ targetId }) => targetId === offer.targetId),
+  if (offers.length === 0) return 0;
+
+  const targets = offers.map(({ targetType, targetId }) => ({ targetType, id: targetId }));
+  const { followedIds, refusedIds } = await followTargets(database, write, targets);
+  // Without a user, the list omits custom items, which are never refreshed.
+  const catalogTargets = await listCandidates(database, followedIds);
+  await insertRefreshTargets(
+    database,
+    catalogTargets.map(({ id }) => id),
   );
 
-  let followCount = 0;
-  for (const { importId, entryId, targetType, targetId } of newOffers) {
-    const target = { targetType, id: targetId };
-    try {
-      if (!(await writeFollow(context, { ...write, target, isFollowed: true }))) continue;
-      await addToRefreshSchedule(database, target);
-      followCount += 1;
-    } catch (error) {
-      if (!(error instanceof HttpError && error.code === 'follow_limit_reached')) throw error;
-      const [candidate] = await listCandidates(database, [targetId], write.userId);
-      await database.models.ImportProblem.create({
+  const refusedTargets = await listCandidates(database, refusedIds, write.userId);
+  await database.models.ImportProblem.bulkCreate(
+    offers.flatMap(({ importId, entryId, targetId }) =>
+      pickByIds(refusedTargets, [targetId]).map(({ title }) => ({
         importId,
         entryId,
-        reason: error.code,
-        title: candidate?.title,
-      });
-    }
-  }
-  return followCount;
+        reason: 'follow_limit_reached' as const,
+        title,
+      })),
+    ),
+  );
+  return followedIds.length;
 }
 
 /** Writes everything of `entries` but their episodes, and adds what changed to `result`. */

@@ -135,6 +135,27 @@ describe('a confirmed import', () => {
     expect((await getTrackedData(user)).episodes).toEqual(expectedEpisodes);
   });
 
+  it('follows a new and an unfollowed show together, and the latter stays private', async () => {
+    const { user } = await startStubCatalog([buildShow(1), buildShow(2)]);
+    const show = await followFirstResult(user, 'Show 2');
+    await setFollowPrivate(user, show);
+    await followTarget(user, show, { isFollowed: false }).expect(204);
+    const importPath = await previewImport(
+      user,
+      buildTvTimeFiles([buildShowState(1), buildShowState(2)]),
+    );
+    await user.api.patch(`${importPath}/follows`).send({ isSelected: true }).expect(204);
+
+    await confirmImport(user, importPath);
+
+    expect((await getBody(user, '/me/export')).records.follows).toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({ name: 'Show 1', isFollowed: true, isPrivate: false }),
+        expect.objectContaining({ name: 'Show 2', isFollowed: true, isPrivate: true }),
+      ]),
+    );
+  });
+
   it('reaches no co-viewer, feed or family alert, and alerts for nothing past', async () => {
     const { user, server } = await startCatalog({ episodes: buildEpisodes('2027-01-18', 3) });
     const sam = await createUser(server);

@@ -2,7 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 
 import { HttpError } from '../../../http/errors.js';
 
-const CHUNK_BYTE_COUNT = 2 ** 15;
+/** Another request waits for one chunk at each of its event loop turns, and a write takes dozens. */
+const CHUNK_BYTE_COUNT = 2 ** 11;
 /** Has room for a header below the description of a list. */
 const HEAD_LENGTH = 2 ** 16;
 

@@ -51,7 +51,7 @@ const episodeShape = {
 
 const showRecordSchema = z.object({
   ...episodeShape,
-  key: keywordCell.pipe(z.string().regex(/^(?:(?:re)?watch_episode|user_series)/)),
+  key: z.string().regex(/^(?:(?:re)?watch.episode|user.series)/i),
   s_id: integerCell,
   s_no: optionalInteger,
   ep_no: optionalInteger,
@@ -66,7 +66,7 @@ function parseShowRecord(cells: CsvRow): TitleFact[] {
   if (/^tracking.stats/i.test(cells.key ?? '')) return [];
   const row = showRecordSchema.parse(cells);
   const show = describeShow(row.s_id, row.series_name);
-  if (row.key.startsWith('user_series')) {
+  if (/^user/i.test(row.key)) {
     const listStatus = getFollowStatus(row.is_followed, row.is_archived, row.is_for_later);
     return [{ ...show, listStatus }];
   }

@@ -42,8 +42,8 @@ function createRow(columnKeys: string[], cells: string[]): CsvRow {
   const row: CsvRow = {};
   for (const [index, cell] of cells.entries()) {
     const key = columnKeys[index];
-    const value = cell.replaceAll('\u00a0', ' ').trim();
-    if (key && value) row[key] ??= value;
+    const value = cell.trim();
+    if (key && value) row[key] ??= value.replaceAll('\u00a0', ' ');
   }
   return row;
 }
