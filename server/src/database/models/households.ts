@@ -24,6 +24,8 @@ export const HOUSEHOLD_TABLES = {
     columns: { id: SERIAL_KEY, householdId: TEXT, userId: TEXT },
     associations: {
       household: belongsTo('Household', 'householdId'),
+      /** The members of the same household, this one included. */
+      peers: { ...hasMany('HouseholdMember', 'householdId'), sourceKey: 'householdId' },
       user: belongsTo('User', 'userId'),
     },
   },

@@ -1,8 +1,14 @@
 import type { Database } from '../../../database/database.js';
+import type { User } from '../../../database/models/accounts.js';
 import { HttpError } from '../../../http/errors.js';
 import { groupBy } from '../../../lib/collections.js';
+import { presentPerson, sortPeople } from '../../accounts/users/person.js';
+import { listUsers } from '../../accounts/users/queries.js';
+import type { Person } from '../../accounts/users/schemas.js';
+import { listPeople } from '../../social/friends/queries.js';
 import type { Membership } from '../../social/households/queries.js';
 import { listGroupMembers } from '../../social/viewing-groups/queries.js';
+import { listFollows, type ListedFollow } from '../../tracking/follows/queries.js';
 import type { UserItem } from '../../tracking/progress/progress-sql.js';
 import type { MarkScope } from './up-next-sql.js';
 
@@ -16,8 +22,13 @@ export interface Audience {
   marks: MarkScope;
   /** The users whose follows are listed. */
   followerIds: string[];
+  follows: ListedFollow[];
   managedUserIds: string[];
   groups: WatchGroup[];
+  /** The visible household members and the members of `groups`, ordered by name. */
+  people: Person[];
+  /** The user's streaming services, then those of the visible household members. */
+  serviceIds: number[];
   /** What other members watch with outside friends. */
   outsideItems: UserItem[];
 }
@@ -29,6 +40,12 @@ export function getMarkKey(userId: string, targetId: string): string {
 
 export function isUserAlone(userId: string, viewerIds: string[]): boolean {
   return viewerIds.every((id) => id === userId);
+}
+
+function getServiceIds(userId: string, members: User[]): number[] {
+  const users = [...members.filter(({ id }) => id === userId), ...members];
+  const services = users.flatMap((user) => user.releasePreferences.services);
+  return [...new Set(services.map(({ id }) => id))];
 }
 
 async function listWatchGroups(database: Database, userIds: string[]): Promise<WatchGroup[]> {
@@ -93,9 +110,12 @@ export async function getAudience(
 
   const isAlone = isUserAlone(userId, viewerIds);
   const otherIds = viewerIds.filter((id) => id !== userId);
-  const [groups, privateItems] = await Promise.all([
+  const followerIds = isAlone ? [userId] : visibleMemberIds;
+  const [groups, privateItems, follows, members] = await Promise.all([
     listWatchGroups(database, isAlone ? [userId, ...managedUserIds] : visibleMemberIds),
     listPrivateItems(database, otherIds),
+    listFollows(database, followerIds),
+    listUsers(database, { where: { id: visibleMemberIds } }),
   ]);
   const isVisible = (group: WatchGroup): boolean =>
     group.memberIds.includes(userId) || group.memberIds.every((id) => memberIds.includes(id));
@@ -106,17 +126,25 @@ export async function getAudience(
   const concealedItems = [...privateItems, ...outsideItems].filter((item) =>
     otherIds.includes(item.userId),
   );
+  const visibleGroups = groups.filter(isVisible).map((group) => ({
+    ...group,
+    memberIds: group.memberIds.filter((id) => !blockedIds.includes(id)),
+  }));
+  const friendIds = visibleGroups
+    .flatMap((group) => group.memberIds)
+    .filter((id) => !visibleMemberIds.includes(id));
+  const [concealedMarkKeys, friends] = await Promise.all([
+    listConcealedMarkKeys(database, userId, concealedItems),
+    listPeople(database, friendIds),
+  ]);
   return {
-    marks: {
-      userIds: viewerIds,
-      concealedMarkKeys: await listConcealedMarkKeys(database, userId, concealedItems),
-    },
-    followerIds: isAlone ? [userId] : visibleMemberIds,
+    marks: { userIds: viewerIds, concealedMarkKeys },
+    followerIds,
+    follows,
     managedUserIds,
+    groups: visibleGroups,
+    people: sortPeople([...members.map(presentPerson), ...friends]),
+    serviceIds: getServiceIds(userId, members),
     outsideItems,
-    groups: groups.filter(isVisible).map((group) => ({
-      ...group,
-      memberIds: group.memberIds.filter((id) => !blockedIds.includes(id)),
-    })),
   };
 }

@@ -1,17 +1,11 @@
 import type { Database } from '../../../database/database.js';
-import { findRows } from '../../../database/find-rows.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { listScheduledItems } from '../../catalog/releases/queries.js';
 import { getCustomItemIds } from '../../tracking/custom-items/queries.js';
 import { getMarkKey, type Audience } from './audience-queries.js';
 import type { UpNextItem } from './schemas.js';
 import { listSources, type Source } from './source-queries.js';
-import {
-  selectAiredTotals,
-  selectMarkTotals,
-  type MarkScope,
-  type MarkTotals,
-} from './up-next-sql.js';
+import { selectAiredTotals, selectMarkTotals, type MarkTotals } from './up-next-sql.js';
 
 type ReleaseFacts = Pick<UpNextItem, 'latestRelease' | 'releaseDate' | 'releasedCount'>;
 
@@ -57,27 +51,6 @@ async function getReleaseFactsByItemId(
   return facts;
 }
 
-/** Keyed by `getMarkKey` of the user and the item. */
-async function getMarkTotalsByKey(
-  database: Database,
-  viewer: Viewer,
-  scope: MarkScope,
-  showIds: string[],
-  otherIds: string[],
-): Promise<Map<string, MarkTotals>> {
-  const [shows, itemMarks] = await Promise.all([
-    selectMarkTotals(database, viewer, scope, showIds),
-    findRows(database.models.ItemMark, { where: { userId: scope.userIds, itemId: otherIds } }),
-  ]);
-  const totals = new Map(shows.map((show) => [getMarkKey(show.userId, show.itemId), show.totals]));
-  for (const { userId, itemId, isDone, updatedAt } of itemMarks) {
-    const key = getMarkKey(userId, itemId);
-    if (scope.concealedMarkKeys.includes(key)) continue;
-    totals.set(key, { ...NO_MARKS, watchedCount: Number(isDone), lastMarkedAt: updatedAt });
-  }
-  return totals;
-}
-
 function createProgress(id: string, totals: MarkTotals, hiddenAt?: number): ViewerProgress {
   const { watchedCount, lastWatchedAt, lastMarkedAt, firstUnwatchedAt } = totals;
   return {
@@ -96,19 +69,24 @@ export async function listCandidates(
   audience: Audience,
 ): Promise<Candidate[]> {
   const { userId } = viewer;
-  const sources = await listSources(database, viewer, audience);
-  const customIds = await getCustomItemIds(database, userId);
+  const [sources, customIds] = await Promise.all([
+    listSources(database, viewer, audience),
+    getCustomItemIds(database, userId),
+  ]);
   const hasEpisodes = ({ category, itemId }: Source): boolean =>
     category === 'tv' && !customIds.has(itemId);
   const showIds = sources.filter(hasEpisodes).map(({ itemId }) => itemId);
   const otherIds = sources.filter((source) => !hasEpisodes(source)).map(({ itemId }) => itemId);
   // Whoever watches, the other activities are the user's own.
   const userIds = [...new Set([...audience.marks.userIds, userId])];
-  const [factsByItemId, totalsByKey, hiddenItems] = await Promise.all([
+  const [factsByItemId, markRows, hiddenItems] = await Promise.all([
     getReleaseFactsByItemId(database, viewer, showIds, otherIds),
-    getMarkTotalsByKey(database, viewer, { ...audience.marks, userIds }, showIds, otherIds),
+    selectMarkTotals(database, viewer, { ...audience.marks, userIds }, showIds, otherIds),
     database.models.HiddenItem.findAll({ where: { userId }, raw: true }),
   ]);
+  const totalsByKey = new Map(
+    markRows.map((row) => [getMarkKey(row.userId, row.itemId), row.totals]),
+  );
   const hiddenAtByItemId = new Map(hiddenItems.map(({ itemId, hiddenAt }) => [itemId, hiddenAt]));
 
   return sources.flatMap((source) => {

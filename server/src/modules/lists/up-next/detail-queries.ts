@@ -1,32 +1,28 @@
-import { Op } from 'sequelize';
-
 import type { Database } from '../../../database/database.js';
 import { groupBy } from '../../../lib/collections.js';
 import { formatInstant } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import type { Person } from '../../accounts/users/schemas.js';
-import { listPeople } from '../../social/friends/queries.js';
-import { ITEM_LABEL_ATTRIBUTES } from '../../tracking/items/queries.js';
-import type { ItemLabel } from '../../tracking/items/schemas.js';
+import type { Audience } from './audience-queries.js';
 import type { Candidate } from './candidate-queries.js';
 import type { UpNextItem } from './schemas.js';
-import { getHouseholdServiceNames } from './service-queries.js';
-import { selectUnwatchedEpisodes, type MarkScope } from './up-next-sql.js';
+import { getServiceNamesByItemId } from './service-queries.js';
+import {
+  selectItemRows,
+  selectUnwatchedEpisodes,
+  type ItemRow,
+  type MarkScope,
+} from './up-next-sql.js';
 
 /** How many episodes in a row a viewer can mark without another response. */
 const EPISODES_PER_VIEWER = 10;
 
-type ItemRow = ItemLabel & Pick<UpNextItem, 'runtimeMinutes'>;
-
 async function getItemsById(
-  { models }: Database,
+  database: Database,
+  viewer: Viewer,
   itemIds: string[],
 ): Promise<Map<string, ItemRow>> {
-  const items = await models.Item.findAll({
-    attributes: [...ITEM_LABEL_ATTRIBUTES, 'runtimeMinutes'],
-    where: { id: itemIds },
-    raw: true,
-  });
+  const items = await selectItemRows(database, viewer, itemIds);
   return new Map(items.map((item) => [item.id, item]));
 }
 
@@ -41,7 +37,7 @@ export async function filterByRuntime<Value extends Candidate>(
   if (maxRuntimeMinutes === undefined) return candidates;
   const itemIds = candidates.map(({ itemId }) => itemId);
   const [itemsById, episodeRows] = await Promise.all([
-    getItemsById(database, itemIds),
+    getItemsById(database, viewer, itemIds),
     selectUnwatchedEpisodes(database, viewer, scope, itemIds, 1),
   ]);
   const rowsByItemId = groupBy(episodeRows, ({ itemId }) => itemId);
@@ -56,27 +52,16 @@ export async function filterByRuntime<Value extends Candidate>(
 export async function presentCandidates<Value extends Candidate, ExtraFields>(
   database: Database,
   viewer: Viewer,
-  scope: MarkScope,
+  { marks, people, serviceIds }: Audience,
   candidates: Value[],
   getExtraFields: (candidate: Value, getPeople: (ids: string[]) => Person[]) => ExtraFields,
 ): Promise<(UpNextItem & ExtraFields)[]> {
   if (candidates.length === 0) return [];
   const itemIds = candidates.map(({ itemId }) => itemId);
-  const [itemsById, episodeRows, links, serviceNames, people] = await Promise.all([
-    getItemsById(database, itemIds),
-    selectUnwatchedEpisodes(database, viewer, scope, itemIds, EPISODES_PER_VIEWER),
-    database.models.CatalogLink.findAll({
-      attributes: ['targetId', 'name'],
-      where: {
-        targetId: itemIds,
-        kind: 'stream',
-        [Op.or]: [{ region: viewer.region }, { region: null }],
-      },
-      order: ['id'],
-      raw: true,
-    }),
-    getHouseholdServiceNames(database, viewer, itemIds),
-    listPeople(database, [...scope.userIds, ...candidates.flatMap(({ groups }) => groups.flat())]),
+  const [itemsById, episodeRows, serviceNames] = await Promise.all([
+    getItemsById(database, viewer, itemIds),
+    selectUnwatchedEpisodes(database, viewer, marks, itemIds, EPISODES_PER_VIEWER),
+    getServiceNamesByItemId(database, viewer, serviceIds, itemIds),
   ]);
   const rowsByItemId = groupBy(episodeRows, ({ itemId }) => itemId);
   const getPeople = (ids: string[]): Person[] => people.filter(({ id }) => ids.includes(id));
@@ -86,7 +71,7 @@ export async function presentCandidates<Value extends Candidate, ExtraFields>(
     const itemRow = itemsById.get(itemId);
     if (!itemRow) return [];
 
-    const { runtimeMinutes, ...item } = itemRow;
+    const { runtimeMinutes, serviceName, ...item } = itemRow;
     const rows = (rowsByItemId.get(itemId) ?? []).filter(({ userIds }) =>
       candidate.viewers.some(({ id }) => userIds.includes(id)),
     );
@@ -105,8 +90,7 @@ export async function presentCandidates<Value extends Candidate, ExtraFields>(
       item,
       runtimeMinutes,
       isOnHouseholdService: serviceNames.has(itemId),
-      serviceName:
-        serviceNames.get(itemId) ?? links.find(({ targetId }) => targetId === itemId)?.name ?? null,
+      serviceName: serviceNames.get(itemId) ?? serviceName,
       latestRelease,
       releaseDate,
       releasedCount,

@@ -19,7 +19,7 @@ import {
   isInActivity,
   selectCandidates,
 } from './selection.js';
-import { filterByHouseholdServices } from './service-queries.js';
+import { filterByServices } from './service-queries.js';
 
 const SNAPSHOT_ENTRIES_PER_ACTIVITY = 100;
 const SNAPSHOT_ASSIGNED_COUNT = 60;
@@ -47,7 +47,7 @@ export async function getUpNextPage(
   const memberRows = selectCandidates(watchable, userId, memberIds);
   const watchRows =
     query.services === 'household'
-      ? await filterByHouseholdServices(database, viewer, memberRows)
+      ? await filterByServices(database, viewer, audience.serviceIds, memberRows)
       : memberRows;
   const allRows = [
     ...(await filterByRuntime(database, viewer, audience.marks, watchRows, maxRuntimeMinutes)),
@@ -70,7 +70,7 @@ export async function getUpNextPage(
     entries: await presentCandidates(
       database,
       viewer,
-      audience.marks,
+      audience,
       rows.slice(query.offset, query.offset + query.limit),
       ({ section, absentIds }, getPeople) => ({ section, absentMembers: getPeople(absentIds) }),
     ),
@@ -109,7 +109,7 @@ export async function getUpNextSnapshot(
     candidates: await presentCandidates(
       database,
       viewer,
-      audience.marks,
+      audience,
       limitCandidates(candidates, viewer.userId),
       ({ isTracked, isUnassigned, groups }, getPeople) => ({
         isTracked,

@@ -1,25 +1,15 @@
 import type { Database } from '../../../database/database.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import { listUsers } from '../../accounts/users/queries.js';
 import { listServiceItems, listServices } from '../../catalog/streaming/queries.js';
-import { listVisibleMemberIds } from '../../social/households/queries.js';
 
-/** Returns the viewer's services, then those of the household members whom no block hides. */
-async function listHouseholdServiceIds(database: Database, viewer: Viewer): Promise<number[]> {
-  const memberIds = await listVisibleMemberIds(database, viewer.userId);
-  const members = await listUsers(database, { where: { id: memberIds } });
-  const services = [viewer, ...members].flatMap((user) => user.releasePreferences.services);
-  return [...new Set(services.map(({ id }) => id))];
-}
-
-/** Returns, by item id, the name of the first of the household's services that has the item. */
-export async function getHouseholdServiceNames(
+/** Returns, by item id, the name of the first of `serviceIds` that has the item. */
+export async function getServiceNamesByItemId(
   database: Database,
   viewer: Viewer,
+  serviceIds: number[],
   itemIds: string[],
 ): Promise<Map<string, string>> {
   const namesByItemId = new Map<string, string>();
-  const serviceIds = await listHouseholdServiceIds(database, viewer);
   if (serviceIds.length === 0) return namesByItemId;
 
   const [services, serviceItems] = await Promise.all([
@@ -36,12 +26,13 @@ export async function getHouseholdServiceNames(
   return namesByItemId;
 }
 
-export async function filterByHouseholdServices<Row extends { itemId: string }>(
+export async function filterByServices<Row extends { itemId: string }>(
   database: Database,
   viewer: Viewer,
+  serviceIds: number[],
   rows: Row[],
 ): Promise<Row[]> {
   const itemIds = rows.map(({ itemId }) => itemId);
-  const namesByItemId = await getHouseholdServiceNames(database, viewer, itemIds);
+  const namesByItemId = await getServiceNamesByItemId(database, viewer, serviceIds, itemIds);
   return rows.filter(({ itemId }) => namesByItemId.has(itemId));
 }

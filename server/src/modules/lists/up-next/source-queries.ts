@@ -5,7 +5,7 @@ import { getLocalDateTime } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { createHouseholdGrant } from '../../social/visibility/policy.js';
 import { filterVisibleTargets } from '../../social/visibility/queries.js';
-import { listFollows, type ListedFollow } from '../../tracking/follows/queries.js';
+import type { ListedFollow } from '../../tracking/follows/queries.js';
 import { listCreatorWorks } from '../../tracking/follows/tracked-items.js';
 import { listItemLabels } from '../../tracking/items/queries.js';
 import { getMarkKey, isUserAlone, type Audience } from './audience-queries.js';
@@ -55,8 +55,7 @@ async function getWorkFollowDates(
 async function getSharedFollowsByItemId(
   database: Database,
   userId: string,
-  { followerIds, outsideItems }: Audience,
-  follows: ListedFollow[],
+  { followerIds, follows, outsideItems }: Audience,
 ): Promise<Map<string, ListedFollow[]>> {
   if (isUserAlone(userId, followerIds)) return new Map();
   const grants = followerIds.map(createHouseholdGrant);
@@ -88,14 +87,14 @@ export async function listSources(
   audience: Audience,
 ): Promise<Source[]> {
   const { userId } = viewer;
-  const follows = await listFollows(database, audience.followerIds);
+  const { follows } = audience;
   const ownFollows = groupBy(
     follows.filter((follow) => follow.userId === userId),
     ({ targetType }) => targetType,
   );
   const [workFollowDates, sharedFollows] = await Promise.all([
     getWorkFollowDates(database, viewer, ownFollows.get('creator') ?? []),
-    getSharedFollowsByItemId(database, userId, audience, follows),
+    getSharedFollowsByItemId(database, userId, audience),
   ]);
   const itemFollows = new Map(ownFollows.get('item')?.map((follow) => [follow.targetId, follow]));
   const groupsByItemId = groupBy(audience.groups, ({ itemId }) => itemId);

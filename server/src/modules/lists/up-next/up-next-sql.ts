@@ -1,7 +1,8 @@
 import type { Database } from '../../../database/database.js';
 import type { Viewer } from '../../../lib/viewer.js';
+import type { ItemLabel } from '../../tracking/items/schemas.js';
 import type { UserItem } from '../../tracking/progress/progress-sql.js';
-import type { UpNextEpisode } from './schemas.js';
+import type { UpNextEpisode, UpNextItem } from './schemas.js';
 
 /** Whose marks to read. A mark in `concealedMarkKeys` counts as absent; see `getMarkKey`. */
 export interface MarkScope {
@@ -16,6 +17,28 @@ export interface MarkTotals {
   lastMarkedAt: number | null;
   /** When the oldest unwatched episode aired. */
   firstUnwatchedAt: number | null;
+}
+
+export type ItemRow = ItemLabel & Pick<UpNextItem, 'runtimeMinutes' | 'serviceName'>;
+
+/** `serviceName` is that of the item's first streaming link in `region`. */
+export function selectItemRows(
+  database: Database,
+  { region }: Viewer,
+  itemIds: string[],
+): Promise<ItemRow[]> {
+  return database.selectJson(
+    `SELECT json_group_array(json_object(
+       'id', id, 'category', category, 'title', title, 'subtitle', subtitle, 'coverUrl', cover_url,
+       'backdropUrl', backdrop_url, 'runtimeMinutes', runtime_minutes,
+       'serviceName', (
+         SELECT name FROM catalog_links
+         WHERE target_id = items.id AND kind = 'stream' AND (region = $region OR region IS NULL)
+         ORDER BY catalog_links.id LIMIT 1)
+     )) AS json
+     FROM items WHERE id IN (SELECT value FROM json_each($itemIds))`,
+    { region, itemIds },
+  );
 }
 
 /** Counts the aired regular episodes of each of `itemIds` that has any. */
@@ -37,16 +60,20 @@ export function selectAiredTotals(
   );
 }
 
-/** Returns a row for each user and show with a mark. An episode without a time airs at local midnight. */
+/**
+ * Returns a row for each user and item with a mark. `showIds` are marked by episode, and `otherIds`
+ * as a whole. An episode without a time airs at local midnight.
+ */
 export function selectMarkTotals(
   database: Database,
   { now, today, tomorrowStartsAt }: Viewer,
   scope: MarkScope,
-  itemIds: string[],
+  showIds: string[],
+  otherIds: string[],
 ): Promise<(UserItem & { totals: MarkTotals })[]> {
   return database.selectJson(
-    `SELECT json_group_array(json_object('userId', user_ids.value, 'itemId', item_ids.value,
-       'totals', (
+    `WITH mark_totals (user_id, item_id, totals) AS (
+       SELECT user_ids.value, show_ids.value, (
          SELECT json_object(
            'watchedCount', count(*) FILTER (WHERE is_done),
            'lastWatchedAt', max(coalesce(completed_at, updated_at)) FILTER (WHERE is_done),
@@ -58,12 +85,21 @@ export function selectMarkTotals(
            ON user_id = user_ids.value AND episode_marks.item_id = episodes.item_id
              AND episode_id = episodes.id
              AND user_id || '/' || episode_id NOT IN (SELECT value FROM json_each($concealedMarkKeys))
-         WHERE episodes.item_id = item_ids.value AND deleted_at IS NULL AND number IS NOT NULL
+         WHERE episodes.item_id = show_ids.value AND deleted_at IS NULL AND number IS NOT NULL
            AND coalesce(airs_at <= $now, air_date <= $today))
-     )) AS json
-     FROM json_each($userIds) AS user_ids, json_each($itemIds) AS item_ids
-     WHERE (SELECT true FROM episode_marks WHERE user_id = user_ids.value AND item_id = item_ids.value)`,
-    { now, today, tomorrowStartsAt, ...scope, itemIds },
+       FROM json_each($userIds) AS user_ids, json_each($showIds) AS show_ids
+       WHERE (SELECT true FROM episode_marks WHERE user_id = user_ids.value AND item_id = show_ids.value)
+       UNION ALL
+       SELECT user_id, item_id, json_object('watchedCount', is_done, 'lastWatchedAt', NULL,
+         'lastMarkedAt', updated_at, 'firstUnwatchedAt', NULL)
+       FROM item_marks
+       WHERE user_id IN (SELECT value FROM json_each($userIds))
+         AND item_id IN (SELECT value FROM json_each($otherIds))
+         AND user_id || '/' || item_id NOT IN (SELECT value FROM json_each($concealedMarkKeys)))
+     SELECT json_group_array(json_object(
+       'userId', user_id, 'itemId', item_id, 'totals', json(totals))) AS json
+     FROM mark_totals`,
+    { now, today, tomorrowStartsAt, ...scope, showIds, otherIds },
   );
 }
 

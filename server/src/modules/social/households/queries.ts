@@ -17,10 +17,8 @@ export interface Membership {
   visibleMemberIds: string[];
 }
 
-async function listMembers(
-  database: Database,
-  householdId: string,
-): Promise<{ id: string; isManaged: boolean }[]> {
+/** Returns the members who have an account, in joining order. The first is the owner. */
+export async function listAccountIds(database: Database, householdId: string): Promise<string[]> {
   const members = await database.models.HouseholdMember.findAll({
     where: { householdId },
     include: { association: 'user', attributes: ['email'] },
@@ -28,35 +26,37 @@ async function listMembers(
     raw: true,
     nest: true,
   });
-  return members.map(({ userId, user }) => ({ id: userId, isManaged: user.email === null }));
-}
-
-/** Returns the members who have an account, in joining order. The first is the owner. */
-export async function listAccountIds(database: Database, householdId: string): Promise<string[]> {
-  const members = await listMembers(database, householdId);
-  return members.filter(({ isManaged }) => !isManaged).map(({ id }) => id);
+  return members.filter(({ user }) => user.email !== null).map(({ userId }) => userId);
 }
 
 export async function findMembership(
   database: Database,
   userId: string,
 ): Promise<Membership | null> {
-  const member = await database.models.HouseholdMember.findOne({
-    where: { userId },
-    include: 'household',
-  });
-  if (!member) return null;
-
   const [members, hasBlock] = await Promise.all([
-    listMembers(database, member.householdId),
+    database.models.HouseholdMember.findAll({
+      include: [
+        { association: 'peers', attributes: [], where: { userId } },
+        { association: 'user', attributes: ['email'] },
+        'household',
+      ],
+      order: ['id'],
+      raw: true,
+      nest: true,
+    }),
     loadBlockPredicate(database, [userId]),
   ]);
-  const memberIds = members.map(({ id }) => id);
+  const household = members[0]?.household;
+  if (!household) return null;
+
+  const memberIds = members.map((member) => member.userId);
   return {
-    household: member.household,
-    ownerId: members.find(({ isManaged }) => !isManaged)?.id ?? userId,
+    household,
+    ownerId: members.find(({ user }) => user.email !== null)?.userId ?? userId,
     memberIds,
-    managedUserIds: members.filter(({ isManaged }) => isManaged).map(({ id }) => id),
+    managedUserIds: members
+      .filter(({ user }) => user.email === null)
+      .map((member) => member.userId),
     visibleMemberIds: memberIds.filter((id) => !hasBlock(userId, id)),
   };
 }
