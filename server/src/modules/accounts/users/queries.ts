@@ -34,6 +34,7 @@ export async function filterManagedUserIds(
   { models }: Database,
   userIds: string[],
 ): Promise<string[]> {
+  if (userIds.length === 0) return [];
   const users = await models.User.findAll({
     attributes: ['id', 'email'],
     where: { id: userIds },

@@ -1,7 +1,9 @@
 import type { Database } from '../../../database/database.js';
 import type { Category } from '../../../lib/catalog-enums.js';
 import type { Viewer } from '../../../lib/viewer.js';
+import { filterManagedUserIds } from '../../accounts/users/queries.js';
 import { listPeople } from '../../social/friends/queries.js';
+import { listVisibleMemberIds } from '../../social/households/queries.js';
 import { loadBlockPredicate } from '../../social/moderation/queries.js';
 import {
   selectCoViewerRows,
@@ -20,6 +22,18 @@ import type { HistorySummary } from './schemas.js';
 
 const WATCHED_CATEGORIES: Category[] = ['tv', 'movie'];
 
+/** Returns those of `otherIds` that are managed users outside the household of `userId`. */
+async function filterForeignManagedUserIds(
+  database: Database,
+  userId: string,
+  otherIds: string[],
+): Promise<string[]> {
+  const managedUserIds = await filterManagedUserIds(database, otherIds);
+  if (managedUserIds.length === 0) return [];
+  const memberIds = await listVisibleMemberIds(database, userId);
+  return managedUserIds.filter((id) => !memberIds.includes(id));
+}
+
 async function findTopCoViewer(
   database: Database,
   userId: string,
@@ -29,7 +43,9 @@ async function findTopCoViewer(
     selectCoViewerRows(database, userId, period),
     loadBlockPredicate(database, [userId]),
   ]);
-  const row = rows.find((coViewer) => !hasBlock(userId, coViewer.userId));
+  const coViewerIds = rows.map((coViewer) => coViewer.userId);
+  const foreignIds = await filterForeignManagedUserIds(database, userId, coViewerIds);
+  const row = rows.find(({ userId: id }) => !hasBlock(userId, id) && !foreignIds.includes(id));
   if (!row) return null;
   const [person] = await listPeople(database, [row.userId]);
   return person ? { person, episodeCount: row.episodeCount, movieCount: row.movieCount } : null;

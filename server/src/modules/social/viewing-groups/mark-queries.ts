@@ -16,8 +16,9 @@ async function listCoViewerIds(database: Database, mark: MarkWrite): Promise<str
 }
 
 async function listMarkableMemberIds(database: Database, mark: MarkWrite): Promise<string[]> {
-  const { category } = await getItem(database, mark.itemId, mark.userId);
-  const isShared = createHouseholdGrant(mark.userId).categories.includes(category);
+  const { category, ownerId } = await getItem(database, mark.itemId, mark.userId);
+  const isShared =
+    ownerId === null && createHouseholdGrant(mark.userId).categories.includes(category);
   return isShared ? listVisibleMemberIds(database, mark.userId) : [];
 }
 
