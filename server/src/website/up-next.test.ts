@@ -1,7 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
 import { createUser } from '../../test/factories.js';
-import { createHousehold, getWatchedCounts, setWatchGroup } from '../../test/households.js';
+import {
+  createHousehold,
+  createManagedUser,
+  getHousehold,
+  getWatchedCounts,
+  setWatchGroup,
+} from '../../test/households.js';
 import { createFollowedShow, listUpNextTitles } from '../../test/up-next.js';
 import { createWebUser, pressButton, startWebsite } from '../../test/web-client.js';
 
@@ -56,5 +62,27 @@ describe('/household', () => {
     const { text } = await user.web.submitForm('/household', { joinCode: 'AAAAAA' });
 
     expect(text).toMatch(/value="AAAAAA".*No household has that code/s);
+  });
+});
+
+describe('/household/leave', () => {
+  it('leaves after a confirmation, even if the form is sent twice', async () => {
+    const { owner, user } = await startWithOwner();
+    await createHousehold(owner, user);
+    const confirmation = await user.web.get('/household/leave');
+
+    await pressButton(user.web, confirmation, 'Leave household').expect(303);
+    await pressButton(user.web, confirmation, 'Leave household').expect(303);
+
+    expect(await getHousehold(user)).toBeNull();
+    expect((await getHousehold(owner)).members).toHaveLength(1);
+  });
+
+  it('names the managed users whom the last account would delete', async () => {
+    const { user } = await startWithOwner();
+    await createHousehold(user);
+    await createManagedUser(user, 'Leo');
+
+    expect((await user.web.get('/household/leave')).text).toContain('So is the progress of Leo.');
   });
 });

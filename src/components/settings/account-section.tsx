@@ -14,7 +14,7 @@ import { formatSubscription, PLAN_LABELS } from '@/lib/format/subscription';
 import { ExportRow } from './export-row';
 
 const DELETION_WARNING =
-  'Your follows, progress, friendships and shared links are deleted for good, and you leave your household. Other people keep their own lists. This can’t be undone.';
+  'Your follows, progress, friendships and shared links are deleted for good, and you leave your household. Its profiles are deleted too if no other member has an account. Other people keep their own lists. This can’t be undone.';
 const SUBSCRIPTION_WARNING =
   'Deleting doesn’t cancel Morrow Plus. Cancel it in your phone’s store account to stop the payments.';
 

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
+import { leaveHousehold } from '../../commands/social/leave-household.js';
 import { HttpError, type ErrorCode } from '../../http/errors.js';
 import { MAX_HOUSEHOLD_MEMBER_COUNT } from '../../lib/shared-limits.js';
 import { findHousehold } from '../../modules/social/households/item-queries.js';
 import { joinHousehold } from '../../modules/social/households/service.js';
 import type { PageInput, PageResult, PageView } from '../page.js';
+import { formatNames } from '../views/people.js';
 
 const JOIN_ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
   join_code_invalid: 'No household has that code. Check it with the person who sent it.',
@@ -40,4 +42,26 @@ export async function submitJoinForm({ context, request, user }: PageInput): Pro
     if (!errorText) throw error;
     return { ...createJoinView(joinCode, errorText), status: error.status };
   }
+}
+
+export async function showLeaveForm({ context, user }: PageInput): Promise<PageResult> {
+  const household = await findHousehold(context.database, user.id);
+  if (!household) return { redirectTo: '/household' };
+
+  const { name, members, blockedMembers } = household;
+  const managedUsers = members.filter(({ isManaged }) => isManaged);
+  return {
+    template: 'leave-household',
+    title: `Leave ${name}?`,
+    data: {
+      isLastAccount: members.length - managedUsers.length + blockedMembers.length === 1,
+      isOwner: members.some(({ id, isOwner }) => id === user.id && isOwner),
+      managedUserNames: formatNames(managedUsers),
+    },
+  };
+}
+
+export async function submitLeaveForm({ context, user }: PageInput): Promise<PageResult> {
+  await leaveHousehold(context, user.id);
+  return { redirectTo: '/household', flash: { text: 'You left the household' } };
 }

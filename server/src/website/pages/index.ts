@@ -12,7 +12,7 @@ import { customItemPages } from './custom-items.js';
 import { showCreator, showItem } from './details.js';
 import { saveEventLocation, showCityPicker } from './event-locations.js';
 import { importPages } from './imports.js';
-import { showHousehold, submitJoinForm } from './household.js';
+import { showHousehold, showLeaveForm, submitJoinForm, submitLeaveForm } from './household.js';
 import { showPaidPlan, showPrivacy, showTerms } from './information.js';
 import { acceptInvite, saveSharing, showInvite, showSharing } from './invite.js';
 import { mutationPages } from './mutations.js';
@@ -48,6 +48,8 @@ export const pages: Page[] = [
   { method: 'post', path: '/places', handle: requireProfile(saveEventLocation) },
   { method: 'get', path: '/household', handle: requireProfile(showHousehold) },
   { method: 'post', path: '/household', handle: requireProfile(submitJoinForm) },
+  { method: 'get', path: '/household/leave', handle: requireProfile(showLeaveForm) },
+  { method: 'post', path: '/household/leave', handle: requireProfile(submitLeaveForm) },
   { method: 'get', path: '/shared/:token', handle: showSharedList },
   { method: 'get', path: '/invite', handle: showInvite },
   { method: 'post', path: '/invite', handle: requireProfile(acceptInvite) },
