@@ -39,12 +39,14 @@ async function checkFetch(provider: CatalogProvider, entry: ProviderEntry): Prom
 /** Sends the change feed or batch query on which refreshes depend. Returns whether there is one. */
 async function checkRefreshQuery(
   provider: CatalogProvider,
-  entry: ProviderEntry,
+  entries: ProviderEntry[],
 ): Promise<boolean> {
+  const items = entries.filter((entry) => entry.targetType === 'item');
+  const creators = entries.filter((entry) => entry.targetType === 'creator');
   const answers = await (provider.listChanges?.(OPTIONS) ??
-    (entry.targetType === 'item'
-      ? provider.fetchItems?.([entry], OPTIONS)
-      : provider.checkCreators?.([entry], OPTIONS)));
+    (entries[0]?.targetType === 'item'
+      ? provider.fetchItems?.(items, OPTIONS)
+      : provider.checkCreators?.(creators, OPTIONS)));
   return answers !== undefined;
 }
 
@@ -55,7 +57,7 @@ async function* checkProvider(provider: CatalogProvider, query: string): AsyncGe
   if (!entry) throw new Error(`No result for query ${JSON.stringify(query)}`);
   yield `ok: search for ${JSON.stringify(query)} (results: ${entries.length})`;
   yield `ok: fetch of ${formatName(entry)} (${await checkFetch(provider, entry)})`;
-  if (await checkRefreshQuery(provider, entry)) yield 'ok: change feed or batch query';
+  if (await checkRefreshQuery(provider, entries)) yield 'ok: change feed or batch query';
 }
 
 export const checkProvidersCommand = defineCommand({

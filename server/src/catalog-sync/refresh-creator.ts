@@ -26,7 +26,8 @@ import type {
   ProviderWork,
 } from '../providers/catalog-provider.js';
 import { callProviders, mapConcurrently } from './provider-calls.js';
-import { createFailedOutcome, isItemUnreleased, refreshItems, unlistItem } from './refresh-item.js';
+import { refreshIndividually } from './refresh-individually.js';
+import { isItemUnreleased, refreshItems, unlistItem } from './refresh-item.js';
 import {
   replanFollowerAlerts,
   storeProviderCreators,
@@ -180,7 +181,11 @@ export async function refreshCreators(
   const batch = await callProviders(context, [provider], async () =>
     references.length > 1 ? provider.checkCreators?.(references, options) : null,
   );
-  if (batch.failedProviders.length > 0) return creators.map(createFailedOutcome);
+  if (batch.failedProviders.length > 0) {
+    return refreshIndividually(creators, async (targetId) => [
+      { targetId, status: await refreshCreator(context, provider, targetId, options) },
+    ]);
+  }
 
   return mapConcurrently(creators, async (creator, index): Promise<RefreshOutcome> => {
     const { targetId } = creator;

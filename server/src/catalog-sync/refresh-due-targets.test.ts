@@ -32,6 +32,15 @@ async function followResults(providerName, routes, targetType) {
   return { user, listPathsRequestedAt };
 }
 
+function createTwoArtistRoutes(groups) {
+  const otherArtist = { id: 'other', name: 'Quince' };
+  return {
+    ...fixtures.createMusicBrainzRoutes(groups),
+    '/artist': { artists: [fixtures.ARTIST, otherArtist] },
+    '/artist/other': otherArtist,
+  };
+}
+
 describe('batch queries and change feeds', () => {
   it('refreshes IGDB games in one request', async () => {
     const routes = fixtures.createIgdbRoutes({
@@ -64,12 +73,7 @@ describe('batch queries and change feeds', () => {
 
   it('fetches a MusicBrainz artist only when the batch query shows a change', async () => {
     const groups = [];
-    const otherArtist = { id: 'other', name: 'Quince' };
-    const routes = {
-      ...fixtures.createMusicBrainzRoutes(groups),
-      '/artist': { artists: [fixtures.ARTIST, otherArtist] },
-      '/artist/other': otherArtist,
-    };
+    const routes = createTwoArtistRoutes(groups);
     const { user, listPathsRequestedAt } = await followResults('musicbrainz', routes, 'creator');
     await listPathsRequestedAt('2027-02-02T12:00Z');
     expect(await listPathsRequestedAt('2027-02-03T12:00Z')).toHaveLength(1);
@@ -93,6 +97,50 @@ describe('batch queries and change feeds', () => {
 
     expect(await listPathsRequestedAt('2027-02-03T14:00Z')).toContain('/shows/7');
     expect(await listPathsRequestedAt('2027-02-03T15:00Z')).toEqual(['/updates/shows']);
+  });
+});
+
+describe('a failed batch query', () => {
+  function filterGames(games, body) {
+    return games.filter(({ id }) => body.includes(`id = ${id};`));
+  }
+
+  async function followFourGames() {
+    const routes = fixtures.createIgdbRoutes({
+      release_dates: [fixtures.createGameRelease('2027-06-01')],
+    });
+    const games = [1, 2, 3, 4].map((id) => ({ ...routes['/games'][0], id, name: `Game ${id}` }));
+    routes['/games'] = ({ body }) => (body.includes('search') ? games : filterGames(games, body));
+    return { routes, games, ...(await followResults('igdb', routes, 'item')) };
+  }
+
+  it('is replaced by a request for each game', async () => {
+    const { routes, games, user, listPathsRequestedAt } = await followFourGames();
+    games[3].release_dates = [fixtures.createGameRelease('2027-09-01')];
+    routes['/games'] = ({ body }) => (body.includes('id = (') ? 400 : filterGames(games, body));
+
+    expect(await listPathsRequestedAt('2027-02-02T12:00Z')).toHaveLength(5);
+    expect(await listChanges(user)).toMatchObject([{ release: { date: '2027-09-01' } }]);
+  });
+
+  it('is followed by only two requests when the provider is down', async () => {
+    const { routes, listPathsRequestedAt } = await followFourGames();
+    routes['/games'] = 400;
+
+    expect(await listPathsRequestedAt('2027-02-02T12:00Z')).toHaveLength(3);
+  });
+
+  it('is replaced by a fetch of each artist', async () => {
+    const groups = [];
+    const routes = createTwoArtistRoutes(groups);
+    const { user } = await followResults('musicbrainz', routes, 'creator');
+    const getPage = routes['/release-group'];
+    routes['/release-group'] = (request) => (request.query.query ? 400 : getPage(request));
+    groups.push(fixtures.createReleaseGroup('Static', '2027-03-12'));
+
+    await user.server.runJobsAt('2027-02-02T12:00Z');
+
+    expect(await listBriefTitles(user)).toEqual(['Static']);
   });
 });
 

@@ -19,6 +19,7 @@ import type {
   ProviderRequestOptions,
 } from '../providers/catalog-provider.js';
 import { callProviders, mapConcurrently } from './provider-calls.js';
+import { createFailedOutcome, refreshIndividually } from './refresh-individually.js';
 import { replanFollowerAlerts, storeProviderItems } from './store-catalog-entries.js';
 
 /** Keeps a transaction short, because users' writes wait for it. */
@@ -123,13 +124,6 @@ async function storeOutcomes(
   return failedProviders.length > 0 ? outcomes.map(createFailedOutcome) : outcomes;
 }
 
-export function createFailedOutcome({ targetId }: { targetId: string }): {
-  targetId: string;
-  status: 'failed';
-} {
-  return { targetId, status: 'failed' };
-}
-
 /** Fetches and stores the details that `provider` has of each of `itemIds`. */
 export async function refreshItems(
   context: AppContext,
@@ -143,7 +137,9 @@ export async function refreshItems(
   const batch = await callProviders(context, [provider], async () =>
     references.length > 1 ? provider.fetchItems?.(references, options) : null,
   );
-  if (batch.failedProviders.length > 0) return storedItems.map(createFailedOutcome);
+  if (batch.failedProviders.length > 0) {
+    return refreshIndividually(storedItems, (id) => refreshItems(context, provider, [id], options));
+  }
 
   const outcomes: ItemOutcome[] = [];
   for (const chunk of splitIntoChunks([...storedItems.entries()], ITEMS_PER_TRANSACTION)) {
