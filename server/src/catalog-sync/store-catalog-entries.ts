@@ -1,6 +1,7 @@
 import type { AppContext } from '../context.js';
 import { getEarliestToday } from '../modules/catalog/changes/date-change.js';
 import { detectItemChanges } from '../modules/catalog/changes/detect-changes.js';
+import { detectMigratedMovieChanges } from '../modules/catalog/changes/migrated-movie-changes.js';
 import { createOfferChanges } from '../modules/catalog/changes/offer-changes.js';
 import { recordChanges } from '../modules/catalog/changes/service.js';
 import { storeCreators } from '../modules/catalog/storage/creator-service.js';
@@ -47,7 +48,10 @@ export function storeProviderItems(
     const stored = await storeItems(context, source, items);
     const today = getEarliestToday(clock.getNow());
     const itemChanges = stored.updates.flatMap(({ entry, before, after }) => {
-      if (!before?.fetchedProviders.includes(source.provider)) return [];
+      if (!before) return [];
+      if (!before.fetchedProviders.includes(source.provider)) {
+        return { itemId: entry.id, changes: detectMigratedMovieChanges(before, after, today) };
+      }
       const newOffers = stored.newOffers.filter(({ itemId }) => itemId === entry.id);
       const changes = [
         ...detectItemChanges(before, after, today),

@@ -115,7 +115,7 @@ export function createOpenLibraryProvider(connection: ProviderConnection): Catal
     async search(query, options) {
       const [works, authors] = await Promise.all([
         client.searchWorks(query, options),
-        client.searchAuthors(query, options),
+        client.searchAuthors(query, options).catch(() => []),
       ]);
       const books = works.filter(({ title }) => !isDerivedProduct(title)).map(mapWorkResult);
       const principalAuthor = findPrincipalAuthor(query, authors);
