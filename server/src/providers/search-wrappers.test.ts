@@ -1,6 +1,11 @@
 import { expect, it, vi } from 'vitest';
 
-import { cacheSearch, combineSearches, limitConcurrentSearches } from './search-wrappers.js';
+import {
+  addCreatorSearches,
+  cacheSearch,
+  combineSearches,
+  limitConcurrentSearches,
+} from './search-wrappers.js';
 
 it('answers a repeated query from the cache, in any letter case', async () => {
   const searchProvider = vi.fn().mockResolvedValue(['entry']);
@@ -51,4 +56,13 @@ it('combines the searches that answer, and fails only when none does', async () 
 
   expect(await combineSearches([failingSearch, async () => ['album']])('a', {})).toEqual(['album']);
   await expect(combineSearches([failingSearch, failingSearch])('a', {})).rejects.toThrow('503');
+});
+
+it.each([
+  ['fails', () => Promise.reject(new Error('404'))],
+  ['never answers', () => new Promise(() => undefined)],
+])('returns the items when a creator search %s', async (_description, searchCreators) => {
+  const search = addCreatorSearches(async () => ['movie'], [searchCreators], 1);
+
+  expect(await search('glass', { priority: 'interactive' })).toEqual(['movie']);
 });

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 
 import { MINUTE_MS } from '../lib/time.js';
@@ -6,6 +7,8 @@ import { ProviderRequestError } from './http/http-client.js';
 
 const MAX_QUERY_COUNT = 500;
 const TTL_MS = 15 * MINUTE_MS;
+/** A query with a year takes two searches, and both must fit the 7 s that a provider gets. */
+const CREATOR_SEARCH_TIMEOUT_MS = 2500;
 
 /** Caches the successful results of `search`, which must depend on the query alone. */
 export function cacheSearch(search: CatalogProvider['search']): CatalogProvider['search'] {
@@ -61,17 +64,23 @@ export function combineSearches(searches: CatalogProvider['search'][]): CatalogP
 
 /**
  * Adds the results of `creatorSearches` when a user is searching; matching a title needs none. Only
- * a failure of `itemSearch` rejects.
+ * a failure of `itemSearch` rejects. A creator search that outlasts `timeoutMs` adds nothing.
  */
 export function addCreatorSearches(
   itemSearch: CatalogProvider['search'],
   creatorSearches: CatalogProvider['search'][],
+  timeoutMs = CREATOR_SEARCH_TIMEOUT_MS,
 ): CatalogProvider['search'] {
   return async (query, options) => {
     const searches = options.priority === 'interactive' ? creatorSearches : [];
     const results = await Promise.all([
       itemSearch(query, options),
-      ...searches.map((search) => search(query, options).catch(() => [])),
+      ...searches.map((search) =>
+        Promise.race([
+          search(query, options).catch(() => []),
+          setTimeout(timeoutMs, [], { ref: false }),
+        ]),
+      ),
     ]);
     return results.flat();
   };
