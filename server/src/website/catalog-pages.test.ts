@@ -113,6 +113,18 @@ describe('search', () => {
     );
   });
 
+  it('keeps the query and says to wait past the search limit', async () => {
+    const server = await startWebsite({ settings: { SEARCHES_PER_MINUTE: '1' } });
+    const { web } = await createWebUser(server);
+    await web.get('/search?query=sal');
+
+    const page = await web.get('/search?query=salt');
+
+    expect(page.text).toMatch(
+      /value="salt".*Too many searches.*Wait a moment.*href="\/search\?query=salt">Try again/s,
+    );
+  });
+
   it('shows a provider’s required credit above its results', async () => {
     const provider = createStubProvider([buildItem('book', 'Dry Country')], {
       isSearchCreditRequired: true,

@@ -211,3 +211,15 @@ it('opens with the query parameter of the Brief route', async () => {
   expect(await screen.findByLabelText('Follow Halcyon Station')).toBeOnTheScreen();
   expect(screen.getByLabelText('Quick Add')).toHaveDisplayValue('halcyon');
 });
+
+it('says to wait past the search limit, and keeps local matches', async () => {
+  app.requests.fail('GET /search?query=halcyon&scope=all', {
+    status: 429,
+    code: 'search_rate_limited',
+  });
+
+  await renderSearch('halcyon');
+
+  expect(await screen.findByText(/You have searched a lot in the last minute/)).toBeOnTheScreen();
+  expect(screen.getByText(SHOW.title)).toBeOnTheScreen();
+});
