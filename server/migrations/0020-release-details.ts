@@ -62,14 +62,14 @@ const SPECIAL_STATEMENTS = [
     WHERE special_type = 'story'`,
 ];
 
-const POSTPONEMENT_STATEMENTS = [
-  'ALTER TABLE items ADD COLUMN postponed_at INTEGER',
-  `UPDATE items SET postponed_at = withdrawals.created_at
+const PENDING_DATE_STATEMENTS = [
+  'ALTER TABLE items ADD COLUMN date_pending_since INTEGER',
+  `UPDATE items SET date_pending_since = withdrawals.created_at
     FROM (SELECT item_id, max(created_at) AS created_at FROM catalog_changes
       WHERE kind = 'date_moved' AND date IS NULL GROUP BY item_id) AS withdrawals
     WHERE items.id = withdrawals.item_id AND category <> 'tv'
       AND NOT EXISTS (SELECT 1 FROM releases WHERE item_id = items.id AND date IS NOT NULL)`,
-  'CREATE INDEX items_postponed ON items (id) WHERE postponed_at IS NOT NULL',
+  'CREATE INDEX items_date_pending ON items (id) WHERE date_pending_since IS NOT NULL',
 ];
 
 // A title without a letter or digit had an empty normalized form.
@@ -89,7 +89,7 @@ export const releaseDetailsMigration: Migration = {
     ...CHANGE_KIND_STATEMENTS,
     ...PRESALE_STATEMENTS,
     ...SPECIAL_STATEMENTS,
-    ...POSTPONEMENT_STATEMENTS,
+    ...PENDING_DATE_STATEMENTS,
     ...SYMBOL_TITLE_STATEMENTS,
   ],
 };

@@ -157,7 +157,7 @@ describe('the migration of release details', () => {
     await applyMigrations(sequelize, migrations);
 
     const sql = `SELECT id, seq FROM items, sqlite_sequence
-      WHERE postponed_at IS NOT NULL AND name LIKE '%catalog_changes'`;
+      WHERE date_pending_since IS NOT NULL AND name LIKE '%catalog_changes'`;
     expect(await selectRows(sequelize, sql)).toEqual([{ id: 'book', seq: 7 }]);
   });
 });

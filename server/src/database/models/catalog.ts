@@ -48,7 +48,7 @@ export const CATALOG_TABLES = {
       startsAt: allowNull(INTEGER),
       onSaleAt: allowNull(INTEGER),
       /** Set while an item is awaited without a date: it has lost a future one, or is in production. */
-      postponedAt: allowNull(INTEGER),
+      datePendingSince: allowNull(INTEGER),
       provider: TEXT,
       detailsFetchedAt: allowNull(INTEGER),
       createdAt: INTEGER,

@@ -69,6 +69,6 @@ export function detectAnnouncement(
       : [];
   }
   const startDate = firstRelease.datePrecision === 'day' ? getRecentStartDate(today) : today;
-  const isNew = isAhead(firstRelease, startDate) || item.postponedAt !== null;
+  const isNew = isAhead(firstRelease, startDate) || item.datePendingSince !== null;
   return isNew ? [{ kind: 'new_work', creatorId }] : [];
 }

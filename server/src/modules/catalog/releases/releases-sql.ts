@@ -18,7 +18,7 @@ export function selectScheduleSources(
        'id', id, 'category', category, 'lifecycle', lifecycle, 'title', title,
        'normalizedTitle', normalized_title, 'subtitle', subtitle, 'coverUrl', cover_url,
        'backdropUrl', backdrop_url, 'year', year, 'localTime', local_time, 'startsAt', starts_at,
-       'detailsFetchedAt', details_fetched_at, 'postponedAt', postponed_at, 'ownerId', owner_id,
+       'detailsFetchedAt', details_fetched_at, 'datePendingSince', date_pending_since, 'ownerId', owner_id,
        'customItem', CASE WHEN owner_id IS NOT NULL THEN (
          SELECT json_object('isSearchEnabled', json(iif(is_search_enabled, 'true', 'false')))
          FROM custom_items WHERE custom_items.id = items.id) END,

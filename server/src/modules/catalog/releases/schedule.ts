@@ -45,15 +45,15 @@ export interface ScheduledItem extends ListedItem, Schedule {
   hasSchedule: boolean;
   /** Whether the item has any date, even one that does not count for the viewer. */
   isDated: boolean;
-  /** Whether the item had a future date and now has none. */
-  isPostponed: boolean;
+  /** Whether the item is undated because it lost a future date or is in production. */
+  isDatePending: boolean;
   /** A show's last arrival on a service of the viewer's. Its `latestRelease` is always an airing. */
   latestOffer?: Release;
   customItem?: Pick<CustomItem, 'isSearchEnabled'>;
 }
 
 export interface ScheduleSource
-  extends ListedItem, ReleaseSource, Pick<Item, 'detailsFetchedAt' | 'postponedAt'> {
+  extends ListedItem, ReleaseSource, Pick<Item, 'detailsFetchedAt' | 'datePendingSince'> {
   /** The regular episodes of the last air day up to the viewer's today. */
   latestEpisodes: EpisodeBatch | null;
   /** The regular episodes of the next air day, or else the first undated one. */
@@ -204,12 +204,12 @@ function getShowSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
   return schedule;
 }
 
-/** Providers leave much of a back catalog undated, so a creator's work needs a date, or a lost one. */
+/** Providers leave much of a back catalog undated, so a creator's work needs a date, or a pending one. */
 export function isAnnounced({
   nextRelease,
-  isPostponed,
-}: Pick<ScheduledItem, 'nextRelease' | 'isPostponed'>): boolean {
-  return nextRelease !== null && (nextRelease.date !== null || isPostponed);
+  isDatePending,
+}: Pick<ScheduledItem, 'nextRelease' | 'isDatePending'>): boolean {
+  return nextRelease !== null && (nextRelease.date !== null || isDatePending);
 }
 
 /** Computes an item's status and its latest and next release for `viewer`. */
@@ -217,15 +217,15 @@ export function createScheduledItem(source: ScheduleSource, viewer: Viewer): Sch
   const { id, category, lifecycle, title, normalizedTitle, subtitle, coverUrl, year } = source;
   const item = { id, category, lifecycle, title, normalizedTitle, subtitle, coverUrl, year };
   const getSchedule = category === 'tv' ? getShowSchedule : getNonEpisodicSchedule;
-  const isPostponed = source.postponedAt !== null;
+  const isDatePending = source.datePendingSince !== null;
   const episodes = source.latestEpisodes ?? source.nextEpisodes;
   const isDated = Boolean(episodes?.airDate) || source.releases.some(({ date }) => date !== null);
   const hasSchedule =
-    isPostponed || isDated || source.detailsFetchedAt !== null || episodes !== null;
+    isDatePending || isDated || source.detailsFetchedAt !== null || episodes !== null;
   return {
     hasSchedule,
     isDated,
-    isPostponed,
+    isDatePending,
     ...item,
     backdropUrl: source.backdropUrl,
     ownerId: source.ownerId,

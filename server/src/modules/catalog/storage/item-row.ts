@@ -60,7 +60,7 @@ export function createItemRow(
     year: pickField(stored?.year, entry.year),
     language: isLanguageKnown ? (entry.language ?? null) : stored.language,
     ...getEventColumns(isOverwriteAllowed ? (entry.event ?? stored) : stored),
-    postponedAt: stored?.postponedAt ?? null,
+    datePendingSince: stored?.datePendingSince ?? null,
     provider: stored?.provider ?? provider,
     detailsFetchedAt: isComplete ? now : (stored?.detailsFetchedAt ?? null),
     createdAt: stored?.createdAt ?? now,

@@ -18,14 +18,14 @@ export interface ItemUpdate {
   changedEpisodes: Episode[];
 }
 
-function getPostponedAt(
+function getDatePendingSince(
   before: ItemSnapshot,
   releases: ItemSnapshot['releases'],
   now: number,
 ): number | null {
   if (before.item.category === 'tv' || releases.some(({ date }) => date !== null)) return null;
   const today = getEarliestToday(now);
-  return before.releases.some((row) => isAhead(row, today)) ? now : before.item.postponedAt;
+  return before.releases.some((row) => isAhead(row, today)) ? now : before.item.datePendingSince;
 }
 
 export function createItemUpdate(
@@ -57,10 +57,10 @@ export function createItemUpdate(
     fetchedProviders,
   };
   if (before && changedReleases) {
-    after.item.postponedAt = getPostponedAt(before, changedReleases, now);
+    after.item.datePendingSince = getDatePendingSince(before, changedReleases, now);
   }
   if (entry.isInProduction && after.releases.every(({ date }) => date === null)) {
-    after.item.postponedAt ??= now;
+    after.item.datePendingSince ??= now;
   }
   const episodesById = new Map(episodes.map((episode) => [episode.id, episode]));
   const changedEpisodes = after.episodes.filter(

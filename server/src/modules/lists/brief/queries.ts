@@ -59,7 +59,7 @@ async function listBriefItems(database: Database, viewer: Viewer): Promise<Sched
   const isDirectById = new Map(trackedItems.map(({ itemId, isDirect }) => [itemId, isDirect]));
   const items = await listScheduledItems(database, viewer, [...isDirectById.keys()]);
   const listedItems = items.filter(
-    ({ id, isPostponed, isDated }) => isPostponed || isDated || isDirectById.get(id),
+    ({ id, isDatePending, isDated }) => isDatePending || isDated || isDirectById.get(id),
   );
   return removeFinishedAvailability(database, viewer, listedItems);
 }

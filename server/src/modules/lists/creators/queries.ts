@@ -23,9 +23,15 @@ function isUpcoming(work: ScheduledItem): boolean {
   return work.latestRelease === null && isAnnounced(work);
 }
 
-/** A postponed work sorts after every dated one, and any other undated work by its year. */
-function getSortKey({ latestRelease, nextRelease, isPostponed, year, id }: ScheduledItem): string {
-  const undatedKey = isPostponed ? '9999' : String(year ?? '');
+/** A work with a pending date sorts after every dated one, and any other undated work by its year. */
+function getSortKey({
+  latestRelease,
+  nextRelease,
+  isDatePending,
+  year,
+  id,
+}: ScheduledItem): string {
+  const undatedKey = isDatePending ? '9999' : String(year ?? '');
   return `${(latestRelease ?? nextRelease)?.date ?? undatedKey} ${id}`;
 }
 

@@ -36,10 +36,10 @@ export async function getOffers(
 export async function listBriefCreatorIds(
   database: Database,
   { userId, today }: Viewer,
-  { id, nextRelease, postponedAt }: Item & ItemSummary,
+  { id, nextRelease, datePendingSince }: Item & ItemSummary,
   creators: CreatorSummary[],
 ): Promise<string[]> {
-  if (!isAnnounced({ nextRelease, isPostponed: postponedAt !== null })) return [];
+  if (!isAnnounced({ nextRelease, isDatePending: datePendingSince !== null })) return [];
   const creatorIds = creators.map((creator) => creator.id);
   const works = await listCreatorWorks(database, userId, creatorIds, today);
   return works.filter(({ itemId }) => itemId === id).map(({ creatorId }) => creatorId);

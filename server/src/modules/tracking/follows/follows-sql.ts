@@ -34,7 +34,7 @@ export interface TrackedItemFilter {
   itemIds?: string[];
   /** Keeps the items that can have a release, an episode, a new offer or a ticket sale within it. */
   range?: DateRange;
-  /** With `range`, also keeps postponed items, and directly followed ones without a next date. */
+  /** With `range`, also keeps items with a pending date, and directly followed ones without a next date. */
   isUndatedIncluded?: boolean;
   /** With `range`, also keeps every directly followed item of these categories. */
   includedCategories?: Category[];
@@ -123,7 +123,7 @@ export function selectFollowPaths(
              IN (SELECT value FROM json_each($includedCategories)))
          OR item_id IN (SELECT id FROM items WHERE on_sale_at >= unixepoch($startDate) * 1000)
          OR item_id IN (SELECT item_id FROM presales WHERE starts_at >= unixepoch($startDate) * 1000)
-         OR ($isUndatedIncluded AND item_id IN (SELECT id FROM items WHERE postponed_at IS NOT NULL))
+         OR ($isUndatedIncluded AND item_id IN (SELECT id FROM items WHERE date_pending_since IS NOT NULL))
          OR ($isUndatedIncluded AND target_type = 'item' AND (
            (SELECT category = 'tv' AND lifecycle = 'active' FROM items WHERE id = paths.item_id)
            OR (SELECT count(*) = 0 OR count(date) < count(*) FROM releases
