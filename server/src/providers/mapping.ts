@@ -13,10 +13,10 @@ export function getIds(entry: { externalIds: ExternalId[] }, namespace: IdNamesp
 
 /** Skips absent values of `ids`. */
 export function createExternalIds(
-  namespace: IdNamespace,
+  { source, type }: IdNamespace,
   ...ids: (string | number | undefined)[]
 ): ExternalId[] {
-  return [...new Set(ids)].flatMap((id) => (id ? [{ ...namespace, id: String(id) }] : []));
+  return [...new Set(ids)].filter(Boolean).map((id) => ({ source, type, id: String(id) }));
 }
 
 export const IMDB_TITLE: IdNamespace = { source: 'imdb', type: 'title' };

@@ -75,7 +75,7 @@ function parseShowRecord(cells: CsvRow): TitleFact[] {
     row.ep_no ?? row.episode_number,
     row.ep_id ?? row.episode_id,
   );
-  return [{ ...show, episode, dateText: cells.created_at }];
+  return [{ episode, dateText: cells.created_at, ...show }];
 }
 
 const olderEpisodeSchema = z.object({ ...episodeShape, series_id: integerCell });

@@ -8,8 +8,9 @@ import { normalizeTitle } from '../../../lib/text.js';
 import { cleanBookTitle } from '../../../providers/books/identity.js';
 import { isItemVisible } from '../../catalog/storage/policy.js';
 import { resolveMergedId, type CatalogTarget } from '../../catalog/storage/queries.js';
-import type { CatalogEpisode } from './episodes.js';
 import { getShortTitle, type Candidate, type TitleReading } from './titles.js';
+
+export { listCatalogEpisodes } from './episodes-sql.js';
 
 const MAX_NAMESAKE_COUNT = 200;
 
@@ -84,19 +85,6 @@ export async function findStoredTarget(
   });
   const [owner] = externalIds.flatMap(({ id }) => rows.filter((row) => row.externalId === id));
   return owner && { targetType: owner.targetType, id: owner.targetId };
-}
-
-/** In viewing order. */
-export function listCatalogEpisodes(
-  { models }: Database,
-  itemId: string,
-): Promise<CatalogEpisode[]> {
-  return models.Episode.findAll({
-    attributes: ['id', 'season', 'number', 'title', 'airDate', 'airsAt'],
-    where: { itemId, deletedAt: null },
-    order: ['season', 'number'],
-    raw: true,
-  });
 }
 
 export async function listAuthors(

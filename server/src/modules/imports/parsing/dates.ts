@@ -50,7 +50,7 @@ function listReadings(text: string): string[] {
       ];
   // No locale puts the month first in a numeric date with full stops.
   const possibleOrders = /^\d+\. ?\d+\./.test(text) ? orders.slice(0, 1) : orders;
-  return [...new Set(possibleOrders.flatMap((order) => formatDay(order) ?? []))];
+  return [...new Set(possibleOrders.map(formatDay))].filter((day) => day !== null);
 }
 
 function formatSerialDate(text: string): string {
