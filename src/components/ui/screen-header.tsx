@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
 import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/metrics';
@@ -9,6 +10,8 @@ import { Text } from './text';
 
 // A longer title, such as a friend's or household's name, would be cut off at the large size.
 const MAX_LARGE_TITLE_LENGTH = 22;
+// In a narrower window, a scaled title beside buttons would wrap inside a word.
+const SCALED_TITLE_MIN_WIDTH = 360;
 
 export function BackButton(): ReactElement {
   const navigation = useNavigation();
@@ -31,6 +34,8 @@ export function ScreenHeader({
   hasBackButton = true,
   children,
 }: ScreenHeaderProps): ReactElement {
+  const { width } = useWindowDimensions();
+
   return (
     <XStack
       minHeight={60}
@@ -51,6 +56,7 @@ export function ScreenHeader({
           variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
           role="heading"
           numberOfLines={2}
+          allowFontScaling={!children || width >= SCALED_TITLE_MIN_WIDTH}
         >
           {title}
         </Text>
