@@ -128,6 +128,7 @@
   translate: 20px;
 }
 input.switch {
+  background: none;
   appearance: none;
   cursor: pointer;
 }
