@@ -1,6 +1,6 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { IconButton } from '@/components/ui/icon-button';
+import { FloatingHeaderButton } from '@/components/details/floating-header';
 import { OptionSheet, type SheetOption } from '@/components/ui/option-sheet';
 import { useDateContext } from '@/hooks/use-clock';
 import { useFollowActions } from '@/hooks/use-follow-actions';
@@ -45,18 +45,12 @@ function listUnmutedOptions(item: ItemDetails, context: DateContext): SheetOptio
   return [{ value: 'episodes', label: 'On', description }];
 }
 
-interface AlertModeButtonProps extends Pick<
-  ComponentProps<typeof IconButton>,
-  'variant' | 'color'
-> {
+interface AlertModeButtonProps {
   item: ItemDetails;
 }
 
 /** Chooses the alerts of `item`. It renders nothing unless the item or one of its creators is followed. */
-export function AlertModeButton({
-  item,
-  ...buttonProps
-}: AlertModeButtonProps): ReactElement | null {
+export function AlertModeButton({ item }: AlertModeButtonProps): ReactElement | null {
   const [isOpen, setIsOpen] = useState(false);
   const { setOptions } = useFollowActions(item);
   const dateContext = useDateContext();
@@ -66,8 +60,7 @@ export function AlertModeButton({
   const choice = item.isMuted ? 'off' : item.alertMode;
   return (
     <>
-      <IconButton
-        {...buttonProps}
+      <FloatingHeaderButton
         icon={item.isMuted ? 'bellOff' : 'bell'}
         accessibilityLabel={`Alerts: ${options.find(({ value }) => value === choice)?.label}`}
         onPress={() => setIsOpen(true)}

@@ -46,6 +46,7 @@ export function CreatorContent({
   const requestNextPage = useNextPageRequest(query);
   const [isEventListExpanded, setIsEventListExpanded] = useState(false);
   const { kind, hasDetails, provider, releasedWorks, sourceUrl } = creator;
+  const artwork = getArtwork(creator);
   // A performer has no works, so the events fill the right column instead.
   const hasEventsInLeftColumn = isWide && kind !== 'performer';
 
@@ -74,7 +75,7 @@ export function CreatorContent({
 
   return (
     <DetailsLayout
-      artwork={getArtwork(creator)}
+      artwork={artwork}
       scrollOffset={scrollOffset}
       query={query}
       list={{
@@ -87,7 +88,7 @@ export function CreatorContent({
       }}
     >
       <YStack gap="lg">
-        <CreatorHero creator={creator} />
+        <CreatorHero creator={creator} coverUrl={artwork.coverUrl} />
         <DetailsFollowButton target={creator} />
       </YStack>
       {hasEventsInLeftColumn && events}

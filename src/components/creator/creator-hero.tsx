@@ -5,11 +5,15 @@ import { DetailsHero } from '@/components/details/details-hero';
 import { CreatorBadge } from '@/components/items/category-badge';
 import { FollowOptionChips } from '@/components/items/follow-option-chips';
 import { Avatar } from '@/components/ui/avatar';
+import { Cover } from '@/components/ui/cover';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import type { CreatorDetails } from '@/lib/api/generated';
+import type { CreatorDetails, CreatorKind } from '@/lib/api/generated';
+import { CATEGORY_BY_CREATOR_KIND } from '@/lib/api/generated/constants.gen';
 
 const AVATAR_SIZE = 112;
+const SERIES_COVER_WIDTH = 96;
+const SERIES_KINDS: readonly CreatorKind[] = ['film_collection', 'game_series'];
 const LARGE_NAME_MAX_LENGTH = 28;
 
 export function CreatorHeroSkeleton(): ReactElement {
@@ -26,14 +30,26 @@ export function CreatorHeroSkeleton(): ReactElement {
 
 interface CreatorHeroProps {
   creator: CreatorDetails;
+  /** Shown for a series, which has no portrait. */
+  coverUrl: string | null;
 }
 
-export function CreatorHero({ creator }: CreatorHeroProps): ReactElement {
+export function CreatorHero({ creator, coverUrl }: CreatorHeroProps): ReactElement {
   const { kind, name, subtitle, imageUrl } = creator;
 
   return (
     <DetailsHero
-      artwork={<Avatar name={name} imageUrl={imageUrl} size={AVATAR_SIZE} initialCount={2} />}
+      artwork={
+        SERIES_KINDS.includes(kind) ? (
+          <Cover
+            url={coverUrl}
+            category={CATEGORY_BY_CREATOR_KIND[kind]}
+            width={SERIES_COVER_WIDTH}
+          />
+        ) : (
+          <Avatar name={name} imageUrl={imageUrl} size={AVATAR_SIZE} initialCount={2} />
+        )
+      }
       chips={
         <>
           <CreatorBadge kind={kind} />

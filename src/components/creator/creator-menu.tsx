@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'tamagui';
 
+import { FloatingHeaderButton } from '@/components/details/floating-header';
 import { FollowMenuRows } from '@/components/details/follow-controls';
-import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
 import type { CreatorDetails } from '@/lib/api/generated';
 
@@ -16,7 +16,11 @@ export function CreatorMenu({ creator }: CreatorMenuProps): ReactElement {
 
   return (
     <>
-      <IconButton icon="more" accessibilityLabel="More options" onPress={() => setIsOpen(true)} />
+      <FloatingHeaderButton
+        icon="more"
+        accessibilityLabel="More options"
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet isOpen={isOpen} onClose={closeSheet} title={creator.name}>
         <View>
           <FollowMenuRows target={creator} onClose={closeSheet} />

@@ -1,15 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
-  useAnimatedReaction,
   useAnimatedStyle,
   useReducedMotion,
   type SharedValue,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import { Theme } from 'tamagui';
 
 import { Backdrop, useBackdropImages, type BackdropArtwork } from '@/components/ui/backdrop';
@@ -17,6 +15,7 @@ import { PageFade } from '@/components/ui/page-fade';
 import { useIsWide } from '@/hooks/use-layout';
 
 import { useHeroMetrics } from './use-hero-metrics';
+import { useIsCollapsed } from './use-is-collapsed';
 
 const PARALLAX_RATIO = 0.5;
 // It keeps a light status bar legible over a white image.
@@ -48,14 +47,7 @@ function LightStatusBar({
   scrollOffset,
 }: Pick<ArtworkBackdropProps, 'scrollOffset'>): ReactElement | null {
   const isFocused = useIsFocused();
-  const { collapseOffset } = useHeroMetrics();
-  const [isCollapsed, setIsCollapsed] = useState(false);
-  useAnimatedReaction(
-    () => scrollOffset.get() >= collapseOffset,
-    (value, previousValue) => {
-      if (value !== previousValue) scheduleOnRN(setIsCollapsed, value);
-    },
-  );
+  const isCollapsed = useIsCollapsed(scrollOffset);
   return isFocused && !isCollapsed ? <StatusBar style="light" /> : null;
 }
 

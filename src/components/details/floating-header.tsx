@@ -1,22 +1,34 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { createContext, use, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { XStack } from 'tamagui';
 
-import { BackButton } from '@/components/ui/screen-header';
+import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useColors } from '@/hooks/use-colors';
 import { COMPACT_MAX_FONT_SCALE, SPACE } from '@/lib/theme/metrics';
 
 import { HEADER_BAR_HEIGHT, useHeroMetrics } from './use-hero-metrics';
+import { useIsCollapsed } from './use-is-collapsed';
 
 const FADE_SCROLL_DISTANCE = 40;
+
+const IsCollapsedContext = createContext(false);
+
+type FloatingHeaderButtonProps = Omit<ComponentProps<typeof IconButton>, 'variant'>;
+
+/** Dark and translucent over the artwork, and in the theme's colors once the header has its fill. */
+export function FloatingHeaderButton(props: FloatingHeaderButtonProps): ReactElement {
+  const isCollapsed = use(IsCollapsedContext);
+  return <IconButton {...props} variant={isCollapsed ? 'secondary' : 'overlay'} />;
+}
 
 interface FloatingHeaderProps {
   title?: string;
   scrollOffset: SharedValue<number>;
-  /** Buttons after the title. */
+  /** `FloatingHeaderButton` elements after the title. */
   children?: ReactNode;
 }
 
@@ -26,6 +38,8 @@ export function FloatingHeader({
   scrollOffset,
   children,
 }: FloatingHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  const isCollapsed = useIsCollapsed(scrollOffset);
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { headerHeight, backdropHeight, collapseOffset } = useHeroMetrics();
@@ -57,13 +71,19 @@ export function FloatingHeader({
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }, fillStyle]}
       />
-      <BackButton />
-      <Animated.View aria-hidden style={[{ flex: 1 }, titleStyle]}>
-        <Text variant="section" numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-          {title}
-        </Text>
-      </Animated.View>
-      {children}
+      <IsCollapsedContext value={isCollapsed}>
+        <FloatingHeaderButton
+          icon="back"
+          accessibilityLabel="Back"
+          onPress={() => navigation.goBack()}
+        />
+        <Animated.View aria-hidden style={[{ flex: 1 }, titleStyle]}>
+          <Text variant="section" numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+            {title}
+          </Text>
+        </Animated.View>
+        {children}
+      </IsCollapsedContext>
     </XStack>
   );
 }

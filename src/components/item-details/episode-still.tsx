@@ -6,7 +6,7 @@ import { Icon } from '@/components/icons/icon';
 import { useImageSource } from '@/components/ui/use-image-source';
 import { useColors } from '@/hooks/use-colors';
 import { useColumnWidth, useHasLargeText } from '@/hooks/use-layout';
-import { RADIUS } from '@/lib/theme/metrics';
+import { ARTWORK_SHADOW, RADIUS } from '@/lib/theme/metrics';
 
 const BLUR_RADIUS = 14;
 const COLUMN_WIDTH_RATIO = 0.25;
@@ -18,6 +18,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: RADIUS.md,
+    boxShadow: ARTWORK_SHADOW,
   },
   // A blurred image fades at its edges, so they are kept outside the frame.
   blurredImage: { position: 'absolute', inset: -BLUR_RADIUS },

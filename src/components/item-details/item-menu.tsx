@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'tamagui';
 
+import { FloatingHeaderButton } from '@/components/details/floating-header';
 import { FollowMenuRows } from '@/components/details/follow-controls';
 import { CompletionDateRow } from '@/components/history/completion-date-row';
-import { IconButton } from '@/components/ui/icon-button';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { Sheet } from '@/components/ui/sheet';
 import { useMarkAiredEpisodes } from '@/hooks/use-mark-episodes';
@@ -29,7 +29,11 @@ export function ItemMenu({ item }: ItemMenuProps): ReactElement {
 
   return (
     <>
-      <IconButton icon="more" accessibilityLabel="More options" onPress={() => setIsOpen(true)} />
+      <FloatingHeaderButton
+        icon="more"
+        accessibilityLabel="More options"
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={item.title}>
         <View>
           {hasUnwatchedEpisodes && (

@@ -9,13 +9,14 @@ import { DISABLED_OPACITY, Pressable } from './pressable';
 import { Spinner } from './spinner';
 import { Text } from './text';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain';
+export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain' | 'overlay';
 
 export const BUTTON_COLORS: Record<ButtonVariant, { fill?: ColorName; content: ColorName }> = {
   primary: { fill: 'accent', content: 'onAccent' },
   secondary: { fill: 'surfaceRaised', content: 'text' },
   danger: { fill: 'surfaceRaised', content: 'danger' },
   plain: { content: 'accent' },
+  overlay: { fill: 'overlay', content: 'onOverlay' },
 };
 
 /** A labeled callback that another component renders as a button. */

@@ -5,6 +5,7 @@ import { View } from 'tamagui';
 
 import { Icon } from '@/components/icons/icon';
 import type { Category } from '@/lib/api/generated';
+import { ARTWORK_SHADOW } from '@/lib/theme/metrics';
 
 import { Text } from './text';
 import { useImageSource } from './use-image-source';
@@ -45,6 +46,7 @@ export function Cover({ url, category, width = THUMBNAIL_WIDTH, title }: CoverPr
       overflow="hidden"
       borderRadius={isLarge ? 'lg' : 'sm'}
       backgroundColor="surfaceRaised"
+      style={{ boxShadow: ARTWORK_SHADOW }}
     >
       {image ? (
         <Image {...image} style={StyleSheet.absoluteFill} />

@@ -5,6 +5,7 @@ import { Backdrop, useBackdropImages } from '@/components/ui/backdrop';
 import { Cover, POSTER_HEIGHT_RATIO } from '@/components/ui/cover';
 import { useColumnWidth, useHasLargeText } from '@/hooks/use-layout';
 import type { UpNextEntry } from '@/lib/api/generated';
+import { ARTWORK_SHADOW } from '@/lib/theme/metrics';
 
 import { EntryProgress } from './entry-details';
 
@@ -35,6 +36,7 @@ export function EntryThumbnail({ entry }: EntryThumbnailProps): ReactElement {
       overflow="hidden"
       borderRadius="sm"
       backgroundColor="surfaceRaised"
+      style={{ boxShadow: ARTWORK_SHADOW }}
     >
       {(images.backdrop ?? images.cover) && <Backdrop {...images} />}
       {!images.backdrop && (

@@ -14,6 +14,8 @@ const DARK_COLORS = {
   onAmber: '#06151E',
   amberText: '#FFB938',
   onAvatar: '#06151E',
+  overlay: '#102836B8',
+  onOverlay: '#EAF4F9',
   danger: '#FF7A6B',
 } as const;
 
@@ -34,6 +36,8 @@ const LIGHT_COLORS: Colors = {
   onAmber: '#06151E',
   amberText: '#8A5300',
   onAvatar: '#06151E',
+  overlay: '#102836B8',
+  onOverlay: '#EAF4F9',
   danger: '#C0261B',
 };
 

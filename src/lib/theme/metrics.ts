@@ -14,6 +14,8 @@ export const TWO_COLUMN_MAX_WIDTH = 1120;
 /** Limits font scaling of text inside a fixed-size shape and of headings that are already large. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;
 
+/** Separates white artwork from the light theme's surfaces. */
+export const ARTWORK_SHADOW = '0 0 2px rgba(6, 21, 30, 0.28)';
 /** The shadow of a cover that is being dragged, in both themes. */
 export const LIFTED_SHADOW = '0 12px 24px rgba(0, 0, 0, 0.35)';
 
