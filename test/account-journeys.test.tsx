@@ -108,7 +108,7 @@ describe('sessions', () => {
     await pressButton('Delete for good');
 
     expect(await screen.findByText('Your account was deleted')).toBeOnTheScreen();
-    await expect(fetchUser(account)).rejects.toMatchObject({ code: 'account_deleted' });
+    await expect(fetchUser(account)).rejects.toMatchObject({ reason: 'account_deleted' });
     expect((await app.services.storage.getAllKeys()).join()).not.toContain(account.id);
   });
 });

@@ -36,8 +36,8 @@ export function createApp(context: AppContext, jobRunner: JobRunner): Express {
   app.use(
     API_BASE_PATH,
     createApiRouter(context, routes),
-    createErrorHandler(logger, ({ status, code, message }, response) =>
-      response.status(status).json({ code, message }),
+    createErrorHandler(logger, ({ status, code, message, reason }, response) =>
+      response.status(status).json({ code, message, reason }),
     ),
   );
   app.get('/calendars/:token.ics', createCalendarFeed(context));

@@ -4,6 +4,7 @@ import { type AxiosAdapter, AxiosError } from 'axios';
 interface Failure {
   status?: number;
   code?: string;
+  reason?: string;
 }
 
 export const NOT_FOUND: Failure = { status: 404, code: 'not_found' };
@@ -14,7 +15,7 @@ export function getRequestLine({ method, url }) {
   return `${method.toUpperCase()} ${url.replace(/^.*?\/api\/v1/, '')}`;
 }
 
-function createFailure(config, { status, code }: Failure) {
+function createFailure(config, { status, code, reason }: Failure) {
   const message = 'injected failure';
   if (!status) {
     return new AxiosError(
@@ -25,7 +26,7 @@ function createFailure(config, { status, code }: Failure) {
   }
   const response = {
     status,
-    data: { code: code ?? 'internal_error', message },
+    data: { code: code ?? 'internal_error', message, reason },
     headers: {},
     config,
   };

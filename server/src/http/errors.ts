@@ -10,7 +10,6 @@ export const ERROR_STATUSES = {
   headers_too_large: 431,
   internal_error: 500,
 
-  account_deleted: 401,
   sign_in_link_invalid: 401,
   mail_unavailable: 503,
   email_not_allowed: 403,
@@ -60,6 +59,9 @@ export const ERROR_STATUSES = {
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
 
+/** Narrows down a `code`. A client that ignores it still handles the error correctly. */
+export const ERROR_REASONS = ['account_deleted'] as const;
+
 /** A refusal with a stable `code`. `message` is for developers; clients map `code` to their own text. */
 export class HttpError extends Error {
   readonly status: number;
@@ -67,6 +69,7 @@ export class HttpError extends Error {
   constructor(
     readonly code: ErrorCode,
     message: string,
+    readonly reason?: (typeof ERROR_REASONS)[number],
   ) {
     super(message);
     this.status = ERROR_STATUSES[code];

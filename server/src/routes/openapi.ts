@@ -7,7 +7,7 @@ import {
 
 import { GAME_PLATFORMS } from '../lib/release-preferences.js';
 import { API_BASE_PATH } from './api-router.js';
-import { ERROR_STATUSES } from '../http/errors.js';
+import { ERROR_REASONS, ERROR_STATUSES } from '../http/errors.js';
 import { CATEGORIES, CATEGORY_BY_CREATOR_KIND, CREDITED_CATEGORIES } from '../lib/catalog-enums.js';
 import * as sharedLimits from '../lib/shared-limits.js';
 import { FREE_ALERT_KINDS } from '../lib/user-enums.js';
@@ -32,6 +32,7 @@ const errorSchema = z
   .object({
     code: z.enum(Object.keys(ERROR_STATUSES)).meta({ id: 'ErrorCode' }),
     message: z.string(),
+    reason: z.enum(ERROR_REASONS).optional(),
   })
   .meta({ id: 'ErrorBody' });
 

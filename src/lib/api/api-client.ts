@@ -2,7 +2,7 @@ import { type AxiosResponse, create, isAxiosError, isCancel } from 'axios';
 
 import type { AppServices } from '@/services/app-services';
 
-import { ApiError, createApiError, isSessionError } from './api-error';
+import { ApiError, createApiError } from './api-error';
 import { type Client, createClient } from './generated/client';
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -37,7 +37,7 @@ export function createApiClient(
   axios.interceptors.response.use(rejectHtmlResponse, (error: unknown) => {
     if (isCancel(error) || !isAxiosError(error)) throw error;
     const apiError = createApiError(error);
-    if (isSessionError(apiError)) authentication?.onUnauthenticated?.(apiError);
+    if (apiError.code === 'unauthenticated') authentication?.onUnauthenticated?.(apiError);
     throw apiError;
   });
   return createClient({ axios, auth: authentication?.sessionToken, throwOnError: true });

@@ -10,12 +10,19 @@ export class ApiError extends Error {
   readonly code: ApiErrorCode;
   /** The HTTP status, or null if there was no response. */
   readonly status: number | null;
+  readonly reason: ErrorBody['reason'];
 
-  constructor(code: ApiErrorCode, status: number | null, message: string) {
+  constructor(
+    code: ApiErrorCode,
+    status: number | null,
+    message: string,
+    reason?: ErrorBody['reason'],
+  ) {
     super(message);
     this.name = 'ApiError';
     this.code = code;
     this.status = status;
+    this.reason = reason;
   }
 }
 
@@ -29,7 +36,12 @@ export function createApiError({
   }
   // A proxy or captive portal answers without an ErrorBody.
   const { data, status } = response;
-  return new ApiError(data?.code ?? 'unexpected_response', status, data?.message ?? message);
+  return new ApiError(
+    data?.code ?? 'unexpected_response',
+    status,
+    data?.message ?? message,
+    data?.reason,
+  );
 }
 
 export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
@@ -64,9 +76,4 @@ export function isTransientError(error: unknown): boolean {
 export function isServerError(error: unknown): boolean {
   const status = error instanceof ApiError ? (error.status ?? 0) : 0;
   return status >= 500 || status === 429;
-}
-
-/** Returns whether the server no longer accepts the request's session token. */
-export function isSessionError(error: unknown): boolean {
-  return hasErrorCode(error, 'unauthenticated') || hasErrorCode(error, 'account_deleted');
 }

@@ -25,7 +25,6 @@ const ERROR_MESSAGES: ErrorMessages = {
   receipt_invalid: 'The store did not confirm this purchase.',
   purchase_already_redeemed:
     'This subscription belongs to another Morrow account. Sign in to that one to use it.',
-  account_deleted: 'This account has been deleted.',
   import_running: 'Finish or cancel your current import first.',
   import_too_large:
     'That is too much for one import. The limits are 50 MB (250 MB unzipped), 500,000 rows and 20,000 titles.',

@@ -72,11 +72,11 @@ export function createSessionManager(
    * Removes the query cache and the device data. Unless the account is deleted, it keeps the queue
    * and settings, so that signing in again loses nothing.
    */
-  function expireSession(sessionToken: string, { code }: ApiError): void {
+  function expireSession(sessionToken: string, { reason }: ApiError): void {
     // A late response to an earlier session must not end the current one.
     if (handle?.sessionToken !== sessionToken) return;
     expiredSession = handle.session;
-    const isAccountDeleted = code === 'account_deleted';
+    const isAccountDeleted = reason === 'account_deleted';
     store.setState({ isAccountDeleted });
     closeSession(isAccountDeleted ? null : expiredSession.userStore.getState().serverUser.email);
     // A pending `flushCache` would otherwise store the queries again.

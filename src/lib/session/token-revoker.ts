@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 
 import { createApiClient } from '@/lib/api/api-client';
-import { isSessionError, isTransientError } from '@/lib/api/api-error';
+import { hasErrorCode, isTransientError } from '@/lib/api/api-error';
 import { deleteSession } from '@/lib/api/generated';
 import { createSerialTask } from '@/lib/offline/serial-task';
 import type { AppServices } from '@/services/app-services';
@@ -27,7 +27,7 @@ export function createTokenRevoker(services: AppServices): TokenRevoker {
           throwOnError: true,
         });
       } catch (error) {
-        if (isTransientError(error) && !isSessionError(error)) return;
+        if (isTransientError(error) && !hasErrorCode(error, 'unauthenticated')) return;
       }
       const tokens = await tokenStore.readDiscardedTokens();
       await tokenStore.writeDiscardedTokens(tokens.filter((token) => token !== sessionToken));

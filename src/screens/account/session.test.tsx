@@ -98,7 +98,7 @@ describe('a session that the server ended', () => {
 
   it('leaves no data and promises no sync if the account was deleted elsewhere', async () => {
     await waitFor(() => expect(getSession(app).queryClient.isFetching()).toBe(0));
-    app.requests.fail('GET', { status: 401, code: 'account_deleted' });
+    app.requests.fail('GET', { status: 401, code: 'unauthenticated', reason: 'account_deleted' });
 
     returnToForeground();
 

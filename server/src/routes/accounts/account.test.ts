@@ -101,7 +101,8 @@ describe('DELETE /me', () => {
 
     await maya.api.delete('/me').expect(204);
 
-    await maya.api.get('/me').expect(401, /account_deleted/);
+    const { body } = await maya.api.get('/me').expect(401);
+    expect(body).toMatchObject({ code: 'unauthenticated', reason: 'account_deleted' });
   });
 
   it('keeps the marks that the user set for a co-viewer', async () => {

@@ -42,7 +42,11 @@ export async function authenticateSession(
   const tokenHash = hashToken(sessionToken);
   const session = await database.models.Session.findByPk(tokenHash, { include: 'user' });
   if (!session && (await database.models.DeletedAccountSession.findByPk(tokenHash))) {
-    throw new HttpError('account_deleted', 'The account of the session token has been deleted');
+    throw new HttpError(
+      'unauthenticated',
+      'The account of the session token has been deleted',
+      'account_deleted',
+    );
   }
   if (!session || session.expiresAt <= now) {
     throw new HttpError('unauthenticated', 'Session token is unknown or expired');
