@@ -130,6 +130,19 @@ describe('My List', () => {
     await user.web.get('/my-list?category=movie').expect(200, /Streaming since Fri 15 Jan/);
   });
 
+  it('labels a co-viewer while they are behind', async () => {
+    const { user, web, show } = await createShowFollower();
+    const sam = await createUser(user.server, { displayName: 'Sam' });
+    await createHousehold(user, sam);
+    await markEpisodes(user, [show.episodes[0]]).expect(204);
+    await setWatchGroup(user, show, [user, sam]).expect(204);
+    await web.get('/my-list').expect(200, /Sam \(behind\)/);
+
+    await markEpisodes(sam, [show.episodes[0]]).expect(204);
+
+    expect((await web.get('/my-list').expect(200, /Sam/)).text).not.toContain('(behind)');
+  });
+
   it('marks the next episode and returns to its row', async () => {
     const { web, show, getProgress } = await createShowFollower();
 

@@ -93,6 +93,25 @@ it('gives a caught-up show the time of tonight’s episode instead of "Up next"'
   );
 });
 
+it('labels only the co-viewer who is behind', async () => {
+  const entry = createListEntry(SHOW, {
+    coViewers: [
+      { id: 'noor', displayName: 'Noor' },
+      { id: 'sam', displayName: 'Sam' },
+    ],
+    laggingCoViewerIds: ['sam'],
+  });
+
+  await app.renderScreen('MyList', {
+    responses: {
+      ...createItemResponses([SHOW]),
+      'GET /my-list': ({ query }) => createMyListPage(query.category === 'tv' ? [entry] : []),
+    },
+  });
+
+  expect(await screen.findByText('Noor, Sam (behind)')).toBeOnTheScreen();
+});
+
 it('asks for an event location above followed performers', async () => {
   const entry = createCreatorListEntry(createCreator('Wendell Achebe', { kind: 'performer' }));
   await app.renderScreen('MyList', {

@@ -1,8 +1,14 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getSession } from '../../../test/support/alerts';
 import { createItem } from '../../../test/support/factories/catalog';
-import { enterText, pressButton, pressControl } from '../../../test/support/interactions';
+import {
+  createTap,
+  enterText,
+  findButton,
+  pressButton,
+  pressControl,
+} from '../../../test/support/interactions';
 import { createItemResponses } from '../../../test/support/item-responses';
 import { setUpScreens } from '../../../test/support/screen-harness';
 import { findItemHeading } from '../../../test/support/tracking-screens';
@@ -58,6 +64,30 @@ describe('requesting a link', () => {
     app.setOnline(true);
     await pressButton('Try again');
     expect(await screen.findByText('Check your email')).toBeOnTheScreen();
+  });
+
+  it('sends one email for a double tap whose second tap lands on Resend link', async () => {
+    await app.launch();
+    await enterText('Email address', EMAIL);
+
+    fireEvent.press(await findButton('Email me a sign-in link'), createTap(100, 0));
+    fireEvent.press(await findButton('Resend link'), createTap(100, 200));
+
+    await pressButton('Change email address');
+    await screen.findByDisplayValue(EMAIL);
+    expect(app.requests.lines).toEqual(['POST /auth/sign-in-links']);
+  });
+
+  it('sends one email for a double tap before the button is disabled', async () => {
+    await app.launch();
+    await enterText('Email address', EMAIL);
+    const button = await findButton('Email me a sign-in link');
+
+    fireEvent.press(button, createTap(100, 1000));
+    fireEvent.press(button, createTap(100, 1200));
+
+    await screen.findByText('Check your email');
+    expect(listRequestedEmails()).toEqual([EMAIL]);
   });
 
   it('resends the link', async () => {
