@@ -20,6 +20,7 @@ export interface IdempotencyStore<Result> {
  */
 export function createIdempotencyStore<Result>(
   readKey: (request: Request) => string | undefined,
+  isFailure: (result: Result) => boolean = () => false,
 ): IdempotencyStore<Result> {
   const results = new LRUCache<string, Promise<Result>>({
     max: MAX_RESULT_COUNT,
@@ -48,7 +49,10 @@ export function createIdempotencyStore<Result>(
 
       const result = handle();
       results.set(fingerprint, result);
-      result.catch(() => results.delete(fingerprint));
+      result.then(
+        (value) => isFailure(value) && results.delete(fingerprint),
+        () => results.delete(fingerprint),
+      );
       return result;
     },
   };

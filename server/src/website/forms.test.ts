@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { createUser } from '../../test/factories.js';
 import { createFriendship, createInvite, getBody } from '../../test/social.js';
@@ -66,6 +66,36 @@ describe('a form that is posted twice', () => {
     await pressButton(web, page, 'Accept invite');
 
     await pressButton(web, page, 'Accept invite').expect('Location', `/friends/${maya.id}/sharing`);
+  });
+
+  it('does not give its redirect to another user', async () => {
+    const server = await startWebsite();
+    const { token } = await createInvite(await createUser(server));
+    const [jonas, priya] = [await createWebUser(server), await createWebUser(server)];
+    const page = await jonas.web.get(`/invite?token=${token}`);
+    await pressButton(jonas.web, page, 'Accept invite').expect(303);
+
+    await pressButton(priya.web, page, 'Accept invite').expect(403);
+  });
+
+  it('signs out without an error', async () => {
+    const { web } = await createWebUser(await startWebsite());
+    const page = await web.get('/settings');
+    await pressButton(web, page, 'Sign out');
+
+    await pressButton(web, page, 'Sign out').expect(303).expect('Location', '/sign-in');
+  });
+
+  it('runs again if its first answer was an error page', async () => {
+    const server = await startWebsite();
+    const web = createWebClient(server);
+    const page = await web.get('/sign-in');
+    const submitForm = () =>
+      pressButton(web, page, 'name="email"').send({ email: 'maya@example.com' });
+    vi.spyOn(server.context.mailTransport, 'sendMail').mockRejectedValueOnce(new Error('421'));
+    await submitForm().expect(503);
+
+    await submitForm().expect(200, /Check your email/);
   });
 });
 

@@ -46,6 +46,7 @@ function createPageRouter(context: AppContext): Router {
   const csrf = createCsrfProtection(context.config);
   const idempotencyStore = createIdempotencyStore<PageResult>(
     (request) => idempotencyFieldSchema.safeParse(request.body).data?.idempotencyKey,
+    (result) => 'template' in result && (result.status ?? 200) >= 400,
   );
   const router = Router().use(cookieParser(), express.urlencoded({ limit: MAX_FORM_SIZE }));
   router.param('id', createMergedIdResolver(context.database));
@@ -54,9 +55,11 @@ function createPageRouter(context: AppContext): Router {
     const { request, response } = input;
     if (page.method === 'post' && !page.isCsrfExempt && !csrf.validateRequest(request)) {
       // The first copy of this post may have replaced the session cookie that signs `csrfToken`.
-      // Only its redirect is repeated, so that a cross-site post can never set a cookie.
+      // Only the browser with that cookie gets an answer, and only the redirect, so that a
+      // cross-site post can never set a cookie.
       const firstResult = await idempotencyStore.findResult(request);
-      if (firstResult && 'redirectTo' in firstResult) {
+      const sessionToken = readCookie(context.config, request, 'session') ?? null;
+      if (firstResult && 'redirectTo' in firstResult && firstResult.sessionToken === sessionToken) {
         return { redirectTo: firstResult.redirectTo };
       }
       throw new HttpError('forbidden', 'csrfToken does not match the CSRF cookie and the session');
