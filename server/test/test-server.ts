@@ -46,7 +46,10 @@ export async function startTestServer({
     config,
     clock: { getNow: () => currentInstant },
     logger: createLogger(config.logLevel),
-    mailTransport: { sendMail: async (message) => sentMail.push(message) },
+    mailTransport: {
+      sendMail: async (message) => sentMail.push(message),
+      verify: async () => true,
+    },
     pushGateway: new PollingPushGateway(),
     purchaseVerifier: refusingPurchaseVerifier,
     catalogProviders: [],

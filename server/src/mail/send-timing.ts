@@ -9,7 +9,7 @@ const DEFAULT_DURATION_MS = 500;
 
 const recentDurationsMs = new WeakMap<MailTransport, number[]>();
 
-/** Sends `message` and records the duration for `createDiscardingTransport`. */
+/** Sends `message` and records the duration for `waitForSendDuration`. */
 export async function sendTimedMail(transport: MailTransport, message: MailMessage): Promise<void> {
   const startTime = performance.now();
   await transport.sendMail(message);
@@ -17,8 +17,8 @@ export async function sendTimedMail(transport: MailTransport, message: MailMessa
   recentDurationsMs.set(transport, durationsMs.slice(0, MAX_SAMPLE_COUNT));
 }
 
-/** Returns a transport that sends nothing, and takes as long as a recent send through `transport`. */
-export function createDiscardingTransport(transport: MailTransport): MailTransport {
+/** Takes as long as a recent send through `transport`. */
+export function waitForSendDuration(transport: MailTransport): Promise<void> {
   const durationsMs = recentDurationsMs.get(transport) ?? [DEFAULT_DURATION_MS];
-  return { ...transport, sendMail: () => setTimeout(durationsMs[randomInt(durationsMs.length)]) };
+  return setTimeout(durationsMs[randomInt(durationsMs.length)]);
 }

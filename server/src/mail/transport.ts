@@ -24,6 +24,8 @@ export interface MailMessage {
 export interface MailTransport {
   /** Resolves once the SMTP server has accepted `message`. */
   sendMail(message: MailMessage): Promise<unknown>;
+  /** Resolves once the SMTP server has accepted a connection and its login. */
+  verify(): Promise<unknown>;
 }
 
 /** Returns whether a rejection of `sendMail` means that the address cannot receive mail. */

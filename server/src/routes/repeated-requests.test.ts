@@ -1,9 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { createItem, createUser } from '../../test/factories.js';
-import { startWithHousehold } from '../../test/households.js';
-import { createInvite, getBody, startWithUsers } from '../../test/social.js';
+import { joinHousehold, postManagedUser, startWithHousehold } from '../../test/households.js';
+import {
+  blockUser,
+  createInvite,
+  getBody,
+  getNames,
+  postInvite,
+  redeemInvite,
+  removeFriend,
+  startWithUsers,
+} from '../../test/social.js';
 import { startTestServer } from '../../test/test-server.js';
 import { getMailedToken } from '../../test/web-client.js';
 import { createToken } from '../lib/tokens.js';
@@ -101,4 +110,66 @@ it('saves a city once, also without a key', async () => {
   await maya.api.patch(`/event-locations/${york.body.id}`).send(LEEDS).expect(409);
 
   expect((await getBody(maya, '/event-locations')).locations).toEqual([first.body, york.body]);
+});
+
+describe('a repeat without a key, which is also what a restarted server sees', () => {
+  it('of a redemption succeeds and keeps the sharing settings', async () => {
+    const [maya, jonas] = await startWithUsers('Maya', 'Jonas');
+    const invite = await createInvite(maya);
+    await redeemInvite(jonas, invite).expect(201);
+    const { body: friend } = await jonas.api
+      .patch(`/friends/${maya.id}`)
+      .send({ categoryChanges: { book: true } })
+      .expect(200);
+
+    await redeemInvite(jonas, invite).expect(201, friend);
+  });
+
+  it.each([
+    ['a removal', removeFriend],
+    ['a block', blockUser],
+  ])('of a redemption is refused after %s', async (_name, endFriendship) => {
+    const [maya, jonas] = await startWithUsers('Maya', 'Jonas');
+    const invite = await createInvite(maya);
+    await redeemInvite(jonas, invite).expect(201);
+
+    await endFriendship(maya, jonas);
+
+    await redeemInvite(jonas, invite).expect(410, /invite_invalid/);
+  });
+
+  it('of an email invite sends no second email and keeps the link valid', async () => {
+    const [maya, jonas] = await startWithUsers('Maya', 'Jonas');
+    const { token, email } = await createInvite(maya, { email: jonas.email });
+
+    await postInvite(maya, { token, email });
+
+    expect(maya.server.sentMail).toHaveLength(1);
+    await redeemInvite(jonas, { token }).expect(201);
+  });
+
+  it('of joining a household succeeds', async () => {
+    const { sam, joinCode } = await startWithHousehold();
+
+    const { body } = await joinHousehold(sam, joinCode).expect(201);
+
+    expect(getNames(body.members)).toEqual(['Maya', 'Sam', 'Noor']);
+  });
+
+  it('adds one managed user', async () => {
+    const { maya } = await startWithHousehold();
+    const { body } = await postManagedUser(maya, 'Leo').expect(201);
+
+    await postManagedUser(maya, 'Leo').expect(201, body);
+  });
+
+  it('stores one report', async () => {
+    const [maya, jonas] = await startWithUsers('Maya', 'Jonas');
+    const report = { userId: jonas.id, reason: 'spam', details: 'Asks for $5' };
+    await maya.api.post('/reports').send(report).expect(204);
+
+    await maya.api.post('/reports').send(report).expect(204);
+
+    expect(await maya.server.context.database.models.Report.count()).toBe(1);
+  });
 });

@@ -7,15 +7,21 @@ import {
   deleteFriendship,
   writeFriendSettings,
 } from '../../modules/social/friends/service.js';
-import { getRedeemableInvite } from '../../modules/social/invites/queries.js';
+import {
+  findFriendByRedeemedToken,
+  getRedeemableInvite,
+} from '../../modules/social/invites/queries.js';
 import { consumeInvite, excludeFromInvites } from '../../modules/social/invites/service.js';
 import { insertBlock } from '../../modules/social/moderation/service.js';
 import { endInvalidPairings } from '../../modules/social/viewing-groups/pairing-service.js';
 
-/** Consumes `token` and returns its sender as the new friend of `userId`. */
+/** Consumes `token` and returns its sender as the new friend of `userId`, also when repeated. */
 export function redeemInvite(context: AppContext, userId: string, token: string): Promise<Friend> {
   const { database } = context;
   return database.runWriteTransaction(async () => {
+    const friend = await findFriendByRedeemedToken(database, userId, token);
+    if (friend) return friend;
+
     const invite = await getRedeemableInvite(context, userId, token);
     await consumeInvite(context, invite, userId);
     await createFriendship(context, invite, userId);

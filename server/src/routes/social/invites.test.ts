@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { describe, expect, it, vi } from 'vitest';
 
 import { buildUser, createUser, insertRows } from '../../../test/factories.js';
+import { startWithSmtp } from '../../../test/smtp-server.js';
 import {
   blockUser,
   createFriendship,
@@ -92,7 +93,7 @@ describe('an email invite', () => {
 
   it('is accepted as slowly as a real one, but not sent, when its recipient blocked the inviter', async () => {
     const sendMail = vi.fn(() => setTimeout(SEND_DURATION_MS));
-    const server = await startTestServer({ mailTransport: { sendMail } });
+    const server = await startTestServer({ mailTransport: { sendMail, verify: vi.fn() } });
     const [maya, jonas] = [await createUser(server), await createUser(server)];
     await blockUser(jonas, maya);
     await createInvite(maya, { email: 'priya@example.com' });
@@ -104,8 +105,22 @@ describe('an email invite', () => {
     expect(sendMail).toHaveBeenCalledTimes(1);
   });
 
+  it('fails alike with and without a block during an SMTP outage', async () => {
+    const { smtp, server } = await startWithSmtp();
+    const [maya, jonas] = [await createUser(server), await createUser(server)];
+    await blockUser(jonas, maya);
+    await createInvite(maya, { email: jonas.email });
+    smtp.isDown = true;
+
+    const { body } = await postInvite(maya, { email: jonas.email }).expect(503);
+
+    await postInvite(maya, { email: 'priya@example.com' }).expect(503, body);
+    expect(smtp.recipients).toEqual([]);
+  });
+
   it('is discarded when SMTP fails', async () => {
-    const mailTransport = { sendMail: () => Promise.reject(new Error('Connection refused')) };
+    const sendMail = () => Promise.reject(new Error('Connection closed'));
+    const mailTransport = { sendMail, verify: vi.fn() };
     const maya = await createUser(await startTestServer({ mailTransport }));
 
     await postInvite(maya, { email: 'jonas@example.com' }).expect(503);
@@ -161,17 +176,17 @@ describe('redeeming an invite', () => {
   });
 
   it.each([
-    ['it is used', ({ jonas, invite }) => redeemInvite(jonas, invite)],
+    ['another user redeemed it', ({ priya, invite }) => redeemInvite(priya, invite)],
     ['it is canceled', ({ maya, invite }) => maya.api.delete(`/invites/${invite.id}`)],
     ['it has expired', ({ maya }) => maya.server.setNow('2027-02-15T12:00:00Z')],
     ['the inviter blocked the user', ({ maya, jonas }) => blockUser(maya, jonas)],
     ['the user blocked the inviter', ({ maya, jonas }) => blockUser(jonas, maya)],
   ])('answers as for an unknown token when %s', async (_name, invalidateInvite) => {
-    const [maya, jonas] = await startWithUsers('Maya', 'Jonas');
+    const [maya, jonas, priya] = await startWithUsers('Maya', 'Jonas', 'Priya');
     const invite = await createInvite(maya);
     const expected = (await redeemInvite(jonas, { token: 'unknown' })).body;
 
-    await invalidateInvite({ maya, jonas, invite });
+    await invalidateInvite({ maya, jonas, priya, invite });
 
     expect(expected.code).toBe('invite_invalid');
     expect((await redeemInvite(jonas, invite)).body).toEqual(expected);

@@ -79,9 +79,10 @@ describe('reporting', () => {
 
   it('allows 20 a day', async () => {
     const [maya, jonas] = await startWithUsers('Maya', 'Jonas');
-    const postReport = () => maya.api.post('/reports').send({ userId: jonas.id, reason: 'spam' });
-    for (let index = 0; index < 20; index += 1) await postReport().expect(204);
+    const postReport = (details) =>
+      maya.api.post('/reports').send({ userId: jonas.id, reason: 'spam', details });
+    for (let index = 0; index < 20; index += 1) await postReport(`Note ${index}`).expect(204);
 
-    expect((await postReport()).body.code).toBe('rate_limited');
+    expect((await postReport('Note 20')).body.code).toBe('rate_limited');
   });
 });

@@ -89,7 +89,9 @@ export async function joinHousehold(
     if (!household || !ownerId || (await hasBlockBetween(database, [userId, ownerId]))) {
       throw new HttpError('join_code_invalid', 'No household has this joinCode');
     }
-    await insertMember(database, household.id, userId);
+    const where = { householdId: household.id, userId };
+    const isMember = (await database.models.HouseholdMember.count({ where })) > 0;
+    if (!isMember) await insertMember(database, household.id, userId);
     return getHousehold(database, userId);
   });
 }
@@ -115,13 +117,17 @@ export function replaceJoinCode(
   );
 }
 
+/** Adds nobody if a managed user of the household has `displayName`, so a repeat is harmless. */
 export function createManagedUser(
   { database, clock }: AppContext,
   { id: userId, timeZone, region, language }: User,
   displayName: string,
 ): Promise<HouseholdDetails> {
   return database.runWriteTransaction(async () => {
-    const { household } = await getMembership(database, userId);
+    const { household, managedUserIds } = await getMembership(database, userId);
+    const where = { id: managedUserIds, displayName };
+    if ((await database.models.User.count({ where })) > 0) return getHousehold(database, userId);
+
     const { id } = await database.models.User.create({
       email: null,
       displayName,

@@ -9,6 +9,7 @@ import { hashToken } from '../../../lib/tokens.js';
 import { presentPerson } from '../../accounts/users/person.js';
 import { getPerson } from '../../accounts/users/queries.js';
 import { listFriends } from '../friends/queries.js';
+import type { Friend } from '../friends/schemas.js';
 import { hasBlockBetween } from '../moderation/queries.js';
 import type { InvitePreview, InviteStatus, PendingInvite } from './schemas.js';
 
@@ -44,6 +45,19 @@ export async function getInviteStatus(
     isPending: closedAt === null && expiresAt > clock.getNow(),
     friend: friend ? presentPerson(friend) : null,
   };
+}
+
+/** Returns the sender of `token` if `userId` has redeemed it and the two are still friends. */
+export async function findFriendByRedeemedToken(
+  database: Database,
+  userId: string,
+  token: string,
+): Promise<Friend | null> {
+  const invite = await database.models.Invite.findOne({
+    where: { tokenHash: hashToken(token), redeemerId: userId },
+  });
+  const [friend = null] = invite ? await listFriends(database, userId, invite.inviterId) : [];
+  return friend;
 }
 
 async function isExcluded(database: Database, invite: Invite, userId: string): Promise<boolean> {

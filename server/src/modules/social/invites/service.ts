@@ -6,8 +6,7 @@ import type { Invite } from '../../../database/models/friends.js';
 import { HttpError } from '../../../http/errors.js';
 import { DAY_MS } from '../../../lib/time.js';
 import { hashToken } from '../../../lib/tokens.js';
-import { sendMailNow } from '../../../mail/send-mail.js';
-import { createDiscardingTransport } from '../../../mail/send-timing.js';
+import { sendMailUnlessBlocked } from '../../../mail/send-mail.js';
 import { getPerson } from '../../accounts/users/queries.js';
 import { hasBlockBetween } from '../moderation/queries.js';
 import { createPendingFilter, presentInvite } from './queries.js';
@@ -75,14 +74,12 @@ async function sendInviteMail(
   url: string,
 ): Promise<void> {
   const { database } = context;
-  const recipient = await database.models.User.findOne({ where: { email } });
-  const hasBlock = recipient && (await hasBlockBetween(database, [inviterId, recipient.id]));
-  const mailTransport = hasBlock
-    ? createDiscardingTransport(context.mailTransport)
-    : context.mailTransport;
+  const user = await database.models.User.findOne({ where: { email } });
+  const isBlocked = user !== null && (await hasBlockBetween(database, [inviterId, user.id]));
+  const recipient = { to: email, isBlocked };
 
   const { displayName } = await getPerson(database, inviterId);
-  await sendMailNow({ ...context, mailTransport }, email, {
+  await sendMailUnlessBlocked(context, recipient, {
     subject: `${displayName} invited you to Morrow`,
     heading: `${displayName} wants to be friends on Morrow`,
     paragraphs: [

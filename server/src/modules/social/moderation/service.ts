@@ -39,7 +39,10 @@ export async function unblockUser(
   if (rowCount === 0) throw new HttpError('not_found', `No blocked user has id ${blockedId}`);
 }
 
-/** Needs no current friendship, so that ending one does not prevent a report. */
+/**
+ * Needs no current friendship, so that ending one does not prevent a report. Equal reports within a
+ * day are stored once.
+ */
 export async function reportUser(
   { database, clock }: AppContext,
   reporterId: string,
@@ -49,9 +52,8 @@ export async function reportUser(
   const createdAt = clock.getNow();
   await database.runWriteTransaction(async () => {
     const { Report } = database.models;
-    const reportCount = await Report.count({
-      where: { reporterId, createdAt: { [Op.gt]: createdAt - DAY_MS } },
-    });
+    const recentFilter = { reporterId, createdAt: { [Op.gt]: createdAt - DAY_MS } };
+    const reportCount = await Report.count({ where: recentFilter });
     if (reportCount >= MAX_REPORTS_PER_DAY) {
       throw new HttpError(
         'rate_limited',
@@ -59,6 +61,7 @@ export async function reportUser(
       );
     }
     if (!(await hasAccount(database, targetId))) return;
+    if ((await Report.count({ where: { ...recentFilter, targetId, reason, details } })) > 0) return;
     await Report.create({ reporterId, targetId, reason, details, createdAt });
   });
 }
