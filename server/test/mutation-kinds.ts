@@ -5,12 +5,25 @@ function isPersonal({ kind, fields }) {
   return kind === 'love' || fields.isPersonal === true;
 }
 
-/** A co-viewer's unmark reverts the marks that they set, and a user's own write makes a mark theirs. */
-function isIndependentOfMarks({ kind, userIndex, fields }) {
+/** An unmark for other people reverts only the marks that its user set, so it depends on their author. */
+function isIndependentOfMarks({ kind, fields }) {
   // Only a mark that is set can be dated.
   if (kind === 'completionDate') return false;
-  return userIndex === 0 || fields.isDone !== false;
+  return fields.isDone !== false || (fields.isPersonal && !fields.memberIndexes);
 }
+
+function getMemberIds(memberIndexes, members) {
+  return memberIndexes?.map((index) => members[index].id);
+}
+
+/** The last member is a managed user. */
+const MEMBER_INDEXES = [0, 1, 2, 3];
+
+const MARK_FIELDS = {
+  isDone: fc.boolean(),
+  isPersonal: fc.boolean(),
+  memberIndexes: fc.oneof(fc.constant(undefined), fc.subarray(MEMBER_INDEXES, { minLength: 1 })),
+};
 
 /** Another user's love of a custom item is refused whether or not the item exists. */
 function isIndependentOfDeletion({ kind, userIndex }) {
@@ -51,11 +64,11 @@ export const MUTATION_KINDS = {
   },
   watchGroup: {
     categories: ['tv', 'movie'],
-    fields: fc.record({ memberIndexes: fc.subarray([0, 1, 2]) }),
-    createRequest: (item, { memberIndexes }, users) => [
+    fields: fc.record({ memberIndexes: fc.subarray(MEMBER_INDEXES) }),
+    createRequest: (item, { memberIndexes }, members) => [
       'put',
       `/items/${item.id}/viewing-group`,
-      { memberIds: memberIndexes.map((index) => users[index].id) },
+      { memberIds: getMemberIds(memberIndexes, members) },
     ],
     isIndependent: isPersonal,
   },
@@ -63,20 +76,27 @@ export const MUTATION_KINDS = {
     categories: ['tv'],
     fields: fc.record({
       episodeIndexes: fc.subarray([0, 1, 2], { minLength: 1 }),
-      isDone: fc.boolean(),
-      isPersonal: fc.boolean(),
+      ...MARK_FIELDS,
     }),
-    createRequest: (item, { episodeIndexes, ...fields }) => [
+    createRequest: (item, { episodeIndexes, memberIndexes, ...fields }, members) => [
       'put',
       `/items/${item.id}/episode-marks`,
-      { ...fields, episodeIds: episodeIndexes.map((index) => item.episodes[index].id) },
+      {
+        ...fields,
+        episodeIds: episodeIndexes.map((index) => item.episodes[index].id),
+        userIds: getMemberIds(memberIndexes, members),
+      },
     ],
     isIndependent: isIndependentOfMarks,
   },
   itemMark: {
     categories: ['movie', 'book'],
-    fields: fc.record({ isDone: fc.boolean(), isPersonal: fc.boolean() }),
-    createRequest: (item, fields) => ['put', `/items/${item.id}/mark`, fields],
+    fields: fc.record(MARK_FIELDS),
+    createRequest: (item, { memberIndexes, ...fields }, members) => [
+      'put',
+      `/items/${item.id}/mark`,
+      { ...fields, userIds: getMemberIds(memberIndexes, members) },
+    ],
     isIndependent: isIndependentOfMarks,
   },
   watchPromptAnswer: {

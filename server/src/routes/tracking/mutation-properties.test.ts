@@ -10,11 +10,11 @@ import {
   insertRows,
   undoMutation,
 } from '../../../test/factories.js';
-import { createHousehold, setWatchGroup } from '../../../test/households.js';
+import { createHousehold, createManagedUser, setWatchGroup } from '../../../test/households.js';
 import { MUTATION_KINDS } from '../../../test/mutation-kinds.js';
 import { startTestServer } from '../../../test/test-server.js';
 import { UNLOGGED_MODEL_NAMES } from '../../database/change-log-sql.js';
-import { formatInstant } from '../../lib/time.js';
+import { DAY_MS, formatInstant } from '../../lib/time.js';
 import { routes } from '../index.js';
 
 const PARAMETERS = { seed: 20270109, numRuns: Number(process.env.RUN_COUNT ?? 10) };
@@ -47,12 +47,13 @@ function generateScenario(kind) {
   });
 }
 
-/** A household of three whose server clock advances before each write. */
+/** A household of three accounts and a managed user. The server's clock advances before each write. */
 class Simulation {
   async start() {
     this.server = await startTestServer();
     this.users = await Promise.all([0, 1, 2].map(() => createUser(this.server, { plan: 'paid' })));
     await createHousehold(...this.users);
+    this.members = [...this.users, await createManagedUser(this.users[0], 'Leo')];
     return this;
   }
 
@@ -96,7 +97,7 @@ class Simulation {
     this.server.setNow(formatInstant(this.server.context.clock.getNow() + 1000));
     let result;
     for (const item of items) {
-      const [method, path, body] = MUTATION_KINDS[kind].createRequest(item, fields, this.users);
+      const [method, path, body] = MUTATION_KINDS[kind].createRequest(item, fields, this.members);
       const mutation = buildMutation(user, body);
       const sendRequest = () => user.api[method](path).send(mutation);
       const { ok: isApplied, status } = await sendRequest();
@@ -127,20 +128,26 @@ class Simulation {
     return rows.map(({ line }) => line);
   }
 
-  /** Like `listRows`, without the ids that differ between two items, or the author of a mark. */
+  /**
+   * Like `listRows`, without the ids that differ between two items. A mark that is set again keeps
+   * its first author and time, so only the day of `completed_at`, which History shows, is compared.
+   */
   async listComparableRows(item) {
     const members = await this.server.context.database.models.ViewingGroupMember.findAll({
       where: { itemId: item.id },
       order: ['userId'],
     });
     const namesById = new Map([
-      ...this.users.map(({ id }, index) => [id, `user ${index}`]),
+      ...this.members.map(({ id }, index) => [id, `user ${index}`]),
       ...item.episodes.map(({ id }, index) => [id, `episode ${index}`]),
       ...members.map(({ groupId }, index) => [groupId, `group ${index}`]),
     ]);
     return (await this.listRows(item))
       .filter((line) => !SIDE_EFFECT_PATTERN.test(line))
       .map((line) => line.replace(/"marked_by_user_id":"[^"]+"/, ''))
+      .map((line) =>
+        line.replace(/(?<="completed_at":)[\d.]+/, (time) => Math.floor(time / DAY_MS)),
+      )
       .map((line) => line.replace(UUID_PATTERN, (id) => namesById.get(id) ?? 'id'))
       .sort();
   }
