@@ -26,7 +26,7 @@ const MARK_FIELDS = {
 };
 
 /** Another user's love of a custom item is refused whether or not the item exists. */
-function isIndependentOfDeletion({ kind, userIndex }) {
+function isIndependentOfExistence({ kind, userIndex }) {
   return kind === 'love' && userIndex !== 0;
 }
 
@@ -125,7 +125,7 @@ export const MUTATION_KINDS = {
     categories: ['custom'],
     fields: CUSTOM_ITEM_FIELDS,
     createRequest: (item, fields) => ['put', `/custom-items/${item.id}`, fields],
-    isIndependent: isPersonal,
+    isIndependent: isIndependentOfExistence,
   },
   customItemUpdate: {
     categories: ['custom'],
@@ -137,7 +137,7 @@ export const MUTATION_KINDS = {
     categories: ['custom'],
     fields: fc.constant({}),
     createRequest: (item) => ['put', `/custom-items/${item.id}/deletion`, {}],
-    isIndependent: isIndependentOfDeletion,
+    isIndependent: isIndependentOfExistence,
   },
   customItemMatchAnswer: {
     categories: ['custom'],
@@ -147,7 +147,7 @@ export const MUTATION_KINDS = {
       `/custom-items/${item.id}/match-answer`,
       { ...fields, itemId: item.matchId },
     ],
-    isIndependent: isIndependentOfDeletion,
+    isIndependent: isIndependentOfExistence,
   },
   love: {
     categories: ['tv', 'movie', 'book', 'custom'],
