@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createFollowMutation } from '@/lib/offline/mutations';
 
 import { getSession } from '../../../test/support/alerts';
+import { setWindow } from '../../../test/support/device';
 import { createAiredSeason, createItem, createShow } from '../../../test/support/factories/catalog';
 import { createHistoryEntry, createHistorySummary } from '../../../test/support/factories/history';
 import { createCategoryCounts } from '../../../test/support/factories/lists';
@@ -47,6 +48,13 @@ it('opens on the totals of the latest year with a mark', async () => {
   expect(await findHeading('December')).toBeOnTheScreen();
   expect(await screen.findByLabelText('1,412 episodes')).toBeOnTheScreen();
   expect(screen.getByText('164 episodes with Sam')).toBeOnTheScreen();
+});
+
+it('does not scale its title beside the year button at width 320', async () => {
+  setWindow({ width: 320, fontScale: 2 });
+  await renderHistory();
+
+  expect(await findHeading('History')).toHaveProp('allowFontScaling', false);
 });
 
 it('shows unknown dates only in All time', async () => {

@@ -50,7 +50,7 @@ describe('a movie', () => {
   it('shows its director, score, age rating and series position', async () => {
     await renderItemScreen(app, MOVIE);
 
-    for (const text of ['Directed by', '8.0', '12A', 'Part 2 of 3']) {
+    for (const text of ['Directed by Anouk Ferrand', '8.0', '12A', 'Part 2 of 3']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
   });
