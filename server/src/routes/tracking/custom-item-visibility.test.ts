@@ -193,6 +193,18 @@ describe('a custom item', () => {
     expect(responses.map(({ status }) => status)).toEqual([404, 404, 404]);
   });
 
+  it('cannot be marked for another household member', async () => {
+    const { owner, otherUser } = await startWithRelatedUsers();
+    const movie = await createCustomItem(owner, { category: 'movie', date: '2027-01-10' });
+
+    const { body } = await owner.api
+      .put(`/items/${movie.id}/mark`)
+      .send(buildMutation(owner, { isDone: true, userIds: [owner.id, otherUser.id] }));
+
+    expect(body.code).toBe('mark_not_allowed');
+    expect((await getBody(otherUser, '/history')).entries).toEqual([]);
+  });
+
   it('is matched neither by id nor by title in another user’s import', async () => {
     const { owner, otherUser } = await startWithRelatedUsers();
     await createTrackedItems(owner);

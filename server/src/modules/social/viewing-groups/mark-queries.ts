@@ -15,6 +15,7 @@ async function listCoViewerIds(database: Database, mark: MarkWrite): Promise<str
   return memberIds.includes(mark.userId) ? memberIds.filter((id) => id !== mark.userId) : [];
 }
 
+/** A custom item is marked only for its owner, because a mark shows it in a member's History. */
 async function listMarkableMemberIds(database: Database, mark: MarkWrite): Promise<string[]> {
   const { category, ownerId } = await getItem(database, mark.itemId, mark.userId);
   const isShared =
