@@ -241,6 +241,35 @@ describe('a new offer', () => {
     expect(pushes).toEqual(['2027-02-03 Glass City: Now on Lumen+']);
   });
 
+  it.each([
+    buildItem('tv', 'Whiteout', { episodes: buildEpisodes('2027-01-20', 1), offers: [] }),
+    buildItem('tv', 'Low Tide', {
+      releases: [buildRelease('season', '2020-05-01', { season: 1 })],
+      offers: [],
+    }),
+    buildMovie('Glass City', '2026-11-01', {
+      releases: [buildPlatformRelease('streaming', '2027-01-20', LUMEN)],
+    }),
+  ])('alerts a user who followed $title after its date', async (item) => {
+    const { server, user } = await startSubscriber(item);
+    await storeItem(server, addOffer(item, LUMEN));
+
+    const [pushes] = await simulateDays([user], '2027-02-02', '2027-02-03');
+
+    expect(pushes).toEqual([`2027-02-02 ${item.title}: Now on Lumen+`]);
+  });
+
+  it('alerts if its past date arrives in the same refresh', async () => {
+    const movie = buildMovie('Glass City', '2026-11-01');
+    const { server, user } = await startSubscriber(movie);
+    movie.releases.push(buildPlatformRelease('streaming', '2027-01-30', LUMEN));
+    await storeItem(server, addOffer(movie, LUMEN));
+
+    const [pushes] = await simulateDays([user], '2027-02-02', '2027-02-03');
+
+    expect(pushes).toEqual(['2027-02-02 Glass City: Now on Lumen+']);
+  });
+
   it('adds no alert to a premiere', async () => {
     const show = buildItem('tv', 'Whiteout', {
       episodes: buildEpisodes('2027-02-03', 1),

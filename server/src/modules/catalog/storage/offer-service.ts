@@ -20,7 +20,7 @@ export async function storeOffers(
     if (!offers) return [];
     const isFirstFetch = !before?.fetchedProviders.includes(provider);
     const options = { isFirstFetch, now: clock.getNow() };
-    return createOfferUpdate(after, storedRowsByItemId.get(id) ?? [], offers, options);
+    return createOfferUpdate({ before, after }, storedRowsByItemId.get(id) ?? [], offers, options);
   });
   await upsertRows(
     Offer,
