@@ -3,7 +3,7 @@ import type { AppContext } from '../context.js';
 import type { CreatorKind } from '../lib/catalog-enums.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../lib/time.js';
 import { listStaleLovedCreatorIds } from '../modules/lists/suggestions/creator-queries.js';
-import { selectStaleLeadIds } from '../modules/lists/suggestions/related-works-sql.js';
+import { selectStaleLeadIds } from '../modules/lists/suggestions/suggestions-sql.js';
 import type { Job } from './job-runner.js';
 
 const MAX_LISTING_AGE_MS = 30 * DAY_MS;

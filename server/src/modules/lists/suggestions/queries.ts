@@ -4,7 +4,6 @@ import type { Database } from '../../../database/database.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { listFriendLoves } from '../../social/friends/love-queries.js';
 import { listRecommendations } from '../../social/recommendations/queries.js';
-import { listFollows } from '../../tracking/follows/queries.js';
 import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import { listItemLabels, listItemSummaries } from '../../tracking/items/queries.js';
 import type { ItemSummary } from '../../tracking/items/schemas.js';
@@ -12,6 +11,7 @@ import { getFinishedItemIds } from '../../tracking/progress/queries.js';
 import { getLovedItemIdsByWorkId } from './creator-queries.js';
 import { listRelatedWorks } from './related-work-queries.js';
 import type { Suggestions } from './schemas.js';
+import { selectKnownIds } from './suggestions-sql.js';
 
 const MAX_RECOMMENDATION_COUNT = 50;
 const MAX_SECTION_SIZE = 20;
@@ -22,21 +22,6 @@ const MAX_POPULAR_ITEM_COUNT = 80;
 const RECENT_LOVE_COUNT = 60;
 
 type ItemIdFilter = (itemIds: string[]) => Promise<string[]>;
-
-/** Returns `followedIds` with the items that the user has loved or has an open recommendation of. */
-async function getExcludedIds(
-  database: Database,
-  userId: string,
-  followedIds: string[],
-): Promise<Set<string>> {
-  const { ItemLove, Recommendation } = database.models;
-  const options = { attributes: ['itemId'], raw: true };
-  const rows = await Promise.all([
-    ItemLove.findAll({ ...options, where: { userId, isLoved: true } }),
-    Recommendation.findAll({ ...options, where: { recipientId: userId, isDismissed: false } }),
-  ]);
-  return new Set([...followedIds, ...rows.flat().map(({ itemId }) => itemId)]);
-}
 
 /** The filter drops `excludedIds` and what the user has finished. */
 function createSuggestionFilter(
@@ -74,10 +59,13 @@ function getItemIds(...sections: { item: ItemSummary }[][]): Set<string> {
 
 /** Each section omits the items of the sections before it. */
 export async function getSuggestions(database: Database, viewer: Viewer): Promise<Suggestions> {
-  const followedIds = (await listFollows(database, [viewer.userId])).map((row) => row.targetId);
-  const excludedIds = await getExcludedIds(database, viewer.userId, followedIds);
+  const { followedIds, lovedIds, recommendedIds } = await selectKnownIds(database, viewer.userId);
+  const excludedIds = new Set([...followedIds, ...lovedIds, ...recommendedIds]);
   const filterItemIds = createSuggestionFilter(database, viewer.userId, excludedIds);
-  const unfollowedFilter = { itemId: { [Op.notIn]: followedIds } };
+  const recommendedIdSet = new Set(recommendedIds);
+  const unfollowedFilter = {
+    itemId: { [Op.notIn]: followedIds.filter((id) => recommendedIdSet.has(id)) },
+  };
   const [recommendations, friendLoves, candidateWorks, relatedCandidates, popularItems] =
     await Promise.all([
       listRecommendations(database, viewer, unfollowedFilter, MAX_RECOMMENDATION_COUNT),

@@ -4,7 +4,7 @@ import type { Viewer } from '../../../lib/viewer.js';
 import { isWithdrawn } from '../../catalog/releases/release.js';
 import { getItemSummariesById } from '../../tracking/items/queries.js';
 import { getFinishedItemIds } from '../../tracking/progress/queries.js';
-import { selectRelatedWorks, type RelatedWorkRow } from './related-works-sql.js';
+import { selectRelatedWorks, type RelatedWorkRow } from './suggestions-sql.js';
 import type { RelatedWork } from './schemas.js';
 
 const MAX_RELATED_WORK_COUNT = 12;

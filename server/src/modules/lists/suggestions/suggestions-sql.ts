@@ -9,6 +9,25 @@ export interface RelatedWorkRow extends Omit<RelatedWork, 'item'> {
   itemId: string;
 }
 
+/** Returns what `userId` follows, loves and has an open recommendation of. */
+export function selectKnownIds(
+  database: Database,
+  userId: string,
+): Promise<Record<'followedIds' | 'lovedIds' | 'recommendedIds', string[]>> {
+  return database.selectJson(
+    `SELECT json_object(
+       'followedIds', (
+         SELECT json_group_array(target_id) FROM follows WHERE user_id = $userId AND is_followed),
+       'lovedIds', (
+         SELECT json_group_array(item_id) FROM item_loves WHERE user_id = $userId AND is_loved),
+       'recommendedIds', (
+         SELECT json_group_array(item_id) FROM recommendations
+         WHERE recipient_id = $userId AND is_dismissed = false)
+     ) AS json`,
+    { userId },
+  );
+}
+
 /**
  * Returns the featured works of the leads and series of the items that `userId` loves or follows,
  * in the order of those items: loves first, then newest first. A work can occur more than once.
