@@ -9,10 +9,11 @@ import {
 
 export type Period = Pick<Release, 'date' | 'datePrecision'>;
 
+/** The server refuses NUL, which would discard an item that was queued offline. */
 const textSchema = z
   .string()
+  .overwrite((text) => text.replace(/[\s\0]+/g, ' '))
   .trim()
-  .overwrite((text) => text.replace(/\s+/g, ' '))
   .max(MAX_CUSTOM_TEXT_LENGTH, `Use ${MAX_CUSTOM_TEXT_LENGTH} characters or fewer.`);
 
 export const customItemFormSchema = z.object({

@@ -9,14 +9,22 @@ import type { SearchResult } from '../../lists/search/schemas.js';
 import { customItemFieldsSchema } from '../../tracking/custom-items/schemas.js';
 import { getEntryTitle } from '../parsing/entry-title.js';
 
+/** Fits a file's text to `createTextSchema`. Truncation can leave half of a surrogate pair. */
+function sanitizeText(text: string): string {
+  return text
+    .replace(/[\s\0]+/g, ' ')
+    .slice(0, MAX_CUSTOM_TEXT_LENGTH)
+    .replace(/\p{Surrogate}/gu, '');
+}
+
 export function createCustomItemFields(
   fields: EntryFields,
   category: Category,
 ): ImportedCustomItem {
   const year = parsePartialDate(fields.year?.toString());
   return customItemFieldsSchema.parse({
-    title: getEntryTitle(fields).replace(/\s+/g, ' ').slice(0, MAX_CUSTOM_TEXT_LENGTH),
-    creatorName: fields.authors?.[0]?.slice(0, MAX_CUSTOM_TEXT_LENGTH),
+    title: sanitizeText(getEntryTitle(fields)),
+    creatorName: fields.authors?.map(sanitizeText)[0],
     date: year?.date,
     datePrecision: year?.precision,
     ...fields.customItem,
