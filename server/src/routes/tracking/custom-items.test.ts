@@ -176,6 +176,27 @@ describe('a custom item', () => {
     expect(getTitles(await searchCatalog(user, 'ASH and'))).toEqual([CUSTOM_TITLE]);
   });
 
+  it('keeps a title with SQL syntax as text in an edit, an Undo and a search', async () => {
+    const [user] = await startWithUsers('Maya');
+    await createCustomItem(user);
+
+    for (const title of [
+      "'); DROP TABLE items; --",
+      '$1 $$ $userId :id ? "a" \\',
+      '$title$',
+      '%',
+      '_',
+    ]) {
+      const item = await createCustomItem(user, { title });
+      const mutationId = randomUUID();
+      await updateCustomItem(user, item, { creatorName: title }).expect(204);
+      await deleteCustomItem(user, item, { mutationId }).expect(204);
+      await undoMutation(user, mutationId).expect(204);
+
+      expect(await searchCatalog(user, title)).toMatchObject([{ title, subtitle: title }]);
+    }
+  });
+
   it('is neither refreshed nor pruned', async () => {
     const { user, server, provider } = await startStubCatalog([]);
     const item = await createCustomItem(user, { date: '2027-02-10' });

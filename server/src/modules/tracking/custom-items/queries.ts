@@ -1,5 +1,3 @@
-import { Op } from 'sequelize';
-
 import type { Database } from '../../../database/database.js';
 import type { CustomItem } from '../../../database/models/custom-items.js';
 import { HttpError } from '../../../http/errors.js';
@@ -56,17 +54,16 @@ export async function searchCustomItems(
   const text = normalizeTitle(query);
   if (text === '') return [];
   const items = await models.Item.findAll({
-    attributes: ['id'],
-    where: {
-      ownerId: userId,
-      normalizedTitle: { [Op.substring]: text },
-      ...(category && { category }),
-    },
+    attributes: ['id', 'normalizedTitle'],
+    where: { ownerId: userId, ...(category && { category }) },
     order: ['normalizedTitle'],
-    limit: MAX_LISTED_COUNT,
     raw: true,
   });
-  return items.map(({ id }) => ({ targetType: 'item', id }));
+  // SQL's LIKE would read "%" and "_" in `text` as wildcards.
+  return items
+    .filter(({ normalizedTitle }) => normalizedTitle.includes(text))
+    .slice(0, MAX_LISTED_COUNT)
+    .map(({ id }) => ({ targetType: 'item', id }));
 }
 
 /** Returns the viewer's oldest open offers, or only the one for `customId`. */
