@@ -118,10 +118,12 @@ export function updateMaxReleaseDates(database: Database, itemIds: string[]): Pr
     `UPDATE creator_items SET max_release_date = (
        SELECT CASE category
          WHEN 'tv' THEN (
-           SELECT min(date) FROM (
-             SELECT max(air_date) AS date FROM episodes
-             WHERE item_id = items.id AND deleted_at IS NULL AND number IS NOT NULL GROUP BY season
-             UNION ALL SELECT date FROM releases WHERE item_id = items.id
+           SELECT min(end_date) FROM (
+             SELECT max(date) AS end_date FROM (
+               SELECT season, air_date AS date FROM episodes
+               WHERE item_id = items.id AND deleted_at IS NULL AND number IS NOT NULL
+               UNION ALL SELECT season, date FROM releases WHERE item_id = items.id)
+             GROUP BY season
              UNION ALL SELECT (year + 1) || '-12-31'))
          ELSE (
            SELECT min(max(date), coalesce(date(min(date) FILTER (WHERE type = 'game'), '2 years'), max(date)))
