@@ -106,7 +106,7 @@ describe('after SIGKILL and a restart', { timeout: 120_000 }, () => {
 
   it('pushes every alert of an interrupted dispatch, and repeats one only under its dedupeKey', async () => {
     const { server, users } = await createUsersWithDueAlert(addDeviceUser);
-    const settings = await createProcessSettings(server, { LOG_LEVEL: 'silent' });
+    const settings = await createProcessSettings(server);
     const crash = await spawnEntryPoint('test/faults/crashing-dispatcher.ts', settings).exit;
     const pushGateway = new RecordingPushGateway();
 

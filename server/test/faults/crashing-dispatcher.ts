@@ -1,10 +1,10 @@
 import { writeSync } from 'node:fs';
 
-import { jobs } from '../../src/jobs/index.js';
+import { alertJobs } from '../../src/jobs/alert-jobs.js';
 import { createJobRunner } from '../../src/jobs/job-runner.js';
 import { createProductionContext } from '../../src/production-context.js';
 
-// Runs the jobs and sends itself SIGKILL at the first push, before the write that records the send.
+// Runs the alert jobs and sends itself SIGKILL at the first push, before the send is recorded.
 const pushGateway = {
   send: ({ pushToken }, { dedupeKey }) => {
     writeSync(process.stdout.fd, JSON.stringify({ pushToken, dedupeKey }));
@@ -12,4 +12,4 @@ const pushGateway = {
   },
 };
 const context = { ...(await createProductionContext(process.env)), pushGateway };
-await createJobRunner(context, jobs).runAllJobs();
+await createJobRunner(context, alertJobs).runAllJobs();
