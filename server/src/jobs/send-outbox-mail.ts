@@ -123,22 +123,17 @@ function deleteFinishedMails({ database }: AppContext, finishedMails: StoredMail
   });
 }
 
-/** Returns whether `mail` left the outbox. */
-async function processMail(
+/** Like `attemptDelivery`, but never repeats a finished email whose row is still stored. */
+async function deliverOnce(
   context: AppContext,
   mail: StoredMail,
-  finishedMails: StoredMail[],
   secret: string,
 ): Promise<boolean> {
   const { messageId } = mail;
   const isFinished =
     finishedMessageIds.has(messageId) || (await attemptDelivery(context, mail, secret));
-  if (!isFinished) return false;
-
-  finishedMessageIds.add(messageId);
-  finishedMails.push(mail);
-  await deleteFinishedMails(context, finishedMails);
-  return true;
+  if (isFinished) finishedMessageIds.add(messageId);
+  return isFinished;
 }
 
 /** Returns the number of emails that left the outbox, so a run ends when SMTP is unavailable. */
@@ -156,10 +151,17 @@ async function sendMailBatch(context: AppContext, signal: AbortSignal): Promise<
   const finishedMails: StoredMail[] = [];
   const queue = new PQueue({ concurrency: SMTP_CONCURRENCY });
   try {
-    const results = await queue.addAll(
-      mails.map(
-        (mail) => async () => !signal.aborted && processMail(context, mail, finishedMails, secret),
-      ),
+    const results = await Promise.all(
+      mails.map(async (mail) => {
+        const isFinished = await queue.add(
+          async () => !signal.aborted && deliverOnce(context, mail, secret),
+        );
+        if (!isFinished) return false;
+
+        finishedMails.push(mail);
+        await deleteFinishedMails(context, finishedMails);
+        return true;
+      }),
     );
     return results.filter(Boolean).length;
   } finally {
