@@ -54,3 +54,9 @@ export function parseReleaseKey(
     ? { userId, itemId, providerDate }
     : null;
 }
+
+/** Returns the key that an alert with `dedupeKey` has once its item is merged into `itemId`. */
+export function replaceKeyItemId(dedupeKey: string, itemId: string | null): string {
+  const [userId, kind, , ...occurrence] = dedupeKey.split(':');
+  return [userId, kind, itemId, ...occurrence].join(':');
+}

@@ -31,8 +31,8 @@ export const alertRoutes: Route[] = [
     method: 'get',
     path: '/alerts',
     response: alertListSchema,
-    handle: async ({ context, user, viewer }) => ({
-      alerts: await listDeviceAlerts(context.database, user, viewer.now),
+    handle: async ({ context, user, sessionTokenHash, viewer }) => ({
+      alerts: await listDeviceAlerts(context.database, user, sessionTokenHash, viewer.now),
     }),
   }),
   defineRoute({

@@ -6,8 +6,8 @@ import { MINUTE_MS } from '../../../lib/time.js';
 import { enqueueMail } from '../../../mail/outbox.js';
 import type { PushTarget } from '../../../push/push-gateway.js';
 import { listUsers } from '../../accounts/users/queries.js';
-import { getDevicesByUserId } from '../devices/queries.js';
-import { getUserIds, type AlertJob } from '../rules/rule.js';
+import { getPushTargetsByUserId } from '../devices/queries.js';
+import { getItemIds, getUserIds, type AlertJob } from '../rules/rule.js';
 import { recordAttempts, type Attempt } from './delivery-sql.js';
 import { listAlertJobs } from './queries.js';
 import { createReleaseMails, hasEmailFallback } from './release-mail.js';
@@ -75,7 +75,11 @@ export async function dispatchAlertBatch(context: AppContext): Promise<number> {
   const plannedJobs = dueJobs.filter((job) => job.origin === 'plan');
   const eventJobs = dueJobs.filter((job) => job.origin === 'event');
   const jobs = [...plannedJobs, ...(await filterValidJobs(database, eventJobs))];
-  const targetsByUserId = await getDevicesByUserId(database, getUserIds(jobs));
+  const targetsByUserId = await getPushTargetsByUserId(
+    database,
+    getUserIds(jobs),
+    getItemIds(jobs),
+  );
   const attempts = await Promise.all(
     jobs.map((job) => sendJob(context, job, targetsByUserId.get(job.userId) ?? [])),
   );

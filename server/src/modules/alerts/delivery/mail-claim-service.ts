@@ -2,7 +2,7 @@ import type { AppContext } from '../../../context.js';
 import type { Database } from '../../../database/database.js';
 import type { MailedAlerts } from '../../../mail/outbox.js';
 import { isScheduledOn } from '../../../push/push-gateway.js';
-import { getDevicesByUserId } from '../devices/queries.js';
+import { getPushTargetsByUserId } from '../devices/queries.js';
 
 async function setEmailed(
   database: Database,
@@ -31,7 +31,8 @@ export async function reclaimMailedAlerts(
   userId: string,
   { releases, notices = [] }: MailedAlerts,
 ): Promise<MailedAlerts> {
-  const devices = (await getDevicesByUserId(database, [userId])).get(userId) ?? [];
+  const itemIds = [...releases, ...notices].map(({ item }) => item.id);
+  const devices = (await getPushTargetsByUserId(database, [userId], itemIds)).get(userId) ?? [];
   const isUnfetched = ({ dedupeKey }: { dedupeKey?: string }): boolean =>
     !dedupeKey || !devices.some((device) => isScheduledOn(device, dedupeKey, clock.getNow()));
   const alerts = { releases: releases.filter(isUnfetched), notices: notices.filter(isUnfetched) };

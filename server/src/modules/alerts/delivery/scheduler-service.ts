@@ -70,7 +70,7 @@ async function scheduleUserBatch(database: Database, now: number): Promise<numbe
     limit: USER_BATCH_SIZE,
   });
   const window = { startsAt: now, endsAt: now + PLAN_HORIZON_MS };
-  const plannedAlerts = await listPlannedAlerts(database, users, window);
+  const plannedAlerts = await listPlannedAlerts(database, users, window, ['season_complete']);
   const corrections = await listCorrections(database, users, plannedAlerts, window);
   const alerts = [...plannedAlerts, ...corrections].sort(compareBySendAt);
   const dueAlerts = alerts.filter((alert) => alert.sendAt <= now);

@@ -5,9 +5,11 @@ import type { Device } from '../../../database/models/alerts.js';
 import type { Alert } from '../../../lib/alert.js';
 import { groupBy } from '../../../lib/collections.js';
 import { DAY_MS, formatInstant } from '../../../lib/time.js';
+import type { PushTarget } from '../../../push/push-gateway.js';
 import { listUserAlerts } from '../delivery/queries.js';
 import { getItemIds } from '../rules/rule.js';
 import { getRepeatKey } from '../rules/watch-prompt.js';
+import { loadMergedKeyResolver } from './merged-keys.js';
 import type { DeviceAlert } from './schemas.js';
 
 const UPCOMING_PERIOD_MS = 30 * DAY_MS;
@@ -24,6 +26,23 @@ export async function getDevicesByUserId(
     include: { association: 'session', attributes: ['userId'], where: { userId: userIds } },
   })) as (Device & { 'session.userId': string })[];
   return groupBy(devices, (device) => device['session.userId']);
+}
+
+/**
+ * Like `getDevicesByUserId`, but a device that holds the alert of an item that was merged into one
+ * of `itemIds` also has that alert's new key.
+ */
+export async function getPushTargetsByUserId(
+  database: Database,
+  userIds: string[],
+  itemIds: string[],
+): Promise<Map<string, PushTarget[]>> {
+  const devicesByUserId = await getDevicesByUserId(database, userIds);
+  const resolveMergedKeys = await loadMergedKeyResolver(database, itemIds);
+  for (const { scheduledAlertKeys } of [...devicesByUserId.values()].flat()) {
+    scheduledAlertKeys.push(...resolveMergedKeys(scheduledAlertKeys));
+  }
+  return devicesByUserId;
 }
 
 /** Returns the unmuted follows of `userId` whose target is one of `itemIds` or a creator of one. */
@@ -74,16 +93,32 @@ export async function createDeviceAlerts(
   }));
 }
 
+/** Removes those of `dueAlerts` that the session's device has shown under a merged item's key. */
+async function removeShownAlerts(
+  database: Database,
+  sessionTokenHash: string,
+  dueAlerts: Alert[],
+): Promise<Alert[]> {
+  if (dueAlerts.length === 0) return dueAlerts;
+
+  const resolveMergedKeys = await loadMergedKeyResolver(database, getItemIds(dueAlerts));
+  const devices = await findRows(database.models.Device, { where: { sessionTokenHash } });
+  const shownKeys = resolveMergedKeys(devices.flatMap((device) => device.scheduledAlertKeys));
+  return dueAlerts.filter(({ dedupeKey }) => !shownKeys.includes(dedupeKey));
+}
+
 /** Returns the latest due and the soonest future alerts. */
 export async function listDeviceAlerts(
   database: Database,
   user: User,
+  sessionTokenHash: string,
   now: number,
 ): Promise<DeviceAlert[]> {
   const window = { startsAt: now, endsAt: now + UPCOMING_PERIOD_MS };
   const alerts = await listUserAlerts(database, user, window);
+  const dueAlerts = alerts.filter((alert) => alert.sendAt <= now).slice(-MAX_ALERT_COUNT);
   return createDeviceAlerts(database, user, [
-    ...alerts.filter((alert) => alert.sendAt <= now).slice(-MAX_ALERT_COUNT),
+    ...(await removeShownAlerts(database, sessionTokenHash, dueAlerts)),
     ...alerts.filter((alert) => alert.sendAt > now).slice(0, MAX_ALERT_COUNT),
   ]);
 }

@@ -6,6 +6,7 @@ import { groupBy } from '../../../lib/collections.js';
 import { addDays } from '../../../lib/time.js';
 import { createViewer } from '../../../lib/viewer.js';
 import { getCalendarEntriesByItemId, listScheduledItems } from '../../catalog/releases/queries.js';
+import { resolveMergedIds } from '../../catalog/storage/queries.js';
 import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import { getDevicesByUserId } from '../devices/queries.js';
 import {
@@ -16,7 +17,7 @@ import {
 } from '../rules/correction.js';
 import { getItemIds, isAlertKindEnabled, isInWindow, type TimeWindow } from '../rules/rule.js';
 import { getCalendarRange, groupByLocale } from './queries.js';
-import { removeRepeatedReleases } from './repeats.js';
+import { removeRepeatedAlerts } from './repeats.js';
 
 /** A release that is still planned for its day has not moved, and needs no further query. */
 function isPlanned(release: ScheduledRelease, plannedAlerts: Alert[]): boolean {
@@ -57,6 +58,22 @@ async function createCorrections(
   });
 }
 
+/** A device keeps the id of a merged item until it syncs. */
+async function resolveMergedItems(
+  database: Database,
+  releases: ScheduledRelease[],
+): Promise<ScheduledRelease[]> {
+  if (releases.length === 0) return releases;
+  const itemIds = await resolveMergedIds(
+    database,
+    releases.map(({ itemId }) => itemId),
+  );
+  return releases.map((release, index) => ({
+    ...release,
+    itemId: itemIds[index] ?? release.itemId,
+  }));
+}
+
 /** All of `users` share a time zone and region. */
 async function listLocaleCorrections(
   database: Database,
@@ -67,11 +84,12 @@ async function listLocaleCorrections(
 ): Promise<Alert[]> {
   const viewer = createViewer(users[0], window.startsAt);
   const localDates = [viewer.today, addDays(viewer.today, 1)];
-  const releases = users.flatMap((user) =>
+  const unplannedReleases = users.flatMap((user) =>
     (devicesByUserId.get(user.id) ?? [])
       .flatMap((device) => listScheduledReleases(user, device, localDates))
       .filter((release) => !isPlanned(release, alertsByUserId.get(user.id) ?? [])),
   );
+  const releases = await resolveMergedItems(database, unplannedReleases);
   const correctionLists = await Promise.all(
     [...groupBy(releases, ({ user }) => getPreferenceKey(user)).values()].map((group) =>
       createCorrections(database, group, window),
@@ -102,5 +120,5 @@ export async function listCorrections(
     ),
   );
   const corrections = correctionLists.flat().filter((alert) => isInWindow(alert, window));
-  return removeRepeatedReleases(database, corrections);
+  return removeRepeatedAlerts(database, corrections);
 }

@@ -5,6 +5,7 @@ import type { User } from '../../../database/models/accounts.js';
 import type { Alert } from '../../../lib/alert.js';
 import { getOrInsertComputed, groupBy } from '../../../lib/collections.js';
 import { addDays, getLocalDateTime, getZonedInstant } from '../../../lib/time.js';
+import { ALERT_MODES, type AlertMode } from '../../../lib/user-enums.js';
 import { getSaleStartsByItemId } from '../../catalog/events/queries.js';
 import { getUnconfirmedItemIds } from '../../catalog/refresh/queries.js';
 import { getAirDateRange, type DateRange } from '../../catalog/releases/release.js';
@@ -13,7 +14,7 @@ import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import { getWatchedIdsByUserId } from '../delivery/delivery-sql.js';
 import { planAlerts } from '../rules/plan-alerts.js';
 import { getItemIds, type TimeWindow } from '../rules/rule.js';
-import { removeRepeatedReleases, restorePromptIdentities } from './repeats.js';
+import { removeRepeatedAlerts, restorePromptIdentities } from './repeats.js';
 
 /** A release alerts up to one day later, and the next day's episodes can supersede a season's date. */
 export function getCalendarRange({ startsAt, endsAt }: TimeWindow, timeZone: string): DateRange {
@@ -64,15 +65,20 @@ async function listLocaleAlerts(
   database: Database,
   users: [User, ...User[]],
   window: TimeWindow,
+  finaleModes: readonly AlertMode[],
 ): Promise<Alert[]> {
   const userIds = users.map((user) => user.id);
   const { region, timeZone } = users[0];
   const range = getCalendarRange(window, timeZone);
   const trackedItems = await listTrackedItems(database, userIds, { range });
   const unmutedItems = trackedItems.filter(({ isMuted }) => !isMuted);
-  const itemIds = getItemIds(unmutedItems);
   const rows = await listTrackedEntries(database, unmutedItems, { region, timeZone, users }, range);
-  const salesByItemId = await getSaleStartsByItemId(database, itemIds, window.startsAt);
+  const possibleEventIds = getItemIds(
+    rows
+      .filter(({ entries }) => entries.every(({ item }) => item.category === 'event'))
+      .map(({ trackedItem }) => trackedItem),
+  );
+  const salesByItemId = await getSaleStartsByItemId(database, possibleEventIds, window.startsAt);
   const datedIds = getItemIds(
     rows.filter(({ entries }) => entries.length > 0).map(({ trackedItem }) => trackedItem),
   );
@@ -83,7 +89,8 @@ async function listLocaleAlerts(
     ),
   );
   const watchedIdsByUserId = await getWatchedIdsByUserId(database, userEpisodes);
-  const finaleIds = await getFinaleIds(database, getItemIds(userEpisodes), range);
+  const finaleItems = unmutedItems.filter(({ alertMode }) => finaleModes.includes(alertMode));
+  const finaleIds = await getFinaleIds(database, getItemIds(finaleItems), range);
 
   const getInstant = memoizeZonedInstant();
   const rowsByUserId = groupBy(rows, ({ trackedItem }) => trackedItem.userId);
@@ -104,15 +111,19 @@ async function listLocaleAlerts(
   });
 }
 
-/** Loads the input of `planAlerts` for `users` and returns its alerts, soonest first for each user. */
+/**
+ * Loads the input of `planAlerts` for `users` and returns its alerts, soonest first for each user.
+ * It recognizes the finales of shows in `finaleModes`. A device needs all, to change a mode offline.
+ */
 export async function listPlannedAlerts(
   database: Database,
   users: User[],
   window: TimeWindow,
+  finaleModes: readonly AlertMode[] = ALERT_MODES,
 ): Promise<Alert[]> {
   const alertLists = await Promise.all(
-    groupByLocale(users).map((group) => listLocaleAlerts(database, group, window)),
+    groupByLocale(users).map((group) => listLocaleAlerts(database, group, window, finaleModes)),
   );
-  const alerts = await removeRepeatedReleases(database, alertLists.flat());
+  const alerts = await removeRepeatedAlerts(database, alertLists.flat());
   return restorePromptIdentities(database, alerts);
 }

@@ -1,28 +1,28 @@
-import { Op } from 'sequelize';
+import { col, fn, Op, where } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
 import { findRows } from '../../../database/find-rows.js';
 import type { Alert } from '../../../lib/alert.js';
 import { groupBy } from '../../../lib/collections.js';
-import { isRepeatOf } from '../rules/release.js';
+import { isRepeatOf, listReleaseDays } from '../rules/repeat.js';
 import { getUserIds } from '../rules/rule.js';
 import { restorePromptIdentity } from '../rules/watch-prompt.js';
 
-/** Removes the release alerts that were sent under another key. */
-export async function removeRepeatedReleases(
-  database: Database,
-  alerts: Alert[],
-): Promise<Alert[]> {
-  const [startDate] = alerts.flatMap(({ details }) => details.release?.date ?? []).sort();
-  if (!startDate) return alerts;
+/** Removes the alerts that were sent under another key, before a merge or a corrected date. */
+export async function removeRepeatedAlerts(database: Database, alerts: Alert[]): Promise<Alert[]> {
+  if (alerts.length === 0) return alerts;
 
+  const releaseDates = new Set(alerts.flatMap(listReleaseDays));
   const sentJobs = await database.models.AlertJob.findAll({
-    attributes: ['dedupeKey', 'userId', 'itemId', 'localDate'],
+    attributes: ['dedupeKey', 'userId', 'kind', 'itemId', 'localDate'],
     where: {
       userId: getUserIds(alerts),
-      kind: 'release',
       state: { [Op.ne]: 'queued' },
-      localDate: { [Op.gte]: startDate },
+      [Op.or]: [
+        { kind: 'release', localDate: [...releaseDates] },
+        // A merge changes a job's `itemId` and leaves its key, by which devices know it.
+        where(fn('instr', col('dedupe_key'), col('item_id')), 0),
+      ],
       'details.isCorrection': null,
     },
     raw: true,

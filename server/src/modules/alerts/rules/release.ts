@@ -82,10 +82,12 @@ function createOfferAlerts(
 }
 
 export function planReleaseAlerts(input: PlanInput): Alert[] {
-  if (!isAlertKindEnabled(input.user, 'release')) return [];
+  const { user, window, getInstant } = input;
+  if (!isAlertKindEnabled(user, 'release')) return [];
 
   return input.items.flatMap((item) =>
     pickDailyEntries(item.calendarEntries)
+      .filter(({ date }) => getInstant(date, 0, user.timeZone) <= window.endsAt)
       .filter((entry) => isFollowedInAdvance(input, item.followedAt, entry))
       .flatMap((entry) =>
         isNewOffer(entry.release)
@@ -93,17 +95,4 @@ export function planReleaseAlerts(input: PlanInput): Alert[] {
           : createReleaseAlerts(input, item, entry),
       ),
   );
-}
-
-/**
- * Whether `sentAlert` told the same user of the same item, on the same day or the release day. The
- * unique key cannot detect that, because a corrected date or a merge of two items changes it.
- */
-export function isRepeatOf(
-  { dedupeKey, userId, itemId, localDate, details: { release } }: Alert,
-  sentAlert: Pick<Alert, 'dedupeKey' | 'userId' | 'itemId' | 'localDate'>,
-): boolean {
-  if (!release || sentAlert.dedupeKey === dedupeKey) return false;
-  const isSameDay = sentAlert.localDate === localDate || sentAlert.localDate === release.date;
-  return isSameDay && sentAlert.userId === userId && sentAlert.itemId === itemId;
 }
