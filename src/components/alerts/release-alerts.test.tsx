@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 
 import { refreshGroups } from '@/hooks/queries/use-group-mutation';
 
@@ -80,6 +81,18 @@ describe('release day', () => {
     await app.services.backgroundTask.runTask();
 
     expect(app.api.listRequests(operation)).toHaveLength(reportCount + 1);
+  });
+
+  it('repeats a report whose connection failed', async () => {
+    await renderBriefWithAlerts(app);
+    const receiveReport = jest
+      .fn()
+      .mockRejectedValueOnce(new AxiosError('Network Error', AxiosError.ERR_NETWORK));
+    app.api.setResponses({ 'PUT /devices/{pushToken}': receiveReport });
+
+    await app.services.backgroundTask.runTask();
+
+    expect(receiveReport).toHaveBeenCalledTimes(2);
   });
 
   it('schedules a follow made elsewhere in the background task', async () => {

@@ -2,7 +2,7 @@ import { focusManager, onlineManager, QueryObserver } from '@tanstack/react-quer
 import { AppState } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
-import { isTransientError } from '@/lib/api/api-error';
+import { hasErrorCode, isTransientError } from '@/lib/api/api-error';
 import { listAlerts, registerDevice, type Alert } from '@/lib/api/generated';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
 import type { MutationQueue } from '@/lib/offline/mutation-queue';
@@ -78,7 +78,14 @@ export async function createAlertSync(context: AlertSyncContext): Promise<AlertS
     // After a lost response, the server may hold either registration.
     reportedSignature = undefined;
     const body = createRegistration(permission === 'granted', sentAlerts);
-    await registerDevice({ ...request, path: { pushToken: await scheduler.getPushToken() }, body });
+    const options = { ...request, path: { pushToken: await scheduler.getPushToken() }, body };
+    try {
+      await registerDevice(options);
+    } catch (error) {
+      if (!hasErrorCode(error, 'network_error') && !hasErrorCode(error, 'timeout')) throw error;
+      // The server emails what is not reported, and the app may close before its next sync.
+      await registerDevice(options);
+    }
     reportedSignature = signature;
   });
 
