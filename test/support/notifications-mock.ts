@@ -34,9 +34,12 @@ export const notificationSystem = {
     }
   },
 
-  /** Acts as iOS does by itself, and as `AlertReceiver` does on Android. */
+  /** Acts as `AlertReceiver` does on Android. */
   completeBoot(now) {
-    for (const id of pendingRequests.keys()) alarmIds.add(id);
+    for (const [id, { content }] of pendingRequests) {
+      alarmIds.add(id);
+      if (now >= content.data.expiresAt) content.body = content.data.expiredBody;
+    }
     notificationSystem.fireAlarms(now);
   },
 };

@@ -182,3 +182,14 @@ it('creates a channel for each of the 7 alert kinds, on Android only', async () 
     Platform.OS === 'android' ? 7 : 0,
   );
 });
+
+it('names the date in an alert that a restart shows on a later day', async () => {
+  await renderBriefWithAlerts(app);
+  notificationSystem.clearAlarms();
+
+  notificationSystem.completeBoot(RELEASE_INSTANT + hoursToMilliseconds(20));
+
+  expect(notificationSystem.shownRequests).toMatchObject([
+    { content: { body: expect.stringMatching(/^Out \d+ \w{3}\b/) } },
+  ]);
+});

@@ -2,6 +2,7 @@ import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { formatExpiredBody } from '@/lib/alerts/expired-body';
 import type { Alert, AlertKind } from '@/lib/api/generated';
 
 import type { ErrorReporter } from '../error-reporter';
@@ -51,6 +52,16 @@ function createTrigger({ kind, sendAt }: Alert): Notifications.NotificationTrigg
   return { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: kind };
 }
 
+/** Android's `AlertReceiver` shows `expiredBody` if the phone was off until `expiresAt`. */
+function createNotificationData(alert: Alert): Record<string, string | number> {
+  return {
+    // iOS stores the data as a property list, which cannot hold the alert's nulls.
+    payload: JSON.stringify(alert),
+    expiresAt: Date.parse(alert.expiresAt),
+    expiredBody: formatExpiredBody(alert),
+  };
+}
+
 /** Delivers alerts as local notifications, which need no push vendor and no connection. */
 export class LocalPushGateway implements PushGateway {
   constructor(
@@ -79,12 +90,11 @@ export class LocalPushGateway implements PushGateway {
     await Notifications.cancelScheduledNotificationAsync(dedupeKey);
     await Notifications.scheduleNotificationAsync({
       identifier: dedupeKey,
-      // iOS stores `data` as a property list, which cannot hold the payload's nulls.
       content: {
         title,
         body,
         sound: true,
-        data: { payload: JSON.stringify(payload) },
+        data: createNotificationData(payload),
         ...category,
       },
       trigger: createTrigger(payload),
