@@ -138,6 +138,18 @@ describe('offline changes', () => {
     await waitFor(() => expect(listPendingAlerts(app)).toEqual([]));
   });
 
+  it('schedules the release of a newly followed movie under the server’s key', async () => {
+    const movie = createUpcomingMovie('Perihelion', 1, { isFollowed: false });
+    await renderItemScreen(app, movie);
+    app.setOnline(false);
+
+    await pressButton('Follow');
+
+    const dedupeKey = `${getSession(app).userId}:release:${movie.id}:${movie.nextRelease.date}`;
+    await waitFor(() => expect(listPendingAlerts(app)).toMatchObject([{ dedupeKey }]));
+    expect(getNextSendAt()).toBe(RELEASE_INSTANT);
+  });
+
   it('keeps only the premiere after Premieres only is chosen', async () => {
     await renderBriefWithAlerts(app);
     await openItem(app, ALERTED_SHOW);

@@ -16,6 +16,7 @@ import { applyAlertHours, applyToAlerts, listCurrentAlerts } from './alert-overl
 import { loadAlertStore, type AlertStore } from './alert-store';
 import { createRegistration, getRegistrationSignature } from './device-registration';
 import { createNotificationScheduler } from './notification-scheduler';
+import { addQueuedFollowAlerts } from './release-alert';
 
 interface AlertSyncContext extends SessionContext {
   userStore: UserStore;
@@ -44,10 +45,15 @@ export async function createAlertSync(context: AlertSyncContext): Promise<AlertS
 
   function getCurrentAlerts(): Alert[] {
     const { alerts, answeredKeys } = store.getState();
-    return listCurrentAlerts(alerts, {
+    const mutations = getMutations(mutationQueue.store.getState());
+    const user = selectCurrentUser(userStore.getState());
+    const knownAlerts = onlineManager.isOnline()
+      ? alerts
+      : addQueuedFollowAlerts(alerts, mutations, user, services.clock.getNow());
+    return listCurrentAlerts(knownAlerts, {
       answeredKeys,
-      mutations: getMutations(mutationQueue.store.getState()),
-      alertKinds: selectCurrentUser(userStore.getState()).alertKinds,
+      mutations,
+      alertKinds: user.alertKinds,
       timeZone: services.deviceLocale.getLocale().timeZone,
     });
   }
