@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { setImmediate } from 'node:timers/promises';
 import PQueue from 'p-queue';
 import { Op } from 'sequelize';
 
@@ -133,6 +134,8 @@ async function deliverOnce(
   const isFinished =
     finishedMessageIds.has(messageId) || (await attemptDelivery(context, mail, secret));
   if (isFinished) finishedMessageIds.add(messageId);
+  // Nodemailer frees the connection in the next turn, so an earlier send would open another.
+  await setImmediate();
   return isFinished;
 }
 
