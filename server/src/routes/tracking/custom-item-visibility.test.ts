@@ -208,7 +208,9 @@ describe('a custom item', () => {
   it('is matched neither by id nor by title in another user’s import', async () => {
     const { owner, otherUser } = await startWithRelatedUsers();
     await createTrackedItems(owner);
-    const { text } = await owner.api.get('/me/export');
+    const { body } = await owner.api.get('/me/export');
+    // With that section, the file would give the other user copies of their own.
+    const text = JSON.stringify({ ...body, records: { ...body.records, customItems: [] } });
 
     await importFiles(otherUser, { 'morrow.json': text }, { text: CUSTOM_TITLE });
 
