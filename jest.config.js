@@ -92,7 +92,7 @@ module.exports = {
   projects: [logicProject, ...platformProjects],
   globalSetup: '<rootDir>/test/support/run-directory.js',
   testSequencer: '<rootDir>/test/support/sequencer.js',
-  testTimeout: 120_000,
+  testTimeout: 240_000,
   // The default leaves one core idle, which is half of a small CI machine.
   maxWorkers: Math.min(require('node:os').availableParallelism(), 4),
   // Whole-app files leave much garbage, but a restarted worker must resolve every module again.

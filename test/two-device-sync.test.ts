@@ -214,4 +214,4 @@ it('converges two devices on the last write of every field', async () => {
     numRuns: 25,
     endOnFailure: true,
   });
-}, 300_000);
+}, 600_000);

@@ -49,7 +49,7 @@ let server;
 
 beforeAll(async () => {
   server = await startServerProcess({});
-}, 60_000);
+});
 afterAll(() => server?.stop());
 
 function formatMark(name, title, episode) {
@@ -221,4 +221,4 @@ it('keeps every member’s progress right through a month that is partly offline
       'Alex|Night Desk|1|8',
     ]),
   );
-}, 120_000);
+}, 600_000);

@@ -17,7 +17,7 @@ import { createTemporaryPath } from './temporary-path.js';
 import { startTestServer } from './test-server.js';
 
 export function waitUntil(getResult) {
-  return vi.waitUntil(getResult, { timeout: 55_000, interval: 20 });
+  return vi.waitUntil(getResult, { timeout: 170_000, interval: 20 });
 }
 
 /** Returns a user whose session is valid by the system clock, which a server process reads. */

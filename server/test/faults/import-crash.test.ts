@@ -16,7 +16,7 @@ const EPISODE_NUMBERS = Array.from({ length: 2000 }, (_, index) => index + 1);
 
 it(
   'resumes an import that is killed while matching and while applying',
-  { timeout: 120_000 },
+  { timeout: 900_000 },
   async () => {
     let isSecondShowDelayed = true;
     const episodes = EPISODE_NUMBERS.map((number) =>

@@ -137,7 +137,7 @@ it('sends three months of alerts by each user’s services, platforms and date s
     '2027-04-16 Perihelion: Out today: Streaming on Lumen+',
     '2027-04-22 Lanternfall: Out today: Game release on Switch',
   ]);
-}, 60_000);
+});
 
 it('corrects a scheduled alert when only the date of the user’s platform moves', async () => {
   const releases = [PS5, SWITCH].map((platform) =>

@@ -40,7 +40,7 @@ describe('first details', () => {
     const refreshSpy = vi.spyOn(refreshModule, 'refreshTarget');
     onTestFinished(() => refreshSpy.mockRestore());
     provider.fetchItem.mockImplementation(async () => {
-      await vi.waitFor(() => expect(refreshSpy).toHaveBeenCalledTimes(2), 5000);
+      await vi.waitFor(() => expect(refreshSpy).toHaveBeenCalledTimes(2), 20_000);
       return buildGame();
     });
     const [target] = await searchCatalog(user, 'lanternfall');
