@@ -1,6 +1,7 @@
 import { createTestHousehold, fetchCoViewerNames } from '../test/support/households';
 import { movePointerTo, startDrag } from './support/drag';
 import { expect, test } from './support/fixtures';
+import { completeLayout } from './support/page-clock';
 
 const TITLE = 'Night Desk';
 
@@ -41,7 +42,8 @@ test('scrolls to an off-screen group while a cover is near the edge', async ({ a
 
   await page.mouse.move(200, 500, { steps: 8 });
   await expect(target).toBeInViewport({ ratio: 1 });
-  await page.mouse.move(200, 440);
+  await completeLayout(page);
+  await movePointerTo(page, target);
   await expect(target).toContainText('Let go to add');
   await page.mouse.up();
 
