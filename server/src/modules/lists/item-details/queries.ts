@@ -46,7 +46,7 @@ export async function getItemDetails(
   itemId: string,
   requestedSeason?: number,
 ): Promise<ItemDetails> {
-  const { userId, region } = viewer;
+  const { userId } = viewer;
   const item = await getItem(database, itemId, userId);
   const [
     [summary],
