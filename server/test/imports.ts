@@ -24,8 +24,9 @@ export function formatCsv(rows, { delimiter = ',', newline = '\n', columns } = {
 
 export async function createZip(textsByPath, options = {}) {
   const writer = new ZipWriter(new Uint8ArrayWriter(), { useWebWorkers: false, ...options });
-  for (const [path, text] of Object.entries(textsByPath))
+  for (const [path, text] of Object.entries(textsByPath)) {
     await writer.add(path, new TextReader(text));
+  }
   return Buffer.from(await writer.close());
 }
 
@@ -85,8 +86,9 @@ export function buildShow(showId, fields = {}) {
 
 export function uploadFiles(user, contentsByName, fields = {}) {
   const request = user.api.post('/imports').field(fields);
-  for (const [name, content] of Object.entries(contentsByName))
+  for (const [name, content] of Object.entries(contentsByName)) {
     request.attach('files', Buffer.from(content), name);
+  }
   return request;
 }
 

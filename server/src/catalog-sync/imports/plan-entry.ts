@@ -89,8 +89,9 @@ async function describeDoubtfulEpisodes(
 ): Promise<ImportedEpisode[]> {
   const descriptions = new Map<ImportedEpisode, EpisodeDescription | undefined>();
   for (const episode of catalog.length > 0 ? listDoubtfulEpisodes(episodes, catalog) : []) {
-    if (episode.externalId)
+    if (episode.externalId) {
       descriptions.set(episode, await describeEpisode(lookup, episode.externalId));
+    }
   }
   return episodes.map((episode) => ({ ...episode, ...descriptions.get(episode) }));
 }
@@ -142,11 +143,12 @@ export async function planEntry(
 
   const [item] = await listScheduledItems(database, viewer, [target.id]);
   // A fetch can show the item to be a duplicate, and merge it into another.
-  if (!item)
+  if (!item) {
     return planEntry(lookup, parsedEntry, {
       ...target,
       id: await resolveMergedId(database, target.id),
     });
+  }
 
   const authors = item.category === 'book' ? await listAuthors(database, item.id) : [];
   return planItemEntry({ fields: entry.fields, episodes, item, catalog, authors, viewer });

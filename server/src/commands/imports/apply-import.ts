@@ -118,11 +118,12 @@ async function applyEntries(
     marks.push(...episodeMarks.slice(startIndex, endIndex));
     if (startIndex === 0) startedEntries.push(entry);
     if (endIndex >= episodeMarks.length) completedIds.push(id);
-    else
+    else {
       await database.models.ImportEntry.update(
         { appliedEpisodeCount: endIndex },
         { where: { id } },
       );
+    }
     if (marks.length === EPISODES_PER_BATCH) break;
   }
   await applyTitles(context, startedEntries, write, result);

@@ -34,8 +34,9 @@ async function createTrackedItems(owner, date = '2027-02-02') {
   const items = {};
   for (const category of ['tv', 'movie', 'book']) {
     const item = await createCustomItem(owner, { category, date });
-    for (const isFollowed of [false, true])
+    for (const isFollowed of [false, true]) {
       await followTarget(owner, item, { isFollowed }).expect(204);
+    }
     await loveItem(owner, item);
     await owner.api
       .patch(`/follows/item/${item.id}`)
@@ -106,8 +107,9 @@ describe('every API route and page', { timeout: 900_000 }, () => {
   it('omits the custom items of friends and household members', async () => {
     const fixture = await startSeededServer();
     for (const { id } of await fixture.database.models.User.findAll()) {
-      if (id !== fixture.account.id)
+      if (id !== fixture.account.id) {
         await createTrackedItems(await signInSeededUser(fixture, id), TODAY);
+      }
     }
 
     for (const endpoint of [...apiEndpoints, ...listPageEndpoints()].filter(

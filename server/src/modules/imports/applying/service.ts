@@ -56,6 +56,7 @@ export async function writeImportedOptions(
     models.Follow.build({ ...key, followedAt: 0, updatedAt: 0 });
   if (follow.isFollowed && follow.followedAt !== updatedAt) return;
   follow.set({ ...options, isPrivate: follow.isPrivate || options.isPrivate });
-  if (follow.changed())
+  if (follow.changed()) {
     await follow.set({ muteUpdatedAt: updatedAt, privacyUpdatedAt: updatedAt }).save();
+  }
 }

@@ -50,8 +50,9 @@ export function listReadings(fields: EntryFields): TitleReading[] {
     return year || authors.length > 0 ? [reading] : [reading, ...listTextReadings(reading)];
   });
   const [firstReading] = readings;
-  if (firstReading && fields.isMiniseriesPossible)
+  if (firstReading && fields.isMiniseriesPossible) {
     readings.push({ ...firstReading, category: 'tv' });
+  }
   return removeDuplicates(readings, (row) => [normalizeTitle(row.title), row.category].join());
 }
 

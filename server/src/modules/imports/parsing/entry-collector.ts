@@ -162,8 +162,9 @@ export class EntryCollector {
     const { timeZone, now, today } = this.dateContext;
     const date = parseDate(dateText);
     // Trakt writes an unknown date as the epoch.
-    if ('instant' in date && date.instant <= now)
+    if ('instant' in date && date.instant <= now) {
       return date.instant === 0 ? undefined : date.instant;
+    }
     if ('day' in date && date.day <= today) {
       return getOrInsertComputed(this.instantsByDay, date.day, () =>
         Math.min(getZonedInstant(date.day, HOUR_OF_UNTIMED_DAY, timeZone), now),
