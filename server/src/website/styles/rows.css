@@ -46,6 +46,10 @@
   display: flex;
   align-items: center;
   gap: 12px;
+}
+.row,
+.panel-row,
+.scroll-target {
   scroll-margin-top: 35vh;
 }
 .row {
