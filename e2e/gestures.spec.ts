@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { clickButton, scrollBy } from './support/interactions';
+import { completeLayout } from './support/page-clock';
 
 test('a swipe on the calendar opens the next month', async ({ app, page }) => {
   await app.launchReadOnly('maya@example.com');
@@ -30,6 +31,8 @@ test('My Brief’s header scrolls away, and a scrolled Quick Add keeps its focus
 
   await scrollBy(page, 70);
   await expect(page.getByRole('heading', { name: 'My Brief' })).not.toBeInViewport();
+  // react-native-web reports the end of a scroll on a timer, and then dismisses the keyboard.
+  await completeLayout(page);
   await field.click();
   await page.keyboard.type('salt');
   await expect(field).toHaveValue('salt');

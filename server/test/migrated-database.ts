@@ -14,20 +14,24 @@ const SQLITE_FILE_NAMES = ['', '-shm', '-wal'].map((suffix) => FILE_NAME + suffi
 const idleEntries = [];
 
 async function createPoolEntry() {
-  const databasePath = path.join(mkdtempSync(`${TEMPLATE_PATH}-`), FILE_NAME);
+  const directory = mkdtempSync(`${TEMPLATE_PATH}-`);
+  const databasePath = path.join(directory, FILE_NAME);
   copyFileSync(TEMPLATE_PATH, databasePath);
+  // Opening or closing a WAL database locks it, so workers cannot share one backup source.
+  const templatePath = `${directory}.template`;
+  copyFileSync(TEMPLATE_PATH, templatePath);
   const database = await openDatabase(databasePath);
   const writer = await database.runWriteTransaction(async () => database.models.User.sequelize);
   const connection = new sqlite3.Database(databasePath);
   // No test outlives a power failure, so a commit need not wait for the disk.
   await writer.query('PRAGMA synchronous = OFF');
   await promisify(connection.exec).call(connection, 'PRAGMA synchronous = OFF');
-  return { database, databasePath, connection };
+  return { database, databasePath, templatePath, connection };
 }
 
 /** Replaces the schema and every row with the template's, and deletes the files beside them. */
-async function resetPoolEntry({ databasePath, connection }) {
-  const backup = connection.backup(TEMPLATE_PATH, 'main', 'main', false);
+async function resetPoolEntry({ databasePath, templatePath, connection }) {
+  const backup = connection.backup(templatePath, 'main', 'main', false);
   await promisify(backup.step).call(backup, -1);
   const directory = path.dirname(databasePath);
   for (const name of readdirSync(directory)) {

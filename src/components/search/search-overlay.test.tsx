@@ -220,6 +220,8 @@ it('says to wait past the search limit, and keeps local matches', async () => {
 
   await renderSearch('halcyon');
 
-  expect(await screen.findByText(/You have searched a lot in the last minute/)).toBeOnTheScreen();
-  expect(screen.getByText(SHOW.title)).toBeOnTheScreen();
+  await waitFor(() => {
+    expect(screen.getByText(/You have searched a lot in the last minute/)).toBeOnTheScreen();
+    expect(screen.getByText(SHOW.title)).toBeOnTheScreen();
+  });
 });
