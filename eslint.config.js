@@ -27,6 +27,10 @@ const phosphorModules = {
   group: ['phosphor-react-native', 'phosphor-react-native/**'],
   message: 'Import icons from @/components/icons.',
 };
+const tamaguiKit = {
+  name: 'tamagui',
+  message: 'Metro bundles the whole kit. Import @tamagui/core or @tamagui/stacks.',
+};
 const flashList = {
   name: '@shopify/flash-list',
   importNames: ['FlashList', 'AnimatedFlashList'],
@@ -85,7 +89,7 @@ module.exports = defineConfig(
       ],
       'no-restricted-imports': [
         'error',
-        { paths: [flashList, localDateFunctions], patterns: [phosphorModules] },
+        { paths: [tamaguiKit, flashList, localDateFunctions], patterns: [phosphorModules] },
       ],
       'no-restricted-properties': ['error', ...missingHermesApis],
     },

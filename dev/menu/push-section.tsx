@@ -1,7 +1,7 @@
+import { XStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import { format } from 'date-fns';
 import type { ReactElement } from 'react';
-import { XStack } from 'tamagui';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';

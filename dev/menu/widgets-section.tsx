@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { format } from 'date-fns';
 import { useState, type ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';

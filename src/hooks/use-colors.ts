@@ -1,4 +1,4 @@
-import { useThemeName } from 'tamagui';
+import { useThemeName } from '@tamagui/core';
 
 import { THEME_COLORS, type Colors } from '@/lib/theme/colors';
 

@@ -1,7 +1,7 @@
+import { useTheme } from '@tamagui/core';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
 import { toast } from 'sonner-native';
-import { useTheme } from 'tamagui';
 
 import { announceMessage } from './accessibility';
 import { ignoreRepeatedTap } from './repeated-tap';

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { YStack } from 'tamagui';
 import { z } from 'zod';
 
 import { Button } from '@/components/ui/button';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { Panel } from '@/components/ui/panel';

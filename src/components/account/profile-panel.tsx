@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { PersonAvatar } from '@/components/people/person-avatar';
 import { IconButton } from '@/components/ui/icon-button';

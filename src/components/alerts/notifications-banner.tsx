@@ -1,5 +1,5 @@
+import { View, type ViewProps } from '@tamagui/core';
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'tamagui';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/banner';

@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { View, XStack } from 'tamagui';
 
 import { ItemHeading } from '@/components/items/item-heading';
 import { Button } from '@/components/ui/button';

@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { LegalLinks } from '@/components/sign-in/legal-links';
 import { Banner } from '@/components/ui/banner';

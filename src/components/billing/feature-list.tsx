@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Icon, type IconName } from '@/components/icons/icon';
 import { Text } from '@/components/ui/text';

@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { View } from 'tamagui';
 
 import { FannedCovers } from '@/components/ui/fanned-covers';
 import { IconButton } from '@/components/ui/icon-button';

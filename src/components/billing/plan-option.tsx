@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { CheckCircle } from '@/components/ui/check-circle';
 import { Pressable } from '@/components/ui/pressable';

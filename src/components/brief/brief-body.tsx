@@ -1,7 +1,7 @@
+import { View } from '@tamagui/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { View } from 'tamagui';
 
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import type { ScrollingHeaderState } from '@/components/ui/scrolling-header';

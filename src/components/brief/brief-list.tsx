@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { XStack } from '@tamagui/stacks';
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { XStack } from 'tamagui';
 
 import type { ScrollingHeaderState } from '@/components/ui/scrolling-header';
 import { SectionList, type ListSection } from '@/components/ui/section-list';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { Banner } from '@/components/ui/banner';
 

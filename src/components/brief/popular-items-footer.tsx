@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { PopularItemRow } from '@/components/items/popular-item-row';
 import { SectionHeader } from '@/components/ui/section-header';

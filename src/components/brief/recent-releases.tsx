@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { View, YStack } from 'tamagui';
 
 import { PosterRail } from '@/components/items/poster-rail';
 import { PosterTile } from '@/components/items/poster-tile';

@@ -1,5 +1,6 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { View, XStack } from 'tamagui';
 
 import { BackdropCard, type BackdropCardProps } from '@/components/ui/backdrop-card';
 import { Chip } from '@/components/ui/chip';

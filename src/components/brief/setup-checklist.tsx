@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from '@tamagui/core';
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import type { IconName } from '@/components/icons/icon';
 import { CheckCircle } from '@/components/ui/check-circle';

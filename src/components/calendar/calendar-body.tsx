@@ -1,5 +1,6 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { View, XStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { ScrollContent } from '@/components/ui/screen';

@@ -1,7 +1,7 @@
+import { View } from '@tamagui/core';
 import { format, parseISO } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { View } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';

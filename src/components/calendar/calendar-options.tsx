@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 import { useStore } from 'zustand';
 
 import { LockedRow } from '@/components/billing/locked-row';

@@ -1,5 +1,6 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
-import { View, YStack } from 'tamagui';
 
 import { DaysUntil } from '@/components/brief/days-until';
 import { ReleaseRow } from '@/components/brief/release-row';

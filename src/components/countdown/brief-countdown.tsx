@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { ItemHeading } from '@/components/items/item-heading';
 import { Text } from '@/components/ui/text';

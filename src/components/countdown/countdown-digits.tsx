@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/hooks/use-clock';

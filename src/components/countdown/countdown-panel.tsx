@@ -1,5 +1,6 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
-import { View, XStack } from 'tamagui';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Panel } from '@/components/ui/panel';

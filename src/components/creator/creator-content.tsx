@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import { useState, type ReactElement } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
-import { YStack } from 'tamagui';
 
 import { DetailsLayout } from '@/components/details/details-layout';
 import { DetailsFollowButton } from '@/components/details/follow-controls';

@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { DetailsHero } from '@/components/details/details-hero';
 import { CreatorBadge } from '@/components/items/category-badge';

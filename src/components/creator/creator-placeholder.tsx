@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { View } from 'tamagui';
 
 import { MissingDetails } from '@/components/details/missing-details';
 import { useHeroMetrics } from '@/components/details/use-hero-metrics';

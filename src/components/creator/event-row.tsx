@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { XStack, YStack } from '@tamagui/stacks';
 import { format, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { NumberTile } from '@/components/items/day-count';
 import { Button } from '@/components/ui/button';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { DayCount } from '@/components/items/day-count';
 import { ItemRow } from '@/components/items/item-row';

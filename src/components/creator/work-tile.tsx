@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { GRID_GAP } from '@/components/details/details-column';
 import { useItemActions } from '@/components/items/use-item-actions';

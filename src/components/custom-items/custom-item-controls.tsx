@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { View } from '@tamagui/core';
 import { useState, type ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/panel';

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { YStack } from '@tamagui/stacks';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';

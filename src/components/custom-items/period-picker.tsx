@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { format, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { DateField } from '@/components/ui/date-field';
 import { IconButton } from '@/components/ui/icon-button';

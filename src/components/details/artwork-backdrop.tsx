@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { Theme } from '@tamagui/core';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +9,6 @@ import Animated, {
   useReducedMotion,
   type SharedValue,
 } from 'react-native-reanimated';
-import { Theme } from 'tamagui';
 
 import { Backdrop, useBackdropImages, type BackdropArtwork } from '@/components/ui/backdrop';
 import { PageFade } from '@/components/ui/page-fade';

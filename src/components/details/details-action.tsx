@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { View, XStack, YStack } from 'tamagui';
 
 import { Icon, type IconName } from '@/components/icons/icon';
 import { Pressable } from '@/components/ui/pressable';

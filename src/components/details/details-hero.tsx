@@ -1,5 +1,6 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
-import { View, XStack, YStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
 import { useHasLargeText } from '@/hooks/use-layout';

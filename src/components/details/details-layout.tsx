@@ -1,7 +1,8 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View, XStack } from 'tamagui';
 
 import { SyncBanner } from '@/components/offline/sync-banner';
 import type { BackdropArtwork } from '@/components/ui/backdrop';

@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { Icon, type IconName } from '@/components/icons/icon';
 import { IconCircle } from '@/components/ui/icon-circle';

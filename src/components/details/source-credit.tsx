@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { useOpenUrl } from '@/hooks/use-open-url';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from '@tamagui/core';
 import { useState, type ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { PaidPlanChip } from '@/components/ui/chip';
 import { ConfirmMutationSheet } from '@/components/ui/confirm-mutation-sheet';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { ErrorText } from '@/components/ui/error-text';
 import { PillRadioGroup } from '@/components/ui/pill-tabs';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { memo, type ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { FollowTargetRow } from '@/components/friends/follow-target-row';
 import { Icon, type IconName } from '@/components/icons/icon';

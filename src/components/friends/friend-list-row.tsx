@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import { memo, type ReactElement } from 'react';
-import { XStack } from 'tamagui';
 
 import { Chip } from '@/components/ui/chip';
 import type { FriendListEntry } from '@/lib/api/generated';

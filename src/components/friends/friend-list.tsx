@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { CategoryTabs } from '@/components/items/category-tabs';
 import { createListSections } from '@/components/my-list/list-groups';

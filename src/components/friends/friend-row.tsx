@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { XStack } from '@tamagui/stacks';
 import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { Icon } from '@/components/icons/icon';
 import { PersonAvatar } from '@/components/people/person-avatar';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
-import { YStack } from 'tamagui';
 
 import { CategoryPicker } from '@/components/items/category-picker';
 import { ToggleRow } from '@/components/ui/settings-row';

@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { format, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
-import { View, XStack, YStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
 import type { HistorySummary } from '@/lib/api/generated';

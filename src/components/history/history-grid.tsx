@@ -1,5 +1,6 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { View, XStack } from 'tamagui';
 
 import { SectionList, type ListSection } from '@/components/ui/section-list';
 import { Text } from '@/components/ui/text';

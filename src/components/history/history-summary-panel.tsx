@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack } from 'tamagui';
 
 import { PersonAvatar } from '@/components/people/person-avatar';
 import { Banner } from '@/components/ui/banner';

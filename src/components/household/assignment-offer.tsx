@@ -1,5 +1,5 @@
+import type { ViewProps } from '@tamagui/core';
 import type { ReactElement } from 'react';
-import type { ViewProps } from 'tamagui';
 
 import { EarlierMarksOffer } from '@/components/viewing-groups/earlier-marks-offer';
 import { useSession } from '@/hooks/use-session';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { YStack } from '@tamagui/stacks';
 import { useState, type ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { PeoplePicker } from '@/components/people/people-picker';
 import { ROW_AVATAR_SIZE } from '@/components/people/person-row';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { DragScrollView } from '@/components/drag/drag-scroll-view';
 import { SyncBanner } from '@/components/offline/sync-banner';

@@ -1,7 +1,7 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Animated, { LayoutAnimationConfig, ZoomIn } from 'react-native-reanimated';
-import { XStack, YStack } from 'tamagui';
 
 import type { DropTargetState } from '@/components/drag/drop-target';
 import { PeopleAvatars } from '@/components/people/people-avatars';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack } from 'tamagui';
 
 import { DropTarget } from '@/components/drag/drop-target';
 import { useMemberSetBacklogs } from '@/hooks/queries/use-household';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { View, XStack } from 'tamagui';
 
 import { CategoryBadge } from '@/components/items/category-badge';
 import { ItemRow } from '@/components/items/item-row';

@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { DraggableCover } from '@/components/drag/draggable-cover';
 import { PosterRail } from '@/components/items/poster-rail';

@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { PillTabs } from '@/components/ui/pill-tabs';
 import { SectionHeader } from '@/components/ui/section-header';

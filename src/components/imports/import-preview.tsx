@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { YStack } from '@tamagui/stacks';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';

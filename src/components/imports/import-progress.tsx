@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { FannedCovers } from '@/components/ui/fanned-covers';

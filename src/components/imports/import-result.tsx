@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { YStack } from '@tamagui/stacks';
 import { useState, type ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { ConfirmMutationSheet } from '@/components/ui/confirm-mutation-sheet';

@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import { useState, type ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';

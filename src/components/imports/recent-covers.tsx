@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { XStack } from 'tamagui';
 
 import { Cover } from '@/components/ui/cover';
 import { READABLE_MAX_WIDTH, SPACE } from '@/lib/theme/metrics';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { YStack } from '@tamagui/stacks';
 import { useState, type ReactElement } from 'react';
-import { YStack } from 'tamagui';
 import { useStore } from 'zustand';
 
 import { FriendSettingsForm } from '@/components/friends/friend-settings-form';

@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useRef, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { View, YStack } from 'tamagui';
 
 import { Icon } from '@/components/icons/icon';
 import { Text } from '@/components/ui/text';

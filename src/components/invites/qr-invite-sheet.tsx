@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import QRCode from 'react-native-qrcode-svg';
-import { View } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';

@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { FollowMenuRows } from '@/components/details/follow-controls';
 import { CompletionDateRow } from '@/components/history/completion-date-row';

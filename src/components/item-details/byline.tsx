@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { XStack } from '@tamagui/stacks';
 import { Fragment, type ReactElement } from 'react';
-import { XStack } from 'tamagui';
 
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';

@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { CompletionDateRow } from '@/components/history/completion-date-row';
 import { SettingsRow } from '@/components/ui/settings-row';

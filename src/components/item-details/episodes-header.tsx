@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { Button, type Action } from '@/components/ui/button';
 import { PillTabs } from '@/components/ui/pill-tabs';

@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack } from 'tamagui';
 
 import { Avatar } from '@/components/ui/avatar';
 import { Text } from '@/components/ui/text';

@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { View, XStack } from 'tamagui';
 
 import { EditCustomItemButton } from '@/components/custom-items/custom-item-controls';
 import { DetailsFollowButton } from '@/components/details/follow-controls';

@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import { useState, type ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { FloatingHeaderButton } from '@/components/details/floating-header';
 import { FollowMenuRows } from '@/components/details/follow-controls';

@@ -1,9 +1,9 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { XStack, YStack } from 'tamagui';
 
 import { ArtworkBackdrop } from '@/components/details/artwork-backdrop';
 import { MissingDetails } from '@/components/details/missing-details';

@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { LinksSection } from '@/components/details/link-rows';
 import { MissingDetails } from '@/components/details/missing-details';

@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { View, XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { CheckButton } from '@/components/ui/check-button';

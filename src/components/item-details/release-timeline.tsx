@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import type { IconName } from '@/components/icons/icon';
 import { Chip } from '@/components/ui/chip';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { View, XStack } from 'tamagui';
 
 import { useFollow } from '@/components/items/use-follow';
 import { Button } from '@/components/ui/button';

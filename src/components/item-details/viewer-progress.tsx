@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { PersonAvatar } from '@/components/people/person-avatar';
 import { ProgressBar } from '@/components/ui/progress-bar';

@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack } from 'tamagui';
 
 import { Icon } from '@/components/icons/icon';
 import { Pressable } from '@/components/ui/pressable';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { Chip } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';

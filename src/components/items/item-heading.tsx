@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { Cover } from '@/components/ui/cover';
 import { createLongPressProps } from '@/components/ui/long-press';

@@ -1,5 +1,6 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
-import { View, YStack } from 'tamagui';
 
 import { CheckCircle } from '@/components/ui/check-circle';
 import { Cover, getPosterHeight, POSTER_WIDTH } from '@/components/ui/cover';

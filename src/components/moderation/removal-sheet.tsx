@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { useState, type ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { SettingsRow, ToggleRow } from '@/components/ui/settings-row';
 import type { SheetProps } from '@/components/ui/sheet';

@@ -1,5 +1,6 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { View, XStack } from 'tamagui';
 
 import { FollowOptionChips } from '@/components/items/follow-option-chips';
 import { Chip } from '@/components/ui/chip';

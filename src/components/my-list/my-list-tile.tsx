@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { memo, type ReactElement } from 'react';
-import { View, XStack } from 'tamagui';
 
 import { Icon } from '@/components/icons/icon';
 import { PosterTile } from '@/components/items/poster-tile';

@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { Banner } from '@/components/ui/banner';
 import { Spinner } from '@/components/ui/spinner';

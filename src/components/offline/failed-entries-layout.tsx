@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { YStack } from 'tamagui';
 
 import { useQueueState } from '@/hooks/use-mutation-queue';
 import { listBlockedEntries } from '@/lib/offline/queue-entries';

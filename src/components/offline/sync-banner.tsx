@@ -1,5 +1,5 @@
+import { YStack, type YStackProps } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { YStack, type YStackProps } from 'tamagui';
 
 import { Banner } from '@/components/ui/banner';
 import { useIsOnline } from '@/hooks/use-is-online';

@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
-import { XStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
 import type { Person } from '@/lib/api/generated';

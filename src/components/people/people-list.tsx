@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { Fragment, useState, type ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { FilterField } from '@/components/ui/filter-field';

@@ -1,5 +1,5 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
 
 import { SectionHeaderSkeleton, Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { SIZE } from '@/lib/theme/metrics';

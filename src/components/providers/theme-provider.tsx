@@ -1,8 +1,8 @@
+import { TamaguiProvider, Theme } from '@tamagui/core';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Appearance, Platform } from 'react-native';
-import { TamaguiProvider, Theme } from 'tamagui';
 
 import type { ThemeName } from '@/lib/api/generated';
 import { THEME_COLORS } from '@/lib/theme/colors';

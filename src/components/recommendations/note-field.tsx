@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import { YStack } from 'tamagui';
 
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Text } from '@/components/ui/text';

@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
-import { YStack } from 'tamagui';
 
 import { PeoplePicker } from '@/components/people/people-picker';
 import { PeopleSkeleton } from '@/components/people/people-skeleton';

@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import { useState, type ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { RowGroup } from '@/components/ui/panel';
 import { SettingsRow, ToggleRow } from '@/components/ui/settings-row';

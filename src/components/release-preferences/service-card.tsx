@@ -1,6 +1,6 @@
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { Chip } from '@/components/ui/chip';
 import { Panel } from '@/components/ui/panel';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { View, YStack } from 'tamagui';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { Text } from '@/components/ui/text';

@@ -1,5 +1,6 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { useEffect, useState, type ReactElement } from 'react';
-import { View, XStack } from 'tamagui';
 
 import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { View } from '@tamagui/core';
 import { getStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { PopularItemList } from '@/components/items/popular-item-list';
 import { Banner } from '@/components/ui/banner';

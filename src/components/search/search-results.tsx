@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import { useState, type ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { CustomItemSheet } from '@/components/custom-items/custom-item-sheet';
 import { useCreateCustomItem } from '@/components/custom-items/use-custom-item-actions';

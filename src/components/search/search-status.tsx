@@ -1,5 +1,6 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { View, YStack } from 'tamagui';
 
 import { Banner } from '@/components/ui/banner';
 import { Button, type Action } from '@/components/ui/button';

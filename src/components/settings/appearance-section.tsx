@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack } from 'tamagui';
 
 import { RowGroup } from '@/components/ui/panel';
 import { type PillOption, PillRadioGroup } from '@/components/ui/pill-tabs';

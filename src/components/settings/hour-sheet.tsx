@@ -1,5 +1,6 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { View, XStack } from 'tamagui';
 
 import { Pressable } from '@/components/ui/pressable';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';

@@ -1,5 +1,6 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
-import { View, XStack } from 'tamagui';
 
 import { Chip } from '@/components/ui/chip';
 import { Pressable } from '@/components/ui/pressable';

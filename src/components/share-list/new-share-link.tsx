@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { useState, type ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
 import { FannedCovers } from '@/components/ui/fanned-covers';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { EmailForm } from './email-form';
 import { LegalLinks } from './legal-links';

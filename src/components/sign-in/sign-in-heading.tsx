@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { YStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
 import { announceMessage } from '@/lib/accessibility';

@@ -1,7 +1,8 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View, XStack, YStack } from 'tamagui';
 
 import { Logo } from '@/components/ui/logo';
 import { Text } from '@/components/ui/text';

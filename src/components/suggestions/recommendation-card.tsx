@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { View, XStack, YStack } from 'tamagui';
 
 import { useItemActions } from '@/components/items/use-item-actions';
 import { ActivityLine } from '@/components/people/activity-line';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { TabHeader } from '@/components/navigation/tab-header';
 import { IconButton } from '@/components/ui/icon-button';

@@ -1,7 +1,7 @@
+import { View } from '@tamagui/core';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { View } from 'tamagui';
 
 import { getInitials } from '@/lib/format/text';
 import type { AvatarColor } from '@/lib/theme/colors';

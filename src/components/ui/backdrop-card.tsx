@@ -1,7 +1,7 @@
+import { Theme } from '@tamagui/core';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { Theme } from 'tamagui';
 
 import { useHasLargeText } from '@/hooks/use-layout';
 import { RADIUS, SIZE, SPACE } from '@/lib/theme/metrics';

@@ -1,7 +1,7 @@
+import { Theme } from '@tamagui/core';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Theme } from 'tamagui';
 
 import { Icon } from '@/components/icons/icon';
 import type { Category } from '@/lib/api/generated';

@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack } from 'tamagui';
 
 import { Icon, type IconName } from '@/components/icons/icon';
 import { useColors } from '@/hooks/use-colors';

@@ -1,5 +1,5 @@
+import { useThemeName } from '@tamagui/core';
 import type { ReactElement } from 'react';
-import { useThemeName } from 'tamagui';
 
 import { useColors } from '@/hooks/use-colors';
 import { useServices } from '@/hooks/use-runtime';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
-import { YStack } from 'tamagui';
 
 import type { IconName } from '@/components/icons/icon';
 

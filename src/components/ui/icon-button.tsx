@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
-import { View } from 'tamagui';
 
 import type { IconName } from '@/components/icons/icon';
 import type { ColorName } from '@/lib/theme/colors';

@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { Icon, type IconName } from '@/components/icons/icon';
 import { useColors } from '@/hooks/use-colors';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { ToggleRow } from './settings-row';
 import { Sheet, type SheetProps } from './sheet';

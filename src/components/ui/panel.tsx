@@ -1,4 +1,5 @@
-import { styled, YStack } from 'tamagui';
+import { styled } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 
 /** A filled container for free-form content. */
 export const Panel = styled(YStack, {

@@ -1,7 +1,8 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { View, XStack } from 'tamagui';
 
 import { SPACE } from '@/lib/theme/metrics';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { XStack, YStack } from 'tamagui';
 
 import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/metrics';
 

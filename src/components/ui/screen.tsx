@@ -1,7 +1,7 @@
+import { View } from '@tamagui/core';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View } from 'tamagui';
 
 import { useBottomPadding } from './use-bottom-padding';
 import { useColors } from '@/hooks/use-colors';

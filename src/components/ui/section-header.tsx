@@ -1,5 +1,6 @@
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { View, XStack, YStack } from 'tamagui';
 
 import { useHasLargeText } from '@/hooks/use-layout';
 

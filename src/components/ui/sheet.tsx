@@ -6,6 +6,7 @@ import {
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
+import { XStack, YStack } from '@tamagui/stacks';
 import {
   use,
   useCallback,
@@ -17,7 +18,6 @@ import {
 } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { XStack, YStack } from 'tamagui';
 import { useStore } from 'zustand';
 
 import { useBackHandler } from '@/hooks/use-back-handler';

@@ -1,3 +1,5 @@
+import { styled, View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import Animated, {
   useAnimatedStyle,
@@ -5,7 +7,6 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { styled, View, XStack, YStack } from 'tamagui';
 
 import { useIsWide } from '@/hooks/use-layout';
 

@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { View } from 'tamagui';
 
 const TRACK_WIDTH = 50;
 const TRACK_PADDING = 3;

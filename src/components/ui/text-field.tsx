@@ -1,7 +1,8 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import { useThemeName } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { useThemeName, XStack, YStack } from 'tamagui';
 
 import { Icon, type IconName } from '@/components/icons/icon';
 import { useColors } from '@/hooks/use-colors';

@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { XStack } from 'tamagui';
 
 import type { Total } from '@/lib/format/history';
 import { formatNumber } from '@/lib/format/text';

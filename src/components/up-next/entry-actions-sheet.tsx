@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { useItemActions } from '@/components/items/use-item-actions';
 import { Cover } from '@/components/ui/cover';

@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack } from 'tamagui';
 
 import { PeopleAvatars } from '@/components/people/people-avatars';
 import { ProgressBar } from '@/components/ui/progress-bar';

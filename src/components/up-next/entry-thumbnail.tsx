@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { Backdrop, useBackdropImages } from '@/components/ui/backdrop';
 import { Cover, POSTER_HEIGHT_RATIO } from '@/components/ui/cover';

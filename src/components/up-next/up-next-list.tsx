@@ -1,5 +1,6 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
-import { View, YStack } from 'tamagui';
 
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { SectionList, type ListSection } from '@/components/ui/section-list';

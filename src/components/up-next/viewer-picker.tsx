@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { PeopleRail, PeopleRailTile, RAIL_AVATAR_SIZE } from '@/components/people/people-rail';
 import { PersonAvatar } from '@/components/people/person-avatar';

@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack } from 'tamagui';
 
 import { Pill } from '@/components/ui/pill-tabs';
 import { useCurrentUser } from '@/hooks/queries/use-current-user';

@@ -1,6 +1,6 @@
+import { View, type ViewProps } from '@tamagui/core';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'tamagui';
 
 import { Banner } from '@/components/ui/banner';
 import { useEarlierMarks } from '@/hooks/queries/use-viewing-groups';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { PeopleList } from '@/components/people/people-list';
 import { PersonRow } from '@/components/people/person-row';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { useState, type ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { Icon } from '@/components/icons/icon';
 import { ModerationSheet } from '@/components/moderation/moderation-sheet';

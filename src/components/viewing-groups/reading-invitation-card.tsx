@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { View, YStack } from 'tamagui';
 
 import { Icon } from '@/components/icons/icon';
 import { ItemRow } from '@/components/items/item-row';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { PeopleSkeleton } from '@/components/people/people-skeleton';
 import { Button } from '@/components/ui/button';

@@ -1,5 +1,5 @@
+import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { XStack } from 'tamagui';
 
 import { useEntryHandlers } from '@/components/brief/use-entry-handlers';
 import { BackdropCard } from '@/components/ui/backdrop-card';

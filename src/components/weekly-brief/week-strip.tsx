@@ -1,7 +1,8 @@
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { format, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 import { View as NativeView } from 'react-native';
-import { View, XStack } from 'tamagui';
 
 import { Cover, getPosterHeight, THUMBNAIL_WIDTH } from '@/components/ui/cover';
 import { Panel } from '@/components/ui/panel';

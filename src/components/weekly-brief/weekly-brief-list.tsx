@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { YStack } from '@tamagui/stacks';
 import { format, parseISO } from 'date-fns';
 import { type ReactElement, useMemo } from 'react';
-import { YStack } from 'tamagui';
 
 import { CatalogChangeRow } from '@/components/catalog-changes/catalog-change-row';
 import { PosterRail } from '@/components/items/poster-rail';

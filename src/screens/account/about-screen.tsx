@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { CreditRow } from '@/components/account/credit-row';
 import { Icon } from '@/components/icons/icon';

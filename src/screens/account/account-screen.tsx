@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { AccountLinks } from '@/components/account/account-links';
 import { PlanPanel } from '@/components/account/plan-panel';

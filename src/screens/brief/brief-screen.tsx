@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { View } from '@tamagui/core';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { NotificationsBanner } from '@/components/alerts/notifications-banner';
 import { WatchPromptCard } from '@/components/alerts/watch-prompt-card';

@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import { useState, type ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { CalendarBody } from '@/components/calendar/calendar-body';
 import { CalendarHeader } from '@/components/calendar/calendar-header';

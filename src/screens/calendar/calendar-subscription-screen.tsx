@@ -1,5 +1,6 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useState, type ReactElement } from 'react';
-import { View, YStack } from 'tamagui';
 
 import { FeatureList, type Feature } from '@/components/billing/feature-list';
 import { SubscriptionAddress } from '@/components/calendar/subscription-address';

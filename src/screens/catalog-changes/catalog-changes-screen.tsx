@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from '@tamagui/core';
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { CatalogChangeRow } from '@/components/catalog-changes/catalog-change-row';
 import { TabHeader } from '@/components/navigation/tab-header';

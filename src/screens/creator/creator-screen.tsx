@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import { useEffect, type ReactElement } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
-import { View } from 'tamagui';
 
 import { CreatorContent } from '@/components/creator/creator-content';
 import { CreatorMenu } from '@/components/creator/creator-menu';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { useRef, useState, type ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { CityResults } from '@/components/event-locations/city-results';
 import { DevicePositionRow } from '@/components/event-locations/device-position-row';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { EventLocationRows } from '@/components/event-locations/event-location-rows';
 import { ScrollScreen } from '@/components/ui/screen';

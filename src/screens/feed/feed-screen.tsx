@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { useMemo, type ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { EmptyFeed } from '@/components/feed/empty-feed';
 import { FeedRow } from '@/components/feed/feed-row';

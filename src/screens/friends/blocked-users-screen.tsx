@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { BlockedUserRow } from '@/components/moderation/blocked-user-row';
 import { ReportSheet } from '@/components/moderation/report-sheet';

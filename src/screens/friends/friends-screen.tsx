@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { useMemo, useState, type ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { FriendRow } from '@/components/friends/friend-row';
 import { CancelInviteSheet } from '@/components/invites/cancel-invite-sheet';

@@ -1,6 +1,7 @@
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { View, YStack } from 'tamagui';
 
 import { HistoryGrid } from '@/components/history/history-grid';
 import { HistorySummaryPanel } from '@/components/history/history-summary-panel';

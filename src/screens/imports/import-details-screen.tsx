@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { CancelImportButton } from '@/components/imports/cancel-import-button';
 import { ImportPreview } from '@/components/imports/import-preview';

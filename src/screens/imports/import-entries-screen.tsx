@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { useState, type ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { EntryRow } from '@/components/imports/entry-row';
 import { MatchForm } from '@/components/imports/match-form';

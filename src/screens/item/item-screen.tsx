@@ -1,6 +1,6 @@
+import { View } from '@tamagui/core';
 import { useEffect, type ReactElement } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
-import { View } from 'tamagui';
 
 import { AlertModeButton } from '@/components/alerts/alert-mode-button';
 import { FloatingHeader } from '@/components/details/floating-header';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { useMemo, useState, type ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { CategoryTabs } from '@/components/items/category-tabs';
 import { createListSections } from '@/components/my-list/list-groups';

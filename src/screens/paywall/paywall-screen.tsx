@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import { type ReactElement, useState } from 'react';
-import { YStack } from 'tamagui';
 
 import { CheckoutForm } from '@/components/billing/checkout-form';
 import { type Feature, FeatureList } from '@/components/billing/feature-list';

@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { DatePreferenceRows } from '@/components/release-preferences/date-preference-rows';
 import { ServicePlanner } from '@/components/release-preferences/service-planner';

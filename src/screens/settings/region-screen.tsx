@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import { type ReactElement, useState } from 'react';
-import { View } from 'tamagui';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { FilterField } from '@/components/ui/filter-field';

@@ -1,5 +1,5 @@
+import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
 
 import { DisplayNameForm } from '@/components/account/display-name-form';
 import { SignInHeading } from '@/components/sign-in/sign-in-heading';

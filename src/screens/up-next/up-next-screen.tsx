@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { View, YStack } from 'tamagui';
 
 import { TabHeader } from '@/components/navigation/tab-header';
 import { SyncBanner } from '@/components/offline/sync-banner';

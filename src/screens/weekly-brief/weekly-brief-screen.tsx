@@ -1,5 +1,5 @@
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
-import { View } from 'tamagui';
 
 import { type Feature, FeatureList } from '@/components/billing/feature-list';
 import { Button } from '@/components/ui/button';
