@@ -20,7 +20,7 @@ async function pickDay(dayCount: number) {
 }
 
 async function listItems(client, category) {
-  const { data } = await getMyList({ client, query: { category }, throwOnError: true });
+  const { data } = await getMyList({ client, query: { category } });
   return data.entries.map(({ item }) => item);
 }
 
@@ -28,7 +28,7 @@ async function launchWithCustomItem(fields) {
   const { client } = await app.launchSignedIn();
   const id = randomUUID();
   const body = { mutationId: id, updatedAt: new Date(0).toISOString(), ...fields };
-  await putCustomItem({ client, path: { id }, body, throwOnError: true });
+  await putCustomItem({ client, path: { id }, body });
   return { client, id };
 }
 

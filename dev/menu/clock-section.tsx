@@ -1,5 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { addDays, addHours, addWeeks, format, setHours, startOfHour } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import { addWeeks } from 'date-fns/addWeeks';
+import { format } from 'date-fns/format';
+import { setHours } from 'date-fns/setHours';
+import { startOfHour } from 'date-fns/startOfHour';
 import type { ReactElement } from 'react';
 
 import { SettingsRow } from '@/components/ui/settings-row';

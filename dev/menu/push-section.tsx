@@ -1,6 +1,6 @@
 import { XStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 

@@ -1,5 +1,5 @@
 import { XStack, YStack } from '@tamagui/stacks';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 

@@ -1,5 +1,6 @@
 import { View } from '@tamagui/core';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 
 import { SectionNotice } from '@/components/ui/section-notice';

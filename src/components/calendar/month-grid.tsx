@@ -1,5 +1,6 @@
-import { format, parseISO } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';

@@ -34,10 +34,9 @@ export function useSetCountdown(): UseMutationResult<Countdown, Error, string | 
   return useMutation({
     scope: { id: 'countdown' },
     mutationFn: async (itemId: string | null): Promise<Countdown> => {
-      if (itemId)
-        return (await setCountdown({ client, body: { itemId }, throwOnError: true })).data;
+      if (itemId) return (await setCountdown({ client, body: { itemId } })).data;
       const { release } = queryClient.getQueryData<Countdown>(QUERY_KEYS.countdown) ?? {};
-      await deleteCountdown({ client, query: { itemId: release?.itemId }, throwOnError: true });
+      await deleteCountdown({ client, query: { itemId: release?.itemId } });
       return { release: null };
     },
     onSuccess: async (countdown) => {

@@ -1,5 +1,6 @@
 import { XStack, YStack } from '@tamagui/stacks';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 
 import { DateField } from '@/components/ui/date-field';

@@ -24,7 +24,7 @@ export function useCitySearch(text: string): UseQueryResult<City[]> {
   return useQuery({
     queryKey: [...QUERY_KEYS.cities, query],
     queryFn: async ({ signal }) =>
-      (await searchCities({ client, signal, query: { query }, throwOnError: true })).data.cities,
+      (await searchCities({ client, signal, query: { query } })).data.cities,
     placeholderData: keepPreviousData,
     meta: { isPersisted: false },
     gcTime: 0,
@@ -49,7 +49,7 @@ export function useDevicePosition(): UseMutationResult<PositionResult, Error, vo
         latitude: roundDegrees(coordinates.latitude),
         longitude: roundDegrees(coordinates.longitude),
       };
-      const { city } = (await getNearestCity({ client, query, throwOnError: true })).data;
+      const { city } = (await getNearestCity({ client, query })).data;
       return { status: 'found', position: { name: city?.name ?? 'My location', ...query } };
     },
   });

@@ -41,7 +41,7 @@ export function useFriendSettings({ id, outgoingSettings }: Friend): FriendSetti
   const queryKey = [...QUERY_KEYS.friend, id];
   const { mutate, isPending, variables } = useMutation({
     mutationFn: async (body: FriendSettingsUpdate) =>
-      (await updateFriendSettings({ client, path: { id }, body, throwOnError: true })).data,
+      (await updateFriendSettings({ client, path: { id }, body })).data,
     // Mutations with one scope run in order.
     scope: { id: `friend-settings:${id}` },
     onMutate: () => onlineManager.isOnline(),

@@ -72,7 +72,7 @@ export function useAssignItem(household: Household): (assignment: Assignment) =>
     const { item, memberIds, previousMemberIds } = assignment;
     const mutationId = randomUUID();
     const body = { memberIds, previousMemberIds, mutationId };
-    await setWatchGroup({ client, path: { id: item.id }, body, throwOnError: true });
+    await setWatchGroup({ client, path: { id: item.id }, body });
 
     const destination =
       memberIds.length === 0
@@ -81,7 +81,7 @@ export function useAssignItem(household: Household): (assignment: Assignment) =>
     showUndoToast(`${item.title} moved to ${destination}`, () =>
       mutate({
         assignment: invertAssignment(assignment),
-        sendRequest: () => undoMutation({ client, path: { mutationId }, throwOnError: true }),
+        sendRequest: () => undoMutation({ client, path: { mutationId } }),
       }),
     );
   }

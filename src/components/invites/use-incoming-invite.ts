@@ -29,8 +29,7 @@ export function useIncomingInvite({ token, isConfirmed, receivedAt }: InviteLink
 
   const preview = useQuery({
     queryKey: [...QUERY_KEYS.invitePreview, token, receivedAt],
-    queryFn: async ({ signal }) =>
-      (await previewInvite({ client, signal, query: { token }, throwOnError: true })).data,
+    queryFn: async ({ signal }) => (await previewInvite({ client, signal, query: { token } })).data,
     // It runs once, because a refetch after the redemption would report the invite as invalid.
     enabled: ({ state }) => !isConfirmed && state.status === 'pending',
     networkMode: 'always',
@@ -39,8 +38,7 @@ export function useIncomingInvite({ token, isConfirmed, receivedAt }: InviteLink
   });
 
   const { mutate, data, error, isPending } = useMutation({
-    mutationFn: async () =>
-      (await redeemInvite({ client, body: { token }, throwOnError: true })).data,
+    mutationFn: async () => (await redeemInvite({ client, body: { token } })).data,
     onSuccess: (friend) => {
       queryClient.setQueryData([...QUERY_KEYS.friend, friend.id], friend);
       dismissInvite();

@@ -11,8 +11,7 @@ export function useSendRecommendation(
 ): UseMutationResult<unknown, Error, RecommendationValues> {
   const { client, queryClient } = useSession();
   return useMutation({
-    mutationFn: (values) =>
-      sendRecommendation({ client, body: { itemId, ...values }, throwOnError: true }),
+    mutationFn: (values) => sendRecommendation({ client, body: { itemId, ...values } }),
     // A recipient may have ended the friendship.
     onError: () => void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.friends }),
   });

@@ -13,7 +13,7 @@ export type ExportKind = 'account' | 'calendar';
 
 const FILE_FETCHERS: Record<ExportKind, (client: ApiClient) => Promise<SharedFile>> = {
   async account(client) {
-    const { data } = await exportAccount({ client, throwOnError: true });
+    const { data } = await exportAccount({ client });
     return {
       name: 'morrow-data.json',
       mimeType: 'application/json',
@@ -21,7 +21,7 @@ const FILE_FETCHERS: Record<ExportKind, (client: ApiClient) => Promise<SharedFil
     };
   },
   async calendar(client) {
-    const { data } = await exportCalendar({ client, throwOnError: true });
+    const { data } = await exportCalendar({ client });
     return { name: 'morrow.ics', mimeType: 'text/calendar', content: data.content };
   },
 };
@@ -41,7 +41,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const { sessionManager } = useRuntime();
   return useMutation({
     mutationFn: async () => {
-      await deleteAccount({ client, throwOnError: true });
+      await deleteAccount({ client });
       await sessionManager.signOut();
     },
     onSuccess: () => showToast('Your account was deleted'),

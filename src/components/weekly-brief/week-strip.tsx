@@ -1,6 +1,7 @@
 import { View } from '@tamagui/core';
 import { XStack } from '@tamagui/stacks';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { View as NativeView } from 'react-native';
 

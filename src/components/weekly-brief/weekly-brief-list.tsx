@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { YStack } from '@tamagui/stacks';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { type ReactElement, useMemo } from 'react';
 
 import { CatalogChangeRow } from '@/components/catalog-changes/catalog-change-row';

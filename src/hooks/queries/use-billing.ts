@@ -41,8 +41,7 @@ export function useSubscription(): UseQueryResult<Subscription> {
   const client = useApiClient();
   return useQuery({
     queryKey: QUERY_KEYS.subscription,
-    queryFn: async ({ signal }) =>
-      (await getSubscription({ client, signal, throwOnError: true })).data,
+    queryFn: async ({ signal }) => (await getSubscription({ client, signal })).data,
   });
 }
 
@@ -63,7 +62,7 @@ export function useCheckout(refusedMutations: Mutation[]): Checkout {
       if (receipt === null) return false;
 
       userStore.setState({ pendingPurchase: { refusedMutations } });
-      const { data: user } = await redeemReceipt({ client, body: { receipt }, throwOnError: true });
+      const { data: user } = await redeemReceipt({ client, body: { receipt } });
       await setServerUser(session, user);
       return user.plan === 'paid';
     },

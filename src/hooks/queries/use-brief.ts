@@ -50,7 +50,7 @@ export function useBrief(): BriefResult {
     queryKey: QUERY_KEYS.brief,
     queryFn: async ({ signal, pageParam }) => {
       const page = { offset: pageParam, limit: PAGE_SIZE };
-      return (await getBrief({ client, signal, query: page, throwOnError: true })).data;
+      return (await getBrief({ client, signal, query: page })).data;
     },
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,

@@ -60,8 +60,7 @@ export function useCalendarSubscriptionId(): UseQueryResult<string | null> {
   const { client } = useSession();
   return useQuery({
     queryKey: QUERY_KEYS.calendarSubscription,
-    queryFn: async ({ signal }) =>
-      (await getCalendarSubscription({ client, signal, throwOnError: true })).data.id,
+    queryFn: async ({ signal }) => (await getCalendarSubscription({ client, signal })).data.id,
     staleTime: 0,
   });
 }
@@ -80,7 +79,7 @@ function useSubscriptionMutation(
 export function useCreateCalendarSubscription(): UseMutationResult<void, Error, void> {
   const { client, preferenceStore } = useSession();
   return useSubscriptionMutation(async () => {
-    const { data } = await createCalendarSubscription({ client, throwOnError: true });
+    const { data } = await createCalendarSubscription({ client });
     preferenceStore.setState({ calendarSubscription: data });
   });
 }
@@ -91,8 +90,6 @@ export function useRevokeCalendarSubscription(
   const { client } = useSession();
   return useSubscriptionMutation(async () => {
     if (!id) return;
-    await revokeCalendarSubscription({ client, path: { id }, throwOnError: true }).catch(
-      ignoreNotFound,
-    );
+    await revokeCalendarSubscription({ client, path: { id } }).catch(ignoreNotFound);
   });
 }

@@ -31,7 +31,7 @@ export function useCatalogChanges(
     queryKey: [...QUERY_KEYS.catalogChanges, { filter }],
     queryFn: async ({ signal, pageParam }) => {
       const query = { filter, offset: pageParam, limit: PAGE_SIZE };
-      return (await listCatalogChanges({ client, signal, query, throwOnError: true })).data;
+      return (await listCatalogChanges({ client, signal, query })).data;
     },
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,

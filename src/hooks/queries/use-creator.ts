@@ -34,7 +34,7 @@ export function useCreator(creatorId: string): CreatorResult {
     queryKey: [...QUERY_KEYS.creator, creatorId],
     queryFn: async ({ signal, pageParam }) => {
       const request = { path: { id: creatorId }, query: { offset: pageParam, limit: PAGE_SIZE } };
-      return (await getCreator({ client, signal, ...request, throwOnError: true })).data;
+      return (await getCreator({ client, signal, ...request })).data;
     },
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,

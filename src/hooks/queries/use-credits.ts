@@ -9,7 +9,6 @@ export function useCredits(): UseQueryResult<Credit[]> {
   const client = useApiClient();
   return useQuery({
     queryKey: QUERY_KEYS.credits,
-    queryFn: async ({ signal }) =>
-      (await listCredits({ client, signal, throwOnError: true })).data.credits,
+    queryFn: async ({ signal }) => (await listCredits({ client, signal })).data.credits,
   });
 }

@@ -25,7 +25,7 @@ export function useSaveDisplayName(): UseMutationResult<CurrentUser, Error, stri
   const { client } = session;
   return useMutation({
     mutationFn: async (displayName) =>
-      (await updateCurrentUser({ client, body: { displayName }, throwOnError: true })).data,
+      (await updateCurrentUser({ client, body: { displayName } })).data,
     onSuccess: (user) => setServerUser(session, user),
   });
 }

@@ -18,7 +18,6 @@ export function useEpisodeDetails(itemId: string, seasonKey: SeasonKey | null): 
       signal,
       path: { id: itemId },
       query: { season: typeof seasonKey === 'number' ? seasonKey : undefined },
-      throwOnError: true,
     });
     return Object.fromEntries(data.episodes.map((details) => [details.id, details]));
   }

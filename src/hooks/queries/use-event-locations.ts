@@ -36,8 +36,7 @@ export function useEventLocations(): UseQueryResult<EventLocations> {
   const client = useApiClient();
   return useQuery({
     queryKey: QUERY_KEYS.eventLocations,
-    queryFn: async ({ signal }) =>
-      (await listEventLocations({ client, signal, throwOnError: true })).data,
+    queryFn: async ({ signal }) => (await listEventLocations({ client, signal })).data,
   });
 }
 
@@ -66,21 +65,21 @@ export function useSaveEventLocation(id?: string): LocationMutation<NamedPositio
   return useLocationMutation(({ name, latitude, longitude }) => {
     const body = { name, latitude, longitude };
     return id
-      ? updateEventLocation({ client, path: { id }, body, throwOnError: true })
-      : addEventLocation({ client, body, throwOnError: true });
+      ? updateEventLocation({ client, path: { id }, body })
+      : addEventLocation({ client, body });
   });
 }
 
 export function useSetEventRadius(id: string): LocationMutation<number> {
   const client = useApiClient();
   return useLocationMutation((radiusKm) =>
-    updateEventLocation({ client, path: { id }, body: { radiusKm }, throwOnError: true }),
+    updateEventLocation({ client, path: { id }, body: { radiusKm } }),
   );
 }
 
 export function useDeleteEventLocation(id: string): LocationMutation<void> {
   const client = useApiClient();
   return useLocationMutation(() =>
-    deleteEventLocation({ client, path: { id }, throwOnError: true }).catch(ignoreNotFound),
+    deleteEventLocation({ client, path: { id } }).catch(ignoreNotFound),
   );
 }

@@ -39,7 +39,7 @@ export function useFeed(): UseInfiniteQueryResult<FeedEntry[]> {
     queryKey: QUERY_KEYS.feed,
     queryFn: async ({ signal, pageParam }) => {
       const query = { cursor: pageParam || undefined, limit: PAGE_SIZE };
-      return (await getFeed({ client, signal, query, throwOnError: true })).data;
+      return (await getFeed({ client, signal, query })).data;
     },
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
@@ -53,8 +53,7 @@ export function useFeedUnseenCount(): number {
   useRefetchOnFocus(QUERY_KEYS.feedUnseenCount);
   const { data = 0 } = useQuery({
     queryKey: QUERY_KEYS.feedUnseenCount,
-    queryFn: async ({ signal }) =>
-      (await getFeedUnseenCount({ client, signal, throwOnError: true })).data.unseenCount,
+    queryFn: async ({ signal }) => (await getFeedUnseenCount({ client, signal })).data.unseenCount,
   });
   return data;
 }
@@ -77,8 +76,7 @@ export function useMarkFeedSeen(feed: UseInfiniteQueryResult<FeedEntry[]>): Read
   }
 
   const { mutate } = useMutation({
-    mutationFn: (seenUntil: string) =>
-      markFeedSeen({ client, body: { seenUntil }, throwOnError: true }),
+    mutationFn: (seenUntil: string) => markFeedSeen({ client, body: { seenUntil } }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: QUERY_KEYS.feedUnseenCount }),
   });
 

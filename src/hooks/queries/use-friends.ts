@@ -32,7 +32,7 @@ export function useFriends(): UseQueryResult<Friend[]> {
   return useQuery({
     queryKey: QUERY_KEYS.friends,
     queryFn: async ({ queryKey, signal }) => {
-      const { friends } = (await listFriends({ client, signal, throwOnError: true })).data;
+      const { friends } = (await listFriends({ client, signal })).data;
       const friendIds = new Set(friends.map(({ id }) => id));
       for (const { id } of queryClient.getQueryData<Friend[]>(queryKey) ?? []) {
         if (!friendIds.has(id)) removePersonFromCache(queryClient, id);
@@ -57,7 +57,7 @@ async function fetchFriend(
   signal: AbortSignal,
 ): Promise<Friend | null> {
   try {
-    return (await getFriend({ client, signal, path: { id }, throwOnError: true })).data;
+    return (await getFriend({ client, signal, path: { id } })).data;
   } catch (error) {
     if (hasErrorCode(error, 'not_found')) return null;
     throw error;
@@ -97,7 +97,7 @@ export function useFriendList(
     queryFn: async ({ signal, pageParam }) => {
       const path = { id: friendId };
       const query = { category, offset: pageParam, limit: FRIEND_LIST_PAGE_SIZE };
-      return (await getFriendList({ client, signal, path, query, throwOnError: true })).data;
+      return (await getFriendList({ client, signal, path, query })).data;
     },
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,
@@ -111,7 +111,7 @@ export function useItemFriends(itemId: string): UseQueryResult<ItemFriends> {
   return useQuery({
     queryKey: [...QUERY_KEYS.itemFriends, itemId],
     queryFn: async ({ signal }) =>
-      (await getItemFriends({ client, signal, path: { id: itemId }, throwOnError: true })).data,
+      (await getItemFriends({ client, signal, path: { id: itemId } })).data,
     meta: { isPersisted: false },
   });
 }

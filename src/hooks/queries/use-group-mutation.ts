@@ -38,16 +38,12 @@ export function refreshGroups({ queryClient }: Session): Promise<void> {
  * `onSuccess` runs before the refetch, which can unmount the caller.
  */
 export function useGroupMutation<Variables = void>(
-  sendRequest: (
-    options: { client: ApiClient; throwOnError: true },
-    variables: Variables,
-  ) => Promise<unknown>,
+  sendRequest: (options: { client: ApiClient }, variables: Variables) => Promise<unknown>,
   onSuccess?: () => void,
 ): GroupMutation<Variables> {
   const session = useSession();
   return useMutation({
-    mutationFn: (variables: Variables) =>
-      sendRequest({ client: session.client, throwOnError: true }, variables),
+    mutationFn: (variables: Variables) => sendRequest({ client: session.client }, variables),
     onSuccess,
     // A refusal usually means that someone else changed the group, so it also refetches.
     onSettled: (_data, error) => (isTransientError(error) ? undefined : refreshGroups(session)),

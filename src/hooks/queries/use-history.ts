@@ -38,8 +38,7 @@ export function useHistorySummary(period: HistoryPeriod): UseQueryResult<History
   const query = { year: getYear(period) };
   return useQuery({
     queryKey: [...QUERY_KEYS.historySummary, period],
-    queryFn: async ({ signal }) =>
-      (await getHistorySummary({ client, signal, query, throwOnError: true })).data,
+    queryFn: async ({ signal }) => (await getHistorySummary({ client, signal, query })).data,
     enabled: useIsFocused(),
   });
 }
@@ -55,7 +54,7 @@ export function useHistoryEntries(
     queryKey: [...QUERY_KEYS.historyEntries, period, filter],
     queryFn: async ({ signal, pageParam: offset }) => {
       const parameters = { year: getYear(period), filter, offset, limit: PAGE_SIZE };
-      return (await listHistory({ client, signal, query: parameters, throwOnError: true })).data;
+      return (await listHistory({ client, signal, query: parameters })).data;
     },
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,
@@ -85,7 +84,7 @@ export function useCompletionDate(itemId: string, episodeId?: string): string | 
     queryKey: [...QUERY_KEYS.completionDate, itemId, episodeId],
     queryFn: async ({ signal }): Promise<Resources['completionDate']> => {
       const request = { client, signal, path: { id: itemId }, query: { episodeId } };
-      const { date } = (await getCompletionDate({ ...request, throwOnError: true })).data;
+      const { date } = (await getCompletionDate(request)).data;
       return { itemId, episodeId, date };
     },
     meta: { isPersisted: false },
@@ -97,8 +96,7 @@ export function useFinishedFollows(): UseQueryResult<ItemSummary[]> {
   const client = useApiClient();
   return useQuery({
     queryKey: QUERY_KEYS.finishedFollows,
-    queryFn: async ({ signal }) =>
-      (await listFinishedFollows({ client, signal, throwOnError: true })).data.items,
+    queryFn: async ({ signal }) => (await listFinishedFollows({ client, signal })).data.items,
     gcTime: 0,
     meta: { isPersisted: false },
   });

@@ -76,8 +76,7 @@ export function useMemberSetBacklogs(): UseQueryResult<MemberSetBacklog[]> {
   const client = useApiClient();
   return useQuery({
     queryKey: QUERY_KEYS.memberSetBacklogs,
-    queryFn: async ({ signal }) =>
-      (await listMemberSetBacklogs({ client, signal, throwOnError: true })).data.backlogs,
+    queryFn: async ({ signal }) => (await listMemberSetBacklogs({ client, signal })).data.backlogs,
     enabled: useIsFocused(),
     refetchOnMount: 'always',
   });

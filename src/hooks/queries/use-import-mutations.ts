@@ -55,7 +55,7 @@ export function useImportCommand(
   command: keyof typeof COMMANDS,
 ): UseMutationResult<unknown, Error, void> {
   return useImportMutation<unknown, void>((client) =>
-    COMMANDS[command]({ client, path: { id: importId }, throwOnError: true }),
+    COMMANDS[command]({ client, path: { id: importId } }),
   );
 }
 
@@ -65,7 +65,7 @@ export function useResolveImportEntry(
   entryId: number,
 ): UseMutationResult<unknown, Error, SearchResult | null> {
   return useImportMutation<unknown, SearchResult | null>((client, target) => {
-    const request = { client, path: { id: importId, entryId }, throwOnError: true } as const;
+    const request = { client, path: { id: importId, entryId } };
     if (!target) return skipImportEntry(request);
     return matchImportEntry({
       ...request,
@@ -80,12 +80,7 @@ export function useKeepImportEntry(
   entryId: number,
 ): UseMutationResult<unknown, Error, Category> {
   return useImportMutation<unknown, Category>((client, category) =>
-    keepImportEntry({
-      client,
-      path: { id: importId, entryId },
-      body: { category },
-      throwOnError: true,
-    }),
+    keepImportEntry({ client, path: { id: importId, entryId }, body: { category } }),
   );
 }
 
@@ -105,7 +100,7 @@ export function useSelectImportFollows(
   return useMutation({
     scope: SCOPE,
     mutationFn: (body: FollowSelection) =>
-      selectImportFollows({ client, path: { id: importId }, body, throwOnError: true }),
+      selectImportFollows({ client, path: { id: importId }, body }),
     onMutate: ({ targetId, isSelected }) => {
       updateEachPage<ImportFollowPage>(queryClient, filters, (page) => ({
         ...page,

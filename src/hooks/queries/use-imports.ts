@@ -40,7 +40,7 @@ function getImportsQuery(client: ApiClient): UseQueryOptions<Import[]> {
   return {
     queryKey: QUERY_KEYS.importList,
     queryFn: async ({ signal, client: queryClient }) => {
-      const { imports } = (await listImports({ client, signal, throwOnError: true })).data;
+      const { imports } = (await listImports({ client, signal })).data;
       const previousImports = queryClient.getQueryData<Import[]>(QUERY_KEYS.importList) ?? [];
       const changedImports = imports.filter(({ id, status }) =>
         previousImports.some((previous) => previous.id === id && previous.status !== status),
@@ -81,7 +81,6 @@ interface PageRequest {
   signal: AbortSignal;
   path: { id: string };
   query: { offset: number };
-  throwOnError: true;
 }
 
 function useImportRows<Page extends { nextOffset: number | null }, Row>(
@@ -95,7 +94,7 @@ function useImportRows<Page extends { nextOffset: number | null }, Row>(
   return useInfiniteQuery({
     queryKey: [...queryKey, importId],
     queryFn: async ({ signal, pageParam: offset }) =>
-      (await fetchPage({ client, signal, path, query: { offset }, throwOnError: true })).data,
+      (await fetchPage({ client, signal, path, query: { offset } })).data,
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,
     select: ({ pages }) => pages.flatMap(getRows),

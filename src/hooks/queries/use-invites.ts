@@ -32,8 +32,7 @@ type InviteOptions = Omit<CreateInviteData['body'], 'token'>;
 function getInvitesQuery(client: ApiClient): UseQueryOptions<PendingInvite[]> {
   return {
     queryKey: QUERY_KEYS.invites,
-    queryFn: async ({ signal }) =>
-      (await listInvites({ client, signal, throwOnError: true })).data.invites,
+    queryFn: async ({ signal }) => (await listInvites({ client, signal })).data.invites,
     staleTime: 0,
   };
 }
@@ -48,7 +47,7 @@ export function useInviteStatus(inviteId: string): InviteStatus {
   const { data: status = { isPending: true, friend: null } } = useQuery({
     queryKey: [...QUERY_KEYS.inviteStatus, inviteId],
     queryFn: async ({ signal }) =>
-      (await getInviteStatus({ client, signal, path: { id: inviteId }, throwOnError: true })).data,
+      (await getInviteStatus({ client, signal, path: { id: inviteId } })).data,
     refetchInterval: ({ state }) => state.data?.isPending !== false && POLL_INTERVAL_MS,
     meta: { isPersisted: false },
   });
@@ -64,7 +63,7 @@ export function useCreateInvite(): UseMutationResult<CreatedInvite, Error, Invit
   const { client, queryClient } = useSession();
   const [sendInvite] = useState(() =>
     createLinkSender<InviteOptions, CreatedInvite>(
-      async (body) => (await createInvite({ client, body, throwOnError: true })).data,
+      async (body) => (await createInvite({ client, body })).data,
     ),
   );
   return useMutation({
@@ -83,8 +82,7 @@ export function useCreateInvite(): UseMutationResult<CreatedInvite, Error, Invit
 export function useCancelInvite(id: string): UseMutationResult<unknown, Error, void> {
   const { client, queryClient } = useSession();
   return useMutation({
-    mutationFn: () =>
-      cancelInvite({ client, path: { id }, throwOnError: true }).catch(ignoreNotFound),
+    mutationFn: () => cancelInvite({ client, path: { id } }).catch(ignoreNotFound),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: QUERY_KEYS.invites }),
   });
 }

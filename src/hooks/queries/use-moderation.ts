@@ -32,7 +32,6 @@ interface Report {
 export type RelationshipOperation = (options: {
   client: ApiClient;
   path: { id: string };
-  throwOnError: true;
 }) => Promise<unknown>;
 
 /** `onSuccess` runs before `personId` is purged from the cache, which can unmount the caller. */
@@ -44,9 +43,7 @@ export function useEndRelationship(
   const session = useSession();
   return useMutation({
     mutationFn: () =>
-      sendRequest({ client: session.client, path: { id: personId }, throwOnError: true }).catch(
-        ignoreNotFound,
-      ),
+      sendRequest({ client: session.client, path: { id: personId } }).catch(ignoreNotFound),
     onSuccess: () => {
       onSuccess();
       purgePerson(session, personId);
@@ -57,7 +54,7 @@ export function useEndRelationship(
 export function useReportUser(userId: string): UseMutationResult<unknown, Error, Report> {
   const client = useApiClient();
   return useMutation({
-    mutationFn: (report) => reportUser({ client, body: { userId, ...report }, throwOnError: true }),
+    mutationFn: (report) => reportUser({ client, body: { userId, ...report } }),
   });
 }
 
@@ -65,16 +62,14 @@ export function useBlockedUsers(): UseQueryResult<Person[]> {
   const client = useApiClient();
   return useQuery({
     queryKey: QUERY_KEYS.blockedUsers,
-    queryFn: async ({ signal }) =>
-      (await listBlockedUsers({ client, signal, throwOnError: true })).data.blockedUsers,
+    queryFn: async ({ signal }) => (await listBlockedUsers({ client, signal })).data.blockedUsers,
   });
 }
 
 export function useUnblockUser(): UseMutationResult<unknown, Error, Person> {
   const { client, queryClient } = useSession();
   return useMutation({
-    mutationFn: ({ id }) =>
-      unblockUser({ client, path: { id }, throwOnError: true }).catch(ignoreNotFound),
+    mutationFn: ({ id }) => unblockUser({ client, path: { id } }).catch(ignoreNotFound),
     onSuccess: (_response, person) => {
       showToast(`Unblocked ${formatShortName(person)}`);
       queryClient.setQueryData<Person[]>(QUERY_KEYS.blockedUsers, (people) =>

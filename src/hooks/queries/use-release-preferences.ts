@@ -26,8 +26,7 @@ export function useReleasePreferences(): UseQueryResult<ReleasePreferences> {
   const client = useApiClient();
   return useQuery({
     queryKey: QUERY_KEYS.releasePreferences,
-    queryFn: async ({ signal }) =>
-      (await getReleasePreferences({ client, signal, throwOnError: true })).data,
+    queryFn: async ({ signal }) => (await getReleasePreferences({ client, signal })).data,
   });
 }
 
@@ -35,8 +34,7 @@ export function useStreamingServices(): UseQueryResult<StreamingService[]> {
   const client = useApiClient();
   return useQuery({
     queryKey: QUERY_KEYS.streamingServices,
-    queryFn: async ({ signal }) =>
-      (await listStreamingServices({ client, signal, throwOnError: true })).data.services,
+    queryFn: async ({ signal }) => (await listStreamingServices({ client, signal })).data.services,
   });
 }
 
@@ -44,8 +42,7 @@ export function useServicePlanner(): UseQueryResult<ServicePlanner> {
   const client = useApiClient();
   return useQuery({
     queryKey: QUERY_KEYS.servicePlanner,
-    queryFn: async ({ signal }) =>
-      (await getServicePlanner({ client, signal, throwOnError: true })).data,
+    queryFn: async ({ signal }) => (await getServicePlanner({ client, signal })).data,
     // Every follow and mark in the household changes it.
     staleTime: 0,
   });
@@ -59,7 +56,7 @@ export function useUpdateReleasePreferences(): (update: ReleasePreferenceUpdate)
     // Mutations with one scope run in order.
     scope: { id: 'release-preferences' },
     mutationFn: async (body: ReleasePreferenceUpdate) =>
-      (await updateReleasePreferences({ client, body, throwOnError: true })).data,
+      (await updateReleasePreferences({ client, body })).data,
     onSuccess: async (preferences) => {
       await queryClient.cancelQueries({ queryKey: QUERY_KEYS.releasePreferences });
       queryClient.setQueryData(QUERY_KEYS.releasePreferences, preferences);

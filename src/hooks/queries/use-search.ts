@@ -40,7 +40,7 @@ function useScopedSearch(
   const query = useQuery({
     queryKey: [...QUERY_KEYS.search, parameters] as const,
     queryFn: async ({ signal }) =>
-      (await searchCatalog({ client, signal, query: parameters, throwOnError: true })).data,
+      (await searchCatalog({ client, signal, query: parameters })).data,
     placeholderData: (previousData, previousQuery) =>
       previousQuery && isRefinement(previousQuery.queryKey[1], parameters)
         ? previousData

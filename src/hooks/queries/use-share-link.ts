@@ -29,8 +29,7 @@ export function useShareLink(): UseQueryResult<ShareLink | null> {
   const client = useApiClient();
   return useQuery({
     queryKey: QUERY_KEYS.shareLink,
-    queryFn: async ({ signal }) =>
-      (await getShareLink({ client, signal, throwOnError: true })).data.shareLink,
+    queryFn: async ({ signal }) => (await getShareLink({ client, signal })).data.shareLink,
     staleTime: 0,
   });
 }
@@ -55,7 +54,7 @@ export function useCreateShareLink(): ShareLinkMutation<Category[]> {
   const client = useApiClient();
   const [sendLink] = useState(() =>
     createLinkSender<{ categories: Category[] }, ShareLink>(
-      async (body) => (await createShareLink({ client, body, throwOnError: true })).data,
+      async (body) => (await createShareLink({ client, body })).data,
     ),
   );
   return useShareLinkMutation((categories) => sendLink({ categories }));
@@ -64,15 +63,14 @@ export function useCreateShareLink(): ShareLinkMutation<Category[]> {
 export function useUpdateShareLink(): ShareLinkMutation<SelectionChanges<Category>> {
   const client = useApiClient();
   return useShareLinkMutation(
-    async (categoryChanges) =>
-      (await updateShareLink({ client, body: { categoryChanges }, throwOnError: true })).data,
+    async (categoryChanges) => (await updateShareLink({ client, body: { categoryChanges } })).data,
   );
 }
 
 export function useRevokeShareLink(): ShareLinkMutation<void> {
   const client = useApiClient();
   return useShareLinkMutation(async () => {
-    await revokeShareLink({ client, throwOnError: true });
+    await revokeShareLink({ client });
     showToast('Sharing stopped');
     return null;
   });

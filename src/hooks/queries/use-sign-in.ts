@@ -35,8 +35,7 @@ export function useSignedOutInvite(): UseQueryResult<InvitePreview> | null {
       queryFn: link
         ? async ({ signal }) => {
             const query = { token: link.token };
-            return (await previewInviteSignedOut({ client, signal, query, throwOnError: true }))
-              .data;
+            return (await previewInviteSignedOut({ client, signal, query })).data;
           }
         : skipToken,
       networkMode: 'always',
@@ -51,8 +50,7 @@ export function useSendSignInLink(): UseMutationResult<unknown, Error, string> {
   const queryClient = useSignedOutQueryClient();
   return useMutation(
     {
-      mutationFn: (email) =>
-        createSignInLink({ client: publicClient, body: { email }, throwOnError: true }),
+      mutationFn: (email) => createSignInLink({ client: publicClient, body: { email } }),
     },
     queryClient,
   );

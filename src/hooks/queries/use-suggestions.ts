@@ -27,8 +27,7 @@ export function useSuggestions(): UseQueryResult<Suggestions> {
   useRefetchOnFocus(QUERY_KEYS.suggestions);
   return useQuery({
     queryKey: QUERY_KEYS.suggestions,
-    queryFn: async ({ signal }) =>
-      (await getSuggestions({ client, signal, throwOnError: true })).data,
+    queryFn: async ({ signal }) => (await getSuggestions({ client, signal })).data,
   });
 }
 
@@ -36,8 +35,7 @@ export function usePopularItems(): UseQueryResult<ItemSummary[]> {
   const client = useApiClient();
   return useQuery({
     queryKey: QUERY_KEYS.popularItems,
-    queryFn: async ({ signal }) =>
-      (await listPopularItems({ client, signal, throwOnError: true })).data.items,
+    queryFn: async ({ signal }) => (await listPopularItems({ client, signal })).data.items,
   });
 }
 
@@ -50,12 +48,9 @@ export function useDismissRecommendation(): UseMutationResult<void, Error, Recom
   const { client, queryClient } = useSession();
 
   async function setDismissed(id: string, isDismissed: boolean): Promise<void> {
-    await updateRecommendation({
-      client,
-      path: { id },
-      body: { isDismissed },
-      throwOnError: true,
-    }).catch(ignoreNotFound);
+    await updateRecommendation({ client, path: { id }, body: { isDismissed } }).catch(
+      ignoreNotFound,
+    );
     await invalidateQueryKeys(queryClient, [
       QUERY_KEYS.feed,
       QUERY_KEYS.feedUnseenCount,

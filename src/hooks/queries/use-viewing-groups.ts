@@ -26,7 +26,7 @@ export function useViewingGroup(itemId: string): UseQueryResult<ViewingGroup> {
   return useQuery({
     queryKey: [...QUERY_KEYS.viewingGroup, itemId],
     queryFn: async ({ signal }) =>
-      (await getViewingGroup({ client, signal, path: { id: itemId }, throwOnError: true })).data,
+      (await getViewingGroup({ client, signal, path: { id: itemId } })).data,
     gcTime: 0,
     meta: { isPersisted: false },
   });
@@ -41,7 +41,7 @@ export function useEarlierMarks(
   return useQuery({
     queryKey: [...QUERY_KEYS.earlierMarks, itemId, coViewerIds],
     queryFn: async ({ signal }) =>
-      (await getEarlierMarks({ client, signal, path: { id: itemId }, throwOnError: true })).data,
+      (await getEarlierMarks({ client, signal, path: { id: itemId } })).data,
     gcTime: 0,
     meta: { isPersisted: false },
   });
@@ -74,8 +74,7 @@ export function useReadingOverview(): UseQueryResult<ReadingOverview> {
   const client = useApiClient();
   return useQuery({
     queryKey: QUERY_KEYS.readingOverview,
-    queryFn: async ({ signal }) =>
-      (await getReadingOverview({ client, signal, throwOnError: true })).data,
+    queryFn: async ({ signal }) => (await getReadingOverview({ client, signal })).data,
   });
 }
 

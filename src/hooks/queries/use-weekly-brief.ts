@@ -10,8 +10,7 @@ export function useWeeklyBrief(): UseQueryResult<WeeklyBrief> {
   const client = useApiClient();
   return useQuery({
     queryKey: QUERY_KEYS.weeklyBrief,
-    queryFn: async ({ signal }) =>
-      (await getWeeklyBrief({ client, signal, throwOnError: true })).data,
+    queryFn: async ({ signal }) => (await getWeeklyBrief({ client, signal })).data,
     enabled: useIsFocused(),
   });
 }

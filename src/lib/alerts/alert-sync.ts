@@ -39,7 +39,7 @@ export async function createAlertSync(context: AlertSyncContext): Promise<AlertS
   const lifetime = new AbortController();
   const store = await loadAlertStore(context.storage);
   const scheduler = createNotificationScheduler(services, store, getCurrentAlerts, lifetime.signal);
-  const request = { client, signal: lifetime.signal, throwOnError: true } as const;
+  const request = { client, signal: lifetime.signal };
   let hasFetchedAlerts = false;
   let reportedSignature: string | undefined;
 

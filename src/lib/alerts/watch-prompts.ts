@@ -18,8 +18,7 @@ const MAX_ANSWERED_KEY_COUNT = 200;
 export function getWatchPromptsQuery(client: ApiClient): UseQueryOptions<WatchPrompt[]> {
   return {
     queryKey: QUERY_KEYS.watchPrompts,
-    queryFn: async ({ signal }) =>
-      (await listWatchPrompts({ client, signal, throwOnError: true })).data.watchPrompts,
+    queryFn: async ({ signal }) => (await listWatchPrompts({ client, signal })).data.watchPrompts,
   };
 }
 

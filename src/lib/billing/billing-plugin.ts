@@ -13,7 +13,7 @@ export async function synchronizeEntitlement({
 }: Session): Promise<void> {
   const receipt = await services.billingGateway.entitlement();
   if (receipt === null) return;
-  await redeemReceipt({ client, body: { receipt }, throwOnError: true });
+  await redeemReceipt({ client, body: { receipt } });
   await queryClient.invalidateQueries({ queryKey: QUERY_KEYS.currentUser });
   await queryClient.invalidateQueries({ queryKey: QUERY_KEYS.subscription });
 }

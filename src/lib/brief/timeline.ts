@@ -1,4 +1,7 @@
-import { differenceInCalendarWeeks, format, parseISO, type Day } from 'date-fns';
+import type { Day } from 'date-fns';
+import { differenceInCalendarWeeks } from 'date-fns/differenceInCalendarWeeks';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { BriefRelease, Release } from '@/lib/api/generated';
 

@@ -57,7 +57,7 @@ export async function createCalendarSync(
       store.setState({ status: 'denied' });
       return;
     }
-    const { events } = (await listCalendarEvents({ client, throwOnError: true })).data;
+    const { events } = (await listCalendarEvents({ client })).data;
     const calendarId = await findOrCreateCalendar(deviceCalendar, store.getState().calendarId);
     store.setState({ calendarId });
     await reconcileEvents(deviceCalendar, calendarId, events);

@@ -1,13 +1,11 @@
-import {
-  addDays,
-  addMonths,
-  eachWeekOfInterval,
-  endOfMonth,
-  format,
-  parseISO,
-  type Day,
-} from 'date-fns';
+import type { Day } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { daysInWeek } from 'date-fns/constants';
+import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { CalendarRelease } from '@/lib/api/generated';
 

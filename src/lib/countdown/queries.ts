@@ -7,7 +7,6 @@ import { QUERY_KEYS } from '@/lib/api/query-keys';
 export function getCountdownQuery(client: Client): UseQueryOptions<Countdown> {
   return {
     queryKey: QUERY_KEYS.countdown,
-    queryFn: async ({ signal }) =>
-      (await getCountdown({ client, signal, throwOnError: true })).data,
+    queryFn: async ({ signal }) => (await getCountdown({ client, signal })).data,
   };
 }

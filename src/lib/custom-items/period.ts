@@ -1,4 +1,8 @@
-import { endOfMonth, endOfQuarter, endOfYear, format, parseISO } from 'date-fns';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { endOfQuarter } from 'date-fns/endOfQuarter';
+import { endOfYear } from 'date-fns/endOfYear';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { DatePrecision } from '@/lib/api/generated';
 import type { Period } from '@/lib/forms/custom-item-schema';

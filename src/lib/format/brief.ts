@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { BriefEntry, BriefRelease } from '@/lib/api/generated';
 import type { ListedRelease } from '@/lib/brief/releases';

@@ -1,5 +1,6 @@
-import { format, parseISO } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { CatalogChange, ItemSummary, Release } from '@/lib/api/generated';
 import { getDeviceDateTime } from '@/lib/time-zone';

@@ -1,5 +1,7 @@
-import { differenceInCalendarDays, format, parseISO } from 'date-fns';
 import { minutesInHour } from 'date-fns/constants';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 import { formatCount } from './text';
 

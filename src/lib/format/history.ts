@@ -1,5 +1,6 @@
-import { format, parseISO } from 'date-fns';
 import { minutesInHour } from 'date-fns/constants';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { HistoryEntry, HistorySummary } from '@/lib/api/generated';
 

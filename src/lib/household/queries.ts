@@ -24,8 +24,7 @@ export function getHouseholdQuery(
 ): Pick<UseQueryOptions<Household | null>, 'queryKey' | 'queryFn'> {
   return {
     queryKey: QUERY_KEYS.household,
-    queryFn: async ({ signal }) =>
-      (await getHousehold({ client, signal, throwOnError: true })).data.household,
+    queryFn: async ({ signal }) => (await getHousehold({ client, signal })).data.household,
   };
 }
 
@@ -47,7 +46,7 @@ export function getHouseholdItemsQuery(
   return infiniteQueryOptions({
     queryKey: getHouseholdItemsQueryKey(memberIds),
     queryFn: async ({ signal, pageParam: offset }) => {
-      const request = { client, signal, throwOnError: true } as const;
+      const request = { client, signal };
       const response = await (memberIds.length === 0
         ? listUnassignedItems({ ...request, query: { offset } })
         : listMemberSetItems({ ...request, query: { offset, memberSetKey } }));

@@ -39,7 +39,6 @@ export async function uploadImport(client: ApiClient, upload: ImportUpload): Pro
     // Outside a browser, axios would label the body as URL-encoded.
     headers: { 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT_MS,
-    throwOnError: true,
   });
   return data.id;
 }

@@ -1,5 +1,6 @@
 import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
-import { addDays, milliseconds } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { milliseconds } from 'date-fns/milliseconds';
 
 import { ApiError } from '@/lib/api/api-error';
 import type { Category, MyListItemEntry, MyListPage } from '@/lib/api/generated';

@@ -44,15 +44,7 @@ export function getItemQuery(
   return {
     queryKey: getItemQueryKey(itemId),
     queryFn: async ({ signal }) =>
-      (
-        await getItem({
-          client,
-          signal,
-          path: { id: itemId },
-          query: { season },
-          throwOnError: true,
-        })
-      ).data,
+      (await getItem({ client, signal, path: { id: itemId }, query: { season } })).data,
   };
 }
 
@@ -67,7 +59,7 @@ export function getCalendarMonthQuery(
   return {
     queryKey: [...QUERY_KEYS.calendarMonth, month],
     queryFn: async ({ signal }) =>
-      (await getCalendarMonth({ client, signal, path: { month }, throwOnError: true })).data,
+      (await getCalendarMonth({ client, signal, path: { month } })).data,
   };
 }
 
@@ -90,7 +82,7 @@ export function getMyListQuery(
     queryKey: getMyListQueryKey(category, filter, sort),
     queryFn: async ({ signal, pageParam }) => {
       const query = { category, filter, sort, offset: pageParam, limit: MY_LIST_PAGE_SIZE };
-      return (await getMyList({ client, signal, query, throwOnError: true })).data;
+      return (await getMyList({ client, signal, query })).data;
     },
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,

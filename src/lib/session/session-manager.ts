@@ -129,7 +129,7 @@ export function createSessionManager(
 
   async function signIn(token: string): Promise<void> {
     const body = { token, ...deviceLocale.getLocale() };
-    const { data } = await createSession({ client: publicClient, body, throwOnError: true });
+    const { data } = await createSession({ client: publicClient, body });
     const credentials = { userId: data.user.id, sessionToken: data.sessionToken };
 
     const previousSession = await endSession();

@@ -22,10 +22,7 @@ export function createTokenRevoker(services: AppServices): TokenRevoker {
   const revokeDiscardedTokens = createSerialTask(async () => {
     for (const sessionToken of await tokenStore.readDiscardedTokens()) {
       try {
-        await deleteSession({
-          client: createApiClient(services, { sessionToken }),
-          throwOnError: true,
-        });
+        await deleteSession({ client: createApiClient(services, { sessionToken }) });
       } catch (error) {
         if (isTransientError(error) && !hasErrorCode(error, 'unauthenticated')) return;
       }

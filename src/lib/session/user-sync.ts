@@ -19,8 +19,7 @@ export async function setServerUser({ queryClient }: Session, user: CurrentUser)
 function observeServerUser({ client, queryClient, userStore }: Session): () => void {
   const observer = new QueryObserver(queryClient, {
     queryKey: QUERY_KEYS.currentUser,
-    queryFn: async ({ signal }) =>
-      (await getCurrentUser({ client, signal, throwOnError: true })).data,
+    queryFn: async ({ signal }) => (await getCurrentUser({ client, signal })).data,
     staleTime: 0,
     meta: { isPersisted: false },
   });
@@ -41,7 +40,7 @@ function sendPendingUpdates(session: Session): () => void {
     clearTimeout(retryTimer);
     isSending = true;
     try {
-      const { data } = await updateCurrentUser({ client, body: update, throwOnError: true });
+      const { data } = await updateCurrentUser({ client, body: update });
       await setServerUser(session, data);
       void invalidateQueryKeys(queryClient, PREFERENCE_QUERY_KEYS);
     } catch (error) {

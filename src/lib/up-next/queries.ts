@@ -29,7 +29,7 @@ export function getUpNextQuery(
     queryKey: [...QUERY_KEYS.upNextList, selection] as QueryKey,
     queryFn: async ({ signal, pageParam: offset }) => {
       const query = { ...filters, category: activity, memberIds: memberIds.join(), offset };
-      return (await getUpNext({ client, signal, query, throwOnError: true })).data;
+      return (await getUpNext({ client, signal, query })).data;
     },
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,
@@ -43,6 +43,6 @@ export function getUpNextSnapshotQuery(
 ): Pick<UseQueryOptions<UpNextSnapshot>, 'queryKey' | 'queryFn'> {
   return {
     queryKey: QUERY_KEYS.upNextSnapshot,
-    queryFn: async () => (await getUpNextSnapshot({ client, throwOnError: true })).data,
+    queryFn: async () => (await getUpNextSnapshot({ client })).data,
   };
 }

@@ -1,4 +1,4 @@
-import { hoursToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
 import type { BriefEntry, WidgetSchedule } from '@/lib/api/generated';
 import { keepFirstPerItem } from '@/lib/brief/sections';

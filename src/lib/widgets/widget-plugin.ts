@@ -15,8 +15,7 @@ const BACKGROUND_FETCH_OPTIONS = { networkMode: 'always', retry: false, staleTim
 function getScheduleQuery(client: ApiClient): UseQueryOptions<WidgetSchedule> {
   return {
     queryKey: QUERY_KEYS.widgetSchedule,
-    queryFn: async ({ signal }) =>
-      (await getWidgetSchedule({ client, signal, throwOnError: true })).data,
+    queryFn: async ({ signal }) => (await getWidgetSchedule({ client, signal })).data,
   };
 }
 

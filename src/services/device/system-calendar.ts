@@ -1,4 +1,5 @@
-import { addHours, addYears } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addYears } from 'date-fns/addYears';
 import {
   CalendarAccessLevel,
   createCalendar,

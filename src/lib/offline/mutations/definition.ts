@@ -71,7 +71,6 @@ export interface MutationRequest {
   client: ApiClient;
   path: { id: string };
   body: { mutationId: string; updatedAt: string };
-  throwOnError: true;
 }
 
 export interface MutationDefinition<Mutation> {

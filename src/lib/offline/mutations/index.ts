@@ -84,7 +84,6 @@ export function sendMutation(
     client,
     path: { id: mutation.targetId },
     body: { mutationId, updatedAt },
-    throwOnError: true,
   });
 }
 

@@ -13,7 +13,7 @@ export interface UndoMutation extends MutationTarget {
 
 export const undoDefinition: MutationDefinition<UndoMutation> = {
   send: ({ undoneMutationId }, { client }) =>
-    undoMutation({ client, path: { mutationId: undoneMutationId }, throwOnError: true }),
+    undoMutation({ client, path: { mutationId: undoneMutationId } }),
   // The undone mutation is no longer applied, or `revertCommit` has taken it out of the cache.
   apply: {},
   getAffectedQueryKeys: ({ affectedQueryKeys }) => affectedQueryKeys,
