@@ -36,9 +36,13 @@ const flashList = {
   importNames: ['FlashList', 'AnimatedFlashList'],
   message: 'It throws when its data shrinks. Use VirtualList from @/components/ui/virtual-list.',
 };
-const localDateFunctions = {
+const dateFnsBarrel = {
   name: 'date-fns',
-  importNames: ['endOfDay', 'isToday', 'isTomorrow', 'isYesterday', 'lightFormat', 'startOfDay'],
+  allowTypeImports: true,
+  message: 'Metro bundles every function. Import date-fns/<name>.',
+};
+const localDateFunctions = {
+  regex: '^date-fns/(endOfDay|isToday|isTomorrow|isYesterday|lightFormat|startOfDay)$',
   message: 'After travel, Date keeps the old time zone on Hermes. Use @/lib/time-zone.',
 };
 
@@ -89,7 +93,10 @@ module.exports = defineConfig(
       ],
       'no-restricted-imports': [
         'error',
-        { paths: [tamaguiKit, flashList, localDateFunctions], patterns: [phosphorModules] },
+        {
+          paths: [tamaguiKit, dateFnsBarrel, flashList],
+          patterns: [phosphorModules, localDateFunctions],
+        },
       ],
       'no-restricted-properties': ['error', ...missingHermesApis],
     },

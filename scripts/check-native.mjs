@@ -16,7 +16,7 @@ import { checkNativeProjects } from './check-native-projects.mjs';
 import { checkNativeSymbols } from './check-native-symbols.mjs';
 
 const PLATFORMS = ['ios', 'android'];
-const MAX_BUNDLE_BYTES = 10_000_000;
+const MAX_BUNDLE_BYTES = 8_500_000;
 const UNCOPIED_NAMES = ['.git', 'android', 'ios', 'node_modules', 'screenshots', 'server'];
 
 const rootDirectory = path.resolve(import.meta.dirname, '..');
@@ -63,7 +63,7 @@ function checkBundles(outputDirectory) {
       `${platform} source map lacks src/app.tsx`,
     );
     assert.deepEqual(forbiddenSources, [], `${platform} bundle contains ${forbiddenSources}`);
-    console.log(`${platform}: ${(size / 1e6).toFixed(1)} MB of Hermes bytecode, nothing from dev/`);
+    console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB of Hermes bytecode, nothing from dev/`);
   }
 }
 
