@@ -76,7 +76,10 @@ export class TestPhone {
       ...fakes,
       serverUrl: this.serverUrl,
       appVersion: '1.0.0',
-      browser: { openUrl: jest.fn().mockResolvedValue(undefined) },
+      browser: {
+        openUrl: jest.fn().mockResolvedValue(undefined),
+        openExternalUrl: jest.fn().mockResolvedValue(undefined),
+      },
       deviceLocale: { getLocale: jest.fn(() => TEST_LOCALE) },
       errorReporter: { reportError: jest.fn(console.error), setUserId: jest.fn() },
       httpAdapter: fakes.connectivity.wrapAdapter(this.requests.wrapAdapter(serverAdapter)),

@@ -47,11 +47,15 @@ export function LinkRows({ links }: LinkRowsProps): ReactElement {
 
   return (
     <View>
-      {links.map(({ kind, name, url, logoUrl, isSubscribed }) => (
+      {links.map(({ kind, name, url, logoUrl, isSubscribed, isOffersPage }) => (
         <SettingsRow
           key={`${kind}:${name}:${url}`}
           label={name}
-          description={joinDetails(LINK_KINDS[kind].label, isSubscribed && 'You have it')}
+          description={joinDetails(
+            LINK_KINDS[kind].label,
+            isSubscribed && 'You have it',
+            isOffersPage && 'via TMDB',
+          )}
           leading={
             logoUrl ? (
               <Image source={logoUrl} accessibilityLabel="" style={LOGO_STYLE} />

@@ -6,10 +6,11 @@ import { useWindowDimensions } from 'react-native';
 import { EditCustomItemButton } from '@/components/custom-items/custom-item-controls';
 import { DetailsFollowButton } from '@/components/details/follow-controls';
 import { LINK_HEADINGS, LinkRows } from '@/components/details/link-rows';
+import type { IconName } from '@/components/icons/icon';
 import { Button, type ButtonVariant } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { useColumnWidth } from '@/hooks/use-layout';
-import { useOpenUrl } from '@/hooks/use-open-url';
+import { useOpenExternalUrl, useOpenUrl } from '@/hooks/use-open-url';
 import type { CatalogLink, ItemDetails } from '@/lib/api/generated';
 import { SPACE } from '@/lib/theme/metrics';
 
@@ -20,6 +21,12 @@ const MAX_SERVICE_NAME_LENGTH = 14;
 
 interface ItemButtonsProps {
   item: ItemDetails;
+}
+
+interface DirectAction {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
 }
 
 interface LinksButtonProps extends ItemButtonsProps {
@@ -44,31 +51,40 @@ function LinksButton({ item, variant }: LinksButtonProps): ReactElement {
   );
 }
 
-/** Returns the trailer of an item that is still to come, else the user's own service or the only one. */
-function findDirectLink({
+/** Returns the user's own service or store, else the only service, if its link leads to it. */
+function findServiceLink(links: CatalogLink[]): CatalogLink | undefined {
+  const preferredLink = links.find(({ isPreferred }) => isPreferred);
+  if (preferredLink) return preferredLink;
+
+  const [stream, ...otherStreams] = links.filter(({ kind }) => kind === 'stream');
+  const isOnlyStream = stream && otherStreams.length === 0 && !stream.isOffersPage;
+  return isOnlyStream && stream.name.length <= MAX_SERVICE_NAME_LENGTH ? stream : undefined;
+}
+
+/** Returns the trailer of an item that is still to come, else its service. */
+function useDirectAction({
+  category,
   status,
   links,
   trailerUrl,
-}: ItemDetails): Pick<CatalogLink, 'name' | 'url'> | undefined {
+}: ItemDetails): DirectAction | undefined {
+  const openUrl = useOpenUrl();
+  const openExternalUrl = useOpenExternalUrl();
   if (trailerUrl && (status === 'coming_soon' || links.length === 0)) {
-    return { name: 'Trailer', url: trailerUrl };
+    return { label: 'Trailer', icon: 'play', onPress: () => openUrl(trailerUrl) };
   }
-  const subscribedLink = links.find(({ isSubscribed }) => isSubscribed);
-  if (subscribedLink) return subscribedLink;
-
-  const [stream, ...otherStreams] = links.filter(({ kind }) => kind === 'stream');
-  const isOnlyStream = stream && otherStreams.length === 0;
-  return isOnlyStream && stream.name.length <= MAX_SERVICE_NAME_LENGTH ? stream : undefined;
+  const link = findServiceLink(links);
+  const { icon } = LINK_HEADINGS[category];
+  return link && { label: link.name, icon, onPress: () => openExternalUrl(link.url) };
 }
 
 /** Follow, beside the way to watch, read or buy the item. The second is primary once it is followed. */
 export function ItemButtons({ item }: ItemButtonsProps): ReactElement {
-  const openUrl = useOpenUrl();
   const { fontScale } = useWindowDimensions();
   const rowWidth = useColumnWidth() - 2 * SPACE.lg;
   const scaleWidth = (width: number): number => Math.min(width * fontScale, rowWidth);
-  const directLink = findDirectLink(item);
-  const label = directLink?.name ?? LINK_HEADINGS[item.category].label;
+  const directAction = useDirectAction(item);
+  const label = directAction?.label ?? LINK_HEADINGS[item.category].label;
   const secondButtonWidth =
     label.length <= 'Following'.length ? SHORT_LABEL_MIN_WIDTH : LONG_LABEL_MIN_WIDTH;
   const variant = item.isFollowed ? 'primary' : 'secondary';
@@ -83,15 +99,10 @@ export function ItemButtons({ item }: ItemButtonsProps): ReactElement {
           <EditCustomItemButton item={item} />
         </View>
       )}
-      {!item.customItem && (directLink || item.links.length > 0) && (
+      {!item.customItem && (directAction || item.links.length > 0) && (
         <View flexGrow={1} flexBasis={0} minWidth={scaleWidth(secondButtonWidth)}>
-          {directLink ? (
-            <Button
-              label={label}
-              icon="play"
-              variant={variant}
-              onPress={() => openUrl(directLink.url)}
-            />
+          {directAction ? (
+            <Button {...directAction} variant={variant} />
           ) : (
             <LinksButton item={item} variant={variant} />
           )}

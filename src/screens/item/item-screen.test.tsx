@@ -204,13 +204,34 @@ it('says that the work of a followed creator is already in the brief', async () 
   expect(await screen.findByText(/^You follow Juniper Vale/)).toBeOnTheScreen();
 });
 
-it('opens the only streaming service in the in-app browser', async () => {
+it('opens the only streaming service in its own app', async () => {
   const link = createCatalogLink('stream', 'Streamly');
   await renderItemScreen(app, { ...SHOW, links: [link] });
 
   fireEvent.press(screen.getByLabelText('Streamly'));
 
+  expect(app.services.browser.openExternalUrl).toHaveBeenCalledWith(link.url);
+});
+
+it('opens a where-to-watch link in the in-app browser', async () => {
+  const link = createCatalogLink('rent', 'Streamly');
+  await renderItemScreen(app, { ...SHOW, links: [link] });
+
+  fireEvent.press(await screen.findByText('Streamly'));
+
   expect(app.services.browser.openUrl).toHaveBeenCalledWith(link.url);
+});
+
+it('names no service on a main button that could only open the page of offers', async () => {
+  const link = {
+    ...createCatalogLink('stream', 'Streamly'),
+    isSubscribed: true,
+    isOffersPage: true,
+  };
+  await renderItemScreen(app, { ...SHOW, links: [link] });
+
+  expect(screen.getByRole('button', { name: 'Where to watch' })).toBeOnTheScreen();
+  expect(await screen.findByText('Stream · You have it · via TMDB')).toBeOnTheScreen();
 });
 
 it('asks for a store rating after a finished show', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createBrief, createBriefEntry } from '../../../test/support/factories/brief';
 import { createCatalogLink, createItem, createShow } from '../../../test/support/factories/catalog';
@@ -130,9 +130,9 @@ it('words the rows of My Brief by the user’s services and platforms', async ()
   expect(screen.getByText('On Lumen+, which you have')).toBeOnTheScreen();
 });
 
-it('names the user’s own service on the main button of a title', async () => {
+it('opens the user’s own service from the main button of a title', async () => {
   const links = [
-    { ...createCatalogLink('stream', 'Lumen+'), isSubscribed: true },
+    { ...createCatalogLink('stream', 'Lumen+'), isSubscribed: true, isPreferred: true },
     createCatalogLink('stream', 'Kestrel'),
   ];
 
@@ -141,6 +141,8 @@ it('names the user’s own service on the main button of a title', async () => {
     createItem('Glass City', { category: 'movie', status: 'out_now', links }),
   );
 
-  expect(await screen.findByLabelText('Lumen+')).toBeOnTheScreen();
+  fireEvent.press(await screen.findByLabelText('Lumen+'));
+
+  expect(app.services.browser.openExternalUrl).toHaveBeenCalledWith(links[0].url);
   expect(screen.queryByRole('button', { name: 'Where to watch' })).toBeNull();
 });

@@ -1,3 +1,4 @@
+import { openURL } from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import type { Browser } from '../browser';
@@ -5,5 +6,8 @@ import type { Browser } from '../browser';
 export const inAppBrowser: Browser = {
   async openUrl(url) {
     await openBrowserAsync(url);
+  },
+  async openExternalUrl(url) {
+    await openURL(url);
   },
 };

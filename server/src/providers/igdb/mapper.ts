@@ -27,18 +27,38 @@ const PRODUCTION_STATUSES = [undefined, 2, 3];
 interface Site extends Pick<ProviderLink, 'kind' | 'name'> {
   websiteType: number;
   externalSource?: number;
+  /** The platforms whose main store this is. */
+  platformIds?: number[];
 }
 
 const SITES: Site[] = [
-  { kind: 'buy', name: 'Steam', websiteType: 13, externalSource: STEAM_SOURCE },
-  { kind: 'buy', name: 'PlayStation Store', websiteType: 23, externalSource: 36 },
-  { kind: 'buy', name: 'Xbox', websiteType: 22, externalSource: 11 },
-  { kind: 'buy', name: 'Nintendo', websiteType: 24 },
+  {
+    kind: 'buy',
+    name: 'Steam',
+    websiteType: 13,
+    externalSource: STEAM_SOURCE,
+    platformIds: [6, 14],
+  },
+  {
+    kind: 'buy',
+    name: 'PlayStation Store',
+    websiteType: 23,
+    externalSource: 36,
+    platformIds: [167, 48],
+  },
+  { kind: 'buy', name: 'Xbox', websiteType: 22, externalSource: 11, platformIds: [169, 49] },
+  { kind: 'buy', name: 'Nintendo', websiteType: 24, platformIds: [508, 130] },
   { kind: 'buy', name: 'Epic Games', websiteType: 16, externalSource: 26 },
   { kind: 'buy', name: 'GOG', websiteType: 17, externalSource: 5 },
   { kind: 'buy', name: 'itch.io', websiteType: 15 },
   { kind: 'website', name: 'Official site', websiteType: 1 },
 ];
+
+export function isPlatformStore(linkName: string, platformId: number): boolean {
+  return SITES.some(
+    ({ name, platformIds }) => name === linkName && platformIds?.includes(platformId),
+  );
+}
 
 function mapLinks(game: Game): ProviderLink[] {
   const listings = game.external_games.filter((row) => row.url && row.external_game_source);

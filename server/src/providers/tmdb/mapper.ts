@@ -18,6 +18,7 @@ import {
 import { getImageUrl, mapBackdropAndScore, mapMovieFacts, mapShowFacts } from './facts-mapper.js';
 import { mapMovieReleases } from './release-mapper.js';
 import type { Extras, Movie, MovieSummary, ShowExtras } from './schemas.js';
+import { findServiceSite, isTitlePageUrl } from './service-sites.js';
 import { listOfferingServices, mapServices } from './services.js';
 
 export const TMDB_MOVIE: IdNamespace = { source: 'tmdb', type: 'movie' };
@@ -25,15 +26,19 @@ export const TMDB_SHOW: IdNamespace = { source: 'tmdb', type: 'tv' };
 
 const PRODUCTION_STATUSES = ['Planned', 'In Production', 'Post Production'];
 
-function mapWatchLinks({ 'watch/providers': availability }: Extras): ProviderLink[] | undefined {
+/** The `homepage` of a service's own production is usually its page on that service. */
+function mapWatchLinks(title: Extras): ProviderLink[] | undefined {
+  const { homepage, 'watch/providers': availability } = title;
   if (!availability) return undefined;
   return Object.entries(availability.results).flatMap(([region, country]) => {
     if (!country?.link) return [];
-    const { link: url, flatrate, free, ads, rent, buy } = country;
+    const { link: offersUrl, flatrate, free, ads, rent, buy } = country;
     const mapLinks = (kind: LinkKind, providers: typeof rent): ProviderLink[] => {
       const links = providers.map((provider) => {
         const [service] = kind === 'stream' ? mapServices([provider], region) : [];
         const name = service?.name ?? provider.provider_name;
+        const site = service && findServiceSite(service, region);
+        const url = site && homepage && isTitlePageUrl(homepage, site) ? homepage : offersUrl;
         const logoUrl = getImageUrl(provider.logo_path, 'w92');
         return { kind, name, url, region, logoUrl, serviceId: service?.id };
       });

@@ -91,6 +91,7 @@ const showCastSchema = personSchema.extend({
 });
 
 const extrasSchema = titleSchema.extend({
+  homepage: optionalUrl,
   'watch/providers': createLenientSchema(
     z.object({ results: z.record(z.string(), createLenientSchema(countryOffersSchema)) }),
   ),

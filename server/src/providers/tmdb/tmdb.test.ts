@@ -185,6 +185,25 @@ describe('TMDB', () => {
     expect(links).toEqual([{ kind: 'stream', name: 'Streamly', region: 'GB', url: offers.link }]);
   });
 
+  it('links to the homepage only for the service that it is on', async () => {
+    const homepage = 'https://www.netflix.com/title/81234567';
+    const link = 'https://www.themoviedb.org/movie/5/watch';
+    const flatrate = [
+      { provider_id: 1796, provider_name: 'Netflix Standard with Ads' },
+      { provider_id: 15, provider_name: 'Hulu' },
+    ];
+
+    const { links } = await fetchMovie(
+      {},
+      { homepage, 'watch/providers': { results: { US: { link, flatrate } } } },
+    );
+
+    expect(links).toMatchObject([
+      { name: 'Netflix', url: homepage },
+      { name: 'Hulu', url: link },
+    ]);
+  });
+
   it('lists the services of a region by priority, without stores or second plans', async () => {
     const buildProvider = (id, name, priority) => ({
       provider_id: id,

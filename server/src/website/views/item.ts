@@ -38,7 +38,7 @@ export interface Hero {
   schedule?: string;
   daysUntil?: number | null;
   actions: Action[];
-  /** Opens the item on a service of the user's. */
+  /** Opens the item on a service of the user's, or in the store of their platform. */
   serviceLink?: ItemDetails['links'][number];
   trailerUrl?: string | null;
 }
@@ -127,7 +127,7 @@ export function createItemHero(item: ItemDetails, viewer: LabelViewer): Hero {
     schedule: describeSchedule(item, viewer),
     daysUntil: getDaysUntil(getCurrentRelease(item, viewer.today), viewer.today),
     actions: createItemActions(item),
-    serviceLink: item.links.find(({ isSubscribed }) => isSubscribed),
+    serviceLink: item.links.find(({ isPreferred }) => isPreferred),
     trailerUrl: item.trailerUrl,
   };
 }

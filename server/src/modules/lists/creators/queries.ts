@@ -8,11 +8,8 @@ import { isWithdrawn } from '../../catalog/releases/release.js';
 import { isAnnounced, type ScheduledItem } from '../../catalog/releases/schedule.js';
 import { getFollowOptions } from '../../tracking/follows/queries.js';
 import { listCreatorWorks } from '../../tracking/follows/tracked-items.js';
-import {
-  listCreatorSummaries,
-  listItemSummaries,
-  listLinks,
-} from '../../tracking/items/queries.js';
+import { listStoredLinks, presentLinks } from '../../tracking/items/link-queries.js';
+import { listCreatorSummaries, listItemSummaries } from '../../tracking/items/queries.js';
 import { addSearchLinks } from '../../tracking/items/search-links.js';
 import { getCreatorEvents } from './event-queries.js';
 import type { CreatorDetails, CreatorWork } from './schemas.js';
@@ -94,16 +91,17 @@ export async function getCreatorDetails(
   creatorId: string,
   page: PageQuery,
 ): Promise<CreatorDetails> {
-  const [creator, [summary], followOptions, links, works, events] = await Promise.all([
+  const [creator, [summary], followOptions, storedLinks, works, events] = await Promise.all([
     database.models.Creator.findByPk(creatorId, { raw: true }),
     listCreatorSummaries(database, viewer, [creatorId]),
     getFollowOptions(database, viewer.userId, { targetType: 'creator', id: creatorId }),
-    listLinks(database, viewer, creatorId),
+    listStoredLinks(database, viewer, creatorId),
     getCreatorWorks(database, viewer, creatorId, page),
     getCreatorEvents(database, viewer, creatorId),
   ]);
   if (!creator || !summary) throw new HttpError('not_found', `No creator has id ${creatorId}`);
 
+  const links = presentLinks(storedLinks, viewer, creator.name);
   return {
     ...summary,
     ...followOptions,

@@ -7,10 +7,10 @@ import { listRegionalReleases } from '../../catalog/releases/queries.js';
 import { getCoViewersByItemId } from '../../social/viewing-groups/queries.js';
 import { listCustomItemMatches } from '../../tracking/custom-items/queries.js';
 import { getFollowOptions } from '../../tracking/follows/queries.js';
+import { listStoredLinks, presentLinks } from '../../tracking/items/link-queries.js';
 import {
   getItem,
   listCreatorSummaries,
-  listLinks,
   listPersonalItemSummaries,
 } from '../../tracking/items/queries.js';
 import type { CreatorSummary, ItemDetails } from '../../tracking/items/schemas.js';
@@ -54,7 +54,7 @@ export async function getItemDetails(
     coViewersByItemId,
     followOptions,
     releases,
-    links,
+    storedLinks,
     trailer,
     creators,
     episodeLists,
@@ -65,7 +65,7 @@ export async function getItemDetails(
     getCoViewersByItemId(database, userId, [itemId]),
     getFollowOptions(database, userId, { targetType: 'item', id: itemId }),
     listRegionalReleases(database, item, viewer),
-    listLinks(database, viewer, itemId),
+    listStoredLinks(database, viewer, itemId),
     database.models.Trailer.findOne({ where: { itemId }, order: [['id', 'DESC']] }),
     listCreators(database, viewer, item),
     listEpisodes(database, viewer, itemId, requestedSeason),
@@ -74,6 +74,7 @@ export async function getItemDetails(
   const progress = progressByItemId.get(itemId);
   if (!summary || !progress) throw new HttpError('not_found', `No item has id ${itemId}`);
 
+  const links = presentLinks(storedLinks, viewer, item.title);
   const coViewers = coViewersByItemId[itemId] ?? [];
   const [customItemMatch] = summary.customItem
     ? await listCustomItemMatches(database, viewer, itemId)

@@ -1,10 +1,7 @@
-import { Op } from 'sequelize';
-
 import type { Database } from '../../../database/database.js';
 import type { Item } from '../../../database/models/catalog.js';
 import { HttpError } from '../../../http/errors.js';
-import { groupBy, pickByIds } from '../../../lib/collections.js';
-import { hasService } from '../../../lib/release-preferences.js';
+import { pickByIds } from '../../../lib/collections.js';
 import { omitReleasePreferences, type Viewer } from '../../../lib/viewer.js';
 import { listScheduledItems } from '../../catalog/releases/queries.js';
 import type { ScheduledItem } from '../../catalog/releases/schedule.js';
@@ -12,7 +9,7 @@ import type { Schedule } from '../../catalog/releases/schemas.js';
 import { isItemVisible } from '../../catalog/storage/policy.js';
 import { findItem } from '../../catalog/storage/queries.js';
 import { getFollowedIds } from '../follows/queries.js';
-import type { CreatorSummary, ItemLabel, ItemSummary, Link } from './schemas.js';
+import type { CreatorSummary, ItemLabel, ItemSummary } from './schemas.js';
 
 export const ITEM_LABEL_ATTRIBUTES = [
   'id',
@@ -114,32 +111,4 @@ export async function listCreatorSummaries(
     imageUrl,
     isFollowed: followedIds.has(id),
   }));
-}
-
-/** Returns where to watch, listen to or buy the item or creator `targetId` in the viewer's region. */
-export async function listLinks(
-  database: Database,
-  { region, releasePreferences }: Viewer,
-  targetId: string,
-): Promise<Link[]> {
-  const links = await database.models.CatalogLink.findAll({
-    attributes: ['kind', 'name', 'url', 'logoUrl', 'provider', 'serviceId'],
-    where: { targetId, [Op.or]: [{ region }, { region: null }] },
-    order: ['id'],
-    raw: true,
-  });
-  const linksByName = groupBy(links, ({ kind, name }) => `${kind} ${name.toLowerCase()}`);
-  const distinctLinks = [...linksByName.values()].map((duplicates): Link => {
-    const { kind, name, logoUrl, provider } = duplicates[0];
-    // A link with a service id leads to TMDB's page of offers, and the other to the service itself.
-    const { url } = duplicates.find(({ serviceId }) => serviceId === null) ?? duplicates[0];
-    const isSubscribed = duplicates.some(({ serviceId }) =>
-      hasService(releasePreferences, serviceId),
-    );
-    return { kind, name, url, logoUrl, provider, ...(isSubscribed && { isSubscribed }) };
-  });
-  return [
-    ...distinctLinks.filter((link) => link.isSubscribed),
-    ...distinctLinks.filter((link) => !link.isSubscribed),
-  ];
 }

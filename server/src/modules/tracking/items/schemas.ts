@@ -78,6 +78,12 @@ export const linkSchema = z
       .boolean()
       .optional()
       .meta({ description: 'True for a service of the user’s. These links come first.' }),
+    isPreferred: z.boolean().optional().meta({
+      description: 'True if `url` opens a service of the user’s, or the store of their platform.',
+    }),
+    isOffersPage: z.boolean().optional().meta({
+      description: 'True if `url` opens TMDB’s page of offers instead of the named service.',
+    }),
   })
   .meta({ id: 'CatalogLink' });
 export type Link = z.output<typeof linkSchema>;
