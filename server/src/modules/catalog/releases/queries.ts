@@ -2,7 +2,8 @@ import { Op } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
 import type { Item } from '../../../database/models/catalog.js';
-import { pickByIds, splitIntoChunks } from '../../../lib/collections.js';
+import { selectInChunks } from '../../../database/select-in-chunks.js';
+import { pickByIds } from '../../../lib/collections.js';
 import type { ReleasePreferences } from '../../../lib/release-preferences.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import {
@@ -17,22 +18,16 @@ import { selectCalendarSources, selectScheduleSources } from './releases-sql.js'
 import { createScheduledItem, type ScheduledItem } from './schedule.js';
 import type { Release } from './schemas.js';
 
-/** Lets the reader connections share a long list. */
-const ITEMS_PER_QUERY = 150;
-
 /** Returns the items in the order of `itemIds`, skipping unknown ids. */
-export async function listScheduledItems(
+export function listScheduledItems(
   database: Database,
   viewer: Viewer,
   itemIds: string[],
 ): Promise<ScheduledItem[]> {
-  const chunks = await Promise.all(
-    splitIntoChunks(itemIds, ITEMS_PER_QUERY).map(async (chunkIds) => {
-      const sources = await selectScheduleSources(database, viewer, chunkIds);
-      return pickByIds(sources, chunkIds).map((source) => createScheduledItem(source, viewer));
-    }),
-  );
-  return chunks.flat();
+  return selectInChunks(itemIds, async (chunkIds) => {
+    const sources = await selectScheduleSources(database, viewer, chunkIds);
+    return pickByIds(sources, chunkIds).map((source) => createScheduledItem(source, viewer));
+  });
 }
 
 /** Returns every release of `item` in the viewer's region, in date order. */

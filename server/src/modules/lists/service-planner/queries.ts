@@ -128,10 +128,11 @@ export async function getServicePlanner(
 
   const viewerIdsByItemId = await getViewerIdsByItemId(database, viewer.userId, membership);
   const itemIds = [...viewerIdsByItemId.keys()];
-  const serviceItems = [
-    ...(await listServiceItems(database, viewer, itemIds, serviceIds)),
-    ...(await listNetworkItems(database, itemIds, services)),
-  ];
+  const [offeredItems, networkItems] = await Promise.all([
+    listServiceItems(database, viewer, itemIds, serviceIds),
+    listNetworkItems(database, itemIds, services),
+  ]);
+  const serviceItems = [...offeredItems, ...networkItems];
   const minutesByItemId = await getUnwatchedMinutesByItemId(
     database,
     viewer,

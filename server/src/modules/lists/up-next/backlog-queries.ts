@@ -6,69 +6,55 @@ import { getMemberSetKey } from '../../social/households/item-queries.js';
 import { listCandidates, type Candidate } from './candidate-queries.js';
 import { getHouseholdAudience } from './queries.js';
 import type { MemberSetBacklog } from './schemas.js';
-import { countRemaining, isInActivity } from './selection.js';
+import { countRemaining } from './selection.js';
+import { listSources } from './source-queries.js';
 
-/** A show or movie that is out, and that one group or its followers have not finished. */
-export interface BacklogEntry {
-  itemId: string;
+/** What one watch group has left of a show or movie. */
+interface GroupBacklog {
+  memberSetKey: string;
   category: Category;
-  /** The members of the watch group; empty for an item without one. */
-  memberIds: string[];
   /** The episodes left for whoever is furthest behind; 1 for a movie. */
   remainingCount: number;
-  /** Whether the user has hidden it from Up Next. */
-  isHidden: boolean;
 }
 
-function createBacklogEntries(candidate: Candidate): BacklogEntry[] {
-  const { itemId, category, releasedCount, groups, followerIds } = candidate;
-  return (groups.length > 0 ? groups : [[]]).map((memberIds) => {
-    const viewerIds = memberIds.length > 0 ? memberIds : followerIds;
-    const viewers = candidate.viewers.filter(({ id }) => viewerIds.includes(id));
-    return {
-      itemId,
-      category,
-      memberIds,
-      remainingCount: countRemaining({ releasedCount, viewers }),
-      isHidden: viewers.every(({ isHidden }) => isHidden),
-    };
-  });
+function createGroupBacklogs({
+  category,
+  releasedCount,
+  groups,
+  viewers,
+}: Candidate): GroupBacklog[] {
+  return groups.map((memberIds) => ({
+    memberSetKey: getMemberSetKey(memberIds),
+    category,
+    remainingCount: countRemaining({
+      releasedCount,
+      viewers: viewers.filter(({ id }) => memberIds.includes(id)),
+    }),
+  }));
 }
 
-/**
- * Returns what the viewer's household, or the viewer without one, has left to watch, as far as the
- * viewer may see it. An item has one entry for each of its groups.
- */
-export async function listHouseholdBacklog(
-  database: Database,
-  viewer: Viewer,
-): Promise<BacklogEntry[]> {
-  const audience = await getHouseholdAudience(database, viewer.userId);
-  return (await listCandidates(database, viewer, audience))
-    .filter((candidate) => isInActivity(candidate, 'watch'))
-    .flatMap(createBacklogEntries)
-    .filter(({ remainingCount }) => remainingCount > 0);
-}
-
-function sumRemaining(entries: BacklogEntry[], category: Category): number {
-  return entries
-    .filter((entry) => entry.category === category)
+function sumRemaining(backlogs: GroupBacklog[], category: Category): number {
+  return backlogs
+    .filter((backlog) => backlog.category === category)
     .reduce((sum, { remainingCount }) => sum + remainingCount, 0);
 }
 
-/** Omits a member set that has nothing left. */
+/** Covers the groups that the viewer may see, and omits a member set that has nothing left. */
 export async function listMemberSetBacklogs(
   database: Database,
   viewer: Viewer,
 ): Promise<MemberSetBacklog[]> {
-  const backlog = await listHouseholdBacklog(database, viewer);
-  const entriesByKey = groupBy(
-    backlog.filter(({ memberIds }) => memberIds.length > 0),
-    ({ memberIds }) => getMemberSetKey(memberIds),
+  const audience = await getHouseholdAudience(database, viewer.userId);
+  const sources = await listSources(database, viewer, audience);
+  const assignedSources = sources.filter(({ groups }) => groups.length > 0);
+  const candidates = await listCandidates(database, viewer, audience, assignedSources);
+  const backlogsByKey = groupBy(
+    candidates.flatMap(createGroupBacklogs).filter(({ remainingCount }) => remainingCount > 0),
+    ({ memberSetKey }) => memberSetKey,
   );
-  return [...entriesByKey].map(([memberSetKey, entries]) => ({
+  return [...backlogsByKey].map(([memberSetKey, backlogs]) => ({
     memberSetKey,
-    episodeCount: sumRemaining(entries, 'tv'),
-    movieCount: sumRemaining(entries, 'movie'),
+    episodeCount: sumRemaining(backlogs, 'tv'),
+    movieCount: sumRemaining(backlogs, 'movie'),
   }));
 }

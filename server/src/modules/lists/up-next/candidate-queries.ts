@@ -1,11 +1,18 @@
 import type { Database } from '../../../database/database.js';
+import { selectInChunks } from '../../../database/select-in-chunks.js';
+import { groupBy } from '../../../lib/collections.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { listScheduledItems } from '../../catalog/releases/queries.js';
 import { getCustomItemIds } from '../../tracking/custom-items/queries.js';
-import { getMarkKey, type Audience } from './audience-queries.js';
+import type { Audience } from './audience-queries.js';
 import type { UpNextItem } from './schemas.js';
-import { listSources, type Source } from './source-queries.js';
-import { selectAiredTotals, selectMarkTotals, type MarkTotals } from './up-next-sql.js';
+import type { Source } from './source-queries.js';
+import {
+  selectAiredTotals,
+  selectMarkTotals,
+  type MarkScope,
+  type MarkTotals,
+} from './up-next-sql.js';
 
 type ReleaseFacts = Pick<UpNextItem, 'latestRelease' | 'releaseDate' | 'releasedCount'>;
 
@@ -18,8 +25,14 @@ export interface ViewerProgress {
 }
 
 /** An item that is out, with the progress of those whom it can be listed for. */
-export interface Candidate extends Source, ReleaseFacts {
+export interface Candidate
+  extends Omit<Source, 'minReleaseDate' | 'isForManagedUsers'>, ReleaseFacts {
   viewers: ViewerProgress[];
+}
+
+interface OwnItems {
+  customIds: Set<string>;
+  hiddenAtByItemId: Map<string, number>;
 }
 
 const NO_MARKS: MarkTotals = {
@@ -62,51 +75,66 @@ function createProgress(id: string, totals: MarkTotals, hiddenAt?: number): View
   };
 }
 
-/** Returns what is out among the items of `audience`, finished or not, in no order. */
-export async function listCandidates(
+async function createCandidates(
   database: Database,
   viewer: Viewer,
-  audience: Audience,
+  marks: MarkScope,
+  { customIds, hiddenAtByItemId }: OwnItems,
+  sources: Source[],
 ): Promise<Candidate[]> {
   const { userId } = viewer;
-  const [sources, customIds] = await Promise.all([
-    listSources(database, viewer, audience),
-    getCustomItemIds(database, userId),
-  ]);
   const hasEpisodes = ({ category, itemId }: Source): boolean =>
     category === 'tv' && !customIds.has(itemId);
   const showIds = sources.filter(hasEpisodes).map(({ itemId }) => itemId);
   const otherIds = sources.filter((source) => !hasEpisodes(source)).map(({ itemId }) => itemId);
   // Whoever watches, the other activities are the user's own.
-  const userIds = [...new Set([...audience.marks.userIds, userId])];
-  const [factsByItemId, markRows, hiddenItems] = await Promise.all([
+  const userIds = [...new Set([...marks.userIds, userId])];
+  const [markRows, factsByItemId] = await Promise.all([
+    selectMarkTotals(database, viewer, { ...marks, userIds }, showIds, otherIds),
     getReleaseFactsByItemId(database, viewer, showIds, otherIds),
-    selectMarkTotals(database, viewer, { ...audience.marks, userIds }, showIds, otherIds),
-    database.models.HiddenItem.findAll({ where: { userId }, raw: true }),
   ]);
-  const totalsByKey = new Map(
-    markRows.map((row) => [getMarkKey(row.userId, row.itemId), row.totals]),
-  );
-  const hiddenAtByItemId = new Map(hiddenItems.map(({ itemId, hiddenAt }) => [itemId, hiddenAt]));
+  const markRowsByItemId = groupBy(markRows, ({ itemId }) => itemId);
 
   return sources.flatMap((source) => {
-    const { itemId, minReleaseDate = '', isUnassigned, isForManagedUsers, groups } = source;
+    const { itemId, category, minReleaseDate = '', isUnassigned, groups, coViewerIds } = source;
     const facts = factsByItemId.get(itemId);
     if (!facts || (facts.releaseDate ?? '') < minReleaseDate) return [];
 
     const getProgress = (id: string): ViewerProgress =>
       createProgress(
         id,
-        totalsByKey.get(getMarkKey(id, itemId)) ?? NO_MARKS,
+        markRowsByItemId.get(itemId)?.find((row) => row.userId === id)?.totals ?? NO_MARKS,
         hiddenAtByItemId.get(itemId),
       );
     // The follow that comes with an assignment to managed users does not mean that the user watches.
-    const isFollowedForOthers = isForManagedUsers && getProgress(userId).watchedCount === 0;
+    const isFollowedForOthers = source.isForManagedUsers && getProgress(userId).watchedCount === 0;
     return {
-      ...source,
-      ...facts,
+      itemId,
+      category,
+      isUnassigned,
+      groups,
+      coViewerIds,
       isTracked: source.isTracked && !isFollowedForOthers,
       viewers: (isUnassigned || groups.length > 0 ? userIds : [userId]).map(getProgress),
+      ...facts,
     };
   });
+}
+
+/** Returns what is out among `sources`, finished or not, in no order. */
+export async function listCandidates(
+  database: Database,
+  viewer: Viewer,
+  { marks }: Audience,
+  sources: Source[],
+): Promise<Candidate[]> {
+  const { userId } = viewer;
+  const [customIds, hiddenItems] = await Promise.all([
+    getCustomItemIds(database, userId),
+    database.models.HiddenItem.findAll({ where: { userId }, raw: true }),
+  ]);
+  const hiddenAtByItemId = new Map(hiddenItems.map(({ itemId, hiddenAt }) => [itemId, hiddenAt]));
+  return selectInChunks(sources, (chunk) =>
+    createCandidates(database, viewer, marks, { customIds, hiddenAtByItemId }, chunk),
+  );
 }

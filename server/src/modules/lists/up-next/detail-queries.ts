@@ -1,4 +1,5 @@
 import type { Database } from '../../../database/database.js';
+import { selectInChunks } from '../../../database/select-in-chunks.js';
 import { groupBy } from '../../../lib/collections.js';
 import { formatInstant } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
@@ -60,7 +61,9 @@ export async function presentCandidates<Value extends Candidate, ExtraFields>(
   const itemIds = candidates.map(({ itemId }) => itemId);
   const [itemsById, episodeRows, serviceNames] = await Promise.all([
     getItemsById(database, viewer, itemIds),
-    selectUnwatchedEpisodes(database, viewer, marks, itemIds, EPISODES_PER_VIEWER),
+    selectInChunks(itemIds, (chunkIds) =>
+      selectUnwatchedEpisodes(database, viewer, marks, chunkIds, EPISODES_PER_VIEWER),
+    ),
     getServiceNamesByItemId(database, viewer, serviceIds, itemIds),
   ]);
   const rowsByItemId = groupBy(episodeRows, ({ itemId }) => itemId);

@@ -20,6 +20,7 @@ import {
   selectCandidates,
 } from './selection.js';
 import { filterByServices } from './service-queries.js';
+import { listSources } from './source-queries.js';
 
 const SNAPSHOT_ENTRIES_PER_ACTIVITY = 100;
 const SNAPSHOT_ASSIGNED_COUNT = 60;
@@ -40,7 +41,8 @@ export async function getUpNextPage(
   const { category, memberIds = [userId], maxRuntimeMinutes, hiddenItems } = query;
   const membership = await findMembership(database, userId);
   const audience = await getAudience(database, userId, membership, memberIds);
-  const candidates = await listCandidates(database, viewer, audience);
+  const sources = await listSources(database, viewer, audience);
+  const candidates = await listCandidates(database, viewer, audience, sources);
 
   const watchable = candidates.filter((candidate) => isInActivity(candidate, 'watch'));
   const others = candidates.filter((candidate) => !isInActivity(candidate, 'watch'));
@@ -104,7 +106,8 @@ export async function getUpNextSnapshot(
   viewer: Viewer,
 ): Promise<UpNextSnapshot> {
   const audience = await getHouseholdAudience(database, viewer.userId);
-  const candidates = await listCandidates(database, viewer, audience);
+  const sources = await listSources(database, viewer, audience);
+  const candidates = await listCandidates(database, viewer, audience, sources);
   return {
     candidates: await presentCandidates(
       database,

@@ -18,8 +18,6 @@ export interface Source {
   isTracked: boolean;
   /** For a work that only a creator brings, the day on which the user followed them. */
   minReleaseDate: string | undefined;
-  /** The user if they track it, and the members whose follow the household can see. */
-  followerIds: string[];
   isUnassigned: boolean;
   /** Whether managed users have a group of their own for it, and the user has none. */
   isForManagedUsers: boolean;
@@ -51,13 +49,13 @@ async function getWorkFollowDates(
   );
 }
 
-/** Returns those of `follows` that the household can see. The user alone needs none. */
-async function getSharedFollowsByItemId(
+/** Returns the targets of those `follows` that the household can see. The user alone needs none. */
+async function getSharedTargetIds(
   database: Database,
   userId: string,
   { followerIds, follows, outsideItems }: Audience,
-): Promise<Map<string, ListedFollow[]>> {
-  if (isUserAlone(userId, followerIds)) return new Map();
+): Promise<Set<string>> {
+  if (isUserAlone(userId, followerIds)) return new Set();
   const grants = followerIds.map(createHouseholdGrant);
   const outsideKeys = new Set(outsideItems.map((item) => getMarkKey(item.userId, item.itemId)));
   const visibleFollows = await filterVisibleTargets(
@@ -65,7 +63,7 @@ async function getSharedFollowsByItemId(
     grants,
     follows.filter((follow) => !outsideKeys.has(getMarkKey(follow.userId, follow.targetId))),
   );
-  return groupBy(visibleFollows, ({ targetId }) => targetId);
+  return new Set(visibleFollows.map(({ targetId }) => targetId));
 }
 
 async function getCategoriesByItemId(
@@ -92,9 +90,9 @@ export async function listSources(
     follows.filter((follow) => follow.userId === userId),
     ({ targetType }) => targetType,
   );
-  const [workFollowDates, sharedFollows] = await Promise.all([
+  const [workFollowDates, sharedIds] = await Promise.all([
     getWorkFollowDates(database, viewer, ownFollows.get('creator') ?? []),
-    getSharedFollowsByItemId(database, userId, audience),
+    getSharedTargetIds(database, userId, audience),
   ]);
   const itemFollows = new Map(ownFollows.get('item')?.map((follow) => [follow.targetId, follow]));
   const groupsByItemId = groupBy(audience.groups, ({ itemId }) => itemId);
@@ -103,7 +101,7 @@ export async function listSources(
       ...itemFollows.keys(),
       ...workFollowDates.keys(),
       ...groupsByItemId.keys(),
-      ...sharedFollows.keys(),
+      ...sharedIds,
     ]),
   ];
   const categories = await getCategoriesByItemId(database, follows, itemIds);
@@ -116,15 +114,12 @@ export async function listSources(
     const follow = itemFollows.get(itemId);
     const groups = groupsByItemId.get(itemId)?.map(({ memberIds }) => memberIds) ?? [];
     const ownGroup = groups.find((ids) => ids.includes(userId)) ?? [];
-    const isTracked = follow !== undefined || workFollowDates.has(itemId);
-    const sharerIds = sharedFollows.get(itemId)?.map((row) => row.userId) ?? [];
     return {
       itemId,
       category,
-      isTracked,
-      followerIds: isTracked ? [userId, ...sharerIds] : sharerIds,
+      isTracked: follow !== undefined || workFollowDates.has(itemId),
       minReleaseDate: follow ? undefined : workFollowDates.get(itemId),
-      isUnassigned: sharedFollows.has(itemId) && groups.length === 0,
+      isUnassigned: sharedIds.has(itemId) && groups.length === 0,
       isForManagedUsers: ownGroup.length === 0 && groups.some(isManagedGroup),
       groups,
       // A private follower shares no marks with their group.

@@ -47,7 +47,7 @@ export function selectProgressRows(
  */
 export function selectFinishedIndexes(database: Database, pairs: UserItem[]): Promise<number[]> {
   return database.selectJson(
-    `WITH pairs AS (
+    `WITH pairs AS MATERIALIZED (
        SELECT key AS pair_index, value ->> 0 AS user_id, value ->> 1 AS item_id
        FROM jsonb_each($pairs))
      SELECT json_group_array(pair_index) AS json
@@ -73,32 +73,32 @@ export function selectFinishedIndexes(database: Database, pairs: UserItem[]): Pr
 }
 
 /**
- * Returns, by item id, the minutes of a movie or of a show's aired episodes that at least one of the
- * item's users has not watched. An unknown runtime counts as a typical one.
+ * Returns the minutes of each movie, or of a show's aired episodes, that at least one of its `userIds`
+ * has not watched. An unknown runtime counts as a typical one.
  */
 export function selectUnwatchedMinutes(
   database: Database,
   { now, today }: Viewer,
-  userIdsByItemId: Map<string, string[]>,
-): Promise<Partial<Record<string, number>>> {
+  pairs: [itemId: string, userIds: string[]][],
+): Promise<[itemId: string, minutes: number][]> {
   return database.selectJson(
-    `WITH pairs AS (SELECT value ->> 0 AS item_id, value -> 1 AS user_ids FROM jsonb_each($pairs))
-     SELECT json_group_object(items.id, CASE category
+    `WITH pairs AS MATERIALIZED (
+       SELECT value ->> 0 AS item_id, jsonb(value -> 1) AS user_ids FROM jsonb_each($pairs))
+     SELECT json_group_array(json_array(items.id, CASE category
        WHEN 'tv' THEN (
          SELECT total(coalesce(episodes.runtime_minutes, items.runtime_minutes, $episodeMinutes))
          FROM episodes
          WHERE item_id = items.id AND deleted_at IS NULL AND number IS NOT NULL
-           AND coalesce(airs_at <= $now, air_date <= $today)
-           AND json_array_length(user_ids) > (
-             SELECT count(*) FROM episode_marks
-             WHERE user_id IN (SELECT value FROM json_each(user_ids)) AND item_id = items.id
-               AND episode_id = episodes.id AND is_done))
-       ELSE coalesce(runtime_minutes, $movieMinutes) * (json_array_length(user_ids) > (
-         SELECT count(*) FROM item_marks
-         WHERE user_id IN (SELECT value FROM json_each(user_ids)) AND item_id = items.id AND is_done))
-       END) AS json
+           AND coalesce(airs_at <= $now, air_date <= $today) AND EXISTS (
+             SELECT 1 FROM json_each(user_ids) WHERE NOT EXISTS (
+               SELECT 1 FROM episode_marks
+               WHERE user_id = value AND item_id = items.id AND episode_id = episodes.id AND is_done)))
+       ELSE coalesce(runtime_minutes, $movieMinutes) * EXISTS (
+         SELECT 1 FROM json_each(user_ids) WHERE NOT EXISTS (
+           SELECT 1 FROM item_marks WHERE user_id = value AND item_id = items.id AND is_done))
+       END)) AS json
      FROM pairs JOIN items ON items.id = pairs.item_id`,
-    { pairs: [...userIdsByItemId], now, today, episodeMinutes: 40, movieMinutes: 110 },
+    { pairs, now, today, episodeMinutes: 40, movieMinutes: 110 },
   );
 }
 

@@ -1,12 +1,27 @@
 import type { Database } from '../../../database/database.js';
+import { selectInChunks } from '../../../database/select-in-chunks.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import { selectFinishedIndexes, selectProgressRows, type UserItem } from './progress-sql.js';
+import {
+  selectFinishedIndexes,
+  selectProgressRows,
+  selectUnwatchedMinutes,
+  type UserItem,
+} from './progress-sql.js';
 import type { Progress } from './schemas.js';
 
-export {
-  selectUnwatchedMinutes as getUnwatchedMinutesByItemId,
-  selectUnwatchedShowIds as listUnwatchedShowIds,
-} from './progress-sql.js';
+export { selectUnwatchedShowIds as listUnwatchedShowIds } from './progress-sql.js';
+
+/** Returns the minutes of each item that at least one of its users has not watched. */
+export async function getUnwatchedMinutesByItemId(
+  database: Database,
+  viewer: Viewer,
+  userIdsByItemId: Map<string, string[]>,
+): Promise<Partial<Record<string, number>>> {
+  const entries = await selectInChunks([...userIdsByItemId], (pairs) =>
+    selectUnwatchedMinutes(database, viewer, pairs),
+  );
+  return Object.fromEntries(entries);
+}
 
 /** Keeps the `pairs` whose user has finished the item. */
 export async function filterFinished<Pair extends UserItem>(
