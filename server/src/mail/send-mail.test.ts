@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { createUser } from '../../test/factories.js';
 import { startWithSmtp } from '../../test/smtp-server.js';
@@ -10,7 +10,7 @@ describe('a display name with markup, quotes and a line break', () => {
   async function receiveInviteMail() {
     const { smtp, server } = await startWithSmtp();
     await createInvite(await createUser(server, { displayName }), { email: 'jonas@example.com' });
-    return smtp.messages[0];
+    return vi.waitUntil(() => smtp.messages[0], { timeout: 10_000 });
   }
 
   it('splits no header', async () => {
