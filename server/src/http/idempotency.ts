@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { MINUTE_MS } from '../lib/time.js';
 import { hashToken } from '../lib/tokens.js';
 
-const RETENTION_MS = 15 * MINUTE_MS;
+export const REPEAT_WINDOW_MS = 15 * MINUTE_MS;
 const MAX_RESULT_COUNT = 20_000;
 
 export interface IdempotencyStore<Result> {
@@ -24,7 +24,7 @@ export function createIdempotencyStore<Result>(
 ): IdempotencyStore<Result> {
   const results = new LRUCache<string, Promise<Result>>({
     max: MAX_RESULT_COUNT,
-    ttl: RETENTION_MS,
+    ttl: REPEAT_WINDOW_MS,
   });
 
   function getFingerprint(request: Request): string | null {

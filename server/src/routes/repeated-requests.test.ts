@@ -156,6 +156,16 @@ describe('a repeat without a key, which is also what a restarted server sees', (
     expect(getNames(body.members)).toEqual(['Maya', 'Sam', 'Noor']);
   });
 
+  it('of replacing the join code keeps the new code', async () => {
+    const { maya, joinCode } = await startWithHousehold();
+    const path = `/household/join-code?previousJoinCode=${joinCode}`;
+    const { body } = await maya.api.post(path).expect(200);
+
+    await maya.api.post(path).expect(200, body);
+
+    expect(body.joinCode).not.toBe(joinCode);
+  });
+
   it('adds one managed user', async () => {
     const { maya } = await startWithHousehold();
     const { body } = await postManagedUser(maya, 'Leo').expect(201);

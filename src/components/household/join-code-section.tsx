@@ -32,7 +32,7 @@ export function JoinCodeRows({ household }: Pick<JoinCodeSectionProps, 'househol
 }
 
 export function JoinCodeSection({ household, isOwner }: JoinCodeSectionProps): ReactElement {
-  const replaceJoinCode = useReplaceJoinCode();
+  const replaceJoinCode = useReplaceJoinCode(household.joinCode);
 
   return (
     <>

@@ -106,8 +106,10 @@ export function useJoinHousehold(): GroupMutation<string> {
   return useGroupMutation((options, joinCode) => joinHousehold({ ...options, body: { joinCode } }));
 }
 
-export function useReplaceJoinCode(): GroupMutation {
-  return useGroupMutation(replaceJoinCode);
+export function useReplaceJoinCode(previousJoinCode: string): GroupMutation {
+  return useGroupMutation((options) =>
+    replaceJoinCode({ ...options, query: { previousJoinCode } }),
+  );
 }
 
 export function useLeaveHousehold(): GroupMutation {

@@ -75,10 +75,11 @@ export function removeHouseholdMember(
 export function resetHouseholdAccess(
   context: AppContext,
   ownerId: string,
+  previousJoinCode?: string,
 ): Promise<HouseholdDetails> {
   const { database } = context;
   return database.runWriteTransaction(async () => {
-    const household = await replaceJoinCode(context, ownerId);
+    const household = await replaceJoinCode(context, ownerId, previousJoinCode);
     for (const userId of await listAccountIds(database, household.id)) {
       if (!household.members.some(({ id }) => id === userId)) await leaveHousehold(context, userId);
     }

@@ -15,6 +15,7 @@ import {
   householdItemPageSchema,
   householdNameSchema,
   householdSchema,
+  joinCodeReplacementSchema,
   joinRequestSchema,
   managedUserSchema,
   memberSetQuerySchema,
@@ -24,7 +25,7 @@ import {
   createManagedUser,
   joinHousehold,
   renameManagedUser,
-  updateOwnedHousehold,
+  renameHousehold,
 } from '../../modules/social/households/service.js';
 import { defineRoute, type Route } from '../route.js';
 
@@ -56,15 +57,17 @@ export const householdRoutes: Route[] = [
     path: '/household',
     body: householdNameSchema,
     response: householdSchema,
-    handle: ({ context, user, body }) => updateOwnedHousehold(context.database, user.id, body),
+    handle: ({ context, user, body }) => renameHousehold(context.database, user.id, body.name),
   }),
   defineRoute({
     operationId: 'replaceJoinCode',
     summary: 'Replace the join code and remove the members whom a block hides, as the owner',
     method: 'post',
     path: '/household/join-code',
+    query: joinCodeReplacementSchema,
     response: householdSchema,
-    handle: ({ context, user }) => resetHouseholdAccess(context, user.id),
+    handle: ({ context, user, query }) =>
+      resetHouseholdAccess(context, user.id, query.previousJoinCode),
   }),
   defineRoute({
     operationId: 'joinHousehold',

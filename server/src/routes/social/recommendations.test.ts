@@ -64,6 +64,25 @@ describe('recommendations', () => {
     expect((await getBody(maya, '/suggestions')).recommendations).toEqual([]);
   });
 
+  it.each([
+    ['12:14', undefined, 0],
+    ['12:14', 'Costs $5', 0],
+    ['12:15', undefined, 1],
+  ])(
+    'repeated at %s with the note %s after a dismissal, leaves %i',
+    async (time, note, expectedCount) => {
+      const { jonas, maya, movie } = await createFixture();
+      await recommendItem(jonas, [maya], movie, note).expect(204);
+      const [{ id }] = (await getBody(maya, '/suggestions')).recommendations;
+      await maya.api.patch(`/recommendations/${id}`).send({ isDismissed: true }).expect(204);
+      jonas.server.setNow(`2027-02-01T${time}:00Z`);
+
+      await recommendItem(jonas, [maya], movie, note).expect(204);
+
+      expect((await getBody(maya, '/suggestions')).recommendations).toHaveLength(expectedCount);
+    },
+  );
+
   it('shows a note on at most 5 lines, with all of its words', async () => {
     const { jonas, maya, movie } = await createFixture();
 

@@ -19,6 +19,12 @@ export const householdNameSchema = z.object({
   name: createNameSchema(MAX_HOUSEHOLD_NAME_LENGTH),
 });
 
+export const joinCodeReplacementSchema = z.object({
+  previousJoinCode: createTextSchema(MAX_TYPED_CODE_LENGTH).optional().meta({
+    description: 'The code that the user saw. A code that has replaced it since is kept.',
+  }),
+});
+
 export const joinRequestSchema = z.object({
   joinCode: createTextSchema(MAX_TYPED_CODE_LENGTH).meta({
     description: 'Case, spaces and punctuation are ignored.',

@@ -96,25 +96,32 @@ export async function joinHousehold(
   });
 }
 
-export function updateOwnedHousehold(
+export function renameHousehold(
   database: Database,
   ownerId: string,
-  update: Partial<Pick<HouseholdDetails, 'name' | 'joinCode'>>,
+  name: string,
 ): Promise<HouseholdDetails> {
   return database.runWriteTransaction(async () => {
     const id = await getOwnedHouseholdId(database, ownerId);
-    await database.models.Household.update(update, { where: { id } });
+    await database.models.Household.update({ name }, { where: { id } });
     return getHousehold(database, ownerId);
   });
 }
 
+/** Keeps a code that is no longer `previousJoinCode`, so a repeat leaves the new code valid. */
 export function replaceJoinCode(
   { database }: AppContext,
   ownerId: string,
+  previousJoinCode?: string,
 ): Promise<HouseholdDetails> {
-  return database.runWriteTransaction(async () =>
-    updateOwnedHousehold(database, ownerId, { joinCode: await createUnusedJoinCode(database) }),
-  );
+  return database.runWriteTransaction(async () => {
+    const id = await getOwnedHouseholdId(database, ownerId);
+    await database.models.Household.update(
+      { joinCode: await createUnusedJoinCode(database) },
+      { where: { id, ...(previousJoinCode && { joinCode: previousJoinCode }) } },
+    );
+    return getHousehold(database, ownerId);
+  });
 }
 
 /** Adds nobody if a managed user of the household has `displayName`, so a repeat is harmless. */

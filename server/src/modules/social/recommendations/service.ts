@@ -1,9 +1,15 @@
+import { Op } from 'sequelize';
+
 import type { AppContext } from '../../../context.js';
 import { HttpError } from '../../../http/errors.js';
+import { REPEAT_WINDOW_MS } from '../../../http/idempotency.js';
 import { getItem } from '../../tracking/items/queries.js';
 import type { RecommendationRequest, RecommendationUpdate } from './schemas.js';
 
-/** Sends to all of `friendIds` or to none. It replaces the sender's earlier one of the same item. */
+/**
+ * Sends to all of `friendIds` or to none. It replaces the sender's earlier one of the same item,
+ * unless that has the same note and is within `REPEAT_WINDOW_MS`.
+ */
 export function sendRecommendation(
   { database, clock }: AppContext,
   senderId: string,
@@ -24,8 +30,18 @@ export function sendRecommendation(
       isDismissed: false,
       createdAt: clock.getNow(),
     };
+    const where = { recipientId: friendIds, senderId, itemId };
+    const repeats = await Recommendation.findAll({
+      where: {
+        ...where,
+        note: values.note,
+        createdAt: { [Op.gt]: values.createdAt - REPEAT_WINDOW_MS },
+      },
+    });
     // An earlier row keeps its id, by which the recipient's open screen dismisses it.
-    await Recommendation.update(values, { where: { recipientId: friendIds, senderId, itemId } });
+    await Recommendation.update(values, {
+      where: { ...where, id: { [Op.notIn]: repeats.map(({ id }) => id) } },
+    });
     await Recommendation.bulkCreate(
       friendIds.map((recipientId) => ({ ...values, recipientId, senderId, itemId })),
       { ignoreDuplicates: true },
