@@ -12,7 +12,7 @@ import type {
   ProviderCreator,
   ProviderItem,
   ProviderRelease,
-} from '../../src/providers/catalog-provider.js';
+} from '../../src/providers/entries.js';
 import type { FakeCatalogProvider } from './fake-catalog-provider.js';
 import {
   createSampleId,

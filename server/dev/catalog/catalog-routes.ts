@@ -6,7 +6,7 @@ import { storeProviderItems } from '../../src/catalog-sync/store-catalog-entries
 import type { AppContext } from '../../src/context.js';
 import type { JobRunner } from '../../src/jobs/job-runner.js';
 import { addDays, DAY_MS, getLocalDateTime } from '../../src/lib/time.js';
-import type { ProviderItem } from '../../src/providers/catalog-provider.js';
+import type { ProviderItem } from '../../src/providers/entries.js';
 import { createAnnouncementHandler } from './announce-work.js';
 import type { FakeCatalogProvider } from './fake-catalog-provider.js';
 import { SAMPLE_TIME_ZONE } from './sample-builder.js';

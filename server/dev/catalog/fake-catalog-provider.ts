@@ -5,9 +5,11 @@ import { DAY_MS, getLocalDateTime } from '../../src/lib/time.js';
 import { isSameExternalId } from '../../src/modules/catalog/storage/entry-source.js';
 import type {
   CatalogProvider,
+  ExternalIdResolution,
+} from '../../src/providers/catalog-provider.js';
+import type {
   CreatorReference,
   ExternalId,
-  ExternalIdResolution,
   ItemReference,
   ProviderCreator,
   ProviderCreatorDetails,
@@ -15,7 +17,7 @@ import type {
   ProviderEpisode,
   ProviderItem,
   ProviderStreamingService,
-} from '../../src/providers/catalog-provider.js';
+} from '../../src/providers/entries.js';
 import { createSampleId, SAMPLE_PROVIDER_NAME, SAMPLE_TIME_ZONE } from './sample-builder.js';
 import { createSampleCatalog } from './sample-catalog.js';
 import { listCreditedCreators, listSampleWorks } from './sample-facts.js';

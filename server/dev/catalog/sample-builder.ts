@@ -5,11 +5,7 @@ import type { Category, DatePrecision, LinkKind, TargetType } from '../../src/li
 import { parsePartialDate, type PartialDate } from '../../src/lib/partial-date.js';
 import { normalizeText } from '../../src/lib/text.js';
 import { addDays } from '../../src/lib/time.js';
-import type {
-  ExternalId,
-  ProviderItem,
-  ProviderLink,
-} from '../../src/providers/catalog-provider.js';
+import type { ExternalId, ProviderItem, ProviderLink } from '../../src/providers/entries.js';
 
 export const SAMPLE_PROVIDER_NAME = 'sample';
 export const SAMPLE_TIME_ZONE = 'Europe/London';

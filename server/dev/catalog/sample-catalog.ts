@@ -5,7 +5,7 @@ import type {
   ProviderEntry,
   ProviderItem,
   ProviderRelease,
-} from '../../src/providers/catalog-provider.js';
+} from '../../src/providers/entries.js';
 import {
   createLinks,
   createSampleId,

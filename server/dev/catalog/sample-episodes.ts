@@ -1,5 +1,5 @@
 import { addDays, getZonedInstant } from '../../src/lib/time.js';
-import type { ProviderEpisode } from '../../src/providers/catalog-provider.js';
+import type { ProviderEpisode } from '../../src/providers/entries.js';
 import {
   createSlug,
   findImageUrl,

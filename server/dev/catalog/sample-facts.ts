@@ -10,7 +10,7 @@ import type {
   ProviderItemCredit,
   ProviderSeries,
   ProviderWork,
-} from '../../src/providers/catalog-provider.js';
+} from '../../src/providers/entries.js';
 import { formatRole } from '../../src/providers/people.js';
 import { createSlug, SAMPLE_PROVIDER_NAME } from './sample-builder.js';
 

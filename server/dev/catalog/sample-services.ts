@@ -1,7 +1,4 @@
-import type {
-  ProviderItem,
-  ProviderStreamingService,
-} from '../../src/providers/catalog-provider.js';
+import type { ProviderItem, ProviderStreamingService } from '../../src/providers/entries.js';
 import { createSlug } from './sample-builder.js';
 
 /** By slug. No real service has one of these ids. */

@@ -1,10 +1,7 @@
 import { z } from 'zod';
 
-import type {
-  CatalogProvider,
-  ProviderEntry,
-  ProviderRequestOptions,
-} from '../providers/catalog-provider.js';
+import type { CatalogProvider, ProviderRequestOptions } from '../providers/catalog-provider.js';
+import type { ProviderEntry } from '../providers/entries.js';
 import { defineCommand } from './command.js';
 import { describeProviders } from './providers.js';
 

@@ -18,13 +18,12 @@ import {
 } from '../modules/catalog/storage/listing-service.js';
 import { resolveMergedId } from '../modules/catalog/storage/queries.js';
 import { getItemSnapshots } from '../modules/catalog/storage/snapshot-queries.js';
+import type { CatalogProvider, ProviderRequestOptions } from '../providers/catalog-provider.js';
 import type {
-  CatalogProvider,
   CreatorReference,
   ProviderCreatorDetails,
-  ProviderRequestOptions,
   ProviderWork,
-} from '../providers/catalog-provider.js';
+} from '../providers/entries.js';
 import { callProviders, mapConcurrently } from './provider-calls.js';
 import { refreshIndividually } from './refresh-individually.js';
 import { isItemUnreleased, refreshItems, unlistItem } from './refresh-item.js';

@@ -11,13 +11,8 @@ import {
 } from '../modules/catalog/refresh/reference-queries.js';
 import { findItem } from '../modules/catalog/storage/queries.js';
 import { getItemSnapshots } from '../modules/catalog/storage/snapshot-queries.js';
-import type {
-  CatalogProvider,
-  ItemReference,
-  ProviderItem,
-  ProviderItemExtras,
-  ProviderRequestOptions,
-} from '../providers/catalog-provider.js';
+import type { CatalogProvider, ProviderRequestOptions } from '../providers/catalog-provider.js';
+import type { ItemReference, ProviderItem, ProviderItemExtras } from '../providers/entries.js';
 import { callProviders, mapConcurrently } from './provider-calls.js';
 import { createFailedOutcome, refreshIndividually } from './refresh-individually.js';
 import { replanFollowerAlerts, storeProviderItems } from './store-catalog-entries.js';

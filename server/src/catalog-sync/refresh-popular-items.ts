@@ -1,11 +1,8 @@
 import type { AppContext } from '../context.js';
 import { DAY_MS, getLocalDateTime, HOUR_MS } from '../lib/time.js';
 import { callProviders } from './provider-calls.js';
-import type {
-  CatalogProvider,
-  ProviderItem,
-  ProviderRequestOptions,
-} from '../providers/catalog-provider.js';
+import type { CatalogProvider, ProviderRequestOptions } from '../providers/catalog-provider.js';
+import type { ProviderItem } from '../providers/entries.js';
 import { refreshTarget } from './refresh-target.js';
 import { storeProviderItems } from './store-catalog-entries.js';
 

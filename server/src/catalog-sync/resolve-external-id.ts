@@ -2,11 +2,8 @@ import type { AppContext } from '../context.js';
 import { isSameExternalId } from '../modules/catalog/storage/entry-source.js';
 import { callProviders, rejectOnAbort } from './provider-calls.js';
 import { listExternalIdOwners, type CatalogTarget } from '../modules/catalog/storage/queries.js';
-import type {
-  CatalogProvider,
-  ExternalId,
-  ProviderSearchOptions,
-} from '../providers/catalog-provider.js';
+import type { CatalogProvider, ProviderSearchOptions } from '../providers/catalog-provider.js';
+import type { ExternalId } from '../providers/entries.js';
 import { storeSummaries } from './store-catalog-entries.js';
 
 export interface ProviderSearch {

@@ -1,10 +1,7 @@
 import { normalizeTitle } from '../lib/text.js';
 import { parseTitleQuery } from '../lib/title-query.js';
-import type {
-  CatalogProvider,
-  ProviderEntry,
-  ProviderSearchOptions,
-} from '../providers/catalog-provider.js';
+import type { CatalogProvider, ProviderSearchOptions } from '../providers/catalog-provider.js';
+import type { ProviderEntry } from '../providers/entries.js';
 
 function getEntryTitle(entry: ProviderEntry): string {
   return normalizeTitle(entry.targetType === 'item' ? entry.title : entry.name);

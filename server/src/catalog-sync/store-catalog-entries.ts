@@ -11,11 +11,7 @@ import { isAffectingAlerts } from '../modules/catalog/storage/item-update.js';
 import { listFollowerIds, type CatalogTarget } from '../modules/catalog/storage/queries.js';
 import { setSearchedAt } from '../modules/catalog/storage/search-index-service.js';
 import { resetNextAlertAt } from '../modules/accounts/users/service.js';
-import type {
-  ProviderCreator,
-  ProviderEntry,
-  ProviderItem,
-} from '../providers/catalog-provider.js';
+import type { ProviderCreator, ProviderEntry, ProviderItem } from '../providers/entries.js';
 
 /** Has the alerts of those who follow one of `targetIds`, or a creator of one, planned again. */
 export async function replanFollowerAlerts(

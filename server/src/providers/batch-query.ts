@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import type { Clock } from '../lib/clock.js';
 import { DAY_MS } from '../lib/time.js';
-import type { ExternalId } from './catalog-provider.js';
+import type { ExternalId } from './entries.js';
 import { getIds, type IdNamespace } from './mapping.js';
 
 const RECENT_WORK_AGE_MS = 60 * DAY_MS;

@@ -1,7 +1,8 @@
 import type { PartialDate } from '../lib/partial-date.js';
 import { compareText } from '../lib/text.js';
 import { DATE_PRECISIONS } from '../lib/catalog-enums.js';
-import type { ExternalId, ExternalIdResolution, ProviderEntry } from './catalog-provider.js';
+import type { ExternalIdResolution } from './catalog-provider.js';
+import type { ExternalId, ProviderEntry } from './entries.js';
 
 export type IdNamespace = Pick<ExternalId, 'source' | 'type'>;
 

@@ -1,7 +1,7 @@
 import type { Clock } from '../lib/clock.js';
 import { normalizeText } from '../lib/text.js';
 import { DAY_MS } from '../lib/time.js';
-import type { CreatorReference, ExternalId } from './catalog-provider.js';
+import type { CreatorReference, ExternalId } from './entries.js';
 import { createExternalIds, getIds, type IdNamespace } from './mapping.js';
 
 /** TVmaze knows no other catalog's id of a person, so a name with a birthday stands in for one. */

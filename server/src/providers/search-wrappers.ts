@@ -2,7 +2,8 @@ import { setTimeout } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 
 import { MINUTE_MS } from '../lib/time.js';
-import type { CatalogProvider, ProviderEntry } from './catalog-provider.js';
+import type { CatalogProvider } from './catalog-provider.js';
+import type { ProviderEntry } from './entries.js';
 import { ProviderRequestError } from './http/http-client.js';
 
 const MAX_QUERY_COUNT = 500;

@@ -18,11 +18,7 @@ import {
 import { listAuthors, listCatalogEpisodes } from '../../modules/imports/matching/queries.js';
 import type { ParsedEntry } from '../../modules/imports/parsing/entry-collector.js';
 import { getItem } from '../../modules/tracking/items/queries.js';
-import type {
-  EpisodeDescription,
-  ExternalId,
-  ItemReference,
-} from '../../providers/catalog-provider.js';
+import type { EpisodeDescription, ExternalId, ItemReference } from '../../providers/entries.js';
 import { IMDB_TITLE } from '../../providers/mapping.js';
 import { hasFreshDetails } from '../ensure-details.js';
 import { callProviders } from '../provider-calls.js';

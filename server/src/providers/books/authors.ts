@@ -1,5 +1,5 @@
 import { normalizeText } from '../../lib/text.js';
-import type { CreatorReference, ExternalId } from '../catalog-provider.js';
+import type { CreatorReference, ExternalId } from '../entries.js';
 import { createExternalIds, getIds, type IdNamespace } from '../mapping.js';
 
 /** Google Books has no author ids, so both book adapters derive this one from the name. */

@@ -1,5 +1,5 @@
 import { groupBy, removeDuplicates } from '../../lib/collections.js';
-import type { ProviderItem } from '../catalog-provider.js';
+import type { ProviderItem } from '../entries.js';
 import { getIds } from '../mapping.js';
 import {
   BOOK_WORK,

@@ -1,5 +1,5 @@
 import { normalizeText } from '../../lib/text.js';
-import type { ExternalId } from '../catalog-provider.js';
+import type { ExternalId } from '../entries.js';
 import { createExternalIds, type IdNamespace } from '../mapping.js';
 import { getAuthorKey, getShortAuthorKey } from './authors.js';
 

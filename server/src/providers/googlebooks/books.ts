@@ -8,13 +8,13 @@ import {
 } from '../books/authors.js';
 import { createBibliography } from '../books/bibliography.js';
 import { BOOK_WORK, getAuthorKeyOfWork, getTitleKey, removeSubtitle } from '../books/identity.js';
+import type { ProviderRequestOptions } from '../catalog-provider.js';
 import type {
   CreatorReference,
   ItemReference,
   ProviderCreatorDetails,
   ProviderItem,
-  ProviderRequestOptions,
-} from '../catalog-provider.js';
+} from '../entries.js';
 import { getIds, quotePhrase } from '../mapping.js';
 import type { GoogleBooksClient } from './client.js';
 import { getBookTitle, getIdentifyingTitle, groupEditions } from './editions.js';

@@ -4,12 +4,7 @@ import { removeDuplicates } from '../../lib/collections.js';
 import { BOOK_AUTHOR, getAuthorKey } from '../books/authors.js';
 import type { Book } from '../books/bibliography.js';
 import { createWorkIds, isPlaceholderTitle, MAX_AUTHOR_COUNT } from '../books/identity.js';
-import type {
-  ExternalId,
-  ProviderCreator,
-  ProviderItem,
-  ProviderLink,
-} from '../catalog-provider.js';
+import type { ExternalId, ProviderCreator, ProviderItem, ProviderLink } from '../entries.js';
 import {
   createExternalIds,
   getYear,

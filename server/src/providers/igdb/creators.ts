@@ -1,14 +1,14 @@
 import type { CreatorKind } from '../../lib/catalog-enums.js';
 import type { Clock } from '../../lib/clock.js';
+import type { ProviderRequestOptions } from '../catalog-provider.js';
 import type {
   CreatorReference,
   ExternalId,
   ProviderCreator,
   ProviderCreatorDetails,
   ProviderItem,
-  ProviderRequestOptions,
   ProviderWork,
-} from '../catalog-provider.js';
+} from '../entries.js';
 import { requireRecord } from '../http/http-client.js';
 import {
   createExternalIds,

@@ -4,7 +4,7 @@ import type {
   ProviderItemCredit,
   ProviderLink,
   ProviderTrailer,
-} from '../catalog-provider.js';
+} from '../entries.js';
 import {
   createExternalIds,
   getYear,

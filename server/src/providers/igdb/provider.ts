@@ -1,11 +1,7 @@
 import { parseSettings, type Environment } from '../../config.js';
 import { runBatchQuery } from '../batch-query.js';
-import type {
-  CatalogProvider,
-  ExternalId,
-  ProviderItem,
-  ProviderRequestOptions,
-} from '../catalog-provider.js';
+import type { CatalogProvider, ProviderRequestOptions } from '../catalog-provider.js';
+import type { ExternalId, ProviderItem } from '../entries.js';
 import { requireRecord, type ProviderConnection } from '../http/http-client.js';
 import { createResolution, getIds, quotePhrase } from '../mapping.js';
 import { addCreatorSearches } from '../search-wrappers.js';

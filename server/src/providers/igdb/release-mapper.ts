@@ -1,6 +1,6 @@
 import { parsePartialDate, type PartialDate } from '../../lib/partial-date.js';
 import { GAME_PLATFORMS } from '../../lib/release-preferences.js';
-import type { ProviderRelease } from '../catalog-provider.js';
+import type { ProviderRelease } from '../entries.js';
 import type { Game, Platform, ReleaseDate } from './schemas.js';
 
 const DATE_FORMATS = { day: 0, month: 1, year: 2, firstQuarter: 3 };

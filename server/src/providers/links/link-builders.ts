@@ -2,7 +2,7 @@ import isbn from 'isbn3';
 import querystring from 'node:querystring';
 
 import type { Category } from '../../lib/catalog-enums.js';
-import type { ExternalId } from '../catalog-provider.js';
+import type { ExternalId } from '../entries.js';
 
 interface LinkQuery {
   query: string;

@@ -1,4 +1,4 @@
-import type { ProviderCreator, ProviderItem } from '../catalog-provider.js';
+import type { ProviderCreator, ProviderItem } from '../entries.js';
 import {
   createExternalIds,
   getYear,

@@ -1,11 +1,10 @@
 import { createRevision, getRevisionYear, runBatchQuery } from '../batch-query.js';
 import type {
   CatalogProvider,
-  ExternalId,
   ProviderCredit,
-  ProviderEntry,
   ProviderRequestOptions,
 } from '../catalog-provider.js';
+import type { ExternalId, ProviderEntry } from '../entries.js';
 import { requireRecord, type ProviderConnection } from '../http/http-client.js';
 import { createResolution, getIds, MUSICBRAINZ_ARTIST } from '../mapping.js';
 import { cacheSearch, combineSearches, limitConcurrentSearches } from '../search-wrappers.js';

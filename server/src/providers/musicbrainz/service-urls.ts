@@ -1,4 +1,4 @@
-import type { ExternalId, ProviderLink } from '../catalog-provider.js';
+import type { ExternalId, ProviderLink } from '../entries.js';
 import type { UrlRelation } from './schemas.js';
 
 const LISTENING_SERVICES = [

@@ -9,7 +9,7 @@ import {
   joinSubtitle,
   MAX_AUTHOR_COUNT,
 } from '../books/identity.js';
-import type { ProviderCreator, ProviderItem } from '../catalog-provider.js';
+import type { ProviderCreator, ProviderItem } from '../entries.js';
 import {
   comparePartialDates,
   createExternalIds,

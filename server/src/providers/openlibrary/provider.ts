@@ -3,15 +3,14 @@ import { createRevision, getRevisionYear, runBatchQuery } from '../batch-query.j
 import { BOOK_AUTHOR } from '../books/authors.js';
 import { isDerivedProduct } from '../books/bibliography.js';
 import { MAX_AUTHOR_COUNT } from '../books/identity.js';
+import type { CatalogProvider, ProviderRequestOptions } from '../catalog-provider.js';
 import type {
-  CatalogProvider,
   CreatorReference,
   ExternalId,
   ProviderCreator,
   ProviderEntry,
   ProviderItem,
-  ProviderRequestOptions,
-} from '../catalog-provider.js';
+} from '../entries.js';
 import { requireRecord, type ProviderConnection } from '../http/http-client.js';
 import { createResolution, getIds } from '../mapping.js';
 import { OpenLibraryClient } from './client.js';

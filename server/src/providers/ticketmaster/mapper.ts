@@ -1,5 +1,5 @@
 import { parsePartialDate, type PartialDate } from '../../lib/partial-date.js';
-import type { EventDetails, ProviderCreator, ProviderItem } from '../catalog-provider.js';
+import type { EventDetails, ProviderCreator, ProviderItem } from '../entries.js';
 import {
   createExternalIds,
   getYear,

@@ -4,13 +4,8 @@ import { parseSettings, type Environment } from '../../config.js';
 import { normalizeText } from '../../lib/text.js';
 import { DAY_MS } from '../../lib/time.js';
 import { createRevision, runBatchQuery } from '../batch-query.js';
-import type {
-  CatalogProvider,
-  CreatorReference,
-  ProviderCreatorDetails,
-  ProviderItem,
-  ProviderRequestOptions,
-} from '../catalog-provider.js';
+import type { CatalogProvider, ProviderRequestOptions } from '../catalog-provider.js';
+import type { CreatorReference, ProviderCreatorDetails, ProviderItem } from '../entries.js';
 import { requireRecord, type ProviderConnection } from '../http/http-client.js';
 import { createResolution, getIds, MUSICBRAINZ_ARTIST } from '../mapping.js';
 import { requiredText } from '../response-fields.js';

@@ -1,5 +1,5 @@
 import { groupBy } from '../../lib/collections.js';
-import type { ProviderItem } from '../catalog-provider.js';
+import type { ProviderItem } from '../entries.js';
 import { MIN_ON_SALE_INSTANT, UPSELL_NAME_PATTERN } from './listings.js';
 import type { Listing } from './schemas.js';
 

@@ -1,5 +1,6 @@
 import { addDays } from '../../lib/time.js';
-import type { ExternalId, ProviderRequestOptions } from '../catalog-provider.js';
+import type { ProviderRequestOptions } from '../catalog-provider.js';
+import type { ExternalId } from '../entries.js';
 import { createHttpClient, type HttpClient, type ProviderConnection } from '../http/http-client.js';
 import { optionalNamedObject } from '../response-fields.js';
 import {

@@ -1,6 +1,6 @@
 import { removeDuplicates } from '../../lib/collections.js';
 import { normalizeText } from '../../lib/text.js';
-import type { ProviderCreator, ProviderWork } from '../catalog-provider.js';
+import type { ProviderCreator, ProviderWork } from '../entries.js';
 import { createExternalIds, joinLabels, type IdNamespace } from '../mapping.js';
 import { createBirthIds, formatRole } from '../people.js';
 import type { CastCredit, PersonDetails, PersonProfile, PersonResult } from './creator-schemas.js';

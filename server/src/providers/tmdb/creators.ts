@@ -1,13 +1,13 @@
 import type { Clock } from '../../lib/clock.js';
 import { normalizeText } from '../../lib/text.js';
+import type { ProviderRequestOptions } from '../catalog-provider.js';
 import type {
   CreatorReference,
   ExternalId,
   ProviderCreator,
   ProviderCreatorDetails,
-  ProviderRequestOptions,
   ProviderWork,
-} from '../catalog-provider.js';
+} from '../entries.js';
 import { requireRecord } from '../http/http-client.js';
 import { comparePartialDates, getIds } from '../mapping.js';
 import { hasBirthId, isBackCatalog, isSamePerson } from '../people.js';

@@ -1,5 +1,5 @@
 import { removeDuplicates } from '../../lib/collections.js';
-import type { ProviderItem, ProviderItemCredit } from '../catalog-provider.js';
+import type { ProviderItem, ProviderItemCredit } from '../entries.js';
 import { MAX_CAST_COUNT, scaleScore, type IdNamespace } from '../mapping.js';
 import type { Extras, Movie, MovieSummary, Person, ShowExtras } from './schemas.js';
 

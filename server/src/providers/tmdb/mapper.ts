@@ -7,7 +7,7 @@ import type {
   ProviderLink,
   ProviderOffer,
   ProviderTrailer,
-} from '../catalog-provider.js';
+} from '../entries.js';
 import {
   createExternalIds,
   getYear,

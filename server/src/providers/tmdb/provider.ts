@@ -3,12 +3,11 @@ import { z } from 'zod';
 import { parseSettings, type Environment } from '../../config.js';
 import type {
   CatalogProvider,
-  ExternalId,
   ExternalIdResolution,
-  ItemReference,
   ProviderCredit,
   ProviderRequestOptions,
 } from '../catalog-provider.js';
+import type { ExternalId, ItemReference } from '../entries.js';
 import { requireRecord, type ProviderConnection } from '../http/http-client.js';
 import {
   createExternalIds,

@@ -1,7 +1,7 @@
 import { groupBy, removeDuplicates } from '../../lib/collections.js';
 import type { PartialDate } from '../../lib/partial-date.js';
 import { addDays } from '../../lib/time.js';
-import type { ProviderRelease } from '../catalog-provider.js';
+import type { ProviderRelease } from '../entries.js';
 import { comparePartialDates } from '../mapping.js';
 import type { Movie } from './schemas.js';
 import { findNamedServices } from './services.js';

@@ -1,6 +1,6 @@
 import { removeDuplicates } from '../../lib/collections.js';
 import { normalizeText } from '../../lib/text.js';
-import type { ProviderStreamingService } from '../catalog-provider.js';
+import type { ProviderStreamingService } from '../entries.js';
 import { getImageUrl } from './facts-mapper.js';
 import type { Extras, Movie, WatchProvider } from './schemas.js';
 

@@ -5,7 +5,7 @@ import type {
   ProviderItemCredit,
   ProviderLink,
   ProviderRelease,
-} from '../catalog-provider.js';
+} from '../entries.js';
 import {
   createExternalIds,
   getYear,

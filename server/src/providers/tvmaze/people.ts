@@ -1,12 +1,12 @@
 import type { Clock } from '../../lib/clock.js';
 import { removeDuplicates } from '../../lib/collections.js';
+import type { ProviderRequestOptions } from '../catalog-provider.js';
 import type {
   CreatorReference,
   ProviderCreator,
   ProviderCreatorDetails,
   ProviderItem,
-  ProviderRequestOptions,
-} from '../catalog-provider.js';
+} from '../entries.js';
 import { requireRecord } from '../http/http-client.js';
 import { createExternalIds, getIds } from '../mapping.js';
 import { createBirthIds, formatRole, hasBirthId, isBackCatalog, isSamePerson } from '../people.js';

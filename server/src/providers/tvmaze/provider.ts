@@ -1,5 +1,6 @@
 import { addDays, DAY_MS, HOUR_MS } from '../../lib/time.js';
-import type { CatalogProvider, ExternalId, ProviderRequestOptions } from '../catalog-provider.js';
+import type { CatalogProvider, ProviderRequestOptions } from '../catalog-provider.js';
+import type { ExternalId } from '../entries.js';
 import { requireRecord, type ProviderConnection } from '../http/http-client.js';
 import { createResolution, getIds } from '../mapping.js';
 import { TvmazeClient } from './client.js';

@@ -1,5 +1,5 @@
 import type { Database } from '../../../database/database.js';
-import type { ProviderItem } from '../../../providers/catalog-provider.js';
+import type { ProviderItem } from '../../../providers/entries.js';
 import { findCity } from '../cities/queries.js';
 
 async function locateVenue(database: Database, item: ProviderItem): Promise<ProviderItem> {

@@ -1,10 +1,6 @@
 import type { Database } from '../../../database/database.js';
 import { groupBy } from '../../../lib/collections.js';
-import type {
-  CreatorReference,
-  ExternalId,
-  ItemReference,
-} from '../../../providers/catalog-provider.js';
+import type { CreatorReference, ExternalId, ItemReference } from '../../../providers/entries.js';
 import { resolveMergedIds } from '../storage/queries.js';
 
 export interface StoredReference<Reference> {

@@ -4,7 +4,7 @@ import { groupBy } from '../../../lib/collections.js';
 import { hasService, isReleaseIncluded } from '../../../lib/release-preferences.js';
 import { formatInstant, getLocalDateTime } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import type { ProviderRelease } from '../../../providers/catalog-provider.js';
+import type { ProviderRelease } from '../../../providers/entries.js';
 import { compareByDate, createUndatedRelease } from './release.js';
 import type { Release } from './schemas.js';
 

@@ -4,7 +4,7 @@ import type { AppContext } from '../../../context.js';
 import type { Creator } from '../../../database/models/catalog.js';
 import { upsertRows } from '../../../database/upsert-rows.js';
 import { normalizeTitle } from '../../../lib/text.js';
-import type { ProviderCreator } from '../../../providers/catalog-provider.js';
+import type { ProviderCreator } from '../../../providers/entries.js';
 import { createFieldPicker, stripNul, type EntrySource } from './entry-source.js';
 import { identifyEntries } from './identity-service.js';
 import { storeLinks } from './link-service.js';

@@ -3,7 +3,7 @@ import type {
   ProviderCreator,
   ProviderItem,
   ProviderItemCredit,
-} from '../../../providers/catalog-provider.js';
+} from '../../../providers/entries.js';
 
 const LEAD_ROLES = ['Director', 'Creator', 'Developer'];
 const LEAD_CAST_COUNT = 2;

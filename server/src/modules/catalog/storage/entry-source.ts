@@ -1,4 +1,4 @@
-import type { ExternalId } from '../../../providers/catalog-provider.js';
+import type { ExternalId } from '../../../providers/entries.js';
 
 /** Where provider entries come from, which decides what they may overwrite. */
 export interface EntrySource {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Episode } from '../../../database/models/catalog.js';
 import { groupBy } from '../../../lib/collections.js';
-import type { ProviderEpisode } from '../../../providers/catalog-provider.js';
+import type { ProviderEpisode } from '../../../providers/entries.js';
 
 /** Ways to recognize a stored episode, strongest first. Providers recreate episodes under new ids. */
 const MATCH_KEY_GETTERS: ((episode: ProviderEpisode) => string)[] = [

@@ -3,7 +3,7 @@ import { Op } from 'sequelize';
 import type { AppContext } from '../../../context.js';
 import { upsertRows } from '../../../database/upsert-rows.js';
 import { normalizeTitle } from '../../../lib/text.js';
-import type { ExternalId, ProviderCreator } from '../../../providers/catalog-provider.js';
+import type { ExternalId, ProviderCreator } from '../../../providers/entries.js';
 import { storeCreators } from './creator-service.js';
 import { createCreditCreator, createSeriesCreator, isLeadCredit } from './credited-creators.js';
 import type { IdentifiedItem } from './item-row.js';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Database } from '../../../database/database.js';
 import type { Category } from '../../../lib/catalog-enums.js';
-import type { ExternalId, ProviderEntry } from '../../../providers/catalog-provider.js';
+import type { ExternalId, ProviderEntry } from '../../../providers/entries.js';
 import { getExternalIdKey } from './entry-source.js';
 import { mergeTargets } from './merge-service.js';
 import { listExternalIdOwners, type ExternalIdOwner } from './queries.js';

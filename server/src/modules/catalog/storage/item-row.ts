@@ -1,7 +1,7 @@
 import type { Item } from '../../../database/models/catalog.js';
 import type { Category, ItemLifecycle } from '../../../lib/catalog-enums.js';
 import { normalizeTitle } from '../../../lib/text.js';
-import type { EventDetails, ProviderItem } from '../../../providers/catalog-provider.js';
+import type { EventDetails, ProviderItem } from '../../../providers/entries.js';
 import { joinLabels } from '../../../providers/mapping.js';
 import { createFieldPicker, type EntrySource } from './entry-source.js';
 

@@ -4,7 +4,7 @@ import type { AppContext } from '../../../context.js';
 import type { Database } from '../../../database/database.js';
 import { upsertRows } from '../../../database/upsert-rows.js';
 import { groupBy } from '../../../lib/collections.js';
-import type { ProviderItem } from '../../../providers/catalog-provider.js';
+import type { ProviderItem } from '../../../providers/entries.js';
 import { updateMaxReleaseDates } from '../releases/releases-sql.js';
 import { storeCreators } from './creator-service.js';
 import { stripNul, type EntrySource } from './entry-source.js';

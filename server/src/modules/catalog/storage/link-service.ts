@@ -1,5 +1,5 @@
 import type { Database } from '../../../database/database.js';
-import type { ProviderItem } from '../../../providers/catalog-provider.js';
+import type { ProviderItem } from '../../../providers/entries.js';
 
 type EntryWith<Key extends keyof ProviderItem> = Pick<ProviderItem, Key> & { id: string };
 

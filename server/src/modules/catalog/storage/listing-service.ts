@@ -2,7 +2,7 @@ import { Op } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
 import { upsertRows } from '../../../database/upsert-rows.js';
-import type { ProviderWork } from '../../../providers/catalog-provider.js';
+import type { ProviderWork } from '../../../providers/entries.js';
 import { updateMaxReleaseDates } from '../releases/releases-sql.js';
 
 const FEATURED_WORK_COUNT = 5;

@@ -1,7 +1,7 @@
 import type { Offer } from '../../../database/models/offers.js';
 import { DEFAULT_RELEASE_PREFERENCES } from '../../../lib/release-preferences.js';
 import { addDays, DAY_MS, getLocalDateTime } from '../../../lib/time.js';
-import type { ProviderOffer } from '../../../providers/catalog-provider.js';
+import type { ProviderOffer } from '../../../providers/entries.js';
 import { getRegionalReleases } from '../releases/regional-releases.js';
 import type { ItemUpdate } from './item-update.js';
 import type { ItemSnapshot } from './snapshot-queries.js';

@@ -1,7 +1,7 @@
 import isbn from 'isbn3';
 import { z } from 'zod';
 
-import type { ExternalId } from '../../../providers/catalog-provider.js';
+import type { ExternalId } from '../../../providers/entries.js';
 import { createExternalIds } from '../../../providers/mapping.js';
 
 const ISBN_10_LENGTH = 10;
