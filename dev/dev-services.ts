@@ -1,11 +1,13 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getAdapter } from 'axios';
 import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 
 import type { AppServices } from '@/services/app-services';
 import { inAppBrowser } from '@/services/device/in-app-browser';
+import { nativeTheme } from '@/services/device/native-theme';
 import { secureTokenStore } from '@/services/device/secure-token-store';
 import { systemCalendar } from '@/services/device/system-calendar';
 import { systemCamera } from '@/services/device/system-camera';
@@ -19,6 +21,7 @@ import { systemTextSharing } from '@/services/device/system-text-sharing';
 import { browserDatePicker } from './browser-date-picker';
 import { browserFilePicker } from './browser-file-picker';
 import { browserFileSharing } from './browser-file-sharing';
+import { browserTheme } from './browser-theme';
 import { loadDeviceNotifications } from './device-notifications';
 import { loadDeviceWidgets } from './device-widgets';
 import type { FakeServices } from './fakes/fake-services';
@@ -43,7 +46,7 @@ export function createDevServices(fakes: FakeServices): AppServices {
     serverUrl: getServerUrl(),
     appVersion: `${Constants.expoConfig?.version}-dev`,
     browser: inAppBrowser,
-    deviceCalendar: isBrowser || isRunningInExpoGo() ? fakes.deviceCalendar : systemCalendar,
+    deviceCalendar: isDevelopmentBuild ? systemCalendar : fakes.deviceCalendar,
     camera: isBrowser ? fakes.camera : systemCamera,
     datePicker: isBrowser ? browserDatePicker : systemDatePicker,
     deviceLocale: systemLocale,
@@ -52,7 +55,10 @@ export function createDevServices(fakes: FakeServices): AppServices {
     fileSharing: isBrowser ? browserFileSharing : systemFileSharing,
     geolocation: isBrowser ? fakes.geolocation : systemGeolocation,
     httpAdapter: fakes.connectivity.wrapAdapter(getAdapter('xhr')),
+    // BottomSheetTextInput calls TextInput.State.currentlyFocusedInput, which react-native-web lacks.
+    SheetTextInput: isBrowser ? TextInput : BottomSheetTextInput,
     storage: AsyncStorage,
+    systemTheme: isBrowser ? browserTheme : nativeTheme,
     textSharing: systemTextSharing,
     tokenStore: isBrowser ? fakes.tokenStore : secureTokenStore,
     widgets: isDevelopmentBuild ? loadDeviceWidgets(fakes.widgets) : fakes.widgets,

@@ -8,8 +8,9 @@ import { createAppRuntime } from '@/lib/runtime/app-runtime';
 import { nativeLinks } from '@/services/device/native-links';
 import { systemLinks } from '@/services/device/system-links';
 
-import { preserveCoveredScreenLayout } from './browser-covered-screens';
+import { addClickTimestamps } from './browser-events';
 import { simulateFontScale } from './browser-font-scale';
+import { addBrowserStyles } from './browser-styles';
 import { DevControls } from './dev-controls';
 import { createDevServices, isDevelopmentBuild } from './dev-services';
 import { FakeServices } from './fakes/fake-services';
@@ -17,9 +18,12 @@ import { DevMenu } from './menu/dev-menu';
 
 const CLOCK_POLL_INTERVAL_MS = 5000;
 
-const storedFontScale = Platform.OS === 'web' ? localStorage.getItem('fontScale') : null;
-if (storedFontScale) simulateFontScale(Number(storedFontScale));
-if (Platform.OS === 'web') preserveCoveredScreenLayout();
+if (Platform.OS === 'web') {
+  const storedFontScale = localStorage.getItem('fontScale');
+  if (storedFontScale) simulateFontScale(Number(storedFontScale));
+  addBrowserStyles();
+  addClickTimestamps();
+}
 
 const fakes = new FakeServices();
 const runtime = createAppRuntime(createDevServices(fakes));

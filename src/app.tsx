@@ -30,6 +30,10 @@ export function App({ runtime }: AppProps): ReactElement | null {
     if (isReady) void hideAsync();
   }, [isReady]);
 
+  useEffect(() => {
+    if (isReady) runtime.services.systemTheme.applyTheme(themeName);
+  }, [isReady, runtime, themeName]);
+
   if (!isReady) return null;
   return (
     <RuntimeContext value={runtime}>

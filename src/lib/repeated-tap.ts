@@ -32,7 +32,7 @@ export function ignoreRepeatedTap(
   return (event) => {
     if (event?.nativeEvent?.pageX) {
       // The time of the touch, not of this call, which the first tap's rendering can delay.
-      const { pageX, pageY, timestamp: time = event.timeStamp } = event.nativeEvent;
+      const { pageX, pageY, timestamp: time } = event.nativeEvent;
       const tap = { control: event.currentTarget, pageX, pageY, time };
       if (previousTap && isDoubleTap(previousTap, tap)) return;
       previousTap = tap;

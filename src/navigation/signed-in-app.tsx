@@ -30,7 +30,6 @@ export function SignedInApp(): ReactElement {
     <NavigationContainer
       ref={navigationRef}
       theme={NAVIGATION_THEMES[theme]}
-      documentTitle={{ enabled: false }}
       onReady={() => setIsNavigatorReady(true)}
     >
       <HouseholdMembersProvider>

@@ -1,3 +1,4 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render } from '@testing-library/react-native';
@@ -6,22 +7,26 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ThemeProvider } from '@/components/providers/theme-provider';
 import { SheetProvider } from '@/components/ui/sheet-provider';
+import { RuntimeContext } from '@/hooks/use-runtime';
 
 const Stack = createNativeStackNavigator();
+const runtime = { services: { SheetTextInput: BottomSheetTextInput } };
 
 function Providers({ children }) {
   return (
-    <GestureHandlerRootView>
-      <ThemeProvider themeName="dark">
-        <NavigationContainer>
-          <SheetProvider>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
-              <Stack.Screen name="Test">{() => children}</Stack.Screen>
-            </Stack.Navigator>
-          </SheetProvider>
-        </NavigationContainer>
-      </ThemeProvider>
-    </GestureHandlerRootView>
+    <RuntimeContext value={runtime}>
+      <GestureHandlerRootView>
+        <ThemeProvider themeName="dark">
+          <NavigationContainer>
+            <SheetProvider>
+              <Stack.Navigator screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="Test">{() => children}</Stack.Screen>
+              </Stack.Navigator>
+            </SheetProvider>
+          </NavigationContainer>
+        </ThemeProvider>
+      </GestureHandlerRootView>
+    </RuntimeContext>
   );
 }
 

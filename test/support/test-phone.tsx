@@ -1,3 +1,4 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render } from '@testing-library/react-native';
 import type { AxiosAdapter } from 'axios';
@@ -5,6 +6,7 @@ import type { AxiosAdapter } from 'axios';
 import { App } from '@/app';
 import { type AppRuntime, createAppRuntime } from '@/lib/runtime/app-runtime';
 import type { AppServices } from '@/services/app-services';
+import { nativeTheme } from '@/services/device/native-theme';
 
 import { FakeServices } from '../../dev/fakes/fake-services';
 import { TEST_LOCALE } from './accounts';
@@ -83,6 +85,8 @@ export class TestPhone {
       deviceLocale: { getLocale: jest.fn(() => TEST_LOCALE) },
       errorReporter: { reportError: jest.fn(console.error), setUserId: jest.fn() },
       httpAdapter: fakes.connectivity.wrapAdapter(this.requests.wrapAdapter(serverAdapter)),
+      SheetTextInput: BottomSheetTextInput,
+      systemTheme: nativeTheme,
       storage: {
         ...AsyncStorage,
         // A response that arrives after its test has ended must not write into the next install.

@@ -74,7 +74,7 @@ export function MonthGrid({
     });
 
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
+    <GestureDetector gesture={swipe}>
       <Animated.View style={[{ width, alignSelf: 'center' }, dragStyle]}>
         <View aria-hidden style={styles.weekdays}>
           {weeks[0]?.map((date) => (

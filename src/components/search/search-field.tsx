@@ -4,8 +4,9 @@ import type { ReactElement, Ref } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
-import { TextField, type TextFieldHandle } from '@/components/ui/text-field';
+import { TextField } from '@/components/ui/text-field';
 import { useHasLargeText } from '@/hooks/use-layout';
+import type { TextInputHandle } from '@/services/sheet-text-input';
 
 interface SearchFieldProps {
   text: string;
@@ -13,7 +14,7 @@ interface SearchFieldProps {
   onChangeText: (text: string) => void;
   onFocus: () => void;
   onClose: () => void;
-  ref: Ref<TextFieldHandle>;
+  ref: Ref<TextInputHandle>;
 }
 
 export function SearchField({

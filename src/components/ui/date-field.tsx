@@ -1,7 +1,6 @@
-import { useThemeName } from '@tamagui/core';
 import type { ReactElement } from 'react';
 
-import { useColors } from '@/hooks/use-colors';
+import { useActiveThemeName, useColors } from '@/hooks/use-colors';
 import { useServices } from '@/hooks/use-runtime';
 import type { DateInputProps } from '@/services/date-picker';
 
@@ -9,6 +8,6 @@ import type { DateInputProps } from '@/services/date-picker';
 export function DateField(props: Omit<DateInputProps, 'accentColor' | 'themeName'>): ReactElement {
   const { DateInput } = useServices().datePicker;
   const colors = useColors();
-  const themeName = useThemeName() === 'light' ? 'light' : 'dark';
+  const themeName = useActiveThemeName();
   return <DateInput {...props} accentColor={colors.accent} themeName={themeName} />;
 }

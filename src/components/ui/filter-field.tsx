@@ -1,9 +1,10 @@
 import type { ReactElement, Ref } from 'react';
 
 import { MAX_FILTER_LENGTH } from '@/lib/api/generated/constants.gen';
+import type { TextInputHandle } from '@/services/sheet-text-input';
 
 import { IconButton } from './icon-button';
-import { TextField, type TextFieldHandle } from './text-field';
+import { TextField } from './text-field';
 
 interface FilterFieldProps {
   value: string;
@@ -11,7 +12,7 @@ interface FilterFieldProps {
   /** Shown as the placeholder. */
   label?: string;
   maxLength?: number;
-  ref?: Ref<TextFieldHandle>;
+  ref?: Ref<TextInputHandle>;
 }
 
 /** A search field whose results follow the text as it is typed. */

@@ -1,39 +1,32 @@
-import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { useThemeName } from '@tamagui/core';
+import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { XStack, YStack } from '@tamagui/stacks';
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { Icon, type IconName } from '@/components/icons/icon';
-import { useColors } from '@/hooks/use-colors';
+import { useActiveThemeName, useColors } from '@/hooks/use-colors';
+import { useServices } from '@/hooks/use-runtime';
 import type { ColorName } from '@/lib/theme/colors';
 import { FONT_FAMILIES } from '@/lib/theme/fonts';
 import { SIZE, SPACE } from '@/lib/theme/metrics';
+import type { TextInputHandle } from '@/services/sheet-text-input';
 
 import { ErrorText } from './error-text';
 import { Text } from './text';
 
-// BottomSheetTextInput calls TextInput.State.currentlyFocusedInput, which react-native-web lacks.
-const SheetTextInput = Platform.OS === 'web' ? TextInput : BottomSheetTextInput;
-
 const styles = StyleSheet.create({
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: SIZE.lg,
     paddingVertical: SPACE.md,
     paddingLeft: 0,
     paddingRight: SPACE.md,
     fontFamily: FONT_FAMILIES.regular,
     fontSize: 16,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
   code: { fontFamily: FONT_FAMILIES.mono, letterSpacing: 2 },
 });
-
-export type TextFieldHandle = Pick<TextInput, 'focus' | 'blur'>;
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -47,7 +40,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** Uses the monospaced font. */
   isCode?: boolean;
   trailing?: ReactNode;
-  ref?: Ref<TextFieldHandle>;
+  ref?: Ref<TextInputHandle>;
 }
 
 export function TextField({
@@ -63,10 +56,11 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useColors();
-  const themeName = useThemeName();
+  const themeName = useActiveThemeName();
+  const { SheetTextInput } = useServices();
   const isInSheet = useBottomSheetInternal(true) !== null;
   const Input = isInSheet ? SheetTextInput : TextInput;
-  const inputRef = useRef<TextFieldHandle | null | undefined>(null);
+  const inputRef = useRef<TextInputHandle | null | undefined>(null);
 
   useImperativeHandle(
     ref,
@@ -91,11 +85,11 @@ export function TextField({
       >
         {icon && <Icon name={icon} size={18} color={error ? 'danger' : iconColor} />}
         <Input
-          ref={(input: TextFieldHandle | null | undefined) => {
+          ref={(input: TextInputHandle | null | undefined) => {
             inputRef.current = input;
           }}
           aria-label={label}
-          keyboardAppearance={themeName === 'light' ? 'light' : 'dark'}
+          keyboardAppearance={themeName}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
           selectionColor={Platform.select({ ios: colors.accent, default: colors.control })}

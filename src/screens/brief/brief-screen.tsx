@@ -14,12 +14,12 @@ import { SearchField } from '@/components/search/search-field';
 import { SearchOverlay } from '@/components/search/search-overlay';
 import { Screen } from '@/components/ui/screen';
 import { ScrollingHeader, useScrollingHeader } from '@/components/ui/scrolling-header';
-import type { TextFieldHandle } from '@/components/ui/text-field';
 import { ReadingInvitationsBanner } from '@/components/viewing-groups/reading-invitations-banner';
 import { useBrief } from '@/hooks/queries/use-brief';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useSearchInput } from '@/components/search/use-search-input';
 import type { TabParamList } from '@/navigation/types';
+import type { TextInputHandle } from '@/services/sheet-text-input';
 
 export function BriefScreen({
   navigation,
@@ -28,7 +28,7 @@ export function BriefScreen({
   const brief = useBrief();
   const search = useSearchInput(route.params);
   const scrollingHeader = useScrollingHeader();
-  const fieldRef = useRef<TextFieldHandle>(null);
+  const fieldRef = useRef<TextInputHandle>(null);
   const hasNoFollows = brief.content?.hasFollows === false;
   const { linkInbox } = useRuntime();
   // The keyboard would cover the sheet of the invite that brought a new user here.

@@ -8,11 +8,11 @@ import { FilterField } from '@/components/ui/filter-field';
 import { ScrollScreen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Spinner } from '@/components/ui/spinner';
-import type { TextFieldHandle } from '@/components/ui/text-field';
 import { useSaveEventLocation, type NamedPosition } from '@/hooks/queries/use-event-locations';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import { MAX_CITY_QUERY_LENGTH } from '@/lib/api/generated/constants.gen';
 import type { RootScreenProps } from '@/navigation/types';
+import type { TextInputHandle } from '@/services/sheet-text-input';
 
 export function CityPickerScreen({
   navigation,
@@ -20,7 +20,7 @@ export function CityPickerScreen({
 }: RootScreenProps<'CityPicker'>): ReactElement {
   const locationId = route.params?.locationId;
   const { mutate, isPending, error } = useSaveEventLocation(locationId);
-  const fieldRef = useRef<TextFieldHandle>(null);
+  const fieldRef = useRef<TextInputHandle>(null);
   const [text, setText] = useState('');
   const query = text.trim();
 

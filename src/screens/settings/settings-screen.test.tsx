@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Appearance } from 'react-native';
 
 import { THEME_COLORS } from '@/lib/theme/colors';
 
@@ -32,6 +33,15 @@ describe('Appearance', () => {
 
     app.setOnline(true);
     await waitForSavedUser({ theme: 'light' });
+  });
+
+  it('applies the chosen theme to the system’s own controls', async () => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+    await renderSettings();
+
+    await pressControl('radio', 'Light');
+
+    expect(setColorScheme).toHaveBeenLastCalledWith('light');
   });
 
   it('follows a change made on another device after a return to the foreground', async () => {

@@ -1,3 +1,4 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getAdapter } from 'axios';
 import Constants from 'expo-constants';
@@ -5,6 +6,7 @@ import Constants from 'expo-constants';
 import type { AppServices } from '../app-services';
 import { inAppBrowser } from './in-app-browser';
 import { nativeLinks } from './native-links';
+import { nativeTheme } from './native-theme';
 import { networkConnectivity } from './network-connectivity';
 import { createNotificationServices } from './notification-services';
 import { secureTokenStore } from './secure-token-store';
@@ -43,8 +45,10 @@ export function createDeviceServices({ serverUrl, sentryDsn }: Settings): AppSer
     geolocation: systemGeolocation,
     httpAdapter: getAdapter('xhr'),
     incomingLinks: nativeLinks,
+    SheetTextInput: BottomSheetTextInput,
     storage: AsyncStorage,
     storeReview: systemStoreReview,
+    systemTheme: nativeTheme,
     textSharing: systemTextSharing,
     tokenStore: secureTokenStore,
     widgets: createSystemWidgets(AsyncStorage),
