@@ -119,7 +119,7 @@ export const MUTATION_KINDS = {
     categories: ['tv', 'movie', 'book'],
     fields: fc.record({ date: fc.constantFrom('2026-06-01', '2027-01-20', null) }),
     createRequest: (item, fields) => ['put', `/items/${item.id}/completion-date`, fields],
-    isIndependent: ({ kind }) => ['follow', 'followOptions', 'love', 'watchGroup'].includes(kind),
+    isIndependent: ({ kind, fields }) => kind !== 'completionDate' && fields.isDone !== false,
   },
   customItem: {
     categories: ['custom'],

@@ -16,6 +16,8 @@ export interface AlertDetails {
   release?: { date: string; description: string; isUnconfirmed?: boolean };
   /** Set if the alert says that `release` is not out on its date. Only an email delivers it. */
   isCorrection?: true;
+  /** Set if `release` is a new offer of a service, and the item itself may be years old. */
+  isOffer?: true;
   /** The modes in which a show sends the alert. Without it, every mode does. */
   alertModes?: AlertMode[];
   prompt?: { episodeId: string; providerDate: string; isRepeat: boolean };

@@ -16,7 +16,7 @@ export interface MailedRelease {
 
 export interface MailedNotice {
   dedupeKey: string;
-  kind: 'tickets' | 'correction' | 'delay';
+  kind: 'offer' | 'tickets' | 'correction' | 'delay';
   item: MailedRelease['item'];
   body: string;
   expiresAt: number;

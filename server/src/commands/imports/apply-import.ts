@@ -94,10 +94,13 @@ async function applyTitles(
     if (!targetType || !targetId) continue;
     const write = { ...userWrite, target: { targetType, id: targetId } };
     if (fields.followOptions) await writeImportedOptions(database, write, fields.followOptions);
-    if (isFinished && (await writeImportedItemMark(database, write, fields.completedAt ?? null))) {
+    const completedAt = fields.completedAt ?? null;
+    if (isFinished && (await writeImportedItemMark(database, write, completedAt))) {
       result.finishedCount += 1;
     }
-    if (isLoved && (await writeImportedLove(database, write))) result.lovedCount += 1;
+    if (isLoved && (await writeImportedLove(database, write, completedAt))) {
+      result.lovedCount += 1;
+    }
   }
 }
 

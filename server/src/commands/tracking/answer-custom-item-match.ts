@@ -38,7 +38,7 @@ async function copyFollow(
   await follow.update({
     isFollowed: true,
     isMuted: customFollow.isMuted,
-    followedAt: updatedAt,
+    followedAt: customFollow.followedAt,
     muteUpdatedAt: updatedAt,
     updatedAt,
   });
@@ -92,6 +92,17 @@ async function copyLove(
   await writeLove(database, { userId, itemId, isLoved: true, updatedAt });
 }
 
+/** Keeps the item hidden from Up Next, and a release that has alerted from alerting again. */
+async function moveHiddenItemAndAlerts(
+  { models }: Database,
+  { viewer: { userId }, customId, itemId }: Transfer,
+): Promise<void> {
+  const where = { userId, itemId: customId };
+  const hiddenItem = await models.HiddenItem.findOne({ where });
+  if (hiddenItem) await models.HiddenItem.upsert({ ...hiddenItem.get(), itemId });
+  await models.AlertJob.update({ itemId }, { where: { ...where, state: 'sent' } });
+}
+
 /** A countdown ends with the custom item if the catalog item has no exact future date. */
 async function moveCountdown(
   database: Database,
@@ -129,6 +140,7 @@ export function answerCustomItemMatch(
     await copyFollow(database, transfer);
     await copyMark(database, transfer, match.item.category === 'tv');
     await copyLove(database, transfer);
+    await moveHiddenItemAndAlerts(database, transfer);
     await moveCountdown(database, transfer);
     await destroyCustomItem(database, customItem);
   });

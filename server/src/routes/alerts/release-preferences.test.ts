@@ -4,6 +4,7 @@ import {
   addDeviceUser,
   collectPushesAt,
   getPushes,
+  registerDevice,
   synchronizeDevice,
 } from '../../../test/alerts.js';
 import { followTarget } from '../../../test/factories.js';
@@ -13,6 +14,7 @@ import {
   buildPlatformRelease,
   KESTREL,
   LUMEN,
+  patchReleasePreferences,
   pickServices,
   PS5,
   storeItem,
@@ -154,7 +156,30 @@ it('corrects a scheduled alert when only the date of the user’s platform moves
   expect(server.sentMail).toMatchObject([{ subject: 'Not out today: Lanternfall' }]);
 });
 
+it('corrects no scheduled alert whose kind of date the user has switched off since', async () => {
+  const { server, user } = await startFollowing([buildMovie('Glass City', '2027-02-03')]);
+  await synchronizeDevice(user);
+  await patchReleasePreferences(user, { isTheatricalIncluded: false }).expect(200);
+
+  await server.runJobsAt('2027-02-03T08:00:00Z');
+
+  expect(server.sentMail).toEqual([]);
+});
+
 describe('a new offer', () => {
+  it('is not called "Out" in an email', async () => {
+    const movie = buildMovie('Glass City', '2020-05-01');
+    const { server, user } = await startSubscriber(movie);
+    await registerDevice(user, { hasNotificationPermission: false });
+    await storeItem(server, addOffer(movie, LUMEN));
+
+    await server.runJobsAt('2027-02-02T08:00:00Z');
+
+    expect(server.sentMail).toMatchObject([
+      { subject: 'Now streaming: Glass City', text: expect.stringContaining('Now on Lumen+') },
+    ]);
+  });
+
   it.each([
     buildMovie('Glass City', '2020-05-01'),
     buildItem('tv', 'Whiteout', {

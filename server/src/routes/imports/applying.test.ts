@@ -19,7 +19,13 @@ import {
   runImportJobs,
   uploadFiles,
 } from '../../../test/imports.js';
-import { getBody, loveItem, markItem, setFollowPrivate } from '../../../test/social.js';
+import {
+  createFriendship,
+  getBody,
+  loveItem,
+  markItem,
+  setFollowPrivate,
+} from '../../../test/social.js';
 import {
   buildCreator,
   buildEpisodes,
@@ -171,6 +177,17 @@ describe('a confirmed import', () => {
     expect([await FeedEvent.count(), await FamilyAddition.count()]).toEqual(expectedCounts);
     await server.runJobsAt('2027-02-01T12:05:00Z');
     expect(getPushes(user).map(({ kind }) => kind)).toEqual(['weekly_brief']);
+  });
+
+  it('shows its loves in a friend’s For You, but not as this week’s', async () => {
+    const { user, server } = await startCatalog();
+    const friend = await createUser(server, { plan: 'paid' });
+    await createFriendship(user, friend);
+
+    await importFiles(user, FILES);
+
+    expect((await getBody(friend, '/suggestions')).friendLoves).toHaveLength(1);
+    expect((await getBody(friend, '/weekly-brief')).friendLoves).toEqual([]);
   });
 });
 

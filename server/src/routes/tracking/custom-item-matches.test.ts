@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { getPushes } from '../../../test/alerts.js';
 import {
   answerMatch,
   createCustomItem,
@@ -19,6 +20,7 @@ import {
   MANCHESTER,
   startStubCatalog,
 } from '../../../test/stub-catalog.js';
+import { hideItem, listUpNextTitles } from '../../../test/up-next.js';
 
 const BOOK = buildItem('book', CUSTOM_TITLE, {
   subtitle: 'Sunniva Marrack',
@@ -140,6 +142,29 @@ describe('an offer', () => {
     });
     await undoMutation(user, 'answer').expect(204);
     expect(await getBothDetails()).toEqual(expectedDetails);
+  });
+
+  it.each(['07:00', '09:00'])('alerts once when accepted at %s on release day', async (time) => {
+    const book = { ...BOOK, releases: [buildRelease('publication', '2027-02-03')] };
+    const { user } = await startWithCustomItem([book], { date: '2027-02-03' });
+    const [match] = await listMatchesAt(user);
+    await user.server.runJobsAt(`2027-02-03T${time}Z`);
+
+    await answerMatch(user, match, { isAccepted: true }).expect(204);
+
+    await user.server.runJobsAt('2027-02-03T10:00Z');
+    expect(getPushes(user).filter(({ kind }) => kind === 'release')).toHaveLength(1);
+  });
+
+  it('keeps a hidden item out of Up Next when accepted', async () => {
+    const book = { ...BOOK, releases: [buildRelease('publication', '2027-01-10')] };
+    const { user, customItem } = await startWithCustomItem([book], { date: '2027-01-10' });
+    await hideItem(user, customItem);
+    const [match] = await listMatchesAt(user);
+
+    await answerMatch(user, match, { isAccepted: true }).expect(204);
+
+    expect(await listUpNextTitles(user, { category: 'read' })).toEqual([]);
   });
 
   it('marks the episodes that had aired when a custom show was marked', async () => {

@@ -152,6 +152,27 @@ describe('a custom item', () => {
     ]);
   });
 
+  it('counts as no episode in History if it is a show', async () => {
+    const [user] = await startWithUsers('Maya');
+
+    await markItem(user, await createCustomItem(user, { category: 'tv' }));
+
+    expect(await getBody(user, '/history/summary')).toMatchObject({
+      years: [2027],
+      markCounts: { tv: 0 },
+    });
+  });
+
+  it('keeps its countdown in another category', async () => {
+    const [user] = await startWithUsers('Maya');
+    const item = await createCustomItem(user, { date: '2027-03-01' });
+    await user.api.put('/countdown').send({ itemId: item.id });
+
+    await updateCustomItem(user, item, { category: 'movie' }).expect(204);
+
+    expect((await getBody(user, '/countdown')).release).toMatchObject({ itemId: item.id });
+  });
+
   it('keeps the latest write of each field', async () => {
     const [user] = await startWithUsers('Maya');
     const item = await createCustomItem(user, { updatedAt: '2027-01-01T00:00:00Z' });

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { answerWatchPrompt, listAlerts } from '../../../test/alerts.js';
+import { createCustomItem, CUSTOM_TITLE, updateCustomItem } from '../../../test/custom-items.js';
 import {
   buildMutation,
   buildWeeklyEpisodes,
@@ -24,6 +25,7 @@ import {
   blockUser,
   createFriendship,
   getBody,
+  markItem,
   muteTarget,
   removeFriend,
   setFollowPrivate,
@@ -245,6 +247,77 @@ describe('Undo of marks', () => {
     expect(await server.context.database.models.EpisodeMark.findAll()).toMatchObject([
       { userId: maya.id, markedByUserId: maya.id, isDone: true },
     ]);
+  });
+});
+
+describe('Undo after another device has written the same row', () => {
+  function setDate(user, item, date, fields = {}) {
+    const mutation = buildMutation(user, { date, ...fields });
+    return user.api.put(`/items/${item.id}/completion-date`).send(mutation).expect(204);
+  }
+
+  it.each([
+    ['an unmark', (user, book) => markItem(user, book, { ...ACTION, isDone: false })],
+    ['a new date', (user, book) => setDate(user, book, '2026-09-01', ACTION)],
+  ])('restores the completion date from before %s', async (_description, sendAction) => {
+    const [maya] = await startWithUsers('Maya');
+    const book = await createItem(maya.server);
+    await markItem(maya, book);
+    await setDate(maya, book, '2026-06-01');
+    await sendAction(maya, book);
+    maya.server.setNow('2027-02-01T12:00:05Z');
+    await markItem(maya, book);
+
+    await undoAction(maya).expect(204);
+
+    expect(await getBody(maya, `/items/${book.id}/completion-date`)).toEqual({
+      date: '2026-06-01',
+    });
+  });
+
+  it('keeps a completion date that was edited after the second mark', async () => {
+    const { server, maya, show } = await startWithHousehold();
+    await markEpisodes(maya, show.episodes);
+    await markEpisodes(maya, show.episodes, { ...ACTION, isDone: false });
+    server.setNow('2027-02-01T12:00:05Z');
+    await markEpisodes(maya, show.episodes);
+    await setDate(maya, show, '2027-01-20');
+
+    await undoAction(maya).expect(204);
+
+    expect(await getBody(maya, `/items/${show.id}/completion-date`)).toEqual({
+      date: '2027-01-20',
+    });
+  });
+
+  it('restores the follow date and mute of an item that was followed again', async () => {
+    const [maya] = await startWithUsers('Maya');
+    const book = await createFollowedItem(maya);
+    await muteTarget(maya, book);
+    await unfollowTarget(maya, book);
+    maya.server.setNow('2027-02-01T12:00:05Z');
+    await followTarget(maya, book).expect(204);
+
+    await undoAction(maya).expect(204);
+
+    expect((await getBody(maya, '/me/export')).records.follows).toMatchObject([
+      { isFollowed: true, isMuted: true, followedAt: '2027-02-01T12:00:00.000Z' },
+    ]);
+  });
+
+  it('restores the title of a custom item and keeps its later date', async () => {
+    const [maya] = await startWithUsers('Maya');
+    const item = await createCustomItem(maya);
+    await updateCustomItem(maya, item, { ...ACTION, title: 'Ember' }).expect(204);
+    maya.server.setNow('2027-02-01T12:00:05Z');
+    await updateCustomItem(maya, item, { date: '2027-03-01' }).expect(204);
+
+    await undoAction(maya).expect(204);
+
+    expect(await getDetails(maya, item)).toMatchObject({
+      title: CUSTOM_TITLE,
+      nextRelease: { date: '2027-03-01' },
+    });
   });
 });
 

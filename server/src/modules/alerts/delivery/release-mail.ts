@@ -23,6 +23,7 @@ import { getItemIds, type AlertJob } from '../rules/rule.js';
 
 /** In the order of their sections. */
 const NOTICE_HEADINGS: Record<MailedNotice['kind'], string> = {
+  offer: 'Now streaming',
   tickets: 'Tickets',
   correction: 'Not out today',
   delay: 'Delayed',
@@ -58,6 +59,7 @@ export async function createReleaseMails(
       const notice = { dedupeKey, item, body, expiresAt };
       if (kind === 'delay' || kind === 'tickets') notices.push({ ...notice, kind });
       else if (details.isCorrection) notices.push({ ...notice, kind: 'correction' });
+      else if (details.isOffer) notices.push({ ...notice, kind: 'offer' });
       else if (details.release) releases.push({ dedupeKey, item, ...details.release });
     }
     return { userId, list: 'release', content: { releases, notices } };

@@ -56,7 +56,7 @@ export function createDigestContent(
 
   const periodName = PERIOD_NAMES[period];
   const countPhrase =
-    titles.length === 1 ? '1 title you follow has' : `${titles.length} titles you follow have`;
+    titles.length === 1 ? '1 title on your list has' : `${titles.length} titles on your list have`;
   const limitNotice = titles.length > rows.length ? ` Here are the first ${rows.length}.` : '';
   return {
     subject: `This ${periodName}: ${summarizeTitles(titles)}`,

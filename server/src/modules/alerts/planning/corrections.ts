@@ -3,9 +3,10 @@ import type { User } from '../../../database/models/accounts.js';
 import type { Device } from '../../../database/models/alerts.js';
 import type { Alert } from '../../../lib/alert.js';
 import { groupBy } from '../../../lib/collections.js';
+import { DEFAULT_RELEASE_PREFERENCES } from '../../../lib/release-preferences.js';
 import { addDays } from '../../../lib/time.js';
 import { createViewer } from '../../../lib/viewer.js';
-import { getCalendarEntriesByItemId, listScheduledItems } from '../../catalog/releases/queries.js';
+import { listScheduledItems, loadCalendarEntrySelector } from '../../catalog/releases/queries.js';
 import { resolveMergedIds } from '../../catalog/storage/queries.js';
 import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import { getDevicesByUserId } from '../devices/queries.js';
@@ -44,7 +45,10 @@ async function createCorrections(
   const userIds = releases.map(({ user }) => user.id);
   const trackedItems = await listTrackedItems(database, userIds, { itemIds });
   const range = getCalendarRange(window, viewer.timeZone);
-  const entriesByItemId = await getCalendarEntriesByItemId(database, itemIds, viewer, range);
+  const selectEntries = await loadCalendarEntrySelector(database, itemIds, viewer, range);
+  const dateMoves = await database.models.CatalogChange.findAll({
+    where: { itemId: itemIds, kind: 'date_moved' },
+  });
   const items = await listScheduledItems(database, viewer, itemIds);
   return releases.flatMap((release) => {
     const item = items.find(({ id }) => id === release.itemId);
@@ -52,7 +56,14 @@ async function createCorrections(
       ({ userId, itemId, isMuted }) =>
         userId === release.user.id && itemId === release.itemId && !isMuted,
     );
-    return item && isAlerting && hasMoved(release, entriesByItemId.get(item.id) ?? [])
+    if (!item || !isAlerting) return [];
+
+    // A date that the user has excluded since the device synchronized has not moved.
+    const isDateMoved = dateMoves.some(
+      ({ itemId, previousDate }) => itemId === item.id && previousDate === release.providerDate,
+    );
+    const preferences = isDateMoved ? viewer.releasePreferences : DEFAULT_RELEASE_PREFERENCES;
+    return hasMoved(release, selectEntries(item.id, preferences))
       ? createCorrection(release, item)
       : [];
   });

@@ -75,7 +75,7 @@ function createOfferAlerts(
   return listAlertDates(date, calendarEntries).map((localDate) => ({
     title: item.title,
     body: description,
-    details: { release: { date, description } },
+    details: { release: { date, description }, isOffer: true },
     ...createAlertIdentity(user.id, 'release', item.id, `offer:${String(release.startsAt)}`),
     ...getAlertTiming(user, 'release', localDate, getInstant),
   }));

@@ -32,15 +32,23 @@ export async function writeImportedItemMark(
   return true;
 }
 
-/** Returns whether the love changed. */
+/**
+ * Returns whether the love changed. It dates from `completedAt`, so that friends are not shown an
+ * old love as a recent one.
+ */
 export async function writeImportedLove(
   { models }: Database,
   { userId, target, updatedAt }: ImportWrite,
+  completedAt: number | null,
 ): Promise<boolean> {
   const key = { userId, itemId: target.id };
   const stored = await models.ItemLove.findOne({ where: key });
   if (stored && (stored.updatedAt > updatedAt || stored.isLoved)) return false;
-  await models.ItemLove.upsert({ ...key, isLoved: true, updatedAt });
+  await models.ItemLove.upsert({
+    ...key,
+    isLoved: true,
+    updatedAt: Math.max(completedAt ?? 0, stored?.updatedAt ?? 0),
+  });
   return true;
 }
 

@@ -14,6 +14,7 @@ export interface HistoryRow {
 
 export interface MarkedItemRow {
   category: Category;
+  isCustom: 0 | 1;
   runtimeMinutes: number | null;
   /** The `completedAt` of each mark. */
   instants: (number | null)[];
@@ -55,6 +56,7 @@ export function selectMarkedItemRows(database: Database, userId: string): Promis
        SELECT item_id, json_array(completed_at) FROM item_marks WHERE user_id = $userId AND is_done)
      SELECT json_group_array(json_object(
        'category', category,
+       'isCustom', owner_id IS NOT NULL,
        'instants', json(instants),
        'runtimeMinutes', coalesce(items.runtime_minutes, (
          SELECT avg(episodes.runtime_minutes) FROM episodes WHERE episodes.item_id = items.id))

@@ -2,7 +2,8 @@ import type { Database } from '../../../database/database.js';
 import { getNextOffset } from '../../../http/schemas.js';
 import { getLocalDateTime } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import { getFollowedIds, listFollows } from '../../tracking/follows/queries.js';
+import { listFollows } from '../../tracking/follows/queries.js';
+import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import { listItemLabels, listItemSummaries } from '../../tracking/items/queries.js';
 import type { ItemSummary } from '../../tracking/items/schemas.js';
 import { getFinishedItemIds, getProgressByItemId } from '../../tracking/progress/queries.js';
@@ -15,18 +16,23 @@ function matchesFilter(row: HistoryRow, filter: HistoryQuery['filter']): boolean
   return filter === 'all' || filter === row.category;
 }
 
-/** A show is in progress while it is followed and unfinished. A loved one is kept. */
+/** An unfinished show is in progress while it is tracked or has a watch group. A loved one is kept. */
 async function removeShowsInProgress(
   database: Database,
-  userId: string,
+  { userId, now }: Viewer,
   rows: HistoryRow[],
 ): Promise<HistoryRow[]> {
   const showIds = rows
     .filter((row) => row.category === 'tv' && !row.isLoved)
     .map((row) => row.itemId);
-  const followedIds = await getFollowedIds(database, userId, 'item', showIds);
-  const finishedIds = await getFinishedItemIds(database, userId, [...followedIds]);
-  return rows.filter(({ itemId }) => !followedIds.has(itemId) || finishedIds.has(itemId));
+  const [trackedItems, memberships] = await Promise.all([
+    listTrackedItems(database, [userId], { itemIds: showIds }),
+    database.models.ViewingGroupMember.findAll({ where: { userId, itemId: showIds }, raw: true }),
+  ]);
+  const currentItems = trackedItems.filter(({ trackedUntil }) => trackedUntil > now);
+  const currentIds = new Set([...currentItems, ...memberships].map(({ itemId }) => itemId));
+  const finishedIds = await getFinishedItemIds(database, userId, [...currentIds]);
+  return rows.filter(({ itemId }) => !currentIds.has(itemId) || finishedIds.has(itemId));
 }
 
 export async function getHistoryPage(
@@ -39,7 +45,7 @@ export async function getHistoryPage(
   const matchingRows = (await selectHistoryRows(database, userId)).filter(
     (row) => isInPeriod(row.completedAt, period) && matchesFilter(row, query.filter),
   );
-  const rows = await removeShowsInProgress(database, userId, matchingRows);
+  const rows = await removeShowsInProgress(database, viewer, matchingRows);
   const pageRows = rows.slice(query.offset, query.offset + query.limit);
   const itemIds = pageRows.map(({ itemId }) => itemId);
   const [labels, progressByItemId] = await Promise.all([

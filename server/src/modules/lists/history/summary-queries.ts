@@ -57,7 +57,9 @@ function sumTotals(
 ): Pick<HistorySummary, 'markCounts' | 'watchedMinutes'> {
   const markCounts = { tv: 0, movie: 0, book: 0, music: 0, game: 0, event: 0 };
   let watchedMinutes = 0;
-  for (const { category, runtimeMinutes, instants } of rows) {
+  for (const { category, isCustom, runtimeMinutes, instants } of rows) {
+    // `markCounts.tv` counts episodes, and a custom show has an unknown number of them.
+    if (category === 'tv' && isCustom) continue;
     const markCount = instants.filter((instant) => isInPeriod(instant, period)).length;
     markCounts[category] += markCount;
     if (WATCHED_CATEGORIES.includes(category)) watchedMinutes += markCount * (runtimeMinutes ?? 0);

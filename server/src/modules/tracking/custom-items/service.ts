@@ -67,6 +67,11 @@ export async function updateDerivedRows(
     datePrecision,
     isEarliest: true,
   });
+  // A countdown names its release by type, which changes with `category`.
+  await models.Countdown.update(
+    { releaseKey: CUSTOM_RELEASE_TYPES[category] },
+    { where: { userId, itemId: id } },
+  );
   await models.Follow.bulkCreate(
     [{ userId, targetType: 'item', targetId: id, isPrivate: true, followedAt: 0, updatedAt: 0 }],
     { updateOnDuplicate: ['isPrivate'] },

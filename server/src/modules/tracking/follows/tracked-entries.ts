@@ -31,7 +31,9 @@ export async function listTrackedEntries(
   const rows = users.flatMap(({ id, releasePreferences }) =>
     (itemsByUserId.get(id) ?? []).map((trackedItem) => ({
       trackedItem,
-      entries: selectEntries(trackedItem.itemId, releasePreferences),
+      entries: selectEntries(trackedItem.itemId, releasePreferences).filter(
+        ({ providerDate }) => Date.parse(providerDate) < trackedItem.trackedUntil,
+      ),
     })),
   );
 

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { Models } from '../../../database/models/index.js';
 import type { LoggedRow } from '../../../database/models/tracking.js';
+import { revertSurvivingChanges } from './surviving-changes.js';
 
 /** A row before and after a write. Null means that it does not exist. */
 export interface RowDiff {
@@ -52,5 +53,9 @@ export function getRestoredRow(
   const restoredEntries = Object.entries(oldRow ?? defaultValues).filter(([name]) =>
     restoredNames.includes(name),
   );
-  return { ...currentRow, ...Object.fromEntries(restoredEntries) };
+  return {
+    ...currentRow,
+    ...Object.fromEntries(restoredEntries),
+    ...(oldRow && revertSurvivingChanges(modelName, { oldRow, newRow, currentRow })),
+  };
 }
