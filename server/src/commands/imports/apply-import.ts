@@ -5,7 +5,7 @@ import { pickByIds } from '../../lib/collections.js';
 import type { ImportResult, MatchedEpisode } from '../../lib/import-types.js';
 import { DAY_MS, formatInstant } from '../../lib/time.js';
 import { findTarget } from '../../modules/catalog/storage/queries.js';
-import { insertRefreshTargets } from '../../modules/catalog/storage/refresh-service.js';
+import { upsertRefreshTargets } from '../../modules/catalog/storage/refresh-service.js';
 import {
   writeImportedEpisodeMarks,
   writeImportedItemMark,
@@ -61,7 +61,7 @@ async function applyFollows(
   const { followedIds, refusedIds } = await followTargets(database, write, targets);
   // Without a user, the list omits custom items, which are never refreshed.
   const catalogTargets = await listCandidates(database, followedIds);
-  await insertRefreshTargets(
+  await upsertRefreshTargets(
     database,
     catalogTargets.map(({ id }) => id),
   );

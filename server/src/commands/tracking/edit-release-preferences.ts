@@ -2,6 +2,7 @@ import type { AppContext } from '../../context.js';
 import { HttpError } from '../../http/errors.js';
 import { GAME_PLATFORMS, type ReleasePreferences } from '../../lib/release-preferences.js';
 import { getUser } from '../../modules/accounts/users/queries.js';
+import { rescheduleFollowedItems } from '../../modules/catalog/storage/refresh-service.js';
 import { listServices } from '../../modules/catalog/streaming/queries.js';
 import type { ReleasePreferenceUpdate } from '../../modules/tracking/release-preferences/schemas.js';
 import { runUserWrite } from '../run-user-write.js';
@@ -42,6 +43,9 @@ export function updateReleasePreferences(
       platformIds: applyIdChanges(stored.platformIds, platformChanges, GAME_PLATFORMS),
     };
     await database.models.User.update({ releasePreferences }, { where: { id: userId } });
+    // Offers are checked daily only for the follows of users who have a service.
+    if (pickedAtById.size === 0 && serviceIds.length > 0)
+      await rescheduleFollowedItems(database, userId);
     return releasePreferences;
   });
 }

@@ -16,6 +16,8 @@ const MAX_RETRY_DELAY_MS = 6 * HOUR_MS;
 /** Leaves several attempts between a failed confirmation and its alert. */
 const MAX_CONFIRMATION_RETRY_DELAY_MS = HOUR_MS;
 const NEW_TARGET_BATCH_SIZE = 100;
+/** An item of any age can appear on a service on any day. */
+const OFFER_CHECK_INTERVAL_MS = DAY_MS;
 
 export interface RefreshOutcome {
   targetId: string;
@@ -65,8 +67,7 @@ export function recordRefreshOutcomes(
     ...refreshPolicy,
     minIntervalMs: refreshPolicy.missIntervalMs ?? refreshPolicy.minIntervalMs,
   };
-  // An item of any age can appear on a service on any day.
-  const offerPolicy = { ...refreshPolicy, maxIntervalMs: DAY_MS };
+  const offerPolicy = { ...refreshPolicy, maxIntervalMs: OFFER_CHECK_INTERVAL_MS };
   return database.runWriteTransaction(async () => {
     const { RefreshSchedule } = database.models;
     const now = clock.getNow();
@@ -100,6 +101,21 @@ export function recordRefreshOutcomes(
   });
 }
 
+/** A stored schedule can date from before the first follower with a streaming service. */
+async function advanceOfferChecks(
+  database: Database,
+  provider: string,
+  targetIds: string[],
+  now: number,
+): Promise<void> {
+  const refreshAt = now + OFFER_CHECK_INTERVAL_MS;
+  const targetId = await listOfferTargetIds(database, targetIds);
+  await database.models.RefreshSchedule.update(
+    { refreshAt },
+    { where: { provider, targetId, refreshAt: { [Op.gt]: refreshAt } } },
+  );
+}
+
 /**
  * Gives a batch of targets a schedule at each enabled provider that covers them: those newly
  * followed, and all of them after a change of `CATALOG_PROVIDERS`. Returns their number.
@@ -127,6 +143,8 @@ export async function scheduleNewTargets({
         .filter(({ kind }) => provider.refreshPolicy.kinds.includes(kind))
         .map((subject) => createFirstSchedule(subject, provider, now));
       await RefreshSchedule.bulkCreate(schedules, { ignoreDuplicates: true });
+      if (provider.listStreamingServices)
+        await advanceOfferChecks(database, provider.name, targetIds, now);
     }
     await RefreshTarget.update({ providerNames }, { where: { targetId: targetIds } });
   });
