@@ -5,7 +5,8 @@ import { createFollowMutation, getMutationTarget } from '@/lib/offline/mutations
 import { useEnqueue, useEnqueueWithUndo } from './use-mutation-queue';
 
 interface FollowActions {
-  followTarget: () => void;
+  /** Returns false if the queue is full. */
+  followTarget: () => boolean;
   /** Offers Undo in a toast. */
   unfollowTarget: () => void;
   /** Offers Undo in a toast. */
@@ -29,9 +30,10 @@ export function useFollowActions(target: FollowTarget): FollowActions {
     );
   }
 
-  function followTarget(): void {
-    enqueue(createFollowMutation(target, true));
-    playConfirmationHaptic();
+  function followTarget(): boolean {
+    const isQueued = enqueue(createFollowMutation(target, true));
+    if (isQueued) playConfirmationHaptic();
+    return isQueued;
   }
 
   function unfollowTarget(): void {

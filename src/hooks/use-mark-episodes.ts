@@ -77,10 +77,11 @@ export function useMarkEpisodes(
         firstEpisode && episodeCount === 1
           ? formatEpisodeCode(firstEpisode.season, firstEpisode.number)
           : formatCount(episodeCount, 'episode');
-      enqueueWithUndo(
+      const isQueued = enqueueWithUndo(
         mutation,
         `${subject} marked as ${isDone ? 'watched' : 'unwatched'}${recipients.toastSuffix}`,
       );
+      if (!isQueued) return;
       playConfirmationHaptic();
 
       if (!isDone) return;

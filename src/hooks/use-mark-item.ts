@@ -14,11 +14,11 @@ export function useMarkItem(
   const recipients = useMarkRecipients(viewers);
 
   return (isDone) => {
-    playConfirmationHaptic();
     const state = `${isDone ? '' : 'not '}${FINISHED_LABELS[category].toLowerCase()}`;
-    enqueueWithUndo(
+    const isQueued = enqueueWithUndo(
       { kind: 'item_mark', targetId: id, title, isDone, ...recipients.fields },
       `${title} marked as ${state}${recipients.toastSuffix}`,
     );
+    if (isQueued) playConfirmationHaptic();
   };
 }

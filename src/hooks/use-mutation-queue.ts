@@ -67,28 +67,31 @@ export function useEnqueueErrorHandler(): (error: unknown, title: string) => voi
   );
 }
 
-export function useEnqueue(): (mutation: Mutation) => void {
+/** The function returns false, and shows why, if the queue is too full for `mutation`. */
+export function useEnqueue(): (mutation: Mutation) => boolean {
   const { mutationQueue } = useSession();
   const handleError = useEnqueueErrorHandler();
   return useCallback(
     (mutation) => {
       mutationQueue.enqueue(mutation).catch((error: unknown) => handleError(error, mutation.title));
+      return getMutations(mutationQueue.store.getState()).includes(mutation);
     },
     [mutationQueue, handleError],
   );
 }
 
 /** Like `useEnqueue`, and confirms the mutation with `message` in a toast that offers Undo. */
-export function useEnqueueWithUndo(): (mutation: Mutation, message: string) => void {
+export function useEnqueueWithUndo(): (mutation: Mutation, message: string) => boolean {
   const { mutationQueue } = useSession();
   const enqueue = useEnqueue();
   const handleError = useEnqueueErrorHandler();
   return useCallback(
     (mutation, message) => {
-      enqueue(mutation);
+      if (!enqueue(mutation)) return false;
       showUndoToast(message, () => {
         mutationQueue.undo(mutation).catch((error: unknown) => handleError(error, mutation.title));
       });
+      return true;
     },
     [mutationQueue, enqueue, handleError],
   );

@@ -9,6 +9,7 @@ import {
 } from '@/lib/alerts/watch-prompts';
 import type { WatchPrompt } from '@/lib/api/generated';
 import { playConfirmationHaptic } from '@/lib/haptics';
+import type { Mutation } from '@/lib/offline/mutations';
 import { getMutations } from '@/lib/offline/queue-store';
 import { showToast, showUndoToast } from '@/lib/toast';
 
@@ -34,17 +35,20 @@ export function useAnswerWatchPrompt(): (prompt: WatchPrompt, isWatched: boolean
   return (prompt, isWatched) => {
     const { alert, item } = prompt;
     const handleError = (error: unknown): void => handleEnqueueError(error, item.title);
-    const answer = answerPrompt(session, alert, isWatched, clock.getNow());
-    answer.catch(handleError);
-    if (isWatched) {
-      playConfirmationHaptic();
-      showUndoToast(`${alert.body} marked as watched`, () =>
-        answer
-          .then((mutation) => mutation && undoPromptAnswer(session, alert, mutation))
-          .catch(handleError),
-      );
-    } else if (alert.repeatKey) {
-      showToast('We’ll ask again in 2 days');
+
+    function confirmAnswer(mutation: Mutation): void {
+      if (isWatched) {
+        playConfirmationHaptic();
+        showUndoToast(`${alert.body} marked as watched`, () =>
+          undoPromptAnswer(session, alert, mutation).catch(handleError),
+        );
+      } else if (alert.repeatKey) {
+        showToast('We’ll ask again in 2 days');
+      }
     }
+
+    answerPrompt(session, alert, isWatched, clock.getNow())
+      .then((mutation) => mutation && confirmAnswer(mutation))
+      .catch(handleError);
   };
 }

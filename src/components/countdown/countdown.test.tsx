@@ -1,5 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { createFollowMutation } from '@/lib/offline/mutations';
+
+import { getSession } from '../../../test/support/alerts';
 import {
   createItemEntry,
   createRelease,
@@ -139,6 +142,20 @@ describe('widgets', () => {
     pullToRefresh();
 
     await waitForWidgets({ releases: [{ title: 'Perihelion' }] });
+  });
+
+  it('show a follow and an unfollow that are queued offline', async () => {
+    await app.renderScreen('Brief', {
+      responses: { 'GET /widget-schedule': createWidgetSchedule([MOVIE]) },
+    });
+    await waitForWidgets({ releases: [{ title: 'Perihelion' }] });
+    app.setOnline(false);
+    const { mutationQueue } = getSession(app);
+
+    await mutationQueue.enqueue(createFollowMutation(SHOW, true));
+    await mutationQueue.enqueue(createFollowMutation(MOVIE, false));
+
+    await waitForWidgets({ releases: [{ title: 'Halcyon Station' }] });
   });
 
   it('refresh in the background task', async () => {

@@ -24,7 +24,7 @@ export function useCreateCustomItem(): (values: CustomItemValues) => void {
     const { period, ...fields } = values;
     const item = { id: randomUUID(), isFollowed: true, customItem: { isSearchEnabled: true } };
     const summary = createCustomSummary(item, values, today);
-    enqueueWithUndo(
+    const isQueued = enqueueWithUndo(
       {
         kind: 'custom_item',
         ...getMutationTarget(summary),
@@ -34,7 +34,7 @@ export function useCreateCustomItem(): (values: CustomItemValues) => void {
       },
       `Added ${summary.title} to My List`,
     );
-    playConfirmationHaptic();
+    if (isQueued) playConfirmationHaptic();
   };
 }
 
@@ -73,7 +73,7 @@ export function useCustomItemActions(item: ItemDetails): CustomItemActions {
         fields,
         summary,
         rowState: { isMuted, progress },
-        alert: isMuted ? null : createReleaseAlert(summary, user),
+        alert: summary.isFollowed && !isMuted ? createReleaseAlert(summary, user) : null,
       },
       message,
     );

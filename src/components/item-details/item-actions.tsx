@@ -52,11 +52,11 @@ export function ItemActions({ item }: ItemActionsProps): ReactElement {
   const { isLoved } = item.progress;
 
   const toggleLove = (): void => {
-    enqueueWithUndo(
+    const isQueued = enqueueWithUndo(
       { kind: 'love', ...getMutationTarget(item), isLoved: !isLoved },
       `${isLoved ? 'Removed your love for' : 'You loved'} ${item.title}`,
     );
-    playConfirmationHaptic();
+    if (isQueued) playConfirmationHaptic();
   };
 
   return (

@@ -20,12 +20,11 @@ export function useFollow(target: FollowTarget): FollowControl {
   const { isFollowed } = getFollowState(target, useTargetMutations(target.id));
 
   function setFollowed(isNowFollowed: boolean): void {
-    if (isNowFollowed) {
-      followTarget();
+    if (!isNowFollowed) {
+      unfollowTarget();
+    } else if (followTarget()) {
       offerCaughtUp();
       offerLocation();
-    } else {
-      unfollowTarget();
     }
   }
 

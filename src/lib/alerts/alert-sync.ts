@@ -16,7 +16,7 @@ import { applyAlertHours, applyToAlerts, listCurrentAlerts } from './alert-overl
 import { loadAlertStore, type AlertStore } from './alert-store';
 import { createRegistration, getRegistrationSignature } from './device-registration';
 import { createNotificationScheduler } from './notification-scheduler';
-import { addQueuedFollowAlerts } from './release-alert';
+import { addQueuedAlerts } from './queued-alerts';
 
 interface AlertSyncContext extends SessionContext {
   userStore: UserStore;
@@ -45,11 +45,13 @@ export async function createAlertSync(context: AlertSyncContext): Promise<AlertS
 
   function getCurrentAlerts(): Alert[] {
     const { alerts, answeredKeys } = store.getState();
-    const mutations = getMutations(mutationQueue.store.getState());
+    const queueState = mutationQueue.store.getState();
+    const mutations = getMutations(queueState);
     const user = selectCurrentUser(userStore.getState());
-    const knownAlerts = onlineManager.isOnline()
-      ? alerts
-      : addQueuedFollowAlerts(alerts, mutations, user, services.clock.getNow());
+    const isQueueWaiting = !onlineManager.isOnline() || queueState.retryError !== null;
+    const knownAlerts = isQueueWaiting
+      ? addQueuedAlerts(alerts, { queryClient, mutations, user }, services.clock.getNow())
+      : alerts;
     return listCurrentAlerts(knownAlerts, {
       answeredKeys,
       mutations,
@@ -160,7 +162,10 @@ export async function createAlertSync(context: AlertSyncContext): Promise<AlertS
       subscribeToInvalidation(),
       userStore.subscribe(applyLocalChange),
       mutationQueue.store.subscribe((state, previousState) => {
-        if (!shallow(getMutations(state), getMutations(previousState))) void applyLocalChange();
+        const hasStartedWaiting = state.retryError !== null && previousState.retryError === null;
+        if (hasStartedWaiting || !shallow(getMutations(state), getMutations(previousState))) {
+          void applyLocalChange();
+        }
       }),
       // An acknowledged mutation leaves the queue, but must keep its effect if the next fetch fails.
       mutationQueue.subscribeToAcknowledgements((mutations) =>

@@ -6,6 +6,7 @@ function createAlert(dedupeKey, day, kind = 'release') {
   return {
     dedupeKey,
     kind,
+    itemId: dedupeKey,
     title: dedupeKey,
     localDate: `2027-02-${day}`,
     sendAt: `2027-02-${day}T08:00:00Z`,
@@ -31,6 +32,15 @@ it('does not send a shown key again when the server lists it for a later time', 
   const plan = planNotifications([createAlert('key', 13)], [createAlert('key', 11)], [], NOW);
 
   expect(plan.alertsToSend).toEqual([]);
+});
+
+it('reports a release that was shown offline under the server’s key, and does not repeat it', () => {
+  const shownAlert = { ...createAlert('show', 12), dedupeKey: 'local' };
+
+  expect(planNotifications([createAlert('show', 12)], [shownAlert], [], NOW)).toMatchObject({
+    alertsToSend: [],
+    sentAlerts: [{ dedupeKey: 'show' }],
+  });
 });
 
 it('sends an overdue pending notification now', () => {

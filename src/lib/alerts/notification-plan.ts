@@ -4,6 +4,7 @@ import type { Alert } from '@/lib/api/generated';
 
 import type { SentAlert } from './alert-store';
 import { isDue, isExpired } from './alert-time';
+import { isSameReleaseDay } from './release-alert';
 import { findReleaseSummary } from './release-summary';
 
 /** iOS keeps 64 pending notifications and drops any others without an error. */
@@ -42,6 +43,12 @@ function removeSameDayPrompts(alerts: Alert[], shownAlerts: SentAlert[]): Alert[
   return alerts.filter((alert) => !isPrompt(alert) || findFirstPrompt(alert) === alert);
 }
 
+/** Gives a release that was shown under the device's own key the key by which the server lists it. */
+function adoptServerKey(shownAlert: SentAlert, alerts: Alert[]): SentAlert {
+  const alert = alerts.find((other) => isSameReleaseDay(other, shownAlert));
+  return alert ? { ...shownAlert, dedupeKey: alert.dedupeKey } : shownAlert;
+}
+
 /**
  * Returns the steps that make the device's future notifications equal to the sorted `alerts`. A
  * notification whose time has passed stays as it is, with two exceptions. One that is still pending
@@ -63,9 +70,13 @@ export function planNotifications(
     .filter((alert) => currentKeys.has(alert.dedupeKey))
     .map(getNotificationKey)
     .filter((key) => pendingKeys.includes(key));
-  const shownAlerts = pastAlerts.filter(
-    (alert) => !overdueKeys.includes(getNotificationKey(alert)),
-  );
+  const shownAlerts = pastAlerts
+    .filter((alert) => !overdueKeys.includes(getNotificationKey(alert)))
+    .map((alert) =>
+      pendingKeys.includes(getNotificationKey(alert))
+        ? alert
+        : adoptServerKey(alert, currentAlerts),
+    );
   const shownKeys = new Set(shownAlerts.map((alert) => alert.dedupeKey));
 
   const unshownAlerts = removeSameDayPrompts(

@@ -11,6 +11,8 @@ const RETAINED_QUERY_KEYS = [
   QUERY_KEYS.friends,
   QUERY_KEYS.item,
   QUERY_KEYS.myList,
+  QUERY_KEYS.upNextSnapshot,
+  QUERY_KEYS.watchPrompts,
 ];
 
 function parseWithoutPerson(json: string, personId: string): unknown {

@@ -23,6 +23,7 @@ import type {
   Suggestions,
   WatchPrompt,
   WeeklyBrief,
+  WidgetSchedule,
 } from '@/lib/api/generated';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { CATEGORIES } from '@/lib/format/categories';
@@ -36,6 +37,7 @@ import {
   applyToCategoryCounts,
   applyToList,
   applyToListEntry,
+  applyToWidgetSchedule,
 } from './list-overlay';
 import { applyMutations, filterTargetMutations, type Mutation, type Resources } from './mutations';
 import { getCachedItem, getItemQueryKey } from './queries';
@@ -195,6 +197,9 @@ export function updateCachedResponses(
   );
   updateQueries<CalendarMonth>(queryClient, { queryKey: QUERY_KEYS.calendarMonth }, (month) =>
     applyToCalendarMonth(month, mutations),
+  );
+  updateQueries<WidgetSchedule>(queryClient, { queryKey: QUERY_KEYS.widgetSchedule }, (schedule) =>
+    applyToWidgetSchedule(schedule, mutations),
   );
   updateEachPage<HistoryPage>(queryClient, { queryKey: QUERY_KEYS.historyEntries }, (page) => ({
     ...page,

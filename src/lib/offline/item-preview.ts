@@ -93,15 +93,17 @@ export function findListEntry(
     .find((entry) => getEntryTarget(entry).id === targetId);
 }
 
-/** Builds details from the item's My List row, which is enough to act on it without a network. */
+/** Builds details from the item's My List row or queued follow, which is enough to act on it without a network. */
 export function findPartialDetails(
   queryClient: QueryClient,
   itemId: string,
   targetMutations: Mutation[],
 ): ItemDetails | undefined {
   const creation = targetMutations.find((mutation) => mutation.kind === 'custom_item');
+  const follow = targetMutations.find((mutation) => mutation.kind === 'follow');
   const entry = creation
     ? createListEntry(creation.summary)
-    : findListEntry(queryClient, itemId, targetMutations);
+    : (findListEntry(queryClient, itemId, targetMutations) ??
+      (follow && createListEntry(follow.summary)));
   return entry?.targetType === 'item' ? createPartialDetails(entry) : undefined;
 }

@@ -10,6 +10,7 @@ import type {
   MyListItemEntry,
   MyListPage,
   Progress,
+  WidgetSchedule,
 } from '@/lib/api/generated';
 import { CATEGORIES } from '@/lib/format/categories';
 import {
@@ -43,6 +44,17 @@ export function applyToBrief(pages: Brief[], mutations: Mutation[]): Brief[] {
 
 export function applyToCalendarMonth(month: CalendarMonth, mutations: Mutation[]): CalendarMonth {
   return applyMutations('calendarMonth', month, removeSupersededFollows(mutations));
+}
+
+export function applyToWidgetSchedule(
+  schedule: WidgetSchedule,
+  mutations: Mutation[],
+): WidgetSchedule {
+  const currentMutations = removeSupersededFollows(mutations);
+  return {
+    ...schedule,
+    releases: applyMutations('widgetReleases', schedule.releases, currentMutations),
+  };
 }
 
 /** Adds rows to, and removes them from, the `pages` of `category`. `applyToListEntry` updates a row. */

@@ -188,7 +188,7 @@ describe('at the follow limit', () => {
     followedIds.clear();
     followedIds.add('old');
     httpAdapter.mockImplementation(async ({ url, data }) => {
-      const targetId = url.split('/').at(-1);
+      const targetId = url.replace('/deletion', '').split('/').at(-1);
       if (!JSON.parse(data).isFollowed) followedIds.delete(targetId);
       else if (followedIds.size === 0) followedIds.add(targetId);
       else throw createFailure(403, 'follow_limit_reached');
@@ -196,8 +196,11 @@ describe('at the follow limit', () => {
     });
   });
 
-  it('sends a follow again after a later unfollow', async () => {
-    await enqueueOffline(createFollow('new', true), createFollow('old', false));
+  it.each([
+    createFollow('old', false),
+    { kind: 'custom_item_deletion', targetId: 'old', summary: { ...MOVIE, isFollowed: true } },
+  ])('sends a follow again after a later $kind that makes room', async (removal) => {
+    await enqueueOffline(createFollow('new', true), removal);
 
     await restoreConnection();
 

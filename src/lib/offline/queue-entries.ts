@@ -1,6 +1,6 @@
 import type { ApiErrorCode } from '@/lib/api/api-error';
 
-import type { Mutation } from './mutations';
+import { isFollowAdded, isFollowRemoved, type Mutation } from './mutations';
 
 export interface QueueEntry {
   mutationId: string;
@@ -42,9 +42,8 @@ export function listSendableEntries(entries: QueueEntry[]): QueueEntry[] {
 export function hasPendingUnfollow(entries: QueueEntry[]): boolean {
   const followedIds = new Set<string>();
   for (const { mutation } of listSendableEntries(entries)) {
-    if (mutation.kind !== 'follow') continue;
-    if (mutation.isFollowed) followedIds.add(mutation.targetId);
-    else if (!followedIds.has(mutation.targetId)) return true;
+    if (isFollowAdded(mutation)) followedIds.add(mutation.targetId);
+    else if (isFollowRemoved(mutation) && !followedIds.has(mutation.targetId)) return true;
   }
   return false;
 }

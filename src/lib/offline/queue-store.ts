@@ -43,10 +43,11 @@ export function createQueueStore(storage: StateStorage): QueueStore {
 
 export class QueueFullError extends Error {}
 
+/** An Undo is never refused, because the cache already shows it. */
 export function appendEntry(entries: QueueEntry[], entry: QueueEntry): QueueEntry[] {
   const result = [...entries, entry];
   const jsonLength = JSON.stringify(result).length;
-  if (jsonLength > MAX_JSON_LENGTH) {
+  if (jsonLength > MAX_JSON_LENGTH && entry.mutation.kind !== 'undo') {
     throw new QueueFullError(`jsonLength ${jsonLength} exceeds limit ${MAX_JSON_LENGTH}`);
   }
   return result;

@@ -1,7 +1,7 @@
 import type { ApiClient } from '@/lib/api/api-client';
 import { ApiError, isTransientError, type ApiErrorCode } from '@/lib/api/api-error';
 
-import { sendMutation } from './mutations';
+import { isFollowRemoved, sendMutation } from './mutations';
 import { deferTarget, getUndoneId, hasPendingUnfollow, type QueueEntry } from './queue-entries';
 import type { QueueState, QueueStore } from './queue-store';
 
@@ -20,7 +20,7 @@ async function updateEntry(
 /** An unfollow supersedes a refused follow, which a purchase would otherwise send again. */
 async function dropSupersededRefusals(store: QueueStore, { mutation }: QueueEntry): Promise<void> {
   const { refusals } = store.getState();
-  if (mutation.kind !== 'follow' || mutation.isFollowed || refusals.length === 0) return;
+  if (!isFollowRemoved(mutation) || refusals.length === 0) return;
   await store.setState({
     refusals: refusals.filter(({ entry }) => entry.mutation.targetId !== mutation.targetId),
   });

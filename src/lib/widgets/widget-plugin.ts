@@ -1,10 +1,14 @@
 import { matchQuery, QueryObserver, type UseQueryOptions } from '@tanstack/react-query';
 import { getCalendars, getLocales } from 'expo-localization';
+import { shallow } from 'zustand/shallow';
 
 import type { ApiClient } from '@/lib/api/api-client';
 import { getWidgetSchedule, type Countdown, type WidgetSchedule } from '@/lib/api/generated';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { getCountdownQuery } from '@/lib/countdown/queries';
+import { applyToWidgetSchedule } from '@/lib/offline/list-overlay';
+import { filterResourceMutations, type Mutation } from '@/lib/offline/mutations';
+import { getMutations, type QueueState } from '@/lib/offline/queue-store';
 import type { Session, SessionPlugin } from '@/lib/session/session';
 import type { WidgetEntry } from '@/services/widgets';
 
@@ -19,10 +23,16 @@ function getScheduleQuery(client: ApiClient): UseQueryOptions<WidgetSchedule> {
   };
 }
 
-function buildCachedTimeline({ queryClient }: Session, now: number): WidgetEntry[] {
-  const schedule = queryClient.getQueryData<WidgetSchedule>(QUERY_KEYS.widgetSchedule);
-  if (!schedule) return [createNoticeEntry('outdated', now)];
+function getWidgetMutations(state: QueueState): Mutation[] {
+  return filterResourceMutations(getMutations(state), 'widgetReleases');
+}
 
+function buildCachedTimeline({ mutationQueue, queryClient }: Session, now: number): WidgetEntry[] {
+  const cachedSchedule = queryClient.getQueryData<WidgetSchedule>(QUERY_KEYS.widgetSchedule);
+  if (!cachedSchedule) return [createNoticeEntry('outdated', now)];
+
+  const mutations = getWidgetMutations(mutationQueue.store.getState());
+  const schedule = applyToWidgetSchedule(cachedSchedule, mutations);
   const pinnedRelease = queryClient.getQueryData<Countdown>(QUERY_KEYS.countdown)?.release ?? null;
   const [{ regionCode }] = getLocales();
   const [{ uses24hourClock }] = getCalendars();
@@ -70,6 +80,11 @@ export const widgetPlugin: SessionPlugin = {
       observeData(getScheduleQuery(client)),
       observeData(getCountdownQuery(client)),
       refetchWithBrief(session),
+      session.mutationQueue.store.subscribe((state, previousState) => {
+        if (!shallow(getWidgetMutations(state), getWidgetMutations(previousState))) {
+          publishTimeline();
+        }
+      }),
       clock.subscribe(publishTimeline),
       () => clearTimeout(nextEntryTimer),
     ];

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
 
 import { MAX_SERVER_ERROR_COUNT } from '@/lib/offline/replay';
 
@@ -22,6 +23,8 @@ import {
   waitForOfflineData,
   waitForSync,
 } from '../../../test/support/tracking-screens';
+
+jest.mock('expo-haptics');
 
 const SHOW = createShow('Night Desk', createAiredSeason(1, 8));
 const MARK_OPERATION = 'PUT /items/night-desk/episode-marks';
@@ -88,11 +91,13 @@ it('does not confirm a mark that a full queue refuses', async () => {
   await storeOfflineData({ ...SHOW, isFollowed: true }, [SHOW.id]);
   await restartOffline(app);
   await fillQueue(app);
+  jest.mocked(impactAsync).mockClear();
 
   await pressButton('Mark S1 E1 of Night Desk as watched');
 
   await screen.findByText(/Couldn’t update Night Desk. Too many changes are waiting/);
   expect(screen.queryByText('S1 E1 marked as watched')).toBeNull();
+  expect(impactAsync).not.toHaveBeenCalled();
 });
 
 it('marks one episode for a double tap on the row’s check', async () => {

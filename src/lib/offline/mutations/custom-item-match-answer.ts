@@ -3,7 +3,7 @@ import { QUERY_KEYS } from '@/lib/api/query-keys';
 
 import { getItemQueryKey } from '../queries';
 import type { MutationDefinition, MutationTarget } from './definition';
-import { createFollowMutation } from './follow';
+import { createFollowMutation, type FollowMutation } from './follow';
 import { createFollowEffects } from './follow-effects';
 
 /** Its target is the custom item. */
@@ -14,12 +14,17 @@ export interface CustomItemMatchAnswerMutation extends MutationTarget {
   isAccepted: boolean;
 }
 
-const effects = createFollowEffects<CustomItemMatchAnswerMutation>(
-  ({ customSummary, catalogSummary, isAccepted }) =>
-    isAccepted && customSummary.isFollowed
-      ? [createFollowMutation(customSummary, false), createFollowMutation(catalogSummary, true)]
-      : [],
-);
+export function listMatchFollows({
+  customSummary,
+  catalogSummary,
+  isAccepted,
+}: CustomItemMatchAnswerMutation): FollowMutation[] {
+  return isAccepted && customSummary.isFollowed
+    ? [createFollowMutation(customSummary, false), createFollowMutation(catalogSummary, true)]
+    : [];
+}
+
+const effects = createFollowEffects(listMatchFollows);
 
 export const customItemMatchAnswerDefinition: MutationDefinition<CustomItemMatchAnswerMutation> = {
   send: ({ catalogSummary, isAccepted }, request) =>

@@ -61,6 +61,8 @@ export const customItemUpdateDefinition: MutationDefinition<CustomItemUpdateMuta
     brief: updateBrief,
     calendarMonth: (month, mutation) => applyFollows('calendarMonth', month, listFollows(mutation)),
     myList: updateList,
+    widgetReleases: (releases, mutation) =>
+      applyFollows('widgetReleases', releases, listFollows(mutation)),
   },
   getAffectedQueryKeys: ({ summary }) => [
     ...followDefinition.getAffectedQueryKeys(createFollowMutation(summary, true)),

@@ -4,6 +4,7 @@ import type { ApiClient } from '@/lib/api/api-client';
 import type {
   Alert,
   Brief,
+  BriefEntry,
   CalendarMonth,
   Category,
   HistoryEntry,
@@ -60,6 +61,7 @@ export interface Resources {
   /** `date` is absent until it has loaded. */
   completionDate: { itemId: string; episodeId?: string; date?: string | null };
   history: HistoryEntry[];
+  widgetReleases: BriefEntry[];
   myList: { category: Category; pages: MyListPage[] };
   /** Additions and moves: `follow` and `episodeMarks` decide which alerts and prompts are canceled. */
   alerts: Alert[];

@@ -15,6 +15,8 @@ export function createFollowEffects<Mutation extends MutationTarget>(
       calendarMonth: (month, mutation) =>
         applyFollows('calendarMonth', month, listFollows(mutation)),
       myList: (list, mutation) => applyFollows('myList', list, listFollows(mutation)),
+      widgetReleases: (releases, mutation) =>
+        applyFollows('widgetReleases', releases, listFollows(mutation)),
     },
     getAffectedQueryKeys: (mutation) =>
       listFollows(mutation).flatMap(followDefinition.getAffectedQueryKeys),

@@ -1,5 +1,5 @@
 import { setFollowOptions, type TargetType } from '@/lib/api/generated';
-import { QUERY_KEYS } from '@/lib/api/query-keys';
+import { CO_VIEWER_QUERY_KEYS, QUERY_KEYS } from '@/lib/api/query-keys';
 
 import type { FollowOptions } from '../follow-target';
 import type { MutationDefinition, MutationTarget } from './definition';
@@ -24,12 +24,14 @@ export const followOptionsDefinition: MutationDefinition<FollowOptionsMutation> 
       hasLeftViewingGroup: state.hasLeftViewingGroup || options.isPrivate === true,
     }),
   },
-  getAffectedQueryKeys: ({ targetType, targetId }) => [
+  getAffectedQueryKeys: ({ targetType, targetId, options }) => [
     [...QUERY_KEYS[targetType], targetId],
     QUERY_KEYS.alerts,
     QUERY_KEYS.groups,
     QUERY_KEYS.myList,
     QUERY_KEYS.watchPrompts,
     QUERY_KEYS.weeklyBrief,
+    // A private follow has no co-viewers.
+    ...(options.isPrivate === undefined ? [] : CO_VIEWER_QUERY_KEYS),
   ],
 };

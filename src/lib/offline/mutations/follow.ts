@@ -1,6 +1,7 @@
 import {
   setFollow,
   type Brief,
+  type BriefEntry,
   type BriefRelease,
   type CalendarMonth,
   type ItemSummary,
@@ -215,6 +216,21 @@ function updateCalendarMonth(
   return { month, releases: [...releases, ...newReleases] };
 }
 
+/** Like `updateCalendarMonth`. The widgets sort the releases and skip those that are past. */
+function updateWidgetReleases(
+  releases: BriefEntry[],
+  { targetId, summary, isFollowed }: FollowMutation,
+): BriefEntry[] {
+  const otherReleases = releases.filter(({ itemId }) => itemId !== targetId);
+  if (!isFollowed) return otherReleases;
+  if (!isItem(summary) || otherReleases.length < releases.length) return releases;
+
+  const newReleases = [summary.latestRelease, summary.nextRelease].flatMap((release) =>
+    release && getExactDate(release) ? createBriefRelease(summary, release) : [],
+  );
+  return [...releases, ...newReleases];
+}
+
 export const followDefinition: MutationDefinition<FollowMutation> = {
   send: ({ summary, isFollowed }, request) =>
     setFollow({
@@ -229,6 +245,7 @@ export const followDefinition: MutationDefinition<FollowMutation> = {
     upNext: (resource, { isFollowed }) =>
       updateViewers(resource, [resource.userId], () => ({ isHidden: !isFollowed })),
     calendarMonth: updateCalendarMonth,
+    widgetReleases: updateWidgetReleases,
   },
   getAffectedQueryKeys: ({ targetId, summary }) => [
     ...RELEASE_QUERY_KEYS,

@@ -122,6 +122,12 @@ export function isFollowAdded(mutation: Mutation): boolean {
   return mutation.kind === 'custom_item' || (mutation.kind === 'follow' && mutation.isFollowed);
 }
 
+/** Whether `mutation` removes its target from My List. */
+export function isFollowRemoved(mutation: Mutation): boolean {
+  if (mutation.kind === 'custom_item_deletion') return mutation.summary.isFollowed;
+  return mutation.kind === 'follow' && !mutation.isFollowed;
+}
+
 export function filterResourceMutations(mutations: Mutation[], name: keyof Resources): Mutation[] {
   return mutations.filter((mutation) => name in getDefinition(mutation.kind).apply);
 }

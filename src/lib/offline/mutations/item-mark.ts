@@ -20,6 +20,8 @@ export const itemMarkDefinition: MutationDefinition<ItemMarkMutation> = {
   },
   getAffectedQueryKeys: ({ targetId }) => [
     getItemQueryKey(targetId),
+    // A finished movie has no alert for a new offer.
+    QUERY_KEYS.alerts,
     QUERY_KEYS.history,
     QUERY_KEYS.myList,
     QUERY_KEYS.readingOverview,
