@@ -1,6 +1,13 @@
-/** A row repeats when a paged list shifts between the requests for two pages. */
+/**
+ * Keeps the last row of each key, at the index of the first. A row repeats when a paged list shifts
+ * between the requests for two pages.
+ */
+export function removeDuplicates<Row>(rows: Row[], getKey: (row: Row) => string | number): Row[] {
+  return [...new Map(rows.map((row) => [getKey(row), row])).values()];
+}
+
 export function removeDuplicateIds<Row extends { id: string | number }>(rows: Row[]): Row[] {
-  return [...new Map(rows.map((row) => [row.id, row])).values()];
+  return removeDuplicates(rows, ({ id }) => id);
 }
 
 /** The values to add to a selection (true) and to remove from it (false). */

@@ -1,9 +1,15 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createBrief } from '../../../test/support/factories/brief';
 import { createItem } from '../../../test/support/factories/catalog';
 import { createSearchResults } from '../../../test/support/factories/lists';
-import { enterText, pressButton, pressControl } from '../../../test/support/interactions';
+import {
+  createTap,
+  enterText,
+  findButton,
+  pressButton,
+  pressControl,
+} from '../../../test/support/interactions';
 import { setUpScreens } from '../../../test/support/screen-harness';
 
 const app = setUpScreens();
@@ -34,6 +40,18 @@ it('adds a title with a quarter from the end of the results', async () => {
     date: '2028-09-30',
     datePrecision: 'quarter',
   });
+});
+
+it('counts both taps of a double tap on the year stepper', async () => {
+  await openSheet();
+  await pressButton(/^Date/);
+  await enterText('Release day', '2027-02-28');
+  await pressControl('radio', 'Year');
+
+  fireEvent.press(await findButton('Next year'), createTap(100, 0));
+  fireEvent.press(await findButton('Next year'), createTap(100, 150));
+
+  expect(screen.getByText('2029')).toBeOnTheScreen();
 });
 
 it('asks for a title', async () => {

@@ -37,6 +37,7 @@ function YearStepper({ date, onChange }: DateControlProps): ReactElement {
       <IconButton
         icon="minus"
         accessibilityLabel="Previous year"
+        isRepeatable
         isDisabled={year <= MIN_YEAR}
         onPress={() => setYear(year - 1)}
       />
@@ -46,6 +47,7 @@ function YearStepper({ date, onChange }: DateControlProps): ReactElement {
       <IconButton
         icon="plus"
         accessibilityLabel="Next year"
+        isRepeatable
         isDisabled={year >= MAX_YEAR}
         onPress={() => setYear(year + 1)}
       />

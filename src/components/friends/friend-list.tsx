@@ -8,7 +8,8 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { SectionList } from '@/components/ui/section-list';
 import { useFriendList } from '@/hooks/queries/use-friends';
-import type { Category } from '@/lib/api/generated';
+import type { Category, FriendListEntry } from '@/lib/api/generated';
+import { removeDuplicates } from '@/lib/collections';
 import { CATEGORIES, CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
 import { formatShortName } from '@/lib/format/friends';
 
@@ -36,6 +37,10 @@ function EmptyFriendList({ friendName, category }: EmptyFriendListProps): ReactE
   );
 }
 
+function getEntryKey(entry: FriendListEntry): string {
+  return entry.targetType === 'item' ? entry.item.id : entry.creator.id;
+}
+
 interface FriendListProps {
   friendId: string;
   onRefresh: () => Promise<unknown>;
@@ -56,7 +61,7 @@ export function FriendList({ friendId, onRefresh }: FriendListProps): ReactEleme
   const pages = query.data?.pages;
   const sections = useMemo(() => {
     const entries = pages?.flatMap((page) => page.entries) ?? [];
-    return category ? createListSections(entries, category) : [];
+    return category ? createListSections(removeDuplicates(entries, getEntryKey), category) : [];
   }, [pages, category]);
 
   return (
@@ -74,7 +79,7 @@ export function FriendList({ friendId, onRefresh }: FriendListProps): ReactEleme
       <SectionList
         scrollResetKey={category}
         sections={sections}
-        getKey={(entry) => (entry.targetType === 'item' ? entry.item.id : entry.creator.id)}
+        getKey={getEntryKey}
         renderItem={(entry) => <FriendListRow entry={entry} />}
         header={pages && <SyncBanner error={query.error} marginTop="sm" />}
         empty={

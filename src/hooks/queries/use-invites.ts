@@ -21,6 +21,7 @@ import {
 } from '@/lib/api/generated';
 import { invalidateQueryKeys } from '@/lib/api/invalidation';
 import { FRIENDSHIP_QUERY_KEYS, QUERY_KEYS } from '@/lib/api/query-keys';
+import { removeDuplicateIds } from '@/lib/collections';
 import { createLinkSender } from '@/lib/friends/link-token';
 
 import { useApiClient, useSession } from '@/hooks/use-session';
@@ -70,10 +71,9 @@ export function useCreateInvite(): UseMutationResult<CreatedInvite, Error, Invit
     mutationFn: sendInvite,
     // The URL holds the token, so it stays out of the stored cache.
     onSuccess: ({ url: _url, ...invite }) => {
-      queryClient.setQueryData<PendingInvite[]>(QUERY_KEYS.invites, (invites = []) => [
-        invite,
-        ...invites,
-      ]);
+      queryClient.setQueryData<PendingInvite[]>(QUERY_KEYS.invites, (invites = []) =>
+        removeDuplicateIds([invite, ...invites]),
+      );
       void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.invites });
     },
   });

@@ -3,6 +3,7 @@ import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-q
 import { useMemo } from 'react';
 
 import type { Category, CategoryCounts, ListSort, MyListEntry } from '@/lib/api/generated';
+import { removeDuplicates } from '@/lib/collections';
 import { sortListEntries } from '@/lib/list-sort';
 import { getEntryTarget } from '@/lib/offline/follow-target';
 import { applyToCategoryCounts, applyToList, applyToListEntry } from '@/lib/offline/list-overlay';
@@ -60,9 +61,8 @@ export function useMyList(category: Category, filter: string, sort: ListSort = '
       filter,
       describeEntry,
     );
-    // A row repeats when the list shifts between the requests for two pages.
-    const entriesById = new Map(matchingEntries.map((entry) => [getEntryTarget(entry).id, entry]));
-    return sortListEntries([...entriesById.values()], sort);
+    const uniqueEntries = removeDuplicates(matchingEntries, (entry) => getEntryTarget(entry).id);
+    return sortListEntries(uniqueEntries, sort);
   }, [query.data, category, mutations, filter, sort]);
 
   return {

@@ -1,11 +1,12 @@
 import {
+  onlineManager,
   useMutation,
   useMutationState,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { getErrorMessage } from '@/lib/api/error-messages';
+import { getWriteErrorMessage } from '@/lib/api/error-messages';
 import {
   getReleasePreferences,
   getServicePlanner,
@@ -18,7 +19,7 @@ import {
 } from '@/lib/api/generated';
 import { invalidateQueryKeys } from '@/lib/api/invalidation';
 import { PREFERENCE_QUERY_KEYS, QUERY_KEYS } from '@/lib/api/query-keys';
-import { showToast } from '@/lib/toast';
+import { showErrorToast } from '@/lib/toast';
 
 import { useApiClient, useSession } from '@/hooks/use-session';
 
@@ -57,12 +58,14 @@ export function useUpdateReleasePreferences(): (update: ReleasePreferenceUpdate)
     scope: { id: 'release-preferences' },
     mutationFn: async (body: ReleasePreferenceUpdate) =>
       (await updateReleasePreferences({ client, body })).data,
+    onMutate: () => onlineManager.isOnline(),
     onSuccess: async (preferences) => {
       await queryClient.cancelQueries({ queryKey: QUERY_KEYS.releasePreferences });
       queryClient.setQueryData(QUERY_KEYS.releasePreferences, preferences);
       void invalidateQueryKeys(queryClient, [...PREFERENCE_QUERY_KEYS, QUERY_KEYS.currentUser]);
     },
-    onError: (error) => showToast(`Not saved. ${getErrorMessage(error)}`),
+    onError: (error, _update, wasOnline = true) =>
+      showErrorToast(getWriteErrorMessage(error, wasOnline, 'Not saved.')),
   }).mutate;
 }
 

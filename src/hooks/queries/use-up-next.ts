@@ -8,6 +8,7 @@ import {
 import { useCallback, useMemo } from 'react';
 
 import type { ActivityCounts, UpNextPage } from '@/lib/api/generated';
+import { removeDuplicates } from '@/lib/collections';
 import { applyToUpNext } from '@/lib/offline/up-next-overlay';
 import { countRemaining, isHidden } from '@/lib/up-next/progress';
 import { getUpNextQuery, getUpNextSnapshotQuery, type UpNextData } from '@/lib/up-next/queries';
@@ -57,9 +58,11 @@ export function useUpNext(selection: UpNextSelection): UpNext {
 
   const currentEntries = useMemo(() => {
     const entries = pages?.flatMap((page) => page.entries) ?? [];
-    // A row repeats when the list shifts between the requests for two pages.
-    const entriesById = new Map(entries.map((entry) => [entry.item.id, entry]));
-    return applyToUpNext([...entriesById.values()], mutations, userId);
+    return applyToUpNext(
+      removeDuplicates(entries, ({ item }) => item.id),
+      mutations,
+      userId,
+    );
   }, [pages, mutations, userId]);
   const { entries, ...order } = useStableEntries(currentEntries, hashKey([selection]));
 

@@ -3,7 +3,11 @@ import { AxiosError } from 'axios';
 
 import { returnToForeground } from '../../../test/support/device';
 import { createItem, createShow } from '../../../test/support/factories/catalog';
-import { createFriend, createFriendSettings } from '../../../test/support/factories/social';
+import {
+  createFriend,
+  createFriendListPage,
+  createFriendSettings,
+} from '../../../test/support/factories/social';
 import {
   enterText,
   findHeading,
@@ -58,6 +62,24 @@ it('filters a long list of friends by name', async () => {
 });
 
 describe('a friend’s list', () => {
+  it('shows a row once if the list has shifted between two pages', async () => {
+    const laterBook = createItem('Tide Tables');
+    await app.renderScreen('FriendList', {
+      params: { friendId: FRIEND.id },
+      responses: {
+        ...createFriendResponses(FRIEND),
+        'GET /friends/priya/list': ({ query }) =>
+          Number(query.offset) === 0
+            ? { ...createFriendListPage(FRIEND, [BOOK], 'book'), nextOffset: 1 }
+            : createFriendListPage(FRIEND, [BOOK, laterBook], 'book'),
+      },
+    });
+
+    await screen.findByText(laterBook.title);
+
+    expect(screen.getAllByText(BOOK.title)).toHaveLength(1);
+  });
+
   it('adds an item from any tab in one tap', async () => {
     app.api.setResponses(createItemResponses([BOOK, SHOW]));
     await renderFriends();

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { toast } from 'sonner-native';
 
 import { createBrief, createBriefEntry } from '../../../test/support/factories/brief';
 import { createCatalogLink, createItem, createShow } from '../../../test/support/factories/catalog';
@@ -59,8 +60,20 @@ it('finds a service and sends only that change', async () => {
   expect(screen.queryByText('Kestrel')).toBeNull();
 });
 
-it('restores a switch whose change could not be saved', async () => {
+it('shows an error that leaves the outcome open when a change gets no response', async () => {
+  const showError = jest.spyOn(toast, 'error');
   app.requests.fail('PATCH /release-preferences');
+  await renderPlanner();
+
+  await pressControl('switch', 'Cinema dates');
+
+  await waitFor(() =>
+    expect(showError).toHaveBeenCalledWith(expect.stringMatching(/^This may not have been saved/)),
+  );
+});
+
+it('restores a switch whose change could not be saved', async () => {
+  app.requests.fail('PATCH /release-preferences', { status: 500 });
   await renderPlanner();
 
   await pressControl('switch', 'Cinema dates');
