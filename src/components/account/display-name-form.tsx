@@ -2,14 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { useCurrentUser, useSaveDisplayName } from '@/hooks/queries/use-current-user';
-import { displayNameSchema } from '@/lib/forms/account-schemas';
-
-const formSchema = z.object({ displayName: displayNameSchema });
+import { displayNameFormSchema } from '@/lib/forms/account-schemas';
 
 interface DisplayNameFormProps {
   submitLabel: string;
@@ -20,7 +17,7 @@ export function DisplayNameForm({ submitLabel, onSaved }: DisplayNameFormProps):
   const user = useCurrentUser();
   const saveName = useSaveDisplayName();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(displayNameFormSchema),
     defaultValues: { displayName: user.displayName ?? '' },
   });
   const submitForm = handleSubmit(({ displayName }) =>

@@ -6,13 +6,14 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Panel } from '@/components/ui/panel';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { useCurrentUser } from '@/hooks/queries/use-current-user';
+import { useCurrentPerson, useCurrentUser } from '@/hooks/queries/use-current-user';
 import { useHasLargeText } from '@/hooks/use-layout';
 
 import { DisplayNameForm } from './display-name-form';
 
 export function ProfilePanel(): ReactElement {
-  const { id, displayName, email } = useCurrentUser();
+  const { displayName, email } = useCurrentUser();
+  const currentPerson = useCurrentPerson();
   const hasLargeText = useHasLargeText();
   const [isEditing, setIsEditing] = useState(false);
   const closeSheet = (): void => setIsEditing(false);
@@ -26,7 +27,7 @@ export function ProfilePanel(): ReactElement {
   return (
     <Panel>
       <XStack alignItems="center" gap="md">
-        <PersonAvatar person={{ id, displayName: displayName ?? email }} size={56} />
+        <PersonAvatar person={currentPerson} size={56} />
         <YStack flex={1}>{!hasLargeText && labels}</YStack>
         <IconButton icon="edit" accessibilityLabel="Edit name" onPress={() => setIsEditing(true)} />
       </XStack>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { PeopleAvatars } from '@/components/people/people-avatars';
-import { useCurrentUser } from '@/hooks/queries/use-current-user';
+import { useCurrentPerson } from '@/hooks/queries/use-current-user';
 import type { Person } from '@/lib/api/generated';
 import { formatNames } from '@/lib/format/viewing-groups';
 
@@ -15,10 +15,10 @@ interface ViewerAvatarsProps {
 
 /** The avatars of a viewing group. The user's own is the first to go when they do not all fit. */
 export function ViewerAvatars({ coViewers }: ViewerAvatarsProps): ReactElement | null {
-  const { id, displayName, email } = useCurrentUser();
+  const currentPerson = useCurrentPerson();
   if (coViewers.length === 0) return null;
 
-  const people = [{ id, displayName: displayName ?? email }, ...coViewers];
+  const people = [currentPerson, ...coViewers];
   return (
     <View role="img" aria-label={`With ${formatNames(coViewers)}`}>
       <PeopleAvatars people={people.slice(-MAX_AVATAR_COUNT)} size={AVATAR_SIZE} />

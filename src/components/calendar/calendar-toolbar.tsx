@@ -3,14 +3,8 @@ import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui/icon-button';
-import { PillTabs, type PillOption } from '@/components/ui/pill-tabs';
-import type { CategoryFilter } from '@/hooks/queries/use-calendar';
-import { CATEGORIES, CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
-
-const CATEGORY_OPTIONS: PillOption<CategoryFilter>[] = [
-  { value: 'all', label: 'All' },
-  ...CATEGORIES.map((value) => ({ value, label: CATEGORY_PLURAL_LABELS[value] })),
-];
+import { PillTabs } from '@/components/ui/pill-tabs';
+import { CATEGORY_FILTER_OPTIONS, type CategoryFilter } from '@/lib/format/categories';
 
 interface CalendarToolbarProps {
   category: CategoryFilter;
@@ -28,7 +22,7 @@ export function CalendarToolbar({
       <View flex={1} marginRight="lg">
         <PillTabs
           accessibilityLabel="Categories"
-          options={CATEGORY_OPTIONS}
+          options={CATEGORY_FILTER_OPTIONS}
           value={category}
           onChange={onChangeCategory}
         />

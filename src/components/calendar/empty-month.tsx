@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 
 import { SectionNotice } from '@/components/ui/section-notice';
-import type { CategoryFilter } from '@/hooks/queries/use-calendar';
+import type { CategoryFilter } from '@/lib/format/categories';
 
 const SUBJECTS: Record<CategoryFilter, string> = {
   all: 'Nothing',

@@ -11,8 +11,9 @@ import { SettingsRow } from '@/components/ui/settings-row';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { useDateContext } from '@/hooks/use-clock';
 import type { Category } from '@/lib/api/generated';
+import { CATEGORIES } from '@/lib/api/generated/constants.gen';
 import { createPeriod, UNKNOWN_PERIOD } from '@/lib/custom-items/period';
-import { CATEGORIES, CATEGORY_LABELS } from '@/lib/format/categories';
+import { CATEGORY_LABELS } from '@/lib/format/categories';
 import { formatReleaseDate } from '@/lib/format/releases';
 import {
   customItemFormSchema,

@@ -4,7 +4,7 @@ import { QuestionCard } from '@/components/alerts/question-card';
 import { useDateContext } from '@/hooks/use-clock';
 import { useEnqueueWithUndo } from '@/hooks/use-mutation-queue';
 import type { CustomItemMatch } from '@/lib/api/generated';
-import { formatItemStatus } from '@/lib/format/releases';
+import { formatItemStatus } from '@/lib/format/item-status';
 import { joinDetails } from '@/lib/format/text';
 import { getMutationTarget } from '@/lib/offline/mutations';
 

@@ -4,8 +4,12 @@ import { Button } from '@/components/ui/button';
 import { SettingsRow, ToggleRow } from '@/components/ui/settings-row';
 import { useGroupExitConfirmation } from '@/components/viewing-groups/use-group-exit-confirmation';
 import { useFollowActions } from '@/hooks/use-follow-actions';
-import { isItem, type FollowOptions, type FollowTarget } from '@/lib/offline/follow-target';
-import { getMutationTarget } from '@/lib/offline/mutations';
+import {
+  type FollowOptions,
+  type FollowTarget,
+  getTargetName,
+  isItem,
+} from '@/lib/offline/follow-target';
 
 interface FollowControlProps {
   target: FollowTarget & FollowOptions;
@@ -22,7 +26,7 @@ export function DetailsFollowButton({ target }: FollowControlProps): ReactElemen
         label="Following"
         icon="check"
         variant="secondary"
-        accessibilityLabel={`Following. Unfollow ${getMutationTarget(target).title}`}
+        accessibilityLabel={`Following. Unfollow ${getTargetName(target)}`}
         onPress={() => runAfterConfirmation('Unfollow', unfollowTarget)}
       />
       {confirmationSheet}

@@ -8,7 +8,7 @@ import { MetaLine } from '@/components/ui/meta-line';
 import type { RowCardProps } from '@/components/ui/row-card';
 import { useDateContext } from '@/hooks/use-clock';
 import { CATEGORY_LABELS } from '@/lib/format/categories';
-import { formatItemStatus } from '@/lib/format/releases';
+import { formatItemStatus } from '@/lib/format/item-status';
 import { isItem, type FollowTarget } from '@/lib/offline/follow-target';
 
 interface FollowTargetRowProps extends Pick<RowCardProps, 'overline' | 'children'> {

@@ -9,8 +9,9 @@ import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { SectionList } from '@/components/ui/section-list';
 import { useFriendList } from '@/hooks/queries/use-friends';
 import type { Category, FriendListEntry } from '@/lib/api/generated';
+import { CATEGORIES } from '@/lib/api/generated/constants.gen';
 import { removeDuplicates } from '@/lib/collections';
-import { CATEGORIES, CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
+import { CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
 import { formatShortName } from '@/lib/format/friends';
 
 import { FriendListRow } from './friend-list-row';

@@ -22,8 +22,8 @@ interface DateFormProps {
 
 function DateForm({ date, onSubmit }: DateFormProps): ReactElement {
   const today = useToday();
-  const [pickedDate, setPickedDate] = useState<string>();
-  const value = pickedDate ?? date ?? today;
+  const [selectedDate, setSelectedDate] = useState<string>();
+  const value = selectedDate ?? date ?? today;
 
   return (
     <>
@@ -33,7 +33,7 @@ function DateForm({ date, onSubmit }: DateFormProps): ReactElement {
         value={value}
         minDate={MIN_COMPLETION_DATE}
         maxDate={today}
-        onChange={setPickedDate}
+        onChange={setSelectedDate}
       />
       <YStack gap="sm">
         <Button label="Save date" onPress={() => onSubmit(value)} />

@@ -5,7 +5,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { SectionList, type ListSection } from '@/components/ui/section-list';
 import { Text } from '@/components/ui/text';
 import { useSheetValue } from '@/components/ui/use-sheet-value';
-import { useColumnWidth, useHasLargeText, useIsWide } from '@/hooks/use-layout';
+import { useHasLargeText, usePageWidth } from '@/hooks/use-layout';
 import type { Paging } from '@/hooks/use-next-page-request';
 import type { HistoryEntry } from '@/lib/api/generated';
 import { formatHistoryMonth } from '@/lib/format/history';
@@ -60,7 +60,7 @@ interface HistoryGridProps {
 
 export function HistoryGrid({ entries, hasYears, ...listProps }: HistoryGridProps): ReactElement {
   const dateSheet = useSheetValue<HistoryEntry>();
-  const gridWidth = useColumnWidth() * (useIsWide() ? 2 : 1) - 2 * SPACE.lg;
+  const gridWidth = usePageWidth() - 2 * SPACE.lg;
   const columnCount = Math.round(
     (gridWidth + TILE_GAP) / (useHasLargeText() ? LARGE_TEXT_TILE_WIDTH : TILE_WIDTH),
   );

@@ -8,7 +8,7 @@ import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { Totals } from '@/components/ui/totals';
 import { useHistorySummary, type HistoryPeriod } from '@/hooks/queries/use-history';
-import { formatSharedCounts, listHistoryTotals } from '@/lib/format/history';
+import { formatEpisodeAndMovieCounts, listHistoryTotals } from '@/lib/format/history';
 
 import { HistoryChart } from './history-chart';
 
@@ -47,7 +47,7 @@ export function HistorySummaryPanel({ period }: HistorySummaryPanelProps): React
           <PersonAvatar person={topCoViewer.person} size={24} />
           <Text variant="meta" flex={1}>
             <Text variant="meta" font="semibold" color="text">
-              {formatSharedCounts(topCoViewer)}
+              {formatEpisodeAndMovieCounts(topCoViewer)}
             </Text>{' '}
             with {topCoViewer.person.displayName}
           </Text>

@@ -8,7 +8,8 @@ import { Text } from '@/components/ui/text';
 import { useKeepImportEntry } from '@/hooks/queries/use-import-mutations';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { Category, ImportEntry } from '@/lib/api/generated';
-import { CATEGORIES, CATEGORY_LABELS } from '@/lib/format/categories';
+import { CATEGORIES } from '@/lib/api/generated/constants.gen';
+import { CATEGORY_LABELS } from '@/lib/format/categories';
 
 interface KeepEntryButtonProps {
   importId: string;

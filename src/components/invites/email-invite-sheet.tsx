@@ -1,19 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { useInviteDraft } from './use-invite-draft';
-import { emailSchema } from '@/lib/forms/account-schemas';
+import { emailFormSchema } from '@/lib/forms/account-schemas';
 import { showToast } from '@/lib/toast';
 
 import { InviteVisibilityFields } from './invite-visibility-fields';
-
-const formSchema = z.object({ email: emailSchema });
 
 export function EmailInviteSheet({
   isOpen,
@@ -21,7 +18,7 @@ export function EmailInviteSheet({
 }: Pick<SheetProps, 'isOpen' | 'onClose'>): ReactElement {
   const draft = useInviteDraft();
   const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(emailFormSchema),
     defaultValues: { email: '' },
   });
 

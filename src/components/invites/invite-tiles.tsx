@@ -15,30 +15,10 @@ export function InviteTiles(): ReactElement {
   return (
     <>
       <ActionTileRow>
-        <ActionTile
-          icon="email"
-          iconColor="accent"
-          label="Email"
-          onPress={() => setOpenSheet('email')}
-        />
-        <ActionTile
-          icon="link"
-          iconColor="accent"
-          label="Copy link"
-          onPress={() => setOpenSheet('link')}
-        />
-        <ActionTile
-          icon="qrCode"
-          iconColor="accent"
-          label="Show QR"
-          onPress={() => setOpenSheet('qr')}
-        />
-        <ActionTile
-          icon="scan"
-          iconColor="accent"
-          label="Scan QR"
-          onPress={() => navigation.navigate('ScanInvite')}
-        />
+        <ActionTile icon="email" label="Email" onPress={() => setOpenSheet('email')} />
+        <ActionTile icon="link" label="Copy link" onPress={() => setOpenSheet('link')} />
+        <ActionTile icon="qrCode" label="Show QR" onPress={() => setOpenSheet('qr')} />
+        <ActionTile icon="scan" label="Scan QR" onPress={() => navigation.navigate('ScanInvite')} />
       </ActionTileRow>
       <EmailInviteSheet isOpen={openSheet === 'email'} onClose={closeSheet} />
       <LinkInviteSheet isOpen={openSheet === 'link'} onClose={closeSheet} />

@@ -22,12 +22,12 @@ export function Byline({ item }: BylineProps): ReactElement | null {
   const byline = getByline(item);
   if (!byline) return null;
 
-  const { prefix, makers } = byline;
-  const links = makers
+  const { prefix, credits } = byline;
+  const links = credits
     .flatMap(({ name, creatorId }) => (creatorId ? { name, creatorId } : []))
-    .slice(0, makers.length > MAX_NAME_COUNT ? 1 : MAX_NAME_COUNT);
+    .slice(0, credits.length > MAX_NAME_COUNT ? 1 : MAX_NAME_COUNT);
   if (links.length === 0) {
-    const names = makers.map(({ name }) => name);
+    const names = credits.map(({ name }) => name);
     return (
       <Text variant="meta" numberOfLines={3}>
         {prefix}{' '}
@@ -38,7 +38,7 @@ export function Byline({ item }: BylineProps): ReactElement | null {
     );
   }
 
-  const otherCount = makers.length - links.length;
+  const otherCount = credits.length - links.length;
   return (
     <XStack flexWrap="wrap" alignItems="center" columnGap={3} zIndex={1}>
       <Text variant="meta">{prefix}</Text>

@@ -68,7 +68,7 @@ export function EpisodesHeader({
         accessibilityLabel="Seasons"
         options={tabs}
         value={season.key}
-        onChange={season.selectKey}
+        onChange={season.setKey}
       />
       {season.key !== 'specials' && jumpIndex >= JUMP_MIN_INDEX && (
         <Button

@@ -11,12 +11,8 @@ import { useDateContext } from '@/hooks/use-clock';
 import type { ItemDetails } from '@/lib/api/generated';
 import { formatImminentDay } from '@/lib/format/dates';
 import { formatItemFacts, formatItemLength, getCurrentRelease } from '@/lib/format/item';
-import {
-  formatItemStatus,
-  formatReleaseNameAndTime,
-  formatWithdrawal,
-  getExactDate,
-} from '@/lib/format/releases';
+import { formatItemStatus } from '@/lib/format/item-status';
+import { formatReleaseNameAndTime, formatWithdrawal, getExactDate } from '@/lib/format/releases';
 
 import { Byline } from './byline';
 

@@ -15,7 +15,7 @@ export interface SeasonSelection {
   episodes: Episode[];
   /** Stands in for `episodes` until they have loaded. */
   omittedSeason: OmittedSeason | undefined;
-  selectKey: (key: SeasonKey) => void;
+  setKey: (key: SeasonKey) => void;
 }
 
 /**
@@ -23,12 +23,12 @@ export interface SeasonSelection {
  * unwatched season and stays there while its episodes are marked.
  */
 export function useItemWithSeason(itemId: string): ItemResult & { season: SeasonSelection } {
-  const [key, selectKey] = useState<SeasonKey | null>(null);
+  const [key, setKey] = useState<SeasonKey | null>(null);
   const { item, query } = useItem(itemId, typeof key === 'number' ? key : undefined);
   // The episodes have only just loaded, or a refresh has removed the selected season.
   if (item && (key === null || !listSeasonKeys(item).includes(key))) {
     const initialKey = getInitialSeasonKey(item);
-    if (key !== initialKey) selectKey(initialKey);
+    if (key !== initialKey) setKey(initialKey);
   }
 
   const omittedSeason = item?.omittedSeasons.find(({ season }) => season === key);
@@ -39,5 +39,5 @@ export function useItemWithSeason(itemId: string): ItemResult & { season: Season
   }, [missingSeason, refetch]);
 
   const episodes = item ? listSeasonEpisodes(item, key) : [];
-  return { item, query, season: { key, episodes, omittedSeason, selectKey } };
+  return { item, query, season: { key, episodes, omittedSeason, setKey } };
 }

@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { PersonAvatar } from '@/components/people/person-avatar';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { useCurrentUser } from '@/hooks/queries/use-current-user';
+import { useCurrentPerson } from '@/hooks/queries/use-current-user';
 import { useColumnWidth } from '@/hooks/use-layout';
 import type { ItemDetails } from '@/lib/api/generated';
 import { formatShortName } from '@/lib/format/friends';
@@ -20,7 +20,7 @@ interface ViewerProgressProps {
 
 /** The user's progress through the aired episodes, and that of each co-viewer. */
 export function ViewerProgress({ show }: ViewerProgressProps): ReactElement | null {
-  const user = useCurrentUser();
+  const currentPerson = useCurrentPerson();
   const { fontScale } = useWindowDimensions();
   const hasTwoColumns = useColumnWidth() / fontScale >= TWO_PEOPLE_MIN_COLUMN_WIDTH;
   const { airedCount, watchedCount } = show.progress;
@@ -38,11 +38,7 @@ export function ViewerProgress({ show }: ViewerProgressProps): ReactElement | nu
   }
 
   const viewers = [
-    {
-      person: { id: user.id, displayName: user.displayName ?? '' },
-      name: 'You',
-      count: watchedCount,
-    },
+    { person: currentPerson, name: 'You', count: watchedCount },
     ...show.coViewers.map((person) => ({
       person,
       name: formatShortName(person),

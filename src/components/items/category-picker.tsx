@@ -6,7 +6,8 @@ import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useHasLargeText } from '@/hooks/use-layout';
 import type { Category } from '@/lib/api/generated';
-import { CATEGORIES, CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
+import { CATEGORIES } from '@/lib/api/generated/constants.gen';
+import { CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
 
 interface CategoryPickerProps {
   value: readonly Category[];

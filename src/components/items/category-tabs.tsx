@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import { PillTabs } from '@/components/ui/pill-tabs';
 import type { Category, CategoryCounts } from '@/lib/api/generated';
-import { CATEGORIES, CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
+import { CATEGORIES } from '@/lib/api/generated/constants.gen';
+import { CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
 
 interface CategoryTabsProps {
   categories?: readonly Category[];

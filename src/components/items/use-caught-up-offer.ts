@@ -1,5 +1,4 @@
-import { isItem, type FollowTarget } from '@/lib/offline/follow-target';
-import { getMutationTarget } from '@/lib/offline/mutations';
+import { type FollowTarget, getTargetName, isItem } from '@/lib/offline/follow-target';
 import { getItemQuery } from '@/lib/offline/queries';
 import { getCurrentItem } from '@/lib/progress/current-item';
 import {
@@ -17,7 +16,7 @@ import { useSession } from '@/hooks/use-session';
 export function useCaughtUpOffer(target: FollowTarget): () => void {
   const session = useSession();
   const { client, mutationQueue, queryClient, services } = session;
-  const markEpisodes = useMarkEpisodes({ id: target.id, title: getMutationTarget(target).title });
+  const markEpisodes = useMarkEpisodes({ id: target.id, title: getTargetName(target) });
 
   async function showOffer(): Promise<void> {
     // By default a query pauses while offline, which would show the offer at the next connection.

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
@@ -11,7 +10,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { useReportUser } from '@/hooks/queries/use-moderation';
 import { getErrorMessage } from '@/lib/api/error-messages';
 import type { Person, ReportReason } from '@/lib/api/generated';
-import { MAX_REPORT_DETAILS_LENGTH } from '@/lib/api/generated/constants.gen';
+import { reportFormSchema } from '@/lib/forms/report-schema';
 import { showToast } from '@/lib/toast';
 
 const REASON_OPTIONS: PillOption<ReportReason>[] = [
@@ -21,13 +20,6 @@ const REASON_OPTIONS: PillOption<ReportReason>[] = [
   { value: 'impersonation', label: 'Impersonation' },
   { value: 'other', label: 'Something else' },
 ];
-
-const formSchema = z.object({
-  details: z
-    .string()
-    .trim()
-    .max(MAX_REPORT_DETAILS_LENGTH, `Use ${MAX_REPORT_DETAILS_LENGTH} characters or fewer.`),
-});
 
 const ERROR_MESSAGES = {
   rate_limited: 'You have reached today’s limit for reports. Try again tomorrow.',
@@ -43,7 +35,7 @@ export function ReportSheet({ person, isOpen, onClose }: ReportSheetProps): Reac
   const { mutate, isPending, error, reset: clearError } = useReportUser(person.id);
   const [reason, setReason] = useState<ReportReason | ''>('');
   const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(reportFormSchema),
     defaultValues: { details: '' },
   });
 

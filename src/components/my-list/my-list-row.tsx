@@ -10,11 +10,8 @@ import { Text } from '@/components/ui/text';
 import { useListEntry } from '@/hooks/queries/use-my-list';
 import { useDateContext } from '@/hooks/use-clock';
 import type { MyListCreatorEntry, MyListEntry, MyListItemEntry } from '@/lib/api/generated';
-import {
-  formatEpisodeCode,
-  formatItemStatus,
-  formatReleaseNameAndTime,
-} from '@/lib/format/releases';
+import { formatItemStatus } from '@/lib/format/item-status';
+import { formatEpisodeCode, formatReleaseNameAndTime } from '@/lib/format/releases';
 import { getCurrentRelease } from '@/lib/format/item';
 
 import { formatAnnouncement } from './announcement';

@@ -20,8 +20,9 @@ import type {
 } from '@/lib/api/generated';
 import { formatImminentDay } from '@/lib/format/dates';
 import { getCurrentRelease } from '@/lib/format/item';
+import { formatItemStatus } from '@/lib/format/item-status';
 import { formatProgress } from '@/lib/format/progress';
-import { formatItemStatus, formatReleaseDate, getExactDate } from '@/lib/format/releases';
+import { formatReleaseDate, getExactDate } from '@/lib/format/releases';
 import { formatNames } from '@/lib/format/viewing-groups';
 
 import { formatAnnouncement } from './announcement';

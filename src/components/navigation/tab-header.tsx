@@ -5,7 +5,7 @@ import { PersonAvatar } from '@/components/people/person-avatar';
 import { ROUND_TARGET_STYLE } from '@/components/ui/icon-button';
 import { Pressable } from '@/components/ui/pressable';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { useCurrentUser } from '@/hooks/queries/use-current-user';
+import { useCurrentPerson } from '@/hooks/queries/use-current-user';
 
 interface TabHeaderProps {
   title: string;
@@ -16,7 +16,7 @@ interface TabHeaderProps {
 
 export function TabHeader({ title, overline, children }: TabHeaderProps): ReactElement {
   const navigation = useNavigation();
-  const { id, displayName, email } = useCurrentUser();
+  const currentPerson = useCurrentPerson();
 
   return (
     <ScreenHeader title={title} overline={overline} hasBackButton={false}>
@@ -26,7 +26,7 @@ export function TabHeader({ title, overline, children }: TabHeaderProps): ReactE
         onPress={() => navigation.navigate('Account')}
         style={ROUND_TARGET_STYLE}
       >
-        <PersonAvatar person={{ id, displayName: displayName ?? email }} />
+        <PersonAvatar person={currentPerson} />
       </Pressable>
     </ScreenHeader>
   );

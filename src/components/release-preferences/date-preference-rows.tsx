@@ -20,7 +20,7 @@ export function DatePreferenceRows({ preferences }: DatePreferenceRowsProps): Re
   const updatePreferences = useUpdateReleasePreferences();
   const pendingUpdate = usePendingPreferenceUpdate();
   const { isTheatricalIncluded, isDigitalIncluded } = { ...preferences, ...pendingUpdate };
-  const pickedPlatforms = GAME_PLATFORMS.filter(
+  const selectedPlatforms = GAME_PLATFORMS.filter(
     ({ id }) => pendingUpdate.platformChanges?.[id] ?? preferences.platformIds.includes(id),
   );
 
@@ -41,7 +41,7 @@ export function DatePreferenceRows({ preferences }: DatePreferenceRowsProps): Re
       <SettingsRow
         icon="game"
         label="My platforms"
-        description={pickedPlatforms.map(({ name }) => name).join(', ') || 'Every platform'}
+        description={selectedPlatforms.map(({ name }) => name).join(', ') || 'Every platform'}
         onPress={() => setIsSheetOpen(true)}
       />
       <Sheet
@@ -56,7 +56,7 @@ export function DatePreferenceRows({ preferences }: DatePreferenceRowsProps): Re
               key={platform.id}
               role="checkbox"
               label={platform.name}
-              isChecked={pickedPlatforms.includes(platform)}
+              isChecked={selectedPlatforms.includes(platform)}
               onChange={(isChecked) =>
                 updatePreferences({ platformChanges: { [platform.id]: isChecked } })
               }

@@ -21,16 +21,16 @@ import { ServiceLogo } from './service-logo';
 
 interface ServiceListProps {
   regionServices: StreamingService[];
-  pickedServices: StreamingService[];
+  selectedServices: StreamingService[];
 }
 
-export function ServiceList({ regionServices, pickedServices }: ServiceListProps): ReactElement {
+export function ServiceList({ regionServices, selectedServices }: ServiceListProps): ReactElement {
   const updatePreferences = useUpdateReleasePreferences();
   const { serviceChanges } = usePendingPreferenceUpdate();
   const paddingBottom = useBottomPadding();
   const [query, setQuery] = useState('');
   // These come first. A row must not move when it is pressed.
-  const [initialServices] = useState(pickedServices);
+  const [initialServices] = useState(selectedServices);
   const services = removeDuplicateIds([...initialServices, ...regionServices]);
 
   if (services.length === 0) {
@@ -47,7 +47,8 @@ export function ServiceList({ regionServices, pickedServices }: ServiceListProps
     .filter(({ name }) => matchesFilter(name.replace('+', ' Plus'), query))
     .map((service) => ({
       service,
-      isPicked: serviceChanges?.[service.id] ?? pickedServices.some(({ id }) => id === service.id),
+      isSelected:
+        serviceChanges?.[service.id] ?? selectedServices.some(({ id }) => id === service.id),
     }));
   return (
     <>
@@ -59,12 +60,12 @@ export function ServiceList({ regionServices, pickedServices }: ServiceListProps
         key={query}
         data={rows}
         keyExtractor={({ service }) => String(service.id)}
-        renderItem={({ item: { service, isPicked } }) => (
+        renderItem={({ item: { service, isSelected } }) => (
           <ToggleRow
             role="checkbox"
             label={service.name}
             leading={<ServiceLogo service={service} />}
-            isChecked={isPicked}
+            isChecked={isSelected}
             onChange={(isChecked) =>
               updatePreferences({ serviceChanges: { [service.id]: isChecked } })
             }

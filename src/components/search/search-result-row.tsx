@@ -8,7 +8,7 @@ import { ItemRow } from '@/components/items/item-row';
 import { MetaLine } from '@/components/ui/meta-line';
 import { useDateContext } from '@/hooks/use-clock';
 import type { ItemSearchResult, SearchResult } from '@/lib/api/generated';
-import { formatItemStatus } from '@/lib/format/releases';
+import { formatItemStatus } from '@/lib/format/item-status';
 import { joinDetails } from '@/lib/format/text';
 
 /** Shows and movies that share a title differ by year, tour dates by city, others by subtitle. */

@@ -4,13 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { CustomItemSheet } from '@/components/custom-items/custom-item-sheet';
 import { useCreateCustomItem } from '@/components/custom-items/use-custom-item-actions';
 import { Banner } from '@/components/ui/banner';
-import { PillTabs, type PillOption } from '@/components/ui/pill-tabs';
+import { PillTabs } from '@/components/ui/pill-tabs';
 import { SectionList } from '@/components/ui/section-list';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useSearch } from '@/hooks/queries/use-search';
 import type { Category } from '@/lib/api/generated';
 import { UNKNOWN_PERIOD } from '@/lib/custom-items/period';
-import { CATEGORIES, CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
+import { CATEGORY_FILTER_OPTIONS, type CategoryFilter } from '@/lib/format/categories';
 import type { CustomItemValues } from '@/lib/forms/custom-item-schema';
 
 import { MoreEventsBanner } from './more-events-banner';
@@ -18,13 +18,6 @@ import { PendingSearch } from './pending-search';
 import { SearchCredits } from './search-credits';
 import { SearchResultRow } from './search-result-row';
 import { NoSearchResults, SearchFailureBanner, SearchFooter } from './search-status';
-
-type CategoryFilter = Category | 'all';
-
-const FILTER_OPTIONS: PillOption<CategoryFilter>[] = [
-  { value: 'all', label: 'All' },
-  ...CATEGORIES.map((value) => ({ value, label: CATEGORY_PLURAL_LABELS[value] })),
-];
 
 function createInitialValues(text: string, filter: CategoryFilter): CustomItemValues {
   return {
@@ -56,7 +49,7 @@ export function SearchResults({ text, onClose }: SearchResultsProps): ReactEleme
       <View paddingHorizontal="lg" paddingBottom={7} backgroundColor="background">
         <PillTabs
           accessibilityLabel="Category"
-          options={FILTER_OPTIONS}
+          options={CATEGORY_FILTER_OPTIONS}
           value={filter}
           onChange={setFilter}
         />

@@ -12,7 +12,7 @@ export function AlertTimeRow(): ReactElement {
   const user = useCurrentUser();
   const updatePreferences = useUpdatePreferences();
   const dateContext = useDateContext();
-  const [isChoosing, setIsChoosing] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const timeZoneLabel = formatTimeZone(user.timeZone);
 
   return (
@@ -21,15 +21,15 @@ export function AlertTimeRow(): ReactElement {
         label="Alert time"
         description={timeZoneLabel}
         value={formatHour(user.alertHour, dateContext)}
-        onPress={() => setIsChoosing(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
       <HourSheet
-        isOpen={isChoosing}
+        isOpen={isSheetOpen}
         title="Alert time"
         description={`${timeZoneLabel}. It follows your phone when you travel.`}
         value={user.alertHour}
         onChange={(alertHour) => updatePreferences({ alertHour })}
-        onClose={() => setIsChoosing(false)}
+        onClose={() => setIsSheetOpen(false)}
       />
     </>
   );

@@ -17,7 +17,7 @@ export function OptionRow<Value extends string>({
   label,
   ...sheetProps
 }: OptionRowProps<Value>): ReactElement {
-  const [isChoosing, setIsChoosing] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectedOption = sheetProps.options.find(({ value }) => value === sheetProps.value);
 
   return (
@@ -25,13 +25,13 @@ export function OptionRow<Value extends string>({
       <SettingsRow
         label={label}
         value={selectedOption?.label}
-        onPress={() => setIsChoosing(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
       <OptionSheet
         {...sheetProps}
         title={label}
-        isOpen={isChoosing}
-        onClose={() => setIsChoosing(false)}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
       />
     </>
   );

@@ -34,7 +34,7 @@ export function TimedAlertRow({
   const updatePreferences = useUpdatePreferences();
   const dateContext = useDateContext();
   const hasLargeText = useHasLargeText();
-  const [isChoosing, setIsChoosing] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hour = alertHoursByKind[kind] ?? alertHour;
   const hourLabel = formatHour(hour, dateContext);
 
@@ -53,15 +53,15 @@ export function TimedAlertRow({
           description={description}
           value={isChecked && hasLargeText ? hourLabel : undefined}
           trailing={isChecked && !hasLargeText ? <Chip icon="clock" label={hourLabel} /> : null}
-          onPress={isChecked ? () => setIsChoosing(true) : undefined}
+          onPress={isChecked ? () => setIsSheetOpen(true) : undefined}
         />
         <HourSheet
-          isOpen={isChoosing}
+          isOpen={isSheetOpen}
           title={label}
           description="Choose when this alert arrives."
           value={hour}
           onChange={setHour}
-          onClose={() => setIsChoosing(false)}
+          onClose={() => setIsSheetOpen(false)}
         />
       </View>
       <Pressable

@@ -2,14 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { useSendSignInLink } from '@/hooks/queries/use-sign-in';
-import { emailSchema } from '@/lib/forms/account-schemas';
-
-const formSchema = z.object({ email: emailSchema });
+import { emailFormSchema } from '@/lib/forms/account-schemas';
 
 interface EmailFormProps {
   defaultEmail: string;
@@ -19,7 +16,7 @@ interface EmailFormProps {
 export function EmailForm({ defaultEmail, onSent }: EmailFormProps): ReactElement {
   const sendLink = useSendSignInLink();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(emailFormSchema),
     defaultValues: { email: defaultEmail },
   });
   const submitForm = handleSubmit(({ email }) => {

@@ -18,7 +18,7 @@ import { useHasLargeText, useIsWide } from '@/hooks/use-layout';
 import { useDismissRecommendation } from '@/hooks/queries/use-suggestions';
 import type { Recommendation } from '@/lib/api/generated';
 import { CATEGORY_LABELS } from '@/lib/format/categories';
-import { formatItemStatus } from '@/lib/format/releases';
+import { formatItemStatus } from '@/lib/format/item-status';
 import { joinDetails } from '@/lib/format/text';
 
 const COVER_WIDTH = 92;

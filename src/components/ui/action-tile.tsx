@@ -5,7 +5,6 @@ import { useWindowDimensions } from 'react-native';
 
 import { Icon, type IconName } from '@/components/icons/icon';
 import { useColumnWidth } from '@/hooks/use-layout';
-import type { ColorName } from '@/lib/theme/colors';
 
 import { Pressable } from './pressable';
 import { Text } from './text';
@@ -17,27 +16,11 @@ interface ActionTileProps {
   icon: IconName;
   label: string;
   onPress: () => void;
-  iconColor?: ColorName;
-  /** Makes the tile a toggle: an accent icon when true, an outlined one when false. */
-  isSelected?: boolean;
-  accessibilityLabel?: string;
 }
 
-export function ActionTile({
-  icon,
-  label,
-  onPress,
-  isSelected,
-  iconColor = isSelected ? 'accent' : 'textMuted',
-  accessibilityLabel = label,
-}: ActionTileProps): ReactElement {
+export function ActionTile({ icon, label, onPress }: ActionTileProps): ReactElement {
   return (
-    <Pressable
-      accessibilityLabel={accessibilityLabel}
-      accessibilityState={{ selected: isSelected }}
-      onPress={() => onPress()}
-      style={{ flexGrow: 1 }}
-    >
+    <Pressable accessibilityLabel={label} onPress={() => onPress()} style={{ flexGrow: 1 }}>
       <YStack
         flexGrow={1}
         minHeight={62}
@@ -48,7 +31,7 @@ export function ActionTile({
         borderRadius="lg"
         backgroundColor="surface"
       >
-        <Icon name={icon} size={22} color={iconColor} isOutlined={isSelected === false} />
+        <Icon name={icon} size={22} color="accent" />
         <Text variant="caption" textAlign="center">
           {label}
         </Text>

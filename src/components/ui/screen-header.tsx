@@ -13,7 +13,7 @@ const MAX_LARGE_TITLE_LENGTH = 22;
 // In a narrower window, a scaled title beside buttons would wrap inside a word.
 const SCALED_TITLE_MIN_WIDTH = 360;
 
-export function BackButton(): ReactElement {
+function BackButton(): ReactElement {
   const navigation = useNavigation();
   return <IconButton icon="back" accessibilityLabel="Back" onPress={() => navigation.goBack()} />;
 }

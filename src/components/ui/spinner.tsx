@@ -7,13 +7,11 @@ import type { ColorName } from '@/lib/theme/colors';
 interface SpinnerProps {
   accessibilityLabel?: string;
   color?: ColorName;
-  size?: 'small' | 'large';
 }
 
 export function Spinner({
   accessibilityLabel = 'Loading',
   color = 'accent',
-  size = 'small',
 }: SpinnerProps): ReactElement {
   const colors = useColors();
   return (
@@ -22,7 +20,6 @@ export function Spinner({
       role="progressbar"
       aria-label={accessibilityLabel}
       color={colors[color]}
-      size={size}
     />
   );
 }

@@ -13,17 +13,15 @@ import {
   getCalendarSubscription,
   revokeCalendarSubscription,
   type CalendarMonth,
-  type Category,
 } from '@/lib/api/generated';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { groupReleasesByDate, shiftMonth, type ReleasesByDate } from '@/lib/calendar/month';
+import type { CategoryFilter } from '@/lib/format/categories';
 import { applyToCalendarMonth } from '@/lib/offline/list-overlay';
 import { getCalendarMonthQuery } from '@/lib/offline/queries';
 
 import { useResourceMutations } from '@/hooks/use-mutation-queue';
 import { useSession } from '@/hooks/use-session';
-
-export type CategoryFilter = Category | 'all';
 
 export interface CalendarMonthResult {
   month: string;

@@ -2,7 +2,12 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { type CurrentUser, updateCurrentUser, type UserUpdate } from '@/lib/api/generated';
+import {
+  type CurrentUser,
+  type Person,
+  updateCurrentUser,
+  type UserUpdate,
+} from '@/lib/api/generated';
 import { selectCurrentUser, updatePreferences } from '@/lib/session/user-store';
 import { setServerUser } from '@/lib/session/user-sync';
 
@@ -12,6 +17,12 @@ import { useSession } from '@/hooks/use-session';
 export function useCurrentUser(): CurrentUser {
   const state = useStore(useSession().userStore);
   return useMemo(() => selectCurrentUser(state), [state]);
+}
+
+/** Returns the signed-in user as lists of people show them. Their email stands in for a missing name. */
+export function useCurrentPerson(): Person {
+  const { id, displayName, email } = useCurrentUser();
+  return { id, displayName: displayName ?? email };
 }
 
 /** Returns a function that changes preferences at once, also offline. */

@@ -84,7 +84,7 @@ export function useKeepImportEntry(
   );
 }
 
-export interface FollowSelection {
+interface FollowSelection {
   /** Absent for every title. */
   targetId?: string;
   isSelected: boolean;

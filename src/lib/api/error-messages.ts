@@ -1,4 +1,5 @@
 import { ApiError, isOutcomeUnknown, type ApiErrorCode } from './api-error';
+import { MAX_HOUSEHOLD_MEMBER_COUNT } from './generated/constants.gen';
 
 const GENERAL_MESSAGE = 'Something went wrong. Try again in a moment.';
 
@@ -41,7 +42,7 @@ const ERROR_MESSAGES: ErrorMessages = {
 
   join_code_invalid: 'No household has this code. Check it, or ask for the current one.',
   already_in_household: 'You are already in a household. Leave it first.',
-  household_full: 'This household is full. It can have 10 members.',
+  household_full: `This household is full. It can have ${MAX_HOUSEHOLD_MEMBER_COUNT} members.`,
   viewing_group_conflict: 'Another group in your household has it. Only its members can change it.',
   viewing_group_full: 'This group is full. It can have 20 people.',
   mark_not_allowed: 'One of the people is no longer in your household.',

@@ -1,10 +1,10 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 
+import type { ApiClient } from '@/lib/api/api-client';
 import { getCountdown, type Countdown } from '@/lib/api/generated';
-import type { Client } from '@/lib/api/generated/client';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
 
-export function getCountdownQuery(client: Client): UseQueryOptions<Countdown> {
+export function getCountdownQuery(client: ApiClient): UseQueryOptions<Countdown> {
   return {
     queryKey: QUERY_KEYS.countdown,
     queryFn: async ({ signal }) => (await getCountdown({ client, signal })).data,

@@ -7,9 +7,9 @@ import { getDeviceDateTime } from '@/lib/time-zone';
 
 import { CATEGORY_LABELS } from './categories';
 import { countDaysUntil, type DateContext } from './dates';
+import { formatItemStatus } from './item-status';
 import {
   formatEpisodeCode,
-  formatItemStatus,
   formatReleaseDate,
   formatReleaseDateTime,
   formatReleaseName,

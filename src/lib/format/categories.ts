@@ -3,8 +3,7 @@ import { CATEGORIES } from '@/lib/api/generated/constants.gen';
 
 import { formatList } from './text';
 
-/** In display order. */
-export { CATEGORIES };
+export type CategoryFilter = Category | 'all';
 
 /** Names one item of a category. */
 export const CATEGORY_LABELS: Record<Category, string> = {
@@ -35,6 +34,17 @@ export const CATEGORY_PLURAL_LABELS: Record<Category, string> = {
   game: 'Games',
   event: 'Events',
 };
+
+/** In display order, for a row of filters. */
+export const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({
+  value,
+  label: CATEGORY_PLURAL_LABELS[value],
+}));
+
+export const CATEGORY_FILTER_OPTIONS: { value: CategoryFilter; label: string }[] = [
+  { value: 'all', label: 'All' },
+  ...CATEGORY_OPTIONS,
+];
 
 export const CREATOR_KIND_LABELS: Record<CreatorKind, string> = {
   author: 'Author',

@@ -1,4 +1,5 @@
-import { CATEGORIES } from './categories';
+import { CATEGORIES } from '@/lib/api/generated/constants.gen';
+
 import {
   formatInviteExpiry,
   formatSharedCategories,

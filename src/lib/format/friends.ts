@@ -1,7 +1,8 @@
 import type { Category, Person } from '@/lib/api/generated';
+import { CATEGORIES } from '@/lib/api/generated/constants.gen';
 import { getDeviceDateTime } from '@/lib/time-zone';
 
-import { CATEGORIES, formatCategoryList } from './categories';
+import { formatCategoryList } from './categories';
 import { formatDayDistance } from './dates';
 
 const MAX_INLINE_NAME_LENGTH = 30;

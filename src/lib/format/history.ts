@@ -3,8 +3,9 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { HistoryEntry, HistorySummary } from '@/lib/api/generated';
+import { CATEGORIES } from '@/lib/api/generated/constants.gen';
 
-import { CATEGORIES, CATEGORY_NOUNS } from './categories';
+import { CATEGORY_NOUNS } from './categories';
 import { formatDate, type DateContext } from './dates';
 import { formatCount, formatList } from './text';
 
@@ -29,7 +30,9 @@ export function listHistoryTotals({ markCounts, watchedMinutes }: HistorySummary
 }
 
 /** Returns "164 episodes and 3 movies". */
-export function formatSharedCounts(counts: Record<'episodeCount' | 'movieCount', number>): string {
+export function formatEpisodeAndMovieCounts(
+  counts: Record<'episodeCount' | 'movieCount', number>,
+): string {
   const { episodeCount, movieCount } = counts;
   return formatList([
     ...(episodeCount > 0 ? [formatCount(episodeCount, 'episode')] : []),

@@ -16,8 +16,9 @@ import type {
 import { CATEGORY_LABELS, CATEGORY_NOUNS, CREATOR_KIND_LABELS } from './categories';
 import type { DateContext } from './dates';
 import type { Total } from './history';
+import { formatItemStatus } from './item-status';
 import { FINISHED_LABELS } from './progress';
-import { formatEpisodeCode, formatItemStatus } from './releases';
+import { formatEpisodeCode } from './releases';
 import { formatCount, formatList, joinDetails } from './text';
 
 export const IMPORT_SOURCE_NAMES: Record<ImportSource, string> = {

@@ -37,7 +37,7 @@ export function getCurrentRelease(
 
 interface Byline {
   prefix: string;
-  makers: Pick<ItemCredit, 'name' | 'creatorId'>[];
+  credits: Pick<ItemCredit, 'name' | 'creatorId'>[];
 }
 
 /** Names who made `item`, or for an event where it is. Null if that is unknown. */
@@ -52,11 +52,13 @@ export function getByline({
   if (!source) return null;
   const { prefix, role } = source;
   if (role) {
-    const makers = credits.filter(({ kind, roles }) => kind !== 'cast' && roles.includes(role));
-    return makers.length > 0 ? { prefix, makers } : null;
+    const roleCredits = credits.filter(
+      ({ kind, roles }) => kind !== 'cast' && roles.includes(role),
+    );
+    return roleCredits.length > 0 ? { prefix, credits: roleCredits } : null;
   }
   const creatorId = creators.find(({ name }) => name === subtitle)?.id ?? null;
-  return subtitle ? { prefix, makers: [{ name: subtitle, creatorId }] } : null;
+  return subtitle ? { prefix, credits: [{ name: subtitle, creatorId }] } : null;
 }
 
 /** Returns "2025 · Mystery, Drama · Harbour One". */

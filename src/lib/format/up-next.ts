@@ -3,9 +3,10 @@ import { countRemaining, findNextEpisode, getLag, hasNewEpisode } from '@/lib/up
 
 import { CATEGORY_LABELS } from './categories';
 import { countDaysUntil, formatRuntime, type DateContext } from './dates';
+import { formatEpisodeAndMovieCounts } from './history';
 import { FINISHED_LABELS } from './progress';
 import { formatEpisodeCode, formatReleaseDate, formatReleaseName } from './releases';
-import { formatCount, formatList, joinDetails } from './text';
+import { joinDetails } from './text';
 import { formatNames } from './viewing-groups';
 
 /** Providers do not say when a run ends, so an older theatrical release is not named. */
@@ -18,7 +19,7 @@ export const ACTIVITY_LABELS: Record<Activity, string> = {
   play: 'Play',
 };
 
-export interface PeopleNote {
+interface PeopleNote {
   text: string;
   people: Person[];
 }
@@ -97,11 +98,5 @@ export function formatEntryBadge(entry: UpNextEntry): string | null {
 
 /** Returns "2 episodes and 1 movie waiting", or "Caught up" without a backlog. */
 export function formatBacklog(backlog: MemberSetBacklog | undefined): string {
-  if (!backlog) return 'Caught up';
-  const { episodeCount, movieCount } = backlog;
-  const parts = [
-    ...(episodeCount > 0 ? [formatCount(episodeCount, 'episode')] : []),
-    ...(movieCount > 0 ? [formatCount(movieCount, 'movie')] : []),
-  ];
-  return `${formatList(parts)} waiting`;
+  return backlog ? `${formatEpisodeAndMovieCounts(backlog)} waiting` : 'Caught up';
 }

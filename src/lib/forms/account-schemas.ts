@@ -1,14 +1,12 @@
 import { z } from 'zod';
 
-import {
-  MAX_DISPLAY_NAME_LENGTH,
-  MAX_EMAIL_LENGTH,
-  VISIBLE_CHARACTER_PATTERN,
-} from '@/lib/api/generated/constants.gen';
+import { MAX_DISPLAY_NAME_LENGTH, MAX_EMAIL_LENGTH } from '@/lib/api/generated/constants.gen';
+
+import { createNameSchema } from './text-rules';
 
 const INVALID_EMAIL_MESSAGE = 'Enter an email address, like name@example.com.';
 
-export const emailSchema = z
+const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
@@ -16,8 +14,8 @@ export const emailSchema = z
   .regex(z.regexes.html5Email, INVALID_EMAIL_MESSAGE)
   .regex(/@.+\./, INVALID_EMAIL_MESSAGE);
 
-export const displayNameSchema = z
-  .string()
-  .trim()
-  .regex(new RegExp(VISIBLE_CHARACTER_PATTERN, 'u'), 'Enter your name.')
-  .max(MAX_DISPLAY_NAME_LENGTH, `Use ${MAX_DISPLAY_NAME_LENGTH} characters or fewer.`);
+export const emailFormSchema = z.object({ email: emailSchema });
+
+export const displayNameFormSchema = z.object({
+  displayName: createNameSchema(MAX_DISPLAY_NAME_LENGTH, 'Enter your name.'),
+});

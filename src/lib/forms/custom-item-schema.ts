@@ -1,11 +1,9 @@
 import { z } from 'zod';
 
 import type { Release } from '@/lib/api/generated';
-import {
-  CATEGORIES,
-  MAX_CUSTOM_TEXT_LENGTH,
-  VISIBLE_CHARACTER_PATTERN,
-} from '@/lib/api/generated/constants.gen';
+import { CATEGORIES, MAX_CUSTOM_TEXT_LENGTH } from '@/lib/api/generated/constants.gen';
+
+import { formatLengthLimit, VISIBLE_CHARACTER_REGEX } from './text-rules';
 
 export type Period = Pick<Release, 'date' | 'datePrecision'>;
 
@@ -14,10 +12,10 @@ const textSchema = z
   .string()
   .overwrite((text) => text.replace(/[\s\0]+/g, ' '))
   .trim()
-  .max(MAX_CUSTOM_TEXT_LENGTH, `Use ${MAX_CUSTOM_TEXT_LENGTH} characters or fewer.`);
+  .max(MAX_CUSTOM_TEXT_LENGTH, formatLengthLimit(MAX_CUSTOM_TEXT_LENGTH));
 
 export const customItemFormSchema = z.object({
-  title: textSchema.regex(new RegExp(VISIBLE_CHARACTER_PATTERN, 'u'), 'Enter a title.'),
+  title: textSchema.regex(VISIBLE_CHARACTER_REGEX, 'Enter a title.'),
   category: z.enum(CATEGORIES),
   creatorName: textSchema,
   period: z.custom<Period>(),

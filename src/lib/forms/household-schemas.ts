@@ -4,19 +4,12 @@ import {
   JOIN_CODE_LENGTH,
   MAX_DISPLAY_NAME_LENGTH,
   MAX_HOUSEHOLD_NAME_LENGTH,
-  VISIBLE_CHARACTER_PATTERN,
 } from '@/lib/api/generated/constants.gen';
+
+import { createNameSchema } from './text-rules';
 
 // Chat apps copy a whole message, so the text that `useJoinCodeSharing` sends may be pasted.
 const MESSAGE_PREFIX_PATTERN = /^.*enter the code /;
-
-function createNameSchema(maxLength: number, emptyMessage: string): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .regex(new RegExp(VISIBLE_CHARACTER_PATTERN, 'u'), emptyMessage)
-    .max(maxLength, `Use ${maxLength} characters or fewer.`);
-}
 
 export const householdNameFormSchema = z.object({
   name: createNameSchema(MAX_HOUSEHOLD_NAME_LENGTH, 'Enter a name for your household.'),

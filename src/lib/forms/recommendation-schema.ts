@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 import { MAX_NOTE_GRAPHEME_COUNT } from '@/lib/api/generated/constants.gen';
 
+import { formatLengthLimit } from './text-rules';
+
 /** Counts as the server does: an emoji is one character, and outer white space is ignored. */
 export function getNoteLength(note: string): number {
   return countGraphemes(note.trim());
@@ -14,7 +16,7 @@ export const recommendationSchema = z.object({
     .string()
     .refine(
       (note) => getNoteLength(note) <= MAX_NOTE_GRAPHEME_COUNT,
-      `Use ${MAX_NOTE_GRAPHEME_COUNT} characters or fewer.`,
+      formatLengthLimit(MAX_NOTE_GRAPHEME_COUNT),
     ),
 });
 

@@ -25,8 +25,8 @@ import type {
   WeeklyBrief,
   WidgetSchedule,
 } from '@/lib/api/generated';
+import { CATEGORIES } from '@/lib/api/generated/constants.gen';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
-import { CATEGORIES } from '@/lib/format/categories';
 import type { LocalTime } from '@/lib/progress/episodes';
 
 import { getEntryTarget, type FollowTarget } from './follow-target';

@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import type { ItemDetails, MyListEntry, MyListItemEntry } from '@/lib/api/generated';
-import { CATEGORIES } from '@/lib/format/categories';
+import { CATEGORIES } from '@/lib/api/generated/constants.gen';
 
 import { getEntryTarget } from './follow-target';
 import { applyToList } from './list-overlay';

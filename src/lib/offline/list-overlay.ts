@@ -12,7 +12,7 @@ import type {
   Progress,
   WidgetSchedule,
 } from '@/lib/api/generated';
-import { CATEGORIES } from '@/lib/format/categories';
+import { CATEGORIES } from '@/lib/api/generated/constants.gen';
 import {
   completeSeason,
   isRegularEpisode,

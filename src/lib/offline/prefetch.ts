@@ -4,9 +4,8 @@ import { milliseconds } from 'date-fns/milliseconds';
 
 import { ApiError } from '@/lib/api/api-error';
 import type { Category, MyListItemEntry, MyListPage } from '@/lib/api/generated';
-import { MAX_LISTED_EPISODE_COUNT } from '@/lib/api/generated/constants.gen';
+import { CATEGORIES, MAX_LISTED_EPISODE_COUNT } from '@/lib/api/generated/constants.gen';
 import { getMonth, shiftMonth } from '@/lib/calendar/month';
-import { CATEGORIES } from '@/lib/format/categories';
 import { getLocalTime, matchesListEntry } from '@/lib/progress/episodes';
 import { advanceSchedule } from '@/lib/progress/schedule';
 import type { SessionContext } from '@/lib/session/session-context';

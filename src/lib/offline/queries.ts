@@ -20,8 +20,8 @@ import {
   type ListSort,
   type MyListPage,
 } from '@/lib/api/generated';
+import { CATEGORIES } from '@/lib/api/generated/constants.gen';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
-import { CATEGORIES } from '@/lib/format/categories';
 
 const MY_LIST_PAGE_SIZE = 100;
 

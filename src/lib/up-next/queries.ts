@@ -25,8 +25,9 @@ export function getUpNextQuery(
   selection: UpNextSelection,
 ): UseInfiniteQueryOptions<UpNextPage, Error, UpNextData, QueryKey, number> {
   const { activity, memberIds, ...filters } = selection;
+  const queryKey: QueryKey = [...QUERY_KEYS.upNextList, selection];
   return infiniteQueryOptions({
-    queryKey: [...QUERY_KEYS.upNextList, selection] as QueryKey,
+    queryKey,
     queryFn: async ({ signal, pageParam: offset }) => {
       const query = { ...filters, category: activity, memberIds: memberIds.join(), offset };
       return (await getUpNext({ client, signal, query })).data;

@@ -6,20 +6,21 @@ import { CalendarHeader } from '@/components/calendar/calendar-header';
 import { CalendarToolbar } from '@/components/calendar/calendar-toolbar';
 import { SyncBanner } from '@/components/offline/sync-banner';
 import { Screen } from '@/components/ui/screen';
-import { useCalendarMonth, type CategoryFilter } from '@/hooks/queries/use-calendar';
+import { useCalendarMonth } from '@/hooks/queries/use-calendar';
 import { useToday } from '@/hooks/use-clock';
 import { getDefaultDate, getMonth, shiftMonth } from '@/lib/calendar/month';
+import type { CategoryFilter } from '@/lib/format/categories';
 
 export function CalendarScreen(): ReactElement {
   const today = useToday();
   const [month, setMonth] = useState(getMonth(today));
-  const [chosenDate, setChosenDate] = useState<string | null>(null);
+  const [selectedDate, setSelectedDate] = useState<string | null>(null);
   const [category, setCategory] = useState<CategoryFilter>('all');
   const calendar = useCalendarMonth(month, category);
 
   const showMonth = (newMonth: string): void => {
     setMonth(newMonth);
-    setChosenDate(null);
+    setSelectedDate(null);
   };
   const stepMonth = (step: number): void => showMonth(shiftMonth(month, step));
 
@@ -36,8 +37,8 @@ export function CalendarScreen(): ReactElement {
       )}
       <CalendarBody
         calendar={calendar}
-        selectedDate={chosenDate ?? getDefaultDate(month, calendar.releasesByDate, today)}
-        onSelectDate={setChosenDate}
+        selectedDate={selectedDate ?? getDefaultDate(month, calendar.releasesByDate, today)}
+        onSelectDate={setSelectedDate}
         onStep={stepMonth}
       />
     </Screen>

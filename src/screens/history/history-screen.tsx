@@ -23,13 +23,13 @@ import {
 } from '@/hooks/queries/use-history';
 import { useToday } from '@/hooks/use-clock';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
-import { CATEGORIES, CATEGORY_NOUNS, CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
+import { CATEGORY_NOUNS, CATEGORY_OPTIONS } from '@/lib/format/categories';
 import type { RootScreenProps } from '@/navigation/types';
 
 const FILTER_OPTIONS: PillOption<HistoryFilter>[] = [
   { value: 'all', label: 'All' },
   { value: 'loved', label: 'Loved' },
-  ...CATEGORIES.map((value) => ({ value, label: CATEGORY_PLURAL_LABELS[value] })),
+  ...CATEGORY_OPTIONS,
 ];
 const FILTER_NOUNS: Record<HistoryFilter, string> = {
   ...CATEGORY_NOUNS,

@@ -17,7 +17,7 @@ import { SectionList } from '@/components/ui/section-list';
 import { useCategoryCounts, useMyList } from '@/hooks/queries/use-my-list';
 import { usePreference } from '@/hooks/use-preference';
 import type { Category } from '@/lib/api/generated';
-import { CATEGORIES } from '@/lib/format/categories';
+import { CATEGORIES } from '@/lib/api/generated/constants.gen';
 import { getEntryTarget } from '@/lib/offline/follow-target';
 
 const FILTER_MIN_ROW_COUNT = 12;

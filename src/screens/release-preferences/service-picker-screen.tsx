@@ -29,7 +29,7 @@ export function ServicePickerScreen({
       {servicesQuery.data && preferencesQuery.data ? (
         <ServiceList
           regionServices={servicesQuery.data}
-          pickedServices={preferencesQuery.data.services}
+          selectedServices={preferencesQuery.data.services}
         />
       ) : (
         <ScrollContent>
