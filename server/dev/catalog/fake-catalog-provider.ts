@@ -2,21 +2,22 @@ import type { AppContext } from '../../src/context.js';
 import { CATEGORIES, CREATOR_KINDS } from '../../src/lib/catalog-enums.js';
 import { normalizeTitle } from '../../src/lib/text.js';
 import { DAY_MS, getLocalDateTime } from '../../src/lib/time.js';
-import { isSameExternalId } from '../../src/modules/catalog/storage/entry-source.js';
 import type {
   CatalogProvider,
   ExternalIdResolution,
 } from '../../src/providers/catalog-provider.js';
-import type {
-  CreatorReference,
-  ExternalId,
-  ItemReference,
-  ProviderCreator,
-  ProviderCreatorDetails,
-  ProviderEntry,
-  ProviderEpisode,
-  ProviderItem,
-  ProviderStreamingService,
+import {
+  getEntryName,
+  isSameExternalId,
+  type CreatorReference,
+  type ExternalId,
+  type ItemReference,
+  type ProviderCreator,
+  type ProviderCreatorDetails,
+  type ProviderEntry,
+  type ProviderEpisode,
+  type ProviderItem,
+  type ProviderStreamingService,
 } from '../../src/providers/entries.js';
 import { createSampleId, SAMPLE_PROVIDER_NAME, SAMPLE_TIME_ZONE } from './sample-builder.js';
 import { createSampleCatalog } from './sample-catalog.js';
@@ -74,7 +75,7 @@ export class FakeCatalogProvider implements CatalogProvider {
   search(query: string): Promise<ProviderEntry[]> {
     const words = normalizeTitle(query).split(' ');
     const matches = this.entries.filter((entry) => {
-      const title = normalizeTitle(entry.targetType === 'item' ? entry.title : entry.name);
+      const title = normalizeTitle(getEntryName(entry));
       return words.every((word) => word !== '' && ` ${title}`.includes(` ${word}`));
     });
     return Promise.resolve(matches);

@@ -12,15 +12,33 @@ import { addListedItems } from '../../src/modules/catalog/storage/listing-servic
 import type { FakeCatalogProvider } from '../catalog/fake-catalog-provider.js';
 import { SAMPLE_PROVIDER_NAME, SAMPLE_TIME_ZONE } from '../catalog/sample-builder.js';
 import { listSampleWorks } from '../catalog/sample-facts.js';
-import { sampleSeeders } from './index.js';
 import {
   getSampleEmail,
   SAMPLE_ACCOUNT_NAMES,
   SAMPLE_ACCOUNTS,
   type SampleAccountName,
 } from './sample-accounts.js';
+import type { SampleSeeder } from './sample-seeder.js';
+import { seedCatalogChanges } from './seed-catalog-changes.js';
+import { seedCustomItems } from './seed-custom-items.js';
+import { seedFriends } from './seed-friends.js';
+import { seedHistory } from './seed-history.js';
+import { seedHouseholds } from './seed-households.js';
+import { seedLists } from './seed-lists.js';
+import { seedReleasePreferences } from './seed-release-preferences.js';
 
 const ACCOUNT_AGE_MS = 90 * DAY_MS;
+
+/** In the order in which they run. */
+const SAMPLE_SEEDERS: SampleSeeder[] = [
+  seedLists,
+  seedHistory,
+  seedReleasePreferences,
+  seedCatalogChanges,
+  seedCustomItems,
+  seedFriends,
+  seedHouseholds,
+];
 
 async function createAccounts({ database, clock }: AppContext): Promise<User[]> {
   const users = await database.models.User.bulkCreate(
@@ -77,7 +95,7 @@ async function runSeeders(context: AppContext, users: User[]): Promise<void> {
     return user;
   };
   const today = getLocalDateTime(clock.getNow(), SAMPLE_TIME_ZONE).date;
-  for (const runSeeder of sampleSeeders) {
+  for (const runSeeder of SAMPLE_SEEDERS) {
     await runSeeder({ context, today, getUser, getItemId: getTargetId, getCreatorId: getTargetId });
   }
   // The dev routes store their own edits, so refreshing the samples would only slow each clock change.

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { CatalogProvider, ProviderRequestOptions } from '../providers/catalog-provider.js';
-import type { ProviderEntry } from '../providers/entries.js';
+import { getEntryName, type ProviderEntry } from '../providers/entries.js';
 import { defineCommand } from './command.js';
 import { describeProviders } from './providers.js';
 
@@ -19,7 +19,7 @@ const QUERIES_BY_PROVIDER: Record<string, string> = {
 };
 
 function formatName(entry: ProviderEntry): string {
-  return JSON.stringify(entry.targetType === 'item' ? entry.title : entry.name);
+  return JSON.stringify(getEntryName(entry));
 }
 
 async function checkFetch(provider: CatalogProvider, entry: ProviderEntry): Promise<string> {

@@ -1,6 +1,7 @@
 import PQueue from 'p-queue';
 
 import type { AppContext } from '../context.js';
+import { HttpError } from '../http/errors.js';
 import { ProviderNotFoundError, type CatalogProvider } from '../providers/catalog-provider.js';
 
 /** Below the 8 open requests that IGDB allows. */
@@ -58,6 +59,13 @@ export async function callProviders<Value>(
     if (value !== null) outcomes.values.push(value);
   }
   return outcomes;
+}
+
+/** A failure must not be taken for "no match". */
+export function assertProvidersAnswered(failedProviders: CatalogProvider[]): void {
+  if (failedProviders.length === 0) return;
+  const names = failedProviders.map(({ name }) => name).join(', ');
+  throw new HttpError('search_unavailable', `No answer from ${names}`);
 }
 
 /** Maps `values` with a function that calls one provider, a few at a time. */

@@ -2,7 +2,7 @@ import type { AppContext } from '../context.js';
 import type { RefreshSchedule } from '../database/models/refresh.js';
 import { groupBy } from '../lib/collections.js';
 import { DAY_MS } from '../lib/time.js';
-import { getEarliestToday } from '../modules/catalog/changes/date-change.js';
+import { getEarliestToday } from '../modules/catalog/releases/release.js';
 import { detectAnnouncement } from '../modules/catalog/changes/detect-changes.js';
 import { recordChanges } from '../modules/catalog/changes/service.js';
 import { locateVenues } from '../modules/catalog/events/venues.js';

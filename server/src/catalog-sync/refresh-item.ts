@@ -2,7 +2,7 @@ import { Op } from 'sequelize';
 
 import type { AppContext } from '../context.js';
 import { splitIntoChunks } from '../lib/collections.js';
-import { getEarliestToday, isAhead } from '../modules/catalog/changes/date-change.js';
+import { getEarliestToday, isAhead } from '../modules/catalog/releases/release.js';
 import { recordChanges } from '../modules/catalog/changes/service.js';
 import { locateVenues } from '../modules/catalog/events/venues.js';
 import {

@@ -1,5 +1,5 @@
 import type { AppContext } from '../context.js';
-import { DAY_MS, getLocalDateTime, HOUR_MS } from '../lib/time.js';
+import { DAY_MS, getUtcDate, HOUR_MS } from '../lib/time.js';
 import { callProviders } from './provider-calls.js';
 import type { CatalogProvider, ProviderRequestOptions } from '../providers/catalog-provider.js';
 import type { ProviderItem } from '../providers/entries.js';
@@ -28,7 +28,7 @@ async function fetchPopularItems(
   provider: CatalogProvider,
   options: ProviderRequestOptions,
 ): Promise<void> {
-  const today = getLocalDateTime(context.clock.getNow(), 'UTC').date;
+  const today = getUtcDate(context.clock.getNow());
   const allItems = (await provider.listPopularItems?.(today, options)) ?? [];
   const items = allItems.slice(0, MAX_POPULAR_ITEMS_PER_PROVIDER);
   if (items.length === 0) return;

@@ -5,20 +5,19 @@ import type { User } from '../database/models/accounts.js';
 import { HttpError } from '../http/errors.js';
 import { CATEGORIES, type Category } from '../lib/catalog-enums.js';
 import { createViewer, type Viewer } from '../lib/viewer.js';
-import { rejectOnAbort } from './provider-calls.js';
+import { assertProvidersAnswered, rejectOnAbort } from './provider-calls.js';
 import type { CatalogTarget } from '../modules/catalog/storage/queries.js';
 import { searchLocalIndex } from '../modules/catalog/search/queries.js';
 import { listSearchCredits, listSearchResults } from '../modules/lists/search/queries.js';
 import { getSearchScope, rankResults } from '../modules/lists/search/ranking.js';
 import type { SearchQuery, SearchResults } from '../modules/lists/search/schemas.js';
 import { searchCustomItems } from '../modules/tracking/custom-items/queries.js';
-import type { CatalogProvider } from '../providers/catalog-provider.js';
-import type { CatalogLink } from '../providers/links/link-builders.js';
+import type { ParsedLink } from '../providers/links/link-builders.js';
 import { parseCatalogLink, parseOwnLink } from '../providers/links/parse-catalog-link.js';
 import { ensureDetails } from './ensure-details.js';
-import { resolveExternalId, type ProviderSearch } from './resolve-external-id.js';
+import { resolveExternalIds } from './resolve-external-ids.js';
 import { runLimitedSearch } from './search-limit.js';
-import { searchProviders } from './search-providers.js';
+import { searchProviders, type ProviderSearch } from './search-providers.js';
 
 /** Leaves time to store and rank the answers within 8 seconds. */
 const PROVIDER_TIMEOUT_MS = 7000;
@@ -31,11 +30,6 @@ const NO_MATCHES: Matches = { results: [], hasMoreEvents: false, unavailableCate
 interface Search extends ProviderSearch {
   context: AppContext;
   viewer: Viewer;
-}
-
-function createUnavailableError(failedProviders: CatalogProvider[]): HttpError {
-  const names = failedProviders.map(({ name }) => name).join(', ');
-  return new HttpError('search_unavailable', `No stored match, and no answer from ${names}`);
 }
 
 async function searchByText(search: Search, request: SearchQuery): Promise<Matches> {
@@ -53,8 +47,8 @@ async function searchByText(search: Search, request: SearchQuery): Promise<Match
     ...(await searchCustomItems(context.database, viewer.userId, query, request.category)),
     ...(await searchLocalIndex(context.database, query, scope)),
   ];
-  if (localTargets.length === 0 && providerAnswers.length === 0 && failedProviders.length > 0) {
-    throw createUnavailableError(failedProviders);
+  if (localTargets.length === 0 && providerAnswers.length === 0) {
+    assertProvidersAnswered(failedProviders);
   }
 
   const targets = [...localTargets, ...providerAnswers.flat()];
@@ -82,7 +76,7 @@ async function getLinkResults(search: Search, linkTarget: CatalogTarget): Promis
 async function searchByLink(
   search: Search,
   request: SearchQuery,
-  link: CatalogLink,
+  link: ParsedLink,
 ): Promise<Matches> {
   const searchByName = (query: string, category?: Category | null): Promise<Matches> =>
     searchByText(search, { ...request, query, category: category ?? undefined });
@@ -91,14 +85,14 @@ async function searchByLink(
   }
   if (link.kind === 'search') return searchByName(link.query, link.category);
 
-  const { target, title, failedProviders } = await resolveExternalId(search.context, search, link);
+  const { context, providers, options } = search;
+  const lookup = { providerGroups: [providers], options };
+  const { target, title, failedProviders } = await resolveExternalIds(context, lookup, [link]);
   if (target) return getLinkResults(search, target);
 
   const name = title ?? link.fallback?.query;
   const response = name ? await searchByName(name, link.fallback?.category) : NO_MATCHES;
-  if (response.results.length === 0 && failedProviders.length > 0) {
-    throw createUnavailableError(failedProviders);
-  }
+  if (response.results.length === 0) assertProvidersAnswered(failedProviders);
   return response;
 }
 

@@ -1,13 +1,17 @@
 import type { AppContext } from '../context.js';
 import { CATEGORIES, type Category } from '../lib/catalog-enums.js';
-import { normalizeText } from '../lib/text.js';
+import { normalizeText, normalizeTitle } from '../lib/text.js';
+import { parseTitleQuery } from '../lib/title-query.js';
 import type { CatalogTarget } from '../modules/catalog/storage/queries.js';
-import type { CatalogProvider } from '../providers/catalog-provider.js';
-import type { ProviderEntry } from '../providers/entries.js';
+import type { CatalogProvider, ProviderSearchOptions } from '../providers/catalog-provider.js';
+import { getEntryName, type ProviderEntry } from '../providers/entries.js';
 import { callProviders, rejectOnAbort } from './provider-calls.js';
-import type { ProviderSearch } from './resolve-external-id.js';
-import { searchTitle } from './search-title.js';
 import { storeSummaries } from './store-catalog-entries.js';
+
+export interface ProviderSearch {
+  providers: CatalogProvider[];
+  options: ProviderSearchOptions & { signal: AbortSignal };
+}
 
 interface ProviderMatches {
   /** The stored results of each provider that answered, in its order. */
@@ -17,12 +21,30 @@ interface ProviderMatches {
   unavailableCategories: Category[];
 }
 
-function hasEveryWord(entry: ProviderEntry, query: string): boolean {
-  const name = entry.targetType === 'item' ? entry.title : entry.name;
-  const text = ` ${normalizeText([name, entry.subtitle].join(' '))}`;
+function isCloseMatch(entry: ProviderEntry, query: string): boolean {
+  const text = ` ${normalizeText([getEntryName(entry), entry.subtitle].join(' '))}`;
   return normalizeText(query)
     .split(' ')
     .every((word) => text.includes(` ${word}`));
+}
+
+/**
+ * Most providers find nothing when a year or a category word follows the title. Unless `provider`
+ * finds the title for `query` as typed, it is asked again without those words.
+ */
+async function searchTitle(
+  provider: CatalogProvider,
+  query: string,
+  options: ProviderSearchOptions,
+): Promise<ProviderEntry[]> {
+  const entries = await provider.search(query, options);
+  const { title, category } = parseTitleQuery(query);
+  if (title === query || (category && !provider.categories.includes(category))) return entries;
+
+  const expectedTitles = [query, title].map(normalizeTitle);
+  const foundTitles = entries.map(getEntryName).map(normalizeTitle);
+  if (foundTitles.some((foundTitle) => expectedTitles.includes(foundTitle))) return entries;
+  return [...entries, ...(await provider.search(title, options))];
 }
 
 /**
@@ -55,7 +77,7 @@ export async function searchProviders(
   const primary = await callProviders(context, primaryProviders, searchProvider);
   const hasCloseMatch = [...entriesByProvider.values()]
     .flat()
-    .some((entry) => hasEveryWord(entry, query));
+    .some((entry) => isCloseMatch(entry, query));
   const fallback = await callProviders(
     context,
     fallbackProviders.filter(({ categories }) => !hasCloseMatch || !categories.every(isAnswered)),

@@ -1,8 +1,10 @@
 import type { AppContext } from '../context.js';
-import { getEarliestToday } from '../modules/catalog/changes/date-change.js';
-import { detectItemChanges } from '../modules/catalog/changes/detect-changes.js';
+import { getEarliestToday } from '../modules/catalog/releases/release.js';
+import {
+  createOfferChanges,
+  detectItemChanges,
+} from '../modules/catalog/changes/detect-changes.js';
 import { detectMigratedMovieChanges } from '../modules/catalog/changes/migrated-movie-changes.js';
-import { createOfferChanges } from '../modules/catalog/changes/offer-changes.js';
 import { recordChanges } from '../modules/catalog/changes/service.js';
 import { storeCreators } from '../modules/catalog/storage/creator-service.js';
 import type { EntrySource } from '../modules/catalog/storage/entry-source.js';

@@ -7,7 +7,7 @@ import { hashToken } from '../lib/tokens.js';
 export const REPEAT_WINDOW_MS = 15 * MINUTE_MS;
 const MAX_RESULT_COUNT = 20_000;
 
-export interface IdempotencyStore<Result> {
+interface IdempotencyStore<Result> {
   /** Returns the result of an earlier copy of `request` that has succeeded or is still running. */
   findResult(request: Request): Promise<Result> | undefined;
   /** Calls `handle` unless `findResult` has a result. A failed request can be attempted again. */

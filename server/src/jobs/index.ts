@@ -1,6 +1,8 @@
+import { searchNextDueItem } from '../catalog-sync/custom-items/search-due-items.js';
+import { MINUTE_MS } from '../lib/time.js';
 import { alertJobs } from './alert-jobs.js';
 import { importJobs } from './import-jobs.js';
-import type { Job } from './job-runner.js';
+import { createBatchJob, type Job } from './job-runner.js';
 import { pruneCatalogJob } from './prune-catalog.js';
 import { pruneExpiredRowsJob } from './prune-expired-rows.js';
 import {
@@ -8,7 +10,6 @@ import {
   refreshRelatedWorksJob,
 } from './refresh-catalog-suggestions.js';
 import { readChangeFeedsJob, refreshCatalogJob } from './refresh-catalog.js';
-import { searchCustomItemsJob } from './search-custom-items.js';
 import { sendOutboxMailJob } from './send-outbox-mail.js';
 import { verifyPurchasesJob } from './verify-purchases.js';
 
@@ -26,7 +27,7 @@ export const jobs: Job[] = [
   refreshCatalogJob,
   refreshCatalogSuggestionsJob,
   refreshRelatedWorksJob,
-  searchCustomItemsJob,
+  createBatchJob('search-custom-items', 10 * MINUTE_MS, searchNextDueItem),
   ...deliveryJobs,
   pruneExpiredRowsJob,
   pruneCatalogJob,

@@ -31,12 +31,12 @@ export interface JobRunner {
 export function createBatchJob(
   name: string,
   intervalMs: number,
-  processBatch: (context: AppContext) => Promise<number>,
+  processBatch: (context: AppContext, signal: AbortSignal) => Promise<number>,
 ): Job {
   return {
     name,
     intervalMs,
-    run: (context, signal) => processBatches(signal, () => processBatch(context)),
+    run: (context, signal) => processBatches(signal, () => processBatch(context, signal)),
   };
 }
 

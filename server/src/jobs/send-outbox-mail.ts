@@ -6,7 +6,6 @@ import { Op } from 'sequelize';
 import type { AppContext } from '../context.js';
 import type { User } from '../database/models/accounts.js';
 import type { StoredOutboxMail } from '../database/models/alerts.js';
-import { processBatches } from '../lib/batches.js';
 import { getLocalDateTime, HOUR_MS, MINUTE_MS } from '../lib/time.js';
 import { MAILING_LISTS } from '../mail/mailing-lists.js';
 import type { OutboxMail } from '../mail/outbox.js';
@@ -21,7 +20,7 @@ import {
 import { createReleaseMailContent } from '../modules/alerts/delivery/release-mail.js';
 import { createFamilyMailContent } from '../modules/alerts/family-alerts/messages.js';
 import { listFamilyBatches } from '../modules/alerts/family-alerts/queries.js';
-import type { Job } from './job-runner.js';
+import { createBatchJob } from './job-runner.js';
 
 const BATCH_SIZE = 50;
 /** Leaves one connection for sign-in links and invites. */
@@ -39,7 +38,7 @@ type StoredMail = StoredOutboxMail & { user: User };
 /** Returns null if every alert is too old or on a device, or no family addition is visible any more. */
 async function resolveContent(context: AppContext, mail: StoredMail): Promise<MailContent | null> {
   const { config, database, clock } = context;
-  const content = mail.content as OutboxMail['content'];
+  const { content } = mail;
   if ('releases' in content) {
     const isRetry = mail.attemptCount > 0;
     const alerts = isRetry ? await reclaimMailedAlerts(context, mail.userId, content) : content;
@@ -96,12 +95,11 @@ async function attemptDelivery(
   mail: StoredMail,
   secret: string,
 ): Promise<boolean> {
-  const { messageId, attemptCount } = mail;
+  const { messageId, attemptCount, content } = mail;
   try {
     await sendStoredMail(context, mail, secret);
     return true;
   } catch (error) {
-    const content = mail.content as OutboxMail['content'];
     if ('releases' in content) await unclaimMailedAlerts(context.database, mail.userId, content);
     if (isRecipientRejection(error)) {
       context.logger.warn({ err: error, messageId }, 'SMTP recipient rejected');
@@ -174,8 +172,4 @@ async function sendMailBatch(context: AppContext, signal: AbortSignal): Promise<
   }
 }
 
-export const sendOutboxMailJob: Job = {
-  name: 'send-outbox-mail',
-  intervalMs: 5000,
-  run: (context, signal) => processBatches(signal, () => sendMailBatch(context, signal)),
-};
+export const sendOutboxMailJob = createBatchJob('send-outbox-mail', 5000, sendMailBatch);

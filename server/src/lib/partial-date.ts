@@ -14,6 +14,7 @@ const PARTIAL_DATE_PATTERN =
 // Providers use years such as 0001 and 9999 to mean "unknown".
 const MIN_YEAR = 1000;
 const MAX_YEAR = 2200;
+const MONTH_COUNTS = { month: 1, quarter: 3, year: 12 };
 
 function getMonthEnd(year: number, month: number): string {
   return Temporal.PlainDate.from({ year, month, day: 31 }, { overflow: 'constrain' }).toString();
@@ -39,6 +40,13 @@ export function parsePartialDate(text: string | null | undefined): PartialDate |
 export function getPeriodEnd(date: string, precision: DatePrecision): string {
   if (precision === 'day') return date;
   const { year, month } = Temporal.PlainDate.from(date);
-  const lastMonths = { month, quarter: Math.ceil(month / 3) * 3, year: 12 };
-  return getMonthEnd(year, lastMonths[precision]);
+  const monthCount = MONTH_COUNTS[precision];
+  return getMonthEnd(year, Math.ceil(month / monthCount) * monthCount);
+}
+
+/** Returns the first day of the period of `precision` that ends on `endDate`. */
+export function getPeriodStart(endDate: string, precision: DatePrecision): string {
+  if (precision === 'day') return endDate;
+  const month = Number(endDate.slice(5, 7)) - MONTH_COUNTS[precision] + 1;
+  return `${endDate.slice(0, 4)}-${String(month).padStart(2, '0')}-01`;
 }

@@ -4,6 +4,11 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+export const MONTH_NAMES =
+  'january february march april may june july august september october november december'.split(
+    ' ',
+  );
+
 interface LocalDateTime {
   /** `YYYY-MM-DD` */
   date: string;
@@ -13,6 +18,10 @@ interface LocalDateTime {
 
 export function formatInstant(instant: number): string {
   return new Date(instant).toISOString();
+}
+
+export function getUtcDate(instant: number): string {
+  return formatInstant(instant).slice(0, 10);
 }
 
 export function getLocalDateTime(instant: number, timeZone: string): LocalDateTime {
@@ -30,5 +39,5 @@ export function getZonedInstant(date: string, hour: number, timeZone: string): n
 }
 
 export function addDays(date: string, dayCount: number): string {
-  return formatInstant(Date.parse(date) + dayCount * DAY_MS).slice(0, 10);
+  return getUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }

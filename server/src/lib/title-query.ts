@@ -3,7 +3,7 @@ import { CATEGORIES_BY_SEARCH_WORD, MIN_TYPO_WORD_LENGTH } from './shared-limits
 import { normalizeTitle } from './text.js';
 
 /** A typed title without the year and the category word that followed it. */
-export interface TitleQuery {
+interface TitleQuery {
   title: string;
   year?: number;
   category?: Category;

@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import type { AppContext } from '../context.js';
 import { HttpError } from '../http/errors.js';
-import { isEmailAllowed } from '../lib/allowed-emails.js';
+import { isEmailAllowed } from '../config.js';
 import { renderMail, type MailContent } from './render-mail.js';
 import { isRecipientRejection } from './transport.js';
 

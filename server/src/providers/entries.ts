@@ -200,3 +200,15 @@ export type ProviderItemExtras = Pick<
 
 export type ItemReference = Pick<ProviderItem, 'category' | 'externalIds' | 'title'>;
 export type CreatorReference = Pick<ProviderCreator, 'kind' | 'externalIds' | 'name'>;
+
+export function getEntryName(entry: ProviderEntry): string {
+  return entry.targetType === 'item' ? entry.title : entry.name;
+}
+
+export function getExternalIdKey({ source, type, id }: ExternalId): string {
+  return JSON.stringify([source, type, id]);
+}
+
+export function isSameExternalId(left: ExternalId, right: ExternalId): boolean {
+  return left.source === right.source && left.type === right.type && left.id === right.id;
+}

@@ -1,8 +1,14 @@
+import type { Clock } from '../lib/clock.js';
 import type { PartialDate } from '../lib/partial-date.js';
 import { compareText } from '../lib/text.js';
 import { DATE_PRECISIONS } from '../lib/catalog-enums.js';
+import { DAY_MS } from '../lib/time.js';
 import type { ExternalIdResolution } from './catalog-provider.js';
 import type { ExternalId, ProviderEntry } from './entries.js';
+
+export const MAX_CAST_COUNT = 20;
+/** For this long after its first release, a work can gain regional dates or first-season episodes. */
+const ROLLOUT_DURATION_MS = 365 * DAY_MS;
 
 export type IdNamespace = Pick<ExternalId, 'source' | 'type'>;
 
@@ -21,6 +27,7 @@ export function createExternalIds(
 }
 
 export const IMDB_TITLE: IdNamespace = { source: 'imdb', type: 'title' };
+export const ISBN_EDITION: IdNamespace = { source: 'isbn', type: 'edition' };
 export const TVDB_SERIES: IdNamespace = { source: 'tvdb', type: 'series' };
 export const TVDB_EPISODE: IdNamespace = { source: 'tvdb', type: 'episode' };
 export const MUSICBRAINZ_ARTIST: IdNamespace = { source: 'musicbrainz', type: 'artist' };
@@ -63,4 +70,7 @@ export function scaleScore(rating: number | undefined, maxRating: number): numbe
   return rating && Math.round((rating / maxRating) * 100) / 10;
 }
 
-export const MAX_CAST_COUNT = 20;
+/** Whether a listing needs only the summary of a work that came out on `date`. */
+export function isBackCatalog(date: string | undefined, clock: Clock): boolean {
+  return date !== undefined && Date.parse(date) < clock.getNow() - ROLLOUT_DURATION_MS;
+}

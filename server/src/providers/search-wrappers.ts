@@ -6,13 +6,15 @@ import type { CatalogProvider } from './catalog-provider.js';
 import type { ProviderEntry } from './entries.js';
 import { ProviderRequestError } from './http/http-client.js';
 
+type Search = CatalogProvider['search'];
+
 const MAX_QUERY_COUNT = 500;
 const TTL_MS = 15 * MINUTE_MS;
 /** A query with a year takes two searches, and both must fit the 7 s that a provider gets. */
 const CREATOR_SEARCH_TIMEOUT_MS = 2500;
 
 /** Caches the successful results of `search`, which must depend on the query alone. */
-export function cacheSearch(search: CatalogProvider['search']): CatalogProvider['search'] {
+export function cacheSearch(search: Search): Search {
   const cache = new LRUCache<string, ProviderEntry[]>({ max: MAX_QUERY_COUNT, ttl: TTL_MS });
 
   return async (query, options) => {
@@ -30,10 +32,7 @@ export function cacheSearch(search: CatalogProvider['search']): CatalogProvider[
  * Rejects a search at once while `maxRunningCount` others are running. In a longer queue each search
  * would reach its timeout just as its requests were sent, so none would get an answer.
  */
-export function limitConcurrentSearches(
-  search: CatalogProvider['search'],
-  maxRunningCount: number,
-): CatalogProvider['search'] {
+export function limitConcurrentSearches(search: Search, maxRunningCount: number): Search {
   const pendingSearches = new Set<{ signal?: AbortSignal }>();
 
   return async (query, options) => {
@@ -55,7 +54,7 @@ export function limitConcurrentSearches(
 }
 
 /** Runs all of `searches` and joins the results of those that answer. Rejects only if none does. */
-export function combineSearches(searches: CatalogProvider['search'][]): CatalogProvider['search'] {
+export function combineSearches(searches: Search[]): Search {
   return async (query, options) => {
     const results = await Promise.allSettled(searches.map((search) => search(query, options)));
     if (results.every((result) => result.status === 'rejected')) throw results[0]?.reason;
@@ -68,10 +67,10 @@ export function combineSearches(searches: CatalogProvider['search'][]): CatalogP
  * a failure of `itemSearch` rejects. A creator search that outlasts `timeoutMs` adds nothing.
  */
 export function addCreatorSearches(
-  itemSearch: CatalogProvider['search'],
-  creatorSearches: CatalogProvider['search'][],
+  itemSearch: Search,
+  creatorSearches: Search[],
   timeoutMs = CREATOR_SEARCH_TIMEOUT_MS,
-): CatalogProvider['search'] {
+): Search {
   return async (query, options) => {
     const searches = options.priority === 'interactive' ? creatorSearches : [];
     const results = await Promise.all([

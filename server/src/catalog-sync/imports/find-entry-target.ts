@@ -16,9 +16,10 @@ import {
   type TitleReading,
 } from '../../modules/imports/matching/titles.js';
 import type { CatalogProvider } from '../../providers/catalog-provider.js';
+import { resolveExternalIds } from '../resolve-external-ids.js';
 import { searchProviders } from '../search-providers.js';
-import { assertProvidersAnswered, type ImportLookup } from './import-lookup.js';
-import { resolveEntryIds } from './resolve-entry-ids.js';
+import type { ImportLookup } from './import-lookup.js';
+import { assertProvidersAnswered } from '../provider-calls.js';
 
 const MAX_CANDIDATE_COUNT = 8;
 const MAX_QUERY_LENGTH = 200;
@@ -55,6 +56,23 @@ async function findStoredTitle(
     if (fit && !otherFit && (reading.authors?.length || reading.year === fit.year)) return fit;
   }
   return undefined;
+}
+
+/** Asks one provider at a time, those of the entry's category first, to save requests. */
+async function resolveEntryIds(
+  lookup: ImportLookup,
+  fields: EntryFields,
+): Promise<CatalogTarget | undefined> {
+  const { context, options } = lookup;
+  const providers = new Set([...listProviders(lookup, fields), ...context.catalogProviders]);
+  const providerGroups = [...providers].map((provider) => [provider]);
+  const { target, failedProviders } = await resolveExternalIds(
+    context,
+    { providerGroups, options },
+    fields.externalIds ?? [],
+  );
+  if (!target) assertProvidersAnswered(failedProviders);
+  return target;
 }
 
 /** Asks a provider with a small quota only if no other has a fitting candidate. */

@@ -1,10 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Database } from '../../database/database.js';
 import type { Item } from '../../database/models/catalog.js';
-import type { ImportedEpisode } from '../../lib/import-types.js';
+import type { ImportedCustomItem, ImportedEpisode } from '../../lib/import-types.js';
 import { listItemReferences } from '../../modules/catalog/refresh/reference-queries.js';
 import { listScheduledItems } from '../../modules/catalog/releases/queries.js';
-import { isSameExternalId } from '../../modules/catalog/storage/entry-source.js';
 import { resolveMergedId, type CatalogTarget } from '../../modules/catalog/storage/queries.js';
+import { findEqualCustomItem } from '../../modules/imports/matching/custom-items.js';
 import {
   listDoubtfulEpisodes,
   listMisfits,
@@ -13,18 +15,28 @@ import {
 import {
   planCreatorEntry,
   planItemEntry,
+  planNewCustomEntry,
   type EntryPlan,
 } from '../../modules/imports/matching/plan.js';
-import { listAuthors, listCatalogEpisodes } from '../../modules/imports/matching/queries.js';
+import {
+  findStoredTarget,
+  listAuthors,
+  listCatalogEpisodes,
+} from '../../modules/imports/matching/queries.js';
 import type { ParsedEntry } from '../../modules/imports/parsing/entry-collector.js';
 import { getItem } from '../../modules/tracking/items/queries.js';
-import type { EpisodeDescription, ExternalId, ItemReference } from '../../providers/entries.js';
+import {
+  isSameExternalId,
+  type EpisodeDescription,
+  type ExternalId,
+  type ItemReference,
+} from '../../providers/entries.js';
 import { IMDB_TITLE } from '../../providers/mapping.js';
 import { hasFreshDetails } from '../ensure-details.js';
-import { callProviders } from '../provider-calls.js';
+import { assertProvidersAnswered, callProviders } from '../provider-calls.js';
 import { refreshTarget } from '../refresh-target.js';
 import { storeProviderItems } from '../store-catalog-entries.js';
-import { assertProvidersAnswered, type ImportLookup } from './import-lookup.js';
+import type { ImportLookup } from './import-lookup.js';
 
 async function getReference(database: Database, itemId: string): Promise<ItemReference> {
   const [stored] = await listItemReferences(database, [itemId]);
@@ -148,4 +160,18 @@ export async function planEntry(
 
   const authors = item.category === 'book' ? await listAuthors(database, item.id) : [];
   return planItemEntry({ fields: entry.fields, episodes, item, catalog, authors, viewer });
+}
+
+/** Plans `entry` as a custom item: one that the user has, or else one that applying it creates. */
+export async function planCustomEntry(
+  lookup: ImportLookup,
+  entry: ParsedEntry,
+  customItem: ImportedCustomItem,
+): Promise<EntryPlan> {
+  const { database } = lookup.context;
+  const { userId } = lookup.viewer;
+  const target =
+    (await findStoredTarget(database, { morrowId: entry.fields.morrowId }, userId)) ??
+    (await findEqualCustomItem(database, userId, customItem));
+  return target ? planEntry(lookup, entry, target) : planNewCustomEntry(entry, randomUUID());
 }

@@ -6,8 +6,7 @@ import {
   type UnresolvedEntry,
 } from '../../catalog-sync/imports/find-entry-target.js';
 import type { ImportLookup } from '../../catalog-sync/imports/import-lookup.js';
-import { planCustomEntry } from '../../catalog-sync/imports/plan-custom-entry.js';
-import { planEntry } from '../../catalog-sync/imports/plan-entry.js';
+import { planCustomEntry, planEntry } from '../../catalog-sync/imports/plan-entry.js';
 import { mapConcurrently } from '../../catalog-sync/provider-calls.js';
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../database/database.js';

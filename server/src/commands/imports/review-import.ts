@@ -1,6 +1,5 @@
 import type { ImportLookup } from '../../catalog-sync/imports/import-lookup.js';
-import { planCustomEntry } from '../../catalog-sync/imports/plan-custom-entry.js';
-import { planEntry } from '../../catalog-sync/imports/plan-entry.js';
+import { planCustomEntry, planEntry } from '../../catalog-sync/imports/plan-entry.js';
 import type { AppContext } from '../../context.js';
 import type { StoredImport, StoredImportEntry } from '../../database/models/imports.js';
 import { HttpError } from '../../http/errors.js';

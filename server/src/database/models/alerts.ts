@@ -1,5 +1,6 @@
 import type { Alert } from '../../lib/alert.js';
 import type { MailingListName } from '../../lib/user-enums.js';
+import type { OutboxMail } from '../../mail/outbox.js';
 import {
   addDefault,
   allowNull,
@@ -72,7 +73,7 @@ export const ALERT_TABLES = {
       list: defineEnum<MailingListName>(),
       attemptCount: INTEGER,
       nextAttemptAt: INTEGER,
-      content: defineJson<object>(),
+      content: defineJson<OutboxMail['content']>(),
     },
     associations: { user: belongsTo('User', 'userId') },
   },

@@ -8,6 +8,7 @@ import type { ExternalId, ProviderCreator, ProviderItem, ProviderLink } from '..
 import {
   createExternalIds,
   getYear,
+  ISBN_EDITION,
   joinLabels,
   scaleScore,
   type IdNamespace,
@@ -16,8 +17,6 @@ import { getBookTitle, getFirstEdition, getIdentifyingTitle, type Editions } fro
 import type { Volume } from './schemas.js';
 
 export const GOOGLE_VOLUME: IdNamespace = { source: 'googlebooks', type: 'volume' };
-
-const ISBN_EDITION: IdNamespace = { source: 'isbn', type: 'edition' };
 
 export function mapAuthor(name: string): ProviderCreator {
   return {

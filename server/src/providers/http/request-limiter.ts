@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { createSlidingWindowLimit, type ConsumeLimit } from '../../lib/sliding-window-limit.js';
 import { DAY_MS } from '../../lib/time.js';
-import { systemTimer } from '../../lib/timer.js';
+import { systemTimer } from '../../lib/clock.js';
 import type { ProviderRequestOptions } from '../catalog-provider.js';
 import { consumeDailyQuota, QuotaExceededError, type QuotaContext } from './daily-quota.js';
 import { FairQueue } from './fair-queue.js';

@@ -13,11 +13,11 @@ import { requireRecord } from '../http/http-client.js';
 import {
   createExternalIds,
   getIds,
+  isBackCatalog,
   joinLabels,
   quotePhrase,
   type IdNamespace,
 } from '../mapping.js';
-import { isBackCatalog } from '../people.js';
 import { GAME_FILTER, type CreatorEndpoint, type IgdbClient } from './client.js';
 import {
   IGDB_COLLECTION,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { formatInstant } from '../../lib/time.js';
+import { getUtcDate } from '../../lib/time.js';
 import {
   createRowsSchema,
   createLenientSchema,
@@ -20,7 +20,7 @@ const unixDate = z
   .int()
   .min(-MAX_UNIX_SECONDS)
   .max(MAX_UNIX_SECONDS)
-  .transform((seconds) => formatInstant(seconds * 1000).slice(0, 10));
+  .transform((seconds) => getUtcDate(seconds * 1000));
 
 /** A reference is a number unless IGDB expands it. */
 const platformSchema = z.preprocess(

@@ -3,6 +3,7 @@ import querystring from 'node:querystring';
 
 import type { Category } from '../../lib/catalog-enums.js';
 import type { ExternalId } from '../entries.js';
+import { ISBN_EDITION } from '../mapping.js';
 
 interface LinkQuery {
   query: string;
@@ -16,11 +17,11 @@ interface IdLink extends ExternalId {
   fallback?: LinkQuery;
 }
 
-export type CatalogLink = IdLink | ({ kind: 'search' } & LinkQuery) | { kind: 'unsupported' };
+export type ParsedLink = IdLink | ({ kind: 'search' } & LinkQuery) | { kind: 'unsupported' };
 
 /** The named groups of a link pattern. */
 type LinkParts = Partial<Record<string, string>>;
-export type LinkBuilder = (parts: LinkParts) => CatalogLink | null;
+export type LinkBuilder = (parts: LinkParts) => ParsedLink | null;
 
 // A later year, as in `blade-runner-2049`, is part of the title. A counter can follow the year.
 const RELEASE_YEAR_SUFFIX = /[-_](?:19\d\d|20[0-3]\d)(?:-\d)?$/;
@@ -49,14 +50,14 @@ function createFallback(slug: string | undefined, category: Category): LinkQuery
   return query ? { query, category } : undefined;
 }
 
-export function createSearchLink(slug: string, category: Category | null): CatalogLink | null {
+export function createSearchLink(slug: string, category: Category | null): ParsedLink | null {
   const query = convertSlugToQuery(slug);
   return query ? { kind: 'search', query, category } : null;
 }
 
 export function createIsbnLink(text: string): IdLink | null {
   const id = isbn.asIsbn13(text.toUpperCase());
-  return id ? { kind: 'id', source: 'isbn', type: 'edition', id } : null;
+  return id ? { kind: 'id', ...ISBN_EDITION, id } : null;
 }
 
 /** Builds an id link from the groups `id` and, unless `defaultType` is given, `type`. */
@@ -73,7 +74,7 @@ export function buildSearchWithoutYear(category: Category): LinkBuilder {
   return ({ slug = '' }) => createSearchLink(slug.replace(RELEASE_YEAR_SUFFIX, ''), category);
 }
 
-export function buildAmazonLink({ id = '', slug = '' }: LinkParts): CatalogLink | null {
+export function buildAmazonLink({ id = '', slug = '' }: LinkParts): ParsedLink | null {
   const title = slug.replace(/-(?:ebook|audiobook)$/i, '');
   const isbnLink = createIsbnLink(id);
   if (isbnLink) return { ...isbnLink, fallback: createFallback(title, 'book') };
@@ -102,7 +103,7 @@ export function buildSteamLink(parts: LinkParts): IdLink {
   return { ...buildId('steam', 'app')(parts), fallback: createFallback(parts.slug, 'game') };
 }
 
-export function buildWikipediaLink({ slug = '' }: LinkParts): CatalogLink | null {
+export function buildWikipediaLink({ slug = '' }: LinkParts): ParsedLink | null {
   const pageName = querystring.unescape(slug).replace(WIKIPEDIA_SEASON_SUFFIX, '');
   const [title = '', qualifierSlug = ''] = pageName.split(/_\(([^()]*)\)$/);
   if (WIKIPEDIA_SEASON_SUFFIX.test(slug)) return createSearchLink(title, 'tv');

@@ -7,7 +7,7 @@ import {
   buildSearchWithoutYear,
   buildSteamLink,
   buildWikipediaLink,
-  type CatalogLink,
+  type ParsedLink,
   type LinkBuilder,
 } from './link-builders.js';
 
@@ -181,7 +181,7 @@ export function isKnownSite({ hostname }: URL): boolean {
   return SITE_PATTERNS.some(({ host }) => host.test(hostname));
 }
 
-export function matchSitePatterns(url: URL): CatalogLink | null {
+export function matchSitePatterns(url: URL): ParsedLink | null {
   for (const { host, paths } of SITE_PATTERNS) {
     const hostMatch = host.exec(url.hostname);
     if (!hostMatch) continue;

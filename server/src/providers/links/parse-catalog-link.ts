@@ -3,7 +3,7 @@ import {
   buildId,
   createIsbnLink,
   createSearchLink,
-  type CatalogLink,
+  type ParsedLink,
   type LinkBuilder,
 } from './link-builders.js';
 import { findUrls } from './find-urls.js';
@@ -26,7 +26,7 @@ const URL_ISBN_PATTERN = /[/=](?<isbn>97[89]\d{10})\b/;
 // ’ is also an apostrophe, so it closes a quotation only at the end of a word.
 const QUOTED_TITLE_PATTERN = /["“„«「『]([^"“”«»」』]+)["”“»」』]|‘(.+?)’(?!\p{L})/u;
 
-function parseIdentifier(text: string): CatalogLink | null {
+function parseIdentifier(text: string): ParsedLink | null {
   for (const [pattern, buildLink] of IDENTIFIER_PATTERNS) {
     const parts = pattern.exec(text)?.groups;
     if (parts) return buildLink(parts);
@@ -35,12 +35,12 @@ function parseIdentifier(text: string): CatalogLink | null {
 }
 
 /** Most bookstores put the ISBN in a page's URL. */
-function parseUrlIsbn({ pathname, search }: URL): CatalogLink | null {
+function parseUrlIsbn({ pathname, search }: URL): ParsedLink | null {
   const isbn = URL_ISBN_PATTERN.exec(pathname + search)?.groups?.isbn;
   return isbn ? createIsbnLink(isbn) : null;
 }
 
-function parseQuotedTitle(text: string): CatalogLink | null {
+function parseQuotedTitle(text: string): ParsedLink | null {
   const [, doubleQuotedTitle, singleQuotedTitle] = QUOTED_TITLE_PATTERN.exec(text) ?? [];
   const title = doubleQuotedTitle ?? singleQuotedTitle ?? '';
   return findUrls(title).length > 0 ? null : createSearchLink(title, null);
@@ -50,7 +50,7 @@ function parseQuotedTitle(text: string): CatalogLink | null {
  * Parses the first supported URL or the identifier in `pastedText` without any network request.
  * Returns null for plain text.
  */
-export function parseCatalogLink(pastedText: string): CatalogLink | null {
+export function parseCatalogLink(pastedText: string): ParsedLink | null {
   // Text copied from a web page can contain invisible formatting characters.
   const text = pastedText.replace(/\p{Cf}/gu, '').trim();
   const urls = findUrls(text);

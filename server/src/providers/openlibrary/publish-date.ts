@@ -1,9 +1,5 @@
 import { parsePartialDate, type PartialDate } from '../../lib/partial-date.js';
-
-const MONTH_NAMES =
-  'january february march april may june july august september october november december'.split(
-    ' ',
-  );
+import { MONTH_NAMES } from '../../lib/time.js';
 
 const DATE_PATTERNS = [
   /^(?<monthName>[a-z]{3,})\.?,? (?:(?<day>\d{1,2})(?:st|nd|rd|th)?,? )?(?<year>\d{4})$/,

@@ -9,8 +9,8 @@ import type {
   ProviderWork,
 } from '../entries.js';
 import { requireRecord } from '../http/http-client.js';
-import { comparePartialDates, getIds } from '../mapping.js';
-import { hasBirthId, isBackCatalog, isSamePerson } from '../people.js';
+import { comparePartialDates, getIds, isBackCatalog } from '../mapping.js';
+import { hasBirthId, isSamePerson } from '../people.js';
 import type { TmdbClient } from './client.js';
 import {
   listMovieCredits,

@@ -1,5 +1,5 @@
 /** TMDB names the services that offer a title, but links only to its own page of offers. */
-export interface ServiceSite {
+interface ServiceSite {
   /** The domains of the service's title pages. */
   domains: string[];
   /** `{query}` stands for the encoded title. */

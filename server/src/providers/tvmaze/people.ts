@@ -8,8 +8,8 @@ import type {
   ProviderItem,
 } from '../entries.js';
 import { requireRecord } from '../http/http-client.js';
-import { createExternalIds, getIds } from '../mapping.js';
-import { createBirthIds, formatRole, hasBirthId, isBackCatalog, isSamePerson } from '../people.js';
+import { createExternalIds, getIds, isBackCatalog } from '../mapping.js';
+import { createBirthIds, formatRole, hasBirthId, isSamePerson } from '../people.js';
 import type { TvmazeClient } from './client.js';
 import {
   isCreatorCredit,

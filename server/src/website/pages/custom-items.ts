@@ -10,6 +10,7 @@ import {
 import { idSchema } from '../../http/schemas.js';
 import { getCustomItem, type CustomItemKey } from '../../modules/tracking/custom-items/queries.js';
 import type { CustomItemFields } from '../../modules/tracking/custom-items/schemas.js';
+import { encodeInitialValues } from '../form-changes.js';
 import { requireProfile, type Page, type PageInput, type PageView } from '../page.js';
 import { readPathId } from '../paths.js';
 import {
@@ -35,7 +36,7 @@ function showCreationForm({ request }: PageInput): PageView {
 async function showEditForm(input: PageInput): Promise<PageView> {
   const customItem = await getCustomItem(input.context.database, readKey(input));
   const values = createFormValues(customItem);
-  const initialValues = new URLSearchParams(values).toString();
+  const initialValues = encodeInitialValues(values);
   return createFormView({ id: customItem.id, initialValues }, values);
 }
 

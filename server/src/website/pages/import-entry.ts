@@ -1,17 +1,14 @@
 import { z } from 'zod';
 
 import { searchCatalog } from '../../catalog-sync/search-catalog.js';
-import { CATEGORIES } from '../../lib/catalog-enums.js';
-import { CATEGORY_LABELS } from '../../modules/catalog/releases/labels.js';
 import { getStoredEntry, presentEntries } from '../../modules/imports/records/entry-queries.js';
 import { getStoredImport } from '../../modules/imports/records/queries.js';
 import { searchQuerySchema } from '../../modules/lists/search/schemas.js';
 import { entryParamsSchema } from '../../modules/imports/records/schemas.js';
 import type { PageInput, PageResult } from '../page.js';
 import { readReturnPath } from '../paths.js';
+import { CATEGORY_OPTIONS } from '../views/custom-item.js';
 import { createCandidateRow, createEntryRow } from '../views/import.js';
-
-const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({ value, label: CATEGORY_LABELS[value] }));
 
 const entryQuerySchema = z.object({ query: searchQuerySchema.shape.query.default('') });
 

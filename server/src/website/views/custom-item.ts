@@ -16,6 +16,11 @@ import { createItemArtwork } from './artwork.js';
 import { describeSchedule, joinFacts } from './dates.js';
 import type { QuestionCard } from './watch-prompt.js';
 
+export const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({
+  value,
+  label: CATEGORY_LABELS[value],
+}));
+
 const monthFormat = new Intl.DateTimeFormat('en-GB', { month: 'long', timeZone: 'UTC' });
 
 const YEAR_PART_OPTIONS = [
@@ -106,7 +111,7 @@ export function createFormView(
       ...target,
       values,
       errors: errors ?? {},
-      categoryOptions: CATEGORIES.map((value) => ({ value, label: CATEGORY_LABELS[value] })),
+      categoryOptions: CATEGORY_OPTIONS,
       yearPartOptions: YEAR_PART_OPTIONS,
     },
   };

@@ -1,7 +1,7 @@
 import type { AppContext } from '../../../context.js';
 import type { User } from '../../../database/models/accounts.js';
 import { HttpError } from '../../../http/errors.js';
-import { isEmailAllowed } from '../../../lib/allowed-emails.js';
+import { isEmailAllowed } from '../../../config.js';
 import { DAY_MS } from '../../../lib/time.js';
 import { createToken, hashToken } from '../../../lib/tokens.js';
 import { getAccountEmail } from '../users/policy.js';

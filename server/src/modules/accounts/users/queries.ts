@@ -4,6 +4,8 @@ import type { Database } from '../../../database/database.js';
 import { findRows } from '../../../database/find-rows.js';
 import type { User } from '../../../database/models/accounts.js';
 import { HttpError } from '../../../http/errors.js';
+import { listRestrictedCategories } from '../../../lib/release-preferences.js';
+import { SETUP_STEPS, type SetupStep } from '../../../lib/user-enums.js';
 import { presentPerson } from './person.js';
 import {
   getAccountEmail,
@@ -12,7 +14,6 @@ import {
   getFollowLimit,
 } from './policy.js';
 import type { CurrentUser, Person } from './schemas.js';
-import { listCompletedSetupSteps } from './setup-queries.js';
 
 export async function getUser(database: Database, userId: string): Promise<User> {
   const user = await database.models.User.findByPk(userId);
@@ -50,6 +51,19 @@ export async function getPerson(database: Database, userId: string): Promise<Per
 /** Counts the follows to which the plan's limit applies. */
 export function countFollows(database: Database, userId: string): Promise<number> {
   return database.models.Follow.count({ where: { userId, isFollowed: true } });
+}
+
+/** Returns nothing once the user's setup is no longer pending. */
+async function listCompletedSetupSteps({ models }: Database, user: User): Promise<SetupStep[]> {
+  if (!user.isSetupPending) return [];
+  const where = { userId: user.id };
+  const isCompletedByStep: Record<SetupStep, boolean> = {
+    import: user.hasImported,
+    release_preferences: listRestrictedCategories(user.releasePreferences).length > 0,
+    event_location: (await models.EventLocation.count({ where })) > 0,
+    household: (await models.HouseholdMember.count({ where })) > 0,
+  };
+  return SETUP_STEPS.filter((step) => isCompletedByStep[step]);
 }
 
 export async function getCurrentUser(database: Database, user: User): Promise<CurrentUser> {

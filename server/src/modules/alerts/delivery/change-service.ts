@@ -5,7 +5,7 @@ import type { Database } from '../../../database/database.js';
 import type { StoredCatalogChange } from '../../../database/models/catalog-sync.js';
 import type { Alert } from '../../../lib/alert.js';
 import { listUsers } from '../../accounts/users/queries.js';
-import { isChangeRelevant } from '../../catalog/changes/date-change.js';
+import { isChangeRelevant } from '../../catalog/changes/policy.js';
 import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import { getItem } from '../../tracking/items/queries.js';
 import { createChangeAlert } from '../rules/catalog-change.js';

@@ -4,7 +4,7 @@ import { createAlertIdentity, type Alert } from '../../../lib/alert.js';
 import { HOME_RELEASE_TYPES } from '../../../lib/catalog-enums.js';
 import { groupBy } from '../../../lib/collections.js';
 import { DAY_MS } from '../../../lib/time.js';
-import { isChangeRelevant } from '../../catalog/changes/date-change.js';
+import { isChangeRelevant } from '../../catalog/changes/policy.js';
 import { formatDate, formatReleaseDate, formatReleaseName } from '../../catalog/releases/labels.js';
 import { localizeAirTime } from '../../catalog/releases/release.js';
 import type { Release } from '../../catalog/releases/schemas.js';

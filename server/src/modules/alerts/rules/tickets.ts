@@ -1,5 +1,5 @@
 import { createAlertIdentity, type Alert } from '../../../lib/alert.js';
-import { DAY_MS, formatInstant, getLocalDateTime, HOUR_MS } from '../../../lib/time.js';
+import { DAY_MS, getLocalDateTime, getUtcDate, HOUR_MS } from '../../../lib/time.js';
 import type { SaleStart } from '../../catalog/events/queries.js';
 import { formatTime } from '../../catalog/releases/labels.js';
 import { getAlertTiming, isAlertKindEnabled, type PlanInput } from './rule.js';
@@ -16,7 +16,7 @@ function createTicketsAlert({ user, getInstant }: PlanInput, saleStart: SaleStar
   const day = getLocalDateTime(sendAt, user.timeZone).date === sale.date ? 'today' : 'tomorrow';
   const subject = presaleName === null ? 'Tickets go on sale' : `${presaleName} starts`;
   // Several presales can start on one day, also on that of the public sale.
-  const occurrence = presaleName === null ? formatInstant(onSaleAt).slice(0, 10) : String(onSaleAt);
+  const occurrence = presaleName === null ? getUtcDate(onSaleAt) : String(onSaleAt);
   const announcement = `${subject} ${day} at ${formatTime(sale.time, user.region)}`;
   return {
     ...createAlertIdentity(user.id, 'tickets', itemId, occurrence),

@@ -1,5 +1,5 @@
 import { createAlertIdentity, type Alert } from '../../../lib/alert.js';
-import { addDays, DAY_MS, formatInstant } from '../../../lib/time.js';
+import { addDays, DAY_MS, getUtcDate } from '../../../lib/time.js';
 import { DAYS_PER_WEEK, getWeekRange } from '../../lists/calendar/ranges.js';
 import { getAlertTiming, isAlertKindEnabled, type PlanInput } from './rule.js';
 
@@ -8,8 +8,8 @@ export function planWeeklyBriefAlerts({ user, window, getInstant }: PlanInput): 
   if (!isAlertKindEnabled(user, 'weekly_brief')) return [];
 
   // These UTC dates enclose the window in every time zone.
-  const { startDate } = getWeekRange(formatInstant(window.startsAt - DAY_MS).slice(0, 10));
-  const endDate = formatInstant(window.endsAt + DAY_MS).slice(0, 10);
+  const { startDate } = getWeekRange(getUtcDate(window.startsAt - DAY_MS));
+  const endDate = getUtcDate(window.endsAt + DAY_MS);
   const alerts: Alert[] = [];
   for (let date = startDate; date <= endDate; date = addDays(date, DAYS_PER_WEEK)) {
     alerts.push({

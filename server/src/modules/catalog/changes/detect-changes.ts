@@ -1,6 +1,8 @@
-import { compareByDate, getRecentStartDate, isWithdrawn } from '../releases/release.js';
+import type { Offer } from '../../../database/models/offers.js';
+import { groupBy } from '../../../lib/collections.js';
+import { compareByDate, getRecentStartDate, isAhead, isWithdrawn } from '../releases/release.js';
 import type { ItemSnapshot } from '../storage/snapshot-queries.js';
-import { createTimeChange, isAhead, NO_DATE, type DetectedChange } from './date-change.js';
+import { createTimeChange, NO_DATE, type DetectedChange } from './date-change.js';
 import { detectReleaseChanges } from './release-changes.js';
 import { detectShowChanges } from './show-changes.js';
 
@@ -71,4 +73,20 @@ export function detectAnnouncement(
   const startDate = firstRelease.datePrecision === 'day' ? getRecentStartDate(today) : today;
   const isNew = isAhead(firstRelease, startDate) || item.datePendingSince !== null;
   return isNew ? [{ kind: 'new_work', creatorId }] : [];
+}
+
+/** Describes the `newOffers` of one item. The regions of one service share a change. */
+export function createOfferChanges(
+  newOffers: Pick<Offer, 'region' | 'serviceId' | 'serviceName'>[],
+): DetectedChange[] {
+  return [...groupBy(newOffers, ({ serviceId }) => serviceId)].map(([serviceId, offers]) => {
+    const isWorldwide = offers.some(({ region }) => region === null);
+    return {
+      kind: 'new_offer',
+      releaseType: 'streaming',
+      platforms: [offers[0].serviceName],
+      platformIds: [serviceId],
+      regions: isWorldwide ? null : offers.flatMap(({ region }) => region ?? []),
+    };
+  });
 }

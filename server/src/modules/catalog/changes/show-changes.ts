@@ -4,11 +4,11 @@ import type { ItemSnapshot } from '../storage/snapshot-queries.js';
 import {
   createTimeChange,
   detectDateChange,
-  isAhead,
   NO_DATE,
   type DateValue,
   type DetectedChange,
 } from './date-change.js';
+import { isAhead } from '../releases/release.js';
 
 function getAirDate({ airDate, airsAt }: Episode): DateValue {
   return airDate === null ? NO_DATE : { date: airDate, datePrecision: 'day', airsAt };

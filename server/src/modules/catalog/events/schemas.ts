@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { instantSchema } from '../../../http/schemas.js';
 
-export const ticketSaleSchema = z
+const ticketSaleSchema = z
   .object({
     name: z
       .string()

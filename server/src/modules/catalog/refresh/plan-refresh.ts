@@ -30,7 +30,7 @@ export interface RefreshSubject {
 }
 
 /** Null means never. */
-export interface RefreshPlan {
+interface RefreshPlan {
   refreshAt: number | null;
   confirmAt: number | null;
 }

@@ -18,7 +18,7 @@ interface DueScheduleQuery {
   limit: number;
 }
 
-export interface RefreshBacklog {
+interface RefreshBacklog {
   scheduledCount: number;
   dueCount: number;
   failingCount: number;

@@ -6,7 +6,7 @@ import { FIRST_REFRESH_AT, type RefreshSchedule } from '../../../database/models
 import { upsertRows } from '../../../database/upsert-rows.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../lib/time.js';
 import type { CatalogProvider, ProviderChange } from '../../../providers/catalog-provider.js';
-import { getExternalIdKey } from '../storage/entry-source.js';
+import { getExternalIdKey } from '../../../providers/entries.js';
 import { listExternalIdOwners, resolveMergedIds } from '../storage/queries.js';
 import { planRefresh } from './plan-refresh.js';
 import { listOfferTargetIds } from './queries.js';

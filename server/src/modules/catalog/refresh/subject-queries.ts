@@ -4,17 +4,13 @@ import type { Database } from '../../../database/database.js';
 import type { Episode } from '../../../database/models/catalog.js';
 import type { TargetType } from '../../../lib/catalog-enums.js';
 import { groupBy } from '../../../lib/collections.js';
-import { formatInstant } from '../../../lib/time.js';
+import { getUtcDate } from '../../../lib/time.js';
 import type { RefreshSubject } from './plan-refresh.js';
 
 export interface StoredSubject extends RefreshSubject {
   targetId: string;
   targetType: TargetType;
   detailsFetchedAt: number | null;
-}
-
-function getUtcDate(instant: number): string {
-  return formatInstant(instant).slice(0, 10);
 }
 
 /** Returns the coming air dates of each show, and its latest past one. */

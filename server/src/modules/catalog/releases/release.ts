@@ -113,6 +113,15 @@ export function isReleased(
   return datePrecision === 'day' ? date <= today : date < today;
 }
 
+/** Returns the date in the last time zone on Earth, before which a date is past for every user. */
+export function getEarliestToday(now: number): string {
+  return getLocalDateTime(now, 'Etc/GMT+12').date;
+}
+
+export function isAhead({ date }: Pick<Release, 'date'>, today: string): boolean {
+  return date !== null && date >= today;
+}
+
 /** Orders by date or period end, with undated values last. */
 export function compareByDate(left: Pick<Release, 'date'>, right: Pick<Release, 'date'>): number {
   return compareText(left.date ?? UNDATED_SORT_KEY, right.date ?? UNDATED_SORT_KEY);

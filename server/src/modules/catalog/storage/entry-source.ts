@@ -1,5 +1,3 @@
-import type { ExternalId } from '../../../providers/entries.js';
-
 /** Where provider entries come from, which decides what they may overwrite. */
 export interface EntrySource {
   provider: string;
@@ -20,12 +18,4 @@ export function createFieldPicker(
 ): <Value>(stored: Value | null | undefined, received: Value | undefined) => Value | null {
   return (stored, received) =>
     (isOverwriteAllowed ? (received ?? stored) : (stored ?? received)) ?? null;
-}
-
-export function getExternalIdKey({ source, type, id }: ExternalId): string {
-  return JSON.stringify([source, type, id]);
-}
-
-export function isSameExternalId(left: ExternalId, right: ExternalId): boolean {
-  return left.source === right.source && left.type === right.type && left.id === right.id;
 }

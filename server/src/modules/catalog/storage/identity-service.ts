@@ -2,8 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { Database } from '../../../database/database.js';
 import type { Category } from '../../../lib/catalog-enums.js';
-import type { ExternalId, ProviderEntry } from '../../../providers/entries.js';
-import { getExternalIdKey } from './entry-source.js';
+import {
+  getExternalIdKey,
+  type ExternalId,
+  type ProviderEntry,
+} from '../../../providers/entries.js';
 import { mergeTargets } from './merge-service.js';
 import { listExternalIdOwners, type ExternalIdOwner } from './queries.js';
 

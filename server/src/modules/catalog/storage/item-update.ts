@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import type { Episode } from '../../../database/models/catalog.js';
-import { getEarliestToday, isAhead } from '../changes/date-change.js';
+import { getEarliestToday, isAhead } from '../releases/release.js';
 import type { EntrySource } from './entry-source.js';
 import { createEpisodeRows } from './episode-rows.js';
 import { createItemRow, type IdentifiedItem } from './item-row.js';

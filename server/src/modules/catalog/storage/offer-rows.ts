@@ -1,6 +1,6 @@
 import type { Offer } from '../../../database/models/offers.js';
 import { DEFAULT_RELEASE_PREFERENCES } from '../../../lib/release-preferences.js';
-import { addDays, DAY_MS, getLocalDateTime } from '../../../lib/time.js';
+import { addDays, DAY_MS, getUtcDate } from '../../../lib/time.js';
 import type { ProviderOffer } from '../../../providers/entries.js';
 import { getRegionalReleases } from '../releases/regional-releases.js';
 import type { ItemUpdate } from './item-update.js';
@@ -62,7 +62,7 @@ function isOfferAnnounced(
   offer: ProviderOffer,
   now: number,
 ): boolean {
-  const today = getLocalDateTime(now, 'UTC').date;
+  const today = getUtcDate(now);
   const startDate = addDays(today, -MAX_LISTING_OFFSET_DAYS);
   const endDate = addDays(today, MAX_LISTING_OFFSET_DAYS);
   const hasCurrentDate = (snapshot: ItemSnapshot | undefined): boolean =>

@@ -1,8 +1,7 @@
 import type { Database } from '../../../database/database.js';
 import type { Item } from '../../../database/models/catalog.js';
 import type { Category, TargetType } from '../../../lib/catalog-enums.js';
-import type { ExternalId } from '../../../providers/entries.js';
-import { getExternalIdKey } from './entry-source.js';
+import { getExternalIdKey, type ExternalId } from '../../../providers/entries.js';
 import { isItemVisible } from './policy.js';
 
 /** An item or a creator. */

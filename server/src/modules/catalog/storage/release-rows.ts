@@ -1,9 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { DAY_MS } from '../../../lib/time.js';
-import { getEarliestToday, isAhead } from '../changes/date-change.js';
 import { createReleaseRows, type ReleaseRow } from '../releases/regional-releases.js';
-import { compareByDate } from '../releases/release.js';
+import { compareByDate, getEarliestToday, isAhead } from '../releases/release.js';
 import type { IdentifiedItem } from './item-row.js';
 import type { ItemSnapshot } from './snapshot-queries.js';
 

@@ -2,7 +2,7 @@ import isbn from 'isbn3';
 import { z } from 'zod';
 
 import type { ExternalId } from '../../../providers/entries.js';
-import { createExternalIds } from '../../../providers/mapping.js';
+import { createExternalIds, ISBN_EDITION } from '../../../providers/mapping.js';
 
 const ISBN_10_LENGTH = 10;
 const DIGIT_GROUPS_PATTERN = /^\d{1,3}(?:[\s,.'’]\d{3})+$/;
@@ -49,5 +49,5 @@ export function createIsbnIds(...cells: (string | undefined)[]): ExternalId[] {
     if (!/^\d{7,12}[\dX]$/.test(text)) return undefined;
     return isbn.asIsbn13(text.padStart(ISBN_10_LENGTH, '0')) ?? undefined;
   });
-  return createExternalIds({ source: 'isbn', type: 'edition' }, ...isbns);
+  return createExternalIds(ISBN_EDITION, ...isbns);
 }

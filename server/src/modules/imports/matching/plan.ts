@@ -34,7 +34,7 @@ export interface EntryPlan extends Pick<
   problems: MatchProblem[];
 }
 
-export interface PlanInput {
+interface PlanInput {
   fields: EntryFields;
   episodes: ImportedEpisode[];
   item: ScheduledItem;

@@ -1,15 +1,11 @@
-import { DAY_MS, formatInstant } from '../../../lib/time.js';
+import { DAY_MS, formatInstant, MONTH_NAMES } from '../../../lib/time.js';
 
 /** A calendar day, an instant, or the reason why the text is neither. */
-export type ParsedDate =
+type ParsedDate =
   { day: string } | { instant: number } | { problem: 'date_ambiguous' | 'date_unreadable' };
 
 type DayParts = [year: string, month: string, day: string];
 
-const MONTH_NAMES =
-  'january february march april may june july august september october november december'.split(
-    ' ',
-  );
 const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
 const TIME_PATTERN =
   /(?:t|,? (?:at )?)(?<hour>\d\d?):(?<minute>\d\d)(?::(?<second>\d\d(?:\.\d+)?))? ?(?<period>[ap]m)? ?(?<zone>z|utc|gmt|[+-]\d\d:?\d\d)?$/;

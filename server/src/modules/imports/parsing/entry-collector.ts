@@ -9,7 +9,7 @@ import {
 } from '../../../lib/import-types.js';
 import { getZonedInstant } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import { isSameExternalId } from '../../catalog/storage/entry-source.js';
+import { isSameExternalId } from '../../../providers/entries.js';
 import { assertWithinLimit } from '../files/limits.js';
 import type { Fact, TitleFact } from '../formats/format.js';
 import { parseDate } from './dates.js';

@@ -11,11 +11,8 @@ import { groupBy } from '../../../lib/collections.js';
 import { listFirstMatches } from '../../../lib/first-matches.js';
 import { DAY_MS, formatInstant } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import {
-  isChangeInRegion,
-  isChangeRelevant,
-  type DateValue,
-} from '../../catalog/changes/date-change.js';
+import type { DateValue } from '../../catalog/changes/date-change.js';
+import { isChangeInRegion, isChangeRelevant } from '../../catalog/changes/policy.js';
 import {
   createUndatedRelease,
   isReleased,
