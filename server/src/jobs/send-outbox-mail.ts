@@ -8,7 +8,6 @@ import type { User } from '../database/models/accounts.js';
 import type { StoredOutboxMail } from '../database/models/alerts.js';
 import { getLocalDateTime, HOUR_MS, MINUTE_MS } from '../lib/time.js';
 import { MAILING_LISTS } from '../mail/mailing-lists.js';
-import type { OutboxMail } from '../mail/outbox.js';
 import { renderMail, type MailContent } from '../mail/render-mail.js';
 import { isRecipientRejection, SMTP_CONNECTION_COUNT } from '../mail/transport.js';
 import { createUnsubscribeToken, getUnsubscribeSecret } from '../mail/unsubscribe.js';

@@ -44,8 +44,9 @@ export function updateReleasePreferences(
     };
     await database.models.User.update({ releasePreferences }, { where: { id: userId } });
     // Offers are checked daily only for the follows of users who have a service.
-    if (pickedAtById.size === 0 && serviceIds.length > 0)
+    if (pickedAtById.size === 0 && serviceIds.length > 0) {
       await rescheduleFollowedItems(database, userId);
+    }
     return releasePreferences;
   });
 }

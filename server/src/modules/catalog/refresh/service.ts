@@ -143,8 +143,9 @@ export async function scheduleNewTargets({
         .filter(({ kind }) => provider.refreshPolicy.kinds.includes(kind))
         .map((subject) => createFirstSchedule(subject, provider, now));
       await RefreshSchedule.bulkCreate(schedules, { ignoreDuplicates: true });
-      if (provider.listStreamingServices)
+      if (provider.listStreamingServices) {
         await advanceOfferChecks(database, provider.name, targetIds, now);
+      }
     }
     await RefreshTarget.update({ providerNames }, { where: { targetId: targetIds } });
   });
