@@ -19,10 +19,10 @@ import { useEnqueueErrorHandler, useQueueState } from '@/hooks/use-mutation-queu
 import { useSession } from '@/hooks/use-session';
 
 export function useOpenWatchPrompt(): WatchPrompt | undefined {
-  const { alertSync, client } = useSession();
+  const session = useSession();
   const { alertKinds, timeZone } = useCurrentUser();
-  const { data: prompts = [] } = useQuery(getWatchPromptsQuery(client));
-  const answeredKeys = useStore(alertSync.store, (state) => state.answeredKeys);
+  const { data: prompts = [] } = useQuery(getWatchPromptsQuery(session));
+  const answeredKeys = useStore(session.alertSync.store, (state) => state.answeredKeys);
   const mutations = useQueueState(getMutations);
   return findOpenPrompt(prompts, { alertKinds, answeredKeys, mutations, timeZone }, useNow());
 }

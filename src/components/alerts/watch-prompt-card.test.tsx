@@ -44,13 +44,13 @@ async function receivePrompt({ isOnline, responses }) {
   await app.setClock(PROMPT_INSTANT);
 }
 
-function markPromptEpisode({ itemId, prompt }) {
+function markPromptEpisode({ itemId, prompt }, isDone = true) {
   return getSession(app).mutationQueue.enqueue({
     kind: 'episode_marks',
     targetId: itemId,
     title: SHOW_TITLE,
     episodeIds: [prompt.episodeId],
-    isDone: true,
+    isDone,
   });
 }
 
@@ -152,6 +152,19 @@ describe('the card on My Brief', () => {
     app.setOnline(false);
 
     await pressButton('Undo');
+
+    expect(await screen.findByText(QUESTION)).toBeOnTheScreen();
+  });
+
+  it('returns when the episode of a synced mark is unmarked offline', async () => {
+    await receivePrompt({ isOnline: true });
+    app.api.setResponses(createPromptResponses([]));
+    await markPromptEpisode(WATCH_PROMPT.alert);
+    await waitForSync(app);
+    expect(screen.queryByText(QUESTION)).toBeNull();
+    app.setOnline(false);
+
+    await markPromptEpisode(WATCH_PROMPT.alert, false);
 
     expect(await screen.findByText(QUESTION)).toBeOnTheScreen();
   });

@@ -36,11 +36,26 @@ export function applyToAlerts(alerts: Alert[], mutations: Mutation[]): Alert[] {
   );
 }
 
-/** Adds the prompts that `mutations` create, and removes those that they cancel. */
-export function applyToWatchPrompts(prompts: WatchPrompt[], mutations: Mutation[]): WatchPrompt[] {
-  return applyMutations('watchPrompts', prompts, mutations).filter(
-    ({ alert }) => !isCanceled(alert, mutations),
-  );
+export interface CachedPrompt extends WatchPrompt {
+  /** Set while these writes of the device close it. A queued write that reverses them reopens it. */
+  closingMutations?: Mutation[];
+}
+
+/** Adds the prompts that `mutations` create, and closes or reopens those that they affect. */
+export function applyToWatchPrompts(
+  prompts: CachedPrompt[],
+  mutations: Mutation[],
+): CachedPrompt[] {
+  const cachedPrompts: CachedPrompt[] = applyMutations('watchPrompts', prompts, mutations);
+  return cachedPrompts.map(({ closingMutations = [], ...prompt }) => {
+    const { itemId, followedTargetIds } = prompt.alert;
+    const promptMutations = [...closingMutations, ...mutations].filter(
+      ({ targetId }) => targetId === itemId || followedTargetIds.includes(targetId),
+    );
+    return isCanceled(prompt.alert, promptMutations)
+      ? { ...prompt, closingMutations: promptMutations }
+      : prompt;
+  });
 }
 
 /** Moves `alerts` to the hours in `preferences`, for a change that the server has yet to receive. */

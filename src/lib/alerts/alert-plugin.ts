@@ -5,11 +5,11 @@ import { getWatchPromptsQuery } from './watch-prompts';
 export const alertPlugin: SessionPlugin = {
   start: ({ alertSync }) => alertSync.start(),
 
-  async runInBackground({ alertSync, client, queryClient }) {
-    await alertSync.synchronize();
+  async runInBackground(session) {
+    await session.alertSync.synchronize();
     // By default a query pauses while offline, and its retry while the app is in the background.
-    await queryClient.prefetchQuery({
-      ...getWatchPromptsQuery(client),
+    await session.queryClient.prefetchQuery({
+      ...getWatchPromptsQuery(session),
       networkMode: 'always',
       retry: false,
     });

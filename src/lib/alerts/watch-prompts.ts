@@ -1,6 +1,5 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 
-import type { ApiClient } from '@/lib/api/api-client';
 import { listWatchPrompts, type Alert, type WatchPrompt } from '@/lib/api/generated';
 import { PROMPT_REPEAT_DELAY_DAYS } from '@/lib/api/generated/constants.gen';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
@@ -9,27 +8,47 @@ import { getCachedItem } from '@/lib/offline/queries';
 import { QueueFullError } from '@/lib/offline/queue-store';
 import type { Session } from '@/lib/session/session';
 
-import { applyToWatchPrompts, listCurrentAlerts, type LocalAlertState } from './alert-overlay';
+import {
+  applyToWatchPrompts,
+  listCurrentAlerts,
+  type CachedPrompt,
+  type LocalAlertState,
+} from './alert-overlay';
 import { removeAnsweredKey } from './alert-store';
 import { addLocalDays, isDue, rescheduleAlert } from './alert-time';
 
 const MAX_ANSWERED_KEY_COUNT = 200;
 
-export function getWatchPromptsQuery(client: ApiClient): UseQueryOptions<WatchPrompt[]> {
+/** The server omits a closed prompt, so one that this device closed is kept from the earlier data. */
+export function getWatchPromptsQuery({
+  client,
+  queryClient,
+  services,
+}: Session): UseQueryOptions<CachedPrompt[]> {
   return {
     queryKey: QUERY_KEYS.watchPrompts,
-    queryFn: async ({ signal }) => (await listWatchPrompts({ client, signal })).data.watchPrompts,
+    queryFn: async ({ queryKey, signal }) => {
+      const { watchPrompts } = (await listWatchPrompts({ client, signal })).data;
+      const listedKeys = watchPrompts.map(({ alert }) => alert.dedupeKey);
+      const closedPrompts = (queryClient.getQueryData<CachedPrompt[]>(queryKey) ?? [])
+        .filter(
+          ({ alert, closingMutations }) =>
+            closingMutations && !listedKeys.includes(alert.dedupeKey),
+        )
+        .filter(({ closesAt }) => Date.parse(closesAt) > services.clock.getNow());
+      return [...watchPrompts, ...closedPrompts];
+    },
   };
 }
 
 /** Returns the oldest prompt that is open at `now`, once `state` is applied to the server's `prompts`. */
 export function findOpenPrompt(
-  prompts: WatchPrompt[],
+  prompts: CachedPrompt[],
   state: LocalAlertState,
   now: number,
 ): WatchPrompt | undefined {
   const unclosedPrompts = applyToWatchPrompts(prompts, state.mutations).filter(
-    (prompt) => Date.parse(prompt.closesAt) > now,
+    ({ closingMutations, closesAt }) => !closingMutations && Date.parse(closesAt) > now,
   );
   const alerts = unclosedPrompts.map((prompt) => prompt.alert);
   return listCurrentAlerts(alerts, state)
