@@ -1,9 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
+import { listAlerts } from '../../../test/alerts.js';
 import {
   buildWeeklyEpisodes,
   createFollowedItem,
   createItem,
+  createShow,
   markEpisodes,
   undoMutation,
 } from '../../../test/factories.js';
@@ -27,6 +29,7 @@ import {
   recommendItem,
   startWithUsers,
 } from '../../../test/social.js';
+import { setPlanGrant } from '../../commands/accounts/update-plan.js';
 
 function getModels({ server }) {
   return server.context.database.models;
@@ -218,6 +221,25 @@ describe('a group of only managed users', () => {
     const { maya } = await startWithManagedGroup();
 
     expect(await getModels(maya).Follow.findAll()).toMatchObject([{ userId: maya.id }]);
+  });
+
+  it('alerts that member, and counts as theirs to watch only after their first mark', async () => {
+    const { server, maya, leo } = await startWithFamily();
+    await setPlanGrant(server.context, maya.id, true);
+    const show = await createShow(server, buildWeeklyEpisodes('2027-01-20', 3));
+    await setWatchGroup(maya, show, [leo]).expect(204);
+    const getState = async () => ({
+      alertKinds: (await listAlerts(maya)).filter(({ itemId }) => itemId).map(({ kind }) => kind),
+      unwatchedCount: (await getBody(maya, '/weekly-brief')).unwatchedShows.length,
+    });
+    expect(await getState()).toEqual({ alertKinds: ['release'], unwatchedCount: 0 });
+
+    await markEpisodes(maya, show.episodes.slice(0, 1)).expect(204);
+
+    expect(await getState()).toEqual({
+      alertKinds: ['release', 'did_you_watch'],
+      unwatchedCount: 1,
+    });
   });
 
   it('is undone with that follow', async () => {

@@ -9,6 +9,7 @@ import { ALERT_MODES, type AlertMode } from '../../../lib/user-enums.js';
 import { getSaleStartsByItemId } from '../../catalog/events/queries.js';
 import { getUnconfirmedItemIds } from '../../catalog/refresh/queries.js';
 import { getAirDateRange, type DateRange } from '../../catalog/releases/release.js';
+import { filterFollowedForOthers } from '../../social/viewing-groups/managed-group-queries.js';
 import { listTrackedEntries } from '../../tracking/follows/tracked-entries.js';
 import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import { getWatchedIdsByUserId } from '../delivery/delivery-sql.js';
@@ -89,6 +90,10 @@ async function listLocaleAlerts(
     ),
   );
   const watchedIdsByUserId = await getWatchedIdsByUserId(database, userEpisodes);
+  const airingShows = rows
+    .filter(({ entries }) => entries.some(({ episodes }) => episodes.length > 0))
+    .map(({ trackedItem }) => trackedItem);
+  const showsForOthers = new Set(await filterFollowedForOthers(database, airingShows));
   const finaleItems = unmutedItems.filter(({ alertMode }) => finaleModes.includes(alertMode));
   const finaleIds = await getFinaleIds(database, getItemIds(finaleItems), range);
 
@@ -96,17 +101,16 @@ async function listLocaleAlerts(
   const rowsByUserId = groupBy(rows, ({ trackedItem }) => trackedItem.userId);
   return users.flatMap((user) => {
     const watchedEpisodeIds = new Set(watchedIdsByUserId[user.id]);
-    const items = (rowsByUserId.get(user.id) ?? []).map(
-      ({ trackedItem: { itemId, alertMode, unmutedFollowedAt }, entries }) => ({
-        followedAt: unmutedFollowedAt,
-        alertMode,
-        calendarEntries: entries,
-        isUnconfirmed: unconfirmedIds.has(itemId),
-        finaleIds,
-        watchedEpisodeIds,
-        ticketSales: salesByItemId.get(itemId) ?? [],
-      }),
-    );
+    const items = (rowsByUserId.get(user.id) ?? []).map(({ trackedItem, entries }) => ({
+      followedAt: trackedItem.unmutedFollowedAt,
+      alertMode: trackedItem.alertMode,
+      isFollowedForOthers: showsForOthers.has(trackedItem),
+      calendarEntries: entries,
+      isUnconfirmed: unconfirmedIds.has(trackedItem.itemId),
+      finaleIds,
+      watchedEpisodeIds,
+      ticketSales: salesByItemId.get(trackedItem.itemId) ?? [],
+    }));
     return planAlerts({ user, items, window, getInstant });
   });
 }

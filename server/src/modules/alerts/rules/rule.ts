@@ -19,6 +19,8 @@ export interface AlertedItem {
   /** The earliest unmuted follow that leads to it. */
   followedAt: number;
   alertMode: AlertMode;
+  /** See `filterFollowedForOthers`. */
+  isFollowedForOthers: boolean;
   calendarEntries: CalendarEntry[];
   /** See `getUnconfirmedItemIds`. */
   isUnconfirmed: boolean;

@@ -39,7 +39,9 @@ export function createWatchPrompt(
 export function planWatchPrompts({ user, items, getInstant }: PlanInput): Alert[] {
   if (!isAlertKindEnabled(user, 'did_you_watch')) return [];
 
-  const promptedItems = items.filter(({ alertMode }) => alertMode === 'episodes');
+  const promptedItems = items.filter(
+    ({ alertMode, isFollowedForOthers }) => alertMode === 'episodes' && !isFollowedForOthers,
+  );
   return promptedItems.flatMap(({ calendarEntries, watchedEpisodeIds, followedAt }) =>
     calendarEntries.flatMap(({ item, episodes, date, providerDate }) => {
       const episode = episodes.find(({ id }) => !watchedEpisodeIds.has(id));

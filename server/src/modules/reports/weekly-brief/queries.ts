@@ -8,6 +8,7 @@ import { listViewerEntries } from '../../lists/calendar/queries.js';
 import { DAYS_PER_WEEK, getWeekRange } from '../../lists/calendar/ranges.js';
 import { listLatestDateMoves } from '../../lists/catalog-changes/queries.js';
 import { listFriendLoves } from '../../social/friends/love-queries.js';
+import { filterFollowedForOthers } from '../../social/viewing-groups/managed-group-queries.js';
 import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import { listItemLabels } from '../../tracking/items/queries.js';
 import { getProgressByItemId, listUnwatchedShowIds } from '../../tracking/progress/queries.js';
@@ -43,7 +44,12 @@ async function listUnwatchedShows(
   database: Database,
   viewer: Viewer,
 ): Promise<WeeklyBrief['unwatchedShows']> {
-  const itemIds = await listUnwatchedShowIds(database, viewer, MAX_SECTION_SIZE);
+  const showIds = await listUnwatchedShowIds(database, viewer, MAX_SECTION_SIZE);
+  const showsForOthers = await filterFollowedForOthers(
+    database,
+    showIds.map((itemId) => ({ userId: viewer.userId, itemId })),
+  );
+  const itemIds = showIds.filter((id) => !showsForOthers.some(({ itemId }) => itemId === id));
   const [items, progressByItemId] = await Promise.all([
     listItemLabels(database, itemIds),
     getProgressByItemId(database, viewer, itemIds),
