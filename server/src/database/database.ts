@@ -35,7 +35,7 @@ export interface Database {
 const SECOND_PROCESS_LOCK_ATTEMPT_COUNT = 120;
 /** Leaves one of libuv's four threads for the writer, model reads and compression. */
 const RAW_READER_COUNT = 3;
-const PAGE_CACHE_SIZE_KIB = 12_000;
+const PAGE_CACHE_SIZE_KIB = 8000;
 
 /** Keeps the parameters that `sql` names, because SQLite rejects any other. */
 function createBindings(sql: string, parameters: SqlParameters = {}): Record<string, unknown> {

@@ -1,4 +1,11 @@
-import { Op, type Attributes, type Model, type ModelStatic, type WhereOptions } from 'sequelize';
+import {
+  Op,
+  type Attributes,
+  type IncludeOptions,
+  type Model,
+  type ModelStatic,
+  type WhereOptions,
+} from 'sequelize';
 
 import type { Models } from '../../../database/models/index.js';
 import { formatInstant } from '../../../lib/time.js';
@@ -15,9 +22,16 @@ interface SectionOptions<Row extends Model> {
   where?: WhereOptions<Attributes<Row>>;
   /** The attributes that are exported under their own name. */
   fields?: (keyof Attributes<Row> & string)[];
-  /** The associations that `deriveFields` reads. */
+  /** The associations of which `deriveFields` reads one of `NAME_ATTRIBUTES`. */
   include?: (keyof Row & string)[];
   deriveFields?: (row: Row) => object;
+}
+
+const NAME_ATTRIBUTES = ['title', 'name', 'displayName'];
+
+function createNameInclude(model: ModelStatic<Model>, association: string): IncludeOptions {
+  const attributes = model.associations[association]?.target.getAttributes() ?? {};
+  return { association, attributes: NAME_ATTRIBUTES.filter((name) => name in attributes) };
 }
 
 /** A number whose name ends in `At` or `Until` is an instant in epoch milliseconds. */
@@ -36,7 +50,10 @@ export function defineSection<Name extends keyof Models>(
     async *generateBatches(models, userId) {
       const model: ModelStatic<Model> = models[modelName];
       const userCondition = { [Op.or]: userKeys.map((key) => ({ [key]: userId })) };
-      const rows = await model.findAll({ where: { [Op.and]: [userCondition, where] }, include });
+      const rows = await model.findAll({
+        where: { [Op.and]: [userCondition, where] },
+        include: include?.map((association) => createNameInclude(model, association)),
+      });
       yield rows.map((row) => ({
         ...deriveFields?.(row as InstanceType<Models[Name]>),
         ...Object.fromEntries(fields.map((name) => [name, formatField(name, row.get(name))])),

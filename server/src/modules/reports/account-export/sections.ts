@@ -53,7 +53,8 @@ const episodeMarks: ExportSection = {
         nest: true,
       });
       yield marks.map((mark) => ({
-        ...getItemFields(mark),
+        itemId: mark.itemId,
+        title: mark.item.title,
         isDone: Number(mark.isDone) === 1,
         markedBy: mark.markedBy.displayName,
         completedAt: mark.completedAt === null ? null : formatInstant(mark.completedAt),
