@@ -1,20 +1,16 @@
 import type { Database } from '../../../database/database.js';
 import { selectInChunks } from '../../../database/select-in-chunks.js';
-import { groupBy } from '../../../lib/collections.js';
 import type { Viewer } from '../../../lib/viewer.js';
-import { listScheduledItems } from '../../catalog/releases/queries.js';
 import { getCustomItemIds } from '../../tracking/custom-items/queries.js';
 import type { Audience } from './audience-queries.js';
-import type { UpNextItem } from './schemas.js';
-import type { Source } from './source-queries.js';
 import {
-  selectAiredTotals,
-  selectMarkTotals,
-  type MarkScope,
-  type MarkTotals,
-} from './up-next-sql.js';
-
-type ReleaseFacts = Pick<UpNextItem, 'latestRelease' | 'releaseDate' | 'releasedCount'>;
+  listReleasedItems,
+  listReleasedShows,
+  type ReleasedItem,
+  type ReleaseFacts,
+} from './release-queries.js';
+import type { Source } from './source-queries.js';
+import type { MarkScope } from './up-next-sql.js';
 
 export interface ViewerProgress {
   id: string;
@@ -30,82 +26,59 @@ export interface Candidate
   viewers: ViewerProgress[];
 }
 
-interface OwnItems {
-  customIds: Set<string>;
-  hiddenAtByItemId: Map<string, number>;
-}
-
-const NO_MARKS: MarkTotals = {
-  watchedCount: 0,
-  lastWatchedAt: null,
-  lastMarkedAt: null,
-  firstUnwatchedAt: null,
-};
-
-/** Omits the items that are not out. */
-async function getReleaseFactsByItemId(
+async function getReleasedItemsById(
   database: Database,
   viewer: Viewer,
-  showIds: string[],
-  otherIds: string[],
-): Promise<Map<string, ReleaseFacts>> {
-  const [shows, otherItems] = await Promise.all([
-    selectAiredTotals(database, viewer, showIds),
-    listScheduledItems(database, viewer, otherIds),
-  ]);
-  const facts = new Map<string, ReleaseFacts>();
-  for (const { itemId, releaseDate, releasedCount } of shows) {
-    facts.set(itemId, { latestRelease: null, releaseDate, releasedCount });
-  }
-  for (const { id, latestRelease } of otherItems) {
-    if (!latestRelease) continue;
-    facts.set(id, { latestRelease, releaseDate: latestRelease.date, releasedCount: 1 });
-  }
-  return facts;
-}
-
-function createProgress(id: string, totals: MarkTotals, hiddenAt?: number): ViewerProgress {
-  const { watchedCount, lastWatchedAt, lastMarkedAt, firstUnwatchedAt } = totals;
-  return {
-    id,
-    watchedCount,
-    lastWatchedAt,
-    wasCaughtUp: lastWatchedAt !== null && lastWatchedAt < (firstUnwatchedAt ?? Infinity),
-    isHidden: hiddenAt !== undefined && hiddenAt >= (lastMarkedAt ?? 0),
-  };
-}
-
-async function createCandidates(
-  database: Database,
-  viewer: Viewer,
-  marks: MarkScope,
-  { customIds, hiddenAtByItemId }: OwnItems,
+  scope: MarkScope,
   sources: Source[],
-): Promise<Candidate[]> {
-  const { userId } = viewer;
+): Promise<Map<string, ReleasedItem>> {
+  const customIds = await getCustomItemIds(database, viewer.userId);
   const hasEpisodes = ({ category, itemId }: Source): boolean =>
     category === 'tv' && !customIds.has(itemId);
   const showIds = sources.filter(hasEpisodes).map(({ itemId }) => itemId);
   const otherIds = sources.filter((source) => !hasEpisodes(source)).map(({ itemId }) => itemId);
+  const [shows, otherItems] = await Promise.all([
+    selectInChunks(showIds, (ids) => listReleasedShows(database, viewer, scope, ids)),
+    selectInChunks(otherIds, (ids) => listReleasedItems(database, viewer, scope, ids)),
+  ]);
+  return new Map([...shows, ...otherItems].map((item) => [item.id, item]));
+}
+
+function createProgress(id: string, item: ReleasedItem, hiddenAt?: number): ViewerProgress {
+  const totals = item.markTotals.find(({ userId }) => userId === id);
+  const lastWatchedAt = totals?.lastWatchedAt ?? null;
+  return {
+    id,
+    watchedCount: totals?.watchedCount ?? 0,
+    lastWatchedAt,
+    wasCaughtUp: lastWatchedAt !== null && lastWatchedAt < (totals?.firstUnwatchedAt ?? Infinity),
+    isHidden: hiddenAt !== undefined && hiddenAt >= (totals?.lastMarkedAt ?? 0),
+  };
+}
+
+/** Returns what is out among `sources`. It can include items that every viewer has finished. */
+export async function listCandidates(
+  database: Database,
+  viewer: Viewer,
+  { marks }: Audience,
+  sources: Source[],
+): Promise<Candidate[]> {
+  const { userId } = viewer;
   // Whoever watches, the other activities are the user's own.
   const userIds = [...new Set([...marks.userIds, userId])];
-  const [markRows, factsByItemId] = await Promise.all([
-    selectMarkTotals(database, viewer, { ...marks, userIds }, showIds, otherIds),
-    getReleaseFactsByItemId(database, viewer, showIds, otherIds),
+  const [itemsById, hiddenItems] = await Promise.all([
+    getReleasedItemsById(database, viewer, { ...marks, userIds }, sources),
+    database.models.HiddenItem.findAll({ where: { userId }, raw: true }),
   ]);
-  const markRowsByItemId = groupBy(markRows, ({ itemId }) => itemId);
+  const hiddenAtByItemId = new Map(hiddenItems.map(({ itemId, hiddenAt }) => [itemId, hiddenAt]));
 
   return sources.flatMap((source) => {
     const { itemId, category, minReleaseDate = '', isUnassigned, groups, coViewerIds } = source;
-    const facts = factsByItemId.get(itemId);
-    if (!facts || (facts.releaseDate ?? '') < minReleaseDate) return [];
+    const item = itemsById.get(itemId);
+    if (!item || (item.releaseDate ?? '') < minReleaseDate) return [];
 
     const getProgress = (id: string): ViewerProgress =>
-      createProgress(
-        id,
-        markRowsByItemId.get(itemId)?.find((row) => row.userId === id)?.totals ?? NO_MARKS,
-        hiddenAtByItemId.get(itemId),
-      );
+      createProgress(id, item, hiddenAtByItemId.get(itemId));
     // The follow that comes with an assignment to managed users does not mean that the user watches.
     const isFollowedForOthers = source.isForManagedUsers && getProgress(userId).watchedCount === 0;
     return {
@@ -115,26 +88,10 @@ async function createCandidates(
       groups,
       coViewerIds,
       isTracked: source.isTracked && !isFollowedForOthers,
+      latestRelease: item.latestRelease,
+      releaseDate: item.releaseDate,
+      releasedCount: item.releasedCount,
       viewers: (isUnassigned || groups.length > 0 ? userIds : [userId]).map(getProgress),
-      ...facts,
     };
   });
-}
-
-/** Returns what is out among `sources`, finished or not, in no order. */
-export async function listCandidates(
-  database: Database,
-  viewer: Viewer,
-  { marks }: Audience,
-  sources: Source[],
-): Promise<Candidate[]> {
-  const { userId } = viewer;
-  const [customIds, hiddenItems] = await Promise.all([
-    getCustomItemIds(database, userId),
-    database.models.HiddenItem.findAll({ where: { userId }, raw: true }),
-  ]);
-  const hiddenAtByItemId = new Map(hiddenItems.map(({ itemId, hiddenAt }) => [itemId, hiddenAt]));
-  return selectInChunks(sources, (chunk) =>
-    createCandidates(database, viewer, marks, { customIds, hiddenAtByItemId }, chunk),
-  );
 }

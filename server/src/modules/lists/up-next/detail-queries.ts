@@ -17,6 +17,7 @@ import {
 
 /** How many episodes in a row a viewer can mark without another response. */
 const EPISODES_PER_VIEWER = 10;
+const SHOWS_PER_QUERY = 25;
 
 async function getItemsById(
   database: Database,
@@ -61,8 +62,10 @@ export async function presentCandidates<Value extends Candidate, ExtraFields>(
   const itemIds = candidates.map(({ itemId }) => itemId);
   const [itemsById, episodeRows, serviceNames] = await Promise.all([
     getItemsById(database, viewer, itemIds),
-    selectInChunks(itemIds, (chunkIds) =>
-      selectUnwatchedEpisodes(database, viewer, marks, chunkIds, EPISODES_PER_VIEWER),
+    selectInChunks(
+      itemIds,
+      (chunkIds) => selectUnwatchedEpisodes(database, viewer, marks, chunkIds, EPISODES_PER_VIEWER),
+      SHOWS_PER_QUERY,
     ),
     getServiceNamesByItemId(database, viewer, serviceIds, itemIds),
   ]);

@@ -1,7 +1,6 @@
 import type { Database } from '../../../database/database.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import type { ItemLabel } from '../../tracking/items/schemas.js';
-import type { UserItem } from '../../tracking/progress/progress-sql.js';
 import type { UpNextEpisode, UpNextItem } from './schemas.js';
 
 /** Whose marks to read. A mark in `concealedMarkKeys` counts as absent; see `getMarkKey`. */
@@ -11,12 +10,20 @@ export interface MarkScope {
 }
 
 export interface MarkTotals {
+  userId: string | null;
   watchedCount: number;
   lastWatchedAt: number | null;
   /** The time of the last mark or unmark. */
   lastMarkedAt: number | null;
   /** When the oldest unwatched episode aired. */
   firstUnwatchedAt: number | null;
+}
+
+interface ShowTotals extends MarkTotals {
+  itemId: string;
+  releasedCount: number;
+  /** The air date of the latest episode. */
+  releaseDate: string | null;
 }
 
 export type ItemRow = ItemLabel & Pick<UpNextItem, 'runtimeMinutes' | 'serviceName'>;
@@ -41,65 +48,36 @@ export function selectItemRows(
   );
 }
 
-/** Counts the aired regular episodes of each of `itemIds` that has any. */
-export function selectAiredTotals(
-  database: Database,
-  { now, today }: Viewer,
-  itemIds: string[],
-): Promise<{ itemId: string; releasedCount: number; releaseDate: string }[]> {
-  return database.selectJson(
-    `SELECT json_group_array(json_object(
-       'itemId', item_id, 'releasedCount', aired_count, 'releaseDate', last_air_date)) AS json
-     FROM (
-       SELECT item_id, count(*) AS aired_count, max(air_date) AS last_air_date
-       FROM episodes
-       WHERE item_id IN (SELECT value FROM json_each($itemIds)) AND deleted_at IS NULL
-         AND number IS NOT NULL AND coalesce(airs_at <= $now, air_date <= $today)
-       GROUP BY item_id)`,
-    { now, today, itemIds },
-  );
-}
-
 /**
- * Returns a row for each user and item with a mark. `showIds` are marked by episode, and `otherIds`
- * as a whole. An episode without a time airs at local midnight.
+ * Totals the aired regular episodes of each show, once for each user who has a mark on it, or else
+ * once without a user. An episode without a time airs at local midnight.
  */
-export function selectMarkTotals(
+export function selectShowTotals(
   database: Database,
   { now, today, tomorrowStartsAt }: Viewer,
   scope: MarkScope,
   showIds: string[],
-  otherIds: string[],
-): Promise<(UserItem & { totals: MarkTotals })[]> {
+): Promise<ShowTotals[]> {
   return database.selectJson(
-    `WITH mark_totals (user_id, item_id, totals) AS (
-       SELECT user_ids.value, show_ids.value, (
-         SELECT json_object(
-           'watchedCount', count(*) FILTER (WHERE is_done),
-           'lastWatchedAt', max(coalesce(completed_at, updated_at)) FILTER (WHERE is_done),
-           'lastMarkedAt', max(updated_at),
-           'firstUnwatchedAt', min(coalesce(airs_at,
-             $tomorrowStartsAt + (unixepoch(air_date) - unixepoch($today, '+1 day')) * 1000))
-             FILTER (WHERE is_done IS NOT true))
-         FROM episodes LEFT JOIN episode_marks
-           ON user_id = user_ids.value AND episode_marks.item_id = episodes.item_id
-             AND episode_id = episodes.id
-             AND user_id || '/' || episode_id NOT IN (SELECT value FROM json_each($concealedMarkKeys))
-         WHERE episodes.item_id = show_ids.value AND deleted_at IS NULL AND number IS NOT NULL
-           AND coalesce(airs_at <= $now, air_date <= $today))
-       FROM json_each($userIds) AS user_ids, json_each($showIds) AS show_ids
-       WHERE (SELECT true FROM episode_marks WHERE user_id = user_ids.value AND item_id = show_ids.value)
-       UNION ALL
-       SELECT user_id, item_id, json_object('watchedCount', is_done, 'lastWatchedAt', NULL,
-         'lastMarkedAt', updated_at, 'firstUnwatchedAt', NULL)
-       FROM item_marks
-       WHERE user_id IN (SELECT value FROM json_each($userIds))
-         AND item_id IN (SELECT value FROM json_each($otherIds))
-         AND user_id || '/' || item_id NOT IN (SELECT value FROM json_each($concealedMarkKeys)))
-     SELECT json_group_array(json_object(
-       'userId', user_id, 'itemId', item_id, 'totals', json(totals))) AS json
-     FROM mark_totals`,
-    { now, today, tomorrowStartsAt, ...scope, showIds, otherIds },
+    `SELECT json_group_array((
+       SELECT json_object('itemId', show_ids.value, 'userId', user_ids.value,
+         'releasedCount', count(*), 'releaseDate', max(air_date),
+         'watchedCount', count(*) FILTER (WHERE is_done),
+         'lastWatchedAt', max(coalesce(completed_at, updated_at)) FILTER (WHERE is_done),
+         'lastMarkedAt', max(updated_at),
+         'firstUnwatchedAt', min(coalesce(airs_at,
+           $tomorrowStartsAt + (unixepoch(air_date) - unixepoch($today, '+1 day')) * 1000))
+           FILTER (WHERE is_done IS NOT true))
+       FROM episodes LEFT JOIN episode_marks
+         ON user_id = user_ids.value AND episode_marks.item_id = episodes.item_id
+           AND episode_id = episodes.id
+           AND user_id || '/' || episode_id NOT IN (SELECT value FROM json_each($concealedMarkKeys))
+       WHERE episodes.item_id = show_ids.value AND deleted_at IS NULL AND number IS NOT NULL
+         AND coalesce(airs_at <= $now, air_date <= $today)
+     )) AS json
+     FROM json_each($showIds) AS show_ids LEFT JOIN json_each($userIds) AS user_ids
+       ON EXISTS (SELECT 1 FROM episode_marks WHERE user_id = user_ids.value AND item_id = show_ids.value)`,
+    { now, today, tomorrowStartsAt, ...scope, showIds },
   );
 }
 
