@@ -25,17 +25,13 @@ export function useQueueState<Selection>(selector: (state: QueueState) => Select
   return useStore(useSession().mutationQueue.store, useShallow(selector));
 }
 
-export function useUnsyncedCount(): number {
-  return useQueueState(countUnsyncedEntries);
-}
-
 /** Returns the sentence that says what a sign-out would lose, or null if everything is synced. */
 export function useUnsyncedWarning(): string | null {
   const preferenceCount = useStore(
     useSession().userStore,
     (state) => Object.keys(state.pendingUpdate ?? {}).length,
   );
-  const changeCount = useUnsyncedCount() + preferenceCount;
+  const changeCount = useQueueState(countUnsyncedEntries) + preferenceCount;
   if (changeCount === 0) return null;
   return `${formatCount(changeCount, 'change has', 'changes have')} not synced yet and would be lost.`;
 }

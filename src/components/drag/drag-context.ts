@@ -10,7 +10,7 @@ export const DRAGGABLE_COVER_WIDTH = 92;
 export interface Drag {
   item: ItemLabel;
   /** The pointer's position within the cover. */
-  grabOffset: Point;
+  pointerOffset: Point;
 }
 
 export interface DragContextValue {

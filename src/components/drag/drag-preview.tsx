@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
 });
 
 /** The cover under the pointer. It is drawn outside the scroll views, which would clip it. */
-export function DragPreview({ item, grabOffset }: Drag): ReactElement {
+export function DragPreview({ item, pointerOffset }: Drag): ReactElement {
   const { pointer, isPointerDown, layout, activeTargetKey } = useDragContext();
   const scale = useSharedValue(1);
   const rotationDegrees = useSharedValue(0);
@@ -42,8 +42,8 @@ export function DragPreview({ item, grabOffset }: Drag): ReactElement {
     const origin = layout.get()?.viewport ?? { x: 0, y: 0 };
     return {
       transform: [
-        { translateX: pointer.get().x - origin.x - grabOffset.x },
-        { translateY: pointer.get().y - origin.y - grabOffset.y },
+        { translateX: pointer.get().x - origin.x - pointerOffset.x },
+        { translateY: pointer.get().y - origin.y - pointerOffset.y },
         { scale: scale.get() },
         { rotate: `${rotationDegrees.get()}deg` },
       ],

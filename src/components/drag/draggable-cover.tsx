@@ -47,7 +47,7 @@ export function DraggableCover({
       startPoint.set({ x: absoluteX, y: absoluteY + scrollOffset.get() });
       pointer.set({ x: absoluteX, y: absoluteY });
       isPointerDown.set(true);
-      scheduleOnRN(startDrag, { item, grabOffset: { x, y } });
+      scheduleOnRN(startDrag, { item, pointerOffset: { x, y } });
     })
     .onUpdate(({ absoluteX, absoluteY }) => {
       pointer.set({ x: absoluteX, y: absoluteY });

@@ -7,6 +7,7 @@ import { SettingsRow } from '@/components/ui/settings-row';
 import { useReplaceJoinCode } from '@/hooks/queries/use-household';
 import { useJoinCodeSharing } from './use-join-code-sharing';
 import type { Household } from '@/lib/api/generated';
+import { MAX_HOUSEHOLD_MEMBER_COUNT } from '@/lib/api/generated/constants.gen';
 
 import { JoinCodeText } from './join-code-text';
 
@@ -38,7 +39,7 @@ export function JoinCodeSection({ household, isOwner }: JoinCodeSectionProps): R
     <>
       <SectionHeader
         title="Join code"
-        description="Anyone with the code can join, up to 10 people."
+        description={`Anyone with the code can join, up to ${MAX_HOUSEHOLD_MEMBER_COUNT} people.`}
       />
       <RowGroup>
         <JoinCodeRows household={household} />

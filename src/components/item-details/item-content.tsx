@@ -16,7 +16,7 @@ import { listTimelineEntries } from '@/lib/format/timeline';
 import { findNextEpisode, isRegularEpisode } from '@/lib/progress/episodes';
 
 import { CompletionOverlay } from './completion-overlay';
-import { CreditsSheet } from './credits-section';
+import { CreditsSheet } from './credits-sheet';
 import { EpisodeRow } from './episode-row';
 import { EpisodeSheet } from './episode-sheet';
 import { EpisodesHeader } from './episodes-header';

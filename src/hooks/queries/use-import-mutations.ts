@@ -16,8 +16,8 @@ import {
 } from '@/lib/api/generated';
 import { invalidateQueryKeys } from '@/lib/api/invalidation';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
+import { updateEachPage } from '@/lib/api/query-updates';
 import { uploadImport, type ImportUpload } from '@/lib/imports/upload';
-import { updateEachPage } from '@/lib/offline/cached-responses';
 
 import { useSession } from '@/hooks/use-session';
 

@@ -8,11 +8,12 @@ import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
 import { invalidateQueryKeys } from '@/lib/api/invalidation';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
+import { updateQueries } from '@/lib/api/query-updates';
 import { getLocalTime } from '@/lib/progress/episodes';
 import { createPersistOptions } from '@/lib/session/query-persistence';
 import type { SessionContext } from '@/lib/session/session-context';
 
-import { updateCachedResponses, updateQueries } from './cached-responses';
+import { updateCachedResponses } from './cached-responses';
 import { getAffectedQueryKeys, type Mutation } from './mutations';
 import { updateCachedUpNext } from './up-next-overlay';
 

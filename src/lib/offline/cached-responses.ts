@@ -1,9 +1,4 @@
-import {
-  replaceEqualDeep,
-  type InfiniteData,
-  type QueryClient,
-  type QueryFilters,
-} from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 
 import { applyToWatchPrompts } from '@/lib/alerts/alert-overlay';
 import type {
@@ -27,6 +22,7 @@ import type {
 } from '@/lib/api/generated';
 import { CATEGORIES } from '@/lib/api/generated/constants.gen';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
+import { updateEachPage, updatePages, updateQueries } from '@/lib/api/query-updates';
 import type { LocalTime } from '@/lib/progress/episodes';
 
 import { getEntryTarget, type FollowTarget } from './follow-target';
@@ -41,42 +37,6 @@ import {
 } from './list-overlay';
 import { applyMutations, filterTargetMutations, type Mutation, type Resources } from './mutations';
 import { getCachedItem, getItemQueryKey } from './queries';
-
-/** Unlike `setQueriesData`, keeps each query as stale as it was, and skips unchanged ones. */
-export function updateQueries<Data>(
-  queryClient: QueryClient,
-  filters: QueryFilters,
-  update: (data: Data) => Data,
-): void {
-  for (const query of queryClient.getQueryCache().findAll(filters)) {
-    const data = queryClient.getQueryData<Data>(query.queryKey);
-    const updatedData = data && replaceEqualDeep(data, update(data));
-    if (updatedData === data) continue;
-
-    const { dataUpdatedAt, isInvalidated } = query.state;
-    queryClient.setQueryData(query.queryKey, updatedData, { updatedAt: dataUpdatedAt });
-    if (isInvalidated) query.invalidate();
-  }
-}
-
-function updatePages<Page>(
-  queryClient: QueryClient,
-  filters: QueryFilters,
-  update: (pages: Page[]) => Page[],
-): void {
-  updateQueries<InfiniteData<Page>>(queryClient, filters, (data) => ({
-    ...data,
-    pages: update(data.pages),
-  }));
-}
-
-export function updateEachPage<Page>(
-  queryClient: QueryClient,
-  filters: QueryFilters,
-  update: (page: Page) => Page,
-): void {
-  updatePages<Page>(queryClient, filters, (pages) => pages.map(update));
-}
 
 function updateMyList(queryClient: QueryClient, mutations: Mutation[], time: LocalTime): void {
   function updateEntry(entry: MyListEntry): MyListEntry {

@@ -1,11 +1,10 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { UpNextSnapshot } from '@/lib/api/generated';
+import type { UpNextPage, UpNextSnapshot } from '@/lib/api/generated';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
+import { updateEachPage, updateQueries } from '@/lib/api/query-updates';
 import type { UpNextItem } from '@/lib/up-next/progress';
-import type { UpNextData } from '@/lib/up-next/queries';
 
-import { updateQueries } from './cached-responses';
 import { applyMutations, filterTargetMutations, type Mutation } from './mutations';
 
 /** Returns `items` as they will be once the server has the `mutations` of `userId`. */
@@ -33,11 +32,8 @@ export function updateCachedUpNext(
       candidates: applyToUpNext(candidates, mutations, userId),
     }),
   );
-  updateQueries<UpNextData>(queryClient, { queryKey: QUERY_KEYS.upNextList }, (data) => ({
-    ...data,
-    pages: data.pages.map((page) => ({
-      ...page,
-      entries: applyToUpNext(page.entries, mutations, userId),
-    })),
+  updateEachPage<UpNextPage>(queryClient, { queryKey: QUERY_KEYS.upNextList }, (page) => ({
+    ...page,
+    entries: applyToUpNext(page.entries, mutations, userId),
   }));
 }

@@ -74,7 +74,7 @@ export async function openSession(
   const stopFunctions = [
     stopPersisting,
     mutationQueue.start(),
-    ...sessionPlugins.map((plugin) => plugin.start(session)),
+    ...sessionPlugins.flatMap((plugin) => plugin.start?.(session) ?? []),
   ];
   return { session, sessionToken, close: () => stopFunctions.forEach((stop) => stop()) };
 }

@@ -18,7 +18,7 @@ export interface Session extends SessionContext {
 /** Work that a feature does for the signed-in account, with or without a screen. */
 export interface SessionPlugin {
   /** Runs when the session opens. The returned function runs when it ends, for any reason. */
-  start(session: Session): () => void;
+  start?(session: Session): () => void;
   /** Runs in the system's background task, after the mutation queue has been sent. */
   runInBackground?(session: Session): Promise<void>;
   /**

@@ -2,6 +2,5 @@ import type { SessionPlugin } from './session';
 
 /** Removes the account's exported files when its session ends. */
 export const sharedFilesPlugin: SessionPlugin = {
-  start: () => () => undefined,
   clearDeviceData: ({ services }) => services.fileSharing.deleteFiles(),
 };

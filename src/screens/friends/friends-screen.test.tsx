@@ -14,6 +14,7 @@ import {
 } from '../../../test/support/interactions';
 import { NOT_FOUND } from '../../../test/support/request-interceptor';
 import { setUpScreens } from '../../../test/support/screen-harness';
+import { listRowKeys } from '../../../test/support/section-list';
 import { recordTimers } from '../../../test/support/timers';
 import { waitForSync } from '../../../test/support/tracking-screens';
 
@@ -70,6 +71,17 @@ describe('sending an invite', () => {
     await pressButton('Copy link');
 
     expect(await screen.findByText(/^Nothing picked/)).toBeOnTheScreen();
+  });
+
+  it('lists an invite once if a fetch has returned it before its own response', async () => {
+    await renderFriends([INVITE]);
+    await screen.findByText('Invite link');
+    app.requests.delay('GET /invites');
+    await pressButton('Copy link');
+
+    await copyInviteLink();
+
+    expect(listRowKeys()).toEqual([INVITE.id]);
   });
 
   it('passes a link to the share sheet', async () => {
