@@ -8,7 +8,6 @@ import { PillTabs } from '@/components/ui/pill-tabs';
 import { SectionList } from '@/components/ui/section-list';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useSearch } from '@/hooks/queries/use-search';
-import type { Category } from '@/lib/api/generated';
 import { UNKNOWN_PERIOD } from '@/lib/custom-items/period';
 import { CATEGORY_FILTER_OPTIONS, type CategoryFilter } from '@/lib/format/categories';
 import type { CustomItemValues } from '@/lib/forms/custom-item-schema';
