@@ -5,20 +5,13 @@ import { FONT_FAMILIES } from '@/lib/theme/fonts';
 import { RADIUS, SIZE, SPACE } from '@/lib/theme/metrics';
 import type { DateInputProps, DatePicker } from '@/services/date-picker';
 
-function DateInput({
-  label,
-  value,
-  minDate,
-  maxDate,
-  onChange,
-  themeName,
-}: DateInputProps): ReactElement {
+function DateInput({ value, minDate, maxDate, onChange, themeName }: DateInputProps): ReactElement {
   const colors = useColors();
   return (
     <input
       type="date"
       required
-      aria-label={label}
+      aria-label="Date"
       defaultValue={value}
       min={minDate}
       max={maxDate}

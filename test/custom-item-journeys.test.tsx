@@ -15,7 +15,7 @@ const app = setUpApp();
 
 async function pickDay(dayCount: number) {
   await pressButton(/^Date/);
-  await enterText('Release day', getLocalDate(dayCount));
+  await enterText('Date', getLocalDate(dayCount));
   await pressButton('Use this date');
 }
 

@@ -2,8 +2,6 @@ import type { ComponentType } from 'react';
 
 /** Dates are `YYYY-MM-DD`. */
 export interface DateInputProps {
-  /** Names the control where the platform's own has no name. */
-  label: string;
   value: string;
   minDate?: string;
   maxDate?: string;

@@ -8,6 +8,7 @@ import {
   undoPromptAnswer,
 } from '@/lib/alerts/watch-prompts';
 import type { WatchPrompt } from '@/lib/api/generated';
+import { PROMPT_REPEAT_DELAY_DAYS } from '@/lib/api/generated/constants.gen';
 import { playConfirmationHaptic } from '@/lib/haptics';
 import type { Mutation } from '@/lib/offline/mutations';
 import { getMutations } from '@/lib/offline/queue-store';
@@ -43,7 +44,7 @@ export function useAnswerWatchPrompt(): (prompt: WatchPrompt, isWatched: boolean
           undoPromptAnswer(session, alert, mutation).catch(handleError),
         );
       } else if (alert.repeatKey) {
-        showToast('We’ll ask again in 2 days');
+        showToast(`We’ll ask again in ${PROMPT_REPEAT_DELAY_DAYS} days`);
       }
     }
 

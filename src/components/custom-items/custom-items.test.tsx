@@ -26,7 +26,7 @@ it('adds a title with a quarter from the end of the results', async () => {
   await openSheet([createItem('Frost and Oath')]);
   await pressControl('radio', 'Game');
   await pressButton(/^Date/);
-  await enterText('Release day', '2027-02-28');
+  await enterText('Date', '2027-02-28');
   await pressControl('radio', 'Quarter');
   await pressButton('Next year');
   await pressControl('radio', 'Q3');
@@ -45,7 +45,7 @@ it('adds a title with a quarter from the end of the results', async () => {
 it('counts both taps of a double tap on the year stepper', async () => {
   await openSheet();
   await pressButton(/^Date/);
-  await enterText('Release day', '2027-02-28');
+  await enterText('Date', '2027-02-28');
   await pressControl('radio', 'Year');
 
   fireEvent.press(await findButton('Next year'), createTap(100, 0));

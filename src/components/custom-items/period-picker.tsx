@@ -103,7 +103,6 @@ export function PeriodPicker({
       />
       {precision === 'day' ? (
         <DateField
-          label="Release day"
           value={date}
           minDate={`${MIN_YEAR}-01-01`}
           maxDate={`${MAX_YEAR}-12-31`}

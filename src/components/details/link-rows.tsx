@@ -58,7 +58,7 @@ export function LinkRows({ links }: LinkRowsProps): ReactElement {
           )}
           leading={
             logoUrl ? (
-              <Image source={logoUrl} accessibilityLabel="" style={LOGO_STYLE} />
+              <Image source={logoUrl} style={LOGO_STYLE} />
             ) : (
               <IconCircle icon={LINK_KINDS[kind].icon} color="accent" />
             )

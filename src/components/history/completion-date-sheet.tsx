@@ -29,7 +29,6 @@ function DateForm({ date, onSubmit }: DateFormProps): ReactElement {
     <>
       <DateField
         key={date}
-        label="Date"
         value={value}
         minDate={MIN_COMPLETION_DATE}
         maxDate={today}

@@ -26,7 +26,6 @@ export function CreditLogo({ url }: CreditLogoProps): ReactElement {
       <Image
         source={url}
         contentFit="contain"
-        accessibilityLabel=""
         onError={() => setHasFailed(true)}
         style={styles.logo}
       />

@@ -47,7 +47,6 @@ export function CoverWall(): ReactElement {
                 <Image
                   key={columnIndex}
                   source={COVERS[(rowIndex * columnCount + columnIndex) % COVERS.length]}
-                  accessibilityLabel=""
                   style={styles.cover}
                 />
               ))}

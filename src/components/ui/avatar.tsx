@@ -60,12 +60,7 @@ export function Avatar({
         {getInitials(name, initialCount)}
       </Text>
       {imageUrl ? (
-        <Image
-          source={imageUrl}
-          recyclingKey={imageUrl}
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
+        <Image source={imageUrl} recyclingKey={imageUrl} style={StyleSheet.absoluteFill} />
       ) : null}
     </View>
   );

@@ -4,7 +4,6 @@ export interface ImageSourceProps {
   source: string;
   recyclingKey: string;
   cachePolicy: 'memory-disk';
-  accessibilityLabel: '';
   onError: () => void;
 }
 
@@ -18,7 +17,6 @@ export function useImageSource(url: string | null): ImageSourceProps | null {
     source: url,
     recyclingKey: url,
     cachePolicy: 'memory-disk',
-    accessibilityLabel: '',
     onError: () => setFailedUrl(url),
   };
 }
