@@ -6,9 +6,9 @@ import Constants from 'expo-constants';
 import { Platform, TextInput } from 'react-native';
 
 import type { AppServices } from '@/services/app-services';
-import { inAppBrowser } from '@/services/device/in-app-browser';
 import { nativeTheme } from '@/services/device/native-theme';
 import { secureTokenStore } from '@/services/device/secure-token-store';
+import { systemBrowser } from '@/services/device/system-browser';
 import { systemCalendar } from '@/services/device/system-calendar';
 import { systemCamera } from '@/services/device/system-camera';
 import { systemDatePicker } from '@/services/device/system-date-picker';
@@ -45,7 +45,7 @@ export function createDevServices(fakes: FakeServices): AppServices {
     ...loadDeviceNotifications(errorReporter),
     serverUrl: getServerUrl(),
     appVersion: `${Constants.expoConfig?.version}-dev`,
-    browser: inAppBrowser,
+    browser: systemBrowser,
     deviceCalendar: isDevelopmentBuild ? systemCalendar : fakes.deviceCalendar,
     camera: isBrowser ? fakes.camera : systemCamera,
     datePicker: isBrowser ? browserDatePicker : systemDatePicker,

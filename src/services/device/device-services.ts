@@ -4,7 +4,6 @@ import { getAdapter } from 'axios';
 import Constants from 'expo-constants';
 
 import type { AppServices } from '../app-services';
-import { inAppBrowser } from './in-app-browser';
 import { nativeLinks } from './native-links';
 import { nativeTheme } from './native-theme';
 import { networkConnectivity } from './network-connectivity';
@@ -12,6 +11,7 @@ import { createNotificationServices } from './notification-services';
 import { secureTokenStore } from './secure-token-store';
 import { createSentryErrorReporter } from './sentry-error-reporter';
 import type { Settings } from './settings';
+import { systemBrowser } from './system-browser';
 import { systemCalendar } from './system-calendar';
 import { systemCamera } from './system-camera';
 import { systemClock } from './system-clock';
@@ -32,7 +32,7 @@ export function createDeviceServices({ serverUrl, sentryDsn }: Settings): AppSer
     serverUrl,
     appVersion: Constants.expoConfig?.version ?? 'unknown',
     billingGateway: new UnavailableBillingGateway(),
-    browser: inAppBrowser,
+    browser: systemBrowser,
     camera: systemCamera,
     clock: systemClock,
     connectivity: networkConnectivity,

@@ -1,13 +1,13 @@
-import { openURL } from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
+import { Linking } from 'react-native';
 
 import type { Browser } from '../browser';
 
-export const inAppBrowser: Browser = {
+export const systemBrowser: Browser = {
   async openUrl(url) {
     await openBrowserAsync(url);
   },
   async openExternalUrl(url) {
-    await openURL(url);
+    await Linking.openURL(url);
   },
 };
