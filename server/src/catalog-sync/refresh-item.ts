@@ -2,7 +2,7 @@ import { Op } from 'sequelize';
 
 import type { AppContext } from '../context.js';
 import { splitIntoChunks } from '../lib/collections.js';
-import { getEarliestToday, isAhead } from '../modules/catalog/releases/release.js';
+import { getEarliestToday, isUpcoming } from '../modules/catalog/releases/release.js';
 import { recordChanges } from '../modules/catalog/changes/service.js';
 import { locateVenues } from '../modules/catalog/events/venues.js';
 import {
@@ -38,7 +38,9 @@ export async function isItemUnreleased(
   if (item.startsAt !== null && item.startsAt <= clock.getNow()) return false;
 
   const today = getEarliestToday(clock.getNow());
-  return releases.length === 0 || releases.some((row) => row.date === null || isAhead(row, today));
+  return (
+    releases.length === 0 || releases.some((row) => row.date === null || isUpcoming(row, today))
+  );
 }
 
 export function unlistItem(context: AppContext, itemId: string): Promise<void> {

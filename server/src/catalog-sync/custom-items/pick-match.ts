@@ -1,6 +1,6 @@
 import type { CustomItem } from '../../database/models/custom-items.js';
 import {
-  isFittingCandidate,
+  isMatchingCandidate,
   type Candidate,
   type TitleReading,
 } from '../../modules/imports/matching/titles.js';
@@ -40,7 +40,7 @@ export function pickMatch(
   const reading = createReading(customItem);
   return candidates
     .filter(({ id }) => !declinedIds.includes(id))
-    .filter((candidate) => isFittingCandidate(reading, candidate))
+    .filter((candidate) => isMatchingCandidate(reading, candidate))
     .filter((candidate) => hasLikelyYear(customItem, candidate, declinedIds.length === 0))
     .sort((left, right) => (right.year ?? 0) - (left.year ?? 0))[0];
 }

@@ -9,7 +9,7 @@ import {
 import {
   getShortTitle,
   hasSameKind,
-  isFittingCandidate,
+  isMatchingCandidate,
   isNamesake,
   listReadings,
   type Candidate,
@@ -45,15 +45,18 @@ function listProviders({ context }: ImportLookup, { category }: EntryFields): Ca
   );
 }
 
-/** A title alone, or a year that is one off, can fit a namesake that is not stored yet. */
+/** A title alone, or a year that is one off, can match a namesake that is not stored yet. */
 async function findStoredTitle(
   { context: { database } }: ImportLookup,
   fields: EntryFields,
 ): Promise<CatalogTarget | undefined> {
   for (const reading of listReadings(fields)) {
     const namesakes = await listCandidates(database, await listNamesakeIds(database, reading));
-    const [fit, otherFit] = namesakes.filter((candidate) => isFittingCandidate(reading, candidate));
-    if (fit && !otherFit && (reading.authors?.length || reading.year === fit.year)) return fit;
+    const [match, otherMatch] = namesakes.filter((candidate) =>
+      isMatchingCandidate(reading, candidate),
+    );
+    if (!match || otherMatch) continue;
+    if (reading.authors?.length || reading.year === match.year) return match;
   }
   return undefined;
 }
@@ -75,7 +78,7 @@ async function resolveEntryIds(
   return target;
 }
 
-/** Asks a provider with a small quota only if no other has a fitting candidate. */
+/** Asks a provider with a small quota only if no other has a matching candidate. */
 async function searchReading(lookup: ImportLookup, reading: TitleReading): Promise<ReadingSearch> {
   const { context, options } = lookup;
   const query = [getShortTitle(reading), reading.authors?.[0]]
@@ -88,17 +91,17 @@ async function searchReading(lookup: ImportLookup, reading: TitleReading): Promi
     const providers = listProviders(lookup, reading).filter(
       ({ isSearchFallback = false }) => isSearchFallback === isFallback,
     );
-    const matches = await searchProviders(context, { providers, options }, query, undefined);
-    foundIds.push(...matches.providerAnswers.flat().map(({ id }) => id));
+    const results = await searchProviders(context, { providers, options }, query, undefined);
+    foundIds.push(...results.providerAnswers.flat().map(({ id }) => id));
     const storedIds = await listNamesakeIds(context.database, reading);
     search.candidates = await listCandidates(context.database, [...foundIds, ...storedIds]);
-    search.failedProviders.push(...matches.failedProviders);
-    if (search.candidates.some((candidate) => isFittingCandidate(reading, candidate))) break;
+    search.failedProviders.push(...results.failedProviders);
+    if (search.candidates.some((candidate) => isMatchingCandidate(reading, candidate))) break;
   }
   return search;
 }
 
-/** The first reading that any candidate fits decides. It matches if exactly one does. */
+/** The first reading that any candidate matches decides. It resolves if exactly one does. */
 async function searchByTitle(
   lookup: ImportLookup,
   fields: EntryFields,
@@ -113,13 +116,15 @@ async function searchByTitle(
     namesakes.push(...search.candidates.filter((candidate) => isNamesake(reading, candidate)));
     suggestions.push(...search.candidates.filter((candidate) => hasSameKind(reading, candidate)));
 
-    const fits = search.candidates.filter((candidate) => isFittingCandidate(reading, candidate));
-    if (fits.length > 1) return createUnresolvedEntry('several_matches', fits);
-    if (!fits[0]) continue;
+    const matches = search.candidates.filter((candidate) =>
+      isMatchingCandidate(reading, candidate),
+    );
+    if (matches.length > 1) return createUnresolvedEntry('several_matches', matches);
+    if (!matches[0]) continue;
     const isCertain = isTitleDecisive && failedProviders.length === 0;
-    if (isCertain) return fits[0];
+    if (isCertain) return matches[0];
     if (reading.category) assertProvidersAnswered(failedProviders);
-    return createUnresolvedEntry('uncertain_match', [...fits, ...namesakes]);
+    return createUnresolvedEntry('uncertain_match', [...matches, ...namesakes]);
   }
   if (namesakes.length > 0) return createUnresolvedEntry('uncertain_match', namesakes);
   assertProvidersAnswered(failedProviders);

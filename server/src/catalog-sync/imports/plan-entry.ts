@@ -8,8 +8,8 @@ import { listScheduledItems } from '../../modules/catalog/releases/queries.js';
 import { resolveMergedId, type CatalogTarget } from '../../modules/catalog/storage/queries.js';
 import { findEqualCustomItem } from '../../modules/imports/matching/custom-items.js';
 import {
-  listDoubtfulEpisodes,
-  listMisfits,
+  listAmbiguousEpisodes,
+  listMismatchedEpisodes,
   type CatalogEpisode,
 } from '../../modules/imports/matching/episodes.js';
 import {
@@ -65,10 +65,10 @@ async function loadEpisodes(
 ): Promise<CatalogEpisode[]> {
   const { context, viewer, options } = lookup;
   const catalog = await listCatalogEpisodes(context.database, show.id);
-  const hasMisfits = listMisfits(episodes, catalog).length > 0;
-  if (show.detailsFetchedAt === null && (catalog.length === 0 || hasMisfits)) {
+  const hasMismatches = listMismatchedEpisodes(episodes, catalog).length > 0;
+  if (show.detailsFetchedAt === null && (catalog.length === 0 || hasMismatches)) {
     await fetchEpisodes(lookup, show);
-  } else if (hasMisfits && !hasFreshDetails(show.detailsFetchedAt, viewer.now)) {
+  } else if (hasMismatches && !hasFreshDetails(show.detailsFetchedAt, viewer.now)) {
     await refreshTarget(context, { targetType: 'item', id: show.id }, options);
   } else {
     return catalog;
@@ -89,14 +89,14 @@ async function describeEpisode(
   return values[0];
 }
 
-/** Adds the title and air date to each episode whose numbers are doubtful and whose id is known. */
-async function describeDoubtfulEpisodes(
+/** Adds the title and air date to each episode whose numbers are ambiguous and whose id is known. */
+async function describeAmbiguousEpisodes(
   lookup: ImportLookup,
   episodes: ImportedEpisode[],
   catalog: CatalogEpisode[],
 ): Promise<ImportedEpisode[]> {
   const descriptions = new Map<ImportedEpisode, EpisodeDescription | undefined>();
-  for (const episode of catalog.length > 0 ? listDoubtfulEpisodes(episodes, catalog) : []) {
+  for (const episode of catalog.length > 0 ? listAmbiguousEpisodes(episodes, catalog) : []) {
     if (episode.externalId) {
       descriptions.set(episode, await describeEpisode(lookup, episode.externalId));
     }
@@ -147,7 +147,7 @@ export async function planEntry(
   }
   const entry = isShow ? await convertEpisodeRow(lookup, parsedEntry, target.id) : parsedEntry;
   const catalog = isShow ? await loadEpisodes(lookup, storedItem, entry.episodes) : [];
-  const episodes = await describeDoubtfulEpisodes(lookup, entry.episodes, catalog);
+  const episodes = await describeAmbiguousEpisodes(lookup, entry.episodes, catalog);
 
   const [item] = await listScheduledItems(database, viewer, [target.id]);
   // A fetch can show the item to be a duplicate, and merge it into another.

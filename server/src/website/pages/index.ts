@@ -28,7 +28,7 @@ import {
 } from './settings.js';
 import { showSharedList } from './shared-list.js';
 import { requestSignInLink, showSignIn, signIn, signOut } from './sign-in.js';
-import { showConfirmation, submitUnsubscribeForm } from './unsubscribe.js';
+import { showUnsubscribeForm, submitUnsubscribeForm } from './unsubscribe.js';
 import { showUpNext } from './up-next.js';
 
 export const pages: Page[] = [
@@ -66,7 +66,7 @@ export const pages: Page[] = [
   { method: 'get', path: '/settings/delete-account', handle: requireSession(showDeletionForm) },
   { method: 'post', path: '/settings/delete-account', handle: requireSession(submitDeletionForm) },
   { method: 'get', path: '/account-deleted', handle: showDeletionResult },
-  { method: 'get', path: '/unsubscribe', handle: showConfirmation },
+  { method: 'get', path: '/unsubscribe', handle: showUnsubscribeForm },
   { method: 'post', path: '/unsubscribe', isCsrfExempt: true, handle: submitUnsubscribeForm },
   { method: 'get', path: '/plus', handle: requireProfile(showPaidPlan) },
   { method: 'get', path: '/privacy', handle: showPrivacy },

@@ -26,7 +26,10 @@ function createUnsubscribedView({ list }: MailSubscription): PageView {
   });
 }
 
-export async function showConfirmation({ context, request }: PublicPageInput): Promise<PageView> {
+export async function showUnsubscribeForm({
+  context,
+  request,
+}: PublicPageInput): Promise<PageView> {
   const token = readToken(request.query);
   const subscription = await findMailSubscription(context.database, token);
   if (!subscription) return createMessageView(INVALID_LINK_MESSAGE, 404);

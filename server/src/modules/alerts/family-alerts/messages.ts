@@ -1,5 +1,5 @@
 import { createAlertIdentity, type Alert } from '../../../lib/alert.js';
-import { groupBy } from '../../../lib/collections.js';
+import { groupBy, removeDuplicates } from '../../../lib/collections.js';
 import { formatList } from '../../../lib/text.js';
 import { DAY_MS } from '../../../lib/time.js';
 import type { OutboxMail } from '../../../mail/outbox.js';
@@ -15,7 +15,7 @@ function formatActors(additions: FamilyBatch['additions']): string {
 }
 
 function getItems({ additions }: FamilyBatch): ItemLabel[] {
-  return [...new Map(additions.map(({ item }) => [item.id, item])).values()];
+  return removeDuplicates(additions, ({ item }) => item.id).map(({ item }) => item);
 }
 
 /** "Sam added a show" or "Sam and Noor added 5 titles". */

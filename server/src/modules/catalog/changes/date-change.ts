@@ -1,7 +1,7 @@
 import type { StoredCatalogChange } from '../../../database/models/catalog-sync.js';
 import { getPeriodStart } from '../../../lib/partial-date.js';
 import { addDays } from '../../../lib/time.js';
-import { isAhead } from '../releases/release.js';
+import { isUpcoming } from '../releases/release.js';
 
 export type DetectedChange = Pick<StoredCatalogChange, 'kind'> &
   Partial<Omit<StoredCatalogChange, 'id' | 'itemId' | 'createdAt'>>;
@@ -22,7 +22,7 @@ export function detectDateChange(
 ): DetectedChange | null {
   const { date, datePrecision, airsAt } = next;
   if (previous.date === date && previous.datePrecision === datePrecision) return null;
-  if (!isAhead(previous, today) && !isAhead(next, today)) return null;
+  if (!isUpcoming(previous, today) && !isUpcoming(next, today)) return null;
 
   const dateSet: DetectedChange = { kind: 'date_set', date, datePrecision, airsAt };
   if (previous.date === null) return dateSet;

@@ -1,6 +1,6 @@
 import type { Offer } from '../../../database/models/offers.js';
 import { groupBy } from '../../../lib/collections.js';
-import { compareByDate, getRecentStartDate, isAhead, isWithdrawn } from '../releases/release.js';
+import { compareByDate, getRecentStartDate, isUpcoming, isWithdrawn } from '../releases/release.js';
 import type { ItemSnapshot } from '../storage/snapshot-queries.js';
 import { createTimeChange, NO_DATE, type DetectedChange } from './date-change.js';
 import { detectReleaseChanges } from './release-changes.js';
@@ -17,7 +17,7 @@ function detectStartTimeChange(
   if (!localTime || !previousLocalTime || localTime === previousLocalTime) return [];
 
   const { date, datePrecision } = after.releases[0] ?? NO_DATE;
-  if (!isAhead({ date }, today)) return [];
+  if (!isUpcoming({ date }, today)) return [];
   return [
     {
       ...createTimeChange({ date, datePrecision }),
@@ -66,12 +66,12 @@ export function detectAnnouncement(
     .map(({ airDate }) => ({ date: airDate, datePrecision: 'day' }));
   const firstRelease = [...releases, ...airDates].sort(compareByDate)[0] ?? NO_DATE;
   if (item.category === 'event') {
-    return firstRelease.date === null || isAhead(firstRelease, today)
+    return firstRelease.date === null || isUpcoming(firstRelease, today)
       ? [{ kind: 'new_event' }]
       : [];
   }
   const startDate = firstRelease.datePrecision === 'day' ? getRecentStartDate(today) : today;
-  const isNew = isAhead(firstRelease, startDate) || item.datePendingSince !== null;
+  const isNew = isUpcoming(firstRelease, startDate) || item.datePendingSince !== null;
   return isNew ? [{ kind: 'new_work', creatorId }] : [];
 }
 

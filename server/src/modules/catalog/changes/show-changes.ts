@@ -8,7 +8,7 @@ import {
   type DateValue,
   type DetectedChange,
 } from './date-change.js';
-import { isAhead } from '../releases/release.js';
+import { isUpcoming } from '../releases/release.js';
 
 function getAirDate({ airDate, airsAt }: Episode): DateValue {
   return airDate === null ? NO_DATE : { date: airDate, datePrecision: 'day', airsAt };
@@ -51,7 +51,7 @@ function detectSeasonChanges(
   return [...seasons].flatMap((season) => {
     const premiere = nextPremieres.get(season) ?? NO_DATE;
     const isAwaited =
-      premiere.date === null ? after.item.lifecycle === 'active' : isAhead(premiere, today);
+      premiere.date === null ? after.item.lifecycle === 'active' : isUpcoming(premiere, today);
     const change: DetectedChange | null =
       season > lastKnownSeason && isAwaited
         ? { kind: 'new_season', ...premiere }
@@ -72,7 +72,7 @@ function detectAirTimeChange(
 
   const isChanged =
     previous.airsAt !== null && next.airsAt !== null && previous.airsAt !== next.airsAt;
-  if (!isChanged || !isAhead(airDate, today)) return null;
+  if (!isChanged || !isUpcoming(airDate, today)) return null;
   return { ...createTimeChange(airDate), airsAt: next.airsAt, previousAirsAt: previous.airsAt };
 }
 

@@ -118,7 +118,7 @@ export function getEarliestToday(now: number): string {
   return getLocalDateTime(now, 'Etc/GMT+12').date;
 }
 
-export function isAhead({ date }: Pick<Release, 'date'>, today: string): boolean {
+export function isUpcoming({ date }: Pick<Release, 'date'>, today: string): boolean {
   return date !== null && date >= today;
 }
 

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import type { Episode } from '../../../database/models/catalog.js';
-import { getEarliestToday, isAhead } from '../releases/release.js';
+import { getEarliestToday, isUpcoming } from '../releases/release.js';
 import type { EntrySource } from './entry-source.js';
 import { createEpisodeRows } from './episode-rows.js';
 import { createItemRow, type IdentifiedItem } from './item-row.js';
@@ -25,7 +25,7 @@ function getDatePendingSince(
 ): number | null {
   if (before.item.category === 'tv' || releases.some(({ date }) => date !== null)) return null;
   const today = getEarliestToday(now);
-  return before.releases.some((row) => isAhead(row, today)) ? now : before.item.datePendingSince;
+  return before.releases.some((row) => isUpcoming(row, today)) ? now : before.item.datePendingSince;
 }
 
 export function createItemUpdate(

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { DAY_MS } from '../../../lib/time.js';
 import { createReleaseRows, type ReleaseRow } from '../releases/regional-releases.js';
-import { compareByDate, getEarliestToday, isAhead } from '../releases/release.js';
+import { compareByDate, getEarliestToday, isUpcoming } from '../releases/release.js';
 import type { IdentifiedItem } from './item-row.js';
 import type { ItemSnapshot } from './snapshot-queries.js';
 
@@ -60,7 +60,7 @@ function removeArchivedAnnouncements(rows: ReleaseRows, stored: ItemSnapshot): R
   if (!isSuperseded || !rows.some(isArchived)) return rows;
 
   const storageDate = getEarliestToday(stored.item.createdAt);
-  return rows.filter((row) => !isArchived(row) || !isAhead(row, storageDate));
+  return rows.filter((row) => !isArchived(row) || !isUpcoming(row, storageDate));
 }
 
 /** Returns all of an item's rows after `provider` described it as `entry`; null if they stay. */

@@ -22,7 +22,7 @@ function isRegular({ season, number }: ImportedEpisode): boolean {
 }
 
 /** Returns the regular episodes whose season and number `catalog` lacks. */
-export function listMisfits(
+export function listMismatchedEpisodes(
   episodes: ImportedEpisode[],
   catalog: CatalogEpisode[],
 ): ImportedEpisode[] {
@@ -31,29 +31,31 @@ export function listMisfits(
 }
 
 /**
- * Returns the episodes to look up by id: specials, and all from the first season with a misfit. A
+ * Returns the episodes to look up by id: specials, and all from the first season with a mismatch. A
  * split episode or season also moves the numbers around it, although those still exist.
  */
-export function listDoubtfulEpisodes(
+export function listAmbiguousEpisodes(
   episodes: ImportedEpisode[],
   catalog: CatalogEpisode[],
 ): ImportedEpisode[] {
   const firstSeason = Math.min(
-    ...new Set(listMisfits(episodes, catalog).map(({ season = 0 }) => season)),
+    ...new Set(listMismatchedEpisodes(episodes, catalog).map(({ season = 0 }) => season)),
   );
   return episodes.filter((episode) => !isRegular(episode) || (episode.season ?? 0) >= firstSeason);
 }
 
 /**
- * In a season with a misfit, a number can name a neighboring episode. Within an unbroken run from
+ * In a season with a mismatch, a number can name a neighboring episode. Within an unbroken run from
  * episode 1 that one is watched too, so only the numbers after a gap are unreliable.
  */
 function listUnreliableEpisodes(
   episodes: ImportedEpisode[],
   catalog: CatalogEpisode[],
 ): ImportedEpisode[] {
-  const misfitSeasons = new Set(listMisfits(episodes, catalog).map(({ season }) => season));
-  return [...misfitSeasons].flatMap((season) =>
+  const mismatchedSeasons = new Set(
+    listMismatchedEpisodes(episodes, catalog).map(({ season }) => season),
+  );
+  return [...mismatchedSeasons].flatMap((season) =>
     episodes
       .filter((episode) => episode.season === season && isRegular(episode))
       .sort((left, right) => (left.number ?? 0) - (right.number ?? 0))

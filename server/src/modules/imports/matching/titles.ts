@@ -90,7 +90,7 @@ export function isNamesake(reading: TitleReading, candidate: Candidate): boolean
 }
 
 /** Whether `candidate` has the title of `reading`, and its year and author where it gives them. */
-export function isFittingCandidate(reading: TitleReading, candidate: Candidate): boolean {
+export function isMatchingCandidate(reading: TitleReading, candidate: Candidate): boolean {
   const { year, authors = [] } = reading;
   const names = candidate.subtitle?.split(',') ?? [];
   return (

@@ -1,6 +1,7 @@
 import { Op } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
+import { listPrivateFollows } from '../../tracking/follows/queries.js';
 import { getItem } from '../../tracking/items/queries.js';
 import { listPeople } from '../friends/queries.js';
 import { listSharingMembers } from './queries.js';
@@ -17,9 +18,7 @@ async function listPairings(
   if (ownMember?.kind !== 'watch') return [];
 
   const memberIds = members.map((member) => member.userId);
-  const privateFollows = await database.models.Follow.findAll({
-    where: { userId: memberIds, targetType: 'item', targetId: itemId, isPrivate: true },
-  });
+  const privateFollows = await listPrivateFollows(database, memberIds, [itemId]);
   const omittedIds = [userId, ...privateFollows.map((follow) => follow.userId)];
   return members
     .filter((member) => !omittedIds.includes(member.userId))

@@ -50,7 +50,7 @@ async function separateUsers(
     },
   });
 
-  const leavers = groups.flatMap(({ itemId, kind, memberIds }) => {
+  const removedMembers = groups.flatMap(({ itemId, kind, memberIds }) => {
     const countHouseholdMembers = (id: string): number =>
       memberIds.filter(
         (memberId) => memberId !== id && getRelationship(id, memberId).isHouseholdMember,
@@ -62,9 +62,9 @@ async function separateUsers(
         userId: countHouseholdMembers(userId) > countHouseholdMembers(id) ? id : userId,
       }));
   });
-  for (const [leaverId, rows] of groupBy(leavers, (leaver) => leaver.userId)) {
+  for (const [memberId, rows] of groupBy(removedMembers, (member) => member.userId)) {
     const itemIds = rows.map(({ itemId }) => itemId);
-    await ViewingGroupMember.destroy({ where: { userId: leaverId, itemId: itemIds } });
+    await ViewingGroupMember.destroy({ where: { userId: memberId, itemId: itemIds } });
   }
 }
 

@@ -2,23 +2,22 @@ import { Op } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
 import type { Viewer } from '../../../lib/viewer.js';
+import { listPrivateFollows } from '../../tracking/follows/queries.js';
 
 /**
  * Returns a lookup of how many episodes of one of `itemIds` one of `coViewerIds` has seen, among
  * those aired for `viewer`. A private follower's own marks are left out, as they would reveal it.
  */
 export async function loadWatchedCounts(
-  { models }: Database,
+  database: Database,
   { now, today }: Viewer,
   itemIds: string[],
   coViewerIds: string[],
 ): Promise<(itemId: string, coViewerId: string) => number> {
   if (itemIds.length === 0 || coViewerIds.length === 0) return () => 0;
 
-  const privateFollows = await models.Follow.findAll({
-    where: { userId: coViewerIds, targetType: 'item', targetId: itemIds, isPrivate: true },
-  });
-  const rows = await models.EpisodeMark.count({
+  const privateFollows = await listPrivateFollows(database, coViewerIds, itemIds);
+  const rows = await database.models.EpisodeMark.count({
     attributes: ['itemId', 'userId'],
     where: {
       userId: coViewerIds,

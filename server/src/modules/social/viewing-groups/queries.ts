@@ -4,6 +4,7 @@ import type { Database } from '../../../database/database.js';
 import type { ViewingGroupMember } from '../../../database/models/households.js';
 import type { ViewingGroupKind } from '../../../lib/social-enums.js';
 import type { Person } from '../../accounts/users/schemas.js';
+import { listPrivateFollows } from '../../tracking/follows/queries.js';
 import { getItem } from '../../tracking/items/queries.js';
 import { filterFinished } from '../../tracking/progress/queries.js';
 import { groupPeople, listPeople } from '../friends/queries.js';
@@ -35,9 +36,7 @@ export async function listSharingMembers(
 ): Promise<ViewingGroupMember[]> {
   const members = await listGroupMembers(database, { userId, itemId: itemIds });
   if (members.length === 0) return [];
-  const privateFollows = await database.models.Follow.findAll({
-    where: { userId, targetType: 'item', targetId: itemIds, isPrivate: true },
-  });
+  const privateFollows = await listPrivateFollows(database, [userId], itemIds);
   return members.filter(
     ({ itemId }) => !privateFollows.some(({ targetId }) => targetId === itemId),
   );

@@ -1,4 +1,5 @@
 import type { Database } from '../../../database/database.js';
+import type { Follow } from '../../../database/models/tracking.js';
 import type { TargetType } from '../../../lib/catalog-enums.js';
 import type { CatalogTarget } from '../../catalog/storage/queries.js';
 import type { FollowOptions } from './schemas.js';
@@ -19,6 +20,17 @@ export async function getFollowedIds(
     raw: true,
   });
   return new Set(follows.map((follow) => follow.targetId));
+}
+
+/** Returns the private follows of `itemIds` by `userIds`. Privacy outlasts an unfollow. */
+export function listPrivateFollows(
+  { models }: Database,
+  userIds: string[],
+  itemIds: string[],
+): Promise<Follow[]> {
+  return models.Follow.findAll({
+    where: { userId: userIds, targetType: 'item', targetId: itemIds, isPrivate: true },
+  });
 }
 
 export async function getFollowOptions(
