@@ -4,7 +4,8 @@ import { markEpisodes, setCompletionDate, setLove } from '@/lib/api/generated';
 
 import { fetchItem } from '../../test/support/tracking';
 import { expect, test } from '../support/fixtures';
-import { clickButton } from '../support/interactions';
+import { clickButton, closeSheet, saveScreenshotsWithText } from '../support/interactions';
+import { ALL_WIDTHS } from '../support/settings';
 
 const DATES_BY_SHOW = {
   'The Understudy': '12-28',
@@ -18,13 +19,6 @@ const DATES_BY_SHOW = {
   'The Salt Line': '05-17',
   'Mile Marker 9': '02-09',
 };
-
-const TV_TIME_CSV = [
-  'key,s_id,series_name,s_no,ep_no,created_at',
-  ...Object.keys(DATES_BY_SHOW).map(
-    (title, index) => `watch-episode-${index},${index + 1},${title},1,1,04/03/2026`,
-  ),
-].join('\n');
 
 test('history', async ({ app, page }) => {
   const { client, email } = await app.createAccount();
@@ -47,76 +41,21 @@ test('history', async ({ app, page }) => {
   await clickButton(page, 'Account');
   await clickButton(page, 'History');
   await expect(page.getByRole('heading', { name: 'December' })).toBeVisible();
-  await app.saveScreenshots('history', [320, 390, 800]);
+  await app.saveScreenshots('history', ALL_WIDTHS);
 
   await clickButton(page, 'Change the date of Dry Country');
   await app.saveScreenshots('history-date');
+  await closeSheet(page);
+
+  await clickButton(page, /^Year/);
+  await app.saveScreenshots('history-year');
+  await page.getByRole('radio', { name: 'All time' }).click();
+  await saveScreenshotsWithText({ app, page }, `December ${year}`, 'history-all-time');
 });
 
-test('import', async ({ app, page }) => {
-  const goBack = () => page.getByRole('button', { name: 'Back', exact: true }).last().click();
-  await app.launchSignedIn();
-  await expect(page.getByLabel('Quick Add')).toBeFocused();
-  await app.saveScreenshots('setup-checklist');
-
-  await clickButton(page, /^Bring your list/);
-  await app.saveScreenshots('import-start');
-
-  const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, 'Choose files');
-  await (
-    await fileChooser
-  ).setFiles({ name: 'records.csv', mimeType: 'text/csv', buffer: Buffer.from(TV_TIME_CSV) });
-  await clickButton(page, /need your help/);
-  await expect(page.getByText('Dry Country')).toBeVisible();
-  await app.saveScreenshots('import-entries');
-  await clickButton(page, /^Dry Country/);
-  await app.saveScreenshots('import-match');
-  await page.getByRole('radio', { name: 'Dry Country' }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await goBack();
-  await clickButton(page, /^\d+ problem/);
-  await app.saveScreenshots('import-problems');
-  await goBack();
-  await clickButton(page, 'Cancel import');
-  await clickButton(page, 'Discard import');
-  await clickButton(page, 'Start another import');
-
-  await clickButton(page, 'Paste a list');
-  await page
-    .getByLabel('Titles or links')
-    .fill([...Object.keys(DATES_BY_SHOW), 'Perihelion', 'Afterimage', 'Nothing Here'].join('\n'));
-  await app.saveScreenshots('import-paste');
-  // The sample catalog matches too quickly for a screenshot.
-  await page.route('**/api/v1/imports', async (route) => {
-    if (route.request().method() !== 'GET') return route.fallback();
-    const response = await route.fetch();
-    const imports = (await response.json()).imports.map((summary) => ({
-      ...summary,
-      status: 'matching',
-      statusCounts: { ...summary.statusCounts, pending: 3 },
-      remainingSeconds: 60,
-    }));
-    return route.fulfill({ response, json: { imports } });
-  });
-  await clickButton(page, 'Find these titles');
-  await expect(page.getByText('10 of 13')).toBeVisible();
-  await app.saveScreenshots('import-matching');
-  await page.unroute('**/api/v1/imports');
-
-  await expect(page.getByRole('checkbox').first()).toBeVisible();
-  await app.saveScreenshots('import-preview');
-  await clickButton(page, /^Import \d+ titles/);
-  await expect(page.getByText('Your list is in')).toBeVisible();
-  await app.saveScreenshots('import-result');
-});
-
-test('finished follows at the limit', async ({ app, page }) => {
-  await app.launchReadOnly('limit@example.com');
-  await app.openLink('morrow://settings');
-  await clickButton(page, /^Subscription/);
-  await expect(page.getByText(/^Or unfollow/)).toBeVisible();
-  await app.saveScreenshots('paywall-finished');
-  await clickButton(page, /^Or unfollow/);
-  await app.saveScreenshots('paywall-finished-sheet');
+test('history-sample', async ({ app, page }) => {
+  await app.launchReadOnly('maya@example.com');
+  await app.openLink('morrow://up-next');
+  await clickButton(page, 'History');
+  await saveScreenshotsWithText({ app, page }, /episodes? with/, 'history-sample');
 });

@@ -12,6 +12,7 @@ import { assignItem } from '../../test/support/households';
 import { followItem } from '../../test/support/tracking';
 import { test } from '../support/fixtures';
 import { clickButton, closeSheet, saveScreenshotsWithText } from '../support/interactions';
+import { ALL_WIDTHS } from '../support/settings';
 
 const MEMBER_NAMES = [
   'Bartholomew Featherstonehaugh-Cholmondeley Juniper',
@@ -145,8 +146,11 @@ test('long-names-household', async ({ app, page }) => {
   await saveScreenshotsWithText(fixtures, 'Invite people', 'long-names-readers');
   await closeSheet(page);
 
+  await app.openLink('morrow://up-next');
+  await saveScreenshotsWithText(fixtures, 'With others', 'long-names-up-next');
+
   await app.openLink('morrow://household');
-  await saveScreenshotsWithText(fixtures, 'Everyone but', 'long-names-household', [390, 320]);
+  await saveScreenshotsWithText(fixtures, 'Everyone but', 'long-names-household', ALL_WIDTHS);
   await clickButton(page, 'Signal Lost');
   await saveScreenshotsWithText(fixtures, 'Who watches this?', 'long-names-assignment');
   await closeSheet(page);

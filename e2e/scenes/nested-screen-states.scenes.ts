@@ -91,3 +91,17 @@ test('household-member-set-states', async ({ app, page }) => {
     clickButton(page, /^Everyone/),
   );
 });
+
+test('services-nested-states', async ({ app, page }) => {
+  const fixtures = { app, page };
+  await app.launchReadOnly('maya@example.com');
+  await saveRequestStates(fixtures, 'services-planner', '/service-planner', () =>
+    app.openLink('morrow://settings/services'),
+  );
+  await page.unrouteAll();
+  await clickButton(page, 'Try again');
+
+  await saveRequestStates(fixtures, 'services-picker', '/streaming-services*', () =>
+    clickButton(page, 'Edit'),
+  );
+});

@@ -134,3 +134,13 @@ test('weekly-brief', async ({ app, page }) => {
   await scrollDown(page, 3000);
   await app.saveScreenshots('weekly-brief-end');
 });
+
+test('paywall-finished', async ({ app, page }) => {
+  await app.launchReadOnly('limit@example.com');
+  await app.openLink('morrow://settings');
+  await clickButton(page, /^Subscription/);
+  await expect(page.getByText(/^Or unfollow/)).toBeVisible();
+  await app.saveScreenshots('paywall-finished');
+  await clickButton(page, /^Or unfollow/);
+  await app.saveScreenshots('paywall-finished-sheet');
+});

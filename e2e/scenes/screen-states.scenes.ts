@@ -9,6 +9,9 @@ const SCREENS = [
   { name: 'for-you', apiPath: 'suggestions', link: 'for-you' },
   { name: 'news', apiPath: 'catalog-changes', link: 'news' },
   { name: 'creator', apiPath: UNKNOWN_CREATOR_PATH, link: UNKNOWN_CREATOR_PATH },
+  { name: 'up-next', apiPath: 'up-next', link: 'up-next' },
+  { name: 'services', apiPath: 'release-preferences', link: 'settings/services' },
+  { name: 'history', apiPath: 'history', rowLabel: 'History' },
   { name: 'household', apiPath: 'household', link: 'household' },
   { name: 'weekly-brief', apiPath: 'weekly-brief', link: 'weekly-brief' },
   { name: 'friends', apiPath: 'friends', link: 'friends' },
@@ -23,7 +26,7 @@ for (const { name, apiPath, link, rowLabel } of SCREENS) {
     const account = await app.createAccount();
     await setSubscriptionState(account, 'renewing');
     await app.launchSignedIn(account.email);
-    const failRequests = await app.holdRequests(`/${apiPath}*`);
+    const failRequests = await app.holdRequests(`/${apiPath}{*,/*}`);
     await app.resetQueries();
 
     if (link) {

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { clickTab, closeSheet, saveScreenshotsWithText } from '../support/interactions';
+import { clickTab, closeSheet, saveScreenshotsWithText, scrollBy } from '../support/interactions';
 import { ALL_WIDTHS } from '../support/settings';
 
 async function toggleCheckboxes(page, ...names: string[]) {
@@ -15,6 +15,8 @@ test('up-next', async ({ app, page }) => {
   await clickTab(page, /^Read/);
   await expect(page.getByRole('checkbox', { name: /as read$/ })).toBeVisible();
   await app.saveScreenshots('up-next-read');
+  await clickTab(page, /^Play/);
+  await app.saveScreenshots('up-next-play');
   await clickTab(page, /^Watch/);
 
   await toggleCheckboxes(page, 'Leo', 'Ida', 'Maya');
@@ -27,10 +29,16 @@ test('up-next', async ({ app, page }) => {
   await app.setOnline(false);
   await toggleCheckboxes(page, 'Maya', 'Sam', 'Under 1 hour');
   await saveScreenshotsWithText(fixtures, 'Noor isn’t here', 'up-next-offline');
+
+  await scrollBy(page, 3000);
+  await app.saveScreenshots('up-next-end');
 });
 
 test('up-next-empty', async ({ app, page }) => {
   await app.launchSignedIn();
   await app.openLink('morrow://up-next');
   await saveScreenshotsWithText({ app, page }, 'Nothing to watch', 'up-next-empty');
+
+  await toggleCheckboxes(page, 'Under 30 min');
+  await app.saveScreenshots('up-next-empty-filtered');
 });
