@@ -1,5 +1,11 @@
 import { expect, test } from '../support/fixtures';
-import { clickTab, closeSheet, saveScreenshotsWithText, scrollBy } from '../support/interactions';
+import {
+  clickButton,
+  clickTab,
+  closeSheet,
+  saveScreenshotsWithText,
+  scrollBy,
+} from '../support/interactions';
 import { ALL_WIDTHS } from '../support/settings';
 
 async function toggleCheckboxes(page, ...names: string[]) {
@@ -11,6 +17,10 @@ test('up-next', async ({ app, page }) => {
   await app.launchReadOnly('maya@example.com');
   await app.openLink('morrow://up-next');
   await saveScreenshotsWithText(fixtures, 'With others', 'up-next', ALL_WIDTHS);
+
+  await toggleCheckboxes(page, 'Under 30 min');
+  await saveScreenshotsWithText(fixtures, 'Nothing that short', 'up-next-empty-filtered');
+  await clickButton(page, 'Show any length');
 
   await clickTab(page, /^Read/);
   await expect(page.getByRole('checkbox', { name: /as read$/ })).toBeVisible();
@@ -38,7 +48,4 @@ test('up-next-empty', async ({ app, page }) => {
   await app.launchSignedIn();
   await app.openLink('morrow://up-next');
   await saveScreenshotsWithText({ app, page }, 'Nothing to watch', 'up-next-empty');
-
-  await toggleCheckboxes(page, 'Under 30 min');
-  await app.saveScreenshots('up-next-empty-filtered');
 });

@@ -1,8 +1,9 @@
-import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 
 import { Pill } from '@/components/ui/pill-tabs';
 import { useCurrentUser } from '@/hooks/queries/use-current-user';
+import { SPACE } from '@/lib/theme/metrics';
 import type { UpNextSelection } from '@/lib/up-next/selection';
 
 const RUNTIME_OPTIONS = [
@@ -18,7 +19,14 @@ interface WatchFiltersProps {
 export function WatchFilters({ selection, onChange }: WatchFiltersProps): ReactElement {
   const { isHouseholdMember } = useCurrentUser();
   return (
-    <XStack role="group" aria-label="Filters" flexWrap="wrap" columnGap="sm">
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label="Filters"
+      showsHorizontalScrollIndicator={false}
+      style={{ marginHorizontal: -SPACE.lg }}
+      contentContainerStyle={{ gap: SPACE.sm, paddingHorizontal: SPACE.lg }}
+    >
       {RUNTIME_OPTIONS.map(({ minutes, label }) => {
         const isSelected = selection.maxRuntimeMinutes === minutes;
         return (
@@ -37,6 +45,6 @@ export function WatchFilters({ selection, onChange }: WatchFiltersProps): ReactE
         isSelected={selection.services !== undefined}
         onPress={() => onChange({ services: selection.services ? undefined : 'household' })}
       />
-    </XStack>
+    </ScrollView>
   );
 }

@@ -47,10 +47,8 @@ export function formatEntryFacts(entry: UpNextEntry, context: DateContext): stri
   const runtimeMinutes = findNextEpisode(entry)?.runtimeMinutes ?? entry.runtimeMinutes;
   const runtime = runtimeMinutes ? formatRuntime(runtimeMinutes) : null;
   if (item.category === 'tv') {
-    return joinDetails(
-      runtime,
-      remainingCount === releasedCount ? 'Not started' : `${remainingCount} left`,
-    );
+    const isStarted = remainingCount < releasedCount || getLag(entry).count > 0;
+    return joinDetails(runtime, isStarted ? `${remainingCount} left` : 'Not started');
   }
   if (!latestRelease?.date) return runtime ?? '';
   const isInCinemas =

@@ -171,3 +171,21 @@ describe('with other people selected offline', () => {
     expect(await findCheckbox(/S1 E1/, false)).toBeOnTheScreen();
   });
 });
+
+it('offers no filters for an empty list', async () => {
+  await renderUpNext([]);
+
+  expect(await screen.findByText('Nothing to watch')).toBeOnTheScreen();
+  expect(screen.queryByRole('checkbox', { name: 'Under 1 hour' })).not.toBeOnTheScreen();
+});
+
+it('counts the episodes left when only one viewer has started a show', async () => {
+  await renderUpNext([
+    createUpNextItem(SHOW, [
+      [ALEX, 2],
+      [LEO, 0],
+    ]),
+  ]);
+
+  expect(await screen.findByText(/4 left/)).toBeOnTheScreen();
+});

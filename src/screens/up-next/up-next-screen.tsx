@@ -45,6 +45,8 @@ export function UpNextScreen(): ReactElement {
     value,
     label: counts?.[value] ? `${ACTIVITY_LABELS[value]} ${counts[value]}` : ACTIVITY_LABELS[value],
   }));
+  const isFiltered = selection.maxRuntimeMinutes !== undefined || selection.services !== undefined;
+  const hasNothingToFilter = counts?.watch === 0 && upNext.entries.length === 0 && !isFiltered;
   const listHeader = (
     <YStack paddingBottom="sm">
       {counts && <SyncBanner error={query.error} marginTop="xs" marginBottom="xs" />}
@@ -57,7 +59,7 @@ export function UpNextScreen(): ReactElement {
               onChange={(memberIds) => updateChoice({ memberIds })}
             />
           )}
-          <WatchFilters selection={selection} onChange={updateChoice} />
+          {!hasNothingToFilter && <WatchFilters selection={selection} onChange={updateChoice} />}
         </>
       )}
     </YStack>
