@@ -2,7 +2,18 @@ import { expect, test } from '../support/fixtures';
 import { clickButton, closeSheet, saveScreenshotsWithText } from '../support/interactions';
 import { ALL_WIDTHS } from '../support/settings';
 
-const SHOW_TITLES = ['The Understudy', 'Dry Country', 'Signal Lost', 'Halcyon Station', 'Black Pine County', 'Fourth Floor Walk-Up', 'Night Desk', 'Proof & Butter', 'The Salt Line', 'Mile Marker 9'];
+const SHOW_TITLES = [
+  'The Understudy',
+  'Dry Country',
+  'Signal Lost',
+  'Halcyon Station',
+  'Black Pine County',
+  'Fourth Floor Walk-Up',
+  'Night Desk',
+  'Proof & Butter',
+  'The Salt Line',
+  'Mile Marker 9',
+];
 
 const TV_TIME_CSV = [
   'key,s_id,series_name,s_no,ep_no,created_at',
@@ -83,4 +94,3 @@ test('import', async ({ app, page }) => {
   await goBack();
   await saveScreenshotsWithText(fixtures, 'Your imports', 'import-list');
 });
-

@@ -26,7 +26,6 @@ import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
-import { FileZipIcon } from 'phosphor-react-native/src/icons/FileZip';
 import { FilmSlateIcon } from 'phosphor-react-native/src/icons/FilmSlate';
 import { GameControllerIcon } from 'phosphor-react-native/src/icons/GameController';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
@@ -104,7 +103,6 @@ export const LINE_GLYPHS = {
 
 export const GLYPHS = {
   ...LINE_GLYPHS,
-  archive: FileZipIcon,
   author: PenNibIcon,
   bell: BellRingingIcon,
   bellOff: BellSlashIcon,

@@ -5,7 +5,8 @@ import { PillTabs } from '@/components/ui/pill-tabs';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { ImportFollowKind } from '@/hooks/queries/use-imports';
 import type { Import } from '@/lib/api/generated';
-import { formatCount, formatNumber } from '@/lib/format/text';
+import { formatFollowLimit } from '@/lib/format/imports';
+import { formatNumber } from '@/lib/format/text';
 
 const KIND_HINTS: Record<ImportFollowKind, string> = {
   titles: 'Those with something coming are picked first.',
@@ -27,14 +28,10 @@ export function FollowChoiceHeader({
   onSelectAll,
   hasSelectedRow,
 }: FollowChoiceHeaderProps): ReactElement | null {
-  const { titleCount, authorCount, selectedCount, availableCount } = counts;
+  const { titleCount, authorCount, selectedCount } = counts;
   const offeredCount = titleCount + authorCount;
   if (offeredCount === 0) return null;
 
-  const isLimited = availableCount !== null && availableCount < offeredCount;
-  const limitText = isLimited
-    ? ` Your free plan has room for ${formatCount(availableCount, 'follow')}.`
-    : '';
   const action = {
     label: hasSelectedRow ? 'Clear' : 'Select all',
     onPress: () => onSelectAll(!hasSelectedRow),
@@ -43,7 +40,7 @@ export function FollowChoiceHeader({
     <>
       <SectionHeader
         title={`Follow ${formatNumber(selectedCount)} of ${formatNumber(offeredCount)}`}
-        description={KIND_HINTS[kind] + limitText}
+        description={[KIND_HINTS[kind], formatFollowLimit(counts)].filter(Boolean).join(' ')}
         action={kind === 'titles' ? action : undefined}
       />
       {titleCount > 0 && authorCount > 0 && (

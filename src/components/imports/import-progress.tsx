@@ -17,7 +17,7 @@ import {
 import { formatNumber } from '@/lib/format/text';
 
 import { CancelImportButton } from './cancel-import-button';
-import type { ImportProps } from './import-row';
+import { getImportIcon, type ImportProps } from './import-row';
 import { RecentCovers } from './recent-covers';
 
 function MatchingProgress({ summary }: ImportProps): ReactElement {
@@ -55,7 +55,7 @@ export function ImportProgress({ summary }: ImportProps): ReactElement {
       />
       <RowGroup marginTop="sm">
         <SettingsRow
-          icon="archive"
+          icon={getImportIcon(summary)}
           label={formatImportSources(summary)}
           description={formatImportContents(summary)}
           trailing={!isMatching && <Spinner accessibilityLabel="Working" />}

@@ -49,12 +49,15 @@ function UndoRow({ summary: { id, undoableUntil } }: ImportProps): ReactElement 
 export function ImportResult({ summary }: ImportProps): ReactElement {
   const navigation = useNavigation();
   const { result } = summary;
-  const totals = result
-    ? [{ count: result.followCount, label: 'followed' }, ...listMarkTotals(result)].filter(
-        ({ count }) => count > 0,
-      )
-    : [];
+  const followCount = result?.followCount ?? 0;
+  const markTotals = result ? listMarkTotals(result) : [];
+  const totals =
+    followCount > 0 ? [{ count: followCount, label: 'followed' }, ...markTotals] : markTotals;
   const hasChanges = totals.length > 0;
+  const changeText =
+    followCount > 0
+      ? 'New dates for what you follow are in My Brief.'
+      : 'You will find it in History.';
 
   return (
     <YStack gap="md">
@@ -62,11 +65,7 @@ export function ImportResult({ summary }: ImportProps): ReactElement {
         isCompact
         artwork={<FannedCovers covers={['nightDesk', 'theSaltLine', 'signalLost']} />}
         title={hasChanges ? 'Your list is in' : 'Nothing new to add'}
-        message={
-          hasChanges
-            ? 'New dates for what you follow are in My Brief.'
-            : 'Your follows and History are unchanged.'
-        }
+        message={hasChanges ? changeText : 'Your follows and History are unchanged.'}
       />
       {hasChanges && (
         <Panel marginTop="sm">
@@ -78,11 +77,13 @@ export function ImportResult({ summary }: ImportProps): ReactElement {
           label="Open My Brief"
           onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Brief' }))}
         />
-        <Button
-          variant="secondary"
-          label="Open History"
-          onPress={() => navigation.navigate('History', { period: 'all_time' })}
-        />
+        {markTotals.length > 0 && (
+          <Button
+            variant="secondary"
+            label="Open History"
+            onPress={() => navigation.navigate('History', { period: 'all_time' })}
+          />
+        )}
       </YStack>
       <ImportLinks summary={summary} />
       <UndoRow summary={summary} />

@@ -84,7 +84,7 @@ export function UploadForm({ onUploaded }: UploadFormProps): ReactElement {
         />
       ) : null}
       <Button
-        icon="archive"
+        icon="document"
         label={isPending ? 'Reading your list' : 'Choose files'}
         isLoading={isPending}
         onPress={pickFiles}

@@ -19,7 +19,7 @@ import type { Total } from './history';
 import { formatItemStatus } from './item-status';
 import { FINISHED_LABELS } from './progress';
 import { formatEpisodeCode } from './releases';
-import { formatCount, formatList, joinDetails } from './text';
+import { formatCount, formatList, formatNumber, joinDetails } from './text';
 
 export const IMPORT_SOURCE_NAMES: Record<ImportSource, string> = {
   tvtime: 'TV Time',
@@ -107,6 +107,16 @@ export function formatRemainingTime(seconds: number): string {
 export function formatOmissions({ omissions }: Import): string | null {
   if (omissions.length === 0) return null;
   return `Not kept: ${formatList(omissions.map((omission) => OMISSION_NAMES[omission]))}.`;
+}
+
+/** Returns null if every offered follow fits. A follow made since the selection can overfill it. */
+export function formatFollowLimit(follows: Import['follows']): string | null {
+  const { titleCount, authorCount, selectedCount, availableCount } = follows;
+  if (availableCount === null || availableCount >= titleCount + authorCount) return null;
+  const room = `Your free plan has room for ${formatCount(availableCount, 'follow')}`;
+  return selectedCount > availableCount
+    ? `${room}, so ${formatNumber(selectedCount - availableCount)} of these won’t be followed.`
+    : `${room}.`;
 }
 
 /** Returns the totals that are not zero. */

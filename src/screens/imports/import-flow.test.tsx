@@ -87,6 +87,14 @@ it('unticks a follow that the limit refuses', async () => {
   expect(await screen.findByRole('checkbox', { checked: false })).toBeOnTheScreen();
 });
 
+it('says how many selected follows exceed the limit', async () => {
+  await renderDetails({
+    follows: { titleCount: 6, authorCount: 0, selectedCount: 6, availableCount: 5 },
+  });
+
+  expect(await screen.findByText(/5 follows, so 1 of these won’t be followed/)).toBeOnTheScreen();
+});
+
 it('keeps an unmatched line as a custom item of the chosen category', async () => {
   const entry = {
     id: 7,
@@ -151,6 +159,19 @@ it('refreshes the account once a confirmed import is applied', async () => {
 
   expect(await findHeading('Your list is in')).toBeOnTheScreen();
   await waitFor(() => expect(getSession(app).userStore.getState().serverUser.followCount).toBe(1));
+});
+
+it('does not offer History after an import of follows alone', async () => {
+  await renderDetails({ ...APPLIED_FIELDS, result: { ...APPLIED_FIELDS.result, episodeCount: 0 } });
+
+  expect(await findHeading('Your list is in')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Open History' })).not.toBeOnTheScreen();
+});
+
+it('points to History after an import without follows', async () => {
+  await renderDetails({ ...APPLIED_FIELDS, result: { ...APPLIED_FIELDS.result, followCount: 0 } });
+
+  expect(await screen.findByText('You will find it in History.')).toBeOnTheScreen();
 });
 
 it('undoes an applied import', async () => {

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { ARTWORK_WIDTH } from '@/components/imports/target-artwork';
 import { EmptyState } from '@/components/ui/empty-state';
+import { IconCircle } from '@/components/ui/icon-circle';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { RowCard } from '@/components/ui/row-card';
 import { Screen } from '@/components/ui/screen';
@@ -28,7 +30,10 @@ function renderProblem({
     count > 1 && `${formatNumber(count)} in all`,
   );
   return (
-    <RowCard title={title ?? (location || 'Your file')}>
+    <RowCard
+      title={title ?? (location || 'Your file')}
+      leading={<IconCircle icon="warning" size={ARTWORK_WIDTH} color="textMuted" />}
+    >
       <Text>{PROBLEM_REASON_LABELS[reason]}</Text>
       {facts ? <Text variant="meta">{facts}</Text> : null}
     </RowCard>
