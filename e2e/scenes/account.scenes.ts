@@ -73,9 +73,18 @@ test('account-downgraded', async ({ app, page }) => {
   await app.saveScreenshots('event-location-paused');
 });
 
-test('session-expired', async ({ app, page }) => {
+test('account-deleted', async ({ app, page }) => {
   const { client } = await app.launchSignedIn();
   await deleteAccount({ client });
+  await app.openLink('morrow://news');
+  await saveScreenshotsWithText({ app, page }, 'Account deleted', 'sign-in-deleted');
+});
+
+test('session-expired', async ({ app, page }) => {
+  await app.launchSignedIn();
+  await page.route('**/api/v1/**', (route) =>
+    route.fulfill({ status: 401, json: { code: 'unauthenticated', message: '' } }),
+  );
   await app.openLink('morrow://news');
   await saveScreenshotsWithText({ app, page }, 'Sign in again', 'sign-in-expired');
 });

@@ -105,7 +105,8 @@ test('plus-settings', async ({ app, page }) => {
   const syncSwitch = page.getByRole('switch', { name: 'Calendar sync' });
   await syncSwitch.click();
   await saveScreenshotsWithText({ app, page }, 'in your Morrow calendar', 'settings-calendar');
-  await syncSwitch.click();
+  // A click so soon before the next one would make that a double tap.
+  await syncSwitch.press('Enter');
 
   await page.evaluate(() =>
     devControls.fakes.deviceCalendar.store.setState({ isPermissionDenied: true }),
@@ -139,8 +140,8 @@ test('paywall-finished', async ({ app, page }) => {
   await app.launchReadOnly('limit@example.com');
   await app.openLink('morrow://settings');
   await clickButton(page, /^Subscription/);
-  await expect(page.getByText(/^Or unfollow/)).toBeVisible();
+  await expect(page.getByText(/^Unfollow \d+ finished/)).toBeVisible();
   await app.saveScreenshots('paywall-finished');
-  await clickButton(page, /^Or unfollow/);
+  await clickButton(page, /^Unfollow \d+ finished/);
   await app.saveScreenshots('paywall-finished-sheet');
 });
