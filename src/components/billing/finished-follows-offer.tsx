@@ -51,8 +51,8 @@ export function FinishedFollowsOffer({
     <RowGroup marginBottom="md">
       <SettingsRow
         icon="history"
-        label={`Or unfollow ${formatCount(items.length, 'finished title')}`}
-        description="Free. Everything stays in History."
+        label={`Unfollow ${formatCount(items.length, 'finished title')}`}
+        description="Makes room. Everything stays in History."
         onPress={() => setIsOpen(true)}
       />
       <Sheet

@@ -25,8 +25,8 @@ export function VisibilityFields({
       />
       <YStack>
         <ToggleRow
-          label="Include finished items"
-          description="Things you have watched or read"
+          label="Include finished titles"
+          description="What you have watched, read or played"
           isChecked={value.isFinishedIncluded}
           onChange={(isFinishedIncluded) => onChange({ isFinishedIncluded })}
         />

@@ -11,6 +11,7 @@ import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/metrics';
 
 const MAX_BAR_HEIGHT = 76;
 const MIN_BAR_HEIGHT = 3;
+const MAX_BAR_WIDTH = 56;
 const MAX_YEAR_LABEL_COUNT = 6;
 const MAX_SPACED_BAR_COUNT = 16;
 const LABEL_WIDTH = 52;
@@ -68,6 +69,7 @@ export function HistoryChart({ periods, unit }: HistoryChartProps): ReactElement
           {index === peakIndex && <BarLabel text={formatNumber(markCount)} color="accent" />}
           <View
             width="100%"
+            maxWidth={MAX_BAR_WIDTH}
             height={Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * markCount) / maxCount)}
             borderRadius="sm"
             backgroundColor={index === peakIndex ? 'accent' : 'control'}

@@ -35,7 +35,7 @@ export function ManagedUserSheet({
         <ManagedUserForm key={managedUser.id} managedUser={managedUser} onSaved={onClose} />
         <Button
           label="Remove profile"
-          variant="secondary"
+          variant="danger"
           onPress={() => {
             onClose();
             setIsRemoving(true);

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from '@tamagui/core';
-import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 
 import { CategoryBadge } from '@/components/items/category-badge';
@@ -11,7 +10,11 @@ import { Text } from '@/components/ui/text';
 import { EntryCheck } from '@/components/up-next/entry-check';
 import { EntryDetails, EntryProgress } from '@/components/up-next/entry-details';
 import type { UpNext } from '@/hooks/queries/use-up-next';
+import { useColumnWidth, useHasLargeText } from '@/hooks/use-layout';
 import type { ItemLabel } from '@/lib/api/generated';
+
+/** In a narrower column, the text needs the room that two buttons side by side take. */
+const BUTTON_ROW_MIN_COLUMN_WIDTH = 360;
 
 interface MemberSetRowProps {
   item: ItemLabel;
@@ -22,6 +25,8 @@ interface MemberSetRowProps {
 
 export function MemberSetRow({ item, upNext, onMove }: MemberSetRowProps): ReactElement {
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
+  const hasButtonRow = useColumnWidth() >= BUTTON_ROW_MIN_COLUMN_WIDTH || hasLargeText;
   const entry = upNext.entries.find((candidate) => candidate.item.id === item.id);
 
   return (
@@ -29,7 +34,8 @@ export function MemberSetRow({ item, upNext, onMove }: MemberSetRowProps): React
       item={item}
       hasWideControl
       control={
-        <XStack justifyContent="flex-end">
+        <View flexDirection={hasButtonRow ? 'row' : 'column'} justifyContent="flex-end">
+          {entry && <EntryCheck entry={entry} onMark={upNext.freezeOrder} />}
           <IconButton
             icon="users"
             variant="plain"
@@ -37,8 +43,7 @@ export function MemberSetRow({ item, upNext, onMove }: MemberSetRowProps): React
             accessibilityLabel={`Move ${item.title}`}
             onPress={onMove}
           />
-          {entry && <EntryCheck entry={entry} onMark={upNext.freezeOrder} />}
-        </XStack>
+        </View>
       }
       onPress={() => navigation.navigate('Item', { itemId: item.id })}
     >

@@ -14,11 +14,10 @@ function describeLeaving({ members, blockedMembers }: Household, userId: string)
   }
   const isOwner = members.some((member) => member.id === userId && member.isOwner);
   return [
-    'You stop sharing shows and movies with this household.',
-    'You leave what you watch with its members, unless you have Watch Together on as friends, and any reading group with no friend of yours in it.',
-    retainedData,
+    `You stop sharing shows and movies with it. ${retainedData}`,
+    'You leave its watch groups, except with friends who have Watch Together on, and reading groups with no friend in them.',
     ...(isOwner ? ['The member who has been here longest becomes the owner.'] : []),
-  ].join(' ');
+  ].join('\n\n');
 }
 
 /** Returns the props of the sheet that confirms leaving `household`. */

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from '@tamagui/core';
 import { useState, type ReactElement } from 'react';
 
 import { ActionTile, ActionTileRow } from '@/components/ui/action-tile';
+import { SectionHeader } from '@/components/ui/section-header';
 
 import { EmailInviteSheet } from './email-invite-sheet';
 import { LinkInviteSheet } from './link-invite-sheet';
@@ -13,7 +15,8 @@ export function InviteTiles(): ReactElement {
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
-    <>
+    <View>
+      <SectionHeader title="Add a friend" />
       <ActionTileRow>
         <ActionTile icon="email" label="Email" onPress={() => setOpenSheet('email')} />
         <ActionTile icon="link" label="Copy link" onPress={() => setOpenSheet('link')} />
@@ -23,6 +26,6 @@ export function InviteTiles(): ReactElement {
       <EmailInviteSheet isOpen={openSheet === 'email'} onClose={closeSheet} />
       <LinkInviteSheet isOpen={openSheet === 'link'} onClose={closeSheet} />
       <QrInviteSheet isOpen={openSheet === 'qr'} onClose={closeSheet} />
-    </>
+    </View>
   );
 }

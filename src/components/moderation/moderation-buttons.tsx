@@ -47,13 +47,13 @@ export function ModerationButtons({
         {removal && (
           <Button
             label="Remove"
-            variant="secondary"
+            variant="danger"
             flex={flex}
             onPress={() => setOpenSheet('remove')}
           />
         )}
         <Button label="Block" variant="danger" flex={flex} onPress={() => setOpenSheet('block')} />
-        <Button label="Report" variant="danger" flex={flex} onPress={openReport} />
+        <Button label="Report" variant="secondary" flex={flex} onPress={openReport} />
       </View>
       {removal && (
         <RemovalSheet

@@ -50,13 +50,6 @@ export function TogetherHeader({ section, onChange }: TogetherHeaderProps): Reac
             onPress={() => navigation.navigate('HouseholdSettings')}
           />
         )}
-        {section === 'feed' && (
-          <IconButton
-            icon="userPlus"
-            accessibilityLabel="Add a friend"
-            onPress={() => onChange('friends')}
-          />
-        )}
         {section === 'reading' && (
           <IconButton
             icon="plus"

@@ -117,7 +117,7 @@ it('unfollows the chosen finished titles at the limit, then makes the refused fo
     },
   });
   await act(() => getSession(app).mutationQueue.enqueue(createFollowMutation(newBook, true)));
-  await pressButton(/^Or unfollow 2 finished titles/);
+  await pressButton(/^Unfollow 2 finished titles/);
   endLimit();
 
   await pressControl('checkbox', undatedBook.title);
