@@ -40,8 +40,8 @@ export function FinishedFollowsOffer({
   const selectionText = formatCount(selectedItems.length, 'title');
 
   function unfollowSelection(): void {
-    for (const item of selectedItems) enqueue(createFollowMutation(item, false));
-    for (const mutation of refusedMutations) enqueue(mutation);
+    const unfollows = selectedItems.map((item) => createFollowMutation(item, false));
+    if (![...unfollows, ...refusedMutations].every(enqueue)) return;
     setIsOpen(false);
     onDone();
     showToast(`Unfollowed ${selectionText}${refusedNames && ` to follow ${refusedNames}`}`);

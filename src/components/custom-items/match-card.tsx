@@ -18,7 +18,7 @@ export function MatchCard({ match: { customItem, item }, onAccept }: MatchCardPr
   const dateContext = useDateContext();
   const enqueueWithUndo = useEnqueueWithUndo();
   const answerMatch = (isAccepted: boolean): void => {
-    enqueueWithUndo(
+    const isQueued = enqueueWithUndo(
       {
         kind: 'custom_item_match_answer',
         ...getMutationTarget(customItem),
@@ -28,7 +28,7 @@ export function MatchCard({ match: { customItem, item }, onAccept }: MatchCardPr
       },
       isAccepted ? `${item.title} replaced your title` : 'We’ll keep looking',
     );
-    if (isAccepted) onAccept?.(item.id);
+    if (isQueued && isAccepted) onAccept?.(item.id);
   };
 
   return (

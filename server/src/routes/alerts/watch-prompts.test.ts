@@ -48,6 +48,18 @@ async function listWatchedNumbers(user) {
   return episodes.filter((episode) => episode.isDone).map((episode) => episode.number);
 }
 
+it('asks again after the Undo of an unfollow during which a Not Yet fell due', async () => {
+  const user = await createPromptedUser();
+  await answerPrompt(user, { isWatched: false }).expect(204);
+  user.server.setNow('2027-02-15T07:59:58Z');
+  await followTarget(user, user.show, { isFollowed: false, mutationId: 'unfollow' }).expect(204);
+  expect(await collectPushesAt(user, REPEAT_INSTANT)).toEqual([]);
+
+  await undoMutation(user, 'unfollow').expect(204);
+
+  expect(await listPrompts(user)).toMatchObject([{ alert: { prompt: { isRepeat: true } } }]);
+});
+
 describe('planning', () => {
   it('lists the 5 oldest open prompts and the 5 soonest future ones', async () => {
     const user = await createDeviceUser();

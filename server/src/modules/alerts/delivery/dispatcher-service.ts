@@ -89,7 +89,11 @@ export async function dispatchAlertBatch(context: AppContext): Promise<number> {
   const emailedJobs = jobs.filter((_job, index) => attempts[index]?.isEmailed);
   const mails = await createReleaseMails(database, emailedJobs);
   await database.runWriteTransaction(async () => {
-    await database.models.AlertJob.destroy({ where: { id: invalidIds } });
+    // An Undo can make such a job valid again, and a device then fetches it.
+    await database.models.AlertJob.update(
+      { state: 'failed', nextAttemptAt: null },
+      { where: { id: invalidIds } },
+    );
     await recordAttempts(database, attempts);
     await enqueueMail(context, mails);
   });

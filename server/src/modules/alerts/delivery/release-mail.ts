@@ -2,7 +2,7 @@ import type { Database } from '../../../database/database.js';
 import { groupBy } from '../../../lib/collections.js';
 import { EMAILED_ALERT_KINDS } from '../../../lib/shared-limits.js';
 import { compareText } from '../../../lib/text.js';
-import { addDays } from '../../../lib/time.js';
+import { addDays, DAY_MS } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { MAILING_LISTS } from '../../../mail/mailing-lists.js';
 import type {
@@ -56,7 +56,13 @@ export async function createReleaseMails(
     for (const { dedupeKey, kind, itemId, body, expiresAt, details } of userJobs) {
       const item = labelsById.get(itemId ?? '');
       if (!item) continue;
-      const notice = { dedupeKey, item, body, expiresAt };
+      // Like a release, an offer is still emailed on the day after a failed attempt.
+      const notice = {
+        dedupeKey,
+        item,
+        body,
+        expiresAt: expiresAt + (details.isOffer ? DAY_MS : 0),
+      };
       if (kind === 'delay' || kind === 'tickets') notices.push({ ...notice, kind });
       else if (details.isCorrection) notices.push({ ...notice, kind: 'correction' });
       else if (details.isOffer) notices.push({ ...notice, kind: 'offer' });
