@@ -223,7 +223,11 @@ describe('GET /me/export', () => {
   });
 
   it('does not tell the user who blocked them', async () => {
-    const { noor } = await startWithActiveAccount();
+    const { maya, noor, movie, show } = await startWithActiveAccount();
+    await maya.api.delete(`/blocks/${noor.id}`).expect(204);
+    await markItem(maya, movie, { userIds: [noor.id] });
+    await markEpisodes(maya, show.episodes, { userIds: [noor.id] }).expect(204);
+    await blockUser(maya, noor);
 
     const { text } = await noor.api.get('/me/export').expect(200);
 

@@ -77,12 +77,7 @@ export function defineManagedUserSection(section: ExportSection): ExportSection 
       });
       for (const { user } of members.filter((member) => member.user.email === null)) {
         for await (const records of section.generateBatches(models, user.id)) {
-          // `markedBy` could name a member whom a block hides from `userId`.
-          yield records.map((record) => ({
-            name: user.displayName,
-            ...record,
-            markedBy: undefined,
-          }));
+          yield records.map((record) => ({ name: user.displayName, ...record }));
         }
       }
     },

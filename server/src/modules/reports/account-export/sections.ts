@@ -47,7 +47,6 @@ const episodeMarks: ExportSection = {
             association: 'episode',
             attributes: ['season', 'number', 'title', 'airDate', 'deletedAt'],
           },
-          { association: 'markedBy', attributes: ['displayName'] },
         ],
         raw: true,
         nest: true,
@@ -56,7 +55,6 @@ const episodeMarks: ExportSection = {
         itemId: mark.itemId,
         title: mark.item.title,
         isDone: Number(mark.isDone) === 1,
-        markedBy: mark.markedBy.displayName,
         completedAt: mark.completedAt === null ? null : formatInstant(mark.completedAt),
         updatedAt: formatInstant(mark.updatedAt),
         episode: getEpisodeFields(mark.episode),
@@ -67,8 +65,8 @@ const episodeMarks: ExportSection = {
 
 const itemMarks = defineSection('ItemMark', {
   fields: ['isDone', 'completedAt', 'updatedAt'],
-  include: ['item', 'markedBy'],
-  deriveFields: (mark) => ({ ...getItemFields(mark), markedBy: mark.markedBy.displayName }),
+  include: ['item'],
+  deriveFields: getItemFields,
 });
 
 const viewingGroups = defineSection('ViewingGroupMember', {
@@ -77,7 +75,10 @@ const viewingGroups = defineSection('ViewingGroupMember', {
   deriveFields: getItemFields,
 });
 
-/** Fields are listed one by one, so that no token and no other person's address is ever exported. */
+/**
+ * Fields are listed one by one, so that no token and no other person's address is ever exported.
+ * Nor is the author of a mark, whom a block may hide from the user.
+ */
 export const EXPORT_SECTIONS: Record<string, ExportSection> = {
   follows: defineSection('Follow', {
     fields: ['isFollowed', 'isMuted', 'alertMode', 'isPrivate', 'followedAt', 'updatedAt'],
