@@ -75,7 +75,8 @@ async function resolveEntryIds(
     fields.externalIds ?? [],
   );
   if (!target) assertProvidersAnswered(failedProviders);
-  return target;
+  // An event's id resolves to its performer, which suits a pasted link but not an exported event.
+  return !fields.targetType || target?.targetType === fields.targetType ? target : undefined;
 }
 
 /** Asks a provider with a small quota only if no other has a matching candidate. */

@@ -84,16 +84,21 @@ export class IgdbCreators {
     return companies.map((company) => mapCreator(STUDIO_SOURCE, company));
   }
 
-  async findBySlug(
-    slugId: ExternalId,
+  /** A link holds a slug, and an account export holds an id. */
+  async findCreator(
+    { source: sourceName, type, id }: ExternalId,
     options: ProviderRequestOptions,
   ): Promise<ProviderCreator | undefined> {
     const source = SOURCES.find(
       ({ namespace }) =>
-        slugId.source === namespace.source && slugId.type === `${namespace.type}-slug`,
+        sourceName === namespace.source &&
+        [namespace.type, `${namespace.type}-slug`].includes(type),
     );
     if (!source) return undefined;
-    const clauses = `where slug = ${quotePhrase(slugId.id)};`;
+    const clauses =
+      type === source.namespace.type
+        ? `where id = ${Number(id)};`
+        : `where slug = ${quotePhrase(id)};`;
     const [record] = await this.client.queryCreators(source.endpoint, clauses, options);
     return record && mapCreator(source, record);
   }

@@ -75,7 +75,7 @@ export function createIgdbProvider(
     async resolveExternalId(externalId, options) {
       const game = await findGame(externalId, options);
       return createResolution(
-        game ? mapGame(game) : await creators.findBySlug(externalId, options),
+        game ? mapGame(game) : await creators.findCreator(externalId, options),
       );
     },
 
