@@ -70,10 +70,10 @@ it('alerts for the catalog item of an accepted match', () => {
   expect(listAlerts([answer])).toMatchObject([{ itemId: MOVIE.id }]);
 });
 
-it('alerts for the works and nearby events of a creator', () => {
+it('alerts for the works and nearby events of a creator, unless they are canceled', () => {
   const creator = createCreator('Kofi Ansah', {
     upcomingWorks: [MOVIE],
-    nearbyEvents: [createNearbyEvent('Live')],
+    nearbyEvents: [createNearbyEvent('Live'), createNearbyEvent('Off', { lifecycle: 'canceled' })],
   });
   const cachedCreator = [[...QUERY_KEYS.creator, creator.id], { pages: [creator] }];
 

@@ -2,7 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import type { Alert, CurrentUser, ItemSummary } from '@/lib/api/generated';
 import { ALERT_CUTOFF_HOUR } from '@/lib/api/generated/constants.gen';
-import { formatReleaseDetail, getExactDate } from '@/lib/format/releases';
+import { formatReleaseDetail, formatWithdrawal, getExactDate } from '@/lib/format/releases';
 import { joinDetails } from '@/lib/format/text';
 import { getZonedInstant } from '@/lib/time-zone';
 
@@ -25,7 +25,8 @@ export function isSameReleaseDay(left: AlertDay, right: AlertDay): boolean {
 export function createReleaseAlert(item: ItemSummary, user: CurrentUser): Alert | null {
   const { nextRelease: release, category } = item;
   const localDate = getExactDate(release);
-  if (!release || localDate === null) return null;
+  const isWithdrawn = category !== 'tv' && formatWithdrawal(item) !== null;
+  if (!release || localDate === null || isWithdrawn) return null;
 
   const { id: userId, timeZone } = user;
   const keySuffix = category === 'tv' && release.startsAt !== null ? ':local' : '';
