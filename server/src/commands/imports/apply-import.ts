@@ -1,7 +1,6 @@
 import type { AppContext } from '../../context.js';
 import { findRows } from '../../database/find-rows.js';
 import type { StoredImport, StoredImportEntry } from '../../database/models/imports.js';
-import { pickByIds } from '../../lib/collections.js';
 import type { ImportResult, MatchedEpisode } from '../../lib/import-types.js';
 import { DAY_MS, formatInstant } from '../../lib/time.js';
 import { findTarget } from '../../modules/catalog/storage/queries.js';
@@ -14,6 +13,7 @@ import {
   type ImportWrite,
 } from '../../modules/imports/applying/service.js';
 import { listCandidates } from '../../modules/imports/matching/queries.js';
+import { saveRefusedOffers } from '../../modules/imports/records/follow-service.js';
 import { IMPORT_UNDO_PERIOD_MS } from '../../modules/imports/records/policy.js';
 import { insertCustomItem } from '../../modules/tracking/custom-items/service.js';
 import { followTargets } from '../../modules/tracking/follows/service.js';
@@ -45,7 +45,7 @@ async function createCustomItems(
   }
 }
 
-/** Returns the number of new follows. The user can have reached the limit since the preview. */
+/** Returns the number of new follows. The user can have reached the limit since confirming. */
 async function applyFollows(
   { database }: AppContext,
   entries: MatchedEntry[],
@@ -66,16 +66,11 @@ async function applyFollows(
     catalogTargets.map(({ id }) => id),
   );
 
-  const refusedTargets = await listCandidates(database, refusedIds, write.userId);
-  await database.models.ImportProblem.bulkCreate(
-    offers.flatMap(({ importId, entryId, targetId }) =>
-      pickByIds(refusedTargets, [targetId]).map(({ title }) => ({
-        importId,
-        entryId,
-        reason: 'follow_limit_reached' as const,
-        title,
-      })),
-    ),
+  const refusedOffers = offers.filter(({ targetId }) => refusedIds.includes(targetId));
+  await saveRefusedOffers(
+    database,
+    write.userId,
+    refusedOffers.map(({ id }) => id),
   );
   return followedIds.length;
 }

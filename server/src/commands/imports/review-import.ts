@@ -16,6 +16,7 @@ import {
   saveSkip,
 } from '../../modules/imports/records/entry-service.js';
 import {
+  refuseExcessFollows,
   saveFollowSelection,
   selectRecommendedFollows,
 } from '../../modules/imports/records/follow-service.js';
@@ -149,9 +150,10 @@ export function cancelImport(context: AppContext, viewer: Viewer, id: string): P
 }
 
 export function confirmImport(context: AppContext, viewer: Viewer, id: string): Promise<void> {
-  return editImport(context, viewer, id, (stored) => {
+  return editImport(context, viewer, id, async (stored) => {
     assertStatus(stored, 'ready', 'applying', 'applied');
     if (stored.status !== 'ready') return {};
+    await refuseExcessFollows(context.database, stored);
     return {
       status: 'applying',
       result: { followCount: 0, episodeCount: 0, finishedCount: 0, lovedCount: 0 },

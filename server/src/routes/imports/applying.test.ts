@@ -226,15 +226,19 @@ describe('on the free plan', () => {
     expect(data.episodes).toHaveLength(26);
   });
 
-  it('reports a follow for which there is no longer room', async () => {
+  it.each([
+    ['before the confirmation', false, 'Show 24'],
+    ['while it is applied', true, 'Show 26'],
+  ])('reports a follow whose room is taken %s', async (_description, isConfirmed, title) => {
     const { user, importPath, follows } = await previewManyShows();
+    if (isConfirmed) await user.api.post(`${importPath}/confirmation`).expect(204);
     await followTarget(user, follows[25].target).expect(204);
 
     await confirmImport(user, importPath);
 
     expect((await getTrackedData(user)).follows).toHaveLength(25);
     expect((await getBody(user, `${importPath}/problems`)).problems).toMatchObject([
-      { reason: 'follow_limit_reached' },
+      { reason: 'follow_limit_reached', title },
     ]);
   });
 });

@@ -1,6 +1,7 @@
 import type { Database } from '../../../database/database.js';
 import type { StoredImport } from '../../../database/models/imports.js';
 import { HttpError } from '../../../http/errors.js';
+import { listCandidates } from '../matching/queries.js';
 import { getFollowChoices, type FollowChoices } from './follow-queries.js';
 import type { FollowSelection } from './schemas.js';
 
@@ -57,4 +58,45 @@ export async function saveFollowSelection(
     throw new HttpError('follow_limit_reached', 'selectedCount has reached availableCount');
   }
   await setSelected(database, stored.id, changedChoices, isSelected);
+}
+
+/** Records a problem for each of `offerIds`, whose follow the plan's limit refuses. */
+export async function saveRefusedOffers(
+  database: Database,
+  userId: string,
+  offerIds: number[],
+): Promise<void> {
+  if (offerIds.length === 0) return;
+  const offers = await database.models.ImportFollow.findAll({
+    where: { id: offerIds },
+    include: { association: 'entry', attributes: ['fields'] },
+  });
+  const targets = await listCandidates(
+    database,
+    offers.map(({ targetId }) => targetId),
+    userId,
+  );
+  const titlesById = new Map(targets.map(({ id, title }) => [id, title]));
+  await database.models.ImportProblem.bulkCreate(
+    offers.map(({ importId, entryId, targetId, entry }) => ({
+      importId,
+      entryId,
+      reason: 'follow_limit_reached' as const,
+      title: titlesById.get(targetId) ?? entry.fields.customItem?.title ?? null,
+    })),
+  );
+}
+
+/** Refuses the least preferred follows that a downgrade or newer follows have left no room for. */
+export async function refuseExcessFollows(database: Database, stored: StoredImport): Promise<void> {
+  const { choices, availableCount } = await getFollowChoices(database, stored);
+  const excessChoices = choices
+    .filter(({ isSelected }) => isSelected)
+    .slice(availableCount ?? Infinity);
+  await setSelected(database, stored.id, excessChoices, false);
+  await saveRefusedOffers(
+    database,
+    stored.userId,
+    excessChoices.map(({ id }) => id),
+  );
 }
