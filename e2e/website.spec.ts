@@ -1,6 +1,8 @@
 import { expect, test } from '@playwright/test';
 
-import { getCurrentUser, getItem, getMyList, markEpisodes } from '@/lib/api/generated';
+import { createHousehold, getCurrentUser, getItem, getMyList, joinHousehold, markEpisodes } from '@/lib/api/generated';
+import { getAvatarColor } from '@/lib/theme/avatar-colors';
+import { AVATAR_COLORS } from '@/lib/theme/colors';
 
 import { createAccount, createEmail } from '../test/support/accounts';
 import { APP_URL, SERVER_URL } from './support/settings';
@@ -123,4 +125,20 @@ test.describe('in Los Angeles', () => {
     await expect(page.getByLabel('Time zone')).toHaveValue('America/Los_Angeles');
     await expect(page.getByLabel('Region')).toHaveValue('US');
   });
+});
+
+test('each member of a household has the avatar color that the app gives them', async ({ page }) => {
+  const members = await Promise.all(AVATAR_COLORS.map(() => createAccount(SERVER_URL)));
+  const { data } = await createHousehold({ client: members[0].client, body: { name: 'Home' } });
+  for (const { client } of members.slice(1)) {
+    await joinHousehold({ client, body: { joinCode: data.joinCode } });
+  }
+  const memberIds = members.map(({ id }) => id);
+
+  for (const { id, email } of members) {
+    await openSignedIn(page, email, '/');
+
+    const channels = getAvatarColor(id, memberIds).match(/\w\w/g).map((hex) => parseInt(hex, 16));
+    await expect(page.getByRole('link', { name: /^Account of/ })).toHaveCSS('background-color', `rgb(${channels.join(', ')})`);
+  }
 });

@@ -1,12 +1,11 @@
 import { addDays, lightFormat } from 'date-fns';
 
 import { createBriefEntry, createBriefPage } from '../../test/support/factories/brief';
+import { WHITE_SVG } from '../support/artwork';
 import { expect, test } from '../support/fixtures';
 import { scrollBy } from '../support/interactions';
 import { ALL_WIDTHS, START_TIME } from '../support/settings';
 
-const WHITE_SVG =
-  '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"><path d="M0 0h9v9H0z" fill="white"/></svg>';
 const WHITE_URL = `data:image/svg+xml;base64,${btoa(WHITE_SVG)}`;
 const LONG_TITLE =
   'The Extraordinary and Entirely True Adventures of the Lighthouse Keeper’s Youngest Daughter';

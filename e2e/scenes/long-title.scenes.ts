@@ -1,5 +1,5 @@
 import { test } from '../support/fixtures';
-import { clickButton, saveScreenshotsWithText } from '../support/interactions';
+import { clickButton, closeSheet, saveScreenshotsWithText } from '../support/interactions';
 import { ALL_WIDTHS } from '../support/settings';
 
 // 90 characters.
@@ -11,7 +11,7 @@ const REPLACED_TITLE_PATTERN = /"(The Salt Line|Halcyon Station)"/g;
 
 test('long-title', async ({ app, page }) => {
   const fixtures = { app, page };
-  await page.route(/\/api\/v1\/(brief|search|my-list|items)/, async (route) => {
+  await page.route(/\/api\/v1\/(brief|search|my-list|items|calendar|catalog-changes)/, async (route) => {
     const response = await route.fetch();
     const body = (await response.text()).replace(REPLACED_TITLE_PATTERN, `"${LONG_TITLE}"`);
     await route.fulfill({ response, body });
@@ -32,4 +32,11 @@ test('long-title', async ({ app, page }) => {
 
   await clickButton(page, 'Recommend');
   await saveScreenshotsWithText(fixtures, 'Note (optional)', 'long-title-recommend');
+  await closeSheet(page);
+
+  await app.openLink('morrow://calendar');
+  await saveScreenshotsWithText(fixtures, 'Friday 8 January', 'long-title-calendar');
+
+  await app.openLink('morrow://news');
+  await saveScreenshotsWithText(fixtures, 'Tickets on sale', 'long-title-news');
 });

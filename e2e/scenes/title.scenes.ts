@@ -1,10 +1,9 @@
 import { fetchItem } from '../../test/support/tracking';
+import { WHITE_SVG } from '../support/artwork';
 import { expect, test } from '../support/fixtures';
 import { clickButton, clickTab, closeSheet } from '../support/interactions';
 import { ALL_WIDTHS } from '../support/settings';
 
-const WHITE_IMAGE =
-  '<svg xmlns="http://www.w3.org/2000/svg" width="16" height="9"><rect width="16" height="9" fill="white"/></svg>';
 const TITLES_BY_SCENE = {
   'title-movie': 'Vertigo Street',
   'title-upcoming-movie': 'Perihelion',
@@ -71,7 +70,7 @@ test('title-episodes', async ({ app, page }) => {
 test('title-artwork', async ({ app, page }) => {
   const { client } = await app.launchSignedIn();
   await page.route('**/dev/*/signal-lost*.jpg', (route) =>
-    route.fulfill({ contentType: 'image/svg+xml', body: WHITE_IMAGE }),
+    route.fulfill({ contentType: 'image/svg+xml', body: WHITE_SVG }),
   );
   await openTitle({ app, page }, client, 'Signal Lost');
   await app.saveScreenshots('title-white-artwork');

@@ -4,6 +4,7 @@ import express, {
   type ErrorRequestHandler,
   type Request,
   type RequestHandler,
+  type Response,
 } from 'express';
 import { z } from 'zod';
 
@@ -17,9 +18,11 @@ import {
   authenticateSession,
   type AuthenticatedSession,
 } from '../modules/accounts/auth/session-service.js';
+import { listVisibleMemberIds } from '../modules/social/households/queries.js';
 import { createAppLinkRouter } from './app-links.js';
 import { createAssetRouter } from './assets.js';
 import { readCookie } from './cookies.js';
+import { getAvatarColorIndex } from './views/avatar.js';
 import { createErrorView } from './views/message.js';
 import type { Page, PageResult, PublicPageInput } from './page.js';
 import { pages } from './pages/index.js';
@@ -40,6 +43,18 @@ async function findSession(
     if (error instanceof HttpError && error.status === 401) return null;
     throw error;
   }
+}
+
+async function setUserLocals(
+  { database }: AppContext,
+  response: Response,
+  session: AuthenticatedSession | null,
+): Promise<void> {
+  if (!session) return;
+  const { user } = session;
+  const memberIds = await listVisibleMemberIds(database, user.id);
+  response.locals.user = user;
+  response.locals.avatarColorIndex = getAvatarColorIndex(user.id, memberIds);
 }
 
 function createPageRouter(context: AppContext): Router {
@@ -72,7 +87,7 @@ function createPageRouter(context: AppContext): Router {
   for (const page of pages) {
     router[page.method](page.path, async (request, response) => {
       const session = await findSession(context, request);
-      response.locals.user = session?.user;
+      await setUserLocals(context, response, session);
       const runHandler = (): Promise<PageResult> =>
         handlePage(page, { context, request, response, session });
       const result = await (page.hasUploads && session
@@ -83,7 +98,7 @@ function createPageRouter(context: AppContext): Router {
   }
 
   return router.use(async (request, response) => {
-    response.locals.user = (await findSession(context, request))?.user;
+    await setUserLocals(context, response, await findSession(context, request));
     throw new HttpError('not_found', `No page matches this ${request.method} request`);
   });
 }

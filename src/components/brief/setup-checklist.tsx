@@ -8,6 +8,7 @@ import { RowGroup } from '@/components/ui/panel';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { useCurrentUser, useUpdatePreferences } from '@/hooks/queries/use-current-user';
+import { useEventLocations } from '@/hooks/queries/use-event-locations';
 import { useOpenTogether } from '@/hooks/use-open-together';
 import type { SetupStep } from '@/lib/api/generated';
 import { showUndoToast } from '@/lib/toast';
@@ -23,6 +24,7 @@ interface StepRow {
 function useStepRows(): StepRow[] {
   const { navigate } = useNavigation();
   const openTogether = useOpenTogether();
+  const [firstLocation] = useEventLocations().data?.locations ?? [];
   return [
     {
       step: 'import',
@@ -42,7 +44,7 @@ function useStepRows(): StepRow[] {
       step: 'event_location',
       icon: 'mapPin',
       label: 'Add your city',
-      description: 'Hear about live events near you',
+      description: firstLocation?.name ?? 'Hear about live events near you',
       onPress: () => navigate('EventLocations'),
     },
     {
@@ -55,12 +57,11 @@ function useStepRows(): StepRow[] {
   ];
 }
 
-/** Shown to a new account until every step is done or the user hides it. */
-export function SetupChecklist(): ReactElement | null {
-  const { isSetupPending, completedSetupSteps } = useCurrentUser();
+function PendingSteps(): ReactElement | null {
+  const { completedSetupSteps } = useCurrentUser();
   const updatePreferences = useUpdatePreferences();
   const rows = useStepRows();
-  const isComplete = isSetupPending && rows.every(({ step }) => completedSetupSteps.includes(step));
+  const isComplete = rows.every(({ step }) => completedSetupSteps.includes(step));
 
   // Stored, so that leaving a household later does not bring the list back.
   useEffect(() => {
@@ -74,7 +75,7 @@ export function SetupChecklist(): ReactElement | null {
     );
   }
 
-  if (!isSetupPending || isComplete) return null;
+  if (isComplete) return null;
   return (
     <>
       <SectionHeader title="Make it yours" action={{ label: 'Hide', onPress: hideChecklist }} />
@@ -95,4 +96,9 @@ export function SetupChecklist(): ReactElement | null {
       </RowGroup>
     </>
   );
+}
+
+/** Shown to a new account until every step is done or the user hides it. */
+export function SetupChecklist(): ReactElement | null {
+  return useCurrentUser().isSetupPending ? <PendingSteps /> : null;
 }

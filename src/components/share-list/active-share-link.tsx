@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/button';
 import { IconCircle } from '@/components/ui/icon-circle';
 import { Panel } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
+import { TextSharingButtons } from '@/components/ui/text-sharing-buttons';
 import { useOpenUrl } from '@/hooks/use-open-url';
 import { useUpdateShareLink } from '@/hooks/queries/use-share-link';
-import { useTextSharing } from '@/hooks/use-text-sharing';
 import type { Category, ShareLink } from '@/lib/api/generated';
 import { applySelectionChanges, getSelectionChanges } from '@/lib/collections';
 import { showErrorToast } from '@/lib/toast';
@@ -20,7 +20,6 @@ interface ActiveShareLinkProps {
 }
 
 export function ActiveShareLink({ shareLink, onRevoke }: ActiveShareLinkProps): ReactElement {
-  const { copyText, shareText } = useTextSharing('Link');
   const openUrl = useOpenUrl();
   const update = useUpdateShareLink();
   const { url } = shareLink;
@@ -44,29 +43,8 @@ export function ActiveShareLink({ shareLink, onRevoke }: ActiveShareLinkProps): 
           </YStack>
         </XStack>
         <YStack gap="sm">
-          <Button
-            label="Send link"
-            icon="share"
-            onPress={() => shareText(`Here’s what I’m waiting for: ${url}`)}
-          />
-          <XStack gap="sm">
-            <Button
-              label="Copy"
-              icon="copy"
-              variant="secondary"
-              flex={1}
-              accessibilityLabel="Copy link"
-              onPress={() => copyText(url)}
-            />
-            <Button
-              label="View"
-              icon="eye"
-              variant="secondary"
-              flex={1}
-              accessibilityLabel="View shared list"
-              onPress={() => openUrl(url)}
-            />
-          </XStack>
+          <TextSharingButtons label="Link" text={url} message={`Here’s what I’m waiting for: ${url}`} sendVariant="primary" />
+<Button label="View shared list" icon="eye" variant="secondary" onPress={() => openUrl(url)} />
         </YStack>
       </Panel>
       <SharedCategoriesPanel

@@ -62,8 +62,26 @@ a.skip-link {
   width: 2.75rem;
   height: 2.75rem;
   border-radius: 50%;
-  background: var(--control);
+  color: #06151e;
   font-weight: 700;
+}
+.avatar-0 {
+  background: #c9a7ff;
+}
+.avatar-1 {
+  background: #6fdca8;
+}
+.avatar-2 {
+  background: #ff9fb2;
+}
+.avatar-3 {
+  background: #8fb4ff;
+}
+.avatar-4 {
+  background: #c6e06b;
+}
+.avatar-5 {
+  background: #ffae8a;
 }
 
 .page-heading {
