@@ -1,6 +1,13 @@
 import { expect, test } from '@playwright/test';
 
-import { createHousehold, getCurrentUser, getItem, getMyList, joinHousehold, markEpisodes } from '@/lib/api/generated';
+import {
+  createHousehold,
+  getCurrentUser,
+  getItem,
+  getMyList,
+  joinHousehold,
+  markEpisodes,
+} from '@/lib/api/generated';
 import { getAvatarColor } from '@/lib/theme/avatar-colors';
 import { AVATAR_COLORS } from '@/lib/theme/colors';
 
@@ -127,7 +134,9 @@ test.describe('in Los Angeles', () => {
   });
 });
 
-test('each member of a household has the avatar color that the app gives them', async ({ page }) => {
+test('each member of a household has the avatar color that the app gives them', async ({
+  page,
+}) => {
   const members = await Promise.all(AVATAR_COLORS.map(() => createAccount(SERVER_URL)));
   const { data } = await createHousehold({ client: members[0].client, body: { name: 'Home' } });
   for (const { client } of members.slice(1)) {
@@ -138,7 +147,12 @@ test('each member of a household has the avatar color that the app gives them', 
   for (const { id, email } of members) {
     await openSignedIn(page, email, '/');
 
-    const channels = getAvatarColor(id, memberIds).match(/\w\w/g).map((hex) => parseInt(hex, 16));
-    await expect(page.getByRole('link', { name: /^Account of/ })).toHaveCSS('background-color', `rgb(${channels.join(', ')})`);
+    const channels = getAvatarColor(id, memberIds)
+      .match(/\w\w/g)
+      .map((hex) => parseInt(hex, 16));
+    await expect(page.getByRole('link', { name: /^Account of/ })).toHaveCSS(
+      'background-color',
+      `rgb(${channels.join(', ')})`,
+    );
   }
 });

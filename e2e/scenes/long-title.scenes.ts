@@ -11,11 +11,14 @@ const REPLACED_TITLE_PATTERN = /"(The Salt Line|Halcyon Station)"/g;
 
 test('long-title', async ({ app, page }) => {
   const fixtures = { app, page };
-  await page.route(/\/api\/v1\/(brief|search|my-list|items|calendar|catalog-changes)/, async (route) => {
-    const response = await route.fetch();
-    const body = (await response.text()).replace(REPLACED_TITLE_PATTERN, `"${LONG_TITLE}"`);
-    await route.fulfill({ response, body });
-  });
+  await page.route(
+    /\/api\/v1\/(brief|search|my-list|items|calendar|catalog-changes)/,
+    async (route) => {
+      const response = await route.fetch();
+      const body = (await response.text()).replace(REPLACED_TITLE_PATTERN, `"${LONG_TITLE}"`);
+      await route.fulfill({ response, body });
+    },
+  );
   await app.launchReadOnly('maya@example.com');
   await page.getByText('Season 3 premiere').scrollIntoViewIfNeeded();
   await saveScreenshotsWithText(fixtures, LONG_TITLE, 'long-title-brief', ALL_WIDTHS);

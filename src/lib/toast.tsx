@@ -6,12 +6,12 @@ import { toast } from 'sonner-native';
 import { announceMessage } from './accessibility';
 import { ignoreRepeatedTap } from './repeated-tap';
 import { FONT_FAMILIES } from './theme/fonts';
-import { SIZE, SPACE } from './theme/metrics';
+import { SIZE } from './theme/metrics';
 
 const ACTION_DURATION_MS = 6000;
 
 const styles = StyleSheet.create({
-  action: { minHeight: SIZE.md, justifyContent: 'center', paddingHorizontal: SPACE.xs },
+  action: { minWidth: SIZE.md, minHeight: SIZE.md, justifyContent: 'center' },
   pressedAction: { opacity: 0.6 },
   actionLabel: { fontFamily: FONT_FAMILIES.semibold, fontSize: 16, lineHeight: 21 },
 });

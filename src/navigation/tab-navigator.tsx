@@ -77,6 +77,7 @@ export function TabNavigator(): ReactElement {
           tabBarAccessibilityLabel: formatBadgeLabel('Together', unseenCount),
           tabBarBadge: unseenCount > 0 ? formatBadgeCount(unseenCount) : undefined,
           tabBarBadgeStyle: {
+            end: -10,
             fontFamily: FONT_FAMILIES.semibold,
             fontSize: 11,
             color: colors.onAccent,

@@ -7,6 +7,7 @@ import { SettingsRow } from '@/components/ui/settings-row';
 
 interface LockedRowProps {
   label: string;
+  description?: string;
   icon?: IconName;
 }
 

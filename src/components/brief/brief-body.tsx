@@ -1,39 +1,18 @@
-import { View } from '@tamagui/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import type { ScrollingHeaderState } from '@/components/ui/scrolling-header';
-import {
-  RailSkeleton,
-  RowsSkeleton,
-  SectionHeaderSkeleton,
-  Skeleton,
-  SkeletonGroup,
-} from '@/components/ui/skeleton';
 import type { BriefResult } from '@/hooks/queries/use-brief';
 
 import { BriefList } from './brief-list';
+import { BriefSkeleton } from './brief-skeleton';
 import { EmptyBrief } from './empty-brief';
 import { PopularItemsFooter } from './popular-items-footer';
 import { SetupChecklist } from './setup-checklist';
 
 const SHORT_BRIEF_MAX_ENTRY_COUNT = 8;
-
-function BriefSkeleton(): ReactElement {
-  return (
-    <View paddingHorizontal="lg">
-      <SkeletonGroup>
-        <SectionHeaderSkeleton />
-        <Skeleton height={196} marginBottom="md" borderRadius="xl" />
-        <RailSkeleton />
-        <SectionHeaderSkeleton />
-        <RowsSkeleton />
-      </SkeletonGroup>
-    </View>
-  );
-}
 
 interface BriefBodyProps {
   brief: BriefResult;

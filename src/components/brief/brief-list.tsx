@@ -4,6 +4,7 @@ import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 're
 
 import type { ScrollingHeaderState } from '@/components/ui/scrolling-header';
 import { SectionList, type ListSection } from '@/components/ui/section-list';
+import { SectionNotice } from '@/components/ui/section-notice';
 import type { ScrollAnchor } from '@/components/ui/use-scroll-anchor';
 import type { BriefContent } from '@/hooks/queries/use-brief';
 import { useToday, useWeekStart } from '@/hooks/use-clock';
@@ -78,13 +79,19 @@ export function BriefList({
     );
   }
 
+  const hasTimeline = timelineRows.length > 0;
+  const hasTwoPanes = isWide && hasTimeline;
+  // It keeps the left pane from being blank.
+  const notice = hasTwoPanes ? (
+    <SectionNotice icon="brief" title="Nothing new" message="Releases stay here for a week." />
+  ) : undefined;
   const rails = (
     <RecentReleases entries={recentReleases} paging={content.getPaging('recentReleases')} />
   );
   const recentSection: ListSection<Row> = {
     key: 'recent',
     title: 'Out Now',
-    content: recentReleases.length > 0 ? rails : undefined,
+    content: recentReleases.length > 0 ? rails : notice,
     items: [],
   };
   const upcomingSection = {
@@ -99,8 +106,6 @@ export function BriefList({
   const isNextPageHidden = undatedReleases.length > 0 && !isUndatedExpanded;
   const laterPaging = isNextPageHidden ? undefined : content.getPaging('laterReleases');
 
-  const hasTimeline = timelineRows.length > 0;
-  const hasTwoPanes = isWide && hasTimeline && recentReleases.length + laterReleases.length > 0;
   const listProps = {
     getKey: getRowKey,
     getItemType: (row: Row) => row.type,

@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { ItemRow } from '@/components/items/item-row';
 import { Text } from '@/components/ui/text';
 import { useDateContext } from '@/hooks/use-clock';
-import { useHasLargeText } from '@/hooks/use-layout';
+import { useColumnWidth, useHasLargeText } from '@/hooks/use-layout';
 import type { TimelineRow } from '@/lib/brief/timeline';
 import { formatDate, formatImminentDay } from '@/lib/format/dates';
 import { formatShortReleaseName } from '@/lib/format/releases';
-import { SPACE } from '@/lib/theme/metrics';
+import { REGULAR_MIN_WIDTH, SPACE } from '@/lib/theme/metrics';
 
 import { DaysUntil } from './days-until';
 import { ReleaseCard } from './release-card';
@@ -63,6 +63,8 @@ interface TimelineEntryProps {
 
 function WeightedRelease({ row: { type, entry } }: TimelineEntryProps): ReactElement {
   const { item, openItem } = useEntryHandlers(entry);
+  // The date stands beside the row, so a narrow column gives the day count's width to the text.
+  const hasDayCount = useColumnWidth() >= REGULAR_MIN_WIDTH;
 
   if (type === 'line') {
     const name = <Text variant="meta">{formatShortReleaseName(entry)}</Text>;
@@ -72,7 +74,13 @@ function WeightedRelease({ row: { type, entry } }: TimelineEntryProps): ReactEle
   }
   if (type === 'card') return <ReleaseCard entry={entry} minHeight={CARD_HEIGHT} />;
 
-  return <ReleaseRow entry={entry} hasDate={false} accessory={<DaysUntil date={entry.date} />} />;
+  return (
+    <ReleaseRow
+      entry={entry}
+      hasDate={false}
+      accessory={hasDayCount && <DaysUntil date={entry.date} />}
+    />
+  );
 }
 
 export const TimelineEntry = memo(function TimelineEntry({

@@ -14,12 +14,15 @@ import { useSession } from '@/hooks/use-session';
 import type { CalendarState } from '@/lib/calendar/calendar-sync';
 import { formatCount } from '@/lib/format/text';
 
-const SUBSCRIPTION_LABEL = 'Subscribe in any calendar';
-const SYNC_LABEL = 'Calendar sync';
-const EXPORT_LABEL = 'Export calendar';
+const SUBSCRIPTION_TEXT = {
+  label: 'Subscribe in any calendar',
+  description: 'A private address that stays current',
+};
+const SYNC_TEXT = { label: 'Calendar sync', description: 'Adds a Morrow calendar to this phone' };
+const EXPORT_TEXT = { label: 'Export calendar', description: 'An .ics file for any calendar app' };
 
 function describeSync({ isEnabled, status, eventCount }: CalendarState): string {
-  if (!isEnabled) return 'Adds a Morrow calendar to this phone';
+  if (!isEnabled) return SYNC_TEXT.description;
   if (status === 'synced') return `${formatCount(eventCount, 'date')} in your Morrow calendar`;
   return status === 'pending' ? 'Adding your dates…' : 'Paused';
 }
@@ -32,22 +35,14 @@ function CalendarControls(): ReactElement {
   return (
     <YStack gap="sm">
       <RowGroup>
-        <SettingsRow
-          label={SUBSCRIPTION_LABEL}
-          description="A private address that stays current"
-          onPress={() => navigate('CalendarSubscription')}
-        />
+        <SettingsRow {...SUBSCRIPTION_TEXT} onPress={() => navigate('CalendarSubscription')} />
         <ToggleRow
-          label={SYNC_LABEL}
+          label={SYNC_TEXT.label}
           description={describeSync(state)}
           isChecked={state.isEnabled}
           onChange={calendarSync.setEnabled}
         />
-        <ExportRow
-          kind="calendar"
-          label={EXPORT_LABEL}
-          description="An .ics file for any calendar app"
-        />
+        <ExportRow kind="calendar" {...EXPORT_TEXT} />
       </RowGroup>
       {state.isEnabled && state.status === 'denied' && (
         <SectionNotice
@@ -80,9 +75,9 @@ export function CalendarOptions(): ReactElement {
   if (useCurrentUser().plan === 'paid') return <CalendarControls />;
   return (
     <RowGroup>
-      <LockedRow label={SUBSCRIPTION_LABEL} />
-      <LockedRow label={SYNC_LABEL} />
-      <LockedRow label={EXPORT_LABEL} />
+      <LockedRow {...SUBSCRIPTION_TEXT} />
+      <LockedRow {...SYNC_TEXT} />
+      <LockedRow {...EXPORT_TEXT} />
     </RowGroup>
   );
 }

@@ -3,8 +3,15 @@ import { XStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/ui/icon-button';
+import { PageFade } from '@/components/ui/page-fade';
 import { PillTabs } from '@/components/ui/pill-tabs';
 import { CATEGORY_FILTER_OPTIONS, type CategoryFilter } from '@/lib/format/categories';
+import { SPACE } from '@/lib/theme/metrics';
+
+const FADE_STOPS = [
+  { offset: 0, opacity: 0 },
+  { offset: 1, opacity: 1 },
+];
 
 interface CalendarToolbarProps {
   category: CategoryFilter;
@@ -18,7 +25,7 @@ export function CalendarToolbar({
   onStep,
 }: CalendarToolbarProps): ReactElement {
   return (
-    <XStack alignItems="center" gap="xs" paddingHorizontal="lg" paddingBottom="xs">
+    <XStack alignItems="center" paddingLeft="lg" paddingRight="xs" paddingBottom="xs">
       <View flex={1} marginRight="lg">
         <PillTabs
           accessibilityLabel="Categories"
@@ -26,6 +33,16 @@ export function CalendarToolbar({
           value={category}
           onChange={onChangeCategory}
         />
+        <View
+          position="absolute"
+          top={0}
+          bottom={0}
+          right={-SPACE.lg}
+          width={SPACE.lg}
+          pointerEvents="none"
+        >
+          <PageFade isHorizontal stops={FADE_STOPS} />
+        </View>
       </View>
       <IconButton
         icon="back"

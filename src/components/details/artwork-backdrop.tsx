@@ -4,7 +4,6 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
-  interpolate,
   useAnimatedStyle,
   useReducedMotion,
   type SharedValue,
@@ -53,19 +52,17 @@ function LightStatusBar({
 
 /**
  * Artwork at the top of its parent that fades into the page. In one column it scrolls at half speed
- * and stretches when pulled; behind two columns it stays in position and fades out.
+ * and stretches when pulled; behind two columns it stays in position.
  */
 export function ArtworkBackdrop({ artwork, scrollOffset }: ArtworkBackdropProps): ReactElement {
   const images = useBackdropImages(artwork);
-  const { headerHeight, backdropHeight, collapseOffset } = useHeroMetrics();
+  const { headerHeight, backdropHeight } = useHeroMetrics();
   const isWide = useIsWide();
   const isStatic = useReducedMotion() || isWide;
 
   const frameStyle = useAnimatedStyle(() => {
-    const offset = scrollOffset.get();
-    const overscroll = isStatic ? 0 : Math.max(0, -offset);
+    const overscroll = isStatic ? 0 : Math.max(0, -scrollOffset.get());
     return {
-      opacity: isWide ? interpolate(offset, [0, collapseOffset], [1, 0], 'clamp') : 1,
       transform: [{ translateY: -overscroll / 2 }, { scale: 1 + overscroll / backdropHeight }],
     };
   });

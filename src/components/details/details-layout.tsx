@@ -1,7 +1,7 @@
 import { View } from '@tamagui/core';
 import { XStack } from '@tamagui/stacks';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import type { SharedValue } from 'react-native-reanimated';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SyncBanner } from '@/components/offline/sync-banner';
@@ -11,6 +11,7 @@ import { useIsWide } from '@/hooks/use-layout';
 import { SPACE, TWO_COLUMN_MAX_WIDTH } from '@/lib/theme/metrics';
 
 import { ArtworkBackdrop } from './artwork-backdrop';
+import { BackdropMask } from './backdrop-mask';
 import { DetailsColumn, type DetailsList } from './details-column';
 import { useHeroMetrics } from './use-hero-metrics';
 
@@ -37,25 +38,36 @@ export function DetailsLayout<Item extends { id: string }>({
   const insets = useSafeAreaInsets();
   const { backdropHeight, heroTop } = useHeroMetrics();
   const sharedAnchorRef = useRef<ScrollAnchor>(null);
-  const offsetsRef = useRef({ first: 0, second: 0 });
+  const leftOffset = useSharedValue(0);
+  const rightOffset = useSharedValue(0);
   const backdrop = <ArtworkBackdrop artwork={artwork} scrollOffset={scrollOffset} />;
 
-  const setColumnOffset = (column: 'first' | 'second', offset: number): void => {
-    offsetsRef.current[column] = offset;
-    if (!isWide) offsetsRef.current.second = -Infinity;
-    scrollOffset.set(Math.max(offsetsRef.current.first, offsetsRef.current.second));
+  const setLeftOffset = (offset: number): void => {
+    leftOffset.set(offset);
+    if (!isWide) rightOffset.set(0);
+    scrollOffset.set(isWide ? Math.max(offset, rightOffset.get()) : offset);
+  };
+  const setRightOffset = (offset: number): void => {
+    rightOffset.set(offset);
+    scrollOffset.set(Math.max(offset, leftOffset.get()));
   };
 
   return (
     <View flex={1} alignItems="center" paddingLeft={insets.left} paddingRight={insets.right}>
-      {isWide && backdrop}
+      {isWide && (
+        <>
+          {backdrop}
+          <BackdropMask side="left" columnOffset={leftOffset} />
+          <BackdropMask side="right" columnOffset={rightOffset} />
+        </>
+      )}
       <XStack flex={1} width="100%" maxWidth={TWO_COLUMN_MAX_WIDTH}>
         <DetailsColumn
           {...(isWide ? undefined : list)}
           sharedAnchorRef={sharedAnchorRef}
           topInset={heroTop}
           onRefresh={query.refetch}
-          onScrollOffsetChange={(offset) => setColumnOffset('first', offset)}
+          onScrollOffsetChange={setLeftOffset}
         >
           {!isWide && backdrop}
           {children}
@@ -66,7 +78,7 @@ export function DetailsLayout<Item extends { id: string }>({
             sharedAnchorRef={sharedAnchorRef}
             topInset={backdropHeight - SPACE.xl}
             onRefresh={query.refetch}
-            onScrollOffsetChange={(offset) => setColumnOffset('second', offset)}
+            onScrollOffsetChange={setRightOffset}
           />
         )}
       </XStack>

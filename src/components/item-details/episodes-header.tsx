@@ -64,12 +64,14 @@ export function EpisodesHeader({
     <View paddingBottom="sm">
       <SectionHeader title="Episodes" action={getSeasonAction()} />
       <ViewerProgress show={show} />
-      <PillTabs
-        accessibilityLabel="Seasons"
-        options={tabs}
-        value={season.key}
-        onChange={season.setKey}
-      />
+      {tabs.some(({ value }) => value !== 1) && (
+        <PillTabs
+          accessibilityLabel="Seasons"
+          options={tabs}
+          value={season.key}
+          onChange={season.setKey}
+        />
+      )}
       {season.key !== 'specials' && jumpIndex >= JUMP_MIN_INDEX && (
         <Button
           variant="plain"

@@ -13,6 +13,7 @@ import { getPosterHeight } from '@/components/ui/cover';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useBottomPadding } from '@/components/ui/use-bottom-padding';
 import type { ItemQuery } from '@/hooks/queries/use-item';
+import { useIsWide } from '@/hooks/use-layout';
 import { findCachedPreview } from '@/lib/offline/item-preview';
 import { SIZE, SPACE, TWO_COLUMN_MAX_WIDTH } from '@/lib/theme/metrics';
 
@@ -56,6 +57,7 @@ export function ItemPlaceholder({
   scrollOffset,
 }: ItemPlaceholderProps): ReactElement {
   const queryClient = useQueryClient();
+  const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   const { headerHeight, heroTop } = useHeroMetrics();
   const paddingBottom = useBottomPadding();
@@ -81,8 +83,10 @@ export function ItemPlaceholder({
         ) : (
           query.isFetching && <HeroSkeleton />
         )}
-        {query.isFetching && <ActionsSkeleton />}
-        <MissingDetails query={query} />
+        <YStack width={isWide && query.isFetching ? '50%' : '100%'}>
+          {query.isFetching && <ActionsSkeleton />}
+          <MissingDetails query={query} />
+        </YStack>
       </YStack>
     </ScrollView>
   );

@@ -28,6 +28,7 @@ import { formatNames } from '@/lib/format/viewing-groups';
 import { formatAnnouncement } from './announcement';
 
 const MAX_AVATAR_COUNT = 3;
+const CREATOR_AVATAR_MAX_SIZE = 88;
 
 interface EntryTileProps<Entry> {
   entry: Entry;
@@ -93,8 +94,13 @@ function CreatorTile({ entry, width }: EntryTileProps<MyListCreatorEntry>): Reac
       style={{ width, gap: 2 }}
       onPress={() => navigation.navigate('Creator', { creatorId: id })}
     >
-      <View paddingBottom="xs">
-        <Avatar name={name} imageUrl={imageUrl} initialCount={2} size={width} />
+      <View alignItems="center" paddingBottom="xs">
+        <Avatar
+          name={name}
+          imageUrl={imageUrl}
+          initialCount={2}
+          size={Math.min(width, CREATOR_AVATAR_MAX_SIZE)}
+        />
       </View>
       <Text variant="label" textAlign="center" numberOfLines={2}>
         {name}

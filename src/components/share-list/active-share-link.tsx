@@ -43,8 +43,18 @@ export function ActiveShareLink({ shareLink, onRevoke }: ActiveShareLinkProps): 
           </YStack>
         </XStack>
         <YStack gap="sm">
-          <TextSharingButtons label="Link" text={url} message={`Here’s what I’m waiting for: ${url}`} sendVariant="primary" />
-<Button label="View shared list" icon="eye" variant="secondary" onPress={() => openUrl(url)} />
+          <TextSharingButtons
+            label="Link"
+            text={url}
+            message={`Here’s what I’m waiting for: ${url}`}
+            sendVariant="primary"
+          />
+          <Button
+            label="View shared list"
+            icon="eye"
+            variant="secondary"
+            onPress={() => openUrl(url)}
+          />
         </YStack>
       </Panel>
       <SharedCategoriesPanel

@@ -43,6 +43,8 @@ const styles = StyleSheet.create({
   text: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: 2 },
   cover: { position: 'absolute', top: PADDING, right: PADDING, justifyContent: 'center' },
   control: { position: 'absolute', right: PADDING, bottom: PADDING },
+  // It overlaps the cover's corner.
+  controlOverCover: { right: PADDING / 2, bottom: PADDING / 2 },
 });
 
 export interface BackdropCardProps {
@@ -131,7 +133,9 @@ export function BackdropCard({
             </View>
           )}
         </Pressable>
-        {control ? <View style={styles.control}>{control}</View> : null}
+        {control ? (
+          <View style={[styles.control, hasCover && styles.controlOverCover]}>{control}</View>
+        ) : null}
       </Theme>
     </Animated.View>
   );

@@ -61,7 +61,7 @@ export function Banner({
           </View>
         )}
       </XStack>
-      {button && !hasLargeText && <View maxWidth="40%">{button}</View>}
+      {button && !hasLargeText && <View maxWidth="50%">{button}</View>}
     </XStack>
   );
 }

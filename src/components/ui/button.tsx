@@ -33,6 +33,8 @@ interface ButtonProps extends Action {
   isDisabled?: boolean;
   /** The share of a row's width that the button takes. */
   flex?: number;
+  /** Where a label that is narrower than the touch target lies within it. */
+  justifyContent?: 'center' | 'flex-end';
   accessibilityLabel?: string;
 }
 
@@ -45,6 +47,7 @@ export function Button({
   isLoading = false,
   isDisabled = false,
   flex,
+  justifyContent = 'center',
   accessibilityLabel = label,
 }: ButtonProps): ReactElement {
   const { fill, content } = BUTTON_COLORS[variant];
@@ -63,7 +66,7 @@ export function Button({
         flexGrow={isSmall ? 0 : 1}
         minHeight={isSmall ? SIZE.sm : SIZE.lg}
         alignItems="center"
-        justifyContent="center"
+        justifyContent={justifyContent}
         gap={isSmall ? 6 : 7}
         paddingHorizontal={fill ? 'md' : 0}
         paddingVertical={6}

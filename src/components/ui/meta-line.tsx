@@ -1,10 +1,12 @@
 import { XStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { View } from '@tamagui/core';
 
 import { Icon, type IconName } from '@/components/icons/icon';
 import { useHasLargeText } from '@/hooks/use-layout';
 
-import { Text } from './text';
+import { Text, TEXT_STYLES } from './text';
 
 interface MetaLineProps {
   text?: string | null;
@@ -18,13 +20,17 @@ interface MetaLineProps {
 export function MetaLine({ text, icon, chip, isAccented = false }: MetaLineProps): ReactElement {
   const hasLargeText = useHasLargeText();
   const color = isAccented ? 'accent' : 'textMuted';
-  // Text on its own usually ends in a date, so it wraps instead of being truncated.
-  const lineCount = chip || icon ? 1 : 2;
+  const lineCount = chip ? 1 : 2;
+  const firstLineHeight = TEXT_STYLES.meta.lineHeight * useWindowDimensions().fontScale;
 
   return (
     <XStack alignItems="center" flexWrap={hasLargeText && chip ? 'wrap' : 'nowrap'} gap={5}>
       {chip}
-      {icon && <Icon name={icon} size={14} color={color} />}
+      {icon && (
+        <View height={firstLineHeight} alignSelf="flex-start" justifyContent="center">
+          <Icon name={icon} size={14} color={color} />
+        </View>
+      )}
       {text ? (
         <Text
           variant="meta"

@@ -3,15 +3,14 @@ import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/metrics';
+import { COMPACT_MAX_FONT_SCALE, REGULAR_MIN_WIDTH } from '@/lib/theme/metrics';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
 // A longer title, such as a friend's or household's name, would be cut off at the large size.
 const MAX_LARGE_TITLE_LENGTH = 22;
-// In a narrower window, a scaled title beside buttons would wrap inside a word.
-const SCALED_TITLE_MIN_WIDTH = 360;
+const NARROW_MAX_LARGE_TITLE_LENGTH = 14;
 
 function BackButton(): ReactElement {
   const navigation = useNavigation();
@@ -34,7 +33,8 @@ export function ScreenHeader({
   hasBackButton = true,
   children,
 }: ScreenHeaderProps): ReactElement {
-  const { width } = useWindowDimensions();
+  const isNarrow = useWindowDimensions().width < REGULAR_MIN_WIDTH;
+  const maxLargeLength = isNarrow ? NARROW_MAX_LARGE_TITLE_LENGTH : MAX_LARGE_TITLE_LENGTH;
 
   return (
     <XStack
@@ -53,10 +53,11 @@ export function ScreenHeader({
           </Text>
         ) : null}
         <Text
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
+          variant={title.length > maxLargeLength ? 'section' : 'title'}
           role="heading"
           numberOfLines={2}
-          allowFontScaling={!children || width >= SCALED_TITLE_MIN_WIDTH}
+          // A scaled title would wrap inside a word.
+          allowFontScaling={!children || !isNarrow}
         >
           {title}
         </Text>

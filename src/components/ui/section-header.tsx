@@ -16,7 +16,9 @@ export interface SectionHeaderProps {
 /** Includes the space above the section and below its heading. */
 export function SectionHeader({ title, description, action }: SectionHeaderProps): ReactElement {
   const hasLargeText = useHasLargeText();
-  const button = action && <Button variant="plain" size="small" {...action} />;
+  const button = action && (
+    <Button variant="plain" size="small" justifyContent="flex-end" {...action} />
+  );
 
   return (
     <XStack alignItems="flex-start" gap="md">

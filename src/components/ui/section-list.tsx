@@ -22,6 +22,8 @@ const CELL_PADDING = SPACE.sm / 2;
 const styles = StyleSheet.create({
   fullWidth: { paddingHorizontal: CELL_PADDING },
   item: { flexGrow: 1, paddingHorizontal: CELL_PADDING, paddingBottom: SPACE.sm },
+  // A tile ends in text, which would otherwise look like the caption of the cover below it.
+  tile: { paddingBottom: SPACE.lg },
 });
 
 export interface ListSection<Item> extends Partial<SectionHeaderProps> {
@@ -109,8 +111,9 @@ export function SectionList<Item>({
   // The header returns when this list no longer moves it.
   useEffect(() => () => scrollOffset?.set(0), [scrollOffset]);
 
+  const itemStyle = [styles.item, gridColumnCount !== undefined && styles.tile];
   const renderCell = (cell: Cell<Item>): ReactElement => {
-    if (cell.type === 'item') return <View style={styles.item}>{renderItem(cell.item)}</View>;
+    if (cell.type === 'item') return <View style={itemStyle}>{renderItem(cell.item)}</View>;
 
     const { title, description, action, content } = cell.section;
     return (

@@ -8,13 +8,13 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useIsWide } from '@/hooks/use-layout';
-
 import { getPosterHeight, POSTER_WIDTH, THUMBNAIL_WIDTH } from './cover';
 
 const PULSE_DURATION_MS = 800;
 const PULSE_MIN_OPACITY = 0.5;
 const RAIL_TILE_COUNT = 9;
+// Two rows fit across a wide page, but not across one of its columns.
+const ROW_MIN_WIDTH = 270;
 
 /** A block in the shape of content. Render it inside a `SkeletonGroup`. */
 export const Skeleton = styled(View, { borderRadius: 'sm', backgroundColor: 'surfaceRaised' });
@@ -64,15 +64,14 @@ interface RowsSkeletonProps {
 }
 
 export function RowsSkeleton({ rowCount = 6 }: RowsSkeletonProps): ReactElement {
-  const isWide = useIsWide();
-
   return (
     <XStack flexWrap="wrap" gap="sm">
       {Array.from({ length: rowCount }, (_, index) => (
         <XStack
           key={index}
           flexGrow={1}
-          width={isWide ? '45%' : '100%'}
+          width="45%"
+          minWidth={ROW_MIN_WIDTH}
           alignItems="center"
           gap="md"
           padding={10}

@@ -70,7 +70,7 @@ function createReleaseEntry(
     type: release.type,
     label: formatReleaseLabel(release),
     detail: joinDetails(
-      formatReleaseDateTime(release, context, 'weekdayLong'),
+      formatReleaseDateTime(release, context, 'weekdayShort'),
       isSubscribed(release) && 'You have it',
       withdrawal ?? formatDateMove(release, context),
     ),

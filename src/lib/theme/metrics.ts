@@ -7,6 +7,8 @@ export const RADIUS = { sm: 5, md: 7, lg: 10, xl: 16, full: 999 };
 /** `sm`: round buttons. `md`: the minimum touch target. `lg`: buttons and fields. */
 export const SIZE = { sm: 40, md: 44, lg: 48 };
 
+/** A window or column below this width is as narrow as a small phone. */
+export const REGULAR_MIN_WIDTH = 360;
 export const WIDE_MIN_WIDTH = 600;
 export const READABLE_MAX_WIDTH = 560;
 export const TWO_COLUMN_MAX_WIDTH = 1120;

@@ -48,7 +48,7 @@ export function BriefScreen({
       <View flex={1} overflow="hidden">
         <ScrollingHeader state={scrollingHeader} isPinned={search.isOpen}>
           {search.isOpen ? <View height={8} /> : <BriefHeader />}
-          {brief.content && (
+          {brief.content && !search.isOpen && (
             <View paddingHorizontal="lg">
               <SyncBanner error={brief.query.error} marginBottom="md" />
             </View>

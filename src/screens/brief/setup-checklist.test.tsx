@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { createBrief, createItemEntry } from '../../../test/support/factories/brief';
-import { createEventLocation, createEventLocations, createUpcomingMovie } from '../../../test/support/factories/catalog';
+import {
+  createEventLocation,
+  createEventLocations,
+  createUpcomingMovie,
+} from '../../../test/support/factories/catalog';
 import { findButton, findHeading, pressButton } from '../../../test/support/interactions';
 import { setUpScreens } from '../../../test/support/screen-harness';
 
@@ -22,7 +26,9 @@ it('stays after the first follow, with the completed steps checked', async () =>
 it('names the city once it is added', async () => {
   await app.renderScreen('Brief', {
     user: { isSetupPending: true, completedSetupSteps: ['event_location'] },
-    responses: { 'GET /event-locations': createEventLocations([createEventLocation('Manchester')]) },
+    responses: {
+      'GET /event-locations': createEventLocations([createEventLocation('Manchester')]),
+    },
   });
 
   expect(await screen.findByText('Manchester')).toBeOnTheScreen();
