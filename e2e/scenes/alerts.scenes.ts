@@ -50,7 +50,7 @@ test('alert-modes', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Follow', exact: true }).click();
   await page.getByRole('button', { name: /^Alerts:/ }).click();
   await expect(page.getByText(/^Season \d ends on/)).toBeVisible();
-  await app.saveScreenshots('title-alert-modes', [320, 390]);
+  await app.saveScreenshots('title-alert-modes');
 });
 
 test('alert-earlier-episodes', async ({ app, page }) => {
@@ -60,5 +60,5 @@ test('alert-earlier-episodes', async ({ app, page }) => {
   await app.resetQueries();
   await page.getByRole('button', { name: 'Yes', exact: true }).click();
   await expect(page.getByText(/earlier episodes too/)).toBeVisible();
-  await app.saveScreenshots('brief-earlier-episodes', [320, 390]);
+  await app.saveScreenshots('brief-earlier-episodes');
 });

@@ -3,6 +3,7 @@ import { WHITE_SVG } from '../support/artwork';
 import { test } from '../support/fixtures';
 import { clickButton, saveScreenshotsWithText } from '../support/interactions';
 
+const IMAGE_URL_PATTERN = '**/dev/**/*.jpg';
 const IMAGE_RESPONSES = {
   white: { contentType: 'image/svg+xml', body: WHITE_SVG },
   missing: { status: 404 },
@@ -12,7 +13,7 @@ for (const [variant, response] of Object.entries(IMAGE_RESPONSES)) {
   test(`artwork-${variant}`, async ({ app, page }) => {
     const saveScreen = (text, name) =>
       saveScreenshotsWithText({ app, page }, text, `artwork-${variant}-${name}`);
-    await page.route('**/dev/**/*.jpg', (route) => route.fulfill(response));
+    await page.route(IMAGE_URL_PATTERN, (route) => route.fulfill(response));
     const { client } = await app.launchReadOnly('plus@example.com');
 
     await clickButton(page, 'My List');
@@ -27,8 +28,12 @@ for (const [variant, response] of Object.entries(IMAGE_RESPONSES)) {
 
     await app.openLink(`morrow://creators/${(await fetchCreator(client, 'Juniper Vale')).id}`);
     await saveScreen('Upcoming', 'creator');
+  });
 
+  test(`artwork-${variant}-for-you`, async ({ app, page }) => {
+    await page.route(IMAGE_URL_PATTERN, (route) => route.fulfill(response));
+    await app.launchReadOnly('maya@example.com');
     await app.openLink('morrow://for-you');
-    await saveScreen('From names on your list', 'for-you');
+    await saveScreenshotsWithText({ app, page }, 'Loved by friends', `artwork-${variant}-for-you`);
   });
 }

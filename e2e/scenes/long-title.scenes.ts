@@ -1,5 +1,10 @@
 import { test } from '../support/fixtures';
-import { clickButton, closeSheet, saveScreenshotsWithText } from '../support/interactions';
+import {
+  clickButton,
+  closeSheet,
+  scrollBy,
+  saveScreenshotsWithText,
+} from '../support/interactions';
 import { ALL_WIDTHS } from '../support/settings';
 
 // 90 characters.
@@ -27,6 +32,7 @@ test('long-title', async ({ app, page }) => {
   await saveScreenshotsWithText(fixtures, 'free follows used', 'long-title-quick-add', ALL_WIDTHS);
   await clickButton(page, 'Done');
 
+  await scrollBy(page, -3000);
   await clickButton(page, 'My List');
   await saveScreenshotsWithText(fixtures, 'Coming Soon', 'long-title-my-list', ALL_WIDTHS);
 

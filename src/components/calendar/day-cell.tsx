@@ -11,7 +11,7 @@ import type { CalendarRelease } from '@/lib/api/generated';
 import { getMonth } from '@/lib/calendar/month';
 import { formatDate, type DateContext } from '@/lib/format/dates';
 import type { ColorName } from '@/lib/theme/colors';
-import { RADIUS } from '@/lib/theme/metrics';
+import { ARTWORK_SHADOW, RADIUS } from '@/lib/theme/metrics';
 
 export const DAY_CELL_PADDING = 2;
 const PAST_DAY_OPACITY = 0.5;
@@ -81,6 +81,7 @@ export const DayCell = memo(function DayCell(props: DayCellProps): ReactElement 
     date < dateContext.today && getMonth(date) === getMonth(dateContext.today);
   const tileStyle = {
     backgroundColor: release ? colors.control : colors.surface,
+    boxShadow: release && ARTWORK_SHADOW,
     opacity: isEarlierThisMonth && !isSelected ? PAST_DAY_OPACITY : 1,
   };
 

@@ -60,7 +60,11 @@ export function CreatorContent({
   const links = <LinksSection category={CATEGORY_BY_CREATOR_KIND[kind]} links={creator.links} />;
   const header = (
     <>
-      {hasDetails ? <UpcomingWorksSection creator={creator} /> : <MissingDetails query={query} />}
+      {hasDetails ? (
+        <UpcomingWorksSection creator={creator} />
+      ) : (
+        <MissingDetails isSection query={query} />
+      )}
       {!hasEventsInLeftColumn && events}
       {!isWide && links}
       {releasedWorks.length > 0 && <SectionHeader title="Released" />}

@@ -2,6 +2,7 @@ import { XStack, YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 
 import { DetailsHero } from '@/components/details/details-hero';
+import { useIsCompactHero } from '@/components/details/use-hero-metrics';
 import { CreatorBadge } from '@/components/items/category-badge';
 import { FollowOptionChips } from '@/components/items/follow-option-chips';
 import { Avatar } from '@/components/ui/avatar';
@@ -12,9 +13,9 @@ import type { CreatorDetails, CreatorKind } from '@/lib/api/generated';
 import { CATEGORY_BY_CREATOR_KIND } from '@/lib/api/generated/constants.gen';
 
 const AVATAR_SIZE = 112;
+const COMPACT_AVATAR_SIZE = 92;
 const SERIES_COVER_WIDTH = 96;
 const SERIES_KINDS: readonly CreatorKind[] = ['film_collection', 'game_series'];
-const LARGE_NAME_MAX_LENGTH = 28;
 
 export function CreatorHeroSkeleton(): ReactElement {
   return (
@@ -36,6 +37,7 @@ interface CreatorHeroProps {
 
 export function CreatorHero({ creator, coverUrl }: CreatorHeroProps): ReactElement {
   const { kind, name, subtitle, imageUrl } = creator;
+  const avatarSize = useIsCompactHero() ? COMPACT_AVATAR_SIZE : AVATAR_SIZE;
 
   return (
     <DetailsHero
@@ -47,7 +49,7 @@ export function CreatorHero({ creator, coverUrl }: CreatorHeroProps): ReactEleme
             width={SERIES_COVER_WIDTH}
           />
         ) : (
-          <Avatar name={name} imageUrl={imageUrl} size={AVATAR_SIZE} initialCount={2} />
+          <Avatar name={name} imageUrl={imageUrl} size={avatarSize} initialCount={2} />
         )
       }
       chips={
@@ -57,13 +59,8 @@ export function CreatorHero({ creator, coverUrl }: CreatorHeroProps): ReactEleme
         </>
       }
       title={name}
-      hasLargeTitle={name.length <= LARGE_NAME_MAX_LENGTH}
     >
-      {subtitle ? (
-        <Text variant="meta" color="text">
-          {subtitle}
-        </Text>
-      ) : null}
+      {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
     </DetailsHero>
   );
 }

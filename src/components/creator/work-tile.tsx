@@ -45,7 +45,7 @@ export function WorkTile({ work, width }: WorkTileProps): ReactElement {
       style={{ width, marginBottom: SPACE.lg }}
       {...createLongPressProps(openActions)}
     >
-      <Cover url={work.coverUrl} category={work.category} width={width} />
+      <Cover url={work.coverUrl} category={work.category} title={work.title} width={width} />
       <YStack gap={2} paddingTop={6}>
         <Text variant="label" numberOfLines={2}>
           {work.title}

@@ -6,12 +6,13 @@ import { Text } from '@/components/ui/text';
 import { useHasLargeText } from '@/hooks/use-layout';
 import { SPACE } from '@/lib/theme/metrics';
 
-import { HERO_OVERLAP } from './use-hero-metrics';
+import { HERO_OVERLAP, useIsCompactHero } from './use-hero-metrics';
+
+const LARGE_TITLE_MAX_LENGTH = 30;
 
 interface DetailsHeroProps {
   artwork: ReactNode;
   title: string;
-  hasLargeTitle: boolean;
   /** The lines below the title. */
   children?: ReactNode;
   /** The last line, which wraps. */
@@ -19,14 +20,9 @@ interface DetailsHeroProps {
 }
 
 /** The artwork reaches into the backdrop, and the text starts below it. Large text is stacked. */
-export function DetailsHero({
-  artwork,
-  title,
-  hasLargeTitle,
-  children,
-  chips,
-}: DetailsHeroProps): ReactElement {
+export function DetailsHero({ artwork, title, children, chips }: DetailsHeroProps): ReactElement {
   const isStacked = useHasLargeText();
+  const hasLargeTitle = !useIsCompactHero() && title.length <= LARGE_TITLE_MAX_LENGTH;
 
   return (
     <View

@@ -1,6 +1,6 @@
 import { View } from '@tamagui/core';
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Icon, type IconName } from '@/components/icons/icon';
 import { IconCircle } from '@/components/ui/icon-circle';
@@ -80,7 +80,10 @@ interface LinksSectionProps extends LinkRowsProps {
   category: Category;
 }
 
-export function LinksSection({ category, links }: LinksSectionProps): ReactElement | null {
+export const LinksSection = memo(function LinksSection({
+  category,
+  links,
+}: LinksSectionProps): ReactElement | null {
   if (links.length === 0) return null;
   return (
     <>
@@ -90,4 +93,4 @@ export function LinksSection({ category, links }: LinksSectionProps): ReactEleme
       </RowGroup>
     </>
   );
-}
+});

@@ -1,22 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import type { QueryStatus } from '@/components/ui/query-placeholder';
+import { SectionNotice } from '@/components/ui/section-notice';
 import { SectionHeaderSkeleton, Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { hasErrorCode } from '@/lib/api/api-error';
 import { getErrorMessage } from '@/lib/api/error-messages';
 
+const OFFLINE_NOTICE = {
+  icon: 'offline',
+  title: 'Not saved on this phone',
+  message: 'The details will load when you are back online.',
+} as const;
+
 interface MissingDetailsProps {
   query: QueryStatus;
   notFoundTitle?: string;
+  /** Set it where the rest of the page has loaded. */
+  isSection?: boolean;
 }
 
 /** Stands in for the details of an item or creator: loading, offline, not found or failed. */
 export function MissingDetails({
   query,
   notFoundTitle = 'Title not found',
+  isSection = false,
 }: MissingDetailsProps): ReactElement {
   const navigation = useNavigation();
 
@@ -31,12 +42,12 @@ export function MissingDetails({
     );
   }
   if (query.isPaused) {
-    return (
-      <EmptyState
-        icon="offline"
-        title="Not saved on this phone"
-        message="The details will load when you are back online."
-      />
+    return isSection ? (
+      <View paddingTop="md">
+        <SectionNotice {...OFFLINE_NOTICE} />
+      </View>
+    ) : (
+      <EmptyState {...OFFLINE_NOTICE} />
     );
   }
   if (hasErrorCode(query.error, 'not_found') || hasErrorCode(query.error, 'invalid_request')) {

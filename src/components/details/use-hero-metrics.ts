@@ -1,8 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsWide } from '@/hooks/use-layout';
-import { SIZE, SPACE } from '@/lib/theme/metrics';
+import { useColumnWidth, useHasLargeText, useIsWide } from '@/hooks/use-layout';
+import { REGULAR_MIN_WIDTH, SIZE, SPACE } from '@/lib/theme/metrics';
 
 export const HEADER_BAR_HEIGHT = 58;
 /** How far the cover or portrait reaches into the backdrop. */
@@ -35,4 +35,11 @@ export function useHeroMetrics(): HeroMetrics {
     heroTop,
     collapseOffset: useIsWide() ? WIDE_COLLAPSE_OFFSET : heroTop - headerHeight,
   };
+}
+
+/** Returns true if the hero's text has little room beside its artwork. Large text is below it. */
+export function useIsCompactHero(): boolean {
+  const { fontScale } = useWindowDimensions();
+  const columnWidth = useColumnWidth();
+  return !useHasLargeText() && columnWidth / fontScale < REGULAR_MIN_WIDTH;
 }

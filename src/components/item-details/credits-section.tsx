@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { PosterRail } from '@/components/items/poster-rail';
@@ -50,7 +50,10 @@ interface CreditsSectionProps {
 }
 
 /** The first of the crew and the cast, or for an item that credits no people its studios. */
-export function CreditsSection({ credits, onShowAll }: CreditsSectionProps): ReactElement | null {
+export const CreditsSection = memo(function CreditsSection({
+  credits,
+  onShowAll,
+}: CreditsSectionProps): ReactElement | null {
   if (credits.length === 0) return null;
 
   const crew = credits.filter(({ kind }) => kind === 'crew');
@@ -78,4 +81,4 @@ export function CreditsSection({ credits, onShowAll }: CreditsSectionProps): Rea
       />
     </>
   );
-}
+});

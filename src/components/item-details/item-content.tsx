@@ -52,6 +52,7 @@ export function ItemContent({ item, query, season, scrollOffset }: ItemContentPr
     (episode: Episode) => markEpisodes([episode], !episode.isDone),
     [markEpisodes],
   );
+  const openCreditsSheet = useCallback(() => setIsCreditsSheetOpen(true), []);
   const openEpisode = useCallback(
     (episode: Episode) => {
       setRevealedIds((ids) => [...ids, episode.id]);
@@ -83,9 +84,7 @@ export function ItemContent({ item, query, season, scrollOffset }: ItemContentPr
   );
 
   const timeline = <ReleaseTimeline entries={timelineEntries} />;
-  const sections = (
-    <ItemSections item={item} query={query} onShowCredits={() => setIsCreditsSheetOpen(true)} />
-  );
+  const sections = <ItemSections item={item} query={query} onShowCredits={openCreditsSheet} />;
   const header = (
     <>
       {hasTimelineColumn && <SectionHeader title="Dates" />}
@@ -95,7 +94,7 @@ export function ItemContent({ item, query, season, scrollOffset }: ItemContentPr
         season={season}
         onScrollToIndex={(index) => void scrollToEpisode(index)}
       />
-      {season.omittedSeason && <MissingDetails query={query} />}
+      {season.omittedSeason && <MissingDetails isSection query={query} />}
     </>
   );
 

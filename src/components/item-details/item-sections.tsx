@@ -25,7 +25,7 @@ export function ItemSections({ item, query, onShowCredits }: ItemSectionsProps):
       <CreditsSection credits={item.credits} onShowAll={onShowCredits} />
       {!isCredited && <CreatorsSection creators={item.creators} />}
       <LinksSection category={item.category} links={item.links} />
-      {!item.hasDetails && <MissingDetails query={query} />}
+      {!item.hasDetails && <MissingDetails isSection query={query} />}
       {item.sourceUrl ? <SourceCredit provider={item.provider} sourceUrl={item.sourceUrl} /> : null}
     </View>
   );

@@ -15,6 +15,8 @@ import { useItemActions, type ActionTarget } from './use-item-actions';
 
 const LARGE_TEXT_POSTER_WIDTH = 160;
 const DONE_BADGE_SIZE = 22;
+// An unstarted show keeps this space, so that the titles of a row line up.
+const PROGRESS_HEIGHT = 8;
 
 interface PosterTileProps {
   item: ActionTarget;
@@ -55,13 +57,15 @@ export function PosterTile({
       <View height={height} justifyContent="flex-end">
         <Cover url={item.coverUrl} category={item.category} title={item.title} width={width} />
       </View>
-      {progress && progress.watchedCount > 0 && (
-        <View paddingTop="xs">
-          <ProgressBar
-            value={progress.watchedCount}
-            max={progress.airedCount}
-            accessibilityLabel={`Seen ${progress.watchedCount} of ${progress.airedCount}`}
-          />
+      {progress && item.category === 'tv' && (
+        <View height={PROGRESS_HEIGHT} justifyContent="flex-end">
+          {progress.watchedCount > 0 && (
+            <ProgressBar
+              value={progress.watchedCount}
+              max={progress.airedCount}
+              accessibilityLabel={`Seen ${progress.watchedCount} of ${progress.airedCount}`}
+            />
+          )}
         </View>
       )}
       <YStack gap={2} paddingTop={6}>

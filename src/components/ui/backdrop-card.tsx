@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { useHasLargeText } from '@/hooks/use-layout';
-import { RADIUS, SIZE, SPACE } from '@/lib/theme/metrics';
+import { ARTWORK_SHADOW, RADIUS, SIZE, SPACE } from '@/lib/theme/metrics';
 
 import { Backdrop, useBackdropImages, type BackdropArtwork } from './backdrop';
 import { Cover, POSTER_HEIGHT_RATIO } from './cover';
@@ -28,7 +28,7 @@ const SCRIM_STOPS = [
 ];
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, overflow: 'hidden', borderRadius: RADIUS.xl },
+  card: { flexGrow: 1, overflow: 'hidden', borderRadius: RADIUS.xl, boxShadow: ARTWORK_SHADOW },
   target: { flexGrow: 1, justifyContent: 'flex-end' },
   chip: { zIndex: 1, alignItems: 'flex-start', paddingLeft: PADDING, paddingBottom: 3 },
   scrim: { position: 'absolute', top: '-100%', left: 0, right: 0, bottom: -1 },

@@ -1,6 +1,6 @@
 import { View } from '@tamagui/core';
 import { XStack } from '@tamagui/stacks';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -10,7 +10,7 @@ import { Pressable } from './pressable';
 import { Text } from './text';
 
 // Leaves the previous tab visible beside the selected one.
-const SELECTED_TAB_OFFSET = 140;
+const SELECTED_TAB_OFFSET_RATIO = 0.36;
 // At font scale 1. It keeps the next tab in view beside a name that a user chose.
 const LABEL_MAX_WIDTH = 170;
 const CELL_MIN_WIDTH = 60;
@@ -73,6 +73,31 @@ export function Pill({
   );
 }
 
+interface PillTabProps<Value> extends PillOption<Value> {
+  isSelected: boolean;
+  onSelect: (value: Value) => void;
+  onMeasure: (value: Value, offset: number) => void;
+}
+
+function PillTab<Value>({
+  value,
+  onSelect,
+  onMeasure,
+  ...pillProps
+}: PillTabProps<Value>): ReactElement {
+  return (
+    <Pill
+      {...pillProps}
+      role="tab"
+      onPress={() => onSelect(value)}
+      onLayout={({ nativeEvent: { layout } }) => onMeasure(value, layout.x)}
+    />
+  );
+}
+
+// A long-running show has dozens of season tabs, whose parent renders again on every mark.
+const MemoizedPillTab = memo(PillTab) as typeof PillTab;
+
 interface PillSelectionProps<Value> {
   options: readonly PillOption<Value>[];
   value: Value;
@@ -89,15 +114,24 @@ export function PillTabs<Value extends string | number>({
 }: PillSelectionProps<Value>): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const [offsetsByValue, setOffsetsByValue] = useState<Partial<Record<Value, number>>>({});
-  const selectedOffset = offsetsByValue[value] ?? 0;
+  const [width, setWidth] = useState(0);
+  const scrollOffset = Math.max(
+    0,
+    (offsetsByValue[value] ?? 0) - width * SELECTED_TAB_OFFSET_RATIO,
+  );
   const isAnimated = !useReducedMotion();
+  const setTabOffset = useCallback(
+    (tabValue: Value, offset: number) =>
+      setOffsetsByValue((offsets) => ({ ...offsets, [tabValue]: offset })),
+    [],
+  );
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({
-      x: Math.max(0, selectedOffset - SELECTED_TAB_OFFSET),
+      x: scrollOffset,
       animated: isAnimated,
     });
-  }, [selectedOffset, isAnimated]);
+  }, [scrollOffset, isAnimated]);
 
   return (
     <ScrollView
@@ -107,20 +141,17 @@ export function PillTabs<Value extends string | number>({
       aria-label={accessibilityLabel}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
+      onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}
       style={{ flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.lg }}
       contentContainerStyle={{ gap: SPACE.sm, paddingHorizontal: SPACE.lg }}
     >
       {options.map((option) => (
-        <Pill
+        <MemoizedPillTab
           key={option.value}
-          role="tab"
-          accessibilityLabel={option.accessibilityLabel}
-          label={option.label}
+          {...option}
           isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setOffsetsByValue((offsets) => ({ ...offsets, [option.value]: layout.x }))
-          }
+          onSelect={onChange}
+          onMeasure={setTabOffset}
         />
       ))}
     </ScrollView>

@@ -51,14 +51,14 @@ function DayColumn({ day: { date, releases, releaseCount } }: DayColumnProps): R
         {releaseCount > 1 && (
           <View
             position="absolute"
-            right={-3}
-            bottom={-5}
-            paddingHorizontal={5}
+            right={1}
+            bottom={1}
+            paddingHorizontal={3}
             borderRadius="sm"
-            backgroundColor="accent"
+            backgroundColor="background"
           >
-            <Text variant="chip" color="onAccent" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-              {releaseCount}
+            <Text variant="chip" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+              +{releaseCount - 1}
             </Text>
           </View>
         )}

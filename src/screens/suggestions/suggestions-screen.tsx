@@ -16,7 +16,7 @@ import { useOpenTogether } from '@/hooks/use-open-together';
 import type { Recommendation, RelatedWorkSuggestion, Suggestions } from '@/lib/api/generated';
 import { CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
 
-const PERSONALIZATION_HINT = 'Follow or love a title, or add a friend, to get your own picks.';
+const PERSONALIZATION_HINT = 'Your picks come from what you follow and love, and from friends.';
 
 type Entry = Recommendation | ItemSuggestion;
 
