@@ -13,10 +13,6 @@ import {
   type ReleaseSource,
 } from './regional-releases.js';
 import {
-  compareByDate,
-  compareEpisodes,
-  createEpisodeRelease,
-  createSpecialRelease,
   createUndatedRelease,
   isNewOffer,
   isReleased,
@@ -24,7 +20,8 @@ import {
   type EpisodeBatch,
   type StorySpecial,
 } from './release.js';
-import type { ItemStatus, Release, Schedule } from './schemas.js';
+import type { Release, Schedule } from './schemas.js';
+import { getShowSchedule } from './show-schedule.js';
 
 type ListedItem = Pick<
   Item,
@@ -123,85 +120,13 @@ function getNonEpisodicSchedule(source: ScheduleSource, viewer: Viewer): Schedul
   };
 }
 
-/** Ignores an undated episode that a provider lists before episodes that have already aired. */
-function getNextEpisodeRelease(
-  { latestEpisodes, nextEpisodes }: ScheduleSource,
-  viewer: Viewer,
-): Release | null {
-  if (!nextEpisodes) return null;
-  const isBeforeLatest = latestEpisodes && compareEpisodes(nextEpisodes, latestEpisodes) < 0;
-  if (isBeforeLatest && nextEpisodes.airDate === null) return null;
-  return createEpisodeRelease(nextEpisodes, viewer.timeZone);
-}
+function getSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
+  if (source.category !== 'tv') return getNonEpisodicSchedule(source, viewer);
+  if (!source.customItem) return getShowSchedule(source, viewer);
 
-function getNextShowRelease(
-  source: ScheduleSource,
-  viewer: Viewer,
-  nextSeason?: Release,
-): Release | null {
-  if (isWithdrawn(source)) return null;
-  const nextEpisode = getNextEpisodeRelease(source, viewer);
-  if (nextEpisode?.date) return nextEpisode;
-  if (nextSeason?.date) return nextSeason;
-  if (source.lifecycle !== 'active') return null;
-  return nextEpisode ?? nextSeason ?? createUndatedRelease('season');
-}
-
-function getShowStatus(
-  latestRelease: Release | null,
-  nextRelease: Release | null,
-  now: number,
-): ItemStatus {
-  if (latestRelease?.startsAt && Date.parse(latestRelease.startsAt) > now) return 'out_now';
-  if (!nextRelease) return 'aired';
-  if (!latestRelease) return 'coming_soon';
-  if (nextRelease.season === latestRelease.season) return 'out_now';
-  return nextRelease.date === null ? 'awaiting_season' : 'aired';
-}
-
-function getSeasonSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
-  const { latestEpisodes } = source;
-  const laterSeasons = getRegionalReleases(source, viewer).filter(
-    (release) => !isNewOffer(release) && (release.season ?? 0) > (latestEpisodes?.season ?? -1),
-  );
-  const latestRelease =
-    laterSeasons.findLast((release) => isReleased(release, viewer.today)) ??
-    (latestEpisodes && createEpisodeRelease(latestEpisodes, viewer.timeZone));
-  const nextSeason = laterSeasons.find((release) => !isReleased(release, viewer.today));
-  const nextRelease = getNextShowRelease(source, viewer, nextSeason);
-
-  return {
-    status: getShowStatus(latestRelease, nextRelease, viewer.now),
-    latestRelease,
-    nextRelease,
-  };
-}
-
-/** A custom show has one date and no episodes. */
-function getCustomShowSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
+  // A custom show has one date and no episodes.
   const schedule = getNonEpisodicSchedule(source, viewer);
   return { ...schedule, status: schedule.latestRelease ? 'aired' : 'coming_soon' };
-}
-
-/** Adds the story specials to the seasons. On a day with both, the regular episode counts. */
-function getShowSchedule(source: ScheduleSource, viewer: Viewer): Schedule {
-  if (source.customItem) return getCustomShowSchedule(source, viewer);
-  const schedule = getSeasonSchedule(source, viewer);
-  const specials = (source.specials ?? [])
-    .map((special) => createSpecialRelease(special, viewer.timeZone))
-    .sort(compareByDate);
-  const latest = specials.findLast((special) => isReleased(special, viewer.today));
-  const next = specials.find((special) => !isReleased(special, viewer.today));
-  const { latestRelease, nextRelease } = schedule;
-
-  if (latest && (!latestRelease || compareByDate(latest, latestRelease) > 0)) {
-    schedule.latestRelease = latest;
-  }
-  if (next && !isWithdrawn(source) && (!nextRelease || compareByDate(next, nextRelease) < 0)) {
-    schedule.nextRelease = next;
-    schedule.status = latestRelease ? 'out_now' : 'coming_soon';
-  }
-  return schedule;
 }
 
 /** Providers leave much of a back catalog undated, so a creator's work needs a date, or a pending one. */
@@ -216,7 +141,6 @@ export function isAnnounced({
 export function createScheduledItem(source: ScheduleSource, viewer: Viewer): ScheduledItem {
   const { id, category, lifecycle, title, normalizedTitle, subtitle, coverUrl, year } = source;
   const item = { id, category, lifecycle, title, normalizedTitle, subtitle, coverUrl, year };
-  const getSchedule = category === 'tv' ? getShowSchedule : getNonEpisodicSchedule;
   const isDatePending = source.datePendingSince !== null;
   const episodes = source.latestEpisodes ?? source.nextEpisodes;
   const isDated = Boolean(episodes?.airDate) || source.releases.some(({ date }) => date !== null);
