@@ -107,5 +107,4 @@ export const ACCOUNT_TABLES = {
 };
 
 export type User = RowOf<typeof ACCOUNT_TABLES.User>;
-export type Session = RowOf<typeof ACCOUNT_TABLES.Session>;
 export type Purchase = RowOf<typeof ACCOUNT_TABLES.Purchase>;

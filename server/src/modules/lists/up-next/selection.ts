@@ -11,7 +11,7 @@ interface Placement {
 }
 
 /** A candidate whose `viewers` are only the selected people. */
-export type SelectedCandidate = Candidate & Placement;
+type SelectedCandidate = Candidate & Placement;
 
 export function isInActivity({ category }: Candidate, activity: Activity): boolean {
   const categories: readonly Category[] = CATEGORIES_BY_ACTIVITY[activity];
