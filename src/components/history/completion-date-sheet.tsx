@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useDateContext, useToday } from '@/hooks/use-clock';
 import { useEnqueueWithUndo } from '@/hooks/use-mutation-queue';
-import type { Episode, ItemLabel } from '@/lib/api/generated';
+import type { Episode, ItemLabel, Progress } from '@/lib/api/generated';
 import { MIN_COMPLETION_DATE } from '@/lib/api/generated/constants.gen';
 import { formatDate } from '@/lib/format/dates';
 import { FINISHED_LABELS } from '@/lib/format/progress';
@@ -45,7 +45,7 @@ function DateForm({ date, onSubmit }: DateFormProps): ReactElement {
 }
 
 interface CompletionDateSheetProps extends Pick<DateFormProps, 'date'> {
-  item: ItemLabel;
+  item: ItemLabel & { progress: Progress };
   episode?: Episode;
   isOpen: boolean;
   onClose: () => void;
@@ -86,7 +86,7 @@ export function CompletionDateSheet({
       description={title}
       leading={<Cover url={item.coverUrl} category={item.category} width={40} />}
     >
-      {item.category === 'tv' && !episode && (
+      {item.progress.airedCount > 0 && !episode && (
         <Text variant="meta">
           The day of the last episode you saw. Episodes dated later move to it too, and “I don’t
           remember” clears the date of every episode.

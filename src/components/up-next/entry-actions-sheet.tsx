@@ -17,7 +17,7 @@ import { formatNextStep } from '@/lib/format/up-next';
 import { formatNames } from '@/lib/format/viewing-groups';
 import { hasAired, isRegularEpisode } from '@/lib/progress/episodes';
 import { SIZE } from '@/lib/theme/metrics';
-import { findNextEpisode } from '@/lib/up-next/progress';
+import { findNextEpisode, hasEpisodes } from '@/lib/up-next/progress';
 
 interface EntryActionsProps {
   entry: UpNextEntry;
@@ -88,11 +88,11 @@ export function EntryActionsSheet({
       onClose={onClose}
     >
       <View>
-        {category === 'tv' && <ProgressRows entry={entry} onClose={onClose} />}
+        {hasEpisodes(entry) && <ProgressRows entry={entry} onClose={onClose} />}
         <SettingsRow
           icon="eyeOff"
           label="Hide from Up Next"
-          description={category === 'tv' ? 'It comes back when you mark an episode' : undefined}
+          description={hasEpisodes(entry) ? 'It comes back when you mark an episode' : undefined}
           trailing={null}
           onPress={() => {
             enqueueWithUndo({ kind: 'hide', targetId: id, title }, `${title} hidden from Up Next`);

@@ -6,7 +6,7 @@ import { useMarkItem } from '@/hooks/use-mark-item';
 import type { UpNextEntry } from '@/lib/api/generated';
 import { FINISHED_LABELS } from '@/lib/format/progress';
 import { formatEpisodeCode } from '@/lib/format/releases';
-import { countRemaining, findNextEpisode } from '@/lib/up-next/progress';
+import { countRemaining, findNextEpisode, hasEpisodes } from '@/lib/up-next/progress';
 
 interface EntryCheckProps {
   entry: UpNextEntry;
@@ -31,8 +31,7 @@ export function EntryCheck({ entry, variant, onMark }: EntryCheckProps): ReactEl
       variant={variant}
       accessibilityLabel={`Mark ${subject} as ${FINISHED_LABELS[item.category].toLowerCase()}`}
       isChecked={isFinished}
-      // Among shows, only a custom one has `latestRelease`, and it is marked as a whole.
-      isDisabled={item.category === 'tv' && !episode && !entry.latestRelease}
+      isDisabled={hasEpisodes(entry) && !episode}
       onChange={(isDone) => {
         onMark();
         if (episode) markEpisodes([episode], isDone);

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { useDateContext } from '@/hooks/use-clock';
 import type { UpNextEntry } from '@/lib/api/generated';
 import { formatEntryFacts, formatNextStep, listPeopleNotes } from '@/lib/format/up-next';
-import { countRemaining, hasNewEpisode } from '@/lib/up-next/progress';
+import { countRemaining, hasEpisodes, hasNewEpisode } from '@/lib/up-next/progress';
 
 const AVATAR_SIZE = 18;
 /** More people are only named. */
@@ -52,9 +52,9 @@ export function EntryDetails({ entry }: EntryProps): ReactElement {
 
 /** Renders nothing unless every viewer has started the show. */
 export function EntryProgress({ entry }: EntryProps): ReactElement | null {
-  const { item, releasedCount } = entry;
+  const { releasedCount } = entry;
   const watchedCount = releasedCount - countRemaining(entry);
-  if (item.category !== 'tv' || watchedCount === 0) return null;
+  if (!hasEpisodes(entry) || watchedCount === 0) return null;
   return (
     <ProgressBar
       value={watchedCount}

@@ -9,12 +9,15 @@ import { useCallback, useMemo } from 'react';
 
 import type { ActivityCounts, UpNextPage } from '@/lib/api/generated';
 import { removeDuplicates } from '@/lib/collections';
+import { getMutations } from '@/lib/offline/queue-store';
 import { applyToUpNext } from '@/lib/offline/up-next-overlay';
+import { applyCustomItemWrites, isCustomItemWrite } from '@/lib/up-next/custom-items';
 import { countRemaining, isHidden } from '@/lib/up-next/progress';
 import { getUpNextQuery, getUpNextSnapshotQuery, type UpNextData } from '@/lib/up-next/queries';
 import { selectUpNextPage, type UpNextSelection } from '@/lib/up-next/selection';
 
-import { useResourceMutations } from '@/hooks/use-mutation-queue';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useQueueState, useResourceMutations } from '@/hooks/use-mutation-queue';
 import { useSession } from '@/hooks/use-session';
 import { useStableEntries, type StableEntries } from '@/hooks/use-stable-entries';
 
@@ -40,13 +43,19 @@ function usePages(query: UpNextQuery, selection: UpNextSelection): UpNextPage[] 
 
   const { data, isLoading } = query;
   const snapshot = snapshotQuery.data;
+  const customWrites = useQueueState((state) => getMutations(state).filter(isCustomItemWrite));
+  const isOnline = useIsOnline();
   const isOutdated =
-    (query.isPaused || query.isRefetchError) && query.dataUpdatedAt < snapshotQuery.dataUpdatedAt;
+    customWrites.length > 0
+      ? !isOnline || query.isRefetchError
+      : (query.isPaused || query.isRefetchError) &&
+        query.dataUpdatedAt < snapshotQuery.dataUpdatedAt;
   return useMemo(() => {
     if (!snapshot || (data && !isOutdated)) return data?.pages;
-    const page = selectUpNextPage(snapshot, userId, selection);
+    const candidates = applyCustomItemWrites(snapshot.candidates, customWrites, userId);
+    const page = selectUpNextPage({ candidates }, userId, selection);
     return isLoading && page.entries.length === 0 ? undefined : [page];
-  }, [snapshot, data, isOutdated, isLoading, userId, selection]);
+  }, [snapshot, data, isOutdated, isLoading, customWrites, userId, selection]);
 }
 
 /** Returns the list with the queued mutations applied. `selection` must keep its identity. */

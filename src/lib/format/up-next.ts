@@ -1,5 +1,11 @@
 import type { Activity, MemberSetBacklog, Person, UpNextEntry } from '@/lib/api/generated';
-import { countRemaining, findNextEpisode, getLag, hasNewEpisode } from '@/lib/up-next/progress';
+import {
+  countRemaining,
+  findNextEpisode,
+  getLag,
+  hasEpisodes,
+  hasNewEpisode,
+} from '@/lib/up-next/progress';
 
 import { CATEGORY_LABELS } from './categories';
 import { countDaysUntil, formatRuntime, type DateContext } from './dates';
@@ -28,10 +34,10 @@ interface PeopleNote {
 export function formatNextStep(entry: UpNextEntry): string {
   const { category, subtitle } = entry.item;
   if (countRemaining(entry) === 0)
-    return category === 'tv' ? 'Caught up' : FINISHED_LABELS[category];
+    return hasEpisodes(entry) ? 'Caught up' : FINISHED_LABELS[category];
   if (category === 'movie')
     return joinDetails(CATEGORY_LABELS.movie, entry.serviceName && `On ${entry.serviceName}`);
-  if (category !== 'tv') return subtitle ?? CATEGORY_LABELS[category];
+  if (!hasEpisodes(entry)) return subtitle ?? CATEGORY_LABELS[category];
 
   const episode = findNextEpisode(entry);
   if (!episode) return 'More episodes load when you are online';
@@ -40,13 +46,13 @@ export function formatNextStep(entry: UpNextEntry): string {
 
 /** Returns "48 min · 9 left", "1 h 54 min" or "Out since 5 January". Empty once it is finished. */
 export function formatEntryFacts(entry: UpNextEntry, context: DateContext): string {
-  const { item, latestRelease, releasedCount } = entry;
+  const { latestRelease, releasedCount } = entry;
   const remainingCount = countRemaining(entry);
   if (remainingCount === 0) return '';
 
   const runtimeMinutes = findNextEpisode(entry)?.runtimeMinutes ?? entry.runtimeMinutes;
   const runtime = runtimeMinutes ? formatRuntime(runtimeMinutes) : null;
-  if (item.category === 'tv') {
+  if (hasEpisodes(entry)) {
     const isStarted = remainingCount < releasedCount || getLag(entry).count > 0;
     return joinDetails(runtime, isStarted ? `${remainingCount} left` : 'Not started');
   }

@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { UpNextPage, UpNextSnapshot } from '@/lib/api/generated';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
 import { updateEachPage, updateQueries } from '@/lib/api/query-updates';
+import { applyCustomItemWrites } from '@/lib/up-next/custom-items';
 import type { UpNextItem } from '@/lib/up-next/progress';
 
 import { applyMutations, filterTargetMutations, type Mutation } from './mutations';
@@ -29,7 +30,11 @@ export function updateCachedUpNext(
     queryClient,
     { queryKey: QUERY_KEYS.upNextSnapshot },
     ({ candidates }) => ({
-      candidates: applyToUpNext(candidates, mutations, userId),
+      candidates: applyToUpNext(
+        applyCustomItemWrites(candidates, mutations, userId),
+        mutations,
+        userId,
+      ),
     }),
   );
   updateEachPage<UpNextPage>(queryClient, { queryKey: QUERY_KEYS.upNextList }, (page) => ({

@@ -8,6 +8,11 @@ export function countRemaining({ releasedCount, viewers }: UpNextItem): number {
   return releasedCount - Math.min(...viewers.map(({ watchedCount }) => watchedCount));
 }
 
+/** Among shows, only a custom one has `latestRelease`, and it is marked as a whole. */
+export function hasEpisodes({ item, latestRelease }: UpNextItem): boolean {
+  return item.category === 'tv' && !latestRelease;
+}
+
 export function isHidden({ viewers }: UpNextItem): boolean {
   return viewers.every((viewer) => viewer.isHidden);
 }

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createCustomSummary } from '@/lib/custom-items/summary';
 import { getItemQuery } from '@/lib/offline/queries';
 
 import { getSession } from '../../../test/support/alerts';
@@ -14,6 +15,7 @@ import {
   pullToRefresh,
 } from '../../../test/support/interactions';
 import { setUpScreens } from '../../../test/support/screen-harness';
+import { getLocalDate } from '../../../test/support/start-time';
 import { findCheckbox, waitForSync } from '../../../test/support/tracking-screens';
 
 const [ALEX, LEO, IDA] = ['Alex', 'Leo', 'Ida'].map(createPerson);
@@ -109,6 +111,21 @@ it('filters by length offline', async () => {
   await pressControl('checkbox', 'Under 1 hour');
 
   expect(listTitles()).toEqual(['Night Desk']);
+});
+
+it('lists a custom show that is added offline, without a word of episodes', async () => {
+  await renderUpNext([]);
+  app.setOnline(false);
+  const summary = createCustomSummary(
+    { id: 'custom', isFollowed: true, customItem: { isSearchEnabled: true } },
+    { title: 'Ash', category: 'tv', period: { date: getLocalDate(-3), datePrecision: 'day' } },
+    getLocalDate(0),
+  );
+
+  await getSession(app).mutationQueue.enqueue({ kind: 'custom_item', targetId: 'custom', summary });
+
+  expect(await findCheckbox('Mark Ash as watched', false)).toBeEnabled();
+  expect(screen.queryByText(/episodes/)).toBeNull();
 });
 
 it('stops at the last cached episode instead of claiming to be caught up', async () => {
