@@ -66,11 +66,28 @@ it('deletes a custom item from its page, with Undo', async () => {
   expect(await listBriefTitles(user)).toEqual(['Ember']);
 });
 
-it('offers a match in the brief', async () => {
+async function startWithMatch() {
   const user = await createWebUser(await startWebsite());
   const { id: customId } = await createCustomItem(user);
   const { id: itemId } = await createItem(user.server, { title: 'Listed', date: '2027-09-14' });
   await insertRows(user.server, 'CustomItemMatch', [{ customId, itemId, createdAt: 0 }]);
+  return { user, customId, itemId };
+}
+
+it('says that a match was withdrawn after its page had loaded', async () => {
+  const { user, customId, itemId } = await startWithMatch();
+  await updateCustomItem(user, { id: customId }, { title: 'Ember' });
+
+  const { text } = await user.web.submitForm(`/custom-items/${customId}/match-answer`, {
+    itemId,
+    isAccepted: true,
+  });
+
+  expect(text).toContain('This page was out of date');
+});
+
+it('offers a match in the brief', async () => {
+  const { user } = await startWithMatch();
 
   await pressButton(user.web, await user.web.get('/'), 'That’s it');
 

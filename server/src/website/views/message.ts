@@ -48,6 +48,13 @@ export function describeError(code: ErrorCode, originatingPath: string): Message
         text: 'Nothing was changed. Open the page again and repeat your last step.',
         link: retryLink,
       };
+    case 'stale_value':
+      return {
+        icon: 'clock-countdown-fill',
+        heading: 'This page was out of date',
+        text: 'It was just changed elsewhere, so nothing was saved.',
+        link: { label: 'Go back', href: originatingPath },
+      };
     case 'undo_expired':
       return {
         icon: 'clock-countdown-fill',
