@@ -1,11 +1,15 @@
 import { YStack } from '@tamagui/stacks';
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { IconName } from '@/components/icons/icon';
 
 import { Button, type Action } from './button';
 import { IconCircle } from './icon-circle';
 import { Text } from './text';
+
+// At font scale 1.
+const TEXT_MAX_WIDTH = 320;
 
 interface EmptyStateProps {
   title: string;
@@ -28,10 +32,11 @@ export function EmptyState({
   secondaryAction,
   isCompact = false,
 }: EmptyStateProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <YStack alignItems="center" gap="lg" paddingHorizontal="lg" paddingTop={isCompact ? 'lg' : 48}>
       {artwork ?? <IconCircle icon={icon} size={72} color="accent" />}
-      <YStack maxWidth={320} gap={6}>
+      <YStack maxWidth={TEXT_MAX_WIDTH * fontScale} gap={6}>
         <Text variant="section" role="heading" textAlign="center">
           {title}
         </Text>

@@ -3,12 +3,15 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { useColors } from '@/hooks/use-colors';
-import { useHasLargeText } from '@/hooks/use-layout';
+import { useColumnWidth, useHasLargeText } from '@/hooks/use-layout';
 import { usePressFeedback } from './use-press-feedback';
 import { RADIUS, SPACE } from '@/lib/theme/metrics';
 
 import { createLongPressProps } from './long-press';
 import { Text } from './text';
+
+/** In a narrower column, large text between a cover and a control would break inside words. */
+const LARGE_TEXT_CONTROL_MIN_COLUMN_WIDTH = 360;
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexDirection: 'row', borderRadius: RADIUS.lg },
@@ -25,6 +28,7 @@ const styles = StyleSheet.create({
   control: { justifyContent: 'center', paddingRight: SPACE.md },
   stackedCard: { flexWrap: 'wrap' },
   stackedControl: { width: '100%', paddingHorizontal: 10, paddingBottom: 10 },
+  stackedIconControl: { alignItems: 'flex-end' },
   stackedContent: { minWidth: '100%' },
 });
 
@@ -61,7 +65,11 @@ export function RowCard({
   const colors = useColors();
   const hasLargeText = useHasLargeText();
   const { animatedStyle, pressHandlers } = usePressFeedback('scale');
-  const isStacked = hasWideControl && hasLargeText;
+  const isNarrow = useColumnWidth() < LARGE_TEXT_CONTROL_MIN_COLUMN_WIDTH;
+  const isStacked = hasLargeText && (hasWideControl || isNarrow);
+  const controlStyle = isStacked
+    ? [styles.stackedControl, !hasWideControl && styles.stackedIconControl]
+    : styles.control;
   const contentStyle = [styles.content, isStacked && styles.stackedContent];
 
   const content = (
@@ -105,9 +113,7 @@ export function RowCard({
           {content}
         </View>
       )}
-      {control ? (
-        <View style={isStacked ? styles.stackedControl : styles.control}>{control}</View>
-      ) : null}
+      {control ? <View style={controlStyle}>{control}</View> : null}
     </Animated.View>
   );
 }

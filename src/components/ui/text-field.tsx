@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
     fontFamily: FONT_FAMILIES.regular,
     fontSize: 16,
   },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  multiline: { minHeight: 96, lineHeight: 22, textAlignVertical: 'top' },
   code: { fontFamily: FONT_FAMILIES.mono, letterSpacing: 2 },
 });
 
