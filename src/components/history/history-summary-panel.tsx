@@ -14,9 +14,14 @@ import { HistoryChart } from './history-chart';
 
 interface HistorySummaryPanelProps {
   period: HistoryPeriod;
+  /** False while the screen shows its own error in place of the entries. */
+  hasErrorBanner: boolean;
 }
 
-export function HistorySummaryPanel({ period }: HistorySummaryPanelProps): ReactElement | null {
+export function HistorySummaryPanel({
+  period,
+  hasErrorBanner,
+}: HistorySummaryPanelProps): ReactElement | null {
   const { data: summary, isLoading, isLoadingError, refetch } = useHistorySummary(period);
 
   if (isLoading) {
@@ -26,8 +31,8 @@ export function HistorySummaryPanel({ period }: HistorySummaryPanelProps): React
       </SkeletonGroup>
     );
   }
-  if (isLoadingError) {
-    const action = { label: 'Reload', onPress: refetch };
+  if (isLoadingError && hasErrorBanner) {
+    const action = { label: 'Try again', onPress: refetch };
     return (
       <Banner icon="warning" tone="danger" title="Couldn’t load your totals" action={action} />
     );

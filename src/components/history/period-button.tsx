@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { OptionSheet, type SheetOption } from '@/components/ui/option-sheet';
 import type { HistoryPeriod } from '@/hooks/queries/use-history';
+import { useHasLargeText } from '@/hooks/use-layout';
 
 const ALL_TIME_OPTION: SheetOption<HistoryPeriod> = {
   value: 'all_time',
@@ -18,6 +19,7 @@ interface PeriodButtonProps {
 
 export function PeriodButton({ years, value, onChange }: PeriodButtonProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const hasLargeText = useHasLargeText();
   const label = value === 'all_time' ? ALL_TIME_OPTION.label : String(value);
 
   return (
@@ -26,7 +28,7 @@ export function PeriodButton({ years, value, onChange }: PeriodButtonProps): Rea
         variant="secondary"
         size="small"
         icon="chevronDown"
-        label={label}
+        label={value === 'all_time' && hasLargeText ? 'All' : label}
         accessibilityLabel={`Year: ${label}`}
         onPress={() => setIsOpen(true)}
       />

@@ -50,6 +50,18 @@ it('opens on the totals of the latest year with a mark', async () => {
   expect(screen.getByText('164 episodes with Sam')).toBeOnTheScreen();
 });
 
+it('reports a failure once, and reloads the totals with the titles', async () => {
+  const endFailure = app.requests.fail('GET /history', { status: 500 });
+  await renderHistory();
+  await findHeading('Couldn’t load your history');
+  expect(screen.queryByText('Couldn’t load your totals')).not.toBeOnTheScreen();
+  endFailure();
+
+  await pressButton('Try again');
+
+  expect(await screen.findByLabelText('1,412 episodes')).toBeOnTheScreen();
+});
+
 it('does not scale its title beside the year button at width 320', async () => {
   setWindow({ width: 320, fontScale: 2 });
   await renderHistory();

@@ -55,7 +55,11 @@ export function HistoryScreen({ navigation, route }: RootScreenProps<'History'>)
   const [filter, setFilter] = useState<HistoryFilter>('all');
   const { entries, query } = useHistoryEntries(period, filter);
 
+  const refreshHistory = (): Promise<void> =>
+    queryClient.invalidateQueries({ queryKey: QUERY_KEYS.history });
+
   const isAllTime = period === 'all_time';
+  const hasNothingToFilter = filter === 'all' && entries?.length === 0;
   const allTimeAction = { label: 'Show all time', onPress: () => setPeriod('all_time') };
   const importAction = {
     label: 'Import from another app',
@@ -69,7 +73,11 @@ export function HistoryScreen({ navigation, route }: RootScreenProps<'History'>)
       action={isAllTime ? importAction : allTimeAction}
     />
   ) : (
-    <QueryPlaceholder query={query} errorTitle="Couldn’t load your history" skeleton={SKELETON} />
+    <QueryPlaceholder
+      query={{ ...query, refetch: refreshHistory }}
+      errorTitle="Couldn’t load your history"
+      skeleton={SKELETON}
+    />
   );
 
   return (
@@ -91,13 +99,15 @@ export function HistoryScreen({ navigation, route }: RootScreenProps<'History'>)
         header={
           <YStack gap="sm">
             {entries && <SyncBanner error={query.error} />}
-            <HistorySummaryPanel period={period} />
-            <PillTabs
-              options={FILTER_OPTIONS}
-              value={filter}
-              onChange={setFilter}
-              accessibilityLabel="Filter"
-            />
+            <HistorySummaryPanel period={period} hasErrorBanner={Boolean(entries)} />
+            {!hasNothingToFilter && (
+              <PillTabs
+                options={FILTER_OPTIONS}
+                value={filter}
+                onChange={setFilter}
+                accessibilityLabel="Filter"
+              />
+            )}
           </YStack>
         }
         empty={empty}
@@ -112,7 +122,7 @@ export function HistoryScreen({ navigation, route }: RootScreenProps<'History'>)
         }
         paging={query}
         scrollResetKey={String(period)}
-        onRefresh={() => queryClient.invalidateQueries({ queryKey: QUERY_KEYS.history })}
+        onRefresh={refreshHistory}
       />
     </Screen>
   );

@@ -159,3 +159,12 @@ it('opens the user’s own service from the main button of a title', async () =>
   expect(app.services.browser.openExternalUrl).toHaveBeenCalledWith(links[0].url);
   expect(screen.queryByRole('button', { name: 'Where to watch' })).toBeNull();
 });
+
+it('says that the planner is out of date while offline', async () => {
+  await renderPlanner([EMPTY_ENTRY]);
+  await screen.findByText('Lumen+');
+
+  await app.setOnline(false);
+
+  expect(await screen.findByText('Showing what was last saved')).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
 
+import { SyncBanner } from '@/components/offline/sync-banner';
 import { DatePreferenceRows } from '@/components/release-preferences/date-preference-rows';
 import { ServicePlanner } from '@/components/release-preferences/service-planner';
 import { Button } from '@/components/ui/button';
@@ -42,6 +43,7 @@ export function ReleasePreferencesScreen({
         </ScreenHeader>
       }
     >
+      {plannerQuery.data && <SyncBanner error={plannerQuery.error} marginBottom="md" />}
       {preferences ? (
         <View flexDirection={isWide ? 'row' : 'column'} columnGap="xl">
           <View {...columnProps}>
