@@ -34,7 +34,7 @@ export function PaywallLayout({ onClose, children }: PaywallLayoutProps): ReactE
   );
   return (
     <ScrollScreen header={header}>
-      <View paddingTop={isButtonFloating ? 'xl' : 0} paddingBottom="xs">
+      <View paddingTop={isButtonFloating ? 'xl' : 0} paddingBottom="md">
         <FannedCovers covers={['nightDesk', 'perihelion', 'sandsOfIshkar']} />
       </View>
       {children}

@@ -21,7 +21,7 @@ function HouseholdSkeleton(): ReactElement {
       <SectionHeaderSkeleton />
       <RailSkeleton />
       <SectionHeaderSkeleton />
-      <RowsSkeleton rowCount={3} />
+      <RowsSkeleton rowCount={4} />
     </SkeletonGroup>
   );
 }

@@ -5,12 +5,13 @@ import { Button } from '@/components/ui/button';
 import { FilterField } from '@/components/ui/filter-field';
 import { Text } from '@/components/ui/text';
 import type { Person } from '@/lib/api/generated';
+import { MAX_HOUSEHOLD_MEMBER_COUNT } from '@/lib/api/generated/constants.gen';
 import { matchesFilter } from '@/lib/text-filter';
 
 // Keeps the content below the list within reach in a sheet.
 const INITIAL_ROW_COUNT = 5;
-// The filter and "Show more" take the space of two rows.
-const MAX_UNFILTERED_COUNT = INITIAL_ROW_COUNT + 2;
+// A household is always listed whole.
+const MAX_UNFILTERED_COUNT = MAX_HOUSEHOLD_MEMBER_COUNT;
 const ROW_COUNT_INCREMENT = 20;
 
 interface PeopleListProps<Row> {

@@ -20,7 +20,7 @@ export function SharedCategoriesPanel({
 }: SharedCategoriesPanelProps): ReactElement {
   return (
     <>
-      <SectionHeader title="What the link shows" />
+      <SectionHeader title="What the link shows" description="Pick at least one." />
       <Panel marginBottom="lg">
         <CategoryPicker {...selection} />
         <Text variant="meta">

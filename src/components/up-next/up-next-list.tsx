@@ -24,7 +24,7 @@ const SECTION_TITLES: Record<UpNextSection, string | null> = {
 const SKELETON = (
   <SkeletonGroup>
     <Skeleton height={196} borderRadius="xl" marginBottom="md" />
-    <RowsSkeleton rowCount={3} />
+    <RowsSkeleton rowCount={4} />
   </SkeletonGroup>
 );
 

@@ -97,8 +97,8 @@ export function FriendsScreen(): ReactElement {
         header={
           <YStack gap="sm">
             {friends && <SyncBanner error={friendsQuery.error} />}
-            <InviteTiles />
             {hasFilter && <FilterField label="Find a friend" value={filter} onChange={setFilter} />}
+            {filter === '' && <InviteTiles />}
           </YStack>
         }
         empty={renderPlaceholder()}

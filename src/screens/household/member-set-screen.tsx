@@ -72,7 +72,7 @@ function MemberSetItems({ household, memberIds }: MemberSetItemsProps): ReactEle
               errorTitle="Couldn’t load these titles"
               skeleton={
                 <SkeletonGroup>
-                  <RowsSkeleton rowCount={3} />
+                  <RowsSkeleton rowCount={4} />
                 </SkeletonGroup>
               }
             />

@@ -1,4 +1,4 @@
-import { YStack } from '@tamagui/stacks';
+import { View } from '@tamagui/core';
 import { useState, type ReactElement } from 'react';
 
 import { EntryRow } from '@/components/imports/entry-row';
@@ -37,25 +37,30 @@ export function ImportEntriesScreen({
 
   return (
     <Screen width="wide" header={<ScreenHeader title="Matches" />}>
-      <YStack gap="xs" paddingHorizontal="lg" paddingBottom="md">
+      <View paddingHorizontal="lg" paddingBottom="sm">
         <PillTabs
           options={FILTER_OPTIONS}
           value={filter}
           onChange={setFilter}
           accessibilityLabel="Filter"
         />
-        {isEditable && (
-          <Text variant="meta">
-            Tap a title to choose its match. Titles without one are left out.
-          </Text>
-        )}
-      </YStack>
+      </View>
       <SectionList
         sections={[{ key: 'entries', items: query.data ?? [] }]}
         getKey={({ id }) => String(id)}
         renderItem={(entry) => (
           <EntryRow entry={entry} onPress={isEditable ? () => sheet.open(entry) : undefined} />
         )}
+        header={
+          isEditable &&
+          Boolean(query.data?.length) && (
+            <View paddingBottom="md">
+              <Text variant="meta">
+                Tap a title to choose its match. Titles without one are left out.
+              </Text>
+            </View>
+          )
+        }
         empty={
           query.data ? (
             <EmptyState
