@@ -5,6 +5,7 @@ import {
   clickButton,
   clickTab,
   closeSheet,
+  openSheet,
   openTogether,
   saveScreenshotsWithText,
 } from '../support/interactions';
@@ -58,7 +59,7 @@ test('friends-invite', async ({ app, page }) => {
   await app.saveScreenshots('friends-scan-denied');
   await clickButton(page, 'Back');
 
-  await clickButton(page, 'Show QR');
+  await openSheet(page, 'Show QR');
   await page.getByRole('checkbox', { name: 'Books' }).click();
   await clickButton(page, 'Show my code');
   await expect(page.getByRole('img', { name: 'Invite QR code' })).toBeVisible();
@@ -119,7 +120,7 @@ test('friends-recommend', async ({ app, page }) => {
   await app.saveScreenshots('friends-title-people');
   await closeSheet(page);
 
-  await clickButton(page, 'Recommend');
+  await openSheet(page, 'Recommend');
   await page.getByRole('checkbox', { name: 'Theo' }).click();
   await page.getByLabel('Note (optional)').fill('Give it two episodes. Trust me.');
   await app.saveScreenshots('friends-recommend');

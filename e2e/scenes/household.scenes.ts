@@ -1,7 +1,12 @@
 import { fetchItem } from '../../test/support/tracking';
 import { movePointerTo, startDrag } from '../support/drag';
 import { expect, test } from '../support/fixtures';
-import { clickButton, closeSheet, saveScreenshotsWithText } from '../support/interactions';
+import {
+  clickButton,
+  closeSheet,
+  openSheet,
+  saveScreenshotsWithText,
+} from '../support/interactions';
 import { ALL_WIDTHS } from '../support/settings';
 
 test('household', async ({ app, page }) => {
@@ -31,6 +36,8 @@ test('household', async ({ app, page }) => {
 
   await clickButton(page, 'Profile Leo');
   await saveScreenshotsWithText(fixtures, 'Remove profile', 'household-profile');
+  await clickButton(page, 'Remove profile');
+  await saveScreenshotsWithText(fixtures, 'Remove Leo?', 'household-profile-remove');
   await closeSheet(page);
 
   await clickButton(page, 'Manage household');
@@ -58,15 +65,13 @@ test('household-setup', async ({ app, page }) => {
   await app.openLink('morrow://household');
   await saveScreenshotsWithText(fixtures, 'Who watches what?', 'household-setup');
 
-  await clickButton(page, 'Join with a code');
+  await openSheet(page, 'Join with a code');
   await page.getByLabel('Join code').fill('K7M2Q');
   await clickButton(page, 'Join');
   await saveScreenshotsWithText(fixtures, 'letters and digits', 'household-join');
   await closeSheet(page);
 
-  await clickButton(page, 'Create a household');
-  // A click waits until the sheet has opened. Focusing the field earlier scrolls the page.
-  await page.getByLabel('Household name').click();
+  await openSheet(page, 'Create a household');
   await page.getByLabel('Household name').fill('Oak Lane');
   await app.saveScreenshots('household-create');
   await clickButton(page, 'Create');
@@ -83,6 +88,8 @@ test('household-offline', async ({ app, page }) => {
   await clickButton(page, 'Signal Lost');
   await app.setOnline(false);
   await saveScreenshotsWithText({ app, page }, 'Reconnect', 'household-assignment-offline');
+  await closeSheet(page);
+  await app.saveScreenshots('household-cached');
 });
 
 test('watch-together', async ({ app, page }) => {

@@ -1,5 +1,10 @@
 import { expect, test } from '../support/fixtures';
-import { clickButton, closeSheet, saveScreenshotsWithText } from '../support/interactions';
+import {
+  clickButton,
+  closeSheet,
+  openSheet,
+  saveScreenshotsWithText,
+} from '../support/interactions';
 import { ALL_WIDTHS } from '../support/settings';
 
 const SHOW_TITLES = [
@@ -41,6 +46,16 @@ test('import', async ({ app, page }) => {
   await chooseFile(page, 'recipes.csv', 'dish,minutes\nSoup,20');
   await saveScreenshotsWithText(fixtures, 'Couldn’t import', 'import-refused');
 
+  await page.route(
+    '**/api/v1/imports',
+    (route) =>
+      route.fulfill({ status: 400, json: { code: 'import_password_required', message: '' } }),
+    { times: 1 },
+  );
+  await chooseFile(page, 'export.zip', 'encrypted');
+  await saveScreenshotsWithText(fixtures, 'has a password', 'import-password');
+  await closeSheet(page);
+
   await chooseFile(page, 'records.csv', TV_TIME_CSV);
   await clickButton(page, /need your help/);
   await expect(page.getByText('Dry Country')).toBeVisible();
@@ -59,7 +74,7 @@ test('import', async ({ app, page }) => {
   await saveScreenshotsWithText(fixtures, 'Import cancelled', 'import-canceled');
   await clickButton(page, 'Start another import');
 
-  await clickButton(page, 'Paste a list');
+  await openSheet(page, 'Paste a list');
   await page
     .getByLabel('Titles or links')
     .fill([...SHOW_TITLES, 'Perihelion', 'Afterimage', 'Nothing Here'].join('\n'));
@@ -79,7 +94,7 @@ test('import', async ({ app, page }) => {
   await clickButton(page, 'Find these titles');
   await expect(page.getByText('10 of 13')).toBeVisible();
   await app.saveScreenshots('import-matching');
-  await page.unroute('**/api/v1/imports');
+  await page.unrouteAll({ behavior: 'wait' });
 
   await expect(page.getByRole('checkbox').first()).toBeVisible();
   await app.saveScreenshots('import-preview', ALL_WIDTHS);

@@ -11,7 +11,12 @@ import { createFriendship } from '../../test/support/friends';
 import { assignItem } from '../../test/support/households';
 import { followItem } from '../../test/support/tracking';
 import { test } from '../support/fixtures';
-import { clickButton, closeSheet, saveScreenshotsWithText } from '../support/interactions';
+import {
+  clickButton,
+  closeSheet,
+  openSheet,
+  saveScreenshotsWithText,
+} from '../support/interactions';
 import { ALL_WIDTHS } from '../support/settings';
 
 const MEMBER_NAMES = [
@@ -107,7 +112,7 @@ test('long-names-friends', async ({ app, page }) => {
   await saveScreenshotsWithText(fixtures, 'Turn on', 'long-names-watch-together');
   await closeSheet(page);
 
-  await clickButton(page, 'Recommend');
+  await openSheet(page, 'Recommend');
   await page.getByRole('checkbox', { name: 'Anastasia' }).click();
   await app.saveScreenshots('long-names-recommend');
   await showMorePeople(page);

@@ -1,3 +1,4 @@
+import { followItem } from '../../test/support/tracking';
 import { expect, test } from '../support/fixtures';
 import {
   clickButton,
@@ -38,7 +39,7 @@ test('up-next', async ({ app, page }) => {
 
   await app.setOnline(false);
   await toggleCheckboxes(page, 'Maya', 'Sam', 'Under 1 hour');
-  await saveScreenshotsWithText(fixtures, 'Noor isn’t here', 'up-next-offline');
+  await saveScreenshotsWithText(fixtures, 'Noor isn’t here', 'up-next-cached');
 
   await scrollBy(page, 3000);
   await app.saveScreenshots('up-next-end');
@@ -48,4 +49,13 @@ test('up-next-empty', async ({ app, page }) => {
   await app.launchSignedIn();
   await app.openLink('morrow://up-next');
   await saveScreenshotsWithText({ app, page }, 'Nothing to watch', 'up-next-empty');
+});
+
+test('up-next-marked', async ({ app, page }) => {
+  const account = await app.createAccount();
+  for (const title of ['Night Desk', 'Glass City']) await followItem(account.client, title);
+  await app.launchSignedIn(account.email);
+  await app.openLink('morrow://up-next');
+  await page.getByRole('checkbox', { name: 'Mark Glass City as watched' }).click();
+  await saveScreenshotsWithText({ app, page }, 'Undo', 'up-next-marked');
 });

@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { completeLayout } from './page-clock';
+
 export function clickButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
 }
@@ -17,6 +19,13 @@ export async function openTogether(page: Page, name: string | RegExp) {
 export async function scrollBy(page: Page, distance: number) {
   await page.mouse.move(200, 600);
   await page.mouse.wheel(0, distance);
+}
+
+/** Waits for the sheet to settle. An earlier click in it would scroll the sheet out of position. */
+export async function openSheet(page: Page, buttonName: string | RegExp) {
+  await clickButton(page, buttonName);
+  await expect(page.getByRole('dialog').last()).toBeVisible();
+  await completeLayout(page);
 }
 
 export async function closeSheet(page: Page) {
