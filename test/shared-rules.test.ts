@@ -8,6 +8,8 @@ import { formatReleaseDate, formatReleaseName } from '@/lib/format/releases';
 import { getShowProgress } from '@/lib/progress/episodes';
 import { getListGroup } from '@/lib/progress/schedule';
 import { getTitleSortKey } from '@/lib/list-sort';
+import { getAvatarColor } from '@/lib/theme/avatar-colors';
+import { AVATAR_COLORS } from '@/lib/theme/colors';
 import { filterByTitle } from '@/lib/title-filter';
 
 import cases from '../server/test/shared-rule-cases.json';
@@ -70,3 +72,10 @@ it.each(cases.titleFilters)('filters $title by $filter', ({ title, filter, isMat
 it.each(cases.titleSortKeys)('sorts $title as $expected', ({ title, expected }) => {
   expect(getTitleSortKey(title)).toBe(expected);
 });
+
+it.each(cases.avatarColors)(
+  'colors $personId among $memberIds',
+  ({ personId, memberIds, expectedIndex }) => {
+    expect(getAvatarColor(personId, memberIds)).toBe(AVATAR_COLORS[expectedIndex]);
+  },
+);

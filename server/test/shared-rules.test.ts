@@ -10,6 +10,7 @@ import {
 } from '../src/modules/catalog/releases/labels.js';
 import { createUndatedRelease } from '../src/modules/catalog/releases/release.js';
 import { getListGroup, getTitleSortKey } from '../src/modules/lists/my-list/order.js';
+import { getAvatarColorIndex } from '../src/website/views/avatar.js';
 import { createListSections } from '../src/website/views/lists.js';
 import { createProgressChip, FINISHED_LABELS } from '../src/website/views/rows.js';
 import {
@@ -97,3 +98,10 @@ it.each(cases.titleFilters)('filters $title by $filter', async ({ title, filter,
 it.each(cases.titleSortKeys)('sorts $title as $expected', ({ title, expected }) => {
   expect(getTitleSortKey(normalizeTitle(title))).toBe(expected);
 });
+
+it.each(cases.avatarColors)(
+  'colors $personId among $memberIds',
+  ({ personId, memberIds, expectedIndex }) => {
+    expect(getAvatarColorIndex(personId, memberIds)).toBe(expectedIndex);
+  },
+);

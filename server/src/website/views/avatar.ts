@@ -2,7 +2,7 @@
 const AVATAR_COLOR_COUNT = 6;
 
 function listPreferredIndexes(personId: string): number[] {
-  const hash = [...personId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const hash = Buffer.from(personId).reduce((sum, byte) => sum + byte, 0);
   return Array.from(
     { length: AVATAR_COLOR_COUNT },
     (_, offset) => (hash + offset) % AVATAR_COLOR_COUNT,
