@@ -1,16 +1,17 @@
 const { default: Sequencer } = require('@jest/test-sequencer');
 
-function isEntryTest(test) {
-  return test.path.endsWith('production-entry.test.tsx');
+function getRank({ path, context }) {
+  const projectName = context.config.displayName.name;
+  if (projectName === 'ios' && path.endsWith('production-entry.test.tsx')) return 0;
+  return projectName === 'logic' ? 1 : 2;
 }
 
 /**
- * Starts with the file that loads every module, once per platform. With an empty cache, each worker
- * then transforms another platform's modules instead of the same ones.
+ * Starts with the file that loads every module, and then the logic tests. With an empty cache, one
+ * worker compiles React Native while the others run files that do not need it.
  */
 module.exports = class EntryFirstSequencer extends Sequencer {
   sort(tests) {
-    const otherTests = tests.filter((test) => !isEntryTest(test));
-    return [...tests.filter(isEntryTest), ...super.sort(otherTests)];
+    return super.sort(tests).toSorted((first, second) => getRank(first) - getRank(second));
   }
 };
