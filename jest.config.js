@@ -8,6 +8,9 @@ process.execArgv.push(
   '--min-semi-space-size=64',
   '--max-semi-space-size=64',
 );
+// A finished realm is garbage, of which V8 would keep gigabytes. Jest gives a worker 500 ms to exit,
+// too little to release such a heap on a busy machine.
+process.execArgv.push('--heap-growing-percent=50');
 if (process.versions.node.startsWith('20.')) process.execArgv.push('--interrupt-budget=2000000');
 
 const ALIAS_MAPPER = { '^@/(.*)$': '<rootDir>/src/$1' };
@@ -95,6 +98,4 @@ module.exports = {
   testTimeout: 240_000,
   // The default leaves one core idle, which is half of a small CI machine.
   maxWorkers: Math.min(require('node:os').availableParallelism(), 4),
-  // Whole-app files leave much garbage, but a restarted worker must resolve every module again.
-  workerIdleMemoryLimit: '1500MB',
 };
