@@ -21,6 +21,17 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 // The real sheet waits for layout events, so under Jest it never closes.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottom-sheet-mock'));
+// On a slow machine, a toast would expire before the test has read it or pressed its button.
+jest.mock('sonner-native', () => {
+  const library = jest.requireActual('sonner-native');
+  const withoutExpiry = (show) => (message, options) =>
+    show(message, { ...options, duration: Infinity });
+  const { success, error, dismiss } = library.toast;
+  return {
+    ...library,
+    toast: { success: withoutExpiry(success), error: withoutExpiry(error), dismiss },
+  };
+});
 jest.mock('expo-crypto', () => {
   const { randomBytes, randomUUID } = jest.requireActual('node:crypto');
   return {
