@@ -13,14 +13,15 @@ import {
   uniqueArray,
 } from 'fast-check';
 
+import { getItem } from '@/lib/api/generated';
 import { createFollowMutation, getMutationTarget } from '@/lib/offline/mutations';
 import { createPersistOptions } from '@/lib/session/query-persistence';
 
 import { createAccount } from './support/accounts';
 import { startServerProcess } from './support/server-process';
 import { SimulatedDevice } from './support/simulated-device';
-import { fetchItem } from './support/tracking';
 import { START_INSTANT } from './support/start-time';
+import { followItem } from './support/tracking';
 
 const SHOW_TITLE = 'Dry Country';
 const MOVIE_TITLE = 'Heist at Noon';
@@ -51,9 +52,14 @@ const stepsArbitrary = array(record({ deviceIndex: nat(1), action: actionArbitra
 });
 
 let server;
+let itemIds;
 
 beforeAll(async () => {
   server = await startServerProcess({});
+  // The jobs refresh an item and its credits after its first follow, which would race with a comparison.
+  const { client } = await createAccount(server.url);
+  itemIds = await Promise.all(TITLES.map(async (title) => (await followItem(client, title)).id));
+  await server.runJobs();
 });
 afterAll(() => server?.stop());
 
@@ -96,11 +102,6 @@ function getFields(items) {
   );
 }
 
-/** The server's refresh jobs can rewrite these between two requests. */
-function omitCatalogFields({ backdropUrl, coverUrl, briefCreatorIds, creators, credits, ...item }) {
-  return item;
-}
-
 /** Two devices of one account, and the last write to each field, which is the expected winner. */
 class Simulation {
   // In the past, so that the server clamps no updatedAt.
@@ -128,7 +129,9 @@ class Simulation {
   }
 
   fetchServerItems() {
-    return Promise.all(TITLES.map((title) => fetchItem(this.client, title)));
+    return Promise.all(
+      itemIds.map(async (id) => (await getItem({ client: this.client, path: { id } })).data),
+    );
   }
 
   refetchItems(device) {
@@ -198,9 +201,7 @@ async function checkConvergence(steps) {
       ...simulation.getExpectedFields(),
     });
     for (const device of simulation.devices) {
-      expect(simulation.getDisplayedItems(device).map(omitCatalogFields)).toEqual(
-        serverItems.map(omitCatalogFields),
-      );
+      expect(simulation.getDisplayedItems(device)).toEqual(serverItems);
       expect(device.reportError).not.toHaveBeenCalled();
     }
   } finally {
@@ -214,4 +215,4 @@ it('converges two devices on the last write of every field', async () => {
     numRuns: 25,
     endOnFailure: true,
   });
-}, 600_000);
+});

@@ -221,4 +221,4 @@ it('keeps every member’s progress right through a month that is partly offline
       'Alex|Night Desk|1|8',
     ]),
   );
-}, 600_000);
+});

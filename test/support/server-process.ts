@@ -5,6 +5,7 @@ import { copyFileSync, existsSync, mkdtempSync, renameSync, symlinkSync } from '
 import { createServer } from 'node:net';
 import path from 'node:path';
 
+import { DevServerClient } from '../../dev/dev-server-client';
 import { START_INSTANT, START_TIME } from './start-time';
 
 const COMPILE_SCRIPT_PATH = path.resolve(__dirname, '../../server/test/compile-server.js');
@@ -51,6 +52,11 @@ async function startDevEntry(buildDirectory: string, environment: Record<string,
 
   return {
     url,
+    /** Resolves when every job that is due has run. */
+    async runJobs() {
+      const devServer = new DevServerClient(url);
+      await devServer.setNow(await devServer.getNow());
+    },
     async stop(signal = 'SIGKILL') {
       child.kill(signal);
       await exit;
@@ -65,6 +71,8 @@ async function createTemplate() {
     DATABASE_PATH: path.join(directory, DATABASE_NAME),
     START_TIME: SEED_TIME,
   });
+  // Each copy would otherwise begin with the same catalog refreshes and alerts.
+  await server.runJobs();
   await server.stop('SIGTERM');
   // Renaming a link is atomic, and succeeds even if another worker has just created the template.
   symlinkSync(directory, `${directory}.link`);
