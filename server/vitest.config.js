@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     include: ['{src,dev,migrations,test}/**/*.test.ts'],
     globalSetup: 'test/global-setup.ts',
+    setupFiles: 'test/setup.ts',
     // Every test has an empty database and its own dependencies, so files can share loaded modules.
     isolate: false,
     // The default reserves a core for the main process, which is mostly idle.
