@@ -26,10 +26,10 @@ import {
 
 /** The id in one of these paths names a catalog entry, which belongs to no user. */
 const CATALOG_PATH_PATTERN = /^\/(items|creators|follows)\//;
+/** Any account is a valid target, so refusing an unknown id would reveal which accounts exist. */
+const ANY_ACCOUNT_OPERATIONS = ['blockUser', 'reportUser'];
 const ANY_ID_OPERATIONS = [
-  // Any account is a valid target, so refusing an unknown id would reveal which accounts exist.
-  'blockUser',
-  'reportUser',
+  ...ANY_ACCOUNT_OPERATIONS,
   // The client chooses a custom item's id, and a queued deletion can follow another device's.
   'putCustomItem',
   'deleteCustomItem',
@@ -53,7 +53,7 @@ function assertSuccessOrRefusal(response, label) {
   if (response.status >= 300) assertRefusal(response, label);
 }
 
-describe('every API operation', { timeout: 900_000 }, () => {
+describe('every API operation', () => {
   it('in the OpenAPI file has a case', () => {
     expect(apiEndpoints.map(({ name }) => name).sort()).toEqual(
       operations.map(({ operationId }) => operationId).sort(),
@@ -132,6 +132,24 @@ describe('every API operation', { timeout: 900_000 }, () => {
     )) {
       await sendFieldValues(fixture, field, [randomUUID()], assertRefusal);
     }
+  });
+
+  it('that takes any account answers an unknown id like a stranger’s', async () => {
+    const fixture = await startSeededServer();
+    const stranger = await createEmptyAccount(fixture);
+    const fields = apiFields.filter(
+      ({ endpoint, name }) =>
+        ID_NAMES.includes(name) && ANY_ACCOUNT_OPERATIONS.includes(endpoint.name),
+    );
+
+    for (const field of fields) {
+      const responses = [];
+      await sendFieldValues(fixture, field, [stranger.id, randomUUID()], ({ status, body }) =>
+        responses.push(`${status} ${body}`),
+      );
+      expect.soft(responses, field.endpoint.name).toEqual(['204 ', '204 ']);
+    }
+    expect(fields).toHaveLength(ANY_ACCOUNT_OPERATIONS.length);
   });
 
   it("answers another user's id in the path with the same not_found as an unknown id", async () => {

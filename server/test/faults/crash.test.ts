@@ -43,7 +43,7 @@ function reopenDatabase({ DATABASE_PATH }, dependencies = {}) {
   return startTestServer({ settings: { DATABASE_PATH }, ...dependencies });
 }
 
-describe('after SIGKILL and a restart', { timeout: 900_000 }, () => {
+describe('after SIGKILL and a restart', () => {
   it('has every acknowledged write and no partial one', async () => {
     const user = await createProcessUser();
     const show = await createShow(user.server, buildWeeklyEpisodes('2020-01-01', 60));

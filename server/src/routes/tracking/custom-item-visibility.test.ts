@@ -77,7 +77,7 @@ function listItemIdFields() {
   );
 }
 
-describe('every API route and page', { timeout: 900_000 }, () => {
+describe('every API route and page', () => {
   it('answers the id of another user’s custom item like an unknown id', async () => {
     const fixture = await startSeededServer();
     const { movie } = await createTrackedItems(await signInSeededUser(fixture, fixture.friendId));
