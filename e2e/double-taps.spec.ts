@@ -1,7 +1,7 @@
 import { getCurrentUser } from '@/lib/api/generated';
 
 import { fetchItem, followItem } from '../test/support/tracking';
-import { expect, test } from './support/fixtures';
+import { expect, test } from './support/shared-page';
 
 /** Taps the present centers of `locators`, 200 ms apart on the page's clock. */
 async function tapInSuccession(page, locators) {

@@ -1,6 +1,6 @@
-import { expect, test } from './support/fixtures';
 import { clickButton, scrollBy } from './support/interactions';
 import { completeLayout } from './support/page-clock';
+import { expect, test } from './support/shared-page';
 
 test('a swipe on the calendar opens the next month', async ({ app, page }) => {
   await app.launchReadOnly('maya@example.com');

@@ -1,7 +1,7 @@
 import { createTestHousehold, fetchCoViewerNames } from '../test/support/households';
 import { movePointerTo, startDrag } from './support/drag';
-import { expect, test } from './support/fixtures';
 import { completeLayout } from './support/page-clock';
+import { expect, test } from './support/shared-page';
 
 const TITLE = 'Night Desk';
 

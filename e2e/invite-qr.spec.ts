@@ -3,9 +3,9 @@ import { PNG } from 'pngjs';
 
 import { previewInvite } from '@/lib/api/generated';
 
-import { expect, test } from './support/fixtures';
 import { clickButton } from './support/interactions';
 import { completeLayout } from './support/page-clock';
+import { expect, test } from './support/shared-page';
 
 test('the invite QR code decodes to a valid invite in both themes', async ({ app, page }) => {
   const { client } = await app.createAccount();

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { fetchCreator } from '../test/support/creators';
-import { expect, test } from './support/fixtures';
 import { clickButton, clickTab } from './support/interactions';
 import { getRow, getRowTop, scrollRowToTop } from './support/list-rows';
 import { PHONE_VIEWPORT } from './support/settings';
+import { expect, test } from './support/shared-page';
 
 const ROW_COUNT = 1000;
 const UNPAGED_ROW_COUNT = 80;
@@ -56,8 +56,6 @@ const LISTS = [
     }),
   },
 ];
-
-test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
 
 for (const { name, urlPattern, createFields } of LISTS) {
   test(`${name} keeps its 40th item at the top from 390 to 800 wide and back`, async ({

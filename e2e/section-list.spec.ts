@@ -1,10 +1,10 @@
 import { lightFormat } from 'date-fns';
 
 import { createBriefEntry, createBriefPage } from '../test/support/factories/brief';
-import { expect, test } from './support/fixtures';
 import { getRow, getRowTop, scrollRowToTop } from './support/list-rows';
 import { completeLayout } from './support/page-clock';
 import { PHONE_VIEWPORT, START_TIME } from './support/settings';
+import { expect, test } from './support/shared-page';
 
 const ENTRY_COUNT = 500;
 const WIDE_VIEWPORT = { width: 800, height: 844 };

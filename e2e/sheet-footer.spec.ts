@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { createFriendship } from '../test/support/friends';
 import { followItem } from '../test/support/tracking';
-import { expect, test } from './support/fixtures';
 import { clickButton } from './support/interactions';
 import { completeLayout } from './support/page-clock';
 import { PHONE_INSETS, PHONE_VIEWPORT } from './support/settings';
+import { expect, test } from './support/shared-page';
 
 const FRIEND_NAMES = [...'ABCDEFGHIJKLMNOP'].map((letter) => `Friend ${letter}`);
 

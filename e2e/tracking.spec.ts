@@ -1,7 +1,7 @@
 import { fetchItem } from '../test/support/tracking';
-import { expect, test } from './support/fixtures';
 import { completeLayout } from './support/page-clock';
 import { PHONE_VIEWPORT } from './support/settings';
+import { expect, test } from './support/shared-page';
 
 test('the first unwatched of 1,000 episodes stays in view after a jump and a resize', async ({
   app,

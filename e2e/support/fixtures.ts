@@ -12,7 +12,7 @@ const FILE_NAME_SUFFIX = FONT_SCALE ? `-font${FONT_SCALE}` : '';
 const ALLOWED_REQUEST_PATTERN = /^(GET |POST \/auth\/|PUT \/devices\/|PATCH \/me$)/;
 
 /** Drives the dev entry in a browser page, through the controls in dev/dev-controls.ts. */
-class AppDriver {
+export class AppDriver {
   constructor(private readonly page: Page) {}
 
   createAccount(update?: UserUpdate) {
@@ -119,14 +119,20 @@ function isAppWarning(message: ConsoleMessage) {
   );
 }
 
+/** Fails if the app in `page` logs a warning or an error during `runTest`. */
+export async function expectNoWarnings(page: Page, runTest: () => Promise<void>) {
+  const pageErrors = [];
+  const handleError = (error: Error) => pageErrors.push(error.message);
+  const handleMessage = (message: ConsoleMessage) =>
+    isAppWarning(message) && pageErrors.push(message.text());
+  page.on('pageerror', handleError).on('console', handleMessage);
+  await runTest();
+  page.off('pageerror', handleError).off('console', handleMessage);
+  expect(pageErrors).toEqual([]);
+}
+
 export const test = baseTest.extend<{ app: AppDriver }>({
-  app: async ({ page }, runTest) => {
-    const pageErrors = [];
-    page.on('pageerror', (error) => pageErrors.push(error.message));
-    page.on('console', (message) => isAppWarning(message) && pageErrors.push(message.text()));
-    await runTest(new AppDriver(page));
-    expect(pageErrors).toEqual([]);
-  },
+  app: ({ page }, runTest) => expectNoWarnings(page, () => runTest(new AppDriver(page))),
 });
 
 export { expect };
