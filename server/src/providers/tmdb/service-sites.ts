@@ -15,10 +15,15 @@ const PRIME_VIDEO_STORE_DOMAINS: Partial<Record<string, string>> = {
   US: 'amazon.com',
 };
 
+const PRIME_VIDEO_IDS = [9, 119, 613, 2100];
+const APPLE_TV_ID = 350;
+const ROKU_CHANNEL_ID = 207;
+const HULU_ID = 15;
+
 const SITES: [providerIds: number[], domain: string, searchUrl: string][] = [
   [[8, 175, 1796], 'netflix.com', 'https://www.netflix.com/search?q={query}'],
   [[1899, 384], 'hbomax.com', 'https://play.hbomax.com/search/result?q={query}'],
-  [[15], 'hulu.com', 'https://www.hulu.com/search?q={query}'],
+  [[HULU_ID], 'hulu.com', 'https://www.hulu.com/search?q={query}'],
   [[386, 387], 'peacocktv.com', 'https://www.peacocktv.com/watch/search?q={query}'],
   // These two search pages can ignore the query and open empty.
   [[337], 'disneyplus.com', 'https://www.disneyplus.com/browse/search?q={query}'],
@@ -36,10 +41,6 @@ const SITES: [providerIds: number[], domain: string, searchUrl: string][] = [
   [[230], 'crave.ca', 'https://www.crave.ca/search?q={query}'],
   [[21], 'stan.com.au', 'https://play.stan.com.au/search?q={query}'],
 ];
-
-const PRIME_VIDEO_IDS = [9, 119, 613, 2100];
-const APPLE_TV_ID = 350;
-const ROKU_CHANNEL_ID = 207;
 
 function getPrimeVideoSite(region: string): ServiceSite {
   const storeDomain = PRIME_VIDEO_STORE_DOMAINS[region];
@@ -73,6 +74,10 @@ export function findServiceSite(
     const searchUrl = 'https://therokuchannel.roku.com/search/{query}';
     return { domains: ['therokuchannel.roku.com'], searchUrl };
   }
+  // Hulu in Japan is a separate service under the same id.
+  if (id === HULU_ID && region === 'JP') {
+    return { domains: ['hulu.jp'], searchUrl: 'https://www.hulu.jp/search?q={query}' };
+  }
   const site = SITES.find(([providerIds]) => providerIds.includes(id));
   if (!site) return undefined;
   const [, domain, searchUrl] = site;
@@ -80,7 +85,7 @@ export function findServiceSite(
 }
 
 /** Keeps other subdomains, such as a service's press site. */
-function getDomain(url: string): string {
+export function getDomain(url: string): string {
   return new URL(url).hostname.replace(/^(?:www|play)\./, '');
 }
 

@@ -32,6 +32,8 @@ describe('the link to a service of the user’s', () => {
     [8, 'Netflix', 'GB', `https://www.netflix.com/search?q=${QUERY}`],
     [175, 'Netflix Kids', 'GB', `https://www.netflix.com/search?q=${QUERY}`],
     [73, 'Tubi', 'US', `https://tubitv.com/search/${QUERY}`],
+    [15, 'Hulu', 'US', `https://www.hulu.com/search?q=${QUERY}`],
+    [15, 'Hulu', 'JP', `https://www.hulu.jp/search?q=${QUERY}`],
     [9, 'Prime Video', 'GB', `https://www.amazon.co.uk/s?k=${QUERY}&i=instant-video`],
     [119, 'Prime Video', 'FR', `https://www.primevideo.com/search?phrase=${QUERY}`],
     [201, 'MUBI Amazon Channel', 'DE', `https://www.amazon.de/s?k=${QUERY}&i=instant-video`],
@@ -50,6 +52,14 @@ describe('the link to a service of the user’s', () => {
     ]);
 
     expect(links).toMatchObject([{ name: 'Apple TV+', url, isPreferred: true }]);
+  });
+
+  it('is listed once when another link has a different name and path on its site', async () => {
+    const { links } = await getMovieDetails({ id: 350, name: 'Apple TV+' }, [
+      { kind: 'stream', name: 'Apple TV', url: 'https://tv.apple.com/' },
+    ]);
+
+    expect(links).toMatchObject([{ name: 'Apple TV+' }]);
   });
 
   it.each([

@@ -8,6 +8,7 @@ import type { Viewer } from '../../../lib/viewer.js';
 import { isPlatformStore } from '../../../providers/igdb/mapper.js';
 import {
   findServiceSite,
+  getDomain,
   getSearchUrl,
   isOffersPageUrl,
   isTitlePageUrl,
@@ -40,7 +41,10 @@ function resolveUrl(
   return directLink?.url ?? link.url;
 }
 
-/** Of two links to one service, keeps the one with a `serviceId`, whose provider must be credited. */
+/**
+ * Of two links to one service, keeps the one with a `serviceId`, whose provider must be credited.
+ * Providers can differ in both the service's name and the title's path on its site.
+ */
 function removeDuplicateLinks(links: CatalogLink[]): CatalogLink[] {
   const serviceLinks = links.filter(({ serviceId }) => serviceId !== null);
   const isSuperseded = (link: CatalogLink): boolean =>
@@ -48,7 +52,7 @@ function removeDuplicateLinks(links: CatalogLink[]): CatalogLink[] {
     serviceLinks.some(
       (other) =>
         getLinkKey(other) === getLinkKey(link) ||
-        (other.url === link.url && !isOffersPageUrl(link.url)),
+        (getDomain(other.url) === getDomain(link.url) && !isOffersPageUrl(link.url)),
     );
   return removeDuplicates(
     links.filter((link) => !isSuperseded(link)),
