@@ -4,6 +4,8 @@ import { DAY_MS, formatInstant, MONTH_NAMES } from '../../../lib/time.js';
 type ParsedDate =
   { day: string } | { instant: number } | { problem: 'date_ambiguous' | 'date_unreadable' };
 
+export type DateOrder = 'day_first' | 'month_first';
+
 type DayParts = [year: string, month: string, day: string];
 
 const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
@@ -12,6 +14,8 @@ const TIME_PATTERN =
 /** A spreadsheet cell without a date format shows the days since this instant. */
 const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
 const SERIAL_PATTERN = /^[3-5]\d{4}(?:[.,]\d+)?$/;
+/** A numeric date that starts a CSV cell and ends in its year. */
+const CELL_DATE_PATTERN = /(?<=^|[,;\t"])(\d\d?)[/-](\d\d?)[/-](?:\d\d){1,2}\b/gm;
 const MAX_TEXT_LENGTH = 60;
 const MIN_YEAR = 1900;
 /** A two-digit year from here on is in the 1900s. */
@@ -29,7 +33,7 @@ function formatDay([yearText, monthText, dayText]: DayParts): string | null {
   return isValid && year >= MIN_YEAR ? date.toISOString().slice(0, 10) : null;
 }
 
-/** Returns every day that `text` can mean. */
+/** Returns every day that `text` can mean, the day-first reading before the month-first one. */
 function listReadings(text: string): string[] {
   const parts = text
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
@@ -54,17 +58,27 @@ function formatSerialDate(text: string): string {
   return formatInstant(SERIAL_EPOCH + seconds * 1000).replace('Z', '');
 }
 
+/** A spreadsheet writes all dates of a file in one order, which a day after the 12th reveals. */
+export function findDateOrder(csvText: string): DateOrder | undefined {
+  const dates = [...csvText.matchAll(CELL_DATE_PATTERN)];
+  const isDayFirst = dates.some(([, first]) => Number(first) > MONTH_NAMES.length);
+  const isMonthFirst = dates.some(([, , second]) => Number(second) > MONTH_NAMES.length);
+  if (isDayFirst === isMonthFirst) return undefined;
+  return isDayFirst ? 'day_first' : 'month_first';
+}
+
 /** Reads the spellings of trackers and spreadsheets. A time without a zone is UTC. */
-export function parseDate(dateText: string): ParsedDate {
+export function parseDate(dateText: string, dateOrder?: DateOrder): ParsedDate {
   if (dateText.length > MAX_TEXT_LENGTH) return { problem: 'date_unreadable' };
   const text = dateText
     .replace(SERIAL_PATTERN, formatSerialDate)
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .replace(WEEKDAY_PATTERN, '');
-  const [day, otherDay] = listReadings(text.replace(TIME_PATTERN, ''));
+  const readings = listReadings(text.replace(TIME_PATTERN, ''));
+  const day = readings.at(dateOrder === 'month_first' ? -1 : 0);
   if (!day) return { problem: 'date_unreadable' };
-  if (otherDay) return { problem: 'date_ambiguous' };
+  if (readings.length > 1 && !dateOrder) return { problem: 'date_ambiguous' };
 
   const {
     hour = '0',

@@ -12,7 +12,7 @@ import type { Viewer } from '../../../lib/viewer.js';
 import { isSameExternalId } from '../../../providers/entries.js';
 import { assertWithinLimit } from '../files/limits.js';
 import type { Fact, TitleFact } from '../formats/format.js';
-import { parseDate } from './dates.js';
+import { parseDate, type DateOrder } from './dates.js';
 import { getEntryTitle } from './entry-title.js';
 import { ProblemList, type ParsedProblem, type RowLocation } from './problem-list.js';
 
@@ -97,6 +97,7 @@ function findOverlongText({
 export class EntryCollector {
   readonly problems = new ProblemList();
   readonly sources = new Set<ImportSource>();
+  readonly dateOrdersByFileName = new Map<string | undefined, DateOrder | undefined>();
   private readonly draftsByKey = new Map<string, EntryDraft>();
   private readonly instantsByDay = new Map<string, number>();
   private rowCount = 0;
@@ -160,7 +161,7 @@ export class EntryCollector {
     location: RowLocation,
   ): number | undefined {
     const { timeZone, now, today } = this.dateContext;
-    const date = parseDate(dateText);
+    const date = parseDate(dateText, this.dateOrdersByFileName.get(location.fileName));
     // Trakt writes an unknown date as the epoch.
     if ('instant' in date && date.instant <= now) {
       return date.instant === 0 ? undefined : date.instant;

@@ -285,6 +285,17 @@ describe('Goodreads', () => {
     ]);
     expect(upload.problems).toMatchObject([{ reason, title: 'Tides', detail: date, rowNumber: 2 }]);
   });
+
+  it.each([
+    [['20/09/2025'], Date.parse('2026-04-03T12:00:00Z')],
+    [['9/20/25 18:30'], Date.parse('2026-03-04T12:00:00Z')],
+    [['20/09/2025', '09/20/2025'], undefined],
+    [['2025/09/20', 'Finished on 20/09/2025'], undefined],
+  ])('orders the day and month of 03/04/2026 by the other cells %j', async (cells, completedAt) => {
+    const rows = cells.map((cell) => ({ ...book, 'Date Read': '03/04/2026', 'Date Added': cell }));
+
+    expect(await parseFields({ 'a.csv': formatCsv(rows) })).toMatchObject([{ completedAt }]);
+  });
 });
 
 describe('StoryGraph', () => {

@@ -7,6 +7,7 @@ import { imdbFormat } from '../formats/imdb.js';
 import { letterboxdFormats } from '../formats/letterboxd.js';
 import { storygraphFormat } from '../formats/storygraph.js';
 import { tvTimeFormats } from '../formats/tvtime.js';
+import { findDateOrder } from './dates.js';
 import type { EntryCollector } from './entry-collector.js';
 
 const CSV_FORMATS = [
@@ -64,6 +65,7 @@ export async function parseCsvFile(
 
   const { format, columnKeys } = layout;
   collector.sources.add(format.source);
+  collector.dateOrdersByFileName.set(file.path, findDateOrder(head));
   await readCsvRecords(file, layout, (cells, rowNumber) => {
     const row = createRow(columnKeys, cells);
     const formatRow = (): string => Object.values(row).join(', ');
