@@ -16,6 +16,7 @@ import {
   type TitleReading,
 } from '../../modules/imports/matching/titles.js';
 import type { CatalogProvider } from '../../providers/catalog-provider.js';
+import { refreshTarget } from '../refresh-target.js';
 import { resolveExternalIds } from '../resolve-external-ids.js';
 import { searchProviders } from '../search-providers.js';
 import type { ImportLookup } from './import-lookup.js';
@@ -66,7 +67,7 @@ async function resolveEntryIds(
   lookup: ImportLookup,
   fields: EntryFields,
 ): Promise<CatalogTarget | undefined> {
-  const { context, options } = lookup;
+  const { context, viewer, options } = lookup;
   const providers = new Set([...listProviders(lookup, fields), ...context.catalogProviders]);
   const providerGroups = [...providers].map((provider) => [provider]);
   const { target, failedProviders } = await resolveExternalIds(
@@ -75,8 +76,11 @@ async function resolveEntryIds(
     fields.externalIds ?? [],
   );
   if (!target) assertProvidersAnswered(failedProviders);
-  // An event's id resolves to its performer, which suits a pasted link but not an exported event.
-  return !fields.targetType || target?.targetType === fields.targetType ? target : undefined;
+  if (!target || !fields.targetType || target.targetType === fields.targetType) return target;
+
+  // An event's id resolves to its performer, whose refresh stores the event.
+  await refreshTarget(context, target, options);
+  return findStoredTarget(context.database, fields, viewer.userId);
 }
 
 /** Asks a provider with a small quota only if no other has a matching candidate. */

@@ -118,7 +118,17 @@ function getScheduleKey(
   return nextRelease && hasSchedule ? '1' : '2';
 }
 
-/** Every show is offered. Any other title is offered if the source has it on a list. */
+function isShowFinished(
+  { lifecycle }: ScheduledItem,
+  { watchedCount, airedCount }: ImportedProgress,
+): boolean {
+  return lifecycle !== 'active' && watchedCount > 0 && watchedCount === airedCount;
+}
+
+/**
+ * Every show is offered. Any other title is offered if the source has it on a list. A watchlist can
+ * keep titles that the user has finished, and those are not selected.
+ */
 function offerTitle(
   { fields, item, viewer }: PlanInput,
   progress: ImportedProgress | null,
@@ -127,14 +137,9 @@ function offerTitle(
   const listStatus = fields.listStatus ?? showStatus;
   if (!listStatus || (listStatus === 'inactive' && fields.isFinished && !progress)) return [];
 
-  const isCompleted =
-    item.lifecycle !== 'active' &&
-    Boolean(progress?.watchedCount) &&
-    progress?.watchedCount === progress?.airedCount;
-  const isRecommended =
-    listStatus === 'followed' ||
-    listStatus === 'watchlist' ||
-    (listStatus === 'in_progress' && !isCompleted);
+  const isFinished = progress ? isShowFinished(item, progress) : fields.isFinished;
+  const isAwaited = listStatus === 'watchlist' || listStatus === 'in_progress';
+  const isRecommended = listStatus === 'followed' || (isAwaited && !isFinished);
   const sortKey = `${isRecommended ? 0 : 1} ${getScheduleKey(item, viewer.today)}`;
   return [
     { kind: 'titles', targetType: 'item', targetId: item.id, sortKey, isRecommended, progress },
