@@ -50,6 +50,16 @@ it.each([
   expect(await collectSubjectsAt(user, ALERT_INSTANT)).toEqual(expected);
 });
 
+it('does not call a concert "out" in the subject', async () => {
+  const user = await createDeviceUser({}, { now: '2027-02-01T08:00:00Z' });
+  await createFollowedItem(user, { title: 'Tides', date: '2027-02-12' });
+  await createFollowedItem(user, { title: 'Harbor Lights', category: 'event', date: '2027-02-12' });
+
+  expect(await collectSubjectsAt(user, ALERT_INSTANT)).toEqual([
+    'Out today: Tides · Live today: Harbor Lights',
+  ]);
+});
+
 describe('a release that is found at 12:00 on its day', () => {
   const FOUND_INSTANT = '2027-02-12T12:00:00Z';
 

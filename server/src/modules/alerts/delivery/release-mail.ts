@@ -21,6 +21,10 @@ import { listItemLabels } from '../../tracking/items/queries.js';
 import { hasNextDayAlert } from '../rules/release.js';
 import { getItemIds, type AlertJob } from '../rules/rule.js';
 
+/** The first word of a section's heading, in the order of the sections. */
+const RELEASE_STATUSES = ['Out', 'Live', 'Expected'] as const;
+type ReleaseStatus = (typeof RELEASE_STATUSES)[number];
+
 /** In the order of their sections. */
 const NOTICE_HEADINGS: Record<MailedNotice['kind'], string> = {
   offer: 'Now streaming',
@@ -72,6 +76,12 @@ export async function createReleaseMails(
   });
 }
 
+/** An event is titled after its performer, so "Out today" would announce an album. */
+function getReleaseStatus({ item, isUnconfirmed }: MailedRelease): ReleaseStatus {
+  if (isUnconfirmed) return 'Expected';
+  return item.category === 'event' ? 'Live' : 'Out';
+}
+
 function describePeriod(releases: MailedRelease[], today: string): string {
   const todayCount = releases.filter(({ date }) => date >= today).length;
   if (todayCount === releases.length) return 'today';
@@ -79,7 +89,7 @@ function describePeriod(releases: MailedRelease[], today: string): string {
 }
 
 function createReleaseSection(
-  status: 'Out' | 'Expected',
+  status: ReleaseStatus,
   queuedReleases: MailedRelease[],
   today: string,
   publicUrl: string,
@@ -95,7 +105,7 @@ function createReleaseSection(
     const text =
       date === yesterday
         ? { detail: `${status} yesterday: ${description}` }
-        : { badge: status === 'Out' ? 'Today' : 'Expected today', detail: description };
+        : { badge: status === 'Expected' ? 'Expected today' : 'Today', detail: description };
     return createItemRow(item, publicUrl, text);
   });
   return { heading: `${status} ${describePeriod(releases, today)}`, rows };
@@ -126,11 +136,11 @@ export function createReleaseMailContent(
   { now, today }: Pick<Viewer, 'now' | 'today'>,
   publicUrl: string,
 ): MailContent | null {
-  const confirmedReleases = releases.filter(({ isUnconfirmed }) => !isUnconfirmed);
-  const unconfirmedReleases = releases.filter(({ isUnconfirmed }) => isUnconfirmed);
+  const releasesByStatus = groupBy(releases, getReleaseStatus);
   const sections = [
-    createReleaseSection('Out', confirmedReleases, today, publicUrl),
-    createReleaseSection('Expected', unconfirmedReleases, today, publicUrl),
+    ...RELEASE_STATUSES.map((status) =>
+      createReleaseSection(status, releasesByStatus.get(status) ?? [], today, publicUrl),
+    ),
     ...createNoticeSections(notices, now, publicUrl),
   ].filter(({ rows }) => rows.length > 0);
   const [firstSection] = sections;
