@@ -242,6 +242,21 @@ describe('a group of only managed users', () => {
     });
   });
 
+  it('leaves the room in that member’s Weekly Brief to their own shows', async () => {
+    const { server, maya, leo } = await startWithFamily();
+    await setPlanGrant(server.context, maya.id, true);
+    const episodes = buildWeeklyEpisodes('2027-01-01', 1);
+    await createFollowedItem(maya, { category: 'tv', title: 'Night Desk', episodes });
+    for (let showCount = 0; showCount < 10; showCount += 1) {
+      const show = await createShow(server, buildWeeklyEpisodes('2027-01-20', 1));
+      await setWatchGroup(maya, show, [leo]).expect(204);
+    }
+
+    const { unwatchedShows } = await getBody(maya, '/weekly-brief');
+
+    expect(unwatchedShows).toMatchObject([{ item: { title: 'Night Desk' } }]);
+  });
+
   it('is undone with that follow', async () => {
     const { maya } = await startWithManagedGroup();
 

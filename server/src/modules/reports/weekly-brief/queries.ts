@@ -1,5 +1,6 @@
 import type { Database } from '../../../database/database.js';
 import { groupBy } from '../../../lib/collections.js';
+import { listFirstMatches } from '../../../lib/first-matches.js';
 import { addDays, getZonedInstant } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import type { DateRange } from '../../catalog/releases/release.js';
@@ -40,16 +41,25 @@ async function listDays(
   });
 }
 
+async function removeShowsForOthers(
+  database: Database,
+  { userId }: Viewer,
+  showIds: string[],
+): Promise<string[]> {
+  const shows = showIds.map((itemId) => ({ userId, itemId }));
+  const showsForOthers = await filterFollowedForOthers(database, shows);
+  return showIds.filter((id) => !showsForOthers.some(({ itemId }) => itemId === id));
+}
+
 async function listUnwatchedShows(
   database: Database,
   viewer: Viewer,
 ): Promise<WeeklyBrief['unwatchedShows']> {
-  const showIds = await listUnwatchedShowIds(database, viewer, MAX_SECTION_SIZE);
-  const showsForOthers = await filterFollowedForOthers(
-    database,
-    showIds.map((itemId) => ({ userId: viewer.userId, itemId })),
+  const itemIds = await listFirstMatches(
+    MAX_SECTION_SIZE,
+    (limit) => listUnwatchedShowIds(database, viewer, limit),
+    (showIds) => removeShowsForOthers(database, viewer, showIds),
   );
-  const itemIds = showIds.filter((id) => !showsForOthers.some(({ itemId }) => itemId === id));
   const [items, progressByItemId] = await Promise.all([
     listItemLabels(database, itemIds),
     getProgressByItemId(database, viewer, itemIds),
