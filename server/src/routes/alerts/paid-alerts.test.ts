@@ -105,6 +105,19 @@ describe('delays', () => {
     expect(await collectPushesAt(user, NEXT_MORNING)).toEqual([]);
   });
 
+  it('alerts for a delay to a date whose earlier alert was withheld', async () => {
+    const user = await createGameFollower();
+    await recordChange(user, DELAY);
+    await recordChange(user, { ...DELAY, isDelay: false, date: DELAY.previousDate });
+    await user.server.runJobsAt(NEXT_MORNING);
+    const change = { ...DELAY, itemId: user.game.id, createdAt: Date.parse('2027-02-20T12:00Z') };
+    await insertRows(user.server, 'CatalogChange', [change]);
+
+    expect(await collectPushesAt(user, '2027-02-21T08:00:00Z')).toMatchObject([
+      { kind: 'delay', body: 'Delayed to 19 Mar 2027' },
+    ]);
+  });
+
   it('alerts once with the latest state after two delays', async () => {
     const user = await createGameFollower();
     await recordChange(user, DELAY);

@@ -64,7 +64,7 @@ async function createChangeAlerts(
 /** Enqueues the next delay or trailer for one batch of followers. Returns 0 when none is left, else 1. */
 export function enqueueChangeAlertBatch({ database }: AppContext): Promise<number> {
   return database.runWriteTransaction(async () => {
-    const { CatalogChange, ChangeAlertCursor } = database.models;
+    const { AlertJob, CatalogChange, ChangeAlertCursor } = database.models;
     const cursor = await ChangeAlertCursor.findOne({ rejectOnEmpty: true });
     const change = await CatalogChange.findOne({
       where: {
@@ -76,7 +76,11 @@ export function enqueueChangeAlertBatch({ database }: AppContext): Promise<numbe
     if (!change) return 0;
 
     const followerIds = await listPaidFollowerIds(database, change.itemId, cursor.userId);
-    await enqueueAlerts(database, await createChangeAlerts(database, change, followerIds), 'event');
+    const alerts = await createChangeAlerts(database, change, followerIds);
+    // An earlier delay to the same date has the same key, and may never have been sent.
+    const keys = alerts.map(({ userId, dedupeKey }) => ({ userId, dedupeKey }));
+    await AlertJob.destroy({ where: { [Op.or]: keys, state: 'failed', isEmailed: false } });
+    await enqueueAlerts(database, alerts, 'event');
 
     const lastIdOfFullBatch = followerIds[USER_BATCH_SIZE - 1];
     await cursor.update(
