@@ -1,5 +1,6 @@
 import type { Database } from '../../../database/database.js';
 import { groupBy } from '../../../lib/collections.js';
+import { filterManagedUserIds } from '../../accounts/users/queries.js';
 import type { UserItem } from '../../tracking/progress/progress-sql.js';
 import { listGroupMembers } from './queries.js';
 
@@ -9,20 +10,22 @@ function getKey({ userId, itemId }: UserItem): string {
 
 /** Returns the key of each user and item for which their household has a group of only managed users. */
 async function getManagedGroupKeys(database: Database, userIds: string[]): Promise<Set<string>> {
-  const managedMembers = await database.models.HouseholdMember.findAll({
-    include: [
-      { association: 'peers', where: { userId: userIds } },
-      { association: 'user', attributes: [], where: { email: null } },
-    ],
+  const memberships = await database.models.HouseholdMember.findAll({
+    where: { userId: userIds },
+    include: 'peers',
   });
-  if (managedMembers.length === 0) return new Set();
+  const pairs = memberships.flatMap(({ userId, peers }) =>
+    peers.map((peer) => ({ userId, peerId: peer.userId })),
+  );
+  const pairsByPeerId = groupBy(pairs, ({ peerId }) => peerId);
+  const managedIds = new Set(await filterManagedUserIds(database, [...pairsByPeerId.keys()]));
+  if (managedIds.size === 0) return new Set();
 
-  const peersByManagedId = new Map(managedMembers.map(({ userId, peers }) => [userId, peers]));
-  const members = await listGroupMembers(database, { userId: [...peersByManagedId.keys()] });
+  const members = await listGroupMembers(database, { userId: [...managedIds] });
   const keys = [...groupBy(members, ({ groupId }) => groupId).values()]
-    .filter((group) => group.every(({ userId }) => peersByManagedId.has(userId)))
+    .filter((group) => group.every(({ userId }) => managedIds.has(userId)))
     .flatMap(([{ userId: managedId, itemId }]) =>
-      (peersByManagedId.get(managedId) ?? []).map(({ userId }) => getKey({ userId, itemId })),
+      (pairsByPeerId.get(managedId) ?? []).map(({ userId }) => getKey({ userId, itemId })),
     );
   return new Set(keys);
 }
