@@ -177,6 +177,44 @@ it.each([
   expect(device.getEntries()[0].updatedAt).toBe(expectedUpdatedAt);
 });
 
+describe.each(['episode_marks', 'item_mark'])('%s for a person who has been removed', (kind) => {
+  async function replayMark(userIds, household) {
+    const acceptedBodies = [];
+    httpAdapter.mockImplementation(async ({ method, url, data }) => {
+      if (method === 'get') {
+        return createResponse(url.endsWith('/household') ? { household } : { id: 'maya' });
+      }
+      if (data.includes('removed')) throw createFailure(403, 'mark_not_allowed');
+      acceptedBodies.push(JSON.parse(data));
+      return createResponse();
+    });
+    await enqueueOffline({ kind, targetId: MOVIE.id, episodeIds: [], isDone: true, userIds });
+    const [{ mutationId, updatedAt }] = device.getEntries();
+    await restoreConnection();
+    return { acceptedBodies, identity: { mutationId, updatedAt } };
+  }
+
+  it.each([
+    ['the other members', { members: [{ id: 'maya' }, { id: 'leo' }] }, ['maya', 'leo']],
+    ['a user who has no household left', null, ['maya']],
+  ])('still marks %s', async (_description, household, userIds) => {
+    const { acceptedBodies, identity } = await replayMark(
+      ['maya', 'removed', ...userIds.slice(1)],
+      household,
+    );
+
+    expect(acceptedBodies).toMatchObject([{ ...identity, userIds }]);
+    expect(device.queue.takeRefusals()).toEqual([]);
+  });
+
+  it('is refused if it names nobody else', async () => {
+    const { acceptedBodies } = await replayMark(['removed'], { members: [{ id: 'maya' }] });
+
+    expect(acceptedBodies).toEqual([]);
+    expect(device.queue.takeRefusals()).toMatchObject([{ code: 'mark_not_allowed' }]);
+  });
+});
+
 describe('at the follow limit', () => {
   const followedIds = new Set();
 

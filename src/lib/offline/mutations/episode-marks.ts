@@ -6,6 +6,7 @@ import { applyEpisodeMarks } from '@/lib/up-next/marks';
 
 import { getItemQueryKey } from '../queries';
 import type { MarkRecipients, MutationDefinition, MutationTarget } from './definition';
+import { sendMark } from './send-mark';
 
 export interface EpisodeMarksMutation extends MutationTarget, MarkRecipients {
   kind: 'episode_marks';
@@ -33,10 +34,12 @@ export function getEpisodeMarkQueryKeys({ targetId }: MutationTarget): QueryKey[
 
 export const episodeMarksDefinition: MutationDefinition<EpisodeMarksMutation> = {
   send: ({ episodeIds, seasons, isDone, userIds, isPersonal }, request) =>
-    markEpisodes({
-      ...request,
-      body: { ...request.body, episodeIds, seasons, isDone, userIds, isPersonal },
-    }),
+    sendMark(request.client, userIds, (recipientIds) =>
+      markEpisodes({
+        ...request,
+        body: { ...request.body, episodeIds, seasons, isDone, userIds: recipientIds, isPersonal },
+      }),
+    ),
   apply: {
     episodeMarks: (marks, { episodeIds, isDone, isForOthers }) =>
       isForOthers ? marks : marks.concat(episodeIds.map((episodeId) => ({ episodeId, isDone }))),

@@ -4,6 +4,7 @@ import { applyItemMark } from '@/lib/up-next/marks';
 
 import { getItemQueryKey } from '../queries';
 import type { MarkRecipients, MutationDefinition, MutationTarget } from './definition';
+import { sendMark } from './send-mark';
 
 export interface ItemMarkMutation extends MutationTarget, MarkRecipients {
   kind: 'item_mark';
@@ -12,7 +13,9 @@ export interface ItemMarkMutation extends MutationTarget, MarkRecipients {
 
 export const itemMarkDefinition: MutationDefinition<ItemMarkMutation> = {
   send: ({ isDone, userIds }, request) =>
-    markItem({ ...request, body: { ...request.body, isDone, userIds } }),
+    sendMark(request.client, userIds, (recipientIds) =>
+      markItem({ ...request, body: { ...request.body, isDone, userIds: recipientIds } }),
+    ),
   apply: {
     progress: (progress, { isDone, isForOthers }) =>
       isForOthers ? progress : { ...progress, isFinished: isDone },
