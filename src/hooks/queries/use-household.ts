@@ -7,6 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { ignoreNotFound } from '@/lib/api/api-error';
 import {
   createHousehold,
   createManagedUser,
@@ -91,7 +92,9 @@ export function useSaveManagedUser(id?: string): GroupMutation<string> {
 }
 
 export function useRemoveManagedUser(id: string): GroupMutation {
-  return useGroupMutation((options) => removeManagedUser({ ...options, path: { id } }));
+  return useGroupMutation((options) =>
+    removeManagedUser({ ...options, path: { id } }).catch(ignoreNotFound),
+  );
 }
 
 /** Creates a household if `isNew`, and otherwise renames the user's. */

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createAiredSeason, createShow } from '../../../test/support/factories/catalog';
 import { createHousehold, createMemberSet } from '../../../test/support/factories/groups';
@@ -10,6 +10,7 @@ import {
   pressButton,
   pressControl,
 } from '../../../test/support/interactions';
+import { NOT_FOUND } from '../../../test/support/request-interceptor';
 import { setUpScreens } from '../../../test/support/screen-harness';
 import { createHouseholdResponses } from '../../../test/support/social-responses';
 
@@ -60,6 +61,17 @@ it('removes a managed user after stating the consequence', async () => {
   await pressButton('Remove');
 
   await app.api.waitForRequest('DELETE /household/managed-users/leo');
+});
+
+it('shows no error for removing a managed user whom another member has removed', async () => {
+  app.requests.fail('DELETE /household/managed-users', NOT_FOUND);
+  await pressButton('Profile Leo');
+  await pressButton('Remove profile');
+
+  await pressButton('Remove');
+
+  await waitFor(() => expect(screen.queryByText('Remove Leo?')).toBeNull());
+  expect(screen.queryByText('This is no longer available.')).toBeNull();
 });
 
 it('shows what a group has waiting', async () => {
