@@ -21,10 +21,10 @@ const MOVIE = createUpcomingMovie('Perihelion', 3);
 const PREMIERE_ALERT = [getLocalDate(1), 'Out today · Season 2 premiere'];
 const EPISODE_ALERT = [getLocalDate(8), 'Out today · S2 E2'];
 
-function listAlerts(mutations, cachedResponses = [], serverAlerts = []) {
+function listAlerts(mutations, cachedResponses = [], serverAlerts = [], user = createUser()) {
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
   for (const [queryKey, data] of cachedResponses) queryClient.setQueryData(queryKey, data);
-  const source = { queryClient, mutations, user: createUser() };
+  const source = { queryClient, mutations, user };
   return addQueuedAlerts(serverAlerts, source, START_INSTANT);
 }
 
@@ -57,6 +57,15 @@ it('names the kind of date of a movie that is known only from its follow', () =>
   expect(listAlerts([createFollowMutation(MOVIE, true)])).toMatchObject([
     { itemId: MOVIE.id, localDate: getLocalDate(3), body: 'Out today · In cinemas' },
   ]);
+});
+
+it('alerts only for custom items in a category whose dates the user has restricted', () => {
+  const customMovie = createUpcomingMovie('Custom', 5, { customItem: { isSearchEnabled: true } });
+  const follows = [MOVIE, customMovie, SHOW].map((item) => createFollowMutation(item, true));
+
+  const alerts = listAlerts(follows, [], [], createUser({ restrictedCategories: ['movie'] }));
+
+  expect(alerts.map(({ title }) => title)).toEqual(['Custom', 'Whiteout']);
 });
 
 it('alerts for the catalog item of an accepted match', () => {

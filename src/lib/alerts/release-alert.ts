@@ -26,7 +26,9 @@ export function createReleaseAlert(item: ItemSummary, user: CurrentUser): Alert 
   const { nextRelease: release, category } = item;
   const localDate = getExactDate(release);
   const isWithdrawn = category !== 'tv' && formatWithdrawal(item) !== null;
-  if (!release || localDate === null || isWithdrawn) return null;
+  // A summary's date ignores the user's services and platforms, so only the server can choose one.
+  const isRestricted = !item.customItem && user.restrictedCategories.includes(category);
+  if (!release || localDate === null || isWithdrawn || isRestricted) return null;
 
   const { id: userId, timeZone } = user;
   const keySuffix = category === 'tv' && release.startsAt !== null ? ':local' : '';

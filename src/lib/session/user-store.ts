@@ -8,6 +8,8 @@ import type { Mutation } from '@/lib/offline/mutations';
 import type { SessionContext } from './session-context';
 
 const STORAGE_KEY = 'user';
+/** For a user whom an earlier release stored. They apply until the server sends the user again. */
+const STORED_USER_DEFAULTS: Partial<CurrentUser> = { restrictedCategories: ['movie', 'game'] };
 
 /** A purchase that the store has made and the server has not confirmed. */
 export interface PendingPurchase {
@@ -93,7 +95,11 @@ export async function loadUserStore(
   signedInUser?: CurrentUser,
 ): Promise<UserStore | null> {
   const storedState: Partial<UserState> = JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '{}');
-  const serverUser = signedInUser ?? storedState.serverUser;
+  const storedUser = storedState.serverUser && {
+    ...STORED_USER_DEFAULTS,
+    ...storedState.serverUser,
+  };
+  const serverUser = signedInUser ?? storedUser;
   if (!serverUser) return null;
 
   const saveState = (state: UserState): Promise<void> =>

@@ -21,6 +21,7 @@ export function createUser(fields: Partial<CurrentUser> = {}): CurrentUser {
     followLimit: 25,
     isSetupPending: false,
     completedSetupSteps: [],
+    restrictedCategories: [],
     isHouseholdMember: false,
     ...fields,
   };

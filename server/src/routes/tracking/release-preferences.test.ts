@@ -38,6 +38,15 @@ function buildAnnouncedMovie() {
   });
 }
 
+it('names the categories in which the user has excluded dates', async () => {
+  const { user } = await startStubCatalog([]);
+  expect((await getBody(user, '/me')).restrictedCategories).toEqual([]);
+
+  await patchReleasePreferences(user, { isTheatricalIncluded: false }).expect(200);
+
+  expect((await getBody(user, '/me')).restrictedCategories).toEqual(['movie']);
+});
+
 describe('the services of a region', () => {
   it('reports a provider failure instead of an empty list', async () => {
     const { user, provider } = await startStubCatalog([]);

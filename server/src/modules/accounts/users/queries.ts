@@ -85,6 +85,7 @@ export async function getCurrentUser(database: Database, user: User): Promise<Cu
     isReleaseEmailEnabled: user.isReleaseEmailEnabled,
     isSetupPending: user.isSetupPending,
     completedSetupSteps: await listCompletedSetupSteps(database, user),
+    restrictedCategories: listRestrictedCategories(user.releasePreferences),
     isHouseholdMember:
       (await database.models.HouseholdMember.count({ where: { userId: user.id } })) > 0,
     followCount: await countFollows(database, user.id),

@@ -1,7 +1,7 @@
 import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
 
-import { createNameSchema, idSchema } from '../../../http/schemas.js';
+import { categorySchema, createNameSchema, idSchema } from '../../../http/schemas.js';
 import { MAX_DISPLAY_NAME_LENGTH } from '../../../lib/shared-limits.js';
 import {
   DIGEST_FREQUENCIES,
@@ -86,6 +86,9 @@ export const currentUserSchema = z
     completedSetupSteps: z
       .array(z.enum(SETUP_STEPS).meta({ id: 'SetupStep' }))
       .meta({ description: 'Empty unless `isSetupPending`.' }),
+    restrictedCategories: z.array(categorySchema).meta({
+      description: 'The categories in which the user’s release preferences exclude some dates.',
+    }),
     isHouseholdMember: z.boolean(),
     followCount: z.int(),
     followLimit: z.int().nullable().meta({ description: 'Null on the paid plan.' }),
