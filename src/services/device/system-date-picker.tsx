@@ -19,6 +19,12 @@ function DateInput({
   accentColor,
   themeName,
 }: DateInputProps): ReactElement {
+  const reportDate = (selection: Date): void => {
+    const { date } = getDeviceDateTime(selection.getTime());
+    // Android also reports `value` when the picker mounts, which is not a choice of the user.
+    if (date !== value) onChange(date);
+  };
+
   return (
     <DateTimePicker
       display="inline"
@@ -28,7 +34,7 @@ function DateInput({
       maximumDate={maxDate ? getNoon(maxDate) : undefined}
       accentColor={accentColor}
       themeVariant={themeName}
-      onValueChange={(_event, date) => onChange(getDeviceDateTime(date.getTime()).date)}
+      onValueChange={(_event, selection) => reportDate(selection)}
     />
   );
 }

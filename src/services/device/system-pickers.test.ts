@@ -29,3 +29,12 @@ it('exchanges dates with the calendar in the device’s time zone', () => {
   expect(props.value).toEqual(new Date('2026-07-01T11:00:00Z'));
   expect(onChange).toHaveBeenCalledWith('2026-07-05');
 });
+
+it('ignores the initial date, which Android reports when the calendar mounts', () => {
+  const onChange = jest.fn();
+  const { props } = systemDatePicker.DateInput({ value: '2026-07-01', onChange });
+
+  props.onValueChange({}, props.value);
+
+  expect(onChange).not.toHaveBeenCalled();
+});
