@@ -62,6 +62,19 @@ const missingHermesApis = [
   ...['formatRange', 'toSorted'].map((property) => ({ property, message: hermesMessage })),
 ];
 
+// The browser preview and Jest honor these props, and a phone does not.
+const ineffectiveAccessibilityProps = [
+  {
+    selector: 'JSXAttribute[name.name="aria-live"]',
+    message: 'iOS ignores it, and Android drops it with a flattened view. Use useAnnouncement.',
+  },
+  {
+    selector:
+      'JSXOpeningElement:has(> JSXAttribute[name.name="role"][value.value="img"]):not(:has(> JSXAttribute[name.name=/^(accessible|collapsable)$/]))',
+    message: 'The view is flattened and its label lost. Use LabeledGraphic, or set accessible.',
+  },
+];
+
 module.exports = defineConfig(
   { ignores: ['server/', 'dist/', 'ios/', 'android/', '**/.expo/', 'src/lib/api/generated/'] },
   expoConfig,
@@ -99,6 +112,7 @@ module.exports = defineConfig(
         },
       ],
       'no-restricted-properties': ['error', ...missingHermesApis],
+      'no-restricted-syntax': ['error', ...ineffectiveAccessibilityProps],
     },
   },
   {

@@ -1,6 +1,14 @@
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Speaks the `message` of an `aria-live` region on iOS, where that prop has no effect. */
+/**
+ * Has the screen reader speak `message`. `aria-live` is no substitute: iOS ignores it, `Text` does
+ * not forward it, and it does not keep a view from being flattened.
+ */
 export function announceMessage(message: string): void {
-  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  if (Platform.OS === 'ios') {
+    // Without `queue`, the second of two messages interrupts the first.
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  } else {
+    AccessibilityInfo.announceForAccessibility(message);
+  }
 }

@@ -1,6 +1,6 @@
 import { useTheme } from '@tamagui/core';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, Text } from 'react-native';
+import { Platform, Pressable, StyleSheet, Text } from 'react-native';
 import { toast } from 'sonner-native';
 
 import { announceMessage } from './accessibility';
@@ -35,8 +35,13 @@ function ToastButton({ label, onPress }: ToastButtonProps): ReactElement {
   );
 }
 
+/** On Android, the toast is a live region and announces itself. */
+function announceToast(message: string): void {
+  if (Platform.OS === 'ios') announceMessage(message);
+}
+
 export function showToast(message: string): void {
-  announceMessage(message);
+  announceToast(message);
   toast.success(message);
 }
 
@@ -45,7 +50,7 @@ export function dismissToasts(): void {
 }
 
 export function showErrorToast(message: string): void {
-  announceMessage(message);
+  announceToast(message);
   toast.error(message);
 }
 
@@ -55,7 +60,7 @@ export function showActionToast(message: string, label: string, onAction: () => 
     onAction();
   }
 
-  announceMessage(message);
+  announceToast(message);
   const toastId = toast.success(message, {
     duration: ACTION_DURATION_MS,
     action: <ToastButton label={label} onPress={handlePress} />,

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Icon, type IconName } from '@/components/icons/icon';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/metrics';
 
 export interface Feature {
@@ -17,9 +18,11 @@ interface FeatureListProps {
 }
 
 export function FeatureList({ title, message, features }: FeatureListProps): ReactElement {
+  useAnnouncement(title);
+
   return (
     <YStack gap={14} paddingTop="sm" paddingBottom="xl">
-      <YStack gap={6} aria-live="polite">
+      <YStack gap={6}>
         <Text variant="title" role="heading" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {title}
         </Text>

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from '@tamagui/core';
 import { useEffect, type ReactElement } from 'react';
 
 import type { IconName } from '@/components/icons/icon';
 import { CheckCircle } from '@/components/ui/check-circle';
+import { LabeledGraphic } from '@/components/ui/labeled-graphic';
 import { RowGroup } from '@/components/ui/panel';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SettingsRow } from '@/components/ui/settings-row';
@@ -86,9 +86,9 @@ function PendingSteps(): ReactElement | null {
             {...rowProps}
             trailing={
               completedSetupSteps.includes(step) ? (
-                <View role="img" aria-label="Done">
+                <LabeledGraphic label="Done">
                   <CheckCircle isChecked />
-                </View>
+                </LabeledGraphic>
               ) : undefined
             }
           />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { PeopleAvatars } from '@/components/people/people-avatars';
+import { LabeledGraphic } from '@/components/ui/labeled-graphic';
 import { useCurrentPerson } from '@/hooks/queries/use-current-user';
 import type { Person } from '@/lib/api/generated';
 import { formatNames } from '@/lib/format/viewing-groups';
@@ -20,8 +20,8 @@ export function ViewerAvatars({ coViewers }: ViewerAvatarsProps): ReactElement |
 
   const people = [currentPerson, ...coViewers];
   return (
-    <View role="img" aria-label={`With ${formatNames(coViewers)}`}>
+    <LabeledGraphic label={`With ${formatNames(coViewers)}`}>
       <PeopleAvatars people={people.slice(-MAX_AVATAR_COUNT)} size={AVATAR_SIZE} />
-    </View>
+    </LabeledGraphic>
   );
 }

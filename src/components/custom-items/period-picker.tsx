@@ -3,10 +3,10 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 
+import { AnnouncedText } from '@/components/ui/announced-text';
 import { DateField } from '@/components/ui/date-field';
 import { IconButton } from '@/components/ui/icon-button';
 import { PillRadioGroup, type PillOption } from '@/components/ui/pill-tabs';
-import { Text } from '@/components/ui/text';
 import type { DatePrecision } from '@/lib/api/generated';
 
 const MIN_YEAR = 1900;
@@ -41,9 +41,7 @@ function YearStepper({ date, onChange }: DateControlProps): ReactElement {
         isDisabled={year <= MIN_YEAR}
         onPress={() => setYear(year - 1)}
       />
-      <Text variant="section" aria-live="polite">
-        {year}
-      </Text>
+      <AnnouncedText variant="section">{String(year)}</AnnouncedText>
       <IconButton
         icon="plus"
         accessibilityLabel="Next year"

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { Icon } from '@/components/icons/icon';
 import { PosterTile } from '@/components/items/poster-tile';
+import { LabeledGraphic } from '@/components/ui/labeled-graphic';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useDateContext } from '@/hooks/use-clock';
@@ -33,9 +34,9 @@ export function HistoryTile({ entry, width, onEditDate }: HistoryTileProps): Rea
       >
         <XStack alignItems="center" gap={5}>
           {progress.isLoved && (
-            <View role="img" aria-label="Loved">
+            <LabeledGraphic label="Loved">
               <Icon name="heart" size={14} color="accent" />
-            </View>
+            </LabeledGraphic>
           )}
           <Text variant="meta" flexShrink={1}>
             {formatHistoryDay(entry, dateContext)}

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { PeoplePicker } from '@/components/people/people-picker';
 import { ROW_AVATAR_SIZE } from '@/components/people/person-row';
+import { AnnouncedText } from '@/components/ui/announced-text';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Cover } from '@/components/ui/cover';
@@ -11,7 +12,6 @@ import { IconCircle } from '@/components/ui/icon-circle';
 import { SettingsRow, ToggleRow } from '@/components/ui/settings-row';
 import { Sheet } from '@/components/ui/sheet';
 import { SheetFooter } from '@/components/ui/sheet-footer';
-import { Text } from '@/components/ui/text';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useSession } from '@/hooks/use-session';
 import type { Household } from '@/lib/api/generated';
@@ -86,9 +86,9 @@ function AssignmentForm({
         <PeoplePicker people={people} selectedIds={selectedIds} onChange={setSelectedIds} />
       </YStack>
       {isOnline && (
-        <Text variant="meta" aria-live="polite" style={{ minHeight: 36 }}>
+        <AnnouncedText variant="meta" style={{ minHeight: 36 }}>
           {describeSelection(household, selectedIds, userId)}
-        </Text>
+        </AnnouncedText>
       )}
       <SheetFooter>
         {!isOnline && <Banner icon="offline" title="Offline" message="Reconnect to change this" />}

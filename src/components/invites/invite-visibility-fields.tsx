@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { VisibilityFields } from '@/components/friends/visibility-fields';
-import { Text } from '@/components/ui/text';
+import { AnnouncedText } from '@/components/ui/announced-text';
 import type { InviteDraft } from './use-invite-draft';
 
 interface InviteVisibilityFieldsProps {
@@ -13,11 +13,11 @@ export function InviteVisibilityFields({
 }: InviteVisibilityFieldsProps): ReactElement {
   return (
     <VisibilityFields value={visibility} onChange={updateVisibility}>
-      <Text variant="meta" aria-live="polite">
+      <AnnouncedText variant="meta">
         {visibility.categories.length === 0
           ? 'Nothing picked, so they won’t see your list.'
           : 'You can change this at any time.'}
-      </Text>
+      </AnnouncedText>
     </VisibilityFields>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { CheckCircle } from '@/components/ui/check-circle';
 import { Cover, getPosterHeight, POSTER_WIDTH } from '@/components/ui/cover';
+import { LabeledGraphic } from '@/components/ui/labeled-graphic';
 import { createLongPressProps } from '@/components/ui/long-press';
 import { Pressable } from '@/components/ui/pressable';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -77,15 +78,12 @@ export function PosterTile({
         </View>
       </YStack>
       {doneLabel ? (
-        <View
-          role="img"
-          aria-label={doneLabel}
-          position="absolute"
-          top={height - DONE_BADGE_SIZE - 6}
-          right={6}
+        <LabeledGraphic
+          label={doneLabel}
+          style={{ position: 'absolute', top: height - DONE_BADGE_SIZE - 6, right: 6 }}
         >
           <CheckCircle isChecked size={DONE_BADGE_SIZE} />
-        </View>
+        </LabeledGraphic>
       ) : null}
     </Pressable>
   );

@@ -8,6 +8,7 @@ import { PosterTile } from '@/components/items/poster-tile';
 import { PeopleAvatars } from '@/components/people/people-avatars';
 import { Avatar } from '@/components/ui/avatar';
 import { Chip } from '@/components/ui/chip';
+import { LabeledGraphic } from '@/components/ui/labeled-graphic';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useListEntry } from '@/hooks/queries/use-my-list';
@@ -69,14 +70,14 @@ function ItemTile({ entry, width }: EntryTileProps<MyListItemEntry>): ReactEleme
       <XStack flexWrap="wrap" alignItems="center" gap={5}>
         <ReleaseLabel item={item} />
         {coViewers.length > 0 && (
-          <View role="img" aria-label={`With ${formatNames(coViewers)}`}>
+          <LabeledGraphic label={`With ${formatNames(coViewers)}`}>
             <PeopleAvatars people={coViewers.slice(0, MAX_AVATAR_COUNT)} size={18} />
-          </View>
+          </LabeledGraphic>
         )}
         {entry.isPrivate && (
-          <View role="img" aria-label="Private">
+          <LabeledGraphic label="Private">
             <Icon name="eyeOff" size={14} color="textMuted" />
-          </View>
+          </LabeledGraphic>
         )}
       </XStack>
     </PosterTile>

@@ -1,8 +1,8 @@
 import { YStack } from '@tamagui/stacks';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Text } from '@/components/ui/text';
-import { announceMessage } from '@/lib/accessibility';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/metrics';
 
 interface SignInHeadingProps {
@@ -12,10 +12,10 @@ interface SignInHeadingProps {
 }
 
 export function SignInHeading({ title, children }: SignInHeadingProps): ReactElement {
-  useEffect(() => announceMessage(title), [title]);
+  useAnnouncement(title);
 
   return (
-    <YStack aria-live="polite" gap="md" paddingBottom="md">
+    <YStack gap="md" paddingBottom="md">
       <Text
         variant="title"
         role="heading"

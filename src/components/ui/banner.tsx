@@ -39,7 +39,6 @@ export function Banner({
     >
       <Icon name={icon} size={18} color={tone === 'danger' ? 'danger' : 'textMuted'} />
       <XStack
-        aria-live="polite"
         flex={1}
         flexWrap="wrap"
         alignItems="center"

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useAnnouncement } from './use-announcement';
 
@@ -20,13 +19,11 @@ export function ErrorState({
   useAnnouncement(`${title}. ${message}`);
 
   return (
-    <View aria-live="polite">
-      <EmptyState
-        icon="warning"
-        title={title}
-        message={message}
-        action={{ label: 'Try again', onPress: onRetry }}
-      />
-    </View>
+    <EmptyState
+      icon="warning"
+      title={title}
+      message={message}
+      action={{ label: 'Try again', onPress: onRetry }}
+    />
   );
 }

@@ -15,7 +15,7 @@ export function ErrorText({ message, variant }: ErrorTextProps): ReactElement | 
 
   if (!message) return null;
   return (
-    <Text variant={variant} color="danger" role="alert" aria-live="polite">
+    <Text variant={variant} color="danger" role="alert">
       {message}
     </Text>
   );
