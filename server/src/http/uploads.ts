@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { openAsBlob } from 'node:fs';
 import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
+import querystring from 'node:querystring';
 
 import type { Config } from '../config.js';
 import { MAX_IMPORT_UPLOAD_BYTES } from '../lib/shared-limits.js';
@@ -47,8 +48,9 @@ async function readMultipartBody(request: Request, uploadDirectory: string): Pro
   });
   const files = await Promise.all(
     uploads.map(
+      // React Native percent-encodes a file's name.
       async ({ filepath, originalFilename }) =>
-        new File([await openAsBlob(filepath)], originalFilename ?? ''),
+        new File([await openAsBlob(filepath)], querystring.unescape(originalFilename ?? '')),
     ),
   );
   const textFields = Object.entries(fields).flatMap(([name, values]) =>
