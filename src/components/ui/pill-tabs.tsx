@@ -1,7 +1,7 @@
 import { View } from '@tamagui/core';
 import { XStack } from '@tamagui/stacks';
 import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { SPACE } from '@/lib/theme/metrics';
@@ -14,6 +14,8 @@ const SELECTED_TAB_OFFSET_RATIO = 0.36;
 // At font scale 1. It keeps the next tab in view beside a name that a user chose.
 const LABEL_MAX_WIDTH = 170;
 const CELL_MIN_WIDTH = 60;
+// iOS has no trait for the `tab` role, so VoiceOver would read a tab as plain text.
+const TAB_ROLE_TEXT = Platform.select({ ios: 'tab' });
 
 export interface PillOption<Value> {
   value: Value;
@@ -40,7 +42,9 @@ export function Pill({
 }: PillProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const stateProps =
-    role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected };
+    role === 'tab'
+      ? { 'aria-selected': isSelected, 'aria-valuetext': TAB_ROLE_TEXT }
+      : { 'aria-checked': isSelected };
 
   return (
     <Pressable
