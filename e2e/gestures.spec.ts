@@ -1,3 +1,4 @@
+import { fetchItem } from '../test/support/tracking';
 import { clickButton, scrollBy } from './support/interactions';
 import { completeLayout } from './support/page-clock';
 import { expect, test } from './support/shared-page';
@@ -37,4 +38,21 @@ test('My Brief’s header scrolls away, and a scrolled Quick Add keeps its focus
   await page.keyboard.type('salt');
   await expect(field).toHaveValue('salt');
   await expect(field).toBeInViewport({ ratio: 1 });
+});
+
+test('a title’s name enters the header as the page scrolls, and leaves it at the top', async ({
+  app,
+  page,
+}) => {
+  const { client } = await app.launchSignedIn();
+  const show = await fetchItem(client, 'Night Desk');
+  await app.openLink(`morrow://titles/${show.id}`);
+  await expect(page.getByRole('heading', { name: 'Episodes' })).toBeVisible();
+  const headerTitle = page.getByRole('button', { name: 'Back' }).locator('+ [aria-hidden]');
+
+  await scrollBy(page, 400);
+  await expect(headerTitle).toHaveCSS('opacity', '1');
+
+  await scrollBy(page, -2000);
+  await expect(headerTitle).toHaveCSS('opacity', '0');
 });

@@ -1,7 +1,10 @@
 import { act } from '@testing-library/react-native';
-import { AppState, type AppStateStatus, Dimensions } from 'react-native';
+import { AppState, type AppStateStatus, Dimensions, ScrollView } from 'react-native';
 
 export const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+// Reanimated subscribes to scroll events by the native view's tag, which the preset's mock lacks.
+ScrollView.prototype.getScrollableNode.mockReturnValue(1);
 
 const appStateSubscriptions = new Set();
 

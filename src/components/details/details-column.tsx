@@ -1,7 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { cloneElement, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 
+import { ScrollOffsetTracker } from '@/components/ui/scroll-offset-tracker';
 import { useBottomPadding } from '@/components/ui/use-bottom-padding';
 import { useRefreshControl } from '@/components/ui/use-refresh-control';
 import { useScrollAnchor, type SharedAnchorRef } from '@/components/ui/use-scroll-anchor';
@@ -35,7 +37,8 @@ export interface DetailsList<Item> {
 interface DetailsColumnProps<Item> extends Partial<DetailsList<Item>> {
   sharedAnchorRef: SharedAnchorRef;
   onRefresh: () => Promise<unknown>;
-  onScrollOffsetChange: (offset: number) => void;
+  /** Receives the column's offset. */
+  scrollOffset: SharedValue<number>;
   /** The space above the content, for the header and the backdrop. */
   topInset: number;
   /** Rendered above the list. An absolutely positioned child reaches the column's edges. */
@@ -52,7 +55,7 @@ export function DetailsColumn<Item extends { id: string }>({
   listRef: providedListRef,
   sharedAnchorRef,
   onRefresh,
-  onScrollOffsetChange,
+  scrollOffset,
   topInset,
   children,
 }: DetailsColumnProps<Item>): ReactElement {
@@ -64,36 +67,38 @@ export function DetailsColumn<Item extends { id: string }>({
   const { onLayout, onScroll } = useScrollAnchor(listRef, sharedAnchorRef);
 
   return (
-    <VirtualList
-      ref={listRef}
-      data={items}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item, index }) => <View style={styles.cell}>{renderItem?.(item, index)}</View>}
-      numColumns={gridColumnCount}
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={
-        <>
-          <View style={[styles.overview, { paddingTop: topInset }]}>{children}</View>
-          <View style={styles.cell}>{header}</View>
-        </>
-      }
-      ListFooterComponent={<View style={styles.cell}>{footer}</View>}
-      contentContainerStyle={{ paddingHorizontal: LIST_PADDING, paddingBottom }}
-      refreshControl={
-        refreshControl &&
-        cloneElement(refreshControl, {
-          progressViewOffset: headerHeight,
-          style: styles.refreshControl,
-        })
-      }
-      scrollEventThrottle={16}
-      onEndReached={onEndReached}
-      onEndReachedThreshold={1.5}
-      onLayout={onLayout}
-      onScroll={(event) => {
-        onScroll(event);
-        onScrollOffsetChange(event.nativeEvent.contentOffset.y);
-      }}
-    />
+    <>
+      <VirtualList
+        ref={listRef}
+        data={items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item, index }) => (
+          <View style={styles.cell}>{renderItem?.(item, index)}</View>
+        )}
+        numColumns={gridColumnCount}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <>
+            <View style={[styles.overview, { paddingTop: topInset }]}>{children}</View>
+            <View style={styles.cell}>{header}</View>
+          </>
+        }
+        ListFooterComponent={<View style={styles.cell}>{footer}</View>}
+        contentContainerStyle={{ paddingHorizontal: LIST_PADDING, paddingBottom }}
+        refreshControl={
+          refreshControl &&
+          cloneElement(refreshControl, {
+            progressViewOffset: headerHeight,
+            style: styles.refreshControl,
+          })
+        }
+        scrollEventThrottle={16}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={1.5}
+        onLayout={onLayout}
+        onScroll={onScroll}
+      />
+      <ScrollOffsetTracker listRef={listRef} scrollOffset={scrollOffset} />
+    </>
   );
 }

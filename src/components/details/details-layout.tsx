@@ -1,7 +1,7 @@
 import { View } from '@tamagui/core';
 import { XStack } from '@tamagui/stacks';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SyncBanner } from '@/components/offline/sync-banner';
@@ -40,17 +40,14 @@ export function DetailsLayout<Item extends { id: string }>({
   const sharedAnchorRef = useRef<ScrollAnchor>(null);
   const leftOffset = useSharedValue(0);
   const rightOffset = useSharedValue(0);
-  const backdrop = <ArtworkBackdrop artwork={artwork} scrollOffset={scrollOffset} />;
+  // `scrollOffset` can be a frame behind, which would make the parallax shake.
+  const backdropOffset = isWide ? scrollOffset : leftOffset;
+  const backdrop = <ArtworkBackdrop artwork={artwork} scrollOffset={backdropOffset} />;
 
-  const setLeftOffset = (offset: number): void => {
-    leftOffset.set(offset);
-    if (!isWide) rightOffset.set(0);
-    scrollOffset.set(isWide ? Math.max(offset, rightOffset.get()) : offset);
-  };
-  const setRightOffset = (offset: number): void => {
-    rightOffset.set(offset);
-    scrollOffset.set(Math.max(offset, leftOffset.get()));
-  };
+  useAnimatedReaction(
+    () => Math.max(leftOffset.get(), rightOffset.get()),
+    (offset) => scrollOffset.set(offset),
+  );
 
   return (
     <View flex={1} alignItems="center" paddingLeft={insets.left} paddingRight={insets.right}>
@@ -67,7 +64,7 @@ export function DetailsLayout<Item extends { id: string }>({
           sharedAnchorRef={sharedAnchorRef}
           topInset={heroTop}
           onRefresh={query.refetch}
-          onScrollOffsetChange={setLeftOffset}
+          scrollOffset={leftOffset}
         >
           {!isWide && backdrop}
           {children}
@@ -78,7 +75,7 @@ export function DetailsLayout<Item extends { id: string }>({
             sharedAnchorRef={sharedAnchorRef}
             topInset={backdropHeight - SPACE.xl}
             onRefresh={query.refetch}
-            onScrollOffsetChange={setRightOffset}
+            scrollOffset={rightOffset}
           />
         )}
       </XStack>

@@ -1,8 +1,7 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedScrollHandler, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ArtworkBackdrop } from '@/components/details/artwork-backdrop';
@@ -63,12 +62,13 @@ export function ItemPlaceholder({
   const paddingBottom = useBottomPadding();
   const preview = useMemo(() => findCachedPreview(queryClient, itemId), [queryClient, itemId]);
   const paddingTop = preview || query.isFetching ? heroTop : headerHeight;
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
 
   return (
-    <ScrollView
+    <Animated.ScrollView
       contentContainerStyle={{ paddingTop, paddingBottom }}
       scrollEventThrottle={16}
-      onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
+      onScroll={handleScroll}
     >
       {preview && <ArtworkBackdrop artwork={preview} scrollOffset={scrollOffset} />}
       <YStack
@@ -88,6 +88,6 @@ export function ItemPlaceholder({
           <MissingDetails query={query} />
         </YStack>
       </YStack>
-    </ScrollView>
+    </Animated.ScrollView>
   );
 }

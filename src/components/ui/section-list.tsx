@@ -11,6 +11,7 @@ import { useScrollAnchor, type SharedAnchorRef } from './use-scroll-anchor';
 import { SPACE } from '@/lib/theme/metrics';
 
 import { PagingFooter } from './paging-footer';
+import { ScrollOffsetTracker } from './scroll-offset-tracker';
 import type { ScrollingHeaderState } from './scrolling-header';
 import { SectionHeader, type SectionHeaderProps } from './section-header';
 import { VirtualList } from './virtual-list';
@@ -108,9 +109,6 @@ export function SectionList<Item>({
     if (scrollResetKey !== undefined) resetScroll();
   }, [scrollResetKey, resetScroll]);
 
-  // The header returns when this list no longer moves it.
-  useEffect(() => () => scrollOffset?.set(0), [scrollOffset]);
-
   const itemStyle = [styles.item, gridColumnCount !== undefined && styles.tile];
   const renderCell = (cell: Cell<Item>): ReactElement => {
     if (cell.type === 'item') return <View style={itemStyle}>{renderItem(cell.item)}</View>;
@@ -125,44 +123,44 @@ export function SectionList<Item>({
   };
 
   return (
-    <VirtualList
-      ref={listRef}
-      data={cells}
-      keyExtractor={(cell) =>
-        cell.type === 'item' ? `${cell.section.key}:${getKey(cell.item)}` : cell.section.key
-      }
-      getItemType={(cell) =>
-        cell.type === 'item' && getItemType ? getItemType(cell.item) : getCellType(cell)
-      }
-      renderItem={({ item }) => renderCell(item)}
-      numColumns={trackCount}
-      overrideItemLayout={(layout, cell) => {
-        layout.span = cell.type === 'item' ? itemSpan : trackCount;
-      }}
-      // It would scroll past the rows that a refresh inserts at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
-      style={{ marginTop: -topInset }}
-      ListHeaderComponent={
-        <View style={[styles.fullWidth, { paddingTop: topInset }]}>{header}</View>
-      }
-      ListEmptyComponent={<View style={styles.fullWidth}>{empty}</View>}
-      ListFooterComponent={
-        <View style={styles.fullWidth}>
-          {paging && <PagingFooter paging={paging} />}
-          {footer}
-        </View>
-      }
-      contentContainerStyle={{ paddingHorizontal: SPACE.lg - CELL_PADDING, paddingBottom }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-      onEndReached={requestNextPage}
-      onEndReachedThreshold={1.5}
-      onLayout={onLayout}
-      onScroll={(event) => {
-        onScroll(event);
-        scrollOffset?.set(event.nativeEvent.contentOffset.y);
-      }}
-    />
+    <>
+      <VirtualList
+        ref={listRef}
+        data={cells}
+        keyExtractor={(cell) =>
+          cell.type === 'item' ? `${cell.section.key}:${getKey(cell.item)}` : cell.section.key
+        }
+        getItemType={(cell) =>
+          cell.type === 'item' && getItemType ? getItemType(cell.item) : getCellType(cell)
+        }
+        renderItem={({ item }) => renderCell(item)}
+        numColumns={trackCount}
+        overrideItemLayout={(layout, cell) => {
+          layout.span = cell.type === 'item' ? itemSpan : trackCount;
+        }}
+        // It would scroll past the rows that a refresh inserts at the top.
+        maintainVisibleContentPosition={{ disabled: true }}
+        style={{ marginTop: -topInset }}
+        ListHeaderComponent={
+          <View style={[styles.fullWidth, { paddingTop: topInset }]}>{header}</View>
+        }
+        ListEmptyComponent={<View style={styles.fullWidth}>{empty}</View>}
+        ListFooterComponent={
+          <View style={styles.fullWidth}>
+            {paging && <PagingFooter paging={paging} />}
+            {footer}
+          </View>
+        }
+        contentContainerStyle={{ paddingHorizontal: SPACE.lg - CELL_PADDING, paddingBottom }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        onEndReached={requestNextPage}
+        onEndReachedThreshold={1.5}
+        onLayout={onLayout}
+        onScroll={onScroll}
+      />
+      {scrollOffset && <ScrollOffsetTracker listRef={listRef} scrollOffset={scrollOffset} />}
+    </>
   );
 }
