@@ -16,6 +16,7 @@ import { systemFilePicker } from '@/services/device/system-file-picker';
 import { systemFileSharing } from '@/services/device/system-file-sharing';
 import { systemGeolocation } from '@/services/device/system-geolocation';
 import { systemLocale } from '@/services/device/system-locale';
+import { systemScreenReader } from '@/services/device/system-screen-reader';
 import { systemTextSharing } from '@/services/device/system-text-sharing';
 
 import { browserDatePicker } from './browser-date-picker';
@@ -55,6 +56,7 @@ export function createDevServices(fakes: FakeServices): AppServices {
     fileSharing: isBrowser ? browserFileSharing : systemFileSharing,
     geolocation: isBrowser ? fakes.geolocation : systemGeolocation,
     httpAdapter: fakes.connectivity.wrapAdapter(getAdapter('xhr')),
+    screenReader: isBrowser ? { focusView: () => undefined } : systemScreenReader,
     // BottomSheetTextInput calls TextInput.State.currentlyFocusedInput, which react-native-web lacks.
     SheetTextInput: isBrowser ? TextInput : BottomSheetTextInput,
     storage: AsyncStorage,

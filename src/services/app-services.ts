@@ -17,6 +17,7 @@ import type { Geolocation } from './geolocation';
 import type { IncomingLinks } from './incoming-links';
 import type { KeyValueStorage } from './key-value-storage';
 import type { PushGateway } from './push-gateway';
+import type { ScreenReader } from './screen-reader';
 import type { SheetTextInput } from './sheet-text-input';
 import type { StoreReview } from './store-review';
 import type { SystemTheme } from './system-theme';
@@ -46,6 +47,7 @@ export interface AppServices {
   httpAdapter: AxiosAdapter;
   incomingLinks: IncomingLinks;
   pushGateway: PushGateway;
+  screenReader: ScreenReader;
   SheetTextInput: SheetTextInput;
   storage: KeyValueStorage;
   storeReview: StoreReview;

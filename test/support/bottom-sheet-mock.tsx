@@ -33,6 +33,7 @@ export function BottomSheetBackdrop({ accessibilityLabel }) {
 
 export function BottomSheetModal({
   ref,
+  containerComponent: Container,
   backdropComponent: Backdrop,
   footerComponent: Footer,
   onChange,
@@ -57,9 +58,11 @@ export function BottomSheetModal({
   return (
     <Portal>
       <SheetContext value={sheet}>
-        <Backdrop />
-        {children}
-        <Footer />
+        <Container>
+          <Backdrop />
+          {children}
+          <Footer />
+        </Container>
       </SheetContext>
     </Portal>
   );

@@ -10,9 +10,10 @@ import { SheetProvider } from '@/components/ui/sheet-provider';
 import { RuntimeContext } from '@/hooks/use-runtime';
 
 const Stack = createNativeStackNavigator();
-const runtime = { services: { SheetTextInput: BottomSheetTextInput } };
+export const screenReader = { focusView: jest.fn() };
+const runtime = { services: { screenReader, SheetTextInput: BottomSheetTextInput } };
 
-function Providers({ children }) {
+export function Providers({ children }) {
   return (
     <RuntimeContext value={runtime}>
       <GestureHandlerRootView>

@@ -7,6 +7,8 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 import { useColors } from '@/hooks/use-colors';
 import { SHEET_GUTTER, SPACE } from '@/lib/theme/metrics';
 
+import { useKeyboardOverlap } from './use-keyboard-height';
+
 const styles = StyleSheet.create({
   content: {
     gap: SPACE.sm,
@@ -62,11 +64,17 @@ export function FooterHost({
 }: FooterHostProps): ReactElement | null {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const keyboardOverlap = useKeyboardOverlap();
   const content = useStore(store, (state) => state.content);
   if (content === null) return null;
 
   return (
-    <BottomSheetFooter {...footerProps} bottomInset={insets.bottom}>
+    <BottomSheetFooter
+      {...footerProps}
+      // The library drops `bottomInset` while the keyboard is open, and keeps the padding.
+      bottomInset={insets.bottom - keyboardOverlap}
+      style={{ paddingBottom: keyboardOverlap }}
+    >
       <View
         style={[styles.insetFill, { bottom: -insets.bottom, backgroundColor: colors.surface }]}
       />

@@ -2,41 +2,77 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   createContext,
   use,
+  useCallback,
   useEffect,
-  useReducer,
+  useId,
+  useState,
+  type ComponentType,
+  type PropsWithChildren,
   type ReactElement,
-  type ReactNode,
 } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { createStore, useStore, type StoreApi } from 'zustand';
 
-const AddOpenCountContext = createContext<(delta: number) => void>(() => undefined);
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});
 
-/** Hides the children of `SheetProvider` from screen readers while `isOpen` is true. */
-export function useModalAccessibility(isOpen: boolean): void {
-  const addOpenCount = use(AddOpenCountContext);
+/** The ids of the open sheets, with the topmost last. */
+type OpenSheetStore = StoreApi<{ openIds: string[] }>;
+
+const OpenSheetStoreContext = createContext<OpenSheetStore | null>(null);
+
+function useOpenSheetStore(): OpenSheetStore {
+  const store = use(OpenSheetStoreContext);
+  if (!store) throw new Error('Sheet must be rendered inside SheetProvider');
+  return store;
+}
+
+function SheetLayer({ id, children }: PropsWithChildren<{ id: string }>): ReactElement {
+  const isCovered = useStore(useOpenSheetStore(), ({ openIds }) =>
+    openIds.slice(0, -1).includes(id),
+  );
+
+  return (
+    <View aria-hidden={isCovered} collapsable={false} style={styles.layer}>
+      {children}
+    </View>
+  );
+}
+
+/**
+ * Hides the screen and earlier sheets from screen readers while `isOpen` is true. Returns the
+ * sheet's `containerComponent`, which a later sheet hides in turn.
+ */
+export function useSheetLayer(isOpen: boolean): ComponentType<PropsWithChildren> {
+  const store = useOpenSheetStore();
+  const id = useId();
 
   useEffect(() => {
     if (!isOpen) return undefined;
-    addOpenCount(1);
-    return () => addOpenCount(-1);
-  }, [isOpen, addOpenCount]);
+    store.setState(({ openIds }) => ({ openIds: [...openIds, id] }));
+    return () =>
+      store.setState(({ openIds }) => ({ openIds: openIds.filter((openId) => openId !== id) }));
+  }, [isOpen, store, id]);
+
+  return useCallback(
+    ({ children }: PropsWithChildren) => <SheetLayer id={id}>{children}</SheetLayer>,
+    [id],
+  );
 }
 
-interface SheetProviderProps {
-  children: ReactNode;
-}
-
-/** Hosts the sheets. `aria-modal` is not enough: Android ignores it, and iOS hides only siblings. */
-export function SheetProvider({ children }: SheetProviderProps): ReactElement {
-  const [openCount, addOpenCount] = useReducer((count: number, delta: number) => count + delta, 0);
+/** Hosts the sheets. `aria-modal` would hide nothing, because `View` does not forward it. */
+export function SheetProvider({ children }: PropsWithChildren): ReactElement {
+  const [store] = useState<OpenSheetStore>(() => createStore(() => ({ openIds: [] as string[] })));
+  const isCovered = useStore(store, ({ openIds }) => openIds.length > 0);
 
   return (
-    <AddOpenCountContext value={addOpenCount}>
+    <OpenSheetStoreContext value={store}>
       <BottomSheetModalProvider>
-        <View aria-hidden={openCount > 0} collapsable={false} style={{ flex: 1 }}>
+        <View aria-hidden={isCovered} collapsable={false} style={{ flex: 1 }}>
           {children}
         </View>
       </BottomSheetModalProvider>
-    </AddOpenCountContext>
+    </OpenSheetStoreContext>
   );
 }

@@ -1,8 +1,6 @@
 import {
-  BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
-  type BottomSheetBackdropProps,
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
@@ -16,14 +14,14 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View, type Text as NativeText } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useBackHandler } from '@/hooks/use-back-handler';
-import { useColors } from '@/hooks/use-colors';
-import { useKeyboardHeight } from './use-keyboard-height';
-import { RADIUS, READABLE_MAX_WIDTH, SHEET_GUTTER, SPACE } from '@/lib/theme/metrics';
+import { useServices } from '@/hooks/use-runtime';
+import { useKeyboardHeight, useKeyboardOverlap } from './use-keyboard-height';
+import { READABLE_MAX_WIDTH, SHEET_GUTTER, SPACE } from '@/lib/theme/metrics';
 import { dismissToasts } from '@/lib/toast';
 
 import {
@@ -32,21 +30,9 @@ import {
   FooterStoreContext,
   type FooterStore,
 } from './sheet-footer';
-import { useModalAccessibility } from './sheet-provider';
+import { useSheetLayer } from './sheet-provider';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './sheet-surface';
 import { Text } from './text';
-
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.6}
-      accessibilityLabel="Close"
-      accessibilityHint="Closes this sheet"
-    />
-  );
-}
 
 export interface SheetProps {
   isOpen: boolean;
@@ -62,10 +48,13 @@ export interface SheetProps {
 
 interface SheetContentProps extends Omit<SheetProps, 'isOpen'> {
   footerStore: FooterStore;
+  /** True once the sheet has finished opening. */
+  isSettled: boolean;
 }
 
 function SheetContent({
   footerStore,
+  isSettled,
   onClose,
   title,
   description,
@@ -76,19 +65,27 @@ function SheetContent({
   const isKeyboardOpen = useKeyboardHeight() > 0;
   const hasFooter = useStore(footerStore, (state) => state.content !== null);
   const footerHeight = useStore(footerStore, (state) => state.height);
+  const keyboardOverlap = useKeyboardOverlap();
+  const { screenReader } = useServices();
+  const titleRef = useRef<NativeText>(null);
+
+  // The control that opened the sheet is now hidden, and a new `title` means new content.
+  useEffect(() => {
+    if (isSettled && titleRef.current) screenReader.focusView(titleRef.current);
+  }, [isSettled, title, screenReader]);
 
   return (
     <BottomSheetScrollView
       keyboardShouldPersistTaps="handled"
       // The system scrolls a focused field into the viewport, which must then end above the footer.
-      style={{ marginBottom: hasFooter && isKeyboardOpen ? footerHeight : 0 }}
+      style={{
+        marginBottom: isKeyboardOpen ? keyboardOverlap + (hasFooter ? footerHeight : 0) : 0,
+      }}
     >
       <View
         role="dialog"
-        // The footer is outside this view, and screen readers must reach it.
-        aria-modal={!hasFooter}
         aria-label={title}
-        // Without `aria-modal` the view would be flattened, and receive no escape gesture.
+        // A flattened view would receive no escape gesture.
         collapsable={false}
         onAccessibilityEscape={onClose}
         style={{
@@ -102,7 +99,7 @@ function SheetContent({
         <XStack alignItems="center" gap="md">
           {leading}
           <YStack flex={1} gap="xs">
-            <Text variant="section" role="heading">
+            <Text ref={titleRef} variant="section" role="heading">
               {title}
             </Text>
             {description ? <Text color="textMuted">{description}</Text> : null}
@@ -115,7 +112,6 @@ function SheetContent({
 }
 
 export function Sheet({ isOpen, onClose, ...contentProps }: SheetProps): ReactElement {
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -123,6 +119,7 @@ export function Sheet({ isOpen, onClose, ...contentProps }: SheetProps): ReactEl
   const isPresentedRef = useRef(false);
   // A modal that is dismissed before its first layout never opens again.
   const hasAppearedRef = useRef(false);
+  const [isSettled, setIsSettled] = useState(false);
   const [footerStore] = useState(createFooterStore);
   const renderFooter = useCallback(
     (props: BottomSheetFooterProps) => (
@@ -136,7 +133,7 @@ export function Sheet({ isOpen, onClose, ...contentProps }: SheetProps): ReactEl
   );
 
   useBackHandler(isOpen, onClose);
-  useModalAccessibility(isOpen);
+  const Layer = useSheetLayer(isOpen);
 
   // A link or a notification can open another screen, which the sheet would cover.
   const navigation = use(NavigationContext);
@@ -165,11 +162,13 @@ export function Sheet({ isOpen, onClose, ...contentProps }: SheetProps): ReactEl
   const handleChange = (index: number): void => {
     if (index < 0) return;
     hasAppearedRef.current = true;
-    if (!isPresentedRef.current) modalRef.current?.dismiss();
+    if (isPresentedRef.current) setIsSettled(true);
+    else modalRef.current?.dismiss();
   };
 
   const handleDismiss = (): void => {
     hasAppearedRef.current = false;
+    setIsSettled(false);
     if (!isPresentedRef.current) return;
     isPresentedRef.current = false;
     onClose();
@@ -183,21 +182,22 @@ export function Sheet({ isOpen, onClose, ...contentProps }: SheetProps): ReactEl
       topInset={insets.top + SPACE.lg}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
-      backdropComponent={Backdrop}
+      containerComponent={Layer}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       footerComponent={renderFooter}
       onAnimate={handleAnimate}
       onChange={handleChange}
       onDismiss={handleDismiss}
       style={{ marginHorizontal: Math.max(0, (width - READABLE_MAX_WIDTH) / 2) }}
-      backgroundStyle={{
-        backgroundColor: colors.surface,
-        borderRadius: 0,
-        borderTopLeftRadius: RADIUS.xl,
-        borderTopRightRadius: RADIUS.xl,
-      }}
-      handleIndicatorStyle={{ width: 36, backgroundColor: colors.control }}
     >
-      <SheetContent {...contentProps} footerStore={footerStore} onClose={onClose} />
+      <SheetContent
+        {...contentProps}
+        footerStore={footerStore}
+        isSettled={isSettled}
+        onClose={onClose}
+      />
     </BottomSheetModal>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import {
   Text as NativeText,
   StyleSheet,
@@ -43,6 +43,7 @@ interface TextProps extends NativeTextProps, TextLayoutProps {
   color?: ColorName;
   /** Overrides the variant's font. */
   font?: FontName;
+  ref?: Ref<NativeText>;
 }
 
 export function Text({

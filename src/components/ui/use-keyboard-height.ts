@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** Returns the height of the on-screen keyboard, or 0 while it is hidden. */
 export function useKeyboardHeight(): number {
@@ -14,4 +15,13 @@ export function useKeyboardHeight(): number {
   }, []);
 
   return height;
+}
+
+/**
+ * Returns how far the keyboard covers a view that was raised by the keyboard's reported height.
+ * Android leaves the navigation bar out of that height.
+ */
+export function useKeyboardOverlap(): number {
+  const insets = useSafeAreaInsets();
+  return Platform.OS === 'android' ? insets.bottom : 0;
 }

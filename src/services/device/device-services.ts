@@ -20,6 +20,7 @@ import { systemFilePicker } from './system-file-picker';
 import { systemFileSharing } from './system-file-sharing';
 import { systemGeolocation } from './system-geolocation';
 import { systemLocale } from './system-locale';
+import { systemScreenReader } from './system-screen-reader';
 import { systemStoreReview } from './system-store-review';
 import { systemTextSharing } from './system-text-sharing';
 import { UnavailableBillingGateway } from './unavailable-billing-gateway';
@@ -45,6 +46,7 @@ export function createDeviceServices({ serverUrl, sentryDsn }: Settings): AppSer
     geolocation: systemGeolocation,
     httpAdapter: getAdapter('xhr'),
     incomingLinks: nativeLinks,
+    screenReader: systemScreenReader,
     SheetTextInput: BottomSheetTextInput,
     storage: AsyncStorage,
     storeReview: systemStoreReview,
