@@ -13,6 +13,7 @@ import { Text } from './text';
 const SELECTED_TAB_OFFSET_RATIO = 0.36;
 // At font scale 1. It keeps the next tab in view beside a name that a user chose.
 const LABEL_MAX_WIDTH = 170;
+const TAB_LABEL_MAX_WIDTH_RATIO = 0.6;
 const CELL_MIN_WIDTH = 60;
 // iOS has no trait for the `tab` role, so VoiceOver would read a tab as plain text.
 const TAB_ROLE_TEXT = Platform.select({ ios: 'tab' });
@@ -40,7 +41,11 @@ export function Pill({
   onPress,
   onLayout,
 }: PillProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const maxWidth = Math.min(
+    LABEL_MAX_WIDTH * fontScale,
+    role === 'tab' ? width * TAB_LABEL_MAX_WIDTH_RATIO : width,
+  );
   const stateProps =
     role === 'tab'
       ? { 'aria-selected': isSelected, 'aria-valuetext': TAB_ROLE_TEXT }
@@ -66,7 +71,7 @@ export function Pill({
         <Text
           variant="label"
           numberOfLines={1}
-          style={{ maxWidth: LABEL_MAX_WIDTH * fontScale }}
+          style={{ maxWidth }}
           font={isSelected ? 'semibold' : 'medium'}
           color={isSelected ? 'onAccent' : 'text'}
         >
