@@ -29,7 +29,8 @@ import { TargetArtwork } from './target-artwork';
 
 // The rows are virtualized, so together they draw the panel that a RowGroup would.
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACE.md },
+  // Each row overlaps the previous one, so that rounding leaves no line between them.
+  row: { marginTop: -1, paddingTop: 1, paddingHorizontal: SPACE.md },
   firstRow: {
     paddingTop: SPACE.xs,
     borderTopLeftRadius: RADIUS.xl,
