@@ -39,6 +39,8 @@ jest.mock('expo-crypto', () => {
     getRandomBytesAsync: async (byteCount) => new Uint8Array(randomBytes(byteCount)),
   };
 });
+// The preset's stub of the native module has no `performHapticsAsync`.
+jest.mock('expo-haptics');
 jest.mock('expo-localization', () => {
   const getLocales = jest.fn(() => [{ regionCode: 'GB', languageCode: 'en' }]);
   const getCalendars = jest.fn(() => [{ timeZone: 'Europe/London', uses24hourClock: true }]);

@@ -24,8 +24,6 @@ import {
   waitForSync,
 } from '../../../test/support/tracking-screens';
 
-jest.mock('expo-haptics');
-
 const SHOW = createShow('Night Desk', createAiredSeason(1, 8));
 const MARK_OPERATION = 'PUT /items/night-desk/episode-marks';
 
