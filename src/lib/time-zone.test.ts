@@ -22,6 +22,17 @@ it('dates an instant in the new time zone after travel', () => {
   });
 });
 
+it('asks the system for a zone’s offset once a minute', () => {
+  setSystemTimeZone('Asia/Tokyo');
+  const formatToParts = jest.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts');
+
+  for (const time of ['20:30:00', '20:30:59', '20:31:00']) {
+    getDeviceDateTime(Date.parse(`2027-02-12T${time}Z`));
+  }
+
+  expect(formatToParts).toHaveBeenCalledTimes(2);
+});
+
 it.each([
   ['Asia/Tokyo', '2027-02-12T15:00Z', '2027-02-13T15:00Z'],
   ['Europe/London', '2027-03-28T00:00Z', '2027-03-28T23:00Z'],

@@ -3,12 +3,16 @@ import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'dat
 // Creating a formatter is a slow native call on Hermes.
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
+// Every row reads today's date as it renders, and formatting is a native call too.
+const offsetsByZoneAndMinute = new Map<string, number>();
+
 // The local methods of Hermes's `Date` keep the zone in which the process started.
 let deviceTimeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** Call it whenever the process resumes, since the phone may have traveled. */
 export function refreshDeviceTimeZone(): void {
   deviceTimeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  offsetsByZoneAndMinute.clear();
 }
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
@@ -28,7 +32,7 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
 }
 
 /** Hermes has neither Temporal nor the `longOffset` format that the time zone libraries rely on. */
-export function getOffsetMs(instant: number, timeZone: string): number {
+function computeOffsetMs(instant: number, timeZone: string): number {
   const parts = getFormatter(timeZone).formatToParts(instant);
   const { year, month, day, hour, minute, dayPeriod } = Object.fromEntries(
     parts.map(({ type, value }) => [type, value]),
@@ -45,6 +49,13 @@ export function getOffsetMs(instant: number, timeZone: string): number {
     Number(minute),
   );
   return wallClockTime - Math.floor(instant / millisecondsInMinute) * millisecondsInMinute;
+}
+
+export function getOffsetMs(instant: number, timeZone: string): number {
+  const key = `${timeZone} ${Math.floor(instant / millisecondsInMinute)}`;
+  const offsetMs = offsetsByZoneAndMinute.get(key) ?? computeOffsetMs(instant, timeZone);
+  offsetsByZoneAndMinute.set(key, offsetMs);
+  return offsetMs;
 }
 
 /** As on the server, a skipped hour becomes the next one and a repeated hour is its first occurrence. */
