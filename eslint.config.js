@@ -62,6 +62,11 @@ const missingHermesApis = [
   ...['formatRange', 'toSorted'].map((property) => ({ property, message: hermesMessage })),
 ];
 
+const localeCompare = {
+  property: 'localeCompare',
+  message: 'Hermes can create a collator for every call. Use compareText from @/lib/format/text.',
+};
+
 // The browser preview and Jest honor these props, and a phone does not.
 const ineffectiveAccessibilityProps = [
   {
@@ -111,7 +116,7 @@ module.exports = defineConfig(
           patterns: [phosphorModules, localDateFunctions],
         },
       ],
-      'no-restricted-properties': ['error', ...missingHermesApis],
+      'no-restricted-properties': ['error', ...missingHermesApis, localeCompare],
       'no-restricted-syntax': ['error', ...ineffectiveAccessibilityProps],
     },
   },

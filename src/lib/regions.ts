@@ -1,5 +1,6 @@
 import { getCountryDataList, type TCountryCode } from 'countries-list';
 
+import { compareText } from './format/text';
 import { normalizeText } from './text-filter';
 
 interface Region {
@@ -32,11 +33,10 @@ export function getRegionName(code: string): string {
 /** Returns the matching regions by name, after exact matches and then `selectedCode`. */
 export function searchRegions(query: string, selectedCode: string): Region[] {
   const text = normalizeText(query);
-  const { compare } = new Intl.Collator('en');
   return REGIONS.filter(({ searchTerms }) => searchTerms.some((term) => term.includes(text))).sort(
     (left, right) =>
       Number(right.searchTerms.includes(text)) - Number(left.searchTerms.includes(text)) ||
       Number(right.code === selectedCode) - Number(left.code === selectedCode) ||
-      compare(left.name, right.name),
+      compareText(left.name, right.name),
   );
 }

@@ -1,5 +1,5 @@
 import type { Alert } from '@/lib/api/generated';
-import { formatList } from '@/lib/format/text';
+import { compareText, formatList } from '@/lib/format/text';
 
 const MAX_SEPARATE_RELEASE_COUNT = 3;
 const MAX_NAMED_TITLE_COUNT = 10;
@@ -17,9 +17,7 @@ export function findReleaseSummary(alert: Alert, alerts: Alert[]): Alert | undef
   const [firstRelease] = releases;
   if (!firstRelease || releases.length <= MAX_SEPARATE_RELEASE_COUNT) return undefined;
 
-  const titles = releases
-    .map(({ title }) => title)
-    .sort((left, right) => left.localeCompare(right));
+  const titles = releases.map(({ title }) => title).sort(compareText);
   return {
     ...firstRelease,
     dedupeKey: `${firstRelease.dedupeKey}:summary`,

@@ -4,6 +4,12 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 const WORD_PATTERN = /[\p{L}\p{N}]\S*/gu;
 
 const NUMBER_FORMAT = new Intl.NumberFormat('en');
+const COLLATOR = new Intl.Collator('en');
+
+/** A sort comparator for alphabetical order. */
+export function compareText(left: string, right: string): number {
+  return COLLATOR.compare(left, right);
+}
 
 /** Returns "6,180". */
 export function formatNumber(value: number): string {

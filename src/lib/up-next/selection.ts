@@ -7,6 +7,7 @@ import type {
   UpNextSnapshot,
 } from '@/lib/api/generated';
 import { CATEGORIES_BY_ACTIVITY, UP_NEXT_SECTIONS } from '@/lib/api/generated/constants.gen';
+import { compareText } from '@/lib/format/text';
 
 import {
   countRemaining,
@@ -59,8 +60,8 @@ function compareEntries(left: UpNextEntry, right: UpNextEntry): number {
   return (
     UP_NEXT_SECTIONS.indexOf(left.section) - UP_NEXT_SECTIONS.indexOf(right.section) ||
     getRecency(right) - getRecency(left) ||
-    (right.releaseDate ?? '').localeCompare(left.releaseDate ?? '') ||
-    left.item.id.localeCompare(right.item.id, 'en')
+    compareText(right.releaseDate ?? '', left.releaseDate ?? '') ||
+    compareText(left.item.id, right.item.id)
   );
 }
 
