@@ -14,6 +14,9 @@ import type { CatalogTarget } from '../../catalog/storage/queries.js';
 
 const MAX_YEAR_DIFFERENCE = 1;
 const AUTHOR_SUFFIX_PATTERN = /^(?<title>.+?),? (?:by|\p{Pd}) (?<author>(?:(?! by ).)+)$/iu;
+const AUTHOR_PREFIX_PATTERN = /^(?<author>.+?) \p{Pd} (?<title>.+)$/u;
+/** Bracketed text at the end of a title, other than a position in a series: "(Tides, #2)". */
+const QUALIFIER_PATTERN = /[([][^()[\]#]*[)\]]$/;
 
 /** One way to read an entry's title. */
 export interface TitleReading extends Pick<
@@ -31,14 +34,14 @@ export interface Candidate extends CatalogTarget {
   subtitle: string | null;
 }
 
-/** "Quince (2027)" and "Tides by Ada Vale" carry their year or author in the text. */
+/** "Quince (2027)", "Tides by Ada Vale" and "Ada Vale - Tides" carry their year or author. */
 function listTextReadings(reading: TitleReading): TitleReading[] {
   const query = parseTitleQuery(reading.title);
-  const { title, author } = AUTHOR_SUFFIX_PATTERN.exec(reading.title)?.groups ?? {};
-  return [
-    { ...reading, ...query, category: reading.category ?? query.category },
-    ...(title && author && !reading.category ? [{ ...reading, title, authors: [author] }] : []),
-  ];
+  const authorReadings = [AUTHOR_SUFFIX_PATTERN, AUTHOR_PREFIX_PATTERN].flatMap((pattern) => {
+    const { title, author } = pattern.exec(reading.title)?.groups ?? {};
+    return title && author && !reading.category ? { ...reading, title, authors: [author] } : [];
+  });
+  return [{ ...reading, ...query, category: reading.category ?? query.category }, ...authorReadings];
 }
 
 /** Returns the readings of an entry in the order in which they are tried. */
@@ -89,12 +92,24 @@ export function isNamesake(reading: TitleReading, candidate: Candidate): boolean
   );
 }
 
+/** Books are compared without bracketed text, but "Quince (2027)" can name the book's adaptation. */
+function isQualifierIgnored(reading: TitleReading, candidate: Candidate): boolean {
+  const isKnownBook = reading.category === 'book' || Boolean(reading.authors?.length);
+  return (
+    candidate.category === 'book' &&
+    !isKnownBook &&
+    QUALIFIER_PATTERN.test(reading.title) &&
+    !QUALIFIER_PATTERN.test(candidate.title)
+  );
+}
+
 /** Whether `candidate` has the title of `reading`, and its year and author where it gives them. */
 export function isMatchingCandidate(reading: TitleReading, candidate: Candidate): boolean {
   const { year, authors = [] } = reading;
   const names = candidate.subtitle?.split(',') ?? [];
   return (
     isNamesake(reading, candidate) &&
+    !isQualifierIgnored(reading, candidate) &&
     (!year || Math.abs(year - (candidate.year ?? Infinity)) <= MAX_YEAR_DIFFERENCE) &&
     (authors.length === 0 ||
       authors.some((author) => names.some((name) => isSameAuthor(author, name))))
