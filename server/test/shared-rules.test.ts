@@ -1,7 +1,7 @@
 // The app's test/shared-rules.test.ts runs the same cases.
 import { expect, it } from 'vitest';
 
-import { normalizeTitle } from '../src/lib/text.js';
+import { normalizeTitle, removeArticle } from '../src/lib/text.js';
 import {
   CATEGORY_LABELS,
   CATEGORY_PLURAL_LABELS,
@@ -9,7 +9,7 @@ import {
   formatReleaseName,
 } from '../src/modules/catalog/releases/labels.js';
 import { createUndatedRelease } from '../src/modules/catalog/releases/release.js';
-import { getListGroup, getTitleSortKey } from '../src/modules/lists/my-list/order.js';
+import { getListGroup } from '../src/modules/lists/my-list/order.js';
 import { getAvatarColorIndex } from '../src/website/views/avatar.js';
 import { createListSections } from '../src/website/views/lists.js';
 import { createProgressChip, FINISHED_LABELS } from '../src/website/views/rows.js';
@@ -96,7 +96,7 @@ it.each(cases.titleFilters)('filters $title by $filter', async ({ title, filter,
 });
 
 it.each(cases.titleSortKeys)('sorts $title as $expected', ({ title, expected }) => {
-  expect(getTitleSortKey(normalizeTitle(title))).toBe(expected);
+  expect(removeArticle(normalizeTitle(title))).toBe(expected);
 });
 
 it.each(cases.avatarColors)(

@@ -29,6 +29,11 @@ export function normalizeTitle(title: string): string {
   return normalizeText(title) || title.replace(/[^\p{S}\p{P}]/gu, '');
 }
 
+/** Drops a leading English article from normalized text. */
+export function removeArticle(normalizedText: string): string {
+  return normalizedText.replace(/^(?:the|an?) /, '');
+}
+
 /** Orders by code unit, which suits ISO dates and normalized text and is faster than `localeCompare`. */
 export function compareText(left: string, right: string): number {
   if (left === right) return 0;

@@ -1,4 +1,4 @@
-import { normalizeText } from '../../lib/text.js';
+import { normalizeText, removeArticle } from '../../lib/text.js';
 import type { ExternalId } from '../entries.js';
 import { createExternalIds, type IdNamespace } from '../mapping.js';
 import { getAuthorKey, getShortAuthorKey } from './authors.js';
@@ -64,7 +64,7 @@ export function isPlaceholderTitle(title: string): boolean {
 
 /** Equal for the editions of one book. */
 export function getTitleKey(title: string): string {
-  return normalizeText(cleanBookTitle(title)).replace(/^(?:the|an?) /, '') || title;
+  return removeArticle(normalizeText(cleanBookTitle(title))) || title;
 }
 
 /** Returns ids for each author, because editions differ in the co-authors' order and middle names. */

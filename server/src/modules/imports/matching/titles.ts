@@ -41,7 +41,10 @@ function listTextReadings(reading: TitleReading): TitleReading[] {
     const { title, author } = pattern.exec(reading.title)?.groups ?? {};
     return title && author && !reading.category ? { ...reading, title, authors: [author] } : [];
   });
-  return [{ ...reading, ...query, category: reading.category ?? query.category }, ...authorReadings];
+  return [
+    { ...reading, ...query, category: reading.category ?? query.category },
+    ...authorReadings,
+  ];
 }
 
 /** Returns the readings of an entry in the order in which they are tried. */

@@ -14,7 +14,7 @@ import type {
 import { addSearchLinks } from '../../tracking/items/search-links.js';
 
 /** Returns where and from when `item` can be had. A past or canceled event offers no tickets. */
-export async function getOffers(
+export async function getAvailability(
   database: Database,
   viewer: Viewer,
   item: Item & ItemSummary,

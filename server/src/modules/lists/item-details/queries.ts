@@ -16,7 +16,7 @@ import {
 import type { CreatorSummary, ItemDetails } from '../../tracking/items/schemas.js';
 import { getProgressByItemId } from '../../tracking/progress/queries.js';
 import { addPreviousDates } from '../catalog-changes/queries.js';
-import { getOffers, listBriefCreatorIds } from './availability.js';
+import { getAvailability, listBriefCreatorIds } from './availability.js';
 import { getCoViewerWatchedCounts, listEpisodes } from './episode-queries.js';
 import { getItemFacts } from './fact-queries.js';
 
@@ -96,7 +96,7 @@ export async function getItemDetails(
     coViewers,
     coViewerWatchedCounts: await getCoViewerWatchedCounts(database, viewer, itemId, coViewers),
     creators,
-    ...(await getOffers(database, viewer, { ...item, ...summary }, links)),
+    ...(await getAvailability(database, viewer, { ...item, ...summary }, links)),
     briefCreatorIds: await listBriefCreatorIds(database, viewer, { ...item, ...summary }, creators),
     releases: await addPreviousDates(database, viewer, itemId, releases),
     ...episodeLists,

@@ -1,6 +1,6 @@
 import type { Database } from '../../../database/database.js';
 import { CATEGORIES, type Category } from '../../../lib/catalog-enums.js';
-import { compareText } from '../../../lib/text.js';
+import { compareText, removeArticle } from '../../../lib/text.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { listScheduledItems } from '../../catalog/releases/queries.js';
 import { compareByDate } from '../../catalog/releases/release.js';
@@ -50,14 +50,9 @@ function compareListRows(left: ListRow, right: ListRow): number {
   );
 }
 
-/** Drops a leading English article. */
-export function getTitleSortKey(normalizedTitle: string): string {
-  return normalizedTitle.replace(/^(the|an?) /, '');
-}
-
 /** A creator's name keeps its first word, which can be an initial. */
 function getSortKey({ item, normalizedTitle }: ListRow): string {
-  return item ? getTitleSortKey(normalizedTitle) : normalizedTitle;
+  return item ? removeArticle(normalizedTitle) : normalizedTitle;
 }
 
 const COMPARATORS: Record<ListSort, (left: ListRow, right: ListRow) => number> = {

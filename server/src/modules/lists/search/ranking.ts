@@ -4,7 +4,7 @@ import {
   type Category,
   type CreatorKind,
 } from '../../../lib/catalog-enums.js';
-import { normalizeText, normalizeTitle } from '../../../lib/text.js';
+import { normalizeText, normalizeTitle, removeArticle } from '../../../lib/text.js';
 import { hasEveryWord, parseTitleQuery } from '../../../lib/title-query.js';
 import type { SearchScope } from '../../catalog/search/search-sql.js';
 import type { CatalogTarget } from '../../catalog/storage/queries.js';
@@ -56,7 +56,7 @@ function getEventDate(result: SearchResult): Pick<Release, 'date'> {
 }
 
 function getExactKey(normalizedText: string): string {
-  return normalizedText.replace(/^(the|an?) /, '').replaceAll(' ', '');
+  return removeArticle(normalizedText).replaceAll(' ', '');
 }
 
 function getMatchTier(result: SearchResult, query: string): number {

@@ -1,6 +1,7 @@
 import type { AppContext } from '../../../context.js';
 import type { Database } from '../../../database/database.js';
 import type { ShareLink } from '../../../database/models/friends.js';
+import type { Models } from '../../../database/models/index.js';
 import { getNextOffset } from '../../../http/schemas.js';
 import type { Category } from '../../../lib/catalog-enums.js';
 import { formatInstant } from '../../../lib/time.js';
@@ -104,13 +105,19 @@ export function presentShareLink(
   };
 }
 
+/** Returns the link of `ownerId` that is not revoked. */
+export function findStoredShareLink(
+  { models }: Database,
+  ownerId: string,
+): Promise<InstanceType<Models['ShareLink']> | null> {
+  return models.ShareLink.findOne({ where: { ownerId, revokedAt: null } });
+}
+
 export async function findActiveShareLink(
   context: AppContext,
   ownerId: string,
 ): Promise<ActiveShareLink | null> {
-  const shareLink = await context.database.models.ShareLink.findOne({
-    where: { ownerId, revokedAt: null },
-  });
+  const shareLink = await findStoredShareLink(context.database, ownerId);
   return shareLink && presentShareLink(context, shareLink);
 }
 

@@ -2,7 +2,7 @@ import type { AppContext } from '../../../context.js';
 import { HttpError } from '../../../http/errors.js';
 import { CATEGORIES } from '../../../lib/catalog-enums.js';
 import { applySelectionChanges } from '../../../lib/collections.js';
-import { findActiveShareLink, presentShareLink } from './queries.js';
+import { findStoredShareLink, presentShareLink } from './queries.js';
 import type { ActiveShareLink, ShareLinkRequest, ShareLinkUpdate } from './schemas.js';
 
 export function createShareLink(
@@ -13,7 +13,7 @@ export function createShareLink(
   const { database, clock } = context;
   return database.runWriteTransaction(async () => {
     const { ShareLink } = database.models;
-    if (await findActiveShareLink(context, ownerId)) {
+    if (await findStoredShareLink(database, ownerId)) {
       throw new HttpError('share_link_exists', 'The user already has an active share link');
     }
     if (await ShareLink.findByPk(request.token)) {
@@ -31,9 +31,7 @@ export function updateShareLink(
 ): Promise<ActiveShareLink> {
   const { database } = context;
   return database.runWriteTransaction(async () => {
-    const shareLink = await database.models.ShareLink.findOne({
-      where: { ownerId, revokedAt: null },
-    });
+    const shareLink = await findStoredShareLink(database, ownerId);
     if (!shareLink) throw new HttpError('not_found', 'The user has no active share link');
     const selection = update.categories ?? shareLink.categories;
     const categories = applySelectionChanges(CATEGORIES, selection, update.categoryChanges);
