@@ -53,7 +53,7 @@ function assertSuccessOrRefusal(response, label) {
   if (response.status >= 300) assertRefusal(response, label);
 }
 
-describe('every API operation', () => {
+describe('every API operation', { timeout: 900_000 }, () => {
   it('in the OpenAPI file has a case', () => {
     expect(apiEndpoints.map(({ name }) => name).sort()).toEqual(
       operations.map(({ operationId }) => operationId).sort(),

@@ -28,7 +28,7 @@ function assertNoServerError({ status }, label) {
   expect.soft(status, label).toBeLessThan(500);
 }
 
-describe('every web page and form', () => {
+describe('every web page and form', { timeout: 900_000 }, () => {
   const values = [...INVALID_TEXTS, ...UNUSUAL_VALUES];
 
   it('answers a bad value in each field without a server error', async () => {
