@@ -1,16 +1,23 @@
 import { test, type Page } from '@playwright/test';
 
-import { DEFAULT_WIDTHS, PHONE_VIEWPORT, SERVER_URL } from '../support/settings';
+import { DEFAULT_WIDTHS, FILE_NAME_SUFFIX, FONT_SCALE, PHONE_VIEWPORT, SERVER_URL } from '../support/settings';
 import { applyTheme } from '../support/website';
 import { WEBSITE_SCENARIOS } from '../support/website-scenarios';
 
 const THEMES = ['dark', 'light'];
+const DEFAULT_FONT_SIZE = 16;
 const WIDTHS = [...DEFAULT_WIDTHS, 1280];
 
 test.use({
   baseURL: SERVER_URL,
   deviceScaleFactor: 1,
   contextOptions: { reducedMotion: 'reduce' },
+});
+
+test.beforeEach(async ({ page }) => {
+  const devTools = await page.context().newCDPSession(page);
+  const standard = DEFAULT_FONT_SIZE * Number(FONT_SCALE ?? 1);
+  await devTools.send('Page.setFontSizes', { fontSizes: { standard } });
 });
 
 async function saveScreenshots(page: Page, name: string) {
@@ -23,7 +30,7 @@ async function saveScreenshots(page: Page, name: string) {
     for (const theme of THEMES) {
       await applyTheme(page, theme);
       await page.screenshot({
-        path: `screenshots/website-${name}-${theme}-${width}.png`,
+        path: `screenshots/website-${name}-${theme}-${width}${FILE_NAME_SUFFIX}.png`,
       });
     }
   }

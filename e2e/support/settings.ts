@@ -13,6 +13,7 @@ export const ALL_WIDTHS = [390, 320, 800];
 
 /** The phone's text size setting: 2 is 200%. */
 export const FONT_SCALE = process.env.FONT_SCALE;
+export const FILE_NAME_SUFFIX = FONT_SCALE ? `-font${FONT_SCALE}` : '';
 
 /** Where the clock of a server that Playwright starts begins. */
 export const START_TIME = '2027-01-08T12:00:00Z';

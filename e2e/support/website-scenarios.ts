@@ -220,12 +220,30 @@ async function visitCustomItemPages(page: Page, visit: PageVisitor) {
   await visit('custom-item');
 }
 
+async function visitSetupPages(page: Page, visit: PageVisitor) {
+  const member = await createHouseholdMember(await createAccount(SERVER_URL));
+  await openSignedIn(page, member.email, '/settings/services');
+  await visit('services');
+  await page.goto('/places?query=manch');
+  await visit('city-picker');
+  await page.goto('/household/leave');
+  await visit('household-leave');
+  await page.goto('/import');
+  await visit('import-upload');
+  await page.getByLabel('Or paste titles').fill('The Salt Line\nPerihelion\nZzyzx');
+  await pressButton(page, 'Find my titles', 'your help');
+  await visit('import-review');
+  await page.getByRole('link', { name: 'your help' }).click();
+  await visit('import-unresolved');
+}
+
 /** Each scenario opens a sequence of pages and calls `visit` on every one. */
 export const WEBSITE_SCENARIOS = {
   onboarding: visitOnboardingPages,
   list: visitListPages,
   account: visitAccountPages,
   'custom-item': visitCustomItemPages,
+  setup: visitSetupPages,
   public: visitPublicPages,
   unsubscribe: visitUnsubscribePages,
   'watch-prompt': visitWatchPromptPage,

@@ -6,6 +6,7 @@ import { MAX_HOUSEHOLD_MEMBER_COUNT } from '../../lib/shared-limits.js';
 import { findHousehold } from '../../modules/social/households/item-queries.js';
 import { joinHousehold } from '../../modules/social/households/service.js';
 import type { PageInput, PageResult, PageView } from '../page.js';
+import { getAvatarColorIndex } from '../views/avatar.js';
 import { formatNames } from '../views/people.js';
 
 const JOIN_ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
@@ -25,7 +26,10 @@ function createJoinView(joinCode = '', errorText?: string): PageView {
 export async function showHousehold({ context, user }: PageInput): Promise<PageView> {
   const household = await findHousehold(context.database, user.id);
   if (!household) return createJoinView();
-  return { template: 'household', title: household.name, data: { household } };
+
+  const memberIds = household.members.map(({ id }) => id);
+  const members = household.members.map((member) => ({ ...member, colorIndex: getAvatarColorIndex(member.id, memberIds) }));
+  return { template: 'household', title: household.name, data: { household, members } };
 }
 
 export async function submitJoinForm({ context, request, user }: PageInput): Promise<PageResult> {

@@ -72,10 +72,6 @@
   color: var(--text-muted);
 }
 .icon-button.unchecked {
-  background-color: var(--control);
-  color: transparent;
-}
-.icon-button.unchecked:is(:hover, :focus-visible) {
   color: var(--text-muted);
 }
 

@@ -90,7 +90,7 @@
   gap: 8px;
 }
 .hero-actions > * {
-  flex: auto;
+  flex: 1 1 40%;
 }
 .hero-actions .button {
   padding-inline: 12px;

@@ -59,10 +59,11 @@ a.skip-link {
   display: grid;
   flex: none;
   place-items: center;
-  width: 2.75rem;
-  height: 2.75rem;
+  width: 44px;
+  height: 44px;
   border-radius: 50%;
   color: #06151e;
+  font-size: 16px;
   font-weight: 700;
 }
 .avatar-0 {
@@ -184,7 +185,8 @@ section {
   list-style: disc;
 }
 
-@media (max-width: 759.98px) {
+/* In em, because the width that the header's navigation needs grows with the text. */
+@media (width < 54em) {
   :root:has(.site-navigation) {
     --tab-bar-height: 60px;
   }
@@ -212,10 +214,7 @@ section {
   }
 }
 
-@media (min-width: 760px) {
-  .site-header {
-    padding-block: 18px;
-  }
+@media (width >= 54em) {
   .site-navigation {
     flex: 1;
     gap: 4px;
@@ -236,6 +235,12 @@ section {
   }
   .site-navigation [aria-current] .icon {
     color: var(--accent);
+  }
+}
+
+@media (min-width: 760px) {
+  .site-header {
+    padding-block: 18px;
   }
   .page-heading {
     margin-block: 28px 20px;

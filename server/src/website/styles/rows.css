@@ -74,6 +74,10 @@
 .row form {
   position: relative;
 }
+.row-actions {
+  display: flex;
+  flex-direction: column;
+}
 .row-text {
   display: flex;
   flex: 1;

@@ -43,7 +43,7 @@ export interface Row {
   /** Shown as a countdown. A row with an `action` has room for Today and Tomorrow only. */
   daysUntil?: number | null;
   action?: Action;
-  /** An icon without a fill, before `action`. */
+  /** An icon without a fill, below `action`. */
   secondaryAction?: Action;
 }
 

@@ -31,13 +31,13 @@ export function createWatchPromptCard({ alert, item, coViewers }: WatchPrompt): 
       coViewers.length > 0 && `also marks it for ${formatNames(coViewers)}`,
     ]),
     actions: [
+      { path, fields: { ...alert.prompt, isWatched: false, returnTo: '/' }, label: 'Not Yet' },
       {
         path,
         fields: { ...alert.prompt, isWatched: true, returnTo: offerPath },
         label: 'Yes',
         tone: 'primary',
       },
-      { path, fields: { ...alert.prompt, isWatched: false, returnTo: '/' }, label: 'Not Yet' },
     ],
   };
 }
