@@ -1,6 +1,12 @@
 import { test, type Page } from '@playwright/test';
 
-import { DEFAULT_WIDTHS, FILE_NAME_SUFFIX, FONT_SCALE, PHONE_VIEWPORT, SERVER_URL } from '../support/settings';
+import {
+  DEFAULT_WIDTHS,
+  FILE_NAME_SUFFIX,
+  FONT_SCALE,
+  PHONE_VIEWPORT,
+  SERVER_URL,
+} from '../support/settings';
 import { applyTheme } from '../support/website';
 import { WEBSITE_SCENARIOS } from '../support/website-scenarios';
 

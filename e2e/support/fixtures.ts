@@ -4,7 +4,14 @@ import type { UserUpdate } from '@/lib/api/generated';
 
 import { createAccount, signInAccount } from '../../test/support/accounts';
 import { completeLayout } from './page-clock';
-import { DEFAULT_WIDTHS, FILE_NAME_SUFFIX, FONT_SCALE, PHONE_INSETS, PHONE_VIEWPORT, SERVER_URL } from './settings';
+import {
+  DEFAULT_WIDTHS,
+  FILE_NAME_SUFFIX,
+  FONT_SCALE,
+  PHONE_INSETS,
+  PHONE_VIEWPORT,
+  SERVER_URL,
+} from './settings';
 
 // Reads, and the writes that signing in and switching the theme need.
 const ALLOWED_REQUEST_PATTERN = /^(GET |POST \/auth\/|PUT \/devices\/|PATCH \/me$)/;

@@ -231,9 +231,9 @@ async function visitSetupPages(page: Page, visit: PageVisitor) {
   await page.goto('/import');
   await visit('import-upload');
   await page.getByLabel('Or paste titles').fill('The Salt Line\nPerihelion\nZzyzx');
-  await pressButton(page, 'Find my titles', 'your help');
+  await pressButton(page, 'Find my titles', '1 title needs your help');
   await visit('import-review');
-  await page.getByRole('link', { name: 'your help' }).click();
+  await page.getByRole('link', { name: '1 title needs your help' }).click();
   await visit('import-unresolved');
 }
 

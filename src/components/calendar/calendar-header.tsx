@@ -53,7 +53,6 @@ export function CalendarHeader({ month, onShowToday }: CalendarHeaderProps): Rea
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         title="Add to your own calendar"
-        description="See your release dates beside the rest of your week."
       >
         <View marginHorizontal={-SPACE.lg}>
           <CalendarOptions />

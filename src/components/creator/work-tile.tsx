@@ -3,6 +3,7 @@ import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 
 import { GRID_GAP } from '@/components/details/details-column';
+import { TileTitle } from '@/components/items/tile-title';
 import { useItemActions } from '@/components/items/use-item-actions';
 import { Cover } from '@/components/ui/cover';
 import { createLongPressProps } from '@/components/ui/long-press';
@@ -47,9 +48,9 @@ export function WorkTile({ work, width }: WorkTileProps): ReactElement {
     >
       <Cover url={work.coverUrl} category={work.category} title={work.title} width={width} />
       <YStack gap={2} paddingTop={6}>
-        <Text variant="label" numberOfLines={2}>
+        <TileTitle tileWidth={width} numberOfLines={2}>
           {work.title}
-        </Text>
+        </TileTitle>
         <Text variant="meta" numberOfLines={2}>
           {joinDetails(work.latestRelease?.date?.slice(0, 4) ?? work.year, work.role)}
         </Text>

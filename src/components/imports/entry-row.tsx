@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Icon } from '@/components/icons/icon';
 import { IconCircle } from '@/components/ui/icon-circle';
 import { MetaLine } from '@/components/ui/meta-line';
 import { RowCard } from '@/components/ui/row-card';
-import { useHasLargeText } from '@/hooks/use-layout';
 import type { ImportEntry } from '@/lib/api/generated';
 import { ENTRY_REASON_LABELS, formatEntryFacts, formatTargetFacts } from '@/lib/format/imports';
 import { joinDetails } from '@/lib/format/text';
@@ -24,7 +22,6 @@ interface EntryRowProps {
 }
 
 export function EntryRow({ entry, onPress }: EntryRowProps): ReactElement {
-  const hasLargeText = useHasLargeText();
   const target = entry.match ?? entry.candidates[0];
   const facts = formatEntryFacts(entry);
   return (
@@ -37,9 +34,7 @@ export function EntryRow({ entry, onPress }: EntryRowProps): ReactElement {
           <IconCircle icon={entry.category ?? 'question'} size={ARTWORK_WIDTH} color="textMuted" />
         )
       }
-      accessory={
-        onPress && !hasLargeText && <Icon name="chevronRight" size={14} color="textMuted" />
-      }
+      hasChevron={onPress !== undefined}
       onPress={onPress}
     >
       {facts ? <MetaLine text={facts} /> : null}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { XStack } from '@tamagui/stacks';
 import { Fragment, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
@@ -9,6 +10,7 @@ import { getByline } from '@/lib/format/item';
 import { formatCount, formatList } from '@/lib/format/text';
 
 const MAX_NAME_COUNT = 2;
+const SPACE_WIDTH = 3;
 /** Extends a name's touch target over the lines around it, which are not interactive. */
 const LINK_STYLE = { flexShrink: 1, marginVertical: -13, paddingVertical: 13 };
 
@@ -19,6 +21,7 @@ interface BylineProps {
 /** "Directed by Anouk Ferrand", where a name opens that creator's page. */
 export function Byline({ item }: BylineProps): ReactElement | null {
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const byline = getByline(item);
   if (!byline) return null;
 
@@ -40,7 +43,7 @@ export function Byline({ item }: BylineProps): ReactElement | null {
 
   const otherCount = credits.length - links.length;
   return (
-    <XStack flexWrap="wrap" alignItems="center" columnGap={3} zIndex={1}>
+    <XStack flexWrap="wrap" alignItems="center" columnGap={SPACE_WIDTH * fontScale} zIndex={1}>
       <Text variant="meta">{prefix}</Text>
       {links.map(({ name, creatorId }, index) => (
         <Fragment key={creatorId}>

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { YStack } from '@tamagui/stacks';
 import type { ReactElement } from 'react';
 
-import { Icon } from '@/components/icons/icon';
 import { CreatorRow } from '@/components/items/creator-row';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { CreatorSummary } from '@/lib/api/generated';
@@ -27,7 +26,7 @@ export function CreatorsSection({ creators }: CreatorsSectionProps): ReactElemen
             key={creator.id}
             creator={creator}
             hasBadge={false}
-            accessory={<Icon name="chevronRight" size={14} color="textMuted" />}
+            hasChevron
             onPress={() => navigation.navigate('Creator', { creatorId: creator.id })}
           />
         ))}

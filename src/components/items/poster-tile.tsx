@@ -8,10 +8,10 @@ import { LabeledGraphic } from '@/components/ui/labeled-graphic';
 import { createLongPressProps } from '@/components/ui/long-press';
 import { Pressable } from '@/components/ui/pressable';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { Text } from '@/components/ui/text';
 import { useHasLargeText } from '@/hooks/use-layout';
 import type { Progress } from '@/lib/api/generated';
 
+import { TileTitle } from './tile-title';
 import { useItemActions, type ActionTarget } from './use-item-actions';
 
 const LARGE_TEXT_POSTER_WIDTH = 160;
@@ -70,9 +70,9 @@ export function PosterTile({
         </View>
       )}
       <YStack gap={2} paddingTop={6}>
-        <Text variant="label" numberOfLines={hasLargeText ? 2 : 1}>
+        <TileTitle tileWidth={width} numberOfLines={hasLargeText ? 2 : 1}>
           {item.title}
-        </Text>
+        </TileTitle>
         <View minHeight={18} justifyContent="center">
           {children}
         </View>

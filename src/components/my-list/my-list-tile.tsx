@@ -5,6 +5,7 @@ import { memo, type ReactElement } from 'react';
 
 import { Icon } from '@/components/icons/icon';
 import { PosterTile } from '@/components/items/poster-tile';
+import { TileTitle } from '@/components/items/tile-title';
 import { PeopleAvatars } from '@/components/people/people-avatars';
 import { Avatar } from '@/components/ui/avatar';
 import { Chip } from '@/components/ui/chip';
@@ -103,9 +104,9 @@ function CreatorTile({ entry, width }: EntryTileProps<MyListCreatorEntry>): Reac
           size={Math.min(width, CREATOR_AVATAR_MAX_SIZE)}
         />
       </View>
-      <Text variant="label" textAlign="center" numberOfLines={2}>
+      <TileTitle tileWidth={width} textAlign="center" numberOfLines={3}>
         {name}
-      </Text>
+      </TileTitle>
       <Text variant="meta" textAlign="center" numberOfLines={3}>
         {formatAnnouncement(entry, dateContext)}
       </Text>

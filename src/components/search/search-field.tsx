@@ -26,6 +26,12 @@ export function SearchField({
   ref,
 }: SearchFieldProps): ReactElement {
   const hasLargeText = useHasLargeText();
+  // A large label would leave the field room for five characters.
+  const doneButton = hasLargeText ? (
+    <IconButton icon="check" accessibilityLabel="Done" onPress={onClose} />
+  ) : (
+    <Button label="Done" variant="plain" onPress={onClose} />
+  );
 
   return (
     <XStack alignItems="center" gap="md" paddingHorizontal="lg" paddingBottom={6}>
@@ -57,7 +63,7 @@ export function SearchField({
           }
         />
       </View>
-      {isOpen && <Button label="Done" variant="plain" onPress={onClose} />}
+      {isOpen && doneButton}
     </XStack>
   );
 }

@@ -34,7 +34,7 @@ interface ButtonProps extends Action {
   /** The share of a row's width that the button takes. */
   flex?: number;
   /** Where a label that is narrower than the touch target lies within it. */
-  justifyContent?: 'center' | 'flex-end';
+  justifyContent?: 'flex-start' | 'center' | 'flex-end';
   accessibilityLabel?: string;
 }
 

@@ -123,7 +123,8 @@ export function PillTabs<Value extends string | number>({
 }: PillSelectionProps<Value>): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const [offsetsByValue, setOffsetsByValue] = useState<Partial<Record<Value, number>>>({});
-  const [width, setWidth] = useState(0);
+  // Nothing scrolls until the width is measured.
+  const [width, setWidth] = useState(Infinity);
   const scrollOffset = Math.max(
     0,
     (offsetsByValue[value] ?? 0) - width * SELECTED_TAB_OFFSET_RATIO,

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import { Icon } from '@/components/icons/icon';
 import { useColors } from '@/hooks/use-colors';
 import { useColumnWidth, useHasLargeText } from '@/hooks/use-layout';
 import { usePressFeedback } from './use-press-feedback';
@@ -40,8 +41,9 @@ export interface RowCardProps {
   overline?: ReactNode;
   /** The lines below the title. */
   children?: ReactNode;
-  /** Non-interactive content after the text, such as a day count or a chevron. */
+  /** Non-interactive content after the text, such as a day count. */
   accessory?: ReactNode;
+  hasChevron?: boolean;
   /** A button after the text. It is outside the card's touch target so that screen readers reach it. */
   control?: ReactNode;
   /** Set it for a `control` with a text label, which moves below the row at large font sizes. */
@@ -57,6 +59,7 @@ export function RowCard({
   overline,
   children,
   accessory,
+  hasChevron = false,
   control,
   hasWideControl = false,
   onPress,
@@ -86,6 +89,7 @@ export function RowCard({
         ) : null}
       </View>
       {!hasLargeText && accessory}
+      {hasChevron && <Icon name="chevronRight" size={14} color="textMuted" />}
     </>
   );
 

@@ -17,7 +17,12 @@ export interface SectionHeaderProps {
 export function SectionHeader({ title, description, action }: SectionHeaderProps): ReactElement {
   const hasLargeText = useHasLargeText();
   const button = action && (
-    <Button variant="plain" size="small" justifyContent="flex-end" {...action} />
+    <Button
+      variant="plain"
+      size="small"
+      justifyContent={hasLargeText ? 'flex-start' : 'flex-end'}
+      {...action}
+    />
   );
 
   return (

@@ -28,7 +28,10 @@ export async function showHousehold({ context, user }: PageInput): Promise<PageV
   if (!household) return createJoinView();
 
   const memberIds = household.members.map(({ id }) => id);
-  const members = household.members.map((member) => ({ ...member, colorIndex: getAvatarColorIndex(member.id, memberIds) }));
+  const members = household.members.map((member) => ({
+    ...member,
+    colorIndex: getAvatarColorIndex(member.id, memberIds),
+  }));
   return { template: 'household', title: household.name, data: { household, members } };
 }
 

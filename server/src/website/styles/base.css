@@ -152,7 +152,7 @@ summary {
   white-space: nowrap;
 }
 
-@media (min-width: 760px) {
+@media (min-width: 47.5em) {
   :root {
     --gutter: 32px;
   }

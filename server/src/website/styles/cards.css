@@ -15,14 +15,14 @@
   align-items: end;
   align-content: end;
   gap: 12px;
-  min-height: 196px;
+  min-height: calc(100px + 6rem);
   padding: 14px;
   color: var(--text);
   isolation: isolate;
 }
 .rows .backdrop-card {
   grid-row: span 2;
-  min-height: 168px;
+  min-height: calc(72px + 6rem);
 }
 .backdrop-card-artwork {
   position: absolute;
@@ -102,7 +102,7 @@
   font-size: 12px;
 }
 
-@media (min-width: 760px) {
+@media (min-width: 47.5em) {
   .cards .backdrop-card {
     min-height: 280px;
     padding: 20px;

@@ -193,7 +193,7 @@
   }
 }
 
-@media (min-width: 760px) {
+@media (min-width: 47.5em) {
   .tabs {
     flex-wrap: wrap;
     margin-inline: 0;

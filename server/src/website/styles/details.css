@@ -90,7 +90,8 @@
   gap: 8px;
 }
 .hero-actions > * {
-  flex: 1 1 40%;
+  flex: auto;
+  min-width: calc(50% - 4px);
 }
 .hero-actions .button {
   padding-inline: 12px;
@@ -226,9 +227,12 @@ details:not([open]) .spoiler img {
   .hero {
     grid-template-columns: minmax(0, 1fr);
   }
+  .hero-banner + .hero .hero-text {
+    padding-top: 0;
+  }
 }
 
-@media (min-width: 760px) {
+@media (min-width: 47.5em) {
   .backdrop {
     height: 520px;
   }
@@ -269,6 +273,7 @@ details:not([open]) .spoiler img {
   }
   .hero-actions > * {
     flex: none;
+    min-width: 0;
   }
   .hero-actions .button {
     min-width: 8.5rem;

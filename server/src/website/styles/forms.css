@@ -84,6 +84,7 @@
   width: 0;
   min-height: 48px;
   outline: 0;
+  text-overflow: ellipsis;
   appearance: none;
 }
 .search-field:has(input:focus-visible) {

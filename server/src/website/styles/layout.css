@@ -99,9 +99,10 @@ section {
 }
 .section-heading {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  gap: 16px;
+  gap: 0 16px;
   min-height: 44px;
   margin-bottom: 4px;
 }
@@ -238,7 +239,7 @@ section {
   }
 }
 
-@media (min-width: 760px) {
+@media (min-width: 47.5em) {
   .site-header {
     padding-block: 18px;
   }
@@ -256,7 +257,7 @@ section {
   }
 }
 
-@media (min-width: 960px) {
+@media (min-width: 60em) {
   .settings section {
     display: grid;
     grid-template-columns: 1fr 2fr;

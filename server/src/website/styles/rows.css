@@ -190,7 +190,7 @@
 .watch-prompt-actions {
   display: grid;
   flex: 1 1 16rem;
-  grid-template-columns: 1fr 1fr;
+  grid-template-columns: repeat(auto-fit, minmax(7rem, 1fr));
   gap: 8px;
 }
 .watch-prompt .button {
@@ -205,9 +205,12 @@
   .row-text {
     flex-basis: 60%;
   }
+  .row-actions {
+    flex-direction: row;
+  }
 }
 
-@media (min-width: 760px) {
+@media (min-width: 47.5em) {
   .rows {
     gap: 12px;
   }
