@@ -65,7 +65,9 @@ async function visitOnboardingPages(page: Page, visit: PageVisitor) {
   await openLink(page, 'Accept on the web', 'Know the day it comes out.');
   await visit('sign-in');
   await page.getByLabel('Email address').fill('alex@example');
-  await pressButton(page, 'Email me a sign-in link', 'Enter an email address like');
+  // The site would ignore the next click on the button as the second half of a double click.
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Enter an email address like')).toBeVisible();
   await visit('sign-in-error');
   await requestSignInLink(page, email);
   await visit('sign-in-sent');

@@ -54,7 +54,7 @@ export function CreatorHero({ creator, coverUrl }: CreatorHeroProps): ReactEleme
       }
       chips={
         <>
-          <CreatorBadge kind={kind} />
+          {kind !== 'person' && <CreatorBadge kind={kind} />}
           {creator.isFollowed && <FollowOptionChips options={creator} />}
         </>
       }

@@ -30,6 +30,8 @@ interface PosterTileProps {
   progress?: Pick<Progress, 'watchedCount' | 'airedCount'>;
   /** Draws a check on the cover, which screen readers announce with this text, such as "Read". */
   doneLabel?: string;
+  /** Drawn on the cover's top corner. */
+  badge?: ReactNode;
   /** The line below the title. */
   children?: ReactNode;
 }
@@ -41,6 +43,7 @@ export function PosterTile({
   coverHeight,
   progress,
   doneLabel,
+  badge,
   children,
 }: PosterTileProps): ReactElement {
   const openActions = useItemActions(item);
@@ -77,6 +80,11 @@ export function PosterTile({
           {children}
         </View>
       </YStack>
+      {badge ? (
+        <View position="absolute" top={6} right={6}>
+          {badge}
+        </View>
+      ) : null}
       {doneLabel ? (
         <LabeledGraphic
           label={doneLabel}

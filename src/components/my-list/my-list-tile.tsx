@@ -66,15 +66,17 @@ function ItemTile({ entry, width }: EntryTileProps<MyListItemEntry>): ReactEleme
       coverHeight={item.category === 'music' ? width : undefined}
       progress={progress}
       doneLabel={doneLabel ?? undefined}
+      badge={
+        coViewers.length > 0 && (
+          <LabeledGraphic label={`With ${formatNames(coViewers)}`}>
+            <PeopleAvatars people={coViewers.slice(0, MAX_AVATAR_COUNT)} size={22} />
+          </LabeledGraphic>
+        )
+      }
       onPress={() => navigation.navigate('Item', { itemId: item.id })}
     >
-      <XStack flexWrap="wrap" alignItems="center" gap={5}>
+      <XStack alignItems="center" gap={5}>
         <ReleaseLabel item={item} />
-        {coViewers.length > 0 && (
-          <LabeledGraphic label={`With ${formatNames(coViewers)}`}>
-            <PeopleAvatars people={coViewers.slice(0, MAX_AVATAR_COUNT)} size={18} />
-          </LabeledGraphic>
-        )}
         {entry.isPrivate && (
           <LabeledGraphic label="Private">
             <Icon name="eyeOff" size={14} color="textMuted" />

@@ -23,7 +23,7 @@ const OCCUPATIONS_BY_DEPARTMENT: Partial<Record<string, string>> = {
   Acting: 'Actor',
   Directing: 'Director',
   Writing: 'Writer',
-  Creator: 'Creator',
+  Creator: 'TV creator',
   Production: 'Producer',
 };
 

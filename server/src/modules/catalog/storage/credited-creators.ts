@@ -20,7 +20,8 @@ export function createCreditCreator(
 ): ProviderCreator | null {
   const fields = { targetType: 'creator' as const, externalIds: [externalId], name };
   if (kind === 'studio') return category === 'game' ? { ...fields, kind: 'game_studio' } : null;
-  return { ...fields, kind: 'person', subtitle: kind === 'cast' ? 'Actor' : role, imageUrl };
+  const occupation = role === 'Creator' ? 'TV creator' : role;
+  return { ...fields, kind: 'person', subtitle: kind === 'cast' ? 'Actor' : occupation, imageUrl };
 }
 
 /** Returns null unless the item is in a series whose works a provider lists. */
