@@ -48,4 +48,5 @@ test('long-title', async ({ app, page }) => {
 
   await app.openLink('morrow://news');
   await saveScreenshotsWithText(fixtures, 'Tickets on sale', 'long-title-news');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });

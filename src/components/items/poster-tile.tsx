@@ -81,7 +81,14 @@ export function PosterTile({
         </View>
       </YStack>
       {badge ? (
-        <View position="absolute" top={6} right={6}>
+        <View
+          position="absolute"
+          top={5}
+          right={5}
+          padding={2}
+          borderRadius="full"
+          backgroundColor="overlay"
+        >
           {badge}
         </View>
       ) : null}
