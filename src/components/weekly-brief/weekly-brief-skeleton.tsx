@@ -1,19 +1,26 @@
-import { YStack } from '@tamagui/stacks';
+import { View } from '@tamagui/core';
 import type { ReactElement } from 'react';
 
-import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
+import {
+  RowsSkeleton,
+  SectionHeaderSkeleton,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components/ui/skeleton';
+import { useIsWide } from '@/hooks/use-layout';
 
 /** The shapes of the highlight card, the week strip and the first day. */
 export function WeeklyBriefSkeleton(): ReactElement {
+  const isWide = useIsWide();
+
   return (
     <SkeletonGroup>
-      <YStack gap="sm">
-        <Skeleton height={188} borderRadius="xl" />
-        <Skeleton height={146} borderRadius="xl" />
-        <Skeleton width={96} height={20} marginTop="lg" marginBottom="sm" />
-        <Skeleton height={98} borderRadius="lg" />
-        <Skeleton height={98} borderRadius="lg" />
-      </YStack>
+      <View flexDirection={isWide ? 'row' : 'column'} gap="sm">
+        <Skeleton flexGrow={1} minHeight={196} borderRadius="xl" />
+        <Skeleton flexGrow={1} minHeight={146} borderRadius="xl" />
+      </View>
+      <SectionHeaderSkeleton />
+      <RowsSkeleton rowCount={2} />
     </SkeletonGroup>
   );
 }
