@@ -94,6 +94,8 @@ describe('every API route and page', () => {
           status,
           text: String(body)
             .replace(UUID_PATTERN, 'id')
+            // A request can come from a new account, whose id determines its avatar's color.
+            .replace(/avatar-\d+/g, 'avatar')
             .replace(/ (value|nonce)="[^"]*"/g, ''),
         };
       };
