@@ -14,17 +14,24 @@ import { formatSubscription, PLAN_LABELS } from '@/lib/format/subscription';
 import { ExportRow } from './export-row';
 
 const DELETION_WARNING =
-  'Your follows, progress, friendships and shared links are deleted for good, and you leave your household. Its profiles are deleted too if no other member has an account. Other people keep their own lists. This can’t be undone.';
+  'Your follows, progress, friendships and shared links are deleted for good. Other people keep their own lists. This can’t be undone.';
+const HOUSEHOLD_WARNING =
+  'You leave your household. Its profiles are deleted too if no other member has an account.';
 const SUBSCRIPTION_WARNING =
   'Deleting doesn’t cancel Morrow Plus. Cancel it in your phone’s store account to stop the payments.';
 
 export function AccountSection(): ReactElement {
   const { navigate } = useNavigation();
-  const { plan } = useCurrentUser();
+  const { plan, isHouseholdMember } = useCurrentUser();
   const dateContext = useDateContext();
   const { data: subscription } = useSubscription();
   const deletion = useDeleteAccount();
   const isRenewing = subscription ? subscription.purchase?.isRenewing : plan === 'paid';
+  const warnings = [
+    DELETION_WARNING,
+    isHouseholdMember && HOUSEHOLD_WARNING,
+    isRenewing && SUBSCRIPTION_WARNING,
+  ];
 
   return (
     <>
@@ -44,9 +51,7 @@ export function AccountSection(): ReactElement {
         <ConfirmActionRow
           label="Delete my account"
           title="Delete your account?"
-          description={
-            isRenewing ? `${DELETION_WARNING}\n\n${SUBSCRIPTION_WARNING}` : DELETION_WARNING
-          }
+          description={warnings.filter(Boolean).join('\n\n')}
           confirmLabel="Delete for good"
           isDestructive
           mutation={deletion}

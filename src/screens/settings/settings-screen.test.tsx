@@ -194,6 +194,14 @@ describe('account data', () => {
     );
   });
 
+  it('does not warn a user without a household about leaving one', async () => {
+    await renderSettings();
+
+    await pressButton('Delete my account');
+
+    expect(await screen.findByText(/deleted for good/)).not.toHaveTextContent(/household/);
+  });
+
   it('stays signed in when the deletion cannot be sent', async () => {
     await renderSettings();
     app.setOnline(false);
