@@ -99,7 +99,7 @@ test('services-nested-states', async ({ app, page }) => {
     app.openLink('morrow://settings/services'),
   );
   await page.unrouteAll();
-  await clickButton(page, 'Try again');
+  await app.resetQueries();
 
   await saveRequestStates(fixtures, 'services-picker', '/streaming-services*', () =>
     clickButton(page, 'Edit'),

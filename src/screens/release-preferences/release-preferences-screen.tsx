@@ -43,7 +43,9 @@ export function ReleasePreferencesScreen({
         </ScreenHeader>
       }
     >
-      {plannerQuery.data && <SyncBanner error={plannerQuery.error} marginBottom="md" />}
+      {preferences && plannerQuery.data && (
+        <SyncBanner error={plannerQuery.error} marginBottom="md" />
+      )}
       {preferences ? (
         <View flexDirection={isWide ? 'row' : 'column'} columnGap="xl">
           <View {...columnProps}>
