@@ -63,7 +63,8 @@ export function Button({
       style={{ flex }}
     >
       <XStack
-        flexGrow={isSmall ? 0 : 1}
+        // It matches the height of a row. In a centered column, Yoga would grow it to the column's.
+        flexGrow={flex && !isSmall ? 1 : 0}
         minHeight={isSmall ? SIZE.sm : SIZE.lg}
         alignItems="center"
         justifyContent={justifyContent}
