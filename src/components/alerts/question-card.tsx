@@ -10,6 +10,8 @@ import type { ItemLabel } from '@/lib/api/generated';
 
 // The buttons move below a heading that would otherwise be narrower than this at font scale 1.
 const HEADING_MIN_WIDTH = 175;
+// At font scale 1. Yoga would measure a row of growing buttons as wide as the card.
+const BUTTON_ROW_MIN_WIDTH = 132;
 
 interface QuestionAction {
   label: string;
@@ -48,7 +50,7 @@ export function QuestionCard({
           <Text variant="meta">{detail}</Text>
         </ItemHeading>
       </View>
-      <XStack flexGrow={1} gap={6}>
+      <XStack flexGrow={1} flexBasis={BUTTON_ROW_MIN_WIDTH * fontScale} gap={6}>
         <View flexGrow={1}>
           <Button {...declineAction} variant="secondary" size="small" />
         </View>
