@@ -42,7 +42,8 @@ for (const { name, apiPath, link, rowLabel } of SCREENS) {
 
     await page.unrouteAll();
     await app.setOnline(false);
-    await clickButton(page, 'Try again');
+    // An automatic retry can remove the Try again button at any moment.
+    await app.resetQueries();
     await saveScreenshotsWithText({ app, page }, 'back online', `${name}-offline`);
 
     await app.setOnline(true);
