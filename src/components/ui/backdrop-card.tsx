@@ -40,7 +40,8 @@ const styles = StyleSheet.create({
     paddingLeft: PADDING,
     paddingBottom: PADDING,
   },
-  text: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: 2 },
+  // With `flexShrink`, Yoga would ignore its `flexBasis` and never wrap the accessory.
+  text: { flexGrow: 1, maxWidth: '100%', alignItems: 'flex-start', gap: 2 },
   cover: { position: 'absolute', top: PADDING, right: PADDING, justifyContent: 'center' },
   control: { position: 'absolute', right: PADDING, bottom: PADDING },
   // It overlaps the cover's corner.

@@ -69,7 +69,8 @@ export function Toaster(): ReactElement {
         titleStyle: {
           ...TEXT_STYLES.body,
           flexGrow: 1,
-          flexShrink: 1,
+          // With `flexShrink`, Yoga would ignore `flexBasis` and never wrap the action.
+          maxWidth: '100%',
           flexBasis: MESSAGE_MIN_WIDTH * fontScale,
           paddingVertical: SPACE.sm,
           fontWeight: 'normal',
