@@ -1,4 +1,5 @@
-import { copyFileSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import supertest from 'supertest';
 import { expect, it, onTestFinished } from 'vitest';
@@ -19,11 +20,14 @@ async function createBackup({ server }) {
   return backupPath;
 }
 
-/** Returns the settings of a copy of the files that a killed server leaves. */
+/**
+ * Returns the settings of a copy of the files that a killed server leaves. Another process copies
+ * them, because closing a file releases every lock that this process's connections hold on it.
+ */
 function copyLiveFiles({ server }) {
   const DATABASE_PATH = createTemporaryPath('morrow.sqlite');
   for (const suffix of ['', '-wal', '-shm']) {
-    copyFileSync(server.context.config.databasePath + suffix, DATABASE_PATH + suffix);
+    execFileSync('cp', [server.context.config.databasePath + suffix, DATABASE_PATH + suffix]);
   }
   return { DATABASE_PATH };
 }
