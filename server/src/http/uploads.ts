@@ -40,7 +40,12 @@ async function readMultipartBody(request: Request, uploadDirectory: string): Pro
     // A browser sends a file input without a selection as a file without a name.
     filter: ({ originalFilename }) => Boolean(originalFilename),
   });
-  const [fields, { files: uploads = [] }] = await form.parse(request).catch((error: unknown) => {
+  // `parse` lists the files in the order in which their writes finish, which varies.
+  const uploads: formidable.File[] = [];
+  form.on('fileBegin', (fieldName, upload) => {
+    if (fieldName === 'files') uploads.push(upload);
+  });
+  const [fields] = await form.parse(request).catch((error: unknown) => {
     request.resume();
     throw (error as { httpCode?: number }).httpCode === 413
       ? createSizeError()

@@ -85,6 +85,19 @@ describe('an upload', () => {
     expect(readdirSync(`${server.context.config.databasePath}-uploads`)).toEqual([]);
   });
 
+  it('lists its entries in the order of its files', async () => {
+    const { user } = await startCatalog();
+    const titles = Array.from({ length: 20 }, (_, index) => `Film ${index}`);
+    const files = titles.map((title, index) => [
+      `${index}/watched.csv`,
+      formatLetterboxdCsv([[title, 2003, { Review: 'a'.repeat((20 - index) * 1000) }]]),
+    ]);
+
+    const importPath = await previewImport(user, Object.fromEntries(files));
+
+    expect((await listEntries(user, importPath)).map(({ title }) => title)).toEqual(titles);
+  });
+
   it('is refused while another runs, and accepted once that is canceled', async () => {
     const { user } = await startCatalog();
     const importPath = await previewImport(user, FILES);
