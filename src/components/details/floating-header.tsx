@@ -15,18 +15,19 @@ import { useIsCollapsed } from './use-is-collapsed';
 
 const FADE_SCROLL_DISTANCE = 40;
 
-const IsCollapsedContext = createContext(false);
+const IsOverArtworkContext = createContext(false);
 
 type FloatingHeaderButtonProps = Omit<ComponentProps<typeof IconButton>, 'variant'>;
 
-/** Dark and translucent over the artwork, and in the theme's colors once the header has its fill. */
+/** Dark and translucent over the artwork, and in the theme's colors over the page's background. */
 export function FloatingHeaderButton(props: FloatingHeaderButtonProps): ReactElement {
-  const isCollapsed = use(IsCollapsedContext);
-  return <IconButton {...props} variant={isCollapsed ? 'secondary' : 'overlay'} />;
+  const isOverArtwork = use(IsOverArtworkContext);
+  return <IconButton {...props} variant={isOverArtwork ? 'overlay' : 'secondary'} />;
 }
 
 interface FloatingHeaderProps {
   title?: string;
+  hasArtwork: boolean;
   scrollOffset: SharedValue<number>;
   /** `FloatingHeaderButton` elements after the title. */
   children?: ReactNode;
@@ -35,6 +36,7 @@ interface FloatingHeaderProps {
 /** Lies over a page's artwork, and gains a fill and the title as the page scrolls under it. */
 export function FloatingHeader({
   title,
+  hasArtwork,
   scrollOffset,
   children,
 }: FloatingHeaderProps): ReactElement {
@@ -71,7 +73,7 @@ export function FloatingHeader({
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }, fillStyle]}
       />
-      <IsCollapsedContext value={isCollapsed}>
+      <IsOverArtworkContext value={hasArtwork && !isCollapsed}>
         <FloatingHeaderButton
           icon="back"
           accessibilityLabel="Back"
@@ -83,7 +85,7 @@ export function FloatingHeader({
           </Text>
         </Animated.View>
         {children}
-      </IsCollapsedContext>
+      </IsOverArtworkContext>
     </XStack>
   );
 }

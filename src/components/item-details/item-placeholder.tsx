@@ -1,6 +1,5 @@
 import { XStack, YStack } from '@tamagui/stacks';
-import { useQueryClient } from '@tanstack/react-query';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import Animated, { useAnimatedScrollHandler, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,7 +12,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { useBottomPadding } from '@/components/ui/use-bottom-padding';
 import type { ItemQuery } from '@/hooks/queries/use-item';
 import { useIsWide } from '@/hooks/use-layout';
-import { findCachedPreview } from '@/lib/offline/item-preview';
+import type { ItemPreview } from '@/lib/offline/item-preview';
 import { SIZE, SPACE, TWO_COLUMN_MAX_WIDTH } from '@/lib/theme/metrics';
 
 import { HERO_COVER_WIDTH, ItemHero } from './item-hero';
@@ -44,23 +43,21 @@ function ActionsSkeleton(): ReactElement {
 }
 
 interface ItemPlaceholderProps {
-  itemId: string;
+  preview: ItemPreview | undefined;
   query: ItemQuery;
   scrollOffset: SharedValue<number>;
 }
 
 /** The Title page before it has an item. It shows the cover and title of the row that opened it. */
 export function ItemPlaceholder({
-  itemId,
+  preview,
   query,
   scrollOffset,
 }: ItemPlaceholderProps): ReactElement {
-  const queryClient = useQueryClient();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   const { headerHeight, heroTop } = useHeroMetrics();
   const paddingBottom = useBottomPadding();
-  const preview = useMemo(() => findCachedPreview(queryClient, itemId), [queryClient, itemId]);
   const paddingTop = preview || query.isFetching ? heroTop : headerHeight;
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
 

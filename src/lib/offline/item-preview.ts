@@ -17,7 +17,7 @@ const itemPreviewSchema = z.object({
   backdropUrl: z.string().nullable(),
 });
 
-type ItemPreview = z.output<typeof itemPreviewSchema>;
+export type ItemPreview = z.output<typeof itemPreviewSchema>;
 
 function findPreview(value: unknown, itemId: string): ItemPreview | undefined {
   if (typeof value !== 'object' || value === null) return undefined;

@@ -22,7 +22,11 @@ export function CreatorScreen({ navigation, route }: RootScreenProps<'Creator'>)
 
   return (
     <View flex={1} backgroundColor="background">
-      <FloatingHeader title={creator?.name} scrollOffset={scrollOffset}>
+      <FloatingHeader
+        title={creator?.name}
+        hasArtwork={Boolean(creator)}
+        scrollOffset={scrollOffset}
+      >
         {creator && <CreatorMenu creator={creator} />}
       </FloatingHeader>
       {creator ? (
