@@ -1,7 +1,8 @@
 import { YStack } from '@tamagui/stacks';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScreenOffsetContext } from '@/components/ui/screen';
 import { useQueueState } from '@/hooks/use-mutation-queue';
 import { listBlockedEntries } from '@/lib/offline/queue-entries';
 import { READABLE_MAX_WIDTH, SPACE } from '@/lib/theme/metrics';
@@ -17,6 +18,7 @@ export function FailedEntriesLayout({ children }: FailedEntriesLayoutProps): Rea
   const insets = useSafeAreaInsets();
   const entries = useQueueState((state) => listBlockedEntries(state.entries));
   const hasBanner = entries.length > 0;
+  const [bannerHeight, setBannerHeight] = useState(0);
   const screenInsets = useMemo(
     () => (hasBanner ? { ...insets, top: 0 } : insets),
     [hasBanner, insets],
@@ -32,11 +34,14 @@ export function FailedEntriesLayout({ children }: FailedEntriesLayoutProps): Rea
           paddingTop={insets.top + SPACE.sm}
           paddingBottom="xs"
           paddingHorizontal="lg"
+          onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
         >
           <FailedEntriesBanner entries={entries} />
         </YStack>
       )}
-      <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+      <SafeAreaInsetsContext value={screenInsets}>
+        <ScreenOffsetContext value={hasBanner ? bannerHeight : 0}>{children}</ScreenOffsetContext>
+      </SafeAreaInsetsContext>
     </YStack>
   );
 }

@@ -1,5 +1,5 @@
 import { View } from '@tamagui/core';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,9 @@ import { useRefreshControl } from './use-refresh-control';
 import { READABLE_MAX_WIDTH, SPACE, TWO_COLUMN_MAX_WIDTH } from '@/lib/theme/metrics';
 
 const MAX_WIDTHS = { readable: READABLE_MAX_WIDTH, wide: TWO_COLUMN_MAX_WIDTH };
+
+/** The distance from the window's top to the screen's, which `KeyboardAvoidingView` cannot measure. */
+export const ScreenOffsetContext = createContext(0);
 
 interface ScreenProps {
   /** Stays fixed above `children`. */
@@ -22,10 +25,12 @@ interface ScreenProps {
 export function Screen({ header, width = 'readable', children }: ScreenProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const screenOffset = use(ScreenOffsetContext);
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={screenOffset}
       style={{
         flex: 1,
         alignItems: 'center',

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
+import { DeviceEventEmitter, KeyboardAvoidingView, StyleSheet } from 'react-native';
 
 import { MAX_SERVER_ERROR_COUNT } from '@/lib/offline/replay';
 
@@ -118,7 +119,7 @@ it('does not call status 500 offline', async () => {
   expect(screen.queryByText('Offline')).toBeNull();
 });
 
-it('offers a retry for the changes of a title that the server keeps failing on', async () => {
+async function failTwoMarks() {
   await renderMyList(app, [SHOW]);
   const { mutationQueue } = getSession(app);
   const stopFailing = app.requests.fail('PUT /items', { status: 500 });
@@ -126,6 +127,26 @@ it('offers a retry for the changes of a title that the server keeps failing on',
   await pressButton('Mark S1 E2 of Night Desk as watched');
   for (let attempt = 0; attempt < MAX_SERVER_ERROR_COUNT; attempt++) await mutationQueue.drain();
   await screen.findByText('2 changes didn’t sync');
+  return stopFailing;
+}
+
+it('keeps the screen above the keyboard while the failed changes push it down', async () => {
+  await failTwoMarks();
+  const screenView = screen.UNSAFE_getByType(KeyboardAvoidingView).children[0];
+  const fireLayout = (view, height) =>
+    fireEvent(view, 'layout', { persist: jest.fn(), nativeEvent: { layout: { y: 0, height } } });
+  fireLayout(screen.getByText('2 changes didn’t sync'), 120);
+  fireLayout(screenView, 724);
+
+  await act(async () => {
+    DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates: { screenY: 544, height: 300 } });
+  });
+
+  expect(StyleSheet.flatten(screenView.props.style).paddingBottom).toBe(300);
+});
+
+it('offers a retry for the changes of a title that the server keeps failing on', async () => {
+  const stopFailing = await failTwoMarks();
 
   stopFailing();
   await pressButton('Retry');
