@@ -56,7 +56,7 @@ export function createDevServices(fakes: FakeServices): AppServices {
     fileSharing: isBrowser ? browserFileSharing : systemFileSharing,
     geolocation: isBrowser ? fakes.geolocation : systemGeolocation,
     httpAdapter: fakes.connectivity.wrapAdapter(getAdapter('xhr')),
-    screenReader: isBrowser ? { focusView: () => undefined } : systemScreenReader,
+    screenReader: isBrowser ? fakes.screenReader : systemScreenReader,
     // BottomSheetTextInput calls TextInput.State.currentlyFocusedInput, which react-native-web lacks.
     SheetTextInput: isBrowser ? TextInput : BottomSheetTextInput,
     storage: AsyncStorage,

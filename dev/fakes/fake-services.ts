@@ -15,6 +15,7 @@ import { FakeGeolocation } from './fake-geolocation';
 import { FakeIncomingLinks } from './fake-incoming-links';
 import { FakeNetwork } from './fake-network';
 import { FakePushGateway } from './fake-push-gateway';
+import { FakeScreenReader } from './fake-screen-reader';
 import { FakeStoreReview } from './fake-store-review';
 import { FakeTextSharing } from './fake-text-sharing';
 import { FakeWidgets } from './fake-widgets';
@@ -34,6 +35,7 @@ export class FakeServices {
   readonly geolocation = new FakeGeolocation();
   readonly incomingLinks = new FakeIncomingLinks();
   readonly pushGateway = new FakePushGateway(this.clock, AsyncStorage);
+  readonly screenReader = new FakeScreenReader();
   readonly storeReview = new FakeStoreReview();
   readonly textSharing = new FakeTextSharing();
   /** Unencrypted, for where there is no keychain. */

@@ -2,6 +2,7 @@ import { useTheme } from '@tamagui/core';
 import type { ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet, Text } from 'react-native';
 import { toast } from 'sonner-native';
+import { createStore } from 'zustand';
 
 import { announceMessage } from './accessibility';
 import { ignoreRepeatedTap } from './repeated-tap';
@@ -9,6 +10,10 @@ import { FONT_FAMILIES } from './theme/fonts';
 import { SIZE } from './theme/metrics';
 
 const ACTION_DURATION_MS = 6000;
+// A screen reader's user hears the message first, then moves the cursor to the action.
+const SCREEN_READER_ACTION_DURATION_MS = 60_000;
+
+const durationStore = createStore(() => ({ actionDurationMs: ACTION_DURATION_MS }));
 
 const styles = StyleSheet.create({
   action: { minWidth: SIZE.md, minHeight: SIZE.md, justifyContent: 'center' },
@@ -40,6 +45,13 @@ function announceToast(message: string): void {
   if (Platform.OS === 'ios') announceMessage(message);
 }
 
+/** Sets the duration of later toasts that have an action. */
+export function updateActionDuration(isScreenReaderEnabled: boolean): void {
+  durationStore.setState({
+    actionDurationMs: isScreenReaderEnabled ? SCREEN_READER_ACTION_DURATION_MS : ACTION_DURATION_MS,
+  });
+}
+
 export function showToast(message: string): void {
   announceToast(message);
   toast.success(message);
@@ -62,7 +74,7 @@ export function showActionToast(message: string, label: string, onAction: () => 
 
   announceToast(message);
   const toastId = toast.success(message, {
-    duration: ACTION_DURATION_MS,
+    duration: durationStore.getState().actionDurationMs,
     action: <ToastButton label={label} onPress={handlePress} />,
   });
 }

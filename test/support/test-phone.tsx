@@ -85,7 +85,6 @@ export class TestPhone {
       deviceLocale: { getLocale: jest.fn(() => TEST_LOCALE) },
       errorReporter: { reportError: jest.fn(console.error), setUserId: jest.fn() },
       httpAdapter: fakes.connectivity.wrapAdapter(this.requests.wrapAdapter(serverAdapter)),
-      screenReader: { focusView: jest.fn() },
       SheetTextInput: BottomSheetTextInput,
       systemTheme: nativeTheme,
       storage: {

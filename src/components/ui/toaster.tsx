@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster as SonnerToaster } from 'sonner-native';
@@ -7,9 +7,11 @@ import { createStore, useStore } from 'zustand';
 
 import { Icon } from '@/components/icons/icon';
 import { useColors } from '@/hooks/use-colors';
+import { useServices } from '@/hooks/use-runtime';
 import { useKeyboardHeight } from './use-keyboard-height';
 import { TAB_BAR_HEIGHT } from '@/hooks/use-tab-bar-style';
 import { RADIUS, READABLE_MAX_WIDTH, SIZE, SPACE } from '@/lib/theme/metrics';
+import { updateActionDuration } from '@/lib/toast';
 
 import { TEXT_STYLES } from './text';
 
@@ -36,6 +38,12 @@ export function Toaster(): ReactElement {
   const keyboardHeight = useKeyboardHeight();
   const { tabBarHeight } = useStore(tabBarStore);
   const { width, fontScale } = useWindowDimensions();
+  const { screenReader } = useServices();
+
+  useEffect(() => {
+    void screenReader.isEnabled().then(updateActionDuration);
+    return screenReader.subscribe(updateActionDuration);
+  }, [screenReader]);
 
   return (
     <SonnerToaster
