@@ -42,7 +42,8 @@ function sendPendingUpdates(session: Session): () => void {
     try {
       const { data } = await updateCurrentUser({ client, body: update });
       await setServerUser(session, data);
-      void invalidateQueryKeys(queryClient, PREFERENCE_QUERY_KEYS);
+      const isThemeOnly = Object.keys(update).every((field) => field === 'theme');
+      if (!isThemeOnly) void invalidateQueryKeys(queryClient, PREFERENCE_QUERY_KEYS);
     } catch (error) {
       if (isTransientError(error)) {
         if (!isStopped) retryTimer = setTimeout(sendPendingUpdate, RETRY_DELAY_MS);

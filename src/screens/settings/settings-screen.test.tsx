@@ -3,6 +3,7 @@ import { Appearance } from 'react-native';
 
 import { THEME_COLORS } from '@/lib/theme/colors';
 
+import { getSession } from '../../../test/support/alerts';
 import { returnToForeground } from '../../../test/support/device';
 import { PAID_USER_FIELDS } from '../../../test/support/factories/accounts';
 import { enterText, pressButton, pressControl } from '../../../test/support/interactions';
@@ -42,6 +43,18 @@ describe('Appearance', () => {
     await pressControl('radio', 'Light');
 
     expect(setColorScheme).toHaveBeenLastCalledWith('light');
+  });
+
+  it('refetches no release data after a theme change', async () => {
+    await renderSettings();
+    await waitForSync(app);
+    const { queryClient, userStore } = getSession(app);
+    const invalidateQueries = jest.spyOn(queryClient, 'invalidateQueries');
+
+    await pressControl('radio', 'Light');
+    await waitFor(() => expect(userStore.getState().pendingUpdate).toBeNull());
+
+    expect(invalidateQueries).not.toHaveBeenCalled();
   });
 
   it('follows a change made on another device after a return to the foreground', async () => {
