@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createFriendship } from '../test/support/friends';
 import { followItem } from '../test/support/tracking';
-import { clickButton } from './support/interactions';
+import { clickButton, openSheet } from './support/interactions';
 import { completeLayout } from './support/page-clock';
 import { PHONE_INSETS, PHONE_VIEWPORT } from './support/settings';
 import { expect, test } from './support/shared-page';
@@ -38,4 +38,19 @@ test('keeps the footer of a long sheet above the home bar and clear of its last 
   await getInviteButton(page).click();
 
   await expect(page.getByText(/^Invited Friend/)).toBeVisible();
+});
+
+test('keeps a sheet at the bottom of the window when the browser scrolls to its content', async ({
+  app,
+  page,
+}) => {
+  await app.launchSignedIn();
+  await clickButton(page, 'Account');
+  await openSheet(page, 'Sign out');
+  await page.getByRole('button', { name: 'Cancel' }).click({ trial: true });
+
+  await page.getByRole('dialog').evaluate((dialog) => dialog.scrollIntoView());
+
+  const { y, height } = await page.getByRole('dialog').boundingBox();
+  expect(y + height).toBeCloseTo(PHONE_VIEWPORT.height, 0);
 });

@@ -21,7 +21,7 @@ export async function scrollBy(page: Page, distance: number) {
   await page.mouse.wheel(0, distance);
 }
 
-/** Waits for the sheet to settle. An earlier click in it would scroll the sheet out of position. */
+/** Waits for the sheet to settle. */
 export async function openSheet(page: Page, buttonName: string | RegExp) {
   await clickButton(page, buttonName);
   await expect(page.getByRole('dialog').last()).toBeVisible();
