@@ -1,8 +1,13 @@
 import { fetchItem } from '../../test/support/tracking';
 import { WHITE_SVG } from '../support/artwork';
 import { expect, test } from '../support/fixtures';
-import { clickButton, clickTab, closeSheet } from '../support/interactions';
-import { ALL_WIDTHS } from '../support/settings';
+import {
+  clickButton,
+  clickTab,
+  closeSheet,
+  saveScreenshotsWithText,
+} from '../support/interactions';
+import { ALL_WIDTHS, DEFAULT_WIDTHS } from '../support/settings';
 
 const TITLES_BY_SCENE = {
   'title-movie': 'Vertigo Street',
@@ -58,13 +63,18 @@ test('title-episodes', async ({ app, page }) => {
 
   await page.getByRole('button', { name: 'Widowmaker' }).click();
   await app.saveScreenshots('title-episode-sheet');
+});
 
-  // `saveScreenshots` would advance the clock past the end of the overlay.
-  await closeSheet(page);
+test('title-season-complete', async ({ app, page }) => {
+  const { client } = await app.launchSignedIn();
+  await openTitle({ app, page }, client, 'Black Pine County');
+  await clickButton(page, 'Follow');
   await clickButton(page, 'Mark season');
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 700));
+
+  // The default `advanceMs` would move the clock past the end of the overlay.
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 500));
   await page.clock.runFor(500);
-  await page.screenshot({ path: 'screenshots/title-season-complete-dark-390.png' });
+  await app.saveScreenshots('title-season-complete', DEFAULT_WIDTHS, 50);
 });
 
 test('title-artwork', async ({ app, page }) => {
@@ -97,9 +107,12 @@ test('title-states', async ({ app, page }) => {
   await app.saveScreenshots('title-without-details');
 
   const { id } = await fetchItem(client, 'Crown of Ash');
-  await page.route(`**/api/v1/items/${id}`, () => undefined);
+  const failRequests = await app.holdRequests(`/items/${id}`);
   await app.openLink(`morrow://titles/${id}`);
   await app.saveScreenshots('title-loading');
+
+  failRequests();
+  await saveScreenshotsWithText({ app, page }, 'Something went wrong', 'title-error');
 
   await app.openLink(`morrow://titles/${(await fetchItem(client, 'Slow Weather')).id}`);
   await page.getByRole('button', { name: 'Where to listen' }).click();

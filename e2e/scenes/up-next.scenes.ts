@@ -59,3 +59,12 @@ test('up-next-marked', async ({ app, page }) => {
   await page.getByRole('checkbox', { name: 'Mark Glass City as watched' }).click();
   await saveScreenshotsWithText({ app, page }, 'Undo', 'up-next-marked');
 });
+
+test('up-next-listen', async ({ app, page }) => {
+  const account = await app.createAccount();
+  await followItem(account.client, 'Greenhouse Tapes');
+  await app.launchSignedIn(account.email);
+  await app.openLink('morrow://up-next');
+  await clickTab(page, /^Listen/);
+  await saveScreenshotsWithText({ app, page }, 'Greenhouse Tapes', 'up-next-listen');
+});

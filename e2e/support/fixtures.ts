@@ -91,7 +91,7 @@ export class AppDriver {
   }
 
   /** Saves `screenshots/<name>-<theme>-<width>.png`. Signed out, the app has only its dark theme. */
-  async saveScreenshots(name: string, widths = DEFAULT_WIDTHS) {
+  async saveScreenshots(name: string, widths = DEFAULT_WIDTHS, advanceMs?: number) {
     const { page } = this;
     const isSignedIn = await page.evaluate(async () =>
       Boolean(await devControls.runtime.sessionManager.getSession()),
@@ -100,7 +100,7 @@ export class AppDriver {
       await page.setViewportSize({ ...PHONE_VIEWPORT, width });
       for (const theme of isSignedIn ? ['light', 'dark'] : ['dark']) {
         await page.evaluate((themeName) => devControls.setTheme(themeName), theme);
-        await completeLayout(page);
+        await completeLayout(page, advanceMs);
         await page.screenshot({
           path: `screenshots/${name}-${theme}-${width}${FILE_NAME_SUFFIX}.png`,
         });

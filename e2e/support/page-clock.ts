@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 const ADVANCE_MS = 600;
 
 /** Completes the layout and the JavaScript animations of a page whose `clock` is installed. */
-export async function completeLayout(page: Page) {
+export async function completeLayout(page: Page, advanceMs = ADVANCE_MS) {
   // Observers are notified in the order of creation, so the app's have reported a resize by then.
   await page.evaluate(async () => {
     let observer;
@@ -14,5 +14,5 @@ export async function completeLayout(page: Page) {
     });
     observer.disconnect();
   });
-  await page.clock.runFor(ADVANCE_MS);
+  await page.clock.runFor(advanceMs);
 }
