@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/ui/button';
 import { SettingsRow, ToggleRow } from '@/components/ui/settings-row';
 import type { PushActionId } from '@/services/push-gateway';
+import { compareText } from '@/lib/format/text';
 
 import {
   isDeviceNotificationsSelected,
@@ -103,7 +104,7 @@ export function PushSection({ controls }: DevSectionProps): ReactElement {
       {pendingPushes.length > 0 && (
         <DevSection title="Scheduled" description={`${pendingPushes.length} in all, soonest first`}>
           {[...pendingPushes]
-            .sort((left, right) => left.payload.sendAt.localeCompare(right.payload.sendAt))
+            .sort((left, right) => compareText(left.payload.sendAt, right.payload.sendAt))
             .slice(0, MAX_ROW_COUNT)
             .map((push) => (
               <PushRow key={push.payload.dedupeKey} push={push} />
