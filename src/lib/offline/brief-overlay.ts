@@ -2,7 +2,7 @@ import type { Brief, BriefRelease } from '@/lib/api/generated';
 
 import { getEpisodeMarks } from './item-overlay';
 import { applyMutations, filterTargetMutations, type Mutation } from './mutations';
-import { EMPTY_PROGRESS } from './mutations/follow';
+import { EMPTY_PROGRESS } from './mutations/follow-lists';
 
 function applyToRelease(entry: BriefRelease, mutations: Mutation[]): BriefRelease {
   const targetMutations = filterTargetMutations(mutations, entry.itemId);

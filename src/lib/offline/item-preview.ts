@@ -7,7 +7,7 @@ import { CATEGORIES } from '@/lib/api/generated/constants.gen';
 import { getEntryTarget } from './follow-target';
 import { applyToList } from './list-overlay';
 import { isFollowAdded, type Mutation } from './mutations';
-import { createListEntry } from './mutations/follow';
+import { createListEntry } from './mutations/follow-lists';
 import { getCachedListPages, isItemQueryKey } from './queries';
 
 const itemPreviewSchema = z.object({

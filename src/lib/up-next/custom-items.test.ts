@@ -1,5 +1,5 @@
 import { createCustomSummary } from '@/lib/custom-items/summary';
-import { EMPTY_PROGRESS } from '@/lib/offline/mutations/follow';
+import { EMPTY_PROGRESS } from '@/lib/offline/mutations/follow-lists';
 
 import { applyCustomItemWrites } from './custom-items';
 import { selectUpNextPage } from './selection';
