@@ -11,14 +11,15 @@ import {
   START_TIME,
 } from './e2e/support/settings';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** By preference. The headless shell has no browser UI to start and draw, so it is the fastest. */
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns undefined if there is none on PATH; Playwright then uses its own download. */
 function findChromium(): string | undefined {
-  return (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
-    .find((candidate) => existsSync(candidate));
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  return CHROMIUM_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  ).find((candidate) => existsSync(candidate));
 }
 
 export default defineConfig({
@@ -66,6 +67,8 @@ export default defineConfig({
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         CI: '1',
+        // Babel allocates heavily, and a larger young generation is collected less often.
+        NODE_OPTIONS: '--max-semi-space-size=64',
       },
     },
   ],
