@@ -74,6 +74,7 @@ const platformProjects = Object.entries(TEST_PATTERNS_BY_PLATFORM).map(([platfor
   id: `morrow-${platform}`,
   preset: `jest-expo/${platform}`,
   testMatch,
+  resolver: '<rootDir>/test/support/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   transform: createTransform(platform),
   transformIgnorePatterns: [
