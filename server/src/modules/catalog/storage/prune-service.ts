@@ -1,6 +1,7 @@
 import { Op } from 'sequelize';
 
 import type { Database } from '../../../database/database.js';
+import { processBatches } from '../../../lib/batches.js';
 import { getModel, TARGET_REFERENCES } from './references.js';
 
 const BATCH_SIZE = 200;
@@ -106,18 +107,20 @@ export async function pruneUnusedTargets(
   cutoff: number,
   signal: AbortSignal,
 ): Promise<void> {
-  let lastTargetId: string | undefined = '';
-  while (lastTargetId !== undefined && !signal.aborted) {
-    const documents: { targetId: string }[] = await database.models.SearchDocument.findAll({
+  let lastTargetId = '';
+  await processBatches(signal, async () => {
+    const documents = await database.models.SearchDocument.findAll({
       attributes: ['targetId'],
       where: { targetId: { [Op.gt]: lastTargetId } },
       order: ['targetId'],
       limit: BATCH_SIZE,
     });
+    if (documents.length === 0) return 0;
     const ids = documents.map(({ targetId }) => targetId);
     await database.runWriteTransaction(async () =>
       deleteTargets(database, await filterPrunableIds(database, ids, cutoff)),
     );
-    lastTargetId = ids.at(-1);
-  }
+    lastTargetId = ids.at(-1) ?? lastTargetId;
+    return ids.length;
+  });
 }
