@@ -7,8 +7,6 @@ export default defineConfig({
     setupFiles: 'test/setup.ts',
     // Every test has an empty database and its own dependencies, so files can share loaded modules.
     isolate: false,
-    // The default reserves a core for the main process, which is mostly idle.
-    maxWorkers: '100%',
     // A larger young generation makes garbage collection less frequent.
     execArgv: ['--max-semi-space-size=64'],
     testTimeout: 180_000,

@@ -1,6 +1,6 @@
 import { copyFileSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
-import { promisify } from 'node:util';
+import { isDeepStrictEqual, promisify } from 'node:util';
 import sqlite3 from 'sqlite3';
 import { inject, onTestFinished, vi } from 'vitest';
 
@@ -13,50 +13,77 @@ const SQLITE_FILE_NAMES = ['', '-shm', '-wal'].map((suffix) => FILE_NAME + suffi
 /** Opening a database costs more than most tests, so each worker reuses its own. */
 const idleEntries = [];
 
+/** Returns the state that a reset of the rows does not restore. */
+function describeSchema(database) {
+  return database.selectRows(
+    `SELECT schema_version, name FROM pragma_schema_version, pragma_database_list
+     WHERE name <> 'temp'`,
+  );
+}
+
+/** Returns statements that replace the rows of every table with those of the attached template. */
+async function createResetScript(database) {
+  const tables = await database.selectRows(
+    `SELECT name FROM pragma_table_list
+     WHERE schema = 'main' AND type = 'table' AND name <> 'sqlite_schema'`,
+  );
+  const statements = tables.map(
+    ({ name }) =>
+      `DELETE FROM main.${name}; INSERT INTO main.${name} SELECT * FROM template.${name};`,
+  );
+  return `BEGIN; ${statements.join('')} COMMIT`;
+}
+
 async function createPoolEntry() {
   const directory = mkdtempSync(`${TEMPLATE_PATH}-`);
   const databasePath = path.join(directory, FILE_NAME);
   copyFileSync(TEMPLATE_PATH, databasePath);
-  // Opening or closing a WAL database locks it, so workers cannot share one backup source.
+  // Opening or closing a WAL database locks it, so workers cannot share one template file.
   const templatePath = `${directory}.template`;
   copyFileSync(TEMPLATE_PATH, templatePath);
   const database = await openDatabase(databasePath);
   const writer = await database.runWriteTransaction(async () => database.models.User.sequelize);
   const connection = new sqlite3.Database(databasePath);
+  const runScript = promisify(connection.exec).bind(connection);
   // No test outlives a power failure, so a commit need not wait for the disk.
   await writer.query('PRAGMA synchronous = OFF');
-  await promisify(connection.exec).call(connection, 'PRAGMA synchronous = OFF');
-  return { database, databasePath, templatePath, connection };
-}
+  await runScript(`PRAGMA synchronous = OFF; ATTACH '${templatePath}' AS template`);
+  const resetScript = await createResetScript(database);
 
-/** Replaces the schema and every row with the template's, and deletes the files beside them. */
-async function resetPoolEntry({ databasePath, templatePath, connection }) {
-  const backup = connection.backup(templatePath, 'main', 'main', false);
-  await promisify(backup.step).call(backup, -1);
-  const directory = path.dirname(databasePath);
-  for (const name of readdirSync(directory)) {
-    if (!SQLITE_FILE_NAMES.includes(name)) rmSync(path.join(directory, name), { recursive: true });
-  }
+  return {
+    database,
+    databasePath,
+    schema: await describeSchema(database),
+    /** Restores the template's rows and deletes the files beside the database. */
+    async reset() {
+      await runScript(resetScript);
+      for (const name of readdirSync(directory).filter(
+        (name) => !SQLITE_FILE_NAMES.includes(name),
+      )) {
+        rmSync(path.join(directory, name), { recursive: true });
+      }
+    },
+    close() {
+      connection.close();
+      return database.close();
+    },
+  };
 }
 
 /** Returns an empty, migrated database and its path. Using it after the test has ended throws. */
 export async function acquireTestDatabase() {
   const entry = idleEntries.pop() ?? (await createPoolEntry());
-  const { database, databasePath, connection } = entry;
+  const { database, databasePath } = entry;
   const { proxy, revoke } = Proxy.revocable(database, {});
 
   onTestFinished(async () => {
     vi.restoreAllMocks();
     await database.runWriteTransaction(async () => revoke());
-    const attachedFiles = await database.selectRows(
-      `SELECT name FROM pragma_database_list WHERE name NOT IN ('main', 'temp')`,
-    );
-    if (attachedFiles.length > 0) {
-      connection.close();
-      await database.close();
-    } else {
-      await resetPoolEntry(entry);
+    if (isDeepStrictEqual(await describeSchema(database), entry.schema)) {
+      await entry.reset();
       idleEntries.push(entry);
+    } else {
+      await entry.close();
     }
   });
   return { database: proxy, databasePath };
