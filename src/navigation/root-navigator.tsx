@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { AboutScreen } from '@/screens/account/about-screen';
 import { AccountScreen } from '@/screens/account/account-screen';
@@ -34,7 +34,7 @@ import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-export function RootNavigator(): ReactElement {
+export const RootNavigator = memo(function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -76,4 +76,4 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="WeeklyBrief" component={WeeklyBriefScreen} />
     </Stack.Navigator>
   );
-}
+});

@@ -8,7 +8,7 @@ import { OfflineEffects } from '@/components/offline/offline-effects';
 import { HouseholdMembersProvider } from '@/components/providers/household-members-provider';
 import { SwitchAccountSheet } from '@/components/sign-in/switch-account-sheet';
 import { SheetProvider } from '@/components/ui/sheet-provider';
-import { useCurrentUser } from '@/hooks/queries/use-current-user';
+import { useUserSelection } from '@/hooks/queries/use-current-user';
 import { useImportPolling } from '@/hooks/queries/use-imports';
 import { useOpenedSignInLink } from '@/hooks/queries/use-sign-in';
 import { DisplayNameScreen } from '@/screens/sign-in/display-name-screen';
@@ -18,7 +18,8 @@ import { NAVIGATION_THEMES } from './navigation-themes';
 import { RootNavigator } from './root-navigator';
 
 export function SignedInApp(): ReactElement {
-  const { displayName, theme } = useCurrentUser();
+  const theme = useUserSelection((user) => user.theme);
+  const hasDisplayName = useUserSelection((user) => user.displayName !== null);
   const hasSignInLink = useOpenedSignInLink() !== null;
   const navigationRef = useNavigationContainerRef();
   const [isNavigatorReady, setIsNavigatorReady] = useState(false);
@@ -35,15 +36,15 @@ export function SignedInApp(): ReactElement {
       <HouseholdMembersProvider>
         <SheetProvider>
           <FailedEntriesLayout>
-            {displayName === null ? (
-              <DisplayNameScreen />
-            ) : (
+            {hasDisplayName ? (
               <ItemActionsProvider>
                 <RootNavigator />
               </ItemActionsProvider>
+            ) : (
+              <DisplayNameScreen />
             )}
           </FailedEntriesLayout>
-          {displayName !== null && !hasSignInLink && <IncomingInviteSheet />}
+          {hasDisplayName && !hasSignInLink && <IncomingInviteSheet />}
           <SwitchAccountSheet />
           <OfflineEffects />
         </SheetProvider>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { TabHeader } from '@/components/navigation/tab-header';
@@ -13,7 +13,7 @@ const LABELED_BUTTON_MIN_WIDTH = 384;
 // Likewise for the date's long form beside three round buttons.
 const LONG_DATE_MIN_WIDTH = 340;
 
-export function BriefHeader(): ReactElement {
+export const BriefHeader = memo(function BriefHeader(): ReactElement {
   const navigation = useNavigation();
   const dateContext = useDateContext();
   const { width, fontScale } = useWindowDimensions();
@@ -34,4 +34,4 @@ export function BriefHeader(): ReactElement {
       />
     </TabHeader>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { ItemSummary } from '@/lib/api/generated';
 
@@ -11,7 +11,9 @@ interface PopularItemRowProps {
   item: ItemSummary;
 }
 
-export function PopularItemRow({ item }: PopularItemRowProps): ReactElement {
+export const PopularItemRow = memo(function PopularItemRow({
+  item,
+}: PopularItemRowProps): ReactElement {
   const navigation = useNavigation();
 
   return (
@@ -23,4 +25,4 @@ export function PopularItemRow({ item }: PopularItemRowProps): ReactElement {
       {item.nextRelease && <ReleaseLines item={item} release={item.nextRelease} />}
     </ItemRow>
   );
-}
+});

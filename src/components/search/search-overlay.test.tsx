@@ -1,4 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { BriefBody } from '@/components/brief/brief-body';
 
 import { createUser } from '../../../test/support/factories/accounts';
 import {
@@ -29,6 +31,16 @@ async function renderSearch(text: string, results?) {
   await renderBrief(results);
   await enterText('Quick Add', text);
 }
+
+it('does not render the brief again for a keystroke', async () => {
+  await renderSearch('halc');
+  await screen.findByText(SHOW.title);
+  const { props: expectedProps } = screen.UNSAFE_getByType(BriefBody);
+
+  fireEvent.changeText(screen.getByLabelText('Quick Add'), 'halcy');
+
+  expect(screen.UNSAFE_getByType(BriefBody).props === expectedProps).toBe(true);
+});
 
 it('asks for a place after following an artist who tours', async () => {
   await renderSearch('juniper', createSearchResults([ARTIST]));

@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import {
   type CurrentUser,
@@ -19,10 +20,20 @@ export function useCurrentUser(): CurrentUser {
   return useMemo(() => selectCurrentUser(state), [state]);
 }
 
+/** Like `useCurrentUser`, but re-renders only when the result of `selector` changes, compared shallowly. */
+export function useUserSelection<Selection>(selector: (user: CurrentUser) => Selection): Selection {
+  return useStore(
+    useSession().userStore,
+    useShallow((state) => selector(selectCurrentUser(state))),
+  );
+}
+
 /** Returns the signed-in user as lists of people show them. Their email stands in for a missing name. */
 export function useCurrentPerson(): Person {
-  const { id, displayName, email } = useCurrentUser();
-  return { id, displayName: displayName ?? email };
+  return useUserSelection(({ id, displayName, email }) => ({
+    id,
+    displayName: displayName ?? email,
+  }));
 }
 
 /** Returns a function that changes preferences at once, also offline. */

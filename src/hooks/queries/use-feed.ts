@@ -54,6 +54,8 @@ export function useFeedUnseenCount(): number {
   const { data = 0 } = useQuery({
     queryKey: QUERY_KEYS.feedUnseenCount,
     queryFn: async ({ signal }) => (await getFeedUnseenCount({ client, signal })).data.unseenCount,
+    // The tab bar then does not render again for a count of 0.
+    placeholderData: 0,
   });
   return data;
 }
