@@ -80,6 +80,13 @@ const ineffectiveAccessibilityProps = [
   },
 ];
 
+const nullQueryAssertion = {
+  selector:
+    'MemberExpression[property.name="toBeNull"][object.arguments.0.callee.property.name=/^queryBy/]',
+  message:
+    'Each failure prints the whole fiber tree, which takes seconds. Use not.toBeOnTheScreen.',
+};
+
 module.exports = defineConfig(
   { ignores: ['server/', 'dist/', 'ios/', 'android/', '**/.expo/', 'src/lib/api/generated/'] },
   expoConfig,
@@ -120,6 +127,7 @@ module.exports = defineConfig(
       'no-restricted-syntax': ['error', ...ineffectiveAccessibilityProps],
     },
   },
+  { files: TEST_FILES, rules: { 'no-restricted-syntax': ['error', nullQueryAssertion] } },
   {
     files: ['src/components/icons/**'],
     rules: { 'no-restricted-imports': ['error', { paths: [phosphorBarrel] }] },

@@ -155,7 +155,7 @@ it('7. lists only books when a friend shares only that category', async () => {
 
   expect(await screen.findByText(BOOK_TITLE)).toBeOnTheScreen();
   expect(screen.getByRole('tab')).toHaveTextContent('Books 1');
-  expect(screen.queryByText(FRIEND_SHOW_TITLE)).toBeNull();
+  expect(screen.queryByText(FRIEND_SHOW_TITLE)).not.toBeOnTheScreen();
 });
 
 it('8. hides two people from each other’s Friends and Feed after a block', async () => {
@@ -204,7 +204,7 @@ it('10. shows an episode marked offline as done and syncs it after reconnecting'
   app.setOnline(true);
 
   await waitForWatchedCount(client, 1);
-  expect(screen.queryByText('Offline')).toBeNull();
+  expect(screen.queryByText('Offline')).not.toBeOnTheScreen();
 });
 
 it('11. is dark on a fresh install and switches to Light at once', async () => {

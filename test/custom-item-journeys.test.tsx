@@ -49,7 +49,7 @@ it('creates, opens and edits a custom item offline, with its alert', async () =>
   await pressButton('Save');
 
   await screen.findByText('By Sunniva Marrack');
-  expect(screen.queryByText('Recommend')).toBeNull();
+  expect(screen.queryByText('Recommend')).not.toBeOnTheScreen();
   const listReleaseAlerts = () => listPendingAlerts(app).filter(({ kind }) => kind === 'release');
   await waitFor(() => expect(listReleaseAlerts()).toMatchObject([{ localDate: getLocalDate(5) }]));
   const [{ dedupeKey, sendAt, expiresAt }] = listReleaseAlerts();

@@ -66,7 +66,7 @@ beforeEach(async () => {
 it('shows the cached brief with the queued follow and answer applied', async () => {
   expect(await screen.findAllByText('Halcyon Station')).not.toHaveLength(0);
   expect(screen.getByText('Perihelion')).toBeOnTheScreen();
-  expect(screen.queryByText('Did you watch Halcyon Station?')).toBeNull();
+  expect(screen.queryByText('Did you watch Halcyon Station?')).not.toBeOnTheScreen();
 });
 
 it('shows the cached list with the queued marks applied', async () => {

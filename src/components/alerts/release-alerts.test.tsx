@@ -226,6 +226,6 @@ describe('permission', () => {
     returnToForeground();
 
     await waitFor(() => expect(getNextSendAt()).toBe(RELEASE_INSTANT));
-    expect(screen.queryByText('Notifications are off')).toBeNull();
+    expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen();
   });
 });

@@ -131,7 +131,7 @@ describe('the card on My Brief', () => {
     await pressButton('Yes');
 
     await app.api.waitForRequest(ANSWER_OPERATION, YES_ANSWER);
-    expect(screen.queryByText(QUESTION)).toBeNull();
+    expect(screen.queryByText(QUESTION)).not.toBeOnTheScreen();
   });
 
   it.each([true, false])('returns when Yes is undone (isOnline: %s)', async (isOnline) => {
@@ -161,7 +161,7 @@ describe('the card on My Brief', () => {
     app.api.setResponses(createPromptResponses([]));
     await markPromptEpisode(WATCH_PROMPT.alert);
     await waitForSync(app);
-    expect(screen.queryByText(QUESTION)).toBeNull();
+    expect(screen.queryByText(QUESTION)).not.toBeOnTheScreen();
     app.setOnline(false);
 
     await markPromptEpisode(WATCH_PROMPT.alert, false);
@@ -189,7 +189,7 @@ describe('the card on My Brief', () => {
     await markPromptEpisode(filterPrompts(listDeliveredAlerts(app))[0]);
     await waitForSync(app);
 
-    expect(screen.queryByText(QUESTION)).toBeNull();
+    expect(screen.queryByText(QUESTION)).not.toBeOnTheScreen();
   });
 
   it('returns 2 days after a Not Yet whose refetch fails', async () => {
@@ -211,7 +211,7 @@ describe('the card on My Brief', () => {
 
     await screen.findByText(/Too many changes are waiting/);
     expect(screen.getByText(QUESTION)).toBeOnTheScreen();
-    expect(screen.queryByText(/marked as watched/)).toBeNull();
+    expect(screen.queryByText(/marked as watched/)).not.toBeOnTheScreen();
   });
 
   it('ignores a second press directly after an answer', async () => {
@@ -225,14 +225,14 @@ describe('the card on My Brief', () => {
     });
 
     await screen.findByText('We’ll ask again in 2 days');
-    expect(screen.queryByText(/marked as watched/)).toBeNull();
+    expect(screen.queryByText(/marked as watched/)).not.toBeOnTheScreen();
   });
 
   it('closes on an offline Not Yet and returns 2 days later', async () => {
     await receivePrompt({ isOnline: false });
 
     await pressButton('Not Yet');
-    expect(screen.queryByText(QUESTION)).toBeNull();
+    expect(screen.queryByText(QUESTION)).not.toBeOnTheScreen();
 
     await app.setClock(REPEAT_INSTANT);
     expect(await screen.findByText(QUESTION)).toBeOnTheScreen();
@@ -260,7 +260,7 @@ describe('the offer to mark earlier episodes', () => {
       episodeIds: ['s2e1', 's2e2'],
       isDone: true,
     });
-    expect(screen.queryByText(OFFER)).toBeNull();
+    expect(screen.queryByText(OFFER)).not.toBeOnTheScreen();
   });
 
   it('follows a Yes on the notification, and closes on No', async () => {
@@ -269,6 +269,6 @@ describe('the offer to mark earlier episodes', () => {
 
     await pressButton('No');
 
-    expect(screen.queryByText(OFFER)).toBeNull();
+    expect(screen.queryByText(OFFER)).not.toBeOnTheScreen();
   });
 });

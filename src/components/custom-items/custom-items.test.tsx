@@ -83,7 +83,7 @@ it.each([
 
   await pressButton(label);
 
-  await waitFor(() => expect(screen.queryByText('Is this it?')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Is this it?')).not.toBeOnTheScreen());
   app.setOnline(true);
   await app.api.waitForRequest(`PUT /custom-items/${customItem.id}/match-answer`, {
     itemId: item.id,

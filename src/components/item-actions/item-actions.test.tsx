@@ -54,7 +54,7 @@ describe('on a followed show', () => {
 
     app.openLink('morrow://news');
 
-    await waitFor(() => expect(screen.queryByText('Unfollow')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Unfollow')).not.toBeOnTheScreen());
   });
 });
 

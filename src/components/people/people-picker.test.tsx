@@ -19,7 +19,7 @@ it('renders a short list whole and without a filter', () => {
   renderComponent(<ControlledPicker people={PEOPLE.slice(0, 7)} />);
 
   expect(screen.getAllByRole('checkbox')).toHaveLength(7);
-  expect(screen.queryByLabelText('Filter this list')).toBeNull();
+  expect(screen.queryByLabelText('Filter this list')).not.toBeOnTheScreen();
 });
 
 it('renders a long list in steps', async () => {

@@ -97,7 +97,7 @@ it('offers a co-viewer’s earlier marks, and sets them for the user only', asyn
     isDone: true,
     isPersonal: true,
   });
-  expect(screen.queryByText('Mark for me')).toBeNull();
+  expect(screen.queryByText('Mark for me')).not.toBeOnTheScreen();
 });
 
 it('clears the private flag of a title that is no longer followed', async () => {

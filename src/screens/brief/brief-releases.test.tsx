@@ -108,7 +108,7 @@ it('shows which earlier releases are done', async () => {
   await renderBrief({ recentReleases: [book, createEpisodeEntry(-2, [6])] });
 
   expect(await screen.findByLabelText('Read')).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Watched')).toBeNull();
+  expect(screen.queryByLabelText('Watched')).not.toBeOnTheScreen();
 });
 
 describe('undated titles', () => {
@@ -120,7 +120,7 @@ describe('undated titles', () => {
   it('are listed once their group is opened', async () => {
     await renderBrief(fields);
     await findButton(/2 titles/);
-    expect(screen.queryByText('Frost')).toBeNull();
+    expect(screen.queryByText('Frost')).not.toBeOnTheScreen();
 
     await pressButton(/2 titles/);
 

@@ -39,7 +39,7 @@ it('is hidden for the account by Hide', async () => {
 
   await pressButton('Hide');
 
-  expect(screen.queryByText('Make it yours')).toBeNull();
+  expect(screen.queryByText('Make it yours')).not.toBeOnTheScreen();
   await app.api.waitForRequest('PATCH /me', { isSetupPending: false });
 });
 
@@ -49,6 +49,6 @@ it('ends once every step is done', async () => {
   await app.renderScreen('Brief', { user: { isSetupPending: true, completedSetupSteps } });
 
   await findHeading('Follow your first release');
-  expect(screen.queryByText('Make it yours')).toBeNull();
+  expect(screen.queryByText('Make it yours')).not.toBeOnTheScreen();
   await app.api.waitForRequest('PATCH /me', { isSetupPending: false });
 });

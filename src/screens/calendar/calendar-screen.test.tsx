@@ -45,7 +45,7 @@ it('lists today’s releases, then those of a chosen day', async () => {
   await pressButton('Friday 15 January, Slow Weather and 1 more');
 
   expect(await screen.findByText('Ash and Oath')).toBeOnTheScreen();
-  expect(screen.queryByText('Low Tide')).toBeNull();
+  expect(screen.queryByText('Low Tide')).not.toBeOnTheScreen();
 });
 
 it('filters the month by category', async () => {
@@ -75,7 +75,7 @@ it('lists the days without a grid at a large text size', async () => {
   await pressButton('Earlier this month');
 
   expect(listHeadings()).toEqual(expect.arrayContaining(['Monday 4 January', 'Friday 15 January']));
-  expect(screen.queryByRole('button', { name: /^Friday 15 January/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Friday 15 January/ })).not.toBeOnTheScreen();
 });
 
 it('opens the next month after a restart without a network', async () => {

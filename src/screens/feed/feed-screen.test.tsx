@@ -54,7 +54,7 @@ describe('with an unseen entry', () => {
     app.openLink('morrow://feed');
 
     await screen.findByText('Priya added');
-    expect(screen.queryByText('New')).toBeNull();
+    expect(screen.queryByText('New')).not.toBeOnTheScreen();
   });
 });
 
@@ -67,7 +67,7 @@ it('shows only recommendations while it is switched off', async () => {
 
   expect(await screen.findByText('Priya recommends')).toBeOnTheScreen();
   expect(screen.getByText('Your feed is off')).toBeOnTheScreen();
-  expect(screen.queryByText('Priya added')).toBeNull();
+  expect(screen.queryByText('Priya added')).not.toBeOnTheScreen();
 });
 
 it('links to Friends when it is empty and the user has a friend', async () => {

@@ -59,7 +59,7 @@ it('filters a long list of friends by name', async () => {
   await enterText('Find a friend', 'zoe');
 
   expect(await screen.findByText('Zoë')).toBeOnTheScreen();
-  expect(screen.queryByText('Robin')).toBeNull();
+  expect(screen.queryByText('Robin')).not.toBeOnTheScreen();
 });
 
 describe('a friend’s list', () => {
@@ -178,7 +178,7 @@ describe('friend settings', () => {
       categoryChanges: { tv: true },
     });
     expect(await findCheckbox('TV', true)).toBeOnTheScreen();
-    expect(screen.queryByText(/saved/)).toBeNull();
+    expect(screen.queryByText(/saved/)).not.toBeOnTheScreen();
   });
 
   it('says that a household member also sees shows and movies', async () => {

@@ -72,7 +72,7 @@ it('does not scale its title beside the year button at width 320', async () => {
 it('shows unknown dates only in All time', async () => {
   await renderHistory();
   await findHeading('December');
-  expect(screen.queryByText('Date unknown')).toBeNull();
+  expect(screen.queryByText('Date unknown')).not.toBeOnTheScreen();
 
   await pressButton('Show all time');
 

@@ -89,7 +89,7 @@ describe('Who Watches?', () => {
     await waitForSync(app);
 
     expect(screen.getByRole('button', { name: /^Everyone, 1 title/ })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: TITLE })).toBeNull();
+    expect(screen.queryByRole('button', { name: TITLE })).not.toBeOnTheScreen();
   });
 
   it('does not show a group as empty while its first assignment is pending', async () => {
@@ -193,7 +193,7 @@ describe('Who Watches?', () => {
     await pressButton(`Move ${TITLE}`);
 
     expect(await screen.findByRole('checkbox', { name: 'Robin' })).toBeDisabled();
-    expect(screen.queryByText('Return to Still to Decide')).toBeNull();
+    expect(screen.queryByText('Return to Still to Decide')).not.toBeOnTheScreen();
   });
 });
 
@@ -205,7 +205,7 @@ it('offers to leave when the only other member is blocked', async () => {
     createHouseholdResponses(createHousehold([ALEX], { blockedMembers: [ROBIN] })),
   );
   await screen.findByText('You blocked Robin');
-  expect(screen.queryByText('Only you so far')).toBeNull();
+  expect(screen.queryByText('Only you so far')).not.toBeOnTheScreen();
 
   await pressButton('Leave');
   await screen.findByText('Leave this household?');

@@ -90,7 +90,9 @@ describe('another member', () => {
   it('has no owner actions', async () => {
     await findButton('Leave household');
 
-    expect(screen.queryByRole('button', { name: /^(Name|Replace the code)/ })).toBeNull();
+    expect(
+      screen.queryByRole('button', { name: /^(Name|Replace the code)/ }),
+    ).not.toBeOnTheScreen();
   });
 
   it('leaves the household', async () => {

@@ -70,8 +70,8 @@ it('shows no error for removing a managed user whom another member has removed',
 
   await pressButton('Remove');
 
-  await waitFor(() => expect(screen.queryByText('Remove Leo?')).toBeNull());
-  expect(screen.queryByText('This is no longer available.')).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Remove Leo?')).not.toBeOnTheScreen());
+  expect(screen.queryByText('This is no longer available.')).not.toBeOnTheScreen();
 });
 
 it('shows what a group has waiting', async () => {

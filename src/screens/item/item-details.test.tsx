@@ -66,7 +66,7 @@ describe('a movie', () => {
   it('offers no countdown once it is out', async () => {
     await renderItemScreen(app, MOVIE);
 
-    expect(screen.queryByText('Countdown')).toBeNull();
+    expect(screen.queryByText('Countdown')).not.toBeOnTheScreen();
   });
 
   it('shows its past and awaited dates', async () => {
@@ -96,7 +96,7 @@ describe('a show', () => {
     await renderItemScreen(app, SHOW, DETAIL_RESPONSES);
     await screen.findByText('52 min · 2 left');
     expect(listBlurredUrls()).toEqual(['https://example.com/s1e3.jpg']);
-    expect(screen.queryByText('The summary of s1e3.', INCLUDE_HIDDEN)).toBeNull();
+    expect(screen.queryByText('The summary of s1e3.', INCLUDE_HIDDEN)).not.toBeOnTheScreen();
 
     await pressButton(/Episode 1\.3/);
 
@@ -120,7 +120,7 @@ describe('a show', () => {
     await renderItemScreen(app, SHOW);
     await pressControl('checkbox', /^S1 E3,/);
     await screen.findByText('Seen 2 of 3');
-    expect(screen.queryByText('Season 1 complete', INCLUDE_HIDDEN)).toBeNull();
+    expect(screen.queryByText('Season 1 complete', INCLUDE_HIDDEN)).not.toBeOnTheScreen();
 
     await pressControl('checkbox', /^S1 E2,/);
 

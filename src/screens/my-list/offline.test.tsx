@@ -95,7 +95,7 @@ it('does not confirm a mark that a full queue refuses', async () => {
   await pressButton('Mark S1 E1 of Night Desk as watched');
 
   await screen.findByText(/Couldn’t update Night Desk. Too many changes are waiting/);
-  expect(screen.queryByText('S1 E1 marked as watched')).toBeNull();
+  expect(screen.queryByText('S1 E1 marked as watched')).not.toBeOnTheScreen();
   expect(impactAsync).not.toHaveBeenCalled();
 });
 
@@ -116,7 +116,7 @@ it('does not call status 500 offline', async () => {
   await pressButton('Mark S1 E1 of Night Desk as watched');
 
   expect(await screen.findByText('Server problem')).toBeOnTheScreen();
-  expect(screen.queryByText('Offline')).toBeNull();
+  expect(screen.queryByText('Offline')).not.toBeOnTheScreen();
 });
 
 async function failTwoMarks() {

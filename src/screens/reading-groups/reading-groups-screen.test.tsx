@@ -127,6 +127,6 @@ describe('an invitation that the user sent', () => {
     await pressButton('Cancel the invitation to Robin');
 
     expect(await screen.findByRole('checkbox', { name: 'Robin' })).toBeOnTheScreen();
-    expect(screen.queryByText('This is no longer available.')).toBeNull();
+    expect(screen.queryByText('This is no longer available.')).not.toBeOnTheScreen();
   });
 });

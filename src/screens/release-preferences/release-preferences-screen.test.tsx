@@ -57,7 +57,7 @@ it('finds a service and sends only that change', async () => {
     serviceChanges: { 1: true },
   });
   expect(await screen.findByRole('checkbox', { checked: true })).toHaveAccessibleName('Lumen+');
-  expect(screen.queryByText('Kestrel')).toBeNull();
+  expect(screen.queryByText('Kestrel')).not.toBeOnTheScreen();
 });
 
 it('shows an error that leaves the outcome open when a change gets no response', async () => {
@@ -157,7 +157,7 @@ it('opens the user’s own service from the main button of a title', async () =>
   fireEvent.press(await screen.findByLabelText('Lumen+'));
 
   expect(app.services.browser.openExternalUrl).toHaveBeenCalledWith(links[0].url);
-  expect(screen.queryByRole('button', { name: 'Where to watch' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Where to watch' })).not.toBeOnTheScreen();
 });
 
 it('says that the planner is out of date while offline', async () => {

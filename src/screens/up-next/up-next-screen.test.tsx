@@ -98,7 +98,7 @@ it('hides a row until Undo', async () => {
   await openActions();
   await pressButton(/^Hide from Up Next/);
   await screen.findByRole('tab', { name: 'Watch 1' });
-  expect(screen.queryByRole('checkbox', { name: /Night Desk/ })).toBeNull();
+  expect(screen.queryByRole('checkbox', { name: /Night Desk/ })).not.toBeOnTheScreen();
 
   await pressButton('Undo');
   expect(await findCheckbox(/Night Desk/, false)).toBeOnTheScreen();
@@ -125,7 +125,7 @@ it('lists a custom show that is added offline, without a word of episodes', asyn
   await getSession(app).mutationQueue.enqueue({ kind: 'custom_item', targetId: 'custom', summary });
 
   expect(await findCheckbox('Mark Ash as watched', false)).toBeEnabled();
-  expect(screen.queryByText(/episodes/)).toBeNull();
+  expect(screen.queryByText(/episodes/)).not.toBeOnTheScreen();
 });
 
 it('stops at the last cached episode instead of claiming to be caught up', async () => {
