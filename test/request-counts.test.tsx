@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { milliseconds } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 
 import { setUpApp } from './support/app-harness';
 import { pressButton, pressControl } from './support/interactions';

@@ -1,6 +1,6 @@
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { AxiosError, getAdapter } from 'axios';
-import { milliseconds } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 
 import {
   createHousehold,

@@ -14,6 +14,11 @@ const CACHE_KEY_FILES = [
 /** Outside production, the preset uses the platform only to replace this variable. */
 const PLATFORM_VARIABLE = 'EXPO_OS';
 
+/** Jest reads `map`. The copy inside `code` is for a debugger, and triples the size of a module. */
+function removeInlineSourceMap({ code, map }) {
+  return { code: code.replace(/\n\/\/# sourceMappingURL=data:.*$/, ''), map };
+}
+
 /** Returns the result that `filePath` holds, or else stores that of `compile` there. */
 function compileOnce(filePath, compile) {
   if (existsSync(filePath)) return JSON.parse(readFileSync(filePath, 'utf8'));
@@ -39,7 +44,10 @@ exports.createTransformer = (babelOptions) => {
     canInstrument: true,
     getCacheKey: createKeyFunction(babelOptions),
     process(source, sourcePath, options) {
-      const compile = () => babelTransformer.process(source, sourcePath, options);
+      const compile = () => {
+        const result = babelTransformer.process(source, sourcePath, options);
+        return sourcePath.includes('node_modules') ? removeInlineSourceMap(result) : result;
+      };
       if (source.includes(PLATFORM_VARIABLE)) return compile();
       const fileName = `morrow-babel-${getSharedKey(source, sourcePath, options)}.json`;
       return compileOnce(path.join(options.config.cacheDirectory, fileName), compile);

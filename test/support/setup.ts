@@ -32,6 +32,8 @@ jest.mock('sonner-native', () => {
     toast: { success: withoutExpiry(success), error: withoutExpiry(error), dismiss },
   };
 });
+// Only a QR code's logo needs this CSS parser, whose 130 modules every test file would load.
+jest.mock('react-native-svg/css', () => ({}));
 jest.mock('expo-crypto', () => {
   const { randomBytes, randomUUID } = jest.requireActual('node:crypto');
   return {

@@ -1,4 +1,7 @@
-import { addDays, lightFormat, setHours, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
 
 /**
  * Where every test's clock starts, so that no result depends on the real day or hour. It is a

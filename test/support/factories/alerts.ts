@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
 import type { Alert, AlertKind, Episode, ItemLabel, WatchPrompt } from '@/lib/api/generated';
 
