@@ -2,6 +2,8 @@ const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier/flat');
 const { defineConfig } = require('eslint/config');
 
+const { BATCHED_FILES } = require('./test/support/batched-files');
+
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
 // Imports point one way: screens; components; hooks; lib; service interfaces.
@@ -128,6 +130,20 @@ module.exports = defineConfig(
     },
   },
   { files: TEST_FILES, rules: { 'no-restricted-syntax': ['error', nullQueryAssertion] } },
+  {
+    files: BATCHED_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['mock', 'doMock'].map((property) => ({
+          object: 'jest',
+          property,
+          message:
+            'A batch shares its modules. Add the file to UNBATCHED_FILES in test/support/batched-files.js.',
+        })),
+      ],
+    },
+  },
   {
     files: ['src/components/icons/**'],
     rules: { 'no-restricted-imports': ['error', { paths: [phosphorBarrel] }] },

@@ -1,8 +1,8 @@
 // The simulated phone's zone. Workers inherit it.
 process.env.TZ = 'Europe/London';
 
-// Workers inherit these V8 options too. Each test file gets a new realm, which can reuse bytecode
-// but not optimized code, so optimizing early costs more than it saves.
+// Workers inherit these V8 options too. Each test file gets a new realm, which can reuse bytecode,
+// and a larger young generation is collected less often.
 process.execArgv.push(
   '--no-flush-bytecode',
   '--min-semi-space-size=64',
@@ -10,8 +10,7 @@ process.execArgv.push(
 );
 // A finished realm is garbage, of which V8 would keep gigabytes. Jest gives a worker 500 ms to exit,
 // too little to release such a heap on a busy machine.
-process.execArgv.push('--heap-growing-percent=100');
-if (process.versions.node.startsWith('20.')) process.execArgv.push('--interrupt-budget=2000000');
+process.execArgv.push('--heap-growing-percent=50');
 
 const ALIAS_MAPPER = { '^@/(.*)$': '<rootDir>/src/$1' };
 

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
+let doubleTapTime = 0;
+
 /** Waits for an enabled control, then presses it. */
 export async function pressControl(role: string, name: string | RegExp) {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
@@ -13,6 +15,12 @@ export function pressButton(name: string | RegExp) {
 /** Returns the event of a tap at `pageY`. A press without one is never part of a double tap. */
 export function createTap(pageY: number, timestamp: number) {
   return { currentTarget: {}, nativeEvent: { pageX: 100, pageY, timestamp } };
+}
+
+/** Returns the events of two taps on one point. The first does not repeat an earlier test's tap. */
+export function createDoubleTap() {
+  doubleTapTime += 60_000;
+  return [createTap(100, doubleTapTime), createTap(100, doubleTapTime + 200)];
 }
 
 export async function enterText(label: string | RegExp, text: string) {

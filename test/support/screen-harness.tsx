@@ -69,7 +69,6 @@ class ScreenHarness extends TestPhone {
   }
 
   async install() {
-    mockInitialState = undefined;
     this.user = createUser();
     this.api = new ApiStub();
     this.api.setResponses(createDefaultResponses(this.user));
@@ -86,6 +85,7 @@ export function setUpScreens() {
   });
   afterEach(() => {
     app.terminate();
+    mockInitialState = undefined;
     const lines = [...new Set(app.api.unansweredLines)];
     if (lines.length > 0) throw new Error(`No response is set for ${lines.join(', ')}`);
   });

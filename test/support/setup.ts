@@ -73,8 +73,11 @@ beforeEach(() => {
 const timers = new Set();
 let hasFinished = false;
 const startTimer = globalThis.setTimeout;
-globalThis.setTimeout = (...args) => {
-  const timer = startTimer(...args);
+globalThis.setTimeout = (callback, delayMs, ...args) => {
+  const timer = startTimer(() => {
+    timers.delete(timer);
+    callback(...args);
+  }, delayMs);
   // A request that is cut off when the server stops schedules its retry after the last test.
   if (hasFinished) clearTimeout(timer);
   else timers.add(timer);

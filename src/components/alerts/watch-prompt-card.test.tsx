@@ -10,7 +10,7 @@ import {
   SHOW_TITLE,
 } from '../../../test/support/alerts';
 import { createAiredSeason } from '../../../test/support/factories/catalog';
-import { createTap, pressButton } from '../../../test/support/interactions';
+import { createDoubleTap, pressButton } from '../../../test/support/interactions';
 import { createItemResponses } from '../../../test/support/item-responses';
 import { setUpScreens } from '../../../test/support/screen-harness';
 import {
@@ -218,10 +218,11 @@ describe('the card on My Brief', () => {
     await receivePrompt({ isOnline: false });
     const notYetButton = await screen.findByRole('button', { name: 'Not Yet' });
     const yesButton = screen.getByRole('button', { name: 'Yes' });
+    const [firstTap, secondTap] = createDoubleTap();
 
     act(() => {
-      fireEvent.press(notYetButton, createTap(100, 0));
-      fireEvent.press(yesButton, createTap(100, 200));
+      fireEvent.press(notYetButton, firstTap);
+      fireEvent.press(yesButton, secondTap);
     });
 
     await screen.findByText('We’ll ask again in 2 days');

@@ -4,7 +4,7 @@ import { createBrief } from '../../../test/support/factories/brief';
 import { createItem } from '../../../test/support/factories/catalog';
 import { createSearchResults } from '../../../test/support/factories/lists';
 import {
-  createTap,
+  createDoubleTap,
   enterText,
   findButton,
   pressButton,
@@ -47,9 +47,10 @@ it('counts both taps of a double tap on the year stepper', async () => {
   await pressButton(/^Date/);
   await enterText('Date', '2027-02-28');
   await pressControl('radio', 'Year');
+  const [firstTap, secondTap] = createDoubleTap();
 
-  fireEvent.press(await findButton('Next year'), createTap(100, 0));
-  fireEvent.press(await findButton('Next year'), createTap(100, 150));
+  fireEvent.press(await findButton('Next year'), firstTap);
+  fireEvent.press(await findButton('Next year'), secondTap);
 
   expect(screen.getByText('2029')).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import { MAX_SERVER_ERROR_COUNT } from '@/lib/offline/replay';
 import { getSession } from '../../../test/support/alerts';
 import { createAiredSeason, createItem, createShow } from '../../../test/support/factories/catalog';
 import {
-  createTap,
+  createDoubleTap,
   findButton,
   pressButton,
   pressControl,
@@ -101,9 +101,10 @@ it('does not confirm a mark that a full queue refuses', async () => {
 
 it('marks one episode for a double tap on the row’s check', async () => {
   await renderMyList(app, [SHOW]);
+  const [firstTap, secondTap] = createDoubleTap();
 
-  fireEvent.press(await findButton(/^Mark S1 E1/), createTap(100, 0));
-  fireEvent.press(await findButton(/^Mark S1 E2/), createTap(100, 200));
+  fireEvent.press(await findButton(/^Mark S1 E1/), firstTap);
+  fireEvent.press(await findButton(/^Mark S1 E2/), secondTap);
   await waitForSync(app);
 
   expect(app.api.listRequests(MARK_OPERATION)).toHaveLength(1);

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getSession } from '../../../test/support/alerts';
 import { createItem } from '../../../test/support/factories/catalog';
 import {
-  createTap,
+  createDoubleTap,
   enterText,
   findButton,
   pressButton,
@@ -69,9 +69,10 @@ describe('requesting a link', () => {
   it('sends one email for a double tap whose second tap lands on Resend link', async () => {
     await app.launch();
     await enterText('Email address', EMAIL);
+    const [firstTap, secondTap] = createDoubleTap();
 
-    fireEvent.press(await findButton('Email me a sign-in link'), createTap(100, 0));
-    fireEvent.press(await findButton('Resend link'), createTap(100, 200));
+    fireEvent.press(await findButton('Email me a sign-in link'), firstTap);
+    fireEvent.press(await findButton('Resend link'), secondTap);
 
     await pressButton('Change email address');
     await screen.findByDisplayValue(EMAIL);
@@ -82,9 +83,10 @@ describe('requesting a link', () => {
     await app.launch();
     await enterText('Email address', EMAIL);
     const button = await findButton('Email me a sign-in link');
+    const [firstTap, secondTap] = createDoubleTap();
 
-    fireEvent.press(button, createTap(100, 1000));
-    fireEvent.press(button, createTap(100, 1200));
+    fireEvent.press(button, firstTap);
+    fireEvent.press(button, secondTap);
 
     await screen.findByText('Check your email');
     expect(listRequestedEmails()).toEqual([EMAIL]);

@@ -1,0 +1,3 @@
+import { describeBatch } from '../support/describe-batch';
+
+describeBatch('test');
