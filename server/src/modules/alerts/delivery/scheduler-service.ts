@@ -69,6 +69,8 @@ async function scheduleUserBatch(database: Database, now: number): Promise<numbe
     where: { nextAlertAt: { [Op.lte]: now } },
     limit: USER_BATCH_SIZE,
   });
+  if (users.length === 0) return 0;
+
   const window = { startsAt: now, endsAt: now + PLAN_HORIZON_MS };
   const plannedAlerts = await listPlannedAlerts(database, users, window, ['season_complete']);
   const corrections = await listCorrections(database, users, plannedAlerts, window);
