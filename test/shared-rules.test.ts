@@ -1,10 +1,14 @@
 // server/test/shared-rules.test.ts runs the same cases.
+import { QueryClient } from '@tanstack/react-query';
+
 import { createListSections } from '@/components/my-list/list-groups';
+import { addQueuedAlerts } from '@/lib/alerts/queued-alerts';
 import { getSectionName } from '@/lib/brief/sections';
 import { CATEGORY_LABELS, CATEGORY_PLURAL_LABELS } from '@/lib/format/categories';
 import { createDateContext } from '@/lib/format/dates';
 import { FINISHED_LABELS, formatProgress } from '@/lib/format/progress';
 import { formatReleaseDate, formatReleaseName } from '@/lib/format/releases';
+import { getItemQueryKey } from '@/lib/offline/queries';
 import { getShowProgress } from '@/lib/progress/episodes';
 import { getListGroup } from '@/lib/progress/schedule';
 import { getTitleSortKey } from '@/lib/list-sort';
@@ -13,6 +17,10 @@ import { AVATAR_COLORS } from '@/lib/theme/colors';
 import { filterByTitle } from '@/lib/title-filter';
 
 import cases from '../server/test/shared-rule-cases.json';
+import { createUser } from './support/factories/accounts';
+import { createRelease } from './support/factories/brief';
+import { createEpisode, createItem, createShow } from './support/factories/catalog';
+import { getLocalDate, START_INSTANT } from './support/start-time';
 
 const { today } = cases;
 
@@ -72,6 +80,36 @@ it.each(cases.titleFilters)('filters $title by $filter', ({ title, filter, isMat
 it.each(cases.titleSortKeys)('sorts $title as $expected', ({ title, expected }) => {
   expect(getTitleSortKey(title)).toBe(expected);
 });
+
+/** Returns what the phone schedules for a followed `item` whose `alertMode` has not synced. */
+function listAlertBodies(item, alertMode = 'episodes') {
+  const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  queryClient.setQueryData(getItemQueryKey(item.id), { ...item, isFollowed: true });
+  const mutations = [{ kind: 'follow_options', targetId: item.id, options: { alertMode } }];
+  const alerts = addQueuedAlerts([], { queryClient, mutations, user: createUser() }, START_INSTANT);
+  return alerts.map(({ body }) => body);
+}
+
+it.each(cases.releaseAlerts)(
+  'alerts with $expected',
+  ({ category, subtitle, type, alertMode, expected }) => {
+    const nextRelease = createRelease(getLocalDate(1), { type });
+    const item = createItem('Untitled', { category, subtitle, nextRelease });
+
+    expect(listAlertBodies(item, alertMode)).toEqual([expected]);
+  },
+);
+
+it.each(cases.episodeAlerts.modes)(
+  'alerts for a show in mode $alertMode',
+  ({ alertMode, expected }) => {
+    const episodes = cases.episodeAlerts.episodes.map(({ season, number, dayCount }) =>
+      createEpisode(season, number, dayCount),
+    );
+
+    expect(listAlertBodies(createShow('Untitled', episodes), alertMode)).toEqual(expected);
+  },
+);
 
 it.each(cases.avatarColors)(
   'colors $personId among $memberIds',

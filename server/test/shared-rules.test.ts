@@ -2,6 +2,7 @@
 import { expect, it } from 'vitest';
 
 import { normalizeTitle, removeArticle } from '../src/lib/text.js';
+import { addDays } from '../src/lib/time.js';
 import {
   CATEGORY_LABELS,
   CATEGORY_PLURAL_LABELS,
@@ -13,7 +14,9 @@ import { getListGroup } from '../src/modules/lists/my-list/order.js';
 import { getAvatarColorIndex } from '../src/website/views/avatar.js';
 import { createListSections } from '../src/website/views/lists.js';
 import { createProgressChip, FINISHED_LABELS } from '../src/website/views/rows.js';
+import { listAlerts } from './alerts.js';
 import {
+  buildMutation,
   createFollowedItem,
   createShow,
   createUser,
@@ -98,6 +101,34 @@ it.each(cases.titleFilters)('filters $title by $filter', async ({ title, filter,
 it.each(cases.titleSortKeys)('sorts $title as $expected', ({ title, expected }) => {
   expect(removeArticle(normalizeTitle(title))).toBe(expected);
 });
+
+async function listAlertBodies(itemOptions, alertMode = 'episodes') {
+  const user = await createUser(await startTestServer({ now }));
+  const { id } = await createFollowedItem(user, itemOptions);
+  await user.api.patch(`/follows/item/${id}`).send(buildMutation(user, { alertMode })).expect(204);
+  return (await listAlerts(user)).filter(({ kind }) => kind === 'release').map(({ body }) => body);
+}
+
+it.each(cases.releaseAlerts)(
+  'alerts with $expected',
+  async ({ category, subtitle, type, alertMode, expected }) => {
+    const releases = [{ type, date: addDays(today, 1) }];
+
+    expect(await listAlertBodies({ category, subtitle, releases }, alertMode)).toEqual([expected]);
+  },
+);
+
+it.each(cases.episodeAlerts.modes)(
+  'alerts for a show in mode $alertMode',
+  async ({ alertMode, expected }) => {
+    const episodes = cases.episodeAlerts.episodes.map(({ dayCount, ...episode }) => ({
+      ...episode,
+      airDate: addDays(today, dayCount),
+    }));
+
+    expect(await listAlertBodies({ category: 'tv', episodes }, alertMode)).toEqual(expected);
+  },
+);
 
 it.each(cases.avatarColors)(
   'colors $personId among $memberIds',

@@ -11,6 +11,7 @@ import { ERROR_REASONS, ERROR_STATUSES } from '../http/errors.js';
 import { CATEGORIES, CATEGORY_BY_CREATOR_KIND, CREDITED_CATEGORIES } from '../lib/catalog-enums.js';
 import * as sharedLimits from '../lib/shared-limits.js';
 import { FREE_ALERT_KINDS } from '../lib/user-enums.js';
+import { RELEASE_TYPE_LABELS } from '../modules/catalog/releases/labels.js';
 import { LIST_GROUPS } from '../modules/lists/my-list/schemas.js';
 import { ACTIVITIES, UP_NEXT_SECTIONS } from '../modules/lists/up-next/schemas.js';
 import type { Route } from './route.js';
@@ -24,6 +25,7 @@ const SHARED_CONSTANTS = {
   FREE_ALERT_KINDS,
   GAME_PLATFORMS,
   LIST_GROUPS,
+  RELEASE_TYPE_LABELS,
   ACTIVITIES,
   UP_NEXT_SECTIONS,
 };

@@ -18,8 +18,8 @@ import { addQueuedAlerts } from './queued-alerts';
 
 const SHOW = createShow('Whiteout', [createEpisode(2, 1, 1), createEpisode(2, 2, 8)]);
 const MOVIE = createUpcomingMovie('Perihelion', 3);
-const PREMIERE_ALERT = [getLocalDate(1), 'Out today · Season 2 premiere'];
-const EPISODE_ALERT = [getLocalDate(8), 'Out today · S2 E2'];
+const PREMIERE_ALERT = [getLocalDate(1), 'Out today: Season 2 premiere'];
+const EPISODE_ALERT = [getLocalDate(8), 'Out today: S2 E2'];
 
 function listAlerts(mutations, cachedResponses = [], serverAlerts = [], user = createUser()) {
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
@@ -55,7 +55,7 @@ it.each([
 
 it('names the kind of date of a movie that is known only from its follow', () => {
   expect(listAlerts([createFollowMutation(MOVIE, true)])).toMatchObject([
-    { itemId: MOVIE.id, localDate: getLocalDate(3), body: 'Out today · In cinemas' },
+    { itemId: MOVIE.id, localDate: getLocalDate(3), body: 'Out today: In cinemas' },
   ]);
 });
 

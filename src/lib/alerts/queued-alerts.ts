@@ -56,7 +56,7 @@ function listItemAlerts(
   const { isFollowed, isMuted, alertMode } = getFollowState(item, itemMutations);
   if (!isFollowed || isMuted) return [];
   return listComingReleases(item)
-    .filter((release) => isAlertedInMode(release, alertMode))
+    .filter((release) => item.category !== 'tv' || isAlertedInMode(release, alertMode))
     .flatMap((nextRelease) => createReleaseAlert({ ...item, nextRelease }, user) ?? []);
 }
 

@@ -1,9 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import type { Alert, CurrentUser, ItemSummary } from '@/lib/api/generated';
-import { ALERT_CUTOFF_HOUR } from '@/lib/api/generated/constants.gen';
-import { formatReleaseDetail, formatWithdrawal, getExactDate } from '@/lib/format/releases';
-import { joinDetails } from '@/lib/format/text';
+import type { Alert, CurrentUser, ItemSummary, Release } from '@/lib/api/generated';
+import { ALERT_CUTOFF_HOUR, RELEASE_TYPE_LABELS } from '@/lib/api/generated/constants.gen';
+import { formatReleaseName, formatWithdrawal, getExactDate } from '@/lib/format/releases';
 import { getZonedInstant } from '@/lib/time-zone';
 
 type AlertDay = Pick<Alert, 'kind' | 'itemId' | 'localDate'>;
@@ -16,6 +15,14 @@ export function isSameReleaseDay(left: AlertDay, right: AlertDay): boolean {
     left.itemId === right.itemId &&
     left.localDate === right.localDate
   );
+}
+
+/** The server's text, without the time, platforms and country that it can add. */
+function formatAlertBody({ category, subtitle }: ItemSummary, release: Release): string {
+  const name = formatReleaseName(release, RELEASE_TYPE_LABELS);
+  if (category === 'event') return subtitle ? `Today: ${name} · ${subtitle}` : `Today: ${name}`;
+  const hasCreator = subtitle && (category === 'book' || category === 'music');
+  return hasCreator ? `Out today: ${name} by ${subtitle}` : `Out today: ${name}`;
 }
 
 /**
@@ -35,14 +42,13 @@ export function createReleaseAlert(item: ItemSummary, user: CurrentUser): Alert 
   const localHour = user.alertHoursByKind.release ?? user.alertHour;
   const sendAt = getZonedInstant(localDate, localHour, timeZone);
   const cutoffAt = getZonedInstant(localDate, ALERT_CUTOFF_HOUR, timeZone);
-  const detail = item.customItem ? item.subtitle : formatReleaseDetail(release, item.subtitle);
   return {
     dedupeKey: [userId, 'release', item.id, localDate].join(':') + keySuffix,
     userId,
     kind: 'release',
     itemId: item.id,
     title: item.title,
-    body: joinDetails(category === 'event' ? 'Today' : 'Out today', detail),
+    body: formatAlertBody(item, release),
     sendAt: new Date(sendAt).toISOString(),
     expiresAt: new Date(Math.max(cutoffAt, sendAt + millisecondsInHour)).toISOString(),
     localDate,

@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { ItemSummary, Release, ReleaseType } from '@/lib/api/generated';
+import { RELEASE_TYPE_LABELS } from '@/lib/api/generated/constants.gen';
 
 import { formatDate, formatTime, type DateContext, type DateStyle } from './dates';
 import { formatCount, joinDetails } from './text';
@@ -10,18 +11,11 @@ export const UNDATED_LABEL = 'Date TBA';
 
 const PERIOD_PATTERNS = { month: 'MMMM yyyy', quarter: 'QQQ yyyy', year: 'yyyy' };
 
-const RELEASE_TYPE_LABELS: Record<ReleaseType, string> = {
-  episode: 'New episode',
-  special: 'Special',
-  season: 'New season',
-  premiere: 'Premiere',
-  theatrical: 'In cinemas',
-  digital: 'Rent or buy',
-  streaming: 'Streaming',
-  television: 'On TV',
+/** A row can show an old title, so it names these types by a noun, where an alert says "New book". */
+const ROW_TYPE_LABELS: Record<ReleaseType, string> = {
+  ...RELEASE_TYPE_LABELS,
   publication: 'Book',
   album: 'Album',
-  early_access: 'Early access',
   game: 'Game',
   event: 'Live',
 };
@@ -73,10 +67,10 @@ export function formatEpisodeCode(season: number, episodeNumber: number | null):
 }
 
 /** Names what is released: "S2 E6", "Season 3 premiere", "In cinemas", "Streaming on Lumen". */
-export function formatReleaseName(release: Release): string {
+export function formatReleaseName(release: Release, typeLabels = ROW_TYPE_LABELS): string {
   const { type, season, episodeNumber, episodeCount, platforms } = release;
   if (type === 'streaming' && platforms.length > 0) return `Streaming on ${platforms.join(', ')}`;
-  if (season === null) return RELEASE_TYPE_LABELS[type];
+  if (season === null) return typeLabels[type];
   if (type === 'season') return `Season ${season}`;
   if (episodeCount > 1) return `Season ${season}, ${episodeCount} episodes`;
   if (episodeNumber === 1) return `Season ${season} premiere`;

@@ -28,7 +28,7 @@ export const CATEGORY_PLURAL_LABELS: Record<Category, string> = {
 };
 
 /** An alert announces a release, so it says "New book" where a row in the app says "Book". */
-const RELEASE_TYPE_LABELS: Record<ReleaseType, string> = {
+export const RELEASE_TYPE_LABELS: Record<ReleaseType, string> = {
   episode: 'New episode',
   special: 'Special',
   season: 'New season',
