@@ -12,8 +12,9 @@ import { TestPhone } from './test-phone';
 /** A phone that runs the app against a real server. */
 class AppHarness extends TestPhone {
   devServer: DevServerClient;
+  /** The system time at which the server's clock showed `START_INSTANT`. */
+  serverStartedAt: number;
   private isClockChanged = false;
-  private readonly createdAt = Date.now();
 
   createAccount(update?: UserUpdate) {
     return createAccount(this.serverUrl, update);
@@ -44,7 +45,7 @@ class AppHarness extends TestPhone {
 
   async install() {
     // Time keeps running across tests, because an earlier write would lose to a stored one.
-    const now = START_INSTANT + (Date.now() - this.createdAt);
+    const now = START_INSTANT + (Date.now() - this.serverStartedAt);
     if (this.isClockChanged) await this.devServer.setNow(now);
     this.isClockChanged = false;
     await this.reset(now, getAdapter('http'));
@@ -58,6 +59,7 @@ export function setUpApp(serverEnvironment: Record<string, string> = {}) {
 
   beforeAll(async () => {
     server = await startServerProcess(serverEnvironment);
+    app.serverStartedAt = Date.now();
     app.serverUrl = server.url;
     app.devServer = new DevServerClient(server.url);
   });
