@@ -135,12 +135,13 @@ module.exports = defineConfig(
     rules: {
       'no-restricted-properties': [
         'error',
-        ...['mock', 'doMock'].map((property) => ({
+        ...['mock', 'doMock', 'unmock', 'resetModules'].map((property) => ({
           object: 'jest',
           property,
           message:
             'A batch shares its modules. Add the file to UNBATCHED_FILES in test/support/batched-files.js.',
         })),
+        { property: 'only', message: 'It would skip the other files of the batch.' },
       ],
     },
   },

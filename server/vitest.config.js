@@ -7,6 +7,7 @@ export default defineConfig({
     setupFiles: 'test/setup.ts',
     // Every test has an empty database and its own dependencies, so files can share loaded modules.
     isolate: false,
+    // `maxWorkers` keeps its default, which leaves a core to the suite that `npm test` runs beside it.
     // A larger young generation makes garbage collection less frequent.
     execArgv: ['--max-semi-space-size=64'],
     testTimeout: 180_000,

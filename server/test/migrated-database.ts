@@ -14,7 +14,7 @@ const SQLITE_FILE_NAMES = ['', '-shm', '-wal'].map((suffix) => FILE_NAME + suffi
 const idleEntries = [];
 
 /** Returns the state that a reset of the rows does not restore. */
-function describeSchema(database) {
+function getSchemaState(database) {
   return database.selectRows(
     `SELECT schema_version, name FROM pragma_schema_version, pragma_database_list
      WHERE name <> 'temp'`,
@@ -53,12 +53,12 @@ async function createPoolEntry() {
   return {
     database,
     databasePath,
-    schema: await describeSchema(database),
+    schema: await getSchemaState(database),
     /** Restores the template's rows and deletes the files beside the database. */
     async reset() {
       await runScript(resetScript);
       for (const name of readdirSync(directory).filter(
-        (name) => !SQLITE_FILE_NAMES.includes(name),
+        (fileName) => !SQLITE_FILE_NAMES.includes(fileName),
       )) {
         rmSync(path.join(directory, name), { recursive: true });
       }
@@ -79,7 +79,7 @@ export async function acquireTestDatabase() {
   onTestFinished(async () => {
     vi.restoreAllMocks();
     await database.runWriteTransaction(async () => revoke());
-    if (isDeepStrictEqual(await describeSchema(database), entry.schema)) {
+    if (isDeepStrictEqual(await getSchemaState(database), entry.schema)) {
       await entry.reset();
       idleEntries.push(entry);
     } else {
