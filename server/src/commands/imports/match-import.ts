@@ -20,7 +20,7 @@ import {
   savePlans,
   saveUnresolved,
 } from '../../modules/imports/records/entry-service.js';
-import { selectRecommendedFollows } from '../../modules/imports/records/follow-service.js';
+import { setRecommendedFollows } from '../../modules/imports/records/follow-service.js';
 
 const ENTRIES_PER_BATCH = 20;
 /** While providers are slow, progress is saved this often. */
@@ -80,7 +80,7 @@ function finishMatching(database: Database, stored: StoredImport): Promise<void>
     const pendingCount = await ImportEntry.count({ where: { importId: id, status: 'pending' } });
     if (pendingCount > 0 || !(await isMatching(database, id))) return;
     await Import.update({ status: 'ready' }, { where: { id } });
-    await selectRecommendedFollows(database, { ...stored, status: 'ready' });
+    await setRecommendedFollows(database, { ...stored, status: 'ready' });
   });
 }
 

@@ -18,7 +18,7 @@ import {
 import {
   refuseExcessFollows,
   saveFollowSelection,
-  selectRecommendedFollows,
+  setRecommendedFollows,
 } from '../../modules/imports/records/follow-service.js';
 import {
   assertStatus,
@@ -81,7 +81,7 @@ async function replanEntry(
   await editPreview(context, viewer, id, async (stored) => {
     await deletePlan(database, entry);
     await savePlans(database, [{ entry, plan }]);
-    await selectRecommendedFollows(database, stored, plan.target.id);
+    await setRecommendedFollows(database, stored, plan.target.id);
   });
 }
 
@@ -124,7 +124,7 @@ export function skipImportEntry(
   );
 }
 
-export function selectImportFollows(
+export function updateFollowSelection(
   context: AppContext,
   viewer: Viewer,
   id: string,

@@ -6,7 +6,7 @@ import {
   keepImportEntry,
   matchImportEntry,
   retryImport,
-  selectImportFollows,
+  updateFollowSelection,
   skipImportEntry,
   undoImport,
 } from '../../commands/imports/review-import.js';
@@ -139,7 +139,7 @@ export const importRoutes: Route[] = [
     params: idParamsSchema,
     body: followSelectionSchema,
     handle: ({ context, viewer, params, body }) =>
-      selectImportFollows(context, viewer, params.id, body),
+      updateFollowSelection(context, viewer, params.id, body),
   }),
   defineRoute({
     operationId: 'listImportProblems',

@@ -6,7 +6,7 @@ import {
   keepImportEntry,
   matchImportEntry,
   retryImport,
-  selectImportFollows,
+  updateFollowSelection,
   skipImportEntry,
   undoImport,
 } from '../../commands/imports/review-import.js';
@@ -80,7 +80,7 @@ export const importPages: Page[] = [
     skipImportEntry(context, viewer, entryParamsSchema.parse(request.params)),
   ),
   defineImportForm('follows', ({ context, viewer, request }, id) =>
-    selectImportFollows(context, viewer, id, selectionFormSchema.parse(request.body)),
+    updateFollowSelection(context, viewer, id, selectionFormSchema.parse(request.body)),
   ),
   defineImportForm('retry', ({ context, viewer }, id) => retryImport(context, viewer, id)),
   defineImportForm('confirm', ({ context, viewer }, id) => confirmImport(context, viewer, id)),

@@ -6,7 +6,7 @@ import { groupBy } from '../../../lib/collections.js';
 import { DEFAULT_RELEASE_PREFERENCES } from '../../../lib/release-preferences.js';
 import { addDays } from '../../../lib/time.js';
 import { createViewer } from '../../../lib/viewer.js';
-import { listScheduledItems, loadCalendarEntrySelector } from '../../catalog/releases/queries.js';
+import { listScheduledItems, loadCalendarEntryLookup } from '../../catalog/releases/queries.js';
 import { resolveMergedIds } from '../../catalog/storage/queries.js';
 import { listTrackedItems } from '../../tracking/follows/tracked-items.js';
 import { getDevicesByUserId } from '../devices/queries.js';
@@ -45,7 +45,7 @@ async function createCorrections(
   const userIds = releases.map(({ user }) => user.id);
   const trackedItems = await listTrackedItems(database, userIds, { itemIds });
   const range = getCalendarRange(window, viewer.timeZone);
-  const selectEntries = await loadCalendarEntrySelector(database, itemIds, viewer, range);
+  const getEntries = await loadCalendarEntryLookup(database, itemIds, viewer, range);
   const dateMoves = await database.models.CatalogChange.findAll({
     where: { itemId: itemIds, kind: 'date_moved' },
   });
@@ -63,7 +63,7 @@ async function createCorrections(
       ({ itemId, previousDate }) => itemId === item.id && previousDate === release.providerDate,
     );
     const preferences = isDateMoved ? viewer.releasePreferences : DEFAULT_RELEASE_PREFERENCES;
-    return hasMoved(release, selectEntries(item.id, preferences))
+    return hasMoved(release, getEntries(item.id, preferences))
       ? createCorrection(release, item)
       : [];
   });

@@ -52,18 +52,18 @@ export async function listRegionalReleases(
 }
 
 /** Returns the exactly dated releases of `itemId` that count with `releasePreferences`, in date order. */
-type CalendarEntrySelector = (
+type CalendarEntryLookup = (
   itemId: string,
   releasePreferences: ReleasePreferences,
 ) => CalendarEntry[];
 
 /** Loads the dates of `itemIds` within `range` once, for all users of `locale`. */
-export async function loadCalendarEntrySelector(
+export async function loadCalendarEntryLookup(
   database: Database,
   itemIds: string[],
   { region, timeZone }: CalendarLocale,
   range: DateRange,
-): Promise<CalendarEntrySelector> {
+): Promise<CalendarEntryLookup> {
   const sources = await selectCalendarSources(database, itemIds, region, range);
   const datesByItemId = new Map(
     sources
@@ -94,8 +94,6 @@ export async function getCalendarEntriesByItemId(
   viewer: ReleaseViewer,
   range: DateRange,
 ): Promise<Map<string, CalendarEntry[]>> {
-  const selectEntries = await loadCalendarEntrySelector(database, itemIds, viewer, range);
-  return new Map(
-    itemIds.map((itemId) => [itemId, selectEntries(itemId, viewer.releasePreferences)]),
-  );
+  const getEntries = await loadCalendarEntryLookup(database, itemIds, viewer, range);
+  return new Map(itemIds.map((itemId) => [itemId, getEntries(itemId, viewer.releasePreferences)]));
 }

@@ -33,7 +33,7 @@ function hasPath(member: FileEntry, pattern: RegExp): boolean {
 }
 
 /** An archive without a known member is a user's own, with files whose names say nothing. */
-function selectMembers(members: FileEntry[]): FileEntry[] {
+function filterMembers(members: FileEntry[]): FileEntry[] {
   const allowedMembers = members.filter((member) => !hasPath(member, EXCLUDED_MEMBER_PATTERN));
   const titleMembers = allowedMembers.filter((member) =>
     TITLE_MEMBER_PATTERNS.some((pattern) => hasPath(member, pattern)),
@@ -79,7 +79,7 @@ export async function listArchiveFiles(archive: File, password?: string): Promis
   } catch (error) {
     throw convertZipError(error, archive.name);
   }
-  return selectMembers(members)
+  return filterMembers(members)
     .map((member) => ({
       path: getMemberPath(member),
       byteCount: member.uncompressedSize,

@@ -1,6 +1,6 @@
 import type { ListStatus } from '../../../lib/import-types.js';
 import { createRatingCell } from './cells.js';
-import { isLoveRating, type TitleFact } from './format.js';
+import { isLoveRating, type ItemFact } from './format.js';
 
 const MAX_RATING = 5;
 
@@ -17,7 +17,7 @@ export function describeBook(
   shelf: string,
   rating: number | undefined,
   dateText: string | undefined,
-): Omit<TitleFact, 'key'> {
+): Omit<ItemFact, 'key'> {
   return {
     targetType: 'item',
     category: 'book',

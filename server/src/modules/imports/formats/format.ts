@@ -11,7 +11,7 @@ export type LetterboxdKind = (typeof LETTERBOXD_KINDS)[number];
 const MIN_LOVE_RATING_SHARE = 0.9;
 
 /** What one row says about one title. The facts with one `key` and source make one entry. */
-export interface TitleFact extends Omit<EntryFields, 'completedAt'> {
+export interface ItemFact extends Omit<EntryFields, 'completedAt'> {
   key: string;
   /** A watched episode of the title. */
   episode?: Omit<ImportedEpisode, 'completedAt'>;
@@ -24,7 +24,7 @@ export interface ProblemFact {
   detail?: string;
 }
 
-export type Fact = TitleFact | ProblemFact;
+export type Fact = ItemFact | ProblemFact;
 
 export interface FileContext {
   /** The name of a loose file, or the path in its archive. */

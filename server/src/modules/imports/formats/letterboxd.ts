@@ -8,7 +8,7 @@ import {
   type CsvRow,
   type FileContext,
   type LetterboxdKind,
-  type TitleFact,
+  type ItemFact,
 } from './format.js';
 
 const MAX_RATING = 5;
@@ -19,7 +19,7 @@ const KIND_PATTERNS: [LetterboxdKind, RegExp][] = [
   ['likes', /(?<![a-z])like[sd](?:\/films)?[^/]*$|(?:^|\/)films(?: ?\(\d+\))?\.csv$/i],
 ];
 
-const FIELDS_BY_KIND: Record<LetterboxdKind, Partial<TitleFact>> = {
+const FIELDS_BY_KIND: Record<LetterboxdKind, Partial<ItemFact>> = {
   watchlist: { listStatus: 'watchlist' },
   watched: { isFinished: true },
   likes: { isLoved: true },
@@ -33,7 +33,7 @@ const rowSchema = z.object({
 });
 
 /** In a diary the URI names the entry and not the film, so only the name and year join files. */
-function parseFilm(cells: CsvRow): TitleFact {
+function parseFilm(cells: CsvRow): ItemFact {
   const { name, year, rating, watched_date } = rowSchema.parse(cells);
   return {
     key: JSON.stringify([name, year]),
@@ -59,7 +59,7 @@ function getFileKind({ path, letterboxdKind }: FileContext): LetterboxdKind {
   return kind;
 }
 
-function parseWatchedFilm(cells: CsvRow): TitleFact[] {
+function parseWatchedFilm(cells: CsvRow): ItemFact[] {
   return [{ ...parseFilm(cells), isFinished: true }];
 }
 

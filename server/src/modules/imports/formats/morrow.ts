@@ -4,7 +4,7 @@ import { categorySchema, idSchema, targetTypeSchema } from '../../../http/schema
 import { ALERT_MODES } from '../../../lib/user-enums.js';
 import { optionalPositiveInteger, optionalText } from '../../../providers/response-fields.js';
 import { customItemFieldsSchema } from '../../tracking/custom-items/schemas.js';
-import type { TitleFact } from './format.js';
+import type { ItemFact } from './format.js';
 
 /** An adapter puts an id into a request path. Ids in other forms are derived from the title. */
 const PROVIDER_ID_PATTERN = /^[\w-]{1,100}$/;
@@ -18,7 +18,7 @@ const catalogRecordSchema = z.object({
   externalIds: z.array(z.object({ source: z.string(), type: z.string(), id: z.string() })),
 });
 
-function parseCatalogRecord(value: unknown): TitleFact[] {
+function parseCatalogRecord(value: unknown): ItemFact[] {
   const { targetId, externalIds, ...fields } = catalogRecordSchema.parse(value);
   const providerIds = externalIds.filter(({ id }) => PROVIDER_ID_PATTERN.test(id));
   return [{ ...fields, key: targetId, morrowId: targetId, externalIds: providerIds }];
@@ -35,7 +35,7 @@ const followSchema = z.object({
 });
 
 /** The options of a title that is not followed still count: a private one hides its marks. */
-function parseFollow(value: unknown): TitleFact[] {
+function parseFollow(value: unknown): ItemFact[] {
   const { targetType, targetId, name, isFollowed, ...options } = followSchema.parse(value);
   const hasOptions = options.isMuted || options.isPrivate || options.alertMode !== 'episodes';
   if (!isFollowed && !hasOptions) return [];
@@ -53,7 +53,7 @@ function parseFollow(value: unknown): TitleFact[] {
 
 const itemSchema = z.object({ itemId: idSchema, title: z.string() });
 
-function describeItem({ itemId, title }: z.output<typeof itemSchema>): TitleFact {
+function describeItem({ itemId, title }: z.output<typeof itemSchema>): ItemFact {
   return { key: itemId, morrowId: itemId, targetType: 'item', title };
 }
 
@@ -68,7 +68,7 @@ function getDateText({ completedAt, updatedAt }: z.output<typeof markSchema>): s
   return completedAt === null ? undefined : (completedAt ?? updatedAt);
 }
 
-function parseItemMark(value: unknown): TitleFact[] {
+function parseItemMark(value: unknown): ItemFact[] {
   const mark = markSchema.parse(value);
   return mark.isDone
     ? [{ ...describeItem(mark), isFinished: true, dateText: getDateText(mark) }]
@@ -85,7 +85,7 @@ const episodeMarkSchema = markSchema.extend({
   }),
 });
 
-function parseEpisodeMark(value: unknown): TitleFact[] {
+function parseEpisodeMark(value: unknown): ItemFact[] {
   const mark = episodeMarkSchema.parse(value);
   const { season, number, title, airDate, isRemoved } = mark.episode;
   // The mark of a removed episode counts nowhere, and another episode can have taken its number.
@@ -96,14 +96,14 @@ function parseEpisodeMark(value: unknown): TitleFact[] {
 
 const loveSchema = itemSchema.extend({ isLoved: z.boolean() });
 
-function parseLove(value: unknown): TitleFact[] {
+function parseLove(value: unknown): ItemFact[] {
   const love = loveSchema.parse(value);
   return love.isLoved ? [{ ...describeItem(love), isLoved: true }] : [];
 }
 
 const customItemSchema = customItemFieldsSchema.extend({ id: idSchema });
 
-function parseCustomItem(value: unknown): TitleFact[] {
+function parseCustomItem(value: unknown): ItemFact[] {
   const { id, ...customItem } = customItemSchema.parse(value);
   return [{ ...describeItem({ itemId: id, title: customItem.title }), customItem }];
 }
@@ -118,6 +118,6 @@ const PARSERS_BY_SECTION = new Map([
 ]);
 
 /** Parses one element of `records[section]` in an account export. Other sections are not imported. */
-export function parseMorrowRecord(section: string, value: unknown): TitleFact[] {
+export function parseMorrowRecord(section: string, value: unknown): ItemFact[] {
   return PARSERS_BY_SECTION.get(section)?.(value) ?? [];
 }

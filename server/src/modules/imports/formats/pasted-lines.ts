@@ -1,6 +1,6 @@
 import type { EntryFields } from '../../../lib/import-types.js';
 import { parseCatalogLink, parseOwnLink } from '../../../providers/links/parse-catalog-link.js';
-import type { TitleFact } from './format.js';
+import type { ItemFact } from './format.js';
 
 /** A bullet, a number or a checkbox, as notes apps copy them. */
 const LIST_MARKER_PATTERN = /^(?:(?:[-*•◦–☐☑✓]|\d{1,3}[.)]|\[[ x]?\])(?:\s+|$))+/i;
@@ -22,7 +22,7 @@ function describeLink(text: string): EntryFields {
   };
 }
 
-export function parsePastedLine(line: string): TitleFact[] {
+export function parsePastedLine(line: string): ItemFact[] {
   const text = line.replace(/\s+/g, ' ').trim().replace(LIST_MARKER_PATTERN, '');
   if (text === '') return [];
   const fields = describeLink(text);

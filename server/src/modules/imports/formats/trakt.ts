@@ -9,7 +9,7 @@ import {
 import { createLenientSchema, optionalText } from '../../../providers/response-fields.js';
 import { TMDB_MOVIE, TMDB_SHOW } from '../../../providers/tmdb/mapper.js';
 import { imdbIdCell, integerCell } from './cells.js';
-import { isLoveRating, type Fact, type FileContext, type TitleFact } from './format.js';
+import { isLoveRating, type Fact, type FileContext, type ItemFact } from './format.js';
 
 const MAX_RATING = 10;
 
@@ -48,7 +48,7 @@ const recordSchema = z.object({
 });
 type TraktRecord = z.output<typeof recordSchema>;
 
-function describeTitle({ movie, show }: TraktRecord): TitleFact {
+function describeTitle({ movie, show }: TraktRecord): ItemFact {
   const { title, year, ids } = titleSchema.parse(movie ?? show);
   const category = movie ? 'movie' : 'tv';
   const imdbIds = createExternalIds(IMDB_TITLE, ids.imdb);
@@ -63,11 +63,11 @@ function describeTitle({ movie, show }: TraktRecord): TitleFact {
   return { key, targetType: 'item', category, title, year, externalIds };
 }
 
-function parsePlay(title: TitleFact, record: TraktRecord): TitleFact[] {
+function parsePlay(title: ItemFact, record: TraktRecord): ItemFact[] {
   const dateText = record.watched_at ?? record.last_watched_at ?? undefined;
   if (record.movie) return [{ ...title, isFinished: true, dateText }];
 
-  const show: TitleFact = { ...title, listStatus: 'in_progress' };
+  const show: ItemFact = { ...title, listStatus: 'in_progress' };
   if (record.episode) {
     const { ids, ...episode } = record.episode;
     const [externalId] = [
@@ -87,7 +87,7 @@ function parsePlay(title: TitleFact, record: TraktRecord): TitleFact[] {
 }
 
 /** The watchlist, favorites and custom lists have one shape, so the file name tells them apart. */
-function getListFields(path: string): Partial<TitleFact> {
+function getListFields(path: string): Partial<ItemFact> {
   if (/lists?-list-[^/]*$|(?:^|\/)list-\d[^/]*$/i.test(path)) return { listStatus: 'inactive' };
   return /favou?rite[^/]*$/i.test(path) ? { isLoved: true } : { listStatus: 'watchlist' };
 }

@@ -8,14 +8,14 @@ import {
   TVDB_SERIES,
 } from '../../../providers/mapping.js';
 import { booleanCell, imdbIdCell, integerCell, keywordCell } from './cells.js';
-import type { CsvFormat, CsvRow, Fact, TitleFact } from './format.js';
+import type { CsvFormat, CsvRow, Fact, ItemFact } from './format.js';
 
 const optionalText = z.string().optional();
 const optionalInteger = integerCell.optional();
 const optionalBoolean = booleanCell.optional();
 const optionalImdbId = imdbIdCell.optional().catch(undefined);
 
-function describeShow(tvdbId: number, title?: string, imdbId?: string): TitleFact {
+function describeShow(tvdbId: number, title?: string, imdbId?: string): ItemFact {
   return {
     key: `show:${tvdbId}`,
     targetType: 'item',
@@ -28,11 +28,11 @@ function describeShow(tvdbId: number, title?: string, imdbId?: string): TitleFac
   };
 }
 
-function describeEpisode(season?: number, number?: number, tvdbId?: number): TitleFact['episode'] {
+function describeEpisode(season?: number, number?: number, tvdbId?: number): ItemFact['episode'] {
   return { season, number, externalId: createExternalIds(TVDB_EPISODE, tvdbId)[0] };
 }
 
-function describeMovie(uuid: string, title?: string): TitleFact {
+function describeMovie(uuid: string, title?: string): ItemFact {
   return { key: `movie:${uuid.toLowerCase()}`, targetType: 'item', category: 'movie', title };
 }
 
@@ -62,7 +62,7 @@ const showRecordSchema = z.object({
 });
 
 /** `tracking-prod-records-v2.csv` */
-function parseShowRecord(cells: CsvRow): TitleFact[] {
+function parseShowRecord(cells: CsvRow): ItemFact[] {
   if (/^tracking.stats/i.test(cells.key ?? '')) return [];
   const row = showRecordSchema.parse(cells);
   const show = describeShow(row.s_id, row.series_name);
@@ -87,7 +87,7 @@ const movieRecordSchema = z.object({
   alpha_range_key: z.string().default(''),
 });
 
-function parseMovieRecord(cells: CsvRow): TitleFact {
+function parseMovieRecord(cells: CsvRow): ItemFact {
   const row = movieRecordSchema.parse(cells);
   // `movie_name` can be in the original language, and the slug is in English.
   const slug = /-alpha-(.+)/i.exec(row.alpha_range_key)?.[1];
@@ -102,7 +102,7 @@ function parseMovieRecord(cells: CsvRow): TitleFact {
 const recordTypeSchema = z.object({ type: keywordCell, entity_type: keywordCell.optional() });
 
 /** `tracking-prod-records.csv`. Rows of any other type are summaries. */
-function parseOlderRecord(cells: CsvRow): TitleFact[] {
+function parseOlderRecord(cells: CsvRow): ItemFact[] {
   const { type, entity_type } = recordTypeSchema.parse(cells);
   const isPlay = type === 'watch' || type === 'rewatch';
   const dateText = cells.created_at;
@@ -124,7 +124,7 @@ const followSchema = z.object({
 });
 
 /** `followed_tv_show.csv` */
-function parseFollow(cells: CsvRow): TitleFact[] {
+function parseFollow(cells: CsvRow): ItemFact[] {
   const row = followSchema.parse(cells);
   const listStatus = getFollowStatus(row.active, row.archived);
   return [{ ...describeShow(row.tv_show_id, cells.tv_show_name), listStatus }];
@@ -137,7 +137,7 @@ const listObjectSchema = z.discriminatedUnion('type', [
 
 /** `lists-prod-lists.csv`, whose `objects` are in Go's notation: `[map[id:1 type:series] ...]`. */
 function parseList({ s_key = '', objects = '' }: CsvRow): Fact[] {
-  const fields: Partial<TitleFact> = /^favorite/i.test(s_key)
+  const fields: Partial<ItemFact> = /^favorite/i.test(s_key)
     ? { isLoved: true }
     : { listStatus: 'inactive' };
   return [...objects.toLowerCase().matchAll(/map\[([^[\]]*)\]/g)].map(([detail, pairs = '']) => {
@@ -157,7 +157,7 @@ const flatShowSchema = z.object({
 });
 
 /** `tvtime-series.csv` */
-function parseFlatShow(cells: CsvRow): TitleFact[] {
+function parseFlatShow(cells: CsvRow): ItemFact[] {
   const { tvdb_id, imdb_id, status } = flatShowSchema.parse(cells);
   const listStatus = getFollowStatus(true, status === 'stopped', status === 'not_started_yet');
   return [{ ...describeShow(tvdb_id, cells.title, imdb_id), listStatus }];
@@ -173,7 +173,7 @@ const flatEpisodeSchema = z.object({
 });
 
 /** `tvtime-series-episodes.csv` */
-function parseFlatEpisode(cells: CsvRow): TitleFact[] {
+function parseFlatEpisode(cells: CsvRow): ItemFact[] {
   const row = flatEpisodeSchema.parse(cells);
   const show = describeShow(row.series_tvdb_id, cells.title, row.series_imdb_id);
   const episode = describeEpisode(row.season, row.episode, row.tvdb_id);
@@ -188,7 +188,7 @@ const flatMovieSchema = z.object({
 });
 
 /** `tvtime-movies.csv` */
-function parseFlatMovie(cells: CsvRow): TitleFact[] {
+function parseFlatMovie(cells: CsvRow): ItemFact[] {
   const { uuid, imdb_id, year, is_watched } = flatMovieSchema.parse(cells);
   return [
     {

@@ -11,7 +11,7 @@ import { getZonedInstant } from '../../../lib/time.js';
 import type { Viewer } from '../../../lib/viewer.js';
 import { isSameExternalId } from '../../../providers/entries.js';
 import { assertWithinLimit } from '../files/limits.js';
-import type { Fact, TitleFact } from '../formats/format.js';
+import type { Fact, ItemFact } from '../formats/format.js';
 import { parseDate, type DateOrder } from './dates.js';
 import { getEntryTitle } from './entry-title.js';
 import { ProblemList, type ParsedProblem, type RowLocation } from './problem-list.js';
@@ -88,7 +88,7 @@ function findOverlongText({
   alternateTitle,
   authors,
   episode,
-}: TitleFact): string | undefined {
+}: ItemFact): string | undefined {
   const texts = [title, alternateTitle, authors?.join(), episode?.title];
   return texts.find((text = '') => text.length > MAX_TEXT_LENGTH);
 }
@@ -134,7 +134,7 @@ export class EntryCollector {
     return { sources: [...this.sources], entries, problems: this.problems.listProblems() };
   }
 
-  private addFact(source: ImportSource, location: RowLocation, fact: TitleFact): void {
+  private addFact(source: ImportSource, location: RowLocation, fact: ItemFact): void {
     const overlongText = findOverlongText(fact);
     if (overlongText) {
       this.problems.addProblem({ ...location, reason: 'row_unreadable', detail: overlongText });

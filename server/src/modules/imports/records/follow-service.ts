@@ -29,7 +29,7 @@ async function setSelected(
 }
 
 /** Selects the recommended follows, or only that of `targetId`, as far as the limit allows. */
-export async function selectRecommendedFollows(
+export async function setRecommendedFollows(
   database: Database,
   stored: StoredImport,
   targetId?: string,

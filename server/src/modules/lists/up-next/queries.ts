@@ -17,7 +17,7 @@ import {
   countRemaining,
   isHidden,
   isInActivity,
-  selectCandidates,
+  listRemainingCandidates,
 } from './selection.js';
 import { filterByServices } from './service-queries.js';
 import { listSources } from './source-queries.js';
@@ -46,14 +46,14 @@ export async function getUpNextPage(
 
   const watchable = candidates.filter((candidate) => isInActivity(candidate, 'watch'));
   const others = candidates.filter((candidate) => !isInActivity(candidate, 'watch'));
-  const memberRows = selectCandidates(watchable, userId, memberIds);
+  const memberRows = listRemainingCandidates(watchable, userId, memberIds);
   const watchRows =
     query.services === 'household'
       ? await filterByServices(database, viewer, audience.serviceIds, memberRows)
       : memberRows;
   const allRows = [
     ...(await filterByRuntime(database, viewer, audience.marks, watchRows, maxRuntimeMinutes)),
-    ...selectCandidates(others, userId, [userId]),
+    ...listRemainingCandidates(others, userId, [userId]),
   ].filter((row) => hiddenItems === 'include' || !isHidden(row));
 
   const countRows = (name: Activity): number =>
@@ -82,7 +82,9 @@ export async function getUpNextPage(
 
 /** Returns the first of the user's own entries, and of the household's assigned and unassigned items. */
 function limitCandidates(candidates: Candidate[], userId: string): Candidate[] {
-  const ownRows = selectCandidates(candidates, userId, [userId]).filter((row) => !isHidden(row));
+  const ownRows = listRemainingCandidates(candidates, userId, [userId]).filter(
+    (row) => !isHidden(row),
+  );
   const unfinished = candidates.filter((row) => countRemaining(row) > 0).sort(compareCandidates);
   const assignedRows = unfinished.filter(({ groups, viewers, releasedCount }) =>
     viewers.some(

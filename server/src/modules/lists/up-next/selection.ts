@@ -67,7 +67,7 @@ export function isHidden({ viewers }: SelectedCandidate): boolean {
 }
 
 /** Returns what `viewerIds` have left of `candidates`, in display order. The app repeats this rule. */
-export function selectCandidates(
+export function listRemainingCandidates(
   candidates: Candidate[],
   userId: string,
   viewerIds: string[],

@@ -2,7 +2,7 @@ import type { Database } from '../../../database/database.js';
 import type { User } from '../../../database/models/accounts.js';
 import { groupBy } from '../../../lib/collections.js';
 import type { CalendarEntry, CalendarLocale } from '../../catalog/releases/calendar-entries.js';
-import { loadCalendarEntrySelector } from '../../catalog/releases/queries.js';
+import { loadCalendarEntryLookup } from '../../catalog/releases/queries.js';
 import { isNewOffer, type DateRange } from '../../catalog/releases/release.js';
 import { filterFinished } from '../progress/queries.js';
 import type { TrackedItem } from './tracked-items.js';
@@ -26,12 +26,12 @@ export async function listTrackedEntries(
   range: DateRange,
 ): Promise<TrackedEntries[]> {
   const itemIds = [...new Set(trackedItems.map(({ itemId }) => itemId))];
-  const selectEntries = await loadCalendarEntrySelector(database, itemIds, locale, range);
+  const getEntries = await loadCalendarEntryLookup(database, itemIds, locale, range);
   const itemsByUserId = groupBy(trackedItems, ({ userId }) => userId);
   const rows = users.flatMap(({ id, releasePreferences }) =>
     (itemsByUserId.get(id) ?? []).map((trackedItem) => ({
       trackedItem,
-      entries: selectEntries(trackedItem.itemId, releasePreferences).filter(
+      entries: getEntries(trackedItem.itemId, releasePreferences).filter(
         ({ providerDate }) => Date.parse(providerDate) < trackedItem.trackedUntil,
       ),
     })),
