@@ -27,7 +27,8 @@ const COVER_WIDTH = 88;
 const SCRIM_OPACITY = 0.7;
 
 const styles = StyleSheet.create({
-  overlay: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  // Above the page's floating header.
+  overlay: { zIndex: 2, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   card: {
     minWidth: 220,
     maxWidth: '86%',
