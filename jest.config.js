@@ -10,7 +10,9 @@ process.execArgv.push(
 );
 // A finished realm is garbage, of which V8 would keep gigabytes. Jest gives a worker 500 ms to exit,
 // too little to release such a heap on a busy machine.
-process.execArgv.push('--heap-growing-percent=50');
+process.execArgv.push('--heap-growing-percent=100');
+// Most code runs too briefly to repay the default, early optimization.
+if (process.versions.node.startsWith('20.')) process.execArgv.push('--interrupt-budget=400000');
 
 const ALIAS_MAPPER = { '^@/(.*)$': '<rootDir>/src/$1' };
 
