@@ -4,7 +4,7 @@ const { existsSync, readFileSync, renameSync, writeFileSync } = require('node:fs
 const path = require('node:path');
 
 const CACHE_KEY_FILES = [
-  __filename,
+  './babel-transformer.js',
   '../../babel.config.js',
   '@babel/core/package.json',
   'babel-jest/package.json',
