@@ -24,3 +24,13 @@ it('invalidates the result of a first prefetch that was in flight', async () => 
 
   expect(queryClient.getQueryState(QUERY_KEYS.brief).isInvalidated).toBe(true);
 });
+
+it('invalidates the result of a later prefetch that was in flight', async () => {
+  queryClient.setQueryData(QUERY_KEYS.brief, 'stored');
+  const queryFn = jest.fn().mockResolvedValue('before write');
+  const prefetch = queryClient.prefetchQuery({ queryKey: QUERY_KEYS.brief, queryFn });
+
+  await Promise.all([prefetch, invalidateQueryKeys(queryClient, [QUERY_KEYS.brief])]);
+
+  expect(queryClient.getQueryState(QUERY_KEYS.brief).isInvalidated).toBe(true);
+});

@@ -13,11 +13,11 @@ export async function invalidateQueryKeys(
   const filters: QueryFilters = {
     predicate: (query) => queryKeys.some((queryKey) => matchQuery({ queryKey }, query)),
   };
-  // Invalidation does not restart a query's first fetch, whose response may predate the write.
+  // Invalidation restarts neither a first fetch nor a prefetch, whose response may predate the write.
   const laterInvalidations = queryClient
     .getQueryCache()
     .findAll({ ...filters, fetchStatus: 'fetching' })
-    .filter((query) => query.state.data === undefined)
+    .filter((query) => query.state.data === undefined || !query.isActive())
     .map(async ({ promise, queryKey }) => {
       await promise;
       await queryClient.invalidateQueries({ queryKey, exact: true });
