@@ -33,6 +33,17 @@ export function createNameSchema(maxLength: number): z.ZodString {
   );
 }
 
+/** A comma-separated query parameter. A repeated value counts once. */
+export function createListSchema<Value extends string>(
+  valueSchema: z.ZodType<Value, string>,
+  maxCount: number,
+): z.ZodType<Value[], string> {
+  return z
+    .string()
+    .transform((list) => [...new Set(list.split(','))])
+    .pipe(z.array(valueSchema).max(maxCount));
+}
+
 export const pageQuerySchema = z.object({
   offset: z.coerce.number().int().min(0).max(1_000_000).default(0),
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),

@@ -65,6 +65,10 @@ export const CATEGORIES_BY_SEARCH_WORD = {
 
 /** Beyond this many episodes, a show's details replace distant seasons with their counts. */
 export const MAX_LISTED_EPISODE_COUNT = 500;
+/** The rows of each My List page that the app requests. */
+export const MY_LIST_PAGE_SIZE = 100;
+/** Per request. It fits a free plan's 25 shows, the 5 other lists and 2 calendar months. */
+export const MAX_OFFLINE_COPY_COUNT = 32;
 /** The alert kinds that `isReleaseEmailEnabled` emails if no device has scheduled them. */
 export const EMAILED_ALERT_KINDS = ['release', 'delay', 'tickets'] as const;
 

@@ -12,6 +12,11 @@ import { listEpisodeDetails } from '../../modules/lists/item-details/episode-que
 import { getItemDetails } from '../../modules/lists/item-details/queries.js';
 import { getMyListPage } from '../../modules/lists/my-list/queries.js';
 import { myListQuerySchema, myListSchema } from '../../modules/lists/my-list/schemas.js';
+import { getOfflineCopies } from '../../modules/lists/offline-copies/queries.js';
+import {
+  offlineCopiesQuerySchema,
+  offlineCopiesSchema,
+} from '../../modules/lists/offline-copies/schemas.js';
 import { findActiveShareLink } from '../../modules/lists/shared-lists/queries.js';
 import {
   shareLinkRequestSchema,
@@ -139,6 +144,15 @@ export const listRoutes: Route[] = [
     query: myListQuerySchema,
     response: myListSchema,
     handle: ({ context, viewer, query }) => getMyListPage(context.database, viewer, query),
+  }),
+  defineRoute({
+    operationId: 'getOfflineCopies',
+    summary: 'Get several of the responses that a device keeps for offline use',
+    method: 'get',
+    path: '/offline-copies',
+    query: offlineCopiesQuerySchema,
+    response: offlineCopiesSchema,
+    handle: ({ context, viewer, query }) => getOfflineCopies(context.database, viewer, query),
   }),
   defineRoute({
     operationId: 'listPopularItems',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   categorySchema,
+  createListSchema,
   dateSchema,
   idSchema,
   instantSchema,
@@ -28,10 +29,7 @@ export const upNextQuerySchema = pageQuerySchema.extend({
     .or(categorySchema)
     .default('watch')
     .meta({ description: 'An activity, or a single category.' }),
-  memberIds: z
-    .string()
-    .transform((ids) => [...new Set(ids.split(','))])
-    .pipe(z.array(idSchema).max(MAX_HOUSEHOLD_MEMBER_COUNT))
+  memberIds: createListSchema(idSchema, MAX_HOUSEHOLD_MEMBER_COUNT)
     .optional()
     .meta({ description: 'The household members who watch, comma-separated. Default: the user.' }),
   maxRuntimeMinutes: z.coerce.number().int().min(1).max(MINUTES_PER_DAY).optional().meta({
