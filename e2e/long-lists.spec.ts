@@ -63,6 +63,7 @@ for (const { name, urlPattern, createFields } of LISTS) {
     page,
   }) => {
     await routeLongList(page, urlPattern, createFields);
+    await app.disableOfflineCopies();
     await app.launchSignedIn('maya@example.com');
     await page.getByText(name, { exact: true }).click();
     await scrollRowToTop(page, 40);
@@ -82,6 +83,7 @@ test('My List keeps its position behind a title, and no other category takes it'
   page,
 }) => {
   await routeLongList(page, /my-list\?.*category=(tv|movie)/, LISTS[0].createFields);
+  await app.disableOfflineCopies();
   await app.launchSignedIn('maya@example.com');
   await clickButton(page, 'My List');
   await scrollRowToTop(page, 40);

@@ -93,6 +93,21 @@ describe('a launch on the next day', () => {
   });
 });
 
+it('makes at most 10 requests at a launch that finds every offline copy outdated', async () => {
+  await relaunchAfter(4 * DAY_MS);
+
+  expect(app.requests.lines).toContainEqual(expect.stringMatching(/^GET \/offline.*itemIds/));
+  expectAtMost(app.requests.lines, MAX_LAUNCH_REQUEST_COUNT);
+});
+
+it('adds only the household’s request to the first launch after signing in', () => {
+  const signInLines = ['POST /auth/sessions', 'GET /household'];
+
+  const launchLines = app.requests.lines.filter((line) => !signInLines.includes(line));
+
+  expectAtMost(launchLines, MAX_LAUNCH_REQUEST_COUNT);
+});
+
 it('refreshes another offline list at launch if its follows changed elsewhere', async () => {
   await followItem(account.client, 'Drift Protocol');
   await relaunchAfter(DAY_MS);

@@ -83,7 +83,7 @@ describe('follows and marks', () => {
       path: { targetType: 'item', id },
       body: { ...options, mutationId: randomUUID(), updatedAt: new Date(0).toISOString() },
     });
-    app.requests.fail('GET /my-list', { status: 404, code: 'not_found' });
+    app.requests.fail('GET /offline-copies', { status: 404, code: 'not_found' });
     await app.launchSignedIn(email);
     await enterText('Quick Add', 'perihelion');
     await pressButton('Unfollow Perihelion');

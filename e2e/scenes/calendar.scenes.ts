@@ -27,6 +27,7 @@ test('calendar-month', async ({ app, page }) => {
 
 test('calendar-states', async ({ app, page }) => {
   const failRequests = await app.holdRequests('/calendar/months/2027-02');
+  await app.disableOfflineCopies();
   await app.launchSignedIn();
   await clickButton(page, 'Open calendar');
   await saveScreenshotsWithText({ app, page }, 'Nothing in January', 'calendar-empty');

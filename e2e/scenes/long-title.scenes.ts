@@ -17,7 +17,7 @@ const REPLACED_TITLE_PATTERN = /"(The Salt Line|Halcyon Station)"/g;
 test('long-title', async ({ app, page }) => {
   const fixtures = { app, page };
   await page.route(
-    /\/api\/v1\/(brief|search|my-list|items|calendar|catalog-changes)/,
+    /\/api\/v1\/(brief|search|my-list|items|calendar|catalog-changes|offline-copies)/,
     async (route) => {
       const response = await route.fetch();
       const body = (await response.text()).replace(REPLACED_TITLE_PATTERN, `"${LONG_TITLE}"`);

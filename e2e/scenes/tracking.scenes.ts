@@ -48,6 +48,7 @@ test('my-list-without-location', async ({ app, page }) => {
 
 test('my-list-unavailable', async ({ app, page }) => {
   const failRequests = await app.holdRequests('/my-list?*');
+  await app.disableOfflineCopies();
   await app.launchSignedIn();
   await page.getByRole('button', { name: 'My List' }).click();
   await app.saveScreenshots('my-list-loading');

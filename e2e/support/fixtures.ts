@@ -79,6 +79,11 @@ export class AppDriver {
     });
   }
 
+  /** Fails the prefetch, so that lists, months and shows come only from their own requests. */
+  async disableOfflineCopies() {
+    await this.page.route('**/api/v1/offline-copies?*', (route) => route.fulfill({ status: 500 }));
+  }
+
   /** Holds the API requests that match `pathPattern`. The returned function fails them all. */
   async holdRequests(pathPattern: string) {
     let failRequests;

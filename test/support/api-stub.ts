@@ -34,6 +34,10 @@ export class ApiStub {
   private readonly responseEntries: [operation: string, response: unknown][] = [];
   private readonly requestConfigs = [];
 
+  constructor() {
+    this.setResponses({ 'GET /offline-copies': ({ query }) => this.getOfflineCopies(query) });
+  }
+
   adapter: AxiosAdapter = async (config) => {
     // As on a network, the response arrives in a later task.
     await new Promise(setImmediate);
@@ -77,5 +81,25 @@ export class ApiStub {
   waitForRequest(operation: string, expectedBody?: object) {
     const expected = expectedBody ? { body: expectedBody } : {};
     return waitFor(() => expect(this.listRequests(operation).slice(-1)).toMatchObject([expected]));
+  }
+
+  private async getBody(url: string) {
+    return JSON.parse((await this.adapter({ method: 'get', url })).data);
+  }
+
+  /** Like the server, combines the responses of other operations. */
+  private async getOfflineCopies({ isUpNextIncluded, categories, months, itemIds }) {
+    const mapList = (list, getCopy) => Promise.all(list?.split(',').map(getCopy) ?? []);
+    return {
+      upNextSnapshot: isUpNextIncluded && (await this.getBody('/up-next/snapshot')),
+      lists: await mapList(categories, async (category) => ({
+        category,
+        firstPage: await this.getBody(
+          `/my-list?category=${category}&filter=&sort=date&offset=0&limit=100`,
+        ),
+      })),
+      months: await mapList(months, (month) => this.getBody(`/calendar/months/${month}`)),
+      items: await mapList(itemIds, (itemId) => this.getBody(`/items/${itemId}`)),
+    };
   }
 }

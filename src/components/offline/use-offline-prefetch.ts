@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { createCopyLoader } from '@/lib/offline/copy-loader';
 import { prefetchOfflineData, prefetchShowsOnListChange } from '@/lib/offline/prefetch';
 
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -16,17 +17,18 @@ export function useOfflinePrefetch(): void {
   useEffect(() => {
     if (!isOnline || hasQueuedFollows) return undefined;
     const controller = new AbortController();
+    const context = { ...session, copyLoader: createCopyLoader(session.client) };
 
     function startPrefetch(): void {
       if (!focusManager.isFocused()) return;
-      prefetchOfflineData(session, controller.signal).catch(
+      prefetchOfflineData(context, controller.signal).catch(
         session.services.errorReporter.reportError,
       );
     }
 
     startPrefetch();
     const unsubscribeFromFocus = focusManager.subscribe(startPrefetch);
-    const unsubscribeFromList = prefetchShowsOnListChange(session, controller.signal);
+    const unsubscribeFromList = prefetchShowsOnListChange(context);
     return () => {
       controller.abort();
       unsubscribeFromFocus();

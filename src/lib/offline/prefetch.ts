@@ -11,8 +11,10 @@ import { advanceSchedule } from '@/lib/progress/schedule';
 import type { SessionContext } from '@/lib/session/session-context';
 import { getUpNextSnapshotQuery } from '@/lib/up-next/queries';
 
+import type { CopyLoader } from './copy-loader';
 import { applyToItem } from './item-overlay';
 import {
+  fetchMyListPage,
   getCachedItem,
   getCachedListPages,
   getCalendarMonthQuery,
@@ -28,6 +30,10 @@ const TV_LIST_STALE_TIME_MS = milliseconds({ minutes: 15 });
 const MAX_AGE_MS = milliseconds({ days: 3 });
 const MAX_SHOW_COUNT = 100;
 const MAX_EPISODE_COUNT = 8000;
+
+interface PrefetchContext extends SessionContext {
+  copyLoader: CopyLoader;
+}
 
 function isInProgress({ progress }: MyListItemEntry): boolean {
   return progress.watchedCount > 0 && progress.nextEpisode !== null;
@@ -76,72 +82,91 @@ function isObserved(queryClient: QueryClient, queryKey: QueryKey): boolean {
   return Boolean(queryClient.getQueryCache().find({ queryKey })?.getObserversCount());
 }
 
-function isServerUnreachable(queryClient: QueryClient, queryKey: QueryKey): boolean {
-  const error = queryClient.getQueryState(queryKey)?.error;
+function isServerUnreachable(queryClient: QueryClient): boolean {
+  const error = queryClient.getQueryState(getMyListQueryKey('tv'))?.error;
   return error instanceof ApiError && error.status === null;
 }
 
-async function prefetchShows(context: SessionContext, signal: AbortSignal): Promise<void> {
-  const { client, queryClient } = context;
-  for (const entry of listOfflineShows(getCachedListPages(queryClient, 'tv'))) {
-    if (isShowCurrent(context, entry)) continue;
-    const query = getItemQuery(client, entry.item.id);
-    // An open Title page refreshes itself, and this fetch could omit the season that it shows.
-    if (isObserved(queryClient, query.queryKey)) continue;
-    await queryClient.prefetchQuery({ ...query, staleTime: 0 });
-    if (signal.aborted || isServerUnreachable(queryClient, query.queryKey)) return;
-  }
+function prefetchUpNext({ client, queryClient, copyLoader }: PrefetchContext): Promise<void> {
+  return queryClient.prefetchQuery({
+    ...getUpNextSnapshotQuery(client),
+    queryFn: () => copyLoader.loadUpNextSnapshot(),
+    staleTime: TV_LIST_STALE_TIME_MS,
+  });
 }
 
-async function prefetchCalendar(context: SessionContext, signal: AbortSignal): Promise<void> {
-  const { client, queryClient, services } = context;
+async function prefetchList(context: PrefetchContext, category: Category): Promise<void> {
+  const { client, queryClient, copyLoader } = context;
+  const query = getMyListQuery(client, category);
+  // A mounted list refreshes itself, and `pages` would drop the later pages that it has loaded.
+  if (isObserved(queryClient, query.queryKey)) return;
+  await queryClient.prefetchInfiniteQuery({
+    ...query,
+    queryFn: ({ pageParam: offset, signal }) =>
+      offset === 0
+        ? copyLoader.loadFirstListPage(category)
+        : fetchMyListPage(client, { category, offset }, signal),
+    pages: LIST_PAGE_COUNT,
+    staleTime: getListStaleTimeMs(queryClient, category),
+  });
+}
+
+async function prefetchCalendar(context: PrefetchContext): Promise<void> {
+  const { client, queryClient, services, copyLoader } = context;
   const currentMonth = getMonth(getLocalTime(services.clock.getNow()).today);
-  for (const month of [currentMonth, shiftMonth(currentMonth, 1)]) {
-    const query = getCalendarMonthQuery(client, month);
-    await queryClient.prefetchQuery({ ...query, staleTime: MAX_AGE_MS });
-    if (signal.aborted || isServerUnreachable(queryClient, query.queryKey)) return;
-  }
+  await Promise.all(
+    [currentMonth, shiftMonth(currentMonth, 1)].map((month) =>
+      queryClient.prefetchQuery({
+        ...getCalendarMonthQuery(client, month),
+        queryFn: () => copyLoader.loadMonth(month),
+        staleTime: MAX_AGE_MS,
+      }),
+    ),
+  );
 }
 
-/**
- * Caches Up Next, My List, two calendar months and the shows' episodes, one at a time, until a
- * request gets no response.
- */
+async function prefetchShows(context: PrefetchContext): Promise<void> {
+  const { client, queryClient, copyLoader } = context;
+  const showIds = listOfflineShows(getCachedListPages(queryClient, 'tv'))
+    .filter((entry) => !isShowCurrent(context, entry))
+    .map((entry) => entry.item.id)
+    // An open Title page refreshes itself, and a copy could omit the season that it shows.
+    .filter((showId) => !isObserved(queryClient, getItemQueryKey(showId)));
+  await Promise.all(
+    showIds.map((showId) =>
+      queryClient.prefetchQuery({
+        ...getItemQuery(client, showId),
+        queryFn: () => copyLoader.loadItem(showId),
+        staleTime: 0,
+      }),
+    ),
+  );
+}
+
+/** Caches Up Next and the TV list, and then the other lists, months and shows that are outdated. */
 export async function prefetchOfflineData(
-  context: SessionContext,
+  context: PrefetchContext,
   signal: AbortSignal,
 ): Promise<void> {
-  const { client, queryClient } = context;
-  const snapshotQuery = getUpNextSnapshotQuery(client);
-  await queryClient.prefetchQuery({ ...snapshotQuery, staleTime: TV_LIST_STALE_TIME_MS });
-  if (signal.aborted || isServerUnreachable(queryClient, snapshotQuery.queryKey)) return;
+  await Promise.all([prefetchUpNext(context), prefetchList(context, 'tv')]);
+  if (signal.aborted || isServerUnreachable(context.queryClient)) return;
 
-  for (const category of CATEGORIES) {
-    const query = getMyListQuery(client, category);
-    // A mounted list refreshes itself, and `pages` would drop the later pages that it has loaded.
-    if (isObserved(queryClient, query.queryKey)) continue;
-    await queryClient.prefetchInfiniteQuery({
-      ...query,
-      pages: LIST_PAGE_COUNT,
-      staleTime: getListStaleTimeMs(queryClient, category),
-    });
-    if (signal.aborted || isServerUnreachable(queryClient, query.queryKey)) return;
-  }
-  await prefetchCalendar(context, signal);
-  if (!signal.aborted) await prefetchShows(context, signal);
+  const otherCategories = CATEGORIES.filter((category) => category !== 'tv');
+  await Promise.all([
+    ...otherCategories.map((category) => prefetchList(context, category)),
+    prefetchCalendar(context),
+    prefetchShows(context),
+  ]);
 }
 
 /** Refetches the shows whose rows changed, each time the TV list loads. Returns `unsubscribe`. */
-export function prefetchShowsOnListChange(
-  context: SessionContext,
-  signal: AbortSignal,
-): () => void {
+export function prefetchShowsOnListChange(context: PrefetchContext): () => void {
   const listHash = hashKey(getMyListQueryKey('tv'));
   return context.queryClient.getQueryCache().subscribe((event) => {
     const isFetched =
       event.type === 'updated' && event.action.type === 'success' && !event.action.manual;
     if (isFetched && event.query.queryHash === listHash) {
-      prefetchShows(context, signal).catch(context.services.errorReporter.reportError);
+      prefetchShows(context).catch(context.services.errorReporter.reportError);
     }
   });
 }

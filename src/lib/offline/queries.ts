@@ -16,14 +16,13 @@ import {
   type CalendarMonth,
   type Category,
   type CategoryCounts,
+  type GetMyListData,
   type ItemDetails,
   type ListSort,
   type MyListPage,
 } from '@/lib/api/generated';
-import { CATEGORIES } from '@/lib/api/generated/constants.gen';
+import { CATEGORIES, MY_LIST_PAGE_SIZE } from '@/lib/api/generated/constants.gen';
 import { QUERY_KEYS } from '@/lib/api/query-keys';
-
-const MY_LIST_PAGE_SIZE = 100;
 
 export type MyListData = InfiniteData<MyListPage>;
 
@@ -72,6 +71,14 @@ export function getMyListQueryKey(
   return [...QUERY_KEYS.myList, category, filter, ...(sort === 'date' ? [] : [sort])];
 }
 
+export async function fetchMyListPage(
+  client: ApiClient,
+  query: GetMyListData['query'],
+  signal: AbortSignal,
+): Promise<MyListPage> {
+  return (await getMyList({ client, signal, query: { ...query, limit: MY_LIST_PAGE_SIZE } })).data;
+}
+
 export function getMyListQuery(
   client: ApiClient,
   category: Category,
@@ -80,10 +87,8 @@ export function getMyListQuery(
 ): UseInfiniteQueryOptions<MyListPage, Error, MyListData, QueryKey, number> {
   return infiniteQueryOptions({
     queryKey: getMyListQueryKey(category, filter, sort),
-    queryFn: async ({ signal, pageParam }) => {
-      const query = { category, filter, sort, offset: pageParam, limit: MY_LIST_PAGE_SIZE };
-      return (await getMyList({ client, signal, query })).data;
-    },
+    queryFn: ({ signal, pageParam: offset }) =>
+      fetchMyListPage(client, { category, filter, sort, offset }, signal),
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,
     meta: { isPersisted: filter === '' },
