@@ -41,26 +41,36 @@ export async function waitForReads({ queryClient }: SessionContext): Promise<voi
   await Promise.allSettled(reads.map((query) => query.promise));
 }
 
-/**
- * Writes acknowledged `mutations` into the query cache and invalidates the queries that they affect.
- * Returns the previous response of each query that it changed or invalidated.
- */
-export function commitToCache(context: SessionContext, mutations: Mutation[]): CachedResponse[] {
-  const { queryClient } = context;
-  const previousResponses = queryClient.getQueriesData({
-    predicate: ({ state }) => Boolean(state.data),
-  });
-  const affectedKeys = getAffectedQueryKeys(mutations);
-  applyToCache(context, mutations);
-  invalidateAffectedQueries(queryClient, affectedKeys);
-  return previousResponses.filter(
-    ([queryKey, data]) =>
-      queryClient.getQueryData(queryKey) !== data ||
-      affectedKeys.some((affectedKey) => partialMatchKey(queryKey, affectedKey)),
+function listResponses(queryClient: QueryClient): CachedResponse[] {
+  return queryClient.getQueriesData({ predicate: ({ state }) => Boolean(state.data) });
+}
+
+/** Returns the current response of each query that `mutation` would invalidate. */
+export function listAffectedResponses(
+  queryClient: QueryClient,
+  mutation: Mutation,
+): CachedResponse[] {
+  const affectedKeys = getAffectedQueryKeys([mutation]);
+  return listResponses(queryClient).filter(([queryKey]) =>
+    affectedKeys.some((affectedKey) => partialMatchKey(queryKey, affectedKey)),
   );
 }
 
-/** Restores the `previousResponses` of a commit, with the `keptMutations` of it and later commits. */
+/**
+ * Writes acknowledged `mutations` into the query cache and invalidates the queries that they affect.
+ * Returns the previous response of each query that it changed.
+ */
+export function commitToCache(context: SessionContext, mutations: Mutation[]): CachedResponse[] {
+  const { queryClient } = context;
+  const previousResponses = listResponses(queryClient);
+  applyToCache(context, mutations);
+  invalidateAffectedQueries(queryClient, getAffectedQueryKeys(mutations));
+  return previousResponses.filter(
+    ([queryKey, data]) => queryClient.getQueryData(queryKey) !== data,
+  );
+}
+
+/** Restores `previousResponses`, with the `keptMutations` that were committed after them. */
 export function revertCommit(
   context: SessionContext,
   previousResponses: CachedResponse[],

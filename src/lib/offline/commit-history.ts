@@ -1,44 +1,72 @@
-import type { QueryKey } from '@tanstack/react-query';
+import { hashKey, type QueryKey } from '@tanstack/react-query';
 
 import type { SessionContext } from '@/lib/session/session-context';
 
-import { commitToCache, revertCommit, type CachedResponse } from './cache-updates';
+import {
+  commitToCache,
+  listAffectedResponses,
+  revertCommit,
+  type CachedResponse,
+} from './cache-updates';
 import type { Mutation } from './mutations';
 
 /** More than can follow a mutation while its Undo is on screen. */
-const MAX_COMMIT_COUNT = 10;
+const MAX_RECORD_COUNT = 10;
 
-interface Commit {
-  mutations: Mutation[];
-  previousResponses: CachedResponse[];
+interface SendRecord {
+  mutation: Mutation;
+  /** By query hash, the responses that lack `mutation`. */
+  previousResponses: Map<string, CachedResponse>;
+  /** The other mutations that were committed since `mutation` was sent. */
+  keptMutations: Mutation[];
 }
 
-/** Remembers, in memory, what the latest commits replaced, so that Undo shows without a request. */
+/** Remembers, in memory, what the latest mutations replaced, so that Undo shows without a request. */
 interface CommitHistory {
+  /** Call it before each attempt. From the first on, a read can already contain `mutation`. */
+  recordSend: (mutation: Mutation) => void;
   commitMutations: (mutations: Mutation[]) => void;
   /** Takes `mutation` out of the query cache, if it is there. Returns the restored queries' keys. */
   revertMutation: (mutation: Mutation) => QueryKey[];
 }
 
+/** Keeps the earliest response of each query. */
+function addResponses({ previousResponses }: SendRecord, responses: CachedResponse[]): void {
+  for (const response of responses) {
+    const queryHash = hashKey(response[0]);
+    if (!previousResponses.has(queryHash)) previousResponses.set(queryHash, response);
+  }
+}
+
 export function createCommitHistory(context: SessionContext): CommitHistory {
-  let commits: Commit[] = [];
+  let records: SendRecord[] = [];
 
   return {
+    recordSend(mutation) {
+      if (records.some((record) => record.mutation === mutation)) return;
+      const record: SendRecord = { mutation, previousResponses: new Map(), keptMutations: [] };
+      addResponses(record, listAffectedResponses(context.queryClient, mutation));
+      records = [...records, record].slice(-MAX_RECORD_COUNT);
+    },
+
     commitMutations(mutations) {
-      const previousResponses = commitToCache(context, mutations);
-      commits = [...commits, { mutations, previousResponses }].slice(-MAX_COMMIT_COUNT);
+      const responses = commitToCache(context, mutations);
+      for (const record of records) {
+        if (mutations.includes(record.mutation)) addResponses(record, responses);
+        record.keptMutations.push(...mutations.filter((other) => other !== record.mutation));
+      }
     },
 
     revertMutation(mutation) {
-      const commit = commits.find(({ mutations }) => mutations.includes(mutation));
-      if (!commit) return [];
+      const record = records.find((candidate) => candidate.mutation === mutation);
+      if (!record) return [];
 
-      commit.mutations = commit.mutations.filter((other) => other !== mutation);
-      const keptMutations = commits
-        .slice(commits.indexOf(commit))
-        .flatMap(({ mutations }) => mutations);
-      revertCommit(context, commit.previousResponses, keptMutations);
-      return commit.previousResponses.map(([queryKey]) => queryKey);
+      for (const other of records) {
+        other.keptMutations = other.keptMutations.filter((kept) => kept !== mutation);
+      }
+      const responses = [...record.previousResponses.values()];
+      revertCommit(context, responses, record.keptMutations);
+      return responses.map(([queryKey]) => queryKey);
     },
   };
 }

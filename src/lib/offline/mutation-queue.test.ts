@@ -311,6 +311,25 @@ describe('undo', () => {
     });
   });
 
+  it.each([
+    ['arrives', () => createResponse()],
+    ['is lost', () => Promise.reject(createFailure())],
+  ])('reverts a read that had the mutation before its response %s', async (_, getResponse) => {
+    const love = createLove();
+    httpAdapter.mockImplementationOnce(async () => {
+      httpAdapter.mockResolvedValueOnce(createResponse({ ...MOVIE, progress: { isLoved: true } }));
+      await device.fetchItem(MOVIE.id);
+      return getResponse();
+    });
+    await enqueueOffline(love);
+    await restoreConnection();
+    onlineManager.setOnline(false);
+
+    await device.queue.undo(love);
+
+    expect(device.getDisplayedItem(MOVIE.id).progress.isLoved).toBe(false);
+  });
+
   it('is dropped with a mutation that the server refuses', async () => {
     const love = createLove();
     httpAdapter.mockRejectedValueOnce(createFailure());

@@ -88,6 +88,7 @@ export async function createMutationQueue(context: SessionContext): Promise<Muta
       const entry = findNextEntry(store.getState());
       if (!entry) break;
       sentIdsByMutation.set(entry.mutation, entry.mutationId);
+      commitHistory.recordSend(entry.mutation);
       const error = await replayEntry(context.client, store, entry);
       if (error && isStarted) return error;
       retryCount = 0;
