@@ -16,21 +16,15 @@ it('refetches a query whose first fetch was in flight', async () => {
   expect(queryClient.getQueryData(QUERY_KEYS.brief)).toBe('after write');
 });
 
-it('invalidates the result of a first prefetch that was in flight', async () => {
-  const queryFn = jest.fn().mockResolvedValue('before write');
+it.each([
+  ['without', undefined],
+  ['with', 'stored'],
+])('restarts a prefetch that was in flight %s stored data', async (_, storedData) => {
+  queryClient.setQueryData(QUERY_KEYS.brief, storedData);
+  const queryFn = jest.fn().mockResolvedValueOnce('before write').mockResolvedValue('after write');
   const prefetch = queryClient.prefetchQuery({ queryKey: QUERY_KEYS.brief, queryFn });
 
   await Promise.all([prefetch, invalidateQueryKeys(queryClient, [QUERY_KEYS.brief])]);
 
-  expect(queryClient.getQueryState(QUERY_KEYS.brief).isInvalidated).toBe(true);
-});
-
-it('invalidates the result of a later prefetch that was in flight', async () => {
-  queryClient.setQueryData(QUERY_KEYS.brief, 'stored');
-  const queryFn = jest.fn().mockResolvedValue('before write');
-  const prefetch = queryClient.prefetchQuery({ queryKey: QUERY_KEYS.brief, queryFn });
-
-  await Promise.all([prefetch, invalidateQueryKeys(queryClient, [QUERY_KEYS.brief])]);
-
-  expect(queryClient.getQueryState(QUERY_KEYS.brief).isInvalidated).toBe(true);
+  expect(queryClient.getQueryData(QUERY_KEYS.brief)).toBe('after write');
 });

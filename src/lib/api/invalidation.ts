@@ -1,9 +1,16 @@
 import {
   matchQuery,
+  type Query,
   type QueryClient,
   type QueryFilters,
   type QueryKey,
 } from '@tanstack/react-query';
+
+/** Discards the response in flight and fetches again. A failure is kept in the state of `query`. */
+export function restartFetch(query: Query): void {
+  void query.cancel({ silent: true });
+  query.fetch().catch(() => undefined);
+}
 
 /** Invalidates every query under `queryKeys` once, after a write. It never rejects. */
 export async function invalidateQueryKeys(
@@ -13,11 +20,13 @@ export async function invalidateQueryKeys(
   const filters: QueryFilters = {
     predicate: (query) => queryKeys.some((queryKey) => matchQuery({ queryKey }, query)),
   };
-  // Invalidation restarts neither a first fetch nor a prefetch, whose response may predate the write.
-  const laterInvalidations = queryClient
+  // A response in flight may predate the write, and invalidation restarts only a screen's refetch.
+  const fetchingQueries = queryClient
     .getQueryCache()
-    .findAll({ ...filters, fetchStatus: 'fetching' })
-    .filter((query) => query.state.data === undefined || !query.isActive())
+    .findAll({ ...filters, fetchStatus: 'fetching' });
+  fetchingQueries.filter((query) => !query.isActive()).forEach(restartFetch);
+  const laterInvalidations = fetchingQueries
+    .filter((query) => query.isActive() && query.state.data === undefined)
     .map(async ({ promise, queryKey }) => {
       await promise;
       await queryClient.invalidateQueries({ queryKey, exact: true });
