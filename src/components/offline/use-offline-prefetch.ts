@@ -28,7 +28,7 @@ export function useOfflinePrefetch(): void {
 
     startPrefetch();
     const unsubscribeFromFocus = focusManager.subscribe(startPrefetch);
-    const unsubscribeFromList = prefetchShowsOnListChange(context);
+    const unsubscribeFromList = prefetchShowsOnListChange(context, controller.signal);
     return () => {
       controller.abort();
       unsubscribeFromFocus();

@@ -14,15 +14,16 @@ import {
 } from '@/lib/api/generated';
 import { MAX_OFFLINE_COPY_COUNT } from '@/lib/api/generated/constants.gen';
 
-/** Has exactly one of its fields. */
+/** A response can hold thousands of episodes. */
+const REQUEST_TIMEOUT_MS = 30_000;
+
 interface CopyKey {
-  isUpNext?: true;
-  category?: Category;
-  month?: string;
-  itemId?: string;
+  kind: 'upNext' | 'list' | 'month' | 'item';
+  /** The category, month or item id. */
+  id?: string;
 }
 
-/** The calls of one task share a request, which holds up to `MAX_OFFLINE_COPY_COUNT` copies. */
+/** The calls of one event-loop task share a request, of up to `MAX_OFFLINE_COPY_COUNT` copies. */
 export interface CopyLoader {
   loadUpNextSnapshot(): Promise<UpNextSnapshot>;
   loadFirstListPage(category: Category): Promise<MyListPage>;
@@ -31,27 +32,35 @@ export interface CopyLoader {
 }
 
 function createQuery(keys: readonly CopyKey[]): GetOfflineCopiesData['query'] {
-  const joinField = (name: keyof CopyKey): string | undefined =>
-    keys.flatMap((key) => key[name] ?? []).join() || undefined;
+  const listKeys = (kind: CopyKey['kind']): CopyKey[] => keys.filter((key) => key.kind === kind);
+  const joinIds = (kind: CopyKey['kind']): string | undefined =>
+    listKeys(kind)
+      .map(({ id }) => id)
+      .join() || undefined;
   return {
-    isUpNextIncluded: keys.some((key) => key.isUpNext) ? 'true' : undefined,
-    categories: joinField('category'),
-    months: joinField('month'),
-    itemIds: joinField('itemId'),
+    isUpNextIncluded: listKeys('upNext').length > 0 ? 'true' : undefined,
+    categories: joinIds('list'),
+    months: joinIds('month'),
+    itemIds: joinIds('item'),
   };
 }
 
 export function createCopyLoader(client: ApiClient): CopyLoader {
   const loader = new DataLoader<CopyKey, OfflineCopies>(
     async (keys) => {
-      const { data } = await getOfflineCopies({ client, query: createQuery(keys) });
+      const { data } = await getOfflineCopies({
+        client,
+        query: createQuery(keys),
+        timeout: REQUEST_TIMEOUT_MS,
+      });
       return keys.map(() => data);
     },
     {
       // The query cache decides what is fresh.
       cache: false,
       maxBatchSize: MAX_OFFLINE_COPY_COUNT,
-      // The default can run before the task's other microtasks have asked for their copies.
+      // The default can run before later microtasks have asked for their copies. In the background,
+      // Android holds the timer, and so the request, until the app next runs.
       batchScheduleFn: (dispatchBatch) => setTimeout(dispatchBatch),
     },
   );
@@ -67,15 +76,19 @@ export function createCopyLoader(client: ApiClient): CopyLoader {
   }
 
   return {
-    loadUpNextSnapshot: () => loadCopy({ isUpNext: true }, (copies) => copies.upNextSnapshot),
+    loadUpNextSnapshot: () => loadCopy({ kind: 'upNext' }, (copies) => copies.upNextSnapshot),
     loadFirstListPage: (category) =>
       loadCopy(
-        { category },
+        { kind: 'list', id: category },
         ({ lists }) => lists.find((list) => list.category === category)?.firstPage,
       ),
     loadMonth: (month) =>
-      loadCopy({ month }, ({ months }) => months.find((copy) => copy.month === month)),
+      loadCopy({ kind: 'month', id: month }, ({ months }) =>
+        months.find((copy) => copy.month === month),
+      ),
     loadItem: (itemId) =>
-      loadCopy({ itemId }, ({ items }) => items.find((item) => item.id === itemId)),
+      loadCopy({ kind: 'item', id: itemId }, ({ items }) =>
+        items.find((item) => item.id === itemId),
+      ),
   };
 }

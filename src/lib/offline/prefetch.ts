@@ -1,10 +1,16 @@
-import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  hashKey,
+  type QueryClient,
+  type QueryFunctionContext,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { addDays } from 'date-fns/addDays';
 import { milliseconds } from 'date-fns/milliseconds';
 
 import { ApiError } from '@/lib/api/api-error';
-import type { Category, MyListItemEntry, MyListPage } from '@/lib/api/generated';
-import { CATEGORIES, MAX_LISTED_EPISODE_COUNT } from '@/lib/api/generated/constants.gen';
+import type { Category, MyListItemEntry } from '@/lib/api/generated';
+import { CATEGORIES } from '@/lib/api/generated/constants.gen';
+import { restartFetch } from '@/lib/api/invalidation';
 import { getMonth, shiftMonth } from '@/lib/calendar/month';
 import { getLocalTime, matchesListEntry } from '@/lib/progress/episodes';
 import { advanceSchedule } from '@/lib/progress/schedule';
@@ -13,6 +19,7 @@ import { getUpNextSnapshotQuery } from '@/lib/up-next/queries';
 
 import type { CopyLoader } from './copy-loader';
 import { applyToItem } from './item-overlay';
+import { listOfflineShows } from './offline-shows';
 import {
   fetchMyListPage,
   getCachedItem,
@@ -28,33 +35,11 @@ const LIST_PAGE_COUNT = 2;
 const TV_LIST_STALE_TIME_MS = milliseconds({ minutes: 15 });
 /** Applies to a show or another list for as long as it agrees with the TV list. */
 const MAX_AGE_MS = milliseconds({ days: 3 });
-const MAX_SHOW_COUNT = 100;
-const MAX_EPISODE_COUNT = 8000;
+/** Leaves room in a request for the other lists and the months. */
+const SHOWS_PER_REQUEST = 25;
 
 interface PrefetchContext extends SessionContext {
   copyLoader: CopyLoader;
-}
-
-function isInProgress({ progress }: MyListItemEntry): boolean {
-  return progress.watchedCount > 0 && progress.nextEpisode !== null;
-}
-
-/** Returns the shows to keep offline: those in progress first, then in list order. */
-export function listOfflineShows(pages: MyListPage[]): MyListItemEntry[] {
-  const shows = pages
-    .flatMap((page) => page.entries)
-    .filter((entry) => entry.targetType === 'item')
-    .sort((left, right) => Number(isInProgress(right)) - Number(isInProgress(left)));
-
-  const selectedShows: MyListItemEntry[] = [];
-  let episodeCount = 0;
-  for (const show of shows) {
-    const listedCount = Math.min(show.progress.airedCount, MAX_LISTED_EPISODE_COUNT);
-    if (episodeCount + listedCount > MAX_EPISODE_COUNT) continue;
-    selectedShows.push(show);
-    episodeCount += listedCount;
-  }
-  return selectedShows.slice(0, MAX_SHOW_COUNT);
 }
 
 /** An episode that has aired as the cached show expects does not make it outdated. */
@@ -82,9 +67,29 @@ function isObserved(queryClient: QueryClient, queryKey: QueryKey): boolean {
   return Boolean(queryClient.getQueryCache().find({ queryKey })?.getObserversCount());
 }
 
-function isServerUnreachable(queryClient: QueryClient): boolean {
-  const error = queryClient.getQueryState(getMyListQueryKey('tv'))?.error;
-  return error instanceof ApiError && error.status === null;
+/** Returns whether a query has got no response since `startedAt`. */
+function isServerUnreachable(queryClient: QueryClient, startedAt: number): boolean {
+  return queryClient
+    .getQueryCache()
+    .getAll()
+    .some(
+      ({ state: { error, errorUpdatedAt } }) =>
+        errorUpdatedAt >= startedAt && error instanceof ApiError && error.status === null,
+    );
+}
+
+/** Returns `copy`. A screen that opens meanwhile with nothing to show makes its own, smaller request. */
+function waitForCopy<Copy>(
+  { client: queryClient, queryKey }: Pick<QueryFunctionContext, 'client' | 'queryKey'>,
+  copy: Promise<Copy>,
+): Promise<Copy> {
+  const queryHash = hashKey(queryKey);
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (type !== 'observerAdded' || query.queryHash !== queryHash) return;
+    unsubscribe();
+    if (query.state.data === undefined) restartFetch(query);
+  });
+  return copy.finally(unsubscribe);
 }
 
 function prefetchUpNext({ client, queryClient, copyLoader }: PrefetchContext): Promise<void> {
@@ -102,10 +107,14 @@ async function prefetchList(context: PrefetchContext, category: Category): Promi
   if (isObserved(queryClient, query.queryKey)) return;
   await queryClient.prefetchInfiniteQuery({
     ...query,
-    queryFn: ({ pageParam: offset, signal }) =>
-      offset === 0
-        ? copyLoader.loadFirstListPage(category)
-        : fetchMyListPage(client, { category, offset }, signal),
+    queryFn: (fetchContext) =>
+      fetchContext.pageParam === 0
+        ? waitForCopy(fetchContext, copyLoader.loadFirstListPage(category))
+        : fetchMyListPage(
+            client,
+            { category, offset: fetchContext.pageParam },
+            fetchContext.signal,
+          ),
     pages: LIST_PAGE_COUNT,
     staleTime: getListStaleTimeMs(queryClient, category),
   });
@@ -118,29 +127,36 @@ async function prefetchCalendar(context: PrefetchContext): Promise<void> {
     [currentMonth, shiftMonth(currentMonth, 1)].map((month) =>
       queryClient.prefetchQuery({
         ...getCalendarMonthQuery(client, month),
-        queryFn: () => copyLoader.loadMonth(month),
+        queryFn: (fetchContext) => waitForCopy(fetchContext, copyLoader.loadMonth(month)),
         staleTime: MAX_AGE_MS,
       }),
     ),
   );
 }
 
-async function prefetchShows(context: PrefetchContext): Promise<void> {
-  const { client, queryClient, copyLoader } = context;
-  const showIds = listOfflineShows(getCachedListPages(queryClient, 'tv'))
-    .filter((entry) => !isShowCurrent(context, entry))
-    .map((entry) => entry.item.id)
-    // An open Title page refreshes itself, and a copy could omit the season that it shows.
-    .filter((showId) => !isObserved(queryClient, getItemQueryKey(showId)));
-  await Promise.all(
-    showIds.map((showId) =>
-      queryClient.prefetchQuery({
-        ...getItemQuery(client, showId),
-        queryFn: () => copyLoader.loadItem(showId),
-        staleTime: 0,
-      }),
-    ),
-  );
+function prefetchShow(
+  { client, queryClient, copyLoader }: PrefetchContext,
+  { item }: MyListItemEntry,
+): Promise<void> {
+  return queryClient.prefetchQuery({
+    ...getItemQuery(client, item.id),
+    queryFn: (fetchContext) => waitForCopy(fetchContext, copyLoader.loadItem(item.id)),
+    staleTime: 0,
+  });
+}
+
+/** Sends one request at a time, so that a slow connection still completes some. */
+async function prefetchShows(context: PrefetchContext, signal: AbortSignal): Promise<void> {
+  const { queryClient } = context;
+  const startedAt = Date.now();
+  // An open Title page refreshes itself, and a copy could omit the season that it shows.
+  const isNeeded = (entry: MyListItemEntry): boolean =>
+    !isShowCurrent(context, entry) && !isObserved(queryClient, getItemQueryKey(entry.item.id));
+  const entries = listOfflineShows(getCachedListPages(queryClient, 'tv')).filter(isNeeded);
+  while (entries.length > 0 && !signal.aborted && !isServerUnreachable(queryClient, startedAt)) {
+    const nextEntries = entries.splice(0, SHOWS_PER_REQUEST).filter(isNeeded);
+    await Promise.all(nextEntries.map((entry) => prefetchShow(context, entry)));
+  }
 }
 
 /** Caches Up Next and the TV list, and then the other lists, months and shows that are outdated. */
@@ -148,25 +164,29 @@ export async function prefetchOfflineData(
   context: PrefetchContext,
   signal: AbortSignal,
 ): Promise<void> {
+  const startedAt = Date.now();
   await Promise.all([prefetchUpNext(context), prefetchList(context, 'tv')]);
-  if (signal.aborted || isServerUnreachable(context.queryClient)) return;
+  if (signal.aborted || isServerUnreachable(context.queryClient, startedAt)) return;
 
   const otherCategories = CATEGORIES.filter((category) => category !== 'tv');
   await Promise.all([
     ...otherCategories.map((category) => prefetchList(context, category)),
     prefetchCalendar(context),
-    prefetchShows(context),
+    prefetchShows(context, signal),
   ]);
 }
 
 /** Refetches the shows whose rows changed, each time the TV list loads. Returns `unsubscribe`. */
-export function prefetchShowsOnListChange(context: PrefetchContext): () => void {
+export function prefetchShowsOnListChange(
+  context: PrefetchContext,
+  signal: AbortSignal,
+): () => void {
   const listHash = hashKey(getMyListQueryKey('tv'));
   return context.queryClient.getQueryCache().subscribe((event) => {
     const isFetched =
       event.type === 'updated' && event.action.type === 'success' && !event.action.manual;
     if (isFetched && event.query.queryHash === listHash) {
-      prefetchShows(context).catch(context.services.errorReporter.reportError);
+      prefetchShows(context, signal).catch(context.services.errorReporter.reportError);
     }
   });
 }

@@ -1,4 +1,4 @@
-import { listOfflineShows } from './prefetch';
+import { listOfflineShows } from './offline-shows';
 
 function createShows(showCount, progress) {
   return Array.from({ length: showCount }, () => ({
