@@ -6,7 +6,7 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 
-/** Discards the response in flight and fetches again. A failure is kept in the state of `query`. */
+/** Discards the response in flight and fetches with `query.options`. A failure is kept in its state. */
 export function restartFetch(query: Query): void {
   void query.cancel({ silent: true });
   query.fetch().catch(() => undefined);

@@ -67,7 +67,7 @@ function isObserved(queryClient: QueryClient, queryKey: QueryKey): boolean {
   return Boolean(queryClient.getQueryCache().find({ queryKey })?.getObserversCount());
 }
 
-/** Returns whether a query has got no response since `startedAt`. */
+/** Returns whether any query has failed without a response at or after `startedAt`. */
 function isServerUnreachable(queryClient: QueryClient, startedAt: number): boolean {
   return queryClient
     .getQueryCache()
@@ -84,10 +84,14 @@ function waitForCopy<Copy>(
   copy: Promise<Copy>,
 ): Promise<Copy> {
   const queryHash = hashKey(queryKey);
-  const unsubscribe = queryClient.getQueryCache().subscribe(({ type, query }) => {
-    if (type !== 'observerAdded' || query.queryHash !== queryHash) return;
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    const { query } = event;
+    if (event.type !== 'observerAdded' || query.queryHash !== queryHash) return;
     unsubscribe();
-    if (query.state.data === undefined) restartFetch(query);
+    if (query.state.data !== undefined) return;
+    // A screen that changes its key is added before `query` has received its `queryFn`.
+    query.setOptions(event.observer.options);
+    restartFetch(query);
   });
   return copy.finally(unsubscribe);
 }

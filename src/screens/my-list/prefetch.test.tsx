@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { returnToForeground } from '../../../test/support/device';
-import { createAiredSeason, createShow } from '../../../test/support/factories/catalog';
+import { createAiredSeason, createItem, createShow } from '../../../test/support/factories/catalog';
+import { pressControl } from '../../../test/support/interactions';
 import { createItemResponses } from '../../../test/support/item-responses';
 import { setUpScreens } from '../../../test/support/screen-harness';
 import {
@@ -19,8 +20,8 @@ const LATER_COPY_PREFIX = `${COPY_PREFIX}?categories=movie`;
 
 const app = setUpScreens();
 
-function renderBrief(shows = [SHOW]) {
-  return app.renderScreen('Brief', { responses: createItemResponses(shows) });
+function renderBrief(items = [SHOW]) {
+  return app.renderScreen('Brief', { responses: createItemResponses(items) });
 }
 
 function listCopyLines(prefix = COPY_PREFIX) {
@@ -78,6 +79,18 @@ it('opens My List without waiting for its first copy', async () => {
   await openMyList();
 
   expect(await screen.findByText('Seen 0 of 8')).toBeOnTheScreen();
+});
+
+it('switches category without waiting for its first copy', async () => {
+  const movie = createItem('Heist at Noon', { category: 'movie', isFollowed: true });
+  app.requests.delay(LATER_COPY_PREFIX);
+  await renderBrief([SHOW, movie]);
+  await waitFor(() => expect(listCopyLines(LATER_COPY_PREFIX)).toHaveLength(1));
+  await openMyList();
+
+  await pressControl('tab', /^Movies/);
+
+  expect(await screen.findByText('Heist at Noon')).toBeOnTheScreen();
 });
 
 it('opens a show without waiting for its first copy', async () => {
