@@ -15,6 +15,7 @@ import type { SessionContext } from '@/lib/session/session-context';
 
 import { updateCachedResponses } from './cached-responses';
 import { getAffectedQueryKeys, type Mutation } from './mutations';
+import type { QueueEntry } from './queue-entries';
 import { updateCachedUpNext } from './up-next-overlay';
 
 export type CachedResponse = [queryKey: QueryKey, data: unknown];
@@ -45,12 +46,12 @@ function listResponses(queryClient: QueryClient): CachedResponse[] {
   return queryClient.getQueriesData({ predicate: ({ state }) => Boolean(state.data) });
 }
 
-/** Returns the current response of each query that `mutation` would invalidate. */
+/** Returns the current response of each query that `mutations` would invalidate. */
 export function listAffectedResponses(
   queryClient: QueryClient,
-  mutation: Mutation,
+  mutations: Mutation[],
 ): CachedResponse[] {
-  const affectedKeys = getAffectedQueryKeys([mutation]);
+  const affectedKeys = getAffectedQueryKeys(mutations);
   return listResponses(queryClient).filter(([queryKey]) =>
     affectedKeys.some((affectedKey) => partialMatchKey(queryKey, affectedKey)),
   );
@@ -85,6 +86,17 @@ export function revertCommit(
     }
     applyToCache(context, keptMutations);
   });
+}
+
+/** An Undo changes the cache before it is sent, so dropping one leaves the cache wrong. */
+export function invalidateDroppedUndos(
+  queryClient: QueryClient,
+  droppedEntries: QueueEntry[],
+): void {
+  const undos = droppedEntries
+    .map(({ mutation }) => mutation)
+    .filter(({ kind }) => kind === 'undo');
+  void invalidateQueryKeys(queryClient, getAffectedQueryKeys(undos));
 }
 
 /** Once this resolves, no screen can fall back to older data, even after a restart. */

@@ -15,7 +15,7 @@ const MAX_RECORD_COUNT = 10;
 
 interface SendRecord {
   mutation: Mutation;
-  /** By query hash, the responses that lack `mutation`. */
+  /** By query hash, the response before the first attempt, or else before the commit. */
   previousResponses: Map<string, CachedResponse>;
   /** The other mutations that were committed since `mutation` was sent. */
   keptMutations: Mutation[];
@@ -26,7 +26,7 @@ interface CommitHistory {
   /** Call it before each attempt. From the first on, a read can already contain `mutation`. */
   recordSend: (mutation: Mutation) => void;
   commitMutations: (mutations: Mutation[]) => void;
-  /** Takes `mutation` out of the query cache, if it is there. Returns the restored queries' keys. */
+  /** Takes a sent `mutation` out of the query cache. Returns the restored queries' keys. */
   revertMutation: (mutation: Mutation) => QueryKey[];
 }
 
@@ -45,12 +45,15 @@ export function createCommitHistory(context: SessionContext): CommitHistory {
     recordSend(mutation) {
       if (records.some((record) => record.mutation === mutation)) return;
       const record: SendRecord = { mutation, previousResponses: new Map(), keptMutations: [] };
-      addResponses(record, listAffectedResponses(context.queryClient, mutation));
+      addResponses(record, listAffectedResponses(context.queryClient, [mutation]));
       records = [...records, record].slice(-MAX_RECORD_COUNT);
     },
 
     commitMutations(mutations) {
-      const responses = commitToCache(context, mutations);
+      const responses = [
+        ...listAffectedResponses(context.queryClient, mutations),
+        ...commitToCache(context, mutations),
+      ];
       for (const record of records) {
         if (mutations.includes(record.mutation)) addResponses(record, responses);
         record.keptMutations.push(...mutations.filter((other) => other !== record.mutation));

@@ -2,6 +2,7 @@ import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { AxiosError } from 'axios';
 
 import { SimulatedDevice } from '../../../test/support/simulated-device';
+import { getItemQueryKey } from './queries';
 
 const MOVIE = {
   id: 'movie',
@@ -342,6 +343,20 @@ describe('undo', () => {
 
     expect(device.getEntries()).toEqual([]);
     expect(device.queue.takeRefusals()).toEqual([]);
+  });
+
+  it('invalidates the responses that it restored if the server refuses the mutation', async () => {
+    const love = createLove();
+    httpAdapter.mockImplementationOnce(async () => {
+      await device.queue.undo(love);
+      throw createFailure(404, 'not_found');
+    });
+    await enqueueOffline(love);
+
+    await restoreConnection();
+
+    const { isInvalidated } = device.context.queryClient.getQueryState(getItemQueryKey(MOVIE.id));
+    expect(isInvalidated).toBe(true);
   });
 });
 

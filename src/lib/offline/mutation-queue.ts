@@ -2,13 +2,12 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
 import type { ApiError } from '@/lib/api/api-error';
-import { invalidateQueryKeys } from '@/lib/api/invalidation';
 import type { SessionContext } from '@/lib/session/session-context';
 
-import { flushCache, waitForReads } from './cache-updates';
+import { flushCache, invalidateDroppedUndos, waitForReads } from './cache-updates';
 import { trackClockOffset } from './clock-offset';
 import { createCommitHistory } from './commit-history';
-import { createUndoMutation, getAffectedQueryKeys, type Mutation } from './mutations';
+import { createUndoMutation, type Mutation } from './mutations';
 import { listBlockedEntries, type QueueEntry, type Refusal } from './queue-entries';
 import {
   appendEntry,
@@ -89,7 +88,7 @@ export async function createMutationQueue(context: SessionContext): Promise<Muta
       if (!entry) break;
       sentIdsByMutation.set(entry.mutation, entry.mutationId);
       commitHistory.recordSend(entry.mutation);
-      const error = await replayEntry(context.client, store, entry);
+      const error = await replayEntry(context, store, entry);
       if (error && isStarted) return error;
       retryCount = 0;
     }
@@ -153,12 +152,6 @@ export async function createMutationQueue(context: SessionContext): Promise<Muta
     await flushCache(context);
   }
 
-  /** An Undo changes the cache before it is sent, so dropping one leaves the cache wrong. */
-  function invalidateDroppedUndos(droppedEntries: QueueEntry[]): void {
-    const undos = getMutations({ entries: droppedEntries }).filter(({ kind }) => kind === 'undo');
-    void invalidateQueryKeys(context.queryClient, getAffectedQueryKeys(undos));
-  }
-
   return {
     store,
     drain,
@@ -174,14 +167,17 @@ export async function createMutationQueue(context: SessionContext): Promise<Muta
 
     discardFailedEntries() {
       const blockedEntries = listBlockedEntries(store.getState().entries);
-      invalidateDroppedUndos(blockedEntries);
+      invalidateDroppedUndos(context.queryClient, blockedEntries);
       return updateEntries((entries) => entries.filter((entry) => !blockedEntries.includes(entry)));
     },
 
     takeRefusals() {
       const { refusals } = store.getState();
       if (refusals.length > 0) store.setState({ refusals: [] });
-      invalidateDroppedUndos(refusals.map(({ entry }) => entry));
+      invalidateDroppedUndos(
+        context.queryClient,
+        refusals.map(({ entry }) => entry),
+      );
       return refusals;
     },
 

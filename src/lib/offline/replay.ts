@@ -1,6 +1,7 @@
-import type { ApiClient } from '@/lib/api/api-client';
 import { ApiError, isTransientError, type ApiErrorCode } from '@/lib/api/api-error';
+import type { SessionContext } from '@/lib/session/session-context';
 
+import { invalidateDroppedUndos } from './cache-updates';
 import { isFollowRemoved, sendMutation } from './mutations';
 import { deferTarget, getUndoneId, hasPendingUnfollow, type QueueEntry } from './queue-entries';
 import type { QueueState, QueueStore } from './queue-store';
@@ -26,13 +27,17 @@ async function dropSupersededRefusals(store: QueueStore, { mutation }: QueueEntr
   });
 }
 
+function listUndoEntries(entries: QueueEntry[], { mutationId }: QueueEntry): QueueEntry[] {
+  return entries.filter((entry) => getUndoneId(entry) === mutationId);
+}
+
 function applyRefusal(
   { entries, refusals }: QueueState,
   entry: QueueEntry,
   code: ApiErrorCode,
 ): Partial<QueueState> {
   const otherEntries = entries.filter((other) => other !== entry);
-  const undoEntry = entries.find((other) => getUndoneId(other) === entry.mutationId);
+  const [undoEntry] = listUndoEntries(entries, entry);
   if (undoEntry) return { entries: otherEntries.filter((other) => other !== undoEntry) };
   if (code === 'follow_limit_reached' && hasPendingUnfollow(entries)) {
     return { entries: deferTarget(entries, entry.mutation.targetId) };
@@ -42,7 +47,7 @@ function applyRefusal(
 
 /** Sends `entry` and records the outcome in `store`. Returns the error if the queue must wait. */
 export async function replayEntry(
-  client: ApiClient,
+  { client, queryClient }: SessionContext,
   store: QueueStore,
   entry: QueueEntry,
 ): Promise<ApiError | null> {
@@ -54,7 +59,9 @@ export async function replayEntry(
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     if (!isTransientError(error)) {
+      const undoEntries = listUndoEntries(store.getState().entries, entry);
       await store.setState((state) => applyRefusal(state, entry, error.code));
+      invalidateDroppedUndos(queryClient, undoEntries);
       return null;
     }
     if (error.status !== 500) return error;
