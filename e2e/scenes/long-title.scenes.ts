@@ -5,6 +5,7 @@ import {
   scrollBy,
   saveScreenshotsWithText,
 } from '../support/interactions';
+import { completeLayout } from '../support/page-clock';
 import { ALL_WIDTHS } from '../support/settings';
 
 // 90 characters.
@@ -31,8 +32,10 @@ test('long-title', async ({ app, page }) => {
   await page.getByLabel('Quick Add').fill('the s');
   await saveScreenshotsWithText(fixtures, 'free follows used', 'long-title-quick-add', ALL_WIDTHS);
   await clickButton(page, 'Done');
+  await completeLayout(page);
 
   await scrollBy(page, -3000);
+  await completeLayout(page);
   await clickButton(page, 'My List');
   await saveScreenshotsWithText(fixtures, 'Coming Soon', 'long-title-my-list', ALL_WIDTHS);
 
